@@ -1,0 +1,14 @@
+import general from "./general.js";
+
+export const MESSAGES = { ...general };
+
+/** A code may carry a limit after a colon, as in `too_long:80`. */
+export const splitCode = (code) => {
+  const [key, limit] = code.split(":");
+  return { key, limit };
+};
+
+export const describe = (code) => {
+  const { key, limit } = splitCode(code);
+  return MESSAGES[key].replace("{{limit}}", limit);
+};

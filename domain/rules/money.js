@@ -1,0 +1,22 @@
+import Big from "big.js";
+import { readDecimal } from "./numbers.js";
+
+export const MAX_AMOUNT = 999_999_999;
+
+/** Reads a typed amount into `{ value }`, a string like "19.99", or `{ error }`. */
+export const readAmount = (typed, decimalMark) => {
+  // Nobody writes a price with three decimals after a comma, so "1,299" is thousands.
+  const mark = decimalMark ?? (String(typed).includes(",") ? "." : undefined);
+  const { value, error } = readDecimal(typed, { places: 2, decimalMark: mark });
+  if (error) return { error };
+  return value.gt(MAX_AMOUNT) ? { error: `too_big:${MAX_AMOUNT}` } : { value: value.toFixed(2) };
+};
+
+/** Adds up `{ amount, currency }` entries into one total for each currency. */
+export const sumByCurrency = (entries) => {
+  const totals = new Map();
+  for (const { amount, currency } of entries) {
+    if (amount != null) totals.set(currency, new Big(amount).plus(totals.get(currency) ?? 0));
+  }
+  return [...totals].map(([currency, total]) => ({ amount: total.toFixed(2), currency }));
+};
