@@ -1,0 +1,83 @@
+const LOOKALIKES = { O: "[O0QD]", D: "[DO0]", E: "[EF]", L: "[LI1]", I: "[IL1]", S: "[S5]" };
+
+const loosely = (word) => word.replace(/[ODELIS]/g, (letter) => LOOKALIKES[letter]);
+
+/** `word` standing alone, with any one letter misread or lost. */
+const damaged = (word) => {
+  const forms = [...word].map(
+    (_, i) => `${loosely(word.slice(0, i))}[A-Z]?${loosely(word.slice(i + 1))}`,
+  );
+  return `\\b(?!MODE[MS]?\\b|SERIES)(?:${forms.join("|")})(?=\\b|N[O0]\\b|NUM)`;
+};
+
+// Text recognition often drops spaces, so a caption may run straight into its value.
+const END = "(?![A-Z])";
+const ENDS_OR_MEETS_VALUE = "(?=[^A-Z]|$|N[O0]\\b|(?!VICE|IES|ULE)[A-Z]{1,5}-?\\d[A-Z0-9]{3})";
+const NUMBER =
+  "(?:NU[MN][A-Z8]?[EF]R[O0]?|NUMMER|NUM\\b|NBR\\b|NO|N ?[°'\"*]|N[0RQC]?(?![A-Z0-9-])|#)";
+const NUMBER_OF = `(?:\\bN(?:[O0°]|UM(?:ERO)?)?[. ]*D[EI] ?)?`;
+
+const MODEL_ABROAD = `${loosely("MODEL")}(?:LO|[EOLS])`;
+const MODEL = [
+  `${MODEL_ABROAD}(?=\\b|${NUMBER}|MOD)`,
+  `${loosely("MODEL")}(?: ?(?:NAME|CODE|ID\\b))?`,
+  damaged("MODEL"),
+  damaged("MODELE"),
+  `\\bM[O0]D${ENDS_OR_MEETS_VALUE}`,
+  `\\bM(?:DL|[O0D]{2})\\b|\\bM ?/ ?N|\\bM[.I]?N(?=[.:# ]|$)|\\bM#`,
+].join("|");
+
+const SERIAL = [
+  `SERIEN(?=\\b|${NUMBER})|MATRICOLA|MATR\\b`,
+  loosely("SERIAL"),
+  `${loosely("SERIE")}(?!S\\b)`,
+  damaged("SERIAL"),
+  `(?:\\bSER${ENDS_OR_MEETS_VALUE}|(?<=\\d[A-Z]{0,3})SER(?=[.:#]))`,
+  `\\bS ?/ ?N|S/N${END}|\\bS[.I1-]?NR?(?=[.:# ]|$|\\d{7})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#|\\b5/N`,
+].join("|");
+
+/** A caption with its "NO." and its translations: `SERIAL NO./N° DE SÉRIE` is one caption. */
+const phrase = (words, translations = words) => {
+  const numbered = (word) => `${NUMBER_OF}(?:${word})(?:[ .-]*${NUMBER}(?![. ]*D[EI] ?[MS][OE]))?`;
+  return `${numbered(words)}(?:[ ./|(,:-]*${numbered(translations)}\\)?)*`;
+};
+
+const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|KIT|MODULE|FILTER|WITH|CONTAINS";
+const OTHER_NUMBER =
+  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID";
+const OTHER_FACT = [
+  `(?:${COMPONENT})[ .]?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
+  `\\b(?:${OTHER_NUMBER})[ .-]*${NUMBER}`,
+  `\\b(?:P ?/ ?N|FCC ?ID|(?:PNC?|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|UL)\\b)`,
+  "(?:GAS|FUEL|REFRIGERANT|FUSE) ?TYPE|TYPE ?(?:OF|DE)? ?GA[SZ]",
+  "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT",
+].join("|");
+
+/** Where two start at one place, the earlier kind wins. `field` is null for a decoy. */
+const KINDS = [
+  { field: null, weight: 1, pattern: OTHER_FACT },
+  { field: "model", weight: 1.1, pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}` },
+  { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
+  { field: "serial", weight: 1, pattern: phrase(SERIAL) },
+  { field: "serial", weight: 0.85, pattern: phrase("\\bFD(?=\\b|\\d{4,10}\\b)|\\bFABR?\\b") },
+  { field: "model", weight: 0.7, pattern: `\\b(?:PRODUCT|CAT(?:ALOG)?|ITEM)[ .-]*${NUMBER}` },
+  { field: "model", weight: 0.7, pattern: phrase("\\bSERVICE ?REF|\\bPROD(?:UCT)?\\b") },
+  { field: "model", weight: 0.45, pattern: phrase("TYPE|\\bTYP\\b") },
+  { field: "serial", weight: 0.6, bare: true, pattern: "(?<=^|\\d\\S* +| {2})N(?:[O0R]\\b|°)" },
+].map((kind) => ({ ...kind, pattern: new RegExp(kind.pattern, "g") }));
+
+/** The captions in a line of capitals, left to right: `{ field, weight, bare, start, end }`. */
+export const findCaptions = (text) => {
+  const matches = KINDS.flatMap(({ pattern, ...kind }) =>
+    [...text.matchAll(pattern)].map(({ index, 0: words }) => ({
+      ...kind,
+      start: index,
+      end: index + words.length,
+    })),
+  );
+  const captions = [];
+  for (const match of matches.sort((a, b) => a.start - b.start)) {
+    if (match.start >= (captions.at(-1)?.end ?? 0)) captions.push(match);
+  }
+  return captions;
+};

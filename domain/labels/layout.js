@@ -1,0 +1,57 @@
+// A box is `{ x, y, width, height, angle }`: its centre, its size, and the direction in which
+// its text runs, in radians clockwise. Plates may lie at any angle in a photo.
+
+/** Where the centre of `to` lies from that of `from`, along and below text running at `angle`. */
+export const offset = (from, to, angle = from.angle) => {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return { along: dx * cos + dy * sin, down: dy * cos - dx * sin };
+};
+
+/** The point that lies `along` and `down` from the centre of `box`. */
+export const pointIn = (box, along, down) => {
+  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
+  return { x: box.x + along * cos - down * sin, y: box.y + along * sin + down * cos };
+};
+
+/** The part of `box` between two fractions of its width. */
+export const slice = (box, from, to) => ({
+  ...box,
+  ...pointIn(box, ((from + to - 1) / 2) * box.width, 0),
+  width: (to - from) * box.width,
+});
+
+/** Rows bend round a tank, so the way from one box to the next is between their directions. */
+const between = (a, b) => {
+  const turn = Math.sin(2 * (b.angle - a.angle)) / 2;
+  const { along, down } = offset(a, b, a.angle + (turn * b.width) / (a.width + b.width));
+  return {
+    along,
+    down,
+    gapAlong: Math.abs(along) - (a.width + b.width) / 2,
+    gapDown: Math.abs(down) - (a.height + b.height) / 2,
+  };
+};
+
+/** Whether `b` carries on the text of `a` after no more than a space. */
+export const runsOn = (a, b) => {
+  const { along, down, gapAlong } = between(a, b);
+  const height = Math.min(a.height, b.height);
+  const isAlike = Math.abs(a.height - b.height) < 0.3 * height && Math.abs(down) < 0.25 * height;
+  return isAlike && along > 0 && Math.abs(gapAlong) < 0.4 * height;
+};
+
+/** From 0 to 1: how well `value` is placed to be what `caption` names. */
+export const closeness = (caption, value) => {
+  const { along, down, gapAlong, gapDown } = between(caption, value);
+  const line = caption.height;
+  const offRow = Math.abs(down) / ((caption.height + value.height) / 2);
+  if (along > 0 && gapAlong > -line && offRow < 1.1) {
+    return Math.max(0, 0.95 - 0.55 * offRow ** 2 - (0.012 * Math.max(0, gapAlong)) / line);
+  }
+  if (offRow < 0.5 || gapAlong > 2 * line) return 0;
+  const offLeftEdge = Math.abs(along - (value.width - caption.width) / 2);
+  const offColumn = Math.min(Math.abs(along), offLeftEdge, 6 * line);
+  const distance = (0.16 * Math.max(0, gapDown) + 0.04 * offColumn) / line;
+  return Math.max(0, (down > 0 ? 0.85 : 0.5) - distance);
+};

@@ -1,0 +1,49 @@
+import { fitMask, mendLookalikes, squash } from "./spelling.js";
+
+/** How makers lay out their serials: 9 is a digit, A a letter, * either. */
+const SERIAL_MASKS = [
+  [/^(?:Whirlpool|Maytag|KitchenAid|JennAir)$/, "A*9999999 AA*9999999"],
+  [/^(?:GE|Hotpoint|Café|Monogram)$/, "AA999999A AA999999"],
+  [/^(?:Frigidaire|Electrolux)$/, "*A99999999 99999999"],
+  [/^LG$/, "999AA****999 999AA*****999"],
+  [/^Samsung$/, "*********99999*"],
+  [/^(?:Rheem|Ruud|Richmond)$/, "A999999999 9999999999 9999A99999"],
+  [/^(?:A\. O\. Smith|State|Reliance)$/, "9999A999999 9999999999999"],
+  [/^Bradford White$/, "AA9999999 AA99999999"],
+  [/^(?:Carrier|Bryant|Payne|Lennox)$/, "9999A99999"],
+  [/^(?:Goodman|Amana)$/, "9999999999"],
+  [/^(?:Trane|American Standard)$/, "99999****A"],
+].map(([makers, masks]) => ({ makers, masks: masks.split(" ") }));
+
+const ALL_MASKS = SERIAL_MASKS.flatMap(({ masks }) => masks);
+
+/** A family, a size and options, as in WTW5100HW0, 24ACC636A003 and 4TTR6036J1000A. */
+const MODEL_SHAPE = /^\d{0,2}[A-Z]{2,6}\d{2,5}[A-Z]/;
+
+const fitsExactly = (text, masks) => masks.some((mask) => fitMask(text, mask) === text);
+
+/** From −1 for a string shaped like a model to 1 for one shaped like a serial. */
+export const serialLean = (text) => {
+  const value = squash(text);
+  if (fitsExactly(value, ALL_MASKS) || /^(?:SN|SER)[^/]*$/.test(text)) return 1;
+  if (/\d{7}/.test(value)) return 0.7;
+  if (MODEL_SHAPE.test(value)) return -1;
+  return /^[A-Z]{3}|[A-Z].*[/-]/.test(text) ? -0.5 : 0;
+};
+
+/** From 0 to 1: how much a string looks like an identifier rather than any other number. */
+export const plausibility = (text) => {
+  const value = squash(text);
+  if (!/\d/.test(value)) return 0;
+  if (value.length > 22) return 0.3;
+  return Math.min(1, Math.max(0, value.length - (/[A-Z]/.test(value) ? 2 : 3)) / 5);
+};
+
+/** The likeliest true spelling of a printed value, given its field and the maker if known. */
+export const respell = (text, field, brand) => {
+  const mended = mendLookalikes(text);
+  const masks = SERIAL_MASKS.find(({ makers }) => makers.test(brand))?.masks;
+  if (field !== "serial" || !masks || fitsExactly(mended, masks)) return mended;
+  const isClose = (fitted) => fitted && [...fitted].filter((c, i) => c !== mended[i]).length <= 1;
+  return masks.map((mask) => fitMask(mended, mask)).find(isClose) ?? mended;
+};

@@ -1,0 +1,34 @@
+const AS_DIGIT = { O: "0", Q: "0", D: "0", I: "1", L: "1", Z: "2", S: "5", G: "6", B: "8" };
+const AS_LETTER = { 0: "O", 1: "I", 2: "Z", 4: "A", 5: "S", 6: "G", 8: "B" };
+
+/** Capitals without accents. A small L among digits is a one, which its capital would hide. */
+export const capitals = (text) =>
+  text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .replace(/(\d)l(?![a-z])/g, (_, digit) => `${digit}1`)
+    .toUpperCase();
+
+/** Only the letters and digits, so that spacing and punctuation do not tell two values apart. */
+export const squash = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g, "");
+
+/** The same for any two strings that differ only in characters that look alike. */
+export const silhouette = (text) => squash(text).replace(/[A-Z]/g, (c) => AS_DIGIT[c] ?? c);
+
+/** Makers avoid O and I beside digits, so there they are almost always a misread 0 and 1. */
+export const mendLookalikes = (text) =>
+  text.replace(/[A-Z0-9]*\d[A-Z0-9]*/g, (part) => {
+    const [, letters, rest] = /^(.*?(?:PRO|ECO|EVO)(?=\d)|[A-Z]*?(?=O*\d))(.*)$/.exec(part);
+    return letters + rest.replace(/O/g, "0").replace(/(\d)I(?=\d)/g, (_, digit) => `${digit}1`);
+  });
+
+/** `text` respelt to fit a mask (9 a digit, A a letter, * either), or null if it cannot fit. */
+export const fitMask = (text, mask) => {
+  if (text.length !== mask.length) return null;
+  const fitted = [...text].map((c, i) => {
+    if (mask[i] === "9") return /\d/.test(c) ? c : AS_DIGIT[c];
+    if (mask[i] === "A") return /[A-Z]/.test(c) ? c : AS_LETTER[c];
+    return c === "O" ? "0" : c;
+  });
+  return fitted.every(Boolean) ? fitted.join("") : null;
+};

@@ -1,0 +1,80 @@
+import { squash } from "./spelling.js";
+
+const UNIT =
+  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|PH|MM|°[CF]?";
+const AMOUNT = "\\d{1,4}(?:[.,/-]\\d{1,4}){0,3}";
+const RATING = new RegExp(`^(?:AC|DC)?(?:${AMOUNT}(?:${UNIT})[~,/.-]*){1,4}$`);
+const LONE_AMOUNT = new RegExp(`^${AMOUNT}$`);
+const LONE_UNIT = new RegExp(`^(?:${UNIT})$`);
+
+const NEVER_A_VALUE = [
+  /^(?:\d\d?[/.-]){1,2}(?:19|20)\d\d$|^(?:19|20)\d\d(?:[/.-]\d\d?){1,2}$|^\d\d?\/\d\d?\/\d\d$/,
+  /^R-?(?:22|32|134A|290|4[01][07O][AC]|454B|600A)$/,
+  /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|BTU/,
+  /^(?:1-)?\d{3}-\d{3}-\d{4}$|^\d{1,3}(?:,\d{3})+|^\d{1,3}\.\d\d?$|^[12]\d[058][/-]2[0-4][08]$/,
+  /^WWW\.|\.COM|^HTTP|[A-Z]{9}|[^A-Z0-9./+_-]/,
+];
+
+const SHORT_WORDS = new Set(
+  `AC AIR AMP AMPS AND ARE AT BE BTU BY CAP CO CODE CORP DC DE DU EN ET FAN FLA FOR FUEL GAL GAS
+  HAS HEAT HIGH HP HZ IN INC IS LBS LOW LRA LTD MADE MAX MAY MFD MFG MIN MUST NAT NO NOT OF ON ONLY
+  OR OZ PH PSI RLA SEE SIZE THE THIS TO UNIT US USA USE VAC VOLT WATT WITH YEAR`.split(/\s+/),
+);
+
+const hasDigit = (text) => /\d/.test(text);
+
+const isPlainWord = (text) => /^[A-Z]{5,}$/.test(squash(text)) || SHORT_WORDS.has(squash(text));
+
+const canBeInValue = ({ text }, next) =>
+  !(isPlainWord(text) && !/^[A-Z]{1,4}-/.test(text)) &&
+  !RATING.test(text) &&
+  !(LONE_AMOUNT.test(text) && LONE_UNIT.test(next?.text ?? "")) &&
+  !NEVER_A_VALUE.some((pattern) => pattern.test(text));
+
+/** One space joins the parts of a value, such as `G 7106 SCU`, unless each could stand alone. */
+const continues = (value, word, text) => {
+  const [sofar, more] = [squash(text.slice(value.start, value.end)), squash(word.text)];
+  const gap = text.slice(value.end, word.start);
+  return /^(?: | ?[/.-] ?)$/.test(gap) && !(sofar.length >= 7 && more.length >= 7);
+};
+
+const wordsIn = (text) =>
+  [...text.matchAll(/[A-Z0-9](?:[^\s:;|()[\]*#]*[A-Z0-9+])?/g)].map(({ index, 0: word }) => ({
+    text: word,
+    start: index,
+    end: index + word.length,
+  }));
+
+/** The stretches of a line of capitals that could be a model or serial: `{ start, end }`. */
+export const findValues = (text) => {
+  const words = wordsIn(text);
+  const values = [];
+  for (const word of words.filter((each, i) => canBeInValue(each, words[i + 1]))) {
+    const last = values.at(-1);
+    if (last && continues(last, word, text)) last.end = word.end;
+    else values.push({ start: word.start, end: word.end });
+  }
+  return values.filter(({ start, end }) => {
+    const value = squash(text.slice(start, end));
+    return value.length >= 3 && hasDigit(value);
+  });
+};
+
+/**
+ * What follows a model's caption when it is a name, such as `BADGER 5`, or looks like a rating,
+ * such as `2500A`: `{ start, end }`, or null.
+ */
+export const findModelName = (text) => {
+  const words = wordsIn(text);
+  const isName = /^(?:[A-Z-]{3,12}(?: \d[A-Z0-9]{0,3})?|\d{2,4}[A-Z])$/.test(
+    words.map((word) => word.text).join(" "),
+  );
+  if (!isName || SHORT_WORDS.has(words[0].text)) return null;
+  return { start: words[0].start, end: words.at(-1).end };
+};
+
+/** Whether `text` is part of a sentence, where "model" is a word and no caption. */
+export const isProse = (text) => {
+  const plain = wordsIn(text).filter((word) => isPlainWord(word.text));
+  return plain.map((word) => word.text).join("").length >= 16;
+};
