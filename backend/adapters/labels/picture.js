@@ -1,0 +1,74 @@
+import sharp from "sharp";
+
+// A picture is `{ data, width, height }`, with one grey byte for each pixel.
+
+const LONGEST_SIDE = 4096;
+
+const toPicture = async (image) => {
+  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
+};
+
+export const decodePicture = (bytes) =>
+  toPicture(
+    sharp(bytes)
+      .flatten({ background: "white" })
+      .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true }),
+  );
+
+/** The picture after `change` has applied sharp's operations to it. */
+export const filtered = ({ data, width, height }, change) =>
+  toPicture(change(sharp(data, { raw: { width, height, channels: 1 } })));
+
+export const wholeOf = ({ width, height }) => ({
+  x: width / 2,
+  y: height / 2,
+  width,
+  height,
+  angle: 0,
+});
+
+const greyAt = ({ data, width, height }, atX, atY) => {
+  const x = Math.max(0, Math.min(width - 1, atX - 0.5));
+  const y = Math.max(0, Math.min(height - 1, atY - 0.5));
+  const fx = x - (x | 0);
+  const fy = y - (y | 0);
+  const above = (y | 0) * width + (x | 0);
+  const below = fy ? above + width : above;
+  const right = fx ? 1 : 0;
+  const top = data[above] + (data[above + right] - data[above]) * fx;
+  const bottom = data[below] + (data[below + right] - data[below]) * fx;
+  return top + (bottom - top) * fy;
+};
+
+/**
+ * What lies in `box`, turned level and scaled to `width` by `height`. A box with a `sag` is
+ * curved, with its ends that far below its middle, and comes out straight.
+ */
+export const cutOut = (picture, box, width, height) => {
+  const { x, y, sag = 0 } = box;
+  const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
+  // Several samples for each pixel, so that thin strokes survive shrinking.
+  const samples = Math.max(1, Math.min(3, Math.round(box.height / height)));
+  const sums = new Float32Array(width * height);
+  for (let row = 0; row < height * samples; row++) {
+    const start = ((row / samples) | 0) * width;
+    const level = ((row + 0.5) / (height * samples) - 0.5) * box.height;
+    for (let column = 0; column < width * samples; column++) {
+      const fraction = (column + 0.5) / (width * samples) - 0.5;
+      const along = fraction * box.width;
+      const down = level + 4 * sag * fraction * fraction;
+      const grey = greyAt(picture, x + along * cos - down * sin, y + along * sin + down * cos);
+      sums[start + ((column / samples) | 0)] += grey / (samples * samples);
+    }
+  }
+  return { data: new Uint8ClampedArray(sums), width, height };
+};
+
+/** Stretches the greys to run from black to white, which rescues dark and washed-out print. */
+export const withFullContrast = (picture) => {
+  const sorted = picture.data.filter((_, i) => i % 7 === 0).sort();
+  const [dark, light] = [0.005, 0.995].map((share) => sorted[Math.floor(share * sorted.length)]);
+  const gain = 255 / Math.max(24, light - dark);
+  return { ...picture, data: new Uint8ClampedArray(picture.data).map((v) => (v - dark) * gain) };
+};

@@ -1,0 +1,50 @@
+import { ALPHABET, runRecogniser } from "./models.js";
+import { cutOut, withFullContrast } from "./picture.js";
+
+const HEIGHT = 48;
+const WIDEST = 1600;
+const BLANK = 0;
+const SPACE = ALPHABET.length - 1;
+/** Trained mostly on Chinese, the model is shy of spaces, so a small chance is enough. */
+const SPACE_CHANCE = 0.1;
+const LATIN = [...ALPHABET.keys()].filter((i) => /^[!-~°À-ÖØ-öø-ÿ：（），]$/.test(ALPHABET[i]));
+
+/** Greedy CTC decoding, held to Latin script: `{ letter, chance, step, isAfterSpace }`. */
+const lettersIn = ({ data, dims: [, steps, size] }) => {
+  const letters = [];
+  let [previous, isAfterSpace] = [BLANK, false];
+  for (let step = 0; step < steps; step++) {
+    const chances = data.subarray(step * size, (step + 1) * size);
+    const best = LATIN.reduce((a, b) => (chances[b] > chances[a] ? b : a), BLANK);
+    isAfterSpace ||= chances[SPACE] > SPACE_CHANCE;
+    if (best === BLANK || chances[SPACE] > chances[best]) {
+      previous = BLANK;
+    } else if (best === previous) {
+      letters.at(-1).chance = Math.max(letters.at(-1).chance, chances[best]);
+    } else {
+      letters.push({ letter: ALPHABET[best], chance: chances[best], step, isAfterSpace });
+      [previous, isAfterSpace] = [best, false];
+    }
+  }
+  return letters;
+};
+
+/** A gap of several letters becomes two spaces, which no value runs across. */
+const spaced = (letters) => {
+  const gaps = letters.map(({ step }, i) => step - (letters[i - 1] ?? letters[0]).step);
+  const pitch = gaps.toSorted((a, b) => a - b)[Math.floor(gaps.length * 0.7)];
+  const before = ({ isAfterSpace }, gap) => {
+    if (gap >= 2.7 * pitch) return "  ";
+    return isAfterSpace || gap > 2 * pitch ? " " : "";
+  };
+  return letters.map((each, i) => before(each, gaps[i]) + each.letter).join("");
+};
+
+/** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
+export const recogniseText = async (picture, box, stretch = 1) => {
+  const steps = Math.ceil((stretch * HEIGHT * box.width) / box.height / 8);
+  const strip = cutOut(picture, box, Math.min(WIDEST, Math.max(32, steps * 8)), HEIGHT);
+  const letters = lettersIn(await runRecogniser(withFullContrast(strip)));
+  const confidence = letters.reduce((sum, { chance }) => sum + chance / letters.length, 0);
+  return { text: spaced(letters).trim(), confidence, box };
+};
