@@ -1,6 +1,6 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { Piscina } from "piscina";
-import { oneAtATime } from "./oneAtATime.js";
+import { queued } from "./queued.js";
 
 const IDLE_MS = 5 * 60_000;
 
@@ -24,5 +24,5 @@ export const createWorkerPool = (fileUrl, { maxQueue }) => {
   };
 
   // Piscina's own queue would leave its work waiting if the only thread died.
-  return { run: oneAtATime(run, { maxQueue }), close: () => pool.destroy() };
+  return { run: queued(run, { concurrency: 1, maxQueue }), close: () => pool.destroy() };
 };
