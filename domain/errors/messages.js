@@ -1,6 +1,7 @@
+import dictation from "./dictation.js";
 import general from "./general.js";
 
-export const MESSAGES = { ...general };
+export const MESSAGES = { ...general, ...dictation };
 
 /** A code may carry a limit after a colon, as in `too_long:80`. */
 export const splitCode = (code) => {
