@@ -1,5 +1,6 @@
 export default {
   invalid_input: "Some fields need another look.",
+  bad_request: "The request could not be read.",
   invalid_json: "The request is not valid JSON.",
   request_too_large: "The request is too large.",
   unknown_command: "This server does not know that kind of change.",
@@ -10,7 +11,7 @@ export default {
   membership_lost: "You are no longer a member there.",
   signed_out: "Sign in to continue.",
   wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
-  too_many_requests: "Too many tries. Wait a few minutes, then try again.",
+  too_many_requests: "Too many tries. Try again later.",
   mail_failed: "The e-mail could not be sent. Check the address, then try again.",
   busy: "The server is busy. Try again in a moment.",
   server_error: "Something went wrong on the server. Try again in a moment.",
@@ -41,7 +42,6 @@ export default {
   media_missing: "A file for this change has not reached the server.",
   storage_full: "This account has used its {{limit}} GB for files. Delete some to add more.",
 
-  item_in_trash: "That item is in the trash. Restore it first.",
   trash_expired: "That item has been in the trash for more than 30 days.",
   not_in_trash: "Move the item to the trash first.",
   property_not_empty: "Delete this property's equipment and empty its trash first.",

@@ -9,6 +9,11 @@ export class Refusal extends Error {
     this.fields = fields;
   }
 
+  /** The most telling code: the first field's problem, where there is one. */
+  get reason() {
+    return Object.values(this.fields ?? {})[0] ?? this.code;
+  }
+
   toJSON() {
     const { code, message } = this;
     if (!this.fields) return { code, message };

@@ -1,0 +1,41 @@
+export const userAudience = (id) => `user:${id}`;
+export const propertyAudience = (id) => `property:${id}`;
+export const businessAudience = (id) => `business:${id}`;
+
+const SCOPE_OF = {
+  users: userAudience,
+  properties: propertyAudience,
+  businesses: businessAudience,
+};
+
+/** True for the row that a scope is named after. */
+export const foundsScope = (table, row) =>
+  table in SCOPE_OF && row.scope === SCOPE_OF[table](row.id);
+
+/** Whoever signs in with an address, today or years from now. */
+export const addressAudience = (email) => `address:${email}`;
+
+/** The audience that a membership admits its member to. */
+export const audienceOfMembership = (membership) => membership.scope;
+
+/**
+ * A user as the access rules know them, given all their memberships. They see what their
+ * `audiences` see, and may change the rows of their `scopes`.
+ */
+export const toViewer = (user, memberships) => {
+  const active = memberships.filter(({ status }) => status === "active");
+  const managing = active.filter(({ role }) => role !== "tenant");
+  return {
+    user,
+    memberships,
+    scopes: [userAudience(user.id), ...managing.map(({ scope }) => scope)],
+    audiences: [
+      userAudience(user.id),
+      addressAudience(user.email),
+      ...active.map(audienceOfMembership),
+    ],
+  };
+};
+
+export const loadViewer = async (db, user) =>
+  toViewer(user, await db.find("memberships", { userId: user.id }));

@@ -1,0 +1,37 @@
+import { ownerFields } from "../tables/index.js";
+import invitees from "./invitees.js";
+
+/**
+ * A row's `scope` sees all of it. Anyone else is a guest, and sees it only by a rule here:
+ *
+ * - `audiences(db, row)`: the guests who see the row.
+ * - `fields`: what they see beside `id` and `scope`, or "all".
+ * - `reveals(db, row)`: the `{ table, row }`s, children aside, whose guests depend on this row.
+ */
+export const GUEST_RULES = { ...invitees };
+
+export const audiencesOf = async (db, table, row) => [
+  row.scope,
+  ...((await GUEST_RULES[table]?.audiences(db, row)) ?? []),
+];
+
+const fieldsFor = (audience, table, row) => {
+  const fields = audience === row.scope ? "all" : GUEST_RULES[table].fields;
+  return fields === "all" ? ownerFields[table] : ["id", "scope", ...fields];
+};
+
+/** What one of a row's audiences sees of it. */
+export const viewFor = (audience, table, row) => {
+  const view = {};
+  for (const field of fieldsFor(audience, table, row)) view[field] = row[field] ?? null;
+  return view;
+};
+
+/** The most that a viewer may see of a row, or null. */
+export const visibleTo = async (db, viewer, table, row) => {
+  if (!row) return null;
+  if (viewer.audiences.includes(row.scope)) return viewFor(row.scope, table, row);
+  const audiences = await audiencesOf(db, table, row);
+  const audience = audiences.find((candidate) => viewer.audiences.includes(candidate));
+  return audience ? viewFor(audience, table, row) : null;
+};

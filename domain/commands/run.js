@@ -1,0 +1,37 @@
+import { loadViewer } from "../access/audiences.js";
+import { invalid } from "../errors/refusal.js";
+import { parse } from "../records/parse.js";
+import { dateIn } from "../rules/dates.js";
+import { createDraft } from "../store/draft.js";
+import * as commands from "./index.js";
+
+export const COMMANDS = new Map(Object.entries(commands));
+
+export const cleanInput = (name, input) => {
+  if (!COMMANDS.has(name)) throw invalid("unknown_command");
+  return parse(COMMANDS.get(name).input, input);
+};
+
+/**
+ * Runs a named command over `base` without touching it, and returns what it would do:
+ * its cleaned `input`, the `draft` of its writes, its `events` and the `row` that it is about.
+ */
+export const runCommand = async (base, { name, input, seen = {} }, { user, ...moment }) => {
+  const command = COMMANDS.get(name);
+  const cleaned = cleanInput(name, input);
+  const draft = createDraft(base);
+  const events = [];
+  const viewer = await loadViewer(draft, (await draft.get("users", user.id)) ?? user);
+  const ctx = {
+    ...moment,
+    db: draft,
+    viewer,
+    seen,
+    emit: (event, payload) => events.push({ event, payload }),
+    get today() {
+      return dateIn(moment.now, viewer.user.timeZone);
+    },
+  };
+  const row = await command.run(ctx, cleaned);
+  return { command, input: cleaned, draft, events, row };
+};

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { loadManaged } from "../access/rights.js";
+import { invalidField } from "../errors/refusal.js";
+import { date, id } from "../records/fields.js";
+import { task } from "../records/household.js";
+import { dueAfterSkip, firstDueFrom } from "../rules/dueDates.js";
+import { changing, creating, purging } from "./define.js";
+import { insert, merged } from "./rows.js";
+import { moveTo, putScheduled } from "./schedule.js";
+
+/** A task repeats in days or in months, never both, so setting one clears the other. */
+const withOneInterval = (input) => {
+  if (input.intervalMonths) return { ...input, intervalDays: null };
+  return input.intervalDays ? { ...input, intervalMonths: null } : input;
+};
+
+const checkInterval = ({ intervalDays, intervalMonths }) => {
+  if (!intervalDays && !intervalMonths) throw invalidField("intervalDays", "required");
+};
+
+export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx, input) => {
+  const { scope } = await loadManaged(ctx, "items", input.itemId);
+  checkInterval(input);
+  const due = input.nextDueDate ?? firstDueFrom(input, ctx.today);
+  const row = { leadDays: 7, active: true, ...withOneInterval(input), scope };
+  return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
+});
+
+/** Setting `nextDueDate` reschedules the task; a calendar task keeps that date from then on. */
+export const editTask = changing("tasks", task.partial(), async (ctx, row, changes) => {
+  const edited = merged(ctx, row, withOneInterval(changes));
+  checkInterval(edited);
+  const due = edited.nextDueDate ?? row.nextDueDate;
+  if (due === row.nextDueDate) return putScheduled(ctx, edited);
+  return putScheduled(ctx, { ...edited, firstDueDate: due, move: await moveTo(ctx, row, due) });
+});
+
+/** `dueDate` names the turn to skip, so two people who both skip it skip only one. */
+export const skipTask = changing(
+  "tasks",
+  z.object({ dueDate: date.optional() }),
+  async (ctx, row, { dueDate }) => {
+    if (dueDate && dueDate < row.nextDueDate) return row;
+    return putScheduled(ctx, {
+      ...row,
+      move: await moveTo(ctx, row, dueAfterSkip(row, ctx.today)),
+    });
+  },
+);
+
+export const deleteTask = purging("tasks");

@@ -1,0 +1,25 @@
+import { z } from "zod";
+import { id } from "./fields.js";
+
+export const MAX_BATCH_OPERATIONS = 1000;
+export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
+
+const values = z.record(z.string(), z.unknown());
+
+/** `editedAt` and `sentAt` are milliseconds on the device's own clock. */
+const operation = z.object({
+  id,
+  name: z.string(),
+  input: values,
+  seen: values.optional(),
+  editedAt: z.number(),
+});
+
+export const syncRequest = z.object({
+  operations: z
+    .array(operation)
+    .max(MAX_BATCH_OPERATIONS, `too_many:${MAX_BATCH_OPERATIONS}`)
+    .default([]),
+  sentAt: z.number().default(0),
+  cursors: z.record(z.string().max(300), z.string().regex(/^\d{1,15}\.[\w-]{1,40}$/)).default({}),
+});

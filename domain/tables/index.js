@@ -1,0 +1,40 @@
+import accounts from "./accounts.js";
+import business from "./business.js";
+import household from "./household.js";
+import rentals from "./rentals.js";
+
+/**
+ * The tables of users' records. Every row has an `id`, a `createdAt` and a `scope`: the audience
+ * that owns it. A table declares:
+ *
+ * - `fields`: what else its owners see. Nothing unlisted ever leaves the server.
+ * - `parents`: field → table. The row is purged with its parent, and shown or hidden with it.
+ * - `links`: field → table. The field is emptied when the row that it names is purged.
+ * - `files(row)`: the media keys that it holds. It may be given a guest's narrower view.
+ * - `holdsPdfs`: its files may be PDFs as well as pictures.
+ * - `archived(db, row)`: true for a row that devices fetch on demand instead of holding.
+ */
+export const TABLES = { ...accounts, ...household, ...business, ...rentals };
+
+export const ownerFields = Object.fromEntries(
+  Object.entries(TABLES).map(([name, { fields }]) => [
+    name,
+    ["id", "scope", "createdAt", ...fields],
+  ]),
+);
+
+/** Every `{ table, field }` whose `relation` ("parents" or "links") points at `target`. */
+export const referrersOf = (target, relation) =>
+  Object.entries(TABLES).flatMap(([table, declared]) =>
+    Object.entries(declared[relation] ?? {})
+      .filter(([, other]) => other === target)
+      .map(([field]) => ({ table, field })),
+  );
+
+export const filesOf = (table, row) => (row && TABLES[table]?.files?.(row)?.filter(Boolean)) || [];
+
+/** The media keys that a change puts on its row. */
+export const filesAdded = ({ table, before, after }) => {
+  const held = filesOf(table, before);
+  return filesOf(table, after).filter((key) => !held.includes(key));
+};

@@ -1,0 +1,6 @@
+export default {
+  units: {
+    fields: ["propertyId", "label"],
+    parents: { propertyId: "properties" },
+  },
+};
