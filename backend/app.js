@@ -1,0 +1,30 @@
+import { MAX_REQUEST_BYTES } from "@tendbook/domain/records/sync.js";
+import compression from "compression";
+import cors from "cors";
+import express from "express";
+import { ROUTES_FOR_ANYONE, ROUTES_FOR_USERS } from "./routes/index.js";
+import { webAppRoutes } from "./routes/webAppRoutes.js";
+import { clientLimit } from "./utils/clientLimit.js";
+import { replyWithError, unknownRoute } from "./utils/failures.js";
+import { requestLog } from "./utils/requestLog.js";
+import { noStore, securityHeaders } from "./utils/securityHeaders.js";
+import { signedIn } from "./utils/signedIn.js";
+
+/** Builds the HTTP app from the parts that it is handed. Handlers reach them as `req.parts`. */
+export const createApp = (parts) => {
+  const app = express();
+  app.request.parts = parts;
+  app.set("trust proxy", parts.trustProxy ?? false);
+  app.set("etag", false);
+
+  app.use(requestLog, securityHeaders, compression());
+  if (parts.appOrigins) app.use(cors({ origin: parts.appOrigins, maxAge: 3600 }));
+  if (parts.webRoot) app.use(webAppRoutes(parts.webRoot));
+
+  app.use(noStore);
+  app.use("/auth", clientLimit());
+  app.use(ROUTES_FOR_ANYONE);
+  app.use(signedIn, express.json({ limit: MAX_REQUEST_BYTES }), ROUTES_FOR_USERS);
+  app.use(unknownRoute, replyWithError);
+  return app;
+};

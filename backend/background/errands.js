@@ -1,0 +1,52 @@
+import { MINUTE, shiftInstant } from "@tendbook/domain/rules/dates.js";
+
+// An errand is an event that committed with its change, and that listeners have yet to hear.
+
+const AT_ONCE = 4;
+const CLAIM_MINUTES = 5;
+const MAX_ATTEMPTS = 12;
+
+/** Moves due errands into the future, so that no other process takes them unless this one dies. */
+const claim = ({ store, clock }) =>
+  store.write(["errands"], async (tx) => {
+    const now = clock.now();
+    const due = await tx.find(
+      "errands",
+      { runAt: { lte: now } },
+      { order: "runAt", limit: AT_ONCE },
+    );
+    const runAt = shiftInstant(now, CLAIM_MINUTES * MINUTE);
+    const claimed = due.map((errand) => ({ ...errand, runAt, attempts: errand.attempts + 1 }));
+    await tx.put("errands", claimed);
+    return claimed;
+  });
+
+const run = async (parts, errand, listeners = {}) => {
+  const heardBy = [...errand.heardBy];
+  for (const [name, listener] of Object.entries(listeners)) {
+    if (heardBy.includes(name)) continue;
+    try {
+      await listener(parts, errand.payload);
+      heardBy.push(name);
+    } catch (error) {
+      parts.logger.error(
+        { err: error, listener: name, attempts: errand.attempts },
+        "errand failed",
+      );
+    }
+  }
+  const over =
+    Object.keys(listeners).every((name) => heardBy.includes(name)) ||
+    errand.attempts >= MAX_ATTEMPTS;
+  const runAt = shiftInstant(parts.clock.now(), 2 ** (errand.attempts - 1) * MINUTE);
+  await parts.store.write([], (tx) =>
+    over ? tx.remove("errands", [errand.id]) : tx.put("errands", [{ ...errand, heardBy, runAt }]),
+  );
+};
+
+/** Runs every errand that is due. `listeners` maps each event to its named listeners. */
+export const runErrands = async (parts, listeners) => {
+  for (let batch = await claim(parts); batch.length; batch = await claim(parts)) {
+    await Promise.all(batch.map((errand) => run(parts, errand, listeners[errand.event])));
+  }
+};

@@ -1,0 +1,24 @@
+import { userInfo } from "node:os";
+import knex from "knex";
+import pg from "pg";
+
+const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+
+// Rows hold the same plain values here as on a device: dates and instants are ISO strings.
+pg.types.setTypeParser(DATE, (text) => text);
+pg.types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+pg.types.setTypeParser(INT8, Number);
+
+export const connect = (url, logger) => {
+  // As psql does. Left alone, pg reads $USER, which a service or container may not set.
+  if (!url.includes("@")) pg.defaults.user ??= userInfo().username;
+  return knex({
+    client: "pg",
+    connection: { connectionString: url, connectionTimeoutMillis: 5000 },
+    pool: { min: 0, max: 10 },
+    acquireConnectionTimeout: 30_000,
+    // An error's text would otherwise quote users' records into the log.
+    compileSqlOnError: false,
+    log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
+  });
+};

@@ -1,0 +1,36 @@
+import { entryOf, unique } from "@tendbook/domain/rules/lists.js";
+
+/**
+ * The `get` and `find` that domain code reads through, remembering each answer for the length of
+ * one transaction. `prefetch` turns many later `get`s into one query.
+ */
+export const createReader = (tx) => {
+  const tables = new Map();
+  const queries = new Map();
+  const known = (table) => entryOf(tables, table, () => new Map());
+
+  const query = async (table, where, options) => {
+    const rows = await tx.find(table, where, options);
+    for (const row of rows) known(table).set(row.id, row);
+    return rows;
+  };
+
+  const prefetch = async (table, ids) => {
+    const missing = unique(ids).filter((id) => id && !known(table).has(id));
+    if (!missing.length) return;
+    await query(table, { id: missing });
+    for (const id of missing) entryOf(known(table), id, () => null);
+  };
+
+  return {
+    prefetch,
+    get: async (table, id) => {
+      if (!known(table).has(id)) await prefetch(table, [id]);
+      return known(table).get(id) ?? null;
+    },
+    find: (...request) => entryOf(queries, JSON.stringify(request), () => query(...request)),
+  };
+};
+
+/** Runs `work(db)` on one consistent snapshot. */
+export const readSnapshot = (store, work) => store.read((tx) => work(createReader(tx)));

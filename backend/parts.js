@@ -1,0 +1,23 @@
+import { EventEmitter } from "node:events";
+import { createPictures } from "./adapters/pictures.js";
+import { createWorker } from "./background/worker.js";
+
+/**
+ * Everything that the server works with. An entry point hands in the `store`, `mailer`, `media`,
+ * `logger` and `publicUrl`, and may replace any of the rest, which start only when first used.
+ */
+export const assembleParts = (given) => {
+  const parts = {
+    clock: { now: () => new Date().toISOString() },
+    signals: new EventEmitter(),
+    pictures: createPictures(),
+    ...given,
+  };
+  parts.worker = createWorker(parts);
+  return parts;
+};
+
+export const closeParts = async (parts) => {
+  await parts.worker.stop();
+  await Promise.all(Object.values(parts).map((part) => part?.close?.()));
+};

@@ -1,0 +1,13 @@
+import express from "express";
+import { command, list, show } from "../controllers/recordController.js";
+
+/** The REST routes of one table. `add`, `edit` and `remove` name the commands that it has. */
+export const resource = (path, table, { add, edit, remove } = {}) => {
+  const router = express.Router();
+  router.get(path, list(table));
+  router.get(`${path}/:id`, show(table));
+  if (add) router.post(path, command(add, 201));
+  if (edit) router.patch(`${path}/:id`, command(edit));
+  if (remove) router.delete(`${path}/:id`, command(remove));
+  return router;
+};

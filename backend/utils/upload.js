@@ -1,0 +1,17 @@
+import { invalid } from "@tendbook/domain/errors/refusal.js";
+import multer from "multer";
+
+/** Middleware that reads the multipart field `file` into `req.file`, up to `maxBytes`. */
+export const upload = (maxBytes) => {
+  const receive = multer({
+    defParamCharset: "utf8",
+    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 100_000 },
+  }).single("file");
+  const tooLarge = `file_too_large:${Math.round(maxBytes / 1024 ** 2)}`;
+
+  return (req, res, next) =>
+    receive(req, res, (error) => {
+      if (error?.code === "LIMIT_FILE_SIZE") return next(invalid(tooLarge));
+      next(error || !req.file ? invalid("file_missing") : undefined);
+    });
+};

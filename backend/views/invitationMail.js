@@ -1,0 +1,35 @@
+import { createWording } from "@tendbook/domain/documents/wording.js";
+import { mailLayout } from "./mailLayout.js";
+
+const wording = createWording({
+  en: {
+    subject: "{{invitedByName}} invited you to {{scopeName}} on Tendbook",
+    owner: "As a co-owner you can see and change its equipment, documents and maintenance.",
+    tenant:
+      "As a tenant you can see what your landlord shares, and keep private records of your own.",
+    admin: "As an admin you can manage its team, customers and jobs.",
+    technician: "As a technician you can see its customers and work its jobs.",
+    how: "Sign in with {{inviteEmail}} to accept or decline.",
+    open: "Open Tendbook",
+  },
+  ar: {
+    subject: "دعاك {{invitedByName}} إلى {{scopeName}} في Tendbook",
+    owner: "بصفتك مالكًا مشاركًا يمكنك الاطلاع على المعدات والمستندات والصيانة وتعديلها.",
+    tenant: "بصفتك مستأجرًا يمكنك الاطلاع على ما يشاركه المؤجر والاحتفاظ بسجلاتك الخاصة.",
+    admin: "بصفتك مديرًا يمكنك إدارة الفريق والعملاء والأعمال.",
+    technician: "بصفتك فنيًا يمكنك الاطلاع على العملاء وتنفيذ الأعمال.",
+    how: "سجّل الدخول بالعنوان {{inviteEmail}} للقبول أو الرفض.",
+    open: "افتح Tendbook",
+  },
+});
+
+export const invitationMail = ({ membership, language, url }) => {
+  const t = wording(language);
+  const { invitedByName, scopeName, inviteEmail, role } = membership;
+  return mailLayout({
+    language,
+    subject: t("subject", { invitedByName, scopeName }),
+    paragraphs: [t(role), t("how", { inviteEmail })],
+    action: { label: t("open"), url },
+  });
+};
