@@ -1,0 +1,27 @@
+import { storeFile } from "@tendbook/backend/services/files.js";
+import { perform } from "@tendbook/backend/services/operations.js";
+import { closeSession, openSession, viewerOfToken } from "@tendbook/backend/services/sessions.js";
+import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
+
+/** A new account that makes its records through the real commands. */
+export const createActor = async (parts, { email, displayName }) => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const { token, user } = await openSession(parts, { email, timeZone });
+  const viewer = await viewerOfToken(parts, token);
+  await closeSession(parts, user, token);
+
+  const run = (name, input) => perform(parts, viewer, name, input);
+  await run("editProfile", { displayName });
+  return {
+    user,
+    run,
+    /** The date so many days from today. */
+    day: (offset) => plusDays(dateIn(parts.clock.now(), timeZone), offset),
+    upload: async (name, bytes) => (await storeFile(parts, user, { name, bytes })).id,
+    /** Invites another actor, who accepts. */
+    admit: async (other, invitation) => {
+      const { id } = await run("invite", { ...invitation, inviteEmail: other.user.email });
+      return other.run("acceptInvitation", { id });
+    },
+  };
+};

@@ -1,0 +1,46 @@
+import { fileURLToPath } from "node:url";
+import { createMediaFolder } from "@tendbook/backend/adapters/mediaFolder.js";
+import { createApp } from "@tendbook/backend/app.js";
+import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
+import { assembleParts, closeParts } from "@tendbook/backend/parts.js";
+import { listen } from "@tendbook/backend/utils/listen.js";
+import express from "express";
+import pino from "pino";
+import { ensureDatabase } from "./database.js";
+import { seedDemo } from "./demo/index.js";
+import { createMailbox } from "./standIns/mailbox.js";
+import { createMemoryStore } from "./standIns/memoryStore.js";
+import { createTemporaryMedia } from "./standIns/temporaryMedia.js";
+
+const lasting = async (logger) => ({
+  store: await openPostgresStore((await ensureDatabase("tendbook_dev")).url, logger),
+  media: createMediaFolder(fileURLToPath(new URL(".data/media", import.meta.url))),
+});
+
+const fleeting = async () => ({ store: createMemoryStore(), media: await createTemporaryMedia() });
+
+/** The real app, handed the dev mailbox and filled with the test logins' records. */
+export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
+  const logger = pino({ level: "warn" });
+  const mailbox = createMailbox();
+  const { port: appPort } = new URL(appUrl);
+  const parts = assembleParts({
+    ...(await (memory ? fleeting() : lasting(logger))),
+    logger,
+    mailer: mailbox.mailer,
+    publicUrl: apiUrl,
+    appOrigins: [appUrl, `http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
+    chromiumPath: process.env.CHROMIUM_PATH,
+  });
+  await seedDemo(parts);
+
+  // Mails link to the app at the API's address, as in production; here Expo serves it.
+  const toExpo = (req, res) => res.redirect(appUrl + req.originalUrl);
+  const app = express()
+    .use(mailbox.routes)
+    .get(["/", "/app{/*screen}"], toExpo)
+    .use(createApp(parts));
+  const server = await listen(app, { port: new URL(apiUrl).port, host });
+  parts.worker.start();
+  return { close: () => server.close().then(() => closeParts(parts)) };
+};

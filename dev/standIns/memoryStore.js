@@ -1,0 +1,32 @@
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { inTurn } from "@tendbook/domain/rules/turns.js";
+import { createDraft } from "@tendbook/domain/store/draft.js";
+import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+
+const copy = (value) => JSON.parse(JSON.stringify(value));
+
+const arrange = (rows, { order, limit } = {}) => {
+  const sorted = order ? sortedBy(rows, (row) => row[order.replace(/^-/, "")]) : rows;
+  return (order?.startsWith("-") ? sorted.reverse() : sorted).slice(0, limit);
+};
+
+/** The store, in memory. Transactions run one at a time, which satisfies any lock. */
+export const createMemoryStore = () => {
+  const rows = createRowSet();
+  const takeTurn = inTurn();
+
+  const transact = (work) =>
+    takeTurn(async () => {
+      const draft = createDraft(rows);
+      const result = await work({
+        find: async (table, where = {}, page) =>
+          copy(arrange(await draft.find(table, where), page)),
+        put: async (table, list) => list.forEach((row) => draft.put(table, copy(row))),
+        remove: async (table, ids) => ids.forEach((id) => draft.remove(table, id)),
+      });
+      for (const { table, id, after } of await draft.changes()) rows.set(table, id, after);
+      return result;
+    });
+
+  return { read: transact, write: (lockKeys, work) => transact(work) };
+};

@@ -1,0 +1,208 @@
+import { DAY } from "@tendbook/domain/rules/dates.js";
+import { createDisk, openDevice } from "./support/device.js";
+import { pickedPhoto } from "./support/files.js";
+import { newHousehold } from "./support/household.js";
+import { useServer } from "./support/server.js";
+
+const server = useServer();
+
+const syncedDevice = async (account, options) => {
+  const device = await openDevice(server, account, options);
+  await device.sync();
+  return device;
+};
+
+const logWithPhoto = async (device, item, photo) => {
+  const input = {
+    itemId: item.id,
+    date: "2027-01-07",
+    summary: "New filter",
+    photoKeys: [photo.key],
+  };
+  return device.run("logService", input, { files: [photo] });
+};
+
+const storedText = ({ disk }) => [...disk.texts.values()].join("");
+
+test("offline work survives a restart and lost replies, and arrives once", async () => {
+  const { owner, item } = await newHousehold(server);
+  const first = await syncedDevice(owner);
+  const photo = await pickedPhoto();
+  const entry = await logWithPhoto(first, item, photo);
+
+  const phone = await openDevice(server, owner, { disk: first.disk, online: false });
+  await phone.sync();
+  expect(phone.status.get().connection).toBe("offline");
+  expect(phone.view.get("items", item.id).name).toBe("Furnace");
+  expect(phone.view.get("serviceRecords", entry.id).photoKeys).toEqual([photo.key]);
+
+  Object.assign(phone.link, { online: true, losesReplies: true });
+  await phone.sync();
+  await phone.sync();
+  phone.link.losesReplies = false;
+  await phone.sync();
+
+  expect(phone.unsent()).toEqual([]);
+  expect(await owner.list("/service-records")).toMatchObject([
+    { id: entry.id, photoKeys: [photo.key] },
+  ]);
+  expect(await server.rows("media", { uploaderId: owner.user.id })).toHaveLength(1);
+});
+
+test("a sync with nothing new is one request", async () => {
+  const phone = await syncedDevice((await newHousehold(server)).owner);
+  phone.link.requests = 0;
+  await phone.sync();
+  expect(phone.link.requests).toBe(1);
+});
+
+test("edits merge by field, and the later one wins though its clock is a year behind", async () => {
+  const { owner, item } = await newHousehold(server);
+  let elapsed = 0;
+  const fast = await syncedDevice(owner, { now: () => Date.now() + elapsed + 365 * DAY });
+  const slow = await syncedDevice(owner, { now: () => Date.now() + elapsed - 365 * DAY });
+  const seen = { name: "Furnace", room: null, brand: null };
+
+  await fast.run("editItem", { id: item.id, name: "Earlier", room: "Attic" }, { seen });
+  elapsed += DAY;
+  server.parts.clock.advance(DAY);
+  await slow.run("editItem", { id: item.id, name: "Later", brand: "Trane" }, { seen });
+  await slow.sync();
+  await fast.sync();
+
+  expect(fast.view.get("items", item.id)).toMatchObject({
+    name: "Later",
+    room: "Attic",
+    brand: "Trane",
+  });
+});
+
+test("a refused change is parked with its dependants, the rest go on, and Retry resumes", async () => {
+  const { owner, home, addCoOwner } = await newHousehold(server);
+  const partner = await addCoOwner();
+  const phone = await syncedDevice(partner);
+  const dryer = await phone.run("addItem", { propertyId: home.id, name: "Dryer" });
+  await logWithPhoto(phone, dryer, await pickedPhoto());
+  await phone.run("addProperty", { name: "Cabin" });
+  await owner.delete(`/memberships/${partner.membership.id}`);
+  await phone.sync();
+
+  expect(phone.unsent().map(({ failure }) => failure)).toEqual(["membership_lost", "not_found"]);
+  expect(phone.view.find("properties")).toMatchObject([{ name: "Cabin" }]);
+  expect(storedText(phone)).not.toContain("Furnace");
+  expect(phone.disk.blobs.size).toBe(1);
+
+  await owner.admit(partner, { scopeType: "property", scopeId: home.id, role: "owner" });
+  await phone.retry(phone.unsent()[0]);
+  expect(phone.unsent()).toEqual([]);
+  expect(await owner.list(`/service-records?itemId=${dryer.id}`)).toHaveLength(1);
+});
+
+test("sign-out clears records, and unsent work waits for its author alone", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  await logWithPhoto(phone, item, await pickedPhoto());
+  await phone.forget();
+  expect(storedText(phone)).not.toContain("Furnace");
+
+  const other = await syncedDevice(await server.signIn(), { disk: phone.disk });
+  expect(other.unsent()).toEqual([]);
+  expect(other.view.find("serviceRecords")).toEqual([]);
+
+  const back = await syncedDevice(await server.signIn({ email: owner.user.email }), {
+    disk: phone.disk,
+  });
+  expect(back.unsent()).toEqual([]);
+  expect(await owner.list("/service-records")).toHaveLength(1);
+});
+
+test("an ended session pauses the outbox without parking anything", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  await owner.post("/auth/sign-out");
+  await logWithPhoto(phone, item, await pickedPhoto());
+  await phone.sync();
+  expect(phone.status.get().connection).toBe("signedOut");
+  expect(phone.unsent().map(({ failure }) => failure)).toEqual([undefined]);
+});
+
+test("a file that the server has swept is uploaded again", async () => {
+  const { owner, home, item, addCoOwner } = await newHousehold(server);
+  const partner = await addCoOwner();
+  const phone = await syncedDevice(partner);
+  const photo = await pickedPhoto();
+  await logWithPhoto(phone, item, photo);
+  await owner.delete(`/memberships/${partner.membership.id}`);
+  await phone.sync();
+
+  server.parts.clock.advance(3 * DAY);
+  await server.parts.worker.runChores();
+  expect(await server.rows("media", { id: photo.key })).toEqual([]);
+  await owner.admit(partner, { scopeType: "property", scopeId: home.id, role: "owner" });
+  await phone.retry(phone.unsent()[0]);
+
+  expect(phone.unsent()).toEqual([]);
+  expect((await owner.get(`/media/${photo.key}`)).status).toBe(200);
+});
+
+test("a file that the server refuses parks its change with the cause", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  await logWithPhoto(phone, item, { ...(await pickedPhoto()), content: { bytes: "<html>" } });
+  await phone.run("editItem", { id: item.id, room: "Attic" });
+  await phone.sync();
+  expect(phone.unsent()).toMatchObject([
+    { failure: "file_type", subject: { label: "New filter" } },
+  ]);
+  expect((await owner.read(`/items/${item.id}`)).room).toBe("Attic");
+});
+
+test("on a full disk the cache gives way to the outbox", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  phone.disk.room = storedText(phone).length;
+  await phone.run("editItem", { id: item.id, room: "Attic" });
+
+  phone.disk.room = 0;
+  await expect(phone.run("editItem", { id: item.id, room: "Lost" })).rejects.toMatchObject({
+    code: "device_full",
+  });
+  expect(phone.view.get("items", item.id).room).toBe("Attic");
+
+  phone.disk.room = Infinity;
+  const restarted = await syncedDevice(owner, { disk: phone.disk });
+  expect(restarted.view.get("items", item.id)).toMatchObject({ name: "Furnace", room: "Attic" });
+});
+
+test("two tabs on one disk lose nothing", async () => {
+  const { owner, home } = await newHousehold(server);
+  const disk = createDisk();
+  const tabs = [await syncedDevice(owner, { disk }), await syncedDevice(owner, { disk })];
+  await tabs[0].run("addItem", { propertyId: home.id, name: "Sent" });
+  await tabs[0].sync();
+  await tabs[0].run("addItem", { propertyId: home.id, name: "Left" });
+  await tabs[1].run("addItem", { propertyId: home.id, name: "Right" });
+
+  const reopened = await openDevice(server, owner, { disk, online: false });
+  expect(
+    reopened.view
+      .find("items")
+      .map(({ name }) => name)
+      .sort(),
+  ).toEqual(["Furnace", "Left", "Right", "Sent"]);
+});
+
+test("a long outbox goes in batches, and a long feed comes in pages", async () => {
+  const { owner, home } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  const add = (_, index) => ({
+    name: "addItem",
+    input: { propertyId: home.id, name: `Item ${index}` },
+  });
+  await phone.runAll(Array.from({ length: 5200 }, add));
+  await phone.sync();
+
+  const tablet = await syncedDevice(owner);
+  expect(tablet.link.requests).toBe(2);
+  expect(tablet.view.find("items")).toHaveLength(5201);
+});

@@ -1,0 +1,63 @@
+import { createApp } from "@tendbook/backend/app.js";
+import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
+import { assembleParts, closeParts } from "@tendbook/backend/parts.js";
+import { listen } from "@tendbook/backend/utils/listen.js";
+import { newId } from "@tendbook/domain/rules/ids.js";
+import pino from "pino";
+import supertest from "supertest";
+import { ensureDatabase } from "../../dev/database.js";
+import { createMemoryStore } from "../../dev/standIns/memoryStore.js";
+import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
+import { signIn } from "./account.js";
+import { createTestClock } from "./clock.js";
+import { createFakeMailer } from "./fakeMailer.js";
+
+export const STORES = ["postgres", "memory"];
+
+export const createThrowawayDatabase = () => ensureDatabase(`tendbook_test_${newId().slice(0, 8)}`);
+
+/** The real server on a loopback port, with a throwaway database. `given` replaces any part. */
+export const startServer = async (storeKind = "postgres", given = {}) => {
+  const logger = pino({ level: process.env.TEST_LOG_LEVEL ?? "silent" });
+  const database = storeKind === "postgres" ? await createThrowawayDatabase() : null;
+  const parts = assembleParts({
+    logger,
+    store: database ? await openPostgresStore(database.url, logger) : createMemoryStore(),
+    media: await createTemporaryMedia(),
+    mailer: createFakeMailer(),
+    clock: createTestClock(),
+    chromiumPath: process.env.CHROMIUM_PATH,
+    ...given,
+  });
+  const app = createApp(parts);
+  const http = await listen(app, { port: 0, host: "127.0.0.1" });
+  const url = `http://127.0.0.1:${http.port}`;
+  parts.publicUrl = url;
+
+  return {
+    url,
+    app,
+    parts,
+    database,
+    anonymous: supertest(url),
+    signIn: (who) => signIn(url, parts.mailer.codeFor, who),
+    rows: (table, where) => parts.store.read((tx) => tx.find(table, where)),
+    close: async () => {
+      await http.close();
+      await closeParts(parts);
+      await database?.drop();
+    },
+  };
+};
+
+/** One server for a Jest file or `describe`. Tests keep apart by signing in as new users. */
+export const useServer = (...options) => {
+  const server = {};
+  beforeAll(async () => void Object.assign(server, await startServer(...options)));
+  afterEach(() => {
+    server.parts.clock.reset();
+    server.parts.mailer.refusal = null;
+  });
+  afterAll(() => server.close?.());
+  return server;
+};
