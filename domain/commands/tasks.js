@@ -3,7 +3,7 @@ import { loadManaged } from "../access/rights.js";
 import { invalidField } from "../errors/refusal.js";
 import { date, id } from "../records/fields.js";
 import { task } from "../records/household.js";
-import { dueAfterSkip, firstDueFrom } from "../rules/dueDates.js";
+import { DEFAULT_LEAD_DAYS, dueAfterSkip, firstDueFrom } from "../rules/dueDates.js";
 import { changing, creating, purging } from "./define.js";
 import { insert, merged } from "./rows.js";
 import { moveTo, putScheduled } from "./schedule.js";
@@ -22,7 +22,7 @@ export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx
   const { scope } = await loadManaged(ctx, "items", input.itemId);
   checkInterval(input);
   const due = input.nextDueDate ?? firstDueFrom(input, ctx.today);
-  const row = { leadDays: 7, active: true, ...withOneInterval(input), scope };
+  const row = { leadDays: DEFAULT_LEAD_DAYS, active: true, ...withOneInterval(input), scope };
   return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
 });
 

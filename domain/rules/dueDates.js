@@ -6,6 +6,7 @@ import { unique } from "./lists.js";
 // entries that existed on that day and so cannot undo it.
 
 const SOON_DAYS = 30;
+export const DEFAULT_LEAD_DAYS = 7;
 
 /** The first date of a calendar task after `date`. Counting from the first keeps the 31st. */
 const occurrenceAfter = ({ firstDueDate, intervalMonths }, date) => {

@@ -11,7 +11,7 @@ import { createStatus } from "./status.js";
 import { createSyncRound } from "./syncRound.js";
 
 const toEntry = ({ name, input, seen, waitsFor, files = [] }, editedAt) => {
-  const described = files.map(({ content, ...file }) => file);
+  const described = files.map(({ content, uri, ...file }) => file);
   return { id: newId(), name, input, seen, waitsFor, editedAt, files: described };
 };
 
@@ -116,7 +116,7 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
     close,
     fetchFile: files.fetch,
     open: () => change(() => Promise.all([cache.load(), loadUnsent()])),
-    tidy: () => change(() => outbox.forgetOldSent().then(files.dropUnused), { quietly: true }),
+    tidy: () => storage.exclusive(() => outbox.forgetOldSent().then(files.dropUnused)),
 
     /**
      * Runs a command, and resolves to its row once the change is safe on this device.

@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import { PDF } from "@tendbook/domain/rules/files.js";
+import { useTranslation } from "react-i18next";
+import { useRow } from "../../context/RecordsContext";
+import { dotted, useFormat } from "../../hooks/useFormat";
+import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
+import { Row, SyncMark, Thumbnail } from "../Common";
+
+export default function DocumentRow({ row: document, alone, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const item = useRow("items", document.itemId);
+  return (
+    <Row
+      icon={DOCUMENT_ICONS[document.type]}
+      leading={document.mime === PDF ? undefined : <Thumbnail mediaKey={document.mediaKey} />}
+      title={document.name}
+      subtitle={dotted(
+        !alone && item?.name,
+        t(`document.types.${document.type}`),
+        format.size(document.sizeBytes),
+      )}
+      onPress={() => navigation.navigate("Document", { id: document.id })}
+      {...props}
+    >
+      <SyncMark id={document.id} />
+    </Row>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRow } from "../../context/RecordsContext";
+import { dotted, useFormat } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { Row, SyncMark, Text, Thumbnail } from "../Common";
+
+export const ENTRY_LOOKS = {
+  maintenance: { icon: "check-circle-outline", tone: "success" },
+  repair: { icon: "wrench-outline", tone: "accent" },
+};
+
+/** A service record. Under its own item (`alone`) it does not name the item again. */
+export default function EntryRow({ row: entry, alone, ...props }) {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const item = useRow("items", entry.itemId);
+  const where = dotted(item?.name, usePlaceName(item));
+  const photo = entry.photoKeys?.[0];
+  return (
+    <Row
+      {...ENTRY_LOOKS[entry.kind]}
+      leading={photo && <Thumbnail mediaKey={photo} />}
+      title={entry.summary}
+      subtitle={!alone && where}
+      onPress={() => navigation.navigate("Entry", { id: entry.id })}
+      {...props}
+    >
+      <Text variant="small" tone="muted" lines={2}>
+        {dotted(
+          format.date(entry.date),
+          entry.provider,
+          entry.cost && format.money(entry.cost, entry.currency),
+        )}
+      </Text>
+      <SyncMark id={entry.id} />
+    </Row>
+  );
+}

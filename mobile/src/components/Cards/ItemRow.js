@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+import { useCanManage } from "../../hooks/useCanManage";
+import { dotted } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { iconOfItem } from "../../styles/equipmentIcons";
+import { CopyButton, Pill, Row, SyncMark, Text } from "../Common";
+
+/** An item with its model number in view, and a tap away from the clipboard. */
+export default function ItemRow({ row: item, ...props }) {
+  const { t } = useTranslation();
+  const subtitle =
+    dotted(item.brand, usePlaceName(item), item.room) || t(`categories.${item.category}`);
+  const own = useCanManage(item);
+  return (
+    <Row
+      icon={iconOfItem(item)}
+      title={item.name}
+      subtitle={subtitle}
+      trailing={item.model ? <CopyButton text={item.model} /> : undefined}
+      {...props}
+    >
+      {item.model && (
+        <Text variant="label" tone="onTint" ltr>
+          {item.model}
+        </Text>
+      )}
+      {!own && <Pill icon="lock-outline" tone="accent" label={t("item.landlords")} />}
+      {item.retiredDate && <Pill icon="archive-outline" tone="neutral" label={t("item.retired")} />}
+      <SyncMark id={item.id} />
+    </Row>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useRow } from "../../context/RecordsContext";
+import { useCanManage } from "../../hooks/useCanManage";
+import { dotted } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { iconOfItem } from "../../styles/equipmentIcons";
+import { IconButton, Row, SyncMark } from "../Common";
+import DuePill from "./DuePill";
+
+/** As in "every 90 days". */
+export const describeRepeat = (t, { intervalMonths, intervalDays }) =>
+  intervalMonths
+    ? t("task.everyMonths", { count: intervalMonths })
+    : t("task.everyDays", { count: intervalDays });
+
+export default function TaskRow({ row: task, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const item = useRow("items", task.itemId);
+  const subtitle = dotted(item?.name, usePlaceName(item));
+  const markDone = useCanManage(task) && (
+    <IconButton
+      tinted
+      icon="check"
+      label={t("task.markThisDone", { title: task.title })}
+      onPress={() => navigation.navigate("LogEntry", { taskId: task.id })}
+    />
+  );
+  return (
+    <Row
+      icon={item && iconOfItem(item)}
+      title={task.title}
+      subtitle={subtitle}
+      trailing={markDone}
+      onPress={() => navigation.navigate("Task", { id: task.id })}
+      {...props}
+    >
+      <DuePill task={task} />
+      <SyncMark id={task.id} />
+    </Row>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { useTranslation } from "react-i18next";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { IconButton, Pill, Row, SyncMark } from "../Common";
+
+export const WARRANTY_LOOKS = {
+  active: { icon: "shield-check-outline", tone: "success" },
+  expiring: { icon: "shield-alert-outline", tone: "warning" },
+  expired: { icon: "shield-off-outline", tone: "danger" },
+};
+
+export default function WarrantyRow({ row: warranty, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const status = warrantyStatus(warranty, useToday());
+  const end = warranty.lifetime ? t("warranty.lifetime") : format.date(warranty.endDate);
+  const openDocument = () => navigation.navigate("Document", { id: warranty.documentId });
+  return (
+    <Row
+      title={warranty.provider ?? t("warranty.one")}
+      subtitle={`${format.date(warranty.startDate)} – ${end}`}
+      trailing={
+        warranty.documentId ? (
+          <IconButton
+            icon="paperclip"
+            tone="link"
+            label={t("warranty.openDocument")}
+            onPress={openDocument}
+          />
+        ) : undefined
+      }
+      onPress={() => navigation.navigate("WarrantyEditor", { id: warranty.id })}
+      {...props}
+    >
+      <Pill {...WARRANTY_LOOKS[status]} label={t(`warranty.status.${status}`)} />
+      <SyncMark id={warranty.id} />
+    </Row>
+  );
+}

@@ -1,0 +1,10 @@
+export { default as DocumentRow } from "./DocumentRow";
+export { default as DuePill } from "./DuePill";
+export { default as EntryRow } from "./EntryRow";
+export { default as ItemRow } from "./ItemRow";
+export { default as RowCard } from "./RowCard";
+export { default as TaskRow } from "./TaskRow";
+export { default as WarrantyRow } from "./WarrantyRow";
+export { ENTRY_LOOKS } from "./EntryRow";
+export { describeRepeat } from "./TaskRow";
+export { WARRANTY_LOOKS } from "./WarrantyRow";

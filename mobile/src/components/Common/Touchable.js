@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet } from "react-native";
+import { useAction } from "../../hooks/useAction";
+
+/**
+ * Anything that can be tapped. `onPress` may be async: a double tap runs it once, a failure is
+ * shown, and `children` may be a function of whether it is still running.
+ */
+export default function Touchable({ onPress, style, disabled, children, ...props }) {
+  const { run, busy } = useAction(onPress);
+  const look = ({ pressed, hovered }) => [
+    style,
+    hovered && styles.hovered,
+    pressed && styles.pressed,
+    disabled && styles.disabled,
+  ];
+  return (
+    <Pressable role="button" onPress={() => run()} disabled={disabled} style={look} {...props}>
+      {typeof children === "function" ? children(busy) : children}
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  hovered: { boxShadow: "inset 0 0 0 999px rgba(124, 58, 237, 0.05)" },
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,13 @@
+import DateInput from "../../device/DateInput";
+import Field from "./Field";
+import { useField } from "./useField";
+import { useInputStyle } from "./useInputStyle";
+
+export default function DateField({ name, label, hint, onChange }) {
+  const { value, error, change } = useField(name, onChange);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <DateInput label={label} value={value} onChange={change} style={useInputStyle(error)} />
+    </Field>
+  );
+}

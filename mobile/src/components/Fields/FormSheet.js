@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import Button from "../Common/Button";
+import Sheet from "../Common/Sheet";
+import Form from "./Form";
+import FormError from "./FormError";
+
+/** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
+export default function FormSheet({ form, title, saveLabel, onSave, onClose, children }) {
+  const { t } = useTranslation();
+  const save = () =>
+    form.attempt(async (...typed) => {
+      await onSave(...typed);
+      onClose();
+    });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Form form={form} onSubmit={save}>
+        {children}
+        <FormError />
+        <Button label={saveLabel ?? t("common.save")} onPress={save} />
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import PhotoButtons from "../Common/PhotoButtons";
+import Photos from "../Common/Photos";
+import Field from "./Field";
+import { useField } from "./useField";
+
+/** Edits two of the form's fields: the stored `photoKeys`, and `newPhotos` from a picker. */
+export default function PhotosField() {
+  const { t } = useTranslation();
+  const stored = useField("photoKeys");
+  const added = useField("newPhotos");
+  const remove = (unwanted) => {
+    stored.change(stored.value.filter((key) => key !== unwanted));
+    added.change(added.value.filter(({ key }) => key !== unwanted));
+  };
+  return (
+    <Field label={t("photos.title")} error={stored.error}>
+      <Photos keys={stored.value} unsaved={added.value} onRemove={remove} />
+      <PhotoButtons onPick={(files) => added.change([...added.value, ...files])} />
+    </Field>
+  );
+}

@@ -1,0 +1,15 @@
+export { default as ChoiceField } from "./ChoiceField";
+export { default as CurrencyField } from "./CurrencyField";
+export { default as DateField } from "./DateField";
+export { default as Field } from "./Field";
+export { default as FieldPair } from "./FieldPair";
+export { default as Form } from "./Form";
+export { default as FormError } from "./FormError";
+export { default as FormSheet } from "./FormSheet";
+export { default as PhotosField } from "./PhotosField";
+export { default as SelectField } from "./SelectField";
+export { default as SwitchField } from "./SwitchField";
+export { default as TextField } from "./TextField";
+export { localCurrency } from "./CurrencyField";
+export { useField } from "./useField";
+export { useRecordForm } from "./useRecordForm";

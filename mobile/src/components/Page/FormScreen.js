@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { useFeedback } from "../../hooks/useFeedback";
+import Button from "../Common/Button";
+import Inline from "../Common/Inline";
+import Form from "../Fields/Form";
+import FormError from "../Fields/FormError";
+import Screen from "./Screen";
+
+/**
+ * A form as a screen. `onSave(values, edit)` is run by `form.attempt`; when it succeeds the screen
+ * closes, or `onSaved(result)` navigates instead. `onDelete` resolves to true to close it too.
+ * Leaving with unsaved typing asks first.
+ */
+export default function FormScreen({
+  form,
+  onSave,
+  onSaved,
+  onDelete,
+  saveLabel,
+  extraButton,
+  children,
+  ...frame
+}) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm } = useFeedback();
+  const finished = useRef(false);
+
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    const question = {
+      title: t("form.discardTitle"),
+      action: t("form.discard"),
+      cancel: t("form.keepEditing"),
+      danger: true,
+    };
+    if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
+  });
+
+  const finish = (leave = navigation.goBack, result) => {
+    finished.current = true;
+    leave(result);
+  };
+  const save = () =>
+    !finished.current && form.attempt(async (...typed) => finish(onSaved, await onSave(...typed)));
+  const remove = onDelete && {
+    icon: "trash-can-outline",
+    label: t("common.delete"),
+    onPress: async () => (await onDelete()) && finish(),
+  };
+
+  const footer = (
+    <>
+      <FormError />
+      <Inline>
+        {extraButton ? <Button grow kind="tonal" {...extraButton} /> : null}
+        <Button grow label={saveLabel ?? t("common.save")} onPress={save} />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Form form={form} onSubmit={save}>
+      <Screen actions={[remove]} footer={footer} {...frame}>
+        {children}
+      </Screen>
+    </Form>
+  );
+}

@@ -1,0 +1,57 @@
+import { createContext, useContext } from "react";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useLook } from "../../context/LookContext";
+import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
+import Button from "../Common/Button";
+import { ScreenHeader } from "./Header";
+
+/** Where a screen stands: on its own ("stack"), under the tabs' header ("tab"), or in a "pane". */
+export const PlaceContext = createContext("stack");
+
+/**
+ * What every screen has around its content. `actions` are the header's IconButtons, `fab` is the
+ * floating Button's props, and `footer` stays above the keyboard.
+ */
+export default function Frame({ title, actions, fab, footer, children }) {
+  const { colors } = useLook();
+  const place = useContext(PlaceContext);
+  const edges = place === "stack" ? ["top", "bottom"] : [];
+
+  return (
+    <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: colors.page }]}>
+      <KeyboardAvoidingView behavior="padding" enabled={place === "stack"} style={styles.fill}>
+        {place !== "tab" && (
+          <ScreenHeader title={title} actions={actions} inPane={place === "pane"} />
+        )}
+        <View style={styles.fill}>
+          {children}
+          {fab ? <Button icon="plus" {...fab} style={styles.fab} /> : null}
+        </View>
+        {footer ? (
+          <View style={[styles.footer, { borderColor: colors.edge, backgroundColor: colors.card }]}>
+            <View style={styles.footerColumn}>{footer}</View>
+          </View>
+        ) : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  fab: {
+    position: "absolute",
+    bottom: GUTTER,
+    end: GUTTER,
+    boxShadow: "0 8px 20px rgba(91, 33, 182, 0.35)",
+  },
+  footer: { alignItems: "center", borderTopWidth: 1 },
+  footerColumn: {
+    gap: 8,
+    width: "100%",
+    maxWidth: PAGE_WIDTH,
+    paddingHorizontal: GUTTER,
+    paddingVertical: 10,
+  },
+});

@@ -1,0 +1,112 @@
+import { FlashList } from "@shopify/flash-list";
+import { useMemo, useState } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { useLook } from "../../context/LookContext";
+import { GUTTER, PAGE_WIDTH, RADIUS } from "../../styles/theme";
+import Text from "../Common/Text";
+import Frame from "./Frame";
+import TabTitle from "./TabTitle";
+
+const isRow = (entry) => Boolean(entry) && !entry.heading;
+const keyOf = (entry) => entry.id ?? entry.heading;
+const typeOf = (entry) => (entry.heading ? "heading" : "row");
+
+const STAY_AT_TOP = { disabled: true };
+
+// The list lays out every row that it is given, so it gets more only as the user nears the end.
+const ROWS_AT_A_TIME = 200;
+
+/** Draws its share of the card that a run of rows stands in. */
+function Cell({ first, last, children }) {
+  const { colors } = useLook();
+  const look = { backgroundColor: colors.card, borderColor: colors.edge };
+  return (
+    <View style={[styles.cell, look, first && styles.first, last && styles.last]}>{children}</View>
+  );
+}
+
+/**
+ * A page that is one long, virtualised list. `rows` have ids; a `{ heading, tone }` among them
+ * starts a group. `header` scrolls with them, and `empty` stands in when there are none.
+ */
+export default function ListScreen({
+  rows,
+  renderRow,
+  header,
+  empty,
+  after,
+  onEndReached,
+  ...frame
+}) {
+  const [limit, setLimit] = useState(ROWS_AT_A_TIME);
+  const data = useMemo(() => rows.slice(0, limit), [rows, limit]);
+  const showMore = () =>
+    limit < rows.length ? setLimit(limit + ROWS_AT_A_TIME) : onEndReached?.();
+
+  const renderItem = ({ item, index }) => (
+    <View style={styles.column}>
+      {item.heading ? (
+        <Text
+          variant="heading"
+          tone={item.tone}
+          style={[styles.heading, index > 0 && styles.later]}
+        >
+          {item.heading}
+        </Text>
+      ) : (
+        <Cell first={!isRow(rows[index - 1])} last={!isRow(rows[index + 1])}>
+          {renderRow(item)}
+        </Cell>
+      )}
+    </View>
+  );
+
+  return (
+    <Frame {...frame}>
+      <FlashList
+        data={data}
+        renderItem={renderItem}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        onEndReached={showMore}
+        onEndReachedThreshold={2}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        ListHeaderComponent={
+          <View style={[styles.column, styles.header]}>
+            <TabTitle {...frame} />
+            {header}
+          </View>
+        }
+        ListFooterComponent={
+          <View style={[styles.column, styles.footer]}>
+            {rows.length === 0 && empty}
+            {after}
+          </View>
+        }
+      />
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: "center", width: "100%", maxWidth: PAGE_WIDTH, paddingHorizontal: GUTTER },
+  header: { gap: 12, paddingTop: GUTTER, paddingBottom: 12 },
+  footer: { gap: 16, paddingTop: 12, paddingBottom: 88 },
+  heading: { paddingStart: 4, paddingBottom: 8 },
+  later: { paddingTop: 20 },
+  cell: { paddingHorizontal: 6, borderLeftWidth: 1, borderRightWidth: 1 },
+  first: {
+    paddingTop: 6,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    paddingBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+});

@@ -1,0 +1,43 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useLook } from "../../context/LookContext";
+import { useLayout } from "../../hooks/useLayout";
+import EmptyState from "../Common/EmptyState";
+import { PlaceContext } from "./Frame";
+
+/** Opens a row beside its list on a wide screen, and as the screen `screenName` otherwise. */
+export const useOpenRow = (screenName) => {
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const { split } = useLayout();
+  return {
+    openId: split ? params?.open : undefined,
+    open: (id, name = screenName) =>
+      split ? navigation.setParams({ open: id }) : navigation.navigate(name, { id }),
+  };
+};
+
+/** A list, and on a wide screen its `detail`, or the EmptyState `hint` while there is none. */
+export default function Split({ detail, hint, children }) {
+  const { colors } = useLook();
+  const beside = useLayout().split && Boolean(detail || hint);
+  return (
+    <View style={styles.split}>
+      <View style={beside ? [styles.list, { borderColor: colors.edge }] : styles.whole}>
+        {children}
+      </View>
+      {beside && (
+        <View style={styles.detail}>
+          <PlaceContext value="pane">{detail || <EmptyState {...hint} />}</PlaceContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  split: { flex: 1, flexDirection: "row" },
+  whole: { flex: 1 },
+  list: { width: 440, borderEndWidth: 1 },
+  detail: { flex: 1, justifyContent: "center" },
+});

@@ -1,0 +1,76 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { WORKSPACE_ICONS } from "../../context/workspaces";
+import { useLayout } from "../../hooks/useLayout";
+import { openTab } from "../../navigation/tabs";
+import { TOUCH_TARGET } from "../../styles/theme";
+import Icon from "../Common/Icon";
+import IconTile from "../Common/IconTile";
+import Row from "../Common/Row";
+import Sheet from "../Common/Sheet";
+import Text from "../Common/Text";
+import Touchable from "../Common/Touchable";
+import Wordmark from "../Common/Wordmark";
+
+export default function WorkspaceSwitcher() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { wide } = useLayout();
+  const { workspace, workspaces, switchTo } = useWorkspace();
+  const [open, setOpen] = useState(false);
+  if (!workspace.id) return wide ? null : <Wordmark />;
+
+  const choose = ({ id, kind }) => {
+    setOpen(false);
+    if (kind !== workspace.kind) openTab(navigation, "Home");
+    return switchTo(id);
+  };
+
+  return (
+    <>
+      <Touchable
+        aria-label={t("workspace.switch", { name: workspace.name })}
+        onPress={() => setOpen(true)}
+        style={styles.button}
+      >
+        <IconTile icon={WORKSPACE_ICONS[workspace.kind]} size={36} />
+        <Text variant="strong" lines={1} style={styles.name}>
+          {workspace.name}
+        </Text>
+        <Icon name="chevron-down" tone="muted" />
+      </Touchable>
+      {open && (
+        <Sheet title={t("workspace.title")} onClose={() => setOpen(false)}>
+          <View>
+            {workspaces.map((one) => (
+              <Row
+                key={one.id}
+                icon={WORKSPACE_ICONS[one.kind]}
+                title={one.name}
+                subtitle={t(`workspace.kinds.${one.kind}`)}
+                selected={one.id === workspace.id}
+                onPress={() => choose(one)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: 8,
+    borderRadius: 16,
+  },
+  name: { flexShrink: 1, paddingStart: 2 },
+});

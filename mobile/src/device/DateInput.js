@@ -1,0 +1,67 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { fromLocalDate, toLocalDate } from "@tendbook/domain/rules/dates.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import IconButton from "../components/Common/IconButton";
+import Text from "../components/Common/Text";
+import { useLook } from "../context/LookContext";
+import { useFormat } from "../hooks/useFormat";
+import { useToday } from "../hooks/useToday";
+
+const INLINE = Platform.OS === "ios";
+
+/** A YYYY-MM-DD date, or "" for none. */
+export default function DateInput({ label, value, onChange, style }) {
+  const { t } = useTranslation();
+  const { scheme } = useLook();
+  const format = useFormat();
+  const today = useToday();
+  const [open, setOpen] = useState(false);
+  const shown = value ? format.date(value) : t("common.chooseDate");
+
+  const toggle = () => {
+    Keyboard.dismiss();
+    // The inline calendar opens on today, and reports only a move away from it.
+    if (INLINE && !open && !value) onChange(today);
+    setOpen(!open);
+  };
+  const pick = (event, date) => {
+    setOpen(INLINE);
+    onChange(fromLocalDate(date));
+  };
+  const clear = () => {
+    setOpen(false);
+    onChange("");
+  };
+
+  return (
+    <>
+      <View style={[style, styles.box]}>
+        <Pressable
+          role="button"
+          aria-label={`${label}: ${shown}`}
+          onPress={toggle}
+          style={styles.value}
+        >
+          <Text tone={value ? "text" : "muted"}>{shown}</Text>
+        </Pressable>
+        {value ? <IconButton icon="close" label={t("common.clear")} onPress={clear} /> : null}
+      </View>
+      {open && (
+        <DateTimePicker
+          value={toLocalDate(value || today)}
+          display={INLINE ? "inline" : "default"}
+          themeVariant={scheme}
+          onValueChange={pick}
+          onDismiss={() => setOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
+  value: { flex: 1, minHeight: 54, justifyContent: "center" },
+});

@@ -1,0 +1,18 @@
+import { unstable_createElement as createElement } from "react-native-web";
+
+/** The browser reports a half-typed date as empty, which would be saved as "no date". */
+const UNFINISHED = "unfinished";
+
+/** A YYYY-MM-DD date, or "" for none. */
+export default function DateInput({ label, value, onChange, style }) {
+  const report = ({ target }) => onChange(target.validity.badInput ? UNFINISHED : target.value);
+  return createElement("input", {
+    type: "date",
+    max: "9999-12-31",
+    "aria-label": label,
+    value: value === UNFINISHED ? "" : value,
+    onChange: report,
+    onBlur: report,
+    style: [style, { boxSizing: "border-box", borderStyle: "solid", width: "100%" }],
+  });
+}

@@ -1,0 +1,37 @@
+import { FILE_HEAD_BYTES } from "@tendbook/domain/rules/files.js";
+import { entryOf } from "@tendbook/domain/rules/lists.js";
+import { createStore, del, get, keys, set } from "idb-keyval";
+
+/** One user's files. A `content` is `{ bytes, mime }`, where `bytes` may be a Blob. */
+export const createFileStore = (userId) => {
+  const store = createStore(`tendbook-files-${userId}`, "files");
+  const addresses = new Map();
+
+  return {
+    names: () => keys(store),
+    has: async (name) => Boolean(await get(name, store)),
+    put: async (name, { bytes, mime }) => {
+      // A picked File only points at the disk, where it may be moved or deleted: copy it.
+      const copy = await new Blob([bytes]).arrayBuffer();
+      await set(name, new Blob([copy], { type: mime }), store);
+    },
+    remove: async (name) => {
+      URL.revokeObjectURL(await addresses.get(name));
+      addresses.delete(name);
+      await del(name, store);
+    },
+    uriOf: (name) =>
+      entryOf(addresses, name, async () => URL.createObjectURL(await get(name, store))),
+    formPart: ({ key }) => get(key, store),
+  };
+};
+
+/** What a picker, the camera or the recorder left at `uri`: `{ head, sizeBytes, content }`. */
+export const inspectFile = async ({ file, uri }) => {
+  const blob = file ?? (await (await fetch(uri)).blob());
+  const head = new Uint8Array(await blob.slice(0, FILE_HEAD_BYTES).arrayBuffer());
+  return { head, sizeBytes: blob.size, content: { bytes: blob, mime: blob.type } };
+};
+
+/** A picked file as FormData takes it, to send it without keeping it. */
+export const toFormPart = ({ content, name }) => new File([content.bytes], name);

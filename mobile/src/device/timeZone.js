@@ -1,0 +1,1 @@
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;

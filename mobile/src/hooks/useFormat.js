@@ -1,0 +1,43 @@
+import { formatFor } from "@tendbook/domain/documents/format.js";
+import { splitCode } from "@tendbook/domain/errors/messages.js";
+import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useLook } from "../context/LookContext";
+
+const KILOBYTE = 1024;
+
+const createFormat = (locale, t) => {
+  const format = formatFor(locale);
+  const errorCode = (code) => {
+    const { key, limit } = splitCode(code);
+    return t([`errors.${key}`, "errors.unexpected"], { limit });
+  };
+  return {
+    ...format,
+    /** The local date of an ISO instant. */
+    day: (instant) => format.date(fromLocalDate(new Date(instant))),
+    time: (instant) =>
+      new Date(instant).toLocaleTimeString(locale, { hour: "numeric", minute: "2-digit" }),
+    /** Totals from `sumByCurrency`, which are never added to each other. */
+    totals: (totals) =>
+      totals.map(({ amount, currency }) => format.money(amount, currency)).join(" + "),
+    size: (bytes) =>
+      bytes < KILOBYTE ** 2
+        ? t("common.kilobytes", { size: format.number(Math.ceil(bytes / KILOBYTE)) })
+        : t("common.megabytes", { size: format.number((bytes / KILOBYTE ** 2).toFixed(1)) }),
+    errorCode,
+    /** A sentence for anything that was thrown. */
+    error: (error) => errorCode(String(error.reason ?? error.code)),
+  };
+};
+
+/** Dates, numbers, money and errors in the user's language. */
+export const useFormat = () => {
+  const { t } = useTranslation();
+  const { locale } = useLook();
+  return useMemo(() => createFormat(locale, t), [locale, t]);
+};
+
+/** Joins the parts that exist, as in "Carrier · Basement". */
+export const dotted = (...parts) => parts.filter(Boolean).join(" · ");

@@ -1,0 +1,19 @@
+import { MESSAGES } from "@tendbook/domain/errors/messages.js";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { BUNDLES } from "./locales";
+
+const i18n = createInstance().use(initReactI18next);
+
+i18n.init({
+  lng: "en",
+  fallbackLng: "en",
+  initAsync: false,
+  // The API words its errors in English too, so those sentences live in the domain.
+  resources: { en: { translation: { errors: { ...MESSAGES } } } },
+  interpolation: { escapeValue: false },
+});
+
+for (const [language, bundles] of Object.entries(BUNDLES)) {
+  for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
+}

@@ -1,0 +1,48 @@
+import { useEffect } from "react";
+import { useLook } from "../context/LookContext";
+import { RecordsProvider, useClient, useRow } from "../context/RecordsContext";
+import { useSession } from "../context/SessionContext";
+import { useWorkspace, WorkspaceProvider } from "../context/WorkspaceContext";
+import { deviceTimeZone } from "../device/timeZone";
+import { useStored } from "../hooks/useStored";
+import FirstSync from "../screens/auth/FirstSync";
+import GetStarted from "../screens/auth/GetStarted";
+import SignIn from "../screens/auth/SignIn";
+import RootStack from "./RootStack";
+
+/** The server words mail and times reminders by the device that was opened last. */
+const useProfileOfDevice = (ready) => {
+  const client = useClient();
+  const { language } = useLook();
+  useEffect(() => {
+    const user = client.view.get("users", client.user.id);
+    const timeZone = deviceTimeZone();
+    if (!user || (user.language === language && user.timeZone === timeZone)) return;
+    client.run("editProfile", { language, timeZone }).catch(() => {});
+  }, [client, language, ready]);
+};
+
+function SignedIn() {
+  const { id } = useClient().user;
+  const user = useRow("users", id);
+  const { workspaces } = useWorkspace();
+  const [postponed, setPostponed] = useStored(`postponedStart/${id}`);
+  useProfileOfDevice(Boolean(user));
+
+  if (!user || postponed === undefined) return <FirstSync />;
+  const isNew = !user.displayName && !workspaces.length && !postponed;
+  return isNew ? <GetStarted onPostpone={() => setPostponed(true)} /> : <RootStack />;
+}
+
+/** Chooses between signing in, getting started and the app itself. */
+export default function Entrance() {
+  const { session } = useSession();
+  if (!session) return <SignIn />;
+  return (
+    <RecordsProvider key={session.token}>
+      <WorkspaceProvider>
+        <SignedIn />
+      </WorkspaceProvider>
+    </RecordsProvider>
+  );
+}

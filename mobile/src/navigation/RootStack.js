@@ -1,0 +1,83 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useLook } from "../context/LookContext";
+import { Slot, SlotContext } from "../context/SlotContext";
+import { useLayout } from "../hooks/useLayout";
+import { SCREENS, SLOTS, TABS } from "../screens";
+import NavBar from "./NavBar";
+import TabNavigator from "./TabNavigator";
+
+const Stack = createNativeStackNavigator();
+
+const pathsOf = (screens) =>
+  Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
+
+const LINKING = {
+  prefixes: ["tendbook://"],
+  config: {
+    path: "app",
+    initialRouteName: "Tabs",
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+  },
+};
+
+const TITLE = { formatter: () => "Tendbook" };
+
+/** The same screen for another record is another screen, not an update of this one. */
+const identify = ({ params }) => params?.id ?? params?.mediaKey;
+
+/** Stands around the whole stack, so the side rail stays while screens open over the tabs. */
+function Shell({ state, navigation, children }) {
+  const { colors } = useLook();
+  const { wide } = useLayout();
+  const tabs = state.routes[0].state;
+  return (
+    <SafeAreaView
+      edges={["left", "right"]}
+      style={[styles.shell, { backgroundColor: colors.page }]}
+    >
+      {wide && (
+        <NavBar
+          rail
+          navigation={navigation}
+          current={tabs?.routes[tabs.index ?? 0].name ?? "Home"}
+        />
+      )}
+      <View role="main" style={styles.main}>
+        {children}
+      </View>
+      <Slot name="background" navigation={navigation} />
+    </SafeAreaView>
+  );
+}
+
+export default function RootStack() {
+  const { navigator, direction } = useLook();
+  return (
+    <SlotContext value={SLOTS}>
+      <NavigationContainer
+        theme={navigator}
+        direction={direction}
+        linking={LINKING}
+        documentTitle={TITLE}
+      >
+        <Stack.Navigator
+          screenOptions={{ headerShown: false }}
+          layout={(props) => <Shell {...props} />}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {Object.entries(SCREENS).map(([name, { component }]) => (
+            <Stack.Screen key={name} name={name} component={component} getId={identify} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </SlotContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  shell: { flex: 1, flexDirection: "row" },
+  main: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { PlaceContext } from "../components/Page/Frame";
+import { TabHeader } from "../components/Page/Header";
+import { useWorkspace } from "../context/WorkspaceContext";
+import { useLayout } from "../hooks/useLayout";
+import { TABS } from "../screens";
+import NavBar from "./NavBar";
+import { openTab, TABS_BY_KIND } from "./tabs";
+
+const Tab = createBottomTabNavigator();
+
+/** A link may name a tab that this workspace lacks: open one that has it, or else Home. */
+function TabPage({ route, navigation, children }) {
+  const { workspace, workspaces, switchTo } = useWorkspace();
+  const focused = useIsFocused();
+  const hasTab = ({ kind }) => TABS_BY_KIND[kind].includes(route.name);
+  const belongs = hasTab(workspace);
+  const otherId = workspaces.find(hasTab)?.id;
+
+  useEffect(() => {
+    if (belongs || !navigation.isFocused()) return;
+    if (otherId) switchTo(otherId);
+    else openTab(navigation, "Home");
+  }, [belongs, focused, otherId, switchTo, navigation]);
+
+  return (
+    <View key={workspace.id} style={[styles.fill, !focused && styles.behind]}>
+      <PlaceContext value="tab">{belongs && children}</PlaceContext>
+    </View>
+  );
+}
+
+export default function TabNavigator({ navigation }) {
+  const { wide } = useLayout();
+  const tabBar = ({ state }) =>
+    !wide && <NavBar navigation={navigation} current={state.routeNames[state.index]} />;
+  return (
+    <SafeAreaView edges={["top"]} style={styles.fill}>
+      <TabHeader />
+      <Tab.Navigator
+        initialRouteName="Home"
+        backBehavior="fullHistory"
+        tabBar={tabBar}
+        screenOptions={{ headerShown: false }}
+        screenLayout={(props) => <TabPage {...props} />}
+      >
+        {Object.entries(TABS).map(([name, { component }]) => (
+          <Tab.Screen key={name} name={name} component={component} />
+        ))}
+      </Tab.Navigator>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser would let the keyboard wander into the tabs behind the one in view.
+  behind: Platform.select({ web: { visibility: "hidden" }, default: {} }),
+});

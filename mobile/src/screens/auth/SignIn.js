@@ -1,0 +1,104 @@
+import { parse } from "@tendbook/domain/records/parse.js";
+import { codeAnswer, codeRequest } from "@tendbook/domain/records/signIn.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Banner, Button, Card, Inline, Lobby, Text } from "../../components/Common";
+import { Form, FormError, TextField, useRecordForm } from "../../components/Fields";
+import { useLook } from "../../context/LookContext";
+import { useSession } from "../../context/SessionContext";
+import { deviceTimeZone } from "../../device/timeZone";
+import { useFeedback } from "../../hooks/useFeedback";
+import LanguageChoice from "../settings/LanguageChoice";
+
+function AddressStep({ email, onSubmit }) {
+  const { t } = useTranslation();
+  const form = useRecordForm({ email });
+  const submit = () => form.attempt((values) => onSubmit(values.email));
+  return (
+    <Form form={form} onSubmit={submit}>
+      <Text variant="title" aria-level={1}>
+        {t("signIn.title")}
+      </Text>
+      <TextField
+        name="email"
+        kind="email"
+        autoComplete="email"
+        label={t("common.email")}
+        hint={t("signIn.hint")}
+      />
+      <FormError />
+      <Button label={t("signIn.sendCode")} onPress={submit} />
+    </Form>
+  );
+}
+
+function CodeStep({ email, onResend, onBack }) {
+  const { t } = useTranslation();
+  const { api, begin } = useSession();
+  const { language } = useLook();
+  const { toast } = useFeedback();
+  const form = useRecordForm({ code: "" });
+
+  const submit = () =>
+    form.attempt(async ({ code }) => {
+      const answer = parse(codeAnswer, { email, code, language, timeZone: deviceTimeZone() });
+      await begin(await api.post("/auth/verify", answer));
+    });
+  const resend = async () => {
+    await onResend();
+    toast(t("signIn.resent"));
+  };
+
+  return (
+    <Form form={form} onSubmit={submit}>
+      <Text variant="title" aria-level={1}>
+        {t("signIn.checkMail")}
+      </Text>
+      <Text tone="muted">{t("signIn.sentTo", { email })}</Text>
+      <TextField
+        name="code"
+        kind="integer"
+        autoComplete="one-time-code"
+        autoFocus
+        label={t("signIn.code")}
+      />
+      <FormError />
+      <Button label={t("signIn.title")} onPress={submit} />
+      <Inline>
+        <Button grow kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
+        <Button grow kind="plain" size="small" label={t("signIn.otherAddress")} onPress={onBack} />
+      </Inline>
+    </Form>
+  );
+}
+
+export default function SignIn() {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  const { language } = useLook();
+  const [{ email, sent }, setAddress] = useState({ email: "", sent: false });
+
+  const sendCode = async (typed) => {
+    const request = parse(codeRequest, { email: typed, language });
+    await api.post("/auth/code", request);
+    setAddress({ email: request.email, sent: true });
+  };
+
+  return (
+    <Lobby>
+      <Banner title={t("signIn.promise")} message={t("signIn.pitch")} />
+      <Card>
+        {sent ? (
+          <CodeStep
+            email={email}
+            onResend={() => sendCode(email)}
+            onBack={() => setAddress({ email, sent: false })}
+          />
+        ) : (
+          <AddressStep email={email} onSubmit={sendCode} />
+        )}
+      </Card>
+      <LanguageChoice />
+    </Lobby>
+  );
+}

@@ -1,0 +1,5 @@
+import BusinessEditor from "./BusinessEditor";
+
+export default {
+  screens: { BusinessEditor: { component: BusinessEditor, path: "edit/business" } },
+};

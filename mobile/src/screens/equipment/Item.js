@@ -1,0 +1,61 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Headline, Notice, Pill, SyncMark, Tabs } from "../../components/Common";
+import { Screen, withRecord } from "../../components/Page";
+import { useClient } from "../../context/RecordsContext";
+import { useCanManage } from "../../hooks/useCanManage";
+import { dotted } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { iconOfItem } from "../../styles/equipmentIcons";
+import ItemDocuments from "./ItemDocuments";
+import ItemHistory from "./ItemHistory";
+import ItemInfo from "./ItemInfo";
+import ItemPlan from "./ItemPlan";
+
+const PARTS = {
+  info: ItemInfo,
+  documents: ItemDocuments,
+  maintenance: ItemPlan,
+  history: ItemHistory,
+};
+
+function Item({ row: item }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const { params } = useRoute();
+  const { id } = item;
+  const own = useCanManage(item);
+  const editable = own && !item.deletedAt;
+  const tab = Object.keys(PARTS).find((name) => name === params?.tab) ?? "info";
+  const Part = PARTS[tab];
+
+  const kind = item.type ? t(`types.${item.type}`) : t(`categories.${item.category}`);
+  const tabs = Object.keys(PARTS).map((value) => ({ value, label: t(`item.tabs.${value}`) }));
+  const edit = {
+    icon: "pencil-outline",
+    label: t("item.edit"),
+    onPress: () => navigation.navigate("ItemEditor", { id }),
+  };
+  const restore = { label: t("trash.restore"), onPress: () => client.run("restoreItem", { id }) };
+
+  return (
+    <Screen title={t("item.one")} actions={[editable && edit]}>
+      <Headline
+        icon={iconOfItem(item)}
+        title={item.name}
+        subtitle={dotted(kind, usePlaceName(item), item.room)}
+      >
+        {!own && <Pill icon="lock-outline" tone="accent" label={t("item.readOnly")} />}
+        <SyncMark id={id} />
+      </Headline>
+      {item.deletedAt && (
+        <Notice tone="warning" message={t("trash.holdsThis")} actions={[restore]} />
+      )}
+      <Tabs options={tabs} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />
+      <Part item={item} editable={editable} />
+    </Screen>
+  );
+}
+
+export default withRecord("items", Item);

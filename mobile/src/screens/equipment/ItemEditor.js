@@ -1,0 +1,83 @@
+import { newId } from "@tendbook/domain/rules/ids.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Common";
+import { TextField, useRecordForm } from "../../components/Fields";
+import { FormScreen, Missing } from "../../components/Page";
+import { useClient, useRow } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
+import { useFeedback } from "../../hooks/useFeedback";
+import { KindFields, LabelFields, PurchaseFields, RoomField } from "./ItemFields";
+
+const BLANK = {
+  name: "",
+  category: "other",
+  type: "",
+  brand: "",
+  model: "",
+  serial: "",
+  room: "",
+  installDate: "",
+  purchaseDate: "",
+  price: "",
+  notes: "",
+  unitId: "",
+  sharedWithTenant: false,
+};
+
+function ItemForm({ item, property, start, onAnother, navigation }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { toast } = useFeedback();
+  const [id] = useState(() => item?.id ?? newId());
+  const form = useRecordForm(BLANK, item ?? start);
+  const propertyId = property.id;
+
+  const add = (values) => client.run("addItem", { ...values, id, propertyId });
+  const edit = (values, { changes, seen }) => client.run("editItem", { ...changes, id }, { seen });
+  const addAnother = () =>
+    form.attempt(async (values) => {
+      const { name, room, unitId } = await add(values);
+      toast(t("item.saved", { name }));
+      onAnother({ id, room, unitId });
+    });
+
+  const mode = item
+    ? { title: t("item.edit"), onSave: edit }
+    : {
+        title: t("item.add"),
+        onSave: add,
+        onSaved: () => navigation.replace("Item", { id }),
+        extraButton: { label: t("item.saveAndAdd"), onPress: addAnother },
+      };
+
+  return (
+    <FormScreen form={form} {...mode}>
+      <Card>
+        <TextField
+          name="name"
+          label={t("common.name")}
+          placeholder={t("item.nameExample")}
+          hint={!item && t("item.onlyName")}
+        />
+        <KindFields />
+        <RoomField propertyId={propertyId} />
+        <Slot name="itemFields" property={property} />
+      </Card>
+      <LabelFields id={id} propertyId={propertyId} />
+      <PurchaseFields />
+    </FormScreen>
+  );
+}
+
+/** Edits the item `id`, or adds one at `propertyId` and, optionally, `unitId`. */
+export default function ItemEditor({ route: { params = {} }, navigation }) {
+  const item = useRow("items", params.id);
+  const property = useRow("properties", item?.propertyId ?? params.propertyId);
+  // After "Save and add another", a fresh form starts in the room of the item just saved.
+  const [start, setStart] = useState({ unitId: params.unitId });
+  if (!property) return <Missing />;
+  return (
+    <ItemForm key={start.id} {...{ item, property, start, navigation }} onAnother={setStart} />
+  );
+}

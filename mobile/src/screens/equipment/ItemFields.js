@@ -1,0 +1,119 @@
+import { CATEGORIES, TYPES } from "@tendbook/domain/catalog/equipment.js";
+import { findSameSerial } from "@tendbook/domain/rules/serials.js";
+import { useMemo } from "react";
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card, Chips, Notice } from "../../components/Common";
+import { DateField, FieldPair, SelectField, TextField, useField } from "../../components/Fields";
+import { useRecords } from "../../context/RecordsContext";
+import { findItems, roomsOf } from "../../selectors/equipment";
+import { CATEGORY_ICONS, iconOfItem } from "../../styles/equipmentIcons";
+
+const MOST_ROOMS = 12;
+
+const selectNeighbours = (view, propertyId) => findItems(view, { propertyId });
+
+export function KindFields() {
+  const { t } = useTranslation();
+  const { getValues, setValue } = useFormContext();
+  const categories = CATEGORIES.map((value) => ({
+    value,
+    label: t(`categories.${value}`),
+    icon: CATEGORY_ICONS[value],
+  }));
+  const types = useMemo(() => {
+    const toOption = ([type, { category }]) => ({
+      value: type,
+      label: t(`types.${type}`),
+      detail: t(`categories.${category}`),
+      icon: iconOfItem({ type, category }),
+    });
+    return [{ value: "", label: t("item.noType") }, ...Object.entries(TYPES).map(toOption)];
+  }, [t]);
+
+  const followType = (type) => {
+    if (!type) return;
+    setValue("category", TYPES[type].category);
+    if (!getValues("name").trim()) setValue("name", t(`types.${type}`));
+  };
+  const followCategory = (category) =>
+    TYPES[getValues("type")]?.category !== category && setValue("type", "");
+
+  return (
+    <FieldPair>
+      <SelectField name="type" label={t("item.type")} options={types} onChange={followType} />
+      <SelectField
+        name="category"
+        label={t("item.category")}
+        options={categories}
+        onChange={followCategory}
+      />
+    </FieldPair>
+  );
+}
+
+export function RoomField({ propertyId }) {
+  const { t } = useTranslation();
+  const { value, change } = useField("room");
+  const items = useRecords(selectNeighbours, propertyId);
+  const rooms = useMemo(
+    () =>
+      roomsOf(items)
+        .slice(0, MOST_ROOMS)
+        .map((room) => ({ value: room, label: room })),
+    [items],
+  );
+  return (
+    <>
+      <TextField name="room" label={t("item.room")} />
+      {rooms.length > 0 && (
+        <Chips
+          scroll
+          label={t("item.knownRooms")}
+          options={rooms}
+          value={value}
+          onChange={change}
+        />
+      )}
+    </>
+  );
+}
+
+function SerialWarning({ id, propertyId }) {
+  const { t } = useTranslation();
+  const twin = findSameSerial(useRecords(selectNeighbours, propertyId), {
+    id,
+    serial: useWatch({ name: "serial" }),
+  });
+  return twin ? (
+    <Notice tone="warning" message={t("item.sameSerial", { name: twin.name })} />
+  ) : null;
+}
+
+export function LabelFields({ id, propertyId }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <TextField name="brand" label={t("item.brand")} />
+      <FieldPair>
+        <TextField name="model" kind="code" label={t("item.model")} />
+        <TextField name="serial" kind="code" label={t("item.serial")} />
+      </FieldPair>
+      <SerialWarning id={id} propertyId={propertyId} />
+    </Card>
+  );
+}
+
+export function PurchaseFields() {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <FieldPair>
+        <DateField name="installDate" label={t("item.installDate")} />
+        <DateField name="purchaseDate" label={t("item.purchaseDate")} />
+      </FieldPair>
+      <TextField name="price" kind="decimal" label={t("item.price")} />
+      <TextField name="notes" kind="multiline" label={t("common.notes")} />
+    </Card>
+  );
+}

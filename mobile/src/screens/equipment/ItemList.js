@@ -1,0 +1,97 @@
+import { useNavigation } from "@react-navigation/native";
+import { CATEGORIES } from "@tendbook/domain/catalog/equipment.js";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ItemRow } from "../../components/Cards";
+import { Chips, EmptyState, SearchBox } from "../../components/Common";
+import { ListScreen, Split, useOpenRow } from "../../components/Page";
+import { useSearch } from "../../hooks/useSearch";
+import { itemText, roomsOf } from "../../selectors/equipment";
+import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
+import Item from "./Item";
+
+/** The categories and rooms that these items have, each with its `test`. */
+const filtersFor = (t, items) => {
+  const byCategory = CATEGORIES.map((value) => ({
+    value,
+    label: t(`categories.${value}`),
+    icon: CATEGORY_ICONS[value],
+    test: ({ category }) => category === value,
+  }));
+  const byRoom = roomsOf(items).map((label) => ({
+    value: `room:${label}`,
+    label,
+    icon: "door",
+    test: ({ room }) => room === label,
+  }));
+  return [
+    { value: null, label: t("common.all"), test: () => true },
+    ...byCategory.filter(({ test }) => items.some(test)),
+    ...byRoom,
+  ];
+};
+
+const retiredLast = (items) => [
+  ...items.filter((item) => !item.retiredDate),
+  ...items.filter((item) => item.retiredDate),
+];
+
+/** Items with search and filters. `place` is where a new one goes: `{ propertyId, unitId }`. */
+export default function ItemList({ title, items, place }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { open, openId } = useOpenRow("Item");
+  const [query, setQuery] = useState("");
+  const [chosen, setChosen] = useState(null);
+  const filters = useMemo(() => filtersFor(t, items), [t, items]);
+  const filter = filters.find(({ value }) => value === chosen) ?? filters[0];
+  const found = useSearch(items, useDeferredValue(query), itemText);
+  const rows = useMemo(() => retiredLast(found.filter(filter.test)), [found, filter]);
+
+  const add = (params) => navigation.navigate("ItemEditor", { ...place, ...params });
+  const hasItems = items.length > 0;
+  const header = hasItems && (
+    <>
+      <SearchBox label={t("search.hint")} value={query} onChange={setQuery} />
+      <Chips
+        scroll
+        label={t("item.filter")}
+        options={filters}
+        value={filter.value}
+        onChange={setChosen}
+      />
+    </>
+  );
+  const firstSteps = [
+    { label: t("item.scan"), icon: "barcode-scan", onPress: () => add({ scan: true }) },
+    { label: t("item.typeIn"), onPress: add },
+  ];
+  const empty = hasItems ? (
+    <EmptyState icon="magnify" title={t("search.nothing")} message={t("search.nothingHelp")} />
+  ) : (
+    <EmptyState
+      icon="toolbox-outline"
+      title={t("item.empty")}
+      message={t("item.emptyHelp")}
+      actions={firstSteps}
+    />
+  );
+
+  return (
+    <Split
+      detail={openId && <Item id={openId} />}
+      hint={hasItems && { icon: "toolbox-outline", title: t("item.choose") }}
+    >
+      <ListScreen
+        title={title}
+        header={header}
+        rows={rows}
+        renderRow={(row) => (
+          <ItemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
+        )}
+        empty={empty}
+        fab={hasItems && { label: t("item.add"), onPress: add }}
+      />
+    </Split>
+  );
+}

@@ -1,0 +1,82 @@
+import { ageOf } from "@tendbook/domain/rules/age.js";
+import { sumByCurrency } from "@tendbook/domain/rules/money.js";
+import { longestWarranty, warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { useTranslation } from "react-i18next";
+import { WARRANTY_LOOKS } from "../../components/Cards";
+import { Stats } from "../../components/Common";
+import { useRecords } from "../../context/RecordsContext";
+import { useCanManage } from "../../hooks/useCanManage";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { selectItemTasks } from "../../selectors/equipment";
+
+const selectSummary = (view, { id: itemId, price, currency }) => {
+  const costs = view
+    .find("serviceRecords", { itemId })
+    .map((entry) => ({ amount: entry.cost, currency: entry.currency }));
+  return {
+    warranty: longestWarranty(view.find("warranties", { itemId })),
+    next: selectItemTasks(view, itemId).find(({ active }) => active),
+    upkeep: sumByCurrency(costs),
+    total: sumByCurrency([{ amount: price, currency }, ...costs]),
+  };
+};
+
+const describeAge = (t, age) => {
+  if (!age) return { value: t("item.unknown") };
+  const { years, months, estimated } = age;
+  const inMonths = months ? t("common.months", { count: months }) : t("item.new");
+  const main = years ? t("common.years", { count: years }) : inMonths;
+  if (estimated) return { value: t("item.about", { age: main }), detail: t("item.fromSerial") };
+  return {
+    value: main,
+    detail: years > 0 && months > 0 && t("item.andMonths", { months: inMonths }),
+  };
+};
+
+const describeWarranty = ({ t, format, today }, warranty) => {
+  if (!warranty) return { icon: "shield-outline", value: t("item.none") };
+  const status = warrantyStatus(warranty, today);
+  const end = status === "expired" ? "warranty.ended" : "warranty.until";
+  const detail = warranty.lifetime
+    ? t("warranty.lifetime")
+    : t(end, { date: format.date(warranty.endDate) });
+  return { ...WARRANTY_LOOKS[status], value: t(`warranty.status.${status}`), detail };
+};
+
+/** Age, warranty, cost so far and what is due next. */
+export default function ItemStats({ item }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const own = useCanManage(item);
+  const { warranty, next, upkeep, total } = useRecords(selectSummary, item);
+
+  const cost = {
+    value: format.totals(total) || t("item.none"),
+    detail:
+      item.price && upkeep.length > 0 && t("item.ofWhichUpkeep", { amount: format.totals(upkeep) }),
+  };
+  const due = next
+    ? {
+        value: format.date(next.nextDueDate),
+        detail: next.title,
+        tone: next.nextDueDate < today ? "danger" : undefined,
+      }
+    : { value: t("item.nothingPlanned") };
+
+  return (
+    <Stats
+      stats={[
+        { icon: "timer-sand", label: t("item.age"), ...describeAge(t, ageOf(item, today)) },
+        own && { label: t("warranty.one"), ...describeWarranty({ t, format, today }, warranty) },
+        own && { icon: "cash-multiple", label: t("item.costSoFar"), ...cost },
+        {
+          icon: "calendar-clock-outline",
+          label: t(due.tone ? "task.groups.overdue" : "item.dueNext"),
+          ...due,
+        },
+      ]}
+    />
+  );
+}

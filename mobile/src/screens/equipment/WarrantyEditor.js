@@ -1,0 +1,124 @@
+import { date } from "@tendbook/domain/records/fields.js";
+import { plusMonths } from "@tendbook/domain/rules/dates.js";
+import { useFormContext, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Common";
+import {
+  ChoiceField,
+  DateField,
+  SelectField,
+  TextField,
+  useRecordForm,
+} from "../../components/Fields";
+import { FormScreen, Missing } from "../../components/Page";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
+import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+import { useToday } from "../../hooks/useToday";
+import { selectDocuments } from "../../selectors/equipment";
+
+const YEARS = [1, 2, 3, 5, 6, 10];
+const LIFETIME = "lifetime";
+
+const endAfter = (startDate, years) => plusMonths(startDate, years * 12);
+
+const lengthOf = ({ lifetime, startDate, endDate }) =>
+  lifetime ? LIFETIME : YEARS.find((years) => endAfter(startDate, years) === endDate);
+
+function Term() {
+  const { t } = useTranslation();
+  const { getValues, setValue, clearErrors } = useFormContext();
+  const lifetime = useWatch({ name: "preset" }) === LIFETIME;
+  const lengths = [
+    ...YEARS.map((count) => ({ value: count, label: t("common.years", { count }) })),
+    { value: LIFETIME, label: t("warranty.lifetime") },
+  ];
+
+  const followLength = () => {
+    const { startDate, preset } = getValues();
+    if (!YEARS.includes(preset) || !date.safeParse(startDate).success) return;
+    setValue("endDate", endAfter(startDate, preset));
+    clearErrors();
+  };
+
+  return (
+    <>
+      <DateField name="startDate" label={t("warranty.start")} onChange={followLength} />
+      <ChoiceField
+        name="preset"
+        label={t("warranty.length")}
+        options={lengths}
+        onChange={followLength}
+      />
+      {!lifetime && (
+        <DateField
+          name="endDate"
+          label={t("warranty.end")}
+          onChange={() => setValue("preset", null)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The three fields of a term are one decision, so an edit sends them together. */
+const termOf = ({ startDate, endDate, preset }) => ({
+  startDate,
+  endDate,
+  lifetime: preset === LIFETIME,
+});
+
+function WarrantyForm({ item, warranty }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const confirmedRun = useConfirmedRun();
+  const today = useToday();
+  const documents = useRecords(selectDocuments, item.id).map(({ id, name }) => ({
+    value: id,
+    label: name,
+  }));
+  const start = warranty
+    ? { ...warranty, preset: lengthOf(warranty) }
+    : { provider: item.brand, startDate: item.purchaseDate ?? item.installDate };
+  const form = useRecordForm(
+    { provider: "", startDate: today, endDate: "", preset: null, documentId: "" },
+    start,
+  );
+
+  const save = (values, { changes, seen }) => {
+    if (!warranty)
+      return client.run("addWarranty", { ...values, ...termOf(values), itemId: item.id });
+    const term =
+      ["startDate", "endDate", "preset"].some((field) => field in changes) && termOf(values);
+    return client.run("editWarranty", { ...changes, ...term, id: warranty.id }, { seen });
+  };
+  const remove = () =>
+    confirmedRun("deleteWarranty", { id: warranty.id }, { title: t("warranty.deleteQuestion") });
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(warranty ? "warranty.edit" : "warranty.add")}
+      onSave={save}
+      onDelete={warranty && remove}
+    >
+      <Card>
+        <TextField name="provider" label={t("warranty.provider")} />
+        <Term />
+        {documents.length > 0 && (
+          <SelectField
+            name="documentId"
+            label={t("warranty.document")}
+            options={[{ value: "", label: t("item.none") }, ...documents]}
+          />
+        )}
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** Edits the warranty `id`, or adds one to `itemId`. */
+export default function WarrantyEditor({ route: { params = {} } }) {
+  const warranty = useRow("warranties", params.id);
+  const item = useRow("items", warranty?.itemId ?? params.itemId);
+  return item ? <WarrantyForm item={item} warranty={warranty} /> : <Missing />;
+}

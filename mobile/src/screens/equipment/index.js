@@ -1,0 +1,42 @@
+import { DocumentRow, ItemRow } from "../../components/Cards";
+import { findItems, findOfItems, itemText } from "../../selectors/equipment";
+import Document from "./Document";
+import { Equipment, PropertyItems } from "./Equipment";
+import Item from "./Item";
+import ItemEditor from "./ItemEditor";
+import Viewer from "./Viewer";
+import WarrantyEditor from "./WarrantyEditor";
+
+export default {
+  tabs: { Equipment: { component: Equipment, path: "equipment", icon: "toolbox-outline" } },
+  screens: {
+    PropertyItems: { component: PropertyItems, path: "properties/:id/equipment" },
+    Item: { component: Item, path: "items/:id" },
+    ItemEditor: { component: ItemEditor, path: "edit/item" },
+    WarrantyEditor: { component: WarrantyEditor, path: "edit/warranty" },
+    Document: { component: Document, path: "documents/:id" },
+    Viewer: { component: Viewer, path: "files/:mediaKey" },
+  },
+  slots: {
+    searchSources: [
+      {
+        key: "items",
+        select: (view) => findItems(view),
+        textOf: itemText,
+        Row: ItemRow,
+        screen: "Item",
+      },
+    ],
+    recordKinds: [
+      {
+        key: "documents",
+        find: (view, { scopes }) => findOfItems(view, "documents", { scope: scopes }),
+        dateOf: ({ createdAt }) => createdAt,
+        textOf: ({ name }) => [name],
+        Row: DocumentRow,
+        Detail: Document,
+        screen: "Document",
+      },
+    ],
+  },
+};

@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
+import { unique } from "@tendbook/domain/rules/lists.js";
+import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { useTranslation } from "react-i18next";
+import { RowCard, TaskRow, WarrantyRow } from "../../components/Cards";
+import { Banner, Section } from "../../components/Common";
+import { Screen } from "../../components/Page";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { openTab } from "../../navigation/tabs";
+import { findOfItems, selectOpenTasks } from "../../selectors/equipment";
+import { iconOfItem } from "../../styles/equipmentIcons";
+
+const MOST_SHOWN = 4;
+
+const selectAttention = (view, workspaces, today) => {
+  const scope = unique(
+    workspaces.filter(({ kind }) => kind !== "business").flatMap(({ scopes }) => scopes),
+  );
+  const tasks = selectOpenTasks(view, scope);
+  const urgencyOf = urgencyOn(today);
+  const withUrgency = (urgency) =>
+    tasks.filter(({ nextDueDate }) => urgencyOf(nextDueDate) === urgency);
+  const expiring = findOfItems(view, "warranties", { scope }).filter(
+    (one) => warrantyStatus(one, today) === "expiring",
+  );
+  return { overdue: withUrgency("overdue"), soon: withUrgency("soon"), next: tasks[0], expiring };
+};
+
+function Greeting({ overdue, soon, next }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { displayName } = useViewer().user;
+  const eyebrow = displayName && t("home.hello", { name: displayName });
+  const dueSoon = soon.length > 0 && t("home.dueSoon", { count: soon.length });
+  const upNext = next && t("home.next", { title: next.title, date: format.date(next.nextDueDate) });
+
+  if (overdue.length)
+    return (
+      <Banner
+        eyebrow={eyebrow}
+        title={t("home.overdue", { count: overdue.length })}
+        message={dueSoon}
+      />
+    );
+  if (next)
+    return <Banner eyebrow={eyebrow} title={dueSoon || t("home.caughtUp")} message={upNext} />;
+  return (
+    <Banner eyebrow={eyebrow} title={t("home.nothingDue")} message={t("home.nothingDueHelp")} />
+  );
+}
+
+function ExpiringRow({ row }) {
+  const navigation = useNavigation();
+  const item = useRow("items", row.itemId);
+  return (
+    item && (
+      <WarrantyRow
+        row={row}
+        icon={iconOfItem(item)}
+        title={item.name}
+        onPress={() => navigation.navigate("Item", { id: item.id })}
+      />
+    )
+  );
+}
+
+export default function HouseholdOverview({ notices, workspaceList }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { workspace, workspaces } = useWorkspace();
+  const attention = useRecords(selectAttention, workspaces, useToday());
+  const due = [...attention.overdue, ...attention.soon];
+  const fab = {
+    label: t("item.add"),
+    onPress: () => navigation.navigate("ItemEditor", { propertyId: workspace.id }),
+  };
+
+  return (
+    <Screen fab={fab}>
+      <Greeting {...attention} />
+      {notices}
+      {due.length > 0 && (
+        <Section
+          title={t("home.due")}
+          action={{
+            label: t("common.seeAll"),
+            onPress: () => openTab(navigation, "Tasks", { place: "all" }),
+          }}
+        >
+          <RowCard rows={due.slice(0, MOST_SHOWN)} Row={TaskRow} />
+        </Section>
+      )}
+      {attention.expiring.length > 0 && (
+        <Section title={t("home.expiring")}>
+          <RowCard rows={attention.expiring.slice(0, MOST_SHOWN)} Row={ExpiringRow} />
+        </Section>
+      )}
+      {workspaceList}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../components/Common";
+import { useClient, useRecords } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { useFeedback } from "../../hooks/useFeedback";
+
+export const selectInvitations = (view, { email }) =>
+  view.find("memberships", { inviteEmail: email, status: "invited" });
+
+function Invitation({ membership }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { confirm } = useFeedback();
+  const { switchTo } = useWorkspace();
+  const { id, scopeId, scopeName, invitedByName, role } = membership;
+
+  const accept = async () => {
+    await client.online((api) => api.post(`/memberships/${id}/accept`));
+    await switchTo(scopeId);
+  };
+  const decline = async () => {
+    const question = {
+      title: t("invitation.declineQuestion"),
+      action: t("invitation.decline"),
+      danger: true,
+    };
+    if (await confirm(question)) await client.online((api) => api.delete(`/memberships/${id}`));
+  };
+
+  return (
+    <Notice
+      icon="email-open-outline"
+      title={t("invitation.title", { invitedByName, scopeName })}
+      message={t(`invitation.as.${role}`)}
+      actions={[
+        { label: t("invitation.accept"), onPress: accept },
+        { label: t("invitation.decline"), kind: "plain", onPress: decline },
+      ]}
+    />
+  );
+}
+
+export default function Invitations() {
+  const invitations = useRecords(selectInvitations, useClient().user);
+  return invitations.map((membership) => (
+    <Invitation key={membership.id} membership={membership} />
+  ));
+}

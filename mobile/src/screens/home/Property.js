@@ -1,0 +1,85 @@
+import { useNavigation } from "@react-navigation/native";
+import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
+import { useTranslation } from "react-i18next";
+import { Card, Headline, Pill, Row, Stats, SyncMark } from "../../components/Common";
+import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import { useRecords } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
+import { WORKSPACE_ICONS } from "../../context/workspaces";
+import { useCanManage } from "../../hooks/useCanManage";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { openTab } from "../../navigation/tabs";
+import { findItems } from "../../selectors/equipment";
+import { tenureOf } from "./tenures";
+
+const selectCounts = (view, propertyId, today) => {
+  const itemId = findItems(view, { propertyId }).map(({ id }) => id);
+  const urgencyOf = urgencyOn(today);
+  const due = view
+    .find("tasks", { itemId, active: true })
+    .filter(({ nextDueDate }) => urgencyOf(nextDueDate) !== "later");
+  return { items: itemId.length, due: due.length };
+};
+
+function Property({ row: property }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, businessId } = property;
+  const own = useCanManage(property);
+  const counts = useRecords(selectCounts, id, useToday());
+
+  const remove = useDeleteAction("deleteProperty", id, property.name);
+  const openItems = () => navigation.navigate("PropertyItems", { id });
+  const openTasks = businessId ? undefined : () => openTab(navigation, "Tasks", { place: id });
+  const edit = {
+    icon: "pencil-outline",
+    label: t("property.edit"),
+    onPress: () => navigation.navigate("PropertyEditor", { id }),
+  };
+  const fab = {
+    label: t("item.add"),
+    onPress: () => navigation.navigate("ItemEditor", { propertyId: id }),
+  };
+
+  return (
+    <Screen
+      title={t("property.one")}
+      actions={own ? [edit, counts.items === 0 && remove] : []}
+      fab={own && fab}
+    >
+      <Headline
+        icon={WORKSPACE_ICONS[property.kind === "rental" ? "landlord" : "home"]}
+        title={property.name}
+        subtitle={property.address}
+      >
+        <Pill label={t(`property.tenures.${businessId ? "site" : tenureOf(property)}`)} />
+        <SyncMark id={id} />
+      </Headline>
+      <Stats
+        stats={[
+          {
+            icon: "toolbox-outline",
+            label: t("property.items"),
+            value: format.number(counts.items),
+            onPress: openItems,
+          },
+          {
+            icon: "clock-outline",
+            label: t("property.tasksDue"),
+            value: format.number(counts.due),
+            onPress: openTasks,
+          },
+        ]}
+      />
+      <Slot name="propertyCards" property={property} />
+      <Card rows>
+        <Row icon="toolbox-outline" title={t("tabs.Equipment")} onPress={openItems} />
+        {own && <Slot name="propertyLinks" property={property} />}
+      </Card>
+    </Screen>
+  );
+}
+
+export default withRecord("properties", Property);

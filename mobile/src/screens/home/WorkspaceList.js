@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { WORKSPACE_ICONS } from "../../context/workspaces";
+
+export default function WorkspaceList() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { workspace, workspaces, switchTo } = useWorkspace();
+
+  const open = ({ id, kind }) => {
+    if (kind !== "business") navigation.navigate("Property", { id });
+    else if (id === workspace.id) navigation.navigate("Business", { id });
+    return switchTo(id);
+  };
+
+  return (
+    <Section title={t("workspace.title")}>
+      <Card rows>
+        {workspaces.map((one) => (
+          <Row
+            key={one.id}
+            icon={WORKSPACE_ICONS[one.kind]}
+            title={one.name}
+            subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
+            onPress={() => open(one)}
+          >
+            <SyncMark id={one.id} />
+          </Row>
+        ))}
+      </Card>
+      <Inline>
+        <Button
+          grow
+          kind="tonal"
+          size="small"
+          icon="home-plus-outline"
+          label={t("property.add")}
+          onPress={() => navigation.navigate("PropertyEditor")}
+        />
+        <Button
+          grow
+          kind="tonal"
+          size="small"
+          icon="briefcase-outline"
+          label={t("home.createBusiness")}
+          onPress={() => navigation.navigate("BusinessEditor")}
+        />
+      </Inline>
+    </Section>
+  );
+}

@@ -1,0 +1,9 @@
+/** How a person holds a property, as its fields say it. */
+export const TENURES = {
+  own: { kind: "home", rented: false },
+  rent: { kind: "home", rented: true },
+  landlord: { kind: "rental", rented: false },
+};
+
+export const tenureOf = ({ kind, rented }) =>
+  kind === "rental" ? "landlord" : rented ? "rent" : "own";

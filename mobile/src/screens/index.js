@@ -1,0 +1,45 @@
+import business from "./business";
+import equipment from "./equipment";
+import home from "./home";
+import maintenance from "./maintenance";
+import settings from "./settings";
+
+/**
+ * Each folder is an area of the app, and lists its `tabs` and `screens` by name, with their
+ * paths. Its `slots` add to the screens that all areas share, which so need not know of it:
+ *
+ * | Slot            | Holds components that are                       | Props           |
+ * | --------------- | ----------------------------------------------- | --------------- |
+ * | background      | always mounted, and draw nothing                | navigation      |
+ * | header          | icon buttons in the tabs' header                |                 |
+ * | homeNotices     | cards at the top of Home                        |                 |
+ * | propertyCards   | cards on a property                             | property        |
+ * | propertyLinks   | rows on a property                              | property        |
+ * | itemFields      | fields in the item editor                       | property        |
+ * | itemCards       | cards on an item's Info                         | item            |
+ * | itemLinks       | rows at the end of an item's Info, for owners   | item            |
+ * | entryCards      | cards on a service record                       | entry           |
+ * | taskNotices     | notices at the top of Tasks                     |                 |
+ * | moreLinks       | rows in More                                    | workspace       |
+ * | settingsCards   | cards in Settings                               |                 |
+ *
+ * Three slots hold descriptions instead:
+ * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
+ *   `workspaceList`.
+ * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row), Row, Detail, screen }`.
+ * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`.
+ */
+const AREAS = [home, equipment, maintenance, business, settings];
+
+const gather = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
+
+export const TABS = gather("tabs");
+
+export const SCREENS = gather("screens");
+
+export const SLOTS = Object.fromEntries(
+  Object.keys(gather("slots")).map((name) => [
+    name,
+    AREAS.flatMap(({ slots }) => slots?.[name] ?? []),
+  ]),
+);

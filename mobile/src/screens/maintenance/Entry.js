@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { ENTRY_LOOKS } from "../../components/Cards";
+import { Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
+import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import { Slot } from "../../context/SlotContext";
+import { useCanManage } from "../../hooks/useCanManage";
+import { useFormat } from "../../hooks/useFormat";
+import ItemLink from "../equipment/ItemLink";
+
+function Entry({ row: entry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const look = ENTRY_LOOKS[entry.kind];
+  // A job's record follows the job, and changes only with it.
+  const editable = useCanManage(entry) && !entry.jobId;
+  const edit = {
+    icon: "pencil-outline",
+    label: t("entry.edit"),
+    onPress: () => navigation.navigate("LogEntry", { id: entry.id }),
+  };
+  const remove = useDeleteAction("deleteService", entry.id, entry.summary);
+
+  return (
+    <Screen title={t("entry.one")} actions={editable ? [edit, remove] : []}>
+      <Headline {...look} title={entry.summary} subtitle={format.date(entry.date)}>
+        <Pill tone={look.tone} label={t(`entry.kinds.${entry.kind}`)} />
+        <SyncMark id={entry.id} />
+      </Headline>
+      <Photos keys={entry.photoKeys ?? []} />
+      <Facts
+        facts={[
+          { label: t("entry.cost"), value: entry.cost && format.money(entry.cost, entry.currency) },
+          { label: t("entry.provider"), value: entry.provider },
+          { label: t("common.notes"), value: entry.notes },
+        ]}
+      />
+      <Slot name="entryCards" entry={entry} />
+      <ItemLink id={entry.itemId} />
+    </Screen>
+  );
+}
+
+export default withRecord("serviceRecords", Entry);

@@ -1,0 +1,118 @@
+import { SERVICE_KINDS } from "@tendbook/domain/records/household.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ENTRY_LOOKS } from "../../components/Cards";
+import { Card, Row } from "../../components/Common";
+import {
+  ChoiceField,
+  DateField,
+  FieldPair,
+  PhotosField,
+  TextField,
+  useRecordForm,
+} from "../../components/Fields";
+import { FormScreen, Missing } from "../../components/Page";
+import { useClient, useRow } from "../../context/RecordsContext";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { iconOfItem } from "../../styles/equipmentIcons";
+
+const BLANK = {
+  date: "",
+  summary: "",
+  kind: "repair",
+  notes: "",
+  cost: "",
+  provider: "",
+  photoKeys: [],
+  newPhotos: [],
+};
+
+/** An edit, with each added or removed photo as a command of its own. */
+const editsOf = ({ id, photoKeys: before }, { photoKeys, newPhotos }, { changes, seen }) => [
+  { name: "editService", input: { ...changes, id }, seen },
+  ...before
+    .filter((key) => !photoKeys.includes(key))
+    .map((mediaKey) => ({ name: "removeServicePhoto", input: { id, mediaKey } })),
+  ...newPhotos.map((file) => ({
+    name: "addServicePhoto",
+    input: { id, mediaKey: file.key },
+    files: [file],
+  })),
+];
+
+function EntryForm({ item, task, entry }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const format = useFormat();
+  const { toast } = useFeedback();
+  const today = useToday();
+  // As it was on opening: a photo that arrives from another device meanwhile was not removed.
+  const [opened] = useState(entry);
+  const form = useRecordForm(
+    BLANK,
+    entry ?? { date: today, summary: task?.title, kind: task && "maintenance" },
+  );
+
+  const edit = (...typed) => client.runAll(editsOf(opened, ...typed));
+  const add = async ({ newPhotos: files, ...values }) => {
+    const photoKeys = files.map(({ key }) => key);
+    await client.run(
+      "logService",
+      { ...values, itemId: item.id, taskId: task?.id, photoKeys },
+      { files },
+    );
+    if (task)
+      toast(
+        t("entry.nextDue", { date: format.date(client.view.get("tasks", task.id).nextDueDate) }),
+      );
+  };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t(entry ? "entry.edit" : "entry.add")}
+      onSave={entry ? edit : add}
+    >
+      <Card rows>
+        <Row icon={iconOfItem(item)} title={item.name} subtitle={task?.supplies ?? item.room} />
+      </Card>
+      <Card>
+        <TextField
+          name="summary"
+          label={t("entry.summary")}
+          placeholder={t("entry.summaryExample")}
+        />
+        <DateField name="date" label={t("entry.date")} />
+        {!task && (
+          <ChoiceField
+            name="kind"
+            label={t("entry.kind")}
+            options={SERVICE_KINDS.map((value) => ({
+              value,
+              label: t(`entry.kinds.${value}`),
+              icon: ENTRY_LOOKS[value].icon,
+            }))}
+          />
+        )}
+        <PhotosField />
+      </Card>
+      <Card>
+        <FieldPair>
+          <TextField name="cost" kind="decimal" label={t("entry.cost")} />
+          <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
+        </FieldPair>
+        <TextField name="notes" kind="multiline" label={t("common.notes")} />
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** Edits the entry `id`, marks the task `taskId` done, or logs other work on `itemId`. */
+export default function LogEntry({ route: { params = {} } }) {
+  const entry = useRow("serviceRecords", params.id);
+  const task = useRow("tasks", params.taskId);
+  const item = useRow("items", (entry ?? task ?? params).itemId);
+  return item ? <EntryForm item={item} task={task} entry={entry} /> : <Missing />;
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
+import { suggestTasks } from "@tendbook/domain/catalog/equipment.js";
+import { DEFAULT_LEAD_DAYS, firstDueFrom } from "@tendbook/domain/rules/dueDates.js";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { describeRepeat, RowCard } from "../../components/Cards";
+import { Button, Card, Inline, Notice, Section, Text } from "../../components/Common";
+import { Screen, withRecord } from "../../components/Page";
+import { useClient, useRecords } from "../../context/RecordsContext";
+import { useToday } from "../../hooks/useToday";
+import { selectItemTasks } from "../../selectors/equipment";
+import { PlannedRow } from "../equipment/ItemPlan";
+
+/** An accepted one keeps its place, so that a double tap cannot land on the next. */
+function Suggestion({ task, accepted }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const nextDueDate = firstDueFrom(task, useToday());
+  const { title } = task;
+  return (
+    <Card>
+      <View>
+        <Text variant="strong">
+          {t("plan.suggestion", { title, how: describeRepeat(t, task) })}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t("task.remindsBefore", { count: DEFAULT_LEAD_DAYS })}
+        </Text>
+      </View>
+      {accepted ? (
+        <Notice tone="success" message={t("plan.accepted")} />
+      ) : (
+        <Inline>
+          <Button
+            size="small"
+            icon="check"
+            label={t("plan.accept")}
+            aria-label={t("plan.acceptThis", { title })}
+            onPress={() => client.run("addTask", { ...task, nextDueDate })}
+          />
+          <Button
+            size="small"
+            kind="tonal"
+            label={t("plan.adjust")}
+            aria-label={t("plan.adjustThis", { title })}
+            onPress={() => navigation.navigate("TaskEditor", task)}
+          />
+        </Inline>
+      )}
+    </Card>
+  );
+}
+
+function PlanBuilder({ row: item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const itemId = item.id;
+  const tasks = useRecords(selectItemTasks, itemId);
+  const suggestions = suggestTasks(item).map(({ key, intervalDays }) => ({
+    itemId,
+    title: t(`suggestions.${key}`),
+    intervalDays,
+  }));
+  const titles = tasks.map(({ title }) => title);
+
+  const footer = (
+    <Inline>
+      <Button
+        grow
+        kind="tonal"
+        icon="plus"
+        label={t("plan.addOwn")}
+        onPress={() => navigation.navigate("TaskEditor", { itemId })}
+      />
+      <Button grow label={t("common.done")} onPress={navigation.goBack} />
+    </Inline>
+  );
+
+  return (
+    <Screen title={t("plan.title")} footer={footer}>
+      <Section title={t("plan.suggestedFor", { name: item.name })}>
+        <Text variant="small" tone="muted">
+          {t("plan.guidance")}
+        </Text>
+        {suggestions.map((task) => (
+          <Suggestion key={task.title} task={task} accepted={titles.includes(task.title)} />
+        ))}
+      </Section>
+      {tasks.length > 0 && (
+        <Section title={t("plan.yours")}>
+          <RowCard rows={tasks} Row={PlannedRow} trailing={undefined} />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export default withRecord("items", PlanBuilder);

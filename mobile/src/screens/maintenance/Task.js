@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { describeRepeat, DuePill, EntryRow, RowCard } from "../../components/Cards";
+import { Facts, Headline, Section, SyncMark } from "../../components/Common";
+import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import { useRecords } from "../../context/RecordsContext";
+import { useCanManage } from "../../hooks/useCanManage";
+import { useFormat } from "../../hooks/useFormat";
+import { selectHistory } from "../../selectors/equipment";
+import ItemLink from "../equipment/ItemLink";
+import TaskButtons from "./TaskButtons";
+
+function Task({ row: task }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const own = useCanManage(task);
+  const entries = useRecords(selectHistory, "taskId", task.id);
+  const edit = {
+    icon: "pencil-outline",
+    label: t("task.edit"),
+    onPress: () => navigation.navigate("TaskEditor", { id: task.id }),
+  };
+  const remove = useDeleteAction("deleteTask", task.id, task.title);
+
+  return (
+    <Screen title={t("task.one")} actions={own ? [edit, remove] : []}>
+      <Headline
+        icon="calendar-sync-outline"
+        title={task.title}
+        subtitle={t("task.repeats", { how: describeRepeat(t, task) })}
+      >
+        <DuePill task={task} />
+        <SyncMark id={task.id} />
+      </Headline>
+      {own && <TaskButtons task={task} />}
+      <Facts
+        facts={[
+          { label: t("task.nextDue"), value: format.date(task.nextDueDate) },
+          { label: t("task.supplies"), value: task.supplies },
+          own && {
+            label: t("task.reminder"),
+            value: t("task.remindsBefore", { count: task.leadDays }),
+          },
+        ]}
+      />
+      <ItemLink id={task.itemId} />
+      {entries.length > 0 && (
+        <Section title={t("item.tabs.history")}>
+          <RowCard rows={entries} Row={EntryRow} alone />
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export default withRecord("tasks", Task);

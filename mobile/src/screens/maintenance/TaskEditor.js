@@ -1,0 +1,92 @@
+import { DEFAULT_LEAD_DAYS } from "@tendbook/domain/rules/dueDates.js";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../components/Common";
+import {
+  ChoiceField,
+  DateField,
+  FieldPair,
+  SwitchField,
+  TextField,
+  useRecordForm,
+} from "../../components/Fields";
+import { FormScreen, Missing } from "../../components/Page";
+import { useClient, useRow } from "../../context/RecordsContext";
+
+const BLANK = {
+  title: "",
+  repeat: "intervalDays",
+  intervalDays: "90",
+  intervalMonths: "12",
+  nextDueDate: "",
+  leadDays: String(DEFAULT_LEAD_DAYS),
+  supplies: "",
+  active: true,
+};
+
+const REPEATS = ["intervalDays", "intervalMonths"];
+
+/** The form holds both intervals, and `repeat` names the one that counts. */
+const withChosenInterval = ({ repeat, intervalDays, intervalMonths, ...fields }, values) => {
+  const touched = [repeat, intervalDays, intervalMonths].some((value) => value !== undefined);
+  return touched ? { ...fields, [values.repeat]: values[values.repeat].trim() || "0" } : fields;
+};
+
+function TaskForm({ task, start }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const form = useRecordForm(
+    BLANK,
+    task ? { ...task, repeat: REPEATS.find((field) => task[field]) } : start,
+  );
+  const repeat = useWatch({ control: form.control, name: "repeat" });
+  const repeats = REPEATS.map((value) => ({ value, label: t(`task.${value}.choice`) }));
+
+  const save = (values, { changes, seen }) =>
+    task
+      ? client.run("editTask", { ...withChosenInterval(changes, values), id: task.id }, { seen })
+      : client.run("addTask", { ...withChosenInterval(values, values), itemId: start.itemId });
+
+  return (
+    <FormScreen form={form} title={t(task ? "task.edit" : "task.add")} onSave={save}>
+      <Card>
+        <TextField
+          name="title"
+          label={t("task.title")}
+          placeholder={t("suggestions.replaceFilter")}
+        />
+        <TextField name="supplies" label={t("task.supplies")} hint={t("task.suppliesHint")} />
+      </Card>
+      <Card>
+        <ChoiceField
+          name="repeat"
+          label={t("task.repeat")}
+          hint={t(`task.${repeat}.hint`)}
+          options={repeats}
+        />
+        <FieldPair>
+          <TextField key={repeat} name={repeat} kind="integer" label={t(`task.${repeat}.label`)} />
+          <TextField
+            name="leadDays"
+            kind="integer"
+            label={t("task.leadDays")}
+            hint={t("task.leadDaysHint")}
+          />
+        </FieldPair>
+        <DateField
+          name="nextDueDate"
+          label={t(task ? "task.nextDue" : "task.firstDue")}
+          hint={!task && t("task.firstDueHint")}
+        />
+        {task && <SwitchField name="active" label={t("task.active")} hint={t("task.activeHint")} />}
+      </Card>
+    </FormScreen>
+  );
+}
+
+/** Edits the task `id`, or adds one to `itemId`, perhaps from a suggestion's title and interval. */
+export default function TaskEditor({ route: { params = {} } }) {
+  const task = useRow("tasks", params.id);
+  const item = useRow("items", task?.itemId ?? params.itemId);
+  return item ? <TaskForm task={task} start={params} /> : <Missing />;
+}

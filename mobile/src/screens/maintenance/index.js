@@ -1,0 +1,32 @@
+import { EntryRow } from "../../components/Cards";
+import { findOfItems } from "../../selectors/equipment";
+import Entry from "./Entry";
+import LogEntry from "./LogEntry";
+import PlanBuilder from "./PlanBuilder";
+import Task from "./Task";
+import TaskEditor from "./TaskEditor";
+import Tasks from "./Tasks";
+
+export default {
+  tabs: { Tasks: { component: Tasks, path: "tasks", icon: "calendar-check-outline" } },
+  screens: {
+    PlanBuilder: { component: PlanBuilder, path: "items/:id/plan" },
+    Task: { component: Task, path: "tasks/:id" },
+    TaskEditor: { component: TaskEditor, path: "edit/task" },
+    Entry: { component: Entry, path: "history/:id" },
+    LogEntry: { component: LogEntry, path: "edit/entry" },
+  },
+  slots: {
+    recordKinds: [
+      {
+        key: "history",
+        find: (view, { scopes }) => findOfItems(view, "serviceRecords", { scope: scopes }),
+        dateOf: ({ date }) => date,
+        textOf: ({ summary, provider }) => [summary, provider],
+        Row: EntryRow,
+        Detail: Entry,
+        screen: "Entry",
+      },
+    ],
+  },
+};

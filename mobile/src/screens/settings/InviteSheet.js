@@ -1,0 +1,38 @@
+import { cleanInput } from "@tendbook/domain/commands/run.js";
+import { useTranslation } from "react-i18next";
+import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
+import { useClient } from "../../context/RecordsContext";
+import { useFeedback } from "../../hooks/useFeedback";
+
+/** Invites someone to `scope`, a `{ scopeType, scopeId }`, in one of `roles`. */
+export default function InviteSheet({ scope, roles, onClose }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { toast } = useFeedback();
+  const form = useRecordForm({ inviteEmail: "", role: roles[0] });
+
+  const send = async (values) => {
+    const invitation = cleanInput("invite", { ...scope, ...values });
+    await client.online((api) => api.post("/memberships", invitation));
+    toast(t("people.sent", { email: invitation.inviteEmail }));
+  };
+
+  return (
+    <FormSheet
+      form={form}
+      title={t("people.invite")}
+      saveLabel={t("people.send")}
+      onSave={send}
+      onClose={onClose}
+    >
+      <TextField name="inviteEmail" kind="email" autoFocus label={t("common.email")} />
+      {roles.length > 1 && (
+        <ChoiceField
+          name="role"
+          label={t("people.role")}
+          options={roles.map((value) => ({ value, label: t(`people.roles.${value}`) }))}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import { canAdminister } from "@tendbook/domain/access/rights.js";
+import { useTranslation } from "react-i18next";
+import { IconButton, Inline, Pill, Row } from "../../components/Common";
+import { useClient, useViewer } from "../../context/RecordsContext";
+import { useFeedback } from "../../hooks/useFeedback";
+import { openTab } from "../../navigation/tabs";
+
+export default function MemberRow({ row: member }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const viewer = useViewer();
+  const { confirm, toast } = useFeedback();
+  const { id, inviteEmail: email } = member;
+  const name = member.displayName ?? email;
+  const isMe = member.userId === viewer.user.id;
+  const invited = member.status === "invited";
+  const inCharge = canAdminister(viewer, member);
+  const ending = isMe ? "leave" : invited ? "withdraw" : "remove";
+
+  const resend = async () => {
+    await client.online((api) => api.post(`/memberships/${id}/resend`));
+    toast(t("people.sent", { email }));
+  };
+  const end = async () => {
+    const [title, message, action] = ["question", "help", "action"].map((part) =>
+      t(`people.${ending}.${part}`, { name }),
+    );
+    if (!(await confirm({ title, message, action, danger: true }))) return;
+    await client.online((api) => api.delete(`/memberships/${id}`));
+    if (isMe) openTab(navigation, "Home");
+  };
+
+  const buttons = (
+    <>
+      {invited && inCharge && (
+        <IconButton
+          icon="email-sync-outline"
+          tone="link"
+          label={t("people.resend", { name })}
+          onPress={resend}
+        />
+      )}
+      {(isMe || inCharge) && (
+        <IconButton
+          icon={isMe ? "exit-run" : "account-remove-outline"}
+          tone="danger"
+          label={t(`people.${ending}.label`, { name })}
+          onPress={end}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Row
+      icon="account-outline"
+      title={isMe ? t("people.you", { name }) : name}
+      subtitle={member.displayName && email}
+      trailing={buttons}
+    >
+      <Inline>
+        <Pill label={t(`people.roles.${member.role}`)} />
+        {invited && <Pill tone="warning" icon="email-outline" label={t("people.invited")} />}
+      </Inline>
+    </Row>
+  );
+}

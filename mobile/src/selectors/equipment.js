@@ -1,0 +1,60 @@
+import { sortedBy, unique } from "@tendbook/domain/rules/lists.js";
+import { getI18n } from "react-i18next";
+
+const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
+
+/** A copy in the order that people expect: "Unit 2" before "Unit 10". */
+export const alphabetical = (rows, textOf = ({ name }) => name) =>
+  [...rows].sort((a, b) => collator.compare(textOf(a), textOf(b)));
+
+/** Items outside the trash. */
+export const findItems = (view, where) =>
+  view.find("items", where).filter(({ deletedAt }) => !deletedAt);
+
+/** Rows of a table that belongs to items, less those whose item is in the trash. */
+export const findOfItems = (view, table, where) =>
+  view.find(table, where).filter(({ itemId }) => {
+    const item = view.get("items", itemId);
+    return item && !item.deletedAt;
+  });
+
+export const itemText = ({ name, brand, model, serial, room, type }) => [
+  name,
+  brand,
+  model,
+  serial,
+  room,
+  type && getI18n().t(`types.${type}`),
+];
+
+export const roomsOf = (items) =>
+  alphabetical(unique(items.map(({ room }) => room)).filter(Boolean), String);
+
+export const soonestFirst = (tasks) => sortedBy(tasks, ({ nextDueDate, id }) => nextDueDate + id);
+
+export const selectOpenTasks = (view, scopes) =>
+  soonestFirst(findOfItems(view, "tasks", { scope: scopes, active: true }));
+
+export const selectItemTasks = (view, itemId) => soonestFirst(view.find("tasks", { itemId }));
+
+export const selectHistory = (view, field, id) =>
+  sortedBy(
+    view.find("serviceRecords", { [field]: id }),
+    ({ date, createdAt }) => date + createdAt,
+  ).reverse();
+
+export const selectDocuments = (view, itemId) =>
+  sortedBy(view.find("documents", { itemId }), ({ createdAt }) => createdAt).reverse();
+
+export const selectWarranties = (view, itemId) =>
+  sortedBy(view.find("warranties", { itemId }), ({ startDate }) => startDate);
+
+/** Where an item stands, from the widest name to the narrowest, as far as this device knows. */
+export const selectPlace = (view, item) => {
+  const property = view.get("properties", item?.propertyId);
+  return {
+    customer: view.get("customers", property?.customerId)?.name,
+    property: property?.name,
+    unit: view.get("units", item?.unitId)?.label,
+  };
+};

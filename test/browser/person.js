@@ -1,0 +1,57 @@
+import { expect } from "@playwright/test";
+
+const exactly = (name) => ({ name, exact: typeof name === "string" });
+
+/** Someone using the app in a page: what they see, tap and type, by the names on the screen. */
+export const toPerson = (page, server) => {
+  // Screens behind the one in view stay in the page, hidden; a dialog comes last in it.
+  const inView = (locator) => locator.filter({ visible: true });
+  const byRole = (role, name) => inView(page.getByRole(role, exactly(name))).last();
+
+  const person = {
+    page,
+    byRole,
+    text: (words) => inView(page.getByText(words, { exact: typeof words === "string" })),
+    field: (label) =>
+      inView(page.locator("input, textarea").and(page.getByLabel(label, { exact: true }))).last(),
+
+    sees: (words) => expect(person.text(words).first()).toBeVisible(),
+    seesNo: (words) => expect(person.text(words)).toHaveCount(0),
+    isSynced: () => expect(byRole("button", "Everything is synced")).toBeVisible(),
+
+    visit: (path = "") => page.goto(`${server.url}/app/${path}`),
+    tap: (name) => byRole("button", name).click(),
+    openTab: (name) => byRole("tab", name).click(),
+    choose: (name) => byRole("radio", name).click(),
+    fill: async (values) => {
+      for (const [label, value] of Object.entries(values)) await person.field(label).fill(value);
+    },
+    /** Opens a select field, and picks the option that starts with these words. */
+    select: async (label, option) => {
+      await person.tap(new RegExp(`^${label}: `));
+      await page
+        .getByRole("dialog")
+        .last()
+        .getByRole("button", { name: new RegExp(`^${option}`) })
+        .first()
+        .click();
+    },
+    /** Taps a button that opens a picker, and picks `{ name, mimeType, buffer }`. */
+    pickFile: async (button, file) => {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), person.tap(button)]);
+      await chooser.setFiles(file);
+    },
+    setOffline: (offline) => page.context().setOffline(offline),
+
+    signIn: async (email, path) => {
+      await person.visit(path);
+      await person.fill({ "E-mail address": email });
+      await person.tap("Send code");
+      await person.sees("Check your e-mail");
+      await person.fill({ Code: server.parts.mailer.codeFor(email) });
+      await person.tap("Sign in");
+      await person.seesNo("Check your e-mail");
+    },
+  };
+  return person;
+};
