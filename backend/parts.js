@@ -1,5 +1,8 @@
 import { EventEmitter } from "node:events";
+import { createPrinter } from "./adapters/chromiumPrinter.js";
+import { createLabelReader } from "./adapters/labels/labelReader.js";
 import { createPictures } from "./adapters/pictures.js";
+import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createWorker } from "./background/worker.js";
 
 /**
@@ -11,6 +14,9 @@ export const assembleParts = (given) => {
     clock: { now: () => new Date().toISOString() },
     signals: new EventEmitter(),
     pictures: createPictures(),
+    printer: createPrinter({ chromiumPath: given.chromiumPath }),
+    transcriber: createTranscriber(),
+    labelReader: createLabelReader(),
     ...given,
   };
   parts.worker = createWorker(parts);

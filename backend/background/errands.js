@@ -1,4 +1,5 @@
 import { MINUTE, shiftInstant } from "@tendbook/domain/rules/dates.js";
+import { listenersOf } from "./duties/index.js";
 
 // An errand is an event that committed with its change, and that listeners have yet to hear.
 
@@ -21,7 +22,8 @@ const claim = ({ store, clock }) =>
     return claimed;
   });
 
-const run = async (parts, errand, listeners = {}) => {
+const run = async (parts, errand) => {
+  const listeners = listenersOf(errand.event);
   const heardBy = [...errand.heardBy];
   for (const [name, listener] of Object.entries(listeners)) {
     if (heardBy.includes(name)) continue;
@@ -44,9 +46,9 @@ const run = async (parts, errand, listeners = {}) => {
   );
 };
 
-/** Runs every errand that is due. `listeners` maps each event to its named listeners. */
-export const runErrands = async (parts, listeners) => {
+/** Runs every errand that is due. */
+export const runErrands = async (parts) => {
   for (let batch = await claim(parts); batch.length; batch = await claim(parts)) {
-    await Promise.all(batch.map((errand) => run(parts, errand, listeners[errand.event])));
+    await Promise.all(batch.map((errand) => run(parts, errand)));
   }
 };

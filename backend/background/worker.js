@@ -1,13 +1,13 @@
 import { MINUTE } from "@tendbook/domain/rules/dates.js";
 import { coalesced } from "@tendbook/domain/rules/turns.js";
-import { CHORES, LISTENERS } from "./duties.js";
+import { CHORES } from "./duties/index.js";
 import { runErrands } from "./errands.js";
 
 /** What the server does between requests. */
 export const createWorker = (parts) => {
   const logged = (name, work) =>
     work.catch((error) => parts.logger.error({ err: error }, `${name} failed`));
-  const errands = coalesced(() => logged("errands", runErrands(parts, LISTENERS)));
+  const errands = coalesced(() => logged("errands", runErrands(parts)));
   const chores = coalesced(async () => {
     for (const [name, chore] of Object.entries(CHORES)) await logged(name, chore(parts));
     await errands.run();

@@ -1,9 +1,36 @@
 import accountRoutes from "./accountRoutes.js";
 import businessRoutes from "./businessRoutes.js";
 import householdRoutes from "./householdRoutes.js";
+import importRoutes from "./importRoutes.js";
+import labelRoutes from "./labelRoutes.js";
+import openExportRoutes from "./openExportRoutes.js";
+import openReminderRoutes from "./openReminderRoutes.js";
 import openRoutes from "./openRoutes.js";
+import openShareRoutes from "./openShareRoutes.js";
+import portabilityRoutes from "./portabilityRoutes.js";
+import reminderRoutes from "./reminderRoutes.js";
+import rentalRoutes from "./rentalRoutes.js";
+import reportRoutes from "./reportRoutes.js";
+import shareRoutes from "./shareRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 
-export const ROUTES_FOR_ANYONE = [openRoutes];
+export const ROUTES_FOR_ANYONE = [
+  openRoutes,
+  openShareRoutes,
+  openReminderRoutes,
+  openExportRoutes,
+];
 
-export const ROUTES_FOR_USERS = [syncRoutes, accountRoutes, householdRoutes, businessRoutes];
+export const ROUTES_FOR_USERS = [
+  syncRoutes,
+  accountRoutes,
+  householdRoutes,
+  businessRoutes,
+  reportRoutes,
+  rentalRoutes,
+  labelRoutes,
+  reminderRoutes,
+  shareRoutes,
+  importRoutes,
+  portabilityRoutes,
+];

@@ -1,5 +1,8 @@
 import { ownerFields } from "../tables/index.js";
+import buyers from "./buyers.js";
+import customers from "./customers.js";
 import invitees from "./invitees.js";
+import tenants from "./tenants.js";
 
 /**
  * A row's `scope` sees all of it. Anyone else is a guest, and sees it only by a rule here:
@@ -8,7 +11,7 @@ import invitees from "./invitees.js";
  * - `fields`: what they see beside `id` and `scope`, or "all".
  * - `reveals(db, row)`: the `{ table, row }`s, children aside, whose guests depend on this row.
  */
-export const GUEST_RULES = { ...invitees };
+export const GUEST_RULES = { ...invitees, ...tenants, ...customers, ...buyers };
 
 export const audiencesOf = async (db, table, row) => [
   row.scope,

@@ -1,7 +1,24 @@
+import business from "./business.js";
 import dictation from "./dictation.js";
 import general from "./general.js";
+import imports from "./imports.js";
+import portability from "./portability.js";
+import reminders from "./reminders.js";
+import rentals from "./rentals.js";
+import reports from "./reports.js";
+import sharing from "./sharing.js";
 
-export const MESSAGES = { ...general, ...dictation };
+export const MESSAGES = {
+  ...general,
+  ...dictation,
+  ...business,
+  ...reports,
+  ...rentals,
+  ...reminders,
+  ...sharing,
+  ...imports,
+  ...portability,
+};
 
 /** A code may carry a limit after a colon, as in `too_long:80`. */
 export const splitCode = (code) => {

@@ -1,7 +1,11 @@
 import accounts from "./accounts.js";
 import business from "./business.js";
+import handovers from "./handovers.js";
 import household from "./household.js";
+import reminders from "./reminders.js";
 import rentals from "./rentals.js";
+import reports from "./reports.js";
+import sharing from "./sharing.js";
 
 /**
  * The tables of users' records. Every row has an `id`, a `createdAt` and a `scope`: the audience
@@ -14,7 +18,16 @@ import rentals from "./rentals.js";
  * - `holdsPdfs`: its files may be PDFs as well as pictures.
  * - `archived(db, row)`: true for a row that devices fetch on demand instead of holding.
  */
-export const TABLES = { ...accounts, ...household, ...business, ...rentals };
+export const TABLES = {
+  ...accounts,
+  ...household,
+  ...business,
+  ...rentals,
+  ...reports,
+  ...reminders,
+  ...sharing,
+  ...handovers,
+};
 
 export const ownerFields = Object.fromEntries(
   Object.entries(TABLES).map(([name, { fields }]) => [

@@ -1,7 +1,8 @@
 import { MESSAGES } from "@tendbook/domain/errors/messages.js";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
-import { BUNDLES } from "./locales";
+import ar from "./locales/ar";
+import en from "./locales/en";
 
 const i18n = createInstance().use(initReactI18next);
 
@@ -14,6 +15,7 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-for (const [language, bundles] of Object.entries(BUNDLES)) {
+// A language's files are merged, so any of them can add to `errors` or `commands`.
+for (const [language, bundles] of Object.entries({ en, ar })) {
   for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
 }

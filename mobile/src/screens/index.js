@@ -1,8 +1,16 @@
 import business from "./business";
 import equipment from "./equipment";
 import home from "./home";
+import imports from "./imports";
 import maintenance from "./maintenance";
+import outlook from "./outlook";
+import portability from "./portability";
+import reminders from "./reminders";
+import rentals from "./rentals";
+import reports from "./reports";
+import scan from "./scan";
 import settings from "./settings";
+import sharing from "./sharing";
 
 /**
  * Each folder is an area of the app, and lists its `tabs` and `screens` by name, with their
@@ -29,7 +37,21 @@ import settings from "./settings";
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row), Row, Detail, screen }`.
  * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`.
  */
-const AREAS = [home, equipment, maintenance, business, settings];
+const AREAS = [
+  home,
+  equipment,
+  maintenance,
+  business,
+  reports,
+  rentals,
+  scan,
+  settings,
+  reminders,
+  sharing,
+  outlook,
+  imports,
+  portability,
+];
 
 const gather = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));
 

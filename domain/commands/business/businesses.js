@@ -1,9 +1,9 @@
 import { z } from "zod";
-import { businessAudience } from "../access/audiences.js";
-import { currency, decimal, text } from "../records/fields.js";
-import { creating } from "./define.js";
-import { insert } from "./rows.js";
-import { addFounder, DEFAULT_CURRENCY } from "./workspaces.js";
+import { businessAudience } from "../../access/audiences.js";
+import { currency, decimal, text } from "../../records/fields.js";
+import { creating } from "../define.js";
+import { insert } from "../rows.js";
+import { addFounder, DEFAULT_CURRENCY } from "../workspaces.js";
 
 const business = z.object({
   name: text(80),
