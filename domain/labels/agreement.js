@@ -14,22 +14,35 @@ const spellingFrom = (code, printed) => {
   if (code.field === "serial" && seen.endsWith(exact)) {
     return squash(printed).slice(0, extra) + code.text;
   }
-  // A bare code may hold more than the print: a one-letter prefix, or both values run together.
+  // A bare code may hold more than the print: a prefix, a check character, or both values.
   const at = exact.indexOf(seen);
   const isPrefixed = extra === -1 && at === 1 && /^[SP]/.test(code.text);
-  if (!code.field && !code.hint && at >= 0 && (isPrefixed || (extra <= -7 && seen.length >= 7))) {
+  const isChecked = extra === -1 && at === 0 && /39/.test(code.format);
+  const isOneOfTwo = extra <= -7 && at >= 0 && seen.length >= 7;
+  if (!code.field && !code.hint && (isPrefixed || isChecked || isOneOfTwo)) {
     const part = squash(code.text).slice(at, at + seen.length);
     return part === squash(printed) ? printed : part;
   }
   return distance(exact, seen) <= exact.length / 3 || at >= 0 ? code.text : null;
 };
 
-/** A printed value, respelt by the code that is most like it and linked to it, if there is one. */
-export const checkAgainstCodes = (value, codes) => {
-  const unlikeness = (code) => distance(silhouette(code.text), silhouette(value.text));
-  const [match] = codes
-    .map((code) => ({ code, text: spellingFrom(code, value.text) }))
-    .filter(({ text }) => text)
-    .sort((a, b) => unlikeness(a.code) - unlikeness(b.code));
-  return { ...value, ...match };
+/** The printed values, each linked to and respelt by the code that repeats it, if one does. */
+export const checkAgainstCodes = (values, codes) => {
+  const matches = codes.flatMap((code) => {
+    const alike = values
+      .map((value) => ({ value, code, text: spellingFrom(code, value.text) }))
+      .filter(({ text }) => text)
+      .map((each) => ({
+        ...each,
+        edits: distance(silhouette(each.text), silhouette(each.value.text)),
+      }));
+    // Where the print repeats a code exactly, a similar string is another number, not a misreading.
+    const exact = alike.filter(({ edits }) => edits === 0);
+    return exact.length ? exact : alike;
+  });
+  matches.sort((a, b) => a.edits - b.edits);
+  return values.map((value) => {
+    const match = matches.find((each) => each.value === value);
+    return match ? { ...value, text: match.text, code: match.code } : value;
+  });
 };

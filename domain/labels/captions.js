@@ -11,11 +11,12 @@ const damaged = (word) => {
 };
 
 // Text recognition often drops spaces, so a caption may run straight into its value.
-const END = "(?![A-Z])";
 const ENDS_OR_MEETS_VALUE = "(?=[^A-Z]|$|N[O0]\\b|(?!VICE|IES|ULE)[A-Z]{1,5}-?\\d[A-Z0-9]{3})";
+const SLASH = " ?/[I1]? ?";
+const BEFORE_CODE = "(?=[.:# ]+(?=[A-Z-]{0,6}\\d)[A-Z0-9-]{8})";
 const NUMBER =
   "(?:NU[MN][A-Z8]?[EF]R[O0]?|NUMMER|NUM\\b|NBR\\b|NO|N ?[°'\"*]|N[0RQC]?(?![A-Z0-9-])|#)";
-const NUMBER_OF = `(?:\\bN(?:[O0°]|UM(?:ERO)?)?[. ]*D[EI] ?)?`;
+const NUMBER_OF = "(?:(?:\\b|[IJ])N(?:[O0°'*]|UM(?:ERO)?)?[. ]*D[EI] ?)?";
 
 const MODEL_ABROAD = `${loosely("MODEL")}(?:LO|[EOLS])`;
 const MODEL = [
@@ -24,7 +25,8 @@ const MODEL = [
   damaged("MODEL"),
   damaged("MODELE"),
   `\\bM[O0]D${ENDS_OR_MEETS_VALUE}`,
-  `\\bM(?:DL|[O0D]{2})\\b|\\bM ?/ ?N|\\bM[.I]?N(?=[.:# ]|$)|\\bM#`,
+  `\\bM(?:DL|[O0D]{2})\\b|\\bM[O0DGC]{2}[A-Z]{0,2}(?=[. ]*N[O0]\\b)`,
+  `\\bM${SLASH}N|\\bM\\.?N(?=[.:# ]|$)|\\bMIN${BEFORE_CODE}|\\bM#`,
 ].join("|");
 
 const SERIAL = [
@@ -32,37 +34,43 @@ const SERIAL = [
   loosely("SERIAL"),
   `${loosely("SERIE")}(?!S\\b)`,
   damaged("SERIAL"),
-  `(?:\\bSER${ENDS_OR_MEETS_VALUE}|(?<=\\d[A-Z]{0,3})SER(?=[.:#]))`,
-  `\\bS ?/ ?N|S/N${END}|\\bS[.I1-]?NR?(?=[.:# ]|$|\\d{7})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#|\\b5/N`,
+  `\\bSER${ENDS_OR_MEETS_VALUE}|(?<=\\d[A-Z]{0,3})SER(?=[.:#]| ?[A-Z]{0,2}\\d{6})`,
+  `(?:\\b[S5]|(?<=\\d[A-Z]{0,3})S(?=/N.{6}))${SLASH}N`,
+  `\\bS[.I1-]?NR?(?=[.:# ]|$)|^SN(?=\\d{7})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#`,
 ].join("|");
 
 /** A caption with its "NO." and its translations: `SERIAL NO./N° DE SÉRIE` is one caption. */
 const phrase = (words, translations = words) => {
   const numbered = (word) => `${NUMBER_OF}(?:${word})(?:[ .-]*${NUMBER}(?![. ]*D[EI] ?[MS][OE]))?`;
-  return `${numbered(words)}(?:[ ./|(,:-]*${numbered(translations)}\\)?)*`;
+  return `${numbered(words)}(?:[ ./|(,:-]*(?:[IJ]?NO? ?DE ?|[IJ])?${numbered(translations)}\\)?)*`;
 };
 
 const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|KIT|MODULE|FILTER|WITH|CONTAINS";
 const OTHER_NUMBER =
-  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID";
+  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID|[MZ](?=\\.?-)";
 const OTHER_FACT = [
   `(?:${COMPONENT})[ .]?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
   `\\b(?:${OTHER_NUMBER})[ .-]*${NUMBER}`,
-  `\\b(?:P ?/ ?N|FCC ?ID|(?:PNC?|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|UL)\\b)`,
+  `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|UL)\\b(?!-))`,
+  "(?:1[12][05]|2[234]0) ?V(?:AC)?[ ~,/-]*[56]0 ?HZ|LISTED|\\b(?:RLA|LRA|FLA)(?=\\d{0,2}\\b(?!-))",
   "(?:GAS|FUEL|REFRIGERANT|FUSE) ?TYPE|TYPE ?(?:OF|DE)? ?GA[SZ]",
-  "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT",
+  "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT|FUSE|CHARGE|PRESSURE|WEIGHT|\\bTEST|ASSET ?TAG",
 ].join("|");
 
 /** Where two start at one place, the earlier kind wins. `field` is null for a decoy. */
 const KINDS = [
   { field: null, weight: 1, pattern: OTHER_FACT },
-  { field: "model", weight: 1.1, pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}` },
+  {
+    field: "model",
+    weight: 1.1,
+    pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}|\\bE-N[A-Z]?\\b`,
+  },
   { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
   { field: "serial", weight: 1, pattern: phrase(SERIAL) },
   { field: "serial", weight: 0.85, pattern: phrase("\\bFD(?=\\b|\\d{4,10}\\b)|\\bFABR?\\b") },
   { field: "model", weight: 0.7, pattern: `\\b(?:PRODUCT|CAT(?:ALOG)?|ITEM)[ .-]*${NUMBER}` },
   { field: "model", weight: 0.7, pattern: phrase("\\bSERVICE ?REF|\\bPROD(?:UCT)?\\b") },
-  { field: "model", weight: 0.45, pattern: phrase("TYPE|\\bTYP\\b") },
+  { field: "model", weight: 0.2, pattern: phrase("TYPE|\\bTYP\\b") },
   { field: "serial", weight: 0.6, bare: true, pattern: "(?<=^|\\d\\S* +| {2})N(?:[O0R]\\b|°)" },
 ].map((kind) => ({ ...kind, pattern: new RegExp(kind.pattern, "g") }));
 

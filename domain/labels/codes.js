@@ -1,5 +1,6 @@
 import { findCaptions } from "./captions.js";
-import { serialLean } from "./shapes.js";
+import { plausibility, serialLean } from "./shapes.js";
+import { joinRevision } from "./spelling.js";
 
 const SEPARATOR = /<(?:GS|RS|FS|EOT|CR|LF)>|[^ -~]|[_|;,*^]| {2,}/;
 const LINK = /^(?:[a-z]+:\/\/|www\.)|\?\w+=/i;
@@ -9,7 +10,7 @@ const LINK_KEYS = {
 };
 
 const isIdentifier = (text) =>
-  /^[A-Z0-9][A-Z0-9 ./+#-]{2,}$/i.test(text) && /\d/.test(text) && !/[a-z]{3} /.test(text);
+  /^[A-Z0-9][A-Z0-9 ./+#_-]{2,}$/i.test(text) && /\d/.test(text) && !/[a-z]{3} /.test(text);
 
 const hasGtinCheckDigit = (digits) =>
   [...digits].reverse().reduce((sum, digit, i) => sum + digit * (i % 2 ? 3 : 1), 0) % 10 === 0;
@@ -63,9 +64,11 @@ const fromCaptions = (part) => {
 };
 
 /** Unnamed values in one code are the model and then the serial, unless their shapes disagree. */
-const fromOrder = (parts) => {
-  const [first, second, ...others] = parts.filter(isIdentifier).map((text) => ({ text }));
-  if (!second) return first ? [first] : [];
+const fromOrder = (parts, whole) => {
+  const [first, second, ...others] = parts
+    .filter((part) => isIdentifier(part) && plausibility(part) > 0.2)
+    .map((text) => ({ text: joinRevision(text) }));
+  if (!second) return [{ text: isIdentifier(whole) ? whole : (first?.text ?? "") }];
   const swap = serialLean(first.text) > serialLean(second.text) + 1;
   const [model, serial] = swap ? [second, first] : [first, second];
   return [{ ...model, hint: "model" }, { ...serial, hint: "serial" }, ...others];
@@ -82,13 +85,14 @@ const fromText = (text, hasPrefixes) => {
   if (prefixed.length) return prefixed;
   return fromOrder(
     parts.flatMap((part) => (/^\S{7,} \S{7,}$/.test(part) ? part.split(" ") : part)),
+    text,
   );
 };
 
 const showsPrefixes = ({ text }) => text.split(SEPARATOR).some((part) => /^1P|^\[\)>/.test(part));
 
 /**
- * The values in a label's codes: `{ text, box, field, hint }`, with `field` where the code names
+ * The values in a label's codes: `{ text, format, box, field, hint }`, with `field` where the code names
  * it and `hint` where only the order suggests it.
  */
 export const valuesInCodes = (codes) => {
@@ -96,9 +100,9 @@ export const valuesInCodes = (codes) => {
   const hasPrefixes = codes.some(showsPrefixes);
   return codes
     .filter((code) => !isRetailCode(code))
-    .flatMap(({ text, box }) =>
+    .flatMap(({ text, format, box }) =>
       fromText(text.replace(/^\][A-Za-z]\d|^[^!-~]+/, "").trim(), hasPrefixes)
-        .map((value) => ({ ...value, text: value.text.trim(), box }))
+        .map((value) => ({ ...value, text: value.text.trim(), format, box }))
         .filter((value) => isIdentifier(value.text)),
     );
 };

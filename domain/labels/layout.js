@@ -1,6 +1,8 @@
 // A box is `{ x, y, width, height, angle }`: its centre, its size, and the direction in which
 // its text runs, in radians clockwise. Plates may lie at any angle in a photo.
 
+export const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+
 /** Where the centre of `to` lies from that of `from`, along and below text running at `angle`. */
 export const offset = (from, to, angle = from.angle) => {
   const [dx, dy] = [to.x - from.x, to.y - from.y];
@@ -24,7 +26,7 @@ export const slice = (box, from, to) => ({
 /** Rows bend round a tank, so the way from one box to the next is between their directions. */
 const between = (a, b) => {
   const turn = Math.sin(2 * (b.angle - a.angle)) / 2;
-  const { along, down } = offset(a, b, a.angle + (turn * b.width) / (a.width + b.width));
+  const { along, down } = offset(a, b, a.angle + turn / 2);
   return {
     along,
     down,
@@ -39,6 +41,23 @@ export const runsOn = (a, b) => {
   const height = Math.min(a.height, b.height);
   const isAlike = Math.abs(a.height - b.height) < 0.3 * height && Math.abs(down) < 0.25 * height;
   return isAlike && along > 0 && Math.abs(gapAlong) < 0.4 * height;
+};
+
+/**
+ * How far, in lines, a column of two values has slipped from two stacked captions, as it does when
+ * it is overprinted on a ready-made label. Infinite unless they are spaced alike and close to level.
+ */
+export const slip = ([captionA, captionB], [valueA, valueB]) => {
+  const [captions, values] = [between(captionA, captionB), between(valueA, valueB)];
+  const { along, down, gapAlong } = between(captionA, valueA);
+  const line = (captionA.height + valueA.height) / 2;
+  const isStacked = captions.gapAlong < 0 && values.gapAlong < 0 && captions.gapDown < 3 * line;
+  const isSpacedAlike = Math.abs(captions.down - values.down) < 0.4 * Math.abs(captions.down);
+  const isBeside = along > 0 && gapAlong > -line && gapAlong < 20 * line;
+  const isLevel = Math.abs(down) < 0.8 * line + 0.08 * gapAlong;
+  return isStacked && isSpacedAlike && isBeside && isLevel
+    ? (Math.abs(down) + 0.2 * gapAlong) / line
+    : Infinity;
 };
 
 /** From 0 to 1: how well `value` is placed to be what `caption` names. */

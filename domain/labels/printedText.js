@@ -1,11 +1,28 @@
 import { findCaptions } from "./captions.js";
-import { closeness, runsOn, slice } from "./layout.js";
+import { apart, closeness, runsOn, slice, slip } from "./layout.js";
+import { plausibility } from "./shapes.js";
 import { capitals } from "./spelling.js";
 import { findModelName, findValues, isProse } from "./values.js";
 
 const valuesAfter = (caption, text) => {
   const name = caption?.field === "model" && caption.weight >= 1 && findModelName(text);
   return name ? [name] : findValues(text);
+};
+
+/** In a sentence, "model" is only a word unless a value follows, and a space ends a value. */
+const inSentence = (captions, values) => {
+  for (const caption of captions) caption.weight *= caption.isAnswered ? 0.8 : 0.05;
+  return {
+    captions,
+    values: values.filter(({ follows, text }) => follows || /^\S{6,}$/.test(text)),
+  };
+};
+
+/** `MODEL/SERIAL A B` gives the captions first, and then their values in the same order. */
+const shareJointCaption = (text, [first, second], [a, b]) => {
+  if (!b || !second || a.follows !== second || !first.field) return;
+  if (!/^[ .]*[/&] *$/.test(text.slice(first.end, second.start))) return;
+  [a.follows, b.follows] = [first, second];
 };
 
 /** Splits a line into captions and values. A value that directly follows a caption points to it. */
@@ -28,19 +45,42 @@ const parseLine = (line) => {
       line,
     })),
   );
-  if (isProse(stretches.map(({ words }) => words).join(" "))) {
-    for (const caption of captions) {
-      caption.weight *= values.some(({ follows }) => follows === caption) ? 0.8 : 0.2;
-    }
+  shareJointCaption(text, captions, values);
+  for (const { caption, words } of stretches.slice(1)) {
+    caption.isAnswered = caption.field
+      ? values.some((value) => value.follows === caption && /\d/.test(value.text))
+      : /\d/.test(text.slice(caption.start, caption.end - 1) + words);
   }
-  return { captions, values };
+  const isSentence = isProse(stretches.map(({ words }) => words).join(" "));
+  return isSentence ? inSentence(captions, values) : { captions, values };
+};
+
+/** Gives stacked model and serial captions their column of values, in order. */
+const pairColumns = (captions, values) => {
+  const open = captions.filter(({ isAnswered, weight }) => !isAnswered && weight > 0.5);
+  const pair = ["model", "serial"].map(
+    (field) => open.filter((each) => each.field === field).sort((a, b) => b.weight - a.weight)[0],
+  );
+  if (!pair.every(Boolean)) return;
+  const isClaimed = ({ box }) =>
+    open.some((other) => !pair.includes(other) && !other.bare && closeness(other.box, box) > 0.8);
+  const free = values.filter((v) => !v.follows && plausibility(v.text) > 0.7 && !isClaimed(v));
+  const boxes = (items) => items.map(({ box }) => box);
+  const [best] = free
+    .flatMap((a) => free.map((b) => ({ column: [a, b], off: slip(boxes(pair), boxes([a, b])) })))
+    .filter(({ off }) => off < Infinity)
+    .sort((a, b) => a.off - b.off);
+  best?.column.forEach((value, i) => {
+    value.follows = pair[i];
+    pair[i].isAnswered = true;
+  });
 };
 
 /** A "NO." that stands just under or after another caption is the rest of that caption. */
 const adoptBareCaptions = (captions) => {
   for (const caption of captions.filter(({ bare }) => bare)) {
     const owner = captions.find(({ bare, box, isAnswered }) => {
-      const reach = Math.hypot(box.x - caption.box.x, box.y - caption.box.y) - box.width / 2;
+      const reach = apart(box, caption.box) - box.width / 2;
       return !bare && !isAnswered && reach < 2 * box.height && closeness(box, caption.box) > 0.7;
     });
     if (owner) Object.assign(caption, { field: owner.field, weight: owner.weight });
@@ -62,9 +102,7 @@ export const parseLines = (lines) => {
   const parsed = lines.map(parseLine);
   const values = parsed.flatMap((line) => line.values).map((value) => withSuffix(value, lines));
   const captions = parsed.flatMap((line) => line.captions);
-  for (const caption of captions) {
-    caption.isAnswered = values.some(({ follows, text }) => follows === caption && /\d/.test(text));
-  }
+  pairColumns(captions, values);
   adoptBareCaptions(captions);
   return { captions, values };
 };

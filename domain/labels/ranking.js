@@ -6,12 +6,21 @@ import { plausibility, serialLean } from "./shapes.js";
 import { mendLookalikes, silhouette, squash } from "./spelling.js";
 
 /** What each kind of evidence adds to a score. A caption right beside a value adds about 1. */
-const WORTH = { namedByCode: 1.3, orderInCode: 0.45, inCode: 0.25, looks: 0.2, shape: 0.12 };
+const WORTH = {
+  namedByCode: 1.3,
+  orderInCode: 0.45,
+  inCode: 0.25,
+  looks: 0.25,
+  shape: 0.15,
+  size: 0.08,
+};
+
+const LEAST_SCORE = 0.06;
 
 const tie = (caption, value) => {
   if (value.follows) return value.follows === caption ? 1 : 0;
   if (!value.box) return 0;
-  return closeness(caption.box, value.box) * (caption.isAnswered ? 0.35 : 1);
+  return closeness(caption.box, value.box) * (caption.isAnswered ? 0.25 : 1);
 };
 
 /** The pull of the field's best caption on a value, less where another caption is closer. */
@@ -20,7 +29,8 @@ const captionScore = (value, field, captions) => {
   const pull = (some) => Math.max(0, ...some.map((each) => each.tie * each.weight));
   const own = pull(ties.filter((each) => each.field === field));
   const rival = pull(ties.filter((each) => each.field !== field));
-  return Math.max(own - Math.max(0, rival - own), -0.15 * rival);
+  const decoy = pull(ties.filter((each) => !each.field));
+  return Math.max(own - Math.max(0, rival - own), -0.15 * decoy);
 };
 
 const codeScore = ({ code }, field) => {
@@ -33,28 +43,43 @@ const score = (value, field, captions) => {
   const looks = plausibility(value.text);
   const lean = serialLean(mendLookalikes(value.text)) * (field === "serial" ? 1 : -1);
   const legibility = value.code ? 1 : (value.line.confidence ?? 1);
+  // With no caption, a string alone on its line is likelier than one inside an address.
+  const share = Math.min(1, 0.6 + (0.4 * value.text.length) / (value.line ?? value).text.length);
   const captioned = captionScore(value, field, captions) * (0.55 + 0.45 * looks);
   return (
-    (captioned + looks * (WORTH.looks + WORTH.shape * lean)) * legibility + codeScore(value, field)
+    (captioned +
+      share * looks * (WORTH.looks + WORTH.shape * lean + (value.isLarge ? WORTH.size : 0))) *
+      legibility +
+    codeScore(value, field)
   );
 };
 
 const isRetail = (value, codes) => {
   const digits = squash(value.text);
   const isUnder = (code) => isRetailCode(code) && digits.length > 4 && code.text.includes(digits);
-  return codes.some(isUnder) || (value.follows?.field === null && isRetailNumber(digits));
+  const isPrintedUpc = /^0\d{11}$|^\d /.test(value.text) && isRetailNumber(digits);
+  return codes.some(isUnder) || (!value.follows?.field && isPrintedUpc);
 };
+
+const isLarge = (value, lines) =>
+  lines.filter(({ box }) => 1.15 * box.height < value.box.height).length > lines.length / 2;
 
 const candidatesOn = ({ codes, lines }) => {
   const { captions, values } = parseLines(lines);
   const coded = valuesInCodes(codes);
-  const printed = values
-    .filter((value) => !isRetail(value, codes))
-    .map((value) => checkAgainstCodes(value, coded));
-  // Where a code holds several values, its place says nothing about any one of them.
-  const scanned = coded.map((code) => ({ text: code.text, box: !code.hint && code.box, code }));
+  const printed = checkAgainstCodes(
+    values
+      .filter((value) => !isRetail(value, codes))
+      .map((value) => ({ ...value, isLarge: isLarge(value, lines) })),
+    coded,
+  );
+  // A code's place says nothing if it holds several values, or if captioned print repeats it.
+  const isPlaced = (code) => !code.hint && !printed.some((v) => v.code === code && v.follows);
+  const scanned = coded.map((code) => ({ text: code.text, box: isPlaced(code) && code.box, code }));
   return { captions, candidates: [...printed, ...scanned] };
 };
+
+const isLikely = ({ code, text }) => code || plausibility(text) > 0.5;
 
 const isSame = (a, b) => Boolean(a && b) && silhouette(a.text) === silhouette(b.text);
 
@@ -80,14 +105,15 @@ export const rankCandidates = (label) => {
   const ranked = (field) =>
     candidates
       .map((value) => ({ ...value, score: score(value, field, captions) }))
-      .filter((value) => value.score > 0.06)
+      .filter((value) => value.score > LEAST_SCORE)
       .sort((a, b) => b.score - a.score);
   // Makers that print a single barcode put the serial in it, whatever its shape.
-  const isLoneCode = candidates.every(
-    (value) => !value.line && !value.code.field && isSame(value, candidates[0]),
-  );
+  const isLoneCode =
+    !captions.some(({ field }) => field === "model") &&
+    candidates.some(({ code }) => code && !code.field) &&
+    new Set(candidates.filter(isLikely).map(({ text }) => silhouette(text))).size === 1;
   return {
-    ...keepApart(isLoneCode && !captions.length ? [] : ranked("model"), ranked("serial")),
+    ...keepApart(isLoneCode ? [] : ranked("model"), ranked("serial")),
     captions: captions.filter(({ field, weight }) => field && weight > 0.5),
   };
 };

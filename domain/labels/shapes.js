@@ -1,4 +1,4 @@
-import { fitMask, mendLookalikes, squash } from "./spelling.js";
+import { fitMask, joinRevision, mendLookalikes, squash } from "./spelling.js";
 
 /** How makers lay out their serials: 9 is a digit, A a letter, * either. */
 const SERIAL_MASKS = [
@@ -20,14 +20,18 @@ const ALL_MASKS = SERIAL_MASKS.flatMap(({ masks }) => masks);
 /** A family, a size and options, as in WTW5100HW0, 24ACC636A003 and 4TTR6036J1000A. */
 const MODEL_SHAPE = /^\d{0,2}[A-Z]{2,6}\d{2,5}[A-Z]/;
 
+/** The numbers of the label itself and of its safety listing, which stand with no caption. */
+const PART_NUMBER =
+  /^(?:W1[01]\d{6}[A-Z]?|D[A-G]68\d{5}[A-Z]|M[EF][ZL]\d{8}|\d{3}D\d{4}[GP]\d{3}|E\d{5,6})$/;
+
 const fitsExactly = (text, masks) => masks.some((mask) => fitMask(text, mask) === text);
 
 /** From −1 for a string shaped like a model to 1 for one shaped like a serial. */
 export const serialLean = (text) => {
-  const value = squash(text);
+  const value = text.toUpperCase().replace(/ /g, "");
   if (fitsExactly(value, ALL_MASKS) || /^(?:SN|SER)[^/]*$/.test(text)) return 1;
   if (/\d{7}/.test(value)) return 0.7;
-  if (MODEL_SHAPE.test(value)) return -1;
+  if (MODEL_SHAPE.test(squash(text)) || /^[A-Z]{1,3} \d{3,5} [A-Z]{1,4}$/.test(text)) return -1;
   return /^[A-Z]{3}|[A-Z].*[/-]/.test(text) ? -0.5 : 0;
 };
 
@@ -35,15 +39,25 @@ export const serialLean = (text) => {
 export const plausibility = (text) => {
   const value = squash(text);
   if (!/\d/.test(value)) return 0;
-  if (value.length > 22) return 0.3;
+  if (value.length > 22 || PART_NUMBER.test(value)) return 0.3;
   return Math.min(1, Math.max(0, value.length - (/[A-Z]/.test(value) ? 2 : 3)) / 5);
 };
 
-/** The likeliest true spelling of a printed value, given its field and the maker if known. */
-export const respell = (text, field, brand) => {
+const respellModel = (text, brand) => {
+  // These makers do put an I among a model's digits, as in SN236I00ME.
+  if (/^(?:Bosch|Siemens|Neff)$/.test(brand) && !text.includes("O")) return text;
+  return joinRevision(mendLookalikes(text))
+    .replace(/^(PR|[KWJ])0(?=[A-Z+]{1,2}\d\d)/, "$1O")
+    .replace(/([A-Z])[IJ]AA$/, "$1/AA");
+};
+
+const respellSerial = (text, brand) => {
   const mended = mendLookalikes(text);
   const masks = SERIAL_MASKS.find(({ makers }) => makers.test(brand))?.masks;
-  if (field !== "serial" || !masks || fitsExactly(mended, masks)) return mended;
+  if (!masks || fitsExactly(mended, masks)) return mended;
   const isClose = (fitted) => fitted && [...fitted].filter((c, i) => c !== mended[i]).length <= 1;
   return masks.map((mask) => fitMask(mended, mask)).find(isClose) ?? mended;
 };
+
+/** For each field, the likeliest true spelling of a printed value, given the brand if known. */
+export const respell = { model: respellModel, serial: respellSerial };

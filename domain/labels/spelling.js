@@ -15,6 +15,9 @@ export const squash = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g, "");
 /** The same for any two strings that differ only in characters that look alike. */
 export const silhouette = (text) => squash(text).replace(/[A-Z]/g, (c) => AS_DIGIT[c] ?? c);
 
+/** Some makers set a model's last digit apart: `WFE505W0HB 1` is WFE505W0HB1. */
+export const joinRevision = (text) => text.replace(/^([A-Z0-9]{7,}[A-Z]) (\d\d?)$/, "$1$2");
+
 /** Makers avoid O and I beside digits, so there they are almost always a misread 0 and 1. */
 export const mendLookalikes = (text) =>
   text.replace(/[A-Z0-9]*\d[A-Z0-9]*/g, (part) => {

@@ -11,7 +11,7 @@ const shortlist = (texts) =>
 /** A code is exact. Print is offered mended, then as read, then without what a space set apart. */
 const spellings = ({ text, code }, field, brand) => {
   if (code) return [text];
-  const mended = respell(text, field, brand);
+  const mended = respell[field](text, brand);
   return [mended, text, ...mended.split(" ").filter((part) => part.length >= 6)];
 };
 

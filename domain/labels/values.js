@@ -9,16 +9,16 @@ const LONE_UNIT = new RegExp(`^(?:${UNIT})$`);
 
 const NEVER_A_VALUE = [
   /^(?:\d\d?[/.-]){1,2}(?:19|20)\d\d$|^(?:19|20)\d\d(?:[/.-]\d\d?){1,2}$|^\d\d?\/\d\d?\/\d\d$/,
-  /^R-?(?:22|32|134A|290|4[01][07O][AC]|454B|600A)$/,
-  /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|BTU/,
+  /^R-?(?:22$|32$|290$|134A|4[01][07O][AC]|454B|600A$)/,
+  /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|\dLBS|BTU|HZ[56]0|^PH\dHZ|LRA\d+$/,
   /^(?:1-)?\d{3}-\d{3}-\d{4}$|^\d{1,3}(?:,\d{3})+|^\d{1,3}\.\d\d?$|^[12]\d[058][/-]2[0-4][08]$/,
   /^WWW\.|\.COM|^HTTP|[A-Z]{9}|[^A-Z0-9./+_-]/,
 ];
 
 const SHORT_WORDS = new Set(
-  `AC AIR AMP AMPS AND ARE AT BE BTU BY CAP CO CODE CORP DC DE DU EN ET FAN FLA FOR FUEL GAL GAS
-  HAS HEAT HIGH HP HZ IN INC IS LBS LOW LRA LTD MADE MAX MAY MFD MFG MIN MUST NAT NO NOT OF ON ONLY
-  OR OZ PH PSI RLA SEE SIZE THE THIS TO UNIT US USA USE VAC VOLT WATT WITH YEAR`.split(/\s+/),
+  `AC AIR AMP AMPS AND ARE AT BE BTU BY CAP CE CO CODE CORP DC DE DU EN ET FAN FLA FOR FUEL GAL GAS
+  HAS HEAT HIGH HP HZ IN INC IS KPA LBS LOW LRA LTD MADE MAX MAY MFD MFG MIN MUST NAT NO NOT OF ON ONLY
+  OR OZ PH PSI PSIG RLA SEE SIZE THE THIS TO UNIT US USA USE VAC VOLT WATT WITH YEAR`.split(/\s+/),
 );
 
 const hasDigit = (text) => /\d/.test(text);
@@ -31,11 +31,19 @@ const canBeInValue = ({ text }, next) =>
   !(LONE_AMOUNT.test(text) && LONE_UNIT.test(next?.text ?? "")) &&
   !NEVER_A_VALUE.some((pattern) => pattern.test(text));
 
-/** One space joins the parts of a value, such as `G 7106 SCU`, unless each could stand alone. */
+const standsApart = (sofar, more) => {
+  const [before, after] = [squash(sofar).length, squash(more).length];
+  if (!hasDigit(sofar)) return after >= 8 && /^[A-Z]/.test(more);
+  if (/\d{7}$/.test(sofar)) return after > 1;
+  return (before >= 7 && after >= 7) || (before >= 9 && after >= 3 && !hasDigit(more));
+};
+
+/** One space joins the parts of a value, such as `G 7106 SCU`, unless one is whole by itself. */
 const continues = (value, word, text) => {
-  const [sofar, more] = [squash(text.slice(value.start, value.end)), squash(word.text)];
   const gap = text.slice(value.end, word.start);
-  return /^(?: | ?[/.-] ?)$/.test(gap) && !(sofar.length >= 7 && more.length >= 7);
+  return (
+    /^(?: | ?[/.-] ?)$/.test(gap) && !standsApart(text.slice(value.start, value.end), word.text)
+  );
 };
 
 const wordsIn = (text) =>
@@ -73,8 +81,4 @@ export const findModelName = (text) => {
   return { start: words[0].start, end: words.at(-1).end };
 };
 
-/** Whether `text` is part of a sentence, where "model" is a word and no caption. */
-export const isProse = (text) => {
-  const plain = wordsIn(text).filter((word) => isPlainWord(word.text));
-  return plain.map((word) => word.text).join("").length >= 16;
-};
+export const isProse = (text) => (text.match(/\b[A-Z]{2,}\b/g) ?? []).join("").length >= 16;

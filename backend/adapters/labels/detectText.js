@@ -69,7 +69,7 @@ const boxAround = (points, pixel) => {
 
 /**
  * The boxes of the lines of text in `area` of the picture, which is looked at with about `pixels`
- * pixels after `enhance`. A box's angle may be upside down.
+ * pixels after `enhance`. A box may be upside down, and its `pixel` is the size of the view's pixels.
  */
 export const detectText = async (picture, area, pixels, enhance = withFullContrast) => {
   const pixel = Math.max(

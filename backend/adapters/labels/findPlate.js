@@ -1,108 +1,80 @@
-import { offset, pointIn } from "@tendbook/domain/labels/layout.js";
-import { detectText } from "./detectText.js";
-import { filtered, wholeOf } from "./picture.js";
-import { recogniseText } from "./recogniseText.js";
+import { apart } from "@tendbook/domain/labels/layout.js";
+import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
+import { aligned, isLine, uprightAngle } from "./orientation.js";
+import { wholeOf } from "./picture.js";
 
-const FIRST_LOOK_PIXELS = 480_000;
-const CLOSE_LOOK_PIXELS = { least: 150_000, most: 1_400_000 };
-/** Heights of a line in the detector's view: under `least` it merges and misses lines. */
-const LINE_PIXELS = { least: 15, ideal: 24 };
-const SLIGHT_TILT = 0.14;
+const MOST_ZOOMS = 3;
+/** Heights in the detector's view: it merges `small` lines, and misses most `tiny` ones. */
+const LINE_PIXELS = { heading: 28, small: 14, tiny: 11 };
+const FEW_LINES = 6;
+/** How far a plate reaches from its middle, in heights of its small print. */
+const PLATE_REACH = 40;
 
-const lengthOf = (box) => box.width / box.height;
-const isLine = (box) => lengthOf(box) > 2.5;
-const sum = (numbers) => numbers.reduce((a, b) => a + b, 0);
-const apart = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
-const smallPrint = (boxes) =>
-  boxes.map((box) => box.height).sort((a, b) => a - b)[Math.floor(boxes.length / 3)];
+const STEEP_TILT = 0.35;
 
-/** The direction that most of the text runs in, give or take a half turn. */
-const mainAxis = (boxes) => {
-  const total = (wave) => sum(boxes.map((box) => (lengthOf(box) - 1) * wave(2 * box.angle)));
-  return Math.atan2(total(Math.sin), total(Math.cos)) / 2;
+const seenHeight = (box) => box.height / box.pixel;
+const typical = (boxes) => boxes.toSorted((a, b) => a.height - b.height)[boxes.length >> 1];
+
+/** The biggest group of boxes that could be one plate, favouring the smallest print. */
+const busiestPatch = (boxes) => {
+  const weight = (patch) => patch.reduce((sum, box) => sum + box.height ** -2, 0);
+  return boxes
+    .map((middle) => boxes.filter((box) => apart(box, middle) < PLATE_REACH * middle.height))
+    .reduce((a, b) => (weight(b) > weight(a) ? b : a));
 };
 
-const facing = (angle) => (box) =>
-  Math.cos(box.angle - angle) < 0 ? { ...box, angle: box.angle + Math.PI, sag: -box.sag } : box;
+/** Marks a box as a sign of more print than was found, which calls for a wider, finer look. */
+const asGlimpse = (box) => ({ ...box, isGlimpse: true });
 
-/** Turns every box the right way up. A short one has no clear axis, and takes its neighbour's. */
-const aligned = (boxes, angle) => {
-  const turned = boxes.map(facing(angle));
-  const lines = turned.filter((box) => isLine(box) && Math.cos(box.angle - angle) > 0.8);
-  return turned.map((box) => {
-    if (isLine(box)) return box;
-    const [nearest] = lines.toSorted((a, b) => apart(a, box) - apart(b, box));
-    return { ...box, angle: nearest?.angle ?? angle, sag: 0 };
-  });
-};
-
-/** Reads a little of the largest lines both ways up, until one way is clearly the more legible. */
-const uprightAngle = async (picture, boxes) => {
-  const axis = mainAxis(boxes);
-  const legibility = async (box, angle) => {
-    const sample = { ...facing(angle)(box), width: Math.min(box.width, 4 * box.height), sag: 0 };
-    const { text, confidence } = await recogniseText(picture, sample);
-    return confidence ** 3 * Math.min(1, text.length / 4);
-  };
-  const lines = boxes.filter((box) => isLine(box) && Math.abs(Math.cos(box.angle - axis)) > 0.8);
-  const size = (box) => box.height * Math.min(lengthOf(box), 8);
-  let lead = 0.1;
-  for (const box of lines.sort((a, b) => size(b) - size(a)).slice(0, 8)) {
-    lead += (await legibility(box, axis)) - (await legibility(box, axis + Math.PI));
-    if (Math.abs(lead) > 0.7) break;
+const unclearIn = (boxes, angle) => {
+  const lines = boxes.filter(isLine);
+  // Of a plate that is far off or far from level, the detector finds only the largest print.
+  if (Math.abs(angle) > STEEP_TILT) return lines.map(asGlimpse);
+  if (lines.length < FEW_LINES) {
+    return boxes.filter((box) => seenHeight(box) < LINE_PIXELS.heading).map(asGlimpse);
   }
-  return lead >= 0 ? axis : axis + Math.PI;
+  return lines
+    .filter((box) => seenHeight(box) < LINE_PIXELS.small)
+    .map((box) => (seenHeight(box) < LINE_PIXELS.tiny ? asGlimpse(box) : box));
 };
 
-/** The level area that holds all the boxes, with `margin` round them. */
-export const areaAround = (boxes, angle, margin) => {
-  const origin = { x: 0, y: 0, angle };
-  const ends = boxes.flatMap((box) =>
-    [-0.5, 0.5].map((end) => offset(origin, pointIn(box, end * box.width, end * box.height))),
+/** Replaces one patch of `unclear` boxes with what a closer look finds there. */
+const zoomIn = async (picture, angle, { boxes, unclear }) => {
+  const patch = busiestPatch(unclear);
+  const { height, isGlimpse } = typical(patch);
+  const area = areaAround(patch, angle, height * (isGlimpse ? 11 : 4));
+  const found = await lookCloser(picture, area, height * (patch.length < FEW_LINES ? 0.7 : 1));
+  const isWhole = (box) => depthIn(area, box) > 0.5;
+  const kept = boxes.filter((box) => depthIn(area, box) < 1 || box.height > 3 * height);
+  const isNew = (box) => !kept.some((other) => depthIn(other, { ...box, width: 0 }) > -0.5);
+  const cutOff = found.filter((box) => !isWhole(box) && isNew(box));
+  const stillTiny = found.filter(
+    (box) => isLine(box) && seenHeight(box) < LINE_PIXELS.tiny && box.pixel > 1,
   );
-  const [[left, right], [top, bottom]] = ["along", "down"].map((way) => {
-    const places = ends.map((end) => end[way]);
-    return [Math.min(...places) - margin, Math.max(...places) + margin];
-  });
-  const centre = pointIn(origin, (left + right) / 2, (top + bottom) / 2);
-  return { ...centre, width: right - left, height: bottom - top, angle };
+  return {
+    boxes: found.length ? [...kept, ...found.filter(isWhole), ...cutOff] : boxes,
+    unclear: [
+      ...unclear.filter((box) => depthIn(area, box) < 0),
+      ...[...cutOff, ...stillTiny].map(asGlimpse),
+    ],
+  };
 };
 
-/** Detects again in a level area, at the size that suits print of `lineHeight`. */
-export const lookCloser = async (picture, area, lineHeight, enhance) => {
-  const ideal = area.width * area.height * (LINE_PIXELS.ideal / lineHeight) ** 2;
-  const pixels = Math.max(CLOSE_LOOK_PIXELS.least, Math.min(CLOSE_LOOK_PIXELS.most, ideal));
-  return aligned(await detectText(picture, area, pixels, enhance), area.angle);
-};
+/** From the boxes `found` in a wide look: the upright `area` with text, and its lines' `boxes`. */
+export const findPlate = async (picture, found) => {
+  let angle = await uprightAngle(picture, found.filter(isLine));
+  let boxes = aligned(found, angle);
+  let unclear = unclearIn(boxes, angle);
+  for (let zooms = 0; unclear.length && zooms < MOST_ZOOMS; zooms++) {
+    ({ boxes, unclear } = await zoomIn(picture, angle, { boxes, unclear }));
+  }
+  const lines = boxes.filter(isLine);
+  if (!lines.length) return { area: wholeOf(picture), boxes };
 
-/** Evens out glare and shadow, and brings up letters that are only stamped. */
-export const withLocalContrast = (view) => {
-  const side = Math.min(64, view.width, view.height);
-  return filtered(view, (image) => image.clahe({ width: side, height: side, maxSlope: 4 }));
-};
-
-/** Where nothing shows in the whole photo, the plate is faint or far off, and likely central. */
-const firstLook = async (picture) => {
-  const whole = wholeOf(picture);
-  const boxes = await detectText(picture, whole, FIRST_LOOK_PIXELS);
-  if (boxes.some(isLine)) return boxes;
-  const middle = { ...whole, width: whole.width * 0.7, height: whole.height * 0.7 };
-  return detectText(picture, middle, CLOSE_LOOK_PIXELS.most, withLocalContrast);
-};
-
-/** The upright `area` of a photo that holds text, and the `boxes` of its lines. */
-export const findPlate = async (picture) => {
-  const found = await firstLook(picture);
-  const lines = found.filter(isLine);
-  if (!lines.length) return { area: wholeOf(picture), boxes: aligned(found, 0) };
-
-  const angle = await uprightAngle(picture, lines);
-  const lineHeight = smallPrint(lines);
-  const isSmall = lineHeight / lines[0].pixel < LINE_PIXELS.least;
-  const isTilted = Math.abs(Math.sin(angle)) > SLIGHT_TILT || Math.cos(angle) < 0;
-  // Of small print, the first look may have caught only a few lines.
-  const margin = lineHeight * (isSmall && lines.length < 8 ? 12 : 4);
-  const area = areaAround(lines, angle, margin);
-  const closer = isSmall || isTilted ? await lookCloser(picture, area, lineHeight) : [];
-  return { area, boxes: closer.length ? closer : aligned(found, angle) };
+  // A few lines may have been too few to tell which way is up.
+  if (found.length < FEW_LINES && lines.length > found.length) {
+    angle = await uprightAngle(picture, lines);
+  }
+  const area = areaAround(lines, angle, 5 * typical(lines).height);
+  return { area, boxes: aligned(boxes, angle) };
 };

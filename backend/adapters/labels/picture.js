@@ -65,6 +65,12 @@ export const cutOut = (picture, box, width, height) => {
   return { data: new Uint8ClampedArray(sums), width, height };
 };
 
+/** Evens out glare and shadow, and brings up letters that are only stamped. */
+export const withLocalContrast = (picture) => {
+  const side = Math.min(64, picture.width, picture.height);
+  return filtered(picture, (image) => image.clahe({ width: side, height: side, maxSlope: 4 }));
+};
+
 /** Stretches the greys to run from black to white, which rescues dark and washed-out print. */
 export const withFullContrast = (picture) => {
   const sorted = picture.data.filter((_, i) => i % 7 === 0).sort();

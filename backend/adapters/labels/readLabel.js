@@ -1,10 +1,15 @@
-import { pointIn } from "@tendbook/domain/labels/layout.js";
+import { apart, pointIn } from "@tendbook/domain/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/labels/ranking.js";
 import { suggestFromLabel } from "@tendbook/domain/labels/suggestions.js";
-import { areaAround, findPlate, lookCloser, withLocalContrast } from "./findPlate.js";
-import { decodePicture } from "./picture.js";
-import { isSure, proofread, readLines } from "./readLines.js";
-import { scanCodes } from "./scanCodes.js";
+import { findPlate } from "./findPlate.js";
+import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
+import { decodePicture, withLocalContrast } from "./picture.js";
+import { isSettled, proofread, readLines } from "./readLines.js";
+import { scanPhoto, scanPlate } from "./scanCodes.js";
+import { WIDE_LOOKS } from "./wideLooks.js";
+
+/** One captioned value, or two of the right shapes, shows that the plate has been found. */
+const PROMISING_SCORE = 0.72;
 
 /** A caption's box, drawn out to the right over where its value should be. */
 const withItsRow = ({ box }) => {
@@ -12,21 +17,44 @@ const withItsRow = ({ box }) => {
   return { ...box, ...pointIn(box, reach / 2, 0), width: box.width + reach };
 };
 
-/** A missing value is usually faint print near a caption that was found, so look there again. */
-const readAroundCaptions = async (picture, { angle }, label) => {
-  const { model, serial, captions } = rankCandidates(label);
-  if (!captions.length || (isSure(model) && isSure(serial))) return [];
-  const { height } = captions[0].box;
-  const area = areaAround(captions.slice(0, 2).map(withItsRow), angle, 3 * height);
-  const boxes = await lookCloser(picture, area, height, withLocalContrast);
-  return readLines(picture, { area, boxes }, label.codes);
+const isRead = (box, lines) =>
+  lines.some(
+    (line) =>
+      line.confidence > 0.93 &&
+      apart(box, line.box) + Math.abs(box.width - line.box.width) < box.height * 0.7,
+  );
+
+/** A missing value is usually faint or small print near what was found, so look there again. */
+const readAgainNearby = async (picture, label) => {
+  const ranked = rankCandidates(label);
+  const found = ranked.captions.length ? ranked.captions : [ranked.model[0], ranked.serial[0]];
+  const anchors = found.filter((each) => each?.box).slice(0, 2);
+  if (!anchors.length || isSettled(ranked)) return label.lines;
+  const height = Math.max(8, Math.min(...anchors.map(({ box }) => box.height)));
+  const area = areaAround(anchors.map(withItsRow), anchors[0].box.angle, 4 * height);
+  const boxes = (await lookCloser(picture, area, height, withLocalContrast)).filter(
+    (box) => depthIn(area, box) > 0.5 && !isRead(box, label.lines),
+  );
+  return readLines(picture, { area, boxes }, label);
+};
+
+/** Adds to `label` the codes and lines of the plate that a wide look has `found`. */
+const readPlate = async (picture, found, label) => {
+  const unread = (boxes) => boxes.filter((box) => !isRead(box, label.lines));
+  const { area, boxes } = await findPlate(picture, unread(found));
+  const codes = await scanPlate(picture, area, label.codes);
+  const lines = await readLines(picture, { area, boxes: unread(boxes) }, { ...label, codes });
+  return { codes, lines: await readAgainNearby(picture, { codes, lines }) };
 };
 
 export default async function readLabel(bytes) {
   const picture = await decodePicture(bytes);
-  const plate = await findPlate(picture);
-  const codes = await scanCodes(picture, plate.area);
-  const lines = await readLines(picture, plate, codes);
-  lines.push(...(await readAroundCaptions(picture, plate.area, { codes, lines })));
-  return suggestFromLabel({ codes, lines: await proofread(picture, { codes, lines }) });
+  let label = { codes: await scanPhoto(picture), lines: [] };
+  for (const look of WIDE_LOOKS) {
+    const found = await look(picture);
+    if (found.length) label = await readPlate(picture, found, label);
+    const { model, serial } = rankCandidates(label);
+    if ((model[0]?.score ?? 0) + (serial[0]?.score ?? 0) > PROMISING_SCORE) break;
+  }
+  return suggestFromLabel({ ...label, lines: await proofread(picture, label) });
 }

@@ -1,13 +1,17 @@
-import { closeness, offset } from "@tendbook/domain/labels/layout.js";
+import { findBrands } from "@tendbook/domain/labels/brands.js";
+import { closeness } from "@tendbook/domain/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/labels/spelling.js";
+import { lengthOf, turnedOver } from "./orientation.js";
+import { mostPromising } from "./readingOrder.js";
 import { recogniseText } from "./recogniseText.js";
 
 // A dense plate has a hundred lines of ratings and warnings, which would take ten seconds.
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine.
-const EFFORT = { least: 45, most: 380 };
+const EFFORT = { least: 30, forBrand: 130, most: 360, mostAgain: 170 };
 const QUICK_STRETCH = 0.8;
-const SURE_SCORE = 0.85;
+const LIKELY_SCORE = 0.2;
+const SURE_SCORE = 0.88;
 
 /** Other crops of a line, as changes to its width and height in line heights, and a stretch. */
 const SECOND_OPINIONS = [
@@ -17,33 +21,45 @@ const SECOND_OPINIONS = [
   { wider: 0.3, taller: 0.05, stretch: 1.5 },
 ];
 
-export const isSure = ([best]) => best?.score >= SURE_SCORE;
+export const isSettled = ({ model, serial }) =>
+  [model, serial].every(([best]) => best?.score >= SURE_SCORE);
 
-/** Models and serials tend to be large, near the top, near a code, and of middling length. */
-const mostPromisingFirst = (boxes, area, codes) => {
-  const promise = (box) => {
-    const length = box.width / box.height;
-    const byCode = codes.map((code) => closeness(box, code.box));
-    const oddLength = Math.max(0, Math.log(length / 12), Math.log(2.5 / length));
-    const depth = offset(area, box).down / area.height;
-    return 1.5 * Math.log(box.height) - depth - oddLength + Math.max(0, ...byCode);
-  };
-  return boxes.toSorted((a, b) => promise(b) - promise(a));
+/** A strip of print that runs across the plate's own direction may face either way. */
+const readEitherWay = async (picture, box, area) => {
+  const line = await recogniseText(picture, box, QUICK_STRETCH);
+  if (line.confidence > 0.9 || Math.cos(box.angle - area.angle) > 0.5) return line;
+  const other = await recogniseText(picture, turnedOver(box), QUICK_STRETCH);
+  return other.confidence > line.confidence ? other : line;
 };
 
-/** Reads boxes, those beside a caption first, until both values are found or effort runs out. */
-export const readLines = async (picture, { area, boxes }, codes) => {
-  const unread = mostPromisingFirst(boxes, area, codes);
-  const lines = [];
-  for (let effort = 0; unread.length && effort < EFFORT.most;) {
-    const { model, serial, captions } = rankCandidates({ codes, lines });
-    const open = captions.filter(({ isAnswered }) => !isAnswered);
-    const beside = unread.findIndex((box) => open.some((each) => closeness(each.box, box) > 0.45));
-    if (beside < 0 && effort > EFFORT.least && isSure(model) && isSure(serial)) break;
-    const [box] = unread.splice(Math.max(0, beside), 1);
-    const line = await recogniseText(picture, box, QUICK_STRETCH);
+/** The first box by a caption that lacks its value, or else by a value that lacks its caption. */
+const nextToRead = (boxes, { model, serial, captions }) => {
+  const open = captions.filter(({ isAnswered }) => !isAnswered);
+  const loose = [...model.slice(0, 3), ...serial.slice(0, 3)].filter(
+    (value) => value.box && value.score > LIKELY_SCORE && value.score < SURE_SCORE,
+  );
+  return (
+    boxes.find((box) => open.some((caption) => closeness(caption.box, box) > 0.45)) ??
+    boxes.find((box) => loose.some((value) => closeness(box, value.box) > 0.5))
+  );
+};
+
+/** The label's lines and more from `boxes`, until everything is found or effort runs out. */
+export const readLines = async (picture, { area, boxes }, { codes, lines: known }) => {
+  let unread = boxes;
+  const lines = [...known];
+  const most = known.length > 10 ? EFFORT.mostAgain : EFFORT.most;
+  for (let effort = 0; unread.length && effort < most;) {
+    const ranked = rankCandidates({ codes, lines });
+    const urgent = nextToRead(unread, ranked);
+    if (!urgent && effort > EFFORT.least && isSettled(ranked)) {
+      if (effort > EFFORT.forBrand || findBrands({ codes, lines }).length) break;
+    }
+    const box = urgent ?? mostPromising(unread, area, { codes, lines });
+    unread = unread.filter((other) => other !== box);
+    const line = await readEitherWay(picture, box, area);
     if (line.confidence > 0.5) lines.push(line);
-    effort += 1 + box.width / box.height;
+    effort += 1 + lengthOf(box);
   }
   return lines;
 };

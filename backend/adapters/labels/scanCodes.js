@@ -1,7 +1,8 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { offset, pointIn } from "@tendbook/domain/labels/layout.js";
+import { pointIn } from "@tendbook/domain/labels/layout.js";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+import { areaAround } from "./lookCloser.js";
 import { cutOut, filtered, wholeOf } from "./picture.js";
 
 // Without its binary handed in, the library would fetch it from a CDN.
@@ -21,41 +22,41 @@ const toImageData = ({ data, width, height }) => {
   return { data: new Uint8ClampedArray(rgba.buffer), width, height };
 };
 
-/** Where a code seen in `view` of `area` lies in the picture, as a box running at `angle`. */
-const boxOf = (position, view, area, angle) => {
+/** The codes in a `view` of `area`, with their corners in the picture. */
+const scan = async (view, area) => {
   const pixel = area.width / view.width;
-  const corners = Object.values(position).map(({ x, y }) =>
-    pointIn(area, (x - view.width / 2) * pixel, (y - view.height / 2) * pixel),
-  );
-  const middle = (axis) => corners.reduce((sum, corner) => sum + corner[axis] / 4, 0);
-  const centre = { x: middle("x"), y: middle("y"), angle };
-  const size = (way) => 2 * Math.max(...corners.map((corner) => offset(centre, corner)[way]));
-  return { ...centre, width: size("along"), height: size("down") };
-};
-
-const scan = async (view, area, angle) =>
-  (await readBarcodes(toImageData(view), OPTIONS)).map(({ text, format, position }) => ({
+  const inPicture = ({ x, y }) =>
+    pointIn(area, (x - view.width / 2) * pixel, (y - view.height / 2) * pixel);
+  return (await readBarcodes(toImageData(view), OPTIONS)).map(({ text, format, position }) => ({
     text,
     format,
-    box: boxOf(position, view, area, angle),
+    corners: Object.values(position).map(inPicture),
   }));
+};
 
-/** The codes in the photo as it stands: `{ text, format, box }`. */
-export const scanPhoto = (picture, angle = 0) => scan(picture, wholeOf(picture), angle);
-
-/** Those, and the ones that decode only once the plate is level, enlarged and sharpened. */
-export const scanCodes = async (picture, area) => {
-  const scale = Math.min(3, Math.sqrt(PLATE_PIXELS / (area.width * area.height)));
-  const level = cutOut(
-    picture,
-    area,
-    Math.ceil(area.width * scale),
-    Math.ceil(area.height * scale),
+const boxAround = (corners, angle) =>
+  areaAround(
+    corners.map((corner) => ({ ...corner, width: 0, height: 0, angle })),
+    angle,
+    1,
   );
-  const sharpened = await filtered(level, (image) => image.sharpen({ sigma: 2, m1: 2, m2: 2 }));
-  const codes = [
-    ...(await scanPhoto(picture, area.angle)),
-    ...(await scan(sharpened, area, area.angle)),
-  ];
-  return [...new Map(codes.map((code) => [code.text, code])).values()];
+
+/** The codes in the photo as it stands: `{ text, format, corners }`. */
+export const scanPhoto = (picture) => scan(picture, wholeOf(picture));
+
+/**
+ * The `known` codes and those that decode only once the plate's `area` is level, enlarged and
+ * sharpened, each with a `box` that runs the way the plate does.
+ */
+export const scanPlate = async (picture, area, known) => {
+  const scale = Math.min(2, Math.sqrt(PLATE_PIXELS / (area.width * area.height)));
+  const [width, height] = [area.width, area.height].map((side) => Math.ceil(side * scale));
+  const view = await filtered(cutOut(picture, area, width, height), (image) =>
+    image.sharpen({ sigma: 2, m1: 2, m2: 2 }),
+  );
+  const byText = new Map([...known, ...(await scan(view, area))].map((code) => [code.text, code]));
+  return [...byText.values()].map((code) => ({
+    ...code,
+    box: boxAround(code.corners, area.angle),
+  }));
 };

@@ -1,0 +1,31 @@
+import { apart, closeness, offset } from "@tendbook/domain/labels/layout.js";
+import { lengthOf } from "./orientation.js";
+
+/** Models and serials tend to be large, near the top, by a code, and of middling length. */
+const promiseOfShape = (box, area, codes) => {
+  const oddLength = Math.max(0, Math.log(lengthOf(box) / 12), Math.log(2.5 / lengthOf(box)));
+  const depth = offset(area, box).down / area.height;
+  const byCode = Math.max(0, ...codes.map((code) => closeness(box, code.box)));
+  return 1.5 * Math.log(box.height) - depth - oddLength + byCode;
+};
+
+/** 1 for a line of figures, as on a plate, and −1 for a sentence, as on a warning sticker. */
+const interest = ({ text }) => {
+  if (text.replace(/\D/g, "").length > text.length / 6) return 1;
+  return text.length > 18 ? -1 : 0;
+};
+
+const promiseOfNeighbours = (box, lines) => {
+  const weights = lines.map((line) => Math.exp(-apart(box, line.box) / (10 * box.height)));
+  const total = lines.reduce((sum, line, i) => sum + weights[i] * interest(line), 0);
+  return total / weights.reduce((a, b) => a + b, 0.5);
+};
+
+/** The unread box likeliest to hold a model or a serial, given the lines read so far. */
+export const mostPromising = (boxes, area, { codes, lines }) => {
+  const promises = boxes.map((box) => {
+    const neighbours = promiseOfNeighbours(box, lines);
+    return promiseOfShape(box, area, codes) + neighbours * (neighbours < 0 ? 4 : 0.3);
+  });
+  return boxes[promises.indexOf(Math.max(...promises))];
+};

@@ -1,0 +1,24 @@
+import { detectText } from "./detectText.js";
+import { wholeOf, withLocalContrast } from "./picture.js";
+
+const usualPixels = ({ data }) => (data.length > 4_000_000 ? 750_000 : 480_000);
+
+const asItIs = (picture) => detectText(picture, wholeOf(picture), usualPixels(picture));
+
+const forFaintOrFarPrint = (picture) => {
+  const pixels = Math.min(1_800_000, 2 * picture.data.length);
+  return detectText(picture, wholeOf(picture), pixels, withLocalContrast);
+};
+
+const forSidewaysPrint = async (picture) => {
+  const turn = { width: picture.height, height: picture.width, angle: Math.PI / 2 };
+  const boxes = await detectText(
+    picture,
+    { ...wholeOf(picture), ...turn },
+    2 * usualPixels(picture),
+  );
+  return boxes.filter(({ angle }) => Math.abs(Math.sin(angle)) > 0.7);
+};
+
+/** Ways to find text in a whole photo, each tried only if those before it led to no value. */
+export const WIDE_LOOKS = [asItIs, forFaintOrFarPrint, forSidewaysPrint];
