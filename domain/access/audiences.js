@@ -2,6 +2,9 @@ export const userAudience = (id) => `user:${id}`;
 export const propertyAudience = (id) => `property:${id}`;
 export const businessAudience = (id) => `business:${id}`;
 
+/** Those who rent a unit together. They own no rows, and see the landlord's only as guests. */
+export const tenancyAudience = (id) => `tenancy:${id}`;
+
 const SCOPE_OF = {
   users: userAudience,
   properties: propertyAudience,
@@ -16,7 +19,8 @@ export const foundsScope = (table, row) =>
 export const addressAudience = (email) => `address:${email}`;
 
 /** The audience that a membership admits its member to. */
-export const audienceOfMembership = (membership) => membership.scope;
+export const audienceOfMembership = ({ role, scope, tenancyId }) =>
+  role === "tenant" ? tenancyAudience(tenancyId) : scope;
 
 /**
  * A user as the access rules know them, given all their memberships. They see what their

@@ -1,12 +1,14 @@
 import { z } from "zod";
 import { loadAdministered } from "../access/rights.js";
 import { invalidField, notFound, refused } from "../errors/refusal.js";
-import { email, id } from "../records/fields.js";
+import { date, email, id, optional } from "../records/fields.js";
 import { changing, creating, noInput } from "./define.js";
+import { joinTenancy, moveIn, moveOut } from "./rentals/occupancy.js";
 import { insert } from "./rows.js";
 
 const SCOPE_TYPES = {
   property: { table: "properties", roles: ["owner"] },
+  unit: { table: "units", roles: ["tenant"] },
   business: { table: "businesses", roles: ["admin", "technician"] },
 };
 
@@ -15,6 +17,7 @@ const invitation = z.object({
   scopeId: id,
   role: z.string(),
   inviteEmail: email,
+  startDate: optional(date),
 });
 
 const sendInvitation = (ctx, membership) => {
@@ -24,7 +27,7 @@ const sendInvitation = (ctx, membership) => {
   return insert(ctx, "memberships", { ...membership, ...sent });
 };
 
-export const invite = creating("memberships", invitation, async (ctx, input) => {
+export const invite = creating("memberships", invitation, async (ctx, { startDate, ...input }) => {
   const { scopeType, scopeId, role, inviteEmail } = input;
   const place = await loadAdministered(ctx, SCOPE_TYPES[scopeType].table, scopeId);
   // A customer's site has no members of its own: one would see the whole business.
@@ -39,6 +42,7 @@ export const invite = creating("memberships", invitation, async (ctx, input) => 
     scope: place.scope,
     scopeName: place.name,
     status: "invited",
+    ...(role === "tenant" && (await joinTenancy(ctx, place, { seed: input.id, startDate }))),
   });
 });
 
@@ -65,6 +69,8 @@ export const acceptInvitation = {
     if (!membership) throw notFound();
     if (membership.status === "removed") throw refused("invitation_closed");
     const { id: userId, displayName } = ctx.viewer.user;
+    if (membership.role === "tenant" && membership.status === "invited")
+      await moveIn(ctx, membership);
     return ctx.db.put("memberships", { ...membership, status: "active", userId, displayName });
   },
 };
@@ -83,7 +89,9 @@ export const endMembership = changing(
   "memberships",
   noInput,
   async (ctx, membership) => {
-    const ended = ctx.db.put("memberships", { ...membership, status: "removed" });
+    if (membership.status === "removed") return membership;
+    const ended = ctx.db.put("memberships", { ...membership, status: "removed", endedAt: ctx.now });
+    if (membership.role === "tenant") await moveOut(ctx, membership);
     const inCharge = membership.status === "active" && ["owner", "admin"].includes(membership.role);
     if (inCharge) await leaveInGoodHands(ctx, membership);
     return ended;

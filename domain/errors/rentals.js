@@ -1,1 +1,16 @@
-export default {};
+export default {
+  unit_occupied: "End this unit's tenancy first.",
+  unit_exists: "This building already has a unit with that name.",
+  range_backwards: "Write the lower number first, like 101–112.",
+  too_many_units: "Add at most {{limit}} units at a time.",
+  tenancy_open: "A tenancy gets its move-out date when you end it.",
+  signed_inspections: "Signed inspections are kept for both parties, so this cannot be deleted.",
+  inspection_locked: "Both parties have signed this inspection, so it cannot be changed.",
+  inspection_changed: "The inspection changed after it was shown. Read it again, then sign.",
+  room_exists: "Give each room a name of its own, like Bedroom 2.",
+  too_many_rooms: "An inspection holds at most {{limit}} rooms.",
+  too_many_inspection_photos: "An inspection holds at most {{limit}} photos.",
+  problem_resolved: "This problem is resolved, and stays on record.",
+  item_needed: "Choose the equipment whose history will keep these details.",
+  too_many_copies: "That makes more than {{limit}} items and tasks. Copy to fewer units at a time.",
+};

@@ -14,6 +14,10 @@ export default {
       "displayName",
       "invitedByName",
       "invitedAt",
+      "endedAt",
+      "tenancyId",
+      "readOnly",
     ],
+    parents: { tenancyId: "tenancies" },
   },
 };

@@ -1,6 +1,70 @@
+const photosOf = (rooms = []) => rooms.flatMap(({ photoKeys }) => photoKeys);
+
 export default {
   units: {
     fields: ["propertyId", "label"],
     parents: { propertyId: "properties" },
+  },
+  // Its people are the memberships that name it. It is open until it has an `endDate`.
+  tenancies: {
+    fields: ["propertyId", "unitId", "startDate", "endDate"],
+    parents: { propertyId: "properties", unitId: "units" },
+  },
+  problems: {
+    fields: [
+      "propertyId",
+      "unitId",
+      "tenancyId",
+      "itemId",
+      "inspectionId",
+      "room",
+      "description",
+      "photoKeys",
+      "reportedBy",
+      "reporterName",
+      "status",
+      "resolvedDate",
+      "resolution",
+      "serviceRecordId",
+    ],
+    parents: { propertyId: "properties", unitId: "units", tenancyId: "tenancies" },
+    links: { itemId: "items", inspectionId: "inspections", serviceRecordId: "serviceRecords" },
+    files: (problem) => problem.photoKeys,
+  },
+  // A signed inspection outlasts what it is about, so it has no parent and carries its own names.
+  inspections: {
+    fields: [
+      "propertyId",
+      "unitId",
+      "tenancyId",
+      "kind",
+      "date",
+      "buildingName",
+      "address",
+      "unitLabel",
+      "tenantNames",
+      "rooms",
+      "keys",
+      "electricityMeter",
+      "gasMeter",
+      "waterMeter",
+      "otherMeters",
+      "tenantComments",
+      "checkIn",
+      "contentDigest",
+      "landlordSig",
+      "landlordSigning",
+      "tenantSig",
+      "tenantSigning",
+      "lockedAt",
+      "keeperIds",
+    ],
+    links: { propertyId: "properties", unitId: "units", tenancyId: "tenancies" },
+    files: ({ rooms, checkIn, landlordSig, tenantSig }) => [
+      ...photosOf(rooms),
+      ...photosOf(checkIn?.rooms),
+      landlordSig,
+      tenantSig,
+    ],
   },
 };

@@ -1,1 +1,2 @@
-export {};
+export * from "./tenancies.js";
+export * from "./units.js";

@@ -1,0 +1,32 @@
+import { loadManaged } from "../../access/rights.js";
+import { invalidField, refused } from "../../errors/refusal.js";
+import { id } from "../../records/fields.js";
+import { unit } from "../../records/rentals.js";
+import { changing, creating, noInput } from "../define.js";
+import { trashItem } from "../items.js";
+import { edit, insert, purge } from "../rows.js";
+import { checkNothingSigned } from "./custody.js";
+import { openTenancyOf } from "./occupancy.js";
+
+export const addUnit = creating("units", unit.extend({ propertyId: id }), async (ctx, input) => {
+  const { scope, businessId } = await loadManaged(ctx, "properties", input.propertyId);
+  // A customer's site can have no tenants: they would be members of the business.
+  if (businessId) throw invalidField("propertyId", "invalid_value");
+  return insert(ctx, "units", { ...input, scope });
+});
+
+export const editUnit = changing("units", unit.partial(), (ctx, row, changes) =>
+  edit(ctx, "units", row, changes),
+);
+
+/** Its items go to the trash unshared: restored without a unit, they serve the whole building. */
+export const deleteUnit = changing("units", noInput, async (ctx, row) => {
+  const inUnit = { unitId: row.id };
+  await checkNothingSigned(ctx, inUnit);
+  if (await openTenancyOf(ctx.db, row.id)) throw refused("unit_occupied");
+  for (const item of await ctx.db.find("items", inUnit)) {
+    ctx.db.put("items", { ...(await trashItem.run(ctx, item)), sharedWithTenant: false });
+  }
+  await purge(ctx, "inspections", await ctx.db.find("inspections", inUnit));
+  await purge(ctx, "units", [row]);
+});
