@@ -1,1 +1,3 @@
-export default {};
+export default {
+  signature_blank: "Sign in the white box first.",
+};

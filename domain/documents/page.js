@@ -1,0 +1,141 @@
+import { LIGHT } from "./brand.js";
+import { directionOf } from "./format.js";
+import { html } from "./html.js";
+
+const SHARED_STYLES = html`<style>
+  @page {
+    size: A4;
+    margin: 16mm 16mm 18mm;
+    @bottom-left {
+      content: "Tendbook";
+      font:
+        700 8pt "Noto Sans",
+        sans-serif;
+      color: ${LIGHT.link};
+    }
+    @bottom-right {
+      content: counter(page) " / " counter(pages);
+      direction: ltr;
+      font:
+        8pt "Noto Sans",
+        sans-serif;
+      color: ${LIGHT.muted};
+    }
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    -webkit-print-color-adjust: exact;
+  }
+  body {
+    color: ${LIGHT.text};
+    font:
+      9.5pt/1.45 "Noto Sans",
+      "Noto Sans Arabic",
+      system-ui,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  h1 {
+    font-size: 20pt;
+    line-height: 1.25;
+  }
+  h2 {
+    margin: 16pt 0 6pt;
+    color: ${LIGHT.onTint};
+    font-size: 12pt;
+  }
+  h3 {
+    font-size: 10.5pt;
+  }
+  h2,
+  h3 {
+    break-after: avoid;
+  }
+  table {
+    width: 100%;
+    border-collapse: collapse;
+  }
+  th,
+  td {
+    padding: 4pt 8pt;
+    text-align: start;
+    vertical-align: top;
+  }
+  thead th {
+    background: ${LIGHT.tint};
+    color: ${LIGHT.onTint};
+    font-size: 8.5pt;
+    white-space: nowrap;
+  }
+  td {
+    border-bottom: 0.75pt solid ${LIGHT.edge};
+  }
+  tr,
+  img,
+  .whole {
+    break-inside: avoid;
+  }
+  bdi {
+    white-space: pre-line;
+  }
+  .muted {
+    color: ${LIGHT.muted};
+  }
+  .figure {
+    text-align: end;
+    white-space: nowrap;
+  }
+  .card {
+    padding: 9pt 12pt;
+    border: 0.75pt solid ${LIGHT.edge};
+    border-radius: 10pt;
+  }
+  .columns {
+    display: flex;
+    gap: 12pt;
+  }
+  .columns > * {
+    flex: 1;
+    min-width: 0;
+  }
+  .photos img {
+    height: 40mm;
+    max-width: 100%;
+    margin: 4pt 0 0;
+    margin-inline-end: 4pt;
+    border-radius: 6pt;
+    object-fit: contain;
+  }
+  .signature {
+    display: block;
+    height: 18mm;
+    max-width: 100%;
+    object-fit: contain;
+  }
+</style>`;
+
+/** What a user typed, with its own line breaks and direction whatever the page's language. */
+export const typed = (text) => text && html`<bdi>${text}</bdi>`;
+
+/** Rows of photos, uncropped. `pictures` maps media keys to data: URLs. */
+export const photoRows = (keys, pictures) =>
+  html`<div class="photos">
+    ${keys.map((key) => pictures[key] && html`<img src="${pictures[key]}" alt="" />`)}
+  </div>`;
+
+/** A whole A4 document in Tendbook's look. `styles` is a style element of the document's own. */
+export const printPage = ({ language, title, styles, body }) =>
+  String(
+    html`<!doctype html>
+      <html lang="${language}" dir="${directionOf(language)}">
+        <head>
+          <meta charset="utf-8" />
+          <title>${title}</title>
+          ${SHARED_STYLES} ${styles}
+        </head>
+        <body>
+          ${body}
+        </body>
+      </html>`,
+  );

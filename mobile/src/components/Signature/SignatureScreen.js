@@ -1,0 +1,105 @@
+import { useNavigation } from "@react-navigation/native";
+import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { text } from "@tendbook/domain/records/fields.js";
+import { parse } from "@tendbook/domain/records/parse.js";
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { z } from "zod";
+import { useLook } from "../../context/LookContext";
+import { INK } from "../../device/signatureInk";
+import SignaturePad from "../../device/SignaturePad";
+import { GUTTER, RADIUS } from "../../styles/theme";
+import { Button, Inline } from "../Common";
+import { Field, Form, FormError, TextField, useRecordForm } from "../Fields";
+import { Frame } from "../Page";
+import { toSignatureFile } from "./signatureFile";
+
+// A share of the window, not of what is left of it: the keyboard must not shrink the ink away.
+const PAD_SHARE = 0.38;
+
+const signer = z.object({ signerName: text(80) });
+
+/**
+ * Takes a signature under `children`, which show what is being signed. `onSigned({ file,
+ * signerName })` saves it and leaves the screen; if it throws, the ink stays and the reason shows.
+ */
+export default function SignatureScreen({ title, signerName, onSigned, children }) {
+  const { t } = useTranslation();
+  const { colors } = useLook();
+  const navigation = useNavigation();
+  const { width, height } = useWindowDimensions();
+  const form = useRecordForm({ signerName: "" }, { signerName });
+  const pad = useRef(null);
+  const sideBySide = width > height;
+
+  // On iOS a stroke to the right would otherwise swipe the screen away.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+
+  const sign = () =>
+    form.attempt(async (typed) => {
+      const named = parse(signer, typed);
+      const file = toSignatureFile(await pad.current.read());
+      if (!file) throw invalid("signature_blank");
+      await onSigned({ file, ...named });
+    });
+
+  const footer = (
+    <>
+      <FormError />
+      <Inline>
+        <Button
+          kind="tonal"
+          size="gloved"
+          label={t("common.clear")}
+          onPress={() => pad.current.clear()}
+        />
+        <Button grow size="gloved" icon="check" label={t("signaturePad.confirm")} onPress={sign} />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Form form={form}>
+      <Frame title={title} footer={footer}>
+        <View style={[styles.fill, sideBySide && styles.row]}>
+          <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.part}>
+            {children}
+          </ScrollView>
+          <View
+            style={[
+              styles.part,
+              { borderColor: colors.edge },
+              sideBySide ? styles.beside : styles.below,
+            ]}
+          >
+            <TextField name="signerName" label={t("signaturePad.name")} autoCapitalize="words" />
+            <Field label={t("signaturePad.here")}>
+              <View
+                role="img"
+                aria-label={t("signaturePad.pad")}
+                style={[styles.pad, { height: height * PAD_SHARE, borderColor: colors.inputEdge }]}
+              >
+                <SignaturePad ref={pad} />
+              </View>
+            </Field>
+          </View>
+        </View>
+      </Frame>
+    </Form>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  part: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
+  below: { borderTopWidth: 1 },
+  beside: { flex: 1.4, borderStartWidth: 1 },
+  pad: {
+    overflow: "hidden",
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    backgroundColor: INK.backgroundColor,
+  },
+});
