@@ -1,1 +1,5 @@
-export default {};
+import { nothing } from "./household.js";
+
+const doors = [["POST /transcribe", null, nothing]];
+
+export default { doors };

@@ -1,1 +1,6 @@
-export default {};
+import Microphone from "../../device/Microphone";
+import Transcriber from "./Transcriber";
+
+export default {
+  slots: { background: [Microphone, Transcriber] },
+};

@@ -1,0 +1,2 @@
+export const transcribe = async (req, res) =>
+  res.json({ text: await req.parts.transcriber.transcribe(req.file.buffer) });

@@ -1,0 +1,45 @@
+import { MAX_DICTATION_MINUTES } from "@tendbook/domain/rules/dictation.js";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, Notice, Text } from "../../components/Common";
+import { useRecords } from "../../context/RecordsContext";
+import RecordingCard from "./RecordingCard";
+import { asClock, selectRecordings } from "./recordings";
+import { useDictation } from "./useDictation";
+
+export default function Dictation({ job }) {
+  const { t } = useTranslation();
+  const recordings = useRecords(selectRecordings, job.id);
+  const { seconds, denied, start, stop } = useDictation(job.id);
+  const listening = seconds !== null;
+  const button = listening
+    ? {
+        kind: "danger",
+        icon: "stop-circle",
+        label: t("dictation.stopAt", { length: asClock(seconds) }),
+        onPress: stop,
+      }
+    : { kind: "tonal", icon: "microphone", label: t("dictation.start"), onPress: start };
+
+  return (
+    <View style={styles.dictation}>
+      <Button size="gloved" {...button} />
+      <Text variant="small" tone="muted" center>
+        {t("dictation.hint", { minutes: MAX_DICTATION_MINUTES })}
+      </Text>
+      {denied && (
+        <Notice
+          tone="warning"
+          icon="microphone-off"
+          title={t("dictation.denied")}
+          message={t("dictation.deniedHelp")}
+        />
+      )}
+      {recordings.map((recording) => (
+        <RecordingCard key={recording.id} recording={recording} muted={listening} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ dictation: { gap: 8 } });

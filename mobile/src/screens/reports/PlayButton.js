@@ -1,0 +1,28 @@
+import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../../components/Common";
+import { useClient } from "../../context/RecordsContext";
+
+export default function PlayButton({ fileKey, disabled }) {
+  const { t } = useTranslation();
+  const { fileStore } = useClient();
+  const player = useAudioPlayer();
+  const { playing } = useAudioPlayerStatus(player);
+
+  const play = async () => {
+    await setAudioModeAsync({ playsInSilentMode: true });
+    player.replace({ uri: await fileStore.uriOf(fileKey) });
+    player.play();
+  };
+
+  return (
+    <IconButton
+      tinted
+      disabled={disabled}
+      size={64}
+      icon={playing ? "stop" : "play"}
+      label={t(playing ? "dictation.stopPlaying" : "dictation.play")}
+      onPress={playing ? () => player.pause() : play}
+    />
+  );
+}
