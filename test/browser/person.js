@@ -41,7 +41,11 @@ export const toPerson = (page, server) => {
       const [chooser] = await Promise.all([page.waitForEvent("filechooser"), person.tap(button)]);
       await chooser.setFiles(file);
     },
-    setOffline: (offline) => page.context().setOffline(offline),
+    /** Waits until the app itself is kept on the device, so that it can be reloaded offline. */
+    setOffline: async (offline) => {
+      await page.evaluate(async () => void (await navigator.serviceWorker.ready));
+      await page.context().setOffline(offline);
+    },
 
     signIn: async (email, path) => {
       await person.visit(path);
