@@ -1,12 +1,14 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card } from "../../components/Common";
+import { Card, Photos } from "../../components/Common";
 import { TextField, useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useFeedback } from "../../hooks/useFeedback";
+import { keepPhoto, readLater } from "../scan/readings";
+import ScanButton from "../scan/ScanButton";
 import { KindFields, LabelFields, PurchaseFields, RoomField } from "./ItemFields";
 
 const BLANK = {
@@ -19,10 +21,19 @@ const BLANK = {
   room: "",
   installDate: "",
   purchaseDate: "",
+  manufactureDate: "",
   price: "",
   notes: "",
   unitId: "",
   sharedWithTenant: false,
+};
+
+/** Puts a confirmed label into the form, and names a nameless item after it. */
+const fillFromLabel = (form, values) => {
+  const { brand, model, serial } = values;
+  const name = form.getValues("name").trim() || [brand, model ?? serial].filter(Boolean).join(" ");
+  for (const [field, value] of Object.entries({ ...values, name }))
+    form.setValue(field, value, { shouldDirty: true });
 };
 
 function ItemForm({ item, property, start, onAnother, navigation }) {
@@ -30,11 +41,22 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
   const client = useClient();
   const { toast } = useFeedback();
   const [id] = useState(() => item?.id ?? newId());
+  const [{ photo, unread }, setLabel] = useState({});
   const form = useRecordForm(BLANK, item ?? start);
   const propertyId = property.id;
 
-  const add = (values) => client.run("addItem", { ...values, id, propertyId });
-  const edit = (values, { changes, seen }) => client.run("editItem", { ...changes, id }, { seen });
+  const takeLabel = (label) => {
+    setLabel(label);
+    fillFromLabel(form, label.values);
+  };
+  const save = async (request) => {
+    const [saved] = await client.runAll(photo ? [request, keepPhoto(id, photo)] : [request]);
+    if (photo && unread) await readLater(client, id, photo);
+    return saved;
+  };
+  const add = (values) => save({ name: "addItem", input: { ...values, id, propertyId } });
+  const edit = (values, { changes, seen }) =>
+    save({ name: "editItem", input: { ...changes, id }, seen });
   const addAnother = () =>
     form.attempt(async (values) => {
       const { name, room, unitId } = await add(values);
@@ -53,6 +75,8 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
 
   return (
     <FormScreen form={form} {...mode}>
+      <ScanButton atOnce={start.scan} onConfirm={takeLabel} />
+      {photo && <Photos keys={[]} unsaved={[photo]} onRemove={() => setLabel({})} />}
       <Card>
         <TextField
           name="name"
@@ -65,7 +89,7 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
         <Slot name="itemFields" property={property} />
       </Card>
       <LabelFields id={id} propertyId={propertyId} />
-      <PurchaseFields />
+      <PurchaseFields estimated={Boolean(item?.manufactureDate)} />
     </FormScreen>
   );
 }
@@ -75,7 +99,7 @@ export default function ItemEditor({ route: { params = {} }, navigation }) {
   const item = useRow("items", params.id);
   const property = useRow("properties", item?.propertyId ?? params.propertyId);
   // After "Save and add another", a fresh form starts in the room of the item just saved.
-  const [start, setStart] = useState({ unitId: params.unitId });
+  const [start, setStart] = useState({ unitId: params.unitId, scan: params.scan });
   if (!property) return <Missing />;
   return (
     <ItemForm key={start.id} {...{ item, property, start, navigation }} onAnother={setStart} />

@@ -104,7 +104,7 @@ export function LabelFields({ id, propertyId }) {
   );
 }
 
-export function PurchaseFields() {
+export function PurchaseFields({ estimated }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -112,6 +112,7 @@ export function PurchaseFields() {
         <DateField name="installDate" label={t("item.installDate")} />
         <DateField name="purchaseDate" label={t("item.purchaseDate")} />
       </FieldPair>
+      {estimated && <DateField name="manufactureDate" label={t("scan.manufactureDate")} />}
       <TextField name="price" kind="decimal" label={t("item.price")} />
       <TextField name="notes" kind="multiline" label={t("common.notes")} />
     </Card>

@@ -1,0 +1,1 @@
+module.exports = require("@tendbook/mobile/metro.config.cjs");

@@ -1,0 +1,2 @@
+/** A phone's camera has its own decoder. */
+export const prepareBarcodeDecoder = () => {};

@@ -1,0 +1,25 @@
+import { coalesced } from "@tendbook/domain/rules/turns.js";
+import { useEffect } from "react";
+import { useClient } from "../../context/RecordsContext";
+import { NOTHING_READ, READINGS } from "./readings";
+
+const readWaiting = async (client) => {
+  for (const row of client.view.find(READINGS, { suggestions: null })) {
+    const part = await client.fileStore.formPart({ ...row, key: row.fileKey });
+    const suggestions = await client.api
+      .upload("/labels/read", part)
+      .catch((error) => error.isRefusal && NOTHING_READ);
+    if (suggestions && client.view.get(READINGS, row.id))
+      await client.putLocal(READINGS, { ...row, suggestions });
+  }
+};
+
+/** Sends the labels that were photographed offline, after each sync. */
+export default function LabelReader() {
+  const client = useClient();
+  useEffect(
+    () => client.status.onSynced(coalesced(() => readWaiting(client).catch(() => {})).run),
+    [client],
+  );
+  return null;
+}

@@ -1,0 +1,109 @@
+import { suggestFromCodes } from "@tendbook/domain/labels/suggestions.js";
+import { CameraView } from "expo-camera";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Button, IconButton, Inline, Notice } from "../../components/Common";
+import { prepareBarcodeDecoder } from "../../device/barcodeDecoder";
+import { toPhoto } from "../../device/pickers";
+import { CONTROL_HEIGHT, RADIUS } from "../../styles/theme";
+
+const SCANNER = { barcodeTypes: ["code128", "code39", "datamatrix", "qr"] };
+
+/** A plate often has two codes, and the second comes into focus a moment after the first. */
+const WAIT_FOR_OTHER_CODES_MS = 1500;
+
+prepareBarcodeDecoder();
+
+/** The live camera. A useful barcode, or the shutter, ends in `onCapture({ photo, live })`. */
+export default function Viewfinder({ onCapture, onChoosePhoto }) {
+  const { t } = useTranslation();
+  const camera = useRef(null);
+  const [torch, setTorch] = useState(false);
+  const [codes, setCodes] = useState([]);
+  const live = suggestFromCodes(codes);
+  const found = live.model.length + live.serial.length > 0;
+
+  // A browser keeps calling the first closure that it was given, so this reads no state.
+  const collect = ({ data: text, type: format }) =>
+    setCodes((seen) =>
+      seen.some((code) => code.text === text) ? seen : [...seen, { text, format }],
+    );
+
+  const shoot = async () => {
+    const { uri } = await camera.current.takePictureAsync({ quality: 0.85, imageType: "jpg" });
+    return toPhoto({ uri, name: t("scan.photoName") });
+  };
+  // The codes are worth having even if the picture fails.
+  const finishWithCodes = useEffectEvent(async () =>
+    onCapture({ live, photo: await shoot().catch(() => null) }),
+  );
+
+  useEffect(() => {
+    if (!found) return undefined;
+    const timer = setTimeout(() => finishWithCodes(), WAIT_FOR_OTHER_CODES_MS);
+    return () => clearTimeout(timer);
+  }, [found]);
+
+  return (
+    <>
+      <View style={styles.window}>
+        <CameraView
+          ref={camera}
+          facing="back"
+          enableTorch={torch}
+          barcodeScannerSettings={SCANNER}
+          onBarcodeScanned={collect}
+          style={styles.camera}
+        />
+        <View style={styles.guide} />
+      </View>
+      {found ? (
+        <Notice tone="success" message={t("scan.holdStill")} />
+      ) : (
+        <Notice icon="crop-free" message={t("scan.aim")} />
+      )}
+      <Inline>
+        <IconButton
+          tinted
+          size={CONTROL_HEIGHT}
+          icon={torch ? "flashlight-off" : "flashlight"}
+          label={t(torch ? "scan.torchOff" : "scan.torchOn")}
+          onPress={() => setTorch(!torch)}
+        />
+        <Button
+          grow
+          label={t("photos.take")}
+          onPress={async () => onCapture({ live, photo: await shoot() })}
+        />
+        <IconButton
+          tinted
+          size={CONTROL_HEIGHT}
+          icon="image-outline"
+          label={t("photos.choose")}
+          onPress={onChoosePhoto}
+        />
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: {
+    aspectRatio: 1,
+    borderRadius: RADIUS.control,
+    overflow: "hidden",
+    backgroundColor: "black",
+  },
+  camera: { flex: 1 },
+  guide: {
+    position: "absolute",
+    top: "14%",
+    bottom: "14%",
+    start: "6%",
+    end: "6%",
+    borderWidth: 2,
+    borderColor: "white",
+    borderRadius: RADIUS.tile,
+  },
+});

@@ -1,0 +1,128 @@
+import { readFile, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import sharp from "sharp";
+import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
+import { makePlate } from "../plates/makePlate.js";
+import { newHousehold } from "../support/household.js";
+import { LAUNCH_OPTIONS } from "./chromium.js";
+import { expect, test } from "./fixtures.js";
+
+const SERIAL = "CNK8181G2C";
+const [WIDTH, HEIGHT] = [640, 480];
+const VIDEO = path.join(tmpdir(), `tendbook-label-${process.pid}.y4m`);
+
+const camera = ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${VIDEO}`];
+test.use({ launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, ...camera] } });
+
+// Chromium's camera films one grey frame that holds a real Code128.
+test.beforeAll(async () => {
+  const wasmBinary = await readFile(
+    new URL(import.meta.resolve("zxing-wasm/writer/zxing_writer.wasm")),
+  );
+  prepareZXingModule({ overrides: { wasmBinary } });
+  const { image } = await writeBarcode(SERIAL, { format: "Code128", scale: 3 });
+  const brightness = await sharp(await image.arrayBuffer())
+    .resize(WIDTH, HEIGHT, { fit: "contain", background: "white", withoutEnlargement: true })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
+  await writeFile(VIDEO, [header, brightness, Buffer.alloc((WIDTH * HEIGHT) / 2, 128)]);
+});
+test.afterAll(() => rm(VIDEO));
+
+const openEditor = async (server, person) => {
+  const household = await newHousehold(server);
+  await person.signIn(household.owner.user.email);
+  await person.tap("Add item");
+  return household;
+};
+
+const platePhoto = async () => {
+  const { photo: buffer, ...printed } = await makePlate("test", {
+    condition: "tilted",
+    codes: "none",
+  });
+  return { printed, file: { name: "plate.jpg", mimeType: "image/jpeg", buffer } };
+};
+
+test("check 3: a Code128 fills the serial, which is saved only once confirmed", async ({
+  server,
+  person,
+}) => {
+  await person.page.context().grantPermissions(["camera"]);
+  const { owner } = await openEditor(server, person);
+  await person.tap("Scan label");
+  await expect(person.field("Serial number")).toHaveValue(SERIAL);
+  await person.tap("Close");
+  await expect(person.field("Serial number")).toHaveValue("");
+
+  await person.tap("Scan label");
+  await person.tap("Confirm");
+  await expect(person.field("Serial number")).toHaveValue(SERIAL);
+  expect(await owner.list("/items")).toHaveLength(1);
+  await person.tap("Save");
+  await expect.poll(() => owner.list("/documents")).toMatchObject([{ type: "photo" }]);
+  expect((await owner.list("/items")).map(({ serial }) => serial)).toContain(SERIAL);
+});
+
+test("check 4: a denied camera is explained, and the fields still work", async ({
+  server,
+  person,
+}) => {
+  await openEditor(server, person);
+  await person.tap("Scan label");
+  await person.sees("Tendbook may not use the camera");
+  await person.select("Category", "Water heater");
+  await person.fill({ Name: "Heater", Brand: "Bradford White", "Serial number": "BH6511396" });
+  await person.tap("Save");
+
+  await person.tap("Use August 2005");
+  await person.sees(/^About \d+ years$/);
+});
+
+test("a photo of a plate with no barcode fills brand, model and serial", async ({
+  server,
+  person,
+}) => {
+  const { printed, file } = await platePhoto();
+  await openEditor(server, person);
+  await person.tap("Scan label");
+  await person.pickFile("Choose photo", file);
+  await expect(person.field("Model")).toHaveValue(printed.model, { timeout: 90_000 });
+  await person.tap("Confirm");
+  await person.tap("Save");
+  await person.sees(`${printed.brand} ${printed.model}`);
+  await person.sees(printed.serial);
+});
+
+test("offline, a barcode still scans, and a photo is read on reconnect", async ({
+  server,
+  person,
+}) => {
+  const { printed, file } = await platePhoto();
+  const { owner } = await openEditor(server, person);
+  await person.setOffline(true);
+  await person.tap("Scan label");
+  await person.pickFile("Choose photo", file);
+  await person.sees(/will be read when you are back online/);
+  await person.tap("Confirm");
+  await person.fill({ Name: "Cellar unit" });
+  await person.tap("Save and add another");
+
+  await person.page.context().grantPermissions(["camera"]);
+  await person.sees("Saved Cellar unit");
+  await person.tap("Scan label");
+  await expect(person.field("Serial number")).toHaveValue(SERIAL);
+  await person.tap("Close");
+  await person.tap("Back");
+
+  await person.setOffline(false);
+  await expect(person.text("Label of Cellar unit")).toBeVisible({ timeout: 90_000 });
+  const serials = async () => (await owner.list("/items")).map(({ serial }) => serial);
+  expect(await serials()).toEqual([null, null]);
+  await person.tap("Check the values");
+  await person.tap("Confirm");
+  await expect.poll(serials).toContain(printed.serial);
+});
