@@ -1,1 +1,19 @@
-export default {};
+export default {
+  above_zero: "Enter a number above zero.",
+  total_too_big: "That makes the job's total too large.",
+  too_many_lines: "A job holds at most {{limit}} lines.",
+  too_many_notes: "A job holds at most {{limit}} notes.",
+  not_on_team: "That person is not on this firm's team.",
+  not_at_site: "That equipment is not at this job's site.",
+  job_not_started: "Start the job first.",
+  job_not_completed: "Complete the job first.",
+  job_completed: "This job is already completed.",
+  job_not_invoiced: "This job has no invoice to cancel.",
+  job_invoiced: "This job is invoiced. To change it, cancel and reissue the invoice.",
+  job_cancelled: "This job was cancelled. Reopen it first.",
+  signature_needed: "The customer must sign before the job can be completed.",
+  signature_outdated: "The job changed after it was signed. The customer must sign again.",
+  job_has_work: "A job that was worked on is kept. Cancel it instead.",
+  customer_in_use: "A customer with jobs or equipment cannot be deleted.",
+  business_in_use: "A business with customers cannot be deleted.",
+};

@@ -1,13 +1,134 @@
+import { IGNITER, newFirm } from "../support/firm.js";
 import { nothing, the } from "./household.js";
 
-const build = async ({ account }) => ({
-  business: await account.create("/businesses", { name: "Harbor Heating" }),
+const build = async ({ account }, server) => {
+  const { business, customer, site, item, jobAt, addTechnician } = await newFirm(server, {
+    admin: account,
+  });
+  const job = await jobAt("in_progress");
+  const invoicedJob = await jobAt("invoiced");
+  return {
+    business,
+    customer,
+    site,
+    siteItem: item,
+    siteTask: await account.create("/tasks", { itemId: item.id, title: "Tune", intervalDays: 365 }),
+    job,
+    invoicedJob,
+    invoice: await account.read(`/invoices/${invoicedJob.invoiceId}`),
+    jobLine: (await account.list(`/job-lines?jobId=${job.id}`))[0],
+    jobNote: await account.create("/job-notes", { jobId: job.id, text: "Cracked igniter" }),
+    technician: (await addTechnician()).membership,
+  };
+};
+
+const ofBusiness = ({ business }) => ({ businessId: business.id });
+const ofJob = ({ job }) => ({ jobId: job.id });
+const withPhoto = ({ job, mediaKey }) => ({ id: job.id, mediaKey });
+
+const details = ({ site, siteItem, technician, looseKey }) => ({
+  propertyId: site.id,
+  itemIds: [siteItem.id],
+  technicianId: technician.userId,
+  photoKeys: [looseKey],
 });
 
 const doors = [
   ["GET /businesses", null, nothing],
   ["GET /businesses/:id", null, the("business")],
   ["POST /businesses", "addBusiness", ({ business }) => ({ id: business.id, name: "Mine now" })],
+  [
+    "PATCH /businesses/:id",
+    "editBusiness",
+    ({ business, mediaKey }) => ({ id: business.id, logoKey: mediaKey }),
+  ],
+  ["DELETE /businesses/:id", "deleteBusiness", the("business")],
+  [
+    "PATCH /memberships/:id",
+    "changeRole",
+    ({ technician }) => ({ id: technician.id, role: "admin" }),
+  ],
+
+  ["GET /customers", null, ofBusiness],
+  ["GET /customers/:id", null, the("customer")],
+  ["POST /customers", "addCustomer", (world) => ({ ...ofBusiness(world), name: "Ada" })],
+  ["PATCH /customers/:id", "editCustomer", the("customer")],
+  ["DELETE /customers/:id", "deleteCustomer", the("customer")],
+  [
+    "POST /properties",
+    "addProperty",
+    (world) => ({ ...ofBusiness(world), customerId: world.customer.id, name: "Cabin" }),
+  ],
+
+  ["GET /jobs", null, ofBusiness],
+  ["GET /jobs/:id", null, the("job")],
+  ["GET /jobs/:id/file", null, the("invoicedJob")],
+  [
+    "POST /jobs",
+    "addJob",
+    (world) => ({ ...ofBusiness(world), customerId: world.customer.id, ...details(world) }),
+  ],
+  ["PATCH /jobs/:id", "editJob", (world) => ({ id: world.job.id, ...details(world) })],
+  ["DELETE /jobs/:id", "deleteJob", the("job")],
+  [
+    "POST /jobs/:id/schedule",
+    "scheduleJob",
+    ({ job, technician }) => ({
+      id: job.id,
+      technicianId: technician.userId,
+      scheduledAt: "2027-01-07T09:00:00Z",
+    }),
+  ],
+  ["POST /jobs/:id/start", "startJob", the("job")],
+  [
+    "POST /jobs/:id/work",
+    "recordWork",
+    ({ job, siteItem, siteTask }) => ({ id: job.id, itemId: siteItem.id, taskIds: [siteTask.id] }),
+  ],
+  ["POST /jobs/:id/add-photo", "addJobPhoto", withPhoto],
+  ["POST /jobs/:id/remove-photo", "removeJobPhoto", withPhoto],
+  [
+    "POST /jobs/:id/sign",
+    "signJob",
+    ({ job, mediaKey }) => ({ id: job.id, signatureKey: mediaKey }),
+  ],
+  ["POST /jobs/:id/complete", "completeJob", the("job")],
+  ["POST /jobs/:id/invoice", "invoiceJob", the("job")],
+  ["POST /jobs/:id/reissue", "reissueJob", the("invoicedJob")],
+  ["POST /jobs/:id/cancel", "cancelJob", the("job")],
+
+  ["GET /job-lines", null, ofJob],
+  ["GET /job-lines/:id", null, the("jobLine")],
+  [
+    "POST /job-lines",
+    "addJobLine",
+    ({ job, siteItem }) => ({ jobId: job.id, itemId: siteItem.id, ...IGNITER }),
+  ],
+  [
+    "PATCH /job-lines/:id",
+    "editJobLine",
+    ({ jobLine, siteItem }) => ({ id: jobLine.id, itemId: siteItem.id }),
+  ],
+  ["DELETE /job-lines/:id", "deleteJobLine", the("jobLine")],
+  [
+    "POST /jobs/:id/remove-item",
+    "removeJobItem",
+    ({ job, siteItem }) => ({ id: job.id, itemId: siteItem.id }),
+  ],
+
+  ["GET /job-notes", null, ofJob],
+  ["GET /job-notes/:id", null, the("jobNote")],
+  ["POST /job-notes", "addJobNote", (world) => ({ ...ofJob(world), text: "Hello" })],
+  ["PATCH /job-notes/:id", "editJobNote", the("jobNote")],
+  ["DELETE /job-notes/:id", "deleteJobNote", the("jobNote")],
+
+  ["GET /invoices", null, ofBusiness],
+  ["GET /invoices/:id", null, the("invoice")],
+  [
+    "GET /businesses/:id/invoices/:number",
+    null,
+    ({ business }) => ({ id: business.id, number: "INV-0001" }),
+  ],
 ];
 
 export default { build, doors };

@@ -1,1 +1,3 @@
-export default {};
+import { archiveOldJobs } from "../../services/jobArchive.js";
+
+export default { chores: { archiveOldJobs } };

@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { jobWork } from "../../records/business.js";
+import { id } from "../../records/fields.js";
+import { derivedId } from "../../rules/ids.js";
+import { afterStep } from "../../rules/jobStatus.js";
+import { unique } from "../../rules/lists.js";
+import { changing } from "../define.js";
+import { insert, merged } from "../rows.js";
+import { withCheckedDetails } from "./jobDetails.js";
+import { saveJob } from "./saveJob.js";
+
+const saveWork = async (ctx, job, { itemId, ...changes }) => {
+  const workId = derivedId("jobWork", job.id, itemId);
+  const blank = { id: workId, scope: job.scope, jobId: job.id, itemId, summary: null, taskIds: [] };
+  const work = merged(ctx, (await ctx.db.get("jobWork", workId)) ?? blank, changes);
+  const tasks = await ctx.db.find("tasks", { itemId });
+  const taskIds = work.taskIds.filter((taskId) => tasks.some((task) => task.id === taskId));
+  insert(ctx, "jobWork", { ...work, taskIds });
+};
+
+/** Puts an item on a job, with what was done to it and which of its tasks that completes. */
+export const recordWork = changing(
+  "jobs",
+  jobWork.extend({ itemId: id }),
+  async (ctx, row, input) => {
+    const itemIds = unique([...row.itemIds, input.itemId]);
+    const job = await withCheckedDetails(ctx, { ...row, itemIds }, row);
+    if (job.itemIds.includes(input.itemId)) await saveWork(ctx, job, input);
+    return saveJob(ctx, job);
+  },
+);
+
+/** What was written about the item is kept, and shows again if the item is put back. */
+export const removeJobItem = changing("jobs", z.object({ itemId: id }), (ctx, job, { itemId }) =>
+  saveJob(ctx, {
+    ...afterStep("change", job),
+    itemIds: job.itemIds.filter((other) => other !== itemId),
+  }),
+);

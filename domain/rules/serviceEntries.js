@@ -1,0 +1,37 @@
+const MAX_SUMMARY = 500;
+
+const shortened = (text) => {
+  const characters = [...text];
+  return characters.length > MAX_SUMMARY
+    ? `${characters.slice(0, MAX_SUMMARY - 1).join("")}…`
+    : text;
+};
+
+const summaryOf = ({ problem, lines, firm }, { summary, tasksDone }) =>
+  summary ??
+  tasksDone[0]?.title ??
+  shortened(problem ?? (lines.map((line) => line.description).join(", ") || firm.name));
+
+/**
+ * The entries that a report puts in the history of one `piece` of its equipment. The first tells
+ * of the visit and carries the cost. An entry completes one task, so each further task has its own.
+ */
+export const entriesFor = (content, piece) => {
+  const [firstTask, ...otherTasks] = piece.tasksDone;
+  const common = {
+    date: content.date,
+    provider: content.firm.name,
+    kind: firstTask ? "maintenance" : "repair",
+  };
+  const visit = {
+    ...common,
+    taskId: firstTask?.id ?? null,
+    summary: summaryOf(content, piece),
+    notes: content.notes || null,
+    cost: piece.cost,
+    currency: content.currency,
+    photoKeys: content.photoKeys,
+  };
+  const chore = ({ id, title }) => ({ ...common, taskId: id, summary: title, photoKeys: [] });
+  return [visit, ...otherTasks.map(chore)];
+};
