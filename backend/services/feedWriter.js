@@ -5,7 +5,7 @@ import { groupBy } from "@tendbook/domain/rules/lists.js";
  * Numbers announcements within their audience's feed. The caller holds each audience's lock, so
  * positions commit in order and a reader can never step over one. A feed keeps one entry a row.
  */
-export const appendToFeeds = async (tx, announcements) => {
+export const appendToFeeds = async (tx, announcements, changedAt) => {
   if (!announcements.length) return;
   const byAudience = groupBy(announcements, ({ audience }) => audience);
   const oldHeads = await tx.find("feedHeads", { id: [...byAudience.keys()] });
@@ -26,7 +26,7 @@ export const appendToFeeds = async (tx, announcements) => {
         removed,
       });
     }
-    heads.push({ id: audience, position, mark: randomBytes(9).toString("base64url") });
+    heads.push({ id: audience, position, changedAt, mark: randomBytes(9).toString("base64url") });
   }
 
   const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));

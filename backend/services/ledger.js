@@ -35,7 +35,9 @@ const attempt = async (tx, { locks, now, work }) => {
   const errands = [];
   const emit = (event, payload) =>
     errands.push({ id: newId(), event, payload, heardBy: [], attempts: 0, runAt: now });
-  const result = await work({ db: draft, prefetch: base.prefetch, emit, now });
+  const lastSteps = [];
+  const beforeCommit = (step) => lastSteps.push(step);
+  const result = await work({ db: draft, prefetch: base.prefetch, emit, now, beforeCommit });
 
   for (const [table, rows] of draft.edits) await base.prefetch(table, [...rows.keys()]);
   const changes = await draft.changes();
@@ -45,14 +47,16 @@ const attempt = async (tx, { locks, now, work }) => {
 
   await saveDraft(tx, draft);
   await relinkFiles(tx, changes, emit);
-  await appendToFeeds(tx, announcements);
+  await appendToFeeds(tx, announcements, now);
   await tx.put("errands", errands);
+  for (const step of lastSteps) await step(tx, { changes, announcements });
   return { result, errands };
 };
 
 /**
  * The one way that records are written. `work({ db, emit, now, prefetch })` edits a draft; its
- * rows, file links, feed entries and events then commit together.
+ * rows, file links, feed entries and events then commit together. Its `beforeCommit(step)` adds
+ * `step(tx, { changes, announcements })` to the end of that transaction.
  *
  * A write must hold the lock of every audience that it touches. `locks` is the caller's guess:
  * when the work turns out to need more, it runs again under those too, so it must not do

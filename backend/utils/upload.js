@@ -1,9 +1,13 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import multer from "multer";
 
-/** Middleware that reads the multipart field `file` into `req.file`, up to `maxBytes`. */
-export const upload = (maxBytes) => {
+/**
+ * Middleware that reads the multipart field `file` into `req.file`, up to `maxBytes`. It holds
+ * the bytes in memory, unless it is given a `folder` to write them to.
+ */
+export const upload = (maxBytes, folder) => {
   const receive = multer({
+    dest: folder,
     defParamCharset: "utf8",
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 100_000 },
   }).single("file");

@@ -9,12 +9,22 @@ import { checkLink, insert, merged, purge } from "./rows.js";
 import { currencyAt } from "./workspaces.js";
 
 /** Settles the fields that depend on others, which two merged edits may have set apart. */
-const consistent = async (ctx, row) => ({
-  ...row,
-  type: TYPES[row.type]?.category === row.category ? row.type : null,
-  unitId: await checkLink(ctx, { table: "units", field: "unitId", row, sharing: "propertyId" }),
-  currency: row.price ? (row.currency ?? (await currencyAt(ctx.db, row.propertyId))) : null,
-});
+const consistent = async (ctx, row) => {
+  const unitId = await checkLink(ctx, {
+    table: "units",
+    field: "unitId",
+    row,
+    sharing: "propertyId",
+  });
+  return {
+    ...row,
+    type: TYPES[row.type]?.category === row.category ? row.type : null,
+    unitId,
+    // An item whose unit is gone must not pass to every tenant of the building.
+    sharedWithTenant: row.sharedWithTenant && unitId === (row.unitId ?? null),
+    currency: row.price ? (row.currency ?? (await currencyAt(ctx.db, row.propertyId))) : null,
+  };
+};
 
 export const addItem = creating("items", item.extend({ propertyId: id }), async (ctx, input) => {
   const { scope } = await loadManaged(ctx, "properties", input.propertyId);

@@ -4,6 +4,7 @@ import { invalidField, notFound, refused } from "../errors/refusal.js";
 import { id, optional } from "../records/fields.js";
 import { property } from "../records/household.js";
 import { changing, creating, noInput } from "./define.js";
+import { checkNothingSigned } from "./rentals/custody.js";
 import { edit, insert, purge, purgeScope } from "./rows.js";
 import { addFounder, DEFAULT_CURRENCY } from "./workspaces.js";
 
@@ -40,6 +41,7 @@ export const deleteProperty = changing(
   async (ctx, row) => {
     const items = await ctx.db.find("items", { propertyId: row.id });
     if (items.length) throw refused("property_not_empty");
+    await checkNothingSigned(ctx, { propertyId: row.id });
     await (row.businessId ? purge(ctx, "properties", [row]) : purgeScope(ctx, row.scope));
   },
   loadAdministered,

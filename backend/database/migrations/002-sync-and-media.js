@@ -3,8 +3,10 @@ export const up = (knex) =>
     create table "feedHeads" (
       "id" text primary key,
       "position" bigint not null,
-      "mark" text not null
+      "mark" text not null,
+      "changedAt" timestamptz not null
     );
+    create index on "feedHeads" ("changedAt");
 
     create table "feedMarks" (
       "id" text primary key,

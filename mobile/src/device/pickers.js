@@ -44,11 +44,14 @@ export const takePhoto = async () => {
   return convertAll(await ImagePicker.launchCameraAsync(PHOTO_OPTIONS), toPhoto);
 };
 
+// A browser would otherwise read the whole file into a string, however large it is.
+const chooseFiles = (options) => getDocumentAsync({ base64: false, ...options });
+
 export const pickDocuments = async () =>
-  convertAll(await getDocumentAsync({ type: [PDF, "image/*"], multiple: true }), toFile);
+  convertAll(await chooseFiles({ type: [PDF, "image/*"], multiple: true }), toFile);
 
 /** One file of any kind, unchecked, as `{ name, sizeBytes, content }`, or undefined. */
 export const pickAnyFile = async () => {
   const describe = async (asset) => ({ name: asset.name, ...(await inspectFile(asset)) });
-  return (await convertAll(await getDocumentAsync(), describe))[0];
+  return (await convertAll(await chooseFiles(), describe))[0];
 };

@@ -148,5 +148,13 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
         },
         { quietly: true },
       ),
+
+    /** Once the account is deleted: erases all that this device holds for it, sent or not. */
+    erase: () =>
+      storage.exclusive(async () => {
+        close();
+        await storage.removeMany((await storage.keys()).filter((key) => key.includes(user.id)));
+        for (const name of await fileStore.names()) await fileStore.remove(name);
+      }),
   };
 };

@@ -33,12 +33,14 @@ export const createApi = ({ baseUrl, token }) => {
   const send = async (config) => (await request(config)).data;
 
   return {
+    /** Any other call, described as axios takes it. */
+    send,
     get: (url, params) => send({ url, params }),
     post: (url, data) => send({ method: "post", url, data }),
     delete: (url, data) => send({ method: "delete", url, data }),
 
     /** `part` is what this platform's FormData takes for a file. */
-    upload: (url, part, { fields = {}, onProgress } = {}) => {
+    upload: (url, part, { fields = {}, onProgress, ...options } = {}) => {
       const data = new FormData();
       for (const [name, value] of Object.entries(fields)) data.append(name, value);
       data.append("file", part);
@@ -50,11 +52,15 @@ export const createApi = ({ baseUrl, token }) => {
         headers: { "Content-Type": "multipart/form-data" },
         timeout: FILE_TIMEOUT_MS,
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
+        ...options,
       });
     },
 
-    download: async (url, params) => {
+    /** With `data`, it posts that and takes the file from the reply. */
+    download: async (url, params, data) => {
       const reply = await request({
+        method: data ? "post" : "get",
+        data,
         url,
         params,
         responseType: "arraybuffer",
