@@ -23,6 +23,10 @@ export const membershipAt = (viewer, unitId) =>
     ({ role, status, scopeId }) => role === "tenant" && status === "active" && scopeId === unitId,
   );
 
+/** A tenant's report is theirs alone to take back, and a landlord's repair any owner's. */
+export const mayWithdraw = (viewer, { tenancyId, reportedBy, scope }) =>
+  tenancyId ? reportedBy === viewer.user.id : viewer.scopes.includes(scope);
+
 export default {
   properties: {
     audiences: (db, { id, businessId }) => (businessId ? [] : tenantsWhere(db, { propertyId: id })),

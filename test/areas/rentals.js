@@ -2,27 +2,162 @@ import { newEmail } from "../support/account.js";
 import { tenantOf } from "../support/rental.js";
 import { the } from "./household.js";
 
+const room = "Kitchen";
+
 const build = async ({ account: { create } }) => {
   const building = await create("/properties", { name: "Maple Court", kind: "rental" });
-  const unit = await create("/units", { propertyId: building.id, label: "101" });
+  const propertyId = building.id;
+  const unit = await create("/units", { propertyId, label: "101" });
+  const unitId = unit.id;
   const { tenancyId } = await create("/memberships", {
     ...tenantOf(unit),
     inviteEmail: newEmail(),
   });
-  return { building, unit, tenancy: { id: tenancyId } };
+  return {
+    building,
+    unit,
+    tenancy: { id: tenancyId },
+    nextDoor: await create("/units", { propertyId, label: "102" }),
+    fridge: await create("/items", { propertyId, unitId, name: "Fridge", sharedWithTenant: true }),
+    problem: await create("/problems", { unitId, description: "The hall needs paint" }),
+    inspection: await create("/inspections", { unitId, kind: "check_in", rooms: [{ room }] }),
+  };
 };
+
+const ofUnit = ({ unit }) => ({ unitId: unit.id });
+
+const theRoom = ({ inspection }) => ({ id: inspection.id, room });
+
+const roomPhoto = (world) => ({ ...theRoom(world), mediaKey: world.mediaKey });
 
 const doors = [
   ["GET /units", null, ({ building }) => ({ propertyId: building.id })],
   ["GET /units/:id", null, the("unit")],
-  ["POST /units", "addUnit", ({ building }) => ({ propertyId: building.id, label: "102" })],
-  ["PATCH /units/:id", "editUnit", the("unit")],
+  ["POST /units", "addUnit", ({ building }) => ({ propertyId: building.id, label: "103" })],
+  ["PATCH /units/:id", "editUnit", ({ unit }) => ({ id: unit.id, label: "1A" })],
+  [
+    "POST /units/:id/copy-equipment",
+    "copyEquipment",
+    ({ unit, nextDoor, fridge }) => ({ id: unit.id, unitIds: [nextDoor.id], itemIds: [fridge.id] }),
+  ],
   ["DELETE /units/:id", "deleteUnit", the("unit")],
+  [
+    "POST /items",
+    "addItem",
+    ({ building, unit }) => ({ propertyId: building.id, unitId: unit.id, name: "Oven" }),
+  ],
+  [
+    "POST /memberships",
+    "invite",
+    ({ unit }) => ({ ...tenantOf(unit), inviteEmail: "friend@example.test" }),
+  ],
 
-  ["GET /tenancies", null, ({ unit }) => ({ unitId: unit.id })],
+  ["GET /problems", null, ofUnit],
+  ["GET /problems/:id", null, the("problem")],
+  [
+    "POST /problems",
+    "reportProblem",
+    ({ unit, fridge, mediaKey }) => ({
+      unitId: unit.id,
+      itemId: fridge.id,
+      description: "It is warm",
+      photoKeys: [mediaKey],
+    }),
+  ],
+  [
+    "POST /problems/from-room",
+    "planRepair",
+    ({ inspection }) => ({ inspectionId: inspection.id, room }),
+  ],
+  [
+    "POST /problems/:id/resolve",
+    "resolveProblem",
+    ({ problem, fridge }) => ({
+      id: problem.id,
+      itemId: fridge.id,
+      date: "2027-01-07",
+      summary: "Mended",
+    }),
+  ],
+  ["DELETE /problems/:id", "withdrawProblem", the("problem")],
+
+  ["GET /inspections", null, ofUnit],
+  ["GET /inspections/:id", null, the("inspection")],
+  ["GET /inspections/:id/pdf", null, the("inspection")],
+  [
+    "POST /inspections",
+    "startInspection",
+    ({ unit, tenancy, mediaKey }) => ({
+      unitId: unit.id,
+      tenancyId: tenancy.id,
+      kind: "check_out",
+      rooms: [{ room, photoKeys: [mediaKey] }],
+    }),
+  ],
+  [
+    "PATCH /inspections/:id",
+    "editInspection",
+    ({ inspection }) => ({ id: inspection.id, keys: "Two" }),
+  ],
+  ["POST /inspections/:id/save-room", "saveRoom", theRoom],
+  ["POST /inspections/:id/add-photo", "addRoomPhoto", roomPhoto],
+  ["POST /inspections/:id/remove-photo", "removeRoomPhoto", roomPhoto],
+  [
+    "POST /inspections/:id/sign",
+    "signInspection",
+    ({ inspection: { id, contentDigest }, mediaKey }) => ({
+      id,
+      party: "landlord",
+      signatureKey: mediaKey,
+      contentDigest,
+    }),
+  ],
+  ["POST /inspections/:id/remove-room", "removeRoom", theRoom],
+  ["DELETE /inspections/:id", "deleteInspection", the("inspection")],
+
+  ["GET /tenancies", null, ofUnit],
   ["GET /tenancies/:id", null, the("tenancy")],
   ["PATCH /tenancies/:id", "editTenancy", the("tenancy")],
   ["POST /tenancies/:id/end", "endTenancy", the("tenancy")],
 ];
 
-export default { build, doors };
+const screens = {
+  "landlord@tendbook.test": [
+    "",
+    "properties",
+    "tasks",
+    "tasks?place={properties:Maple Court}",
+    "records",
+    "problems",
+    "properties/{properties:Maple Court}",
+    "properties/{properties:Maple Court}/sharing",
+    "units/{problems:drain|unitId}",
+    "units/{problems:drain|unitId}/equipment",
+    "units/{problems:drain|unitId}/copy",
+    "items/{items:Dishwasher}",
+    "edit/item?id={items:Dishwasher}",
+    "problems/{problems:drain}",
+    "problems/{problems:drain}/resolve",
+    "inspections/{inspections:check_in}",
+    "inspections/{inspections:check_out}",
+    "inspections/{inspections:check_out}/room?room=Kitchen",
+    "inspections/{inspections:check_out}/readings",
+    "inspections/{inspections:check_out}/comments",
+    "inspections/{inspections:check_out}/sign?party=landlord",
+  ],
+  "tenant@tendbook.test": [
+    "",
+    "equipment",
+    "tasks",
+    "records",
+    "units/{units}",
+    "units/{units}/report",
+    "items/{items:Dishwasher}",
+    "items/{items:Dishwasher}?tab=documents",
+    "items/{items:Dishwasher}?tab=history",
+    "problems/{problems}",
+    "inspections/{inspections}",
+  ],
+};
+
+export default { build, doors, screens };

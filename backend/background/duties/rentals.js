@@ -1,1 +1,3 @@
-export default {};
+import { mailInspection } from "../../services/inspections.js";
+
+export default { listeners: { inspectionShared: { mailInspection } } };

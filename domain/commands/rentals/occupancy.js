@@ -78,6 +78,7 @@ export const moveIn = async (ctx, membership) => {
   for (const inspection of await ctx.db.find("inspections", signed)) {
     const keeperIds = unique([...inspection.keeperIds, ctx.viewer.user.id]);
     ctx.db.put("inspections", { ...inspection, keeperIds });
+    ctx.emit("inspectionShared", { inspectionId: inspection.id, userId: ctx.viewer.user.id });
   }
 };
 

@@ -1,0 +1,12 @@
+import { loadVisible } from "@tendbook/domain/access/rights.js";
+import { inspectionToPrint } from "../services/inspections.js";
+import { readAs } from "../services/lists.js";
+import { languageOf, sendPdf } from "../services/printing.js";
+import { pathId } from "../utils/pathId.js";
+
+export const sendInspection = async (req, res) => {
+  const inspection = await readAs(req.parts, req.viewer.user, (ctx) =>
+    loadVisible(ctx, "inspections", pathId(req)),
+  );
+  await sendPdf(req, res, await inspectionToPrint(req.parts, inspection, languageOf(req)));
+};
