@@ -28,7 +28,7 @@ export const audienceOfMembership = ({ role, scope, tenancyId }) =>
  */
 export const toViewer = (user, memberships) => {
   const active = memberships.filter(({ status }) => status === "active");
-  const managing = active.filter(({ role }) => role !== "tenant");
+  const managing = active.filter(({ role, readOnly }) => role !== "tenant" && !readOnly);
   return {
     user,
     memberships,

@@ -4,14 +4,16 @@ import { useClient } from "../context/RecordsContext";
 import { shareFile } from "../device/sharing";
 
 /**
- * Returns `sharePdf(path, name, params)`, which fetches a PDF with the app's `?language=`, then
- * opens the share sheet or, in a browser, downloads it. `name` ends in ".pdf".
+ * Returns `sharePdf(path, name, params, data)`, which fetches a PDF with the app's `?language=`, then
+ * opens the share sheet or, in a browser, downloads it. `name` ends in ".pdf". `data` is posted.
  */
 export const usePdf = () => {
   const client = useClient();
   const { language } = useTranslation().i18n;
-  return async (path, name, params) => {
-    const { bytes } = await client.online((api) => api.download(path, { language, ...params }));
+  return async (path, name, params, data) => {
+    const { bytes } = await client.online((api) =>
+      api.download(path, { language, ...params }, data),
+    );
     await shareFile({ bytes, name, mime: PDF });
   };
 };

@@ -1,0 +1,18 @@
+// Stand-ins for the native code that jest-expo does not cover.
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
+jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("expo-audio", () => ({
+  RecordingPresets: { HIGH_QUALITY: {} },
+  useAudioRecorder: () => ({}),
+  useAudioRecorderState: () => ({ isRecording: false, durationMillis: 0 }),
+  useAudioPlayer: () => ({}),
+  useAudioPlayerStatus: () => ({ playing: false }),
+}));

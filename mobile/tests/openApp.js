@@ -1,0 +1,23 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
+import App from "../App";
+import { deviceShelf } from "../src/hooks/useStored";
+
+export const { apiUrl, tours } = JSON.parse(process.env.TENDBOOK_DEMO);
+
+export const PATIENTLY = { timeout: 60_000 };
+
+/** Starts the whole app on a fresh phone, as a link to `path` would. */
+export const openApp = async (session, path = "") => {
+  await AsyncStorage.clear();
+  await deviceShelf.write([["session", session]]);
+  jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`tendbook://app/${path}`);
+  render(<App apiUrl={apiUrl} />);
+  if (session)
+    await screen.findAllByLabelText(
+      "Everything is synced",
+      { includeHiddenElements: true },
+      PATIENTLY,
+    );
+};

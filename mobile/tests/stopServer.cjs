@@ -1,0 +1,6 @@
+const { once } = require("node:events");
+
+module.exports = async () => {
+  globalThis.tourServer.disconnect();
+  await once(globalThis.tourServer, "exit");
+};
