@@ -10,6 +10,9 @@ import { useSession } from "./SessionContext";
 
 const RecordsContext = createContext(null);
 
+/** How `useRecords` subscribes, where a screen wants fewer changes than all of them. */
+export const ChangesContext = createContext(null);
+
 const POLL_MS = 3000;
 
 const keepInSync = (client) => {
@@ -89,7 +92,8 @@ export const useSyncStatus = (pick) => {
 export const useRecords = (select, ...values) => {
   const { status, view } = useClient();
   const [read] = useState(createSelection);
-  return useSyncExternalStore(status.subscribe, () => read(view, select, values));
+  const subscribe = useContext(ChangesContext) ?? status.subscribe;
+  return useSyncExternalStore(subscribe, () => read(view, select, values));
 };
 
 const selectRow = (view, table, id) => view.get(table, id);

@@ -64,7 +64,7 @@ export default function NavBar({ navigation, current, rail }) {
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
   barList: { flexDirection: "row" },
-  barItem: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 8 },
+  barItem: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 8, borderRadius: 16 },
   barIcon: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 16 },
   rail: { width: 208, borderEndWidth: 1 },
   mark: { justifyContent: "center", height: 64, paddingHorizontal: 16 },

@@ -1,12 +1,13 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../context/LookContext";
 import { Slot, SlotContext } from "../context/SlotContext";
 import { useLayout } from "../hooks/useLayout";
 import { SCREENS, SLOTS, TABS } from "../screens";
 import NavBar from "./NavBar";
+import Stage from "./Stage";
 import TabNavigator from "./TabNavigator";
 
 const Stack = createNativeStackNavigator();
@@ -21,6 +22,12 @@ const LINKING = {
     initialRouteName: "Tabs",
     screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
   },
+};
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // In a browser, this keeps covered screens laid out. A list without a layout loses its rows.
+  presentation: Platform.OS === "web" ? "transparentModal" : "card",
 };
 
 const TITLE = { formatter: () => "Tendbook" };
@@ -64,7 +71,8 @@ export default function RootStack() {
         documentTitle={TITLE}
       >
         <Stack.Navigator
-          screenOptions={{ headerShown: false }}
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={({ children }) => <Stage>{children}</Stage>}
           layout={(props) => <Shell {...props} />}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />

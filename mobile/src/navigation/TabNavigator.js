@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { PlaceContext } from "../components/Page/Frame";
 import { TabHeader } from "../components/Page/Header";
@@ -9,6 +9,7 @@ import { useWorkspace } from "../context/WorkspaceContext";
 import { useLayout } from "../hooks/useLayout";
 import { TABS } from "../screens";
 import NavBar from "./NavBar";
+import Stage from "./Stage";
 import { openTab, TABS_BY_KIND } from "./tabs";
 
 const Tab = createBottomTabNavigator();
@@ -28,9 +29,9 @@ function TabPage({ route, navigation, children }) {
   }, [belongs, focused, otherId, switchTo, navigation]);
 
   return (
-    <View key={workspace.id} style={[styles.fill, !focused && styles.behind]}>
+    <Stage key={workspace.id}>
       <PlaceContext value="tab">{belongs && children}</PlaceContext>
-    </View>
+    </Stage>
   );
 }
 
@@ -56,8 +57,4 @@ export default function TabNavigator({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  // A browser would let the keyboard wander into the tabs behind the one in view.
-  behind: Platform.select({ web: { visibility: "hidden" }, default: {} }),
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -2,14 +2,14 @@ import { newId } from "@tendbook/domain/rules/ids.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Photos } from "../../components/Common";
-import { TextField, useRecordForm } from "../../components/Fields";
+import { useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { keepPhoto, readLater } from "../scan/readings";
 import ScanButton from "../scan/ScanButton";
-import { KindFields, LabelFields, PurchaseFields, RoomField } from "./ItemFields";
+import { KindFields, LabelFields, NameField, PurchaseFields, RoomField } from "./ItemFields";
 
 const BLANK = {
   name: "",
@@ -78,12 +78,7 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
       <ScanButton atOnce={start.scan} onConfirm={takeLabel} />
       {photo && <Photos keys={[]} unsaved={[photo]} onRemove={() => setLabel({})} />}
       <Card>
-        <TextField
-          name="name"
-          label={t("common.name")}
-          placeholder={t("item.nameExample")}
-          hint={!item && t("item.onlyName")}
-        />
+        <NameField isNew={!item} />
         <KindFields />
         <RoomField propertyId={propertyId} />
         <Slot name="itemFields" property={property} />

@@ -1,4 +1,5 @@
 import { CATEGORIES, TYPES } from "@tendbook/domain/catalog/equipment.js";
+import { guessKind } from "@tendbook/domain/catalog/guessKind.js";
 import { findSameSerial } from "@tendbook/domain/rules/serials.js";
 import { useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
@@ -12,6 +13,30 @@ import { CATEGORY_ICONS, iconOfItem } from "../../styles/equipmentIcons";
 const MOST_ROOMS = 12;
 
 const selectNeighbours = (view, propertyId) => findItems(view, { propertyId });
+
+/** A new item's kind follows its name, until the user picks a kind themselves. */
+export function NameField({ isNew }) {
+  const { t } = useTranslation();
+  const { getValues, setValue } = useFormContext();
+  const name = useWatch({ name: "name" });
+
+  const followName = (typed) => {
+    const [before, after] = [name, typed].map(guessKind);
+    if (getValues("category") !== before.category || getValues("type") !== (before.type ?? ""))
+      return;
+    setValue("category", after.category);
+    setValue("type", after.type ?? "");
+  };
+
+  return (
+    <TextField
+      name="name"
+      label={t("common.name")}
+      placeholder={t("item.nameExample")}
+      {...(isNew && { hint: t("item.onlyName"), onChange: followName })}
+    />
+  );
+}
 
 export function KindFields() {
   const { t } = useTranslation();
