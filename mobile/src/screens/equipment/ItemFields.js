@@ -21,7 +21,7 @@ export function NameField({ isNew }) {
   const name = useWatch({ name: "name" });
 
   const followName = (typed) => {
-    const [before, after] = [name, typed].map(guessKind);
+    const [before, after] = [name, typed].map((words) => guessKind(words) ?? { category: "other" });
     if (getValues("category") !== before.category || getValues("type") !== (before.type ?? ""))
       return;
     setValue("category", after.category);
