@@ -1,0 +1,78 @@
+import { LIGHT } from "@tendbook/domain/documents/brand.js";
+import { html } from "@tendbook/domain/documents/html.js";
+import { printPage, typed } from "@tendbook/domain/documents/page.js";
+import { createWording } from "@tendbook/domain/documents/wording.js";
+import { maskCode, maskProse } from "@tendbook/domain/sharing/masking.js";
+import { drawQrCode } from "@tendbook/domain/sharing/qrCode.js";
+
+const wording = createWording({
+  en: { title: "QR stickers", scan: "Scan for the service record" },
+  ar: { title: "ملصقات QR", scan: "امسح الرمز لعرض سجل الخدمة" },
+});
+
+// Three by four, in a block that fits both A4 and Letter at full size.
+const STYLES = html`<style>
+  main {
+    display: grid;
+    grid-template-columns: repeat(3, 56mm);
+    justify-content: center;
+    gap: 3mm;
+  }
+  figure {
+    display: flex;
+    flex-direction: column;
+    align-items: center;
+    justify-content: center;
+    height: 60mm;
+    padding: 2mm 3mm;
+    border: 0.75pt dashed ${LIGHT.inputEdge};
+    border-radius: 5mm;
+    text-align: center;
+    line-height: 1.3;
+  }
+  svg {
+    flex: none;
+    width: 36mm;
+    height: 36mm;
+  }
+  figcaption,
+  figure p {
+    display: -webkit-box;
+    flex: none;
+    -webkit-box-orient: vertical;
+    overflow: hidden;
+  }
+  figcaption {
+    -webkit-line-clamp: 2;
+    font-size: 10pt;
+    font-weight: 700;
+  }
+  figure p {
+    -webkit-line-clamp: 1;
+    font-size: 7.5pt;
+    line-height: 1.6;
+  }
+  .scan {
+    color: ${LIGHT.onTint};
+    font-weight: 700;
+  }
+</style>`;
+
+const sticker = (t, { item, url }) => {
+  const { viewBox, path } = drawQrCode(url);
+  // Tells like items apart when the stickers go on.
+  const clue = maskCode(item.serial) ?? maskProse(item.room);
+  return html`<figure class="whole">
+    <figcaption>${typed(maskProse(item.name))}</figcaption>
+    <p class="muted">${typed(clue)}</p>
+    <svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>
+    <p class="scan">${t("scan")}</p>
+  </figure>`;
+};
+
+/** A page of `{ item, url }` stickers to cut out. */
+export const stickerSheet = ({ stickers, language }) => {
+  const t = wording(language);
+  const body = html`<main>${stickers.map((one) => sticker(t, one))}</main>`;
+  return printPage({ language, title: t("title"), styles: STYLES, body });
+};
