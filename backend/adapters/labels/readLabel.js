@@ -8,8 +8,11 @@ import { isSettled, proofread, readLines } from "./readLines.js";
 import { scanPhoto, scanPlate } from "./scanCodes.js";
 import { WIDE_LOOKS } from "./wideLooks.js";
 
-/** One captioned value, or two of the right shapes, shows that the plate has been found. */
-const PROMISING_SCORE = 0.72;
+const TWO_LIKELY_VALUES = 0.72;
+
+const showsPlate = ({ model, serial, captions }) =>
+  captions.some(({ weight }) => weight >= 1) ||
+  (model[0]?.score ?? 0) + (serial[0]?.score ?? 0) > TWO_LIKELY_VALUES;
 
 /** A caption's box, drawn out to the right over where its value should be. */
 const withItsRow = ({ box }) => {
@@ -53,8 +56,7 @@ export default async function readLabel(bytes) {
   for (const look of WIDE_LOOKS) {
     const found = await look(picture);
     if (found.length) label = await readPlate(picture, found, label);
-    const { model, serial } = rankCandidates(label);
-    if ((model[0]?.score ?? 0) + (serial[0]?.score ?? 0) > PROMISING_SCORE) break;
+    if (showsPlate(rankCandidates(label))) break;
   }
   return suggestFromLabel({ ...label, lines: await proofread(picture, label) });
 }

@@ -15,17 +15,18 @@ const interest = ({ text }) => {
   return text.length > 18 ? -1 : 0;
 };
 
+/** Steers away from sentences, and from a table that has already been sampled to no avail. */
 const promiseOfNeighbours = (box, lines) => {
   const weights = lines.map((line) => Math.exp(-apart(box, line.box) / (10 * box.height)));
+  const explored = weights.reduce((a, b) => a + b, 0.5);
   const total = lines.reduce((sum, line, i) => sum + weights[i] * interest(line), 0);
-  return total / weights.reduce((a, b) => a + b, 0.5);
+  return 4 * Math.min(0, total / explored) - 0.15 * explored;
 };
 
 /** The unread box likeliest to hold a model or a serial, given the lines read so far. */
 export const mostPromising = (boxes, area, { codes, lines }) => {
-  const promises = boxes.map((box) => {
-    const neighbours = promiseOfNeighbours(box, lines);
-    return promiseOfShape(box, area, codes) + neighbours * (neighbours < 0 ? 4 : 0.3);
-  });
+  const promises = boxes.map(
+    (box) => promiseOfShape(box, area, codes) + promiseOfNeighbours(box, lines),
+  );
   return boxes[promises.indexOf(Math.max(...promises))];
 };

@@ -20,5 +20,5 @@ const forSidewaysPrint = async (picture) => {
   return boxes.filter(({ angle }) => Math.abs(Math.sin(angle)) > 0.7);
 };
 
-/** Ways to find text in a whole photo, each tried only if those before it led to no value. */
+/** Ways to find text in a whole photo, each tried only if those before it found no plate. */
 export const WIDE_LOOKS = [asItIs, forFaintOrFarPrint, forSidewaysPrint];
