@@ -2,6 +2,7 @@ import { EventEmitter } from "node:events";
 import { createPrinter } from "./adapters/chromiumPrinter.js";
 import { createLabelReader } from "./adapters/labels/labelReader.js";
 import { createPictures } from "./adapters/pictures.js";
+import { createSheetReader } from "./adapters/sheets/sheetReader.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createWorker } from "./background/worker.js";
 
@@ -17,6 +18,7 @@ export const assembleParts = (given) => {
     printer: createPrinter({ chromiumPath: given.chromiumPath }),
     transcriber: createTranscriber(),
     labelReader: createLabelReader(),
+    sheetReader: createSheetReader(),
     ...given,
   };
   parts.worker = createWorker(parts);

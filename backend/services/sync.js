@@ -17,7 +17,7 @@ const whenMade = ({ editedAt }, { sentAt, now, user }) => {
 };
 
 /** Loads the rows that a batch names in a few queries, where running it would take one each. */
-const prefetchNamedRows = async (prefetch, operations) => {
+export const prefetchNamedRows = async (prefetch, operations) => {
   const known = operations.filter(({ name }) => COMMANDS.has(name));
   for (const [table, group] of groupBy(known, ({ name }) => COMMANDS.get(name).table)) {
     const named = (field) =>

@@ -1,3 +1,4 @@
+import { newestFirst } from "@tendbook/domain/rules/itemRecords.js";
 import { sortedBy, unique } from "@tendbook/domain/rules/lists.js";
 import { getI18n } from "react-i18next";
 
@@ -38,10 +39,7 @@ export const selectOpenTasks = (view, scopes) =>
 export const selectItemTasks = (view, itemId) => soonestFirst(view.find("tasks", { itemId }));
 
 export const selectHistory = (view, field, id) =>
-  sortedBy(
-    view.find("serviceRecords", { [field]: id }),
-    ({ date, createdAt }) => date + createdAt,
-  ).reverse();
+  newestFirst(view.find("serviceRecords", { [field]: id }));
 
 export const selectDocuments = (view, itemId) =>
   sortedBy(view.find("documents", { itemId }), ({ createdAt }) => createdAt).reverse();

@@ -1,6 +1,15 @@
 import { Pressable, StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction";
 
+let lastPressed;
+
+/** In a browser, a double tap's second half can land on the screen that its first half opened. */
+const isStray = (event) => {
+  const stray = event?.detail > 1 && event.currentTarget !== lastPressed;
+  lastPressed = event?.currentTarget;
+  return stray;
+};
+
 /**
  * Anything that can be tapped. `onPress` may be async: a double tap runs it once, a failure is
  * shown, and `children` may be a function of whether it is still running.
@@ -14,7 +23,13 @@ export default function Touchable({ onPress, style, disabled, children, ...props
     disabled && styles.disabled,
   ];
   return (
-    <Pressable role="button" onPress={() => run()} disabled={disabled} style={look} {...props}>
+    <Pressable
+      role="button"
+      onPress={(event) => isStray(event) || run()}
+      disabled={disabled}
+      style={look}
+      {...props}
+    >
       {typeof children === "function" ? children(busy) : children}
     </Pressable>
   );

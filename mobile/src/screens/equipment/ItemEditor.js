@@ -1,14 +1,13 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Photos } from "../../components/Common";
+import { Card } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
-import { useClient, useRow } from "../../context/RecordsContext";
+import { useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { keepPhoto, readLater } from "../scan/readings";
-import ScanButton from "../scan/ScanButton";
+import { useScannedLabel } from "../scan/useScannedLabel";
 import { KindFields, LabelFields, NameField, PurchaseFields, RoomField } from "./ItemFields";
 
 const BLANK = {
@@ -28,32 +27,14 @@ const BLANK = {
   sharedWithTenant: false,
 };
 
-/** Puts a confirmed label into the form, and names a nameless item after it. */
-const fillFromLabel = (form, values) => {
-  const { brand, model, serial } = values;
-  const name = form.getValues("name").trim() || [brand, model ?? serial].filter(Boolean).join(" ");
-  for (const [field, value] of Object.entries({ ...values, name }))
-    form.setValue(field, value, { shouldDirty: true });
-};
-
 function ItemForm({ item, property, start, onAnother, navigation }) {
   const { t } = useTranslation();
-  const client = useClient();
   const { toast } = useFeedback();
   const [id] = useState(() => item?.id ?? newId());
-  const [{ photo, unread }, setLabel] = useState({});
   const form = useRecordForm(BLANK, item ?? start);
+  const { scanner, save } = useScannedLabel(form, id, { atOnce: start.scan });
   const propertyId = property.id;
 
-  const takeLabel = (label) => {
-    setLabel(label);
-    fillFromLabel(form, label.values);
-  };
-  const save = async (request) => {
-    const [saved] = await client.runAll(photo ? [request, keepPhoto(id, photo)] : [request]);
-    if (photo && unread) await readLater(client, id, photo);
-    return saved;
-  };
   const add = (values) => save({ name: "addItem", input: { ...values, id, propertyId } });
   const edit = (values, { changes, seen }) =>
     save({ name: "editItem", input: { ...changes, id }, seen });
@@ -75,8 +56,7 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
 
   return (
     <FormScreen form={form} {...mode}>
-      <ScanButton atOnce={start.scan} onConfirm={takeLabel} />
-      {photo && <Photos keys={[]} unsaved={[photo]} onRemove={() => setLabel({})} />}
+      {scanner}
       <Card>
         <NameField isNew={!item} />
         <KindFields />
