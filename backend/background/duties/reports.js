@@ -1,1 +1,12 @@
-export default {};
+import { refreshCopy, withdrawCopies } from "../../services/deliveries.js";
+import { mailReport } from "../../services/reportSending.js";
+
+export default {
+  listeners: {
+    reportQueued: { mailReport },
+    jobInvoiced: { refreshCopy },
+    invoiceVoided: { refreshCopy },
+    copyOutdated: { refreshCopy },
+    customerEmailChanged: { withdrawCopies },
+  },
+};

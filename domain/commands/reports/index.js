@@ -1,1 +1,2 @@
-export {};
+export * from "./deliveries.js";
+export * from "./sending.js";

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Inline, Notice, Text } from "../../components/Common";
-import { Form, FormError, SwitchField, TextField, useRecordForm } from "../../components/Fields";
+import { Button, Card, Inline, Notice, Text, Toggle } from "../../components/Common";
+import { Form, FormError, TextField, useRecordForm } from "../../components/Fields";
 import { useClient, useSyncStatus } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -28,9 +28,11 @@ function DiscardButton({ id }) {
 function Draft({ recording }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ text: "", internal: false }, recording);
-  const keepEdits = () => updateRecording(client, recording.id, form.getValues());
-  const accept = () => form.attempt((note) => acceptRecording(client, recording, note));
+  const form = useRecordForm({ text: "" }, recording);
+  const { id, internal = false } = recording;
+  const keep = (changes) => updateRecording(client, id, { ...form.getValues(), ...changes });
+  const accept = () =>
+    form.attempt(({ text }) => acceptRecording(client, recording, { text, internal }));
 
   return (
     <Form form={form}>
@@ -38,9 +40,13 @@ function Draft({ recording }) {
         name="text"
         kind="multiline"
         label={t("dictation.transcript")}
-        onBlur={keepEdits}
+        onBlur={() => keep()}
       />
-      <SwitchField name="internal" label={t("dictation.internal")} onChange={keepEdits} />
+      <Toggle
+        label={t("dictation.internal")}
+        value={internal}
+        onChange={(value) => keep({ internal: value })}
+      />
       <FormError />
       <Inline>
         <DiscardButton id={recording.id} />

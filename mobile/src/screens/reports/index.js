@@ -1,6 +1,9 @@
 import Microphone from "../../device/Microphone";
+import Delivery from "./Delivery";
 import Transcriber from "./Transcriber";
+import WaitingReports from "./WaitingReports";
 
 export default {
-  slots: { background: [Microphone, Transcriber] },
+  screens: { Delivery: { component: Delivery, path: "deliveries/:id" } },
+  slots: { background: [Microphone, Transcriber], homeNotices: [WaitingReports] },
 };

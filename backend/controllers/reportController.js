@@ -1,0 +1,22 @@
+import { perform } from "../services/operations.js";
+import { languageOf, sendPdf } from "../services/printing.js";
+import { untilSent } from "../services/reportSending.js";
+import { readInvoiceSheet, readJobSheet, typeset } from "../services/reportSheets.js";
+import { pathId } from "../utils/pathId.js";
+
+export const sendReport = async (req, res) => {
+  const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req) });
+  await untilSent(req.parts, job.id);
+  res.json(job);
+};
+
+const printing = (readSheet) => async (req, res) => {
+  const { user } = req.viewer;
+  const sheet = await readSheet(req.parts, user, pathId(req));
+  const reader = { language: languageOf(req), timeZone: user.timeZone };
+  await sendPdf(req, res, await typeset(req.parts, sheet, reader));
+};
+
+export const printJob = printing(readJobSheet);
+
+export const printInvoice = printing(readInvoiceSheet);

@@ -1,0 +1,99 @@
+import { addressAudience, loadViewer } from "@tendbook/domain/access/audiences.js";
+import { canManage } from "@tendbook/domain/access/rights.js";
+import { fileCopy } from "@tendbook/domain/commands/reports/fileCopy.js";
+import { insert, purge } from "@tendbook/domain/commands/rows.js";
+import { reportWording } from "@tendbook/domain/documents/report/wording.js";
+import { derivedId, newId } from "@tendbook/domain/rules/ids.js";
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { reportIdOf, sheetOf } from "@tendbook/domain/rules/reportSheet.js";
+import { readSnapshot } from "../database/reader.js";
+import { storeFile } from "./files.js";
+import { writeRecords } from "./ledger.js";
+import { typeset } from "./reportSheets.js";
+
+const editionOf = (sheet) => `${sheet?.number ?? "report"}${sheet?.voided ? " void" : ""}`;
+
+/** The sheet of the job's last invoice, valid or void, if it ever had one. */
+const lastInvoiceSheet = async (db, job) => {
+  const invoices = await db.find("invoices", { jobId: job.id });
+  const last =
+    (await db.get("invoices", job.invoiceId)) ??
+    sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1);
+  return last && sheetOf(job, last);
+};
+
+/** A home keeps history only on items, so work on no equipment is given one to stand on. */
+const withEquipment = (sheet, language) => {
+  const general = {
+    itemId: derivedId("generalWork"),
+    name: reportWording(language)("generalWork"),
+    category: "other",
+    cost: sheet.totals.total,
+    tasksDone: [],
+  };
+  return sheet.equipment.length ? sheet : { ...sheet, equipment: [general] };
+};
+
+/** Prints a sheet for an address. The PDF is stored as that address's, not as anyone's at the firm. */
+export const printCopy = async (parts, sheet, { email, language, timeZone }) => {
+  const { html, name } = await typeset(parts, sheet, { language, timeZone });
+  const bytes = await parts.printer.print(html);
+  const holder = { id: derivedId(addressAudience(email)) };
+  const { id: mediaKey, mime, sizeBytes } = await storeFile(parts, holder, { name, bytes });
+  const pdf = { mediaKey, name, mime, sizeBytes };
+  return { email, sheet: withEquipment(sheet, language), pdf, bytes };
+};
+
+const findDelivery = async (db, job, email) =>
+  (await db.find("deliveries", { jobId: job.id, scope: addressAudience(email) }))[0];
+
+/** The home that took the delivery, for as long as whoever claimed it may write there. */
+const homeOf = async (db, delivery) => {
+  const home = await db.get("properties", delivery.propertyId);
+  const claimant = await db.get("users", delivery.claimedBy);
+  return home && claimant && canManage(await loadViewer(db, claimant), home) ? home : null;
+};
+
+/** Inside `writeRecords`: updates the customer's copy where they filed it, or leaves it waiting. */
+export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
+  const { db, emit } = ledger;
+  const job = await db.get("jobs", jobId);
+  // The address may have been corrected, or the invoice voided, while this was being printed.
+  if ((await db.get("customers", job?.customerId))?.email !== email) return;
+  const edition = editionOf(sheet);
+  if (edition !== editionOf(await lastInvoiceSheet(db, job))) emit("copyOutdated", { jobId });
+
+  const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
+  const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
+  const home = await homeOf(db, delivery);
+  const unclaimed = { status: "waiting", claimedBy: null, propertyId: null, placements: null };
+  if (home) await fileCopy(ledger, delivery, home);
+  else insert(ledger, "deliveries", { ...delivery, ...unclaimed });
+};
+
+const findOutdatedCopy = async (db, jobId) => {
+  const report = await db.get("reports", reportIdOf(jobId));
+  if (!report) return null;
+  const job = await db.get("jobs", jobId);
+  const { email } = await db.get("customers", job.customerId);
+  const delivery = email && (await findDelivery(db, job, email));
+  const sheet = await lastInvoiceSheet(db, job);
+  return delivery && delivery.edition !== editionOf(sheet) ? { ...report, email, sheet } : null;
+};
+
+/** A copy that was sent follows its invoice, whether or not the firm mails the new one. */
+export const refreshCopy = async (parts, { jobId }) => {
+  const outdated = await readSnapshot(parts.store, (db) => findOutdatedCopy(db, jobId));
+  if (!outdated) return;
+  const copy = await printCopy(parts, outdated.sheet, outdated);
+  await writeRecords(parts, [outdated.scope], (ledger) => deliverCopy(ledger, jobId, copy));
+};
+
+/** Takes back what still waits at an address that is no longer the customer's. */
+export const withdrawCopies = (parts, { customerId }) =>
+  writeRecords(parts, [], async (ledger) => {
+    const customer = await ledger.db.get("customers", customerId);
+    const waiting = await ledger.db.find("deliveries", { customerId, status: "waiting" });
+    const isAstray = ({ scope }) => customer && scope !== addressAudience(customer.email);
+    await purge(ledger, "deliveries", waiting.filter(isAstray));
+  });

@@ -1,0 +1,101 @@
+import { derivedId } from "../../rules/ids.js";
+import { unique } from "../../rules/lists.js";
+import { findMatch } from "../../rules/placements.js";
+import { squash } from "../../rules/search.js";
+import { entriesFor } from "../../rules/serviceEntries.js";
+import { insert } from "../rows.js";
+import { refreshSchedule } from "../schedule.js";
+
+const addAsItem = (ctx, { delivery, home }, piece) => {
+  const { name, category, type, brand, model, serial, room, installDate } = piece;
+  return insert(ctx, "items", {
+    name,
+    category,
+    type,
+    brand,
+    model,
+    serial,
+    room,
+    installDate,
+    id: derivedId("deliveredItem", delivery.id, home.id, piece.itemId),
+    scope: home.scope,
+    propertyId: home.id,
+    sharedWithTenant: false,
+    createdBy: delivery.claimedBy,
+  });
+};
+
+/** The home's item for each of the firm's, by id. A piece that has a place keeps it. */
+const placePieces = async (ctx, { delivery, home }, choices) => {
+  const items = await ctx.db.find("items", { propertyId: home.id });
+  const earlier = await ctx.db.find("deliveries", { scope: delivery.scope, propertyId: home.id });
+  const existing = (piece) =>
+    piece.itemId in choices
+      ? items.find(({ id }) => id === choices[piece.itemId])
+      : findMatch(piece, items, earlier);
+
+  const placements = { ...delivery.placements };
+  for (const piece of delivery.sheet.equipment) {
+    placements[piece.itemId] ??= (existing(piece) ?? addAsItem(ctx, { delivery, home }, piece)).id;
+  }
+  return placements;
+};
+
+/** A task that the firm did completes the home's own task of the same name. */
+const recordsOf = async (ctx, { jobId, sheet }, piece, { id: itemId, scope }) => {
+  const tasks = await ctx.db.find("tasks", { itemId });
+  const ownTaskId = (firmTaskId) => {
+    const done = piece.tasksDone.find(({ id }) => id === firmTaskId);
+    return done && tasks.find(({ title }) => squash(title) === squash(done.title))?.id;
+  };
+  return entriesFor(sheet, piece).map((entry, index) => ({
+    ...entry,
+    ...(sheet.voided && { cost: null, currency: null }),
+    id: derivedId("deliveredRecord", jobId, piece.itemId, itemId, index),
+    scope,
+    jobId,
+    itemId,
+    taskId: ownTaskId(entry.taskId),
+  }));
+};
+
+/** What the customer deleted stays deleted. */
+const writeUnlessDeleted = async (ctx, table, row) => {
+  if (await ctx.db.get("tombstones", row.id)) return;
+  insert(ctx, table, { ...(await ctx.db.get(table, row.id)), ...row });
+};
+
+const replaceRecords = async (ctx, where, records) => {
+  const earlier = await ctx.db.find("serviceRecords", where);
+  const dropped = earlier.filter(({ id }) => !records.some((record) => record.id === id));
+  for (const { id } of dropped) ctx.db.remove("serviceRecords", id);
+  for (const record of records) await writeUnlessDeleted(ctx, "serviceRecords", record);
+  for (const taskId of unique([...earlier, ...records].map((record) => record.taskId))) {
+    await refreshSchedule(ctx, taskId);
+  }
+};
+
+/**
+ * Moves a delivery's sheet and PDF into a home's records, over those of any earlier edition, and
+ * returns the delivery as claimed.
+ */
+export const fileCopy = async (ctx, delivery, home, choices = {}) => {
+  const { jobId, sheet, pdf } = delivery;
+  const placements = await placePieces(ctx, { delivery, home }, choices);
+  const records = [];
+  for (const piece of sheet.equipment) {
+    const item = await ctx.db.get("items", placements[piece.itemId]);
+    if (item?.scope !== home.scope) continue;
+    records.push(...(await recordsOf(ctx, delivery, piece, item)));
+    await writeUnlessDeleted(ctx, "documents", {
+      ...pdf,
+      id: derivedId("deliveredReceipt", jobId, item.id),
+      scope: home.scope,
+      itemId: item.id,
+      type: "receipt",
+    });
+  }
+  await replaceRecords(ctx, { jobId, scope: home.scope }, records);
+  const filed = { status: "claimed", sheet: null, pdf: null, propertyId: home.id, placements };
+  return ctx.db.put("deliveries", { ...delivery, ...filed });
+};

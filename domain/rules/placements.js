@@ -1,0 +1,13 @@
+import { findSameSerial } from "./serials.js";
+
+/**
+ * Which of a home's `items` a report's piece of equipment is, if any: the one with its serial, or
+ * else the one that it was placed on in an `earlier` delivery.
+ */
+export const findMatch = (piece, items, earlier) => {
+  const placed = earlier.map(({ placements }) => placements?.[piece.itemId]);
+  return (
+    findSameSerial(items, piece) ??
+    items.find(({ id, deletedAt }) => !deletedAt && placed.includes(id))
+  );
+};

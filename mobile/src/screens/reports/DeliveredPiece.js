@@ -1,0 +1,49 @@
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { findSameSerial } from "@tendbook/domain/rules/serials.js";
+import { entriesFor } from "@tendbook/domain/rules/serviceEntries.js";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card, Text } from "../../components/Common";
+import { SelectField } from "../../components/Fields";
+import { dotted } from "../../hooks/useFormat";
+
+export const NEW_ITEM = "new";
+
+/** What was done to one piece of equipment, and which of the home's `items` that is. */
+export default function DeliveredPiece({ sheet, piece, items }) {
+  const { t } = useTranslation();
+  const field = `choices.${piece.itemId}`;
+  const chosen = useWatch({ name: field });
+  const [{ summary }] = entriesFor(sheet, piece);
+  const plate = dotted(piece.brand, piece.model, piece.serial);
+  const options = [
+    { value: NEW_ITEM, label: t("delivery.newItem"), icon: "plus" },
+    ...sortedBy(items, ({ name }) => name.toLowerCase()).map(({ id, name, room }) => ({
+      value: id,
+      label: dotted(name, room),
+    })),
+  ];
+
+  return (
+    <Card>
+      <View>
+        <Text variant="heading">{piece.name}</Text>
+        {plate ? (
+          <Text variant="small" tone="muted" ltr>
+            {plate}
+          </Text>
+        ) : null}
+      </View>
+      <Text>{summary}</Text>
+      {items.length > 0 && (
+        <SelectField
+          name={field}
+          label={t("delivery.recordOn")}
+          hint={findSameSerial(items, piece)?.id === chosen && t("delivery.sameSerial")}
+          options={options}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,116 @@
+import { useNavigation } from "@react-navigation/native";
+import { canManage } from "@tendbook/domain/access/rights.js";
+import { newId } from "@tendbook/domain/rules/ids.js";
+import { findMatch } from "@tendbook/domain/rules/placements.js";
+import { useState } from "react";
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card, Headline, Notice, Pill, Row } from "../../components/Common";
+import { localCurrency, SelectField, TextField, useRecordForm } from "../../components/Fields";
+import { FormScreen, Missing } from "../../components/Page";
+import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+import { dotted, useFormat } from "../../hooks/useFormat";
+import DeliveredPiece, { NEW_ITEM } from "./DeliveredPiece";
+
+const selectHomes = (view, viewer) =>
+  view.find("properties", { businessId: null }).filter((home) => canManage(viewer, home));
+
+const selectItems = (view, propertyId) => view.find("items", { propertyId, deletedAt: null });
+
+const matchesIn = (view, propertyId, { equipment }) => {
+  const items = selectItems(view, propertyId);
+  const earlier = view.find("deliveries", { propertyId });
+  const choose = (piece) => [piece.itemId, findMatch(piece, items, earlier)?.id ?? NEW_ITEM];
+  return Object.fromEntries(equipment.map(choose));
+};
+
+/** Someone with no home yet gets one in the same step. */
+const toRequests = (id, { propertyId, name, choices }) => {
+  const home = { id: propertyId || newId(), name, currency: localCurrency() };
+  const chosen = Object.entries(choices).map(([key, value]) => [
+    key,
+    value === NEW_ITEM ? null : value,
+  ]);
+  const claim = { id, propertyId: home.id, choices: Object.fromEntries(chosen) };
+  return [
+    ...(propertyId ? [] : [{ name: "addProperty", input: home }]),
+    { name: "claimDelivery", input: claim },
+  ];
+};
+
+function Claim({ delivery: { id, sheet, pdf } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const client = useClient();
+  const format = useFormat();
+  const confirmedRun = useConfirmedRun();
+  const { workspace, switchTo } = useWorkspace();
+  const homes = useRecords(selectHomes, useViewer());
+  const usualId = (homes.find((home) => home.id === workspace.id) ?? homes[0])?.id ?? "";
+  const form = useRecordForm({
+    propertyId: usualId,
+    name: t("start.myHome"),
+    choices: matchesIn(client.view, usualId, sheet),
+  });
+  const items = useRecords(selectItems, useWatch({ control: form.control, name: "propertyId" }));
+
+  const save = async (values) => {
+    const { propertyId, placements } = (await client.runAll(toRequests(id, values))).at(-1);
+    await switchTo(propertyId);
+    return placements[sheet.equipment[0].itemId];
+  };
+  const dismissal = { title: t("delivery.dismissQuestion"), message: t("delivery.dismissHelp") };
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("delivery.title")}
+      saveLabel={t("delivery.add")}
+      onSave={save}
+      onSaved={(itemId) => navigation.replace("Item", { id: itemId, tab: "history" })}
+      onDelete={() => confirmedRun("dismissDelivery", { id }, dismissal)}
+    >
+      <Headline
+        icon="account-hard-hat-outline"
+        title={sheet.firm.name}
+        subtitle={dotted(format.date(sheet.date), format.money(sheet.totals.total, sheet.currency))}
+      >
+        {sheet.voided && <Pill tone="danger" icon="cancel" label={t("delivery.voided")} />}
+      </Headline>
+      <Card rows>
+        <Row
+          icon="file-pdf-box"
+          title={pdf.name}
+          subtitle={format.size(pdf.sizeBytes)}
+          onPress={() => navigation.navigate("Viewer", pdf)}
+        />
+      </Card>
+      <Card>
+        {homes.length ? (
+          <SelectField
+            name="propertyId"
+            label={t("delivery.home")}
+            options={homes.map((home) => ({ value: home.id, label: home.name }))}
+            onChange={(homeId) => form.setValue("choices", matchesIn(client.view, homeId, sheet))}
+          />
+        ) : (
+          <TextField name="name" label={t("start.names.own")} />
+        )}
+      </Card>
+      {sheet.equipment.map((piece) => (
+        <DeliveredPiece key={piece.itemId} sheet={sheet} piece={piece} items={items} />
+      ))}
+      <Notice icon="lock-outline" message={t("delivery.private", { firm: sheet.firm.name })} />
+    </FormScreen>
+  );
+}
+
+export default function Delivery({ route }) {
+  const row = useRow("deliveries", route.params.id);
+  // Claiming empties the row, and the form must stay until it has moved on.
+  const [shown, setShown] = useState(null);
+  if (row?.sheet && row !== shown) setShown(row);
+  return shown ? <Claim delivery={shown} /> : <Missing />;
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { useTranslation } from "react-i18next";
+import { Card, Row, Section } from "../../components/Common";
+import { useRecords } from "../../context/RecordsContext";
+import { dotted, useFormat } from "../../hooks/useFormat";
+
+const selectWaiting = (view) =>
+  sortedBy(view.find("deliveries", { status: "waiting" }), ({ sheet }) => sheet.date).reverse();
+
+/** On Home: the reports that firms have sent to the user's address. */
+export default function WaitingReports() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const waiting = useRecords(selectWaiting);
+  if (!waiting.length) return null;
+
+  return (
+    <Section title={t("delivery.waiting", { count: waiting.length })}>
+      <Card rows>
+        {waiting.map(({ id, sheet }) => (
+          <Row
+            key={id}
+            icon="file-document-plus-outline"
+            tone="accent"
+            title={sheet.firm.name}
+            subtitle={dotted(format.date(sheet.date), ...sheet.equipment.map(({ name }) => name))}
+            onPress={() => navigation.navigate("Delivery", { id })}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  reportFileName,
+  reportPage,
+  reportPictureKeys,
+} from "@tendbook/domain/documents/report/index.js";
+import { PDF } from "@tendbook/domain/rules/files.js";
+import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
+import { sheetOf } from "@tendbook/domain/rules/reportSheet.js";
+import { useTranslation } from "react-i18next";
+import { useClient } from "../../context/RecordsContext";
+import { printer } from "../../device/printer";
+import { shareFile } from "../../device/sharing";
+import { deviceTimeZone } from "../../device/timeZone";
+import { usePdf } from "../../hooks/usePdf";
+import { useToday } from "../../hooks/useToday";
+
+/** A picture that never reached this device is left out. */
+const picturesAtHand = async (client, sheet) => {
+  const inline = async (key) => {
+    const uri = await client.uriOf(key, { thumbnail: true }).catch(() => null);
+    return [key, uri && (await printer.inline(uri))];
+  };
+  return Object.fromEntries(await Promise.all(reportPictureKeys(sheet).map(inline)));
+};
+
+/**
+ * Returns `shareReport(job, invoice)`, which shares the PDF of the job as it stands, or of one of
+ * its invoices. With no signal, a phone prints it itself.
+ */
+export const useReportPdf = () => {
+  const client = useClient();
+  const sharePdf = usePdf();
+  const today = useToday();
+  const { language } = useTranslation().i18n;
+
+  return async (job, invoice = client.view.get("invoices", job.invoiceId)) => {
+    const sheet = invoice ? sheetOf(job, invoice) : reportContentOf(client.view, job, today);
+    const name = reportFileName(sheet, language);
+    if (!printer || client.status.get().connection === "online") {
+      return sharePdf(invoice ? `/invoices/${invoice.id}/pdf` : `/jobs/${job.id}/report`, name);
+    }
+    const pictures = await picturesAtHand(client, sheet);
+    const html = reportPage(sheet, { language, timeZone: deviceTimeZone(), pictures });
+    return shareFile({ uri: await printer.print(html), name, mime: PDF });
+  };
+};
