@@ -5,12 +5,14 @@ import { createPictures } from "./adapters/pictures.js";
 import { createSheetReader } from "./adapters/sheets/sheetReader.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createWorker } from "./background/worker.js";
+import { createPushChannel } from "./services/reminders/pushChannel.js";
 
 /**
  * Everything that the server works with. An entry point hands in the `store`, `mailer`, `media`,
  * `logger` and `publicUrl`, and may replace any of the rest, which start only when first used.
+ * The PushChannel needs the other parts, so it is replaced as `createPush(parts)`.
  */
-export const assembleParts = (given) => {
+export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
   const parts = {
     clock: { now: () => new Date().toISOString() },
     signals: new EventEmitter(),
@@ -21,6 +23,7 @@ export const assembleParts = (given) => {
     sheetReader: createSheetReader(),
     ...given,
   };
+  parts.push = createPush(parts);
   parts.worker = createWorker(parts);
   return parts;
 };

@@ -8,6 +8,7 @@ import express from "express";
 import pino from "pino";
 import { ensureDatabase } from "./database.js";
 import { seedDemo } from "./demo/index.js";
+import { createLocalPush } from "./standIns/localPush.js";
 import { createMailbox } from "./standIns/mailbox.js";
 import { createMemoryStore } from "./standIns/memoryStore.js";
 import { createTemporaryMedia } from "./standIns/temporaryMedia.js";
@@ -19,7 +20,7 @@ const lasting = async (logger) => ({
 
 const fleeting = async () => ({ store: createMemoryStore(), media: await createTemporaryMedia() });
 
-/** The real app, handed the dev mailbox and filled with the test logins' records. */
+/** The real app, handed the stand-ins and filled with the test logins' records. */
 export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
   const logger = pino({ level: "warn" });
   const mailbox = createMailbox();
@@ -28,6 +29,7 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
     ...(await (memory ? fleeting() : lasting(logger))),
     logger,
     mailer: mailbox.mailer,
+    createPush: createLocalPush,
     publicUrl: apiUrl,
     appOrigins: [appUrl, `http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
     chromiumPath: process.env.CHROMIUM_PATH,

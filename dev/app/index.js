@@ -1,6 +1,9 @@
 import App from "@tendbook/mobile/App";
 import { registerRootComponent } from "expo";
+import { createLocalPushChannel } from "./localPushChannel";
 
-const DevApp = () => <App apiUrl={process.env.EXPO_PUBLIC_API_URL} />;
+const pushChannel = createLocalPushChannel();
+
+const DevApp = () => <App apiUrl={process.env.EXPO_PUBLIC_API_URL} pushChannel={pushChannel} />;
 
 registerRootComponent(DevApp);

@@ -1,0 +1,66 @@
+import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { keyOf, KINDS } from "@tendbook/domain/reminders/kinds.js";
+import { inReachOf, remindersIn } from "@tendbook/domain/reminders/schedule.js";
+import { textOf } from "@tendbook/domain/reminders/text.js";
+import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
+import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { readSnapshot } from "../../database/reader.js";
+import { writeRecords } from "../ledger.js";
+import { readAs } from "../lists.js";
+import { viewOfHomes, viewOfRecord } from "./recordViews.js";
+
+/** Longer than any reminder can wait to go out, since its notice is the proof that it went. */
+const KEEP_DAYS = 90;
+const SWEPT_AT_ONCE = 1000;
+
+const send = ({ push }, user, view, { key, kind, record, dueDate = null }) => {
+  const { title, body } = textOf({ kind, record }, view, { locale: user.language });
+  return push.send(user.scope, title, body, dueDate, { key, kind, recordId: record.id });
+};
+
+/** Sends each of the user's reminders whose day has come, and that has not gone out yet. */
+export const sendReminders = async (parts, user, today) => {
+  const { view, unsent } = await readAs(parts, user, async (ctx) => {
+    const view = await viewOfHomes(ctx, inReachOf(today));
+    const notices = await ctx.db.find("notices", { scope: user.scope });
+    const sent = new Set(notices.map(({ key }) => key));
+    const isUnsent = ({ key, sendDate, lastDate }) =>
+      sendDate <= today && today <= lastDate && !sent.has(key);
+    return { view, unsent: remindersIn(view, ctx.viewer).filter(isUnsent) };
+  });
+  for (const reminder of unsent) await send(parts, user, view, reminder);
+};
+
+/**
+ * Makes the listener that turns an event into notices of a kind. The payload's `idField` names the
+ * record, and `whom(db, record)` gives a condition on the users to tell.
+ */
+export const telling = (kind, idField, whom) => async (parts, payload) => {
+  const { table, holds } = KINDS[kind];
+  const id = payload[idField];
+  const readers = await readSnapshot(parts.store, async (db) => {
+    const row = await db.get(table, id);
+    const users = row ? await db.find("users", await whom(db, row)) : [];
+    const withView = async (user) => ({
+      user,
+      view: await viewOfRecord({ db, viewer: await loadViewer(db, user) }, table, id),
+    });
+    return Promise.all(users.map(withView));
+  });
+  for (const { user, view } of readers) {
+    const record = view.get(table, id);
+    if (record && holds(record, view, user)) {
+      await send(parts, user, view, { key: keyOf(kind, record), kind, record });
+    }
+  }
+};
+
+export const sweepNotices = async (parts) => {
+  const old = { createdAt: { lt: shiftInstant(parts.clock.now(), -KEEP_DAYS * DAY) } };
+  const notices = await parts.store.read((tx) => tx.find("notices", old, { limit: SWEPT_AT_ONCE }));
+  for (const [scope, rows] of groupBy(notices, (notice) => notice.scope)) {
+    await writeRecords(parts, [scope], ({ db }) =>
+      rows.forEach(({ id }) => db.remove("notices", id)),
+    );
+  }
+};

@@ -1,0 +1,57 @@
+import { toViewer } from "@tendbook/domain/access/audiences.js";
+import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { KINDS } from "@tendbook/domain/reminders/kinds.js";
+import { homeMemberships } from "@tendbook/domain/reminders/schedule.js";
+import { groupBy, unique } from "@tendbook/domain/rules/lists.js";
+import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+import { findVisible } from "../lists.js";
+
+// The reminder rules read a view, as a device holds one. These load the part that they need.
+
+const PLACES = { itemId: "items", unitId: "units", propertyId: "properties" };
+
+const visibleAmong = async ({ db, viewer }, table, ids) => {
+  await db.prefetch(table, ids);
+  const rows = [];
+  for (const id of unique(ids)) {
+    rows.push(await visibleTo(db, viewer, table, await db.get(table, id)));
+  }
+  return rows.filter(Boolean);
+};
+
+/** A view of `found` (table → rows), and of the items, units and properties that those name. */
+const withPlaces = async (ctx, found) => {
+  const all = { ...found };
+  for (const [field, table] of Object.entries(PLACES)) {
+    const ids = Object.values(all).flatMap((rows) => rows.map((row) => row[field]));
+    all[table] = await visibleAmong(ctx, table, ids);
+  }
+  const view = createRowSet();
+  for (const [table, rows] of Object.entries(all)) {
+    for (const row of rows) view.set(table, row.id, row);
+  }
+  return view;
+};
+
+/** The tasks and warranties where the viewer owns or rents, narrowed by a condition for each. */
+export const viewOfHomes = async (ctx, { tasks = {}, warranties = {} } = {}) => {
+  const atHome = { ...ctx, viewer: toViewer(ctx.viewer.user, homeMemberships(ctx.viewer)) };
+  return withPlaces(atHome, {
+    tasks: await findVisible(atHome, "tasks", tasks),
+    warranties: await findVisible(atHome, "warranties", warranties),
+  });
+};
+
+/** Notices, with those of their records that the viewer may still see. */
+export const viewOfNotices = async (ctx, notices) => {
+  const found = { notices };
+  for (const [table, group] of groupBy(notices, ({ kind }) => KINDS[kind].table)) {
+    const ids = group.map(({ recordId }) => recordId);
+    found[table] = await visibleAmong(ctx, table, ids);
+  }
+  return withPlaces(ctx, found);
+};
+
+/** One record, if the viewer may see it. */
+export const viewOfRecord = async (ctx, table, id) =>
+  withPlaces(ctx, { [table]: await visibleAmong(ctx, table, [id]) });

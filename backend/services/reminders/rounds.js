@@ -1,0 +1,82 @@
+import { loadSettings } from "@tendbook/domain/reminders/settings.js";
+import { instantAt } from "@tendbook/domain/reminders/timing.js";
+import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/rules/dates.js";
+import pLimit from "p-limit";
+import { readSnapshot } from "../../database/reader.js";
+import { sendDigest } from "./digest.js";
+import { sendReminders } from "./notices.js";
+import { amendUser } from "./userState.js";
+
+// A round is one look at one user's reminders. It comes each day at their hour, and again when
+// their homes or settings change, so a quiet minute reads no task at all.
+
+const AT_ONCE = 3;
+const MOST_A_MINUTE = 2000;
+const CLAIM_MINUTES = 10;
+/** Over a minute, so that no change falls between two runs. One missed waits for the daily round. */
+const RECENT_MINUTES = 2;
+const RETRY_MINUTES = { least: 5, most: 120 };
+
+const usersWithNews = async (tx, now) => {
+  const changedAt = { gt: shiftInstant(now, -RECENT_MINUTES * MINUTE) };
+  const scope = (await tx.find("feedHeads", { changedAt })).map(({ id }) => id);
+  const atHome = { scope, status: "active", role: ["owner", "tenant"] };
+  const id = (await tx.find("memberships", atHome)).map(({ userId }) => userId);
+  return [...(await tx.find("users", { scope })), ...(await tx.find("users", { id }))];
+};
+
+const usersToVisit = ({ store, clock }) =>
+  store.read(async (tx) => {
+    const now = clock.now();
+    const page = { order: "nextRoundAt", limit: MOST_A_MINUTE };
+    const users = [
+      ...(await usersWithNews(tx, now)),
+      ...(await tx.find("users", { nextRoundAt: { lte: now } }, page)),
+      ...(await tx.find("users", { nextRoundAt: null }, page)),
+    ];
+    return [...new Map(users.map((user) => [user.id, user])).values()];
+  });
+
+/** Null if another process has the user's round, or has finished it since they were listed. */
+const claim = (parts, listed, now) =>
+  amendUser(parts, listed, ({ roundClaimedUntil, nextRoundAt }) =>
+    roundClaimedUntil > now || nextRoundAt !== listed.nextRoundAt
+      ? null
+      : { roundClaimedUntil: shiftInstant(now, CLAIM_MINUTES * MINUTE) },
+  );
+
+/** Waits as long again as the round is late already, so that tries grow further apart. */
+const retryAt = (now, dueAt) => {
+  const late = (Date.parse(now) - Date.parse(dueAt)) / MINUTE;
+  const minutes = Math.min(Math.max(late, RETRY_MINUTES.least), RETRY_MINUTES.most);
+  return shiftInstant(now, minutes * MINUTE);
+};
+
+/** Sends what is due, and resolves to when the next round should be. */
+const runRound = async (parts, user, now) => {
+  const { hour, byEmail } = await readSnapshot(parts.store, (db) => loadSettings(db, user));
+  const today = dateIn(now, user.timeZone);
+  const dueAt = instantAt(today, hour, user.timeZone);
+  if (now < dueAt) return dueAt;
+  try {
+    await sendReminders(parts, user, today);
+    await sendDigest(parts, user, { today, byEmail });
+    return instantAt(plusDays(today, 1), hour, user.timeZone);
+  } catch (error) {
+    parts.logger.error({ err: error, userId: user.id }, "reminders failed");
+    return retryAt(now, dueAt);
+  }
+};
+
+const visit = async (parts, listed) => {
+  const now = parts.clock.now();
+  const user = await claim(parts, listed, now);
+  if (!user) return;
+  const nextRoundAt = await runRound(parts, user, now);
+  await amendUser(parts, user, () => ({ nextRoundAt, roundClaimedUntil: null }));
+};
+
+export const remindUsers = async (parts) => {
+  const limit = pLimit(AT_ONCE);
+  await Promise.all((await usersToVisit(parts)).map((user) => limit(visit, parts, user)));
+};

@@ -1,0 +1,37 @@
+const inService = (view, itemId) => {
+  const item = view.get("items", itemId);
+  return Boolean(item) && !item.deletedAt && !item.retiredDate;
+};
+
+const ofTask = {
+  table: "tasks",
+  occasionOf: (task) => task.nextDueDate,
+  holds: (task, view) => task.active && inService(view, task.itemId),
+};
+
+/**
+ * All that a user can be told. A kind declares:
+ *
+ * - `table`: where its record is.
+ * - `occasionOf(record)`: what sets this time apart from the next, such as a due date.
+ * - `holds(record, view, user)`: whether it is still true.
+ * - `hasOwnMail`: it is mailed at once, and so is left out of the digest.
+ */
+export const KINDS = {
+  taskSoon: ofTask,
+  taskDue: ofTask,
+  warrantyEnding: {
+    table: "warranties",
+    occasionOf: (warranty) => warranty.endDate,
+    holds: (warranty, view) => Boolean(warranty.endDate) && inService(view, warranty.itemId),
+  },
+  invited: {
+    table: "memberships",
+    occasionOf: (membership) => membership.invitedAt,
+    holds: (membership) => membership.status === "invited",
+    hasOwnMail: true,
+  },
+};
+
+/** The same on every device and on the server, so that none of them says a thing twice. */
+export const keyOf = (kind, record) => `${kind}/${record.id}/${KINDS[kind].occasionOf(record)}`;

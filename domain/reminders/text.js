@@ -1,0 +1,68 @@
+import { formatFor } from "../documents/format.js";
+import { createWording } from "../documents/wording.js";
+
+const wording = createWording({
+  en: {
+    due: "Due {{date}}",
+    dueToday: "Due today",
+    wasDue: "Was due {{date}}",
+    warranty: "Warranty ends {{date}}",
+    invited: "{{invitedByName}} invited you to {{scopeName}}",
+    answer: "Accept or decline on Home",
+    unit: "Unit {{label}}",
+    several: "{{number}} things need your attention",
+  },
+  ar: {
+    due: "الموعد {{date}}",
+    dueToday: "الموعد اليوم",
+    wasDue: "كان الموعد {{date}}",
+    warranty: "ينتهي الضمان في {{date}}",
+    invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
+    answer: "اقبل أو ارفض من الرئيسية",
+    unit: "الوحدة {{label}}",
+    several: "أمور تحتاج إلى انتباهك: {{number}}",
+  },
+});
+
+const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** What a record is about and where that stands, as in "Furnace · Alder Street · Unit 2". */
+export const placeOf = (record, view, locale) => {
+  const item = view.get("items", record.itemId);
+  const unit = view.get("units", record.unitId ?? item?.unitId);
+  const property = view.get("properties", record.propertyId ?? (item ?? unit)?.propertyId);
+  return joined(item?.name, property?.name, unit && wording(locale)("unit", { label: unit.label }));
+};
+
+const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {
+  const tense = nextDueDate === today ? "dueToday" : nextDueDate < today ? "wasDue" : "due";
+  return { title, body: joined(t(tense, { date: format.date(nextDueDate) }), place) };
+};
+
+const TEXTS = {
+  taskSoon: ofTask,
+  taskDue: ofTask,
+  warrantyEnding: ({ endDate }, { t, format, place }) => ({
+    title: t("warranty", { date: format.date(endDate) }),
+    body: place,
+  }),
+  invited: ({ invitedByName, scopeName }, { t }) => ({
+    title: t("invited", { invitedByName, scopeName }),
+    body: t("answer"),
+  }),
+};
+
+/** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
+export const textOf = ({ kind, record }, view, { locale, today = "" }) =>
+  TEXTS[kind](record, {
+    t: wording(locale),
+    format: formatFor(locale),
+    place: placeOf(record, view, locale),
+    today,
+  });
+
+/** One text for `number` reminders, which names those whose `texts` it is given. */
+export const summaryOf = (texts, number, locale) => ({
+  title: wording(locale)("several", { number: formatFor(locale).number(number) }),
+  body: `${joined(...texts.map(({ title }) => title))} …`,
+});

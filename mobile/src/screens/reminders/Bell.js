@@ -1,0 +1,22 @@
+import { useNavigation } from "@react-navigation/native";
+import { currentNotices } from "@tendbook/domain/reminders/notices.js";
+import { useTranslation } from "react-i18next";
+import { IconButton } from "../../components/Common";
+import { useClient, useRecords } from "../../context/RecordsContext";
+
+const countUnread = (view, user) =>
+  currentNotices(view, user).filter(({ readAt }) => !readAt).length;
+
+export default function Bell() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useRecords(countUnread, useClient().user);
+  return (
+    <IconButton
+      icon="bell-outline"
+      count={count}
+      label={count ? t("notices.unread", { number: count }) : t("notices.title")}
+      onPress={() => navigation.navigate("Notices")}
+    />
+  );
+}
