@@ -1,3 +1,5 @@
+import { isOpen } from "../rules/jobStatus.js";
+
 const inService = (view, itemId) => {
   const item = view.get("items", itemId);
   return Boolean(item) && !item.deletedAt && !item.retiredDate;
@@ -29,6 +31,27 @@ export const KINDS = {
     table: "memberships",
     occasionOf: (membership) => membership.invitedAt,
     holds: (membership) => membership.status === "invited",
+    hasOwnMail: true,
+  },
+  jobAssigned: {
+    table: "jobs",
+    occasionOf: (job) => job.technicianId,
+    holds: (job, view, user) => job.technicianId === user.id && isOpen(job),
+  },
+  problemReported: {
+    table: "problems",
+    occasionOf: (problem) => problem.createdAt,
+    holds: (problem) => problem.status !== "resolved",
+  },
+  problemResolved: {
+    table: "problems",
+    occasionOf: (problem) => problem.resolvedDate,
+    holds: (problem) => problem.status === "resolved",
+  },
+  handoverOffered: {
+    table: "handovers",
+    occasionOf: (handover) => handover.createdAt,
+    holds: (handover) => handover.status === "offered",
     hasOwnMail: true,
   },
 };

@@ -1,6 +1,8 @@
 import { formatFor } from "../documents/format.js";
 import { createWording } from "../documents/wording.js";
 
+const MOST_LETTERS = 80;
+
 const wording = createWording({
   en: {
     due: "Due {{date}}",
@@ -8,6 +10,10 @@ const wording = createWording({
     wasDue: "Was due {{date}}",
     warranty: "Warranty ends {{date}}",
     invited: "{{invitedByName}} invited you to {{scopeName}}",
+    job: "New job: {{customer}}",
+    problem: "Problem reported: {{description}}",
+    resolved: "Resolved: {{description}}",
+    handover: "{{sellerName}} offers you the records of {{propertyName}}",
     answer: "Accept or decline on Home",
     unit: "Unit {{label}}",
     several: "{{number}} things need your attention",
@@ -18,6 +24,10 @@ const wording = createWording({
     wasDue: "كان الموعد {{date}}",
     warranty: "ينتهي الضمان في {{date}}",
     invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
+    job: "عمل جديد: {{customer}}",
+    problem: "بلاغ عن مشكلة: {{description}}",
+    resolved: "تم الحل: {{description}}",
+    handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
     answer: "اقبل أو ارفض من الرئيسية",
     unit: "الوحدة {{label}}",
     several: "أمور تحتاج إلى انتباهك: {{number}}",
@@ -39,6 +49,19 @@ const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {
   return { title, body: joined(t(tense, { date: format.date(nextDueDate) }), place) };
 };
 
+/** The start of a long text, on one line. */
+const opening = (text) => {
+  const letters = [...text.replace(/\s+/g, " ")];
+  return letters.slice(0, MOST_LETTERS).join("") + (letters.length > MOST_LETTERS ? "…" : "");
+};
+
+const ofProblem =
+  (sentence) =>
+  ({ description }, { t, place }) => ({
+    title: t(sentence, { description: opening(description) }),
+    body: place,
+  });
+
 const TEXTS = {
   taskSoon: ofTask,
   taskDue: ofTask,
@@ -50,6 +73,16 @@ const TEXTS = {
     title: t("invited", { invitedByName, scopeName }),
     body: t("answer"),
   }),
+  jobAssigned: ({ customerId, problem }, { t, view, place }) => ({
+    title: t("job", { customer: view.get("customers", customerId)?.name }),
+    body: joined(problem && opening(problem), place),
+  }),
+  problemReported: ofProblem("problem"),
+  problemResolved: ofProblem("resolved"),
+  handoverOffered: ({ sellerName, propertyName }, { t }) => ({
+    title: t("handover", { sellerName, propertyName }),
+    body: t("answer"),
+  }),
 };
 
 /** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
@@ -59,6 +92,7 @@ export const textOf = ({ kind, record }, view, { locale, today = "" }) =>
     format: formatFor(locale),
     place: placeOf(record, view, locale),
     today,
+    view,
   });
 
 /** One text for `number` reminders, which names those whose `texts` it is given. */

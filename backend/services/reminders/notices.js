@@ -33,14 +33,14 @@ export const sendReminders = async (parts, user, today) => {
 
 /**
  * Makes the listener that turns an event into notices of a kind. The payload's `idField` names the
- * record, and `whom(db, record)` gives a condition on the users to tell.
+ * record, and `whom(record, db)` gives a condition on the users to tell.
  */
 export const telling = (kind, idField, whom) => async (parts, payload) => {
   const { table, holds } = KINDS[kind];
   const id = payload[idField];
   const readers = await readSnapshot(parts.store, async (db) => {
     const row = await db.get(table, id);
-    const users = row ? await db.find("users", await whom(db, row)) : [];
+    const users = row ? await db.find("users", await whom(row, db)) : [];
     const withView = async (user) => ({
       user,
       view: await viewOfRecord({ db, viewer: await loadViewer(db, user) }, table, id),

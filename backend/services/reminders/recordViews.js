@@ -8,7 +8,12 @@ import { findVisible } from "../lists.js";
 
 // The reminder rules read a view, as a device holds one. These load the part that they need.
 
-const PLACES = { itemId: "items", unitId: "units", propertyId: "properties" };
+const PLACES = {
+  itemId: "items",
+  unitId: "units",
+  propertyId: "properties",
+  customerId: "customers",
+};
 
 const visibleAmong = async ({ db, viewer }, table, ids) => {
   await db.prefetch(table, ids);
@@ -19,7 +24,7 @@ const visibleAmong = async ({ db, viewer }, table, ids) => {
   return rows.filter(Boolean);
 };
 
-/** A view of `found` (table → rows), and of the items, units and properties that those name. */
+/** A view of `found` (table → rows), and of the places that those name. */
 const withPlaces = async (ctx, found) => {
   const all = { ...found };
   for (const [field, table] of Object.entries(PLACES)) {

@@ -1,14 +1,18 @@
-const toTask = ({ id }) => ["Task", { id }];
+const to = (screen) => (record) => [screen, { id: record.id }];
 const toHome = () => ["Tabs", { screen: "Home" }, { pop: true }];
 
 /** How each kind of notice looks. `route(record)` is what `navigate` takes to open it. */
 export const LOOKS = {
-  taskSoon: { icon: "calendar-clock-outline", route: toTask },
-  taskDue: { icon: "calendar-alert-outline", tone: "warning", route: toTask },
+  taskSoon: { icon: "calendar-clock-outline", route: to("Task") },
+  taskDue: { icon: "calendar-alert-outline", tone: "warning", route: to("Task") },
   warrantyEnding: {
     icon: "shield-alert-outline",
     tone: "warning",
     route: ({ itemId }) => ["Item", { id: itemId }],
   },
   invited: { icon: "email-open-outline", route: toHome },
+  jobAssigned: { icon: "briefcase-outline", route: to("Job") },
+  problemReported: { icon: "alert-circle-outline", tone: "danger", route: to("Problem") },
+  problemResolved: { icon: "check-circle-outline", tone: "success", route: to("Problem") },
+  handoverOffered: { icon: "key-variant", route: toHome },
 };
