@@ -1,4 +1,5 @@
 import { chromium } from "playwright-core";
+import { findChromium } from "./findChromium.js";
 import { loadFontCss } from "./printFonts.js";
 import { queued } from "./queued.js";
 
@@ -47,7 +48,7 @@ export const createPrinter = ({ chromiumPath }) => {
   const openBrowser = () => {
     if (isClosed) throw new Error("The printer is closed.");
     if (!running) {
-      running = launch(chromiumPath);
+      running = launch(findChromium(chromiumPath));
       running.then((browser) => browser.once("disconnected", forget), forget);
     }
     return running;

@@ -1,6 +1,5 @@
 import { ownerFields } from "../tables/index.js";
 import buyers from "./buyers.js";
-import customers from "./customers.js";
 import invitees from "./invitees.js";
 import tenants from "./tenants.js";
 
@@ -11,7 +10,7 @@ import tenants from "./tenants.js";
  * - `fields`: what they see beside `id` and `scope`, or "all".
  * - `reveals(db, row)`: the `{ table, row }`s, children aside, whose guests depend on this row.
  */
-export const GUEST_RULES = { ...invitees, ...tenants, ...customers, ...buyers };
+export const GUEST_RULES = { ...invitees, ...tenants, ...buyers };
 
 export const audiencesOf = async (db, table, row) => [
   row.scope,

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { propertyAudience } from "@tendbook/domain/access/audiences.js";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
 import { Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
@@ -13,8 +14,10 @@ function Entry({ row: entry }) {
   const navigation = useNavigation();
   const format = useFormat();
   const look = ENTRY_LOOKS[entry.kind];
-  // A job's record follows the job, and changes only with it.
-  const editable = useCanManage(entry) && !entry.jobId;
+  // A job's record changes only with the job, but a customer may delete their own copy.
+  const managed = useCanManage(entry);
+  const editable = managed && !entry.jobId;
+  const removable = editable || (managed && entry.scope.startsWith(propertyAudience("")));
   const edit = {
     icon: "pencil-outline",
     label: t("entry.edit"),
@@ -23,7 +26,7 @@ function Entry({ row: entry }) {
   const remove = useDeleteAction("deleteService", entry.id, entry.summary);
 
   return (
-    <Screen title={t("entry.one")} actions={editable ? [edit, remove] : []}>
+    <Screen title={t("entry.one")} actions={[editable && edit, removable && remove]}>
       <Headline {...look} title={entry.summary} subtitle={format.date(entry.date)}>
         <Pill tone={look.tone} label={t(`entry.kinds.${entry.kind}`)} />
         <SyncMark id={entry.id} />
