@@ -15,6 +15,9 @@ import { purge } from "./rows.js";
  * - `seen`: the values that they saw before editing.
  * - `onServer`: false while a device only previews the result.
  * - `emit(event, payload)`: tells the server's listeners, once the change has committed.
+ *
+ * A command may also have `decided(row)`: input that repeats what the server decided, which a
+ * device adds before it replays the command to a database restored from a backup.
  */
 
 /** A command that makes a row. Sent twice with one id, it makes one. */
