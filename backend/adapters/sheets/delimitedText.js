@@ -1,0 +1,38 @@
+import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { findTitleRow } from "@tendbook/domain/imports/columns.js";
+import { MAX_COLUMNS, MAX_ROWS, TITLE_DEPTH } from "@tendbook/domain/imports/limits.js";
+import { keepRow } from "@tendbook/domain/imports/table.js";
+import chardet from "chardet";
+import iconv from "iconv-lite";
+import Papa from "papaparse";
+import { LAST_SHEET_ROW } from "./workbook.js";
+
+// eslint-disable-next-line no-control-regex -- No text holds these, and every picture does.
+const NOT_TEXT = /^%PDF|[\x01-\x08]/;
+
+/** Lines above the table would mislead Papa about the separator, so it is shown only the titles. */
+const separatorOfTitles = (text, kind) => {
+  const lines = text.split(/\n+/, TITLE_DEPTH).map((line) => Papa.parse(line.slice(0, 10_000)));
+  const rows = lines.map(({ data: [cells = []] }) => ({ cells: cells.slice(0, MAX_COLUMNS) }));
+  return lines[findTitleRow(rows, kind).index].meta.delimiter;
+};
+
+/** The `rows` of a CSV or TSV file, numbered as a spreadsheet shows them, and its `encoding`. */
+export const readDelimitedText = (buffer, kind, { encoding = chardet.detect(buffer) }) => {
+  if (!iconv.encodingExists(encoding)) throw invalid("import_unknown_encoding");
+  const text = iconv.decode(buffer, encoding).replace(/\r+\n?/g, "\n");
+  if (NOT_TEXT.test(text.slice(0, 200))) throw invalid("import_not_a_sheet");
+
+  const rows = [];
+  let number = 0;
+  Papa.parse(text, {
+    delimiter: separatorOfTitles(text, kind),
+    step: ({ data, errors }) => {
+      number += 1;
+      if (errors.length) throw invalid(`import_open_quote:${number}`);
+      if (number > LAST_SHEET_ROW + 1) throw invalid(`import_too_many_rows:${MAX_ROWS}`);
+      keepRow(rows, number, data);
+    },
+  });
+  return { rows, encoding };
+};

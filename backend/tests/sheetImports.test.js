@@ -1,0 +1,150 @@
+import { DAY } from "@tendbook/domain/rules/dates.js";
+import { STORES, useServer } from "../../test/support/server.js";
+import { sheetsOf } from "../../test/support/sheets.js";
+
+const SHEET = `Name,Room,Serial,Bought,Warranty
+Smoke alarm,Hall,,,
+Smoke alarm,Hall,,,
+Dishwasher,Kitchen,D1,2024-01-15,36 months
+`;
+
+describe.each(STORES)("on %s", (store) => {
+  const server = useServer(store);
+
+  const newHome = async (given) => {
+    const owner = given ?? (await server.signIn());
+    const { id: propertyId } = await owner.create("/properties", { name: "Alder Street" });
+    const sheets = sheetsOf(owner, { propertyId });
+    const items = () => owner.list(`/items?propertyId=${propertyId}&limit=1000`);
+    return {
+      ...sheets,
+      owner,
+      propertyId,
+      items,
+      named: async (name) => (await items()).find((item) => item.name === name),
+      counts: async (...request) => (await sheets.save(...request)).body.counts,
+    };
+  };
+
+  test("a preview stores nothing, and an import stores what it showed", async () => {
+    const { owner, preview, counts, items, named } = await newHome();
+    const { warranties, ...shown } = (await preview(SHEET)).body.items[2];
+    expect(await items()).toEqual([]);
+
+    expect(await counts(SHEET)).toEqual({ new: 3 });
+    const dishwasher = await named("Dishwasher");
+    expect(dishwasher).toMatchObject({ ...shown, category: "appliance", type: "dishwasher" });
+    expect(warranties).toMatchObject([{ endDate: "2027-01-15" }]);
+    expect(await owner.list(`/warranties?itemId=${dishwasher.id}`)).toMatchObject(warranties);
+  });
+
+  test("a second import adds only new rows, and keeps what was edited since", async () => {
+    const { owner, counts, items, named } = await newHome();
+    await counts(SHEET);
+    const { id } = await named("Dishwasher");
+    await owner.update(`/items/${id}`, { name: "Bosch", serial: null });
+    const [warranty] = await owner.list(`/warranties?itemId=${id}`);
+    await owner.delete(`/warranties/${warranty.id}`);
+    const before = await items();
+
+    expect(await counts(SHEET.replaceAll(",", "\t").toUpperCase())).toEqual({ present: 3 });
+    expect(await items()).toEqual(before);
+    expect(await counts(`${SHEET}Smoke alarm,Hall,,,`)).toEqual({ present: 3, new: 1 });
+  });
+
+  test("a row that was mended fills in its item, and one that differs is another item", async () => {
+    const { counts, items } = await newHome();
+    const withModel = (model) => `Name,Brand,Model\nDryer,LG,${model}`;
+    await counts(withModel("6.37702E+15"));
+    expect(await counts(withModel("6377021234567890"))).toEqual({ fills: 1 });
+    expect(await items()).toMatchObject([{ model: "6377021234567890" }]);
+    expect(await counts(withModel("6377021234567890"))).toEqual({ present: 1 });
+    expect(await counts(withModel("DLE7300"))).toEqual({ new: 1 });
+  });
+
+  test("an asset tag names its item wherever it moves, and a row count does not", async () => {
+    const { counts } = await newHome();
+    await counts("Asset Tag,Name,Location\nICC-20,Drill,Shed");
+    expect(await counts("Asset Tag,Name,Location\nICC-20,Drill,Van")).toEqual({ present: 1 });
+    await counts("ID,Name,Location\n1,Fan,Hall");
+    expect(await counts("ID,Name,Location\n1,Fan,Attic")).toEqual({ new: 1 });
+  });
+
+  test("what was trashed or purged since comes back only when asked for", async () => {
+    const { owner, counts, items, named } = await newHome();
+    await counts(SHEET);
+    const [trashed, purged] = [await named("Smoke alarm"), await named("Dishwasher")];
+    await owner.delete(`/items/${trashed.id}`);
+    await owner.delete(`/items/${purged.id}`);
+    await owner.push("purgeItem", { id: purged.id });
+
+    expect(await counts(SHEET)).toEqual({ present: 1, deleted: 2 });
+    expect(await items()).toHaveLength(1);
+    expect(await counts(SHEET, { revive: true })).toEqual({ present: 1, revived: 2 });
+    expect((await items()).map(({ id }) => id)).toContain(trashed.id);
+    const { id } = await named("Dishwasher");
+    expect(await owner.list(`/warranties?itemId=${id}`)).toHaveLength(1);
+    expect(await counts(SHEET, { revive: true })).toEqual({ present: 3 });
+  });
+
+  test("an item too long in the trash to restore is brought back as a new one", async () => {
+    const { owner, counts, items, named } = await newHome();
+    await counts(SHEET);
+    await owner.delete(`/items/${(await named("Dishwasher")).id}`);
+    server.parts.clock.advance(31 * DAY);
+    expect(await counts(SHEET, { revive: true })).toEqual({ present: 2, revived: 1 });
+    expect(await items()).toHaveLength(3);
+  });
+
+  test("the same file fills another property too, but never a stranger's", async () => {
+    const first = await newHome();
+    await first.counts(SHEET);
+    expect(await (await newHome(first.owner)).counts(SHEET)).toEqual({ new: 3 });
+
+    const stranger = sheetsOf(await server.signIn(), { propertyId: first.propertyId });
+    expect((await stranger.preview(SHEET)).status).toBe(404);
+    expect((await stranger.save("Name\nFan")).status).toBe(404);
+    expect(await first.items()).toHaveLength(3);
+  });
+
+  test("two imports at once add each row once", async () => {
+    const { save, items } = await newHome();
+    const sheet = `Name\n${"Fan\n".repeat(600)}`;
+    const replies = await Promise.all([save(sheet), save(sheet)]);
+    expect(replies.map(({ status }) => status)).toEqual([200, 200]);
+    expect(await items()).toHaveLength(600);
+  });
+
+  test("nothing is saved without a place, or with a question open", async () => {
+    const { owner, save, items } = await newHome();
+    expect((await sheetsOf(owner).save(SHEET)).body.fields).toHaveProperty("propertyId");
+    const sheet = "Name,Bought\nFan,03/04/2022";
+    expect((await save(sheet)).body).toMatchObject({ code: "import_unanswered" });
+    expect(await items()).toEqual([]);
+    await save(sheet, { dateOrder: "dmy" });
+    expect(await items()).toMatchObject([{ purchaseDate: "2022-04-03" }]);
+  });
+
+  test("a firm's customers come with their sites, once", async () => {
+    const admin = await server.signIn();
+    const { id: businessId } = await admin.create("/businesses", { name: "Harbor Heating" });
+    const fields = { kind: "customers", businessId };
+    const counts = async (sheet) => (await sheetsOf(admin, fields).save(sheet)).body.counts;
+    const sheet = `Customer,Email,Address
+Ana Dvořák,ana@example.test,"1 Elm St, Salem"
+John Smith,,2 Elm St
+John Smith,,3 Elm St
+`;
+    expect(await counts(sheet)).toEqual({ new: 3 });
+    expect(await counts(sheet)).toEqual({ present: 3 });
+    const longer = `${sheet}Ana Dvořák,ana@example.test,9 Oak St`;
+    expect(await counts(longer)).toEqual({ fills: 1, present: 2 });
+
+    const customers = await admin.list(`/customers?businessId=${businessId}`);
+    const ana = customers.find(({ email }) => email);
+    const sites = await admin.list(`/properties?customerId=${ana.id}`);
+    expect(customers).toHaveLength(3);
+    expect(sites.map(({ address }) => address).sort()).toEqual(["1 Elm St, Salem", "9 Oak St"]);
+    expect((await sheetsOf(await server.signIn(), fields).save(sheet)).status).toBe(404);
+  });
+});

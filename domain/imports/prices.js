@@ -1,0 +1,28 @@
+import Big from "big.js";
+import { amount } from "../records/fields.js";
+import { readAmount } from "../rules/money.js";
+import { asciiDigits } from "../rules/numbers.js";
+import { checked, EXPONENT, textOf } from "./cells.js";
+
+/** The decimal mark of an amount that leaves no doubt about it. */
+const markIn = (text) => /([.,])\d{1,2}\D*$/.exec(asciiDigits(text))?.[1];
+
+const typedPrice = (text) => {
+  const alone = checked(amount, text);
+  const isOpen = alone.error === "ambiguous_number";
+  if (alone.error && !isOpen) return alone;
+  const readings = { point: readAmount(text, "."), comma: readAmount(text, ",") };
+  if (readings.point.value === readings.comma.value) {
+    return { ...readings.point, hint: { ".": "point", ",": "comma" }[markIn(text)] };
+  }
+  return isOpen ? { question: "decimalMark", readings } : { ...alone, readings };
+};
+
+export const price = (cell) => {
+  const text = textOf(cell);
+  // Other apps write a bare 0 where nobody entered a price.
+  if (text === "0") return {};
+  if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text);
+  // A formula's result has more decimals than its cell shows.
+  return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
+};

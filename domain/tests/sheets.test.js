@@ -1,0 +1,266 @@
+import fc from "fast-check";
+import { cleanInput } from "../commands/run.js";
+import { KINDS } from "../imports/kinds.js";
+import { importOptions } from "../imports/options.js";
+import { readSheet } from "../imports/readSheet.js";
+import { keepRow } from "../imports/table.js";
+import { newId } from "../rules/ids.js";
+
+const today = "2027-01-07";
+
+const read = (grid, options) => {
+  const rows = [];
+  grid.forEach((cells, index) => keepRow(rows, index + 1, cells));
+  const sheet = readSheet(rows, { ...importOptions.parse({}), today, ...options });
+  const flags = sheet.problems.map(({ row, code, outcome }) => [row, code, outcome]);
+  return { ...sheet, flags, records: sheet.entries.map(({ record }) => record) };
+};
+
+/** A sheet of one row, given as title → cell. */
+const readRow = (cells, options) => {
+  const row = { Name: "Thing", ...cells };
+  const sheet = read([Object.keys(row), Object.values(row)], options);
+  return { ...sheet, record: sheet.records[0] };
+};
+
+const readColumn = (field, cells, options) => {
+  const sheet = read([["Name", field], ...cells.map((cell) => ["Thing", cell])], options);
+  return { ...sheet, values: sheet.records.map((record) => record[field]) };
+};
+
+describe("dates", () => {
+  test.each([
+    ...["2022-10-23", "2022/10/23", "20221023", "2022-10-23T23:30:00-10:00", "44857"],
+    ...["23.10.2022", "10/23/22", "10/23/2022 4:05 PM", "٢٣/١٠/٢٠٢٢", "23-Oct-22"],
+    ...["Sunday, October 23rd, 2022", "23. Oktober 2022", "23 de octubre de 2022"],
+    new Date("2022-10-23"),
+  ])("%s is 23 October 2022", (cell) => {
+    expect(readColumn("installDate", [cell])).toMatchObject({ values: ["2022-10-23"], flags: [] });
+  });
+
+  test("one clear date settles its column", () => {
+    const { values, questions } = readColumn("purchaseDate", ["03/04/2022", "23/10/2022"]);
+    expect([values, questions]).toEqual([["2022-04-03", "2022-10-23"], []]);
+  });
+
+  test.each([[[]], [["23/10/2022", "10/23/2022"]]])("beside %j, 03/04/2022 is asked", (others) => {
+    const cells = ["03/04/2022", ...others];
+    const { values, questions, flags } = readColumn("purchaseDate", cells);
+    expect(values[0]).toBeNull();
+    expect(questions).toMatchObject([{ key: "dateOrder", example: "03/04/2022", answer: null }]);
+    expect(flags).toEqual([[2, "import_two_readings", "asked"]]);
+    expect(readColumn("purchaseDate", cells, { dateOrder: "mdy" }).values[0]).toBe("2022-03-04");
+  });
+
+  test("a two-digit year is past for a purchase, and may be ahead for a warranty", () => {
+    const { record } = readRow({ Bought: "1/23/98", "Warranty ends": "1/23/35" });
+    expect(record.warranties).toMatchObject([{ startDate: "1998-01-23", endDate: "2035-01-23" }]);
+  });
+});
+
+describe("prices", () => {
+  test.each([
+    ["1.000,99 € | $1,299.00 | ١٩٫٩٩ | 3.995E+01", ["1000.99", "1299.00", "19.99", "39.95"]],
+    ["1.250 | 19,99", ["1250.00", "19.99"]],
+    ["1.250 | 19.99", ["1.25", "19.99"]],
+    ["1,299 | 0 | n/a | 0.00", ["1299.00", null, null, "0.00"]],
+  ])("%s", (cells, values) => {
+    expect(readColumn("price", cells.split(" | "))).toMatchObject({ values, flags: [] });
+  });
+
+  test("1.250 alone is asked", () => {
+    expect(readColumn("price", ["1.250"]).questions).toMatchObject([{ key: "decimalMark" }]);
+    expect(readColumn("price", ["1.250"], { decimalMark: "comma" }).values).toEqual(["1250.00"]);
+  });
+
+  test("a workbook's numbers are rounded, and say nothing about the text beside them", () => {
+    expect(readColumn("price", [107.9892, 1.25, "1.250"]).values).toEqual(["107.99", "1.25", null]);
+  });
+
+  test("one in another currency goes into the notes", () => {
+    const { record, flags } = readRow({ Price: "45", Currency: "EUR" }, { currency: "USD" });
+    expect(record).toMatchObject({ price: null, notes: "Currency: EUR\nPrice: 45" });
+    expect(flags).toEqual([[2, "import_other_currency:USD", "noted"]]);
+  });
+});
+
+describe("a cell that does not fit", () => {
+  test.each([
+    ["Model", "6.37702E+15", "import_lost_digits"],
+    ["Serial", "6,37702E+15", "import_lost_digits"],
+    ["Serial", "S".repeat(41), "too_long:40"],
+    ["Brand", "#REF!", "import_formula_error"],
+    ["Price", "about 40", "invalid_amount"],
+    ["Purchase date", "09/30/0202", "import_not_a_date"],
+    ["Purchase date", "30.02.2022", "import_not_a_date"],
+    ["Install date", "2019", "import_partial_date"],
+    ["Install date", "Mar-19", "import_partial_date"],
+    ["Warranty", "ask Bob", "import_not_a_term"],
+    ["Warranty", "2 years", "import_no_warranty_start"],
+  ])("%s: %s is flagged and kept in the notes", (title, cell, code) => {
+    const { record, problems } = readRow({ [title]: cell });
+    expect(problems).toMatchObject([{ row: 2, column: title, code, outcome: "noted" }]);
+    expect(record).toEqual({ ...readRow({}).record, notes: `${title}: ${cell}` });
+  });
+
+  test("a workbook's model that became a number or a date is flagged", () => {
+    const { values, problems } = readColumn("model", [39351, 6377020000000000, new Date(0)]);
+    expect(values).toEqual(["39351", null, null]);
+    expect(problems.map(({ code }) => code)).toEqual(["import_lost_digits", "import_became_date"]);
+  });
+
+  test("a name of 120 characters is flagged, shortened and kept whole in the notes", () => {
+    const { record, flags } = readRow({ Name: "n".repeat(120) });
+    expect(flags).toEqual([[2, "too_long:80", "shortened"]]);
+    expect(record.name).toBe(`${"n".repeat(79)}…`);
+    expect(record.notes).toBe(`Name: ${"n".repeat(120)}`);
+  });
+
+  test("a row with no name takes its model's, and one with neither is left out", () => {
+    const { records, flags } = read([
+      ["Name", "Make", "Model #", "Cost (USD)"],
+      ["", "Rheem", "XE50", "5"],
+      ["", "", "", "5"],
+      ["```"],
+      ["Fridge", " large", "LG", "X1", "5"],
+      ["Total", "", "", "15"],
+    ]);
+    expect(records).toMatchObject([{ name: "Rheem XE50", price: "5.00" }]);
+    expect(flags).toEqual([
+      [2, "import_no_name", "named"],
+      [3, "import_no_name", "skipped"],
+      [4, "import_no_name", "skipped"],
+      [5, "import_shifted_row", "skipped"],
+      [6, "import_totals_row", "skipped"],
+    ]);
+  });
+});
+
+describe("warranties", () => {
+  const bought = { PurchaseDate: "2024-01-15", Vendor: "Costco" };
+
+  test.each([
+    [{ IsLifetime: "FALSE", ExpirationDate: "2027-01-15" }, "2027-01-15"],
+    [{ IsLifetime: "TRUE", ExpirationDate: "" }, null],
+    [{ "Warranty Expiration": "2027-01-15", "Warranty Lifetime": false }, "2027-01-15"],
+    [{ "HB.lifetime_warranty": "true", "HB.warranty_expires": "0001-01-01" }, null],
+    [{ "Warranty (months)": 36 }, "2027-01-15"],
+    [{ WarrantyDurationYears: "2", WarrantyDurationMonths: "6" }, "2026-07-15"],
+    [{ Garantie: "3 Jahre" }, "2027-01-15"],
+    [{ Warranty: "Limited lifetime" }, null],
+  ])("%j ends on %s", (cells, endDate) => {
+    const { record, flags } = readRow({ ...bought, ...cells });
+    const warranty = { provider: "Costco", startDate: "2024-01-15", endDate, lifetime: !endDate };
+    expect([record.warranties, flags]).toEqual([[warranty], []]);
+  });
+
+  test("a bare length is asked", () => {
+    const cells = { ...bought, Warranty: "12" };
+    expect(readRow(cells).questions).toMatchObject([{ key: "warrantyUnit" }]);
+    const { record } = readRow(cells, { warrantyUnit: "months" });
+    expect(record.warranties).toMatchObject([{ endDate: "2025-01-15" }]);
+  });
+
+  test("one with no start keeps its end, and one that ends before its start is noted", () => {
+    const open = readRow({ "Warranty until": "2030-05-01" });
+    expect(open.record.warranties).toMatchObject([{ startDate: today, endDate: "2030-05-01" }]);
+    expect(open.flags).toEqual([[2, "import_no_warranty_start", "started"]]);
+    const backwards = readRow({ ...bought, "Warranty until": "2020-05-01" });
+    expect(backwards.record.warranties).toEqual([]);
+    expect(backwards.flags).toEqual([[2, "import_warranty_backwards", "noted"]]);
+  });
+});
+
+describe("columns", () => {
+  const cells = { Model: "Macbook Pro", "Model Number": "A1", Colour: "Grey", Notes: "Dented" };
+
+  test("the most telling title wins, and the rest can go into the notes", () => {
+    expect(readRow(cells).record).toMatchObject({ model: "A1", notes: "Dented" });
+    const { notes } = readRow(cells, { notes: true }).record;
+    expect(notes).toBe("Dented\nColour: Grey\nModel: Macbook Pro");
+  });
+
+  test("any can be remapped or left out, but no field has two", () => {
+    const { record } = readRow(cells, { notes: true, mapping: { 1: "model", 3: "room", 4: null } });
+    expect(record).toMatchObject({ model: "Macbook Pro", room: "Grey", notes: "Model number: A1" });
+    expect(() => readRow(cells, { mapping: { 1: "room", 2: "room" } })).toThrow("another look");
+  });
+
+  test("unknown titles ask for the name's column, and a sheet may have no titles", () => {
+    const grid = [
+      ["Gizmo", "Bosch"],
+      ["Fridge", "Appliance"],
+    ];
+    expect(read(grid).flags).toEqual([[null, "import_no_name_column", "skipped"]]);
+    const { records } = read(grid, { titled: false, mapping: { 0: "name" } });
+    expect(records.map(({ name }) => name)).toEqual(["Gizmo", "Fridge"]);
+  });
+
+  test.each([
+    [{ Name: "Kühlschrank" }, "appliance", "refrigerator"],
+    [{ Name: "Bosch 800", Category: "Dishwashers" }, "appliance", "dishwasher"],
+    [{ Name: "Water heater", Category: "Plumbing" }, "water_heater", null],
+    [{ Name: "Toy dryer", Category: "other" }, "other", null],
+  ])("%j is %s, %s", (row, category, type) => {
+    expect(readRow(row).record).toMatchObject({ category, type });
+  });
+
+  test("a landlord's units are found by their labels", () => {
+    const units = [{ id: newId(), label: "2B" }];
+    expect(readRow({ Unit: "Apt. 2b" }, { units }).record.unitId).toBe(units[0].id);
+    expect(readRow({ Unit: "9" }, { units }).flags).toEqual([[2, "import_unknown_unit", "noted"]]);
+  });
+});
+
+describe("customers", () => {
+  const kind = "customers";
+
+  test("parts of names and addresses are joined, and a repeated customer has two sites", () => {
+    const { records, flags } = read(
+      [
+        ["First Name", "Last Name", "Company", "E-mail", "Street", "City", "State", "ZIP"],
+        ["Ana", "Dvořák", "", "Ana@Example.test", "1 Elm St", "Salem", "OR", "97301"],
+        ["Ana", "Dvořák", "", "Ana <ana@example.test>", "9 Oak St", "Salem", "OR", "97301"],
+        ["", "", "Café Sol", "ask at the bar", "", "", "", ""],
+      ],
+      { kind },
+    );
+    const sites = [{ address: "1 Elm St, Salem, OR 97301" }, { name: "9 Oak St" }];
+    expect(records).toMatchObject([
+      { name: "Ana Dvořák", email: "ana@example.test", properties: sites },
+      { name: "Café Sol", email: null, notes: "E-mail: ask at the bar", properties: [] },
+    ]);
+    expect(flags).toEqual([[4, "invalid_email", "noted"]]);
+  });
+
+  test.each([
+    [{ Vorname: "Jan", Name: "Jansen" }, "Jan Jansen"],
+    [{ "First name": "Jan", Name: "Jan Jansen" }, "Jan Jansen"],
+    [{ Name: "Ana", Apellidos: "Ruiz Gil" }, "Ana Ruiz Gil"],
+    [{ Name: "Acme", "First name": "Jan", "Last name": "Jansen" }, "Acme"],
+  ])("%j is called %s", (cells, name) => {
+    expect(readRow(cells, { kind }).record.name).toBe(name);
+  });
+});
+
+test.each(Object.keys(KINDS))("whatever the cells hold, the commands accept the %s", (name) => {
+  const { titles, commands, place, part } = KINDS[name];
+  const likely = ["2199-12-31", "999 years", "1.250", "1e+999", "x".repeat(12_000), "\0", "yes"];
+  const cell = fc.oneof(
+    fc.string({ unit: "binary" }),
+    fc.constantFrom(...likely),
+    fc.double(),
+    fc.date(),
+    fc.boolean(),
+  );
+  const header = fc.array(fc.constantFrom(...titles.keys()), { minLength: 9, maxLength: 9 });
+  const accepts = (words, rows) => {
+    for (const record of read([["name", ...words], ...rows], { kind: name, notes: true }).records) {
+      expect(cleanInput(commands.add, { ...record, [place.field]: newId() }).name).toBe(
+        record.name,
+      );
+      record[part.table].forEach((one) => cleanInput(part.add, { ...one, [part.field]: newId() }));
+    }
+  };
+  fc.assert(fc.property(header, fc.array(fc.array(cell)), accepts), { seed: 6, numRuns: 200 });
+});
