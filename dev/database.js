@@ -43,7 +43,8 @@ export const ensureDatabase = async (name) => {
   });
   const url = new URL(server);
   url.pathname = `/${name}`;
-  const drop = () =>
-    withServer(server, (sql) => sql.raw("drop database if exists ?? with (force)", [name]));
-  return { url: url.href, drop };
+  return {
+    url: url.href,
+    administer: (...query) => withServer(server, (sql) => sql.raw(...query)),
+  };
 };

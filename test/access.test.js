@@ -4,6 +4,7 @@ import { unique } from "@tendbook/domain/rules/lists.js";
 import { AREAS } from "./areas/index.js";
 import { toAccount } from "./support/account.js";
 import { useServer } from "./support/server.js";
+import { buildWorld, callRoute } from "./support/world.js";
 
 // Two accounts each get one of every record. The stranger then tries every route and command
 // with the owner's ids: all at once, and one at a time among ids of their own.
@@ -18,15 +19,9 @@ let stranger;
 const idsIn = (value) => JSON.stringify(value).match(ID) ?? [];
 const feedsOf = async ({ account }) => (await account.create("/sync")).feeds;
 
-const buildWorld = async () => {
-  const world = { account: await server.signIn() };
-  for (const { build } of AREAS) Object.assign(world, await build?.(world, server));
-  return world;
-};
-
 beforeAll(async () => {
-  owner = await buildWorld();
-  stranger = await buildWorld();
+  owner = await buildWorld(server);
+  stranger = await buildWorld(server);
   await server.parts.worker.runErrands();
 });
 
@@ -40,11 +35,7 @@ const routesOf = ({ stack = [] }) =>
 const throughRoute = async (route, input) => {
   // A session of its own, since one of the routes signs out.
   const account = toAccount(server.url, await openSession(server.parts, stranger.account.user));
-  const [method, pattern] = route.split(" ");
-  const path = pattern.replace(/:(\w+)/g, (_, name) => input[name]);
-  const reply = await (method === "GET"
-    ? account.get(path).query(input)
-    : account[method.toLowerCase()](path, input));
+  const reply = await callRoute(account, route, input);
   return {
     ...(reply.type === "application/json" ? reply.body : { text: reply.text }),
     status: reply.status,

@@ -1,3 +1,6 @@
+export const lastCodeIn = (mails) =>
+  mails.map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0]).findLast(Boolean);
+
 /** Keeps what it is asked to send. Set `refusal` to make it fail as a mail server would. */
 export const createFakeMailer = () => {
   const mailer = {
@@ -8,11 +11,7 @@ export const createFakeMailer = () => {
       mailer.sent.push(mail);
     },
     to: (address) => mailer.sent.filter(({ to }) => to === address),
-    codeFor: (address) =>
-      mailer
-        .to(address)
-        .map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0])
-        .findLast(Boolean),
+    codeFor: (address) => lastCodeIn(mailer.to(address)),
   };
   return mailer;
 };

@@ -2,19 +2,16 @@ import { createApp } from "@tendbook/backend/app.js";
 import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
 import { assembleParts, closeParts } from "@tendbook/backend/parts.js";
 import { listen } from "@tendbook/backend/utils/listen.js";
-import { newId } from "@tendbook/domain/rules/ids.js";
 import pino from "pino";
 import supertest from "supertest";
-import { ensureDatabase } from "../../dev/database.js";
 import { createMemoryStore } from "../../dev/standIns/memoryStore.js";
 import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
 import { signIn } from "./account.js";
 import { createTestClock } from "./clock.js";
+import { createThrowawayDatabase } from "./database.js";
 import { createFakeMailer } from "./fakeMailer.js";
 
 export const STORES = ["postgres", "memory"];
-
-export const createThrowawayDatabase = () => ensureDatabase(`tendbook_test_${newId().slice(0, 8)}`);
 
 /** The real server on a loopback port, with a throwaway database. `given` replaces any part. */
 export const startServer = async (storeKind = "postgres", given = {}) => {
