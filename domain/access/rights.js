@@ -3,8 +3,12 @@ import { visibleTo } from "./visibility.js";
 
 export const canManage = (viewer, row) => viewer.scopes.includes(row.scope);
 
+/** True for the viewer's own records, even those of a sold home, which nobody can manage. */
+export const seesAllOf = (viewer, row) => viewer.audiences.includes(row.scope);
+
 /** Owners and admins decide who else is a member; technicians do not. */
 export const canAdminister = (viewer, row) =>
+  canManage(viewer, row) &&
   viewer.memberships.some(
     ({ scope, status, role }) =>
       scope === row.scope && status === "active" && ["owner", "admin"].includes(role),

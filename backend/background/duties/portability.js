@@ -1,1 +1,5 @@
-export default {};
+import { mailBuyer, mailOwner } from "../../services/handovers.js";
+
+export default {
+  listeners: { handoverOffered: { mailBuyer }, handoverMoved: { mailOwner } },
+};

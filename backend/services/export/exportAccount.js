@@ -1,0 +1,36 @@
+import { createReadStream } from "node:fs";
+import path from "node:path";
+import { Readable } from "node:stream";
+import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
+import { csvPath, FORMAT, jsonPath, MANIFEST, VERSION } from "./layout.js";
+import { spoolRecords } from "./spool.js";
+import { writeZip } from "./zipWriter.js";
+
+/** Returns the ids of files that were deleted meanwhile: one of those must not cost all the rest. */
+const addFiles = async (add, media, files) => {
+  const missing = [];
+  for (const file of files) {
+    const content = await media.stream(file.storedAs).catch((error) => {
+      if (error.code !== "ENOENT") throw error;
+    });
+    // Photos and PDFs are compressed already.
+    if (content) await add(content, { name: file.path, store: true });
+    else missing.push(file.id);
+  }
+  return missing;
+};
+
+/** Streams a ZIP of all that a user may export to `output`. */
+export const exportAccount = (parts, user, output) =>
+  withTemporaryFolder(async (folder) => {
+    const stamp = { format: FORMAT, version: VERSION, exportedAt: parts.clock.now() };
+    const { counts, ownProperties, files } = await spoolRecords(parts, user, folder);
+    await writeZip(output, async (add) => {
+      for (const name of Object.keys(counts).flatMap((one) => [jsonPath(one), csvPath(one)])) {
+        await add(createReadStream(path.join(folder, name)), { name });
+      }
+      const missingFiles = await addFiles(add, parts.media, files);
+      const manifest = { ...stamp, counts, ownProperties, missingFiles };
+      await add(Readable.from([JSON.stringify(manifest, null, 2)]), { name: MANIFEST });
+    });
+  });

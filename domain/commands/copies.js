@@ -1,0 +1,66 @@
+import { propertyAudience } from "../access/audiences.js";
+import { refused } from "../errors/refusal.js";
+import { derivedId } from "../rules/ids.js";
+import { inspectionDigest } from "../rules/inspections.js";
+import { TABLES } from "../tables/index.js";
+import { insert } from "./rows.js";
+import { addFounder } from "./workspaces.js";
+
+/**
+ * The id of the property that a user copies from `sourceId`, whether they hold it yet or not. An
+ * id that is taken otherwise, as by a copy that they have since deleted, leads on to the next.
+ */
+export const idForCopy = async ({ db, viewer }, sourceId) => {
+  const id = derivedId("copy", viewer.user.id, sourceId);
+  if (viewer.audiences.includes(propertyAudience(id))) return id;
+  const taken = (await db.get("properties", id)) ?? (await db.get("tombstones", id));
+  return taken ? idForCopy({ db, viewer }, id) : id;
+};
+
+/** Makes `idOf(table, oldId)`. It is null for a row that is not copied, so no link leads outside. */
+const renumbering = (propertyId, rows) => {
+  const copied = new Set(
+    Object.entries(rows).flatMap(([table, list]) => list.map(({ id }) => `${table}/${id}`)),
+  );
+  return (table, id) => {
+    if (!copied.has(`${table}/${id}`)) return null;
+    return table === "properties" ? propertyId : derivedId("copied into", propertyId, table, id);
+  };
+};
+
+/** What else changes in a copy when ids do, beside the parents and links that its table declares. */
+const FOLLOWS_IDS = {
+  tasks: ({ move }, idOf) => {
+    const entryIds = move?.entryIds.flatMap((id) => idOf("serviceRecords", id) ?? []).sort();
+    return { move: move && { ...move, entryIds } };
+  },
+  memberships: ({ scopeId }, idOf) => ({ scopeId: idOf("units", scopeId) }),
+  inspections: (copy, idOf) => ({
+    contentDigest: inspectionDigest(copy),
+    checkIn: copy.checkIn && { ...copy.checkIn, id: idOf("inspections", copy.checkIn.id) },
+  }),
+};
+
+const renumbered = (table, row, idOf) => {
+  const copy = { ...row, id: idOf(table, row.id) };
+  const { parents, links } = TABLES[table];
+  for (const [field, other] of Object.entries({ ...parents, ...links })) {
+    copy[field] = idOf(other, row[field]);
+  }
+  return { ...copy, ...FOLLOWS_IDS[table]?.(copy, idOf) };
+};
+
+/** Adds one property and its `rows` (by table) under new ids, as the acting user's own. */
+export const addCopy = async (ctx, propertyId, rows) => {
+  const scope = propertyAudience(propertyId);
+  const idOf = renumbering(propertyId, rows);
+  for (const [table, originals] of Object.entries(rows)) {
+    const copies = originals.map((row) => ({ ...renumbered(table, row, idOf), scope }));
+    const clashes = await ctx.db.find(table, { id: copies.map(({ id }) => id) });
+    if (clashes.length) throw refused("id_taken");
+    for (const copy of copies) insert(ctx, table, copy);
+  }
+  const property = { ...(await ctx.db.get("properties", propertyId)), ownerId: ctx.viewer.user.id };
+  ctx.db.put("properties", property);
+  return addFounder(ctx, property, { scopeType: "property", role: "owner" });
+};
