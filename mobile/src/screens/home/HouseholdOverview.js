@@ -18,7 +18,9 @@ const MOST_SHOWN = 4;
 
 const selectAttention = (view, workspaces, today) => {
   const scope = unique(
-    workspaces.filter(({ kind }) => kind !== "business").flatMap(({ scopes }) => scopes),
+    workspaces
+      .filter(({ kind, readOnly }) => kind !== "business" && !readOnly)
+      .flatMap(({ scopes }) => scopes),
   );
   const tasks = selectOpenTasks(view, scope);
   const urgencyOf = urgencyOn(today);
@@ -74,7 +76,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
   const { workspace, workspaces } = useWorkspace();
   const attention = useRecords(selectAttention, workspaces, useToday());
   const due = [...attention.overdue, ...attention.soon];
-  const fab = {
+  const fab = !workspace.readOnly && {
     label: t("item.add"),
     onPress: () => navigation.navigate("ItemEditor", { propertyId: workspace.id }),
   };

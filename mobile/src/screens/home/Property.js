@@ -26,11 +26,11 @@ function Property({ row: property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { id, businessId } = property;
+  const { id, businessId, soldAt } = property;
   const own = useCanManage(property);
   const counts = useRecords(selectCounts, id, useToday());
 
-  const remove = useDeleteAction("deleteProperty", id, property.name);
+  const remove = useDeleteAction(soldAt ? "deleteSoldHome" : "deleteProperty", id, property.name);
   const openItems = () => navigation.navigate("PropertyItems", { id });
   const openTasks = businessId ? undefined : () => openTab(navigation, "Tasks", { place: id });
   const edit = {
@@ -46,7 +46,7 @@ function Property({ row: property }) {
   return (
     <Screen
       title={t("property.one")}
-      actions={own ? [edit, counts.items === 0 && remove] : []}
+      actions={own ? [edit, counts.items === 0 && remove] : [soldAt && remove]}
       fab={own && fab}
     >
       <Headline
@@ -65,7 +65,7 @@ function Property({ row: property }) {
             value: format.number(counts.items),
             onPress: openItems,
           },
-          {
+          !soldAt && {
             icon: "clock-outline",
             label: t("property.tasksDue"),
             value: format.number(counts.due),

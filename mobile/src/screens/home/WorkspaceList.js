@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
+import { Button, Card, Inline, Pill, Row, Section, SyncMark } from "../../components/Common";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 
@@ -26,6 +26,7 @@ export default function WorkspaceList() {
             subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
             onPress={() => open(one)}
           >
+            {one.readOnly && <Pill icon="lock-outline" tone="accent" label={t("handover.sold")} />}
             <SyncMark id={one.id} />
           </Row>
         ))}

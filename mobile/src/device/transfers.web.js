@@ -1,0 +1,15 @@
+import { toFormPart } from "./fileStore";
+import { shareFile } from "./sharing";
+
+/** Moves files of any size to and from the server, as Blobs, which a browser keeps on disk. */
+export const createTransfers = ({ api }) => ({
+  /** Fetches a file and hands it to the user. `onProgress` hears how many bytes have come. */
+  save: async (url, { name, mime, onProgress, signal }) => {
+    const onDownloadProgress = ({ loaded }) => onProgress(loaded);
+    const request = { url, responseType: "blob", timeout: 0, signal, onDownloadProgress };
+    await shareFile({ bytes: await api.send(request), name, mime });
+  },
+
+  /** Sends a picked file, and resolves to the reply. `onProgress` hears the fraction sent. */
+  send: (url, file, options) => api.upload(url, toFormPart(file), { timeout: 0, ...options }),
+});

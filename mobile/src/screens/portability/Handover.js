@@ -1,0 +1,74 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Button, Headline, Inline, Loading, Notice } from "../../components/Common";
+import { Missing, Screen, withRecord } from "../../components/Page";
+import { useClient } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useFetched } from "../../hooks/useFetched";
+import { useFormat } from "../../hooks/useFormat";
+import HandoverPreview from "./HandoverPreview";
+
+function Contents({ handover: { id, extras } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { data, error, retry } = useFetched(`/handovers/${id}/preview`);
+  if (data) return <HandoverPreview preview={data} extras={extras} />;
+  if (!error) return <Loading />;
+  const actions = [{ label: t("common.retry"), onPress: retry }];
+  return <Notice tone="warning" message={format.error(error)} actions={actions} />;
+}
+
+function Answers({ id, isBuyer }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const { confirm, toast } = useFeedback();
+  const { switchTo } = useWorkspace();
+  const refusal = isBuyer ? "handover.decline" : "handover.withdraw";
+
+  const accept = async () => {
+    const home = await client.online((api) => api.post(`/handovers/${id}/accept`));
+    navigation.replace("Property", { id: home.id });
+    toast(t("handover.accepted", { name: home.name }));
+    await switchTo(home.id);
+  };
+  const end = async () => {
+    const question = { title: t(`${refusal}Question`), action: t(refusal), danger: true };
+    if (!(await confirm(question))) return;
+    await client.online((api) => api.delete(`/handovers/${id}`));
+    navigation.goBack();
+  };
+
+  return (
+    <Inline>
+      <Button grow kind={isBuyer ? "tonal" : "danger"} label={t(refusal)} onPress={end} />
+      {isBuyer && <Button grow label={t("handover.accept")} onPress={accept} />}
+    </Inline>
+  );
+}
+
+/** An open offer, for its buyer or an owner. */
+function Handover({ row: handover }) {
+  const { t } = useTranslation();
+  const { id, sellerName, buyerEmail: email } = handover;
+  const isBuyer = email === useClient().user.email;
+  if (handover.status !== "offered") return <Missing />;
+
+  const note = isBuyer
+    ? { title: t("handover.from", { sellerName }), message: t("handover.buyerHelp") }
+    : { title: t("handover.offeredTo", { email }), message: t("handover.consequences") };
+  return (
+    <Screen title={t("handover.one")} footer={<Answers id={id} isBuyer={isBuyer} />}>
+      <Headline
+        icon={isBuyer ? "home-import-outline" : "home-export-outline"}
+        title={handover.propertyName}
+        subtitle={handover.address}
+      />
+      <Notice {...note} />
+      <Contents handover={handover} />
+    </Screen>
+  );
+}
+
+export default withRecord("handovers", Handover);
