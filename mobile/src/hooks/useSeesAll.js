@@ -1,0 +1,5 @@
+import { seesAllOf } from "@tendbook/domain/access/rights.js";
+import { useViewer } from "../context/RecordsContext";
+
+/** True for the user's own row, even in a sold home. False for one that a landlord shares. */
+export const useSeesAll = (row) => seesAllOf(useViewer(), row);
