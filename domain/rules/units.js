@@ -7,6 +7,9 @@ const TOO_MANY = { error: `too_many_units:${MAX_AT_ONCE}` };
 /** Where a unit is, in the few words that fit an invitation or a list's row. */
 export const unitName = (buildingName, label) => `${buildingName} · ${label}`;
 
+export const hasLabel = (units, typed) =>
+  units.some(({ label }) => label.toLowerCase() === typed.trim().toLowerCase());
+
 // A range counts in its last number or letter, and may leave out what stands before it the second
 // time: 101–112, B1–B6, Flat 1–8, 2A–2F.
 const DASH = "\\s*(?:[-\\u2010-\\u2015\\u2212]|\\.{2,3}| to | إلى )\\s*";

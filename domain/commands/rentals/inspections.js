@@ -8,7 +8,7 @@ import { sortedBy } from "../../rules/lists.js";
 import { changing, creating, noInput } from "../define.js";
 import { checkLink, merged, purge } from "../rows.js";
 import { openTenancyOf } from "./occupancy.js";
-import { loadAsLandlord, loadUnlocked, revised, saveInspection, signedBy } from "./signing.js";
+import { loadAsLandlord, loadAsParty, revised, saveInspection, signedBy } from "./signing.js";
 
 const TABLE = "inspections";
 
@@ -69,7 +69,7 @@ export const editInspection = changing(
     const commented = revised(merged(ctx, found, { tenantComments }));
     return saveInspection(ctx, withSignatures(ctx, commented, { landlordSig, tenantSig }, row));
   },
-  loadUnlocked,
+  loadAsParty,
 );
 
 /** `contentDigest` is the inspection's, as the signer was shown it. */
@@ -82,7 +82,7 @@ export const signInspection = changing(
     contentDigest: z.hash("sha256"),
   }),
   (ctx, row, signature) => saveInspection(ctx, signedBy(ctx, row, signature)),
-  loadUnlocked,
+  loadAsParty,
 );
 
 export const deleteInspection = changing(

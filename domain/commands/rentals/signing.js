@@ -1,9 +1,9 @@
-import { canManage, loadVisible } from "../../access/rights.js";
-import { membershipAt } from "../../access/tenants.js";
+import { loadVisible } from "../../access/rights.js";
+import { partyTo } from "../../access/tenants.js";
 import { refused } from "../../errors/refusal.js";
 import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../../records/rentals.js";
 import { later } from "../../rules/dates.js";
-import { inspectionDigest } from "../../rules/inspections.js";
+import { inspectionDigest, PARTIES } from "../../rules/inspections.js";
 import { unique } from "../../rules/lists.js";
 import { insert } from "../rows.js";
 
@@ -11,21 +11,17 @@ import { insert } from "../rows.js";
 
 const UNSIGNED = { landlordSig: null, landlordSigning: null, tenantSig: null, tenantSigning: null };
 
-/** An inspection that is not locked yet, for either party. */
-export const loadUnlocked = async (ctx, table, id) => {
+const loadUnlockedAs = (parties) => async (ctx, table, id) => {
   await loadVisible(ctx, table, id);
   const row = await ctx.db.get(table, id);
   if (row.lockedAt) throw refused("inspection_locked");
-  if (!canManage(ctx.viewer, row) && !membershipAt(ctx.viewer, row.unitId))
-    throw refused("read_only");
+  if (!parties.includes(partyTo(ctx.viewer, row))) throw refused("read_only");
   return row;
 };
 
-export const loadAsLandlord = async (ctx, table, id) => {
-  const row = await loadUnlocked(ctx, table, id);
-  if (!canManage(ctx.viewer, row)) throw refused("read_only");
-  return row;
-};
+export const loadAsParty = loadUnlockedAs(PARTIES);
+
+export const loadAsLandlord = loadUnlockedAs(["landlord"]);
 
 /** An edited inspection. Signatures were given for what it said before, so a change clears them. */
 export const revised = (row) => {
@@ -40,7 +36,7 @@ export const revised = (row) => {
 /** A tenant signs on their own device or on the landlord's; a landlord only on their own. */
 export const signedBy = (ctx, row, { party, signatureKey, signerName, contentDigest }) => {
   const { user } = ctx.viewer;
-  const device = canManage(ctx.viewer, row) ? "landlord" : "tenant";
+  const device = partyTo(ctx.viewer, row);
   if (party === "landlord" && device !== party) throw refused("read_only");
   if (contentDigest && contentDigest !== row.contentDigest) throw refused("inspection_changed");
   const name = signerName ?? (device === party ? (user.displayName ?? user.email) : null);
@@ -49,7 +45,7 @@ export const signedBy = (ctx, row, { party, signatureKey, signerName, contentDig
 };
 
 /** The tenancy's people when this was done, which offline may be days ago, or else its last. */
-const partiesTo = async (ctx, { tenancyId }) => {
+const tenantsOf = async (ctx, { tenancyId }) => {
   const everyone = tenancyId ? await ctx.db.find("memberships", { tenancyId }) : [];
   const stayedUntil = ({ endedAt }) => (endedAt && endedAt < ctx.now ? endedAt : ctx.now);
   const last = everyone.map(stayedUntil).reduce(later, "");
@@ -74,7 +70,7 @@ const lock = async (ctx, { id: inspectionId, scope }, tenants) => {
 
 /** Saves an inspection under today's names, and locks it once both have signed. */
 export const saveInspection = async (ctx, row) => {
-  const tenants = await partiesTo(ctx, row);
+  const tenants = await tenantsOf(ctx, row);
   return insert(ctx, "inspections", {
     ...row,
     ...(await namesFor(ctx, row, tenants)),

@@ -1,22 +1,31 @@
+import { loadViewer } from "@tendbook/domain/access/audiences.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { selectWorkspaces } from "../../context/workspaces";
 import { useFeedback } from "../../hooks/useFeedback";
 
 export const selectInvitations = (view, { email }) =>
   view.find("memberships", { inviteEmail: email, status: "invited" });
+
+/** The workspace that an accepted invitation leads to. For a tenant, that is their own home. */
+const workspaceIdOf = async ({ view, user }, { role, scope, scopeId }) => {
+  if (role !== "tenant") return scopeId;
+  const workspaces = selectWorkspaces(view, await loadViewer(view, user));
+  return workspaces.find(({ scopes }) => scopes.includes(scope))?.id ?? null;
+};
 
 function Invitation({ membership }) {
   const { t } = useTranslation();
   const client = useClient();
   const { confirm } = useFeedback();
   const { switchTo } = useWorkspace();
-  const { id, scopeId, scopeName, invitedByName, role } = membership;
+  const { id, scopeName, invitedByName, role } = membership;
 
   const accept = async () => {
     await client.online((api) => api.post(`/memberships/${id}/accept`));
-    await switchTo(scopeId);
+    await switchTo(await workspaceIdOf(client, membership));
   };
   const decline = async () => {
     const question = {

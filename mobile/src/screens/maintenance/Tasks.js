@@ -1,23 +1,59 @@
+import { propertyAudience } from "@tendbook/domain/access/audiences.js";
+import { canManage } from "@tendbook/domain/access/rights.js";
 import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
 import { groupBy, unique } from "@tendbook/domain/rules/lists.js";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TaskRow } from "../../components/Cards";
-import { Chips, EmptyState } from "../../components/Common";
+import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
-import { useRecords } from "../../context/RecordsContext";
+import { useRecords, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { searchRows } from "../../hooks/useSearch";
+import { useTicks } from "../../hooks/useTicks";
 import { useToday } from "../../hooks/useToday";
-import { selectOpenTasks } from "../../selectors/equipment";
+import { selectOpenTasks, soonestFirst } from "../../selectors/equipment";
+import UnitFilter, { isInUnit } from "../rentals/units/UnitFilter";
+import MarkSeveral, { TaskChoice } from "./MarkSeveral";
 import Task from "./Task";
 
 const EVERYWHERE = "all";
+const BUILDINGS = "buildings";
 
-const selectTasks = (view, places, place) => {
-  const chosen = places.filter(({ id }) => place === EVERYWHERE || id === place);
-  return selectOpenTasks(view, unique(chosen.flatMap(({ scopes }) => scopes)));
+/** The places whose tasks can be listed, as options with `scopes`. A building has a `propertyId`. */
+const placesOf = (t, workspaces) => {
+  const properties = workspaces.filter(({ kind }) => kind !== "business");
+  const kept = properties.filter(({ readOnly }) => !readOnly);
+  const buildings = kept.filter(({ kind }) => kind === "landlord");
+  const together = (value, label, group) => ({
+    value,
+    label,
+    scopes: unique(group.flatMap(({ scopes }) => scopes)),
+  });
+  const alone = ({ id, name, kind, scopes }) =>
+    kind === "landlord"
+      ? { value: id, label: name, scopes: [propertyAudience(id)], propertyId: id }
+      : { value: id, label: name, scopes };
+  const mixed = buildings.length > 1 && buildings.length < kept.length;
+  return [
+    together(EVERYWHERE, t("common.all"), kept),
+    ...(mixed ? [together(BUILDINGS, t("several.allBuildings"), buildings)] : []),
+    ...properties.map(alone),
+  ];
 };
+
+/** Unless one is chosen, the narrowest place that spans the whole workspace. */
+const placeToShow = (places, chosen, workspace) =>
+  places.find(({ value }) => value === chosen) ??
+  places.filter(({ scopes }) => workspace.scopes.every((scope) => scopes.includes(scope))).at(-1);
+
+const selectTasks = (view, { scopes, propertyId }, unit) =>
+  selectOpenTasks(view, scopes).filter(
+    ({ itemId }) => !propertyId || isInUnit(view.get("items", itemId), unit),
+  );
+
+const titleOf = ({ title }) => [title];
 
 const underHeadings = (t, tasks, today) => {
   const urgencyOf = urgencyOn(today);
@@ -29,33 +65,85 @@ const underHeadings = (t, tasks, today) => {
   );
 };
 
-export default function Tasks({ route, navigation }) {
+/** While several tasks are being ticked, the list holds the user's own that match the `query`. */
+const useTicking = (tasks) => {
+  const viewer = useViewer();
+  const ticks = useTicks();
+  const [active, setActive] = useState(false);
+  const [query, setQuery] = useState("");
+  const words = useDeferredValue(query).trim();
+  const own = useMemo(() => tasks.filter((task) => canManage(viewer, task)), [tasks, viewer]);
+  const found = useMemo(
+    () => (words ? soonestFirst(searchRows(own, words, titleOf)) : own),
+    [own, words],
+  );
+  const toggle = () => {
+    setActive(!active);
+    setQuery("");
+    ticks.clear();
+  };
+  return {
+    active,
+    offered: active || own.length > 1,
+    shown: active ? found : tasks,
+    ticks,
+    query,
+    setQuery,
+    toggle,
+  };
+};
+
+export default function Tasks({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
   const today = useToday();
   const { workspace, workspaces } = useWorkspace();
   const { open, openId } = useOpenRow("Task");
-  const places = useMemo(() => workspaces.filter(({ kind }) => kind !== "business"), [workspaces]);
-  const place = route.params?.place ?? workspace.id;
-  const tasks = useRecords(selectTasks, places, place);
-  const rows = useMemo(() => underHeadings(t, tasks, today), [t, tasks, today]);
+  const places = useMemo(() => placesOf(t, workspaces), [t, workspaces]);
+  const place = placeToShow(places, params.place, workspace);
+  const tasks = useRecords(selectTasks, place, params.unit);
+  const { shown, ticks, ...ticking } = useTicking(tasks);
+  const rows = useMemo(() => underHeadings(t, shown, today), [t, shown, today]);
 
-  const filters = [
-    { value: EVERYWHERE, label: t("common.all") },
-    ...places.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-  const filter = places.length > 1 && (
-    <Chips
-      scroll
-      label={t("property.one")}
-      options={filters}
-      value={place}
-      onChange={(value) => navigation.setParams({ place: value })}
-    />
+  const header = (
+    <>
+      <Slot name="taskNotices" />
+      {places.length > 2 && (
+        <Chips
+          scroll
+          label={t("property.one")}
+          options={places}
+          value={place.value}
+          onChange={(value) => navigation.setParams({ place: value, unit: undefined })}
+        />
+      )}
+      {place.propertyId && (
+        <UnitFilter
+          propertyId={place.propertyId}
+          value={params.unit}
+          onChange={(unit) => navigation.setParams({ unit })}
+        />
+      )}
+      {ticking.active && (
+        <SearchBox label={t("several.search")} value={ticking.query} onChange={ticking.setQuery} />
+      )}
+    </>
   );
+  const toggle = ticking.active
+    ? { icon: "close", label: t("common.cancel") }
+    : { icon: "checkbox-multiple-marked-outline", label: t("several.select") };
   const toEquipment = {
     label: t("task.openEquipment"),
-    onPress: () => navigation.navigate("PropertyItems", { id: workspace.id }),
+    onPress: () => navigation.navigate("PropertyItems", { id: place.propertyId ?? workspace.id }),
   };
+  const empty = tasks.length
+    ? { title: t("search.nothing"), message: t("search.nothingHelp") }
+    : { title: t("task.empty"), message: t("task.emptyHelp"), actions: [toEquipment] };
+  const renderRow = (row) =>
+    ticking.active ? (
+      <TaskChoice task={row} ticks={ticks} />
+    ) : (
+      <TaskRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
+    );
 
   return (
     <Split
@@ -64,23 +152,11 @@ export default function Tasks({ route, navigation }) {
     >
       <ListScreen
         title={t("tabs.Tasks")}
-        header={
-          <>
-            <Slot name="taskNotices" />
-            {filter}
-          </>
-        }
-        rows={rows}
-        renderRow={(row) => (
-          <TaskRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
-        )}
-        empty={
-          <EmptyState
-            icon="calendar-check-outline"
-            title={t("task.empty")}
-            message={t("task.emptyHelp")}
-            actions={[toEquipment]}
-          />
+        actions={[ticking.offered && { ...toggle, onPress: ticking.toggle }]}
+        {...{ header, rows, renderRow }}
+        empty={<EmptyState icon="calendar-check-outline" {...empty} />}
+        footer={
+          ticking.active && <MarkSeveral tasks={shown} ticks={ticks} onDone={ticking.toggle} />
         }
       />
     </Split>

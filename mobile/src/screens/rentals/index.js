@@ -1,1 +1,84 @@
-export default {};
+import Inspection from "./inspections/Inspection";
+import { CommentsEditor, ReadingsEditor } from "./inspections/InspectionForms";
+import InspectionRow from "./inspections/InspectionRow";
+import RoomEditor from "./inspections/RoomEditor";
+import SignInspection from "./inspections/SignInspection";
+import { ItemTenancyCard, UnitFields } from "./ItemSlots";
+import Problem from "./problems/Problem";
+import ProblemRow from "./problems/ProblemRow";
+import Problems, { ProblemsLink } from "./problems/Problems";
+import ReportProblem from "./problems/ReportProblem";
+import ResolveProblem from "./problems/ResolveProblem";
+import Properties from "./Properties";
+import { LandlordLinks, UnitsCard } from "./PropertySlots";
+import RentalNotices from "./RentalNotices";
+import CopyEquipment from "./units/CopyEquipment";
+import TenantSharing from "./units/TenantSharing";
+import Unit from "./units/Unit";
+import UnitItems from "./units/UnitItems";
+
+/** A home's Records also keep the signed inspections of every place that the user once rented. */
+const findInspections = (view, { kind, scopes }) => {
+  const isOthers = ({ scope }) => !view.find("memberships", { scope, role: "owner" }).length;
+  return view
+    .find("inspections")
+    .filter((one) => scopes.includes(one.scope) || (kind === "home" && isOthers(one)));
+};
+
+export default {
+  tabs: {
+    Properties: { component: Properties, path: "properties", icon: "office-building-outline" },
+  },
+  screens: {
+    Unit: { component: Unit, path: "units/:id" },
+    UnitItems: { component: UnitItems, path: "units/:id/equipment" },
+    CopyEquipment: { component: CopyEquipment, path: "units/:id/copy" },
+    TenantSharing: { component: TenantSharing, path: "properties/:id/sharing" },
+    Problems: { component: Problems, path: "problems" },
+    Problem: { component: Problem, path: "problems/:id" },
+    ReportProblem: { component: ReportProblem, path: "units/:id/report" },
+    ResolveProblem: { component: ResolveProblem, path: "problems/:id/resolve" },
+    Inspection: { component: Inspection, path: "inspections/:id" },
+    RoomEditor: { component: RoomEditor, path: "inspections/:id/room" },
+    ReadingsEditor: { component: ReadingsEditor, path: "inspections/:id/readings" },
+    CommentsEditor: { component: CommentsEditor, path: "inspections/:id/comments" },
+    SignInspection: { component: SignInspection, path: "inspections/:id/sign" },
+  },
+  slots: {
+    homeNotices: [RentalNotices],
+    propertyCards: [UnitsCard],
+    propertyLinks: [LandlordLinks],
+    itemFields: [UnitFields],
+    itemCards: [ItemTenancyCard],
+    moreLinks: [ProblemsLink],
+    recordKinds: [
+      {
+        key: "inspections",
+        find: findInspections,
+        dateOf: ({ date }) => date,
+        textOf: ({ buildingName, unitLabel, tenantNames }) => [
+          buildingName,
+          unitLabel,
+          ...tenantNames,
+        ],
+        Row: InspectionRow,
+        Detail: Inspection,
+        screen: "Inspection",
+      },
+      {
+        key: "problems",
+        find: (view, { scopes }) => view.find("problems", { scope: scopes }),
+        dateOf: ({ createdAt }) => createdAt,
+        textOf: ({ description, room, resolution, reporterName }) => [
+          description,
+          room,
+          resolution,
+          reporterName,
+        ],
+        Row: ProblemRow,
+        Detail: Problem,
+        screen: "Problem",
+      },
+    ],
+  },
+};

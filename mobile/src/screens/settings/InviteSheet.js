@@ -4,12 +4,15 @@ import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../componen
 import { useClient } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 
-/** Invites someone to `scope`, a `{ scopeType, scopeId }`, in one of `roles`. */
-export default function InviteSheet({ scope, roles, onClose }) {
+/**
+ * Invites someone to `scope`, a `{ scopeType, scopeId }`, in one of `roles`. `children` are further
+ * fields, which start with the values in `extra`.
+ */
+export default function InviteSheet({ title, scope, roles, extra, onClose, children }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
-  const form = useRecordForm({ inviteEmail: "", role: roles[0] });
+  const form = useRecordForm({ inviteEmail: "", role: roles[0], ...extra });
 
   const send = async (values) => {
     const invitation = cleanInput("invite", { ...scope, ...values });
@@ -20,7 +23,7 @@ export default function InviteSheet({ scope, roles, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={t("people.invite")}
+      title={title ?? t("people.invite")}
       saveLabel={t("people.send")}
       onSave={send}
       onClose={onClose}
@@ -33,6 +36,7 @@ export default function InviteSheet({ scope, roles, onClose }) {
           options={roles.map((value) => ({ value, label: t(`people.roles.${value}`) }))}
         />
       )}
+      {children}
     </FormSheet>
   );
 }

@@ -25,7 +25,7 @@ export default function MemberRow({ row: member }) {
   };
   const end = async () => {
     const [title, message, action] = ["question", "help", "action"].map((part) =>
-      t(`people.${ending}.${part}`, { name }),
+      t(`people.${ending}.${part}`, { name, context: member.role }),
     );
     if (!(await confirm({ title, message, action, danger: true }))) return;
     await client.online((api) => api.delete(`/memberships/${id}`));

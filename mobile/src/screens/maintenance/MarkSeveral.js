@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { DuePill } from "../../components/Cards";
+import { Button, CheckRow, Inline, Text } from "../../components/Common";
+import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
+import { useClient, useRow } from "../../context/RecordsContext";
+import { useFeedback } from "../../hooks/useFeedback";
+import { dotted } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { useToday } from "../../hooks/useToday";
+
+export function TaskChoice({ task, ticks }) {
+  const item = useRow("items", task.itemId);
+  return (
+    <CheckRow
+      title={task.title}
+      subtitle={dotted(item?.name, usePlaceName(item))}
+      {...ticks.boxOf(task)}
+    >
+      <DuePill task={task} />
+    </CheckRow>
+  );
+}
+
+function LogSheet({ tasks, onDone, onClose }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { toast } = useFeedback();
+  const form = useRecordForm({ date: useToday(), provider: "", cost: "" });
+  const count = tasks.length;
+
+  const save = async (values) => {
+    const entryOf = ({ id, itemId, title }) => ({ ...values, itemId, taskId: id, summary: title });
+    await client.runAll(tasks.map((task) => ({ name: "logService", input: entryOf(task) })));
+    toast(t("several.done", { count }));
+    onDone();
+  };
+
+  return (
+    <FormSheet form={form} title={t("several.mark", { count })} onSave={save} onClose={onClose}>
+      <Text tone="muted">{t("several.help")}</Text>
+      <DateField name="date" label={t("entry.date")} />
+      <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
+      <TextField name="cost" kind="decimal" label={t("several.costEach")} />
+    </FormSheet>
+  );
+}
+
+/** The buttons under a list of tasks that are being ticked. */
+export default function MarkSeveral({ tasks, ticks, onDone }) {
+  const { t } = useTranslation();
+  const [logging, setLogging] = useState(false);
+  const chosen = ticks.among(tasks);
+  const count = chosen.length;
+  return (
+    <Inline>
+      <Button kind="tonal" size="small" {...ticks.allButtonOf(tasks)} />
+      <Button
+        grow
+        size="small"
+        disabled={!count}
+        label={count ? t("several.mark", { count }) : t("task.markDone")}
+        onPress={() => setLogging(true)}
+      />
+      {logging && <LogSheet tasks={chosen} onDone={onDone} onClose={() => setLogging(false)} />}
+    </Inline>
+  );
+}

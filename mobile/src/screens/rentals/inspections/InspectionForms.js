@@ -1,0 +1,62 @@
+import { READINGS } from "@tendbook/domain/rules/inspections.js";
+import { useTranslation } from "react-i18next";
+import { Card } from "../../../components/Common";
+import { DateField, TextField, useRecordForm } from "../../../components/Fields";
+import { FormScreen, withRecord } from "../../../components/Page";
+import { useClient } from "../../../context/RecordsContext";
+import { ClearsSignatures } from "./Signatures";
+
+const BLANK = Object.fromEntries(
+  ["date", "tenantComments", ...READINGS].map((field) => [field, ""]),
+);
+
+function InspectionForm({ inspection, title, children }) {
+  const client = useClient();
+  const form = useRecordForm(BLANK, inspection);
+  const save = (values, { changes, seen }) =>
+    client.run("editInspection", { ...changes, id: inspection.id }, { seen });
+  return (
+    <FormScreen form={form} title={title} onSave={save}>
+      <ClearsSignatures inspection={inspection} />
+      <Card>{children}</Card>
+    </FormScreen>
+  );
+}
+
+export const ReadingsEditor = withRecord("inspections", function Readings({ row: inspection }) {
+  const { t } = useTranslation();
+  const hintFor = (field) => {
+    const value = inspection.checkIn?.[field];
+    return value && t("inspection.atCheckIn", { value });
+  };
+  return (
+    <InspectionForm inspection={inspection} title={t("inspection.keysAndMeters")}>
+      {READINGS.map((field) => (
+        <TextField
+          key={field}
+          name={field}
+          kind={field.endsWith("Meter") ? "decimal" : "text"}
+          label={t(`inspection.readings.${field}`)}
+          placeholder={field === "keys" ? t("inspection.keysExample") : undefined}
+          hint={hintFor(field)}
+        />
+      ))}
+      <DateField name="date" label={t("inspection.date")} />
+    </InspectionForm>
+  );
+});
+
+export const CommentsEditor = withRecord("inspections", function Comments({ row: inspection }) {
+  const { t } = useTranslation();
+  return (
+    <InspectionForm inspection={inspection} title={t(`inspection.kinds.${inspection.kind}`)}>
+      <TextField
+        name="tenantComments"
+        kind="multiline"
+        autoFocus
+        label={t("inspection.comments")}
+        hint={t("inspection.commentsHint")}
+      />
+    </InspectionForm>
+  );
+});

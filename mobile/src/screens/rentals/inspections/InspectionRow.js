@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { stageOf } from "@tendbook/domain/rules/inspections.js";
+import { useTranslation } from "react-i18next";
+import { Pill, Row, SyncMark } from "../../../components/Common";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+
+export const INSPECTION_ICONS = {
+  check_in: "home-import-outline",
+  check_out: "home-export-outline",
+};
+
+const STAGE_LOOKS = {
+  draft: { icon: "pencil-outline", tone: "neutral" },
+  landlord: { icon: "draw", tone: "warning" },
+  tenant: { icon: "draw", tone: "warning" },
+  locked: { icon: "lock-outline", tone: "success" },
+};
+
+/** From the inspection's own names, which are all that a former tenant has. */
+export const placeOf = (t, { buildingName, unitLabel }) =>
+  dotted(buildingName, t("item.unit", { label: unitLabel }));
+
+export function StagePill({ inspection }) {
+  const { t } = useTranslation();
+  const stage = stageOf(inspection);
+  return <Pill {...STAGE_LOOKS[stage]} label={t(`inspection.stages.${stage}`)} />;
+}
+
+/** An inspection. Under its own unit (`alone`) it names its tenants instead of the unit. */
+export default function InspectionRow({ row: inspection, alone, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const { id, kind, date, tenantNames } = inspection;
+  return (
+    <Row
+      icon={INSPECTION_ICONS[kind]}
+      title={t(`inspection.kinds.${kind}`)}
+      subtitle={dotted(format.date(date), ...(alone ? tenantNames : [placeOf(t, inspection)]))}
+      onPress={() => navigation.navigate("Inspection", { id })}
+      {...props}
+    >
+      <StagePill inspection={inspection} />
+      <SyncMark id={id} />
+    </Row>
+  );
+}

@@ -1,0 +1,34 @@
+import { READINGS } from "@tendbook/domain/rules/inspections.js";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Card, Text } from "../../../components/Common";
+import { Column, Columns } from "./RoomState";
+
+/** Keys and meter readings, in a check-out beside those of the check-in. */
+export default function Readings({ inspection }) {
+  const { t } = useTranslation();
+  const columns = inspection.checkIn
+    ? [
+        { heading: t("inspection.kinds.check_in"), found: inspection.checkIn },
+        { heading: t("inspection.kinds.check_out"), found: inspection },
+      ]
+    : [{ heading: "", found: inspection }];
+  const noted = READINGS.filter((field) => columns.some(({ found }) => found[field]));
+  return (
+    <Card>
+      {!noted.length && <Text tone="muted">{t("inspection.nothingNoted")}</Text>}
+      {noted.map((field) => (
+        <View key={field}>
+          <Text variant="strong">{t(`inspection.readings.${field}`)}</Text>
+          <Columns>
+            {columns.map(({ heading, found }) => (
+              <Column key={heading} heading={heading}>
+                <Text selectable>{found[field] ?? "–"}</Text>
+              </Column>
+            ))}
+          </Columns>
+        </View>
+      ))}
+    </Card>
+  );
+}

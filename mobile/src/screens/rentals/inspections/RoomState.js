@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Photos, Pill, Text } from "../../../components/Common";
+import { dotted } from "../../../hooks/useFormat";
+
+const RATING_LOOKS = {
+  1: { icon: "close-octagon-outline", tone: "danger" },
+  2: { icon: "alert-outline", tone: "warning" },
+  3: { icon: "minus-circle-outline", tone: "brand" },
+  4: { icon: "check-circle-outline", tone: "success" },
+  5: { icon: "star-outline", tone: "success" },
+};
+
+export const describeRating = (t, rating) => dotted(rating, t(`inspection.ratings.${rating}`));
+
+/** A column under an optional `heading`. Two of them share a row's width equally. */
+export function Column({ heading, children }) {
+  return (
+    <View style={styles.column}>
+      {heading ? (
+        <Text variant="small" tone="muted">
+          {heading}
+        </Text>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+export function Columns({ children }) {
+  return <View style={styles.columns}>{children}</View>;
+}
+
+/** What one inspection found in a room. `state` is missing if it left the room out. */
+export default function RoomState({ heading, state }) {
+  const { t } = useTranslation();
+  return (
+    <Column heading={heading}>
+      {state?.rating ? (
+        <Pill {...RATING_LOOKS[state.rating]} label={describeRating(t, state.rating)} />
+      ) : (
+        <Pill
+          tone="neutral"
+          icon="circle-outline"
+          label={t(state ? "inspection.unrated" : "inspection.absent")}
+        />
+      )}
+      {state?.note && <Text selectable>{state.note}</Text>}
+      {state && <Photos keys={state.photoKeys} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", gap: 12 },
+  column: { flex: 1, gap: 6 },
+});

@@ -1,0 +1,61 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { partyTo } from "@tendbook/domain/access/tenants.js";
+import { compareRooms, PARTIES } from "@tendbook/domain/rules/inspections.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Facts, Notice, Text } from "../../../components/Common";
+import { Missing, withRecord } from "../../../components/Page";
+import SignatureScreen from "../../../components/Signature/SignatureScreen";
+import { useClient, useViewer } from "../../../context/RecordsContext";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+import { placeOf } from "./InspectionRow";
+import Readings from "./Readings";
+import RoomCard from "./RoomCard";
+
+function SignInspection({ row: inspection }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const viewer = useViewer();
+  const { party } = useRoute().params;
+  const { id, kind, date, contentDigest, tenantNames, tenantComments } = inspection;
+  const [firstShown] = useState(contentDigest);
+  if (!PARTIES.includes(party)) return <Missing />;
+
+  const count = inspection.rooms.filter(({ rating }) => !rating).length;
+  const knownName =
+    partyTo(viewer, inspection) === party
+      ? viewer.user.displayName
+      : tenantNames.find((name) => !name.includes("@"));
+  const sign = async ({ file, signerName }) => {
+    const signature = { id, party, signatureKey: file.key, signerName, contentDigest };
+    await client.run("signInspection", signature, { files: [file] });
+    navigation.goBack();
+  };
+
+  // The key wipes the pad if the other party edits meanwhile: the ink was for what stood before.
+  return (
+    <SignatureScreen
+      key={contentDigest}
+      title={t(`inspection.sign.${party}`)}
+      signerName={knownName}
+      onSigned={sign}
+    >
+      {contentDigest !== firstShown && (
+        <Notice tone="danger" message={t("errors.inspection_changed")} />
+      )}
+      <Text variant="label">
+        {dotted(t(`inspection.kinds.${kind}`), placeOf(t, inspection), format.date(date))}
+      </Text>
+      {count > 0 && <Notice tone="warning" message={t("inspection.unratedCount", { count })} />}
+      {compareRooms(inspection).map((room) => (
+        <RoomCard key={room.name} inspection={inspection} room={room} />
+      ))}
+      <Readings inspection={inspection} />
+      <Facts facts={[{ label: t("inspection.comments"), value: tenantComments }]} />
+    </SignatureScreen>
+  );
+}
+
+export default withRecord("inspections", SignInspection);

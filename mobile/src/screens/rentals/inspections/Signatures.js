@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { PARTIES } from "@tendbook/domain/rules/inspections.js";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button, Card, Notice, Section, Text } from "../../../components/Common";
+import { FieldPair } from "../../../components/Fields";
+import SignatureImage from "../../../components/Signature/SignatureImage";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+
+/** Says, above a form, that saving a change will undo a signature. */
+export function ClearsSignatures({ inspection: { landlordSig, tenantSig } }) {
+  const { t } = useTranslation();
+  return landlordSig || tenantSig ? (
+    <Notice tone="warning" message={t("inspection.editClears")} />
+  ) : null;
+}
+
+function Signature({ inspection, party, device }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const signing = inspection[`${party}Signing`];
+  const maySign = !signing && (device === "landlord" || device === party);
+  const state = signing
+    ? t(`inspection.signedOn.${signing.device}`, { date: format.date(signing.date) })
+    : t(maySign && device !== party ? "inspection.handOver" : "inspection.unsigned");
+  return (
+    <Card>
+      <View>
+        <Text variant="strong">{dotted(t(`inspection.parties.${party}`), signing?.name)}</Text>
+        <Text variant="small" tone="muted">
+          {state}
+        </Text>
+      </View>
+      {signing && <SignatureImage mediaKey={inspection[`${party}Sig`]} />}
+      {maySign && (
+        <Button
+          kind={device === party ? "filled" : "tonal"}
+          icon="draw"
+          label={t(`inspection.sign.${party}`)}
+          onPress={() => navigation.navigate("SignInspection", { id: inspection.id, party })}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** `device` is the party whose device this is, if they may still sign. */
+export default function Signatures({ inspection, device }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t("inspection.signatures")}>
+      <FieldPair minWidth={280}>
+        {PARTIES.map((party) => (
+          <Signature key={party} {...{ inspection, party, device }} />
+        ))}
+      </FieldPair>
+      {!inspection.lockedAt && (
+        <Text variant="small" tone="muted">
+          {t("inspection.locks")}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import { mayWithdraw } from "@tendbook/domain/access/tenants.js";
+import { useTranslation } from "react-i18next";
+import { EntryRow } from "../../../components/Cards";
+import {
+  Button,
+  Card,
+  Facts,
+  Headline,
+  Notice,
+  Photos,
+  SyncMark,
+} from "../../../components/Common";
+import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
+import { useRow, useViewer } from "../../../context/RecordsContext";
+import { useCanManage } from "../../../hooks/useCanManage";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+import ItemLink from "../../equipment/ItemLink";
+import InspectionRow from "../inspections/InspectionRow";
+import UnitRow from "../units/UnitRow";
+import { useUnitName } from "../useUnitName";
+import { lookOfProblem, ProblemPill } from "./ProblemRow";
+
+function Related({ problem }) {
+  const entry = useRow("serviceRecords", problem.serviceRecordId);
+  const inspection = useRow("inspections", problem.inspectionId);
+  const unit = useRow("units", problem.unitId);
+  return (
+    <Card rows>
+      {entry && <EntryRow row={entry} />}
+      {inspection && <InspectionRow row={inspection} alone />}
+      {unit && <UnitRow row={unit} />}
+    </Card>
+  );
+}
+
+function Problem({ row: problem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const viewer = useViewer();
+  const own = useCanManage(problem);
+  const { id, resolvedDate } = problem;
+  const title = useRow("items", problem.itemId)?.name ?? problem.room ?? t("problem.one");
+  const withdraw = useDeleteAction("withdrawProblem", id, t("problem.one"));
+
+  return (
+    <Screen
+      title={t("problem.many")}
+      actions={[!resolvedDate && mayWithdraw(viewer, problem) && withdraw]}
+    >
+      <Headline {...lookOfProblem(problem)} title={title} subtitle={useUnitName(problem.unitId)}>
+        <ProblemPill problem={problem} />
+        <SyncMark id={id} />
+      </Headline>
+      {resolvedDate && (
+        <Notice
+          tone="success"
+          title={t("problem.resolvedOn", { date: format.date(resolvedDate) })}
+          message={problem.resolution}
+        />
+      )}
+      <Facts
+        facts={[
+          { label: t("problem.description"), value: problem.description },
+          {
+            label: t("problem.reportedBy"),
+            value: dotted(problem.reporterName, format.day(problem.createdAt)),
+          },
+        ]}
+      />
+      <Photos keys={problem.photoKeys} />
+      {own && !resolvedDate && (
+        <Button
+          icon="check"
+          label={t("problem.resolve")}
+          onPress={() => navigation.navigate("ResolveProblem", { id })}
+        />
+      )}
+      <ItemLink id={problem.itemId} />
+      <Related problem={problem} />
+    </Screen>
+  );
+}
+
+export default withRecord("problems", Problem);

@@ -1,0 +1,83 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { Card, Row } from "../../../components/Common";
+import {
+  DateField,
+  FieldPair,
+  PhotosField,
+  TextField,
+  useRecordForm,
+} from "../../../components/Fields";
+import { FormScreen, withRecord } from "../../../components/Page";
+import { useClient } from "../../../context/RecordsContext";
+import { useToday } from "../../../hooks/useToday";
+import { useUnitName } from "../useUnitName";
+import EquipmentField from "./EquipmentField";
+import { lookOfProblem } from "./ProblemRow";
+
+const BLANK = {
+  summary: "",
+  date: "",
+  itemId: "",
+  cost: "",
+  provider: "",
+  notes: "",
+  photoKeys: [],
+  newPhotos: [],
+};
+
+/** These go in an item's history, so they wait for one to be chosen. What is typed stays in view. */
+function EntryDetails() {
+  const { t } = useTranslation();
+  const { itemId, cost, provider, notes, newPhotos } = useWatch();
+  if (!(itemId || cost || provider || notes || newPhotos.length)) return null;
+  return (
+    <Card>
+      <FieldPair>
+        <TextField name="cost" kind="decimal" label={t("entry.cost")} />
+        <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
+      </FieldPair>
+      <TextField name="notes" kind="multiline" label={t("common.notes")} />
+      <PhotosField />
+    </Card>
+  );
+}
+
+function ResolveProblem({ row: problem }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { id, propertyId, unitId, itemId, tenancyId } = problem;
+  const form = useRecordForm(BLANK, { date: useToday(), itemId });
+
+  const save = ({ newPhotos: files, ...values }) =>
+    client.run(
+      "resolveProblem",
+      { ...values, id, photoKeys: files.map(({ key }) => key) },
+      { files },
+    );
+
+  return (
+    <FormScreen form={form} title={t("problem.resolve")} onSave={save}>
+      <Card rows>
+        <Row
+          {...lookOfProblem(problem)}
+          title={problem.description}
+          subtitle={useUnitName(unitId)}
+        />
+      </Card>
+      <Card>
+        <TextField
+          name="summary"
+          label={t("entry.summary")}
+          placeholder={t("entry.summaryExample")}
+          hint={tenancyId && t("problem.summaryHint")}
+        />
+        <DateField name="date" label={t("entry.date")} />
+        <EquipmentField propertyId={propertyId} unitId={unitId} hint={t("problem.historyHint")} />
+      </Card>
+      <EntryDetails />
+    </FormScreen>
+  );
+}
+
+export default withRecord("problems", ResolveProblem);

@@ -1,0 +1,27 @@
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../../components/Common";
+import { DateField } from "../../../components/Fields";
+import { useRecords } from "../../../context/RecordsContext";
+import { useToday } from "../../../hooks/useToday";
+import { selectOccupancy } from "../../../selectors/rentals";
+import InviteSheet from "../../settings/InviteSheet";
+
+export default function InviteTenantSheet({ unitId, onClose }) {
+  const { t } = useTranslation();
+  const { tenancy } = useRecords(selectOccupancy, unitId);
+  return (
+    <InviteSheet
+      title={t("tenancy.invite")}
+      scope={{ scopeType: "unit", scopeId: unitId }}
+      roles={["tenant"]}
+      extra={{ startDate: useToday() }}
+      onClose={onClose}
+    >
+      {tenancy ? (
+        <Notice tone="warning" message={t("tenancy.joins")} />
+      ) : (
+        <DateField name="startDate" label={t("tenancy.startDate")} />
+      )}
+    </InviteSheet>
+  );
+}

@@ -1,0 +1,117 @@
+import { useNavigation, useRoute } from "@react-navigation/native";
+import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, CheckRow, EmptyState, Inline, SearchBox, Text } from "../../../components/Common";
+import { ListScreen, withRecord } from "../../../components/Page";
+import { useClient, useRecords } from "../../../context/RecordsContext";
+import { useFeedback } from "../../../hooks/useFeedback";
+import { dotted } from "../../../hooks/useFormat";
+import { useSearch } from "../../../hooks/useSearch";
+import { itemText } from "../../../selectors/equipment";
+import { findInUse, selectUnits } from "../../../selectors/rentals";
+import UnitFilter, { isInUnit } from "./UnitFilter";
+import { unitOptions } from "./UnitRow";
+
+/** The commands that share these items, or unshare them. */
+export const sharingOf = (items, shared) =>
+  items.map(({ id }) => ({
+    name: "editItem",
+    input: { id, sharedWithTenant: shared },
+    seen: { sharedWithTenant: !shared },
+  }));
+
+const selectItems = (view, propertyId, unit) =>
+  findInUse(view, { propertyId }).filter((item) => isInUnit(item, unit));
+
+const underHeadings = (t, items, units) => {
+  const byUnit = groupBy(items, ({ unitId }) => unitId);
+  return [{ value: null, label: t("unit.wholeBuilding") }, ...unitOptions(t, units)]
+    .filter(({ value }) => byUnit.has(value))
+    .flatMap(({ value, label }) => [
+      { id: `heading/${value}`, heading: label },
+      ...byUnit.get(value),
+    ]);
+};
+
+/** Shares or unshares every item in view that is not so already. */
+function AllButton({ items, shared }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { toast } = useFeedback();
+  const changing = items.filter((item) => item.sharedWithTenant !== shared);
+  const count = changing.length;
+  const change = async () => {
+    await client.runAll(sharingOf(changing, shared));
+    toast(t(shared ? "tenantSharing.nowShared" : "tenantSharing.nowUnshared", { count }), {
+      label: t("common.undo"),
+      onPress: () => client.runAll(sharingOf(changing, !shared)),
+    });
+  };
+  return (
+    <Button
+      grow
+      kind={shared ? "filled" : "tonal"}
+      disabled={!count}
+      label={t(shared ? "tenantSharing.shareAll" : "tenantSharing.unshareAll")}
+      onPress={change}
+    />
+  );
+}
+
+function TenantSharing({ row: { id: propertyId } }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const { unit } = useRoute().params;
+  const [query, setQuery] = useState("");
+  const units = useRecords(selectUnits, propertyId);
+  const found = useSearch(
+    useRecords(selectItems, propertyId, unit),
+    useDeferredValue(query),
+    itemText,
+  );
+  const rows = useMemo(() => underHeadings(t, found, units), [t, found, units]);
+
+  const header = (
+    <>
+      <Text tone="muted">{t("tenantSharing.help")}</Text>
+      <SearchBox label={t("search.hint")} value={query} onChange={setQuery} />
+      <UnitFilter
+        propertyId={propertyId}
+        value={unit}
+        onChange={(value) => navigation.setParams({ unit: value })}
+      />
+    </>
+  );
+  const footer = (
+    <Inline>
+      <AllButton items={found} shared={false} />
+      <AllButton items={found} shared />
+    </Inline>
+  );
+  const renderRow = (item) => (
+    <CheckRow
+      title={item.name}
+      subtitle={dotted(item.brand, item.room)}
+      checked={item.sharedWithTenant}
+      onChange={(shared) => client.runAll(sharingOf([item], shared))}
+    />
+  );
+
+  return (
+    <ListScreen
+      title={t("tenantSharing.title")}
+      {...{ header, footer, rows, renderRow }}
+      empty={
+        <EmptyState
+          icon="toolbox-outline"
+          title={t("search.nothing")}
+          message={t("tenantSharing.emptyHelp")}
+        />
+      }
+    />
+  );
+}
+
+export default withRecord("properties", TenantSharing);

@@ -1,0 +1,46 @@
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { alphabetical, findItems } from "./equipment";
+
+export const newestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
+
+export const nameOfPerson = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;
+
+export const selectUnits = (view, propertyId) =>
+  alphabetical(view.find("units", { propertyId }), ({ label }) => label);
+
+/** A unit's open `tenancy`, if it has one, and the `people` who are in it or invited to it. */
+export const selectOccupancy = (view, unitId) => {
+  const [tenancy] = view.find("tenancies", { unitId, endDate: null });
+  const people = view.find("memberships", { scopeId: unitId, status: ["active", "invited"] });
+  return { tenancy, people: sortedBy(people, ({ createdAt }) => createdAt) };
+};
+
+export const findInUse = (view, where) =>
+  alphabetical(findItems(view, { ...where, retiredDate: null }));
+
+export const selectUnitItems = (view, unitId) => findInUse(view, { unitId });
+
+/** A unit's own equipment, then what serves its whole building. */
+export const selectServing = (view, propertyId, unitId) => [
+  ...selectUnitItems(view, unitId),
+  ...findInUse(view, { propertyId, unitId: null }),
+];
+
+/** Open problems first, and the newest first among each. */
+export const selectProblems = (view, field, value) =>
+  sortedBy(newestFirst(view.find("problems", { [field]: value })), ({ status }) => status);
+
+export const selectInspections = (view, unitId) =>
+  newestFirst(view.find("inspections", { unitId }));
+
+export const isCheckedOut = (view, tenancyId) =>
+  view.find("inspections", { tenancyId, kind: "check_out" }).some(({ lockedAt }) => lockedAt);
+
+/** The units that the user rents, among a workspace's scopes. */
+export const selectRentedUnits = (view, viewer, scopes) =>
+  viewer.memberships
+    .filter(
+      ({ role, status, scope }) =>
+        role === "tenant" && status === "active" && scopes.includes(scope),
+    )
+    .flatMap(({ scopeId }) => view.get("units", scopeId) ?? []);
