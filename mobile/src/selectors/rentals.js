@@ -5,6 +5,10 @@ export const newestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt
 
 export const nameOfPerson = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;
 
+/** The properties of these scopes by name, but for the one that the user is in, which is first. */
+export const findBuildings = (view, scopes, currentId) =>
+  sortedBy(alphabetical(view.find("properties", { scope: scopes })), ({ id }) => id !== currentId);
+
 export const selectUnits = (view, propertyId) =>
   alphabetical(view.find("units", { propertyId }), ({ label }) => label);
 

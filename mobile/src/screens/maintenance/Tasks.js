@@ -1,7 +1,6 @@
-import { propertyAudience } from "@tendbook/domain/access/audiences.js";
 import { canManage } from "@tendbook/domain/access/rights.js";
 import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
-import { groupBy, unique } from "@tendbook/domain/rules/lists.js";
+import { groupBy } from "@tendbook/domain/rules/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { TaskRow } from "../../components/Cards";
@@ -13,47 +12,17 @@ import { useWorkspace } from "../../context/WorkspaceContext";
 import { searchRows } from "../../hooks/useSearch";
 import { useTicks } from "../../hooks/useTicks";
 import { useToday } from "../../hooks/useToday";
-import { selectOpenTasks, soonestFirst } from "../../selectors/equipment";
-import UnitFilter, { isInUnit } from "../rentals/units/UnitFilter";
+import UnitFilter from "../rentals/units/UnitFilter";
 import MarkSeveral, { TaskChoice } from "./MarkSeveral";
 import Task from "./Task";
-
-const EVERYWHERE = "all";
-const BUILDINGS = "buildings";
-
-/** The places whose tasks can be listed, as options with `scopes`. A building has a `propertyId`. */
-const placesOf = (t, workspaces) => {
-  const properties = workspaces.filter(({ kind }) => kind !== "business");
-  const kept = properties.filter(({ readOnly }) => !readOnly);
-  const buildings = kept.filter(({ kind }) => kind === "landlord");
-  const together = (value, label, group) => ({
-    value,
-    label,
-    scopes: unique(group.flatMap(({ scopes }) => scopes)),
-  });
-  const alone = ({ id, name, kind, scopes }) =>
-    kind === "landlord"
-      ? { value: id, label: name, scopes: [propertyAudience(id)], propertyId: id }
-      : { value: id, label: name, scopes };
-  const mixed = buildings.length > 1 && buildings.length < kept.length;
-  return [
-    together(EVERYWHERE, t("common.all"), kept),
-    ...(mixed ? [together(BUILDINGS, t("several.allBuildings"), buildings)] : []),
-    ...properties.map(alone),
-  ];
-};
-
-/** Unless one is chosen, the narrowest place that spans the whole workspace. */
-const placeToShow = (places, chosen, workspace) =>
-  places.find(({ value }) => value === chosen) ??
-  places.filter(({ scopes }) => workspace.scopes.every((scope) => scopes.includes(scope))).at(-1);
-
-const selectTasks = (view, { scopes, propertyId }, unit) =>
-  selectOpenTasks(view, scopes).filter(
-    ({ itemId }) => !propertyId || isInUnit(view.get("items", itemId), unit),
-  );
+import { placesOf, placeToShow, selectTasksAt } from "./taskPlaces";
 
 const titleOf = ({ title }) => [title];
+
+const titled = (tasks, words) => {
+  const found = new Set(searchRows(tasks, words, titleOf));
+  return tasks.filter((task) => found.has(task));
+};
 
 const underHeadings = (t, tasks, today) => {
   const urgencyOf = urgencyOn(today);
@@ -73,10 +42,7 @@ const useTicking = (tasks) => {
   const [query, setQuery] = useState("");
   const words = useDeferredValue(query).trim();
   const own = useMemo(() => tasks.filter((task) => canManage(viewer, task)), [tasks, viewer]);
-  const found = useMemo(
-    () => (words ? soonestFirst(searchRows(own, words, titleOf)) : own),
-    [own, words],
-  );
+  const found = useMemo(() => (words ? titled(own, words) : own), [own, words]);
   const toggle = () => {
     setActive(!active);
     setQuery("");
@@ -100,7 +66,7 @@ export default function Tasks({ route: { params = {} }, navigation }) {
   const { open, openId } = useOpenRow("Task");
   const places = useMemo(() => placesOf(t, workspaces), [t, workspaces]);
   const place = placeToShow(places, params.place, workspace);
-  const tasks = useRecords(selectTasks, place, params.unit);
+  const tasks = useRecords(selectTasksAt, place, params.unit);
   const { shown, ticks, ...ticking } = useTicking(tasks);
   const rows = useMemo(() => underHeadings(t, shown, today), [t, shown, today]);
 

@@ -6,16 +6,15 @@ import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useSearch } from "../../hooks/useSearch";
-import { alphabetical } from "../../selectors/equipment";
-import { selectOccupancy, selectUnits } from "../../selectors/rentals";
+import { findBuildings, selectOccupancy, selectUnits } from "../../selectors/rentals";
 import Property from "../home/Property";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import Unit from "./units/Unit";
 import UnitRow from "./units/UnitRow";
 
 /** For each building: itself, its units, and a row that adds more. */
-const selectEntries = (view, { scopes, readOnly }) =>
-  alphabetical(view.find("properties", { scope: scopes })).flatMap((building) => {
+const selectEntries = (view, { id: currentId, scopes, readOnly }) =>
+  findBuildings(view, scopes, currentId).flatMap((building) => {
     const ofUnit = (unit) => {
       const { people } = selectOccupancy(view, unit.id);
       const names = people.flatMap(({ displayName, inviteEmail }) => [displayName, inviteEmail]);

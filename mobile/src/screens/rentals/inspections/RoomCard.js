@@ -7,7 +7,10 @@ import { useClient, useRecords } from "../../../context/RecordsContext";
 import { lookOfProblem } from "../problems/ProblemRow";
 import RoomState, { Columns } from "./RoomState";
 
-const FAIR = 3;
+const GOOD = 4;
+
+const mayNeedWork = ({ rating, note } = {}) =>
+  note ? rating <= GOOD : rating > 0 && rating < GOOD;
 
 const selectRepair = (view, inspectionId, room) => view.find("problems", { inspectionId, room })[0];
 
@@ -42,7 +45,6 @@ export default function RoomCard({
   const { t } = useTranslation();
   const { colors } = useLook();
   const compared = Boolean(inspection.checkIn);
-  const mayNeedWork = worsened || Boolean(now?.note) || (now?.rating ?? Infinity) <= FAIR;
   return (
     <Card rows style={worsened && { borderColor: colors.danger }}>
       <Row title={name} onPress={onEdit}>
@@ -53,7 +55,9 @@ export default function RoomCard({
           {compared && <RoomState heading={t("inspection.kinds.check_in")} state={before} />}
           <RoomState heading={compared && t("inspection.kinds.check_out")} state={now} />
         </Columns>
-        {offersRepair && mayNeedWork && <RepairButton inspectionId={inspection.id} room={name} />}
+        {offersRepair && (worsened || mayNeedWork(now)) && (
+          <RepairButton inspectionId={inspection.id} room={name} />
+        )}
       </View>
     </Card>
   );

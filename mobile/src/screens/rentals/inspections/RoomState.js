@@ -45,8 +45,8 @@ export default function RoomState({ heading, state }) {
           label={t(state ? "inspection.unrated" : "inspection.absent")}
         />
       )}
-      {state?.note && <Text selectable>{state.note}</Text>}
       {state && <Photos keys={state.photoKeys} />}
+      {state?.note && <Text selectable>{state.note}</Text>}
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Button, CheckRow, Notice, Section, Text } from "../../../components/Common";
@@ -8,20 +7,17 @@ import { useClient, useRecords, useViewer } from "../../../context/RecordsContex
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { useTicks } from "../../../hooks/useTicks";
-import { alphabetical } from "../../../selectors/equipment";
-import { selectUnitItems, selectUnits } from "../../../selectors/rentals";
+import { findBuildings, selectUnitItems, selectUnits } from "../../../selectors/rentals";
 import { useUnitName } from "../useUnitName";
 
 /** The user's buildings with their other `units`, starting with this unit's own. */
-const selectTargets = (view, { scopes }, source) => {
-  const buildings = alphabetical(view.find("properties", { scope: scopes, businessId: null }));
-  return sortedBy(buildings, ({ id }) => id !== source.propertyId)
+const selectTargets = (view, { scopes }, source) =>
+  findBuildings(view, scopes, source.propertyId)
     .map((building) => ({
       ...building,
       units: selectUnits(view, building.id).filter(({ id }) => id !== source.id),
     }))
     .filter(({ units }) => units.length > 0);
-};
 
 function ItemChoice({ row: item, ticks }) {
   return (
