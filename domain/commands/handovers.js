@@ -9,8 +9,6 @@ import { changing, creating, noInput } from "./define.js";
 import { insert } from "./rows.js";
 import { markSold } from "./soldHomes.js";
 
-export * from "./closures.js";
-
 const MAX_ITEMS = 20_000;
 
 const offer = z.object({

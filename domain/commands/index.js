@@ -1,5 +1,6 @@
 // Every write that Tendbook knows. Outboxes store these names, so a name never changes.
 export * from "./business/index.js";
+export * from "./closures.js";
 export * from "./documents.js";
 export * from "./handovers.js";
 export * from "./items.js";

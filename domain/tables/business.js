@@ -51,7 +51,7 @@ export default {
       "archived",
     ],
     parents: { businessId: "businesses", customerId: "customers" },
-    links: { propertyId: "properties" },
+    links: { propertyId: "properties", technicianId: "users" },
     files: (job) => job.photoKeys,
     archived: (db, job) => job.archived,
   },

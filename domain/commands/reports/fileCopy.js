@@ -92,6 +92,7 @@ export const fileCopy = async (ctx, delivery, home, choices = {}) => {
       id: derivedId("deliveredReceipt", jobId, item.id),
       scope: home.scope,
       itemId: item.id,
+      jobId,
       type: "receipt",
     });
   }

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { useCanManage } from "../../hooks/useCanManage";
+import { useSeesAll } from "../../hooks/useSeesAll";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -10,7 +10,7 @@ export default function ItemRow({ row: item, ...props }) {
   const { t } = useTranslation();
   const subtitle =
     dotted(item.brand, usePlaceName(item), item.room) || t(`categories.${item.category}`);
-  const own = useCanManage(item);
+  const own = useSeesAll(item);
   return (
     <Row
       icon={iconOfItem(item)}

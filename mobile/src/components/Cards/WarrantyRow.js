@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
 import { useTranslation } from "react-i18next";
+import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { IconButton, Pill, Row, SyncMark } from "../Common";
@@ -18,6 +19,8 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const status = warrantyStatus(warranty, useToday());
   const end = warranty.lifetime ? t("warranty.lifetime") : format.date(warranty.endDate);
   const openDocument = () => navigation.navigate("Document", { id: warranty.documentId });
+  const edit = () => navigation.navigate("WarrantyEditor", { id: warranty.id });
+  const editable = useCanManage(warranty);
   return (
     <Row
       title={warranty.provider ?? t("warranty.one")}
@@ -32,7 +35,7 @@ export default function WarrantyRow({ row: warranty, ...props }) {
           />
         ) : undefined
       }
-      onPress={() => navigation.navigate("WarrantyEditor", { id: warranty.id })}
+      onPress={editable ? edit : undefined}
       {...props}
     >
       <Pill {...WARRANTY_LOOKS[status]} label={t(`warranty.status.${status}`)} />

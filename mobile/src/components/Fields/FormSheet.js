@@ -5,7 +5,7 @@ import Form from "./Form";
 import FormError from "./FormError";
 
 /** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
-export default function FormSheet({ form, title, saveLabel, onSave, onClose, children }) {
+export default function FormSheet({ form, title, saveLabel, danger, onSave, onClose, children }) {
   const { t } = useTranslation();
   const save = () =>
     form.attempt(async (...typed) => {
@@ -17,7 +17,11 @@ export default function FormSheet({ form, title, saveLabel, onSave, onClose, chi
       <Form form={form} onSubmit={save}>
         {children}
         <FormError />
-        <Button label={saveLabel ?? t("common.save")} onPress={save} />
+        <Button
+          kind={danger ? "danger" : "filled"}
+          label={saveLabel ?? t("common.save")}
+          onPress={save}
+        />
       </Form>
     </Sheet>
   );

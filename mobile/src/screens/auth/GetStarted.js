@@ -12,6 +12,7 @@ import {
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { selectInvitations } from "../home/Invitations";
 import { TENURES } from "../home/tenures";
+import { selectOffers } from "../portability/offers";
 
 const ROLE_ICONS = {
   invited: "email-open-outline",
@@ -21,6 +22,9 @@ const ROLE_ICONS = {
   business: "briefcase-outline",
 };
 
+const selectIsAwaited = (view, user) =>
+  selectInvitations(view, user).length + selectOffers(view, user).length > 0;
+
 const firstWorkspace = ({ role, name }) => ({
   name: role === "business" ? "addBusiness" : "addProperty",
   input: { name, currency: localCurrency(), ...TENURES[role] },
@@ -29,7 +33,7 @@ const firstWorkspace = ({ role, name }) => ({
 export default function GetStarted({ onPostpone }) {
   const { t } = useTranslation();
   const client = useClient();
-  const invited = useRecords(selectInvitations, client.user).length > 0;
+  const invited = useRecords(selectIsAwaited, client.user);
   const form = useRecordForm({ displayName: "", role: invited ? "invited" : "own", name: "" });
   const role = useWatch({ control: form.control, name: "role" });
   const roles = Object.entries(ROLE_ICONS)

@@ -6,6 +6,7 @@ import { useClient } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
+import { useSeesAll } from "../../hooks/useSeesAll";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import ItemDocuments from "./ItemDocuments";
 import ItemHistory from "./ItemHistory";
@@ -26,6 +27,7 @@ function Item({ row: item }) {
   const { params } = useRoute();
   const { id } = item;
   const own = useCanManage(item);
+  const whyLocked = useSeesAll(item) ? "handover.sold" : "item.readOnly";
   const editable = own && !item.deletedAt;
   const tab = Object.keys(PARTS).find((name) => name === params?.tab) ?? "info";
   const Part = PARTS[tab];
@@ -46,7 +48,7 @@ function Item({ row: item }) {
         title={item.name}
         subtitle={dotted(kind, usePlaceName(item), item.room)}
       >
-        {!own && <Pill icon="lock-outline" tone="accent" label={t("item.readOnly")} />}
+        {!own && <Pill icon="lock-outline" tone="accent" label={t(whyLocked)} />}
         <SyncMark id={id} />
       </Headline>
       {item.deletedAt && (

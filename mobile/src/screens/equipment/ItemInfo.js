@@ -10,7 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { selectWarranties } from "../../selectors/equipment";
 import ItemStats from "./ItemStats";
 
-function Warranties({ item }) {
+function Warranties({ item, editable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const warranties = useRecords(selectWarranties, item.id);
@@ -19,8 +19,9 @@ function Warranties({ item }) {
     icon: "plus",
     onPress: () => navigation.navigate("WarrantyEditor", { itemId: item.id }),
   };
+  if (!editable && !warranties.length) return null;
   return (
-    <Section title={t("warranty.many")} action={add}>
+    <Section title={t("warranty.many")} action={editable && add}>
       <RowCard rows={warranties} Row={WarrantyRow} />
     </Section>
   );
@@ -79,7 +80,7 @@ export default function ItemInfo({ item, editable }) {
           { label: t("common.notes"), value: item.notes },
         ]}
       />
-      {editable && <Warranties item={item} />}
+      <Warranties item={item} editable={editable} />
       {editable && <Links item={item} />}
     </>
   );

@@ -5,6 +5,8 @@ import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
+import { useRow } from "../../context/RecordsContext";
+import { useCanManage } from "../../hooks/useCanManage";
 import { useSearch } from "../../hooks/useSearch";
 import { itemText, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
@@ -49,6 +51,7 @@ export default function ItemList({ title, items, place }) {
   const rows = useMemo(() => retiredLast(found.filter(filter.test)), [found, filter]);
 
   const add = (params) => navigation.navigate("ItemEditor", { ...place, ...params });
+  const mayAdd = useCanManage(useRow("properties", place.propertyId));
   const hasItems = items.length > 0;
   const header = hasItems && (
     <>
@@ -73,7 +76,7 @@ export default function ItemList({ title, items, place }) {
       icon="toolbox-outline"
       title={t("item.empty")}
       message={t("item.emptyHelp")}
-      actions={firstSteps}
+      actions={mayAdd ? firstSteps : []}
     />
   );
 
@@ -90,7 +93,7 @@ export default function ItemList({ title, items, place }) {
           <ItemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
         )}
         empty={empty}
-        fab={hasItems && { label: t("item.add"), onPress: add }}
+        fab={hasItems && mayAdd && { label: t("item.add"), onPress: add }}
       />
     </Split>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { WARRANTY_LOOKS } from "../../components/Cards";
 import { Stats } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
+import { useSeesAll } from "../../hooks/useSeesAll";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
@@ -49,7 +49,7 @@ export default function ItemStats({ item }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const own = useCanManage(item);
+  const own = useSeesAll(item);
   const { warranty, next, upkeep, total } = useRecords(selectSummary, item);
 
   const cost = {

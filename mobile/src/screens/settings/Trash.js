@@ -6,6 +6,7 @@ import { EmptyState, IconButton, Row } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useCanManage } from "../../hooks/useCanManage";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -36,7 +37,7 @@ function TrashedRow({ item }) {
       { title: t("common.deleteThis", { name }), message: t("trash.purgeHelp") },
     );
 
-  const buttons = (
+  const buttons = useCanManage(item) && (
     <>
       <IconButton
         tinted
