@@ -1,3 +1,4 @@
+import Big from "big.js";
 import { z } from "zod";
 import { amount, currency, decimal, email, id, ids, instant, optional, text } from "./fields.js";
 import { notes } from "./household.js";
@@ -12,6 +13,13 @@ export const MAX_JOB_ITEMS = 50;
 
 const phone = optional(text(40));
 const taxRate = decimal({ places: 6, max: 1 });
+
+/** A tax rate as people type it, in per cent. It is under a thousand, so a comma is its point. */
+export const taxPercent = z
+  .string()
+  .transform((typed) => typed.replace(/[%٪]/, "").replace(/[,،]/, ".").trim() || "0")
+  .pipe(decimal({ places: 4, max: 100 }))
+  .transform((percent) => new Big(percent).div(100).toFixed());
 
 export const business = z.object({
   name: text(80),

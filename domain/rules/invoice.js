@@ -10,6 +10,8 @@ const exactAmount = ({ quantity, unitPrice }) => new Big(quantity).times(unitPri
 
 export const amountOf = (line) => toCents(exactAmount(line)).toFixed(2);
 
+export const percentOf = (taxRate) => new Big(taxRate).times(100).toFixed();
+
 /**
  * The total is rounded once, from the exact sum. `subtotal` adds up the lines as they print, so
  * `rounding` is whatever it takes for the printed figures to reach the total.

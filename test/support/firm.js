@@ -69,3 +69,9 @@ export const newFirm = async (server, given = {}) => {
 
   return { admin, business, customer, site, item, jobAt, step, sign, addTechnician };
 };
+
+/** A reply as "409 job_invoiced", with the names of any fields that it finds fault with. */
+export const verdictOf = async (request) => {
+  const { status, body } = await request;
+  return [status, body.code, ...Object.keys(body.fields ?? {})].filter(Boolean).join(" ");
+};

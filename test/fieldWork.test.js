@@ -1,0 +1,118 @@
+import { termsOf } from "@tendbook/domain/rules/invoice.js";
+import { openDevice } from "./support/device.js";
+import { pickedPhoto } from "./support/files.js";
+import { IGNITER, newFirm } from "./support/firm.js";
+import { useServer } from "./support/server.js";
+
+const server = useServer();
+
+/** A technician's phone that has the firm's records, and then loses its signal. */
+const inTheBasement = async (firm) => {
+  const technician = await firm.addTechnician();
+  const phone = await openDevice(server, technician);
+  await phone.sync();
+  phone.link.online = false;
+  return { ...phone, technician };
+};
+
+const reconnect = (phone) => {
+  Object.assign(phone.link, { online: true, losesReplies: false });
+  return phone.sync();
+};
+
+const addPhoto = async (phone, { id }) => {
+  const file = await pickedPhoto();
+  await phone.run("addJobPhoto", { id, mediaKey: file.key }, { files: [file] });
+};
+
+const sign = async (phone, { id }) => {
+  const file = await pickedPhoto();
+  const terms = termsOf(phone.view.get("jobs", id), phone.view.find("jobLines", { jobId: id }));
+  await phone.run("signJob", { id, signatureKey: file.key, terms }, { files: [file] });
+};
+
+const closeOut = async (phone, { id }) => {
+  await sign(phone, { id });
+  await phone.runAll(["completeJob", "invoiceJob"].map((name) => ({ name, input: { id } })));
+};
+
+test("a job worked offline is frozen at once, and numbered by the server", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("scheduled");
+  const phone = await inTheBasement(firm);
+  await phone.run("startJob", { id: job.id });
+  await phone.run("addJobLine", { ...IGNITER, jobId: job.id, quantity: "2,00", unitPrice: "$15" });
+  await closeOut(phone, job);
+  expect(phone.view.get("jobs", job.id)).toMatchObject({ status: "invoiced", invoiceNumber: null });
+
+  await firm.jobAt("invoiced", { itemIds: [] });
+  await reconnect(phone);
+  expect(phone.unsent()).toEqual([]);
+  expect(phone.view.get("jobs", job.id)).toMatchObject({
+    invoiceNumber: "INV-0002",
+    total: "33.00",
+  });
+  expect(phone.view.find("serviceRecords")).toMatchObject([{ jobId: job.id, cost: "33.00" }]);
+});
+
+test("a photo and two signatures survive a restart and lost replies, once each", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const phone = await inTheBasement(firm);
+  await Promise.all([addPhoto(phone, job), sign(phone, job), sign(phone, job)]);
+
+  const restarted = await openDevice(server, phone.technician, { disk: phone.disk });
+  restarted.link.losesReplies = true;
+  await restarted.sync();
+  await reconnect(restarted);
+  const files = await server.rows("media", { uploaderId: phone.user.id });
+  expect(files.map(({ attached }) => attached)).toEqual([true, true, true]);
+  expect(restarted.view.find("jobSignatures")).toHaveLength(2);
+});
+
+test("two phones that each add a note and a photo keep all four", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const phones = [await inTheBasement(firm), await inTheBasement(firm)];
+  for (const [index, phone] of phones.entries()) {
+    await phone.run("addJobNote", { jobId: job.id, text: `Note ${index}` });
+    await addPhoto(phone, job);
+  }
+  await Promise.all(phones.map(reconnect));
+  const { notes, photoKeys } = await firm.admin.read(`/jobs/${job.id}`);
+  expect(notes.split("\n\n").sort()).toEqual(["Note 0", "Note 1"]);
+  expect(photoKeys).toHaveLength(2);
+});
+
+test("a signature over a line that the office changed is kept, and invoicing waits", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const phone = await inTheBasement(firm);
+  await firm.admin.update(`/job-lines/${phone.view.find("jobLines")[0].id}`, { quantity: 3 });
+  await closeOut(phone, job);
+  await reconnect(phone);
+
+  expect(phone.unsent().map(({ failure }) => failure)).toEqual([
+    "signature_outdated",
+    "job_not_completed",
+  ]);
+  const { jobs, jobSignatures, invoices } = await firm.admin.read(`/jobs/${job.id}/file`);
+  expect(jobs).toMatchObject([{ status: "in_progress", total: "49.50" }]);
+  expect(jobSignatures).toMatchObject([{ terms: { lines: [IGNITER], taxRate: "0.1" } }]);
+  expect((await firm.admin.get(`/media/${jobSignatures[0].signatureKey}`)).status).toBe(200);
+  expect(invoices).toEqual([]);
+});
+
+test("work on a job that the office cancelled waits, and goes through once it is reopened", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const phone = await inTheBasement(firm);
+  await firm.step(job, "cancel");
+  await closeOut(phone, job);
+  await reconnect(phone);
+  expect(phone.unsent().map(({ failure }) => failure)).toEqual(Array(3).fill("job_cancelled"));
+
+  await firm.step(job, "reissue");
+  await phone.retry(phone.unsent()[0]);
+  expect(phone.view.get("jobs", job.id).invoiceNumber).toBe("INV-0001");
+});
