@@ -2,7 +2,7 @@ export const TABS_BY_KIND = {
   none: ["Home", "More"],
   home: ["Home", "Equipment", "Tasks", "Records", "More"],
   landlord: ["Home", "Equipment", "Tasks", "Records", "More"],
-  business: ["Home", "Records", "More"],
+  business: ["Home", "Jobs", "Customers", "Records", "More"],
 };
 
 /** Goes to a tab from anywhere, closing the screens that stand over it. */

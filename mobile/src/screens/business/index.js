@@ -1,5 +1,86 @@
-import BusinessEditor from "./BusinessEditor";
+import Customer from "./customers/Customer";
+import CustomerEditor from "./customers/CustomerEditor";
+import CustomerRow from "./customers/CustomerRow";
+import Customers from "./customers/Customers";
+import SiteRow from "./customers/SiteRow";
+import JobEditor from "./editors/JobEditor";
+import LineEditor from "./editors/LineEditor";
+import NoteEditor from "./editors/NoteEditor";
+import WorkEditor from "./editors/WorkEditor";
+import Business from "./firm/Business";
+import BusinessEditor from "./firm/BusinessEditor";
+import FirmOverview from "./firm/FirmOverview";
+import MaintenanceDue from "./firm/MaintenanceDue";
+import Job from "./job/Job";
+import JobRow from "./jobs/JobRow";
+import Jobs from "./jobs/Jobs";
+import { BusinessLink, EntryJobLink, ItemJobLink, SiteLinks } from "./links";
+import InvoiceRow from "./report/InvoiceRow";
+import JobReport, { Invoice } from "./report/JobReport";
+import SignJob from "./report/SignJob";
+import { customerText, jobText, siteText } from "./useFirmSearch";
+import VisitFiles from "./VisitFiles";
 
 export default {
-  screens: { BusinessEditor: { component: BusinessEditor, path: "edit/business" } },
+  tabs: {
+    Jobs: { component: Jobs, path: "jobs", icon: "clipboard-text-outline" },
+    Customers: { component: Customers, path: "customers", icon: "account-group-outline" },
+  },
+  screens: {
+    Business: { component: Business, path: "businesses/:id" },
+    BusinessEditor: { component: BusinessEditor, path: "edit/business" },
+    MaintenanceDue: { component: MaintenanceDue, path: "businesses/:id/due" },
+    Customer: { component: Customer, path: "customers/:id" },
+    CustomerEditor: { component: CustomerEditor, path: "edit/customer" },
+    Job: { component: Job, path: "jobs/:id" },
+    JobEditor: { component: JobEditor, path: "edit/job" },
+    JobLineEditor: { component: LineEditor, path: "edit/job-line" },
+    JobNoteEditor: { component: NoteEditor, path: "edit/job-note" },
+    JobWorkEditor: { component: WorkEditor, path: "edit/job-work" },
+    JobReport: { component: JobReport, path: "jobs/:id/report" },
+    SignJob: { component: SignJob, path: "jobs/:id/sign" },
+    Invoice: { component: Invoice, path: "invoices/:id" },
+  },
+  slots: {
+    background: [VisitFiles],
+    overviews: [{ kinds: ["business"], Overview: FirmOverview }],
+    moreLinks: [BusinessLink],
+    propertyLinks: [SiteLinks],
+    itemLinks: [ItemJobLink],
+    entryCards: [EntryJobLink],
+    recordKinds: [
+      {
+        key: "invoices",
+        find: (view, { scopes }) => view.find("invoices", { scope: scopes }),
+        dateOf: ({ createdAt, number }) => createdAt + number,
+        textOf: ({ number, content }) => [number, content.customer.name],
+        Row: InvoiceRow,
+        Detail: Invoice,
+        screen: "Invoice",
+      },
+    ],
+    searchSources: [
+      {
+        key: "customers",
+        select: (view) => view.find("customers"),
+        textOf: customerText,
+        Row: CustomerRow,
+        screen: "Customer",
+      },
+      {
+        key: "sites",
+        select: (view) => view.find("properties", { customerId: { not: null } }),
+        textOf: siteText,
+        Row: SiteRow,
+        screen: "Property",
+      },
+      {
+        key: "jobs",
+        select: (view) => view.find("jobs"),
+        textOf: jobText,
+        Row: JobRow,
+        screen: "Job",
+      },
+    ],
+  },
 };

@@ -1,0 +1,14 @@
+import { newId } from "@tendbook/domain/rules/ids.js";
+
+/** The requests that add a customer with their first site, and the ids that the two will have. */
+export const newCustomer = (t, businessId, { name, phone, email, notes, address }) => {
+  const [customerId, propertyId] = [newId(), newId()];
+  const requests = [
+    { name: "addCustomer", input: { id: customerId, businessId, name, phone, email, notes } },
+    {
+      name: "addProperty",
+      input: { id: propertyId, customerId, name: t("customer.mainSite"), address },
+    },
+  ];
+  return { customerId, propertyId, requests };
+};

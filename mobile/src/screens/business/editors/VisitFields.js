@@ -1,0 +1,58 @@
+import { plusDays } from "@tendbook/domain/rules/dates.js";
+import { useTranslation } from "react-i18next";
+import { Card, Chips } from "../../../components/Common";
+import {
+  ChoiceField,
+  DateField,
+  Field,
+  FieldPair,
+  SelectField,
+  useField,
+} from "../../../components/Fields";
+import { useInputStyle } from "../../../components/Fields/useInputStyle";
+import { useRecords } from "../../../context/RecordsContext";
+import TimeInput from "../../../device/TimeInput";
+import { useToday } from "../../../hooks/useToday";
+import { NEAR_DAYS } from "../jobs/useVisit";
+import { memberName, selectTeam } from "../selectors";
+
+const MOST_CHIPS = 5;
+
+function TimeField({ name, label }) {
+  const { value, error, change } = useField(name);
+  return (
+    <Field label={label} error={error}>
+      <TimeInput label={label} value={value} onChange={change} style={useInputStyle(error)} />
+    </Field>
+  );
+}
+
+/** A job's `date`, `time` and `technicianId`. */
+export default function VisitFields({ scope }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const date = useField("date");
+  const team = useRecords(selectTeam, scope);
+  const TeamField = team.length > MOST_CHIPS ? SelectField : ChoiceField;
+  const days = [
+    { value: "", label: t("job.notYet") },
+    ...NEAR_DAYS.map((name, offset) => ({ value: plusDays(today, offset), label: t(name) })),
+  ];
+  const members = [
+    { value: "", label: t("job.unassigned") },
+    ...team.map((member) => ({ value: member.userId, label: memberName(member) })),
+  ];
+
+  return (
+    <Card>
+      <Field label={t("job.when")}>
+        <Chips label={t("job.when")} options={days} value={date.value} onChange={date.change} />
+      </Field>
+      <FieldPair>
+        <DateField name="date" label={t("entry.date")} />
+        {date.value !== "" && <TimeField name="time" label={t("job.time")} />}
+      </FieldPair>
+      <TeamField name="technicianId" label={t("people.roles.technician")} options={members} />
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import { percentOf } from "@tendbook/domain/rules/invoice.js";
+import { useTranslation } from "react-i18next";
+import { Card, Facts, Headline, Notice, SyncMark } from "../../../components/Common";
+import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
+import { useRecords } from "../../../context/RecordsContext";
+import { useFormat } from "../../../hooks/useFormat";
+import { selectCustomerCount } from "../selectors";
+import { useIsAdmin } from "../useFirm";
+import Logo from "./Logo";
+import TeamRow from "./TeamRow";
+
+function Business({ row: business }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const isAdmin = useIsAdmin(business);
+  const unused = useRecords(selectCustomerCount, business.scope) === 0;
+  const remove = useDeleteAction("deleteBusiness", business.id, business.name);
+  const edit = {
+    icon: "pencil-outline",
+    label: t("firm.edit"),
+    onPress: () => navigation.navigate("BusinessEditor", { id: business.id }),
+  };
+  const percent = format.number(percentOf(business.taxRate));
+
+  return (
+    <Screen title={t("firm.profile")} actions={isAdmin ? [edit, unused && remove] : []}>
+      <Headline
+        leading={<Logo mediaKey={business.logoKey} />}
+        title={business.name}
+        subtitle={business.address}
+      >
+        <SyncMark id={business.id} />
+      </Headline>
+      {!isAdmin && <Notice icon="lock-outline" message={t("firm.adminsEdit")} />}
+      <Facts
+        facts={[
+          { label: t("common.currency"), value: business.currency },
+          { label: t("firm.taxRate"), value: t("firm.percent", { percent }) },
+          { label: t("customer.phone"), value: business.phone, code: true },
+          { label: t("common.email"), value: business.email, code: true },
+          { label: t("firm.licenseNumber"), value: business.licenseNumber, code: true },
+          { label: t("firm.taxNumber"), value: business.taxNumber, code: true },
+          { label: t("firm.terms"), value: business.invoiceTerms },
+        ]}
+      />
+      <Card rows>
+        <TeamRow business={business} />
+      </Card>
+    </Screen>
+  );
+}
+
+export default withRecord("businesses", Business);

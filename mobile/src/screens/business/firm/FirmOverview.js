@@ -1,0 +1,114 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { RowCard } from "../../../components/Cards";
+import { Banner, Card, Notice, Row, Section, Stats } from "../../../components/Common";
+import { Screen } from "../../../components/Page";
+import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
+import { useWorkspace } from "../../../context/WorkspaceContext";
+import { useFormat } from "../../../hooks/useFormat";
+import { openTab } from "../../../navigation/tabs";
+import JobRow from "../jobs/JobRow";
+import { QUEUE_ICONS } from "../jobs/looks";
+import { selectCustomerCount } from "../selectors";
+import { useIsAdmin, useJobLists, useMaintenanceDue } from "../useFirm";
+import { DueRow } from "./MaintenanceDue";
+import TeamRow from "./TeamRow";
+
+function Glimpse({ title, rows, Row: Part = JobRow, most = 4, onSeeAll }) {
+  const { t } = useTranslation();
+  if (!rows.length) return null;
+  return (
+    <Section title={title} action={{ label: t("common.seeAll"), onPress: onSeeAll }}>
+      <RowCard rows={rows.slice(0, most)} Row={Part} />
+    </Section>
+  );
+}
+
+function Greeting({ jobs }) {
+  const { t } = useTranslation();
+  const { displayName } = useViewer().user;
+  const done = jobs.filter(({ completedDate }) => completedDate).length;
+  return (
+    <Banner
+      eyebrow={displayName && t("home.hello", { name: displayName })}
+      title={jobs.length ? t("firm.jobsToday", { count: jobs.length }) : t("firm.freeDay")}
+      message={done > 0 && t("firm.doneSoFar", { count: done })}
+    />
+  );
+}
+
+function Queues({ lists, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stats = Object.entries(QUEUE_ICONS).map(([list, icon]) => ({
+    icon,
+    label: t(`job.lists.${list}`),
+    value: format.number(lists[list].length),
+    tone: list === "sendFailed" && lists.sendFailed.length ? "danger" : undefined,
+    onPress: () => onOpen(list),
+  }));
+  return <Stats stats={stats} />;
+}
+
+function Dashboard({ business, notices, workspaceList }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { user } = useViewer();
+  const { id, scope } = business;
+  const isAdmin = useIsAdmin(business);
+  const lists = useJobLists(scope);
+  const due = useMaintenanceDue(scope);
+  const customers = useRecords(selectCustomerCount, scope);
+
+  const today = lists.today.filter(({ technicianId }) => isAdmin || technicianId === user.id);
+  const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
+  const openList = (list) => openTab(navigation, "Jobs", { list });
+  const editProfile = {
+    label: t("firm.edit"),
+    onPress: () => navigation.navigate("BusinessEditor", { id }),
+  };
+
+  return (
+    <Screen fab={{ label: t("job.add"), onPress: () => navigation.navigate("JobEditor") }}>
+      <Greeting jobs={today} />
+      {notices}
+      {isAdmin && !business.address && (
+        <Notice title={t("firm.setUp")} message={t("firm.setUpHelp")} actions={[editProfile]} />
+      )}
+      {isAdmin && <Queues lists={lists} onOpen={openList} />}
+      <Glimpse
+        title={t(isAdmin ? "firm.today" : "firm.yourToday")}
+        rows={today}
+        most={8}
+        onSeeAll={() => openList(isAdmin ? "today" : "mine")}
+      />
+      <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
+      {!isAdmin && (
+        <Section title={t("firm.wholeFirm")}>
+          <Queues lists={lists} onOpen={openList} />
+        </Section>
+      )}
+      <Glimpse
+        title={t("firm.due")}
+        rows={due}
+        Row={DueRow}
+        onSeeAll={() => navigation.navigate("MaintenanceDue", { id })}
+      />
+      <Card rows>
+        <Row
+          icon="account-group-outline"
+          title={t("tabs.Customers")}
+          subtitle={t("customer.count", { count: customers })}
+          onPress={() => openTab(navigation, "Customers")}
+        />
+        <TeamRow business={business} />
+      </Card>
+      {workspaceList}
+    </Screen>
+  );
+}
+
+export default function FirmOverview(props) {
+  const business = useRow("businesses", useWorkspace().workspace.id);
+  return business && <Dashboard business={business} {...props} />;
+}

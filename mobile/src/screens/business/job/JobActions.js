@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { useTranslation } from "react-i18next";
+import { Card, Row } from "../../../components/Common";
+import { useDeleteAction } from "../../../components/Page";
+import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
+import { useIsAdmin } from "../useFirm";
+import { useOfferReissue } from "./useJobSteps";
+
+/** What is seldom done to a job, at the foot of its screen. */
+export default function JobActions({ job }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmedRun = useConfirmedRun();
+  const isAdmin = useIsAdmin(job);
+  const offerReissue = useOfferReissue(job);
+  const { id, status, startedAt } = job;
+  const remove = useDeleteAction("deleteJob", id, t("job.one"));
+  const cancel = () =>
+    confirmedRun(
+      "cancelJob",
+      { id },
+      {
+        title: t("job.cancelQuestion"),
+        message: t("job.cancelHelp"),
+        action: t("job.cancel"),
+        cancel: t("job.keep"),
+      },
+    );
+
+  const actions = [
+    isOpen(job) &&
+      startedAt && {
+        icon: "file-document-outline",
+        tone: "brand",
+        label: t("jobReport.preview"),
+        onPress: () => navigation.navigate("JobReport", { id }),
+      },
+    isOpen(job) && { icon: "close-circle-outline", label: t("job.cancel"), onPress: cancel },
+    isAdmin &&
+      status === "invoiced" && {
+        icon: "file-undo-outline",
+        label: t("invoice.reissue"),
+        onPress: offerReissue,
+      },
+    isAdmin && status === "cancelled" && !startedAt && !job.archived && remove,
+  ].filter(Boolean);
+
+  if (!actions.length) return null;
+  return (
+    <Card rows>
+      {actions.map(({ label, ...action }) => (
+        <Row key={label} tone="danger" title={label} trailing={null} {...action} />
+      ))}
+    </Card>
+  );
+}

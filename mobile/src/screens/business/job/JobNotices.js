@@ -1,0 +1,38 @@
+import { isOpen, isSigned } from "@tendbook/domain/rules/jobStatus.js";
+import { useTranslation } from "react-i18next";
+import { Notice } from "../../../components/Common";
+import { useSyncStatus } from "../../../context/RecordsContext";
+import ReportDelivery from "../../reports/ReportDelivery";
+
+const isUnsent = (outbox, job) =>
+  outbox.some(
+    ({ name, input, failure }) =>
+      ["signJob", "invoiceJob"].includes(name) && input.id === job.id && !failure,
+  );
+
+/** How a job's signature, invoice and report stand. */
+export default function JobNotices({ job }) {
+  const { t } = useTranslation();
+  const unsent = useSyncStatus(({ outbox }) => isUnsent(outbox, job));
+  const invoiced = job.status === "invoiced";
+  return (
+    <>
+      {unsent && isSigned(job) && (
+        <Notice
+          tone="success"
+          icon="cellphone-check"
+          title={t("jobSignature.savedHere")}
+          message={t(invoiced ? "invoice.numberToCome" : "jobSignature.savedHereHelp")}
+        />
+      )}
+      {isOpen(job) && job.signatureKey && !isSigned(job) && (
+        <Notice
+          tone="warning"
+          title={t("jobSignature.neededAgain")}
+          message={t("errors.signature_outdated")}
+        />
+      )}
+      {invoiced && <ReportDelivery job={job} />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from "@react-navigation/native";
+import { isSigned, obstacleTo } from "@tendbook/domain/rules/jobStatus.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RowCard } from "../../../components/Cards";
+import { Row, Section, Sheet } from "../../../components/Common";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+import Charges from "../report/Charges";
+import SignedBy from "../report/SignedBy";
+import AddButton from "./AddButton";
+
+/** A signature that no longer counts, kept with what it agreed to. */
+function EarlierRow({ row: { signatureKey, signerName, createdAt, terms } }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [open, setOpen] = useState(false);
+  const title = t("jobSignature.earlier");
+  return (
+    <>
+      <Row
+        icon="draw"
+        tone="neutral"
+        title={title}
+        subtitle={dotted(signerName, format.day(createdAt))}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Sheet title={title} onClose={() => setOpen(false)}>
+          {terms && <Charges terms={terms} />}
+          <SignedBy mediaKey={signatureKey} name={signerName} at={createdAt} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export default function JobSignatures({ file: { job, signatures } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const wanted = !isSigned(job) && !obstacleTo("sign", job);
+  const earlier = signatures.filter(({ contentDigest }) => contentDigest !== job.contentDigest);
+  if (!wanted && !signatures.length) return null;
+  return (
+    <Section title={t("signaturePad.signature")}>
+      {isSigned(job) && (
+        <SignedBy mediaKey={job.signatureKey} name={job.signerName} at={job.signedAt} />
+      )}
+      {wanted && (
+        <AddButton
+          job={job}
+          icon="draw"
+          label={t("jobSignature.get")}
+          onPress={() => navigation.navigate("SignJob", { id: job.id })}
+        />
+      )}
+      <RowCard rows={earlier} Row={EarlierRow} />
+    </Section>
+  );
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Inline, Row, Text } from "../../../components/Common";
+import { useRow } from "../../../context/RecordsContext";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+import { STATUS_LOOKS } from "./looks";
+import StatusPills from "./StatusPills";
+import { useVisit } from "./useVisit";
+
+/** A job. Under its own customer (`alone`) it does not name them again. */
+export default function JobRow({ row: job, alone, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const format = useFormat();
+  const customer = useRow("customers", job.customerId);
+  const { when = t("job.notBooked"), who } = useVisit(job);
+  return (
+    <Row
+      {...STATUS_LOOKS[job.status]}
+      title={alone ? (job.problem ?? t("job.one")) : customer?.name}
+      subtitle={!alone && job.problem}
+      onPress={() => navigation.navigate("Job", { id: job.id }, { pop: true })}
+      {...props}
+    >
+      <Text variant="label" tone="onTint" lines={2}>
+        {dotted(when, who, job.completedDate && format.money(job.total, job.currency))}
+      </Text>
+      <Inline>
+        <StatusPills job={job} />
+      </Inline>
+    </Row>
+  );
+}

@@ -1,0 +1,90 @@
+import { readInvoiceNumber } from "@tendbook/domain/rules/invoice.js";
+import { ARCHIVE_DAYS } from "@tendbook/domain/rules/jobStatus.js";
+import { useDeferredValue, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Chips, EmptyState, SearchBox, Text } from "../../../components/Common";
+import { ListScreen, Split, useOpenRow } from "../../../components/Page";
+import { useRecords } from "../../../context/RecordsContext";
+import { useWorkspace } from "../../../context/WorkspaceContext";
+import Job from "../job/Job";
+import InvoiceRow from "../report/InvoiceRow";
+import { selectClosedJobs } from "../selectors";
+import { useFetched } from "../useFetched";
+import { useFirmScope, useIsAdmin, useJobLists } from "../useFirm";
+import { useJobSearch } from "../useFirmSearch";
+import JobRow from "./JobRow";
+import { QUEUE_ICONS } from "./looks";
+
+const ICON = "clipboard-text-outline";
+const LISTS = ["mine", "open", "today", ...Object.keys(QUEUE_ICONS), "closed"];
+
+// Closed jobs far outnumber the rest, so they are read only when asked for.
+const selectList = (view, lists, list, scope) => lists[list] ?? selectClosedJobs(view, scope);
+
+/** An old or voided invoice, which no job on this device is known by. */
+function InvoiceOnServer({ query, jobs, onOpen }) {
+  const { workspace } = useWorkspace();
+  const number = readInvoiceNumber(query);
+  const unknown = number && !jobs.some(({ invoiceNumber }) => invoiceNumber === number);
+  const { data } = useFetched(unknown && `/businesses/${workspace.id}/invoices/${number}`);
+  if (!data) return null;
+  return (
+    <Card rows>
+      <InvoiceRow row={data} onPress={() => onOpen(data.jobId)} />
+    </Card>
+  );
+}
+
+export default function Jobs({ route, navigation }) {
+  const { t } = useTranslation();
+  const scope = useFirmScope();
+  const usual = useIsAdmin({ scope }) ? "open" : "mine";
+  const list = LISTS.find((name) => name === route.params?.list) ?? usual;
+  const [typed, setTyped] = useState("");
+  const query = useDeferredValue(typed).trim();
+  const listed = useRecords(selectList, useJobLists(scope), list, scope);
+  const found = useJobSearch(scope, query);
+  const { open, openId } = useOpenRow("Job");
+
+  const choose = (value) => {
+    setTyped("");
+    navigation.setParams({ list: value });
+  };
+  const header = (
+    <>
+      <SearchBox label={t("job.search")} value={typed} onChange={setTyped} />
+      <Chips
+        scroll
+        label={t("job.list")}
+        options={LISTS.map((value) => ({ value, label: t(`job.lists.${value}`) }))}
+        value={query ? null : list}
+        onChange={choose}
+      />
+      <InvoiceOnServer query={query} jobs={found} onOpen={open} />
+    </>
+  );
+  const empty = query
+    ? { icon: "magnify", title: t("job.noMatch"), message: t("firm.searchHelp") }
+    : { icon: QUEUE_ICONS[list] ?? ICON, title: t("job.none"), message: t(`job.listHelp.${list}`) };
+  const aboutOlder = (query || list === "closed") && (
+    <Text variant="small" tone="muted" center>
+      {t("job.older", { days: ARCHIVE_DAYS })}
+    </Text>
+  );
+
+  return (
+    <Split detail={openId && <Job id={openId} />} hint={{ icon: ICON, title: t("job.choose") }}>
+      <ListScreen
+        title={t("tabs.Jobs")}
+        header={header}
+        rows={query ? found : listed}
+        renderRow={(row) => (
+          <JobRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
+        )}
+        empty={<EmptyState {...empty} />}
+        after={aboutOlder}
+        fab={{ label: t("job.add"), onPress: () => navigation.navigate("JobEditor") }}
+      />
+    </Split>
+  );
+}

@@ -1,0 +1,66 @@
+import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
+import { useTranslation } from "react-i18next";
+import { Card, Headline, Notice, Pill } from "../../../components/Common";
+import { Screen, withRecord } from "../../../components/Page";
+import { useRecords } from "../../../context/RecordsContext";
+import { useFormat } from "../../../hooks/useFormat";
+import { useToday } from "../../../hooks/useToday";
+import Logo from "../firm/Logo";
+import JobNotices from "../job/JobNotices";
+import NextSteps from "../job/NextSteps";
+import { withJobFile } from "../job/withJobFile";
+import JobRow from "../jobs/JobRow";
+import ReportPreview from "./ReportPreview";
+
+const selectContent = (view, invoice, job, today) =>
+  invoice?.content ?? reportContentOf(view, job, today);
+
+/** The invoice `invoiceId`, or else the job's current one, or else a preview of its first. */
+function Report({ file: { job, invoices }, route, invoiceId = route?.params.invoiceId }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const invoice = invoices.find(({ id }) => id === (invoiceId ?? job.invoiceId));
+  const content = useRecords(selectContent, invoice, job, useToday());
+  const { firm, totals, currency } = content;
+
+  return (
+    <Screen
+      title={t("jobReport.title")}
+      footer={!invoice && isOpen(job) && <NextSteps job={job} />}
+    >
+      <Headline
+        leading={<Logo mediaKey={firm.logoKey} />}
+        title={invoice?.number ?? t("jobReport.unnumbered")}
+        subtitle={firm.name}
+      >
+        <Pill label={format.money(totals.total, currency)} />
+        {invoice && (
+          <Pill tone="neutral" icon="calendar-outline" label={format.date(invoice.issueDate)} />
+        )}
+      </Headline>
+      {invoice?.voidedAt ? (
+        <Notice
+          tone="warning"
+          icon="cancel"
+          title={t("invoice.void")}
+          message={t("invoice.voidedOn", { date: format.day(invoice.voidedAt) })}
+        />
+      ) : (
+        <JobNotices job={job} />
+      )}
+      <ReportPreview content={content} />
+      <Card rows>
+        <JobRow row={job} />
+      </Card>
+    </Screen>
+  );
+}
+
+const JobReport = withJobFile(Report);
+
+export default JobReport;
+
+export const Invoice = withRecord("invoices", function InvoiceReport({ row }) {
+  return <JobReport id={row.jobId} invoiceId={row.id} />;
+});

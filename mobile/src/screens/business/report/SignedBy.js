@@ -1,0 +1,17 @@
+import { useTranslation } from "react-i18next";
+import { Text } from "../../../components/Common";
+import SignatureImage from "../../../components/Signature/SignatureImage";
+import { dotted, useFormat } from "../../../hooks/useFormat";
+
+export default function SignedBy({ mediaKey, name, at }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      <SignatureImage mediaKey={mediaKey} />
+      <Text variant="small" tone="muted" center>
+        {dotted(t("jobSignature.by", { name }), format.day(at), format.time(at))}
+      </Text>
+    </>
+  );
+}

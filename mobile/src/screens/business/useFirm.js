@@ -1,0 +1,17 @@
+import { canAdminister } from "@tendbook/domain/access/rights.js";
+import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { useToday } from "../../hooks/useToday";
+import { selectJobLists, selectTasksDue, selectUnbooked } from "./selectors";
+
+/** The scope of the firm whose tabs are in view. */
+export const useFirmScope = () => useWorkspace().workspace.scopes[0];
+
+export const useIsAdmin = (row) => canAdminister(useViewer(), row);
+
+export const useJobLists = (scope) =>
+  useRecords(selectJobLists, scope, useViewer().user.id, useToday());
+
+/** Customers' maintenance that is overdue or due soon, and not booked yet. */
+export const useMaintenanceDue = (scope) =>
+  useRecords(selectUnbooked, useRecords(selectTasksDue, scope, useToday()), scope);

@@ -1,0 +1,53 @@
+import { useMemo } from "react";
+import { useRecords } from "../../context/RecordsContext";
+import { useSearch } from "../../hooks/useSearch";
+import { idsOf, newestJobsFirst } from "./selectors";
+
+/** Past this many of a kind, typing on is quicker than scrolling. */
+const MOST_MATCHES = 100;
+
+export const customerText = ({ name, phone, email }) => [name, phone, email];
+export const siteText = ({ name, address }) => [name, address];
+export const jobText = ({ invoiceNumber, problem }) => [invoiceNumber, problem];
+const labelText = ({ serial, model, deletedAt }) => (deletedAt ? [] : [serial, model]);
+
+const selectSearched = (view, table, scope, searching) =>
+  searching ? view.find(table, { scope }) : [];
+
+const useMatches = (table, textOf, scope, query) => {
+  const rows = useRecords(selectSearched, table, scope, query.trim() !== "");
+  const found = useSearch(rows, query, textOf);
+  return useMemo(() => found.slice(0, MOST_MATCHES), [found]);
+};
+
+/** Each table is searched by itself, so a change to one row never has the rest read again. */
+const useFirmSearch = (gather, scope, query) =>
+  useRecords(
+    gather,
+    useMatches("customers", customerText, scope, query),
+    useMatches("properties", siteText, scope, query),
+    useMatches("items", labelText, scope, query),
+    useMatches("jobs", jobText, scope, query),
+  );
+
+const toCustomers = (view, customers, sites, items, jobs) => {
+  const itemSites = view.find("properties", { id: idsOf(items, "propertyId") });
+  const others = idsOf([...sites, ...itemSites, ...jobs], "customerId");
+  return view.find("customers", { id: [...idsOf(customers), ...others] });
+};
+
+const toJobs = (view, customers, sites, items, jobs) => {
+  const itemIds = idsOf(items);
+  const related = [
+    ...view.find("jobs", { customerId: idsOf(customers) }),
+    ...view.find("jobs", { propertyId: idsOf(sites) }),
+    ...view
+      .find("jobs", { propertyId: idsOf(items, "propertyId") })
+      .filter((job) => job.itemIds.some((id) => itemIds.includes(id))),
+  ];
+  return [...new Set([...jobs, ...newestJobsFirst(related)])];
+};
+
+// Both find by name, phone, address, serial number, problem or invoice number.
+export const useCustomerSearch = (scope, query) => useFirmSearch(toCustomers, scope, query);
+export const useJobSearch = (scope, query) => useFirmSearch(toJobs, scope, query);
