@@ -109,7 +109,8 @@ const SHARED_STYLES = html`<style>
   }
   .signature {
     display: block;
-    height: 18mm;
+    height: 16mm;
+    margin: 4pt 0;
     max-width: 100%;
     object-fit: contain;
   }

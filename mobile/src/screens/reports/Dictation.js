@@ -1,9 +1,9 @@
 import { MAX_DICTATION_MINUTES } from "@tendbook/domain/rules/dictation.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Notice, Text } from "../../components/Common";
+import { Button, Card, Notice, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import RecordingCard from "./RecordingCard";
+import Recording from "./Recording";
 import { asClock, selectRecordings } from "./recordings";
 import { useDictation } from "./useDictation";
 
@@ -36,7 +36,9 @@ export default function Dictation({ job }) {
         />
       )}
       {recordings.map((recording) => (
-        <RecordingCard key={recording.id} recording={recording} muted={listening} />
+        <Card key={recording.id}>
+          <Recording recording={recording} muted={listening} />
+        </Card>
       ))}
     </View>
   );

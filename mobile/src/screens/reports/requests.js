@@ -9,9 +9,8 @@ export const sendReportRequest = ({ id }) => ({
 });
 
 /** The job's `report` as far as it still counts, the customer's `email`, and the `state` of both. */
-export const selectSending = (view, job) => {
+export const selectSending = (view, job, last = view.get("reports", reportIdOf(job.id))) => {
   const email = view.get("customers", job.customerId)?.email;
-  const last = view.get("reports", reportIdOf(job.id));
   const report = last && isCurrent(last, job) ? last : null;
   if (!email) return { state: "noEmail" };
   if (report?.status === "sent" && report.email !== email) return { state: "moved", email, report };
@@ -34,7 +33,9 @@ export const unsentReports = ({ outbox }, jobId) =>
 /** Turns a recording into a note. A report that waited for it moves behind the note. */
 export const acceptRecording = async (client, { id, jobId }, note) => {
   await client.run("addJobNote", { ...note, id, jobId });
-  for (const entry of unsentReports(client.status.get(), jobId)) {
+  const { state } = selectSending(client.view, client.view.get("jobs", jobId));
+  const held = state === "queued" ? unsentReports(client.status.get(), jobId) : [];
+  for (const entry of held) {
     await client.runAll([sendReportRequest(entry.input)]);
     await client.discard(entry);
   }

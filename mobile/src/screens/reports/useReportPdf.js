@@ -14,6 +14,10 @@ import { deviceTimeZone } from "../../device/timeZone";
 import { usePdf } from "../../hooks/usePdf";
 import { useToday } from "../../hooks/useToday";
 
+/** An old job's invoice has left the device. */
+const invoiceOf = ({ view, api }, { invoiceId }) =>
+  invoiceId && (view.get("invoices", invoiceId) ?? api.get(`/invoices/${invoiceId}`));
+
 /** A picture that never reached this device is left out. */
 const picturesAtHand = async (client, sheet) => {
   const inline = async (key) => {
@@ -33,7 +37,8 @@ export const useReportPdf = () => {
   const today = useToday();
   const { language } = useTranslation().i18n;
 
-  return async (job, invoice = client.view.get("invoices", job.invoiceId)) => {
+  return async (job, chosen) => {
+    const invoice = chosen ?? (await invoiceOf(client, job));
     const sheet = invoice ? sheetOf(job, invoice) : reportContentOf(client.view, job, today);
     const name = reportFileName(sheet, language);
     if (!printer || client.status.get().connection === "online") {

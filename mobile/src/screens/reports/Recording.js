@@ -1,38 +1,53 @@
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Inline, Notice, Text, Toggle } from "../../components/Common";
+import { Button, Inline, Notice, Text, Toggle } from "../../components/Common";
 import { Form, FormError, TextField, useRecordForm } from "../../components/Fields";
 import { useClient, useSyncStatus } from "../../context/RecordsContext";
-import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 import PlayButton from "./PlayButton";
 import { asClock, RECORDINGS, updateRecording } from "./recordings";
 import { acceptRecording } from "./requests";
 
-function DiscardButton({ id }) {
+/** It asks in place: this may be in a dialog already, and iOS shows only one at a time. */
+function Choices({ id, children }) {
   const { t } = useTranslation();
   const client = useClient();
-  const { confirm } = useFeedback();
-  const discard = async () => {
-    const question = {
-      title: t("dictation.discardQuestion"),
-      message: t("common.cannotUndo"),
-      action: t("form.discard"),
-      danger: true,
-    };
-    if (await confirm(question)) await client.removeLocal(RECORDINGS, id);
-  };
-  return <Button kind="tonal" size="gloved" label={t("form.discard")} onPress={discard} />;
+  const [asking, setAsking] = useState(false);
+  const button = { grow: true, size: "gloved", kind: "tonal", label: t("form.discard") };
+  if (!asking) {
+    return (
+      <Inline>
+        <Button {...button} onPress={() => setAsking(true)} />
+        {children}
+      </Inline>
+    );
+  }
+  return (
+    <>
+      <Text role="alert" variant="strong">
+        {t("dictation.discardQuestion")}
+      </Text>
+      <Inline>
+        <Button {...button} label={t("common.cancel")} onPress={() => setAsking(false)} />
+        <Button {...button} kind="danger" onPress={() => client.removeLocal(RECORDINGS, id)} />
+      </Inline>
+    </>
+  );
 }
 
 function Draft({ recording }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ text: "" }, recording);
-  const { id, internal = false } = recording;
+  const { id, text = "", internal = false } = recording;
+  const form = useRecordForm({ text });
+  const { setValue } = form;
+  // The same draft may be open on the screen behind, or in another tab.
+  useEffect(() => setValue("text", text), [setValue, text]);
+
   const keep = (changes) => updateRecording(client, id, { ...form.getValues(), ...changes });
   const accept = () =>
-    form.attempt(({ text }) => acceptRecording(client, recording, { text, internal }));
+    form.attempt((typed) => acceptRecording(client, recording, { ...typed, internal }));
 
   return (
     <Form form={form}>
@@ -48,16 +63,15 @@ function Draft({ recording }) {
         onChange={(value) => keep({ internal: value })}
       />
       <FormError />
-      <Inline>
-        <DiscardButton id={recording.id} />
+      <Choices id={id}>
         <Button grow size="gloved" icon="check" label={t("dictation.accept")} onPress={accept} />
-      </Inline>
+      </Choices>
     </Form>
   );
 }
 
 /** `muted` keeps it from playing into a recording that is under way. */
-export default function RecordingCard({ recording, muted }) {
+export default function Recording({ recording, muted }) {
   const { t } = useTranslation();
   const client = useClient();
   const format = useFormat();
@@ -70,7 +84,7 @@ export default function RecordingCard({ recording, muted }) {
   };
 
   return (
-    <Card>
+    <>
       <View style={styles.head}>
         <PlayButton fileKey={fileKey} disabled={muted} />
         <View style={styles.text}>
@@ -83,8 +97,8 @@ export default function RecordingCard({ recording, muted }) {
       {status === "failed" && (
         <Notice tone="warning" message={format.errorCode(failure)} actions={[retry]} />
       )}
-      {status === "waiting" ? <DiscardButton id={id} /> : <Draft recording={recording} />}
-    </Card>
+      {status === "waiting" ? <Choices id={id} /> : <Draft recording={recording} />}
+    </>
   );
 }
 

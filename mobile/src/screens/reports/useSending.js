@@ -1,0 +1,36 @@
+import { reportIdOf } from "@tendbook/domain/rules/reportSheet.js";
+import { useState } from "react";
+import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { useFetched } from "../business/useFetched";
+import { selectRecordings } from "./recordings";
+import { selectSending, sendReportRequest, unsentReports } from "./requests";
+
+/** An archived job's report has left the device, so it is read and sent online. */
+const useArchivedReport = ({ id, archived }) => {
+  const { api } = useClient();
+  const path = `/reports/${reportIdOf(id)}`;
+  const { data } = useFetched(archived && path);
+  const [resent, setResent] = useState();
+  const send = async () => {
+    await api.post(`/jobs/${id}/report`);
+    setResent(await api.get(path));
+  };
+  return { report: archived ? (resent ?? data) : undefined, send };
+};
+
+/** `selectSending`, with what a report that is still on this device waits for, and `send()`. */
+export const useSending = (job) => {
+  const client = useClient();
+  const archive = useArchivedReport(job);
+  const sending = useRecords(selectSending, job, archive.report);
+  const dictating = useRecords(selectRecordings, job.id).length > 0;
+  const here = useSyncStatus((status) => unsentReports(status, job.id).length > 0);
+  const online = useSyncStatus(({ connection }) => connection === "online");
+  const waitingFor = dictating ? "transcripts" : online ? "queued" : "offline";
+
+  return {
+    ...sending,
+    state: here && sending.state === "queued" ? waitingFor : sending.state,
+    send: job.archived ? archive.send : () => client.runAll([sendReportRequest(job)]),
+  };
+};
