@@ -15,7 +15,18 @@ const STYLES = {
 const link = (style, target) =>
   target && html`<p><a href="${target.url}" style="${style}">${target.label}</a></p>`;
 
-/** A branded mail as `{ subject, text, html }`. `action` and `footer` are `{ label, url }` links. */
+const asText = (paragraph) =>
+  paragraph.title ? `${paragraph.title}\n${paragraph.body}` : paragraph;
+
+const asHtml = (paragraph) =>
+  paragraph.title
+    ? html`<p><b>${paragraph.title}</b><br />${paragraph.body}</p>`
+    : html`<p style="white-space:pre-line">${paragraph}</p>`;
+
+/**
+ * A branded mail as `{ subject, text, html }`. A paragraph is text, or `{ title, body }`.
+ * `action` and `footer` are `{ label, url }` links.
+ */
 export const mailLayout = ({
   language,
   subject,
@@ -31,10 +42,13 @@ export const mailLayout = ({
         <div style="${STYLES.card}">
           <p style="${STYLES.brand}">Tendbook</p>
           <h1 style="${STYLES.heading}">${heading}</h1>
-          ${paragraphs.map((paragraph) => html`<p style="white-space:pre-line">${paragraph}</p>`)}
-          ${link(STYLES.button, action)} ${link(STYLES.footer, footer)}
+          ${paragraphs.map(asHtml)} ${link(STYLES.button, action)} ${link(STYLES.footer, footer)}
         </div>
       </body>
     </html>`;
-  return { subject, text: [heading, ...paragraphs, ...links].join("\n\n"), html: String(page) };
+  return {
+    subject,
+    text: [heading, ...paragraphs.map(asText), ...links].join("\n\n"),
+    html: String(page),
+  };
 };

@@ -24,7 +24,7 @@ const wording = createWording({
 });
 
 // The title names no item, since chat apps fetch it to draw a preview of the link.
-const publicPage = (language, title, content) =>
+export const publicPage = (language, title, content) =>
   String(
     html`<!doctype html>
       <html lang="${language}" dir="${directionOf(language)}">

@@ -7,6 +7,7 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("expo-notifications", () => jest.requireActual("./notificationCentre").expoModule);
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
 jest.mock("expo-audio", () => ({

@@ -2,7 +2,10 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import App from "../App";
+import { notifications } from "../src/device/notifications";
+import { storage } from "../src/device/storage";
 import { deviceShelf } from "../src/hooks/useStored";
+import { createPushChannel } from "../src/services/pushChannel";
 
 export const { apiUrl, tours } = JSON.parse(process.env.TENDBOOK_DEMO);
 
@@ -13,7 +16,7 @@ export const openApp = async (session, path = "") => {
   await AsyncStorage.clear();
   await deviceShelf.write([["session", session]]);
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`tendbook://app/${path}`);
-  render(<App apiUrl={apiUrl} />);
+  render(<App apiUrl={apiUrl} pushChannel={createPushChannel({ notifications, storage })} />);
   if (session)
     await screen.findAllByLabelText(
       "Everything is synced",

@@ -20,6 +20,14 @@ const answer = async (request) => {
   );
 };
 
+const openTapped = async ({ notification }) => {
+  notification.close();
+  const [page] = await self.clients.matchAll({ type: "window" });
+  page?.postMessage(notification.data);
+  await (page ? page.focus() : self.clients.openWindow("/app/notices"));
+};
+
+self.addEventListener("notificationclick", (event) => event.waitUntil(openTapped(event)));
 self.addEventListener("install", (event) => event.waitUntil(keepBuild()));
 self.addEventListener("activate", (event) => event.waitUntil(dropOtherBuilds()));
 self.addEventListener("fetch", (event) => {
