@@ -40,6 +40,8 @@ export const createMailbox = () => {
   });
 
   const send = async (mail) => {
+    // As a mail server would, so that a failed send can be tried out.
+    if (mail.to.endsWith(".invalid")) throw new Error("550 5.1.2 That domain does not exist");
     mails.push(mail);
     console.log(`Mail to ${mail.to}: ${mail.subject}`);
   };

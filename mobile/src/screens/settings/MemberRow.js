@@ -5,6 +5,7 @@ import { IconButton, Inline, Pill, Row } from "../../components/Common";
 import { useClient, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { openTab } from "../../navigation/tabs";
+import RoleButton from "../business/firm/RoleButton";
 
 export default function MemberRow({ row: member }) {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export default function MemberRow({ row: member }) {
 
   const buttons = (
     <>
+      {inCharge && !invited && !isMe && <RoleButton member={member} />}
       {invited && inCharge && (
         <IconButton
           icon="email-sync-outline"
