@@ -1,7 +1,7 @@
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { alphabetical, findItems } from "./equipment";
 
-export const newestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
+export const latestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
 
 export const nameOfPerson = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;
 
@@ -32,10 +32,10 @@ export const selectServing = (view, propertyId, unitId) => [
 
 /** Open problems first, and the newest first among each. */
 export const selectProblems = (view, field, value) =>
-  sortedBy(newestFirst(view.find("problems", { [field]: value })), ({ status }) => status);
+  sortedBy(latestFirst(view.find("problems", { [field]: value })), ({ status }) => status);
 
 export const selectInspections = (view, unitId) =>
-  newestFirst(view.find("inspections", { unitId }));
+  latestFirst(view.find("inspections", { unitId }));
 
 export const isCheckedOut = (view, tenancyId) =>
   view.find("inspections", { tenancyId, kind: "check_out" }).some(({ lockedAt }) => lockedAt);

@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { ChoiceField, PhotosField, TextField, useRecordForm } from "../../../components/Fields";
+import { photoEdits } from "../../../components/Fields/photoEdits";
 import { FormScreen, Missing, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
@@ -12,19 +13,7 @@ import { ClearsSignatures } from "./Signatures";
 
 const BLANK = { rating: null, note: "", photoKeys: [], newPhotos: [] };
 const RATINGS = [1, 2, 3, 4, 5];
-
-/** An edit, with each added or removed photo as a command of its own. */
-const editsOf = (target, opened, { photoKeys, newPhotos }, { changes, seen }) => [
-  { name: "saveRoom", input: { ...changes, ...target }, seen },
-  ...opened.photoKeys
-    .filter((key) => !photoKeys.includes(key))
-    .map((mediaKey) => ({ name: "removeRoomPhoto", input: { ...target, mediaKey } })),
-  ...newPhotos.map((file) => ({
-    name: "addRoomPhoto",
-    input: { ...target, mediaKey: file.key },
-    files: [file],
-  })),
-];
+const PHOTO_COMMANDS = { add: "addRoomPhoto", remove: "removeRoomPhoto" };
 
 function RoomForm({ inspection, name }) {
   const { t } = useTranslation();
@@ -38,7 +27,11 @@ function RoomForm({ inspection, name }) {
   const target = { id, room: name };
   const next = rooms[rooms.findIndex(({ room }) => room === name) + 1];
 
-  const save = (...typed) => client.runAll(editsOf(target, opened, ...typed));
+  const save = (values, { changes, seen }) =>
+    client.runAll([
+      { name: "saveRoom", input: { ...changes, ...target }, seen },
+      ...photoEdits({ ...PHOTO_COMMANDS, target, opened }, values),
+    ]);
   const saveAndGoOn = () =>
     form.attempt(async (...typed) => {
       await save(...typed);

@@ -7,7 +7,7 @@ import { dotted, useFormat } from "../../../hooks/useFormat";
 import {
   isCheckedOut,
   nameOfPerson,
-  newestFirst,
+  latestFirst,
   selectOccupancy,
 } from "../../../selectors/rentals";
 import MemberRow from "../../settings/MemberRow";
@@ -88,7 +88,7 @@ export function CurrentTenancy({ unit, own }) {
 
 /** Ended tenancies with their `names`. One whose invitations were never accepted is left out. */
 const selectPast = (view, unitId) =>
-  newestFirst(view.find("tenancies", { unitId, endDate: { not: null } }))
+  latestFirst(view.find("tenancies", { unitId, endDate: { not: null } }))
     .map((tenancy) => {
       const tenants = view.find("memberships", { tenancyId: tenancy.id, userId: { not: null } });
       return { ...tenancy, names: dotted(...tenants.map(nameOfPerson)) };
