@@ -1,7 +1,7 @@
 export const TABS_BY_KIND = {
   none: ["Home", "More"],
   home: ["Home", "Equipment", "Tasks", "Records", "More"],
-  landlord: ["Home", "Equipment", "Tasks", "Records", "More"],
+  landlord: ["Home", "Properties", "Tasks", "Records", "More"],
   business: ["Home", "Jobs", "Customers", "Records", "More"],
 };
 

@@ -12,6 +12,12 @@ export const alphabetical = (rows, textOf = ({ name }) => name) =>
 export const findItems = (view, where) =>
   view.find("items", where).filter(({ deletedAt }) => !deletedAt);
 
+/** A property's items. A renter's home also holds those that their landlord shares. */
+export const findItemsAt = (view, workspaces, propertyId) => {
+  const home = workspaces.find(({ id, kind }) => id === propertyId && kind === "home");
+  return findItems(view, home ? { scope: home.scopes } : { propertyId });
+};
+
 /** Rows of a table that belongs to items, less those whose item is in the trash. */
 export const findOfItems = (view, table, where) =>
   view.find(table, where).filter(({ itemId }) => {

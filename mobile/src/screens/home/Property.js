@@ -5,16 +5,17 @@ import { Card, Headline, Pill, Row, Stats, SyncMark } from "../../components/Com
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
-import { findItems } from "../../selectors/equipment";
+import { findItemsAt } from "../../selectors/equipment";
 import { tenureOf } from "./tenures";
 
-const selectCounts = (view, propertyId, today) => {
-  const itemId = findItems(view, { propertyId }).map(({ id }) => id);
+const selectCounts = (view, workspaces, propertyId, today) => {
+  const itemId = findItemsAt(view, workspaces, propertyId).map(({ id }) => id);
   const urgencyOf = urgencyOn(today);
   const due = view
     .find("tasks", { itemId, active: true })
@@ -28,7 +29,7 @@ function Property({ row: property }) {
   const format = useFormat();
   const { id, businessId, soldAt } = property;
   const own = useCanManage(property);
-  const counts = useRecords(selectCounts, id, useToday());
+  const counts = useRecords(selectCounts, useWorkspace().workspaces, id, useToday());
 
   const remove = useDeleteAction(soldAt ? "deleteSoldHome" : "deleteProperty", id, property.name);
   const openItems = () => navigation.navigate("PropertyItems", { id });

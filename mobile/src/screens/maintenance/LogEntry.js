@@ -11,6 +11,7 @@ import {
   TextField,
   useRecordForm,
 } from "../../components/Fields";
+import { photoEdits } from "../../components/Fields/photoEdits";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
@@ -29,17 +30,11 @@ const BLANK = {
   newPhotos: [],
 };
 
-/** An edit, with each added or removed photo as a command of its own. */
-const editsOf = ({ id, photoKeys: before }, { photoKeys, newPhotos }, { changes, seen }) => [
-  { name: "editService", input: { ...changes, id }, seen },
-  ...before
-    .filter((key) => !photoKeys.includes(key))
-    .map((mediaKey) => ({ name: "removeServicePhoto", input: { id, mediaKey } })),
-  ...newPhotos.map((file) => ({
-    name: "addServicePhoto",
-    input: { id, mediaKey: file.key },
-    files: [file],
-  })),
+const PHOTO_COMMANDS = { add: "addServicePhoto", remove: "removeServicePhoto" };
+
+const editsOf = (opened, values, { changes, seen }) => [
+  { name: "editService", input: { ...changes, id: opened.id }, seen },
+  ...photoEdits({ ...PHOTO_COMMANDS, target: { id: opened.id }, opened }, values),
 ];
 
 function EntryForm({ item, task, entry }) {
