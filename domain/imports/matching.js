@@ -1,5 +1,5 @@
 import { derivedId } from "../rules/ids.js";
-import { groupBy } from "../rules/lists.js";
+import { groupBy, sortedBy } from "../rules/lists.js";
 import { trashCutoff } from "../rules/trash.js";
 import { keyOf, pairByLikeness } from "./likeness.js";
 
