@@ -30,7 +30,7 @@ export const deleteAccount = async (parts, { user, audiences }, { code }) => {
     const ctx = { ...ledger, today, viewer: await loadViewer(ledger.db, user) };
     await stopBeingGuest(ctx);
     await removeViewer(ctx);
-    ledger.beforeCommit((tx, written) => eraseTraces(tx, user, written));
+    ledger.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));
     const loose = await ledger.db.find("media", { uploaderId: user.id, attached: false });
     ledger.emit("filesReleased", { keys: loose.map(({ id }) => id) });
   });
