@@ -4,6 +4,7 @@ import { newId } from "@tendbook/domain/rules/ids.js";
 import { unique } from "@tendbook/domain/rules/lists.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { createReader } from "../database/reader.js";
+import { eraseEndedFeeds } from "./endedFeeds.js";
 import { appendToFeeds } from "./feedWriter.js";
 import { relinkFiles } from "./fileLinks.js";
 
@@ -48,6 +49,7 @@ const attempt = async (tx, { locks, now, work }) => {
   await saveDraft(tx, draft);
   await relinkFiles(tx, changes, emit);
   await appendToFeeds(tx, announcements, now);
+  await eraseEndedFeeds(tx, changes);
   await tx.put("errands", errands);
   for (const step of lastSteps) await step(tx, { changes, announcements });
   return { result, errands };
