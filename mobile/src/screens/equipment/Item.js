@@ -31,6 +31,7 @@ function Item({ row: item }) {
   const editable = own && !item.deletedAt;
   const tab = Object.keys(PARTS).find((name) => name === params?.tab) ?? "info";
   const Part = PARTS[tab];
+  const planRests = tab === "maintenance" && Boolean(item.retiredDate);
 
   const kind = item.type ? t(`types.${item.type}`) : t(`categories.${item.category}`);
   const tabs = Object.keys(PARTS).map((value) => ({ value, label: t(`item.tabs.${value}`) }));
@@ -39,23 +40,31 @@ function Item({ row: item }) {
     label: t("item.edit"),
     onPress: () => navigation.navigate("ItemEditor", { id }),
   };
+  const share = {
+    icon: "share-variant-outline",
+    label: t("share.action"),
+    onPress: () => navigation.navigate("Share", { itemId: id }),
+  };
   const restore = { label: t("trash.restore"), onPress: () => client.run("restoreItem", { id }) };
 
   return (
-    <Screen title={t("item.one")} actions={[editable && edit]}>
+    <Screen title={t("item.one")} actions={editable ? [share, edit] : []}>
       <Headline
         icon={iconOfItem(item)}
         title={item.name}
         subtitle={dotted(kind, usePlaceName(item), item.room)}
       >
         {!own && <Pill icon="lock-outline" tone="accent" label={t(whyLocked)} />}
+        {item.retiredDate && (
+          <Pill icon="archive-outline" tone="neutral" label={t("item.retired")} />
+        )}
         <SyncMark id={id} />
       </Headline>
       {item.deletedAt && (
         <Notice tone="warning" message={t("trash.holdsThis")} actions={[restore]} />
       )}
       <Tabs options={tabs} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />
-      <Part item={item} editable={editable} />
+      <Part item={item} editable={editable && !planRests} />
     </Screen>
   );
 }

@@ -22,7 +22,7 @@ const selectSummary = (view, { id: itemId, price, currency }) => {
   };
 };
 
-const describeAge = (t, age) => {
+export const describeAge = (t, age) => {
   if (!age) return { value: t("item.unknown") };
   const { years, months, estimated } = age;
   const inMonths = months ? t("common.months", { count: months }) : t("item.new");
@@ -44,7 +44,7 @@ const describeWarranty = ({ t, format, today }, warranty) => {
   return { ...WARRANTY_LOOKS[status], value: t(`warranty.status.${status}`), detail };
 };
 
-/** Age, warranty, cost so far and what is due next. */
+/** Age, warranty, cost so far and what is due next, or when the item was replaced. */
 export default function ItemStats({ item }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -64,6 +64,11 @@ export default function ItemStats({ item }) {
         tone: next.nextDueDate < today ? "danger" : undefined,
       }
     : { value: t("item.nothingPlanned") };
+  const retired = item.retiredDate && {
+    icon: "archive-outline",
+    label: t("replace.replaced"),
+    value: format.date(item.retiredDate),
+  };
 
   return (
     <Stats
@@ -71,7 +76,7 @@ export default function ItemStats({ item }) {
         { icon: "timer-sand", label: t("item.age"), ...describeAge(t, ageOf(item, today)) },
         own && { label: t("warranty.one"), ...describeWarranty({ t, format, today }, warranty) },
         own && { icon: "cash-multiple", label: t("item.costSoFar"), ...cost },
-        {
+        retired || {
           icon: "calendar-clock-outline",
           label: t(due.tone ? "task.groups.overdue" : "item.dueNext"),
           ...due,

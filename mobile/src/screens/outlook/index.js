@@ -1,1 +1,19 @@
-export default {};
+import { MoreOutlookLinks, PropertyOutlookLinks, ReplaceLink } from "./entryPoints";
+import Handbook from "./Handbook";
+import LifespanCard from "./LifespanCard";
+import Outlook from "./Outlook";
+import Replace from "./Replace";
+
+export default {
+  screens: {
+    Outlook: { component: Outlook, path: "properties/:id/outlook" },
+    Handbook: { component: Handbook, path: "properties/:id/handbook" },
+    Replace: { component: Replace, path: "items/:id/replace" },
+  },
+  slots: {
+    itemCards: [LifespanCard],
+    itemLinks: [ReplaceLink],
+    propertyLinks: [PropertyOutlookLinks],
+    moreLinks: [MoreOutlookLinks],
+  },
+};

@@ -1,0 +1,56 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Card, Headline, Notice, Text, Toggle } from "../../components/Common";
+import { Screen, withRecord } from "../../components/Page";
+import { useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { usePdf } from "../../hooks/usePdf";
+import { findItems } from "../../selectors/equipment";
+import NoEquipment from "./NoEquipment";
+
+const ICON = "book-open-page-variant-outline";
+
+const selectCount = (view, propertyId) => findItems(view, { propertyId }).length;
+
+function Handbook({ row: property }) {
+  const { t } = useTranslation();
+  const sharePdf = usePdf();
+  const offline = useSyncStatus(({ connection }) => connection === "offline");
+  const { id, name } = property;
+  const count = useRecords(selectCount, id);
+  const [costs, setCosts] = useState(false);
+  const title = t("handbook.title");
+
+  if (!count) {
+    return (
+      <Screen title={title}>
+        <NoEquipment property={property} icon={ICON} message={t("handbook.help")} />
+      </Screen>
+    );
+  }
+
+  const make = () => sharePdf(`/properties/${id}/handbook`, `${title} - ${name}.pdf`, { costs });
+  const footer = (
+    <>
+      {offline && <Notice tone="warning" icon="cloud-off-outline" message={t("errors.offline")} />}
+      <Button icon="file-pdf-box" label={t("handbook.make")} onPress={make} />
+    </>
+  );
+
+  return (
+    <Screen title={title} footer={footer}>
+      <Headline icon={ICON} title={name} subtitle={t("handbook.items", { count })} />
+      <Text tone="muted">{t("handbook.help")}</Text>
+      <Card>
+        <Toggle
+          label={t("handbook.costs")}
+          hint={t("handbook.costsHint")}
+          value={costs}
+          onChange={setCosts}
+        />
+      </Card>
+      <Notice icon="eye-off-outline" message={t("handbook.leftOut")} />
+    </Screen>
+  );
+}
+
+export default withRecord("properties", Handbook);

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { newId } from "@tendbook/domain/rules/ids.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Notice } from "../../components/Common";
+import { TextField, useRecordForm } from "../../components/Fields";
+import { FormScreen, withRecord } from "../../components/Page";
+import { useToday } from "../../hooks/useToday";
+import { KindFields, LabelFields, PurchaseFields } from "../equipment/ItemFields";
+import { useScannedLabel } from "../scan/useScannedLabel";
+
+const startingValues = ({ name, category, type }, installDate) => ({
+  ...{ name, category, type: type ?? "", installDate },
+  ...{ brand: "", model: "", serial: "", manufactureDate: "" },
+  ...{ purchaseDate: "", price: "", notes: "" },
+});
+
+function Replace({ row: old }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [successorId] = useState(newId);
+  const form = useRecordForm(startingValues(old, useToday()));
+  const { scanner, save } = useScannedLabel(form, successorId);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("replace.title")}
+      saveLabel={t("replace.action")}
+      onSave={(values) =>
+        save({ name: "replaceItem", input: { ...values, id: old.id, successorId } })
+      }
+      onSaved={() => navigation.replace("Item", { id: successorId })}
+    >
+      <Notice icon="swap-horizontal" message={t("replace.help", { name: old.name })} />
+      {scanner}
+      <Card>
+        <TextField name="name" label={t("common.name")} />
+        <KindFields />
+      </Card>
+      <LabelFields id={successorId} propertyId={old.propertyId} />
+      <PurchaseFields />
+    </FormScreen>
+  );
+}
+
+export default withRecord("items", Replace);

@@ -1,0 +1,69 @@
+import { MAX_SHARED_ITEMS } from "@tendbook/domain/sharing/links.js";
+import { useDeferredValue, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { CheckRow, EmptyState, Notice, SearchBox, Section } from "../../components/Common";
+import { ListScreen } from "../../components/Page";
+import { useSyncStatus } from "../../context/RecordsContext";
+import { dotted } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { useSearch } from "../../hooks/useSearch";
+import { itemText } from "../../selectors/equipment";
+
+const SEARCH_FROM_ITEMS = 10;
+
+function ChoiceRow({ item, ...props }) {
+  const { t } = useTranslation();
+  const place = usePlaceName(item);
+  const subtitle = dotted(item.retiredDate && t("item.retired"), item.brand, place, item.room);
+  return <CheckRow title={item.name} subtitle={subtitle} {...props} />;
+}
+
+/** A screen for ticking the items of a `useItemChoice`, under `children`. */
+export default function ItemChooser({ title, choice, footer, children }) {
+  const { t } = useTranslation();
+  const offline = useSyncStatus(({ connection }) => connection === "offline");
+  const [query, setQuery] = useState("");
+  const { items, chosenIds, isChosen, setChosen } = choice;
+  const rows = useSearch(items, useDeferredValue(query), itemText);
+  const hasItems = items.length > 0;
+
+  const allChosen = rows.every(isChosen);
+  const chooseAll = rows.length > 1 && {
+    label: t(allChosen ? "common.clear" : "share.chooseAll"),
+    onPress: () => setChosen(rows, !allChosen),
+  };
+  const header = hasItems && (
+    <>
+      {children}
+      <Section title={t("share.chosen", { count: chosenIds.length })} action={chooseAll}>
+        {items.length >= SEARCH_FROM_ITEMS && (
+          <SearchBox label={t("search.hint")} value={query} onChange={setQuery} />
+        )}
+      </Section>
+    </>
+  );
+  const buttons = hasItems && (
+    <>
+      {offline && <Notice tone="warning" icon="cloud-off-outline" message={t("errors.offline")} />}
+      {choice.tooMany && (
+        <Notice tone="warning" message={t("share.tooMany", { limit: MAX_SHARED_ITEMS })} />
+      )}
+      {footer}
+    </>
+  );
+  const empty = hasItems ? (
+    <EmptyState icon="magnify" title={t("search.nothing")} message={t("search.nothingHelp")} />
+  ) : (
+    <EmptyState icon="toolbox-outline" title={t("share.empty")} message={t("share.emptyHelp")} />
+  );
+
+  return (
+    <ListScreen
+      {...{ title, header, rows, empty }}
+      footer={buttons}
+      renderRow={(item) => (
+        <ChoiceRow item={item} checked={isChosen(item)} onChange={(to) => setChosen([item], to)} />
+      )}
+    />
+  );
+}
