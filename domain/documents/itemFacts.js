@@ -35,7 +35,7 @@ const wording = createWording({
     age: "العمر",
     unknown: "غير معروف",
     new: "جديد",
-    about: "{{age}} تقريبًا",
+    about: "نحو {{age}}",
     years_one: "سنة واحدة",
     years_two: "سنتان",
     years_few: "{{count}} سنوات",
