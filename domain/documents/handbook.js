@@ -150,7 +150,7 @@ export const handbookPage = (home, { costs, language, today }) => {
   const summary = [
     { label: t("prepared"), value: format.date(today) },
     { label: t("inService"), value: format.number(inService.length) },
-    ...(costs ? totalFacts(book, home) : []),
+    ...(costs ? totalFacts(book, { items, serviceRecords }) : []),
   ];
   const body = html`<header>
       <p class="kicker">${t("title")}</p>
