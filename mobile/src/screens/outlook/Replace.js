@@ -3,10 +3,10 @@ import { newId } from "@tendbook/domain/rules/ids.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Notice } from "../../components/Common";
-import { TextField, useRecordForm } from "../../components/Fields";
+import { useRecordForm } from "../../components/Fields";
 import { FormScreen, withRecord } from "../../components/Page";
 import { useToday } from "../../hooks/useToday";
-import { KindFields, LabelFields, PurchaseFields } from "../equipment/ItemFields";
+import { KindFields, LabelFields, NameField, PurchaseFields } from "../equipment/ItemFields";
 import { useScannedLabel } from "../scan/useScannedLabel";
 
 const startingValues = ({ name, category, type }, installDate) => ({
@@ -35,7 +35,7 @@ function Replace({ row: old }) {
       <Notice icon="swap-horizontal" message={t("replace.help", { name: old.name })} />
       {scanner}
       <Card>
-        <TextField name="name" label={t("common.name")} />
+        <NameField />
         <KindFields />
       </Card>
       <LabelFields id={successorId} propertyId={old.propertyId} />
