@@ -48,7 +48,7 @@ function Column({ period: { year, total, categories }, most, money, chosen, onPr
   );
 }
 
-/** A column for each year, stacked by category, latest years first in view. A tap chooses one. */
+/** A column for each year, stacked by category, a page at a time. A tap chooses one. */
 export default function YearColumns({ years, money, value, onChange }) {
   const { t } = useTranslation();
   const inView = Math.ceil(
@@ -56,12 +56,13 @@ export default function YearColumns({ years, money, value, onChange }) {
   );
   const [yearsBack, setYearsBack] = useState(0);
   const start = Math.max(0, years.length - yearsBack - inView);
-  const most = Math.max(...years.map(({ total }) => Number(total)));
+  const shown = years.slice(start, start + inView);
+  const most = Math.max(...shown.map(({ total }) => Number(total)));
 
   return (
     <View>
       <View role="group" aria-label={t("spending.byYear")} style={styles.columns}>
-        {years.slice(start, start + inView).map((period) => (
+        {shown.map((period) => (
           <Column
             key={period.year}
             {...{ period, most, money }}
@@ -78,6 +79,9 @@ export default function YearColumns({ years, money, value, onChange }) {
             disabled={start === 0}
             onPress={() => setYearsBack(yearsBack + inView)}
           />
+          <Text variant="small" tone="muted" center style={styles.hint}>
+            {t("spending.chooseYear")}
+          </Text>
           <IconButton
             icon="chevron-right"
             label={t("spending.later")}
@@ -108,5 +112,6 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     overflow: "hidden",
   },
-  pager: { flexDirection: "row", justifyContent: "space-between" },
+  pager: { flexDirection: "row", alignItems: "center" },
+  hint: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { MoreOutlookLinks, PropertyOutlookLinks, ReplaceLink } from "./entryPoints";
 import Handbook from "./Handbook";
-import LifespanCard from "./LifespanCard";
+import LifespanRow from "./LifespanRow";
 import Outlook from "./Outlook";
 import Replace from "./Replace";
 
@@ -11,8 +11,7 @@ export default {
     Replace: { component: Replace, path: "items/:id/replace" },
   },
   slots: {
-    itemCards: [LifespanCard],
-    itemLinks: [ReplaceLink],
+    itemLinks: [LifespanRow, ReplaceLink],
     propertyLinks: [PropertyOutlookLinks],
     moreLinks: [MoreOutlookLinks],
   },
