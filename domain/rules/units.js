@@ -13,8 +13,8 @@ export const hasLabel = (units, typed) =>
 // A range counts in its last number or letter, and may leave out what stands before it the second
 // time: 101–112, B1–B6, Flat 1–8, 2A–2F.
 const DASH = "\\s*(?:[-\\u2010-\\u2015\\u2212]|\\.{2,3}| to | إلى )\\s*";
-const NUMBERED = new RegExp(`^(.*\\D|)(\\d{1,6})${DASH}(?:\\1)?(\\d{1,6})$`, "i");
-const LETTERED = new RegExp(`^(.*[^a-z]|)([a-z])${DASH}(?:\\1)?([a-z])$`, "i");
+const NUMBERED = new RegExp(`^(|.*?\\D)(\\d{1,6})${DASH}(?:\\1)?(\\d{1,6})$`, "i");
+const LETTERED = new RegExp(`^(|.*?[^a-z])([a-z])${DASH}(?:\\1)?([a-z])$`, "i");
 
 const counted = (first, last, toLabel) => {
   if (last < first) return { error: "range_backwards" };

@@ -1,3 +1,7 @@
+import { makePhoto } from "./files.js";
+
+export const uploadPhoto = async (account) => account.upload(await makePhoto());
+
 /** What invites someone to rent a unit, but for their address. */
 export const tenantOf = (unit) => ({ scopeType: "unit", scopeId: unit.id, role: "tenant" });
 
@@ -31,4 +35,16 @@ export const newRental = async (server) => {
     addItem,
     addTenant,
   };
+};
+
+/** Has both parties sign an inspection, each on their own device, and gives the locked result. */
+export const signBoth = async ({ landlord, tenant }, { id }) => {
+  await landlord.update(`/inspections/${id}`, { landlordSig: await uploadPhoto(landlord) });
+  return tenant.update(`/inspections/${id}`, { tenantSig: await uploadPhoto(tenant) });
+};
+
+/** Every row that a new device of this account would fetch, as text to search. */
+export const everythingSyncedTo = async (account) => {
+  const { feeds } = await account.create("/sync");
+  return JSON.stringify(Object.values(feeds).map(({ rows }) => rows));
 };

@@ -1,0 +1,119 @@
+import { derivedId } from "@tendbook/domain/rules/ids.js";
+import { everythingSyncedTo, newRental, tenantOf } from "../../test/support/rental.js";
+import { STORES, useServer } from "../../test/support/server.js";
+
+const homesOf = (account) => account.list(`/properties?ownerId=${account.user.id}`);
+
+const invite = async (server, { landlord, unit }, fields) => {
+  const account = await server.signIn();
+  const membership = await landlord.create("/memberships", {
+    ...tenantOf(unit),
+    inviteEmail: account.user.email,
+    ...fields,
+  });
+  return {
+    ...account,
+    membership,
+    accept: () => account.create(`/memberships/${membership.id}/accept`),
+  };
+};
+
+const remove = ({ landlord }, { membership }) => landlord.delete(`/memberships/${membership.id}`);
+
+describe.each(STORES)("tenancies, on %s", (store) => {
+  const server = useServer(store);
+
+  test("accepting makes a renter one home of their own, which the landlord never hears of", async () => {
+    const { landlord, tenant, addUnit } = await newRental(server);
+    await landlord.admit(tenant, tenantOf(await addUnit("Garage")));
+    const homes = await homesOf(tenant);
+    expect(homes).toMatchObject([
+      { name: "Maple Court · 101", address: "40 Maple Street", rented: true },
+    ]);
+
+    const item = await tenant.create("/items", {
+      propertyId: homes[0].id,
+      name: "Microwave",
+      sharedWithTenant: true,
+    });
+    expect((await landlord.get(`/items/${item.id}`)).status).toBe(404);
+    expect(await everythingSyncedTo(landlord)).not.toContain(homes[0].id);
+  });
+
+  test("the renter's home never takes the id of a property that exists", async () => {
+    const rental = await newRental(server);
+    const renter = await invite(server, rental);
+    const id = derivedId("rented home", renter.membership.id);
+    const existing = await rental.landlord.create("/properties", { id, name: "Mine" });
+    await renter.accept();
+    expect((await homesOf(renter))[0].id).not.toBe(id);
+    expect(await rental.landlord.read(`/properties/${id}`)).toEqual(existing);
+  });
+
+  test("flatmates share a tenancy, which ends when the last of them goes", async () => {
+    const rental = await newRental(server);
+    const { landlord, tenant, addTenant } = rental;
+    const flatmate = await addTenant();
+    await remove(rental, tenant);
+    expect(await flatmate.list("/tenancies")).toMatchObject([
+      { id: tenant.membership.tenancyId, endDate: null },
+    ]);
+    await flatmate.delete(`/memberships/${flatmate.membership.id}`);
+    expect(await landlord.list("/tenancies")).toMatchObject([{ endDate: expect.any(String) }]);
+  });
+
+  test.each(["after", "before"])(
+    "a tenant invited %s the last one left sees nothing of them",
+    async (when) => {
+      const rental = await newRental(server);
+      const { landlord, tenant, unit } = rental;
+      await tenant.create("/problems", { unitId: unit.id, description: "Bedbugs" });
+      await landlord.create("/inspections", {
+        unitId: unit.id,
+        kind: "check_out",
+        tenantComments: "Bedbugs",
+      });
+      if (when === "after") await remove(rental, tenant);
+      const next = await invite(server, rental);
+      if (when === "before") await remove(rental, tenant);
+      await next.accept();
+
+      const seen = await everythingSyncedTo(next);
+      expect(seen).toContain("Dishwasher");
+      for (const trace of [
+        "Bedbugs",
+        tenant.user.email,
+        tenant.user.id,
+        tenant.membership.tenancyId,
+      ]) {
+        expect(seen).not.toContain(trace);
+      }
+    },
+  );
+
+  test("ending a tenancy removes all its people, and its dates can be corrected", async () => {
+    const { landlord, addUnit, addTenant } = await newRental(server);
+    const unit = await addUnit("102");
+    const invited = await invite(server, { landlord, unit }, { startDate: "2025-03-01" });
+    const tenant = await addTenant(unit);
+    const path = `/tenancies/${tenant.membership.tenancyId}`;
+
+    expect((await landlord.patch(path, { endDate: "2026-02-28" })).status).toBe(400);
+    expect((await landlord.post(`${path}/end`, { endDate: "2025-02-28" })).status).toBe(400);
+    await landlord.create(`${path}/end`, { endDate: "2026-02-27" });
+    expect(await landlord.update(path, { endDate: "2026-02-28" })).toMatchObject({
+      startDate: "2025-03-01",
+      endDate: "2026-02-28",
+    });
+    expect((await landlord.patch(path, { endDate: null })).status).toBe(400);
+    expect((await tenant.get(`/units/${unit.id}`)).status).toBe(403);
+    await expect(invited.accept()).rejects.toThrow("invitation_closed");
+  });
+
+  test("invitations sent at once to a vacant unit make one tenancy", async () => {
+    const { landlord, addUnit } = await newRental(server);
+    const unit = await addUnit("102");
+    await Promise.all(Array.from({ length: 5 }, () => invite(server, { landlord, unit })));
+    expect(await landlord.list(`/tenancies?unitId=${unit.id}`)).toHaveLength(1);
+  });
+});
