@@ -73,6 +73,30 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     ]);
   });
 
+  test.each([
+    ["receipts", /^Receipt/],
+    ["jobReports", /INV-0001/],
+  ])("choosing %s gives those, and not the other", async (extra, name) => {
+    const seller = await newFurnishedHome(server);
+    const { owner, home } = seller;
+    const { jobAt, step } = await newFirm(server, { customer: { email: owner.user.email } });
+    await step(await jobAt("invoiced"), "report");
+    const [delivery] = await owner.list("/deliveries");
+    await owner.create(`/deliveries/${delivery.id}/claim`, { propertyId: home.id });
+    const itemIds = (await owner.list("/items")).map(({ id }) => id);
+
+    const { buyer } = await sell(seller, { itemIds, extras: [extra] });
+    const bills = (await buyer.list("/documents")).filter(({ type }) => type !== "manual");
+    expect(namesOf(bills)).toEqual([expect.stringMatching(name)]);
+  });
+
+  test("the seller's share links end", async () => {
+    const seller = await newFurnishedHome(server);
+    const { url } = await seller.owner.create("/share-links", { itemIds: [seller.item.id] });
+    await sell(seller);
+    expect(await (await fetch(url)).text()).toContain("no longer available");
+  });
+
   test("every owner is told, and keeps all of it to read and export but not to change", async () => {
     const seller = await newFurnishedHome(server);
     const { owner, home, item } = seller;

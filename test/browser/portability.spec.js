@@ -1,0 +1,149 @@
+import { readFile } from "node:fs/promises";
+import { newEmail } from "../support/account.js";
+import { download, unzip } from "../support/exports.js";
+import { newFirm } from "../support/firm.js";
+import { newFurnishedHome } from "../support/furnished.js";
+import { expect, test } from "./fixtures.js";
+
+/** Every key in every IndexedDB store of the page. */
+const storedKeys = (page) =>
+  page.evaluate(async () => {
+    const resultOf = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await resultOf(indexedDB.open(name));
+      for (const store of database.objectStoreNames) {
+        const found = await resultOf(database.transaction(store).objectStore(store).getAllKeys());
+        keys.push(...found.map((key) => `${name}/${key}`));
+      }
+    }
+    return keys;
+  });
+
+test("an export from Settings is imported into a new account, once", async ({
+  server,
+  person,
+  newPerson,
+}) => {
+  const { owner } = await newFurnishedHome(server);
+  await person.signIn(owner.user.email, "settings");
+  await person.tap(/^Export records/);
+  await person.setOffline(true);
+  await person.tap("Export everything");
+  await person.sees(/^This needs a connection/);
+  await person.setOffline(false);
+  const [saved] = await Promise.all([
+    person.page.waitForEvent("download"),
+    person.tap("Export everything"),
+  ]);
+  await person.sees("Your export is ready.");
+  const name = saved.suggestedFilename();
+  expect(name).toMatch(/^Tendbook \d{4}-\d\d-\d\d\.zip$/);
+  const file = { name, mimeType: "application/zip", buffer: await readFile(await saved.path()) };
+
+  const account = await server.signIn();
+  const heir = await newPerson();
+  await heir.signIn(account.user.email);
+  await heir.tap("Not now");
+  await heir.tap(/^Import an export/);
+  await heir.pickFile("Choose ZIP file", { ...file, buffer: Buffer.from("name,price") });
+  await heir.sees(/^That file is not a Tendbook export/);
+  await heir.pickFile("Choose ZIP file", file);
+  await heir.sees("1 property was restored.");
+  await heir.pickFile("Choose ZIP file", file);
+  await heir.sees(/so nothing was added/);
+
+  await heir.visit("equipment");
+  await heir.tap(/^Furnace/);
+  await heir.sees("The key is under the mat");
+  const manual = (await account.list("/documents")).find(({ type }) => type === "manual");
+  expect(await download(account, `/media/${manual.mediaKey}`)).toEqual(
+    (await unzip(file.buffer))["files/Alder Street/Furnace/Гарантия.pdf"],
+  );
+});
+
+test("a home is sold: the buyer gets what stays, the seller a read-only copy", async ({
+  server,
+  person: seller,
+  newPerson,
+}) => {
+  const { owner, home } = await newFurnishedHome(server);
+  const email = newEmail();
+  await seller.signIn(owner.user.email, `properties/${home.id}`);
+  await seller.tap(/^Hand over to a buyer/);
+  await seller.tap("Preview");
+  await seller.sees("Fill this in.");
+  await seller.fill({ "Buyer's e-mail address": email });
+  await seller.byRole("checkbox", /^Washer/).click();
+  await seller.byRole("switch", "Receipts").click();
+  await seller.tap("Preview");
+  for (const words of ["1 item", "With receipts", "No costs"]) await seller.sees(words);
+  await seller.tap("Send offer");
+  await seller.sees(`Offered to ${email}`);
+
+  const buyer = await newPerson();
+  await buyer.signIn(email);
+  await buyer.tap("Not now");
+  await buyer.sees("Sam Seller is handing you the records of Alder Street");
+  await buyer.tap("See offer");
+  await buyer.sees("59SC5B060");
+  await buyer.tap("Accept");
+  await buyer.tap(/^Items/);
+  await buyer.tap(/^Furnace/);
+  await buyer.sees("59SC5B060");
+  await buyer.seesNo(/Washer|3,200|under the mat/);
+  await buyer.openTab("Documents");
+  await buyer.sees("Receipt.pdf");
+
+  await seller.sees(/^Handed over on/);
+  await seller.tap(/^Items/);
+  await seller.sees("Washer");
+  await seller.seesNo(/^Add item|Landlord/);
+  await seller.tap(/^Furnace/);
+  for (const words of ["Sold · read-only", "$3,200.00", "Warranties"]) await seller.sees(words);
+  await expect(seller.byRole("button", "Edit item")).toHaveCount(0);
+
+  await seller.visit(`properties/${home.id}`);
+  await seller.tap("Delete");
+  await seller.sees("This cannot be undone.");
+  await seller.tap("Delete");
+  await seller.sees("Add your first home");
+  await expect.poll(() => server.rows("properties", { id: home.id })).toEqual([]);
+});
+
+test("an account is deleted with a fresh code, once its firm is closed", async ({
+  server,
+  person,
+}) => {
+  const { owner, home, receipt } = await newFurnishedHome(server);
+  const { email, id } = owner.user;
+  await newFirm(server, { admin: owner });
+  const [file] = await server.rows("media", { id: receipt.mediaKey });
+  await person.signIn(email, `documents/${receipt.id}`);
+  await expect.poll(async () => (await storedKeys(person.page)).join()).toContain(file.id);
+
+  await person.visit("settings");
+  await person.tap(/^Delete account/);
+  await person.sees("Take your records first");
+  await expect(person.byRole("button", "Delete my account")).toBeDisabled();
+  await person.tap("Close business");
+  await person.fill({ "Type its name to confirm": "Harbor Heating" });
+  await person.tap("Close for good");
+  await person.seesNo(/only admin/);
+
+  await person.tap("Delete my account");
+  await person.fill({ Code: "1" });
+  await person.tap("Delete for good");
+  await person.sees(/^That code is wrong/);
+  await person.fill({ Code: server.parts.mailer.codeFor(email) });
+  await person.tap("Delete for good");
+  await person.sees("Your account has been deleted.");
+  await person.sees("Send code");
+
+  expect((await storedKeys(person.page)).filter((key) => key.includes(id))).toEqual([]);
+  await server.parts.worker.runErrands();
+  expect(await server.rows("users", { email })).toEqual([]);
+  expect(await server.rows("items", { scope: home.scope })).toEqual([]);
+  await expect(server.parts.media.read(file.storedAs)).rejects.toThrow("ENOENT");
+});
