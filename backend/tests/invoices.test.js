@@ -12,7 +12,9 @@ describe.each(STORES)("an invoice, on %s", (store) => {
 
   test("freezes its job, and stays as issued whatever changes around it", async () => {
     const { admin, business, customer, jobAt } = await newFirm(server);
-    const job = await jobAt("invoiced");
+    const mediaKey = await admin.upload(await makePhoto());
+    const job = await jobAt("invoiced", { notes: "Cracked", photoKeys: [mediaKey] });
+    const [note] = await admin.list(`/job-notes?jobId=${job.id}`);
     const issued = await admin.read(`/invoices/${job.invoiceId}`);
     const [line] = await admin.list(`/job-lines?jobId=${job.id}`);
     const attempts = [
@@ -21,8 +23,10 @@ describe.each(STORES)("an invoice, on %s", (store) => {
       admin.post("/job-lines", { ...IGNITER, jobId: job.id }),
       admin.patch(`/jobs/${job.id}`, { taxRate: 0 }),
       admin.patch(`/jobs/${job.id}`, { itemIds: [] }),
+      admin.delete(`/job-notes/${note.id}`),
+      admin.post(`/jobs/${job.id}/remove-photo`, { mediaKey }),
     ];
-    expect(await Promise.all(attempts.map(verdictOf))).toEqual(Array(5).fill("409 job_invoiced"));
+    expect(await Promise.all(attempts.map(verdictOf))).toEqual(Array(7).fill("409 job_invoiced"));
 
     await admin.update(`/businesses/${business.id}`, { name: "New name", taxRate: "0.5" });
     await admin.update(`/customers/${customer.id}`, { name: "Someone else" });

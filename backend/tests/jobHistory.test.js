@@ -63,6 +63,14 @@ describe.each(STORES)("a completed job's service records, on %s", (store) => {
     }
   });
 
+  test("take a note that arrives after the invoice", async () => {
+    const { admin, item, jobAt } = await newFirm(server);
+    await admin.create("/job-notes", { jobId: (await jobAt("invoiced")).id, text: "Dictated" });
+    expect(await admin.list(`/service-records?itemId=${item.id}`)).toMatchObject([
+      { notes: "Dictated", cost: "33.00" },
+    ]);
+  });
+
   test("stay when the job is cancelled, without their cost", async () => {
     const { admin, item, jobAt, step } = await newFirm(server);
     await step(await jobAt("invoiced"), "cancel");

@@ -37,9 +37,9 @@ const SENT = [...DONE, "invoiceJob", "sendReport"];
 /** `at` is `[days from today, time]`. A job with `lines` is started, and then takes its `steps`. */
 const JOBS = [
   {
-    customer: "dana",
+    customer: "omar",
     problem: "Thermostat keeps resetting",
-    at: [-1, "14:00"],
+    at: [0, "07:00"],
     summary: "Replaced the thermostat",
     lines: [part("Programmable thermostat", 1, "129"), hours(1)],
     steps: SENT,
@@ -47,7 +47,7 @@ const JOBS = [
   {
     customer: "bakery",
     problem: "Water runs cold after a minute",
-    at: [0, "07:30"],
+    at: [0, "08:30"],
     summary: "Descaled the heat exchanger and cleaned the inlet filter",
     lines: [part("Descaling solution", 2, "18.50"), hours(1.5)],
     steps: DONE,
@@ -63,6 +63,14 @@ const JOBS = [
       { text: "The blower bearing is getting loud. Quote a motor next visit.", internal: true },
     ],
     photo: ["LENNOX", "MOD  ML180UH070", "SER  5919C20871"],
+  },
+  {
+    customer: "priya",
+    problem: "Sump pump hums but does not start",
+    at: [0, "07:45"],
+    summary: "Freed the float and replaced the check valve",
+    lines: [part("Check valve", 1, "24.75"), hours(0.75)],
+    steps: SENT,
   },
   { customer: "omar", problem: "Outdoor unit ices over", at: [0, "14:30"] },
   { customer: "ruth", problem: "Radiators upstairs stay cold", at: [2, "09:00"] },

@@ -66,6 +66,24 @@ export const CUSTOMERS = {
       },
     ],
   },
+  priya: {
+    name: "Priya Nair",
+    // The dev mailbox refuses this address, as a mail server would.
+    email: "priya@mistyped.invalid",
+    phone: "(503) 555-0166",
+    address: "19 Willow Court, Tigard",
+    items: [
+      {
+        name: "Sump pump",
+        type: "sump_pump",
+        brand: "Zoeller",
+        model: "M53",
+        room: "Crawl space",
+        age: 2100,
+        task: ["Test the pump", 90, 75],
+      },
+    ],
+  },
   ruth: {
     name: "Ruth Lindqvist",
     phone: "(503) 555-0191",

@@ -46,6 +46,10 @@ export const isSigned = (job) => job.signedDigest === job.contentDigest;
 
 export const isOpen = (job) => OPEN_STATUSES.includes(job.status);
 
+/** A note that an invoice was issued with stays as the customer saw it. */
+export const isNoteFrozen = (job, { internal, createdAt }) =>
+  job.status === "invoiced" && !internal && createdAt <= job.closedAt;
+
 /** The code of why a step cannot be taken now, or null if it can. */
 export const obstacleTo = (step, job) => {
   const { from, done = [], tooSoon = "job_completed", signed } = STEPS[step];

@@ -131,4 +131,35 @@ const doors = [
   ],
 ];
 
-export default { build, doors };
+const screens = {
+  "firm@tendbook.test": [
+    "",
+    "jobs",
+    "jobs?list=closed",
+    "customers",
+    "records",
+    "businesses/{businesses}",
+    "businesses/{businesses}/due",
+    "edit/business?id={businesses}",
+    "people/{businesses}",
+    "customers/{customers:Dana}",
+    "edit/customer",
+    "edit/job",
+    "edit/job?taskId={tasks}",
+    "edit/job?id={jobs:No heat}",
+    "jobs/{jobs:smart thermostat}",
+    "jobs/{jobs:keeps resetting}",
+    "invoices/{invoices}",
+  ],
+  "technician@tendbook.test": [
+    "",
+    "jobs/{jobs:No heat}",
+    "jobs/{jobs:No heat}/report",
+    "jobs/{jobs:No heat}/sign",
+    "edit/job-line?jobId={jobs:No heat}",
+    "edit/job-note?id={jobNotes}",
+    "edit/job-work?jobId={jobs:No heat}&itemId={items:Gas furnace}",
+  ],
+};
+
+export default { build, doors, screens };

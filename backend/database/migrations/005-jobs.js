@@ -111,6 +111,7 @@ const prices = recordTable(
 const indexes = `
   create index on "jobs" ("businessId", "status");
   create index on "jobs" ("archived", "closedAt");
+  create index on "jobs" ("technicianId") where "technicianId" is not null;
   create index on "serviceRecords" ("jobId") where "jobId" is not null;`;
 
 export const up = (knex) =>

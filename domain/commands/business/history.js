@@ -9,8 +9,7 @@ const TABLE = "serviceRecords";
 
 const recordsOf = (ctx, job) => ctx.db.find(TABLE, { jobId: job.id, scope: job.scope });
 
-/** Brings the service records of a completed job's equipment into line with the job. */
-export const writeHistory = async (ctx, job) => {
+const rewrite = async (ctx, job) => {
   const content = await loadReportContent(ctx.db, job);
   const records = content.equipment.flatMap((piece) =>
     entriesFor(content, piece).map((entry, index) => ({
@@ -33,9 +32,19 @@ export const writeHistory = async (ctx, job) => {
   }
 };
 
-/** Signed work was done even if the job is cancelled afterwards, but nothing was charged for it. */
-export const waiveCosts = async (ctx, job) => {
+const amendVisits = async (ctx, job, changes) => {
   for (const record of await recordsOf(ctx, job)) {
-    ctx.db.put(TABLE, { ...record, cost: null, currency: null });
+    if (record.cost) ctx.db.put(TABLE, { ...record, ...changes });
   }
+};
+
+/**
+ * Keeps the service records of a job's equipment in line with the job. Signed work was done even
+ * if the job is cancelled afterwards, but nothing was charged for it.
+ */
+export const updateHistory = async (ctx, job) => {
+  const { status, notes, photoKeys } = job;
+  if (status === "completed") await rewrite(ctx, job);
+  if (status === "invoiced") await amendVisits(ctx, job, { notes: notes || null, photoKeys });
+  if (status === "cancelled") await amendVisits(ctx, job, { cost: null, currency: null });
 };

@@ -9,7 +9,6 @@ import { afterStep } from "../../rules/jobStatus.js";
 import { loadReportContent } from "../../rules/reportContent.js";
 import { changing, noInput } from "../define.js";
 import { insert } from "../rows.js";
-import { waiveCosts } from "./history.js";
 import { saveJob } from "./saveJob.js";
 
 /** The counter never leaves the server, and is read under the firm's lock. */
@@ -67,8 +66,6 @@ export const reissueJob = changing(
   },
 );
 
-export const cancelJob = changing("jobs", noInput, async (ctx, job) => {
-  const cancelled = afterStep("cancel", await withoutInvoice(ctx, job));
-  await waiveCosts(ctx, job);
-  return saveJob(ctx, cancelled);
-});
+export const cancelJob = changing("jobs", noInput, async (ctx, job) =>
+  saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job))),
+);

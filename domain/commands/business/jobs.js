@@ -4,6 +4,7 @@ import { notFound, refused } from "../../errors/refusal.js";
 import { job, MAX_NOTE_LENGTH, MAX_NOTES } from "../../records/business.js";
 import { id, ids, instant, optional, text } from "../../records/fields.js";
 import { MAX_PHOTOS } from "../../records/household.js";
+import { afterStep } from "../../rules/jobStatus.js";
 import { changing, creating, noInput } from "../define.js";
 import { merged, purge, withoutPhoto, withPhoto } from "../rows.js";
 import { withCheckedDetails } from "./jobDetails.js";
@@ -66,5 +67,5 @@ export const addJobPhoto = changing("jobs", photo, (ctx, row, { mediaKey }) =>
 );
 
 export const removeJobPhoto = changing("jobs", photo, (ctx, row, { mediaKey }) =>
-  saveJob(ctx, withoutPhoto(row, mediaKey)),
+  saveJob(ctx, withoutPhoto(afterStep("change", row), mediaKey)),
 );

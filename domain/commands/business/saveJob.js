@@ -4,7 +4,7 @@ import { isOpen } from "../../rules/jobStatus.js";
 import { sortedBy } from "../../rules/lists.js";
 import { MAX_AMOUNT } from "../../rules/money.js";
 import { insert } from "../rows.js";
-import { writeHistory } from "./history.js";
+import { updateHistory } from "./history.js";
 
 const oldestFirst = (rows) => sortedBy(rows, ({ createdAt, id }) => createdAt + id);
 
@@ -40,6 +40,6 @@ export const saveJob = async (ctx, job) => {
     closedAt: isOpen(job) ? null : (job.closedAt ?? ctx.receivedAt),
     archived: !isOpen(job) && job.archived,
   });
-  if (saved.status === "completed") await writeHistory(ctx, saved);
+  await updateHistory(ctx, saved);
   return saved;
 };

@@ -7,12 +7,14 @@ import { selectFailedJobIds } from "../reports/requests";
 
 // A query is indexed by its first field, so none of these names the whole firm first.
 
+/** Requests, which wait for a date, come before all that have one. */
 const soonestJobsFirst = (jobs) =>
-  sortedBy(jobs, ({ scheduledAt, createdAt }) => scheduledAt ?? createdAt);
+  sortedBy(jobs, ({ scheduledAt, createdAt }) => `${scheduledAt ?? ""} ${createdAt}`);
 
-export const newestJobsFirst = (jobs) => soonestJobsFirst(jobs).reverse();
+export const newestJobsFirst = (jobs) =>
+  sortedBy(jobs, ({ scheduledAt, createdAt }) => scheduledAt ?? createdAt).reverse();
 
-export const selectOpenJobs = (view, scope) =>
+const selectOpenJobs = (view, scope) =>
   soonestJobsFirst(view.find("jobs", { status: OPEN_STATUSES, scope }));
 
 export const selectClosedJobs = (view, scope) =>

@@ -35,7 +35,7 @@ function Job({ file }) {
       <Headline {...STATUS_LOOKS[job.status]} title={customer?.name} subtitle={job.problem}>
         <StatusPills job={job} />
       </Headline>
-      <JobNotices job={job} />
+      <JobNotices file={file} />
       <JobVisit job={job} customer={customer} />
       <JobEquipment file={file} />
       <JobLines file={file} />

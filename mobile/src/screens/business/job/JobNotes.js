@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { isNoteFrozen } from "@tendbook/domain/rules/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../../components/Cards";
@@ -9,15 +10,18 @@ import { RADIUS } from "../../../styles/theme";
 import Dictation from "../../reports/Dictation";
 import { selectMemberName } from "../selectors";
 import AddButton from "./AddButton";
+import { useOfferReissue } from "./useJobSteps";
 
 function NoteRow({ row: note, job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const author = useRecords(selectMemberName, note.scope, note.createdBy);
+  const offerReissue = useOfferReissue(job);
+  const edit = () => navigation.navigate("JobNoteEditor", { id: note.id });
   const Box = job.archived ? View : Touchable;
   return (
-    <Box style={styles.note} onPress={() => navigation.navigate("JobNoteEditor", { id: note.id })}>
+    <Box style={styles.note} onPress={isNoteFrozen(job, note) ? offerReissue : edit}>
       <Text>{note.text}</Text>
       <Inline>
         <Text variant="small" tone="muted">

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import ReportDelivery from "../../reports/ReportDelivery";
+import SharePdf from "../report/SharePdf";
 
 const isUnsent = (outbox, job) =>
   outbox.some(
@@ -11,7 +12,7 @@ const isUnsent = (outbox, job) =>
   );
 
 /** How a job's signature, invoice and report stand. */
-export default function JobNotices({ job }) {
+export default function JobNotices({ file: { job, invoices } }) {
   const { t } = useTranslation();
   const unsent = useSyncStatus(({ outbox }) => isUnsent(outbox, job));
   const invoiced = job.status === "invoiced";
@@ -32,7 +33,8 @@ export default function JobNotices({ job }) {
           message={t("errors.signature_outdated")}
         />
       )}
-      {invoiced && <ReportDelivery job={job} />}
+      {invoiced && !job.archived && <ReportDelivery job={job} />}
+      {invoiced && job.archived && <SharePdf job={job} invoice={invoices.at(-1)} />}
     </>
   );
 }

@@ -19,14 +19,20 @@ export default function JobRow({ row: job, alone, ...props }) {
       {...STATUS_LOOKS[job.status]}
       title={alone ? (job.problem ?? t("job.one")) : customer?.name}
       subtitle={!alone && job.problem}
+      trailing={null}
       onPress={() => navigation.navigate("Job", { id: job.id }, { pop: true })}
       {...props}
     >
       <Text variant="label" tone="onTint" lines={2}>
-        {dotted(when, who, job.completedDate && format.money(job.total, job.currency))}
+        {dotted(when, job.completedDate && format.money(job.total, job.currency))}
       </Text>
       <Inline>
         <StatusPills job={job} />
+        {who && (
+          <Text variant="small" tone="muted">
+            {who}
+          </Text>
+        )}
       </Inline>
     </Row>
   );

@@ -6,6 +6,7 @@ import { Card, Chips, EmptyState, SearchBox, Text } from "../../../components/Co
 import { ListScreen, Split, useOpenRow } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { dotted } from "../../../hooks/useFormat";
 import Job from "../job/Job";
 import InvoiceRow from "../report/InvoiceRow";
 import { selectClosedJobs } from "../selectors";
@@ -60,7 +61,13 @@ export default function Jobs({ route, navigation }) {
         value={query ? null : list}
         onChange={choose}
       />
-      <InvoiceOnServer query={query} jobs={found} onOpen={open} />
+      {query ? (
+        <InvoiceOnServer query={query} jobs={found} onOpen={open} />
+      ) : (
+        <Text variant="label" tone="muted">
+          {dotted(t(`job.lists.${list}`), t("job.count", { count: listed.length }))}
+        </Text>
+      )}
     </>
   );
   const empty = query

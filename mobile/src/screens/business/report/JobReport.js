@@ -1,5 +1,6 @@
 import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
 import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
+import { sheetOf } from "@tendbook/domain/rules/reportSheet.js";
 import { useTranslation } from "react-i18next";
 import { Card, Headline, Notice, Pill } from "../../../components/Common";
 import { Screen, withRecord } from "../../../components/Page";
@@ -12,12 +13,14 @@ import NextSteps from "../job/NextSteps";
 import { withJobFile } from "../job/withJobFile";
 import JobRow from "../jobs/JobRow";
 import ReportPreview from "./ReportPreview";
+import SharePdf from "./SharePdf";
 
 const selectContent = (view, invoice, job, today) =>
-  invoice?.content ?? reportContentOf(view, job, today);
+  invoice ? sheetOf(job, invoice) : reportContentOf(view, job, today);
 
 /** The invoice `invoiceId`, or else the job's current one, or else a preview of its first. */
-function Report({ file: { job, invoices }, route, invoiceId = route?.params.invoiceId }) {
+function Report({ file, route, invoiceId = route?.params.invoiceId }) {
+  const { job, invoices } = file;
   const { t } = useTranslation();
   const format = useFormat();
   const invoice = invoices.find(({ id }) => id === (invoiceId ?? job.invoiceId));
@@ -40,14 +43,17 @@ function Report({ file: { job, invoices }, route, invoiceId = route?.params.invo
         )}
       </Headline>
       {invoice?.voidedAt ? (
-        <Notice
-          tone="warning"
-          icon="cancel"
-          title={t("invoice.void")}
-          message={t("invoice.voidedOn", { date: format.day(invoice.voidedAt) })}
-        />
+        <>
+          <Notice
+            tone="warning"
+            icon="cancel"
+            title={t("invoice.void")}
+            message={t("invoice.voidedOn", { date: format.day(invoice.voidedAt) })}
+          />
+          <SharePdf job={job} invoice={invoice} />
+        </>
       ) : (
-        <JobNotices job={job} />
+        <JobNotices file={file} />
       )}
       <ReportPreview content={content} />
       <Card rows>

@@ -1,0 +1,153 @@
+import { DAY } from "@tendbook/domain/rules/dates.js";
+import { newEmail } from "../support/account.js";
+import { newFirm } from "../support/firm.js";
+import { day, expect, photoFile, test } from "./fixtures.js";
+import { signOnPad } from "./signing.js";
+
+test("check 9: a job is completed only once it is signed, and totals 33.00", async ({
+  server,
+  person,
+}) => {
+  const { admin, jobAt } = await newFirm(server);
+  const job = await jobAt("in_progress");
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap("Complete");
+  await person.sees("The customer must sign before the job can be completed.");
+  await person.sees("In progress");
+
+  await person.tap("Get signature");
+  await signOnPad(person);
+  await person.tap("Complete");
+  await person.sees("Completed");
+  await person.sees("$33.00");
+  await person.isSynced();
+  expect(await admin.read(`/jobs/${job.id}`)).toMatchObject({
+    status: "completed",
+    total: "33.00",
+  });
+});
+
+test("check 12: an invoiced line cannot be edited, and cancel-and-reissue is offered", async ({
+  server,
+  person,
+}) => {
+  const { admin, jobAt } = await newFirm(server, { customer: { email: null } });
+  const job = await jobAt("invoiced");
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap(/^Igniter/);
+  await person.sees("An invoice cannot be edited");
+  await person.tap("Cancel and reissue");
+  await person.sees("Void");
+
+  await person.tap(/^Igniter/);
+  await person.fill({ Quantity: "3" });
+  await person.tap("Save");
+  await person.sees("A new signature is needed");
+  await person.tap("Sign and invoice");
+  await signOnPad(person);
+  await person.sees("INV-0002");
+  await person.sees("$49.50");
+  await person.sees("No e-mail address");
+});
+
+test("a new firm sets up its profile and takes a request from a new customer", async ({
+  server,
+  person,
+}) => {
+  const email = newEmail();
+  await person.signIn(email);
+  await person.choose("I run a business");
+  await person.fill({ "Your name": "Rosa", "Business name": "Chauffage Laval" });
+  await person.tap("Save");
+  await person.tap("Edit profile");
+  await person.fill({ "Tax rate (%)": "9,975", Address: "3 rue du Port" });
+  await person.pickFile("Choose logo", await photoFile());
+  await expect(person.byRole("button", "Remove photo 1")).toBeVisible();
+  await person.tap("Save");
+
+  await person.tap("New job");
+  await person.fill({
+    Name: "Ada Côté",
+    "E-mail address": "ada@",
+    Address: "9 Elm Way",
+    Problem: "No heat",
+  });
+  await person.tap("Save");
+  await person.sees("Enter an e-mail address, like name@example.com.");
+  await person.fill({ "E-mail address": "" });
+  await person.tap("Save");
+  await person.sees("9 Elm Way");
+
+  await person.tap("Add equipment");
+  await person.tap("Scan or enter a new item");
+  await person.fill({ Name: "Boiler" });
+  await person.tap("Save");
+  await person.sees("Info");
+  await person.tap("Back");
+  await expect(person.byRole("button", "History and manuals of Boiler")).toBeVisible();
+  await person.isSynced();
+
+  const { list } = await server.signIn({ email });
+  expect(await list("/businesses")).toMatchObject([{ logoKey: expect.any(String) }]);
+  expect(await list("/customers")).toHaveLength(1);
+  expect(await list("/jobs")).toMatchObject([
+    { status: "requested", taxRate: "0.09975", itemIds: [expect.any(String)] },
+  ]);
+});
+
+test("a customer found by serial is booked in six taps, and due maintenance in three", async ({
+  server,
+  person,
+}) => {
+  const { admin, site, item, addTechnician } = await newFirm(server);
+  const { user } = await addTechnician();
+  const pump = await admin.create("/items", { propertyId: site.id, name: "Pump" });
+  await admin.create("/tasks", { itemId: pump.id, title: "Test the pump", intervalDays: 20 });
+  await person.signIn(admin.user.email);
+  await person.tap("New job");
+  await person.fill({ "Name, phone, address, serial": "a12345" });
+  await person.tap(/^Dana Dvořák/);
+  await person.byRole("checkbox", "Furnace").click();
+  await person.choose("Tomorrow");
+  await person.fill({ Time: "14:30" });
+  await person.choose(user.email);
+  await person.tap("Save");
+  await person.sees(/^Tomorrow, 2:30\sPM$/);
+
+  await person.tap("Back");
+  await person.tap(/^Test the pump/);
+  await person.choose("Today");
+  await person.tap("Save");
+  await person.sees("Scheduled");
+  await person.tap("Back");
+  await person.sees("1 job today");
+  await person.seesNo("Maintenance due");
+  await person.isSynced();
+  expect(await admin.list(`/jobs?technicianId=${user.id}`)).toMatchObject([
+    { itemIds: [item.id], scheduledAt: `${day(1)}T14:30:00.000Z` },
+  ]);
+});
+
+test("a job closed long ago is found by its customer and its number, and can be reissued", async ({
+  server,
+  person,
+}) => {
+  server.parts.clock.advance(-100 * DAY);
+  const { admin, customer, jobAt } = await newFirm(server);
+  await jobAt("invoiced");
+  server.parts.clock.reset();
+  await server.parts.worker.runChores();
+
+  await person.signIn(admin.user.email, `customers/${customer.id}`);
+  await person.sees("INV-0001");
+  await person.visit("jobs?list=closed");
+  await person.sees("No jobs here");
+  await person.fill({ "Customer, address, invoice": "inv 1" });
+  await person.tap(/^INV-0001/);
+  await person.sees("Igniter");
+  await person.page.reload();
+  await person.tap(/^Igniter/);
+  await person.sees("An invoice cannot be edited");
+  await person.tap("Cancel and reissue");
+  await person.sees("Add part");
+});
