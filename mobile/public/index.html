@@ -20,6 +20,9 @@
         overflow: hidden;
         background: #fbfaff;
       }
+      * {
+        scrollbar-width: thin;
+      }
       #root {
         display: flex;
       }

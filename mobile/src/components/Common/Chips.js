@@ -22,12 +22,12 @@ function Chip({ option, chosen, onPress }) {
   );
 }
 
-/** One choice among a few `{ value, label, icon }`. They wrap, or with `scroll` stay on one line on a phone. */
+/** One choice among a few `{ value, label, icon }`. They wrap, or with `scroll` stay on one line. */
 export default function Chips({ label, options, value, onChange, scroll }) {
-  // A mouse cannot swipe, and a wide screen has room to wrap.
-  const sideways = !useLayout().wide && scroll;
+  // A mouse cannot swipe, so it needs the scroll bar.
+  const { wide } = useLayout();
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, !sideways && styles.wrap]}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !scroll && styles.wrap]}>
       {options.map((option) => (
         <Chip
           key={String(option.value)}
@@ -38,12 +38,12 @@ export default function Chips({ label, options, value, onChange, scroll }) {
       ))}
     </View>
   );
-  if (!sideways) return group;
+  if (!scroll) return group;
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      showsHorizontalScrollIndicator={wide}
       style={styles.scroll}
     >
       {group}

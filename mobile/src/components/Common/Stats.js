@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   stat: {
     flexGrow: 1,
-    flexBasis: 140,
+    flexBasis: "40%",
     gap: 2,
     padding: 14,
     borderWidth: 1,
