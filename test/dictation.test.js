@@ -66,7 +66,7 @@ test("a transcript is still accepted after the office has cancelled the job", as
 });
 
 test("a failed report stops counting once its invoice is void", async () => {
-  const { firm, job, phone, catchUp } = await closeOutOffline();
+  const { job, phone, catchUp } = await closeOutOffline();
   server.parts.mailer.refusal = "Mailbox full";
   phone.link.online = true;
   await acceptRecording(phone, await catchUp(), { text: "Filter replaced" });

@@ -1,0 +1,123 @@
+import { readFile } from "node:fs/promises";
+import { DAY } from "@tendbook/domain/rules/dates.js";
+import sharp from "sharp";
+import { readPdf } from "../pdfText.js";
+import { newFirm } from "../support/firm.js";
+import { newHousehold } from "../support/household.js";
+import { expect, test } from "./fixtures.js";
+import { signOnPad } from "./signing.js";
+
+const downloadPdf = async (person) => {
+  const [download] = await Promise.all([
+    person.page.waitForEvent("download"),
+    person.tap("Share PDF"),
+  ]);
+  const { text } = await readPdf(await readFile(await download.path()));
+  return { name: download.suggestedFilename(), text };
+};
+
+test("the pad refuses a blank, and a customer with no e-mail is handed the PDF", async ({
+  person,
+  server,
+}) => {
+  const { admin, jobAt } = await newFirm(server, { customer: { email: null } });
+  const job = await jobAt("in_progress");
+  await person.page.emulateMedia({ colorScheme: "dark" });
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap("Sign and invoice");
+  await person.tap("Confirm signature");
+  await person.sees("Sign in the white box first.");
+  await person.byRole("img", "Signature pad").click();
+  await person.tap("Confirm signature");
+  await person.sees("Sign in the white box first.");
+  await person.tap("Clear");
+  await signOnPad(person);
+  await person.sees("INV-0001");
+  await person.sees("No e-mail address");
+
+  const { signatureKey } = await admin.read(`/jobs/${job.id}`);
+  const { channels, isOpaque } = await sharp(await admin.read(`/media/${signatureKey}`)).stats();
+  expect({ isOpaque, dark: channels[0].min < 60, onWhite: channels[0].mean > 200 }).toEqual({
+    isOpaque: true,
+    dark: true,
+    onWhite: true,
+  });
+  expect(await downloadPdf(person)).toEqual({
+    name: "INV-0001 Harbor Heating.pdf",
+    text: expect.stringContaining("Total $33.00"),
+  });
+});
+
+test("a refused report shows its reason, and Retry sends it", async ({ person, server }) => {
+  const { admin, customer, jobAt } = await newFirm(server);
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("invoiced")).id}`);
+  server.parts.mailer.refusal = "552 Mailbox full";
+  await person.tap("Send report");
+  await person.sees("Send failed");
+  await person.sees(/552 Mailbox full/);
+
+  server.parts.mailer.refusal = null;
+  await person.tap("Retry");
+  await person.sees("Report sent");
+  expect(server.parts.mailer.to(customer.email)).toHaveLength(1);
+});
+
+test("the report of a job that has left the device is still sent and shared", async ({
+  person,
+  server,
+}) => {
+  server.parts.clock.advance(-100 * DAY);
+  const { admin, jobAt } = await newFirm(server);
+  const job = await jobAt("invoiced");
+  server.parts.clock.reset();
+  await server.parts.worker.runChores();
+  expect(await server.rows("jobs", { id: job.id })).toMatchObject([{ archived: true }]);
+
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap("Send report");
+  await person.sees("Report sent");
+  expect((await downloadPdf(person)).name).toBe("INV-0001 Harbor Heating.pdf");
+});
+
+test("a new customer finds the report waiting, and it starts their home's history", async ({
+  person,
+  server,
+}) => {
+  const { customer, jobAt, step } = await newFirm(server);
+  await step(await jobAt("invoiced"), "report");
+  await person.signIn(customer.email);
+  await person.tap("Not now");
+  await person.sees("A service report for you");
+  await person.tap(/^Harbor Heating/);
+  await person.tap("Add to my records");
+
+  await expect(person.byRole("tab", "History")).toHaveAttribute("aria-selected", "true");
+  await person.sees("No heat");
+  await person.sees(/\$33\.00/);
+  await person.openTab("Documents");
+  await person.sees("INV-0001 Harbor Heating.pdf");
+  await person.isSynced();
+  await person.visit();
+  await person.sees("My home");
+  await person.seesNo("A service report for you");
+});
+
+test("offline, a report joins the item with the same serial", async ({ person, server }) => {
+  const { customer, jobAt, step } = await newFirm(server);
+  const { owner, item } = await newHousehold(server, { email: customer.email });
+  await owner.update(`/items/${item.id}`, { name: "Old faithful", serial: "4519a12345" });
+  await step(await jobAt("invoiced"), "report");
+  await person.signIn(customer.email);
+  await person.tap(/^Harbor Heating/);
+  await person.sees("Matched by its serial number.");
+  await person.setOffline(true);
+  await person.tap("Add to my records");
+  await expect(person.byRole("tab", "History")).toHaveAttribute("aria-selected", "true");
+  await person.sees("No heat");
+
+  await person.setOffline(false);
+  await expect
+    .poll(() => owner.list("/service-records"))
+    .toMatchObject([{ itemId: item.id, cost: "33.00" }]);
+  expect(await owner.list("/items")).toHaveLength(1);
+});
