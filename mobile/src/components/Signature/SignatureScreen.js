@@ -63,17 +63,15 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
     <Form form={form}>
       <Frame title={title} footer={footer}>
         <View style={[styles.fill, sideBySide && styles.row]}>
-          <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.part}>
-            {children}
-          </ScrollView>
-          <View
-            style={[
-              styles.part,
-              { borderColor: colors.edge },
-              sideBySide ? styles.beside : styles.below,
-            ]}
-          >
-            <TextField name="signerName" label={t("signaturePad.name")} autoCapitalize="words" />
+          <View style={styles.terms}>
+            <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.part}>
+              {children}
+            </ScrollView>
+            <View style={[styles.part, styles.signer, { borderColor: colors.edge }]}>
+              <TextField name="signerName" label={t("signaturePad.name")} autoCapitalize="words" />
+            </View>
+          </View>
+          <View style={[styles.part, sideBySide ? styles.beside : styles.below]}>
             <Field label={t("signaturePad.here")}>
               <View
                 role="img"
@@ -94,8 +92,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: "row" },
   part: { gap: 10, paddingHorizontal: GUTTER, paddingVertical: 10 },
-  below: { borderTopWidth: 1 },
-  beside: { flex: 1.4, borderStartWidth: 1 },
+  terms: { flex: 1, minHeight: 104 },
+  signer: { borderTopWidth: 1 },
+  below: { paddingTop: 0 },
+  beside: { flex: 1.3 },
   pad: {
     overflow: "hidden",
     borderWidth: 1,
