@@ -153,6 +153,7 @@ export default {
   logins: [
     { email: "firm@tendbook.test", displayName: "Rosa Marín", about: "a heating firm's owner" },
     { email: "technician@tendbook.test", displayName: "Theo Brandt", about: "her technician" },
+    { email: "dana@tendbook.test", displayName: "Dana Dvořák", about: "their customer" },
   ],
   seed,
 };

@@ -8,7 +8,7 @@ const doors = [
 
 const screens = {
   "owner@tendbook.test": ["properties/{properties}/import"],
-  "admin@tendbook.test": ["businesses/{businesses}/import"],
+  "firm@tendbook.test": ["businesses/{businesses}/import"],
 };
 
 export default { doors, screens };

@@ -29,4 +29,6 @@ const doors = [
   ["DELETE /deliveries/:id", "dismissDelivery", the("delivery")],
 ];
 
-export default { build, doors };
+const screens = { "dana@tendbook.test": ["", "deliveries/{deliveries}"] };
+
+export default { build, doors, screens };

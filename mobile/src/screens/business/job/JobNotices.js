@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import ReportDelivery from "../../reports/ReportDelivery";
-import SharePdf from "../report/SharePdf";
 
 const isUnsent = (outbox, job) =>
   outbox.some(
@@ -12,7 +11,7 @@ const isUnsent = (outbox, job) =>
   );
 
 /** How a job's signature, invoice and report stand. */
-export default function JobNotices({ file: { job, invoices } }) {
+export default function JobNotices({ file: { job } }) {
   const { t } = useTranslation();
   const unsent = useSyncStatus(({ outbox }) => isUnsent(outbox, job));
   const invoiced = job.status === "invoiced";
@@ -33,8 +32,7 @@ export default function JobNotices({ file: { job, invoices } }) {
           message={t("errors.signature_outdated")}
         />
       )}
-      {invoiced && !job.archived && <ReportDelivery job={job} />}
-      {invoiced && job.archived && <SharePdf job={job} invoice={invoices.at(-1)} />}
+      {invoiced && <ReportDelivery job={job} />}
     </>
   );
 }

@@ -7,13 +7,13 @@ import { Screen, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
+import SharePdfButton from "../../reports/SharePdfButton";
 import Logo from "../firm/Logo";
 import JobNotices from "../job/JobNotices";
 import NextSteps from "../job/NextSteps";
 import { withJobFile } from "../job/withJobFile";
 import JobRow from "../jobs/JobRow";
 import ReportPreview from "./ReportPreview";
-import SharePdf from "./SharePdf";
 
 const selectContent = (view, invoice, job, today) =>
   invoice ? sheetOf(job, invoice) : reportContentOf(view, job, today);
@@ -50,7 +50,7 @@ function Report({ file, route, invoiceId = route?.params.invoiceId }) {
             title={t("invoice.void")}
             message={t("invoice.voidedOn", { date: format.day(invoice.voidedAt) })}
           />
-          <SharePdf job={job} invoice={invoice} />
+          <SharePdfButton job={job} invoice={invoice} />
         </>
       ) : (
         <JobNotices file={file} />
