@@ -19,8 +19,8 @@ const newAddress = ({ publicUrl }) => {
   return { url: `${publicUrl}/public/share/${token}`, tokenHash: hashToken(token) };
 };
 
-const loadShareable = async (ctx, prefetch, itemIds) => {
-  await prefetch("items", itemIds);
+const loadShareable = async (ctx, itemIds) => {
+  await ctx.prefetch("items", itemIds);
   const items = [];
   for (const id of itemIds) items.push(await loadManaged(ctx, "items", id));
   if (items.some(({ deletedAt }) => deletedAt)) throw refused("item_in_trash");
@@ -29,7 +29,7 @@ const loadShareable = async (ctx, prefetch, itemIds) => {
 
 const addLink = async (ctx, { id = newId(), expiresInDays, ...link }) => {
   const { viewer, now } = ctx;
-  const items = await loadShareable(ctx, ctx.prefetch, link.itemIds);
+  const items = await loadShareable(ctx, link.itemIds);
   return insert(ctx, "shareLinks", {
     ...link,
     id,
@@ -58,7 +58,7 @@ export const createShareLink = (parts, viewer, input) =>
 /** A PDF with a new link for each item. It is printed first, so a failure leaves no links open. */
 export const printStickers = async (parts, viewer, { itemIds, language }) => {
   const items = await readAs(parts, viewer.user, (ctx) =>
-    loadShareable(ctx, ctx.db.prefetch, itemIds),
+    loadShareable({ ...ctx, prefetch: ctx.db.prefetch }, itemIds),
   );
   const stickers = items.map((item) => ({ item, ...newAddress(parts) }));
   const pdf = await parts.printer.print(stickerSheet({ stickers, language }));

@@ -63,7 +63,7 @@ const sticker = (t, { item, url }) => {
   // Tells like items apart when the stickers go on.
   const clue = maskCode(item.serial) ?? maskProse(item.room);
   return html`<figure class="whole">
-    <figcaption>${typed(maskProse(item.name))}</figcaption>
+    <figcaption dir="auto">${maskProse(item.name)}</figcaption>
     <p class="muted">${typed(clue)}</p>
     <svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>
     <p class="scan">${t("scan")}</p>

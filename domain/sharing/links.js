@@ -7,10 +7,7 @@ export const MAX_SHARED_ITEMS = 500;
 
 const itemIds = ids(MAX_SHARED_ITEMS).refine((chosen) => chosen.length > 0, "choose_items");
 
-const expiry = wholeNumber(-Infinity, Infinity).refine(
-  (days) => EXPIRY_DAYS.includes(days),
-  "invalid_expiry",
-);
+const expiry = wholeNumber(0, 9999).refine((days) => EXPIRY_DAYS.includes(days), "invalid_expiry");
 
 export const newShareLink = z.object({
   id: id.optional(),

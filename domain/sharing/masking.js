@@ -21,7 +21,9 @@ const hiddenPlaces = (text, steps) => {
   const hidden = new Array(text.length).fill(false);
   let twin = plainTwin(text);
   for (const { hides = [], keeps = [] } of steps) {
-    for (const match of hides.flatMap((pattern) => [...twin.matchAll(pattern)])) {
+    // `matchAll` copies its pattern, which costs more than a search that finds nothing.
+    const found = hides.filter((pattern) => twin.search(pattern) >= 0);
+    for (const match of found.flatMap((pattern) => [...twin.matchAll(pattern)])) {
       hidden.fill(true, match.index, match.index + match[0].length);
     }
     for (const pattern of keeps) twin = twin.replace(pattern, ({ length }) => "|".repeat(length));
@@ -42,7 +44,7 @@ export const maskProse = maskWith([
   { keeps: PATTERNS.DATES_AND_SIZES },
   { hides: PATTERNS.MARKED_PHONES },
   { hides: PATTERNS.GROUPED_PHONES },
-  { keeps: PATTERNS.CAPTIONED_PARTS },
+  { keeps: PATTERNS.PART_NUMBERS },
   { hides: PATTERNS.AMOUNTS_WITH_CURRENCY },
   { keeps: PATTERNS.TECHNICAL_NUMBERS },
   { hides: PATTERNS.BARE_AMOUNTS },
@@ -60,7 +62,7 @@ export const maskCode = maskWith([
 /** Hides amounts alone. */
 export const maskAmounts = maskWith([
   { keeps: PATTERNS.DATES_AND_SIZES },
-  { keeps: PATTERNS.CAPTIONED_PARTS },
+  { keeps: PATTERNS.PART_NUMBERS },
   { hides: PATTERNS.AMOUNTS_WITH_CURRENCY },
   { keeps: PATTERNS.TECHNICAL_NUMBERS },
   { hides: PATTERNS.BARE_AMOUNTS },

@@ -11,6 +11,7 @@ const END = raw`(?![a-z\d])`;
 const ALONE_START = raw`(?<![a-z\d]|\d[-./,])`;
 const ALONE_END = raw`(?![a-z\d]|[-./,]\d)`;
 
+const YEAR = raw`(?:19|20)\d\d`;
 const NUMBER = raw`(?:\d{1,3}(?:['’ ]\d{3})+(?!\d)|\d+)(?:[.,]\d+)*`;
 const SCALED = raw`${NUMBER}(?:k| ${WORDS.NUMBER_WORDS}|[.,]-{1,2})?`;
 const SUM = raw`${SCALED}(?:(?:-| to )${SCALED})?`;
@@ -40,16 +41,17 @@ export const AMOUNTS_WITH_CURRENCY = [
   pattern`(?<!\p{L})(?:${WORDS.NUMBER_WORDS}(?: and)?[ -]){1,8}${CURRENCY}`,
 ];
 
-const LINKING = raw`(?:[ :=~]|of|was|is|about|around|approx\.?|me|us|him|her|them|حوالي|كانت?){0,8}`;
+const LINKING = raw`(?:[ :=~]|of|came to|was|is|about|around|approx\.?|me|us|him|her|them|حوالي|كانت?){0,8}`;
 
 export const BARE_AMOUNTS = [
   pattern`(?=\d)(?<=(?<![a-z])${WORDS.BEFORE_AMOUNT}${LINKING})${SUM}${ALONE_END}`,
+  pattern`(?=\d\d|\d,)(?<=${WORDS.PAYING}(?: \p{L}+){1,3} )(?!${YEAR}\b|\d{6})${SUM}${ALONE_END}`,
   pattern`${ALONE_START}${SUM}(?= ?${WORDS.AFTER_AMOUNT}(?![a-z]))`,
-  pattern`(?<=\b(?:for|parts):? )(?!(?:19|20)\d\d)(?:\d{1,2},)?\d{2,4}${ALONE_END}(?= ?[.,;)+]|$)`,
+  pattern`(?<=\b(?:for|parts):? )(?!${YEAR})(?:\d{1,2},)?\d{2,4}${ALONE_END}(?= ?[.,;)+]|$)`,
   pattern`(?:${ALONE_START}|(?<=\dx))[1-9]\d*(?:[.,'’]\d{3})*[.,](?:\d\d|-)${ALONE_END}`,
 ];
 
-const GAP = raw`[-./() ]{0,3}`;
+const GAP = raw`[-./()_•· ]{0,3}`;
 const EXTENSION = raw`(?: ?(?:x|ext\.?) ?\d{1,5})?`;
 
 /** Phone numbers that no serial number looks like. */
@@ -75,29 +77,32 @@ export const BARE_PHONES = [
   raw`(?=(?:\d ?){8})\d{2,4}(?: \d{2,4})+`,
 ].map((shape) => pattern`${ALONE_START}${shape}${EXTENSION}${ALONE_END}`);
 
-const YEAR = raw`(?:19|20)\d\d`;
 const DAY = raw`(?:3[01]|[12]\d|0?[1-9])`;
 const LENGTH = raw`\d{1,4}(?:\.\d+|[- ]\d/\d+)?"?`;
 
 export const DATES_AND_SIZES = [
   pattern`${ALONE_START}(?:${YEAR}([-./])${DAY}\1${DAY}|${DAY}([-./])${DAY}\2${YEAR})${ALONE_END}`,
-  pattern`${ALONE_START}(?:${DAY}/${DAY}/\d\d|\d\d?:\d\d)${ALONE_END}`,
+  pattern`${ALONE_START}(?:${DAY}/${DAY}/\d\d|${DAY}/${YEAR}|\d\d?:\d\d)${ALONE_END}`,
   pattern`${START}(?:${DAY} ${WORDS.MONTHS}|${WORDS.MONTHS}\.? ${DAY},?) ${YEAR}${ALONE_END}`,
   pattern`${START}${LENGTH}(?: ?[x×*] ?${LENGTH}){2}(?!\d)`,
 ];
 
 const NUMBER_SIGN = raw`(?:[ :#.]|no|number|رقم){0,6}`;
 
-export const CAPTIONED_PARTS = [
+export const PART_NUMBERS = [
+  // As currencies, these letters are not written in capitals.
+  /\b(?:RP ?|(?:RS|FR|KR|DH)-?)\d+\b(?![.,]\d)/g,
   pattern`(?=\d)(?<=(?<![a-z])${WORDS.BEFORE_PART}${NUMBER_SIGN})\d(?:[-.]?\d){6,}`,
 ];
 
-/** Numbers that say what they are: measurements, versions, spans of years, makers' part numbers. */
+/** Measurements, versions, days, spans of years, and part numbers known by their shape. */
 export const TECHNICAL_NUMBERS = [
   pattern`${ALONE_START}(?<!\d )\d{1,6}(?:[.,]\d+)? ?${WORDS.UNITS}(?![a-z])`,
   pattern`${ALONE_START}(?:\d\.\d+ ?in|\d+\.\d+a)\b`,
   pattern`\b(?:version|firmware|software|rev|ph)\.? (?:to )?\d{1,2}\.\d+${ALONE_END}`,
   pattern`${ALONE_START}(?<!\d )${YEAR} ?[-/] ?${YEAR}${ALONE_END}`,
+  pattern`${ALONE_START}(?<!\d )(?:${DAY} ${WORDS.MONTHS}|${WORDS.MONTHS} ${DAY})${ALONE_END}(?! \d)`,
+  pattern`${ALONE_START}(?!0)\d{6,9}(?: \d{6,9})+${ALONE_END}`,
   pattern`${ALONE_START}(?!0)(?:\d{2,3}-)?\d{5,6}-\d{1,3}${ALONE_END}`,
 ];
 

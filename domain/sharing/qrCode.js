@@ -3,9 +3,12 @@ import QRCode from "qrcode";
 /** Scanners need this many blank modules around a code. */
 const QUIET_ZONE = 4;
 
+// A quarter of a code may be scuffed. A random token needs no search for the best mask.
+const OPTIONS = { errorCorrectionLevel: "Q", maskPattern: 2 };
+
 /** A QR code as an SVG's `viewBox` and one `path`, to fill dark on a light ground. */
 export const drawQrCode = (text) => {
-  const { size, data } = QRCode.create(text, { errorCorrectionLevel: "Q" }).modules;
+  const { size, data } = QRCode.create(text, OPTIONS).modules;
   const rows = Array.from({ length: size }, (_, y) => {
     const runs = data
       .slice(y * size, (y + 1) * size)

@@ -15,7 +15,7 @@ export const CURRENCY_SIGNS = anyOf`
 
 /** Written only after an amount. Before a number, many of these mean something else. */
 export const CURRENCY_NAMES = anyOf`
-  \p{Sc}[a-z]{2} (?:us\s|canadian\s|australian\s)?dollars? dlls? bucks? cents? grand quid
+  \p{Sc}[a-z]{2,3} (?:us\s|canadian\s|australian\s)?dollars? dl[lr]s? bucks? cents? grand quid
   pounds?(?!s|\s(?:of|r-?\d|refrigerant|freon|salt))
   dinars? dirhams? riy?als? shekels? rupees? liras? lei yen yuan won baht ringgit rand naira
   pesos? reais francs? franken kron(?:er|or|a|e) zlotys? ro?ubles?
@@ -32,13 +32,16 @@ export const NUMBER_WORDS = anyOf`
 `;
 
 export const BEFORE_AMOUNT = anyOf`
-  costs? priced? paid pay spent charged? billed quoted? estimate (?:sub)?total fee deposit
-  refund(?:ed)? owed? labou?r
+  costs? priced? paid pay spent charged? bill(?:ed)? quoted? estimate (?:sub)?total fee deposit
+  refund(?:ed)? owed? labou?r (?:invoiced?|check|cheque)\sfor
   تكلف\p{L}* كلف\p{L}* سعر\p{L}* مبلغ ثمن\p{L}* دفع\p{L}* [أا]جر[ةه] [إا]جمالي مجموع بقيمة
 `;
 
+/** The amount may come a few words later, as in "paid the plumber 450". */
+export const PAYING = anyOf`paid spent cost billed quoted دفع\p{L}* كلف\p{L}*`;
+
 export const AFTER_AMOUNT = anyOf`
-  (?:in\s)?(?:cash|total) (?:for\s|in\s)?labou?r (?:for|in)\sparts
+  (?:in\s)?(?:cash|total) (?:for\s|in\s)?labou?r (?:for|in)\sparts paid all[\s-]in
   (?:\+|plus|incl\.?|with)\s?(?:tax|vat) (?:/|per\s|an\s)(?:hr|hour|visit) نقد\p{L}* كاش(?!\p{L})
 `;
 

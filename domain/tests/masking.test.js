@@ -11,6 +11,7 @@ const AMOUNTS = list(`
   185 dollars | 40 bucks | 60 quid | 60 pounds | 80 euros | 2 grand | 5 thousand dollars
   two hundred and fifty dollars | ＄１８５ | ١٩٫٩٩ $ | ٢٥ دينار | ١٬٢٠٠ ريال | 150 ر.س | ٣٠ د.أ
   ۲۵۰ درهم | 3 آلاف جنيه | خمسة وعشرين دينارا | 185.00 | 19,99 | 1,299.00 | ١٩٫٩٩
+  1200$CAD | Rs4500 | JD25
 `);
 
 const PHONES = list(`
@@ -35,6 +36,7 @@ const HARMLESS = list(`
   62-22868-93 | 47-100436-05 | 511-330-148 | 0130F00010 | part 5304506518 | P/N: 240-1234
   serial no. 1404123456 | R-410A | 2 pounds of R410A | 40,000 BTU | 120/240 V | 45/5 µF | 1.25 in
   3.50" WC | 1.28 gpf | 12.50 amps | firmware 2.10 | INV-0042 | error E24 | 50 gal | 2 x 4
+  RP19804 | RS232 | FR-4 | 279838 3977767 | 12/2025 01/2026
 `);
 
 describe("prose", () => {
@@ -52,6 +54,10 @@ describe("prose", () => {
 
   test.each([
     ["Paid 185 in cash on 2026-03-04", "Paid ••• in cash on 2026-03-04"],
+    ["Paid the plumber 450 for it", "Paid the plumber ••• for it"],
+    ["Paid on March 14, paid in 2026", "Paid on March 14, paid in 2026"],
+    ["The bill came to 350", "The bill came to •••"],
+    ["Bill replaced 12 fuses", "Bill replaced 12 fuses"],
     ["Cost was about 1,240", "Cost was about •••"],
     ["parts 120, labor 80", "parts •••, labor •••"],
     ["Fixed it for 185.", "Fixed it for •••."],
