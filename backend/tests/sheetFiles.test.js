@@ -33,11 +33,20 @@ describe("a file saved another way reads like the clean one", () => {
     ["mixed line ends", CLEAN.replace("\n", "\r\n")],
     ["repeated titles", `Name;Price\n${CLEAN}Name;Price\n`],
     ["a title used twice", "Name;Price;Price\nKühlschrank;;1.000,99\n"],
+    ["a comma in a title", CLEAN.replace("Price", "Price (EUR, gross)")],
     ["accents apart", CLEAN.normalize("NFD")],
   ])("%s", async (_, content) => {
     const { items, problems } = await read(content);
     expect(items).toMatchObject([{ name: "Kühlschrank", price: "1000.99", notes: null }]);
     expect(problems).toEqual([]);
+  });
+});
+
+describe.each(["utf8", "windows-1252"])("one apostrophe in English text, as %s", (encoding) => {
+  test.each([1, 30, 3000])("is read after %i rows", async (count) => {
+    const prose = "Dryer,It is in the corner of the garage and the manual is on the shelf\n";
+    const text = `Name,Notes\n${prose.repeat(count)}Bob’s fridge,\n${prose.repeat(count)}`;
+    expect((await read(iconv.encode(text, encoding))).items[count].name).toBe("Bob’s fridge");
   });
 });
 
@@ -89,6 +98,7 @@ test.each([
   ["import_unpacks_too_large:100", () => oneSheet(" ".repeat(MAX_UNPACKED_MB * 1024 ** 2))],
   ["import_too_many_rows:20000", () => `Name\n${"Fan\n".repeat(MAX_ROWS + 1)}`],
   ["import_too_many_columns:200", () => `Name${",x".repeat(200)}`],
+  ["import_cell_too_long:100000", () => `Name\n${"x".repeat(100_001)}`],
   ["import_open_quote:3", () => 'Name,Room\nFan,Hall\n"Fridge,Kitchen\nDryer,Garage'],
 ])("refuses with %s", async (code, make) => {
   expect(await preview(await make())).toMatchObject({ status: 400, body: { code } });

@@ -10,6 +10,7 @@ export default {
     "That workbook spans more than {{limit}} million cells. Copy just the table into a new one.",
   import_too_many_rows: "That sheet has more than {{limit}} rows. Split it, and import each part.",
   import_too_many_columns: "That sheet has more than {{limit}} columns. Delete some first.",
+  import_cell_too_long: "A cell of that sheet holds more than {{limit}} characters.",
   import_unknown_encoding: "That file's text encoding cannot be read. Save it as CSV UTF-8.",
   import_open_quote: "A quotation mark in row {{limit}} is not closed at the end of its cell.",
   import_unanswered: "Some cells can be read in two ways. Say which is right, then import.",

@@ -8,6 +8,7 @@ import { squash } from "../rules/search.js";
 // - `readings`, one result for each hint, where it can be read in two ways;
 // - and then a `question` for the user, should the column not settle it.
 
+const PLAIN = /^\w[ -~]*$/;
 const INVISIBLE = /(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu;
 
 /** The two ways in which an export keeps a spreadsheet from computing with a text. */
@@ -28,6 +29,7 @@ export const textOf = (cell) => {
   if (cell == null || cell === "") return "";
   if (cell instanceof Date) return cell.toJSON()?.split("T")[0] ?? "#NUM!";
   if (typeof cell === "number") return numberText(cell);
+  if (PLAIN.test(cell)) return String(cell).trim();
   const text = String(cell).replace(GUARDED, "$1").replace(INVISIBLE, "");
   return text
     .replace(/\p{Zs}/gu, " ")

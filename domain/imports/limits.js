@@ -3,6 +3,7 @@ export const MAX_SHEET_BYTES = MAX_SHEET_MB * 1024 ** 2;
 export const MAX_UNPACKED_MB = 100;
 export const MAX_ROWS = 20_000;
 export const MAX_COLUMNS = 200;
+export const MAX_CELL_LENGTH = 100_000;
 
 /** How far down the column titles may stand, empty rows aside. */
 export const TITLE_DEPTH = 30;

@@ -9,13 +9,11 @@ const markIn = (text) => /([.,])\d{1,2}\D*$/.exec(asciiDigits(text))?.[1];
 
 const typedPrice = (text) => {
   const alone = checked(amount, text);
-  const isOpen = alone.error === "ambiguous_number";
-  if (alone.error && !isOpen) return alone;
+  const hint = { ".": "point", ",": "comma" }[markIn(text)];
+  if (alone.value && hint) return { ...alone, hint };
+  if (alone.error && alone.error !== "ambiguous_number") return alone;
   const readings = { point: readAmount(text, "."), comma: readAmount(text, ",") };
-  if (readings.point.value === readings.comma.value) {
-    return { ...readings.point, hint: { ".": "point", ",": "comma" }[markIn(text)] };
-  }
-  return isOpen ? { question: "decimalMark", readings } : { ...alone, readings };
+  return alone.value ? { ...alone, readings } : { question: "decimalMark", readings };
 };
 
 export const price = (cell) => {

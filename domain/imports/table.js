@@ -2,7 +2,7 @@ import { invalid } from "../errors/refusal.js";
 import { squash } from "../rules/search.js";
 import { isFilled, textOf, wordList } from "./cells.js";
 import { findTitleRow } from "./columns.js";
-import { MAX_COLUMNS, MAX_ROWS, TITLE_DEPTH } from "./limits.js";
+import { MAX_CELL_LENGTH, MAX_COLUMNS, MAX_ROWS, TITLE_DEPTH } from "./limits.js";
 
 const TOTALS = wordList("total, totals, subtotal, grand total, sum, summe, gesamt, المجموع");
 
@@ -17,6 +17,9 @@ const withinLimit = (rows) => {
 export const keepRow = (rows, number, cells) => {
   const width = cells.findLastIndex(isFilled) + 1;
   if (width > MAX_COLUMNS) throw invalid(`import_too_many_columns:${MAX_COLUMNS}`);
+  if (cells.some((cell) => cell?.length > MAX_CELL_LENGTH)) {
+    throw invalid(`import_cell_too_long:${MAX_CELL_LENGTH}`);
+  }
   if (width) rows.push({ number, cells: cells.slice(0, MAX_COLUMNS) });
   if (rows.length > MAX_ROWS + TITLE_DEPTH) throw tooManyRows();
 };

@@ -1,3 +1,4 @@
+import { isAscii } from "node:buffer";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { findTitleRow } from "@tendbook/domain/imports/columns.js";
 import { MAX_COLUMNS, MAX_ROWS, TITLE_DEPTH } from "@tendbook/domain/imports/limits.js";
@@ -10,15 +11,37 @@ import { LAST_SHEET_ROW } from "./workbook.js";
 // eslint-disable-next-line no-control-regex -- No text holds these, and every picture does.
 const NOT_TEXT = /^%PDF|[\x01-\x08]/;
 
+// A tie goes to the first, and a title is likeliest to hold a comma.
+const SEPARATORS = ["\t", ";", "|", ","];
+
+const BLOCK = 16 * 1024;
+
+/**
+ * What chardet is shown: whole lines from where ASCII ends, since it takes seconds over a large
+ * file, and four times over, since with fewer than four accents it takes UTF-8 for Latin-1.
+ */
+const sampleOf = (buffer) => {
+  let start = 0;
+  while (start + BLOCK < buffer.length && isAscii(buffer.subarray(start, start + BLOCK))) {
+    start += BLOCK;
+  }
+  const blocks = buffer.subarray(start, start + 4 * BLOCK);
+  const lines = blocks.subarray(0, blocks.indexOf("\n", BLOCK) + 1 || undefined);
+  return Buffer.concat([lines, lines, lines, lines]);
+};
+
 /** Lines above the table would mislead Papa about the separator, so it is shown only the titles. */
 const separatorOfTitles = (text, kind) => {
-  const lines = text.split(/\n+/, TITLE_DEPTH).map((line) => Papa.parse(line.slice(0, 10_000)));
+  const lines = text
+    .split(/\n+/, TITLE_DEPTH)
+    .map((line) => Papa.parse(line.slice(0, BLOCK), { delimitersToGuess: SEPARATORS }));
   const rows = lines.map(({ data: [cells = []] }) => ({ cells: cells.slice(0, MAX_COLUMNS) }));
   return lines[findTitleRow(rows, kind).index].meta.delimiter;
 };
 
 /** The `rows` of a CSV or TSV file, numbered as a spreadsheet shows them, and its `encoding`. */
-export const readDelimitedText = (buffer, kind, { encoding = chardet.detect(buffer) }) => {
+export const readDelimitedText = (buffer, kind, options) => {
+  const encoding = options.encoding ?? chardet.detect(sampleOf(buffer));
   if (!iconv.encodingExists(encoding)) throw invalid("import_unknown_encoding");
   const text = iconv.decode(buffer, encoding).replace(/\r+\n?/g, "\n");
   if (NOT_TEXT.test(text.slice(0, 200))) throw invalid("import_not_a_sheet");
