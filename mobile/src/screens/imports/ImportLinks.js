@@ -1,0 +1,26 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { Row } from "../../components/Common";
+
+const SCREENS = { equipment: "EquipmentImport", customers: "CustomerImport" };
+
+function ImportLink({ kind, id }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Row
+      icon="file-table-outline"
+      title={t(`sheets.${kind}.title`)}
+      subtitle={t("sheets.fromSpreadsheet")}
+      onPress={() => navigation.navigate(SCREENS[kind], { id })}
+    />
+  );
+}
+
+export function PropertyImportLink({ property }) {
+  return <ImportLink kind="equipment" id={property.id} />;
+}
+
+export function WorkspaceImportLink({ workspace: { kind, id } }) {
+  return <ImportLink kind={kind === "business" ? "customers" : "equipment"} id={id} />;
+}

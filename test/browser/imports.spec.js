@@ -1,0 +1,98 @@
+import iconv from "iconv-lite";
+import { newHousehold } from "../support/household.js";
+import { makeWorkbook } from "../support/workbooks.js";
+import { expect, photoFile, test } from "./fixtures.js";
+
+const fileOf = (name, content) => ({
+  name,
+  mimeType: "application/octet-stream",
+  buffer: Buffer.from(content),
+});
+
+const HOUSE = fileOf(
+  "house.csv",
+  `Item,Made by,Model,Bought,Warranty,Colour
+Dishwasher,Bosch,SHX78,03/04/2022,10 years,Steel
+Dryer,LG,6.37702E+15,,,White
+`,
+);
+
+test("a sheet is checked, remapped and imported, and a second time adds nothing", async ({
+  server,
+  person,
+}) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email, "more");
+  await person.tap(/^Import equipment/);
+  await person.pickFile("Choose a file", HOUSE);
+  await expect(person.byRole("button", "Answer above to continue")).toBeDisabled();
+  await person.choose("Day first · Apr 3, 2022");
+
+  await person.openTab("Problems (1)");
+  await person.sees("Row 3 · Model");
+  await person.sees("A spreadsheet took this for a number and dropped its last digits.");
+  await person.sees("The row is imported, with this cell in its notes.");
+  await person.openTab("Columns");
+  await person.tap(/^Made by/);
+  await person.tap("Brand");
+  expect(await owner.list("/items")).toHaveLength(1);
+
+  await person.tap("Import 2 items");
+  await person.sees("2 items added");
+  expect((await owner.list("/items")).find(({ model }) => model === "SHX78")).toMatchObject({
+    brand: "Bosch",
+    purchaseDate: "2022-04-03",
+    notes: "Colour: Steel",
+  });
+  await person.tap("See the equipment");
+  await person.sees("SHX78");
+
+  await person.tap("Back");
+  await person.tap(/^Import equipment/);
+  await person.pickFile("Choose a file", HOUSE);
+  await person.choose("Day first · Apr 3, 2022");
+  await expect(person.byRole("button", "Nothing to import")).toBeDisabled();
+  await person.sees("Already here: 2");
+});
+
+test("a wrong file, no connection and a wrong encoding each have a way on", async ({
+  server,
+  person,
+}) => {
+  const { owner, home } = await newHousehold(server);
+  const oldMac = fileOf("mac.csv", iconv.encode("Name;Preis\rKühlschrank;1.000,99", "macintosh"));
+  await person.signIn(owner.user.email, `properties/${home.id}`);
+  await person.tap(/^Import equipment/);
+  await person.pickFile("Choose a file", await photoFile());
+  await person.sees(/not a CSV, TSV or XLSX/);
+
+  await person.setOffline(true);
+  await person.pickFile("Choose a file", oldMac);
+  await person.sees(/needs a connection/);
+  await person.setOffline(false);
+
+  await person.pickFile("Choose a file", oldMac);
+  await person.tap(/^Read as/);
+  await person.tap(/^Western \(old Mac\)/);
+  await person.sees("Kühlschrank");
+  await person.sees("$1,000.99");
+});
+
+test("a firm imports its customers from a workbook", async ({ server, person }) => {
+  const admin = await server.signIn();
+  await admin.create("/businesses", { name: "Harbor Heating" });
+  const workbook = await makeWorkbook({
+    Clients: [
+      ["Customer", "Phone", "Address"],
+      ["Ana Dvořák", 5035550142, "1 Elm St"],
+    ],
+  });
+  await person.signIn(admin.user.email, "more");
+  await person.tap(/^Import customers/);
+  await person.pickFile("Choose a file", fileOf("clients.xlsx", workbook));
+  await person.sees("5035550142");
+  await person.tap("Import 1 customer");
+  await person.tap("See the customers");
+  await person.sees("Ana Dvořák");
+  expect(await admin.list("/properties")).toMatchObject([{ address: "1 Elm St" }]);
+});
