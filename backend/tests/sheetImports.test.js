@@ -1,4 +1,5 @@
 import { DAY } from "@tendbook/domain/rules/dates.js";
+import { exportOf } from "../../test/support/exports.js";
 import { STORES, useServer } from "../../test/support/server.js";
 import { sheetsOf } from "../../test/support/sheets.js";
 
@@ -105,6 +106,40 @@ describe.each(STORES)("on %s", (store) => {
     expect((await stranger.preview(SHEET)).status).toBe(404);
     expect((await stranger.save("Name\nFan")).status).toBe(404);
     expect(await first.items()).toHaveLength(3);
+  });
+
+  test("three exported items and an added row make four", async () => {
+    const { owner, propertyId, counts, items, named } = await newHome();
+    const other = await newHome(owner);
+    await other.counts("Name\nBoat");
+    for (const name of ["Fan", "Fan", "=1+1"]) await owner.create("/items", { propertyId, name });
+    const exported = (await exportOf(owner)).entries["csv/items.csv"].toString();
+    await owner.update(`/items/${(await named("Fan")).id}`, { name: "Attic fan" });
+
+    const [titles, ...lines] = exported.split("\r\n");
+    const copied = lines.find((line) => line.includes("=1+1")).replace("'=1+1", "Kettle");
+    const edited = [titles, copied, ...lines].join("\n");
+    expect(await counts(edited)).toEqual({ present: 4, new: 1 });
+    expect(await counts(edited)).toEqual({ present: 5 });
+    const names = (await items()).map(({ name }) => name).sort();
+    expect(names).toEqual(["=1+1", "Attic fan", "Fan", "Kettle"]);
+  });
+
+  test("an exported item arrives whole in another account", async () => {
+    const { owner, propertyId } = await newHome();
+    const item = {
+      name: "=1+1",
+      category: "hvac",
+      type: "furnace",
+      serial: "-0042",
+      installDate: "2020-10-07",
+      price: "0.00",
+      notes: '- "loud"\n- مزعج',
+    };
+    await owner.create("/items", { ...item, propertyId });
+    const other = await newHome();
+    await other.counts((await exportOf(owner)).entries["csv/items.csv"], { notes: true });
+    expect(await other.items()).toMatchObject([item]);
   });
 
   test("two imports at once add each row once", async () => {

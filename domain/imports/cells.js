@@ -16,7 +16,7 @@ const GUARDED = /^'(?=[=+\-@\t\r])|^="([^"]*)"$/;
 
 const FAILED_FORMULA = /^#([A-Z/0]+[!?]|N\/A)$/;
 
-const PLACEHOLDER = /^([-–—?=*_`]+|n\/a|null|none|unknown)$/i;
+const PLACEHOLDER = /^([-–—?=*_`]+|[Nn]\/[Aa]|null|NULL|[Nn]one|[Uu]nknown)$/;
 
 /** What a spreadsheet makes of a long number, once it has dropped the last digits. */
 export const EXPONENT = /^\d([.,]\d+)?e[+-]\d{2,3}$/i;

@@ -1,5 +1,4 @@
-import { buffer } from "node:stream/consumers";
-import { ZipArchive } from "archiver";
+import { zip } from "./exports.js";
 
 const SCHEMAS = "http://schemas.openxmlformats.org";
 const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
@@ -25,8 +24,8 @@ const rowXml = (cells, index) => {
 
 /** An XLSX file. Each sheet is its rows, of up to 26 cells, or else their XML. */
 export const makeWorkbook = (sheets) => {
-  const zip = new ZipArchive();
-  const add = (name, xml) => zip.append(xml, { name: `xl/${name}` });
+  const entries = {};
+  const add = (name, xml) => Object.assign(entries, { [`xl/${name}`]: xml });
   const each = (toXml) => Object.keys(sheets).map(toXml).join("");
   const link = (id, type, target) =>
     `<Relationship Id="${id}" Type="${RELATIONS}/${type}" Target="${target}"/>`;
@@ -48,6 +47,5 @@ export const makeWorkbook = (sheets) => {
     const data = `<sheetData>${Array.isArray(rows) ? rows.map(rowXml).join("") : rows}</sheetData>`;
     add(`worksheets/sheet${n + 1}.xml`, `<worksheet ${MAIN}>${data}</worksheet>`);
   });
-  zip.finalize();
-  return buffer(zip);
+  return zip(entries);
 };

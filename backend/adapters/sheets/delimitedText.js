@@ -18,7 +18,7 @@ const BLOCK = 16 * 1024;
 
 /**
  * What chardet is shown: whole lines from where ASCII ends, since it takes seconds over a large
- * file, and four times over, since with fewer than four accents it takes UTF-8 for Latin-1.
+ * file, and their accents again, since with fewer than four it takes UTF-8 for Latin-1.
  */
 const sampleOf = (buffer) => {
   let start = 0;
@@ -27,7 +27,8 @@ const sampleOf = (buffer) => {
   }
   const blocks = buffer.subarray(start, start + 4 * BLOCK);
   const lines = blocks.subarray(0, blocks.indexOf("\n", BLOCK) + 1 || undefined);
-  return Buffer.concat([lines, lines, lines, lines]);
+  const accents = lines.filter((byte) => byte > 0x7f);
+  return Buffer.concat([lines, accents, accents, accents]);
 };
 
 /** Lines above the table would mislead Papa about the separator, so it is shown only the titles. */
