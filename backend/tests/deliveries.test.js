@@ -124,6 +124,21 @@ describe.each(STORES)("the customer's copy on %s", (store) => {
     expect(await receiptText()).toContain("Do not pay it");
   });
 
+  test("a reissue that names other equipment moves the record and the receipt", async () => {
+    const { firm, owner, report, claim, receiptText } = await meet();
+    const job = await report();
+    await claim(job);
+    const boiler = await firm.admin.create("/items", { propertyId: firm.site.id, name: "Boiler" });
+    await firm.step(job, "reissue");
+    await firm.admin.update(`/jobs/${job.id}`, { itemIds: [boiler.id] });
+    await firm.step(job, "invoice");
+    await settle();
+
+    const { id: itemId } = (await owner.list("/items")).find(({ name }) => name === "Boiler");
+    expect(await owner.list("/service-records")).toMatchObject([{ itemId, cost: "33.00" }]);
+    expect(await receiptText()).toContain("Boiler");
+  });
+
   test("a reissue does not bring back what the customer deleted", async () => {
     const { owner, report, claim, reissue } = await meet();
     const job = await report();

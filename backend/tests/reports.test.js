@@ -44,6 +44,18 @@ describe.each(STORES)("job reports on %s", (store) => {
     expect(reply.body.toString("latin1")).toMatch(/\/Width 80\s+\/Height 60/);
   });
 
+  test("a long invoice keeps every line, repeats its heads and shows its rounding", async () => {
+    const { admin, jobAt } = await newFirm(server, { business: { taxRate: "0" } });
+    const visit = { kind: "labour", description: "Visit", quantity: "0.333", unitPrice: "95" };
+    const job = await jobAt("invoiced", { lines: Array(70).fill(visit) });
+    const { text, pages } = await readPdf(await admin.read(`/jobs/${job.id}/report`));
+
+    expect(text.match(/Visit Labour 0\.333 \$95\.00 \$31\.64/g)).toHaveLength(70);
+    expect(pages).toBeGreaterThan(1);
+    expect(text.match(/Unit price/g)).toHaveLength(pages);
+    expect(text).toContain("Rounding -$0.35 Total $2,214.45");
+  });
+
   test("an internal note reaches neither the PDF, the mail nor the customer's copy", async () => {
     const { admin, customer, jobAt, step } = await newFirm(server);
     const job = await jobAt("completed");

@@ -3,7 +3,7 @@ import { unique } from "../../rules/lists.js";
 import { findMatch } from "../../rules/placements.js";
 import { squash } from "../../rules/search.js";
 import { entriesFor } from "../../rules/serviceEntries.js";
-import { insert } from "../rows.js";
+import { insert, purge } from "../rows.js";
 import { refreshSchedule } from "../schedule.js";
 
 const addAsItem = (ctx, { delivery, home }, piece) => {
@@ -65,14 +65,25 @@ const writeUnlessDeleted = async (ctx, table, row) => {
   insert(ctx, table, { ...(await ctx.db.get(table, row.id)), ...row });
 };
 
+const missingFrom = (rows, earlier) =>
+  earlier.filter(({ id }) => !rows.some((row) => row.id === id));
+
 const replaceRecords = async (ctx, where, records) => {
   const earlier = await ctx.db.find("serviceRecords", where);
-  const dropped = earlier.filter(({ id }) => !records.some((record) => record.id === id));
-  for (const { id } of dropped) ctx.db.remove("serviceRecords", id);
+  for (const { id } of missingFrom(records, earlier)) ctx.db.remove("serviceRecords", id);
   for (const record of records) await writeUnlessDeleted(ctx, "serviceRecords", record);
   for (const taskId of unique([...earlier, ...records].map((record) => record.taskId))) {
     await refreshSchedule(ctx, taskId);
   }
+};
+
+const replaceReceipts = async (ctx, where, pdf, itemIds) => {
+  const receipts = itemIds.map((itemId) => {
+    const id = derivedId("deliveredReceipt", where.jobId, itemId);
+    return { ...pdf, ...where, id, itemId, type: "receipt" };
+  });
+  await purge(ctx, "documents", missingFrom(receipts, await ctx.db.find("documents", where)));
+  for (const receipt of receipts) await writeUnlessDeleted(ctx, "documents", receipt);
 };
 
 /**
@@ -85,18 +96,11 @@ export const fileCopy = async (ctx, delivery, home, choices = {}) => {
   const records = [];
   for (const piece of sheet.equipment) {
     const item = await ctx.db.get("items", placements[piece.itemId]);
-    if (item?.scope !== home.scope) continue;
-    records.push(...(await recordsOf(ctx, delivery, piece, item)));
-    await writeUnlessDeleted(ctx, "documents", {
-      ...pdf,
-      id: derivedId("deliveredReceipt", jobId, item.id),
-      scope: home.scope,
-      itemId: item.id,
-      jobId,
-      type: "receipt",
-    });
+    if (item?.scope === home.scope) records.push(...(await recordsOf(ctx, delivery, piece, item)));
   }
-  await replaceRecords(ctx, { jobId, scope: home.scope }, records);
+  const where = { jobId, scope: home.scope };
+  await replaceRecords(ctx, where, records);
+  await replaceReceipts(ctx, where, pdf, unique(records.map(({ itemId }) => itemId)));
   const filed = { status: "claimed", sheet: null, pdf: null, propertyId: home.id, placements };
   return ctx.db.put("deliveries", { ...delivery, ...filed });
 };

@@ -15,8 +15,9 @@ import { Field, Form, FormError, TextField, useRecordForm } from "../Fields";
 import { Frame } from "../Page";
 import { toSignatureFile } from "./signatureFile";
 
-// A share of the window, not of what is left of it: the keyboard must not shrink the ink away.
+// The pad is sized by the window, not by what is left of it: the keyboard must not crop the ink.
 const PAD_SHARE = 0.38;
+const BARS_HEIGHT = 230;
 
 const signer = z.object({ signerName: text(80) });
 
@@ -32,6 +33,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
   const form = useRecordForm({ signerName: "" }, { signerName });
   const pad = useRef(null);
   const sideBySide = width > height;
+  const padHeight = sideBySide ? height - BARS_HEIGHT : height * PAD_SHARE;
 
   // On iOS a stroke to the right would otherwise swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -76,7 +78,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
               <View
                 role="img"
                 aria-label={t("signaturePad.pad")}
-                style={[styles.pad, { height: height * PAD_SHARE, borderColor: colors.inputEdge }]}
+                style={[styles.pad, { height: padHeight, borderColor: colors.inputEdge }]}
               >
                 <SignaturePad ref={pad} />
               </View>

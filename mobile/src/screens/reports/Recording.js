@@ -9,6 +9,9 @@ import PlayButton from "./PlayButton";
 import { asClock, RECORDINGS, updateRecording } from "./recordings";
 import { acceptRecording } from "./requests";
 
+/** A browser's field does not grow with its text, and three minutes of speech is long. */
+const rowsFor = (text) => Math.min(12, 4 + Math.floor(text.length / 50));
+
 /** It asks in place: this may be in a dialog already, and iOS shows only one at a time. */
 function Choices({ id, children }) {
   const { t } = useTranslation();
@@ -54,6 +57,7 @@ function Draft({ recording }) {
       <TextField
         name="text"
         kind="multiline"
+        rows={rowsFor(text)}
         label={t("dictation.transcript")}
         onBlur={() => keep()}
       />
