@@ -14,8 +14,9 @@ const labelText = ({ serial, model, deletedAt }) => (deletedAt ? [] : [serial, m
 const selectSearched = (view, table, scope, searching) =>
   searching ? view.find(table, { scope }) : [];
 
-const useMatches = (table, textOf, scope, query) => {
-  const rows = useRecords(selectSearched, table, scope, query.trim() !== "");
+/** A query under `shortest` characters would match nearly every row of the table. */
+const useMatches = (table, textOf, { scope, query, shortest }) => {
+  const rows = useRecords(selectSearched, table, scope, query.trim().length >= shortest);
   const found = useSearch(rows, query, textOf);
   return useMemo(() => found.slice(0, MOST_MATCHES), [found]);
 };
@@ -24,10 +25,10 @@ const useMatches = (table, textOf, scope, query) => {
 const useFirmSearch = (gather, scope, query) =>
   useRecords(
     gather,
-    useMatches("customers", customerText, scope, query),
-    useMatches("properties", siteText, scope, query),
-    useMatches("items", labelText, scope, query),
-    useMatches("jobs", jobText, scope, query),
+    useMatches("customers", customerText, { scope, query, shortest: 1 }),
+    useMatches("properties", siteText, { scope, query, shortest: 2 }),
+    useMatches("items", labelText, { scope, query, shortest: 3 }),
+    useMatches("jobs", jobText, { scope, query, shortest: 2 }),
   );
 
 const toCustomers = (view, customers, sites, items, jobs) => {
