@@ -1,3 +1,4 @@
+import { newId } from "@tendbook/domain/rules/ids.js";
 import { newFilterPlan } from "../../test/support/reminders.js";
 import { STORES, useServer } from "../../test/support/server.js";
 
@@ -15,6 +16,7 @@ describe.each(STORES)("the calendar feed on %s", (store) => {
     const warranty = { itemId: item.id, startDate: "2024-12-31" };
     await owner.create("/warranties", { ...warranty, endDate: "2029-12-31" });
     await owner.create("/warranties", { ...warranty, lifetime: true });
+    await owner.create("/warranties", { ...warranty, endDate: "2025-12-31" });
     const link = await owner.create("/calendar-link");
     expect((await open(link)).type).toBe("text/calendar");
     expect(await linesOf(link, /^(DTSTART|DTEND|SUMMARY)/)).toEqual([
@@ -35,6 +37,20 @@ describe.each(STORES)("the calendar feed on %s", (store) => {
     expect(await linesOf(link, /^(UID|DTSTART)/)).toEqual([uid, "DTSTART;VALUE=DATE:20270501"]);
     await owner.delete(`/items/${item.id}`);
     expect(await linesOf(link, /^UID/)).toEqual([]);
+  });
+
+  test("holds the soonest thousand", async () => {
+    const { owner, item } = await newFilterPlan(server);
+    const input = { itemId: item.id, title: "Oil", intervalDays: 30, nextDueDate: "2027-04-01" };
+    const operations = Array.from({ length: 1000 }, () => ({
+      id: newId(),
+      name: "addTask",
+      input,
+      editedAt: 0,
+    }));
+    await owner.create("/sync", { operations });
+    const starts = await linesOf(await owner.create("/calendar-link"), /^DTSTART/);
+    expect(starts).toEqual(Array(1000).fill("DTSTART;VALUE=DATE:20270401"));
   });
 
   test("keeps a title as text", async () => {

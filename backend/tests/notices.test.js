@@ -56,6 +56,19 @@ describe.each(STORES)("who is told, on %s", (store) => {
     expect(await newsFor(tenant)).toEqual(["Resolved: Tap drips (Maple Court · Unit 101)"]);
   });
 
+  test("a buyer hears of the offer, and takes over the seller's reminders", async () => {
+    const { owner, home, item } = await newHousehold(server);
+    const buyer = await server.signIn();
+    await plan(owner, item);
+    const offer = { propertyId: home.id, buyerEmail: buyer.user.email, itemIds: [item.id] };
+    const { id } = await owner.create("/handovers", offer);
+    expect(await newsFor(buyer)).toEqual([expect.stringContaining("the records of Alder Street")]);
+    await buyer.create(`/handovers/${id}/accept`);
+    await tick(server, "2027-03-31T09:00Z");
+    expect(await newsFor(buyer)).toHaveLength(3);
+    expect(await newsFor(owner)).toEqual([]);
+  });
+
   test("an invitation is a notice, but is not mailed again in the digest", async () => {
     const { owner, home } = await newHousehold(server);
     const friend = await server.signIn();

@@ -78,7 +78,9 @@ describe.each(STORES)("reminders on %s", (store) => {
     expect(await countAt(owner, "2027-03-15T09:00Z")).toBe(0);
     expect(await countAt(owner, "2027-03-16T09:00Z")).toBe(1);
     await tick(server, "2027-03-17T09:00Z");
-    expect(pushes.to(owner)).toEqual(["Warranty ends Apr 15, 2027 (Furnace · Alder Street)"]);
+    expect(pushes.to(owner)).toEqual([
+      "Warranty ending (Ends Apr 15, 2027 · Furnace · Alder Street)",
+    ]);
   });
 
   test("a co-owner is reminded until they leave, and keeps no word of the task", async () => {

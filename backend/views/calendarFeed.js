@@ -1,9 +1,11 @@
 import { createWording } from "@tendbook/domain/documents/wording.js";
 import { watchedIn } from "@tendbook/domain/reminders/schedule.js";
 import { placeOf } from "@tendbook/domain/reminders/text.js";
-import { plusDays } from "@tendbook/domain/rules/dates.js";
+import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
+import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import ical, { ICalEventTransparency } from "ical-generator";
 
+const MOST_EVENTS = 1000;
 const REFRESH_SECONDS = 6 * 60 * 60;
 
 const wording = createWording({
@@ -11,9 +13,9 @@ const wording = createWording({
   ar: { warranty: "انتهاء الضمان" },
 });
 
-/** Due dates and warranty ends as all-day events. An event keeps its id when its date moves. */
+/** The soonest due dates and warranty ends, as all-day events that keep their ids as they move. */
 export const calendarFeed = ({ view, viewer, now, appUrl }) => {
-  const { language } = viewer.user;
+  const { language, timeZone } = viewer.user;
   const { tasks, warranties } = watchedIn(view, viewer);
   const event = (record, { title, date, path }) => ({
     id: `${record.id}@tendbook`,
@@ -34,7 +36,10 @@ export const calendarFeed = ({ view, viewer, now, appUrl }) => {
       date: warranty.endDate,
       path: `items/${warranty.itemId}`,
     });
-  const events = [...tasks.map(ofTask), ...warranties.map(ofWarranty)];
+  const today = dateIn(now, timeZone);
+  const running = warranties.filter(({ endDate }) => endDate >= today);
+  const all = [...tasks.map(ofTask), ...running.map(ofWarranty)];
+  const events = sortedBy(all, ({ start }) => start).slice(0, MOST_EVENTS);
   return ical({
     name: "Tendbook",
     prodId: "//Tendbook//Tendbook//EN",

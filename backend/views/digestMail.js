@@ -24,7 +24,7 @@ const wording = createWording({
 
 export const digestMail = ({ lines, language, url, unsubscribeUrl }) => {
   const t = wording(language);
-  const paragraphs = lines.slice(0, MOST_LINES).map(({ title, body }) => `${title}\n${body}`);
+  const paragraphs = lines.slice(0, MOST_LINES);
   if (lines.length > MOST_LINES) paragraphs.push(t("more", { others: lines.length - MOST_LINES }));
   const others = lines.length - 1;
   return {

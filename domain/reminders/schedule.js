@@ -1,5 +1,6 @@
 import { canManage } from "../access/rights.js";
 import { plusDays } from "../rules/dates.js";
+import { entryOf } from "../rules/lists.js";
 import { EXPIRING_DAYS } from "../rules/warranty.js";
 import { keyOf, KINDS } from "./kinds.js";
 
@@ -27,23 +28,28 @@ export const watchedIn = (view, viewer) => {
   };
 };
 
+const shifts = new Map();
+
+/** Thousands of tasks share a few hundred dates, and a device goes over them after each change. */
+const shifted = (date, days) => entryOf(shifts, `${date}/${days}`, () => plusDays(date, days));
+
 const reminder = (kind, record, dates) => ({ key: keyOf(kind, record), kind, record, ...dates });
 
 const ofTask = (task) => {
   const dueDate = task.nextDueDate;
-  const lastDate = plusDays(dueDate, CATCH_UP_DAYS);
+  const lastDate = shifted(dueDate, CATCH_UP_DAYS);
   const onTheDay = reminder("taskDue", task, { dueDate, sendDate: dueDate, lastDate });
-  const sendDate = plusDays(dueDate, -task.leadDays);
+  const sendDate = shifted(dueDate, -task.leadDays);
   // A weekly task with a week's lead would otherwise remind the moment that it is done.
   if (!task.leadDays || sendDate <= (task.lastDoneDate ?? "")) return [onTheDay];
-  const early = { dueDate, sendDate, lastDate: plusDays(dueDate, -1) };
+  const early = { dueDate, sendDate, lastDate: shifted(dueDate, -1) };
   return [reminder("taskSoon", task, early), onTheDay];
 };
 
 const ofWarranty = (warranty) =>
   reminder("warrantyEnding", warranty, {
     dueDate: warranty.endDate,
-    sendDate: plusDays(warranty.endDate, -EXPIRING_DAYS),
+    sendDate: shifted(warranty.endDate, -EXPIRING_DAYS),
     lastDate: warranty.endDate,
   });
 

@@ -2,22 +2,6 @@ import { newHousehold } from "../support/household.js";
 import { digestsTo } from "../support/reminders.js";
 import { day, expect, test } from "./fixtures.js";
 
-/** Stands in for the browser's prompt and notification centre, which a test cannot reach. */
-const withNotifications = ({ page }, permission) =>
-  page.context().addInitScript((answer) => {
-    window.shown = [];
-    window.Notification = class {
-      static permission = answer;
-      static requestPermission = async () => (Notification.permission = "granted");
-      constructor(title, options) {
-        window.shown.push(Object.assign(this, { title, ...options }));
-      }
-      close() {}
-    };
-  }, permission);
-
-const shownIn = (page) => page.evaluate(() => window.shown.map(({ title, body }) => [title, body]));
-
 /** A household with a task due today, whose hour for reminders has come. */
 const newDueTask = async (server) => {
   const { owner, item } = await newHousehold(server);
@@ -26,22 +10,46 @@ const newDueTask = async (server) => {
   return { owner, task: await owner.create("/tasks", task) };
 };
 
+/** Runs in a page. Counts its calls of a browser method in `window.calls`, and lets them through. */
+const countCalls = (name) => {
+  const owner = name in Notification ? Notification : ServiceWorkerRegistration.prototype;
+  window.calls = 0;
+  const apply = (...call) => (window.calls += 1) && Reflect.apply(...call);
+  owner[name] = new Proxy(owner[name], { apply });
+};
+
+const callsIn = (page) => page.evaluate(() => window.calls);
+
 test("a reminder is announced once, and a tap opens its task", async ({ server, person }) => {
   const { owner, task } = await newDueTask(server);
-  await withNotifications(person, "granted");
+  const context = person.page.context();
+  await context.grantPermissions(["notifications"]);
+  await context.addInitScript(countCalls, "showNotification");
   await person.signIn(owner.user.email);
-  const tabs = [person.page, await person.page.context().newPage()];
+  await person.page.evaluate(() => navigator.serviceWorker.ready);
+  const tabs = [person.page, await context.newPage()];
   await tabs[1].goto(person.page.url());
+
   await server.parts.worker.runChores();
   for (const tab of tabs) await expect(tab.getByLabel("Notifications: 1 new")).toBeVisible();
-  const shownInAll = async () => (await Promise.all(tabs.map(shownIn))).flat();
-  await expect.poll(shownInAll).toEqual([["Replace filter", "Due today · Furnace · Alder Street"]]);
+  const [worker] = context.serviceWorkers();
+  const shown = () =>
+    worker.evaluate(async () =>
+      (await self.registration.getNotifications()).map(({ body }) => body),
+    );
+  await expect.poll(shown).toEqual(["Due today · Furnace · Alder Street"]);
+  expect((await Promise.all(tabs.map(callsIn))).sort()).toEqual([0, 1]);
 
-  const tab = (await shownIn(tabs[0])).length ? tabs[0] : tabs[1];
-  await tab.evaluate(() => window.shown[0].onclick());
-  await expect(tab).toHaveURL(`${server.url}/app/tasks/${task.id}`);
+  await tabs[1].close();
+  await person.page.reload();
+  await person.isSynced();
+  await worker.evaluate(async () => {
+    const [notification] = await self.registration.getNotifications();
+    self.dispatchEvent(new self.NotificationEvent("notificationclick", { notification }));
+  });
+  await expect(person.page).toHaveURL(`${server.url}/app/tasks/${task.id}`);
   await expect.poll(async () => (await owner.list("/notices"))[0].readAt).toBeTruthy();
-  expect(await shownInAll()).toHaveLength(1);
+  expect(await callsIn(person.page)).toBe(0);
 });
 
 test("the bell works offline, and a task leaves it when done", async ({ server, person }) => {
@@ -77,13 +85,12 @@ test("Tasks shows a banner while notifications are denied", async ({ server, per
 
 test("permission is asked for with the first task, not at launch", async ({ server, person }) => {
   const { owner, item } = await newHousehold(server);
-  const permission = () => person.page.evaluate(() => Notification.permission);
-  await withNotifications(person, "default");
+  await person.page.addInitScript(countCalls, "requestPermission");
   await person.signIn(owner.user.email, `edit/task?itemId=${item.id}`);
   await person.fill({ Title: "Replace filter" });
-  expect(await permission()).toBe("default");
+  expect(await callsIn(person.page)).toBe(0);
   await person.tap("Save");
-  await expect.poll(permission).toBe("granted");
+  await expect.poll(() => callsIn(person.page)).toBe(1);
 });
 
 test("the digest's link unsubscribes, and Settings undo it", async ({ server, person }) => {

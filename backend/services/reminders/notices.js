@@ -3,7 +3,7 @@ import { keyOf, KINDS } from "@tendbook/domain/reminders/kinds.js";
 import { inReachOf, remindersIn } from "@tendbook/domain/reminders/schedule.js";
 import { textOf } from "@tendbook/domain/reminders/text.js";
 import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { groupBy, sortedBy } from "@tendbook/domain/rules/lists.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../ledger.js";
 import { readAs } from "../lists.js";
@@ -28,7 +28,9 @@ export const sendReminders = async (parts, user, today) => {
       sendDate <= today && today <= lastDate && !sent.has(key);
     return { view, unsent: remindersIn(view, ctx.viewer).filter(isUnsent) };
   });
-  for (const reminder of unsent) await send(parts, user, view, reminder);
+  // The most pressing goes last, and so stands at the top of the bell.
+  const inOrder = sortedBy(unsent, ({ dueDate }) => dueDate).reverse();
+  for (const reminder of inOrder) await send(parts, user, view, reminder);
 };
 
 /**

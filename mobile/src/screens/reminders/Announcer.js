@@ -1,4 +1,5 @@
 import { KINDS } from "@tendbook/domain/reminders/kinds.js";
+import { MINUTE } from "@tendbook/domain/rules/dates.js";
 import { useEffect, useEffectEvent } from "react";
 import { useLook } from "../../context/LookContext";
 import { usePush } from "../../context/PushContext";
@@ -30,6 +31,14 @@ const useAskWithFirstTask = () => {
   }, [isTime]);
 };
 
+/** A tab in the background stops syncing, and a browser has no schedule of its own to go by. */
+const useListeningWhileHidden = (client, isAllowed) =>
+  useEffect(() => {
+    if (!isAllowed || notifications.capacity) return;
+    const timer = setInterval(client.sync, MINUTE);
+    return () => clearInterval(timer);
+  }, [client, isAllowed]);
+
 /** Keeps this device's notifications in step with the records, and opens the one that is tapped. */
 export default function Announcer({ navigation }) {
   const client = useClient();
@@ -38,6 +47,7 @@ export default function Announcer({ navigation }) {
   const today = useToday();
   const revision = useSyncStatus((status) => status.revision);
   useAskWithFirstTask();
+  useListeningWhileHidden(client, permission === "allowed");
 
   useEffect(() => {
     channel.register(client);

@@ -1,43 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { selectSettings } from "@tendbook/domain/reminders/settings.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Chips, Row, Section, Sheet, Toggle } from "../../components/Common";
+import { Card, Row, Section, Toggle } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";
-import { useFormat } from "../../hooks/useFormat";
 import { selectCalendarLink } from "./CalendarFeed";
+import HourRow from "./HourRow";
 import PermissionNotice from "./PermissionNotice";
-
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-
-function HourRow({ hour, onChange }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [choosing, setChoosing] = useState(false);
-  const options = HOURS.map((value) => ({
-    value,
-    label: format.time(new Date(2000, 0, 1, value)),
-  }));
-  const choose = (value) => {
-    setChoosing(false);
-    return onChange(value);
-  };
-  return (
-    <>
-      <Row
-        icon="clock-outline"
-        title={t("reminders.hour")}
-        subtitle={options[hour].label}
-        onPress={() => setChoosing(true)}
-      />
-      {choosing && (
-        <Sheet title={t("reminders.hour")} onClose={() => setChoosing(false)}>
-          <Chips label={t("reminders.hour")} options={options} value={hour} onChange={choose} />
-        </Sheet>
-      )}
-    </>
-  );
-}
 
 export default function ReminderSettings() {
   const { t } = useTranslation();

@@ -14,5 +14,5 @@ export const LOOKS = {
   jobAssigned: { icon: "briefcase-outline", route: to("Job") },
   problemReported: { icon: "alert-circle-outline", tone: "danger", route: to("Problem") },
   problemResolved: { icon: "check-circle-outline", tone: "success", route: to("Problem") },
-  handoverOffered: { icon: "key-variant", route: toHome },
+  handoverOffered: { icon: "key-variant", route: to("Handover") },
 };
