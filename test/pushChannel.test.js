@@ -20,7 +20,7 @@ const openPhone = async (account, { disk = createDisk(), allowed = true, capacit
     clear: () => schedule(),
     permission: async () => ({ allowed }),
   };
-  phone.channel = createPushChannel({ notifications, storage: disk.storage, now });
+  phone.channel = createPushChannel({ notifications, storage: disk.storage, clock: now });
   phone.token = await phone.channel.register(device);
   phone.channel.onReceive((message) => phone.received.push(message));
   phone.sync = () => device.sync().then(() => phone.channel.refresh("en-US"));

@@ -9,15 +9,17 @@ const REMEMBER_DAYS = 30;
 const TIMES = "announcedAt";
 
 /**
- * Runs `decide(announced)`, and stores the time of each key in the lists of messages that it
- * returns. A key counts as announced once its time has passed. Tabs take turns.
+ * Runs `decide({ announced, now })`, and stores the time of each key in the lists of messages that it
+ * returns. A key counts as announced once its time has passed. Tabs take turns, and each reads the
+ * clock in its own, or it would take what another has just announced as still to come.
  */
-const withAnnounced = (storage, { user, now }, decide) =>
+const withAnnounced = ({ storage, user, clock }, decide) =>
   storage.exclusive(async () => {
     const shelf = createShelf(storage, `${user.id}/reminders`);
     const stored = (await shelf.read([TIMES]))[0] ?? [];
+    const now = clock();
     const past = stored.filter(([, at]) => at <= now && at > now - REMEMBER_DAYS * DAY);
-    const lists = decide(new Map(past));
+    const lists = decide({ announced: new Map(past), now });
     const planned = lists.flat().flatMap(({ keys, at }) => keys.map((key) => [key, at]));
     const times = [...past, ...planned];
     if (String(times) !== String(stored)) await shelf.write([[TIMES, times]]);
@@ -28,7 +30,7 @@ const withAnnounced = (storage, { user, now }, decide) =>
  * The app's half of the PushChannel. A phone schedules its own reminders, so they come with no
  * signal; the server's notices arrive by sync. Whichever is first, a reminder is announced once.
  */
-export const createPushChannel = ({ notifications, storage, now = Date.now }) => {
+export const createPushChannel = ({ notifications, storage, clock = Date.now }) => {
   const handlers = new Set();
   const takeTurn = inTurn();
   let client = null;
@@ -36,10 +38,10 @@ export const createPushChannel = ({ notifications, storage, now = Date.now }) =>
   const refresh = async ({ view, user }, locale) => {
     const { onDevice, hour } = selectSettings(view, user);
     const isOn = onDevice && (await notifications.permission()).allowed;
-    const moment = { user, locale, hour, now: now(), limit: isOn ? notifications.capacity : 0 };
-    const [arrived, upcoming] = await withAnnounced(storage, moment, (announced) => {
+    const limit = isOn ? notifications.capacity : 0;
+    const [arrived, upcoming] = await withAnnounced({ storage, user, clock }, (moment) => {
       const viewer = toViewer(user, view.find("memberships", { userId: user.id }));
-      const known = { ...moment, announced };
+      const known = { ...moment, locale, hour, limit };
       return [arrivedMessages(view, viewer, known), upcomingMessages(view, viewer, known)];
     });
     await notifications.schedule(upcoming);
