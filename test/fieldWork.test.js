@@ -116,3 +116,22 @@ test("work on a job that the office cancelled waits, and goes through once it is
   await phone.retry(phone.unsent()[0]);
   expect(phone.view.get("jobs", job.id).invoiceNumber).toBe("INV-0001");
 });
+
+test("a job booked offline for someone who has left since is kept, unassigned", async () => {
+  const firm = await newFirm(server);
+  const { user, membership } = await firm.addTechnician();
+  const phone = await inTheBasement(firm);
+  const { id } = await phone.run("addJob", { customerId: firm.customer.id, technicianId: user.id });
+  await firm.admin.delete(`/memberships/${membership.id}`);
+  await reconnect(phone);
+  expect(await firm.admin.read(`/jobs/${id}`)).toMatchObject({ technicianId: null });
+});
+
+test("a job can still be edited after its equipment was deleted for good", async () => {
+  const firm = await newFirm(server);
+  const { id } = await firm.jobAt("requested");
+  await firm.admin.delete(`/items/${firm.item.id}`);
+  await firm.admin.post(`/items/${firm.item.id}/purge`);
+  const phone = await inTheBasement(firm);
+  expect(await phone.run("editJob", { id, problem: "Noise" })).toMatchObject({ itemIds: [] });
+});

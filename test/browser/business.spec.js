@@ -105,7 +105,7 @@ test("a customer found by serial is booked in six taps, and due maintenance in t
   await admin.create("/tasks", { itemId: pump.id, title: "Test the pump", intervalDays: 20 });
   await person.signIn(admin.user.email);
   await person.tap("New job");
-  await person.fill({ "Name, phone, address, serial": "a12345" });
+  await person.fill({ "Find a customer": "a12345" });
   await person.tap(/^Dana Dvořák/);
   await person.byRole("checkbox", "Furnace").click();
   await person.choose("Tomorrow");

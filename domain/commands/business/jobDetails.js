@@ -4,17 +4,24 @@ import { MAX_JOB_ITEMS } from "../../records/business.js";
 import { afterStep } from "../../rules/jobStatus.js";
 import { checkLink } from "../rows.js";
 
-const checkTechnician = async (ctx, { id, scope, technicianId: userId }) => {
-  const members = await ctx.db.find("memberships", { userId, scope, status: "active" });
-  if (!members.length) throw invalidField("technicianId", "not_on_team");
+/** A job given offline to someone who has left since is kept, unassigned. */
+const assign = async (ctx, { id, scope, technicianId: userId }) => {
+  const memberships = await ctx.db.find("memberships", { userId, scope });
+  if (!memberships.some(({ status }) => status === "active")) {
+    if (memberships.length && ctx.now < ctx.receivedAt) return null;
+    throw invalidField("technicianId", "not_on_team");
+  }
   if (userId !== ctx.viewer.user.id) ctx.emit("jobAssigned", { jobId: id });
+  return userId;
 };
 
 /** Items purged meanwhile drop out, so that offline work is still kept. */
-const loadItems = async (ctx, itemIds) => {
+const loadItems = async (ctx, itemIds, earlierIds = []) => {
   const items = [];
   for (const itemId of itemIds) {
-    const purged = !(await ctx.db.get("items", itemId)) && (await ctx.db.get("tombstones", itemId));
+    const purged =
+      !(await ctx.db.get("items", itemId)) &&
+      (earlierIds.includes(itemId) || (await ctx.db.get("tombstones", itemId)));
     if (!purged) items.push(await loadManaged(ctx, "items", itemId));
   }
   return items;
@@ -24,7 +31,7 @@ const loadItems = async (ctx, itemIds) => {
 export const withCheckedDetails = async (ctx, job, before = {}) => {
   const booked = afterStep("book", job);
   if (job.itemIds.length > MAX_JOB_ITEMS) throw refused(`too_many:${MAX_JOB_ITEMS}`);
-  const items = await loadItems(ctx, job.itemIds);
+  const items = await loadItems(ctx, job.itemIds, before.itemIds);
   const siteId = job.propertyId ?? items[0]?.propertyId;
   if (await ctx.db.get("properties", siteId)) await loadManaged(ctx, "properties", siteId);
   const propertyId = await checkLink(ctx, {
@@ -36,6 +43,7 @@ export const withCheckedDetails = async (ctx, job, before = {}) => {
   if (items.some((item) => item.propertyId !== propertyId)) {
     throw invalidField("itemIds", "not_at_site");
   }
-  if (job.technicianId && job.technicianId !== before.technicianId) await checkTechnician(ctx, job);
-  return { ...booked, propertyId, itemIds: items.map(({ id }) => id) };
+  const reassigned = job.technicianId && job.technicianId !== before.technicianId;
+  const technicianId = reassigned ? await assign(ctx, job) : job.technicianId;
+  return { ...booked, propertyId, technicianId, itemIds: items.map(({ id }) => id) };
 };

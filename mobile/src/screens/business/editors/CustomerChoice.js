@@ -23,7 +23,7 @@ function CustomerSearch({ scope, onPick }) {
   };
   return (
     <>
-      <SearchBox label={t("customer.search")} value={typed} onChange={setTyped} autoFocus />
+      <SearchBox label={t("customer.find")} value={typed} onChange={setTyped} autoFocus />
       <View>
         {found.slice(0, MOST_SHOWN).map((row) => (
           <CustomerRow key={row.id} row={row} trailing={null} onPress={() => onPick(row.id)} />

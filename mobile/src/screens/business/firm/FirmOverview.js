@@ -1,17 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
-import { Banner, Card, Notice, Row, Section, Stats } from "../../../components/Common";
+import { Banner, Card, Notice, Row, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
-import { useFormat } from "../../../hooks/useFormat";
 import { openTab } from "../../../navigation/tabs";
 import JobRow from "../jobs/JobRow";
-import { QUEUE_ICONS } from "../jobs/looks";
 import { selectCustomerCount } from "../selectors";
 import { useIsAdmin, useJobLists, useMaintenanceDue } from "../useFirm";
 import { DueRow } from "./MaintenanceDue";
+import Queues from "./Queues";
 import TeamRow from "./TeamRow";
 
 function Glimpse({ title, rows, Row: Part = JobRow, most = 4, onSeeAll }) {
@@ -35,19 +34,6 @@ function Greeting({ jobs }) {
       message={done > 0 && t("firm.doneSoFar", { count: done })}
     />
   );
-}
-
-function Queues({ lists, onOpen }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const stats = Object.entries(QUEUE_ICONS).map(([list, icon]) => ({
-    icon,
-    label: t(`job.lists.${list}`),
-    value: format.number(lists[list].length),
-    tone: list === "sendFailed" && lists.sendFailed.length ? "danger" : undefined,
-    onPress: () => onOpen(list),
-  }));
-  return <Stats stats={stats} />;
 }
 
 function Dashboard({ business, notices, workspaceList }) {

@@ -43,7 +43,7 @@ function WorkRow({ row: item, file: { job, work } }) {
     >
       {done?.summary && <Text>{done.summary}</Text>}
       {tasks.map(({ id, title }) => (
-        <Pill key={id} tone="success" icon="check" label={title} />
+        <Pill key={id} label={title} {...(job.startedAt && { tone: "success", icon: "check" })} />
       ))}
       {editable && job.startedAt && !done?.summary && (
         <Text variant="label" tone="link">

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Inline, Row, Text } from "../../../components/Common";
-import { useRow } from "../../../context/RecordsContext";
+import { useClient, useRow } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { STATUS_LOOKS } from "./looks";
 import StatusPills from "./StatusPills";
@@ -12,6 +12,7 @@ export default function JobRow({ row: job, alone, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const { user } = useClient();
   const customer = useRow("customers", job.customerId);
   const { when = t("job.notBooked"), who } = useVisit(job);
   return (
@@ -28,7 +29,7 @@ export default function JobRow({ row: job, alone, ...props }) {
       </Text>
       <Inline>
         <StatusPills job={job} />
-        {who && (
+        {who && job.technicianId !== user.id && (
           <Text variant="small" tone="muted">
             {who}
           </Text>

@@ -6,13 +6,15 @@ import { useLook } from "../../../context/LookContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { RADIUS } from "../../../styles/theme";
 
-function Figure({ label, amount, currency, ...look }) {
+function Figure({ label, amount, currency, variant, style }) {
   return (
     <View style={styles.figure}>
-      <Text style={styles.label} {...look}>
+      <Text variant={variant} style={[styles.label, style]}>
         {label}
       </Text>
-      <Text {...look}>{useFormat().money(amount, currency)}</Text>
+      <Text variant={variant} style={style}>
+        {useFormat().money(amount, currency)}
+      </Text>
     </View>
   );
 }
@@ -44,7 +46,13 @@ function Line({ line, currency, onPress }) {
 export function Total({ amount, currency }) {
   const { t } = useTranslation();
   return (
-    <Figure variant="heading" label={t("invoice.total")} amount={amount} currency={currency} />
+    <Figure
+      variant="strong"
+      style={styles.total}
+      label={t("invoice.total")}
+      amount={amount}
+      currency={currency}
+    />
   );
 }
 
@@ -82,5 +90,6 @@ const styles = StyleSheet.create({
   figure: { flexDirection: "row", gap: 12 },
   label: { flex: 1 },
   line: { gap: 2, paddingHorizontal: 12, paddingVertical: 10, borderRadius: RADIUS.control },
+  total: { fontSize: 20, lineHeight: 27 },
   totals: { gap: 4, padding: 12, borderRadius: RADIUS.control },
 });
