@@ -1,9 +1,9 @@
 import { readdir } from "node:fs/promises";
 import { connect } from "@tendbook/backend/database/connection.js";
 import { TABLES } from "@tendbook/domain/tables/index.js";
-import { AREAS } from "./areas/index.js";
 import { deleteAccount } from "./support/deletion.js";
 import { useServer } from "./support/server.js";
+import { buildWorld } from "./support/world.js";
 
 // An account gets one of every record and is deleted. Every table that PostgreSQL has, and the
 // media folder, are then searched for it.
@@ -27,8 +27,7 @@ const filesOnDisk = async () =>
     .map(({ name }) => name.replace(".thumb", ""));
 
 test("a deleted account leaves no row or file that was its alone", async () => {
-  const world = { account: await server.signIn() };
-  for (const { build } of AREAS) Object.assign(world, await build?.(world, server));
+  const world = await buildWorld(server);
   const { account, business } = world;
   await account.push("editProfile", { displayName: "Zelda Gone" });
   await server.parts.worker.runChores();

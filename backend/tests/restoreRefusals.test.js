@@ -77,6 +77,11 @@ describe.each(STORES)("an export that is not what it should be, on %s", (store) 
       "export_records_large:100",
       () => withEntry("json/items.json", Buffer.alloc(101 * 1024 ** 2)),
     ],
+    [
+      "millions of empty rows",
+      "export_records_large:100",
+      () => withEntry("json/items.json", `[${"{},".repeat(3e6)}{}]`),
+    ],
     ["too much once unpacked", "export_too_large:11", claimingGigabytes],
   ])("%s is refused as %s, and adds nothing", async (_, code, make) => {
     const heir = await server.signIn();

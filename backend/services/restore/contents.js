@@ -7,10 +7,9 @@ import { TABLES } from "@tendbook/domain/tables/index.js";
 import { z } from "zod";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../export/layout.js";
 import { householdRules } from "./householdRules.js";
+import { checked, createJsonReader } from "./json.js";
 import { rentalRules } from "./rentalRules.js";
 import { damaged } from "./zipReader.js";
-
-const MAX_RECORDS_MB = 100;
 
 const manifestRules = z.object({
   exportedAt: instant,
@@ -20,27 +19,6 @@ const manifestRules = z.object({
 });
 
 const fileRules = z.object({ id, path: z.string(), name: text(255).catch("file") });
-
-const checked = (rules, value) => {
-  const { success, data } = rules.safeParse(value);
-  if (!success) throw damaged();
-  return data;
-};
-
-/** Records are checked in memory, so all that are read share one limit. */
-const createJsonReader = (zip) => {
-  let room = MAX_RECORDS_MB * 1024 ** 2;
-  return async (name) => {
-    room -= zip.sizeOf(name);
-    if (room < 0) throw invalid(`export_records_large:${MAX_RECORDS_MB}`);
-    const bytes = await zip.read(name);
-    try {
-      return JSON.parse(new TextDecoder().decode(bytes));
-    } catch {
-      throw damaged();
-    }
-  };
-};
 
 const readManifest = async (readJson) => {
   const manifest = await readJson(MANIFEST);
@@ -89,10 +67,13 @@ export const readContents = async (zip, user) => {
   const ownId = (oldId) => derivedId("restored", user.id, oldId);
   const readJson = createJsonReader(zip);
   const { counts, ownProperties, missingFiles, exportedAt } = await readManifest(readJson);
-  const readTable = async (table) =>
-    counts[table] ? checked(z.array(z.looseObject({})), await readJson(jsonPath(table))) : [];
+  const readTable = async (table) => {
+    const rows = counts[table] ? await readJson(jsonPath(table)) : [];
+    if (!Array.isArray(rows) || !rows.every((row) => row?.id)) throw damaged();
+    return rows;
+  };
 
-  const listed = checked(z.array(fileRules), await readTable(FILE_LIST));
+  const listed = (await readTable(FILE_LIST)).map((one) => checked(fileRules, one));
   const files = new Map(listed.map((one) => [ownId(one.id), one]));
   const missing = new Set(missingFiles);
   const file = id.transform((oldKey) => {

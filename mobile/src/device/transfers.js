@@ -1,9 +1,14 @@
-import { File, UploadType } from "expo-file-system";
+import { File, Paths, UploadType } from "expo-file-system";
 import { ApiError } from "../services/api";
 import { writeAndShare } from "./sharing";
 
 const unreachable = () => {
   throw new ApiError();
+};
+
+const checkRoom = (sizeBytes) => {
+  if (sizeBytes <= Paths.availableDiskSpace) return;
+  throw Object.assign(new Error("This device has no room left."), { code: "device_full" });
 };
 
 /** A proxy's error page is not JSON. */
@@ -19,15 +24,16 @@ const bodyOf = (reply) => {
 export const createTransfers = ({ apiUrl, session }) => {
   const headers = { Authorization: `Bearer ${session.token}` };
   return {
-    /** Fetches a file and hands it to the user. `onProgress` hears how many bytes have come. */
-    save: (path, { name, mime, onProgress, signal }) =>
-      writeAndShare({ name, mime }, (file) =>
-        File.downloadFileAsync(apiUrl + path, file, {
+    /** Fetches a file and hands it to the user. `sizeBytes` may be an estimate. */
+    save: (path, { name, mime, sizeBytes }, { onProgress, signal }) =>
+      writeAndShare({ name, mime }, (file) => {
+        checkRoom(sizeBytes);
+        return File.downloadFileAsync(apiUrl + path, file, {
           headers,
           signal,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-        }).catch(unreachable),
-      ),
+          onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
+        }).catch(unreachable);
+      }),
 
     /** Sends a picked file, and resolves to the reply. `onProgress` hears the fraction sent. */
     send: async (path, { content }, { onProgress, signal }) => {

@@ -3,9 +3,9 @@ import { shareFile } from "./sharing";
 
 /** Moves files of any size to and from the server, as Blobs, which a browser keeps on disk. */
 export const createTransfers = ({ api }) => ({
-  /** Fetches a file and hands it to the user. `onProgress` hears how many bytes have come. */
-  save: async (url, { name, mime, onProgress, signal }) => {
-    const onDownloadProgress = ({ loaded }) => onProgress(loaded);
+  /** Fetches a file and hands it to the user. `sizeBytes` may be an estimate. */
+  save: async (url, { name, mime, sizeBytes }, { onProgress, signal }) => {
+    const onDownloadProgress = ({ loaded }) => onProgress(loaded / sizeBytes);
     const request = { url, responseType: "blob", timeout: 0, signal, onDownloadProgress };
     await shareFile({ bytes: await api.send(request), name, mime });
   },

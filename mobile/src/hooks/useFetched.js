@@ -1,29 +1,35 @@
 import { useEffect, useState } from "react";
 import { useClient, useSyncStatus } from "../context/RecordsContext";
 
-/** What only the server can answer, as `{ data, error, retry }`. It asks again on reconnecting. */
-export const useFetched = (path) => {
-  const client = useClient();
+const getOne = (api, path) => api.get(path);
+
+/**
+ * What only the server has, as `{ data, error, retry }`. Without a `path` it asks nothing. It asks
+ * again whenever the connection returns, and keeps an answer that it has when that is lost.
+ */
+export const useFetched = (path, load = getOne) => {
+  const { api } = useClient();
   const offline = useSyncStatus(({ connection }) => connection === "offline");
   const [answer, setAnswer] = useState({});
   const [tries, setTries] = useState(0);
 
   useEffect(() => {
+    if (!path) return undefined;
     let wanted = true;
-    client
-      .online((api) => api.get(path))
-      .then(
-        (data) => wanted && setAnswer({ data }),
-        (error) => wanted && setAnswer((known) => (known.data ? known : { error })),
-      );
+    const failed = (error) => (known) =>
+      error.code === "offline" && known.path === path ? known : { path, error };
+    load(api, path).then(
+      (data) => wanted && setAnswer({ path, data }),
+      (error) => wanted && setAnswer(failed(error)),
+    );
     return () => {
       wanted = false;
     };
-  }, [client, path, offline, tries]);
+  }, [api, path, load, offline, tries]);
 
   const retry = () => {
     setAnswer({});
     setTries(tries + 1);
   };
-  return { ...answer, retry };
+  return { ...(answer.path === path && answer), retry };
 };

@@ -12,6 +12,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
 import { findItemsAt } from "../../selectors/equipment";
+import SoldPill from "../portability/SoldPill";
 import { tenureOf } from "./tenures";
 
 const selectCounts = (view, workspaces, propertyId, today) => {
@@ -29,6 +30,7 @@ function Property({ row: property }) {
   const format = useFormat();
   const { id, businessId, soldAt } = property;
   const own = useCanManage(property);
+  const tenure = businessId ? "site" : tenureOf(property);
   const counts = useRecords(selectCounts, useWorkspace().workspaces, id, useToday());
 
   const remove = useDeleteAction(soldAt ? "deleteSoldHome" : "deleteProperty", id, property.name);
@@ -55,7 +57,7 @@ function Property({ row: property }) {
         title={property.name}
         subtitle={property.address}
       >
-        <Pill label={t(`property.tenures.${businessId ? "site" : tenureOf(property)}`)} />
+        {soldAt ? <SoldPill /> : <Pill label={t(`property.tenures.${tenure}`)} />}
         <SyncMark id={id} />
       </Headline>
       <Stats

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Inline, Pill, Row, Section, SyncMark } from "../../components/Common";
+import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
+import SoldPill from "../portability/SoldPill";
 
 export default function WorkspaceList() {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export default function WorkspaceList() {
             subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
             onPress={() => open(one)}
           >
-            {one.readOnly && <Pill icon="lock-outline" tone="accent" label={t("handover.sold")} />}
+            {one.readOnly && <SoldPill />}
             <SyncMark id={one.id} />
           </Row>
         ))}

@@ -30,6 +30,10 @@ export default function DeletionSheet({ onResend, onClose }) {
     await end();
     toast(t("deletion.done"));
   };
+  const resend = async () => {
+    await onResend();
+    toast(t("signIn.resent"));
+  };
 
   return (
     <FormSheet
@@ -48,7 +52,7 @@ export default function DeletionSheet({ onResend, onClose }) {
         autoFocus
         label={t("signIn.code")}
       />
-      <Button kind="plain" size="small" label={t("signIn.resend")} onPress={onResend} />
+      <Button kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
     </FormSheet>
   );
 }

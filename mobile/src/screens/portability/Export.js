@@ -43,11 +43,10 @@ export default function Export() {
   const unsent = useSyncStatus(({ outbox }) => outbox.length);
 
   const start = () =>
-    transfer.start(async ({ save }, { signal, onProgress }) => {
+    transfer.start(async ({ save }, control) => {
       // A ZIP that is made as it is sent has no length yet, but its files are nearly all of it.
       const { sizeBytes } = await client.online((api) => api.get(SUMMARY));
-      const onBytes = (bytes) => onProgress(bytes / (sizeBytes + 1));
-      await save("/export", { name, mime: ZIP, signal, onProgress: onBytes });
+      await save("/export", { name, mime: ZIP, sizeBytes: Math.max(sizeBytes, 1) }, control);
     });
 
   const footer = (

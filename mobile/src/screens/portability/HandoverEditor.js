@@ -20,7 +20,8 @@ export function HandoverLink({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const waiting = useRecords(selectHandover, property.id, "offered");
-  if (waiting || !canBeSold(property)) return null;
+  const items = useRecords(selectItems, property.id);
+  if (waiting || !items.length || !canBeSold(property)) return null;
   return (
     <Row
       icon="home-export-outline"

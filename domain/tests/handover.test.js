@@ -1,0 +1,24 @@
+import { EXTRAS, rowsForBuyer } from "../rules/handover.js";
+import { createRowSet } from "../store/rowSet.js";
+
+const scope = "property:home";
+const itemId = "furnace";
+
+const db = createRowSet();
+const put = (table, row) => db.set(table, row.id, { scope, ...row });
+put("properties", { id: "home", name: "Alder Street", ownerId: "private" });
+put("items", { id: itemId, price: "costs", notes: "notes", fieldAddedLater: "private" });
+put("items", { id: "next door", scope: "property:other", name: "private" });
+put("serviceRecords", { id: "entry", itemId, cost: "costs", notes: "notes", jobId: "private" });
+put("documents", { id: "receipts", itemId, type: "receipt" });
+put("documents", { id: "jobReports", itemId, type: "warranty", jobId: "private" });
+
+// Each value above is named after the choice that alone lets it through.
+test.each([[[]], ...EXTRAS.map((extra) => [[extra]]), [EXTRAS]])(
+  "with %j chosen, a buyer gets just that",
+  async (extras) => {
+    const rows = await rowsForBuyer(db, { scope, itemIds: [itemId, "next door"], extras });
+    const values = Object.values(rows).flat().flatMap(Object.values);
+    expect([...EXTRAS, "private"].filter((one) => values.includes(one))).toEqual(extras);
+  },
+);
