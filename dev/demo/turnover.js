@@ -1,16 +1,7 @@
-import sharp from "sharp";
-
-const draw = (width, height, shapes) =>
-  sharp(
-    Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`,
-    ),
-  )
-    .png()
-    .toBuffer();
+import { drawPng } from "./drawPng.js";
 
 const drawKitchen = (scorched) =>
-  draw(
+  drawPng(
     800,
     600,
     `<rect width="800" height="600" fill="#EFE9DF"/>
@@ -24,7 +15,7 @@ const drawSignature = ({ user: { email } }) => {
   const loops = [...email.slice(0, 7)].map(
     (letter) => `q 60 -${40 + (letter.charCodeAt(0) % 13) * 12} 20 0 t 45 0`,
   );
-  return draw(
+  return drawPng(
     600,
     200,
     `<path d="M40 130 ${loops.join(" ")}" fill="none" stroke="#1F1633" stroke-width="5"/>`,

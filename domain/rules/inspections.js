@@ -1,5 +1,4 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
+import { digestOfText } from "./digest.js";
 
 export const PARTIES = ["landlord", "tenant"];
 
@@ -22,7 +21,7 @@ export const inspectionDigest = (inspection) => {
     tenantComments,
     checkIn && findingsOf(checkIn),
   ];
-  return bytesToHex(sha256(utf8ToBytes(JSON.stringify(content))));
+  return digestOfText(JSON.stringify(content));
 };
 
 export const blankRoom = (room) => ({ room, rating: null, note: null, photoKeys: [] });

@@ -1,0 +1,74 @@
+import { newRental } from "../support/rental.js";
+import { day, expect, test } from "./fixtures.js";
+
+test("check 8: a tenant sees only the shared item, and it is read-only", async ({
+  server,
+  person,
+}) => {
+  const { landlord, tenant, shared, unshared } = await newRental(server);
+  await person.signIn(tenant.user.email);
+  await person.openTab("Equipment");
+  await person.sees("Dishwasher");
+  await person.seesNo("Water heater");
+
+  await person.tap(/^Dishwasher/);
+  await person.sees("Landlord's · read-only");
+  await person.seesNo(/649/);
+  for (const tab of ["Info", "Documents", "Maintenance", "History"]) {
+    await person.openTab(tab);
+    await expect(person.byRole("button", /Edit item|Delete|Choose|Build|Log work/)).toHaveCount(0);
+  }
+
+  await person.visit(`items/${unshared.id}`);
+  await person.isSynced();
+  await person.seesNo("Water heater");
+  await landlord.update(`/items/${shared.id}`, { sharedWithTenant: false });
+  await person.visit("equipment");
+  await person.sees("No equipment yet – scan a label");
+});
+
+test("a landlord adds a range of units, equips them, shares and does a round of tasks", async ({
+  server,
+  person,
+}) => {
+  const { landlord, shared, unshared } = await newRental(server);
+  const plan = { intervalDays: 90, nextDueDate: day(3) };
+  await landlord.create("/tasks", { ...plan, itemId: shared.id, title: "Clean filter" });
+  await landlord.create("/tasks", { ...plan, itemId: unshared.id, title: "Flush the tank" });
+  await person.signIn(landlord.user.email);
+
+  await person.openTab("Properties");
+  await person.tap("Add units");
+  await person.fill({ "Unit or range": "101–104" });
+  await person.sees("3 new units");
+  await person.tap("Save");
+
+  await person.tap(/^Unit 101/);
+  await person.tap("Copy to other units");
+  await person.tap("Select all");
+  await person.tap("Copy to 3 units");
+
+  await person.tap(/^Share with tenants/);
+  await person.select("Unit", "All units");
+  await person.tap("Share all");
+  await person.sees("Shared 4 items");
+  await person.tap("Back");
+
+  await person.tap("Tasks");
+  await expect(person.text("Clean filter")).toHaveCount(1);
+  await person.select("Unit", "All units");
+  await person.tap("Mark several done");
+  await person.fill({ "Filter by title": "filter" });
+  await person.seesNo("Flush the tank");
+  await person.tap("Select all");
+  await person.tap("Mark 4 tasks done");
+  await person.tap("Save");
+  await person.sees("4 tasks done");
+
+  await expect
+    .poll(async () => (await landlord.list("/tasks")).map(({ nextDueDate }) => nextDueDate).sort())
+    .toEqual([...Array(4).fill(day(3)), ...Array(4).fill(day(90))]);
+  expect((await landlord.list("/items")).map(({ sharedWithTenant }) => sharedWithTenant)).toEqual(
+    Array(8).fill(true),
+  );
+});
