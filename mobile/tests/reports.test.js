@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { Axios } from "axios";
+import { File, Paths } from "expo-file-system";
+import { printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { toDataURL } from "qrcode";
+import { openApp, PATIENTLY, tours } from "./openApp";
+
+jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const audio = jest.requireMock("expo-audio");
+const request = jest.spyOn(Axios.prototype, "request");
+
+const tap = async (label) => fireEvent.press(await screen.findByText(label, {}, PATIENTLY));
+
+const leaveInCache = (name) => {
+  const file = new File(Paths.cache, name);
+  file.write(name);
+  return file.uri;
+};
+
+/** The pad's web view answers when it is asked for its ink. */
+const confirmSignature = async (data) => {
+  await tap("Confirm signature");
+  fireEvent(screen.UNSAFE_getByType("WebView"), "message", { nativeEvent: { data } });
+};
+
+test("with no signal, a phone records a note, takes a signature and prints the report", async () => {
+  const recorder = {
+    uri: leaveInCache("take.m4a"),
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(),
+  };
+  const player = { replace: jest.fn(), play: jest.fn() };
+  Object.assign(audio, {
+    useAudioRecorder: () => recorder,
+    useAudioPlayer: () => player,
+    requestRecordingPermissionsAsync: async () => ({ granted: true }),
+    setAudioModeAsync: jest.fn(),
+  });
+  printToFileAsync.mockResolvedValue({ uri: leaveInCache("printed.pdf") });
+  const { session } = tours.find((tour) => tour.session.user.email === "technician@tendbook.test");
+  await openApp(session);
+  request.mockRejectedValue(new Error("Network Error"));
+
+  await tap("No heat since last night");
+  await tap("Dictate a note");
+  await tap(/^Stop recording/);
+  fireEvent.press(await screen.findByLabelText("Play recording", {}, PATIENTLY));
+  await waitFor(() => expect(player.play).toHaveBeenCalled(), PATIENTLY);
+  const kept = new File(player.replace.mock.lastCall[0].uri);
+  expect([kept.extension, await kept.text()]).toEqual([".m4a", "take.m4a"]);
+
+  await tap("Sign and send");
+  await confirmSignature("EMPTY");
+  await screen.findByText("Sign in the white box first.", {}, PATIENTLY);
+  const ink = await toDataURL("Any picture will do");
+  await confirmSignature(ink);
+  await tap("Share PDF");
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENTLY);
+
+  const [{ html }] = printToFileAsync.mock.lastCall;
+  expect(html).toContain("Hot surface igniter");
+  expect(html).toContain(ink.split(",")[1]);
+  expect(html).not.toContain("blower bearing");
+  expect(decodeURI(shareAsync.mock.lastCall[0])).toMatch(/Service report .* Harbor Heating\.pdf$/);
+});
