@@ -32,14 +32,22 @@ export const prefetchNamedRows = async (prefetch, operations) => {
   }
 };
 
-const settle = async (ledger, operation, batch) => {
-  const receipt = { id: receiptId(batch.user, operation), userId: batch.user.id };
+/** Applies `operation` unless it already has a receipt. Returns the receipt. */
+const applyOnce = async (ledger, operation, batch) => {
+  const key = receiptId(batch.user, operation);
+  const existingReceipt = await ledger.db.get("receipts", key);
+  if (existingReceipt) return existingReceipt;
+  const madeAt = whenMade(operation, batch);
+  const { command, row } = await applyOperation(ledger, batch.user, operation, madeAt);
+  const replayInput = await command.getReplayInput?.(ledger.db, row);
+  return ledger.db.put("receipts", { id: key, userId: batch.user.id, replayInput });
+};
+
+/** Returns the entry for `operation` in the response's `results`. */
+const processOperation = async (ledger, operation, batch) => {
   try {
-    if (!(await ledger.db.get("receipts", receipt.id))) {
-      await applyOperation(ledger, batch.user, operation, whenMade(operation, batch));
-      ledger.db.put("receipts", receipt);
-    }
-    return { id: operation.id, status: 200 };
+    const { replayInput } = await applyOnce(ledger, operation, batch);
+    return { id: operation.id, status: 200, ...(replayInput && { replayInput }) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { id: operation.id, status: error.status, ...error.toJSON(), reason: error.reason };
@@ -55,7 +63,7 @@ const push = (parts, { user, audiences }, { operations, sentAt }) =>
     await prefetchNamedRows(ledger.prefetch, operations);
     const results = [];
     for (const operation of operations) {
-      results.push(await settle(ledger, operation, { user, sentAt, now: ledger.now }));
+      results.push(await processOperation(ledger, operation, { user, sentAt, now: ledger.now }));
       // The device will upload the file again, and what follows must keep its place behind it.
       if (results.at(-1).code === "media_missing") break;
     }

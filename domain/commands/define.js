@@ -16,8 +16,8 @@ import { purge } from "./rows.js";
  * - `onServer`: false while a device only previews the result.
  * - `emit(event, payload)`: tells the server's listeners, once the change has committed.
  *
- * A command may also have `decided(row)`: input that repeats what the server decided, which a
- * device adds before it replays the command to a database restored from a backup.
+ * A command may also define `getReplayInput(db, row)`, which returns server-assigned values as
+ * input. The device merges them into the operation that it replays after a database restore.
  */
 
 /** A command that makes a row. Sent twice with one id, it makes one. */

@@ -76,8 +76,14 @@ export const digestOf = ({ lines, taxRate, currency }) => {
 
 export const invoiceNumber = (sequence) => `INV-${String(sequence).padStart(4, "0")}`;
 
-/** The number that "inv 12" or "0012" means, or null if the text is not one. */
-export const readInvoiceNumber = (typed) => {
-  const [, digits] = /^\s*(?:inv\W*)?(\d{1,9})\s*$/i.exec(asciiDigits(typed)) ?? [];
-  return digits ? invoiceNumber(Number(digits)) : null;
+/** Returns 12 for "INV-0012", "inv 12" or "0012", and null if `text` is not an invoice number. */
+export const parseInvoiceSequence = (text) => {
+  const match = /^\s*(?:inv\W*)?(\d{1,9})\s*$/i.exec(asciiDigits(text));
+  return match ? Number(match[1]) : null;
+};
+
+/** Normalizes `text` to the form "INV-0012". Returns null if it is not an invoice number. */
+export const readInvoiceNumber = (text) => {
+  const sequence = parseInvoiceSequence(text);
+  return sequence === null ? null : invoiceNumber(sequence);
 };

@@ -62,6 +62,7 @@ export const createDeployment = async () => {
   };
 
   return {
+    settings,
     database,
     media,
     smtp,

@@ -26,9 +26,16 @@ export const up = (knex) =>
 
     create table "receipts" (
       "id" text collate "C" primary key,
-      "userId" uuid not null
+      "userId" uuid not null,
+      "replayInput" jsonb
     );
     create index on "receipts" ("userId");
+
+    create table "databaseRestores" (
+      "id" uuid primary key,
+      "restoredAt" timestamptz not null,
+      "skipCount" integer not null check ("skipCount" > 0)
+    );
 
     create table "tombstones" ("id" uuid primary key);
 
@@ -71,4 +78,4 @@ export const up = (knex) =>
 
 export const down = (knex) =>
   knex.raw(`drop table "storageUse", "mediaLinks", "media", "errands", "tombstones", "receipts",
-    "feedEntries", "feedMarks", "feedHeads"`);
+    "databaseRestores", "feedEntries", "feedMarks", "feedHeads"`);

@@ -9,13 +9,19 @@ import { edit, insert, purgeScope } from "../rows.js";
 import { addFounder, DEFAULT_CURRENCY } from "../workspaces.js";
 import { saveJob } from "./saveJob.js";
 
-export const addBusiness = creating("businesses", business, (ctx, input) => {
+/** A business that is replayed after a database restore may already have issued invoices. */
+const countSkippedInvoiceNumbers = async (ctx) => {
+  const restores = await ctx.db.find("databaseRestores", { restoredAt: { gt: ctx.now } });
+  return restores.reduce((total, { skipCount }) => total + skipCount, 0);
+};
+
+export const addBusiness = creating("businesses", business, async (ctx, input) => {
   const row = insert(ctx, "businesses", {
     ...input,
     scope: businessAudience(input.id),
     currency: input.currency ?? DEFAULT_CURRENCY,
     taxRate: input.taxRate ?? "0",
-    lastInvoice: 0,
+    lastInvoice: await countSkippedInvoiceNumbers(ctx),
   });
   return addFounder(ctx, row, { scopeType: "business", role: "admin" });
 });

@@ -1,36 +1,51 @@
 import { z } from "zod";
 import { canAdminister } from "../../access/rights.js";
 import { refused } from "../../errors/refusal.js";
-import { optional, text } from "../../records/fields.js";
+import { date, optional, text } from "../../records/fields.js";
 import { dateIn } from "../../rules/dates.js";
 import { newId } from "../../rules/ids.js";
-import { invoiceNumber } from "../../rules/invoice.js";
+import { invoiceNumber, parseInvoiceSequence } from "../../rules/invoice.js";
 import { afterStep } from "../../rules/jobStatus.js";
 import { loadReportContent } from "../../rules/reportContent.js";
 import { changing, noInput } from "../define.js";
 import { insert } from "../rows.js";
 import { saveJob } from "./saveJob.js";
 
-/** The counter never leaves the server, and is read under the firm's lock. */
-const takeNumber = async (ctx, businessId) => {
-  const business = await ctx.db.get("businesses", businessId);
+/** `lastInvoice` is server-only, and is incremented under the business's lock. */
+const allocateInvoice = (ctx, business) => {
   const lastInvoice = business.lastInvoice + 1;
   ctx.db.put("businesses", { ...business, lastInvoice });
-  return invoiceNumber(lastInvoice);
+  return {
+    number: invoiceNumber(lastInvoice),
+    // Uses `receivedAt`, so that a higher number never has an earlier date.
+    issueDate: dateIn(ctx.receivedAt, ctx.viewer.user.timeZone),
+  };
 };
 
-const withInvoice = async (ctx, job) => {
+/** Unused numbers up to `lastInvoice` exist only in a range skipped after a database restore. */
+const isSkippedNumber = async (ctx, business, number) => {
+  const sequence = parseInvoiceSequence(number);
+  if (!sequence || sequence > business.lastInvoice || number !== invoiceNumber(sequence)) {
+    return false;
+  }
+  const invoices = await ctx.db.find("invoices", { number, businessId: business.id });
+  return invoices.length === 0;
+};
+
+/** Inserts the job's invoice. `originalInvoice` is set when the operation is replayed. */
+const issueInvoice = async (ctx, job, originalInvoice) => {
   const { scope, businessId, customerId } = job;
+  const business = await ctx.db.get("businesses", businessId);
+  const keepsOriginal =
+    originalInvoice && (await isSkippedNumber(ctx, business, originalInvoice.number));
   const invoice = insert(ctx, "invoices", {
+    ...(keepsOriginal ? originalInvoice : allocateInvoice(ctx, business)),
     id: newId(),
     scope,
     businessId,
     customerId,
     jobId: job.id,
-    number: await takeNumber(ctx, businessId),
-    // Dated on arrival, so that a higher number never has an earlier date.
     createdAt: ctx.receivedAt,
-    issueDate: dateIn(ctx.receivedAt, ctx.viewer.user.timeZone),
     content: await loadReportContent(ctx.db, job),
   });
   ctx.emit("jobInvoiced", { jobId: job.id });
@@ -46,12 +61,23 @@ const withoutInvoice = async (ctx, job) => {
   return { ...job, invoiceId: null, invoiceNumber: null, closedAt: null, archived: false };
 };
 
-/** On a device the job is only frozen: its invoice and number come back from the server. */
-export const invoiceJob = changing("jobs", noInput, async (ctx, job) => {
-  const invoiced = afterStep("invoice", job);
-  if (invoiced === job) return job;
-  return saveJob(ctx, ctx.onServer ? await withInvoice(ctx, invoiced) : invoiced);
+const invoiceInput = z.object({
+  originalInvoice: z.object({ number: text(20), issueDate: date }).optional(),
 });
+
+/** On a device only the job's status changes: the server creates the invoice and its number. */
+export const invoiceJob = {
+  ...changing("jobs", invoiceInput, async (ctx, job, { originalInvoice }) => {
+    const invoicedJob = afterStep("invoice", job);
+    if (invoicedJob === job) return job;
+    if (!ctx.onServer) return saveJob(ctx, invoicedJob);
+    return saveJob(ctx, await issueInvoice(ctx, invoicedJob, originalInvoice));
+  }),
+  getReplayInput: async (db, job) => {
+    const { number, issueDate } = await db.get("invoices", job.invoiceId);
+    return { originalInvoice: { number, issueDate } };
+  },
+};
 
 /**
  * Voids the invoice and opens the job for changes; also reopens a cancelled job. `invoiceNumber`

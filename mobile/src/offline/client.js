@@ -51,7 +51,7 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
 
   const park = (entry, code) => change(() => outbox.park(entry, code));
   const sender = createSender({ outbox, view, fileStore, api, park, setStatus: status.set });
-  const syncRound = createSyncRound({ api, cache, view, outbox, sender, files, change, now });
+  const syncRound = createSyncRound({ api, cache, outbox, sender, files, change, now });
 
   const { run: sync } = coalesced(async () => {
     if (closed || status.get().connection === "signedOut") return;

@@ -1,32 +1,26 @@
-import { COMMANDS } from "@tendbook/domain/commands/run.js";
-
 const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
 /**
  * Makes the function that sends all that waits and fetches all that is new. `change(work)` runs
  * a change to local state in its turn, then shows the result.
  */
-export const createSyncRound = ({ api, cache, view, outbox, sender, files, change, now }) => {
+export const createSyncRound = ({ api, cache, outbox, sender, files, change, now }) => {
   const request = (batch) => {
     const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
     return api.post("/sync", { cursors: cache.cursors(), ...push });
   };
 
-  const asDecided = (entry) => {
-    const { table, decided } = COMMANDS.get(entry.name);
-    const row = decided && view.get(table, entry.subject.id);
-    return row ? { ...entry, input: { ...entry.input, ...decided(row) } } : entry;
-  };
-
-  const settle = async (batch, results) => {
-    const done = [];
-    for (const [index, { status, code, reason }] of results.entries()) {
+  const applyResults = async (batch, results) => {
+    const acknowledged = [];
+    for (const [index, { status, code, reason, replayInput }] of results.entries()) {
       const entry = batch[index];
-      if (status === 200) done.push(asDecided(entry));
-      else if (code !== "media_missing" || !sender.willUploadAgain(entry))
+      if (status === 200) {
+        acknowledged.push({ ...entry, input: { ...entry.input, ...replayInput } });
+      } else if (code !== "media_missing" || !sender.willUploadAgain(entry)) {
         await outbox.park(entry, reason);
+      }
     }
-    if (done.length) await outbox.acknowledge(done);
+    if (acknowledged.length) await outbox.acknowledge(acknowledged);
     if (results.length) sender.delivered();
   };
 
@@ -68,7 +62,7 @@ export const createSyncRound = ({ api, cache, view, outbox, sender, files, chang
     // The cache can be fetched again, so a full disk need not stop the sync.
     await cache.save().catch(() => {});
     // Only now, with their rows here, can entries leave the outbox without leaving the screen.
-    await settle(batch, results);
+    await applyResults(batch, results);
     if (removals) await files.dropUnused();
   };
 

@@ -1,0 +1,120 @@
+import { execFile } from "node:child_process";
+import { cp, rename, rm } from "node:fs/promises";
+import { fileURLToPath } from "node:url";
+import { promisify } from "node:util";
+import { createDeployment } from "./support/deployment.js";
+import { openDevice } from "./support/device.js";
+import { pickedPhoto } from "./support/files.js";
+import { newFirm } from "./support/firm.js";
+
+const AFTER_RESTORE_SCRIPT = fileURLToPath(new URL("../backend/afterRestore.js", import.meta.url));
+
+let deployment;
+let server;
+let firm;
+let device;
+
+beforeEach(async () => {
+  deployment = await createDeployment();
+  server = await deployment.start();
+  firm = await newFirm(server);
+  device = await openDevice(server, firm.admin);
+});
+
+afterEach(() => deployment.close());
+
+const runWithServerStopped = async (task) => {
+  await server.stop();
+  await task();
+  server = await deployment.start({ PORT: String(server.port) });
+};
+
+/** Takes a backup, runs `makeChanges`, then restores the backup as docs/production.md describes. */
+const rollBackChanges = async (makeChanges) => {
+  const mediaDirectory = deployment.media.root;
+  const backupDirectory = `${mediaDirectory}.backup`;
+  await device.sync();
+  await runWithServerStopped(async () => {
+    await deployment.database.backUp();
+    await cp(mediaDirectory, backupDirectory, { recursive: true });
+  });
+
+  const result = await makeChanges();
+  await device.sync();
+  expect(device.unsent()).toEqual([]);
+
+  await runWithServerStopped(async () => {
+    await deployment.database.restore();
+    await rm(mediaDirectory, { recursive: true });
+    await rename(backupDirectory, mediaDirectory);
+    const env = { ...process.env, ...deployment.settings };
+    await promisify(execFile)(process.execPath, [AFTER_RESTORE_SCRIPT], { env });
+  });
+  return result;
+};
+
+const listInvoiceNumbers = async () => {
+  const invoices = await firm.admin.list(`/invoices?businessId=${firm.business.id}`);
+  return invoices.map(({ number }) => number).sort();
+};
+
+test("a device replays a record and its file that the backup lacks", async () => {
+  const photo = await pickedPhoto();
+  const input = { itemId: firm.item.id, type: "photo", mediaKey: photo.key };
+  await rollBackChanges(() => device.run("addDocument", input, { files: [photo] }));
+  expect(await firm.admin.list("/documents")).toEqual([]);
+
+  await device.sync();
+
+  expect(await firm.admin.list("/documents")).toMatchObject([input]);
+  expect(await firm.admin.read(`/media/${photo.key}`)).toEqual(photo.content.bytes);
+});
+
+test("an invoice number issued after the backup is not issued again", async () => {
+  const lostJob = await rollBackChanges(() => firm.jobAt("invoiced"));
+
+  const nextJob = await firm.jobAt("invoiced");
+
+  expect(lostJob.invoiceNumber).toBe("INV-0001");
+  expect(nextJob.invoiceNumber).toBe("INV-1001");
+});
+
+test("a replayed invoice and its reissue keep their original numbers", async () => {
+  const { id } = await firm.jobAt("completed");
+  const commandNames = ["invoiceJob", "reissueJob", "completeJob", "invoiceJob"];
+  await rollBackChanges(() => device.runAll(commandNames.map((name) => ({ name, input: { id } }))));
+
+  await device.sync();
+
+  expect(await listInvoiceNumbers()).toEqual(["INV-0001", "INV-0002"]);
+  expect(device.view.get("jobs", id).invoiceNumber).toBe("INV-0002");
+});
+
+test("a business created after the backup also skips invoice numbers", async () => {
+  const { id } = await rollBackChanges(() => device.run("addBusiness", { name: "Quay Plumbing" }));
+  await device.sync();
+
+  const replayedFirm = await newFirm(server, { admin: firm.admin, business: { id } });
+
+  expect((await replayedFirm.jobAt("invoiced")).invoiceNumber).toBe("INV-1001");
+});
+
+test("a business created after the restore starts at INV-0001", async () => {
+  await rollBackChanges(() => firm.jobAt("invoiced"));
+
+  const laterFirm = await newFirm(server);
+
+  expect((await laterFirm.jobAt("invoiced")).invoiceNumber).toBe("INV-0001");
+});
+
+test("originalInvoice is ignored when its number was not skipped", async () => {
+  await firm.jobAt("invoiced");
+
+  for (const number of ["INV-0001", "INV-0000", "INV-0500", "inv 1"]) {
+    const originalInvoice = { number, issueDate: "2027-01-07" };
+    await firm.step(await firm.jobAt("completed"), "invoice", { originalInvoice });
+  }
+
+  const expectedNumbers = ["INV-0001", "INV-0002", "INV-0003", "INV-0004", "INV-0005"];
+  expect(await listInvoiceNumbers()).toEqual(expectedNumbers);
+});
