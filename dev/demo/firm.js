@@ -37,7 +37,7 @@ const SENT = [...DONE, "invoiceJob", "sendReport"];
 /** `at` is `[days from today, time]`. A job with `lines` is started, and then takes its `steps`. */
 const JOBS = [
   {
-    customer: "omar",
+    customer: "dana",
     problem: "Thermostat keeps resetting",
     at: [0, "07:00"],
     summary: "Replaced the thermostat",
