@@ -96,3 +96,19 @@ test("nothing rings without permission, when turned off or after sign-out", asyn
   await turnedOff.sync();
   expect(turnedOff).toMatchObject(silent);
 });
+
+test("a summary notification lists each repeated task title once", async () => {
+  const { owner, addTask } = await newFilterPlan(server, { timeZone });
+  await Promise.all([addTask(), addTask(), addTask()]);
+  const phone = await openPhone(owner);
+  expect(phone.waiting[0].body).toBe("Replace filter");
+});
+
+test("a reminder cancelled by sign-out is announced after the next sign-in", async () => {
+  const { owner } = await newFilterPlan(server, { timeZone });
+  const { channel, disk } = await openPhone(owner);
+  await channel.unregister();
+  await tick(server, "2027-03-31T09:01");
+  const phone = await openPhone(owner, { disk });
+  expect(phone.received).toMatchObject([{ title: "Replace filter" }]);
+});

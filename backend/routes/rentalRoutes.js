@@ -18,6 +18,7 @@ router.use(
 
 router.post("/units/:id/copy-equipment", command("copyEquipment"));
 router.post("/tenancies/:id/end", command("endTenancy"));
+router.post("/tenancies/:id/assign-check-in", command("assignCheckIn"));
 router.post("/problems/from-room", command("planRepair", 201));
 router.post("/problems/:id/resolve", command("resolveProblem"));
 router.post("/inspections/:id/save-room", command("saveRoom"));

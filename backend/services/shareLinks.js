@@ -10,7 +10,7 @@ import { linkShows, linkStatus, membershipsOver } from "@tendbook/domain/sharing
 import { publicItems } from "@tendbook/domain/sharing/publicItems.js";
 import { readSnapshot } from "../database/reader.js";
 import { hashToken, newToken } from "../utils/tokens.js";
-import { stickerSheet } from "../views/stickerSheet.js";
+import { renderStickerSheet } from "../views/stickerSheet.js";
 import { writeRecords } from "./ledger.js";
 import { readAs } from "./lists.js";
 
@@ -55,13 +55,22 @@ export const createShareLink = (parts, viewer, input) =>
     return { ...viewFor(link.scope, "shareLinks", link), url };
   });
 
-/** A PDF with a new link for each item. It is printed first, so a failure leaves no links open. */
+/** Returns `{ item, property, unit }` for each of `itemIds`. */
+const loadStickerItems = async (ctx, itemIds) => {
+  const { db } = ctx;
+  const rows = [];
+  for (const item of await loadShareable({ ...ctx, prefetch: db.prefetch }, itemIds)) {
+    const property = await db.get("properties", item.propertyId);
+    rows.push({ item, property, unit: await db.get("units", item.unitId) });
+  }
+  return rows;
+};
+
+/** Returns a PDF with a new link per item. Links are saved only after printing succeeds. */
 export const printStickers = async (parts, viewer, { itemIds, language }) => {
-  const items = await readAs(parts, viewer.user, (ctx) =>
-    loadShareable({ ...ctx, prefetch: ctx.db.prefetch }, itemIds),
-  );
-  const stickers = items.map((item) => ({ item, ...newAddress(parts) }));
-  const pdf = await parts.printer.print(stickerSheet({ stickers, language }));
+  const rows = await readAs(parts, viewer.user, (ctx) => loadStickerItems(ctx, itemIds));
+  const stickers = rows.map((row) => ({ ...row, ...newAddress(parts) }));
+  const pdf = await parts.printer.print(renderStickerSheet({ stickers, language }));
   await writeAs(parts, viewer, async (ctx) => {
     await ctx.prefetch("items", itemIds);
     for (const { item, tokenHash } of stickers) {

@@ -22,10 +22,10 @@ describe.each(STORES)("the calendar feed on %s", (store) => {
     expect(await linesOf(link, /^(DTSTART|DTEND|SUMMARY)/)).toEqual([
       "DTSTART;VALUE=DATE:20270407",
       "DTEND;VALUE=DATE:20270408",
-      "SUMMARY:Replace filter: Furnace",
+      "SUMMARY:Replace filter: Furnace · Alder Street",
       "DTSTART;VALUE=DATE:20291231",
       "DTEND;VALUE=DATE:20300101",
-      "SUMMARY:Warranty ends: Furnace",
+      "SUMMARY:Warranty ends: Furnace · Alder Street",
     ]);
   });
 
@@ -57,7 +57,7 @@ describe.each(STORES)("the calendar feed on %s", (store) => {
     const { owner, task } = await newFilterPlan(server);
     await owner.update(`/tasks/${task.id}`, { title: "Étagère; a, b\r\nEND:VEVENT" });
     expect(await linesOf(await owner.create("/calendar-link"), /^(SUMMARY|END:VEVENT)/)).toEqual([
-      "SUMMARY:Étagère\\; a\\, b\\nEND:VEVENT: Furnace",
+      "SUMMARY:Étagère\\; a\\, b\\nEND:VEVENT: Furnace · Alder Street",
       "END:VEVENT",
     ]);
   });

@@ -88,4 +88,26 @@ describe.each(STORES)("problems, on %s", (store) => {
     ]);
     expect(await tenant.list("/problems")).toEqual([]);
   });
+
+  test("a tenant's report is mailed immediately to each landlord", async () => {
+    const rental = await newRental(server);
+    const coOwner = await server.signIn();
+    const ownership = { scopeType: "property", scopeId: rental.building.id, role: "owner" };
+    await rental.landlord.admit(coOwner, ownership);
+    const { id } = await report(rental, { description: "<b>Leak</b>\nunder the sink" });
+    await server.parts.worker.runErrands();
+
+    for (const { user } of [rental.landlord, coOwner]) {
+      const mails = server.parts.mailer
+        .to(user.email)
+        .filter(({ text }) => text.includes(`/app/problems/${id}`));
+      expect(mails).toMatchObject([
+        {
+          subject: "Problem reported: <b>Leak</b> under the sink",
+          text: expect.stringContaining("Maple Court · Unit 101"),
+          html: expect.stringContaining("&lt;b&gt;Leak"),
+        },
+      ]);
+    }
+  });
 });

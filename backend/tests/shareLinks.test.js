@@ -181,6 +181,13 @@ describe.each(STORES)("share links on %s", (store) => {
     expect(links.map((link) => link.itemIds).sort()).toEqual(itemIds.map((id) => [id]).sort());
     expect(links[0]).toMatchObject({ kind: "sticker", expiresAt: null });
   });
+
+  test("stickers for identical items name their units", async () => {
+    const { landlord, shared, addUnit, addItem } = await newRental(server);
+    const copy = await addItem({ name: shared.name, unitId: (await addUnit("102")).id });
+    const pdf = await landlord.create("/share-links/stickers", { itemIds: [shared.id, copy.id] });
+    expect((await readPdf(pdf)).text).toMatch(/Dishwasher Unit 101.*Dishwasher Unit 102/);
+  });
 });
 
 describe("when printing fails", () => {

@@ -1,5 +1,5 @@
 import { derivedId } from "@tendbook/domain/rules/ids.js";
-import { everythingSyncedTo, newRental, tenantOf } from "../../test/support/rental.js";
+import { everythingSyncedTo, newRental, signBoth, tenantOf } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
 
 const homesOf = (account) => account.list(`/properties?ownerId=${account.user.id}`);
@@ -115,5 +115,13 @@ describe.each(STORES)("tenancies, on %s", (store) => {
     const unit = await addUnit("102");
     await Promise.all(Array.from({ length: 5 }, () => invite(server, { landlord, unit })));
     expect(await landlord.list(`/tenancies?unitId=${unit.id}`)).toHaveLength(1);
+  });
+
+  test("nobody can be invited into a tenancy after its check-out is signed", async () => {
+    const rental = await newRental(server);
+    const { landlord, unit } = rental;
+    const checkOut = await landlord.create("/inspections", { unitId: unit.id, kind: "check_out" });
+    await signBoth(rental, checkOut);
+    await expect(invite(server, rental)).rejects.toThrow("tenancy_checked_out");
   });
 });

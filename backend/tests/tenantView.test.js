@@ -56,6 +56,17 @@ describe.each(STORES)("what a tenant sees, on %s", (store) => {
     });
   });
 
+  test("amounts typed into a repair summary are masked for the tenant only", async () => {
+    const { landlord, tenant, unit, shared } = await newRental(server);
+    const report = { unitId: unit.id, itemId: shared.id, description: "It leaks" };
+    const { id } = await tenant.create("/problems", report);
+    await landlord.create(`/problems/${id}/resolve`, { date, summary: "New pump, $180" });
+
+    expect(await tenant.list("/service-records")).toMatchObject([{ summary: "New pump, •••" }]);
+    expect(await everythingSyncedTo(tenant)).not.toContain("$180");
+    expect(await landlord.list("/service-records")).toMatchObject([{ summary: "New pump, $180" }]);
+  });
+
   test("an item follows its unit, and with none serves the whole building", async () => {
     const { landlord, tenant, shared, addUnit, addTenant } = await newRental(server);
     const nextDoor = await addUnit("102");

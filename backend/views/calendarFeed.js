@@ -5,7 +5,7 @@ import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import ical, { ICalEventTransparency } from "ical-generator";
 
-const MOST_EVENTS = 1000;
+const MAX_EVENTS = 1000;
 const REFRESH_SECONDS = 6 * 60 * 60;
 
 const wording = createWording({
@@ -17,29 +17,31 @@ const wording = createWording({
 export const calendarFeed = ({ view, viewer, now, appUrl }) => {
   const { language, timeZone } = viewer.user;
   const { tasks, warranties } = watchedIn(view, viewer);
-  const event = (record, { title, date, path }) => ({
+  const createEvent = (record, { title, date, path }) => ({
     id: `${record.id}@tendbook`,
     stamp: now,
     allDay: true,
     start: date,
     end: plusDays(date, 1),
-    summary: `${title}: ${view.get("items", record.itemId).name}`,
-    description: placeOf(record, view, language),
+    // Calendars list only the summary, so it includes the property and unit.
+    summary: `${title}: ${placeOf(record, view, language)}`,
     url: `${appUrl}/${path}`,
+    // Google Calendar does not display the URL property.
+    description: `${appUrl}/${path}`,
     transparency: ICalEventTransparency.TRANSPARENT,
   });
-  const ofTask = (task) =>
-    event(task, { title: task.title, date: task.nextDueDate, path: `tasks/${task.id}` });
-  const ofWarranty = (warranty) =>
-    event(warranty, {
+  const createTaskEvent = (task) =>
+    createEvent(task, { title: task.title, date: task.nextDueDate, path: `tasks/${task.id}` });
+  const createWarrantyEvent = (warranty) =>
+    createEvent(warranty, {
       title: wording(language)("warranty"),
       date: warranty.endDate,
       path: `items/${warranty.itemId}`,
     });
   const today = dateIn(now, timeZone);
-  const running = warranties.filter(({ endDate }) => endDate >= today);
-  const all = [...tasks.map(ofTask), ...running.map(ofWarranty)];
-  const events = sortedBy(all, ({ start }) => start).slice(0, MOST_EVENTS);
+  const activeWarranties = warranties.filter(({ endDate }) => endDate >= today);
+  const all = [...tasks.map(createTaskEvent), ...activeWarranties.map(createWarrantyEvent)];
+  const events = sortedBy(all, ({ start }) => start).slice(0, MAX_EVENTS);
   return ical({
     name: "Tendbook",
     prodId: "//Tendbook//Tendbook//EN",

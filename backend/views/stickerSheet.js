@@ -6,8 +6,8 @@ import { maskCode, maskProse } from "@tendbook/domain/sharing/masking.js";
 import { drawQrCode } from "@tendbook/domain/sharing/qrCode.js";
 
 const wording = createWording({
-  en: { title: "QR stickers", scan: "Scan for the service record" },
-  ar: { title: "ملصقات QR", scan: "امسح الرمز لعرض سجل الخدمة" },
+  en: { title: "QR stickers", unit: "Unit {{label}}", scan: "Scan for the service record" },
+  ar: { title: "ملصقات QR", unit: "الوحدة {{label}}", scan: "امسح الرمز لعرض سجل الخدمة" },
 });
 
 // Three by four, in a block that fits both A4 and Letter at full size.
@@ -32,8 +32,8 @@ const STYLES = html`<style>
   }
   svg {
     flex: none;
-    width: 36mm;
-    height: 36mm;
+    width: 33mm;
+    height: 33mm;
   }
   figcaption,
   figure p {
@@ -58,21 +58,28 @@ const STYLES = html`<style>
   }
 </style>`;
 
-const sticker = (t, { item, url }) => {
+/** The location and serial identify which of several identical items a sticker belongs on. */
+const renderSticker = (t, { item, property, unit, url }, hasSeveralProperties) => {
   const { viewBox, path } = drawQrCode(url);
-  // Tells like items apart when the stickers go on.
-  const clue = maskCode(item.serial) ?? maskProse(item.room);
+  const location = [
+    unit && t("unit", { label: unit.label }),
+    hasSeveralProperties && property.name,
+    maskProse(item.room),
+  ];
   return html`<figure class="whole">
     <figcaption dir="auto">${maskProse(item.name)}</figcaption>
-    <p class="muted">${typed(clue)}</p>
+    <p>${typed(location.filter(Boolean).join(" · "))}</p>
+    <p class="muted">${typed(maskCode(item.serial))}</p>
     <svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>
     <p class="scan">${t("scan")}</p>
   </figure>`;
 };
 
-/** A page of `{ item, url }` stickers to cut out. */
-export const stickerSheet = ({ stickers, language }) => {
+/** Returns the printable HTML for `stickers`, a list of `{ item, property, unit, url }`. */
+export const renderStickerSheet = ({ stickers, language }) => {
   const t = wording(language);
-  const body = html`<main>${stickers.map((one) => sticker(t, one))}</main>`;
+  const hasSeveralProperties = new Set(stickers.map(({ property }) => property.id)).size > 1;
+  const figures = stickers.map((sticker) => renderSticker(t, sticker, hasSeveralProperties));
+  const body = html`<main>${figures}</main>`;
   return printPage({ language, title: t("title"), styles: STYLES, body });
 };

@@ -1,3 +1,4 @@
+import { maskAmounts } from "../sharing/masking.js";
 import { tenancyAudience, userAudience } from "./audiences.js";
 
 // All that a tenant ever gets of a landlord's records, by any route.
@@ -95,6 +96,7 @@ export default {
   serviceRecords: {
     audiences: withItsItem(() => true),
     fields: ["createdAt", "itemId", "taskId", "date", "kind", "summary"],
+    masks: { summary: maskAmounts },
   },
   problems: {
     audiences: tenantsOfTenancy,
@@ -113,6 +115,7 @@ export default {
       "resolvedDate",
       "resolution",
     ],
+    masks: { resolution: maskAmounts },
   },
   inspections: {
     audiences: async (db, inspection) => [

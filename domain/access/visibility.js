@@ -8,6 +8,7 @@ import tenants from "./tenants.js";
  *
  * - `audiences(db, row)`: the guests who see the row.
  * - `fields`: what they see beside `id` and `scope`, or "all".
+ * - `masks`: maps a field to the function that redacts its value for guests.
  * - `reveals(db, row)`: the `{ table, row }`s, children aside, whose guests depend on this row.
  */
 export const GUEST_RULES = { ...invitees, ...tenants, ...buyers };
@@ -26,6 +27,10 @@ const fieldsFor = (audience, table, row) => {
 export const viewFor = (audience, table, row) => {
   const view = {};
   for (const field of fieldsFor(audience, table, row)) view[field] = row[field] ?? null;
+  if (audience === row.scope) return view;
+  for (const [field, mask] of Object.entries(GUEST_RULES[table].masks ?? {})) {
+    view[field] = mask(view[field]);
+  }
   return view;
 };
 

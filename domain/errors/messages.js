@@ -3,7 +3,6 @@ import dictation from "./dictation.js";
 import general from "./general.js";
 import imports from "./imports.js";
 import portability from "./portability.js";
-import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
 import sharing from "./sharing.js";
@@ -14,7 +13,6 @@ export const MESSAGES = {
   ...business,
   ...reports,
   ...rentals,
-  ...reminders,
   ...sharing,
   ...imports,
   ...portability,

@@ -4,6 +4,8 @@ export default {
   range_backwards: "Write the lower number first, like 101–112.",
   too_many_units: "Add at most {{limit}} units at a time.",
   tenancy_open: "A tenancy gets its move-out date when you end it.",
+  tenancy_checked_out: "This unit's tenant has checked out. End the tenancy, then invite the next.",
+  check_in_not_assignable: "This check-in cannot be added to that tenancy.",
   signed_inspections: "Signed inspections are kept for both parties, so this cannot be deleted.",
   inspection_locked: "Both parties have signed this inspection, so it cannot be changed.",
   inspection_changed: "The inspection changed after it was shown. Read it again, then sign.",

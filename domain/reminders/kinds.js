@@ -42,6 +42,7 @@ export const KINDS = {
     table: "problems",
     occasionOf: (problem) => problem.createdAt,
     holds: (problem) => problem.status !== "resolved",
+    hasOwnMail: true,
   },
   problemResolved: {
     table: "problems",

@@ -2,23 +2,22 @@ import { DAY, fromLocalDate, toLocalDate } from "../rules/dates.js";
 import { groupBy } from "../rules/lists.js";
 import { currentNotices } from "./notices.js";
 import { remindersIn } from "./schedule.js";
-import { summaryOf, textOf } from "./text.js";
+import { summarizeReminders, textOf } from "./text.js";
 
 // What a device says aloud. A message is `{ title, body, about, keys, at }`, where `keys` are the
 // reminders that it stands for. `announced` is the Map of keys that the device has said before.
 
-const MOST_AT_ONCE = 3;
+const MAX_SEPARATE_MESSAGES = 3;
 
-/** A few reminders are a message each. More are one message, which is about none of them. */
+/** Returns one message per reminder, or a single summary for more than `MAX_SEPARATE_MESSAGES`. */
 const toMessages = (reminders, view, { locale, at }) => {
-  const reading = { locale, today: fromLocalDate(new Date(at)) };
-  const texts = reminders.slice(0, MOST_AT_ONCE).map((one) => textOf(one, view, reading));
-  if (reminders.length > MOST_AT_ONCE) {
+  const options = { locale, today: fromLocalDate(new Date(at)) };
+  if (reminders.length > MAX_SEPARATE_MESSAGES) {
     const keys = reminders.map(({ key }) => key);
-    return [{ ...summaryOf(texts, keys.length, locale), about: {}, keys, at }];
+    return [{ ...summarizeReminders(reminders, view, locale), about: {}, keys, at }];
   }
-  return reminders.map(({ key, kind, record }, index) => ({
-    ...texts[index],
+  return reminders.map(({ key, kind, record }) => ({
+    ...textOf({ kind, record }, view, options),
     about: { key, kind, recordId: record.id },
     keys: [key],
     at,

@@ -1,7 +1,9 @@
 import { formatFor } from "../documents/format.js";
 import { createWording } from "../documents/wording.js";
+import { groupBy } from "../rules/lists.js";
 
 const MOST_LETTERS = 80;
+const MAX_SUMMARY_TITLES = 3;
 
 const wording = createWording({
   en: {
@@ -97,8 +99,15 @@ export const textOf = ({ kind, record }, view, { locale, today = "" }) =>
     view,
   });
 
-/** One text for `number` reminders, which names those whose `texts` it is given. */
-export const summaryOf = (texts, number, locale) => ({
-  title: wording(locale)("several", { number: formatFor(locale).number(number) }),
-  body: `${joined(...texts.map(({ title }) => title))} …`,
-});
+/** Returns one `{ title, body }` with the count of `reminders` and their first distinct titles. */
+export const summarizeReminders = (reminders, view, locale) => {
+  // Copied plans repeat one task title in every unit.
+  const groups = [...groupBy(reminders, ({ kind, record }) => record.title ?? kind).values()];
+  const titles = groups
+    .slice(0, MAX_SUMMARY_TITLES)
+    .map(([reminder]) => textOf(reminder, view, { locale }).title);
+  return {
+    title: wording(locale)("several", { number: formatFor(locale).number(reminders.length) }),
+    body: joined(...titles, groups.length > titles.length && "…"),
+  };
+};

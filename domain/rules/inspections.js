@@ -1,4 +1,5 @@
 import { digestOfText } from "./digest.js";
+import { sortedBy } from "./lists.js";
 
 export const PARTIES = ["landlord", "tenant"];
 
@@ -46,6 +47,24 @@ export const compareRooms = (inspection) => {
 export const stageOf = ({ lockedAt, landlordSig, tenantSig }) => {
   if (lockedAt) return "locked";
   return landlordSig ? "tenant" : tenantSig ? "landlord" : "draft";
+};
+
+/** Returns the query condition that matches the locked check-outs of `tenancyId`. */
+export const whereCheckedOut = (tenancyId) => ({
+  tenancyId,
+  kind: "check_out",
+  lockedAt: { not: null },
+});
+
+/**
+ * Returns the latest of `unitInspections` if it is a check-in that can be assigned to `tenancyId`:
+ * one made with no tenancy, or locked under a tenancy whose invitations were never accepted.
+ */
+export const findUnassignedCheckIn = (unitInspections, tenancyId) => {
+  const latest = sortedBy(unitInspections, ({ createdAt }) => createdAt).at(-1);
+  if (latest?.kind !== "check_in" || latest.tenancyId === tenancyId) return null;
+  const isUnassigned = latest.lockedAt ? latest.keeperIds.length === 0 : !latest.tenancyId;
+  return isUnassigned ? latest : null;
 };
 
 export const inspectionFileName = ({ kind, unitLabel, date }) =>

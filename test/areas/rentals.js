@@ -118,6 +118,11 @@ const doors = [
   ["GET /tenancies", null, ofUnit],
   ["GET /tenancies/:id", null, the("tenancy")],
   ["PATCH /tenancies/:id", "editTenancy", the("tenancy")],
+  [
+    "POST /tenancies/:id/assign-check-in",
+    "assignCheckIn",
+    ({ tenancy, inspection }) => ({ id: tenancy.id, inspectionId: inspection.id }),
+  ],
   ["POST /tenancies/:id/end", "endTenancy", the("tenancy")],
 ];
 

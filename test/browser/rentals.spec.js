@@ -1,4 +1,4 @@
-import { newRental } from "../support/rental.js";
+import { newRental, signBoth } from "../support/rental.js";
 import { day, expect, test } from "./fixtures.js";
 
 test("check 8: a tenant sees only the shared item, and it is read-only", async ({
@@ -71,4 +71,45 @@ test("a landlord adds a range of units, equips them, shares and does a round of 
   expect((await landlord.list("/items")).map(({ sharedWithTenant }) => sharedWithTenant)).toEqual(
     Array(8).fill(true),
   );
+});
+
+test("a landlord adds a check-in that was signed before the invitation to the tenancy", async ({
+  server,
+  person,
+}) => {
+  const { landlord, addUnit, addTenant } = await newRental(server);
+  const unit = await addUnit("102");
+  const checkIn = await landlord.create("/inspections", { unitId: unit.id, kind: "check_in" });
+  await signBoth({ landlord, tenant: landlord }, checkIn);
+  const tenant = await addTenant(unit);
+
+  await person.signIn(landlord.user.email, `units/${unit.id}`);
+  await person.tap("Add to this tenancy");
+  await person.sees(/This cannot be undone/);
+  await person.tap("Add to this tenancy");
+  await expect.poll(() => tenant.list("/inspections")).toMatchObject([{ id: checkIn.id }]);
+});
+
+test("a seller can browse a sold building's units, but has no way to change them", async ({
+  server,
+  person,
+}) => {
+  const { landlord, tenant, building, unit, shared } = await newRental(server);
+  await tenant.create("/problems", { unitId: unit.id, description: "The tap drips" });
+  const buyer = await server.signIn();
+  const offer = { propertyId: building.id, buyerEmail: buyer.user.email, itemIds: [shared.id] };
+  const handover = await landlord.create("/handovers", offer);
+  await buyer.create(`/handovers/${handover.id}/accept`);
+
+  await person.signIn(landlord.user.email);
+  await person.isSynced();
+  await person.seesNo("1 open problem");
+  await person.openTab("Properties");
+  await person.tap(/^Unit 101/);
+  await person.sees("The tap drips");
+  await person.seesNo("Vacant");
+  await expect(person.byRole("button", /Invite|Check in|Copy to|Rename|Add/)).toHaveCount(0);
+  await person.tap(/^Equipment/);
+  await person.sees("Water heater");
+  await expect(person.byRole("button", "Add item")).toHaveCount(0);
 });

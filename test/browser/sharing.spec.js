@@ -92,7 +92,7 @@ test("a sticker sheet downloads, and each sticker can be revoked", async ({ serv
   await owner.create("/items", { propertyId: home.id, name: "Dryer" });
   await person.signIn(owner.user.email, `properties/${home.id}`);
   await person.tap(/^QR stickers/);
-  await person.tap("Choose all");
+  await person.tap("Select all");
   const download = person.page.waitForEvent("download");
   await person.tap("Make sticker sheet");
   expect((await download).suggestedFilename()).toBe("QR stickers.pdf");

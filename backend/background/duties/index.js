@@ -4,14 +4,13 @@ import portability from "./portability.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
-import sharing from "./sharing.js";
 
 /**
  * An area's `listeners` map each event to named functions, run as `listener(parts, payload)` and
  * tried again later if they throw. Its `chores` run as `chore(parts)` every minute, in every
  * server process.
  */
-const AREAS = [housekeeping, business, reports, rentals, reminders, sharing, portability];
+const AREAS = [housekeeping, business, reports, rentals, reminders, portability];
 
 const gather = (pick) => Object.assign({}, ...AREAS.map(pick));
 

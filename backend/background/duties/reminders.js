@@ -1,30 +1,33 @@
-import { sweepNotices, telling } from "../../services/reminders/notices.js";
+import { createNoticeListener, sweepNotices } from "../../services/reminders/notices.js";
 import { remindUsers } from "../../services/reminders/rounds.js";
 
-const invitee = (membership) => ({ email: membership.inviteEmail });
-const technician = (job) => ({ id: job.technicianId });
-const buyer = (handover) => ({ email: handover.buyerEmail });
+// Each `match` function returns the condition on `users` that selects a notice's recipients.
 
-const members = async (db, where) => {
-  const memberships = await db.find("memberships", { ...where, status: "active" });
-  return memberships.map(({ userId }) => userId);
+const matchInvitee = ({ row }) => ({ email: row.inviteEmail });
+const matchTechnician = ({ row }) => ({ id: row.technicianId });
+const matchBuyer = ({ row }) => ({ email: row.buyerEmail });
+const matchLandlord = ({ payload }) => ({ id: payload.userId });
+
+const matchTenants = async ({ row: { scope, tenancyId }, db }) => {
+  const memberships = await db.find("memberships", { scope, tenancyId, status: "active" });
+  return { id: memberships.map(({ userId }) => userId) };
 };
-
-const landlords = async ({ scope, reportedBy }, db) => ({
-  id: (await members(db, { scope, role: "owner" })).filter((id) => id !== reportedBy),
-});
-
-const tenants = async ({ scope, tenancyId }, db) => ({
-  id: await members(db, { scope, role: "tenant", tenancyId }),
-});
 
 export default {
   listeners: {
-    invited: { tellInvitee: telling("invited", "membershipId", invitee) },
-    jobAssigned: { tellTechnician: telling("jobAssigned", "jobId", technician) },
-    problemReported: { tellLandlords: telling("problemReported", "problemId", landlords) },
-    problemResolved: { tellTenants: telling("problemResolved", "problemId", tenants) },
-    handoverOffered: { tellBuyer: telling("handoverOffered", "handoverId", buyer) },
+    invited: { notifyInvitee: createNoticeListener("invited", "membershipId", matchInvitee) },
+    jobAssigned: {
+      notifyTechnician: createNoticeListener("jobAssigned", "jobId", matchTechnician),
+    },
+    problemReported: {
+      notifyLandlord: createNoticeListener("problemReported", "problemId", matchLandlord),
+    },
+    problemResolved: {
+      notifyTenants: createNoticeListener("problemResolved", "problemId", matchTenants),
+    },
+    handoverOffered: {
+      notifyBuyer: createNoticeListener("handoverOffered", "handoverId", matchBuyer),
+    },
   },
   chores: { remindUsers, sweepNotices },
 };

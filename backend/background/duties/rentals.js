@@ -1,3 +1,6 @@
 import { mailInspection } from "../../services/inspections.js";
+import { mailProblem } from "../../services/problems.js";
 
-export default { listeners: { inspectionShared: { mailInspection } } };
+export default {
+  listeners: { inspectionShared: { mailInspection }, problemReported: { mailProblem } },
+};

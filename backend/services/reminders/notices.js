@@ -34,22 +34,22 @@ export const sendReminders = async (parts, user, today) => {
 };
 
 /**
- * Makes the listener that turns an event into notices of a kind. The payload's `idField` names the
- * record, and `whom(record, db)` gives a condition on the users to tell.
+ * Returns an event listener that sends notices of `kind` about the row `payload[idField]`.
+ * `matchRecipients({ row, payload, db })` returns the condition that selects the users to notify.
  */
-export const telling = (kind, idField, whom) => async (parts, payload) => {
+export const createNoticeListener = (kind, idField, matchRecipients) => async (parts, payload) => {
   const { table, holds } = KINDS[kind];
   const id = payload[idField];
-  const readers = await readSnapshot(parts.store, async (db) => {
+  const recipients = await readSnapshot(parts.store, async (db) => {
     const row = await db.get(table, id);
-    const users = row ? await db.find("users", await whom(row, db)) : [];
-    const withView = async (user) => ({
+    const users = row ? await db.find("users", await matchRecipients({ row, payload, db })) : [];
+    const loadRecipient = async (user) => ({
       user,
       view: await viewOfRecord({ db, viewer: await loadViewer(db, user) }, table, id),
     });
-    return Promise.all(users.map(withView));
+    return Promise.all(users.map(loadRecipient));
   });
-  for (const { user, view } of readers) {
+  for (const { user, view } of recipients) {
     const record = view.get(table, id);
     if (record && holds(record, view, user)) {
       await send(parts, user, view, { key: keyOf(kind, record), kind, record });

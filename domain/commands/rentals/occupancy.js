@@ -1,5 +1,7 @@
+import { refused } from "../../errors/refusal.js";
 import { later } from "../../rules/dates.js";
 import { derivedId } from "../../rules/ids.js";
+import { whereCheckedOut } from "../../rules/inspections.js";
 import { unique } from "../../rules/lists.js";
 import { unitName } from "../../rules/units.js";
 import { addProperty } from "../properties.js";
@@ -39,6 +41,9 @@ const startTenancy = async (ctx, unit, { seed, startDate }) => {
 /** The fields that put an invitation in the unit's open tenancy, which starts now if need be. */
 export const joinTenancy = async (ctx, unit, start) => {
   const tenancy = (await openTenancyOf(ctx.db, unit.id)) ?? (await startTenancy(ctx, unit, start));
+  // An invitee after a signed check-out is the next tenant, who must not see this tenancy's records.
+  const checkOuts = await ctx.db.find("inspections", whereCheckedOut(tenancy.id));
+  if (checkOuts.length) throw refused("tenancy_checked_out");
   const building = await ctx.db.get("properties", unit.propertyId);
   return { tenancyId: tenancy.id, scopeName: unitName(building.name, unit.label) };
 };
@@ -71,14 +76,21 @@ const ensureOwnHome = async (ctx, membership) => {
   });
 };
 
-/** Gives a new tenant a home for their own records, and their copy of what is already signed. */
+/** Grants `userIds` permanent read access to a locked `inspection`, and mails each the PDF. */
+export const shareLockedInspection = (ctx, inspection, userIds) => {
+  const keeperIds = unique([...inspection.keeperIds, ...userIds]);
+  ctx.db.put("inspections", { ...inspection, keeperIds });
+  for (const userId of userIds) {
+    ctx.emit("inspectionShared", { inspectionId: inspection.id, userId });
+  }
+};
+
+/** Creates the accepting tenant's own property if needed, and shares the locked inspections. */
 export const moveIn = async (ctx, membership) => {
   await ensureOwnHome(ctx, membership);
-  const signed = { tenancyId: membership.tenancyId, lockedAt: { not: null } };
-  for (const inspection of await ctx.db.find("inspections", signed)) {
-    const keeperIds = unique([...inspection.keeperIds, ctx.viewer.user.id]);
-    ctx.db.put("inspections", { ...inspection, keeperIds });
-    ctx.emit("inspectionShared", { inspectionId: inspection.id, userId: ctx.viewer.user.id });
+  const whereLocked = { tenancyId: membership.tenancyId, lockedAt: { not: null } };
+  for (const inspection of await ctx.db.find("inspections", whereLocked)) {
+    shareLockedInspection(ctx, inspection, [ctx.viewer.user.id]);
   }
 };
 

@@ -29,13 +29,21 @@ const knownItemId = async ({ db, viewer }, unit, itemId) => {
   return item?.propertyId === unit.propertyId ? item.id : null;
 };
 
+/** Emits one event per landlord, so a retry after a failed mail does not resend to the others. */
+const notifyLandlords = async (ctx, scope, problemId) => {
+  const owners = await ctx.db.find("memberships", { scope, role: "owner", status: "active" });
+  for (const { userId } of owners) {
+    if (userId !== ctx.viewer.user.id) ctx.emit("problemReported", { problemId, userId });
+  }
+};
+
 export const reportProblem = creating(
   TABLE,
   problem.extend({ unitId: id, itemId: optional(id) }),
   async (ctx, input) => {
     const tenancyId = membershipAt(ctx.viewer, input.unitId)?.tenancyId;
     const unit = await (tenancyId ? loadVisible : loadManaged)(ctx, "units", input.unitId);
-    if (tenancyId) ctx.emit("problemReported", { problemId: input.id });
+    if (tenancyId) await notifyLandlords(ctx, unit.scope, input.id);
     const itemId = await knownItemId(ctx, unit, input.itemId);
     return open(ctx, unit, { ...input, tenancyId, itemId });
   },

@@ -1,8 +1,11 @@
-import { invalidField } from "../../errors/refusal.js";
+import { z } from "zod";
+import { invalidField, refused } from "../../errors/refusal.js";
+import { id } from "../../records/fields.js";
 import { tenancy } from "../../records/rentals.js";
+import { findUnassignedCheckIn } from "../../rules/inspections.js";
 import { changing } from "../define.js";
 import { merged } from "../rows.js";
-import { closeTenancy, peopleOf } from "./occupancy.js";
+import { closeTenancy, peopleOf, shareLockedInspection } from "./occupancy.js";
 
 const checkDates = ({ startDate, endDate }) => {
   if (endDate && endDate < startDate) throw invalidField("endDate", "ends_before_start");
@@ -28,5 +31,24 @@ export const endTenancy = changing(
       ctx.db.put("memberships", { ...person, status: "removed", endedAt: ctx.now });
     }
     return closeTenancy(ctx, row, endDate ?? undefined);
+  },
+);
+
+/** Links a check-in that predates the invitation to an open tenancy. Its content is unchanged. */
+export const assignCheckIn = changing(
+  "tenancies",
+  z.object({ inspectionId: id }),
+  async (ctx, row, { inspectionId }) => {
+    const unitInspections = await ctx.db.find("inspections", { unitId: row.unitId });
+    const checkIn = findUnassignedCheckIn(unitInspections, row.id);
+    if (row.endDate || checkIn?.id !== inspectionId) throw refused("check_in_not_assignable");
+
+    const assigned = ctx.db.put("inspections", { ...checkIn, tenancyId: row.id });
+    if (assigned.lockedAt) {
+      const tenants = await ctx.db.find("memberships", { tenancyId: row.id, status: "active" });
+      const userIds = tenants.map(({ userId }) => userId);
+      shareLockedInspection(ctx, assigned, userIds);
+    }
+    return row;
   },
 );

@@ -1,3 +1,4 @@
+import { DAY } from "@tendbook/domain/rules/dates.js";
 import { derivedId } from "@tendbook/domain/rules/ids.js";
 import * as Notifications from "expo-notifications";
 import { getI18n } from "react-i18next";
@@ -17,36 +18,49 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android lists this in its settings, and asks for no permission until it exists. */
-const openChannel = () =>
+/** Android 13 shows the permission prompt only after a channel exists. */
+const createChannel = () =>
   Notifications.setNotificationChannelAsync(channelId, {
     name: getI18n().t("reminders.title"),
     importance: Notifications.AndroidImportance.HIGH,
   });
 
-const contentOf = ({ title, body, about }) => ({ title, body, data: about, sound: true });
+const toContent = ({ title, body, about }) => ({ title, body, data: about, sound: true });
 
-/** Starts with its time, and differs if any word does, so an unchanged one can be left in place. */
-const identify = (message) => `${message.at}/${derivedId(JSON.stringify(message))}`;
+/** Returns "timestamp/content hash", so an unchanged message keeps its identifier. */
+const getIdentifier = (message) => `${message.at}/${derivedId(JSON.stringify(message))}`;
+
+/** Android's alarms are inexact, so a request can still be pending after its trigger time. */
+const isAwaitingDelivery = (identifier) => {
+  const delay = Date.now() - parseInt(identifier, 10);
+  return delay >= 0 && delay < DAY;
+};
+
+// A force stop on Android cancels the alarms, but expo-notifications still lists their requests.
+// Each launch therefore schedules every request again, which replaces it by identifier.
+const scheduledSinceLaunch = new Set();
 
 const schedule = async (messages) => {
-  const wanted = new Map(messages.map((message) => [identify(message), message]));
+  const unscheduled = new Map(messages.map((message) => [getIdentifier(message), message]));
   for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-    // Android may deliver late, and one whose time has come already counts as announced.
-    const stays = wanted.delete(identifier) || parseInt(identifier, 10) <= Date.now();
-    if (!stays) await Notifications.cancelScheduledNotificationAsync(identifier);
+    if (unscheduled.has(identifier)) {
+      if (scheduledSinceLaunch.has(identifier)) unscheduled.delete(identifier);
+    } else if (!isAwaitingDelivery(identifier)) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
   }
-  if (wanted.size) await openChannel();
-  for (const [identifier, message] of wanted) {
+  if (unscheduled.size) await createChannel();
+  for (const [identifier, message] of unscheduled) {
     await Notifications.scheduleNotificationAsync({
       identifier,
-      content: contentOf(message),
+      content: toContent(message),
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: message.at,
         channelId,
       },
     });
+    scheduledSinceLaunch.add(identifier);
   }
 };
 
@@ -73,14 +87,14 @@ export const notifications = {
     const { status, canAskAgain } = await Notifications.getPermissionsAsync();
     return { allowed: status === "granted", canAsk: canAskAgain };
   },
-  ask: () => openChannel().then(() => Notifications.requestPermissionsAsync()),
+  ask: () => createChannel().then(() => Notifications.requestPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
-  /** Makes these the ones that wait. */
+  /** Replaces the pending notifications with `messages`. */
   schedule,
   show: async (message) => {
-    await openChannel();
+    await createChannel();
     await Notifications.scheduleNotificationAsync({
-      content: contentOf(message),
+      content: toContent(message),
       trigger: { channelId },
     });
   },

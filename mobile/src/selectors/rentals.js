@@ -1,3 +1,4 @@
+import { whereCheckedOut } from "@tendbook/domain/rules/inspections.js";
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { alphabetical, findItems } from "./equipment";
 
@@ -38,7 +39,7 @@ export const selectInspections = (view, unitId) =>
   latestFirst(view.find("inspections", { unitId }));
 
 export const isCheckedOut = (view, tenancyId) =>
-  view.find("inspections", { tenancyId, kind: "check_out" }).some(({ lockedAt }) => lockedAt);
+  view.find("inspections", whereCheckedOut(tenancyId)).length > 0;
 
 /** The units that the user rents, among a workspace's scopes. */
 export const selectRentedUnits = (view, viewer, scopes) =>

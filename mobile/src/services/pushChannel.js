@@ -56,10 +56,15 @@ export const createPushChannel = ({ notifications, storage, clock = Date.now }) 
       client = signedIn;
       return client.user.scope;
     },
-    /** At sign-out: nothing of theirs stays on the lock screen, or is still to come. */
+    /** Called at sign-out. Removes all displayed and pending notifications. */
     unregister: () => {
+      const user = client?.user;
       client = null;
-      return takeTurn(notifications.clear);
+      return takeTurn(async () => {
+        await notifications.clear();
+        // Stores an empty schedule, so the cancelled reminders do not later count as announced.
+        if (user) await withAnnounced({ storage, user, clock }, () => []);
+      });
     },
     /** Calls back with each message from the server that this device should announce. */
     onReceive: (handler) => {

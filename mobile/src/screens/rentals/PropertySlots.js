@@ -5,6 +5,7 @@ import { RowCard } from "../../components/Cards";
 import { Notice, PickerSheet, Row, Section } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
+import { useSeesAll } from "../../hooks/useSeesAll";
 import { selectUnits } from "../../selectors/rentals";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import InviteTenantSheet from "./units/InviteTenantSheet";
@@ -12,13 +13,14 @@ import UnitRow, { unitOptions } from "./units/UnitRow";
 
 export function UnitsCard({ property }) {
   const { t } = useTranslation();
-  const own = useCanManage(property);
+  const editable = useCanManage(property);
+  const isOwner = useSeesAll(property);
   const units = useRecords(selectUnits, property.id);
   const [adding, setAdding] = useState(false);
-  if (!units.length && !(own && property.kind === "rental")) return null;
+  if (!units.length && !(editable && property.kind === "rental")) return null;
   const add = { label: t("unit.add"), icon: "plus", onPress: () => setAdding(true) };
   return (
-    <Section title={t("unit.andTenants")} action={own && add}>
+    <Section title={t(isOwner ? "unit.andTenants" : "tenancy.yours")} action={editable && add}>
       <RowCard rows={units} Row={UnitRow} />
       {!units.length && (
         <Notice icon="door" title={t("unit.empty")} message={t("unit.emptyHelp")} />

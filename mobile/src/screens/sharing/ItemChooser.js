@@ -11,10 +11,12 @@ import { itemText } from "../../selectors/equipment";
 
 const SEARCH_FROM_ITEMS = 10;
 
+const getSearchFields = (item) => [...itemText(item), item.location];
+
 function ChoiceRow({ item, ...props }) {
   const { t } = useTranslation();
   const place = usePlaceName(item);
-  const subtitle = dotted(item.retiredDate && t("item.retired"), item.brand, place, item.room);
+  const subtitle = dotted(item.retiredDate && t("item.retired"), place, item.room, item.brand);
   return <CheckRow title={item.name} subtitle={subtitle} {...props} />;
 }
 
@@ -23,19 +25,15 @@ export default function ItemChooser({ title, choice, footer, children }) {
   const { t } = useTranslation();
   const offline = useSyncStatus(({ connection }) => connection === "offline");
   const [query, setQuery] = useState("");
-  const { items, chosenIds, isChosen, setChosen } = choice;
-  const rows = useSearch(items, useDeferredValue(query), itemText);
+  const { items, chosenIds, selection } = choice;
+  const rows = useSearch(items, useDeferredValue(query), getSearchFields);
   const hasItems = items.length > 0;
 
-  const allChosen = rows.every(isChosen);
-  const chooseAll = rows.length > 1 && {
-    label: t(allChosen ? "common.clear" : "share.chooseAll"),
-    onPress: () => setChosen(rows, !allChosen),
-  };
+  const selectAll = rows.length > 1 && selection.allButtonOf(rows);
   const header = hasItems && (
     <>
       {children}
-      <Section title={t("share.chosen", { count: chosenIds.length })} action={chooseAll}>
+      <Section title={t("share.chosen", { count: chosenIds.length })} action={selectAll}>
         {items.length >= SEARCH_FROM_ITEMS && (
           <SearchBox label={t("search.hint")} value={query} onChange={setQuery} />
         )}
@@ -61,9 +59,7 @@ export default function ItemChooser({ title, choice, footer, children }) {
     <ListScreen
       {...{ title, header, rows, empty }}
       footer={buttons}
-      renderRow={(item) => (
-        <ChoiceRow item={item} checked={isChosen(item)} onChange={(to) => setChosen([item], to)} />
-      )}
+      renderRow={(item) => <ChoiceRow item={item} {...selection.boxOf(item)} />}
     />
   );
 }

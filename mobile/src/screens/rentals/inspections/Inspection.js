@@ -2,7 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { partyTo } from "@tendbook/domain/access/tenants.js";
 import { inspectionFileName } from "@tendbook/domain/rules/inspections.js";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Headline, Section, SyncMark, Text } from "../../../components/Common";
+import {
+  Button,
+  Card,
+  Headline,
+  Notice,
+  Section,
+  SyncMark,
+  Text,
+} from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
@@ -17,7 +25,7 @@ function Inspection({ row: inspection }) {
   const navigation = useNavigation();
   const format = useFormat();
   const sharePdf = usePdf();
-  const { id, kind, date, tenantNames, tenantComments, lockedAt } = inspection;
+  const { id, kind, date, tenantNames, tenantComments, lockedAt, keeperIds } = inspection;
   const party = partyTo(useViewer(), inspection);
   const device = lockedAt ? null : party;
   const editable = device === "landlord";
@@ -47,6 +55,9 @@ function Inspection({ row: inspection }) {
         <SyncMark id={id} />
       </Headline>
       {lockedAt && <Button {...pdf} />}
+      {lockedAt && party === "landlord" && keeperIds.length === 0 && (
+        <Notice icon="email-outline" message={t("inspection.noTenantCopy")} />
+      )}
       <Rooms inspection={inspection} editable={editable} offersRepair={party === "landlord"} />
       <Section
         title={t("inspection.keysAndMeters")}

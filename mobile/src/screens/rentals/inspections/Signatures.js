@@ -55,7 +55,7 @@ export default function Signatures({ inspection, device }) {
           <Signature key={party} {...{ inspection, party, device }} />
         ))}
       </FieldPair>
-      {!inspection.lockedAt && (
+      {device && (
         <Text variant="small" tone="muted">
           {t("inspection.locks")}
         </Text>

@@ -9,6 +9,7 @@ import { useClient, useRecords } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { selectInspections, selectOccupancy } from "../../../selectors/rentals";
+import AssignCheckInNotice from "./AssignCheckInNotice";
 import InspectionRow, { INSPECTION_ICONS } from "./InspectionRow";
 
 /** The layouts to start from, each with its rooms' `names`: last time's first, then the templates. */
@@ -31,7 +32,7 @@ const layoutsFor = (t, [last]) => {
 const tenancyIdFor = (kind, open, [last]) =>
   open?.id ?? (kind === "check_out" && last?.kind === "check_in" ? last.tenancyId : null);
 
-export default function UnitInspections({ unit: { id: unitId }, own }) {
+export default function UnitInspections({ unit: { id: unitId }, editable }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
@@ -39,7 +40,7 @@ export default function UnitInspections({ unit: { id: unitId }, own }) {
   const inspections = useRecords(selectInspections, unitId);
   const { tenancy } = useRecords(selectOccupancy, unitId);
   const [wantsRooms, setWantsRooms] = useState(null);
-  if (!own && !inspections.length) return null;
+  if (!editable && !inspections.length) return null;
 
   const layouts = layoutsFor(t, inspections);
   const show = ({ id }) => navigation.navigate("Inspection", { id });
@@ -61,8 +62,9 @@ export default function UnitInspections({ unit: { id: unitId }, own }) {
 
   return (
     <Section title={t("records.kinds.inspections")}>
+      {editable && tenancy && <AssignCheckInNotice tenancy={tenancy} inspections={inspections} />}
       <RowCard rows={inspections} Row={InspectionRow} alone />
-      {own && (
+      {editable && (
         <Inline>
           {INSPECTION_KINDS.map((kind) => (
             <Button

@@ -39,7 +39,7 @@ function Problem({ row: problem }) {
   const navigation = useNavigation();
   const format = useFormat();
   const viewer = useViewer();
-  const own = useCanManage(problem);
+  const editable = useCanManage(problem);
   const { id, resolvedDate } = problem;
   const title = useRow("items", problem.itemId)?.name ?? problem.room ?? t("problem.one");
   const withdraw = useDeleteAction("withdrawProblem", id, t("problem.one"));
@@ -70,7 +70,7 @@ function Problem({ row: problem }) {
         ]}
       />
       <Photos keys={problem.photoKeys} />
-      {own && !resolvedDate && (
+      {editable && !resolvedDate && (
         <Button
           icon="check"
           label={t("problem.resolve")}

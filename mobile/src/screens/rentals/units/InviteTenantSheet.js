@@ -3,8 +3,19 @@ import { Notice } from "../../../components/Common";
 import { DateField } from "../../../components/Fields";
 import { useRecords } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
-import { selectOccupancy } from "../../../selectors/rentals";
+import { isCheckedOut, selectOccupancy } from "../../../selectors/rentals";
 import InviteSheet from "../../settings/InviteSheet";
+
+function OpenTenancyNotice({ tenancyId }) {
+  const { t } = useTranslation();
+  const checkedOut = useRecords(isCheckedOut, tenancyId);
+  return (
+    <Notice
+      tone="warning"
+      message={t(checkedOut ? "errors.tenancy_checked_out" : "tenancy.joins")}
+    />
+  );
+}
 
 export default function InviteTenantSheet({ unitId, onClose }) {
   const { t } = useTranslation();
@@ -18,7 +29,7 @@ export default function InviteTenantSheet({ unitId, onClose }) {
       onClose={onClose}
     >
       {tenancy ? (
-        <Notice tone="warning" message={t("tenancy.joins")} />
+        <OpenTenancyNotice tenancyId={tenancy.id} />
       ) : (
         <DateField name="startDate" label={t("tenancy.startDate")} />
       )}

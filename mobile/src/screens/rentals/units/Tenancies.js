@@ -42,7 +42,7 @@ function TenancyButtons({ tenancy, onInvite, onEnd }) {
   );
 }
 
-export function CurrentTenancy({ unit, own }) {
+export function CurrentTenancy({ unit, editable }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { tenancy, people } = useRecords(selectOccupancy, unit.id);
@@ -61,22 +61,18 @@ export function CurrentTenancy({ unit, own }) {
             icon="calendar-outline"
             title={format.date(tenancy.startDate)}
             subtitle={t("tenancy.startDate")}
-            onPress={own ? () => setSheet("dates") : undefined}
+            onPress={editable ? () => setSheet("dates") : undefined}
           />
         </Card>
       ) : (
         <Notice
           icon="door-open"
           title={t("unit.vacant")}
-          message={own && t("tenancy.vacantHelp")}
-          actions={
-            own
-              ? [{ label: t("tenancy.invite"), icon: "account-plus-outline", onPress: invite }]
-              : []
-          }
+          message={t("tenancy.vacantHelp")}
+          actions={[{ label: t("tenancy.invite"), icon: "account-plus-outline", onPress: invite }]}
         />
       )}
-      {own && tenancy && (
+      {editable && tenancy && (
         <TenancyButtons tenancy={tenancy} onInvite={invite} onEnd={() => setSheet("end")} />
       )}
       {sheet === "invite" && <InviteTenantSheet unitId={unit.id} onClose={onClose} />}
@@ -112,14 +108,14 @@ function PastRow({ row: tenancy, onEdit }) {
   );
 }
 
-export function PastTenancies({ unit, own }) {
+export function PastTenancies({ unit, editable }) {
   const { t } = useTranslation();
   const past = useRecords(selectPast, unit.id);
   const [edited, setEdited] = useState(null);
   if (!past.length) return null;
   return (
     <Section title={t("tenancy.past")}>
-      <RowCard rows={past} Row={PastRow} onEdit={own ? setEdited : undefined} />
+      <RowCard rows={past} Row={PastRow} onEdit={editable ? setEdited : undefined} />
       {edited && <TenancyDatesSheet tenancy={edited} onClose={() => setEdited(null)} />}
     </Section>
   );

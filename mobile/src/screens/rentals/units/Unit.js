@@ -11,7 +11,9 @@ import { Screen, useClose, withRecord } from "../../../components/Page";
 import { useClient, useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useCanManage } from "../../../hooks/useCanManage";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
-import { selectProblems, selectUnits } from "../../../selectors/rentals";
+import { useSeesAll } from "../../../hooks/useSeesAll";
+import { selectOccupancy, selectProblems, selectUnits } from "../../../selectors/rentals";
+import SoldPill from "../../portability/SoldPill";
 import UnitInspections from "../inspections/UnitInspections";
 import ProblemRow from "../problems/ProblemRow";
 import { CurrentTenancy, PastTenancies } from "./Tenancies";
@@ -33,15 +35,17 @@ function RenameSheet({ unit, onClose }) {
   );
 }
 
-function UnitProblems({ unit, own }) {
+function UnitProblems({ unit, editable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rents = membershipAt(useViewer(), unit.id);
   const problems = useRecords(selectProblems, "unitId", unit.id);
+  const canReport = editable || Boolean(rents);
+  if (!canReport && !problems.length) return null;
   return (
     <Section title={t("problem.many")}>
       <RowCard rows={problems} Row={ProblemRow} alone />
-      {(own || rents) && (
+      {canReport && (
         <Button
           kind="tonal"
           icon="plus"
@@ -57,7 +61,9 @@ function Unit({ row: unit }) {
   const { t } = useTranslation();
   const confirmedRun = useConfirmedRun();
   const close = useClose();
-  const own = useCanManage(unit);
+  const editable = useCanManage(unit);
+  const isOwner = useSeesAll(unit);
+  const { tenancy } = useRecords(selectOccupancy, unit.id);
   const building = useRow("properties", unit.propertyId);
   const [renaming, setRenaming] = useState(false);
   const name = t("item.unit", { label: unit.label });
@@ -65,7 +71,7 @@ function Unit({ row: unit }) {
   const question = { title: t("common.deleteThis", { name }), message: t("unit.deleteHelp") };
   const actions = [
     { icon: "pencil-outline", label: t("unit.rename"), onPress: () => setRenaming(true) },
-    {
+    !tenancy && {
       icon: "trash-can-outline",
       label: t("common.delete"),
       onPress: async () => (await confirmedRun("deleteUnit", { id: unit.id }, question)) && close(),
@@ -73,15 +79,16 @@ function Unit({ row: unit }) {
   ];
 
   return (
-    <Screen title={t("unit.one")} actions={own ? actions : []}>
+    <Screen title={t("unit.one")} actions={editable ? actions : []}>
       <Headline icon="door" title={name} subtitle={building?.name}>
+        {building?.soldAt && <SoldPill />}
         <SyncMark id={unit.id} />
       </Headline>
-      <CurrentTenancy unit={unit} own={own} />
-      {own && <UnitLinks unit={unit} />}
-      <UnitInspections unit={unit} own={own} />
-      <UnitProblems unit={unit} own={own} />
-      <PastTenancies unit={unit} own={own} />
+      {(editable || tenancy) && <CurrentTenancy unit={unit} editable={editable} />}
+      {isOwner && <UnitLinks unit={unit} editable={editable} />}
+      <UnitInspections unit={unit} editable={editable} />
+      <UnitProblems unit={unit} editable={editable} />
+      <PastTenancies unit={unit} editable={editable} />
       {renaming && <RenameSheet unit={unit} onClose={() => setRenaming(false)} />}
     </Screen>
   );

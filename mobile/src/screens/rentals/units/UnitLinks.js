@@ -5,8 +5,8 @@ import { useRecords } from "../../../context/RecordsContext";
 import { openTab } from "../../../navigation/tabs";
 import { selectUnitItems } from "../../../selectors/rentals";
 
-/** The ways from a unit to its equipment. */
-export default function UnitLinks({ unit: { id, propertyId } }) {
+/** Links to a unit's equipment and, if `editable`, to its tasks, sharing and copying. */
+export default function UnitLinks({ unit: { id, propertyId }, editable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const items = useRecords(selectUnitItems, id);
@@ -20,7 +20,7 @@ export default function UnitLinks({ unit: { id, propertyId } }) {
         subtitle={t("unit.items", { count })}
         onPress={() => navigation.navigate("UnitItems", { id })}
       />
-      {count > 0 && (
+      {editable && count > 0 && (
         <>
           <Row
             icon="calendar-check-outline"

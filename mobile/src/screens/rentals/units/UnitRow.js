@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark } from "../../../components/Common";
-import { useRecords } from "../../../context/RecordsContext";
+import { useRecords, useRow } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
 import { nameOfPerson, selectOccupancy } from "../../../selectors/rentals";
 
@@ -11,18 +11,20 @@ export const unitOptions = (t, units) =>
 const countOpenProblems = (view, unitId) =>
   view.find("problems", { unitId, status: "open" }).length;
 
-export default function UnitRow({ row: { id, label }, ...props }) {
+export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { people } = useRecords(selectOccupancy, id);
   const count = useRecords(countOpenProblems, id);
+  // A seller's read-only copy has no current occupancy.
+  const vacancyLabel = useRow("properties", propertyId)?.soldAt ? undefined : t("unit.vacant");
   const occupied = people.some(({ status }) => status === "active");
   return (
     <Row
       icon={occupied ? "account-outline" : "door-open"}
       tone={occupied ? "success" : "neutral"}
       title={t("item.unit", { label })}
-      subtitle={dotted(...people.map(nameOfPerson)) || t("unit.vacant")}
+      subtitle={dotted(...people.map(nameOfPerson)) || vacancyLabel}
       onPress={() => navigation.navigate("Unit", { id })}
       {...props}
     >
