@@ -20,6 +20,8 @@ jest.mock("expo-notifications", () => ({
   },
 }));
 
+jest.mock("react-i18next", () => ({ getI18n: () => ({ t: (key) => key }) }));
+
 /** Returns the notifications module as a new app process loads it. */
 const launchApp = () => {
   jest.resetModules();
