@@ -22,8 +22,8 @@ export const createStickers = async (req, res) => {
   res.status(201).attachment("stickers.pdf").send(pdf);
 };
 
-export const showShared = async (req, res) => {
-  const shared = await openShareLink(req.parts, req.params.token);
+/** Sends `shared` as HTML or JSON. If it is null, sends the 404 that every dead link gets. */
+const sendSharedItems = (req, res, shared) => {
   res.set(PUBLIC_HEADERS).status(shared ? 200 : 404);
   if (req.accepts("html", "json") === "json") {
     return res.json(shared ?? new Refusal(404, "link_unavailable"));
@@ -31,3 +31,8 @@ export const showShared = async (req, res) => {
   const language = req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
   res.send(shared ? sharePage(shared, language) : unavailablePage(language));
 };
+
+export const showSharedItems = async (req, res) =>
+  sendSharedItems(req, res, await openShareLink(req.parts, req.params.token));
+
+export const showUnavailablePage = (req, res) => sendSharedItems(req, res, null);

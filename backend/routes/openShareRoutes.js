@@ -1,8 +1,10 @@
 import express from "express";
-import { showShared } from "../controllers/shareController.js";
+import { showSharedItems, showUnavailablePage } from "../controllers/shareController.js";
 
 const router = express.Router();
 
-router.get("/public/share/:token", showShared);
+router.get("/public/share/:token", showSharedItems);
+// A truncated or extended URL would otherwise get the API's 401.
+router.use("/public/share", showUnavailablePage);
 
 export default router;

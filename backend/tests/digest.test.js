@@ -20,6 +20,14 @@ describe.each(STORES)("the digest on %s", (store) => {
     expect(subjectsTo(owner).slice(1)).toEqual(["Reminder: Oil the fan"]);
   });
 
+  test("a task repeated many times does not displace a later reminder", async () => {
+    const { owner, addTask } = await newFilterPlan(server);
+    for (let index = 1; index < 31; index += 1) await addTask();
+    await addTask({ title: "Oil the fan", nextDueDate: "2027-04-08", leadDays: 8 });
+    await tick(server, "2027-03-31T09:00Z");
+    expect(digestsTo(server, owner)[0].text).toMatch(/Oil the fan.*And 26 more/s);
+  });
+
   test("is tried again when the mail server refuses, less what was settled meanwhile", async () => {
     const { owner, addTask } = await newFilterPlan(server);
     const paused = await addTask({ title: "Oil the fan" });

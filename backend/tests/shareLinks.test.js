@@ -80,6 +80,13 @@ describe.each(STORES)("share links on %s", (store) => {
     },
   );
 
+  test.each(["", "abc/def"])(
+    "the malformed token '%s' gets the unavailable page",
+    async (token) => {
+      await server.anonymous.get(`/public/share/${token}`).expect(404, /no longer available/);
+    },
+  );
+
   test("an item in the trash leaves the page, and returns with it", async () => {
     const { owner, home, item } = await newHousehold(server);
     const dryer = await owner.create("/items", { propertyId: home.id, name: "Dryer" });

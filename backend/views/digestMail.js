@@ -1,7 +1,11 @@
 import { createWording } from "@tendbook/domain/documents/wording.js";
+import { groupBy } from "@tendbook/domain/rules/lists.js";
 import { mailLayout } from "./mailLayout.js";
 
-const MOST_LINES = 30;
+const MAX_LINES = 30;
+const MAX_LINES_PER_TITLE = 5;
+
+const collator = new Intl.Collator("en", { numeric: true });
 
 const wording = createWording({
   en: {
@@ -22,15 +26,27 @@ const wording = createWording({
   },
 });
 
-export const digestMail = ({ lines, language, url, unsubscribeUrl }) => {
+/** Orders by due date, then by text, so that units appear in numeric order. */
+const compareLines = (a, b) =>
+  collator.compare(a.dueDate ?? "", b.dueDate ?? "") || collator.compare(a.body, b.body);
+
+/** Limits each title, so one task copied to many units does not displace the other reminders. */
+const selectVisibleLines = (lines) =>
+  [...groupBy(lines.toSorted(compareLines), ({ title }) => title).values()]
+    .flatMap((group) => group.slice(0, MAX_LINES_PER_TITLE))
+    .slice(0, MAX_LINES);
+
+/** `lines` is a non-empty list of `{ title, body, dueDate }`. */
+export const renderDigestMail = ({ lines, language, url, unsubscribeUrl }) => {
   const t = wording(language);
-  const paragraphs = lines.slice(0, MOST_LINES);
-  if (lines.length > MOST_LINES) paragraphs.push(t("more", { others: lines.length - MOST_LINES }));
+  const paragraphs = selectVisibleLines(lines);
+  const hiddenCount = lines.length - paragraphs.length;
+  if (hiddenCount) paragraphs.push(t("more", { others: hiddenCount }));
   const others = lines.length - 1;
   return {
     ...mailLayout({
       language,
-      subject: t(others ? "several" : "one", { title: lines[0].title, others }),
+      subject: t(others ? "several" : "one", { title: paragraphs[0].title, others }),
       heading: t("heading"),
       paragraphs,
       action: { label: t("open"), url },

@@ -38,10 +38,11 @@ const maskWith = (steps) => (typed) => {
   return hidden.map((is, at) => (is ? (hidden[at - 1] ? "" : MASK) : text[at])).join("");
 };
 
-/** Hides amounts, phone numbers and e-mail addresses. */
+/** Masks amounts, phone numbers, e-mail addresses and street addresses. */
 export const maskProse = maskWith([
   { hides: PATTERNS.EMAILS },
   { keeps: PATTERNS.DATES_AND_SIZES },
+  { hides: PATTERNS.STREET_ADDRESSES },
   { hides: PATTERNS.MARKED_PHONES },
   { hides: PATTERNS.GROUPED_PHONES },
   { keeps: PATTERNS.PART_NUMBERS },

@@ -31,6 +31,20 @@ export const EMAILS = [
   pattern`${MAILBOX}@\p{L}${HOST}`,
 ];
 
+const HOUSE_NUMBER = raw`(?<![\p{L}\d/.-])\d{1,5}[A-Za-z]?,?`;
+const STREET_WORD = raw`(?:\p{Lu}[\p{L}'.-]{0,20}|\d{1,3}(?:st|nd|rd|th))`;
+
+export const STREET_ADDRESSES = [
+  // "Street elbow" and "street tee" are pipe fittings.
+  pattern`${HOUSE_NUMBER}(?: (?!the |at |to |from )${STREET_WORD}){1,3} (?:street|avenue|ave|road|rd|lane|boulevard|blvd)\b(?! (?:el[bl]|tee|90|45))`,
+  // Case-sensitive, since "2 new belt drive" and "1 three way valve" are parts.
+  new RegExp(
+    raw`${HOUSE_NUMBER}(?: ${STREET_WORD}){1,3} (?:St|Ln|Dr|Drive|Ct|Court|Place|Terrace|Way)\b`,
+    "gu",
+  ),
+  pattern`(?<!\p{L})(?:\d{1,5} )?ب?شارع(?: [\p{L}\d]+){1,3}`,
+];
+
 /** A sign belongs to the number that it touches. Between two that it does not, it hides both. */
 export const AMOUNTS_WITH_CURRENCY = [
   pattern`${SUM_START}${SUM}${CURRENCY}(?!\d)`,

@@ -2,11 +2,18 @@ import { ageOf } from "../rules/age.js";
 import { byItem, newestFirst } from "../rules/itemRecords.js";
 import { sortedBy } from "../rules/lists.js";
 import { warrantyStatus } from "../rules/warranty.js";
+import { isFilterChange } from "./filterChange.js";
 import { maskCode, maskProse } from "./masking.js";
 
-const latestOf = (entries) => {
+/** An entry logged without a task defaults to "repair", even if it is only a filter change. */
+const getEntryKind = ({ kind, summary }) =>
+  kind === "repair" && isFilterChange(summary) ? "maintenance" : kind;
+
+const getLatestEntry = (entries) => {
   const [entry] = newestFirst(entries);
-  return entry ? { date: entry.date, kind: entry.kind, summary: maskProse(entry.summary) } : null;
+  return entry
+    ? { date: entry.date, kind: getEntryKind(entry), summary: maskProse(entry.summary) }
+    : null;
 };
 
 const openOf = (warranties, today) =>
@@ -33,8 +40,8 @@ export const publicItems = ({ items, warranties, serviceRecords }, today) => {
     installDate: item.installDate,
     retiredDate: item.retiredDate,
     age: ageOf(item, today),
-    lastService: latestOf(entriesOf(item)),
-    lastRepair: latestOf(entriesOf(item).filter(({ kind }) => kind === "repair")),
+    lastService: getLatestEntry(entriesOf(item)),
+    lastRepair: getLatestEntry(entriesOf(item).filter((entry) => getEntryKind(entry) === "repair")),
     warranties: openOf(warrantiesOf(item), today),
   }));
 };

@@ -111,3 +111,17 @@ describe("a model or serial number", () => {
 test("amounts can be hidden alone", () => {
   expect(maskAmounts("Igniter $185, 503-555-0142")).toBe("Igniter •••, 503-555-0142");
 });
+
+test.each(
+  list(
+    "12 Alder Street|12 alder street|4501 NE 33rd Ave|7B Birch Ln|90 Old Mill Drive|12 شارع الملك حسين",
+  ),
+)("the street address %s is masked", (address) =>
+  expect(maskProse(`New pump at ${address}, done`)).toBe("New pump at •••, done"),
+);
+
+test.each(
+  list(
+    "Fitted 2 brass street elbows|Added 1 three way valve|Ran 40 feet to the street|Fitted 1 new belt drive",
+  ),
+)("%s is not a street address", (summary) => expect(maskProse(summary)).toBe(summary));

@@ -71,3 +71,27 @@ test("another item's records stay out", () => {
   const serviceRecords = [{ ...entry(TODAY, "repair", "New drum"), itemId: "dryer" }];
   expect(shown({ serviceRecords })).toMatchObject({ lastService: null, lastRepair: null });
 });
+
+describe("an entry logged as a repair after another repair", () => {
+  const getLastRepairDate = (summary) => {
+    const serviceRecords = [
+      entry("2026-03-04", "repair", "New igniter"),
+      entry("2026-12-01", "repair", summary),
+    ];
+    return shown({ serviceRecords }).lastRepair.date;
+  };
+
+  test.each([
+    "Changed the filter",
+    "New A/C filters, 16x25x1 MERV 11",
+    "Filter change",
+    "غيّرت الفلتر",
+  ])("is not the last repair if it says %s", (summary) =>
+    expect(getLastRepairDate(summary)).toBe("2026-03-04"),
+  );
+
+  test.each(["Replaced filter drier", "New blower motor and filter", "Replaced the furnace"])(
+    "is the last repair if it says %s",
+    (summary) => expect(getLastRepairDate(summary)).toBe("2026-12-01"),
+  );
+});

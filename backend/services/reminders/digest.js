@@ -1,8 +1,7 @@
 import { KINDS } from "@tendbook/domain/reminders/kinds.js";
 import { currentNotices } from "@tendbook/domain/reminders/notices.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { newToken } from "../../utils/tokens.js";
-import { digestMail } from "../../views/digestMail.js";
+import { renderDigestMail } from "../../views/digestMail.js";
 import { readAs } from "../lists.js";
 import { perform } from "../operations.js";
 import { viewOfNotices } from "./recordViews.js";
@@ -10,13 +9,12 @@ import { amendUser } from "./userState.js";
 
 const isNews = ({ kind, readAt }) => !readAt && !KINDS[kind].hasOwnMail;
 
-/** The notices since the last digest, and the `{ title, body }` of those worth a mail. */
-const gather = (parts, user) =>
+/** Returns the notices `waiting` since the last digest, and the mail `lines` for the unread ones. */
+const loadDigestNotices = (parts, user) =>
   readAs(parts, user, async (ctx) => {
     const waiting = await ctx.db.find("notices", { scope: user.scope, forDigest: { not: null } });
     const news = currentNotices(await viewOfNotices(ctx, waiting), user).filter(isNews);
-    const soonestFirst = sortedBy(news, ({ dueDate }) => dueDate ?? "");
-    return { waiting, lines: soonestFirst.map(({ forDigest }) => forDigest) };
+    return { waiting, lines: news.map(({ forDigest, dueDate }) => ({ ...forDigest, dueDate })) };
   });
 
 const forgetWords = ({ store }, user, notices) =>
@@ -33,13 +31,13 @@ const mail = ({ mailer, publicUrl }, { email, language, unsubscribeToken }, line
     url: `${publicUrl}/app/notices`,
     unsubscribeUrl: `${publicUrl}/public/unsubscribe/${unsubscribeToken}`,
   };
-  return mailer.send({ to: email, ...digestMail({ lines, language, ...links }) });
+  return mailer.send({ to: email, ...renderDigestMail({ lines, language, ...links }) });
 };
 
 /** The day is marked before the mail goes, so that a crash can delay a digest but not double it. */
 export const sendDigest = async (parts, user, { today, byEmail }) => {
   if (user.digestDate >= today) return;
-  const { waiting, lines } = await gather(parts, user);
+  const { waiting, lines } = await loadDigestNotices(parts, user);
   // Kept as it is, since every mail repeats it. It can only turn the digest off.
   const unsubscribeToken = user.unsubscribeToken ?? newToken();
   const marked = await amendUser(parts, user, (current) =>

@@ -8,11 +8,14 @@ navigator.serviceWorker?.addEventListener("message", ({ data }) => tap(data));
 // Safari on an iPhone has no Notification until the app is added to the Home Screen.
 const answer = () => window.Notification?.permission ?? "denied";
 
-/** A phone's browser shows one only through the service worker, which a dev server lacks. */
+/** `getRegistration()` matches on the page URL, and Home's `/app` is outside the scope `/app/`. */
+const findRegistration = async () => (await navigator.serviceWorker?.getRegistrations())?.[0];
+
+/** Mobile browsers require a service worker to show a notification. The dev server has none. */
 const show = async ({ title, body, about }) => {
   const options = { body, tag: about.key, data: about };
-  const worker = await navigator.serviceWorker?.getRegistration();
-  if (worker?.active) return worker.showNotification(title, options);
+  const registration = await findRegistration();
+  if (registration?.active) return registration.showNotification(title, options);
   const notification = new Notification(title, options);
   shown.add(notification);
   notification.onclick = () => {
@@ -23,8 +26,9 @@ const show = async ({ title, body, about }) => {
 };
 
 const clear = async () => {
-  const worker = await navigator.serviceWorker?.getRegistration();
-  for (const one of [...shown, ...((await worker?.getNotifications?.()) ?? [])]) one.close();
+  const registration = await findRegistration();
+  const persistent = (await registration?.getNotifications?.()) ?? [];
+  for (const notification of [...shown, ...persistent]) notification.close();
   shown.clear();
 };
 
