@@ -8,19 +8,19 @@ import { readPdf } from "../../test/pdfText.js";
 import { createPrinter } from "../adapters/chromiumPrinter.js";
 import { findChromium } from "../adapters/findChromium.js";
 
-let folder;
+let tempDirectory;
 let printer;
 
 /** Starts the real browser, and writes down the process id of each start. */
 const installBrowser = () =>
   writeFile(
-    join(folder, "browser"),
-    `#!/bin/sh\necho $$ >> "${folder}/starts"\nexec "${findChromium(process.env.CHROMIUM_PATH)}" "$@"`,
+    join(tempDirectory, "browser"),
+    `#!/bin/sh\necho $$ >> "${tempDirectory}/starts"\nexec "${findChromium(process.env.CHROMIUM_PATH)}" "$@"`,
     { mode: 0o755 },
   );
 
 const startedIds = async () =>
-  (await readFile(join(folder, "starts"), "utf8")).trim().split("\n").map(Number);
+  (await readFile(join(tempDirectory, "starts"), "utf8")).trim().split("\n").map(Number);
 
 const print = (body) =>
   printer.print(
@@ -30,14 +30,14 @@ const print = (body) =>
 const printedText = async (body) => (await readPdf(await print(body))).text;
 
 beforeEach(async () => {
-  folder = await mkdtemp(join(tmpdir(), "tendbook-printer-"));
+  tempDirectory = await mkdtemp(join(tmpdir(), "tendbook-printer-"));
   await installBrowser();
-  printer = createPrinter({ chromiumPath: join(folder, "browser") });
+  printer = createPrinter({ chromiumPath: join(tempDirectory, "browser") });
 });
 
 afterEach(async () => {
   await printer.close();
-  await rm(folder, { recursive: true });
+  await rm(tempDirectory, { recursive: true });
 });
 
 describe("a printed page", () => {
@@ -79,7 +79,7 @@ describe("a printed page", () => {
     server.on("connection", () => (connections += 1));
     await once(server.listen(0, "127.0.0.1"), "listening");
     const url = `http://127.0.0.1:${server.address().port}/`;
-    const file = pathToFileURL(join(folder, "note.txt"));
+    const file = pathToFileURL(join(tempDirectory, "note.txt"));
     await writeFile(file, "Private");
 
     const text = await printedText(
@@ -109,9 +109,9 @@ describe("the printer", () => {
     expect(await startedIds()).toHaveLength(2);
   });
 
-  test("tries again after a browser that would not start", async () => {
-    await rm(join(folder, "browser"));
-    await expect(print("Before")).rejects.toThrow("executable doesn't exist");
+  test("relaunches the browser after a failed launch", async () => {
+    await writeFile(join(tempDirectory, "browser"), "#!/bin/sh\nexit 1");
+    await expect(print("Before")).rejects.toThrow("browserType.launch");
 
     await installBrowser();
     expect(await printedText("After")).toBe("After");
@@ -126,10 +126,12 @@ describe("the printer", () => {
 
 describe("finding Chromium", () => {
   test("the setting comes first", () => {
-    expect(findChromium(join(folder, "browser"))).toBe(join(folder, "browser"));
+    expect(findChromium(join(tempDirectory, "browser"))).toBe(join(tempDirectory, "browser"));
   });
 
   test("a wrong setting is named, not passed over", () => {
-    expect(() => findChromium(join(folder, "missing"))).toThrow(/CHROMIUM_PATH is ".*missing"/);
+    expect(() => findChromium(join(tempDirectory, "missing"))).toThrow(
+      /CHROMIUM_PATH is ".*missing"/,
+    );
   });
 });
