@@ -30,6 +30,7 @@ const withEquipment = (sheet, language) => {
     category: "other",
     cost: sheet.totals.total,
     tasksDone: [],
+    dueNext: [],
   };
   return sheet.equipment.length ? sheet : { ...sheet, equipment: [general] };
 };

@@ -98,6 +98,61 @@ describe.each(STORES)("the customer's copy on %s", (store) => {
     );
   });
 
+  const TUNE_UP = { title: "Annual tune-up", intervalMonths: 12, nextDueDate: "2099-10-07" };
+
+  test("copies the equipment's warranty to a new item", async () => {
+    const { firm, owner, report, claim } = await meet();
+    const warranty = { provider: "Carrier", startDate: "2020-10-07", endDate: "2099-10-07" };
+    await firm.admin.create("/warranties", { ...warranty, itemId: firm.item.id });
+    const { placements } = (await claim(await report())).body;
+
+    const itemId = placements[firm.item.id];
+    expect(await owner.list(`/warranties?itemId=${itemId}`)).toMatchObject([warranty]);
+  });
+
+  test("copies the equipment's tasks to a new item once, across a reissue", async () => {
+    const { firm, owner, report, claim, reissue } = await meet();
+    await firm.admin.create("/tasks", { ...TUNE_UP, itemId: firm.item.id });
+    const job = await report();
+    const { placements } = (await claim(job)).body;
+    await reissue(job);
+
+    const itemId = placements[firm.item.id];
+    expect(await owner.list(`/tasks?itemId=${itemId}`)).toMatchObject([TUNE_UP]);
+  });
+
+  test.each([{ intervalDays: 90 }, { intervalMonths: 12 }])(
+    "gives a copied task of %j that the job completed the firm's next due date",
+    async (interval) => {
+      const { firm, owner, claim } = await meet();
+      const itemId = firm.item.id;
+      const task = await firm.admin.create("/tasks", {
+        ...interval,
+        itemId,
+        title: "Tune-up",
+        nextDueDate: plusDays(server.parts.clock.now().slice(0, 10), -300),
+      });
+      const job = await firm.jobAt("signed");
+      await firm.step(job, "work", { itemId, taskIds: [task.id] });
+      for (const stepName of ["complete", "invoice", "report"]) await firm.step(job, stepName);
+      const { placements } = (await claim(job)).body;
+
+      const { nextDueDate, lastDoneDate } = await firm.admin.read(`/tasks/${task.id}`);
+      expect(await owner.list(`/tasks?itemId=${placements[itemId]}`)).toMatchObject([
+        { nextDueDate, lastDoneDate },
+      ]);
+    },
+  );
+
+  test("adds no task to an item that the customer already has", async () => {
+    const { firm, owner, item, report, claim } = await meet();
+    await firm.admin.create("/tasks", { ...TUNE_UP, itemId: firm.item.id });
+    const expectedTasks = await owner.list("/tasks");
+    await claim(await report(), { choices: { [firm.item.id]: item.id } });
+
+    expect(await owner.list("/tasks")).toEqual(expectedTasks);
+  });
+
   test("files work on no equipment under an item of its own", async () => {
     const { owner, report, claim } = await meet();
     await claim(await report({ itemIds: [] }));

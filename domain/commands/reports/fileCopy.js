@@ -5,38 +5,22 @@ import { squash } from "../../rules/search.js";
 import { entriesFor } from "../../rules/serviceEntries.js";
 import { insert, purge } from "../rows.js";
 import { refreshSchedule } from "../schedule.js";
+import { deriveRecordId, insertDeliveredItem } from "./deliveredItem.js";
 
-const addAsItem = (ctx, { delivery, home }, piece) => {
-  const { name, category, type, brand, model, serial, room, installDate } = piece;
-  return insert(ctx, "items", {
-    name,
-    category,
-    type,
-    brand,
-    model,
-    serial,
-    room,
-    installDate,
-    id: derivedId("deliveredItem", delivery.id, home.id, piece.itemId),
-    scope: home.scope,
-    propertyId: home.id,
-    sharedWithTenant: false,
-    createdBy: delivery.claimedBy,
-  });
-};
-
-/** The home's item for each of the firm's, by id. A piece that has a place keeps it. */
+/** Maps each of the firm's item ids to an item id in `home`. Existing placements are kept. */
 const placePieces = async (ctx, { delivery, home }, choices) => {
   const items = await ctx.db.find("items", { propertyId: home.id });
   const earlier = await ctx.db.find("deliveries", { scope: delivery.scope, propertyId: home.id });
-  const existing = (piece) =>
+  const findItem = (piece) =>
     piece.itemId in choices
       ? items.find(({ id }) => id === choices[piece.itemId])
       : findMatch(piece, items, earlier);
 
   const placements = { ...delivery.placements };
   for (const piece of delivery.sheet.equipment) {
-    placements[piece.itemId] ??= (existing(piece) ?? addAsItem(ctx, { delivery, home }, piece)).id;
+    if (placements[piece.itemId]) continue;
+    const item = findItem(piece) ?? insertDeliveredItem(ctx, { delivery, home }, piece);
+    placements[piece.itemId] = item.id;
   }
   return placements;
 };
@@ -51,7 +35,7 @@ const recordsOf = async (ctx, { jobId, sheet }, piece, { id: itemId, scope }) =>
   return entriesFor(sheet, piece).map((entry, index) => ({
     ...entry,
     ...(sheet.voided && { cost: null, currency: null }),
-    id: derivedId("deliveredRecord", jobId, piece.itemId, itemId, index),
+    id: deriveRecordId({ jobId, piece, itemId }, index),
     scope,
     jobId,
     itemId,
