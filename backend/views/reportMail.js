@@ -1,4 +1,5 @@
 import { formatFor } from "@tendbook/domain/documents/format.js";
+import { describeReplacement } from "@tendbook/domain/documents/report/index.js";
 import { createWording } from "@tendbook/domain/documents/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
@@ -31,6 +32,7 @@ export const reportMail = ({ sheet, email, language, url }) => {
     paragraphs: [
       t("attached", { customer: customer.name, date: format.date(date) }),
       t("total", { total: format.money(totals.total, currency) }),
+      describeReplacement(sheet, language),
       number && firm.invoiceTerms,
       t("keep", { email, firm: firm.name }),
     ].filter(Boolean),

@@ -29,6 +29,7 @@ const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...jo
   warranties: { itemId: job.itemIds },
   jobLines: { jobId },
   jobWork: { jobId },
+  invoices: { jobId },
 });
 
 const equipmentOf = (rows, job, { date, total }) => {
@@ -65,7 +66,14 @@ const equipmentOf = (rows, job, { date, total }) => {
   });
 };
 
-const contentOf = (rows, job, today) => {
+const listVoidedNumbers = (invoices) => {
+  const voidedInvoices = invoices.filter((invoice) => invoice.voidedAt);
+  return sortedBy(voidedInvoices, ({ createdAt, number }) => createdAt + number).map(
+    (invoice) => invoice.number,
+  );
+};
+
+const buildContent = (rows, job, today) => {
   const terms = termsOf(job, rows.jobLines);
   const totals = totalsOf(terms);
   const date = job.completedDate ?? today;
@@ -83,6 +91,7 @@ const contentOf = (rows, job, today) => {
     ...terms,
     lines: terms.lines.map((line) => ({ ...line, amount: amountOf(line) })),
     totals,
+    replacedNumbers: listVoidedNumbers(rows.invoices),
     signature: isSigned(job) ? { key, signerName, signedAt } : null,
   };
 };
@@ -96,7 +105,7 @@ export const reportContentOf = (view, job, today) => {
     table,
     view.find(table, where),
   ]);
-  return contentOf(Object.fromEntries(found), job, today);
+  return buildContent(Object.fromEntries(found), job, today);
 };
 
 /** The same from a `db`, whose answers are promises. */
@@ -105,5 +114,5 @@ export const loadReportContent = async (db, job, today) => {
   for (const [table, where] of Object.entries(sourcesOf(job))) {
     rows[table] = await db.find(table, where);
   }
-  return contentOf(rows, job, today);
+  return buildContent(rows, job, today);
 };

@@ -2,7 +2,7 @@ import { formatFor } from "../format.js";
 import { html } from "../html.js";
 import { photoRows, printPage } from "../page.js";
 import { charges } from "./charges.js";
-import { letterhead, parties } from "./parties.js";
+import { letterhead, renderParties } from "./parties.js";
 import { reportStyles } from "./styles.js";
 import { reportWording } from "./wording.js";
 import { dueNext, prose, workDone } from "./work.js";
@@ -16,6 +16,17 @@ export const reportFileName = (sheet, language) =>
 
 export const reportPictureKeys = ({ firm, signature, photoKeys }) =>
   [firm.logoKey, signature?.key, ...photoKeys].filter(Boolean);
+
+/** Returns the sentence that names the voided invoices which this one replaces, or null. */
+export const describeReplacement = ({ number, replacedNumbers = [] }, language) => {
+  if (!number || replacedNumbers.length === 0) return null;
+  return reportWording(language)("replaces", { numbers: replacedNumbers.join(", ") });
+};
+
+const renderReplacementNotice = (sheet, language) => {
+  const message = describeReplacement(sheet, language);
+  return message && html`<p class="card replacement">${message}</p>`;
+};
 
 /** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
 export const reportPage = (sheet, { language, timeZone, pictures }) => {
@@ -32,8 +43,8 @@ export const reportPage = (sheet, { language, timeZone, pictures }) => {
     styles: reportStyles(sheet.number),
     body: [
       letterhead(sheet, press),
-      sheet.voided && cancellation,
-      parties(sheet, press),
+      sheet.voided ? cancellation : renderReplacementNotice(sheet, language),
+      renderParties(sheet, press),
       section("problem", prose(sheet.problem)),
       section("work", workDone(sheet, press)),
       section("notes", prose(sheet.notes)),

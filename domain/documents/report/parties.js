@@ -1,3 +1,4 @@
+import { unique } from "../../rules/lists.js";
 import { html } from "../html.js";
 import { typed } from "../page.js";
 
@@ -41,11 +42,13 @@ const party = (label, name, ...details) =>
     ${lines(...details)}
   </div>`;
 
-export const parties = ({ customer, site, date, technicianName }, { t, format }) => {
+const listSiteLines = ({ address, name }) => unique([address, name].filter(Boolean));
+
+export const renderParties = ({ customer, site, date, technicianName }, { t, format }) => {
   const technician = technicianName && html`${t("technician")}: ${typed(technicianName)}`;
   return html`<div class="columns">
     ${party(t("customer"), typed(customer.name), code(customer.phone), code(customer.email))}
-    ${site && party(t("site"), typed(site.name), site.address !== site.name && typed(site.address))}
+    ${site && party(t("site"), ...listSiteLines(site).map(typed))}
     ${party(t("visit"), format.date(date), technician)}
   </div>`;
 };

@@ -63,10 +63,10 @@ export const reportStyles = (number) =>
     .tight {
       white-space: nowrap;
     }
+    /* No break-before: avoid here. After a multi-page table, Chromium would split this block. */
     .closing {
       margin-top: 10pt;
       align-items: start;
-      break-before: avoid;
     }
     .sums th {
       font-weight: 400;
@@ -83,6 +83,11 @@ export const reportStyles = (number) =>
     }
     .terms {
       margin-top: 8pt;
+    }
+    .replacement {
+      margin-bottom: 12pt;
+      background: ${LIGHT.tint};
+      color: ${LIGHT.onTint};
     }
     .voided {
       margin-bottom: 12pt;
