@@ -1,4 +1,9 @@
 import { termsOf } from "@tendbook/domain/rules/invoice.js";
+import {
+  sendReportRequest,
+  updateCustomer,
+} from "@tendbook/mobile/src/screens/reports/requests.js";
+import { newEmail } from "./support/account.js";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
 import { IGNITER, newFirm } from "./support/firm.js";
@@ -6,8 +11,8 @@ import { useServer } from "./support/server.js";
 
 const server = useServer();
 
-/** A technician's phone that has the firm's records, and then loses its signal. */
-const inTheBasement = async (firm) => {
+/** Opens a new technician's device, syncs it and takes it offline. */
+const openOfflineDevice = async (firm) => {
   const technician = await firm.addTechnician();
   const phone = await openDevice(server, technician);
   await phone.sync();
@@ -39,7 +44,7 @@ const closeOut = async (phone, { id }) => {
 test("a job worked offline is frozen at once, and numbered by the server", async () => {
   const firm = await newFirm(server);
   const job = await firm.jobAt("scheduled");
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   await phone.run("startJob", { id: job.id });
   await phone.run("addJobLine", { ...IGNITER, jobId: job.id, quantity: "2,00", unitPrice: "$15" });
   await closeOut(phone, job);
@@ -58,7 +63,7 @@ test("a job worked offline is frozen at once, and numbered by the server", async
 test("a photo and two signatures survive a restart and lost replies, once each", async () => {
   const firm = await newFirm(server);
   const job = await firm.jobAt("in_progress");
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   await Promise.all([addPhoto(phone, job), sign(phone, job), sign(phone, job)]);
 
   const restarted = await openDevice(server, phone.technician, { disk: phone.disk });
@@ -73,7 +78,7 @@ test("a photo and two signatures survive a restart and lost replies, once each",
 test("two phones that each add a note and a photo keep all four", async () => {
   const firm = await newFirm(server);
   const job = await firm.jobAt("in_progress");
-  const phones = [await inTheBasement(firm), await inTheBasement(firm)];
+  const phones = [await openOfflineDevice(firm), await openOfflineDevice(firm)];
   for (const [index, phone] of phones.entries()) {
     await phone.run("addJobNote", { jobId: job.id, text: `Note ${index}` });
     await addPhoto(phone, job);
@@ -87,7 +92,7 @@ test("two phones that each add a note and a photo keep all four", async () => {
 test("a signature over a line that the office changed is kept, and invoicing waits", async () => {
   const firm = await newFirm(server);
   const job = await firm.jobAt("in_progress");
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   await firm.admin.update(`/job-lines/${phone.view.find("jobLines")[0].id}`, { quantity: 3 });
   await closeOut(phone, job);
   await reconnect(phone);
@@ -106,7 +111,7 @@ test("a signature over a line that the office changed is kept, and invoicing wai
 test("work on a job that the office cancelled waits, and goes through once it is reopened", async () => {
   const firm = await newFirm(server);
   const job = await firm.jobAt("in_progress");
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   await firm.step(job, "cancel");
   await closeOut(phone, job);
   await reconnect(phone);
@@ -120,7 +125,7 @@ test("work on a job that the office cancelled waits, and goes through once it is
 test("a job booked offline for someone who has left since is kept, unassigned", async () => {
   const firm = await newFirm(server);
   const { user, membership } = await firm.addTechnician();
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   const { id } = await phone.run("addJob", { customerId: firm.customer.id, technicianId: user.id });
   await firm.admin.delete(`/memberships/${membership.id}`);
   await reconnect(phone);
@@ -132,6 +137,46 @@ test("a job can still be edited after its equipment was deleted for good", async
   const { id } = await firm.jobAt("requested");
   await firm.admin.delete(`/items/${firm.item.id}`);
   await firm.admin.post(`/items/${firm.item.id}/purge`);
-  const phone = await inTheBasement(firm);
+  const phone = await openOfflineDevice(firm);
   expect(await phone.run("editJob", { id, problem: "Noise" })).toMatchObject({ itemIds: [] });
+});
+
+test("a note added offline after the invoice can be made internal before it syncs", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const phone = await openOfflineDevice(firm);
+  await closeOut(phone, job);
+  const note = await phone.run("addJobNote", { jobId: job.id, text: "Pays late" });
+  await phone.run("editJobNote", { id: note.id, internal: true });
+  await reconnect(phone);
+
+  expect(phone.unsent()).toEqual([]);
+  expect(await firm.admin.read(`/jobs/${job.id}`)).toMatchObject({ notes: "" });
+});
+
+test("a report queued offline goes to the address that was corrected afterwards", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("invoiced");
+  const nextJob = await firm.jobAt("in_progress");
+  const phone = await openOfflineDevice(firm);
+  const email = newEmail();
+  await phone.runAll([sendReportRequest(job)]);
+  // An upload ends a sync batch, so the correction arrives in a later request.
+  await addPhoto(phone, nextJob);
+  await updateCustomer(phone, firm.customer.id, { changes: { email } });
+  await reconnect(phone);
+  await server.parts.worker.runErrands();
+
+  expect(server.parts.mailer.to(firm.customer.email)).toHaveLength(0);
+  expect(server.parts.mailer.to(email)).toHaveLength(1);
+});
+
+test("removing the customer's address offline drops the queued report", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("invoiced");
+  const phone = await openOfflineDevice(firm);
+  await phone.runAll([sendReportRequest(job)]);
+  await updateCustomer(phone, firm.customer.id, { changes: { email: "" } });
+
+  expect(phone.unsent().map(({ name }) => name)).toEqual(["editCustomer"]);
 });

@@ -1,12 +1,12 @@
 import { perform } from "../services/operations.js";
 import { languageOf, sendPdf } from "../services/printing.js";
-import { untilSent } from "../services/reportSending.js";
+import { waitUntilSent } from "../services/reportSending.js";
 import { readInvoiceSheet, readJobSheet, typeset } from "../services/reportSheets.js";
 import { pathId } from "../utils/pathId.js";
 
 export const sendReport = async (req, res) => {
   const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req) });
-  await untilSent(req.parts, job.id);
+  await waitUntilSent(req.parts, job.id);
   res.json(job);
 };
 

@@ -10,7 +10,7 @@ import { loadSheet } from "./reportSheets.js";
 
 const MAX_REASON = 500;
 const POLL_MS = 100;
-const PATIENCE_MS = 2 * MINUTE;
+const SEND_TIMEOUT_MS = 2 * MINUTE;
 
 /** A failed connection has no reply, and its message would name our own hosts to the firm. */
 const toFailure = ({ command, response, message }) => {
@@ -43,15 +43,21 @@ const printAndMail = async (parts, report, sheet) => {
 const findQueued = async (db, { jobId, attempt }) =>
   (await db.find("reports", { id: reportIdOf(jobId), attempt, status: "queued" }))[0];
 
+/**
+ * Returns the queued `report` and its `sheet`, which is null if the report is outdated. `email` is
+ * read again, because the customer's address may have been corrected since the report was queued.
+ */
+const loadQueuedReport = async (db, request) => {
+  const report = await findQueued(db, request);
+  if (!report) return {};
+  const job = await db.get("jobs", request.jobId);
+  const { email } = await db.get("customers", job.customerId);
+  if (!email || !isCurrent(report, job)) return { report, sheet: null };
+  return { report: { ...report, email }, sheet: await loadSheet(db, job) };
+};
+
 export const mailReport = async (parts, request) => {
-  const { report, sheet } = await readSnapshot(parts.store, async (db) => {
-    const queued = await findQueued(db, request);
-    const job = await db.get("jobs", request.jobId);
-    return {
-      report: queued,
-      sheet: queued && isCurrent(queued, job) && (await loadSheet(db, job)),
-    };
-  });
+  const { report, sheet } = await readSnapshot(parts.store, (db) => loadQueuedReport(db, request));
   if (!report) return;
 
   const { copy, ...failed } = await printAndMail(parts, report, sheet);
@@ -69,8 +75,8 @@ const toRefusal = ({ failure, reason }) => {
 };
 
 /** Waits until a queued report has gone, or throws why not. Any server process may be sending it. */
-export const untilSent = async ({ store }, jobId) => {
-  for (let waited = 0; waited < PATIENCE_MS; waited += POLL_MS) {
+export const waitUntilSent = async ({ store }, jobId) => {
+  for (let waited = 0; waited < SEND_TIMEOUT_MS; waited += POLL_MS) {
     const report = await readSnapshot(store, (db) => db.get("reports", reportIdOf(jobId)));
     if (!report) throw notFound();
     if (report.status === "sent") return;

@@ -46,6 +46,21 @@ describe.each(STORES)("a job, on %s", (store) => {
     );
   });
 
+  test("keeps the whole text of a note that starts with an earlier note's words", async () => {
+    const { admin, jobAt } = await newFirm(server);
+    const job = await jobAt("requested", { notes: "No leak" });
+    const { notes } = await admin.update(`/jobs/${job.id}`, { notes: "No leak found upstairs" });
+    expect(notes).toBe("No leak\n\nNo leak found upstairs");
+  });
+
+  test("is reassigned to the user who starts it if its technician was removed", async () => {
+    const { admin, addTechnician, jobAt, step } = await newFirm(server);
+    const technician = await addTechnician();
+    const job = await jobAt("scheduled", { technicianId: technician.user.id });
+    await admin.delete(`/memberships/${technician.membership.id}`);
+    expect(await step(job, "start")).toMatchObject({ technicianId: admin.user.id });
+  });
+
   test("loses and doubles none of the notes and photos that clients send whole", async () => {
     const { admin, jobAt } = await newFirm(server);
     const [first, second] = [

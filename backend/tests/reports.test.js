@@ -1,5 +1,6 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { readPdf } from "../../test/pdfText.js";
+import { newEmail } from "../../test/support/account.js";
 import { makePhoto } from "../../test/support/files.js";
 import { IGNITER, newFirm } from "../../test/support/firm.js";
 import { STORES, useServer } from "../../test/support/server.js";
@@ -108,6 +109,33 @@ describe.each(STORES)("job reports on %s", (store) => {
     const firm = await newFirm(server);
     await pushTogether(firm, await firm.jobAt("invoiced"), ["sendReport", "sendReport"]);
     expect(mailTo(firm.customer)).toHaveLength(1);
+  });
+
+  test("a queued report goes to the address corrected in the same sync", async () => {
+    const { admin, customer, jobAt } = await newFirm(server);
+    const job = await jobAt("invoiced");
+    const email = newEmail();
+    const operations = [
+      { id: newId(), editedAt: 0, name: "sendReport", input: { id: job.id } },
+      { id: newId(), editedAt: 0, name: "editCustomer", input: { id: customer.id, email } },
+    ];
+    await admin.create("/sync", { operations });
+    await server.parts.worker.runErrands();
+
+    expect(mailTo(customer)).toHaveLength(0);
+    expect(mailTo({ email })).toHaveLength(1);
+    expect(await admin.list("/reports")).toMatchObject([{ status: "sent", email }]);
+  });
+
+  test("a reissued invoice's PDF and mail name the invoice that it replaces", async () => {
+    const { customer, jobAt, step } = await newFirm(server);
+    const job = await jobAt("invoiced");
+    for (const stepName of ["reissue", "invoice", "report"]) await step(job, stepName);
+
+    const [mail] = mailTo(customer);
+    const pdf = await readPdf(mail.attachments[0].content);
+    expect(pdf.text).toContain("Replaces INV-0001");
+    expect(mail.text).toContain("Replaces INV-0001");
   });
 
   test("an invoice that is voided while in line is not sent", async () => {

@@ -9,13 +9,19 @@ import { changing, noInput } from "../define.js";
 import { insert } from "../rows.js";
 import { saveJob } from "./saveJob.js";
 
-/** A job that nobody booked or was given becomes, on starting, that person's for now. */
-export const startJob = changing("jobs", noInput, (ctx, job) =>
+const hasActiveTechnician = async (ctx, { scope, technicianId }) => {
+  if (!technicianId) return false;
+  const where = { userId: technicianId, scope, status: "active" };
+  return (await ctx.db.find("memberships", where)).length > 0;
+};
+
+/** Schedules an unscheduled job for now, and assigns one with no active technician to the viewer. */
+export const startJob = changing("jobs", noInput, async (ctx, job) =>
   saveJob(ctx, {
     ...afterStep("start", job),
     startedAt: job.startedAt ?? ctx.now,
     scheduledAt: job.scheduledAt ?? ctx.now,
-    technicianId: job.technicianId ?? ctx.viewer.user.id,
+    technicianId: (await hasActiveTechnician(ctx, job)) ? job.technicianId : ctx.viewer.user.id,
   }),
 );
 

@@ -8,7 +8,7 @@ import { afterStep } from "../../rules/jobStatus.js";
 import { changing, creating, noInput } from "../define.js";
 import { merged, purge, withoutPhoto, withPhoto } from "../rows.js";
 import { withCheckedDetails } from "./jobDetails.js";
-import { absorbNotes } from "./noteWriting.js";
+import { appendNotes } from "./noteWriting.js";
 import { saveJob } from "./saveJob.js";
 
 const jobInput = job.extend({
@@ -26,7 +26,7 @@ export const addJob = creating(
     const { taxRate = firm.taxRate, currency = firm.currency } = input;
     const given = { ...input, scope, businessId, itemIds, photoKeys, taxRate, currency };
     const row = await withCheckedDetails(ctx, { ...given, status: "requested" });
-    await absorbNotes(ctx, row, notes);
+    await appendNotes(ctx, row, notes);
     return saveJob(ctx, row);
   },
 );
@@ -38,7 +38,7 @@ const applyEdit = async (ctx, row, { notes, photoKeys = [], ...changes }) => {
   const checked = Object.keys(changes).some(differs)
     ? await withCheckedDetails(ctx, edited, row)
     : edited;
-  await absorbNotes(ctx, row, notes);
+  await appendNotes(ctx, row, notes);
   return saveJob(ctx, checked);
 };
 

@@ -30,14 +30,29 @@ export const unsentReports = ({ outbox }, jobId) =>
     ({ name, input, failure }) => name === "sendReport" && input.id === jobId && !failure,
   );
 
-/** Turns a recording into a note. A report that waited for it moves behind the note. */
-export const acceptRecording = async (client, { id, jobId }, note) => {
-  await client.run("addJobNote", { ...note, id, jobId });
-  const { state } = selectSending(client.view, client.view.get("jobs", jobId));
-  const held = state === "queued" ? unsentReports(client.status.get(), jobId) : [];
-  for (const entry of held) {
-    await client.runAll([sendReportRequest(entry.input)]);
+/**
+ * Moves a job's unsent `sendReport` entries to the end of the outbox, so that the server applies
+ * later changes before it sends the mail. Drops them if the customer has no address any more.
+ */
+const requeueReport = async (client, job) => {
+  const { state } = selectSending(client.view, job);
+  if (state !== "queued" && state !== "noEmail") return;
+  for (const entry of unsentReports(client.status.get(), job.id)) {
+    if (state === "queued") await client.runAll([sendReportRequest(job)]);
     await client.discard(entry);
   }
+};
+
+/** Runs `editCustomer`. After a change of `email`, unsent reports go to the new address. */
+export const updateCustomer = async (client, customerId, { changes, seen }) => {
+  await client.run("editCustomer", { ...changes, id: customerId }, { seen });
+  if (!("email" in changes)) return;
+  for (const job of client.view.find("jobs", { customerId })) await requeueReport(client, job);
+};
+
+/** Saves a recording's transcript as a note, ahead of the job's unsent report. */
+export const acceptRecording = async (client, { id, jobId }, note) => {
+  await client.run("addJobNote", { ...note, id, jobId });
+  await requeueReport(client, client.view.get("jobs", jobId));
   await client.removeLocal(RECORDINGS, id);
 };

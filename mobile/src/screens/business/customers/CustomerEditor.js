@@ -5,6 +5,7 @@ import { TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, Missing } from "../../../components/Page";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { updateCustomer } from "../../reports/requests";
 import CustomerFields from "./CustomerFields";
 import { newCustomer } from "./newCustomer";
 
@@ -17,8 +18,7 @@ function CustomerForm({ business, customer }) {
   const form = useRecordForm(BLANK, customer);
   const editing = {
     title: t("customer.edit"),
-    onSave: (values, { changes, seen }) =>
-      client.run("editCustomer", { ...changes, id: customer.id }, { seen }),
+    onSave: (values, edit) => updateCustomer(client, customer.id, edit),
   };
   const adding = {
     title: t("customer.add"),
