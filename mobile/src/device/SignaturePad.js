@@ -6,16 +6,17 @@ const BARE_CANVAS = `
   .m-signature-pad, .m-signature-pad--body { border: 0; box-shadow: none }
   .m-signature-pad--footer { display: none }`;
 
-/** `ref.read()` resolves to the ink as a cropped PNG's data: URL, or to null if there is none. */
+/** `ref.read()` resolves to the signature as a cropped PNG data: URL, or to null if it is empty. */
 export default function SignaturePad({ ref }) {
   const canvas = useRef(null);
-  const answer = useRef(null);
+  const resolveRead = useRef(null);
+  const resolveAsEmpty = () => resolveRead.current?.(null);
 
   useImperativeHandle(ref, () => ({
     clear: () => canvas.current.clearSignature(),
     read: () =>
       new Promise((resolve) => {
-        answer.current = resolve;
+        resolveRead.current = resolve;
         canvas.current.readSignature();
       }),
   }));
@@ -26,8 +27,10 @@ export default function SignaturePad({ ref }) {
       {...INK}
       trimWhitespace
       webStyle={BARE_CANVAS}
-      onOK={(picture) => answer.current(picture)}
-      onEmpty={() => answer.current(null)}
+      onOK={(dataUrl) => resolveRead.current(dataUrl)}
+      onEmpty={resolveAsEmpty}
+      // A WebView that is still loading ignores `readSignature`, which would leave `read` pending.
+      onLoadEnd={resolveAsEmpty}
     />
   );
 }

@@ -3,16 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Card, Notice, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
+import { useFeedback } from "../../hooks/useFeedback";
 import Recording from "./Recording";
+import RecordingGuard from "./RecordingGuard";
 import { asClock, selectRecordings } from "./recordings";
 import { useDictation } from "./useDictation";
 
 export default function Dictation({ job }) {
   const { t } = useTranslation();
+  const { showError } = useFeedback();
   const recordings = useRecords(selectRecordings, job.id);
   const { seconds, denied, start, stop } = useDictation(job.id);
-  const listening = seconds !== null;
-  const button = listening
+  const isRecording = seconds !== null;
+  const button = isRecording
     ? {
         kind: "danger",
         icon: "stop-circle",
@@ -23,6 +26,7 @@ export default function Dictation({ job }) {
 
   return (
     <View style={styles.dictation}>
+      {isRecording && <RecordingGuard onBackground={() => stop().catch(showError)} />}
       <Button size="gloved" {...button} />
       <Text variant="small" tone="muted" center>
         {t("dictation.hint", { minutes: MAX_DICTATION_MINUTES })}
@@ -37,7 +41,7 @@ export default function Dictation({ job }) {
       )}
       {recordings.map((recording) => (
         <Card key={recording.id}>
-          <Recording recording={recording} muted={listening} />
+          <Recording recording={recording} muted={isRecording} />
         </Card>
       ))}
     </View>
