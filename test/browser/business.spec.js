@@ -151,3 +151,19 @@ test("a job closed long ago is found by its customer and its number, and can be 
   await person.tap("Cancel and reissue");
   await person.sees("Add part");
 });
+
+test("a removed technician's scheduled job is listed as unassigned", async ({ server, person }) => {
+  const { admin, addTechnician, jobAt } = await newFirm(server);
+  const technician = await addTechnician();
+  await jobAt("scheduled", { technicianId: technician.user.id });
+  await admin.delete(`/memberships/${technician.membership.id}`);
+  await person.signIn(admin.user.email, "jobs");
+  await person.sees("Unassigned");
+});
+
+test("a job started before its scheduled day is one of today's", async ({ server, person }) => {
+  const { admin, jobAt } = await newFirm(server);
+  await jobAt("in_progress", { scheduledAt: `${day(7)}T09:00:00Z` });
+  await person.signIn(admin.user.email);
+  await person.sees("1 job today");
+});

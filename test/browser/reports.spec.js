@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import sharp from "sharp";
 import { readPdf } from "../pdfText.js";
+import { newEmail } from "../support/account.js";
 import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { expect, test } from "./fixtures.js";
@@ -120,4 +121,28 @@ test("offline, a report joins the item with the same serial", async ({ person, s
     .poll(() => owner.list("/service-records"))
     .toMatchObject([{ itemId: item.id, cost: "33.00" }]);
   expect(await owner.list("/items")).toHaveLength(1);
+});
+
+test("a refused address is corrected from the failure notice", async ({ person, server }) => {
+  const { admin, jobAt } = await newFirm(server);
+  const email = newEmail();
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("invoiced")).id}`);
+  server.parts.mailer.refusal = "550 No such user";
+  await person.tap("Send report");
+  await person.sees("Send failed");
+
+  server.parts.mailer.refusal = null;
+  await person.tap("Change e-mail address");
+  await person.fill({ "E-mail address": email });
+  await person.tap("Save");
+  await person.tap("Retry");
+  await person.sees("Report sent");
+  expect(server.parts.mailer.to(email)).toHaveLength(1);
+});
+
+test("the signing screen opens the lines in a dialog", async ({ person, server }) => {
+  const { admin, jobAt } = await newFirm(server);
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("in_progress")).id}/sign`);
+  await person.tap("Details");
+  await expect(person.page.getByRole("dialog").last()).toContainText(/Igniter.*Total\$33\.00/);
 });

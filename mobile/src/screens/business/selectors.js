@@ -25,8 +25,9 @@ export const selectJobLists = (view, scope, userId, today) => {
   const open = selectOpenJobs(view, scope);
   const queues = groupBy(open, queueOf);
   const midnight = new Date(`${plusDays(today, 1)}T00:00:00`).toISOString();
-  // A visit that was missed or left unfinished is still today's work.
-  const isDue = (job) => !job.completedDate && job.scheduledAt && job.scheduledAt < midnight;
+  // Includes overdue jobs, and jobs started ahead of their `scheduledAt`.
+  const isDue = ({ status, scheduledAt }) =>
+    status === "in_progress" || (status === "scheduled" && scheduledAt < midnight);
   const done = view.find("jobs", { completedDate: today, scope, status: { not: "cancelled" } });
   return {
     open,
@@ -63,6 +64,14 @@ export const selectTeam = (view, scope) =>
 /** Also names someone who has since left the firm. */
 export const selectMemberName = (view, scope, userId) =>
   userId && view.find("memberships", { userId, scope }).map(memberName).at(-1);
+
+/** A job that has not started counts as unassigned once its technician's membership has ended. */
+export const selectTechnicianName = (view, { scope, technicianId, startedAt }) => {
+  if (!technicianId) return undefined;
+  if (startedAt) return selectMemberName(view, scope, technicianId);
+  const [membership] = view.find("memberships", { userId: technicianId, scope, status: "active" });
+  return membership && memberName(membership);
+};
 
 export const selectSites = (view, customerId) =>
   alphabetical(view.find("properties", { customerId }));

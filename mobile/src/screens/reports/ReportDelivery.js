@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { obstacleToSending } from "@tendbook/domain/rules/reportSheet.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -7,34 +8,37 @@ import ReviewButton from "./ReviewButton";
 import SharePdfButton from "./SharePdfButton";
 import { useSending } from "./useSending";
 
-/** How each state looks, and the button that sends from it. */
+/** Notice props by sending state. `action` and `editLabel` are the buttons' translation keys. */
 const STATES = {
-  noEmail: { icon: "email-off-outline" },
+  noEmail: { icon: "email-off-outline", editLabel: "sending.addAddress" },
   unsent: { icon: "email-outline", action: "sending.send" },
   transcripts: { tone: "warning", icon: "microphone-message" },
-  offline: { icon: "cloud-clock-outline" },
+  offline: { icon: "cloud-clock-outline", editLabel: "sending.changeAddress" },
   queued: { icon: "email-fast-outline" },
   sent: { tone: "success", action: "sending.sendAgain" },
   moved: { tone: "warning", action: "sending.send" },
-  failed: { tone: "danger", action: "common.retry" },
+  failed: { tone: "danger", action: "common.retry", editLabel: "sending.changeAddress" },
 };
 
 export default function ReportDelivery({ job }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const format = useFormat();
   const { state, email, report, send } = useSending(job);
   if (obstacleToSending(job)) return null;
 
-  const { action, ...look } = STATES[state];
+  const { action, editLabel, ...noticeProps } = STATES[state];
   const facts = { email, sentTo: report?.email, date: report?.sentAt && format.day(report.sentAt) };
   const message =
     state === "failed"
-      ? [format.errorCode(report.failure), report.reason].filter(Boolean).join("\n")
+      ? [format.errorCode(report.failure), report.reason, t("sending.failed.message", { email })]
+          .filter(Boolean)
+          .join("\n")
       : t(`sending.${state}.message`, facts);
 
   return (
     <View style={styles.delivery}>
-      <Notice {...look} title={t(`sending.${state}.title`)} message={message} />
+      <Notice {...noticeProps} title={t(`sending.${state}.title`)} message={message} />
       <Inline>
         <SharePdfButton grow job={job} kind={state === "noEmail" ? "filled" : "tonal"} />
         {state === "transcripts" && <ReviewButton job={job} />}
@@ -48,6 +52,15 @@ export default function ReportDelivery({ job }) {
           />
         )}
       </Inline>
+      {editLabel && (
+        <Button
+          kind="plain"
+          size="small"
+          icon="email-edit-outline"
+          label={t(editLabel)}
+          onPress={() => navigation.navigate("CustomerEditor", { id: job.customerId })}
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { reportIdOf } from "@tendbook/domain/rules/reportSheet.js";
 import { useState } from "react";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
-import { useFetched } from "../business/useFetched";
+import { useFetched } from "../../hooks/useFetched";
 import { selectRecordings } from "./recordings";
 import { selectSending, sendReportRequest, unsentReports } from "./requests";
 

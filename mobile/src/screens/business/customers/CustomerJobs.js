@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Notice, Section, Text } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
+import { useFetched } from "../../../hooks/useFetched";
 import JobRow from "../jobs/JobRow";
 import { newestJobsFirst } from "../selectors";
-import { useFetched } from "../useFetched";
 
 const getArchived = async (api, path, after) => {
   const { rows, next } = await api.get(path, { after });

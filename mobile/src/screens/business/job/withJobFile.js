@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Loading } from "../../../components/Common";
 import { Missing, Screen } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
-import { useFetched } from "../useFetched";
+import { useFetched } from "../../../hooks/useFetched";
 
 const toFile = (job, rowsOf) => {
   const oldestFirst = (table) => sortedBy(rowsOf(table), ({ createdAt }) => createdAt);

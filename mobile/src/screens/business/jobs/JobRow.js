@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Inline, Row, Text } from "../../../components/Common";
+import { Inline, Pill, Row, Text } from "../../../components/Common";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { STATUS_LOOKS } from "./looks";
@@ -29,6 +29,9 @@ export default function JobRow({ row: job, alone, ...props }) {
       </Text>
       <Inline>
         <StatusPills job={job} />
+        {!who && job.status === "scheduled" && (
+          <Pill tone="warning" icon="account-question-outline" label={t("job.unassigned")} />
+        )}
         {who && job.technicianId !== user.id && (
           <Text variant="small" tone="muted">
             {who}

@@ -6,11 +6,12 @@ import { Card, Chips, EmptyState, SearchBox, Text } from "../../../components/Co
 import { ListScreen, Split, useOpenRow } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { useFetched } from "../../../hooks/useFetched";
 import { dotted } from "../../../hooks/useFormat";
+import { useLayout } from "../../../hooks/useLayout";
 import Job from "../job/Job";
 import InvoiceRow from "../report/InvoiceRow";
 import { selectClosedJobs } from "../selectors";
-import { useFetched } from "../useFetched";
 import { useFirmScope, useIsAdmin, useJobLists } from "../useFirm";
 import { useJobSearch } from "../useFirmSearch";
 import JobRow from "./JobRow";
@@ -46,6 +47,8 @@ export default function Jobs({ route, navigation }) {
   const listed = useRecords(selectList, useJobLists(scope), list, scope);
   const found = useJobSearch(scope, query);
   const { open, openId } = useOpenRow("Job");
+  const { wide } = useLayout();
+  const rows = query ? found : listed;
 
   const choose = (value) => {
     setTyped("");
@@ -55,7 +58,7 @@ export default function Jobs({ route, navigation }) {
     <>
       <SearchBox label={t("job.search")} value={typed} onChange={setTyped} />
       <Chips
-        scroll
+        scroll={!wide}
         label={t("job.list")}
         options={LISTS.map((value) => ({ value, label: t(`job.lists.${value}`) }))}
         value={query ? null : list}
@@ -80,11 +83,14 @@ export default function Jobs({ route, navigation }) {
   );
 
   return (
-    <Split detail={openId && <Job id={openId} />} hint={{ icon: ICON, title: t("job.choose") }}>
+    <Split
+      detail={openId && <Job id={openId} />}
+      hint={rows.length > 0 && { icon: ICON, title: t("job.choose") }}
+    >
       <ListScreen
         title={t("tabs.Jobs")}
         header={header}
-        rows={query ? found : listed}
+        rows={rows}
         renderRow={(row) => (
           <JobRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
         )}

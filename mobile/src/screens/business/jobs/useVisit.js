@@ -3,16 +3,17 @@ import { useTranslation } from "react-i18next";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import { selectMemberName } from "../selectors";
+import { selectTechnicianName } from "../selectors";
 
 export const NEAR_DAYS = ["job.today", "job.tomorrow"];
 
-/** `when` a job is booked for and `who` has it, in words, where it has either. */
-export const useVisit = ({ scope, scheduledAt, technicianId }) => {
+/** Returns the job's formatted time as `when` and its technician as `who`, each if it is set. */
+export const useVisit = (job) => {
+  const { scheduledAt } = job;
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const who = useRecords(selectMemberName, scope, technicianId);
+  const who = useRecords(selectTechnicianName, job);
   if (!scheduledAt) return { who };
   const near = NEAR_DAYS[daysBetween(today, fromLocalDate(new Date(scheduledAt)))];
   const day = near ? t(near) : format.day(scheduledAt);

@@ -8,7 +8,8 @@ import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
 import { useCloseOut } from "../job/useJobSteps";
-import Charges, { Total } from "./Charges";
+import Charges from "./Charges";
+import SigningTotal from "./SigningTotal";
 
 /** Takes the customer's signature. With `next: "invoice"` it goes on to close the job out. */
 function SignJob({ row: job }) {
@@ -18,7 +19,7 @@ function SignJob({ row: job }) {
   const closing = useRoute().params.next === "invoice";
   const { closeOut, mailed } = useCloseOut(job);
   const content = useRecords(reportContentOf, job, useToday());
-  const { firm, customer, lines, taxRate, currency, totals } = content;
+  const { firm, customer, lines, taxRate, currency } = content;
   const [firstDigest] = useState(job.contentDigest);
   const terms = { lines, taxRate, currency };
 
@@ -41,7 +42,7 @@ function SignJob({ row: job }) {
       {job.contentDigest !== firstDigest && (
         <Notice tone="warning" message={t("jobSignature.justChanged")} />
       )}
-      <Total amount={totals.total} currency={currency} />
+      <SigningTotal content={content} />
       <Text variant="small" tone="muted">
         {t(closing && mailed ? "jobSignature.agreeAndMail" : "jobSignature.agree", {
           email: mailed,
