@@ -17,3 +17,4 @@ jest.mock("expo-audio", () => ({
   useAudioPlayer: () => ({}),
   useAudioPlayerStatus: () => ({ playing: false }),
 }));
+jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn(async () => ({})) }));

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { render, screen } from "@testing-library/react-native";
+import { configure, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 import App from "../App";
 import { notifications } from "../src/device/notifications";
@@ -9,7 +9,7 @@ import { createPushChannel } from "../src/services/pushChannel";
 
 export const { apiUrl, tours } = JSON.parse(process.env.TENDBOOK_DEMO);
 
-export const PATIENTLY = { timeout: 60_000 };
+configure({ asyncUtilTimeout: 60_000 });
 
 /** Starts the whole app on a fresh phone, as a link to `path` would. */
 export const openApp = async (session, path = "") => {
@@ -17,10 +17,6 @@ export const openApp = async (session, path = "") => {
   await deviceShelf.write([["session", session]]);
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`tendbook://app/${path}`);
   render(<App apiUrl={apiUrl} pushChannel={createPushChannel({ notifications, storage })} />);
-  if (session)
-    await screen.findAllByLabelText(
-      "Everything is synced",
-      { includeHiddenElements: true },
-      PATIENTLY,
-    );
+  if (!session) return;
+  await screen.findAllByLabelText("Everything is synced", { includeHiddenElements: true });
 };

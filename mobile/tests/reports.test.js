@@ -4,7 +4,7 @@ import { File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { toDataURL } from "qrcode";
-import { openApp, PATIENTLY, tours } from "./openApp";
+import { openApp, tours } from "./openApp";
 
 jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
@@ -12,7 +12,7 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const audio = jest.requireMock("expo-audio");
 const request = jest.spyOn(Axios.prototype, "request");
 
-const tap = async (label) => fireEvent.press(await screen.findByText(label, {}, PATIENTLY));
+const tap = async (label) => fireEvent.press(await screen.findByText(label));
 
 const leaveInCache = (name) => {
   const file = new File(Paths.cache, name);
@@ -48,18 +48,18 @@ test("with no signal, a phone records a note, takes a signature and prints the r
   await tap("No heat since last night");
   await tap("Dictate a note");
   await tap(/^Stop recording/);
-  fireEvent.press(await screen.findByLabelText("Play recording", {}, PATIENTLY));
-  await waitFor(() => expect(player.play).toHaveBeenCalled(), PATIENTLY);
+  fireEvent.press(await screen.findByLabelText("Play recording"));
+  await waitFor(() => expect(player.play).toHaveBeenCalled());
   const kept = new File(player.replace.mock.lastCall[0].uri);
   expect([kept.extension, await kept.text()]).toEqual([".m4a", "take.m4a"]);
 
   await tap("Sign and send");
   await confirmSignature("EMPTY");
-  await screen.findByText("Sign in the white box first.", {}, PATIENTLY);
+  await screen.findByText("Sign in the white box first.");
   const ink = await toDataURL("Any picture will do");
   await confirmSignature(ink);
   await tap("Share PDF");
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), PATIENTLY);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [{ html }] = printToFileAsync.mock.lastCall;
   expect(html).toContain("Hot surface igniter");

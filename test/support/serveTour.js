@@ -7,7 +7,13 @@ import { startServer } from "./server.js";
 const server = await startServer();
 process.on("disconnect", server.close);
 
-const tours = [];
-for (const email of unique(STOPS.map(([login]) => login)))
-  tours.push(await prepareTour(server, email));
-process.send({ apiUrl: server.url, tours });
+try {
+  const tours = [];
+  for (const email of unique(STOPS.map(([login]) => login))) {
+    tours.push(await prepareTour(server, email));
+  }
+  process.send({ apiUrl: server.url, tours });
+} catch (error) {
+  await server.close();
+  throw error;
+}
