@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import { createDisk, openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
@@ -205,4 +206,17 @@ test("a long outbox goes in batches, and a long feed comes in pages", async () =
   const tablet = await syncedDevice(owner);
   expect(tablet.link.requests).toBe(2);
   expect(tablet.view.find("items")).toHaveLength(5201);
+});
+
+test("an uploaded HEIC is replaced on the device by the server's JPEG", async () => {
+  const { owner, item } = await newHousehold(server);
+  const device = await syncedDevice(owner);
+  const bytes = await readFile(new URL("fixtures/portrait.heic", import.meta.url));
+  const photo = { ...(await pickedPhoto()), mime: "image/heif", content: { bytes } };
+  await logWithPhoto(device, item, photo);
+
+  await device.sync();
+
+  const storedBytes = Buffer.from(await device.disk.blobs.get(photo.key).arrayBuffer());
+  expect(storedBytes).toEqual(await owner.read(`/media/${photo.key}`));
 });

@@ -14,6 +14,7 @@ export const createFileStore = (userId) => {
       // A picked File only points at the disk, where it may be moved or deleted: copy it.
       const copy = await new Blob([bytes]).arrayBuffer();
       await set(name, new Blob([copy], { type: mime }), store);
+      addresses.delete(name);
     },
     remove: async (name) => {
       URL.revokeObjectURL(await addresses.get(name));

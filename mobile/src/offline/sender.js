@@ -21,14 +21,18 @@ export const createSender = ({ outbox, view, fileStore, api, park, setStatus }) 
     setStatus({ stalled: error.status ? { id: entry.id, code: error.code } : null });
   };
 
+  const uploadFile = async (file, onProgress) => {
+    const options = { fields: { id: file.key, name: file.name }, onProgress };
+    const { mime } = await api.upload("/media", await fileStore.formPart(file), options);
+    // The server converts HEIC, which most browsers cannot decode. Keep its JPEG instead.
+    if (mime !== file.mime) await fileStore.put(file.key, await api.download(`/media/${file.key}`));
+  };
+
   const uploadFiles = async (entry) => {
     const onProgress = (fraction) => setStatus({ upload: { id: entry.id, fraction } });
     for (const file of unsentFiles(entry)) {
       // If the device has lost the file, the server may still have it, and will say so if not.
-      if (await fileStore.has(file.key)) {
-        const fields = { id: file.key, name: file.name };
-        await api.upload("/media", await fileStore.formPart(file), { fields, onProgress });
-      }
+      if (await fileStore.has(file.key)) await uploadFile(file, onProgress);
       uploaded.add(file.key);
     }
   };
