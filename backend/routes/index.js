@@ -3,7 +3,6 @@ import businessRoutes from "./businessRoutes.js";
 import householdRoutes from "./householdRoutes.js";
 import importRoutes from "./importRoutes.js";
 import labelRoutes from "./labelRoutes.js";
-import openExportRoutes from "./openExportRoutes.js";
 import openReminderRoutes from "./openReminderRoutes.js";
 import openRoutes from "./openRoutes.js";
 import openShareRoutes from "./openShareRoutes.js";
@@ -14,12 +13,7 @@ import reportRoutes from "./reportRoutes.js";
 import shareRoutes from "./shareRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 
-export const ROUTES_FOR_ANYONE = [
-  openRoutes,
-  openShareRoutes,
-  openReminderRoutes,
-  openExportRoutes,
-];
+export const ROUTES_FOR_ANYONE = [openRoutes, openShareRoutes, openReminderRoutes];
 
 export const ROUTES_FOR_USERS = [
   syncRoutes,

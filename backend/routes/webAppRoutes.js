@@ -9,6 +9,9 @@ export const webAppRoutes = (root) => {
   router.get("/", (req, res) => res.redirect("/app/"));
   router.use("/app/_expo", express.static(`${root}/_expo`, forever));
   router.use("/app/assets", express.static(`${root}/assets`, forever));
+  router.get("/app/serviceWorker.js", (req, res) =>
+    res.set("Service-Worker-Allowed", "/app").sendFile("serviceWorker.js", { root }),
+  );
   router.use("/app", express.static(root));
   router.get("/app/*screen", (req, res) => res.sendFile("index.html", { root }));
   return router;

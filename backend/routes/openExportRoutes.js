@@ -1,5 +1,0 @@
-import express from "express";
-
-const router = express.Router();
-
-export default router;
