@@ -1,11 +1,16 @@
 export const unique = (values) => [...new Set(values)];
 
-/** A sorted copy, by a key that compares with < and >. */
-export const sortedBy = (values, keyOf) =>
-  values
-    .map((value) => ({ value, key: keyOf(value) }))
-    .sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
-    .map(({ value }) => value);
+/**
+ * Returns a stably sorted copy of `values`. `getKey` returns a primitive that compares with `<`.
+ * Only distinct keys are sorted, because long lists of records share few dates.
+ */
+export const sortedBy = (values, getKey) => {
+  const groups = groupBy(values, getKey);
+  const keys = [...groups.keys()].sort((a, b) => (a < b ? -1 : a > b ? 1 : 0));
+  const sortedValues = [];
+  for (const key of keys) for (const value of groups.get(key)) sortedValues.push(value);
+  return sortedValues;
+};
 
 /** A Map from each key to the values that have it. */
 export const groupBy = (values, keyOf) => {

@@ -14,53 +14,51 @@ const squashUnicode = (text) =>
 export const squash = (text) =>
   /[^ -~]/.test(text) ? squashUnicode(text) : text.toLowerCase().replace(/[^a-z0-9]/g, "");
 
-/** People misread O for 0 and I or L for 1 on a label. */
-const blur = (text) => text.replace(/o/g, "0").replace(/[il]/g, "1");
-
-/** Normalises a record's fields once, so that each keystroke is a plain scan. */
-export const searchable = (value, fields) => {
-  const exact = `\n${fields.filter(Boolean).map(squash).join("\n")}\n`;
-  return { value, exact, blurred: blur(exact) };
-};
-
-const toTerm = (exact) => ({
-  exact,
-  blurred: blur(exact),
-  start: `\n${exact}`,
-  whole: `\n${exact}\n`,
-  // Blurring a short or all-letter term would match nearly everything.
-  forgiving: exact.length > 3 && /\d/.test(exact),
+/** Normalizes `fields` once, so that each keystroke is a plain scan. */
+export const createSearchEntry = (value, fields) => ({
+  value,
+  text: ["", ...fields.filter(Boolean).map(squash), ""].join("\n"),
 });
 
-const [WHOLE_FIELD, FIELD_START, INSIDE, LOOK_ALIKE, NO_MATCH] = [0, 1, 2, 3, 4];
+/** Matches `text` with O and 0, or I, L and 1, interchanged: they are misread on labels. */
+const createLookalikePattern = (text) =>
+  new RegExp(text.replace(/[o0]/g, "[o0]").replace(/[il1]/g, "[il1]"));
 
-const rankTerm = (entry, term) => {
-  if (!entry.exact.includes(term.exact)) {
-    return term.forgiving && entry.blurred.includes(term.blurred) ? LOOK_ALIKE : NO_MATCH;
-  }
-  if (!entry.exact.includes(term.start)) return INSIDE;
-  return entry.exact.includes(term.whole) ? WHOLE_FIELD : FIELD_START;
+const createTerm = (text) => ({
+  text,
+  fieldPrefix: `\n${text}`,
+  wholeField: `\n${text}\n`,
+  // The look-alikes of a short or all-letter term would match nearly every entry.
+  lookalikePattern: text.length > 3 && /\d/.test(text) ? createLookalikePattern(text) : null,
+});
+
+const [WHOLE_FIELD, FIELD_PREFIX, SUBSTRING, LOOKALIKE, NO_MATCH] = [0, 1, 2, 3, 4];
+
+const rankTerm = (text, term) => {
+  if (!text.includes(term.text)) return term.lookalikePattern?.test(text) ? LOOKALIKE : NO_MATCH;
+  if (!text.includes(term.fieldPrefix)) return SUBSTRING;
+  return text.includes(term.wholeField) ? WHOLE_FIELD : FIELD_PREFIX;
 };
 
-const rankEntry = (entry, terms, phrase) => {
+const rankText = (text, terms, phrase) => {
   let rank = WHOLE_FIELD;
   for (const term of terms) {
-    rank = Math.max(rank, rankTerm(entry, term));
+    rank = Math.max(rank, rankTerm(text, term));
     if (rank === NO_MATCH) return rank;
   }
-  return terms.length > 1 ? Math.min(rank, rankTerm(entry, phrase)) : rank;
+  return terms.length > 1 ? Math.min(rank, rankTerm(text, phrase)) : rank;
 };
 
-/** The values of the `searchable` entries that hold every word of the query, best first. */
-export const search = (entries, query) => {
+/** Returns the values of the `entries` that contain every word of `query`, best match first. */
+export const searchEntries = (entries, query) => {
   const words = query.split(/\s+/).map(squash).filter(Boolean);
   if (!words.length) return [];
-  const terms = words.map(toTerm);
-  const phrase = toTerm(words.join(""));
-  const ranks = [[], [], [], []];
-  for (const entry of entries) {
-    const rank = rankEntry(entry, terms, phrase);
-    if (rank !== NO_MATCH) ranks[rank].push(entry.value);
+  const terms = words.map(createTerm);
+  const phrase = createTerm(words.join(""));
+  const valuesByRank = [[], [], [], []];
+  for (const { text, value } of entries) {
+    const rank = rankText(text, terms, phrase);
+    if (rank !== NO_MATCH) valuesByRank[rank].push(value);
   }
-  return [].concat(...ranks);
+  return [].concat(...valuesByRank);
 };

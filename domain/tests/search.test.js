@@ -1,4 +1,4 @@
-import { search, searchable } from "../rules/search.js";
+import { createSearchEntry, searchEntries } from "../rules/search.js";
 
 const index = [
   ["Étagère blanche"],
@@ -6,7 +6,7 @@ const index = [
   ["سخّان الماء"],
   ["Heater", "Bradford White", "RG240T6-1NAWW"],
   ["Old heater", "Bradford White", "RG240T6"],
-].map((fields) => searchable(fields[0], fields));
+].map((fields) => createSearchEntry(fields[0], fields));
 
 test.each([
   ["etagere", ["Étagère blanche"]],
@@ -19,9 +19,9 @@ test.each([
   ["heater", ["Heater", "Old heater"]],
   ["bradford etagere", []],
   [" - ", []],
-])("%p finds %j", (query, names) => expect(search(index, query)).toEqual(names));
+])("%p finds %j", (query, names) => expect(searchEntries(index, query)).toEqual(names));
 
 test("an exact match comes before a look-alike", () => {
-  const twins = ["XWTW5100", "XWTW51OO"].map((model) => searchable(model, [model]));
-  expect(search(twins, "wtw51oo")).toEqual(["XWTW51OO", "XWTW5100"]);
+  const twins = ["XWTW5100", "XWTW51OO"].map((model) => createSearchEntry(model, [model]));
+  expect(searchEntries(twins, "wtw51oo")).toEqual(["XWTW51OO", "XWTW5100"]);
 });

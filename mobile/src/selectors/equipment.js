@@ -4,9 +4,10 @@ import { getI18n } from "react-i18next";
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
-/** A copy in the order that people expect: "Unit 2" before "Unit 10". */
-export const alphabetical = (rows, textOf = ({ name }) => name) =>
-  [...rows].sort((a, b) => collator.compare(textOf(a), textOf(b)));
+/** Returns a copy of `rows` in natural order: "Unit 2" before "Unit 10". */
+export const alphabetical = (rows, getText = ({ name }) => name) =>
+  // The collator is slow, and needs few comparisons on input that is already nearly sorted.
+  sortedBy(rows, getText).sort((a, b) => collator.compare(getText(a), getText(b)));
 
 /** Items outside the trash. */
 export const findItems = (view, where) =>

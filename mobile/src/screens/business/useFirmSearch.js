@@ -3,32 +3,31 @@ import { useRecords } from "../../context/RecordsContext";
 import { useSearch } from "../../hooks/useSearch";
 import { idsOf, newestJobsFirst } from "./selectors";
 
-/** Past this many of a kind, typing on is quicker than scrolling. */
-const MOST_MATCHES = 100;
+/** Per table. Beyond this, refining the query is faster than scrolling. */
+const MAX_MATCHES = 100;
 
 export const customerText = ({ name, phone, email }) => [name, phone, email];
 export const siteText = ({ name, address }) => [name, address];
 export const jobText = ({ invoiceNumber, problem }) => [invoiceNumber, problem];
 const labelText = ({ serial, model, deletedAt }) => (deletedAt ? [] : [serial, model]);
 
-const selectSearched = (view, table, scope, searching) =>
-  searching ? view.find(table, { scope }) : [];
+const selectFirmRows = (view, table, scope) => view.find(table, { scope });
 
-/** A query under `shortest` characters would match nearly every row of the table. */
-const useMatches = (table, textOf, { scope, query, shortest }) => {
-  const rows = useRecords(selectSearched, table, scope, query.trim().length >= shortest);
-  const found = useSearch(rows, query, textOf);
-  return useMemo(() => found.slice(0, MOST_MATCHES), [found]);
+/** A `query` shorter than `minLength` would match nearly every row of `table`, so it matches none. */
+const useMatches = (table, getFields, { scope, query, minLength }) => {
+  const usableQuery = query.trim().length >= minLength ? query : "";
+  const matches = useSearch(useRecords(selectFirmRows, table, scope), usableQuery, getFields);
+  return useMemo(() => (usableQuery ? matches.slice(0, MAX_MATCHES) : []), [usableQuery, matches]);
 };
 
 /** Each table is searched by itself, so a change to one row never has the rest read again. */
 const useFirmSearch = (gather, scope, query) =>
   useRecords(
     gather,
-    useMatches("customers", customerText, { scope, query, shortest: 1 }),
-    useMatches("properties", siteText, { scope, query, shortest: 2 }),
-    useMatches("items", labelText, { scope, query, shortest: 3 }),
-    useMatches("jobs", jobText, { scope, query, shortest: 2 }),
+    useMatches("customers", customerText, { scope, query, minLength: 1 }),
+    useMatches("properties", siteText, { scope, query, minLength: 2 }),
+    useMatches("items", labelText, { scope, query, minLength: 3 }),
+    useMatches("jobs", jobText, { scope, query, minLength: 2 }),
   );
 
 const toCustomers = (view, customers, sites, items, jobs) => {

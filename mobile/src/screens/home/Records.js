@@ -13,11 +13,14 @@ const selectByKind = (view, kinds, workspace) =>
     .map((kind) => ({ kind, rows: kind.find(view, workspace) }))
     .filter(({ rows }) => rows.length > 0);
 
-const selectEntries = (view, byKind, key) => {
-  const wanted = byKind.filter(({ kind }) => !key || kind.key === key);
-  const entries = wanted.flatMap(({ kind, rows }) =>
-    rows.map((row) => ({ id: row.id, row, kind, item: view.get("items", row.itemId) })),
-  );
+/** Returns the entries of the kind `kindKey`, or of all kinds if it is null, newest first. */
+const selectEntries = (view, byKind, kindKey) => {
+  const entries = [];
+  for (const { kind, rows } of byKind) {
+    if (kindKey && kind.key !== kindKey) continue;
+    for (const row of rows)
+      entries.push({ id: row.id, row, kind, item: view.get("items", row.itemId) });
+  }
   return sortedBy(entries, ({ kind, row }) => kind.dateOf(row)).reverse();
 };
 

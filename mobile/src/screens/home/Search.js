@@ -1,10 +1,10 @@
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useSlot } from "../../context/SlotContext";
-import { searchRows } from "../../hooks/useSearch";
+import { indexInBackground, searchRows } from "../../hooks/useSearch";
 
 /** Past this, typing on is quicker than scrolling, and the other kinds stay within reach. */
 const MOST_OF_A_KIND = 30;
@@ -18,6 +18,11 @@ export default function Search({ navigation }) {
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed).trim();
   const everything = useRecords(selectAll, useSlot("searchSources"));
+
+  useEffect(() => {
+    const cancellers = everything.map(({ source, rows }) => indexInBackground(rows, source.textOf));
+    return () => cancellers.forEach((cancel) => cancel());
+  }, [everything]);
 
   const resultsOf = ({ source, rows }) => {
     const found = searchRows(rows, query, source.textOf).slice(0, MOST_OF_A_KIND);
