@@ -1,6 +1,7 @@
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { makePhoto } from "../../test/support/files.js";
+import { newFirm } from "../../test/support/firm.js";
 import { newHousehold } from "../../test/support/household.js";
 import { STORES, useServer } from "../../test/support/server.js";
 
@@ -165,5 +166,18 @@ describe.each(STORES)("household records on %s", (store) => {
     await owner.post(`/items/${item.id}/purge`);
     expect((await owner.delete(`/properties/${home.id}`)).status).toBe(204);
     expect(await owner.list("/properties")).toEqual([]);
+  });
+
+  test.each([
+    ["editService", { cost: "1" }],
+    ["addServicePhoto", { mediaKey: newId() }],
+    ["removeServicePhoto", { mediaKey: newId() }],
+  ])("%s rejects the service record of a job", async (command, input) => {
+    const { admin, jobAt } = await newFirm(server);
+    const job = await jobAt("invoiced");
+    const [{ id }] = await admin.list(`/service-records?jobId=${job.id}`);
+    expect(await admin.push(command, { id, ...input })).toMatchObject({
+      reason: "read_only",
+    });
   });
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { loadManaged } from "../access/rights.js";
+import { refused } from "../errors/refusal.js";
 import { id, ids, optional } from "../records/fields.js";
 import { MAX_PHOTOS, serviceRecord } from "../records/household.js";
 import { changing, creating, noInput } from "./define.js";
@@ -37,8 +38,18 @@ export const logService = creating(TABLE, newRecord, async (ctx, input) => {
   return save(ctx, { ...input, scope, taskId, kind });
 });
 
-export const editService = changing(TABLE, serviceRecord.partial(), (ctx, row, changes) =>
-  save(ctx, merged(ctx, row, changes)),
+/** Rejects a record that has a `jobId`: only its job may change it. */
+const loadEditable = async (ctx, table, recordId) => {
+  const record = await loadManaged(ctx, table, recordId);
+  if (record.jobId) throw refused("read_only");
+  return record;
+};
+
+export const editService = changing(
+  TABLE,
+  serviceRecord.partial(),
+  (ctx, row, changes) => save(ctx, merged(ctx, row, changes)),
+  loadEditable,
 );
 
 export const deleteService = changing(TABLE, noInput, async (ctx, row) => {
@@ -48,10 +59,16 @@ export const deleteService = changing(TABLE, noInput, async (ctx, row) => {
 
 const photo = z.object({ mediaKey: id });
 
-export const addServicePhoto = changing(TABLE, photo, (ctx, row, { mediaKey }) =>
-  ctx.db.put(TABLE, withPhoto(row, mediaKey)),
+export const addServicePhoto = changing(
+  TABLE,
+  photo,
+  (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withPhoto(row, mediaKey)),
+  loadEditable,
 );
 
-export const removeServicePhoto = changing(TABLE, photo, (ctx, row, { mediaKey }) =>
-  ctx.db.put(TABLE, withoutPhoto(row, mediaKey)),
+export const removeServicePhoto = changing(
+  TABLE,
+  photo,
+  (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withoutPhoto(row, mediaKey)),
+  loadEditable,
 );
