@@ -4,51 +4,76 @@ import { newEmail } from "../support/account.js";
 import { prepareTour, STOPS } from "../support/demoTour.js";
 import { expect, test } from "./fixtures.js";
 
-const LOOKS = {
-  "on a phone": { viewport: { width: 360, height: 780 } },
-  "on a dark desktop, in Arabic": { viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
-};
+const DEVICES = [
+  { description: "on a phone", options: { viewport: { width: 360, height: 780 } } },
+  {
+    description: "on a dark desktop, in Arabic",
+    options: { viewport: { width: 1280, height: 800 }, colorScheme: "dark" },
+    language: "العربية",
+  },
+];
 
-/** A raw id, an ISO date, a missing value or a translation's key. */
-const UNFINISHED =
+/** A raw id, an ISO date, a missing value or a translation key. */
+const UNFORMATTED_TEXT =
   /[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\d|undefined|NaN|\{\{|^[a-z]+(\.[a-zA-Z_]+)+$/m;
 
-const inspect = async ({ page }, where) => {
+/** Makes the navigator rebuild its screens from `path`, as for a deep link, without a page load. */
+const navigateInApp = (page, path) =>
+  page.evaluate(async (url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => requestIdleCallback(resolve));
+  }, `/app/${path}`);
+
+const waitUntilRendered = async (page) => {
   await expect(page.getByRole("heading").first()).toBeVisible();
   await expect(page.getByRole("progressbar")).toHaveCount(0);
   await page.waitForFunction(() =>
     document.getAnimations().every(({ playState }) => playState !== "running"),
   );
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().exclude("iframe").analyze();
-  const serious = violations.filter(({ impact }) => ["serious", "critical"].includes(impact));
-  expect
-    .soft(
-      serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
-      where,
-    )
-    .toEqual([]);
-  expect.soft(await page.locator("body").innerText(), where).not.toMatch(UNFINISHED);
+};
+
+const findSeriousViolations = async (page) => {
+  const { violations } = await new AxeBuilder({ page })
+    // Every rule still runs; axe only skips describing the nodes that pass.
+    .options({ resultTypes: ["violations"] })
+    .setLegacyMode()
+    .exclude("iframe")
+    .analyze();
+  return violations
+    .filter(({ impact }) => ["serious", "critical"].includes(impact))
+    .map(({ id, nodes: [node] }) => `${id}: ${node.html} ${node.failureSummary}`);
+};
+
+const checkScreen = async ({ page }, screenName) => {
+  await waitUntilRendered(page);
+  expect.soft(await findSeriousViolations(page), screenName).toEqual([]);
+  expect.soft(await page.locator("body").innerText(), screenName).not.toMatch(UNFORMATTED_TEXT);
 };
 
 test.describe.configure({ mode: "parallel", timeout: 600_000 });
 
 test("sign-in and getting started are accessible", async ({ person }) => {
   await person.visit();
-  await inspect(person, "sign-in");
+  await checkScreen(person, "sign-in");
   await person.signIn(newEmail());
-  await inspect(person, "getting started");
+  await checkScreen(person, "getting started");
 });
 
 for (const email of unique(STOPS.map(([login]) => login))) {
-  for (const [look, options] of Object.entries(LOOKS)) {
-    test(`every screen of ${email} is accessible ${look}`, async ({ server, newPerson }) => {
+  for (const { description, options, language } of DEVICES) {
+    test(`every screen of ${email} is accessible ${description}`, async ({ server, newPerson }) => {
       const { paths } = await prepareTour(server, email);
       const person = await newPerson(options);
       await person.signIn(email, "settings");
-      if (look.includes("Arabic")) await person.choose("العربية");
-      for (const [name, path] of paths) {
-        await person.visit(path);
-        await inspect(person, name);
+      await person.isSynced();
+      if (language) await person.choose(language);
+      for (const [screenName, path] of paths) {
+        await test.step(screenName || "Home", async () => {
+          await navigateInApp(person.page, path);
+          await checkScreen(person, screenName);
+        });
       }
     });
   }
