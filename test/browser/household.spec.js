@@ -99,3 +99,31 @@ test("check 11: a warranty that ends in 20 days shows as expiring", async ({ ser
   await person.tap("Save");
   await person.sees("Expiring");
 });
+
+test("Home's first steps lead to a plan, and end once it has a task", async ({
+  server,
+  person,
+}) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email);
+  await person.tap(/^Plan its maintenance/);
+  await person.tap("Accept: Replace filter");
+  await person.tap("Done");
+  await person.sees("All caught up");
+  await person.seesNo("First steps");
+});
+
+test("an interval of 365 days is shown as every year", async ({ server, person }) => {
+  const { owner, item } = await newHousehold(server);
+  await person.signIn(owner.user.email, `items/${item.id}/plan`);
+  await person.sees("Professional check-up every year");
+});
+
+test("the browser's title names the current screen", async ({ server, person }) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email, "more");
+  await person.tap(/^Trash/);
+  await expect(person.page).toHaveTitle("Trash · Tendbook");
+  await person.tap("Back");
+  await expect(person.page).toHaveTitle("More · Tendbook");
+});

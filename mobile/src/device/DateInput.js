@@ -2,9 +2,11 @@ import DateTimePicker from "@react-native-community/datetimepicker";
 import { fromLocalDate, toLocalDate } from "@tendbook/domain/rules/dates.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, Platform, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import Icon from "../components/Common/Icon";
 import IconButton from "../components/Common/IconButton";
 import Text from "../components/Common/Text";
+import Touchable from "../components/Common/Touchable";
 import { useLook } from "../context/LookContext";
 import { useFormat } from "../hooks/useFormat";
 import { useToday } from "../hooks/useToday";
@@ -14,7 +16,7 @@ const INLINE = Platform.OS === "ios";
 /** A YYYY-MM-DD date, or "" for none. */
 export default function DateInput({ label, value, onChange, style }) {
   const { t } = useTranslation();
-  const { scheme } = useLook();
+  const { colors, language, scheme } = useLook();
   const format = useFormat();
   const today = useToday();
   const [open, setOpen] = useState(false);
@@ -38,14 +40,10 @@ export default function DateInput({ label, value, onChange, style }) {
   return (
     <>
       <View style={[style, styles.box]}>
-        <Pressable
-          role="button"
-          aria-label={`${label}: ${shown}`}
-          onPress={toggle}
-          style={styles.value}
-        >
+        <Touchable aria-label={`${label}: ${shown}`} onPress={toggle} style={styles.value}>
+          <Icon name="calendar-outline" tone="muted" />
           <Text tone={value ? "text" : "muted"}>{shown}</Text>
-        </Pressable>
+        </Touchable>
         {value ? <IconButton icon="close" label={t("common.clear")} onPress={clear} /> : null}
       </View>
       {open && (
@@ -53,6 +51,8 @@ export default function DateInput({ label, value, onChange, style }) {
           value={toLocalDate(value || today)}
           display={INLINE ? "inline" : "default"}
           themeVariant={scheme}
+          accentColor={colors.link}
+          locale={language}
           onValueChange={pick}
           onDismiss={() => setOpen(false)}
         />
@@ -63,5 +63,5 @@ export default function DateInput({ label, value, onChange, style }) {
 
 const styles = StyleSheet.create({
   box: { flexDirection: "row", alignItems: "center", paddingEnd: 4 },
-  value: { flex: 1, minHeight: 54, justifyContent: "center" },
+  value: { flex: 1, flexDirection: "row", alignItems: "center", gap: 10, minHeight: 54 },
 });

@@ -1,11 +1,11 @@
-import { useTranslation } from "react-i18next";
-import EmptyState from "../components/Common/EmptyState";
-import { shareFile } from "./sharing";
+import { useLayout } from "../hooks/useLayout";
+import { isTouchDevice } from "./page";
+import PdfDocument from "./PdfDocument.web";
 
+/** Phones' browsers show one page of a PDF in an iframe, or none, so PDF.js renders it there. */
 export default function PdfView({ uri, title }) {
-  const { t } = useTranslation();
-  if (navigator.pdfViewerEnabled)
-    return <iframe src={uri} title={title} style={{ flex: 1, border: 0 }} />;
-  const open = { label: t("viewer.openPdf"), onPress: () => shareFile({ uri, name: title }) };
-  return <EmptyState icon="file-pdf-box" title={title} actions={[open]} />;
+  const { wide } = useLayout();
+  if (navigator.pdfViewerEnabled && wide && !isTouchDevice())
+    return <iframe src={`${uri}#navpanes=0`} title={title} style={{ flex: 1, border: 0 }} />;
+  return <PdfDocument key={uri} uri={uri} />;
 }

@@ -7,3 +7,17 @@ export const describePage = ({ language, direction, scheme }) => {
 export const directionProps = (direction) => ({ style: { flex: 1 }, dir: direction });
 
 export const textStart = (direction) => (direction === "rtl" ? "right" : "left");
+
+export const isTouchDevice = () => matchMedia("(pointer: coarse)").matches;
+
+export const getFocusedInput = () => document.querySelector("input:focus, textarea:focus");
+
+/** The browser's Back button belongs to the navigator. */
+export const interceptBackButton = () => undefined;
+
+/** Makes the browser ask before it reloads or closes the page. Returns a cleanup. */
+export const confirmBeforeUnload = () => {
+  const preventUnload = (event) => event.preventDefault();
+  window.addEventListener("beforeunload", preventUnload);
+  return () => window.removeEventListener("beforeunload", preventUnload);
+};

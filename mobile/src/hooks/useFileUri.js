@@ -1,24 +1,29 @@
 import { useEffect, useState } from "react";
 import { useClient, useSyncStatus } from "../context/RecordsContext";
 
-/** Where a stored file can be shown from. It is fetched once, then stays on the device. */
+const isInOutbox = (outbox, key) =>
+  outbox.some(({ files }) => files.some((file) => file.key === key));
+
+/** The local `uri` of the stored file `key`, or an `error`. The file is downloaded only once. */
 export const useFileUri = (key, { thumbnail = false } = {}) => {
   const client = useClient();
-  const online = useSyncStatus(({ connection }) => connection === "online");
-  const [attempt, setAttempt] = useState(0);
-  const [found, setFound] = useState({});
+  const isOnline = useSyncStatus(({ connection }) => connection === "online");
+  // After its upload, a local HEIC is replaced by the server's JPEG, which has another URI.
+  const isUnsent = useSyncStatus(({ outbox }) => isInOutbox(outbox, key));
+  const [retryCount, setRetryCount] = useState(0);
+  const [result, setResult] = useState({});
 
   useEffect(() => {
     if (!key) return undefined;
-    let wanted = true;
+    let isCurrent = true;
     client.uriOf(key, { thumbnail }).then(
-      (uri) => wanted && setFound({ key, uri }),
-      (error) => wanted && setFound({ key, error }),
+      (uri) => isCurrent && setResult({ key, uri }),
+      (error) => isCurrent && setResult({ key, error }),
     );
     return () => {
-      wanted = false;
+      isCurrent = false;
     };
-  }, [client, key, thumbnail, online, attempt]);
+  }, [client, key, thumbnail, isOnline, isUnsent, retryCount]);
 
-  return { ...(found.key === key && found), retry: () => setAttempt(attempt + 1) };
+  return { ...(result.key === key && result), retry: () => setRetryCount(retryCount + 1) };
 };

@@ -1,8 +1,8 @@
-import { formatFor } from "@tendbook/domain/documents/format.js";
+import { directionOf, formatFor } from "@tendbook/domain/documents/format.js";
 import { splitCode } from "@tendbook/domain/errors/messages.js";
 import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
+import { getI18n, useTranslation } from "react-i18next";
 import { useLook } from "../context/LookContext";
 
 const KILOBYTE = 1024;
@@ -39,5 +39,16 @@ export const useFormat = () => {
   return useMemo(() => createFormat(locale, t), [locale, t]);
 };
 
-/** Joins the parts that exist, as in "Carrier · Basement". */
-export const dotted = (...parts) => parts.filter(Boolean).join(" · ");
+const RIGHT_TO_LEFT_MARK = "\u200f";
+
+const isolateDirection = (text) => `\u2068${text}\u2069`;
+
+/**
+ * Joins the non-empty `parts`, as in "Carrier · Basement". In a right-to-left language each part is
+ * a bidirectional isolate, so that a Latin name cannot reorder the date beside it.
+ */
+export const dotted = (...parts) => {
+  const texts = parts.filter(Boolean);
+  if (texts.length < 2 || directionOf(getI18n().language) === "ltr") return texts.join(" · ");
+  return RIGHT_TO_LEFT_MARK + texts.map(isolateDirection).join(" · ");
+};

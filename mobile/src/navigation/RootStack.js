@@ -30,7 +30,9 @@ const SCREEN_OPTIONS = {
   presentation: Platform.OS === "web" ? "transparentModal" : "card",
 };
 
-const TITLE = { formatter: () => "Tendbook" };
+const TITLE = {
+  formatter: (options) => (options?.title ? `${options.title} · Tendbook` : "Tendbook"),
+};
 
 /** The same screen for another record is another screen, not an update of this one. */
 const identify = ({ params }) => params?.id ?? params?.mediaKey;

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { useEffect } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { PlaceContext } from "../components/Page/Frame";
 import { TabHeader } from "../components/Page/Header";
@@ -13,6 +13,9 @@ import Stage from "./Stage";
 import { openTab, TABS_BY_KIND } from "./tabs";
 
 const Tab = createBottomTabNavigator();
+
+// A browser's Back retraces every tab. Android's returns to Home, and then leaves the app.
+const BACK_BEHAVIOR = Platform.OS === "web" ? "fullHistory" : "initialRoute";
 
 /** A link may name a tab that this workspace lacks: open one that has it, or else Home. */
 function TabPage({ route, navigation, children }) {
@@ -40,11 +43,11 @@ export default function TabNavigator({ navigation }) {
   const tabBar = ({ state }) =>
     !wide && <NavBar navigation={navigation} current={state.routeNames[state.index]} />;
   return (
-    <SafeAreaView edges={["top"]} style={styles.fill}>
+    <SafeAreaView edges={wide ? ["top", "bottom"] : ["top"]} style={styles.fill}>
       <TabHeader />
       <Tab.Navigator
         initialRouteName="Home"
-        backBehavior="fullHistory"
+        backBehavior={BACK_BEHAVIOR}
         tabBar={tabBar}
         screenOptions={{ headerShown: false }}
         screenLayout={(props) => <TabPage {...props} />}

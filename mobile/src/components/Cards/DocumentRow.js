@@ -3,6 +3,7 @@ import { PDF } from "@tendbook/domain/rules/files.js";
 import { useTranslation } from "react-i18next";
 import { useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
+import { usePlaceName } from "../../hooks/usePlaceName";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 import { Row, SyncMark, Thumbnail } from "../Common";
 
@@ -11,13 +12,14 @@ export default function DocumentRow({ row: document, alone, ...props }) {
   const navigation = useNavigation();
   const format = useFormat();
   const item = useRow("items", document.itemId);
+  const placeName = usePlaceName(item);
   return (
     <Row
       icon={DOCUMENT_ICONS[document.type]}
       leading={document.mime === PDF ? undefined : <Thumbnail mediaKey={document.mediaKey} />}
       title={document.name}
       subtitle={dotted(
-        !alone && item?.name,
+        !alone && dotted(item?.name, placeName),
         t(`document.types.${document.type}`),
         format.size(document.sizeBytes),
       )}

@@ -8,11 +8,14 @@ import { iconOfItem } from "../../styles/equipmentIcons";
 import { IconButton, Row, SyncMark } from "../Common";
 import DuePill from "./DuePill";
 
-/** As in "every 90 days". */
-export const describeRepeat = (t, { intervalMonths, intervalDays }) =>
-  intervalMonths
+/** Formats a task's interval, as in "every 90 days" or "every 3 years". */
+export const describeRepeat = (t, { intervalMonths, intervalDays }) => {
+  const yearCount = intervalMonths ? intervalMonths / 12 : intervalDays / 365;
+  if (Number.isInteger(yearCount)) return t("task.everyYears", { count: yearCount });
+  return intervalMonths
     ? t("task.everyMonths", { count: intervalMonths })
     : t("task.everyDays", { count: intervalDays });
+};
 
 export default function TaskRow({ row: task, ...props }) {
   const { t } = useTranslation();

@@ -3,13 +3,15 @@ import IconTile from "./IconTile";
 import Inline from "./Inline";
 import Text from "./Text";
 
+const LONG_TITLE_LENGTH = 32;
+
 /** The top of a record's screen. `children` are its pills. */
 export default function Headline({ icon, tone, leading, title, subtitle, children }) {
   return (
     <View style={styles.headline}>
       {leading ?? <IconTile icon={icon} tone={tone} size={64} />}
       <View style={styles.text}>
-        <Text variant="title">{title}</Text>
+        <Text variant={title?.length > LONG_TITLE_LENGTH ? "heading" : "title"}>{title}</Text>
         {subtitle ? (
           <Text tone="muted" selectable>
             {subtitle}

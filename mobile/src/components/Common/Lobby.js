@@ -1,7 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
 import { GUTTER } from "../../styles/theme";
+import KeyboardScrollView from "./KeyboardScrollView";
 import Wordmark from "./Wordmark";
 
 /** The page for what comes before the tabs, such as sign-in. */
@@ -10,10 +11,10 @@ export default function Lobby({ children }) {
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.page }]}>
       <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+        <KeyboardScrollView contentContainerStyle={styles.column}>
           <Wordmark />
           {children}
-        </ScrollView>
+        </KeyboardScrollView>
       </KeyboardAvoidingView>
     </SafeAreaView>
   );

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSearch } from "../../hooks/useSearch";
+import Icon from "./Icon";
 import Row from "./Row";
 import SearchBox from "./SearchBox";
 import Sheet from "./Sheet";
@@ -17,15 +18,14 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const found = useSearch(options, query, textOf);
+  const isSearchable = options.length >= SEARCH_FROM;
   const pick = (option) => {
     onClose();
     return onPick(option.value);
   };
   return (
-    <Sheet title={title} onClose={onClose}>
-      {options.length >= SEARCH_FROM && (
-        <SearchBox label={t("search.title")} value={query} onChange={setQuery} />
-      )}
+    <Sheet title={title} fullHeight={isSearchable} onClose={onClose}>
+      {isSearchable && <SearchBox label={t("search.title")} value={query} onChange={setQuery} />}
       <View>
         {found.slice(0, MOST_SHOWN).map((option) => (
           <Row
@@ -34,7 +34,7 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
             title={option.label}
             subtitle={option.detail}
             selected={option.value === value}
-            trailing={null}
+            trailing={option.value === value && <Icon name="check" tone="link" />}
             onPress={() => pick(option)}
           />
         ))}

@@ -4,6 +4,7 @@ import { useLook } from "../../context/LookContext";
 import { useInputStyle } from "../Fields/useInputStyle";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
+import { MAX_FONT_SCALE } from "./Text";
 
 export default function SearchBox({ label, value, onChange, ...props }) {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export default function SearchBox({ label, value, onChange, ...props }) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={[useInputStyle(), styles.input]}
         {...props}
       />

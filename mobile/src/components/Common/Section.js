@@ -19,6 +19,12 @@ export default function Section({ title, action, children }) {
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  head: { flexDirection: "row", alignItems: "center", minHeight: 36, paddingStart: 4 },
-  title: { flex: 1 },
+  head: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    minHeight: 36,
+    paddingStart: 4,
+  },
+  title: { flexGrow: 1, flexBasis: "40%", minWidth: 0 },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
+import { useLayout } from "../../hooks/useLayout";
 import { RADIUS } from "../../styles/theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -7,11 +8,12 @@ import Touchable from "./Touchable";
 
 function Stat({ icon, label, value, detail, tone, onPress }) {
   const { colors } = useLook();
+  const flexBasis = useLayout().largeText ? "100%" : "40%";
   const Box = onPress ? Touchable : View;
   return (
     <Box
       {...(onPress && { onPress })}
-      style={[styles.stat, { backgroundColor: colors.card, borderColor: colors.edge }]}
+      style={[styles.stat, { flexBasis, backgroundColor: colors.card, borderColor: colors.edge }]}
     >
       <View style={styles.label}>
         <Icon name={icon} size={18} tone={tone ?? "link"} />
@@ -46,7 +48,6 @@ const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", gap: 10 },
   stat: {
     flexGrow: 1,
-    flexBasis: "40%",
     gap: 2,
     padding: 14,
     borderWidth: 1,

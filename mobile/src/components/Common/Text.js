@@ -5,6 +5,10 @@ import { FONTS } from "../../styles/fonts";
 
 const HEADINGS = ["display", "title", "heading"];
 
+// iOS scales text up to 357%, at which one word is wider than a phone. WCAG requires 200%.
+export const MAX_FONT_SCALE = 2;
+const MAX_HEADING_FONT_SCALE = 1.6;
+
 /** `tone` names a palette colour. `ltr` keeps a model or serial number left to right in Arabic. */
 export default function Text({
   variant = "body",
@@ -21,6 +25,7 @@ export default function Text({
   return (
     <NativeText
       numberOfLines={lines}
+      maxFontSizeMultiplier={heading ? MAX_HEADING_FONT_SCALE : MAX_FONT_SCALE}
       style={[TYPE[variant], look, ltr && TYPE.ltr, style]}
       {...heading}
       {...props}

@@ -1,5 +1,5 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
 import { RADIUS, SHADOW, TOUCH_TARGET } from "../../styles/theme";
@@ -8,6 +8,10 @@ import Touchable from "./Touchable";
 
 const BRIEF_MS = 3000;
 const LONG_MS = 8000;
+
+/** The toast's bottom offset: above the keyboard and a footer, or the tab bar and floating button. */
+const getBottomOffset = (bottomInset) =>
+  Keyboard.isVisible() ? Keyboard.metrics().height + bottomInset + 88 : bottomInset + 148;
 
 /** A passing message. Taps go through it to the screen, except on its action. */
 export default function Toast({ toast, onChange }) {
@@ -30,7 +34,7 @@ export default function Toast({ toast, onChange }) {
   };
 
   return (
-    <View style={[styles.place, { bottom: bottom + 148 }]}>
+    <View style={[styles.place, { bottom: getBottomOffset(bottom) }]}>
       <View
         role="alert"
         style={[styles.toast, { backgroundColor: failed ? colors.danger : colors.text }]}

@@ -1,6 +1,8 @@
 import { Pressable, StyleSheet } from "react-native";
 import { useAction } from "../../hooks/useAction";
 
+const SPACE_KEY_ROLES = ["checkbox", "radio", "switch", "tab"];
+
 let lastPressed;
 
 /** In a browser, a double tap's second half can land on the screen that its first half opened. */
@@ -22,10 +24,17 @@ export default function Touchable({ onPress, style, disabled, children, ...props
     pressed && styles.pressed,
     disabled && styles.disabled,
   ];
+  // react-native-web activates only the "button" role with the space key.
+  const handleKeyDown = (event) => {
+    if (event.key !== " " || disabled || !SPACE_KEY_ROLES.includes(props.role)) return;
+    event.preventDefault();
+    if (!event.repeat) run();
+  };
   return (
     <Pressable
       role="button"
       onPress={(event) => isStray(event) || run()}
+      onKeyDown={handleKeyDown}
       disabled={disabled}
       style={look}
       {...props}

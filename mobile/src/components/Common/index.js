@@ -31,3 +31,4 @@ export { default as Thumbnail } from "./Thumbnail";
 export { default as Toggle } from "./Toggle";
 export { default as Touchable } from "./Touchable";
 export { default as Wordmark } from "./Wordmark";
+export { default as ZoomView } from "./ZoomView";

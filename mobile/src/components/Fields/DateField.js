@@ -4,10 +4,16 @@ import { useField } from "./useField";
 import { useInputStyle } from "./useInputStyle";
 
 export default function DateField({ name, label, hint, onChange }) {
-  const { value, error, change } = useField(name, onChange);
+  const { value, error, change, attach } = useField(name, onChange);
   return (
     <Field label={label} hint={hint} error={error}>
-      <DateInput label={label} value={value} onChange={change} style={useInputStyle(error)} />
+      <DateInput
+        ref={attach}
+        label={label}
+        value={value}
+        onChange={change}
+        style={useInputStyle(error)}
+      />
     </Field>
   );
 }

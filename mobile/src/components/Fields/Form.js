@@ -1,13 +1,14 @@
-import { createContext } from "react";
+import { createContext, useState } from "react";
 import { FormProvider } from "react-hook-form";
 
-export const SubmitContext = createContext(undefined);
+export const ReturnKeyContext = createContext(undefined);
 
-/** Connects the fields inside to `form`. Enter in any of them calls `onSubmit`. */
+/** Connects the fields inside to `form`. See `useReturnKey` for when they call `onSubmit`. */
 export default function Form({ form, onSubmit, children }) {
+  const [inputs] = useState(() => new Set());
   return (
     <FormProvider {...form}>
-      <SubmitContext value={onSubmit}>{children}</SubmitContext>
+      <ReturnKeyContext value={{ inputs, onSubmit }}>{children}</ReturnKeyContext>
     </FormProvider>
   );
 }

@@ -1,4 +1,6 @@
+import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
+import { AccessibilityInfo } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import Notice from "../Common/Notice";
 
@@ -6,5 +8,10 @@ import Notice from "../Common/Notice";
 export default function FormError() {
   const format = useFormat();
   const code = useFormState().errors.root?.message;
-  return code ? <Notice tone="danger" message={format.errorCode(code)} /> : null;
+  const message = code && format.errorCode(code);
+  // Native screen readers do not announce a view for its "alert" role.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return message ? <Notice tone="danger" message={message} /> : null;
 }

@@ -3,17 +3,20 @@ import Button from "../Common/Button";
 import Sheet from "../Common/Sheet";
 import Form from "./Form";
 import FormError from "./FormError";
+import { useDiscardGuard } from "./useDiscardGuard";
 
 /** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
 export default function FormSheet({ form, title, saveLabel, danger, onSave, onClose, children }) {
   const { t } = useTranslation();
+  const confirmDiscard = useDiscardGuard(form.formState.isDirty);
+  const requestClose = async () => (await confirmDiscard()) && onClose();
   const save = () =>
     form.attempt(async (...typed) => {
       await onSave(...typed);
       onClose();
     });
   return (
-    <Sheet title={title} onClose={onClose}>
+    <Sheet title={title} onClose={requestClose}>
       <Form form={form} onSubmit={save}>
         {children}
         <FormError />

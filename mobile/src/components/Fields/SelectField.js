@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import Icon from "../Common/Icon";
 import PickerSheet from "../Common/PickerSheet";
 import Text from "../Common/Text";
@@ -16,11 +16,15 @@ export default function SelectField({ name, label, hint, options, onChange }) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? t("common.choose");
+  const openPicker = () => {
+    Keyboard.dismiss();
+    setOpen(true);
+  };
   return (
     <Field label={label} hint={hint} error={error}>
       <Touchable
         aria-label={`${label}: ${shown}`}
-        onPress={() => setOpen(true)}
+        onPress={openPicker}
         style={[useInputStyle(error), styles.box]}
       >
         {chosen?.icon && <Icon name={chosen.icon} tone="link" />}

@@ -1,17 +1,17 @@
-import { useContext } from "react";
+import { useImperativeHandle, useRef } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { useLook } from "../../context/LookContext";
-import { TYPE } from "../Common/Text";
+import { MAX_FONT_SCALE, TYPE } from "../Common/Text";
 import Field from "./Field";
-import { SubmitContext } from "./Form";
 import { useField } from "./useField";
 import { useInputStyle } from "./useInputStyle";
+import { useReturnKey } from "./useReturnKey";
 
 const LITERAL = { autoCorrect: false, spellCheck: false };
 
 const KINDS = {
   text: {},
-  multiline: { multiline: true },
+  multiline: { multiline: true, submitBehavior: "newline" },
   code: { ...LITERAL, autoCapitalize: "characters" },
   email: { ...LITERAL, inputMode: "email", autoCapitalize: "none" },
   phone: { inputMode: "tel" },
@@ -19,26 +19,33 @@ const KINDS = {
   integer: { inputMode: "numeric" },
 };
 
-/** `kind` chooses the keypad. All kinds but prose read left to right in any language. */
-export default function TextField({ name, label, hint, kind = "text", onChange, ...props }) {
+/**
+ * `kind` selects the keypad; all kinds but prose are left to right in any language. `unit`, such as
+ * a currency code, is appended to the visible label.
+ */
+export default function TextField({ name, label, unit, hint, kind = "text", onChange, ...props }) {
   const { colors } = useLook();
-  const submit = useContext(SubmitContext);
   const { value, error, change, attach } = useField(name, onChange);
-  const look = [
+  const inputRef = useRef(null);
+  const handleReturnKey = useReturnKey(inputRef);
+  useImperativeHandle(attach, () => inputRef.current);
+  const style = [
     useInputStyle(error),
     kind === "multiline" ? styles.multiline : kind !== "text" && TYPE.ltr,
   ];
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={unit ? `${label} (${unit})` : label} hint={hint} error={error}>
       <TextInput
-        ref={attach}
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value}
         onChangeText={change}
-        onSubmitEditing={kind === "multiline" ? undefined : () => submit?.()}
+        submitBehavior="submit"
+        onSubmitEditing={kind === "multiline" ? undefined : handleReturnKey}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.muted}
-        style={look}
+        style={style}
         {...KINDS[kind]}
         {...props}
       />

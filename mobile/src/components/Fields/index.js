@@ -11,5 +11,6 @@ export { default as SelectField } from "./SelectField";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
 export { localCurrency } from "./CurrencyField";
+export { useDiscardGuard } from "./useDiscardGuard";
 export { useField } from "./useField";
 export { useRecordForm } from "./useRecordForm";

@@ -9,7 +9,7 @@ export const useInputStyle = (error) => {
     color: colors.text,
     backgroundColor: colors.card,
     borderColor: error ? colors.danger : colors.inputEdge,
-    outlineColor: colors.link,
+    outlineColor: error ? colors.danger : colors.link,
     textAlign: direction === "rtl" ? "right" : "left",
   };
   return [styles.input, look];

@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { useFeedback } from "../../hooks/useFeedback";
 import Button from "../Common/Button";
 import Inline from "../Common/Inline";
 import Form from "../Fields/Form";
 import FormError from "../Fields/FormError";
+import { useDiscardGuard } from "../Fields/useDiscardGuard";
 import Screen from "./Screen";
 
 /**
@@ -25,17 +25,12 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm } = useFeedback();
+  const { isDirty } = form.formState;
+  const confirmDiscard = useDiscardGuard(isDirty);
   const finished = useRef(false);
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    const question = {
-      title: t("form.discardTitle"),
-      action: t("form.discard"),
-      cancel: t("form.keepEditing"),
-      danger: true,
-    };
-    if (finished.current || (await confirm(question))) navigation.dispatch(data.action);
+  usePreventRemove(isDirty, async ({ data }) => {
+    if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 
   const finish = (leave = navigation.goBack, result) => {

@@ -1,4 +1,5 @@
-import { createContext, useContext } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { createContext, useContext, useEffect } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
@@ -15,8 +16,14 @@ export const PlaceContext = createContext("stack");
  */
 export default function Frame({ title, actions, fab, footer, children }) {
   const { colors } = useLook();
+  const navigation = useNavigation();
   const place = useContext(PlaceContext);
   const edges = place === "stack" ? ["top", "bottom"] : [];
+
+  // The navigator uses this option for the browser's document title.
+  useEffect(() => {
+    if (place !== "pane") navigation.setOptions({ title });
+  }, [navigation, place, title]);
 
   return (
     <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: colors.page }]}>

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
+import KeyboardScrollView from "../Common/KeyboardScrollView";
 import Frame from "./Frame";
 import TabTitle from "./TabTitle";
 
@@ -7,13 +8,10 @@ import TabTitle from "./TabTitle";
 export default function Screen({ children, ...frame }) {
   return (
     <Frame {...frame}>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, frame.fab && styles.underFab]}
-      >
+      <KeyboardScrollView contentContainerStyle={[styles.column, frame.fab && styles.underFab]}>
         <TabTitle {...frame} />
         {children}
-      </ScrollView>
+      </KeyboardScrollView>
     </Frame>
   );
 }

@@ -1,5 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
+import { useContext } from "react";
 import { StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
 import { useLayout } from "../../hooks/useLayout";
 import EmptyState from "../Common/EmptyState";
@@ -21,15 +23,17 @@ export const useOpenRow = (screenName) => {
 export default function Split({ detail, hint, children }) {
   const { colors } = useLook();
   const beside = useLayout().split && Boolean(detail || hint);
+  // The tab navigator applies the safe area insets for a tab.
+  const edges = useContext(PlaceContext) === "stack" ? ["top", "bottom"] : [];
   return (
     <View style={styles.split}>
       <View style={beside ? [styles.list, { borderColor: colors.edge }] : styles.whole}>
         {children}
       </View>
       {beside && (
-        <View style={styles.detail}>
+        <SafeAreaView edges={edges} style={styles.detail}>
           <PlaceContext value="pane">{detail || <EmptyState {...hint} />}</PlaceContext>
-        </View>
+        </SafeAreaView>
       )}
     </View>
   );

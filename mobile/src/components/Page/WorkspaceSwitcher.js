@@ -36,8 +36,8 @@ export default function WorkspaceSwitcher() {
         onPress={() => setOpen(true)}
         style={styles.button}
       >
-        <IconTile icon={WORKSPACE_ICONS[workspace.kind]} size={36} />
-        <Text variant="strong" lines={1} style={styles.name}>
+        {wide && <IconTile icon={WORKSPACE_ICONS[workspace.kind]} size={36} />}
+        <Text variant="strong" lines={2} maxFontSizeMultiplier={1.2} style={styles.name}>
           {workspace.name}
         </Text>
         <Icon name="chevron-down" tone="muted" />
@@ -66,11 +66,11 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 6,
+    gap: 2,
     maxWidth: "100%",
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: 8,
+    paddingStart: 4,
     borderRadius: 16,
   },
-  name: { flexShrink: 1, paddingStart: 2 },
+  name: { flexShrink: 1, paddingStart: 8, lineHeight: 20 },
 });

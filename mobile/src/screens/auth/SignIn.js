@@ -1,11 +1,12 @@
 import { parse } from "@tendbook/domain/records/parse.js";
 import { codeAnswer, codeRequest } from "@tendbook/domain/records/signIn.js";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, Inline, Lobby, Text } from "../../components/Common";
 import { Form, FormError, TextField, useRecordForm } from "../../components/Fields";
 import { useLook } from "../../context/LookContext";
 import { useSession } from "../../context/SessionContext";
+import { interceptBackButton } from "../../device/page";
 import { deviceTimeZone } from "../../device/timeZone";
 import { useFeedback } from "../../hooks/useFeedback";
 import LanguageChoice from "../settings/LanguageChoice";
@@ -38,6 +39,7 @@ function CodeStep({ email, onResend, onBack }) {
   const { language } = useLook();
   const { toast } = useFeedback();
   const form = useRecordForm({ code: "" });
+  useEffect(() => interceptBackButton(onBack), [onBack]);
 
   const submit = () =>
     form.attempt(async ({ code }) => {

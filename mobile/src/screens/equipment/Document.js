@@ -2,10 +2,11 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { useDeleteAction, withRecord } from "../../components/Page";
-import { useClient } from "../../context/RecordsContext";
+import { useClient, useRow } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
+import { dotted, useFormat } from "../../hooks/useFormat";
+import { getDocumentTypeOptions } from "./AddDocuments";
 import FileScreen from "./FileScreen";
-import { documentTypeOptions } from "./ItemDocuments";
 
 function DocumentEditor({ document, onClose }) {
   const { t } = useTranslation();
@@ -16,13 +17,15 @@ function DocumentEditor({ document, onClose }) {
   return (
     <FormSheet form={form} title={t("document.edit")} onSave={save} onClose={onClose}>
       <TextField name="name" label={t("common.name")} />
-      <ChoiceField name="type" label={t("item.type")} options={documentTypeOptions(t)} />
+      <ChoiceField name="type" label={t("item.type")} options={getDocumentTypeOptions(t)} />
     </FormSheet>
   );
 }
 
 function Document({ row: document }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const item = useRow("items", document.itemId);
   const [editing, setEditing] = useState(false);
   const edit = {
     icon: "pencil-outline",
@@ -31,7 +34,12 @@ function Document({ row: document }) {
   };
   const remove = useDeleteAction("deleteDocument", document.id, document.name);
   return (
-    <FileScreen file={document} actions={useCanManage(document) ? [edit, remove] : []}>
+    <FileScreen
+      title={t(`document.types.${document.type}`)}
+      subtitle={dotted(item?.name, format.size(document.sizeBytes))}
+      file={document}
+      actions={useCanManage(document) ? [edit, remove] : []}
+    >
       {editing && <DocumentEditor document={document} onClose={() => setEditing(false)} />}
     </FileScreen>
   );

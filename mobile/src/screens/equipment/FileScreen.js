@@ -1,34 +1,71 @@
 import { nameForType, PDF } from "@tendbook/domain/rules/files.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { EmptyState, Loading } from "../../components/Common";
+import { Image } from "react-native";
+import { EmptyState, IconButton, Loading, Row, ZoomView } from "../../components/Common";
 import { Frame } from "../../components/Page";
 import PdfView from "../../device/PdfView";
 import { shareFile } from "../../device/sharing";
 import { useFileUri } from "../../hooks/useFileUri";
 import { useFormat } from "../../hooks/useFormat";
-import ZoomablePicture from "./ZoomablePicture";
 
-/** A stored picture or PDF, filling the screen. */
-export default function FileScreen({ file: { mediaKey, name, mime }, actions = [], children }) {
+function ImageView({ uri, title }) {
+  const { t } = useTranslation();
+  const [isUndecodable, setIsUndecodable] = useState(false);
+  if (isUndecodable)
+    return (
+      <EmptyState
+        icon="image-off-outline"
+        tone="warning"
+        title={t("viewer.undecodable")}
+        message={t("viewer.undecodableHelp")}
+      />
+    );
+  return (
+    <ZoomView>
+      {(size) => (
+        <Image
+          source={{ uri }}
+          accessible
+          aria-label={title}
+          resizeMode="contain"
+          onError={() => setIsUndecodable(true)}
+          style={size}
+        />
+      )}
+    </ZoomView>
+  );
+}
+
+/** A stored image or PDF that fills the screen. Its name and `subtitle` are in the footer. */
+export default function FileScreen({ title, subtitle, file, actions, children }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { mediaKey, name, mime } = file;
   const { uri, error, retry } = useFileUri(mediaKey);
-  const share = uri && {
-    icon: "tray-arrow-down",
-    label: t("viewer.save"),
-    onPress: () => shareFile({ uri, name: nameForType(name, mime), mime }),
-  };
-  const Content = mime === PDF ? PdfView : ZoomablePicture;
-  const why = error?.code === "offline" ? t("viewer.offline") : error && format.error(error);
+  const saveButton = (
+    <IconButton
+      tinted
+      icon="tray-arrow-down"
+      label={t("viewer.save")}
+      disabled={!uri}
+      onPress={() => shareFile({ uri, name: nameForType(name, mime), mime })}
+    />
+  );
+  const Content = mime === PDF ? PdfView : ImageView;
 
   return (
-    <Frame title={name} actions={[share, ...actions]}>
-      {uri && <Content uri={uri} title={name} />}
+    <Frame
+      title={title}
+      actions={actions}
+      footer={<Row title={name} subtitle={subtitle} trailing={saveButton} />}
+    >
+      {uri && <Content key={uri} uri={uri} title={name} />}
       {error && (
         <EmptyState
           icon="cloud-off-outline"
           title={t("viewer.notHere")}
-          message={why}
+          message={error.code === "offline" ? t("viewer.offline") : format.error(error)}
           actions={[{ label: t("common.retry"), onPress: retry }]}
         />
       )}

@@ -6,6 +6,7 @@ import { useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useScannedLabel } from "../scan/useScannedLabel";
 import { KindFields, LabelFields, NameField, PurchaseFields, RoomField } from "./ItemFields";
@@ -34,6 +35,7 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
   const form = useRecordForm(BLANK, item ?? start);
   const { scanner, save } = useScannedLabel(form, id, { atOnce: start.scan });
   const propertyId = property.id;
+  const currency = useCurrency(propertyId);
 
   const add = (values) => save({ name: "addItem", input: { ...values, id, propertyId } });
   const edit = (values, { changes, seen }) =>
@@ -64,7 +66,10 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
         <Slot name="itemFields" property={property} />
       </Card>
       <LabelFields id={id} propertyId={propertyId} />
-      <PurchaseFields estimated={Boolean(item?.manufactureDate)} />
+      <PurchaseFields
+        currency={item?.currency ?? currency}
+        estimated={Boolean(item?.manufactureDate)}
+      />
     </FormScreen>
   );
 }

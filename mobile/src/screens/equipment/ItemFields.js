@@ -14,18 +14,16 @@ const MOST_ROOMS = 12;
 
 const selectNeighbours = (view, propertyId) => findItems(view, { propertyId });
 
-/** A new item's kind follows its name, until the user picks a kind themselves. */
+/** A new item's type and category are guessed from its name until the user selects either. */
 export function NameField({ isNew }) {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext();
-  const name = useWatch({ name: "name" });
+  const { getFieldState, setValue } = useFormContext();
 
-  const followName = (typed) => {
-    const [before, after] = [name, typed].map((words) => guessKind(words) ?? { category: "other" });
-    if (getValues("category") !== before.category || getValues("type") !== (before.type ?? ""))
-      return;
-    setValue("category", after.category);
-    setValue("type", after.type ?? "");
+  const applyGuessedKind = (name) => {
+    if (getFieldState("category").isTouched) return;
+    const guess = guessKind(name);
+    setValue("category", guess?.category ?? "other");
+    setValue("type", guess?.type ?? "");
   };
 
   return (
@@ -33,14 +31,14 @@ export function NameField({ isNew }) {
       name="name"
       label={t("common.name")}
       placeholder={t("item.nameExample")}
-      {...(isNew && { hint: t("item.onlyName"), onChange: followName })}
+      {...(isNew && { hint: t("item.onlyName"), onChange: applyGuessedKind })}
     />
   );
 }
 
 export function KindFields() {
   const { t } = useTranslation();
-  const { getValues, setValue } = useFormContext();
+  const { getValues, setValue, clearErrors } = useFormContext();
   const categories = CATEGORIES.map((value) => ({
     value,
     label: t(`categories.${value}`),
@@ -53,25 +51,31 @@ export function KindFields() {
       detail: t(`categories.${category}`),
       icon: iconOfItem({ type, category }),
     });
-    return [{ value: "", label: t("item.noType") }, ...Object.entries(TYPES).map(toOption)];
+    return [
+      { value: "", label: t("item.noType"), icon: "shape-outline" },
+      ...Object.entries(TYPES).map(toOption),
+    ];
   }, [t]);
 
-  const followType = (type) => {
-    if (!type) return;
-    setValue("category", TYPES[type].category);
-    if (!getValues("name").trim()) setValue("name", t(`types.${type}`));
+  const handleTypeChange = (type) => {
+    setValue("category", TYPES[type]?.category ?? getValues("category"), { shouldTouch: true });
+    if (!type || getValues("name").trim()) return;
+    setValue("name", t(`types.${type}`));
+    clearErrors(["name", "root"]);
   };
-  const followCategory = (category) =>
-    TYPES[getValues("type")]?.category !== category && setValue("type", "");
+  const handleCategoryChange = (category) => {
+    setValue("category", category, { shouldTouch: true });
+    if (TYPES[getValues("type")]?.category !== category) setValue("type", "");
+  };
 
   return (
     <FieldPair>
-      <SelectField name="type" label={t("item.type")} options={types} onChange={followType} />
+      <SelectField name="type" label={t("item.type")} options={types} onChange={handleTypeChange} />
       <SelectField
         name="category"
         label={t("item.category")}
         options={categories}
-        onChange={followCategory}
+        onChange={handleCategoryChange}
       />
     </FieldPair>
   );
@@ -129,7 +133,7 @@ export function LabelFields({ id, propertyId }) {
   );
 }
 
-export function PurchaseFields({ estimated }) {
+export function PurchaseFields({ currency, estimated }) {
   const { t } = useTranslation();
   return (
     <Card>
@@ -138,7 +142,7 @@ export function PurchaseFields({ estimated }) {
         <DateField name="purchaseDate" label={t("item.purchaseDate")} />
       </FieldPair>
       {estimated && <DateField name="manufactureDate" label={t("scan.manufactureDate")} />}
-      <TextField name="price" kind="decimal" label={t("item.price")} />
+      <TextField name="price" kind="decimal" label={t("item.price")} unit={currency} />
       <TextField name="notes" kind="multiline" label={t("common.notes")} />
     </Card>
   );

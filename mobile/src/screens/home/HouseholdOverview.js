@@ -13,6 +13,7 @@ import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
 import { findOfItems, selectOpenTasks } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
+import SetupChecklist from "./SetupChecklist";
 
 const MOST_SHOWN = 4;
 
@@ -101,6 +102,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
           <RowCard rows={attention.expiring.slice(0, MOST_SHOWN)} Row={ExpiringRow} />
         </Section>
       )}
+      {workspace.kind === "home" && !workspace.readOnly && <SetupChecklist workspace={workspace} />}
       {workspaceList}
     </Screen>
   );

@@ -14,10 +14,12 @@ import {
 import { photoEdits } from "../../components/Fields/photoEdits";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
+import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { iconOfItem } from "../../styles/equipmentIcons";
+import { checkWorkDate } from "./checkWorkDate";
 
 const BLANK = {
   date: "",
@@ -43,6 +45,7 @@ function EntryForm({ item, task, entry }) {
   const format = useFormat();
   const { toast } = useFeedback();
   const today = useToday();
+  const currency = useCurrency(item.propertyId);
   // As it was on opening: a photo that arrives from another device meanwhile was not removed.
   const [opened] = useState(entry);
   const form = useRecordForm(
@@ -63,13 +66,13 @@ function EntryForm({ item, task, entry }) {
         t("entry.nextDue", { date: format.date(client.view.get("tasks", task.id).nextDueDate) }),
       );
   };
+  const save = (values, edits) => {
+    if (values.date !== opened?.date) checkWorkDate(values.date, today);
+    return entry ? edit(values, edits) : add(values);
+  };
 
   return (
-    <FormScreen
-      form={form}
-      title={t(entry ? "entry.edit" : "entry.add")}
-      onSave={entry ? edit : add}
-    >
+    <FormScreen form={form} title={t(entry ? "entry.edit" : "entry.add")} onSave={save}>
       <Card rows>
         <Row icon={iconOfItem(item)} title={item.name} subtitle={task?.supplies ?? item.room} />
       </Card>
@@ -95,7 +98,12 @@ function EntryForm({ item, task, entry }) {
       </Card>
       <Card>
         <FieldPair>
-          <TextField name="cost" kind="decimal" label={t("entry.cost")} />
+          <TextField
+            name="cost"
+            kind="decimal"
+            label={t("entry.cost")}
+            unit={entry?.currency ?? currency}
+          />
           <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
         </FieldPair>
         <TextField name="notes" kind="multiline" label={t("common.notes")} />

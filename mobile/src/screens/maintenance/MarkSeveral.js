@@ -8,6 +8,7 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useToday } from "../../hooks/useToday";
+import { checkWorkDate } from "./checkWorkDate";
 
 export function TaskChoice({ task, ticks }) {
   const item = useRow("items", task.itemId);
@@ -26,10 +27,12 @@ function LogSheet({ tasks, onDone, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
-  const form = useRecordForm({ date: useToday(), provider: "", cost: "" });
+  const today = useToday();
+  const form = useRecordForm({ date: today, provider: "", cost: "" });
   const count = tasks.length;
 
   const save = async (values) => {
+    checkWorkDate(values.date, today);
     const entryOf = ({ id, itemId, title }) => ({ ...values, itemId, taskId: id, summary: title });
     await client.runAll(tasks.map((task) => ({ name: "logService", input: entryOf(task) })));
     toast(t("several.done", { count }));

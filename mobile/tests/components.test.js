@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { getI18n } from "react-i18next";
+import { Appearance, Keyboard, Modal, StyleSheet } from "react-native";
+import Toast from "../src/components/Common/Toast";
+import { dotted } from "../src/hooks/useFormat";
+import { openApp, tours } from "./openApp";
+
+const [{ session }] = tours;
+
+test("a confirmation is presented from inside the open sheet's Modal", async () => {
+  await openApp(session, "settings");
+  fireEvent.press(screen.getByText(session.user.email));
+  fireEvent.changeText(screen.getByLabelText("Your name"), "Sam");
+  fireEvent.press(screen.getByLabelText("Close"));
+  await screen.findByText("Keep editing");
+  const [sheetModal] = screen.UNSAFE_getAllByType(Modal);
+  expect(within(sheetModal).getByText("Change your name")).toBeOnTheScreen();
+  expect(within(sheetModal).getByText("Keep editing")).toBeOnTheScreen();
+});
+
+test("a toast is placed above the open keyboard", async () => {
+  const keyboardHeight = 336;
+  await openApp(session, "search");
+  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+  jest.spyOn(Keyboard, "metrics").mockReturnValue({ height: keyboardHeight });
+  fireEvent.changeText(screen.getByPlaceholderText("Name, brand, model, serial"), "rg240");
+  fireEvent.press(await screen.findByLabelText("Copy RG240T6-1NAWW"));
+  await screen.findByText("Copied");
+  const [container] = screen.UNSAFE_getByType(Toast).children;
+  expect(StyleSheet.flatten(container.props.style).bottom).toBeGreaterThan(keyboardHeight);
+});
+
+test("the chosen theme is applied to the system's views", async () => {
+  await openApp(session, "settings");
+  const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
+  await act(() => fireEvent.press(screen.getByText("Dark")));
+  expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+test("dotted isolates each part in a right-to-left language", async () => {
+  await getI18n().changeLanguage("ar");
+  expect(dotted("Maple Court", "8 يناير")).toBe(
+    "\u200f\u2068Maple Court\u2069 · \u20688 يناير\u2069",
+  );
+});

@@ -1,0 +1,66 @@
+import { fileURLToPath } from "node:url";
+import { formatFor } from "@tendbook/domain/documents/format.js";
+import { makePdf } from "../support/files.js";
+import { newHousehold } from "../support/household.js";
+import { day, expect, photoFile, test } from "./fixtures.js";
+
+test.beforeEach(async ({ server, person }) => {
+  const { owner, item } = await newHousehold(server);
+  await person.signIn(owner.user.email, `items/${item.id}?tab=documents`);
+});
+
+const addAndOpenManual = async (person, buffer) => {
+  await person.pickFile("Choose file", { name: "guide.pdf", mimeType: "application/pdf", buffer });
+  await person.tap("Manual");
+  await person.tap(/^guide\.pdf/);
+};
+
+const countBlackPixels = (canvas) => {
+  const { data } = canvas.getContext("2d").getImageData(0, 0, canvas.width, canvas.height);
+  return new Uint32Array(data.buffer).filter((pixel) => pixel === 0xff000000).length;
+};
+
+test("a PDF's text is rendered in a phone's browser, even offline", async ({ person }) => {
+  await person.isSynced();
+  await person.setOffline(true);
+  await addAndOpenManual(person, makePdf("Installation guide"));
+  await person.tap("Zoom in");
+  const canvas = person.byRole("img", "Page 1").locator("canvas");
+  await expect.poll(() => canvas.evaluate(countBlackPixels)).toBeGreaterThan(0);
+});
+
+test("a damaged PDF gets an explanation", async ({ person }) => {
+  await addAndOpenManual(person, Buffer.from("%PDF-1.4\ntruncated"));
+  await person.sees("This PDF cannot be shown here");
+});
+
+test("zooming keeps the centre of a photo in place", async ({ person }) => {
+  await person.pickFile("Choose photo", await photoFile("plate.jpg"));
+  await person.tap("Photo");
+  await person.tap(/^plate\.jpg/);
+  const getCenter = async () => {
+    const { x, y, width, height } = await person.byRole("img", "plate.jpg").boundingBox();
+    return { x: x + width / 2, y: y + height / 2 };
+  };
+  const { x, y } = await getCenter();
+  await person.tap("Zoom in");
+  await expect.poll(getCenter).toEqual({ x: expect.closeTo(x, -1), y: expect.closeTo(y, -1) });
+});
+
+test("a camera photo is named by its document type and date", async ({ person }) => {
+  await person.pickFile("Take photo", await photoFile("1a2b3c4d.jpg"));
+  await person.tap("Receipt");
+  await person.sees(`Receipt, ${formatFor("en-US").date(day(0))}`);
+});
+
+test("an open HEIC is displayed once the server has converted it", async ({ person }) => {
+  const path = fileURLToPath(new URL("../fixtures/portrait.heic", import.meta.url));
+  await person.isSynced();
+  await person.setOffline(true);
+  await person.pickFile("Choose file", path);
+  await person.tap("Photo");
+  await person.tap(/^portrait/);
+  await person.sees("This picture cannot be shown here");
+  await person.setOffline(false);
+  await expect(person.byRole("img", "portrait.jpg")).toHaveJSProperty("naturalWidth", 96);
+});
