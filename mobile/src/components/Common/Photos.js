@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet, View } from "react-native";
-import { RADIUS } from "../../styles/theme";
+import { StyleSheet, View } from "react-native";
 import IconButton from "./IconButton";
 import Inline from "./Inline";
+import SquareImage from "./SquareImage";
 import Thumbnail from "./Thumbnail";
 import Touchable from "./Touchable";
 
@@ -21,10 +21,11 @@ export default function Photos({ keys, unsaved = [], onRemove }) {
       {photos.map(({ key, uri }, index) => (
         <View key={key} style={styles.photo}>
           {uri ? (
-            <Image
-              source={{ uri }}
+            <SquareImage
+              accessible
+              uri={uri}
+              size={SIZE}
               aria-label={t("photos.numbered", { number: index + 1 })}
-              style={styles.unsaved}
             />
           ) : (
             <Touchable
@@ -50,5 +51,4 @@ export default function Photos({ keys, unsaved = [], onRemove }) {
 
 const styles = StyleSheet.create({
   photo: { alignItems: "center" },
-  unsaved: { width: SIZE, height: SIZE, borderRadius: RADIUS.tile },
 });

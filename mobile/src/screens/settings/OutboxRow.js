@@ -82,15 +82,10 @@ export default function OutboxRow({ entry }) {
     : { icon: "cloud-clock-outline" };
 
   return (
-    <Row
-      {...look}
-      title={t(`commands.${entry.name}`)}
-      subtitle={dotted(
-        entry.subject.label,
-        format.day(entry.editedAt),
-        format.time(entry.editedAt),
-      )}
-    >
+    <Row {...look} title={t(`commands.${entry.name}`)} subtitle={entry.subject.label}>
+      <Text variant="small" tone="muted">
+        {dotted(format.day(entry.editedAt), format.time(entry.editedAt))}
+      </Text>
       {problem && (
         <Text variant="small" tone="danger">
           {format.errorCode(problem)}
