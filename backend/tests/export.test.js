@@ -1,3 +1,4 @@
+import { posix } from "node:path";
 import { Writable } from "node:stream";
 import { newId } from "@tendbook/domain/rules/ids.js";
 import Papa from "papaparse";
@@ -85,13 +86,58 @@ describe.each(STORES)("an export, on %s", (store) => {
     expect(Object.entries(exported.entries).join()).not.toMatch(/Secret|Water heater|649\.00/);
   });
 
-  test("holds a firm's records for its admin, and not for a technician", async () => {
-    const { admin, jobAt, addTechnician } = await newFirm(server);
+  test("includes a firm's records for its admin", async () => {
+    const { admin, jobAt } = await newFirm(server);
     await jobAt("invoiced");
-
     expect(csvOf(await exportOf(admin), "jobs")).toMatchObject([{ total: "33.00" }]);
-    const { entries } = await exportOf(await addTechnician());
+  });
+
+  test("excludes a firm's records, and notices about them, for a technician", async () => {
+    const { jobAt, addTechnician } = await newFirm(server);
+    const technician = await addTechnician();
+    await jobAt("scheduled", { technicianId: technician.user.id });
+    await server.parts.worker.runErrands();
+    expect(await server.rows("notices", { scope: technician.user.scope })).not.toEqual([]);
+
+    const { entries } = await exportOf(technician);
     expect(JSON.parse(entries["tendbook.json"]).counts).toEqual({ users: 1, memberships: 1 });
+  });
+
+  test("writes the referenced record's name beside its id in a CSV", async () => {
+    const { landlord, shared } = await newRental(server);
+    await landlord.create("/tasks", { itemId: shared.id, title: "Clean filter", intervalDays: 30 });
+    const exported = await exportOf(landlord);
+
+    expect(csvOf(exported, "tasks")).toMatchObject([{ itemName: "Dishwasher" }]);
+    expect(csvOf(exported, "items")[0]).toMatchObject({
+      propertyName: "Maple Court",
+      unitLabel: "101",
+    });
+  });
+
+  test("puts an inspection's files under its building and unit", async () => {
+    const rental = await newRental(server);
+    const { date } = await lockedCheckIn(rental);
+    const directories = filesIn(await exportOf(rental.landlord)).map(posix.dirname);
+    expect(new Set(directories)).toEqual(new Set([`files/Maple Court/101/${date} Check-in`]));
+  });
+
+  test("puts a job's files under its customer, date and problem", async () => {
+    const { admin, business, customer, jobAt } = await newFirm(server);
+    const job = await jobAt("invoiced", { problem: "No heat" });
+    expect(filesIn(await exportOf(admin)).map(posix.dirname)).toEqual([
+      `files/${business.name}/${customer.name}/${job.completedDate} No heat/Signatures`,
+    ]);
+  });
+
+  test("includes the PDF of a service report that is not yet filed in a home", async () => {
+    const { business, customer, jobAt, step } = await newFirm(server);
+    const job = await jobAt("invoiced");
+    await step(job, "report");
+    const exported = await exportOf(await server.signIn({ email: customer.email }));
+    expect(filesIn(exported).map(posix.dirname)).toEqual([
+      `files/Service reports/${job.completedDate} ${business.name}`,
+    ]);
   });
 
   test("holds every row of a table that takes several pages", async () => {

@@ -16,24 +16,41 @@ const safeName = (text) =>
     .replace(/^[.\s]+|[.\s]+$/g, "")
     .replace(WINDOWS_DEVICE, "_$&") || "_";
 
-const labelOf = (table, row) =>
-  row.name ??
-  row.label ??
-  [row.date ?? row.createdAt?.slice(0, 10), row.summary ?? row.title ?? table].join(" ");
+const INSPECTION_NAMES = { check_in: "Check-in", check_out: "Check-out" };
 
-/** The labels from a row's outermost parent down to itself, as far as the viewer sees them. */
-const trailOf = async ({ db, viewer }, table, row) => {
+const getCreatedDate = ({ createdAt }) => createdAt.slice(0, 10);
+
+/** The path segments that a row adds below its parent's. Other tables use the row's `name`. */
+const SEGMENTS_BY_TABLE = {
+  units: ({ label }) => [label],
+  tenancies: () => [],
+  serviceRecords: ({ date, summary }) => [`${date} ${summary}`],
+  problems: (problem) => [`${getCreatedDate(problem)} ${problem.description}`],
+  inspections: ({ buildingName, unitLabel, date, kind }) => [
+    buildingName,
+    unitLabel,
+    `${date} ${INSPECTION_NAMES[kind]}`,
+  ],
+  jobs: (job) => [`${job.completedDate ?? getCreatedDate(job)} ${job.problem ?? "Job"}`],
+  jobSignatures: () => ["Signatures"],
+  invoices: ({ number }) => [number],
+  deliveries: ({ sheet }) => ["Service reports", `${sheet.date} ${sheet.firm.name}`],
+};
+
+/** The path segments from the outermost ancestor that `viewer` may see down to `row`. */
+const getPathSegments = async ({ db, viewer }, table, row) => {
   const parents = Object.entries(TABLES[table].parents ?? {});
-  const [field, above] = parents.findLast(([name]) => row[name]) ?? [];
-  const parent = field && (await visibleTo(db, viewer, above, await db.get(above, row[field])));
-  const trail = parent ? await trailOf({ db, viewer }, above, parent) : [];
-  return [...trail, labelOf(table, row)];
+  const [field, parentTable] = parents.findLast(([name]) => row[name]) ?? [];
+  const parent =
+    field && (await visibleTo(db, viewer, parentTable, await db.get(parentTable, row[field])));
+  const parentSegments = parent ? await getPathSegments({ db, viewer }, parentTable, parent) : [];
+  return [...parentSegments, ...(SEGMENTS_BY_TABLE[table]?.(row) ?? [row.name])];
 };
 
 /** Makes a function that gives each file a path of its own, like `files/Home/Boiler/Manual.pdf`. */
 export const createFileNamer = () => {
   const taken = new Set();
-  const claim = (stem, extension) => {
+  const claimPath = (stem, extension) => {
     let name = stem + extension;
     for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) {
       name = `${stem} (${copy})${extension}`;
@@ -43,11 +60,11 @@ export const createFileNamer = () => {
   };
 
   return async (ctx, table, { row, file }) => {
-    const trail = await trailOf(ctx, table, row);
-    // A document is its file. Any other record is a folder for those that it holds.
-    const name = nameForType(table === "documents" ? trail.pop() : file.name, file.mime);
+    const segments = await getPathSegments(ctx, table, row);
+    // A document's last segment is its file name. Any other row's is a directory.
+    const name = nameForType(table === "documents" ? segments.pop() : file.name, file.mime);
     const dot = name.lastIndexOf(".");
-    const steps = ["files", ...trail, name.slice(0, dot)];
-    return claim(steps.map(safeName).join("/"), name.slice(dot));
+    const stem = ["files", ...segments, name.slice(0, dot)].map(safeName).join("/");
+    return claimPath(stem, name.slice(dot));
   };
 };

@@ -5,6 +5,9 @@ import { findVisible } from "../lists.js";
 
 const PAGE_ROWS = 1000;
 
+// A notice holds only a record id and a read state, and a technician's refer to the firm's jobs.
+const EXPORTED_TABLES = Object.keys(TABLES).filter((table) => table !== "notices");
+
 /** A firm's records are its admins' to take, so a technician exports as if outside it. */
 const loadExporter = async (tx, user) => {
   const memberships = await tx.find("memberships", { userId: user.id });
@@ -34,7 +37,7 @@ const newFilesOf = async (db, { table, rows }, met) => {
 export async function* exportPages(tx, user) {
   const viewer = await loadExporter(tx, user);
   const met = new Set();
-  for (const table of Object.keys(TABLES)) {
+  for (const table of EXPORTED_TABLES) {
     for (let after; ;) {
       // A reader remembers every row that it meets, so each page gets a new one.
       const ctx = { db: createReader(tx), viewer };

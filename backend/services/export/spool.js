@@ -3,6 +3,7 @@ import path from "node:path";
 import { seesAllOf } from "@tendbook/domain/access/rights.js";
 import { TABLES } from "@tendbook/domain/tables/index.js";
 import Papa from "papaparse";
+import { toCsvTable } from "./csvTable.js";
 import { createFileNamer } from "./fileNames.js";
 import { csvPath, FILE_LIST, jsonPath } from "./layout.js";
 import { exportPages } from "./pages.js";
@@ -16,19 +17,19 @@ const toCell = (value) => (value && typeof value === "object" ? JSON.stringify(v
 
 const csvLines = (lines) => `${Papa.unparse(lines, { escapeFormulae: FORMULA })}\r\n`;
 
-/** Writes each table as a JSON list and as a CSV under `folder`, a page at a time. */
-const createTableWriter = (folder) => {
+/** Writes each table as a JSON list and as a CSV under `directory`, a page at a time. */
+const createTableWriter = (directory) => {
   const counts = {};
   const append = async (name, text) => {
-    await mkdir(path.join(folder, path.dirname(name)), { recursive: true });
-    await appendFile(path.join(folder, name), text);
+    await mkdir(path.join(directory, path.dirname(name)), { recursive: true });
+    await appendFile(path.join(directory, name), text);
   };
 
   return {
-    add: async (table, columns, rows) => {
+    addRows: async (table, rows, { columns, rows: csvRows }) => {
       if (!rows.length) return;
       if (!counts[table]) await append(csvPath(table), Papa.BYTE_ORDER_MARK + csvLines([columns]));
-      const cells = rows.map((row) => columns.map((column) => toCell(row[column])));
+      const cells = csvRows.map((row) => columns.map((column) => toCell(row[column])));
       await append(csvPath(table), csvLines(cells));
       const lines = rows.map(({ scope, storedAs, ...row }) => JSON.stringify(row));
       await append(jsonPath(table), `${counts[table] ? "," : "["}\n${lines.join(",\n")}`);
@@ -59,21 +60,22 @@ const listFiles = async ({ ctx, table, files }, pathFor) => {
 const isOwn = (viewer, property) => !property.businessId && seesAllOf(viewer, property);
 
 /**
- * Writes a user's records to `folder` from one snapshot, which so lasts as long as the disk takes
- * and not as long as their download. Returns the `counts` of rows by table, the `files` that the
- * rows show and the ids of the user's `ownProperties`.
+ * Writes the records of `user` to `directory`, so that a slow download does not hold the database
+ * snapshot open. Returns the row `counts` by table, the `files` that the rows reference and the
+ * ids of the user's `ownProperties`.
  */
-export const spoolRecords = ({ store }, user, folder) =>
+export const spoolRecords = ({ store }, user, directory) =>
   store.read(async (tx) => {
-    const writer = createTableWriter(folder);
+    const writer = createTableWriter(directory);
     const pathFor = createFileNamer();
     const files = [];
     const ownProperties = [];
     for await (const page of exportPages(tx, user)) {
       const { ctx, table, rows } = page;
-      await writer.add(table, ["id", ...TABLES[table].fields, "createdAt"], rows);
-      files.push(await listFiles(page, pathFor));
-      await writer.add(FILE_LIST, FILE_COLUMNS, files.at(-1));
+      await writer.addRows(table, rows, await toCsvTable(page));
+      const pageFiles = await listFiles(page, pathFor);
+      await writer.addRows(FILE_LIST, pageFiles, { columns: FILE_COLUMNS, rows: pageFiles });
+      files.push(pageFiles);
       if (table !== "properties") continue;
       ownProperties.push(...rows.filter((row) => isOwn(ctx.viewer, row)).map(({ id }) => id));
     }
