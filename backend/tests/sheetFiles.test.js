@@ -50,6 +50,11 @@ describe.each(["utf8", "windows-1252"])("one apostrophe in English text, as %s",
   });
 });
 
+test("an Arabic file in Windows-1256 is decoded", async () => {
+  const text = "الاسم,السعر\nثلاجة,1200\nسخان المياه,300\nغسالة,700\nمكيف,900\n";
+  expect((await read(iconv.encode(text, "windows-1256"))).items[0].name).toBe("ثلاجة");
+});
+
 test("the encoding is named, and can be changed", async () => {
   const oldMac = iconv.encode(CLEAN, "macintosh");
   expect(await read(oldMac, { encoding: "macintosh" })).toMatchObject({

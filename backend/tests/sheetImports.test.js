@@ -1,5 +1,6 @@
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import { exportOf } from "../../test/support/exports.js";
+import { newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
 import { sheetsOf } from "../../test/support/sheets.js";
 
@@ -140,6 +141,15 @@ describe.each(STORES)("on %s", (store) => {
     const other = await newHome();
     await other.counts((await exportOf(owner)).entries["csv/items.csv"], { notes: true });
     expect(await other.items()).toMatchObject([item]);
+  });
+
+  test("an exported item joins the unit with the same label in another building", async () => {
+    const { landlord } = await newRental(server);
+    const { owner, propertyId, counts, named } = await newHome();
+    await owner.update(`/properties/${propertyId}`, { kind: "rental" });
+    const unit = await owner.create("/units", { propertyId, label: "101" });
+    await counts((await exportOf(landlord)).entries["csv/items.csv"], { notes: true });
+    expect(await named("Dishwasher")).toMatchObject({ unitId: unit.id, notes: null });
   });
 
   test("two imports at once add each row once", async () => {

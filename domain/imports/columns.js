@@ -7,7 +7,7 @@ import { TITLE_DEPTH } from "./limits.js";
 const LONGEST_TITLE = 80;
 
 /** Columns of Tendbook's own export that would say nothing in the notes. */
-const BOOKKEEPING = /^((property|unit|business|linkedUser)Id|created(At|By)|sharedWithTenant)$/;
+const BOOKKEEPING = /^((property|unit|business)Id|propertyName|created(At|By)|sharedWithTenant)$/;
 
 /** A title as a person would write it, without Homebox's prefix. */
 const titleOf = (cell) =>
@@ -25,7 +25,8 @@ const meaningOf = (title, kind) =>
 
 /**
  * Finds the column titles among `rows` of `{ cells }`: the row that names the most fields, as
- * `{ index, score }`. One known word may be chance, so short of two the first full row is taken.
+ * `{ index, score }`. A score of 1 may be a caption, so the first multi-cell row then wins, unless
+ * the sheet is a single-column list.
  */
 export const findTitleRow = (rows, kind) => {
   const candidates = rows.slice(0, TITLE_DEPTH).map(({ cells }, index) => {
@@ -35,9 +36,10 @@ export const findTitleRow = (rows, kind) => {
   });
   const [best] = sortedBy(candidates, ({ score }) => -score);
   if (best?.score > 1) return best;
-  const widest = Math.max(...candidates.map(({ width }) => width));
-  const full = candidates.filter(({ width }) => width >= Math.min(widest, 2));
-  return (widest > 1 ? full[0] : best) ?? { index: 0, score: 0 };
+  const multiCellRows = candidates.filter(({ width }) => width > 1);
+  if (!multiCellRows.length) return best ?? { index: 0, score: 0 };
+  const isSingleColumn = multiCellRows.length < candidates.length / 2;
+  return isSingleColumn && best.score > multiCellRows[0].score ? best : multiCellRows[0];
 };
 
 /** Each field goes to its most telling column that holds anything. Notes can have several. */

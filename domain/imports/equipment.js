@@ -6,7 +6,7 @@ import { squash } from "../rules/search.js";
 import { anyText, checked, codeBy, lineOf, textBy, yesOrNo } from "./cells.js";
 import { pastDate } from "./dates.js";
 import { EQUIPMENT_TITLES } from "./equipmentTitles.js";
-import { price } from "./prices.js";
+import { hasOtherCurrency, price } from "./prices.js";
 import { termIn, warrantiesOf } from "./warranties.js";
 
 const TRAITS = [
@@ -52,9 +52,12 @@ const unit = (cell, { units }) => {
   return { error: "import_unknown_unit" };
 };
 
-const priceOf = (row, context) => {
+/** A price in a currency other than `context.currency` is flagged and moved to the notes. */
+const getPrice = (row, context) => {
   const { price = null, currency = context.currency } = row.values;
-  if (!price || !context.currency || currency === context.currency) return price;
+  if (!price || !context.currency) return price;
+  const priceText = row.join(["price"]);
+  if (currency === context.currency && !hasOtherCurrency(priceText, currency)) return price;
   row.flag("price", `import_other_currency:${context.currency}`, "noted");
   row.note("currency");
   return null;
@@ -72,7 +75,7 @@ const toRecord = (row, context) => {
   if (!name) return null;
   row.note("vendor");
   return {
-    ...traitsOf({ ...row.values, name, price: priceOf(row, context) }),
+    ...traitsOf({ ...row.values, name, price: getPrice(row, context) }),
     ...kindOf(row, name),
     warranties: warrantiesOf(row, context),
   };

@@ -82,6 +82,25 @@ describe("prices", () => {
     expect(record).toMatchObject({ price: null, notes: "Currency: EUR\nPrice: 45" });
     expect(flags).toEqual([[2, "import_other_currency:USD", "noted"]]);
   });
+
+  test.each([
+    ["£300", "USD"],
+    ["300 EUR", "USD"],
+    ["$300", "EUR"],
+  ])("%s is flagged in a property that uses %s", (cell, currency) => {
+    const { record, flags } = readRow({ Price: cell }, { currency });
+    expect(record).toMatchObject({ price: null, notes: `Price: ${cell}` });
+    expect(flags).toEqual([[2, `import_other_currency:${currency}`, "noted"]]);
+  });
+
+  test.each([
+    ["$300", "CAD"],
+    ["US$300", "USD"],
+    ["300 usd", "USD"],
+    ["300 €", "EUR"],
+  ])("%s is accepted in a property that uses %s", (cell, currency) => {
+    expect(readRow({ Price: cell }, { currency }).record.price).toBe("300.00");
+  });
 });
 
 describe("a cell that does not fit", () => {
@@ -172,6 +191,12 @@ describe("warranties", () => {
 });
 
 describe("columns", () => {
+  test("a stray second cell in a single-column list is not taken for the header", () => {
+    const { records, flags } = read([["Name"], ["Oven"], ["Fridge", "big"], ["Dryer"]]);
+    expect(records).toMatchObject([{ name: "Oven" }, { name: "Dryer" }]);
+    expect(flags).toEqual([[3, "import_shifted_row", "skipped"]]);
+  });
+
   const cells = { Model: "Macbook Pro", "Model Number": "A1", Colour: "Grey", Notes: "Dented" };
 
   test("the most telling title wins, and the rest can go into the notes", () => {
