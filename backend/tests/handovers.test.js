@@ -3,6 +3,7 @@ import { newEmail } from "../../test/support/account.js";
 import { download, exportOf, restoreTo } from "../../test/support/exports.js";
 import { newFirm } from "../../test/support/firm.js";
 import { lockedCheckIn, newFurnishedHome } from "../../test/support/furnished.js";
+import { newHousehold } from "../../test/support/household.js";
 import { newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
 
@@ -71,6 +72,37 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     expect(await buyer.list("/service-records")).toMatchObject([
       { cost: "19.99", notes: "Paid in cash" },
     ]);
+  });
+
+  test.each([
+    [["notes"], "New igniter, …", "Paid … in cash"],
+    [["notes", "costs"], "New igniter, $180", "Paid $180 in cash"],
+  ])("with extras %j, a typed amount arrives as %j", async (extras, summary, notes) => {
+    const seller = await newHousehold(server);
+    await seller.owner.create("/service-records", {
+      itemId: seller.item.id,
+      date: "2026-03-01",
+      summary: "New igniter, $180",
+      notes: "Paid $180 in cash",
+    });
+    const { buyer } = await sell(seller, { extras });
+    expect(await buyer.list("/service-records")).toMatchObject([{ summary, notes }]);
+  });
+
+  test("a name of maximum length still fits after its amount is masked", async () => {
+    const seller = await newHousehold(server);
+    const prefix = "x".repeat(77);
+    await seller.owner.update(`/items/${seller.item.id}`, { name: `${prefix} $5` });
+    const { buyer } = await sell(seller);
+    expect(await buyer.list("/items")).toMatchObject([{ name: `${prefix} …` }]);
+  });
+
+  test("the seller's calendar feed loses the home's events", async () => {
+    const seller = await newFurnishedHome(server);
+    const { url } = await seller.owner.create("/calendar-link");
+    expect(await (await fetch(url)).text()).toContain("Warranty ends");
+    await sell(seller);
+    expect(await (await fetch(url)).text()).not.toContain("Furnace");
   });
 
   test.each([

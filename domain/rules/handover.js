@@ -1,4 +1,5 @@
 import { refused } from "../errors/refusal.js";
+import { maskAmounts } from "../sharing/masking.js";
 
 /** What a buyer gets only if the seller chooses it. */
 export const EXTRAS = ["costs", "receipts", "notes", "jobReports"];
@@ -67,10 +68,25 @@ export const checkOpen = async (db, { status, scope, sellerId }) => {
 
 const extraOf = ({ type, jobId }) => (jobId ? "jobReports" : type === "receipt" && "receipts");
 
-const narrowed = (table, rows, extras) => {
+/** Free-text fields in which the seller may have typed a price. */
+const FREE_TEXT_FIELDS = {
+  items: ["name", "notes"],
+  warranties: ["provider"],
+  tasks: ["title", "supplies"],
+  serviceRecords: ["summary", "provider", "notes"],
+};
+
+/** The mask is one character, so the result never exceeds the field's length limit. */
+const removeAmounts = (text) => maskAmounts(text)?.replaceAll("•••", "…") ?? null;
+
+const toBuyerRow = (table, row, extras) => {
   const fields = ["always", ...extras].flatMap((group) => PASSED_ON[table][group] ?? []);
-  const kept = ["id", "createdAt", ...fields];
-  return rows.map((row) => Object.fromEntries(kept.map((field) => [field, row[field]])));
+  const maskedFields = extras.includes("costs") ? [] : (FREE_TEXT_FIELDS[table] ?? []);
+  const getValue = (field) =>
+    maskedFields.includes(field) ? removeAmounts(row[field]) : row[field];
+  return Object.fromEntries(
+    ["id", "createdAt", ...fields].map((field) => [field, getValue(field)]),
+  );
 };
 
 /** The rows that a buyer would get today, by table, under the seller's ids. */
@@ -87,7 +103,10 @@ export const rowsForBuyer = async (db, { scope, itemIds, extras }) => {
   }
   found.documents = found.documents.filter((one) => !extraOf(one) || extras.includes(extraOf(one)));
   return Object.fromEntries(
-    Object.entries(found).map(([table, rows]) => [table, narrowed(table, rows, extras)]),
+    Object.entries(found).map(([table, rows]) => [
+      table,
+      rows.map((row) => toBuyerRow(table, row, extras)),
+    ]),
   );
 };
 
