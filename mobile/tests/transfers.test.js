@@ -4,55 +4,96 @@ import { createTransfers } from "../src/device/transfers";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
-const { save, send } = createTransfers({ apiUrl: "https://api.test", session: { token: "t" } });
+const { downloadFile, uploadFile } = createTransfers({
+  apiUrl: "https://api.test",
+  session: { token: "t" },
+});
 const headers = { Authorization: "Bearer t" };
 const ZIP = { name: "Tendbook.zip", mime: "application/zip", sizeBytes: 200 };
-const PICKED = { content: { uri: "file:///cache/export.zip" } };
 
-const withFreeBytes = (bytes) =>
+const mockFreeBytes = (bytes) =>
   jest.spyOn(Paths, "availableDiskSpace", "get").mockReturnValue(bytes);
-const replying = (status, body) =>
+
+const mockDownloadTask = (runDownload) =>
+  jest.spyOn(File, "createDownloadTask").mockImplementation((url, file, options) => ({
+    downloadAsync: async () => runDownload(options),
+  }));
+
+const mockUploadResponse = (status, body) =>
   jest.spyOn(File.prototype, "upload").mockResolvedValue({ status, body });
 
+const createPickedFile = () => {
+  const cachedCopy = new File(Paths.cache, "export.zip");
+  cachedCopy.write("PK");
+  return { content: { uri: cachedCopy.uri } };
+};
+
+beforeEach(() => {
+  shareAsync.mockClear();
+  mockFreeBytes(1000);
+});
 afterEach(() => jest.restoreAllMocks());
 
-test("an export is downloaded straight into the file that is shared", async () => {
-  withFreeBytes(1000);
-  const download = jest
-    .spyOn(File, "downloadFileAsync")
-    .mockImplementation(async (url, file, options) => options.onProgress({ bytesWritten: 50 }));
-  const onProgress = jest.fn();
-  await save("/export", ZIP, { onProgress });
+describe("downloadFile", () => {
+  test("shares the file that it downloads to", async () => {
+    const createTask = mockDownloadTask(() => {});
+    await downloadFile("/export", ZIP, {});
 
-  const [[url, file, options]] = download.mock.calls;
-  expect([url, file.name, options.headers]).toEqual(["https://api.test/export", ZIP.name, headers]);
-  expect(onProgress).toHaveBeenCalledWith(0.25);
-  expect(shareAsync).toHaveBeenCalledWith(
-    file.uri,
-    expect.objectContaining({ mimeType: ZIP.mime }),
-  );
+    const [[url, file, options]] = createTask.mock.calls;
+    expect([url, file.name, options.headers]).toEqual([
+      "https://api.test/export",
+      ZIP.name,
+      headers,
+    ]);
+    expect(shareAsync).toHaveBeenCalledWith(
+      file.uri,
+      expect.objectContaining({ mimeType: ZIP.mime }),
+    );
+  });
+
+  test("reports progress as a fraction of sizeBytes", async () => {
+    mockDownloadTask(({ onProgress }) => onProgress({ bytesWritten: 50, totalBytes: -1 }));
+    const onProgress = jest.fn();
+    await downloadFile("/export", ZIP, { onProgress });
+    expect(onProgress).toHaveBeenCalledWith(0.25);
+  });
+
+  test("does not share an interrupted download", async () => {
+    mockDownloadTask(() => Promise.reject(new Error("Connection reset")));
+    await expect(downloadFile("/export", ZIP, {})).rejects.toMatchObject({ code: "offline" });
+    expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  test("rejects before starting if sizeBytes exceeds the free disk space", async () => {
+    mockFreeBytes(100);
+    const createTask = mockDownloadTask(() => {});
+    await expect(downloadFile("/export", ZIP, {})).rejects.toMatchObject({ code: "device_full" });
+    expect(createTask).not.toHaveBeenCalled();
+  });
 });
 
-test("an export that would not fit is refused before it starts", async () => {
-  withFreeBytes(100);
-  const download = jest.spyOn(File, "downloadFileAsync").mockResolvedValue();
-  await expect(save("/export", ZIP, {})).rejects.toMatchObject({ code: "device_full" });
-  expect(download).not.toHaveBeenCalled();
-});
+describe("uploadFile", () => {
+  test("sends the multipart field that the server reads", async () => {
+    const upload = mockUploadResponse(202, '  {"alreadyHere":1}');
+    expect(await uploadFile("/restore", createPickedFile(), {})).toEqual({ alreadyHere: 1 });
+    expect(upload).toHaveBeenCalledWith(
+      "https://api.test/restore",
+      expect.objectContaining({ uploadType: UploadType.MULTIPART, fieldName: "file", headers }),
+    );
+  });
 
-test("a picked export is uploaded from the disk, in the field that the server reads", async () => {
-  const upload = replying(202, '  {"alreadyHere":1}');
-  expect(await send("/restore", PICKED, {})).toEqual({ alreadyHere: 1 });
-  expect(upload).toHaveBeenCalledWith(
-    "https://api.test/restore",
-    expect.objectContaining({ uploadType: UploadType.MULTIPART, fieldName: "file", headers }),
-  );
-});
+  test("deletes the picker's cached copy", async () => {
+    mockUploadResponse(200, "{}");
+    const pickedFile = createPickedFile();
+    await uploadFile("/restore", pickedFile, {});
+    expect(new File(pickedFile.content.uri).exists).toBe(false);
+  });
 
-test.each([
-  [400, '{"code":"not_an_export"}', "not_an_export"],
-  [502, "<h1>Bad gateway</h1>", "server_error"],
-])("a reply of %i becomes an error that the app can word", async (status, body, code) => {
-  replying(status, body);
-  await expect(send("/restore", PICKED, {})).rejects.toMatchObject({ code });
+  test.each([
+    [400, '{"code":"not_an_export"}', "not_an_export"],
+    [502, "<h1>Bad gateway</h1>", "server_error"],
+  ])("rejects status %i with an error code", async (status, body, code) => {
+    mockUploadResponse(status, body);
+    await expect(uploadFile("/restore", createPickedFile(), {})).rejects.toMatchObject({ code });
+  });
 });

@@ -2,42 +2,47 @@ import { File, Paths, UploadType } from "expo-file-system";
 import { ApiError } from "../services/api";
 import { writeAndShare } from "./sharing";
 
-const unreachable = () => {
+const throwOfflineError = () => {
   throw new ApiError();
 };
 
-const checkRoom = (sizeBytes) => {
+const checkDiskSpace = (sizeBytes) => {
   if (sizeBytes <= Paths.availableDiskSpace) return;
-  throw Object.assign(new Error("This device has no room left."), { code: "device_full" });
+  const message = `sizeBytes ${sizeBytes} exceeds the available disk space.`;
+  throw Object.assign(new Error(message), { code: "device_full" });
 };
 
 /** A proxy's error page is not JSON. */
-const bodyOf = (reply) => {
+const parseBody = (response) => {
   try {
-    return JSON.parse(reply.body);
+    return JSON.parse(response.body);
   } catch {
-    throw new ApiError({ status: reply.status });
+    throw new ApiError({ status: response.status });
   }
 };
 
-/** Moves files of any size between the server and the phone's disk, never through its memory. */
+/** Streams files of any size between the server and the phone's disk. */
 export const createTransfers = ({ apiUrl, session }) => {
   const headers = { Authorization: `Bearer ${session.token}` };
   return {
-    /** Fetches a file and hands it to the user. `sizeBytes` may be an estimate. */
-    save: (path, { name, mime, sizeBytes }, { onProgress, signal }) =>
+    /** Downloads `path` and opens the share sheet. `sizeBytes` may be an estimate. */
+    downloadFile: (path, { name, mime, sizeBytes }, { onProgress, signal }) =>
       writeAndShare({ name, mime }, (file) => {
-        checkRoom(sizeBytes);
-        return File.downloadFileAsync(apiUrl + path, file, {
+        checkDiskSpace(sizeBytes);
+        // A task has a 60 s read timeout on Android and continues in the background on iOS.
+        // `File.downloadFileAsync` times out after 10 s, before a large export sends a byte.
+        const task = File.createDownloadTask(apiUrl + path, file, {
           headers,
           signal,
           onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
-        }).catch(unreachable);
+        });
+        return task.downloadAsync().catch(throwOfflineError);
       }),
 
-    /** Sends a picked file, and resolves to the reply. `onProgress` hears the fraction sent. */
-    send: async (path, { content }, { onProgress, signal }) => {
-      const reply = await new File(content.uri)
+    /** Uploads a picked file, deletes the picker's cached copy and resolves to the response body. */
+    uploadFile: async (path, { content }, { onProgress, signal }) => {
+      const cachedCopy = new File(content.uri);
+      const response = await cachedCopy
         .upload(apiUrl + path, {
           uploadType: UploadType.MULTIPART,
           fieldName: "file",
@@ -45,9 +50,11 @@ export const createTransfers = ({ apiUrl, session }) => {
           signal,
           onProgress: ({ bytesSent, totalBytes }) => onProgress(bytesSent / totalBytes),
         })
-        .catch(unreachable);
-      if (reply.status >= 300) throw new ApiError({ status: reply.status, data: bodyOf(reply) });
-      return bodyOf(reply);
+        .catch(throwOfflineError)
+        .finally(() => cachedCopy.exists && cachedCopy.delete());
+      const data = parseBody(response);
+      if (response.status >= 300) throw new ApiError({ status: response.status, data });
+      return data;
     },
   };
 };

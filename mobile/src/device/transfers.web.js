@@ -3,13 +3,13 @@ import { shareFile } from "./sharing";
 
 /** Moves files of any size to and from the server, as Blobs, which a browser keeps on disk. */
 export const createTransfers = ({ api }) => ({
-  /** Fetches a file and hands it to the user. `sizeBytes` may be an estimate. */
-  save: async (url, { name, mime, sizeBytes }, { onProgress, signal }) => {
+  /** Downloads `url` under `name`. `sizeBytes` may be an estimate. */
+  downloadFile: async (url, { name, mime, sizeBytes }, { onProgress, signal }) => {
     const onDownloadProgress = ({ loaded }) => onProgress(loaded / sizeBytes);
     const request = { url, responseType: "blob", timeout: 0, signal, onDownloadProgress };
     await shareFile({ bytes: await api.send(request), name, mime });
   },
 
-  /** Sends a picked file, and resolves to the reply. `onProgress` hears the fraction sent. */
-  send: (url, file, options) => api.upload(url, toFormPart(file), { timeout: 0, ...options }),
+  /** Uploads a picked file and resolves to the response body. */
+  uploadFile: (url, file, options) => api.upload(url, toFormPart(file), { timeout: 0, ...options }),
 });

@@ -43,10 +43,11 @@ export default function Export() {
   const unsent = useSyncStatus(({ outbox }) => outbox.length);
 
   const start = () =>
-    transfer.start(async ({ save }, control) => {
+    transfer.start(async ({ downloadFile }, control) => {
       // A ZIP that is made as it is sent has no length yet, but its files are nearly all of it.
       const { sizeBytes } = await client.online((api) => api.get(SUMMARY));
-      await save("/export", { name, mime: ZIP, sizeBytes: Math.max(sizeBytes, 1) }, control);
+      const file = { name, mime: ZIP, sizeBytes: Math.max(sizeBytes, 1) };
+      await downloadFile("/export", file, control);
     });
 
   const footer = (

@@ -56,9 +56,9 @@ export default function Restore() {
   const choose = async () => {
     const file = await pickAnyFile();
     if (!file) return;
-    await transfer.start(async ({ send }, control) => {
+    await transfer.start(async ({ uploadFile }, control) => {
       checkExportSize(file.sizeBytes);
-      const reply = await client.online(() => send("/restore", file, control));
+      const reply = await client.online(() => uploadFile("/restore", file, control));
       // A long restore answers 202 before it knows how it will end.
       if (reply.code) throw new ApiError({ data: reply });
       return reply;

@@ -3,31 +3,38 @@ import { useSession } from "../../context/SessionContext";
 import { createTransfers } from "../../device/transfers";
 
 /**
- * One long transfer, which ends when its screen closes. `start(work)` runs
- * `work(transfers, { signal, onProgress })`; its `fraction`, `result` or `error` follow here.
+ * The state of one long transfer, which is aborted on unmount. `start(runTransfer)` calls
+ * `runTransfer(transfers, { signal, onProgress })` and exposes its `fraction`, `result` or `error`.
  */
 export const useTransfer = () => {
   const session = useSession();
   const [state, setState] = useState({});
-  const control = useRef(null);
-  useEffect(() => () => control.current?.abort(), []);
+  const abortController = useRef(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
-  const start = async (work) => {
-    control.current = new AbortController();
-    const { signal } = control.current;
-    // The last report of progress can come after the reply.
-    const onProgress = (part) =>
-      setState((now) => (now.running ? { ...now, fraction: Math.min(part, 1) } : now));
+  const start = async (runTransfer) => {
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    // The last progress event can arrive after the response.
+    const onProgress = (fraction) =>
+      setState((current) =>
+        current.running && !signal.aborted
+          ? { ...current, fraction: Math.min(fraction, 1) }
+          : current,
+      );
     setState({ running: true, fraction: 0 });
-    try {
-      setState({
-        done: true,
-        result: await work(createTransfers(session), { signal, onProgress }),
-      });
-    } catch (error) {
-      setState(signal.aborted ? {} : { error });
-    }
+    const finalState = await runTransfer(createTransfers(session), { signal, onProgress }).then(
+      (result) => ({ done: true, result }),
+      (error) => ({ error }),
+    );
+    if (!signal.aborted) setState(finalState);
   };
 
-  return { ...state, start, cancel: () => control.current.abort() };
+  // On Android a cancelled download task may never settle, so the state is reset here.
+  const cancel = () => {
+    abortController.current.abort();
+    setState({});
+  };
+
+  return { ...state, start, cancel };
 };
