@@ -20,6 +20,7 @@ test("the outlook charts spending by year and category, one currency at a time",
   await person.signIn(owner.user.email, "more");
   await person.tap(/^Outlook/);
   await person.sees("$4,185.00");
+  await person.sees(`$4,000.00 before ${year - 4}`);
   await person.byRole("checkbox", `${year}: $185.00, Heating and cooling $185.00`).click();
   await person.sees(`In ${year}`);
   await person.seesNo("$4,185.00");

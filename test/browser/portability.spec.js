@@ -3,6 +3,7 @@ import { newEmail } from "../support/account.js";
 import { download, unzip } from "../support/exports.js";
 import { newFirm } from "../support/firm.js";
 import { newFurnishedHome } from "../support/furnished.js";
+import { newHousehold } from "../support/household.js";
 import { expect, test } from "./fixtures.js";
 
 /** Every key in every IndexedDB store of the page. */
@@ -29,15 +30,11 @@ test("an export from Settings is imported into a new account, once", async ({
   const { owner } = await newFurnishedHome(server);
   await person.signIn(owner.user.email, "settings");
   await person.tap(/^Export records/);
-  await person.setOffline(true);
-  await person.tap("Export everything");
-  await person.sees(/^This needs a connection/);
-  await person.setOffline(false);
   const [saved] = await Promise.all([
     person.page.waitForEvent("download"),
     person.tap("Export everything"),
   ]);
-  await person.sees("Your export is ready.");
+  await person.sees(/^Your export is ready/);
   const name = saved.suggestedFilename();
   expect(name).toMatch(/^Tendbook \d{4}-\d\d-\d\d\.zip$/);
   const file = { name, mimeType: "application/zip", buffer: await readFile(await saved.path()) };
@@ -61,6 +58,30 @@ test("an export from Settings is imported into a new account, once", async ({
   expect(await download(account, `/media/${manual.mediaKey}`)).toEqual(
     (await unzip(file.buffer))["files/Alder Street/Furnace/Гарантия.pdf"],
   );
+});
+
+test("the export screen warns while offline", async ({ server, person }) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email, "export");
+  await person.sees("Export everything");
+  await person.setOffline(true);
+  await person.sees(/^This needs a connection/);
+});
+
+test("an export can be cancelled and started again", async ({ server, newPerson }) => {
+  const { owner } = await newHousehold(server);
+  // Playwright cannot route requests that pass through a service worker.
+  const person = await newPerson({ serviceWorkers: "block" });
+  await person.signIn(owner.user.email, "export");
+  const exportUrl = `${server.url}/export`;
+  const neverRespond = () => {};
+  await person.page.route(exportUrl, neverRespond);
+  await Promise.all([person.page.waitForRequest(exportUrl), person.tap("Export everything")]);
+  await person.tap("Cancel");
+
+  await person.page.unroute(exportUrl);
+  await person.tap("Export everything");
+  await person.sees(/^Your export is ready/);
 });
 
 test("a home is sold: the buyer gets what stays, the seller a read-only copy", async ({
@@ -103,6 +124,10 @@ test("a home is sold: the buyer gets what stays, the seller a read-only copy", a
   await seller.tap(/^Furnace/);
   for (const words of ["Sold · read-only", "$3,200.00", "Warranties"]) await seller.sees(words);
   await expect(seller.byRole("button", "Edit item")).toHaveCount(0);
+
+  await seller.visit("more");
+  await seller.sees("Home handbook");
+  await seller.seesNo("Import equipment");
 
   await seller.visit(`properties/${home.id}`);
   await seller.tap("Delete");

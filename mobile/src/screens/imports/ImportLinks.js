@@ -21,6 +21,7 @@ export function PropertyImportLink({ property }) {
   return <ImportLink kind="equipment" id={property.id} />;
 }
 
-export function WorkspaceImportLink({ workspace: { kind, id } }) {
+export function WorkspaceImportLink({ workspace: { kind, id, readOnly } }) {
+  if (readOnly) return null;
   return <ImportLink kind={kind === "business" ? "customers" : "equipment"} id={id} />;
 }

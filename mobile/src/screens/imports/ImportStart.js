@@ -1,16 +1,16 @@
 import { MAX_ROWS, MAX_SHEET_MB } from "@tendbook/domain/imports/limits.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Headline, Notice, Row, Text } from "../../components/Common";
+import { Button, Card, Headline, Notice, Text } from "../../components/Common";
 import { Screen } from "../../components/Page";
-import { useSyncStatus } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
+import OfflineNotice from "../portability/OfflineNotice";
+import { PointRow } from "../portability/Points";
 
 export default function ImportStart({ kind, place, flow }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [error, setError] = useState(null);
-  const offline = useSyncStatus(({ connection }) => connection === "offline");
   const limits = { rows: format.number(MAX_ROWS), size: format.number(MAX_SHEET_MB) };
   const points = [
     ["table-column", t("sheets.start.columns"), t(`sheets.${kind}.columnsHelp`)],
@@ -24,10 +24,7 @@ export default function ImportStart({ kind, place, flow }) {
   };
   const footer = (
     <>
-      {error && <Notice tone="danger" message={format.error(error)} />}
-      {offline && !error && (
-        <Notice tone="warning" icon="cloud-off-outline" message={t("errors.offline")} />
-      )}
+      {error ? <Notice tone="danger" message={format.error(error)} /> : <OfflineNotice />}
       <Button icon="file-upload-outline" label={t("sheets.choose")} onPress={pick} />
     </>
   );
@@ -36,12 +33,8 @@ export default function ImportStart({ kind, place, flow }) {
     <Screen title={t(`sheets.${kind}.title`)} footer={footer}>
       <Headline icon="file-table-outline" title={t("sheets.start.title")} subtitle={place.name} />
       <Card rows>
-        {points.map(([icon, title, help]) => (
-          <Row key={icon} icon={icon} title={title}>
-            <Text variant="small" tone="muted">
-              {help}
-            </Text>
-          </Row>
+        {points.map(([icon, title, text]) => (
+          <PointRow key={icon} icon={icon} title={title} text={text} />
         ))}
       </Card>
       <Text variant="small" tone="muted" center>

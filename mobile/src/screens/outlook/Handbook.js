@@ -2,9 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Headline, Notice, Text, Toggle } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
-import { useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { useRecords } from "../../context/RecordsContext";
 import { usePdf } from "../../hooks/usePdf";
 import { findItems } from "../../selectors/equipment";
+import OfflineNotice from "../portability/OfflineNotice";
 import NoEquipment from "./NoEquipment";
 
 const ICON = "book-open-page-variant-outline";
@@ -14,7 +15,6 @@ const selectCount = (view, propertyId) => findItems(view, { propertyId }).length
 function Handbook({ row: property }) {
   const { t } = useTranslation();
   const sharePdf = usePdf();
-  const offline = useSyncStatus(({ connection }) => connection === "offline");
   const { id, name } = property;
   const count = useRecords(selectCount, id);
   const [costs, setCosts] = useState(false);
@@ -31,7 +31,7 @@ function Handbook({ row: property }) {
   const make = () => sharePdf(`/properties/${id}/handbook`, `${title} - ${name}.pdf`, { costs });
   const footer = (
     <>
-      {offline && <Notice tone="warning" icon="cloud-off-outline" message={t("errors.offline")} />}
+      <OfflineNotice />
       <Button icon="file-pdf-box" label={t("handbook.make")} onPress={make} />
     </>
   );

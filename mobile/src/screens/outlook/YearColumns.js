@@ -1,3 +1,4 @@
+import { sumByCurrency } from "@tendbook/domain/rules/money.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
@@ -58,6 +59,8 @@ export default function YearColumns({ years, money, value, onChange }) {
   const start = Math.max(0, years.length - yearsBack - inView);
   const shown = years.slice(start, start + inView);
   const most = Math.max(...shown.map(({ total }) => Number(total)));
+  // The card's total covers every year, so the part that is off this page is stated.
+  const [earlier] = sumByCurrency(years.slice(0, start).map(({ total }) => ({ amount: total })));
 
   return (
     <View>
@@ -80,7 +83,9 @@ export default function YearColumns({ years, money, value, onChange }) {
             onPress={() => setYearsBack(yearsBack + inView)}
           />
           <Text variant="small" tone="muted" center style={styles.hint}>
-            {t("spending.chooseYear")}
+            {earlier
+              ? t("spending.before", { amount: money(earlier.amount), year: shown[0].year })
+              : t("spending.chooseYear")}
           </Text>
           <IconButton
             icon="chevron-right"

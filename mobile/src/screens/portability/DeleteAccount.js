@@ -8,6 +8,7 @@ import { useLook } from "../../context/LookContext";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import DeletionSheet from "./DeletionSheet";
 import LastAdminNotice from "./LastAdminNotice";
+import OfflineNotice from "./OfflineNotice";
 import Points from "./Points";
 
 const GOES = { records: "delete-forever-outline", access: "link-variant-off" };
@@ -37,12 +38,15 @@ export default function DeleteAccount({ navigation }) {
     setConfirming(true);
   };
   const footer = (
-    <Button
-      kind="danger"
-      label={t("deletion.action")}
-      disabled={businesses.length > 0}
-      onPress={sendCode}
-    />
+    <>
+      <OfflineNotice />
+      <Button
+        kind="danger"
+        label={t("deletion.action")}
+        disabled={businesses.length > 0}
+        onPress={sendCode}
+      />
+    </>
   );
 
   return (

@@ -10,6 +10,7 @@ import { useClient, useRecords } from "../../context/RecordsContext";
 import { alphabetical, findItems } from "../../selectors/equipment";
 import HandoverChoices from "./HandoverChoices";
 import HandoverPreview from "./HandoverPreview";
+import OfflineNotice from "./OfflineNotice";
 import { selectHandover } from "./offers";
 
 const NO_EXTRAS = Object.fromEntries(EXTRAS.map((extra) => [extra, false]));
@@ -76,6 +77,7 @@ function HandoverEditor({ row: property }) {
       onSaved={() => navigation.popTo("Property", { id: property.id })}
     >
       <Headline icon="home-export-outline" title={property.name} subtitle={property.address} />
+      <OfflineNotice />
       <Notice
         tone="warning"
         title={t("handover.goesTo", { email: offer.buyerEmail })}

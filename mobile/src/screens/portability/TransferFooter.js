@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { Button, Notice, Progress, Text } from "../../components/Common";
 import { useFormat } from "../../hooks/useFormat";
+import OfflineNotice from "./OfflineNotice";
 
 /**
  * The `action` that starts a transfer, then its progress, then its `success` or its failure. It is
@@ -24,7 +25,11 @@ export default function TransferFooter({ transfer, action, status, success, fina
   }
   return (
     <>
-      {transfer.error && <Notice tone="danger" message={format.error(transfer.error)} />}
+      {transfer.error ? (
+        <Notice tone="danger" message={format.error(transfer.error)} />
+      ) : (
+        <OfflineNotice />
+      )}
       {transfer.done && <Notice tone="success" message={success} />}
       <Button {...action} />
     </>
