@@ -1,5 +1,5 @@
 import { newEmail } from "../../test/support/account.js";
-import { newRental, signBoth, tenantOf } from "../../test/support/rental.js";
+import { newRental, signBoth, tenantOf, uploadPhoto } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
 
 /** Creates a check-in that both parties sign on the landlord's device. */
@@ -22,6 +22,19 @@ describe.each(STORES)("a check-in signed before the invitation, on %s", (store) 
     const checkIn = await createLockedCheckIn(landlord, unit);
     return { landlord, unit, checkIn, tenant: await addTenant(unit) };
   };
+
+  test("names the tenant who signed it", async () => {
+    const { landlord, addUnit } = await newRental(server);
+    const fields = { unitId: (await addUnit("102")).id, kind: "check_in" };
+    const { id, contentDigest } = await landlord.create("/inspections", fields);
+    const signed = await landlord.create(`/inspections/${id}/sign`, {
+      party: "tenant",
+      signerName: "Tomás Rivera",
+      signatureKey: await uploadPhoto(landlord),
+      contentDigest,
+    });
+    expect(signed.tenantNames).toEqual(["Tomás Rivera"]);
+  });
 
   test("is visible to the tenant only after the landlord assigns it", async () => {
     const { landlord, tenant, checkIn } = await checkInThenInvite();

@@ -113,3 +113,14 @@ test("a seller can browse a sold building's units, but has no way to change them
   await person.sees("Water heater");
   await expect(person.byRole("button", "Add item")).toHaveCount(0);
 });
+
+test("a new landlord adds the first units from Home", async ({ server, person }) => {
+  const landlord = await server.signIn();
+  await landlord.create("/properties", { name: "Maple Court", kind: "rental" });
+  await person.signIn(landlord.user.email);
+  await person.tap("Add units");
+  await person.fill({ "Unit or range": "101-112" });
+  await person.tap("Save");
+  await expect.poll(() => landlord.list("/units")).toHaveLength(12);
+  await person.seesNo("No units yet");
+});

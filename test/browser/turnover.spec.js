@@ -115,6 +115,8 @@ test("a whole turnover: invite, check in, report a problem, check out, remove, i
   person: landlord,
   newPerson,
 }) => {
+  // Three browser contexts and about 80 steps need more than the default timeout.
+  test.slow();
   const rental = await newRental(server);
   const unit = await rental.addUnit("102");
   await rental.addItem({ name: "Oven", unitId: unit.id, sharedWithTenant: true });

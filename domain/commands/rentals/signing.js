@@ -52,11 +52,14 @@ const tenantsOf = async (ctx, { tenancyId }) => {
   return everyone.filter((person) => stayedUntil(person) === last);
 };
 
-const namesFor = async ({ db }, { unitId, propertyId }, tenants) => {
+const loadDisplayNames = async ({ db }, { unitId, propertyId, tenantSigning }, tenants) => {
   const { name: buildingName, address } = await db.get("properties", propertyId);
   const { label: unitLabel } = await db.get("units", unitId);
-  const tenantNames = unique(tenants.map((one) => one.displayName ?? one.inviteEmail)).sort();
-  return { buildingName, address, unitLabel, tenantNames };
+  // With no tenancy, the only name on record is the one typed at signing.
+  const names = tenants.length
+    ? tenants.map(({ displayName, inviteEmail }) => displayName ?? inviteEmail)
+    : [tenantSigning?.name].filter(Boolean);
+  return { buildingName, address, unitLabel, tenantNames: unique(names).sort() };
 };
 
 const lock = async (ctx, { id: inspectionId, scope }, tenants) => {
@@ -73,7 +76,7 @@ export const saveInspection = async (ctx, row) => {
   const tenants = await tenantsOf(ctx, row);
   return insert(ctx, "inspections", {
     ...row,
-    ...(await namesFor(ctx, row, tenants)),
+    ...(await loadDisplayNames(ctx, row, tenants)),
     ...(row.landlordSig && row.tenantSig && (await lock(ctx, row, tenants))),
   });
 };

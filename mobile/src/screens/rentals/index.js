@@ -13,6 +13,7 @@ import Properties from "./Properties";
 import { LandlordLinks, UnitsCard } from "./PropertySlots";
 import RentalNotices from "./RentalNotices";
 import CopyEquipment from "./units/CopyEquipment";
+import FirstUnitsNotice from "./units/FirstUnitsNotice";
 import TenantSharing from "./units/TenantSharing";
 import Unit from "./units/Unit";
 import UnitItems from "./units/UnitItems";
@@ -45,7 +46,7 @@ export default {
     SignInspection: { component: SignInspection, path: "inspections/:id/sign" },
   },
   slots: {
-    homeNotices: [RentalNotices],
+    homeNotices: [FirstUnitsNotice, RentalNotices],
     propertyCards: [UnitsCard],
     propertyLinks: [LandlordLinks],
     itemFields: [UnitFields],

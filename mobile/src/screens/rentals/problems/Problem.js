@@ -46,7 +46,7 @@ function Problem({ row: problem }) {
 
   return (
     <Screen
-      title={t("problem.many")}
+      title={t("problem.one")}
       actions={[!resolvedDate && mayWithdraw(viewer, problem) && withdraw]}
     >
       <Headline {...lookOfProblem(problem)} title={title} subtitle={useUnitName(problem.unitId)}>
