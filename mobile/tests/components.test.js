@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getI18n } from "react-i18next";
-import { Appearance, Keyboard, Modal, StyleSheet } from "react-native";
+import { Appearance, BackHandler, Keyboard, Modal, StyleSheet } from "react-native";
 import Toast from "../src/components/Common/Toast";
 import { dotted } from "../src/hooks/useFormat";
 import { openApp, tours } from "./openApp";
@@ -35,6 +35,17 @@ test("the chosen theme is applied to the system's views", async () => {
   const setColorScheme = jest.spyOn(Appearance, "setColorScheme");
   await act(() => fireEvent.press(screen.getByText("Dark")));
   expect(setColorScheme).toHaveBeenLastCalledWith("dark");
+});
+
+test("the back button returns from the sign-in code to the address", async () => {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  await openApp(null);
+  fireEvent.changeText(await screen.findByLabelText("E-mail address"), "sam@example.test");
+  fireEvent.press(screen.getByText("Send code"));
+  await screen.findByText("Check your e-mail");
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(() => void handleBackPress());
+  expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue("sam@example.test");
 });
 
 test("dotted isolates each part in a right-to-left language", async () => {

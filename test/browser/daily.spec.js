@@ -203,3 +203,42 @@ for (const timezoneId of ["Pacific/Honolulu", "Europe/Berlin", "Pacific/Auckland
       .toMatchObject({ room: "Cellar", installDate: "2020-10-07" });
   });
 }
+
+const openHistoryEntry = async (server, person) => {
+  const { owner, item } = await newHousehold(server);
+  const fields = { itemId: item.id, date: day(-1), summary: "Replaced the belt", cost: "20" };
+  const entry = await owner.create("/service-records", fields);
+  await person.signIn(owner.user.email, `items/${item.id}?tab=history`);
+  await person.tap(/^Replaced the belt/);
+  return { owner, entry };
+};
+
+test("a history entry is edited", async ({ server, person }) => {
+  await openHistoryEntry(server, person);
+  await person.tap("Edit entry");
+  await person.fill({ Cost: "١٩٫٩٩" });
+  await person.tap("Save");
+  await person.sees("$19.99");
+});
+
+test("a history entry is deleted", async ({ server, person }) => {
+  await openHistoryEntry(server, person);
+  await person.tap("Delete");
+  await person.sees("Delete “Replaced the belt”?");
+  await person.tap("Delete");
+  await person.sees("No history yet");
+});
+
+test("a refused offline edit keeps its text in the Outbox", async ({ server, person }) => {
+  const { owner, entry } = await openHistoryEntry(server, person);
+  await person.setOffline(true);
+  await person.tap("Edit entry");
+  await person.fill({ Notes: "Size 4L380" });
+  await person.tap("Save");
+  await person.sees("Saved on this device");
+  await owner.delete(`/service-records/${entry.id}`);
+  await person.setOffline(false);
+  await person.tap("Sync needs your attention");
+  await person.sees("Could not be sent");
+  await person.sees("Size 4L380");
+});

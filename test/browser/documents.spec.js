@@ -64,3 +64,15 @@ test("an open HEIC is displayed once the server has converted it", async ({ pers
   await person.setOffline(false);
   await expect(person.byRole("img", "portrait.jpg")).toHaveJSProperty("naturalWidth", 96);
 });
+
+test("a lifetime warranty opens its linked document", async ({ person }) => {
+  await person.pickFile("Choose photo", await photoFile("certificate.jpg"));
+  await person.tap("Warranty");
+  await person.openTab("Info");
+  await person.tap("Add warranty");
+  await person.choose("Lifetime");
+  await person.select("Linked document", "certificate");
+  await person.tap("Save");
+  await person.tap("Open the linked document");
+  await expect(person.byRole("img", "certificate.jpg")).toBeVisible();
+});

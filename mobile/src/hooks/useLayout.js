@@ -6,5 +6,5 @@ import { useWindowDimensions } from "react-native";
  */
 export const useLayout = () => {
   const { width, fontScale } = useWindowDimensions();
-  return { wide: width >= 768, split: width >= 1100, largeText: width / fontScale < 280 };
+  return { wide: width >= 768, split: width >= 1100, largeText: width / fontScale < 260 };
 };

@@ -23,7 +23,13 @@ function Destination({ name, current, rail, onPress }) {
       <View style={!rail && [styles.barIcon, tint]}>
         <Icon name={TABS[name].icon} size={24} tone={tone} />
       </View>
-      <Text variant={rail ? "strong" : "tiny"} tone={tone} lines={1} maxFontSizeMultiplier={1.2}>
+      <Text
+        variant={rail ? "strong" : "tiny"}
+        tone={tone}
+        lines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+      >
         {t(`tabs.${name}`)}
       </Text>
     </Touchable>

@@ -52,7 +52,7 @@ export default function Chips({ label, options, value, onChange, scroll }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: "row", gap: 8 },
+  group: { flexDirection: "row", alignItems: "center", gap: 8 },
   wrap: { flexWrap: "wrap" },
   scroll: { flexGrow: 0, flexShrink: 0 },
   chip: {

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
+import { useLayout } from "../../hooks/useLayout";
 import { RADIUS } from "../../styles/theme";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
@@ -23,17 +24,19 @@ export default function Row({
   ...props
 }) {
   const { colors } = useLook();
+  const { largeText } = useLayout();
+  const maxLines = largeText ? 4 : 2;
   const Main = onPress ? Touchable : View;
   return (
     <View style={[styles.row, selected && { backgroundColor: colors.tint }]}>
       <Main style={styles.main} {...(onPress && { onPress })} {...props}>
-        {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+        {leading ?? (icon && !largeText && <IconTile icon={icon} tone={tone} />)}
         <View style={styles.text}>
-          <Text variant="strong" lines={2}>
+          <Text variant="strong" lines={maxLines}>
             {title}
           </Text>
           {subtitle ? (
-            <Text variant="small" tone="muted" lines={2}>
+            <Text variant="small" tone="muted" lines={maxLines}>
               {subtitle}
             </Text>
           ) : null}

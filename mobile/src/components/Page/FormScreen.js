@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { useLayout } from "../../hooks/useLayout";
 import Button from "../Common/Button";
 import Inline from "../Common/Inline";
 import Form from "../Fields/Form";
@@ -27,6 +28,7 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { isDirty } = form.formState;
   const confirmDiscard = useDiscardGuard(isDirty);
+  const { largeText } = useLayout();
   const finished = useRef(false);
 
   usePreventRemove(isDirty, async ({ data }) => {
@@ -45,11 +47,13 @@ export default function FormScreen({
     onPress: async () => (await onDelete()) && finish(),
   };
 
+  // With large text, two buttons and the keyboard would leave no room for the fields.
+  const secondaryButton = extraButton ? <Button grow kind="tonal" {...extraButton} /> : null;
   const footer = (
     <>
       <FormError />
       <Inline>
-        {extraButton ? <Button grow kind="tonal" {...extraButton} /> : null}
+        {!largeText && secondaryButton}
         <Button grow label={saveLabel ?? t("common.save")} onPress={save} />
       </Inline>
     </>
@@ -59,6 +63,7 @@ export default function FormScreen({
     <Form form={form} onSubmit={save}>
       <Screen actions={[remove]} footer={footer} {...frame}>
         {children}
+        {largeText && secondaryButton}
       </Screen>
     </Form>
   );

@@ -1,0 +1,43 @@
+import { newHousehold } from "../support/household.js";
+import { expect, test } from "./fixtures.js";
+
+const inviteNeighbor = async (server) => {
+  const { owner, home } = await newHousehold(server);
+  const { owner: neighbor } = await newHousehold(server);
+  const membership = await owner.create("/memberships", {
+    scopeType: "property",
+    scopeId: home.id,
+    role: "owner",
+    inviteEmail: neighbor.user.email,
+  });
+  return { owner, home, membership };
+};
+
+test("an invitation is resent", async ({ server, person }) => {
+  const { owner, home, membership } = await inviteNeighbor(server);
+  await person.signIn(owner.user.email, `people/${home.id}`);
+  await person.tap(`Resend invitation to ${membership.inviteEmail}`);
+  await person.sees(`Invitation sent to ${membership.inviteEmail}`);
+});
+
+test("an invitation is declined", async ({ server, person }) => {
+  const { membership } = await inviteNeighbor(server);
+  await person.signIn(membership.inviteEmail);
+  await person.tap("Decline");
+  await person.sees("Decline this invitation?");
+  await person.tap("Decline");
+  await expect
+    .poll(() => server.rows("memberships", { id: membership.id }))
+    .toMatchObject([{ status: "removed" }]);
+});
+
+test("a co-owner who leaves no longer has the home", async ({ server, person }) => {
+  const { home, addCoOwner } = await newHousehold(server);
+  const coOwner = await addCoOwner();
+  await coOwner.push("editProfile", { displayName: "Sam" });
+  await person.signIn(coOwner.user.email, `people/${home.id}`);
+  await person.tap("Leave");
+  await person.sees("Leave this place?");
+  await person.tap("Leave");
+  await person.sees("Add your first home");
+});
