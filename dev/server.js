@@ -35,6 +35,8 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
     chromiumPath: process.env.CHROMIUM_PATH,
   });
   await seedDemo(parts);
+  // Logs the demo data's mail now, so that it does not bury the startup message.
+  await parts.worker.runChores();
 
   // Mails link to the app at the API's address, as in production; here Expo serves it.
   const toExpo = (req, res) => res.redirect(appUrl + req.originalUrl);
