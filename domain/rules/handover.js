@@ -55,7 +55,7 @@ const PASSED_ON = {
   },
 };
 
-export const ITEM_PARTS = ["documents", "warranties", "tasks", "serviceRecords"];
+const ITEM_PARTS = ["documents", "warranties", "tasks", "serviceRecords"];
 
 export const canBeSold = ({ businessId, rented }) => !businessId && !rented;
 
