@@ -1,4 +1,4 @@
-import { newRental, signBoth } from "../support/rental.js";
+import { newRental, signBoth, uploadPhoto } from "../support/rental.js";
 import { day, expect, test } from "./fixtures.js";
 
 test("check 8: a tenant sees only the shared item, and it is read-only", async ({
@@ -123,4 +123,28 @@ test("a new landlord adds the first units from Home", async ({ server, person })
   await person.tap("Save");
   await expect.poll(() => landlord.list("/units")).toHaveLength(12);
   await person.seesNo("No units yet");
+});
+
+test("an offline check-out shows check-in photos taken on another device", async ({
+  server,
+  person,
+}) => {
+  const rental = await newRental(server);
+  const { landlord, unit } = rental;
+  const rooms = [{ room: "Kitchen", rating: 5, photoKeys: [await uploadPhoto(landlord)] }];
+  const checkIn = await landlord.create("/inspections", {
+    unitId: unit.id,
+    kind: "check_in",
+    rooms,
+  });
+  await signBoth(rental, checkIn);
+
+  const isThumbnail = (request) => request.url().endsWith("/thumbnail");
+  await Promise.all([
+    person.page.waitForEvent("requestfinished", { predicate: isThumbnail, timeout: 0 }),
+    person.signIn(landlord.user.email, `units/${unit.id}`),
+  ]);
+  await person.setOffline(true);
+  await person.tap("Check out");
+  await expect(person.byRole("button", "Photo 1").locator("img")).toHaveAttribute("src", /^blob:/);
 });

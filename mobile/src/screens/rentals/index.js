@@ -3,6 +3,7 @@ import { CommentsEditor, ReadingsEditor } from "./inspections/InspectionForms";
 import InspectionRow from "./inspections/InspectionRow";
 import RoomEditor from "./inspections/RoomEditor";
 import SignInspection from "./inspections/SignInspection";
+import ThumbnailPrefetcher from "./inspections/ThumbnailPrefetcher";
 import { ItemTenancyCard, UnitFields } from "./ItemSlots";
 import Problem from "./problems/Problem";
 import ProblemRow from "./problems/ProblemRow";
@@ -46,6 +47,7 @@ export default {
     SignInspection: { component: SignInspection, path: "inspections/:id/sign" },
   },
   slots: {
+    background: [ThumbnailPrefetcher],
     homeNotices: [FirstUnitsNotice, RentalNotices],
     propertyCards: [UnitsCard],
     propertyLinks: [LandlordLinks],

@@ -10,6 +10,7 @@ import {
 } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
+import { useCurrency } from "../../../hooks/useCurrency";
 import { useToday } from "../../../hooks/useToday";
 import { useUnitName } from "../useUnitName";
 import EquipmentField from "./EquipmentField";
@@ -26,15 +27,16 @@ const BLANK = {
   newPhotos: [],
 };
 
-/** These go in an item's history, so they wait for one to be chosen. What is typed stays in view. */
-function EntryDetails() {
+/** Service record fields. They are shown once an item is selected, or while any has a value. */
+function EntryDetails({ propertyId }) {
   const { t } = useTranslation();
+  const currency = useCurrency(propertyId);
   const { itemId, cost, provider, notes, newPhotos } = useWatch();
   if (!(itemId || cost || provider || notes || newPhotos.length)) return null;
   return (
     <Card>
       <FieldPair>
-        <TextField name="cost" kind="decimal" label={t("entry.cost")} />
+        <TextField name="cost" kind="decimal" unit={currency} label={t("entry.cost")} />
         <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
       </FieldPair>
       <TextField name="notes" kind="multiline" label={t("common.notes")} />
@@ -75,7 +77,7 @@ function ResolveProblem({ row: problem }) {
         <DateField name="date" label={t("entry.date")} />
         <EquipmentField propertyId={propertyId} unitId={unitId} hint={t("problem.historyHint")} />
       </Card>
-      <EntryDetails />
+      <EntryDetails propertyId={propertyId} />
     </FormScreen>
   );
 }
