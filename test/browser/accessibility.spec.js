@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import { unique } from "@tendbook/domain/rules/lists.js";
 import { newEmail } from "../support/account.js";
 import { prepareTour, STOPS } from "../support/demoTour.js";
+import { newHousehold } from "../support/household.js";
 import { expect, test } from "./fixtures.js";
 
 const DEVICES = [
@@ -59,6 +60,24 @@ test("sign-in and getting started are accessible", async ({ person }) => {
   await checkScreen(person, "sign-in");
   await person.signIn(newEmail());
   await checkScreen(person, "getting started");
+});
+
+test("form errors, a picker and a confirmation are accessible", async ({ server, person }) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email);
+  await person.tap("Add item");
+  await person.tap("Save");
+  await checkScreen(person, "form errors");
+  await person.tap(/^Type: /);
+  await checkScreen(person, "picker");
+  await person.tap(/^Dryer/);
+  await person.tap("Back");
+  await checkScreen(person, "confirmation");
+});
+
+test("the check reports a button without a name", async ({ page }) => {
+  await page.setContent("<button></button>");
+  expect(await findSeriousViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
 });
 
 for (const email of unique(STOPS.map(([login]) => login))) {

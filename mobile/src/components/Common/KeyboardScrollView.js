@@ -23,6 +23,8 @@ export default function KeyboardScrollView(props) {
   return (
     <ScrollView
       ref={scrollViewRef}
+      // Lets a hardware keyboard scroll a page that has no controls.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedInput}
       {...props}
