@@ -8,13 +8,10 @@ navigator.serviceWorker?.addEventListener("message", ({ data }) => tap(data));
 // Safari on an iPhone has no Notification until the app is added to the Home Screen.
 const answer = () => window.Notification?.permission ?? "denied";
 
-/** `getRegistration()` matches on the page URL, and Home's `/app` is outside the scope `/app/`. */
-const findRegistration = async () => (await navigator.serviceWorker?.getRegistrations())?.[0];
-
 /** Mobile browsers require a service worker to show a notification. The dev server has none. */
 const show = async ({ title, body, about }) => {
   const options = { body, tag: about.key, data: about };
-  const registration = await findRegistration();
+  const registration = await navigator.serviceWorker?.getRegistration();
   if (registration?.active) return registration.showNotification(title, options);
   const notification = new Notification(title, options);
   shown.add(notification);
@@ -26,7 +23,7 @@ const show = async ({ title, body, about }) => {
 };
 
 const clear = async () => {
-  const registration = await findRegistration();
+  const registration = await navigator.serviceWorker?.getRegistration();
   const persistent = (await registration?.getNotifications?.()) ?? [];
   for (const notification of [...shown, ...persistent]) notification.close();
   shown.clear();
