@@ -59,7 +59,12 @@ function LineEditor({ job, row: line, params }) {
         {!line && <PastLines job={job} />}
         <FieldPair minWidth={120}>
           <TextField name="quantity" kind="decimal" label={t("line.quantity")} selectTextOnFocus />
-          <TextField name="unitPrice" kind="decimal" label={t("line.unitPrice")} />
+          <TextField
+            name="unitPrice"
+            kind="decimal"
+            label={t("line.unitPrice")}
+            unit={job.currency}
+          />
         </FieldPair>
         {items.length > 1 && (
           <SelectField

@@ -44,11 +44,13 @@ export default function Jobs({ route, navigation }) {
   const list = LISTS.find((name) => name === route.params?.list) ?? usual;
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed).trim();
-  const listed = useRecords(selectList, useJobLists(scope), list, scope);
+  const jobLists = useJobLists(scope);
+  const listed = useRecords(selectList, jobLists, list, scope);
   const found = useJobSearch(scope, query);
   const { open, openId } = useOpenRow("Job");
   const { wide } = useLayout();
   const rows = query ? found : listed;
+  const hasJobs = jobLists.open.length > 0 || rows.length > 0;
 
   const choose = (value) => {
     setTyped("");
@@ -85,7 +87,7 @@ export default function Jobs({ route, navigation }) {
   return (
     <Split
       detail={openId && <Job id={openId} />}
-      hint={rows.length > 0 && { icon: ICON, title: t("job.choose") }}
+      hint={hasJobs && { icon: ICON, title: t("job.choose") }}
     >
       <ListScreen
         title={t("tabs.Jobs")}
