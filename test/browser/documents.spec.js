@@ -76,3 +76,20 @@ test("a lifetime warranty opens its linked document", async ({ person }) => {
   await person.tap("Open the linked document");
   await expect(person.byRole("img", "certificate.jpg")).toBeVisible();
 });
+
+test("an upload over a slow connection shows its progress", async ({ person }) => {
+  const session = await person.page.context().newCDPSession(person.page);
+  const conditions = { offline: false, latency: 0, downloadThroughput: -1 };
+  await session.send("Network.enable");
+  await session.send("Network.emulateNetworkConditions", {
+    ...conditions,
+    uploadThroughput: 100_000,
+  });
+  const buffer = Buffer.concat([makePdf("Guide"), Buffer.alloc(3_000_000)]);
+  await person.pickFile("Choose file", { name: "guide.pdf", mimeType: "application/pdf", buffer });
+  await person.tap("Manual");
+  await expect(person.byRole("progressbar", "Uploading")).toHaveAttribute(
+    "aria-valuenow",
+    /^[1-9]\d?$/,
+  );
+});
