@@ -3,34 +3,52 @@ import { silhouette, squash } from "./spelling.js";
 
 const SHORTEST_MATCH = 5;
 
-/** The exact spelling of a printed value according to a code, or null if they are unrelated. */
-const spellingFrom = (code, printed) => {
-  const [exact, seen] = [silhouette(code.text), silhouette(printed)];
-  if (exact === seen) return code.text;
-  if (Math.min(exact.length, seen.length) < SHORTEST_MATCH) return null;
+/** ANSI MH10.8.2 data identifiers: S and P categories, and Z for those that a maker defines. */
+const DATA_IDENTIFIER = /^(?:\d{0,2}[SP]|Z[A-Z]?)$/;
 
-  // A code that names its value may leave out the plant's prefix, which the print has.
-  const extra = seen.length - exact.length;
-  if (code.field === "serial" && seen.endsWith(exact)) {
-    return squash(printed).slice(0, extra) + code.text;
+/** Barcodes often omit separators, so `code.text` takes those of an otherwise equal `printed`. */
+const restoreSeparators = (code, printed) =>
+  squash(printed) === code.text && /[./-]/.test(printed) ? printed : code.text;
+
+/** `printed` with the exact spelling of a code that omits its serial prefix or model suffix. */
+const extendCode = (code, printed) => {
+  const [coded, recognized] = [silhouette(code.text), silhouette(printed)];
+  if (code.field === "serial" && recognized.endsWith(coded)) {
+    return squash(printed).slice(0, -coded.length) + code.text;
   }
-  // A bare code may hold more than the print: a prefix, a check character, or both values.
-  const at = exact.indexOf(seen);
-  const isPrefixed = extra === -1 && at === 1 && /^[SP]/.test(code.text);
-  const isChecked = extra === -1 && at === 0 && /39/.test(code.format);
-  const isOneOfTwo = extra <= -7 && at >= 0 && seen.length >= 7;
-  if (!code.field && !code.hint && (isPrefixed || isChecked || isOneOfTwo)) {
-    const part = squash(code.text).slice(at, at + seen.length);
-    return part === squash(printed) ? printed : part;
-  }
-  return distance(exact, seen) <= exact.length / 3 || at >= 0 ? code.text : null;
+  const [, base = "", suffix] = /^(.+)([ /]\d{2,3})$/.exec(printed) ?? [];
+  return code.field === "model" && silhouette(base) === coded ? code.text + suffix : null;
+};
+
+/** An unnamed code without its data identifier, check character or second value, or null. */
+const trimCode = (code, printed) => {
+  const [coded, recognized] = [silhouette(code.text), silhouette(printed)];
+  const index = coded.indexOf(recognized);
+  if (code.field || code.hint || index < 0) return null;
+  const extraLength = coded.length - recognized.length;
+  const prefix = squash(code.text).slice(0, index);
+  const hasPrefix = index === extraLength && DATA_IDENTIFIER.test(prefix);
+  const hasCheckCharacter = extraLength === 1 && index === 0 && /39/.test(code.format);
+  const hasSecondValue = extraLength >= 7 && recognized.length >= 7;
+  if (!hasPrefix && !hasCheckCharacter && !hasSecondValue) return null;
+  const trimmed = squash(code.text).slice(index, index + recognized.length);
+  return trimmed === squash(printed) ? printed : trimmed;
+};
+
+/** The exact spelling of `printed` according to `code`, or null if they are unrelated. */
+const resolveSpelling = (code, printed) => {
+  const [coded, recognized] = [silhouette(code.text), silhouette(printed)];
+  if (coded === recognized) return restoreSeparators(code, printed);
+  if (Math.min(coded.length, recognized.length) < SHORTEST_MATCH) return null;
+  const isMisread = distance(coded, recognized) <= coded.length / 3 || coded.includes(recognized);
+  return extendCode(code, printed) ?? trimCode(code, printed) ?? (isMisread ? code.text : null);
 };
 
 /** The printed values, each linked to and respelt by the code that repeats it, if one does. */
 export const checkAgainstCodes = (values, codes) => {
   const matches = codes.flatMap((code) => {
     const alike = values
-      .map((value) => ({ value, code, text: spellingFrom(code, value.text) }))
+      .map((value) => ({ value, code, text: resolveSpelling(code, value.text) }))
       .filter(({ text }) => text)
       .map((each) => ({
         ...each,

@@ -34,6 +34,7 @@ const SERIAL = [
   loosely("SERIAL"),
   `${loosely("SERIE")}(?!S\\b)`,
   damaged("SERIAL"),
+  `(?<=DE ?)${damaged("SERIE")}`,
   `\\bSER${ENDS_OR_MEETS_VALUE}|(?<=\\d[A-Z]{0,3})SER(?=[.:#]| ?[A-Z]{0,2}\\d{6})`,
   `(?:\\b[S5]|(?<=\\d[A-Z]{0,3})S(?=/N.{6}))${SLASH}N`,
   `\\bS[.I1-]?NR?(?=[.:# ]|$)|^SN(?=\\d{7})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#`,
@@ -51,7 +52,7 @@ const OTHER_NUMBER =
 const OTHER_FACT = [
   `(?:${COMPONENT})[ .]?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
   `\\b(?:${OTHER_NUMBER})[ .-]*${NUMBER}`,
-  `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|UL)\\b(?!-))`,
+  `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|CGA|DIN|UL)\\b(?!-))`,
   "(?:1[12][05]|2[234]0) ?V(?:AC)?[ ~,/-]*[56]0 ?HZ|LISTED|\\b(?:RLA|LRA|FLA)(?=\\d{0,2}\\b(?!-))",
   "(?:GAS|FUEL|REFRIGERANT|FUSE) ?TYPE|TYPE ?(?:OF|DE)? ?GA[SZ]",
   "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT|FUSE|CHARGE|PRESSURE|WEIGHT|\\bTEST|ASSET ?TAG",

@@ -60,6 +60,12 @@ export const slip = ([captionA, captionB], [valueA, valueB]) => {
     : Infinity;
 };
 
+/** Whether `value` is in the row directly above `caption` and overlaps it horizontally. */
+export const isDirectlyAbove = (value, caption) => {
+  const { down, gapAlong, gapDown } = between(caption, value);
+  return down < -caption.height / 2 && gapAlong < 0 && gapDown < caption.height;
+};
+
 /** From 0 to 1: how well `value` is placed to be what `caption` names. */
 export const closeness = (caption, value) => {
   const { along, down, gapAlong, gapDown } = between(caption, value);

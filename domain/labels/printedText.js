@@ -1,8 +1,8 @@
 import { findCaptions } from "./captions.js";
-import { apart, closeness, runsOn, slice, slip } from "./layout.js";
+import { apart, closeness, isDirectlyAbove, runsOn, slice, slip } from "./layout.js";
 import { plausibility } from "./shapes.js";
 import { capitals } from "./spelling.js";
-import { findModelName, findValues, isProse } from "./values.js";
+import { findModelName, findValues, isAlphabeticCode, isProse } from "./values.js";
 
 const valuesAfter = (caption, text) => {
   const name = caption?.field === "model" && caption.weight >= 1 && findModelName(text);
@@ -76,6 +76,29 @@ const pairColumns = (captions, values) => {
   });
 };
 
+/**
+ * Handles plates that print each caption under its value. The layout is assumed when both fields
+ * have a value directly above their caption, and one of them has no other value nearby.
+ */
+const pairValuesAbove = (captions, values) => {
+  const unpaired = values.filter((value) => !value.follows && plausibility(value.text) > 0.5);
+  const pairs = captions
+    .filter(({ field, weight, isAnswered }) => field && weight >= 1 && !isAnswered)
+    .map((caption) => ({
+      caption,
+      value: unpaired.find(({ box }) => isDirectlyAbove(box, caption.box)),
+    }))
+    .filter(({ value }) => value);
+  const isUnambiguous = ({ caption }) =>
+    unpaired.every(({ box }) => closeness(caption.box, box) <= 0.5);
+  const fields = new Set(pairs.map(({ caption }) => caption.field));
+  if (fields.size < 2 || !pairs.some(isUnambiguous)) return;
+  for (const { caption, value } of pairs) {
+    value.follows = caption;
+    caption.isAnswered = true;
+  }
+};
+
 /** A "NO." that stands just under or after another caption is the rest of that caption. */
 const adoptBareCaptions = (captions) => {
   for (const caption of captions.filter(({ bare }) => bare)) {
@@ -97,12 +120,26 @@ const withSuffix = (value, lines) => {
   return { ...value, text: `${value.text} ${suffix.text}`.replace(/ ([/-])/, "$1") };
 };
 
+/** Digit-free lines, which are model candidates only when adjacent to a model caption. */
+const findAlphabeticModels = (captions, lines) => {
+  const isAdjacent = (line) =>
+    captions.some(
+      ({ field, weight, isAnswered, box }) =>
+        field === "model" && weight >= 1 && !isAnswered && closeness(box, line.box) > 0.7,
+    );
+  return lines
+    .filter((line) => isAlphabeticCode(line.text) && isAdjacent(line))
+    .filter((line) => !findCaptions(line.text).length)
+    .map((line) => ({ text: line.text, box: line.box, line }));
+};
+
 /** The captions and the possible values among recognised lines, each with its own box. */
 export const parseLines = (lines) => {
   const parsed = lines.map(parseLine);
   const values = parsed.flatMap((line) => line.values).map((value) => withSuffix(value, lines));
   const captions = parsed.flatMap((line) => line.captions);
   pairColumns(captions, values);
+  pairValuesAbove(captions, values);
   adoptBareCaptions(captions);
-  return { captions, values };
+  return { captions, values: [...values, ...findAlphabeticModels(captions, lines)] };
 };

@@ -1,19 +1,22 @@
 import { fitMask, joinRevision, mendLookalikes, squash } from "./spelling.js";
 
-/** How makers lay out their serials: 9 is a digit, A a letter, * either. */
+/**
+ * How makers lay out their serials: 9 is a digit, A a letter, * either. Makers that never use O
+ * have a third column: the letter that is likeliest to be recognised as 0.
+ */
 const SERIAL_MASKS = [
   [/^(?:Whirlpool|Maytag|KitchenAid|JennAir)$/, "A*9999999 AA*9999999"],
-  [/^(?:GE|Hotpoint|Café|Monogram)$/, "AA999999A AA999999"],
+  [/^(?:GE|Hotpoint|Café|Monogram)$/, "AA999999A AA999999", "D"],
   [/^(?:Frigidaire|Electrolux)$/, "*A99999999 99999999"],
   [/^LG$/, "999AA****999 999AA*****999"],
   [/^Samsung$/, "*********99999*"],
   [/^(?:Rheem|Ruud|Richmond)$/, "A999999999 9999999999 9999A99999"],
   [/^(?:A\. O\. Smith|State|Reliance)$/, "9999A999999 9999999999999"],
-  [/^Bradford White$/, "AA9999999 AA99999999"],
+  [/^Bradford White$/, "AA9999999 AA99999999", "D"],
   [/^(?:Carrier|Bryant|Payne|Lennox)$/, "9999A99999"],
   [/^(?:Goodman|Amana)$/, "9999999999"],
   [/^(?:Trane|American Standard)$/, "99999****A"],
-].map(([makers, masks]) => ({ makers, masks: masks.split(" ") }));
+].map(([makers, masks, letterForZero]) => ({ makers, masks: masks.split(" "), letterForZero }));
 
 const ALL_MASKS = SERIAL_MASKS.flatMap(({ masks }) => masks);
 
@@ -23,6 +26,9 @@ const MODEL_SHAPE = /^\d{0,2}[A-Z]{2,6}\d{2,5}[A-Z]/;
 /** The numbers of the label itself and of its safety listing, which stand with no caption. */
 const PART_NUMBER =
   /^(?:W1[01]\d{6}[A-Z]?|D[A-G]68\d{5}[A-Z]|M[EF][ZL]\d{8}|\d{3}D\d{4}[GP]\d{3}|E\d{5,6})$/;
+
+/** The slash before Samsung's region code (/AA, /A3, /XAA), recognised as I or J. */
+const MISREAD_SLASH = /^([A-Z]{2,3}\d\w{4,}[A-Z])[IJ]((?:X?AA|A[2-5])(?: ?\d\d)?)$/;
 
 const fitsExactly = (text, masks) => masks.some((mask) => fitMask(text, mask) === text);
 
@@ -48,15 +54,17 @@ const respellModel = (text, brand) => {
   if (/^(?:Bosch|Siemens|Neff)$/.test(brand) && !text.includes("O")) return text;
   return joinRevision(mendLookalikes(text))
     .replace(/^(PR|[KWJ])0(?=[A-Z+]{1,2}\d\d)/, "$1O")
-    .replace(/([A-Z])[IJ]AA$/, "$1/AA");
+    .replace(MISREAD_SLASH, "$1/$2");
 };
 
 const respellSerial = (text, brand) => {
   const mended = mendLookalikes(text);
-  const masks = SERIAL_MASKS.find(({ makers }) => makers.test(brand))?.masks;
-  if (!masks || fitsExactly(mended, masks)) return mended;
-  const isClose = (fitted) => fitted && [...fitted].filter((c, i) => c !== mended[i]).length <= 1;
-  return masks.map((mask) => fitMask(mended, mask)).find(isClose) ?? mended;
+  const { masks, letterForZero } = SERIAL_MASKS.find(({ makers }) => makers.test(brand)) ?? {};
+  if (!masks) return mended;
+  const compact = mended.replace(/ /g, "");
+  if (fitsExactly(compact, masks)) return compact;
+  const isClose = (fitted) => fitted && [...fitted].filter((c, i) => c !== compact[i]).length <= 1;
+  return masks.map((mask) => fitMask(compact, mask, letterForZero)).find(isClose) ?? mended;
 };
 
 /** For each field, the likeliest true spelling of a printed value, given the brand if known. */

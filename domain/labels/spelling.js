@@ -1,5 +1,5 @@
 const AS_DIGIT = { O: "0", Q: "0", D: "0", I: "1", L: "1", Z: "2", S: "5", G: "6", B: "8" };
-const AS_LETTER = { 0: "O", 1: "I", 2: "Z", 4: "A", 5: "S", 6: "G", 8: "B" };
+const AS_LETTER = { 1: "I", 2: "Z", 4: "A", 5: "S", 6: "G", 8: "B" };
 
 /** Capitals without accents. A small L among digits is a one, which its capital would hide. */
 export const capitals = (text) =>
@@ -25,11 +25,15 @@ export const mendLookalikes = (text) =>
     return letters + rest.replace(/O/g, "0").replace(/(\d)I(?=\d)/g, (_, digit) => `${digit}1`);
   });
 
-/** `text` respelt to fit a mask (9 a digit, A a letter, * either), or null if it cannot fit. */
-export const fitMask = (text, mask) => {
+/**
+ * `text` respelt to fit a mask (9 a digit, A a letter, * either), or null if it cannot fit.
+ * `letterForZero` replaces a 0 in a letter's position.
+ */
+export const fitMask = (text, mask, letterForZero = "O") => {
   if (text.length !== mask.length) return null;
   const fitted = [...text].map((c, i) => {
     if (mask[i] === "9") return /\d/.test(c) ? c : AS_DIGIT[c];
+    if (mask[i] === "A" && c === "0") return letterForZero;
     if (mask[i] === "A") return /[A-Z]/.test(c) ? c : AS_LETTER[c];
     return c === "O" ? "0" : c;
   });

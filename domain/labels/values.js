@@ -1,7 +1,7 @@
 import { squash } from "./spelling.js";
 
 const UNIT =
-  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|PH|MM|°[CF]?";
+  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|PH|[CM]M|°[CF]?";
 const AMOUNT = "\\d{1,4}(?:[.,/-]\\d{1,4}){0,3}";
 const RATING = new RegExp(`^(?:AC|DC)?(?:${AMOUNT}(?:${UNIT})[~,/.-]*){1,4}$`);
 const LONE_AMOUNT = new RegExp(`^${AMOUNT}$`);
@@ -33,7 +33,7 @@ const canBeInValue = ({ text }, next) =>
 
 const standsApart = (sofar, more) => {
   const [before, after] = [squash(sofar).length, squash(more).length];
-  if (!hasDigit(sofar)) return after >= 8 && /^[A-Z]/.test(more);
+  if (!hasDigit(sofar)) return after >= 8 && (/^[A-Z]/.test(more) || sofar.includes(" "));
   if (/\d{7}$/.test(sofar)) return after > 1;
   return (before >= 7 && after >= 7) || (before >= 9 && after >= 3 && !hasDigit(more));
 };
@@ -80,5 +80,9 @@ export const findModelName = (text) => {
   if (!isName || SHORT_WORDS.has(words[0].text)) return null;
   return { start: words[0].start, end: words.at(-1).end };
 };
+
+/** Whether `text` is a model code without digits, such as `HDV LP`: short groups, none a word. */
+export const isAlphabeticCode = (text) =>
+  /^[A-Z]{2,4}(?:[ -][A-Z]{1,4}){1,2}$/.test(text) && !text.split(/[ -]/).some(isPlainWord);
 
 export const isProse = (text) => (text.match(/\b[A-Z]{2,}\b/g) ?? []).join("").length >= 16;

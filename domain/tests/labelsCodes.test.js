@@ -88,6 +88,23 @@ describe("codes with print", () => {
     expect(firsts(label)).toEqual(["24ACC636A300", "4006A17320"]);
   });
 
+  test("a printed model keeps the series suffix that a link omits", () => {
+    const label = read("MODEL EN6-4O 110", "[http://example.com/?s=123456789?m=EN6-40]");
+    expect(label.model).toEqual(["EN6-40 110", "EN6-40"]);
+  });
+
+  test("a barcode without separators takes those of the matching print", () => {
+    expect(read("SERIAL 7100-22-31456", "[71002231456]").serial[0]).toBe("7100-22-31456");
+  });
+
+  test.each(["P", "30P", "Z", "ZM"])("print strips the data identifier %s", (prefix) => {
+    expect(read("MODEL TQB424HLB200", `[${prefix}TQB424HLB200]`).model[0]).toBe("TQB424HLB200");
+  });
+
+  test("a barcode restores leading characters that the print lost", () => {
+    expect(read("MODEL B424HLB200", "[TQB424HLB200]").model[0]).toBe("TQB424HLB200");
+  });
+
   test("print drops a Code 39 check character", () => {
     const codes = [{ text: "4006A17320X", format: "Code39" }];
     const lines = linesOf(["SERIAL 4006A17320"]);

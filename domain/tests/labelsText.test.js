@@ -225,3 +225,50 @@ test("any text gives lists of distinct strings of at most 40 characters", () => 
   });
   fc.assert(property, { seed: 4, numRuns: 200 });
 });
+
+test("captions printed under their values are paired with the row above", () => {
+  const label = read("72KRT4", "MODEL", "72KX9B2TTAC", "ITEM NUMBER", "CX1234567", "SERIAL NUMBER");
+  expect(firsts(label)).toEqual(["72KRT4", "CX1234567"]);
+});
+
+test("a number above the first caption does not reverse a top-down layout", () => {
+  expect(firsts(read("AB778812C", "MODEL", "WTW5100HW0", "SERIAL", "CX1234567"))).toEqual(WASHER);
+});
+
+test("a model without digits is suggested when it is under its caption", () => {
+  expect(read("CGA 2.17-M91", "", "", "MODEL", "HDV LP").model[0]).toBe("HDV LP");
+});
+
+test("ordinary words under a model caption are not suggested", () => {
+  expect(read("MODEL", "MAX AMPS").model).toEqual([]);
+});
+
+test("a space is removed from a serial that then matches the brand's format", () => {
+  expect(read("GE Appliances", "SERIAL TH 123456").serial[0]).toBe("TH123456");
+});
+
+test.each([
+  ["WA50R5400AVIA4", "WA50R5400AV/A4"],
+  ["DV210AEWJXAA", "DV210AEW/XAA"],
+])("the misread slash in %s is restored", (recognized, expected) => {
+  expect(read(`MODEL ${recognized}`).model[0]).toBe(expected);
+});
+
+test.each([
+  ["Bradford White", "P038123456", "PD38123456"],
+  ["GE Appliances", "0A123456G", "DA123456G"],
+])("a zero in a %s serial is resolved by the brand's format", (brand, recognized, expected) => {
+  expect(read(brand, `SERIAL ${recognized}`).serial[0]).toBe(expected);
+});
+
+test("a French serial caption is recognised with a letter missing", () => {
+  expect(read("No de Sere: WTW5100HW0", "", "", "CX1234567").serial[0]).toBe("WTW5100HW0");
+});
+
+test("fragments of an illegible caption are not joined to the value", () => {
+  expect(read("S NA E 2B71234567").serial[0]).toBe("2B71234567");
+});
+
+test("a length in centimetres is not suggested", () => {
+  expect(read("182.5cm")).toMatchObject({ model: [], serial: [] });
+});

@@ -43,10 +43,11 @@ const greyAt = ({ data, width, height }, atX, atY) => {
 
 /**
  * What lies in `box`, turned level and scaled to `width` by `height`. A box with a `sag` is
- * curved, with its ends that far below its middle, and comes out straight.
+ * curved, with its ends that far below its middle, and comes out straight. A box with a `slant` is
+ * sheared by that ratio, and comes out upright.
  */
 export const cutOut = (picture, box, width, height) => {
-  const { x, y, sag = 0 } = box;
+  const { x, y, sag = 0, slant = 0 } = box;
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   // Several samples for each pixel, so that thin strokes survive shrinking.
   const samples = Math.max(1, Math.min(3, Math.round(box.height / height)));
@@ -56,7 +57,7 @@ export const cutOut = (picture, box, width, height) => {
     const level = ((row + 0.5) / (height * samples) - 0.5) * box.height;
     for (let column = 0; column < width * samples; column++) {
       const fraction = (column + 0.5) / (width * samples) - 0.5;
-      const along = fraction * box.width;
+      const along = fraction * box.width + slant * level;
       const down = level + 4 * sag * fraction * fraction;
       const grey = greyAt(picture, x + along * cos - down * sin, y + along * sin + down * cos);
       sums[start + ((column / samples) | 0)] += grey / (samples * samples);

@@ -2,6 +2,7 @@ import { findBrands } from "@tendbook/domain/labels/brands.js";
 import { closeness } from "@tendbook/domain/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/labels/spelling.js";
+import { estimateSlant } from "./estimateSlant.js";
 import { lengthOf, turnedOver } from "./orientation.js";
 import { mostPromising } from "./readingOrder.js";
 import { recogniseText } from "./recogniseText.js";
@@ -10,6 +11,10 @@ import { recogniseText } from "./recogniseText.js";
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine.
 const EFFORT = { least: 30, forBrand: 130, most: 360, mostAgain: 170 };
 const QUICK_STRETCH = 0.8;
+const CONDENSED_STRETCH = 1.5;
+const MIN_CONFIDENCE = 0.5;
+const LOW_CONFIDENCE = 0.8;
+const MIN_SLANT = 0.2;
 const LIKELY_SCORE = 0.2;
 const SURE_SCORE = 0.88;
 
@@ -23,6 +28,28 @@ const SECOND_OPINIONS = [
 
 export const isSettled = ({ model, serial }) =>
   [model, serial].every(([best]) => best?.score >= SURE_SCORE);
+
+/** Whether both leading values were also read in print, which can be longer than a code's value. */
+const isConfirmedByPrint = ({ model, serial }) =>
+  [model, serial].every((candidates) =>
+    candidates.some(({ line, code }) => line && code === candidates[0].code),
+  );
+
+/** Adds `slant` to `box` when it exceeds what the recognition model tolerates. */
+const correctSlant = (picture, box) => {
+  const slant = estimateSlant(picture, box);
+  return Math.abs(slant) >= MIN_SLANT ? { ...box, slant } : box;
+};
+
+/** Retries a low-confidence line at a larger stretch, since condensed text loses characters. */
+const retryAsCondensed = async (picture, line) => {
+  const { box, confidence } = line;
+  const isPartlyLegible = confidence > MIN_CONFIDENCE && confidence < LOW_CONFIDENCE;
+  if (!isPartlyLegible || lengthOf(box) < 4) return line;
+  const paddedBox = { ...box, height: 1.2 * box.height };
+  const retry = await recogniseText(picture, paddedBox, CONDENSED_STRETCH);
+  return retry.confidence > confidence ? { ...retry, box } : line;
+};
 
 /** A strip of print that runs across the plate's own direction may face either way. */
 const readEitherWay = async (picture, box, area) => {
@@ -53,12 +80,14 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
     const ranked = rankCandidates({ codes, lines });
     const urgent = nextToRead(unread, ranked);
     if (!urgent && effort > EFFORT.least && isSettled(ranked)) {
-      if (effort > EFFORT.forBrand || findBrands({ codes, lines }).length) break;
+      const isComplete = isConfirmedByPrint(ranked) && findBrands({ codes, lines }).length > 0;
+      if (isComplete || effort > EFFORT.forBrand) break;
     }
     const box = urgent ?? mostPromising(unread, area, { codes, lines });
     unread = unread.filter((other) => other !== box);
-    const line = await readEitherWay(picture, box, area);
-    if (line.confidence > 0.5) lines.push(line);
+    const firstReading = await readEitherWay(picture, correctSlant(picture, box), area);
+    const line = await retryAsCondensed(picture, firstReading);
+    if (line.confidence > MIN_CONFIDENCE) lines.push(line);
     effort += 1 + lengthOf(box);
   }
   return lines;
