@@ -67,6 +67,16 @@ test("check 3: a Code128 fills the serial, which is saved only once confirmed", 
   expect((await owner.list("/items")).map(({ serial }) => serial)).toContain(SERIAL);
 });
 
+test("a lone barcode can be moved to the model field", async ({ server, person }) => {
+  await person.page.context().grantPermissions(["camera"]);
+  await openEditor(server, person);
+  await person.tap("Scan label");
+  await person.tap("Swap model and serial");
+  await person.tap("Confirm");
+  await expect(person.field("Model")).toHaveValue(SERIAL);
+  await expect(person.field("Serial number")).toHaveValue("");
+});
+
 test("check 4: a denied camera is explained, and the fields still work", async ({
   server,
   person,

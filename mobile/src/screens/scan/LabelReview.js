@@ -1,6 +1,6 @@
 import { item } from "@tendbook/domain/records/household.js";
 import { parse } from "@tendbook/domain/records/parse.js";
-import { useEffect, useRef } from "react";
+import { useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet } from "react-native";
@@ -12,19 +12,15 @@ import { LABEL_FIELDS } from "./readings";
 const LABEL = item.pick({ brand: true, model: true, serial: true });
 
 /** Follows the best reading as better ones arrive, until the user has made their own choice. */
-function Reading({ name, readings }) {
+function Reading({ name, readings, isEdited, onEdit }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
-  const chosen = useRef(false);
-  const choose = () => {
-    chosen.current = true;
-  };
-  const { value, change } = useField(name, choose);
+  const { value, change } = useField(name, onEdit);
   const [best = ""] = readings;
 
   useEffect(() => {
-    if (!chosen.current) setValue(name, best);
-  }, [name, best, setValue]);
+    if (!isEdited) setValue(name, best);
+  }, [name, best, isEdited, setValue]);
 
   return (
     <>
@@ -32,7 +28,7 @@ function Reading({ name, readings }) {
         name={name}
         kind={name === "brand" ? "text" : "code"}
         label={t(`item.${name}`)}
-        onChange={choose}
+        onChange={onEdit}
       />
       {readings.length > 1 && (
         <Chips
@@ -51,6 +47,16 @@ function Reading({ name, readings }) {
 export default function LabelReview({ uri, suggestions, status, onConfirm }) {
   const { t } = useTranslation();
   const form = useRecordForm({ brand: "", model: "", serial: "" });
+  const [editedFields, setEditedFields] = useState({});
+  const markEdited = (name) => setEditedFields((previous) => ({ ...previous, [name]: true }));
+  // A live barcode has no caption, so it can be assigned to the wrong field.
+  const swapValues = () => {
+    const { model, serial } = form.getValues();
+    for (const [name, value] of Object.entries({ model: serial, serial: model })) {
+      markEdited(name);
+      form.setValue(name, value);
+    }
+  };
   const filledIn = (values) =>
     Object.fromEntries(Object.entries(parse(LABEL, values)).filter(([, value]) => value));
   const confirm = () => form.attempt((values) => onConfirm(filledIn(values)));
@@ -66,8 +72,23 @@ export default function LabelReview({ uri, suggestions, status, onConfirm }) {
       )}
       {status}
       {LABEL_FIELDS.map((name) => (
-        <Reading key={name} name={name} readings={suggestions[name]} />
+        <Reading
+          key={name}
+          name={name}
+          readings={suggestions[name]}
+          isEdited={editedFields[name]}
+          onEdit={() => markEdited(name)}
+        />
       ))}
+      {suggestions.model.length + suggestions.serial.length === 1 && (
+        <Button
+          kind="plain"
+          size="small"
+          icon="swap-vertical"
+          label={t("scan.swap")}
+          onPress={swapValues}
+        />
+      )}
       <FormError />
       <Button icon="check" label={t("scan.confirm")} onPress={confirm} />
     </Form>

@@ -2,6 +2,7 @@ import { useCameraPermissions } from "expo-camera";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "../../components/Common";
+import { openAppSettings } from "../../device/appSettings";
 import { pickPhotos } from "../../device/pickers";
 import ScanSheet from "./ScanSheet";
 
@@ -29,6 +30,10 @@ export default function ScanButton({ atOnce, onConfirm }) {
     setState(CLOSED);
     onConfirm(label);
   };
+  const deniedActions = [
+    { label: t("photos.choose"), onPress: choosePhoto },
+    openAppSettings && { label: t("notifying.openSettings"), onPress: openAppSettings },
+  ].filter(Boolean);
 
   return (
     <>
@@ -39,7 +44,7 @@ export default function ScanButton({ atOnce, onConfirm }) {
           icon="camera-off-outline"
           title={t("scan.denied")}
           message={t("scan.deniedHelp")}
-          actions={[{ label: t("photos.choose"), onPress: choosePhoto }]}
+          actions={deniedActions}
         />
       )}
       {step === "open" && (

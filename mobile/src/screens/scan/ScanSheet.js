@@ -62,7 +62,7 @@ export default function ScanSheet({
     <Sheet title={t(capture ? "scan.check" : "item.scan")} onClose={onClose}>
       {capture ? (
         <>
-          <Captured {...capture} onConfirm={onConfirm} />
+          <Captured key={capture.photo?.key} {...capture} onConfirm={onConfirm} />
           <Button kind="plain" label={t("scan.again")} onPress={onScanAgain} />
         </>
       ) : (

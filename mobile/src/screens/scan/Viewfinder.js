@@ -15,28 +15,47 @@ const WAIT_FOR_OTHER_CODES_MS = 1500;
 
 prepareBarcodeDecoder();
 
+function CameraNotice({ hasFailed, hasCode }) {
+  const { t } = useTranslation();
+  if (hasFailed)
+    return <Notice tone="warning" icon="camera-off-outline" message={t("scan.cameraFailed")} />;
+  if (hasCode) return <Notice tone="success" message={t("scan.holdStill")} />;
+  return <Notice icon="crop-free" message={t("scan.aim")} />;
+}
+
 /** The live camera. A useful barcode, or the shutter, ends in `onCapture({ photo, live })`. */
 export default function Viewfinder({ onCapture, onChoosePhoto }) {
   const { t } = useTranslation();
   const camera = useRef(null);
+  const pendingPhoto = useRef(null);
+  const [cameraStatus, setCameraStatus] = useState("starting");
   const [torch, setTorch] = useState(false);
   const [codes, setCodes] = useState([]);
   const live = suggestFromCodes(codes);
   const found = live.model.length + live.serial.length > 0;
 
   // A browser keeps calling the first closure that it was given, so this reads no state.
-  const collect = ({ data: text, type: format }) =>
-    setCodes((seen) =>
-      seen.some((code) => code.text === text) ? seen : [...seen, { text, format }],
+  const addCode = ({ data, raw, type: format }) => {
+    // On Android, `data` is ML Kit's display value, which may omit part of the `raw` payload.
+    const text = raw || data;
+    setCodes((previous) =>
+      previous.some((code) => code.text === text) ? previous : [...previous, { text, format }],
     );
+  };
 
-  const shoot = async () => {
-    const { uri } = await camera.current.takePictureAsync({ quality: 0.85, imageType: "jpg" });
-    return toPhoto({ uri, name: t("scan.photoName") });
+  // iOS rejects concurrent captures, so the shutter and the barcode timer share one promise.
+  const capturePhoto = () => {
+    pendingPhoto.current ??= camera.current
+      .takePictureAsync({ quality: 0.85, imageType: "jpg" })
+      .then(({ uri }) => toPhoto({ uri, name: t("scan.photoName") }))
+      .finally(() => {
+        pendingPhoto.current = null;
+      });
+    return pendingPhoto.current;
   };
   // The codes are worth having even if the picture fails.
   const finishWithCodes = useEffectEvent(async () =>
-    onCapture({ live, photo: await shoot().catch(() => null) }),
+    onCapture({ live, photo: await capturePhoto().catch(() => null) }),
   );
 
   useEffect(() => {
@@ -53,16 +72,16 @@ export default function Viewfinder({ onCapture, onChoosePhoto }) {
           facing="back"
           enableTorch={torch}
           barcodeScannerSettings={SCANNER}
-          onBarcodeScanned={collect}
+          onBarcodeScanned={addCode}
+          onCameraReady={() =>
+            setCameraStatus((status) => (status === "failed" ? status : "ready"))
+          }
+          onMountError={() => setCameraStatus("failed")}
           style={styles.camera}
         />
         <View style={styles.guide} />
       </View>
-      {found ? (
-        <Notice tone="success" message={t("scan.holdStill")} />
-      ) : (
-        <Notice icon="crop-free" message={t("scan.aim")} />
-      )}
+      <CameraNotice hasFailed={cameraStatus === "failed"} hasCode={found} />
       <Inline>
         <IconButton
           tinted
@@ -74,7 +93,8 @@ export default function Viewfinder({ onCapture, onChoosePhoto }) {
         <Button
           grow
           label={t("photos.take")}
-          onPress={async () => onCapture({ live, photo: await shoot() })}
+          disabled={cameraStatus !== "ready"}
+          onPress={async () => onCapture({ live, photo: await capturePhoto() })}
         />
         <IconButton
           tinted
