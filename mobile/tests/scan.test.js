@@ -1,7 +1,11 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
-import { CameraView, useCameraPermissions } from "expo-camera";
+import "../src/device/polyfills";
+import "../src/i18n";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { CameraView } from "expo-camera";
 import { Linking } from "react-native";
-import { openApp, tours } from "./openApp";
+import { LookProvider } from "../src/context/LookContext";
+import ScanButton from "../src/screens/scan/ScanButton";
+import Viewfinder from "../src/screens/scan/Viewfinder";
 
 jest.mock("expo-camera", () => {
   const { Component } = jest.requireActual("react");
@@ -11,71 +15,72 @@ jest.mock("expo-camera", () => {
       return null;
     }
   }
-  return { CameraView: MockCameraView, useCameraPermissions: jest.fn() };
+  const denyPermission = async () => ({ granted: false });
+  return { CameraView: MockCameraView, useCameraPermissions: () => [null, denyPermission] };
 });
 
-const WAIT_OPTIONS = { timeout: 60_000 };
+const WAIT_OPTIONS = { timeout: 30_000 };
 
 const takePicture = jest.spyOn(CameraView.prototype, "takePictureAsync");
 
-const findButton = (name) => screen.findByRole("button", { name }, WAIT_OPTIONS);
-
-const pressButton = async (name) => fireEvent.press(await findButton(name));
+const findText = (text) => screen.findByText(text, {}, WAIT_OPTIONS);
 
 const emitCameraEvent = (name, payload) =>
-  act(() => screen.UNSAFE_getByType(CameraView).props[name](payload));
+  fireEvent(screen.UNSAFE_getByType(CameraView), name, payload);
 
-const openScanner = async (permission) => {
-  useCameraPermissions.mockReturnValue([null, async () => permission]);
-  const { session } = tours.find((tour) => tour.session.user.email === "owner@tendbook.test");
-  await openApp(session);
-  await pressButton("Add item");
-  await pressButton("Scan label");
-  await findButton("Choose photo");
+/** Emits `barcode` and runs the timer that triggers the automatic capture. */
+const scanBarcode = (barcode) => {
+  jest.useFakeTimers();
+  emitCameraEvent("barcodeScanned", barcode);
+  act(() => {
+    jest.runOnlyPendingTimers();
+  });
+  jest.useRealTimers();
+};
+
+const renderViewfinder = async () => {
+  const onCapture = jest.fn();
+  render(<Viewfinder onCapture={onCapture} />, { wrapper: LookProvider });
+  await findText("Take photo");
+  return onCapture;
 };
 
 beforeEach(() => {
   takePicture.mockReset().mockRejectedValue(new Error("Image could not be captured"));
 });
-afterEach(() => jest.useRealTimers());
 
 test("Android's raw barcode payload is parsed instead of its display value", async () => {
-  await openScanner({ granted: true });
-  emitCameraEvent("onBarcodeScanned", {
-    type: "datamatrix",
-    data: "WTW5100HW0CX1234567",
-    raw: "WTW5100HW0\x1dCX1234567",
-  });
-  expect(await screen.findByDisplayValue("CX1234567", {}, WAIT_OPTIONS)).toBeTruthy();
+  const onCapture = await renderViewfinder();
+  scanBarcode({ type: "datamatrix", data: "WTW5100HW0CX1234567", raw: "WTW5100HW0\x1dCX1234567" });
+  await waitFor(() => expect(onCapture).toHaveBeenCalled(), WAIT_OPTIONS);
+  expect(onCapture.mock.calls[0][0].live.serial[0]).toBe("CX1234567");
 });
 
 test("the shutter is disabled until the camera is ready", async () => {
-  await openScanner({ granted: true });
-  expect(await findButton("Take photo")).toBeDisabled();
-  emitCameraEvent("onCameraReady");
-  expect(await findButton("Take photo")).toBeEnabled();
+  await renderViewfinder();
+  expect(screen.getByText("Take photo")).toBeDisabled();
+  emitCameraEvent("cameraReady");
+  expect(screen.getByText("Take photo")).toBeEnabled();
 });
 
 test("a barcode does not start a second capture while the shutter's is pending", async () => {
   takePicture.mockReturnValue(new Promise(() => {}));
-  await openScanner({ granted: true });
-  emitCameraEvent("onCameraReady");
-  await pressButton("Take photo");
-  jest.useFakeTimers();
-  emitCameraEvent("onBarcodeScanned", { type: "code128", data: "CX1234567" });
-  act(() => jest.runOnlyPendingTimers());
+  await renderViewfinder();
+  emitCameraEvent("cameraReady");
+  fireEvent.press(screen.getByText("Take photo"));
+  scanBarcode({ type: "code128", data: "CX1234567" });
   expect(takePicture).toHaveBeenCalledTimes(1);
 });
 
 test("a camera that fails to start is explained", async () => {
-  await openScanner({ granted: true });
-  emitCameraEvent("onMountError", { message: "Camera is in use" });
-  expect(screen.getByText(/The camera could not start/)).toBeTruthy();
+  await renderViewfinder();
+  emitCameraEvent("mountError", { message: "Camera is in use" });
+  expect(screen.getByText(/The camera could not start/)).toBeOnTheScreen();
 });
 
 test("a denied permission links to the device's settings", async () => {
   const openSettings = jest.spyOn(Linking, "openSettings");
-  await openScanner({ granted: false });
-  await pressButton("Open device settings");
+  render(<ScanButton atOnce />, { wrapper: LookProvider });
+  fireEvent.press(await findText("Open device settings"));
   expect(openSettings).toHaveBeenCalled();
 });

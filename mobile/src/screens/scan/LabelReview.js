@@ -3,10 +3,9 @@ import { parse } from "@tendbook/domain/records/parse.js";
 import { useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Image, StyleSheet } from "react-native";
 import { Button, Chips } from "../../components/Common";
 import { Form, FormError, TextField, useField, useRecordForm } from "../../components/Fields";
-import { RADIUS } from "../../styles/theme";
+import LabelPhoto from "./LabelPhoto";
 import { LABEL_FIELDS } from "./readings";
 
 const LABEL = item.pick({ brand: true, model: true, serial: true });
@@ -62,14 +61,7 @@ export default function LabelReview({ uri, suggestions, status, onConfirm }) {
   const confirm = () => form.attempt((values) => onConfirm(filledIn(values)));
   return (
     <Form form={form} onSubmit={confirm}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          aria-label={t("scan.photoName")}
-          resizeMode="contain"
-          style={styles.photo}
-        />
-      )}
+      {uri && <LabelPhoto uri={uri} />}
       {status}
       {LABEL_FIELDS.map((name) => (
         <Reading
@@ -94,7 +86,3 @@ export default function LabelReview({ uri, suggestions, status, onConfirm }) {
     </Form>
   );
 }
-
-const styles = StyleSheet.create({
-  photo: { height: 170, borderRadius: RADIUS.control, backgroundColor: "black" },
-});

@@ -125,5 +125,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: "white",
     borderRadius: RADIUS.tile,
+    // Dims the surroundings, so the guide is visible on a white appliance.
+    boxShadow: "0 0 0 200px rgba(0, 0, 0, 0.4)",
   },
 });
