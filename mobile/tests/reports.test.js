@@ -12,7 +12,10 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 const audio = jest.requireMock("expo-audio");
 const request = jest.spyOn(Axios.prototype, "request");
 
-const tap = async (label) => fireEvent.press(await screen.findByText(label));
+// Does not return the handler's promise, which may be waiting for the test's next event.
+const pressButton = async (label) => {
+  fireEvent.press(await screen.findByText(label));
+};
 
 const leaveInCache = (name) => {
   const file = new File(Paths.cache, name);
@@ -22,7 +25,7 @@ const leaveInCache = (name) => {
 
 /** The pad's web view answers when it is asked for its ink. */
 const confirmSignature = async (data) => {
-  await tap("Confirm signature");
+  await pressButton("Confirm signature");
   fireEvent(screen.UNSAFE_getByType("WebView"), "message", { nativeEvent: { data } });
 };
 
@@ -45,20 +48,20 @@ test("with no signal, a phone records a note, takes a signature and prints the r
   await openApp(session);
   request.mockRejectedValue(new Error("Network Error"));
 
-  await tap("No heat since last night");
-  await tap("Dictate a note");
-  await tap(/^Stop recording/);
+  await pressButton("No heat since last night");
+  await pressButton("Dictate a note");
+  await pressButton(/^Stop recording/);
   fireEvent.press(await screen.findByLabelText("Play recording"));
   await waitFor(() => expect(player.play).toHaveBeenCalled());
   const kept = new File(player.replace.mock.lastCall[0].uri);
   expect([kept.extension, await kept.text()]).toEqual([".m4a", "take.m4a"]);
 
-  await tap("Sign and send");
+  await pressButton("Sign and send");
   await confirmSignature("EMPTY");
   await screen.findByText("Sign in the white box first.");
   const ink = await toDataURL("Any picture will do");
   await confirmSignature(ink);
-  await tap("Share PDF");
+  await pressButton("Share PDF");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [{ html }] = printToFileAsync.mock.lastCall;

@@ -71,6 +71,19 @@ test("offline, a recording is kept, and the report waits for its transcript", as
   expect((await readPdf(attachments[0].content)).text).toMatch(/filter|pressure/i);
 });
 
+test("a report sent during a recording waits for its transcript", async ({ person, server }) => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("signed");
+  await person.signIn(firm.admin.user.email, `jobs/${job.id}`);
+  await speak(person);
+
+  await person.tap("Invoice and send");
+
+  await person.sees("INV-0001");
+  await person.sees("Waiting for transcripts");
+  expect(server.parts.mailer.to(firm.customer.email)).toEqual([]);
+});
+
 test("a recording that failed can be played, tried again and discarded", async ({
   person,
   server,

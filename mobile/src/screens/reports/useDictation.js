@@ -12,6 +12,12 @@ const TICK_MS = 250;
 
 const secondsSince = (start) => Math.floor((Date.now() - start) / 1000);
 
+// The device has one microphone, so at most one recording is active.
+let stopActiveRecording = null;
+
+/** Stops and stores the active recording, if any, so that a report queued next waits for it. */
+export const saveActiveRecording = async () => stopActiveRecording?.();
+
 /** `seconds` is null unless recording. Leaving the screen stops the recording, and keeps it. */
 export const useDictation = (jobId) => {
   const client = useClient();
@@ -25,6 +31,7 @@ export const useDictation = (jobId) => {
     if (!take.current) return;
     const { recorder, startedAt, timer } = take.current;
     take.current = null;
+    stopActiveRecording = null;
     clearInterval(timer);
     setSeconds(null);
     const length = Math.max(1, secondsSince(startedAt));
@@ -46,6 +53,7 @@ export const useDictation = (jobId) => {
       else stop().catch(showError);
     };
     take.current = { recorder, startedAt, timer: setInterval(tick, TICK_MS) };
+    stopActiveRecording = stop;
     tick();
   };
 

@@ -4,6 +4,7 @@ import { useClient, useRecords, useSyncStatus } from "../../context/RecordsConte
 import { useFetched } from "../../hooks/useFetched";
 import { selectRecordings } from "./recordings";
 import { selectSending, sendReportRequest, unsentReports } from "./requests";
+import { saveActiveRecording } from "./useDictation";
 
 /** An archived job's report has left the device, so it is read and sent online. */
 const useArchivedReport = ({ id, archived }) => {
@@ -28,9 +29,14 @@ export const useSending = (job) => {
   const online = useSyncStatus(({ connection }) => connection === "online");
   const waitingFor = dictating ? "transcripts" : online ? "queued" : "offline";
 
+  const queueReport = async () => {
+    await saveActiveRecording();
+    await client.runAll([sendReportRequest(job)]);
+  };
+
   return {
     ...sending,
     state: here && sending.state === "queued" ? waitingFor : sending.state,
-    send: job.archived ? archive.send : () => client.runAll([sendReportRequest(job)]),
+    send: job.archived ? archive.send : queueReport,
   };
 };

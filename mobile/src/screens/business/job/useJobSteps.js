@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { sendReportRequest } from "../../reports/requests";
+import { saveActiveRecording } from "../../reports/useDictation";
 import { useIsAdmin } from "../useFirm";
 
 /**
@@ -20,6 +21,7 @@ export const useCloseOut = (job) => {
     failure && input.id === job.id && closing.some((request) => request.name === name);
 
   const closeOut = async (...first) => {
+    await saveActiveRecording();
     const superseded = client.status.get().outbox.filter(isRefusedAttempt);
     await client.runAll([...first, ...closing]);
     for (const entry of superseded) await client.discard(entry);
