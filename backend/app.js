@@ -7,7 +7,7 @@ import { webAppRoutes } from "./routes/webAppRoutes.js";
 import { clientLimit } from "./utils/clientLimit.js";
 import { replyWithError, unknownRoute } from "./utils/failures.js";
 import { requestLog } from "./utils/requestLog.js";
-import { noStore, securityHeaders } from "./utils/securityHeaders.js";
+import { noStore, setSecurityHeaders } from "./utils/securityHeaders.js";
 import { signedIn } from "./utils/signedIn.js";
 
 /** Builds the HTTP app from the parts that it is handed. Handlers reach them as `req.parts`. */
@@ -17,7 +17,7 @@ export const createApp = (parts) => {
   app.set("trust proxy", parts.trustProxy ?? false);
   app.set("etag", false);
 
-  app.use(requestLog, securityHeaders, compression());
+  app.use(requestLog, setSecurityHeaders, compression());
   if (parts.appOrigins) app.use(cors({ origin: parts.appOrigins, maxAge: 3600 }));
   if (parts.webRoot) app.use(webAppRoutes(parts.webRoot));
 

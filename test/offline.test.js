@@ -220,3 +220,13 @@ test("an uploaded HEIC is replaced on the device by the server's JPEG", async ()
   const storedBytes = Buffer.from(await device.disk.blobs.get(photo.key).arrayBuffer());
   expect(storedBytes).toEqual(await owner.read(`/media/${photo.key}`));
 });
+
+test("a sync with nothing new gets an empty 204", async () => {
+  const { owner } = await newHousehold(server);
+  const { feeds } = await owner.create("/sync");
+  const cursorEntries = Object.entries(feeds).map(([audience, { cursor }]) => [audience, cursor]);
+
+  const response = await owner.post("/sync", { cursors: Object.fromEntries(cursorEntries) });
+
+  expect(response).toMatchObject({ status: 204, text: "" });
+});

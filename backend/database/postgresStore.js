@@ -1,5 +1,4 @@
 import { isComparison } from "@tendbook/domain/store/where.js";
-import { unique } from "@tendbook/domain/rules/lists.js";
 import { connect } from "./connection.js";
 import { migrate } from "./migrate.js";
 
@@ -15,8 +14,14 @@ const narrow = (query, [field, wanted]) => {
   return query;
 };
 
+const listColumns = (rows) => {
+  const columns = new Set();
+  for (const row of rows) for (const column in row) columns.add(column);
+  return [...columns];
+};
+
 const upsert = (sql, table, rows) => {
-  const columns = unique(rows.flatMap(Object.keys));
+  const columns = listColumns(rows);
   const list = columns.map(() => "??").join(", ");
   const incoming = columns.map((column) => `excluded.${column}`);
   // One JSON parameter carries any number of rows, and PostgreSQL types it by the table.

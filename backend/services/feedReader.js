@@ -1,5 +1,5 @@
-import { viewFor } from "@tendbook/domain/access/visibility.js";
 import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { joinJsonArray, joinJsonObject } from "../utils/joinJson.js";
 
 const PAGE_ROWS = 5000;
 
@@ -16,33 +16,37 @@ export const knowsCursors = async (tx, viewer, cursors) => {
   return (await tx.find("feedMarks", { id: marks })).length === marks.length;
 };
 
-const readPage = async (tx, head, { after, limit }) => {
-  const where = { audience: head.id, position: { gt: after } };
-  const entries = await tx.find("feedEntries", where, { order: "position", limit });
-  const position = entries.length < limit ? head.position : entries.at(-1).position;
-  const page = { cursor: `${position}.${head.mark}`, rows: {}, removed: {} };
-
-  for (const [table, ofTable] of groupBy(entries, (entry) => entry.table)) {
-    const idsWhere = (removed) =>
-      ofTable.filter((one) => one.removed === removed).map((one) => one.rowId);
-    const rows = await tx.find(table, { id: idsWhere(false) });
-    page.rows[table] = rows.map((row) => viewFor(head.id, table, row));
-    page.removed[table] = idsWhere(true);
+/** Serializes `{ cursor, rows, removed }`. The entries already hold their rows as JSON. */
+const serializePage = (cursor, entries) => {
+  const rows = {};
+  const removed = {};
+  for (const [table, tableEntries] of groupBy(entries, (entry) => entry.table)) {
+    rows[table] = joinJsonArray(tableEntries.map(({ json }) => json).filter(Boolean));
+    removed[table] = tableEntries.filter((entry) => entry.removed).map(({ rowId }) => rowId);
   }
-  return { page, size: entries.length };
+  return joinJsonObject({
+    cursor: JSON.stringify(cursor),
+    rows: joinJsonObject(rows),
+    removed: JSON.stringify(removed),
+  });
 };
 
-/** One page of what is new to a device, across all that its user may see. */
+/**
+ * Reads up to `PAGE_ROWS` changes after `cursors`, across all of the viewer's audiences. `pages`
+ * maps each audience that has changes to its page, as JSON text.
+ */
 export const readFeeds = async (tx, viewer, cursors) => {
-  const feeds = {};
-  let room = PAGE_ROWS;
+  const pages = {};
+  let limit = PAGE_ROWS;
   for (const head of await tx.find("feedHeads", { id: viewer.audiences })) {
-    const after = readCursor(cursors[head.id]).position;
-    if (after === head.position || room === 0) continue;
-    const { page, size } = await readPage(tx, head, { after, limit: room });
-    feeds[head.id] = page;
-    room -= size;
+    const startPosition = readCursor(cursors[head.id]).position;
+    if (startPosition === head.position || limit === 0) continue;
+    const where = { audience: head.id, position: { gt: startPosition } };
+    const entries = await tx.find("feedEntries", where, { order: "position", limit });
+    const endPosition = entries.length < limit ? head.position : entries.at(-1).position;
+    pages[head.id] = serializePage(`${endPosition}.${head.mark}`, entries);
+    limit -= entries.length;
   }
   const lost = Object.keys(cursors).filter((audience) => !viewer.audiences.includes(audience));
-  return { feeds, lost, more: room === 0 };
+  return { pages, lost, more: limit === 0 };
 };

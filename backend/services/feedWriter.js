@@ -15,7 +15,7 @@ export const appendToFeeds = async (tx, announcements, changedAt) => {
 
   for (const [audience, news] of byAudience) {
     let position = positions.get(audience) ?? 0;
-    for (const { table, id: rowId, removed } of news) {
+    for (const { table, id: rowId, json } of news) {
       position += 1;
       entries.push({
         id: `${audience}/${table}/${rowId}`,
@@ -23,7 +23,8 @@ export const appendToFeeds = async (tx, announcements, changedAt) => {
         position,
         table,
         rowId,
-        removed,
+        removed: json === null,
+        json,
       });
     }
     heads.push({ id: audience, position, changedAt, mark: randomBytes(9).toString("base64url") });

@@ -5,9 +5,7 @@ import { audiencesOf, GUEST_RULES, viewFor } from "./visibility.js";
 const holdersOf = async (db, table, row) =>
   !row || (await TABLES[table].archived?.(db, row)) ? [] : audiencesOf(db, table, row);
 
-const looksChanged = (audience, { table, before, after }) =>
-  JSON.stringify(viewFor(audience, table, before)) !==
-  JSON.stringify(viewFor(audience, table, after));
+const serializeView = (audience, table, row) => JSON.stringify(viewFor(audience, table, row));
 
 const childrenOf = async (db, parentTable, id) => {
   const children = [];
@@ -18,8 +16,9 @@ const childrenOf = async (db, parentTable, id) => {
 };
 
 /**
- * Who must hear of a draft's changes, as `{ audience, table, id, removed }`. A row that appears
- * to an audience or vanishes from it takes its children along, changed or not.
+ * Returns the feed updates for a draft's `changes`, as `{ audience, table, id, json }`. `json` is
+ * the audience's view of the row, or null if the audience no longer sees it. When a row's
+ * visibility changes, its children's does too, whether or not they changed.
  */
 export const announcementsOf = async ({ base, draft, changes }) => {
   const announcements = [];
@@ -37,9 +36,13 @@ export const announcementsOf = async ({ base, draft, changes }) => {
     const held = await holdersOf(base, table, before);
     const holding = await holdersOf(draft, table, after);
     const left = held.filter((audience) => !holding.includes(audience));
-    const told = holding.filter((one) => !held.includes(one) || looksChanged(one, change));
-    for (const audience of left) announcements.push({ audience, table, id, removed: true });
-    for (const audience of told) announcements.push({ audience, table, id, removed: false });
+    for (const audience of left) announcements.push({ audience, table, id, json: null });
+    for (const audience of holding) {
+      const json = serializeView(audience, table, after);
+      const isUnchanged =
+        held.includes(audience) && json === serializeView(audience, table, before);
+      if (!isUnchanged) announcements.push({ audience, table, id, json });
+    }
 
     const moved = before && after && (left.length > 0 || held.length !== holding.length);
     if (moved) (await childrenOf(draft, table, id)).forEach(reconsider);

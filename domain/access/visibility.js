@@ -1,4 +1,4 @@
-import { ownerFields } from "../tables/index.js";
+import { BLANK_ROWS, ownerFields } from "../tables/index.js";
 import buyers from "./buyers.js";
 import invitees from "./invitees.js";
 import tenants from "./tenants.js";
@@ -25,7 +25,7 @@ const fieldsFor = (audience, table, row) => {
 
 /** What one of a row's audiences sees of it. */
 export const viewFor = (audience, table, row) => {
-  const view = {};
+  const view = audience === row.scope ? { ...BLANK_ROWS[table] } : {};
   for (const field of fieldsFor(audience, table, row)) view[field] = row[field] ?? null;
   if (audience === row.scope) return view;
   for (const [field, mask] of Object.entries(GUEST_RULES[table].masks ?? {})) {

@@ -16,20 +16,26 @@ export const cleanInput = (name, input) => {
  * Runs a named command over `base` without touching it, and returns what it would do:
  * its cleaned `input`, the `draft` of its writes, its `events` and the `row` that it is about.
  */
-export const runCommand = async (base, { name, input, seen = {} }, { user, ...moment }) => {
+export const runCommand = async (
+  base,
+  { name, input, seen = {} },
+  { user, now, receivedAt, onServer },
+) => {
   const command = COMMANDS.get(name);
   const cleaned = cleanInput(name, input);
   const draft = createDraft(base);
   const events = [];
   const viewer = await loadViewer(draft, (await draft.get("users", user.id)) ?? user);
   const ctx = {
-    ...moment,
+    now,
+    receivedAt,
+    onServer,
     db: draft,
     viewer,
     seen,
     emit: (event, payload) => events.push({ event, payload }),
     get today() {
-      return dateIn(moment.now, viewer.user.timeZone);
+      return dateIn(now, viewer.user.timeZone);
     },
   };
   const row = await command.run(ctx, cleaned);

@@ -16,11 +16,17 @@ const CURRENCY =
   "(?:[A-Za-z]{0,3}\\p{Sc}|[A-Z]{3}|usd|eur|gbp|chf|kr\\.?|zł|Kč|Fr\\.?|[\\u0621-\\u064a][\\u0621-\\u064a.]*)";
 const AROUND_AMOUNT = new RegExp(`^${CURRENCY}\\s*|\\s*${CURRENCY}$|[.,][-–]$`, "gu");
 
-/** The value of `text` if `mark` is its decimal mark, or null if it cannot be read that way. */
-const readWith = (text, mark) => {
-  const group = `[${mark === "." ? "," : "."} '’]`;
-  const whole = `\\d*|[1-9]\\d{0,2}(?:${group}\\d{2,3})*${group}\\d{3}`;
-  const match = new RegExp(`^(${whole})(?:\\${mark}(\\d*))?$`).exec(text);
+const createNumberPattern = (decimalMark) => {
+  const groupMark = `[${decimalMark === "." ? "," : "."} '’]`;
+  const integer = `\\d*|[1-9]\\d{0,2}(?:${groupMark}\\d{2,3})*${groupMark}\\d{3}`;
+  return new RegExp(`^(${integer})(?:\\${decimalMark}(\\d*))?$`);
+};
+
+const NUMBER_PATTERNS = { ".": createNumberPattern("."), ",": createNumberPattern(",") };
+
+/** Returns the value of `text` with this `decimalMark`, or null if it is not valid with it. */
+const parseWithMark = (text, decimalMark) => {
+  const match = NUMBER_PATTERNS[decimalMark].exec(text);
   if (!match || !/\d/.test(text)) return null;
   return new Big(`0${match[1].replace(/\D/g, "")}.${match[2] ?? ""}0`);
 };
@@ -31,7 +37,7 @@ const readWith = (text, mark) => {
  */
 export const readDecimal = (typed, { places, decimalMark }) => {
   const text = asciiDigits(String(typed)).trim().replace(AROUND_AMOUNT, "");
-  const readings = { ".": readWith(text, "."), ",": readWith(text, ",") };
+  const readings = { ".": parseWithMark(text, "."), ",": parseWithMark(text, ",") };
   const differ = readings["."] && readings[","] && !readings["."].eq(readings[","]);
   const mark = typeof typed === "number" ? "." : decimalMark;
   if (differ && !mark) return { error: "ambiguous_number" };

@@ -36,6 +36,14 @@ export const ownerFields = Object.fromEntries(
   ]),
 );
 
+/** For each table, a row of nulls. Copying it is faster than adding each field to an object. */
+export const BLANK_ROWS = Object.fromEntries(
+  Object.entries(ownerFields).map(([table, fields]) => [
+    table,
+    Object.fromEntries(fields.map((field) => [field, null])),
+  ]),
+);
+
 /** Every `{ table, field }` whose `relation` ("parents" or "links") points at `target`. */
 export const referrersOf = (target, relation) =>
   Object.entries(TABLES).flatMap(([table, declared]) =>

@@ -1,3 +1,6 @@
+/** What a 204 response stands for. */
+const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
+
 const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
 /**
@@ -5,9 +8,9 @@ const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input,
  * a change to local state in its turn, then shows the result.
  */
 export const createSyncRound = ({ api, cache, outbox, sender, files, change, now }) => {
-  const request = (batch) => {
+  const postSync = async (batch) => {
     const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
-    return api.post("/sync", { cursors: cache.cursors(), ...push });
+    return (await api.post("/sync", { cursors: cache.cursors(), ...push })) || EMPTY_REPLY;
   };
 
   const applyResults = async (batch, results) => {
@@ -42,11 +45,11 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
 
   /** Sends one batch and reads to the end of the feeds. False if the cache had to start over. */
   const exchange = async (batch) => {
-    let reply = await request(batch);
+    let reply = await postSync(batch);
     const { results } = reply;
     let news = batch.length > 0;
     let removals = false;
-    for (; !reply.reset; reply = await request([])) {
+    for (; !reply.reset; reply = await postSync([])) {
       news ||= Object.keys(reply.feeds).length + reply.lost.length > 0;
       removals ||= removesRows(reply);
       if (!reply.more) break;
