@@ -6,7 +6,7 @@ const onPlatform = (platform) => ({
   // The app talks to a real server here, and Node has no XMLHttpRequest.
   moduleNameMapper: { "^axios$": require.resolve("axios") },
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|@shopify|standard-navigation|uuid|country-to-currency))",
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|@shopify|standard-navigation|uuid|@noble|country-to-currency))",
   ],
 });
 
