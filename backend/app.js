@@ -1,3 +1,4 @@
+import { constants as zlibConstants } from "node:zlib";
 import { MAX_REQUEST_BYTES } from "@tendbook/domain/records/sync.js";
 import compression from "compression";
 import cors from "cors";
@@ -10,6 +11,9 @@ import { requestLog } from "./utils/requestLog.js";
 import { noStore, setSecurityHeaders } from "./utils/securityHeaders.js";
 import { signedIn } from "./utils/signedIn.js";
 
+// At the default Brotli quality, compressing a sync page takes longer than reading it.
+const COMPRESSION_OPTIONS = { brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } };
+
 /** Builds the HTTP app from the parts that it is handed. Handlers reach them as `req.parts`. */
 export const createApp = (parts) => {
   const app = express();
@@ -17,7 +21,7 @@ export const createApp = (parts) => {
   app.set("trust proxy", parts.trustProxy ?? false);
   app.set("etag", false);
 
-  app.use(requestLog, setSecurityHeaders, compression());
+  app.use(requestLog, setSecurityHeaders, compression(COMPRESSION_OPTIONS));
   if (parts.appOrigins) app.use(cors({ origin: parts.appOrigins, maxAge: 3600 }));
   if (parts.webRoot) app.use(webAppRoutes(parts.webRoot));
 
