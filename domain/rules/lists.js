@@ -19,8 +19,11 @@ export const groupBy = (values, keyOf) => {
   return groups;
 };
 
-/** The Map's entry for a key, made on first use. */
-export const entryOf = (map, key, make) => {
-  if (!map.has(key)) map.set(key, make());
-  return map.get(key);
+/** Returns the value of `key` in `map`, which `createValue` supplies on first use. */
+export const entryOf = (map, key, createValue) => {
+  const existingValue = map.get(key);
+  if (existingValue !== undefined) return existingValue;
+  const value = createValue();
+  map.set(key, value);
+  return value;
 };

@@ -3,21 +3,26 @@ import { asciiDigits } from "./numbers.js";
 const UNMARKED = { ß: "ss", ø: "o", ł: "l", đ: "d", æ: "ae", œ: "oe", ı: "i", ة: "ه", ى: "ي" };
 const UNMARKED_LETTER = new RegExp(`[${Object.keys(UNMARKED).join("")}]`, "g");
 
-const squashUnicode = (text) =>
+const normalizeUnicodeLines = (text) =>
   asciiDigits(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(UNMARKED_LETTER, (letter) => UNMARKED[letter])
-    .replace(/[^\p{L}\p{N}]/gu, "");
+    .replace(/[^\p{L}\p{N}\n]+/gu, "");
+
+/** Keeps only letters, digits and line feeds, and removes case and accents. */
+const normalizeLines = (text) =>
+  /[^ -~\n]/.test(text)
+    ? normalizeUnicodeLines(text)
+    : text.toLowerCase().replace(/[^a-z0-9\n]+/g, "");
 
 /** Letters and digits alone, without case or accents: "RG240T6-1" becomes "rg240t61". */
-export const squash = (text) =>
-  /[^ -~]/.test(text) ? squashUnicode(text) : text.toLowerCase().replace(/[^a-z0-9]/g, "");
+export const squash = (text) => normalizeLines(text).replaceAll("\n", "");
 
-/** Normalizes `fields` once, so that each keystroke is a plain scan. */
+/** Normalizes `fields` once, one per line, so that each keystroke is a plain scan. */
 export const createSearchEntry = (value, fields) => ({
   value,
-  text: ["", ...fields.filter(Boolean).map(squash), ""].join("\n"),
+  text: normalizeLines(`\n${fields.filter(Boolean).join("\n")}\n`),
 });
 
 /** Matches `text` with O and 0, or I, L and 1, interchanged: they are misread on labels. */

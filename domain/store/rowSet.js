@@ -3,7 +3,10 @@ import { isComparison, matcher } from "./where.js";
 
 const newMap = () => new Map();
 
-/** One table in memory. A field is indexed from the first time that a query names it first. */
+/** An index on `scope` would not pay for itself: most of a device's rows share one scope. */
+const isIndexable = ([field, condition]) => field !== "scope" && !isComparison(condition);
+
+/** One table in memory. A query uses an index on its first indexable field, built on first use. */
 const createTable = () => {
   const rows = new Map();
   const indexes = new Map();
@@ -16,10 +19,10 @@ const createTable = () => {
       return index;
     });
 
-  const candidates = (where) => {
-    const [field, wanted] = Object.entries(where).find(([, value]) => !isComparison(value)) ?? [];
+  const findCandidates = (where) => {
+    const [field, condition] = Object.entries(where).find(isIndexable) ?? [];
     if (!field) return [...rows.values()];
-    const values = unique([wanted].flat());
+    const values = unique([condition].flat());
     if (field === "id") return values.flatMap((id) => rows.get(id) ?? []);
     const groups = values.map((value) => [...(indexOn(field).get(value)?.values() ?? [])]);
     return groups.length === 1 ? groups[0] : groups.flat();
@@ -35,7 +38,7 @@ const createTable = () => {
     else rows.delete(id);
   };
 
-  return { rows, set, find: (where) => candidates(where).filter(matcher(where)) };
+  return { rows, set, find: (where) => findCandidates(where).filter(matcher(where)) };
 };
 
 /** Indexed tables in memory. Setting a row to null removes it. */

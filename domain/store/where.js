@@ -12,19 +12,21 @@ const COMPARISONS = {
 export const isComparison = (wanted) =>
   wanted !== null && typeof wanted === "object" && !Array.isArray(wanted);
 
-const toTest = ([field, wanted]) => {
-  if (wanted === undefined) throw new Error(`The condition on ${field} is undefined.`);
-  if (Array.isArray(wanted)) {
-    const values = new Set(wanted);
+const createPredicate = ([field, condition]) => {
+  if (condition === undefined) throw new Error(`The condition on ${field} is undefined.`);
+  if (Array.isArray(condition)) {
+    // Comparing with one string is much faster than hashing each row's value.
+    if (condition.length === 1) return (row) => row[field] === condition[0];
+    const values = new Set(condition);
     return (row) => values.has(row[field]);
   }
-  if (!isComparison(wanted)) return (row) => (row[field] ?? null) === wanted;
-  const bounds = Object.entries(wanted);
+  if (!isComparison(condition)) return (row) => (row[field] ?? null) === condition;
+  const bounds = Object.entries(condition);
   return (row) =>
     row[field] != null && bounds.every(([name, bound]) => COMPARISONS[name](row[field], bound));
 };
 
 export const matcher = (where) => {
-  const tests = Object.entries(where).map(toTest);
-  return (row) => tests.every((test) => test(row));
+  const predicates = Object.entries(where).map(createPredicate);
+  return (row) => predicates.every((predicate) => predicate(row));
 };

@@ -1,11 +1,22 @@
 import { directionOf, formatFor } from "@tendbook/domain/documents/format.js";
 import { splitCode } from "@tendbook/domain/errors/messages.js";
 import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
+import { entryOf } from "@tendbook/domain/rules/lists.js";
 import { useMemo } from "react";
 import { getI18n, useTranslation } from "react-i18next";
 import { useLook } from "../context/LookContext";
 
 const KILOBYTE = 1024;
+
+const timeFormats = new Map();
+
+/** Creating an `Intl.DateTimeFormat` is slow. It fixes the time zone, so the key has the offset. */
+const getTimeFormat = (locale) =>
+  entryOf(
+    timeFormats,
+    `${locale} ${new Date().getTimezoneOffset()}`,
+    () => new Intl.DateTimeFormat(locale, { hour: "numeric", minute: "2-digit" }),
+  );
 
 const createFormat = (locale, t) => {
   const format = formatFor(locale);
@@ -17,8 +28,7 @@ const createFormat = (locale, t) => {
     ...format,
     /** The local date of an ISO instant. */
     day: (instant) => format.date(fromLocalDate(new Date(instant))),
-    time: (instant) =>
-      new Date(instant).toLocaleTimeString(locale, { hour: "numeric", minute: "2-digit" }),
+    time: (instant) => getTimeFormat(locale).format(new Date(instant)),
     /** Totals from `sumByCurrency`, which are never added to each other. */
     totals: (totals) =>
       totals.map(({ amount, currency }) => format.money(amount, currency)).join(" + "),

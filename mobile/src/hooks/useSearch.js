@@ -3,7 +3,7 @@ import { createSearchEntry, searchEntries } from "@tendbook/domain/rules/search.
 import { useEffect, useMemo } from "react";
 
 /** Small enough that indexing one chunk does not delay a tap. */
-const ROWS_PER_CHUNK = 1000;
+const ROWS_PER_CHUNK = 500;
 
 // Rows and row arrays are immutable, so their search entries are cached for their lifetime.
 const cachesByGetter = new WeakMap();
@@ -22,16 +22,24 @@ export const searchRows = (rows, query, getFields) =>
     query,
   );
 
-/** Indexes `rows` in chunks, ahead of the first keystroke. Returns a function that cancels it. */
+// Safari has no requestIdleCallback, and so passes no `deadline`.
+const scheduleIdleTask = globalThis.requestIdleCallback ?? setTimeout;
+
+/** Indexes `rows` in idle time, ahead of the first keystroke. Returns a cancel function. */
 export const indexInBackground = (rows, getFields) => {
-  let timer;
-  const indexChunk = (start) => {
-    const end = start + ROWS_PER_CHUNK;
-    indexRows(rows.slice(start, end), getFields);
-    if (end < rows.length) timer = setTimeout(indexChunk, 0, end);
+  let indexedCount = 0;
+  let isCancelled = false;
+  const indexNextChunk = (deadline) => {
+    if (isCancelled || indexedCount >= rows.length) return;
+    indexRows(rows.slice(indexedCount, indexedCount + ROWS_PER_CHUNK), getFields);
+    indexedCount += ROWS_PER_CHUNK;
+    if (deadline?.timeRemaining() > 0) indexNextChunk(deadline);
+    else scheduleIdleTask(indexNextChunk);
   };
-  timer = setTimeout(indexChunk, 0, 0);
-  return () => clearTimeout(timer);
+  scheduleIdleTask(indexNextChunk);
+  return () => {
+    isCancelled = true;
+  };
 };
 
 /** Like `searchRows`, but returns all `rows` while `query` is blank. */

@@ -6,8 +6,10 @@ const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "bas
 
 /** Returns a copy of `rows` in natural order: "Unit 2" before "Unit 10". */
 export const alphabetical = (rows, getText = ({ name }) => name) =>
-  // The collator is slow, and needs few comparisons on input that is already nearly sorted.
-  sortedBy(rows, getText).sort((a, b) => collator.compare(getText(a), getText(b)));
+  [...rows]
+    // The collator is slow, and needs few comparisons on input that is already nearly sorted.
+    .sort((a, b) => (getText(a) < getText(b) ? -1 : Number(getText(a) > getText(b))))
+    .sort((a, b) => collator.compare(getText(a), getText(b)));
 
 /** Items outside the trash. */
 export const findItems = (view, where) =>
@@ -19,12 +21,12 @@ export const findItemsAt = (view, workspaces, propertyId) => {
   return findItems(view, home ? { scope: home.scopes } : { propertyId });
 };
 
-/** Rows of a table that belongs to items, less those whose item is in the trash. */
-export const findOfItems = (view, table, where) =>
-  view.find(table, where).filter(({ itemId }) => {
-    const item = view.get("items", itemId);
-    return item && !item.deletedAt;
-  });
+/** Finds rows in a child `table` of items, excluding those whose item is in the trash. */
+export const findOfItems = (view, table, where) => {
+  const trashedIds = new Set(view.find("items", { deletedAt: { not: null } }).map(({ id }) => id));
+  const rows = view.find(table, where);
+  return trashedIds.size ? rows.filter(({ itemId }) => !trashedIds.has(itemId)) : rows;
+};
 
 export const itemText = ({ name, brand, model, serial, room, type }) => [
   name,

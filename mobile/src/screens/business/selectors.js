@@ -5,8 +5,6 @@ import { groupBy, sortedBy, unique } from "@tendbook/domain/rules/lists.js";
 import { alphabetical, findItems, soonestFirst } from "../../selectors/equipment";
 import { selectFailedJobIds } from "../reports/requests";
 
-// A query is indexed by its first field, so none of these names the whole firm first.
-
 /** Requests, which wait for a date, come before all that have one. */
 const soonestJobsFirst = (jobs) =>
   sortedBy(jobs, ({ scheduledAt, createdAt }) => `${scheduledAt ?? ""} ${createdAt}`);

@@ -18,13 +18,15 @@ const selectEntries = (view, byKind, kindKey) => {
   const entries = [];
   for (const { kind, rows } of byKind) {
     if (kindKey && kind.key !== kindKey) continue;
-    for (const row of rows)
-      entries.push({ id: row.id, row, kind, item: view.get("items", row.itemId) });
+    for (const row of rows) entries.push({ id: row.id, row, kind, view });
   }
   return sortedBy(entries, ({ kind, row }) => kind.dateOf(row)).reverse();
 };
 
-const textOf = ({ kind, row, item }) => [...kind.textOf(row), item?.name];
+const getSearchFields = ({ kind, row, view }) => [
+  ...kind.textOf(row),
+  view.get("items", row.itemId)?.name,
+];
 
 /** Everything on file for the workspace, newest first. */
 export default function Records() {
@@ -34,7 +36,7 @@ export default function Records() {
   const { open, openId } = useOpenRow();
   const byKind = useRecords(selectByKind, useSlot("recordKinds"), useWorkspace().workspace);
   const entries = useRecords(selectEntries, byKind, key);
-  const rows = useSearch(entries, useDeferredValue(query), textOf);
+  const rows = useSearch(entries, useDeferredValue(query), getSearchFields);
   const opened = openId && entries.find(({ id }) => id === openId);
 
   const filters = [
