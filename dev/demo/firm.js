@@ -1,15 +1,6 @@
-import sharp from "sharp";
+import { drawPng } from "./drawPng.js";
 import { CUSTOMERS } from "./firmCustomers.js";
 import { drawLeaflet, drawSlip } from "./papers.js";
-
-const drawPng = (width, height, shapes) =>
-  sharp(
-    Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${shapes}</svg>`,
-    ),
-  )
-    .png()
-    .toBuffer();
 
 const LOGO = `<rect width="240" height="240" rx="48" fill="#0F4C5C"/>
   <path d="M120 36c8 36 48 52 48 92a48 48 0 0 1-96 0c0-20 12-30 20-44 6 10 10 14 16 16 4-20 2-42 12-64z" fill="#FB8B24"/>

@@ -50,7 +50,7 @@ export const stageOf = ({ lockedAt, landlordSig, tenantSig }) => {
 };
 
 /** Returns the query condition that matches the locked check-outs of `tenancyId`. */
-export const whereCheckedOut = (tenancyId) => ({
+export const buildCheckOutFilter = (tenancyId) => ({
   tenancyId,
   kind: "check_out",
   lockedAt: { not: null },

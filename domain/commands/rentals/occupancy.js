@@ -1,7 +1,7 @@
 import { refused } from "../../errors/refusal.js";
 import { later } from "../../rules/dates.js";
 import { derivedId } from "../../rules/ids.js";
-import { whereCheckedOut } from "../../rules/inspections.js";
+import { buildCheckOutFilter } from "../../rules/inspections.js";
 import { unique } from "../../rules/lists.js";
 import { unitName } from "../../rules/units.js";
 import { addProperty } from "../properties.js";
@@ -42,7 +42,7 @@ const startTenancy = async (ctx, unit, { seed, startDate }) => {
 export const joinTenancy = async (ctx, unit, start) => {
   const tenancy = (await openTenancyOf(ctx.db, unit.id)) ?? (await startTenancy(ctx, unit, start));
   // An invitee after a signed check-out is the next tenant, who must not see this tenancy's records.
-  const checkOuts = await ctx.db.find("inspections", whereCheckedOut(tenancy.id));
+  const checkOuts = await ctx.db.find("inspections", buildCheckOutFilter(tenancy.id));
   if (checkOuts.length) throw refused("tenancy_checked_out");
   const building = await ctx.db.get("properties", unit.propertyId);
   return { tenancyId: tenancy.id, scopeName: unitName(building.name, unit.label) };

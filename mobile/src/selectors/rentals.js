@@ -1,4 +1,4 @@
-import { whereCheckedOut } from "@tendbook/domain/rules/inspections.js";
+import { buildCheckOutFilter } from "@tendbook/domain/rules/inspections.js";
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { alphabetical, findItems } from "./equipment";
 
@@ -39,7 +39,7 @@ export const selectInspections = (view, unitId) =>
   latestFirst(view.find("inspections", { unitId }));
 
 export const isCheckedOut = (view, tenancyId) =>
-  view.find("inspections", whereCheckedOut(tenancyId)).length > 0;
+  view.find("inspections", buildCheckOutFilter(tenancyId)).length > 0;
 
 /** The units that the user rents, among a workspace's scopes. */
 export const selectRentedUnits = (view, viewer, scopes) =>

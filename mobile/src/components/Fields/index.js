@@ -1,4 +1,5 @@
 export { default as ChoiceField } from "./ChoiceField";
+export { default as CodeField } from "./CodeField";
 export { default as CurrencyField } from "./CurrencyField";
 export { default as DateField } from "./DateField";
 export { default as Field } from "./Field";

@@ -3,7 +3,7 @@ import { codeAnswer, codeRequest } from "@tendbook/domain/records/signIn.js";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner, Button, Card, Inline, Lobby, Text } from "../../components/Common";
-import { Form, FormError, TextField, useRecordForm } from "../../components/Fields";
+import { CodeField, Form, FormError, TextField, useRecordForm } from "../../components/Fields";
 import { useLook } from "../../context/LookContext";
 import { useSession } from "../../context/SessionContext";
 import { interceptBackButton } from "../../device/page";
@@ -56,14 +56,7 @@ function CodeStep({ email, onResend, onBack }) {
       <Text variant="title" aria-level={1}>
         {t("signIn.checkMail")}
       </Text>
-      <Text tone="muted">{t("signIn.sentTo", { email })}</Text>
-      <TextField
-        name="code"
-        kind="integer"
-        autoComplete="one-time-code"
-        autoFocus
-        label={t("signIn.code")}
-      />
+      <CodeField email={email} />
       <FormError />
       <Button label={t("signIn.title")} onPress={submit} />
       <Inline>

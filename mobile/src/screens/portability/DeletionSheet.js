@@ -2,8 +2,8 @@ import { parse } from "@tendbook/domain/records/parse.js";
 import { codeAnswer } from "@tendbook/domain/records/signIn.js";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Text } from "../../components/Common";
-import { FormSheet, TextField, useRecordForm } from "../../components/Fields";
+import { Button } from "../../components/Common";
+import { CodeField, FormSheet, useRecordForm } from "../../components/Fields";
 import { useClient } from "../../context/RecordsContext";
 import { useSession } from "../../context/SessionContext";
 import { useFeedback } from "../../hooks/useFeedback";
@@ -44,14 +44,7 @@ export default function DeletionSheet({ onResend, onClose }) {
       onSave={remove}
       onClose={onClose}
     >
-      <Text tone="muted">{t("signIn.sentTo", { email: client.user.email })}</Text>
-      <TextField
-        name="code"
-        kind="integer"
-        autoComplete="one-time-code"
-        autoFocus
-        label={t("signIn.code")}
-      />
+      <CodeField email={client.user.email} />
       <Button kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
     </FormSheet>
   );
