@@ -18,3 +18,10 @@ jest.mock("expo-audio", () => ({
   useAudioPlayerStatus: () => ({ playing: false }),
 }));
 jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+jest.mock("expo-camera", () => {
+  const grantPermission = async () => ({ granted: true });
+  return {
+    ...jest.requireActual("expo-camera"),
+    useCameraPermissions: () => [null, grantPermission],
+  };
+});
