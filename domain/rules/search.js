@@ -19,11 +19,18 @@ const normalizeLines = (text) =>
 /** Letters and digits alone, without case or accents: "RG240T6-1" becomes "rg240t61". */
 export const squash = (text) => normalizeLines(text).replaceAll("\n", "");
 
+/** Returns a 30-bit Bloom filter of the characters in `text`. */
+const computeCharacterMask = (text) => {
+  let mask = 0;
+  for (let index = 0; index < text.length; index++) mask |= 1 << (text.charCodeAt(index) % 30);
+  return mask;
+};
+
 /** Normalizes `fields` once, one per line, so that each keystroke is a plain scan. */
-export const createSearchEntry = (value, fields) => ({
-  value,
-  text: normalizeLines(`\n${fields.filter(Boolean).join("\n")}\n`),
-});
+export const createSearchEntry = (value, fields) => {
+  const text = normalizeLines(`\n${fields.filter(Boolean).join("\n")}\n`);
+  return { value, text, mask: computeCharacterMask(text) };
+};
 
 /** Matches `text` with O and 0, or I, L and 1, interchanged: they are misread on labels. */
 const createLookalikePattern = (text) =>
@@ -61,7 +68,10 @@ export const searchEntries = (entries, query) => {
   const terms = words.map(createTerm);
   const phrase = createTerm(words.join(""));
   const valuesByRank = [[], [], [], []];
-  for (const { text, value } of entries) {
+  // Rules out most entries without reading their text. Look-alike characters are not required.
+  const requiredMask = computeCharacterMask(phrase.text.replace(/[o0il1]/g, ""));
+  for (const { text, value, mask } of entries) {
+    if ((mask & requiredMask) !== requiredMask) continue;
     const rank = rankText(text, terms, phrase);
     if (rank !== NO_MATCH) valuesByRank[rank].push(value);
   }
