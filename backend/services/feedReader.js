@@ -32,21 +32,35 @@ const serializePage = (cursor, entries) => {
 };
 
 /**
- * Reads up to `PAGE_ROWS` changes after `cursors`, across all of the viewer's audiences. `pages`
+ * Reads the feed after `startPosition` until it ends or `minCount` entries are read. Each query has
+ * an upper bound: with only a LIMIT and stale statistics, PostgreSQL sorts the rest of the feed.
+ */
+const readEntries = async (tx, head, startPosition, minCount) => {
+  const entries = [];
+  let endPosition = startPosition;
+  while (endPosition < head.position && entries.length < minCount) {
+    const position = { gt: endPosition, lte: Math.min(endPosition + PAGE_ROWS, head.position) };
+    const where = { audience: head.id, position };
+    entries.push(...(await tx.find("feedEntries", where, { order: "position" })));
+    endPosition = position.lte;
+  }
+  return { entries, endPosition };
+};
+
+/**
+ * Reads about `PAGE_ROWS` changes after `cursors`, across all of the viewer's audiences. `pages`
  * maps each audience that has changes to its page, as JSON text.
  */
 export const readFeeds = async (tx, viewer, cursors) => {
   const pages = {};
-  let limit = PAGE_ROWS;
+  let remainingCount = PAGE_ROWS;
   for (const head of await tx.find("feedHeads", { id: viewer.audiences })) {
     const startPosition = readCursor(cursors[head.id]).position;
-    if (startPosition === head.position || limit === 0) continue;
-    const where = { audience: head.id, position: { gt: startPosition } };
-    const entries = await tx.find("feedEntries", where, { order: "position", limit });
-    const endPosition = entries.length < limit ? head.position : entries.at(-1).position;
+    if (startPosition === head.position || remainingCount <= 0) continue;
+    const { entries, endPosition } = await readEntries(tx, head, startPosition, remainingCount);
     pages[head.id] = serializePage(`${endPosition}.${head.mark}`, entries);
-    limit -= entries.length;
+    remainingCount -= entries.length;
   }
   const lost = Object.keys(cursors).filter((audience) => !viewer.audiences.includes(audience));
-  return { pages, lost, more: limit === 0 };
+  return { pages, lost, more: remainingCount <= 0 };
 };
