@@ -41,3 +41,18 @@ test("a co-owner who leaves no longer has the home", async ({ server, person }) 
   await person.tap("Leave");
   await person.sees("Add your first home");
 });
+
+test("a co-owner removed offline loses access on reconnect", async ({ server, person }) => {
+  const { owner, home, addCoOwner } = await newHousehold(server);
+  const coOwner = await addCoOwner();
+  await person.signIn(owner.user.email, `people/${home.id}`);
+  await person.isSynced();
+  await person.setOffline(true);
+
+  await person.tap(`Remove ${coOwner.user.email}`);
+  await person.tap("Remove");
+  await person.seesNo(coOwner.user.email);
+  await person.setOffline(false);
+
+  await expect.poll(() => coOwner.list("/properties")).toEqual([]);
+});

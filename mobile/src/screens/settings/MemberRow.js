@@ -24,12 +24,15 @@ export default function MemberRow({ row: member }) {
     await client.online((api) => api.post(`/memberships/${id}/resend`));
     toast(t("people.sent", { email }));
   };
-  const end = async () => {
+  const endMembership = async () => {
     const [title, message, action] = ["question", "help", "action"].map((part) =>
       t(`people.${ending}.${part}`, { name, context: member.role }),
     );
     if (!(await confirm({ title, message, action, danger: true }))) return;
-    await client.online((api) => api.delete(`/memberships/${id}`));
+    // A tenant's device lacks the other memberships, which decide whether the tenancy ends.
+    const needsServer = invited || member.role === "tenant";
+    if (needsServer) await client.online((api) => api.delete(`/memberships/${id}`));
+    else await client.run("endMembership", { id });
     if (isMe) openTab(navigation, "Home");
   };
 
@@ -49,7 +52,7 @@ export default function MemberRow({ row: member }) {
           icon={isMe ? "exit-run" : "account-remove-outline"}
           tone="danger"
           label={t(`people.${ending}.label`, { name })}
-          onPress={end}
+          onPress={endMembership}
         />
       )}
     </>
