@@ -50,8 +50,8 @@ test("a deleted account leaves no row or file that was its alone", async () => {
   const marks = [account.user.email, "Zelda Gone", ...own.map(({ row }) => row.id)];
   const othersIds = others.map(({ row }) => row.id);
   const firmIds = own.filter(({ row }) => row.scope === business.scope).map(({ row }) => row.id);
-  const isOtherUsersFeedEntry = ({ audience, removed, rowId }) =>
-    !audiences.includes(audience) && (removed || othersIds.includes(rowId));
+  const isOtherUsersFeedEntry = ({ audience, json, rowId }) =>
+    !audiences.includes(audience) && (json === null || othersIds.includes(rowId));
   // Bare ids stay where other people's devices need them: to drop a row, or not to bring it back.
   const isForOthers = ({ table, row }) =>
     othersIds.includes(row.id) ||

@@ -22,7 +22,7 @@ const serializePage = (cursor, entries) => {
   const removed = {};
   for (const [table, tableEntries] of groupBy(entries, (entry) => entry.table)) {
     rows[table] = joinJsonArray(tableEntries.map(({ json }) => json).filter(Boolean));
-    removed[table] = tableEntries.filter((entry) => entry.removed).map(({ rowId }) => rowId);
+    removed[table] = tableEntries.filter(({ json }) => json === null).map(({ rowId }) => rowId);
   }
   return joinJsonObject({
     cursor: JSON.stringify(cursor),

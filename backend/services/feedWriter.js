@@ -23,7 +23,6 @@ export const appendToFeeds = async (tx, announcements, changedAt) => {
         position,
         table,
         rowId,
-        removed: json === null,
         json,
       });
     }

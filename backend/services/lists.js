@@ -15,7 +15,7 @@ const guestRowIds = async ({ db, viewer }, table) => {
     viewer.user.scope,
     ...viewer.audiences.filter((one) => !viewer.scopes.includes(one)),
   ];
-  const entries = await db.find("feedEntries", { audience, table, removed: false });
+  const entries = await db.find("feedEntries", { audience, table, json: { not: null } });
   return entries.map(({ rowId }) => rowId);
 };
 

@@ -20,7 +20,6 @@ export const up = (knex) =>
       "position" bigint not null,
       "table" text not null,
       "rowId" uuid not null,
-      "removed" boolean not null,
       "json" text
     );
     create index on "feedEntries" ("audience", "position");
