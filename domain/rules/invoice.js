@@ -1,6 +1,5 @@
-import { sha256 } from "@noble/hashes/sha2.js";
-import { bytesToHex, utf8ToBytes } from "@noble/hashes/utils.js";
 import Big from "big.js";
+import { digestOfText } from "./digest.js";
 import { sortedBy } from "./lists.js";
 import { asciiDigits } from "./numbers.js";
 
@@ -71,7 +70,7 @@ export const digestOf = ({ lines, taxRate, currency }) => {
   const charges = lines.map(({ kind, description, quantity, unitPrice }) =>
     JSON.stringify([kind, description, quantity, unitPrice]),
   );
-  return bytesToHex(sha256(utf8ToBytes([currency, taxRate, ...charges.sort()].join("\n"))));
+  return digestOfText([currency, taxRate, ...charges.sort()].join("\n"));
 };
 
 export const invoiceNumber = (sequence) => `INV-${String(sequence).padStart(4, "0")}`;

@@ -2,7 +2,6 @@ import { DAY } from "@tendbook/domain/rules/dates.js";
 import { derivedId } from "@tendbook/domain/rules/ids.js";
 import * as Notifications from "expo-notifications";
 import { getI18n } from "react-i18next";
-import { Linking } from "react-native";
 
 // All of these are local to the phone. Nothing here asks Apple, Google or Expo for a push token.
 
@@ -88,7 +87,6 @@ export const notifications = {
     return { allowed: status === "granted", canAsk: canAskAgain };
   },
   ask: () => createChannel().then(() => Notifications.requestPermissionsAsync()),
-  openSettings: () => Linking.openSettings(),
   /** Replaces the pending notifications with `messages`. */
   schedule,
   show: async (message) => {

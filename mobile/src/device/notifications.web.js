@@ -34,7 +34,6 @@ export const notifications = {
   capacity: 0,
   permission: async () => ({ allowed: answer() === "granted", canAsk: answer() === "default" }),
   ask: () => Notification.requestPermission(),
-  openSettings: null,
   schedule: async () => {},
   show,
   clear,

@@ -1,5 +1,5 @@
-import { useEffect } from "react";
-import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { useClient } from "../../context/RecordsContext";
+import { usePrefetchFiles } from "../../hooks/usePrefetchFiles";
 import { idsOf, selectSiteItems } from "./selectors";
 
 const filesFor = (view, job) => {
@@ -13,30 +13,16 @@ const filesFor = (view, job) => {
   ];
 };
 
-// As text, an unchanged list is the same value, and the fetching does not start over.
-const selectWanted = (view, technicianId) => {
+const selectVisitFiles = (view, technicianId) => {
   const jobs = view.find("jobs", {
     status: ["in_progress", "scheduled", "requested"],
     technicianId,
   });
-  return JSON.stringify(jobs.flatMap((job) => filesFor(view, job)));
+  return jobs.flatMap((job) => filesFor(view, job));
 };
 
-/** Fetches the manuals and photos for a technician's jobs while there is still a signal. */
+/** Downloads the manuals and photos of the user's assigned jobs while online. */
 export default function VisitFiles() {
-  const client = useClient();
-  const online = useSyncStatus(({ connection }) => connection === "online");
-  const wanted = useRecords(selectWanted, client.user.id);
-
-  useEffect(() => {
-    const queue = online ? JSON.parse(wanted) : [];
-    const fetchAll = async () => {
-      // One that fails is fetched when the connection next returns, or when it is opened.
-      for (const { key, ...size } of queue) await client.fetchFile(key, size).catch(() => {});
-    };
-    fetchAll();
-    return () => void queue.splice(0);
-  }, [client, online, wanted]);
-
+  usePrefetchFiles(selectVisitFiles, useClient().user.id);
   return null;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { usePush } from "../../context/PushContext";
 import { useClient, useRecords } from "../../context/RecordsContext";
-import { notifications } from "../../device/notifications";
+import { openAppSettings } from "../../device/appSettings";
 import { useStored } from "../../hooks/useStored";
 
 /** Says when this device cannot show the notifications that the user wants, and how to mend it. */
@@ -25,9 +25,8 @@ export default function PermissionNotice({ onPostpone }) {
     );
   }
 
-  const { openSettings } = notifications;
   const remedy =
-    allow ?? (openSettings && { label: t("notifying.openSettings"), onPress: openSettings });
+    allow ?? (openAppSettings && { label: t("notifying.openSettings"), onPress: openAppSettings });
   return (
     <Notice
       tone="warning"
