@@ -1,9 +1,17 @@
 import { DAY } from "@tendbook/domain/rules/dates.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { entryOf, sortedBy } from "@tendbook/domain/rules/lists.js";
 
 const KEEP_SENT_MS = 7 * DAY;
 
 const inOrder = (entries) => sortedBy(entries, ({ order }) => order);
+
+const serializedEntries = new WeakMap();
+
+/** Memoized: an entry is immutable, and is serialized to be stored, measured and archived. */
+export const serializeEntry = (entry) =>
+  entryOf(serializedEntries, entry, () => JSON.stringify(entry));
+
+const serializeBatch = (batch) => `[${batch.map(serializeEntry).join(",")}]`;
 
 /**
  * The changes made on this device, one storage entry each, so that two tabs never overwrite each
@@ -20,7 +28,10 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
   };
 
   const put = async (changed) => {
-    await shelf.write(changed.map((entry) => [entry.id, entry]));
+    await shelf.write(
+      changed.map((entry) => [entry.id, entry]),
+      serializeEntry,
+    );
     entries = inOrder([...without(changed), ...changed]);
   };
 
@@ -59,7 +70,7 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
     acknowledge: async (done) => {
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
       // The server has them now, so a full disk must not keep them in the outbox.
-      await sentShelf.write([[`${next}@${now()}`, done]]).catch(() => {});
+      await sentShelf.write([[`${next}@${now()}`, done]], serializeBatch).catch(() => {});
       await remove(done);
     },
     sent: async () => (await sentShelf.readAll()).flat(),

@@ -1,4 +1,5 @@
 import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/records/sync.js";
+import { serializeEntry } from "./outbox.js";
 
 /** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */
 const MAX_BATCH_CHARACTERS = 600_000;
@@ -54,7 +55,7 @@ export const createSender = ({ outbox, view, fileStore, api, park, setStatus }) 
     const batch = [];
     let size = 0;
     for (const entry of outbox.waiting().filter((waiting) => !isHeld(waiting))) {
-      size += JSON.stringify(entry).length;
+      size += serializeEntry(entry).length;
       const uploads = unsentFiles(entry).length > 0;
       // What is ready goes now, instead of waiting behind an upload.
       if (batch.length && (uploads || batch.length >= batchLimit || size > MAX_BATCH_CHARACTERS))

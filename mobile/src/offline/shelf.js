@@ -4,9 +4,10 @@
  */
 export const createShelf = (storage, prefix) => {
   const full = (name) => `${prefix}/${name}`;
-  const isOurs = (key) => key.startsWith(full(""));
+  const keyPrefix = full("");
+  const isOurs = (key) => key.startsWith(keyPrefix);
   const names = async () =>
-    (await storage.keys()).filter(isOurs).map((key) => key.slice(prefix.length + 1));
+    (await storage.keys()).filter(isOurs).map((key) => key.slice(keyPrefix.length));
   const read = async (wanted) =>
     (await storage.getMany(wanted.map(full))).map((text) => JSON.parse(text ?? "null"));
 
@@ -14,8 +15,8 @@ export const createShelf = (storage, prefix) => {
     names,
     read,
     readAll: async () => (await read(await names())).filter(Boolean),
-    write: (entries) =>
-      storage.setMany(entries.map(([name, value]) => [full(name), JSON.stringify(value)])),
+    write: (entries, serialize = JSON.stringify) =>
+      storage.setMany(entries.map(([name, value]) => [full(name), serialize(value)])),
     remove: (unwanted) => storage.removeMany(unwanted.map(full)),
     /** Calls back when another browser tab changes this shelf. */
     onChange: (listener) => storage.onChange((keys) => keys.some(isOurs) && listener()),

@@ -3,6 +3,8 @@ const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
 
 const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
+const mergeInput = (entry, input) => ({ ...entry, input: { ...entry.input, ...input } });
+
 /**
  * Makes the function that sends all that waits and fetches all that is new. `change(work)` runs
  * a change to local state in its turn, then shows the result.
@@ -18,7 +20,7 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
     for (const [index, { status, code, reason, replayInput }] of results.entries()) {
       const entry = batch[index];
       if (status === 200) {
-        acknowledged.push({ ...entry, input: { ...entry.input, ...replayInput } });
+        acknowledged.push(replayInput ? mergeInput(entry, replayInput) : entry);
       } else if (code !== "media_missing" || !sender.willUploadAgain(entry)) {
         await outbox.park(entry, reason);
       }
