@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { userAudience } from "@tendbook/domain/access/audiences.js";
 import { refused } from "@tendbook/domain/errors/refusal.js";
 import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
@@ -54,7 +55,8 @@ const storeNew = async (parts, user, { id, name, bytes }) => {
     createdAt: parts.clock.now(),
     uploaderId: user.id,
     // Not the key: a file that is uploaded again must not meet the sweep of its earlier self.
-    storedAs: newId(),
+    // Not time-ordered: the media folder is sharded by prefix.
+    storedAs: randomUUID(),
     name: nameForType(name, kept.mime),
     mime: kept.mime,
     sizeBytes: kept.bytes.length,

@@ -35,6 +35,13 @@ describe.each(STORES)("media on %s", (store) => {
     expect(await metadataAt(`/media/${key}/thumbnail`)).toMatchObject({ width: 320, height: 480 });
   });
 
+  test("consecutive uploads spread over the media folder's shards", async () => {
+    const id = [];
+    for (let index = 0; index < 5; index++) id.push(await owner.upload(makePdf("Manual")));
+    const files = await server.rows("media", { id });
+    expect(new Set(files.map(({ storedAs }) => storedAs.slice(0, 2))).size).toBeGreaterThan(1);
+  });
+
   test("a HEIC becomes a JPEG that any browser shows", async () => {
     const heic = await readFile(new URL("../../test/fixtures/portrait.heic", import.meta.url));
     const { body } = await owner.sendFile("/media", heic, "IMG_1.HEIC");

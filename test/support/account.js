@@ -1,7 +1,7 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import supertest from "supertest";
 
-export const newEmail = () => `user-${newId().slice(0, 13)}@example.test`;
+export const newEmail = () => `user-${newId().slice(-12)}@example.test`;
 
 const bodyOf = ({ status, body, request }) => {
   if (status >= 300)

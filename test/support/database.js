@@ -2,7 +2,7 @@ import { newId } from "@tendbook/domain/rules/ids.js";
 import { ensureDatabase } from "../../dev/database.js";
 
 export const createThrowawayDatabase = async () => {
-  const name = `tendbook_test_${newId().slice(0, 8)}`;
+  const name = `tendbook_test_${newId().slice(-10)}`;
   const backup = `${name}_backup`;
   const { url, administer } = await ensureDatabase(name);
   const drop = (which) => administer("drop database if exists ?? with (force)", [which]);
