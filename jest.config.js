@@ -1,6 +1,7 @@
 export default {
   testEnvironment: "node",
   transform: {},
+  setupFiles: ["zod/compile"],
   roots: ["domain", "backend", "test"],
   testMatch: ["**/*.test.js"],
   testTimeout: 120_000,

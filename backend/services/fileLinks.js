@@ -1,6 +1,6 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { unique } from "@tendbook/domain/rules/lists.js";
-import { filesAdded, filesOf } from "@tendbook/domain/tables/index.js";
+import { filesAdded, filesOf, TABLES } from "@tendbook/domain/tables/index.js";
 
 const linksOf = ({ table, id: rowId }, keys) =>
   unique(keys).map((mediaKey) => ({ id: `${mediaKey}/${table}/${rowId}`, mediaKey, table, rowId }));
@@ -9,8 +9,9 @@ const undone = (change) => ({ ...change, before: change.after, after: change.bef
 
 /** Records which rows hold which files, so that a file's rights and life follow its rows'. */
 export const relinkFiles = async (tx, changes, emit) => {
-  const added = changes.flatMap((change) => linksOf(change, filesAdded(change)));
-  const dropped = changes.flatMap((change) => linksOf(change, filesAdded(undone(change))));
+  const fileChanges = changes.filter(({ table }) => TABLES[table]?.files);
+  const added = fileChanges.flatMap((change) => linksOf(change, filesAdded(change)));
+  const dropped = fileChanges.flatMap((change) => linksOf(change, filesAdded(undone(change))));
   const keysOf = (links) => unique(links.map(({ mediaKey }) => mediaKey));
 
   if (added.length) {

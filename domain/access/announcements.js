@@ -24,8 +24,9 @@ export const announcementsOf = async ({ base, draft, changes }) => {
   const announcements = [];
   const pending = new Map();
   const consider = (change) => {
+    if (!(change.table in TABLES)) return;
     const key = `${change.table}/${change.id}`;
-    if (change.table in TABLES && !pending.has(key)) pending.set(key, change);
+    if (!pending.has(key)) pending.set(key, change);
   };
   const reconsider = ({ table, row }) => consider({ table, id: row.id, before: row, after: row });
   changes.forEach(consider);

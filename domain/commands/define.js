@@ -10,7 +10,7 @@ import { purge } from "./rows.js";
  * made or changed. `ctx` holds:
  *
  * - `db`: a draft to read and write; `viewer`: who is acting.
- * - `now`, `today`: when they did it, by the server's clock and in their time zone.
+ * - `now`, `getToday()`: when they did it, by the server's clock and in their time zone.
  * - `receivedAt`: when the server got it, which for offline work is later.
  * - `seen`: the values that they saw before editing.
  * - `onServer`: false while a device only previews the result.

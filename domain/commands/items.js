@@ -5,7 +5,7 @@ import { id } from "../records/fields.js";
 import { item } from "../records/household.js";
 import { trashCutoff } from "../rules/trash.js";
 import { changing, creating, noInput } from "./define.js";
-import { checkLink, insert, merged, purge } from "./rows.js";
+import { checkLink, createRow, merged, purge } from "./rows.js";
 import { currencyAt } from "./workspaces.js";
 
 /** Settles the fields that depend on others, which two merged edits may have set apart. */
@@ -29,13 +29,13 @@ const consistent = async (ctx, row) => {
 export const addItem = creating("items", item.extend({ propertyId: id }), async (ctx, input) => {
   const { scope } = await loadManaged(ctx, "properties", input.propertyId);
   const row = {
-    ...input,
+    ...createRow(ctx, "items", input),
     scope,
     category: input.category ?? TYPES[input.type]?.category ?? "other",
     sharedWithTenant: input.sharedWithTenant ?? false,
     createdBy: ctx.viewer.user.id,
   };
-  return insert(ctx, "items", await consistent(ctx, row));
+  return ctx.db.put("items", await consistent(ctx, row));
 });
 
 export const editItem = changing("items", item.partial(), async (ctx, row, changes) => {

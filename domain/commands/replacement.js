@@ -51,7 +51,7 @@ export const replaceItem = changing(
     if (old.retiredDate) throw refused("already_replaced");
     if (old.deletedAt) throw refused("item_in_trash");
 
-    const installDate = values.installDate ?? ctx.today;
+    const installDate = values.installDate ?? ctx.getToday();
     if (old.installDate && installDate < old.installDate) {
       throw invalidField("installDate", "replaced_too_early");
     }

@@ -2,14 +2,17 @@ import { invalidField, refused } from "../errors/refusal.js";
 import { MAX_PHOTOS } from "../records/household.js";
 import { later } from "../rules/dates.js";
 import { unique } from "../rules/lists.js";
-import { ownerFields, referrersOf, TABLES } from "../tables/index.js";
+import { BLANK_ROWS, referrersOf, TABLES } from "../tables/index.js";
 
-/** Adds a row. Declared fields that `values` leaves out are null. */
-export const insert = (ctx, table, values) => {
-  const row = { createdAt: ctx.now, ...values };
-  for (const field of ownerFields[table]) row[field] ??= null;
-  return ctx.db.put(table, row);
+/** Returns a new row. Declared fields that `values` leaves out are null. */
+export const createRow = (ctx, table, values) => {
+  const row = { ...BLANK_ROWS[table] };
+  for (const field in values) row[field] = values[field] ?? null;
+  row.createdAt ??= ctx.now;
+  return row;
 };
+
+export const insert = (ctx, table, values) => ctx.db.put(table, createRow(ctx, table, values));
 
 /**
  * The row with an edit merged in, field by field. An editor who saw the current value wins;

@@ -34,9 +34,7 @@ export const runCommand = async (
     viewer,
     seen,
     emit: (event, payload) => events.push({ event, payload }),
-    get today() {
-      return dateIn(now, viewer.user.timeZone);
-    },
+    getToday: () => dateIn(now, viewer.user.timeZone),
   };
   const row = await command.run(ctx, cleaned);
   return { command, input: cleaned, draft, events, row };

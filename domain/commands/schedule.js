@@ -14,6 +14,6 @@ export const refreshSchedule = async (ctx, taskId) => {
 
 export const moveTo = async (ctx, task, date) => ({
   to: date,
-  on: ctx.today,
+  on: ctx.getToday(),
   entryIds: (await entriesOf(ctx, task)).map(({ id }) => id).sort(),
 });

@@ -21,7 +21,7 @@ const checkInterval = ({ intervalDays, intervalMonths }) => {
 export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx, input) => {
   const { scope } = await loadManaged(ctx, "items", input.itemId);
   checkInterval(input);
-  const due = input.nextDueDate ?? firstDueFrom(input, ctx.today);
+  const due = input.nextDueDate ?? firstDueFrom(input, ctx.getToday());
   const row = { leadDays: DEFAULT_LEAD_DAYS, active: true, ...withOneInterval(input), scope };
   return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
 });
@@ -43,7 +43,7 @@ export const skipTask = changing(
     if (dueDate && dueDate < row.nextDueDate) return row;
     return putScheduled(ctx, {
       ...row,
-      move: await moveTo(ctx, row, dueAfterSkip(row, ctx.today)),
+      move: await moveTo(ctx, row, dueAfterSkip(row, ctx.getToday())),
     });
   },
 );

@@ -6,10 +6,8 @@ import { asciiDigits, readDecimal } from "../rules/numbers.js";
 // Every rule accepts its own output unchanged, because the server checks again what a device
 // has already cleaned. A message is an error code from `errors/`.
 
-/** A NUL or half an emoji: JavaScript holds them, but PostgreSQL does not. */
-const isStorable = (value) =>
-  !value.includes("\0") &&
-  !/[\ud800-\udfff]/.test(value.replace(/[\ud800-\udbff][\udc00-\udfff]/g, ""));
+/** PostgreSQL rejects NUL and lone surrogates. With the `u` flag, a valid pair does not match. */
+const isStorable = (value) => !/[\0\ud800-\udfff]/u.test(value);
 
 export const text = (max) =>
   z

@@ -4,7 +4,10 @@ import { id } from "./fields.js";
 export const MAX_BATCH_OPERATIONS = 1000;
 export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
 
-const values = z.record(z.string(), z.unknown());
+/** Any JSON object. Unlike `z.record`, this does not copy it. */
+const values = z.custom(
+  (value) => typeof value === "object" && value !== null && !Array.isArray(value),
+);
 
 /** `editedAt` and `sentAt` are milliseconds on the device's own clock. */
 const operation = z.object({

@@ -3,8 +3,12 @@ import { readDecimal } from "./numbers.js";
 
 export const MAX_AMOUNT = 999_999_999;
 
+/** What `readAmount` itself returns, for amounts with fewer digits than `MAX_AMOUNT`. */
+const CANONICAL_AMOUNT = /^(?:0|[1-9]\d{0,7})\.\d\d$/;
+
 /** Reads a typed amount into `{ value }`, a string like "19.99", or `{ error }`. */
 export const readAmount = (typed, decimalMark) => {
+  if (CANONICAL_AMOUNT.test(typed)) return { value: String(typed) };
   // Nobody writes a price with three decimals after a comma, so "1,299" is thousands.
   const mark = decimalMark ?? (String(typed).includes(",") ? "." : undefined);
   const { value, error } = readDecimal(typed, { places: 2, decimalMark: mark });

@@ -17,14 +17,19 @@ export const overlay = (rows, edits, where) => {
 export const createDraft = (base) => {
   const edits = new Map();
   const set = (table, id, row) => entryOf(edits, table, () => new Map()).set(id, row);
+  const findWithEdits = async (table, where) =>
+    overlay(await base.find(table, where), edits.get(table), where);
 
   return {
     edits,
-    get: async (table, id) => {
+    /** Returns the row, or a promise of it if `base` has to query for it. */
+    get: (table, id) => {
       if (!id) return null;
-      return edits.get(table)?.has(id) ? edits.get(table).get(id) : base.get(table, id);
+      const editedRow = edits.get(table)?.get(id);
+      return editedRow === undefined ? base.get(table, id) : editedRow;
     },
-    find: async (table, where) => overlay(await base.find(table, where), edits.get(table), where),
+    find: (table, where) =>
+      edits.has(table) ? findWithEdits(table, where) : base.find(table, where),
     put: (table, row) => {
       set(table, row.id, row);
       return row;

@@ -12,7 +12,9 @@ test.each([
   ["CHF 1'299.–", "1299.00"],
   ["₹1,29,999", "129999.00"],
   [".5", "0.50"],
+  ["007.50", "7.50"],
   [15, "15.00"],
+  [15.25, "15.25"],
   [0, "0.00"],
 ])("%p is read as %s, and again the same", (typed, value) => {
   expect(readAmount(typed)).toEqual({ value });
@@ -30,6 +32,7 @@ test.each([
   ["1.299", "ambiguous_number"],
   ["0.125", "too_many_decimals:2"],
   [1.005, "too_many_decimals:2"],
+  ["999999999.01", "too_big:999999999"],
   ["10000000000", "too_big:999999999"],
 ])("%p gets the message %s, never a number", (typed, error) =>
   expect(readAmount(typed)).toEqual({ error }),

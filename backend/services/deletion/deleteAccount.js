@@ -26,8 +26,8 @@ export const deleteAccount = async (parts, { user, audiences }, { code }) => {
   await readAs(parts, user, checkFreeToGo);
   await spendCode(parts, { email: user.email, code });
   await writeRecords(parts, audiences, async (ledger) => {
-    const today = dateIn(ledger.now, user.timeZone);
-    const ctx = { ...ledger, today, viewer: await loadViewer(ledger.db, user) };
+    const getToday = () => dateIn(ledger.now, user.timeZone);
+    const ctx = { ...ledger, getToday, viewer: await loadViewer(ledger.db, user) };
     await stopBeingGuest(ctx);
     await removeViewer(ctx);
     ledger.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));

@@ -60,5 +60,8 @@ export const signJob = changing("jobs", signing, async (ctx, job, input) => {
 });
 
 export const completeJob = changing("jobs", noInput, (ctx, job) =>
-  saveJob(ctx, { ...afterStep("complete", job), completedDate: job.completedDate ?? ctx.today }),
+  saveJob(ctx, {
+    ...afterStep("complete", job),
+    completedDate: job.completedDate ?? ctx.getToday(),
+  }),
 );

@@ -49,7 +49,7 @@ export const startInspection = creating(
       propertyId,
       tenancyId,
       checkIn,
-      date: input.date ?? ctx.today,
+      date: input.date ?? ctx.getToday(),
       rooms: input.rooms ?? checkIn?.rooms.map(({ room }) => blankRoom(room)) ?? [],
       keeperIds: [],
     });

@@ -34,7 +34,7 @@ const startTenancy = async (ctx, unit, { seed, startDate }) => {
     scope,
     propertyId,
     unitId,
-    startDate: startDate ?? ctx.today,
+    startDate: startDate ?? ctx.getToday(),
   });
 };
 
@@ -94,7 +94,7 @@ export const moveIn = async (ctx, membership) => {
   }
 };
 
-export const closeTenancy = (ctx, tenancy, endDate = later(ctx.today, tenancy.startDate)) =>
+export const closeTenancy = (ctx, tenancy, endDate = later(ctx.getToday(), tenancy.startDate)) =>
   ctx.db.put("tenancies", { ...tenancy, endDate });
 
 /**

@@ -40,7 +40,7 @@ export const signedBy = (ctx, row, { party, signatureKey, signerName, contentDig
   if (party === "landlord" && device !== party) throw refused("read_only");
   if (contentDigest && contentDigest !== row.contentDigest) throw refused("inspection_changed");
   const name = signerName ?? (device === party ? (user.displayName ?? user.email) : null);
-  const signing = signatureKey && { name, device, at: ctx.now, date: ctx.today };
+  const signing = signatureKey && { name, device, at: ctx.now, date: ctx.getToday() };
   return { ...row, [`${party}Sig`]: signatureKey, [`${party}Signing`]: signing };
 };
 
