@@ -14,7 +14,7 @@ export const connect = (url, logger) => {
   if (!url.includes("@")) pg.defaults.user ??= userInfo().username;
   return knex({
     client: "pg",
-    connection: { connectionString: url, connectionTimeoutMillis: 5000 },
+    connection: { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 30_000,
     // An error's text would otherwise quote users' records into the log.

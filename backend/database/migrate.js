@@ -2,7 +2,7 @@ import { readdir } from "node:fs/promises";
 
 const FOLDER = new URL("migrations/", import.meta.url);
 
-const migrationSource = {
+export const migrationSource = {
   getMigrations: async () => (await readdir(FOLDER)).sort(),
   getMigrationName: (name) => name,
   getMigration: (name) => import(`./migrations/${name}`),

@@ -1,4 +1,4 @@
-import { entryOf, unique } from "@tendbook/domain/rules/lists.js";
+import { entryOf } from "@tendbook/domain/rules/lists.js";
 
 /**
  * The `get` and `find` that domain code reads through, remembering each answer for the length of
@@ -11,22 +11,24 @@ export const createReader = (tx) => {
 
   const query = async (table, where, options) => {
     const rows = await tx.find(table, where, options);
-    for (const row of rows) known(table).set(row.id, row);
+    if (!options?.columns) for (const row of rows) known(table).set(row.id, row);
     return rows;
   };
 
   const prefetch = async (table, ids) => {
-    const missing = unique(ids).filter((id) => id && !known(table).has(id));
+    const rows = known(table);
+    const missing = ids.filter((id) => id && !rows.has(id));
     if (!missing.length) return;
     await query(table, { id: missing });
-    for (const id of missing) entryOf(known(table), id, () => null);
+    for (const id of missing) if (!rows.has(id)) rows.set(id, null);
   };
 
   return {
     prefetch,
-    get: async (table, id) => {
-      if (!known(table).has(id)) await prefetch(table, [id]);
-      return known(table).get(id) ?? null;
+    get: (table, id) => {
+      const cachedRow = known(table).get(id);
+      if (cachedRow !== undefined) return cachedRow;
+      return prefetch(table, [id]).then(() => known(table).get(id) ?? null);
     },
     find: (...request) => entryOf(queries, JSON.stringify(request), () => query(...request)),
   };

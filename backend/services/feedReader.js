@@ -2,6 +2,7 @@ import { groupBy } from "@tendbook/domain/rules/lists.js";
 import { joinJsonArray, joinJsonObject } from "../utils/joinJson.js";
 
 const PAGE_ROWS = 5000;
+const ENTRY_QUERY_OPTIONS = { columns: ["table", "rowId", "json"], order: "position" };
 
 // A cursor is "position.mark". The mark is random for each commit, so a database restored from
 // a backup does not know the marks that were handed out after it.
@@ -41,7 +42,7 @@ const readEntries = async (tx, head, startPosition, minCount) => {
   while (endPosition < head.position && entries.length < minCount) {
     const position = { gt: endPosition, lte: Math.min(endPosition + PAGE_ROWS, head.position) };
     const where = { audience: head.id, position };
-    entries.push(...(await tx.find("feedEntries", where, { order: "position" })));
+    entries.push(...(await tx.find("feedEntries", where, ENTRY_QUERY_OPTIONS)));
     endPosition = position.lte;
   }
   return { entries, endPosition };

@@ -1,36 +1,57 @@
 import { randomBytes } from "node:crypto";
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/rules/lists.js";
+import { matcher } from "@tendbook/domain/store/where.js";
+
+const createMark = () => randomBytes(9).toString("base64url");
 
 /**
  * Numbers announcements within their audience's feed. The caller holds each audience's lock, so
  * positions commit in order and a reader can never step over one. A feed keeps one entry a row.
  */
-export const appendToFeeds = async (tx, announcements, changedAt) => {
-  if (!announcements.length) return;
-  const byAudience = groupBy(announcements, ({ audience }) => audience);
-  const oldHeads = await tx.find("feedHeads", { id: [...byAudience.keys()] });
-  const positions = new Map(oldHeads.map(({ id, position }) => [id, position]));
-  const entries = [];
-  const heads = [];
+export const createFeedWriter = (tx, { db, prefetch }) => {
+  const positions = new Map();
+  let writtenEntries = [];
 
-  for (const [audience, news] of byAudience) {
-    let position = positions.get(audience) ?? 0;
-    for (const { table, id: rowId, json } of news) {
-      position += 1;
-      entries.push({
-        id: `${audience}/${table}/${rowId}`,
-        audience,
-        position,
-        table,
-        rowId,
-        json,
-      });
+  const loadPositions = async (audiences) => {
+    const newAudiences = unique(audiences).filter((audience) => !positions.has(audience));
+    await prefetch("feedHeads", newAudiences);
+    for (const audience of newAudiences) {
+      const head = await db.get("feedHeads", audience);
+      positions.set(audience, head?.position ?? 0);
     }
-    heads.push({ id: audience, position, changedAt, mark: randomBytes(9).toString("base64url") });
-  }
+  };
 
-  const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));
-  await tx.put("feedEntries", entries);
-  await tx.put("feedHeads", heads);
-  await tx.put("feedMarks", marks);
+  const createEntry = ({ audience, table, id: rowId, json }) => {
+    const position = positions.get(audience) + 1;
+    positions.set(audience, position);
+    return { id: `${audience}/${table}/${rowId}`, audience, position, table, rowId, json };
+  };
+
+  const append = async (announcements) => {
+    await loadPositions(announcements.map(({ audience }) => audience));
+    const entries = announcements.map(createEntry);
+    await tx.put("feedEntries", entries);
+    writtenEntries = writtenEntries.concat(entries);
+  };
+
+  const saveHeads = async (changedAt) => {
+    const heads = [...positions].map(([id, position]) =>
+      db.put("feedHeads", { id, position, changedAt, mark: createMark() }),
+    );
+    const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));
+    await tx.put("feedHeads", heads);
+    await tx.insert("feedMarks", marks);
+    positions.clear();
+  };
+
+  /** Finds a `position` range of one feed, without a query if this writer filled the range. */
+  const findEntries = (where, options) => {
+    const entries = writtenEntries.filter(matcher(where));
+    // Of two entries for one row, the table holds only the later.
+    const rowCount = unique(entries.map(({ rowId }) => rowId)).length;
+    const isComplete = rowCount === where.position.lte - where.position.gt;
+    return isComplete ? entries : tx.find("feedEntries", where, options);
+  };
+
+  return { append, saveHeads, findEntries };
 };

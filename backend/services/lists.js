@@ -15,7 +15,8 @@ const guestRowIds = async ({ db, viewer }, table) => {
     viewer.user.scope,
     ...viewer.audiences.filter((one) => !viewer.scopes.includes(one)),
   ];
-  const entries = await db.find("feedEntries", { audience, table, json: { not: null } });
+  const where = { audience, table, json: { not: null } };
+  const entries = await db.find("feedEntries", where, { columns: ["rowId"] });
   return entries.map(({ rowId }) => rowId);
 };
 

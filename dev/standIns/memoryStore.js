@@ -18,11 +18,14 @@ export const createMemoryStore = () => {
   const transact = (work) =>
     takeTurn(async () => {
       const draft = createDraft(rows);
+      const put = async (table, list) => list.forEach((row) => draft.put(table, copy(row)));
       const result = await work({
         find: async (table, where = {}, page) =>
           copy(arrange(await draft.find(table, where), page)),
-        put: async (table, list) => list.forEach((row) => draft.put(table, copy(row))),
+        insert: put,
+        put,
         remove: async (table, ids) => ids.forEach((id) => draft.remove(table, id)),
+        checkConstraints: async () => {},
       });
       for (const { table, id, after } of await draft.changes()) rows.set(table, id, after);
       return result;

@@ -1,4 +1,5 @@
 import { removeWhere } from "../endedFeeds.js";
+import { getReceiptFilter } from "../receipts.js";
 
 /** Stands as the uploader of a deleted user's files that other people's records still hold. */
 const NOBODY = "00000000-0000-0000-0000-000000000000";
@@ -28,7 +29,7 @@ export const eraseTraces = async (tx, user, changes) => {
   await tx.remove("tombstones", purgedIds);
   await tx.remove("signInCodes", [user.email]);
   await removeWhere(tx, "sessions", { userId: user.id });
-  await removeWhere(tx, "receipts", { userId: user.id });
+  await removeWhere(tx, "receipts", getReceiptFilter(user));
   await dropErrandsAbout(tx, new Set(purgedIds));
   await disownFiles(tx, user);
 };
