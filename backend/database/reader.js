@@ -30,6 +30,8 @@ export const createReader = (tx) => {
       if (cachedRow !== undefined) return cachedRow;
       return prefetch(table, [id]).then(() => known(table).get(id) ?? null);
     },
+    /** Includes the ids that turned out to have no row. */
+    listLoadedIds: (table) => [...known(table).keys()],
     find: (...request) => entryOf(queries, JSON.stringify(request), () => query(...request)),
   };
 };

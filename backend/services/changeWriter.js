@@ -3,7 +3,7 @@ import { announcementsOf } from "@tendbook/domain/access/announcements.js";
 import { foundsScope } from "@tendbook/domain/access/audiences.js";
 import { groupBy } from "@tendbook/domain/rules/lists.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
-import { createReader } from "../database/reader.js";
+import { createBatchingReader } from "../database/batchingReader.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { createFeedWriter } from "./feedWriter.js";
 import { relinkFiles } from "./fileLinks.js";
@@ -45,7 +45,7 @@ const listTouchedAudiences = (changes, announcements) => {
 
 /** Returns a `draft`, and the functions that write its edits, file links and feeds to `tx`. */
 export const createChangeWriter = (tx, { locks, now, emit }) => {
-  const reader = createReader(tx);
+  const reader = createBatchingReader(tx);
   const { prefetch } = reader;
   // The reader caches results from before a write, so written edits stay overlaid on it.
   const written = createDraft(reader);

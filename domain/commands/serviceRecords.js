@@ -4,7 +4,7 @@ import { refused } from "../errors/refusal.js";
 import { id, ids, optional } from "../records/fields.js";
 import { MAX_PHOTOS, serviceRecord } from "../records/household.js";
 import { changing, creating, noInput } from "./define.js";
-import { checkLink, insert, merged, purge, withoutPhoto, withPhoto } from "./rows.js";
+import { checkLink, createRow, insert, merged, purge, withoutPhoto, withPhoto } from "./rows.js";
 import { refreshSchedule } from "./schedule.js";
 import { currencyAt } from "./workspaces.js";
 
@@ -35,7 +35,7 @@ export const logService = creating(TABLE, newRecord, async (ctx, input) => {
     sharing: "itemId",
   });
   const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
-  return save(ctx, { ...input, scope, taskId, kind });
+  return save(ctx, { ...createRow(ctx, TABLE, input), scope, taskId, kind });
 });
 
 /** Rejects a record that has a `jobId`: only its job may change it. */

@@ -1,3 +1,4 @@
+import { groupBy } from "../rules/lists.js";
 import accounts from "./accounts.js";
 import business from "./business.js";
 import handovers from "./handovers.js";
@@ -44,13 +45,21 @@ export const BLANK_ROWS = Object.fromEntries(
   ]),
 );
 
-/** Every `{ table, field }` whose `relation` ("parents" or "links") points at `target`. */
-export const referrersOf = (target, relation) =>
-  Object.entries(TABLES).flatMap(([table, declared]) =>
-    Object.entries(declared[relation] ?? {})
-      .filter(([, other]) => other === target)
-      .map(([field]) => ({ table, field })),
+const groupReferrersByTarget = (relation) =>
+  groupBy(
+    Object.entries(TABLES).flatMap(([table, declared]) =>
+      Object.keys(declared[relation] ?? {}).map((field) => ({ table, field })),
+    ),
+    ({ table, field }) => TABLES[table][relation][field],
   );
+
+const REFERRERS = {
+  parents: groupReferrersByTarget("parents"),
+  links: groupReferrersByTarget("links"),
+};
+
+/** Every `{ table, field }` whose `relation` ("parents" or "links") points at `target`. */
+export const referrersOf = (target, relation) => REFERRERS[relation].get(target) ?? [];
 
 export const filesOf = (table, row) => (row && TABLES[table]?.files?.(row)?.filter(Boolean)) || [];
 
