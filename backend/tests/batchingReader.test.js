@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { createBatchingReader } from "../database/batchingReader.js";
 
@@ -14,7 +13,7 @@ const createFixture = async () => {
   const rows = createRowSet();
   for (const id of ["a", "b", "c", "d"]) rows.set("items", id, { id });
   for (const task of TASKS) rows.set("tasks", task.id, task);
-  const find = jest.fn(rows.find);
+  const find = import.meta.jest.fn(rows.find);
   const reader = createBatchingReader({ find });
   await reader.prefetch("items", ["a", "b", "c"]);
   find.mockClear();

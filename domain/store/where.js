@@ -28,5 +28,6 @@ const createPredicate = ([field, condition]) => {
 
 export const matcher = (where) => {
   const predicates = Object.entries(where).map(createPredicate);
+  if (predicates.length === 1) return predicates[0];
   return (row) => predicates.every((predicate) => predicate(row));
 };

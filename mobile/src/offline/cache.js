@@ -17,8 +17,12 @@ export const createCache = (shelf, rows) => {
     rows.set(table, id, best);
   };
 
-  const showFrom = (feed, table, row) =>
-    row.scope === feed.audience ? rows.set(table, row.id, row) : show(table, row.id);
+  const showFrom = (feed, table, row) => {
+    if (row.scope !== feed.audience) return show(table, row.id);
+    // Interned, so that a scan by scope compares pointers instead of characters.
+    row.scope = feed.audience;
+    rows.set(table, row.id, row);
+  };
 
   const loadFeed = async (audience, names) => {
     const cursorName = `${audience}/cursor`;
@@ -29,9 +33,9 @@ export const createCache = (shelf, rows) => {
     if (!cursor) return;
     const feed = createFeed(shelf, audience, cursor);
     feeds.set(audience, feed);
-    for (const entry of buckets.flatMap((bucket) => bucket ?? [])) {
-      feed.restore(entry);
-      showFrom(feed, ...entry);
+    for (const entries of buckets.filter(Boolean)) {
+      feed.restoreBucket(entries);
+      for (const entry of entries) showFrom(feed, ...entry);
     }
   };
 

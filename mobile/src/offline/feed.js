@@ -7,32 +7,44 @@ const BUCKETS = Array.from({ length: 256 }, (_, index) => index.toString(16).pad
 
 const positionOf = (cursor) => parseInt(cursor ?? "0", 10);
 
+const getBucketName = (id) => id.slice(-2);
+
 /** The device's copy of what one audience sees. */
 export const createFeed = (shelf, audience, savedCursor) => {
+  // A bucket stays the array that was loaded until a lookup needs it as a Map.
   const buckets = new Map();
   const dirty = new Set();
   const nameOf = (part) => `${audience}/${part}`;
-  const bucketOf = (id) => entryOf(buckets, id.slice(-2), () => new Map());
   let saved = savedCursor;
 
+  const listEntries = (name) => [...(buckets.get(name)?.values() ?? [])];
+
+  const getBucket = (id) => {
+    const name = getBucketName(id);
+    if (!(buckets.get(name) instanceof Map)) {
+      buckets.set(name, new Map(listEntries(name).map((entry) => [entry[0] + entry[1].id, entry])));
+    }
+    return buckets.get(name);
+  };
+
   const write = async (which) => {
-    const filled = which.filter((bucket) => buckets.get(bucket)?.size);
-    const emptied = which.filter((bucket) => !buckets.get(bucket)?.size);
-    await shelf.write(filled.map((bucket) => [nameOf(bucket), [...buckets.get(bucket).values()]]));
-    await shelf.remove(emptied.map(nameOf));
+    const contents = which.map((name) => [nameOf(name), listEntries(name)]);
+    await shelf.write(contents.filter(([, entries]) => entries.length > 0));
+    await shelf.remove(contents.filter(([, entries]) => entries.length === 0).map(([key]) => key));
   };
 
   const feed = {
     audience,
     cursor: savedCursor,
-    get: (table, id) => bucketOf(id).get(table + id)?.[1],
+    get: (table, id) => getBucket(id).get(table + id)?.[1],
     /** Every `[table, row]`. */
-    entries: () => [...buckets.values()].flatMap((bucket) => [...bucket.values()]),
-    restore: (entry) => bucketOf(entry[1].id).set(entry[0] + entry[1].id, entry),
+    entries: () => [...buckets.keys()].flatMap(listEntries),
+    /** `entries` is a stored bucket, which is never empty. */
+    restoreBucket: (entries) => buckets.set(getBucketName(entries[0][1].id), entries),
     set: (table, id, row) => {
-      if (row) feed.restore([table, row]);
-      else bucketOf(id).delete(table + id);
-      dirty.add(id.slice(-2));
+      if (row) getBucket(id).set(table + id, [table, row]);
+      else getBucket(id).delete(table + id);
+      dirty.add(getBucketName(id));
     },
     isSaved: () => saved === feed.cursor,
     save: async () => {
