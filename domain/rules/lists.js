@@ -12,6 +12,17 @@ export const sortedBy = (values, getKey) => {
   return sortedValues;
 };
 
+/** Returns the first `count` of `values` in sorted order, without sorting the rest. */
+export const sortPartially = (values, compare, count) => {
+  const selectFirst = (candidates) => candidates.sort(compare).slice(0, count);
+  let candidates = selectFirst(values.slice(0, count));
+  for (let index = count; index < values.length; index++) {
+    if (compare(values[index], candidates[count - 1]) < 0) candidates.push(values[index]);
+    if (candidates.length === 2 * count) candidates = selectFirst(candidates);
+  }
+  return selectFirst(candidates);
+};
+
 /** A Map from each key to the values that have it. */
 export const groupBy = (values, keyOf) => {
   const groups = new Map();

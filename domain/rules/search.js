@@ -8,16 +8,16 @@ const normalizeUnicodeLines = (text) =>
     .normalize("NFKD")
     .toLowerCase()
     .replace(UNMARKED_LETTER, (letter) => UNMARKED[letter])
-    .replace(/[^\p{L}\p{N}\n]+/gu, "");
+    .replace(/[^\p{L}\p{N}\n\0]+/gu, "");
 
-/** Keeps only letters, digits and line feeds, and removes case and accents. */
+/** Keeps only letters, digits, line feeds and NULs, and removes case and accents. */
 const normalizeLines = (text) =>
-  /[^ -~\n]/.test(text)
+  /[^ -~\n\0]/.test(text)
     ? normalizeUnicodeLines(text)
-    : text.toLowerCase().replace(/[^a-z0-9\n]+/g, "");
+    : text.toLowerCase().replace(/[^a-z0-9\n\0]+/g, "");
 
 /** Letters and digits alone, without case or accents: "RG240T6-1" becomes "rg240t61". */
-export const squash = (text) => normalizeLines(text).replaceAll("\n", "");
+export const squash = (text) => normalizeLines(text).replace(/[\n\0]/g, "");
 
 /** Returns a 30-bit Bloom filter of the characters in `text`. */
 const computeCharacterMask = (text) => {
@@ -26,10 +26,17 @@ const computeCharacterMask = (text) => {
   return mask;
 };
 
-/** Normalizes `fields` once, one per line, so that each keystroke is a plain scan. */
-export const createSearchEntry = (value, fields) => {
-  const text = normalizeLines(`\n${fields.filter(Boolean).join("\n")}\n`);
-  return { value, text, mask: computeCharacterMask(text) };
+const joinFields = (fields) => `\n${fields.filter(Boolean).join("\n")}\n`;
+
+/** Normalizes each value's fields once, one per line, so that each keystroke is a plain scan. */
+export const createSearchEntries = (values, getFields) => {
+  // One long text normalizes twice as fast as many short ones. No stored text contains a NUL.
+  const joinedText = values.map((value) => joinFields(getFields(value))).join("\0");
+  const texts = normalizeLines(joinedText).split("\0");
+  return values.map((value, index) => {
+    const text = texts[index];
+    return { value, text, mask: computeCharacterMask(text) };
+  });
 };
 
 /** Matches `text` with O and 0, or I, L and 1, interchanged: they are misread on labels. */
@@ -61,8 +68,8 @@ const rankText = (text, terms, phrase) => {
   return terms.length > 1 ? Math.min(rank, rankTerm(text, phrase)) : rank;
 };
 
-/** Returns the values of the `entries` that contain every word of `query`, best match first. */
-export const searchEntries = (entries, query) => {
+/** Returns the values of the `entries` that contain every word of `query`, in one array a rank. */
+export const rankEntries = (entries, query) => {
   const words = query.split(/\s+/).map(squash).filter(Boolean);
   if (!words.length) return [];
   const terms = words.map(createTerm);
@@ -75,5 +82,8 @@ export const searchEntries = (entries, query) => {
     const rank = rankText(text, terms, phrase);
     if (rank !== NO_MATCH) valuesByRank[rank].push(value);
   }
-  return [].concat(...valuesByRank);
+  return valuesByRank;
 };
+
+/** Like `rankEntries`, but returns one array, best match first. */
+export const searchEntries = (entries, query) => [].concat(...rankEntries(entries, query));

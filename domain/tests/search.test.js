@@ -1,12 +1,17 @@
-import { createSearchEntry, searchEntries } from "../rules/search.js";
+import { createSearchEntries, searchEntries } from "../rules/search.js";
 
-const index = [
-  ["Étagère blanche"],
-  ["Гвозди"],
-  ["سخّان الماء"],
-  ["Heater", "Bradford White", "RG240T6-1NAWW"],
-  ["Old heater", "Bradford White", "RG240T6"],
-].map((fields) => createSearchEntry(fields[0], fields));
+const DETAILS_BY_NAME = {
+  "Étagère blanche": [],
+  Гвозди: [],
+  "سخّان الماء": [],
+  Heater: ["Bradford White", "RG240T6-1NAWW"],
+  "Old heater": ["Bradford White", "RG240T6"],
+};
+
+const index = createSearchEntries(Object.keys(DETAILS_BY_NAME), (name) => [
+  name,
+  ...DETAILS_BY_NAME[name],
+]);
 
 test.each([
   ["etagere", ["Étagère blanche"]],
@@ -22,6 +27,6 @@ test.each([
 ])("%p finds %j", (query, names) => expect(searchEntries(index, query)).toEqual(names));
 
 test("an exact match comes before a look-alike", () => {
-  const twins = ["XWTW5100", "XWTW51OO"].map((model) => createSearchEntry(model, [model]));
+  const twins = createSearchEntries(["XWTW5100", "XWTW51OO"], (model) => [model]);
   expect(searchEntries(twins, "wtw51oo")).toEqual(["XWTW51OO", "XWTW5100"]);
 });

@@ -1,5 +1,5 @@
 import { entryOf } from "@tendbook/domain/rules/lists.js";
-import { createSearchEntry, searchEntries } from "@tendbook/domain/rules/search.js";
+import { createSearchEntries, searchEntries } from "@tendbook/domain/rules/search.js";
 import { useEffect, useMemo } from "react";
 
 /** Small enough that indexing one chunk does not delay a tap. */
@@ -10,17 +10,20 @@ const cachesByGetter = new WeakMap();
 
 const getCache = (getFields) => entryOf(cachesByGetter, getFields, () => new WeakMap());
 
-const indexRows = (rows, getFields) => {
+/** Returns the search entries of `rows`, after indexing at least the first `count`. */
+export const indexRows = (rows, getFields, count = rows.length) => {
   const cache = getCache(getFields);
-  return rows.map((row) => entryOf(cache, row, () => createSearchEntry(row, getFields(row))));
+  const entries = entryOf(cache, rows, () => []);
+  const addedRows = rows.slice(entries.length, count);
+  const uncachedRows = addedRows.filter((row) => !cache.has(row));
+  for (const entry of createSearchEntries(uncachedRows, getFields)) cache.set(entry.value, entry);
+  for (const row of addedRows) entries.push(cache.get(row));
+  return entries;
 };
 
 /** Returns the `rows` that match `query`, best first. `getFields` must be a stable function. */
 export const searchRows = (rows, query, getFields) =>
-  searchEntries(
-    entryOf(getCache(getFields), rows, () => indexRows(rows, getFields)),
-    query,
-  );
+  searchEntries(indexRows(rows, getFields), query);
 
 // Safari has no requestIdleCallback, and so passes no `deadline`.
 const scheduleIdleTask = globalThis.requestIdleCallback ?? setTimeout;
@@ -31,8 +34,7 @@ export const indexInBackground = (rows, getFields) => {
   let isCancelled = false;
   const indexNextChunk = (deadline) => {
     if (isCancelled || indexedCount >= rows.length) return;
-    indexRows(rows.slice(indexedCount, indexedCount + ROWS_PER_CHUNK), getFields);
-    indexedCount += ROWS_PER_CHUNK;
+    indexedCount = indexRows(rows, getFields, indexedCount + ROWS_PER_CHUNK).length;
     if (deadline?.timeRemaining() > 0) indexNextChunk(deadline);
     else scheduleIdleTask(indexNextChunk);
   };

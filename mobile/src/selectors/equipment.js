@@ -1,15 +1,16 @@
 import { newestFirst } from "@tendbook/domain/rules/itemRecords.js";
-import { sortedBy, unique } from "@tendbook/domain/rules/lists.js";
+import { groupBy, sortedBy, unique } from "@tendbook/domain/rules/lists.js";
 import { getI18n } from "react-i18next";
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
 /** Returns a copy of `rows` in natural order: "Unit 2" before "Unit 10". */
-export const alphabetical = (rows, getText = ({ name }) => name) =>
-  [...rows]
-    // The collator is slow, and needs few comparisons on input that is already nearly sorted.
-    .sort((a, b) => (getText(a) < getText(b) ? -1 : Number(getText(a) > getText(b))))
-    .sort((a, b) => collator.compare(getText(a), getText(b)));
+export const alphabetical = (rows, getText = ({ name }) => name) => {
+  const groups = groupBy(rows, getText);
+  // The collator is slow, and needs few comparisons on input that is already nearly sorted.
+  const texts = [...groups.keys()].sort().sort(collator.compare);
+  return texts.flatMap((text) => groups.get(text));
+};
 
 /** Items outside the trash. */
 export const findItems = (view, where) =>

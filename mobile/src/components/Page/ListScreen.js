@@ -28,20 +28,12 @@ function Cell({ first, last, children }) {
 /**
  * A page that is one long, virtualised list. `rows` have ids; a `{ heading, tone }` among them
  * starts a group. `header` scrolls with them, and `empty` stands in when there are none.
+ * Instead of `rows`, `getRows(limit)` may return at least the first `limit` of them.
  */
-export default function ListScreen({
-  rows,
-  renderRow,
-  header,
-  empty,
-  after,
-  onEndReached,
-  ...frame
-}) {
+export default function ListScreen({ rows, getRows, renderRow, header, empty, after, ...frame }) {
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
-  const data = useMemo(() => rows.slice(0, limit), [rows, limit]);
-  const showMore = () =>
-    limit < rows.length ? setLimit(limit + ROWS_AT_A_TIME) : onEndReached?.();
+  const data = useMemo(() => (rows ?? getRows(limit)).slice(0, limit), [rows, getRows, limit]);
+  const showMore = () => data.length === limit && setLimit(limit + ROWS_AT_A_TIME);
 
   const renderItem = ({ item, index }) => (
     <View style={styles.column}>
@@ -54,7 +46,7 @@ export default function ListScreen({
           {item.heading}
         </Text>
       ) : (
-        <Cell first={!isRow(rows[index - 1])} last={!isRow(rows[index + 1])}>
+        <Cell first={!isRow(data[index - 1])} last={!isRow(data[index + 1])}>
           {renderRow(item)}
         </Cell>
       )}
@@ -81,7 +73,7 @@ export default function ListScreen({
         }
         ListFooterComponent={
           <View style={[styles.column, styles.footer]}>
-            {rows.length === 0 && empty}
+            {data.length === 0 && empty}
             {after}
           </View>
         }

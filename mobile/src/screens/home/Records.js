@@ -1,32 +1,48 @@
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
-import { useDeferredValue, useState } from "react";
+import { sortPartially } from "@tendbook/domain/rules/lists.js";
+import { rankEntries } from "@tendbook/domain/rules/search.js";
+import { useCallback, useDeferredValue, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useSlot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { useSearch } from "../../hooks/useSearch";
+import { indexInBackground, indexRows } from "../../hooks/useSearch";
 
 const selectByKind = (view, kinds, workspace) =>
   kinds
     .map((kind) => ({ kind, rows: kind.find(view, workspace) }))
     .filter(({ rows }) => rows.length > 0);
 
-/** Returns the entries of the kind `kindKey`, or of all kinds if it is null, newest first. */
+/** Returns the entries of the kind `kindKey`, or of all kinds if it is null. */
 const selectEntries = (view, byKind, kindKey) => {
   const entries = [];
   for (const { kind, rows } of byKind) {
     if (kindKey && kind.key !== kindKey) continue;
-    for (const row of rows) entries.push({ id: row.id, row, kind, view });
+    for (const row of rows) entries.push({ id: row.id, date: kind.dateOf(row), row, kind, view });
   }
-  return sortedBy(entries, ({ kind, row }) => kind.dateOf(row)).reverse();
+  return entries;
 };
 
 const getSearchFields = ({ kind, row, view }) => [
   ...kind.textOf(row),
   view.get("items", row.itemId)?.name,
 ];
+
+/** Ids are time-ordered, so they break a tie between two records of one day. */
+const compareNewestFirst = (a, b) => ((a.date === b.date ? a.id < b.id : a.date < b.date) ? 1 : -1);
+
+/** Returns the list's `getRows`. A firm's whole history takes too long to sort on each change. */
+const useRowGetter = (entries, query) => {
+  useEffect(() => indexInBackground(entries, getSearchFields), [entries]);
+  return useCallback(
+    (limit) => {
+      const groups = query ? rankEntries(indexRows(entries, getSearchFields), query) : [entries];
+      return groups.flatMap((group) => sortPartially(group, compareNewestFirst, limit));
+    },
+    [entries, query],
+  );
+};
 
 /** Everything on file for the workspace, newest first. */
 export default function Records() {
@@ -36,7 +52,7 @@ export default function Records() {
   const { open, openId } = useOpenRow();
   const byKind = useRecords(selectByKind, useSlot("recordKinds"), useWorkspace().workspace);
   const entries = useRecords(selectEntries, byKind, key);
-  const rows = useSearch(entries, useDeferredValue(query), getSearchFields);
+  const getRows = useRowGetter(entries, useDeferredValue(query).trim());
   const opened = openId && entries.find(({ id }) => id === openId);
 
   const filters = [
@@ -61,7 +77,7 @@ export default function Records() {
       <ListScreen
         title={t("tabs.Records")}
         header={header}
-        rows={rows}
+        getRows={getRows}
         renderRow={({ id, row, kind }) => (
           <kind.Row row={row} selected={id === openId} onPress={() => open(id, kind.screen)} />
         )}
