@@ -1,9 +1,13 @@
 import { connect } from "./connection.js";
 import { migrate } from "./migrate.js";
-import * as queries from "./queries.js";
+import { buildDelete, buildInsert, buildSelect, buildUpsert } from "./queries.js";
 import { runTransaction } from "./transaction.js";
 
 const BEGIN_SNAPSHOT = "begin isolation level repeatable read read only";
+
+// Every writer takes its locks in one order, so none can deadlock.
+const TAKE_LOCKS = `select pg_advisory_xact_lock(hash) from
+  (select distinct hashtextextended(key, 0) as hash from unnest($1::text[]) as key order by 1) as keys`;
 
 const SELECT_COLUMN_TYPES = `select table_name, json_object_agg(column_name, udt_name) as types
   from information_schema.columns where table_schema = current_schema() group by table_name`;
@@ -21,11 +25,10 @@ const createTx = ({ query, enqueue }, columnTypes) => {
   };
   return {
     find: async (table, where, options) =>
-      (await query(queries.buildSelect(table, columnTypes[table], where, options))).rows,
-    insert: createWrite(queries.buildInsert),
-    put: createWrite(queries.buildUpsert),
-    remove: createWrite(queries.buildDelete),
-    checkConstraints: async () => enqueue(queries.buildConstraintCheck()),
+      (await query(buildSelect(table, columnTypes[table], where, options))).rows,
+    insert: createWrite(buildInsert),
+    put: createWrite(buildUpsert),
+    remove: createWrite(buildDelete),
   };
 };
 
@@ -34,7 +37,7 @@ const createStore = (database, columnTypes) => ({
     runTransaction(database, BEGIN_SNAPSHOT, (session) => work(createTx(session, columnTypes))),
   write: (lockKeys, work) =>
     runTransaction(database, "begin", async (session) => {
-      await session.query(queries.buildLockQuery(lockKeys));
+      await session.query({ text: TAKE_LOCKS, values: [lockKeys] });
       return work(createTx(session, columnTypes));
     }),
   close: () => database.destroy(),

@@ -1,44 +1,64 @@
-// Knex queries for the store. `types` maps each column of `table` to the name of its type.
+// Builders of pg query configs. `types` maps each column of `table` to the name of its type.
 import { isComparison } from "@tendbook/domain/store/where.js";
-import knex from "knex";
+import { escapeIdentifier } from "pg";
 import { encodeTextArray } from "./textArray.js";
 
-const builder = knex({ client: "pg" });
-
 const OPERATORS = { lt: "<", lte: "<=", gt: ">", gte: ">=", not: "<>" };
+
+/** Calls `buildText(bind)`, where `bind(value)` adds a parameter and returns its placeholder. */
+const buildQuery = (buildText) => {
+  const values = [];
+  const text = buildText((value) => `$${values.push(value)}`);
+  return { text, values };
+};
+
+const joinIdentifiers = (names) => names.map(escapeIdentifier).join(", ");
 
 const toText = (value, type) => {
   if (value === null || value === undefined) return null;
   return type === "jsonb" ? JSON.stringify(value) : String(value);
 };
 
-const encodeValues = (values, type) => encodeTextArray(values.map((value) => toText(value, type)));
+const bindArray = (bind, values, type) =>
+  `${bind(encodeTextArray(values.map((value) => toText(value, type))))}::text[]`;
 
-const addListCondition = (query, field, type, values) => {
-  // The subquery hides the number of ids, or the planner would scan a small table for many.
-  const array = field === "id" ? "(select ?::text[])" : "?::text[]";
-  query.whereRaw(`?? = any(${array}::${type}[])`, [field, encodeValues(values, type)]);
-};
-
-const addComparisons = (query, field, comparisons) => {
-  for (const [name, bound] of Object.entries(comparisons)) {
-    if (bound === null) query.whereNotNull(field);
-    else query.where(field, OPERATORS[name], bound);
+const buildCondition = (bind, field, type, condition) => {
+  const column = escapeIdentifier(field);
+  if (condition === undefined) throw new Error(`The condition on ${field} is undefined.`);
+  if (condition === null) return `${column} is null`;
+  if (Array.isArray(condition)) {
+    const array = bindArray(bind, condition, type);
+    // The subquery hides the number of ids. Given many, the planner scans a mid-sized table.
+    const source = field === "id" ? `(select ${array})` : array;
+    return `${column} = any(${source}::${type}[])`;
   }
+  if (!isComparison(condition)) return `${column} = ${bind(condition)}`;
+  const comparisons = Object.entries(condition).map(([name, bound]) =>
+    bound === null ? `${column} is not null` : `${column} ${OPERATORS[name]} ${bind(bound)}`,
+  );
+  return comparisons.join(" and ");
 };
 
-export const buildSelect = (table, types, where = {}, { columns = "*", order, limit } = {}) => {
-  const query = builder(table).select(columns);
-  for (const [field, condition] of Object.entries(where)) {
-    if (Array.isArray(condition)) addListCondition(query, field, types[field], condition);
-    else if (isComparison(condition)) addComparisons(query, field, condition);
-    else query.where(field, condition);
-  }
-  if (order) query.orderBy(order.replace(/^-/, ""), order.startsWith("-") ? "desc" : "asc");
-  return limit ? query.limit(limit) : query;
-};
+const buildOrder = (order) =>
+  order.startsWith("-") ? `${escapeIdentifier(order.slice(1))} desc` : escapeIdentifier(order);
 
-export const buildDelete = (table, types, ids) => buildSelect(table, types, { id: ids }).delete();
+export const buildSelect = (table, types, where = {}, { columns, order, limit } = {}) =>
+  buildQuery((bind) => {
+    const conditions = Object.entries(where).map(([field, condition]) =>
+      buildCondition(bind, field, types[field], condition),
+    );
+    let text = `select ${columns ? joinIdentifiers(columns) : "*"} from ${escapeIdentifier(table)}`;
+    if (conditions.length) text += ` where ${conditions.join(" and ")}`;
+    if (order) text += ` order by ${buildOrder(order)}`;
+    if (limit) text += ` limit ${bind(limit)}`;
+    return text;
+  });
+
+export const buildDelete = (table, types, ids) =>
+  buildQuery((bind) => {
+    const condition = buildCondition(bind, "id", types.id, ids);
+    return `delete from ${escapeIdentifier(table)} where ${condition}`;
+  });
 
 const listColumns = (rows) => {
   const columns = new Set();
@@ -46,41 +66,25 @@ const listColumns = (rows) => {
   return [...columns];
 };
 
-/** A column's `values` are one array parameter, or a scalar if they are all equal. */
-const bindColumn = (values, type) =>
-  values.every((value) => value === values[0])
-    ? { expression: `?::${type}`, binding: toText(values[0], type) }
-    : { expression: `unnest(?::text[])::${type}`, binding: encodeValues(values, type) };
-
-const buildInsertSelect = (table, types, rows, columns) => {
-  const parameters = columns.map((column) =>
-    bindColumn(
-      rows.map((row) => row[column]),
-      types[column],
-    ),
-  );
-  const expressions = parameters.map(({ expression }) => expression).join(", ");
-  const bindings = parameters.map(({ binding }) => binding);
-  return builder(table).insert(builder.raw(`(??) select ${expressions}`, [columns, ...bindings]));
+/** A column is one array parameter, or a scalar if it has the same value in all `rows`. */
+const bindColumn = (bind, rows, column, type) => {
+  const values = rows.map((row) => row[column]);
+  const isConstant = values.every((value) => value === values[0]);
+  if (isConstant) return `${bind(toText(values[0], type))}::${type}`;
+  return `unnest(${bindArray(bind, values, type)})::${type}`;
 };
 
 /** `rows` must have distinct ids. */
-export const buildInsert = (table, types, rows) =>
-  buildInsertSelect(table, types, rows, listColumns(rows));
+export const buildInsert = (table, types, rows, columns = listColumns(rows)) =>
+  buildQuery((bind) => {
+    const expressions = columns.map((column) => bindColumn(bind, rows, column, types[column]));
+    return `insert into ${escapeIdentifier(table)} (${joinIdentifiers(columns)})
+      select ${expressions.join(", ")}`;
+  });
 
 export const buildUpsert = (table, types, rows) => {
   const columns = listColumns(rows);
-  return buildInsertSelect(table, types, rows, columns).onConflict("id").merge(columns);
+  const { text, values } = buildInsert(table, types, rows, columns);
+  const assignments = columns.map(escapeIdentifier).map((name) => `${name} = excluded.${name}`);
+  return { text: `${text} on conflict (id) do update set ${assignments.join(", ")}`, values };
 };
-
-/** Checks the deferred foreign keys of the rows written so far, so that COMMIT need not. */
-export const buildConstraintCheck = () =>
-  builder.raw("set constraints all immediate; set constraints all deferred");
-
-/** Every writer takes its locks in one order, so none can deadlock. */
-export const buildLockQuery = (lockKeys) =>
-  builder.raw(
-    `select pg_advisory_xact_lock(hash) from
-      (select distinct hashtextextended(key, 0) as hash from unnest(?::text[]) as key order by 1) as keys`,
-    [lockKeys],
-  );

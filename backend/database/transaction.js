@@ -1,8 +1,3 @@
-const toQueryConfig = (query) => {
-  const { sql, bindings } = query.toSQL().toNative();
-  return { text: sql, values: bindings };
-};
-
 const runOnConnection = async (connection, beginStatement, work) => {
   let firstError;
   let lastEnqueued;
@@ -13,10 +8,7 @@ const runOnConnection = async (connection, beginStatement, work) => {
   };
   try {
     enqueue(beginStatement);
-    const result = await work({
-      query: (query) => connection.query(toQueryConfig(query)),
-      enqueue: (query) => enqueue(toQueryConfig(query)),
-    });
+    const result = await work({ query: (config) => connection.query(config), enqueue });
     await lastEnqueued;
     if (firstError) throw firstError;
     await connection.query("commit");
@@ -31,7 +23,7 @@ const runOnConnection = async (connection, beginStatement, work) => {
 
 /**
  * Runs `work({ query, enqueue })` in a transaction on a pipelined connection. Both functions send a
- * Knex query at once, so queries run in call order. `query` resolves to the result. `enqueue` does
+ * pg query at once, so queries run in call order. `query` resolves to the result. `enqueue` does
  * not wait for one, and its failure rejects the whole transaction.
  */
 export const runTransaction = async (database, beginStatement, work) => {

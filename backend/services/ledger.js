@@ -9,7 +9,7 @@ const attempt = async (tx, { locks, now, work }) => {
   const beforeCommit = (step) => lastSteps.push(step);
   const { draft, ...writer } = createChangeWriter(tx, { locks, now, emit });
 
-  const result = await work({ db: draft, emit, now, beforeCommit, ...writer });
+  const result = await work({ tx, db: draft, emit, now, beforeCommit, ...writer });
   const changes = await writer.save();
   await tx.insert("errands", errands);
   for (const step of lastSteps) await step(tx, { changes });
@@ -18,15 +18,16 @@ const attempt = async (tx, { locks, now, work }) => {
 
 /**
  * The one way that records are written. `work({ db, emit, now, prefetch })` edits a draft; its
- * rows, file links, feed entries and events then commit together. It may also call:
+ * rows, file links, feed entries and events then commit together. It may also use:
  *
  * - `flush()`, to have the database start storing the edits so far.
  * - `save()`, to store them all, after which `findSaved` finds their rows and feeds.
+ * - `tx`, for tables that have no feed.
  * - `beforeCommit(step)`, to add `step(tx, { changes })` to the end of the transaction.
  *
  * A write must hold the lock of every audience that it touches. `locks` is the caller's guess:
- * when the work turns out to need more, it runs again under those too, so it must not do
- * anything but edit the draft, and must reach the same audiences each time.
+ * when the work turns out to need more, it runs again under those too, so it must have no
+ * effect outside the transaction, and must reach the same audiences each time.
  */
 export const writeRecords = async (parts, locks, work, triesLeft = 5) => {
   try {

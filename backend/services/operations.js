@@ -22,9 +22,15 @@ const checkFiles = async (db, user, draft) => {
  * A command marked `copiesFiles` takes its media keys from rows that it has checked, never from
  * its input, and so may pass on files that the user could not read before.
  */
-export const applyOperation = async ({ db, emit, now }, user, operation, madeAt = now) => {
+export const applyOperation = async (
+  { db, emit, now },
+  user,
+  operation,
+  { madeAt = now, viewer } = {},
+) => {
   const outcome = await runCommand(db, operation, {
     user,
+    viewer,
     now: madeAt,
     receivedAt: now,
     onServer: true,

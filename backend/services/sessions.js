@@ -1,4 +1,4 @@
-import { addressAudience, loadViewer, userAudience } from "@tendbook/domain/access/audiences.js";
+import { addressAudience, reloadViewer, userAudience } from "@tendbook/domain/access/audiences.js";
 import { viewFor } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
@@ -38,7 +38,7 @@ export const viewerOfToken = async ({ store, clock }, token) => {
   const { session, viewer = null } = await readSnapshot(store, async (db) => {
     const found = await db.get("sessions", hashToken(token));
     if (!found || found.lastSeenAt < shiftInstant(now, -IDLE_DAYS * DAY)) return {};
-    return { session: found, viewer: await loadViewer(db, await db.get("users", found.userId)) };
+    return { session: found, viewer: await reloadViewer(db, { id: found.userId }) };
   });
   if (session?.lastSeenAt < shiftInstant(now, -DAY)) await keepAlive(store, session, now);
   return viewer;

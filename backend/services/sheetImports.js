@@ -8,7 +8,7 @@ import { groupBy } from "@tendbook/domain/rules/lists.js";
 import { writeRecords } from "./ledger.js";
 import { readAs } from "./lists.js";
 import { applyOperation } from "./operations.js";
-import { prefetchNamedRows } from "./sync.js";
+import { prefetchNamedRows } from "./prefetch.js";
 
 /** Others wait for the workspace's lock only this long. Importing again finishes a broken run. */
 const ROWS_PER_WRITE = 250;

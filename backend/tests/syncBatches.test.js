@@ -2,7 +2,7 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { everythingSyncedTo, newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
-import { OPERATIONS_PER_FLUSH } from "../services/sync.js";
+import { OPERATIONS_PER_FLUSH } from "../services/syncPush.js";
 
 const buildOperation = (name, input) => ({ id: newId(), name, input, editedAt: 0 });
 
@@ -82,6 +82,36 @@ describe.each(STORES)("a long batch, on %s", (store) => {
     const padding = await server.rows("items", { propertyId: building.id, name: "Padding" });
     expect(padding).toHaveLength(2 * OPERATIONS_PER_FLUSH);
     expect(await everythingSyncedTo(tenant)).toContain("Pantry");
+  });
+
+  test("keeps no receipt for a refused operation", async () => {
+    const account = await server.signIn();
+    const id = newId();
+    const operations = buildPadding(id);
+    expect(listStatuses(await account.create("/sync", { operations }))).toEqual([404]);
+
+    await account.create("/properties", { id, name: "Home" });
+    await account.create("/sync", { operations });
+    expect(await server.rows("items", { propertyId: id })).toHaveLength(operations.length);
+  });
+
+  test("applies an operation that it holds twice only once", async () => {
+    const { account, home } = await createHome();
+    const padding = buildPadding(home.id);
+    await account.create("/sync", { operations: [...padding, ...padding] });
+
+    expect(await server.rows("items", { propertyId: home.id })).toHaveLength(padding.length);
+  });
+
+  test("refuses the operations that follow the end of a membership", async () => {
+    const { account, home } = await createHome();
+    const coOwner = await server.signIn();
+    const invitation = { scopeType: "property", scopeId: home.id, role: "owner" };
+    const { id } = await account.admit(coOwner, invitation);
+    const operations = [buildOperation("endMembership", { id }), ...buildPadding(home.id)];
+
+    expect(listStatuses(await coOwner.create("/sync", { operations }))).toEqual([200, 403]);
+    expect(await server.rows("items", { propertyId: home.id })).toEqual([]);
   });
 
   test("changes nothing when it is replayed", async () => {

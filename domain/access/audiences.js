@@ -43,3 +43,15 @@ export const toViewer = (user, memberships) => {
 
 export const loadViewer = async (db, user) =>
   toViewer(user, await db.find("memberships", { userId: user.id }));
+
+/** The tables that `reloadViewer` reads. */
+export const VIEWER_TABLES = ["users", "memberships"];
+
+/** Like `loadViewer`, but with the user's row as `db` has it now. */
+export const reloadViewer = async (db, user) => {
+  const [currentUser, memberships] = await Promise.all([
+    db.get("users", user.id),
+    db.find("memberships", { userId: user.id }),
+  ]);
+  return toViewer(currentUser ?? user, memberships);
+};

@@ -1,4 +1,4 @@
-import { loadViewer } from "../access/audiences.js";
+import { reloadViewer } from "../access/audiences.js";
 import { invalid } from "../errors/refusal.js";
 import { parse } from "../records/parse.js";
 import { dateIn } from "../rules/dates.js";
@@ -15,17 +15,18 @@ export const cleanInput = (name, input) => {
 /**
  * Runs a named command over `base` without touching it, and returns what it would do:
  * its cleaned `input`, the `draft` of its writes, its `events` and the `row` that it is about.
+ * A caller that already has the current `viewer` for `user` may pass it.
  */
 export const runCommand = async (
   base,
   { name, input, seen = {} },
-  { user, now, receivedAt, onServer },
+  { user, viewer: cachedViewer, now, receivedAt, onServer },
 ) => {
   const command = COMMANDS.get(name);
   const cleaned = cleanInput(name, input);
   const draft = createDraft(base);
   const events = [];
-  const viewer = await loadViewer(draft, (await draft.get("users", user.id)) ?? user);
+  const viewer = cachedViewer ?? (await reloadViewer(base, user));
   const ctx = {
     now,
     receivedAt,

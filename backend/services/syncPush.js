@@ -1,0 +1,64 @@
+import { reloadViewer, VIEWER_TABLES } from "@tendbook/domain/access/audiences.js";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
+import { applyOperation } from "./operations.js";
+import { prefetchNamedRows } from "./prefetch.js";
+import { reserveReceipts } from "./receipts.js";
+
+/** PostgreSQL stores one group of operations while this process runs the next. */
+export const OPERATIONS_PER_FLUSH = 200;
+
+/**
+ * Returns a function from a reading of the device's clock to the server's time. Only the interval
+ * between two readings is trusted, never the clock itself.
+ */
+const createTimeConverter = ({ sentAt, now, user }) => {
+  const latestTime = Date.parse(now);
+  const earliestTime = Date.parse(user.createdAt);
+  return (deviceTime) => {
+    const age = Math.max(0, sentAt - deviceTime);
+    return new Date(Math.max(latestTime - age, earliestTime)).toISOString();
+  };
+};
+
+/** Applies `operation`, and returns its receipt. */
+const applyNewOperation = async (ledger, operation, batch) => {
+  const { user, viewer, receipts } = batch;
+  const madeAt = batch.toServerTime(operation.editedAt);
+  const { command, row, draft } = await applyOperation(ledger, user, operation, { madeAt, viewer });
+  if (VIEWER_TABLES.some((table) => draft.edits.has(table))) {
+    batch.viewer = await reloadViewer(ledger.db, user);
+  }
+  return receipts.confirm(operation, await command.getReplayInput?.(ledger.db, row));
+};
+
+/** Returns the entry for `operation` in the response's `results`. */
+const processOperation = async (ledger, operation, batch) => {
+  try {
+    const { replayInput } =
+      batch.receipts.get(operation) ?? (await applyNewOperation(ledger, operation, batch));
+    return { id: operation.id, status: 200, ...(replayInput && { replayInput }) };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { id: operation.id, status: error.status, ...error.toJSON(), reason: error.reason };
+  }
+};
+
+/** Applies a device's `operations` in order, each at most once, and returns their results. */
+export const pushOperations = async (ledger, user, { operations, sentAt }) => {
+  const [viewer, receipts] = await Promise.all([
+    reloadViewer(ledger.db, user),
+    reserveReceipts(ledger.tx, user, operations),
+    prefetchNamedRows(ledger.prefetch, operations),
+  ]);
+  const toServerTime = createTimeConverter({ sentAt, now: ledger.now, user });
+  const batch = { user, viewer, receipts, toServerTime };
+  const results = [];
+  for (const operation of operations) {
+    results.push(await processOperation(ledger, operation, batch));
+    // The device will upload the file again, and what follows must keep its place behind it.
+    if (results.at(-1).code === "media_missing") break;
+    if (results.length % OPERATIONS_PER_FLUSH === 0) await ledger.flush();
+  }
+  await receipts.removeUnconfirmed();
+  return results;
+};
