@@ -1,5 +1,3 @@
-import { entryOf } from "@tendbook/domain/rules/lists.js";
-
 // An audience's rows are stored in 256 buckets, by the end of their id. A change rewrites one
 // small entry, a removed row leaves no copy behind, and two tabs write the same layout.
 
