@@ -12,9 +12,15 @@ const findForeignKey = (table, where) =>
     (field) => getReferencedTable(table, field) && where[field] && !isComparison(where[field]),
   );
 
+/** Adds as many uncached `loadedIds` to `ids` as are cached, so that each miss doubles the cache. */
+const selectIdsToQuery = (cache, ids, loadedIds) => {
+  const isUncached = (id) => !cache.has(id);
+  return unique([...ids.filter(isUncached), ...loadedIds.filter(isUncached).slice(0, cache.size)]);
+};
+
 /**
- * A reader that avoids N+1 queries. A query by foreign key, such as for the lines of one job, runs
- * for every job that the reader has loaded, because a batch tends to do the same to each.
+ * A reader that avoids N+1 queries. A repeated query by foreign key, such as for the lines of a job,
+ * reads ahead for other jobs that the reader has loaded, as a batch tends to do the same to each.
  */
 export const createBatchingReader = (tx) => {
   const reader = createReader(tx);
@@ -25,7 +31,7 @@ export const createBatchingReader = (tx) => {
     const ids = unique([condition].flat());
     if (!ids.every((id) => cache.has(id))) {
       const loadedIds = reader.listLoadedIds(getReferencedTable(table, field));
-      const missingIds = unique([...ids, ...loadedIds]).filter((id) => !cache.has(id));
+      const missingIds = selectIdsToQuery(cache, ids, loadedIds);
       const rows = await reader.find(table, { [field]: missingIds, ...filter });
       const groups = groupBy(rows, (row) => row[field]);
       for (const id of missingIds) cache.set(id, groups.get(id) ?? []);

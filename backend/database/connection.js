@@ -17,8 +17,6 @@ export const connect = (url, logger) => {
     connection: { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 30_000,
-    // An error's text would otherwise quote users' records into the log.
-    compileSqlOnError: false,
     log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
   });
 };

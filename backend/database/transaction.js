@@ -1,23 +1,34 @@
-const runOnConnection = async (connection, beginStatement, work) => {
+const createSession = (connection) => {
+  let isClosed = false;
   let firstError;
   let lastEnqueued;
+
+  const query = (config) => {
+    // A concurrent task can outlive a failure. After the rollback, its query would autocommit.
+    if (isClosed) throw new Error("The transaction has ended.");
+    return connection.query(config);
+  };
   const enqueue = (config) => {
-    lastEnqueued = connection.query(config).catch((error) => {
+    lastEnqueued = query(config).catch((error) => {
       firstError ??= error;
     });
   };
-  try {
-    enqueue(beginStatement);
-    const result = await work({ query: (config) => connection.query(config), enqueue });
+  /** Rejects with the first error of an enqueued query, which is the cause of any later error. */
+  const close = async () => {
+    isClosed = true;
     await lastEnqueued;
     if (firstError) throw firstError;
-    await connection.query("commit");
-    return result;
-  } catch (error) {
-    // This fails only on a lost connection, whose transaction PostgreSQL rolls back itself.
-    await connection.query("rollback").catch(() => {});
-    // Queries after a failed one only report that the transaction is aborted.
-    throw firstError ?? error;
+  };
+  return { query, enqueue, close };
+};
+
+const runSession = async (connection, beginStatement, work) => {
+  const session = createSession(connection);
+  try {
+    session.enqueue(beginStatement);
+    return await work(session);
+  } finally {
+    await session.close();
   }
 };
 
@@ -29,7 +40,13 @@ const runOnConnection = async (connection, beginStatement, work) => {
 export const runTransaction = async (database, beginStatement, work) => {
   const connection = await database.client.acquireConnection();
   try {
-    return await runOnConnection(connection, beginStatement, work);
+    const result = await runSession(connection, beginStatement, work);
+    await connection.query("commit");
+    return result;
+  } catch (error) {
+    // This fails only on a lost connection, whose transaction PostgreSQL rolls back itself.
+    await connection.query("rollback").catch(() => {});
+    throw error;
   } finally {
     await database.client.releaseConnection(connection);
   }

@@ -1,4 +1,4 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer, reloadViewer } from "@tendbook/domain/access/audiences.js";
 import { RESET_REPLY, serializeReply } from "../views/syncReply.js";
 import { knowsCursors, readFeeds } from "./feedReader.js";
 import { writeRecords } from "./ledger.js";
@@ -10,17 +10,18 @@ const pull = async (db, user, cursors, results = []) => {
   return serializeReply({ results, ...(await readFeeds(db, viewer, cursors)) });
 };
 
-const pushAndPull = async (ledger, viewer, request) => {
-  const [hasKnownCursors] = await Promise.all([
-    knowsCursors(ledger.db, viewer, request.cursors),
+const pushAndPull = async (ledger, { user, audiences }, request) => {
+  const [viewer] = await Promise.all([
+    // A membership may have ended while this request waited for its locks.
+    reloadViewer(ledger.db, user),
     // Cached now, so that neither the push nor the pull waits for it behind the writes.
-    ledger.db.find("feedHeads", { id: viewer.audiences }),
+    ledger.db.find("feedHeads", { id: audiences }),
   ]);
   // After a restore, new work must wait until the device has replayed what it builds on.
-  if (!hasKnownCursors) return RESET_REPLY;
-  const results = await pushOperations(ledger, viewer.user, request);
+  if (!(await knowsCursors(ledger.db, viewer, request.cursors))) return RESET_REPLY;
+  const results = await pushOperations(ledger, viewer, request);
   await ledger.save();
-  return pull({ find: ledger.findSaved }, viewer.user, request.cursors, results);
+  return pull({ find: ledger.findSaved }, user, request.cursors, results);
 };
 
 /** Applies a device's operations, and returns the body of the reply, with what is new to it. */

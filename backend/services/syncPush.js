@@ -44,9 +44,9 @@ const processOperation = async (ledger, operation, batch) => {
 };
 
 /** Applies a device's `operations` in order, each at most once, and returns their results. */
-export const pushOperations = async (ledger, user, { operations, sentAt }) => {
-  const [viewer, receipts] = await Promise.all([
-    reloadViewer(ledger.db, user),
+export const pushOperations = async (ledger, viewer, { operations, sentAt }) => {
+  const { user } = viewer;
+  const [receipts] = await Promise.all([
     reserveReceipts(ledger.tx, user, operations),
     prefetchNamedRows(ledger.prefetch, operations),
   ]);

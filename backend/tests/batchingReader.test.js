@@ -1,41 +1,49 @@
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { createBatchingReader } from "../database/batchingReader.js";
 
-const TASKS = [
-  { id: "a1", itemId: "a", active: true },
-  { id: "a2", itemId: "a", active: false },
-  { id: "b1", itemId: "b", active: true },
-  { id: "d1", itemId: "d", active: true },
-];
+const ITEM_IDS = Array.from({ length: 100 }, (_, index) => `item${index}`);
 
-/** Returns a reader that has loaded the items a, b and c, and a spy on its later queries. */
+/** Returns a reader that has loaded 100 items of two tasks each, and a spy on its later queries. */
 const createFixture = async () => {
   const rows = createRowSet();
-  for (const id of ["a", "b", "c", "d"]) rows.set("items", id, { id });
-  for (const task of TASKS) rows.set("tasks", task.id, task);
+  for (const itemId of ITEM_IDS) {
+    rows.set("items", itemId, { id: itemId });
+    for (const active of [true, false]) {
+      const id = `${itemId}/${active}`;
+      rows.set("tasks", id, { id, itemId, active });
+    }
+  }
   const find = import.meta.jest.fn(rows.find);
   const reader = createBatchingReader({ find });
-  await reader.prefetch("items", ["a", "b", "c"]);
+  await reader.prefetch("items", ITEM_IDS);
   find.mockClear();
   const findTaskIds = async (where) => (await reader.find("tasks", where)).map(({ id }) => id);
   return { find, findTaskIds };
 };
 
-test("one query finds the children of every loaded parent", async () => {
+test("finding the children of each parent takes a logarithmic number of queries", async () => {
   const { find, findTaskIds } = await createFixture();
-  expect(await findTaskIds({ itemId: "a" })).toEqual(["a1", "a2"]);
-  expect(await findTaskIds({ itemId: ["b", "c", "b"] })).toEqual(["b1"]);
-  expect(find).toHaveBeenCalledTimes(1);
+  for (const itemId of ITEM_IDS) {
+    expect(await findTaskIds({ itemId })).toEqual([`${itemId}/true`, `${itemId}/false`]);
+  }
+  expect(find).toHaveBeenCalledTimes(1 + Math.ceil(Math.log2(ITEM_IDS.length)));
 });
 
-test("the children of a parent that was not loaded are still found", async () => {
+test("a first query does not read ahead", async () => {
+  const { find, findTaskIds } = await createFixture();
+  await findTaskIds({ itemId: "item5" });
+  expect(find).toHaveBeenCalledWith("tasks", { itemId: ["item5"] }, undefined);
+});
+
+test("a list of cached, uncached and repeated ids finds each child once", async () => {
   const { findTaskIds } = await createFixture();
-  await findTaskIds({ itemId: "a" });
-  expect(await findTaskIds({ itemId: ["b", "d"] })).toEqual(["b1", "d1"]);
+  await findTaskIds({ itemId: "item1", active: true });
+  const itemId = ["item1", "item9", "unknown", "item1"];
+  expect(await findTaskIds({ itemId, active: true })).toEqual(["item1/true", "item9/true"]);
 });
 
 test("queries with different filters do not share results", async () => {
   const { findTaskIds } = await createFixture();
-  expect(await findTaskIds({ itemId: "a", active: true })).toEqual(["a1"]);
-  expect(await findTaskIds({ itemId: "a", active: false })).toEqual(["a2"]);
+  expect(await findTaskIds({ itemId: "item1", active: true })).toEqual(["item1/true"]);
+  expect(await findTaskIds({ itemId: "item1", active: false })).toEqual(["item1/false"]);
 });

@@ -56,6 +56,13 @@ test("a query after a failed write reports the write's error", async () => {
   await expect(transaction).rejects.toMatchObject(UNIQUE_VIOLATION);
 });
 
+test("a write after the transaction has ended is rejected", async () => {
+  const row = { id: newId() };
+  const endedTx = await write((tx) => tx);
+  await expect(endedTx.insert("tombstones", [row])).rejects.toThrow("The transaction has ended.");
+  expect(await server.rows("tombstones", row)).toEqual([]);
+});
+
 test("a write on a terminated connection rejects, and the next transaction works", async () => {
   const row = { id: newId() };
   const transaction = write(async (tx) => {

@@ -2,6 +2,8 @@
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { everythingSyncedTo, newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
+import { viewerOfToken } from "../services/sessions.js";
+import { synchronize } from "../services/sync.js";
 import { OPERATIONS_PER_FLUSH } from "../services/syncPush.js";
 
 const buildOperation = (name, input) => ({ id: newId(), name, input, editedAt: 0 });
@@ -112,6 +114,21 @@ describe.each(STORES)("a long batch, on %s", (store) => {
 
     expect(listStatuses(await coOwner.create("/sync", { operations }))).toEqual([200, 403]);
     expect(await server.rows("items", { propertyId: home.id })).toEqual([]);
+  });
+
+  test("reports a property that was deleted after authentication as lost, not as a reset", async () => {
+    const { account, home } = await createHome();
+    const { cursor } = (await account.create("/sync")).feeds[home.scope];
+    const staleViewer = await viewerOfToken(server.parts, account.token);
+    await account.delete(`/properties/${home.id}`).expect(204);
+
+    const request = {
+      operations: buildPadding(home.id),
+      cursors: { [home.scope]: cursor },
+      sentAt: 0,
+    };
+    const reply = JSON.parse(await synchronize(server.parts, staleViewer, request));
+    expect(reply.lost).toEqual([home.scope]);
   });
 
   test("changes nothing when it is replayed", async () => {

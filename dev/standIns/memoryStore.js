@@ -22,7 +22,11 @@ export const createMemoryStore = () => {
       const result = await work({
         find: async (table, where = {}, page) =>
           copy(arrange(await draft.find(table, where), page)),
-        insert: put,
+        insert: async (table, list) => {
+          const duplicate = list.find(({ id }) => draft.get(table, id));
+          if (duplicate) throw new Error(`Duplicate id ${duplicate.id} in ${table}.`);
+          await put(table, list);
+        },
         put,
         remove: async (table, ids) => ids.forEach((id) => draft.remove(table, id)),
       });

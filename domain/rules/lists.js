@@ -12,7 +12,7 @@ export const sortedBy = (values, getKey) => {
   return sortedValues;
 };
 
-/** Returns the first `count` of `values` in sorted order, without sorting the rest. */
+/** Returns the `count` smallest `values` in order, without sorting the rest. */
 export const sortPartially = (values, compare, count) => {
   const selectFirst = (candidates) => candidates.sort(compare).slice(0, count);
   let candidates = selectFirst(values.slice(0, count));

@@ -29,7 +29,7 @@ const getSearchFields = ({ kind, row, view }) => [
   view.get("items", row.itemId)?.name,
 ];
 
-/** Ids are time-ordered, so they break a tie between two records of one day. */
+/** The id breaks a tie, so that every device shows the same order. */
 const compareNewestFirst = (a, b) => ((a.date === b.date ? a.id < b.id : a.date < b.date) ? 1 : -1);
 
 /** Returns the list's `getRows`. A firm's whole history takes too long to sort on each change. */
