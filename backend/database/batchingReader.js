@@ -1,7 +1,10 @@
 import { entryOf, groupBy, unique } from "@tendbook/domain/rules/lists.js";
-import { isComparison } from "@tendbook/domain/store/where.js";
+import { isComparison, listValues } from "@tendbook/domain/store/where.js";
 import { TABLES } from "@tendbook/domain/tables/index.js";
 import { createReader } from "./reader.js";
+
+/** How many more ids a query reads for each earlier call with the same table and fields. */
+const READ_AHEAD_FACTOR = 10;
 
 const getReferencedTable = (table, field) =>
   TABLES[table]?.parents?.[field] ?? TABLES[table]?.links?.[field];
@@ -12,10 +15,26 @@ const findForeignKey = (table, where) =>
     (field) => getReferencedTable(table, field) && where[field] && !isComparison(where[field]),
   );
 
-/** Adds as many uncached `loadedIds` to `ids` as are cached, so that each miss doubles the cache. */
-const selectIdsToQuery = (cache, ids, loadedIds) => {
-  const isUncached = (id) => !cache.has(id);
-  return unique([...ids.filter(isUncached), ...loadedIds.filter(isUncached).slice(0, cache.size)]);
+/** Returns a caching function from ids to the rows that match `filter` and have one in `field`. */
+const createLoader = (reader, table, field, filter) => {
+  const rowsById = new Map();
+  const isUncached = (id) => !rowsById.has(id);
+  let callCount = 0;
+
+  const load = async (ids) => {
+    const loadedIds = reader.listLoadedIds(getReferencedTable(table, field));
+    const extraIds = loadedIds.filter(isUncached).slice(0, callCount * READ_AHEAD_FACTOR);
+    const queryIds = unique([...ids, ...extraIds]);
+    const rows = await reader.find(table, { [field]: queryIds, ...filter });
+    const groups = groupBy(rows, (row) => row[field]);
+    for (const id of queryIds) rowsById.set(id, groups.get(id) ?? []);
+  };
+
+  return async (ids) => {
+    if (ids.some(isUncached)) await load(ids.filter(isUncached));
+    callCount += 1;
+    return ids.flatMap((id) => rowsById.get(id));
+  };
 };
 
 /**
@@ -24,24 +43,15 @@ const selectIdsToQuery = (cache, ids, loadedIds) => {
  */
 export const createBatchingReader = (tx) => {
   const reader = createReader(tx);
-  const cachesByQuery = new Map();
-
-  const findByForeignKey = async (table, field, { [field]: condition, ...filter }) => {
-    const cache = entryOf(cachesByQuery, JSON.stringify([table, field, filter]), () => new Map());
-    const ids = unique([condition].flat());
-    if (!ids.every((id) => cache.has(id))) {
-      const loadedIds = reader.listLoadedIds(getReferencedTable(table, field));
-      const missingIds = selectIdsToQuery(cache, ids, loadedIds);
-      const rows = await reader.find(table, { [field]: missingIds, ...filter });
-      const groups = groupBy(rows, (row) => row[field]);
-      for (const id of missingIds) cache.set(id, groups.get(id) ?? []);
-    }
-    return ids.flatMap((id) => cache.get(id));
-  };
+  const loaders = new Map();
 
   const find = (table, where) => {
     const field = findForeignKey(table, where);
-    return field ? findByForeignKey(table, field, where) : reader.find(table, where);
+    if (!field) return reader.find(table, where);
+    const { [field]: condition, ...filter } = where;
+    const key = JSON.stringify([table, field, filter]);
+    const findByIds = entryOf(loaders, key, () => createLoader(reader, table, field, filter));
+    return findByIds(listValues(condition));
   };
 
   return { ...reader, find };

@@ -9,6 +9,9 @@ const BEGIN_SNAPSHOT = "begin isolation level repeatable read read only";
 const TAKE_LOCKS = `select pg_advisory_xact_lock(hash) from
   (select distinct hashtextextended(key, 0) as hash from unnest($1::text[]) as key order by 1) as keys`;
 
+// Checks the deferred foreign keys of the rows written so far, so that the commit need not.
+const CHECK_CONSTRAINTS = "set constraints all immediate; set constraints all deferred";
+
 const SELECT_COLUMN_TYPES = `select table_name, json_object_agg(column_name, udt_name) as types
   from information_schema.columns where table_schema = current_schema() group by table_name`;
 
@@ -29,6 +32,7 @@ const createTx = ({ query, enqueue }, columnTypes) => {
     insert: createWrite(buildInsert),
     put: createWrite(buildUpsert),
     remove: createWrite(buildDelete),
+    checkConstraints: async () => enqueue(CHECK_CONSTRAINTS),
   };
 };
 

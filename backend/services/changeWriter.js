@@ -71,13 +71,14 @@ export const createChangeWriter = (tx, { locks, now, emit }) => {
     await writeRows(tx, changes);
     changeBatches.push(changes);
     written.adopt(draft);
-    draft.edits.clear();
+    draft.clear();
     return [];
   };
 
   const flush = async () => {
     // Missing locks are left to `save`, so that one retry takes all of them.
     await writeEdits();
+    await tx.checkConstraints();
     // Lets the socket drain, and other requests run.
     await setImmediate();
   };

@@ -1,14 +1,5 @@
 import { entryOf } from "../rules/lists.js";
-import { matcher } from "./where.js";
-
-/** What a query finds once `edits` (id → row, or null when removed) are laid over its result. */
-export const overlay = (rows, edits, where) => {
-  if (!edits) return rows;
-  const matches = matcher(where);
-  const found = rows.filter(({ id }) => !edits.has(id));
-  for (const row of edits.values()) if (row && matches(row)) found.push(row);
-  return found;
-};
+import { createTable } from "./rowSet.js";
 
 /**
  * Unsaved writes over anything that has `get` and `find`, another draft included. A command
@@ -16,12 +7,35 @@ export const overlay = (rows, edits, where) => {
  */
 export const createDraft = (base) => {
   const edits = new Map();
-  const set = (table, id, row) => entryOf(edits, table, () => new Map()).set(id, row);
+  // Built by a table's first query, so that a long batch does not scan its own edits each time.
+  const indexedEdits = new Map();
+
+  const set = (table, id, row) => {
+    entryOf(edits, table, () => new Map()).set(id, row);
+    indexedEdits.get(table)?.set(id, row);
+  };
+
+  const indexEdits = (table) => {
+    const indexedTable = createTable();
+    for (const [id, row] of edits.get(table)) indexedTable.set(id, row);
+    return indexedTable;
+  };
+
+  /** Returns the result of a query once the edits are applied to `baseRows`, its result on `base`. */
+  const overlay = (table, where, baseRows) => {
+    const tableEdits = edits.get(table);
+    if (!tableEdits) return baseRows;
+    const editedRows = entryOf(indexedEdits, table, () => indexEdits(table)).find(where);
+    return baseRows.filter(({ id }) => !tableEdits.has(id)).concat(editedRows);
+  };
+
   const findWithEdits = async (table, where) =>
-    overlay(await base.find(table, where), edits.get(table), where);
+    overlay(table, where, await base.find(table, where));
 
   return {
+    /** Maps each table to its edits: id → row, or null if removed. */
     edits,
+    overlay,
     /** Returns the row, or a promise of it if `base` has to query for it. */
     get: (table, id) => {
       if (!id) return null;
@@ -35,6 +49,10 @@ export const createDraft = (base) => {
       return row;
     },
     remove: (table, id) => set(table, id, null),
+    clear: () => {
+      edits.clear();
+      indexedEdits.clear();
+    },
     /** Takes over the writes of a draft that was made on this one. */
     adopt: (draft) => {
       for (const [table, rows] of draft.edits) for (const [id, row] of rows) set(table, id, row);

@@ -1,5 +1,5 @@
-import { entryOf, unique } from "../rules/lists.js";
-import { isComparison, matcher } from "./where.js";
+import { entryOf } from "../rules/lists.js";
+import { isComparison, listValues, matcher } from "./where.js";
 
 const newMap = () => new Map();
 
@@ -7,7 +7,7 @@ const newMap = () => new Map();
 const isIndexable = ([field, condition]) => field !== "scope" && !isComparison(condition);
 
 /** One table in memory. A query uses an index on its first indexable field, built on first use. */
-const createTable = () => {
+export const createTable = () => {
   const rows = new Map();
   const indexes = new Map();
   const enter = (index, field, row) => entryOf(index, row[field] ?? null, newMap).set(row.id, row);
@@ -22,7 +22,7 @@ const createTable = () => {
   const findCandidates = (where) => {
     const [field, condition] = Object.entries(where).find(isIndexable) ?? [];
     if (!field) return [...rows.values()];
-    const values = unique([condition].flat());
+    const values = listValues(condition);
     if (field === "id") return values.flatMap((id) => rows.get(id) ?? []);
     const groups = values.map((value) => [...(indexOn(field).get(value)?.values() ?? [])]);
     return groups.length === 1 ? groups[0] : groups.flat();

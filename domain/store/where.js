@@ -12,6 +12,10 @@ const COMPARISONS = {
 export const isComparison = (wanted) =>
   wanted !== null && typeof wanted === "object" && !Array.isArray(wanted);
 
+/** Returns the distinct values that a `condition` other than a comparison matches. */
+export const listValues = (condition) =>
+  Array.isArray(condition) ? [...new Set(condition)] : [condition];
+
 const createPredicate = ([field, condition]) => {
   if (condition === undefined) throw new Error(`The condition on ${field} is undefined.`);
   if (Array.isArray(condition)) {

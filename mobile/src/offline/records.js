@@ -1,5 +1,5 @@
 import { runCommand } from "@tendbook/domain/commands/run.js";
-import { createDraft, overlay } from "@tendbook/domain/store/draft.js";
+import { createDraft } from "@tendbook/domain/store/draft.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 
 /** What the screens show: the stored rows, with the waiting outbox entries replayed on top. */
@@ -23,8 +23,7 @@ export const createRecords = (user) => {
       const edits = pending.edits.get(table);
       return edits?.has(id) ? edits.get(id) : stored.get(table, id);
     },
-    find: (table, where = {}) =>
-      overlay(stored.find(table, where), pending.edits.get(table), where),
+    find: (table, where = {}) => pending.overlay(table, where, stored.find(table, where)),
     /** Changes whenever the table does. */
     versionOf: (table) => versions.get(table) ?? 0,
   };
