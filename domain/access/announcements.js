@@ -5,7 +5,9 @@ import { audiencesOf, GUEST_RULES, viewFor } from "./visibility.js";
 const holdersOf = async (db, table, row) =>
   !row || (await TABLES[table].archived?.(db, row)) ? [] : audiencesOf(db, table, row);
 
-const serializeView = (audience, table, row) => JSON.stringify(viewFor(audience, table, row));
+const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+const isSameView = (a, b) => Object.keys(a).every((field) => isSameValue(a[field], b[field]));
 
 const childrenOf = async (db, parentTable, id) => {
   const children = [];
@@ -39,10 +41,9 @@ export const announcementsOf = async ({ base, draft, changes }) => {
     const left = held.filter((audience) => !holding.includes(audience));
     for (const audience of left) announcements.push({ audience, table, id, json: null });
     for (const audience of holding) {
-      const json = serializeView(audience, table, after);
-      const isUnchanged =
-        held.includes(audience) && json === serializeView(audience, table, before);
-      if (!isUnchanged) announcements.push({ audience, table, id, json });
+      const view = viewFor(audience, table, after);
+      if (held.includes(audience) && isSameView(view, viewFor(audience, table, before))) continue;
+      announcements.push({ audience, table, id, json: JSON.stringify(view) });
     }
 
     const moved = before && after && (left.length > 0 || held.length !== holding.length);
