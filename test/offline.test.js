@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import { createDisk, openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
+import { newFirm } from "./support/firm.js";
 import { newHousehold } from "./support/household.js";
 import { useServer } from "./support/server.js";
 
@@ -97,6 +98,30 @@ test("a refused change is parked with its dependants, the rest go on, and Retry 
   await phone.retry(phone.unsent()[0]);
   expect(phone.unsent()).toEqual([]);
   expect(await owner.list(`/service-records?itemId=${dryer.id}`)).toHaveLength(1);
+});
+
+test("a refused change that a later entry repeats is not parked", async () => {
+  const firm = await newFirm(server);
+  const { id } = await firm.jobAt("scheduled");
+  const phone = await syncedDevice(firm.admin);
+  await firm.admin.create(`/jobs/${id}/cancel`);
+  for (const name of ["startJob", "cancelJob", "reissueJob", "startJob"])
+    await phone.run(name, { id });
+  await phone.sync();
+
+  expect(phone.unsent()).toEqual([]);
+  expect(await firm.admin.read(`/jobs/${id}`)).toMatchObject({ status: "in_progress" });
+});
+
+test("of equal refused changes the last is parked, and so is a different one", async () => {
+  const { owner, item, addCoOwner } = await newHousehold(server);
+  const partner = await addCoOwner();
+  const phone = await syncedDevice(partner);
+  for (const room of ["Attic", "Hall", "Attic"]) await phone.run("editItem", { id: item.id, room });
+  await owner.delete(`/memberships/${partner.membership.id}`);
+  await phone.sync();
+
+  expect(phone.unsent().map(({ input }) => input.room)).toEqual(["Hall", "Attic"]);
 });
 
 test("sign-out clears records, and unsent work waits for its author alone", async () => {

@@ -5,7 +5,7 @@ const NULL_LENGTH = -1;
 
 /**
  * Encodes strings and nulls as a `text[]` parameter in PostgreSQL's binary format. Unlike the text
- * format that pg sends, it needs no escaping, which halves the time of a bulk insert.
+ * format that pg sends, it needs no escaping, which saves up to half of a bulk insert's time.
  */
 export const encodeTextArray = (values) => {
   // Dimension count, null flag, element type, length and lower bound.

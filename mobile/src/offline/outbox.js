@@ -13,6 +13,11 @@ export const serializeEntry = (entry) =>
 
 const serializeBatch = (batch) => `[${batch.map(serializeEntry).join(",")}]`;
 
+const isSameCommand = (a, b) =>
+  a.name === b.name &&
+  a.input.id === b.input.id &&
+  JSON.stringify(a.input) === JSON.stringify(b.input);
+
 /**
  * The changes made on this device, one storage entry each, so that two tabs never overwrite each
  * other's. An entry is an operation (`id, name, input, seen, editedAt`) with its `order`, `files`,
@@ -50,6 +55,9 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
     return chain;
   };
 
+  const hasLaterDuplicate = (entry) =>
+    entries.some((other) => other.order > entry.order && isSameCommand(other, entry));
+
   /** Batch names start with a counter, since the clock may jump between two of them. */
   const sentNames = async () => sortedBy(await sentShelf.names(), (name) => parseInt(name, 10));
 
@@ -63,7 +71,9 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
       const last = entries.at(-1)?.order ?? 0;
       return put(added.map((entry, index) => ({ ...entry, order: last + 1 + index })));
     },
-    park: (entry, failure) => put([{ ...entry, failure }]),
+    /** An entry that the user has since repeated is removed instead, as the repeat replaces it. */
+    park: (entry, failure) =>
+      hasLaterDuplicate(entry) ? remove([entry]) : put([{ ...entry, failure }]),
     retry: (entry) => put(withDependants(entry).map(({ failure, ...rest }) => rest)),
     discard: (entry) => remove([entry]),
 
