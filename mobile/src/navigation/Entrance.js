@@ -25,11 +25,12 @@ const useProfileOfDevice = (ready) => {
 function SignedIn() {
   const { id } = useClient().user;
   const user = useRow("users", id);
-  const { workspaces } = useWorkspace();
+  const { workspaces, isLoaded } = useWorkspace();
   const [postponed, setPostponed] = useStored(`postponedStart/${id}`);
   useProfileOfDevice(Boolean(user));
 
-  if (!user || postponed === undefined) return <FirstSync />;
+  // A render during the first sync can see `user` before the provider has seen `workspaces`.
+  if (!user || !isLoaded || postponed === undefined) return <FirstSync />;
   const isNew = !user.displayName && !workspaces.length && !postponed;
   return isNew ? <GetStarted onPostpone={() => setPostponed(true)} /> : <RootStack />;
 }
