@@ -100,7 +100,7 @@ test("a refused change is parked with its dependants, the rest go on, and Retry 
   expect(await owner.list(`/service-records?itemId=${dryer.id}`)).toHaveLength(1);
 });
 
-test("a refused change that a later entry repeats is not parked", async () => {
+test("a refused change leaves the outbox when a repeat of it succeeds", async () => {
   const firm = await newFirm(server);
   const { id } = await firm.jobAt("scheduled");
   const phone = await syncedDevice(firm.admin);
@@ -113,7 +113,7 @@ test("a refused change that a later entry repeats is not parked", async () => {
   expect(await firm.admin.read(`/jobs/${id}`)).toMatchObject({ status: "in_progress" });
 });
 
-test("of equal refused changes the last is parked, and so is a different one", async () => {
+test("a refused change stays parked, in order, when its repeat is refused too", async () => {
   const { owner, item, addCoOwner } = await newHousehold(server);
   const partner = await addCoOwner();
   const phone = await syncedDevice(partner);
@@ -121,7 +121,7 @@ test("of equal refused changes the last is parked, and so is a different one", a
   await owner.delete(`/memberships/${partner.membership.id}`);
   await phone.sync();
 
-  expect(phone.unsent().map(({ input }) => input.room)).toEqual(["Hall", "Attic"]);
+  expect(phone.unsent().map(({ input }) => input.room)).toEqual(["Attic", "Hall", "Attic"]);
 });
 
 test("sign-out clears records, and unsent work waits for its author alone", async () => {

@@ -13,10 +13,11 @@ export const serializeEntry = (entry) =>
 
 const serializeBatch = (batch) => `[${batch.map(serializeEntry).join(",")}]`;
 
-const isSameCommand = (a, b) =>
-  a.name === b.name &&
-  a.input.id === b.input.id &&
-  JSON.stringify(a.input) === JSON.stringify(b.input);
+const isLaterDuplicate = (entry, original) =>
+  entry.order > original.order &&
+  entry.name === original.name &&
+  entry.input.id === original.input.id &&
+  JSON.stringify(entry.input) === JSON.stringify(original.input);
 
 /**
  * The changes made on this device, one storage entry each, so that two tabs never overwrite each
@@ -55,8 +56,11 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
     return chain;
   };
 
-  const hasLaterDuplicate = (entry) =>
-    entries.some((other) => other.order > entry.order && isSameCommand(other, entry));
+  /** Returns the parked entries that a later one of `acknowledged` repeats. */
+  const findSuperseded = (acknowledged) =>
+    entries.filter(
+      (entry) => entry.failure && acknowledged.some((other) => isLaterDuplicate(other, entry)),
+    );
 
   /** Batch names start with a counter, since the clock may jump between two of them. */
   const sentNames = async () => sortedBy(await sentShelf.names(), (name) => parseInt(name, 10));
@@ -71,9 +75,7 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
       const last = entries.at(-1)?.order ?? 0;
       return put(added.map((entry, index) => ({ ...entry, order: last + 1 + index })));
     },
-    /** An entry that the user has since repeated is removed instead, as the repeat replaces it. */
-    park: (entry, failure) =>
-      hasLaterDuplicate(entry) ? remove([entry]) : put([{ ...entry, failure }]),
+    park: (entry, failure) => put([{ ...entry, failure }]),
     retry: (entry) => put(withDependants(entry).map(({ failure, ...rest }) => rest)),
     discard: (entry) => remove([entry]),
 
@@ -81,7 +83,7 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
       // The server has them now, so a full disk must not keep them in the outbox.
       await sentShelf.write([[`${next}@${now()}`, done]], serializeBatch).catch(() => {});
-      await remove(done);
+      await remove([...done, ...findSuperseded(done)]);
     },
     sent: async () => (await sentShelf.readAll()).flat(),
     resendAcknowledged: async () => {
