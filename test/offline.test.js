@@ -255,3 +255,33 @@ test("a sync with nothing new gets an empty 204", async () => {
 
   expect(response).toMatchObject({ status: 204, text: "" });
 });
+
+test("the view shows a pulled row only once subscribers are notified", async () => {
+  const { owner, item } = await newHousehold(server);
+  const disk = createDisk();
+  const phone = await openDevice(server, owner, { disk });
+  const events = [];
+  const recordEvent = (name) => events.push([name, Boolean(phone.view.get("items", item.id))]);
+  disk.storage.setMany = async () => recordEvent("write");
+  phone.status.subscribe(() => recordEvent("notify"));
+  await phone.sync();
+
+  expect(Object.fromEntries(events)).toEqual({ write: false, notify: true });
+});
+
+test("pages that arrived before the connection dropped are shown by the next sync", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await openDevice(server, owner);
+  const { post } = phone.api;
+  phone.api.post = async (...request) => {
+    const reply = await post(...request);
+    phone.link.online = false;
+    return { ...reply, more: true };
+  };
+  await phone.sync();
+  phone.api.post = post;
+  phone.link.online = true;
+  await phone.sync();
+
+  expect(phone.view.get("items", item.id)).toMatchObject({ name: item.name });
+});

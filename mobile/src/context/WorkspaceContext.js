@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from "react";
 import { useStored } from "../hooks/useStored";
-import { useRecords, useRow, useViewer } from "./RecordsContext";
+import { useRecords, useViewer } from "./RecordsContext";
 import { NO_WORKSPACE, selectWorkspaces } from "./workspaces";
 
 const WorkspaceContext = createContext(null);
@@ -12,14 +12,13 @@ const selectAsText = (view, viewer) => JSON.stringify(selectWorkspaces(view, vie
 export function WorkspaceProvider({ children }) {
   const viewer = useViewer();
   const listed = useRecords(selectAsText, viewer);
-  const isLoaded = Boolean(useRow("users", viewer.user.id));
   const [chosenId, switchTo] = useStored(`workspace/${viewer.user.id}`);
 
   const value = useMemo(() => {
     const workspaces = JSON.parse(listed);
     const workspace = workspaces.find(({ id }) => id === chosenId) ?? workspaces[0] ?? NO_WORKSPACE;
-    return { workspaces, workspace, switchTo, isLoaded };
-  }, [listed, chosenId, switchTo, isLoaded]);
+    return { workspaces, workspace, switchTo };
+  }, [listed, chosenId, switchTo]);
 
   return chosenId === undefined ? null : (
     <WorkspaceContext value={value}>{children}</WorkspaceContext>

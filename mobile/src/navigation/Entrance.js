@@ -25,12 +25,11 @@ const useProfileOfDevice = (ready) => {
 function SignedIn() {
   const { id } = useClient().user;
   const user = useRow("users", id);
-  const { workspaces, isLoaded } = useWorkspace();
+  const { workspaces } = useWorkspace();
   const [postponed, setPostponed] = useStored(`postponedStart/${id}`);
   useProfileOfDevice(Boolean(user));
 
-  // A render during the first sync can see `user` before the provider has seen `workspaces`.
-  if (!user || !isLoaded || postponed === undefined) return <FirstSync />;
+  if (!user || postponed === undefined) return <FirstSync />;
   const isNew = !user.displayName && !workspaces.length && !postponed;
   return isNew ? <GetStarted onPostpone={() => setPostponed(true)} /> : <RootStack />;
 }

@@ -39,14 +39,21 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
 
   const publish = () => status.set({ outbox: outbox.all(), revision: status.get().revision + 1 });
 
+  const showChanges = async () => {
+    const show = await records.replay(outbox.waiting());
+    show();
+    publish();
+  };
+
   const change = (work, { quietly = false } = {}) =>
     storage.exclusive(async () => {
       // A reply that arrives after sign-out must not put records back.
       if (closed) throw new Error("The session has ended.");
-      await work();
-      if (quietly) return;
-      await records.replay(outbox.waiting());
-      publish();
+      try {
+        await work();
+      } finally {
+        if (!quietly) await showChanges();
+      }
     });
 
   const park = (entry, code) => change(() => outbox.park(entry, code));

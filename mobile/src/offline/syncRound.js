@@ -10,6 +10,9 @@ const mergeInput = (entry, input) => ({ ...entry, input: { ...entry.input, ...in
  * a change to local state in its turn, then shows the result.
  */
 export const createSyncRound = ({ api, cache, outbox, sender, files, change, now }) => {
+  // Outlives an exchange, which can fail after some of its pages have arrived.
+  let hasUnshownPages = false;
+
   const postSync = async (batch) => {
     const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
     return (await api.post("/sync", { cursors: cache.cursors(), ...push })) || EMPTY_REPLY;
@@ -49,16 +52,18 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
   const exchange = async (batch) => {
     let reply = await postSync(batch);
     const { results } = reply;
-    let news = batch.length > 0;
     let removals = false;
     for (; !reply.reset; reply = await postSync([])) {
-      news ||= Object.keys(reply.feeds).length + reply.lost.length > 0;
+      hasUnshownPages ||= Object.keys(reply.feeds).length + reply.lost.length > 0;
       removals ||= removesRows(reply);
       if (!reply.more) break;
       await change(() => takePage(reply), { quietly: true });
     }
     if (reply.reset) await change(startOver);
-    else if (news) await change(() => finish(reply, { batch, results, removals }));
+    else if (hasUnshownPages || batch.length > 0) {
+      await change(() => finish(reply, { batch, results, removals }));
+    }
+    hasUnshownPages = false;
     return !reply.reset;
   };
 
