@@ -10,8 +10,9 @@ const mergeInput = (entry, input) => ({ ...entry, input: { ...entry.input, ...in
  * a change to local state in its turn, then shows the result.
  */
 export const createSyncRound = ({ api, cache, outbox, sender, files, change, now }) => {
-  // Outlives an exchange, which can fail after some of its pages have arrived.
-  let hasUnshownPages = false;
+  // These outlive an exchange, which can fail after some of its pages have arrived.
+  let hasNews = false;
+  let hasRemovals = false;
 
   const postSync = async (batch) => {
     const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
@@ -52,28 +53,26 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
   const exchange = async (batch) => {
     let reply = await postSync(batch);
     const { results } = reply;
-    let removals = false;
     for (; !reply.reset; reply = await postSync([])) {
-      hasUnshownPages ||= Object.keys(reply.feeds).length + reply.lost.length > 0;
-      removals ||= removesRows(reply);
+      hasNews ||= Object.keys(reply.feeds).length + reply.lost.length > 0;
+      hasRemovals ||= removesRows(reply);
       if (!reply.more) break;
       await change(() => takePage(reply), { quietly: true });
     }
     if (reply.reset) await change(startOver);
-    else if (hasUnshownPages || batch.length > 0) {
-      await change(() => finish(reply, { batch, results, removals }));
-    }
-    hasUnshownPages = false;
+    else if (hasNews || batch.length > 0) await change(() => finish(reply, batch, results));
+    // A step of its own, since it reads the view, which only now lacks the removed rows.
+    if (hasRemovals && !reply.reset) await change(files.dropUnused, { quietly: true });
+    hasNews = hasRemovals = false;
     return !reply.reset;
   };
 
-  const finish = async (lastPage, { batch, results, removals }) => {
+  const finish = async (lastPage, batch, results) => {
     await takePage(lastPage);
     // The cache can be fetched again, so a full disk need not stop the sync.
     await cache.save().catch(() => {});
     // Only now, with their rows here, can entries leave the outbox without leaving the screen.
     await applyResults(batch, results);
-    if (removals) await files.dropUnused();
   };
 
   return async () => {
