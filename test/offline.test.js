@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { DAY } from "@tendbook/domain/rules/dates.js";
 import { createDisk, openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
@@ -198,6 +199,16 @@ test("on a full disk the cache gives way to the outbox", async () => {
   phone.disk.room = Infinity;
   const restarted = await syncedDevice(owner, { disk: phone.disk });
   expect(restarted.view.get("items", item.id)).toMatchObject({ name: "Furnace", room: "Attic" });
+});
+
+test("a picked file that can no longer be read does not evict the cache", async () => {
+  const { owner, item } = await newHousehold(server);
+  const phone = await syncedDevice(owner);
+  phone.disk.fileStore.put = () => Promise.reject(invalid("file_gone"));
+
+  const saving = logWithPhoto(phone, item, await pickedPhoto());
+  await expect(saving).rejects.toMatchObject({ code: "file_gone" });
+  expect(storedText(phone)).toContain("Furnace");
 });
 
 test("two tabs on one disk lose nothing", async () => {

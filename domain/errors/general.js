@@ -33,6 +33,7 @@ export default {
   ends_before_start: "The end must be on or after the start.",
 
   file_missing: "Choose a file.",
+  file_gone: "That file was moved or deleted. Remove it here, and choose it again.",
   file_empty: "That file is empty.",
   file_too_large: "That file is larger than {{limit}} MB.",
   file_type: "That file is not a PDF or a photo (JPEG, PNG, WebP, GIF or HEIC).",

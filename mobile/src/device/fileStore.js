@@ -1,3 +1,4 @@
+import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { FILE_HEAD_BYTES } from "@tendbook/domain/rules/files.js";
 import { Directory, File, Paths } from "expo-file-system";
 
@@ -14,6 +15,7 @@ export const createFileStore = (userId) => {
     names: async () => folder.list().map(({ name }) => name.replace(PLAIN, "")),
     has: async (name) => fileOf(name).exists,
     put: async (name, { bytes, uri }) => {
+      if (uri && !new File(uri).exists) throw invalid("file_gone");
       // Moved into place whole, so that a crash cannot leave half a file under its name.
       const partial = new File(Paths.cache, `${name}.part`);
       if (bytes) partial.write(bytes);

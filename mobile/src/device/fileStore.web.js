@@ -1,3 +1,4 @@
+import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { FILE_HEAD_BYTES } from "@tendbook/domain/rules/files.js";
 import { entryOf } from "@tendbook/domain/rules/lists.js";
 import { createStore, del, get, keys, set } from "idb-keyval";
@@ -12,7 +13,9 @@ export const createFileStore = (userId) => {
     has: async (name) => Boolean(await get(name, store)),
     put: async (name, { bytes, mime }) => {
       // A picked File only points at the disk, where it may be moved or deleted: copy it.
-      const copy = await new Blob([bytes]).arrayBuffer();
+      const copy = await new Blob([bytes]).arrayBuffer().catch(() => {
+        throw invalid("file_gone");
+      });
       await set(name, new Blob([copy], { type: mime }), store);
       addresses.delete(name);
     },

@@ -1,3 +1,4 @@
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { coalesced } from "@tendbook/domain/rules/turns.js";
 import { createCache } from "./cache.js";
@@ -76,7 +77,9 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
       for (const { key, content } of attached) if (content) await fileStore.put(key, content);
       await write();
     };
-    await save().catch(async () => {
+    await save().catch(async (error) => {
+      // A full disk has no portable error code, so only failures known to be something else pass.
+      if (error instanceof Refusal) throw error;
       await cache.erase();
       await outbox.forgetSent();
       await files.dropAllButUnsent();
