@@ -124,4 +124,23 @@ describe.each(STORES)("tenancies, on %s", (store) => {
     await signBoth(rental, checkOut);
     await expect(invite(server, rental)).rejects.toThrow("tenancy_checked_out");
   });
+
+  test("someone invited before another tenant's check-out cannot join that tenancy", async () => {
+    const rental = await newRental(server);
+    const { landlord, unit, tenant } = rental;
+    const nextTenant = await invite(server, rental);
+    const checkOut = await landlord.create("/inspections", { unitId: unit.id, kind: "check_out" });
+
+    expect((await signBoth(rental, checkOut)).tenantNames).toEqual([tenant.user.email]);
+    await expect(nextTenant.accept()).rejects.toThrow("previous_tenancy_open");
+  });
+
+  test("a building with an open tenancy cannot be deleted", async () => {
+    const landlord = await server.signIn();
+    const { id } = await landlord.create("/properties", { name: "Court", kind: "rental" });
+    const unit = await landlord.create("/units", { propertyId: id, label: "1" });
+    await invite(server, { landlord, unit });
+
+    expect((await landlord.delete(`/properties/${id}`)).body.code).toBe("building_occupied");
+  });
 });

@@ -67,6 +67,17 @@ describe.each(STORES)("what a tenant sees, on %s", (store) => {
     expect(await landlord.list("/service-records")).toMatchObject([{ summary: "New pump, $180" }]);
   });
 
+  test("an amount typed into a task's title is masked for the tenant", async () => {
+    const { landlord, tenant, shared } = await newRental(server);
+    await landlord.create("/tasks", {
+      itemId: shared.id,
+      title: "Descale, $120",
+      intervalDays: 90,
+    });
+
+    expect(await tenant.list("/tasks")).toMatchObject([{ title: "Descale, •••" }]);
+  });
+
   test("an item follows its unit, and with none serves the whole building", async () => {
     const { landlord, tenant, shared, addUnit, addTenant } = await newRental(server);
     const nextDoor = await addUnit("102");

@@ -92,6 +92,7 @@ export default {
       "nextDueDate",
       "lastDoneDate",
     ],
+    masks: { title: maskAmounts },
   },
   serviceRecords: {
     audiences: withItsItem(() => true),

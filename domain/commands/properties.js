@@ -42,6 +42,8 @@ export const deleteProperty = changing(
     const items = await ctx.db.find("items", { propertyId: row.id });
     if (items.length) throw refused("property_not_empty");
     await checkNothingSigned(ctx, { propertyId: row.id });
+    const openTenancies = await ctx.db.find("tenancies", { propertyId: row.id, endDate: null });
+    if (openTenancies.length) throw refused("building_occupied");
     await (row.businessId ? purge(ctx, "properties", [row]) : purgeScope(ctx, row.scope));
   },
   loadAdministered,

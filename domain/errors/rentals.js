@@ -1,10 +1,12 @@
 export default {
   unit_occupied: "End this unit's tenancy first.",
+  building_occupied: "End this building's tenancies first.",
   unit_exists: "This building already has a unit with that name.",
   range_backwards: "Write the lower number first, like 101–112.",
   too_many_units: "Add at most {{limit}} units at a time.",
   tenancy_open: "A tenancy gets its move-out date when you end it.",
   tenancy_checked_out: "This unit's tenant has checked out. End the tenancy, then invite the next.",
+  previous_tenancy_open: "Ask your landlord to end the previous tenancy and invite you again.",
   check_in_not_assignable: "This check-in cannot be added to that tenancy.",
   signed_inspections: "Signed inspections are kept for both parties, so this cannot be deleted.",
   inspection_locked: "Both parties have signed this inspection, so it cannot be changed.",

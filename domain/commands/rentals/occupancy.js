@@ -87,6 +87,10 @@ export const shareLockedInspection = (ctx, inspection, userIds) => {
 
 /** Creates the accepting tenant's own property if needed, and shares the locked inspections. */
 export const moveIn = async (ctx, membership) => {
+  const checkOuts = await ctx.db.find("inspections", buildCheckOutFilter(membership.tenancyId));
+  if (checkOuts.some(({ tenantNames }) => !tenantNames.includes(membership.inviteEmail))) {
+    throw refused("previous_tenancy_open");
+  }
   await ensureOwnHome(ctx, membership);
   const whereLocked = { tenancyId: membership.tenancyId, lockedAt: { not: null } };
   for (const inspection of await ctx.db.find("inspections", whereLocked)) {

@@ -45,11 +45,14 @@ export const signedBy = (ctx, row, { party, signatureKey, signerName, contentDig
 };
 
 /** The tenancy's people when this was done, which offline may be days ago, or else its last. */
-const tenantsOf = async (ctx, { tenancyId }) => {
+const findTenants = async (ctx, { tenancyId, kind }) => {
   const everyone = tenancyId ? await ctx.db.find("memberships", { tenancyId }) : [];
   const stayedUntil = ({ endedAt }) => (endedAt && endedAt < ctx.now ? endedAt : ctx.now);
   const last = everyone.map(stayedUntil).reduce(later, "");
-  return everyone.filter((person) => stayedUntil(person) === last);
+  const tenants = everyone.filter((person) => stayedUntil(person) === last);
+  const acceptedTenants = tenants.filter(({ userId }) => userId);
+  // Someone who is only invited when another tenant checks out may be the next tenant.
+  return kind === "check_out" && acceptedTenants.length ? acceptedTenants : tenants;
 };
 
 const loadDisplayNames = async ({ db }, { unitId, propertyId, tenantSigning }, tenants) => {
@@ -73,7 +76,7 @@ const lock = async (ctx, { id: inspectionId, scope }, tenants) => {
 
 /** Saves an inspection under today's names, and locks it once both have signed. */
 export const saveInspection = async (ctx, row) => {
-  const tenants = await tenantsOf(ctx, row);
+  const tenants = await findTenants(ctx, row);
   return insert(ctx, "inspections", {
     ...row,
     ...(await loadDisplayNames(ctx, row, tenants)),
