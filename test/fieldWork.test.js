@@ -1,3 +1,4 @@
+import { MINUTE } from "@tendbook/domain/rules/dates.js";
 import { termsOf } from "@tendbook/domain/rules/invoice.js";
 import {
   sendReportRequest,
@@ -179,4 +180,18 @@ test("removing the customer's address offline drops the queued report", async ()
   await updateCustomer(phone, firm.customer.id, { changes: { email: "" } });
 
   expect(phone.unsent().map(({ name }) => name)).toEqual(["editCustomer"]);
+});
+
+test("an older offline edit does not remove equipment that was worked on since", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const boiler = await firm.admin.create("/items", { propertyId: firm.site.id, name: "Boiler" });
+  const phone = await openOfflineDevice(firm);
+  await phone.run("editJob", { id: job.id, itemIds: [] });
+  server.parts.clock.advance(MINUTE);
+  await firm.step(job, "work", { itemId: boiler.id, summary: "Bled" });
+  server.parts.clock.reset();
+  await reconnect(phone);
+
+  expect((await firm.admin.read(`/jobs/${job.id}`)).itemIds).toContain(boiler.id);
 });

@@ -30,6 +30,9 @@ export const merged = (ctx, row, { id, ...changes }) => {
   return result;
 };
 
+/** Like `merged`, for `changes` computed from `row` itself, which therefore always win. */
+export const overwrite = (ctx, row, changes) => merged({ ...ctx, seen: row }, row, changes);
+
 export const edit = (ctx, table, row, changes) => ctx.db.put(table, merged(ctx, row, changes));
 
 /** Photos come and go one at a time, so two devices that each add one keep both. */

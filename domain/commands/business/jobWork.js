@@ -3,9 +3,8 @@ import { jobWork } from "../../records/business.js";
 import { id } from "../../records/fields.js";
 import { derivedId } from "../../rules/ids.js";
 import { afterStep } from "../../rules/jobStatus.js";
-import { unique } from "../../rules/lists.js";
 import { changing } from "../define.js";
-import { insert, merged } from "../rows.js";
+import { insert, merged, overwrite } from "../rows.js";
 import { withCheckedDetails } from "./jobDetails.js";
 import { saveJob } from "./saveJob.js";
 
@@ -18,22 +17,22 @@ const saveWork = async (ctx, job, { itemId, ...changes }) => {
   insert(ctx, "jobWork", { ...work, taskIds });
 };
 
+const includeItem = (ctx, job, itemId) =>
+  job.itemIds.includes(itemId) ? job : overwrite(ctx, job, { itemIds: [...job.itemIds, itemId] });
+
 /** Puts an item on a job, with what was done to it and which of its tasks that completes. */
 export const recordWork = changing(
   "jobs",
   jobWork.extend({ itemId: id }),
   async (ctx, row, input) => {
-    const itemIds = unique([...row.itemIds, input.itemId]);
-    const job = await withCheckedDetails(ctx, { ...row, itemIds }, row);
+    const job = await withCheckedDetails(ctx, includeItem(ctx, row, input.itemId), row);
     if (job.itemIds.includes(input.itemId)) await saveWork(ctx, job, input);
     return saveJob(ctx, job);
   },
 );
 
 /** What was written about the item is kept, and shows again if the item is put back. */
-export const removeJobItem = changing("jobs", z.object({ itemId: id }), (ctx, job, { itemId }) =>
-  saveJob(ctx, {
-    ...afterStep("change", job),
-    itemIds: job.itemIds.filter((other) => other !== itemId),
-  }),
-);
+export const removeJobItem = changing("jobs", z.object({ itemId: id }), (ctx, job, { itemId }) => {
+  const itemIds = job.itemIds.filter((other) => other !== itemId);
+  return saveJob(ctx, overwrite(ctx, afterStep("change", job), { itemIds }));
+});
