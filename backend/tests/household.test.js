@@ -114,6 +114,25 @@ describe.each(STORES)("household records on %s", (store) => {
     expect(await dueOf(task)).toBe("2027-03-02");
   });
 
+  test("a task that is put on the calendar keeps its due date", async () => {
+    const task = await addTask({ nextDueDate: "2026-04-01" });
+    for (const date of ["2026-04-20", "2026-08-10", "2026-12-20"]) await done(task, date);
+    await owner.update(`/tasks/${task.id}`, { intervalMonths: 12 });
+    expect(await dueOf(task)).toBe("2027-03-20");
+  });
+
+  test("a task keeps one interval when an older edit of the other arrives", async () => {
+    const { id } = await addTask();
+    server.parts.clock.advance(DAY);
+    await owner.update(`/tasks/${id}`, { intervalDays: 30 });
+    const edit = { input: { id, intervalMonths: 12 }, seen: { intervalMonths: null } };
+    const operations = [{ ...edit, id: newId(), name: "editTask", editedAt: 0 }];
+    await owner.create("/sync", { operations, sentAt: DAY });
+
+    const task = await owner.read(`/tasks/${id}`);
+    expect(task).toMatchObject({ intervalDays: 30, intervalMonths: null });
+  });
+
   test("a skip claims no work, and two skips of one turn are one", async () => {
     const task = await addTask({ intervalDays: 30, nextDueDate: "2026-10-01" });
     await owner.create(`/tasks/${task.id}/skip`, { dueDate: "2026-10-01" });

@@ -18,6 +18,13 @@ const checkInterval = ({ intervalDays, intervalMonths }) => {
   if (!intervalDays && !intervalMonths) throw invalidField("intervalDays", "required");
 };
 
+/** Keeps the row's interval if only one of the edit's two interval fields wins the merge. */
+const mergeTaskEdit = (ctx, row, changes) => {
+  const edited = merged(ctx, row, withOneInterval(changes));
+  if (!edited.intervalDays || !edited.intervalMonths) return edited;
+  return { ...edited, intervalDays: row.intervalDays, intervalMonths: row.intervalMonths };
+};
+
 export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx, input) => {
   const { scope } = await loadManaged(ctx, "items", input.itemId);
   checkInterval(input);
@@ -28,10 +35,12 @@ export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx
 
 /** Setting `nextDueDate` reschedules the task; a calendar task keeps that date from then on. */
 export const editTask = changing("tasks", task.partial(), async (ctx, row, changes) => {
-  const edited = merged(ctx, row, withOneInterval(changes));
+  const edited = mergeTaskEdit(ctx, row, changes);
   checkInterval(edited);
   const due = edited.nextDueDate ?? row.nextDueDate;
-  if (due === row.nextDueDate) return putScheduled(ctx, edited);
+  // Counting the old log against a new calendar would move the date, possibly by years.
+  const hasNewCalendar = edited.intervalMonths && edited.intervalMonths !== row.intervalMonths;
+  if (due === row.nextDueDate && !hasNewCalendar) return putScheduled(ctx, edited);
   return putScheduled(ctx, { ...edited, firstDueDate: due, move: await moveTo(ctx, row, due) });
 });
 
