@@ -31,6 +31,12 @@ const feedsOf = async (account) => (await account.create("/sync")).feeds;
 describe.each(STORES)("restoring an export, on %s", (store) => {
   const server = useServer(store);
 
+  const restoreToNewAccount = async (account) => {
+    const heir = await server.signIn();
+    await restoreTo(heir, (await exportOf(account)).bytes).expect(200);
+    return heir;
+  };
+
   test("brings a home back whole, with the same file hashes, and leaves the original", async () => {
     const { owner } = await newFurnishedHome(server);
     const [original, before] = [await exportOf(owner), await feedsOf(owner)];
@@ -160,5 +166,38 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     await restoreTo(heir, bytes).expect(200);
     expect(await heir.list("/documents")).toMatchObject([{ type: "manual" }]);
     expect(await heir.list("/warranties")).toMatchObject([{ documentId: null }]);
+  });
+
+  test("a signature that the server had lost leaves its inspection to be signed again", async () => {
+    const rental = await newRental(server);
+    const { tenantSig } = await lockedCheckIn(rental);
+    const [lost] = await server.rows("media", { id: tenantSig });
+    await server.parts.media.remove(lost.storedAs);
+
+    const heir = await restoreToNewAccount(rental.landlord);
+    expect(await heir.list("/inspections")).toMatchObject([
+      { landlordSig: expect.any(String), tenantSig: null, tenantSigning: null, lockedAt: null },
+    ]);
+  });
+
+  test("restores a restored check-out whose check-in was deleted", async () => {
+    const { landlord, unit } = await newRental(server);
+    const addInspection = (kind) => landlord.create("/inspections", { unitId: unit.id, kind });
+    const checkIn = await addInspection("check_in");
+    await addInspection("check_out");
+    await landlord.delete(`/inspections/${checkIn.id}`);
+
+    const heir = await restoreToNewAccount(await restoreToNewAccount(landlord));
+    expect(await heir.list("/inspections")).toMatchObject([{ checkIn: { id: null } }]);
+  });
+
+  test("restores a task that falls due after the last date that can be typed", async () => {
+    const { landlord, shared } = await newRental(server);
+    const task = { itemId: shared.id, title: "Wash", intervalDays: 90, nextDueDate: "2199-12-01" };
+    const { id } = await landlord.create("/tasks", task);
+    await landlord.create(`/tasks/${id}/skip`);
+
+    const heir = await restoreToNewAccount(landlord);
+    expect(await heir.list("/tasks")).toMatchObject([{ nextDueDate: "2200-03-01" }]);
   });
 });

@@ -17,6 +17,9 @@ export const photosOf = (file) =>
 /** What Tendbook puts together itself, such as all of a job's notes, can outgrow typed text. */
 const composed = text(1_000_000);
 
+/** A computed due date can lie after the last date that may be typed. */
+const dueDate = z.iso.date().refine((value) => value >= "1900");
+
 const hasCurrencyFor = (amount) => (row) => !row[amount] || Boolean(row.currency);
 
 /**
@@ -55,10 +58,10 @@ export const householdRules = ({ file, job }) => ({
     under: "itemId",
     rules: exported(typed.task.required({ leadDays: true, active: true }), {
       itemId: id,
-      firstDueDate: date,
-      nextDueDate: date,
+      firstDueDate: dueDate,
+      nextDueDate: dueDate,
       lastDoneDate: optional(date),
-      move: optional(z.object({ to: date, on: date, entryIds: z.array(id) })),
+      move: optional(z.object({ to: dueDate, on: date, entryIds: z.array(id) })),
     }).refine(({ intervalDays, intervalMonths }) => !intervalDays !== !intervalMonths),
   },
   serviceRecords: {

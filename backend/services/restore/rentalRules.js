@@ -8,16 +8,24 @@ import { exported, photosOf } from "./householdRules.js";
 /** Someone who has given no name goes by their address. */
 const name = text(254);
 
+const isWhole = (row) =>
+  Boolean(row.lockedAt) === PARTIES.every((party) => row[`${party}Sig`]) &&
+  PARTIES.every((party) => !row[`${party}Sig`] === !row[`${party}Signing`]);
+
+/** A signature whose file the export lists as missing is null, and no longer counts. */
+const dropMissingSignatures = (row) => ({
+  ...row,
+  landlordSigning: row.landlordSig && row.landlordSigning,
+  tenantSigning: row.tenantSig && row.tenantSigning,
+  lockedAt: row.landlordSig && row.tenantSig && row.lockedAt,
+});
+
 const inspectionRules = (file) => {
   const withOwnPhotos = z.array(z.looseObject({ photoKeys: photosOf(file) }));
   const rooms = typed.inspection.shape.rooms.unwrap().pipe(withOwnPhotos);
   const findings = typed.inspection.extend({ id, date, rooms, lockedAt: optional(instant) });
   const signing = z.object({ name: optional(name), device: z.enum(PARTIES), at: instant, date });
-  const isWhole = (row) =>
-    Boolean(row.lockedAt) === PARTIES.every((party) => row[`${party}Sig`]) &&
-    PARTIES.every((party) => !row[`${party}Sig`] === !row[`${party}Signing`]);
-
-  return exported(findings, {
+  const inspection = exported(findings, {
     propertyId: id,
     unitId: id,
     tenancyId: optional(id),
@@ -26,14 +34,16 @@ const inspectionRules = (file) => {
     address: optional(name),
     unitLabel: name,
     tenantNames: z.array(name),
-    checkIn: optional(findings),
+    checkIn: optional(findings.extend({ id: optional(id) })),
     landlordSig: optional(file),
     landlordSigning: optional(signing),
     tenantSig: optional(file),
     tenantSigning: optional(signing),
-  })
-    .refine(isWhole)
-    .transform((row) => ({ ...row, keeperIds: [] }));
+  });
+  return z
+    .custom(isWhole)
+    .pipe(inspection)
+    .transform((row) => ({ ...dropMissingSignatures(row), keeperIds: [] }));
 };
 
 /**
