@@ -78,4 +78,23 @@ describe.each(STORES)("a completed job's service records, on %s", (store) => {
       { summary: "No heat", cost: null },
     ]);
   });
+
+  test("lose a note that is made internal after the job is cancelled", async () => {
+    const { admin, jobAt, step } = await newFirm(server);
+    const job = await jobAt("completed");
+    const note = await admin.create("/job-notes", { jobId: job.id, text: "Gate code 1234" });
+    await step(job, "cancel");
+    await admin.update(`/job-notes/${note.id}`, { internal: true });
+    expect(await admin.list("/service-records")).toMatchObject([{ notes: null }]);
+  });
+
+  test("can lose a note again that was made public after the invoice", async () => {
+    const { admin, jobAt, step } = await newFirm(server);
+    const job = await jobAt("completed");
+    const note = await admin.create("/job-notes", { jobId: job.id, text: "Dog", internal: true });
+    await step(job, "invoice");
+    await admin.update(`/job-notes/${note.id}`, { internal: false });
+    await admin.update(`/job-notes/${note.id}`, { internal: true });
+    expect(await admin.list("/service-records")).toMatchObject([{ notes: null }]);
+  });
 });

@@ -9,12 +9,14 @@ const TABLE = "serviceRecords";
 
 const recordsOf = (ctx, job) => ctx.db.find(TABLE, { jobId: job.id, scope: job.scope });
 
+const deriveRecordId = (job, itemId, index) => derivedId("jobRecord", job.id, itemId, index);
+
 const rewrite = async (ctx, job) => {
   const content = await loadReportContent(ctx.db, job);
   const records = content.equipment.flatMap((piece) =>
     entriesFor(content, piece).map((entry, index) => ({
       ...entry,
-      id: derivedId("jobRecord", job.id, piece.itemId, index),
+      id: deriveRecordId(job, piece.itemId, index),
       scope: job.scope,
       jobId: job.id,
       itemId: piece.itemId,
@@ -32,9 +34,12 @@ const rewrite = async (ctx, job) => {
   }
 };
 
+/** An item's first record is the visit, which alone has the notes, photos and cost. */
 const amendVisits = async (ctx, job, changes) => {
+  const { notes, photoKeys } = job;
   for (const record of await recordsOf(ctx, job)) {
-    if (record.cost) ctx.db.put(TABLE, { ...record, ...changes });
+    if (record.id !== deriveRecordId(job, record.itemId, 0)) continue;
+    ctx.db.put(TABLE, { ...record, notes: notes || null, photoKeys, ...changes });
   }
 };
 
@@ -43,8 +48,8 @@ const amendVisits = async (ctx, job, changes) => {
  * if the job is cancelled afterwards, but nothing was charged for it.
  */
 export const updateHistory = async (ctx, job) => {
-  const { status, notes, photoKeys } = job;
+  const { status } = job;
   if (status === "completed") await rewrite(ctx, job);
-  if (status === "invoiced") await amendVisits(ctx, job, { notes: notes || null, photoKeys });
+  if (status === "invoiced") await amendVisits(ctx, job);
   if (status === "cancelled") await amendVisits(ctx, job, { cost: null, currency: null });
 };

@@ -4,8 +4,8 @@ import { jobNote } from "../../records/business.js";
 import { id } from "../../records/fields.js";
 import { isNoteFrozen } from "../../rules/jobStatus.js";
 import { changing, creating, noInput } from "../define.js";
-import { edit, purge } from "../rows.js";
-import { insertNote } from "./noteWriting.js";
+import { merged, purge } from "../rows.js";
+import { getCreatedAt, insertNote } from "./noteWriting.js";
 import { saveJob } from "./saveJob.js";
 
 // A closed job still takes notes, since one may arrive late from a device.
@@ -23,17 +23,22 @@ const loadUnfrozen = async (ctx, table, noteId) => {
   return note;
 };
 
+/** A note that is made public after the invoice was not on it, so it counts as a late note. */
+const editNote = async (ctx, note, changes) => {
+  const job = await ctx.db.get("jobs", note.jobId);
+  const edited = merged(ctx, note, changes);
+  if (isNoteFrozen(job, edited)) {
+    edited.createdAt = getCreatedAt(ctx, job, await ctx.db.find(TABLE, { jobId: job.id }));
+  }
+  return showOnJob(ctx, ctx.db.put(TABLE, edited));
+};
+
 export const addJobNote = creating(TABLE, jobNote.extend({ jobId: id }), async (ctx, input) => {
   const job = await loadManaged(ctx, "jobs", input.jobId);
   return showOnJob(ctx, await insertNote(ctx, job, input));
 });
 
-export const editJobNote = changing(
-  TABLE,
-  jobNote.partial(),
-  (ctx, note, changes) => showOnJob(ctx, edit(ctx, TABLE, note, changes)),
-  loadUnfrozen,
-);
+export const editJobNote = changing(TABLE, jobNote.partial(), editNote, loadUnfrozen);
 
 export const deleteJobNote = changing(
   TABLE,

@@ -9,7 +9,7 @@ import { publicNotesOf } from "./saveJob.js";
  * `isNoteFrozen` compares `createdAt` with `job.closedAt`. A note written offline can predate
  * `closedAt` without being on the invoice, so it is timestamped after it and stays editable.
  */
-const getCreatedAt = (ctx, job, existingNotes) => {
+export const getCreatedAt = (ctx, job, existingNotes) => {
   if (job.status !== "invoiced") return ctx.now;
   const latestTimestamp = existingNotes.map((note) => note.createdAt).reduce(later, job.closedAt);
   return later(ctx.now, shiftInstant(latestTimestamp, 1));
