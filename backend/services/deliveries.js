@@ -9,17 +9,20 @@ import { reportIdOf, sheetOf } from "@tendbook/domain/rules/reportSheet.js";
 import { readSnapshot } from "../database/reader.js";
 import { storeFile } from "./files.js";
 import { writeRecords } from "./ledger.js";
-import { typeset } from "./reportSheets.js";
+import { loadSheet, typeset } from "./reportSheets.js";
 
-const editionOf = (sheet) => `${sheet?.number ?? "report"}${sheet?.voided ? " void" : ""}`;
+const editionOf = (sheet) => `${sheet.number ?? "report"}${sheet.voided ? " void" : ""}`;
 
-/** The sheet of the job's last invoice, valid or void, if it ever had one. */
-const lastInvoiceSheet = async (db, job) => {
+/**
+ * Returns the sheet that a copy of `edition` should show now. Without a valid invoice, a report
+ * stays a report, which is void if the job is cancelled, and an invoice becomes the last void one.
+ */
+const loadCurrentSheet = async (db, job, edition) => {
+  if (job.invoiceId || edition.startsWith("report")) {
+    return { ...(await loadSheet(db, job)), voided: job.status === "cancelled" };
+  }
   const invoices = await db.find("invoices", { jobId: job.id });
-  const last =
-    (await db.get("invoices", job.invoiceId)) ??
-    sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1);
-  return last && sheetOf(job, last);
+  return sheetOf(job, sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1));
 };
 
 /** A home keeps history only on items, so work on no equipment is given one to stand on. */
@@ -62,7 +65,8 @@ export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
   // The address may have been corrected, or the invoice voided, while this was being printed.
   if ((await db.get("customers", job?.customerId))?.email !== email) return;
   const edition = editionOf(sheet);
-  if (edition !== editionOf(await lastInvoiceSheet(db, job))) emit("copyOutdated", { jobId });
+  const currentSheet = await loadCurrentSheet(db, job, edition);
+  if (edition !== editionOf(currentSheet)) emit("copyOutdated", { jobId });
 
   const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
   const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
@@ -78,8 +82,9 @@ const findOutdatedCopy = async (db, jobId) => {
   const job = await db.get("jobs", jobId);
   const { email } = await db.get("customers", job.customerId);
   const delivery = email && (await findDelivery(db, job, email));
-  const sheet = await lastInvoiceSheet(db, job);
-  return delivery && delivery.edition !== editionOf(sheet) ? { ...report, email, sheet } : null;
+  if (!delivery) return null;
+  const sheet = await loadCurrentSheet(db, job, delivery.edition);
+  return delivery.edition === editionOf(sheet) ? null : { ...report, email, sheet };
 };
 
 /** A copy that was sent follows its invoice, whether or not the firm mails the new one. */

@@ -179,6 +179,36 @@ describe.each(STORES)("the customer's copy on %s", (store) => {
     expect(await receiptText()).toContain("Do not pay it");
   });
 
+  test("of an uninvoiced job loses its cost when the job is cancelled", async () => {
+    const { firm, owner, claim, receiptText } = await meet();
+    const job = await firm.step(await firm.jobAt("completed"), "report");
+    await claim(job);
+    await firm.step(job, "cancel");
+    await settle();
+
+    expect(await owner.list("/service-records")).toMatchObject([{ cost: null }]);
+    expect(await receiptText()).toContain("This job was cancelled.");
+  });
+
+  test("is the report that was mailed after a void invoice, not that invoice", async () => {
+    const { firm, owner } = await meet();
+    const job = await firm.step(await firm.jobAt("invoiced"), "reissue");
+    await firm.step(job, "report");
+    await settle();
+
+    const [{ sheet }] = await owner.list("/deliveries");
+    expect(sheet.number).toBeUndefined();
+  });
+
+  test("is not matched to an item that the customer has since replaced", async () => {
+    const { firm, owner, item, report, claim } = await meet();
+    await claim(await report(), { choices: { [firm.item.id]: item.id } });
+    await owner.create(`/items/${item.id}/replace`, {});
+    await claim(await report());
+
+    expect(await owner.list(`/service-records?itemId=${item.id}`)).toHaveLength(1);
+  });
+
   test("a reissue that names other equipment moves the record and the receipt", async () => {
     const { firm, owner, report, claim, receiptText } = await meet();
     const job = await report();

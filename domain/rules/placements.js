@@ -8,6 +8,8 @@ export const findMatch = (piece, items, earlier) => {
   const placed = earlier.map(({ placements }) => placements?.[piece.itemId]);
   return (
     findSameSerial(items, piece) ??
-    items.find(({ id, deletedAt }) => !deletedAt && placed.includes(id))
+    items.find(
+      ({ id, deletedAt, retiredDate }) => !deletedAt && !retiredDate && placed.includes(id),
+    )
   );
 };

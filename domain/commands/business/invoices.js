@@ -92,6 +92,7 @@ export const reissueJob = changing(
   },
 );
 
-export const cancelJob = changing("jobs", noInput, async (ctx, job) =>
-  saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job))),
-);
+export const cancelJob = changing("jobs", noInput, async (ctx, job) => {
+  if (job.status === "completed") ctx.emit("copyOutdated", { jobId: job.id });
+  return saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job)));
+});
