@@ -50,6 +50,13 @@ describe.each(STORES)("a firm, on %s", (store) => {
     expect(await verdictOf(admin.delete(`/memberships/${own.id}`))).toBe("204");
   });
 
+  test("a technician cannot erase a customer's equipment for good", async () => {
+    const { item, addTechnician } = await newFirm(server);
+    const technician = await addTechnician();
+    await technician.delete(`/items/${item.id}`);
+    expect(await verdictOf(technician.post(`/items/${item.id}/purge`))).toBe("409 admins_only");
+  });
+
   test("a technician sees their own firm's jobs and customers, until removed", async () => {
     const [firm, rival] = [await newFirm(server), await newFirm(server)];
     const [job, foreign] = [await firm.jobAt("requested"), await rival.jobAt("requested")];

@@ -1,4 +1,4 @@
-import { loadManaged } from "../access/rights.js";
+import { loadAdministered, loadManaged } from "../access/rights.js";
 import { TYPES } from "../catalog/equipment.js";
 import { refused } from "../errors/refusal.js";
 import { id } from "../records/fields.js";
@@ -53,7 +53,12 @@ export const restoreItem = changing("items", noInput, (ctx, row) => {
   return ctx.db.put("items", { ...row, deletedAt: null });
 });
 
-export const purgeItem = changing("items", noInput, (ctx, row) => {
-  if (!row.deletedAt) throw refused("not_in_trash");
-  return purge(ctx, "items", [row]);
-});
+export const purgeItem = changing(
+  "items",
+  noInput,
+  (ctx, row) => {
+    if (!row.deletedAt) throw refused("not_in_trash");
+    return purge(ctx, "items", [row]);
+  },
+  loadAdministered,
+);

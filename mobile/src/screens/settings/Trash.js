@@ -1,10 +1,11 @@
+import { canAdminister } from "@tendbook/domain/access/rights.js";
 import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { TRASH_DAYS } from "@tendbook/domain/rules/trash.js";
 import { useTranslation } from "react-i18next";
 import { EmptyState, IconButton, Row } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
-import { useClient, useRecords } from "../../context/RecordsContext";
+import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
@@ -24,6 +25,7 @@ function TrashedRow({ item }) {
   const confirmedRun = useConfirmedRun();
   const { toast } = useFeedback();
   const { id, name } = item;
+  const canPurge = canAdminister(useViewer(), item);
   const date = useFormat().day(shiftInstant(item.deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {
@@ -45,12 +47,14 @@ function TrashedRow({ item }) {
         label={t("trash.restoreThis", { name })}
         onPress={restore}
       />
-      <IconButton
-        icon="delete-forever-outline"
-        tone="danger"
-        label={t("trash.purgeThis", { name })}
-        onPress={purge}
-      />
+      {canPurge && (
+        <IconButton
+          icon="delete-forever-outline"
+          tone="danger"
+          label={t("trash.purgeThis", { name })}
+          onPress={purge}
+        />
+      )}
     </>
   );
   return (
