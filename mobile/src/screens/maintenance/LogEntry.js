@@ -6,7 +6,6 @@ import { Card, Row } from "../../components/Common";
 import {
   ChoiceField,
   DateField,
-  FieldPair,
   PhotosField,
   TextField,
   useRecordForm,
@@ -20,6 +19,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { checkWorkDate } from "./checkWorkDate";
+import CostFields from "./CostFields";
 
 const BLANK = {
   date: "",
@@ -97,16 +97,7 @@ function EntryForm({ item, task, entry }) {
         <PhotosField />
       </Card>
       <Card>
-        <FieldPair>
-          <TextField
-            name="cost"
-            kind="decimal"
-            label={t("entry.cost")}
-            unit={entry?.currency ?? currency}
-          />
-          <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
-        </FieldPair>
-        <TextField name="notes" kind="multiline" label={t("common.notes")} />
+        <CostFields currency={entry?.currency ?? currency} />
       </Card>
     </FormScreen>
   );

@@ -1,17 +1,13 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../../components/Common";
-import {
-  DateField,
-  FieldPair,
-  PhotosField,
-  TextField,
-  useRecordForm,
-} from "../../../components/Fields";
+import { DateField, PhotosField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { useCurrency } from "../../../hooks/useCurrency";
 import { useToday } from "../../../hooks/useToday";
+import { checkWorkDate } from "../../maintenance/checkWorkDate";
+import CostFields from "../../maintenance/CostFields";
 import { useUnitName } from "../useUnitName";
 import EquipmentField from "./EquipmentField";
 import { lookOfProblem } from "./ProblemRow";
@@ -29,17 +25,12 @@ const BLANK = {
 
 /** Service record fields. They are shown once an item is selected, or while any has a value. */
 function EntryDetails({ propertyId }) {
-  const { t } = useTranslation();
   const currency = useCurrency(propertyId);
   const { itemId, cost, provider, notes, newPhotos } = useWatch();
   if (!(itemId || cost || provider || notes || newPhotos.length)) return null;
   return (
     <Card>
-      <FieldPair>
-        <TextField name="cost" kind="decimal" unit={currency} label={t("entry.cost")} />
-        <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
-      </FieldPair>
-      <TextField name="notes" kind="multiline" label={t("common.notes")} />
+      <CostFields currency={currency} />
       <PhotosField />
     </Card>
   );
@@ -49,14 +40,14 @@ function ResolveProblem({ row: problem }) {
   const { t } = useTranslation();
   const client = useClient();
   const { id, propertyId, unitId, itemId, tenancyId } = problem;
-  const form = useRecordForm(BLANK, { date: useToday(), itemId });
+  const today = useToday();
+  const form = useRecordForm(BLANK, { date: today, itemId });
 
-  const save = ({ newPhotos: files, ...values }) =>
-    client.run(
-      "resolveProblem",
-      { ...values, id, photoKeys: files.map(({ key }) => key) },
-      { files },
-    );
+  const save = ({ newPhotos: files, ...values }) => {
+    checkWorkDate(values.date, today);
+    const photoKeys = files.map(({ key }) => key);
+    return client.run("resolveProblem", { ...values, id, photoKeys }, { files });
+  };
 
   return (
     <FormScreen form={form} title={t("problem.resolve")} onSave={save}>
