@@ -1,8 +1,8 @@
 import { parse } from "@tendbook/domain/records/parse.js";
 import { z } from "zod";
 import { composeHandbook } from "../services/handbook.js";
-import { languageOf, sendPdf } from "../services/printing.js";
 import { pathId } from "../utils/pathId.js";
+import { languageOf, sendPdf } from "../utils/pdfReply.js";
 
 const query = z.object({ costs: z.stringbool().default(false) });
 

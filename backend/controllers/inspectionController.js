@@ -1,8 +1,8 @@
 import { loadVisible } from "@tendbook/domain/access/rights.js";
 import { inspectionToPrint } from "../services/inspections.js";
 import { readAs } from "../services/lists.js";
-import { languageOf, sendPdf } from "../services/printing.js";
 import { pathId } from "../utils/pathId.js";
+import { languageOf, sendPdf } from "../utils/pdfReply.js";
 
 export const sendInspection = async (req, res) => {
   const inspection = await readAs(req.parts, req.viewer.user, (ctx) =>

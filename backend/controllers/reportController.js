@@ -1,8 +1,8 @@
 import { perform } from "../services/operations.js";
-import { languageOf, sendPdf } from "../services/printing.js";
 import { waitUntilSent } from "../services/reportSending.js";
 import { readInvoiceSheet, readJobSheet, typeset } from "../services/reportSheets.js";
 import { pathId } from "../utils/pathId.js";
+import { languageOf, sendPdf } from "../utils/pdfReply.js";
 
 export const sendReport = async (req, res) => {
   const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req) });

@@ -2,9 +2,9 @@ import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { parse } from "@tendbook/domain/records/parse.js";
 import { LANGUAGES } from "@tendbook/domain/records/signIn.js";
 import { newShareLink, newStickers } from "@tendbook/domain/sharing/links.js";
-import { languageOf } from "../services/printing.js";
 import { createShareLink, openShareLink, printStickers } from "../services/shareLinks.js";
 import { sharePage, unavailablePage } from "../views/sharePage.js";
+import { languageOf } from "../utils/pdfReply.js";
 
 const PUBLIC_HEADERS = {
   "Content-Security-Policy":

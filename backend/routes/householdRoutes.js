@@ -1,4 +1,5 @@
 import express from "express";
+import { sendHandbook } from "../controllers/handbookController.js";
 import { command } from "../controllers/recordController.js";
 import { resource } from "./resource.js";
 
@@ -29,6 +30,9 @@ router.use(
   }),
 );
 
+router.get("/properties/:id/handbook", sendHandbook);
+router.post("/items/:id/replace", command("replaceItem", 201));
+router.post("/items/:id/reinstate", command("reinstateItem"));
 router.post("/items/:id/restore", command("restoreItem"));
 router.post("/items/:id/purge", command("purgeItem"));
 router.post("/tasks/:id/skip", command("skipTask"));

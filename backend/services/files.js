@@ -76,7 +76,7 @@ export const storeFile = async (parts, user, { id = newId(), name, bytes }) => {
 };
 
 /** Erases each of the files that `where` finds, unless a record holds it. */
-export const eraseUnusedFiles = async ({ store, media }, where) => {
+const eraseUnusedFiles = async ({ store, media }, where) => {
   for (const { id, uploaderId } of await store.read((tx) => tx.find("media", where))) {
     const erased = await store.write([userAudience(uploaderId)], async (tx) => {
       const file = await findFile(tx, id);

@@ -1,5 +1,3 @@
-import { LANGUAGES } from "@tendbook/domain/records/signIn.js";
-import { PDF } from "@tendbook/domain/rules/files.js";
 import pLimit from "p-limit";
 import { toPrintPicture } from "../adapters/printPicture.js";
 
@@ -11,14 +9,4 @@ export const inlinePictures = async ({ store, media }, keys) => {
   const inTurn = pLimit(PICTURES_AT_ONCE);
   const inline = async ({ id, storedAs }) => [id, await toPrintPicture(await media.read(storedAs))];
   return Object.fromEntries(await Promise.all(files.map((file) => inTurn(inline, file))));
-};
-
-/** The language that a request asks for with `?language=`, or else the user's own. */
-export const languageOf = ({ query, viewer }) =>
-  LANGUAGES.includes(query.language) ? query.language : viewer.user.language;
-
-/** Prints a page, and replies with it as a download. `name` ends in ".pdf". */
-export const sendPdf = async (req, res, { html, name }) => {
-  const bytes = await req.parts.printer.print(String(html));
-  res.attachment(name).type(PDF).send(bytes);
 };

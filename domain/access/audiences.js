@@ -19,7 +19,7 @@ export const foundsScope = (table, row) =>
 export const addressAudience = (email) => `address:${email}`;
 
 /** The audience that a membership admits its member to. */
-export const audienceOfMembership = ({ role, scope, tenancyId }) =>
+const audienceOfMembership = ({ role, scope, tenancyId }) =>
   role === "tenant" ? tenancyAudience(tenancyId) : scope;
 
 /**

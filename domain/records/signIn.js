@@ -5,7 +5,7 @@ import { email, timeZone } from "./fields.js";
 export const LANGUAGES = ["en", "ar"];
 
 /** Pasted with spaces or typed in Arabic digits, it is the same code. */
-export const code = z
+const code = z
   .union([z.string().max(40), z.number()])
   .transform((typed) => asciiDigits(String(typed)).replace(/[\s-]/g, ""))
   .refine(Boolean, "required");

@@ -9,7 +9,7 @@ export const FILE_HEAD_BYTES = 64;
 
 export const PDF = "application/pdf";
 
-export const EXTENSIONS = {
+const EXTENSIONS = {
   [PDF]: "pdf",
   "image/jpeg": "jpg",
   "image/png": "png",

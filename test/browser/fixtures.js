@@ -7,7 +7,7 @@ import { toPerson } from "./person.js";
 
 export { expect };
 
-export const WEB_ROOT = fileURLToPath(new URL("../../mobile/dist/web", import.meta.url));
+const WEB_ROOT = fileURLToPath(new URL("../../mobile/dist/web", import.meta.url));
 
 // chrome and chrome-extension are the browser's own PDF viewer.
 const LOCAL = /^(blob:|data:|chrome(-extension)?:|http:\/\/127\.0\.0\.1[:/])/;
