@@ -18,11 +18,14 @@ const occurrenceAfter = ({ firstDueDate, intervalMonths }, date) => {
 const countsFor = (task, due, date) =>
   daysBetween(date, due) <= daysBetween(plusMonths(due, -task.intervalMonths), date);
 
-const dueOnCalendar = (task, dates) =>
-  dates.reduce(
-    (due, date) => (countsFor(task, due, date) ? occurrenceAfter(task, later(due, date)) : due),
-    task.move?.to ?? task.firstDueDate,
-  );
+const dueOnCalendar = (task, dates) => {
+  let due = task.move?.to ?? task.firstDueDate;
+  for (const date of dates) {
+    // Work that is very late counts for the next calendar date too.
+    while (countsFor(task, due, date)) due = occurrenceAfter(task, later(due, date));
+  }
+  return due;
+};
 
 const dueAfterDays = ({ move, firstDueDate, intervalDays }, dates) => {
   const last = dates.at(-1);
@@ -33,9 +36,18 @@ const dueAfterDays = ({ move, firstDueDate, intervalDays }, dates) => {
 
 const datesOf = (entries) => unique(entries.map(({ date }) => date)).sort();
 
+/** An entry that is older than the last one before the move only fills in history. */
+const listDatesSinceMove = ({ move }, entries) => {
+  const isBeforeMove = ({ id }) => move?.entryIds.includes(id);
+  const lastDateBeforeMove = datesOf(entries.filter(isBeforeMove)).at(-1) ?? "";
+  return datesOf(
+    entries.filter((entry) => !isBeforeMove(entry) && entry.date >= lastDateBeforeMove),
+  );
+};
+
 /** A task's `lastDoneDate` and `nextDueDate`, given every entry logged for it. */
 export const scheduleOf = (task, entries) => {
-  const sinceMove = datesOf(entries.filter(({ id }) => !task.move?.entryIds.includes(id)));
+  const sinceMove = listDatesSinceMove(task, entries);
   return {
     lastDoneDate: datesOf(entries).at(-1) ?? null,
     nextDueDate: (task.intervalMonths ? dueOnCalendar : dueAfterDays)(task, sinceMove),

@@ -93,3 +93,13 @@ describe("a calendar task", () => {
     expect(dueAfter(monthly, "2027-01-31", "2027-02-28")).toBe("2027-03-31");
   });
 });
+
+test("an entry older than the last completion leaves a rescheduled date alone", () => {
+  const move = { to: "2027-02-01", on: TODAY, entryIds: [0] };
+  expect(dueAfter({ intervalDays: 90, move }, "2027-01-05", "2026-12-20")).toBe("2027-02-01");
+});
+
+test("a yearly task done a week before its next date is not due again that week", () => {
+  const task = { intervalMonths: 12, firstDueDate: "2026-01-15" };
+  expect(dueAfter(task, "2027-01-08")).toBe("2028-01-15");
+});
