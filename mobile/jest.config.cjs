@@ -1,7 +1,7 @@
 const onPlatform = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  testMatch: ["<rootDir>/tests/*.test.js"],
+  testMatch: ["<rootDir>/tests/*.test.js", `<rootDir>/tests/${platform}/*.test.js`],
   setupFilesAfterEnv: ["<rootDir>/tests/nativeModules.js"],
   // The app talks to a real server here, and Node has no XMLHttpRequest.
   moduleNameMapper: { "^axios$": require.resolve("axios") },

@@ -1,10 +1,12 @@
-import { File } from "expo-file-system";
+import { newId } from "@tendbook/domain/rules/ids.js";
+import { File, Paths } from "expo-file-system";
 import { startActivityAsync } from "expo-intent-launcher";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
 import EmptyState from "../components/Common/EmptyState";
+import { useFeedback } from "../hooks/useFeedback";
 
 const GRANT_READ_PERMISSION = 1;
 
@@ -26,16 +28,20 @@ function InReader({ uri, title }) {
   );
 }
 
-/** Given as data, because the web view would judge a file by its extension. */
+/**
+ * Shows a copy named *.pdf, because WKWebView detects a file's type by its extension. A data: URL
+ * is no alternative: the library passes it to `loadFileURL`, which throws.
+ */
 function InWebView({ uri }) {
+  const { showError } = useFeedback();
   const [source, setSource] = useState(null);
   useEffect(() => {
-    new File(uri)
-      .base64()
-      .then((data) => setSource({ uri: `data:application/pdf;base64,${data}` }));
-  }, [uri]);
+    const copy = new File(Paths.cache, `${newId()}.pdf`);
+    const copying = new File(uri).copy(copy).then(() => setSource({ uri: copy.uri }), showError);
+    return () => void copying.then(() => copy.exists && copy.delete());
+  }, [uri, showError]);
   return (
-    source && <WebView source={source} originWhitelist={["data:*"]} javaScriptEnabled={false} />
+    source && <WebView source={source} originWhitelist={["file://*"]} javaScriptEnabled={false} />
   );
 }
 
