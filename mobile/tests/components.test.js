@@ -14,7 +14,7 @@ test("a confirmation is presented from inside the open sheet's Modal", async () 
   fireEvent.press(screen.getByLabelText("Close"));
   await screen.findByText("Keep editing");
   const [sheetModal] = screen.UNSAFE_getAllByType(Modal);
-  expect(within(sheetModal).getByText("Change your name")).toBeOnTheScreen();
+  expect(sheetModal.props["aria-label"]).toBe("Change your name");
   expect(within(sheetModal).getByText("Keep editing")).toBeOnTheScreen();
 });
 

@@ -4,7 +4,7 @@ const OverlayContext = createContext({ hostIds: [], setHostIds: () => {} });
 
 /**
  * Renders `overlay` in the most recently mounted OverlayHost, or after `children` if there is none.
- * A Modal covers every view outside it, and iOS presents a second Modal only from inside the first.
+ * A Modal covers every view outside it.
  */
 export function OverlayProvider({ overlay, children }) {
   const [hostIds, setHostIds] = useState([]);

@@ -19,7 +19,14 @@ const ORIENTATIONS = ["portrait", "landscape"];
  * The layout of Sheet and ConfirmSheet: a bottom sheet on a phone, a centred dialog elsewhere.
  * Unlike Paper's Dialog, it traps focus and keeps React context. `overlay` is rendered above it.
  */
-export default function SheetModal({ title, fullHeight, overlay, onClose, children }) {
+export default function SheetModal({
+  title,
+  fullHeight,
+  overlay,
+  Container = Modal,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const { colors, paper, direction } = useLook();
   const { wide } = useLayout();
@@ -39,7 +46,7 @@ export default function SheetModal({ title, fullHeight, overlay, onClose, childr
   ];
 
   return (
-    <Modal
+    <Container
       transparent
       animationType="fade"
       supportedOrientations={ORIENTATIONS}
@@ -67,7 +74,7 @@ export default function SheetModal({ title, fullHeight, overlay, onClose, childr
         </KeyboardAvoidingView>
         {overlay}
       </View>
-    </Modal>
+    </Container>
   );
 }
 
