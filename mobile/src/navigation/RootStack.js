@@ -7,6 +7,7 @@ import { Slot, SlotContext } from "../context/SlotContext";
 import { useLayout } from "../hooks/useLayout";
 import { SCREENS, SLOTS, TABS } from "../screens";
 import NavBar from "./NavBar";
+import { getScreenId, popToOpenRecord } from "./stackRouter";
 import Stage from "./Stage";
 import TabNavigator from "./TabNavigator";
 
@@ -33,9 +34,6 @@ const SCREEN_OPTIONS = {
 const TITLE = {
   formatter: (options) => (options?.title ? `${options.title} · Tendbook` : "Tendbook"),
 };
-
-/** The same screen for another record is another screen, not an update of this one. */
-const identify = ({ params }) => params?.id ?? params?.mediaKey;
 
 /** Stands around the whole stack, so the side rail stays while screens open over the tabs. */
 function Shell({ state, navigation, children }) {
@@ -73,13 +71,14 @@ export default function RootStack() {
         documentTitle={TITLE}
       >
         <Stack.Navigator
+          UNSTABLE_router={popToOpenRecord}
           screenOptions={SCREEN_OPTIONS}
           screenLayout={({ children }) => <Stage>{children}</Stage>}
           layout={(props) => <Shell {...props} />}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {Object.entries(SCREENS).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component} getId={identify} />
+            <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
           ))}
         </Stack.Navigator>
       </NavigationContainer>
