@@ -10,7 +10,6 @@ jest.mock("expo-print", () => ({ printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 const audio = jest.requireMock("expo-audio");
-const request = jest.spyOn(Axios.prototype, "request");
 
 // Does not return the handler's promise, which may be waiting for the test's next event.
 const pressButton = async (label) => {
@@ -29,10 +28,11 @@ const confirmSignature = async (data) => {
   fireEvent(screen.UNSAFE_getByType("WebView"), "message", { nativeEvent: { data } });
 };
 
-test("with no signal, a phone records a note, takes a signature and prints the report", async () => {
+const openJobOffline = async () => {
   const recorder = {
     uri: leaveInCache("take.m4a"),
     prepareToRecordAsync: jest.fn(),
+    isRecording: true,
     record: jest.fn(),
     stop: jest.fn(),
   };
@@ -43,12 +43,26 @@ test("with no signal, a phone records a note, takes a signature and prints the r
     requestRecordingPermissionsAsync: async () => ({ granted: true }),
     setAudioModeAsync: jest.fn(),
   });
-  printToFileAsync.mockResolvedValue({ uri: leaveInCache("printed.pdf") });
   const { session } = tours.find((tour) => tour.session.user.email === "technician@tendbook.test");
+  const request = jest.spyOn(Axios.prototype, "request");
   await openApp(session);
   request.mockRejectedValue(new Error("Network Error"));
-
   await pressButton("No heat since last night");
+  return { recorder, player };
+};
+
+afterEach(() => Axios.prototype.request.mockRestore());
+
+test("a recording that a call interrupts is stopped and kept", async () => {
+  const { recorder } = await openJobOffline();
+  await pressButton("Dictate a note");
+  recorder.isRecording = false;
+  expect(await screen.findByLabelText("Play recording")).toBeOnTheScreen();
+});
+
+test("with no signal, a phone records a note, takes a signature and prints the report", async () => {
+  printToFileAsync.mockResolvedValue({ uri: leaveInCache("printed.pdf") });
+  const { player } = await openJobOffline();
   await pressButton("Dictate a note");
   await pressButton(/^Stop recording/);
   fireEvent.press(await screen.findByLabelText("Play recording"));

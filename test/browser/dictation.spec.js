@@ -117,3 +117,17 @@ test("with the microphone denied, the screen says to type", async ({ person, ser
   await person.sees("Tendbook may not use the microphone");
   await expect(person.byRole("button", "Add note")).toBeEnabled();
 });
+
+test("a correction is kept when the screen closes while the field has focus", async ({
+  person,
+  server,
+}) => {
+  await openJob(person, server);
+  await speak(person);
+  await person.tap(/^Stop recording/);
+  await person.fill({ Transcript: "Replaced the 16x25 filter." });
+  // A click would blur the field first, which a tap on a phone does not.
+  await person.byRole("button", "Back").dispatchEvent("click");
+  await person.tap("Review");
+  await expect(person.field("Transcript")).toHaveValue("Replaced the 16x25 filter.");
+});

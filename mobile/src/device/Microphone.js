@@ -31,6 +31,7 @@ export default function Microphone() {
         recorder.record();
         return true;
       },
+      isRecording: () => recorder.isRecording,
       stop: async () => {
         await recorder.stop();
         await allowRecording(false);

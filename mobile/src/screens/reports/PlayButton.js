@@ -1,4 +1,5 @@
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from "expo-audio";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/Common";
 import { useClient } from "../../context/RecordsContext";
@@ -6,8 +7,13 @@ import { useClient } from "../../context/RecordsContext";
 export default function PlayButton({ fileKey, disabled }) {
   const { t } = useTranslation();
   const { fileStore } = useClient();
-  const player = useAudioPlayer();
+  // By default iOS deactivates the audio session when playback stops, which also ends a recording.
+  const player = useAudioPlayer(null, { keepAudioSessionActive: true });
   const { playing } = useAudioPlayerStatus(player);
+
+  useEffect(() => {
+    if (disabled && playing) player.pause();
+  }, [disabled, playing, player]);
 
   const play = async () => {
     await setAudioModeAsync({ playsInSilentMode: true });

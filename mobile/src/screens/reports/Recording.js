@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Inline, Notice, Text, Toggle } from "../../components/Common";
@@ -49,6 +49,11 @@ function Draft({ recording }) {
   useEffect(() => setValue("text", text), [setValue, text]);
 
   const keep = (changes) => updateRecording(client, id, { ...form.getValues(), ...changes });
+  // On a phone, Back unmounts the input without blurring it.
+  const keepIfEdited = useEffectEvent(() => {
+    if (form.getValues("text") !== text) keep();
+  });
+  useEffect(() => () => keepIfEdited(), []);
   const accept = () =>
     form.attempt((typed) => acceptRecording(client, recording, { ...typed, internal }));
 

@@ -49,7 +49,9 @@ export const useDictation = (jobId) => {
     const startedAt = Date.now();
     const tick = () => {
       const elapsed = secondsSince(startedAt);
-      if (elapsed < LAST_SECOND) setSeconds(elapsed);
+      // A call or an alarm pauses the recorder, and may never resume it.
+      const isInterrupted = elapsed > 0 && !recorder.isRecording();
+      if (elapsed < LAST_SECOND && !isInterrupted) setSeconds(elapsed);
       else stop().catch(showError);
     };
     take.current = { recorder, startedAt, timer: setInterval(tick, TICK_MS) };
