@@ -136,3 +136,16 @@ test("offline, a barcode still scans, and a photo is read on reconnect", async (
   await person.tap("Confirm");
   await expect.poll(serials).toContain(printed.serial);
 });
+
+test("Back asks before discarding a label photo that has no values yet", async ({
+  server,
+  person,
+}) => {
+  await openEditor(server, person);
+  await person.setOffline(true);
+  await person.tap("Scan label");
+  await person.pickFile(/^Choose/, (await platePhoto()).file);
+  await person.tap("Confirm");
+  await person.tap("Back");
+  await person.sees("Discard what you entered?");
+});

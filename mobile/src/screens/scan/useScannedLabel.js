@@ -20,6 +20,8 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
   const takeLabel = (label) => {
     setLabel(label);
     fillFromLabel(form, label.values);
+    // Not an input of the command: it makes the form dirty even if the label has no values yet.
+    form.setValue("hasLabel", true, { shouldDirty: true });
   };
   const save = async (request) => {
     const [saved] = await client.runAll(photo ? [request, keepPhoto(id, photo)] : [request]);
