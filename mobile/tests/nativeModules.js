@@ -9,7 +9,11 @@ jest.mock(
 );
 jest.mock("expo-notifications", () => jest.requireActual("./notificationCentre").expoModule);
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
-jest.mock("@react-native-community/datetimepicker", () => "DateTimePicker");
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: "DateTimePicker",
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-audio", () => ({
   RecordingPresets: { HIGH_QUALITY: {} },
   useAudioRecorder: () => ({}),

@@ -1,8 +1,9 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fromLocalDate, toLocalDate } from "@tendbook/domain/rules/dates.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
+import Button from "../components/Common/Button";
 import Icon from "../components/Common/Icon";
 import IconButton from "../components/Common/IconButton";
 import Text from "../components/Common/Text";
@@ -10,8 +11,6 @@ import Touchable from "../components/Common/Touchable";
 import { useLook } from "../context/LookContext";
 import { useFormat } from "../hooks/useFormat";
 import { useToday } from "../hooks/useToday";
-
-const INLINE = Platform.OS === "ios";
 
 /** A YYYY-MM-DD date, or "" for none. */
 export default function DateInput({ label, value, onChange, style }) {
@@ -22,15 +21,15 @@ export default function DateInput({ label, value, onChange, style }) {
   const [open, setOpen] = useState(false);
   const shown = value ? format.date(value) : t("common.chooseDate");
 
+  const picker = {
+    value: toLocalDate(value || today),
+    onValueChange: (event, date) => onChange(fromLocalDate(date)),
+  };
+
   const toggle = () => {
     Keyboard.dismiss();
-    // The inline calendar opens on today, and reports only a move away from it.
-    if (INLINE && !open && !value) onChange(today);
-    setOpen(!open);
-  };
-  const pick = (event, date) => {
-    setOpen(INLINE);
-    onChange(fromLocalDate(date));
+    if (Platform.OS === "ios") setOpen(!open);
+    else DateTimePickerAndroid.open(picker);
   };
   const clear = () => {
     setOpen(false);
@@ -48,14 +47,16 @@ export default function DateInput({ label, value, onChange, style }) {
       </View>
       {open && (
         <DateTimePicker
-          value={toLocalDate(value || today)}
-          display={INLINE ? "inline" : "default"}
+          {...picker}
+          display="inline"
           themeVariant={scheme}
           accentColor={colors.link}
           locale={language}
-          onValueChange={pick}
-          onDismiss={() => setOpen(false)}
         />
+      )}
+      {/* The inline calendar opens on today, and reports only a move away from it. */}
+      {open && !value && (
+        <Button kind="tonal" size="small" label={t("job.today")} onPress={() => onChange(today)} />
       )}
     </>
   );
