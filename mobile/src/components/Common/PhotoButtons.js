@@ -3,12 +3,16 @@ import { pickPhotos, takePhoto } from "../../device/pickers";
 import Button from "./Button";
 import Inline from "./Inline";
 
-/** Camera and library. `onPick` gets the chosen files, and is not called if there are none. */
-export default function PhotoButtons({ onPick, size = "small" }) {
+/**
+ * Camera and library. `onPick` gets the chosen files, and is not called if there are none.
+ * `onStart` gets a promise of that, since photos may load long after the picker has closed.
+ */
+export default function PhotoButtons({ onStart, onPick, size = "small" }) {
   const { t } = useTranslation();
-  const from = (picker) => async () => {
-    const files = await picker();
-    if (files.length) await onPick(files);
+  const from = (picker) => () => {
+    const picking = picker().then((files) => files.length > 0 && onPick(files));
+    onStart?.(picking);
+    return picking;
   };
   return (
     <Inline>

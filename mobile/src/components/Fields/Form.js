@@ -1,14 +1,14 @@
 import { createContext, useState } from "react";
 import { FormProvider } from "react-hook-form";
 
-export const ReturnKeyContext = createContext(undefined);
+export const FormContext = createContext(undefined);
 
 /** Connects the fields inside to `form`. See `useReturnKey` for when they call `onSubmit`. */
 export default function Form({ form, onSubmit, children }) {
   const [inputs] = useState(() => new Set());
   return (
     <FormProvider {...form}>
-      <ReturnKeyContext value={{ inputs, onSubmit }}>{children}</ReturnKeyContext>
+      <FormContext value={{ inputs, onSubmit, waitFor: form.waitFor }}>{children}</FormContext>
     </FormProvider>
   );
 }

@@ -1,12 +1,15 @@
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import PhotoButtons from "../Common/PhotoButtons";
 import Photos from "../Common/Photos";
 import Field from "./Field";
+import { FormContext } from "./Form";
 import { useField } from "./useField";
 
 /** Edits two of the form's fields: the stored `photoKeys`, and `newPhotos` from a picker. */
 export default function PhotosField() {
   const { t } = useTranslation();
+  const { waitFor } = useContext(FormContext);
   const stored = useField("photoKeys");
   const added = useField("newPhotos");
   const remove = (unwanted) => {
@@ -16,7 +19,10 @@ export default function PhotosField() {
   return (
     <Field label={t("photos.title")} error={stored.error}>
       <Photos keys={stored.value} unsaved={added.value} onRemove={remove} />
-      <PhotoButtons onPick={(files) => added.change([...added.value, ...files])} />
+      <PhotoButtons
+        onStart={waitFor}
+        onPick={(files) => added.change([...added.value, ...files])}
+      />
     </Field>
   );
 }

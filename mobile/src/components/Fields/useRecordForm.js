@@ -17,11 +17,14 @@ const toTyped = (blank, record) =>
  *
  * `attempt(save)` calls `save(values, { changes, seen })`, where `changes` holds only the edited
  * fields and `seen` their earlier values, and puts each error of a refusal beside its field.
+ * `waitFor(promise)` delays the next attempt until input that is still loading has arrived.
  */
 export const useRecordForm = (blank, record) => {
   const [opened] = useState({ record: record ?? {}, typed: toTyped(blank, record) });
   const form = useForm({ defaultValues: opened.typed });
   const saving = useRef(false);
+  const pendingInputs = useRef([]);
+  const waitFor = (promise) => pendingInputs.current.push(promise);
 
   const showErrors = (error) => {
     // Only a local refusal has a `reason`; the API words its fields in English.
@@ -38,6 +41,7 @@ export const useRecordForm = (blank, record) => {
   const attempt = async (save) => {
     if (saving.current) return;
     saving.current = true;
+    if (pendingInputs.current.length) await Promise.allSettled(pendingInputs.current.splice(0));
     form.clearErrors();
     const values = form.getValues();
     const edited = Object.keys(values).filter(
@@ -52,5 +56,5 @@ export const useRecordForm = (blank, record) => {
     }
   };
 
-  return { ...form, attempt };
+  return { ...form, attempt, waitFor };
 };

@@ -1,6 +1,6 @@
 import { useContext, useEffect } from "react";
 import { isTouchDevice } from "../../device/page";
-import { ReturnKeyContext } from "./Form";
+import { FormContext } from "./Form";
 
 const DOCUMENT_POSITION_FOLLOWING = 4;
 
@@ -8,11 +8,12 @@ const compareByPosition = (first, second) =>
   first.compareDocumentPosition(second) & DOCUMENT_POSITION_FOLLOWING ? -1 : 1;
 
 /**
- * Returns the return-key handler of the input in `inputRef`. It submits the Form, except on a touch
- * device with several inputs, where it focuses the next one or, after the last, closes the keyboard.
+ * Returns the return-key handler of the input in `inputRef`. It submits the Form. With no
+ * `onSubmit`, or on a touch device with several inputs, it focuses the next input instead or, after
+ * the last, closes the keyboard.
  */
 export const useReturnKey = (inputRef) => {
-  const { inputs, onSubmit } = useContext(ReturnKeyContext);
+  const { inputs, onSubmit } = useContext(FormContext);
 
   useEffect(() => {
     const input = inputRef.current;
@@ -28,5 +29,5 @@ export const useReturnKey = (inputRef) => {
     if (nextInput) nextInput.focus();
     else inputRef.current.blur();
   };
-  return () => (isTouchDevice() && inputs.size > 1 ? focusNextInput() : onSubmit?.());
+  return () => (!onSubmit || (isTouchDevice() && inputs.size > 1) ? focusNextInput() : onSubmit());
 };
