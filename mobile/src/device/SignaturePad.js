@@ -7,7 +7,7 @@ const BARE_CANVAS = `
   .m-signature-pad--footer { display: none }`;
 
 /** `ref.read()` resolves to the signature as a cropped PNG data: URL, or to null if it is empty. */
-export default function SignaturePad({ ref }) {
+export default function SignaturePad({ ref, onBegin }) {
   const canvas = useRef(null);
   const resolveRead = useRef(null);
   const resolveAsEmpty = () => resolveRead.current?.(null);
@@ -27,6 +27,7 @@ export default function SignaturePad({ ref }) {
       {...INK}
       trimWhitespace
       webStyle={BARE_CANVAS}
+      onBegin={onBegin}
       onOK={(dataUrl) => resolveRead.current(dataUrl)}
       onEmpty={resolveAsEmpty}
       // A WebView that is still loading ignores `readSignature`, which would leave `read` pending.

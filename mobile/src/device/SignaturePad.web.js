@@ -30,7 +30,7 @@ const toPicture = (strokes) => {
 };
 
 /** `ref.read()` resolves to the ink as a cropped PNG's data: URL, or to null if there is none. */
-export default function SignaturePad({ ref }) {
+export default function SignaturePad({ ref, onBegin }) {
   const canvas = useRef(null);
   const pad = useRef(null);
 
@@ -53,5 +53,5 @@ export default function SignaturePad({ ref }) {
     read: async () => (pad.current.isEmpty() ? null : toPicture(pad.current.toData())),
   }));
 
-  return <canvas ref={canvas} style={FILL} />;
+  return <canvas ref={canvas} style={FILL} onPointerDown={onBegin} />;
 }

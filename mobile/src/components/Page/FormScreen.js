@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { useLayout } from "../../hooks/useLayout";
@@ -6,8 +6,8 @@ import Button from "../Common/Button";
 import Inline from "../Common/Inline";
 import Form from "../Fields/Form";
 import FormError from "../Fields/FormError";
-import { useDiscardGuard } from "../Fields/useDiscardGuard";
 import Screen from "./Screen";
+import { useLeaveGuard } from "./useLeaveGuard";
 
 /**
  * A form as a screen. `onSave(values, edit)` is run by `form.attempt`; when it succeeds the screen
@@ -26,14 +26,9 @@ export default function FormScreen({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isDirty } = form.formState;
-  const confirmDiscard = useDiscardGuard(isDirty);
   const { largeText } = useLayout();
   const finished = useRef(false);
-
-  usePreventRemove(isDirty, async ({ data }) => {
-    if (finished.current || (await confirmDiscard())) navigation.dispatch(data.action);
-  });
+  useLeaveGuard(form.formState.isDirty, finished);
 
   const finish = (leave = navigation.goBack, result) => {
     finished.current = true;

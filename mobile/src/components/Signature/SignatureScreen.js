@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { text } from "@tendbook/domain/records/fields.js";
 import { parse } from "@tendbook/domain/records/parse.js";
-import { useEffect, useRef } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { z } from "zod";
@@ -13,10 +13,11 @@ import { GUTTER, RADIUS } from "../../styles/theme";
 import { Button, Inline } from "../Common";
 import { Field, Form, FormError, TextField, useRecordForm } from "../Fields";
 import { Frame } from "../Page";
+import { useLeaveGuard } from "../Page/useLeaveGuard";
 import { toSignatureFile } from "./signatureFile";
 
 // The pad is sized by the window, not by what is left of it: the keyboard must not crop the ink.
-const PAD_SHARE = 0.38;
+const PAD_SHARE = 0.3;
 const BARS_HEIGHT = 230;
 
 const signer = z.object({ signerName: text(80) });
@@ -32,6 +33,9 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
   const { width, height } = useWindowDimensions();
   const form = useRecordForm({ signerName: "" }, { signerName });
   const pad = useRef(null);
+  const [hasInk, setHasInk] = useState(false);
+  const isSaving = useRef(false);
+  useLeaveGuard(hasInk, isSaving);
   const sideBySide = width > height;
   const padHeight = sideBySide ? height - BARS_HEIGHT : height * PAD_SHARE;
 
@@ -43,19 +47,21 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
       const named = parse(signer, typed);
       const file = toSignatureFile(await pad.current.read());
       if (!file) throw invalid("signature_blank");
-      await onSigned({ file, ...named });
+      isSaving.current = true;
+      await onSigned({ file, ...named }).finally(() => {
+        isSaving.current = false;
+      });
     });
+  const clear = () => {
+    pad.current.clear();
+    setHasInk(false);
+  };
 
   const footer = (
     <>
       <FormError />
       <Inline>
-        <Button
-          kind="tonal"
-          size="gloved"
-          label={t("common.clear")}
-          onPress={() => pad.current.clear()}
-        />
+        <Button kind="tonal" size="gloved" label={t("common.clear")} onPress={clear} />
         <Button grow size="gloved" icon="check" label={t("signaturePad.confirm")} onPress={sign} />
       </Inline>
     </>
@@ -80,7 +86,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
                 aria-label={t("signaturePad.pad")}
                 style={[styles.pad, { height: padHeight, borderColor: colors.inputEdge }]}
               >
-                <SignaturePad ref={pad} />
+                <SignaturePad ref={pad} onBegin={() => setHasInk(true)} />
               </View>
             </Field>
           </View>
