@@ -1,3 +1,4 @@
+import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { day, expect, test } from "./fixtures.js";
 
@@ -113,4 +114,21 @@ test("tabbing through a warranty's end date keeps its length", async ({ person }
   await person.field("End date").focus();
   await person.field("End date").blur();
   await expect(person.byRole("radio", "2 years")).toBeChecked();
+});
+
+test("changing a task's interval suggests a due date to match", async ({ person }) => {
+  const { owner, item } = household;
+  const task = await owner.create("/tasks", { itemId: item.id, title: "Oil", intervalDays: 365 });
+  await person.signIn(owner.user.email, `edit/task?id=${task.id}`);
+  await person.fill({ "Interval in days": "30" });
+  await expect(person.field("Next due date")).toHaveValue(day(30));
+});
+
+test("Back asks before discarding a drawn signature", async ({ server, person }) => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  await person.signIn(firm.admin.user.email, `jobs/${job.id}/sign`);
+  await person.byRole("img", "Signature pad").click();
+  await person.tap("Back");
+  await person.sees(DISCARD_QUESTION);
 });

@@ -12,6 +12,7 @@ import {
 } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
+import { useDueDateFollower } from "./useDueDateFollower";
 
 const BLANK = {
   title: "",
@@ -40,6 +41,7 @@ function TaskForm({ task, start }) {
     task ? { ...task, repeat: REPEATS.find((field) => task[field]) } : start,
   );
   const repeat = useWatch({ control: form.control, name: "repeat" });
+  const updateDueDate = useDueDateFollower(form, task);
   const repeats = REPEATS.map((value) => ({ value, label: t(`task.${value}.choice`) }));
 
   const save = (values, { changes, seen }) =>
@@ -63,9 +65,16 @@ function TaskForm({ task, start }) {
           label={t("task.repeat")}
           hint={t(`task.${repeat}.hint`)}
           options={repeats}
+          onChange={updateDueDate}
         />
         <FieldPair>
-          <TextField key={repeat} name={repeat} kind="integer" label={t(`task.${repeat}.label`)} />
+          <TextField
+            key={repeat}
+            name={repeat}
+            kind="integer"
+            label={t(`task.${repeat}.label`)}
+            onChange={updateDueDate}
+          />
           <TextField
             name="leadDays"
             kind="integer"
