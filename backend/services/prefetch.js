@@ -1,14 +1,12 @@
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { id } from "@tendbook/domain/records/fields.js";
+import { groupBy, unique } from "@tendbook/domain/rules/lists.js";
 import { TABLES } from "@tendbook/domain/tables/index.js";
-import { z } from "zod";
 
 /** The inputs are not validated yet, and PostgreSQL rejects a malformed id. */
 const listIds = (operations, field) => {
-  const values = new Set(operations.map(({ input }) => input[field]));
-  return [...values]
-    .filter((value) => typeof value === "string" && z.regexes.guid.test(value))
-    .map((value) => value.toLowerCase());
+  const values = unique(operations.map(({ input }) => input[field]));
+  return values.map((value) => id.safeParse(value).data).filter(Boolean);
 };
 
 /** Loads the rows that a batch names in one round trip, where running it would take one each. */

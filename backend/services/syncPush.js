@@ -22,7 +22,8 @@ const createTimeConverter = ({ sentAt, now, user }) => {
 
 /** Applies `operation`, and returns its receipt. */
 const applyNewOperation = async (ledger, operation, batch) => {
-  const { user, viewer, receipts } = batch;
+  const { viewer, receipts } = batch;
+  const { user } = viewer;
   const madeAt = batch.toServerTime(operation.editedAt);
   const { command, row, draft } = await applyOperation(ledger, user, operation, { madeAt, viewer });
   if (VIEWER_TABLES.some((table) => draft.edits.has(table))) {
@@ -51,7 +52,7 @@ export const pushOperations = async (ledger, viewer, { operations, sentAt }) => 
     prefetchNamedRows(ledger.prefetch, operations),
   ]);
   const toServerTime = createTimeConverter({ sentAt, now: ledger.now, user });
-  const batch = { user, viewer, receipts, toServerTime };
+  const batch = { viewer, receipts, toServerTime };
   const results = [];
   for (const operation of operations) {
     results.push(await processOperation(ledger, operation, batch));

@@ -4,7 +4,7 @@ import { refused } from "../errors/refusal.js";
 import { id, ids, optional } from "../records/fields.js";
 import { MAX_PHOTOS, serviceRecord } from "../records/household.js";
 import { changing, creating, noInput } from "./define.js";
-import { checkLink, createRow, insert, merged, purge, withoutPhoto, withPhoto } from "./rows.js";
+import { checkLink, createRow, merged, purge, withoutPhoto, withPhoto } from "./rows.js";
 import { refreshSchedule } from "./schedule.js";
 import { currencyAt } from "./workspaces.js";
 
@@ -20,7 +20,7 @@ const newRecord = serviceRecord.extend({
 const save = async (ctx, record) => {
   const { propertyId } = await ctx.db.get("items", record.itemId);
   const currency = record.cost ? (record.currency ?? (await currencyAt(ctx.db, propertyId))) : null;
-  const row = insert(ctx, TABLE, { ...record, currency });
+  const row = ctx.db.put(TABLE, { ...record, currency });
   await refreshSchedule(ctx, row.taskId);
   return row;
 };
