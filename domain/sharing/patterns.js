@@ -33,13 +33,16 @@ export const EMAILS = [
 
 const HOUSE_NUMBER = raw`(?<![\p{L}\d/.-])\d{1,5}[A-Za-z]?,?`;
 const STREET_WORD = raw`(?:\p{Lu}[\p{L}'.-]{0,20}|\d{1,3}(?:st|nd|rd|th))`;
+const NUMBER_AND_STREET = raw`${HOUSE_NUMBER}(?: (?!the |at |to |from )${STREET_WORD}){1,3}`;
 
 export const STREET_ADDRESSES = [
-  // "Street elbow" and "street tee" are pipe fittings.
-  pattern`${HOUSE_NUMBER}(?: (?!the |at |to |from )${STREET_WORD}){1,3} (?:street|avenue|ave|road|rd|lane|boulevard|blvd)\b(?! (?:el[bl]|tee|90|45))`,
+  // "Street elbow" and "street tee" are pipe fittings, and "st. steel" is stainless.
+  pattern`${NUMBER_AND_STREET} (?:street|st|avenue|ave|road|rd|lane|ln|boulevard|blvd|cir|highway|hwy|parkway|pkwy|trl)\b(?! (?:el[bl]|tee|90|45)|\.? steel)`,
+  // Only at the end of a clause, since "2 new CT clamps" and "2 new PL lamps" are parts.
+  pattern`${NUMBER_AND_STREET} (?:dr|ct|pl)(?=\.?(?:[,;)]|$))`,
   // Case-sensitive, since "2 new belt drive" and "1 three way valve" are parts.
   new RegExp(
-    raw`${HOUSE_NUMBER}(?: ${STREET_WORD}){1,3} (?:St|Ln|Dr|Drive|Ct|Court|Place|Terrace|Way)\b`,
+    raw`${HOUSE_NUMBER}(?: ${STREET_WORD}){1,3} (?:St|Ln|Dr|Drive|Ct|Court|Circle|Pl|Place|Plaza|Ter|Terrace|Trail|Way)\b`,
     "gu",
   ),
   pattern`(?<!\p{L})(?:\d{1,5} )?ب?شارع(?: [\p{L}\d]+){1,3}`,
@@ -55,13 +58,13 @@ export const AMOUNTS_WITH_CURRENCY = [
   pattern`(?<!\p{L})(?:${WORDS.NUMBER_WORDS}(?: and)?[ -]){1,8}${CURRENCY}`,
 ];
 
-const LINKING = raw`(?:[ :=~]|of|came to|was|is|about|around|approx\.?|me|us|him|her|them|حوالي|كانت?){0,8}`;
+const LINKING = raw`(?:[ :=~(_-]|of|came to|was|is|about|around|approx\.?|me|us|him|her|them|حوالي|كانت?){0,8}`;
 
 export const BARE_AMOUNTS = [
   pattern`(?=\d)(?<=(?<![a-z])${WORDS.BEFORE_AMOUNT}${LINKING})${SUM}${ALONE_END}`,
   pattern`(?=\d\d|\d,)(?<=${WORDS.PAYING}(?: \p{L}+){1,3} )(?!${YEAR}\b|\d{6})${SUM}${ALONE_END}`,
   pattern`${ALONE_START}${SUM}(?= ?${WORDS.AFTER_AMOUNT}(?![a-z]))`,
-  pattern`(?<=\b(?:for|parts):? )(?!${YEAR})(?:\d{1,2},)?\d{2,4}${ALONE_END}(?= ?[.,;)+]|$)`,
+  pattern`(?<=\b(?:for:? |parts[ :=(-]{1,3}))(?!${YEAR})(?:\d{1,2},)?\d{2,4}${ALONE_END}(?= ?[.,;)+]|$)`,
   pattern`(?:${ALONE_START}|(?<=\dx))[1-9]\d*(?:[.,'’]\d{3})*[.,](?:\d\d|-)${ALONE_END}`,
 ];
 
@@ -109,8 +112,21 @@ export const PART_NUMBERS = [
   pattern`(?=\d)(?<=(?<![a-z])${WORDS.BEFORE_PART}${NUMBER_SIGN})\d(?:[-.]?\d){6,}`,
 ];
 
+const MEASURED = raw`(?:pressure|static|draft|gap|draw|amperage|voltage|resistance|reading)`;
+const CONTROL = raw`(?:thermostat|aquastat|humidistat|timer|temp(?:erature)?|limit)`;
+
+/** Readings with no unit. The ranges are narrow, since "checked pressure 85.00" is a price. */
+const READINGS = [
+  pattern`\b${MEASURED}(?:[ :=-]|is|was|of|at|set|to){1,6}1?\d[.,]\d\d${ALONE_END}`,
+  pattern`\bnozzle:? [12][.,]\d\d${ALONE_END}`,
+  // An oil nozzle's flow rate, spray angle and spray pattern.
+  pattern`${ALONE_START}\d\.\d\d (?:30|45|[6-9]0)°?[abw]\b`,
+  pattern`\b(?:set (?:the )?${CONTROL}|${CONTROL} (?:is |was )?set) for \d{2,3}${ALONE_END}(?! \d)`,
+];
+
 /** Measurements, versions, days, spans of years, and part numbers known by their shape. */
 export const TECHNICAL_NUMBERS = [
+  ...READINGS,
   pattern`${ALONE_START}(?<!\d )\d{1,6}(?:[.,]\d+)? ?${WORDS.UNITS}(?![a-z])`,
   pattern`${ALONE_START}(?:\d\.\d+ ?in|\d+\.\d+a)\b`,
   pattern`\b(?:version|firmware|software|rev|ph)\.? (?:to )?\d{1,2}\.\d+${ALONE_END}`,

@@ -60,6 +60,17 @@ describe("prose", () => {
     ["Bill replaced 12 fuses", "Bill replaced 12 fuses"],
     ["Cost was about 1,240", "Cost was about •••"],
     ["parts 120, labor 80", "parts •••, labor •••"],
+    ["Cost - 185", "Cost - •••"],
+    ["Price – 450", "Price – •••"],
+    ["Cost (450)", "Cost (•••)"],
+    ["Total - 1,200", "Total - •••"],
+    ["Labor - 120, parts - 85", "Labor - •••, parts - •••"],
+    ["Labor (2 hours), paid - 2026-03-04", "Labor (2 hours), paid - 2026-03-04"],
+    ["Checked pressure 85.00", "Checked pressure •••"],
+    ["New nozzle 12.50", "New nozzle •••"],
+    ["New nozzle 2.50 €", "New nozzle •••"],
+    ["Replaced thermostat for 68.", "Replaced thermostat for •••."],
+    ["Set new toilet for 250.", "Set new toilet for •••."],
     ["Fixed it for 185.", "Fixed it for •••."],
     ["Ran it for 20 minutes", "Ran it for 20 minutes"],
     ["Charged 2 lbs of R-22 at 85/hr", "Charged 2 lbs of R-22 at •••/hr"],
@@ -113,15 +124,27 @@ test("amounts can be hidden alone", () => {
 });
 
 test.each(
-  list(
-    "12 Alder Street|12 alder street|4501 NE 33rd Ave|7B Birch Ln|90 Old Mill Drive|12 شارع الملك حسين",
-  ),
+  list(`
+    Manifold pressure 3.50, nozzle 1.25 80B. Set thermostat for 68.
+    Inlet pressure was 10.50 | Amp draw: 4.25 | Nozzle 1.10 | Delavan 1.25 80°B
+    Aquastat is set for 180.
+  `),
+)("the readings in %s are not amounts", (note) => expect(maskAmounts(note)).toBe(note));
+
+test.each(
+  list(`
+    12 Alder Street | 12 alder street | 4501 NE 33rd Ave | 7B Birch Ln | 90 Old Mill Drive
+    12 شارع الملك حسين
+    12 alder st | 12 Alder Cir | 12 Alder Circle | 12 Alder Pl | 12 ALDER DR | 1200 Pacific Hwy
+    14 Oak Pkwy
+  `),
 )("the street address %s is masked", (address) =>
   expect(maskProse(`New pump at ${address}, done`)).toBe("New pump at •••, done"),
 );
 
 test.each(
-  list(
-    "Fitted 2 brass street elbows|Added 1 three way valve|Ran 40 feet to the street|Fitted 1 new belt drive",
-  ),
+  list(`
+    Fitted 2 brass street elbows | Added 1 three way valve | Ran 40 feet to the street
+    Fitted 1 new belt drive | Fitted 2 new st. steel hoses | Fitted 2 new PL lamps
+  `),
 )("%s is not a street address", (summary) => expect(maskProse(summary)).toBe(summary));
