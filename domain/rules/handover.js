@@ -71,6 +71,7 @@ const extraOf = ({ type, jobId }) => (jobId ? "jobReports" : type === "receipt" 
 /** Free-text fields in which the seller may have typed a price. */
 const FREE_TEXT_FIELDS = {
   items: ["name", "notes"],
+  documents: ["name"],
   warranties: ["provider"],
   tasks: ["title", "supplies"],
   serviceRecords: ["summary", "provider", "notes"],
@@ -79,11 +80,17 @@ const FREE_TEXT_FIELDS = {
 /** The mask is one character, so the result never exceeds the field's length limit. */
 const removeAmounts = (text) => maskAmounts(text)?.replaceAll("•••", "…") ?? null;
 
+const removeAmountsFromFileName = (name) => {
+  if (!name) return null;
+  const stem = name.replace(/(?<=.)\.[a-z]{3,4}$/i, "");
+  return removeAmounts(stem) + name.slice(stem.length);
+};
+
 const toBuyerRow = (table, row, extras) => {
   const fields = ["always", ...extras].flatMap((group) => PASSED_ON[table][group] ?? []);
   const maskedFields = extras.includes("costs") ? [] : (FREE_TEXT_FIELDS[table] ?? []);
-  const getValue = (field) =>
-    maskedFields.includes(field) ? removeAmounts(row[field]) : row[field];
+  const mask = table === "documents" ? removeAmountsFromFileName : removeAmounts;
+  const getValue = (field) => (maskedFields.includes(field) ? mask(row[field]) : row[field]);
   return Object.fromEntries(
     ["id", "createdAt", ...fields].map((field) => [field, getValue(field)]),
   );

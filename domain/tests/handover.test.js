@@ -22,3 +22,17 @@ test.each([[[]], ...EXTRAS.map((extra) => [[extra]]), [EXTRAS]])(
     expect([...EXTRAS, "private"].filter((one) => values.includes(one))).toEqual(extras);
   },
 );
+
+test.each([
+  ["Extended warranty $450.pdf", [], "Extended warranty ….pdf"],
+  ["Garanti 450 kr.pdf", [], "Garanti ….pdf"],
+  ["warranty_cost_450.pdf", [], "warranty_cost_….pdf"],
+  ["Photo 2026-03-04 at 10.30.15.jpeg", [], "Photo 2026-03-04 at 10.30.15.jpeg"],
+  ["Extended warranty $450.pdf", ["costs"], "Extended warranty $450.pdf"],
+])("the document %s, with %j chosen, reaches the buyer as %s", async (name, extras, expected) => {
+  const home = createRowSet();
+  home.set("items", itemId, { id: itemId, scope });
+  home.set("documents", "policy", { id: "policy", scope, itemId, type: "warranty", name });
+  const { documents } = await rowsForBuyer(home, { scope, itemIds: [itemId], extras });
+  expect(documents).toMatchObject([{ name: expected }]);
+});
