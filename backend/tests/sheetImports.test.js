@@ -64,6 +64,48 @@ describe.each(STORES)("on %s", (store) => {
     expect(await counts(withModel("DLE7300"))).toEqual({ new: 1 });
   });
 
+  describe("rows with the same name", () => {
+    const createSheet = (rows) =>
+      ["Name,Notes,Serial,Warranty end", ...rows.map((row) => `Mini split,${row}`)].join("\n");
+
+    /** Returns each item as the cells that `createSheet` takes. */
+    const listRows = async ({ owner, items }) => {
+      const warranties = await owner.list("/warranties");
+      const getEndDate = (id) => warranties.find(({ itemId }) => itemId === id)?.endDate;
+      return (await items())
+        .map(({ id, notes, serial }) => [notes, serial, getEndDate(id)].join())
+        .sort();
+    };
+
+    test.each([
+      ["both gain a serial", ["upstairs,UP1,", "downstairs,DOWN2,"]],
+      ["only the first gains a serial", ["upstairs,UP1,", "downstairs,,"]],
+      ["they are reordered and gain serials", ["downstairs,DOWN2,", "upstairs,UP1,"]],
+      [
+        "they are reordered and gain warranties",
+        ["downstairs,,2031-01-15", "upstairs,,2028-01-15"],
+      ],
+      ["a third is inserted above them", ["attic,,", "upstairs,,", "downstairs,,"]],
+    ])("are matched by their notes when %s", async (_, rows) => {
+      const home = await newHome();
+      await home.save(createSheet(["upstairs,,", "downstairs,,"]));
+      await home.save(createSheet(rows));
+      expect(await listRows(home)).toEqual(rows.toSorted());
+      expect(await home.counts(createSheet(rows))).toEqual({ present: rows.length });
+    });
+
+    test("are matched in sheet order when they have no notes", async () => {
+      const home = await newHome();
+      const endDates = ["2028-01-15", "2029-01-15", "2030-01-15", "2031-01-15"];
+      await home.save(createSheet(endDates.map((endDate) => `,,${endDate}`)));
+      // An update moves the row within a PostgreSQL table.
+      await home.owner.update(`/items/${(await home.items())[1].id}`, { sharedWithTenant: true });
+      const rows = endDates.map((endDate, index) => `,S${index},${endDate}`);
+      await home.save(createSheet(rows));
+      expect(await listRows(home)).toEqual(rows);
+    });
+  });
+
   test("an asset tag names its item wherever it moves, and a row count does not", async () => {
     const { counts } = await newHome();
     await counts("Asset Tag,Name,Location\nICC-20,Drill,Shed");
@@ -192,4 +234,21 @@ John Smith,,3 Elm St
     expect(sites.map(({ address }) => address).sort()).toEqual(["1 Elm St, Salem", "9 Oak St"]);
     expect((await sheetsOf(await server.signIn(), fields).save(sheet)).status).toBe(404);
   });
+
+  test.each([
+    ["the same e-mail and phone", "ann@example.test,5035550100", 1],
+    ["no e-mail or phone", ",", 2],
+  ])(
+    "a name imported again with %s (%s) and a new address makes %i customers",
+    async (_, contact, count) => {
+      const admin = await server.signIn();
+      const { id: businessId } = await admin.create("/businesses", { name: "Harbor Heating" });
+      const { save } = sheetsOf(admin, { kind: "customers", businessId });
+      for (const address of ["1 Oak St", "2 Elm St"]) {
+        await save(`Name,Email,Phone,Address\nAnn Lee,${contact},${address}`);
+      }
+      expect(await admin.list("/customers")).toHaveLength(count);
+      expect(await admin.list("/properties")).toHaveLength(2);
+    },
+  );
 });

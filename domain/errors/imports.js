@@ -32,6 +32,8 @@ export default {
   import_not_a_term: "This is not an end date, a length like “2 years”, or “lifetime”.",
   import_no_warranty_start: "No purchase or install date says when this warranty began.",
   import_warranty_backwards: "This warranty would end before it began.",
+  import_warranty_conflict: "Another column gives this warranty a different end.",
   import_other_currency: "This price is not in {{limit}}, the currency of the property.",
   import_unknown_unit: "The property has no unit of this name.",
+  import_ambiguous_unit: "This could be more than one of the property's units.",
 };

@@ -18,10 +18,11 @@ const titleOf = (cell) =>
 
 const keyOf = (title) => squash(title.replace(/#|\b(no|nr|num)\b/gi, "number"));
 
+const TITLE_SUFFIX = /[([].*|\b(in )?(USD|EUR|GBP|CAD|AUD|CHF)$/i;
+
 /** "Warranty (months)" is known with its brackets, and "Price (USD)" without. */
 const meaningOf = (title, kind) =>
-  kind.titles.get(keyOf(title)) ??
-  kind.titles.get(keyOf(title.replace(/[([].*|\b(in )?(USD|EUR|GBP|CAD|AUD|CHF)$/i, "")));
+  kind.titles.get(keyOf(title)) ?? kind.titles.get(keyOf(title.replace(TITLE_SUFFIX, "")));
 
 /**
  * Finds the column titles among `rows` of `{ cells }`: the row that names the most fields, as
@@ -89,10 +90,16 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
   });
 };
 
+/** Splits camel case into lower-case words. A suffix such as "(EUR)" stays as it is. */
+const normalizeTitle = (title) => {
+  const name = title.replace(TITLE_SUFFIX, "");
+  return name.replace(/([a-z])([A-Z])/g, "$1 $2").toLowerCase() + title.slice(name.length);
+};
+
 /** What stands before a column's text in the notes. Remarks need nothing. */
 export const noteLabel = ({ title }, kind) => {
   const { field } = meaningOf(title, kind) ?? {};
   if (!title || field === "notes") return "";
-  const [first, ...rest] = field ? title.replace(/([a-z])([A-Z])/g, "$1 $2").toLowerCase() : title;
+  const [first, ...rest] = field ? normalizeTitle(title) : title;
   return `${first.toUpperCase()}${rest.join("")}: `;
 };

@@ -63,6 +63,14 @@ const toRecord = (row) => {
   return name ? { name, email, phone, properties: sitesOf(row) } : null;
 };
 
+/** An e-mail address or a phone number identifies a customer whatever their sites are. */
+const listLikenesses = ({ name, email, phone, properties }) => {
+  const addresses = properties.map(({ address }) => address);
+  // This goes last, because the ids of earlier imports derive from the first likeness.
+  if (email || phone || !addresses.length) addresses.push(null);
+  return addresses.map((address) => ({ name, email, phone, address }));
+};
+
 export const customers = {
   table: "customers",
   place: { table: "businesses", field: "businessId" },
@@ -86,6 +94,5 @@ export const customers = {
   },
   toRecord,
   sameKey: ({ name, email, phone }) => (email || phone ? [name, email, phone].join("\n") : null),
-  likenesses: ({ name, email, phone, properties }) =>
-    (properties.length ? properties : [{}]).map(({ address }) => ({ name, email, phone, address })),
+  likenesses: listLikenesses,
 };

@@ -1,12 +1,13 @@
 import { CATEGORIES, TYPES } from "../catalog/equipment.js";
 import { guessKind } from "../catalog/guessKind.js";
-import { currency, id } from "../records/fields.js";
+import { id } from "../records/fields.js";
 import { item, warranty } from "../records/household.js";
 import { squash } from "../rules/search.js";
 import { anyText, checked, codeBy, lineOf, textBy, yesOrNo } from "./cells.js";
+import { hasOtherCurrency, hasOtherCurrencyInTitle } from "./currencies.js";
 import { pastDate } from "./dates.js";
 import { EQUIPMENT_TITLES } from "./equipmentTitles.js";
-import { hasOtherCurrency, price } from "./prices.js";
+import { price } from "./prices.js";
 import { termIn, warrantiesOf } from "./warranties.js";
 
 const TRAITS = [
@@ -42,23 +43,41 @@ const kindOf = (row, name) => {
   return { category, type: typed?.type ?? null };
 };
 
-const labelKey = (label) => squash(label).replace(/^(unit|apartment|apt|flat)/, "");
+const DIGIT_SEPARATOR = /(?<=\p{Nd})[^\p{L}\p{Nd}]+(?=\p{Nd})/u;
 
-const unit = (cell, { units }) => {
+/** "Apt. 2b" is "2B", but a separator between digits counts: "1-11" is not "11-1". */
+const normalizeLabel = (label) =>
+  label
+    .split(DIGIT_SEPARATOR)
+    .map(squash)
+    .join("-")
+    .replace(/^(unit|apartment|apt|flat)/, "");
+
+const findUnits = (units, text) => {
+  const exactMatches = units.filter((unit) => unit.id === text || unit.label === text);
+  if (exactMatches.length) return exactMatches;
+  const label = normalizeLabel(text);
+  return units.filter((unit) => normalizeLabel(unit.label) === label);
+};
+
+const readUnit = (cell, { units }) => {
   const text = lineOf(cell);
-  const found = units.find((one) => one.id === text || labelKey(one.label) === labelKey(text));
+  const matches = findUnits(units, text);
+  if (matches.length > 1) return { error: "import_ambiguous_unit" };
   // An exported unit's id means nothing in another building.
-  if (found || checked(id, text).value) return { value: found?.id };
+  if (matches.length || checked(id, text).value) return { value: matches[0]?.id };
   return { error: "import_unknown_unit" };
 };
 
-/** A price in a currency other than `context.currency` is flagged and moved to the notes. */
-const getPrice = (row, context) => {
-  const { price = null, currency = context.currency } = row.values;
-  if (!price || !context.currency) return price;
-  const priceText = row.join(["price"]);
-  if (currency === context.currency && !hasOtherCurrency(priceText, currency)) return price;
-  row.flag("price", `import_other_currency:${context.currency}`, "noted");
+/** A price that is not in `currency` is flagged and moved to the notes. */
+const getPrice = (row, { currency }) => {
+  const { price = null } = row.values;
+  if (!price || !currency) return price;
+  const isForeign =
+    hasOtherCurrencyInTitle(row.getTitle("price"), currency) ||
+    ["price", "currency"].some((field) => hasOtherCurrency(row.join([field]), currency));
+  if (!isForeign) return price;
+  row.flag("price", `import_other_currency:${currency}`, "noted");
   row.note("currency");
   return null;
 };
@@ -97,12 +116,12 @@ export const equipment = {
     model: codeBy(item.shape.model),
     serial: codeBy(item.shape.serial),
     room: textBy(item.shape.room),
-    unitId: unit,
+    unitId: readUnit,
     purchaseDate: pastDate,
     installDate: pastDate,
     manufactureDate: pastDate,
     price,
-    currency: (cell) => ({ value: checked(currency, lineOf(cell)).value }),
+    currency: anyText,
     vendor: anyText,
     warrantyEnd: termIn(),
     warrantyTerm: termIn(),

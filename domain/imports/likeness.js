@@ -26,7 +26,7 @@ const nestedShapes = (wanted, held) => {
 
 /**
  * Pairs records from a sheet with saved ones by their content alone: one of the two must say all
- * that the other does. Returns a Map from record to saved record, each used once.
+ * that the other does. Returns a Map from record to saved record, each used once, in order.
  */
 export const pairByLikeness = (records, saved, { likenesses }) => {
   const shapesOf = (list) =>
@@ -36,7 +36,8 @@ export const pairByLikeness = (records, saved, { likenesses }) => {
 
   for (const { one, other, shared } of nestedShapes(shapesOf(records), shapesOf(saved))) {
     const free = other.members.filter(({ record }) => !taken.has(record));
-    const index = groupBy(free, ({ traits }) => keyOf(traits, shared));
+    // Reversed, so that `pop` takes the first.
+    const index = groupBy(free.reverse(), ({ traits }) => keyOf(traits, shared));
     for (const { record, traits } of one.members) {
       const alike = (!pairs.has(record) && index.get(keyOf(traits, shared))) || [];
       while (taken.has(alike.at(-1)?.record)) alike.pop();
@@ -46,4 +47,13 @@ export const pairByLikeness = (records, saved, { likenesses }) => {
     }
   }
   return pairs;
+};
+
+/** Like `pairByLikeness`, but pairs only records that also have the same notes. */
+export const pairByNotes = (records, saved, { likenesses }) => {
+  const hasNotes = ({ notes }) => notes;
+  return pairByLikeness(records.filter(hasNotes), saved.filter(hasNotes), {
+    likenesses: (record) =>
+      likenesses(record).map((traits) => ({ ...traits, notes: record.notes })),
+  });
 };

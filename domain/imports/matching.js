@@ -1,7 +1,7 @@
 import { derivedId } from "../rules/ids.js";
 import { groupBy, sortedBy } from "../rules/lists.js";
 import { trashCutoff } from "../rules/trash.js";
-import { keyOf, pairByLikeness } from "./likeness.js";
+import { keyOf, pairByLikeness, pairByNotes } from "./likeness.js";
 
 /**
  * Gives each entry the `id` that it gets in a place, every time that it is imported there: from
@@ -27,12 +27,55 @@ const loadSaved = async (db, { table, place, part }, placeId) => {
   return byId(rows.map((row) => ({ ...row, [part.table]: partsOf.get(row.id) ?? [] })));
 };
 
-/** The id of a record that is gone for good can never be used again, so its row takes the next. */
-const passSpentIds = async (db, entries, isExpired) => {
+/**
+ * Returns the `saved` records in use, oldest first. Those of one import share a `createdAt`, so the
+ * order of like rows is recovered from their ids.
+ */
+const listLiveRecords = (saved, kind, placeId) => {
+  const rows = [...saved.values()];
+  const entries = withIds(
+    rows.map((record) => ({ record })),
+    kind,
+    placeId,
+  );
+  const positions = new Map(entries.map(({ id }, position) => [id, position]));
+  const live = rows.filter((row) => !row.deletedAt && !row.retiredDate);
+  const inSheetOrder = sortedBy(live, ({ id }) => positions.get(id) ?? Infinity);
+  return sortedBy(inSheetOrder, ({ createdAt }) => createdAt);
+};
+
+const applyPairing = (pair, entries, candidates, kind) => {
+  const records = entries.map(({ record }) => record);
+  const pairs = pair(records, candidates, kind);
+  for (const entry of entries) entry.saved = pairs.get(entry.record);
+};
+
+/**
+ * Like rows swap ids when one is moved or gains a value, so equal notes outrank an id that derives
+ * from content. Sets `saved` on the entries that are matched this way.
+ */
+const matchByNotes = (entries, kind, { saved, live, elsewhere }) => {
+  const isIdentified = ({ id, exportedId, tag, record }) => {
+    if (saved.has(exportedId) || elsewhere.has(exportedId)) return true;
+    return saved.has(id) && (exportedId || tag || saved.get(id).notes === record.notes);
+  };
+  const reservedIds = new Set(
+    entries.filter(isIdentified).flatMap(({ id, exportedId }) => [id, exportedId]),
+  );
+  const open = entries.filter((entry) => !isIdentified(entry));
+  const candidates = live.filter(({ id }) => !reservedIds.has(id));
+  applyPairing(pairByNotes, open, candidates, kind);
+};
+
+/** A row takes the next id if its own is gone for good, or is that of another row's record. */
+const passSpentIds = async (db, entries, { isExpired, claimedIds }) => {
   for (let open = entries; open.length;) {
     const purged = byId(await db.find("tombstones", { id: open.map(({ id }) => id) }));
-    open = open.filter(({ id }) => purged.has(id) || isExpired(id));
-    for (const entry of open) Object.assign(entry, { id: derivedId(entry.id), wasPurged: true });
+    open = open.filter(({ id }) => purged.has(id) || isExpired(id) || claimedIds.has(id));
+    for (const entry of open) {
+      entry.wasPurged ||= !claimedIds.has(entry.id);
+      entry.id = derivedId(entry.id);
+    }
   }
 };
 
@@ -55,22 +98,26 @@ export const matchEntries = async (ctx, kind, placeId, given) => {
   const entries = given.map((entry) => ({ ...entry }));
   const unclaimed = await loadSaved(ctx.db, kind, placeId);
   const elsewhere = await findElsewhere(ctx, kind, entries, unclaimed);
+  const live = listLiveRecords(unclaimed, kind, placeId);
+  matchByNotes(entries, kind, { saved: unclaimed, live, elsewhere });
+  const claimedIds = new Set(entries.flatMap(({ saved }) => saved?.id ?? []));
+  for (const id of claimedIds) unclaimed.delete(id);
+
+  const unmatched = entries.filter(({ saved }) => !saved);
   const cutoff = trashCutoff(ctx.now);
   const isExpired = (id) => (unclaimed.get(id)?.deletedAt ?? cutoff) < cutoff;
-  await passSpentIds(ctx.db, entries, isExpired);
+  await passSpentIds(ctx.db, unmatched, { isExpired, claimedIds });
 
   // A copied row repeats its original's exported id, which goes to the one that kept the name.
   const isRenamed = ({ exportedId, record }) => unclaimed.get(exportedId)?.name !== record.name;
-  for (const entry of sortedBy(entries, isRenamed)) {
+  for (const entry of sortedBy(unmatched, isRenamed)) {
     const id = [entry.exportedId, entry.id].find((one) => unclaimed.has(one) && !isExpired(one));
     entry.saved = unclaimed.get(id);
     entry.isElsewhere = !unclaimed.delete(id) && elsewhere.delete(entry.exportedId);
   }
 
   const open = entries.filter(({ saved, isElsewhere }) => !saved && !isElsewhere);
-  const live = [...unclaimed.values()].filter((row) => !row.deletedAt && !row.retiredDate);
-  const records = open.map(({ record }) => record);
-  const pairs = pairByLikeness(records, live, kind);
-  for (const entry of open) entry.saved = pairs.get(entry.record);
+  const candidates = live.filter(({ id }) => unclaimed.has(id));
+  applyPairing(pairByLikeness, open, candidates, kind);
   return entries;
 };

@@ -1,6 +1,5 @@
 import Big from "big.js";
 import { amount } from "../records/fields.js";
-import { entryOf } from "../rules/lists.js";
 import { readAmount } from "../rules/money.js";
 import { asciiDigits } from "../rules/numbers.js";
 import { checked, EXPONENT, textOf } from "./cells.js";
@@ -24,26 +23,4 @@ export const price = (cell) => {
   if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text);
   // A formula's result has more decimals than its cell shows.
   return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
-};
-
-const getCurrencySymbol = (code) =>
-  new Intl.NumberFormat("en", {
-    style: "currency",
-    currency: code,
-    currencyDisplay: "narrowSymbol",
-  })
-    .formatToParts(0)
-    .find(({ type }) => type === "currency").value;
-
-const symbolsByCode = new Map();
-
-/** True if `text` contains a currency symbol or ISO code that cannot mean `expectedCode`. */
-export const hasOtherCurrency = (text, expectedCode) => {
-  const code = /[A-Z]{3}/.exec(text.toUpperCase())?.[0];
-  if (code && code !== expectedCode) return true;
-  const symbol = /\p{Sc}/u.exec(text.normalize("NFKC"))?.[0];
-  const expectedSymbol = entryOf(symbolsByCode, expectedCode, () =>
-    getCurrencySymbol(expectedCode),
-  );
-  return Boolean(symbol) && !expectedSymbol.includes(symbol);
 };

@@ -57,6 +57,7 @@ export const openRow = ({ number, cells }, position, columns) => {
     note: (...fields) => fields.forEach((field) => noted.add(field)),
     /** Treats these cells like those of unmatched columns. */
     spare: (...fields) => fields.forEach((field) => spared.add(field)),
+    getTitle: (field) => columnOf(field).title,
     join: (fields, separator) =>
       fields
         .map((field) => lineOf(cells[columnOf(field)?.index]))

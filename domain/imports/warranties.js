@@ -1,14 +1,15 @@
 import { date } from "../records/fields.js";
 import { warranty } from "../records/household.js";
 import { plusMonths } from "../rules/dates.js";
+import { sortedBy } from "../rules/lists.js";
 import { asciiDigits } from "../rules/numbers.js";
 import { squash } from "../rules/search.js";
 import { checked, textOf, wordList, yesOrNo } from "./cells.js";
 import { anyDate } from "./dates.js";
 
-const TERM_FIELDS = ["warrantyEnd", "warrantyTerm", "warrantyYears", "warrantyMonths"];
-
-const LIFETIME = /lifetime|lebenslang|à vie|de por vida|مدى الحياة/i;
+/** Matches a whole squashed cell, because "10 years parts, lifetime tank" is not for life. */
+const LIFETIME =
+  /^(limited|full|garanti[ae]|ضمان)?(lifetime|lebenslange?|avie|deporvida|مديالحياه)(limited)?(warranty|guarantee|garantie)?$/;
 const LENGTH = /^(\d{1,3}(?:[.,]\d{1,2})?)[\s-]*(\p{L}*)\.?$/u;
 const YEARS = wordList("y, yr, yrs, year, years, jahr, jahre, an, ans, año, años, سنة, سنوات");
 const MONTHS = wordList("m, mo, mos, month, months, monat, monate, mois, mes, meses, شهر, أشهر");
@@ -32,39 +33,78 @@ export const termIn = (unit) => (cell, context) => {
   const text = asciiDigits(textOf(cell));
   const length = LENGTH.exec(text);
   if (length) return readLength(length, unit);
-  if (LIFETIME.test(text)) return { value: { lifetime: true } };
+  if (LIFETIME.test(squash(text))) return { value: { lifetime: true } };
   if (yesOrNo(cell).value === false) return {};
   const end = anyDate(cell, context);
   return end.error === "import_not_a_date" ? { error: "import_not_a_term" } : end;
 };
 
-const datesOf = (terms, knownStart, today) => {
-  const lifetime = terms.some((term) => term.lifetime);
-  if (lifetime) return { startDate: knownStart ?? today, endDate: null, lifetime };
-  const months = terms.reduce((sum, term) => sum + (term.months ?? 0), 0);
-  const endDate =
-    terms.find((term) => typeof term === "string") ??
-    (knownStart && plusMonths(knownStart, months));
+const isEndDate = (term) => typeof term === "string";
+
+/** Returns `{ field, term }` for each filled column, with end dates first. */
+const listTerms = ({ warrantyEnd, warrantyTerm, warrantyYears, warrantyMonths, lifetime }) => {
+  // 2 years and 6 months are one length in two columns; 2 years and 24 months state it twice.
+  const isSplit = warrantyYears?.months % 12 === 0 && warrantyMonths?.months < 12;
+  const total = isSplit && { months: warrantyYears.months + warrantyMonths.months };
+  const termsByField = {
+    warrantyEnd,
+    warrantyTerm,
+    warrantyYears: total || warrantyYears,
+    warrantyMonths: total || warrantyMonths,
+    lifetime: lifetime && { lifetime },
+  };
+  const terms = Object.entries(termsByField).flatMap(([field, term]) =>
+    term ? { field, term } : [],
+  );
+  return sortedBy(terms, ({ term }) => !isEndDate(term));
+};
+
+/** Returns null for a lifetime, and undefined for a length with no `knownStart`. */
+const getEndDate = (term, knownStart) => {
+  if (isEndDate(term)) return term;
+  return term.lifetime ? null : knownStart && plusMonths(knownStart, term.months);
+};
+
+/** Returns the `terms` that contradict the first. */
+const findConflicts = ([first, ...others], knownStart) =>
+  others.filter(({ term }) => {
+    const endDate = getEndDate(term, knownStart);
+    if (endDate === undefined && isEndDate(first.term)) return false;
+    return endDate !== getEndDate(first.term, knownStart);
+  });
+
+const computeDates = (term, knownStart, today) => {
+  if (term.lifetime) return { startDate: knownStart ?? today, endDate: null, lifetime: true };
+  const endDate = getEndDate(term, knownStart);
   if (!endDate) return { error: "import_no_warranty_start" };
   if (endDate < knownStart) return { error: "import_warranty_backwards" };
   if (checked(date, endDate).error) return { error: "import_not_a_term" };
-  return { startDate: knownStart ?? (endDate < today ? endDate : today), endDate, lifetime };
+  return { startDate: knownStart ?? (endDate < today ? endDate : today), endDate, lifetime: false };
 };
 
-/** The row's warranty, in a list that is empty if it has none. */
+const skipWarranty = (row, terms, error) => {
+  for (const { field } of terms) row.flag(field, error, "noted");
+  row.note("warrantyStart", "provider");
+  return [];
+};
+
+/** The row's warranty, in a list that is empty if it has none. Only an end date wins a conflict. */
 export const warrantiesOf = (row, { today }) => {
   const { values } = row;
-  const given = [...TERM_FIELDS, "lifetime"].filter((field) => values[field]);
-  const terms = given.map((field) => (field === "lifetime" ? { lifetime: true } : values[field]));
-  const knownStart = values.warrantyStart ?? values.purchaseDate ?? values.installDate;
-  const { error, ...dates } = given.length ? datesOf(terms, knownStart, today) : {};
+  const terms = listTerms(values);
+  if (!terms.length) return skipWarranty(row, terms);
 
-  if (!dates.startDate) {
-    for (const field of given) row.flag(field, error, "noted");
-    row.note("warrantyStart", "provider");
-    return [];
+  const [first] = terms;
+  const knownStart = values.warrantyStart ?? values.purchaseDate ?? values.installDate;
+  const conflicts = findConflicts(terms, knownStart);
+  if (conflicts.length && !isEndDate(first.term)) {
+    return skipWarranty(row, terms, "import_warranty_conflict");
   }
-  if (!knownStart) row.flag(given[0], "import_no_warranty_start", "started");
+  const { error, ...dates } = computeDates(first.term, knownStart, today);
+  if (error) return skipWarranty(row, terms, error);
+
+  for (const { field } of conflicts) row.flag(field, "import_warranty_conflict", "noted");
+  if (!knownStart) row.flag(first.field, "import_no_warranty_start", "started");
   const provider = values.provider ?? values.brand ?? values.vendor;
   return [{ provider: checked(warranty.shape.provider, provider).value ?? null, ...dates }];
 };

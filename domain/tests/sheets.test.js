@@ -87,6 +87,12 @@ describe("prices", () => {
     ["£300", "USD"],
     ["300 EUR", "USD"],
     ["$300", "EUR"],
+    ["US$300", "CAD"],
+    ["300 د.إ", "JOD"],
+    ...["CA$300", "R$ 300", "$300 CAD", "300 kr", "300 zł", "٣٠٠ دينار", "300 د.أ"].map((cell) => [
+      cell,
+      "USD",
+    ]),
   ])("%s is flagged in a property that uses %s", (cell, currency) => {
     const { record, flags } = readRow({ Price: cell }, { currency });
     expect(record).toMatchObject({ price: null, notes: `Price: ${cell}` });
@@ -98,8 +104,47 @@ describe("prices", () => {
     ["US$300", "USD"],
     ["300 usd", "USD"],
     ["300 €", "EUR"],
+    ["$300.00 USD", "USD"],
+    ["3E+02", "USD"],
+    ["C$300", "CAD"],
+    ["CAD$300", "CAD"],
+    ["R$ 300", "BRL"],
+    ["300 kr.", "DKK"],
+    ["300 zł", "PLN"],
+    ["Fr. 300.-", "CHF"],
+    ["٣٠٠ دينار", "JOD"],
+    ["300 د.أ", "JOD"],
   ])("%s is accepted in a property that uses %s", (cell, currency) => {
     expect(readRow({ Price: cell }, { currency }).record.price).toBe("300.00");
+  });
+
+  test.each([
+    "Price (EUR)",
+    "Price in EUR",
+    "Price €",
+    "Cost [CA$]",
+    "Price (RON)",
+    "السعر (بالدينار)",
+  ])("a column titled %s is flagged in a property that uses USD", (title) => {
+    const { record, flags } = readRow({ [title]: "300" }, { currency: "USD" });
+    expect(record).toMatchObject({ price: null, notes: `${title}: 300` });
+    expect(flags).toEqual([[2, "import_other_currency:USD", "noted"]]);
+  });
+
+  test.each(["Price (USD)", "Price$", "Price (US dollars)", "Price (incl. VAT)", "Cost (all in)"])(
+    "a column titled %s is accepted in a property that uses USD",
+    (title) => {
+      expect(readRow({ [title]: "300" }, { currency: "USD" }).record.price).toBe("300.00");
+    },
+  );
+
+  test.each([
+    ["€", null],
+    ["Euro", null],
+    ["$", "45.00"],
+    ["US Dollar", "45.00"],
+  ])("beside the currency %s, 45 is %s in a property that uses USD", (cell, price) => {
+    expect(readRow({ Price: "45", Currency: cell }, { currency: "USD" }).record.price).toBe(price);
   });
 });
 
@@ -115,6 +160,8 @@ describe("a cell that does not fit", () => {
     ["Install date", "2019", "import_partial_date"],
     ["Install date", "Mar-19", "import_partial_date"],
     ["Warranty", "ask Bob", "import_not_a_term"],
+    ["Warranty", "1 year (not lifetime)", "import_not_a_term"],
+    ["Warranty", "Lifetime on the tank only", "import_not_a_term"],
     ["Warranty", "2 years", "import_no_warranty_start"],
   ])("%s: %s is flagged and kept in the notes", (title, cell, code) => {
     const { record, problems } = readRow({ [title]: cell });
@@ -167,10 +214,36 @@ describe("warranties", () => {
     [{ WarrantyDurationYears: "2", WarrantyDurationMonths: "6" }, "2026-07-15"],
     [{ Garantie: "3 Jahre" }, "2027-01-15"],
     [{ Warranty: "Limited lifetime" }, null],
+    [{ Garantie: "Garantie à vie" }, null],
+    [{ Warranty: "مدى الحياة" }, null],
+    [{ Warranty: "2 years", "Warranty months": 24 }, "2026-01-15"],
+    [{ "Warranty years": 2, "Warranty months": 24 }, "2026-01-15"],
+    [{ Warranty: "2 years", "Warranty end": "2026-01-15" }, "2026-01-15"],
   ])("%j ends on %s", (cells, endDate) => {
     const { record, flags } = readRow({ ...bought, ...cells });
     const warranty = { provider: "Costco", startDate: "2024-01-15", endDate, lifetime: !endDate };
     expect([record.warranties, flags]).toEqual([[warranty], []]);
+  });
+
+  test.each([
+    ["10 years parts, lifetime heat exchanger", "import_not_a_term"],
+    ["Lifetime", "import_warranty_conflict"],
+    ["2 years", "import_warranty_conflict"],
+  ])("an end date wins over %s, which is flagged", (text, code) => {
+    const { record, flags } = readRow({ ...bought, Warranty: text, "Warranty end": "2034-01-15" });
+    expect(record.warranties).toMatchObject([{ endDate: "2034-01-15", lifetime: false }]);
+    expect(record.notes).toContain(`Warranty: ${text}`);
+    expect(flags).toEqual([[2, code, "noted"]]);
+  });
+
+  test.each([
+    { Warranty: "2 years", "Warranty months": 6 },
+    { "Warranty years": 2, "Warranty months": 18 },
+    { Warranty: "2 years", Lifetime: "yes" },
+  ])("%j disagree, so both are flagged", (cells) => {
+    const { record, flags } = readRow({ ...bought, ...cells });
+    expect(record.warranties).toEqual([]);
+    expect(flags).toEqual(Array(2).fill([2, "import_warranty_conflict", "noted"]));
   });
 
   test("a bare length is asked", () => {
@@ -234,6 +307,27 @@ describe("columns", () => {
     const units = [{ id: newId(), label: "2B" }];
     expect(readRow({ Unit: "Apt. 2b" }, { units }).record.unitId).toBe(units[0].id);
     expect(readRow({ Unit: "9" }, { units }).flags).toEqual([[2, "import_unknown_unit", "noted"]]);
+  });
+});
+
+describe("units with similar labels", () => {
+  const units = ["1-11", "11-1", "1.1", "11", "2B", "2-B"].map((label) => ({ id: newId(), label }));
+
+  test.each([
+    ["11-1", "11-1"],
+    ["Apt 11/1", "11-1"],
+    ["11", "11"],
+    ["2-B", "2-B"],
+  ])("%s is unit %s", (cell, label) => {
+    const { unitId } = readRow({ Unit: cell }, { units }).record;
+    expect(units).toContainEqual({ id: unitId, label });
+  });
+
+  test.each([
+    ["Apt 2b", "import_ambiguous_unit"],
+    ["111", "import_unknown_unit"],
+  ])("%s is flagged", (cell, code) => {
+    expect(readRow({ Unit: cell }, { units }).flags).toEqual([[2, code, "noted"]]);
   });
 });
 
