@@ -27,26 +27,26 @@ const loadSaved = async (db, { table, place, part }, placeId) => {
   return byId(rows.map((row) => ({ ...row, [part.table]: partsOf.get(row.id) ?? [] })));
 };
 
-/**
- * Returns the `saved` records in use, oldest first. Those of one import share a `createdAt`, so the
- * order of like rows is recovered from their ids.
- */
-const listLiveRecords = (saved, kind, placeId) => {
-  const rows = [...saved.values()];
-  const entries = withIds(
-    rows.map((record) => ({ record })),
-    kind,
-    placeId,
-  );
-  const positions = new Map(entries.map(({ id }, position) => [id, position]));
-  const live = rows.filter((row) => !row.deletedAt && !row.retiredDate);
-  const inSheetOrder = sortedBy(live, ({ id }) => positions.get(id) ?? Infinity);
+/** Records of one import share a `createdAt`, so the order of like rows comes from their ids. */
+const sortByImportOrder = (rows, { kind, placeId }) => {
+  const entries = rows.map((record) => ({ record }));
+  const positions = new Map(withIds(entries, kind, placeId).map(({ id }, index) => [id, index]));
+  const inSheetOrder = sortedBy(rows, ({ id }) => positions.get(id) ?? Infinity);
   return sortedBy(inSheetOrder, ({ createdAt }) => createdAt);
 };
 
-const applyPairing = (pair, entries, candidates, kind) => {
+const getNameKey = ({ name }) => keyOf({ name });
+
+/** Sets each entry's `saved` to what `pair` finds among the live records whose id `isFree`. */
+const pairEntries = (entries, place, { pair, isFree }) => {
   const records = entries.map(({ record }) => record);
-  const pairs = pair(records, candidates, kind);
+  // Sorting hashes each record, so only those that could match are sorted.
+  const names = new Set(records.map(getNameKey));
+  const rows = [...place.saved.values()].filter((row) => names.has(getNameKey(row)));
+  const candidates = sortByImportOrder(rows, place).filter(
+    (row) => isFree(row.id) && !row.deletedAt && !row.retiredDate,
+  );
+  const pairs = pair(records, candidates, place.kind);
   for (const entry of entries) entry.saved = pairs.get(entry.record);
 };
 
@@ -54,7 +54,8 @@ const applyPairing = (pair, entries, candidates, kind) => {
  * Like rows swap ids when one is moved or gains a value, so equal notes outrank an id that derives
  * from content. Sets `saved` on the entries that are matched this way.
  */
-const matchByNotes = (entries, kind, { saved, live, elsewhere }) => {
+const matchByNotes = (entries, place, elsewhere) => {
+  const { saved } = place;
   const isIdentified = ({ id, exportedId, tag, record }) => {
     if (saved.has(exportedId) || elsewhere.has(exportedId)) return true;
     return saved.has(id) && (exportedId || tag || saved.get(id).notes === record.notes);
@@ -62,9 +63,8 @@ const matchByNotes = (entries, kind, { saved, live, elsewhere }) => {
   const reservedIds = new Set(
     entries.filter(isIdentified).flatMap(({ id, exportedId }) => [id, exportedId]),
   );
-  const open = entries.filter((entry) => !isIdentified(entry));
-  const candidates = live.filter(({ id }) => !reservedIds.has(id));
-  applyPairing(pairByNotes, open, candidates, kind);
+  const open = entries.filter((entry) => entry.record.notes && !isIdentified(entry));
+  pairEntries(open, place, { pair: pairByNotes, isFree: (id) => !reservedIds.has(id) });
 };
 
 /** A row takes the next id if its own is gone for good, or is that of another row's record. */
@@ -98,8 +98,8 @@ export const matchEntries = async (ctx, kind, placeId, given) => {
   const entries = given.map((entry) => ({ ...entry }));
   const unclaimed = await loadSaved(ctx.db, kind, placeId);
   const elsewhere = await findElsewhere(ctx, kind, entries, unclaimed);
-  const live = listLiveRecords(unclaimed, kind, placeId);
-  matchByNotes(entries, kind, { saved: unclaimed, live, elsewhere });
+  const place = { kind, placeId, saved: new Map(unclaimed) };
+  matchByNotes(entries, place, elsewhere);
   const claimedIds = new Set(entries.flatMap(({ saved }) => saved?.id ?? []));
   for (const id of claimedIds) unclaimed.delete(id);
 
@@ -117,7 +117,6 @@ export const matchEntries = async (ctx, kind, placeId, given) => {
   }
 
   const open = entries.filter(({ saved, isElsewhere }) => !saved && !isElsewhere);
-  const candidates = live.filter(({ id }) => unclaimed.has(id));
-  applyPairing(pairByLikeness, open, candidates, kind);
+  pairEntries(open, place, { pair: pairByLikeness, isFree: (id) => unclaimed.has(id) });
   return entries;
 };
