@@ -1,4 +1,5 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { nameForType } from "@tendbook/domain/rules/files.js";
 import { unique } from "@tendbook/domain/rules/lists.js";
 import { filesAdded, filesOf, TABLES } from "@tendbook/domain/tables/index.js";
 
@@ -31,13 +32,19 @@ export const relinkFiles = async (tx, changes, emit) => {
   }
 };
 
+/** A document's name replaces the uploaded one, which a later owner must not see. */
+export const getShownName = (table, row, file) =>
+  table === "documents" && row.name !== file.name ? nameForType(row.name, file.mime) : file.name;
+
 /** A file's row, if the viewer sees a record that shows it or has only just uploaded it. */
 export const readableFile = async (db, viewer, mediaKey) => {
   const file = await db.get("media", mediaKey);
   if (!file?.attached) return file?.uploaderId === viewer.user.id ? file : null;
   for (const { table, rowId } of await db.find("mediaLinks", { mediaKey })) {
     const view = await visibleTo(db, viewer, table, await db.get(table, rowId));
-    if (filesOf(table, view).includes(mediaKey)) return file;
+    if (filesOf(table, view).includes(mediaKey)) {
+      return { ...file, name: getShownName(table, view, file) };
+    }
   }
   return null;
 };

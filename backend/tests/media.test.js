@@ -95,6 +95,14 @@ describe.each(STORES)("media on %s", (store) => {
     expect((await owner.sendFile("/media", makePdf("Manual"))).body.code).toBe("storage_full:10");
   });
 
+  test("a renamed document downloads under its new name", async () => {
+    const { owner, item } = await newHousehold(server);
+    const mediaKey = await owner.upload(makePdf("Warranty"), "Warranty $450.pdf");
+    await owner.create("/documents", { itemId: item.id, type: "manual", mediaKey, name: "Cover" });
+    const reply = await owner.get(`/media/${mediaKey}`);
+    expect(reply.headers["content-disposition"]).toContain("Cover.pdf");
+  });
+
   test("a file follows its record, not its uploader", async () => {
     const partner = await addCoOwner();
     const mediaKey = await partner.upload(await makePhoto());

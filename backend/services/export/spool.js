@@ -3,6 +3,7 @@ import path from "node:path";
 import { seesAllOf } from "@tendbook/domain/access/rights.js";
 import { TABLES } from "@tendbook/domain/tables/index.js";
 import Papa from "papaparse";
+import { getShownName } from "../fileLinks.js";
 import { toCsvTable } from "./csvTable.js";
 import { createFileNamer } from "./fileNames.js";
 import { csvPath, FILE_LIST, jsonPath } from "./layout.js";
@@ -51,7 +52,8 @@ const listFiles = async ({ ctx, table, files }, pathFor) => {
   }
   const listed = [];
   for (const shown of files) {
-    const { id, name, mime, sizeBytes, storedAs } = shown.file;
+    const { id, mime, sizeBytes, storedAs } = shown.file;
+    const name = getShownName(table, shown.row, shown.file);
     listed.push({ id, path: await pathFor(ctx, table, shown), name, mime, sizeBytes, storedAs });
   }
   return listed;
