@@ -3,6 +3,7 @@ import { newHousehold } from "../../test/support/household.js";
 import { createPushLog, digestsTo, tick } from "../../test/support/reminders.js";
 import { newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
+import { listenersOf } from "../background/duties/index.js";
 
 describe.each(STORES)("who is told, on %s", (store) => {
   const pushes = createPushLog();
@@ -44,6 +45,30 @@ describe.each(STORES)("who is told, on %s", (store) => {
     await tick(server, "2027-03-31T09:00Z");
     expect(await newsFor(technician)).toEqual(["New job: Dana Dvořák (No heat · House)"]);
     expect(await newsFor(admin)).toEqual([]);
+  });
+
+  /** Assigns a job to `first`, to another technician and to `first` again, a minute apart. */
+  const reassignJob = async () => {
+    const { admin, jobAt, addTechnician } = await newFirm(server);
+    const [first, second] = [await addTechnician(), await addTechnician()];
+    const job = await jobAt("scheduled");
+    for (const [index, { user }] of [first, second, first].entries()) {
+      server.parts.clock.set(`2027-03-01T13:0${index}Z`);
+      await admin.update(`/jobs/${job.id}`, { technicianId: user.id });
+      await server.parts.worker.runErrands();
+    }
+    return { first, job };
+  };
+
+  test("a job that returns to a technician is a new notice", async () => {
+    const { first, job } = await reassignJob();
+    expect(await first.list(`/notices?recordId=${job.id}`)).toHaveLength(2);
+  });
+
+  test("a retried assignment event adds no notice", async () => {
+    const { first, job } = await reassignJob();
+    await listenersOf("jobAssigned").notifyTechnician(server.parts, { jobId: job.id });
+    expect(await first.list(`/notices?recordId=${job.id}`)).toHaveLength(2);
   });
 
   test("a landlord hears of a problem, and its tenant of the repair", async () => {

@@ -17,6 +17,8 @@ const ofTask = {
  * - `table`: where its record is.
  * - `occasionOf(record)`: what sets this time apart from the next, such as a due date.
  * - `holds(record, view, user)`: whether it is still true.
+ * - `hasExpired(record, today)`: whether it has become false by the date alone.
+ * - `getOccasionTime(row)`: for an occasion that can recur, when it last began. Server only.
  * - `hasOwnMail`: it is mailed at once, and so is left out of the digest.
  */
 export const KINDS = {
@@ -26,6 +28,7 @@ export const KINDS = {
     table: "warranties",
     occasionOf: (warranty) => warranty.endDate,
     holds: (warranty, view) => Boolean(warranty.endDate) && inService(view, warranty.itemId),
+    hasExpired: (warranty, today) => warranty.endDate < today,
   },
   invited: {
     table: "memberships",
@@ -37,6 +40,7 @@ export const KINDS = {
     table: "jobs",
     occasionOf: (job) => job.technicianId,
     holds: (job, view, user) => job.technicianId === user.id && isOpen(job),
+    getOccasionTime: (job) => job.editedAt?.technicianId,
   },
   problemReported: {
     table: "problems",

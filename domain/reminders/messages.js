@@ -28,7 +28,8 @@ const toMessages = (reminders, view, { locale, at }) => {
 export const arrivedMessages = (view, { user }, { announced, locale, now }) => {
   const isNew = ({ key, readAt, createdAt }) =>
     !readAt && !announced.has(key) && Date.parse(createdAt) > now - DAY;
-  return toMessages(currentNotices(view, user).filter(isNew), view, { locale, at: now });
+  const notices = currentNotices(view, user, fromLocalDate(new Date(now)));
+  return toMessages(notices.filter(isNew), view, { locale, at: now });
 };
 
 /** The soonest reminders still to come, at `hour` by the device's own clock. */

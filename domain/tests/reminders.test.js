@@ -1,4 +1,6 @@
 import { toViewer } from "../access/audiences.js";
+import { keyOf } from "../reminders/kinds.js";
+import { currentNotices } from "../reminders/notices.js";
 import { remindersIn } from "../reminders/schedule.js";
 import { textOf } from "../reminders/text.js";
 import { instantAt } from "../reminders/timing.js";
@@ -33,6 +35,30 @@ test("a reminder's key follows its due date, and nothing else", () => {
   const keys = (task) => remindersOf({ task }).reminders.map(({ key }) => key);
   expect(keys({ title: "Air filter", leadDays: 3 })).toEqual(keys());
   expect(new Set([...keys(), ...keys({ nextDueDate: "2027-04-08" })]).size).toBe(4);
+});
+
+test.each([
+  ["2027-01-20", 1],
+  ["2027-01-21", 0],
+])("on %s a warranty that ends on 2027-01-20 has %i current notices", (today, count) => {
+  const view = createRowSet();
+  const kind = "warrantyEnding";
+  const warranty = { id: "w", itemId: "i", endDate: "2027-01-20" };
+  view.set("items", "i", { id: "i" });
+  view.set("warranties", "w", warranty);
+  view.set("notices", "n", { id: "n", kind, key: keyOf(kind, warranty), recordId: "w" });
+  expect(currentNotices(view, { id: "u" }, today)).toHaveLength(count);
+});
+
+test("the notice of a repeated assignment replaces the first", () => {
+  const view = createRowSet();
+  const job = { id: "j", technicianId: "u", status: "scheduled" };
+  const key = keyOf("jobAssigned", job);
+  const notice = { kind: "jobAssigned", recordId: "j" };
+  view.set("jobs", "j", job);
+  view.set("notices", "a", { ...notice, id: "a", key, createdAt: "2027-03-01" });
+  view.set("notices", "b", { ...notice, id: "b", key: `${key}/later`, createdAt: "2027-03-02" });
+  expect(currentNotices(view, { id: "u" }, "2027-03-02")).toMatchObject([{ id: "b" }]);
 });
 
 test.each([

@@ -10,10 +10,10 @@ import { amendUser } from "./userState.js";
 const isNews = ({ kind, readAt }) => !readAt && !KINDS[kind].hasOwnMail;
 
 /** Returns the notices `waiting` since the last digest, and the mail `lines` for the unread ones. */
-const loadDigestNotices = (parts, user) =>
+const loadDigestNotices = (parts, user, today) =>
   readAs(parts, user, async (ctx) => {
     const waiting = await ctx.db.find("notices", { scope: user.scope, forDigest: { not: null } });
-    const news = currentNotices(await viewOfNotices(ctx, waiting), user).filter(isNews);
+    const news = currentNotices(await viewOfNotices(ctx, waiting), user, today).filter(isNews);
     return { waiting, lines: news.map(({ forDigest, dueDate }) => ({ ...forDigest, dueDate })) };
   });
 
@@ -37,7 +37,7 @@ const mail = ({ mailer, publicUrl }, { email, language, unsubscribeToken }, line
 /** The day is marked before the mail goes, so that a crash can delay a digest but not double it. */
 export const sendDigest = async (parts, user, { today, byEmail }) => {
   if (user.digestDate >= today) return;
-  const { waiting, lines } = await loadDigestNotices(parts, user);
+  const { waiting, lines } = await loadDigestNotices(parts, user, today);
   // Kept as it is, since every mail repeats it. It can only turn the digest off.
   const unsubscribeToken = user.unsubscribeToken ?? newToken();
   const marked = await amendUser(parts, user, (current) =>

@@ -33,6 +33,15 @@ export const sendReminders = async (parts, user, today) => {
   for (const reminder of inOrder) await send(parts, user, view, reminder);
 };
 
+/** The key for `row`, with a time suffix if `user` has a notice from before its occasion recurred. */
+const buildKey = async (db, user, kind, row) => {
+  const key = keyOf(kind, row);
+  const time = KINDS[kind].getOccasionTime?.(row);
+  if (!time) return key;
+  const earlier = await db.find("notices", { scope: user.scope, key, createdAt: { lt: time } });
+  return earlier.length ? `${key}/${time}` : key;
+};
+
 /**
  * Returns an event listener that sends notices of `kind` about the row `payload[idField]`.
  * `matchRecipients({ row, payload, db })` returns the condition that selects the users to notify.
@@ -45,14 +54,15 @@ export const createNoticeListener = (kind, idField, matchRecipients) => async (p
     const users = row ? await db.find("users", await matchRecipients({ row, payload, db })) : [];
     const loadRecipient = async (user) => ({
       user,
+      key: await buildKey(db, user, kind, row),
       view: await viewOfRecord({ db, viewer: await loadViewer(db, user) }, table, id),
     });
     return Promise.all(users.map(loadRecipient));
   });
-  for (const { user, view } of recipients) {
+  for (const { user, key, view } of recipients) {
     const record = view.get(table, id);
     if (record && holds(record, view, user)) {
-      await send(parts, user, view, { key: keyOf(kind, record), kind, record });
+      await send(parts, user, view, { key, kind, record });
     }
   }
 };

@@ -44,7 +44,7 @@ const useReading = (notices) => {
 
 export default function Notices({ navigation }) {
   const { t } = useTranslation();
-  const notices = useRecords(currentNotices, useClient().user);
+  const notices = useRecords(currentNotices, useClient().user, useToday());
   const newIds = useReading(notices);
   const toSettings = {
     icon: "cog-outline",
