@@ -110,6 +110,58 @@ describe.each(STORES)("tenancies, on %s", (store) => {
     await expect(invited.accept()).rejects.toThrow("invitation_closed");
   });
 
+  describe("the mail at the end of a tenancy", () => {
+    const endTenancy = ({ landlord, tenant }) =>
+      landlord.create(`/tenancies/${tenant.membership.tenancyId}/end`);
+    const listEndMails = async ({ user }, pattern = /has ended$/) => {
+      await server.parts.worker.runErrands();
+      return server.parts.mailer.to(user.email).filter(({ subject }) => pattern.test(subject));
+    };
+
+    test("tells each tenant once what they keep", async () => {
+      const rental = await newRental(server);
+      const flatmate = await rental.addTenant();
+      await endTenancy(rental);
+      await endTenancy(rental);
+      for (const tenant of [rental.tenant, flatmate]) {
+        expect(await listEndMails(tenant)).toMatchObject([
+          {
+            subject: "Your tenancy at Maple Court · 101 has ended",
+            text: expect.stringMatching(/your own items.*signed inspections/),
+          },
+        ]);
+      }
+    });
+
+    test("is in the tenant's language", async () => {
+      const rental = await newRental(server);
+      await rental.tenant.update("/account", { language: "ar" });
+      await endTenancy(rental);
+      expect(await listEndMails(rental.tenant, /انتهى إيجارك/)).toHaveLength(1);
+    });
+
+    test("goes to a removed tenant, and not to their flatmate", async () => {
+      const rental = await newRental(server);
+      const flatmate = await rental.addTenant();
+      await remove(rental, rental.tenant);
+      expect(await listEndMails(rental.tenant)).toHaveLength(1);
+      expect(await listEndMails(flatmate)).toEqual([]);
+    });
+
+    test("does not go to a tenant who leaves", async () => {
+      const { tenant } = await newRental(server);
+      await tenant.delete(`/memberships/${tenant.membership.id}`);
+      expect(await listEndMails(tenant)).toEqual([]);
+    });
+
+    test("does not go to an invitee", async () => {
+      const rental = await newRental(server);
+      const invitee = await invite(server, rental);
+      await endTenancy(rental);
+      expect(await listEndMails(invitee)).toEqual([]);
+    });
+  });
+
   test("invitations sent at once to a vacant unit make one tenancy", async () => {
     const { landlord, addUnit } = await newRental(server);
     const unit = await addUnit("102");

@@ -3,6 +3,7 @@ import { loadAdministered } from "../access/rights.js";
 import { invalidField, notFound, refused } from "../errors/refusal.js";
 import { date, email, id, optional } from "../records/fields.js";
 import { changing, creating, noInput } from "./define.js";
+import { removeMember } from "./removeMember.js";
 import { joinTenancy, moveIn, moveOut } from "./rentals/occupancy.js";
 import { insert } from "./rows.js";
 
@@ -90,7 +91,7 @@ export const endMembership = changing(
   noInput,
   async (ctx, membership) => {
     if (membership.status === "removed") return membership;
-    const ended = ctx.db.put("memberships", { ...membership, status: "removed", endedAt: ctx.now });
+    const ended = removeMember(ctx, membership);
     if (membership.role === "tenant") await moveOut(ctx, membership);
     const inCharge = membership.status === "active" && ["owner", "admin"].includes(membership.role);
     if (inCharge) await leaveInGoodHands(ctx, membership);

@@ -1,3 +1,4 @@
+import { removeMember } from "./removeMember.js";
 import { closeTenancy } from "./rentals/occupancy.js";
 
 /** Turns a property into its sellers' read-only copy, in which nothing is due, open or shared. */
@@ -13,7 +14,7 @@ export const markSold = async (ctx, property, soldAt) => {
   }
   for (const member of await db.find("memberships", { scope, status: ["invited", "active"] })) {
     const stays = member.role === "owner" && member.status === "active";
-    const change = stays ? { readOnly: true } : { status: "removed", endedAt: ctx.now };
-    db.put("memberships", { ...member, ...change });
+    if (stays) db.put("memberships", { ...member, readOnly: true });
+    else removeMember(ctx, member);
   }
 };

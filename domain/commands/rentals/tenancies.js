@@ -4,6 +4,7 @@ import { id } from "../../records/fields.js";
 import { tenancy } from "../../records/rentals.js";
 import { findUnassignedCheckIn } from "../../rules/inspections.js";
 import { changing } from "../define.js";
+import { removeMember } from "../removeMember.js";
 import { merged } from "../rows.js";
 import { closeTenancy, peopleOf, shareLockedInspection } from "./occupancy.js";
 
@@ -27,9 +28,7 @@ export const endTenancy = changing(
   async (ctx, row, { endDate }) => {
     if (row.endDate) return row;
     checkDates({ ...row, endDate });
-    for (const person of await peopleOf(ctx.db, row.id)) {
-      ctx.db.put("memberships", { ...person, status: "removed", endedAt: ctx.now });
-    }
+    for (const person of await peopleOf(ctx.db, row.id)) removeMember(ctx, person);
     return closeTenancy(ctx, row, endDate ?? undefined);
   },
 );
