@@ -18,6 +18,7 @@ router.post("/restore", receiveExport);
 router.use(resource("/handovers", "handovers", { add: "offerHandover", remove: "endHandover" }));
 router.get("/handovers/:id/preview", showHandoverPreview);
 router.post("/handovers/:id/accept", command("acceptHandover"));
+router.post("/items/:id/copy", command("copySoldItem"));
 router.delete("/properties/:id/copy", command("deleteSoldHome"));
 
 router.post("/businesses/:id/close", command("closeBusiness"));

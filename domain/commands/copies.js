@@ -17,14 +17,16 @@ export const idForCopy = async ({ db, viewer }, sourceId) => {
   return taken ? idForCopy({ db, viewer }, id) : id;
 };
 
+export const deriveCopyId = (seed, table, id) => derivedId("copied into", seed, table, id);
+
 /** Makes `idOf(table, oldId)`. It is null for a row that is not copied, so no link leads outside. */
-const renumbering = (propertyId, rows) => {
+const createIdMapper = (rows, propertyId, seed) => {
   const copied = new Set(
     Object.entries(rows).flatMap(([table, list]) => list.map(({ id }) => `${table}/${id}`)),
   );
   return (table, id) => {
-    if (!copied.has(`${table}/${id}`)) return null;
-    return table === "properties" ? propertyId : derivedId("copied into", propertyId, table, id);
+    if (table === "properties") return propertyId;
+    return copied.has(`${table}/${id}`) ? deriveCopyId(seed, table, id) : null;
   };
 };
 
@@ -50,16 +52,21 @@ const renumbered = (table, row, idOf) => {
   return { ...copy, ...FOLLOWS_IDS[table]?.(copy, idOf) };
 };
 
-/** Adds one property and its `rows` (by table) under new ids, as the acting user's own. */
-export const addCopy = async (ctx, propertyId, rows) => {
+/** Inserts `rows` (by table) into the property `propertyId`, under ids derived from `seed`. */
+export const insertCopies = async (ctx, rows, { propertyId, seed = propertyId }) => {
   const scope = propertyAudience(propertyId);
-  const idOf = renumbering(propertyId, rows);
+  const idOf = createIdMapper(rows, propertyId, seed);
   for (const [table, originals] of Object.entries(rows)) {
     const copies = originals.map((row) => ({ ...renumbered(table, row, idOf), scope }));
     const clashes = await ctx.db.find(table, { id: copies.map(({ id }) => id) });
     if (clashes.length) throw refused("id_taken");
     for (const copy of copies) insert(ctx, table, copy);
   }
+};
+
+/** Adds one property and its `rows` (by table) under new ids, as the acting user's own. */
+export const addCopy = async (ctx, propertyId, rows) => {
+  await insertCopies(ctx, rows, { propertyId });
   const property = { ...(await ctx.db.get("properties", propertyId)), ownerId: ctx.viewer.user.id };
   ctx.db.put("properties", property);
   return addFounder(ctx, property, { scopeType: "property", role: "owner" });

@@ -13,5 +13,6 @@ export * from "./replacement.js";
 export * from "./reports/index.js";
 export * from "./serviceRecords.js";
 export * from "./sharing.js";
+export * from "./soldItems.js";
 export * from "./tasks.js";
 export * from "./warranties.js";

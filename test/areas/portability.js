@@ -28,6 +28,11 @@ const doors = [
   ],
   ["POST /handovers/:id/accept", "acceptHandover", the("handover")],
   ["DELETE /handovers/:id", "endHandover", the("handover")],
+  [
+    "POST /items/:id/copy",
+    "copySoldItem",
+    ({ item, building }) => ({ id: item.id, propertyId: building.id }),
+  ],
   ["DELETE /properties/:id/copy", "deleteSoldHome", the("home")],
 
   [

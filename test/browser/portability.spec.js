@@ -137,6 +137,27 @@ test("a home is sold: the buyer gets what stays, the seller a read-only copy", a
   await expect.poll(() => server.rows("properties", { id: home.id })).toEqual([]);
 });
 
+test("a seller adds an item that they kept to their new home", async ({ server, person }) => {
+  const { owner, home, item, washer } = await newFurnishedHome(server);
+  const buyer = await server.signIn();
+  const offer = { propertyId: home.id, itemIds: [item.id], buyerEmail: buyer.user.email };
+  const { id } = await owner.create("/handovers", offer);
+  await buyer.create(`/handovers/${id}/accept`);
+
+  await person.signIn(owner.user.email, `items/${washer.id}`);
+  await person.tap("Add your new home first");
+  await person.fill({ Name: "Birch Lane" });
+  await person.tap("Save");
+  await person.tap("Add to another home");
+  await person.tap(/^Birch Lane/);
+  await person.sees("Added to Birch Lane");
+  await expect(person.byRole("button", "Edit item")).toBeVisible();
+
+  await person.visit(`items/${washer.id}`);
+  await person.tap("Open it there");
+  await expect(person.byRole("button", "Edit item")).toBeVisible();
+});
+
 test("an account is deleted with a fresh code, once its firm is closed", async ({
   server,
   person,

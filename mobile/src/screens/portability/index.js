@@ -5,6 +5,7 @@ import Handover from "./Handover";
 import HandoverEditor, { HandoverLink } from "./HandoverEditor";
 import Restore, { RestoreHint } from "./Restore";
 import SaleNotice from "./SaleNotice";
+import SoldItemNotice from "./SoldItemNotice";
 import WaitingOffers from "./WaitingOffers";
 
 export default {
@@ -20,5 +21,6 @@ export default {
     homeNotices: [WaitingOffers, RestoreHint],
     propertyCards: [SaleNotice],
     propertyLinks: [HandoverLink],
+    itemCards: [SoldItemNotice],
   },
 };
