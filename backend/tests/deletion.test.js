@@ -68,6 +68,13 @@ describe.each(STORES)("deleting an account, on %s", (store) => {
     );
   });
 
+  test("tenants are told when their only landlord goes", async () => {
+    const { landlord, tenant } = await newRental(server);
+    await deleteAccount(server, landlord);
+    await server.parts.worker.runErrands();
+    expect(server.parts.mailer.to(tenant.user.email).at(-1).subject).toMatch(/has ended$/);
+  });
+
   test("a firm keeps its jobs when a technician or a customer goes", async () => {
     const { admin, customer, jobAt, addTechnician } = await newFirm(server);
     const technician = await addTechnician();

@@ -2,12 +2,15 @@ import { addressAudience } from "../access/audiences.js";
 import { refused } from "../errors/refusal.js";
 import { isLastInRole } from "../rules/members.js";
 import { endMembership } from "./memberships.js";
+import { removeMember } from "./removeMember.js";
 import { passOnInspections } from "./rentals/custody.js";
 import { purge, purgeScope } from "./rows.js";
 
 /** Purges a scope, but for the signed records in it that another party keeps. */
 export const dissolve = async (ctx, scope) => {
   await passOnInspections(ctx, scope);
+  const tenants = await ctx.db.find("memberships", { scope, role: "tenant", status: "active" });
+  for (const tenant of tenants) removeMember(ctx, tenant);
   await purgeScope(ctx, scope);
 };
 
