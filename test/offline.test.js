@@ -114,6 +114,17 @@ test("a refused change leaves the outbox when a repeat of it succeeds", async ()
   expect(await firm.admin.read(`/jobs/${id}`)).toMatchObject({ status: "in_progress" });
 });
 
+test("a refused invoice leaves the outbox when its repeat gets a number", async () => {
+  const firm = await newFirm(server);
+  const { id } = await firm.jobAt("completed");
+  const phone = await syncedDevice(firm.admin);
+  await firm.admin.create(`/jobs/${id}/cancel`);
+  for (const name of ["invoiceJob", "reissueJob", "invoiceJob"]) await phone.run(name, { id });
+  await phone.sync();
+
+  expect(phone.unsent()).toEqual([]);
+});
+
 test("a refused change stays parked, in order, when its repeat is refused too", async () => {
   const { owner, item, addCoOwner } = await newHousehold(server);
   const partner = await addCoOwner();

@@ -13,6 +13,9 @@ export const serializeEntry = (entry) =>
 
 const serializeBatch = (batch) => `[${batch.map(serializeEntry).join(",")}]`;
 
+const mergeInput = (entry, input) =>
+  input ? { ...entry, input: { ...entry.input, ...input } } : entry;
+
 const isLaterDuplicate = (entry, original) =>
   entry.order > original.order &&
   entry.name === original.name &&
@@ -79,10 +82,12 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
     retry: (entry) => put(withDependants(entry).map(({ failure, ...rest }) => rest)),
     discard: (entry) => remove([entry]),
 
-    acknowledge: async (done) => {
+    /** `replayInputs` maps an entry's id to the server-assigned input for its replay. */
+    acknowledge: async (done, replayInputs) => {
+      const sent = done.map((entry) => mergeInput(entry, replayInputs.get(entry.id)));
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
       // The server has them now, so a full disk must not keep them in the outbox.
-      await sentShelf.write([[`${next}@${now()}`, done]], serializeBatch).catch(() => {});
+      await sentShelf.write([[`${next}@${now()}`, sent]], serializeBatch).catch(() => {});
       await remove([...done, ...findSuperseded(done)]);
     },
     sent: async () => (await sentShelf.readAll()).flat(),

@@ -3,8 +3,6 @@ const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
 
 const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
-const mergeInput = (entry, input) => ({ ...entry, input: { ...entry.input, ...input } });
-
 /**
  * Makes the function that sends all that waits and fetches all that is new. `change(work)` runs
  * a change to local state in its turn, then shows the result.
@@ -21,15 +19,17 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
 
   const applyResults = async (batch, results) => {
     const acknowledged = [];
+    const replayInputs = new Map();
     for (const [index, { status, code, reason, replayInput }] of results.entries()) {
       const entry = batch[index];
       if (status === 200) {
-        acknowledged.push(replayInput ? mergeInput(entry, replayInput) : entry);
+        acknowledged.push(entry);
+        if (replayInput) replayInputs.set(entry.id, replayInput);
       } else if (code !== "media_missing" || !sender.willUploadAgain(entry)) {
         await outbox.park(entry, reason);
       }
     }
-    if (acknowledged.length) await outbox.acknowledge(acknowledged);
+    if (acknowledged.length) await outbox.acknowledge(acknowledged, replayInputs);
     if (results.length) sender.delivered();
   };
 
