@@ -1,22 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/rights.js";
 import { deriveCopyId } from "@tendbook/domain/commands/copies.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, PickerSheet } from "../../components/Common";
-import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useAction } from "../../hooks/useAction";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useOwnHomes } from "../../hooks/useOwnHomes";
 import { selectHandover } from "./offers";
 
 const isKeptBySeller = (view, { id, propertyId, deletedAt, retiredDate }) => {
   if (deletedAt || retiredDate || !view.get("properties", propertyId)?.soldAt) return false;
   return !selectHandover(view, propertyId, "accepted")?.itemIds.includes(id);
 };
-
-const selectHomes = (view, viewer) =>
-  view.find("properties", { businessId: null }).filter((home) => canManage(viewer, home));
 
 const selectCopy = (view, homes, itemId) =>
   homes
@@ -37,7 +34,7 @@ function CopyNotice({ item }) {
   const { toast } = useFeedback();
   const { switchTo } = useWorkspace();
   const [isPicking, setPicking] = useState(false);
-  const homes = useRecords(selectHomes, useViewer());
+  const homes = useOwnHomes();
   const existingCopy = useRecords(selectCopy, homes, item.id);
 
   const describeCopy = ({ propertyId }) =>

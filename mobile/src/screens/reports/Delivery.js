@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/rights.js";
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { findMatch } from "@tendbook/domain/rules/placements.js";
 import { useState } from "react";
@@ -8,14 +7,12 @@ import { useTranslation } from "react-i18next";
 import { Card, Headline, Notice, Pill, Row } from "../../components/Common";
 import { localCurrency, SelectField, TextField, useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
-import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { dotted, useFormat } from "../../hooks/useFormat";
+import { useOwnHomes } from "../../hooks/useOwnHomes";
 import DeliveredPiece, { NEW_ITEM } from "./DeliveredPiece";
-
-const selectHomes = (view, viewer) =>
-  view.find("properties", { businessId: null }).filter((home) => canManage(viewer, home));
 
 const selectItems = (view, propertyId) => view.find("items", { propertyId, deletedAt: null });
 
@@ -47,7 +44,7 @@ function Claim({ delivery: { id, sheet, pdf } }) {
   const format = useFormat();
   const confirmedRun = useConfirmedRun();
   const { workspace, switchTo } = useWorkspace();
-  const homes = useRecords(selectHomes, useViewer());
+  const homes = useOwnHomes();
   const usualId = (homes.find((home) => home.id === workspace.id) ?? homes[0])?.id ?? "";
   const form = useRecordForm({
     propertyId: usualId,

@@ -1,0 +1,8 @@
+import { canManage } from "@tendbook/domain/access/rights.js";
+import { useRecords, useViewer } from "../context/RecordsContext";
+
+const selectHomes = (view, viewer) =>
+  view.find("properties", { businessId: null }).filter((home) => canManage(viewer, home));
+
+/** The properties, other than a firm's sites, to which the user may add records. */
+export const useOwnHomes = () => useRecords(selectHomes, useViewer());
