@@ -5,7 +5,7 @@ import { html } from "@tendbook/domain/documents/html.js";
 // Mail programs drop style sheets, so every style is inline.
 const STYLES = {
   page: `margin:0;padding:24px 16px;background:${LIGHT.page};color:${LIGHT.text};font:17px/1.5 system-ui,sans-serif`,
-  card: `max-width:520px;margin:auto;padding:28px;background:${LIGHT.card};border:1px solid ${LIGHT.edge};border-radius:24px`,
+  card: `max-width:520px;margin:auto;padding:28px;background:${LIGHT.card};border:1px solid ${LIGHT.edge};border-radius:24px;overflow-wrap:break-word;word-break:break-word`,
   brand: `margin:0;color:${LIGHT.link};font-size:22px;font-weight:900`,
   heading: "margin:16px 0;font-size:26px;line-height:1.25;font-weight:900",
   button: `display:inline-block;padding:14px 24px;border-radius:20px;background:${LIGHT.fill};color:${LIGHT.onFill};font-weight:700;text-decoration:none`,

@@ -167,3 +167,108 @@ test("a job started before its scheduled day is one of today's", async ({ server
   await person.signIn(admin.user.email);
   await person.sees("1 job today");
 });
+
+test("a double tap on Save books a job without starting it", async ({ server, person }) => {
+  const { admin, customer } = await newFirm(server);
+  await person.signIn(admin.user.email, `edit/job?customerId=${customer.id}`);
+  await person.choose("Tomorrow");
+  await person.doubleTap("Save");
+  await person.sees("12 Quay Road");
+  await person.isSynced();
+  expect(await admin.list("/jobs")).toMatchObject([{ status: "scheduled" }]);
+});
+
+test("a double tap on a line's Save does not open signing", async ({ server, person }) => {
+  const { admin, jobAt } = await newFirm(server);
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("in_progress")).id}`);
+  await person.tap("Add part");
+  await person.fill({ Description: "Trap", "Unit price": "40" });
+  await person.doubleTap("Save");
+  await person.tap(/^Trap/);
+  await person.sees("Edit line");
+});
+
+test("a double tap on Start job does not take the next step", async ({ server, person }) => {
+  const { admin, jobAt } = await newFirm(server);
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("scheduled")).id}`);
+  await person.doubleTap("Start job");
+  await person.tap("Add part");
+  await person.sees("Add line");
+});
+
+const openBookingAt = async (server, person, time) => {
+  const { admin, customer } = await newFirm(server);
+  await person.page.clock.setSystemTime(`${day(0)}T${time}:00Z`);
+  await person.signIn(admin.user.email, `edit/job?customerId=${customer.id}`);
+};
+
+for (const [now, suggested] of [
+  ["07:10", "09:00"],
+  ["16:30", "17:00"],
+  ["23:40", "23:59"],
+]) {
+  test(`at ${now}, Today suggests ${suggested}`, async ({ server, person }) => {
+    await openBookingAt(server, person, now);
+    await person.choose("Today");
+    await expect(person.field("Time")).toHaveValue(suggested);
+  });
+}
+
+test("Tomorrow suggests 09:00 again after Today", async ({ server, person }) => {
+  await openBookingAt(server, person, "16:30");
+  await person.choose("Today");
+  await person.choose("Tomorrow");
+  await expect(person.field("Time")).toHaveValue("09:00");
+});
+
+test("Today keeps a time that the user has set", async ({ server, person }) => {
+  await openBookingAt(server, person, "16:30");
+  await person.choose("Tomorrow");
+  await person.fill({ Time: "08:15" });
+  await person.choose("Today");
+  await expect(person.field("Time")).toHaveValue("08:15");
+});
+
+test("a job shows its whole address and the customer's whole notes", async ({ server, person }) => {
+  const notes = `${"Park behind the bakery, not in the lane. ".repeat(4)}Gate code 4471.`;
+  const address = `${"The Old Harbour Master's House, ".repeat(3)}Flat 12`;
+  const { admin, site, jobAt } = await newFirm(server, { customer: { notes } });
+  await admin.update(`/properties/${site.id}`, { address });
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("scheduled")).id}`);
+  const measureOverflow = (element) => element.scrollHeight - element.clientHeight;
+  expect(await person.text(address).evaluate(measureOverflow)).toBe(0);
+  expect(await person.text(notes).evaluate(measureOverflow)).toBe(0);
+});
+
+test("a new customer with a duplicate e-mail address gets a warning", async ({
+  server,
+  person,
+}) => {
+  const { admin, customer } = await newFirm(server);
+  await person.signIn(admin.user.email, "edit/customer");
+  await person.fill({ "E-mail address": customer.email.toUpperCase() });
+  await person.sees(/^“Dana Dvořák” has the same e-mail address/);
+});
+
+test("a new job's customer with a duplicate phone gets a warning", async ({ server, person }) => {
+  const { admin } = await newFirm(server, { customer: { phone: "(415) 555-0100" } });
+  await person.signIn(admin.user.email, "edit/job");
+  await person.tap("New customer");
+  await person.fill({ Phone: "+1 415 555 0100" });
+  await person.sees(/^“Dana Dvořák” has the same phone number/);
+});
+
+test("an edited customer is not their own duplicate", async ({ server, person }) => {
+  const { admin, customer } = await newFirm(server);
+  await person.signIn(admin.user.email, `edit/customer?id=${customer.id}`);
+  await expect(person.field("E-mail address")).toHaveValue(customer.email);
+  await person.seesNo(/has the same/);
+});
+
+test("the empty Customers tab opens the import", async ({ server, person }) => {
+  const admin = await server.signIn();
+  const business = await admin.create("/businesses", { name: "Harbor Heating" });
+  await person.signIn(admin.user.email, "customers");
+  await person.tap("Import customers");
+  await expect(person.page).toHaveURL(new RegExp(`businesses/${business.id}/import`));
+});

@@ -118,3 +118,41 @@ test("three taps close a job; if the office changed it meanwhile, it is signed a
   await person.tap(/^Earlier signature/);
   await person.sees("$33.00");
 });
+
+/** Adds a part and closes a job offline while the office cancels it, then reconnects. */
+const closeCancelledJob = async (server, person) => {
+  const firm = await newFirm(server);
+  const job = await arrive(person, firm, "in_progress");
+  await person.setOffline(true);
+  await firm.step(job, "cancel");
+  await person.tap(/^Dana Dvořák/);
+  await person.tap("Add part");
+  await person.fill({ Description: "Trap", "Unit price": "40" });
+  await person.tap("Save");
+  await person.tap("Sign and send");
+  await signOnPad(person);
+  await person.sees("Signed, saved on this phone");
+  await person.setOffline(false);
+  await person.seesNo("Signed, saved on this phone");
+};
+
+test("a report and its job say that refused changes are kept", async ({ server, person }) => {
+  const explanation = /^This job was cancelled\. Your changes are kept in the Outbox/;
+  await closeCancelledJob(server, person);
+  await person.sees(explanation);
+  await person.tap("Back");
+  await person.sees("Reopen job");
+  await person.sees(explanation);
+});
+
+test("the Outbox names the job of each refused change", async ({ server, person }) => {
+  await closeCancelledJob(server, person);
+  await person.tap("Open Outbox");
+  await expect(person.text("Dana Dvořák · No heat")).toHaveCount(5);
+});
+
+test("the Outbox labels a refused signature in words", async ({ server, person }) => {
+  await closeCancelledJob(server, person);
+  await person.tap("Open Outbox");
+  await expect(person.byRole("button", "Signature")).toBeVisible();
+});

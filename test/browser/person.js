@@ -1,5 +1,7 @@
 import { expect } from "@playwright/test";
 
+const DOUBLE_TAP_GAP_MS = 150;
+
 const exactly = (name) => ({ name, exact: typeof name === "string" });
 
 /** Someone using the app in a page: what they see, tap and type, by the names on the screen. */
@@ -21,6 +23,13 @@ export const toPerson = (page, server) => {
 
     visit: (path = "") => page.goto(`${server.url}/app/${path}`),
     tap: (name) => byRole("button", name).click(),
+    /** Two separate taps on one spot, as a phone reports them. The second hits whatever is there. */
+    doubleTap: async (name) => {
+      await byRole("button", name).click();
+      await page.waitForTimeout(DOUBLE_TAP_GAP_MS);
+      await page.mouse.down();
+      await page.mouse.up();
+    },
     openTab: (name) => byRole("tab", name).click(),
     choose: (name) => byRole("radio", name).click(),
     fill: async (values) => {

@@ -146,3 +146,27 @@ test("the signing screen opens the lines in a dialog", async ({ person, server }
   await person.tap("Details");
   await expect(person.page.getByRole("dialog").last()).toContainText(/Igniter.*Total\$33\.00/);
 });
+
+test("the signing screen says when a job has no lines", async ({ person, server }) => {
+  const { admin, jobAt } = await newFirm(server);
+  const job = await jobAt("in_progress", { lines: [] });
+  await person.signIn(admin.user.email, `jobs/${job.id}/sign`);
+  await person.sees("No parts or labour were added.");
+});
+
+test("the welcome form mentions a waiting report", async ({ person, server }) => {
+  const { customer, jobAt, step } = await newFirm(server);
+  await step(await jobAt("invoiced"), "report");
+  await person.signIn(customer.email);
+  await person.sees("You can open what Harbor Heating sent right after this step.");
+});
+
+test("waiting reports show their number and total", async ({ person, server }) => {
+  const { customer, jobAt, step } = await newFirm(server);
+  await step(await jobAt("invoiced"), "report");
+  await step(await jobAt("invoiced", { lines: [] }), "report");
+  await person.signIn(customer.email);
+  await person.tap("Not now");
+  await person.sees("INV-0001 · $33.00");
+  await person.sees("INV-0002 · $0.00");
+});

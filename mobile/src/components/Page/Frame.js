@@ -1,5 +1,5 @@
-import { useNavigation } from "@react-navigation/native";
-import { createContext, useContext, useEffect } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { createContext, useContext, useEffect, useState } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
@@ -10,11 +10,39 @@ import { ScreenHeader } from "./Header";
 /** Where a screen stands: on its own ("stack"), under the tabs' header ("tab"), or in a "pane". */
 export const PlaceContext = createContext("stack");
 
+const DOUBLE_TAP_MS = 400;
+
+/** Invisibly covers its parent, and takes its touches for `DOUBLE_TAP_MS` after mounting. */
+function DoubleTapGuard() {
+  const [isExpired, setIsExpired] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsExpired(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  // A phone would otherwise optimize away a view that draws nothing.
+  return (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, isExpired && styles.passThrough]} />
+  );
+}
+
+/** All footers are in one spot, so a double tap's second half would press the next one's button. */
+function Footer({ contentKey, children }) {
+  const { colors } = useLook();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.footer, { borderColor: colors.edge, backgroundColor: colors.card }]}>
+      <View style={styles.footerColumn}>{children}</View>
+      <DoubleTapGuard key={`${isFocused} ${contentKey}`} />
+    </View>
+  );
+}
+
 /**
  * What every screen has around its content. `actions` are the header's IconButtons, `fab` is the
- * floating Button's props, and `footer` stays above the keyboard.
+ * floating Button's props, and `footer` stays above the keyboard. The footer ignores touches for a
+ * moment after the screen gains focus, and after `footerKey` changes.
  */
-export default function Frame({ title, actions, fab, footer, children }) {
+export default function Frame({ title, actions, fab, footer, footerKey, children }) {
   const { colors } = useLook();
   const navigation = useNavigation();
   const place = useContext(PlaceContext);
@@ -35,11 +63,7 @@ export default function Frame({ title, actions, fab, footer, children }) {
           {children}
           {fab ? <Button icon="plus" {...fab} style={styles.fab} /> : null}
         </View>
-        {footer ? (
-          <View style={[styles.footer, { borderColor: colors.edge, backgroundColor: colors.card }]}>
-            <View style={styles.footerColumn}>{footer}</View>
-          </View>
-        ) : null}
+        {footer ? <Footer contentKey={footerKey}>{footer}</Footer> : null}
       </KeyboardAvoidingView>
     </SafeAreaView>
   );
@@ -54,6 +78,7 @@ const styles = StyleSheet.create({
     boxShadow: "0 8px 20px rgba(91, 33, 182, 0.35)",
   },
   footer: { alignItems: "center", borderTopWidth: 1 },
+  passThrough: { pointerEvents: "none" },
   footerColumn: {
     gap: 8,
     width: "100%",

@@ -1,6 +1,6 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Lobby, Text } from "../../components/Common";
+import { Button, Card, Lobby, Notice, Text } from "../../components/Common";
 import {
   ChoiceField,
   Form,
@@ -13,6 +13,7 @@ import { useClient, useRecords } from "../../context/RecordsContext";
 import { selectInvitations } from "../home/Invitations";
 import { TENURES } from "../home/tenures";
 import { selectOffers } from "../portability/offers";
+import { selectWaitingReports } from "../reports/WaitingReports";
 
 const ROLE_ICONS = {
   invited: "email-open-outline",
@@ -29,6 +30,19 @@ const firstWorkspace = ({ role, name }) => ({
   name: role === "business" ? "addBusiness" : "addProperty",
   input: { name, currency: localCurrency(), ...TENURES[role] },
 });
+
+function WaitingReportNotice() {
+  const { t } = useTranslation();
+  const reports = useRecords(selectWaitingReports);
+  if (!reports.length) return null;
+  return (
+    <Notice
+      icon="file-document-plus-outline"
+      title={t("delivery.waiting", { count: reports.length })}
+      message={t("start.reportWaiting", { firm: reports[0].sheet.firm.name })}
+    />
+  );
+}
 
 export default function GetStarted({ onPostpone }) {
   const { t } = useTranslation();
@@ -57,6 +71,7 @@ export default function GetStarted({ onPostpone }) {
       <Text variant="display" aria-level={1}>
         {t("start.title")}
       </Text>
+      <WaitingReportNotice />
       <Card>
         <Form form={form} onSubmit={save}>
           <TextField name="displayName" autoComplete="name" label={t("settings.name")} />

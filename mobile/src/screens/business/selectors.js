@@ -83,3 +83,9 @@ export const idsOf = (rows, field = "id") => unique(rows.map((row) => row[field]
 export const selectCustomerCount = (view, scope) => view.find("customers", { scope }).length;
 
 export const selectJobItems = (view, job) => view.find("items", { id: job.itemIds });
+
+/** The job that an outbox entry changes, directly or through one of its lines or notes. */
+export const selectJobOfEntry = (view, { input }) => {
+  const { jobId } = view.get("jobLines", input.id) ?? view.get("jobNotes", input.id) ?? input;
+  return view.get("jobs", jobId ?? input.id);
+};

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { useTranslation } from "react-i18next";
-import { Card, Row, Section } from "../../components/Common";
+import { Card, Row, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 
-const selectWaiting = (view) =>
+export const selectWaitingReports = (view) =>
   sortedBy(view.find("deliveries", { status: "waiting" }), ({ sheet }) => sheet.date).reverse();
 
 /** On Home: the reports that firms have sent to the user's address. */
@@ -13,7 +13,7 @@ export default function WaitingReports() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const waiting = useRecords(selectWaiting);
+  const waiting = useRecords(selectWaitingReports);
   if (!waiting.length) return null;
 
   return (
@@ -27,7 +27,11 @@ export default function WaitingReports() {
             title={sheet.firm.name}
             subtitle={dotted(format.date(sheet.date), ...sheet.equipment.map(({ name }) => name))}
             onPress={() => navigation.navigate("Delivery", { id })}
-          />
+          >
+            <Text variant="label" tone="onTint">
+              {dotted(sheet.number, format.money(sheet.totals.total, sheet.currency))}
+            </Text>
+          </Row>
         ))}
       </Card>
     </Section>

@@ -1,9 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Inline, Progress, Row, Text } from "../../components/Common";
-import { useClient, useSyncStatus } from "../../context/RecordsContext";
+import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { dotted, useFormat } from "../../hooks/useFormat";
+import { selectJobOfEntry } from "../business/selectors";
 
 const TYPED_FIELDS = [
   "name",
@@ -20,6 +21,11 @@ const TYPED_FIELDS = [
   "note",
   "notes",
 ];
+
+const selectJobName = (view, entry) => {
+  const job = selectJobOfEntry(view, entry);
+  return job && dotted(view.get("customers", job.customerId)?.name, job.problem);
+};
 
 /** A refused change, with its words and files still within reach. */
 function Parked({ entry }) {
@@ -60,7 +66,7 @@ function Parked({ entry }) {
             size="small"
             kind="plain"
             icon="paperclip"
-            label={name}
+            label={key === entry.input.signatureKey ? t("signaturePad.signature") : name}
             onPress={() => navigation.navigate("Viewer", { mediaKey: key, name, mime })}
           />
         ))}
@@ -76,6 +82,7 @@ export default function OutboxRow({ entry }) {
     connection === "online" && upload?.id === entry.id ? upload.fraction : null,
   );
   const stalledBy = useSyncStatus(({ stalled }) => stalled?.id === entry.id && stalled.code);
+  const jobName = useRecords(selectJobName, entry);
   const problem = entry.failure ?? stalledBy;
   const look = problem
     ? { icon: "alert-circle-outline", tone: "danger" }
@@ -83,6 +90,11 @@ export default function OutboxRow({ entry }) {
 
   return (
     <Row {...look} title={t(`commands.${entry.name}`)} subtitle={entry.subject.label}>
+      {jobName ? (
+        <Text variant="small" lines={2}>
+          {jobName}
+        </Text>
+      ) : null}
       <Text variant="small" tone="muted">
         {dotted(format.day(entry.editedAt), format.time(entry.editedAt))}
       </Text>

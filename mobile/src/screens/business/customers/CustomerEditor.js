@@ -29,7 +29,7 @@ function CustomerForm({ business, customer }) {
   return (
     <FormScreen form={form} {...(customer ? editing : adding)}>
       <Card>
-        <CustomerFields isNew={!customer} />
+        <CustomerFields scope={(customer ?? business).scope} customerId={customer?.id} />
         <TextField
           name="notes"
           kind="multiline"

@@ -4,7 +4,7 @@ import { useRow } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
 
 /** A customer's site. Under its own customer (`alone`) it does not name them again. */
-export default function SiteRow({ row: site, alone, ...props }) {
+export default function SiteRow({ row: site, alone, children, ...props }) {
   const navigation = useNavigation();
   const customer = useRow("customers", site.customerId);
   return (
@@ -16,6 +16,7 @@ export default function SiteRow({ row: site, alone, ...props }) {
       onPress={() => navigation.navigate("Property", { id: site.id })}
       {...props}
     >
+      {children}
       <SyncMark id={site.id} />
     </Row>
   );

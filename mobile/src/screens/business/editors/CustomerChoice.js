@@ -54,7 +54,7 @@ export default function CustomerChoice({ scope, onChange }) {
           title={t("customer.new")}
           action={{ ...undo, icon: "magnify", label: t("search.title") }}
         />
-        <CustomerFields isNew />
+        <CustomerFields scope={scope} />
       </>
     );
   }

@@ -1,4 +1,5 @@
 import { plusDays } from "@tendbook/domain/rules/dates.js";
+import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Chips } from "../../../components/Common";
 import {
@@ -15,11 +16,12 @@ import TimeInput from "../../../device/TimeInput";
 import { useToday } from "../../../hooks/useToday";
 import { NEAR_DAYS } from "../jobs/useVisit";
 import { memberName, selectTeam } from "../selectors";
+import { suggestTime } from "./jobForm";
 
 const MOST_CHIPS = 5;
 
-function TimeField({ name, label }) {
-  const { value, error, change } = useField(name);
+function TimeField({ name, label, onChange }) {
+  const { value, error, change } = useField(name, onChange);
   return (
     <Field label={label} error={error}>
       <TimeInput label={label} value={value} onChange={change} style={useInputStyle(error)} />
@@ -27,11 +29,17 @@ function TimeField({ name, label }) {
   );
 }
 
-/** A job's `date`, `time` and `technicianId`. */
+/** A job's `date`, `time` and `technicianId`. The time follows the date until the user sets it. */
 export default function VisitFields({ scope }) {
   const { t } = useTranslation();
   const today = useToday();
-  const date = useField("date");
+  const { formState, getFieldState, setValue } = useFormContext();
+  const handleDateChange = (day) => {
+    if (getFieldState("time").isTouched) return;
+    setValue("time", suggestTime(day, formState.defaultValues.time, new Date()));
+  };
+  const handleTimeChange = (time) => setValue("time", time, { shouldTouch: true });
+  const date = useField("date", handleDateChange);
   const team = useRecords(selectTeam, scope);
   const TeamField = team.length > MOST_CHIPS ? SelectField : ChoiceField;
   const days = [
@@ -49,8 +57,10 @@ export default function VisitFields({ scope }) {
         <Chips label={t("job.when")} options={days} value={date.value} onChange={date.change} />
       </Field>
       <FieldPair>
-        <DateField name="date" label={t("entry.date")} />
-        {date.value !== "" && <TimeField name="time" label={t("job.time")} />}
+        <DateField name="date" label={t("entry.date")} onChange={handleDateChange} />
+        {date.value !== "" && (
+          <TimeField name="time" label={t("job.time")} onChange={handleTimeChange} />
+        )}
       </FieldPair>
       <TeamField name="technicianId" label={t("people.roles.technician")} options={members} />
     </Card>

@@ -1,6 +1,6 @@
 import { date } from "@tendbook/domain/records/fields.js";
 import { parse } from "@tendbook/domain/records/parse.js";
-import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
+import { fromLocalDate, MINUTE } from "@tendbook/domain/rules/dates.js";
 import { newId } from "@tendbook/domain/rules/ids.js";
 import { percentOf } from "@tendbook/domain/rules/invoice.js";
 import { lightFormat } from "date-fns/lightFormat";
@@ -27,6 +27,13 @@ export const BLANK_JOB = {
   technicianId: "",
   taxRate: "",
   currency: "",
+};
+
+/** Returns `time` ("HH:mm"), or the next half hour if `day` is today and `time` has passed. */
+export const suggestTime = (day, time, now) => {
+  if (day !== fromLocalDate(now) || time >= lightFormat(now, "HH:mm")) return time;
+  const nextHalfHour = new Date(now.getTime() + (30 - (now.getMinutes() % 30)) * MINUTE);
+  return fromLocalDate(nextHalfHour) === day ? lightFormat(nextHalfHour, "HH:mm") : "23:59";
 };
 
 const booking = z.object({ date, time: z.iso.time({ precision: -1 }) });

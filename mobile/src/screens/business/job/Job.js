@@ -31,7 +31,12 @@ function Job({ file }) {
   };
 
   return (
-    <Screen title={t("job.one")} actions={[isOpen(job) && edit]} footer={<NextSteps job={job} />}>
+    <Screen
+      title={t("job.one")}
+      actions={[isOpen(job) && edit]}
+      footer={<NextSteps job={job} />}
+      footerKey={job.status}
+    >
       <Headline {...STATUS_LOOKS[job.status]} title={customer?.name} subtitle={job.problem}>
         <StatusPills job={job} />
       </Headline>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import ReportDelivery from "../../reports/ReportDelivery";
+import RefusedChangesNotice from "./RefusedChangesNotice";
 
 const isUnsent = (outbox, job) =>
   outbox.some(
@@ -10,13 +11,14 @@ const isUnsent = (outbox, job) =>
       ["signJob", "invoiceJob"].includes(name) && input.id === job.id && !failure,
   );
 
-/** How a job's signature, invoice and report stand. */
+/** How a job's changes, signature, invoice and report stand. */
 export default function JobNotices({ file: { job } }) {
   const { t } = useTranslation();
   const unsent = useSyncStatus(({ outbox }) => isUnsent(outbox, job));
   const invoiced = job.status === "invoiced";
   return (
     <>
+      <RefusedChangesNotice job={job} />
       {unsent && isSigned(job) && (
         <Notice
           tone="success"

@@ -31,6 +31,7 @@ function Report({ file, route, invoiceId = route?.params.invoiceId }) {
     <Screen
       title={t("jobReport.title")}
       footer={!invoice && isOpen(job) && <NextSteps job={job} />}
+      footerKey={job.status}
     >
       <Headline
         leading={<Logo mediaKey={firm.logoKey} />}

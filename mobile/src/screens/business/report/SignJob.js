@@ -44,11 +44,18 @@ function SignJob({ row: job }) {
       )}
       <SigningTotal content={content} />
       <Text variant="small" tone="muted">
-        {t(closing && mailed ? "jobSignature.agreeAndMail" : "jobSignature.agree", {
-          email: mailed,
-        })}
+        {t("jobSignature.agree")}
       </Text>
-      {lines.length > 0 && <Charges terms={terms} />}
+      {lines.length > 0 ? (
+        <Charges terms={terms} />
+      ) : (
+        <Notice message={t("jobSignature.noLines")} />
+      )}
+      {closing && mailed && (
+        <Text variant="small" tone="muted">
+          {t("jobSignature.copyTo", { email: mailed })}
+        </Text>
+      )}
       {firm.invoiceTerms && (
         <Text variant="small" tone="muted">
           {firm.invoiceTerms}
