@@ -108,6 +108,7 @@ test("three taps close a job; if the office changed it meanwhile, it is signed a
 
   await person.setOffline(false);
   await person.sees("A new signature is needed");
+  await person.sees("Some changes could not be sent");
   await person.tap("Sign and invoice");
   await signOnPad(person);
   await person.sees("INV-0001");
