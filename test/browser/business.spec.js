@@ -82,8 +82,6 @@ test("a new firm sets up its profile and takes a request from a new customer", a
   await person.tap("Scan or enter a new item");
   await person.fill({ Name: "Boiler" });
   await person.tap("Save");
-  await person.sees("Info");
-  await person.tap("Back");
   await expect(person.byRole("button", "History and manuals of Boiler")).toBeVisible();
   await person.isSynced();
 

@@ -28,7 +28,7 @@ const BLANK = {
   sharedWithTenant: false,
 };
 
-function ItemForm({ item, property, start, onAnother, navigation }) {
+function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const [id] = useState(() => item?.id ?? newId());
@@ -52,7 +52,7 @@ function ItemForm({ item, property, start, onAnother, navigation }) {
     : {
         title: t("item.add"),
         onSave: add,
-        onSaved: () => navigation.replace("Item", { id }),
+        onSaved: returnsOnSave ? undefined : () => navigation.replace("Item", { id }),
         extraButton: { label: t("item.saveAndAdd"), onPress: addAnother },
       };
 
@@ -82,6 +82,11 @@ export default function ItemEditor({ route: { params = {} }, navigation }) {
   const [start, setStart] = useState({ unitId: params.unitId, scan: params.scan });
   if (!property) return <Missing />;
   return (
-    <ItemForm key={start.id} {...{ item, property, start, navigation }} onAnother={setStart} />
+    <ItemForm
+      key={start.id}
+      {...{ item, property, start, navigation }}
+      returnsOnSave={params.returnsOnSave}
+      onAnother={setStart}
+    />
   );
 }

@@ -80,7 +80,7 @@ function ItemPicker({ job, onClose }) {
         showError,
       );
     });
-    navigation.navigate("ItemEditor", { propertyId });
+    navigation.navigate("ItemEditor", { propertyId, returnsOnSave: true });
   };
   const options = [
     { value: NEW_ITEM, icon: "barcode-scan", label: t("jobWork.newItem") },
