@@ -5,7 +5,7 @@ import { useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
-import { Row, SyncMark, Thumbnail } from "../Common";
+import { Row, SyncMark, Text, Thumbnail } from "../Common";
 
 export default function DocumentRow({ row: document, alone, ...props }) {
   const { t } = useTranslation();
@@ -18,14 +18,17 @@ export default function DocumentRow({ row: document, alone, ...props }) {
       icon={DOCUMENT_ICONS[document.type]}
       leading={document.mime === PDF ? undefined : <Thumbnail mediaKey={document.mediaKey} />}
       title={document.name}
-      subtitle={dotted(
-        !alone && dotted(item?.name, placeName),
-        t(`document.types.${document.type}`),
-        format.size(document.sizeBytes),
-      )}
+      subtitle={!alone && dotted(item?.name, placeName)}
       onPress={() => navigation.navigate("Document", { id: document.id })}
       {...props}
     >
+      <Text variant="small" tone="muted">
+        {dotted(
+          format.day(document.createdAt),
+          t(`document.types.${document.type}`),
+          format.size(document.sizeBytes),
+        )}
+      </Text>
       <SyncMark id={document.id} />
     </Row>
   );

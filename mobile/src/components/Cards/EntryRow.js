@@ -28,8 +28,8 @@ export default function EntryRow({ row: entry, alone, ...props }) {
       <Text variant="small" tone="muted" lines={2}>
         {dotted(
           format.date(entry.date),
-          entry.provider,
           entry.cost && format.money(entry.cost, entry.currency),
+          entry.provider,
         )}
       </Text>
       <SyncMark id={entry.id} />

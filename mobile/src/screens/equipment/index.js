@@ -1,3 +1,4 @@
+import { getI18n } from "react-i18next";
 import { DocumentRow, ItemRow } from "../../components/Cards";
 import { findItems, findOfItems, itemText } from "../../selectors/equipment";
 import Document from "./Document";
@@ -32,7 +33,7 @@ export default {
         key: "documents",
         find: (view, { scopes }) => findOfItems(view, "documents", { scope: scopes }),
         dateOf: ({ createdAt }) => createdAt,
-        textOf: ({ name }) => [name],
+        textOf: ({ name, type }) => [name, getI18n().t(`document.types.${type}`)],
         Row: DocumentRow,
         Detail: Document,
         screen: "Document",

@@ -1,13 +1,13 @@
-import { sortPartially } from "@tendbook/domain/rules/lists.js";
-import { rankEntries } from "@tendbook/domain/rules/search.js";
-import { useCallback, useDeferredValue, useEffect, useState } from "react";
+import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
+import { sortedBy, sortPartially } from "@tendbook/domain/rules/lists.js";
+import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useSlot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { indexInBackground, indexRows } from "../../hooks/useSearch";
+import { useRecordSearch } from "./useRecordSearch";
 
 const selectByKind = (view, kinds, workspace) =>
   kinds
@@ -24,35 +24,55 @@ const selectEntries = (view, byKind, kindKey) => {
   return entries;
 };
 
-const getSearchFields = ({ kind, row, view }) => [
-  ...kind.textOf(row),
-  view.get("items", row.itemId)?.name,
-];
-
 /** The id breaks a tie, so that every device shows the same order. */
 const compareNewestFirst = (a, b) => ((a.date === b.date ? a.id < b.id : a.date < b.date) ? 1 : -1);
 
-/** Returns the list's `getRows`. A firm's whole history takes too long to sort on each change. */
-const useRowGetter = (entries, query) => {
-  useEffect(() => indexInBackground(entries, getSearchFields), [entries]);
-  return useCallback(
-    (limit) => {
-      const groups = query ? rankEntries(indexRows(entries, getSearchFields), query) : [entries];
-      return groups.flatMap((group) => sortPartially(group, compareNewestFirst, limit));
-    },
-    [entries, query],
+/** The day that a row shows, then the time that it was recorded. */
+const getExactSortKey = ({ row, date, id }) =>
+  [row.date ?? fromLocalDate(new Date(row.createdAt)), row.createdAt, date, id].join();
+
+/**
+ * A firm's whole history takes too long to sort. `dateOf`, which mixes days and instants, selects
+ * the newest `limit` entries, and only those are put in exact order.
+ */
+const pickNewest = (entries, limit) =>
+  sortedBy(sortPartially(entries, compareNewestFirst, limit), getExactSortKey).reverse();
+
+function NoRecords({ workspace, navigation }) {
+  const { t } = useTranslation();
+  const isFirm = workspace.kind === "business";
+  const addJob = { label: t("job.add"), onPress: () => navigation.navigate("JobEditor") };
+  const openEquipment = {
+    label: t("task.openEquipment"),
+    onPress: () => navigation.navigate("PropertyItems", { id: workspace.id }),
+  };
+  return (
+    <EmptyState
+      icon="folder-outline"
+      title={t("records.empty")}
+      message={t(isFirm ? "records.emptyFirmHelp" : "records.emptyHelp")}
+      actions={[isFirm ? addJob : openEquipment]}
+    />
   );
-};
+}
 
 /** Everything on file for the workspace, newest first. */
-export default function Records() {
-  const { t } = useTranslation();
+export default function Records({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const { workspace } = useWorkspace();
   const [key, setKey] = useState(null);
   const [query, setQuery] = useState("");
   const { open, openId } = useOpenRow();
-  const byKind = useRecords(selectByKind, useSlot("recordKinds"), useWorkspace().workspace);
-  const entries = useRecords(selectEntries, byKind, key);
-  const getRows = useRowGetter(entries, useDeferredValue(query).trim());
+  const byKind = useRecords(selectByKind, useSlot("recordKinds"), workspace);
+  // A kind's chip goes with its last record.
+  if (key && !byKind.some(({ kind }) => kind.key === key)) setKey(null);
+  // An entry's search text is cached and partly translated, so each language has its own entries.
+  const entries = useRecords(selectEntries, byKind, key, i18n.language);
+  const groups = useRecordSearch(entries, useDeferredValue(query).trim());
+  const getRows = useCallback(
+    (limit) => groups.flatMap((group) => pickNewest(group, limit)),
+    [groups],
+  );
   const opened = openId && entries.find(({ id }) => id === openId);
 
   const filters = [
@@ -65,9 +85,11 @@ export default function Records() {
       <Chips scroll label={t("records.kind")} options={filters} value={key} onChange={setKey} />
     </>
   );
-  const empty = byKind.length
-    ? { title: t("search.nothing") }
-    : { title: t("records.empty"), message: t("records.emptyHelp") };
+  const empty = byKind.length ? (
+    <EmptyState icon="magnify" title={t("search.nothing")} message={t("search.nothingHelp")} />
+  ) : (
+    <NoRecords workspace={workspace} navigation={navigation} />
+  );
 
   return (
     <Split
@@ -81,7 +103,7 @@ export default function Records() {
         renderRow={({ id, row, kind }) => (
           <kind.Row row={row} selected={id === openId} onPress={() => open(id, kind.screen)} />
         )}
-        empty={<EmptyState icon="folder-outline" {...empty} />}
+        empty={empty}
       />
     </Split>
   );

@@ -13,6 +13,7 @@ import ResolveProblem from "./problems/ResolveProblem";
 import Properties from "./Properties";
 import { LandlordLinks, UnitsCard } from "./PropertySlots";
 import RentalNotices from "./RentalNotices";
+import { getInspectionFields, getProblemFields } from "./searchFields";
 import CopyEquipment from "./units/CopyEquipment";
 import FirstUnitsNotice from "./units/FirstUnitsNotice";
 import TenantSharing from "./units/TenantSharing";
@@ -59,11 +60,7 @@ export default {
         key: "inspections",
         find: findInspections,
         dateOf: ({ date }) => date,
-        textOf: ({ buildingName, unitLabel, tenantNames }) => [
-          buildingName,
-          unitLabel,
-          ...tenantNames,
-        ],
+        textOf: getInspectionFields,
         Row: InspectionRow,
         Detail: Inspection,
         screen: "Inspection",
@@ -72,12 +69,7 @@ export default {
         key: "problems",
         find: (view, { scopes }) => view.find("problems", { scope: scopes }),
         dateOf: ({ createdAt }) => createdAt,
-        textOf: ({ description, room, resolution, reporterName }) => [
-          description,
-          room,
-          resolution,
-          reporterName,
-        ],
+        textOf: getProblemFields,
         Row: ProblemRow,
         Detail: Problem,
         screen: "Problem",

@@ -15,9 +15,11 @@ const stateOf = ({ status, tenancyId }) =>
 
 export const lookOfProblem = (problem) => LOOKS[stateOf(problem)];
 
+export const describeProblemState = (t, problem) => t(`problem.states.${stateOf(problem)}`);
+
 export function ProblemPill({ problem }) {
   const { t } = useTranslation();
-  return <Pill {...lookOfProblem(problem)} label={t(`problem.states.${stateOf(problem)}`)} />;
+  return <Pill {...lookOfProblem(problem)} label={describeProblemState(t, problem)} />;
 }
 
 /** A problem. Under its own unit (`alone`) it does not name the unit again. */

@@ -1,0 +1,21 @@
+import { stageOf } from "@tendbook/domain/rules/inspections.js";
+import { getI18n } from "react-i18next";
+import { selectPlace } from "../../selectors/equipment";
+import { describeProblemState } from "./problems/ProblemRow";
+
+export const getUnitFields = (label) => (label ? [label, getI18n().t("item.unit", { label })] : []);
+
+export const getInspectionFields = (inspection) => [
+  getI18n().t(`inspection.kinds.${inspection.kind}`),
+  getI18n().t(`inspection.stages.${stageOf(inspection)}`),
+  inspection.buildingName,
+  ...getUnitFields(inspection.unitLabel),
+  ...inspection.tenantNames,
+];
+
+export const getProblemFields = (problem, view) => {
+  const { description, room, resolution, reporterName } = problem;
+  const { property, unit } = selectPlace(view, problem);
+  const state = describeProblemState(getI18n().t, problem);
+  return [description, room, resolution, reporterName, state, property, ...getUnitFields(unit)];
+};
