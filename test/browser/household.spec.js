@@ -127,3 +127,21 @@ test("the browser's title names the current screen", async ({ server, person }) 
   await person.tap("Back");
   await expect(person.page).toHaveTitle("More · Tendbook");
 });
+
+test("Home suggests a plan to an owner who has equipment", async ({ server, person }) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email);
+  await person.sees(/^Open an item and build its plan/);
+});
+
+for (const label of ["Install date", "Purchase date"]) {
+  test(`"${label}" warns only of a date in the far future`, async ({ server, person }) => {
+    const { owner } = await newHousehold(server);
+    await person.signIn(owner.user.email);
+    await person.tap("Add item");
+    await person.fill({ [label]: day(91) });
+    await person.sees(/far in the future/);
+    await person.fill({ [label]: day(90) });
+    await person.seesNo(/far in the future/);
+  });
+}

@@ -1,16 +1,22 @@
 import { CATEGORIES, TYPES } from "@tendbook/domain/catalog/equipment.js";
 import { guessKind } from "@tendbook/domain/catalog/guessKind.js";
+import { plusDays } from "@tendbook/domain/rules/dates.js";
 import { findSameSerial } from "@tendbook/domain/rules/serials.js";
 import { useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { Card, Chips, Notice } from "../../components/Common";
 import { DateField, FieldPair, SelectField, TextField, useField } from "../../components/Fields";
 import { useRecords } from "../../context/RecordsContext";
+import { useToday } from "../../hooks/useToday";
 import { findItems, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS, iconOfItem } from "../../styles/equipmentIcons";
 
 const MOST_ROOMS = 12;
+
+// An installation can be booked ahead, but a later date than this is probably a typo.
+const MAX_DAYS_AHEAD = 90;
 
 const selectNeighbours = (view, propertyId) => findItems(view, { propertyId });
 
@@ -133,13 +139,24 @@ export function LabelFields({ id, propertyId }) {
   );
 }
 
+function ItemDateField({ name }) {
+  const { t } = useTranslation();
+  const isFarAhead = useWatch({ name }) > plusDays(useToday(), MAX_DAYS_AHEAD);
+  return (
+    <View style={styles.dateField}>
+      <DateField name={name} label={t(`item.${name}`)} />
+      {isFarAhead && <Notice tone="warning" message={t("item.farFutureDate")} />}
+    </View>
+  );
+}
+
 export function PurchaseFields({ currency, estimated }) {
   const { t } = useTranslation();
   return (
     <Card>
       <FieldPair>
-        <DateField name="installDate" label={t("item.installDate")} />
-        <DateField name="purchaseDate" label={t("item.purchaseDate")} />
+        <ItemDateField name="installDate" />
+        <ItemDateField name="purchaseDate" />
       </FieldPair>
       {estimated && <DateField name="manufactureDate" label={t("scan.manufactureDate")} />}
       <TextField name="price" kind="decimal" label={t("item.price")} unit={currency} />
@@ -147,3 +164,5 @@ export function PurchaseFields({ currency, estimated }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ dateField: { gap: 8 } });

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RowCard, WarrantyRow } from "../../components/Cards";
-import { Card, Facts, Row, Section } from "../../components/Common";
+import { Card, Facts, Row, Section, Text } from "../../components/Common";
 import { useClose } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
@@ -23,6 +23,11 @@ function Warranties({ item, editable }) {
   return (
     <Section title={t("warranty.many")} action={editable && add}>
       <RowCard rows={warranties} Row={WarrantyRow} />
+      {!warranties.length && (
+        <Card>
+          <Text tone="muted">{t("warranty.empty")}</Text>
+        </Card>
+      )}
     </Section>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { canManage } from "@tendbook/domain/access/rights.js";
 import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
 import { unique } from "@tendbook/domain/rules/lists.js";
 import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
@@ -11,13 +12,13 @@ import { useWorkspace } from "../../context/WorkspaceContext";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
-import { findOfItems, selectOpenTasks } from "../../selectors/equipment";
+import { findItems, findOfItems, selectOpenTasks } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import SetupChecklist from "./SetupChecklist";
 
 const MOST_SHOWN = 4;
 
-const selectAttention = (view, workspaces, today) => {
+const selectAttention = (view, viewer, workspaces, today) => {
   const scope = unique(
     workspaces
       .filter(({ kind, readOnly }) => kind !== "business" && !readOnly)
@@ -30,10 +31,19 @@ const selectAttention = (view, workspaces, today) => {
   const expiring = findOfItems(view, "warranties", { scope }).filter(
     (one) => warrantyStatus(one, today) === "expiring",
   );
-  return { overdue: withUrgency("overdue"), soon: withUrgency("soon"), next: tasks[0], expiring };
+  const hasOwnItems = findItems(view, { scope }).some(
+    (item) => !item.retiredDate && canManage(viewer, item),
+  );
+  return {
+    overdue: withUrgency("overdue"),
+    soon: withUrgency("soon"),
+    next: tasks[0],
+    expiring,
+    hasOwnItems,
+  };
 };
 
-function Greeting({ overdue, soon, next }) {
+function Greeting({ overdue, soon, next, hasOwnItems }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { displayName } = useViewer().user;
@@ -51,9 +61,8 @@ function Greeting({ overdue, soon, next }) {
     );
   if (next)
     return <Banner eyebrow={eyebrow} title={dueSoon || t("home.caughtUp")} message={upNext} />;
-  return (
-    <Banner eyebrow={eyebrow} title={t("home.nothingDue")} message={t("home.nothingDueHelp")} />
-  );
+  const nextStep = t(hasOwnItems ? "home.noPlanHelp" : "home.nothingDueHelp");
+  return <Banner eyebrow={eyebrow} title={t("home.nothingDue")} message={nextStep} />;
 }
 
 function ExpiringRow({ row }) {
@@ -75,7 +84,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { workspace, workspaces } = useWorkspace();
-  const attention = useRecords(selectAttention, workspaces, useToday());
+  const attention = useRecords(selectAttention, useViewer(), workspaces, useToday());
   const due = [...attention.overdue, ...attention.soon];
   const fab = !workspace.readOnly && {
     label: t("item.add"),
