@@ -56,3 +56,10 @@ test("a co-owner removed offline loses access on reconnect", async ({ server, pe
 
   await expect.poll(() => coOwner.list("/properties")).toEqual([]);
 });
+
+test("a sole owner is not offered Leave", async ({ server, person }) => {
+  const { owner, home } = await inviteNeighbor(server);
+  await person.signIn(owner.user.email, `people/${home.id}`);
+  await person.sees(/\(you\)$/);
+  await expect(person.byRole("button", "Leave")).toHaveCount(0);
+});

@@ -1,11 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { canAdminister } from "@tendbook/domain/access/rights.js";
+import { isLastInRole } from "@tendbook/domain/rules/members.js";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { IconButton, Inline, Pill, Row } from "../../components/Common";
-import { useClient, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useLayout } from "../../hooks/useLayout";
 import { openTab } from "../../navigation/tabs";
 import RoleButton from "../business/firm/RoleButton";
+
+/** A property always keeps an owner, and a business an admin. */
+const selectMustStay = (view, member) => {
+  const members = view.find("memberships", { scope: member.scope });
+  return ["owner", "admin"].some((role) => isLastInRole(member, role, members));
+};
 
 export default function MemberRow({ row: member }) {
   const { t } = useTranslation();
@@ -13,6 +22,8 @@ export default function MemberRow({ row: member }) {
   const navigation = useNavigation();
   const viewer = useViewer();
   const { confirm, toast } = useFeedback();
+  const { wide } = useLayout();
+  const mustStay = useRecords(selectMustStay, member);
   const { id, inviteEmail: email } = member;
   const name = member.displayName ?? email;
   const isMe = member.userId === viewer.user.id;
@@ -47,7 +58,7 @@ export default function MemberRow({ row: member }) {
           onPress={resend}
         />
       )}
-      {(isMe || inCharge) && (
+      {(isMe || inCharge) && !mustStay && (
         <IconButton
           icon={isMe ? "exit-run" : "account-remove-outline"}
           tone="danger"
@@ -58,17 +69,26 @@ export default function MemberRow({ row: member }) {
     </>
   );
 
+  // On a phone the buttons go under the name, because an e-mail address needs the whole width.
   return (
     <Row
       icon="account-outline"
       title={isMe ? t("people.you", { name }) : name}
       subtitle={member.displayName && email}
-      trailing={buttons}
+      trailing={wide && buttons}
     >
-      <Inline>
-        <Pill label={t(`people.roles.${member.role}`)} />
-        {invited && <Pill tone="warning" icon="email-outline" label={t("people.invited")} />}
-      </Inline>
+      <View style={styles.footer}>
+        <Inline style={styles.pills}>
+          <Pill label={t(`people.roles.${member.role}`)} />
+          {invited && <Pill tone="warning" icon="email-outline" label={t("people.invited")} />}
+        </Inline>
+        {!wide && buttons}
+      </View>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: "row", alignItems: "center" },
+  pills: { flex: 1, gap: 4 },
+});
