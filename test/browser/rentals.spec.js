@@ -148,3 +148,18 @@ test("an offline check-out shows check-in photos taken on another device", async
   await person.tap("Check out");
   await expect(person.byRole("button", "Photo 1").locator("img")).toHaveAttribute("src", /^blob:/);
 });
+
+test("the signing screen shows four rooms on a small phone", async ({ server, person }) => {
+  const { landlord, unit } = await newRental(server);
+  const rooms = ["Entrance", "Kitchen", "Bathroom", "Bedroom"].map((room) => ({ room, rating: 4 }));
+  const { id } = await landlord.create("/inspections", {
+    unitId: unit.id,
+    kind: "check_in",
+    rooms,
+  });
+  await person.page.setViewportSize({ width: 360, height: 780 });
+  await person.signIn(landlord.user.email, `inspections/${id}`);
+  await person.tap("Sign as landlord");
+  await person.sees("Sign here");
+  await expect(person.text("Bedroom")).toBeInViewport({ ratio: 1 });
+});

@@ -31,20 +31,19 @@ export function Columns({ children }) {
   return <View style={styles.columns}>{children}</View>;
 }
 
+export function RatingPill({ state }) {
+  const { t } = useTranslation();
+  if (state?.rating)
+    return <Pill {...RATING_LOOKS[state.rating]} label={describeRating(t, state.rating)} />;
+  const label = t(state ? "inspection.unrated" : "inspection.absent");
+  return <Pill tone="neutral" icon="circle-outline" label={label} />;
+}
+
 /** What one inspection found in a room. `state` is missing if it left the room out. */
 export default function RoomState({ heading, state }) {
-  const { t } = useTranslation();
   return (
     <Column heading={heading}>
-      {state?.rating ? (
-        <Pill {...RATING_LOOKS[state.rating]} label={describeRating(t, state.rating)} />
-      ) : (
-        <Pill
-          tone="neutral"
-          icon="circle-outline"
-          label={t(state ? "inspection.unrated" : "inspection.absent")}
-        />
-      )}
+      <RatingPill state={state} />
       {state && <Photos keys={state.photoKeys} />}
       {state?.note && <Text selectable>{state.note}</Text>}
     </Column>

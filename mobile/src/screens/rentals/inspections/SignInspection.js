@@ -3,14 +3,14 @@ import { partyTo } from "@tendbook/domain/access/tenants.js";
 import { compareRooms, PARTIES } from "@tendbook/domain/rules/inspections.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Facts, Notice, Text } from "../../../components/Common";
+import { Facts, Notice, Pill, Text } from "../../../components/Common";
 import { Missing, withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { placeOf } from "./InspectionRow";
 import Readings from "./Readings";
-import RoomCard from "./RoomCard";
+import RoomLine from "./RoomLine";
 
 function SignInspection({ row: inspection }) {
   const { t } = useTranslation();
@@ -48,9 +48,11 @@ function SignInspection({ row: inspection }) {
       <Text variant="label">
         {dotted(t(`inspection.kinds.${kind}`), placeOf(t, inspection), format.date(date))}
       </Text>
-      {count > 0 && <Notice tone="warning" message={t("inspection.unratedCount", { count })} />}
+      {count > 0 && (
+        <Pill tone="warning" icon="alert-outline" label={t("inspection.unratedCount", { count })} />
+      )}
       {compareRooms(inspection).map((room) => (
-        <RoomCard key={room.name} inspection={inspection} room={room} />
+        <RoomLine key={room.name} room={room} />
       ))}
       <Readings inspection={inspection} />
       <Facts facts={[{ label: t("inspection.comments"), value: tenantComments }]} />
