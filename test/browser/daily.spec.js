@@ -1,5 +1,6 @@
 import { newEmail } from "../support/account.js";
 import { makePdf } from "../support/files.js";
+import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { day, expect, photoFile, test } from "./fixtures.js";
 
@@ -242,3 +243,48 @@ test("a refused offline edit keeps its text in the Outbox", async ({ server, per
   await person.sees("Could not be sent");
   await person.sees("Size 4L380");
 });
+
+/** Saves an item with the serial "AB123" while its label is being read. Returns a reply function. */
+const saveUnreadLabel = async (server, person) => {
+  let reply;
+  const reading = new Promise((resolve) => (reply = resolve));
+  await person.page
+    .context()
+    .route("**/labels/read", async (route) => route.fulfill({ json: await reading }));
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email);
+  await person.tap("Add item");
+  await person.tap("Scan label");
+  await person.pickFile("Choose photo", await photoFile());
+  await person.sees("Reading the printed text…");
+  await person.fill({ "Serial number": "AB123" });
+  await person.tap("Confirm");
+  await person.tap("Save");
+  await person.sees("Warranties");
+  await person.sees("Reading the printed text…");
+  return reply;
+};
+
+test("a late label reading that adds nothing is dropped", async ({ server, person }) => {
+  const reply = await saveUnreadLabel(server, person);
+  reply({ brand: [], model: [], serial: ["AB123"] });
+  await person.seesNo("Reading the printed text…");
+  await person.seesNo("Check the values");
+});
+
+test("a late label reading that adds a model is offered for review", async ({ server, person }) => {
+  const reply = await saveUnreadLabel(server, person);
+  reply({ brand: [], model: ["RG240"], serial: ["AB123"] });
+  await person.sees("Check the values");
+});
+
+for (const language of ["English", "العربية"]) {
+  test(`the chosen chip is scrolled into view in ${language}`, async ({ server, person }) => {
+    const { admin } = await newFirm(server);
+    await person.signIn(admin.user.email, "settings");
+    await person.choose(language);
+    await person.visit("jobs?list=toInvoice");
+    await expect(person.page.getByRole("radio", { checked: true })).toBeInViewport({ ratio: 1 });
+    await expect(person.page.getByRole("radio").first()).not.toBeInViewport();
+  });
+}

@@ -1,7 +1,12 @@
 import { coalesced } from "@tendbook/domain/rules/turns.js";
 import { useEffect } from "react";
 import { useClient } from "../../context/RecordsContext";
-import { NOTHING_READ, READINGS } from "./readings";
+import { isRedundant, NOTHING_READ, READINGS } from "./readings";
+
+const storeReading = (client, reading) =>
+  isRedundant(reading.suggestions, client.view.get("items", reading.itemId))
+    ? client.removeLocal(READINGS, reading.id)
+    : client.putLocal(READINGS, reading);
 
 const readWaiting = async (client) => {
   for (const row of client.view.find(READINGS, { suggestions: null })) {
@@ -10,11 +15,11 @@ const readWaiting = async (client) => {
       .upload("/labels/read", part)
       .catch((error) => error.isRefusal && NOTHING_READ);
     if (suggestions && client.view.get(READINGS, row.id))
-      await client.putLocal(READINGS, { ...row, suggestions });
+      await storeReading(client, { ...row, suggestions });
   }
 };
 
-/** Sends the labels that were photographed offline, after each sync. */
+/** Sends the labels that were saved before their text was read, after each sync. */
 export default function LabelReader() {
   const client = useClient();
   useEffect(

@@ -2,7 +2,7 @@ import { unique } from "@tendbook/domain/rules/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, Sheet } from "../../components/Common";
-import { useClient, useRecords } from "../../context/RecordsContext";
+import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
 import LabelReview from "./LabelReview";
 import { LABEL_FIELDS, READINGS } from "./readings";
@@ -36,11 +36,20 @@ function ReviewSheet({ reading, item, onClose }) {
   );
 }
 
+function UnreadNotice() {
+  const { t } = useTranslation();
+  const isOffline = useSyncStatus(({ connection }) =>
+    ["offline", "signedOut"].includes(connection),
+  );
+  if (isOffline) return <Notice icon="cloud-clock-outline" message={t("scan.later")} />;
+  return <Notice icon="text-recognition" message={t("scan.reading")} />;
+}
+
 function WaitingReading({ reading, item }) {
   const { t } = useTranslation();
   const client = useClient();
   const [reviewing, setReviewing] = useState(false);
-  if (!reading.suggestions) return <Notice icon="cloud-clock-outline" message={t("scan.later")} />;
+  if (!reading.suggestions) return <UnreadNotice />;
 
   const { model, serial } = reading.suggestions;
   const actions = [

@@ -1,4 +1,5 @@
 import { unique } from "@tendbook/domain/rules/lists.js";
+import { squash } from "@tendbook/domain/rules/search.js";
 
 export const LABEL_FIELDS = ["brand", "model", "serial"];
 
@@ -15,6 +16,19 @@ export const combine = (live, read) => {
     return unique([...missed, ...read[field], ...live[field]]);
   };
   return Object.fromEntries(LABEL_FIELDS.map((field) => [field, ranked(field)]));
+};
+
+/** Whether `item` has a model or serial, and the best `suggestions` add nothing to it. */
+export const isRedundant = (suggestions, item) => {
+  const isSaved = ([best], ...values) =>
+    !best || values.some((value) => value && squash(value) === squash(best));
+  return (
+    Boolean(item?.model || item?.serial) &&
+    isSaved(suggestions.brand, item.brand) &&
+    isSaved(suggestions.model, item.model) &&
+    // A lone barcode is offered as the serial, but the user may have saved it as the model.
+    isSaved(suggestions.serial, item.serial, item.model)
+  );
 };
 
 /** The request that keeps a label's photo on its item. */
