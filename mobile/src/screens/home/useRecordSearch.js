@@ -8,12 +8,20 @@ import { indexInBackground, indexRows } from "../../hooks/useSearch";
 import { selectPlace } from "../../selectors/equipment";
 import { getUnitFields } from "../rentals/searchFields";
 
-const getRecordFields = ({ kind, row, view }) => kind.textOf(row, view);
+/** Indexing visits each entry once, in idle time, so it also groups the entries by item. */
+const createRecordSource = (entries) => {
+  const entriesByItem = new Map();
+  const getFields = (entry) => {
+    entryOf(entriesByItem, entry.row.itemId, () => []).push(entry);
+    return entry.kind.textOf(entry.row, entry.view);
+  };
+  return { rows: entries, getFields, entriesByItem };
+};
 
 /** An item's name and place are indexed once, not once for each of its records. */
 const selectItemSource = (view, { kind, scopes }) => ({
-  items: view.find("items", { scope: scopes }),
-  getItemFields: (item) => {
+  rows: view.find("items", { scope: scopes }),
+  getFields: (item) => {
     const { customer, property, unit } = selectPlace(view, item);
     // A home's own name would match every one of its records.
     const isAtHome = kind === "home" && !unit;
@@ -21,49 +29,45 @@ const selectItemSource = (view, { kind, scopes }) => ({
   },
 });
 
-/** Maps each item that has a word of `query` to the words that it lacks, or else to its rank. */
-const matchItems = (itemIndex, query) => {
+/** Maps the id of each item that has a word of `query` to the query without the words it has. */
+const mapRemainingQueries = (itemIndex, query) => {
   const words = query.split(/\s+/).filter(squash);
-  const matches = new Map();
+  const remainingQueries = new Map();
   for (const word of words) {
     for (const { id } of searchEntries(itemIndex, word)) {
-      const missingWords = (matches.get(id)?.missingWords ?? words).filter((one) => one !== word);
-      matches.set(id, { missingWords, remainingQuery: missingWords.join(" ") });
+      const remainingWords = remainingQueries.get(id)?.split(" ") ?? words;
+      remainingQueries.set(id, remainingWords.filter((other) => other !== word).join(" "));
     }
   }
-  for (const [rank, items] of rankEntries(itemIndex, query).entries())
-    for (const { id } of items) matches.set(id, { rank });
-  return matches;
+  return remainingQueries;
 };
 
 /** Like `rankEntries`, but a record needs only the words that its item lacks. */
-const rankRecords = (recordIndex, itemIndex, query) => {
-  const matches = matchItems(itemIndex, query);
-  if (!matches.size) return rankEntries(recordIndex, query);
+const rankRecords = (records, items, query) => {
+  const recordIndex = indexRows(records.rows, records.getFields);
+  const itemIndex = indexRows(items.rows, items.getFields);
+  const remainingQueries = mapRemainingQueries(itemIndex, query);
 
-  const noMatch = { remainingQuery: query };
-  const groups = [];
-  const indexesByQuery = new Map();
-  for (const entry of recordIndex) {
-    const { rank, remainingQuery } = matches.get(entry.value.row.itemId) ?? noMatch;
-    if (remainingQuery) entryOf(indexesByQuery, remainingQuery, () => []).push(entry);
-    else (groups[rank] ??= []).push(entry.value);
+  const groups = rankEntries(itemIndex, query).map((matchedItems) =>
+    matchedItems.flatMap(({ id }) => records.entriesByItem.get(id) ?? []),
+  );
+  for (const remainingQuery of new Set([query, ...remainingQueries.values()])) {
+    const needsQuery = ({ row }) => (remainingQueries.get(row.itemId) ?? query) === remainingQuery;
+    for (const [rank, entries] of rankEntries(recordIndex, remainingQuery).entries())
+      groups[rank] = groups[rank].concat(entries.filter(needsQuery));
   }
-  for (const [remainingQuery, index] of indexesByQuery)
-    for (const [rank, values] of rankEntries(index, remainingQuery).entries())
-      groups[rank] = values.concat(groups[rank] ?? []);
-  return groups.filter(Boolean);
+  return groups;
 };
 
-/** Returns the `entries` that match `query` in one array a rank, or all in one while it is blank. */
+/** Returns the `entries` that match `query` in one array a rank, or all in one if it is blank. */
 export const useRecordSearch = (entries, query) => {
   const { i18n } = useTranslation();
-  const { workspace } = useWorkspace();
-  const { items, getItemFields } = useRecords(selectItemSource, workspace, i18n.language);
-  useEffect(() => indexInBackground(entries, getRecordFields), [entries]);
-  useEffect(() => indexInBackground(items, getItemFields), [items, getItemFields]);
-  return useMemo(() => {
-    if (!query) return [entries];
-    return rankRecords(indexRows(entries, getRecordFields), indexRows(items, getItemFields), query);
-  }, [entries, items, getItemFields, query]);
+  const records = useMemo(() => createRecordSource(entries), [entries]);
+  const items = useRecords(selectItemSource, useWorkspace().workspace, i18n.language);
+  useEffect(() => indexInBackground(records.rows, records.getFields), [records]);
+  useEffect(() => indexInBackground(items.rows, items.getFields), [items]);
+  return useMemo(
+    () => (query ? rankRecords(records, items, query) : [records.rows]),
+    [records, items, query],
+  );
 };
