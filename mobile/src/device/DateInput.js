@@ -56,7 +56,12 @@ export default function DateInput({ label, value, onChange, style }) {
       )}
       {/* The inline calendar opens on today, and reports only a move away from it. */}
       {open && !value && (
-        <Button kind="tonal" size="small" label={t("job.today")} onPress={() => onChange(today)} />
+        <Button
+          kind="tonal"
+          size="small"
+          label={t("common.today")}
+          onPress={() => onChange(today)}
+        />
       )}
     </>
   );

@@ -34,8 +34,8 @@ import sharing from "./sharing";
  * Three slots hold descriptions instead:
  * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
  *   `workspaceList`.
- * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row), Row, Detail, screen }`.
- * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`.
+ * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
+ * - `searchSources`: `{ key, select(view), textOf(row, view), Row, screen }`.
  */
 const AREAS = [
   home,

@@ -5,7 +5,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { selectTechnicianName } from "../selectors";
 
-export const NEAR_DAYS = ["job.today", "job.tomorrow"];
+export const NEAR_DAYS = ["common.today", "job.tomorrow"];
 
 /** Returns the job's formatted time as `when` and its technician as `who`, each if it is set. */
 export const useVisit = (job) => {
