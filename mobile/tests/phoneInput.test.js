@@ -4,21 +4,28 @@ import { Platform } from "react-native";
 import { useRecordForm } from "../src/components/Fields";
 import { openApp, tours } from "./openApp";
 
-const [{ session, paths }] = tours;
-
-const openEmptyDateField = async () => {
-  const propertyId = new Map(paths).get("properties/{properties}").split("/")[1];
-  await openApp(session, `edit/item?propertyId=${propertyId}`);
-  fireEvent.press(screen.getByLabelText("Install date: Choose a date"));
+const openInstallDate = async () => {
+  await openApp(tours[0].session);
+  fireEvent.press(screen.getByText("Add item"));
+  fireEvent.changeText(await screen.findByLabelText("Name"), "Garage heater");
+  fireEvent.press(screen.getByLabelText(/^Install date/));
 };
 
-test("opening an empty date field shows a picker and leaves the field empty", async () => {
-  await openEmptyDateField();
-  const pickerCount =
-    Platform.OS === "ios"
-      ? screen.UNSAFE_getAllByType(DateTimePicker).length
-      : DateTimePickerAndroid.open.mock.calls.length;
-  expect(pickerCount).toBe(1);
+const getPickerProps = () =>
+  Platform.OS === "ios"
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+
+test("an item is added with the phone's own date picker", async () => {
+  await openInstallDate();
+  act(() => getPickerProps().onValueChange({}, new Date(2020, 9, 7)));
+  fireEvent.press(screen.getByText("Save"));
+  expect(await screen.findByText("Cost so far")).toBeOnTheScreen();
+  expect(screen.getByText("Oct 7, 2020")).toBeOnTheScreen();
+});
+
+test("opening an empty date field leaves it empty", async () => {
+  await openInstallDate();
   expect(screen.getByLabelText("Install date: Choose a date")).toBeOnTheScreen();
 });
 

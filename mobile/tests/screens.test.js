@@ -31,17 +31,6 @@ test("sign-in explains a bad address beside its field", async () => {
   expect(await screen.findByText(/^Enter an e-mail address/)).toBeOnTheScreen();
 });
 
-test("an item is added with the phone's own date picker", async () => {
-  await openApp(tours[0].session);
-  fireEvent.press(screen.getByText("Add item"));
-  fireEvent.changeText(await screen.findByLabelText("Name"), "Garage heater");
-  fireEvent.press(screen.getByLabelText(/^Install date/));
-  fireEvent(screen.UNSAFE_getByType("DateTimePicker"), "valueChange", {}, new Date(2020, 9, 7));
-  fireEvent.press(screen.getByText("Save"));
-  expect(await screen.findByText("Cost so far")).toBeOnTheScreen();
-  expect(screen.getByText("Oct 7, 2020")).toBeOnTheScreen();
-});
-
 describe.each(tours)("$session.user.email", ({ session, paths }) => {
   test.each(paths)("renders /%s", async (pathTemplate, path) => {
     await openApp(session, path);

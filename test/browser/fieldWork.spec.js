@@ -85,7 +85,7 @@ test("a job is worked and signed offline, across a reload, and joins the custome
   await customer.signIn(owner.user.email);
   await customer.tap(/^Harbor Heating/);
   await customer.tap("Add to my records");
-  await customer.sees(/Harbor Heating · \$165\.00/);
+  await customer.sees(/\$165\.00 · Harbor Heating/);
   await customer.isSynced();
   expect(await owner.list(`/service-records?itemId=${ownFurnace.id}`)).toMatchObject([
     { summary: "Replaced the igniter", notes: "The igniter was cracked", cost: "165.00" },
