@@ -34,7 +34,7 @@ export const reportPage = (sheet, { language, timeZone, pictures }) => {
   const press = { t, format: formatFor(language), timeZone, pictures };
   const section = (name, content) => content && [html`<h2>${t(name)}</h2>`, content];
   const photos = sheet.photoKeys.filter((key) => pictures[key]);
-  const cancellation = html`<p class="card voided">${t(sheet.number ? "voided" : "cancelled")}</p>
+  const cancellation = html`<p class="card voided">${t("voided")}</p>
     <p class="stamp">${t("void")}</p>`;
 
   return printPage({

@@ -8,7 +8,11 @@ import Text from "./Text";
 function InlineModal({ onRequestClose, children }) {
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+    <View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onRequestClose}
+      style={StyleSheet.absoluteFill}
+    >
       {children}
     </View>
   );

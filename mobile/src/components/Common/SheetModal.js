@@ -54,7 +54,12 @@ export default function SheetModal({
       aria-label={title}
     >
       <View {...directionProps(direction)}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, backdropStyle]}>
+        {/* Not collapsable, so that the sheet's zIndex does not lift it above `overlay`. */}
+        <KeyboardAvoidingView
+          collapsable={false}
+          behavior="padding"
+          style={[styles.backdrop, backdropStyle]}
+        >
           <View style={sheetStyle}>
             <View style={styles.header}>
               <Text variant="heading" lines={4} style={styles.title}>
