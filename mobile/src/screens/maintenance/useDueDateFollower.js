@@ -5,9 +5,17 @@ import { useToday } from "../../hooks/useToday";
 
 const intervalRules = taskRules.pick({ intervalDays: true, intervalMonths: true });
 
+const suggestDueDate = (task, interval, today) => {
+  // This date follows from the log. Sending one would count as a reschedule.
+  if (interval.intervalDays && task.lastDoneDate) return task.nextDueDate;
+  const latestDate = firstDueFrom(interval, today);
+  const isShorter = latestDate < firstDueFrom(task, today);
+  return isShorter && latestDate < task.nextDueDate ? latestDate : task.nextDueDate;
+};
+
 /**
- * Returns the change handler for the interval fields of an existing `task`. It updates the form's
- * due date to suit the interval, unless the user has chosen a date.
+ * Returns the change handler for the interval fields of an existing `task`. It brings the form's
+ * due date forward to suit a shorter interval, unless the user has chosen a date.
  */
 export const useDueDateFollower = (form, task) => {
   const today = useToday();
@@ -17,10 +25,7 @@ export const useDueDateFollower = (form, task) => {
     const { repeat, nextDueDate, ...values } = form.getValues();
     const interval = intervalRules.safeParse({ [repeat]: values[repeat] }).data;
     if (!task || !interval?.[repeat] || nextDueDate !== suggestedDate.current) return;
-    suggestedDate.current =
-      interval[repeat] === task[repeat]
-        ? task.nextDueDate
-        : firstDueFrom(interval, task.lastDoneDate ?? today);
+    suggestedDate.current = suggestDueDate(task, interval, today);
     form.setValue("nextDueDate", suggestedDate.current);
   };
 };
