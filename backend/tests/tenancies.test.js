@@ -187,6 +187,29 @@ describe.each(STORES)("tenancies, on %s", (store) => {
     await expect(nextTenant.accept()).rejects.toThrow("previous_tenancy_open");
   });
 
+  test.each([
+    [1, 200],
+    [2, 409],
+  ])(
+    "after a check-out with %i open invitations, accepting one gives %i",
+    async (count, status) => {
+      const { landlord, addUnit } = await newRental(server);
+      const unit = await addUnit("102");
+      const [invitee] = await Promise.all(
+        Array.from({ length: count }, () => invite(server, { landlord, unit })),
+      );
+      const checkOut = await landlord.create("/inspections", {
+        unitId: unit.id,
+        kind: "check_out",
+      });
+      await signBoth({ landlord, tenant: landlord }, checkOut);
+
+      expect((await invitee.post(`/memberships/${invitee.membership.id}/accept`)).status).toBe(
+        status,
+      );
+    },
+  );
+
   test("a building with an open tenancy cannot be deleted", async () => {
     const landlord = await server.signIn();
     const { id } = await landlord.create("/properties", { name: "Court", kind: "rental" });

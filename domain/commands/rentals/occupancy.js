@@ -88,7 +88,9 @@ export const shareLockedInspection = (ctx, inspection, userIds) => {
 /** Creates the accepting tenant's own property if needed, and shares the locked inspections. */
 export const moveIn = async (ctx, membership) => {
   const checkOuts = await ctx.db.find("inspections", buildCheckOutFilter(membership.tenancyId));
-  if (checkOuts.some(({ tenantNames }) => !tenantNames.includes(membership.inviteEmail))) {
+  // Unless a check-out names only this invitee, they may be the next tenant.
+  const names = checkOuts.flatMap(({ tenantNames }) => tenantNames);
+  if (names.some((name) => name !== membership.inviteEmail)) {
     throw refused("previous_tenancy_open");
   }
   await ensureOwnHome(ctx, membership);
