@@ -15,12 +15,10 @@ const editionOf = (sheet) => `${sheet.number ?? "report"}${sheet.voided ? " void
 
 /**
  * Returns the sheet that a copy of `edition` should show now. Without a valid invoice, a report
- * stays a report, which is void if the job is cancelled, and an invoice becomes the last void one.
+ * stays a report, and an invoice becomes the last void one.
  */
 const loadCurrentSheet = async (db, job, edition) => {
-  if (job.invoiceId || edition.startsWith("report")) {
-    return { ...(await loadSheet(db, job)), voided: job.status === "cancelled" };
-  }
+  if (job.invoiceId || edition === "report") return loadSheet(db, job);
   const invoices = await db.find("invoices", { jobId: job.id });
   return sheetOf(job, sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1));
 };
@@ -67,6 +65,7 @@ export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
   const edition = editionOf(sheet);
   const currentSheet = await loadCurrentSheet(db, job, edition);
   if (edition !== editionOf(currentSheet)) emit("copyOutdated", { jobId });
+  if (job.status === "cancelled") emit("jobCancelled", { jobId });
 
   const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
   const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
@@ -94,6 +93,23 @@ export const refreshCopy = async (parts, { jobId }) => {
   const copy = await printCopy(parts, outdated.sheet, outdated);
   await writeRecords(parts, [outdated.scope], (ledger) => deliverCopy(ledger, jobId, copy));
 };
+
+/** Takes the cost off a cancelled job's report. A reprint would show edits that were never sent. */
+export const clearCopyCost = (parts, { jobId }) =>
+  writeRecords(parts, [], async ({ db }) => {
+    const job = await db.get("jobs", jobId);
+    if (job?.status !== "cancelled") return;
+    const { email } = await db.get("customers", job.customerId);
+    const delivery = await findDelivery(db, job, email);
+    if (delivery?.edition !== "report") return;
+
+    const { sheet } = delivery;
+    if (sheet) db.put("deliveries", { ...delivery, sheet: { ...sheet, voided: true } });
+    const home = await homeOf(db, delivery);
+    const records = home ? await db.find("serviceRecords", { jobId, scope: home.scope }) : [];
+    for (const record of records)
+      db.put("serviceRecords", { ...record, cost: null, currency: null });
+  });
 
 /** Takes back what still waits at an address that is no longer the customer's. */
 export const withdrawCopies = (parts, { customerId }) =>

@@ -1,4 +1,4 @@
-import { refreshCopy, withdrawCopies } from "../../services/deliveries.js";
+import { clearCopyCost, refreshCopy, withdrawCopies } from "../../services/deliveries.js";
 import { mailReport } from "../../services/reportSending.js";
 
 export default {
@@ -7,6 +7,7 @@ export default {
     jobInvoiced: { refreshCopy },
     invoiceVoided: { refreshCopy },
     copyOutdated: { refreshCopy },
+    jobCancelled: { clearCopyCost },
     customerEmailChanged: { withdrawCopies },
   },
 };

@@ -93,6 +93,6 @@ export const reissueJob = changing(
 );
 
 export const cancelJob = changing("jobs", noInput, async (ctx, job) => {
-  if (job.status === "completed") ctx.emit("copyOutdated", { jobId: job.id });
+  if (job.status === "completed") ctx.emit("jobCancelled", { jobId: job.id });
   return saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job)));
 });
