@@ -94,6 +94,15 @@ describe.each(STORES)("on %s", (store) => {
       expect(await home.counts(createSheet(rows))).toEqual({ present: rows.length });
     });
 
+    test("stay deleted when they are reordered", async () => {
+      const home = await newHome();
+      await home.save(createSheet(["upstairs,,", "downstairs,,"]));
+      const { id } = (await home.items()).find(({ notes }) => notes === "upstairs");
+      await home.owner.delete(`/items/${id}`);
+      await home.save(createSheet(["downstairs,,", "upstairs,,"]));
+      expect(await listRows(home)).toEqual(["downstairs,,"]);
+    });
+
     test("are matched in sheet order when they have no notes", async () => {
       const home = await newHome();
       const endDates = ["2028-01-15", "2029-01-15", "2030-01-15", "2031-01-15"];

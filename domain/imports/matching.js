@@ -67,14 +67,17 @@ const matchByNotes = (entries, place, elsewhere) => {
   pairEntries(open, place, { pair: pairByNotes, isFree: (id) => !reservedIds.has(id) });
 };
 
-/** A row takes the next id if its own is gone for good, or is that of another row's record. */
-const passSpentIds = async (db, entries, { isExpired, claimedIds }) => {
+/**
+ * A row takes the next id if its own is gone for good. If another row has claimed the record with
+ * its id, it takes that row's id from `vacatedIds`.
+ */
+const passSpentIds = async (db, entries, { isExpired, vacatedIds }) => {
   for (let open = entries; open.length;) {
     const purged = byId(await db.find("tombstones", { id: open.map(({ id }) => id) }));
-    open = open.filter(({ id }) => purged.has(id) || isExpired(id) || claimedIds.has(id));
+    open = open.filter(({ id }) => purged.has(id) || isExpired(id) || vacatedIds.has(id));
     for (const entry of open) {
-      entry.wasPurged ||= !claimedIds.has(entry.id);
-      entry.id = derivedId(entry.id);
+      entry.wasPurged ||= !vacatedIds.has(entry.id);
+      entry.id = vacatedIds.get(entry.id) ?? derivedId(entry.id);
     }
   }
 };
@@ -100,13 +103,14 @@ export const matchEntries = async (ctx, kind, placeId, given) => {
   const elsewhere = await findElsewhere(ctx, kind, entries, unclaimed);
   const place = { kind, placeId, saved: new Map(unclaimed) };
   matchByNotes(entries, place, elsewhere);
-  const claimedIds = new Set(entries.flatMap(({ saved }) => saved?.id ?? []));
-  for (const id of claimedIds) unclaimed.delete(id);
+  const matched = entries.filter(({ saved }) => saved);
+  const vacatedIds = new Map(matched.map(({ saved, id }) => [saved.id, id]));
+  for (const id of vacatedIds.keys()) unclaimed.delete(id);
 
   const unmatched = entries.filter(({ saved }) => !saved);
   const cutoff = trashCutoff(ctx.now);
   const isExpired = (id) => (unclaimed.get(id)?.deletedAt ?? cutoff) < cutoff;
-  await passSpentIds(ctx.db, unmatched, { isExpired, claimedIds });
+  await passSpentIds(ctx.db, unmatched, { isExpired, vacatedIds });
 
   // A copied row repeats its original's exported id, which goes to the one that kept the name.
   const isRenamed = ({ exportedId, record }) => unclaimed.get(exportedId)?.name !== record.name;
