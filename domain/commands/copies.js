@@ -19,7 +19,7 @@ export const idForCopy = async ({ db, viewer }, sourceId) => {
 
 export const deriveCopyId = (seed, table, id) => derivedId("copied into", seed, table, id);
 
-/** Makes `idOf(table, oldId)`. It is null for a row that is not copied, so no link leads outside. */
+/** Makes `idOf(table, oldId)`. A link to a row left behind becomes null, or the new property. */
 const createIdMapper = (rows, propertyId, seed) => {
   const copied = new Set(
     Object.entries(rows).flatMap(([table, list]) => list.map(({ id }) => `${table}/${id}`)),

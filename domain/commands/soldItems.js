@@ -23,7 +23,7 @@ const loadRowsToCopy = async (db, item) => {
   };
 };
 
-/** Copies a sold home's item, with its records, to `propertyId`. A repeat returns the same copy. */
+/** Copies a sold home's item, with its records, to `propertyId`. A repeat restores that copy. */
 export const copySoldItem = changing(
   "items",
   z.object({ propertyId: id }),
@@ -39,7 +39,7 @@ export const copySoldItem = changing(
     if (!(await db.get("items", copyId))) {
       await insertCopies(ctx, await loadRowsToCopy(db, item), { propertyId, seed });
     }
-    return loadManaged(ctx, "items", copyId);
+    return db.put("items", { ...(await loadManaged(ctx, "items", copyId)), deletedAt: null });
   },
   loadVisible,
 );
