@@ -61,9 +61,10 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
     }
     if (reply.reset) await change(startOver);
     else if (hasNews || batch.length > 0) await change(() => finish(reply, batch, results));
-    // A step of its own, since it reads the view, which only now lacks the removed rows.
-    if (hasRemovals && !reply.reset) await change(files.dropUnused, { quietly: true });
+    const hasUnusedFiles = hasRemovals && !reply.reset;
     hasNews = hasRemovals = false;
+    // A step of its own, since it reads the view, which only now lacks the removed rows.
+    if (hasUnusedFiles) await change(files.dropUnused, { quietly: true });
     return !reply.reset;
   };
 
