@@ -10,7 +10,7 @@ export default function ItemLink({ id }) {
   if (!item) return null;
   return (
     <Card rows>
-      <ItemRow row={item} onPress={() => navigation.navigate("Item", { id }, { pop: true })} />
+      <ItemRow row={item} onPress={() => navigation.navigate("Item", { id })} />
     </Card>
   );
 }

@@ -34,7 +34,7 @@ export default function CustomerRow({ row: customer, buttonSize, ...props }) {
         sites.length > 1 ? t("customer.siteCount", { count: sites.length }) : sites[0]?.address
       }
       trailing={phone ? callButton : undefined}
-      onPress={() => navigation.navigate("Customer", { id }, { pop: true })}
+      onPress={() => navigation.navigate("Customer", { id })}
       {...props}
     >
       {phone && (

@@ -21,7 +21,7 @@ export default function JobRow({ row: job, alone, ...props }) {
       title={alone ? (job.problem ?? t("job.one")) : customer?.name}
       subtitle={!alone && job.problem}
       trailing={null}
-      onPress={() => navigation.navigate("Job", { id: job.id }, { pop: true })}
+      onPress={() => navigation.navigate("Job", { id: job.id })}
       {...props}
     >
       <Text variant="label" tone="onTint" lines={2}>
