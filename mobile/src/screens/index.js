@@ -35,7 +35,7 @@ import sharing from "./sharing";
  * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
  *   `workspaceList`.
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
- * - `searchSources`: `{ key, select(view), textOf(row, view), Row, screen }`.
+ * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`.
  */
 const AREAS = [
   home,
