@@ -3,10 +3,10 @@ import Field from "./Field";
 import { useField } from "./useField";
 import { useInputStyle } from "./useInputStyle";
 
-export default function DateField({ name, label, hint, onChange }) {
+export default function DateField({ name, label, hint, warning, onChange }) {
   const { value, error, change, attach } = useField(name, onChange);
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} warning={warning}>
       <DateInput
         ref={attach}
         label={label}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import Text from "../Common/Text";
 
-/** A label above a control, and its error or hint below. */
-export default function Field({ label, hint, error, children }) {
+/** A label above a control, and its error or hint below, then any `warning` element. */
+export default function Field({ label, hint, error, warning, children }) {
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>
@@ -17,6 +17,7 @@ export default function Field({ label, hint, error, children }) {
           {hint}
         </Text>
       ) : null}
+      {warning}
     </View>
   );
 }

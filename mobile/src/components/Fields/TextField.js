@@ -23,7 +23,16 @@ const KINDS = {
  * `kind` selects the keypad; all kinds but prose are left to right in any language. `unit`, such as
  * a currency code, is appended to the visible label.
  */
-export default function TextField({ name, label, unit, hint, kind = "text", onChange, ...props }) {
+export default function TextField({
+  name,
+  label,
+  unit,
+  hint,
+  warning,
+  kind = "text",
+  onChange,
+  ...props
+}) {
   const { colors } = useLook();
   const { value, error, change, attach } = useField(name, onChange);
   const inputRef = useRef(null);
@@ -34,7 +43,7 @@ export default function TextField({ name, label, unit, hint, kind = "text", onCh
     kind === "multiline" ? styles.multiline : kind !== "text" && TYPE.ltr,
   ];
   return (
-    <Field label={unit ? `${label} (${unit})` : label} hint={hint} error={error}>
+    <Field label={unit ? `${label} (${unit})` : label} hint={hint} error={error} warning={warning}>
       <TextInput
         ref={inputRef}
         aria-label={label}

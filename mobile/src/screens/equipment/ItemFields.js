@@ -5,7 +5,6 @@ import { findSameSerial } from "@tendbook/domain/rules/serials.js";
 import { useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
 import { Card, Chips, Notice } from "../../components/Common";
 import { DateField, FieldPair, SelectField, TextField, useField } from "../../components/Fields";
 import { useRecords } from "../../context/RecordsContext";
@@ -142,12 +141,8 @@ export function LabelFields({ id, propertyId }) {
 function ItemDateField({ name }) {
   const { t } = useTranslation();
   const isFarAhead = useWatch({ name }) > plusDays(useToday(), MAX_DAYS_AHEAD);
-  return (
-    <View style={styles.dateField}>
-      <DateField name={name} label={t(`item.${name}`)} />
-      {isFarAhead && <Notice tone="warning" message={t("item.farFutureDate")} />}
-    </View>
-  );
+  const warning = isFarAhead && <Notice tone="warning" message={t("item.farFutureDate")} />;
+  return <DateField name={name} label={t(`item.${name}`)} warning={warning} />;
 }
 
 export function PurchaseFields({ currency, estimated }) {
@@ -164,5 +159,3 @@ export function PurchaseFields({ currency, estimated }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ dateField: { gap: 8 } });
