@@ -1,9 +1,10 @@
 import { z } from "zod";
 import { loadManaged, loadVisible } from "../access/rights.js";
-import { invalidField, refused } from "../errors/refusal.js";
+import { refused } from "../errors/refusal.js";
 import { id } from "../records/fields.js";
 import { deriveCopyId, insertCopies } from "./copies.js";
 import { changing } from "./define.js";
+import { loadOwnProperty } from "./workspaces.js";
 
 /** A purged id is never reused, so the id of a purged copy seeds the ids of the next. */
 const findSeed = async (db, seed, itemId) => {
@@ -29,8 +30,7 @@ export const copySoldItem = changing(
   z.object({ propertyId: id }),
   async (ctx, item, { propertyId }) => {
     const { db } = ctx;
-    const target = await loadManaged(ctx, "properties", propertyId);
-    if (target.businessId) throw invalidField("propertyId", "invalid_value");
+    await loadOwnProperty(ctx, propertyId);
     const source = await db.get("properties", item.propertyId);
     if (!source.soldAt) throw refused("not_sold");
 

@@ -1,3 +1,5 @@
+import { loadManaged } from "../access/rights.js";
+import { invalidField } from "../errors/refusal.js";
 import { derivedId } from "../rules/ids.js";
 import { insert } from "./rows.js";
 
@@ -19,6 +21,13 @@ export const addFounder = (ctx, workspace, { scopeType, role }) => {
     displayName: user.displayName,
   });
   return workspace;
+};
+
+/** Loads a property that the viewer manages, and rejects a customer's site. */
+export const loadOwnProperty = async (ctx, propertyId) => {
+  const property = await loadManaged(ctx, "properties", propertyId);
+  if (property.businessId) throw invalidField("propertyId", "invalid_value");
+  return property;
 };
 
 /** The currency of amounts entered at a property. A customer's site follows its business. */

@@ -1,17 +1,16 @@
-import { loadManaged } from "../../access/rights.js";
-import { invalidField, refused } from "../../errors/refusal.js";
+import { refused } from "../../errors/refusal.js";
 import { id } from "../../records/fields.js";
 import { unit } from "../../records/rentals.js";
 import { changing, creating, noInput } from "../define.js";
 import { trashItem } from "../items.js";
 import { edit, insert, purge } from "../rows.js";
+import { loadOwnProperty } from "../workspaces.js";
 import { checkNothingSigned } from "./custody.js";
 import { openTenancyOf } from "./occupancy.js";
 
 export const addUnit = creating("units", unit.extend({ propertyId: id }), async (ctx, input) => {
-  const { scope, businessId } = await loadManaged(ctx, "properties", input.propertyId);
   // A customer's site can have no tenants: they would be members of the business.
-  if (businessId) throw invalidField("propertyId", "invalid_value");
+  const { scope } = await loadOwnProperty(ctx, input.propertyId);
   return insert(ctx, "units", { ...input, scope });
 });
 

@@ -1,9 +1,10 @@
 import { z } from "zod";
-import { loadManaged, loadVisible } from "../../access/rights.js";
-import { invalidField, refused } from "../../errors/refusal.js";
+import { loadVisible } from "../../access/rights.js";
+import { refused } from "../../errors/refusal.js";
 import { id, optional } from "../../records/fields.js";
 import { changing, noInput } from "../define.js";
 import { purge } from "../rows.js";
+import { loadOwnProperty } from "../workspaces.js";
 import { fileCopy } from "./fileCopy.js";
 
 const TABLE = "deliveries";
@@ -25,8 +26,7 @@ export const claimDelivery = {
     TABLE,
     claim,
     async (ctx, delivery, { propertyId, choices }) => {
-      const home = await loadManaged(ctx, "properties", propertyId);
-      if (home.businessId) throw invalidField("propertyId", "invalid_value");
+      const home = await loadOwnProperty(ctx, propertyId);
       if (delivery.propertyId === propertyId) return delivery;
       if (delivery.status === "claimed") throw refused("already_claimed");
       return fileCopy(ctx, { ...delivery, claimedBy: ctx.viewer.user.id }, home, choices);
