@@ -9,18 +9,22 @@ import { reportIdOf, sheetOf } from "@tendbook/domain/rules/reportSheet.js";
 import { readSnapshot } from "../database/reader.js";
 import { storeFile } from "./files.js";
 import { writeRecords } from "./ledger.js";
-import { loadSheet, typeset } from "./reportSheets.js";
+import { typeset } from "./reportSheets.js";
 
 const editionOf = (sheet) => `${sheet.number ?? "report"}${sheet.voided ? " void" : ""}`;
 
 /**
- * Returns the sheet that a copy of `edition` should show now. Without a valid invoice, a report
- * stays a report, and an invoice becomes the last void one.
+ * Returns the invoice's sheet that should replace a copy of `edition`, or null if the copy is
+ * current. A void invoice replaces only an invoice, never a report.
  */
-const loadCurrentSheet = async (db, job, edition) => {
-  if (job.invoiceId || edition === "report") return loadSheet(db, job);
+const findNewerSheet = async (db, job, edition) => {
+  if (!job.invoiceId && edition === "report") return null;
   const invoices = await db.find("invoices", { jobId: job.id });
-  return sheetOf(job, sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1));
+  const last =
+    (await db.get("invoices", job.invoiceId)) ??
+    sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1);
+  const sheet = sheetOf(job, last);
+  return editionOf(sheet) === edition ? null : sheet;
 };
 
 /** A home keeps history only on items, so work on no equipment is given one to stand on. */
@@ -63,8 +67,7 @@ export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
   // The address may have been corrected, or the invoice voided, while this was being printed.
   if ((await db.get("customers", job?.customerId))?.email !== email) return;
   const edition = editionOf(sheet);
-  const currentSheet = await loadCurrentSheet(db, job, edition);
-  if (edition !== editionOf(currentSheet)) emit("copyOutdated", { jobId });
+  if (await findNewerSheet(db, job, edition)) emit("copyOutdated", { jobId });
   if (job.status === "cancelled") emit("jobCancelled", { jobId });
 
   const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
@@ -81,9 +84,8 @@ const findOutdatedCopy = async (db, jobId) => {
   const job = await db.get("jobs", jobId);
   const { email } = await db.get("customers", job.customerId);
   const delivery = email && (await findDelivery(db, job, email));
-  if (!delivery) return null;
-  const sheet = await loadCurrentSheet(db, job, delivery.edition);
-  return delivery.edition === editionOf(sheet) ? null : { ...report, email, sheet };
+  const sheet = delivery && (await findNewerSheet(db, job, delivery.edition));
+  return sheet ? { ...report, email, sheet } : null;
 };
 
 /** A copy that was sent follows its invoice, whether or not the firm mails the new one. */
