@@ -3,6 +3,7 @@ import { newEmail } from "../../test/support/account.js";
 import { download, exportOf, restoreTo } from "../../test/support/exports.js";
 import { newFirm } from "../../test/support/firm.js";
 import { lockedCheckIn, newFurnishedHome } from "../../test/support/furnished.js";
+import { offerHome, sellHome } from "../../test/support/handover.js";
 import { newHousehold } from "../../test/support/household.js";
 import { newRental } from "../../test/support/rental.js";
 import { STORES, useServer } from "../../test/support/server.js";
@@ -13,16 +14,6 @@ const codeOf = async (request) => (await request).body.code;
 describe.each(STORES)("handing a home over, on %s", (store) => {
   const server = useServer(store);
 
-  const offer = async ({ owner, home, item }, fields) => {
-    const buyer = await server.signIn();
-    const terms = { propertyId: home.id, itemIds: [item.id], buyerEmail: buyer.user.email };
-    const { id } = await owner.create("/handovers", { ...terms, ...fields });
-    return { buyer, terms, path: `/handovers/${id}` };
-  };
-  const sell = async (...offered) => {
-    const { buyer, path } = await offer(...offered);
-    return { buyer, path, bought: await buyer.create(`${path}/accept`) };
-  };
   const subjectsFor = async ({ user }) => {
     await server.parts.worker.runErrands();
     return server.parts.mailer.to(user.email).map(({ subject }) => subject);
@@ -30,7 +21,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
 
   test("the buyer is mailed, and sees the seller's preview and nothing more", async () => {
     const seller = await newFurnishedHome(server);
-    const { buyer, path } = await offer(seller);
+    const { buyer, path } = await offerHome(server, seller);
 
     expect(await subjectsFor(buyer)).toContain(
       "Sam Seller is handing you the records of Alder Street",
@@ -48,7 +39,9 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
 
   test("the buyer gets what stays, with no costs, receipts or notes", async () => {
     const seller = await newFurnishedHome(server);
-    const { buyer, bought } = await sell(seller, { itemIds: [seller.item.id, seller.trashed.id] });
+    const { buyer, bought } = await sellHome(server, seller, {
+      itemIds: [seller.item.id, seller.trashed.id],
+    });
 
     expect(bought).toMatchObject({ name: "Alder Street", ownerId: buyer.user.id, soldAt: null });
     expect(await buyer.list("/items")).toMatchObject([{ model: "59SC5B060" }]);
@@ -65,7 +58,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
   });
 
   test("costs, receipts and notes go when they are chosen", async () => {
-    const { buyer } = await sell(await newFurnishedHome(server), { extras: EXTRAS });
+    const { buyer } = await sellHome(server, await newFurnishedHome(server), { extras: EXTRAS });
     const receipt = (await buyer.list("/documents")).find(({ type }) => type === "receipt");
     expect(await buyer.list("/items")).toMatchObject([{ price: "3200.00", currency: "USD" }]);
     expect(await buyer.list("/warranties")).toMatchObject([{ documentId: receipt.id }]);
@@ -85,7 +78,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
       summary: "New igniter, $180",
       notes: "Paid $180 in cash",
     });
-    const { buyer } = await sell(seller, { extras });
+    const { buyer } = await sellHome(server, seller, { extras });
     expect(await buyer.list("/service-records")).toMatchObject([{ summary, notes }]);
   });
 
@@ -93,7 +86,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     const seller = await newHousehold(server);
     const prefix = "x".repeat(77);
     await seller.owner.update(`/items/${seller.item.id}`, { name: `${prefix} $5` });
-    const { buyer } = await sell(seller);
+    const { buyer } = await sellHome(server, seller);
     expect(await buyer.list("/items")).toMatchObject([{ name: `${prefix} …` }]);
   });
 
@@ -101,7 +94,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     const seller = await newFurnishedHome(server);
     const { url } = await seller.owner.create("/calendar-link");
     expect(await (await fetch(url)).text()).toContain("Warranty ends");
-    await sell(seller);
+    await sellHome(server, seller);
     expect(await (await fetch(url)).text()).not.toContain("Furnace");
   });
 
@@ -117,7 +110,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     await owner.create(`/deliveries/${delivery.id}/claim`, { propertyId: home.id });
     const itemIds = (await owner.list("/items")).map(({ id }) => id);
 
-    const { buyer } = await sell(seller, { itemIds, extras: [extra] });
+    const { buyer } = await sellHome(server, seller, { itemIds, extras: [extra] });
     const bills = (await buyer.list("/documents")).filter(({ type }) => type !== "manual");
     expect(namesOf(bills)).toEqual([expect.stringMatching(name)]);
   });
@@ -125,7 +118,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
   test("the seller's share links end", async () => {
     const seller = await newFurnishedHome(server);
     const { url } = await seller.owner.create("/share-links", { itemIds: [seller.item.id] });
-    await sell(seller);
+    await sellHome(server, seller);
     expect(await (await fetch(url)).text()).toContain("no longer available");
   });
 
@@ -139,7 +132,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
       ...asOwner,
       inviteEmail: invitee.user.email,
     });
-    const { bought } = await sell(seller);
+    const { bought } = await sellHome(server, seller);
 
     for (const one of [owner, partner]) {
       expect(await subjectsFor(one)).toContain("Alder Street has been handed over");
@@ -160,7 +153,8 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     const rental = await newRental(server);
     const { landlord, building, shared, tenant } = rental;
     await lockedCheckIn(rental);
-    const { buyer } = await sell(
+    const { buyer } = await sellHome(
+      server,
       { owner: landlord, home: building, item: shared },
       { extras: EXTRAS },
     );
@@ -183,7 +177,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     const copy = `/properties/${seller.home.id}/copy`;
     const partner = await seller.addCoOwner();
     expect(await codeOf(partner.delete(copy))).toBe("not_sold");
-    const { buyer } = await sell(seller);
+    const { buyer } = await sellHome(server, seller);
 
     await seller.owner.delete(copy).expect(204);
     expect(namesOf(await partner.list("/items"))).toEqual(["Furnace", "Washer"]);
@@ -196,112 +190,13 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
 
   test("a tenant is mailed when the sale ends their tenancy", async () => {
     const { landlord, building, shared, tenant } = await newRental(server);
-    await sell({ owner: landlord, home: building, item: shared });
+    await sellHome(server, { owner: landlord, home: building, item: shared });
     expect(await subjectsFor(tenant)).toContain("Your tenancy at Maple Court · 101 has ended");
-  });
-
-  describe("copying an item out of a sold home", () => {
-    const sellWithoutFurnace = async () => {
-      const seller = await newFurnishedHome(server);
-      const { owner, item, washer } = seller;
-      const sale = await sell(seller, { itemIds: [washer.id] });
-      const { id: propertyId } = await owner.create("/properties", { name: "Birch Lane" });
-      const path = `/items/${item.id}/copy`;
-      const copyItem = () => owner.create(path, { propertyId });
-      return { ...seller, ...sale, propertyId, path, copyItem };
-    };
-
-    test("the copy has the item's records, linked to each other", async () => {
-      const { owner, propertyId, copyItem } = await sellWithoutFurnace();
-      const copy = await copyItem();
-      const listRows = (path) => owner.list(`${path}?itemId=${copy.id}`);
-      const receipt = (await listRows("/documents")).find(({ type }) => type === "receipt");
-      const [task] = await listRows("/tasks");
-
-      expect(copy).toMatchObject({ propertyId, name: "Furnace", price: "3200.00" });
-      expect(await listRows("/warranties")).toMatchObject([{ documentId: receipt.id }]);
-      expect(await listRows("/service-records")).toMatchObject([
-        { taskId: task.id, cost: "19.99" },
-      ]);
-    });
-
-    test("the copy's tasks are active and editable, and keep their due dates", async () => {
-      const { owner, copyItem } = await sellWithoutFurnace();
-      const [task] = await owner.list(`/tasks?itemId=${(await copyItem()).id}`);
-      const edited = await owner.update(`/tasks/${task.id}`, { title: "Filter" });
-      expect(edited).toMatchObject({ active: true, nextDueDate: "2026-04-15" });
-    });
-
-    test("two concurrent requests make one copy", async () => {
-      const { owner, propertyId, copyItem } = await sellWithoutFurnace();
-      await Promise.all([copyItem(), copyItem()]);
-      expect(await owner.list(`/items?propertyId=${propertyId}`)).toHaveLength(1);
-    });
-
-    test("a repeat keeps later edits to the copy", async () => {
-      const { owner, copyItem } = await sellWithoutFurnace();
-      const edited = await owner.update(`/items/${(await copyItem()).id}`, { name: "Heater" });
-      expect(await copyItem()).toEqual(edited);
-    });
-
-    test("an item whose copy was purged is copied under a new id", async () => {
-      const { owner, copyItem } = await sellWithoutFurnace();
-      const { id } = await copyItem();
-      await owner.delete(`/items/${id}`);
-      await owner.post(`/items/${id}/purge`).expect(204);
-      expect((await copyItem()).id).not.toBe(id);
-    });
-
-    test("the buyer's feeds do not change", async () => {
-      const { buyer, copyItem } = await sellWithoutFurnace();
-      await server.parts.worker.runErrands();
-      const { feeds } = await buyer.create("/sync");
-      await copyItem();
-      expect((await buyer.create("/sync")).feeds).toEqual(feeds);
-    });
-
-    test("the copy's files outlast the sold home", async () => {
-      const { owner, home, manual, copyItem } = await sellWithoutFurnace();
-      await copyItem();
-      await owner.delete(`/properties/${home.id}/copy`).expect(204);
-      await server.parts.worker.runErrands();
-      await owner.get(`/media/${manual.mediaKey}`).expect(200);
-    });
-
-    test("the copy has no unit and is not shared with tenants", async () => {
-      const { landlord, building, shared, unshared } = await newRental(server);
-      await sell({ owner: landlord, home: building, item: unshared });
-      const { id } = await landlord.create("/properties", { name: "Oak Court", kind: "rental" });
-      const copy = await landlord.create(`/items/${shared.id}/copy`, { propertyId: id });
-      expect(copy).toMatchObject({ unitId: null, sharedWithTenant: false });
-    });
-
-    test("the target must be a home that the seller manages", async () => {
-      const { owner, home, bought, path } = await sellWithoutFurnace();
-      const { site } = await newFirm(server, { admin: owner });
-      await owner.post(path, { propertyId: bought.id }).expect(404);
-      await owner.post(path, { propertyId: home.id }).expect(409);
-      await owner.post(path, { propertyId: site.id }).expect(400);
-    });
-
-    test("the buyer cannot copy the seller's item", async () => {
-      const { buyer, bought, path } = await sellWithoutFurnace();
-      await buyer.post(path, { propertyId: bought.id }).expect(404);
-    });
-
-    test("a tenant cannot copy a shared item, before or after the sale", async () => {
-      const { landlord, building, shared, unshared, tenant } = await newRental(server);
-      const { id: propertyId } = await tenant.create("/properties", { name: "Mine" });
-      const requestCopy = () => tenant.post(`/items/${shared.id}/copy`, { propertyId });
-      expect(await codeOf(requestCopy())).toBe("not_sold");
-      await sell({ owner: landlord, home: building, item: unshared });
-      expect(await codeOf(requestCopy())).toBe("membership_lost");
-    });
   });
 
   test("a sold home is still sold once restored", async () => {
     const seller = await newFurnishedHome(server);
-    await sell(seller);
+    await sellHome(server, seller);
     const heir = await server.signIn();
     await restoreTo(heir, (await exportOf(seller.owner)).bytes).expect(200);
     const [item] = await heir.list("/items");
@@ -309,7 +204,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
   });
 
   test("accepting twice at once makes one home", async () => {
-    const { buyer, path } = await offer(await newFurnishedHome(server));
+    const { buyer, path } = await offerHome(server, await newFurnishedHome(server));
     const [first, second] = await Promise.all([1, 2].map(() => buyer.create(`${path}/accept`)));
     expect(second).toEqual(first);
     expect(await buyer.list("/items")).toHaveLength(1);
@@ -323,7 +218,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
       ({ path }) => seller.owner.delete(path).expect(200),
       () => seller.owner.delete(`/memberships/${partner.membership.id}`).expect(200),
     ]) {
-      const made = await offer({ ...seller, owner: partner });
+      const made = await offerHome(server, { ...seller, owner: partner });
       await end(made);
       expect(await codeOf(made.buyer.post(`${made.path}/accept`))).toBe("handover_closed");
       expect((await made.buyer.get(`${made.path}/preview`)).body.items).toBeUndefined();
@@ -333,7 +228,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
   test("refuses a second offer, one's own address, nothing, a rented home and a site", async () => {
     const seller = await newFurnishedHome(server);
     const { owner, home } = seller;
-    const { terms } = await offer(seller);
+    const { terms } = await offerHome(server, seller);
     const reasonFor = async (fields) =>
       (await owner.push("offerHandover", { ...terms, ...fields })).reason;
 
