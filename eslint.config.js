@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+import path from "node:path";
 import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
@@ -8,7 +10,7 @@ const APP = ["mobile/**", "dev/app/**"];
 /** Keeps the shipped code of `folder` from importing the `others`, or any stand-in. */
 const keepApart = (folder, others) => ({
   files: [`${folder}/**`],
-  ignores: [`${folder}/tests/**`],
+  ignores: [`${folder}/**/tests/**`],
   rules: {
     "no-restricted-imports": [
       "error",
@@ -21,6 +23,27 @@ const keepApart = (folder, others) => ({
     ],
   },
 });
+
+const APP_SOURCE = path.join(import.meta.dirname, "mobile/src");
+
+const SCREEN_AREAS = readdirSync(path.join(APP_SOURCE, "screens"), { withFileTypes: true })
+  .filter((entry) => entry.isDirectory())
+  .map((entry) => entry.name);
+
+/** Files in `target` must not import files in `from`. */
+const APP_ZONES = [
+  ...SCREEN_AREAS.map((area) => ({
+    target: `screens/${area}`,
+    from: "screens",
+    except: [area],
+    message: "Share a component, hook or selector, or use a slot.",
+  })),
+  {
+    target: ["components", "context", "device", "hooks", "offline", "selectors", "services"],
+    from: "screens",
+  },
+  { target: "device", from: "components" },
+];
 
 export default defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "dev/.data/", "test-results/"]),
@@ -39,4 +62,8 @@ export default defineConfig([
   keepApart("domain", ["backend", "mobile"]),
   keepApart("backend", ["mobile"]),
   keepApart("mobile", ["backend"]),
+  {
+    files: ["mobile/src/**"],
+    rules: { "import/no-restricted-paths": ["error", { basePath: APP_SOURCE, zones: APP_ZONES }] },
+  },
 ]);

@@ -1,7 +1,7 @@
 import { parseArgs } from "node:util";
 import dotenv from "dotenv";
 import { openPostgresStore } from "./database/postgresStore.js";
-import { skipInvoiceNumbers } from "./services/databaseRestore.js";
+import { skipInvoiceNumbers } from "./services/backups/databaseRestore.js";
 import { readSettings } from "./settings.js";
 
 // Run once after restoring a database backup, before any server starts.

@@ -1,15 +1,15 @@
 import { constants as zlibConstants } from "node:zlib";
-import { MAX_REQUEST_BYTES } from "@tendbook/domain/records/sync.js";
+import { MAX_REQUEST_BYTES } from "@tendbook/domain/features/sync/protocol.js";
 import compression from "compression";
 import cors from "cors";
 import express from "express";
+import { clientLimit } from "./middleware/clientLimit.js";
+import { replyWithError, unknownRoute } from "./middleware/failures.js";
+import { requestLog } from "./middleware/requestLog.js";
+import { noStore, setSecurityHeaders } from "./middleware/securityHeaders.js";
+import { signedIn } from "./middleware/signedIn.js";
 import { ROUTES_FOR_ANYONE, ROUTES_FOR_USERS } from "./routes/index.js";
 import { webAppRoutes } from "./routes/webAppRoutes.js";
-import { clientLimit } from "./utils/clientLimit.js";
-import { replyWithError, unknownRoute } from "./utils/failures.js";
-import { requestLog } from "./utils/requestLog.js";
-import { noStore, setSecurityHeaders } from "./utils/securityHeaders.js";
-import { signedIn } from "./utils/signedIn.js";
 
 // At the default Brotli quality, compressing a sync page takes longer than reading it.
 const COMPRESSION_OPTIONS = { brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: 1 } } };

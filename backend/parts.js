@@ -2,8 +2,8 @@ import { EventEmitter } from "node:events";
 import { createPrinter } from "./adapters/chromiumPrinter.js";
 import { createLabelReader } from "./adapters/labels/labelReader.js";
 import { createPictures } from "./adapters/pictures.js";
-import { createSheetReader } from "./adapters/sheets/sheetReader.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
+import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
 import { createWorker } from "./background/worker.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
 

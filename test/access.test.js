@@ -1,6 +1,6 @@
-import { openSession } from "@tendbook/backend/services/sessions.js";
+import { openSession } from "@tendbook/backend/services/accounts/sessions.js";
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
-import { unique } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { AREAS } from "./areas/index.js";
 import { toAccount } from "./support/account.js";
 import { useServer } from "./support/server.js";
@@ -9,7 +9,7 @@ import { buildWorld, callRoute } from "./support/world.js";
 // Two accounts each get one of every record. The stranger then tries every route and command
 // with the owner's ids: all at once, and one at a time among ids of their own.
 
-const DOORS = AREAS.flatMap(({ doors = [] }) => doors);
+const ENDPOINTS = AREAS.flatMap(({ endpoints = [] }) => endpoints);
 const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 const server = useServer();
@@ -63,12 +63,13 @@ const findsNothing = ({ status, code, rows }) =>
   status === 404 || code === "id_taken" || rows?.length === 0;
 
 test("the table names every route and every command", () => {
-  const named = (column) => unique(DOORS.map((door) => door[column]).filter(Boolean)).sort();
+  const named = (column) =>
+    unique(ENDPOINTS.map((endpoint) => endpoint[column]).filter(Boolean)).sort();
   expect(named(0)).toEqual(unique(routesOf(server.app.router)).sort());
   expect(named(1)).toEqual([...COMMANDS.keys()].sort());
 });
 
-test.each(DOORS)("%s (%s) gives a stranger nothing", async (route, command, inputOf) => {
+test.each(ENDPOINTS)("%s (%s) gives a stranger nothing", async (route, command, inputOf) => {
   const before = await feedsOf(owner);
   const secrets = new Set([...idsIn(before), owner.looseKey]);
   const leaksIn = (value, given = []) =>

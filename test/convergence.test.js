@@ -1,5 +1,5 @@
-import { DAY, plusDays } from "@tendbook/domain/rules/dates.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { DAY, plusDays } from "@tendbook/domain/utils/dates.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import fc from "fast-check";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";

@@ -1,6 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { connect } from "@tendbook/backend/database/connection.js";
-import { TABLES } from "@tendbook/domain/tables/index.js";
+import { TABLES } from "@tendbook/domain/schema/registry.js";
 import { deleteAccount } from "./support/deletion.js";
 import { useServer } from "./support/server.js";
 import { buildWorld } from "./support/world.js";

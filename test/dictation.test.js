@@ -3,12 +3,12 @@ import {
   keepRecording,
   selectRecordings,
   transcribeWaiting,
-} from "@tendbook/mobile/src/screens/reports/recordings.js";
+} from "@tendbook/mobile/src/services/recordings.js";
 import {
   acceptRecording,
   selectFailedJobIds,
   sendReportRequest,
-} from "@tendbook/mobile/src/screens/reports/requests.js";
+} from "@tendbook/mobile/src/services/reportRequests.js";
 import { readPdf } from "./pdfText.js";
 import { openDevice } from "./support/device.js";
 import { newFirm } from "./support/firm.js";

@@ -1,9 +1,6 @@
-import { MINUTE } from "@tendbook/domain/rules/dates.js";
-import { termsOf } from "@tendbook/domain/rules/invoice.js";
-import {
-  sendReportRequest,
-  updateCustomer,
-} from "@tendbook/mobile/src/screens/reports/requests.js";
+import { termsOf } from "@tendbook/domain/features/business/invoice.js";
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
+import { sendReportRequest, updateCustomer } from "@tendbook/mobile/src/services/reportRequests.js";
 import { newEmail } from "./support/account.js";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";

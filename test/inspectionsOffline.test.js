@@ -1,4 +1,4 @@
-import { MINUTE } from "@tendbook/domain/rules/dates.js";
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
 import { newRental } from "./support/rental.js";

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { MESSAGES } from "@tendbook/domain/errors/messages.js";
-import { unique } from "@tendbook/domain/rules/lists.js";
+import arabicCatalog from "@tendbook/domain/features/equipment/catalog/names/ar.js";
+import englishCatalog from "@tendbook/domain/features/equipment/catalog/names/en.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 
 const SOURCE = new URL("../mobile/src/", import.meta.url);
 
@@ -15,10 +17,13 @@ const keysOf = (tree, prefix = "") =>
     typeof value === "string" ? prefix + name : keysOf(value, `${prefix}${name}.`),
   );
 
-const keysIn = (language) =>
-  readAll(new URL(`locales/${language}/`, SOURCE), ".json").flatMap((text) =>
-    keysOf(JSON.parse(text)),
-  );
+const CATALOG_NAMES = { ar: arabicCatalog, en: englishCatalog };
+
+const keysIn = (language) => {
+  const files = readAll(new URL(`locales/${language}/`, SOURCE), ".json");
+  const bundles = [CATALOG_NAMES[language], ...files.map((text) => JSON.parse(text))];
+  return bundles.flatMap((bundle) => keysOf(bundle));
+};
 
 const withoutPlurals = (keys) =>
   unique(keys.map((key) => key.replace(/_(zero|one|two|few|many|other)$/, ""))).sort();

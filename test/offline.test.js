@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { DAY } from "@tendbook/domain/rules/dates.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import { createDisk, openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
 import { newFirm } from "./support/firm.js";

@@ -1,6 +1,10 @@
-import { openSession } from "@tendbook/backend/services/sessions.js";
-import household from "./areas/household.js";
+import { openSession } from "@tendbook/backend/services/accounts/sessions.js";
+import equipment from "./areas/equipment.js";
 import { AREAS } from "./areas/index.js";
+import maintenance from "./areas/maintenance.js";
+import media from "./areas/media.js";
+import members from "./areas/members.js";
+import properties from "./areas/properties.js";
 import { toAccount } from "./support/account.js";
 import { exportOf } from "./support/exports.js";
 import { letBuilding, PRIVATE } from "./support/letBuilding.js";
@@ -11,7 +15,7 @@ import { buildWorld, callRoute } from "./support/world.js";
 // A landlord has one of every record. Everyone around one of their units then tries every route
 // and command with the landlord's ids, and must learn of no record but those that are meant for them.
 
-const DOORS = AREAS.flatMap(({ doors = [] }) => doors);
+const ENDPOINTS = AREAS.flatMap(({ endpoints = [] }) => endpoints);
 const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const ROLES = ["tenant", "neighbour", "former tenant", "invitee", "stranger"];
 const WHOLE_TOUR_MS = 240_000;
@@ -30,7 +34,7 @@ const cursorsOf = async (account) =>
     .map(([audience, { cursor }]) => `${audience} ${cursor}`)
     .sort();
 
-/** What an account gets at one door: the route's reply, and the command's result through /sync. */
+/** What an account gets at one endpoint: the route's reply, and the command's result through /sync. */
 const knock = async (account, [route, command], input) => {
   const replies = command ? [await account.push(command, input)] : [];
   if (!route) return replies;
@@ -38,6 +42,15 @@ const knock = async (account, [route, command], input) => {
   const session = toAccount(server.url, await openSession(server.parts, account.user));
   const { status, text } = await callRoute(session, route, input);
   return [...replies, { status, text }];
+};
+
+/** Gives `account` a home with one of each record, under the names that a world uses. */
+const buildHome = async (account) => {
+  const records = {};
+  for (const { build } of [media, properties, members, equipment, maintenance]) {
+    Object.assign(records, await build({ ...records, account }));
+  }
+  return records;
 };
 
 beforeAll(async () => {
@@ -79,16 +92,16 @@ describe.each(ROLES)("the %s", (role) => {
     async () => {
       const before = await cursorsOf(world.account);
       const leaks = [];
-      for (const door of DOORS) {
-        const input = door[2](world);
-        const replies = await knock(people[role], door, input);
+      for (const endpoint of ENDPOINTS) {
+        const input = endpoint[2](world);
+        const replies = await knock(people[role], endpoint, input);
         const opened = input.id && replies.some(({ status }) => status < 300) ? input.id : null;
         const found = [
           ...leaksIn(replies, input),
           ...leaksIn(opened),
           ...replies.filter(({ status }) => status >= 500),
         ];
-        if (found.length) leaks.push({ door, found });
+        if (found.length) leaks.push({ endpoint, found });
       }
       expect(leaks).toEqual([]);
       expect(await cursorsOf(world.account)).toEqual(before);
@@ -99,7 +112,7 @@ describe.each(ROLES)("the %s", (role) => {
 
 describe("the landlord", () => {
   test("can read each record of the building", async () => {
-    const reads = DOORS.filter(([route]) =>
+    const reads = ENDPOINTS.filter(([route]) =>
       /^GET \/(items|units|tenancies|problems|inspections)/.test(route),
     );
     for (const [route, , inputOf] of reads) {
@@ -113,16 +126,16 @@ describe("the landlord", () => {
   test(
     "learns nothing of the tenant's own records, by any route, command, feed or export",
     async () => {
-      const own = await household.build({ account: people.tenant });
+      const own = await buildHome(people.tenant);
       const secrets = idsIn(own).filter((id) => id !== people.tenant.user.id);
       const secretsIn = (value) => idsIn(value).filter((id) => secrets.includes(id));
       const before = await cursorsOf(people.tenant);
 
-      for (const door of DOORS) {
-        const input = door[2]({ ...world, ...own });
+      for (const endpoint of ENDPOINTS) {
+        const input = endpoint[2]({ ...world, ...own });
         if (!secretsIn(input).length) continue;
-        expect([door[0], secretsIn(await knock(world.account, door, input))]).toEqual([
-          door[0],
+        expect([endpoint[0], secretsIn(await knock(world.account, endpoint, input))]).toEqual([
+          endpoint[0],
           [],
         ]);
       }

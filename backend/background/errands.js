@@ -1,4 +1,4 @@
-import { MINUTE, shiftInstant } from "@tendbook/domain/rules/dates.js";
+import { MINUTE, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { listenersOf } from "./duties/index.js";
 
 // An errand is an event that committed with its change, and that listeners have yet to hear.

@@ -1,5 +1,5 @@
-import { MINUTE } from "@tendbook/domain/rules/dates.js";
-import { coalesced } from "@tendbook/domain/rules/turns.js";
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
+import { coalesced } from "@tendbook/domain/utils/turns.js";
 import { CHORES } from "./duties/index.js";
 import { runErrands } from "./errands.js";
 

@@ -1,12 +1,12 @@
 import { pipeline } from "node:stream/promises";
 import { notFound } from "@tendbook/domain/errors/refusal.js";
-import { id, text } from "@tendbook/domain/records/fields.js";
-import { parse } from "@tendbook/domain/records/parse.js";
-import { PDF } from "@tendbook/domain/rules/files.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { id, text } from "@tendbook/domain/schema/fieldRules.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
 import { z } from "zod";
-import { readableFile } from "../services/fileLinks.js";
-import { storeFile, thumbnailName } from "../services/files.js";
-import { readAs } from "../services/lists.js";
+import { readableFile } from "../services/media/fileLinks.js";
+import { storeFile, thumbnailName } from "../services/media/files.js";
+import { readAs } from "../services/records/lists.js";
 import { pathId } from "../utils/pathId.js";
 
 const uploadFields = z.object({ id: id.optional(), name: text(255).catch("file") });

@@ -1,6 +1,6 @@
-import { parse } from "@tendbook/domain/records/parse.js";
-import { syncRequest } from "@tendbook/domain/records/sync.js";
-import { synchronize } from "../services/sync.js";
+import { syncRequest } from "@tendbook/domain/features/sync/protocol.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
+import { synchronize } from "../sync/synchronize.js";
 
 export const handleSync = async (req, res) => {
   const body = await synchronize(req.parts, req.viewer, parse(syncRequest, req.body));

@@ -1,6 +1,6 @@
-import { entryOf, groupBy, unique } from "@tendbook/domain/rules/lists.js";
+import { TABLES } from "@tendbook/domain/schema/registry.js";
 import { isComparison, listValues } from "@tendbook/domain/store/where.js";
-import { TABLES } from "@tendbook/domain/tables/index.js";
+import { entryOf, groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { createReader } from "./reader.js";
 
 /** How many more ids a query reads for each earlier call with the same table and fields. */

@@ -1,4 +1,4 @@
-import { entryOf } from "@tendbook/domain/rules/lists.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 
 /**
  * The `get` and `find` that domain code reads through, remembering each answer for the length of

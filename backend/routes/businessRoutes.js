@@ -1,6 +1,6 @@
 import express from "express";
-import { showInvoiceByNumber, showJobFile } from "../controllers/jobController.js";
-import { command } from "../controllers/recordController.js";
+import { showInvoiceByNumber, showJobFile } from "../controllers/businessController.js";
+import { command } from "../controllers/recordsController.js";
 import { resource } from "./resource.js";
 
 const router = express.Router();
@@ -30,7 +30,7 @@ router.use(
   resource("/invoices", "invoices"),
 );
 
-router.patch("/memberships/:id", command("changeRole"));
+router.post("/businesses/:id/close", command("closeBusiness"));
 router.get("/businesses/:id/invoices/:number", showInvoiceByNumber);
 router.get("/jobs/:id/file", showJobFile);
 router.post("/jobs/:id/schedule", command("scheduleJob"));

@@ -1,30 +1,46 @@
-import accountRoutes from "./accountRoutes.js";
+import accountsRoutes from "./accountsRoutes.js";
 import businessRoutes from "./businessRoutes.js";
-import householdRoutes from "./householdRoutes.js";
-import importRoutes from "./importRoutes.js";
-import labelRoutes from "./labelRoutes.js";
-import openReminderRoutes from "./openReminderRoutes.js";
-import openRoutes from "./openRoutes.js";
-import openShareRoutes from "./openShareRoutes.js";
-import portabilityRoutes from "./portabilityRoutes.js";
-import reminderRoutes from "./reminderRoutes.js";
-import rentalRoutes from "./rentalRoutes.js";
-import reportRoutes from "./reportRoutes.js";
-import shareRoutes from "./shareRoutes.js";
+import dictationRoutes from "./dictationRoutes.js";
+import equipmentRoutes from "./equipmentRoutes.js";
+import exportsRoutes from "./exportsRoutes.js";
+import handoversRoutes from "./handoversRoutes.js";
+import importsRoutes from "./importsRoutes.js";
+import labelsRoutes from "./labelsRoutes.js";
+import maintenanceRoutes from "./maintenanceRoutes.js";
+import mediaRoutes from "./mediaRoutes.js";
+import membersRoutes from "./membersRoutes.js";
+import outlookRoutes from "./outlookRoutes.js";
+import propertiesRoutes from "./propertiesRoutes.js";
+import publicAccountsRoutes from "./public/accountsRoutes.js";
+import publicRemindersRoutes from "./public/remindersRoutes.js";
+import publicSharingRoutes from "./public/sharingRoutes.js";
+import remindersRoutes from "./remindersRoutes.js";
+import rentalsRoutes from "./rentalsRoutes.js";
+import reportsRoutes from "./reportsRoutes.js";
+import sharingRoutes from "./sharingRoutes.js";
 import syncRoutes from "./syncRoutes.js";
+import trashRoutes from "./trashRoutes.js";
 
-export const ROUTES_FOR_ANYONE = [openRoutes, openShareRoutes, openReminderRoutes];
+export const ROUTES_FOR_ANYONE = [publicAccountsRoutes, publicRemindersRoutes, publicSharingRoutes];
 
 export const ROUTES_FOR_USERS = [
   syncRoutes,
-  accountRoutes,
-  householdRoutes,
+  accountsRoutes,
   businessRoutes,
-  reportRoutes,
-  rentalRoutes,
-  labelRoutes,
-  reminderRoutes,
-  shareRoutes,
-  importRoutes,
-  portabilityRoutes,
+  dictationRoutes,
+  equipmentRoutes,
+  exportsRoutes,
+  handoversRoutes,
+  importsRoutes,
+  labelsRoutes,
+  maintenanceRoutes,
+  mediaRoutes,
+  membersRoutes,
+  outlookRoutes,
+  propertiesRoutes,
+  remindersRoutes,
+  rentalsRoutes,
+  reportsRoutes,
+  sharingRoutes,
+  trashRoutes,
 ];

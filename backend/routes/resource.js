@@ -1,5 +1,5 @@
 import express from "express";
-import { command, list, show } from "../controllers/recordController.js";
+import { command, list, show } from "../controllers/recordsController.js";
 
 /** The REST routes of one table. `add`, `edit` and `remove` name the commands that it has. */
 export const resource = (path, table, { add, edit, remove } = {}) => {

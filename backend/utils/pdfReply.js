@@ -1,5 +1,5 @@
-import { LANGUAGES } from "@tendbook/domain/records/signIn.js";
-import { PDF } from "@tendbook/domain/rules/files.js";
+import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
 
 /** The language that a request asks for with `?language=`, or else the user's own. */
 export const languageOf = ({ query, viewer }) =>

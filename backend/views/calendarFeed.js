@@ -1,8 +1,8 @@
-import { createWording } from "@tendbook/domain/documents/wording.js";
-import { watchedIn } from "@tendbook/domain/reminders/schedule.js";
-import { placeOf } from "@tendbook/domain/reminders/text.js";
-import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { watchedIn } from "@tendbook/domain/features/reminders/schedule.js";
+import { placeOf } from "@tendbook/domain/features/reminders/text.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
+import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import ical, { ICalEventTransparency } from "ical-generator";
 
 const MAX_EVENTS = 1000;

@@ -1,5 +1,5 @@
-import { createWording } from "@tendbook/domain/documents/wording.js";
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { mailLayout } from "./mailLayout.js";
 
 const MAX_LINES = 30;

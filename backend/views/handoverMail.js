@@ -1,4 +1,4 @@
-import { createWording } from "@tendbook/domain/documents/wording.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({

@@ -1,5 +1,5 @@
-import { createWording } from "@tendbook/domain/documents/wording.js";
-import { unitName } from "@tendbook/domain/rules/units.js";
+import { unitName } from "@tendbook/domain/features/rentals/units.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({

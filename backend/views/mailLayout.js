@@ -1,6 +1,6 @@
-import { LIGHT } from "@tendbook/domain/documents/brand.js";
-import { directionOf } from "@tendbook/domain/documents/format.js";
-import { html } from "@tendbook/domain/documents/html.js";
+import { LIGHT } from "@tendbook/domain/templates/brand.js";
+import { directionOf } from "@tendbook/domain/templates/format.js";
+import { html } from "@tendbook/domain/templates/html.js";
 
 // Mail programs drop style sheets, so every style is inline.
 const STYLES = {

@@ -1,5 +1,5 @@
-import { createWording } from "@tendbook/domain/documents/wording.js";
-import { textOf } from "@tendbook/domain/reminders/text.js";
+import { textOf } from "@tendbook/domain/features/reminders/text.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({

@@ -1,6 +1,6 @@
-import { formatFor } from "@tendbook/domain/documents/format.js";
-import { describeReplacement } from "@tendbook/domain/documents/report/index.js";
-import { createWording } from "@tendbook/domain/documents/wording.js";
+import { describeReplacement } from "@tendbook/domain/features/reports/templates/index.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({

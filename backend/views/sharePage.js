@@ -1,9 +1,9 @@
-import { factList } from "@tendbook/domain/documents/factList.js";
-import { directionOf, formatFor } from "@tendbook/domain/documents/format.js";
-import { html } from "@tendbook/domain/documents/html.js";
-import { careFacts, labelFacts } from "@tendbook/domain/documents/itemFacts.js";
-import { typed } from "@tendbook/domain/documents/page.js";
-import { createWording } from "@tendbook/domain/documents/wording.js";
+import { careFacts, labelFacts } from "@tendbook/domain/features/equipment/templates/itemFacts.js";
+import { factList } from "@tendbook/domain/templates/factList.js";
+import { directionOf, formatFor } from "@tendbook/domain/templates/format.js";
+import { html } from "@tendbook/domain/templates/html.js";
+import { typed } from "@tendbook/domain/templates/page.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { SHARE_STYLES } from "./shareStyles.js";
 
 const wording = createWording({

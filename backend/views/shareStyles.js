@@ -1,5 +1,5 @@
-import { DARK, LIGHT } from "@tendbook/domain/documents/brand.js";
-import { html } from "@tendbook/domain/documents/html.js";
+import { DARK, LIGHT } from "@tendbook/domain/templates/brand.js";
+import { html } from "@tendbook/domain/templates/html.js";
 
 const variables = (palette) =>
   Object.entries(palette)

@@ -1,5 +1,5 @@
-import { html } from "@tendbook/domain/documents/html.js";
-import { createWording } from "@tendbook/domain/documents/wording.js";
+import { html } from "@tendbook/domain/templates/html.js";
+import { createWording } from "@tendbook/domain/templates/wording.js";
 import { publicPage } from "./sharePage.js";
 
 const wording = createWording({

@@ -1,7 +1,11 @@
-import { storeFile } from "@tendbook/backend/services/files.js";
-import { perform } from "@tendbook/backend/services/operations.js";
-import { closeSession, openSession, viewerOfToken } from "@tendbook/backend/services/sessions.js";
-import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
+import {
+  closeSession,
+  openSession,
+  viewerOfToken,
+} from "@tendbook/backend/services/accounts/sessions.js";
+import { storeFile } from "@tendbook/backend/services/media/files.js";
+import { perform } from "@tendbook/backend/sync/operations.js";
+import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 
 /** A new account that makes its records through the real commands. */
 export const createActor = async (parts, { email, displayName }) => {

@@ -1,4 +1,4 @@
-import { readUnitLabels } from "@tendbook/domain/rules/units.js";
+import { readUnitLabels } from "@tendbook/domain/features/rentals/units.js";
 import { drawLeaflet } from "./papers.js";
 import { moveIn, moveOut } from "./turnover.js";
 

@@ -1,4 +1,4 @@
-import { html } from "@tendbook/domain/documents/html.js";
+import { html } from "@tendbook/domain/templates/html.js";
 import sharp from "sharp";
 
 /** A JPEG of a slip of paper with these lines on it. */

@@ -1,5 +1,5 @@
-import { LIGHT } from "@tendbook/domain/documents/brand.js";
-import { html } from "@tendbook/domain/documents/html.js";
+import { LIGHT } from "@tendbook/domain/templates/brand.js";
+import { html } from "@tendbook/domain/templates/html.js";
 import express from "express";
 
 const letter = ({ to, subject, text, attachments = [] }, index) =>

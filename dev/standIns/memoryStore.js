@@ -1,7 +1,7 @@
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
-import { inTurn } from "@tendbook/domain/rules/turns.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 
 const copy = (value) => JSON.parse(JSON.stringify(value));
 

@@ -1,7 +1,7 @@
-import { BLANK_ROWS, ownerFields } from "../tables/index.js";
+import tenants from "../features/rentals/parties.js";
+import { BLANK_ROWS, ownerFields } from "../schema/registry.js";
 import buyers from "./buyers.js";
 import invitees from "./invitees.js";
-import tenants from "./tenants.js";
 
 /**
  * A row's `scope` sees all of it. Anyone else is a guest, and sees it only by a rule here:

@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { canManage, loadManaged } from "../access/rights.js";
+import { canManage, loadManaged } from "../access/permissions.js";
 import { refused } from "../errors/refusal.js";
-import { id } from "../records/fields.js";
-import { newId } from "../rules/ids.js";
+import { id } from "../schema/fieldRules.js";
+import { newId } from "../utils/ids.js";
 import { purge } from "./rows.js";
 
 /**

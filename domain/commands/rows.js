@@ -1,8 +1,8 @@
 import { invalidField, refused } from "../errors/refusal.js";
 import { MAX_PHOTOS } from "../records/household.js";
-import { later } from "../rules/dates.js";
-import { unique } from "../rules/lists.js";
-import { BLANK_ROWS, referrersOf, TABLES } from "../tables/index.js";
+import { BLANK_ROWS, referrersOf, TABLES } from "../schema/registry.js";
+import { later } from "../utils/dates.js";
+import { unique } from "../utils/lists.js";
 
 /** Returns a new row. Declared fields that `values` leaves out are null. */
 export const createRow = (ctx, table, values) => {

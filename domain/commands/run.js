@@ -1,8 +1,8 @@
 import { reloadViewer } from "../access/audiences.js";
 import { invalid } from "../errors/refusal.js";
-import { parse } from "../records/parse.js";
-import { dateIn } from "../rules/dates.js";
+import { parse } from "../schema/parse.js";
 import { createDraft } from "../store/draft.js";
+import { dateIn } from "../utils/dates.js";
 import * as commands from "./index.js";
 
 export const COMMANDS = new Map(Object.entries(commands));

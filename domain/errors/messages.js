@@ -1,21 +1,39 @@
-import business from "./business.js";
-import dictation from "./dictation.js";
+import accounts from "../features/accounts/errors.js";
+import business from "../features/business/errors.js";
+import dictation from "../features/dictation/errors.js";
+import equipment from "../features/equipment/errors.js";
+import exportsArea from "../features/exports/errors.js";
+import handovers from "../features/handovers/errors.js";
+import imports from "../features/imports/errors.js";
+import media from "../features/media/errors.js";
+import members from "../features/members/errors.js";
+import outlook from "../features/outlook/errors.js";
+import properties from "../features/properties/errors.js";
+import rentals from "../features/rentals/errors.js";
+import reports from "../features/reports/errors.js";
+import sharing from "../features/sharing/errors.js";
+import sync from "../features/sync/errors.js";
+import trash from "../features/trash/errors.js";
 import general from "./general.js";
-import imports from "./imports.js";
-import portability from "./portability.js";
-import rentals from "./rentals.js";
-import reports from "./reports.js";
-import sharing from "./sharing.js";
 
 export const MESSAGES = {
   ...general,
-  ...dictation,
+  ...accounts,
   ...business,
-  ...reports,
-  ...rentals,
-  ...sharing,
+  ...dictation,
+  ...equipment,
+  ...exportsArea,
+  ...handovers,
   ...imports,
-  ...portability,
+  ...media,
+  ...members,
+  ...outlook,
+  ...properties,
+  ...rentals,
+  ...reports,
+  ...sharing,
+  ...sync,
+  ...trash,
 };
 
 /** A code may carry a limit after a colon, as in `too_long:80`. */

@@ -1,6 +1,16 @@
 import Big from "big.js";
 import { z } from "zod";
-import { amount, currency, decimal, email, id, ids, instant, optional, text } from "./fields.js";
+import {
+  amount,
+  currency,
+  decimal,
+  email,
+  id,
+  ids,
+  instant,
+  optional,
+  text,
+} from "../schema/fieldRules.js";
 import { notes } from "./household.js";
 
 // What a person may set on each of a firm's records.

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { CATEGORIES, TYPES } from "../catalog/equipment.js";
-import { amount, currency, date, id, optional, text, wholeNumber } from "./fields.js";
+import { CATEGORIES, TYPES } from "../features/equipment/catalog/equipment.js";
+import { amount, currency, date, id, optional, text, wholeNumber } from "../schema/fieldRules.js";
 
 // What a person may set on each record. A command adds the ids that place it.
 

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { unique } from "../rules/lists.js";
-import { date, ids, optional, text, wholeNumber } from "./fields.js";
+import { date, ids, optional, text, wholeNumber } from "../schema/fieldRules.js";
+import { unique } from "../utils/lists.js";
 import { MAX_PHOTOS } from "./household.js";
 
 export const INSPECTION_KINDS = ["check_in", "check_out"];

@@ -1,4 +1,4 @@
-import { entryOf } from "../rules/lists.js";
+import { entryOf } from "../utils/lists.js";
 import { createTable } from "./rowSet.js";
 
 /**

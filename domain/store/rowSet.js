@@ -1,4 +1,4 @@
-import { entryOf } from "../rules/lists.js";
+import { entryOf } from "../utils/lists.js";
 import { isComparison, listValues, matcher } from "./where.js";
 
 const newMap = () => new Map();

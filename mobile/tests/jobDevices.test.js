@@ -3,7 +3,7 @@ import { useKeepAwake } from "expo-keep-awake";
 import { createRef } from "react";
 import { AppState } from "react-native";
 import SignaturePad from "../src/device/SignaturePad";
-import RecordingGuard from "../src/screens/reports/RecordingGuard";
+import RecordingGuard from "../src/screens/dictation/RecordingGuard";
 
 jest.mock("expo-keep-awake", () => ({ useKeepAwake: jest.fn() }));
 

@@ -1,4 +1,4 @@
-import { DAY } from "@tendbook/domain/rules/dates.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
 
 const mockSystem = { requests: new Map(), alarms: new Set(), scheduleCount: 0 };
 

@@ -3,9 +3,9 @@ import "../src/i18n";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { CameraView } from "expo-camera";
 import { Linking } from "react-native";
+import ScanButton from "../src/components/Labels/ScanButton";
+import Viewfinder from "../src/components/Labels/Viewfinder";
 import { LookProvider } from "../src/context/LookContext";
-import ScanButton from "../src/screens/scan/ScanButton";
-import Viewfinder from "../src/screens/scan/Viewfinder";
 
 jest.mock("expo-camera", () => {
   const { Component } = jest.requireActual("react");

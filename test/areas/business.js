@@ -1,5 +1,5 @@
+import { getEmptyInput, selectId } from "../support/endpointInputs.js";
 import { IGNITER, newFirm } from "../support/firm.js";
-import { nothing, the } from "./household.js";
 
 const build = async ({ account }, server) => {
   const { business, customer, site, item, jobAt, addTechnician } = await newFirm(server, {
@@ -33,16 +33,16 @@ const details = ({ site, siteItem, technician, looseKey }) => ({
   photoKeys: [looseKey],
 });
 
-const doors = [
-  ["GET /businesses", null, nothing],
-  ["GET /businesses/:id", null, the("business")],
+const endpoints = [
+  ["GET /businesses", null, getEmptyInput],
+  ["GET /businesses/:id", null, selectId("business")],
   ["POST /businesses", "addBusiness", ({ business }) => ({ id: business.id, name: "Mine now" })],
   [
     "PATCH /businesses/:id",
     "editBusiness",
     ({ business, mediaKey }) => ({ id: business.id, logoKey: mediaKey }),
   ],
-  ["DELETE /businesses/:id", "deleteBusiness", the("business")],
+  ["DELETE /businesses/:id", "deleteBusiness", selectId("business")],
   [
     "PATCH /memberships/:id",
     "changeRole",
@@ -50,10 +50,10 @@ const doors = [
   ],
 
   ["GET /customers", null, ofBusiness],
-  ["GET /customers/:id", null, the("customer")],
+  ["GET /customers/:id", null, selectId("customer")],
   ["POST /customers", "addCustomer", (world) => ({ ...ofBusiness(world), name: "Ada" })],
-  ["PATCH /customers/:id", "editCustomer", the("customer")],
-  ["DELETE /customers/:id", "deleteCustomer", the("customer")],
+  ["PATCH /customers/:id", "editCustomer", selectId("customer")],
+  ["DELETE /customers/:id", "deleteCustomer", selectId("customer")],
   [
     "POST /properties",
     "addProperty",
@@ -61,15 +61,15 @@ const doors = [
   ],
 
   ["GET /jobs", null, ofBusiness],
-  ["GET /jobs/:id", null, the("job")],
-  ["GET /jobs/:id/file", null, the("invoicedJob")],
+  ["GET /jobs/:id", null, selectId("job")],
+  ["GET /jobs/:id/file", null, selectId("invoicedJob")],
   [
     "POST /jobs",
     "addJob",
     (world) => ({ ...ofBusiness(world), customerId: world.customer.id, ...details(world) }),
   ],
   ["PATCH /jobs/:id", "editJob", (world) => ({ id: world.job.id, ...details(world) })],
-  ["DELETE /jobs/:id", "deleteJob", the("job")],
+  ["DELETE /jobs/:id", "deleteJob", selectId("job")],
   [
     "POST /jobs/:id/schedule",
     "scheduleJob",
@@ -79,7 +79,7 @@ const doors = [
       scheduledAt: "2027-01-07T09:00:00Z",
     }),
   ],
-  ["POST /jobs/:id/start", "startJob", the("job")],
+  ["POST /jobs/:id/start", "startJob", selectId("job")],
   [
     "POST /jobs/:id/work",
     "recordWork",
@@ -92,13 +92,13 @@ const doors = [
     "signJob",
     ({ job, mediaKey }) => ({ id: job.id, signatureKey: mediaKey }),
   ],
-  ["POST /jobs/:id/complete", "completeJob", the("job")],
-  ["POST /jobs/:id/invoice", "invoiceJob", the("job")],
-  ["POST /jobs/:id/reissue", "reissueJob", the("invoicedJob")],
-  ["POST /jobs/:id/cancel", "cancelJob", the("job")],
+  ["POST /jobs/:id/complete", "completeJob", selectId("job")],
+  ["POST /jobs/:id/invoice", "invoiceJob", selectId("job")],
+  ["POST /jobs/:id/reissue", "reissueJob", selectId("invoicedJob")],
+  ["POST /jobs/:id/cancel", "cancelJob", selectId("job")],
 
   ["GET /job-lines", null, ofJob],
-  ["GET /job-lines/:id", null, the("jobLine")],
+  ["GET /job-lines/:id", null, selectId("jobLine")],
   [
     "POST /job-lines",
     "addJobLine",
@@ -109,7 +109,7 @@ const doors = [
     "editJobLine",
     ({ jobLine, siteItem }) => ({ id: jobLine.id, itemId: siteItem.id }),
   ],
-  ["DELETE /job-lines/:id", "deleteJobLine", the("jobLine")],
+  ["DELETE /job-lines/:id", "deleteJobLine", selectId("jobLine")],
   [
     "POST /jobs/:id/remove-item",
     "removeJobItem",
@@ -117,17 +117,22 @@ const doors = [
   ],
 
   ["GET /job-notes", null, ofJob],
-  ["GET /job-notes/:id", null, the("jobNote")],
+  ["GET /job-notes/:id", null, selectId("jobNote")],
   ["POST /job-notes", "addJobNote", (world) => ({ ...ofJob(world), text: "Hello" })],
-  ["PATCH /job-notes/:id", "editJobNote", the("jobNote")],
-  ["DELETE /job-notes/:id", "deleteJobNote", the("jobNote")],
+  ["PATCH /job-notes/:id", "editJobNote", selectId("jobNote")],
+  ["DELETE /job-notes/:id", "deleteJobNote", selectId("jobNote")],
 
   ["GET /invoices", null, ofBusiness],
-  ["GET /invoices/:id", null, the("invoice")],
+  ["GET /invoices/:id", null, selectId("invoice")],
   [
     "GET /businesses/:id/invoices/:number",
     null,
     ({ business }) => ({ id: business.id, number: "INV-0001" }),
+  ],
+  [
+    "POST /businesses/:id/close",
+    "closeBusiness",
+    ({ business }) => ({ id: business.id, name: business.name }),
   ],
 ];
 
@@ -162,4 +167,4 @@ const screens = {
   ],
 };
 
-export default { build, doors, screens };
+export default { build, endpoints, screens };

@@ -1,9 +1,9 @@
-import { nothing } from "./household.js";
+import { getEmptyInput } from "../support/endpointInputs.js";
 
-// Both take a file, so `backend/tests/sheetImports.test.js` tries them on a stranger's places.
-const doors = [
-  ["POST /imports/preview", null, nothing],
-  ["POST /imports", null, nothing],
+// Both take a file, so `backend/tests/imports/imports.test.js` tries them on a stranger's places.
+const endpoints = [
+  ["POST /imports/preview", null, getEmptyInput],
+  ["POST /imports", null, getEmptyInput],
 ];
 
 const screens = {
@@ -11,4 +11,4 @@ const screens = {
   "firm@tendbook.test": ["businesses/{businesses}/import"],
 };
 
-export default { doors, screens };
+export default { endpoints, screens };

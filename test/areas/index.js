@@ -1,31 +1,53 @@
+import accounts from "./accounts.js";
 import business from "./business.js";
-import household from "./household.js";
+import dictation from "./dictation.js";
+import equipment from "./equipment.js";
+import exportsArea from "./exports.js";
+import handovers from "./handovers.js";
 import imports from "./imports.js";
-import portability from "./portability.js";
+import labels from "./labels.js";
+import maintenance from "./maintenance.js";
+import media from "./media.js";
+import members from "./members.js";
+import outlook from "./outlook.js";
+import properties from "./properties.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
-import scan from "./scan.js";
+import search from "./search.js";
 import sharing from "./sharing.js";
+import sync from "./sync.js";
+import trash from "./trash.js";
 
 /**
  * What the tests that span the whole product need to know of each area:
  *
  * - `build(world, server)` makes one of each record as `world.account`, and returns them by name.
- * - `doors` are `[route, command, (world) => input]`: every route and command, with a valid input
+ * - `endpoints` are `[route, command, (world) => input]`: every route and command, with a valid input
  *   that names as many ids as it can. Either of the first two is null where there is none.
  * - `screens` maps a test login to the paths that it can open in the demo records. In a path,
  *   `{table}` or `{table:Some text}` stands for the id of a row that this login sees, and
  *   `{table:Some text|field}` for another of its fields.
  */
 export const AREAS = [
-  household,
+  accounts,
+  sync,
+  media,
+  properties,
+  members,
+  equipment,
+  trash,
+  maintenance,
+  search,
   business,
   reports,
+  dictation,
   rentals,
-  scan,
+  labels,
   reminders,
   sharing,
+  outlook,
   imports,
-  portability,
+  exportsArea,
+  handovers,
 ];

@@ -1,4 +1,4 @@
-import { nothing, the } from "./household.js";
+import { getEmptyInput, selectId } from "../support/endpointInputs.js";
 
 const build = async ({ account, task }, { parts }) => {
   const about = { key: `taskDue/${task.id}`, kind: "taskDue", recordId: task.id };
@@ -11,17 +11,17 @@ const build = async ({ account, task }, { parts }) => {
 /** The ids that a user's devices hold open nothing as tokens. */
 const guessedToken = ({ account }) => ({ token: account.user.id });
 
-const doors = [
+const endpoints = [
   ["GET /notices", null, ({ task }) => ({ recordId: task.id })],
   ["POST /notices/read", "readNotices", () => ({ until: "2199-01-01T00:00:00Z" })],
-  ["POST /notices/:id/read", "readNotice", the("notice")],
-  ["GET /reminder-settings", null, nothing],
+  ["POST /notices/:id/read", "readNotice", selectId("notice")],
+  ["GET /reminder-settings", null, getEmptyInput],
   ["PATCH /reminder-settings", "editReminderSettings", () => ({ byEmail: false })],
-  ["POST /calendar-link", null, nothing],
-  ["DELETE /calendar-link", null, nothing],
+  ["POST /calendar-link", null, getEmptyInput],
+  ["DELETE /calendar-link", null, getEmptyInput],
   ["GET /public/calendar/:token/tendbook.ics", null, guessedToken],
   ["GET /public/unsubscribe/:token", null, guessedToken],
   ["POST /public/unsubscribe/:token", null, guessedToken],
 ];
 
-export default { build, doors, screens: { "owner@tendbook.test": ["notices", "calendar"] } };
+export default { build, endpoints, screens: { "owner@tendbook.test": ["notices", "calendar"] } };

@@ -1,6 +1,6 @@
 import { newEmail } from "../support/account.js";
+import { selectId } from "../support/endpointInputs.js";
 import { tenantOf } from "../support/rental.js";
-import { the } from "./household.js";
 
 const room = "Kitchen";
 
@@ -30,9 +30,9 @@ const theRoom = ({ inspection }) => ({ id: inspection.id, room });
 
 const roomPhoto = (world) => ({ ...theRoom(world), mediaKey: world.mediaKey });
 
-const doors = [
+const endpoints = [
   ["GET /units", null, ({ building }) => ({ propertyId: building.id })],
-  ["GET /units/:id", null, the("unit")],
+  ["GET /units/:id", null, selectId("unit")],
   ["POST /units", "addUnit", ({ building }) => ({ propertyId: building.id, label: "103" })],
   ["PATCH /units/:id", "editUnit", ({ unit }) => ({ id: unit.id, label: "1A" })],
   [
@@ -40,7 +40,7 @@ const doors = [
     "copyEquipment",
     ({ unit, nextDoor, fridge }) => ({ id: unit.id, unitIds: [nextDoor.id], itemIds: [fridge.id] }),
   ],
-  ["DELETE /units/:id", "deleteUnit", the("unit")],
+  ["DELETE /units/:id", "deleteUnit", selectId("unit")],
   [
     "POST /items",
     "addItem",
@@ -53,7 +53,7 @@ const doors = [
   ],
 
   ["GET /problems", null, ofUnit],
-  ["GET /problems/:id", null, the("problem")],
+  ["GET /problems/:id", null, selectId("problem")],
   [
     "POST /problems",
     "reportProblem",
@@ -79,11 +79,11 @@ const doors = [
       summary: "Mended",
     }),
   ],
-  ["DELETE /problems/:id", "withdrawProblem", the("problem")],
+  ["DELETE /problems/:id", "withdrawProblem", selectId("problem")],
 
   ["GET /inspections", null, ofUnit],
-  ["GET /inspections/:id", null, the("inspection")],
-  ["GET /inspections/:id/pdf", null, the("inspection")],
+  ["GET /inspections/:id", null, selectId("inspection")],
+  ["GET /inspections/:id/pdf", null, selectId("inspection")],
   [
     "POST /inspections",
     "startInspection",
@@ -113,17 +113,17 @@ const doors = [
     }),
   ],
   ["POST /inspections/:id/remove-room", "removeRoom", theRoom],
-  ["DELETE /inspections/:id", "deleteInspection", the("inspection")],
+  ["DELETE /inspections/:id", "deleteInspection", selectId("inspection")],
 
   ["GET /tenancies", null, ofUnit],
-  ["GET /tenancies/:id", null, the("tenancy")],
-  ["PATCH /tenancies/:id", "editTenancy", the("tenancy")],
+  ["GET /tenancies/:id", null, selectId("tenancy")],
+  ["PATCH /tenancies/:id", "editTenancy", selectId("tenancy")],
   [
     "POST /tenancies/:id/assign-check-in",
     "assignCheckIn",
     ({ tenancy, inspection }) => ({ id: tenancy.id, inspectionId: inspection.id }),
   ],
-  ["POST /tenancies/:id/end", "endTenancy", the("tenancy")],
+  ["POST /tenancies/:id/end", "endTenancy", selectId("tenancy")],
 ];
 
 const screens = {
@@ -165,4 +165,4 @@ const screens = {
   ],
 };
 
-export default { build, doors, screens };
+export default { build, endpoints, screens };

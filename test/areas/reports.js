@@ -1,5 +1,5 @@
+import { selectId } from "../support/endpointInputs.js";
 import { newFirm } from "../support/firm.js";
-import { nothing, the } from "./household.js";
 
 /** The account's own firm sends one report, and another firm sends one to the account. */
 const build = async ({ account, invoicedJob }, server) => {
@@ -12,23 +12,22 @@ const build = async ({ account, invoicedJob }, server) => {
   };
 };
 
-const doors = [
-  ["POST /transcribe", null, nothing],
-  ["POST /jobs/:id/report", "sendReport", the("invoicedJob")],
-  ["GET /jobs/:id/report", null, the("invoicedJob")],
-  ["GET /invoices/:id/pdf", null, the("invoice")],
+const endpoints = [
+  ["POST /jobs/:id/report", "sendReport", selectId("invoicedJob")],
+  ["GET /jobs/:id/report", null, selectId("invoicedJob")],
+  ["GET /invoices/:id/pdf", null, selectId("invoice")],
   ["GET /reports", null, ({ invoicedJob }) => ({ jobId: invoicedJob.id })],
-  ["GET /reports/:id", null, the("report")],
+  ["GET /reports/:id", null, selectId("report")],
   ["GET /deliveries", null, ({ delivery }) => ({ jobId: delivery.jobId })],
-  ["GET /deliveries/:id", null, the("delivery")],
+  ["GET /deliveries/:id", null, selectId("delivery")],
   [
     "POST /deliveries/:id/claim",
     "claimDelivery",
     ({ delivery, home }) => ({ id: delivery.id, propertyId: home.id }),
   ],
-  ["DELETE /deliveries/:id", "dismissDelivery", the("delivery")],
+  ["DELETE /deliveries/:id", "dismissDelivery", selectId("delivery")],
 ];
 
 const screens = { "dana@tendbook.test": ["", "deliveries/{deliveries}"] };
 
-export default { build, doors, screens };
+export default { build, endpoints, screens };

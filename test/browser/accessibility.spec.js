@@ -1,5 +1,5 @@
 import AxeBuilder from "@axe-core/playwright";
-import { unique } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { newEmail } from "../support/account.js";
 import { prepareTour, STOPS } from "../support/demoTour.js";
 import { newHousehold } from "../support/household.js";

@@ -1,4 +1,4 @@
-import { DAY } from "@tendbook/domain/rules/dates.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newEmail } from "../support/account.js";
 import { newFirm } from "../support/firm.js";
 import { day, expect, photoFile, test } from "./fixtures.js";

@@ -1,5 +1,5 @@
 import { fileURLToPath } from "node:url";
-import { formatFor } from "@tendbook/domain/documents/format.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
 import { makePdf } from "../support/files.js";
 import { newHousehold } from "../support/household.js";
 import { day, expect, photoFile, test } from "./fixtures.js";

@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { test as base, expect } from "@playwright/test";
-import { dateIn, plusDays } from "@tendbook/domain/rules/dates.js";
+import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { makePhoto } from "../support/files.js";
 import { startServer } from "../support/server.js";
 import { toPerson } from "./person.js";

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { plusMonths } from "@tendbook/domain/rules/dates.js";
+import { plusMonths } from "@tendbook/domain/utils/dates.js";
 import { readPdf } from "../pdfText.js";
 import { newHousehold } from "../support/household.js";
 import { day, expect, test } from "./fixtures.js";

@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { makePdf } from "../support/files.js";
 import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";

@@ -1,5 +1,5 @@
 import { readFile } from "node:fs/promises";
-import { DAY } from "@tendbook/domain/rules/dates.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import sharp from "sharp";
 import { readPdf } from "../pdfText.js";
 import { newEmail } from "../support/account.js";

@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import supertest from "supertest";
 
 export const newEmail = () => `user-${newId().slice(-12)}@example.test`;

@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { ensureDatabase } from "../../dev/database.js";
 
 export const createThrowawayDatabase = async () => {

@@ -3,7 +3,7 @@ import { EventEmitter, once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
 import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
-import { openSession } from "@tendbook/backend/services/sessions.js";
+import { openSession } from "@tendbook/backend/services/accounts/sessions.js";
 import pino from "pino";
 import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
 import { newEmail, signIn, toAccount } from "./account.js";

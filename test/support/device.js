@@ -1,4 +1,4 @@
-import { inTurn } from "@tendbook/domain/rules/turns.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 import { createClient } from "@tendbook/mobile/src/offline/client.js";
 import { ApiError, createApi } from "@tendbook/mobile/src/services/api.js";
 

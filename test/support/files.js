@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import sharp from "sharp";
 
 export { drawLeaflet as makePdf } from "../../dev/demo/papers.js";

@@ -6,7 +6,7 @@ export const PRIVATE = /Landlord only|7654\.32/;
 const secret = "Landlord only";
 const date = "2027-01-07";
 
-/** A shared item's records, under the names that the household's doors use. */
+/** A shared item's records, under the names that the household's endpoints use. */
 const recordsOf = async (landlord, { id: itemId }) => {
   const { create, update } = landlord;
   const addDocument = async (type, name) =>
@@ -62,7 +62,7 @@ const settle = async (server, landlord, unit) => {
 
 /**
  * Fills the building of a world from `buildWorld` with `people`, each with the ids that they
- * should see in `sees`. The `world` that it gives back points every door at that building.
+ * should see in `sees`. The `world` that it gives back points every endpoint at that building.
  */
 export const letBuilding = async (server, world) => {
   const { account: landlord, building, unit, nextDoor, fridge, tenancy } = world;

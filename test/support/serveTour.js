@@ -1,4 +1,4 @@
-import { unique } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { prepareTour, STOPS } from "./demoTour.js";
 import { startServer } from "./server.js";
 

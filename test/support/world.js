@@ -7,7 +7,7 @@ export const buildWorld = async (server) => {
   return world;
 };
 
-/** Calls a door's route, as in "GET /items/:id". The input fills the path, and the query or body. */
+/** Calls an endpoint's route, as in "GET /items/:id". The input fills the path, and the query or body. */
 export const callRoute = (account, route, input) => {
   const [method, pattern] = route.split(" ");
   const path = pattern.replace(/:(\w+)/g, (_, name) => input[name]);

@@ -1,4 +1,4 @@
-import { offset, pointIn } from "@tendbook/domain/labels/layout.js";
+import { offset, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { runDetector } from "./models.js";
 import { cutOut, withFullContrast } from "./picture.js";
 

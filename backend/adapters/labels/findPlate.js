@@ -1,4 +1,4 @@
-import { apart } from "@tendbook/domain/labels/layout.js";
+import { apart } from "@tendbook/domain/features/labels/layout.js";
 import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
 import { aligned, isLine, uprightAngle } from "./orientation.js";
 import { wholeOf } from "./picture.js";

@@ -1,4 +1,4 @@
-import { offset, pointIn } from "@tendbook/domain/labels/layout.js";
+import { offset, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { detectText } from "./detectText.js";
 import { aligned } from "./orientation.js";
 

@@ -1,4 +1,4 @@
-import { apart } from "@tendbook/domain/labels/layout.js";
+import { apart } from "@tendbook/domain/features/labels/layout.js";
 import { recogniseText } from "./recogniseText.js";
 
 export const lengthOf = (box) => box.width / box.height;

@@ -1,6 +1,6 @@
-import { apart, pointIn } from "@tendbook/domain/labels/layout.js";
-import { rankCandidates } from "@tendbook/domain/labels/ranking.js";
-import { suggestFromLabel } from "@tendbook/domain/labels/suggestions.js";
+import { apart, pointIn } from "@tendbook/domain/features/labels/layout.js";
+import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
+import { suggestFromLabel } from "@tendbook/domain/features/labels/suggestions.js";
 import { findPlate } from "./findPlate.js";
 import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
 import { decodePicture, withLocalContrast } from "./picture.js";

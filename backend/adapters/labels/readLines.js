@@ -1,7 +1,7 @@
-import { findBrands } from "@tendbook/domain/labels/brands.js";
-import { closeness } from "@tendbook/domain/labels/layout.js";
-import { rankCandidates } from "@tendbook/domain/labels/ranking.js";
-import { mendLookalikes, squash } from "@tendbook/domain/labels/spelling.js";
+import { findBrands } from "@tendbook/domain/features/labels/brands.js";
+import { closeness } from "@tendbook/domain/features/labels/layout.js";
+import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
+import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
 import { estimateSlant } from "./estimateSlant.js";
 import { lengthOf, turnedOver } from "./orientation.js";
 import { mostPromising } from "./readingOrder.js";

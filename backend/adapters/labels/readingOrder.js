@@ -1,4 +1,4 @@
-import { apart, closeness, offset } from "@tendbook/domain/labels/layout.js";
+import { apart, closeness, offset } from "@tendbook/domain/features/labels/layout.js";
 import { lengthOf } from "./orientation.js";
 
 /** Models and serials tend to be large, near the top, by a code, and of middling length. */

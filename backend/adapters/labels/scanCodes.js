@@ -1,6 +1,6 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { pointIn } from "@tendbook/domain/labels/layout.js";
+import { pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 import { areaAround } from "./lookCloser.js";
 import { cutOut, filtered, wholeOf } from "./picture.js";

@@ -1,7 +1,7 @@
 import libsamplerate from "@alexanderolsen/libsamplerate-js";
 import decode from "@audio/decode";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { MAX_DICTATION_MINUTES } from "@tendbook/domain/rules/dictation.js";
+import { MAX_DICTATION_MINUTES } from "@tendbook/domain/features/dictation/limits.js";
 import { BufferSource, Input, MP4, OGG, WAVE, WEBM } from "mediabunny";
 import { blocksOf, joinBlocks, SAMPLE_RATE } from "./samples.js";
 

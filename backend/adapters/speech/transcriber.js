@@ -1,5 +1,8 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { MAX_DICTATION_BYTES, MAX_DICTATION_MB } from "@tendbook/domain/rules/dictation.js";
+import {
+  MAX_DICTATION_BYTES,
+  MAX_DICTATION_MB,
+} from "@tendbook/domain/features/dictation/limits.js";
 import { createWorkerPool } from "../workerPool.js";
 
 const MAX_QUEUE = 8;

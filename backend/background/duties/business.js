@@ -1,3 +1,3 @@
-import { archiveOldJobs } from "../../services/jobArchive.js";
+import { archiveOldJobs } from "../../services/business/jobArchive.js";
 
 export default { chores: { archiveOldJobs } };

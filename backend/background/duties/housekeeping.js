@@ -1,7 +1,7 @@
-import { sweepCodes } from "../../services/codes.js";
-import { eraseReleasedFiles, sweepUploads } from "../../services/files.js";
-import { mailInvitation } from "../../services/invitations.js";
-import { emptyOldTrash } from "../../services/trash.js";
+import { sweepCodes } from "../../services/accounts/codes.js";
+import { eraseReleasedFiles, sweepUploads } from "../../services/media/files.js";
+import { mailInvitation } from "../../services/members/invitations.js";
+import { emptyOldTrash } from "../../services/trash/trash.js";
 
 export default {
   listeners: { invited: { mailInvitation }, filesReleased: { eraseReleasedFiles } },

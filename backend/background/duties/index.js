@@ -1,6 +1,6 @@
 import business from "./business.js";
+import portability from "./handovers.js";
 import housekeeping from "./housekeeping.js";
-import portability from "./portability.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";

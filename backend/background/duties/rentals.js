@@ -1,6 +1,6 @@
-import { mailInspection } from "../../services/inspections.js";
-import { mailProblem } from "../../services/problems.js";
-import { mailTenancyEnd } from "../../services/tenancies.js";
+import { mailInspection } from "../../services/rentals/inspections.js";
+import { mailProblem } from "../../services/rentals/problems.js";
+import { mailTenancyEnd } from "../../services/rentals/tenancies.js";
 
 export default {
   listeners: {

@@ -1,5 +1,5 @@
-import { clearCopyCost, refreshCopy, withdrawCopies } from "../../services/deliveries.js";
-import { mailReport } from "../../services/reportSending.js";
+import { clearCopyCost, refreshCopy, withdrawCopies } from "../../services/reports/deliveries.js";
+import { mailReport } from "../../services/reports/reportSending.js";
 
 export default {
   listeners: {

@@ -1,10 +1,10 @@
 import { loadViewer } from "@tendbook/domain/access/audiences.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { readSnapshot } from "../../database/reader.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
 import { hashToken, newToken } from "../../utils/tokens.js";
 import { calendarFeed } from "../../views/calendarFeed.js";
-import { writeRecords } from "../ledger.js";
 import { viewOfHomes } from "./recordViews.js";
 
 const removeLinks = async (db, { scope }) => {

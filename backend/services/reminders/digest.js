@@ -1,9 +1,9 @@
-import { KINDS } from "@tendbook/domain/reminders/kinds.js";
-import { currentNotices } from "@tendbook/domain/reminders/notices.js";
+import { KINDS } from "@tendbook/domain/features/reminders/kinds.js";
+import { currentNotices } from "@tendbook/domain/features/reminders/notices.js";
+import { perform } from "../../sync/operations.js";
 import { newToken } from "../../utils/tokens.js";
 import { renderDigestMail } from "../../views/digestMail.js";
-import { readAs } from "../lists.js";
-import { perform } from "../operations.js";
+import { readAs } from "../records/lists.js";
 import { viewOfNotices } from "./recordViews.js";
 import { amendUser } from "./userState.js";
 

@@ -1,12 +1,12 @@
 import { loadViewer } from "@tendbook/domain/access/audiences.js";
-import { keyOf, KINDS } from "@tendbook/domain/reminders/kinds.js";
-import { inReachOf, remindersIn } from "@tendbook/domain/reminders/schedule.js";
-import { textOf } from "@tendbook/domain/reminders/text.js";
-import { DAY, shiftInstant } from "@tendbook/domain/rules/dates.js";
-import { groupBy, sortedBy } from "@tendbook/domain/rules/lists.js";
+import { keyOf, KINDS } from "@tendbook/domain/features/reminders/kinds.js";
+import { inReachOf, remindersIn } from "@tendbook/domain/features/reminders/schedule.js";
+import { textOf } from "@tendbook/domain/features/reminders/text.js";
+import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
 import { readSnapshot } from "../../database/reader.js";
-import { writeRecords } from "../ledger.js";
-import { readAs } from "../lists.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { readAs } from "../records/lists.js";
 import { viewOfHomes, viewOfRecord } from "./recordViews.js";
 
 /** Longer than any reminder can wait to go out, since its notice is the proof that it went. */

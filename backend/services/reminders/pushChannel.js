@@ -1,6 +1,6 @@
 import { insert } from "@tendbook/domain/commands/rows.js";
-import { derivedId } from "@tendbook/domain/rules/ids.js";
-import { writeRecords } from "../ledger.js";
+import { derivedId } from "@tendbook/domain/utils/ids.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
 
 /**
  * The server's half of the PushChannel. A token names a user's feed, and `send` queues a notice

@@ -1,10 +1,10 @@
 import { toViewer } from "@tendbook/domain/access/audiences.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
-import { KINDS } from "@tendbook/domain/reminders/kinds.js";
-import { homeMemberships } from "@tendbook/domain/reminders/schedule.js";
-import { groupBy, unique } from "@tendbook/domain/rules/lists.js";
+import { KINDS } from "@tendbook/domain/features/reminders/kinds.js";
+import { homeMemberships } from "@tendbook/domain/features/reminders/schedule.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
-import { findVisible } from "../lists.js";
+import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
+import { findVisible } from "../records/lists.js";
 
 // The reminder rules read a view, as a device holds one. These load the part that they need.
 

@@ -1,6 +1,6 @@
-import { loadSettings } from "@tendbook/domain/reminders/settings.js";
-import { instantAt } from "@tendbook/domain/reminders/timing.js";
-import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/rules/dates.js";
+import { loadSettings } from "@tendbook/domain/features/reminders/settings.js";
+import { instantAt } from "@tendbook/domain/features/reminders/timing.js";
+import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import pLimit from "p-limit";
 import { readSnapshot } from "../../database/reader.js";
 import { sendDigest } from "./digest.js";

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import { directionOf } from "@tendbook/domain/documents/format.js";
-import { LANGUAGES } from "@tendbook/domain/records/signIn.js";
+import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
+import { directionOf } from "@tendbook/domain/templates/format.js";
 import { getLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { createContext, useContext, useLayoutEffect, useMemo } from "react";

@@ -1,4 +1,4 @@
-import { sortedBy, unique } from "@tendbook/domain/rules/lists.js";
+import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 
 export const WORKSPACE_ICONS = {
   home: "home-outline",

@@ -1,5 +1,5 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { FILE_HEAD_BYTES } from "@tendbook/domain/rules/files.js";
+import { FILE_HEAD_BYTES } from "@tendbook/domain/features/media/files.js";
 import { Directory, File, Paths } from "expo-file-system";
 
 // iOS takes a picture with no extension for one of the app's own assets.

@@ -1,6 +1,6 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { FILE_HEAD_BYTES } from "@tendbook/domain/rules/files.js";
-import { entryOf } from "@tendbook/domain/rules/lists.js";
+import { FILE_HEAD_BYTES } from "@tendbook/domain/features/media/files.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { createStore, del, get, keys, set } from "idb-keyval";
 
 /** One user's files. A `content` is `{ bytes, mime }`, where `bytes` may be a Blob. */

@@ -1,5 +1,5 @@
-import { DAY } from "@tendbook/domain/rules/dates.js";
-import { derivedId } from "@tendbook/domain/rules/ids.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
+import { derivedId } from "@tendbook/domain/utils/ids.js";
 import * as Notifications from "expo-notifications";
 import { getI18n } from "react-i18next";
 

@@ -1,6 +1,6 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { checkFile, nameForType, PDF } from "@tendbook/domain/rules/files.js";
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { checkFile, nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";
 import { inspectFile } from "./fileStore";

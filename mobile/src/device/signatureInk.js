@@ -1,4 +1,4 @@
-import { LIGHT } from "@tendbook/domain/documents/brand.js";
+import { LIGHT } from "@tendbook/domain/templates/brand.js";
 
 /** Dark on white in either theme, because a signature ends up on paper. */
 export const INK = {

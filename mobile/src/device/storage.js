@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { inTurn } from "@tendbook/domain/rules/turns.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 
 export const storage = {
   keys: () => AsyncStorage.getAllKeys(),

@@ -1,4 +1,4 @@
-import { inTurn } from "@tendbook/domain/rules/turns.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 import { createStore, delMany, getMany, keys, setMany } from "idb-keyval";
 
 const store = createStore("tendbook-records", "texts");

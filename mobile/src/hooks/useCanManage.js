@@ -1,4 +1,4 @@
-import { canManage } from "@tendbook/domain/access/rights.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
 import { useViewer } from "../context/RecordsContext";
 
 /** False for a row that is only shared with the user. */

@@ -1,7 +1,7 @@
-import { directionOf, formatFor } from "@tendbook/domain/documents/format.js";
 import { splitCode } from "@tendbook/domain/errors/messages.js";
-import { fromLocalDate } from "@tendbook/domain/rules/dates.js";
-import { entryOf } from "@tendbook/domain/rules/lists.js";
+import { directionOf, formatFor } from "@tendbook/domain/templates/format.js";
+import { fromLocalDate } from "@tendbook/domain/utils/dates.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useMemo } from "react";
 import { getI18n, useTranslation } from "react-i18next";
 import { useLook } from "../context/LookContext";

@@ -1,4 +1,4 @@
-import { canManage } from "@tendbook/domain/access/rights.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
 import { useRecords, useViewer } from "../context/RecordsContext";
 
 const selectHomes = (view, viewer) =>

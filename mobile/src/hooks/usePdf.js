@@ -1,4 +1,4 @@
-import { PDF } from "@tendbook/domain/rules/files.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../context/RecordsContext";
 import { shareFile } from "../device/sharing";

@@ -1,5 +1,5 @@
-import { entryOf } from "@tendbook/domain/rules/lists.js";
-import { createSearchEntries, searchEntries } from "@tendbook/domain/rules/search.js";
+import { createSearchEntries, searchEntries } from "@tendbook/domain/features/search/search.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useEffect, useMemo } from "react";
 
 /** Small enough that indexing one chunk does not delay a tap. */

@@ -1,4 +1,4 @@
-import { seesAllOf } from "@tendbook/domain/access/rights.js";
+import { seesAllOf } from "@tendbook/domain/access/permissions.js";
 import { useViewer } from "../context/RecordsContext";
 
 /** True for the user's own row, even in a sold home. False for one that a landlord shares. */

@@ -1,4 +1,4 @@
-import { fromLocalDate, MINUTE } from "@tendbook/domain/rules/dates.js";
+import { fromLocalDate, MINUTE } from "@tendbook/domain/utils/dates.js";
 import { useSyncExternalStore } from "react";
 
 const everyMinute = (listener) => {

@@ -5,9 +5,9 @@ import { useSession } from "../context/SessionContext";
 import { useWorkspace, WorkspaceProvider } from "../context/WorkspaceContext";
 import { deviceTimeZone } from "../device/timeZone";
 import { useStored } from "../hooks/useStored";
-import FirstSync from "../screens/auth/FirstSync";
-import GetStarted from "../screens/auth/GetStarted";
-import SignIn from "../screens/auth/SignIn";
+import FirstSync from "../screens/accounts/FirstSync";
+import GetStarted from "../screens/accounts/GetStarted";
+import SignIn from "../screens/accounts/SignIn";
 import RootStack from "./RootStack";
 
 /** The server words mail and times reminders by the device that was opened last. */

@@ -1,4 +1,4 @@
-import { entryOf, groupBy } from "@tendbook/domain/rules/lists.js";
+import { entryOf, groupBy } from "@tendbook/domain/utils/lists.js";
 import { createFeed } from "./feed.js";
 
 const audienceOf = (name) => name.slice(0, name.lastIndexOf("/"));

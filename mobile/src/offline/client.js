@@ -1,6 +1,6 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { newId } from "@tendbook/domain/rules/ids.js";
-import { coalesced } from "@tendbook/domain/rules/turns.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+import { coalesced } from "@tendbook/domain/utils/turns.js";
 import { createCache } from "./cache.js";
 import { createFileKeeper } from "./fileKeeper.js";
 import { createLocalRows } from "./localRows.js";

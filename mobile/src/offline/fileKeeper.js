@@ -1,5 +1,5 @@
-import { entryOf } from "@tendbook/domain/rules/lists.js";
-import { filesOf, TABLES } from "@tendbook/domain/tables/index.js";
+import { filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 
 const THUMBNAIL = ".thumb";
 

@@ -1,5 +1,5 @@
-import { DAY } from "@tendbook/domain/rules/dates.js";
-import { entryOf, sortedBy } from "@tendbook/domain/rules/lists.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
+import { entryOf, sortedBy } from "@tendbook/domain/utils/lists.js";
 
 const KEEP_SENT_MS = 7 * DAY;
 

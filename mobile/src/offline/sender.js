@@ -1,4 +1,4 @@
-import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/records/sync.js";
+import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/features/sync/protocol.js";
 import { serializeEntry } from "./outbox.js";
 
 /** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */

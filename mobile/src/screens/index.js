@@ -1,35 +1,47 @@
+import accounts from "./accounts";
 import business from "./business";
+import dictation from "./dictation";
 import equipment from "./equipment";
+import exportsArea from "./exports";
+import handovers from "./handovers";
 import home from "./home";
 import imports from "./imports";
+import labels from "./labels";
 import maintenance from "./maintenance";
+import members from "./members";
 import outlook from "./outlook";
-import portability from "./portability";
+import properties from "./properties";
 import reminders from "./reminders";
 import rentals from "./rentals";
 import reports from "./reports";
-import scan from "./scan";
+import search from "./search";
 import settings from "./settings";
 import sharing from "./sharing";
+import sync from "./sync";
+import trash from "./trash";
 
 /**
  * Each folder is an area of the app, and lists its `tabs` and `screens` by name, with their
  * paths. Its `slots` add to the screens that all areas share, which so need not know of it:
  *
- * | Slot            | Holds components that are                       | Props           |
- * | --------------- | ----------------------------------------------- | --------------- |
- * | background      | always mounted, and draw nothing                | navigation      |
- * | header          | icon buttons in the tabs' header                |                 |
- * | homeNotices     | cards at the top of Home                        |                 |
- * | propertyCards   | cards on a property                             | property        |
- * | propertyLinks   | rows on a property                              | property        |
- * | itemFields      | fields in the item editor                       | property        |
- * | itemCards       | cards on an item's Info                         | item            |
- * | itemLinks       | rows at the end of an item's Info, for owners   | item            |
- * | entryCards      | cards on a service record                       | entry           |
- * | taskNotices     | notices at the top of Tasks                     |                 |
- * | moreLinks       | rows in More                                    | workspace       |
- * | settingsCards   | cards in Settings                               |                 |
+ * | Slot               | Holds components that are                     | Props        |
+ * | ------------------ | --------------------------------------------- | ------------ |
+ * | background         | always mounted, and draw nothing              | navigation   |
+ * | header             | icon buttons in the tabs' header              |              |
+ * | homeNotices        | cards at the top of Home                      |              |
+ * | propertyCards      | cards on a property                           | property     |
+ * | propertyLinks      | rows on a property                            | property     |
+ * | itemFields         | fields in the item editor                     | property     |
+ * | itemCards          | cards on an item's Info                       | item         |
+ * | itemLinks          | rows at the end of an item's Info, for owners | item         |
+ * | entryCards         | cards on a service record                     | entry        |
+ * | taskNotices        | notices at the top of Tasks                   |              |
+ * | moreLinks          | rows in More                                  | workspace    |
+ * | settingsCards      | cards in Settings                             |              |
+ * | propertyDetail     | the detail pane of a list of properties       | id           |
+ * | jobNoteControls    | controls under a job's notes                  | job          |
+ * | invoicedJobNotices | notices at the top of an invoiced job         | job          |
+ * | reportActions      | buttons under a report                        | job, invoice |
  *
  * Three slots hold descriptions instead:
  * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
@@ -39,18 +51,26 @@ import sharing from "./sharing";
  */
 const AREAS = [
   home,
+  search,
+  properties,
   equipment,
   maintenance,
   business,
+  members,
+  dictation,
   reports,
   rentals,
-  scan,
+  labels,
   settings,
+  sync,
+  trash,
   reminders,
   sharing,
   outlook,
   imports,
-  portability,
+  handovers,
+  exportsArea,
+  accounts,
 ];
 
 const gather = (part) => Object.assign({}, ...AREAS.map((area) => area[part]));

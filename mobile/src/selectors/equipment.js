@@ -1,5 +1,5 @@
-import { newestFirst } from "@tendbook/domain/rules/itemRecords.js";
-import { groupBy, sortedBy, unique } from "@tendbook/domain/rules/lists.js";
+import { newestFirst } from "@tendbook/domain/features/equipment/itemRecords.js";
+import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { getI18n } from "react-i18next";
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });

@@ -1,5 +1,6 @@
-import { buildCheckOutFilter } from "@tendbook/domain/rules/inspections.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { buildCheckOutFilter } from "@tendbook/domain/features/rentals/inspections.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { getI18n } from "react-i18next";
 import { alphabetical, findItems } from "./equipment";
 
 export const latestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
@@ -49,3 +50,5 @@ export const selectRentedUnits = (view, viewer, scopes) =>
         role === "tenant" && status === "active" && scopes.includes(scope),
     )
     .flatMap(({ scopeId }) => view.get("units", scopeId) ?? []);
+
+export const getUnitFields = (label) => (label ? [label, getI18n().t("item.unit", { label })] : []);

@@ -1,8 +1,8 @@
 import { toViewer } from "@tendbook/domain/access/audiences.js";
-import { arrivedMessages, upcomingMessages } from "@tendbook/domain/reminders/messages.js";
-import { selectSettings } from "@tendbook/domain/reminders/settings.js";
-import { DAY } from "@tendbook/domain/rules/dates.js";
-import { inTurn } from "@tendbook/domain/rules/turns.js";
+import { arrivedMessages, upcomingMessages } from "@tendbook/domain/features/reminders/messages.js";
+import { selectSettings } from "@tendbook/domain/features/reminders/settings.js";
+import { DAY } from "@tendbook/domain/utils/dates.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 import { createShelf } from "../offline/shelf.js";
 
 const REMEMBER_DAYS = 30;

@@ -1,5 +1,5 @@
 import { DefaultTheme } from "@react-navigation/native";
-import { DARK, LIGHT } from "@tendbook/domain/documents/brand.js";
+import { DARK, LIGHT } from "@tendbook/domain/templates/brand.js";
 import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
 import { FONTS } from "./fonts";
 

@@ -1,6 +1,6 @@
 import { render, screen, waitFor } from "@testing-library/react-native";
 import { File, Paths } from "expo-file-system";
-import PdfView from "../../src/device/PdfView";
+import PdfView from "../../src/components/Pdf/PdfView";
 import { FeedbackContext } from "../../src/hooks/useFeedback";
 
 const renderPdf = async () => {

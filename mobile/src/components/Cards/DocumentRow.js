@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { PDF } from "@tendbook/domain/rules/files.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { useTranslation } from "react-i18next";
 import { useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";

@@ -1,5 +1,5 @@
-import { daysBetween } from "@tendbook/domain/rules/dates.js";
-import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
+import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { daysBetween } from "@tendbook/domain/utils/dates.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { useTranslation } from "react-i18next";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";

@@ -1,4 +1,4 @@
-import DateInput from "../../device/DateInput";
+import DateInput from "./DateInput";
 import Field from "./Field";
 import { useField } from "./useField";
 import { useInputStyle } from "./useInputStyle";

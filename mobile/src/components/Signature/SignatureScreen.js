@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { text } from "@tendbook/domain/records/fields.js";
-import { parse } from "@tendbook/domain/records/parse.js";
+import { text } from "@tendbook/domain/schema/fieldRules.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";

@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { PixelRatio } from "react-native";
 
 /** In points. Ink that spans less than this is a stray tap. */

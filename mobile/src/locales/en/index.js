@@ -1,25 +1,47 @@
+import catalog from "@tendbook/domain/features/equipment/catalog/names/en.js";
+import accounts from "./accounts.json";
 import business from "./business.json";
 import common from "./common.json";
+import dictation from "./dictation.json";
+import equipment from "./equipment.json";
+import exportsArea from "./exports.json";
+import handovers from "./handovers.json";
 import home from "./home.json";
 import imports from "./imports.json";
+import labels from "./labels.json";
+import maintenance from "./maintenance.json";
+import members from "./members.json";
 import outlook from "./outlook.json";
-import portability from "./portability.json";
+import properties from "./properties.json";
 import reminders from "./reminders.json";
 import rentals from "./rentals.json";
 import reports from "./reports.json";
-import scan from "./scan.json";
+import search from "./search.json";
 import sharing from "./sharing.json";
+import sync from "./sync.json";
+import trash from "./trash.json";
 
 export default [
+  catalog,
+  accounts,
   business,
   common,
+  dictation,
+  equipment,
+  exportsArea,
+  handovers,
   home,
   imports,
+  labels,
+  maintenance,
+  members,
   outlook,
-  portability,
+  properties,
   reminders,
   rentals,
   reports,
-  scan,
+  search,
   sharing,
+  sync,
+  trash,
 ];

@@ -1,6 +1,6 @@
 import { useClient } from "../../context/RecordsContext";
 import { usePrefetchFiles } from "../../hooks/usePrefetchFiles";
-import { idsOf, selectSiteItems } from "./selectors";
+import { idsOf, selectSiteItems } from "../../selectors/business";
 
 const filesFor = (view, job) => {
   const itemId = job.itemIds.length ? job.itemIds : idsOf(selectSiteItems(view, job.propertyId));

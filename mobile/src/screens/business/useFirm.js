@@ -1,8 +1,8 @@
-import { canAdminister } from "@tendbook/domain/access/rights.js";
+import { canAdminister } from "@tendbook/domain/access/permissions.js";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useToday } from "../../hooks/useToday";
-import { selectJobLists, selectTasksDue, selectUnbooked } from "./selectors";
+import { selectJobLists, selectTasksDue, selectUnbooked } from "../../selectors/business";
 
 /** The scope of the firm whose tabs are in view. */
 export const useFirmScope = () => useWorkspace().workspace.scopes[0];

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useRecords } from "../../context/RecordsContext";
 import { useSearch } from "../../hooks/useSearch";
-import { idsOf, newestJobsFirst } from "./selectors";
+import { idsOf, newestJobsFirst } from "../../selectors/business";
 
 /** Per table. Beyond this, refining the query is faster than scrolling. */
 const MAX_MATCHES = 100;

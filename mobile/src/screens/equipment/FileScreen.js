@@ -1,10 +1,10 @@
-import { nameForType, PDF } from "@tendbook/domain/rules/files.js";
+import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
 import { EmptyState, IconButton, Loading, Row, ZoomView } from "../../components/Common";
 import { Frame } from "../../components/Page";
-import PdfView from "../../device/PdfView";
+import PdfView from "../../components/Pdf/PdfView";
 import { shareFile } from "../../device/sharing";
 import { useFileUri } from "../../hooks/useFileUri";
 import { useFormat } from "../../hooks/useFormat";

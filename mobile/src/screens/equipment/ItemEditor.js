@@ -1,14 +1,14 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
+import { useScannedLabel } from "../../components/Labels/useScannedLabel";
 import { FormScreen, Missing } from "../../components/Page";
 import { useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useScannedLabel } from "../scan/useScannedLabel";
 import { KindFields, LabelFields, NameField, PurchaseFields, RoomField } from "./ItemFields";
 
 const BLANK = {

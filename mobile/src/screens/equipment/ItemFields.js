@@ -1,7 +1,7 @@
-import { CATEGORIES, TYPES } from "@tendbook/domain/catalog/equipment.js";
-import { guessKind } from "@tendbook/domain/catalog/guessKind.js";
-import { plusDays } from "@tendbook/domain/rules/dates.js";
-import { findSameSerial } from "@tendbook/domain/rules/serials.js";
+import { CATEGORIES, TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
+import { guessKind } from "@tendbook/domain/features/equipment/catalog/guessKind.js";
+import { findSameSerial } from "@tendbook/domain/features/equipment/serials.js";
+import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { useMemo } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { CATEGORIES } from "@tendbook/domain/catalog/equipment.js";
+import { CATEGORIES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards";

@@ -1,22 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { describeRepeat, RowCard, TaskRow } from "../../components/Cards";
+import { RowCard } from "../../components/Cards";
 import { Button, EmptyState } from "../../components/Common";
+import PlannedRow from "../../components/Maintenance/PlannedRow";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
 import { selectItemTasks } from "../../selectors/equipment";
-
-export function PlannedRow({ row, ...props }) {
-  const { t } = useTranslation();
-  return (
-    <TaskRow
-      row={row}
-      icon="calendar-sync-outline"
-      subtitle={dotted(t("task.repeats", { how: describeRepeat(t, row) }), row.supplies)}
-      {...props}
-    />
-  );
-}
 
 export default function ItemPlan({ item, editable }) {
   const { t } = useTranslation();

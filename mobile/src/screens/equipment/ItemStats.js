@@ -1,12 +1,13 @@
-import { ageOf } from "@tendbook/domain/rules/age.js";
-import { sumByCurrency } from "@tendbook/domain/rules/money.js";
-import { longestWarranty, warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { ageOf } from "@tendbook/domain/features/equipment/age.js";
+import { longestWarranty, warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
+import { sumByCurrency } from "@tendbook/domain/utils/money.js";
 import { useTranslation } from "react-i18next";
 import { WARRANTY_LOOKS } from "../../components/Cards";
 import { Stats } from "../../components/Common";
+import { describeAge } from "../../components/Equipment/describeAge";
 import { useRecords } from "../../context/RecordsContext";
-import { useSeesAll } from "../../hooks/useSeesAll";
 import { useFormat } from "../../hooks/useFormat";
+import { useSeesAll } from "../../hooks/useSeesAll";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
@@ -19,18 +20,6 @@ const selectSummary = (view, { id: itemId, price, currency }) => {
     next: selectItemTasks(view, itemId).find(({ active }) => active),
     upkeep: sumByCurrency(costs),
     total: sumByCurrency([{ amount: price, currency }, ...costs]),
-  };
-};
-
-export const describeAge = (t, age) => {
-  if (!age) return { value: t("item.unknown") };
-  const { years, months, estimated } = age;
-  const inMonths = months ? t("common.months", { count: months }) : t("item.new");
-  const main = years ? t("common.years", { count: years }) : inMonths;
-  if (estimated) return { value: t("item.about", { age: main }), detail: t("item.fromSerial") };
-  return {
-    value: main,
-    detail: years > 0 && months > 0 && t("item.andMonths", { months: inMonths }),
   };
 };
 

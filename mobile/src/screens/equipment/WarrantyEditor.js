@@ -1,5 +1,5 @@
-import { date } from "@tendbook/domain/records/fields.js";
-import { plusMonths } from "@tendbook/domain/rules/dates.js";
+import { date } from "@tendbook/domain/schema/fieldRules.js";
+import { plusMonths } from "@tendbook/domain/utils/dates.js";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";

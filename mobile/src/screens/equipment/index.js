@@ -5,6 +5,8 @@ import Document from "./Document";
 import { Equipment, PropertyItems } from "./Equipment";
 import Item from "./Item";
 import ItemEditor from "./ItemEditor";
+import Replace from "./Replace";
+import UnitItems from "./UnitItems";
 import Viewer from "./Viewer";
 import WarrantyEditor from "./WarrantyEditor";
 
@@ -14,6 +16,8 @@ export default {
     PropertyItems: { component: PropertyItems, path: "properties/:id/equipment" },
     Item: { component: Item, path: "items/:id" },
     ItemEditor: { component: ItemEditor, path: "edit/item" },
+    UnitItems: { component: UnitItems, path: "units/:id/equipment" },
+    Replace: { component: Replace, path: "items/:id/replace" },
     WarrantyEditor: { component: WarrantyEditor, path: "edit/warranty" },
     Document: { component: Document, path: "documents/:id" },
     Viewer: { component: Viewer, path: "files/:mediaKey" },

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/rights.js";
-import { urgencyOn } from "@tendbook/domain/rules/dueDates.js";
-import { unique } from "@tendbook/domain/rules/lists.js";
-import { warrantyStatus } from "@tendbook/domain/rules/warranty.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
+import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
+import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { RowCard, TaskRow, WarrantyRow } from "../../components/Cards";
 import { Banner, Section } from "../../components/Common";

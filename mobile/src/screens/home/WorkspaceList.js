@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
+import SoldPill from "../../components/Handovers/SoldPill";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
-import SoldPill from "../portability/SoldPill";
 
 export default function WorkspaceList() {
   const { t } = useTranslation();

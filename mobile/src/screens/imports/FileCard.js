@@ -1,4 +1,4 @@
-import { ENCODINGS } from "@tendbook/domain/imports/limits.js";
+import { ENCODINGS } from "@tendbook/domain/features/imports/limits.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, IconButton, Pill, Row, Toggle } from "../../components/Common";

@@ -1,11 +1,11 @@
-import { MAX_ROWS, MAX_SHEET_MB } from "@tendbook/domain/imports/limits.js";
+import { MAX_ROWS, MAX_SHEET_MB } from "@tendbook/domain/features/imports/limits.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { PointRow } from "../../components/Cards/Points";
 import { Button, Card, Headline, Notice, Text } from "../../components/Common";
 import { Screen } from "../../components/Page";
+import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useFormat } from "../../hooks/useFormat";
-import OfflineNotice from "../portability/OfflineNotice";
-import { PointRow } from "../portability/Points";
 
 export default function ImportStart({ kind, place, flow }) {
   const { t } = useTranslation();

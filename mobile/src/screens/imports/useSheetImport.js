@@ -1,5 +1,5 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { MAX_SHEET_BYTES, MAX_SHEET_MB } from "@tendbook/domain/imports/limits.js";
+import { MAX_SHEET_BYTES, MAX_SHEET_MB } from "@tendbook/domain/features/imports/limits.js";
 import { useRef, useState } from "react";
 import { useClient } from "../../context/RecordsContext";
 import { toFormPart } from "../../device/fileStore";

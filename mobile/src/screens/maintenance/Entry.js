@@ -3,11 +3,11 @@ import { propertyAudience } from "@tendbook/domain/access/audiences.js";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
 import { Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
+import ItemLink from "../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
 import { Slot } from "../../context/SlotContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
-import ItemLink from "../equipment/ItemLink";
 
 function Entry({ row: entry }) {
   const { t } = useTranslation();

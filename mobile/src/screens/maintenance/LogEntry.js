@@ -11,6 +11,8 @@ import {
   useRecordForm,
 } from "../../components/Fields";
 import { photoEdits } from "../../components/Fields/photoEdits";
+import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
+import CostFields from "../../components/Maintenance/CostFields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useCurrency } from "../../hooks/useCurrency";
@@ -18,8 +20,6 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { iconOfItem } from "../../styles/equipmentIcons";
-import { checkWorkDate } from "./checkWorkDate";
-import CostFields from "./CostFields";
 
 const BLANK = {
   date: "",

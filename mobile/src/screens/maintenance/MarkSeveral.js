@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 import { DuePill } from "../../components/Cards";
 import { Button, CheckRow, Inline, Text } from "../../components/Common";
 import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
+import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useToday } from "../../hooks/useToday";
-import { checkWorkDate } from "./checkWorkDate";
 
 export function TaskChoice({ task, ticks }) {
   const item = useRow("items", task.itemId);

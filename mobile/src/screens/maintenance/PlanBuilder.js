@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
-import { suggestTasks } from "@tendbook/domain/catalog/equipment.js";
-import { DEFAULT_LEAD_DAYS, firstDueFrom } from "@tendbook/domain/rules/dueDates.js";
+import { suggestTasks } from "@tendbook/domain/features/equipment/catalog/equipment.js";
+import { DEFAULT_LEAD_DAYS, firstDueFrom } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeRepeat, RowCard } from "../../components/Cards";
 import { Button, Card, Inline, Notice, Section, Text } from "../../components/Common";
+import PlannedRow from "../../components/Maintenance/PlannedRow";
 import { Screen, withRecord } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
-import { PlannedRow } from "../equipment/ItemPlan";
 
 /** An accepted one keeps its place, so that a double tap cannot land on the next. */
 function Suggestion({ task, accepted }) {

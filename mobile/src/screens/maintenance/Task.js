@@ -2,12 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { describeRepeat, DuePill, EntryRow, RowCard } from "../../components/Cards";
 import { Facts, Headline, Section, SyncMark } from "../../components/Common";
+import ItemLink from "../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
 import { selectHistory } from "../../selectors/equipment";
-import ItemLink from "../equipment/ItemLink";
 import TaskButtons from "./TaskButtons";
 
 function Task({ row: task }) {

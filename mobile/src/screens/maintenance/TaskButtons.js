@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { dueAfterSkip } from "@tendbook/domain/rules/dueDates.js";
+import { dueAfterSkip } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Inline } from "../../components/Common";

@@ -1,4 +1,4 @@
-import { DEFAULT_LEAD_DAYS } from "@tendbook/domain/rules/dueDates.js";
+import { DEFAULT_LEAD_DAYS } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";

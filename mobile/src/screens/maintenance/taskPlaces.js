@@ -1,8 +1,8 @@
 import { propertyAudience } from "@tendbook/domain/access/audiences.js";
-import { sortedBy, unique } from "@tendbook/domain/rules/lists.js";
+import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
+import { isInUnit } from "../../components/Rentals/UnitFilter";
 import { selectOpenTasks } from "../../selectors/equipment";
 import { findBuildings, selectUnits } from "../../selectors/rentals";
-import { isInUnit } from "../rentals/units/UnitFilter";
 
 const EVERYWHERE = "all";
 const BUILDINGS = "buildings";

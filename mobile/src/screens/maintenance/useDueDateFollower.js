@@ -1,5 +1,5 @@
+import { firstDueFrom } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { task as taskRules } from "@tendbook/domain/records/household.js";
-import { firstDueFrom } from "@tendbook/domain/rules/dueDates.js";
 import { useRef } from "react";
 import { useToday } from "../../hooks/useToday";
 

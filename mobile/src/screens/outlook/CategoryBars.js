@@ -1,4 +1,4 @@
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "../../components/Common";

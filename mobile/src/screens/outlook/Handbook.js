@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Headline, Notice, Text, Toggle } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
+import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useRecords } from "../../context/RecordsContext";
 import { usePdf } from "../../hooks/usePdf";
 import { findItems } from "../../selectors/equipment";
-import OfflineNotice from "../portability/OfflineNotice";
 import NoEquipment from "./NoEquipment";
 
 const ICON = "book-open-page-variant-outline";

@@ -1,9 +1,9 @@
-import { unique } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Pill, Text } from "../../components/Common";
+import { describeAge } from "../../components/Equipment/describeAge";
 import { useLook } from "../../context/LookContext";
-import { describeAge } from "../equipment/ItemStats";
 
 const STAGES = {
   early: { icon: "check-circle-outline", tone: "success" },

@@ -1,4 +1,4 @@
-import { lifespanOf } from "@tendbook/domain/rules/lifespan.js";
+import { lifespanOf } from "@tendbook/domain/features/outlook/lifespan.js";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../components/Common";
 import { useToday } from "../../hooks/useToday";

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { TYPES } from "@tendbook/domain/catalog/equipment.js";
-import { lifespanOf } from "@tendbook/domain/rules/lifespan.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
+import { lifespanOf } from "@tendbook/domain/features/outlook/lifespan.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

@@ -1,4 +1,8 @@
-import { currenciesOf, expensesOf, spendingIn } from "@tendbook/domain/rules/spending.js";
+import {
+  currenciesOf,
+  expensesOf,
+  spendingIn,
+} from "@tendbook/domain/features/outlook/spending.js";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

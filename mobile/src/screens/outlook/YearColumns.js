@@ -1,4 +1,4 @@
-import { sumByCurrency } from "@tendbook/domain/rules/money.js";
+import { sumByCurrency } from "@tendbook/domain/utils/money.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";

@@ -1,5 +1,5 @@
-import { KINDS } from "@tendbook/domain/reminders/kinds.js";
-import { MINUTE } from "@tendbook/domain/rules/dates.js";
+import { KINDS } from "@tendbook/domain/features/reminders/kinds.js";
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { useEffect, useEffectEvent } from "react";
 import { useLook } from "../../context/LookContext";
 import { usePush } from "../../context/PushContext";

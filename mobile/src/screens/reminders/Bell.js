@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { currentNotices } from "@tendbook/domain/reminders/notices.js";
+import { currentNotices } from "@tendbook/domain/features/reminders/notices.js";
 import { useTranslation } from "react-i18next";
 import { IconButton } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";

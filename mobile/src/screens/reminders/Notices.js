@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { currentNotices } from "@tendbook/domain/reminders/notices.js";
-import { textOf } from "@tendbook/domain/reminders/text.js";
+import { currentNotices } from "@tendbook/domain/features/reminders/notices.js";
+import { textOf } from "@tendbook/domain/features/reminders/text.js";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Pill, Row } from "../../components/Common";

@@ -1,4 +1,4 @@
-import { selectSettings } from "@tendbook/domain/reminders/settings.js";
+import { selectSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { usePush } from "../../context/PushContext";

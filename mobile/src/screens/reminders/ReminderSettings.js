@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { selectSettings } from "@tendbook/domain/reminders/settings.js";
+import { selectSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { useTranslation } from "react-i18next";
 import { Card, Row, Section, Toggle } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";

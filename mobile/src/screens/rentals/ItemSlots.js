@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Button, Card, Toggle } from "../../components/Common";
 import { SelectField, SwitchField } from "../../components/Fields";
+import { unitOptions } from "../../components/Rentals/UnitRow";
 import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { selectProblems, selectRentedUnits, selectUnits } from "../../selectors/rentals";
 import ProblemRow from "./problems/ProblemRow";
 import { sharingOf } from "./units/TenantSharing";
-import { unitOptions } from "./units/UnitRow";
 
 const sharingWords = (t, unitId) => ({
   label: t("tenantSharing.shared"),

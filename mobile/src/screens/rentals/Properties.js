@@ -1,16 +1,16 @@
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, Row, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
+import UnitRow from "../../components/Rentals/UnitRow";
 import { useRecords } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useSearch } from "../../hooks/useSearch";
 import { findBuildings, selectOccupancy, selectUnits } from "../../selectors/rentals";
-import Property from "../home/Property";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import Unit from "./units/Unit";
-import UnitRow from "./units/UnitRow";
 
 /** For each building: itself, its units, and a row that adds more. */
 const selectEntries = (view, { id: currentId, scopes, readOnly }) =>
@@ -45,7 +45,7 @@ export default function Properties({ navigation }) {
   const found = useSearch(entries, useDeferredValue(query), textOf);
   const rows = useMemo(() => underHeadings(found), [found]);
   const opened = entries.find(({ id }) => id === openId);
-  const Detail = opened?.unit ? Unit : Property;
+  const detail = opened?.unit ? <Unit id={openId} /> : <Slot name="propertyDetail" id={openId} />;
 
   const renderRow = ({ id, building, unit, adds }) => {
     const selected = id === openId;
@@ -76,10 +76,7 @@ export default function Properties({ navigation }) {
   };
 
   return (
-    <Split
-      detail={opened && <Detail id={openId} />}
-      hint={{ icon: "door", title: t("unit.choose") }}
-    >
+    <Split detail={opened && detail} hint={{ icon: "door", title: t("unit.choose") }}>
       <ListScreen
         title={t("tabs.Properties")}
         actions={[addProperty]}

@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Notice, PickerSheet, Row, Section } from "../../components/Common";
+import UnitRow, { unitOptions } from "../../components/Rentals/UnitRow";
 import { useRecords } from "../../context/RecordsContext";
 import { useCanManage } from "../../hooks/useCanManage";
 import { useSeesAll } from "../../hooks/useSeesAll";
 import { selectUnits } from "../../selectors/rentals";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import InviteTenantSheet from "./units/InviteTenantSheet";
-import UnitRow, { unitOptions } from "./units/UnitRow";
 
 export function UnitsCard({ property }) {
   const { t } = useTranslation();

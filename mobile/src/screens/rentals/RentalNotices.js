@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/rights.js";
-import { membershipAt } from "@tendbook/domain/access/tenants.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
+import { membershipAt } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Card, Notice, Row, Section } from "../../components/Common";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { useUnitName } from "../../hooks/useUnitName";
 import { selectProblems, selectRentedUnits } from "../../selectors/rentals";
 import ProblemRow from "./problems/ProblemRow";
-import { useUnitName } from "./useUnitName";
 
 const MOST_SHOWN = 3;
 

@@ -18,7 +18,6 @@ import CopyEquipment from "./units/CopyEquipment";
 import FirstUnitsNotice from "./units/FirstUnitsNotice";
 import TenantSharing from "./units/TenantSharing";
 import Unit from "./units/Unit";
-import UnitItems from "./units/UnitItems";
 
 /** A home's Records also keep the signed inspections of every place that the user once rented. */
 const findInspections = (view, { kind, scopes }) => {
@@ -34,7 +33,6 @@ export default {
   },
   screens: {
     Unit: { component: Unit, path: "units/:id" },
-    UnitItems: { component: UnitItems, path: "units/:id/equipment" },
     CopyEquipment: { component: CopyEquipment, path: "units/:id/copy" },
     TenantSharing: { component: TenantSharing, path: "properties/:id/sharing" },
     Problems: { component: Problems, path: "problems" },

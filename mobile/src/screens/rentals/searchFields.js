@@ -1,9 +1,8 @@
-import { stageOf } from "@tendbook/domain/rules/inspections.js";
+import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { getI18n } from "react-i18next";
 import { selectPlace } from "../../selectors/equipment";
+import { getUnitFields } from "../../selectors/rentals";
 import { describeProblemState } from "./problems/ProblemRow";
-
-export const getUnitFields = (label) => (label ? [label, getI18n().t("item.unit", { label })] : []);
 
 export const getInspectionFields = (inspection) => [
   getI18n().t(`inspection.kinds.${inspection.kind}`),

@@ -1,6 +1,6 @@
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
-import { findSameSerial } from "@tendbook/domain/rules/serials.js";
-import { entriesFor } from "@tendbook/domain/rules/serviceEntries.js";
+import { findSameSerial } from "@tendbook/domain/features/equipment/serials.js";
+import { entriesFor } from "@tendbook/domain/features/reports/serviceEntries.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

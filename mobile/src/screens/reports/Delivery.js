@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { newId } from "@tendbook/domain/rules/ids.js";
-import { findMatch } from "@tendbook/domain/rules/placements.js";
+import { findMatch } from "@tendbook/domain/features/reports/placements.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { obstacleToSending } from "@tendbook/domain/rules/reportSheet.js";
+import { obstacleToSending } from "@tendbook/domain/features/reports/reportSheet.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Inline, Notice } from "../../components/Common";
+import ReviewButton from "../../components/Dictation/ReviewButton";
 import { useFormat } from "../../hooks/useFormat";
-import ReviewButton from "./ReviewButton";
 import SharePdfButton from "./SharePdfButton";
 import { useSending } from "./useSending";
 

@@ -1,12 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
 import { useTranslation } from "react-i18next";
 import { Card, Row, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
-
-export const selectWaitingReports = (view) =>
-  sortedBy(view.find("deliveries", { status: "waiting" }), ({ sheet }) => sheet.date).reverse();
+import { selectWaitingReports } from "../../selectors/reports";
 
 /** On Home: the reports that firms have sent to the user's address. */
 export default function WaitingReports() {

@@ -1,13 +1,13 @@
-import Microphone from "../../device/Microphone";
 import Delivery from "./Delivery";
-import Transcriber from "./Transcriber";
-import UnreadTranscripts from "./UnreadTranscripts";
+import ReportDelivery from "./ReportDelivery";
+import SharePdfButton from "./SharePdfButton";
 import WaitingReports from "./WaitingReports";
 
 export default {
   screens: { Delivery: { component: Delivery, path: "deliveries/:id" } },
   slots: {
-    background: [Microphone, Transcriber],
-    homeNotices: [UnreadTranscripts, WaitingReports],
+    homeNotices: [WaitingReports],
+    invoicedJobNotices: [ReportDelivery],
+    reportActions: [SharePdfButton],
   },
 };

@@ -1,11 +1,11 @@
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
+import { sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import {
   reportFileName,
   reportPage,
   reportPictureKeys,
-} from "@tendbook/domain/documents/report/index.js";
-import { PDF } from "@tendbook/domain/rules/files.js";
-import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
-import { sheetOf } from "@tendbook/domain/rules/reportSheet.js";
+} from "@tendbook/domain/features/reports/templates/index.js";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { printer } from "../../device/printer";

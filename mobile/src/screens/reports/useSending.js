@@ -1,10 +1,10 @@
-import { reportIdOf } from "@tendbook/domain/rules/reportSheet.js";
+import { reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { useState } from "react";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { saveActiveRecording } from "../../hooks/useDictation";
 import { useFetched } from "../../hooks/useFetched";
-import { selectRecordings } from "./recordings";
-import { selectSending, sendReportRequest, unsentReports } from "./requests";
-import { saveActiveRecording } from "./useDictation";
+import { selectRecordings } from "../../services/recordings";
+import { selectSending, sendReportRequest, unsentReports } from "../../services/reportRequests";
 
 /** An archived job's report has left the device, so it is read and sent online. */
 const useArchivedReport = ({ id, archived }) => {

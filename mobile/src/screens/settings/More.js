@@ -4,7 +4,7 @@ import { Screen } from "../../components/Page";
 import { useSyncStatus, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { useSignOut } from "../auth/useSignOut";
+import { useSignOut } from "../../hooks/useSignOut";
 
 export default function More({ navigation }) {
   const { t } = useTranslation();

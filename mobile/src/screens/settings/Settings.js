@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import LanguageChoice from "../../components/Accounts/LanguageChoice";
 import { Card, Chips, Row } from "../../components/Common";
 import { Field, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { Screen } from "../../components/Page";
 import { useLook } from "../../context/LookContext";
 import { useClient, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
-import LanguageChoice from "./LanguageChoice";
 
 const THEME_ICONS = {
   system: "theme-light-dark",

@@ -1,4 +1,4 @@
-import { MAX_SHARED_ITEMS } from "@tendbook/domain/sharing/links.js";
+import { MAX_SHARED_ITEMS } from "@tendbook/domain/features/sharing/links.js";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CheckRow, EmptyState, Notice, SearchBox, Section } from "../../components/Common";

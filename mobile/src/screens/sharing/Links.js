@@ -1,5 +1,5 @@
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
-import { linkShows, linkStatus } from "@tendbook/domain/sharing/links.js";
+import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/links.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/Common";

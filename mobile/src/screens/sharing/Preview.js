@@ -1,5 +1,5 @@
-import { careFacts, labelFacts } from "@tendbook/domain/documents/itemFacts.js";
-import { publicItems } from "@tendbook/domain/sharing/publicItems.js";
+import { careFacts, labelFacts } from "@tendbook/domain/features/equipment/templates/itemFacts.js";
+import { publicItems } from "@tendbook/domain/features/sharing/publicItems.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../components/Cards";

@@ -1,5 +1,5 @@
-import { LIGHT } from "@tendbook/domain/documents/brand.js";
-import { drawQrCode } from "@tendbook/domain/sharing/qrCode.js";
+import { drawQrCode } from "@tendbook/domain/features/sharing/qrCode.js";
+import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";

@@ -1,4 +1,4 @@
-import { EXPIRY_DAYS } from "@tendbook/domain/sharing/links.js";
+import { EXPIRY_DAYS } from "@tendbook/domain/features/sharing/links.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Chips, Inline, Text } from "../../components/Common";

@@ -1,6 +1,6 @@
-import { canManage } from "@tendbook/domain/access/rights.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
-import { MAX_SHARED_ITEMS } from "@tendbook/domain/sharing/links.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
+import { MAX_SHARED_ITEMS } from "@tendbook/domain/features/sharing/links.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useTicks } from "../../hooks/useTicks";

@@ -15,7 +15,7 @@ import {
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
-import { selectSiteItems, selectSites } from "../selectors";
+import { selectSiteItems, selectSites } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
 import CustomerJobs from "./CustomerJobs";
 import { call } from "./CustomerRow";

@@ -5,7 +5,7 @@ import { TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, Missing } from "../../../components/Page";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
-import { updateCustomer } from "../../reports/requests";
+import { updateCustomer } from "../../../services/reportRequests";
 import CustomerFields from "./CustomerFields";
 import { newCustomer } from "./newCustomer";
 

@@ -1,11 +1,11 @@
-import { ARCHIVE_DAYS } from "@tendbook/domain/rules/jobStatus.js";
+import { ARCHIVE_DAYS } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Notice, Section, Text } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFetched } from "../../../hooks/useFetched";
+import { newestJobsFirst } from "../../../selectors/business";
 import JobRow from "../jobs/JobRow";
-import { newestJobsFirst } from "../selectors";
 
 const getArchived = async (api, path, after) => {
   const { rows, next } = await api.get(path, { after });

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { asciiDigits } from "@tendbook/domain/rules/numbers.js";
+import { asciiDigits } from "@tendbook/domain/utils/numbers.js";
 import { useTranslation } from "react-i18next";
 import { Linking } from "react-native";
 import { IconButton, Row, SyncMark, Text } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
-import { selectSites } from "../selectors";
+import { selectSites } from "../../../selectors/business";
 
 /** Dials the first number in what was typed, leaving out an extension or a remark. */
 export const call = (phone) => {

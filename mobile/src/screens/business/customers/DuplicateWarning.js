@@ -1,5 +1,5 @@
-import { groupBy } from "@tendbook/domain/rules/lists.js";
-import { asciiDigits } from "@tendbook/domain/rules/numbers.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { asciiDigits } from "@tendbook/domain/utils/numbers.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

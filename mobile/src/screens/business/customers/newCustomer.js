@@ -1,4 +1,4 @@
-import { newId } from "@tendbook/domain/rules/ids.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 
 /** The requests that add a customer with their first site, and the ids that the two will have. */
 export const newCustomer = (t, businessId, { name, phone, email, notes, address }) => {

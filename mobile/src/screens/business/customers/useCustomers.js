@@ -1,4 +1,4 @@
-import { entryOf } from "@tendbook/domain/rules/lists.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useRecords } from "../../../context/RecordsContext";
 import { alphabetical } from "../../../selectors/equipment";
 import { useCustomerSearch } from "../useFirmSearch";

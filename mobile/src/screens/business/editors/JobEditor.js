@@ -8,7 +8,7 @@ import { FormScreen, Missing } from "../../../components/Page";
 import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { dotted } from "../../../hooks/useFormat";
-import { selectSiteItems, selectSites } from "../selectors";
+import { selectSiteItems, selectSites } from "../../../selectors/business";
 import ChecklistField from "./ChecklistField";
 import CustomerChoice from "./CustomerChoice";
 import {

@@ -1,5 +1,5 @@
+import { isSigned } from "@tendbook/domain/features/business/jobStatus.js";
 import { LINE_KINDS } from "@tendbook/domain/records/business.js";
-import { isSigned } from "@tendbook/domain/rules/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { Card, Notice } from "../../../components/Common";
 import {
@@ -12,8 +12,8 @@ import {
 import { FormScreen } from "../../../components/Page";
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
+import { selectJobItems } from "../../../selectors/business";
 import { LINE_ICONS } from "../jobs/looks";
-import { selectJobItems } from "../selectors";
 import PastLines from "./PastLines";
 import { withJobPart } from "./withJobPart";
 

@@ -1,5 +1,5 @@
 import { taxPercent } from "@tendbook/domain/records/business.js";
-import { parse } from "@tendbook/domain/records/parse.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { CurrencyField, FieldPair, TextField } from "../../../components/Fields";

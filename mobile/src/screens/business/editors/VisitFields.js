@@ -1,4 +1,4 @@
-import { plusDays } from "@tendbook/domain/rules/dates.js";
+import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Chips } from "../../../components/Common";
@@ -10,12 +10,12 @@ import {
   SelectField,
   useField,
 } from "../../../components/Fields";
+import TimeInput from "../../../components/Fields/TimeInput";
 import { useInputStyle } from "../../../components/Fields/useInputStyle";
 import { useRecords } from "../../../context/RecordsContext";
-import TimeInput from "../../../device/TimeInput";
 import { useToday } from "../../../hooks/useToday";
+import { memberName, selectTeam } from "../../../selectors/business";
 import { NEAR_DAYS } from "../jobs/useVisit";
-import { memberName, selectTeam } from "../selectors";
 import { suggestTime } from "./jobForm";
 
 const MOST_CHIPS = 5;

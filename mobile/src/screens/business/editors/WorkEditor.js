@@ -1,12 +1,12 @@
 import { useTranslation } from "react-i18next";
 import { DuePill } from "../../../components/Cards";
 import { Card } from "../../../components/Common";
+import ItemLink from "../../../components/Equipment/ItemLink";
 import { TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, Missing } from "../../../components/Page";
 import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { selectItemTasks } from "../../../selectors/equipment";
-import ItemLink from "../../equipment/ItemLink";
 import ChecklistField from "./ChecklistField";
 
 const selectWork = (view, jobId, itemId) => view.find("jobWork", { jobId, itemId })[0];

@@ -1,12 +1,17 @@
-import { date } from "@tendbook/domain/records/fields.js";
-import { parse } from "@tendbook/domain/records/parse.js";
-import { fromLocalDate, MINUTE } from "@tendbook/domain/rules/dates.js";
-import { newId } from "@tendbook/domain/rules/ids.js";
-import { percentOf } from "@tendbook/domain/rules/invoice.js";
+import { percentOf } from "@tendbook/domain/features/business/invoice.js";
+import { date } from "@tendbook/domain/schema/fieldRules.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
+import { fromLocalDate, MINUTE } from "@tendbook/domain/utils/dates.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { lightFormat } from "date-fns/lightFormat";
 import { z } from "zod";
+import {
+  idsOf,
+  selectCustomerCount,
+  selectSiteItems,
+  selectSites,
+} from "../../../selectors/business";
 import { newCustomer } from "../customers/newCustomer";
-import { idsOf, selectCustomerCount, selectSiteItems, selectSites } from "../selectors";
 import { withTaxRate } from "./PricingFields";
 
 // Between a job and its form, which splits the time in two and may hold a new customer as well.

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
-import { percentOf } from "@tendbook/domain/rules/invoice.js";
+import { percentOf } from "@tendbook/domain/features/business/invoice.js";
 import { useTranslation } from "react-i18next";
 import { Card, Facts, Headline, Notice, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
-import { selectCustomerCount } from "../selectors";
+import { selectCustomerCount } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
 import Logo from "./Logo";
 import TeamRow from "./TeamRow";

@@ -1,4 +1,4 @@
-import { percentOf } from "@tendbook/domain/rules/invoice.js";
+import { percentOf } from "@tendbook/domain/features/business/invoice.js";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Photos, Section } from "../../../components/Common";
 import {

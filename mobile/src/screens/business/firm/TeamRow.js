@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
-import { memberName, selectTeam } from "../selectors";
+import { memberName, selectTeam } from "../../../selectors/business";
 
 export default function TeamRow({ business: { id, scope } }) {
   const { t } = useTranslation();

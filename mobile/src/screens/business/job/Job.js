@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Headline, Section } from "../../../components/Common";

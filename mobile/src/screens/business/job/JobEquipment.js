@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
@@ -7,8 +7,8 @@ import { IconButton, PickerSheet, Pill, Row, Section, Text } from "../../../comp
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
+import { idsOf, selectJobItems, selectSiteItems, selectSites } from "../../../selectors/business";
 import { iconOfItem } from "../../../styles/equipmentIcons";
-import { idsOf, selectJobItems, selectSiteItems, selectSites } from "../selectors";
 import AddButton, { iconSizeOn } from "./AddButton";
 
 const NEW_ITEM = "new";

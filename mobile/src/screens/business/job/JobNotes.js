@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { isNoteFrozen } from "@tendbook/domain/rules/jobStatus.js";
+import { isNoteFrozen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../../components/Cards";
 import { Inline, Pill, Section, SyncMark, Text, Touchable } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { selectMemberName } from "../../../selectors/business";
 import { RADIUS } from "../../../styles/theme";
-import Dictation from "../../reports/Dictation";
-import { selectMemberName } from "../selectors";
 import AddButton from "./AddButton";
 import { useOfferReissue } from "./useJobSteps";
 
@@ -50,7 +50,7 @@ export default function JobNotes({ file: { job, notes } }) {
             label={t("jobNote.add")}
             onPress={() => navigation.navigate("JobNoteEditor", { jobId: job.id })}
           />
-          <Dictation job={job} />
+          <Slot name="jobNoteControls" job={job} />
         </>
       )}
     </Section>

@@ -1,8 +1,8 @@
-import { isOpen, isSigned } from "@tendbook/domain/rules/jobStatus.js";
+import { isOpen, isSigned } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
-import ReportDelivery from "../../reports/ReportDelivery";
+import { Slot } from "../../../context/SlotContext";
 import RefusedChangesNotice from "./RefusedChangesNotice";
 
 const isUnsent = (outbox, job) =>
@@ -34,7 +34,7 @@ export default function JobNotices({ file: { job } }) {
           message={t("errors.signature_outdated")}
         />
       )}
-      {invoiced && <ReportDelivery job={job} />}
+      {invoiced && <Slot name="invoicedJobNotices" job={job} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { PhotoButtons, Photos, Section } from "../../../components/Common";
 import { useClient } from "../../../context/RecordsContext";

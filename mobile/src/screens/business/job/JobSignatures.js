@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isSigned, obstacleTo } from "@tendbook/domain/rules/jobStatus.js";
+import { isSigned, obstacleTo } from "@tendbook/domain/features/business/jobStatus.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";

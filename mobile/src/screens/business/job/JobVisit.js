@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
+import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { Card, Row, Text } from "../../../components/Common";
 import { useRow } from "../../../context/RecordsContext";

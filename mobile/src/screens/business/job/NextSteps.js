@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { isSigned, obstacleTo } from "@tendbook/domain/rules/jobStatus.js";
+import { isSigned, obstacleTo } from "@tendbook/domain/features/business/jobStatus.js";
 import { useTranslation } from "react-i18next";
 import { Button, Inline } from "../../../components/Common";
 import { useClient } from "../../../context/RecordsContext";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useRecords, useSyncStatus } from "../../../context/RecordsContext";
-import { selectJobOfEntry } from "../selectors";
+import { selectJobOfEntry } from "../../../selectors/business";
 
 const selectHasRefusal = (view, entries, jobId) =>
   entries.some((entry) => entry.failure && selectJobOfEntry(view, entry)?.id === jobId);

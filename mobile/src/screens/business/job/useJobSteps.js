@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 import { useClient, useRow } from "../../../context/RecordsContext";
+import { saveActiveRecording } from "../../../hooks/useDictation";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { sendReportRequest } from "../../reports/requests";
-import { saveActiveRecording } from "../../reports/useDictation";
+import { sendReportRequest } from "../../../services/reportRequests";
 import { useIsAdmin } from "../useFirm";
 
 /**

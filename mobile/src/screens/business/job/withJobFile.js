@@ -1,5 +1,5 @@
-import { inLineOrder } from "@tendbook/domain/rules/invoice.js";
-import { sortedBy } from "@tendbook/domain/rules/lists.js";
+import { inLineOrder } from "@tendbook/domain/features/business/invoice.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { Loading } from "../../../components/Common";
 import { Missing, Screen } from "../../../components/Page";

@@ -1,5 +1,5 @@
-import { readInvoiceNumber } from "@tendbook/domain/rules/invoice.js";
-import { ARCHIVE_DAYS } from "@tendbook/domain/rules/jobStatus.js";
+import { readInvoiceNumber } from "@tendbook/domain/features/business/invoice.js";
+import { ARCHIVE_DAYS } from "@tendbook/domain/features/business/jobStatus.js";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Chips, EmptyState, SearchBox, Text } from "../../../components/Common";
@@ -9,9 +9,9 @@ import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useFetched } from "../../../hooks/useFetched";
 import { dotted } from "../../../hooks/useFormat";
 import { useLayout } from "../../../hooks/useLayout";
+import { selectClosedJobs } from "../../../selectors/business";
 import Job from "../job/Job";
 import InvoiceRow from "../report/InvoiceRow";
-import { selectClosedJobs } from "../selectors";
 import { useFirmScope, useIsAdmin, useJobLists } from "../useFirm";
 import { useJobSearch } from "../useFirmSearch";
 import JobRow from "./JobRow";

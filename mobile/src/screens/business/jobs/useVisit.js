@@ -1,9 +1,9 @@
-import { daysBetween, fromLocalDate } from "@tendbook/domain/rules/dates.js";
+import { daysBetween, fromLocalDate } from "@tendbook/domain/utils/dates.js";
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import { selectTechnicianName } from "../selectors";
+import { selectTechnicianName } from "../../../selectors/business";
 
 export const NEAR_DAYS = ["common.today", "job.tomorrow"];
 

@@ -1,4 +1,4 @@
-import { amountOf, percentOf, totalsOf } from "@tendbook/domain/rules/invoice.js";
+import { amountOf, percentOf, totalsOf } from "@tendbook/domain/features/business/invoice.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, SyncMark, Text, Touchable } from "../../../components/Common";

@@ -1,13 +1,13 @@
-import { isOpen } from "@tendbook/domain/rules/jobStatus.js";
-import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
-import { sheetOf } from "@tendbook/domain/rules/reportSheet.js";
+import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
+import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
+import { sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { useTranslation } from "react-i18next";
 import { Card, Headline, Notice, Pill } from "../../../components/Common";
 import { Screen, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import SharePdfButton from "../../reports/SharePdfButton";
 import Logo from "../firm/Logo";
 import JobNotices from "../job/JobNotices";
 import NextSteps from "../job/NextSteps";
@@ -51,7 +51,7 @@ function Report({ file, route, invoiceId = route?.params.invoiceId }) {
             title={t("invoice.void")}
             message={t("invoice.voidedOn", { date: format.day(invoice.voidedAt) })}
           />
-          <SharePdfButton job={job} invoice={invoice} />
+          <Slot name="reportActions" job={job} invoice={invoice} />
         </>
       ) : (
         <JobNotices file={file} />

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { reportContentOf } from "@tendbook/domain/rules/reportContent.js";
+import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, Text } from "../../../components/Common";

@@ -1,4 +1,4 @@
-import { findUnassignedCheckIn } from "@tendbook/domain/rules/inspections.js";
+import { findUnassignedCheckIn } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { partyTo } from "@tendbook/domain/access/tenants.js";
-import { inspectionFileName } from "@tendbook/domain/rules/inspections.js";
+import { inspectionFileName } from "@tendbook/domain/features/rentals/inspections.js";
+import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
 import {
   Button,

@@ -1,4 +1,4 @@
-import { READINGS } from "@tendbook/domain/rules/inspections.js";
+import { READINGS } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { DateField, TextField, useRecordForm } from "../../../components/Fields";

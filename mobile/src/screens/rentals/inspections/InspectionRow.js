@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { stageOf } from "@tendbook/domain/rules/inspections.js";
+import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";

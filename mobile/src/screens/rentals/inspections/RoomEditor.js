@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { blankRoom, roomNamed } from "@tendbook/domain/rules/inspections.js";
+import { blankRoom, roomNamed } from "@tendbook/domain/features/rentals/inspections.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
-import { compareRooms, roomNamed } from "@tendbook/domain/rules/inspections.js";
+import { compareRooms, roomNamed } from "@tendbook/domain/features/rentals/inspections.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, Section, Text } from "../../../components/Common";

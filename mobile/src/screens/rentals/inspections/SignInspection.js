@@ -1,6 +1,6 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { partyTo } from "@tendbook/domain/access/tenants.js";
-import { compareRooms, PARTIES } from "@tendbook/domain/rules/inspections.js";
+import { compareRooms, PARTIES } from "@tendbook/domain/features/rentals/inspections.js";
+import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Facts, Notice, Pill, Text } from "../../../components/Common";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { PARTIES } from "@tendbook/domain/rules/inspections.js";
+import { PARTIES } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Card, Notice, Section, Text } from "../../../components/Common";

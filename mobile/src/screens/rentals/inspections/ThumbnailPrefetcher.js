@@ -1,4 +1,4 @@
-import { unique } from "@tendbook/domain/rules/lists.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { usePrefetchFiles } from "../../../hooks/usePrefetchFiles";
 
 /** Returns the room thumbnails of drafts and of open tenancies' inspections. */

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { ROOM_TEMPLATES } from "@tendbook/domain/catalog/rooms.js";
+import { ROOM_TEMPLATES } from "@tendbook/domain/features/equipment/catalog/rooms.js";
 import { INSPECTION_KINDS } from "@tendbook/domain/records/rentals.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";

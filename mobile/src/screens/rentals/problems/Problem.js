@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { mayWithdraw } from "@tendbook/domain/access/tenants.js";
+import { mayWithdraw } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
 import { EntryRow } from "../../../components/Cards";
 import {
@@ -11,14 +11,14 @@ import {
   Photos,
   SyncMark,
 } from "../../../components/Common";
+import ItemLink from "../../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
+import UnitRow from "../../../components/Rentals/UnitRow";
 import { useRow, useViewer } from "../../../context/RecordsContext";
 import { useCanManage } from "../../../hooks/useCanManage";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import ItemLink from "../../equipment/ItemLink";
+import { useUnitName } from "../../../hooks/useUnitName";
 import InspectionRow from "../inspections/InspectionRow";
-import UnitRow from "../units/UnitRow";
-import { useUnitName } from "../useUnitName";
 import { lookOfProblem, ProblemPill } from "./ProblemRow";
 
 function Related({ problem }) {

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark, Thumbnail } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import { useUnitName } from "../useUnitName";
+import { useUnitName } from "../../../hooks/useUnitName";
 
 const LOOKS = {
   reported: { icon: "alert-circle-outline", tone: "warning" },

@@ -1,11 +1,11 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { membershipAt } from "@tendbook/domain/access/tenants.js";
+import { membershipAt } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
 import { Card, Notice, Row } from "../../../components/Common";
 import { PhotosField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient, useViewer } from "../../../context/RecordsContext";
-import { useUnitName } from "../useUnitName";
+import { useUnitName } from "../../../hooks/useUnitName";
 import EquipmentField from "./EquipmentField";
 
 const BLANK = { description: "", itemId: "", photoKeys: [], newPhotos: [] };

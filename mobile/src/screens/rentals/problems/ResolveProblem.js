@@ -2,13 +2,13 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../../components/Common";
 import { DateField, PhotosField, TextField, useRecordForm } from "../../../components/Fields";
+import { checkWorkDate } from "../../../components/Maintenance/checkWorkDate";
+import CostFields from "../../../components/Maintenance/CostFields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { useCurrency } from "../../../hooks/useCurrency";
 import { useToday } from "../../../hooks/useToday";
-import { checkWorkDate } from "../../maintenance/checkWorkDate";
-import CostFields from "../../maintenance/CostFields";
-import { useUnitName } from "../useUnitName";
+import { useUnitName } from "../../../hooks/useUnitName";
 import EquipmentField from "./EquipmentField";
 import { lookOfProblem } from "./ProblemRow";
 

@@ -1,5 +1,5 @@
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
-import { hasLabel, readUnitLabels } from "@tendbook/domain/rules/units.js";
+import { hasLabel, readUnitLabels } from "@tendbook/domain/features/rentals/units.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";

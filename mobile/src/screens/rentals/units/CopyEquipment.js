@@ -7,8 +7,8 @@ import { useClient, useRecords, useViewer } from "../../../context/RecordsContex
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { useTicks } from "../../../hooks/useTicks";
+import { useUnitName } from "../../../hooks/useUnitName";
 import { findBuildings, selectUnitItems, selectUnits } from "../../../selectors/rentals";
-import { useUnitName } from "../useUnitName";
 
 /** The user's buildings with their other `units`, starting with this unit's own. */
 const selectTargets = (view, { scopes }, source) =>

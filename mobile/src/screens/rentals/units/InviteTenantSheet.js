@@ -1,10 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { DateField } from "../../../components/Fields";
+import InviteSheet from "../../../components/Members/InviteSheet";
 import { useRecords } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
 import { isCheckedOut, selectOccupancy } from "../../../selectors/rentals";
-import InviteSheet from "../../settings/InviteSheet";
 
 function OpenTenancyNotice({ tenancyId }) {
   const { t } = useTranslation();

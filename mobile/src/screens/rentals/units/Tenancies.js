@@ -2,15 +2,15 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Button, Card, Inline, Notice, Row, Section, SyncMark } from "../../../components/Common";
+import MemberRow from "../../../components/Members/MemberRow";
 import { useRecords } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import {
   isCheckedOut,
-  nameOfPerson,
   latestFirst,
+  nameOfPerson,
   selectOccupancy,
 } from "../../../selectors/rentals";
-import MemberRow from "../../settings/MemberRow";
 import InviteTenantSheet from "./InviteTenantSheet";
 import { EndTenancySheet, TenancyDatesSheet } from "./TenancySheets";
 

@@ -1,4 +1,4 @@
-import { later } from "@tendbook/domain/rules/dates.js";
+import { later } from "@tendbook/domain/utils/dates.js";
 import { useTranslation } from "react-i18next";
 import { Notice, Text } from "../../../components/Common";
 import { DateField, FormSheet, useRecordForm } from "../../../components/Fields";

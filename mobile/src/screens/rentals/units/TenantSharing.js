@@ -1,17 +1,17 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { groupBy } from "@tendbook/domain/rules/lists.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, CheckRow, EmptyState, Inline, SearchBox, Text } from "../../../components/Common";
 import { ListScreen, withRecord } from "../../../components/Page";
+import UnitFilter, { isInUnit } from "../../../components/Rentals/UnitFilter";
+import { unitOptions } from "../../../components/Rentals/UnitRow";
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { useSearch } from "../../../hooks/useSearch";
 import { itemText } from "../../../selectors/equipment";
 import { findInUse, selectUnits } from "../../../selectors/rentals";
-import UnitFilter, { isInUnit } from "./UnitFilter";
-import { unitOptions } from "./UnitRow";
 
 /** The commands that share these items, or unshare them. */
 export const sharingOf = (items, shared) =>

@@ -1,0 +1,24 @@
+import express from "express";
+import { command } from "../controllers/recordsController.js";
+import { resource } from "./resource.js";
+
+const router = express.Router();
+
+router.use(
+  resource("/items", "items", { add: "addItem", edit: "editItem", remove: "trashItem" }),
+  resource("/warranties", "warranties", {
+    add: "addWarranty",
+    edit: "editWarranty",
+    remove: "deleteWarranty",
+  }),
+  resource("/documents", "documents", {
+    add: "addDocument",
+    edit: "editDocument",
+    remove: "deleteDocument",
+  }),
+);
+
+router.post("/items/:id/replace", command("replaceItem", 201));
+router.post("/items/:id/reinstate", command("reinstateItem"));
+
+export default router;

@@ -1,0 +1,20 @@
+import express from "express";
+import { command } from "../controllers/recordsController.js";
+import { resource } from "./resource.js";
+
+const router = express.Router();
+
+router.use(
+  resource("/tasks", "tasks", { add: "addTask", edit: "editTask", remove: "deleteTask" }),
+  resource("/service-records", "serviceRecords", {
+    add: "logService",
+    edit: "editService",
+    remove: "deleteService",
+  }),
+);
+
+router.post("/tasks/:id/skip", command("skipTask"));
+router.post("/service-records/:id/add-photo", command("addServicePhoto"));
+router.post("/service-records/:id/remove-photo", command("removeServicePhoto"));
+
+export default router;

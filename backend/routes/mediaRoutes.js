@@ -1,0 +1,12 @@
+import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
+import express from "express";
+import { receiveFile, sendFile, sendThumbnail } from "../controllers/mediaController.js";
+import { upload } from "../middleware/upload.js";
+
+const router = express.Router();
+
+router.post("/media", upload(MAX_FILE_BYTES), receiveFile);
+router.get("/media/:key", sendFile);
+router.get("/media/:key/thumbnail", sendThumbnail);
+
+export default router;

@@ -1,0 +1,8 @@
+import express from "express";
+import { sendHandbook } from "../controllers/outlookController.js";
+
+const router = express.Router();
+
+router.get("/properties/:id/handbook", sendHandbook);
+
+export default router;

@@ -1,0 +1,40 @@
+import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { endHandover } from "@tendbook/domain/features/handovers/commands/offers.js";
+import {
+  checkFreeToGo,
+  removeViewer,
+} from "@tendbook/domain/features/members/commands/departure.js";
+import { dateIn } from "@tendbook/domain/utils/dates.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { findVisible, readAs } from "../records/lists.js";
+import { spendCode } from "./codes.js";
+import { eraseTraces } from "./traces.js";
+
+/** Lets go of other people's records that are shown to the viewer by name. */
+const stopBeingGuest = async (ctx) => {
+  const { user } = ctx.viewer;
+  const offers = await findVisible(ctx, "handovers", { buyerEmail: user.email, status: "offered" });
+  for (const offer of offers) await endHandover.run(ctx, offer);
+
+  for (const { id } of await findVisible(ctx, "inspections", {})) {
+    const inspection = await ctx.db.get("inspections", id);
+    const keeperIds = inspection.keeperIds.filter((keeper) => keeper !== user.id);
+    ctx.db.put("inspections", { ...inspection, keeperIds });
+  }
+};
+
+/** Deletes an account in one transaction. The files that it frees are erased right after. */
+export const deleteAccount = async (parts, { user, audiences }, { code }) => {
+  // First, so that a refusal does not use the code up.
+  await readAs(parts, user, checkFreeToGo);
+  await spendCode(parts, { email: user.email, code });
+  await writeRecords(parts, audiences, async (ledger) => {
+    const getToday = () => dateIn(ledger.now, user.timeZone);
+    const ctx = { ...ledger, getToday, viewer: await loadViewer(ledger.db, user) };
+    await stopBeingGuest(ctx);
+    await removeViewer(ctx);
+    ledger.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));
+    const loose = await ledger.db.find("media", { uploaderId: user.id, attached: false });
+    ledger.emit("filesReleased", { keys: loose.map(({ id }) => id) });
+  });
+};

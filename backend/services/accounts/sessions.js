@@ -1,0 +1,48 @@
+import { addressAudience, reloadViewer, userAudience } from "@tendbook/domain/access/audiences.js";
+import { viewFor } from "@tendbook/domain/access/visibility.js";
+import { insert } from "@tendbook/domain/commands/rows.js";
+import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+import { readSnapshot } from "../../database/reader.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { hashToken, newToken } from "../../utils/tokens.js";
+
+/** A home's records may go unopened for a year, and signing in again needs a connection. */
+const IDLE_DAYS = 400;
+
+/** Opens a session for an address that has proved itself, making its account on first use. */
+export const openSession = (parts, { email, language = "en", timeZone = "UTC" }) => {
+  const id = newId();
+  const token = newToken();
+  return writeRecords(parts, [addressAudience(email), userAudience(id)], async (ledger) => {
+    const [known] = await ledger.db.find("users", { email });
+    const user =
+      known ?? insert(ledger, "users", { id, scope: userAudience(id), email, language, timeZone });
+    ledger.db.put("sessions", { id: hashToken(token), userId: user.id, lastSeenAt: ledger.now });
+    return { token, user: viewFor(user.scope, "users", user) };
+  });
+};
+
+const keepAlive = (store, { id, userId }, now) =>
+  store.write([userAudience(userId)], async (tx) => {
+    const open = await tx.find("sessions", { id });
+    await tx.put(
+      "sessions",
+      open.map((session) => ({ ...session, lastSeenAt: now })),
+    );
+  });
+
+/** The viewer that a token stands for, or null. */
+export const viewerOfToken = async ({ store, clock }, token) => {
+  const now = clock.now();
+  const { session, viewer = null } = await readSnapshot(store, async (db) => {
+    const found = await db.get("sessions", hashToken(token));
+    if (!found || found.lastSeenAt < shiftInstant(now, -IDLE_DAYS * DAY)) return {};
+    return { session: found, viewer: await reloadViewer(db, { id: found.userId }) };
+  });
+  if (session?.lastSeenAt < shiftInstant(now, -DAY)) await keepAlive(store, session, now);
+  return viewer;
+};
+
+export const closeSession = ({ store }, user, token) =>
+  store.write([user.scope], (tx) => tx.remove("sessions", [hashToken(token)]));

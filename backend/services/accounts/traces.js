@@ -1,0 +1,35 @@
+import { removeWhere } from "../../sync/endedFeeds.js";
+import { getReceiptFilter } from "../../sync/receipts.js";
+
+/** Stands as the uploader of a deleted user's files that other people's records still hold. */
+const NOBODY = "00000000-0000-0000-0000-000000000000";
+
+const dropErrandsAbout = async (tx, ids) => {
+  const isMoot = ({ payload }) => Object.values(payload).some((value) => ids.has(value));
+  const moot = (await tx.find("errands", {})).filter(isMoot);
+  await tx.remove(
+    "errands",
+    moot.map(({ id }) => id),
+  );
+};
+
+const disownFiles = async (tx, user) => {
+  const files = await tx.find("media", { uploaderId: user.id });
+  await tx.put(
+    "media",
+    files.map((file) => ({ ...file, uploaderId: NOBODY })),
+  );
+  await tx.remove("storageUse", [user.id]);
+};
+
+/** Erases what the server itself kept about a user, and about the rows purged with them. */
+export const eraseTraces = async (tx, user, changes) => {
+  const purgedIds = changes.filter(({ after }) => !after).map(({ id }) => id);
+  // Only this user's devices could have brought these rows back.
+  await tx.remove("tombstones", purgedIds);
+  await tx.remove("signInCodes", [user.email]);
+  await removeWhere(tx, "sessions", { userId: user.id });
+  await removeWhere(tx, "receipts", getReceiptFilter(user));
+  await dropErrandsAbout(tx, new Set(purgedIds));
+  await disownFiles(tx, user);
+};

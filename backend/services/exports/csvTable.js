@@ -1,0 +1,34 @@
+import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
+
+/** The name column that follows each foreign key, so that a CSV is readable without the others. */
+const NAME_COLUMNS = {
+  propertyId: { column: "propertyName", table: "properties", field: "name" },
+  unitId: { column: "unitLabel", table: "units", field: "label" },
+  itemId: { column: "itemName", table: "items", field: "name" },
+  customerId: { column: "customerName", table: "customers", field: "name" },
+};
+
+const addNameColumn = async ({ db, viewer }, rows, foreignKey) => {
+  const { column, table, field } = NAME_COLUMNS[foreignKey];
+  await db.prefetch(
+    table,
+    rows.map((row) => row[foreignKey]),
+  );
+  for (const row of rows) {
+    const target = await visibleTo(db, viewer, table, await db.get(table, row[foreignKey]));
+    row[column] ??= target?.[field];
+  }
+};
+
+/** Converts one page of `exportPages` to the `{ columns, rows }` of its CSV. */
+export const toCsvTable = async ({ ctx, table, rows }) => {
+  const fields = ["id", ...TABLES[table].fields, "createdAt"];
+  const columns = fields.flatMap((field) => [field, NAME_COLUMNS[field]?.column]).filter(Boolean);
+  const csvRows = rows.map((row) => ({ ...row }));
+  for (const foreignKey of fields.filter((field) => field in NAME_COLUMNS)) {
+    await addNameColumn(ctx, csvRows, foreignKey);
+  }
+  return { columns: unique(columns), rows: csvRows };
+};

@@ -1,0 +1,70 @@
+import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { nameForType } from "@tendbook/domain/features/media/files.js";
+import { TABLES } from "@tendbook/domain/schema/registry.js";
+
+// At four bytes a character, this and an extension stay within a disk's 255 bytes.
+const MAX_CHARACTERS = 60;
+
+const FORBIDDEN = /[\p{Cc}\\/:*?"<>|]/gu;
+const WINDOWS_DEVICE = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
+
+/** One step of a path that unpacks on any system, and never outside its folder. */
+const safeName = (text) =>
+  [...text.normalize().replace(FORBIDDEN, "_")]
+    .slice(0, MAX_CHARACTERS)
+    .join("")
+    .replace(/^[.\s]+|[.\s]+$/g, "")
+    .replace(WINDOWS_DEVICE, "_$&") || "_";
+
+const INSPECTION_NAMES = { check_in: "Check-in", check_out: "Check-out" };
+
+const getCreatedDate = ({ createdAt }) => createdAt.slice(0, 10);
+
+/** The path segments that a row adds below its parent's. Other tables use the row's `name`. */
+const SEGMENTS_BY_TABLE = {
+  units: ({ label }) => [label],
+  tenancies: () => [],
+  serviceRecords: ({ date, summary }) => [`${date} ${summary}`],
+  problems: (problem) => [`${getCreatedDate(problem)} ${problem.description}`],
+  inspections: ({ buildingName, unitLabel, date, kind }) => [
+    buildingName,
+    unitLabel,
+    `${date} ${INSPECTION_NAMES[kind]}`,
+  ],
+  jobs: (job) => [`${job.completedDate ?? getCreatedDate(job)} ${job.problem ?? "Job"}`],
+  jobSignatures: () => ["Signatures"],
+  invoices: ({ number }) => [number],
+  deliveries: ({ sheet }) => ["Service reports", `${sheet.date} ${sheet.firm.name}`],
+};
+
+/** The path segments from the outermost ancestor that `viewer` may see down to `row`. */
+const getPathSegments = async ({ db, viewer }, table, row) => {
+  const parents = Object.entries(TABLES[table].parents ?? {});
+  const [field, parentTable] = parents.findLast(([name]) => row[name]) ?? [];
+  const parent =
+    field && (await visibleTo(db, viewer, parentTable, await db.get(parentTable, row[field])));
+  const parentSegments = parent ? await getPathSegments({ db, viewer }, parentTable, parent) : [];
+  return [...parentSegments, ...(SEGMENTS_BY_TABLE[table]?.(row) ?? [row.name])];
+};
+
+/** Makes a function that gives each file a path of its own, like `files/Home/Boiler/Manual.pdf`. */
+export const createFileNamer = () => {
+  const taken = new Set();
+  const claimPath = (stem, extension) => {
+    let name = stem + extension;
+    for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) {
+      name = `${stem} (${copy})${extension}`;
+    }
+    taken.add(name.toLowerCase());
+    return name;
+  };
+
+  return async (ctx, table, { row, file }) => {
+    const segments = await getPathSegments(ctx, table, row);
+    // A document's last segment is its file name. Any other row's is a directory.
+    const name = nameForType(table === "documents" ? segments.pop() : file.name, file.mime);
+    const dot = name.lastIndexOf(".");
+    const stem = ["files", ...segments, name.slice(0, dot)].map(safeName).join("/");
+    return claimPath(stem, name.slice(dot));
+  };
+};

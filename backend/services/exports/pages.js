@@ -1,0 +1,62 @@
+import { toViewer } from "@tendbook/domain/access/audiences.js";
+import { filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { createReader } from "../../database/reader.js";
+import { findVisible } from "../records/lists.js";
+
+const PAGE_ROWS = 1000;
+
+// A notice holds only a record id and a read state, and a technician's refer to the firm's jobs.
+const EXPORTED_TABLES = Object.keys(TABLES).filter((table) => table !== "notices");
+
+/** A firm's records are its admins' to take, so a technician exports as if outside it. */
+const loadExporter = async (tx, user) => {
+  const memberships = await tx.find("memberships", { userId: user.id });
+  return toViewer(
+    user,
+    memberships.filter(({ role }) => role !== "technician"),
+  );
+};
+
+/** The files that rows show, as `{ row, file }`, less those whose key has been `met` before. */
+const newFilesOf = async (db, { table, rows }, met) => {
+  await db.prefetch(
+    "media",
+    rows.flatMap((row) => filesOf(table, row)),
+  );
+  const files = [];
+  for (const row of rows) {
+    for (const key of filesOf(table, row)) {
+      if (!met.has(key)) files.push({ row, file: await db.get("media", key) });
+      met.add(key);
+    }
+  }
+  return files;
+};
+
+/** All that a user may export, as pages of `{ table, rows, files }` with the `ctx` that read them. */
+export async function* exportPages(tx, user) {
+  const viewer = await loadExporter(tx, user);
+  const met = new Set();
+  for (const table of EXPORTED_TABLES) {
+    for (let after; ;) {
+      // A reader remembers every row that it meets, so each page gets a new one.
+      const ctx = { db: createReader(tx), viewer };
+      const rows = await findVisible(ctx, table, {}, { after, limit: PAGE_ROWS });
+      if (!rows.length) break;
+      yield { ctx, table, rows, files: await newFilesOf(ctx.db, { table, rows }, met) };
+      after = rows.at(-1).id;
+    }
+  }
+}
+
+/** How much an export would hold: `records` by table, and the number and size of its files. */
+export const summarizeExport = ({ store }, user) =>
+  store.read(async (tx) => {
+    const summary = { records: {}, files: 0, sizeBytes: 0 };
+    for await (const { table, rows, files } of exportPages(tx, user)) {
+      summary.records[table] = (summary.records[table] ?? 0) + rows.length;
+      summary.files += files.length;
+      for (const { file } of files) summary.sizeBytes += file.sizeBytes;
+    }
+    return summary;
+  });

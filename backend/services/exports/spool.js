@@ -1,0 +1,85 @@
+import { appendFile, mkdir } from "node:fs/promises";
+import path from "node:path";
+import { seesAllOf } from "@tendbook/domain/access/permissions.js";
+import { TABLES } from "@tendbook/domain/schema/registry.js";
+import Papa from "papaparse";
+import { getShownName } from "../media/fileLinks.js";
+import { toCsvTable } from "./csvTable.js";
+import { createFileNamer } from "./fileNames.js";
+import { csvPath, FILE_LIST, jsonPath } from "./layout.js";
+import { exportPages } from "./pages.js";
+
+const FILE_COLUMNS = ["id", "path", "name", "mime", "sizeBytes"];
+
+// The library's own pattern misses a formula that runs over several lines.
+const FORMULA = /^[=+\-@\t\r]/;
+
+const toCell = (value) => (value && typeof value === "object" ? JSON.stringify(value) : value);
+
+const csvLines = (lines) => `${Papa.unparse(lines, { escapeFormulae: FORMULA })}\r\n`;
+
+/** Writes each table as a JSON list and as a CSV under `directory`, a page at a time. */
+const createTableWriter = (directory) => {
+  const counts = {};
+  const append = async (name, text) => {
+    await mkdir(path.join(directory, path.dirname(name)), { recursive: true });
+    await appendFile(path.join(directory, name), text);
+  };
+
+  return {
+    addRows: async (table, rows, { columns, rows: csvRows }) => {
+      if (!rows.length) return;
+      if (!counts[table]) await append(csvPath(table), Papa.BYTE_ORDER_MARK + csvLines([columns]));
+      const cells = csvRows.map((row) => columns.map((column) => toCell(row[column])));
+      await append(csvPath(table), csvLines(cells));
+      const lines = rows.map(({ scope, storedAs, ...row }) => JSON.stringify(row));
+      await append(jsonPath(table), `${counts[table] ? "," : "["}\n${lines.join(",\n")}`);
+      counts[table] = (counts[table] ?? 0) + rows.length;
+    },
+    finish: async () => {
+      for (const table of Object.keys(counts)) await append(jsonPath(table), "\n]\n");
+      return counts;
+    },
+  };
+};
+
+const listFiles = async ({ ctx, table, files }, pathFor) => {
+  for (const [field, parent] of Object.entries(TABLES[table].parents ?? {})) {
+    await ctx.db.prefetch(
+      parent,
+      files.map(({ row }) => row[field]),
+    );
+  }
+  const listed = [];
+  for (const shown of files) {
+    const { id, mime, sizeBytes, storedAs } = shown.file;
+    const name = getShownName(table, shown.row, shown.file);
+    listed.push({ id, path: await pathFor(ctx, table, shown), name, mime, sizeBytes, storedAs });
+  }
+  return listed;
+};
+
+const isOwn = (viewer, property) => !property.businessId && seesAllOf(viewer, property);
+
+/**
+ * Writes the records of `user` to `directory`, so that a slow download does not hold the database
+ * snapshot open. Returns the row `counts` by table, the `files` that the rows reference and the
+ * ids of the user's `ownProperties`.
+ */
+export const spoolRecords = ({ store }, user, directory) =>
+  store.read(async (tx) => {
+    const writer = createTableWriter(directory);
+    const pathFor = createFileNamer();
+    const files = [];
+    const ownProperties = [];
+    for await (const page of exportPages(tx, user)) {
+      const { ctx, table, rows } = page;
+      await writer.addRows(table, rows, await toCsvTable(page));
+      const pageFiles = await listFiles(page, pathFor);
+      await writer.addRows(FILE_LIST, pageFiles, { columns: FILE_COLUMNS, rows: pageFiles });
+      files.push(pageFiles);
+      if (table !== "properties") continue;
+      ownProperties.push(...rows.filter((row) => isOwn(ctx.viewer, row)).map(({ id }) => id));
+    }
+    return { counts: await writer.finish(), files: files.flat(), ownProperties };
+  });

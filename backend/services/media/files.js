@@ -1,0 +1,99 @@
+import { randomUUID } from "node:crypto";
+import { userAudience } from "@tendbook/domain/access/audiences.js";
+import { refused } from "@tendbook/domain/errors/refusal.js";
+import { checkFile, nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+
+const STORAGE_GB = 10;
+const UNUSED_UPLOAD_DAYS = 2;
+
+export const thumbnailName = ({ storedAs }) => `${storedAs}.thumb`;
+
+const findFile = async (tx, id) => (await tx.find("media", { id }))[0];
+
+const countStorage = async (tx, userId, change) => {
+  const [use] = await tx.find("storageUse", { id: userId });
+  const bytes = (use?.bytes ?? 0) + change;
+  if (change > 0 && bytes > STORAGE_GB * 1024 ** 3) throw refused(`storage_full:${STORAGE_GB}`);
+  await (bytes > 0
+    ? tx.put("storageUse", [{ id: userId, bytes }])
+    : tx.remove("storageUse", [userId]));
+};
+
+const eraseBytes = async (media, file) => {
+  await media.remove(file.storedAs);
+  await media.remove(thumbnailName(file));
+};
+
+/** Saves the file's row, unless a repeat of the same upload got there first. */
+const register = async ({ store, media }, file) => {
+  try {
+    const twin = await store.write(
+      [userAudience(file.uploaderId), `media:${file.id}`],
+      async (tx) => {
+        const existing = await findFile(tx, file.id);
+        if (existing) return existing;
+        await countStorage(tx, file.uploaderId, file.sizeBytes);
+        await tx.put("media", [file]);
+      },
+    );
+    if (twin) await eraseBytes(media, file);
+    return twin ?? file;
+  } catch (error) {
+    // After any other failure the row may have committed all the same, so its bytes must stay.
+    if (error.status) await eraseBytes(media, file);
+    throw error;
+  }
+};
+
+const storeNew = async (parts, user, { id, name, bytes }) => {
+  const mime = checkFile({ head: bytes, sizeBytes: bytes.length });
+  const kept = mime === PDF ? { bytes, mime } : await parts.pictures.prepare(bytes, mime);
+  const file = {
+    id,
+    createdAt: parts.clock.now(),
+    uploaderId: user.id,
+    // Not the key: a file that is uploaded again must not meet the sweep of its earlier self.
+    // Not time-ordered: the media folder is sharded by prefix.
+    storedAs: randomUUID(),
+    name: nameForType(name, kept.mime),
+    mime: kept.mime,
+    sizeBytes: kept.bytes.length,
+    attached: false,
+  };
+  await parts.media.put(file.storedAs, kept.bytes);
+  if (kept.thumbnail) await parts.media.put(thumbnailName(file), kept.thumbnail);
+  return register(parts, file);
+};
+
+/** Checks and keeps a file for a user, and returns its row. One `id` is stored only once. */
+export const storeFile = async (parts, user, { id = newId(), name, bytes }) => {
+  const existing = await parts.store.read((tx) => findFile(tx, id));
+  const file = existing ?? (await storeNew(parts, user, { id, name, bytes }));
+  if (file.uploaderId !== user.id) throw refused("id_taken");
+  return file;
+};
+
+/** Erases each of the files that `where` finds, unless a record holds it. */
+const eraseUnusedFiles = async ({ store, media }, where) => {
+  for (const { id, uploaderId } of await store.read((tx) => tx.find("media", where))) {
+    const erased = await store.write([userAudience(uploaderId)], async (tx) => {
+      const file = await findFile(tx, id);
+      const [link] = await tx.find("mediaLinks", { mediaKey: id }, { limit: 1 });
+      if (!file || link) return null;
+      await tx.remove("media", [id]);
+      await countStorage(tx, uploaderId, -file.sizeBytes);
+      return file;
+    });
+    if (erased) await eraseBytes(media, erased);
+  }
+};
+
+export const eraseReleasedFiles = (parts, { keys }) => eraseUnusedFiles(parts, { id: keys });
+
+export const sweepUploads = (parts) =>
+  eraseUnusedFiles(parts, {
+    attached: false,
+    createdAt: { lt: shiftInstant(parts.clock.now(), -UNUSED_UPLOAD_DAYS * DAY) },
+  });

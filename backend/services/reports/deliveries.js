@@ -1,0 +1,123 @@
+import { addressAudience, loadViewer } from "@tendbook/domain/access/audiences.js";
+import { canManage } from "@tendbook/domain/access/permissions.js";
+import { insert, purge } from "@tendbook/domain/commands/rows.js";
+import { fileCopy } from "@tendbook/domain/features/reports/commands/fileCopy.js";
+import { reportIdOf, sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { reportWording } from "@tendbook/domain/features/reports/templates/wording.js";
+import { derivedId, newId } from "@tendbook/domain/utils/ids.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { readSnapshot } from "../../database/reader.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { storeFile } from "../media/files.js";
+import { typeset } from "./reportSheets.js";
+
+const editionOf = (sheet) => `${sheet.number ?? "report"}${sheet.voided ? " void" : ""}`;
+
+/**
+ * Returns the invoice's sheet that should replace a copy of `edition`, or null if the copy is
+ * current. A void invoice replaces only an invoice, never a report.
+ */
+const findNewerSheet = async (db, job, edition) => {
+  if (!job.invoiceId && edition === "report") return null;
+  const invoices = await db.find("invoices", { jobId: job.id });
+  const last =
+    (await db.get("invoices", job.invoiceId)) ??
+    sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1);
+  const sheet = sheetOf(job, last);
+  return editionOf(sheet) === edition ? null : sheet;
+};
+
+/** A home keeps history only on items, so work on no equipment is given one to stand on. */
+const withEquipment = (sheet, language) => {
+  const general = {
+    itemId: derivedId("generalWork"),
+    name: reportWording(language)("generalWork"),
+    category: "other",
+    cost: sheet.totals.total,
+    tasksDone: [],
+    dueNext: [],
+  };
+  return sheet.equipment.length ? sheet : { ...sheet, equipment: [general] };
+};
+
+/** Prints a sheet for an address. The PDF is stored as that address's, not as anyone's at the firm. */
+export const printCopy = async (parts, sheet, { email, language, timeZone }) => {
+  const { html, name } = await typeset(parts, sheet, { language, timeZone });
+  const bytes = await parts.printer.print(html);
+  const holder = { id: derivedId(addressAudience(email)) };
+  const { id: mediaKey, mime, sizeBytes } = await storeFile(parts, holder, { name, bytes });
+  const pdf = { mediaKey, name, mime, sizeBytes };
+  return { email, sheet: withEquipment(sheet, language), pdf, bytes };
+};
+
+const findDelivery = async (db, job, email) =>
+  (await db.find("deliveries", { jobId: job.id, scope: addressAudience(email) }))[0];
+
+/** The home that took the delivery, for as long as whoever claimed it may write there. */
+const homeOf = async (db, delivery) => {
+  const home = await db.get("properties", delivery.propertyId);
+  const claimant = await db.get("users", delivery.claimedBy);
+  return home && claimant && canManage(await loadViewer(db, claimant), home) ? home : null;
+};
+
+/** Inside `writeRecords`: updates the customer's copy where they filed it, or leaves it waiting. */
+export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
+  const { db, emit } = ledger;
+  const job = await db.get("jobs", jobId);
+  // The address may have been corrected, or the invoice voided, while this was being printed.
+  if ((await db.get("customers", job?.customerId))?.email !== email) return;
+  const edition = editionOf(sheet);
+  if (await findNewerSheet(db, job, edition)) emit("copyOutdated", { jobId });
+  if (job.status === "cancelled") emit("jobCancelled", { jobId });
+
+  const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
+  const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
+  const home = await homeOf(db, delivery);
+  const unclaimed = { status: "waiting", claimedBy: null, propertyId: null, placements: null };
+  if (home) await fileCopy(ledger, delivery, home);
+  else insert(ledger, "deliveries", { ...delivery, ...unclaimed });
+};
+
+const findOutdatedCopy = async (db, jobId) => {
+  const report = await db.get("reports", reportIdOf(jobId));
+  if (!report) return null;
+  const job = await db.get("jobs", jobId);
+  const { email } = await db.get("customers", job.customerId);
+  const delivery = email && (await findDelivery(db, job, email));
+  const sheet = delivery && (await findNewerSheet(db, job, delivery.edition));
+  return sheet ? { ...report, email, sheet } : null;
+};
+
+/** A copy that was sent follows its invoice, whether or not the firm mails the new one. */
+export const refreshCopy = async (parts, { jobId }) => {
+  const outdated = await readSnapshot(parts.store, (db) => findOutdatedCopy(db, jobId));
+  if (!outdated) return;
+  const copy = await printCopy(parts, outdated.sheet, outdated);
+  await writeRecords(parts, [outdated.scope], (ledger) => deliverCopy(ledger, jobId, copy));
+};
+
+/** Takes the cost off a cancelled job's report. A reprint would show edits that were never sent. */
+export const clearCopyCost = (parts, { jobId }) =>
+  writeRecords(parts, [], async ({ db }) => {
+    const job = await db.get("jobs", jobId);
+    if (job?.status !== "cancelled") return;
+    const { email } = await db.get("customers", job.customerId);
+    const delivery = await findDelivery(db, job, email);
+    if (delivery?.edition !== "report") return;
+
+    const { sheet } = delivery;
+    if (sheet) db.put("deliveries", { ...delivery, sheet: { ...sheet, voided: true } });
+    const home = await homeOf(db, delivery);
+    const records = home ? await db.find("serviceRecords", { jobId, scope: home.scope }) : [];
+    for (const record of records)
+      db.put("serviceRecords", { ...record, cost: null, currency: null });
+  });
+
+/** Takes back what still waits at an address that is no longer the customer's. */
+export const withdrawCopies = (parts, { customerId }) =>
+  writeRecords(parts, [], async (ledger) => {
+    const customer = await ledger.db.get("customers", customerId);
+    const waiting = await ledger.db.find("deliveries", { customerId, status: "waiting" });
+    const isAstray = ({ scope }) => customer && scope !== addressAudience(customer.email);
+    await purge(ledger, "deliveries", waiting.filter(isAstray));
+  });

@@ -1,0 +1,52 @@
+import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { cleanInput, runCommand } from "@tendbook/domain/commands/run.js";
+import { invalid, refused } from "@tendbook/domain/errors/refusal.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { filesAdded, TABLES } from "@tendbook/domain/schema/registry.js";
+import { mayAttach } from "../services/media/fileLinks.js";
+import { writeRecords } from "./unitOfWork.js";
+
+const checkFiles = async (db, user, draft) => {
+  for (const change of await draft.changes((table) => TABLES[table]?.files)) {
+    for (const key of filesAdded(change)) {
+      if (!(await mayAttach(db, await loadViewer(db, user), key))) throw refused("media_missing");
+      const { mime } = await db.get("media", key);
+      if (mime === PDF && !TABLES[change.table].holdsPdfs) throw invalid("photo_needed");
+    }
+  }
+};
+
+/**
+ * Runs one command with authority, inside `writeRecords`. `madeAt` is when the user made it.
+ * A command marked `copiesFiles` takes its media keys from rows that it has checked, never from
+ * its input, and so may pass on files that the user could not read before.
+ */
+export const applyOperation = async (
+  { db, emit, now },
+  user,
+  operation,
+  { madeAt = now, viewer } = {},
+) => {
+  const outcome = await runCommand(db, operation, {
+    user,
+    viewer,
+    now: madeAt,
+    receivedAt: now,
+    onServer: true,
+  });
+  if (!outcome.command.copiesFiles) await checkFiles(db, user, outcome.draft);
+  db.adopt(outcome.draft);
+  for (const { event, payload } of outcome.events) emit(event, payload);
+  return outcome;
+};
+
+/** Runs and commits one command. Returns its row as the user now sees it, or null. */
+export const perform = async (parts, { user, audiences }, name, input) => {
+  // Cleaned out here, so that a new row keeps its id if the write has to run again.
+  const operation = { name, input: cleanInput(name, input) };
+  return writeRecords(parts, audiences, async (ledger) => {
+    const { command, row } = await applyOperation(ledger, user, operation);
+    return visibleTo(ledger.db, await loadViewer(ledger.db, user), command.table, row);
+  });
+};

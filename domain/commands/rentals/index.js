@@ -1,6 +1,0 @@
-export * from "./copies.js";
-export * from "./inspections.js";
-export * from "./problems.js";
-export * from "./rooms.js";
-export * from "./tenancies.js";
-export * from "./units.js";

@@ -1,0 +1,79 @@
+import { z } from "zod";
+import { businessAudience } from "../../../access/audiences.js";
+import { loadAdministered } from "../../../access/permissions.js";
+import { changing, creating, noInput } from "../../../commands/define.js";
+import { edit, insert, purgeScope } from "../../../commands/rows.js";
+import { invalid, refused } from "../../../errors/refusal.js";
+import { business } from "../../../records/business.js";
+import { text } from "../../../schema/fieldRules.js";
+import { dissolve } from "../../members/commands/departure.js";
+import { addFounder, DEFAULT_CURRENCY } from "../../properties/commands/workspaces.js";
+import { isSigned, OPEN_STATUSES } from "../jobStatus.js";
+import { saveJob } from "./saveJob.js";
+
+/** A business that is replayed after a database restore may already have issued invoices. */
+const countSkippedInvoiceNumbers = async (ctx) => {
+  const restores = await ctx.db.find("databaseRestores", { restoredAt: { gt: ctx.now } });
+  return restores.reduce((total, { skipCount }) => total + skipCount, 0);
+};
+
+export const addBusiness = creating("businesses", business, async (ctx, input) => {
+  const row = insert(ctx, "businesses", {
+    ...input,
+    scope: businessAudience(input.id),
+    currency: input.currency ?? DEFAULT_CURRENCY,
+    taxRate: input.taxRate ?? "0",
+    lastInvoice: await countSkippedInvoiceNumbers(ctx),
+  });
+  return addFounder(ctx, row, { scopeType: "business", role: "admin" });
+});
+
+/** Open jobs follow a new rate or currency, unless they are signed or were given their own. */
+const repriceOpenJobs = async (ctx, before, after) => {
+  for (const field of ["taxRate", "currency"].filter((name) => before[name] !== after[name])) {
+    const where = { status: OPEN_STATUSES, businessId: after.id, [field]: before[field] };
+    for (const job of await ctx.db.find("jobs", where)) {
+      if (!isSigned(job)) await saveJob(ctx, { ...job, [field]: after[field] });
+    }
+  }
+};
+
+export const editBusiness = changing(
+  "businesses",
+  business.partial(),
+  async (ctx, row, changes) => {
+    const edited = edit(ctx, "businesses", row, changes);
+    await repriceOpenJobs(ctx, row, edited);
+    return edited;
+  },
+  loadAdministered,
+);
+
+export const deleteBusiness = changing(
+  "businesses",
+  noInput,
+  async (ctx, row) => {
+    const customers = await ctx.db.find("customers", { businessId: row.id });
+    if (customers.length) throw refused("business_in_use");
+    await purgeScope(ctx, row.scope);
+  },
+  loadAdministered,
+);
+
+/** A phone's keyboard changes case, quotes and dashes, none of which make another name. */
+const normalizeName = (name) =>
+  name
+    .normalize()
+    .toLowerCase()
+    .replace(/[\s\p{P}]/gu, "");
+
+/** Deletes a business with all its records. Typing its `name` confirms that. */
+export const closeBusiness = changing(
+  "businesses",
+  z.object({ name: text(80) }),
+  async (ctx, business, { name }) => {
+    if (normalizeName(name) !== normalizeName(business.name)) throw invalid("name_differs");
+    await dissolve(ctx, business.scope);
+  },
+  loadAdministered,
+);

@@ -1,0 +1,55 @@
+import { insert } from "../../../commands/rows.js";
+import { derivedId } from "../../../utils/ids.js";
+import { unique } from "../../../utils/lists.js";
+import { refreshSchedule } from "../../maintenance/commands/schedule.js";
+import { loadReportContent } from "../../reports/reportContent.js";
+import { entriesFor } from "../../reports/serviceEntries.js";
+
+const TABLE = "serviceRecords";
+
+const recordsOf = (ctx, job) => ctx.db.find(TABLE, { jobId: job.id, scope: job.scope });
+
+const deriveRecordId = (job, itemId, index) => derivedId("jobRecord", job.id, itemId, index);
+
+const rewrite = async (ctx, job) => {
+  const content = await loadReportContent(ctx.db, job);
+  const records = content.equipment.flatMap((piece) =>
+    entriesFor(content, piece).map((entry, index) => ({
+      ...entry,
+      id: deriveRecordId(job, piece.itemId, index),
+      scope: job.scope,
+      jobId: job.id,
+      itemId: piece.itemId,
+    })),
+  );
+  const earlier = await recordsOf(ctx, job);
+  for (const { id } of earlier) ctx.db.remove(TABLE, id);
+  for (const record of records) {
+    const { createdAt = ctx.now } = earlier.find(({ id }) => id === record.id) ?? {};
+    // One that somebody deleted stays deleted.
+    if (!(await ctx.db.get("tombstones", record.id))) insert(ctx, TABLE, { ...record, createdAt });
+  }
+  for (const taskId of unique([...earlier, ...records].map((record) => record.taskId))) {
+    await refreshSchedule(ctx, taskId);
+  }
+};
+
+/** An item's first record is the visit, which alone has the notes, photos and cost. */
+const amendVisits = async (ctx, job, changes) => {
+  const { notes, photoKeys } = job;
+  for (const record of await recordsOf(ctx, job)) {
+    if (record.id !== deriveRecordId(job, record.itemId, 0)) continue;
+    ctx.db.put(TABLE, { ...record, notes: notes || null, photoKeys, ...changes });
+  }
+};
+
+/**
+ * Keeps the service records of a job's equipment in line with the job. Signed work was done even
+ * if the job is cancelled afterwards, but nothing was charged for it.
+ */
+export const updateHistory = async (ctx, job) => {
+  const { status } = job;
+  if (status === "completed") await rewrite(ctx, job);
+  if (status === "invoiced") await amendVisits(ctx, job);
+  if (status === "cancelled") await amendVisits(ctx, job, { cost: null, currency: null });
+};

@@ -1,0 +1,98 @@
+import { z } from "zod";
+import { canAdminister } from "../../../access/permissions.js";
+import { changing, noInput } from "../../../commands/define.js";
+import { insert } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
+import { date, optional, text } from "../../../schema/fieldRules.js";
+import { dateIn } from "../../../utils/dates.js";
+import { newId } from "../../../utils/ids.js";
+import { loadReportContent } from "../../reports/reportContent.js";
+import { invoiceNumber, parseInvoiceSequence } from "../invoice.js";
+import { afterStep } from "../jobStatus.js";
+import { saveJob } from "./saveJob.js";
+
+/** `lastInvoice` is server-only, and is incremented under the business's lock. */
+const allocateInvoice = (ctx, business) => {
+  const lastInvoice = business.lastInvoice + 1;
+  ctx.db.put("businesses", { ...business, lastInvoice });
+  return {
+    number: invoiceNumber(lastInvoice),
+    // Uses `receivedAt`, so that a higher number never has an earlier date.
+    issueDate: dateIn(ctx.receivedAt, ctx.viewer.user.timeZone),
+  };
+};
+
+/** Unused numbers up to `lastInvoice` exist only in a range skipped after a database restore. */
+const isSkippedNumber = async (ctx, business, number) => {
+  const sequence = parseInvoiceSequence(number);
+  if (!sequence || sequence > business.lastInvoice || number !== invoiceNumber(sequence)) {
+    return false;
+  }
+  const invoices = await ctx.db.find("invoices", { number, businessId: business.id });
+  return invoices.length === 0;
+};
+
+/** Inserts the job's invoice. `originalInvoice` is set when the operation is replayed. */
+const issueInvoice = async (ctx, job, originalInvoice) => {
+  const { scope, businessId, customerId } = job;
+  const business = await ctx.db.get("businesses", businessId);
+  const keepsOriginal =
+    originalInvoice && (await isSkippedNumber(ctx, business, originalInvoice.number));
+  const invoice = insert(ctx, "invoices", {
+    ...(keepsOriginal ? originalInvoice : allocateInvoice(ctx, business)),
+    id: newId(),
+    scope,
+    businessId,
+    customerId,
+    jobId: job.id,
+    createdAt: ctx.receivedAt,
+    content: await loadReportContent(ctx.db, job),
+  });
+  ctx.emit("jobInvoiced", { jobId: job.id });
+  return { ...job, invoiceId: invoice.id, invoiceNumber: invoice.number };
+};
+
+const withoutInvoice = async (ctx, job) => {
+  if (job.status !== "invoiced") return job;
+  if (!canAdminister(ctx.viewer, job)) throw refused("admins_only");
+  const invoice = await ctx.db.get("invoices", job.invoiceId);
+  if (invoice) ctx.db.put("invoices", { ...invoice, voidedAt: ctx.receivedAt });
+  ctx.emit("invoiceVoided", { jobId: job.id });
+  return { ...job, invoiceId: null, invoiceNumber: null, closedAt: null, archived: false };
+};
+
+const invoiceInput = z.object({
+  originalInvoice: z.object({ number: text(20), issueDate: date }).optional(),
+});
+
+/** On a device only the job's status changes: the server creates the invoice and its number. */
+export const invoiceJob = {
+  ...changing("jobs", invoiceInput, async (ctx, job, { originalInvoice }) => {
+    const invoicedJob = afterStep("invoice", job);
+    if (invoicedJob === job) return job;
+    if (!ctx.onServer) return saveJob(ctx, invoicedJob);
+    return saveJob(ctx, await issueInvoice(ctx, invoicedJob, originalInvoice));
+  }),
+  getReplayInput: async (db, job) => {
+    const { number, issueDate } = await db.get("invoices", job.invoiceId);
+    return { originalInvoice: { number, issueDate } };
+  },
+};
+
+/**
+ * Voids the invoice and opens the job for changes; also reopens a cancelled job. `invoiceNumber`
+ * names the invoice to void, so that a request which arrives late spares its replacement.
+ */
+export const reissueJob = changing(
+  "jobs",
+  z.object({ invoiceNumber: optional(text(20)) }),
+  async (ctx, job, input) => {
+    if (input.invoiceNumber && input.invoiceNumber !== job.invoiceNumber) return job;
+    return saveJob(ctx, afterStep("reissue", await withoutInvoice(ctx, job)));
+  },
+);
+
+export const cancelJob = changing("jobs", noInput, async (ctx, job) => {
+  if (job.status === "completed") ctx.emit("jobCancelled", { jobId: job.id });
+  return saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job)));
+});

@@ -1,0 +1,45 @@
+import { insert } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
+import { sortedBy } from "../../../utils/lists.js";
+import { MAX_AMOUNT } from "../../../utils/money.js";
+import { digestOf, termsOf, totalsOf } from "../invoice.js";
+import { isOpen } from "../jobStatus.js";
+import { updateHistory } from "./history.js";
+
+const oldestFirst = (rows) => sortedBy(rows, ({ createdAt, id }) => createdAt + id);
+
+export const publicNotesOf = async (ctx, job) =>
+  oldestFirst(await ctx.db.find("jobNotes", { jobId: job.id }))
+    .filter(({ internal }) => !internal)
+    .map(({ text }) => text);
+
+/** The job shows the signature that counts or, failing one, the latest. */
+const signatureOf = async (ctx, job, contentDigest) => {
+  const all = oldestFirst(await ctx.db.find("jobSignatures", { jobId: job.id }));
+  const shown = all.findLast((one) => one.contentDigest === contentDigest) ?? all.at(-1);
+  return {
+    signatureKey: shown?.signatureKey,
+    signerName: shown?.signerName,
+    signedAt: shown?.createdAt,
+    signedDigest: shown?.contentDigest,
+  };
+};
+
+/** Saves a job with all that follows from its lines, notes and signatures. */
+export const saveJob = async (ctx, job) => {
+  const terms = termsOf(job, await ctx.db.find("jobLines", { jobId: job.id }));
+  const { total } = totalsOf(terms);
+  if (Number(total) > MAX_AMOUNT) throw refused("total_too_big");
+  const contentDigest = digestOf(terms);
+  const saved = insert(ctx, "jobs", {
+    ...job,
+    ...(await signatureOf(ctx, job, contentDigest)),
+    total,
+    contentDigest,
+    notes: (await publicNotesOf(ctx, job)).join("\n\n"),
+    closedAt: isOpen(job) ? null : (job.closedAt ?? ctx.receivedAt),
+    archived: !isOpen(job) && job.archived,
+  });
+  await updateHistory(ctx, saved);
+  return saved;
+};

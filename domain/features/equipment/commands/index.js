@@ -1,0 +1,4 @@
+export * from "./documents.js";
+export * from "./items.js";
+export * from "./replacement.js";
+export * from "./warranties.js";

@@ -1,0 +1,108 @@
+import { formatFor } from "../../../templates/format.js";
+import { createWording } from "../../../templates/wording.js";
+
+const wording = createWording({
+  en: {
+    brand: "Brand",
+    model: "Model",
+    serial: "Serial number",
+    age: "Age",
+    unknown: "Unknown",
+    new: "New",
+    about: "About {{age}}",
+    years_one: "{{count}} year",
+    years_other: "{{count}} years",
+    months_one: "{{count}} month",
+    months_other: "{{count}} months",
+    installDate: "Installed",
+    purchaseDate: "Purchased",
+    retiredDate: "Replaced",
+    lastService: "Last service",
+    lastRepair: "Last repair",
+    sameVisit: "Same as the last service",
+    noneRecorded: "None recorded",
+    warranty: "Warranty",
+    noneOpen: "None open",
+    lifetime: "Lifetime",
+    active: "Until {{date}}",
+    expiring: "Expiring {{date}}",
+    expired: "Ended {{date}}",
+  },
+  ar: {
+    brand: "العلامة التجارية",
+    model: "الطراز",
+    serial: "الرقم التسلسلي",
+    age: "العمر",
+    unknown: "غير معروف",
+    new: "جديد",
+    about: "نحو {{age}}",
+    years_one: "سنة واحدة",
+    years_two: "سنتان",
+    years_few: "{{count}} سنوات",
+    years_many: "{{count}} سنة",
+    years_other: "{{count}} سنة",
+    months_one: "شهر واحد",
+    months_two: "شهران",
+    months_few: "{{count}} أشهر",
+    months_many: "{{count}} شهرًا",
+    installDate: "تاريخ التركيب",
+    purchaseDate: "تاريخ الشراء",
+    retiredDate: "تاريخ الاستبدال",
+    lastService: "آخر خدمة",
+    lastRepair: "آخر إصلاح",
+    sameVisit: "هو نفسه آخر خدمة",
+    noneRecorded: "لا شيء مسجّل",
+    warranty: "الضمان",
+    noneOpen: "لا ضمان ساريًا",
+    lifetime: "مدى الحياة",
+    active: "حتى {{date}}",
+    expiring: "ينتهي قريبًا في {{date}}",
+    expired: "انتهى في {{date}}",
+  },
+});
+
+const describeAge = (t, { years, months, estimated }) => {
+  if (!years && !months) return t("new");
+  const age = years ? t("years", { count: years }) : t("months", { count: months });
+  return estimated ? t("about", { age }) : age;
+};
+
+// A fact is `{ label, value, detail, code }`. A `code` reads left to right in any language.
+
+/** What an item is and how old, from those of these fields that it has. */
+export const labelFacts = (item, language) => {
+  const t = wording(language);
+  const dated = (field) => ({
+    label: t(field),
+    value: item[field] && formatFor(language).date(item[field]),
+  });
+  return [
+    { label: t("brand"), value: item.brand },
+    { label: t("age"), value: item.age ? describeAge(t, item.age) : t("unknown") },
+    { label: t("model"), value: item.model, code: true },
+    { label: t("serial"), value: item.serial, code: true },
+    ...["installDate", "purchaseDate", "retiredDate"].map(dated),
+  ].filter(({ value }) => value);
+};
+
+export const warrantyFact = ({ provider, lifetime, endDate, status }, language) => {
+  const t = wording(language);
+  const value = lifetime ? t("lifetime") : t(status, { date: formatFor(language).date(endDate) });
+  return { label: t("warranty"), value, detail: provider };
+};
+
+/** What was last done to a shared item, and what still covers it. */
+export const careFacts = ({ lastService, lastRepair, warranties }, language) => {
+  const t = wording(language);
+  const describe = (entry) =>
+    entry
+      ? { value: formatFor(language).date(entry.date), detail: entry.summary }
+      : { value: t("noneRecorded") };
+  const repair = lastService?.kind === "repair" ? { value: t("sameVisit") } : describe(lastRepair);
+  const cover = warranties.map((warranty) => warrantyFact(warranty, language));
+  return [
+    { label: t("lastService"), ...describe(lastService) },
+    { label: t("lastRepair"), ...repair },
+    ...(cover.length ? cover : [{ label: t("warranty"), value: t("noneOpen") }]),
+  ];
+};

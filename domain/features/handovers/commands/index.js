@@ -1,0 +1,3 @@
+export * from "./keptItems.js";
+export * from "./offers.js";
+export * from "./sellerCopy.js";

@@ -1,0 +1,20 @@
+import { removeMember } from "../../members/commands/removeMember.js";
+import { closeTenancy } from "../../rentals/commands/occupancy.js";
+
+/** Turns a property into its sellers' read-only copy, in which nothing is due, open or shared. */
+export const markSold = async (ctx, property, soldAt) => {
+  const { db } = ctx;
+  const { scope } = property;
+  db.put("properties", { ...property, soldAt });
+  for (const task of await db.find("tasks", { scope, active: true })) {
+    db.put("tasks", { ...task, active: false });
+  }
+  for (const tenancy of await db.find("tenancies", { scope, endDate: null })) {
+    closeTenancy(ctx, tenancy);
+  }
+  for (const member of await db.find("memberships", { scope, status: ["invited", "active"] })) {
+    const stays = member.role === "owner" && member.status === "active";
+    if (stays) db.put("memberships", { ...member, readOnly: true });
+    else removeMember(ctx, member);
+  }
+};

@@ -1,0 +1,97 @@
+import { z } from "zod";
+import { loadAdministered } from "../../../access/permissions.js";
+import { changing, creating, noInput } from "../../../commands/define.js";
+import { insert } from "../../../commands/rows.js";
+import { invalidField, notFound, refused } from "../../../errors/refusal.js";
+import { email, id, ids } from "../../../schema/fieldRules.js";
+import { unique } from "../../../utils/lists.js";
+import { addCopy, idForCopy } from "../../properties/commands/propertyCopies.js";
+import { canBeSold, checkOpen, EXTRAS, rowsForBuyer } from "../handover.js";
+import { markSold } from "./markSold.js";
+
+const MAX_ITEMS = 20_000;
+
+const offer = z.object({
+  propertyId: id,
+  buyerEmail: email,
+  itemIds: ids(MAX_ITEMS).refine((chosen) => chosen.length > 0, "nothing_chosen"),
+  extras: z.array(z.enum(EXTRAS)).transform(unique).default([]),
+});
+
+/** One event an owner, so that a mail that fails for one is not sent to the others again. */
+const tellOwners = async (ctx, handover) => {
+  const { id: handoverId, scope, status } = handover;
+  for (const owner of await ctx.db.find("memberships", {
+    scope,
+    role: "owner",
+    status: "active",
+  })) {
+    ctx.emit("handoverMoved", { handoverId, status, ownerId: owner.userId });
+  }
+  return handover;
+};
+
+export const offerHandover = creating("handovers", offer, async (ctx, input) => {
+  const { db, viewer } = ctx;
+  const property = await loadAdministered(ctx, "properties", input.propertyId);
+  const { scope } = property;
+  if (!canBeSold(property)) throw refused("not_for_sale");
+  if (input.buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
+  const items = await db.find("items", { id: input.itemIds, scope });
+  if (items.length < input.itemIds.length) throw notFound();
+  const waiting = await db.find("handovers", { scope, status: "offered" });
+  if (waiting.length) throw refused("handover_waiting");
+
+  ctx.emit("handoverOffered", { handoverId: input.id });
+  const handover = insert(ctx, "handovers", {
+    ...input,
+    scope,
+    propertyName: property.name,
+    address: property.address,
+    sellerId: viewer.user.id,
+    sellerName: viewer.user.displayName ?? viewer.user.email,
+    status: "offered",
+  });
+  return tellOwners(ctx, handover);
+});
+
+const close = (ctx, handover, status) => ctx.db.put("handovers", { ...handover, status });
+
+const findAsBuyer = async ({ db, viewer }, handoverId) => {
+  const handover = await db.get("handovers", handoverId);
+  return handover?.buyerEmail === viewer.user.email ? handover : null;
+};
+
+/** The buyer declines an offer, or an owner withdraws it. */
+export const endHandover = changing(
+  "handovers",
+  noInput,
+  async (ctx, handover) => {
+    if (handover.status === "accepted") throw refused("handover_closed");
+    if (handover.status !== "offered") return handover;
+    if (!(await findAsBuyer(ctx, handover.id))) return close(ctx, handover, "withdrawn");
+    return tellOwners(ctx, close(ctx, handover, "declined"));
+  },
+  async (ctx, table, handoverId) =>
+    (await findAsBuyer(ctx, handoverId)) ?? loadAdministered(ctx, table, handoverId),
+);
+
+/** Gives the buyer a property of their own, which it returns, and freezes the sellers'. */
+export const acceptHandover = {
+  table: "properties",
+  input: z.object({ id }),
+  copiesFiles: true,
+  run: async (ctx, input) => {
+    const handover = await findAsBuyer(ctx, input.id);
+    if (!handover) throw notFound();
+    const copyId = await idForCopy(ctx, handover.id);
+    const acceptedBefore = await ctx.db.get("properties", copyId);
+    if (acceptedBefore) return acceptedBefore;
+
+    await checkOpen(ctx.db, handover);
+    const bought = await addCopy(ctx, copyId, await rowsForBuyer(ctx.db, handover));
+    await markSold(ctx, await ctx.db.get("properties", handover.propertyId), ctx.receivedAt);
+    await tellOwners(ctx, close(ctx, handover, "accepted"));
+    return bought;
+  },
+};

@@ -1,0 +1,55 @@
+import { entryOf } from "../../utils/lists.js";
+import { CURRENCY_SIGNS } from "../sharing/vocabulary.js";
+import { EXPONENT } from "./cells.js";
+
+const ISO_CODES = new Set(Intl.supportedValuesOf("currency"));
+
+/** Common abbreviations that `Intl` does not list. */
+const ABBREVIATIONS = { AED: "dh", CHF: "fr", INR: "rs", JOD: "jd", KWD: "kd" };
+
+const CURRENCY_WORD = new RegExp(
+  `^(?:${CURRENCY_SIGNS}|zł|kč|(?:dollar|pound|dinar)s?|دينار|ريال|درهم|جنيه|دولار|يورو)$`,
+  "iu",
+);
+
+/** Returns the words and currency symbols in `text`, without dots or the Arabic prefix "in". */
+const listTokens = (text) =>
+  text
+    .normalize("NFKC")
+    .replace(/\.|(?<!\p{L})بال/gu, "")
+    .match(/(?<!\p{L})[a-z]{1,2}\p{Sc}|\p{Sc}|\p{L}+/giu) ?? [];
+
+const formatCurrency = (currency, locale, currencyDisplay) =>
+  new Intl.NumberFormat(locale, { style: "currency", currency, currencyDisplay })
+    .formatToParts(0)
+    .find(({ type }) => type === "currency").value;
+
+/** Returns the lower-case tokens that can mean `code`: for CAD, "cad", "$", "c$", "dollars"… */
+const listAliases = (code) => {
+  const symbol = formatCurrency(code, "en", "narrowSymbol");
+  const sign = /\p{Sc}/u.exec(symbol)?.[0];
+  const aliases = [
+    code,
+    symbol,
+    ABBREVIATIONS[code],
+    formatCurrency(code, "ar", "symbol"),
+    ...(sign ? [sign, code.slice(0, 1) + sign, code.slice(0, 2) + sign] : []),
+    ...["en", "ar"].map((locale) => new Intl.DisplayNames(locale, { type: "currency" }).of(code)),
+  ];
+  return listTokens(aliases.join(" ").toLowerCase()).flatMap((alias) => [alias, `${alias}s`]);
+};
+
+const aliasesByCode = new Map();
+
+const canMean = (token, code) =>
+  entryOf(aliasesByCode, code, () => listAliases(code)).includes(token.toLowerCase());
+
+/** True if a price or currency cell's `text` has any word or symbol that cannot mean `code`. */
+export const hasOtherCurrency = (text, code) =>
+  !EXPONENT.test(text) && listTokens(text).some((token) => !canMean(token, code));
+
+/** The same for a column's `title`, in which only known currency words count. */
+export const hasOtherCurrencyInTitle = (title, code) =>
+  listTokens(title)
+    .filter((token) => ISO_CODES.has(token) || CURRENCY_WORD.test(token))
+    .some((token) => !canMean(token, code));

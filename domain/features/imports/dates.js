@@ -1,0 +1,80 @@
+import { date } from "../../schema/fieldRules.js";
+import { plusDays } from "../../utils/dates.js";
+import { asciiDigits } from "../../utils/numbers.js";
+import { squash } from "../search/search.js";
+import { checked, textOf } from "./cells.js";
+
+const monthNames = (locale, month) => {
+  const format = new Intl.DateTimeFormat(locale, { month, timeZone: "UTC" });
+  const nameOf = (index) => squash(format.format(Date.UTC(2000, index)));
+  return Array.from({ length: 12 }, (_, index) => [nameOf(index), String(index + 1)]);
+};
+
+const MONTHS = new Map(
+  ["en", "de", "fr", "es", "ar-EG", "ar-JO"].flatMap((locale) => [
+    ...monthNames(locale, "long"),
+    ...monthNames(locale, "short"),
+  ]),
+);
+
+const LONGEST_DATE = 80;
+const TIME = /[T\s,]+\d{1,2}:\d{2}.*$/;
+const FILLER = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th|er)\b|\b(of|de)\b/gi;
+/** How other apps write "no date". */
+const UNSET = /^000[01]-0[01]-0[01]$/;
+/** A spreadsheet counts days from here, and shows the count once a cell loses its format. */
+const DAY_ZERO = "1899-12-30";
+
+const UNREADABLE = { error: "import_not_a_date" };
+const PARTIAL = { error: "import_partial_date" };
+
+/** A two-digit year is the last such year up to `latestYear`. */
+const toDate = ([year, month, day], latestYear) => {
+  const full = year.length === 2 ? latestYear - ((latestYear - Number(year)) % 100) : year;
+  const { value } = checked(date, `${full}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`);
+  return value ? { value } : UNREADABLE;
+};
+
+const inEitherOrder = ([first, second, year], latestYear) => {
+  const dmy = toDate([year, second, first], latestYear);
+  const mdy = toDate([year, first, second], latestYear);
+  if (dmy.value === mdy.value) return dmy;
+  if (dmy.value && mdy.value) return { question: "dateOrder", readings: { dmy, mdy } };
+  return dmy.value ? { ...dmy, hint: "dmy" } : { ...mdy, hint: "mdy" };
+};
+
+const withMonthName = (month, numbers, latestYear) => {
+  if (!month || numbers.length > 2) return UNREADABLE;
+  if (numbers.length < 2) return PARTIAL;
+  const [year, day] = numbers[0].length === 4 ? numbers : numbers.reverse();
+  return toDate([year, month, day], latestYear);
+};
+
+const inNumbers = (numbers, latestYear) => {
+  if (numbers.length !== 3) return numbers.some((n) => n.length === 4) ? PARTIAL : UNREADABLE;
+  return (numbers[0].length === 4 ? toDate : inEitherOrder)(numbers, latestYear);
+};
+
+const readDate = (written, latestYear) => {
+  if (written.length > LONGEST_DATE) return UNREADABLE;
+  const text = asciiDigits(written)
+    .replace(TIME, "")
+    .replace(FILLER, "")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  if (UNSET.test(text)) return {};
+  if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return { value: plusDays(DAY_ZERO, parseInt(text)) };
+  const numbers = text.match(/\d+/g) ?? [];
+  const word = squash(text.replace(/[\d年月日]/g, ""));
+  return word
+    ? withMonthName(MONTHS.get(word), numbers, latestYear)
+    : inNumbers(numbers, latestYear);
+};
+
+const dateWithin =
+  (yearsAhead) =>
+  (cell, { today }) =>
+    readDate(textOf(cell), parseInt(today) + yearsAhead);
+
+export const pastDate = dateWithin(1);
+
+export const anyDate = dateWithin(50);

@@ -1,0 +1,2 @@
+export * from "./serviceRecords.js";
+export * from "./tasks.js";

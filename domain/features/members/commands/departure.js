@@ -1,0 +1,45 @@
+import { addressAudience } from "../../../access/audiences.js";
+import { purge, purgeScope } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
+import { passOnInspections } from "../../rentals/commands/custody.js";
+import { isLastInRole } from "../members.js";
+import { endMembership } from "./memberships.js";
+import { removeMember } from "./removeMember.js";
+
+/** Purges a scope, but for the signed records in it that another party keeps. */
+export const dissolve = async (ctx, scope) => {
+  await passOnInspections(ctx, scope);
+  const tenants = await ctx.db.find("memberships", { scope, role: "tenant", status: "active" });
+  for (const tenant of tenants) removeMember(ctx, tenant);
+  await purgeScope(ctx, scope);
+};
+
+const isLast = async (db, membership, role) =>
+  isLastInRole(membership, role, await db.find("memberships", { scope: membership.scope }));
+
+/** Ends one of the viewer's memberships. A property goes with its last owner. */
+export const giveUp = async (ctx, membership) => {
+  if (await isLast(ctx.db, membership, "owner")) await dissolve(ctx, membership.scope);
+  else await endMembership.run(ctx, membership);
+};
+
+/** A firm's records are not one person's, so they never go with an account. */
+export const checkFreeToGo = async ({ db, viewer }) => {
+  for (const membership of viewer.memberships) {
+    if (await isLast(db, membership, "admin")) throw refused("last_admin");
+  }
+};
+
+/** Takes the viewer out of everything that they share, and purges all that is theirs alone. */
+export const removeViewer = async (ctx) => {
+  const { user } = ctx.viewer;
+  const theirs = () => ctx.db.find("memberships", { inviteEmail: user.email });
+  for (const { id } of await theirs()) {
+    // A property that goes takes the viewer's other memberships of it along.
+    const membership = await ctx.db.get("memberships", id);
+    if (membership) await giveUp(ctx, membership);
+  }
+  await purge(ctx, "memberships", await theirs());
+  await dissolve(ctx, addressAudience(user.email));
+  await dissolve(ctx, user.scope);
+};

@@ -1,0 +1,3 @@
+export default {
+  handbook_too_large: "A handbook holds at most {{limit}} items.",
+};

@@ -1,0 +1,165 @@
+import { factList } from "../../../templates/factList.js";
+import { formatFor } from "../../../templates/format.js";
+import { html } from "../../../templates/html.js";
+import { printPage, typed } from "../../../templates/page.js";
+import { createWording } from "../../../templates/wording.js";
+import { sortedBy } from "../../../utils/lists.js";
+import { sumByCurrency } from "../../../utils/money.js";
+import { ageOf } from "../../equipment/age.js";
+import { byItem, newestFirst } from "../../equipment/itemRecords.js";
+import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
+import { warrantyStatus } from "../../equipment/warranty.js";
+import { maskAmounts } from "../../sharing/masking.js";
+import { expensesOf } from "../spending.js";
+import { HANDBOOK_STYLES } from "./handbookStyles.js";
+
+export const MAX_HANDBOOK_ITEMS = 1000;
+
+const wording = createWording({
+  en: {
+    title: "Home handbook",
+    prepared: "Prepared",
+    inService: "Items in service",
+    purchase: "Purchases",
+    upkeep: "Upkeep",
+    source: "From the owner's own records. This is not an inspection or a valuation.",
+    equipment: "Equipment",
+    retired: "Replaced equipment",
+    unit: "Unit {{label}}",
+    price: "Price",
+    date: "Date",
+    kind: "Kind",
+    work: "What was done",
+    cost: "Cost",
+    maintenance: "Maintenance",
+    repair: "Repair",
+  },
+  ar: {
+    title: "دليل المنزل",
+    prepared: "تاريخ الإعداد",
+    inService: "الأجهزة العاملة",
+    purchase: "المشتريات",
+    upkeep: "الصيانة والإصلاح",
+    source: "من سجلات المالك نفسه. هذا ليس تقرير فحص ولا تقييمًا.",
+    equipment: "المعدات",
+    retired: "المعدات المستبدلة",
+    unit: "الوحدة {{label}}",
+    price: "السعر",
+    date: "التاريخ",
+    kind: "النوع",
+    work: "العمل المنجز",
+    cost: "التكلفة",
+    maintenance: "صيانة",
+    repair: "إصلاح",
+  },
+});
+
+const entryRow = ({ t, format, costs, shown }, entry) =>
+  html`<tr>
+    <td class="narrow">${format.date(entry.date)}</td>
+    <td class="narrow">${t(entry.kind)}</td>
+    <td>
+      ${typed(shown(entry.summary))}
+      <p class="muted">${typed(shown(entry.provider))}</p>
+    </td>
+    ${costs && html`<td class="figure">${entry.cost && format.money(entry.cost, entry.currency)}</td>`}
+  </tr>`;
+
+const history = (book, entries) =>
+  entries.length > 0 &&
+  html`<table>
+    <thead>
+      <tr>
+        ${["date", "kind", "work"].map((column) => html`<th>${book.t(column)}</th>`)}
+        ${book.costs && html`<th class="figure">${book.t("cost")}</th>`}
+      </tr>
+    </thead>
+    <tbody>
+      ${newestFirst(entries).map((entry) => entryRow(book, entry))}
+    </tbody>
+  </table>`;
+
+const factsOf = ({ t, format, costs, shown, language, today, warrantiesOf }, item) => {
+  const label = { ...item, brand: shown(item.brand), age: ageOf(item, today) };
+  const cover = sortedBy(warrantiesOf(item), ({ startDate }) => startDate).map((warranty) => ({
+    ...warranty,
+    provider: shown(warranty.provider),
+    status: warrantyStatus(warranty, today),
+  }));
+  return [
+    ...labelFacts(label, language),
+    costs && item.price && { label: t("price"), value: format.money(item.price, item.currency) },
+    ...cover.map((warranty) => warrantyFact(warranty, language)),
+  ].filter(Boolean);
+};
+
+const itemCard = (book, item) =>
+  html`<article class="card">
+    <div class="columns whole">
+      <div>
+        <h3>${typed(book.shown(item.name))}</h3>
+        <p class="muted">${typed(item.place)}</p>
+        ${factList(factsOf(book, item))}
+      </div>
+      ${book.photos[item.id] && html`<img src="${book.photos[item.id]}" alt="" />`}
+    </div>
+    ${history(book, book.entriesOf(item))}
+  </article>`;
+
+const chapter = (book, title, items) =>
+  items.length > 0 &&
+  html`<h2>${book.t(title)}</h2>
+    ${items.map((item) => itemCard(book, item))}`;
+
+/** The items with their `place`, in the order of a walk: unit by unit, then room by room. */
+const walkThrough = ({ t, language }, { items, units }) => {
+  const unitNames = new Map(units.map(({ id, label }) => [id, t("unit", { label })]));
+  const placeOf = ({ unitId, room }) => [unitNames.get(unitId), room].filter(Boolean).join(" · ");
+  const { compare } = new Intl.Collator(language, { numeric: true });
+  return items
+    .map((item) => ({ ...item, place: placeOf(item) }))
+    .sort((a, b) => compare(a.place, b.place) || compare(a.name, b.name));
+};
+
+const totalFacts = ({ t, format }, home) => {
+  const expenses = expensesOf(home);
+  const totalOf = (kind) =>
+    sumByCurrency(expenses.filter((expense) => expense.kind === kind))
+      .map(({ amount, currency }) => format.money(amount, currency))
+      .join(" + ");
+  return ["purchase", "upkeep"]
+    .map((kind) => ({ label: t(kind), value: totalOf(kind) }))
+    .filter(({ value }) => value);
+};
+
+/** Every item of a property, for a buyer or an insurer. `photos` are data: URLs by item id. */
+export const handbookPage = (home, { costs, language, today }) => {
+  const { property, warranties, serviceRecords, photos } = home;
+  const t = wording(language);
+  const format = formatFor(language);
+  const book = {
+    ...{ t, format, costs, language, today, photos },
+    // Leaving costs out also leaves out those that were typed into a name or a summary.
+    shown: costs ? (text) => text : maskAmounts,
+    warrantiesOf: byItem(warranties),
+    entriesOf: byItem(serviceRecords),
+  };
+  const items = walkThrough(book, home);
+  const inService = items.filter((item) => !item.retiredDate);
+  const retired = items.filter((item) => item.retiredDate);
+  const summary = [
+    { label: t("prepared"), value: format.date(today) },
+    { label: t("inService"), value: format.number(inService.length) },
+    ...(costs ? totalFacts(book, { items, serviceRecords }) : []),
+  ];
+  const body = html`<header>
+      <p class="kicker">${t("title")}</p>
+      <h1>${typed(property.name)}</h1>
+      <p>${typed(property.address)}</p>
+      ${factList(summary)}
+    </header>
+    <p class="muted source">${t("source")}</p>
+    ${chapter(book, "equipment", inService)} ${chapter(book, "retired", retired)}`;
+  const title = `${t("title")}: ${property.name}`;
+  return printPage({ language, title, styles: HANDBOOK_STYLES, body });
+};

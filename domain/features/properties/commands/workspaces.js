@@ -1,0 +1,37 @@
+import { loadManaged } from "../../../access/permissions.js";
+import { insert } from "../../../commands/rows.js";
+import { invalidField } from "../../../errors/refusal.js";
+import { derivedId } from "../../../utils/ids.js";
+
+export const DEFAULT_CURRENCY = "USD";
+
+/** Makes the acting user the first member of a property or business that they just created. */
+export const addFounder = (ctx, workspace, { scopeType, role }) => {
+  const { user } = ctx.viewer;
+  insert(ctx, "memberships", {
+    id: derivedId("founder", workspace.scope),
+    scope: workspace.scope,
+    scopeType,
+    scopeId: workspace.id,
+    scopeName: workspace.name,
+    role,
+    status: "active",
+    userId: user.id,
+    inviteEmail: user.email,
+    displayName: user.displayName,
+  });
+  return workspace;
+};
+
+/** Loads a property that the viewer manages, and rejects a customer's site. */
+export const loadOwnProperty = async (ctx, propertyId) => {
+  const property = await loadManaged(ctx, "properties", propertyId);
+  if (property.businessId) throw invalidField("propertyId", "invalid_value");
+  return property;
+};
+
+/** The currency of amounts entered at a property. A customer's site follows its business. */
+export const currencyAt = async (db, propertyId) => {
+  const property = await db.get("properties", propertyId);
+  return ((await db.get("businesses", property.businessId)) ?? property).currency;
+};

@@ -1,0 +1,65 @@
+import { isOpen } from "../business/jobStatus.js";
+
+const inService = (view, itemId) => {
+  const item = view.get("items", itemId);
+  return Boolean(item) && !item.deletedAt && !item.retiredDate;
+};
+
+const ofTask = {
+  table: "tasks",
+  occasionOf: (task) => task.nextDueDate,
+  holds: (task, view) => task.active && inService(view, task.itemId),
+};
+
+/**
+ * All that a user can be told. A kind declares:
+ *
+ * - `table`: where its record is.
+ * - `occasionOf(record)`: what sets this time apart from the next, such as a due date.
+ * - `holds(record, view, user)`: whether it is still true.
+ * - `hasExpired(record, today)`: whether it has become false by the date alone.
+ * - `getOccasionTime(row)`: for an occasion that can recur, when it last began. Server only.
+ * - `hasOwnMail`: it is mailed at once, and so is left out of the digest.
+ */
+export const KINDS = {
+  taskSoon: ofTask,
+  taskDue: ofTask,
+  warrantyEnding: {
+    table: "warranties",
+    occasionOf: (warranty) => warranty.endDate,
+    holds: (warranty, view) => Boolean(warranty.endDate) && inService(view, warranty.itemId),
+    hasExpired: (warranty, today) => warranty.endDate < today,
+  },
+  invited: {
+    table: "memberships",
+    occasionOf: (membership) => membership.invitedAt,
+    holds: (membership) => membership.status === "invited",
+    hasOwnMail: true,
+  },
+  jobAssigned: {
+    table: "jobs",
+    occasionOf: (job) => job.technicianId,
+    holds: (job, view, user) => job.technicianId === user.id && isOpen(job),
+    getOccasionTime: (job) => job.editedAt?.technicianId,
+  },
+  problemReported: {
+    table: "problems",
+    occasionOf: (problem) => problem.createdAt,
+    holds: (problem) => problem.status !== "resolved",
+    hasOwnMail: true,
+  },
+  problemResolved: {
+    table: "problems",
+    occasionOf: (problem) => problem.resolvedDate,
+    holds: (problem) => problem.status === "resolved",
+  },
+  handoverOffered: {
+    table: "handovers",
+    occasionOf: (handover) => handover.createdAt,
+    holds: (handover) => handover.status === "offered",
+    hasOwnMail: true,
+  },
+};
+
+/** The same on every device and on the server, so that none of them says a thing twice. */
+export const keyOf = (kind, record) => `${kind}/${record.id}/${KINDS[kind].occasionOf(record)}`;

@@ -1,0 +1,113 @@
+import { formatFor } from "../../templates/format.js";
+import { createWording } from "../../templates/wording.js";
+import { groupBy } from "../../utils/lists.js";
+
+const MOST_LETTERS = 80;
+const MAX_SUMMARY_TITLES = 3;
+
+const wording = createWording({
+  en: {
+    due: "Due {{date}}",
+    dueToday: "Due today",
+    wasDue: "Was due {{date}}",
+    warranty: "Warranty ending",
+    ends: "Ends {{date}}",
+    invited: "{{invitedByName}} invited you to {{scopeName}}",
+    job: "New job: {{customer}}",
+    problem: "Problem reported: {{description}}",
+    resolved: "Resolved: {{description}}",
+    handover: "{{sellerName}} offers you the records of {{propertyName}}",
+    answer: "Waiting for your answer",
+    unit: "Unit {{label}}",
+    several: "{{number}} things need your attention",
+  },
+  ar: {
+    due: "الموعد {{date}}",
+    dueToday: "الموعد اليوم",
+    wasDue: "كان الموعد {{date}}",
+    warranty: "ضمان يوشك على الانتهاء",
+    ends: "ينتهي في {{date}}",
+    invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
+    job: "عمل جديد: {{customer}}",
+    problem: "بلاغ عن مشكلة: {{description}}",
+    resolved: "تم الحل: {{description}}",
+    handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
+    answer: "بانتظار ردّك",
+    unit: "الوحدة {{label}}",
+    several: "أمور تحتاج إلى انتباهك: {{number}}",
+  },
+});
+
+const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** What a record is about and where that stands, as in "Furnace · Alder Street · Unit 2". */
+export const placeOf = (record, view, locale) => {
+  const item = view.get("items", record.itemId);
+  const unit = view.get("units", record.unitId ?? item?.unitId);
+  const property = view.get("properties", record.propertyId ?? (item ?? unit)?.propertyId);
+  return joined(item?.name, property?.name, unit && wording(locale)("unit", { label: unit.label }));
+};
+
+const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {
+  const tense = nextDueDate === today ? "dueToday" : nextDueDate < today ? "wasDue" : "due";
+  return { title, body: joined(t(tense, { date: format.date(nextDueDate) }), place) };
+};
+
+/** The start of a long text, on one line. */
+const opening = (text) => {
+  const letters = [...text.replace(/\s+/g, " ")];
+  return letters.slice(0, MOST_LETTERS).join("") + (letters.length > MOST_LETTERS ? "…" : "");
+};
+
+const ofProblem =
+  (sentence) =>
+  ({ description }, { t, place }) => ({
+    title: t(sentence, { description: opening(description) }),
+    body: place,
+  });
+
+const TEXTS = {
+  taskSoon: ofTask,
+  taskDue: ofTask,
+  warrantyEnding: ({ endDate }, { t, format, place }) => ({
+    title: t("warranty"),
+    body: joined(t("ends", { date: format.date(endDate) }), place),
+  }),
+  invited: ({ invitedByName, scopeName }, { t }) => ({
+    title: t("invited", { invitedByName, scopeName }),
+    body: t("answer"),
+  }),
+  jobAssigned: ({ customerId, problem }, { t, view, place }) => ({
+    title: t("job", { customer: view.get("customers", customerId)?.name }),
+    body: joined(problem && opening(problem), place),
+  }),
+  problemReported: ofProblem("problem"),
+  problemResolved: ofProblem("resolved"),
+  handoverOffered: ({ sellerName, propertyName }, { t }) => ({
+    title: t("handover", { sellerName, propertyName }),
+    body: t("answer"),
+  }),
+};
+
+/** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
+export const textOf = ({ kind, record }, view, { locale, today = "" }) =>
+  TEXTS[kind](record, {
+    t: wording(locale),
+    format: formatFor(locale),
+    place: placeOf(record, view, locale),
+    today,
+    view,
+  });
+
+/** Returns one `{ title, body }` with the count of `reminders` and their first distinct titles. */
+export const summarizeReminders = (reminders, view, locale) => {
+  // Copied plans repeat one task title in every unit.
+  const groups = [...groupBy(reminders, ({ kind, record }) => record.title ?? kind).values()];
+  const titles = groups
+    .slice(0, MAX_SUMMARY_TITLES)
+    .map(([reminder]) => textOf(reminder, view, { locale }).title);
+  return {
+    title: wording(locale)("several", { number: formatFor(locale).number(reminders.length) }),
+    body: joined(...titles, groups.length > titles.length && "…"),
+  };
+};

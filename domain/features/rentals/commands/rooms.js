@@ -1,0 +1,50 @@
+import { changing } from "../../../commands/define.js";
+import { merged, withoutPhoto, withPhoto } from "../../../commands/rows.js";
+import { room } from "../../../records/rentals.js";
+import { id } from "../../../schema/fieldRules.js";
+import { blankRoom, roomNamed } from "../inspections.js";
+import { loadAsLandlord, revised, saveInspection } from "./signing.js";
+
+// Rooms and their photos change one at a time, so two people can walk one unit with two phones.
+
+const named = room.pick({ room: true });
+const photo = named.extend({ mediaKey: id });
+
+const changingRooms = (input, change) =>
+  changing(
+    "inspections",
+    input,
+    (ctx, row, values) => saveInspection(ctx, revised(change(row, values, ctx))),
+    loadAsLandlord,
+  );
+
+/** A room that is not there, or that another device removed, is added: no finding is lost. */
+const roomToChange = (row, name) => roomNamed(row, name) ?? blankRoom(name);
+
+const withRoom = (row, changed) => ({
+  ...row,
+  rooms: roomNamed(row, changed.room)
+    ? row.rooms.map((one) => (one.room === changed.room ? changed : one))
+    : [...row.rooms, changed],
+});
+
+export const saveRoom = changingRooms(room, (row, { room: name, ...changes }, ctx) => {
+  const times = `rooms/${name}`;
+  const current = { ...roomToChange(row, name), editedAt: row.editedAt?.[times] };
+  const { editedAt, ...changed } = merged(ctx, current, changes);
+  return { ...withRoom(row, changed), editedAt: { ...row.editedAt, [times]: editedAt } };
+});
+
+export const removeRoom = changingRooms(named, (row, { room: name }) => ({
+  ...row,
+  rooms: row.rooms.filter((one) => one.room !== name),
+}));
+
+export const addRoomPhoto = changingRooms(photo, (row, { room: name, mediaKey }) =>
+  withRoom(row, withPhoto(roomToChange(row, name), mediaKey)),
+);
+
+export const removeRoomPhoto = changingRooms(photo, (row, { room: name, mediaKey }) => {
+  const held = roomNamed(row, name);
+  return held ? withRoom(row, withoutPhoto(held, mediaKey)) : row;
+});

@@ -1,0 +1,57 @@
+import { insert } from "../../../commands/rows.js";
+import { derivedId } from "../../../utils/ids.js";
+import { DEFAULT_LEAD_DAYS } from "../../maintenance/dueDates.js";
+
+/** The id of the service record at `index` that a job writes on the customer's item `itemId`. */
+export const deriveRecordId = ({ jobId, piece, itemId }, index) =>
+  derivedId("deliveredRecord", jobId, piece.itemId, itemId, index);
+
+const insertWarranty = (ctx, { id: itemId, scope }, warranty) =>
+  insert(ctx, "warranties", {
+    ...warranty,
+    id: derivedId("deliveredWarranty", itemId),
+    scope,
+    itemId,
+  });
+
+const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
+  // `nextDueDate` already counts this job, so `move` excludes its records from the schedule.
+  const entryIds = piece.tasksDone.map((_, index) =>
+    deriveRecordId({ jobId, piece, itemId }, index),
+  );
+  for (const [index, task] of piece.dueNext.entries()) {
+    insert(ctx, "tasks", {
+      ...task,
+      id: derivedId("deliveredTask", itemId, index),
+      scope,
+      itemId,
+      leadDays: DEFAULT_LEAD_DAYS,
+      active: true,
+      firstDueDate: task.nextDueDate,
+      move: { to: task.nextDueDate, on: sheet.date, entryIds },
+    });
+  }
+};
+
+/** Inserts a report's `piece` of equipment into `home`, with its warranty and upcoming tasks. */
+export const insertDeliveredItem = (ctx, { delivery, home }, piece) => {
+  const { name, category, type, brand, model, serial, room, installDate } = piece;
+  const item = insert(ctx, "items", {
+    name,
+    category,
+    type,
+    brand,
+    model,
+    serial,
+    room,
+    installDate,
+    id: derivedId("deliveredItem", delivery.id, home.id, piece.itemId),
+    scope: home.scope,
+    propertyId: home.id,
+    sharedWithTenant: false,
+    createdBy: delivery.claimedBy,
+  });
+  if (piece.warranty) insertWarranty(ctx, item, piece.warranty);
+  insertTasks(ctx, item, delivery, piece);
+  return item;
+};

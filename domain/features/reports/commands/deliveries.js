@@ -1,0 +1,44 @@
+import { z } from "zod";
+import { loadVisible } from "../../../access/permissions.js";
+import { changing, noInput } from "../../../commands/define.js";
+import { purge } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
+import { id, optional } from "../../../schema/fieldRules.js";
+import { loadOwnProperty } from "../../properties/commands/workspaces.js";
+import { fileCopy } from "./fileCopy.js";
+
+const TABLE = "deliveries";
+
+/** An address has no members: whoever sees what was sent there decides about it. */
+const loadAddressed = async (ctx, table, deliveryId) => {
+  await loadVisible(ctx, table, deliveryId);
+  return ctx.db.get(table, deliveryId);
+};
+
+const claim = z.object({ propertyId: id, choices: z.record(id, optional(id)).default({}) });
+
+/**
+ * Adds a report to a home. `choices` may name, for a piece of equipment, the item that it is, or
+ * null for a new one; the other pieces are matched.
+ */
+export const claimDelivery = {
+  ...changing(
+    TABLE,
+    claim,
+    async (ctx, delivery, { propertyId, choices }) => {
+      const home = await loadOwnProperty(ctx, propertyId);
+      if (delivery.propertyId === propertyId) return delivery;
+      if (delivery.status === "claimed") throw refused("already_claimed");
+      return fileCopy(ctx, { ...delivery, claimedBy: ctx.viewer.user.id }, home, choices);
+    },
+    loadAddressed,
+  ),
+  copiesFiles: true,
+};
+
+export const dismissDelivery = changing(
+  TABLE,
+  noInput,
+  (ctx, delivery) => purge(ctx, TABLE, [delivery]),
+  loadAddressed,
+);

@@ -1,0 +1,118 @@
+import { sortedBy } from "../../utils/lists.js";
+import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
+import { isSigned } from "../business/jobStatus.js";
+import { longestWarranty, warrantyStatus } from "../equipment/warranty.js";
+
+const FIRM = [
+  "name",
+  "logoKey",
+  "address",
+  "phone",
+  "email",
+  "licenseNumber",
+  "taxNumber",
+  "invoiceTerms",
+];
+const ITEM = ["name", "category", "type", "brand", "model", "serial", "room", "installDate"];
+
+const pick = (row, fields) =>
+  row ? Object.fromEntries(fields.map((field) => [field, row[field]])) : null;
+
+/** The rows of each table that a job's report is made of. */
+const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...job }) => ({
+  businesses: { id: businessId },
+  customers: { id: customerId },
+  properties: { id: propertyId ? [propertyId] : [] },
+  memberships: { userId: job.technicianId ? [job.technicianId] : [], scope },
+  items: { id: job.itemIds },
+  tasks: { itemId: job.itemIds },
+  warranties: { itemId: job.itemIds },
+  jobLines: { jobId },
+  jobWork: { jobId },
+  invoices: { jobId },
+});
+
+const equipmentOf = (rows, job, { date, total }) => {
+  const items = job.itemIds.flatMap((itemId) => rows.items.filter(({ id }) => id === itemId));
+  const costs = sharesOf(
+    total,
+    rows.jobLines,
+    items.map(({ id }) => id),
+  );
+
+  return items.map((item, index) => {
+    const own = (table) => rows[table].filter(({ itemId }) => itemId === item.id);
+    const [{ summary = null, taskIds = [] } = {}] = own("jobWork");
+    const warranty = longestWarranty(own("warranties"));
+    const covered = warranty && warrantyStatus(warranty, date) !== "expired";
+    // Until completion moves it on, a task done today still shows the date that it was due.
+    const ahead = own("tasks").filter(
+      ({ id, active }) =>
+        active && !item.retiredDate && (job.completedDate || !taskIds.includes(id)),
+    );
+    return {
+      itemId: item.id,
+      ...pick(item, ITEM),
+      summary,
+      cost: costs[index],
+      tasksDone: taskIds
+        .flatMap((taskId) => own("tasks").filter(({ id }) => id === taskId))
+        .map((task) => pick(task, ["id", "title"])),
+      warranty: covered ? pick(warranty, ["provider", "startDate", "endDate", "lifetime"]) : null,
+      dueNext: sortedBy(ahead, ({ nextDueDate, title }) => nextDueDate + title).map((task) =>
+        pick(task, ["title", "nextDueDate", "intervalDays", "intervalMonths"]),
+      ),
+    };
+  });
+};
+
+const listVoidedNumbers = (invoices) => {
+  const voidedInvoices = invoices.filter((invoice) => invoice.voidedAt);
+  return sortedBy(voidedInvoices, ({ createdAt, number }) => createdAt + number).map(
+    (invoice) => invoice.number,
+  );
+};
+
+const buildContent = (rows, job, today) => {
+  const terms = termsOf(job, rows.jobLines);
+  const totals = totalsOf(terms);
+  const date = job.completedDate ?? today;
+  const { signatureKey: key, signerName, signedAt } = job;
+  return {
+    firm: pick(rows.businesses[0], FIRM),
+    customer: pick(rows.customers[0], ["name", "email", "phone"]),
+    site: pick(rows.properties[0], ["name", "address"]),
+    technicianName: rows.memberships[0]?.displayName ?? null,
+    date,
+    problem: job.problem,
+    equipment: equipmentOf(rows, job, { date, total: totals.total }),
+    notes: job.notes,
+    photoKeys: job.photoKeys,
+    ...terms,
+    lines: terms.lines.map((line) => ({ ...line, amount: amountOf(line) })),
+    totals,
+    replacedNumbers: listVoidedNumbers(rows.invoices),
+    signature: isSigned(job) ? { key, signerName, signedAt } : null,
+  };
+};
+
+/**
+ * All that a job's report shows, as the job stands now. An invoice keeps this as its `content`.
+ * Nothing internal is in it. `view` is a device's records, which answer at once.
+ */
+export const reportContentOf = (view, job, today) => {
+  const found = Object.entries(sourcesOf(job)).map(([table, where]) => [
+    table,
+    view.find(table, where),
+  ]);
+  return buildContent(Object.fromEntries(found), job, today);
+};
+
+/** The same from a `db`, whose answers are promises. */
+export const loadReportContent = async (db, job, today) => {
+  const rows = {};
+  for (const [table, where] of Object.entries(sourcesOf(job))) {
+    rows[table] = await db.find(table, where);
+  }
+  return buildContent(rows, job, today);
+};

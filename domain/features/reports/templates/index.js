@@ -1,0 +1,56 @@
+import { formatFor } from "../../../templates/format.js";
+import { html } from "../../../templates/html.js";
+import { photoRows, printPage } from "../../../templates/page.js";
+import { charges } from "./charges.js";
+import { letterhead, renderParties } from "./parties.js";
+import { reportStyles } from "./styles.js";
+import { reportWording } from "./wording.js";
+import { dueNext, prose, workDone } from "./work.js";
+
+const titleOf = ({ firm, number, date, voided }, t) =>
+  [number ?? `${t("report")} ${date}`, voided && t("void"), firm.name].filter(Boolean).join(" ");
+
+/** A slash in a firm's name, as in "A/C", would turn the file's name into a path. */
+export const reportFileName = (sheet, language) =>
+  `${titleOf(sheet, reportWording(language)).replace(/[/\\\n\r]/g, "-")}.pdf`;
+
+export const reportPictureKeys = ({ firm, signature, photoKeys }) =>
+  [firm.logoKey, signature?.key, ...photoKeys].filter(Boolean);
+
+/** Returns the sentence that names the voided invoices which this one replaces, or null. */
+export const describeReplacement = ({ number, replacedNumbers = [] }, language) => {
+  if (!number || replacedNumbers.length === 0) return null;
+  return reportWording(language)("replaces", { numbers: replacedNumbers.join(", ") });
+};
+
+const renderReplacementNotice = (sheet, language) => {
+  const message = describeReplacement(sheet, language);
+  return message && html`<p class="card replacement">${message}</p>`;
+};
+
+/** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
+export const reportPage = (sheet, { language, timeZone, pictures }) => {
+  const t = reportWording(language);
+  const press = { t, format: formatFor(language), timeZone, pictures };
+  const section = (name, content) => content && [html`<h2>${t(name)}</h2>`, content];
+  const photos = sheet.photoKeys.filter((key) => pictures[key]);
+  const cancellation = html`<p class="card voided">${t("voided")}</p>
+    <p class="stamp">${t("void")}</p>`;
+
+  return printPage({
+    language,
+    title: titleOf(sheet, t),
+    styles: reportStyles(sheet.number),
+    body: [
+      letterhead(sheet, press),
+      sheet.voided ? cancellation : renderReplacementNotice(sheet, language),
+      renderParties(sheet, press),
+      section("problem", prose(sheet.problem)),
+      section("work", workDone(sheet, press)),
+      section("notes", prose(sheet.notes)),
+      section("charges", charges(sheet, press)),
+      section("dueNext", dueNext(sheet, press)),
+      section("photos", photos.length > 0 && photoRows(photos, pictures)),
+    ],
+  });
+};

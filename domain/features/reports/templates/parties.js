@@ -1,0 +1,54 @@
+import { html } from "../../../templates/html.js";
+import { typed } from "../../../templates/page.js";
+import { unique } from "../../../utils/lists.js";
+
+/** Phone, model and serial numbers read left to right in any language. */
+export const code = (text) => text && html`<bdi dir="ltr">${text}</bdi>`;
+
+export const dotted = (...parts) =>
+  parts.filter(Boolean).map((part, index) => html`${index > 0 && " · "}${part}`);
+
+const lines = (...values) => values.map((value) => value && html`<p>${value}</p>`);
+
+export const letterhead = ({ firm, number, issueDate }, { t, format, pictures }) => {
+  const logo = pictures[firm.logoKey];
+  const registered = (field) => firm[field] && html`${t(field)} ${code(firm[field])}`;
+  return html`<header>
+    ${logo && html`<img src="${logo}" alt="" />`}
+    <div class="firm">
+      <h1>${typed(firm.name)}</h1>
+      <div class="muted">
+        ${lines(
+          typed(firm.address),
+          dotted(code(firm.phone), code(firm.email)),
+          dotted(registered("licenseNumber"), registered("taxNumber")),
+        )}
+      </div>
+    </div>
+    <div class="figure">
+      ${number && html`<b>${t("reportAndInvoice")}</b>`}
+      <p class="number">${number ?? t("report")}</p>
+      <p class="muted">
+        ${number ? t("issued", { date: format.date(issueDate) }) : t("notInvoice")}
+      </p>
+    </div>
+  </header>`;
+};
+
+const party = (label, name, ...details) =>
+  html`<div class="card">
+    <p class="label">${label}</p>
+    <b>${name}</b>
+    ${lines(...details)}
+  </div>`;
+
+const listSiteLines = ({ address, name }) => unique([address, name].filter(Boolean));
+
+export const renderParties = ({ customer, site, date, technicianName }, { t, format }) => {
+  const technician = technicianName && html`${t("technician")}: ${typed(technicianName)}`;
+  return html`<div class="columns">
+    ${party(t("customer"), typed(customer.name), code(customer.phone), code(customer.email))}
+    ${site && party(t("site"), ...listSiteLines(site).map(typed))}
+    ${party(t("visit"), format.date(date), technician)}
+  </div>`;
+};

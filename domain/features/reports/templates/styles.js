@@ -1,0 +1,111 @@
+import { LIGHT } from "../../../templates/brand.js";
+import { html } from "../../../templates/html.js";
+
+/** The invoice's number stands at the foot of every page, in case they come apart. */
+export const reportStyles = (number) =>
+  html`<style>
+    @page {
+      @bottom-center {
+        content: "${number}";
+        font:
+          8pt "Noto Sans",
+          sans-serif;
+        color: ${LIGHT.muted};
+      }
+    }
+    header {
+      display: flex;
+      gap: 14pt;
+      margin-bottom: 12pt;
+      padding-bottom: 12pt;
+      border-bottom: 2.5pt solid ${LIGHT.fill};
+    }
+    header img {
+      align-self: start;
+      max-width: 36mm;
+      max-height: 22mm;
+      border-radius: 6pt;
+    }
+    header h1 {
+      font-size: 17pt;
+    }
+    .firm {
+      flex: 1;
+      min-width: 0;
+    }
+    .number {
+      color: ${LIGHT.onTint};
+      font-size: 20pt;
+      font-weight: 700;
+      line-height: 1.25;
+    }
+    .label {
+      color: ${LIGHT.muted};
+      font-size: 8pt;
+    }
+    .piece + .piece {
+      margin-top: 6pt;
+    }
+    .piece > * + * {
+      margin-top: 4pt;
+    }
+    .piece ul {
+      padding-inline-start: 12pt;
+    }
+    .facts {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 2pt 20pt;
+    }
+    .wide {
+      width: 100%;
+    }
+    .tight {
+      white-space: nowrap;
+    }
+    /* No break-before: avoid here. After a multi-page table, Chromium would split this block. */
+    .closing {
+      margin-top: 10pt;
+      align-items: start;
+    }
+    .sums th {
+      font-weight: 400;
+    }
+    .sums td {
+      border: 0;
+    }
+    .sums .total > * {
+      padding-block: 7pt;
+      background: ${LIGHT.tint};
+      color: ${LIGHT.onTint};
+      font-size: 13pt;
+      font-weight: 700;
+    }
+    .terms {
+      margin-top: 8pt;
+    }
+    .replacement {
+      margin-bottom: 12pt;
+      background: ${LIGHT.tint};
+      color: ${LIGHT.onTint};
+    }
+    .voided {
+      margin-bottom: 12pt;
+      border-color: ${LIGHT.danger};
+      background: ${LIGHT.dangerTint};
+      color: ${LIGHT.danger};
+      font-weight: 700;
+    }
+    .stamp {
+      position: fixed;
+      top: 36%;
+      left: 10%;
+      width: 80%;
+      color: ${LIGHT.danger};
+      font-size: 120pt;
+      font-weight: 700;
+      text-align: center;
+      opacity: 0.13;
+      transform: rotate(-24deg);
+    }
+  </style>`;

@@ -1,0 +1,3 @@
+export default {
+  unknown_command: "This server does not know that kind of change.",
+};

@@ -1,0 +1,37 @@
+import { entryOf } from "../utils/lists.js";
+
+const RIGHT_TO_LEFT = ["ar"];
+
+export const directionOf = (language) => (RIGHT_TO_LEFT.includes(language) ? "rtl" : "ltr");
+
+const DATE = { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" };
+
+const createFormat = (locale) => {
+  const calendar = new Intl.DateTimeFormat(locale, DATE);
+  const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
+  // Right to left, a symbol such as US$ comes apart.
+  const currencyDisplay = directionOf(locale.split("-")[0]) === "rtl" ? "code" : "symbol";
+  const currencies = new Map();
+  const inCurrency = (currency) =>
+    entryOf(currencies, currency, () => {
+      // Amounts are kept to two places in every currency, so that is what shows.
+      const places = { minimumFractionDigits: 2, maximumFractionDigits: 2 };
+      return new Intl.NumberFormat(locale, {
+        style: "currency",
+        currency,
+        currencyDisplay,
+        ...places,
+      });
+    });
+
+  return {
+    /** A YYYY-MM-DD date, which reads the same in every time zone. */
+    date: (date) => calendar.format(new Date(date)),
+    number: (value) => decimal.format(Number(value)),
+    money: (amount, currency) => inCurrency(currency).format(Number(amount)),
+  };
+};
+
+const formats = new Map();
+
+export const formatFor = (locale) => entryOf(formats, locale, () => createFormat(locale));

@@ -1,0 +1,62 @@
+import { useCameraPermissions } from "expo-camera";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { openAppSettings } from "../../device/appSettings";
+import { pickPhotos } from "../../device/pickers";
+import { Button, Notice } from "../Common";
+import ScanSheet from "./ScanSheet";
+
+const CLOSED = { step: "closed" };
+
+const afterAsking = ({ granted }) => ({ step: granted ? "open" : "denied" });
+
+/** "Scan label" in the item editor. With `atOnce`, the camera opens without a tap. */
+export default function ScanButton({ atOnce, onConfirm }) {
+  const { t } = useTranslation();
+  const [, askForCamera] = useCameraPermissions({ get: false });
+  const [{ step, capture }, setState] = useState(CLOSED);
+
+  useEffect(() => {
+    if (atOnce) askForCamera().then((answer) => setState(afterAsking(answer)));
+  }, [atOnce, askForCamera]);
+
+  const openCamera = async () => setState(afterAsking(await askForCamera()));
+  const review = (captured) => setState({ step: "open", capture: captured });
+  const choosePhoto = async () => {
+    const [photo] = await pickPhotos({ multiple: false });
+    if (photo) review({ photo });
+  };
+  const confirm = (label) => {
+    setState(CLOSED);
+    onConfirm(label);
+  };
+  const deniedActions = [
+    { label: t("photos.choose"), onPress: choosePhoto },
+    openAppSettings && { label: t("notifying.openSettings"), onPress: openAppSettings },
+  ].filter(Boolean);
+
+  return (
+    <>
+      <Button kind="tonal" icon="barcode-scan" label={t("item.scan")} onPress={openCamera} />
+      {step === "denied" && (
+        <Notice
+          tone="warning"
+          icon="camera-off-outline"
+          title={t("scan.denied")}
+          message={t("scan.deniedHelp")}
+          actions={deniedActions}
+        />
+      )}
+      {step === "open" && (
+        <ScanSheet
+          capture={capture}
+          onCapture={review}
+          onChoosePhoto={choosePhoto}
+          onScanAgain={openCamera}
+          onConfirm={confirm}
+          onClose={() => setState(CLOSED)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useClient } from "../../context/RecordsContext";
+import { toFormPart } from "../../device/fileStore";
+import { useFormat } from "../../hooks/useFormat";
+import { combine, NOTHING_READ } from "../../services/labelReadings";
+import { Button, Notice, Sheet } from "../Common";
+import LabelReview from "./LabelReview";
+import Viewfinder from "./Viewfinder";
+
+const useReading = (photo) => {
+  const { api } = useClient();
+  const [outcome, setOutcome] = useState({});
+  useEffect(() => {
+    if (!photo) return;
+    api.upload("/labels/read", toFormPart(photo)).then(
+      (read) => setOutcome({ read }),
+      (error) => setOutcome({ error }),
+    );
+  }, [api, photo]);
+  return outcome;
+};
+
+function ReadingStatus({ read, error }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (error?.isRefusal) return <Notice tone="danger" message={format.error(error)} />;
+  if (error) return <Notice tone="warning" icon="cloud-off-outline" message={t("scan.later")} />;
+  if (!read) return <Notice icon="text-recognition" message={t("scan.reading")} />;
+  return read.model.length + read.serial.length ? null : (
+    <Notice tone="warning" message={t("scan.nothingRead")} />
+  );
+}
+
+function Captured({ photo, live = NOTHING_READ, onConfirm }) {
+  const { read, error } = useReading(photo);
+  const kept = error?.isRefusal ? null : photo;
+  const confirm = (values) =>
+    onConfirm({ values, photo: kept, unread: !read && !(values.model && values.serial) });
+  const status = photo && <ReadingStatus read={read && combine(live, read)} error={error} />;
+  return (
+    <LabelReview
+      uri={photo?.uri}
+      suggestions={read ? combine(live, read) : live}
+      status={status}
+      onConfirm={confirm}
+    />
+  );
+}
+
+/** From the camera, or a `capture` made elsewhere, to `onConfirm({ values, photo, unread })`. */
+export default function ScanSheet({
+  capture,
+  onCapture,
+  onChoosePhoto,
+  onScanAgain,
+  onConfirm,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t(capture ? "scan.check" : "item.scan")} onClose={onClose}>
+      {capture ? (
+        <>
+          <Captured key={capture.photo?.key} {...capture} onConfirm={onConfirm} />
+          <Button kind="plain" label={t("scan.again")} onPress={onScanAgain} />
+        </>
+      ) : (
+        <Viewfinder onCapture={onCapture} onChoosePhoto={onChoosePhoto} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useRecords, useRow } from "../../context/RecordsContext";
+import { dotted } from "../../hooks/useFormat";
+import { nameOfPerson, selectOccupancy } from "../../selectors/rentals";
+import { Pill, Row, SyncMark } from "../Common";
+
+export const unitOptions = (t, units) =>
+  units.map(({ id, label }) => ({ value: id, label: t("item.unit", { label }), icon: "door" }));
+
+const countOpenProblems = (view, unitId) =>
+  view.find("problems", { unitId, status: "open" }).length;
+
+export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { people } = useRecords(selectOccupancy, id);
+  const count = useRecords(countOpenProblems, id);
+  // A seller's read-only copy has no current occupancy.
+  const vacancyLabel = useRow("properties", propertyId)?.soldAt ? undefined : t("unit.vacant");
+  const occupied = people.some(({ status }) => status === "active");
+  return (
+    <Row
+      icon={occupied ? "account-outline" : "door-open"}
+      tone={occupied ? "success" : "neutral"}
+      title={t("item.unit", { label })}
+      subtitle={dotted(...people.map(nameOfPerson)) || vacancyLabel}
+      onPress={() => navigation.navigate("Unit", { id })}
+      {...props}
+    >
+      {people.length > 0 && !occupied && <Pill icon="email-outline" label={t("people.invited")} />}
+      {count > 0 && (
+        <Pill
+          tone="warning"
+          icon="alert-circle-outline"
+          label={t("problem.openCount", { count })}
+        />
+      )}
+      <SyncMark id={id} />
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import { codeAnswer } from "@tendbook/domain/features/accounts/signIn.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Button } from "../../components/Common";
+import { CodeField, FormSheet, useRecordForm } from "../../components/Fields";
+import { useClient } from "../../context/RecordsContext";
+import { useSession } from "../../context/SessionContext";
+import { useFeedback } from "../../hooks/useFeedback";
+
+/** Takes the mailed code, deletes the account and wipes this device. */
+export default function DeletionSheet({ onResend, onClose }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { end } = useSession();
+  const { toast } = useFeedback();
+  const form = useRecordForm({ code: "" });
+  const replyWasLost = useRef(false);
+
+  // If an earlier try did go through, the session has gone with the account.
+  const unlessAlreadyDone = (error) => {
+    if (error.code === "signed_out" && replyWasLost.current) return;
+    replyWasLost.current ||= error.code === "offline";
+    throw error;
+  };
+  const remove = async (typed) => {
+    const answer = parse(codeAnswer.pick({ code: true }), typed);
+    await client.api.delete("/account", answer).catch(unlessAlreadyDone);
+    await client.erase();
+    await end();
+    toast(t("deletion.done"));
+  };
+  const resend = async () => {
+    await onResend();
+    toast(t("signIn.resent"));
+  };
+
+  return (
+    <FormSheet
+      danger
+      form={form}
+      title={t("deletion.question")}
+      saveLabel={t("deletion.confirm")}
+      onSave={remove}
+      onClose={onClose}
+    >
+      <CodeField email={client.user.email} />
+      <Button kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { codeAnswer, codeRequest } from "@tendbook/domain/features/accounts/signIn.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import LanguageChoice from "../../components/Accounts/LanguageChoice";
+import { Banner, Button, Card, Inline, Lobby, Text } from "../../components/Common";
+import { CodeField, Form, FormError, TextField, useRecordForm } from "../../components/Fields";
+import { useLook } from "../../context/LookContext";
+import { useSession } from "../../context/SessionContext";
+import { interceptBackButton } from "../../device/page";
+import { deviceTimeZone } from "../../device/timeZone";
+import { useFeedback } from "../../hooks/useFeedback";
+
+function AddressStep({ email, onSubmit }) {
+  const { t } = useTranslation();
+  const form = useRecordForm({ email });
+  const submit = () => form.attempt((values) => onSubmit(values.email));
+  return (
+    <Form form={form} onSubmit={submit}>
+      <Text variant="title" aria-level={1}>
+        {t("signIn.title")}
+      </Text>
+      <TextField
+        name="email"
+        kind="email"
+        autoComplete="email"
+        label={t("common.email")}
+        hint={t("signIn.hint")}
+      />
+      <FormError />
+      <Button label={t("signIn.sendCode")} onPress={submit} />
+    </Form>
+  );
+}
+
+function CodeStep({ email, onResend, onBack }) {
+  const { t } = useTranslation();
+  const { api, begin } = useSession();
+  const { language } = useLook();
+  const { toast } = useFeedback();
+  const form = useRecordForm({ code: "" });
+  useEffect(() => interceptBackButton(onBack), [onBack]);
+
+  const submit = () =>
+    form.attempt(async ({ code }) => {
+      const answer = parse(codeAnswer, { email, code, language, timeZone: deviceTimeZone() });
+      await begin(await api.post("/auth/verify", answer));
+    });
+  const resend = async () => {
+    await onResend();
+    toast(t("signIn.resent"));
+  };
+
+  return (
+    <Form form={form} onSubmit={submit}>
+      <Text variant="title" aria-level={1}>
+        {t("signIn.checkMail")}
+      </Text>
+      <CodeField email={email} />
+      <FormError />
+      <Button label={t("signIn.title")} onPress={submit} />
+      <Inline>
+        <Button grow kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
+        <Button grow kind="plain" size="small" label={t("signIn.otherAddress")} onPress={onBack} />
+      </Inline>
+    </Form>
+  );
+}
+
+export default function SignIn() {
+  const { t } = useTranslation();
+  const { api } = useSession();
+  const { language } = useLook();
+  const [{ email, sent }, setAddress] = useState({ email: "", sent: false });
+
+  const sendCode = async (typed) => {
+    const request = parse(codeRequest, { email: typed, language });
+    await api.post("/auth/code", request);
+    setAddress({ email: request.email, sent: true });
+  };
+
+  return (
+    <Lobby>
+      <Banner title={t("signIn.promise")} message={t("signIn.pitch")} />
+      <Card>
+        {sent ? (
+          <CodeStep
+            email={email}
+            onResend={() => sendCode(email)}
+            onBack={() => setAddress({ email, sent: false })}
+          />
+        ) : (
+          <AddressStep email={email} onSubmit={sendCode} />
+        )}
+      </Card>
+      <LanguageChoice />
+    </Lobby>
+  );
+}

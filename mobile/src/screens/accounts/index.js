@@ -1,0 +1,7 @@
+import AccountLinks from "./AccountLinks";
+import DeleteAccount from "./DeleteAccount";
+
+export default {
+  screens: { DeleteAccount: { component: DeleteAccount, path: "delete-account" } },
+  slots: { settingsCards: [AccountLinks] },
+};

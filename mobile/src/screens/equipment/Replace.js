@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { newId } from "@tendbook/domain/utils/ids.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Notice } from "../../components/Common";
+import { useRecordForm } from "../../components/Fields";
+import { useScannedLabel } from "../../components/Labels/useScannedLabel";
+import { FormScreen, withRecord } from "../../components/Page";
+import { useToday } from "../../hooks/useToday";
+import { KindFields, LabelFields, NameField, PurchaseFields } from "./ItemFields";
+
+const startingValues = ({ name, category, type }, installDate) => ({
+  ...{ name, category, type: type ?? "", installDate },
+  ...{ brand: "", model: "", serial: "", manufactureDate: "" },
+  ...{ purchaseDate: "", price: "", notes: "" },
+});
+
+function Replace({ row: old }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [successorId] = useState(newId);
+  const form = useRecordForm(startingValues(old, useToday()));
+  const { scanner, save } = useScannedLabel(form, successorId);
+
+  return (
+    <FormScreen
+      form={form}
+      title={t("replace.title")}
+      saveLabel={t("replace.action")}
+      onSave={(values) =>
+        save({ name: "replaceItem", input: { ...values, id: old.id, successorId } })
+      }
+      onSaved={() => navigation.replace("Item", { id: successorId })}
+    >
+      <Notice icon="swap-horizontal" message={t("replace.help", { name: old.name })} />
+      {scanner}
+      <Card>
+        <NameField />
+        <KindFields />
+      </Card>
+      <LabelFields id={successorId} propertyId={old.propertyId} />
+      <PurchaseFields />
+    </FormScreen>
+  );
+}
+
+export default withRecord("items", Replace);

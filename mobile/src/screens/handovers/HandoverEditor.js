@@ -1,0 +1,96 @@
+import { useNavigation } from "@react-navigation/native";
+import { cleanInput } from "@tendbook/domain/commands/run.js";
+import {
+  canBeSold,
+  EXTRAS,
+  previewOf,
+  rowsForBuyer,
+} from "@tendbook/domain/features/handovers/handover.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Headline, Notice, Row } from "../../components/Common";
+import { Form, FormError, useRecordForm } from "../../components/Fields";
+import { FormScreen, withRecord } from "../../components/Page";
+import OfflineNotice from "../../components/Sync/OfflineNotice";
+import { useClient, useRecords } from "../../context/RecordsContext";
+import { alphabetical, findItems } from "../../selectors/equipment";
+import { selectHandover } from "../../selectors/handovers";
+import HandoverChoices from "./HandoverChoices";
+import HandoverPreview from "./HandoverPreview";
+
+const NO_EXTRAS = Object.fromEntries(EXTRAS.map((extra) => [extra, false]));
+
+const selectItems = (view, propertyId) => alphabetical(findItems(view, { propertyId }));
+
+export function HandoverLink({ property }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const waiting = useRecords(selectHandover, property.id, "offered");
+  const items = useRecords(selectItems, property.id);
+  if (waiting || !items.length || !canBeSold(property)) return null;
+  return (
+    <Row
+      icon="home-export-outline"
+      title={t("handover.title")}
+      subtitle={t("handover.summary")}
+      onPress={() => navigation.navigate("HandoverEditor", { id: property.id })}
+    />
+  );
+}
+
+/** Two steps: the seller's choices, then the offer as the buyer will see it. */
+function HandoverEditor({ row: property }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const navigation = useNavigation();
+  const items = useRecords(selectItems, property.id);
+  const form = useRecordForm({ buyerEmail: "", itemIds: items.map(({ id }) => id), ...NO_EXTRAS });
+  const [{ offer, preview }, setReview] = useState({});
+
+  const review = () =>
+    form.attempt(async (values) => {
+      const extras = EXTRAS.filter((extra) => values[extra]);
+      const made = cleanInput("offerHandover", { ...values, extras, propertyId: property.id });
+      const rows = await rowsForBuyer(client.view, { ...made, scope: property.scope });
+      setReview({ offer: made, preview: previewOf(rows) });
+    });
+
+  if (!offer) {
+    const footer = (
+      <>
+        <FormError />
+        <Button label={t("handover.preview")} onPress={review} />
+      </>
+    );
+    return (
+      <FormScreen key="choices" form={form} title={t("handover.title")} footer={footer}>
+        <Form form={form} onSubmit={review}>
+          <HandoverChoices property={property} items={items} />
+        </Form>
+      </FormScreen>
+    );
+  }
+
+  return (
+    <FormScreen
+      key="preview"
+      form={form}
+      title={t("handover.preview")}
+      saveLabel={t("handover.send")}
+      extraButton={{ label: t("handover.change"), onPress: () => setReview({}) }}
+      onSave={() => client.online((api) => api.post("/handovers", offer))}
+      onSaved={() => navigation.popTo("Property", { id: property.id })}
+    >
+      <Headline icon="home-export-outline" title={property.name} subtitle={property.address} />
+      <OfflineNotice />
+      <Notice
+        tone="warning"
+        title={t("handover.goesTo", { email: offer.buyerEmail })}
+        message={t("handover.consequences")}
+      />
+      <HandoverPreview preview={preview} extras={offer.extras} />
+    </FormScreen>
+  );
+}
+
+export default withRecord("properties", HandoverEditor);

@@ -1,0 +1,89 @@
+import { unique } from "@tendbook/domain/utils/lists.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Notice, Sheet } from "../../components/Common";
+import LabelReview from "../../components/Labels/LabelReview";
+import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
+import { useFileUri } from "../../hooks/useFileUri";
+import { LABEL_FIELDS, READINGS } from "../../services/labelReadings";
+
+/** What the user has typed since stays first. */
+const besideItem = (item, suggestions) =>
+  Object.fromEntries(
+    LABEL_FIELDS.map((field) => [
+      field,
+      unique([item[field], ...suggestions[field]]).filter(Boolean),
+    ]),
+  );
+
+function ReviewSheet({ reading, item, onClose }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { uri } = useFileUri(reading.fileKey);
+  const { brand, model, serial } = item;
+  const confirm = async (values) => {
+    await client.run("editItem", { ...values, id: item.id }, { seen: { brand, model, serial } });
+    await client.removeLocal(READINGS, reading.id);
+  };
+  return (
+    <Sheet title={t("scan.check")} onClose={onClose}>
+      <LabelReview
+        uri={uri}
+        suggestions={besideItem(item, reading.suggestions)}
+        onConfirm={confirm}
+      />
+    </Sheet>
+  );
+}
+
+function UnreadNotice() {
+  const { t } = useTranslation();
+  const isOffline = useSyncStatus(({ connection }) =>
+    ["offline", "signedOut"].includes(connection),
+  );
+  if (isOffline) return <Notice icon="cloud-clock-outline" message={t("scan.later")} />;
+  return <Notice icon="text-recognition" message={t("scan.reading")} />;
+}
+
+function WaitingReading({ reading, item }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const [reviewing, setReviewing] = useState(false);
+  if (!reading.suggestions) return <UnreadNotice />;
+
+  const { model, serial } = reading.suggestions;
+  const actions = [
+    { label: t("scan.check"), onPress: () => setReviewing(true) },
+    {
+      label: t("form.discard"),
+      kind: "plain",
+      onPress: () => client.removeLocal(READINGS, reading.id),
+    },
+  ];
+  return (
+    <>
+      <Notice
+        icon="text-recognition"
+        title={t("scan.labelOf", { name: item.name })}
+        message={t(model.length + serial.length ? "scan.wasRead" : "scan.nothingRead")}
+        actions={actions}
+      />
+      {reviewing && (
+        <ReviewSheet reading={reading} item={item} onClose={() => setReviewing(false)} />
+      )}
+    </>
+  );
+}
+
+const selectReadings = (view, itemId) =>
+  view
+    .find(READINGS, itemId ? { itemId } : { suggestions: { not: null } })
+    .map((reading) => ({ reading, item: view.get("items", reading.itemId) }))
+    .filter(({ item }) => item && !item.deletedAt);
+
+/** An item's waiting labels or, with no item, every label that has been read. */
+export default function WaitingReadings({ item }) {
+  return useRecords(selectReadings, item?.id).map((waiting) => (
+    <WaitingReading key={waiting.reading.id} {...waiting} />
+  ));
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from "@react-navigation/native";
+import { canAdminister } from "@tendbook/domain/access/permissions.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { RowCard } from "../../components/Cards";
+import { Row, Text } from "../../components/Common";
+import InviteSheet from "../../components/Members/InviteSheet";
+import MemberRow from "../../components/Members/MemberRow";
+import { Missing, Screen } from "../../components/Page";
+import { useRecords, useViewer } from "../../context/RecordsContext";
+
+const KINDS = {
+  property: { title: "people.coOwners", help: "people.coOwnersHelp", roles: ["owner"] },
+  business: { title: "people.team", help: "people.teamHelp", roles: ["technician", "admin"] },
+};
+
+const selectPeople = (view, scopeId) => {
+  const business = view.get("businesses", scopeId);
+  const members = view.find("memberships", { scopeId, status: ["active", "invited"] });
+  return {
+    scopeType: business ? "business" : "property",
+    place: business ?? view.get("properties", scopeId),
+    members: sortedBy(members, ({ createdAt }) => createdAt),
+  };
+};
+
+export function CoOwnersLink({ property }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (property.businessId) return null;
+  return (
+    <Row
+      icon="account-multiple-outline"
+      title={t("people.coOwners")}
+      onPress={() => navigation.navigate("People", { id: property.id })}
+    />
+  );
+}
+
+/** A property's co-owners, or a business's team. */
+export default function People({ route }) {
+  const { t } = useTranslation();
+  const viewer = useViewer();
+  const { place, scopeType, members } = useRecords(selectPeople, route.params.id);
+  const [inviting, setInviting] = useState(false);
+  if (!place) return <Missing />;
+
+  const { title, help, roles } = KINDS[scopeType];
+  const fab = canAdminister(viewer, place) && {
+    label: t("people.invite"),
+    icon: "account-plus-outline",
+    onPress: () => setInviting(true),
+  };
+  return (
+    <Screen title={t(title)} fab={fab}>
+      <Text tone="muted">{t(help, { name: place.name })}</Text>
+      <RowCard rows={members} Row={MemberRow} />
+      {inviting && (
+        <InviteSheet
+          scope={{ scopeType, scopeId: place.id }}
+          roles={roles}
+          onClose={() => setInviting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,7 +1,0 @@
-import { useTranslation } from "react-i18next";
-import { Pill } from "../../components/Common";
-
-export default function SoldPill() {
-  const { t } = useTranslation();
-  return <Pill icon="lock-outline" tone="accent" label={t("handover.sold")} />;
-}

@@ -1,0 +1,3 @@
+import Outbox from "./Outbox";
+
+export default { screens: { Outbox: { component: Outbox, path: "outbox" } } };

@@ -1,0 +1,3 @@
+import Trash from "./Trash";
+
+export default { screens: { Trash: { component: Trash, path: "trash" } } };

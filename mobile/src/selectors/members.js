@@ -1,0 +1,2 @@
+export const selectInvitations = (view, { email }) =>
+  view.find("memberships", { inviteEmail: email, status: "invited" });

@@ -1,0 +1,15 @@
+import { getEmptyInput } from "../support/endpointInputs.js";
+
+const endpoints = [
+  ["GET /health", null, getEmptyInput],
+  ["POST /auth/code", null, getEmptyInput],
+  ["POST /auth/verify", null, getEmptyInput],
+  ["POST /auth/sign-out", null, getEmptyInput],
+  ["GET /account", null, getEmptyInput],
+  ["PATCH /account", "editProfile", getEmptyInput],
+  ["DELETE /account", null, getEmptyInput],
+];
+
+const screens = { "owner@tendbook.test": ["more", "settings", "delete-account"] };
+
+export default { endpoints, screens };

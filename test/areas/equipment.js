@@ -1,0 +1,79 @@
+import { selectId, selectItemId } from "../support/endpointInputs.js";
+
+const date = "2027-01-07";
+
+const build = async ({ account: { create }, home, mediaKey }) => {
+  const item = await create("/items", { propertyId: home.id, name: "Furnace" });
+  const itemId = item.id;
+  return {
+    item,
+    wornItem: await create("/items", { propertyId: home.id, name: "Old boiler" }),
+    document: await create("/documents", { itemId, type: "receipt", mediaKey }),
+    warranty: await create("/warranties", { itemId, startDate: date, lifetime: true }),
+  };
+};
+
+const endpoints = [
+  ["GET /items", null, ({ home }) => ({ propertyId: home.id })],
+  ["GET /items/:id", null, selectId("item")],
+  ["POST /items", "addItem", ({ home }) => ({ propertyId: home.id, name: "Dryer" })],
+  [
+    "POST /items",
+    "addItem",
+    ({ home, item }) => ({ id: item.id, propertyId: home.id, name: "Dryer" }),
+  ],
+  ["PATCH /items/:id", "editItem", selectId("item")],
+  ["DELETE /items/:id", "trashItem", selectId("item")],
+  ["GET /documents", null, selectItemId],
+  ["GET /documents/:id", null, selectId("document")],
+  [
+    "POST /documents",
+    "addDocument",
+    ({ item, mediaKey }) => ({ itemId: item.id, type: "photo", mediaKey }),
+  ],
+  ["PATCH /documents/:id", "editDocument", selectId("document")],
+  ["DELETE /documents/:id", "deleteDocument", selectId("document")],
+  ["GET /warranties", null, selectItemId],
+  ["GET /warranties/:id", null, selectId("warranty")],
+  [
+    "POST /warranties",
+    "addWarranty",
+    ({ item, document }) => ({
+      itemId: item.id,
+      startDate: date,
+      endDate: date,
+      documentId: document.id,
+    }),
+  ],
+  [
+    "PATCH /warranties/:id",
+    "editWarranty",
+    ({ warranty, document }) => ({ id: warranty.id, documentId: document.id }),
+  ],
+  ["DELETE /warranties/:id", "deleteWarranty", selectId("warranty")],
+  [
+    "POST /items/:id/replace",
+    "replaceItem",
+    ({ wornItem, item }) => ({ id: wornItem.id, successorId: item.id }),
+  ],
+  ["POST /items/:id/reinstate", "reinstateItem", selectId("wornItem")],
+];
+
+const screens = {
+  "owner@tendbook.test": [
+    "equipment",
+    "properties/{properties}/equipment",
+    "items/{items:Water heater}",
+    "items/{items:Water heater}?tab=documents",
+    "items/{items:Furnace}?tab=maintenance",
+    "items/{items:Furnace}?tab=history",
+    "edit/item?id={items}",
+    "edit/warranty?id={warranties}",
+    "documents/{documents:receipt}",
+    "documents/{documents:manual}",
+    "files/{documents:receipt|mediaKey}",
+    "items/{items:Water heater}/replace",
+  ],
+};
+
+export default { build, endpoints, screens };

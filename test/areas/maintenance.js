@@ -1,0 +1,55 @@
+import { selectId, selectItemId } from "../support/endpointInputs.js";
+
+const date = "2027-01-07";
+
+const build = async ({ account: { create }, item: { id: itemId } }) => ({
+  task: await create("/tasks", { itemId, title: "Replace filter", intervalDays: 90 }),
+  entry: await create("/service-records", { itemId, date, summary: "New igniter" }),
+});
+
+const endpoints = [
+  ["GET /tasks", null, selectItemId],
+  ["GET /tasks/:id", null, selectId("task")],
+  ["POST /tasks", "addTask", ({ item }) => ({ itemId: item.id, title: "Oil", intervalDays: 30 })],
+  ["PATCH /tasks/:id", "editTask", selectId("task")],
+  ["POST /tasks/:id/skip", "skipTask", selectId("task")],
+  ["DELETE /tasks/:id", "deleteTask", selectId("task")],
+  ["GET /service-records", null, selectItemId],
+  ["GET /service-records/:id", null, selectId("entry")],
+  [
+    "POST /service-records",
+    "logService",
+    ({ item, task, looseKey }) => ({
+      itemId: item.id,
+      taskId: task.id,
+      photoKeys: [looseKey],
+      date,
+      summary: "Done",
+    }),
+  ],
+  ["PATCH /service-records/:id", "editService", selectId("entry")],
+  [
+    "POST /service-records/:id/add-photo",
+    "addServicePhoto",
+    ({ entry, mediaKey }) => ({ id: entry.id, mediaKey }),
+  ],
+  [
+    "POST /service-records/:id/remove-photo",
+    "removeServicePhoto",
+    ({ entry, mediaKey }) => ({ id: entry.id, mediaKey }),
+  ],
+  ["DELETE /service-records/:id", "deleteService", selectId("entry")],
+];
+
+const screens = {
+  "owner@tendbook.test": [
+    "tasks",
+    "items/{items:Water heater}/plan",
+    "tasks/{tasks}",
+    "edit/task?id={tasks}",
+    "history/{serviceRecords}",
+    "edit/entry?taskId={tasks}",
+  ],
+};
+
+export default { build, endpoints, screens };

@@ -1,0 +1,33 @@
+import { newEmail } from "../support/account.js";
+import { selectId } from "../support/endpointInputs.js";
+
+const build = async ({ account, home }) => ({
+  membership: await account.create("/memberships", {
+    scopeType: "property",
+    scopeId: home.id,
+    role: "owner",
+    inviteEmail: newEmail(),
+  }),
+});
+
+const endpoints = [
+  ["GET /memberships", null, ({ home }) => ({ scopeId: home.id })],
+  ["GET /memberships/:id", null, selectId("membership")],
+  [
+    "POST /memberships",
+    "invite",
+    ({ home }) => ({
+      scopeType: "property",
+      scopeId: home.id,
+      role: "owner",
+      inviteEmail: "friend@example.test",
+    }),
+  ],
+  ["POST /memberships/:id/accept", "acceptInvitation", selectId("membership")],
+  ["POST /memberships/:id/resend", "resendInvitation", selectId("membership")],
+  ["DELETE /memberships/:id", "endMembership", selectId("membership")],
+];
+
+const screens = { "owner@tendbook.test": ["people/{properties}"] };
+
+export default { build, endpoints, screens };

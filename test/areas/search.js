@@ -1,0 +1,3 @@
+const screens = { "owner@tendbook.test": ["records", "search"] };
+
+export default { screens };
