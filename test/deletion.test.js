@@ -1,6 +1,6 @@
 import { readdir } from "node:fs/promises";
 import { connect } from "@tendbook/backend/database/connection.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { deleteAccount } from "./support/deletion.js";
 import { useServer } from "./support/server.js";
 import { buildWorld } from "./support/world.js";
@@ -34,7 +34,7 @@ test("a deleted account leaves no row or file that was its alone", async () => {
 
   const audiences = Object.keys((await account.create("/sync")).feeds);
   const before = await wholeDatabase();
-  const records = before.filter(({ table }) => table in TABLES);
+  const records = before.filter(({ table }) => table in ENTITIES);
   const own = records.filter(({ row }) => audiences.includes(row.scope));
   const others = records.filter((record) => !own.includes(record));
 

@@ -1,4 +1,4 @@
-import { viewFor } from "@tendbook/domain/access/visibility.js";
+import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { codeAnswer, codeRequest } from "@tendbook/domain/features/accounts/signIn.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
 import { sendCode, spendCode } from "../services/accounts/codes.js";
@@ -21,8 +21,7 @@ export const signOut = async (req, res) => {
   res.status(204).end();
 };
 
-export const showAccount = ({ viewer: { user } }, res) =>
-  res.json(viewFor(user.scope, "users", user));
+export const showAccount = ({ viewer: { user } }, res) => res.json(buildFullView("users", user));
 
 export const removeAccount = async (req, res) => {
   await deleteAccount(req.parts, req.viewer, parse(codeAnswer.pick({ code: true }), req.body));

@@ -1,7 +1,7 @@
 import { loadVisible } from "@tendbook/domain/access/permissions.js";
 import { id, wholeNumber } from "@tendbook/domain/schema/fieldRules.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { z } from "zod";
 import { listRecords, readAs } from "../services/records/lists.js";
 import { perform } from "../sync/operations.js";
@@ -9,7 +9,7 @@ import { pathId } from "../utils/pathId.js";
 
 /** A list takes any of its table's ids as a filter. */
 const listQuery = (table) => {
-  const filters = TABLES[table].fields.filter((field) => field.endsWith("Id"));
+  const filters = Object.keys(ENTITIES[table].fields).filter((field) => field.endsWith("Id"));
   return z.object({
     ...Object.fromEntries(filters.map((field) => [field, id.optional()])),
     after: id.optional(),
@@ -22,8 +22,7 @@ export const list = (table) => {
   const query = listQuery(table);
   return async (req, res) => {
     const { after, limit, trashed, ...where } = parse(query, req.query);
-    if (TABLES[table].fields.includes("deletedAt"))
-      where.deletedAt = trashed ? { not: null } : null;
+    if (ENTITIES[table].fields.deletedAt) where.deletedAt = trashed ? { not: null } : null;
     res.json(await listRecords(req.parts, req.viewer.user, table, { where, after, limit }));
   };
 };

@@ -2,7 +2,10 @@ import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
 import { newShareLink, newStickers } from "@tendbook/domain/features/sharing/links.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
-import { createShareLink, openShareLink, printStickers } from "../services/sharing/shareLinks.js";
+import { listPropertyDisclosures } from "../services/sharing/disclosures.js";
+import { createShareLink, openShareLink } from "../services/sharing/shareLinks.js";
+import { printStickers } from "../services/sharing/stickers.js";
+import { pathId } from "../utils/pathId.js";
 import { languageOf } from "../utils/pdfReply.js";
 import { sharePage, unavailablePage } from "../views/sharePage.js";
 
@@ -22,17 +25,26 @@ export const createStickers = async (req, res) => {
   res.status(201).attachment("stickers.pdf").send(pdf);
 };
 
+const getReaderLanguage = (req) => req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+
 /** Sends `shared` as HTML or JSON. If it is null, sends the 404 that every dead link gets. */
 const sendSharedItems = (req, res, shared) => {
   res.set(PUBLIC_HEADERS).status(shared ? 200 : 404);
   if (req.accepts("html", "json") === "json") {
     return res.json(shared ?? new Refusal(404, "link_unavailable"));
   }
-  const language = req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
+  const language = getReaderLanguage(req);
   res.send(shared ? sharePage(shared, language) : unavailablePage(language));
 };
 
 export const showSharedItems = async (req, res) =>
-  sendSharedItems(req, res, await openShareLink(req.parts, req.params.token));
+  sendSharedItems(
+    req,
+    res,
+    await openShareLink(req.parts, req.params.token, getReaderLanguage(req)),
+  );
 
 export const showUnavailablePage = (req, res) => sendSharedItems(req, res, null);
+
+export const showDisclosures = async (req, res) =>
+  res.json({ rows: await listPropertyDisclosures(req.parts, req.viewer.user, pathId(req)) });

@@ -1,4 +1,4 @@
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { isComparison, listValues } from "@tendbook/domain/store/where.js";
 import { entryOf, groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { createReader } from "./reader.js";
@@ -6,8 +6,7 @@ import { createReader } from "./reader.js";
 /** How many more ids a query reads for each earlier call with the same table and fields. */
 const READ_AHEAD_FACTOR = 10;
 
-const getReferencedTable = (table, field) =>
-  TABLES[table]?.parents?.[field] ?? TABLES[table]?.links?.[field];
+const getReferencedTable = (table, field) => ENTITIES[table]?.references[field];
 
 /** Returns the first field of `where` that matches a foreign key to one or more ids. */
 const findForeignKey = (table, where) =>

@@ -4,5 +4,6 @@ import { sendHandbook } from "../controllers/outlookController.js";
 const router = express.Router();
 
 router.get("/properties/:id/handbook", sendHandbook);
+router.post("/properties/:id/handbook", sendHandbook);
 
 export default router;

@@ -1,6 +1,6 @@
 import { setImmediate } from "node:timers/promises";
-import { foundsScope } from "@tendbook/domain/access/audiences.js";
-import { announcementsOf } from "@tendbook/domain/access/feedUpdates.js";
+import { listFeedUpdates } from "@tendbook/domain/access/feedUpdates.js";
+import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { createBatchingReader } from "../database/batchingReader.js";
@@ -33,7 +33,10 @@ const writeRows = async (tx, changes) => {
 
 const listCreatedScopes = (changes) =>
   changes
-    .filter(({ table, before, after }) => !before && after && foundsScope(table, after))
+    .filter(
+      ({ table, before, after }) =>
+        !before && after && listOwnAudiences(table, after).includes(after.scope),
+    )
     .map(({ after }) => after.scope);
 
 const listTouchedAudiences = (changes, announcements) => {
@@ -58,7 +61,7 @@ export const createChangeWriter = (tx, { locks, now, emit }) => {
   const writeEdits = async () => {
     for (const [table, rows] of draft.edits) await prefetch(table, [...rows.keys()]);
     const changes = await draft.changes();
-    const announcements = await announcementsOf({ base: written, draft, changes });
+    const announcements = await listFeedUpdates({ base: written, draft, changes });
     // No other transaction knows a new scope yet, so it needs no lock.
     for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);
     const missingLocks = listTouchedAudiences(changes, announcements).filter(

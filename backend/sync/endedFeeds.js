@@ -1,8 +1,4 @@
-import {
-  addressAudience,
-  foundsScope,
-  tenancyAudience,
-} from "@tendbook/domain/access/audiences.js";
+import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 
 export const removeWhere = async (tx, table, where) =>
   tx.remove(
@@ -10,16 +6,12 @@ export const removeWhere = async (tx, table, where) =>
     (await tx.find(table, where)).map(({ id }) => id),
   );
 
-const audiencesEndedBy = ({ table, before, after }) => {
-  if (after || !before) return [];
-  if (table === "users") return [before.scope, addressAudience(before.email)];
-  if (table === "tenancies") return [tenancyAudience(before.id)];
-  return foundsScope(table, before) ? [before.scope] : [];
-};
+const listEndedAudiences = ({ table, before, after }) =>
+  before && !after ? listOwnAudiences(table, before) : [];
 
-/** Erases the feed of each user, property, business or tenancy that `changes` purge. */
+/** Erases the feed of each audience whose row `changes` purge. */
 export const eraseEndedFeeds = async (tx, changes) => {
-  const audience = changes.flatMap(audiencesEndedBy);
+  const audience = changes.flatMap(listEndedAudiences);
   if (!audience.length) return;
   await removeWhere(tx, "feedEntries", { audience });
   await removeWhere(tx, "feedMarks", { audience });

@@ -1,18 +1,19 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { cleanInput, runCommand } from "@tendbook/domain/commands/run.js";
 import { invalid, refused } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { filesAdded, TABLES } from "@tendbook/domain/schema/registry.js";
+import { holdsFiles, listAddedFiles } from "@tendbook/domain/schema/files.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { mayAttach } from "../services/media/fileLinks.js";
 import { writeRecords } from "./unitOfWork.js";
 
 const checkFiles = async (db, user, draft) => {
-  for (const change of await draft.changes((table) => TABLES[table]?.files)) {
-    for (const key of filesAdded(change)) {
+  for (const change of await draft.changes(holdsFiles)) {
+    for (const key of listAddedFiles(change)) {
       if (!(await mayAttach(db, await loadViewer(db, user), key))) throw refused("media_missing");
       const { mime } = await db.get("media", key);
-      if (mime === PDF && !TABLES[change.table].holdsPdfs) throw invalid("photo_needed");
+      if (mime === PDF && !ENTITIES[change.table].holdsPdfs) throw invalid("photo_needed");
     }
   }
 };
@@ -44,7 +45,7 @@ export const applyOperation = async (
 /** Runs and commits one command. Returns its row as the user now sees it, or null. */
 export const perform = async (parts, { user, audiences }, name, input) => {
   // Cleaned out here, so that a new row keeps its id if the write has to run again.
-  const operation = { name, input: cleanInput(name, input) };
+  const operation = { name, input: { ...input, ...cleanInput(name, input) } };
   return writeRecords(parts, audiences, async (ledger) => {
     const { command, row } = await applyOperation(ledger, user, operation);
     return visibleTo(ledger.db, await loadViewer(ledger.db, user), command.table, row);

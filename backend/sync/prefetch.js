@@ -1,6 +1,6 @@
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { id } from "@tendbook/domain/schema/fieldRules.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 
 /** The inputs are not validated yet, and PostgreSQL rejects a malformed id. */
@@ -16,8 +16,7 @@ export const prefetchNamedRows = async (prefetch, operations) => {
   for (const [table, group] of groupBy(known, ({ name }) => COMMANDS.get(name).table)) {
     const ids = listIds(group, "id");
     queries.push(prefetch(table, ids), prefetch("tombstones", ids));
-    const { parents, links } = TABLES[table];
-    for (const [field, other] of Object.entries({ ...parents, ...links })) {
+    for (const [field, other] of Object.entries(ENTITIES[table].references)) {
       queries.push(prefetch(other, listIds(group, field)));
     }
   }

@@ -1,4 +1,4 @@
-import { reloadViewer, VIEWER_TABLES } from "@tendbook/domain/access/audiences.js";
+import { reloadViewer, VIEWER_TABLES } from "@tendbook/domain/access/viewer.js";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { applyOperation } from "./operations.js";
 import { prefetchNamedRows } from "./prefetch.js";

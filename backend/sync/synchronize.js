@@ -1,4 +1,4 @@
-import { loadViewer, reloadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer, reloadViewer } from "@tendbook/domain/access/viewer.js";
 import { knowsCursors, readFeeds } from "./feedReader.js";
 import { pushOperations } from "./push.js";
 import { RESET_REPLY, serializeReply } from "./reply.js";

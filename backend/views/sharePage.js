@@ -1,4 +1,8 @@
-import { careFacts, labelFacts } from "@tendbook/domain/features/equipment/templates/itemFacts.js";
+import {
+  careFacts,
+  describePlace,
+  labelFacts,
+} from "@tendbook/domain/features/equipment/templates/itemFacts.js";
 import { factList } from "@tendbook/domain/templates/factList.js";
 import { directionOf, formatFor } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
@@ -47,6 +51,7 @@ export const publicPage = (language, title, content) =>
 const itemCard = (item, language) =>
   html`<article>
     <h2>${typed(item.name)}</h2>
+    <p>${typed(describePlace(item, language))}</p>
     ${factList(labelFacts(item, language))} ${factList(careFacts(item, language))}
   </article>`;
 

@@ -1,4 +1,3 @@
-import { maskCode, maskProse } from "@tendbook/domain/features/sharing/masking.js";
 import { drawQrCode } from "@tendbook/domain/features/sharing/qrCode.js";
 import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { html } from "@tendbook/domain/templates/html.js";
@@ -64,19 +63,19 @@ const renderSticker = (t, { item, property, unit, url }, hasSeveralProperties) =
   const location = [
     unit && t("unit", { label: unit.label }),
     hasSeveralProperties && property.name,
-    maskProse(item.room),
+    item.room,
   ];
   return html`<figure class="whole">
-    <figcaption dir="auto">${maskProse(item.name)}</figcaption>
+    <figcaption dir="auto">${item.name}</figcaption>
     <p>${typed(location.filter(Boolean).join(" · "))}</p>
-    <p class="muted">${typed(maskCode(item.serial))}</p>
+    <p class="muted">${typed(item.serial)}</p>
     <svg viewBox="${viewBox}" shape-rendering="crispEdges"><path d="${path}" /></svg>
     <p class="scan">${t("scan")}</p>
   </figure>`;
 };
 
 /** Returns the printable HTML for `stickers`, a list of `{ item, property, unit, url }`. */
-export const renderStickerSheet = ({ stickers, language }) => {
+export const renderStickerPage = ({ stickers, language }) => {
   const t = wording(language);
   const hasSeveralProperties = new Set(stickers.map(({ property }) => property.id)).size > 1;
   const figures = stickers.map((sticker) => renderSticker(t, sticker, hasSeveralProperties));

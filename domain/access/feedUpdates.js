@@ -1,18 +1,21 @@
-import { referrersOf, TABLES } from "../schema/registry.js";
-import { audiencesOf, GUEST_RULES, viewFor } from "./visibility.js";
+import { ENTITIES, listReferrers } from "../schema/registry.js";
+import { findGuests } from "./guests.js";
+import { buildFullView, buildGuestView } from "./visibility.js";
 
-/** The audiences whose devices hold a row. */
-const holdersOf = async (db, table, row) =>
-  !row || (await TABLES[table].archived?.(db, row)) ? [] : audiencesOf(db, table, row);
+/** Maps each audience whose devices hold `row` to its view of the row, as JSON. */
+const serializeViews = async (db, table, row) => {
+  const views = new Map();
+  if (!row || (await ENTITIES[table].isArchived?.(db, row))) return views;
+  for (const guest of await findGuests(db, table, row)) {
+    views.set(guest.audience, JSON.stringify(buildGuestView(table, row, guest)));
+  }
+  return views.set(row.scope, JSON.stringify(buildFullView(table, row)));
+};
 
-const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
-
-const isSameView = (a, b) => Object.keys(a).every((field) => isSameValue(a[field], b[field]));
-
-const childrenOf = async (db, parentTable, id) => {
-  const children = [];
-  for (const { table, field } of referrersOf(parentTable, "parents")) {
-    for (const row of await db.find(table, { [field]: id })) children.push({ table, row });
+const findChildren = async (db, parentTable, id) => {
+  const children = {};
+  for (const { table, field } of listReferrers(parentTable, "parents")) {
+    children[table] = await db.find(table, { [field]: id });
   }
   return children;
 };
@@ -20,37 +23,37 @@ const childrenOf = async (db, parentTable, id) => {
 /**
  * Returns the feed updates for a draft's `changes`, as `{ audience, table, id, json }`. `json` is
  * the audience's view of the row, or null if the audience no longer sees it. When a row's
- * visibility changes, its children's does too, whether or not they changed.
+ * audiences change, so may its children's, whether or not they changed.
  */
-export const announcementsOf = async ({ base, draft, changes }) => {
-  const announcements = [];
-  const pending = new Map();
-  const consider = (change) => {
-    if (!(change.table in TABLES)) return;
+export const listFeedUpdates = async ({ base, draft, changes }) => {
+  const updates = [];
+  const queue = new Map();
+  const enqueue = (change) => {
     const key = `${change.table}/${change.id}`;
-    if (!pending.has(key)) pending.set(key, change);
+    if (change.table in ENTITIES && !queue.has(key)) queue.set(key, change);
   };
-  const reconsider = ({ table, row }) => consider({ table, id: row.id, before: row, after: row });
-  changes.forEach(consider);
+  const enqueueUnchanged = (records = {}) => {
+    for (const [table, rows] of Object.entries(records)) {
+      for (const row of rows) enqueue({ table, id: row.id, before: row, after: row });
+    }
+  };
+  changes.forEach(enqueue);
 
   // A Map's iterator also visits the entries added on the way.
-  for (const change of pending.values()) {
-    const { table, id, before, after } = change;
-    const held = await holdersOf(base, table, before);
-    const holding = await holdersOf(draft, table, after);
-    const left = held.filter((audience) => !holding.includes(audience));
-    for (const audience of left) announcements.push({ audience, table, id, json: null });
-    for (const audience of holding) {
-      const view = viewFor(audience, table, after);
-      if (held.includes(audience) && isSameView(view, viewFor(audience, table, before))) continue;
-      announcements.push({ audience, table, id, json: JSON.stringify(view) });
+  for (const { table, id, before, after } of queue.values()) {
+    const oldViews = await serializeViews(base, table, before);
+    const newViews = await serializeViews(draft, table, after);
+    const audiences = new Set([...oldViews.keys(), ...newViews.keys()]);
+    for (const audience of audiences) {
+      const json = newViews.get(audience) ?? null;
+      if (json !== oldViews.get(audience)) updates.push({ audience, table, id, json });
     }
-
-    const moved = before && after && (left.length > 0 || held.length !== holding.length);
-    if (moved) (await childrenOf(draft, table, id)).forEach(reconsider);
+    const hasOtherAudiences = audiences.size > Math.min(oldViews.size, newViews.size);
+    if (before && after && hasOtherAudiences)
+      enqueueUnchanged(await findChildren(draft, table, id));
     if (before !== after) {
-      (await GUEST_RULES[table]?.reveals?.(draft, after ?? before))?.forEach(reconsider);
+      enqueueUnchanged(await ENTITIES[table].findDependents?.(draft, after ?? before));
     }
   }
-  return announcements;
+  return updates;
 };

@@ -1,25 +1,24 @@
 import { notFound, Refusal, refused } from "../errors/refusal.js";
 import { visibleTo } from "./visibility.js";
 
-export const canManage = (viewer, row) => viewer.scopes.includes(row.scope);
+/** True if one of the viewer's roles grants `capability` in the scope of `row`. */
+export const isPermitted = (viewer, capability, row) =>
+  viewer.capabilities.get(row.scope)?.includes(capability) ?? false;
 
-/** True for the viewer's own records, even those of a sold home, which nobody can manage. */
-export const seesAllOf = (viewer, row) => viewer.audiences.includes(row.scope);
+export const listPermittedScopes = (viewer, capability) =>
+  [...viewer.capabilities.keys()].filter((scope) => isPermitted(viewer, capability, { scope }));
 
-/** Owners and admins decide who else is a member; technicians do not. */
-export const canAdminister = (viewer, row) =>
-  canManage(viewer, row) &&
-  viewer.memberships.some(
-    ({ scope, status, role }) =>
-      scope === row.scope && status === "active" && ["owner", "admin"].includes(role),
-  );
+export const checkPermitted = (viewer, capability, row) => {
+  if (isPermitted(viewer, capability, row)) return;
+  throw refused(isPermitted(viewer, "edit", row) ? "admins_only" : "read_only");
+};
 
 const hasLeft = (viewer, row) => {
   const held = viewer.memberships.filter(({ scope }) => scope === row.scope);
   return held.length > 0 && held.every(({ status }) => status === "removed");
 };
 
-/** What the viewer sees of a row. One that they may not see does not exist for them. */
+/** Returns what the viewer sees of a row. One that they may not see does not exist for them. */
 export const loadVisible = async ({ db, viewer }, table, id) => {
   const row = await db.get(table, id);
   const view = await visibleTo(db, viewer, table, row);
@@ -27,16 +26,19 @@ export const loadVisible = async ({ db, viewer }, table, id) => {
   throw row && hasLeft(viewer, row) ? new Refusal(403, "membership_lost") : notFound();
 };
 
-/** A whole row that the viewer may change. Every id in a command's input goes through this. */
-export const loadManaged = async (ctx, table, id) => {
+/** Returns the whole of a row that the viewer sees at least in part. */
+export const loadWholeRow = async (ctx, table, id) => {
   const row = await ctx.db.get(table, id);
-  if (row && canManage(ctx.viewer, row)) return row;
-  await loadVisible(ctx, table, id);
-  throw refused("read_only");
+  if (!row || !isPermitted(ctx.viewer, "readAll", row)) await loadVisible(ctx, table, id);
+  return row;
 };
 
-export const loadAdministered = async (ctx, table, id) => {
-  const row = await loadManaged(ctx, table, id);
-  if (!canAdminister(ctx.viewer, row)) throw refused("admins_only");
+/**
+ * Returns a whole row on which the viewer has `capability`, by default that of the running
+ * command. Every id in a command's input goes through this.
+ */
+export const loadPermitted = async (ctx, table, id, capability = ctx.capability) => {
+  const row = await loadWholeRow(ctx, table, id);
+  checkPermitted(ctx.viewer, capability, row);
   return row;
 };

@@ -1,13 +1,15 @@
 import { z } from "zod";
-import { canManage, loadManaged } from "../access/permissions.js";
+import { isPermitted, loadPermitted } from "../access/permissions.js";
+import { CAPABILITIES } from "../access/roles.js";
+import { visibleTo } from "../access/visibility.js";
 import { refused } from "../errors/refusal.js";
 import { id } from "../schema/fieldRules.js";
 import { newId } from "../utils/ids.js";
 import { purge } from "./rows.js";
 
 /**
- * A command is `{ table, input, run }`. `run(ctx, input)` returns the row of `table` that it
- * made or changed. `ctx` holds:
+ * Defines a write. `run(ctx, input)` returns the row of `table` that it made or changed, and loads
+ * rows with `loadPermitted`, which checks the command's `capability`. `ctx` holds:
  *
  * - `db`: a draft to read and write; `viewer`: who is acting.
  * - `now`, `getToday()`: when they did it, by the server's clock and in their time zone.
@@ -19,26 +21,45 @@ import { purge } from "./rows.js";
  * A command may also define `getReplayInput(db, row)`, which returns server-assigned values as
  * input. The device merges them into the operation that it replays after a database restore.
  */
+export const defineCommand = ({ capability, run, ...options }) => {
+  if (!CAPABILITIES.includes(capability)) {
+    throw new Error(`A command on "${options.table}" has the unknown capability "${capability}".`);
+  }
+  return { ...options, capability, run: (ctx, input) => run({ ...ctx, capability }, input) };
+};
 
-/** A command that makes a row. Sent twice with one id, it makes one. */
-export const creating = (table, input, run) => ({
+const isRepeat = async ({ db, viewer, capability }, table, existing) =>
+  isPermitted(viewer, capability, existing) &&
+  Boolean(await visibleTo(db, viewer, table, existing));
+
+/** Defines a command that inserts a row. Sent twice with one `id`, it inserts one. */
+export const defineCreateCommand = ({ table, input, run, ...options }) =>
+  defineCommand({
+    ...options,
+    table,
+    input: input.extend({ id: id.default(newId) }),
+    run: async (ctx, values) => {
+      const existing = await ctx.db.get(table, values.id);
+      if (existing && (await isRepeat(ctx, table, existing))) return existing;
+      if (existing || (await ctx.db.get("tombstones", values.id))) throw refused("id_taken");
+      return run(ctx, values);
+    },
+  });
+
+/** Defines a command on the row that `id` names, run as `run(ctx, row, input)` if `load` allows. */
+export const defineUpdateCommand = ({
   table,
-  input: input.extend({ id: id.default(newId) }),
-  run: async (ctx, values) => {
-    const existing = await ctx.db.get(table, values.id);
-    if (existing && canManage(ctx.viewer, existing)) return existing;
-    if (existing || (await ctx.db.get("tombstones", values.id))) throw refused("id_taken");
-    return run(ctx, values);
-  },
-});
+  input = z.object({}),
+  load = loadPermitted,
+  run,
+  ...options
+}) =>
+  defineCommand({
+    ...options,
+    table,
+    input: input.extend({ id }),
+    run: async (ctx, values) => run(ctx, await load(ctx, table, values.id), values),
+  });
 
-/** A command on the row that `id` names, run as `run(ctx, row, input)` if `load` allows it. */
-export const changing = (table, input, run, load = loadManaged) => ({
-  table,
-  input: input.extend({ id }),
-  run: async (ctx, values) => run(ctx, await load(ctx, table, values.id), values),
-});
-
-export const noInput = z.object({});
-
-export const purging = (table) => changing(table, noInput, (ctx, row) => purge(ctx, table, [row]));
+export const definePurgeCommand = (table) =>
+  defineUpdateCommand({ table, capability: "delete", run: (ctx, row) => purge(ctx, table, [row]) });

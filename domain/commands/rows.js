@@ -1,13 +1,16 @@
+import { markAuthoredValues } from "../access/disclosures.js";
+import { isPermitted } from "../access/permissions.js";
 import { invalidField, refused } from "../errors/refusal.js";
-import { MAX_PHOTOS } from "../records/household.js";
-import { BLANK_ROWS, referrersOf, TABLES } from "../schema/registry.js";
+import { MAX_PHOTOS } from "../schema/fieldTypes.js";
+import { ENTITIES, listReferrers, listTables } from "../schema/registry.js";
 import { later } from "../utils/dates.js";
 import { unique } from "../utils/lists.js";
 
-/** Returns a new row. Declared fields that `values` leaves out are null. */
+/** Returns a new row. A declared field that `values` leaves out has its default, or is null. */
 export const createRow = (ctx, table, values) => {
-  const row = { ...BLANK_ROWS[table] };
-  for (const field in values) row[field] = values[field] ?? null;
+  const { fields } = ENTITIES[table];
+  const row = { ...values };
+  for (const name in fields) row[name] ??= fields[name].default ?? null;
   row.createdAt ??= ctx.now;
   return row;
 };
@@ -18,7 +21,7 @@ export const insert = (ctx, table, values) => ctx.db.put(table, createRow(ctx, t
  * The row with an edit merged in, field by field. An editor who saw the current value wins;
  * otherwise the later edit does. The server keeps the times in `editedAt`.
  */
-export const merged = (ctx, row, { id, ...changes }) => {
+export const mergeFields = (ctx, row, { id, ...changes }) => {
   const result = { ...row, editedAt: { ...row.editedAt } };
   for (const [field, value] of Object.entries(changes)) {
     const lastEdit = row.editedAt?.[field] ?? "";
@@ -30,10 +33,10 @@ export const merged = (ctx, row, { id, ...changes }) => {
   return result;
 };
 
-/** Like `merged`, for `changes` computed from `row` itself, which therefore always win. */
-export const overwrite = (ctx, row, changes) => merged({ ...ctx, seen: row }, row, changes);
+/** Like `mergeFields`, for `changes` computed from `row` itself, which therefore always win. */
+export const overwrite = (ctx, row, changes) => mergeFields({ ...ctx, seen: row }, row, changes);
 
-export const edit = (ctx, table, row, changes) => ctx.db.put(table, merged(ctx, row, changes));
+export const edit = (ctx, table, row, changes) => ctx.db.put(table, mergeFields(ctx, row, changes));
 
 /** Photos come and go one at a time, so two devices that each add one keep both. */
 export const withPhoto = (row, mediaKey) => {
@@ -67,10 +70,10 @@ export const purge = async (ctx, table, rows) => {
     ctx.db.remove(table, id);
     ctx.db.put("tombstones", { id });
   }
-  for (const child of referrersOf(table, "parents")) {
+  for (const child of listReferrers(table, "parents")) {
     await purge(ctx, child.table, await ctx.db.find(child.table, { [child.field]: ids }));
   }
-  for (const link of referrersOf(table, "links")) {
+  for (const link of listReferrers(table, "links")) {
     const linking = await ctx.db.find(link.table, { [link.field]: ids });
     for (const row of linking) ctx.db.put(link.table, { ...row, [link.field]: null });
   }
@@ -78,7 +81,15 @@ export const purge = async (ctx, table, rows) => {
 
 /** Purges everything that a property, a business or a user owns. */
 export const purgeScope = async (ctx, scope) => {
-  for (const table of Object.keys(TABLES)) {
+  for (const table of listTables()) {
     await purge(ctx, table, await ctx.db.find(table, { scope }));
   }
+};
+
+/** Saves `row`. A member who sees only part of it will also see the values that they entered. */
+export const putAsAuthor = async (ctx, table, row) => {
+  const { db, viewer } = ctx;
+  if (isPermitted(viewer, "readAll", row)) return db.put(table, row);
+  const change = { table, before: await db.get(table, row.id), after: row };
+  return db.put(table, markAuthoredValues(change, viewer.user.id));
 };

@@ -1,9 +1,10 @@
-import { reloadViewer } from "../access/audiences.js";
+import { reloadViewer } from "../access/viewer.js";
 import { invalid } from "../errors/refusal.js";
 import { parse } from "../schema/parse.js";
 import { createDraft } from "../store/draft.js";
 import { dateIn } from "../utils/dates.js";
 import * as commands from "./index.js";
+import { checkUnusedInput } from "./unusedInput.js";
 
 export const COMMANDS = new Map(Object.entries(commands));
 
@@ -38,5 +39,17 @@ export const runCommand = async (
     getToday: () => dateIn(now, viewer.user.timeZone),
   };
   const row = await command.run(ctx, cleaned);
+  if (onServer) {
+    await checkUnusedInput({ base, viewer }, { command, input, id: cleaned.id, row });
+  }
   return { command, input: cleaned, draft, events, row };
 };
+
+/**
+ * Returns `operation` so that any text in it that its input does not decide about waits for an
+ * owner. For imports and devices: only an API client that says nothing gets the default.
+ */
+export const withoutDefaultConsent = (operation) =>
+  COMMANDS.get(operation.name)?.input.shape.disclosures
+    ? { ...operation, input: { disclosures: [], ...operation.input } }
+    : operation;

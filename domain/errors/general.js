@@ -13,6 +13,8 @@ export default {
   server_error: "Something went wrong on the server. Try again in a moment.",
 
   required: "Fill this in.",
+  field_read_only: "This field cannot be set here.",
+  field_unknown: "This server does not know this field.",
   invalid_value: "That value does not fit here.",
   too_long: "Use at most {{limit}} characters.",
   too_many: "Use at most {{limit}}.",

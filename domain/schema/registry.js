@@ -1,56 +1,57 @@
-import accounts from "../tables/accounts.js";
-import business from "../tables/business.js";
-import handovers from "../tables/handovers.js";
-import household from "../tables/household.js";
-import reminders from "../tables/reminders.js";
-import rentals from "../tables/rentals.js";
-import reports from "../tables/reports.js";
-import sharing from "../tables/sharing.js";
+import * as accounts from "../features/accounts/entities.js";
+import * as business from "../features/business/entities.js";
+import * as equipment from "../features/equipment/entities.js";
+import * as handovers from "../features/handovers/entities.js";
+import * as maintenance from "../features/maintenance/entities.js";
+import * as members from "../features/members/entities.js";
+import * as properties from "../features/properties/entities.js";
+import * as reminders from "../features/reminders/entities.js";
+import * as rentals from "../features/rentals/entities.js";
+import * as reports from "../features/reports/entities.js";
+import * as sharing from "../features/sharing/entities.js";
 import { groupBy } from "../utils/lists.js";
 
-/**
- * The tables of users' records. Every row has an `id`, a `createdAt` and a `scope`: the audience
- * that owns it. A table declares:
- *
- * - `fields`: what else its owners see. Nothing unlisted ever leaves the server.
- * - `parents`: field → table. The row is purged with its parent, and shown or hidden with it.
- * - `links`: field → table. The field is emptied when the row that it names is purged.
- * - `files(row)`: the media keys that it holds. It may be given a guest's narrower view.
- * - `holdsPdfs`: its files may be PDFs as well as pictures.
- * - `archived(db, row)`: true for a row that devices fetch on demand instead of holding.
- */
-export const TABLES = {
+const DECLARED_ENTITIES = {
   ...accounts,
-  ...household,
   ...business,
+  ...equipment,
+  ...handovers,
+  ...maintenance,
+  ...members,
+  ...properties,
+  ...reminders,
   ...rentals,
   ...reports,
-  ...reminders,
   ...sharing,
-  ...handovers,
 };
 
-export const ownerFields = Object.fromEntries(
-  Object.entries(TABLES).map(([name, { fields }]) => [
-    name,
-    ["id", "scope", "createdAt", ...fields],
-  ]),
-);
+const sortParentsFirst = (entities) => {
+  const sorted = {};
+  const visit = (table) => {
+    if (!entities[table]) throw new Error(`No entity is declared for the table "${table}".`);
+    Object.values(entities[table].parents).forEach(visit);
+    sorted[table] = entities[table];
+  };
+  Object.keys(entities).forEach(visit);
+  return sorted;
+};
 
-/** For each table, a row of nulls. Copying it is faster than adding each field to an object. */
-export const BLANK_ROWS = Object.fromEntries(
-  Object.entries(ownerFields).map(([table, fields]) => [
-    table,
-    Object.fromEntries(fields.map((field) => [field, null])),
-  ]),
-);
+/**
+ * Every entity by the name of its table, parents before their children. Each row has an `id` and
+ * a `scope`: the audience that owns it.
+ */
+export const ENTITIES = sortParentsFirst(DECLARED_ENTITIES);
+
+/** Returns the names of the tables whose entity satisfies `predicate`, parents first. */
+export const listTables = (predicate = () => true) =>
+  Object.keys(ENTITIES).filter((table) => predicate(ENTITIES[table]));
 
 const groupReferrersByTarget = (relation) =>
   groupBy(
-    Object.entries(TABLES).flatMap(([table, declared]) =>
-      Object.keys(declared[relation] ?? {}).map((field) => ({ table, field })),
+    Object.entries(ENTITIES).flatMap(([table, entity]) =>
+      Object.keys(entity[relation]).map((field) => ({ table, field })),
     ),
-    ({ table, field }) => TABLES[table][relation][field],
+    ({ table, field }) => ENTITIES[table][relation][field],
   );
 
 const REFERRERS = {
@@ -58,13 +59,8 @@ const REFERRERS = {
   links: groupReferrersByTarget("links"),
 };
 
-/** Every `{ table, field }` whose `relation` ("parents" or "links") points at `target`. */
-export const referrersOf = (target, relation) => REFERRERS[relation].get(target) ?? [];
+/** Returns every `{ table, field }` whose `relation` ("parents" or "links") names `target`. */
+export const listReferrers = (target, relation) => REFERRERS[relation].get(target) ?? [];
 
-export const filesOf = (table, row) => (row && TABLES[table]?.files?.(row)?.filter(Boolean)) || [];
-
-/** The media keys that a change puts on its row. */
-export const filesAdded = ({ table, before, after }) => {
-  const held = filesOf(table, before);
-  return filesOf(table, after).filter((key) => !held.includes(key));
-};
+/** Returns the audiences that exist only as long as `row` does. */
+export const listOwnAudiences = (table, row) => ENTITIES[table]?.listOwnAudiences?.(row) ?? [];

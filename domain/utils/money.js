@@ -24,3 +24,5 @@ export const sumByCurrency = (entries) => {
   }
   return [...totals].map(([currency, total]) => ({ amount: total.toFixed(2), currency }));
 };
+
+export const DEFAULT_CURRENCY = "USD";

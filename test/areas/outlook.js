@@ -1,6 +1,9 @@
 import { selectId } from "../support/endpointInputs.js";
 
-const endpoints = [["GET /properties/:id/handbook", null, selectId("home")]];
+const endpoints = [
+  ["GET /properties/:id/handbook", null, selectId("home")],
+  ["POST /properties/:id/handbook", null, selectId("home")],
+];
 
 const screens = {
   "owner@tendbook.test": ["properties/{properties}/outlook", "properties/{properties}/handbook"],

@@ -12,6 +12,15 @@ const endpoints = [
   ["GET /share-links/:id", null, selectId("shareLink")],
   ["POST /share-links", null, twoItems],
   ["POST /share-links/stickers", null, twoItems],
+  ["GET /properties/:id/disclosures", null, selectId("home")],
+  [
+    "POST /properties/:id/disclosures",
+    "reviewDisclosures",
+    ({ building, fridge }) => ({
+      id: building.id,
+      disclosures: [{ id: fridge.id, field: "name", recipient: "tenant", shown: false }],
+    }),
+  ],
   ["DELETE /share-links/:id", "revokeShareLink", selectId("shareLink")],
 ];
 

@@ -1,4 +1,4 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { endHandover } from "@tendbook/domain/features/handovers/commands/offers.js";
 import {
   checkFreeToGo,

@@ -1,5 +1,6 @@
-import { addressAudience, reloadViewer, userAudience } from "@tendbook/domain/access/audiences.js";
-import { viewFor } from "@tendbook/domain/access/visibility.js";
+import { addressAudience, userAudience } from "@tendbook/domain/access/audiences.js";
+import { reloadViewer } from "@tendbook/domain/access/viewer.js";
+import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
@@ -19,7 +20,7 @@ export const openSession = (parts, { email, language = "en", timeZone = "UTC" })
     const user =
       known ?? insert(ledger, "users", { id, scope: userAudience(id), email, language, timeZone });
     ledger.db.put("sessions", { id: hashToken(token), userId: user.id, lastSeenAt: ledger.now });
-    return { token, user: viewFor(user.scope, "users", user) };
+    return { token, user: buildFullView("users", user) };
   });
 };
 

@@ -1,9 +1,9 @@
 import { loadVisible } from "@tendbook/domain/access/permissions.js";
-import { viewFor } from "@tendbook/domain/access/visibility.js";
+import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { notFound } from "@tendbook/domain/errors/refusal.js";
 import { readInvoiceNumber } from "@tendbook/domain/features/business/invoice.js";
 import { ARCHIVE_DAYS } from "@tendbook/domain/features/business/jobStatus.js";
-import { referrersOf } from "@tendbook/domain/schema/registry.js";
+import { listReferrers } from "@tendbook/domain/schema/registry.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
@@ -31,18 +31,18 @@ export const readJobFile = (parts, user, jobId) =>
   readAs(parts, user, async (ctx) => {
     const job = await loadVisible(ctx, "jobs", jobId);
     const file = { jobs: [job] };
-    for (const { table, field } of referrersOf("jobs", "parents")) {
+    for (const { table, field } of listReferrers("jobs", "parents")) {
       const rows = await ctx.db.find(table, { [field]: jobId, scope: job.scope });
-      file[table] = rows.map((row) => viewFor(job.scope, table, row));
+      file[table] = rows.map((row) => buildFullView(table, row));
     }
     return file;
   });
 
 export const findInvoice = (parts, user, businessId, typedNumber) =>
   readAs(parts, user, async (ctx) => {
-    const { scope } = await loadVisible(ctx, "businesses", businessId);
+    await loadVisible(ctx, "businesses", businessId);
     const number = readInvoiceNumber(typedNumber);
     const [invoice] = await ctx.db.find("invoices", { number, businessId });
     if (!invoice) throw notFound();
-    return viewFor(scope, "invoices", invoice);
+    return buildFullView("invoices", invoice);
   });

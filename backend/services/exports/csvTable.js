@@ -1,5 +1,5 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
 /** The name column that follows each foreign key, so that a CSV is readable without the others. */
@@ -24,7 +24,9 @@ const addNameColumn = async ({ db, viewer }, rows, foreignKey) => {
 
 /** Converts one page of `exportPages` to the `{ columns, rows }` of its CSV. */
 export const toCsvTable = async ({ ctx, table, rows }) => {
-  const fields = ["id", ...TABLES[table].fields, "createdAt"];
+  const fields = ["id", ...Object.keys(ENTITIES[table].fields)].filter(
+    (name) => name !== "consents",
+  );
   const columns = fields.flatMap((field) => [field, NAME_COLUMNS[field]?.column]).filter(Boolean);
   const csvRows = rows.map((row) => ({ ...row }));
   for (const foreignKey of fields.filter((field) => field in NAME_COLUMNS)) {

@@ -1,6 +1,6 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { nameForType } from "@tendbook/domain/features/media/files.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 
 // At four bytes a character, this and an extension stay within a disk's 255 bytes.
 const MAX_CHARACTERS = 60;
@@ -16,35 +16,14 @@ const safeName = (text) =>
     .replace(/^[.\s]+|[.\s]+$/g, "")
     .replace(WINDOWS_DEVICE, "_$&") || "_";
 
-const INSPECTION_NAMES = { check_in: "Check-in", check_out: "Check-out" };
-
-const getCreatedDate = ({ createdAt }) => createdAt.slice(0, 10);
-
-/** The path segments that a row adds below its parent's. Other tables use the row's `name`. */
-const SEGMENTS_BY_TABLE = {
-  units: ({ label }) => [label],
-  tenancies: () => [],
-  serviceRecords: ({ date, summary }) => [`${date} ${summary}`],
-  problems: (problem) => [`${getCreatedDate(problem)} ${problem.description}`],
-  inspections: ({ buildingName, unitLabel, date, kind }) => [
-    buildingName,
-    unitLabel,
-    `${date} ${INSPECTION_NAMES[kind]}`,
-  ],
-  jobs: (job) => [`${job.completedDate ?? getCreatedDate(job)} ${job.problem ?? "Job"}`],
-  jobSignatures: () => ["Signatures"],
-  invoices: ({ number }) => [number],
-  deliveries: ({ sheet }) => ["Service reports", `${sheet.date} ${sheet.firm.name}`],
-};
-
 /** The path segments from the outermost ancestor that `viewer` may see down to `row`. */
 const getPathSegments = async ({ db, viewer }, table, row) => {
-  const parents = Object.entries(TABLES[table].parents ?? {});
+  const parents = Object.entries(ENTITIES[table].parents);
   const [field, parentTable] = parents.findLast(([name]) => row[name]) ?? [];
   const parent =
     field && (await visibleTo(db, viewer, parentTable, await db.get(parentTable, row[field])));
   const parentSegments = parent ? await getPathSegments({ db, viewer }, parentTable, parent) : [];
-  return [...parentSegments, ...(SEGMENTS_BY_TABLE[table]?.(row) ?? [row.name])];
+  return [...parentSegments, ...(ENTITIES[table].getExportPath?.(row) ?? [])];
 };
 
 /** Makes a function that gives each file a path of its own, like `files/Home/Boiler/Manual.pdf`. */

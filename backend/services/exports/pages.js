@@ -1,31 +1,22 @@
-import { toViewer } from "@tendbook/domain/access/audiences.js";
-import { filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { loadViewer, restrictViewer } from "@tendbook/domain/access/viewer.js";
+import { listFiles } from "@tendbook/domain/schema/files.js";
+import { listTables } from "@tendbook/domain/schema/registry.js";
 import { createReader } from "../../database/reader.js";
 import { findVisible } from "../records/lists.js";
 
 const PAGE_ROWS = 1000;
 
-// A notice holds only a record id and a read state, and a technician's refer to the firm's jobs.
-const EXPORTED_TABLES = Object.keys(TABLES).filter((table) => table !== "notices");
-
-/** A firm's records are its admins' to take, so a technician exports as if outside it. */
-const loadExporter = async (tx, user) => {
-  const memberships = await tx.find("memberships", { userId: user.id });
-  return toViewer(
-    user,
-    memberships.filter(({ role }) => role !== "technician"),
-  );
-};
+const EXPORTED_TABLES = listTables(({ exported }) => exported);
 
 /** The files that rows show, as `{ row, file }`, less those whose key has been `met` before. */
 const newFilesOf = async (db, { table, rows }, met) => {
   await db.prefetch(
     "media",
-    rows.flatMap((row) => filesOf(table, row)),
+    rows.flatMap((row) => listFiles(table, row)),
   );
   const files = [];
   for (const row of rows) {
-    for (const key of filesOf(table, row)) {
+    for (const key of listFiles(table, row)) {
       if (!met.has(key)) files.push({ row, file: await db.get("media", key) });
       met.add(key);
     }
@@ -35,7 +26,7 @@ const newFilesOf = async (db, { table, rows }, met) => {
 
 /** All that a user may export, as pages of `{ table, rows, files }` with the `ctx` that read them. */
 export async function* exportPages(tx, user) {
-  const viewer = await loadExporter(tx, user);
+  const viewer = restrictViewer(await loadViewer(tx, user), "export");
   const met = new Set();
   for (const table of EXPORTED_TABLES) {
     for (let after; ;) {

@@ -1,7 +1,7 @@
 import { appendFile, mkdir } from "node:fs/promises";
 import path from "node:path";
-import { seesAllOf } from "@tendbook/domain/access/permissions.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import Papa from "papaparse";
 import { getShownName } from "../media/fileLinks.js";
 import { toCsvTable } from "./csvTable.js";
@@ -44,7 +44,7 @@ const createTableWriter = (directory) => {
 };
 
 const listFiles = async ({ ctx, table, files }, pathFor) => {
-  for (const [field, parent] of Object.entries(TABLES[table].parents ?? {})) {
+  for (const [field, parent] of Object.entries(ENTITIES[table].parents)) {
     await ctx.db.prefetch(
       parent,
       files.map(({ row }) => row[field]),
@@ -53,13 +53,15 @@ const listFiles = async ({ ctx, table, files }, pathFor) => {
   const listed = [];
   for (const shown of files) {
     const { id, mime, sizeBytes, storedAs } = shown.file;
-    const name = getShownName(table, shown.row, shown.file);
-    listed.push({ id, path: await pathFor(ctx, table, shown), name, mime, sizeBytes, storedAs });
+    const name = getShownName(ctx.viewer, { table, ...shown });
+    const filePath = await pathFor(ctx, table, { ...shown, file: { name, mime } });
+    listed.push({ id, path: filePath, name, mime, sizeBytes, storedAs });
   }
   return listed;
 };
 
-const isOwn = (viewer, property) => !property.businessId && seesAllOf(viewer, property);
+const isOwn = (viewer, property) =>
+  !property.businessId && isPermitted(viewer, "readAll", property);
 
 /**
  * Writes the records of `user` to `directory`, so that a slow download does not hold the database

@@ -1,8 +1,8 @@
 import { loadVisible } from "@tendbook/domain/access/permissions.js";
 import {
   checkOpen,
+  loadBuyerRecords,
   previewOf,
-  rowsForBuyer,
 } from "@tendbook/domain/features/handovers/handover.js";
 import { readSnapshot } from "../../database/reader.js";
 import { handoverMail } from "../../views/handoverMail.js";
@@ -14,7 +14,7 @@ export const previewHandover = (parts, user, id) =>
     await loadVisible({ db, viewer }, "handovers", id);
     const handover = await db.get("handovers", id);
     await checkOpen(db, handover);
-    return previewOf(await rowsForBuyer(db, handover));
+    return previewOf(await loadBuyerRecords(db, handover, user.language));
   });
 
 const send = ({ mailer, publicUrl }, { email, language }, about) =>

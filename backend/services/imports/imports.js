@@ -1,4 +1,5 @@
-import { loadManaged } from "@tendbook/domain/access/permissions.js";
+import { loadPermitted } from "@tendbook/domain/access/permissions.js";
+import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
 import { invalid, invalidField } from "@tendbook/domain/errors/refusal.js";
 import { KINDS } from "@tendbook/domain/features/imports/kinds.js";
 import { planImport } from "@tendbook/domain/features/imports/plan.js";
@@ -14,7 +15,7 @@ import { readAs } from "../records/lists.js";
 const ROWS_PER_WRITE = 250;
 
 const describePlace = async (ctx, { table }, id) => {
-  await loadManaged(ctx, table, id);
+  await loadPermitted(ctx, table, id, "edit");
   if (table !== "properties") return {};
   const units = await ctx.db.find("units", { propertyId: id });
   return { units, currency: await currencyAt(ctx.db, id) };
@@ -45,7 +46,9 @@ export const previewSheet = async (parts, { user }, bytes, choices) => {
 const applyAll = (parts, { user, audiences }, operations) =>
   writeRecords(parts, audiences, async (ledger) => {
     await prefetchNamedRows(ledger.prefetch, operations);
-    for (const operation of operations) await applyOperation(ledger, user, operation);
+    for (const operation of operations) {
+      await applyOperation(ledger, user, withoutDefaultConsent(operation));
+    }
   });
 
 /** Saves what a preview with the same choices shows. Returns the `counts` of rows by status. */

@@ -1,6 +1,6 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
-import { nameForType } from "@tendbook/domain/features/media/files.js";
-import { filesAdded, filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import { holdsFiles, listAddedFiles, listFiles } from "@tendbook/domain/schema/files.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
 const linksOf = ({ table, id: rowId }, keys) =>
@@ -10,9 +10,9 @@ const undone = (change) => ({ ...change, before: change.after, after: change.bef
 
 /** Records which rows hold which files, so that a file's rights and life follow its rows'. */
 export const relinkFiles = async (tx, changes, emit) => {
-  const fileChanges = changes.filter(({ table }) => TABLES[table]?.files);
-  const added = fileChanges.flatMap((change) => linksOf(change, filesAdded(change)));
-  const dropped = fileChanges.flatMap((change) => linksOf(change, filesAdded(undone(change))));
+  const fileChanges = changes.filter(({ table }) => holdsFiles(table));
+  const added = fileChanges.flatMap((change) => linksOf(change, listAddedFiles(change)));
+  const dropped = fileChanges.flatMap((change) => linksOf(change, listAddedFiles(undone(change))));
   const keysOf = (links) => unique(links.map(({ mediaKey }) => mediaKey));
 
   if (added.length) {
@@ -32,9 +32,13 @@ export const relinkFiles = async (tx, changes, emit) => {
   }
 };
 
-/** A document's name replaces the uploaded one, which a later owner must not see. */
-export const getShownName = (table, row, file) =>
-  table === "documents" && row.name !== file.name ? nameForType(row.name, file.mime) : file.name;
+/** A photo's uploaded name is typed text, which only its uploader gets. A document has its own. */
+export const getShownName = (viewer, { table, row, file }) => {
+  if (table === "documents")
+    return row.name === file.name ? row.name : nameForType(row.name, file.mime);
+  const isOthersPhoto = file.mime !== PDF && file.uploaderId !== viewer.user.id;
+  return isOthersPhoto ? nameForType("photo", file.mime) : file.name;
+};
 
 /** A file's row, if the viewer sees a record that shows it or has only just uploaded it. */
 export const readableFile = async (db, viewer, mediaKey) => {
@@ -42,8 +46,8 @@ export const readableFile = async (db, viewer, mediaKey) => {
   if (!file?.attached) return file?.uploaderId === viewer.user.id ? file : null;
   for (const { table, rowId } of await db.find("mediaLinks", { mediaKey })) {
     const view = await visibleTo(db, viewer, table, await db.get(table, rowId));
-    if (filesOf(table, view).includes(mediaKey)) {
-      return { ...file, name: getShownName(table, view, file) };
+    if (listFiles(table, view).includes(mediaKey)) {
+      return { ...file, name: getShownName(viewer, { table, row: view, file }) };
     }
   }
   return null;

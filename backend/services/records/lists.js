@@ -1,7 +1,7 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
-import { loadVisible } from "@tendbook/domain/access/permissions.js";
+import { listPermittedScopes, loadVisible } from "@tendbook/domain/access/permissions.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { readSnapshot } from "../../database/reader.js";
 
@@ -11,10 +11,8 @@ export const readAs = (parts, user, work) =>
 
 /** Other people's rows that are shown to the viewer. Their feeds say which those are. */
 const guestRowIds = async ({ db, viewer }, table) => {
-  const audience = [
-    viewer.user.scope,
-    ...viewer.audiences.filter((one) => !viewer.scopes.includes(one)),
-  ];
+  const scopes = listPermittedScopes(viewer, "readAll");
+  const audience = [viewer.user.scope, ...viewer.audiences.filter((one) => !scopes.includes(one))];
   const where = { audience, table, json: { not: null } };
   const entries = await db.find("feedEntries", where, { columns: ["rowId"] });
   return entries.map(({ rowId }) => rowId);
@@ -27,7 +25,11 @@ export const findVisible = async (ctx, table, where, { after, limit } = {}) => {
   const guestIds = (await guestRowIds(ctx, table)).filter((id) => !after || id > after);
   const owned = await db.find(
     table,
-    { scope: viewer.scopes, ...where, ...(after && { id: { gt: after } }) },
+    {
+      scope: listPermittedScopes(viewer, "readAll"),
+      ...where,
+      ...(after && { id: { gt: after } }),
+    },
     page,
   );
   const shown = guestIds.length ? await db.find(table, { id: guestIds, ...where }, page) : [];
@@ -42,7 +44,7 @@ export const findVisible = async (ctx, table, where, { after, limit } = {}) => {
 
 /** An empty list under a parent that the user cannot see is a 403 or a 404, as the parent is. */
 const checkParents = async (ctx, table, where) => {
-  for (const [field, parent] of Object.entries(TABLES[table].parents ?? {})) {
+  for (const [field, parent] of Object.entries(ENTITIES[table].parents)) {
     if (where[field]) await loadVisible(ctx, parent, where[field]);
   }
 };

@@ -1,4 +1,4 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { readSnapshot } from "../../database/reader.js";

@@ -1,4 +1,4 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { keyOf, KINDS } from "@tendbook/domain/features/reminders/kinds.js";
 import { inReachOf, remindersIn } from "@tendbook/domain/features/reminders/schedule.js";
 import { textOf } from "@tendbook/domain/features/reminders/text.js";

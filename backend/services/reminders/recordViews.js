@@ -1,7 +1,6 @@
-import { toViewer } from "@tendbook/domain/access/audiences.js";
+import { restrictViewer } from "@tendbook/domain/access/viewer.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { KINDS } from "@tendbook/domain/features/reminders/kinds.js";
-import { homeMemberships } from "@tendbook/domain/features/reminders/schedule.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { findVisible } from "../records/lists.js";
@@ -40,7 +39,7 @@ const withPlaces = async (ctx, found) => {
 
 /** The tasks and warranties where the viewer owns or rents, narrowed by a condition for each. */
 export const viewOfHomes = async (ctx, { tasks = {}, warranties = {} } = {}) => {
-  const atHome = { ...ctx, viewer: toViewer(ctx.viewer.user, homeMemberships(ctx.viewer)) };
+  const atHome = { ...ctx, viewer: restrictViewer(ctx.viewer, "receiveReminders") };
   return withPlaces(atHome, {
     tasks: await findVisible(atHome, "tasks", tasks),
     warranties: await findVisible(atHome, "warranties", warranties),

@@ -1,3 +1,4 @@
+import { listRolesWith } from "@tendbook/domain/access/roles.js";
 import { loadSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { instantAt } from "@tendbook/domain/features/reminders/timing.js";
 import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/utils/dates.js";
@@ -20,7 +21,7 @@ const RETRY_MINUTES = { least: 5, most: 120 };
 const usersWithNews = async (tx, now) => {
   const changedAt = { gt: shiftInstant(now, -RECENT_MINUTES * MINUTE) };
   const scope = (await tx.find("feedHeads", { changedAt })).map(({ id }) => id);
-  const atHome = { scope, status: "active", role: ["owner", "tenant"] };
+  const atHome = { scope, status: "active", role: listRolesWith("receiveReminders") };
   const id = (await tx.find("memberships", atHome)).map(({ userId }) => userId);
   return [...(await tx.find("users", { scope })), ...(await tx.find("users", { id }))];
 };

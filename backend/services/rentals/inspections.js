@@ -1,7 +1,7 @@
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { inspectionFileName } from "@tendbook/domain/features/rentals/inspections.js";
 import { inspectionPage } from "@tendbook/domain/features/rentals/templates/inspection.js";
-import { filesOf } from "@tendbook/domain/schema/registry.js";
+import { listFiles } from "@tendbook/domain/schema/files.js";
 import { readSnapshot } from "../../database/reader.js";
 import { inspectionMail } from "../../views/inspectionMail.js";
 import { inlinePictures } from "../media/printing.js";
@@ -11,7 +11,7 @@ const MAX_ATTACHED_BYTES = 14 * 1024 * 1024;
 
 /** An inspection as `{ html, name }`, ready to print. */
 export const inspectionToPrint = async (parts, inspection, language) => {
-  const pictures = await inlinePictures(parts, filesOf("inspections", inspection));
+  const pictures = await inlinePictures(parts, listFiles("inspections", inspection));
   return {
     html: inspectionPage({ inspection, pictures, language }),
     name: inspectionFileName(inspection),

@@ -1,5 +1,6 @@
-import { addressAudience, loadViewer } from "@tendbook/domain/access/audiences.js";
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { addressAudience } from "@tendbook/domain/access/audiences.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { insert, purge } from "@tendbook/domain/commands/rows.js";
 import { fileCopy } from "@tendbook/domain/features/reports/commands/fileCopy.js";
 import { reportIdOf, sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
@@ -57,7 +58,9 @@ const findDelivery = async (db, job, email) =>
 const homeOf = async (db, delivery) => {
   const home = await db.get("properties", delivery.propertyId);
   const claimant = await db.get("users", delivery.claimedBy);
-  return home && claimant && canManage(await loadViewer(db, claimant), home) ? home : null;
+  return home && claimant && isPermitted(await loadViewer(db, claimant), "edit", home)
+    ? home
+    : null;
 };
 
 /** Inside `writeRecords`: updates the customer's copy where they filed it, or leaves it waiting. */

@@ -1,101 +1,88 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
-import { loadManaged } from "@tendbook/domain/access/permissions.js";
-import { viewFor } from "@tendbook/domain/access/visibility.js";
+import { loadPermitted } from "@tendbook/domain/access/permissions.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
+import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { refused } from "@tendbook/domain/errors/refusal.js";
-import { linkShows, linkStatus, membershipsOver } from "@tendbook/domain/features/sharing/links.js";
-import { publicItems } from "@tendbook/domain/features/sharing/publicItems.js";
+import { saveDecisions } from "@tendbook/domain/features/sharing/decisions.js";
+import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
+import { membershipsOver } from "@tendbook/domain/features/sharing/links.js";
+import { loadDisclosures } from "@tendbook/domain/features/sharing/listDisclosures.js";
+import { buildPublicItems } from "@tendbook/domain/features/sharing/publicItems.js";
+import { getLinkShare } from "@tendbook/domain/features/sharing/recipients.js";
+import { loadItemRecords } from "@tendbook/domain/schema/selectRecords.js";
 import { dateIn, DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { hashToken, newToken } from "../../utils/tokens.js";
-import { renderStickerSheet } from "../../views/stickerPage.js";
-import { readAs } from "../records/lists.js";
 
-const newAddress = ({ publicUrl }) => {
+/** Returns a link that is not saved yet, and its `url`. Only the hash of its token is stored. */
+export const buildLink = ({ publicUrl }, values) => {
   const token = newToken();
-  return { url: `${publicUrl}/public/share/${token}`, tokenHash: hashToken(token) };
+  const link = { id: newId(), ...values, tokenHash: hashToken(token) };
+  return { link, url: `${publicUrl}/public/share/${token}` };
 };
 
-const loadShareable = async (ctx, itemIds) => {
+const loadShareableItems = async (ctx, itemIds) => {
   await ctx.prefetch("items", itemIds);
   const items = [];
-  for (const id of itemIds) items.push(await loadManaged(ctx, "items", id));
+  for (const id of itemIds) items.push(await loadPermitted(ctx, "items", id, "share"));
   if (items.some(({ deletedAt }) => deletedAt)) throw refused("item_in_trash");
   return items;
 };
 
-const addLink = async (ctx, { id = newId(), expiresInDays, ...link }) => {
-  const { viewer, now } = ctx;
-  const items = await loadShareable(ctx, link.itemIds);
+/** Inserts `link`, and stores the viewer's `decisions` about what it shows. */
+export const insertLink = async (ctx, link, decisions) => {
+  const { db, viewer, now } = ctx;
+  const items = await loadShareableItems(ctx, link.itemIds);
+  const today = dateIn(now, viewer.user.timeZone);
+  await saveDecisions(
+    db,
+    await loadDisclosures(db, { items }, getLinkShare(link), today),
+    decisions,
+  );
   return insert(ctx, "shareLinks", {
     ...link,
-    id,
     scope: viewer.user.scope,
     createdBy: viewer.user.id,
     membershipIds: unique(items.flatMap((item) => membershipsOver(viewer, item))),
-    expiresAt: expiresInDays && shiftInstant(now, expiresInDays * DAY),
   });
 };
 
-const writeAs = (parts, { user, audiences }, work) =>
-  writeRecords(parts, audiences, async (ledger) =>
-    work({ ...ledger, viewer: await loadViewer(ledger.db, user) }),
+export const writeAs = (dependencies, { user, audiences }, work) =>
+  writeRecords(dependencies, audiences, async (unitOfWork) =>
+    work({ ...unitOfWork, viewer: await loadViewer(unitOfWork.db, user) }),
   );
 
 /** Returns the link with its `url`, which cannot be had again. */
-export const createShareLink = (parts, viewer, input) =>
-  writeAs(parts, viewer, async (ctx) => {
+export const createShareLink = (dependencies, viewer, { expiresInDays, disclosures, ...values }) =>
+  writeAs(dependencies, viewer, async (ctx) => {
     // A repeat would give an old link, perhaps a revoked one, a new token.
-    if (await ctx.db.get("shareLinks", input.id)) throw refused("id_taken");
-    const { url, tokenHash } = newAddress(parts);
-    const link = await addLink(ctx, { ...input, kind: "link", tokenHash });
-    return { ...viewFor(link.scope, "shareLinks", link), url };
+    if (await ctx.db.get("shareLinks", values.id)) throw refused("id_taken");
+    const expiresAt = expiresInDays && shiftInstant(ctx.now, expiresInDays * DAY);
+    const { link, url } = buildLink(dependencies, { ...values, kind: "link", expiresAt });
+    return { ...buildFullView("shareLinks", await insertLink(ctx, link, disclosures)), url };
   });
 
-/** Returns `{ item, property, unit }` for each of `itemIds`. */
-const loadStickerItems = async (ctx, itemIds) => {
-  const { db } = ctx;
-  const rows = [];
-  for (const item of await loadShareable({ ...ctx, prefetch: db.prefetch }, itemIds)) {
-    const property = await db.get("properties", item.propertyId);
-    rows.push({ item, property, unit: await db.get("units", item.unitId) });
-  }
-  return rows;
+const loadShownItems = async (db, link) => {
+  const memberships = await db.find("memberships", { id: link.membershipIds });
+  await db.prefetch("items", link.itemIds);
+  const items = await Promise.all(link.itemIds.map((id) => db.get("items", id)));
+  return items.filter((item) => item && linkShows(link, memberships, item));
 };
 
-/** Returns a PDF with a new link per item. Links are saved only after printing succeeds. */
-export const printStickers = async (parts, viewer, { itemIds, language }) => {
-  const rows = await readAs(parts, viewer.user, (ctx) => loadStickerItems(ctx, itemIds));
-  const stickers = rows.map((row) => ({ ...row, ...newAddress(parts) }));
-  const pdf = await parts.printer.print(renderStickerSheet({ stickers, language }));
-  await writeAs(parts, viewer, async (ctx) => {
-    await ctx.prefetch("items", itemIds);
-    for (const { item, tokenHash } of stickers) {
-      await addLink(ctx, { kind: "sticker", itemIds: [item.id], tokenHash });
-    }
-  });
-  return pdf;
-};
-
-/** What a token shows, as `{ asOf, items }`. Null, whatever the reason, when it shows nothing. */
-export const openShareLink = ({ store, clock }, token) =>
+/** Returns what `token` shows, as `{ asOf, items }`, or null if it shows nothing. */
+export const openShareLink = ({ store, clock }, token, language) =>
   readSnapshot(store, async (db) => {
     const now = clock.now();
     const [link] = await db.find("shareLinks", { tokenHash: hashToken(token) });
     if (!link || linkStatus(link, now) !== "open") return null;
-
-    const maker = await loadViewer(db, await db.get("users", link.createdBy));
-    await db.prefetch("items", link.itemIds);
-    const named = await Promise.all(link.itemIds.map((id) => db.get("items", id)));
-    const items = named.filter((item) => item && linkShows(link, maker, item));
+    const items = await loadShownItems(db, link);
     if (!items.length) return null;
 
-    const ofItems = { itemId: items.map(({ id }) => id) };
-    const warranties = await db.find("warranties", ofItems);
-    const serviceRecords = await db.find("serviceRecords", ofItems);
-    const asOf = dateIn(now, maker.user.timeZone);
-    return { asOf, items: publicItems({ items, warranties, serviceRecords }, asOf) };
+    const units = await db.find("units", { id: items.flatMap(({ unitId }) => unitId ?? []) });
+    const records = { ...(await loadItemRecords(db, items)), units };
+    const today = dateIn(now, (await db.get("users", link.createdBy)).timeZone);
+    return { asOf: today, items: buildPublicItems(records, link, { today, language }) };
   });

@@ -1,5 +1,5 @@
 import { inspectionDigest } from "@tendbook/domain/features/rentals/inspections.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { exportOf, restoreTo, sha256, zip } from "../../../test/support/exports.js";
 import { newFirm } from "../../../test/support/firm.js";
@@ -122,12 +122,14 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
 
     const filledFields = async ({ user }, table) => {
       const scope = (await server.rows("properties", { ownerId: user.id })).map((one) => one.scope);
-      const fields = TABLES[table].fields.filter((one) => !["createdBy", "endDate"].includes(one));
+      const fields = Object.keys(ENTITIES[table].fields).filter(
+        (one) => !["createdBy", "endDate"].includes(one),
+      );
       const rows = await server.rows(table, { scope });
       return [table, rows.map((row) => fields.filter((one) => row[one] != null).join()).sort()];
     };
     const aboutAccess = ["memberships", "handovers"];
-    for (const table of Object.keys(TABLES).filter((one) => !aboutAccess.includes(one))) {
+    for (const table of Object.keys(ENTITIES).filter((one) => !aboutAccess.includes(one))) {
       expect(await filledFields(heir, table)).toEqual(await filledFields(account, table));
     }
   });

@@ -104,7 +104,7 @@ describe.each(STORES)("copying an item out of a sold home, on %s", (store) => {
     const { landlord, building, shared, unshared, tenant } = await newRental(server);
     const { id: propertyId } = await tenant.create("/properties", { name: "Mine" });
     const requestCopy = () => tenant.post(`/items/${shared.id}/copy`, { propertyId });
-    expect((await requestCopy()).body.code).toBe("not_sold");
+    expect((await requestCopy()).body.code).toBe("read_only");
     await sellHome(server, { owner: landlord, home: building, item: unshared });
     expect((await requestCopy()).body.code).toBe("membership_lost");
   });

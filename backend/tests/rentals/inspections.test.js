@@ -120,8 +120,9 @@ describe.each(STORES)("inspections, on %s", (store) => {
       await landlord.delete(`/items/${item.id}`);
       await landlord.post(`/items/${item.id}/purge`);
     }
+    await landlord.update(`/units/${unit.id}`, { label: "Renamed" });
+    await landlord.update(`/properties/${building.id}`, { name: "Renamed" });
     for (const place of [`/units/${unit.id}`, `/properties/${building.id}`]) {
-      await landlord.update(place, { label: "Renamed", name: "Renamed" });
       expect((await landlord.delete(place)).body.code).toBe("signed_inspections");
     }
     expect(await tenant.read(path)).toEqual(locked);

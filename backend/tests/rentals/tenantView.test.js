@@ -56,18 +56,18 @@ describe.each(STORES)("what a tenant sees, on %s", (store) => {
     });
   });
 
-  test("amounts typed into a repair summary are masked for the tenant only", async () => {
+  test("a summary with a digit is withheld from the tenant only", async () => {
     const { landlord, tenant, unit, shared } = await newRental(server);
     const report = { unitId: unit.id, itemId: shared.id, description: "It leaks" };
     const { id } = await tenant.create("/problems", report);
     await landlord.create(`/problems/${id}/resolve`, { date, summary: "New pump, $180" });
 
-    expect(await tenant.list("/service-records")).toMatchObject([{ summary: "New pump, •••" }]);
+    expect(await tenant.list("/service-records")).toMatchObject([{ summary: "Repair" }]);
     expect(await everythingSyncedTo(tenant)).not.toContain("$180");
     expect(await landlord.list("/service-records")).toMatchObject([{ summary: "New pump, $180" }]);
   });
 
-  test("an amount typed into a task's title is masked for the tenant", async () => {
+  test("a task's title with a digit is withheld from the tenant", async () => {
     const { landlord, tenant, shared } = await newRental(server);
     await landlord.create("/tasks", {
       itemId: shared.id,
@@ -75,7 +75,7 @@ describe.each(STORES)("what a tenant sees, on %s", (store) => {
       intervalDays: 90,
     });
 
-    expect(await tenant.list("/tasks")).toMatchObject([{ title: "Descale, •••" }]);
+    expect(await tenant.list("/tasks")).toMatchObject([{ title: "Maintenance" }]);
   });
 
   test("an item follows its unit, and with none serves the whole building", async () => {

@@ -1,6 +1,17 @@
 import { entryOf } from "../../utils/lists.js";
-import { CURRENCY_SIGNS } from "../sharing/vocabulary.js";
 import { EXPONENT } from "./cells.js";
+
+/** Written before or after an amount. */
+const SIGN_PATTERNS = String.raw`
+  [a-z]{0,2}\p{Sc}
+  usd euros? eur gbp cad aud nzd chf jpy cny rmb hkd sgd twd krw inr pkr bdt idr myr php thb vnd
+  sek nok dkk pln czk huf uah mxn brl ars clp zar ngn kes ghs ils nis
+  jod sar aed kwd qar bhd omr egp lbp iqd tnd dzd lyd syp yer
+  jds? kd dhs? rs\.? rp\.? kr\.? fr\.?
+  [درجل]\.\s?[\u0621-\u064a](?!\p{L})\.?
+`;
+
+const CURRENCY_SIGNS = `(?:${SIGN_PATTERNS.trim().split(/\s+/).join("|")})`;
 
 const ISO_CODES = new Set(Intl.supportedValuesOf("currency"));
 

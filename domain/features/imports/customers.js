@@ -1,5 +1,4 @@
-import { customer } from "../../records/business.js";
-import { property } from "../../records/household.js";
+import { ENTITIES } from "../../schema/registry.js";
 import { squash } from "../search/search.js";
 import { anyText, checked, codeBy, fitted, lineOf } from "./cells.js";
 
@@ -31,18 +30,26 @@ const TITLES = {
 };
 
 const email = (cell) =>
-  checked(customer.shape.email, lineOf(cell).replace(/^mailto:|^[^<@]*<|>$/gi, ""));
+  checked(
+    ENTITIES.customers.inputSchema.shape.email,
+    lineOf(cell).replace(/^mailto:|^[^<@]*<|>$/gi, ""),
+  );
 
 const sitesOf = (row) => {
   const street = row.join(["address", "addressMore"], ", ");
   const { city, country } = row.values;
   const lines = [street, city, row.join(["region", "postcode"], " "), country].filter(Boolean);
-  const { value: address, error } = checked(property.shape.address, lines.join(", "));
+  const { value: address, error } = checked(
+    ENTITIES.properties.inputSchema.shape.address,
+    lines.join(", "),
+  );
   if (error) {
     row.flag("address", error, "noted");
     row.note(...ADDRESS_FIELDS);
   }
-  return address ? [{ name: fitted(property.shape.name, lines[0]).value, address }] : [];
+  return address
+    ? [{ name: fitted(ENTITIES.properties.inputSchema.shape.name, lines[0]).value, address }]
+    : [];
 };
 
 const nameOf = (row) => {
@@ -54,7 +61,9 @@ const nameOf = (row) => {
   const whole = (isComplete ? name : row.join(fields, " ")) || companyName;
   if (isComplete) row.note(...fields.filter((field) => field !== "name"));
   if (whole !== companyName) row.note("companyName");
-  return whole && row.fit(customer.shape.name, whole, [...fields, "companyName"]);
+  return (
+    whole && row.fit(ENTITIES.customers.inputSchema.shape.name, whole, [...fields, "companyName"])
+  );
 };
 
 const toRecord = (row) => {
@@ -89,7 +98,7 @@ export const customers = {
     lastName: anyText,
     companyName: anyText,
     email,
-    phone: codeBy(customer.shape.phone),
+    phone: codeBy(ENTITIES.customers.inputSchema.shape.phone),
     ...Object.fromEntries(ADDRESS_FIELDS.map((field) => [field, anyText])),
   },
   toRecord,

@@ -1,5 +1,5 @@
-import { item, warranty } from "../../records/household.js";
 import { id } from "../../schema/fieldRules.js";
+import { ENTITIES } from "../../schema/registry.js";
 import { CATEGORIES, TYPES } from "../equipment/catalog/equipment.js";
 import { guessKind } from "../equipment/catalog/guessKind.js";
 import { squash } from "../search/search.js";
@@ -86,7 +86,7 @@ const getPrice = (row, { currency }) => {
 const nameOf = (row) => {
   const { name = row.join(["brand", "type", "model"], " ") } = row.values;
   if (!row.values.name) row.flag("name", "import_no_name", "named");
-  return name && row.fit(item.shape.name, name, ["name"]);
+  return name && row.fit(ENTITIES.items.inputSchema.shape.name, name, ["name"]);
 };
 
 const toRecord = (row, context) => {
@@ -112,10 +112,10 @@ export const equipment = {
     name: anyText,
     category: kind,
     type: kind,
-    brand: textBy(item.shape.brand),
-    model: codeBy(item.shape.model),
-    serial: codeBy(item.shape.serial),
-    room: textBy(item.shape.room),
+    brand: textBy(ENTITIES.items.inputSchema.shape.brand),
+    model: codeBy(ENTITIES.items.inputSchema.shape.model),
+    serial: codeBy(ENTITIES.items.inputSchema.shape.serial),
+    room: textBy(ENTITIES.items.inputSchema.shape.room),
     unitId: readUnit,
     purchaseDate: pastDate,
     installDate: pastDate,
@@ -129,7 +129,7 @@ export const equipment = {
     warrantyMonths: termIn("months"),
     lifetime: yesOrNo,
     warrantyStart: pastDate,
-    provider: textBy(warranty.shape.provider),
+    provider: textBy(ENTITIES.warranties.inputSchema.shape.provider),
   },
   toRecord,
   likenesses: (record) => [traitsOf(record)],

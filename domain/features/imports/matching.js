@@ -1,3 +1,4 @@
+import { listPermittedScopes } from "../../access/permissions.js";
 import { derivedId } from "../../utils/ids.js";
 import { groupBy, sortedBy } from "../../utils/lists.js";
 import { trashCutoff } from "../trash/retention.js";
@@ -90,7 +91,7 @@ const findElsewhere = async ({ db, viewer }, { table }, entries, saved) => {
   const ids = entries.flatMap(({ exportedId }) => exportedId ?? []);
   const others = ids.filter((id) => !saved.has(id));
   if (others.length === ids.length) return new Map();
-  return byId(await db.find(table, { id: others, scope: viewer.scopes }));
+  return byId(await db.find(table, { id: others, scope: listPermittedScopes(viewer, "edit") }));
 };
 
 /**

@@ -1,11 +1,11 @@
-import { notes } from "../../records/household.js";
+import { notesRule } from "../../schema/fieldTypes.js";
 import { groupBy, unique } from "../../utils/lists.js";
 import { checked } from "./cells.js";
 
 const merged = (group, part) => {
   const records = group.map(({ record }) => record);
   const lines = unique(records.flatMap((record) => record.notes?.split("\n") ?? []));
-  const { value, error } = checked(notes, lines.join("\n"));
+  const { value, error } = checked(notesRule, lines.join("\n"));
   // Notes too long for one record are kept whole by keeping the rows apart.
   if (error) return group;
   const all = records.flatMap((record) => record[part.table]);

@@ -1,4 +1,4 @@
-import { notes } from "../../records/household.js";
+import { notesRule } from "../../schema/fieldTypes.js";
 import { fitted, lineOf, saysNothing, textOf } from "./cells.js";
 
 const LONGEST_QUOTE = 200;
@@ -36,7 +36,7 @@ export const openRow = ({ number, cells }, position, columns) => {
   const toNotes = (withSpare) => {
     const kept = filled.filter(({ field }) => noted.has(field) || (withSpare && spared.has(field)));
     const lines = kept.map(({ label, index }) => label + textOf(cells[index]));
-    const { value, error } = fitted(notes, lines.join("\n"));
+    const { value, error } = fitted(notesRule, lines.join("\n"));
     if (error) flag("notes", error, "cut");
     return value;
   };

@@ -1,5 +1,5 @@
-import { warranty } from "../../records/household.js";
 import { date } from "../../schema/fieldRules.js";
+import { ENTITIES } from "../../schema/registry.js";
 import { plusMonths } from "../../utils/dates.js";
 import { sortedBy } from "../../utils/lists.js";
 import { asciiDigits } from "../../utils/numbers.js";
@@ -106,5 +106,10 @@ export const warrantiesOf = (row, { today }) => {
   for (const { field } of conflicts) row.flag(field, "import_warranty_conflict", "noted");
   if (!knownStart) row.flag(first.field, "import_no_warranty_start", "started");
   const provider = values.provider ?? values.brand ?? values.vendor;
-  return [{ provider: checked(warranty.shape.provider, provider).value ?? null, ...dates }];
+  return [
+    {
+      provider: checked(ENTITIES.warranties.inputSchema.shape.provider, provider).value ?? null,
+      ...dates,
+    },
+  ];
 };

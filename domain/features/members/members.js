@@ -1,5 +1,27 @@
+import { ROLES } from "../../access/roles.js";
+import { invalidField } from "../../errors/refusal.js";
+
 /** True if `membership` is the only one that holds `role` among the `members` of its place. */
 export const isLastInRole = (membership, role, members) => {
   const holders = members.filter((one) => one.role === role && one.status === "active");
   return holders.length === 1 && holders[0].id === membership.id;
+};
+
+export const checkRoleFits = (role, scopeType) => {
+  if (ROLES[role]?.scopeType !== scopeType) throw invalidField("role", "invalid_value");
+};
+
+/** Returns the membership `id` if it is for the viewer's address, or null. */
+export const findOwnMembership = async ({ db, viewer }, id) => {
+  const membership = await db.get("memberships", id);
+  return membership?.inviteEmail === viewer.user.email ? membership : null;
+};
+
+/** Returns the unanswered memberships of the invitation that `membership` belongs to. */
+export const findInvitedTogether = async (db, membership) => {
+  const { invitationId, inviteEmail, status } = membership;
+  if (status !== "invited") return [];
+  return invitationId
+    ? db.find("memberships", { inviteEmail, invitationId, status })
+    : [membership];
 };

@@ -1,4 +1,5 @@
-import { canManage } from "../../access/permissions.js";
+import { isPermitted } from "../../access/permissions.js";
+import { hasCapability } from "../../access/roles.js";
 import { plusDays } from "../../utils/dates.js";
 import { entryOf } from "../../utils/lists.js";
 import { EXPIRING_DAYS } from "../equipment/warranty.js";
@@ -9,13 +10,8 @@ const CATCH_UP_DAYS = 7;
 const MAX_LEAD_DAYS = 60;
 
 /** People are reminded where they own or rent. A firm's staff work from jobs instead. */
-export const homeMemberships = (viewer) =>
-  viewer.memberships.filter(
-    (membership) =>
-      membership.status === "active" &&
-      (membership.role === "tenant" ||
-        (membership.role === "owner" && canManage(viewer, membership))),
-  );
+const homeMemberships = (viewer) =>
+  viewer.memberships.filter((membership) => hasCapability(membership, "receiveReminders"));
 
 /** The tasks and warranties whose dates matter to the viewer. Warranties are an owner's concern. */
 export const watchedIn = (view, viewer) => {
@@ -24,7 +20,7 @@ export const watchedIn = (view, viewer) => {
     tasks: view.find("tasks", { scope }).filter((task) => KINDS.taskDue.holds(task, view)),
     warranties: view
       .find("warranties", { scope })
-      .filter((one) => canManage(viewer, one) && KINDS.warrantyEnding.holds(one, view)),
+      .filter((one) => isPermitted(viewer, "edit", one) && KINDS.warrantyEnding.holds(one, view)),
   };
 };
 

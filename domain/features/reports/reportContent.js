@@ -1,3 +1,5 @@
+import { selectFields } from "../../schema/selectRecords.js";
+import { findAll, findAllSync } from "../../store/queries.js";
 import { sortedBy } from "../../utils/lists.js";
 import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
@@ -13,7 +15,6 @@ const FIRM = [
   "taxNumber",
   "invoiceTerms",
 ];
-const ITEM = ["name", "category", "type", "brand", "model", "serial", "room", "installDate"];
 
 const pick = (row, fields) =>
   row ? Object.fromEntries(fields.map((field) => [field, row[field]])) : null;
@@ -52,15 +53,15 @@ const equipmentOf = (rows, job, { date, total }) => {
     );
     return {
       itemId: item.id,
-      ...pick(item, ITEM),
+      ...selectFields("items", item, "delivery"),
       summary,
       cost: costs[index],
       tasksDone: taskIds
         .flatMap((taskId) => own("tasks").filter(({ id }) => id === taskId))
         .map((task) => pick(task, ["id", "title"])),
-      warranty: covered ? pick(warranty, ["provider", "startDate", "endDate", "lifetime"]) : null,
+      warranty: covered ? selectFields("warranties", warranty, "delivery") : null,
       dueNext: sortedBy(ahead, ({ nextDueDate, title }) => nextDueDate + title).map((task) =>
-        pick(task, ["title", "nextDueDate", "intervalDays", "intervalMonths"]),
+        selectFields("tasks", task, "delivery"),
       ),
     };
   });
@@ -100,19 +101,9 @@ const buildContent = (rows, job, today) => {
  * All that a job's report shows, as the job stands now. An invoice keeps this as its `content`.
  * Nothing internal is in it. `view` is a device's records, which answer at once.
  */
-export const reportContentOf = (view, job, today) => {
-  const found = Object.entries(sourcesOf(job)).map(([table, where]) => [
-    table,
-    view.find(table, where),
-  ]);
-  return buildContent(Object.fromEntries(found), job, today);
-};
+export const reportContentOf = (view, job, today) =>
+  buildContent(findAllSync(view, sourcesOf(job)), job, today);
 
 /** The same from a `db`, whose answers are promises. */
-export const loadReportContent = async (db, job, today) => {
-  const rows = {};
-  for (const [table, where] of Object.entries(sourcesOf(job))) {
-    rows[table] = await db.find(table, where);
-  }
-  return buildContent(rows, job, today);
-};
+export const loadReportContent = async (db, job, today) =>
+  buildContent(await findAll(db, sourcesOf(job)), job, today);

@@ -1,6 +1,7 @@
 import { z } from "zod";
-import { canManage } from "../../access/permissions.js";
+import { hasCapability } from "../../access/roles.js";
 import { id, ids, optional, wholeNumber } from "../../schema/fieldRules.js";
+import { disclosuresRule } from "./decisions.js";
 
 export const EXPIRY_DAYS = [7, 30, 90];
 export const MAX_SHARED_ITEMS = 500;
@@ -13,26 +14,13 @@ export const newShareLink = z.object({
   id: id.optional(),
   itemIds,
   expiresInDays: optional(expiry),
+  disclosures: disclosuresRule,
 });
 
-export const newStickers = z.object({ itemIds });
+export const newStickers = z.object({ itemIds, disclosures: disclosuresRule });
 
-export const linkStatus = ({ revokedAt, expiresAt }, now) => {
-  if (revokedAt) return "revoked";
-  return expiresAt && expiresAt <= now ? "expired" : "open";
-};
-
-/** The ids of the memberships by which someone holds an item. */
+/** The ids of the memberships by which the viewer may share `item`. */
 export const membershipsOver = (viewer, item) =>
   viewer.memberships
-    .filter(({ scope, status }) => scope === item.scope && status === "active")
+    .filter((membership) => membership.scope === item.scope && hasCapability(membership, "share"))
     .map((membership) => membership.id);
-
-/**
- * Whether a link still shows one of its items. It rests on the membership that it was made under,
- * so inviting its maker back does not reopen it.
- */
-export const linkShows = (link, maker, item) =>
-  !item.deletedAt &&
-  canManage(maker, item) &&
-  membershipsOver(maker, item).some((held) => link.membershipIds.includes(held));

@@ -1,47 +1,64 @@
-import { sortedBy } from "../../utils/lists.js";
+import { selectRecords } from "../../schema/selectRecords.js";
+import { groupBy, sortedBy, unique } from "../../utils/lists.js";
 import { ageOf } from "../equipment/age.js";
 import { byItem, newestFirst } from "../equipment/itemRecords.js";
 import { warrantyStatus } from "../equipment/warranty.js";
 import { isFilterChange } from "./filterChange.js";
-import { maskCode, maskProse } from "./masking.js";
+import { getLinkShare } from "./recipients.js";
 
 /** An entry logged without a task defaults to "repair", even if it is only a filter change. */
 const getEntryKind = ({ kind, summary }) =>
   kind === "repair" && isFilterChange(summary) ? "maintenance" : kind;
 
-const getLatestEntry = (entries) => {
-  const [entry] = newestFirst(entries);
-  return entry
-    ? { date: entry.date, kind: getEntryKind(entry), summary: maskProse(entry.summary) }
-    : null;
+const isRepair = (entry) => getEntryKind(entry) === "repair";
+
+const listLatestEntries = (entries) => {
+  const sorted = newestFirst(entries);
+  return unique([sorted[0], sorted.find(isRepair)]).filter(Boolean);
 };
 
-const openOf = (warranties, today) =>
-  sortedBy(warranties, ({ startDate, id }) => startDate + id)
-    .map((warranty) => ({
-      provider: maskProse(warranty.provider),
-      startDate: warranty.startDate,
-      endDate: warranty.endDate,
-      lifetime: warranty.lifetime,
-      status: warrantyStatus(warranty, today),
-    }))
-    .filter(({ status }) => status !== "expired");
+/** Narrows `records` to what a link's page has room for: the latest work and open warranties. */
+export const selectLinkRows = ({ serviceRecords = [], warranties = [], ...records }, today) => ({
+  ...records,
+  serviceRecords: [...groupBy(serviceRecords, ({ itemId }) => itemId).values()].flatMap(
+    listLatestEntries,
+  ),
+  warranties: warranties.filter((warranty) => warrantyStatus(warranty, today) !== "expired"),
+});
 
-/** All that a link makes public. The page, its JSON and the app's preview show nothing else. */
-export const publicItems = ({ items, warranties, serviceRecords }, today) => {
-  const warrantiesOf = byItem(warranties);
-  const entriesOf = byItem(serviceRecords);
-  return items.map((item) => ({
-    name: maskProse(item.name),
-    category: item.category,
-    brand: maskProse(item.brand),
-    model: maskCode(item.model),
-    serial: maskCode(item.serial),
-    installDate: item.installDate,
-    retiredDate: item.retiredDate,
-    age: ageOf(item, today),
-    lastService: getLatestEntry(entriesOf(item)),
-    lastRepair: getLatestEntry(entriesOf(item).filter((entry) => getEntryKind(entry) === "repair")),
-    warranties: openOf(warrantiesOf(item), today),
+const toPublicEntry = (entry) =>
+  entry ? { date: entry.date, kind: entry.kind, summary: entry.summary } : null;
+
+const toPublicWarranties = (warranties, today) =>
+  sortedBy(warranties, ({ startDate, id }) => startDate + id).map(
+    ({ id, itemId, createdAt, ...warranty }) => ({
+      ...warranty,
+      status: warrantyStatus(warranty, today),
+    }),
+  );
+
+/** Returns what the page of `link` shows of `records`. Its JSON and the app's preview do too. */
+export const buildPublicItems = (records, link, { today, language }) => {
+  const rows = selectLinkRows(records, today);
+  // The kind is read from the summary, so it must be settled before that is withheld.
+  const serviceRecords = rows.serviceRecords.map((entry) => ({
+    ...entry,
+    kind: getEntryKind(entry),
   }));
+  const { recipient } = getLinkShare(link);
+  const shown = selectRecords({ ...rows, serviceRecords }, recipient, { language });
+  const unitLabels = new Map(shown.units.map(({ id, label }) => [id, label]));
+  const getWarranties = byItem(shown.warranties);
+  const getEntries = byItem(newestFirst(shown.serviceRecords));
+  return shown.items.map((item) => {
+    const { id, createdAt, unitId, purchaseDate, manufactureDate, ...facts } = item;
+    return {
+      ...facts,
+      unit: unitLabels.get(unitId) ?? null,
+      age: ageOf(item, today),
+      lastService: toPublicEntry(getEntries(item)[0]),
+      lastRepair: toPublicEntry(getEntries(item).find(({ kind }) => kind === "repair")),
+      warranties: toPublicWarranties(getWarranties(item), today),
+    };
+  });
 };

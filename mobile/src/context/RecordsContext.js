@@ -1,4 +1,4 @@
-import { toViewer } from "@tendbook/domain/access/audiences.js";
+import { toViewer } from "@tendbook/domain/access/viewer.js";
 import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 import Loading from "../components/Common/Loading";

@@ -1,3 +1,4 @@
+import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 
 export const WORKSPACE_ICONS = {
@@ -21,7 +22,7 @@ const scopesOf = (rows) => unique(rows.map(({ scope }) => scope));
 export const selectWorkspaces = (view, viewer) => {
   const active = viewer.memberships.filter(({ status }) => status === "active");
   const sold = scopesOf(active.filter(({ readOnly }) => readOnly));
-  const owned = [...viewer.scopes, ...sold];
+  const owned = listPermittedScopes(viewer, "readAll");
   const renting = scopesOf(active).filter((scope) => !owned.includes(scope));
 
   const properties = oldestFirst(view.find("properties", { businessId: null, scope: owned }));
@@ -46,6 +47,6 @@ export const selectWorkspaces = (view, viewer) => {
   const ofBusiness = ({ id, name, scope }) => ({ id, name, kind: "business", scopes: [scope] });
   return [
     ...properties.map(ofProperty),
-    ...oldestFirst(view.find("businesses", { scope: viewer.scopes })).map(ofBusiness),
+    ...oldestFirst(view.find("businesses", { scope: owned })).map(ofBusiness),
   ];
 };

@@ -1,8 +1,8 @@
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { useViewer } from "../context/RecordsContext";
 
 /** False for a row that is only shared with the user. */
 export const useCanManage = (row) => {
   const viewer = useViewer();
-  return Boolean(row) && canManage(viewer, row);
+  return Boolean(row) && isPermitted(viewer, "edit", row);
 };

@@ -1,3 +1,4 @@
+import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
@@ -93,7 +94,7 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
 
   const runAll = (requests) =>
     storage.exclusive(async () => {
-      const entries = requests.map((request) => toEntry(request, now()));
+      const entries = requests.map((request) => toEntry(withoutDefaultConsent(request), now()));
       const { outcomes, show } = await records.rehearse(entries);
       const checked = outcomes.map(({ command, input, row }, index) => {
         const subject = subjectOf(row ?? view.get(command.table, input.id) ?? undefined);

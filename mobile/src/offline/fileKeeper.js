@@ -1,4 +1,5 @@
-import { filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { holdsFiles, listFiles } from "@tendbook/domain/schema/files.js";
+import { listTables } from "@tendbook/domain/schema/registry.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 
 const THUMBNAIL = ".thumb";
@@ -18,9 +19,9 @@ export const createFileKeeper = ({ fileStore, api, outbox, localRows, view }) =>
     );
 
   const shownKeys = () =>
-    Object.keys(TABLES)
-      .filter((table) => TABLES[table].files)
-      .flatMap((table) => view.find(table).flatMap((row) => filesOf(table, row)));
+    listTables()
+      .filter(holdsFiles)
+      .flatMap((table) => view.find(table).flatMap((row) => listFiles(table, row)));
 
   const keepOnly = async (keys) => {
     // Another tab may have added unsent work a moment ago.

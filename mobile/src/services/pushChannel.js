@@ -1,4 +1,4 @@
-import { toViewer } from "@tendbook/domain/access/audiences.js";
+import { toViewer } from "@tendbook/domain/access/viewer.js";
 import { arrivedMessages, upcomingMessages } from "@tendbook/domain/features/reminders/messages.js";
 import { selectSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";

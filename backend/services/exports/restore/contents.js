@@ -1,14 +1,12 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
-import { id, instant, optional, text } from "@tendbook/domain/schema/fieldRules.js";
-import { TABLES } from "@tendbook/domain/schema/registry.js";
+import { id, instant, text } from "@tendbook/domain/schema/fieldRules.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { z } from "zod";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../layout.js";
-import { householdRules } from "./householdRules.js";
 import { checked, createJsonReader } from "./json.js";
-import { rentalRules } from "./rentalRules.js";
+import { checkReferences, getOwningField, parseExportedRow, RESTORED_TABLES } from "./rows.js";
 import { damaged } from "./zipReader.js";
 
 const manifestRules = z.object({
@@ -27,34 +25,23 @@ const readManifest = async (readJson) => {
   return checked(manifestRules, manifest);
 };
 
-/** No id stands twice in a property, and every parent that a row names is in it too. */
-const checkTies = (tables, rows) => {
-  const ids = {};
-  for (const [table, list] of Object.entries(rows)) {
-    ids[table] = new Set(list.map((row) => row.id));
-    if (ids[table].size < list.length) throw damaged();
-    const parents = { ...TABLES[table].parents, ...tables[table].parents };
-    for (const [field, parent] of Object.entries(parents)) {
-      if (list.some((row) => row[field] && !ids[parent].has(row[field]))) throw damaged();
-    }
-  }
-};
-
-/** Each of the exporter's own properties, as its checked rows by table. The rest is passed over. */
-const readProperties = async (readTable, tables, propertyIds) => {
+/** Returns each of the exporter's own properties, as its rows by table. The rest is skipped. */
+const readProperties = async (readTable, propertyIds, mappers) => {
   const properties = new Map(propertyIds.map((propertyId) => [propertyId, {}]));
-  const propertyOf = new Map(propertyIds.map((propertyId) => [propertyId, propertyId]));
-  for (const [table, { under, rules }] of Object.entries(tables)) {
-    const groups = groupBy(await readTable(table), (row) => propertyOf.get(row[under]));
-    for (const [propertyId, rows] of properties) {
-      rows[table] = (groups.get(propertyId) ?? []).map((row) => checked(rules, row));
-      for (const row of rows[table]) propertyOf.set(row.id, propertyId);
+  const propertyIdsByRow = new Map(propertyIds.map((propertyId) => [propertyId, propertyId]));
+  for (const table of RESTORED_TABLES) {
+    const field = getOwningField(table);
+    const groups = groupBy(await readTable(table), (row) => propertyIdsByRow.get(row[field]));
+    for (const [propertyId, records] of properties) {
+      records[table] = (groups.get(propertyId) ?? []).map((row) =>
+        parseExportedRow(table, row, mappers),
+      );
+      for (const row of records[table]) propertyIdsByRow.set(row.id, propertyId);
     }
   }
-  for (const rows of properties.values()) {
-    if (rows.properties.length !== 1) throw damaged();
-    checkTies(tables, rows);
-    rows.documents = rows.documents.filter(({ mediaKey }) => mediaKey);
+  for (const records of properties.values()) {
+    if (records.properties.length !== 1) throw damaged();
+    checkReferences(records);
   }
   return [...properties.values()];
 };
@@ -76,14 +63,13 @@ export const readContents = async (zip, user) => {
   const listed = (await readTable(FILE_LIST)).map((one) => checked(fileRules, one));
   const files = new Map(listed.map((one) => [ownId(one.id), one]));
   const missing = new Set(missingFiles);
-  const file = id.transform((oldKey) => {
+  const mapKey = (oldKey) => {
     if (missing.has(oldKey)) return null;
     const key = ownId(oldKey);
     if (!files.has(key) || zip.sizeOf(files.get(key).path) > MAX_FILE_BYTES) throw damaged();
     return key;
-  });
+  };
 
-  const context = { file, job: optional(id.transform(ownId)), user, exportedAt };
-  const tables = { ...householdRules(context), ...rentalRules(context) };
-  return { files, properties: await readProperties(readTable, tables, ownProperties) };
+  const mappers = { mapKey, mapExternalId: ownId };
+  return { files, properties: await readProperties(readTable, ownProperties, mappers), exportedAt };
 };

@@ -1,11 +1,13 @@
-import { loadViewer, propertyAudience } from "@tendbook/domain/access/audiences.js";
+import { propertyAudience } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { markSold } from "@tendbook/domain/features/handovers/commands/markSold.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import {
-  addCopy,
+  copyProperty,
   idForCopy,
 } from "@tendbook/domain/features/properties/commands/propertyCopies.js";
-import { filesOf, TABLES } from "@tendbook/domain/schema/registry.js";
+import { listFiles } from "@tendbook/domain/schema/files.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import pLimit from "p-limit";
 import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
@@ -29,7 +31,7 @@ const lackedBy = async (ctx, properties) => {
 
 const filesHeldBy = ({ rows }) =>
   Object.entries(rows).flatMap(([table, list]) =>
-    list.flatMap((row) => filesOf(table, row)).map((key) => ({ key, table })),
+    list.flatMap((row) => listFiles(table, row)).map((key) => ({ key, table })),
   );
 
 /** Checks and keeps each file as if it were uploaded, and returns their rows by key. */
@@ -43,26 +45,26 @@ const storeFiles = async (parts, user, { zip, files, held }) => {
   const keys = new Set(held.map(({ key }) => key));
   await Promise.all([...keys].map((key) => limit(store, key))).finally(limit.clearQueue);
 
-  const isMisplaced = ({ key, table }) => stored.get(key).mime === PDF && !TABLES[table].holdsPdfs;
+  const isMisplaced = ({ key, table }) =>
+    stored.get(key).mime === PDF && !ENTITIES[table].holdsPdfs;
   if (held.some(isMisplaced)) throw damaged();
   return stored;
 };
 
-const restoreProperty = async (ctx, { id, rows }, stored) => {
-  const documents = rows.documents.map((document) => {
-    const { mime, sizeBytes } = stored.get(document.mediaKey);
-    return { ...document, mime, sizeBytes };
+const restoreProperty = async (ctx, { id, rows }, { storedFiles, exportedAt }) => {
+  const context = { storedFiles, exportedAt, now: ctx.now, user: ctx.viewer.user };
+  const property = await copyProperty(ctx, rows, {
+    recipient: "restore",
+    propertyId: id,
+    ...context,
   });
-  // The trash gets its 30 days anew: an old export's would be emptied within the minute.
-  const items = rows.items.map((item) => ({ ...item, deletedAt: item.deletedAt && ctx.now }));
-  const property = await addCopy(ctx, id, { ...rows, documents, items });
   if (property.soldAt) await markSold(ctx, property, property.soldAt);
 };
 
 /** Adds to an account the properties that it lacks from the export at `file`: all, or none. */
 export const restoreAccount = (parts, user, file) =>
   withExport(file, async (zip) => {
-    const { properties, files } = await readContents(zip, user);
+    const { properties, files, exportedAt } = await readContents(zip, user);
     const wanted = await readAs(parts, user, (ctx) => lackedBy(ctx, properties));
     const stored = await storeFiles(parts, user, { zip, files, held: wanted.flatMap(filesHeldBy) });
 
@@ -73,7 +75,9 @@ export const restoreAccount = (parts, user, file) =>
         ctx,
         wanted.map(({ rows }) => rows),
       );
-      for (const property of added) await restoreProperty(ctx, property, stored);
+      for (const property of added) {
+        await restoreProperty(ctx, property, { storedFiles: stored, exportedAt });
+      }
       const propertyIds = added.map(({ id }) => id);
       return { propertyIds, alreadyHere: properties.length - added.length };
     });

@@ -1,11 +1,11 @@
-import { z } from "zod";
+import { defineCommand } from "../../../commands/define.js";
 import { edit } from "../../../commands/rows.js";
-import { text, timeZone } from "../../../schema/fieldRules.js";
-import { LANGUAGES } from "../signIn.js";
+import { ENTITIES } from "../../../schema/registry.js";
 
-export const editProfile = {
+export const editProfile = defineCommand({
   table: "users",
-  input: z.object({ displayName: text(80), language: z.enum(LANGUAGES), timeZone }).partial(),
+  capability: "manageOwnAccount",
+  input: ENTITIES.users.inputSchema.partial(),
   run: async (ctx, changes) => {
     const user = edit(ctx, "users", await ctx.db.get("users", ctx.viewer.user.id), changes);
     for (const membership of ctx.viewer.memberships.filter(({ status }) => status === "active")) {
@@ -13,4 +13,4 @@ export const editProfile = {
     }
     return user;
   },
-};
+});

@@ -1,13 +1,12 @@
 import { z } from "zod";
 import { businessAudience } from "../../../access/audiences.js";
-import { loadAdministered } from "../../../access/permissions.js";
-import { changing, creating, noInput } from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { edit, insert, purgeScope } from "../../../commands/rows.js";
 import { invalid, refused } from "../../../errors/refusal.js";
-import { business } from "../../../records/business.js";
 import { text } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { dissolve } from "../../members/commands/departure.js";
-import { addFounder, DEFAULT_CURRENCY } from "../../properties/commands/workspaces.js";
+import { addFounder } from "../../properties/commands/workspaces.js";
 import { isSigned, OPEN_STATUSES } from "../jobStatus.js";
 import { saveJob } from "./saveJob.js";
 
@@ -17,15 +16,18 @@ const countSkippedInvoiceNumbers = async (ctx) => {
   return restores.reduce((total, { skipCount }) => total + skipCount, 0);
 };
 
-export const addBusiness = creating("businesses", business, async (ctx, input) => {
-  const row = insert(ctx, "businesses", {
-    ...input,
-    scope: businessAudience(input.id),
-    currency: input.currency ?? DEFAULT_CURRENCY,
-    taxRate: input.taxRate ?? "0",
-    lastInvoice: await countSkippedInvoiceNumbers(ctx),
-  });
-  return addFounder(ctx, row, { scopeType: "business", role: "admin" });
+export const addBusiness = defineCreateCommand({
+  table: "businesses",
+  capability: "edit",
+  input: ENTITIES.businesses.inputSchema,
+  run: async (ctx, input) => {
+    const row = insert(ctx, "businesses", {
+      ...input,
+      scope: businessAudience(input.id),
+      lastInvoice: await countSkippedInvoiceNumbers(ctx),
+    });
+    return addFounder(ctx, row, { scopeType: "business", role: "admin" });
+  },
 });
 
 /** Open jobs follow a new rate or currency, unless they are signed or were given their own. */
@@ -38,27 +40,26 @@ const repriceOpenJobs = async (ctx, before, after) => {
   }
 };
 
-export const editBusiness = changing(
-  "businesses",
-  business.partial(),
-  async (ctx, row, changes) => {
+export const editBusiness = defineUpdateCommand({
+  table: "businesses",
+  capability: "administer",
+  input: ENTITIES.businesses.inputSchema.partial(),
+  run: async (ctx, row, changes) => {
     const edited = edit(ctx, "businesses", row, changes);
     await repriceOpenJobs(ctx, row, edited);
     return edited;
   },
-  loadAdministered,
-);
+});
 
-export const deleteBusiness = changing(
-  "businesses",
-  noInput,
-  async (ctx, row) => {
+export const deleteBusiness = defineUpdateCommand({
+  table: "businesses",
+  capability: "administer",
+  run: async (ctx, row) => {
     const customers = await ctx.db.find("customers", { businessId: row.id });
     if (customers.length) throw refused("business_in_use");
     await purgeScope(ctx, row.scope);
   },
-  loadAdministered,
-);
+});
 
 /** A phone's keyboard changes case, quotes and dashes, none of which make another name. */
 const normalizeName = (name) =>
@@ -68,12 +69,12 @@ const normalizeName = (name) =>
     .replace(/[\s\p{P}]/gu, "");
 
 /** Deletes a business with all its records. Typing its `name` confirms that. */
-export const closeBusiness = changing(
-  "businesses",
-  z.object({ name: text(80) }),
-  async (ctx, business, { name }) => {
+export const closeBusiness = defineUpdateCommand({
+  table: "businesses",
+  capability: "administer",
+  input: z.object({ name: text(80) }),
+  run: async (ctx, business, { name }) => {
     if (normalizeName(name) !== normalizeName(business.name)) throw invalid("name_differs");
     await dissolve(ctx, business.scope);
   },
-  loadAdministered,
-);
+});

@@ -1,8 +1,7 @@
 import { z } from "zod";
-import { canAdminister } from "../../../access/permissions.js";
-import { changing, noInput } from "../../../commands/define.js";
+import { checkPermitted } from "../../../access/permissions.js";
+import { defineUpdateCommand } from "../../../commands/define.js";
 import { insert } from "../../../commands/rows.js";
-import { refused } from "../../../errors/refusal.js";
 import { date, optional, text } from "../../../schema/fieldRules.js";
 import { dateIn } from "../../../utils/dates.js";
 import { newId } from "../../../utils/ids.js";
@@ -54,7 +53,7 @@ const issueInvoice = async (ctx, job, originalInvoice) => {
 
 const withoutInvoice = async (ctx, job) => {
   if (job.status !== "invoiced") return job;
-  if (!canAdminister(ctx.viewer, job)) throw refused("admins_only");
+  checkPermitted(ctx.viewer, "administer", job);
   const invoice = await ctx.db.get("invoices", job.invoiceId);
   if (invoice) ctx.db.put("invoices", { ...invoice, voidedAt: ctx.receivedAt });
   ctx.emit("invoiceVoided", { jobId: job.id });
@@ -66,33 +65,41 @@ const invoiceInput = z.object({
 });
 
 /** On a device only the job's status changes: the server creates the invoice and its number. */
-export const invoiceJob = {
-  ...changing("jobs", invoiceInput, async (ctx, job, { originalInvoice }) => {
+export const invoiceJob = defineUpdateCommand({
+  table: "jobs",
+  capability: "edit",
+  input: invoiceInput,
+  run: async (ctx, job, { originalInvoice }) => {
     const invoicedJob = afterStep("invoice", job);
     if (invoicedJob === job) return job;
     if (!ctx.onServer) return saveJob(ctx, invoicedJob);
     return saveJob(ctx, await issueInvoice(ctx, invoicedJob, originalInvoice));
-  }),
+  },
   getReplayInput: async (db, job) => {
     const { number, issueDate } = await db.get("invoices", job.invoiceId);
     return { originalInvoice: { number, issueDate } };
   },
-};
+});
 
 /**
  * Voids the invoice and opens the job for changes; also reopens a cancelled job. `invoiceNumber`
  * names the invoice to void, so that a request which arrives late spares its replacement.
  */
-export const reissueJob = changing(
-  "jobs",
-  z.object({ invoiceNumber: optional(text(20)) }),
-  async (ctx, job, input) => {
+export const reissueJob = defineUpdateCommand({
+  table: "jobs",
+  capability: "edit",
+  input: z.object({ invoiceNumber: optional(text(20)) }),
+  run: async (ctx, job, input) => {
     if (input.invoiceNumber && input.invoiceNumber !== job.invoiceNumber) return job;
     return saveJob(ctx, afterStep("reissue", await withoutInvoice(ctx, job)));
   },
-);
+});
 
-export const cancelJob = changing("jobs", noInput, async (ctx, job) => {
-  if (job.status === "completed") ctx.emit("jobCancelled", { jobId: job.id });
-  return saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job)));
+export const cancelJob = defineUpdateCommand({
+  table: "jobs",
+  capability: "edit",
+  run: async (ctx, job) => {
+    if (job.status === "completed") ctx.emit("jobCancelled", { jobId: job.id });
+    return saveJob(ctx, afterStep("cancel", await withoutInvoice(ctx, job)));
+  },
 });

@@ -1,7 +1,7 @@
-import { loadManaged } from "../../../access/permissions.js";
+import { loadPermitted } from "../../../access/permissions.js";
 import { checkLink } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
-import { MAX_JOB_ITEMS } from "../../../records/business.js";
+import { MAX_JOB_ITEMS } from "../inputRules.js";
 import { afterStep } from "../jobStatus.js";
 
 /** A job given offline to someone who has left since is kept, unassigned. */
@@ -22,7 +22,7 @@ const loadItems = async (ctx, itemIds, earlierIds = []) => {
     const purged =
       !(await ctx.db.get("items", itemId)) &&
       (earlierIds.includes(itemId) || (await ctx.db.get("tombstones", itemId)));
-    if (!purged) items.push(await loadManaged(ctx, "items", itemId));
+    if (!purged) items.push(await loadPermitted(ctx, "items", itemId));
   }
   return items;
 };
@@ -33,7 +33,7 @@ export const withCheckedDetails = async (ctx, job, before = {}) => {
   if (job.itemIds.length > MAX_JOB_ITEMS) throw refused(`too_many:${MAX_JOB_ITEMS}`);
   const items = await loadItems(ctx, job.itemIds, before.itemIds);
   const siteId = job.propertyId ?? items[0]?.propertyId;
-  if (await ctx.db.get("properties", siteId)) await loadManaged(ctx, "properties", siteId);
+  if (await ctx.db.get("properties", siteId)) await loadPermitted(ctx, "properties", siteId);
   const propertyId = await checkLink(ctx, {
     table: "properties",
     field: "propertyId",

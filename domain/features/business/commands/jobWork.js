@@ -1,8 +1,8 @@
 import { z } from "zod";
-import { changing } from "../../../commands/define.js";
-import { insert, merged, overwrite } from "../../../commands/rows.js";
-import { jobWork } from "../../../records/business.js";
+import { defineUpdateCommand } from "../../../commands/define.js";
+import { insert, mergeFields, overwrite } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { derivedId } from "../../../utils/ids.js";
 import { afterStep } from "../jobStatus.js";
 import { withCheckedDetails } from "./jobDetails.js";
@@ -11,7 +11,7 @@ import { saveJob } from "./saveJob.js";
 const saveWork = async (ctx, job, { itemId, ...changes }) => {
   const workId = derivedId("jobWork", job.id, itemId);
   const blank = { id: workId, scope: job.scope, jobId: job.id, itemId, summary: null, taskIds: [] };
-  const work = merged(ctx, (await ctx.db.get("jobWork", workId)) ?? blank, changes);
+  const work = mergeFields(ctx, (await ctx.db.get("jobWork", workId)) ?? blank, changes);
   const tasks = await ctx.db.find("tasks", { itemId });
   const taskIds = work.taskIds.filter((taskId) => tasks.some((task) => task.id === taskId));
   insert(ctx, "jobWork", { ...work, taskIds });
@@ -21,18 +21,24 @@ const includeItem = (ctx, job, itemId) =>
   job.itemIds.includes(itemId) ? job : overwrite(ctx, job, { itemIds: [...job.itemIds, itemId] });
 
 /** Puts an item on a job, with what was done to it and which of its tasks that completes. */
-export const recordWork = changing(
-  "jobs",
-  jobWork.extend({ itemId: id }),
-  async (ctx, row, input) => {
+export const recordWork = defineUpdateCommand({
+  table: "jobs",
+  capability: "edit",
+  input: ENTITIES.jobWork.inputSchema.extend({ itemId: id }),
+  run: async (ctx, row, input) => {
     const job = await withCheckedDetails(ctx, includeItem(ctx, row, input.itemId), row);
     if (job.itemIds.includes(input.itemId)) await saveWork(ctx, job, input);
     return saveJob(ctx, job);
   },
-);
+});
 
 /** What was written about the item is kept, and shows again if the item is put back. */
-export const removeJobItem = changing("jobs", z.object({ itemId: id }), (ctx, job, { itemId }) => {
-  const itemIds = job.itemIds.filter((other) => other !== itemId);
-  return saveJob(ctx, overwrite(ctx, afterStep("change", job), { itemIds }));
+export const removeJobItem = defineUpdateCommand({
+  table: "jobs",
+  capability: "edit",
+  input: z.object({ itemId: id }),
+  run: (ctx, job, { itemId }) => {
+    const itemIds = job.itemIds.filter((other) => other !== itemId);
+    return saveJob(ctx, overwrite(ctx, afterStep("change", job), { itemIds }));
+  },
 });

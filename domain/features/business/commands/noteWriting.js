@@ -1,8 +1,9 @@
 import { insert } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
-import { jobNote, MAX_NOTE_LENGTH, MAX_NOTES } from "../../../records/business.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { later, shiftInstant } from "../../../utils/dates.js";
 import { newId } from "../../../utils/ids.js";
+import { MAX_NOTE_LENGTH, MAX_NOTES } from "../inputRules.js";
 import { publicNotesOf } from "./saveJob.js";
 
 /**
@@ -42,7 +43,7 @@ const stripLeadingNote = (text, noteText) => {
 export const appendNotes = async (ctx, job, notes) => {
   const text = notes && (await publicNotesOf(ctx, job)).reduce(stripLeadingNote, notes);
   if (!text) return;
-  if (!jobNote.safeParse({ text }).success) {
+  if (!ENTITIES.jobNotes.inputSchema.safeParse({ text }).success) {
     throw invalidField("notes", `too_long:${MAX_NOTE_LENGTH}`);
   }
   await insertNote(ctx, job, { text });

@@ -1,6 +1,6 @@
 import Big from "big.js";
 import fc from "fast-check";
-import { taxPercent } from "../../../records/business.js";
+import { taxPercent } from "../inputRules.js";
 import {
   amountOf,
   digestOf,

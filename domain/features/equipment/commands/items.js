@@ -1,9 +1,10 @@
-import { loadManaged } from "../../../access/permissions.js";
-import { changing, creating } from "../../../commands/define.js";
-import { checkLink, createRow, merged } from "../../../commands/rows.js";
-import { item } from "../../../records/household.js";
+import { loadPermitted } from "../../../access/permissions.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import { checkLink, createRow, mergeFields } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
+import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { TYPES } from "../catalog/equipment.js";
 
 /** Settles the fields that depend on others, which two merged edits may have set apart. */
@@ -24,19 +25,35 @@ const consistent = async (ctx, row) => {
   };
 };
 
-export const addItem = creating("items", item.extend({ propertyId: id }), async (ctx, input) => {
-  const { scope } = await loadManaged(ctx, "properties", input.propertyId);
-  const row = {
-    ...createRow(ctx, "items", input),
-    scope,
-    category: input.category ?? TYPES[input.type]?.category ?? "other",
-    sharedWithTenant: input.sharedWithTenant ?? false,
-    createdBy: ctx.viewer.user.id,
-  };
-  return ctx.db.put("items", await consistent(ctx, row));
-});
+export const addItem = withDisclosures(
+  defineCreateCommand({
+    table: "items",
+    capability: "edit",
+    input: ENTITIES.items.inputSchema.extend({ propertyId: id }),
+    run: async (ctx, input) => {
+      const { scope } = await loadPermitted(ctx, "properties", input.propertyId);
+      const row = {
+        ...createRow(ctx, "items", input),
+        scope,
+        category: input.category ?? TYPES[input.type]?.category ?? "other",
+        createdBy: ctx.viewer.user.id,
+      };
+      return ctx.db.put("items", await consistent(ctx, row));
+    },
+  }),
+);
 
-export const editItem = changing("items", item.partial(), async (ctx, row, changes) => {
-  const category = changes.category ?? TYPES[changes.type]?.category;
-  return ctx.db.put("items", await consistent(ctx, merged(ctx, row, { ...changes, category })));
-});
+export const editItem = withDisclosures(
+  defineUpdateCommand({
+    table: "items",
+    capability: "edit",
+    input: ENTITIES.items.inputSchema.partial(),
+    run: async (ctx, row, changes) => {
+      const category = changes.category ?? TYPES[changes.type]?.category;
+      return ctx.db.put(
+        "items",
+        await consistent(ctx, mergeFields(ctx, row, { ...changes, category })),
+      );
+    },
+  }),
+);

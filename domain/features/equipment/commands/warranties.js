@@ -1,9 +1,14 @@
-import { loadManaged } from "../../../access/permissions.js";
-import { changing, creating, purging } from "../../../commands/define.js";
-import { checkLink, insert, merged } from "../../../commands/rows.js";
+import { loadPermitted } from "../../../access/permissions.js";
+import {
+  defineCreateCommand,
+  definePurgeCommand,
+  defineUpdateCommand,
+} from "../../../commands/define.js";
+import { checkLink, insert, mergeFields } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
-import { warranty } from "../../../records/household.js";
 import { id } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
+import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 
 const checked = async (ctx, row) => {
   const link = { table: "documents", field: "documentId", row, sharing: "itemId" };
@@ -14,22 +19,31 @@ const checked = async (ctx, row) => {
   return { ...row, documentId, lifetime: false };
 };
 
-export const addWarranty = creating(
-  "warranties",
-  warranty.extend({ itemId: id }),
-  async (ctx, input) => {
-    const { scope } = await loadManaged(ctx, "items", input.itemId);
-    return insert(ctx, "warranties", await checked(ctx, { ...input, scope }));
-  },
+export const addWarranty = withDisclosures(
+  defineCreateCommand({
+    table: "warranties",
+    capability: "edit",
+    input: ENTITIES.warranties.inputSchema.extend({ itemId: id }),
+    run: async (ctx, input) => {
+      const { scope } = await loadPermitted(ctx, "items", input.itemId);
+      return insert(ctx, "warranties", await checked(ctx, { ...input, scope }));
+    },
+  }),
 );
 
-export const editWarranty = changing(
-  "warranties",
-  warranty.partial(),
-  async (ctx, row, changes) => {
-    const lifetime = changes.lifetime ?? (changes.endDate ? false : undefined);
-    return ctx.db.put("warranties", await checked(ctx, merged(ctx, row, { ...changes, lifetime })));
-  },
+export const editWarranty = withDisclosures(
+  defineUpdateCommand({
+    table: "warranties",
+    capability: "edit",
+    input: ENTITIES.warranties.inputSchema.partial(),
+    run: async (ctx, row, changes) => {
+      const lifetime = changes.lifetime ?? (changes.endDate ? false : undefined);
+      return ctx.db.put(
+        "warranties",
+        await checked(ctx, mergeFields(ctx, row, { ...changes, lifetime })),
+      );
+    },
+  }),
 );
 
-export const deleteWarranty = purging("warranties");
+export const deleteWarranty = definePurgeCommand("warranties");

@@ -3,6 +3,7 @@ import { createWording } from "../../../templates/wording.js";
 
 const wording = createWording({
   en: {
+    unit: "Unit {{label}}",
     brand: "Brand",
     model: "Model",
     serial: "Serial number",
@@ -29,6 +30,7 @@ const wording = createWording({
     expired: "Ended {{date}}",
   },
   ar: {
+    unit: "الوحدة {{label}}",
     brand: "العلامة التجارية",
     model: "الطراز",
     serial: "الرقم التسلسلي",
@@ -106,3 +108,7 @@ export const careFacts = ({ lastService, lastRepair, warranties }, language) => 
     ...(cover.length ? cover : [{ label: t("warranty"), value: t("noneOpen") }]),
   ];
 };
+
+/** Returns a shared item's unit and room, which tell two items of one model apart. */
+export const describePlace = ({ unit, room }, language) =>
+  [unit && wording(language)("unit", { label: unit }), room].filter(Boolean).join(" · ");

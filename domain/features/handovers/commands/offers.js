@@ -1,22 +1,20 @@
 import { z } from "zod";
-import { loadAdministered } from "../../../access/permissions.js";
-import { changing, creating, noInput } from "../../../commands/define.js";
+import { loadPermitted } from "../../../access/permissions.js";
+import {
+  defineCommand,
+  defineCreateCommand,
+  defineUpdateCommand,
+} from "../../../commands/define.js";
 import { insert } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
-import { email, id, ids } from "../../../schema/fieldRules.js";
-import { unique } from "../../../utils/lists.js";
-import { addCopy, idForCopy } from "../../properties/commands/propertyCopies.js";
-import { canBeSold, checkOpen, EXTRAS, rowsForBuyer } from "../handover.js";
+import { id } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
+import { copyProperty, idForCopy } from "../../properties/commands/propertyCopies.js";
+import { disclosuresRule, saveDecisions } from "../../sharing/decisions.js";
+import { loadDisclosures } from "../../sharing/listDisclosures.js";
+import { getHandoverShare } from "../../sharing/recipients.js";
+import { canBeSold, checkOpen, loadOfferedRecords } from "../handover.js";
 import { markSold } from "./markSold.js";
-
-const MAX_ITEMS = 20_000;
-
-const offer = z.object({
-  propertyId: id,
-  buyerEmail: email,
-  itemIds: ids(MAX_ITEMS).refine((chosen) => chosen.length > 0, "nothing_chosen"),
-  extras: z.array(z.enum(EXTRAS)).transform(unique).default([]),
-});
 
 /** One event an owner, so that a mail that fails for one is not sent to the others again. */
 const tellOwners = async (ctx, handover) => {
@@ -31,28 +29,35 @@ const tellOwners = async (ctx, handover) => {
   return handover;
 };
 
-export const offerHandover = creating("handovers", offer, async (ctx, input) => {
-  const { db, viewer } = ctx;
-  const property = await loadAdministered(ctx, "properties", input.propertyId);
-  const { scope } = property;
-  if (!canBeSold(property)) throw refused("not_for_sale");
-  if (input.buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
-  const items = await db.find("items", { id: input.itemIds, scope });
-  if (items.length < input.itemIds.length) throw notFound();
-  const waiting = await db.find("handovers", { scope, status: "offered" });
-  if (waiting.length) throw refused("handover_waiting");
+export const offerHandover = defineCreateCommand({
+  table: "handovers",
+  capability: "administer",
+  input: ENTITIES.handovers.inputSchema.extend({ disclosures: disclosuresRule }),
+  run: async (ctx, { disclosures: decisions, ...input }) => {
+    const { db, viewer } = ctx;
+    const property = await loadPermitted(ctx, "properties", input.propertyId);
+    const { scope } = property;
+    if (!canBeSold(property)) throw refused("not_for_sale");
+    if (input.buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
+    const items = await db.find("items", { id: input.itemIds, scope });
+    if (items.length < input.itemIds.length) throw notFound();
+    const waiting = await db.find("handovers", { scope, status: "offered" });
+    if (waiting.length) throw refused("handover_waiting");
 
-  ctx.emit("handoverOffered", { handoverId: input.id });
-  const handover = insert(ctx, "handovers", {
-    ...input,
-    scope,
-    propertyName: property.name,
-    address: property.address,
-    sellerId: viewer.user.id,
-    sellerName: viewer.user.displayName ?? viewer.user.email,
-    status: "offered",
-  });
-  return tellOwners(ctx, handover);
+    ctx.emit("handoverOffered", { handoverId: input.id });
+    const handover = insert(ctx, "handovers", {
+      ...input,
+      scope,
+      propertyName: property.name,
+      address: property.address,
+      sellerId: viewer.user.id,
+      sellerName: viewer.user.displayName ?? viewer.user.email,
+      status: "offered",
+    });
+    const disclosures = await loadDisclosures(db, { items }, getHandoverShare(handover));
+    await saveDecisions(db, disclosures, decisions);
+    return tellOwners(ctx, handover);
+  },
 });
 
 const close = (ctx, handover, status) => ctx.db.put("handovers", { ...handover, status });
@@ -63,22 +68,23 @@ const findAsBuyer = async ({ db, viewer }, handoverId) => {
 };
 
 /** The buyer declines an offer, or an owner withdraws it. */
-export const endHandover = changing(
-  "handovers",
-  noInput,
-  async (ctx, handover) => {
+export const endHandover = defineUpdateCommand({
+  table: "handovers",
+  capability: "administer",
+  load: async (ctx, table, handoverId) =>
+    (await findAsBuyer(ctx, handoverId)) ?? loadPermitted(ctx, table, handoverId),
+  run: async (ctx, handover) => {
     if (handover.status === "accepted") throw refused("handover_closed");
     if (handover.status !== "offered") return handover;
     if (!(await findAsBuyer(ctx, handover.id))) return close(ctx, handover, "withdrawn");
     return tellOwners(ctx, close(ctx, handover, "declined"));
   },
-  async (ctx, table, handoverId) =>
-    (await findAsBuyer(ctx, handoverId)) ?? loadAdministered(ctx, table, handoverId),
-);
+});
 
 /** Gives the buyer a property of their own, which it returns, and freezes the sellers'. */
-export const acceptHandover = {
+export const acceptHandover = defineCommand({
   table: "properties",
+  capability: "manageOwnAccount",
   input: z.object({ id }),
   copiesFiles: true,
   run: async (ctx, input) => {
@@ -89,9 +95,13 @@ export const acceptHandover = {
     if (acceptedBefore) return acceptedBefore;
 
     await checkOpen(ctx.db, handover);
-    const bought = await addCopy(ctx, copyId, await rowsForBuyer(ctx.db, handover));
+    const bought = await copyProperty(ctx, await loadOfferedRecords(ctx.db, handover), {
+      ...getHandoverShare(handover),
+      propertyId: copyId,
+      language: ctx.viewer.user.language,
+    });
     await markSold(ctx, await ctx.db.get("properties", handover.propertyId), ctx.receivedAt);
     await tellOwners(ctx, close(ctx, handover, "accepted"));
     return bought;
   },
-};
+});

@@ -1,23 +1,26 @@
 import { z } from "zod";
-import { loadManaged } from "../../../access/permissions.js";
-import { changing, creating, noInput } from "../../../commands/define.js";
+import { checkPermitted, loadPermitted } from "../../../access/permissions.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import {
   checkLink,
   createRow,
-  merged,
+  mergeFields,
   purge,
+  putAsAuthor,
   withoutPhoto,
   withPhoto,
 } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { MAX_PHOTOS, serviceRecord } from "../../../records/household.js";
 import { id, ids, optional } from "../../../schema/fieldRules.js";
+import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
+import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { refreshSchedule } from "./schedule.js";
 
 const TABLE = "serviceRecords";
 
-const newRecord = serviceRecord.extend({
+const newRecord = ENTITIES.serviceRecords.inputSchema.extend({
   itemId: id,
   taskId: optional(id),
   photoKeys: ids(MAX_PHOTOS).default([]),
@@ -27,55 +30,75 @@ const newRecord = serviceRecord.extend({
 const save = async (ctx, record) => {
   const { propertyId } = await ctx.db.get("items", record.itemId);
   const currency = record.cost ? (record.currency ?? (await currencyAt(ctx.db, propertyId))) : null;
-  const row = ctx.db.put(TABLE, { ...record, currency });
+  const row = await putAsAuthor(ctx, TABLE, { ...record, currency });
   await refreshSchedule(ctx, row.taskId);
   return row;
 };
 
 /** Logs work on an item. With a `taskId`, this is how a task is marked done. */
-export const logService = creating(TABLE, newRecord, async (ctx, input) => {
-  const { scope } = await loadManaged(ctx, "items", input.itemId);
-  const taskId = await checkLink(ctx, {
-    table: "tasks",
-    field: "taskId",
-    row: input,
-    sharing: "itemId",
-  });
-  const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
-  return save(ctx, { ...createRow(ctx, TABLE, input), scope, taskId, kind });
-});
+export const logService = withDisclosures(
+  defineCreateCommand({
+    table: TABLE,
+    capability: "logWork",
+    input: newRecord,
+    run: async (ctx, input) => {
+      const { scope } = await loadPermitted(ctx, "items", input.itemId);
+      const taskId = await checkLink(ctx, {
+        table: "tasks",
+        field: "taskId",
+        row: input,
+        sharing: "itemId",
+      });
+      const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
+      const createdBy = ctx.viewer.user.id;
+      return save(ctx, { ...createRow(ctx, TABLE, input), scope, taskId, kind, createdBy });
+    },
+  }),
+);
 
-/** Rejects a record that has a `jobId`: only its job may change it. */
+/** Only its job may change a record that has a `jobId`, and a maintainer changes only their own. */
 const loadEditable = async (ctx, table, recordId) => {
-  const record = await loadManaged(ctx, table, recordId);
+  const record = await loadPermitted(ctx, table, recordId);
   if (record.jobId) throw refused("read_only");
+  if (record.createdBy !== ctx.viewer.user.id) checkPermitted(ctx.viewer, "edit", record);
   return record;
 };
 
-export const editService = changing(
-  TABLE,
-  serviceRecord.partial(),
-  (ctx, row, changes) => save(ctx, merged(ctx, row, changes)),
-  loadEditable,
+export const editService = withDisclosures(
+  defineUpdateCommand({
+    table: TABLE,
+    capability: "logWork",
+    input: ENTITIES.serviceRecords.inputSchema.partial(),
+    load: loadEditable,
+    run: (ctx, row, changes) => save(ctx, mergeFields(ctx, row, changes)),
+  }),
 );
 
-export const deleteService = changing(TABLE, noInput, async (ctx, row) => {
-  await purge(ctx, TABLE, [row]);
-  await refreshSchedule(ctx, row.taskId);
+export const deleteService = defineUpdateCommand({
+  table: TABLE,
+  capability: "delete",
+  run: async (ctx, row) => {
+    await purge(ctx, TABLE, [row]);
+    await refreshSchedule(ctx, row.taskId);
+  },
 });
 
 const photo = z.object({ mediaKey: id });
 
-export const addServicePhoto = changing(
-  TABLE,
-  photo,
-  (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withPhoto(row, mediaKey)),
-  loadEditable,
+export const addServicePhoto = withDisclosures(
+  defineUpdateCommand({
+    table: TABLE,
+    capability: "logWork",
+    input: photo,
+    load: loadEditable,
+    run: (ctx, row, { mediaKey }) => putAsAuthor(ctx, TABLE, withPhoto(row, mediaKey)),
+  }),
 );
 
-export const removeServicePhoto = changing(
-  TABLE,
-  photo,
-  (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withoutPhoto(row, mediaKey)),
-  loadEditable,
-);
+export const removeServicePhoto = defineUpdateCommand({
+  table: TABLE,
+  capability: "logWork",
+  input: photo,
+  load: loadEditable,
+  run: (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withoutPhoto(row, mediaKey)),
+});

@@ -1,11 +1,16 @@
 import { z } from "zod";
-import { loadManaged } from "../../../access/permissions.js";
-import { changing, creating, purging } from "../../../commands/define.js";
-import { insert, merged } from "../../../commands/rows.js";
+import { loadPermitted } from "../../../access/permissions.js";
+import {
+  defineCreateCommand,
+  definePurgeCommand,
+  defineUpdateCommand,
+} from "../../../commands/define.js";
+import { insert, mergeFields } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
-import { task } from "../../../records/household.js";
 import { date, id } from "../../../schema/fieldRules.js";
-import { DEFAULT_LEAD_DAYS, dueAfterSkip, firstDueFrom } from "../dueDates.js";
+import { ENTITIES } from "../../../schema/registry.js";
+import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
+import { dueAfterSkip, firstDueFrom } from "../dueDates.js";
 import { moveTo, putScheduled } from "./schedule.js";
 
 /** A task repeats in days or in months, never both, so setting one clears the other. */
@@ -20,41 +25,56 @@ const checkInterval = ({ intervalDays, intervalMonths }) => {
 
 /** Keeps the row's interval if only one of the edit's two interval fields wins the merge. */
 const mergeTaskEdit = (ctx, row, changes) => {
-  const edited = merged(ctx, row, withOneInterval(changes));
+  const edited = mergeFields(ctx, row, withOneInterval(changes));
   if (!edited.intervalDays || !edited.intervalMonths) return edited;
   return { ...edited, intervalDays: row.intervalDays, intervalMonths: row.intervalMonths };
 };
 
-export const addTask = creating("tasks", task.extend({ itemId: id }), async (ctx, input) => {
-  const { scope } = await loadManaged(ctx, "items", input.itemId);
-  checkInterval(input);
-  const due = input.nextDueDate ?? firstDueFrom(input, ctx.getToday());
-  const row = { leadDays: DEFAULT_LEAD_DAYS, active: true, ...withOneInterval(input), scope };
-  return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
-});
+export const addTask = withDisclosures(
+  defineCreateCommand({
+    table: "tasks",
+    capability: "edit",
+    input: ENTITIES.tasks.inputSchema.extend({ itemId: id }),
+    run: async (ctx, input) => {
+      const { scope } = await loadPermitted(ctx, "items", input.itemId);
+      checkInterval(input);
+      const due = input.nextDueDate ?? firstDueFrom(input, ctx.getToday());
+      const row = { ...withOneInterval(input), scope };
+      return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
+    },
+  }),
+);
 
 /** Setting `nextDueDate` reschedules the task; a calendar task keeps that date from then on. */
-export const editTask = changing("tasks", task.partial(), async (ctx, row, changes) => {
-  const edited = mergeTaskEdit(ctx, row, changes);
-  checkInterval(edited);
-  const due = edited.nextDueDate ?? row.nextDueDate;
-  // Counting the old log against a new calendar would move the date, possibly by years.
-  const hasNewCalendar = edited.intervalMonths && edited.intervalMonths !== row.intervalMonths;
-  if (due === row.nextDueDate && !hasNewCalendar) return putScheduled(ctx, edited);
-  return putScheduled(ctx, { ...edited, firstDueDate: due, move: await moveTo(ctx, row, due) });
-});
+export const editTask = withDisclosures(
+  defineUpdateCommand({
+    table: "tasks",
+    capability: "edit",
+    input: ENTITIES.tasks.inputSchema.partial(),
+    run: async (ctx, row, changes) => {
+      const edited = mergeTaskEdit(ctx, row, changes);
+      checkInterval(edited);
+      const due = edited.nextDueDate ?? row.nextDueDate;
+      // Counting the old log against a new calendar would move the date, possibly by years.
+      const hasNewCalendar = edited.intervalMonths && edited.intervalMonths !== row.intervalMonths;
+      if (due === row.nextDueDate && !hasNewCalendar) return putScheduled(ctx, edited);
+      return putScheduled(ctx, { ...edited, firstDueDate: due, move: await moveTo(ctx, row, due) });
+    },
+  }),
+);
 
 /** `dueDate` names the turn to skip, so two people who both skip it skip only one. */
-export const skipTask = changing(
-  "tasks",
-  z.object({ dueDate: date.optional() }),
-  async (ctx, row, { dueDate }) => {
+export const skipTask = defineUpdateCommand({
+  table: "tasks",
+  capability: "edit",
+  input: z.object({ dueDate: date.optional() }),
+  run: async (ctx, row, { dueDate }) => {
     if (dueDate && dueDate < row.nextDueDate) return row;
     return putScheduled(ctx, {
       ...row,
       move: await moveTo(ctx, row, dueAfterSkip(row, ctx.getToday())),
     });
   },
-);
+});
 
-export const deleteTask = purging("tasks");
+export const deleteTask = definePurgeCommand("tasks");

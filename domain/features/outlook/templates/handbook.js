@@ -9,7 +9,6 @@ import { ageOf } from "../../equipment/age.js";
 import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
-import { maskAmounts } from "../../sharing/masking.js";
 import { expensesOf } from "../spending.js";
 import { HANDBOOK_STYLES } from "./handbookStyles.js";
 
@@ -54,13 +53,13 @@ const wording = createWording({
   },
 });
 
-const entryRow = ({ t, format, costs, shown }, entry) =>
+const entryRow = ({ t, format, costs }, entry) =>
   html`<tr>
     <td class="narrow">${format.date(entry.date)}</td>
     <td class="narrow">${t(entry.kind)}</td>
     <td>
-      ${typed(shown(entry.summary))}
-      <p class="muted">${typed(shown(entry.provider))}</p>
+      ${typed(entry.summary)}
+      <p class="muted">${typed(entry.provider)}</p>
     </td>
     ${costs && html`<td class="figure">${entry.cost && format.money(entry.cost, entry.currency)}</td>`}
   </tr>`;
@@ -79,11 +78,10 @@ const history = (book, entries) =>
     </tbody>
   </table>`;
 
-const factsOf = ({ t, format, costs, shown, language, today, warrantiesOf }, item) => {
-  const label = { ...item, brand: shown(item.brand), age: ageOf(item, today) };
+const factsOf = ({ t, format, costs, language, today, warrantiesOf }, item) => {
+  const label = { ...item, age: ageOf(item, today) };
   const cover = sortedBy(warrantiesOf(item), ({ startDate }) => startDate).map((warranty) => ({
     ...warranty,
-    provider: shown(warranty.provider),
     status: warrantyStatus(warranty, today),
   }));
   return [
@@ -97,7 +95,7 @@ const itemCard = (book, item) =>
   html`<article class="card">
     <div class="columns whole">
       <div>
-        <h3>${typed(book.shown(item.name))}</h3>
+        <h3>${typed(item.name)}</h3>
         <p class="muted">${typed(item.place)}</p>
         ${factList(factsOf(book, item))}
       </div>
@@ -139,8 +137,6 @@ export const handbookPage = (home, { costs, language, today }) => {
   const format = formatFor(language);
   const book = {
     ...{ t, format, costs, language, today, photos },
-    // Leaving costs out also leaves out those that were typed into a name or a summary.
-    shown: costs ? (text) => text : maskAmounts,
     warrantiesOf: byItem(warranties),
     entriesOf: byItem(serviceRecords),
   };

@@ -1,9 +1,7 @@
-import { loadManaged } from "../../../access/permissions.js";
+import { loadPermitted } from "../../../access/permissions.js";
 import { insert } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { derivedId } from "../../../utils/ids.js";
-
-export const DEFAULT_CURRENCY = "USD";
 
 /** Makes the acting user the first member of a property or business that they just created. */
 export const addFounder = (ctx, workspace, { scopeType, role }) => {
@@ -25,7 +23,7 @@ export const addFounder = (ctx, workspace, { scopeType, role }) => {
 
 /** Loads a property that the viewer manages, and rejects a customer's site. */
 export const loadOwnProperty = async (ctx, propertyId) => {
-  const property = await loadManaged(ctx, "properties", propertyId);
+  const property = await loadPermitted(ctx, "properties", propertyId);
   if (property.businessId) throw invalidField("propertyId", "invalid_value");
   return property;
 };

@@ -1,4 +1,4 @@
-import { toViewer } from "../../../access/audiences.js";
+import { toViewer } from "../../../access/viewer.js";
 import { createRowSet } from "../../../store/rowSet.js";
 import { keyOf } from "../kinds.js";
 import { currentNotices } from "../notices.js";

@@ -1,18 +1,19 @@
 import { z } from "zod";
-import { canManage, loadManaged } from "../../../access/permissions.js";
-import { changing, creating, noInput } from "../../../commands/define.js";
-import { checkLink, merged, purge } from "../../../commands/rows.js";
+import { isPermitted, loadPermitted } from "../../../access/permissions.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import { checkLink, mergeFields, purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { inspection, INSPECTION_KINDS } from "../../../records/rentals.js";
 import { id, optional, text } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { sortedBy } from "../../../utils/lists.js";
+import { INSPECTION_KINDS } from "../entities/inspections.js";
 import { blankRoom, PARTIES, READINGS } from "../inspections.js";
 import { openTenancyOf } from "./occupancy.js";
-import { loadAsLandlord, loadAsParty, revised, saveInspection, signedBy } from "./signing.js";
+import { loadUnlocked, revised, saveInspection, signedBy } from "./signing.js";
 
 const TABLE = "inspections";
 
-const signable = inspection.extend({ landlordSig: optional(id), tenantSig: optional(id) });
+const { inputSchema } = ENTITIES[TABLE];
 
 /** A signature sent as a field signs the result. One that was there already is only an echo. */
 const withSignatures = (ctx, row, sent, earlier = {}) =>
@@ -36,11 +37,16 @@ const checkInOf = async ({ db }, where) => {
   return best ? Object.fromEntries(copied.map((field) => [field, best[field]])) : null;
 };
 
-export const startInspection = creating(
-  TABLE,
-  signable.extend({ unitId: id, tenancyId: optional(id), kind: z.enum(INSPECTION_KINDS) }),
-  async (ctx, input) => {
-    const { id: unitId, scope, propertyId } = await loadManaged(ctx, "units", input.unitId);
+export const startInspection = defineCreateCommand({
+  table: TABLE,
+  capability: "edit",
+  input: inputSchema.extend({
+    unitId: id,
+    tenancyId: optional(id),
+    kind: z.enum(INSPECTION_KINDS),
+  }),
+  run: async (ctx, input) => {
+    const { id: unitId, scope, propertyId } = await loadPermitted(ctx, "units", input.unitId);
     const tenancyId = await tenancyFor(ctx, input);
     const checkIn = input.kind === "check_out" ? await checkInOf(ctx, { unitId, tenancyId }) : null;
     const row = revised({
@@ -55,39 +61,41 @@ export const startInspection = creating(
     });
     return saveInspection(ctx, withSignatures(ctx, row, input));
   },
-);
+});
 
 /** The findings are the landlord's to write. A tenant adds their comments and their signature. */
-export const editInspection = changing(
-  TABLE,
-  signable,
-  (ctx, row, { landlordSig, tenantSig, tenantComments, ...findings }) => {
-    const found = revised(merged(ctx, row, findings));
-    if (found.contentDigest !== row.contentDigest && !canManage(ctx.viewer, row)) {
+export const editInspection = defineUpdateCommand({
+  table: TABLE,
+  capability: "signInspections",
+  input: inputSchema,
+  load: loadUnlocked,
+  run: (ctx, row, { landlordSig, tenantSig, tenantComments, ...findings }) => {
+    const found = revised(mergeFields(ctx, row, findings));
+    if (found.contentDigest !== row.contentDigest && !isPermitted(ctx.viewer, "edit", row)) {
       throw refused("read_only");
     }
-    const commented = revised(merged(ctx, found, { tenantComments }));
+    const commented = revised(mergeFields(ctx, found, { tenantComments }));
     return saveInspection(ctx, withSignatures(ctx, commented, { landlordSig, tenantSig }, row));
   },
-  loadAsParty,
-);
+});
 
 /** `contentDigest` is the inspection's, as the signer was shown it. */
-export const signInspection = changing(
-  TABLE,
-  z.object({
+export const signInspection = defineUpdateCommand({
+  table: TABLE,
+  capability: "signInspections",
+  input: z.object({
     party: z.enum(PARTIES),
     signatureKey: id,
     signerName: text(80).optional(),
     contentDigest: z.hash("sha256"),
   }),
-  (ctx, row, signature) => saveInspection(ctx, signedBy(ctx, row, signature)),
-  loadAsParty,
-);
+  load: loadUnlocked,
+  run: (ctx, row, signature) => saveInspection(ctx, signedBy(ctx, row, signature)),
+});
 
-export const deleteInspection = changing(
-  TABLE,
-  noInput,
-  (ctx, row) => purge(ctx, TABLE, [row]),
-  loadAsLandlord,
-);
+export const deleteInspection = defineUpdateCommand({
+  table: TABLE,
+  capability: "delete",
+  load: loadUnlocked,
+  run: (ctx, row) => purge(ctx, TABLE, [row]),
+});

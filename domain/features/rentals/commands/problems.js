@@ -1,19 +1,18 @@
 import { z } from "zod";
-import { loadManaged, loadVisible } from "../../../access/permissions.js";
+import { loadPermitted } from "../../../access/permissions.js";
 import { visibleTo } from "../../../access/visibility.js";
-import { changing, creating, noInput } from "../../../commands/define.js";
-import { insert, purge } from "../../../commands/rows.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import { insert, purge, putAsAuthor } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
-import { serviceRecord } from "../../../records/household.js";
-import { problem, room } from "../../../records/rentals.js";
-import { id, optional } from "../../../schema/fieldRules.js";
+import { id, ids, optional } from "../../../schema/fieldRules.js";
+import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { newId } from "../../../utils/ids.js";
 import { logService } from "../../maintenance/commands/serviceRecords.js";
+import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
+import { roomRule } from "../entities/inspections.js";
 import { roomNamed } from "../inspections.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
-
-// A problem that a tenant reports belongs to their tenancy. A landlord's own is a repair to do,
-// which no tenant sees.
 
 const TABLE = "problems";
 
@@ -37,36 +36,38 @@ const notifyLandlords = async (ctx, scope, problemId) => {
   }
 };
 
-export const reportProblem = creating(
-  TABLE,
-  problem.extend({ unitId: id, itemId: optional(id) }),
-  async (ctx, input) => {
+export const reportProblem = defineCreateCommand({
+  table: TABLE,
+  capability: "reportProblems",
+  input: ENTITIES.problems.inputSchema.extend({ unitId: id, itemId: optional(id) }),
+  run: async (ctx, input) => {
     const tenancyId = membershipAt(ctx.viewer, input.unitId)?.tenancyId;
-    const unit = await (tenancyId ? loadVisible : loadManaged)(ctx, "units", input.unitId);
+    const unit = await loadPermitted(ctx, "units", input.unitId);
     if (tenancyId) await notifyLandlords(ctx, unit.scope, input.id);
     const itemId = await knownItemId(ctx, unit, input.itemId);
     return open(ctx, unit, { ...input, tenancyId, itemId });
   },
-);
+});
 
 /** Turns an inspected room into a repair to do, once. */
-export const planRepair = creating(
-  TABLE,
-  z.object({ inspectionId: id, room: room.shape.room }),
-  async (ctx, input) => {
-    const inspection = await loadManaged(ctx, "inspections", input.inspectionId);
-    const unit = await loadManaged(ctx, "units", inspection.unitId);
+export const planRepair = defineCreateCommand({
+  table: TABLE,
+  capability: "edit",
+  input: z.object({ inspectionId: id, room: roomRule.shape.room }),
+  run: async (ctx, input) => {
+    const inspection = await loadPermitted(ctx, "inspections", input.inspectionId);
+    const unit = await loadPermitted(ctx, "units", inspection.unitId);
     const found = roomNamed(inspection, input.room);
     if (!found) throw invalidField("room", "not_found");
     const [planned] = await ctx.db.find(TABLE, { inspectionId: inspection.id, room: input.room });
     const { note, photoKeys } = found;
     return planned ?? open(ctx, unit, { ...input, description: note ?? input.room, photoKeys });
   },
-);
+});
 
-const resolution = serviceRecord.extend({
+const resolution = ENTITIES.serviceRecords.inputSchema.extend({
   itemId: optional(id),
-  photoKeys: problem.shape.photoKeys,
+  photoKeys: ids(MAX_PHOTOS).default([]),
   serviceRecordId: id.default(newId),
 });
 
@@ -77,31 +78,37 @@ const logRepair = async (ctx, row, { itemId = row.itemId, serviceRecordId, ...en
     if (cost || provider || notes || photoKeys.length) throw invalidField("itemId", "item_needed");
     return null;
   }
-  const { propertyId } = await loadManaged(ctx, "items", itemId);
+  const { propertyId } = await loadPermitted(ctx, "items", itemId);
   if (propertyId !== row.propertyId) throw invalidField("itemId", "not_found");
-  return (await logService.run(ctx, { ...entry, id: serviceRecordId, itemId })).id;
+  return (await logService.run(ctx, { ...entry, id: serviceRecordId, itemId, disclosures: [] })).id;
 };
 
 /** Logs the repair. Of the entry, the tenant sees the date and the summary. */
-export const resolveProblem = changing(TABLE, resolution, async (ctx, row, entry) => {
-  if (row.status === "resolved") throw refused("problem_resolved");
-  if (row.tenancyId) ctx.emit("problemResolved", { problemId: row.id });
-  return ctx.db.put(TABLE, {
-    ...row,
-    status: "resolved",
-    resolvedDate: entry.date,
-    resolution: entry.summary,
-    serviceRecordId: await logRepair(ctx, row, entry),
-  });
-});
+export const resolveProblem = withDisclosures(
+  defineUpdateCommand({
+    table: TABLE,
+    capability: "logWork",
+    input: resolution,
+    run: async (ctx, row, entry) => {
+      if (row.status === "resolved") throw refused("problem_resolved");
+      if (row.tenancyId) ctx.emit("problemResolved", { problemId: row.id });
+      return putAsAuthor(ctx, TABLE, {
+        ...row,
+        status: "resolved",
+        resolvedDate: entry.date,
+        resolution: entry.summary,
+        serviceRecordId: await logRepair(ctx, row, entry),
+      });
+    },
+  }),
+);
 
-export const withdrawProblem = changing(
-  TABLE,
-  noInput,
-  (ctx, row) => {
+export const withdrawProblem = defineUpdateCommand({
+  table: TABLE,
+  capability: "reportProblems",
+  run: (ctx, row) => {
     if (!mayWithdraw(ctx.viewer, row)) throw refused("read_only");
     if (row.status === "resolved") throw refused("problem_resolved");
     return purge(ctx, TABLE, [row]);
   },
-  loadVisible,
-);
+});

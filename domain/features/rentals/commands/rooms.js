@@ -1,22 +1,23 @@
-import { changing } from "../../../commands/define.js";
-import { merged, withoutPhoto, withPhoto } from "../../../commands/rows.js";
-import { room } from "../../../records/rentals.js";
+import { defineUpdateCommand } from "../../../commands/define.js";
+import { mergeFields, withoutPhoto, withPhoto } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
+import { roomRule } from "../entities/inspections.js";
 import { blankRoom, roomNamed } from "../inspections.js";
-import { loadAsLandlord, revised, saveInspection } from "./signing.js";
+import { loadUnlocked, revised, saveInspection } from "./signing.js";
 
 // Rooms and their photos change one at a time, so two people can walk one unit with two phones.
 
-const named = room.pick({ room: true });
+const named = roomRule.pick({ room: true });
 const photo = named.extend({ mediaKey: id });
 
 const changingRooms = (input, change) =>
-  changing(
-    "inspections",
+  defineUpdateCommand({
+    table: "inspections",
+    capability: "edit",
     input,
-    (ctx, row, values) => saveInspection(ctx, revised(change(row, values, ctx))),
-    loadAsLandlord,
-  );
+    load: loadUnlocked,
+    run: (ctx, row, values) => saveInspection(ctx, revised(change(row, values, ctx))),
+  });
 
 /** A room that is not there, or that another device removed, is added: no finding is lost. */
 const roomToChange = (row, name) => roomNamed(row, name) ?? blankRoom(name);
@@ -28,10 +29,10 @@ const withRoom = (row, changed) => ({
     : [...row.rooms, changed],
 });
 
-export const saveRoom = changingRooms(room, (row, { room: name, ...changes }, ctx) => {
+export const saveRoom = changingRooms(roomRule, (row, { room: name, ...changes }, ctx) => {
   const times = `rooms/${name}`;
   const current = { ...roomToChange(row, name), editedAt: row.editedAt?.[times] };
-  const { editedAt, ...changed } = merged(ctx, current, changes);
+  const { editedAt, ...changed } = mergeFields(ctx, current, changes);
   return { ...withRoom(row, changed), editedAt: { ...row.editedAt, [times]: editedAt } };
 });
 

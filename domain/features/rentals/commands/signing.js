@@ -1,27 +1,22 @@
-import { loadVisible } from "../../../access/permissions.js";
+import { checkPermitted, loadWholeRow } from "../../../access/permissions.js";
 import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../../../records/rentals.js";
 import { later } from "../../../utils/dates.js";
 import { unique } from "../../../utils/lists.js";
-import { inspectionDigest, PARTIES } from "../inspections.js";
+import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../entities/inspections.js";
+import { inspectionDigest } from "../inspections.js";
 import { partyTo } from "../parties.js";
 
 // How an inspection is revised, signed and locked, whichever command does it.
 
 const UNSIGNED = { landlordSig: null, landlordSigning: null, tenantSig: null, tenantSigning: null };
 
-const loadUnlockedAs = (parties) => async (ctx, table, id) => {
-  await loadVisible(ctx, table, id);
-  const row = await ctx.db.get(table, id);
+export const loadUnlocked = async (ctx, table, id) => {
+  const row = await loadWholeRow(ctx, table, id);
   if (row.lockedAt) throw refused("inspection_locked");
-  if (!parties.includes(partyTo(ctx.viewer, row))) throw refused("read_only");
+  checkPermitted(ctx.viewer, ctx.capability, row);
   return row;
 };
-
-export const loadAsParty = loadUnlockedAs(PARTIES);
-
-export const loadAsLandlord = loadUnlockedAs(["landlord"]);
 
 /** An edited inspection. Signatures were given for what it said before, so a change clears them. */
 export const revised = (row) => {

@@ -1,31 +1,46 @@
-import { changing, creating, noInput } from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { edit, insert, purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { unit } from "../../../records/rentals.js";
 import { id } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
 import { loadOwnProperty } from "../../properties/commands/workspaces.js";
 import { trashItem } from "../../trash/commands/items.js";
 import { checkNothingSigned } from "./custody.js";
 import { openTenancyOf } from "./occupancy.js";
 
-export const addUnit = creating("units", unit.extend({ propertyId: id }), async (ctx, input) => {
-  // A customer's site can have no tenants: they would be members of the business.
-  const { scope } = await loadOwnProperty(ctx, input.propertyId);
-  return insert(ctx, "units", { ...input, scope });
+export const addUnit = defineCreateCommand({
+  table: "units",
+  capability: "edit",
+  input: ENTITIES.units.inputSchema.extend({ propertyId: id }),
+  run: async (ctx, input) => {
+    // A customer's site can have no tenants: they would be members of the business.
+    const { scope } = await loadOwnProperty(ctx, input.propertyId);
+    return insert(ctx, "units", { ...input, scope });
+  },
 });
 
-export const editUnit = changing("units", unit.partial(), (ctx, row, changes) =>
-  edit(ctx, "units", row, changes),
-);
+export const editUnit = defineUpdateCommand({
+  table: "units",
+  capability: "edit",
+  input: ENTITIES.units.inputSchema.partial(),
+  run: (ctx, row, changes) => edit(ctx, "units", row, changes),
+});
 
 /** Its items go to the trash unshared: restored without a unit, they serve the whole building. */
-export const deleteUnit = changing("units", noInput, async (ctx, row) => {
-  const inUnit = { unitId: row.id };
-  await checkNothingSigned(ctx, inUnit);
-  if (await openTenancyOf(ctx.db, row.id)) throw refused("unit_occupied");
-  for (const item of await ctx.db.find("items", inUnit)) {
-    ctx.db.put("items", { ...(await trashItem.run(ctx, item)), sharedWithTenant: false });
-  }
-  await purge(ctx, "inspections", await ctx.db.find("inspections", inUnit));
-  await purge(ctx, "units", [row]);
+export const deleteUnit = defineUpdateCommand({
+  table: "units",
+  capability: "delete",
+  run: async (ctx, row) => {
+    const inUnit = { unitId: row.id };
+    await checkNothingSigned(ctx, inUnit);
+    if (await openTenancyOf(ctx.db, row.id)) throw refused("unit_occupied");
+    for (const item of await ctx.db.find("items", inUnit)) {
+      ctx.db.put("items", {
+        ...(await trashItem.run(ctx, { id: item.id })),
+        sharedWithTenant: false,
+      });
+    }
+    await purge(ctx, "inspections", await ctx.db.find("inspections", inUnit));
+    await purge(ctx, "units", [row]);
+  },
 });

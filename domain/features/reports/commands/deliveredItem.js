@@ -1,6 +1,6 @@
 import { insert } from "../../../commands/rows.js";
+import { selectFields } from "../../../schema/selectRecords.js";
 import { derivedId } from "../../../utils/ids.js";
-import { DEFAULT_LEAD_DAYS } from "../../maintenance/dueDates.js";
 
 /** The id of the service record at `index` that a job writes on the customer's item `itemId`. */
 export const deriveRecordId = ({ jobId, piece, itemId }, index) =>
@@ -25,8 +25,6 @@ const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
       id: derivedId("deliveredTask", itemId, index),
       scope,
       itemId,
-      leadDays: DEFAULT_LEAD_DAYS,
-      active: true,
       firstDueDate: task.nextDueDate,
       move: { to: task.nextDueDate, on: sheet.date, entryIds },
     });
@@ -35,16 +33,8 @@ const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
 
 /** Inserts a report's `piece` of equipment into `home`, with its warranty and upcoming tasks. */
 export const insertDeliveredItem = (ctx, { delivery, home }, piece) => {
-  const { name, category, type, brand, model, serial, room, installDate } = piece;
   const item = insert(ctx, "items", {
-    name,
-    category,
-    type,
-    brand,
-    model,
-    serial,
-    room,
-    installDate,
+    ...selectFields("items", piece, "delivery"),
     id: derivedId("deliveredItem", delivery.id, home.id, piece.itemId),
     scope: home.scope,
     propertyId: home.id,

@@ -1,6 +1,6 @@
 import { z } from "zod";
-import { loadVisible } from "../../../access/permissions.js";
-import { changing, noInput } from "../../../commands/define.js";
+import { loadWholeRow } from "../../../access/permissions.js";
+import { defineUpdateCommand } from "../../../commands/define.js";
 import { purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
@@ -9,11 +9,7 @@ import { fileCopy } from "./fileCopy.js";
 
 const TABLE = "deliveries";
 
-/** An address has no members: whoever sees what was sent there decides about it. */
-const loadAddressed = async (ctx, table, deliveryId) => {
-  await loadVisible(ctx, table, deliveryId);
-  return ctx.db.get(table, deliveryId);
-};
+// An address has no members: whoever sees what was sent there decides about it.
 
 const claim = z.object({ propertyId: id, choices: z.record(id, optional(id)).default({}) });
 
@@ -21,24 +17,23 @@ const claim = z.object({ propertyId: id, choices: z.record(id, optional(id)).def
  * Adds a report to a home. `choices` may name, for a piece of equipment, the item that it is, or
  * null for a new one; the other pieces are matched.
  */
-export const claimDelivery = {
-  ...changing(
-    TABLE,
-    claim,
-    async (ctx, delivery, { propertyId, choices }) => {
-      const home = await loadOwnProperty(ctx, propertyId);
-      if (delivery.propertyId === propertyId) return delivery;
-      if (delivery.status === "claimed") throw refused("already_claimed");
-      return fileCopy(ctx, { ...delivery, claimedBy: ctx.viewer.user.id }, home, choices);
-    },
-    loadAddressed,
-  ),
+export const claimDelivery = defineUpdateCommand({
+  table: TABLE,
+  capability: "edit",
+  input: claim,
+  load: loadWholeRow,
+  run: async (ctx, delivery, { propertyId, choices }) => {
+    const home = await loadOwnProperty(ctx, propertyId);
+    if (delivery.propertyId === propertyId) return delivery;
+    if (delivery.status === "claimed") throw refused("already_claimed");
+    return fileCopy(ctx, { ...delivery, claimedBy: ctx.viewer.user.id }, home, choices);
+  },
   copiesFiles: true,
-};
+});
 
-export const dismissDelivery = changing(
-  TABLE,
-  noInput,
-  (ctx, delivery) => purge(ctx, TABLE, [delivery]),
-  loadAddressed,
-);
+export const dismissDelivery = defineUpdateCommand({
+  table: TABLE,
+  capability: "manageOwnAccount",
+  load: loadWholeRow,
+  run: (ctx, delivery) => purge(ctx, TABLE, [delivery]),
+});

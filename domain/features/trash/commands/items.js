@@ -1,25 +1,30 @@
-import { loadAdministered } from "../../../access/permissions.js";
-import { changing, noInput } from "../../../commands/define.js";
+import { defineUpdateCommand } from "../../../commands/define.js";
 import { purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { trashCutoff } from "../retention.js";
 
-export const trashItem = changing("items", noInput, (ctx, row) =>
-  // The 30 days start when the others can see it, however long this device was offline.
-  ctx.db.put("items", { ...row, deletedAt: row.deletedAt ?? ctx.receivedAt }),
-);
-
-export const restoreItem = changing("items", noInput, (ctx, row) => {
-  if (row.deletedAt && row.deletedAt < trashCutoff(ctx.now)) throw refused("trash_expired");
-  return ctx.db.put("items", { ...row, deletedAt: null });
+export const trashItem = defineUpdateCommand({
+  table: "items",
+  capability: "delete",
+  run: (ctx, row) =>
+    // The 30 days start when the others can see it, however long this device was offline.
+    ctx.db.put("items", { ...row, deletedAt: row.deletedAt ?? ctx.receivedAt }),
 });
 
-export const purgeItem = changing(
-  "items",
-  noInput,
-  (ctx, row) => {
+export const restoreItem = defineUpdateCommand({
+  table: "items",
+  capability: "delete",
+  run: (ctx, row) => {
+    if (row.deletedAt && row.deletedAt < trashCutoff(ctx.now)) throw refused("trash_expired");
+    return ctx.db.put("items", { ...row, deletedAt: null });
+  },
+});
+
+export const purgeItem = defineUpdateCommand({
+  table: "items",
+  capability: "administer",
+  run: (ctx, row) => {
     if (!row.deletedAt) throw refused("not_in_trash");
     return purge(ctx, "items", [row]);
   },
-  loadAdministered,
-);
+});

@@ -1,5 +1,5 @@
-import { DEFAULT_CURRENCY } from "@tendbook/domain/features/properties/commands/workspaces.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
+import { DEFAULT_CURRENCY } from "@tendbook/domain/utils/money.js";
 import countryToCurrency from "country-to-currency";
 import { getLocales } from "expo-localization";
 import { useMemo } from "react";

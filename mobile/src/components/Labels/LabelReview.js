@@ -1,5 +1,5 @@
-import { item } from "@tendbook/domain/records/household.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,7 @@ import { Button, Chips } from "../Common";
 import { Form, FormError, TextField, useField, useRecordForm } from "../Fields";
 import LabelPhoto from "./LabelPhoto";
 
-const LABEL = item.pick({ brand: true, model: true, serial: true });
+const LABEL = ENTITIES.items.inputSchema.pick({ brand: true, model: true, serial: true });
 
 /** Follows the best reading as better ones arrive, until the user has made their own choice. */
 function Reading({ name, readings, isEdited, onEdit }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canAdminister } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { isLastInRole } from "@tendbook/domain/features/members/members.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -28,7 +28,7 @@ export default function MemberRow({ row: member }) {
   const name = member.displayName ?? email;
   const isMe = member.userId === viewer.user.id;
   const invited = member.status === "invited";
-  const inCharge = canAdminister(viewer, member);
+  const inCharge = isPermitted(viewer, "administer", member);
   const ending = isMe ? "leave" : invited ? "withdraw" : "remove";
 
   const resend = async () => {

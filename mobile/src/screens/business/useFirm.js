@@ -1,4 +1,4 @@
-import { canAdminister } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useToday } from "../../hooks/useToday";
@@ -7,7 +7,7 @@ import { selectJobLists, selectTasksDue, selectUnbooked } from "../../selectors/
 /** The scope of the firm whose tabs are in view. */
 export const useFirmScope = () => useWorkspace().workspace.scopes[0];
 
-export const useIsAdmin = (row) => canAdminister(useViewer(), row);
+export const useIsAdmin = (row) => isPermitted(useViewer(), "administer", row);
 
 export const useJobLists = (scope) =>
   useRecords(selectJobLists, scope, useViewer().user.id, useToday());

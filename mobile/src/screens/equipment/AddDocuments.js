@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from "@tendbook/domain/records/household.js";
+import { DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";

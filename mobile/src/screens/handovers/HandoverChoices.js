@@ -1,4 +1,4 @@
-import { EXTRAS } from "@tendbook/domain/features/handovers/handover.js";
+import { EXTRAS } from "@tendbook/domain/features/handovers/extras.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Card, CheckRow, Notice, Section, Text } from "../../components/Common";

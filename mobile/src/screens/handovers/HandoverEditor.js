@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { cleanInput } from "@tendbook/domain/commands/run.js";
+import { EXTRAS } from "@tendbook/domain/features/handovers/extras.js";
 import {
   canBeSold,
-  EXTRAS,
+  loadBuyerRecords,
   previewOf,
-  rowsForBuyer,
 } from "@tendbook/domain/features/handovers/handover.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -51,7 +51,7 @@ function HandoverEditor({ row: property }) {
     form.attempt(async (values) => {
       const extras = EXTRAS.filter((extra) => values[extra]);
       const made = cleanInput("offerHandover", { ...values, extras, propertyId: property.id });
-      const rows = await rowsForBuyer(client.view, { ...made, scope: property.scope });
+      const rows = await loadBuyerRecords(client.view, { ...made, scope: property.scope });
       setReview({ offer: made, preview: previewOf(rows) });
     });
 

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
@@ -32,7 +32,7 @@ const selectAttention = (view, viewer, workspaces, today) => {
     (one) => warrantyStatus(one, today) === "expiring",
   );
   const hasOwnItems = findItems(view, { scope }).some(
-    (item) => !item.retiredDate && canManage(viewer, item),
+    (item) => !item.retiredDate && isPermitted(viewer, "edit", item),
   );
   return {
     overdue: withUrgency("overdue"),

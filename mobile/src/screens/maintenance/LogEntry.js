@@ -1,4 +1,4 @@
-import { SERVICE_KINDS } from "@tendbook/domain/records/household.js";
+import { SERVICE_KINDS } from "@tendbook/domain/features/maintenance/entities/serviceRecords.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";

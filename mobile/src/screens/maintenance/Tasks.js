@@ -1,4 +1,4 @@
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
@@ -41,7 +41,10 @@ const useTicking = (tasks) => {
   const [active, setActive] = useState(false);
   const [query, setQuery] = useState("");
   const words = useDeferredValue(query).trim();
-  const own = useMemo(() => tasks.filter((task) => canManage(viewer, task)), [tasks, viewer]);
+  const own = useMemo(
+    () => tasks.filter((task) => isPermitted(viewer, "edit", task)),
+    [tasks, viewer],
+  );
   const found = useMemo(() => (words ? titled(own, words) : own), [own, words]);
   const toggle = () => {
     setActive(!active);

@@ -1,9 +1,9 @@
 import { firstDueFrom } from "@tendbook/domain/features/maintenance/dueDates.js";
-import { task as taskRules } from "@tendbook/domain/records/household.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { useRef } from "react";
 import { useToday } from "../../hooks/useToday";
 
-const intervalRules = taskRules.pick({ intervalDays: true, intervalMonths: true });
+const intervalRules = ENTITIES.tasks.inputSchema.pick({ intervalDays: true, intervalMonths: true });
 
 const suggestDueDate = (task, interval, today) => {
   // This date follows from the log. Sending one would count as a reschedule.

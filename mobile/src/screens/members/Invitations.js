@@ -1,4 +1,4 @@
-import { loadViewer } from "@tendbook/domain/access/audiences.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";

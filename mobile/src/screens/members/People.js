@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canAdminister } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,7 +47,7 @@ export default function People({ route }) {
   if (!place) return <Missing />;
 
   const { title, help, roles } = KINDS[scopeType];
-  const fab = canAdminister(viewer, place) && {
+  const fab = isPermitted(viewer, "administer", place) && {
     label: t("people.invite"),
     icon: "account-plus-outline",
     onPress: () => setInviting(true),

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { membershipAt } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
@@ -17,7 +17,9 @@ const selectToSign = (view, viewer, scopes) =>
   view
     .find("inspections", { scope: scopes, lockedAt: null })
     .filter((one) =>
-      canManage(viewer, one) ? one.tenantSig : one.landlordSig && membershipAt(viewer, one.unitId),
+      isPermitted(viewer, "edit", one)
+        ? one.tenantSig
+        : one.landlordSig && membershipAt(viewer, one.unitId),
     );
 
 function SignatureWanted({ inspection: { id, kind, unitId } }) {

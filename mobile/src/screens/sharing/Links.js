@@ -1,19 +1,21 @@
-import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/links.js";
+import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
-import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useRecords } from "../../context/RecordsContext";
 import LinkRow from "./LinkRow";
 
 /** Each link with its `status`, the `items` that this device knows, and which are still `shown`. */
-const selectLinks = (view, viewer, now) =>
+const selectLinks = (view, now) =>
   sortedBy(view.find("shareLinks"), ({ createdAt }) => createdAt)
     .reverse()
     .map((link) => {
       const items = link.itemIds.map((id) => view.get("items", id)).filter(Boolean);
-      const shown = items.filter((item) => linkShows(link, viewer, item));
+      const shown = items.filter((item) =>
+        linkShows(link, view.find("memberships", { id: link.membershipIds }), item),
+      );
       return { ...link, items, shown, status: linkStatus(link, now) };
     });
 
@@ -22,7 +24,7 @@ const under = (heading, links) => (links.length ? [{ heading }, ...links] : []);
 export default function Links({ navigation }) {
   const { t } = useTranslation();
   const [openedAt] = useState(() => new Date().toISOString());
-  const links = useRecords(selectLinks, useViewer(), openedAt);
+  const links = useRecords(selectLinks, openedAt);
   const open = links.filter(({ status }) => status === "open");
   const ended = links.filter(({ status }) => status !== "open");
 

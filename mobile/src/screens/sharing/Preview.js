@@ -1,5 +1,5 @@
 import { careFacts, labelFacts } from "@tendbook/domain/features/equipment/templates/itemFacts.js";
-import { publicItems } from "@tendbook/domain/features/sharing/publicItems.js";
+import { buildPublicItems } from "@tendbook/domain/features/sharing/publicItems.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../components/Cards";
@@ -15,7 +15,7 @@ const selectPublic = (view, itemId, today) => {
     warranties: view.find("warranties", { itemId }),
     serviceRecords: view.find("serviceRecords", { itemId }),
   };
-  return publicItems(records, today)[0];
+  return buildPublicItems({ ...records, units: view.find("units") }, {}, { today })[0];
 };
 
 const showFact = ({ label, value, detail, code }, index) => (

@@ -1,4 +1,4 @@
-import { canManage } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { MAX_SHARED_ITEMS } from "@tendbook/domain/features/sharing/links.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useRecords, useViewer } from "../../context/RecordsContext";
@@ -10,7 +10,7 @@ import { alphabetical, findItems, selectPlace } from "../../selectors/equipment"
 const selectShareableItems = (view, viewer, scopes, itemId, routePropertyId) => {
   const propertyId = routePropertyId ?? view.get("items", itemId)?.propertyId;
   const items = findItems(view, propertyId ? { propertyId } : { scope: scopes })
-    .filter((item) => canManage(viewer, item))
+    .filter((item) => isPermitted(viewer, "edit", item))
     .map((item) => ({ ...item, location: Object.values(selectPlace(view, item)).join(" ") }));
   const sorted = alphabetical(alphabetical(items), ({ location }) => location);
   const getRank = ({ id, retiredDate }) => (id === itemId ? 0 : retiredDate ? 2 : 1);

@@ -1,4 +1,4 @@
-import { canAdminister } from "@tendbook/domain/access/permissions.js";
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { TRASH_DAYS } from "@tendbook/domain/features/trash/retention.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
@@ -25,7 +25,7 @@ function TrashedRow({ item }) {
   const confirmedRun = useConfirmedRun();
   const { toast } = useFeedback();
   const { id, name } = item;
-  const canPurge = canAdminister(useViewer(), item);
+  const canPurge = isPermitted(useViewer(), "administer", item);
   const date = useFormat().day(shiftInstant(item.deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {

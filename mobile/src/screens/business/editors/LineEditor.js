@@ -1,5 +1,5 @@
+import { LINE_KINDS } from "@tendbook/domain/features/business/inputRules.js";
 import { isSigned } from "@tendbook/domain/features/business/jobStatus.js";
-import { LINE_KINDS } from "@tendbook/domain/records/business.js";
 import { useTranslation } from "react-i18next";
 import { Card, Notice } from "../../../components/Common";
 import {

@@ -1,4 +1,4 @@
-import { taxPercent } from "@tendbook/domain/records/business.js";
+import { taxPercent } from "@tendbook/domain/features/business/inputRules.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
+import { LINE_KINDS } from "@tendbook/domain/features/business/inputRules.js";
 import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
-import { LINE_KINDS } from "@tendbook/domain/records/business.js";
 import { useTranslation } from "react-i18next";
 import { Inline, Section } from "../../../components/Common";
 import Charges from "../report/Charges";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { ROOM_TEMPLATES } from "@tendbook/domain/features/equipment/catalog/rooms.js";
-import { INSPECTION_KINDS } from "@tendbook/domain/records/rentals.js";
+import { INSPECTION_KINDS } from "@tendbook/domain/features/rentals/entities/inspections.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";

@@ -1,0 +1,56 @@
+import { id } from "@tendbook/domain/schema/fieldRules.js";
+import { mapRowFiles } from "@tendbook/domain/schema/files.js";
+import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
+import { z } from "zod";
+import { checked } from "./json.js";
+import { damaged } from "./zipReader.js";
+
+export const RESTORED_TABLES = listTables(({ policies }) => policies.restore);
+
+const buildRowSchema = ({ fields, policies, isValid = () => true }) => {
+  const rules = policies.restore.fieldNames.map((name) => {
+    const { rule, default: defaultValue } = fields[name];
+    // An export from before a field existed lacks it.
+    return [name, defaultValue === undefined ? rule : rule.default(defaultValue)];
+  });
+  return z.object({ id, ...Object.fromEntries(rules) }).refine(isValid);
+};
+
+const ROW_SCHEMAS = Object.fromEntries(
+  RESTORED_TABLES.map((table) => [table, buildRowSchema(ENTITIES[table])]),
+);
+
+/** Validates one exported row, and replaces its media keys and its ids from other scopes. */
+export const parseExportedRow = (table, exportedRow, { mapKey, mapExternalId }) => {
+  const row = mapRowFiles(table, checked(ROW_SCHEMAS[table], exportedRow), mapKey);
+  for (const [name, { isExternalId }] of Object.entries(ENTITIES[table].fields)) {
+    if (isExternalId) row[name] &&= mapExternalId(row[name]);
+  }
+  return row;
+};
+
+/** Returns the field through which a row of `table` belongs to a property. */
+export const getOwningField = (table) => {
+  const { references } = ENTITIES[table];
+  return (
+    Object.keys(references).find((field) => RESTORED_TABLES.includes(references[field])) ?? "id"
+  );
+};
+
+/** Checks that no id stands twice in one property's `records`, and that no parent is missing. */
+export const checkReferences = (records) => {
+  const ids = {};
+  for (const [table, rows] of Object.entries(records)) {
+    ids[table] = new Set(rows.map((row) => row.id));
+    if (ids[table].size < rows.length) throw damaged();
+  }
+  for (const [table, rows] of Object.entries(records)) {
+    const { parents, policies } = ENTITIES[table];
+    const { requires = {} } = policies.restore;
+    for (const [field, target] of Object.entries({ ...parents, ...requires })) {
+      const isDangling = (row) =>
+        (row[field] || field in requires) && !ids[target]?.has(row[field]);
+      if (rows.some(isDangling)) throw damaged();
+    }
+  }
+};

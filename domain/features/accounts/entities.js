@@ -1,0 +1,20 @@
+import { z } from "zod";
+import { addressAudience, userAudience } from "../../access/audiences.js";
+import { defineEntity } from "../../schema/defineEntity.js";
+import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
+import { email, optional, text, timeZone } from "../../schema/fieldRules.js";
+import { LANGUAGES } from "./signIn.js";
+
+export const users = defineEntity({
+  readers: NO_READERS,
+  copies: NO_COPIES,
+  exported: true,
+  fields: {
+    email: { rule: email },
+    displayName: { rule: optional(text(80)), input: text(80) },
+    language: { rule: z.enum(LANGUAGES), input: true },
+    timeZone: { rule: timeZone, input: true },
+  },
+  serverFields: ["nextRoundAt", "roundClaimedUntil", "digestDate", "unsubscribeToken"],
+  listOwnAudiences: (user) => [userAudience(user.id), addressAudience(user.email)],
+});

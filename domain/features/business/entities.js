@@ -1,0 +1,3 @@
+export { businesses, customers, linePrices } from "./entities/businesses.js";
+export { invoices } from "./entities/invoices.js";
+export { jobLines, jobNotes, jobs, jobSignatures, jobWork } from "./entities/jobs.js";

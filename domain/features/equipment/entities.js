@@ -1,0 +1,3 @@
+export { documents } from "./entities/documents.js";
+export { items } from "./entities/items.js";
+export { warranties } from "./entities/warranties.js";

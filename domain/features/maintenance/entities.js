@@ -1,0 +1,2 @@
+export { serviceRecords } from "./entities/serviceRecords.js";
+export { tasks } from "./entities/tasks.js";

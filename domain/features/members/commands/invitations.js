@@ -1,0 +1,112 @@
+import { z } from "zod";
+import { loadPermitted } from "../../../access/permissions.js";
+import {
+  defineCommand,
+  defineCreateCommand,
+  defineUpdateCommand,
+} from "../../../commands/define.js";
+import { insert } from "../../../commands/rows.js";
+import { invalidField, notFound, refused } from "../../../errors/refusal.js";
+import { date, id, ids, optional } from "../../../schema/fieldRules.js";
+import { ENTITIES } from "../../../schema/registry.js";
+import { derivedId } from "../../../utils/ids.js";
+import { unique } from "../../../utils/lists.js";
+import { joinTenancy, moveIn } from "../../rentals/commands/occupancy.js";
+import { disclosuresRule } from "../../sharing/decisions.js";
+import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
+import { saveMemberDecisions } from "./memberDecisions.js";
+
+const SCOPE_TABLES = { property: "properties", unit: "units", business: "businesses" };
+
+const MAX_SCOPES = 500;
+
+const invitationInput = ENTITIES.memberships.inputSchema.extend({
+  scopeId: id.optional(),
+  scopeIds: ids(MAX_SCOPES).optional(),
+  startDate: optional(date),
+  disclosures: disclosuresRule,
+});
+
+const markSent = (ctx, membership) => {
+  const { user } = ctx.viewer;
+  const invitedByName = user.displayName ?? user.email;
+  return insert(ctx, "memberships", {
+    ...membership,
+    invitedAt: ctx.now,
+    invitedBy: user.id,
+    invitedByName,
+  });
+};
+
+const notifyInvitee = (ctx, membership) =>
+  ctx.emit("invited", { membershipId: membership.id, language: ctx.viewer.user.language });
+
+const inviteToScope = async (ctx, { startDate, disclosures: decisions, ...values }) => {
+  const { scopeType, scopeId, role, inviteEmail } = values;
+  const place = await loadPermitted(ctx, SCOPE_TABLES[scopeType], scopeId);
+  // A customer's site has no members of its own: one would see the whole business.
+  if (place.businessId) throw invalidField("scopeId", "invalid_value");
+  checkRoleFits(role, scopeType);
+  const status = ["invited", "active"];
+  const existing = await ctx.db.find("memberships", { scopeId, inviteEmail, scopeType, status });
+  if (existing.length) throw refused("already_member");
+  if (await ctx.db.get("memberships", values.id)) throw refused("id_taken");
+
+  await saveMemberDecisions(ctx.db, values, decisions);
+  return markSent(ctx, {
+    ...values,
+    scope: place.scope,
+    scopeName: place.name,
+    status: "invited",
+    ...(scopeType === "unit" && (await joinTenancy(ctx, place, { seed: values.id, startDate }))),
+  });
+};
+
+/** Invites an address to `scopeId`, or to all the properties of `scopeIds` with one mail. */
+export const invite = defineCreateCommand({
+  table: "memberships",
+  capability: "invite",
+  input: invitationInput,
+  run: async (ctx, { scopeId, scopeIds = [], ...input }) => {
+    const [firstId, ...otherIds] = unique([scopeId, ...scopeIds]).filter(Boolean);
+    if (!firstId) throw invalidField("scopeId", "required");
+    if (otherIds.length && input.scopeType !== "property")
+      throw invalidField("scopeIds", "too_many:1");
+    const values = { ...input, invitationId: input.id };
+    const membership = await inviteToScope(ctx, { ...values, scopeId: firstId });
+    for (const otherId of otherIds) {
+      const membershipId = derivedId("invitation", input.id, otherId);
+      await inviteToScope(ctx, { ...values, id: membershipId, scopeId: otherId });
+    }
+    notifyInvitee(ctx, membership);
+    return membership;
+  },
+});
+
+export const resendInvitation = defineUpdateCommand({
+  table: "memberships",
+  capability: "invite",
+  run: (ctx, membership) => {
+    if (membership.status !== "invited") throw refused("invitation_closed");
+    notifyInvitee(ctx, membership);
+    return markSent(ctx, membership);
+  },
+});
+
+/** Accepts every membership of the invitation that the membership `id` belongs to. */
+export const acceptInvitation = defineCommand({
+  table: "memberships",
+  capability: "manageOwnAccount",
+  input: z.object({ id }),
+  run: async (ctx, input) => {
+    const membership = await findOwnMembership(ctx, input.id);
+    if (!membership) throw notFound();
+    if (membership.status === "removed") throw refused("invitation_closed");
+    const { id: userId, displayName } = ctx.viewer.user;
+    for (const invited of await findInvitedTogether(ctx.db, membership)) {
+      if (invited.tenancyId) await moveIn(ctx, invited);
+      ctx.db.put("memberships", { ...invited, status: "active", userId, displayName });
+    }
+    return ctx.db.get("memberships", membership.id);
+  },
+});

@@ -1,0 +1,41 @@
+import { z } from "zod";
+import { propertyAudience } from "../../access/audiences.js";
+import { defineEntity } from "../../schema/defineEntity.js";
+import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
+import { currency, id, instant, optional, text } from "../../schema/fieldRules.js";
+import { DEFAULT_CURRENCY } from "../../utils/money.js";
+
+const COPIED = ["restore", "handover"];
+const IDENTITY = { readers: ["tenant", "maintainer", "handbook"], copies: COPIED };
+
+export const properties = defineEntity({
+  parents: { businessId: "businesses", customerId: "customers" },
+  readers: {
+    ...NO_READERS,
+    tenant: { filter: ({ businessId }) => !businessId },
+    maintainer: true,
+    handbook: true,
+  },
+  copies: { ...NO_COPIES, restore: true, handover: true },
+  exported: true,
+  fields: {
+    ownerId: { rule: optional(id), readers: [], copies: [] },
+    businessId: { rule: optional(id), readers: [], copies: [] },
+    customerId: { rule: optional(id), readers: [], copies: [] },
+    name: { rule: text(80), input: true, ...IDENTITY },
+    address: { rule: optional(text(200)), input: true, ...IDENTITY },
+    kind: { rule: z.enum(["home", "rental"]), input: true, default: "home", ...IDENTITY },
+    rented: { rule: z.boolean(), input: true, default: false, readers: [], copies: COPIED },
+    currency: {
+      rule: currency,
+      input: true,
+      default: DEFAULT_CURRENCY,
+      readers: ["maintainer"],
+      copies: COPIED,
+    },
+    soldAt: { rule: optional(instant), readers: [], copies: ["restore"] },
+  },
+  getTenancyFilter: (property) => ({ propertyId: property.id }),
+  listOwnAudiences: (property) => [propertyAudience(property.id)],
+  getExportPath: ({ name }) => [name],
+});

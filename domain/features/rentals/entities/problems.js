@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { defineEntity } from "../../../schema/defineEntity.js";
+import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
+import { date, id, optional, text } from "../../../schema/fieldRules.js";
+import { copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
+
+const SHARED = { readers: ["tenant", "maintainer"], copies: ["restore"] };
+
+const RESTORE = {
+  override: ({ resolvedDate }, { user }) => ({
+    reportedBy: user.id,
+    status: resolvedDate ? "resolved" : "open",
+  }),
+};
+
+/** A tenant's report belongs to their tenancy. A landlord's own has none, so no tenant sees it. */
+export const problems = defineEntity({
+  parents: { propertyId: "properties", unitId: "units", tenancyId: "tenancies" },
+  links: { itemId: "items", inspectionId: "inspections", serviceRecordId: "serviceRecords" },
+  readers: {
+    ...NO_READERS,
+    tenant: { filter: ({ tenancyId }) => Boolean(tenancyId) },
+    maintainer: true,
+  },
+  copies: { ...NO_COPIES, restore: RESTORE },
+  exported: true,
+  fields: {
+    propertyId: { rule: id, ...SHARED },
+    unitId: { rule: id, ...SHARED },
+    tenancyId: { rule: optional(id), readers: ["tenant"], copies: ["restore"] },
+    itemId: { rule: optional(id), ...SHARED },
+    inspectionId: { rule: optional(id), readers: [], copies: ["restore"] },
+    room: { rule: optional(text(80)), ...SHARED },
+    description: { rule: text(2000), input: true, ...SHARED },
+    photoKeys: { ...PHOTOS, input: true, ...SHARED },
+    reportedBy: { rule: id, readers: ["tenant"], copies: [] },
+    reporterName: { rule: copiedName, ...SHARED },
+    status: { rule: z.enum(["open", "resolved"]), readers: SHARED.readers, copies: [] },
+    resolvedDate: { rule: optional(date), ...SHARED },
+    resolution: {
+      rule: optional(text(500)),
+      disclosure: "text",
+      getFallback: (problem, t) => t("serviceKinds.repair"),
+      shownToAuthor: true,
+      ...SHARED,
+    },
+    serviceRecordId: { rule: optional(id), readers: [], copies: ["restore"] },
+  },
+  getTenancyFilter: ({ tenancyId }) => ({ id: tenancyId }),
+  getExportPath: ({ createdAt, description }) => [`${createdAt.slice(0, 10)} ${description}`],
+});

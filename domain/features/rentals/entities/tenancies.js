@@ -1,0 +1,32 @@
+import { tenancyAudience } from "../../../access/audiences.js";
+import { defineEntity } from "../../../schema/defineEntity.js";
+import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
+import { date, id, optional } from "../../../schema/fieldRules.js";
+import { findAll } from "../../../store/queries.js";
+import { later } from "../../../utils/dates.js";
+
+/** Whoever was invited to a restored open tenancy would see the last tenant's records. */
+const endAtExport = ({ startDate, endDate }, { exportedAt }) => ({
+  endDate: later(startDate, endDate ?? exportedAt.slice(0, 10)),
+});
+
+const SHARED = { readers: ["tenant"], copies: ["restore"] };
+
+/** Its people are the memberships that name it. It is open until it has an `endDate`. */
+export const tenancies = defineEntity({
+  parents: { propertyId: "properties", unitId: "units" },
+  readers: { ...NO_READERS, tenant: true },
+  copies: { ...NO_COPIES, restore: { override: endAtExport } },
+  exported: true,
+  fields: {
+    propertyId: { rule: id, ...SHARED },
+    unitId: { rule: id, ...SHARED },
+    startDate: { rule: date, input: true, ...SHARED },
+    endDate: { rule: optional(date), input: true, ...SHARED },
+  },
+  getTenancyFilter: (tenancy) => ({ id: tenancy.id }),
+  // The property takes its children along: the unit, the problems and the shared items.
+  findDependents: (db, tenancy) =>
+    findAll(db, { properties: { id: tenancy.propertyId }, inspections: { tenancyId: tenancy.id } }),
+  listOwnAudiences: (tenancy) => [tenancyAudience(tenancy.id)],
+});

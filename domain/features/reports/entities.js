@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { defineEntity } from "../../schema/defineEntity.js";
+import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
+import { email, id, instant, optional } from "../../schema/fieldRules.js";
+import { mapFileKeys } from "../../schema/fieldTypes.js";
+import { JOB_CHILD } from "../business/entities/jobs.js";
+
+/** How the last sending of a job's report stands. */
+export const reports = defineEntity({
+  ...JOB_CHILD,
+  fields: {
+    jobId: { rule: id },
+    invoiceId: { rule: optional(id) },
+    email: { rule: email },
+    status: { rule: z.enum(["queued", "sent", "failed"]) },
+    failure: { rule: optional(z.string()) },
+    reason: { rule: optional(z.string()) },
+    sentAt: { rule: optional(instant) },
+  },
+  serverFields: ["language", "timeZone", "attempt"],
+});
+
+/**
+ * A report's copy belongs to the address that it went to, so it has no parent at the firm. Once
+ * claimed it is in a home's own records, and the row only remembers where.
+ */
+export const deliveries = defineEntity({
+  readers: NO_READERS,
+  copies: NO_COPIES,
+  exported: true,
+  fields: {
+    jobId: { rule: id },
+    status: { rule: z.enum(["waiting", "claimed"]) },
+    sheet: {
+      rule: optional(z.looseObject({})),
+      mapFiles: (sheet, mapKey) => ({ ...sheet, photoKeys: mapFileKeys(sheet.photoKeys, mapKey) }),
+    },
+    pdf: {
+      rule: optional(z.looseObject({ mediaKey: id })),
+      mapFiles: (pdf, mapKey) => ({ ...pdf, mediaKey: mapKey(pdf.mediaKey) }),
+    },
+    propertyId: { rule: optional(id) },
+    placements: { rule: optional(z.record(id, id)) },
+  },
+  serverFields: ["customerId", "edition", "claimedBy"],
+  holdsPdfs: true,
+  getExportPath: ({ sheet }) => ["Service reports", `${sheet.date} ${sheet.firm.name}`],
+});

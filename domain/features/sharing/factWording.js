@@ -1,0 +1,19 @@
+import { createWording } from "../../templates/wording.js";
+import arabicNames from "../equipment/catalog/names/ar.js";
+import englishNames from "../equipment/catalog/names/en.js";
+
+/** The words that replace a typed text which an outsider may not read. */
+export const getFactWording = createWording({
+  en: {
+    types: englishNames.types,
+    unnamed: { ...englishNames.categories, other: "Equipment" },
+    documentTypes: { manual: "Manual", receipt: "Receipt", warranty: "Warranty", photo: "Photo" },
+    serviceKinds: { maintenance: "Maintenance", repair: "Repair" },
+  },
+  ar: {
+    types: arabicNames.types,
+    unnamed: { ...arabicNames.categories, other: "جهاز" },
+    documentTypes: { manual: "دليل", receipt: "إيصال", warranty: "ضمان", photo: "صورة" },
+    serviceKinds: { maintenance: "صيانة", repair: "إصلاح" },
+  },
+});

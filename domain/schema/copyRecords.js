@@ -1,0 +1,65 @@
+import { getDestination } from "../access/disclosures.js";
+import { insert } from "../commands/rows.js";
+import { refused } from "../errors/refusal.js";
+import { groupBy } from "../utils/lists.js";
+import { ENTITIES } from "./registry.js";
+import { selectRecords } from "./selectRecords.js";
+
+const createIdMapper = (records, { deriveId, targetIds }) => {
+  const copiedKeys = new Set(
+    Object.entries(records).flatMap(([table, rows]) => rows.map(({ id }) => `${table}/${id}`)),
+  );
+  return (table, id) =>
+    targetIds[table] ?? (copiedKeys.has(`${table}/${id}`) ? deriveId(table, id) : null);
+};
+
+const mapRowIds = (table, row, mapId) => {
+  const { fields, references } = ENTITIES[table];
+  const copy = { ...row, id: mapId(table, row.id) };
+  for (const [name, { mapIds }] of Object.entries(fields)) {
+    if (references[name]) copy[name] = mapId(references[name], row[name]);
+    if (mapIds && row[name]) copy[name] = mapIds(row[name], mapId);
+  }
+  return copy;
+};
+
+const checkIdsUnused = async (db, table, rows) => {
+  const where = { id: rows.map(({ id }) => id) };
+  if ((await db.find(table, where)).length || (await db.find("tombstones", where)).length) {
+    throw refused("id_taken");
+  }
+};
+
+/**
+ * Returns the new rows that one copy makes of `records`, as `{ table, row }`. `options` also serve
+ * as the context of the entities' policies.
+ *
+ * - `recipient`: the kind of copy, or one handover. `scope`: the scope of the new rows.
+ * - `deriveId(table, id)`: the id of a copied row.
+ * - `targetIds`: table → the id that every reference to that table gets. Any other reference to a
+ *   row that is not copied becomes null.
+ */
+export const buildCopies = (records, options) => {
+  const { recipient, scope } = options;
+  const selected = selectRecords(records, recipient, options);
+  const mapId = createIdMapper(selected, options);
+  const buildCopy = (table, row) => {
+    const copy = { ...mapRowIds(table, row, mapId), scope };
+    const { override } = ENTITIES[table].policies[getDestination(recipient)];
+    return { ...copy, ...override?.(copy, options) };
+  };
+  return Object.entries(selected).flatMap(([table, rows]) =>
+    rows.map((row) => ({ table, row: buildCopy(table, row) })),
+  );
+};
+
+export const insertCopies = async (ctx, copies) => {
+  for (const [table, tableCopies] of groupBy(copies, (copy) => copy.table)) {
+    const rows = tableCopies.map(({ row }) => row);
+    await checkIdsUnused(ctx.db, table, rows);
+    for (const row of rows) insert(ctx, table, row);
+  }
+};
+
+export const copyRecords = (ctx, records, options) =>
+  insertCopies(ctx, buildCopies(records, options));

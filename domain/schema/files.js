@@ -1,0 +1,25 @@
+import { ENTITIES } from "./registry.js";
+
+/** Returns `row` with each media key replaced by `mapKey(key)`. A key that maps to null is dropped. */
+export const mapRowFiles = (table, row, mapKey) => {
+  const { fields, fileFields } = ENTITIES[table];
+  const mapped = { ...row };
+  for (const name of fileFields) mapped[name] &&= fields[name].mapFiles(row[name], mapKey);
+  return mapped;
+};
+
+/** False also for a table that only the server has. */
+export const holdsFiles = (table) => ENTITIES[table]?.fileFields.length > 0;
+
+/** Returns the media keys in `row`, which may be null or a reader's narrower view. */
+export const listFiles = (table, row) => {
+  const keys = [];
+  if (row && holdsFiles(table)) mapRowFiles(table, row, (key) => keys.push(key));
+  return keys;
+};
+
+/** Returns the media keys that a change puts on its row. */
+export const listAddedFiles = ({ table, before, after }) => {
+  const previousKeys = listFiles(table, before);
+  return listFiles(table, after).filter((key) => !previousKeys.includes(key));
+};
