@@ -1,4 +1,3 @@
-import { chromium } from "playwright-core";
 import { findChromium } from "./findChromium.js";
 import { loadFontCss } from "./printFonts.js";
 import { queued } from "./queued.js";
@@ -6,8 +5,10 @@ import { queued } from "./queued.js";
 const QUEUE = { concurrency: 2, maxQueue: 16 };
 const TIMEOUT_MS = 60_000;
 
-const launch = (executablePath) =>
-  chromium.launch({
+const launch = async (executablePath) => {
+  // Imported on first use, because it takes longer to load than the rest of the server.
+  const { chromium } = await import("playwright-core");
+  return chromium.launch({
     executablePath,
     // Chromium refuses to start its sandbox as root.
     chromiumSandbox: process.getuid?.() !== 0,
@@ -18,6 +19,7 @@ const launch = (executablePath) =>
     handleSIGINT: false,
     handleSIGTERM: false,
   });
+};
 
 const printIn = async (browser, html) => {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });

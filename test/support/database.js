@@ -5,6 +5,8 @@ export const createThrowawayDatabase = async () => {
   const name = `tendbook_test_${newId().slice(-10)}`;
   const backup = `${name}_backup`;
   const { url, administer } = await ensureDatabase(name);
+  // No test crashes PostgreSQL, so none needs to wait for its disk.
+  await administer("alter database ?? set synchronous_commit = off", [name]);
   const drop = (which) => administer("drop database if exists ?? with (force)", [which]);
   const cut = "select pg_terminate_backend(pid) from pg_stat_activity where datname = ?";
 

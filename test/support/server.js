@@ -1,12 +1,13 @@
 import { createApp } from "@tendbook/backend/app.js";
 import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
 import { assembleParts, closeParts } from "@tendbook/backend/parts.js";
+import { openSession } from "@tendbook/backend/services/accounts/sessions.js";
 import { listen } from "@tendbook/backend/utils/listen.js";
 import pino from "pino";
 import supertest from "supertest";
 import { createMemoryStore } from "../../dev/standIns/memoryStore.js";
 import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
-import { signIn } from "./account.js";
+import { newEmail, toAccount } from "./account.js";
 import { createTestClock } from "./clock.js";
 import { createThrowawayDatabase } from "./database.js";
 import { createFakeMailer } from "./fakeMailer.js";
@@ -37,7 +38,9 @@ export const startServer = async (storeKind = "postgres", given = {}) => {
     parts,
     database,
     anonymous: supertest(url),
-    signIn: (who) => signIn(url, parts.mailer.codeFor, who),
+    // Skips the one-time code, whose hash is slow by design.
+    signIn: async (profile) =>
+      toAccount(url, await openSession(parts, { email: newEmail(), ...profile })),
     rows: (table, where) => parts.store.read((tx) => tx.find(table, where)),
     close: async () => {
       await http.close();

@@ -62,7 +62,7 @@ describe.each(STORES)("the home handbook on %s", (store) => {
       "6 years",
       "Oct 7, 2020",
       "Until Oct 7, 2030",
-      "New igniter",
+      "Repair",
     ];
     expect(facts.filter((fact) => !text.includes(fact))).toEqual([]);
     expect(text).toMatch(/New dryer.*Replaced equipment Old dryer/);
