@@ -1,4 +1,4 @@
-import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
+import { isPermitted, listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 
 export const WORKSPACE_ICONS = {
@@ -14,39 +14,54 @@ const oldestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt);
 
 const scopesOf = (rows) => unique(rows.map(({ scope }) => scope));
 
+/** Returns the properties on which the user has a role, each with that `role`, oldest first. */
+const listProperties = (view, memberships) =>
+  oldestFirst(
+    memberships
+      .filter(({ scopeType }) => scopeType === "property")
+      .flatMap(({ scopeId, role }) =>
+        view.find("properties", { id: scopeId }).map((property) => ({ ...property, role })),
+      ),
+  );
+
 /**
  * The user's workspaces as `{ id, kind, name, scopes }`. The id is the property's or business's,
- * and `scopes` own the records that its tabs list. A landlord's tabs span all their buildings,
- * and a renter's home takes in what their landlord shares. A sold property is `readOnly`.
+ * and `scopes` own the records that its tabs list. A building's tabs span all the buildings where
+ * the user has the same role, and a renter's own home takes in what their landlord shares. A
+ * property is `readOnly` if the user may not edit it, for their role or because it is `sold`.
  */
 export const selectWorkspaces = (view, viewer) => {
   const active = viewer.memberships.filter(({ status }) => status === "active");
-  const sold = scopesOf(active.filter(({ readOnly }) => readOnly));
-  const owned = listPermittedScopes(viewer, "readAll");
-  const renting = scopesOf(active).filter((scope) => !owned.includes(scope));
+  const properties = listProperties(view, active);
+  const listUnsold = (kind, role) =>
+    properties.filter((one) => one.kind === kind && one.role === role && !one.soldAt);
+  const ownHomes = listUnsold("home", "owner");
+  const rentedHome = ownHomes.findLast(({ rented }) => rented) ?? ownHomes[0];
 
-  const properties = oldestFirst(view.find("properties", { businessId: null, scope: owned }));
-  const kept = (kind) => properties.filter((one) => one.kind === kind && !sold.includes(one.scope));
-  const rentedHome =
-    kept("home")
-      .filter(({ rented }) => rented)
-      .at(-1) ?? kept("home")[0];
-
-  const ofProperty = ({ id, name, address, kind, scope }) => {
-    const alone = {
-      id,
-      name,
-      address,
-      kind: kind === "rental" ? "landlord" : "home",
-      scopes: [scope],
-    };
-    if (sold.includes(scope)) return { ...alone, readOnly: true };
-    if (kind === "rental") return { ...alone, scopes: scopesOf(kept("rental")) };
-    return id === rentedHome.id ? { ...alone, scopes: [scope, ...renting] } : alone;
+  const listScopes = (property) => {
+    if (property === rentedHome)
+      return scopesOf([property, ...active.filter(({ tenancyId }) => tenancyId)]);
+    const spansBuildings = property.kind === "rental" && !property.soldAt;
+    return scopesOf(spansBuildings ? listUnsold("rental", property.role) : [property]);
   };
-  const ofBusiness = ({ id, name, scope }) => ({ id, name, kind: "business", scopes: [scope] });
+  const toPropertyWorkspace = (property) => ({
+    id: property.id,
+    name: property.name,
+    address: property.address,
+    kind: property.kind === "rental" ? "landlord" : "home",
+    scopes: listScopes(property),
+    readOnly: !isPermitted(viewer, "edit", property),
+    sold: Boolean(property.soldAt),
+  });
+  const toBusinessWorkspace = ({ id, name, scope }) => ({
+    id,
+    name,
+    kind: "business",
+    scopes: [scope],
+  });
+  const businesses = view.find("businesses", { scope: listPermittedScopes(viewer, "readAll") });
   return [
-    ...properties.map(ofProperty),
-    ...oldestFirst(view.find("businesses", { scope: owned })).map(ofBusiness),
+    ...properties.map(toPropertyWorkspace),
+    ...oldestFirst(businesses).map(toBusinessWorkspace),
   ];
 };

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import { useSeesAll } from "../../hooks/useSeesAll";
 import { dotted } from "../../hooks/useFormat";
+import { useRole } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { CopyButton, Pill, Row, SyncMark, Text } from "../Common";
@@ -10,7 +10,7 @@ export default function ItemRow({ row: item, ...props }) {
   const { t } = useTranslation();
   const subtitle =
     dotted(item.brand, usePlaceName(item), item.room) || t(`categories.${item.category}`);
-  const own = useSeesAll(item);
+  const isLandlords = useRole(item) === "tenant";
   return (
     <Row
       icon={iconOfItem(item)}
@@ -24,7 +24,7 @@ export default function ItemRow({ row: item, ...props }) {
           {item.model}
         </Text>
       )}
-      {!own && <Pill icon="lock-outline" tone="accent" label={t("item.landlords")} />}
+      {isLandlords && <Pill icon="lock-outline" tone="accent" label={t("item.landlords")} />}
       {item.retiredDate && <Pill icon="archive-outline" tone="neutral" label={t("item.retired")} />}
       <SyncMark id={item.id} />
     </Row>

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useRow } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { dotted } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { IconButton, Row, SyncMark } from "../Common";
@@ -22,7 +22,7 @@ export default function TaskRow({ row: task, ...props }) {
   const navigation = useNavigation();
   const item = useRow("items", task.itemId);
   const subtitle = dotted(item?.name, usePlaceName(item));
-  const markDone = useCanManage(task) && (
+  const markDone = usePermission("logWork", task) && (
     <IconButton
       tinted
       icon="check"

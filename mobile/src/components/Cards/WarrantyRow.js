@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { useTranslation } from "react-i18next";
-import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { IconButton, Pill, Row, SyncMark } from "../Common";
 
@@ -20,7 +20,7 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const end = warranty.lifetime ? t("warranty.lifetime") : format.date(warranty.endDate);
   const openDocument = () => navigation.navigate("Document", { id: warranty.documentId });
   const edit = () => navigation.navigate("WarrantyEditor", { id: warranty.id });
-  const editable = useCanManage(warranty);
+  const editable = usePermission("edit", warranty);
   return (
     <Row
       title={warranty.provider ?? t("warranty.one")}

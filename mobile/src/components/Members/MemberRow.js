@@ -28,7 +28,7 @@ export default function MemberRow({ row: member }) {
   const name = member.displayName ?? email;
   const isMe = member.userId === viewer.user.id;
   const invited = member.status === "invited";
-  const inCharge = isPermitted(viewer, "administer", member);
+  const inCharge = isPermitted(viewer, "invite", member);
   const ending = isMe ? "leave" : invited ? "withdraw" : "remove";
 
   const resend = async () => {

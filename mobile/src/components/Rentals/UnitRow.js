@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useRecords, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { nameOfPerson, selectOccupancy } from "../../selectors/rentals";
 import { Pill, Row, SyncMark } from "../Common";
 
@@ -16,8 +17,10 @@ export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
   const navigation = useNavigation();
   const { people } = useRecords(selectOccupancy, id);
   const count = useRecords(countOpenProblems, id);
-  // A seller's read-only copy has no current occupancy.
-  const vacancyLabel = useRow("properties", propertyId)?.soldAt ? undefined : t("unit.vacant");
+  // A seller's read-only copy has no current occupancy, and a maintainer sees no tenancies.
+  const property = useRow("properties", propertyId);
+  const knowsOccupancy = usePermission("readAll", property) && !property.soldAt;
+  const vacancyLabel = knowsOccupancy ? t("unit.vacant") : undefined;
   const occupied = people.some(({ status }) => status === "active");
   return (
     <Row

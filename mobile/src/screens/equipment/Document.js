@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { useDeleteAction, withRecord } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { dotted, useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { getDocumentTypeOptions } from "./AddDocuments";
 import FileScreen from "./FileScreen";
 
@@ -38,7 +38,7 @@ function Document({ row: document }) {
       title={t(`document.types.${document.type}`)}
       subtitle={dotted(item?.name, format.size(document.sizeBytes))}
       file={document}
-      actions={useCanManage(document) ? [edit, remove] : []}
+      actions={usePermission("edit", document) ? [edit, remove] : []}
     >
       {editing && <DocumentEditor document={document} onClose={() => setEditing(false)} />}
     </FileScreen>

@@ -1,12 +1,12 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Headline, Notice, Pill, SyncMark, Tabs } from "../../components/Common";
+import AccessPill from "../../components/Members/AccessPill";
 import { Screen, withRecord } from "../../components/Page";
 import { useClient } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { dotted } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
-import { useSeesAll } from "../../hooks/useSeesAll";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import ItemDocuments from "./ItemDocuments";
 import ItemHistory from "./ItemHistory";
@@ -26,8 +26,7 @@ function Item({ row: item }) {
   const navigation = useNavigation();
   const { params } = useRoute();
   const { id } = item;
-  const own = useCanManage(item);
-  const whyLocked = useSeesAll(item) ? "handover.sold" : "item.readOnly";
+  const own = usePermission("edit", item);
   const editable = own && !item.deletedAt;
   const tab = Object.keys(PARTS).find((name) => name === params?.tab) ?? "info";
   const Part = PARTS[tab];
@@ -54,14 +53,14 @@ function Item({ row: item }) {
         title={item.name}
         subtitle={dotted(kind, usePlaceName(item), item.room)}
       >
-        {!own && <Pill icon="lock-outline" tone="accent" label={t(whyLocked)} />}
+        {!own && <AccessPill propertyId={item.propertyId} />}
         {item.retiredDate && (
           <Pill icon="archive-outline" tone="neutral" label={t("item.retired")} />
         )}
         <SyncMark id={id} />
       </Headline>
       {item.deletedAt && (
-        <Notice tone="warning" message={t("trash.holdsThis")} actions={[restore]} />
+        <Notice tone="warning" message={t("trash.holdsThis")} actions={own ? [restore] : []} />
       )}
       <Tabs options={tabs} value={tab} onChange={(value) => navigation.setParams({ tab: value })} />
       <Part item={item} editable={editable && !planRests} />

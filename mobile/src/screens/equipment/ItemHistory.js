@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { EntryRow, RowCard } from "../../components/Cards";
 import { Button, EmptyState } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
+import { usePermission } from "../../hooks/usePermission";
 import { selectHistory } from "../../selectors/equipment";
 
-export default function ItemHistory({ item, editable }) {
+export default function ItemHistory({ item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canLog = usePermission("logWork", item) && !item.deletedAt;
   const entries = useRecords(selectHistory, "itemId", item.id);
   return (
     <>
@@ -15,10 +17,10 @@ export default function ItemHistory({ item, editable }) {
         <EmptyState
           icon="history"
           title={t("entry.empty")}
-          message={editable && t("entry.emptyHelp")}
+          message={canLog && t("entry.emptyHelp")}
         />
       )}
-      {editable && (
+      {canLog && (
         <Button
           icon="plus"
           label={t("entry.add")}

@@ -6,7 +6,7 @@ import { ItemRow } from "../../components/Cards";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRow } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
+import { usePermission } from "../../hooks/usePermission";
 import { useSearch } from "../../hooks/useSearch";
 import { itemText, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
@@ -51,7 +51,7 @@ export default function ItemList({ title, items, place }) {
   const rows = useMemo(() => retiredLast(found.filter(filter.test)), [found, filter]);
 
   const add = (params) => navigation.navigate("ItemEditor", { ...place, ...params });
-  const mayAdd = useCanManage(useRow("properties", place.propertyId));
+  const mayAdd = usePermission("edit", useRow("properties", place.propertyId));
   const hasItems = items.length > 0;
   const header = hasItems && (
     <>

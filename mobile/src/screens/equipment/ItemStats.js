@@ -7,7 +7,7 @@ import { Stats } from "../../components/Common";
 import { describeAge } from "../../components/Equipment/describeAge";
 import { useRecords } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
-import { useSeesAll } from "../../hooks/useSeesAll";
+import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
@@ -38,7 +38,7 @@ export default function ItemStats({ item }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const own = useSeesAll(item);
+  const own = usePermission("readAll", item);
   const { warranty, next, upkeep, total } = useRecords(selectSummary, item);
 
   const cost = {

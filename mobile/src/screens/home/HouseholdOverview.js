@@ -21,7 +21,7 @@ const MOST_SHOWN = 4;
 const selectAttention = (view, viewer, workspaces, today) => {
   const scope = unique(
     workspaces
-      .filter(({ kind, readOnly }) => kind !== "business" && !readOnly)
+      .filter(({ kind, sold }) => kind !== "business" && !sold)
       .flatMap(({ scopes }) => scopes),
   );
   const tasks = selectOpenTasks(view, scope);

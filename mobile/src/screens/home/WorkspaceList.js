@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
-import SoldPill from "../../components/Handovers/SoldPill";
+import AccessPill from "../../components/Members/AccessPill";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 
@@ -27,7 +27,7 @@ export default function WorkspaceList() {
             subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
             onPress={() => open(one)}
           >
-            {one.readOnly && <SoldPill />}
+            {one.readOnly && <AccessPill propertyId={one.id} />}
             <SyncMark id={one.id} />
           </Row>
         ))}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { useLook } from "../../context/LookContext";
 import { useClient } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
+import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 
 const MONTH = { year: "numeric", month: "long", timeZone: "UTC" };
@@ -15,7 +15,7 @@ export default function AgeEstimate({ item }) {
   const { locale } = useLook();
   const dates = estimateManufactureDates(item, useToday());
   const undated = !item.installDate && !item.purchaseDate && !item.manufactureDate;
-  if (!useCanManage(item) || !undated || !dates.length) return null;
+  if (!usePermission("edit", item) || !undated || !dates.length) return null;
 
   const actions = dates.map((manufactureDate) => ({
     label: t("scan.useDate", { date: new Date(manufactureDate).toLocaleDateString(locale, MONTH) }),

@@ -5,19 +5,22 @@ import { ENTRY_LOOKS } from "../../components/Cards";
 import { Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
 import ItemLink from "../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import { useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 
 function Entry({ row: entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const look = ENTRY_LOOKS[entry.kind];
+  const isAuthor = entry.createdBy === useViewer().user.id;
   // A job's record changes only with the job, but a customer may delete their own copy.
-  const managed = useCanManage(entry);
-  const editable = managed && !entry.jobId;
-  const removable = editable || (managed && entry.scope.startsWith(propertyAudience("")));
+  const editable = usePermission(isAuthor ? "logWork" : "edit", entry) && !entry.jobId;
+  const removable =
+    usePermission("delete", entry) &&
+    (!entry.jobId || entry.scope.startsWith(propertyAudience("")));
   const edit = {
     icon: "pencil-outline",
     label: t("entry.edit"),

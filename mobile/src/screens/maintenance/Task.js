@@ -5,8 +5,8 @@ import { Facts, Headline, Section, SyncMark } from "../../components/Common";
 import ItemLink from "../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { selectHistory } from "../../selectors/equipment";
 import TaskButtons from "./TaskButtons";
 
@@ -14,7 +14,8 @@ function Task({ row: task }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const own = useCanManage(task);
+  const own = usePermission("edit", task);
+  const canLog = usePermission("logWork", task);
   const entries = useRecords(selectHistory, "taskId", task.id);
   const edit = {
     icon: "pencil-outline",
@@ -33,7 +34,7 @@ function Task({ row: task }) {
         <DuePill task={task} />
         <SyncMark id={task.id} />
       </Headline>
-      {own && <TaskButtons task={task} />}
+      {canLog && <TaskButtons task={task} editable={own} />}
       <Facts
         facts={[
           { label: t("task.nextDue"), value: format.date(task.nextDueDate) },

@@ -22,7 +22,7 @@ function Reschedule({ task, onClose }) {
   );
 }
 
-export default function TaskButtons({ task }) {
+export default function TaskButtons({ task, editable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmedRun = useConfirmedRun();
@@ -45,14 +45,18 @@ export default function TaskButtons({ task }) {
         label={t("task.markDone")}
         onPress={() => navigation.navigate("LogEntry", { taskId: task.id })}
       />
-      <Button grow kind="tonal" icon="debug-step-over" label={t("task.skip")} onPress={skip} />
-      <Button
-        grow
-        kind="tonal"
-        icon="calendar-edit-outline"
-        label={t("task.reschedule")}
-        onPress={() => setRescheduling(true)}
-      />
+      {editable && (
+        <>
+          <Button grow kind="tonal" icon="debug-step-over" label={t("task.skip")} onPress={skip} />
+          <Button
+            grow
+            kind="tonal"
+            icon="calendar-edit-outline"
+            label={t("task.reschedule")}
+            onPress={() => setRescheduling(true)}
+          />
+        </>
+      )}
       {rescheduling && <Reschedule task={task} onClose={() => setRescheduling(false)} />}
     </Inline>
   );

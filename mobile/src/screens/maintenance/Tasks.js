@@ -42,7 +42,7 @@ const useTicking = (tasks) => {
   const [query, setQuery] = useState("");
   const words = useDeferredValue(query).trim();
   const own = useMemo(
-    () => tasks.filter((task) => isPermitted(viewer, "edit", task)),
+    () => tasks.filter((task) => isPermitted(viewer, "logWork", task)),
     [tasks, viewer],
   );
   const found = useMemo(() => (words ? titled(own, words) : own), [own, words]);

@@ -10,7 +10,7 @@ const BUILDINGS = "buildings";
 /** The places whose tasks can be listed, as options with `scopes`. A building has a `propertyId`. */
 export const placesOf = (t, workspaces) => {
   const properties = workspaces.filter(({ kind }) => kind !== "business");
-  const kept = properties.filter(({ readOnly }) => !readOnly);
+  const kept = properties.filter(({ sold }) => !sold);
   const buildings = kept.filter(({ kind }) => kind === "landlord");
   const together = (value, label, group) => ({
     value,

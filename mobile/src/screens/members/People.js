@@ -47,7 +47,7 @@ export default function People({ route }) {
   if (!place) return <Missing />;
 
   const { title, help, roles } = KINDS[scopeType];
-  const fab = isPermitted(viewer, "administer", place) && {
+  const fab = isPermitted(viewer, "invite", place) && {
     label: t("people.invite"),
     icon: "account-plus-outline",
     onPress: () => setInviting(true),

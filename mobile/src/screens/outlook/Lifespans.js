@@ -8,8 +8,8 @@ import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../components/Cards";
 import { Button, Row, Section, Text } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { dotted } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import LifespanBar from "./LifespanBar";
@@ -41,7 +41,7 @@ function EstimatedRow({ row: item }) {
   const navigation = useNavigation();
   const { id, name, lifespan } = item;
   const isWorn = ["past", "reached"].includes(lifespan.stage);
-  const own = useCanManage(item);
+  const own = usePermission("edit", item);
   return (
     <View>
       <OpenRow item={item} trailing={null}>

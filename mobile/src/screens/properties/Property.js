@@ -2,15 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useTranslation } from "react-i18next";
 import { Card, Headline, Pill, Row, Stats, SyncMark } from "../../components/Common";
-import SoldPill from "../../components/Handovers/SoldPill";
+import AccessPill from "../../components/Members/AccessPill";
 import { Screen, useDeleteAction, withRecord } from "../../components/Page";
 import { tenureOf } from "../../components/Properties/tenures";
 import { useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
-import { useCanManage } from "../../hooks/useCanManage";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
 import { findItemsAt } from "../../selectors/equipment";
@@ -29,7 +29,7 @@ function Property({ row: property }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { id, businessId, soldAt } = property;
-  const own = useCanManage(property);
+  const own = usePermission("edit", property);
   const tenure = businessId ? "site" : tenureOf(property);
   const counts = useRecords(selectCounts, useWorkspace().workspaces, id, useToday());
 
@@ -57,7 +57,7 @@ function Property({ row: property }) {
         title={property.name}
         subtitle={property.address}
       >
-        {soldAt ? <SoldPill /> : <Pill label={t(`property.tenures.${tenure}`)} />}
+        {own ? <Pill label={t(`property.tenures.${tenure}`)} /> : <AccessPill propertyId={id} />}
         <SyncMark id={id} />
       </Headline>
       <Stats

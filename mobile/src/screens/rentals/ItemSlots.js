@@ -6,7 +6,7 @@ import { Button, Card, Toggle } from "../../components/Common";
 import { SelectField, SwitchField } from "../../components/Fields";
 import { unitOptions } from "../../components/Rentals/UnitRow";
 import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
+import { usePermission } from "../../hooks/usePermission";
 import { selectProblems, selectRentedUnits, selectUnits } from "../../selectors/rentals";
 import ProblemRow from "./problems/ProblemRow";
 import { sharingOf } from "./units/TenantSharing";
@@ -50,7 +50,7 @@ export function ItemTenancyCard({ item }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
-  const editable = useCanManage(item) && !item.deletedAt && !item.retiredDate;
+  const editable = usePermission("edit", item) && !item.deletedAt && !item.retiredDate;
   const letOut = isLet(
     useRow("properties", item.propertyId),
     useRecords(selectUnits, item.propertyId),

@@ -5,22 +5,21 @@ import { RowCard } from "../../components/Cards";
 import { Notice, PickerSheet, Row, Section } from "../../components/Common";
 import UnitRow, { unitOptions } from "../../components/Rentals/UnitRow";
 import { useRecords } from "../../context/RecordsContext";
-import { useCanManage } from "../../hooks/useCanManage";
-import { useSeesAll } from "../../hooks/useSeesAll";
+import { usePermission, useRole } from "../../hooks/usePermission";
 import { selectUnits } from "../../selectors/rentals";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import InviteTenantSheet from "./units/InviteTenantSheet";
 
 export function UnitsCard({ property }) {
   const { t } = useTranslation();
-  const editable = useCanManage(property);
-  const isOwner = useSeesAll(property);
+  const editable = usePermission("edit", property);
+  const isTenant = useRole(property) === "tenant";
   const units = useRecords(selectUnits, property.id);
   const [adding, setAdding] = useState(false);
   if (!units.length && !(editable && property.kind === "rental")) return null;
   const add = { label: t("unit.add"), icon: "plus", onPress: () => setAdding(true) };
   return (
-    <Section title={t(isOwner ? "unit.andTenants" : "tenancy.yours")} action={editable && add}>
+    <Section title={t(isTenant ? "tenancy.yours" : "unit.andTenants")} action={editable && add}>
       <RowCard rows={units} Row={UnitRow} />
       {!units.length && (
         <Notice icon="door" title={t("unit.empty")} message={t("unit.emptyHelp")} />

@@ -62,14 +62,14 @@ export default function RentalNotices() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const viewer = useViewer();
-  const { scopes, readOnly } = useWorkspace().workspace;
+  const { scopes, sold } = useWorkspace().workspace;
   const toSign = useRecords(selectToSign, viewer, scopes);
   const rented = useRecords(selectRentedUnits, viewer, scopes);
   const open = useRecords(selectProblems, "scope", scopes).filter(
     ({ status }) => status === "open",
   );
   // Nothing can be signed or resolved in a seller's read-only copy.
-  if (readOnly) return null;
+  if (sold) return null;
   const seeAll = { label: t("common.seeAll"), onPress: () => navigation.navigate("Problems") };
   return (
     <>

@@ -10,7 +10,7 @@ import { alphabetical, findItems, selectPlace } from "../../selectors/equipment"
 const selectShareableItems = (view, viewer, scopes, itemId, routePropertyId) => {
   const propertyId = routePropertyId ?? view.get("items", itemId)?.propertyId;
   const items = findItems(view, propertyId ? { propertyId } : { scope: scopes })
-    .filter((item) => isPermitted(viewer, "edit", item))
+    .filter((item) => isPermitted(viewer, "share", item))
     .map((item) => ({ ...item, location: Object.values(selectPlace(view, item)).join(" ") }));
   const sorted = alphabetical(alphabetical(items), ({ location }) => location);
   const getRank = ({ id, retiredDate }) => (id === itemId ? 0 : retiredDate ? 2 : 1);

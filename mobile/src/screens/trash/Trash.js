@@ -7,10 +7,10 @@ import { EmptyState, IconButton, Row } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { useCanManage } from "../../hooks/useCanManage";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/usePermission";
 import { iconOfItem } from "../../styles/equipmentIcons";
 
 const selectTrash = (view, scope) =>
@@ -39,7 +39,7 @@ function TrashedRow({ item }) {
       { title: t("common.deleteThis", { name }), message: t("trash.purgeHelp") },
     );
 
-  const buttons = useCanManage(item) && (
+  const buttons = usePermission("edit", item) && (
     <>
       <IconButton
         tinted

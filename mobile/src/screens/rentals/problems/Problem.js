@@ -15,8 +15,8 @@ import ItemLink from "../../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import UnitRow from "../../../components/Rentals/UnitRow";
 import { useRow, useViewer } from "../../../context/RecordsContext";
-import { useCanManage } from "../../../hooks/useCanManage";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
 import InspectionRow from "../inspections/InspectionRow";
 import { lookOfProblem, ProblemPill } from "./ProblemRow";
@@ -39,7 +39,7 @@ function Problem({ row: problem }) {
   const navigation = useNavigation();
   const format = useFormat();
   const viewer = useViewer();
-  const editable = useCanManage(problem);
+  const canResolve = usePermission("logWork", problem);
   const { id, resolvedDate } = problem;
   const title = useRow("items", problem.itemId)?.name ?? problem.room ?? t("problem.one");
   const withdraw = useDeleteAction("withdrawProblem", id, t("problem.one"));
@@ -70,7 +70,7 @@ function Problem({ row: problem }) {
         ]}
       />
       <Photos keys={problem.photoKeys} />
-      {editable && !resolvedDate && (
+      {canResolve && !resolvedDate && (
         <Button
           icon="check"
           label={t("problem.resolve")}

@@ -10,9 +10,8 @@ import { FormSheet, TextField, useRecordForm } from "../../../components/Fields"
 import SoldPill from "../../../components/Handovers/SoldPill";
 import { Screen, useClose, withRecord } from "../../../components/Page";
 import { useClient, useRecords, useRow, useViewer } from "../../../context/RecordsContext";
-import { useCanManage } from "../../../hooks/useCanManage";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
-import { useSeesAll } from "../../../hooks/useSeesAll";
+import { usePermission } from "../../../hooks/usePermission";
 import { selectOccupancy, selectProblems, selectUnits } from "../../../selectors/rentals";
 import UnitInspections from "../inspections/UnitInspections";
 import ProblemRow from "../problems/ProblemRow";
@@ -61,8 +60,8 @@ function Unit({ row: unit }) {
   const { t } = useTranslation();
   const confirmedRun = useConfirmedRun();
   const close = useClose();
-  const editable = useCanManage(unit);
-  const isOwner = useSeesAll(unit);
+  const editable = usePermission("edit", unit);
+  const isOwner = usePermission("readAll", unit);
   const { tenancy } = useRecords(selectOccupancy, unit.id);
   const building = useRow("properties", unit.propertyId);
   const [renaming, setRenaming] = useState(false);
