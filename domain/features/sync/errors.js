@@ -1,3 +1,5 @@
 export default {
   unknown_command: "This server does not know that kind of change.",
+  protocol_too_new:
+    "This app is newer than its server. Your changes are kept, and will be sent once the server is updated.",
 };

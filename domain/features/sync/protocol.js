@@ -1,5 +1,15 @@
 import { z } from "zod";
+import { refused } from "../../errors/refusal.js";
 import { id } from "../../schema/fieldRules.js";
+import { parse } from "../../schema/parse.js";
+
+/**
+ * Raise this when an older server would misread a device's requests.
+ *
+ * 1. Requests without `protocolVersion`.
+ * 2. Inputs carry `disclosures`, and the server refuses an input field that it does not know.
+ */
+export const PROTOCOL_VERSION = 2;
 
 export const MAX_BATCH_OPERATIONS = 1000;
 export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
@@ -18,7 +28,7 @@ const operation = z.object({
   editedAt: z.number(),
 });
 
-export const syncRequest = z.object({
+const syncRequest = z.object({
   operations: z
     .array(operation)
     .max(MAX_BATCH_OPERATIONS, `too_many:${MAX_BATCH_OPERATIONS}`)
@@ -26,3 +36,12 @@ export const syncRequest = z.object({
   sentAt: z.number().default(0),
   cursors: z.record(z.string().max(300), z.string().regex(/^\d{1,15}\.[\w-]{1,40}$/)).default({}),
 });
+
+const versionedRequest = z.object({ protocolVersion: z.int().min(1).default(1) });
+
+/** The version is checked first, because a later version's request may have another shape. */
+export const parseSyncRequest = (body) => {
+  const { protocolVersion } = parse(versionedRequest, body);
+  if (protocolVersion > PROTOCOL_VERSION) throw refused("protocol_too_new");
+  return parse(syncRequest, body);
+};
