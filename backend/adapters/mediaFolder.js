@@ -1,5 +1,6 @@
 import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { createJournal } from "./journal.js";
 
 /** Files under server-made names. A name is written once, before any row refers to it. */
 export const createMediaFolder = (root) => {
@@ -12,5 +13,6 @@ export const createMediaFolder = (root) => {
     read: (name) => readFile(pathOf(name)),
     stream: async (name) => (await open(pathOf(name))).createReadStream(),
     remove: (name) => rm(pathOf(name), { force: true }),
+    journal: createJournal(path.join(root, "journal")),
   };
 };
