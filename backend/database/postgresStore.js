@@ -1,3 +1,4 @@
+import { runScheduledFeedRebuild } from "../sync/rebuildFeeds.js";
 import { connect } from "./connection.js";
 import { migrate } from "./migrate.js";
 import { buildDelete, buildInsert, buildSelect, buildUpsert } from "./queries.js";
@@ -47,12 +48,14 @@ const createStore = (database, columnTypes) => ({
   close: () => database.destroy(),
 });
 
-/** Connects to PostgreSQL, brings its tables up to date and returns the store. */
+/** Connects to PostgreSQL, brings its tables and feeds up to date and returns the store. */
 export const openPostgresStore = async (url, logger) => {
   const database = connect(url, logger);
   try {
     await migrate(database);
-    return createStore(database, await loadColumnTypes(database));
+    const store = createStore(database, await loadColumnTypes(database));
+    await runScheduledFeedRebuild(store);
+    return store;
   } catch (error) {
     await database.destroy();
     throw error;

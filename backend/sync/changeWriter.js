@@ -5,15 +5,9 @@ import { createDraft } from "@tendbook/domain/store/draft.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { createBatchingReader } from "../database/batchingReader.js";
 import { relinkFiles } from "../services/media/fileLinks.js";
+import { MissingLocksError } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { createFeedWriter } from "./feedWriter.js";
-
-export class MissingLocksError extends Error {
-  constructor(locks) {
-    super(`The transaction touches ${locks.length} audiences whose locks it does not hold.`);
-    this.locks = locks;
-  }
-}
 
 const writeRows = async (tx, changes) => {
   for (const [table, tableChanges] of groupBy(changes, (change) => change.table)) {
@@ -39,10 +33,10 @@ const listCreatedScopes = (changes) =>
     )
     .map(({ after }) => after.scope);
 
-const listTouchedAudiences = (changes, announcements) => {
+const listTouchedAudiences = (changes, feedUpdates) => {
   const audiences = new Set();
   for (const { before, after } of changes) audiences.add(before?.scope).add(after?.scope);
-  for (const { audience } of announcements) audiences.add(audience);
+  for (const { audience } of feedUpdates) audiences.add(audience);
   return [...audiences].filter(Boolean);
 };
 
@@ -61,15 +55,15 @@ export const createChangeWriter = (tx, { locks, now, emit }) => {
   const writeEdits = async () => {
     for (const [table, rows] of draft.edits) await prefetch(table, [...rows.keys()]);
     const changes = await draft.changes();
-    const announcements = await listFeedUpdates({ base: written, draft, changes });
+    const feedUpdates = await listFeedUpdates({ base: written, draft, changes });
     // No other transaction knows a new scope yet, so it needs no lock.
     for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);
-    const missingLocks = listTouchedAudiences(changes, announcements).filter(
+    const missingLocks = listTouchedAudiences(changes, feedUpdates).filter(
       (audience) => !writableAudiences.has(audience),
     );
     if (missingLocks.length) return missingLocks;
 
-    await feedWriter.append(announcements);
+    await feedWriter.append(feedUpdates);
     await relinkFiles(tx, changes, emit);
     await writeRows(tx, changes);
     changeBatches.push(changes);

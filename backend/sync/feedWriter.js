@@ -2,10 +2,12 @@ import { randomBytes } from "node:crypto";
 import { matcher } from "@tendbook/domain/store/where.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
+export const getEntryId = ({ audience, table, id }) => `${audience}/${table}/${id}`;
+
 const createMark = () => randomBytes(9).toString("base64url");
 
 /**
- * Numbers announcements within their audience's feed. The caller holds each audience's lock, so
+ * Numbers updates within their audience's feed. The caller holds each audience's lock, so
  * positions commit in order and a reader can never step over one. A feed keeps one entry a row.
  */
 export const createFeedWriter = (tx, { db, prefetch }) => {
@@ -21,15 +23,16 @@ export const createFeedWriter = (tx, { db, prefetch }) => {
     }
   };
 
-  const createEntry = ({ audience, table, id: rowId, json }) => {
+  const createEntry = (update) => {
+    const { audience, table, id: rowId, json } = update;
     const position = positions.get(audience) + 1;
     positions.set(audience, position);
-    return { id: `${audience}/${table}/${rowId}`, audience, position, table, rowId, json };
+    return { id: getEntryId(update), audience, position, table, rowId, json };
   };
 
-  const append = async (announcements) => {
-    await loadPositions(announcements.map(({ audience }) => audience));
-    const entries = announcements.map(createEntry);
+  const append = async (updates) => {
+    await loadPositions(updates.map(({ audience }) => audience));
+    const entries = updates.map(createEntry);
     await tx.put("feedEntries", entries);
     writtenEntries = writtenEntries.concat(entries);
   };

@@ -1,5 +1,6 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { createChangeWriter, MissingLocksError } from "./changeWriter.js";
+import { writeWithLocks } from "./audienceLocks.js";
+import { createChangeWriter } from "./changeWriter.js";
 
 const attempt = async (tx, { locks, now, work }) => {
   const errands = [];
@@ -29,15 +30,10 @@ const attempt = async (tx, { locks, now, work }) => {
  * when the work turns out to need more, it runs again under those too, so it must have no
  * effect outside the transaction, and must reach the same audiences each time.
  */
-export const writeRecords = async (parts, locks, work, triesLeft = 5) => {
-  try {
-    const { result, errands } = await parts.store.write(locks, (tx) =>
-      attempt(tx, { locks, now: parts.clock.now(), work }),
-    );
-    if (errands.length) parts.signals.emit("errands");
-    return result;
-  } catch (error) {
-    if (!(error instanceof MissingLocksError) || !triesLeft) throw error;
-    return writeRecords(parts, [...locks, ...error.locks], work, triesLeft - 1);
-  }
+export const writeRecords = async ({ store, clock, signals }, locks, work) => {
+  const { result, errands } = await writeWithLocks(store, locks, (tx, heldLocks) =>
+    attempt(tx, { locks: heldLocks, now: clock.now(), work }),
+  );
+  if (errands.length) signals.emit("errands");
+  return result;
 };

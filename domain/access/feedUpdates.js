@@ -3,7 +3,7 @@ import { findGuests } from "./guests.js";
 import { buildFullView, buildGuestView } from "./visibility.js";
 
 /** Maps each audience whose devices hold `row` to its view of the row, as JSON. */
-const serializeViews = async (db, table, row) => {
+export const serializeViews = async (db, table, row) => {
   const views = new Map();
   if (!row || (await ENTITIES[table].isArchived?.(db, row))) return views;
   for (const guest of await findGuests(db, table, row)) {
