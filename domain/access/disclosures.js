@@ -1,20 +1,19 @@
 import { getFactWording } from "../features/sharing/factWording.js";
 import { ENTITIES } from "../schema/registry.js";
-import { digestOfText } from "../utils/digest.js";
 
 // An outsider gets a typed text or a history photo only if an owner has consented to that value
 // for that recipient. The consent is stored on the row, as
 //
 //   row.consents[recipient][valueKey] = true | false | "a rewording"
 //
-// The key is a digest of the value, so a changed value has no consent, whatever changed it.
+// The key holds the value, so a changed value has no consent, whatever changed it.
 // A recipient is a destination, followed by an id where each is decided alone: "link:<id>".
 
 export const OUTSIDERS = ["tenant", "maintainer", "link", "handbook", "handover"];
 
 export const getDestination = (recipient) => recipient.split(":")[0];
 
-export const getValueKey = (field, value) => digestOfText(`${field}:${value}`).slice(0, 32);
+export const getValueKey = (field, value) => `${field}:${value}`;
 
 /** An owner who includes costs has chosen to pass the records on as they are. */
 export const needsConsent = (recipient, { extras } = {}) =>
@@ -27,6 +26,9 @@ export const listFieldValues = (row, field) => [row?.[field] ?? []].flat();
 export const getDecision = (row, recipient, field, value) =>
   row.consents?.[recipient]?.[getValueKey(field, value)];
 
+/** A feed serves people of any language, so there a fallback is in that of the text it replaces. */
+const detectLanguage = (text) => (/[\u0600-\u06ff]/.test(text) ? "ar" : "en");
+
 const getDisclosedValue = ({ table, row, recipient }, field, language) => {
   const { disclosure, isFact, getFallback } = ENTITIES[table].fields[field];
   const value = row[field];
@@ -34,7 +36,9 @@ const getDisclosedValue = ({ table, row, recipient }, field, language) => {
     return value.filter((key) => getDecision(row, recipient, field, key));
   const decision = isFact?.(value) || getDecision(row, recipient, field, value);
   if (decision === true) return value;
-  return decision || (getFallback?.(row, getFactWording(language)) ?? null);
+  return (
+    decision || (getFallback?.(row, getFactWording(language ?? detectLanguage(value))) ?? null)
+  );
 };
 
 /** Returns `values`, which were selected from `row`, without what `recipient` has no consent for. */
@@ -42,14 +46,40 @@ export const withholdValues = ({ table, row, values, recipient }, context) => {
   if (!needsConsent(recipient, context)) return values;
   const disclosed = { ...values };
   for (const field of ENTITIES[table].disclosureFields) {
-    disclosed[field] &&= getDisclosedValue(
-      { table, row, recipient },
-      field,
-      context.language ?? "en",
-    );
+    disclosed[field] &&= getDisclosedValue({ table, row, recipient }, field, context.language);
   }
   return disclosed;
 };
+
+/** Returns `row` without the consents for values that it no longer has. */
+export const pruneConsents = (table, row) => {
+  const { disclosureFields, authorFields } = ENTITIES[table];
+  const currentKeys = [...disclosureFields, ...authorFields].flatMap((field) =>
+    listFieldValues(row, field).map((value) => getValueKey(field, value)),
+  );
+  const consents = {};
+  for (const [recipient, decisions] of Object.entries(row.consents)) {
+    const entries = Object.entries(decisions).filter(([key]) => currentKeys.includes(key));
+    if (entries.length) consents[recipient] = Object.fromEntries(entries);
+  }
+  return { ...row, consents };
+};
+
+/** Returns `row` with `decision` about the `value` of its `field`, for `recipient`. */
+export const setDecision = (row, { recipient, field, value }, decision) => {
+  const decisions = { ...row.consents?.[recipient], [getValueKey(field, value)]: decision };
+  return { ...row, consents: { ...row.consents, [recipient]: decisions } };
+};
+
+/** Returns `row` with the decisions that `source` has about the same text in `sourceField`. */
+export const inheritConsents = (row, field, source, sourceField) =>
+  Object.keys(source?.consents ?? {}).reduce((result, recipient) => {
+    const value = row[field];
+    const decision = getDecision(source, recipient, sourceField, value);
+    return decision === undefined
+      ? result
+      : setDecision(result, { recipient, field, value }, decision);
+  }, row);
 
 const getAuthorRecipient = (userId) => `author:${userId}`;
 

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { parseDeclaration } from "./declaration.js";
 import { DESTINATIONS, FULL_COPIES, READERS } from "./destinations.js";
 import { instant, optional, text } from "./fieldRules.js";
+import { composedText } from "./fieldTypes.js";
 
 const CREATED_AT = { rule: instant, readers: READERS, copies: FULL_COPIES };
 
@@ -9,7 +10,7 @@ const decision = z.union([z.boolean(), text(10_000)]);
 
 /** A copy that stays with the same tenants and maintainers keeps what they may read. */
 const CONSENTS = {
-  rule: optional(z.record(text(80), z.record(z.hex(), decision))),
+  rule: optional(z.record(text(80), z.record(composedText, decision))),
   readers: [],
   copies: ["restore", "unitCopy", "replacement"],
 };

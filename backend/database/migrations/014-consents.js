@@ -1,5 +1,3 @@
-import { createHash } from "node:crypto";
-
 const TABLES = ["items", "documents", "warranties", "tasks", "serviceRecords", "problems"];
 
 const PAGE_ROWS = 5000;
@@ -36,16 +34,13 @@ const CREATE_RECIPIENTS = `
       where "status" = 'offered';
   create index on "recipients" ("rootId");`;
 
-const getValueKey = (field, value) =>
-  createHash("sha256").update(`${field}:${value}`).digest("hex").slice(0, 32);
-
 /** Consents to the text of `row` that has no digit or at sign. A firm's text waits for an owner. */
 const buildConsents = (table, row) => {
   const isSafe = (field) => row[field] && !row.jobId && !/[\p{N}@﹫＠]/u.test(row[field]);
   const buildDecisions = (recipient) => {
     const fields = FIELDS_BY_DESTINATION[recipient.split(":")[0]][table] ?? [];
     return Object.fromEntries(
-      fields.filter(isSafe).map((field) => [getValueKey(field, row[field]), true]),
+      fields.filter(isSafe).map((field) => [`${field}:${row[field]}`, true]),
     );
   };
   return Object.fromEntries(

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { getValueKey, listFieldValues } from "../../access/disclosures.js";
+import { pruneConsents, setDecision } from "../../access/disclosures.js";
 import { id, optional, text } from "../../schema/fieldRules.js";
 import { parse } from "../../schema/parse.js";
 import { ENTITIES } from "../../schema/registry.js";
@@ -51,23 +51,10 @@ const createDecider = (decisions) => {
 const decideByDefault = (disclosure) =>
   disclosure.decision ?? (isShownByDefault(disclosure) ? true : undefined);
 
-/** Drops the decisions about values that `row` no longer has. */
-const pruneDecisions = (table, row, decisions) => {
-  const currentKeys = ENTITIES[table].disclosureFields.flatMap((field) =>
-    listFieldValues(row, field).map((value) => getValueKey(field, value)),
-  );
-  return Object.fromEntries(Object.entries(decisions).filter(([key]) => currentKeys.includes(key)));
-};
-
-const saveDecision = async (
-  db,
-  { table, row: { id: rowId }, field, value, recipient },
-  decision,
-) => {
-  const row = await db.get(table, rowId);
-  const decisions = { ...row.consents?.[recipient], [getValueKey(field, value)]: decision };
-  const consents = { ...row.consents, [recipient]: pruneDecisions(table, row, decisions) };
-  db.put(table, { ...row, consents });
+const saveDecision = async (db, disclosure, decision) => {
+  const { table } = disclosure;
+  const row = await db.get(table, disclosure.row.id);
+  db.put(table, pruneConsents(table, setDecision(row, disclosure, decision)));
 };
 
 /**

@@ -18,7 +18,9 @@ const isMaintainer = (membership) =>
 
 /** Returns the shares that stand at `now`, given one scope's `memberships` and `handovers`. */
 export const listShares = ({ memberships, handovers, shareLinks }, now) => [
-  { recipient: "tenant" },
+  ...(memberships.some(({ scopeType }) => scopeType === "property")
+    ? [{ recipient: "tenant" }]
+    : []),
   ...(memberships.some(isMaintainer) ? [{ recipient: "maintainer" }] : []),
   ...shareLinks
     .filter((link) => linkStatus(link, now) === "open" && isLinkBacked(link, memberships))

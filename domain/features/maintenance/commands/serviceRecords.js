@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { inheritConsents } from "../../../access/disclosures.js";
 import { checkPermitted, loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import {
@@ -51,7 +52,11 @@ export const logService = withDisclosures(
       });
       const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
       const createdBy = ctx.viewer.user.id;
-      return save(ctx, { ...createRow(ctx, TABLE, input), scope, taskId, kind, createdBy });
+      const record = { ...createRow(ctx, TABLE, input), scope, taskId, kind, createdBy };
+      return save(
+        ctx,
+        inheritConsents(record, "summary", await ctx.db.get("tasks", taskId), "title"),
+      );
     },
   }),
 );

@@ -1,3 +1,4 @@
+import { pruneConsents } from "../../../access/disclosures.js";
 import { isPermitted } from "../../../access/permissions.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { createDraft } from "../../../store/draft.js";
@@ -56,11 +57,13 @@ export const withDisclosures = (command) => ({
   ...command,
   input: command.input.extend({ disclosures: disclosuresRule }),
   run: async (ctx, { disclosures: decisions, ...input }) => {
-    if (decisions?.length === 0) return command.run(ctx, input);
     const draft = createDraft(ctx.db);
     const row = await command.run({ ...ctx, db: draft }, input);
-    if (isPermitted(ctx.viewer, "share", row))
+    // Otherwise a text that was corrected would live on in its consent.
+    if (row.consents) draft.put(command.table, pruneConsents(command.table, row));
+    if (decisions?.length !== 0 && isPermitted(ctx.viewer, "share", row)) {
       await decideDisclosures(ctx, { draft, row, decisions });
+    }
     ctx.db.adopt(draft);
     return ctx.db.get(command.table, row.id);
   },
