@@ -3,6 +3,7 @@ import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { MESSAGES } from "@tendbook/domain/errors/messages.js";
 import arabicCatalog from "@tendbook/domain/features/equipment/catalog/names/ar.js";
 import englishCatalog from "@tendbook/domain/features/equipment/catalog/names/en.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
 const SOURCE = new URL("../mobile/src/", import.meta.url);
@@ -46,4 +47,11 @@ test("every key that a screen spells out exists", () => {
     [...code.matchAll(/\bt\("([\w.]+)"/g)].map(([, key]) => key),
   );
   expect(lacking(used)).toEqual([]);
+});
+
+test("every field that needs an owner's consent has a label", () => {
+  const keys = Object.entries(ENTITIES).flatMap(([table, { disclosureFields }]) =>
+    disclosureFields.map((field) => `disclosure.fields.${table}.${field}`),
+  );
+  expect(lacking(keys)).toEqual([]);
 });

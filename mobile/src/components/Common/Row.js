@@ -9,7 +9,7 @@ import Touchable from "./Touchable";
 
 /**
  * One line of a list. `children` stand under the subtitle; `trailing` stands beside the tappable
- * part, so it may hold buttons of its own.
+ * part, so it may hold buttons of its own. `lines` limits each text, and 0 lifts the limit.
  */
 export default function Row({
   icon,
@@ -19,13 +19,14 @@ export default function Row({
   subtitle,
   trailing,
   selected,
+  lines,
   onPress,
   children,
   ...props
 }) {
   const { colors } = useLook();
   const { largeText } = useLayout();
-  const maxLines = largeText ? 4 : 2;
+  const maxLines = lines ?? (largeText ? 4 : 2);
   const Main = onPress ? Touchable : View;
   return (
     <View style={[styles.row, selected && { backgroundColor: colors.tint }]}>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { useDeleteAction, withRecord } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
@@ -12,12 +13,18 @@ function DocumentEditor({ document, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const form = useRecordForm({ name: "", type: "" }, document);
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: document });
   const save = (values, { changes, seen }) =>
-    client.run("editDocument", { ...changes, id: document.id }, { seen });
+    client.run(
+      "editDocument",
+      { ...changes, id: document.id, disclosures: listDecisions() },
+      { seen },
+    );
   return (
     <FormSheet form={form} title={t("document.edit")} onSave={save} onClose={onClose}>
       <TextField name="name" label={t("common.name")} />
       <ChoiceField name="type" label={t("item.type")} options={getDocumentTypeOptions(t)} />
+      {notice}
     </FormSheet>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
 import { useScannedLabel } from "../../components/Labels/useScannedLabel";
 import { FormScreen, Missing } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useCurrency } from "../../hooks/useCurrency";
@@ -37,9 +38,13 @@ function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation 
   const propertyId = property.id;
   const currency = useCurrency(propertyId);
 
-  const add = (values) => save({ name: "addItem", input: { ...values, id, propertyId } });
+  const row = item ?? { id, scope: property.scope };
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "items", row });
+
+  const add = (values) =>
+    save({ name: "addItem", input: { ...values, id, propertyId, disclosures: listDecisions() } });
   const edit = (values, { changes, seen }) =>
-    save({ name: "editItem", input: { ...changes, id }, seen });
+    save({ name: "editItem", input: { ...changes, id, disclosures: listDecisions() }, seen });
   const addAnother = () =>
     form.attempt(async (values) => {
       const { name, room, unitId } = await add(values);
@@ -65,6 +70,7 @@ function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation 
         <RoomField propertyId={propertyId} />
         <Slot name="itemFields" property={property} />
       </Card>
+      {notice}
       <LabelFields id={id} propertyId={propertyId} />
       <PurchaseFields
         currency={item?.currency ?? currency}

@@ -6,6 +6,7 @@ import { Card, Notice } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
 import { useScannedLabel } from "../../components/Labels/useScannedLabel";
 import { FormScreen, withRecord } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useToday } from "../../hooks/useToday";
 import { KindFields, LabelFields, NameField, PurchaseFields } from "./ItemFields";
 
@@ -21,6 +22,8 @@ function Replace({ row: old }) {
   const [successorId] = useState(newId);
   const form = useRecordForm(startingValues(old, useToday()));
   const { scanner, save } = useScannedLabel(form, successorId);
+  const row = { ...old, id: successorId };
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "items", row });
 
   return (
     <FormScreen
@@ -28,7 +31,10 @@ function Replace({ row: old }) {
       title={t("replace.title")}
       saveLabel={t("replace.action")}
       onSave={(values) =>
-        save({ name: "replaceItem", input: { ...values, id: old.id, successorId } })
+        save({
+          name: "replaceItem",
+          input: { ...values, id: old.id, successorId, disclosures: listDecisions() },
+        })
       }
       onSaved={() => navigation.replace("Item", { id: successorId })}
     >
@@ -38,6 +44,7 @@ function Replace({ row: old }) {
         <NameField />
         <KindFields />
       </Card>
+      {notice}
       <LabelFields id={successorId} propertyId={old.propertyId} />
       <PurchaseFields />
     </FormScreen>

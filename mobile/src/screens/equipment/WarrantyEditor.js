@@ -11,6 +11,7 @@ import {
   useRecordForm,
 } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useToday } from "../../hooks/useToday";
@@ -84,12 +85,25 @@ function WarrantyForm({ item, warranty }) {
     start,
   );
 
+  const row = warranty ?? { itemId: item.id, scope: item.scope };
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "warranties", row });
+
   const save = (values, { changes, seen }) => {
+    const disclosures = listDecisions();
     if (!warranty)
-      return client.run("addWarranty", { ...values, ...termOf(values), itemId: item.id });
+      return client.run("addWarranty", {
+        ...values,
+        ...termOf(values),
+        itemId: item.id,
+        disclosures,
+      });
     const term =
       ["startDate", "endDate", "preset"].some((field) => field in changes) && termOf(values);
-    return client.run("editWarranty", { ...changes, ...term, id: warranty.id }, { seen });
+    return client.run(
+      "editWarranty",
+      { ...changes, ...term, id: warranty.id, disclosures },
+      { seen },
+    );
   };
   const remove = () =>
     confirmedRun("deleteWarranty", { id: warranty.id }, { title: t("warranty.deleteQuestion") });
@@ -112,6 +126,7 @@ function WarrantyForm({ item, warranty }) {
           />
         )}
       </Card>
+      {notice}
     </FormScreen>
   );
 }

@@ -3,14 +3,19 @@ import { cleanInput } from "@tendbook/domain/commands/run.js";
 import { EXTRAS } from "@tendbook/domain/features/handovers/extras.js";
 import {
   canBeSold,
-  loadBuyerRecords,
+  loadOfferedRecords,
   previewOf,
 } from "@tendbook/domain/features/handovers/handover.js";
+import { listDisclosures } from "@tendbook/domain/features/sharing/listDisclosures.js";
+import { getHandoverShare } from "@tendbook/domain/features/sharing/recipients.js";
+import { filterRecords } from "@tendbook/domain/schema/selectRecords.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Headline, Notice, Row } from "../../components/Common";
 import { Form, FormError, useRecordForm } from "../../components/Fields";
 import { FormScreen, withRecord } from "../../components/Page";
+import DisclosureSection from "../../components/Sharing/DisclosureSection";
+import { useChoices } from "../../components/Sharing/useChoices";
 import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { alphabetical, findItems } from "../../selectors/equipment";
@@ -38,21 +43,26 @@ export function HandoverLink({ property }) {
   );
 }
 
-/** Two steps: the seller's choices, then the offer as the buyer will see it. */
+/** Two steps: the seller's choices, then what the buyer will get. */
 function HandoverEditor({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
   const items = useRecords(selectItems, property.id);
   const form = useRecordForm({ buyerEmail: "", itemIds: items.map(({ id }) => id), ...NO_EXTRAS });
-  const [{ offer, preview }, setReview] = useState({});
+  const [{ offer, preview, disclosures }, setReview] = useState({});
+  const choices = useChoices();
 
   const review = () =>
     form.attempt(async (values) => {
       const extras = EXTRAS.filter((extra) => values[extra]);
       const made = cleanInput("offerHandover", { ...values, extras, propertyId: property.id });
-      const rows = await loadBuyerRecords(client.view, { ...made, scope: property.scope });
-      setReview({ offer: made, preview: previewOf(rows) });
+      const records = await loadOfferedRecords(client.view, { ...made, scope: property.scope });
+      setReview({
+        offer: made,
+        preview: previewOf(filterRecords(records, "handover", made)),
+        disclosures: listDisclosures(records, getHandoverShare(made)),
+      });
     });
 
   if (!offer) {
@@ -78,7 +88,11 @@ function HandoverEditor({ row: property }) {
       title={t("handover.preview")}
       saveLabel={t("handover.send")}
       extraButton={{ label: t("handover.change"), onPress: () => setReview({}) }}
-      onSave={() => client.online((api) => api.post("/handovers", offer))}
+      onSave={() =>
+        client.online((api) =>
+          api.post("/handovers", { ...offer, disclosures: choices.listDecisions(disclosures) }),
+        )
+      }
       onSaved={() => navigation.popTo("Property", { id: property.id })}
     >
       <Headline icon="home-export-outline" title={property.name} subtitle={property.address} />
@@ -88,6 +102,7 @@ function HandoverEditor({ row: property }) {
         title={t("handover.goesTo", { email: offer.buyerEmail })}
         message={t("handover.consequences")}
       />
+      <DisclosureSection destination="handover" {...{ disclosures, choices }} />
       <HandoverPreview preview={preview} extras={offer.extras} />
     </FormScreen>
   );

@@ -1,3 +1,4 @@
+import { inheritConsents } from "@tendbook/domain/access/disclosures.js";
 import { SERVICE_KINDS } from "@tendbook/domain/features/maintenance/entities/serviceRecords.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +15,7 @@ import { photoEdits } from "../../components/Fields/photoEdits";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import CostFields from "../../components/Maintenance/CostFields";
 import { FormScreen, Missing } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
@@ -34,8 +36,8 @@ const BLANK = {
 
 const PHOTO_COMMANDS = { add: "addServicePhoto", remove: "removeServicePhoto" };
 
-const editsOf = (opened, values, { changes, seen }) => [
-  { name: "editService", input: { ...changes, id: opened.id }, seen },
+const editsOf = (opened, values, { changes, seen }, disclosures) => [
+  { name: "editService", input: { ...changes, id: opened.id, disclosures }, seen },
   ...photoEdits({ ...PHOTO_COMMANDS, target: { id: opened.id }, opened }, values),
 ];
 
@@ -53,12 +55,16 @@ function EntryForm({ item, task, entry }) {
     entry ?? { date: today, summary: task?.title, kind: task && "maintenance" },
   );
 
-  const edit = (...typed) => client.runAll(editsOf(opened, ...typed));
+  const newEntry = { itemId: item.id, scope: item.scope, summary: task?.title };
+  const row = entry ?? inheritConsents(newEntry, "summary", task, "title");
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "serviceRecords", row });
+
+  const edit = (values, edits) => client.runAll(editsOf(opened, values, edits, listDecisions()));
   const add = async ({ newPhotos: files, ...values }) => {
     const photoKeys = files.map(({ key }) => key);
     await client.run(
       "logService",
-      { ...values, itemId: item.id, taskId: task?.id, photoKeys },
+      { ...values, itemId: item.id, taskId: task?.id, photoKeys, disclosures: listDecisions() },
       { files },
     );
     if (task)
@@ -96,6 +102,7 @@ function EntryForm({ item, task, entry }) {
         )}
         <PhotosField />
       </Card>
+      {notice}
       <Card>
         <CostFields currency={entry?.currency ?? currency} />
       </Card>

@@ -11,6 +11,7 @@ import {
   useRecordForm,
 } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
+import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useDueDateFollower } from "./useDueDateFollower";
 
@@ -33,7 +34,7 @@ const withChosenInterval = ({ repeat, intervalDays, intervalMonths, ...fields },
   return touched ? { ...fields, [values.repeat]: values[values.repeat].trim() || "0" } : fields;
 };
 
-function TaskForm({ task, start }) {
+function TaskForm({ item, task, start }) {
   const { t } = useTranslation();
   const client = useClient();
   const form = useRecordForm(
@@ -42,12 +43,22 @@ function TaskForm({ task, start }) {
   );
   const repeat = useWatch({ control: form.control, name: "repeat" });
   const updateDueDate = useDueDateFollower(form, task);
+  const row = task ?? { itemId: item.id, scope: item.scope };
+  const { notice, listDecisions } = useFormDisclosures(form, { table: "tasks", row });
   const repeats = REPEATS.map((value) => ({ value, label: t(`task.${value}.choice`) }));
 
   const save = (values, { changes, seen }) =>
     task
-      ? client.run("editTask", { ...withChosenInterval(changes, values), id: task.id }, { seen })
-      : client.run("addTask", { ...withChosenInterval(values, values), itemId: start.itemId });
+      ? client.run(
+          "editTask",
+          { ...withChosenInterval(changes, values), id: task.id, disclosures: listDecisions() },
+          { seen },
+        )
+      : client.run("addTask", {
+          ...withChosenInterval(values, values),
+          itemId: item.id,
+          disclosures: listDecisions(),
+        });
 
   return (
     <FormScreen form={form} title={t(task ? "task.edit" : "task.add")} onSave={save}>
@@ -59,6 +70,7 @@ function TaskForm({ task, start }) {
         />
         <TextField name="supplies" label={t("task.supplies")} hint={t("task.suppliesHint")} />
       </Card>
+      {notice}
       <Card>
         <ChoiceField
           name="repeat"
@@ -97,5 +109,5 @@ function TaskForm({ task, start }) {
 export default function TaskEditor({ route: { params = {} } }) {
   const task = useRow("tasks", params.id);
   const item = useRow("items", task?.itemId ?? params.itemId);
-  return item ? <TaskForm task={task} start={params} /> : <Missing />;
+  return item ? <TaskForm item={item} task={task} start={params} /> : <Missing />;
 }

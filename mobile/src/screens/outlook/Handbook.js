@@ -2,13 +2,18 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Headline, Notice, Text, Toggle } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
+import DisclosureSection from "../../components/Sharing/DisclosureSection";
+import { useChoices } from "../../components/Sharing/useChoices";
 import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useRecords } from "../../context/RecordsContext";
 import { usePdf } from "../../hooks/usePdf";
 import { findItems } from "../../selectors/equipment";
+import { selectPropertyDisclosures } from "../../selectors/sharing";
 import NoEquipment from "./NoEquipment";
 
 const ICON = "book-open-page-variant-outline";
+
+const SHARE = { recipient: "handbook" };
 
 const selectCount = (view, propertyId) => findItems(view, { propertyId }).length;
 
@@ -18,6 +23,8 @@ function Handbook({ row: property }) {
   const { id, name } = property;
   const count = useRecords(selectCount, id);
   const [costs, setCosts] = useState(false);
+  const choices = useChoices();
+  const disclosures = useRecords(selectPropertyDisclosures, id, SHARE);
   const title = t("handbook.title");
 
   if (!count) {
@@ -28,7 +35,13 @@ function Handbook({ row: property }) {
     );
   }
 
-  const make = () => sharePdf(`/properties/${id}/handbook`, `${title} - ${name}.pdf`, { costs });
+  const make = () =>
+    sharePdf(
+      `/properties/${id}/handbook`,
+      `${title} - ${name}.pdf`,
+      { costs },
+      { disclosures: choices.listDecisions(disclosures) },
+    );
   const footer = (
     <>
       <OfflineNotice />
@@ -49,6 +62,7 @@ function Handbook({ row: property }) {
         />
       </Card>
       <Notice icon="eye-off-outline" message={t("handbook.leftOut")} />
+      {!costs && <DisclosureSection destination="handbook" {...{ disclosures, choices }} />}
     </Screen>
   );
 }

@@ -5,11 +5,11 @@ import { RowCard } from "../../components/Cards";
 import { Button, Card, Toggle } from "../../components/Common";
 import { SelectField, SwitchField } from "../../components/Fields";
 import { unitOptions } from "../../components/Rentals/UnitRow";
-import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useTenantSharing } from "../../components/Sharing/useTenantSharing";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
 import { selectProblems, selectRentedUnits, selectUnits } from "../../selectors/rentals";
 import ProblemRow from "./problems/ProblemRow";
-import { sharingOf } from "./units/TenantSharing";
 
 const sharingWords = (t, unitId) => ({
   label: t("tenantSharing.shared"),
@@ -48,7 +48,7 @@ const selectServedUnit = (view, viewer, { scope, unitId }) =>
 /** The landlord shares the item here, a tenant reports a problem, and both see the open ones. */
 export function ItemTenancyCard({ item }) {
   const { t } = useTranslation();
-  const client = useClient();
+  const { setShared, sheet } = useTenantSharing();
   const navigation = useNavigation();
   const editable = usePermission("edit", item) && !item.deletedAt && !item.retiredDate;
   const letOut = isLet(
@@ -65,10 +65,11 @@ export function ItemTenancyCard({ item }) {
           <Toggle
             {...sharingWords(t, item.unitId)}
             value={item.sharedWithTenant}
-            onChange={(shared) => client.runAll(sharingOf([item], shared))}
+            onChange={(shared) => setShared([item], shared)}
           />
         </Card>
       )}
+      {sheet}
       {rented && (
         <Button
           icon="alert-circle-outline"

@@ -1,23 +1,39 @@
 import { MAX_SHARED_ITEMS } from "@tendbook/domain/features/sharing/links.js";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { CheckRow, EmptyState, Notice, SearchBox, Section } from "../../components/Common";
+import { StyleSheet, View } from "react-native";
+import { CheckRow, EmptyState, Notice, SearchBox, Section, Text } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
+import DisclosureRow from "../../components/Sharing/DisclosureRow";
+import { getDisclosureKey } from "../../components/Sharing/useChoices";
 import { useSyncStatus } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useSearch } from "../../hooks/useSearch";
 import { itemText } from "../../selectors/equipment";
+import { isPlainItemText } from "../../selectors/sharing";
 
 const SEARCH_FROM_ITEMS = 10;
 
 const getSearchFields = (item) => [...itemText(item), item.location];
 
-function ChoiceRow({ item, ...props }) {
+function ChoiceRow({ item, choice: { selection, disclosures, choices } }) {
   const { t } = useTranslation();
   const place = usePlaceName(item);
   const subtitle = dotted(item.retiredDate && t("item.retired"), place, item.room, item.brand);
-  return <CheckRow title={item.name} subtitle={subtitle} {...props} />;
+  const texts = disclosures.filter(
+    (one) => (one.row.itemId ?? one.row.id) === item.id && !isPlainItemText(one),
+  );
+  return (
+    <>
+      <CheckRow title={item.name} subtitle={subtitle} {...selection.boxOf(item)} />
+      <View style={styles.texts}>
+        {texts.map((disclosure) => (
+          <DisclosureRow key={getDisclosureKey(disclosure)} {...{ disclosure, choices }} />
+        ))}
+      </View>
+    </>
+  );
 }
 
 /** A screen for ticking the items of a `useItemChoice`, under `children`. */
@@ -34,6 +50,11 @@ export default function ItemChooser({ title, choice, footer, children }) {
     <>
       {children}
       <Section title={t("share.chosen", { count: chosenIds.length })} action={selectAll}>
+        {!choice.disclosures.every(isPlainItemText) && (
+          <Text variant="small" tone="muted">
+            {t("disclosure.help")}
+          </Text>
+        )}
         {items.length >= SEARCH_FROM_ITEMS && (
           <SearchBox label={t("search.hint")} value={query} onChange={setQuery} />
         )}
@@ -59,7 +80,9 @@ export default function ItemChooser({ title, choice, footer, children }) {
     <ListScreen
       {...{ title, header, rows, empty }}
       footer={buttons}
-      renderRow={(item) => <ChoiceRow item={item} {...selection.boxOf(item)} />}
+      renderRow={(item) => <ChoiceRow item={item} choice={choice} />}
     />
   );
 }
+
+const styles = StyleSheet.create({ texts: { paddingStart: 40 } });

@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 import { Button, Pill, Row, SyncMark } from "../../components/Common";
-import { useSyncStatus } from "../../context/RecordsContext";
+import { useSyncStatus, useViewer } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
+import { memberName } from "../../selectors/business";
 
 const LOOKS = {
   until: { icon: "clock-outline", tone: "success" },
@@ -28,7 +29,7 @@ const nameOf = (t, [first, ...others]) => {
   return others.length ? t("links.andMore", { name, count: others.length }) : name;
 };
 
-export default function LinkRow({ link }) {
+export default function LinkRow({ link, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirmedRun = useConfirmedRun();
@@ -52,10 +53,18 @@ export default function LinkRow({ link }) {
       onPress={() => confirmedRun("revokeShareLink", { id }, question)}
     />
   );
+  const isOwn = link.createdBy === useViewer().user.id;
+  const maker = !isOwn && link.maker && memberName(link.maker);
   const made = t(`links.made.${kind}`, { date: format.day(createdAt) });
 
   return (
-    <Row title={name} subtitle={dotted(made, usePlaceName(items[0]))} trailing={revoke}>
+    <Row
+      title={name}
+      subtitle={dotted(usePlaceName(items[0]), items[0]?.room, made, maker)}
+      trailing={revoke}
+      lines={3}
+      onPress={onPress}
+    >
       <Pill
         {...LOOKS[state]}
         label={t(`links.states.${state}`, { date: expiresAt && format.day(expiresAt) })}

@@ -1,25 +1,17 @@
-import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
+import { selectLinkState } from "../../selectors/sharing";
 import LinkRow from "./LinkRow";
+import { prependHeading } from "./prependHeading";
 
-/** Each link with its `status`, the `items` that this device knows, and which are still `shown`. */
 const selectLinks = (view, now) =>
   sortedBy(view.find("shareLinks"), ({ createdAt }) => createdAt)
     .reverse()
-    .map((link) => {
-      const items = link.itemIds.map((id) => view.get("items", id)).filter(Boolean);
-      const shown = items.filter((item) =>
-        linkShows(link, view.find("memberships", { id: link.membershipIds }), item),
-      );
-      return { ...link, items, shown, status: linkStatus(link, now) };
-    });
-
-const under = (heading, links) => (links.length ? [{ heading }, ...links] : []);
+    .map((link) => selectLinkState(view, link, now));
 
 export default function Links({ navigation }) {
   const { t } = useTranslation();
@@ -46,8 +38,13 @@ export default function Links({ navigation }) {
   return (
     <ListScreen
       title={t("links.title")}
-      rows={[...under(t("links.active"), open), ...under(t("links.ended"), ended)]}
-      renderRow={(link) => <LinkRow link={link} />}
+      rows={[
+        ...prependHeading(t("links.active"), open),
+        ...prependHeading(t("links.ended"), ended),
+      ]}
+      renderRow={(link) => (
+        <LinkRow link={link} onPress={() => navigation.navigate("ShareLink", { id: link.id })} />
+      )}
       empty={empty}
       {...(links.length > 0 && { fab: share, actions: [stickers] })}
     />

@@ -17,11 +17,11 @@ export default function Share({ route }) {
   const [expiresInDays, setExpiresInDays] = useState(EXPIRY_DAYS[0]);
   const [previewing, setPreviewing] = useState(false);
   const [link, setLink] = useState(null);
-  const itemIds = choice.chosenIds;
   if (link) return <LinkReady link={link} />;
 
   const create = async () => {
-    const made = await client.online((api) => api.post("/share-links", { itemIds, expiresInDays }));
+    const input = { ...choice.getInput(), expiresInDays };
+    const made = await client.online((api) => api.post("/share-links", input));
     setLink(made);
     if (canShareLinks) await shareLink(made.url);
   };
@@ -62,7 +62,7 @@ export default function Share({ route }) {
           />
         </Field>
       </ItemChooser>
-      {previewing && <Preview itemIds={itemIds} onClose={() => setPreviewing(false)} />}
+      {previewing && <Preview choice={choice} onClose={() => setPreviewing(false)} />}
     </>
   );
 }

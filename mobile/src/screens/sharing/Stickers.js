@@ -13,7 +13,7 @@ export default function Stickers({ route, navigation }) {
   const title = t("stickers.title");
 
   const print = async () => {
-    await sharePdf("/share-links/stickers", `${title}.pdf`, {}, { itemIds: choice.chosenIds });
+    await sharePdf("/share-links/stickers", `${title}.pdf`, {}, choice.getInput());
     toast(t("stickers.made"));
     navigation.popTo("ShareLinks");
   };

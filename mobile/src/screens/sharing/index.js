@@ -1,17 +1,23 @@
-import { ItemShareLinks, MyLinksLink, PropertyShareLinks } from "./entryPoints";
+import { ItemShareLinks, MyLinksLink, PropertyShareLinks, SharedTextLink } from "./entryPoints";
 import Links from "./Links";
+import ReviewNotice from "./ReviewNotice";
 import Share from "./Share";
+import SharedText from "./SharedText";
+import ShareLink from "./ShareLink";
 import Stickers from "./Stickers";
 
 export default {
   screens: {
     Share: { component: Share, path: "share" },
     ShareLinks: { component: Links, path: "links" },
+    ShareLink: { component: ShareLink, path: "links/:id" },
+    SharedText: { component: SharedText, path: "shared-text" },
     Stickers: { component: Stickers, path: "stickers" },
   },
   slots: {
     itemLinks: [ItemShareLinks],
     propertyLinks: [PropertyShareLinks],
-    moreLinks: [MyLinksLink],
+    moreLinks: [MyLinksLink, SharedTextLink],
+    homeNotices: [ReviewNotice],
   },
 };

@@ -6,20 +6,13 @@ import { Button, CheckRow, EmptyState, Inline, SearchBox, Text } from "../../../
 import { ListScreen, withRecord } from "../../../components/Page";
 import UnitFilter, { isInUnit } from "../../../components/Rentals/UnitFilter";
 import { unitOptions } from "../../../components/Rentals/UnitRow";
-import { useClient, useRecords } from "../../../context/RecordsContext";
+import { useTenantSharing } from "../../../components/Sharing/useTenantSharing";
+import { useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { useSearch } from "../../../hooks/useSearch";
 import { itemText } from "../../../selectors/equipment";
 import { findInUse, selectUnits } from "../../../selectors/rentals";
-
-/** The commands that share these items, or unshare them. */
-export const sharingOf = (items, shared) =>
-  items.map(({ id }) => ({
-    name: "editItem",
-    input: { id, sharedWithTenant: shared },
-    seen: { sharedWithTenant: !shared },
-  }));
 
 const selectItems = (view, propertyId, unit) =>
   findInUse(view, { propertyId }).filter((item) => isInUnit(item, unit));
@@ -35,34 +28,31 @@ const underHeadings = (t, items, units) => {
 };
 
 /** Shares or unshares every item in view that is not so already. */
-function AllButton({ items, shared }) {
+function AllButton({ items, shared, setShared }) {
   const { t } = useTranslation();
-  const client = useClient();
   const { toast } = useFeedback();
   const changing = items.filter((item) => item.sharedWithTenant !== shared);
   const count = changing.length;
-  const change = async () => {
-    await client.runAll(sharingOf(changing, shared));
+  const showToast = () =>
     toast(t(shared ? "tenantSharing.nowShared" : "tenantSharing.nowUnshared", { count }), {
       label: t("common.undo"),
-      onPress: () => client.runAll(sharingOf(changing, !shared)),
+      onPress: () => setShared(changing, !shared),
     });
-  };
   return (
     <Button
       grow
       kind={shared ? "filled" : "tonal"}
       disabled={!count}
       label={t(shared ? "tenantSharing.shareAll" : "tenantSharing.unshareAll")}
-      onPress={change}
+      onPress={() => setShared(changing, shared, showToast)}
     />
   );
 }
 
 function TenantSharing({ row: { id: propertyId } }) {
   const { t } = useTranslation();
-  const client = useClient();
   const navigation = useNavigation();
+  const { setShared, sheet } = useTenantSharing();
   const { unit } = useRoute().params;
   const [query, setQuery] = useState("");
   const units = useRecords(selectUnits, propertyId);
@@ -86,8 +76,8 @@ function TenantSharing({ row: { id: propertyId } }) {
   );
   const footer = (
     <Inline>
-      <AllButton items={found} shared={false} />
-      <AllButton items={found} shared />
+      <AllButton items={found} setShared={setShared} shared={false} />
+      <AllButton items={found} setShared={setShared} shared />
     </Inline>
   );
   const renderRow = (item) => (
@@ -95,22 +85,25 @@ function TenantSharing({ row: { id: propertyId } }) {
       title={item.name}
       subtitle={dotted(item.brand, item.room)}
       checked={item.sharedWithTenant}
-      onChange={(shared) => client.runAll(sharingOf([item], shared))}
+      onChange={(shared) => setShared([item], shared)}
     />
   );
 
   return (
-    <ListScreen
-      title={t("tenantSharing.title")}
-      {...{ header, footer, rows, renderRow }}
-      empty={
-        <EmptyState
-          icon="toolbox-outline"
-          title={t("search.nothing")}
-          message={t("tenantSharing.emptyHelp")}
-        />
-      }
-    />
+    <>
+      <ListScreen
+        title={t("tenantSharing.title")}
+        {...{ header, footer, rows, renderRow }}
+        empty={
+          <EmptyState
+            icon="toolbox-outline"
+            title={t("search.nothing")}
+            message={t("tenantSharing.emptyHelp")}
+          />
+        }
+      />
+      {sheet}
+    </>
   );
 }
 
