@@ -1,3 +1,4 @@
+import { formatUnit } from "@tendbook/domain/features/rentals/formatUnit.js";
 import { drawQrCode } from "@tendbook/domain/features/sharing/qrCode.js";
 import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { html } from "@tendbook/domain/templates/html.js";
@@ -5,8 +6,8 @@ import { printPage, typed } from "@tendbook/domain/templates/page.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 
 const wording = createWording({
-  en: { title: "QR stickers", unit: "Unit {{label}}", scan: "Scan for the service record" },
-  ar: { title: "ملصقات QR", unit: "الوحدة {{label}}", scan: "امسح الرمز لعرض سجل الخدمة" },
+  en: { title: "QR stickers", scan: "Scan for the service record" },
+  ar: { title: "ملصقات QR", scan: "امسح الرمز لعرض سجل الخدمة" },
 });
 
 // Three by four, in a block that fits both A4 and Letter at full size.
@@ -58,10 +59,11 @@ const STYLES = html`<style>
 </style>`;
 
 /** The location and serial identify which of several identical items a sticker belongs on. */
-const renderSticker = (t, { item, property, unit, url }, hasSeveralProperties) => {
+const renderSticker = (language, { item, property, unit, url }, hasSeveralProperties) => {
+  const t = wording(language);
   const { viewBox, path } = drawQrCode(url);
   const location = [
-    unit && t("unit", { label: unit.label }),
+    unit && formatUnit(unit.label, language),
     hasSeveralProperties && property.name,
     item.room,
   ];
@@ -78,7 +80,7 @@ const renderSticker = (t, { item, property, unit, url }, hasSeveralProperties) =
 export const renderStickerPage = ({ stickers, language }) => {
   const t = wording(language);
   const hasSeveralProperties = new Set(stickers.map(({ property }) => property.id)).size > 1;
-  const figures = stickers.map((sticker) => renderSticker(t, sticker, hasSeveralProperties));
+  const figures = stickers.map((sticker) => renderSticker(language, sticker, hasSeveralProperties));
   const body = html`<main>${figures}</main>`;
   return printPage({ language, title: t("title"), styles: STYLES, body });
 };

@@ -1,6 +1,7 @@
 import { formatFor } from "../../templates/format.js";
 import { createWording } from "../../templates/wording.js";
 import { groupBy } from "../../utils/lists.js";
+import { formatUnit } from "../rentals/formatUnit.js";
 
 const MOST_LETTERS = 80;
 const MAX_SUMMARY_TITLES = 3;
@@ -18,7 +19,6 @@ const wording = createWording({
     resolved: "Resolved: {{description}}",
     handover: "{{sellerName}} offers you the records of {{propertyName}}",
     answer: "Waiting for your answer",
-    unit: "Unit {{label}}",
     several: "{{number}} things need your attention",
   },
   ar: {
@@ -33,7 +33,6 @@ const wording = createWording({
     resolved: "تم الحل: {{description}}",
     handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
     answer: "بانتظار ردّك",
-    unit: "الوحدة {{label}}",
     several: "أمور تحتاج إلى انتباهك: {{number}}",
   },
 });
@@ -45,7 +44,7 @@ export const placeOf = (record, view, locale) => {
   const item = view.get("items", record.itemId);
   const unit = view.get("units", record.unitId ?? item?.unitId);
   const property = view.get("properties", record.propertyId ?? (item ?? unit)?.propertyId);
-  return joined(item?.name, property?.name, unit && wording(locale)("unit", { label: unit.label }));
+  return joined(item?.name, property?.name, unit && formatUnit(unit.label, locale));
 };
 
 const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {

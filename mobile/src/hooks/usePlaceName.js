@@ -1,3 +1,4 @@
+import { formatUnit } from "@tendbook/domain/features/rentals/formatUnit.js";
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../context/RecordsContext";
 import { useWorkspace } from "../context/WorkspaceContext";
@@ -6,11 +7,11 @@ import { dotted } from "./useFormat";
 
 /** Where an item stands. Someone with a single home needs no telling which. */
 export const usePlaceName = (item) => {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   const { workspaces } = useWorkspace();
   const { customer, property, unit } = useRecords(selectPlace, item);
   return dotted(
     customer ?? (workspaces.length > 1 && property),
-    unit && t("item.unit", { label: unit }),
+    unit && formatUnit(unit, i18n.language),
   );
 };

@@ -1,3 +1,4 @@
+import { formatUnit } from "@tendbook/domain/features/rentals/formatUnit.js";
 import { buildCheckOutFilter } from "@tendbook/domain/features/rentals/inspections.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { getI18n } from "react-i18next";
@@ -51,4 +52,6 @@ export const selectRentedUnits = (view, viewer, scopes) =>
     )
     .flatMap(({ scopeId }) => view.get("units", scopeId) ?? []);
 
-export const getUnitFields = (label) => (label ? [label, getI18n().t("item.unit", { label })] : []);
+export const describeUnit = (label) => formatUnit(label, getI18n().language);
+
+export const getUnitFields = (label) => (label ? [label, describeUnit(label)] : []);

@@ -9,6 +9,7 @@ import { ageOf } from "../../equipment/age.js";
 import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
+import { formatUnit } from "../../rentals/formatUnit.js";
 import { expensesOf } from "../spending.js";
 import { HANDBOOK_STYLES } from "./handbookStyles.js";
 
@@ -24,7 +25,6 @@ const wording = createWording({
     source: "From the owner's own records. This is not an inspection or a valuation.",
     equipment: "Equipment",
     retired: "Replaced equipment",
-    unit: "Unit {{label}}",
     price: "Price",
     date: "Date",
     kind: "Kind",
@@ -42,7 +42,6 @@ const wording = createWording({
     source: "من سجلات المالك نفسه. هذا ليس تقرير فحص ولا تقييمًا.",
     equipment: "المعدات",
     retired: "المعدات المستبدلة",
-    unit: "الوحدة {{label}}",
     price: "السعر",
     date: "التاريخ",
     kind: "النوع",
@@ -110,8 +109,8 @@ const chapter = (book, title, items) =>
     ${items.map((item) => itemCard(book, item))}`;
 
 /** The items with their `place`, in the order of a walk: unit by unit, then room by room. */
-const walkThrough = ({ t, language }, { items, units }) => {
-  const unitNames = new Map(units.map(({ id, label }) => [id, t("unit", { label })]));
+const walkThrough = ({ language }, { items, units }) => {
+  const unitNames = new Map(units.map(({ id, label }) => [id, formatUnit(label, language)]));
   const placeOf = ({ unitId, room }) => [unitNames.get(unitId), room].filter(Boolean).join(" · ");
   const { compare } = new Intl.Collator(language, { numeric: true });
   return items

@@ -2,6 +2,7 @@ import { LIGHT } from "../../../templates/brand.js";
 import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
 import { photoRows, printPage, typed } from "../../../templates/page.js";
+import { formatUnit } from "../formatUnit.js";
 import { compareRooms, PARTIES, READINGS } from "../inspections.js";
 import { inspectionWording } from "./inspectionWording.js";
 
@@ -28,7 +29,7 @@ const STYLES = html`<style>
   }
 </style>`;
 
-const header = ({ t, format }, inspection) => {
+const header = ({ t, format, language }, inspection) => {
   const { kind, date, buildingName, address, unitLabel, tenantNames, lockedAt } = inspection;
   return html`<header>
     <h1>${t(`titles.${kind}`)}</h1>
@@ -37,7 +38,7 @@ const header = ({ t, format }, inspection) => {
     </p>
     <div class="card columns">
       <div>
-        <h3>${typed(buildingName)} · ${t("unit", { label: unitLabel })}</h3>
+        <h3>${typed(buildingName)} · ${typed(formatUnit(unitLabel, language))}</h3>
         ${typed(address)}
       </div>
       ${
@@ -125,7 +126,7 @@ const signature = ({ t, format, pictures }, inspection, party) => {
 /** A check-in or check-out to print. `pictures` maps its media keys to data: URLs. */
 export const inspectionPage = ({ inspection, pictures, language }) => {
   const t = inspectionWording(language);
-  const kit = { t, format: formatFor(language), pictures };
+  const kit = { t, format: formatFor(language), language, pictures };
   const { kind, tenantComments, contentDigest } = inspection;
   const body = html`${header(kit, inspection)} ${rooms(kit, inspection)}
     ${readings(kit, inspection)}

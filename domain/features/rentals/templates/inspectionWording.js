@@ -3,7 +3,6 @@ import { createWording } from "../../../templates/wording.js";
 export const inspectionWording = createWording({
   en: {
     titles: { check_in: "Check-in inspection", check_out: "Check-out inspection" },
-    unit: "Unit {{label}}",
     tenants: "Tenants",
     locked: "Signed by both parties and locked.",
     draft: "Draft: not signed by both parties.",
@@ -35,7 +34,6 @@ export const inspectionWording = createWording({
   },
   ar: {
     titles: { check_in: "معاينة الاستلام", check_out: "معاينة التسليم" },
-    unit: "الوحدة {{label}}",
     tenants: "المستأجرون",
     locked: "وقّع عليها الطرفان وأُقفلت.",
     draft: "مسودة: لم يوقّع عليها الطرفان.",

@@ -1,3 +1,4 @@
+import { formatUnit } from "../formatUnit.js";
 import {
   blankRoom,
   compareRooms,
@@ -35,6 +36,17 @@ describe("unit names as people type them", () => {
     ["1-150, 201-350", "too_many_units:200"],
   ])("%s is refused", (typed, error) => expect(readUnitLabels(typed)).toEqual({ error }));
 });
+
+test.each([
+  ["101", "en", "Unit 101"],
+  ["B-12", "en", "Unit B-12"],
+  ["Flat 6", "en", "Flat 6"],
+  ["Loft", "en", "Loft"],
+  ["2A", "ar", "الوحدة 2A"],
+  ["شقة 6", "ar", "شقة 6"],
+])("the unit %s is called, in %s, %s", (label, language, expected) =>
+  expect(formatUnit(label, language)).toBe(expected),
+);
 
 const rated = (room, rating) => ({ ...blankRoom(room), rating });
 

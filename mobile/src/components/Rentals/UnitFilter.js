@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useRecords } from "../../context/RecordsContext";
 import { selectUnits } from "../../selectors/rentals";
 import { Button, PickerSheet } from "../Common";
-import { unitOptions } from "./UnitRow";
+import { listUnitOptions } from "./UnitRow";
 
 const BUILDING = "building";
 
@@ -18,7 +18,7 @@ export default function UnitFilter({ propertyId, value, onChange }) {
   const options = [
     { value: "", label: t("unit.all"), icon: "select-all" },
     { value: BUILDING, label: t("unit.buildingOnly"), icon: "office-building-outline" },
-    ...unitOptions(t, units),
+    ...listUnitOptions(units),
   ];
   const chosen = options.find((option) => option.value === value) ?? options[0];
   return (

@@ -3,11 +3,13 @@ import { useTranslation } from "react-i18next";
 import { useRecords, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
-import { nameOfPerson, selectOccupancy } from "../../selectors/rentals";
+import { describeUnit, nameOfPerson, selectOccupancy } from "../../selectors/rentals";
 import { Pill, Row, SyncMark } from "../Common";
 
-export const unitOptions = (t, units) =>
-  units.map(({ id, label }) => ({ value: id, label: t("item.unit", { label }), icon: "door" }));
+export const listUnitOptions = (units) =>
+  units.map(({ id, label }) => ({ value: id, label: describeUnit(label), icon: "door" }));
+
+export const unitOptions = (t, units) => listUnitOptions(units);
 
 const countOpenProblems = (view, unitId) =>
   view.find("problems", { unitId, status: "open" }).length;
@@ -26,7 +28,7 @@ export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
     <Row
       icon={occupied ? "account-outline" : "door-open"}
       tone={occupied ? "success" : "neutral"}
-      title={t("item.unit", { label })}
+      title={describeUnit(label)}
       subtitle={dotted(...people.map(nameOfPerson)) || vacancyLabel}
       onPress={() => navigation.navigate("Unit", { id })}
       {...props}

@@ -11,6 +11,7 @@ import { useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
+import { describeUnit } from "../../selectors/rentals";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import LifespanBar from "./LifespanBar";
 
@@ -23,13 +24,12 @@ const mostUrgentFirst = (items) =>
   );
 
 function OpenRow({ item, detail, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const unit = useRow("units", item.unitId);
   return (
     <Row
       title={item.name}
-      subtitle={dotted(unit && t("item.unit", { label: unit.label }), detail)}
+      subtitle={dotted(unit && describeUnit(unit.label), detail)}
       onPress={() => navigation.navigate("Item", { id: item.id })}
       {...props}
     />

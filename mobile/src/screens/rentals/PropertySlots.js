@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Notice, PickerSheet, Row, Section } from "../../components/Common";
-import UnitRow, { unitOptions } from "../../components/Rentals/UnitRow";
+import UnitRow, { listUnitOptions } from "../../components/Rentals/UnitRow";
 import { useRecords } from "../../context/RecordsContext";
 import { usePermission, useRole } from "../../hooks/usePermission";
 import { selectUnits } from "../../selectors/rentals";
@@ -51,7 +51,7 @@ export function LandlordLinks({ property }) {
       {picking && (
         <PickerSheet
           title={t("unit.choose")}
-          options={unitOptions(t, units)}
+          options={listUnitOptions(units)}
           onPick={setUnitId}
           onClose={() => setPicking(false)}
         />

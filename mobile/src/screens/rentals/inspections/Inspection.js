@@ -15,7 +15,7 @@ import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
-import { INSPECTION_ICONS, placeOf, StagePill } from "./InspectionRow";
+import { INSPECTION_ICONS, describePlace, StagePill } from "./InspectionRow";
 import Readings from "./Readings";
 import Rooms from "./Rooms";
 import Signatures from "./Signatures";
@@ -49,7 +49,7 @@ function Inspection({ row: inspection }) {
       <Headline
         icon={INSPECTION_ICONS[kind]}
         title={title}
-        subtitle={`${placeOf(t, inspection)}\n${dotted(format.date(date), ...tenantNames)}`}
+        subtitle={`${describePlace(inspection)}\n${dotted(format.date(date), ...tenantNames)}`}
       >
         <StagePill inspection={inspection} />
         <SyncMark id={id} />

@@ -3,6 +3,7 @@ import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { describeUnit } from "../../../selectors/rentals";
 
 export const INSPECTION_ICONS = {
   check_in: "home-import-outline",
@@ -17,8 +18,8 @@ const STAGE_LOOKS = {
 };
 
 /** From the inspection's own names, which are all that a former tenant has. */
-export const placeOf = (t, { buildingName, unitLabel }) =>
-  dotted(buildingName, t("item.unit", { label: unitLabel }));
+export const describePlace = ({ buildingName, unitLabel }) =>
+  dotted(buildingName, describeUnit(unitLabel));
 
 export function StagePill({ inspection }) {
   const { t } = useTranslation();
@@ -36,7 +37,7 @@ export default function InspectionRow({ row: inspection, alone, ...props }) {
     <Row
       icon={INSPECTION_ICONS[kind]}
       title={t(`inspection.kinds.${kind}`)}
-      subtitle={dotted(format.date(date), ...(alone ? tenantNames : [placeOf(t, inspection)]))}
+      subtitle={dotted(format.date(date), ...(alone ? tenantNames : [describePlace(inspection)]))}
       onPress={() => navigation.navigate("Inspection", { id })}
       {...props}
     >

@@ -8,7 +8,7 @@ import { Missing, withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import { placeOf } from "./InspectionRow";
+import { describePlace } from "./InspectionRow";
 import Readings from "./Readings";
 import RoomLine from "./RoomLine";
 
@@ -46,7 +46,7 @@ function SignInspection({ row: inspection }) {
         <Notice tone="danger" message={t("errors.inspection_changed")} />
       )}
       <Text variant="label">
-        {dotted(t(`inspection.kinds.${kind}`), placeOf(t, inspection), format.date(date))}
+        {dotted(t(`inspection.kinds.${kind}`), describePlace(inspection), format.date(date))}
       </Text>
       {count > 0 && (
         <Pill tone="warning" icon="alert-outline" label={t("inspection.unratedCount", { count })} />

@@ -8,7 +8,12 @@ import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { useTicks } from "../../../hooks/useTicks";
 import { useUnitName } from "../../../hooks/useUnitName";
-import { findBuildings, selectUnitItems, selectUnits } from "../../../selectors/rentals";
+import {
+  describeUnit,
+  findBuildings,
+  selectUnitItems,
+  selectUnits,
+} from "../../../selectors/rentals";
 
 /** The user's buildings with their other `units`, starting with this unit's own. */
 const selectTargets = (view, { scopes }, source) =>
@@ -34,7 +39,7 @@ function UnitChoice({ row: unit, ticks }) {
   const count = useRecords(selectUnitItems, unit.id).length;
   return (
     <CheckRow
-      title={t("item.unit", { label: unit.label })}
+      title={describeUnit(unit.label)}
       subtitle={t("unit.items", { count })}
       {...ticks.boxOf(unit)}
     />

@@ -12,7 +12,12 @@ import { Screen, useClose, withRecord } from "../../../components/Page";
 import { useClient, useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { usePermission } from "../../../hooks/usePermission";
-import { selectOccupancy, selectProblems, selectUnits } from "../../../selectors/rentals";
+import {
+  describeUnit,
+  selectOccupancy,
+  selectProblems,
+  selectUnits,
+} from "../../../selectors/rentals";
 import UnitInspections from "../inspections/UnitInspections";
 import ProblemRow from "../problems/ProblemRow";
 import { CurrentTenancy, PastTenancies } from "./Tenancies";
@@ -65,7 +70,7 @@ function Unit({ row: unit }) {
   const { tenancy } = useRecords(selectOccupancy, unit.id);
   const building = useRow("properties", unit.propertyId);
   const [renaming, setRenaming] = useState(false);
-  const name = t("item.unit", { label: unit.label });
+  const name = describeUnit(unit.label);
 
   const question = { title: t("common.deleteThis", { name }), message: t("unit.deleteHelp") };
   const actions = [
