@@ -25,10 +25,11 @@ const claim = ({ store, clock }) =>
 const run = async (parts, errand) => {
   const listeners = listenersOf(errand.event);
   const heardBy = [...errand.heardBy];
+  const isLastAttempt = errand.attempts >= MAX_ATTEMPTS;
   for (const [name, listener] of Object.entries(listeners)) {
     if (heardBy.includes(name)) continue;
     try {
-      await listener(parts, errand.payload);
+      await listener(parts, errand.payload, { isLastAttempt });
       heardBy.push(name);
     } catch (error) {
       parts.logger.error(
@@ -37,9 +38,7 @@ const run = async (parts, errand) => {
       );
     }
   }
-  const over =
-    Object.keys(listeners).every((name) => heardBy.includes(name)) ||
-    errand.attempts >= MAX_ATTEMPTS;
+  const over = Object.keys(listeners).every((name) => heardBy.includes(name)) || isLastAttempt;
   const runAt = shiftInstant(parts.clock.now(), 2 ** (errand.attempts - 1) * MINUTE);
   await parts.store.write([], (tx) =>
     over ? tx.remove("errands", [errand.id]) : tx.put("errands", [{ ...errand, heardBy, runAt }]),

@@ -8,6 +8,7 @@ const router = express.Router();
 router.use(resource("/handovers", "handovers", { add: "offerHandover", remove: "endHandover" }));
 router.get("/handovers/:id/preview", showHandoverPreview);
 router.post("/handovers/:id/accept", command("acceptHandover"));
+router.post("/handovers/:id/correct", command("correctHandover"));
 router.post("/items/:id/copy", command("copySoldItem"));
 router.delete("/properties/:id/copy", command("deleteSoldHome"));
 

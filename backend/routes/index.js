@@ -6,6 +6,7 @@ import exportsRoutes from "./exportsRoutes.js";
 import handoversRoutes from "./handoversRoutes.js";
 import importsRoutes from "./importsRoutes.js";
 import labelsRoutes from "./labelsRoutes.js";
+import mailRoutes from "./mailRoutes.js";
 import maintenanceRoutes from "./maintenanceRoutes.js";
 import mediaRoutes from "./mediaRoutes.js";
 import membersRoutes from "./membersRoutes.js";
@@ -33,6 +34,7 @@ export const ROUTES_FOR_USERS = [
   handoversRoutes,
   importsRoutes,
   labelsRoutes,
+  mailRoutes,
   maintenanceRoutes,
   mediaRoutes,
   membersRoutes,

@@ -14,5 +14,6 @@ router.use(
 
 router.post("/memberships/:id/accept", command("acceptInvitation"));
 router.post("/memberships/:id/resend", command("resendInvitation"));
+router.post("/memberships/:id/correct", command("correctInvitation"));
 
 export default router;

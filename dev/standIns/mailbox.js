@@ -41,7 +41,10 @@ export const createMailbox = () => {
 
   const send = async (mail) => {
     // As a mail server would, so that a failed send can be tried out.
-    if (mail.to.endsWith(".invalid")) throw new Error("550 5.1.2 That domain does not exist");
+    if (mail.to.endsWith(".invalid")) {
+      const response = "550 5.1.2 That domain does not exist";
+      throw Object.assign(new Error(response), { command: "RCPT TO", response });
+    }
     mails.push(mail);
     console.log(`Mail to ${mail.to}: ${mail.subject}`);
   };

@@ -3,6 +3,7 @@ export * from "../features/accounts/commands/index.js";
 export * from "../features/business/commands/index.js";
 export * from "../features/equipment/commands/index.js";
 export * from "../features/handovers/commands/index.js";
+export * from "../features/mail/commands/index.js";
 export * from "../features/maintenance/commands/index.js";
 export * from "../features/members/commands/index.js";
 export * from "../features/properties/commands/index.js";

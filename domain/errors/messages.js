@@ -5,6 +5,7 @@ import equipment from "../features/equipment/errors.js";
 import exportsArea from "../features/exports/errors.js";
 import handovers from "../features/handovers/errors.js";
 import imports from "../features/imports/errors.js";
+import mail from "../features/mail/errors.js";
 import media from "../features/media/errors.js";
 import members from "../features/members/errors.js";
 import outlook from "../features/outlook/errors.js";
@@ -25,6 +26,7 @@ export const MESSAGES = {
   ...exportsArea,
   ...handovers,
   ...imports,
+  ...mail,
   ...media,
   ...members,
   ...outlook,

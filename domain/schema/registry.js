@@ -2,6 +2,7 @@ import * as accounts from "../features/accounts/entities.js";
 import * as business from "../features/business/entities.js";
 import * as equipment from "../features/equipment/entities.js";
 import * as handovers from "../features/handovers/entities.js";
+import * as mail from "../features/mail/entities.js";
 import * as maintenance from "../features/maintenance/entities.js";
 import * as members from "../features/members/entities.js";
 import * as properties from "../features/properties/entities.js";
@@ -16,6 +17,7 @@ const DECLARED_ENTITIES = {
   ...business,
   ...equipment,
   ...handovers,
+  ...mail,
   ...maintenance,
   ...members,
   ...properties,

@@ -23,6 +23,11 @@ const endpoints = [
     }),
   ],
   ["POST /handovers/:id/accept", "acceptHandover", selectId("handover")],
+  [
+    "POST /handovers/:id/correct",
+    "correctHandover",
+    ({ handover }) => ({ id: handover.id, buyerEmail: "corrected@example.test" }),
+  ],
   ["DELETE /handovers/:id", "endHandover", selectId("handover")],
   [
     "POST /items/:id/copy",

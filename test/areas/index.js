@@ -6,6 +6,7 @@ import exportsArea from "./exports.js";
 import handovers from "./handovers.js";
 import imports from "./imports.js";
 import labels from "./labels.js";
+import mail from "./mail.js";
 import maintenance from "./maintenance.js";
 import media from "./media.js";
 import members from "./members.js";
@@ -35,6 +36,7 @@ export const AREAS = [
   media,
   properties,
   members,
+  mail,
   equipment,
   trash,
   maintenance,

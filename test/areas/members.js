@@ -25,6 +25,11 @@ const endpoints = [
   ],
   ["POST /memberships/:id/accept", "acceptInvitation", selectId("membership")],
   ["POST /memberships/:id/resend", "resendInvitation", selectId("membership")],
+  [
+    "POST /memberships/:id/correct",
+    "correctInvitation",
+    ({ membership }) => ({ id: membership.id, inviteEmail: "corrected@example.test" }),
+  ],
   ["DELETE /memberships/:id", "endMembership", selectId("membership")],
 ];
 

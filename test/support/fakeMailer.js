@@ -1,13 +1,14 @@
 export const lastCodeIn = (mails) =>
   mails.map(({ subject }) => /^\d{6}\b/.exec(subject)?.[0]).findLast(Boolean);
 
-/** Keeps what it is asked to send. Set `refusal` to make it fail as a mail server would. */
+/** Keeps what it is asked to send. Set `refusal` to an SMTP reply to refuse every recipient. */
 export const createFakeMailer = () => {
   const mailer = {
     sent: [],
     refusal: null,
     send: async (mail) => {
-      if (mailer.refusal) throw new Error(mailer.refusal);
+      const response = mailer.refusal;
+      if (response) throw Object.assign(new Error(response), { command: "RCPT TO", response });
       mailer.sent.push(mail);
     },
     to: (address) => mailer.sent.filter(({ to }) => to === address),

@@ -1,5 +1,8 @@
-import { mailBuyer, mailOwner } from "../../services/handovers/handovers.js";
+import { composeOffer, composeOwnerUpdate } from "../../services/handovers/handoverMails.js";
 
 export default {
-  listeners: { handoverOffered: { mailBuyer }, handoverMoved: { mailOwner } },
+  mails: {
+    handoverOffer: { compose: composeOffer },
+    handoverUpdate: { compose: composeOwnerUpdate },
+  },
 };

@@ -1,9 +1,11 @@
 import { sweepCodes } from "../../services/accounts/codes.js";
+import { deleteOldMails } from "../../services/mail/retention.js";
 import { eraseReleasedFiles, sweepUploads } from "../../services/media/files.js";
-import { mailInvitation } from "../../services/members/invitations.js";
+import { composeInvitation } from "../../services/members/invitations.js";
 import { emptyOldTrash } from "../../services/trash/trash.js";
 
 export default {
-  listeners: { invited: { mailInvitation }, filesReleased: { eraseReleasedFiles } },
-  chores: { emptyOldTrash, sweepUploads, sweepCodes },
+  listeners: { filesReleased: { eraseReleasedFiles } },
+  chores: { emptyOldTrash, sweepUploads, sweepCodes, deleteOldMails },
+  mails: { invitation: { compose: composeInvitation } },
 };

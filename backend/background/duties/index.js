@@ -1,3 +1,4 @@
+import { createMailListener } from "../../services/mail/deliverMail.js";
 import business from "./business.js";
 import portability from "./handovers.js";
 import housekeeping from "./housekeeping.js";
@@ -6,14 +7,18 @@ import rentals from "./rentals.js";
 import reports from "./reports.js";
 
 /**
- * An area's `listeners` map each event to named functions, run as `listener(parts, payload)` and
- * tried again later if they throw. Its `chores` run as `chore(parts)` every minute, in every
- * server process.
+ * An area's `listeners` map each event to named functions, run as
+ * `listener(dependencies, payload, { isLastAttempt })` and tried again later if they throw. Its
+ * `chores` run as `chore(dependencies)` every minute, in every server process. Its `mails` map each
+ * kind of mail to a composer: see `createMailListener`.
  */
 const AREAS = [housekeeping, business, reports, rentals, reminders, portability];
 
 const gather = (pick) => Object.assign({}, ...AREAS.map(pick));
 
-export const listenersOf = (event) => gather(({ listeners }) => listeners?.[event]);
+const deliverMail = createMailListener(gather(({ mails }) => mails));
+
+export const listenersOf = (event) =>
+  event === "mailQueued" ? { deliverMail } : gather(({ listeners }) => listeners?.[event]);
 
 export const CHORES = gather(({ chores }) => chores);

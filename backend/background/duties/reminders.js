@@ -1,3 +1,4 @@
+import { digestComposer } from "../../services/reminders/digest.js";
 import { createNoticeListener, sweepNotices } from "../../services/reminders/notices.js";
 import { remindUsers } from "../../services/reminders/rounds.js";
 
@@ -30,4 +31,5 @@ export default {
     },
   },
   chores: { remindUsers, sweepNotices },
+  mails: { digest: digestComposer },
 };

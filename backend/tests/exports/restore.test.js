@@ -128,7 +128,7 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
       const rows = await server.rows(table, { scope });
       return [table, rows.map((row) => fields.filter((one) => row[one] != null).join()).sort()];
     };
-    const aboutAccess = ["memberships", "handovers"];
+    const aboutAccess = ["memberships", "handovers", "mails"];
     for (const table of Object.keys(ENTITIES).filter((one) => !aboutAccess.includes(one))) {
       expect(await filledFields(heir, table)).toEqual(await filledFields(account, table));
     }

@@ -9,6 +9,7 @@ import { insert } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { queueMail } from "../../mail/queueMail.js";
 import { copyProperty, idForCopy } from "../../properties/commands/propertyCopies.js";
 import { disclosuresRule, saveDecisions } from "../../sharing/decisions.js";
 import { loadDisclosures } from "../../sharing/listDisclosures.js";
@@ -16,17 +17,23 @@ import { getHandoverShare } from "../../sharing/recipients.js";
 import { canBeSold, checkOpen, loadOfferedRecords } from "../handover.js";
 import { markSold } from "./markSold.js";
 
-/** One event an owner, so that a mail that fails for one is not sent to the others again. */
 const tellOwners = async (ctx, handover) => {
   const { id: handoverId, scope, status } = handover;
-  for (const owner of await ctx.db.find("memberships", {
-    scope,
-    role: "owner",
-    status: "active",
-  })) {
-    ctx.emit("handoverMoved", { handoverId, status, ownerId: owner.userId });
-  }
+  const mail = { kind: "handoverUpdate", scope, handoverId, params: { status } };
+  const owners = await ctx.db.find("memberships", { scope, role: "owner", status: "active" });
+  for (const { userId } of owners) await queueMail(ctx, { ...mail, recipientId: userId });
   return handover;
+};
+
+const announceOffer = async (ctx, handover) => {
+  const { id: handoverId, scope, buyerEmail } = handover;
+  ctx.emit("handoverOffered", { handoverId });
+  await queueMail(ctx, { kind: "handoverOffer", scope, handoverId, to: buyerEmail });
+  return tellOwners(ctx, handover);
+};
+
+const checkBuyer = ({ viewer }, buyerEmail) => {
+  if (buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
 };
 
 export const offerHandover = defineCreateCommand({
@@ -38,13 +45,12 @@ export const offerHandover = defineCreateCommand({
     const property = await loadPermitted(ctx, "properties", input.propertyId);
     const { scope } = property;
     if (!canBeSold(property)) throw refused("not_for_sale");
-    if (input.buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
+    checkBuyer(ctx, input.buyerEmail);
     const items = await db.find("items", { id: input.itemIds, scope });
     if (items.length < input.itemIds.length) throw notFound();
     const waiting = await db.find("handovers", { scope, status: "offered" });
     if (waiting.length) throw refused("handover_waiting");
 
-    ctx.emit("handoverOffered", { handoverId: input.id });
     const handover = insert(ctx, "handovers", {
       ...input,
       scope,
@@ -56,7 +62,19 @@ export const offerHandover = defineCreateCommand({
     });
     const disclosures = await loadDisclosures(db, { items }, getHandoverShare(handover));
     await saveDecisions(db, disclosures, decisions);
-    return tellOwners(ctx, handover);
+    return announceOffer(ctx, handover);
+  },
+});
+
+/** Readdresses an open offer. The previous address can no longer see or accept it. */
+export const correctHandover = defineUpdateCommand({
+  table: "handovers",
+  capability: "administer",
+  input: ENTITIES.handovers.inputSchema.pick({ buyerEmail: true }),
+  run: (ctx, handover, { buyerEmail }) => {
+    if (handover.status !== "offered") throw refused("handover_closed");
+    checkBuyer(ctx, buyerEmail);
+    return announceOffer(ctx, ctx.db.put("handovers", { ...handover, buyerEmail }));
   },
 });
 

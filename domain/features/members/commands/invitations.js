@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { loadPermitted } from "../../../access/permissions.js";
+import { isPermitted, loadPermitted } from "../../../access/permissions.js";
 import {
   defineCommand,
   defineCreateCommand,
@@ -11,6 +11,7 @@ import { date, id, ids, optional } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
+import { queueMail } from "../../mail/queueMail.js";
 import { joinTenancy, moveIn } from "../../rentals/commands/occupancy.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
 import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
@@ -27,7 +28,7 @@ const invitationInput = ENTITIES.memberships.inputSchema.extend({
   disclosures: disclosuresRule,
 });
 
-const markSent = (ctx, membership) => {
+const saveInvitation = (ctx, membership) => {
   const { user } = ctx.viewer;
   const invitedByName = user.displayName ?? user.email;
   return insert(ctx, "memberships", {
@@ -38,22 +39,28 @@ const markSent = (ctx, membership) => {
   });
 };
 
-const notifyInvitee = (ctx, membership) =>
-  ctx.emit("invited", { membershipId: membership.id, language: ctx.viewer.user.language });
+const notifyInvitee = async (ctx, { id: membershipId, scope, inviteEmail }) => {
+  ctx.emit("invited", { membershipId });
+  await queueMail(ctx, { kind: "invitation", scope, membershipId, to: inviteEmail });
+};
+
+const checkNotMember = async (db, { id: membershipId, scopeType, scopeId, inviteEmail }) => {
+  const status = ["invited", "active"];
+  const existing = await db.find("memberships", { scopeId, inviteEmail, scopeType, status });
+  if (existing.some((other) => other.id !== membershipId)) throw refused("already_member");
+};
 
 const inviteToScope = async (ctx, { startDate, disclosures: decisions, ...values }) => {
-  const { scopeType, scopeId, role, inviteEmail } = values;
+  const { scopeType, scopeId, role } = values;
   const place = await loadPermitted(ctx, SCOPE_TABLES[scopeType], scopeId);
   // A customer's site has no members of its own: one would see the whole business.
   if (place.businessId) throw invalidField("scopeId", "invalid_value");
   checkRoleFits(role, scopeType);
-  const status = ["invited", "active"];
-  const existing = await ctx.db.find("memberships", { scopeId, inviteEmail, scopeType, status });
-  if (existing.length) throw refused("already_member");
+  await checkNotMember(ctx.db, values);
   if (await ctx.db.get("memberships", values.id)) throw refused("id_taken");
 
   await saveMemberDecisions(ctx.db, values, decisions);
-  return markSent(ctx, {
+  return saveInvitation(ctx, {
     ...values,
     scope: place.scope,
     scopeName: place.name,
@@ -78,7 +85,7 @@ export const invite = defineCreateCommand({
       const membershipId = derivedId("invitation", input.id, otherId);
       await inviteToScope(ctx, { ...values, id: membershipId, scopeId: otherId });
     }
-    notifyInvitee(ctx, membership);
+    await notifyInvitee(ctx, membership);
     return membership;
   },
 });
@@ -86,10 +93,31 @@ export const invite = defineCreateCommand({
 export const resendInvitation = defineUpdateCommand({
   table: "memberships",
   capability: "invite",
-  run: (ctx, membership) => {
+  run: async (ctx, membership) => {
     if (membership.status !== "invited") throw refused("invitation_closed");
-    notifyInvitee(ctx, membership);
-    return markSent(ctx, membership);
+    await notifyInvitee(ctx, membership);
+    return saveInvitation(ctx, membership);
+  },
+});
+
+/**
+ * Readdresses an open invitation, on each of its properties where the viewer may invite. Its
+ * memberships keep their ids, and so their tenancy. The previous address can no longer accept it.
+ */
+export const correctInvitation = defineUpdateCommand({
+  table: "memberships",
+  capability: "invite",
+  input: ENTITIES.memberships.inputSchema.pick({ inviteEmail: true }),
+  run: async (ctx, membership, { inviteEmail }) => {
+    if (membership.status !== "invited") throw refused("invitation_closed");
+    const memberships = await findInvitedTogether(ctx.db, membership);
+    for (const invited of memberships.filter((row) => isPermitted(ctx.viewer, "invite", row))) {
+      await checkNotMember(ctx.db, { ...invited, inviteEmail });
+      saveInvitation(ctx, { ...invited, inviteEmail });
+    }
+    const corrected = await ctx.db.get("memberships", membership.id);
+    await notifyInvitee(ctx, corrected);
+    return corrected;
   },
 });
 

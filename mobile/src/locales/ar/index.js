@@ -9,6 +9,7 @@ import handovers from "./handovers.json";
 import home from "./home.json";
 import imports from "./imports.json";
 import labels from "./labels.json";
+import mail from "./mail.json";
 import maintenance from "./maintenance.json";
 import media from "./media.json";
 import members from "./members.json";
@@ -34,6 +35,7 @@ export default [
   home,
   imports,
   labels,
+  mail,
   maintenance,
   media,
   members,

@@ -9,6 +9,7 @@ import handovers from "./handovers.json";
 import home from "./home.json";
 import imports from "./imports.json";
 import labels from "./labels.json";
+import mail from "./mail.json";
 import maintenance from "./maintenance.json";
 import members from "./members.json";
 import outlook from "./outlook.json";
@@ -33,6 +34,7 @@ export default [
   home,
   imports,
   labels,
+  mail,
   maintenance,
   members,
   outlook,

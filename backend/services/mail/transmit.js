@@ -1,0 +1,25 @@
+import { classifyMailError } from "./failures.js";
+
+/**
+ * Hands `message` to the mail server. Resolves to the outcome: `{ status: "sent" }`, or
+ * `{ status: "failed", failure, reason, isTemporary }`.
+ */
+export const transmitMail = async ({ mailer, logger, publicUrl }, mail, message) => {
+  const messageId = `<${mail.id}@${new URL(publicUrl).hostname}>`;
+  try {
+    await mailer.send({ ...message, to: mail.to, messageId });
+    return { status: "sent" };
+  } catch (error) {
+    logger.error({ err: error, mailId: mail.id, kind: mail.kind }, "sending a mail failed");
+    return { status: "failed", ...classifyMailError(error, mail.to) };
+  }
+};
+
+/** Returns the values that an attempt's outcome gives the mail's row. */
+export const toRowValues = ({ status, failure = null, reason = null, sentAt }, now) => ({
+  status,
+  failure,
+  reason,
+  sentAt: status === "sent" ? (sentAt ?? now) : null,
+  sendingSince: null,
+});

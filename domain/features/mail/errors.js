@@ -1,0 +1,7 @@
+export default {
+  mail_refused: "The mail server refused it.",
+  mail_deferred: "The mail server is not taking it for now.",
+  mail_unreachable: "The mail server could not be reached.",
+  mail_misconfigured: "Tendbook is not set up to send e-mail. Tell whoever runs it.",
+  mail_unconfirmed: "The mail server never confirmed it, so it may or may not have arrived.",
+};
