@@ -3,6 +3,7 @@ import accounts from "./accounts.json";
 import business from "./business.json";
 import common from "./common.json";
 import dictation from "./dictation.json";
+import drafts from "./drafts.json";
 import equipment from "./equipment.json";
 import exportsArea from "./exports.json";
 import handovers from "./handovers.json";
@@ -29,6 +30,7 @@ export default [
   business,
   common,
   dictation,
+  drafts,
   equipment,
   exportsArea,
   handovers,
