@@ -13,6 +13,7 @@ router.use(
   }),
 );
 
+router.post("/tasks/accept-suggestion", command("acceptSuggestion"));
 router.post("/tasks/:id/skip", command("skipTask"));
 router.post("/service-records/:id/add-photo", command("addServicePhoto"));
 router.post("/service-records/:id/remove-photo", command("removeServicePhoto"));

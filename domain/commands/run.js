@@ -3,6 +3,7 @@ import { invalid } from "../errors/refusal.js";
 import { parse } from "../schema/parse.js";
 import { createDraft } from "../store/draft.js";
 import { dateIn } from "../utils/dates.js";
+import { checkAmbiguousAmounts } from "./ambiguousAmounts.js";
 import * as commands from "./index.js";
 import { checkUnusedInput } from "./unusedInput.js";
 
@@ -39,6 +40,7 @@ export const runCommand = async (
     getToday: () => dateIn(now, viewer.user.timeZone),
   };
   const row = await command.run(ctx, cleaned);
+  checkAmbiguousAmounts({ input, cleaned, row, draft });
   if (onServer) {
     await checkUnusedInput({ base, viewer }, { command, input, id: cleaned.id, row });
   }

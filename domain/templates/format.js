@@ -4,6 +4,10 @@ const RIGHT_TO_LEFT = ["ar"];
 
 export const directionOf = (language) => (RIGHT_TO_LEFT.includes(language) ? "rtl" : "ltr");
 
+/** Counts, typed values and serial numbers have Latin digits in every region, so dates do too. */
+export const buildLocale = (language, region) =>
+  `${/^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language}-u-ca-gregory-nu-latn`;
+
 const DATE = { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" };
 
 const createFormat = (locale) => {

@@ -38,3 +38,7 @@ export const entryOf = (map, key, createValue) => {
   map.set(key, value);
   return value;
 };
+
+/** Returns the distinct `values`, with `substitutes` in the place of `target`. */
+export const substituteValue = (values, target, substitutes) =>
+  unique(values.flatMap((value) => (value === target ? substitutes : [value])));

@@ -9,12 +9,20 @@ const CANONICAL_AMOUNT = /^(?:0|[1-9]\d{0,7})\.\d\d$/;
 /** Reads a typed amount into `{ value }`, a string like "19.99", or `{ error }`. */
 export const readAmount = (typed, decimalMark) => {
   if (CANONICAL_AMOUNT.test(typed)) return { value: String(typed) };
-  // Nobody writes a price with three decimals after a comma, so "1,299" is thousands.
+  // "1,299" is thousands, except in the currencies that `isAmbiguousAmount` asks about.
   const mark = decimalMark ?? (String(typed).includes(",") ? "." : undefined);
   const { value, error } = readDecimal(typed, { places: 2, decimalMark: mark });
   if (error) return { error };
   return value.gt(MAX_AMOUNT) ? { error: `too_big:${MAX_AMOUNT}` } : { value: value.toFixed(2) };
 };
+
+/** The currencies with three minor digits in ISO 4217. */
+const THREE_DECIMAL_CURRENCIES = ["BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"];
+
+/** True for text such as "45,500", which in dinars can mean 45500 or 45.5. */
+export const isAmbiguousAmount = (typed, currency) =>
+  THREE_DECIMAL_CURRENCIES.includes(currency) &&
+  readDecimal(typed, { places: 3 }).error === "ambiguous_number";
 
 /** Adds up `{ amount, currency }` entries into one total for each currency. */
 export const sumByCurrency = (entries) => {

@@ -13,6 +13,11 @@ const endpoints = [
   ["POST /tasks", "addTask", ({ item }) => ({ itemId: item.id, title: "Oil", intervalDays: 30 })],
   ["PATCH /tasks/:id", "editTask", selectId("task")],
   ["POST /tasks/:id/skip", "skipTask", selectId("task")],
+  [
+    "POST /tasks/accept-suggestion",
+    "acceptSuggestion",
+    ({ item }) => ({ itemId: item.id, suggestionKey: "checkUp" }),
+  ],
   ["DELETE /tasks/:id", "deleteTask", selectId("task")],
   ["GET /service-records", null, selectItemId],
   ["GET /service-records/:id", null, selectId("entry")],

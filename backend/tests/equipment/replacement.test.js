@@ -1,6 +1,7 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { openDevice } from "../../../test/support/device.js";
+import { offerHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { newRental } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
@@ -97,7 +98,16 @@ describe.each(STORES)("replacing an item on %s", (store) => {
     const { owner, item, path } = await oldFurnace();
     await owner.create(path);
     expect(await owner.create(`/items/${item.id}/reinstate`)).toMatchObject({ retiredDate: null });
-    expect(await planOf(owner, item)).toMatchObject([{ active: true }, { active: true }]);
+    expect(await planOf(owner, item)).toMatchObject([{ active: false }, { active: true }]);
+  });
+
+  test("a buyer gets the successor of an item that was replaced after the offer", async () => {
+    const seller = await newHousehold(server);
+    const { buyer, path } = await offerHome(server, seller);
+    await seller.owner.create(`/items/${seller.item.id}/replace`, { model: "NEW-1" });
+    await buyer.create(`${path}/accept`);
+    const inService = (await buyer.list("/items")).filter(({ retiredDate }) => !retiredDate);
+    expect(inService).toMatchObject([{ name: "Furnace", model: "NEW-1" }]);
   });
 
   test("a tenant sees a shared item's successor, and cannot replace it", async () => {

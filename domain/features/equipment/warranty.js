@@ -3,7 +3,8 @@ import { sortedBy } from "../../utils/lists.js";
 
 export const EXPIRING_DAYS = 30;
 
-export const warrantyStatus = ({ lifetime, endDate }, today) => {
+export const warrantyStatus = ({ lifetime, startDate, endDate }, today) => {
+  if (startDate > today) return "upcoming";
   if (lifetime) return "active";
   if (endDate < today) return "expired";
   return endDate <= plusDays(today, EXPIRING_DAYS) ? "expiring" : "active";
@@ -13,3 +14,11 @@ export const warrantyStatus = ({ lifetime, endDate }, today) => {
 export const longestWarranty = (warranties) =>
   warranties.find(({ lifetime }) => lifetime) ??
   sortedBy(warranties, ({ endDate }) => endDate).at(-1);
+
+/** Returns the warranty in force that lasts longest, or else the next to start or the last to end. */
+export const selectMainWarranty = (warranties, today) => {
+  const longest = longestWarranty(warranties.filter(({ startDate }) => startDate <= today));
+  if (longest && warrantyStatus(longest, today) !== "expired") return longest;
+  const upcoming = warranties.filter(({ startDate }) => startDate > today);
+  return sortedBy(upcoming, ({ startDate }) => startDate)[0] ?? longest;
+};

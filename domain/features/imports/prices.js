@@ -1,14 +1,14 @@
 import Big from "big.js";
 import { amount } from "../../schema/fieldRules.js";
-import { readAmount } from "../../utils/money.js";
+import { isAmbiguousAmount, readAmount } from "../../utils/money.js";
 import { asciiDigits } from "../../utils/numbers.js";
 import { checked, EXPONENT, textOf } from "./cells.js";
 
 /** The decimal mark of an amount that leaves no doubt about it. */
 const markIn = (text) => /([.,])\d{1,2}\D*$/.exec(asciiDigits(text))?.[1];
 
-const typedPrice = (text) => {
-  const alone = checked(amount, text);
+const typedPrice = (text, currency) => {
+  const alone = isAmbiguousAmount(text, currency) ? {} : checked(amount, text);
   const hint = { ".": "point", ",": "comma" }[markIn(text)];
   if (alone.value && hint) return { ...alone, hint };
   if (alone.error && alone.error !== "ambiguous_number") return alone;
@@ -16,11 +16,11 @@ const typedPrice = (text) => {
   return alone.value ? { ...alone, readings } : { question: "decimalMark", readings };
 };
 
-export const price = (cell) => {
+export const price = (cell, { currency }) => {
   const text = textOf(cell);
   // Other apps write a bare 0 where nobody entered a price.
   if (text === "0") return {};
-  if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text);
+  if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text, currency);
   // A formula's result has more decimals than its cell shows.
   return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
 };

@@ -6,6 +6,7 @@ import { unique } from "../../utils/lists.js";
 // entries that existed on that day and so cannot undo it.
 
 const SOON_DAYS = 30;
+const REPEAT_DAYS_PER_MONTH = 7;
 export const DEFAULT_LEAD_DAYS = 7;
 
 /** The first date of a calendar task after `date`. Counting from the first keeps the 31st. */
@@ -14,15 +15,25 @@ const occurrenceAfter = ({ firstDueDate, intervalMonths }, date) => {
   return plusMonths(firstDueDate, (passed + 1) * intervalMonths);
 };
 
-/** Work counts for a calendar date once it is nearer to that date than to the one before. */
-const countsFor = (task, due, date) =>
-  daysBetween(date, due) <= daysBetween(plusMonths(due, -task.intervalMonths), date);
+/**
+ * True for work in the first quarter of an interval, counted from `lastDate` or the calendar date
+ * before `due`. It repeats the last completion, as when two people log the same turn.
+ */
+const isRepeatedWork = ({ intervalMonths }, { due, lastDate, date }) => {
+  const start = later(lastDate, plusMonths(due, -intervalMonths));
+  const elapsedDays = daysBetween(start, date);
+  return elapsedDays < Math.min(REPEAT_DAYS_PER_MONTH * intervalMonths, daysBetween(date, due));
+};
 
+/** Each of the sorted `dates` completes the due date that was showing on it, and no other. */
 const dueOnCalendar = (task, dates) => {
   let due = task.move?.to ?? task.firstDueDate;
+  let lastDate = "";
   for (const date of dates) {
-    // Work that is very late counts for the next calendar date too.
-    while (countsFor(task, due, date)) due = occurrenceAfter(task, later(due, date));
+    if (isRepeatedWork(task, { due, lastDate, date })) continue;
+    // A margin of a day a month: a yearly task done 51 weeks late is not due again in a week.
+    due = occurrenceAfter(task, later(due, plusDays(date, task.intervalMonths - 1)));
+    lastDate = date;
   }
   return due;
 };
@@ -70,3 +81,18 @@ export const urgencyOn = (today) => {
 /** When a new task first falls due if nobody names a date. */
 export const firstDueFrom = ({ intervalMonths, intervalDays }, today) =>
   intervalMonths ? plusMonths(today, intervalMonths) : plusDays(today, intervalDays);
+
+/** Returns the due date that `task` gets with a new `interval`, unless the user names one. */
+export const getDueDateForInterval = (task, interval, today) => {
+  const { nextDueDate, lastDoneDate } = task;
+  const dueFromToday = firstDueFrom(interval, today);
+  const isShorter = dueFromToday < firstDueFrom(task, today);
+  if (lastDoneDate && interval.intervalDays && interval.intervalDays !== task.intervalDays) {
+    const dueFromLog = plusDays(lastDoneDate, interval.intervalDays);
+    return isShorter ? dueFromLog : later(dueFromLog, nextDueDate);
+  }
+  return isShorter && dueFromToday < nextDueDate ? dueFromToday : nextDueDate;
+};
+
+export const hasSameInterval = (task, other) =>
+  task.intervalDays === other.intervalDays && task.intervalMonths === other.intervalMonths;

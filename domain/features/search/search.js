@@ -1,6 +1,17 @@
 import { asciiDigits } from "../../utils/numbers.js";
 
-const UNMARKED = { ß: "ss", ø: "o", ł: "l", đ: "d", æ: "ae", œ: "oe", ı: "i", ة: "ه", ى: "ي" };
+const UNMARKED = {
+  ß: "ss",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  æ: "ae",
+  œ: "oe",
+  ı: "i",
+  ς: "σ",
+  ة: "ه",
+  ى: "ي",
+};
 const UNMARKED_LETTER = new RegExp(`[${Object.keys(UNMARKED).join("")}]`, "g");
 
 const normalizeUnicodeLines = (text) =>
@@ -68,9 +79,17 @@ const rankText = (text, terms, phrase) => {
   return terms.length > 1 ? Math.min(rank, rankTerm(text, phrase)) : rank;
 };
 
+/** A record may have "&" or "+" for these, and no symbol is indexed. */
+const CONJUNCTIONS = ["and", "و"];
+
+const splitQuery = (query) => {
+  const words = query.split(/\s+/).map(squash).filter(Boolean);
+  return words.filter((word, index) => index === 0 || !CONJUNCTIONS.includes(word));
+};
+
 /** Returns the values of the `entries` that contain every word of `query`, in one array a rank. */
 export const rankEntries = (entries, query) => {
-  const words = query.split(/\s+/).map(squash).filter(Boolean);
+  const words = splitQuery(query);
   if (!words.length) return [];
   const terms = words.map(createTerm);
   const phrase = createTerm(words.join(""));

@@ -87,6 +87,19 @@ describe("a calendar task", () => {
     ["last autumn", ["2026-10-05"], "2027-10-01"],
   ])("done %s keeps its date", (_, dates, due) => expect(dueAfter(yearly, ...dates)).toBe(due));
 
+  test.each([
+    ["late", "2026-12-24", ["2027-01-09"], "2027-01-24"],
+    ["early", "2027-01-26", ["2027-01-09"], "2027-02-26"],
+    ["early, after a punctual turn", "2026-12-26", ["2026-12-26", "2027-01-09"], "2027-02-26"],
+    ["months late", "2026-09-24", ["2027-01-09"], "2027-01-24"],
+    ["late, then on time", "2026-12-24", ["2027-01-20", "2027-01-24"], "2027-02-24"],
+    ["late by two people on one day", "2026-12-24", ["2027-01-09", "2027-01-09"], "2027-01-24"],
+    ["late by two people a day apart", "2026-12-24", ["2027-01-09", "2027-01-10"], "2027-01-24"],
+    ["early by two people weeks apart", "2027-01-26", ["2027-01-09", "2027-01-27"], "2027-02-26"],
+  ])("that is monthly and done %s advances once", (_, firstDueDate, dates, due) =>
+    expect(dueAfter({ intervalMonths: 1, firstDueDate }, ...dates)).toBe(due),
+  );
+
   test("returns to the 31st after a short month", () => {
     const monthly = { intervalMonths: 1, firstDueDate: "2027-01-31" };
     expect(dueAfter(monthly, "2027-01-31")).toBe("2027-02-28");

@@ -1,6 +1,6 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
-import { directionOf } from "@tendbook/domain/templates/format.js";
+import { buildLocale, directionOf } from "@tendbook/domain/templates/format.js";
 import { getLocales } from "expo-localization";
 import { StatusBar } from "expo-status-bar";
 import { createContext, useContext, useLayoutEffect, useMemo } from "react";
@@ -27,7 +27,7 @@ const resolveLook = ({ theme = "system", language: chosen } = {}, systemScheme) 
     "en";
   const region = locales.find(({ languageCode }) => languageCode === language)?.regionCode;
   const scheme = (theme === "system" ? systemScheme : theme) === "dark" ? "dark" : "light";
-  const locale = /^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language;
+  const locale = buildLocale(language, region);
   return { ...THEMES[scheme], theme, scheme, language, locale, direction: directionOf(language) };
 };
 

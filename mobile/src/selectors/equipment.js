@@ -38,8 +38,17 @@ export const itemText = ({ name, brand, model, serial, room, type }) => [
   type && getI18n().t(`types.${type}`),
 ];
 
-export const roomsOf = (items) =>
-  alphabetical(unique(items.map(({ room }) => room)).filter(Boolean), String);
+/** The same for "Basement" and "basement". */
+export const getRoomKey = (room) => room?.normalize().toLowerCase().replace(/\s+/g, " ");
+
+/** Returns each room of `items` once, in a capitalized spelling if it has one. */
+export const roomsOf = (items) => {
+  const spellings = unique(items.map(({ room }) => room))
+    .filter(Boolean)
+    .sort();
+  const rooms = [...groupBy(spellings, getRoomKey).values()].map(([first]) => first);
+  return alphabetical(rooms, String);
+};
 
 export const soonestFirst = (tasks) => sortedBy(tasks, ({ nextDueDate, id }) => nextDueDate + id);
 

@@ -1,7 +1,7 @@
 export const CATEGORIES = ["appliance", "hvac", "water_heater", "fixture", "other"];
 
 /** Typical intervals in days. An item's own manual overrides them. */
-const TASK_INTERVALS = {
+export const TASK_INTERVALS = {
   replaceFilter: 90,
   checkUp: 365,
   clearOutdoorUnit: 365,

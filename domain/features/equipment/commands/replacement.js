@@ -1,5 +1,5 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
-import { edit } from "../../../commands/rows.js";
+import { overwrite } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
 import { copyRecords } from "../../../schema/copyRecords.js";
 import { id } from "../../../schema/fieldRules.js";
@@ -7,16 +7,18 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { buildItemQueries, selectFields } from "../../../schema/selectRecords.js";
 import { findAll } from "../../../store/queries.js";
 import { derivedId, newId } from "../../../utils/ids.js";
+import { substituteOfferedItem } from "../../handovers/commands/offeredItems.js";
+import { isTaskActive } from "../../maintenance/taskState.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { TYPES } from "../catalog/equipment.js";
 import { addItem } from "./items.js";
 
-/** An item's plan rests for as long as the item is retired. */
-const setRetiredDate = async (ctx, row, retiredDate) => {
-  for (const task of await ctx.db.find("tasks", { itemId: row.id })) {
-    edit({ ...ctx, seen: task }, "tasks", task, { active: !retiredDate });
+/** An item's tasks are inactive for as long as the item is retired. */
+const retireItem = async (ctx, item, retiredDate) => {
+  for (const task of await ctx.db.find("tasks", { itemId: item.id })) {
+    ctx.db.put("tasks", { ...overwrite(ctx, task, { active: false }), paused: !task.active });
   }
-  return ctx.db.put("items", { ...row, retiredDate });
+  ctx.db.put("items", { ...item, retiredDate });
 };
 
 const addSuccessor = async (ctx, old, values) => {
@@ -55,15 +57,23 @@ export const replaceItem = withDisclosures(
       }
       const successor = await addSuccessor(ctx, old, { ...values, id: successorId, installDate });
       await copyItemRows(ctx, old, successor);
-      await setRetiredDate(ctx, old, installDate);
+      await retireItem(ctx, old, installDate);
+      await substituteOfferedItem(ctx, old, [old.id, successor.id]);
       return successor;
     },
   }),
 );
 
-/** Puts a retired item back in service with its whole plan. Its successor stays. */
+/** Puts a retired item back in service with the tasks that were active. Its successor stays. */
 export const reinstateItem = defineUpdateCommand({
   table: "items",
   capability: "edit",
-  run: (ctx, row) => (row.retiredDate ? setRetiredDate(ctx, row, null) : row),
+  run: async (ctx, row) => {
+    if (!row.retiredDate) return row;
+    const item = ctx.db.put("items", { ...row, retiredDate: null });
+    for (const task of await ctx.db.find("tasks", { itemId: item.id })) {
+      ctx.db.put("tasks", overwrite(ctx, task, { active: isTaskActive(task, item) }));
+    }
+    return item;
+  },
 });

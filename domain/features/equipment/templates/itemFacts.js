@@ -1,9 +1,9 @@
 import { formatFor } from "../../../templates/format.js";
 import { createWording } from "../../../templates/wording.js";
+import { formatUnit } from "../../rentals/formatUnit.js";
 
 const wording = createWording({
   en: {
-    unit: "Unit {{label}}",
     brand: "Brand",
     model: "Model",
     serial: "Serial number",
@@ -25,12 +25,12 @@ const wording = createWording({
     warranty: "Warranty",
     noneOpen: "None open",
     lifetime: "Lifetime",
+    upcoming: "Starts {{date}}",
     active: "Until {{date}}",
     expiring: "Expiring {{date}}",
     expired: "Ended {{date}}",
   },
   ar: {
-    unit: "الوحدة {{label}}",
     brand: "العلامة التجارية",
     model: "الطراز",
     serial: "الرقم التسلسلي",
@@ -57,6 +57,7 @@ const wording = createWording({
     warranty: "الضمان",
     noneOpen: "لا ضمان ساريًا",
     lifetime: "مدى الحياة",
+    upcoming: "يبدأ في {{date}}",
     active: "حتى {{date}}",
     expiring: "ينتهي قريبًا في {{date}}",
     expired: "انتهى في {{date}}",
@@ -87,9 +88,10 @@ export const labelFacts = (item, language) => {
   ].filter(({ value }) => value);
 };
 
-export const warrantyFact = ({ provider, lifetime, endDate, status }, language) => {
+export const warrantyFact = ({ provider, lifetime, startDate, endDate, status }, language) => {
   const t = wording(language);
-  const value = lifetime ? t("lifetime") : t(status, { date: formatFor(language).date(endDate) });
+  const date = status === "upcoming" ? startDate : !lifetime && endDate;
+  const value = date ? t(status, { date: formatFor(language).date(date) }) : t("lifetime");
   return { label: t("warranty"), value, detail: provider };
 };
 
@@ -111,4 +113,4 @@ export const careFacts = ({ lastService, lastRepair, warranties }, language) => 
 
 /** Returns a shared item's unit and room, which tell two items of one model apart. */
 export const describePlace = ({ unit, room }, language) =>
-  [unit && wording(language)("unit", { label: unit }), room].filter(Boolean).join(" · ");
+  [unit && formatUnit(unit, language), room].filter(Boolean).join(" · ");

@@ -1,2 +1,3 @@
 export * from "./serviceRecords.js";
+export * from "./suggestions.js";
 export * from "./tasks.js";

@@ -10,7 +10,7 @@ import { invalidField } from "../../../errors/refusal.js";
 import { date, id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
-import { dueAfterSkip, firstDueFrom } from "../dueDates.js";
+import { dueAfterSkip, firstDueFrom, getDueDateForInterval, hasSameInterval } from "../dueDates.js";
 import { moveTo, putScheduled } from "./schedule.js";
 
 /** A task repeats in days or in months, never both, so setting one clears the other. */
@@ -39,11 +39,24 @@ export const addTask = withDisclosures(
       const { scope } = await loadPermitted(ctx, "items", input.itemId);
       checkInterval(input);
       const due = input.nextDueDate ?? firstDueFrom(input, ctx.getToday());
-      const row = { ...withOneInterval(input), scope };
+      const row = { ...withOneInterval(input), scope, paused: input.active === false };
       return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
     },
   }),
 );
+
+const rescheduleTask = async (ctx, task, dueDate) =>
+  putScheduled(ctx, { ...task, firstDueDate: dueDate, move: await moveTo(ctx, task, dueDate) });
+
+const changeInterval = (ctx, row, edited) => {
+  const dueDate = getDueDateForInterval(row, edited, ctx.getToday());
+  const followsLog =
+    edited.intervalDays && row.lastDoneDate && dueDate === firstDueFrom(edited, row.lastDoneDate);
+  // Counting the old log against a new calendar would move the date, possibly by years.
+  return followsLog
+    ? putScheduled(ctx, { ...edited, move: null })
+    : rescheduleTask(ctx, edited, dueDate);
+};
 
 /** Setting `nextDueDate` reschedules the task; a calendar task keeps that date from then on. */
 export const editTask = withDisclosures(
@@ -51,14 +64,15 @@ export const editTask = withDisclosures(
     table: "tasks",
     capability: "edit",
     input: ENTITIES.tasks.inputSchema.partial(),
-    run: async (ctx, row, changes) => {
+    run: (ctx, row, changes) => {
       const edited = mergeTaskEdit(ctx, row, changes);
       checkInterval(edited);
-      const due = edited.nextDueDate ?? row.nextDueDate;
-      // Counting the old log against a new calendar would move the date, possibly by years.
-      const hasNewCalendar = edited.intervalMonths && edited.intervalMonths !== row.intervalMonths;
-      if (due === row.nextDueDate && !hasNewCalendar) return putScheduled(ctx, edited);
-      return putScheduled(ctx, { ...edited, firstDueDate: due, move: await moveTo(ctx, row, due) });
+      if (edited.active !== row.active) edited.paused = !edited.active;
+      const dueDate = edited.nextDueDate ?? row.nextDueDate;
+      if (dueDate !== row.nextDueDate) return rescheduleTask(ctx, edited, dueDate);
+      return hasSameInterval(row, edited)
+        ? putScheduled(ctx, edited)
+        : changeInterval(ctx, row, edited);
     },
   }),
 );

@@ -4,6 +4,7 @@ import { COPIES, FULL_COPIES, NO_READERS } from "../../../schema/destinations.js
 import { date, id, optional, text, wholeNumber } from "../../../schema/fieldRules.js";
 import { isCatalogTaskTitle } from "../../equipment/catalog/taskTitles.js";
 import { DEFAULT_LEAD_DAYS, firstDueFrom } from "../dueDates.js";
+import { isTaskActive } from "../taskState.js";
 
 /** A computed due date can lie after the last date that may be typed. */
 const dueDate = z.iso.date().refine((value) => value >= "1900");
@@ -28,7 +29,7 @@ export const tasks = defineEntity({
     restore: true,
     handover: true,
     // A sold home's tasks are all inactive.
-    move: { override: (task, { item }) => ({ active: !item.retiredDate }) },
+    move: { override: (task, { item }) => ({ active: isTaskActive(task, item) }) },
     unitCopy: { override: ({ nextDueDate }) => startSchedule(nextDueDate) },
     replacement: {
       override: (task, { item }) => startSchedule(firstDueFrom(task, item.installDate)),
@@ -80,6 +81,9 @@ export const tasks = defineEntity({
       readers: MEMBERS,
       copies: PLAN_COPIES,
     },
+    // The user's own choice. `active` is also off while the item is retired or the home is sold.
+    paused: { rule: z.boolean(), default: false, readers: [], copies: PLAN_COPIES },
+    suggestionKey: { rule: optional(text(40)), readers: [], copies: PLAN_COPIES },
     firstDueDate: { rule: dueDate, ...SCHEDULE_STATE },
     move: {
       rule: optional(z.object({ to: dueDate, on: date, entryIds: z.array(id) })),

@@ -8,7 +8,7 @@ import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRow } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
 import { useSearch } from "../../hooks/useSearch";
-import { itemText, roomsOf } from "../../selectors/equipment";
+import { getRoomKey, itemText, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
 import Item from "./Item";
 
@@ -21,10 +21,10 @@ const filtersFor = (t, items) => {
     test: ({ category }) => category === value,
   }));
   const byRoom = roomsOf(items).map((label) => ({
-    value: `room:${label}`,
+    value: `room:${getRoomKey(label)}`,
     label,
     icon: "door",
-    test: ({ room }) => room === label,
+    test: ({ room }) => getRoomKey(room) === getRoomKey(label),
   }));
   return [
     { value: null, label: t("common.all"), test: () => true },

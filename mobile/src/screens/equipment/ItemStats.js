@@ -1,5 +1,8 @@
 import { ageOf } from "@tendbook/domain/features/equipment/age.js";
-import { longestWarranty, warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
+import {
+  selectMainWarranty,
+  warrantyStatus,
+} from "@tendbook/domain/features/equipment/warranty.js";
 import { sumByCurrency } from "@tendbook/domain/utils/money.js";
 import { useTranslation } from "react-i18next";
 import { WARRANTY_LOOKS } from "../../components/Cards";
@@ -11,25 +14,30 @@ import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
-const selectSummary = (view, { id: itemId, price, currency }) => {
+const selectSummary = (view, { id: itemId, price, currency }, today) => {
   const costs = view
     .find("serviceRecords", { itemId })
     .map((entry) => ({ amount: entry.cost, currency: entry.currency }));
   return {
-    warranty: longestWarranty(view.find("warranties", { itemId })),
+    warranty: selectMainWarranty(view.find("warranties", { itemId }), today),
     next: selectItemTasks(view, itemId).find(({ active }) => active),
     upkeep: sumByCurrency(costs),
     total: sumByCurrency([{ amount: price, currency }, ...costs]),
   };
 };
 
+const describeTerm = ({ t, format }, { startDate, endDate, lifetime }, status) => {
+  if (status === "upcoming") return t("warranty.starts", { date: format.date(startDate) });
+  if (lifetime) return t("warranty.lifetime");
+  return t(status === "expired" ? "warranty.ended" : "warranty.until", {
+    date: format.date(endDate),
+  });
+};
+
 const describeWarranty = ({ t, format, today }, warranty) => {
   if (!warranty) return { icon: "shield-outline", value: t("item.none") };
   const status = warrantyStatus(warranty, today);
-  const end = status === "expired" ? "warranty.ended" : "warranty.until";
-  const detail = warranty.lifetime
-    ? t("warranty.lifetime")
-    : t(end, { date: format.date(warranty.endDate) });
+  const detail = describeTerm({ t, format }, warranty, status);
   return { ...WARRANTY_LOOKS[status], value: t(`warranty.status.${status}`), detail };
 };
 
@@ -39,7 +47,7 @@ export default function ItemStats({ item }) {
   const format = useFormat();
   const today = useToday();
   const own = usePermission("readAll", item);
-  const { warranty, next, upkeep, total } = useRecords(selectSummary, item);
+  const { warranty, next, upkeep, total } = useRecords(selectSummary, item, today);
 
   const cost = {
     value: format.totals(total) || t("item.none"),

@@ -2,18 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
-import { unique } from "@tendbook/domain/utils/lists.js";
+import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
-import { RowCard, TaskRow, WarrantyRow } from "../../components/Cards";
+import { RowCard, TaskRow } from "../../components/Cards";
 import { Banner, Section } from "../../components/Common";
 import { Screen } from "../../components/Page";
-import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
 import { findItems, findOfItems, selectOpenTasks } from "../../selectors/equipment";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import ExpiringWarranties from "./ExpiringWarranties";
 import SetupChecklist from "./SetupChecklist";
 
 const MOST_SHOWN = 4;
@@ -38,7 +38,7 @@ const selectAttention = (view, viewer, workspaces, today) => {
     overdue: withUrgency("overdue"),
     soon: withUrgency("soon"),
     next: tasks[0],
-    expiring,
+    expiring: sortedBy(expiring, ({ endDate, id }) => endDate + id),
     hasOwnItems,
   };
 };
@@ -63,21 +63,6 @@ function Greeting({ overdue, soon, next, hasOwnItems }) {
     return <Banner eyebrow={eyebrow} title={dueSoon || t("home.caughtUp")} message={upNext} />;
   const nextStep = t(hasOwnItems ? "home.noPlanHelp" : "home.nothingDueHelp");
   return <Banner eyebrow={eyebrow} title={t("home.nothingDue")} message={nextStep} />;
-}
-
-function ExpiringRow({ row }) {
-  const navigation = useNavigation();
-  const item = useRow("items", row.itemId);
-  return (
-    item && (
-      <WarrantyRow
-        row={row}
-        icon={iconOfItem(item)}
-        title={item.name}
-        onPress={() => navigation.navigate("Item", { id: item.id })}
-      />
-    )
-  );
 }
 
 export default function HouseholdOverview({ notices, workspaceList }) {
@@ -106,11 +91,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
           <RowCard rows={due.slice(0, MOST_SHOWN)} Row={TaskRow} />
         </Section>
       )}
-      {attention.expiring.length > 0 && (
-        <Section title={t("home.expiring")}>
-          <RowCard rows={attention.expiring.slice(0, MOST_SHOWN)} Row={ExpiringRow} />
-        </Section>
-      )}
+      <ExpiringWarranties warranties={attention.expiring} limit={MOST_SHOWN} />
       {workspace.kind === "home" && !workspace.readOnly && <SetupChecklist workspace={workspace} />}
       {workspaceList}
     </Screen>

@@ -4,11 +4,12 @@ import { DuePill } from "../../components/Cards";
 import { Button, CheckRow, Inline, Text } from "../../components/Common";
 import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
-import { useClient, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useToday } from "../../hooks/useToday";
+import { findOfItems } from "../../selectors/equipment";
 
 export function TaskChoice({ task, ticks }) {
   const item = useRow("items", task.itemId);
@@ -49,15 +50,17 @@ function LogSheet({ tasks, onDone, onClose }) {
   );
 }
 
-/** The buttons under a list of tasks that are being ticked. */
-export default function MarkSeveral({ tasks, ticks, onDone }) {
+const selectAllTasks = (view) => findOfItems(view, "tasks", { active: true });
+
+/** The buttons under `shownTasks`. A ticked task counts even while a search or filter hides it. */
+export default function MarkSeveral({ shownTasks, ticks, onDone }) {
   const { t } = useTranslation();
   const [logging, setLogging] = useState(false);
-  const chosen = ticks.among(tasks);
+  const chosen = ticks.among(useRecords(selectAllTasks));
   const count = chosen.length;
   return (
     <Inline>
-      <Button kind="tonal" size="small" {...ticks.allButtonOf(tasks)} />
+      <Button kind="tonal" size="small" {...ticks.allButtonOf(shownTasks)} />
       <Button
         grow
         size="small"

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { suggestTasks } from "@tendbook/domain/features/equipment/catalog/equipment.js";
-import { DEFAULT_LEAD_DAYS, firstDueFrom } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { getSuggestionKey } from "@tendbook/domain/features/equipment/catalog/taskTitles.js";
+import { DEFAULT_LEAD_DAYS } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeRepeat, RowCard } from "../../components/Cards";
@@ -8,15 +9,15 @@ import { Button, Card, Inline, Notice, Section, Text } from "../../components/Co
 import PlannedRow from "../../components/Maintenance/PlannedRow";
 import { Screen, withRecord } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
-import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
 /** An accepted one keeps its place, so that a double tap cannot land on the next. */
-function Suggestion({ task, accepted }) {
+function Suggestion({ suggestion, acceptedTask }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
-  const nextDueDate = firstDueFrom(task, useToday());
+  const { itemId, suggestionKey } = suggestion;
+  const task = acceptedTask ?? suggestion;
   const { title } = task;
   return (
     <Card>
@@ -25,10 +26,10 @@ function Suggestion({ task, accepted }) {
           {t("plan.suggestion", { title, how: describeRepeat(t, task) })}
         </Text>
         <Text variant="small" tone="muted">
-          {t("task.remindsBefore", { count: DEFAULT_LEAD_DAYS })}
+          {t("task.remindsBefore", { count: task.leadDays ?? DEFAULT_LEAD_DAYS })}
         </Text>
       </View>
-      {accepted ? (
+      {acceptedTask ? (
         <Notice tone="success" message={t("plan.accepted")} />
       ) : (
         <Inline>
@@ -37,14 +38,14 @@ function Suggestion({ task, accepted }) {
             icon="check"
             label={t("plan.accept")}
             aria-label={t("plan.acceptThis", { title })}
-            onPress={() => client.run("addTask", { ...task, nextDueDate })}
+            onPress={() => client.run("acceptSuggestion", { itemId, suggestionKey, title })}
           />
           <Button
             size="small"
             kind="tonal"
             label={t("plan.adjust")}
             aria-label={t("plan.adjustThis", { title })}
-            onPress={() => navigation.navigate("TaskEditor", task)}
+            onPress={() => navigation.navigate("TaskEditor", suggestion)}
           />
         </Inline>
       )}
@@ -59,10 +60,11 @@ function PlanBuilder({ row: item }) {
   const tasks = useRecords(selectItemTasks, itemId);
   const suggestions = suggestTasks(item).map(({ key, intervalDays }) => ({
     itemId,
+    suggestionKey: key,
     title: t(`suggestions.${key}`),
     intervalDays,
   }));
-  const titles = tasks.map(({ title }) => title);
+  const tasksByKey = new Map(tasks.map((task) => [getSuggestionKey(task), task]));
 
   const footer = (
     <Inline>
@@ -83,8 +85,12 @@ function PlanBuilder({ row: item }) {
         <Text variant="small" tone="muted">
           {t("plan.guidance")}
         </Text>
-        {suggestions.map((task) => (
-          <Suggestion key={task.title} task={task} accepted={titles.includes(task.title)} />
+        {suggestions.map((suggestion) => (
+          <Suggestion
+            key={suggestion.suggestionKey}
+            suggestion={suggestion}
+            acceptedTask={tasksByKey.get(suggestion.suggestionKey)}
+          />
         ))}
       </Section>
       {tasks.length > 0 && (

@@ -42,23 +42,32 @@ function TaskForm({ item, task, start }) {
     task ? { ...task, repeat: REPEATS.find((field) => task[field]) } : start,
   );
   const repeat = useWatch({ control: form.control, name: "repeat" });
-  const updateDueDate = useDueDateFollower(form, task);
+  const { updateDueDate, getChosenDueDate } = useDueDateFollower(form, task);
   const row = task ?? { itemId: item.id, scope: item.scope };
   const { notice, listDecisions } = useFormDisclosures(form, { table: "tasks", row });
   const repeats = REPEATS.map((value) => ({ value, label: t(`task.${value}.choice`) }));
 
-  const save = (values, { changes, seen }) =>
-    task
-      ? client.run(
-          "editTask",
-          { ...withChosenInterval(changes, values), id: task.id, disclosures: listDecisions() },
-          { seen },
-        )
-      : client.run("addTask", {
-          ...withChosenInterval(values, values),
-          itemId: item.id,
-          disclosures: listDecisions(),
-        });
+  const edit = (values, { changes: { nextDueDate, ...changes }, seen }) => {
+    const edits = [{ ...withChosenInterval(changes, values), disclosures: listDecisions() }];
+    const chosenDate = getChosenDueDate(values);
+    // An edit of its own, since it may be the very date that the new interval moves.
+    if (chosenDate) edits.push({ nextDueDate: chosenDate });
+    return client.runAll(
+      edits.map((input) => ({ name: "editTask", input: { ...input, id: task.id }, seen })),
+    );
+  };
+  const add = (values) => {
+    const { suggestionKey } = start;
+    const input = {
+      ...withChosenInterval(values, values),
+      itemId: item.id,
+      disclosures: listDecisions(),
+    };
+    return suggestionKey
+      ? client.run("acceptSuggestion", { ...input, suggestionKey })
+      : client.run("addTask", input);
+  };
+  const save = task ? edit : add;
 
   return (
     <FormScreen form={form} title={t(task ? "task.edit" : "task.add")} onSave={save}>

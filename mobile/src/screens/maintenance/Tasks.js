@@ -125,7 +125,7 @@ export default function Tasks({ route: { params = {} }, navigation }) {
         {...{ header, rows, renderRow }}
         empty={<EmptyState icon="calendar-check-outline" {...empty} />}
         footer={
-          ticking.active && <MarkSeveral tasks={shown} ticks={ticks} onDone={ticking.toggle} />
+          ticking.active && <MarkSeveral shownTasks={shown} ticks={ticks} onDone={ticking.toggle} />
         }
       />
     </Split>
