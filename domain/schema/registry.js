@@ -10,6 +10,7 @@ import * as reminders from "../features/reminders/entities.js";
 import * as rentals from "../features/rentals/entities.js";
 import * as reports from "../features/reports/entities.js";
 import * as sharing from "../features/sharing/entities.js";
+import * as trash from "../features/trash/entities.js";
 import { groupBy } from "../utils/lists.js";
 
 const DECLARED_ENTITIES = {
@@ -25,6 +26,7 @@ const DECLARED_ENTITIES = {
   ...rentals,
   ...reports,
   ...sharing,
+  ...trash,
 };
 
 const sortParentsFirst = (entities) => {
