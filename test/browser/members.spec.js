@@ -17,7 +17,7 @@ test("an invitation is resent", async ({ server, person }) => {
   const { owner, home, membership } = await inviteNeighbor(server);
   await person.signIn(owner.user.email, `people/${home.id}`);
   await person.tap(`Resend invitation to ${membership.inviteEmail}`);
-  await person.sees(`Invitation sent to ${membership.inviteEmail}`);
+  await expect.poll(() => server.parts.mailer.to(membership.inviteEmail)).toHaveLength(2);
 });
 
 test("an invitation is declined", async ({ server, person }) => {

@@ -9,9 +9,11 @@ export const RECORD_TABLES = {
   jobId: "jobs",
 };
 
+export const getRecordField = (mail) => Object.keys(RECORD_TABLES).find((name) => mail[name]);
+
 /** Returns the condition that selects the mails about the same record as `mail`, or null. */
 export const getRecordFilter = (mail) => {
-  const field = Object.keys(RECORD_TABLES).find((name) => mail[name]);
+  const field = getRecordField(mail);
   return field ? { [field]: mail[field] } : null;
 };
 

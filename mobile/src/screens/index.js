@@ -7,6 +7,7 @@ import handovers from "./handovers";
 import home from "./home";
 import imports from "./imports";
 import labels from "./labels";
+import mail from "./mail";
 import maintenance from "./maintenance";
 import members from "./members";
 import outlook from "./outlook";
@@ -57,6 +58,7 @@ const AREAS = [
   maintenance,
   business,
   members,
+  mail,
   dictation,
   reports,
   rentals,

@@ -11,13 +11,13 @@ const PILLS = {
 };
 
 /** The state of a `mail`, if there is one. `actions` are the buttons of one that has failed. */
-export default function MailStatus({ mail, actions }) {
+export default function MailStatus({ mail, failedTitle, actions }) {
   const { t } = useTranslation();
   const format = useFormat();
   const failure = useMailFailure(mail);
   if (!mail || mail.status === "cancelled") return null;
   if (mail.status === "failed") {
-    const title = t("mail.status.failed", { context: mail.failure });
+    const title = failedTitle ?? t("mail.status.failed", { context: mail.failure });
     return <Notice tone="danger" title={title} message={failure} actions={actions} />;
   }
 

@@ -8,6 +8,7 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useLayout } from "../../hooks/useLayout";
 import { openTab } from "../../navigation/tabs";
 import { IconButton, Inline, Pill, Row } from "../Common";
+import InvitationMail from "../Mail/InvitationMail";
 import RoleButton from "./RoleButton";
 
 /** A property always keeps an owner, and a business an admin. */
@@ -84,6 +85,7 @@ export default function MemberRow({ row: member }) {
         </Inline>
         {!wide && buttons}
       </View>
+      <InvitationMail membershipId={id} />
     </Row>
   );
 }

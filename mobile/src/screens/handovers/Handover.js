@@ -8,6 +8,7 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useFetched } from "../../hooks/useFetched";
 import { useFormat } from "../../hooks/useFormat";
 import HandoverPreview from "./HandoverPreview";
+import OfferMail from "./OfferMail";
 
 function Contents({ handover: { id, extras } }) {
   const { t } = useTranslation();
@@ -66,6 +67,7 @@ function Handover({ row: handover }) {
         subtitle={handover.address}
       />
       <Notice {...note} />
+      <OfferMail handoverId={id} />
       <Contents handover={handover} />
     </Screen>
   );

@@ -4,6 +4,7 @@ import { Notice } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
 import { selectHandover } from "../../selectors/handovers";
+import OfferMail from "./OfferMail";
 
 /** Says on a property that it is on offer, or has been handed over. */
 export default function SaleNotice({ property: { id, soldAt } }) {
@@ -25,11 +26,14 @@ export default function SaleNotice({ property: { id, soldAt } }) {
   if (!offer) return null;
   const open = () => navigation.navigate("Handover", { id: offer.id });
   return (
-    <Notice
-      icon="home-export-outline"
-      title={t("handover.offeredTo", { email: offer.buyerEmail })}
-      message={t("handover.offeredHelp")}
-      actions={[{ label: t("handover.see"), onPress: open }]}
-    />
+    <>
+      <Notice
+        icon="home-export-outline"
+        title={t("handover.offeredTo", { email: offer.buyerEmail })}
+        message={t("handover.offeredHelp")}
+        actions={[{ label: t("handover.see"), onPress: open }]}
+      />
+      <OfferMail handoverId={offer.id} />
+    </>
   );
 }

@@ -1,0 +1,3 @@
+import UndeliveredMails from "./UndeliveredMails";
+
+export default { slots: { homeNotices: [UndeliveredMails] } };
