@@ -45,7 +45,7 @@ export const applyOperation = async (
 /** Runs and commits one command. Returns its row as the user now sees it, or null. */
 export const perform = async (parts, { user, audiences }, name, input) => {
   // Cleaned out here, so that a new row keeps its id if the write has to run again.
-  const operation = { name, input: { ...input, ...cleanInput(name, input) } };
+  const operation = { name, input: { ...cleanInput(name, input), ...input } };
   return writeRecords(parts, audiences, async (ledger) => {
     const { command, row } = await applyOperation(ledger, user, operation);
     return visibleTo(ledger.db, await loadViewer(ledger.db, user), command.table, row);
