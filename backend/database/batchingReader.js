@@ -1,5 +1,5 @@
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
-import { isComparison, listValues } from "@tendbook/domain/store/where.js";
+import { isComparison, listValues, matcher } from "@tendbook/domain/store/where.js";
 import { entryOf, groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { createReader } from "./reader.js";
 
@@ -44,7 +44,14 @@ export const createBatchingReader = (tx) => {
   const reader = createReader(tx);
   const loaders = new Map();
 
+  const findByPrimaryKey = async (table, where) => {
+    const ids = listValues(where.id).filter(Boolean);
+    await reader.prefetch(table, ids);
+    return ids.flatMap((id) => reader.get(table, id) ?? []).filter(matcher(where));
+  };
+
   const find = (table, where) => {
+    if (where.id && !isComparison(where.id)) return findByPrimaryKey(table, where);
     const field = findForeignKey(table, where);
     if (!field) return reader.find(table, where);
     const { [field]: condition, ...filter } = where;

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
-import { serializeViews } from "@tendbook/domain/access/feedUpdates.js";
+import { buildViews } from "@tendbook/domain/access/feedUpdates.js";
 import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
@@ -37,8 +37,8 @@ const listExpectedUpdates = async (db, table, rows) => {
   await prefetchParents(db, table, rows);
   const updates = [];
   for (const row of rows) {
-    for (const [audience, json] of await serializeViews(db, table, row)) {
-      updates.push({ audience, table, id: row.id, json });
+    for (const [audience, view] of await buildViews(db, table, row)) {
+      updates.push({ audience, table, id: row.id, json: JSON.stringify(view) });
     }
   }
   return updates;

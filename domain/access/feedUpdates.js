@@ -2,15 +2,20 @@ import { ENTITIES, listReferrers } from "../schema/registry.js";
 import { findGuests } from "./guests.js";
 import { buildFullView, buildGuestView } from "./visibility.js";
 
-/** Maps each audience whose devices hold `row` to its view of the row, as JSON. */
-export const serializeViews = async (db, table, row) => {
+/** Maps each audience whose devices hold `row` to its view of the row. */
+export const buildViews = async (db, table, row) => {
   const views = new Map();
   if (!row || (await ENTITIES[table].isArchived?.(db, row))) return views;
   for (const guest of await findGuests(db, table, row)) {
-    views.set(guest.audience, JSON.stringify(buildGuestView(table, row, guest)));
+    views.set(guest.audience, buildGuestView(table, row, guest));
   }
-  return views.set(row.scope, JSON.stringify(buildFullView(table, row)));
+  return views.set(row.scope, buildFullView(table, row));
 };
+
+const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
+
+const isSameView = (a, b) =>
+  a && b && Object.keys({ ...a, ...b }).every((name) => isSameValue(a[name], b[name]));
 
 const findChildren = async (db, parentTable, id) => {
   const children = {};
@@ -41,16 +46,18 @@ export const listFeedUpdates = async ({ base, draft, changes }) => {
 
   // A Map's iterator also visits the entries added on the way.
   for (const { table, id, before, after } of queue.values()) {
-    const oldViews = await serializeViews(base, table, before);
-    const newViews = await serializeViews(draft, table, after);
+    const oldViews = await buildViews(base, table, before);
+    const newViews = await buildViews(draft, table, after);
     const audiences = new Set([...oldViews.keys(), ...newViews.keys()]);
     for (const audience of audiences) {
-      const json = newViews.get(audience) ?? null;
-      if (json !== oldViews.get(audience)) updates.push({ audience, table, id, json });
+      const view = newViews.get(audience);
+      if (isSameView(view, oldViews.get(audience))) continue;
+      updates.push({ audience, table, id, json: view ? JSON.stringify(view) : null });
     }
     const hasOtherAudiences = audiences.size > Math.min(oldViews.size, newViews.size);
-    if (before && after && hasOtherAudiences)
+    if (before && after && hasOtherAudiences) {
       enqueueUnchanged(await findChildren(draft, table, id));
+    }
     if (before !== after) {
       enqueueUnchanged(await ENTITIES[table].findDependents?.(draft, after ?? before));
     }
