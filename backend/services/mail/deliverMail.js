@@ -83,6 +83,7 @@ const saveOutcome = (dependencies, mail, outcome, { onSettled }) =>
  * - `compose(dependencies, mail)`, which resolves to `{ message }`, with `to` if the address has
  *   changed, or to null if the mail is no longer needed. A `Refusal` fails the mail with its code.
  * - `onSettled(unitOfWork, mail, composed)`, if more must commit with the mail's final status.
+ * - `isAttemptedOnce`, if even a temporary failure is final until a user retries the mail.
  */
 export const createMailListener =
   (composers) =>
@@ -93,7 +94,7 @@ export const createMailListener =
     const outcome = await attemptDelivery(dependencies, mail, composer);
     if (!outcome) throw new Error(`Mail ${mailId} is being sent by another attempt.`);
 
-    const willRetry = outcome.isTemporary && !isLastAttempt;
+    const willRetry = outcome.isTemporary && !isLastAttempt && !composer.isAttemptedOnce;
     const status = willRetry ? "queued" : outcome.status;
     await saveOutcome(dependencies, mail, { ...outcome, status }, composer);
     if (willRetry) throw new Error(`Mail ${mailId} will be retried after ${outcome.failure}.`);
