@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import { DraftsProvider } from "../context/DraftsContext";
 import { useLook } from "../context/LookContext";
 import { Slot, SlotContext } from "../context/SlotContext";
 import { useLayout } from "../hooks/useLayout";
@@ -63,7 +64,7 @@ function Shell({ state, navigation, children }) {
 export default function RootStack() {
   const { navigator, direction } = useLook();
   return (
-    <SlotContext value={SLOTS}>
+<DraftsProvider><SlotContext value={SLOTS}>
       <NavigationContainer
         theme={navigator}
         direction={direction}
@@ -82,7 +83,7 @@ export default function RootStack() {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
-    </SlotContext>
+    </SlotContext></DraftsProvider>
   );
 }
 

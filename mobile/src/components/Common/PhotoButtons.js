@@ -1,37 +1,47 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { pickPhotos, takePhoto } from "../../device/pickers";
+import { usePickedFiles } from "../Fields/usePickedFiles";
 import Button from "./Button";
 import Inline from "./Inline";
+import Photos from "./Photos";
+import PhotoSources from "./PhotoSources";
+import RejectedFiles from "./RejectedFiles";
 
 /**
- * Camera and library. `onPick` gets the chosen files, and is not called if there are none.
- * `onStart` gets a promise of that, since photos may load long after the picker has closed.
+ * Camera and library outside a form: `onPick(files)` saves the photos at once. After a restart or a
+ * failure, the unsaved ones are offered again.
  */
-export default function PhotoButtons({ onStart, onPick, size = "small" }) {
+export default function PhotoButtons({ onPick, size = "small" }) {
   const { t } = useTranslation();
-  const from = (picker) => () => {
-    const picking = picker().then((files) => files.length > 0 && onPick(files));
-    onStart?.(picking);
-    return picking;
+  const picked = usePickedFiles(t("photos.title"));
+  const [isPicking, setIsPicking] = useState(false);
+
+  const savePhotos = async (files) => {
+    if (files.length) await onPick(files);
+    await picked.clearFiles();
   };
+  const pickAndSave = async (picker) => {
+    setIsPicking(true);
+    try {
+      await savePhotos(await picked.pickWith(picker));
+    } finally {
+      setIsPicking(false);
+    }
+  };
+
   return (
-    <Inline>
-      <Button
-        grow
-        kind="tonal"
-        size={size}
-        icon="camera-outline"
-        label={t("photos.take")}
-        onPress={from(takePhoto)}
-      />
-      <Button
-        grow
-        kind="tonal"
-        size={size}
-        icon="image-outline"
-        label={t("photos.choose")}
-        onPress={from(pickPhotos)}
-      />
-    </Inline>
+    <>
+      {picked.files.length > 0 && !isPicking && (
+        <>
+          <Photos keys={[]} unsaved={picked.files} />
+          <Inline>
+            <Button grow size={size} label={t("draft.addPhotos")} onPress={() => savePhotos(picked.files)} />
+            <Button kind="plain" size={size} label={t("form.discard")} onPress={picked.confirmDiscard} />
+          </Inline>
+        </>
+      )}
+      <PhotoSources size={size} onChoose={pickAndSave} />
+      <RejectedFiles rejected={picked.rejected} />
+    </>
   );
 }

@@ -8,7 +8,7 @@ export default function Form({ form, onSubmit, children }) {
   const [inputs] = useState(() => new Set());
   return (
     <FormProvider {...form}>
-      <FormContext value={{ inputs, onSubmit, waitFor: form.waitFor }}>{children}</FormContext>
+      <FormContext value={{ inputs, onSubmit, form }}>{children}</FormContext>
     </FormProvider>
   );
 }

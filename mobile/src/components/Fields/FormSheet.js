@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
 import Button from "../Common/Button";
 import Sheet from "../Common/Sheet";
+import DraftNotice from "./DraftNotice";
+import { useDraft } from "./useDraft";
 import Form from "./Form";
 import FormError from "./FormError";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -8,16 +10,19 @@ import { useDiscardGuard } from "./useDiscardGuard";
 /** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
 export default function FormSheet({ form, title, saveLabel, danger, onSave, onClose, children }) {
   const { t } = useTranslation();
-  const confirmDiscard = useDiscardGuard(form.formState.isDirty);
+  const { hasFailed, closeDraft } = useDraft(form, { title, opensWithRoute: false });
+  const confirmDiscard = useDiscardGuard(form.isDirty, closeDraft);
   const requestClose = async () => (await confirmDiscard()) && onClose();
   const save = () =>
     form.attempt(async (...typed) => {
       await onSave(...typed);
+      closeDraft();
       onClose();
     });
   return (
     <Sheet title={title} onClose={requestClose}>
       <Form form={form} onSubmit={save}>
+        <DraftNotice form={form} hasFailed={hasFailed} />
         {children}
         <FormError />
         <Button

@@ -1,6 +1,8 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
-import PhotoButtons from "../Common/PhotoButtons";
+import PhotoSources from "../Common/PhotoSources";
+import RejectedFiles from "../Common/RejectedFiles";
+import { useFilePicker } from "./useFilePicker";
 import Photos from "../Common/Photos";
 import Field from "./Field";
 import { FormContext } from "./Form";
@@ -9,7 +11,7 @@ import { useField } from "./useField";
 /** Edits two of the form's fields: the stored `photoKeys`, and `newPhotos` from a picker. */
 export default function PhotosField() {
   const { t } = useTranslation();
-  const { waitFor } = useContext(FormContext);
+  const { pickWith, rejected } = useFilePicker(useContext(FormContext).form, "newPhotos");
   const stored = useField("photoKeys");
   const added = useField("newPhotos");
   const remove = (unwanted) => {
@@ -19,10 +21,8 @@ export default function PhotosField() {
   return (
     <Field label={t("photos.title")} error={stored.error}>
       <Photos keys={stored.value} unsaved={added.value} onRemove={remove} />
-      <PhotoButtons
-        onStart={waitFor}
-        onPick={(files) => added.change([...added.value, ...files])}
-      />
+      <PhotoSources onChoose={pickWith} />
+      <RejectedFiles rejected={rejected} />
     </Field>
   );
 }

@@ -7,12 +7,14 @@ import Text from "../Common/Text";
 import Touchable from "../Common/Touchable";
 import Field from "./Field";
 import { useField } from "./useField";
+import { describeOptions, useFieldDescription } from "./useFieldDescription";
 import { useInputStyle } from "./useInputStyle";
 
 /** One of many `options`, picked in a sheet. */
 export default function SelectField({ name, label, hint, options, onChange }) {
   const { t } = useTranslation();
   const { value, error, change } = useField(name, onChange);
+  useFieldDescription(name, describeOptions(label, options));
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? t("common.choose");

@@ -4,6 +4,7 @@ import { useLook } from "../../context/LookContext";
 import { MAX_FONT_SCALE, TYPE } from "../Common/Text";
 import Field from "./Field";
 import { useField } from "./useField";
+import { useFieldDescription } from "./useFieldDescription";
 import { useInputStyle } from "./useInputStyle";
 import { useReturnKey } from "./useReturnKey";
 
@@ -35,6 +36,7 @@ export default function TextField({
 }) {
   const { colors } = useLook();
   const { value, error, change, attach } = useField(name, onChange);
+  useFieldDescription(name, { label, isSecret: props.autoComplete === "one-time-code" });
   const inputRef = useRef(null);
   const handleReturnKey = useReturnKey(inputRef);
   useImperativeHandle(attach, () => inputRef.current);

@@ -5,12 +5,14 @@ import { useFeedback } from "../../hooks/useFeedback";
 
 /**
  * Protects unsaved input while `isDirty`. Returns `confirmDiscard()`, which resolves to whether
- * the input may be discarded.
+ * the input may be discarded. For input that has a draft, and so survives a reload, pass
+ * `discardDraft`.
  */
-export const useDiscardGuard = (isDirty) => {
+export const useDiscardGuard = (isDirty, discardDraft) => {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
-  useEffect(() => (isDirty ? confirmBeforeUnload() : undefined), [isDirty]);
+  const isLostOnUnload = isDirty && !discardDraft;
+  useEffect(() => (isLostOnUnload ? confirmBeforeUnload() : undefined), [isLostOnUnload]);
 
   const question = {
     title: t("form.discardTitle"),
@@ -18,5 +20,9 @@ export const useDiscardGuard = (isDirty) => {
     cancel: t("form.keepEditing"),
     danger: true,
   };
-  return async () => !isDirty || confirm(question);
+  return async () => {
+    const isConfirmed = !isDirty || (await confirm(question));
+    if (isConfirmed) discardDraft?.();
+    return isConfirmed;
+  };
 };

@@ -1,7 +1,9 @@
-import { useRef, useState } from "react";
+import { NavigationRouteContext } from "@react-navigation/native";
+import { useContext, useRef, useState } from "react";
 import { get, useForm } from "react-hook-form";
-
-const pick = (source, names) => Object.fromEntries(names.map((name) => [name, source[name]]));
+import { useDraftStore } from "../../context/DraftsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
+import { createFormDraft } from "../../services/drafts/formDraft";
 
 const toTyped = (blank, record) =>
   Object.fromEntries(
@@ -11,6 +13,13 @@ const toTyped = (blank, record) =>
     }),
   );
 
+const useDraftLocation = () => {
+  const store = useDraftStore();
+  const route = useContext(NavigationRouteContext);
+  const workspaceId = useWorkspace()?.workspace.id;
+  return store && route ? { store, route, workspaceId } : null;
+};
+
 /**
  * A react-hook-form form that starts from `record`, or from `blank` where that has no value.
  * It has no rules of its own: the command's are the only ones.
@@ -18,10 +27,16 @@ const toTyped = (blank, record) =>
  * `attempt(save)` calls `save(values, { changes, seen })`, where `changes` holds only the edited
  * fields and `seen` their earlier values, and puts each error of a refusal beside its field.
  * `waitFor(promise)` delays the next attempt until input that is still loading has arrived.
+ *
+ * FormScreen and FormSheet keep a draft of the edited fields, which is restored on top of `record`.
+ * `restoredAt` is when that draft was written, and `startOver()` drops it.
  */
 export const useRecordForm = (blank, record) => {
-  const [opened] = useState({ record: record ?? {}, typed: toTyped(blank, record) });
-  const form = useForm({ defaultValues: opened.typed });
+  const location = useDraftLocation();
+  const [draft] = useState(() => createFormDraft(location, record ?? {}, toTyped(blank, record)));
+  const form = useForm({ defaultValues: draft.startValues });
+  const [restoredAt, setRestoredAt] = useState(draft.restoredAt);
+  const [saveCount, setSaveCount] = useState(0);
   const saving = useRef(false);
   const pendingInputs = useRef([]);
   const waitFor = (promise) => pendingInputs.current.push(promise);
@@ -44,11 +59,10 @@ export const useRecordForm = (blank, record) => {
     if (pendingInputs.current.length) await Promise.allSettled(pendingInputs.current.splice(0));
     form.clearErrors();
     const values = form.getValues();
-    const edited = Object.keys(values).filter(
-      (name) => JSON.stringify(values[name]) !== JSON.stringify(opened.typed[name]),
-    );
     try {
-      await save(values, { changes: pick(values, edited), seen: pick(opened.record, edited) });
+      await save(values, draft.getEdits(values));
+      draft.remove();
+      setSaveCount((count) => count + 1);
     } catch (error) {
       showErrors(error);
     } finally {
@@ -56,5 +70,12 @@ export const useRecordForm = (blank, record) => {
     }
   };
 
-  return { ...form, attempt, waitFor };
+  const startOver = () => {
+    form.reset(draft.initialValues);
+    setRestoredAt(null);
+    return draft.reset();
+  };
+
+  const isDirty = form.formState.isDirty || Boolean(restoredAt);
+  return { ...form, attempt, waitFor, isDirty, draft, restoredAt, saveCount, startOver };
 };

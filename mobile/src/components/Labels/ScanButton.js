@@ -2,7 +2,7 @@ import { useCameraPermissions } from "expo-camera";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { openAppSettings } from "../../device/appSettings";
-import { pickPhotos } from "../../device/pickers";
+import { pickPhoto } from "../../device/pickers";
 import { Button, Notice } from "../Common";
 import ScanSheet from "./ScanSheet";
 
@@ -11,7 +11,7 @@ const CLOSED = { step: "closed" };
 const afterAsking = ({ granted }) => ({ step: granted ? "open" : "denied" });
 
 /** "Scan label" in the item editor. With `atOnce`, the camera opens without a tap. */
-export default function ScanButton({ atOnce, onConfirm }) {
+export default function ScanButton({ atOnce, getCurrentValues, onConfirm }) {
   const { t } = useTranslation();
   const [, askForCamera] = useCameraPermissions({ get: false });
   const [{ step, capture }, setState] = useState(CLOSED);
@@ -23,7 +23,7 @@ export default function ScanButton({ atOnce, onConfirm }) {
   const openCamera = async () => setState(afterAsking(await askForCamera()));
   const review = (captured) => setState({ step: "open", capture: captured });
   const choosePhoto = async () => {
-    const [photo] = await pickPhotos({ multiple: false });
+    const photo = await pickPhoto();
     if (photo) review({ photo });
   };
   const confirm = (label) => {
@@ -50,6 +50,7 @@ export default function ScanButton({ atOnce, onConfirm }) {
       {step === "open" && (
         <ScanSheet
           capture={capture}
+          currentValues={getCurrentValues()}
           onCapture={review}
           onChoosePhoto={choosePhoto}
           onScanAgain={openCamera}

@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useLayout } from "../../hooks/useLayout";
 import Button from "../Common/Button";
 import Inline from "../Common/Inline";
+import DraftNotice from "../Fields/DraftNotice";
+import { useDraft } from "../Fields/useDraft";
 import Form from "../Fields/Form";
 import FormError from "../Fields/FormError";
 import Screen from "./Screen";
@@ -12,7 +14,7 @@ import { useLeaveGuard } from "./useLeaveGuard";
 /**
  * A form as a screen. `onSave(values, edit)` is run by `form.attempt`; when it succeeds the screen
  * closes, or `onSaved(result)` navigates instead. `onDelete` resolves to true to close it too.
- * Leaving with unsaved typing asks first.
+ * Unsaved input is kept as a draft, and leaving asks before it discards that.
  */
 export default function FormScreen({
   form,
@@ -28,10 +30,12 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { largeText } = useLayout();
   const finished = useRef(false);
-  useLeaveGuard(form.formState.isDirty, finished);
+  const { hasFailed, closeDraft } = useDraft(form, { title: frame.title, opensWithRoute: true });
+  useLeaveGuard(form.isDirty, finished, closeDraft);
 
   const finish = (leave = navigation.goBack, result) => {
     finished.current = true;
+    closeDraft();
     leave(result);
   };
   const save = () =>
@@ -57,6 +61,7 @@ export default function FormScreen({
   return (
     <Form form={form} onSubmit={save}>
       <Screen actions={[remove]} footer={footer} {...frame}>
+        <DraftNotice form={form} hasFailed={hasFailed} />
         {children}
         {largeText && secondaryButton}
       </Screen>

@@ -1,16 +1,22 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../context/RecordsContext";
 import { openTab } from "../../navigation/tabs";
 import EmptyState from "../Common/EmptyState";
 import Loading from "../Common/Loading";
+import Section from "../Common/Section";
+import DraftContents from "../Drafts/DraftContents";
+import { useDrafts } from "../Drafts/useDrafts";
+import { getRouteId } from "../../services/drafts/draftValues";
 import Screen from "./Screen";
 
-/** The screen of a record that this device does not have. */
+/** The screen of a record that this device does not have, with any draft written there. */
 export default function Missing() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const connection = useSyncStatus((status) => status.connection);
+  const routeId = getRouteId(useRoute());
+  const drafts = useDrafts().filter(({ route }) => getRouteId(route) === routeId);
   const home = { label: t("missing.home"), onPress: () => openTab(navigation, "Home") };
   const message = t(connection === "online" ? "missing.gone" : "missing.offline");
   return (
@@ -25,6 +31,11 @@ export default function Missing() {
           actions={[home]}
         />
       )}
+      {drafts.map((draft) => (
+        <Section key={draft.id} title={t("draft.kept")}>
+          <DraftContents draft={draft} />
+        </Section>
+      ))}
     </Screen>
   );
 }

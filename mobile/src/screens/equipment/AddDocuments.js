@@ -1,12 +1,14 @@
 import { DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Button, Inline, Row, Sheet } from "../../components/Common";
-import { useDiscardGuard } from "../../components/Fields";
+import { StyleSheet, View } from "react-native";
+import { Button, Inline, Row, Sheet, Text } from "../../components/Common";
+import PhotoSources from "../../components/Common/PhotoSources";
+import RejectedFiles from "../../components/Common/RejectedFiles";
+import { usePickedFiles } from "../../components/Fields/usePickedFiles";
 import { useClient } from "../../context/RecordsContext";
 import { pickDocuments, pickPhotos, takePhoto } from "../../device/pickers";
-import { useFormat } from "../../hooks/useFormat";
+import { dotted, useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 
@@ -17,28 +19,27 @@ export const getDocumentTypeOptions = (t) =>
     icon: DOCUMENT_ICONS[value],
   }));
 
-function DocumentTypeSheet({ itemId, files, isFromCamera, onClose }) {
+function DocumentTypeSheet({ itemId, picked: { files, rejected, clearFiles, confirmDiscard } }) {
   const { t } = useTranslation();
   const client = useClient();
   const date = useFormat().date(useToday());
-  // A photo from the camera is stored nowhere else.
-  const confirmDiscard = useDiscardGuard(isFromCamera);
 
   const saveAs = async ({ value: type, label }) => {
     // The camera's file name is a generated id.
-    const name = isFromCamera ? t("document.photoName", { type: label, date }) : undefined;
+    const photoName = t("document.photoName", { type: label, date });
     const toRequest = (file) => ({
       name: "addDocument",
-      input: { itemId, type, name, mediaKey: file.key },
+      input: { itemId, type, name: file.isFromCamera ? photoName : undefined, mediaKey: file.key },
       files: [file],
     });
     await client.runAll(files.map(toRequest));
-    onClose();
+    await clearFiles();
   };
-  const requestClose = async () => (await confirmDiscard()) && onClose();
 
   return (
-    <Sheet title={t("document.whatIsIt")} onClose={requestClose}>
+    <Sheet title={t("document.whatIsIt")} onClose={confirmDiscard}>
+      <RejectedFiles rejected={rejected} />
+      <Text tone="muted">{t("draft.files", { count: files.length })}</Text>
       <View>
         {getDocumentTypeOptions(t).map((option) => (
           <Row
@@ -57,39 +58,22 @@ function DocumentTypeSheet({ itemId, files, isFromCamera, onClose }) {
 /** Buttons that pick files, ask for their document type, and attach them to the item `itemId`. */
 export default function AddDocuments({ itemId }) {
   const { t } = useTranslation();
-  const [selection, setSelection] = useState(null);
-  const pickWith = async (picker) => {
-    const files = await picker();
-    if (files.length) setSelection({ files, isFromCamera: picker === takePhoto });
-  };
-
+  const picked = usePickedFiles(t("item.tabs.documents"));
   return (
-    <Inline>
+    <View style={styles.buttons}>
       <Button
         icon="paperclip"
         label={t("document.chooseFile")}
-        onPress={() => pickWith(pickDocuments)}
-        style={{ width: "100%" }}
+        onPress={() => picked.pickWith(pickDocuments)}
       />
-      <Button
-        grow
-        kind="tonal"
-        size="small"
-        icon="camera-outline"
-        label={t("photos.take")}
-        onPress={() => pickWith(takePhoto)}
-      />
-      <Button
-        grow
-        kind="tonal"
-        size="small"
-        icon="image-outline"
-        label={t("photos.choose")}
-        onPress={() => pickWith(pickPhotos)}
-      />
-      {selection && (
-        <DocumentTypeSheet itemId={itemId} {...selection} onClose={() => setSelection(null)} />
+      <PhotoSources onChoose={picked.pickWith} />
+      {picked.files.length > 0 ? (
+        <DocumentTypeSheet itemId={itemId} picked={picked} />
+      ) : (
+        <RejectedFiles rejected={picked.rejected} />
       )}
-    </Inline>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: 8 } });

@@ -12,7 +12,7 @@ import {
 import { FormScreen, Missing } from "../../../components/Page";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
-import { pickPhotos } from "../../../device/pickers";
+import { pickPhoto } from "../../../device/pickers";
 import ContactFields from "../editors/ContactFields";
 import PricingFields, { withTaxRate } from "../editors/PricingFields";
 
@@ -38,7 +38,7 @@ function LogoField() {
     picked.change(file);
   };
   const choose = async () => {
-    const [file] = await pickPhotos({ multiple: false });
+    const file = await pickPhoto();
     if (file) change(file);
   };
   return (

@@ -1,0 +1,75 @@
+import { inTurn } from "@tendbook/domain/utils/turns.js";
+import { createShelf } from "../../offline/shelf.js";
+import { listDraftFiles, serializeDraft } from "./draftValues.js";
+
+/** Local rows `{ id, fileKey }`, which keep the drafts' files in the file store. */
+const DRAFT_FILES = "draftFiles";
+
+/**
+ * One user's form drafts on this device. They are not local rows, because writing one of those
+ * replays the outbox, which is too slow for a keystroke. Reads are synchronous, from memory.
+ */
+export const createDraftStore = ({ client, storage }) => {
+  const draftStorage = createShelf(storage, `${client.user.id}/drafts`);
+  const runExclusive = inTurn();
+  const listeners = new Set();
+  const unwrittenIds = new Set();
+  let drafts = [];
+
+  const get = (id) => drafts.find((draft) => draft.id === id);
+
+  const setDrafts = (newDrafts) => {
+    drafts = newDrafts;
+    listeners.forEach((listener) => listener());
+  };
+
+  const load = () =>
+    runExclusive(async () => {
+      const storedDrafts = await draftStorage.readAll();
+      setDrafts([
+        ...storedDrafts.filter(({ id }) => !unwrittenIds.has(id)),
+        ...drafts.filter(({ id }) => unwrittenIds.has(id)),
+      ]);
+    });
+
+  /** Writes the latest state of the draft `id`, so changes that queue up share one write. */
+  const writeDraft = async (id) => {
+    if (!unwrittenIds.delete(id)) return;
+    const draft = get(id);
+    if (!draft) return draftStorage.remove([id]);
+    for (const file of listDraftFiles(draft)) {
+      if (client.view.get(DRAFT_FILES, file.key)) continue;
+      await client.putLocal(DRAFT_FILES, { id: file.key, fileKey: file.key }, [file]);
+    }
+    await draftStorage.write([[id, draft]], serializeDraft);
+  };
+
+  const replaceDraft = (id, replacement) => {
+    setDrafts([...drafts.filter((draft) => draft.id !== id), replacement].filter(Boolean));
+    unwrittenIds.add(id);
+    return runExclusive(() => writeDraft(id));
+  };
+
+  const releaseUnusedFiles = async () => {
+    for (const { id } of client.view.find(DRAFT_FILES)) {
+      const isUsed = drafts.flatMap(listDraftFiles).some(({ key }) => key === id);
+      if (!isUsed) await client.removeLocal(DRAFT_FILES, id);
+    }
+  };
+
+  return {
+    load,
+    get,
+    getAll: () => drafts,
+    put: (draft) => replaceDraft(draft.id, draft),
+    remove: async (id) => get(id) && replaceDraft(id, null),
+    /** Never rejects: the next call releases what this one could not. */
+    releaseUnusedFiles: () => runExclusive(releaseUnusedFiles).catch(() => {}),
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    /** Reloads whenever another browser tab changes a draft. Returns a cleanup. */
+    watchOtherTabs: () => draftStorage.onChange(load),
+  };
+};

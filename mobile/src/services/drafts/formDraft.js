@@ -1,0 +1,88 @@
+import { get } from "react-hook-form";
+import { applyDraft, getRouteId, isSameValue, pickFields } from "./draftValues.js";
+
+/** A route without params, such as a new job's, means something else in each workspace. */
+const getDraftId = ({ route, workspaceId }, record, initialValues) =>
+  [
+    getRouteId(route),
+    record.id ?? (Object.keys(route.params ?? {}).length ? "" : workspaceId),
+    Object.keys(initialValues).sort(),
+  ].join("/");
+
+/** The edited fields as `{ label, value }` text, which is readable without the form. */
+const summarizeEdits = (fields, values, initialValues) =>
+  [...fields]
+    .filter(([name]) => !isSameValue(get(values, name), get(initialValues, name)))
+    .map(([name, { label, format = String }]) => ({ label, value: format(get(values, name)) }))
+    .filter(({ value }) => value);
+
+/**
+ * The draft of one open form. `location` is `{ store, route, workspaceId }`, or null outside the
+ * signed-in screens, where nothing is stored. A stored draft has:
+ * - `values`: the edited fields; `baseline` and `seen`: the form's and the record's earlier values
+ * - `route`, `workspaceId` and `opensWithRoute`: the way back to the form
+ * - `title`, `summary` and `updatedAt`: what the user reads elsewhere
+ * - `pendingField`: the list field for which a system picker is open
+ */
+export const createFormDraft = (location, record, initialValues) => {
+  const { store, route, workspaceId } = location ?? {};
+  const id = location && getDraftId(location, record, initialValues);
+  const fields = new Map();
+  let restored = store?.get(id);
+  let state = { values: initialValues };
+
+  const getEdits = (values) => {
+    const names = Object.keys(values).filter(
+      (name) => !isSameValue(values[name], initialValues[name]),
+    );
+    // A restored value hides later changes to its field, except in a list, which is merged.
+    const hiddenNames = names.filter(
+      (name) => restored && name in restored.values && !Array.isArray(values[name]),
+    );
+    return {
+      changes: pickFields(values, names),
+      seen: { ...pickFields(record, names), ...pickFields(restored?.seen, hiddenNames) },
+    };
+  };
+
+  const remove = async () => store?.remove(id);
+
+  /** Merges `{ values, title, opensWithRoute, pendingField }` into the draft, and stores it. */
+  const update = async (newState) => {
+    state = { ...state, ...newState };
+    const { changes, seen } = getEdits(state.values);
+    const names = Object.keys(changes);
+    const isEmpty = !names.length && !state.pendingField;
+    const hasSecret = [...fields.values()].some(({ isSecret }) => isSecret);
+    if (isEmpty || hasSecret) return remove();
+    const isUnchanged = isSameValue(changes, restored?.values);
+    return store?.put({
+      ...state,
+      id,
+      route: { name: route.name, params: route.params },
+      workspaceId,
+      values: changes,
+      baseline: pickFields(initialValues, names),
+      seen,
+      summary: summarizeEdits(fields, state.values, initialValues),
+      updatedAt: isUnchanged ? restored.updatedAt : new Date().toISOString(),
+    });
+  };
+
+  const hasInput = Boolean(restored && Object.keys(restored.values).length);
+  return {
+    startValues: hasInput ? applyDraft(initialValues, restored) : initialValues,
+    restoredAt: hasInput ? restored.updatedAt : null,
+    initialValues,
+    getEdits,
+    update,
+    remove,
+    /** Forgets the restored draft, for a form that starts over. */
+    reset: () => {
+      restored = undefined;
+      return update({ values: initialValues });
+    },
+    describeField: (name, description) => void fields.set(name, description),
+    releaseUnusedFiles: () => void store?.releaseUnusedFiles(),
+  };
+};
