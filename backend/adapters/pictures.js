@@ -1,24 +1,22 @@
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
-import sharp from "sharp";
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { convertScan } from "./convertScan.js";
+import { openImage, readCheckedMetadata, toBrowserImage } from "./images.js";
 import { createWorkerPool } from "./workerPool.js";
 
-const MAX_MEGAPIXELS = 120;
 const THUMBNAIL_PIXELS = 480;
-
-// Cameras write JPEGs with small flaws that every viewer forgives.
-const open = (bytes) => sharp(bytes, { failOn: "truncated", limitInputPixels: false });
 
 /** Metadata can say where a picture was taken. One without any keeps its exact bytes. */
 const withoutMetadata = (bytes, { exif, xmp, iptc, comments, format }) => {
   if (!exif && !xmp && !iptc && !comments) return bytes;
-  return open(bytes)
+  return openImage(bytes)
     .rotate()
     .toFormat(format, format === "png" ? {} : { quality: 90 })
     .toBuffer();
 };
 
 const thumbnailOf = (bytes) =>
-  open(bytes)
+  openImage(bytes)
     .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, { fit: "inside", withoutEnlargement: true })
     .webp()
     .toBuffer();
@@ -27,23 +25,27 @@ export const createPictures = () => {
   const heicDecoder = createWorkerPool(new URL("heicWorker.js", import.meta.url), { maxQueue: 16 });
 
   const convert = async (original, mime) => {
-    const metadata = await open(original).metadata();
-    if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
-      throw invalid(`image_too_large:${MAX_MEGAPIXELS}`);
-    }
-    const picture =
-      mime === "image/heif"
-        ? { bytes: Buffer.from(await heicDecoder.run(original)), mime: "image/jpeg" }
-        : { bytes: await withoutMetadata(original, metadata), mime };
-    return { ...picture, thumbnail: await thumbnailOf(picture.bytes) };
+    const metadata = await readCheckedMetadata(openImage(original));
+    if (mime === "image/tiff") return convertScan(original, metadata.pages);
+    if (mime === "image/avif") return toBrowserImage(openImage(original), metadata);
+    if (mime === "image/heif")
+      return { bytes: Buffer.from(await heicDecoder.run(original)), mime: "image/jpeg" };
+    return { bytes: await withoutMetadata(original, metadata), mime };
   };
 
   return {
-    /** An upright `{ bytes, mime, thumbnail }` that any browser shows and that holds no location. */
-    prepare: (bytes, mime) =>
-      convert(bytes, mime).catch((error) => {
+    /**
+     * An upright `{ bytes, mime, thumbnail }` that any browser shows and that holds no location. A
+     * TIFF of several pages becomes a PDF, which has no thumbnail.
+     */
+    prepare: async (bytes, mime) => {
+      try {
+        const file = await convert(bytes, mime);
+        return file.mime === PDF ? file : { ...file, thumbnail: await thumbnailOf(file.bytes) };
+      } catch (error) {
         throw error instanceof Refusal ? error : invalid("image_damaged");
-      }),
+      }
+    },
     close: heicDecoder.close,
   };
 };

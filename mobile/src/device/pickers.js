@@ -1,5 +1,10 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { checkFile, detectFileType, nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import {
+  checkFile,
+  detectFileType,
+  nameForType,
+  PDF,
+} from "@tendbook/domain/features/media/files.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { getDocumentAsync } from "expo-document-picker";
 import * as ImagePicker from "expo-image-picker";

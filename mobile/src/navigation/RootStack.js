@@ -64,26 +64,28 @@ function Shell({ state, navigation, children }) {
 export default function RootStack() {
   const { navigator, direction } = useLook();
   return (
-<DraftsProvider><SlotContext value={SLOTS}>
-      <NavigationContainer
-        theme={navigator}
-        direction={direction}
-        linking={LINKING}
-        documentTitle={TITLE}
-      >
-        <Stack.Navigator
-          UNSTABLE_router={popToOpenRecord}
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={({ children }) => <Stage>{children}</Stage>}
-          layout={(props) => <Shell {...props} />}
+    <DraftsProvider>
+      <SlotContext value={SLOTS}>
+        <NavigationContainer
+          theme={navigator}
+          direction={direction}
+          linking={LINKING}
+          documentTitle={TITLE}
         >
-          <Stack.Screen name="Tabs" component={TabNavigator} />
-          {Object.entries(SCREENS).map(([name, { component }]) => (
-            <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </SlotContext></DraftsProvider>
+          <Stack.Navigator
+            UNSTABLE_router={popToOpenRecord}
+            screenOptions={SCREEN_OPTIONS}
+            screenLayout={({ children }) => <Stage>{children}</Stage>}
+            layout={(props) => <Shell {...props} />}
+          >
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+            {Object.entries(SCREENS).map(([name, { component }]) => (
+              <Stack.Screen key={name} name={name} component={component} getId={getScreenId} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </SlotContext>
+    </DraftsProvider>
   );
 }
 

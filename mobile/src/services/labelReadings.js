@@ -5,7 +5,13 @@ export const LABEL_FIELDS = ["brand", "model", "serial"];
 
 export const NOTHING_READ = { brand: [], model: [], serial: [] };
 
-/** Local rows: `{ id, itemId, fileKey, name, mime }`, with `suggestions` once the server has read it. */
+const FIRST_RETRY_DELAY_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 60 * 60_000;
+
+/**
+ * Local rows: `{ id, itemId, fileKey, name, mime }`, with `suggestions` once the server has read it,
+ * and `failure: { code, count, retryAt }` while it cannot.
+ */
 export const READINGS = "labelReadings";
 
 /** The server sees which caption a code stands by, so it wins, unless the photo missed the code. */
@@ -31,8 +37,23 @@ export const isRedundant = (suggestions, item) => {
   );
 };
 
+/**
+ * The changes that a confirmed label makes to the values of an item's form. Its photo joins the
+ * earlier ones, and the name follows the label unless the user has typed one.
+ */
+export const applyLabel = (current, { values, photo, isUnread }) => {
+  const { name, brand, model, serial, labelPhotos } = { ...current, ...values };
+  const automaticName = [brand, model || serial].filter(Boolean).join(" ");
+  const isNameAutomatic = !name.trim() || name === current.automaticName;
+  return {
+    ...values,
+    ...(isNameAutomatic && { name: automaticName, automaticName }),
+    ...(photo && { labelPhotos: [...labelPhotos, { ...photo, isUnread }] }),
+  };
+};
+
 /** The request that keeps a label's photo on its item. */
-export const keepPhoto = (itemId, photo) => ({
+export const keepPhoto = (itemId, { isUnread, ...photo }) => ({
   name: "addDocument",
   input: { itemId, type: "photo", mediaKey: photo.key },
   files: [photo],
@@ -41,3 +62,36 @@ export const keepPhoto = (itemId, photo) => ({
 /** Has a kept photo read when the server is next in reach. */
 export const readLater = (client, itemId, { key, name, mime }) =>
   client.putLocal(READINGS, { id: key, itemId, fileKey: key, name, mime });
+
+/** Whether the reader refused the photo itself, so that another attempt would fail too. */
+export const isUnusablePhoto = (error) => error?.status === 400;
+
+const addFailure = (row, code, now) => {
+  const count = (row.failure?.count ?? 0) + 1;
+  const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** (count - 1), MAX_RETRY_DELAY_MS);
+  return { ...row, failure: { code, count, retryAt: now() + delayMs } };
+};
+
+const readLabel = async (client, row, now) => {
+  const part = await client.fileStore.formPart({ ...row, key: row.fileKey });
+  try {
+    return { ...row, suggestions: await client.api.upload("/labels/read", part) };
+  } catch (error) {
+    return isUnusablePhoto(error)
+      ? { ...row, suggestions: NOTHING_READ }
+      : addFailure(row, error.code, now);
+  }
+};
+
+/** Uploads each unread label, with exponential backoff after a failure. */
+export const readWaitingLabels = async (client, now = Date.now) => {
+  for (const row of client.view.find(READINGS, { suggestions: null })) {
+    if (row.failure?.retryAt > now()) continue;
+    const updated = await readLabel(client, row, now);
+    if (!client.view.get(READINGS, row.id)) continue;
+    const item = client.view.get("items", row.itemId);
+    if (updated.suggestions && isRedundant(updated.suggestions, item))
+      await client.removeLocal(READINGS, row.id);
+    else await client.putLocal(READINGS, updated);
+  }
+};

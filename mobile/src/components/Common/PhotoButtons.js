@@ -35,8 +35,18 @@ export default function PhotoButtons({ onPick, size = "small" }) {
         <>
           <Photos keys={[]} unsaved={picked.files} />
           <Inline>
-            <Button grow size={size} label={t("draft.addPhotos")} onPress={() => savePhotos(picked.files)} />
-            <Button kind="plain" size={size} label={t("form.discard")} onPress={picked.confirmDiscard} />
+            <Button
+              grow
+              size={size}
+              label={t("draft.addPhotos")}
+              onPress={() => savePhotos(picked.files)}
+            />
+            <Button
+              kind="plain"
+              size={size}
+              label={t("form.discard")}
+              onPress={picked.confirmDiscard}
+            />
           </Inline>
         </>
       )}

@@ -53,7 +53,13 @@ export default function DraftContents({ draft }) {
       )}
       <Inline>
         {draft.summary.length > 0 && (
-          <Button grow kind="tonal" icon="content-copy" label={t("draft.copy")} onPress={copyText} />
+          <Button
+            grow
+            kind="tonal"
+            icon="content-copy"
+            label={t("draft.copy")}
+            onPress={copyText}
+          />
         )}
         <Button grow kind="plain" label={t("form.discard")} onPress={confirmDiscard} />
       </Inline>

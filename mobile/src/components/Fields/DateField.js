@@ -1,15 +1,18 @@
+import { date } from "@tendbook/domain/schema/fieldRules.js";
+import { useFormat } from "../../hooks/useFormat";
 import DateInput from "./DateInput";
 import Field from "./Field";
 import { useField } from "./useField";
 import { useFieldDescription } from "./useFieldDescription";
-import { date } from "@tendbook/domain/schema/fieldRules.js";
-import { useFormat } from "../../hooks/useFormat";
 import { useInputStyle } from "./useInputStyle";
 
 export default function DateField({ name, label, hint, warning, onChange }) {
   const { value, error, change, attach } = useField(name, onChange);
   const formatDate = useFormat().date;
-  useFieldDescription(name, { label, format: (text) => (date.safeParse(text).success ? formatDate(text) : "") });
+  useFieldDescription(name, {
+    label,
+    format: (text) => (date.safeParse(text).success ? formatDate(text) : ""),
+  });
   return (
     <Field label={label} hint={hint} error={error} warning={warning}>
       <DateInput

@@ -2,10 +2,10 @@ import { useTranslation } from "react-i18next";
 import Button from "../Common/Button";
 import Sheet from "../Common/Sheet";
 import DraftNotice from "./DraftNotice";
-import { useDraft } from "./useDraft";
 import Form from "./Form";
 import FormError from "./FormError";
 import { useDiscardGuard } from "./useDiscardGuard";
+import { useDraft } from "./useDraft";
 
 /** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
 export default function FormSheet({ form, title, saveLabel, danger, onSave, onClose, children }) {

@@ -1,12 +1,12 @@
 import { useContext } from "react";
 import { useTranslation } from "react-i18next";
+import Photos from "../Common/Photos";
 import PhotoSources from "../Common/PhotoSources";
 import RejectedFiles from "../Common/RejectedFiles";
-import { useFilePicker } from "./useFilePicker";
-import Photos from "../Common/Photos";
 import Field from "./Field";
 import { FormContext } from "./Form";
 import { useField } from "./useField";
+import { useFilePicker } from "./useFilePicker";
 
 /** Edits two of the form's fields: the stored `photoKeys`, and `newPhotos` from a picker. */
 export default function PhotosField() {

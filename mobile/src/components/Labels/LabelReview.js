@@ -1,5 +1,6 @@
 import { parse } from "@tendbook/domain/schema/parse.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { useEffect, useState } from "react";
 import { useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -11,11 +12,16 @@ import LabelPhoto from "./LabelPhoto";
 const LABEL = ENTITIES.items.inputSchema.pick({ brand: true, model: true, serial: true });
 
 /** Follows the best reading as better ones arrive, until the user has made their own choice. */
-function Reading({ name, readings, isEdited, onEdit }) {
+function Reading({ name, currentValue, readings, isEdited, onEdit }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext();
   const { value, change } = useField(name, onEdit);
   const [best = ""] = readings;
+  const isReplacing = Boolean(currentValue && value) && value !== currentValue;
+  const options = unique([currentValue, ...readings].filter(Boolean)).map((option) => ({
+    value: option,
+    label: option === currentValue ? t("scan.keep", { value: option }) : option,
+  }));
 
   useEffect(() => {
     if (!isEdited) setValue(name, best);
@@ -27,13 +33,14 @@ function Reading({ name, readings, isEdited, onEdit }) {
         name={name}
         kind={name === "brand" ? "text" : "code"}
         label={t(`item.${name}`)}
+        hint={isReplacing && t("scan.replaces", { value: currentValue })}
         onChange={onEdit}
       />
-      {readings.length > 1 && (
+      {options.length > 1 && (
         <Chips
           scroll
           label={t("scan.otherReadings")}
-          options={readings.map((label) => ({ value: label, label }))}
+          options={options}
           value={value}
           onChange={change}
         />
@@ -42,8 +49,11 @@ function Reading({ name, readings, isEdited, onEdit }) {
   );
 }
 
-/** What was read, beside the photo. `onConfirm` gets the fields that are not blank. */
-export default function LabelReview({ uri, suggestions, status, onConfirm }) {
+/**
+ * What was read, beside the photo and the item's `currentValues`. `onConfirm` gets the fields that
+ * are not blank.
+ */
+export default function LabelReview({ uri, suggestions, currentValues, status, onConfirm }) {
   const { t } = useTranslation();
   const form = useRecordForm({ brand: "", model: "", serial: "" });
   const [editedFields, setEditedFields] = useState({});
@@ -67,6 +77,7 @@ export default function LabelReview({ uri, suggestions, status, onConfirm }) {
         <Reading
           key={name}
           name={name}
+          currentValue={currentValues[name]}
           readings={suggestions[name]}
           isEdited={editedFields[name]}
           onEdit={() => markEdited(name)}

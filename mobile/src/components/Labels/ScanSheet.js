@@ -3,8 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { toFormPart } from "../../device/fileStore";
 import { useFormat } from "../../hooks/useFormat";
-import { combine, NOTHING_READ } from "../../services/labelReadings";
+import { combine, isUnusablePhoto, NOTHING_READ } from "../../services/labelReadings";
 import { Button, Notice, Sheet } from "../Common";
+import { useDiscardGuard } from "../Fields";
+import DelayedReadingNotice from "./DelayedReadingNotice";
 import LabelReview from "./LabelReview";
 import Viewfinder from "./Viewfinder";
 
@@ -24,33 +26,35 @@ const useReading = (photo) => {
 function ReadingStatus({ read, error }) {
   const { t } = useTranslation();
   const format = useFormat();
-  if (error?.isRefusal) return <Notice tone="danger" message={format.error(error)} />;
-  if (error) return <Notice tone="warning" icon="cloud-off-outline" message={t("scan.later")} />;
+  if (isUnusablePhoto(error)) return <Notice tone="danger" message={format.error(error)} />;
+  if (error) return <DelayedReadingNotice errorCode={error.code} />;
   if (!read) return <Notice icon="text-recognition" message={t("scan.reading")} />;
   return read.model.length + read.serial.length ? null : (
     <Notice tone="warning" message={t("scan.nothingRead")} />
   );
 }
 
-function Captured({ photo, live = NOTHING_READ, onConfirm }) {
+function Captured({ photo, live = NOTHING_READ, currentValues, onConfirm }) {
   const { read, error } = useReading(photo);
-  const kept = error?.isRefusal ? null : photo;
+  const kept = isUnusablePhoto(error) ? null : photo;
   const confirm = (values) =>
-    onConfirm({ values, photo: kept, unread: !read && !(values.model && values.serial) });
+    onConfirm({ values, photo: kept, isUnread: !read && !(values.model && values.serial) });
   const status = photo && <ReadingStatus read={read && combine(live, read)} error={error} />;
   return (
     <LabelReview
       uri={photo?.uri}
       suggestions={read ? combine(live, read) : live}
+      currentValues={currentValues}
       status={status}
       onConfirm={confirm}
     />
   );
 }
 
-/** From the camera, or a `capture` made elsewhere, to `onConfirm({ values, photo, unread })`. */
+/** From the camera, or a `capture` made elsewhere, to `onConfirm({ values, photo, isUnread })`. */
 export default function ScanSheet({
   capture,
+  currentValues,
   onCapture,
   onChoosePhoto,
   onScanAgain,
@@ -58,11 +62,18 @@ export default function ScanSheet({
   onClose,
 }) {
   const { t } = useTranslation();
+  const confirmDiscard = useDiscardGuard(Boolean(capture));
+  const requestClose = async () => (await confirmDiscard()) && onClose();
   return (
-    <Sheet title={t(capture ? "scan.check" : "item.scan")} onClose={onClose}>
+    <Sheet title={t(capture ? "scan.check" : "item.scan")} onClose={requestClose}>
       {capture ? (
         <>
-          <Captured key={capture.photo?.key} {...capture} onConfirm={onConfirm} />
+          <Captured
+            key={capture.photo?.key}
+            {...capture}
+            currentValues={currentValues}
+            onConfirm={onConfirm}
+          />
           <Button kind="plain" label={t("scan.again")} onPress={onScanAgain} />
         </>
       ) : (

@@ -1,37 +1,43 @@
-import { useState } from "react";
 import { useClient } from "../../context/RecordsContext";
-import { keepPhoto, readLater } from "../../services/labelReadings";
+import { applyLabel, keepPhoto, readLater } from "../../services/labelReadings";
 import { Photos } from "../Common";
+import { useField } from "../Fields";
 import ScanButton from "./ScanButton";
 
-/** Puts a confirmed label into the form, and names a nameless item after it. */
-const fillFromLabel = (form, values) => {
-  const { brand, model, serial } = values;
-  const name = form.getValues("name").trim() || [brand, model ?? serial].filter(Boolean).join(" ");
-  for (const [field, value] of Object.entries({ ...values, name }))
-    form.setValue(field, value, { shouldDirty: true });
-};
+/** The fields that scanning adds to a form. They are in its draft, but no input of its command. */
+export const BLANK_SCAN = { labelPhotos: [], automaticName: "" };
 
-/** Scanning for the form of the item `id`: show `scanner`, and run its command through `save`. */
+function LabelPhotos() {
+  const { value: photos, change } = useField("labelPhotos");
+  const removePhoto = (removedKey) => change(photos.filter(({ key }) => key !== removedKey));
+  return <Photos keys={[]} unsaved={photos} onRemove={removePhoto} />;
+}
+
+/**
+ * Scanning for the form of the item `id`, which includes `BLANK_SCAN`: show `scanner`, and run the
+ * form's command through `save`.
+ */
 export const useScannedLabel = (form, id, { atOnce } = {}) => {
   const client = useClient();
-  const [{ photo, unread }, setLabel] = useState({});
 
   const takeLabel = (label) => {
-    setLabel(label);
-    fillFromLabel(form, label.values);
-    // Not an input of the command: it makes the form dirty even if the label has no values yet.
-    form.setValue("hasLabel", true, { shouldDirty: true });
+    for (const [name, value] of Object.entries(applyLabel(form.getValues(), label)))
+      form.setValue(name, value, { shouldDirty: true });
   };
   const save = async (request) => {
-    const [saved] = await client.runAll(photo ? [request, keepPhoto(id, photo)] : [request]);
-    if (photo && unread) await readLater(client, id, photo);
+    const photos = form.getValues("labelPhotos");
+    const [saved] = await client.runAll([request, ...photos.map((photo) => keepPhoto(id, photo))]);
+    for (const photo of photos) if (photo.isUnread) await readLater(client, id, photo);
     return saved;
   };
   const scanner = (
     <>
-      <ScanButton atOnce={atOnce} onConfirm={takeLabel} />
-      {photo && <Photos keys={[]} unsaved={[photo]} onRemove={() => setLabel({})} />}
+      <ScanButton
+        atOnce={atOnce && !form.draft.restoredAt}
+        getCurrentValues={form.getValues}
+        onConfirm={takeLabel}
+      />
+      <LabelPhotos />
     </>
   );
   return { scanner, save };

@@ -5,9 +5,9 @@ import { useLayout } from "../../hooks/useLayout";
 import Button from "../Common/Button";
 import Inline from "../Common/Inline";
 import DraftNotice from "../Fields/DraftNotice";
-import { useDraft } from "../Fields/useDraft";
 import Form from "../Fields/Form";
 import FormError from "../Fields/FormError";
+import { useDraft } from "../Fields/useDraft";
 import Screen from "./Screen";
 import { useLeaveGuard } from "./useLeaveGuard";
 

@@ -2,12 +2,12 @@ import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../context/RecordsContext";
 import { openTab } from "../../navigation/tabs";
+import { getRouteId } from "../../services/drafts/draftValues";
 import EmptyState from "../Common/EmptyState";
 import Loading from "../Common/Loading";
 import Section from "../Common/Section";
 import DraftContents from "../Drafts/DraftContents";
 import { useDrafts } from "../Drafts/useDrafts";
-import { getRouteId } from "../../services/drafts/draftValues";
 import Screen from "./Screen";
 
 /** The screen of a record that this device does not have, with any draft written there. */

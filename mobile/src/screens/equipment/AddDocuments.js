@@ -1,14 +1,13 @@
 import { DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Inline, Row, Sheet, Text } from "../../components/Common";
+import { Button, Row, Sheet, Text } from "../../components/Common";
 import PhotoSources from "../../components/Common/PhotoSources";
 import RejectedFiles from "../../components/Common/RejectedFiles";
 import { usePickedFiles } from "../../components/Fields/usePickedFiles";
 import { useClient } from "../../context/RecordsContext";
-import { pickDocuments, pickPhotos, takePhoto } from "../../device/pickers";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { pickDocuments } from "../../device/pickers";
+import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 

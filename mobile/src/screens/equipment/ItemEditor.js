@@ -3,7 +3,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
-import { useScannedLabel } from "../../components/Labels/useScannedLabel";
+import { BLANK_SCAN, useScannedLabel } from "../../components/Labels/useScannedLabel";
 import { FormScreen, Missing } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useRow } from "../../context/RecordsContext";
@@ -27,14 +27,15 @@ const BLANK = {
   notes: "",
   unitId: "",
   sharedWithTenant: false,
+  ...BLANK_SCAN,
 };
 
-function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation }) {
+function ItemForm({ item, property, params, navigation }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const [id] = useState(() => item?.id ?? newId());
-  const form = useRecordForm(BLANK, item ?? start);
-  const { scanner, save } = useScannedLabel(form, id, { atOnce: start.scan });
+  const form = useRecordForm(BLANK, item ?? { room: params.room, unitId: params.unitId });
+  const { scanner, save } = useScannedLabel(form, id, { atOnce: params.scan });
   const propertyId = property.id;
   const currency = useCurrency(propertyId);
 
@@ -49,7 +50,13 @@ function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation 
     form.attempt(async (values) => {
       const { name, room, unitId } = await add(values);
       toast(t("item.saved", { name }));
-      onAnother({ id, room, unitId });
+      // The next form starts in the same place, also when its draft is restored.
+      navigation.setParams({
+        previousId: id,
+        room: room ?? undefined,
+        unitId: unitId ?? undefined,
+        scan: undefined,
+      });
     });
 
   const mode = item
@@ -57,7 +64,7 @@ function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation 
     : {
         title: t("item.add"),
         onSave: add,
-        onSaved: returnsOnSave ? undefined : () => navigation.replace("Item", { id }),
+        onSaved: params.returnsOnSave ? undefined : () => navigation.replace("Item", { id }),
         extraButton: { label: t("item.saveAndAdd"), onPress: addAnother },
       };
 
@@ -84,15 +91,6 @@ function ItemForm({ item, property, start, returnsOnSave, onAnother, navigation 
 export default function ItemEditor({ route: { params = {} }, navigation }) {
   const item = useRow("items", params.id);
   const property = useRow("properties", item?.propertyId ?? params.propertyId);
-  // After "Save and add another", a fresh form starts in the room of the item just saved.
-  const [start, setStart] = useState({ unitId: params.unitId, scan: params.scan });
-  if (!property) return <Missing />;
-  return (
-    <ItemForm
-      key={start.id}
-      {...{ item, property, start, navigation }}
-      returnsOnSave={params.returnsOnSave}
-      onAnother={setStart}
-    />
-  );
+  if (!property || (params.id && !item)) return <Missing />;
+  return <ItemForm key={params.previousId} {...{ item, property, params, navigation }} />;
 }

@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Notice } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
-import { useScannedLabel } from "../../components/Labels/useScannedLabel";
+import { BLANK_SCAN, useScannedLabel } from "../../components/Labels/useScannedLabel";
 import { FormScreen, withRecord } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useToday } from "../../hooks/useToday";
@@ -14,6 +14,7 @@ const startingValues = ({ name, category, type }, installDate) => ({
   ...{ name, category, type: type ?? "", installDate },
   ...{ brand: "", model: "", serial: "", manufactureDate: "" },
   ...{ purchaseDate: "", price: "", notes: "" },
+  ...BLANK_SCAN,
 });
 
 function Replace({ row: old }) {

@@ -2,6 +2,7 @@ import { unique } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, Sheet } from "../../components/Common";
+import DelayedReadingNotice from "../../components/Labels/DelayedReadingNotice";
 import LabelReview from "../../components/Labels/LabelReview";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
@@ -29,6 +30,7 @@ function ReviewSheet({ reading, item, onClose }) {
     <Sheet title={t("scan.check")} onClose={onClose}>
       <LabelReview
         uri={uri}
+        currentValues={item}
         suggestions={besideItem(item, reading.suggestions)}
         onConfirm={confirm}
       />
@@ -36,20 +38,24 @@ function ReviewSheet({ reading, item, onClose }) {
   );
 }
 
-function UnreadNotice() {
+function UnreadNotice({ reading: { failure, ...reading } }) {
   const { t } = useTranslation();
+  const client = useClient();
   const isOffline = useSyncStatus(({ connection }) =>
     ["offline", "signedOut"].includes(connection),
   );
   if (isOffline) return <Notice icon="cloud-clock-outline" message={t("scan.later")} />;
-  return <Notice icon="text-recognition" message={t("scan.reading")} />;
+  if (!failure) return <Notice icon="text-recognition" message={t("scan.reading")} />;
+  const retry = () => client.putLocal(READINGS, reading).then(() => client.sync());
+  const actions = [{ label: t("common.retry"), onPress: retry }];
+  return <DelayedReadingNotice errorCode={failure.code} actions={actions} />;
 }
 
 function WaitingReading({ reading, item }) {
   const { t } = useTranslation();
   const client = useClient();
   const [reviewing, setReviewing] = useState(false);
-  if (!reading.suggestions) return <UnreadNotice />;
+  if (!reading.suggestions) return <UnreadNotice reading={reading} />;
 
   const { model, serial } = reading.suggestions;
   const actions = [

@@ -3,7 +3,7 @@ import { SERVICE_KINDS } from "@tendbook/domain/features/maintenance/entities/se
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
-import { Card, Row } from "../../components/Common";
+import { Card, Notice, Row } from "../../components/Common";
 import {
   ChoiceField,
   DateField,
@@ -41,7 +41,7 @@ const editsOf = (opened, values, { changes, seen }, disclosures) => [
   ...photoEdits({ ...PHOTO_COMMANDS, target: { id: opened.id }, opened }, values),
 ];
 
-function EntryForm({ item, task, entry }) {
+function EntryForm({ item, task, entry, isTaskDeleted }) {
   const { t } = useTranslation();
   const client = useClient();
   const format = useFormat();
@@ -67,10 +67,8 @@ function EntryForm({ item, task, entry }) {
       { ...values, itemId: item.id, taskId: task?.id, photoKeys, disclosures: listDecisions() },
       { files },
     );
-    if (task)
-      toast(
-        t("entry.nextDue", { date: format.date(client.view.get("tasks", task.id).nextDueDate) }),
-      );
+    const nextDueDate = client.view.get("tasks", task?.id)?.nextDueDate;
+    if (nextDueDate) toast(t("entry.nextDue", { date: format.date(nextDueDate) }));
   };
   const save = (values, edits) => {
     if (values.date !== opened?.date) checkWorkDate(values.date, today);
@@ -79,6 +77,7 @@ function EntryForm({ item, task, entry }) {
 
   return (
     <FormScreen form={form} title={t(entry ? "entry.edit" : "entry.add")} onSave={save}>
+      {isTaskDeleted && <Notice tone="warning" message={t("draft.taskDeleted")} />}
       <Card rows>
         <Row icon={iconOfItem(item)} title={item.name} subtitle={task?.supplies ?? item.room} />
       </Card>
@@ -114,6 +113,11 @@ function EntryForm({ item, task, entry }) {
 export default function LogEntry({ route: { params = {} } }) {
   const entry = useRow("serviceRecords", params.id);
   const task = useRow("tasks", params.taskId);
-  const item = useRow("items", (entry ?? task ?? params).itemId);
-  return item ? <EntryForm item={item} task={task} entry={entry} /> : <Missing />;
+  // Outlasts the task, so that the work can still be saved if someone deletes that.
+  const [taskItemId, setTaskItemId] = useState();
+  if (task && task.itemId !== taskItemId) setTaskItemId(task.itemId);
+  const item = useRow("items", entry?.itemId ?? taskItemId ?? params.itemId);
+  if (!item) return <Missing />;
+  const isTaskDeleted = Boolean(params.taskId) && !task;
+  return <EntryForm {...{ item, task, entry, isTaskDeleted }} />;
 }
