@@ -1,6 +1,6 @@
 import { fileURLToPath } from "node:url";
 import { formatFor } from "@tendbook/domain/templates/format.js";
-import { makePdf } from "../support/files.js";
+import { makePdf, makePhoto } from "../support/files.js";
 import { newHousehold } from "../support/household.js";
 import { day, expect, photoFile, test } from "./fixtures.js";
 
@@ -51,6 +51,22 @@ test("a camera photo is named by its document type and date", async ({ person })
   await person.pickFile("Take photo", await photoFile("1a2b3c4d.jpg"));
   await person.tap("Receipt");
   await person.sees(`Receipt, ${formatFor("en-US").date(day(0))}`);
+});
+
+test("of several files, only the bad one is left out, by name", async ({ person }) => {
+  const badFile = { name: "page.pdf", mimeType: "application/pdf", buffer: Buffer.from("<html>") };
+  await person.pickFile("Choose file", [badFile, await photoFile("plate.jpg")]);
+  await person.sees("“page.pdf” was not added");
+  await person.tap("Photo");
+  await person.sees("plate.jpg");
+});
+
+test("a 12 megapixel photo is reduced before it is stored", async ({ person }) => {
+  const buffer = await makePhoto(4032, 3024);
+  await person.pickFile("Choose photo", { name: "plate.jpg", mimeType: "image/jpeg", buffer });
+  await person.tap("Photo");
+  await person.tap(/^plate\.jpg/);
+  await expect(person.byRole("img", "plate.jpg")).toHaveJSProperty("naturalWidth", 3264);
 });
 
 test("an open HEIC is displayed once the server has converted it", async ({ person }) => {

@@ -56,6 +56,7 @@ test("check 3: a Code128 fills the serial, which is saved only once confirmed", 
   await person.tap("Scan label");
   await expect(person.field("Serial number")).toHaveValue(SERIAL);
   await person.tap("Close");
+  await person.tap("Discard");
   await expect(person.field("Serial number")).toHaveValue("");
 
   await person.tap("Scan label");
@@ -75,6 +76,24 @@ test("a lone barcode can be moved to the model field", async ({ server, person }
   await person.tap("Confirm");
   await expect(person.field("Model")).toHaveValue(SERIAL);
   await expect(person.field("Serial number")).toHaveValue("");
+});
+
+test("a scan shows the value that it replaces, and a tap outside asks first", async ({
+  server,
+  person,
+}) => {
+  await person.page.context().grantPermissions(["camera"]);
+  const { owner, item } = await newHousehold(server);
+  await owner.update(`/items/${item.id}`, { serial: "OLD123" });
+  await person.signIn(owner.user.email, `edit/item?id=${item.id}`);
+  await person.tap("Scan label");
+  await person.sees("Replaces “OLD123”");
+  await person.page.mouse.click(5, 5);
+  await person.tap("Keep editing");
+  await person.choose("Keep “OLD123”");
+  await person.tap("Confirm");
+  await person.seesNo("Check the values");
+  await expect(person.field("Serial number")).toHaveValue("OLD123");
 });
 
 test("check 4: a denied camera is explained, and the fields still work", async ({
@@ -126,6 +145,7 @@ test("offline, a barcode still scans, and a photo is read on reconnect", async (
   await person.tap("Scan label");
   await expect(person.field("Serial number")).toHaveValue(SERIAL);
   await person.tap("Close");
+  await person.tap("Discard");
   await person.tap("Back");
 
   await person.setOffline(false);

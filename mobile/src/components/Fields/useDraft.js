@@ -16,14 +16,14 @@ export const useDraft = (form, { title, opensWithRoute }) => {
       if (isClosed.current) return;
       const values = isDirty ? getValues() : draft.initialValues;
       draft.update({ title, opensWithRoute, values }).then(
-        () => setHasFailed(false),
+        () => hasFailed && setHasFailed(false),
         () => setHasFailed(true),
       );
     };
     storeValues();
     // A subscription, unlike `watch`, does not re-render the form on each keystroke.
     return subscribe({ formState: { values: true }, callback: storeValues });
-  }, [draft, isDirty, saveCount, getValues, subscribe, title, opensWithRoute]);
+  }, [draft, isDirty, saveCount, getValues, subscribe, title, opensWithRoute, hasFailed]);
 
   useEffect(() => draft.releaseUnusedFiles, [draft]);
 

@@ -1,0 +1,68 @@
+import { newHousehold } from "../support/household.js";
+import { expect, photoFile, test } from "./fixtures.js";
+
+const UNFINISHED = /^Not saved yet/;
+
+let owner, item;
+test.beforeEach(async ({ server }) => {
+  ({ owner, item } = await newHousehold(server));
+});
+
+/** Fills in the entry form at `path`, and waits until its draft is on the disk. */
+const startEntry = async (person, path = `edit/entry?itemId=${item.id}`) => {
+  await person.signIn(owner.user.email, path);
+  await person.pickFile("Choose photo", await photoFile("belt.jpg"));
+  await expect(person.byRole("button", "Remove photo 1")).toBeVisible();
+  await person.fill({ "What was done": "Replaced the belt" });
+  const readStorage = () => person.page.context().storageState({ indexedDB: true });
+  await expect.poll(async () => JSON.stringify(await readStorage())).toContain("Replaced the belt");
+};
+
+test("after a restart, Home leads back to a form, which saves with its photo", async ({
+  person,
+}) => {
+  await startEntry(person);
+  await person.visit();
+  await person.tap("Continue");
+  await person.tap("Save");
+  await expect
+    .poll(() => owner.list("/service-records"))
+    .toMatchObject([{ summary: "Replaced the belt", photoKeys: [expect.any(String)] }]);
+  await person.sees("Add item");
+  await person.seesNo(UNFINISHED);
+});
+
+test("a reloaded form asks before its draft is discarded", async ({ person }) => {
+  await startEntry(person);
+  await person.page.reload();
+  await expect(person.field("What was done")).toHaveValue("Replaced the belt");
+  await person.tap("Back");
+  await person.tap("Discard");
+  await person.sees("Add item");
+  await person.seesNo(UNFINISHED);
+});
+
+test("input stays readable when its record is deleted elsewhere", async ({ person }) => {
+  const entry = await owner.create("/service-records", {
+    itemId: item.id,
+    date: "2024-05-01",
+    summary: "Belt",
+  });
+  await startEntry(person, `edit/entry?id=${entry.id}`);
+  await owner.delete(`/service-records/${entry.id}`);
+  await person.sees("What you entered is kept");
+  await person.sees("Replaced the belt");
+  await person.tap(/^belt\.jpg/);
+  await expect(person.byRole("img", "belt.jpg")).toBeVisible();
+});
+
+test("work on a task that is deleted meanwhile is saved on the item", async ({ person }) => {
+  const task = await owner.create("/tasks", { itemId: item.id, title: "Oil", intervalDays: 365 });
+  await startEntry(person, `edit/entry?taskId=${task.id}`);
+  await owner.delete(`/tasks/${task.id}`);
+  await person.sees(/^Someone deleted this task/);
+  await person.tap("Save");
+  await expect
+    .poll(() => owner.list("/service-records"))
+    .toMatchObject([{ itemId: item.id, taskId: null, summary: "Replaced the belt" }]);
+});

@@ -1,0 +1,135 @@
+import { createDraftStore } from "@tendbook/mobile/src/services/drafts/draftStore.js";
+import { createFormDraft } from "@tendbook/mobile/src/services/drafts/formDraft.js";
+import { openDevice } from "./support/device.js";
+import { pickedPhoto } from "./support/files.js";
+import { newHousehold } from "./support/household.js";
+import { useServer } from "./support/server.js";
+
+const ROUTE = { name: "LogEntry", params: { itemId: "furnace", scan: true } };
+const BLANK = { summary: "", notes: "", photoKeys: [], newPhotos: [] };
+
+const server = useServer("postgres");
+let owner, item, app;
+
+const startApp = async (account, disk) => {
+  const device = await openDevice(server, account, { disk });
+  const store = createDraftStore({ client: device, storage: device.disk.storage });
+  await store.load();
+  const openForm = ({ record = {}, route = ROUTE, workspaceId = "home" } = {}) => {
+    const draft = createFormDraft({ store, route, workspaceId }, record, { ...BLANK, ...record });
+    const edit = (changes) => draft.update({ values: { ...draft.startValues, ...changes } });
+    return { ...draft, edit };
+  };
+  return { device, store, openForm };
+};
+
+const restartApp = async (account = owner) => {
+  app = await startApp(account, app.device.disk);
+};
+
+beforeEach(async () => {
+  ({ owner, item } = await newHousehold(server));
+  app = await startApp(owner);
+});
+
+describe("a restored draft", () => {
+  test("keeps a later change to a field that it did not edit", async () => {
+    await app.openForm({ record: { summary: "Belt", notes: "Old" } }).edit({ summary: "New belt" });
+    await restartApp();
+    const { startValues } = app.openForm({ record: { summary: "Belt", notes: "By a partner" } });
+    expect(startValues).toMatchObject({ summary: "New belt", notes: "By a partner" });
+  });
+
+  test("reports as seen the value that its author saw", async () => {
+    await app.openForm({ record: { summary: "Belt" } }).edit({ summary: "New belt" });
+    await restartApp();
+    const form = app.openForm({ record: { summary: "By a partner" } });
+    expect(form.getEdits(form.startValues)).toEqual({
+      changes: { summary: "New belt" },
+      seen: { summary: "Belt" },
+    });
+  });
+
+  test("removes its own photo, and not one that was added meanwhile", async () => {
+    await app.openForm({ record: { photoKeys: ["a", "b"] } }).edit({ photoKeys: ["b"] });
+    await restartApp();
+    const { startValues } = app.openForm({ record: { photoKeys: ["a", "b", "c"] } });
+    expect(startValues.photoKeys).toEqual(["b", "c"]);
+  });
+
+  test("is found after a reload has turned the route's params into strings", async () => {
+    await app.openForm().edit({ summary: "New belt" });
+    const route = { name: "LogEntry", params: { scan: "true", itemId: "furnace" } };
+    expect(app.openForm({ route }).startValues.summary).toBe("New belt");
+  });
+
+  test("has a photo that survives cleanup and reaches the server", async () => {
+    const photo = await pickedPhoto();
+    await app.openForm().edit({ newPhotos: [photo] });
+    await restartApp();
+    await app.device.sync();
+    await Promise.all([app.device.tidy(), app.store.releaseUnusedFiles()]);
+    const input = { itemId: item.id, type: "photo", mediaKey: photo.key };
+    await app.device.run("addDocument", input, { files: app.openForm().startValues.newPhotos });
+    await app.device.sync();
+    expect(await owner.read(`/media/${photo.key}`)).toEqual(photo.content.bytes);
+  });
+});
+
+describe("a draft is not restored", () => {
+  test("for another record", async () => {
+    await app.openForm().edit({ summary: "New belt" });
+    const route = { name: "LogEntry", params: { itemId: "dryer", scan: true } };
+    expect(app.openForm({ route }).startValues).toEqual(BLANK);
+  });
+
+  test("in another workspace, if its route has no params", async () => {
+    const route = { name: "JobEditor" };
+    await app.openForm({ route, workspaceId: "first" }).edit({ summary: "No heat" });
+    expect(app.openForm({ route, workspaceId: "second" }).startValues).toEqual(BLANK);
+  });
+
+  test("for another user of the device", async () => {
+    await app.openForm().edit({ summary: "New belt" });
+    await restartApp(await server.signIn());
+    expect(app.store.getAll()).toEqual([]);
+  });
+
+  test("once its edits are undone", async () => {
+    const form = app.openForm();
+    await form.edit({ summary: "New belt" });
+    await form.edit({ summary: "" });
+    await restartApp();
+    expect(app.store.getAll()).toEqual([]);
+  });
+});
+
+test("a discarded draft's photo leaves the device", async () => {
+  const form = app.openForm();
+  await form.edit({ newPhotos: [await pickedPhoto()] });
+  await form.remove();
+  await app.store.releaseUnusedFiles();
+  expect(app.device.disk.blobs.size).toBe(0);
+});
+
+test("drafts and their photos are erased with the account", async () => {
+  await app.openForm().edit({ summary: "New belt", newPhotos: [await pickedPhoto()] });
+  await app.device.erase();
+  const { texts, blobs } = app.device.disk;
+  expect([...texts.keys(), ...blobs.keys()]).toEqual([]);
+});
+
+test("typing does not make the screens select their records again", async () => {
+  const { revision } = app.device.status.get();
+  await app.openForm().edit({ summary: "New belt" });
+  expect(app.device.status.get().revision).toBe(revision);
+});
+
+test("keystrokes that queue up are stored in one write", async () => {
+  const { storage } = app.device.disk;
+  const writes = [];
+  storage.setMany = async (entries) => writes.push(...entries);
+  const form = app.openForm();
+  await Promise.all(["B", "Be", "Bel", "Belt"].map((summary) => form.edit({ summary })));
+  expect(writes.map(([, text]) => JSON.parse(text).values)).toEqual([{ summary: "Belt" }]);
+});
