@@ -22,7 +22,7 @@ export const list = (table) => {
   const query = listQuery(table);
   return async (req, res) => {
     const { after, limit, trashed, ...where } = parse(query, req.query);
-    if (ENTITIES[table].fields.deletedAt) where.deletedAt = trashed ? { not: null } : null;
+    if (table === "items") where.deletedAt = trashed ? { not: null } : null;
     res.json(await listRecords(req.parts, req.viewer.user, table, { where, after, limit }));
   };
 };

@@ -20,5 +20,8 @@ router.use(
 
 router.post("/items/:id/replace", command("replaceItem", 201));
 router.post("/items/:id/reinstate", command("reinstateItem"));
+router.post("/items/:id/move", command("moveItem"));
+router.post("/items/:id/merge", command("mergeItem"));
+router.post("/documents/:id/move", command("moveDocument"));
 
 export default router;

@@ -17,5 +17,6 @@ router.post("/tasks/accept-suggestion", command("acceptSuggestion"));
 router.post("/tasks/:id/skip", command("skipTask"));
 router.post("/service-records/:id/add-photo", command("addServicePhoto"));
 router.post("/service-records/:id/remove-photo", command("removeServicePhoto"));
+router.post("/service-records/:id/move", command("moveService"));
 
 export default router;

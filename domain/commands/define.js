@@ -5,7 +5,6 @@ import { visibleTo } from "../access/visibility.js";
 import { refused } from "../errors/refusal.js";
 import { id } from "../schema/fieldRules.js";
 import { newId } from "../utils/ids.js";
-import { purge } from "./rows.js";
 
 /**
  * Defines a write. `run(ctx, input)` returns the row of `table` that it made or changed, and loads
@@ -60,6 +59,3 @@ export const defineUpdateCommand = ({
     input: input.extend({ id }),
     run: async (ctx, values) => run(ctx, await load(ctx, table, values.id), values),
   });
-
-export const definePurgeCommand = (table) =>
-  defineUpdateCommand({ table, capability: "delete", run: (ctx, row) => purge(ctx, table, [row]) });

@@ -57,6 +57,21 @@ const endpoints = [
     ({ wornItem, item }) => ({ id: wornItem.id, successorId: item.id }),
   ],
   ["POST /items/:id/reinstate", "reinstateItem", selectId("wornItem")],
+  [
+    "POST /items/:id/move",
+    "moveItem",
+    ({ wornItem, home }) => ({ id: wornItem.id, propertyId: home.id }),
+  ],
+  [
+    "POST /items/:id/merge",
+    "mergeItem",
+    ({ wornItem, item }) => ({ id: wornItem.id, intoId: item.id }),
+  ],
+  [
+    "POST /documents/:id/move",
+    "moveDocument",
+    ({ document, wornItem }) => ({ id: document.id, itemId: wornItem.id }),
+  ],
 ];
 
 const screens = {
@@ -73,6 +88,7 @@ const screens = {
     "documents/{documents:manual}",
     "files/{documents:receipt|mediaKey}",
     "items/{items:Water heater}/replace",
+    "items/{items:Water heater}/merge",
   ],
 };
 

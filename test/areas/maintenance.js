@@ -43,6 +43,11 @@ const endpoints = [
     "removeServicePhoto",
     ({ entry, mediaKey }) => ({ id: entry.id, mediaKey }),
   ],
+  [
+    "POST /service-records/:id/move",
+    "moveService",
+    ({ entry, wornItem }) => ({ id: entry.id, itemId: wornItem.id }),
+  ],
   ["DELETE /service-records/:id", "deleteService", selectId("entry")],
 ];
 

@@ -1,4 +1,9 @@
 export default {
   already_replaced: "That item has been replaced already.",
   replaced_too_early: "Enter a date on or after the day that the old item was installed.",
+  move_outside_business: "Records cannot be moved into or out of a business.",
+  item_on_open_job: "That item is on an open job. Close the job or take the item off it first.",
+  merge_across_properties: "Move the two items to the same property first.",
+  duplicate_on_job: "The duplicate is named on a job. Keep that item, and merge the other into it.",
+  merged_notes_too_long: "The two items' notes are too long together. Shorten one first.",
 };

@@ -1,6 +1,11 @@
+import { refused } from "../../errors/refusal.js";
 import { DAY, shiftInstant } from "../../utils/dates.js";
 
 export const TRASH_DAYS = 30;
 
-/** Items deleted before this instant can no longer be restored. */
+/** Rows deleted before this instant can no longer be restored. */
 export const trashCutoff = (now) => shiftInstant(now, -TRASH_DAYS * DAY);
+
+export const checkRestorable = ({ deletedAt }, now) => {
+  if (deletedAt && deletedAt < trashCutoff(now)) throw refused("trash_expired");
+};

@@ -1,14 +1,12 @@
 import { loadPermitted } from "../../../access/permissions.js";
-import {
-  defineCreateCommand,
-  definePurgeCommand,
-  defineUpdateCommand,
-} from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { edit, insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
+import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
+import { defineMoveCommand } from "./moveRecord.js";
 
 export const addDocument = withDisclosures(
   defineCreateCommand({
@@ -40,4 +38,6 @@ export const editDocument = withDisclosures(
   }),
 );
 
-export const deleteDocument = definePurgeCommand("documents");
+export const deleteDocument = defineTrashCommand("documents");
+
+export const moveDocument = defineMoveCommand("documents");

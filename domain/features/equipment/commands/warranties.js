@@ -1,14 +1,11 @@
 import { loadPermitted } from "../../../access/permissions.js";
-import {
-  defineCreateCommand,
-  definePurgeCommand,
-  defineUpdateCommand,
-} from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { checkLink, insert, mergeFields } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
+import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
 
 const checked = async (ctx, row) => {
   const link = { table: "documents", field: "documentId", row, sharing: "itemId" };
@@ -46,4 +43,4 @@ export const editWarranty = withDisclosures(
   }),
 );
 
-export const deleteWarranty = definePurgeCommand("warranties");
+export const deleteWarranty = defineTrashCommand("warranties");

@@ -6,7 +6,6 @@ import {
   checkLink,
   createRow,
   mergeFields,
-  purge,
   putAsAuthor,
   withoutPhoto,
   withPhoto,
@@ -15,9 +14,13 @@ import { refused } from "../../../errors/refusal.js";
 import { id, ids, optional } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { defineMoveCommand } from "../../equipment/commands/moveRecord.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
-import { refreshSchedule } from "./schedule.js";
+import { deferLink } from "../../trash/commands/links.js";
+import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
+import { isSameWork } from "../taskState.js";
+import { afterEntryChange } from "./entryEffects.js";
 
 const TABLE = "serviceRecords";
 
@@ -31,9 +34,10 @@ const newRecord = ENTITIES.serviceRecords.inputSchema.extend({
 const save = async (ctx, record) => {
   const { propertyId } = await ctx.db.get("items", record.itemId);
   const currency = record.cost ? (record.currency ?? (await currencyAt(ctx.db, propertyId))) : null;
-  const row = await putAsAuthor(ctx, TABLE, { ...record, currency });
-  await refreshSchedule(ctx, row.taskId);
-  return row;
+  const before = await ctx.db.get(TABLE, record.id);
+  const after = await putAsAuthor(ctx, TABLE, { ...record, currency });
+  await afterEntryChange(ctx, { before, after });
+  return after;
 };
 
 /** Logs work on an item. With a `taskId`, this is how a task is marked done. */
@@ -50,6 +54,8 @@ export const logService = withDisclosures(
         row: input,
         sharing: "itemId",
       });
+      if (!taskId)
+        await deferLink(ctx.db, { table: TABLE, field: "taskId", row: input }, input.taskId);
       const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
       const createdBy = ctx.viewer.user.id;
       const record = { ...createRow(ctx, TABLE, input), scope, taskId, kind, createdBy };
@@ -79,13 +85,19 @@ export const editService = withDisclosures(
   }),
 );
 
-export const deleteService = defineUpdateCommand({
-  table: TABLE,
-  capability: "delete",
-  run: async (ctx, row) => {
-    await purge(ctx, TABLE, [row]);
-    await refreshSchedule(ctx, row.taskId);
-  },
+export const deleteService = defineTrashCommand(TABLE);
+
+/** Returns the task of `item` that `record` completes there: the like of the one that it did. */
+const findEquivalentTask = async (db, record, item) => {
+  const doneTask = (await db.get("tasks", record.taskId)) ?? { title: record.summary };
+  return (await db.find("tasks", { itemId: item.id })).find((task) => isSameWork(task, doneTask));
+};
+
+/** A customer may move a firm's entry. In the firm's own records, its job says where it belongs. */
+export const moveService = defineMoveCommand(TABLE, async (ctx, record, item) => {
+  const { businessId } = await ctx.db.get("properties", item.propertyId);
+  if (record.jobId && businessId) throw refused("read_only");
+  return { taskId: (await findEquivalentTask(ctx.db, record, item))?.id ?? null };
 });
 
 const photo = z.object({ mediaKey: id });

@@ -16,7 +16,10 @@ import { addTask, editTask } from "./tasks.js";
 /** Every device derives the same id. One that is taken, or was once, seeds the next. */
 const deriveTaskId = async (db, seed, suggestionKey) => {
   const taskId = derivedId("suggestedTask", seed, suggestionKey);
-  const isTaken = (await db.get("tasks", taskId)) ?? (await db.get("tombstones", taskId));
+  const isTaken =
+    (await db.get("tasks", taskId)) ??
+    (await db.get("trashedRecords", taskId)) ??
+    (await db.get("tombstones", taskId));
   return isTaken ? deriveTaskId(db, taskId, suggestionKey) : taskId;
 };
 

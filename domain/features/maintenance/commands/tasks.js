@@ -1,15 +1,12 @@
 import { z } from "zod";
 import { loadPermitted } from "../../../access/permissions.js";
-import {
-  defineCreateCommand,
-  definePurgeCommand,
-  defineUpdateCommand,
-} from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { insert, mergeFields } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { date, id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
+import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
 import { dueAfterSkip, firstDueFrom, getDueDateForInterval, hasSameInterval } from "../dueDates.js";
 import { moveTo, putScheduled } from "./schedule.js";
 
@@ -91,4 +88,4 @@ export const skipTask = defineUpdateCommand({
   },
 });
 
-export const deleteTask = definePurgeCommand("tasks");
+export const deleteTask = defineTrashCommand("tasks");

@@ -1,7 +1,7 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { trashCutoff } from "../retention.js";
+import { checkRestorable } from "../retention.js";
 
 export const trashItem = defineUpdateCommand({
   table: "items",
@@ -15,7 +15,7 @@ export const restoreItem = defineUpdateCommand({
   table: "items",
   capability: "delete",
   run: (ctx, row) => {
-    if (row.deletedAt && row.deletedAt < trashCutoff(ctx.now)) throw refused("trash_expired");
+    checkRestorable(row, ctx.now);
     return ctx.db.put("items", { ...row, deletedAt: null });
   },
 });

@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
 import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
-import { useDeleteAction, withRecord } from "../../components/Page";
+import { withRecord } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
+import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
@@ -34,20 +36,33 @@ function Document({ row: document }) {
   const format = useFormat();
   const item = useRow("items", document.itemId);
   const [editing, setEditing] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const edit = {
     icon: "pencil-outline",
     label: t("document.edit"),
     onPress: () => setEditing(true),
   };
-  const remove = useDeleteAction("deleteDocument", document.id, document.name);
+  const move = {
+    icon: "file-move-outline",
+    label: t("move.toItem"),
+    onPress: () => setIsMoving(true),
+  };
+  const remove = useTrashAction("deleteDocument", { id: document.id, name: document.name });
   return (
     <FileScreen
       title={t(`document.types.${document.type}`)}
       subtitle={dotted(item?.name, format.size(document.sizeBytes))}
       file={document}
-      actions={usePermission("edit", document) ? [edit, remove] : []}
+      actions={usePermission("edit", document) ? [edit, move, remove] : []}
     >
       {editing && <DocumentEditor document={document} onClose={() => setEditing(false)} />}
+      {isMoving && (
+        <MoveRecordSheet
+          command="moveDocument"
+          record={document}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
     </FileScreen>
   );
 }

@@ -5,12 +5,15 @@ import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
-import { useRow } from "../../context/RecordsContext";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
 import { useSearch } from "../../hooks/useSearch";
+import { useTicks } from "../../hooks/useTicks";
 import { getRoomKey, itemText, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
 import Item from "./Item";
+import { selectHasDestination } from "./MoveItemsSheet";
+import MoveSeveral, { ItemChoice } from "./MoveSeveral";
 
 /** The categories and rooms that these items have, each with its `test`. */
 const filtersFor = (t, items) => {
@@ -38,11 +41,33 @@ const retiredLast = (items) => [
   ...items.filter((item) => item.retiredDate),
 ];
 
+/** While several items are being ticked, the list leaves out those that a landlord shares. */
+const useSelection = (allItems, propertyId) => {
+  const { t } = useTranslation();
+  const ticks = useTicks();
+  const [isActive, setIsActive] = useState(false);
+  const hasDestination = useRecords(selectHasDestination, useViewer(), propertyId);
+  const items = useMemo(
+    () => (isActive ? allItems.filter((item) => item.propertyId === propertyId) : allItems),
+    [allItems, isActive, propertyId],
+  );
+  const toggle = () => {
+    setIsActive(!isActive);
+    ticks.clear();
+  };
+  const look = isActive
+    ? { icon: "close", label: t("common.cancel") }
+    : { icon: "checkbox-multiple-marked-outline", label: t("move.several") };
+  const isOffered = isActive || (hasDestination && items.length > 1);
+  return { isActive, items, ticks, toggle, action: isOffered && { ...look, onPress: toggle } };
+};
+
 /** Items with search and filters. `place` is where a new one goes: `{ propertyId, unitId }`. */
-export default function ItemList({ title, items, place }) {
+export default function ItemList({ title, items: allItems, place }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { open, openId } = useOpenRow("Item");
+  const { items, ticks, ...selection } = useSelection(allItems, place.propertyId);
   const [query, setQuery] = useState("");
   const [chosen, setChosen] = useState(null);
   const filters = useMemo(() => filtersFor(t, items), [t, items]);
@@ -79,6 +104,12 @@ export default function ItemList({ title, items, place }) {
       actions={mayAdd ? firstSteps : []}
     />
   );
+  const renderRow = (row) =>
+    selection.isActive ? (
+      <ItemChoice item={row} ticks={ticks} />
+    ) : (
+      <ItemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
+    );
 
   return (
     <Split
@@ -89,11 +120,15 @@ export default function ItemList({ title, items, place }) {
         title={title}
         header={header}
         rows={rows}
-        renderRow={(row) => (
-          <ItemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
-        )}
+        renderRow={renderRow}
         empty={empty}
-        fab={hasItems && mayAdd && { label: t("item.add"), onPress: add }}
+        actions={[mayAdd && selection.action]}
+        fab={hasItems && mayAdd && !selection.isActive && { label: t("item.add"), onPress: add }}
+        footer={
+          selection.isActive && (
+            <MoveSeveral items={items} shownItems={rows} ticks={ticks} onDone={selection.toggle} />
+          )
+        }
       />
     </Split>
   );

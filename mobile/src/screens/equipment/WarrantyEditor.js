@@ -3,6 +3,7 @@ import { plusMonths } from "@tendbook/domain/utils/dates.js";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
+import { describeWarrantyName } from "../../components/Equipment/describeWarrantyName";
 import {
   ChoiceField,
   DateField,
@@ -13,8 +14,8 @@ import {
 import { FormScreen, Missing } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
-import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useToday } from "../../hooks/useToday";
+import { useTrash } from "../../hooks/useTrash";
 import { selectDocuments } from "../../selectors/equipment";
 
 const YEARS = [1, 2, 3, 5, 6, 10];
@@ -71,7 +72,10 @@ const termOf = ({ startDate, endDate, preset }) => ({
 function WarrantyForm({ item, warranty }) {
   const { t } = useTranslation();
   const client = useClient();
-  const confirmedRun = useConfirmedRun();
+  const trash = useTrash("deleteWarranty", {
+    id: warranty?.id,
+    name: describeWarrantyName(t, warranty),
+  });
   const today = useToday();
   const documents = useRecords(selectDocuments, item.id).map(({ id, name }) => ({
     value: id,
@@ -105,8 +109,7 @@ function WarrantyForm({ item, warranty }) {
       { seen },
     );
   };
-  const remove = () =>
-    confirmedRun("deleteWarranty", { id: warranty.id }, { title: t("warranty.deleteQuestion") });
+  const remove = () => trash().then(() => true);
 
   return (
     <FormScreen

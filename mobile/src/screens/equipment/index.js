@@ -5,6 +5,7 @@ import Document from "./Document";
 import { Equipment, PropertyItems } from "./Equipment";
 import Item from "./Item";
 import ItemEditor from "./ItemEditor";
+import MergeItem from "./MergeItem";
 import Replace from "./Replace";
 import UnitItems from "./UnitItems";
 import Viewer from "./Viewer";
@@ -18,6 +19,7 @@ export default {
     ItemEditor: { component: ItemEditor, path: "edit/item" },
     UnitItems: { component: UnitItems, path: "units/:id/equipment" },
     Replace: { component: Replace, path: "items/:id/replace" },
+    MergeItem: { component: MergeItem, path: "items/:id/merge" },
     WarrantyEditor: { component: WarrantyEditor, path: "edit/warranty" },
     Document: { component: Document, path: "documents/:id" },
     Viewer: { component: Viewer, path: "files/:mediaKey" },

@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { propertyAudience } from "@tendbook/domain/access/audiences.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
-import { Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
+import { Button, Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
 import ItemLink from "../../components/Equipment/ItemLink";
-import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
+import { Screen, withRecord } from "../../components/Page";
+import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useFormat } from "../../hooks/useFormat";
@@ -14,9 +17,10 @@ function Entry({ row: entry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const [isMoving, setIsMoving] = useState(false);
   const look = ENTRY_LOOKS[entry.kind];
   const isAuthor = entry.createdBy === useViewer().user.id;
-  // A job's record changes only with the job, but a customer may delete their own copy.
+  // A job's record changes only with the job, but a customer may move or delete their own copy.
   const editable = usePermission(isAuthor ? "logWork" : "edit", entry) && !entry.jobId;
   const removable =
     usePermission("delete", entry) &&
@@ -26,7 +30,7 @@ function Entry({ row: entry }) {
     label: t("entry.edit"),
     onPress: () => navigation.navigate("LogEntry", { id: entry.id }),
   };
-  const remove = useDeleteAction("deleteService", entry.id, entry.summary);
+  const remove = useTrashAction("deleteService", { id: entry.id, name: entry.summary });
 
   return (
     <Screen title={t("entry.one")} actions={[editable && edit, removable && remove]}>
@@ -44,6 +48,17 @@ function Entry({ row: entry }) {
       />
       <Slot name="entryCards" entry={entry} />
       <ItemLink id={entry.itemId} />
+      {removable && (
+        <Button
+          kind="tonal"
+          icon="file-move-outline"
+          label={t("move.toItem")}
+          onPress={() => setIsMoving(true)}
+        />
+      )}
+      {isMoving && (
+        <MoveRecordSheet command="moveService" record={entry} onClose={() => setIsMoving(false)} />
+      )}
     </Screen>
   );
 }

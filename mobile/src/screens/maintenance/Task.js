@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { describeRepeat, DuePill, EntryRow, RowCard } from "../../components/Cards";
 import { Facts, Headline, Section, SyncMark } from "../../components/Common";
 import ItemLink from "../../components/Equipment/ItemLink";
-import { Screen, useDeleteAction, withRecord } from "../../components/Page";
+import { Screen, withRecord } from "../../components/Page";
+import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useRecords } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
@@ -22,7 +23,7 @@ function Task({ row: task }) {
     label: t("task.edit"),
     onPress: () => navigation.navigate("TaskEditor", { id: task.id }),
   };
-  const remove = useDeleteAction("deleteTask", task.id, task.title);
+  const remove = useTrashAction("deleteTask", { id: task.id, name: task.title });
 
   return (
     <Screen title={t("task.one")} actions={own ? [edit, remove] : []}>

@@ -1,45 +1,41 @@
-import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { TRASH_DAYS } from "@tendbook/domain/features/trash/retention.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
-import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
-import { EmptyState, IconButton, Row } from "../../components/Common";
+import { EmptyState, IconButton, Row, Text } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
-import { useWorkspace } from "../../context/WorkspaceContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFeedback } from "../../hooks/useFeedback";
-import { useFormat } from "../../hooks/useFormat";
+import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import { usePlaceName } from "../../hooks/usePlaceName";
+import { selectTrashRows } from "./trashRows";
 
-const selectTrash = (view, scope) =>
-  sortedBy(
-    view.find("items", { scope, deletedAt: { not: null } }),
-    ({ deletedAt }) => deletedAt,
-  ).reverse();
-
-function TrashedRow({ item }) {
+function TrashedRow({ row: { id, name, icon, kind, item, deletedAt, commands } }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
   const { toast } = useFeedback();
-  const { id, name } = item;
-  const canPurge = isPermitted(useViewer(), "administer", item);
-  const date = useFormat().day(shiftInstant(item.deletedAt, TRASH_DAYS * DAY));
+  const isItem = item.id === id;
+  const canPurge = usePermission("administer", item);
+  const subtitle = dotted(kind, !isItem && item.name, usePlaceName(item));
+  const date = useFormat().day(shiftInstant(deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {
-    await client.run("restoreItem", { id });
+    await client.run(commands.restore, { id });
     toast(t("trash.restored", { name }));
   };
   const purge = () =>
     confirmedRun(
-      "purgeItem",
+      commands.purge,
       { id },
-      { title: t("common.deleteThis", { name }), message: t("trash.purgeHelp") },
+      {
+        title: t("common.deleteThis", { name }),
+        message: t(isItem ? "trash.purgeHelp" : "common.cannotUndo"),
+      },
     );
 
-  const buttons = usePermission("edit", item) && (
+  const buttons = (
     <>
       <IconButton
         tinted
@@ -58,26 +54,25 @@ function TrashedRow({ item }) {
     </>
   );
   return (
-    <Row
-      icon={iconOfItem(item)}
-      title={name}
-      subtitle={t("trash.until", { date })}
-      trailing={buttons}
-    />
+    <Row icon={icon} title={name} subtitle={subtitle} trailing={buttons}>
+      <Text variant="small" tone="muted">
+        {t("trash.until", { date })}
+      </Text>
+    </Row>
   );
 }
 
 export default function Trash() {
   const { t } = useTranslation();
-  const items = useRecords(selectTrash, useWorkspace().workspace.scopes);
+  const rows = useRecords(selectTrashRows, useViewer(), t);
   const empty = (
     <EmptyState icon="trash-can-outline" title={t("trash.empty")} message={t("trash.keeps")} />
   );
   return (
     <ListScreen
       title={t("trash.title")}
-      rows={items}
-      renderRow={(item) => <TrashedRow item={item} />}
+      rows={rows}
+      renderRow={(row) => <TrashedRow row={row} />}
       empty={empty}
     />
   );

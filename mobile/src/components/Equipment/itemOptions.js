@@ -1,0 +1,25 @@
+import { getI18n } from "react-i18next";
+import { dotted } from "../../hooks/useFormat";
+import { alphabetical, selectPlace } from "../../selectors/equipment";
+import { describeUnit } from "../../selectors/rentals";
+import { iconOfItem } from "../../styles/equipmentIcons";
+
+/** Returns a picker's options for `items`, with what tells two of one name apart. */
+export const listItemOptions = (view, items) =>
+  alphabetical(items).map((item) => {
+    const { customer, property, unit } = selectPlace(view, item);
+    const retired = item.retiredDate && getI18n().t("item.retired");
+    return {
+      value: item.id,
+      label: item.name,
+      icon: iconOfItem(item),
+      detail: dotted(
+        retired,
+        customer,
+        property,
+        unit && describeUnit(unit),
+        item.room,
+        item.serial,
+      ),
+    };
+  });

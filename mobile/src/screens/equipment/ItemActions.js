@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Card, Row } from "../../components/Common";
+import { useTrashAction } from "../../components/Trash/useTrashAction";
+import { useRecords, useViewer } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
+import { findItems } from "../../selectors/equipment";
+import MoveItemsSheet, { selectHasDestination } from "./MoveItemsSheet";
+
+const selectHasOtherItems = (view, propertyId) => findItems(view, { propertyId }).length > 1;
+
+/** The rows at the end of an item's Info tab, for those who may edit it. */
+export default function ItemActions({ item }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, name, propertyId } = item;
+  const [isMoving, setIsMoving] = useState(false);
+  const canMove = useRecords(selectHasDestination, useViewer(), propertyId);
+  const canMerge = useRecords(selectHasOtherItems, propertyId);
+  const trash = useTrashAction("trashItem", { id, name, undoCommand: "restoreItem" });
+
+  return (
+    <Card rows>
+      <Slot name="itemLinks" item={item} />
+      {canMove && (
+        <Row
+          icon="home-export-outline"
+          title={t("move.action")}
+          subtitle={t("move.hint")}
+          onPress={() => setIsMoving(true)}
+        />
+      )}
+      {canMerge && (
+        <Row
+          icon="call-merge"
+          title={t("merge.title")}
+          subtitle={t("merge.hint")}
+          onPress={() => navigation.navigate("MergeItem", { id })}
+        />
+      )}
+      <Row
+        icon={trash.icon}
+        tone="danger"
+        title={trash.label}
+        subtitle={t("trash.keeps")}
+        trailing={null}
+        onPress={trash.onPress}
+      />
+      {isMoving && <MoveItemsSheet items={[item]} onClose={() => setIsMoving(false)} />}
+    </Card>
+  );
+}

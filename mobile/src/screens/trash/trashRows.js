@@ -1,0 +1,53 @@
+import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { ENTRY_LOOKS } from "../../components/Cards";
+import { describeWarrantyName } from "../../components/Equipment/describeWarrantyName";
+import { findOfItems } from "../../selectors/equipment";
+import { DOCUMENT_ICONS, iconOfItem } from "../../styles/equipmentIcons";
+
+const RECORD_LOOKS = {
+  documents: (t, { name, type }) => ({
+    name,
+    icon: DOCUMENT_ICONS[type],
+    kind: t(`document.types.${type}`),
+  }),
+  warranties: (t, warranty) => ({
+    name: describeWarrantyName(t, warranty),
+    icon: "shield-outline",
+  }),
+  tasks: (t, { title }) => ({ name: title, icon: "calendar-sync-outline", kind: t("task.one") }),
+  serviceRecords: (t, { summary, kind }) => ({
+    name: summary,
+    icon: ENTRY_LOOKS[kind].icon,
+    kind: t("entry.one"),
+  }),
+};
+
+const describeItem = (item) => ({
+  id: item.id,
+  deletedAt: item.deletedAt,
+  name: item.name,
+  icon: iconOfItem(item),
+  item,
+  commands: { restore: "restoreItem", purge: "purgeItem" },
+});
+
+const describeRecord = (t, { id, deletedAt, table, values }, item) => ({
+  id,
+  deletedAt,
+  ...RECORD_LOOKS[table](t, values),
+  item,
+  commands: { restore: "restoreRecord", purge: "purgeRecord" },
+});
+
+/** All that the viewer can restore, newest first. A trashed item stands for its trashed records. */
+export const selectTrashRows = (view, viewer, t) => {
+  const scope = listPermittedScopes(viewer, "delete");
+  const items = view.find("items", { scope, deletedAt: { not: null } }).map(describeItem);
+  const records = findOfItems(view, "trashedRecords", { scope }).map((record) =>
+    describeRecord(t, record, view.get("items", record.itemId)),
+  );
+  // During a first sync, a record can arrive before its item.
+  const rows = [...items, ...records].filter(({ item }) => item);
+  return sortedBy(rows, ({ deletedAt }) => deletedAt).reverse();
+};
