@@ -15,6 +15,6 @@ export const markSold = async (ctx, property, soldAt) => {
   for (const member of await db.find("memberships", { scope, status: ["invited", "active"] })) {
     const stays = member.role === "owner" && member.status === "active";
     if (stays) db.put("memberships", { ...member, readOnly: true });
-    else removeMember(ctx, member);
+    else await removeMember(ctx, member);
   }
 };
