@@ -1,6 +1,7 @@
 import SessionEnded from "../../components/Accounts/SessionEnded";
 import Home from "./Home";
 import HouseholdOverview from "./HouseholdOverview";
+import UnfinishedForms from "./UnfinishedForms";
 
 export default {
   tabs: {
@@ -8,6 +9,6 @@ export default {
   },
   slots: {
     overviews: [{ kinds: ["home", "landlord"], Overview: HouseholdOverview }],
-    homeNotices: [SessionEnded],
+    homeNotices: [SessionEnded, UnfinishedForms],
   },
 };
