@@ -1,3 +1,4 @@
+import { selectContent } from "@tendbook/domain/features/rentals/inspections.js";
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
@@ -21,10 +22,11 @@ const addPhoto = async (device, id) => {
 
 const sign = async (device, id, party) => {
   const ink = await pickedPhoto();
-  const { contentDigest } = device.view.get("inspections", id);
+  const inspection = device.view.get("inspections", id);
+  const { contentDigest } = inspection;
   return device.run(
     "signInspection",
-    { id, party, signatureKey: ink.key, contentDigest },
+    { id, party, signatureKey: ink.key, contentDigest, content: selectContent(inspection) },
     { files: [ink] },
   );
 };
@@ -64,6 +66,63 @@ test("a signature given offline does not count once the inspection has changed",
   expect(phone.view.get("inspections", id)).toMatchObject({
     tenantSig: null,
     rooms: [{ rating: 5 }],
+  });
+});
+
+describe("signing on the landlord's offline device while the tenant comments elsewhere", () => {
+  const tenantComments = "Mould behind the fridge";
+
+  const openCheckIn = async () => {
+    const rental = await newRental(server);
+    const { id, contentDigest } = await checkIn(rental);
+    const phone = await syncedDevice(rental.landlord);
+    return { ...rental, phone, id, contentDigest, path: `/inspections/${id}` };
+  };
+
+  test.each([false, true])(
+    "locks the signed version and keeps the comment (first signature synced: %s)",
+    async (isFirstSynced) => {
+      const { tenant, phone, id, contentDigest, path } = await openCheckIn();
+      await sign(phone, id, "landlord");
+      if (isFirstSynced) await phone.sync();
+      await sign(phone, id, "tenant");
+      await tenant.update(path, { tenantComments });
+      await phone.sync();
+
+      expect(phone.unsent()).toEqual([]);
+      expect(await tenant.read(path)).toMatchObject({
+        contentDigest,
+        lockedAt: expect.any(String),
+        tenantComments: null,
+        unsignedChanges: { tenantComments },
+      });
+    },
+  );
+
+  test("does not count a lone signature", async () => {
+    const { tenant, phone, id, path } = await openCheckIn();
+    await sign(phone, id, "landlord");
+    await tenant.update(path, { tenantComments });
+    await phone.sync();
+
+    expect(phone.view.get("inspections", id)).toMatchObject({
+      tenantComments,
+      landlordSig: null,
+      supersededSignature: { party: "landlord" },
+    });
+  });
+
+  test("does not revive a signature that the tenant gave on their own device", async () => {
+    const { tenant, phone, id, path } = await openCheckIn();
+    const tenantPhone = await syncedDevice(tenant);
+    await sign(tenantPhone, id, "tenant");
+    await tenantPhone.sync();
+    await phone.sync();
+    await sign(phone, id, "landlord");
+    await tenant.update(path, { tenantComments });
+    await phone.sync();
+
+    expect(await tenant.read(path)).toMatchObject({ tenantComments, lockedAt: null });
   });
 });
 

@@ -21,6 +21,7 @@ router.post("/tenancies/:id/end", command("endTenancy"));
 router.post("/tenancies/:id/assign-check-in", command("assignCheckIn"));
 router.post("/problems/from-room", command("planRepair", 201));
 router.post("/problems/:id/resolve", command("resolveProblem"));
+router.post("/problems/:id/reopen", command("reopenProblem"));
 router.post("/inspections/:id/save-room", command("saveRoom"));
 router.post("/inspections/:id/remove-room", command("removeRoom"));
 router.post("/inspections/:id/add-photo", command("addRoomPhoto"));

@@ -37,6 +37,8 @@ const field = z.strictObject({
   isFact: callback.optional(),
   /** `(row, t)`: what stands in for a withheld text. Without it, the field is null. */
   getFallback: callback.optional(),
+  /** `(row)`: the `{ id, field }` that the text repeats. A decision about that counts for both. */
+  getSource: callback.optional(),
   /** A maintainer sees a value that they entered, even if `readers` leaves them out. */
   shownToAuthor: z.literal(true).optional(),
   /** `(value, mapKey)`: the value with each of its media keys mapped. */

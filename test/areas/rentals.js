@@ -75,10 +75,11 @@ const endpoints = [
     ({ problem, fridge }) => ({
       id: problem.id,
       itemId: fridge.id,
-      date: "2027-01-07",
+      date: "2099-01-07",
       summary: "Mended",
     }),
   ],
+  ["POST /problems/:id/reopen", "reopenProblem", selectId("problem")],
   ["DELETE /problems/:id", "withdrawProblem", selectId("problem")],
 
   ["GET /inspections", null, ofUnit],

@@ -73,7 +73,7 @@ test("a landlord adds a range of units, equips them, shares and does a round of 
   );
 });
 
-test("a landlord adds a check-in that was signed before the invitation to the tenancy", async ({
+test("a landlord adds a check-in that was signed under an ended tenancy to the new one", async ({
   server,
   person,
 }) => {
@@ -81,6 +81,7 @@ test("a landlord adds a check-in that was signed before the invitation to the te
   const unit = await addUnit("102");
   const checkIn = await landlord.create("/inspections", { unitId: unit.id, kind: "check_in" });
   await signBoth({ landlord, tenant: landlord }, checkIn);
+  await landlord.create(`/tenancies/${checkIn.tenancyId}/end`);
   const tenant = await addTenant(unit);
 
   await person.signIn(landlord.user.email, `units/${unit.id}`);

@@ -84,6 +84,7 @@ export const letBuilding = async (server, world) => {
   });
   const inspection = await landlord.create("/inspections", {
     unitId: unit.id,
+    tenancyId: invitation.tenancyId,
     kind: "check_out",
     rooms: [{ room: "Kitchen" }],
   });

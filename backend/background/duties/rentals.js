@@ -1,11 +1,12 @@
-import { mailInspection } from "../../services/rentals/inspections.js";
-import { mailProblem } from "../../services/rentals/problems.js";
-import { mailTenancyEnd } from "../../services/rentals/tenancies.js";
+import { composeInspection } from "../../services/rentals/inspections.js";
+import { composeProblem } from "../../services/rentals/problems.js";
+import { composeTenancyEnd, composeTenantLeft } from "../../services/rentals/tenancies.js";
 
 export default {
-  listeners: {
-    inspectionShared: { mailInspection },
-    problemReported: { mailProblem },
-    tenantRemoved: { mailTenancyEnd },
+  mails: {
+    inspection: { compose: composeInspection },
+    problem: { compose: composeProblem },
+    tenancyEnd: { compose: composeTenancyEnd },
+    tenantLeft: { compose: composeTenantLeft },
   },
 };

@@ -10,29 +10,23 @@ import { inlinePictures } from "../media/printing.js";
 const MAX_ATTACHED_BYTES = 14 * 1024 * 1024;
 
 /** An inspection as `{ html, name }`, ready to print. */
-export const inspectionToPrint = async (parts, inspection, language) => {
-  const pictures = await inlinePictures(parts, listFiles("inspections", inspection));
+export const inspectionToPrint = async (dependencies, inspection, language) => {
+  const pictures = await inlinePictures(dependencies, listFiles("inspections", inspection));
   return {
     html: inspectionPage({ inspection, pictures, language }),
     name: inspectionFileName(inspection),
   };
 };
 
-/** Sends one party their copy of a locked inspection. */
-export const mailInspection = async (parts, { inspectionId, userId }) => {
-  const [inspection, user] = await readSnapshot(parts.store, async (db) => [
-    await db.get("inspections", inspectionId),
-    await db.get("users", userId),
-  ]);
-  if (!inspection || !user) return;
-  const { email, language } = user;
-  const { html, name } = await inspectionToPrint(parts, inspection, language);
-  const content = await parts.printer.print(html);
+/** Composes one party's copy of a locked inspection. */
+export const composeInspection = async (dependencies, { inspectionId, language }) => {
+  const { store, printer, publicUrl } = dependencies;
+  const inspection = await readSnapshot(store, (db) => db.get("inspections", inspectionId));
+  if (!inspection) return null;
+  const { html, name } = await inspectionToPrint(dependencies, inspection, language);
+  const content = await printer.print(html);
   const attached = content.length <= MAX_ATTACHED_BYTES;
-  const url = `${parts.publicUrl}/app/inspections/${inspectionId}`;
-  await parts.mailer.send({
-    to: email,
-    ...inspectionMail({ inspection, language, url, attached }),
-    attachments: attached ? [{ filename: name, content, contentType: PDF }] : [],
-  });
+  const url = `${publicUrl}/app/inspections/${inspectionId}`;
+  const attachments = attached ? [{ filename: name, content, contentType: PDF }] : [];
+  return { message: { ...inspectionMail({ inspection, language, url, attached }), attachments } };
 };

@@ -1,13 +1,17 @@
 import { readSnapshot } from "../../database/reader.js";
 import { renderTenancyEndMail } from "../../views/tenancyEndMail.js";
+import { renderTenantLeftMail } from "../../views/tenantLeftMail.js";
 
-export const mailTenancyEnd = async ({ store, mailer, publicUrl }, { userId, scopeName }) => {
-  const user = await readSnapshot(store, (db) => db.get("users", userId));
-  if (!user) return;
-  const mail = renderTenancyEndMail({
-    scopeName,
-    language: user.language,
-    url: `${publicUrl}/app/`,
+export const composeTenancyEnd = ({ publicUrl }, { params: { scopeName }, language }) => ({
+  message: renderTenancyEndMail({ scopeName, language, url: `${publicUrl}/app/` }),
+});
+
+export const composeTenantLeft = async ({ store, publicUrl }, { membershipId, language }) => {
+  const [membership, tenancy] = await readSnapshot(store, async (db) => {
+    const row = await db.get("memberships", membershipId);
+    return row ? [row, await db.get("tenancies", row.tenancyId)] : [];
   });
-  await mailer.send({ to: user.email, ...mail });
+  if (!membership) return null;
+  const url = `${publicUrl}/app/units/${tenancy.unitId}`;
+  return { message: renderTenantLeftMail({ membership, tenancy, language, url }) };
 };

@@ -133,7 +133,8 @@ describe.each(STORES)("inspections, on %s", (store) => {
     const { landlord, tenant, unit, addTenant } = rental;
     const { inspection, rooms } = await inspect(rental, { keys: "Two" });
     await signBoth(rental, inspection);
-    const checkOut = () => landlord.create("/inspections", { unitId: unit.id, kind: "check_out" });
+    const checkOut = (fields) =>
+      landlord.create("/inspections", { ...fields, unitId: unit.id, kind: "check_out" });
     expect(await checkOut()).toMatchObject({
       rooms: [{ room, rating: null, note: null, photoKeys: [] }],
       keys: null,
@@ -141,8 +142,8 @@ describe.each(STORES)("inspections, on %s", (store) => {
     });
 
     await landlord.delete(`/memberships/${tenant.membership.id}`);
-    await addTenant();
-    expect(await checkOut()).toMatchObject({ rooms: [], checkIn: null });
+    const { tenancyId } = (await addTenant()).membership;
+    expect(await checkOut({ tenancyId })).toMatchObject({ rooms: [], checkIn: null });
   });
 
   test("a former tenant keeps what was locked, with its photos, and loses the drafts", async () => {

@@ -3,7 +3,7 @@ import { pickedPhoto } from "../../../test/support/files.js";
 import { everythingSyncedTo, newRental, uploadPhoto } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
-const repair = { date: "2027-01-07", summary: "Replaced the pump" };
+const repair = { date: "2099-01-07", summary: "Replaced the pump" };
 
 const report = ({ tenant, unit }, fields) =>
   tenant.create("/problems", { unitId: unit.id, description: "It leaks", ...fields });
@@ -30,10 +30,11 @@ describe.each(STORES)("problems, on %s", (store) => {
     expect(await everythingSyncedTo(tenant)).not.toContain("187.45");
   });
 
-  test("a repair to no item is kept on the problem, and a cost is refused rather than dropped", async () => {
+  test("a repair to no item is kept on the problem, and a photo is refused rather than dropped", async () => {
     const rental = await newRental(server);
     const path = `/problems/${(await report(rental)).id}/resolve`;
-    expect((await rental.landlord.post(path, { ...repair, cost: 40 })).body.fields).toHaveProperty(
+    const photoKeys = [await uploadPhoto(rental.landlord)];
+    expect((await rental.landlord.post(path, { ...repair, photoKeys })).body.fields).toHaveProperty(
       "itemId",
     );
     expect(await rental.landlord.create(path, repair)).toMatchObject({

@@ -154,6 +154,14 @@ describe.each(STORES)("tenancies, on %s", (store) => {
       expect(await listEndMails(tenant)).toEqual([]);
     });
 
+    test("goes to the landlord when the tenant leaves", async () => {
+      const { landlord, tenant } = await newRental(server);
+      await tenant.delete(`/memberships/${tenant.membership.id}`);
+      expect(await listEndMails(landlord, /has left/)).toMatchObject([
+        { subject: `${tenant.user.email} has left Maple Court · 101` },
+      ]);
+    });
+
     test("does not go to an invitee", async () => {
       const rental = await newRental(server);
       const invitee = await invite(server, rental);

@@ -1,14 +1,26 @@
 import { digestOfText } from "../../utils/digest.js";
-import { sortedBy } from "../../utils/lists.js";
+import { readDecimal } from "../../utils/numbers.js";
 
 export const PARTIES = ["landlord", "tenant"];
 
+export const METERS = ["electricityMeter", "gasMeter", "waterMeter"];
+
 /** What is noted once for the whole unit. */
-export const READINGS = ["keys", "electricityMeter", "gasMeter", "waterMeter", "otherMeters"];
+export const READINGS = ["keys", ...METERS, "otherMeters"];
+
+const SCALAR_CONTENT = ["date", ...READINGS, "tenantComments"];
+
+const pickFields = (inspection, fields) =>
+  Object.fromEntries(fields.map((field) => [field, inspection[field] ?? null]));
+
+/** Returns all that the parties have entered in an inspection. */
+export const selectContent = (inspection) => pickFields(inspection, [...SCALAR_CONTENT, "rooms"]);
+
+const listRoomValues = ({ room, rating, note, photoKeys }) => [room, rating, note, photoKeys];
 
 const findingsOf = (inspection) => [
   inspection.date,
-  inspection.rooms.map(({ room, rating, note, photoKeys }) => [room, rating, note, photoKeys]),
+  inspection.rooms.map(listRoomValues),
   READINGS.map((field) => inspection[field] ?? null),
 ];
 
@@ -28,6 +40,15 @@ export const inspectionDigest = (inspection) => {
 export const blankRoom = (room) => ({ room, rating: null, note: null, photoKeys: [] });
 
 export const roomNamed = (inspection, name) => inspection?.rooms.find(({ room }) => room === name);
+
+/** Returns the values and rooms that the content `other` has and `base` lacks, or null if none. */
+export const diffContent = (base, other) => {
+  const serializeRoom = (room) => JSON.stringify(listRoomValues(room));
+  const baseRooms = base.rooms.map(serializeRoom);
+  const rooms = other.rooms.filter((room) => !baseRooms.includes(serializeRoom(room)));
+  const fields = SCALAR_CONTENT.filter((field) => other[field] && other[field] !== base[field]);
+  return rooms.length || fields.length ? { ...pickFields(other, fields), rooms } : null;
+};
 
 /**
  * Each room as `{ name, now, before, worsened }`, where `before` is its state at check-in. A room
@@ -49,22 +70,17 @@ export const stageOf = ({ lockedAt, landlordSig, tenantSig }) => {
   return landlordSig ? "tenant" : tenantSig ? "landlord" : "draft";
 };
 
-/** Returns the query condition that matches the locked check-outs of `tenancyId`. */
-export const buildCheckOutFilter = (tenancyId) => ({
-  tenancyId,
-  kind: "check_out",
-  lockedAt: { not: null },
-});
+const parseReading = (reading, decimalMark) =>
+  reading && readDecimal(reading.replace(/\s*\p{L}.*$/u, ""), { places: 6, decimalMark }).value;
 
-/**
- * Returns the latest of `unitInspections` if it is a check-in that can be assigned to `tenancyId`:
- * one made with no tenancy, or locked under a tenancy whose invitations were never accepted.
- */
-export const findUnassignedCheckIn = (unitInspections, tenancyId) => {
-  const latest = sortedBy(unitInspections, ({ createdAt }) => createdAt).at(-1);
-  if (latest?.kind !== "check_in" || latest.tenancyId === tenancyId) return null;
-  const isUnassigned = latest.lockedAt ? latest.keeperIds.length === 0 : !latest.tenancyId;
-  return isUnassigned ? latest : null;
+/** True if a meter reads less than at check-in, whichever decimal mark was meant. */
+export const isBelowCheckIn = ({ checkIn, ...readings }, field) => {
+  const comparisons = [".", ","].flatMap((decimalMark) => {
+    const now = parseReading(readings[field], decimalMark);
+    const before = parseReading(checkIn?.[field], decimalMark);
+    return now && before ? [now.lt(before)] : [];
+  });
+  return METERS.includes(field) && comparisons.length > 0 && comparisons.every(Boolean);
 };
 
 export const inspectionFileName = ({ kind, unitLabel, date }) =>

@@ -41,7 +41,10 @@ const createDecider = (decisions) => {
   return (disclosure) => {
     const matches = (decision) =>
       ["value", "recipient"].every((key) => [undefined, disclosure[key]].includes(decision[key]));
-    const decision = groups.get(`${disclosure.row.id}/${disclosure.field}`)?.findLast(matches);
+    const findDecision = (target) => groups.get(`${target.id}/${target.field}`)?.findLast(matches);
+    const { table, row, field } = disclosure;
+    const source = ENTITIES[table].fields[field].getSource?.(row);
+    const decision = findDecision({ id: row.id, field }) ?? (source && findDecision(source));
     if (!decision?.shown || !decision.rewording) return decision?.shown;
     return parseRewording(disclosure, decision.rewording);
   };

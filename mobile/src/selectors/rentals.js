@@ -1,7 +1,12 @@
 import { formatUnit } from "@tendbook/domain/features/rentals/formatUnit.js";
-import { buildCheckOutFilter } from "@tendbook/domain/features/rentals/inspections.js";
-import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import {
+  buildTenancyQueries,
+  summarizeTenancies,
+} from "@tendbook/domain/features/rentals/tenancies.js";
+import { findAllSync } from "@tendbook/domain/store/queries.js";
+import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { getI18n } from "react-i18next";
+import { dotted } from "../hooks/useFormat";
 import { alphabetical, findItems } from "./equipment";
 
 export const latestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
@@ -15,11 +20,20 @@ export const findBuildings = (view, scopes, currentId) =>
 export const selectUnits = (view, propertyId) =>
   alphabetical(view.find("units", { propertyId }), ({ label }) => label);
 
-/** A unit's open `tenancy`, if it has one, and the `people` who are in it or invited to it. */
-export const selectOccupancy = (view, unitId) => {
-  const [tenancy] = view.find("tenancies", { unitId, endDate: null });
-  const people = view.find("memberships", { scopeId: unitId, status: ["active", "invited"] });
-  return { tenancy, people: sortedBy(people, ({ createdAt }) => createdAt) };
+/** Returns a unit's tenancies, as `summarizeTenancies` gives them. */
+export const selectTenancies = (view, unitId) => {
+  const tenancies = view.find("tenancies", { unitId });
+  return summarizeTenancies(tenancies, findAllSync(view, buildTenancyQueries(tenancies)));
+};
+
+export const selectOpenTenancies = (view, unitId) =>
+  selectTenancies(view, unitId).filter(({ endDate }) => !endDate);
+
+/** Returns a summarized tenancy's name, or else the names of its people or of its signer. */
+export const describeTenancy = ({ name, people, members, checkIn, checkOut }) => {
+  const tenants = people.length ? people : members.filter(({ userId }) => userId);
+  const names = tenants.length ? tenants.map(nameOfPerson) : (checkIn ?? checkOut)?.tenantNames;
+  return name ?? (dotted(...unique(names)) || getI18n().t("tenancy.unnamed"));
 };
 
 export const findInUse = (view, where) =>
@@ -39,9 +53,6 @@ export const selectProblems = (view, field, value) =>
 
 export const selectInspections = (view, unitId) =>
   latestFirst(view.find("inspections", { unitId }));
-
-export const isCheckedOut = (view, tenancyId) =>
-  view.find("inspections", buildCheckOutFilter(tenancyId)).length > 0;
 
 /** The units that the user rents, among a workspace's scopes. */
 export const selectRentedUnits = (view, viewer, scopes) =>

@@ -10,7 +10,7 @@ import { removeMember } from "./removeMember.js";
 export const dissolve = async (ctx, scope) => {
   await passOnInspections(ctx, scope);
   const tenants = await ctx.db.find("memberships", { scope, role: "tenant", status: "active" });
-  for (const tenant of tenants) removeMember(ctx, tenant);
+  for (const tenant of tenants) await removeMember(ctx, tenant, { purgesScope: true });
   await purgeScope(ctx, scope);
 };
 

@@ -1,8 +1,20 @@
-/** Marks a membership as removed. A tenant whom someone else removes is told by mail. */
-export const removeMember = (ctx, membership) => {
-  const { role, status, userId, scopeName } = membership;
+import { derivedId } from "../../../utils/ids.js";
+import { queueMail } from "../../mail/queueMail.js";
+
+/**
+ * Marks a membership as removed. A tenant whom someone else removes is told by mail. With
+ * `purgesScope`, that mail names no record, so that it outlasts the scope.
+ */
+export const removeMember = async (ctx, membership, { purgesScope = false } = {}) => {
+  const { id: membershipId, scope, role, status, userId, scopeName } = membership;
+  const removed = ctx.db.put("memberships", { ...membership, status: "removed", endedAt: ctx.now });
   if (role === "tenant" && status === "active" && userId !== ctx.viewer.user.id) {
-    ctx.emit("tenantRemoved", { userId, scopeName });
+    await queueMail(ctx, {
+      kind: "tenancyEnd",
+      recipientId: userId,
+      params: { scopeName },
+      ...(purgesScope ? { id: derivedId("tenancy end", membershipId) } : { scope, membershipId }),
+    });
   }
-  return ctx.db.put("memberships", { ...membership, status: "removed", endedAt: ctx.now });
+  return removed;
 };

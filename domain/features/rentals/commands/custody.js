@@ -1,13 +1,35 @@
 import { userAudience } from "../../../access/audiences.js";
 import { refused } from "../../../errors/refusal.js";
+import { sortedBy } from "../../../utils/lists.js";
 
-// A signed inspection is evidence for both parties, so neither can make it go away.
+// What keeps a unit, a building or a tenant's home from being deleted.
 
 const findSigned = (ctx, where) =>
   ctx.db.find("inspections", { ...where, lockedAt: { not: null } });
 
+/** A signed inspection is evidence for both parties, so neither can make it go away. */
 export const checkNothingSigned = async (ctx, where) => {
   if ((await findSigned(ctx, where)).length) throw refused("signed_inspections");
+};
+
+/** True if anyone rents, or is invited to rent, a unit whose memberships match `where`. */
+export const hasTenants = async (db, where) => {
+  const status = ["invited", "active"];
+  return (await db.find("memberships", { ...where, role: "tenant", status })).length > 0;
+};
+
+/** Returns the unsold homes that the user owns, oldest first. */
+export const findOwnHomes = async (db, userId) => {
+  const owned = await db.find("memberships", { userId, role: "owner", status: "active" });
+  const where = { id: owned.map(({ scopeId }) => scopeId), kind: "home", soldAt: null };
+  return sortedBy(await db.find("properties", where), ({ createdAt }) => createdAt);
+};
+
+/** A tenancy shows inside the tenant's own home, so their last home stays while they rent. */
+export const checkNotLastRentedHome = async ({ db, viewer }, property) => {
+  if (!viewer.memberships.some(({ tenancyId, status }) => tenancyId && status === "active")) return;
+  const homes = await findOwnHomes(db, viewer.user.id);
+  if (homes.length === 1 && homes[0].id === property.id) throw refused("home_rented");
 };
 
 /**

@@ -1,15 +1,22 @@
 import { z } from "zod";
 import { isPermitted, loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
-import { checkLink, mergeFields, purge } from "../../../commands/rows.js";
-import { refused } from "../../../errors/refusal.js";
+import { mergeFields, overwrite, purge } from "../../../commands/rows.js";
+import { invalidField, refused } from "../../../errors/refusal.js";
 import { id, optional, text } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { sortedBy } from "../../../utils/lists.js";
-import { INSPECTION_KINDS } from "../entities/inspections.js";
-import { blankRoom, PARTIES, READINGS } from "../inspections.js";
-import { openTenancyOf } from "./occupancy.js";
-import { loadUnlocked, revised, saveInspection, signedBy } from "./signing.js";
+import { contentRule, INSPECTION_KINDS } from "../entities/inspections.js";
+import { tenancyNameRule } from "../entities/tenancies.js";
+import {
+  inferCheckInTenancy,
+  inferCheckOutTenancy,
+  inferUninvitedTenancy,
+} from "../inferTenancy.js";
+import { blankRoom, PARTIES } from "../inspections.js";
+import { partyTo } from "../parties.js";
+import { checkTenancyId, loadTenancies, purgeUnusedTenancy, startTenancy } from "./occupancy.js";
+import { loadCheckInSnapshot, refreshCheckOuts, reviseInspection } from "./revision.js";
+import { applySignature, loadUnlocked, saveInspection } from "./signing.js";
 
 const TABLE = "inspections";
 
@@ -20,22 +27,33 @@ const withSignatures = (ctx, row, sent, earlier = {}) =>
   PARTIES.reduce((result, party) => {
     const signatureKey = sent[`${party}Sig`];
     const isNew = signatureKey !== undefined && signatureKey !== earlier[`${party}Sig`];
-    return isNew ? signedBy(ctx, result, { party, signatureKey }) : result;
+    return isNew ? applySignature(ctx, result, { party, signatureKey }) : result;
   }, row);
 
-/** A device names the tenancy, since by the time that it syncs the next one may have begun. */
-const tenancyFor = async (ctx, row) =>
-  row.tenancyId === undefined
-    ? ((await openTenancyOf(ctx.db, row.unitId))?.id ?? null)
-    : checkLink(ctx, { table: "tenancies", field: "tenancyId", row, sharing: "unitId" });
-
-/** What the same tenancy's check-in found. A signed one comes before any draft. */
-const checkInOf = async ({ db }, where) => {
-  const checkIns = await db.find(TABLE, { ...where, kind: "check_in" });
-  const best = sortedBy(checkIns, (one) => `${one.lockedAt ? 1 : 0}${one.createdAt}`).at(-1);
-  const copied = ["id", "date", "lockedAt", "rooms", ...READINGS];
-  return best ? Object.fromEntries(copied.map((field) => [field, best[field]])) : null;
+/**
+ * Returns the id of the inspection's tenancy, or nothing if it starts a new one. A device names the
+ * tenancy, since by the time that it syncs the next one may have begun.
+ */
+const findTenancyId = async (ctx, { unitId, kind, tenancyId, tenantName }) => {
+  if (tenancyId && tenantName) throw invalidField("tenantName", "tenancy_named_twice");
+  if (tenancyId) return checkTenancyId(ctx, { unitId, tenancyId });
+  if (tenantName) return null;
+  const tenancies = await loadTenancies(ctx.db, unitId);
+  // A null `tenancyId` says that the inspection is for someone who has no invitation.
+  const isUninvited = tenancyId === null;
+  if (kind === "check_in") return isUninvited ? null : inferCheckInTenancy(tenancies)?.id;
+  const inferTenancy = isUninvited ? inferUninvitedTenancy : inferCheckOutTenancy;
+  return inferTenancy(tenancies, ctx.getToday())?.id;
 };
+
+/** A tenancy that is first recorded at its check-out has ended, so that nobody can join it. */
+const startInspectedTenancy = (ctx, unit, { id, kind, date, tenantName }) =>
+  startTenancy(ctx, unit, {
+    seed: `inspection ${id}`,
+    name: tenantName,
+    startDate: date,
+    endDate: kind === "check_out" ? date : null,
+  });
 
 export const startInspection = defineCreateCommand({
   table: TABLE,
@@ -43,25 +61,41 @@ export const startInspection = defineCreateCommand({
   input: inputSchema.extend({
     unitId: id,
     tenancyId: optional(id),
+    tenantName: tenancyNameRule,
     kind: z.enum(INSPECTION_KINDS),
   }),
   run: async (ctx, input) => {
-    const { id: unitId, scope, propertyId } = await loadPermitted(ctx, "units", input.unitId);
-    const tenancyId = await tenancyFor(ctx, input);
-    const checkIn = input.kind === "check_out" ? await checkInOf(ctx, { unitId, tenancyId }) : null;
-    const row = revised({
-      ...input,
-      scope,
-      propertyId,
+    const { tenantName, date = ctx.getToday(), ...values } = input;
+    const unit = await loadPermitted(ctx, "units", input.unitId);
+    const tenancyId =
+      (await findTenancyId(ctx, input)) ??
+      (await startInspectedTenancy(ctx, unit, { ...input, date })).id;
+    const checkIn =
+      input.kind === "check_out" ? await loadCheckInSnapshot(ctx.db, tenancyId) : null;
+    const row = reviseInspection({
+      ...values,
+      scope: unit.scope,
+      propertyId: unit.propertyId,
       tenancyId,
       checkIn,
-      date: input.date ?? ctx.getToday(),
+      date,
       rooms: input.rooms ?? checkIn?.rooms.map(({ room }) => blankRoom(room)) ?? [],
+      commentsDevice: input.tenantComments && "landlord",
       keeperIds: [],
     });
     return saveInspection(ctx, withSignatures(ctx, row, input));
   },
 });
+
+/** A landlord may type what the tenant dictates, but not change what the tenant saved themselves. */
+const withComments = (ctx, row, tenantComments) => {
+  if (tenantComments === undefined || tenantComments === row.tenantComments) return row;
+  const device = partyTo(ctx.viewer, row);
+  if (device === "landlord" && row.commentsDevice === "tenant") throw refused("comments_by_tenant");
+  const merge = device === row.commentsDevice ? mergeFields : overwrite;
+  const merged = merge(ctx, row, { tenantComments });
+  return reviseInspection({ ...merged, commentsDevice: merged.tenantComments && device });
+};
 
 /** The findings are the landlord's to write. A tenant adds their comments and their signature. */
 export const editInspection = defineUpdateCommand({
@@ -70,16 +104,16 @@ export const editInspection = defineUpdateCommand({
   input: inputSchema,
   load: loadUnlocked,
   run: (ctx, row, { landlordSig, tenantSig, tenantComments, ...findings }) => {
-    const found = revised(mergeFields(ctx, row, findings));
+    const found = reviseInspection(mergeFields(ctx, row, findings));
     if (found.contentDigest !== row.contentDigest && !isPermitted(ctx.viewer, "edit", row)) {
       throw refused("read_only");
     }
-    const commented = revised(mergeFields(ctx, found, { tenantComments }));
+    const commented = withComments(ctx, found, tenantComments);
     return saveInspection(ctx, withSignatures(ctx, commented, { landlordSig, tenantSig }, row));
   },
 });
 
-/** `contentDigest` is the inspection's, as the signer was shown it. */
+/** `contentDigest` and `content` are the inspection's, as the signer was shown it. */
 export const signInspection = defineUpdateCommand({
   table: TABLE,
   capability: "signInspections",
@@ -88,14 +122,19 @@ export const signInspection = defineUpdateCommand({
     signatureKey: id,
     signerName: text(80).optional(),
     contentDigest: z.hash("sha256"),
+    content: contentRule.optional(),
   }),
   load: loadUnlocked,
-  run: (ctx, row, signature) => saveInspection(ctx, signedBy(ctx, row, signature)),
+  run: (ctx, row, signature) => saveInspection(ctx, applySignature(ctx, row, signature)),
 });
 
 export const deleteInspection = defineUpdateCommand({
   table: TABLE,
   capability: "delete",
   load: loadUnlocked,
-  run: (ctx, row) => purge(ctx, TABLE, [row]),
+  run: async (ctx, row) => {
+    await purge(ctx, TABLE, [row]);
+    await refreshCheckOuts(ctx, row.tenancyId);
+    await purgeUnusedTenancy(ctx, row);
+  },
 });

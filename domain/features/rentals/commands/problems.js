@@ -9,10 +9,13 @@ import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { newId } from "../../../utils/ids.js";
 import { logService } from "../../maintenance/commands/serviceRecords.js";
+import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { roomRule } from "../entities/inspections.js";
 import { roomNamed } from "../inspections.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
+import { findLandlordIds, queueMails } from "./mails.js";
+import { checkRepairDate, markOpen, markResolved } from "./repairs.js";
 
 const TABLE = "problems";
 
@@ -28,12 +31,11 @@ const knownItemId = async ({ db, viewer }, unit, itemId) => {
   return item?.propertyId === unit.propertyId ? item.id : null;
 };
 
-/** Emits one event per landlord, so a retry after a failed mail does not resend to the others. */
 const notifyLandlords = async (ctx, scope, problemId) => {
-  const owners = await ctx.db.find("memberships", { scope, role: "owner", status: "active" });
-  for (const { userId } of owners) {
-    if (userId !== ctx.viewer.user.id) ctx.emit("problemReported", { problemId, userId });
-  }
+  const landlordIds = await findLandlordIds(ctx.db, scope);
+  const userIds = landlordIds.filter((userId) => userId !== ctx.viewer.user.id);
+  for (const userId of userIds) ctx.emit("problemReported", { problemId, userId });
+  await queueMails(ctx, { kind: "problem", scope, problemId }, userIds);
 };
 
 export const reportProblem = defineCreateCommand({
@@ -72,15 +74,27 @@ const resolution = ENTITIES.serviceRecords.inputSchema.extend({
 });
 
 /** Work on no equipment, such as a wall, has no history to go in: the problem is its record. */
-const logRepair = async (ctx, row, { itemId = row.itemId, serviceRecordId, ...entry }) => {
-  if (!itemId) {
-    const { cost, provider, notes, photoKeys } = entry;
-    if (cost || provider || notes || photoKeys.length) throw invalidField("itemId", "item_needed");
-    return null;
-  }
-  const { propertyId } = await loadPermitted(ctx, "items", itemId);
+const buildRepairDetails = async (ctx, row, { cost, provider, notes, photoKeys }) => {
+  if (photoKeys.length) throw invalidField("itemId", "item_needed");
+  const currency = cost ? await currencyAt(ctx.db, row.propertyId) : null;
+  return { cost: cost ?? null, currency, provider: provider ?? null, notes: notes ?? null };
+};
+
+/** If the reported item has been replaced, only the caller knows which of the two was repaired. */
+const checkRepairedItem = async (ctx, row, { itemId, isChosen }) => {
+  const { propertyId, deletedAt, retiredDate } = await loadPermitted(ctx, "items", itemId);
   if (propertyId !== row.propertyId) throw invalidField("itemId", "not_found");
-  return (await logService.run(ctx, { ...entry, id: serviceRecordId, itemId, disclosures: [] })).id;
+  if (deletedAt || (retiredDate && !isChosen)) throw invalidField("itemId", "item_out_of_use");
+};
+
+/** Returns the fields that record the repair on the problem. */
+const logRepair = async (ctx, row, { itemId: chosenId, serviceRecordId, ...entry }) => {
+  const isChosen = chosenId !== undefined;
+  const itemId = isChosen ? chosenId : row.itemId;
+  if (!itemId) return buildRepairDetails(ctx, row, entry);
+  await checkRepairedItem(ctx, row, { itemId, isChosen });
+  await logService.run(ctx, { ...entry, id: serviceRecordId, itemId, disclosures: [] });
+  return { serviceRecordId, cost: null, currency: null, provider: null, notes: null };
 };
 
 /** Logs the repair. Of the entry, the tenant sees the date and the summary. */
@@ -91,17 +105,20 @@ export const resolveProblem = withDisclosures(
     input: resolution,
     run: async (ctx, row, entry) => {
       if (row.status === "resolved") throw refused("problem_resolved");
+      checkRepairDate(ctx, row, entry.date);
       if (row.tenancyId) ctx.emit("problemResolved", { problemId: row.id });
-      return putAsAuthor(ctx, TABLE, {
-        ...row,
-        status: "resolved",
-        resolvedDate: entry.date,
-        resolution: entry.summary,
-        serviceRecordId: await logRepair(ctx, row, entry),
-      });
+      const repair = await logRepair(ctx, row, entry);
+      return putAsAuthor(ctx, TABLE, { ...markResolved(row, entry), ...repair });
     },
   }),
 );
+
+/** The repair that did not help stays in its item's history. */
+export const reopenProblem = defineUpdateCommand({
+  table: TABLE,
+  capability: "edit",
+  run: (ctx, row) => ctx.db.put(TABLE, { ...markOpen(row), serviceRecordId: null }),
+});
 
 export const withdrawProblem = defineUpdateCommand({
   table: TABLE,

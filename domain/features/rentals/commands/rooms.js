@@ -3,7 +3,8 @@ import { mergeFields, withoutPhoto, withPhoto } from "../../../commands/rows.js"
 import { id } from "../../../schema/fieldRules.js";
 import { roomRule } from "../entities/inspections.js";
 import { blankRoom, roomNamed } from "../inspections.js";
-import { loadUnlocked, revised, saveInspection } from "./signing.js";
+import { reviseInspection } from "./revision.js";
+import { loadUnlocked, saveInspection } from "./signing.js";
 
 // Rooms and their photos change one at a time, so two people can walk one unit with two phones.
 
@@ -16,7 +17,7 @@ const changingRooms = (input, change) =>
     capability: "edit",
     input,
     load: loadUnlocked,
-    run: (ctx, row, values) => saveInspection(ctx, revised(change(row, values, ctx))),
+    run: (ctx, row, values) => saveInspection(ctx, reviseInspection(change(row, values, ctx))),
   });
 
 /** A room that is not there, or that another device removed, is added: no finding is lost. */

@@ -3,13 +3,14 @@ import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { later } from "../../../utils/dates.js";
 import { unique } from "../../../utils/lists.js";
-import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../entities/inspections.js";
-import { inspectionDigest } from "../inspections.js";
+import { diffContent, inspectionDigest } from "../inspections.js";
 import { partyTo } from "../parties.js";
+import { findLandlordIds, mailInspection } from "./mails.js";
+import { closeTenancy } from "./occupancy.js";
+import { refreshCheckOuts, reviseInspection, UNSIGNED } from "./revision.js";
+import { findTenants, loadTenantNames } from "./tenantNames.js";
 
-// How an inspection is revised, signed and locked, whichever command does it.
-
-const UNSIGNED = { landlordSig: null, landlordSigning: null, tenantSig: null, tenantSigning: null };
+// How an inspection is signed, locked and saved, whichever command does it.
 
 export const loadUnlocked = async (ctx, table, id) => {
   const row = await loadWholeRow(ctx, table, id);
@@ -18,63 +19,72 @@ export const loadUnlocked = async (ctx, table, id) => {
   return row;
 };
 
-/** An edited inspection. Signatures were given for what it said before, so a change clears them. */
-export const revised = (row) => {
-  if (row.rooms.length > MAX_ROOMS) throw refused(`too_many_rooms:${MAX_ROOMS}`);
-  if (row.rooms.flatMap(({ photoKeys }) => photoKeys).length > MAX_INSPECTION_PHOTOS) {
-    throw refused(`too_many_inspection_photos:${MAX_INSPECTION_PHOTOS}`);
+const withSignature = (row, { party, signatureKey, signing }) => ({
+  ...row,
+  [`${party}Sig`]: signatureKey,
+  [`${party}Signing`]: signing,
+});
+
+/**
+ * Handles a signature on `content` that another device has changed since. Alone, it is set aside.
+ * Once both parties have signed that content, it stands, and the changes are kept beside it.
+ */
+const withOutdatedSignature = (row, signature, content) => {
+  const first = row.supersededSignature;
+  if (first?.contentDigest !== signature.contentDigest || first.party === signature.party) {
+    return { ...row, supersededSignature: signature };
   }
-  const contentDigest = inspectionDigest(row);
-  return contentDigest === row.contentDigest ? row : { ...row, contentDigest, ...UNSIGNED };
+  const unsignedChanges = diffContent(content, row);
+  const signedVersion = reviseInspection({ ...row, ...UNSIGNED, ...content, unsignedChanges });
+  return [first, signature].reduce(withSignature, signedVersion);
 };
 
 /** A tenant signs on their own device or on the landlord's; a landlord only on their own. */
-export const signedBy = (ctx, row, { party, signatureKey, signerName, contentDigest }) => {
+export const applySignature = (ctx, row, input) => {
+  const { party, signatureKey, signerName, content, contentDigest = row.contentDigest } = input;
   const { user } = ctx.viewer;
   const device = partyTo(ctx.viewer, row);
   if (party === "landlord" && device !== party) throw refused("read_only");
-  if (contentDigest && contentDigest !== row.contentDigest) throw refused("inspection_changed");
   const name = signerName ?? (device === party ? (user.displayName ?? user.email) : null);
   const signing = signatureKey && { name, device, at: ctx.now, date: ctx.getToday() };
-  return { ...row, [`${party}Sig`]: signatureKey, [`${party}Signing`]: signing };
+  const signature = { party, signatureKey, signing, contentDigest };
+  if (contentDigest === row.contentDigest) return withSignature(row, signature);
+
+  const isSignedContent = content && inspectionDigest({ ...row, ...content }) === contentDigest;
+  if (device !== "landlord" || !isSignedContent) throw refused("inspection_changed");
+  return withOutdatedSignature(row, signature, content);
 };
 
-/** The tenancy's people when this was done, which offline may be days ago, or else its last. */
-const findTenants = async (ctx, { tenancyId, kind }) => {
-  const everyone = tenancyId ? await ctx.db.find("memberships", { tenancyId }) : [];
-  const stayedUntil = ({ endedAt }) => (endedAt && endedAt < ctx.now ? endedAt : ctx.now);
-  const last = everyone.map(stayedUntil).reduce(later, "");
-  const tenants = everyone.filter((person) => stayedUntil(person) === last);
-  const acceptedTenants = tenants.filter(({ userId }) => userId);
-  // Someone who is only invited when another tenant checks out may be the next tenant.
-  return kind === "check_out" && acceptedTenants.length ? acceptedTenants : tenants;
-};
-
-const loadDisplayNames = async ({ db }, { unitId, propertyId, tenantSigning }, tenants) => {
+const loadPlaceNames = async (db, { unitId, propertyId }) => {
   const { name: buildingName, address } = await db.get("properties", propertyId);
   const { label: unitLabel } = await db.get("units", unitId);
-  // With no tenancy, the only name on record is the one typed at signing.
-  const names = tenants.length
-    ? tenants.map(({ displayName, inviteEmail }) => displayName ?? inviteEmail)
-    : [tenantSigning?.name].filter(Boolean);
-  return { buildingName, address, unitLabel, tenantNames: unique(names).sort() };
+  return { buildingName, address, unitLabel };
 };
 
-const lock = async (ctx, { id: inspectionId, scope }, tenants) => {
-  const userIdsOf = (people) => unique(people.map(({ userId }) => userId)).filter(Boolean);
-  const owners = await ctx.db.find("memberships", { scope, role: "owner", status: "active" });
-  for (const userId of userIdsOf([...owners, ...tenants])) {
-    ctx.emit("inspectionShared", { inspectionId, userId });
-  }
-  return { lockedAt: ctx.now, keeperIds: userIdsOf(tenants).sort() };
+/** With nobody in it who could leave, a tenancy is over once its check-out is signed. */
+const closeUninvitedTenancy = async (ctx, { tenancyId, date }) => {
+  const tenancy = await ctx.db.get("tenancies", tenancyId);
+  if (!tenancy || tenancy.endDate) return;
+  const people = await ctx.db.find("memberships", { tenancyId, status: ["invited", "active"] });
+  if (!people.length) closeTenancy(ctx, tenancy, later(date, tenancy.startDate));
+};
+
+const lockInspection = async (ctx, row) => {
+  const tenants = await findTenants(ctx, row);
+  const keeperIds = unique(tenants.flatMap(({ userId }) => userId ?? [])).sort();
+  await mailInspection(ctx, row, [...(await findLandlordIds(ctx.db, row.scope)), ...keeperIds]);
+  if (row.kind === "check_out") await closeUninvitedTenancy(ctx, row);
+  return { lockedAt: ctx.now, keeperIds, supersededSignature: null };
 };
 
 /** Saves an inspection under today's names, and locks it once both have signed. */
 export const saveInspection = async (ctx, row) => {
-  const tenants = await findTenants(ctx, row);
-  return insert(ctx, "inspections", {
+  const saved = insert(ctx, "inspections", {
     ...row,
-    ...(await loadDisplayNames(ctx, row, tenants)),
-    ...(row.landlordSig && row.tenantSig && (await lock(ctx, row, tenants))),
+    ...(await loadPlaceNames(ctx.db, row)),
+    tenantNames: await loadTenantNames(ctx, row),
+    ...(row.landlordSig && row.tenantSig && (await lockInspection(ctx, row))),
   });
+  if (saved.kind === "check_in") await refreshCheckOuts(ctx, saved.tenancyId);
+  return saved;
 };

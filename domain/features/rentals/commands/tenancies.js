@@ -5,24 +5,34 @@ import { invalidField, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { removeMember } from "../../members/commands/removeMember.js";
-import { findUnassignedCheckIn } from "../inspections.js";
-import { closeTenancy, peopleOf, shareLockedInspection } from "./occupancy.js";
+import { findCheckInSource } from "../tenancies.js";
+import {
+  closeTenancy,
+  loadTenancies,
+  purgeUnusedTenancy,
+  shareLockedInspection,
+} from "./occupancy.js";
+import { updateRentedHome } from "./rentedHome.js";
+import { refreshCheckOuts } from "./revision.js";
+import { refreshTenantNames } from "./tenantNames.js";
 
 const checkDates = ({ startDate, endDate }) => {
   if (endDate && endDate < startDate) throw invalidField("endDate", "ends_before_start");
 };
 
-/** Corrects the dates. It neither ends a tenancy nor opens one again. */
+/** Corrects the name and dates. It neither ends a tenancy nor opens one again. */
 export const editTenancy = defineUpdateCommand({
   table: "tenancies",
   capability: "edit",
   input: ENTITIES.tenancies.inputSchema.partial(),
-  run: (ctx, row, changes) => {
+  run: async (ctx, row, changes) => {
     const edited = mergeFields(ctx, row, changes);
     if (row.endDate && !edited.endDate) throw invalidField("endDate", "required");
     if (!row.endDate && edited.endDate) throw invalidField("endDate", "tenancy_open");
     checkDates(edited);
-    return ctx.db.put("tenancies", edited);
+    ctx.db.put("tenancies", edited);
+    await refreshTenantNames(ctx, row.id);
+    return edited;
   },
 });
 
@@ -34,27 +44,36 @@ export const endTenancy = defineUpdateCommand({
   run: async (ctx, row, { endDate }) => {
     if (row.endDate) return row;
     checkDates({ ...row, endDate });
-    for (const person of await peopleOf(ctx.db, row.id)) removeMember(ctx, person);
+    const where = { tenancyId: row.id, status: ["invited", "active"] };
+    for (const person of await ctx.db.find("memberships", where)) {
+      await removeMember(ctx, person);
+      if (person.userId) await updateRentedHome(ctx, person.userId);
+    }
     return closeTenancy(ctx, row, endDate ?? undefined);
   },
 });
 
-/** Links a check-in that predates the invitation to an open tenancy. Its content is unchanged. */
+const moveCheckIn = async (ctx, checkIn, { id: tenancyId, people }) => {
+  const moved = ctx.db.put("inspections", { ...checkIn, tenancyId });
+  const userIds = people.map(({ userId }) => userId).filter(Boolean);
+  if (moved.lockedAt) await shareLockedInspection(ctx, moved, userIds);
+  await refreshTenantNames(ctx, tenancyId);
+  await refreshCheckOuts(ctx, tenancyId);
+  await purgeUnusedTenancy(ctx, checkIn);
+};
+
+/** Gives an open tenancy the check-in that its tenant had under another. Its content is unchanged. */
 export const assignCheckIn = defineUpdateCommand({
   table: "tenancies",
   capability: "edit",
   input: z.object({ inspectionId: id }),
   run: async (ctx, row, { inspectionId }) => {
-    const unitInspections = await ctx.db.find("inspections", { unitId: row.unitId });
-    const checkIn = findUnassignedCheckIn(unitInspections, row.id);
-    if (row.endDate || checkIn?.id !== inspectionId) throw refused("check_in_not_assignable");
-
-    const assigned = ctx.db.put("inspections", { ...checkIn, tenancyId: row.id });
-    if (assigned.lockedAt) {
-      const tenants = await ctx.db.find("memberships", { tenancyId: row.id, status: "active" });
-      const userIds = tenants.map(({ userId }) => userId);
-      shareLockedInspection(ctx, assigned, userIds);
-    }
+    const tenancies = await loadTenancies(ctx.db, row.unitId);
+    const target = tenancies.find((tenancy) => tenancy.id === row.id);
+    if (target.checkIn?.id === inspectionId) return row;
+    const checkIn = findCheckInSource(tenancies, target)?.checkIn;
+    if (checkIn?.id !== inspectionId) throw refused("check_in_not_assignable");
+    await moveCheckIn(ctx, checkIn, target);
     return row;
   },
 });

@@ -5,8 +5,7 @@ import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { loadOwnProperty } from "../../properties/commands/workspaces.js";
 import { trashItem } from "../../trash/commands/items.js";
-import { checkNothingSigned } from "./custody.js";
-import { openTenancyOf } from "./occupancy.js";
+import { checkNothingSigned, hasTenants } from "./custody.js";
 
 export const addUnit = defineCreateCommand({
   table: "units",
@@ -33,7 +32,8 @@ export const deleteUnit = defineUpdateCommand({
   run: async (ctx, row) => {
     const inUnit = { unitId: row.id };
     await checkNothingSigned(ctx, inUnit);
-    if (await openTenancyOf(ctx.db, row.id)) throw refused("unit_occupied");
+    if (await hasTenants(ctx.db, { scope: row.scope, scopeId: row.id }))
+      throw refused("unit_occupied");
     for (const item of await ctx.db.find("items", inUnit)) {
       ctx.db.put("items", {
         ...(await trashItem.run(ctx, { id: item.id })),

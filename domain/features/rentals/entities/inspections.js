@@ -29,19 +29,22 @@ const roomsRule = z
 
 const meterRule = optional(text(40));
 const listRule = optional(text(500));
+const commentsRule = optional(text(5000));
 
-/** A check-out's snapshot of the check-in. */
-const checkInRule = z.object({
-  id: optional(id),
+/** All that the parties enter in an inspection. */
+export const contentRule = z.object({
   date,
-  lockedAt: optional(instant),
   rooms: roomsRule,
   keys: listRule,
   electricityMeter: meterRule,
   gasMeter: meterRule,
   waterMeter: meterRule,
   otherMeters: listRule,
+  tenantComments: commentsRule,
 });
+
+/** A check-out's snapshot of the check-in. */
+const checkInRule = contentRule.extend({ id: optional(id), lockedAt: optional(instant) });
 
 const signingRule = z.object({
   name: optional(copiedName),
@@ -50,8 +53,20 @@ const signingRule = z.object({
   date,
 });
 
+const signatureRule = z.object({
+  party: z.enum(PARTIES),
+  signatureKey: id,
+  signing: signingRule,
+  contentDigest: z.hash("sha256"),
+});
+
 const mapRoomFiles = (rooms, mapKey) =>
   rooms.map((room) => ({ ...room, photoKeys: mapFileKeys(room.photoKeys, mapKey) }));
+
+const mapContentFiles = (content, mapKey) => ({
+  ...content,
+  rooms: mapRoomFiles(content.rooms, mapKey),
+});
 
 const hasConsistentSignatures = (row) =>
   Boolean(row.lockedAt) === PARTIES.every((party) => row[`${party}Sig`]) &&
@@ -96,10 +111,11 @@ export const inspections = defineEntity({
     gasMeter: { rule: meterRule, input: true, ...SHARED },
     waterMeter: { rule: meterRule, input: true, ...SHARED },
     otherMeters: { rule: listRule, input: true, ...SHARED },
-    tenantComments: { rule: optional(text(5000)), input: true, ...SHARED },
+    tenantComments: { rule: commentsRule, input: true, ...SHARED },
+    commentsDevice: { rule: optional(z.enum(PARTIES)), ...SHARED },
     checkIn: {
       rule: optional(checkInRule),
-      mapFiles: (checkIn, mapKey) => ({ ...checkIn, rooms: mapRoomFiles(checkIn.rooms, mapKey) }),
+      mapFiles: mapContentFiles,
       mapIds: (checkIn, mapId) => ({ ...checkIn, id: mapId("inspections", checkIn.id) }),
       ...SHARED,
     },
@@ -109,6 +125,19 @@ export const inspections = defineEntity({
     tenantSig: { ...OPTIONAL_FILE, input: true, ...SHARED },
     tenantSigning: { rule: optional(signingRule), ...SHARED },
     lockedAt: { rule: optional(instant), ...SHARED },
+    // A signature given on the landlord's device for content that has changed since.
+    supersededSignature: {
+      rule: optional(signatureRule),
+      mapFiles: (value, mapKey) => ({ ...value, signatureKey: mapKey(value.signatureKey) }),
+      readers: [],
+      copies: [],
+    },
+    // What was saved on other devices while both parties signed on one that was offline.
+    unsignedChanges: {
+      rule: optional(contentRule.partial({ date: true })),
+      mapFiles: mapContentFiles,
+      ...SHARED,
+    },
     // The tenants who keep a signed inspection after their tenancy.
     keeperIds: { rule: z.array(id), default: [], readers: SHARED.readers, copies: [] },
   },

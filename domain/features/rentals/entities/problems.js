@@ -1,10 +1,11 @@
 import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
-import { date, id, optional, text } from "../../../schema/fieldRules.js";
-import { copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
+import { amount, currency, date, id, optional, text } from "../../../schema/fieldRules.js";
+import { copiedName, notesRule, PHOTOS } from "../../../schema/fieldTypes.js";
 
 const SHARED = { readers: ["tenant", "maintainer"], copies: ["restore"] };
+const REPAIR_DETAIL = { shownToAuthor: true, readers: [], copies: ["restore"] };
 
 const RESTORE = {
   override: ({ resolvedDate }, { user }) => ({
@@ -41,11 +42,18 @@ export const problems = defineEntity({
       rule: optional(text(500)),
       disclosure: "text",
       getFallback: (problem, t) => t("serviceKinds.repair"),
+      getSource: ({ serviceRecordId }) => ({ id: serviceRecordId, field: "summary" }),
       shownToAuthor: true,
       ...SHARED,
     },
     serviceRecordId: { rule: optional(id), readers: [], copies: ["restore"] },
+    // A repair to no item has no service record, so its details are kept here.
+    cost: { rule: optional(amount), ...REPAIR_DETAIL },
+    currency: { rule: optional(currency), readers: ["maintainer"], copies: ["restore"] },
+    provider: { rule: optional(text(80)), ...REPAIR_DETAIL },
+    notes: { rule: notesRule, ...REPAIR_DETAIL },
   },
+  isValid: (problem) => !problem.cost || Boolean(problem.currency),
   getTenancyFilter: ({ tenancyId }) => ({ id: tenancyId }),
   getExportPath: ({ createdAt, description }) => [`${createdAt.slice(0, 10)} ${description}`],
 });

@@ -1,7 +1,7 @@
 import { tenancyAudience } from "../../../access/audiences.js";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
-import { date, id, optional } from "../../../schema/fieldRules.js";
+import { date, id, optional, text } from "../../../schema/fieldRules.js";
 import { findAll } from "../../../store/queries.js";
 import { later } from "../../../utils/dates.js";
 
@@ -10,9 +10,14 @@ const endAtExport = ({ startDate, endDate }, { exportedAt }) => ({
   endDate: later(startDate, endDate ?? exportedAt.slice(0, 10)),
 });
 
+export const tenancyNameRule = optional(text(80));
+
 const SHARED = { readers: ["tenant"], copies: ["restore"] };
 
-/** Its people are the memberships that name it. It is open until it has an `endDate`. */
+/**
+ * It starts with a check-in or an invitation, and is open until it has an `endDate`. Its people are
+ * the memberships that name it. At a change of tenants, a unit may have two open tenancies.
+ */
 export const tenancies = defineEntity({
   parents: { propertyId: "properties", unitId: "units" },
   readers: { ...NO_READERS, tenant: true },
@@ -21,6 +26,7 @@ export const tenancies = defineEntity({
   fields: {
     propertyId: { rule: id, ...SHARED },
     unitId: { rule: id, ...SHARED },
+    name: { rule: tenancyNameRule, input: true, ...SHARED },
     startDate: { rule: date, input: true, ...SHARED },
     endDate: { rule: optional(date), input: true, ...SHARED },
   },

@@ -3,7 +3,7 @@ import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
 import { photoRows, printPage, typed } from "../../../templates/page.js";
 import { formatUnit } from "../formatUnit.js";
-import { compareRooms, PARTIES, READINGS } from "../inspections.js";
+import { compareRooms, isBelowCheckIn, PARTIES, READINGS } from "../inspections.js";
 import { inspectionWording } from "./inspectionWording.js";
 
 const STYLES = html`<style>
@@ -99,7 +99,10 @@ const readings = (kit, inspection) => {
   const rows = READINGS.filter((field) => columns.some((column) => column[field])).map(
     (field) =>
       html`<tr>
-        <td><b>${kit.t(field)}</b></td>
+        <td>
+          <b>${kit.t(field)}</b>
+          ${isBelowCheckIn(inspection, field) && html`<p class="warning">${kit.t("belowCheckIn")}</p>`}
+        </td>
         ${columns.map((column) => html`<td>${typed(column[field])}</td>`)}
       </tr>`,
   );
@@ -109,6 +112,18 @@ const readings = (kit, inspection) => {
       ${findingsTable(kit, inspection, rows)}`
   );
 };
+
+const renderComments = ({ t }, { checkIn, tenantComments, unsignedChanges }) =>
+  Object.entries({
+    checkInComments: checkIn?.tenantComments,
+    comments: tenantComments,
+    unsignedComments: unsignedChanges?.tenantComments,
+  }).map(
+    ([heading, comments]) =>
+      comments &&
+      html`<h2>${t(heading)}</h2>
+        <p>${typed(comments)}</p>`,
+  );
 
 const signature = ({ t, format, pictures }, inspection, party) => {
   const signing = inspection[`${party}Signing`];
@@ -127,14 +142,9 @@ const signature = ({ t, format, pictures }, inspection, party) => {
 export const inspectionPage = ({ inspection, pictures, language }) => {
   const t = inspectionWording(language);
   const kit = { t, format: formatFor(language), language, pictures };
-  const { kind, tenantComments, contentDigest } = inspection;
+  const { kind, contentDigest } = inspection;
   const body = html`${header(kit, inspection)} ${rooms(kit, inspection)}
-    ${readings(kit, inspection)}
-    ${
-      tenantComments &&
-      html`<h2>${t("comments")}</h2>
-        <p>${typed(tenantComments)}</p>`
-    }
+    ${readings(kit, inspection)} ${renderComments(kit, inspection)}
     <section class="whole">
       <h2>${t("signatures")}</h2>
       <div class="columns">${PARTIES.map((party) => signature(kit, inspection, party))}</div>

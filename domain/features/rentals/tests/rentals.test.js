@@ -4,6 +4,7 @@ import {
   compareRooms,
   inspectionDigest,
   inspectionFileName,
+  isBelowCheckIn,
   READINGS,
 } from "../inspections.js";
 import { readUnitLabels } from "../units.js";
@@ -46,6 +47,21 @@ test.each([
   ["شقة 6", "ar", "شقة 6"],
 ])("the unit %s is called, in %s, %s", (label, language, expected) =>
   expect(formatUnit(label, language)).toBe(expected),
+);
+
+test.each([
+  ["18204", "1820", true],
+  ["412,6", "412.5", true],
+  ["18,204 kWh", "17,900 kWh", true],
+  ["٤١٢", "٤١", true],
+  ["999", "1000", false],
+  ["18,204", "18204", false],
+  ["412", "", false],
+  ["unreadable", "5", false],
+])("a meter that read %j and now reads %j is lower: %s", (before, now, expected) =>
+  expect(isBelowCheckIn({ gasMeter: now, checkIn: { gasMeter: before } }, "gasMeter")).toBe(
+    expected,
+  ),
 );
 
 const rated = (room, rating) => ({ ...blankRoom(room), rating });

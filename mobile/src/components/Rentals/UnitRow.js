@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useRecords, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
-import { describeUnit, nameOfPerson, selectOccupancy } from "../../selectors/rentals";
+import { describeTenancy, describeUnit, selectOpenTenancies } from "../../selectors/rentals";
 import { Pill, Row, SyncMark } from "../Common";
 
 export const listUnitOptions = (units) =>
@@ -17,23 +17,25 @@ const countOpenProblems = (view, unitId) =>
 export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { people } = useRecords(selectOccupancy, id);
+  const tenancies = useRecords(selectOpenTenancies, id);
   const count = useRecords(countOpenProblems, id);
   // A seller's read-only copy has no current occupancy, and a maintainer sees no tenancies.
   const property = useRow("properties", propertyId);
   const knowsOccupancy = usePermission("readAll", property) && !property.soldAt;
   const vacancyLabel = knowsOccupancy ? t("unit.vacant") : undefined;
-  const occupied = people.some(({ status }) => status === "active");
+  const statuses = tenancies.flatMap(({ people }) => people.map(({ status }) => status));
+  const isOnlyInvited = statuses.length > 0 && !statuses.includes("active");
+  const occupied = tenancies.length > 0 && !isOnlyInvited;
   return (
     <Row
       icon={occupied ? "account-outline" : "door-open"}
       tone={occupied ? "success" : "neutral"}
       title={describeUnit(label)}
-      subtitle={dotted(...people.map(nameOfPerson)) || vacancyLabel}
+      subtitle={dotted(...tenancies.map(describeTenancy)) || vacancyLabel}
       onPress={() => navigation.navigate("Unit", { id })}
       {...props}
     >
-      {people.length > 0 && !occupied && <Pill icon="email-outline" label={t("people.invited")} />}
+      {isOnlyInvited && <Pill icon="email-outline" label={t("people.invited")} />}
       {count > 0 && (
         <Pill
           tone="warning"

@@ -8,16 +8,20 @@ import { useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useSearch } from "../../hooks/useSearch";
-import { findBuildings, selectOccupancy, selectUnits } from "../../selectors/rentals";
+import { findBuildings, selectOpenTenancies, selectUnits } from "../../selectors/rentals";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import Unit from "./units/Unit";
+
+const listSearchedNames = ({ name, people }) => [
+  name,
+  ...people.flatMap(({ displayName, inviteEmail }) => [displayName, inviteEmail]),
+];
 
 /** For each building: itself, its units, and a row that adds more. */
 const selectEntries = (view, { id: currentId, scopes, readOnly }) =>
   findBuildings(view, scopes, currentId).flatMap((building) => {
     const ofUnit = (unit) => {
-      const { people } = selectOccupancy(view, unit.id);
-      const names = people.flatMap(({ displayName, inviteEmail }) => [displayName, inviteEmail]);
+      const names = selectOpenTenancies(view, unit.id).flatMap(listSearchedNames);
       return { id: unit.id, building, unit, text: [unit.label, building.name, ...names] };
     };
     return [

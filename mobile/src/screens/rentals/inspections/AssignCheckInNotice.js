@@ -1,18 +1,20 @@
-import { findUnassignedCheckIn } from "@tendbook/domain/features/rentals/inspections.js";
+import { findCheckInSource } from "@tendbook/domain/features/rentals/tenancies.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { describeTenancy } from "../../../selectors/rentals";
 
-/** Offers to link a check-in that predates the invitation to the unit's open `tenancy`. */
-export default function AssignCheckInNotice({ tenancy, inspections }) {
+/** Offers to give the unit's newest tenancy a check-in that its tenant had under an earlier one. */
+export default function AssignCheckInNotice({ tenancies }) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirmedRun = useConfirmedRun();
-  const checkIn = findUnassignedCheckIn(inspections, tenancy.id);
+  const tenancy = tenancies.at(-1);
+  const checkIn = tenancy && findCheckInSource(tenancies, tenancy)?.checkIn;
   if (!checkIn) return null;
 
-  const title = t("inspection.assign.question");
+  const title = t("inspection.assign.question", { name: describeTenancy(tenancy) });
   const label = t("inspection.assign.action");
   const assignCheckIn = () =>
     confirmedRun(
@@ -24,7 +26,7 @@ export default function AssignCheckInNotice({ tenancy, inspections }) {
     <Notice
       icon="home-import-outline"
       title={title}
-      message={dotted(format.date(checkIn.date), checkIn.tenantSigning?.name)}
+      message={dotted(format.date(checkIn.date), ...checkIn.tenantNames)}
       actions={[{ label, onPress: assignCheckIn }]}
     />
   );

@@ -2,34 +2,30 @@ import { useNavigation } from "@react-navigation/native";
 import { inspectionFileName } from "@tendbook/domain/features/rentals/inspections.js";
 import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { useTranslation } from "react-i18next";
-import {
-  Button,
-  Card,
-  Headline,
-  Notice,
-  Section,
-  SyncMark,
-  Text,
-} from "../../../components/Common";
+import { Button, Headline, Notice, Section, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
-import { INSPECTION_ICONS, describePlace, StagePill } from "./InspectionRow";
+import Comments from "./Comments";
+import { describeInspection, describePlace, INSPECTION_ICONS, StagePill } from "./InspectionRow";
+import MailedCopies from "./MailedCopies";
 import Readings from "./Readings";
 import Rooms from "./Rooms";
 import Signatures from "./Signatures";
+import UnsignedChanges from "./UnsignedChanges";
 
 function Inspection({ row: inspection }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const sharePdf = usePdf();
-  const { id, kind, date, tenantNames, tenantComments, lockedAt, keeperIds } = inspection;
+  const { id, kind, date, commentsDevice, unsignedChanges, lockedAt, keeperIds } = inspection;
   const party = partyTo(useViewer(), inspection);
   const device = lockedAt ? null : party;
   const editable = device === "landlord";
-  const title = t(`inspection.kinds.${kind}`);
+  const canComment = device === "tenant" || (editable && commentsDevice !== "tenant");
+  const title = describeInspection(t, inspection);
 
   const remove = useDeleteAction("deleteInspection", id, title);
   const pdf = {
@@ -49,7 +45,7 @@ function Inspection({ row: inspection }) {
       <Headline
         icon={INSPECTION_ICONS[kind]}
         title={title}
-        subtitle={`${describePlace(inspection)}\n${dotted(format.date(date), ...tenantNames)}`}
+        subtitle={`${describePlace(inspection)}\n${format.date(date)}`}
       >
         <StagePill inspection={inspection} />
         <SyncMark id={id} />
@@ -58,6 +54,7 @@ function Inspection({ row: inspection }) {
       {lockedAt && party === "landlord" && keeperIds.length === 0 && (
         <Notice icon="email-outline" message={t("inspection.noTenantCopy")} />
       )}
+      {unsignedChanges && <UnsignedChanges changes={unsignedChanges} />}
       <Rooms inspection={inspection} editable={editable} offersRepair={party === "landlord"} />
       <Section
         title={t("inspection.keysAndMeters")}
@@ -67,15 +64,12 @@ function Inspection({ row: inspection }) {
       </Section>
       <Section
         title={t("inspection.comments")}
-        action={device && editIn("CommentsEditor", t("inspection.comments"))}
+        action={canComment && editIn("CommentsEditor", t("inspection.comments"))}
       >
-        <Card>
-          <Text selectable tone={tenantComments ? "text" : "muted"}>
-            {tenantComments ?? t("inspection.nothingNoted")}
-          </Text>
-        </Card>
+        <Comments inspection={inspection} />
       </Section>
       <Signatures inspection={inspection} device={device} />
+      {party === "landlord" && <MailedCopies inspectionId={id} />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { READINGS } from "@tendbook/domain/features/rentals/inspections.js";
+import { isBelowCheckIn, METERS, READINGS } from "@tendbook/domain/features/rentals/inspections.js";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { DateField, TextField, useRecordForm } from "../../../components/Fields";
@@ -23,23 +24,29 @@ function InspectionForm({ inspection, title, children }) {
   );
 }
 
+function ReadingField({ name, checkIn }) {
+  const { t } = useTranslation();
+  const value = checkIn?.[name];
+  const hint = value && t("inspection.atCheckIn", { value });
+  const isLower = isBelowCheckIn({ checkIn, [name]: useWatch({ name }) }, name);
+  return (
+    <TextField
+      name={name}
+      kind={METERS.includes(name) ? "decimal" : "text"}
+      label={t(`inspection.readings.${name}`)}
+      placeholder={name === "keys" ? t("inspection.keysExample") : undefined}
+      hint={hint}
+      warning={isLower && t("inspection.belowReading", { value })}
+    />
+  );
+}
+
 export const ReadingsEditor = withRecord("inspections", function Readings({ row: inspection }) {
   const { t } = useTranslation();
-  const hintFor = (field) => {
-    const value = inspection.checkIn?.[field];
-    return value && t("inspection.atCheckIn", { value });
-  };
   return (
     <InspectionForm inspection={inspection} title={t("inspection.keysAndMeters")}>
       {READINGS.map((field) => (
-        <TextField
-          key={field}
-          name={field}
-          kind={field.endsWith("Meter") ? "decimal" : "text"}
-          label={t(`inspection.readings.${field}`)}
-          placeholder={field === "keys" ? t("inspection.keysExample") : undefined}
-          hint={hintFor(field)}
-        />
+        <ReadingField key={field} name={field} checkIn={inspection.checkIn} />
       ))}
       <DateField name="date" label={t("inspection.date")} />
     </InspectionForm>

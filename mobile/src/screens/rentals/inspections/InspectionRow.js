@@ -21,6 +21,12 @@ const STAGE_LOOKS = {
 export const describePlace = ({ buildingName, unitLabel }) =>
   dotted(buildingName, describeUnit(unitLabel));
 
+/** As in "Check-out for Noor Haddad". */
+export const describeInspection = (t, { kind, tenantNames }) =>
+  tenantNames.length
+    ? t(`inspection.titles.${kind}`, { names: dotted(...tenantNames) })
+    : t(`inspection.kinds.${kind}`);
+
 export function StagePill({ inspection }) {
   const { t } = useTranslation();
   const stage = stageOf(inspection);

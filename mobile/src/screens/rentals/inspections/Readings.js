@@ -1,18 +1,13 @@
-import { READINGS } from "@tendbook/domain/features/rentals/inspections.js";
+import { isBelowCheckIn, READINGS } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Text } from "../../../components/Common";
-import { Column, Columns } from "./RoomState";
+import { Card, Pill, Text } from "../../../components/Common";
+import { Column, Columns, listColumns } from "./RoomState";
 
 /** Keys and meter readings, in a check-out beside those of the check-in. */
 export default function Readings({ inspection }) {
   const { t } = useTranslation();
-  const columns = inspection.checkIn
-    ? [
-        { heading: t("inspection.kinds.check_in"), found: inspection.checkIn },
-        { heading: t("inspection.kinds.check_out"), found: inspection },
-      ]
-    : [{ heading: "", found: inspection }];
+  const columns = listColumns(t, inspection);
   const noted = READINGS.filter((field) => columns.some(({ found }) => found[field]));
   return (
     <Card>
@@ -27,6 +22,9 @@ export default function Readings({ inspection }) {
               </Column>
             ))}
           </Columns>
+          {isBelowCheckIn(inspection, field) && (
+            <Pill tone="warning" icon="alert-outline" label={t("inspection.belowCheckIn")} />
+          )}
         </View>
       ))}
     </Card>

@@ -13,6 +13,15 @@ const RATING_LOOKS = {
 
 export const describeRating = (t, rating) => dotted(rating, t(`inspection.ratings.${rating}`));
 
+/** Returns an inspection's findings as one column, or for a check-out as two. */
+export const listColumns = (t, inspection) =>
+  inspection.checkIn
+    ? [
+        { heading: t("inspection.kinds.check_in"), found: inspection.checkIn },
+        { heading: t("inspection.kinds.check_out"), found: inspection },
+      ]
+    : [{ heading: "", found: inspection }];
+
 /** A column under an optional `heading`. Two of them share a row's width equally. */
 export function Column({ heading, children }) {
   return (

@@ -1,14 +1,19 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { compareRooms, PARTIES } from "@tendbook/domain/features/rentals/inspections.js";
+import {
+  compareRooms,
+  PARTIES,
+  selectContent,
+} from "@tendbook/domain/features/rentals/inspections.js";
 import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Facts, Notice, Pill, Text } from "../../../components/Common";
 import { Missing, withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import { describePlace } from "./InspectionRow";
+import { describeInspection, describePlace } from "./InspectionRow";
 import Readings from "./Readings";
 import RoomLine from "./RoomLine";
 
@@ -19,7 +24,7 @@ function SignInspection({ row: inspection }) {
   const format = useFormat();
   const viewer = useViewer();
   const { party } = useRoute().params;
-  const { id, kind, date, contentDigest, tenantNames, tenantComments } = inspection;
+  const { id, date, contentDigest, tenantNames, tenantComments, checkIn } = inspection;
   const [firstShown] = useState(contentDigest);
   if (!PARTIES.includes(party)) return <Missing />;
 
@@ -29,7 +34,8 @@ function SignInspection({ row: inspection }) {
       ? viewer.user.displayName
       : tenantNames.find((name) => !name.includes("@"));
   const sign = async ({ file, signerName }) => {
-    const signature = { id, party, signatureKey: file.key, signerName, contentDigest };
+    const content = selectContent(inspection);
+    const signature = { id, party, signatureKey: file.key, signerName, contentDigest, content };
     await client.run("signInspection", signature, { files: [file] });
     navigation.goBack();
   };
@@ -45,9 +51,12 @@ function SignInspection({ row: inspection }) {
       {contentDigest !== firstShown && (
         <Notice tone="danger" message={t("errors.inspection_changed")} />
       )}
-      <Text variant="label">
-        {dotted(t(`inspection.kinds.${kind}`), describePlace(inspection), format.date(date))}
-      </Text>
+      <View>
+        <Text variant="strong">{describeInspection(t, inspection)}</Text>
+        <Text variant="small" tone="muted">
+          {dotted(describePlace(inspection), format.date(date))}
+        </Text>
+      </View>
       {count > 0 && (
         <Pill tone="warning" icon="alert-outline" label={t("inspection.unratedCount", { count })} />
       )}
@@ -55,7 +64,12 @@ function SignInspection({ row: inspection }) {
         <RoomLine key={room.name} room={room} />
       ))}
       <Readings inspection={inspection} />
-      <Facts facts={[{ label: t("inspection.comments"), value: tenantComments }]} />
+      <Facts
+        facts={[
+          { label: t("inspection.checkInComments"), value: checkIn?.tenantComments },
+          { label: t("inspection.comments"), value: tenantComments },
+        ]}
+      />
     </SignatureScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { PARTIES } from "@tendbook/domain/features/rentals/inspections.js";
+import { PARTIES, stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Card, Notice, Section, Text } from "../../../components/Common";
@@ -50,6 +50,9 @@ export default function Signatures({ inspection, device }) {
   const { t } = useTranslation();
   return (
     <Section title={t("inspection.signatures")}>
+      {device && inspection.supersededSignature && stageOf(inspection) === "draft" && (
+        <Notice tone="warning" message={t("inspection.signAgain")} />
+      )}
       <FieldPair minWidth={280}>
         {PARTIES.map((party) => (
           <Signature key={party} {...{ inspection, party, device }} />

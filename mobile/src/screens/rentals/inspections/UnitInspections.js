@@ -1,36 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
-import { ROOM_TEMPLATES } from "@tendbook/domain/features/equipment/catalog/rooms.js";
 import { INSPECTION_KINDS } from "@tendbook/domain/features/rentals/entities/inspections.js";
+import {
+  listCheckOutCandidates,
+  listOngoingTenancies,
+} from "@tendbook/domain/features/rentals/tenancies.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
-import { Button, Inline, PickerSheet, Section } from "../../../components/Common";
+import { Button, Inline, Section } from "../../../components/Common";
 import { useClient, useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
-import { selectInspections, selectOccupancy } from "../../../selectors/rentals";
+import { selectInspections, selectTenancies } from "../../../selectors/rentals";
 import AssignCheckInNotice from "./AssignCheckInNotice";
 import InspectionRow, { INSPECTION_ICONS } from "./InspectionRow";
-
-/** The layouts to start from, each with its rooms' `names`: last time's first, then the templates. */
-const layoutsFor = (t, [last]) => {
-  const templates = Object.entries(ROOM_TEMPLATES).map(([value, rooms]) => ({
-    value,
-    names: rooms.map(([key, number]) => [t(`rooms.${key}`), number].filter(Boolean).join(" ")),
-  }));
-  const again = last?.rooms.length
-    ? [{ value: "last", names: last.rooms.map(({ room }) => room) }]
-    : [];
-  return [...again, ...templates].map((layout) => ({
-    ...layout,
-    label: t(`inspection.layouts.${layout.value}`),
-    detail: dotted(...layout.names),
-  }));
-};
-
-/** A vacant unit's check-out is for the tenancy that was last checked in, unless it has had one. */
-const tenancyIdFor = (kind, open, [last]) =>
-  open?.id ?? (kind === "check_out" && last?.kind === "check_in" ? last.tenancyId : null);
+import StartInspectionSheet, { findDraft } from "./StartInspectionSheet";
 
 export default function UnitInspections({ unit: { id: unitId }, editable }) {
   const { t } = useTranslation();
@@ -38,31 +21,28 @@ export default function UnitInspections({ unit: { id: unitId }, editable }) {
   const navigation = useNavigation();
   const date = useToday();
   const inspections = useRecords(selectInspections, unitId);
-  const { tenancy } = useRecords(selectOccupancy, unitId);
-  const [wantsRooms, setWantsRooms] = useState(null);
+  const tenancies = useRecords(selectTenancies, unitId);
+  const [askedKind, setAskedKind] = useState(null);
   if (!editable && !inspections.length) return null;
 
-  const layouts = layoutsFor(t, inspections);
-  const show = ({ id }) => navigation.navigate("Inspection", { id });
-  const start = async (input) =>
-    show(await client.run("startInspection", { ...input, unitId, date }));
-  const startWith = (layout) => {
-    const { names } = layouts.find(({ value }) => value === layout);
-    return start({ ...wantsRooms, rooms: names.map((room) => ({ room })) });
+  const candidates = {
+    check_in: listOngoingTenancies(tenancies),
+    check_out: listCheckOutCandidates(tenancies, date),
   };
-  const begin = (kind) => {
-    const tenancyId = tenancyIdFor(kind, tenancy, inspections);
-    const ofKind = (wanted) =>
-      inspections.filter((one) => one.tenancyId === tenancyId && one.kind === wanted);
-    const underWay = ofKind(kind).find(({ lockedAt }) => !lockedAt);
-    if (underWay) return show(underWay);
-    const followsCheckIn = kind === "check_out" && ofKind("check_in").length > 0;
-    return (followsCheckIn ? start : setWantsRooms)({ kind, tenancyId });
+  const openInspection = async (kind, tenancy, input) => {
+    const values = { ...input, kind, unitId, tenancyId: tenancy?.id, date };
+    const { id } = findDraft(tenancy, kind) ?? (await client.run("startInspection", values));
+    navigation.navigate("Inspection", { id });
+  };
+  const beginInspection = (kind) => {
+    const [first, second] = candidates[kind];
+    const isSettled = kind === "check_out" && first?.checkIn && !first.endDate && !second;
+    return isSettled ? openInspection(kind, first) : setAskedKind(kind);
   };
 
   return (
     <Section title={t("records.kinds.inspections")}>
-      {editable && tenancy && <AssignCheckInNotice tenancy={tenancy} inspections={inspections} />}
+      {editable && <AssignCheckInNotice tenancies={tenancies} />}
       <RowCard rows={inspections} Row={InspectionRow} alone />
       {editable && (
         <Inline>
@@ -74,17 +54,18 @@ export default function UnitInspections({ unit: { id: unitId }, editable }) {
               size="small"
               icon={INSPECTION_ICONS[kind]}
               label={t(`inspection.start.${kind}`)}
-              onPress={() => begin(kind)}
+              onPress={() => beginInspection(kind)}
             />
           ))}
         </Inline>
       )}
-      {wantsRooms && (
-        <PickerSheet
-          title={t("inspection.whichRooms")}
-          options={layouts}
-          onPick={startWith}
-          onClose={() => setWantsRooms(null)}
+      {askedKind && (
+        <StartInspectionSheet
+          kind={askedKind}
+          candidates={candidates[askedKind]}
+          lastRooms={inspections[0]?.rooms ?? []}
+          onStart={(tenancy, input) => openInspection(askedKind, tenancy, input)}
+          onClose={() => setAskedKind(null)}
         />
       )}
     </Section>

@@ -14,7 +14,7 @@ import {
 import ItemLink from "../../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import UnitRow from "../../../components/Rentals/UnitRow";
-import { useRow, useViewer } from "../../../context/RecordsContext";
+import { useClient, useRow, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
@@ -36,11 +36,13 @@ function Related({ problem }) {
 
 function Problem({ row: problem }) {
   const { t } = useTranslation();
+  const client = useClient();
   const navigation = useNavigation();
   const format = useFormat();
   const viewer = useViewer();
+  const canEdit = usePermission("edit", problem);
   const canResolve = usePermission("logWork", problem);
-  const { id, resolvedDate } = problem;
+  const { id, resolvedDate, cost, currency } = problem;
   const title = useRow("items", problem.itemId)?.name ?? problem.room ?? t("problem.one");
   const withdraw = useDeleteAction("withdrawProblem", id, t("problem.one"));
 
@@ -67,6 +69,9 @@ function Problem({ row: problem }) {
             label: t("problem.reportedBy"),
             value: dotted(problem.reporterName, format.day(problem.createdAt)),
           },
+          { label: t("entry.cost"), value: cost && format.money(cost, currency) },
+          { label: t("entry.provider"), value: problem.provider },
+          { label: t("common.notes"), value: problem.notes },
         ]}
       />
       <Photos keys={problem.photoKeys} />
@@ -75,6 +80,14 @@ function Problem({ row: problem }) {
           icon="check"
           label={t("problem.resolve")}
           onPress={() => navigation.navigate("ResolveProblem", { id })}
+        />
+      )}
+      {canEdit && resolvedDate && (
+        <Button
+          kind="tonal"
+          icon="restore"
+          label={t("problem.reopen")}
+          onPress={() => client.run("reopenProblem", { id })}
         />
       )}
       <ItemLink id={problem.itemId} />

@@ -1,3 +1,4 @@
+import { invalidField } from "@tendbook/domain/errors/refusal.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../../components/Common";
@@ -5,7 +6,7 @@ import { DateField, PhotosField, TextField, useRecordForm } from "../../../compo
 import { checkWorkDate } from "../../../components/Maintenance/checkWorkDate";
 import CostFields from "../../../components/Maintenance/CostFields";
 import { FormScreen, withRecord } from "../../../components/Page";
-import { useClient } from "../../../context/RecordsContext";
+import { useClient, useRow } from "../../../context/RecordsContext";
 import { useCurrency } from "../../../hooks/useCurrency";
 import { useToday } from "../../../hooks/useToday";
 import { useUnitName } from "../../../hooks/useUnitName";
@@ -15,7 +16,7 @@ import { lookOfProblem } from "./ProblemRow";
 const BLANK = {
   summary: "",
   date: "",
-  itemId: "",
+  itemId: null,
   cost: "",
   provider: "",
   notes: "",
@@ -23,15 +24,14 @@ const BLANK = {
   newPhotos: [],
 };
 
-/** Service record fields. They are shown once an item is selected, or while any has a value. */
+/** Only an item's history keeps photos. They stay in view while any is attached. */
 function EntryDetails({ propertyId }) {
   const currency = useCurrency(propertyId);
-  const { itemId, cost, provider, notes, newPhotos } = useWatch();
-  if (!(itemId || cost || provider || notes || newPhotos.length)) return null;
+  const { itemId, newPhotos } = useWatch();
   return (
     <Card>
       <CostFields currency={currency} />
-      <PhotosField />
+      {Boolean(itemId || newPhotos.length) && <PhotosField />}
     </Card>
   );
 }
@@ -39,11 +39,16 @@ function EntryDetails({ propertyId }) {
 function ResolveProblem({ row: problem }) {
   const { t } = useTranslation();
   const client = useClient();
-  const { id, propertyId, unitId, itemId, tenancyId } = problem;
+  const { id, propertyId, unitId, tenancyId, cost, provider, notes } = problem;
   const today = useToday();
-  const form = useRecordForm(BLANK, { date: today, itemId });
+  const item = useRow("items", problem.itemId);
+  const isOutOfUse = Boolean(problem.itemId && (!item || item.deletedAt || item.retiredDate));
+  // A null `itemId` is a question not yet answered, and "" is the answer "no item".
+  const itemId = isOutOfUse ? null : (problem.itemId ?? "");
+  const form = useRecordForm(BLANK, { date: today, itemId, cost, provider, notes });
 
   const save = ({ newPhotos: files, ...values }) => {
+    if (values.itemId === null) throw invalidField("itemId", "item_out_of_use");
     checkWorkDate(values.date, today);
     const photoKeys = files.map(({ key }) => key);
     return client.run("resolveProblem", { ...values, id, photoKeys }, { files });
@@ -66,7 +71,12 @@ function ResolveProblem({ row: problem }) {
           hint={tenancyId && t("problem.summaryHint")}
         />
         <DateField name="date" label={t("entry.date")} />
-        <EquipmentField propertyId={propertyId} unitId={unitId} hint={t("problem.historyHint")} />
+        <EquipmentField
+          propertyId={propertyId}
+          unitId={unitId}
+          replacedItem={item?.retiredDate && !item.deletedAt ? item : null}
+          hint={t(isOutOfUse ? "errors.item_out_of_use" : "problem.historyHint")}
+        />
       </Card>
       <EntryDetails propertyId={propertyId} />
     </FormScreen>

@@ -1,122 +1,143 @@
+import { isCheckedOut, isUsed } from "@tendbook/domain/features/rentals/tenancies.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
-import { Button, Card, Inline, Notice, Row, Section, SyncMark } from "../../../components/Common";
+import {
+  Button,
+  Card,
+  Inline,
+  Notice,
+  Pill,
+  Row,
+  Section,
+  SyncMark,
+} from "../../../components/Common";
 import MemberRow from "../../../components/Members/MemberRow";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
-import {
-  isCheckedOut,
-  latestFirst,
-  nameOfPerson,
-  selectOccupancy,
-} from "../../../selectors/rentals";
+import { useFormat } from "../../../hooks/useFormat";
+import { describeTenancy, selectOpenTenancies, selectTenancies } from "../../../selectors/rentals";
+import { describeStay } from "./describeStay";
 import InviteTenantSheet from "./InviteTenantSheet";
-import { EndTenancySheet, TenancyDatesSheet } from "./TenancySheets";
+import { EditTenancySheet, EndTenancySheet } from "./TenancySheets";
+
+function TenancyRow({ row: tenancy, editable }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isEditing, setIsEditing] = useState(false);
+  const { id, endDate, people } = tenancy;
+  return (
+    <>
+      <Row
+        icon={endDate ? "history" : "key-outline"}
+        tone={endDate ? "neutral" : "brand"}
+        title={describeTenancy(tenancy)}
+        subtitle={describeStay(t, format, tenancy)}
+        onPress={editable ? () => setIsEditing(true) : undefined}
+      >
+        {!endDate && !people.length && (
+          <Pill tone="neutral" icon="email-off-outline" label={t("tenancy.notInvited")} />
+        )}
+        {!endDate && isCheckedOut(tenancy) && (
+          <Pill tone="warning" icon="home-export-outline" label={t("tenancy.checkedOut")} />
+        )}
+        <SyncMark id={id} />
+      </Row>
+      {isEditing && <EditTenancySheet tenancy={tenancy} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}
 
 /** Once the check-out is signed, ending the tenancy is all that is left to do. */
-function TenancyButtons({ tenancy, onInvite, onEnd }) {
+function TenancyButtons({ tenancy, onInvite }) {
   const { t } = useTranslation();
-  const checkedOut = useRecords(isCheckedOut, tenancy.id);
+  const [isEnding, setIsEnding] = useState(false);
   return (
     <Inline>
-      {!checkedOut && (
+      {!isCheckedOut(tenancy) && (
         <Button
           grow
           kind="tonal"
           size="small"
           icon="account-plus-outline"
-          label={t("tenancy.addPerson")}
+          label={t(tenancy.people.length ? "tenancy.addPerson" : "tenancy.invite")}
           onPress={onInvite}
         />
       )}
       <Button
         grow
-        kind={checkedOut ? "filled" : "tonal"}
+        kind={isCheckedOut(tenancy) ? "filled" : "tonal"}
         size="small"
         icon="exit-run"
         label={t("tenancy.end")}
-        onPress={onEnd}
+        onPress={() => setIsEnding(true)}
       />
+      {isEnding && <EndTenancySheet tenancy={tenancy} onClose={() => setIsEnding(false)} />}
     </Inline>
   );
 }
 
-export function CurrentTenancy({ unit, editable }) {
+function OpenTenancy({ tenancy, editable, onInvite }) {
+  return (
+    <>
+      <Card rows>
+        <TenancyRow row={tenancy} editable={editable} />
+        {tenancy.people.map((person) => (
+          <MemberRow key={person.id} row={person} />
+        ))}
+      </Card>
+      {editable && <TenancyButtons tenancy={tenancy} onInvite={onInvite} />}
+    </>
+  );
+}
+
+export function OpenTenancies({ unit, editable }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { tenancy, people } = useRecords(selectOccupancy, unit.id);
-  const [sheet, setSheet] = useState(null);
-  const onClose = () => setSheet(null);
-  const invite = () => setSheet("invite");
+  const tenancies = useRecords(selectOpenTenancies, unit.id);
+  const [invitation, setInvitation] = useState(null);
+  if (!editable && !tenancies.length) return null;
+  const invite = {
+    label: t("tenancy.invite"),
+    icon: "account-plus-outline",
+    onPress: () => setInvitation({}),
+  };
 
   return (
-    <Section title={t("tenancy.one")}>
-      {tenancy ? (
-        <Card rows>
-          {people.map((person) => (
-            <MemberRow key={person.id} row={person} />
-          ))}
-          <Row
-            icon="calendar-outline"
-            title={format.date(tenancy.startDate)}
-            subtitle={t("tenancy.startDate")}
-            onPress={editable ? () => setSheet("dates") : undefined}
-          />
-        </Card>
-      ) : (
+    <Section title={t(tenancies.length > 1 ? "tenancy.many" : "tenancy.one")}>
+      {tenancies.map((tenancy) => (
+        <OpenTenancy
+          key={tenancy.id}
+          tenancy={tenancy}
+          editable={editable}
+          onInvite={() => setInvitation({ tenancyId: tenancy.id })}
+        />
+      ))}
+      {!tenancies.length && (
         <Notice
           icon="door-open"
           title={t("unit.vacant")}
           message={t("tenancy.vacantHelp")}
-          actions={[{ label: t("tenancy.invite"), icon: "account-plus-outline", onPress: invite }]}
+          actions={[invite]}
         />
       )}
-      {editable && tenancy && (
-        <TenancyButtons tenancy={tenancy} onInvite={invite} onEnd={() => setSheet("end")} />
+      {invitation && (
+        <InviteTenantSheet {...invitation} unitId={unit.id} onClose={() => setInvitation(null)} />
       )}
-      {sheet === "invite" && <InviteTenantSheet unitId={unit.id} onClose={onClose} />}
-      {sheet === "dates" && tenancy && <TenancyDatesSheet tenancy={tenancy} onClose={onClose} />}
-      {sheet === "end" && tenancy && <EndTenancySheet tenancy={tenancy} onClose={onClose} />}
     </Section>
   );
 }
 
-/** Ended tenancies with their `names`. One whose invitations were never accepted is left out. */
-const selectPast = (view, unitId) =>
-  latestFirst(view.find("tenancies", { unitId, endDate: { not: null } }))
-    .map((tenancy) => {
-      const tenants = view.find("memberships", { tenancyId: tenancy.id, userId: { not: null } });
-      return { ...tenancy, names: dotted(...tenants.map(nameOfPerson)) };
-    })
-    .filter(({ names }) => names);
-
-function PastRow({ row: tenancy, onEdit }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const dates = { from: format.date(tenancy.startDate), to: format.date(tenancy.endDate) };
-  return (
-    <Row
-      icon="history"
-      tone="neutral"
-      title={tenancy.names}
-      subtitle={t("tenancy.span", dates)}
-      onPress={onEdit && (() => onEdit(tenancy))}
-    >
-      <SyncMark id={tenancy.id} />
-    </Row>
-  );
-}
+const selectPastTenancies = (view, unitId) =>
+  selectTenancies(view, unitId)
+    .filter((tenancy) => tenancy.endDate && isUsed(tenancy))
+    .reverse();
 
 export function PastTenancies({ unit, editable }) {
   const { t } = useTranslation();
-  const past = useRecords(selectPast, unit.id);
-  const [edited, setEdited] = useState(null);
-  if (!past.length) return null;
+  const tenancies = useRecords(selectPastTenancies, unit.id);
+  if (!tenancies.length) return null;
   return (
     <Section title={t("tenancy.past")}>
-      <RowCard rows={past} Row={PastRow} onEdit={editable ? setEdited : undefined} />
-      {edited && <TenancyDatesSheet tenancy={edited} onClose={() => setEdited(null)} />}
+      <RowCard rows={tenancies} Row={TenancyRow} editable={editable} />
     </Section>
   );
 }

@@ -1,19 +1,26 @@
+import { isCheckedOut } from "@tendbook/domain/features/rentals/tenancies.js";
 import { later } from "@tendbook/domain/utils/dates.js";
 import { useTranslation } from "react-i18next";
 import { Notice, Text } from "../../../components/Common";
-import { DateField, FormSheet, useRecordForm } from "../../../components/Fields";
-import { useClient, useRecords } from "../../../context/RecordsContext";
+import { DateField, FormSheet, TextField, useRecordForm } from "../../../components/Fields";
+import { useClient } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
-import { isCheckedOut } from "../../../selectors/rentals";
+import { describeTenancy } from "../../../selectors/rentals";
 
-export function TenancyDatesSheet({ tenancy, onClose }) {
+export function EditTenancySheet({ tenancy, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ startDate: "", endDate: "" }, tenancy);
+  const form = useRecordForm({ name: "", startDate: "", endDate: "" }, tenancy);
   const save = (values, { changes, seen }) =>
     client.run("editTenancy", { ...changes, id: tenancy.id }, { seen });
   return (
-    <FormSheet form={form} title={t("tenancy.dates")} onSave={save} onClose={onClose}>
+    <FormSheet form={form} title={t("tenancy.one")} onSave={save} onClose={onClose}>
+      <TextField
+        name="name"
+        autoCapitalize="words"
+        label={t("tenancy.name")}
+        placeholder={describeTenancy(tenancy)}
+      />
       <DateField name="startDate" label={t("tenancy.startDate")} />
       {tenancy.endDate && <DateField name="endDate" label={t("tenancy.endDate")} />}
     </FormSheet>
@@ -23,7 +30,6 @@ export function TenancyDatesSheet({ tenancy, onClose }) {
 export function EndTenancySheet({ tenancy, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const checkedOut = useRecords(isCheckedOut, tenancy.id);
   const form = useRecordForm({ endDate: later(useToday(), tenancy.startDate) });
   const save = (values) => client.run("endTenancy", { ...values, id: tenancy.id });
   return (
@@ -34,8 +40,9 @@ export function EndTenancySheet({ tenancy, onClose }) {
       onSave={save}
       onClose={onClose}
     >
+      <Text variant="strong">{describeTenancy(tenancy)}</Text>
       <Text tone="muted">{t("tenancy.endHelp")}</Text>
-      {!checkedOut && <Notice tone="warning" message={t("tenancy.noCheckOut")} />}
+      {!isCheckedOut(tenancy) && <Notice tone="warning" message={t("tenancy.noCheckOut")} />}
       <DateField name="endDate" label={t("tenancy.endDate")} />
     </FormSheet>
   );

@@ -14,13 +14,13 @@ import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { usePermission } from "../../../hooks/usePermission";
 import {
   describeUnit,
-  selectOccupancy,
   selectProblems,
+  selectTenancies,
   selectUnits,
 } from "../../../selectors/rentals";
 import UnitInspections from "../inspections/UnitInspections";
 import ProblemRow from "../problems/ProblemRow";
-import { CurrentTenancy, PastTenancies } from "./Tenancies";
+import { OpenTenancies, PastTenancies } from "./Tenancies";
 import UnitLinks from "./UnitLinks";
 
 function RenameSheet({ unit, onClose }) {
@@ -67,7 +67,7 @@ function Unit({ row: unit }) {
   const close = useClose();
   const editable = usePermission("edit", unit);
   const isOwner = usePermission("readAll", unit);
-  const { tenancy } = useRecords(selectOccupancy, unit.id);
+  const hasTenants = useRecords(selectTenancies, unit.id).some(({ people }) => people.length);
   const building = useRow("properties", unit.propertyId);
   const [renaming, setRenaming] = useState(false);
   const name = describeUnit(unit.label);
@@ -75,7 +75,7 @@ function Unit({ row: unit }) {
   const question = { title: t("common.deleteThis", { name }), message: t("unit.deleteHelp") };
   const actions = [
     { icon: "pencil-outline", label: t("unit.rename"), onPress: () => setRenaming(true) },
-    !tenancy && {
+    !hasTenants && {
       icon: "trash-can-outline",
       label: t("common.delete"),
       onPress: async () => (await confirmedRun("deleteUnit", { id: unit.id }, question)) && close(),
@@ -88,7 +88,7 @@ function Unit({ row: unit }) {
         {building?.soldAt && <SoldPill />}
         <SyncMark id={unit.id} />
       </Headline>
-      {(editable || tenancy) && <CurrentTenancy unit={unit} editable={editable} />}
+      <OpenTenancies unit={unit} editable={editable} />
       {isOwner && <UnitLinks unit={unit} editable={editable} />}
       <UnitInspections unit={unit} editable={editable} />
       <UnitProblems unit={unit} editable={editable} />

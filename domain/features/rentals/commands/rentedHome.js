@@ -1,0 +1,56 @@
+import { overwrite } from "../../../commands/rows.js";
+import { derivedId } from "../../../utils/ids.js";
+import { sortedBy } from "../../../utils/lists.js";
+import { addProperty } from "../../properties/commands/properties.js";
+import { findOwnHomes } from "./custody.js";
+
+// A tenant sees what their landlord shares inside a home of their own, which follows the tenancy.
+
+/** The landlord could work this id out and use it first, so one that is taken is passed over. */
+const findUnusedHomeId = async (db, seed) => {
+  const id = derivedId("rented home", seed);
+  const taken = (await db.get("properties", id)) ?? (await db.get("tombstones", id));
+  return taken ? findUnusedHomeId(db, id) : id;
+};
+
+const loadHomeDefaults = async (db, { scopeId, scopeName }) => {
+  // A device has neither row until the server has let the tenant in.
+  const unit = await db.get("units", scopeId);
+  const building = await db.get("properties", unit?.propertyId);
+  const name = [...scopeName].slice(-80).join("");
+  return { name, address: building?.address ?? null, currency: building?.currency };
+};
+
+/**
+ * Gives the user's rented home the name and address of the unit that they rent now, where it still
+ * has those of one that they have left. What they typed themselves stays.
+ */
+export const updateRentedHome = async (ctx, userId) => {
+  const { db } = ctx;
+  const home = (await findOwnHomes(db, userId)).findLast(({ rented }) => rented);
+  const memberships = await db.find("memberships", { userId, role: "tenant" });
+  const loadDefaults = (status) =>
+    Promise.all(
+      sortedBy(memberships, ({ createdAt }) => createdAt)
+        .filter((membership) => membership.status === status)
+        .map((membership) => loadHomeDefaults(db, membership)),
+    );
+  const [current, former] = [await loadDefaults("active"), await loadDefaults("removed")];
+  if (!home || !current.length) return;
+
+  const hasValueOf = (places, field) => places.some((place) => place[field] === home[field]);
+  const changes = ["name", "address"]
+    .filter((field) => hasValueOf(former, field) && !hasValueOf(current, field))
+    .map((field) => [field, current.at(-1)[field]]);
+  if (changes.length) db.put("properties", overwrite(ctx, home, Object.fromEntries(changes)));
+};
+
+export const ensureRentedHome = async (ctx, membership) => {
+  const { db, viewer } = ctx;
+  if ((await findOwnHomes(db, viewer.user.id)).length) return;
+  await addProperty.run(ctx, {
+    ...(await loadHomeDefaults(db, membership)),
+    id: await findUnusedHomeId(db, membership.id),
+    rented: true,
+  });
+};

@@ -1,0 +1,39 @@
+import { inheritConsents } from "../../../access/disclosures.js";
+import { putAsAuthor } from "../../../commands/rows.js";
+import { invalidField } from "../../../errors/refusal.js";
+import { dateIn } from "../../../utils/dates.js";
+
+export const checkRepairDate = ({ viewer }, problem, date) => {
+  if (date < dateIn(problem.createdAt, viewer.user.timeZone)) {
+    throw invalidField("date", "repair_before_report");
+  }
+};
+
+export const markResolved = (problem, { date, summary }) => ({
+  ...problem,
+  status: "resolved",
+  resolvedDate: date,
+  resolution: summary,
+});
+
+export const markOpen = (problem) => ({
+  ...problem,
+  status: "open",
+  resolvedDate: null,
+  resolution: null,
+});
+
+/**
+ * Call after a service record changes from `before` to `after`, either of which may be null. The
+ * problem that it resolved takes its date and summary, and is open again while it is deleted.
+ */
+export const followRepair = async (ctx, { before, after }) => {
+  const serviceRecordId = (after ?? before).id;
+  for (const problem of await ctx.db.find("problems", { serviceRecordId })) {
+    if (before && after && before.date !== after.date) checkRepairDate(ctx, problem, after.date);
+    const updated = after
+      ? inheritConsents(markResolved(problem, after), "resolution", after, "summary")
+      : markOpen(problem);
+    await putAsAuthor(ctx, "problems", updated);
+  }
+};

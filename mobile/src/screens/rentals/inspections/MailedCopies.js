@@ -1,0 +1,40 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Card, Section, Text } from "../../../components/Common";
+import MailStatus from "../../../components/Mail/MailStatus";
+import { useClient, useRecords } from "../../../context/RecordsContext";
+import { alphabetical } from "../../../selectors/equipment";
+import { nameOfPerson } from "../../../selectors/rentals";
+
+const selectCopies = (view, inspectionId) => {
+  const copies = view.find("mails", { inspectionId }).flatMap((mail) => {
+    const [member] = view.find("memberships", { userId: mail.recipientId });
+    return member ? { mail, name: nameOfPerson(member) } : [];
+  });
+  return alphabetical(copies);
+};
+
+/** The state of the mail that takes a signed inspection to each party. */
+export default function MailedCopies({ inspectionId }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const copies = useRecords(selectCopies, inspectionId);
+  if (!copies.length) return null;
+  const listActions = ({ id }) => [
+    { label: t("common.retry"), onPress: () => client.run("retryMail", { id }) },
+  ];
+  return (
+    <Section title={t("inspection.copies")}>
+      <Card>
+        {copies.map(({ mail, name }) => (
+          <View key={mail.id} style={styles.copy}>
+            <Text variant="strong">{name}</Text>
+            <MailStatus mail={mail} actions={listActions(mail)} />
+          </View>
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ copy: { gap: 4 } });
