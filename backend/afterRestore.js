@@ -1,7 +1,9 @@
+import { EventEmitter } from "node:events";
 import { parseArgs } from "node:util";
 import dotenv from "dotenv";
+import { createMediaFolder } from "./adapters/mediaFolder.js";
 import { openPostgresStore } from "./database/postgresStore.js";
-import { skipInvoiceNumbers } from "./services/backups/databaseRestore.js";
+import { finishDatabaseRestore } from "./services/backups/databaseRestore.js";
 import { readSettings } from "./settings.js";
 
 // Run once after restoring a database backup, before any server starts.
@@ -17,11 +19,19 @@ const parseSkipCount = () => {
 const main = async () => {
   dotenv.config({ quiet: true });
   const skipCount = parseSkipCount();
-  const store = await openPostgresStore(readSettings(process.env).databaseUrl, console);
+  const { databaseUrl, mediaDir } = readSettings(process.env);
+  const store = await openPostgresStore(databaseUrl, console);
+  const dependencies = {
+    store,
+    media: createMediaFolder(mediaDir),
+    clock: { now: () => new Date().toISOString() },
+    signals: new EventEmitter(),
+  };
   try {
-    const restoredAt = new Date().toISOString();
-    const businessCount = await skipInvoiceNumbers(store, { skipCount, restoredAt });
-    console.log(`Advanced ${businessCount} invoice counter(s) by ${skipCount}.`);
+    const result = await finishDatabaseRestore(dependencies, { skipCount });
+    console.log(`The backup's last change is from ${result.backupAt}.`);
+    console.log(`Applied ${result.entryCount} journal entries, and ended every session.`);
+    console.log(`Advanced every invoice counter by ${result.skipCount}.`);
   } finally {
     await store.close();
   }

@@ -1,55 +1,32 @@
-import { execFile } from "node:child_process";
-import { cp, rename, rm } from "node:fs/promises";
-import { fileURLToPath } from "node:url";
-import { promisify } from "node:util";
-import { createDeployment } from "./support/deployment.js";
+import { newEmail } from "./support/account.js";
+import { startRestorableServer } from "./support/databaseRestore.js";
 import { openDevice } from "./support/device.js";
 import { pickedPhoto } from "./support/files.js";
 import { newFirm } from "./support/firm.js";
 
-const AFTER_RESTORE_SCRIPT = fileURLToPath(new URL("../backend/afterRestore.js", import.meta.url));
-
-let deployment;
 let server;
 let firm;
 let device;
 
 beforeEach(async () => {
-  deployment = await createDeployment();
-  server = await deployment.start();
+  server = await startRestorableServer();
   firm = await newFirm(server);
   device = await openDevice(server, firm.admin);
 });
 
-afterEach(() => deployment.close());
+afterEach(() => server.close());
 
-const runWithServerStopped = async (task) => {
-  await server.stop();
-  await task();
-  server = await deployment.start({ PORT: String(server.port) });
-};
-
-/** Takes a backup, runs `makeChanges`, then restores the backup as docs/production.md describes. */
+/** Takes a backup, runs `makeChanges`, restores the backup and signs the device in again. */
 const rollBackChanges = async (makeChanges) => {
-  const mediaDirectory = deployment.media.root;
-  const backupDirectory = `${mediaDirectory}.backup`;
   await device.sync();
-  await runWithServerStopped(async () => {
-    await deployment.database.backUp();
-    await cp(mediaDirectory, backupDirectory, { recursive: true });
-  });
+  await server.backUp();
 
   const result = await makeChanges();
   await device.sync();
   expect(device.unsent()).toEqual([]);
 
-  await runWithServerStopped(async () => {
-    await deployment.database.restore();
-    await rm(mediaDirectory, { recursive: true });
-    await rename(backupDirectory, mediaDirectory);
-    const env = { ...process.env, ...deployment.settings };
-    await promisify(execFile)(process.execPath, [AFTER_RESTORE_SCRIPT], { env });
-  });
+  await server.restore();
+  device = await server.signInAgain(device, firm.admin);
   return result;
 };
 
@@ -88,6 +65,31 @@ test("a replayed invoice and its reissue keep their original numbers", async () 
 
   expect(await listInvoiceNumbers()).toEqual(["INV-0001", "INV-0002"]);
   expect(device.view.get("jobs", id).invoiceNumber).toBe("INV-0002");
+});
+
+test("a replayed report and a replayed invitation are not mailed again", async () => {
+  const { id } = await firm.jobAt("completed");
+  const inviteEmail = newEmail();
+  const invitation = {
+    scopeType: "business",
+    scopeId: firm.business.id,
+    role: "admin",
+    inviteEmail,
+  };
+  await rollBackChanges(() =>
+    device.runAll([
+      { name: "invoiceJob", input: { id } },
+      { name: "sendReport", input: { id } },
+      { name: "invite", input: invitation },
+    ]),
+  );
+
+  await device.sync();
+  await server.finishBackgroundJobs();
+
+  const mails = await server.rows("mails", { scope: firm.business.scope });
+  expect(mails.map(({ status }) => status)).toEqual(["sent", "sent"]);
+  expect([firm.customer.email, inviteEmail].map((to) => server.smtp.to(to).length)).toEqual([1, 1]);
 });
 
 test("a business created after the backup also skips invoice numbers", async () => {

@@ -1,9 +1,18 @@
 import { buildFullView } from "@tendbook/domain/access/visibility.js";
-import { codeAnswer, codeRequest } from "@tendbook/domain/features/accounts/signIn.js";
+import {
+  codeAnswer,
+  codeRequest,
+  emailChangeAnswer,
+  emailChangeRequest,
+} from "@tendbook/domain/features/accounts/signIn.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
-import { sendCode, spendCode } from "../services/accounts/codes.js";
+import { spendCodes } from "../services/accounts/codes.js";
 import { deleteAccount } from "../services/accounts/deleteAccount.js";
+import { finishEmailChange, startEmailChange } from "../services/accounts/emailChange.js";
+import { sendCode } from "../services/accounts/sendCode.js";
 import { closeSession, openSession } from "../services/accounts/sessions.js";
+import { readAccountStatus } from "../services/backups/accessJournal.js";
+import { pathId } from "../utils/pathId.js";
 
 export const requestCode = async (req, res) => {
   await sendCode(req.parts, parse(codeRequest, req.body));
@@ -12,7 +21,7 @@ export const requestCode = async (req, res) => {
 
 export const verifyCode = async (req, res) => {
   const answer = parse(codeAnswer, req.body);
-  await spendCode(req.parts, answer);
+  await spendCodes(req.parts, [answer]);
   res.json(await openSession(req.parts, answer));
 };
 
@@ -22,6 +31,25 @@ export const signOut = async (req, res) => {
 };
 
 export const showAccount = ({ viewer: { user } }, res) => res.json(buildFullView("users", user));
+
+export const showAccountStatus = async (req, res) =>
+  res.json(await readAccountStatus(req.parts, pathId(req)));
+
+export const requestEmailChange = async (req, res) => {
+  await startEmailChange(req.parts, req.viewer.user, parse(emailChangeRequest, req.body));
+  res.json({ sent: true });
+};
+
+export const changeEmail = async (req, res) => {
+  const user = await finishEmailChange(req.parts, req.viewer, parse(emailChangeAnswer, req.body));
+  res.json(buildFullView("users", user));
+};
+
+export const requestDeletionCode = async (req, res) => {
+  const { email, language } = req.viewer.user;
+  await sendCode(req.parts, { email, language, purpose: "deletion" });
+  res.json({ sent: true });
+};
 
 export const removeAccount = async (req, res) => {
   await deleteAccount(req.parts, req.viewer, parse(codeAnswer.pick({ code: true }), req.body));

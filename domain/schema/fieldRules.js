@@ -1,3 +1,4 @@
+import punycode from "punycode.js";
 import { z } from "zod";
 import { dateIn } from "../utils/dates.js";
 import { readAmount } from "../utils/money.js";
@@ -68,14 +69,33 @@ export const instant = z.iso
   .refine((value) => value >= "1900" && value < "2200", "invalid_date")
   .transform((value) => new Date(value).toISOString());
 
+/** For a time that a user plans, where a year such as 1927 can only be a typing error. */
+export const recentInstant = instant.refine((value) => value >= "2000", "year_too_early:2000");
+
+/** A browser's e-mail field turns a domain into Punycode. Both spellings are one address. */
+const normalizeEmail = (address) => {
+  try {
+    return punycode.toUnicode(address).toLowerCase().normalize();
+  } catch {
+    return address;
+  }
+};
+
+/** Only a domain may hold characters outside ASCII, and only letters, marks and digits. */
+const EMAIL_SHAPE = /^[^@]+@[\p{L}\p{M}\p{N}-]+(\.[\p{L}\p{M}\p{N}-]+)+$/u;
+
+const isEmail = (address) =>
+  EMAIL_SHAPE.test(address) && z.regexes.html5Email.test(punycode.toASCII(address));
+
 export const email = z
   .string()
   .trim()
   .toLowerCase()
-  .min(1, "required")
-  .max(254, "too_long:254")
-  .regex(z.regexes.html5Email, "invalid_email")
-  .regex(/@.+\..+/, "invalid_email");
+  .min(1, { error: "required", abort: true })
+  .max(254, { error: "too_long:254", abort: true })
+  .refine(isEmail, { error: "invalid_email", abort: true })
+  .overwrite(normalizeEmail)
+  .refine(isEmail, "invalid_email");
 
 export const currency = z
   .string()

@@ -7,7 +7,7 @@ import {
 import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { findVisible, readAs } from "../records/lists.js";
-import { spendCode } from "./codes.js";
+import { spendCodes } from "./codes.js";
 import { eraseTraces } from "./traces.js";
 
 /** Lets go of other people's records that are shown to the viewer by name. */
@@ -23,18 +23,22 @@ const stopBeingGuest = async (ctx) => {
   }
 };
 
+/** Inside `writeRecords`: removes `user` with all that is theirs alone. */
+export const eraseAccount = async (unitOfWork, user) => {
+  const { db, now } = unitOfWork;
+  const getToday = () => dateIn(now, user.timeZone);
+  const ctx = { ...unitOfWork, getToday, viewer: await loadViewer(db, user) };
+  await stopBeingGuest(ctx);
+  await removeViewer(ctx);
+  unitOfWork.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));
+  const unattachedFiles = await db.find("media", { uploaderId: user.id, attached: false });
+  unitOfWork.emit("filesReleased", { keys: unattachedFiles.map(({ id }) => id) });
+};
+
 /** Deletes an account in one transaction. The files that it frees are erased right after. */
 export const deleteAccount = async (parts, { user, audiences }, { code }) => {
   // First, so that a refusal does not use the code up.
   await readAs(parts, user, checkFreeToGo);
-  await spendCode(parts, { email: user.email, code });
-  await writeRecords(parts, audiences, async (ledger) => {
-    const getToday = () => dateIn(ledger.now, user.timeZone);
-    const ctx = { ...ledger, getToday, viewer: await loadViewer(ledger.db, user) };
-    await stopBeingGuest(ctx);
-    await removeViewer(ctx);
-    ledger.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));
-    const loose = await ledger.db.find("media", { uploaderId: user.id, attached: false });
-    ledger.emit("filesReleased", { keys: loose.map(({ id }) => id) });
-  });
+  await spendCodes(parts, [{ email: user.email, code }]);
+  await writeRecords(parts, audiences, (unitOfWork) => eraseAccount(unitOfWork, user));
 };

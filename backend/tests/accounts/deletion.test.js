@@ -1,3 +1,4 @@
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { deleteAccount, freshCode } from "../../../test/support/deletion.js";
 import { openDevice } from "../../../test/support/device.js";
 import { pickedPhoto } from "../../../test/support/files.js";
@@ -33,6 +34,26 @@ describe.each(STORES)("deleting an account, on %s", (store) => {
     expect(await (await fetch(url)).text()).toContain("no longer available");
     const newcomer = await server.signIn({ email });
     expect(Object.keys((await newcomer.create("/sync")).feeds)).toEqual([newcomer.user.scope]);
+  });
+
+  test("the app's code comes in a mail that says what it is for", async () => {
+    const account = await server.signIn();
+    const { mailer } = server.parts;
+    await account.create("/account/deletion-code");
+
+    expect(mailer.to(account.user.email)[0].subject).toMatch(/delete your Tendbook account$/);
+    await account.delete("/account", { code: mailer.codeFor(account.user.email) }).expect(204);
+  });
+
+  test("only a deleted account is reported as deleted", async () => {
+    const [deletedAccount, liveAccount] = [await server.signIn(), await server.signIn()];
+    await deleteAccount(server, deletedAccount);
+    await liveAccount.post("/auth/sign-out");
+
+    const isDeleted = async (id) =>
+      (await server.anonymous.get(`/public/accounts/${id}`)).body.deleted;
+    const ids = [deletedAccount.user.id, liveAccount.user.id, newId()];
+    expect(await Promise.all(ids.map(isDeleted))).toEqual([true, false, false]);
   });
 
   test("a co-owned home stays with its other owner, files and all", async () => {

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { addressAudience, userAudience } from "../../access/audiences.js";
 import { defineEntity } from "../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
-import { email, optional, text, timeZone } from "../../schema/fieldRules.js";
+import { email, instant, optional, text, timeZone } from "../../schema/fieldRules.js";
 import { LANGUAGES } from "./signIn.js";
 
 export const users = defineEntity({
@@ -14,6 +14,8 @@ export const users = defineEntity({
     displayName: { rule: optional(text(80)), input: text(80) },
     language: { rule: z.enum(LANGUAGES), input: true },
     timeZone: { rule: timeZone, input: true },
+    // The time of the backup that the server was restored from, until the user dismisses the notice.
+    restoredBackupAt: { rule: optional(instant), input: z.null() },
   },
   serverFields: ["nextRoundAt", "roundClaimedUntil", "digestDate", "unsubscribeToken"],
   listOwnAudiences: (user) => [userAudience(user.id), addressAudience(user.email)],

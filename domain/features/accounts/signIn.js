@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { invalidField } from "../../errors/refusal.js";
 import { email, timeZone } from "../../schema/fieldRules.js";
 import { asciiDigits } from "../../utils/numbers.js";
 
@@ -13,3 +14,11 @@ const code = z
 export const codeRequest = z.object({ email, language: z.enum(LANGUAGES).catch("en") });
 
 export const codeAnswer = codeRequest.extend({ code, timeZone: timeZone.catch("UTC") });
+
+export const emailChangeRequest = z.object({ email });
+
+export const emailChangeAnswer = emailChangeRequest.extend({ oldCode: code, newCode: code });
+
+export const checkNewAddress = (user, newEmail) => {
+  if (newEmail === user.email) throw invalidField("email", "address_unchanged");
+};

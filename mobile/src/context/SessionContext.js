@@ -1,34 +1,34 @@
 import { createContext, useContext, useEffect, useMemo } from "react";
-import { deviceShelf, useStored } from "../hooks/useStored";
+import { clearCacheDirectory } from "../device/cacheDirectory";
+import { useStored } from "../hooks/useStored";
 import { createApi } from "../services/api";
+import { cleanUpEndedSessions, rememberEndedSession } from "../services/endedSessions";
 
 const SessionContext = createContext(null);
 
-const ENDED = "endedTokens";
+const RETRY_MS = 3000;
 
-const endedTokens = async () => (await deviceShelf.read([ENDED]))[0] ?? [];
-
-/** Signing out works offline; the server is told at once, or at a later start. */
-const reportSignOuts = async (baseUrl) => {
-  for (const token of await endedTokens()) {
-    const told = await createApi({ baseUrl, token })
-      .post("/auth/sign-out")
-      .then(
-        () => true,
-        ({ status }) => status === 401,
-      );
-    if (told)
-      await deviceShelf.write([[ENDED, (await endedTokens()).filter((one) => one !== token)]]);
-  }
-};
+/** Runs at start and whenever the session changes, and retries until it reaches the server. */
+const useSessionCleanup = (apiUrl, session) =>
+  useEffect(() => {
+    if (session === undefined) return undefined;
+    let isStopped = false;
+    let timer;
+    const cleanUp = () =>
+      cleanUpEndedSessions(apiUrl).catch(() => {
+        if (!isStopped) timer = setTimeout(cleanUp, RETRY_MS);
+      });
+    cleanUp();
+    return () => {
+      isStopped = true;
+      clearTimeout(timer);
+    };
+  }, [apiUrl, session]);
 
 /** Who is signed in on this device, and the API as they reach it. */
 export function SessionProvider({ apiUrl, children }) {
   const [session, setSession] = useStored("session", { followOtherTabs: true });
-
-  useEffect(() => {
-    reportSignOuts(apiUrl);
-  }, [apiUrl, session]);
+  useSessionCleanup(apiUrl, session);
 
   const value = useMemo(
     () => ({
@@ -37,7 +37,8 @@ export function SessionProvider({ apiUrl, children }) {
       api: createApi({ baseUrl: apiUrl, token: session?.token }),
       begin: setSession,
       end: async () => {
-        await deviceShelf.write([[ENDED, [...(await endedTokens()), session.token]]]);
+        clearCacheDirectory();
+        await rememberEndedSession(session);
         await setSession(null);
       },
     }),

@@ -5,6 +5,7 @@ import { useSession } from "../context/SessionContext";
 import { useWorkspace, WorkspaceProvider } from "../context/WorkspaceContext";
 import { deviceTimeZone } from "../device/timeZone";
 import { useStored } from "../hooks/useStored";
+import DeletionWatcher from "../screens/accounts/DeletionWatcher";
 import FirstSync from "../screens/accounts/FirstSync";
 import GetStarted from "../screens/accounts/GetStarted";
 import SignIn from "../screens/accounts/SignIn";
@@ -40,6 +41,7 @@ export default function Entrance() {
   if (!session) return <SignIn />;
   return (
     <RecordsProvider key={session.token}>
+      <DeletionWatcher />
       <WorkspaceProvider>
         <SignedIn />
       </WorkspaceProvider>

@@ -1,6 +1,7 @@
 import { loadPermitted } from "../../../access/permissions.js";
 import { hasCapability } from "../../../access/roles.js";
 import { defineUpdateCommand } from "../../../commands/define.js";
+import { edit } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { moveOut } from "../../rentals/commands/occupancy.js";
@@ -20,7 +21,7 @@ const passOnAdministration = async (ctx, { scope, scopeId, scopeType, role, user
 };
 
 const terminateMembership = async (ctx, membership) => {
-  const ended = removeMember(ctx, membership);
+  const ended = await removeMember(ctx, membership);
   if (membership.tenancyId) await moveOut(ctx, membership);
   return ended;
 };
@@ -72,7 +73,7 @@ export const changeRole = defineUpdateCommand({
     .extend({ disclosures: disclosuresRule }),
   run: async (ctx, membership, { role, disclosures: decisions }) => {
     checkRoleFits(role, membership.scopeType);
-    const changed = ctx.db.put("memberships", { ...membership, role });
+    const changed = edit(ctx, "memberships", membership, { role });
     await settleLostCapabilities(ctx, membership, changed);
     await saveMemberDecisions(ctx.db, changed, decisions);
     return changed;

@@ -11,12 +11,19 @@ export default function AccountLinks() {
     onPress: () => navigation.navigate(screen),
   });
   return (
-    <Section title={t("export.section")}>
-      <Card rows>
-        <Row icon="tray-arrow-down" {...to("Export", "export")} />
-        <Row icon="backup-restore" {...to("Restore", "restore")} />
-        <Row icon="account-remove-outline" tone="danger" {...to("DeleteAccount", "deletion")} />
-      </Card>
-    </Section>
+    <>
+      <Section title={t("export.section")}>
+        <Card rows>
+          <Row icon="tray-arrow-down" {...to("Export", "export")} />
+          <Row icon="backup-restore" {...to("Restore", "restore")} />
+        </Card>
+      </Section>
+      <Section title={t("account.section")}>
+        <Card rows>
+          <Row icon="email-edit-outline" {...to("ChangeEmail", "emailChange")} />
+          <Row icon="account-remove-outline" tone="danger" {...to("DeleteAccount", "deletion")} />
+        </Card>
+      </Section>
+    </>
   );
 }

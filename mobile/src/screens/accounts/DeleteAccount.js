@@ -6,7 +6,6 @@ import Points from "../../components/Cards/Points";
 import { Button, Notice, Row, Section } from "../../components/Common";
 import { Screen } from "../../components/Page";
 import OfflineNotice from "../../components/Sync/OfflineNotice";
-import { useLook } from "../../context/LookContext";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import DeletionSheet from "./DeletionSheet";
 import LastAdminNotice from "./LastAdminNotice";
@@ -26,15 +25,14 @@ function DoomedRow({ row: { name, address } }) {
 
 export default function DeleteAccount({ navigation }) {
   const { t } = useTranslation();
-  const { api, user } = useClient();
-  const { language } = useLook();
+  const { api } = useClient();
   const viewer = useViewer();
   const properties = useRecords(selectHeldAlone, viewer, "properties", "owner");
   const businesses = useRecords(selectHeldAlone, viewer, "businesses", "admin");
   const [confirming, setConfirming] = useState(false);
 
   const sendCode = async () => {
-    await api.post("/auth/code", { email: user.email, language });
+    await api.post("/account/deletion-code");
     setConfirming(true);
   };
   const footer = (

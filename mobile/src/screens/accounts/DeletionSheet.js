@@ -4,15 +4,16 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "../../components/Common";
 import { CodeField, FormSheet, useRecordForm } from "../../components/Fields";
-import { useClient } from "../../context/RecordsContext";
-import { useSession } from "../../context/SessionContext";
+import { useClient, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
+import { useEraseDevice } from "./useEraseDevice";
 
 /** Takes the mailed code, deletes the account and wipes this device. */
 export default function DeletionSheet({ onResend, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const { end } = useSession();
+  const { user } = useViewer();
+  const eraseDevice = useEraseDevice();
   const { toast } = useFeedback();
   const form = useRecordForm({ code: "" });
   const replyWasLost = useRef(false);
@@ -26,9 +27,7 @@ export default function DeletionSheet({ onResend, onClose }) {
   const remove = async (typed) => {
     const answer = parse(codeAnswer.pick({ code: true }), typed);
     await client.api.delete("/account", answer).catch(unlessAlreadyDone);
-    await client.erase();
-    await end();
-    toast(t("deletion.done"));
+    await eraseDevice();
   };
   const resend = async () => {
     await onResend();
@@ -44,7 +43,7 @@ export default function DeletionSheet({ onResend, onClose }) {
       onSave={remove}
       onClose={onClose}
     >
-      <CodeField email={client.user.email} />
+      <CodeField email={user.email} />
       <Button kind="plain" size="small" label={t("signIn.resend")} onPress={resend} />
     </FormSheet>
   );

@@ -71,11 +71,16 @@ export default function SignIn() {
   const { t } = useTranslation();
   const { api } = useSession();
   const { language } = useLook();
+  const { toast } = useFeedback();
   const [{ email, sent }, setAddress] = useState({ email: "", sent: false });
 
   const sendCode = async (typed) => {
     const request = parse(codeRequest, { email: typed, language });
-    await api.post("/auth/code", request);
+    await api.post("/auth/code", request).catch((error) => {
+      // Anyone can use up an address's requests, and then its owner has a valid code already.
+      if (error.code !== "code_already_sent" || sent) throw error;
+      toast(t("errors.code_already_sent"));
+    });
     setAddress({ email: request.email, sent: true });
   };
 

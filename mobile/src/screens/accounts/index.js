@@ -1,7 +1,12 @@
 import AccountLinks from "./AccountLinks";
+import BackupNotice from "./BackupNotice";
+import ChangeEmail from "./ChangeEmail";
 import DeleteAccount from "./DeleteAccount";
 
 export default {
-  screens: { DeleteAccount: { component: DeleteAccount, path: "delete-account" } },
-  slots: { settingsCards: [AccountLinks] },
+  screens: {
+    ChangeEmail: { component: ChangeEmail, path: "change-email" },
+    DeleteAccount: { component: DeleteAccount, path: "delete-account" },
+  },
+  slots: { homeNotices: [BackupNotice], settingsCards: [AccountLinks] },
 };

@@ -1,0 +1,3 @@
+import { journalAccessChanges } from "../../services/backups/accessJournal.js";
+
+export default { listeners: { accessChanged: { journalAccessChanges } } };

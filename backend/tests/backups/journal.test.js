@@ -1,0 +1,37 @@
+import { jest } from "@jest/globals";
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
+import { deleteAccount } from "../../../test/support/deletion.js";
+import { newHousehold } from "../../../test/support/household.js";
+import { useServer } from "../../../test/support/server.js";
+import { readAccessChanges } from "../../services/backups/accessJournal.js";
+
+const server = useServer("memory");
+
+afterEach(() => jest.restoreAllMocks());
+
+test("the journal holds no address and no name", async () => {
+  const write = jest.spyOn(server.parts.media.journal, "write");
+  const { owner, addCoOwner } = await newHousehold(server);
+  await owner.update("/account", { displayName: "Zelda" });
+  await addCoOwner();
+  await deleteAccount(server, owner);
+
+  const text = JSON.stringify(write.mock.calls);
+  expect(text).toContain(owner.user.id);
+  expect(text).not.toMatch(/example\.test|Zelda|Alder/);
+});
+
+test("a link is revoked while the journal cannot be written, and is journaled later", async () => {
+  const { media, worker, clock } = server.parts;
+  const { owner, item } = await newHousehold(server);
+  const { id } = await owner.create("/share-links", { itemIds: [item.id] });
+  const write = jest.spyOn(media.journal, "write").mockRejectedValue(new Error("EIO"));
+
+  expect(await owner.push("revokeShareLink", { id })).toMatchObject({ status: 200 });
+  await worker.runErrands();
+  write.mockRestore();
+  clock.advance(2 * MINUTE);
+  await worker.runErrands();
+
+  expect((await readAccessChanges(media.journal)).map((entry) => entry.id)).toContain(id);
+});
