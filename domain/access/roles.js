@@ -36,8 +36,8 @@ export const ROLES = {
     reader: "tenant",
     capabilities: [...RESIDENT_CAPABILITIES, "export"],
   },
-  admin: { scopeType: "business", capabilities: ADMIN_CAPABILITIES },
   technician: { scopeType: "business", capabilities: STAFF_CAPABILITIES },
+  admin: { scopeType: "business", capabilities: ADMIN_CAPABILITIES },
 };
 
 /** What a user may do in their own scope. */
@@ -63,3 +63,6 @@ export const listRoles = (predicate) => Object.keys(ROLES).filter((role) => pred
 
 export const listRolesWith = (capability) =>
   listRoles(({ capabilities }) => capabilities?.includes(capability));
+
+/** Returns the roles that can be held on `scopeType`. An invitation offers the first. */
+export const listScopeRoles = (scopeType) => listRoles((role) => role.scopeType === scopeType);

@@ -29,6 +29,8 @@ const screens = {
     "share",
     "share?itemId={items:Water heater}",
     "links",
+    "links/{shareLinks}",
+    "shared-text",
     "stickers?propertyId={properties}",
   ],
 };

@@ -77,7 +77,7 @@ test("a co-owner is invited, sees changes as they happen, and is removed", async
   const { owner, item } = await newHousehold(server);
   const email = newEmail();
   await person.signIn(owner.user.email, "more");
-  await person.tap(/^Co-owners/);
+  await person.tap(/^People/);
   await person.tap("Invite");
   await person.fill({ "E-mail address": email });
   await person.tap("Send invitation");

@@ -1,4 +1,6 @@
+import { newEmail } from "../support/account.js";
 import { newHousehold } from "../support/household.js";
+import { newRental } from "../support/rental.js";
 import { expect, test } from "./fixtures.js";
 
 const inviteNeighbor = async (server) => {
@@ -62,4 +64,44 @@ test("a sole owner is not offered Leave", async ({ server, person }) => {
   await person.signIn(owner.user.email, `people/${home.id}`);
   await person.sees(/\(you\)$/);
   await expect(person.byRole("button", "Leave")).toHaveCount(0);
+});
+
+test("a maintainer is invited to two buildings, and logs work", async ({
+  server,
+  person,
+  newPerson,
+}) => {
+  const { landlord, building, shared } = await newRental(server);
+  await landlord.create("/properties", { name: "Oak House", kind: "rental" });
+  await landlord.create("/tasks", {
+    itemId: shared.id,
+    title: "Descale",
+    intervalDays: 10,
+    supplies: "2 sachets",
+  });
+  const email = newEmail();
+  await person.signIn(landlord.user.email, `people/${building.id}`);
+  await person.tap("Invite");
+  await person.fill({ "E-mail address": email });
+  await person.choose("Maintainer");
+  await person.byRole("checkbox", "Oak House").click();
+  await person.byRole("checkbox", /^2 sachets/).click();
+  await person.tap("Send invitation");
+  await person.sees("Maintainer");
+  await person.seesNo("Also invite to");
+
+  const maintainer = await newPerson();
+  await maintainer.signIn(email);
+  await maintainer.fill({ "Your name": "Hal" });
+  await maintainer.tap("Continue");
+  await maintainer.sees(/invited you to Maple Court, Oak House/);
+  await maintainer.tap("Accept");
+  await maintainer.tap("Mark done: Descale");
+  await maintainer.sees("2 sachets");
+  await maintainer.fill({ Cost: "12" });
+  await maintainer.tap("Save");
+  await expect.poll(() => landlord.list("/service-records")).toMatchObject([{ cost: "12.00" }]);
+  await maintainer.visit(`items/${shared.id}`);
+  await maintainer.sees("You maintain this");
+  await maintainer.seesNo(/649/);
 });

@@ -21,8 +21,11 @@ test("check 7: a 7-day link shows the last service and no costs, until it is rev
   await person.signIn(owner.user.email, `items/${item.id}`);
   await person.tap("Share");
   await person.choose("7 days");
+  await expect(person.byRole("checkbox", /^New igniter for/)).not.toBeChecked();
+  await person.tap("Reword: New igniter for $185");
+  await person.fill({ "What they read instead": "New igniter" });
   await person.tap("Preview");
-  await person.sees("New igniter for •••");
+  await expect(person.page.getByRole("dialog").last()).toContainText("New igniter");
   await person.tap("Close");
   await person.tap("Create link");
   const [url] = await readQrCodes(await person.byRole("img", "QR code of the link").screenshot());
@@ -35,7 +38,7 @@ test("check 7: a 7-day link shows the last service and no costs, until it is rev
   const contractor = await newPerson({ javaScriptEnabled: false });
   await contractor.page.goto(url);
   await contractor.sees("Furnace");
-  await contractor.sees("New igniter for •••");
+  await contractor.sees("New igniter");
   await contractor.seesNo(/\$|185|4,?350/);
 
   await person.visit("more");

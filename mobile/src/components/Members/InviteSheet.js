@@ -1,21 +1,32 @@
+import { listScopeRoles } from "@tendbook/domain/access/roles.js";
 import { cleanInput } from "@tendbook/domain/commands/run.js";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { ChoiceField, FormSheet, TextField, useRecordForm } from "../Fields";
+import { FormSheet, TextField, useRecordForm } from "../Fields";
+import { useRoleField } from "./useRoleField";
 
 /**
- * Invites someone to `scope`, a `{ scopeType, scopeId }`, in one of `roles`. `children` are further
+ * Invites someone to `scope`, a `{ scopeType, scopeId }`. `children` are further
  * fields, which start with the values in `extra`.
  */
-export default function InviteSheet({ title, scope, roles, extra, onClose, children }) {
+export default function InviteSheet({ title, scope, extra, onClose, children }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
-  const form = useRecordForm({ inviteEmail: "", role: roles[0], ...extra });
+  const form = useRecordForm({
+    inviteEmail: "",
+    role: listScopeRoles(scope.scopeType)[0],
+    ...extra,
+  });
+  const role = useRoleField(form, scope);
 
   const send = async (values) => {
-    const invitation = cleanInput("invite", { ...scope, ...values });
+    const invitation = cleanInput("invite", {
+      ...scope,
+      ...values,
+      disclosures: role.listDecisions(),
+    });
     await client.online((api) => api.post("/memberships", invitation));
     toast(t("people.sent", { email: invitation.inviteEmail }));
   };
@@ -29,14 +40,9 @@ export default function InviteSheet({ title, scope, roles, extra, onClose, child
       onClose={onClose}
     >
       <TextField name="inviteEmail" kind="email" autoFocus label={t("common.email")} />
-      {roles.length > 1 && (
-        <ChoiceField
-          name="role"
-          label={t("people.role")}
-          options={roles.map((value) => ({ value, label: t(`people.roles.${value}`) }))}
-        />
-      )}
+      {role.field}
       {children}
+      {role.review}
     </FormSheet>
   );
 }

@@ -1,32 +1,42 @@
+import { listScopeRoles } from "@tendbook/domain/access/roles.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+import { useClient } from "../../context/RecordsContext";
 import { memberName } from "../../selectors/business";
 import { IconButton } from "../Common";
+import { FormSheet, useRecordForm } from "../Fields";
+import { useRoleField } from "./useRoleField";
 
-const CHANGES = {
-  technician: { role: "admin", icon: "shield-plus-outline" },
-  admin: { role: "technician", icon: "shield-remove-outline" },
-};
+function RoleSheet({ member, title, onClose }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const form = useRecordForm({ role: "" }, member);
+  const { field, review, listDecisions } = useRoleField(form, member);
+  const save = ({ role }) =>
+    client.run("changeRole", { id: member.id, role, disclosures: listDecisions() });
+  return (
+    <FormSheet {...{ form, title, onClose }} saveLabel={t("commands.changeRole")} onSave={save}>
+      {field}
+      {review}
+    </FormSheet>
+  );
+}
 
-/** Makes a technician an admin, or the other way round. Nothing for any other member. */
+/** Changes a member's role. Nothing where there is no other role, as for a tenant. */
 export default function RoleButton({ member }) {
   const { t } = useTranslation();
-  const confirmedRun = useConfirmedRun();
-  const { role, icon } = CHANGES[member.role] ?? {};
-  if (!role) return null;
-  const title = t(`firm.roles.${role}.label`, { name: memberName(member) });
-  const question = {
-    title,
-    message: t(`firm.roles.${role}.help`),
-    action: t("commands.changeRole"),
-    danger: false,
-  };
+  const [isOpen, setIsOpen] = useState(false);
+  if (listScopeRoles(member.scopeType).length < 2) return null;
+  const title = t("people.changeRole", { name: memberName(member) });
   return (
-    <IconButton
-      icon={icon}
-      tone="link"
-      label={title}
-      onPress={() => confirmedRun("changeRole", { id: member.id, role }, question)}
-    />
+    <>
+      <IconButton
+        icon="shield-edit-outline"
+        tone="link"
+        label={title}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <RoleSheet member={member} title={title} onClose={() => setIsOpen(false)} />}
+    </>
   );
 }

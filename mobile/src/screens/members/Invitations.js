@@ -14,12 +14,17 @@ const workspaceIdOf = async ({ view, user }, { role, scope, scopeId }) => {
   return workspaces.find(({ scopes }) => scopes.includes(scope))?.id ?? null;
 };
 
-function Invitation({ membership }) {
+function Invitation({ memberships }) {
   const { t } = useTranslation();
   const client = useClient();
   const { confirm } = useFeedback();
   const { switchTo } = useWorkspace();
-  const { id, scopeName, invitedByName, role } = membership;
+  const [membership] = memberships;
+  const { id, invitedByName, role } = membership;
+  const scopeName = memberships
+    .map((one) => one.scopeName)
+    .sort()
+    .join(t("invitation.separator"));
 
   const accept = async () => {
     await client.online((api) => api.post(`/memberships/${id}/accept`));
@@ -49,7 +54,7 @@ function Invitation({ membership }) {
 
 export default function Invitations() {
   const invitations = useRecords(selectInvitations, useClient().user);
-  return invitations.map((membership) => (
-    <Invitation key={membership.id} membership={membership} />
+  return invitations.map((memberships) => (
+    <Invitation key={memberships[0].id} memberships={memberships} />
   ));
 }

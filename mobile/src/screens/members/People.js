@@ -9,10 +9,11 @@ import InviteSheet from "../../components/Members/InviteSheet";
 import MemberRow from "../../components/Members/MemberRow";
 import { Missing, Screen } from "../../components/Page";
 import { useRecords, useViewer } from "../../context/RecordsContext";
+import OtherPropertiesField from "./OtherPropertiesField";
 
 const KINDS = {
-  property: { title: "people.coOwners", help: "people.coOwnersHelp", roles: ["owner"] },
-  business: { title: "people.team", help: "people.teamHelp", roles: ["technician", "admin"] },
+  property: { title: "people.title", help: "people.help" },
+  business: { title: "people.team", help: "people.teamHelp" },
 };
 
 const selectPeople = (view, scopeId) => {
@@ -25,20 +26,20 @@ const selectPeople = (view, scopeId) => {
   };
 };
 
-export function CoOwnersLink({ property }) {
+export function PeopleLink({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (property.businessId) return null;
   return (
     <Row
       icon="account-multiple-outline"
-      title={t("people.coOwners")}
+      title={t("people.title")}
       onPress={() => navigation.navigate("People", { id: property.id })}
     />
   );
 }
 
-/** A property's co-owners, or a business's team. */
+/** A property's members, or a business's team. */
 export default function People({ route }) {
   const { t } = useTranslation();
   const viewer = useViewer();
@@ -46,7 +47,7 @@ export default function People({ route }) {
   const [inviting, setInviting] = useState(false);
   if (!place) return <Missing />;
 
-  const { title, help, roles } = KINDS[scopeType];
+  const { title, help } = KINDS[scopeType];
   const fab = isPermitted(viewer, "invite", place) && {
     label: t("people.invite"),
     icon: "account-plus-outline",
@@ -59,9 +60,11 @@ export default function People({ route }) {
       {inviting && (
         <InviteSheet
           scope={{ scopeType, scopeId: place.id }}
-          roles={roles}
+          extra={{ scopeIds: [] }}
           onClose={() => setInviting(false)}
-        />
+        >
+          {scopeType === "property" && <OtherPropertiesField propertyId={place.id} />}
+        </InviteSheet>
       )}
     </Screen>
   );

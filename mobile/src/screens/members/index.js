@@ -1,7 +1,7 @@
 import Invitations from "./Invitations";
-import People, { CoOwnersLink } from "./People";
+import People, { PeopleLink } from "./People";
 
 export default {
   screens: { People: { component: People, path: "people/:id" } },
-  slots: { homeNotices: [Invitations], propertyLinks: [CoOwnersLink] },
+  slots: { homeNotices: [Invitations], propertyLinks: [PeopleLink] },
 };

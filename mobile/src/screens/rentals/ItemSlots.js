@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Button, Card, Toggle } from "../../components/Common";
 import { SelectField, SwitchField } from "../../components/Fields";
-import { unitOptions } from "../../components/Rentals/UnitRow";
+import { listUnitOptions } from "../../components/Rentals/UnitRow";
 import { useTenantSharing } from "../../components/Sharing/useTenantSharing";
 import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
@@ -35,7 +35,7 @@ export function UnitFields({ property }) {
         name="unitId"
         label={t("unit.one")}
         hint={property.name}
-        options={[wholeBuilding, ...unitOptions(t, units)]}
+        options={[wholeBuilding, ...listUnitOptions(units)]}
       />
       <SwitchField name="sharedWithTenant" {...sharingWords(t, unitId)} />
     </>

@@ -20,7 +20,7 @@ export default function More({ navigation }) {
         <Card rows>
           <Row
             icon="account-multiple-outline"
-            title={t(workspace.kind === "business" ? "people.team" : "people.coOwners")}
+            title={t(workspace.kind === "business" ? "people.team" : "people.title")}
             subtitle={workspace.name}
             onPress={to("People", { id: workspace.id })}
           />

@@ -47,7 +47,6 @@ export default function InviteTenantSheet({ unitId, tenancyId = "", onClose }) {
     <InviteSheet
       title={t("tenancy.invite")}
       scope={{ scopeType: "unit", scopeId: unitId }}
-      roles={["tenant"]}
       extra={{ tenancyId, startDate: getStartDate(tenancyId) }}
       onClose={onClose}
     >

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, CheckRow, EmptyState, Inline, SearchBox, Text } from "../../../components/Common";
 import { ListScreen, withRecord } from "../../../components/Page";
 import UnitFilter, { isInUnit } from "../../../components/Rentals/UnitFilter";
-import { unitOptions } from "../../../components/Rentals/UnitRow";
+import { listUnitOptions } from "../../../components/Rentals/UnitRow";
 import { useTenantSharing } from "../../../components/Sharing/useTenantSharing";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
@@ -19,7 +19,7 @@ const selectItems = (view, propertyId, unit) =>
 
 const underHeadings = (t, items, units) => {
   const byUnit = groupBy(items, ({ unitId }) => unitId);
-  return [{ value: null, label: t("unit.wholeBuilding") }, ...unitOptions(t, units)]
+  return [{ value: null, label: t("unit.wholeBuilding") }, ...listUnitOptions(units)]
     .filter(({ value }) => byUnit.has(value))
     .flatMap(({ value, label }) => [
       { id: `heading/${value}`, heading: label },
