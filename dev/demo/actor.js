@@ -4,6 +4,7 @@ import {
   viewerOfToken,
 } from "@tendbook/backend/services/accounts/sessions.js";
 import { storeFile } from "@tendbook/backend/services/media/files.js";
+import { createShareLink } from "@tendbook/backend/services/sharing/shareLinks.js";
 import { perform } from "@tendbook/backend/sync/operations.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 
@@ -22,6 +23,7 @@ export const createActor = async (parts, { email, displayName }) => {
     /** The date so many days from today. */
     day: (offset) => plusDays(dateIn(parts.clock.now(), timeZone), offset),
     upload: async (name, bytes) => (await storeFile(parts, user, { name, bytes })).id,
+    share: (itemIds) => createShareLink(parts, viewer, { itemIds }),
     /** Invites another actor, who accepts. */
     admit: async (other, invitation) => {
       const { id } = await run("invite", { ...invitation, inviteEmail: other.user.email });

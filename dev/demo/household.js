@@ -83,6 +83,7 @@ const addFurnace = async ({ run, day }, propertyId) => {
     intervalMonths: 12,
     nextDueDate: day(240),
   });
+  return itemId;
 };
 
 const OTHERS = [
@@ -144,7 +145,7 @@ const seed = async ([maya, sam]) => {
   });
   await maya.admit(sam, { scopeType: "property", scopeId: home.id, role: "owner" });
   await addHeater(maya, home.id);
-  await addFurnace(maya, home.id);
+  await maya.share([await addFurnace(maya, home.id)]);
   for (const {
     age,
     task: [title, intervalDays, due],

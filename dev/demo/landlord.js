@@ -1,4 +1,5 @@
 import { readUnitLabels } from "@tendbook/domain/features/rentals/units.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { drawLeaflet } from "./papers.js";
 import { moveIn, moveOut } from "./turnover.js";
 
@@ -93,11 +94,13 @@ const equip = async ({ run, day, upload }, [first, ...others]) => {
   return items[0];
 };
 
-const seed = async ([landlord, tenant, leaver]) => {
+const seed = async ([landlord, tenant, leaver, handyman]) => {
   const units = [];
   for (const [index, building] of BUILDINGS.entries())
     units.push(...(await addBuilding(landlord, building, index)));
   const dishwasher = await equip(landlord, units);
+  const scopeIds = unique(units.map(({ propertyId }) => propertyId));
+  await landlord.admit(handyman, { scopeType: "property", scopeIds, role: "maintainer" });
 
   const home = await tenant.run("addProperty", {
     name: "My apartment",
@@ -136,6 +139,7 @@ export default {
       displayName: "Noor Haddad",
       about: "a tenant who is moving out",
     },
+    { email: "handyman@tendbook.test", displayName: "Hal Brooks", about: "her maintainer" },
   ],
   seed,
 };

@@ -33,6 +33,17 @@ const endpoints = [
   ["DELETE /memberships/:id", "endMembership", selectId("membership")],
 ];
 
-const screens = { "owner@tendbook.test": ["people/{properties}"] };
+const screens = {
+  "owner@tendbook.test": ["people/{properties}"],
+  "handyman@tendbook.test": [
+    "",
+    "properties",
+    "records",
+    "more",
+    "units/{problems|unitId}",
+    "items/{items:Dishwasher}?tab=history",
+    "problems/{problems}/resolve",
+  ],
+};
 
 export default { build, endpoints, screens };

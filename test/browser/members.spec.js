@@ -93,7 +93,7 @@ test("a maintainer is invited to two buildings, and logs work", async ({
   const maintainer = await newPerson();
   await maintainer.signIn(email);
   await maintainer.fill({ "Your name": "Hal" });
-  await maintainer.tap("Continue");
+  await maintainer.tap("Save");
   await maintainer.sees(/invited you to Maple Court, Oak House/);
   await maintainer.tap("Accept");
   await maintainer.tap("Mark done: Descale");

@@ -28,7 +28,7 @@ export default function InviteSheet({ title, scope, extra, onClose, children }) 
       disclosures: role.listDecisions(),
     });
     await client.online((api) => api.post("/memberships", invitation));
-    toast(t("people.sent", { email: invitation.inviteEmail }));
+    toast(t("people.inviting", { email: invitation.inviteEmail }));
   };
 
   return (

@@ -34,7 +34,7 @@ export default function MemberRow({ row: member }) {
 
   const resend = async () => {
     await client.online((api) => api.post(`/memberships/${id}/resend`));
-    toast(t("people.sent", { email }));
+    toast(t("people.inviting", { email }));
   };
   const endMembership = async () => {
     const [title, message, action] = ["question", "help", "action"].map((part) =>

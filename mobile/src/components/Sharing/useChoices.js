@@ -9,18 +9,17 @@ const getInitialChoice = (disclosure) => {
   return { shown: Boolean(decision), rewording: typeof decision === "string" ? decision : null };
 };
 
-/** Holds the owner's unsaved choice, `{ shown, rewording }`, about any number of disclosures. */
-export const useChoices = () => {
+/** Holds the owner's unsaved choice, `{ shown, rewording }`, for each key of any disclosures. */
+export const useChoices = (getKey = getDisclosureKey) => {
   const [choices, setChoices] = useState({});
-  const getChoice = (disclosure) =>
-    choices[getDisclosureKey(disclosure)] ?? getInitialChoice(disclosure);
+  const getChoice = (disclosure) => choices[getKey(disclosure)] ?? getInitialChoice(disclosure);
 
   return {
     getChoice,
     isDirty: Object.keys(choices).length > 0,
-    isChosen: (disclosure) => getDisclosureKey(disclosure) in choices,
+    isChosen: (disclosure) => getKey(disclosure) in choices,
     setChoice: (disclosure, choice) =>
-      setChoices((current) => ({ ...current, [getDisclosureKey(disclosure)]: choice })),
+      setChoices((current) => ({ ...current, [getKey(disclosure)]: choice })),
     /** Returns the choices about `disclosures`, as a command or a route takes them. */
     listDecisions: (disclosures, { withRecipient = false } = {}) =>
       disclosures.map((disclosure) => {

@@ -9,14 +9,15 @@ import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { isPending, selectDisclosures, selectShares } from "../../selectors/sharing";
-import { Card, Notice, Text } from "../Common";
+import { Notice, Text } from "../Common";
 import DisclosureRow from "./DisclosureRow";
-import { getDisclosureKey, useChoices } from "./useChoices";
+import { useChoices } from "./useChoices";
 import { useRecipientName } from "./useRecipientName";
 
 /** Returns `row` as it would be with the form's `values`, as far as disclosures depend on them. */
@@ -47,6 +48,9 @@ const selectUndecided = (view, targets, values, today) =>
       .map((disclosure) => ({ ...disclosure, isTyped: disclosure.row === row }));
   });
 
+/** A text that a form writes to several rows is decided once for each recipient. */
+const getTextKey = ({ recipient, value }) => `${recipient}/${value}`;
+
 const needsTick = (disclosure) => !disclosure.isTyped || !isShownByDefault(disclosure);
 
 function ReadersNotice({ disclosures }) {
@@ -65,7 +69,7 @@ function FormDisclosures({ targets, choices }) {
   const { t } = useTranslation();
   const getRecipientName = useRecipientName();
   const disclosures = useRecords(selectUndecided, targets, useWatch(), useToday());
-  const listed = disclosures.filter(needsTick);
+  const listed = [...groupBy(disclosures.filter(needsTick), getTextKey)];
   return (
     <>
       <ReadersNotice disclosures={disclosures.filter((disclosure) => !needsTick(disclosure))} />
@@ -74,16 +78,16 @@ function FormDisclosures({ targets, choices }) {
           <Text variant="small" tone="muted">
             {t("disclosure.help")}
           </Text>
-          <Card rows>
-            {listed.map((disclosure) => (
+          <View>
+            {listed.map(([key, [disclosure]]) => (
               <DisclosureRow
-                key={getDisclosureKey(disclosure)}
+                key={key}
                 disclosure={disclosure}
                 choices={choices}
                 context={getRecipientName(disclosure.recipient)}
               />
             ))}
-          </Card>
+          </View>
         </>
       )}
     </>
@@ -98,7 +102,7 @@ function FormDisclosures({ targets, choices }) {
 export const useFormDisclosures = (form, ...targets) => {
   const { view } = useClient();
   const today = useToday();
-  const choices = useChoices();
+  const choices = useChoices(getTextKey);
   const canShare = usePermission("share", targets[0].row);
   const listDecisions = () => {
     const disclosures = canShare ? selectUndecided(view, targets, form.getValues(), today) : [];

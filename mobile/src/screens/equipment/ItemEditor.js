@@ -73,11 +73,11 @@ function ItemForm({ item, property, params, navigation }) {
       {scanner}
       <Card>
         <NameField isNew={!item} />
+        {notice}
         <KindFields />
         <RoomField propertyId={propertyId} />
         <Slot name="itemFields" property={property} />
       </Card>
-      {notice}
       <LabelFields id={id} propertyId={propertyId} />
       <PurchaseFields
         currency={item?.currency ?? currency}

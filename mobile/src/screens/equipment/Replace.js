@@ -43,9 +43,9 @@ function Replace({ row: old }) {
       {scanner}
       <Card>
         <NameField />
+        {notice}
         <KindFields />
       </Card>
-      {notice}
       <LabelFields id={successorId} propertyId={old.propertyId} />
       <PurchaseFields />
     </FormScreen>

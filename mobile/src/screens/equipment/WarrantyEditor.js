@@ -120,6 +120,7 @@ function WarrantyForm({ item, warranty }) {
     >
       <Card>
         <TextField name="provider" label={t("warranty.provider")} />
+        {notice}
         <Term />
         {documents.length > 0 && (
           <SelectField
@@ -129,7 +130,6 @@ function WarrantyForm({ item, warranty }) {
           />
         )}
       </Card>
-      {notice}
     </FormScreen>
   );
 }

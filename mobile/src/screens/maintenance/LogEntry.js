@@ -87,6 +87,7 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
           label={t("entry.summary")}
           placeholder={t("entry.summaryExample")}
         />
+        {notice}
         <DateField name="date" label={t("entry.date")} />
         {!task && (
           <ChoiceField
@@ -101,7 +102,6 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
         )}
         <PhotosField />
       </Card>
-      {notice}
       <Card>
         <CostFields currency={entry?.currency ?? currency} />
       </Card>

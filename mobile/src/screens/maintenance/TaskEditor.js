@@ -78,8 +78,8 @@ function TaskForm({ item, task, start }) {
           placeholder={t("suggestions.replaceFilter")}
         />
         <TextField name="supplies" label={t("task.supplies")} hint={t("task.suppliesHint")} />
+        {notice}
       </Card>
-      {notice}
       <Card>
         <ChoiceField
           name="repeat"
