@@ -13,6 +13,7 @@ import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { joinTenancy, moveIn } from "../../rentals/commands/occupancy.js";
+import { refreshTenantNames } from "../../rentals/commands/tenantNames.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
 import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
 import { saveMemberDecisions } from "./memberDecisions.js";
@@ -24,6 +25,7 @@ const MAX_SCOPES = 500;
 const invitationInput = ENTITIES.memberships.inputSchema.extend({
   scopeId: id.optional(),
   scopeIds: ids(MAX_SCOPES).optional(),
+  tenancyId: optional(id),
   startDate: optional(date),
   disclosures: disclosuresRule,
 });
@@ -50,7 +52,7 @@ const checkNotMember = async (db, { id: membershipId, scopeType, scopeId, invite
   if (existing.some((other) => other.id !== membershipId)) throw refused("already_member");
 };
 
-const inviteToScope = async (ctx, { startDate, disclosures: decisions, ...values }) => {
+const inviteToScope = async (ctx, { tenancyId, startDate, disclosures: decisions, ...values }) => {
   const { scopeType, scopeId, role } = values;
   const place = await loadPermitted(ctx, SCOPE_TABLES[scopeType], scopeId);
   // A customer's site has no members of its own: one would see the whole business.
@@ -65,7 +67,8 @@ const inviteToScope = async (ctx, { startDate, disclosures: decisions, ...values
     scope: place.scope,
     scopeName: place.name,
     status: "invited",
-    ...(scopeType === "unit" && (await joinTenancy(ctx, place, { seed: values.id, startDate }))),
+    ...(scopeType === "unit" &&
+      (await joinTenancy(ctx, place, { seed: values.id, tenancyId, startDate }))),
   });
 };
 
@@ -85,6 +88,7 @@ export const invite = defineCreateCommand({
       const membershipId = derivedId("invitation", input.id, otherId);
       await inviteToScope(ctx, { ...values, id: membershipId, scopeId: otherId });
     }
+    await refreshTenantNames(ctx, membership.tenancyId);
     await notifyInvitee(ctx, membership);
     return membership;
   },
@@ -116,6 +120,7 @@ export const correctInvitation = defineUpdateCommand({
       saveInvitation(ctx, { ...invited, inviteEmail });
     }
     const corrected = await ctx.db.get("memberships", membership.id);
+    await refreshTenantNames(ctx, corrected.tenancyId);
     await notifyInvitee(ctx, corrected);
     return corrected;
   },
