@@ -10,12 +10,14 @@ const reportTransmission = ({ data, message }, done) => {
 
 /**
  * `send` takes nodemailer's message, to one address. It rejects with nodemailer's error, plus the
- * mail server's `serverNames`, and `isTransmitted` if the server had been given the whole message.
+ * mail server's `serverName`, and `isTransmitted` if the server had been given the whole message.
  */
 export const createSmtpMailer = ({ url, from }) => {
-  const transport = nodemailer.createTransport({ url, ...TIMEOUTS }, { from });
+  const { hostname, password } = new URL(url);
+  // Otherwise the password goes in clear text to a server that does not offer STARTTLS.
+  const requireTLS = Boolean(password);
+  const transport = nodemailer.createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
   transport.use("stream", reportTransmission);
-  const serverNames = [new URL(url).hostname];
 
   const send = async ({ to, ...message }) => {
     let isTransmitted = false;
@@ -26,7 +28,7 @@ export const createSmtpMailer = ({ url, from }) => {
       // As an object, the address is never parsed into a list or a display name.
       await transport.sendMail({ ...message, to: { address: to }, onTransmitted });
     } catch (error) {
-      throw Object.assign(error, { serverNames, isTransmitted });
+      throw Object.assign(error, { serverName: hostname, isTransmitted });
     }
   };
   return { send, close: () => transport.close() };

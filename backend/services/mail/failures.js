@@ -15,12 +15,12 @@ const TOKEN = /:*[\p{L}\p{N}](?:[\p{L}\p{N}._+%@:/?=&#-]*[\p{L}\p{N}])?/gu;
 const NAMES_HOST = /@|\.\p{L}{2}|\d+(\.\d+){3}|::|(:[\da-f]{1,4}){7}/iu;
 
 /** Returns `response` with no host name or address but the recipient's own. */
-const redactHosts = (response, { to, serverNames }) => {
+const redactHosts = (response, { to, serverName }) => {
   const [localPart, domain] = to.split("@");
   const asciiDomain = domainToASCII(domain);
   const allowedTokens = [to, domain, asciiDomain, `${localPart}@${asciiDomain}`];
   // A host name without a dot looks like any other word.
-  const ownNames = ["localhost", hostname(), ...serverNames].map((name) => name.toLowerCase());
+  const ownNames = ["localhost", hostname(), serverName].map((name) => name.toLowerCase());
   return response.replace(TOKEN, (token) => {
     const name = token.toLowerCase();
     if (allowedTokens.includes(name)) return token;
@@ -28,17 +28,24 @@ const redactHosts = (response, { to, serverNames }) => {
   });
 };
 
+/** Each further line of a long reply repeats its status codes. */
+const CONTINUATION = /\r?\n\d{3}[ -](\d\.\d+\.\d+ )?/g;
+
+const joinLines = (response) =>
+  response
+    .replace(/^(\d{3})-/, "$1 ")
+    .replace(CONTINUATION, " ")
+    .replace(/\p{Cc}+/gu, " ");
+
 const formatReason = (response, context) =>
-  redactHosts(response.replace(/\p{Cc}+/gu, " "), context)
-    .slice(0, MAX_REASON_LENGTH)
-    .toWellFormed();
+  redactHosts(joinLines(response), context).slice(0, MAX_REASON_LENGTH).toWellFormed();
 
 /**
  * Turns the error of `mailer.send` for the address `to` into `{ failure, reason, isTemporary }`.
  * `failure` is an error code, and `reason` the server's reply in a form that users may read.
  */
 export const classifyMailError = (error, to) => {
-  const { code, command, response, serverNames = [], isTransmitted } = error;
+  const { code, command, response, serverName = "", isTransmitted } = error;
   if (!response) {
     // The server may have accepted it, so another attempt could deliver it twice.
     if (isTransmitted) return { failure: "mail_unconfirmed", reason: null, isTemporary: false };
@@ -51,5 +58,5 @@ export const classifyMailError = (error, to) => {
     return { failure, reason: null, isTemporary };
   }
   const failure = isTemporary ? "mail_deferred" : "mail_refused";
-  return { failure, reason: formatReason(response, { to, serverNames }), isTemporary };
+  return { failure, reason: formatReason(response, { to, serverName }), isTemporary };
 };

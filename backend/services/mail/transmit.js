@@ -1,5 +1,12 @@
 import { classifyMailError } from "./failures.js";
 
+/** Logs hold no e-mail addresses, and nodemailer's errors quote the recipient's. */
+const describeError = ({ code, command, message }) => ({
+  code,
+  command,
+  message: message.replace(/[^\s<]+@[^\s>]+/g, "[address]"),
+});
+
 /**
  * Hands `message` to the mail server. Resolves to the outcome: `{ status: "sent" }`, or
  * `{ status: "failed", failure, reason, isTemporary }`.
@@ -10,7 +17,8 @@ export const transmitMail = async ({ mailer, logger, publicUrl }, mail, message)
     await mailer.send({ ...message, to: mail.to, messageId });
     return { status: "sent" };
   } catch (error) {
-    logger.error({ err: error, mailId: mail.id, kind: mail.kind }, "sending a mail failed");
+    const details = { smtpError: describeError(error), mailId: mail.id, kind: mail.kind };
+    logger.error(details, "sending a mail failed");
     return { status: "failed", ...classifyMailError(error, mail.to) };
   }
 };

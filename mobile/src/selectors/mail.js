@@ -28,7 +28,7 @@ export const selectOfferMail = (view, handoverId) =>
 
 /** False once a newer mail has replaced `mail`, or what it asked for has been settled. */
 const isCurrent = (view, mail) => {
-  const { kind, recipientId } = mail;
+  const { kind, recipientId = null } = mail;
   if (kind === "invitation") return selectInvitationMail(view, mail.membershipId)?.id === mail.id;
   if (kind === "handoverOffer") return selectOfferMail(view, mail.handoverId)?.id === mail.id;
   const similarMails = view.find("mails", { ...getRecordFilter(mail), kind, recipientId });
