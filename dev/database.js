@@ -9,6 +9,22 @@ const LOCAL_SERVERS = [
   "postgresql://postgres@127.0.0.1/postgres",
 ];
 
+export const DEFAULT_DEV_DATABASE = "tendbook_dev";
+
+const MAINTENANCE_DATABASE = "postgres";
+
+const replaceDatabaseName = (databaseUrl, name) => {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${name}`;
+  return url.href;
+};
+
+/** The database that `DATABASE_URL` names may not exist yet, but its server's own one does. */
+const listCandidateUrls = (databaseUrl) =>
+  databaseUrl
+    ? [databaseUrl, replaceDatabaseName(databaseUrl, MAINTENANCE_DATABASE)]
+    : LOCAL_SERVERS;
+
 const withServer = async (url, work) => {
   const sql = connect(url, QUIET);
   try {
@@ -18,9 +34,9 @@ const withServer = async (url, work) => {
   }
 };
 
-const findServer = async () => {
+const findServer = async (databaseUrl) => {
   const failures = [];
-  for (const url of process.env.DATABASE_URL ? [process.env.DATABASE_URL] : LOCAL_SERVERS) {
+  for (const url of listCandidateUrls(databaseUrl)) {
     try {
       await withServer(url, (sql) => sql.raw("select 1"));
       return url;
@@ -34,17 +50,21 @@ const findServer = async () => {
 };
 
 /** Makes the named database on the developer's PostgreSQL server, unless it is there already. */
-export const ensureDatabase = async (name) => {
-  const server = await findServer();
+export const ensureDatabase = async (name, databaseUrl = process.env.DATABASE_URL) => {
+  const server = await findServer(databaseUrl);
   await withServer(server, async (sql) => {
     const existing = await sql("pg_database").where({ datname: name });
     if (!existing.length)
       await sql.raw("create database ?? template template0 encoding 'UTF8'", [name]);
   });
-  const url = new URL(server);
-  url.pathname = `/${name}`;
   return {
-    url: url.href,
+    url: replaceDatabaseName(server, name),
     administer: (...query) => withServer(server, (sql) => sql.raw(...query)),
   };
+};
+
+/** Returns the database that `databaseUrl` names. PostgreSQL's own only identifies the server. */
+export const getDevDatabaseName = (databaseUrl) => {
+  const name = databaseUrl && decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+  return !name || name === MAINTENANCE_DATABASE ? DEFAULT_DEV_DATABASE : name;
 };

@@ -1,4 +1,4 @@
-import { fileURLToPath } from "node:url";
+import path from "node:path";
 import { createMediaFolder } from "@tendbook/backend/adapters/mediaFolder.js";
 import { createApp } from "@tendbook/backend/app.js";
 import { openPostgresStore } from "@tendbook/backend/database/postgresStore.js";
@@ -6,19 +6,26 @@ import { assembleParts, closeParts } from "@tendbook/backend/parts.js";
 import { listen } from "@tendbook/backend/utils/listen.js";
 import express from "express";
 import pino from "pino";
-import { ensureDatabase } from "./database.js";
+import { DEFAULT_DEV_DATABASE, ensureDatabase, getDevDatabaseName } from "./database.js";
 import { seedDemo } from "./demo/index.js";
 import { createLocalPush } from "./standIns/localPush.js";
 import { createMailbox } from "./standIns/mailbox.js";
 import { createMemoryStore } from "./standIns/memoryStore.js";
 import { createTemporaryMedia } from "./standIns/temporaryMedia.js";
 
-const lasting = async (logger) => ({
-  store: await openPostgresStore((await ensureDatabase("tendbook_dev")).url, logger),
-  media: createMediaFolder(fileURLToPath(new URL(".data/media", import.meta.url))),
-});
+const openPersistentStorage = async (logger) => {
+  const name = getDevDatabaseName(process.env.DATABASE_URL);
+  const mediaFolder = name === DEFAULT_DEV_DATABASE ? "media" : `media-${name}`;
+  return {
+    store: await openPostgresStore((await ensureDatabase(name)).url, logger),
+    media: createMediaFolder(path.join(import.meta.dirname, ".data", mediaFolder)),
+  };
+};
 
-const fleeting = async () => ({ store: createMemoryStore(), media: await createTemporaryMedia() });
+const openTemporaryStorage = async () => ({
+  store: createMemoryStore(),
+  media: await createTemporaryMedia(),
+});
 
 /** The real app, handed the stand-ins and filled with the test logins' records. */
 export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
@@ -26,7 +33,7 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
   const mailbox = createMailbox();
   const { port: appPort } = new URL(appUrl);
   const parts = assembleParts({
-    ...(await (memory ? fleeting() : lasting(logger))),
+    ...(await (memory ? openTemporaryStorage() : openPersistentStorage(logger))),
     logger,
     mailer: mailbox.mailer,
     createPush: createLocalPush,
