@@ -5,9 +5,10 @@ import { findTitleRow } from "@tendbook/domain/features/imports/columns.js";
 import { MAX_UNPACKED_MB } from "@tendbook/domain/features/imports/limits.js";
 import { keepRow } from "@tendbook/domain/features/imports/table.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
-// Unlike the Node entry, this one unpacks by the ZIP's directory, which is what was measured.
 import readExcelFile from "read-excel-file/universal";
 import yauzl from "yauzl";
+import { parseColumnNumber, readDisplayedValues } from "./displayedValues.js";
+// Unlike the Node entry, this one unpacks by the ZIP's directory, which is what was measured.
 
 export const LAST_SHEET_ROW = 2 ** 20;
 
@@ -15,9 +16,6 @@ const MAX_MILLION_CELLS = 5;
 
 /** The address of a row or a cell, and the end of its tag if it is empty. */
 const ADDRESS = /\sr\s*=\s*["']([^"']*)["']([^<>]{0,200}\/>)?/g;
-
-const columnNumber = (letters) =>
-  [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
 /** The library fills the whole rectangle up to a sheet's farthest value, however empty it is. */
 const cellsSpanned = (xml) => {
@@ -27,7 +25,7 @@ const cellsSpanned = (xml) => {
     if (row > LAST_SHEET_ROW) throw invalid("import_damaged_workbook");
     if (isEmpty || !letters) continue;
     height = Math.max(height, row);
-    width = Math.max(width, columnNumber(letters));
+    width = Math.max(width, parseColumnNumber(letters));
   }
   return height * width;
 };
@@ -48,13 +46,13 @@ const checkSize = async (buffer) => {
   }
 };
 
+const refuseAsDamaged = (error) => {
+  throw error instanceof Refusal ? error : invalid("import_damaged_workbook");
+};
+
 const openSheets = async (buffer) => {
-  try {
-    await checkSize(buffer);
-    return await readExcelFile(new Blob([buffer]));
-  } catch (error) {
-    throw error instanceof Refusal ? error : invalid("import_damaged_workbook");
-  }
+  await checkSize(buffer);
+  return readExcelFile(new Blob([buffer]));
 };
 
 const titleScore = ({ data }, kind) =>
@@ -65,14 +63,17 @@ const titleScore = ({ data }, kind) =>
 
 /** The `rows` of the `sheet` that was asked for, or else of the one with the most known titles. */
 export const readWorkbook = async (buffer, kind, options) => {
-  const sheets = (await openSheets(buffer)).filter(({ data }) => data.length);
+  const sheets = (await openSheets(buffer).catch(refuseAsDamaged)).filter(
+    ({ data }) => data.length,
+  );
   if (!sheets.length) throw invalid("file_empty");
   const chosen = options.sheet
     ? sheets.find(({ sheet }) => sheet === options.sheet)
     : sortedBy(sheets, (sheet) => -titleScore(sheet, kind))[0];
   if (!chosen) throw invalidField("sheet", "invalid_value");
 
+  const values = await readDisplayedValues(buffer, chosen).catch(refuseAsDamaged);
   const rows = [];
-  chosen.data.forEach((cells, index) => keepRow(rows, index + 1, cells));
+  values.forEach((cells, index) => keepRow(rows, index + 1, cells));
   return { rows, sheet: chosen.sheet, sheets: sheets.map(({ sheet }) => sheet) };
 };

@@ -1,7 +1,8 @@
 import { splitCode } from "../../errors/messages.js";
 import { squash } from "../search/search.js";
 
-// A cell is text or, in a workbook, a number, a boolean or a Date. A reader turns a cell into:
+// A cell is text or, in a workbook, a number, a boolean, a Date or a CurrencyCell. A reader turns
+// a cell into:
 //
 // - `{ value }`, or `{ error }` with a code;
 // - a `hint` too, where the cell shows how its column is written;
@@ -14,7 +15,7 @@ const INVISIBLE = /(?![\t\n])[\p{Cc}\p{Cs}\u200b\ufeff]/gu;
 /** The two ways in which an export keeps a spreadsheet from computing with a text. */
 const GUARDED = /^'(?=[=+\-@\t\r])|^="([^"]*)"$/;
 
-const FAILED_FORMULA = /^#([A-Z/0]+[!?]|N\/A)$/;
+export const FAILED_FORMULA = /^#([A-Z/0]+[!?]|N\/A)$/;
 
 const PLACEHOLDER = /^([-–—?=*_`]+|[Nn]\/[Aa]|null|NULL|[Nn]one|[Uu]nknown)$/;
 
@@ -24,6 +25,18 @@ export const EXPONENT = /^\d([.,]\d+)?e[+-]\d{2,3}$/i;
 /** A spreadsheet holds 15 digits; the rest is noise. */
 const numberText = (number) =>
   Math.abs(number) < 1e15 ? String(Number(number.toPrecision(15))) : number.toExponential();
+
+/** A workbook's number, with the currency `sign` that its format displays. */
+export class CurrencyCell {
+  constructor(number, sign) {
+    this.number = number;
+    this.sign = sign;
+  }
+
+  toString() {
+    return `${this.sign}${numberText(this.number)}`;
+  }
+}
 
 export const textOf = (cell) => {
   if (cell == null || cell === "") return "";
