@@ -4,5 +4,6 @@ export default {
   setupFiles: ["zod/compile"],
   roots: ["domain", "backend", "test"],
   testMatch: ["**/*.test.js"],
+  testPathIgnorePatterns: ["<rootDir>/test/integration/", "/node_modules/"],
   testTimeout: 120_000,
 };

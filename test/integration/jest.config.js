@@ -1,0 +1,3 @@
+import baseConfig from "../../jest.config.js";
+
+export default { ...baseConfig, roots: ["."], testPathIgnorePatterns: [] };
