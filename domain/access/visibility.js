@@ -2,6 +2,7 @@ import { ENTITIES } from "../schema/registry.js";
 import { selectFields } from "../schema/selectRecords.js";
 import { selectAuthoredValues } from "./disclosures.js";
 import { findGuests } from "./guests.js";
+import { mergeGuestViews } from "./mergeGuestViews.js";
 
 /** Returns what the row's own scope sees: every declared field, and no server field. */
 export const buildFullView = (table, row) => {
@@ -26,5 +27,5 @@ export const visibleTo = async (db, viewer, table, row) => {
   const views = (await findGuests(db, table, row))
     .filter(({ audience }) => viewer.audiences.includes(audience))
     .map((guest) => buildGuestView(table, row, guest));
-  return views.length ? Object.assign(...views) : null;
+  return mergeGuestViews(table, views);
 };

@@ -48,6 +48,7 @@ export const createRowSet = () => {
   return {
     get: (table, id) => tableOf(table).rows.get(id) ?? null,
     find: (table, where = {}) => tableOf(table).find(where),
+    sizeOf: (table) => tableOf(table).rows.size,
     set: (table, id, row) => tableOf(table).set(id, row),
   };
 };

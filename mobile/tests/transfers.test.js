@@ -4,7 +4,9 @@ import { createTransfers } from "../src/device/transfers";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
+const api = { get: jest.fn() };
 const { downloadFile, uploadFile } = createTransfers({
+  api,
   apiUrl: "https://api.test",
   session: { token: "t" },
 });
@@ -62,6 +64,17 @@ describe("downloadFile", () => {
     mockDownloadTask(() => Promise.reject(new Error("Connection reset")));
     await expect(downloadFile("/export", ZIP, {})).rejects.toMatchObject({ code: "offline" });
     expect(shareAsync).not.toHaveBeenCalled();
+  });
+
+  test("a refused download rejects with the server's code", async () => {
+    mockDownloadTask(() => Promise.reject(new Error("Unable to download a file: HTTP 401")));
+    api.get.mockRejectedValueOnce({ code: "signed_out" });
+    await expect(downloadFile("/export", ZIP, {})).rejects.toMatchObject({ code: "signed_out" });
+  });
+
+  test("a download that meets a busy server says so", async () => {
+    mockDownloadTask(() => Promise.reject(new Error("server returned HTTP 503")));
+    await expect(downloadFile("/export", ZIP, {})).rejects.toMatchObject({ code: "busy" });
   });
 
   test("rejects before starting if sizeBytes exceeds the free disk space", async () => {

@@ -2,6 +2,6 @@ import { getEmptyInput } from "../support/endpointInputs.js";
 
 const endpoints = [["POST /sync", null, getEmptyInput]];
 
-const screens = { "owner@tendbook.test": ["outbox"] };
+const screens = { "owner@tendbook.test": ["outbox", "outbox/{users}"] };
 
 export default { endpoints, screens };

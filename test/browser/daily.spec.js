@@ -241,6 +241,7 @@ test("a refused offline edit keeps its text in the Outbox", async ({ server, per
   await person.setOffline(false);
   await person.tap("Sync needs your attention");
   await person.sees("Could not be sent");
+  await person.tap(/^Edit/);
   await person.sees("Size 4L380");
 });
 

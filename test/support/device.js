@@ -1,5 +1,6 @@
 import { inTurn } from "@tendbook/domain/utils/turns.js";
 import { createClient } from "@tendbook/mobile/src/offline/client.js";
+import { createErrorLog } from "@tendbook/mobile/src/offline/errorLog.js";
 import { ApiError, createApi } from "@tendbook/mobile/src/services/api.js";
 
 /** A phone's storage and files, in memory. `room` is how many characters its storage holds. */
@@ -15,10 +16,11 @@ export const createDisk = () => {
     keys: async () => [...texts.keys()],
     getMany: async (keys) => keys.map((key) => texts.get(key)),
     setMany: async (entries) => {
-      if (!fits(entries)) throw new Error("The disk is full.");
+      if (!fits(entries)) throw Object.assign(new Error("The disk is full."), { code: "ENOSPC" });
       entries.forEach(([key, text]) => texts.set(key, text));
     },
     removeMany: async (keys) => keys.forEach((key) => texts.delete(key)),
+    isFullError: (error) => error.code === "ENOSPC",
     exclusive: inTurn(),
     onChange: () => () => {},
   };
@@ -50,11 +52,23 @@ const overLink = (api, link) => {
 export const openDevice = async (
   { url },
   { token, user },
-  { disk = createDisk(), now, online = true } = {},
+  { disk = createDisk(), now, online = true, loadsAllRows = true } = {},
 ) => {
   const link = { online, losesReplies: false, requests: 0 };
   const api = overLink(createApi({ baseUrl: url, token }), link);
-  const client = createClient({ user, storage: disk.storage, fileStore: disk.fileStore, api, now });
+  const { storage, fileStore } = disk;
+  const errorLog = createErrorLog({ storage });
+  const client = createClient({ user, storage, fileStore, api, errorLog, now });
   await client.open();
-  return { ...client, api, link, disk, unsent: () => client.status.get().outbox };
+  if (loadsAllRows) await client.load();
+  return { ...client, api, link, disk, errorLog, unsent: () => client.status.get().outbox };
 };
+
+/** Opens a device that has fetched its records. */
+export const openSyncedDevice = async (server, account, options) => {
+  const device = await openDevice(server, account, options);
+  await device.sync();
+  return device;
+};
+
+export const getStoredText = ({ disk }) => [...disk.texts.values()].join("");

@@ -4,6 +4,7 @@ import { OverlayProvider } from "../components/Common/Overlays";
 import Toast from "../components/Common/Toast";
 import { FeedbackContext } from "../hooks/useFeedback";
 import { useFormat } from "../hooks/useFormat";
+import { logIfUnexpected } from "../services/errorLog";
 
 export function FeedbackProvider({ children }) {
   const format = useFormat();
@@ -13,7 +14,10 @@ export function FeedbackProvider({ children }) {
   const feedback = useMemo(
     () => ({
       toast: (message, action) => setToast({ message, action }),
-      showError: (error) => setToast({ message: format.error(error), failed: true }),
+      showError: (error) => {
+        logIfUnexpected(error);
+        setToast({ message: format.error(error), failed: true });
+      },
       confirm: (options) => new Promise((resolve) => setQuestion({ ...options, resolve })),
     }),
     [format],

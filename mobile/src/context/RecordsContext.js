@@ -1,11 +1,21 @@
 import { toViewer } from "@tendbook/domain/access/viewer.js";
-import { createContext, useContext, useEffect, useState, useSyncExternalStore } from "react";
+import {
+  createContext,
+  Suspense,
+  use,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from "react";
 import { AppState } from "react-native";
 import Loading from "../components/Common/Loading";
 import { createFileStore } from "../device/fileStore";
 import { storage } from "../device/storage";
 import { createClient } from "../offline/client";
-import { createSelection } from "../offline/selection";
+import { NewerFormatError } from "../offline/formatVersion";
+import { createSelection, NOT_LOADED } from "../offline/selection";
+import { errorLog } from "../services/errorLog";
 import { useSession } from "./SessionContext";
 
 const RecordsContext = createContext(null);
@@ -19,7 +29,6 @@ const keepInSync = (client) => {
   const syncIfInUse = () => AppState.currentState !== "background" && client.sync();
   const timer = setInterval(syncIfInUse, POLL_MS);
   const appState = AppState.addEventListener("change", client.sync);
-  client.sync().then(client.tidy);
   return () => {
     clearInterval(timer);
     appState.remove();
@@ -41,6 +50,8 @@ const forScreens = (client, { api, fileStore }) => {
     fileStore,
     run: thenSync(client.run),
     runAll: thenSync(client.runAll),
+    editEntry: thenSync(client.editEntry),
+    retargetEntry: thenSync(client.retargetEntry),
     /** For the few actions that need a connection: calls the API, then fetches what it changed. */
     online: async (call) => {
       // The call may be about a record that is still in the outbox.
@@ -53,13 +64,28 @@ const forScreens = (client, { api, fileStore }) => {
   };
 };
 
+function SyncLoop() {
+  const client = useClient();
+  const isLoaded = useSyncStatus((status) => status.isLoaded);
+  const isAppOutdated = useSyncStatus(({ errorCode }) => errorCode === "app_outdated");
+
+  useEffect(() => keepInSync(client), [client]);
+  // A sync loads every row, which must not compete with drawing the first screen.
+  useEffect(() => {
+    if (isLoaded) client.sync().then(client.tidy);
+  }, [client, isLoaded]);
+
+  if (isAppOutdated) throw new NewerFormatError("Another tab has stored data of a newer version.");
+  return null;
+}
+
 export function RecordsProvider({ children }) {
   const { session, api } = useSession();
   const [opened, setOpened] = useState({});
 
   useEffect(() => {
     const fileStore = createFileStore(session.user.id);
-    const client = createClient({ user: session.user, storage, fileStore, api });
+    const client = createClient({ user: session.user, storage, fileStore, api, errorLog });
     client.open().then(
       () => setOpened({ client: forScreens(client, { api, fileStore }) }),
       (error) => setOpened({ error }),
@@ -67,13 +93,13 @@ export function RecordsProvider({ children }) {
     return client.close;
   }, [session, api]);
 
-  useEffect(() => opened.client && keepInSync(opened.client), [opened]);
-
   if (opened.error) throw opened.error;
-  return opened.client ? (
-    <RecordsContext value={opened.client}>{children}</RecordsContext>
-  ) : (
-    <Loading />
+  if (!opened.client) return <Loading />;
+  return (
+    <RecordsContext value={opened.client}>
+      <SyncLoop />
+      <Suspense fallback={<Loading />}>{children}</Suspense>
+    </RecordsContext>
   );
 }
 
@@ -87,13 +113,15 @@ export const useSyncStatus = (pick) => {
 
 /**
  * `select(view, ...values)`, run again only when a value or a table that it read has changed.
- * Define `select` outside the component.
+ * Define `select` outside the component. It suspends while rows that it reads are still loading.
  */
 export const useRecords = (select, ...values) => {
-  const { status, view } = useClient();
+  const { status, view, load } = useClient();
   const [read] = useState(createSelection);
   const subscribe = useContext(ChangesContext) ?? status.subscribe;
-  return useSyncExternalStore(subscribe, () => read(view, select, values));
+  const result = useSyncExternalStore(subscribe, () => read(view, select, values));
+  if (result === NOT_LOADED) use(load());
+  return result;
 };
 
 const selectRow = (view, table, id) => view.get(table, id);

@@ -18,6 +18,7 @@ export const storage = {
     await delMany(unwanted, store);
     otherTabs.postMessage(unwanted);
   },
+  isFullError: (error) => error?.name === "QuotaExceededError",
   // Locks across tabs exist on HTTPS and loopback, which is everywhere but a developer's network.
   exclusive: navigator.locks
     ? (work) => navigator.locks.request("tendbook-records", work)

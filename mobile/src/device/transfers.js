@@ -21,8 +21,17 @@ const parseBody = (response) => {
   }
 };
 
+/** A download task reports only the status of a refusal, so the request is repeated for its body. */
+const throwDownloadError = async (error, repeatRequest) => {
+  const status = Number(/HTTP (\d{3})/.exec(error.message)?.[1]);
+  if (!status) throwOfflineError();
+  // After any other status the repeat could succeed, and would load the whole file into memory.
+  if (status < 500 && ![408, 429].includes(status)) await repeatRequest();
+  throw new ApiError({ status });
+};
+
 /** Streams files of any size between the server and the phone's disk. */
-export const createTransfers = ({ apiUrl, session }) => {
+export const createTransfers = ({ api, apiUrl, session }) => {
   const headers = { Authorization: `Bearer ${session.token}` };
   return {
     /** Downloads `path` and opens the share sheet. `sizeBytes` may be an estimate. */
@@ -36,7 +45,9 @@ export const createTransfers = ({ apiUrl, session }) => {
           signal,
           onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
         });
-        return task.downloadAsync().catch(throwOfflineError);
+        return task
+          .downloadAsync()
+          .catch((error) => throwDownloadError(error, () => api.get(path)));
       }),
 
     /** Uploads a picked file, deletes the picker's cached copy and resolves to the response body. */

@@ -1,13 +1,19 @@
-import { useIsFocused, useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native";
+import { Suspense, useCallback } from "react";
 import { Platform, StyleSheet, View } from "react-native";
+import Loading from "../components/Common/Loading";
+import WhenLoaded from "../components/Sync/WhenLoaded";
 import { ChangesContext, useClient } from "../context/RecordsContext";
+
+/** These read rows only through `useRecords`, so they can show before every row is loaded. */
+const STARTUP_ROUTES = ["Tabs", "Home"];
 
 /** Around each screen. One that is behind another hears of changed records only on its return. */
 export default function Stage({ children }) {
   const { status } = useClient();
   const navigation = useNavigation();
   const focused = useIsFocused();
+  const Boundary = STARTUP_ROUTES.includes(useRoute().name) ? Suspense : WhenLoaded;
 
   const subscribe = useCallback(
     (listener) => {
@@ -22,7 +28,9 @@ export default function Stage({ children }) {
 
   return (
     <View style={[styles.stage, !focused && styles.behind]}>
-      <ChangesContext value={subscribe}>{children}</ChangesContext>
+      <ChangesContext value={subscribe}>
+        <Boundary fallback={<Loading />}>{children}</Boundary>
+      </ChangesContext>
     </View>
   );
 }

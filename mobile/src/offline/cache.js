@@ -1,20 +1,26 @@
+import { mergeGuestViews } from "@tendbook/domain/access/mergeGuestViews.js";
 import { entryOf, groupBy } from "@tendbook/domain/utils/lists.js";
-import { createFeed } from "./feed.js";
+import { createFeed, isBucketKey, readFeedHeader } from "./feed.js";
+import { upgradeBucket } from "./formatVersion.js";
 
 const audienceOf = (name) => name.slice(0, name.lastIndexOf("/"));
 
-/** The server's rows as this device last heard them. It keeps `rows` up to date. */
-export const createCache = (shelf, rows) => {
+/** Maps the audience of each of `feeds` to its cursor. */
+export const toCursors = (feeds) =>
+  Object.fromEntries(feeds.map(({ audience, cursor }) => [audience, cursor]));
+
+/**
+ * The server's rows as this device last heard them. It keeps `rows` up to date, and calls `onErase`
+ * before it erases any, so that no stored copy outlives them.
+ */
+export const createCache = (storage, rows, { onErase }) => {
   const feeds = new Map();
 
-  /** A row can arrive in two feeds. Its owner's copy is the fuller one. */
+  /** A row can arrive in several feeds. Its owner's has every field, and guests' views add up. */
   const show = (table, id) => {
-    let best = null;
-    for (const feed of feeds.values()) {
-      const row = feed.get(table, id);
-      if (row && (!best || row.scope === feed.audience)) best = row;
-    }
-    rows.set(table, id, best);
+    const views = [...feeds.values()].flatMap((feed) => feed.get(table, id) ?? []);
+    const fullView = views.find((view) => feeds.get(view.scope)?.get(table, id) === view);
+    rows.set(table, id, fullView ?? mergeGuestViews(table, views));
   };
 
   const showFrom = (feed, table, row) => {
@@ -24,23 +30,32 @@ export const createCache = (shelf, rows) => {
     rows.set(table, row.id, row);
   };
 
-  const loadFeed = async (audience, names) => {
-    const cursorName = `${audience}/cursor`;
-    const [cursor, ...buckets] = await shelf.read([
-      cursorName,
-      ...names.filter((name) => name !== cursorName),
-    ]);
-    if (!cursor) return;
-    const feed = createFeed(shelf, audience, cursor);
+  const listStoredFeeds = async () => {
+    const namesByAudience = [...groupBy(await storage.names(), audienceOf)];
+    const storedFeeds = await Promise.all(
+      namesByAudience.map(async ([audience, names]) => ({
+        ...(await readFeedHeader(storage, audience)),
+        bucketKeys: names.filter(isBucketKey),
+      })),
+    );
+    return storedFeeds.filter(({ cursor }) => cursor);
+  };
+
+  const loadFeed = async ({ audience, cursor, version, bucketKeys }, bucketsPerRead) => {
+    const feed = createFeed(storage, audience, cursor);
     feeds.set(audience, feed);
-    for (const entries of buckets.filter(Boolean)) {
-      feed.restoreBucket(entries);
-      for (const entry of entries) showFrom(feed, ...entry);
+    for (let start = 0; start < bucketKeys.length; start += bucketsPerRead) {
+      const buckets = await storage.read(bucketKeys.slice(start, start + bucketsPerRead));
+      for (const bucket of buckets.filter(Boolean)) {
+        const entries = upgradeBucket(bucket, { audience, version });
+        feed.restoreBucket(entries);
+        for (const entry of entries) showFrom(feed, ...entry);
+      }
     }
   };
 
   const applyPage = (audience, page) => {
-    const feed = entryOf(feeds, audience, () => createFeed(shelf, audience));
+    const feed = entryOf(feeds, audience, () => createFeed(storage, audience));
     for (const [table, list] of Object.entries(page.rows)) {
       for (const row of list) {
         feed.set(table, row.id, row);
@@ -58,9 +73,10 @@ export const createCache = (shelf, rows) => {
 
   /** Cursors go first: rows without one are ignored, but a cursor without its rows would lie. */
   const erase = async (isUnwanted = () => true) => {
-    const names = (await shelf.names()).filter((name) => isUnwanted(audienceOf(name)));
-    await shelf.remove(names.filter((name) => name.endsWith("/cursor")));
-    await shelf.remove(names);
+    const names = (await storage.names()).filter((name) => isUnwanted(audienceOf(name)));
+    await onErase();
+    await storage.remove(names.filter((name) => name.endsWith("/cursor")));
+    await storage.remove(names);
   };
 
   const drop = async (isUnwanted = () => true) => {
@@ -72,13 +88,12 @@ export const createCache = (shelf, rows) => {
   };
 
   return {
-    load: async () => {
-      for (const [audience, names] of groupBy(await shelf.names(), audienceOf)) {
-        await loadFeed(audience, names);
-      }
+    listStoredFeeds,
+    /** Each read of `bucketsPerRead` buckets gives the event loop a turn. */
+    load: async ({ bucketsPerRead = Infinity } = {}) => {
+      for (const storedFeed of await listStoredFeeds()) await loadFeed(storedFeed, bucketsPerRead);
     },
-    cursors: () =>
-      Object.fromEntries([...feeds].map(([audience, { cursor }]) => [audience, cursor])),
+    cursors: () => toCursors([...feeds.values()]),
     apply: (pages) =>
       Object.entries(pages).forEach(([audience, page]) => applyPage(audience, page)),
     save: async () => {

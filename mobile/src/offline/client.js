@@ -1,133 +1,90 @@
 import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
-import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { newId } from "@tendbook/domain/utils/ids.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
-import { createCache } from "./cache.js";
-import { createFileKeeper } from "./fileKeeper.js";
-import { createLocalRows } from "./localRows.js";
-import { createOutbox } from "./outbox.js";
-import { createRecords } from "./records.js";
+import { ApiError } from "../services/api.js";
+import { createBackoff } from "./backoff.js";
+import { createEntry } from "./entries.js";
+import { NewerFormatError } from "./formatVersion.js";
+import { createLocalState } from "./localState.js";
+import { createRepairs } from "./repairs.js";
 import { createSender } from "./sender.js";
-import { createShelf } from "./shelf.js";
-import { createStatus } from "./status.js";
 import { createSyncRound } from "./syncRound.js";
-
-const toEntry = ({ name, input, seen, waitsFor, files = [] }, editedAt) => {
-  const described = files.map(({ content, uri, ...file }) => file);
-  return { id: newId(), name, input, seen, waitsFor, editedAt, files: described };
-};
-
-/** Enough of the row for the Outbox screen to name it, even after the row is gone. */
-const subjectOf = (row = {}) => ({
-  id: row.id,
-  scope: row.scope,
-  label: row.name ?? row.title ?? row.summary ?? row.label ?? row.description ?? row.text,
-});
+import { createUploader } from "./uploader.js";
 
 /**
- * One user's records on one device. Storage, files and the API are handed in, so the same code
- * runs on a phone, in a browser and under Node.
+ * One user's records on one device. Storage, files, the API and the error log are handed in, so the
+ * same code runs on a phone, in a browser and under Node.
  */
-export const createClient = ({ user, storage, fileStore, api, now = Date.now }) => {
-  const shelf = (name) => createShelf(storage, `${user.id}/${name}`);
-  const status = createStatus();
-  const records = createRecords(user);
-  const { view } = records;
-  const cache = createCache(shelf("cache"), records);
-  const localRows = createLocalRows(shelf("local"), records);
-  const outbox = createOutbox({ shelf: shelf("outbox"), sentShelf: shelf("sent"), now });
-  const files = createFileKeeper({ fileStore, api, outbox, localRows, view });
-  let closed = false;
+export const createClient = ({ user, storage, fileStore, api, errorLog, now = Date.now }) => {
+  const state = createLocalState({ user, storage, fileStore, api, now });
+  const { status, records, cache, outbox, localRows, files, change, saveUnsent } = state;
 
-  const publish = () => status.set({ outbox: outbox.all(), revision: status.get().revision + 1 });
-
-  const showChanges = async () => {
-    const show = await records.replay(outbox.waiting());
-    show();
-    publish();
+  /** Logs an error of the sync loop, and returns the code to show for it. */
+  const reportError = (error) => {
+    const isKnown = error instanceof ApiError || error instanceof NewerFormatError;
+    const code = isKnown ? error.code : storage.isFullError(error) ? "device_full" : "sync_failed";
+    if (code !== "offline" && !state.isClosed()) errorLog.record("sync", error);
+    return code;
   };
 
-  const change = (work, { quietly = false } = {}) =>
-    storage.exclusive(async () => {
-      // A reply that arrives after sign-out must not put records back.
-      if (closed) throw new Error("The session has ended.");
-      try {
-        await work();
-      } finally {
-        if (!quietly) await showChanges();
-      }
-    });
-
-  const park = (entry, code) => change(() => outbox.park(entry, code));
-  const sender = createSender({ outbox, view, fileStore, api, park, setStatus: status.set });
-  const syncRound = createSyncRound({ api, cache, outbox, sender, files, change, now });
+  const backoff = createBackoff((stalled) => status.set({ stalled }));
+  const uploader = createUploader({ fileStore, api, setStatus: status.set });
+  const sender = createSender({ outbox, records, uploader, backoff, change, reportError });
+  const syncRound = createSyncRound({ api, storage, cache, outbox, sender, files, change, now });
+  const repairs = createRepairs({ outbox, records, files, change });
 
   const { run: sync } = coalesced(async () => {
-    if (closed || status.get().connection === "signedOut") return;
+    if (state.isClosed() || status.get().connection === "signedOut") return;
     try {
+      await state.load();
+      backoff.startRound();
       await syncRound();
       status.synced();
     } catch (error) {
-      status.set({ connection: error.code === "signed_out" ? "signedOut" : "offline" });
+      if (!state.isClosed()) status.failed(reportError(error));
     }
+    await state.saveSnapshot().catch(reportError);
   });
 
-  /** When the disk is full, all that can be fetched again gives way to unsent work. */
-  const keep = async (attached, write) => {
-    const save = async () => {
-      for (const { key, content } of attached) if (content) await fileStore.put(key, content);
-      await write();
-    };
-    await save().catch(async (error) => {
-      // A full disk has no portable error code, so only failures known to be something else pass.
-      if (error instanceof Refusal) throw error;
-      await cache.erase();
-      await outbox.forgetSent();
-      await files.dropAllButUnsent();
-      await save().catch((cause) => {
-        throw Object.assign(new Error("This device has no room left.", { cause }), {
-          code: "device_full",
-        });
-      });
-    });
-  };
-
   const runAll = (requests) =>
-    storage.exclusive(async () => {
-      const entries = requests.map((request) => toEntry(withoutDefaultConsent(request), now()));
-      const { outcomes, show } = await records.rehearse(entries);
-      const checked = outcomes.map(({ command, input, row }, index) => {
-        const subject = subjectOf(row ?? view.get(command.table, input.id) ?? undefined);
-        return { ...entries[index], input, subject };
-      });
-      await keep(
-        requests.flatMap((request) => request.files ?? []),
-        () => outbox.add(checked),
-      );
-      show();
-      publish();
-      return outcomes.map(({ row }) => row);
-    });
+    change(
+      async () => {
+        const update = records.beginUpdate();
+        const results = await update.apply(
+          requests.map((request) => createEntry(withoutDefaultConsent(request), now())),
+        );
+        await saveUnsent(
+          requests.flatMap((request) => request.files ?? []),
+          () => outbox.add(results.map(({ entry }) => entry)),
+        );
+        update.show();
+        state.publish();
+        return results.map(({ row }) => row);
+      },
+      { quietly: true },
+    );
 
-  const loadUnsent = () => Promise.all([outbox.load(), localRows.load()]);
-  const unwatch = ["outbox", "local"].map((name) =>
-    shelf(name).onChange(() => change(loadUnsent).then(sync)),
-  );
+  const stopWatching = state.watchOtherTabs((reloading) => reloading.then(sync, reportError));
 
   const close = () => {
-    closed = true;
-    unwatch.forEach((stop) => stop());
+    state.close();
+    stopWatching();
   };
 
   return {
     user,
-    view,
+    view: records.view,
     status,
     sync,
     close,
     fetchFile: files.fetch,
-    open: () => change(() => Promise.all([cache.load(), loadUnsent()])),
-    tidy: () => storage.exclusive(() => outbox.forgetOldSent().then(files.dropUnused)),
+    /** Resolves once `view` can show the first screen. */
+    open: state.open,
+    /** Resolves once `view` has every row. Until then, a read can throw `NotLoadedError`. */
+    load: state.load,
+    tidy: () =>
+      change(() => outbox.forgetOldSent().then(files.dropUnused), { quietly: true }).catch(
+        reportError,
+      ),
 
     /**
      * Runs a command, and resolves to its row once the change is safe on this device.
@@ -137,15 +94,22 @@ export const createClient = ({ user, storage, fileStore, api, now = Date.now }) 
     run: async (name, input, options) => (await runAll([{ name, input, ...options }]))[0],
     /** The same for several `{ name, input, ...options }`: all of them are kept, or none. */
     runAll,
+
     retry: async (entry) => {
-      if (entry?.failure) await change(() => outbox.retry(entry));
-      sender.wake();
+      if (entry?.failure) await repairs.unpark(entry);
+      backoff.endDelays();
       await sync();
     },
-    discard: (entry) => change(() => outbox.discard(entry).then(files.dropUnused)),
+    /** Resolves to the entries that `discard(entry)` removes with it. */
+    listDependents: repairs.listDependents,
+    discard: repairs.discard,
+    /** `(entry, changes)`: changes the input of a parked entry, and queues it again. */
+    editEntry: repairs.edit,
+    /** `(entry, rowId)`: queues a parked entry, and those related to it, for another row. */
+    retargetEntry: repairs.retarget,
 
     putLocal: (table, row, attached = []) =>
-      change(() => keep(attached, () => localRows.put(table, row))),
+      change(() => saveUnsent(attached, () => localRows.put(table, row))),
     removeLocal: (table, id) => change(() => localRows.remove(table, id).then(files.dropUnused)),
 
     /** At sign-out: forgets the records, and keeps unsent work for when its author returns. */

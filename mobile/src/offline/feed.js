@@ -1,5 +1,6 @@
 // An audience's rows are stored in 256 buckets, by the end of their id. A change rewrites one
 // small entry, a removed row leaves no copy behind, and two tabs write the same layout.
+import { checkFormatVersion, FORMAT_VERSION } from "./formatVersion.js";
 
 const BUCKETS = Array.from({ length: 256 }, (_, index) => index.toString(16).padStart(2, "0"));
 
@@ -7,8 +8,17 @@ const positionOf = (cursor) => parseInt(cursor ?? "0", 10);
 
 const getBucketName = (id) => id.slice(-2);
 
+export const isBucketKey = (key) => /\/[\da-f]{2}$/.test(key);
+
+/** Returns the stored `{ audience, cursor, version }` of a feed. */
+export const readFeedHeader = async (storage, audience) => {
+  const [cursor, version] = await storage.read([`${audience}/cursor`, `${audience}/version`]);
+  checkFormatVersion(version);
+  return { audience, cursor, version };
+};
+
 /** The device's copy of what one audience sees. */
-export const createFeed = (shelf, audience, savedCursor) => {
+export const createFeed = (storage, audience, savedCursor) => {
   // A bucket stays the array that was loaded until a lookup needs it as a Map.
   const buckets = new Map();
   const dirty = new Set();
@@ -27,8 +37,8 @@ export const createFeed = (shelf, audience, savedCursor) => {
 
   const write = async (which) => {
     const contents = which.map((name) => [nameOf(name), listEntries(name)]);
-    await shelf.write(contents.filter(([, entries]) => entries.length > 0));
-    await shelf.remove(contents.filter(([, entries]) => entries.length === 0).map(([key]) => key));
+    await storage.write(contents.filter(([, entries]) => entries.length > 0));
+    await storage.remove(contents.filter(([, entries]) => !entries.length).map(([key]) => key));
   };
 
   const feed = {
@@ -47,10 +57,15 @@ export const createFeed = (shelf, audience, savedCursor) => {
     isSaved: () => saved === feed.cursor,
     save: async () => {
       // Another tab may have got further, or storage may have been cleared to make room.
-      const stored = positionOf((await shelf.read([nameOf("cursor")]))[0]);
-      if (stored < positionOf(feed.cursor)) {
-        await write(stored >= positionOf(saved) ? [...dirty] : BUCKETS);
-        await shelf.write([[nameOf("cursor"), feed.cursor]]);
+      const stored = await readFeedHeader(storage, audience);
+      if (positionOf(stored.cursor) < positionOf(feed.cursor)) {
+        const isIncremental =
+          stored.version === FORMAT_VERSION && positionOf(stored.cursor) >= positionOf(saved);
+        await write(isIncremental ? [...dirty] : BUCKETS);
+        await storage.write([
+          [nameOf("version"), FORMAT_VERSION],
+          [nameOf("cursor"), feed.cursor],
+        ]);
       }
       dirty.clear();
       saved = feed.cursor;

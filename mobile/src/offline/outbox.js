@@ -1,5 +1,6 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { entryOf, sortedBy } from "@tendbook/domain/utils/lists.js";
+import { upgradeEntry } from "./formatVersion.js";
 
 const KEEP_SENT_MS = 7 * DAY;
 
@@ -23,12 +24,11 @@ const isLaterDuplicate = (entry, original) =>
   JSON.stringify(entry.input) === JSON.stringify(original.input);
 
 /**
- * The changes made on this device, one storage entry each, so that two tabs never overwrite each
- * other's. An entry is an operation (`id, name, input, seen, editedAt`) with its `order`, `files`,
- * the `subject` row that it is about, and, once refused, the `failure` code that parks it.
- * Acknowledged entries move to `sentShelf`, in case the server is restored from a backup.
+ * The changes made on this device (see `entries.js`), one storage entry each, so that two tabs never
+ * overwrite each other's. Acknowledged entries move to `sentStorage`, in case the server is restored
+ * from a backup.
  */
-export const createOutbox = ({ shelf, sentShelf, now }) => {
+export const createOutbox = ({ storage, sentStorage, now }) => {
   let entries = [];
 
   const without = (gone) => {
@@ -37,7 +37,7 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
   };
 
   const put = async (changed) => {
-    await shelf.write(
+    await storage.write(
       changed.map((entry) => [entry.id, entry]),
       serializeEntry,
     );
@@ -45,18 +45,8 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
   };
 
   const remove = async (gone) => {
-    await shelf.remove(gone.map(({ id }) => id));
+    await storage.remove(gone.map(({ id }) => id));
     entries = without(gone);
-  };
-
-  /** A parked entry, and the parked ones after it that build on it. */
-  const withDependants = (first) => {
-    const chain = [first];
-    for (const entry of entries.filter(({ failure, order }) => failure && order > first.order)) {
-      const input = JSON.stringify(entry.input);
-      if (chain.some(({ subject }) => input.includes(subject.id))) chain.push(entry);
-    }
-    return chain;
   };
 
   /** Returns the parked entries that a later one of `acknowledged` repeats. */
@@ -66,48 +56,52 @@ export const createOutbox = ({ shelf, sentShelf, now }) => {
     );
 
   /** Batch names start with a counter, since the clock may jump between two of them. */
-  const sentNames = async () => sortedBy(await sentShelf.names(), (name) => parseInt(name, 10));
+  const sentNames = async () => sortedBy(await sentStorage.names(), (name) => parseInt(name, 10));
 
   return {
     all: () => entries,
+    get: (id) => entries.find((entry) => entry.id === id),
     waiting: () => entries.filter(({ failure }) => !failure),
     load: async () => {
-      entries = inOrder(await shelf.readAll());
+      entries = inOrder((await storage.readAll()).map(upgradeEntry));
     },
     add: (added) => {
       const last = entries.at(-1)?.order ?? 0;
       return put(added.map((entry, index) => ({ ...entry, order: last + 1 + index })));
     },
-    park: (entry, failure) => put([{ ...entry, failure }]),
-    retry: (entry) => put(withDependants(entry).map(({ failure, ...rest }) => rest)),
-    discard: (entry) => remove([entry]),
+    /** Saves entries that have an `order`, in place of any with the same id. */
+    put,
+    remove,
+    /** Does nothing if the entry was discarded while it was being sent. */
+    park: ({ id }, failure) =>
+      put(entries.filter((entry) => entry.id === id).map((entry) => ({ ...entry, failure }))),
 
     /** `replayInputs` maps an entry's id to the server-assigned input for its replay. */
     acknowledge: async (done, replayInputs) => {
       const sent = done.map((entry) => mergeInput(entry, replayInputs.get(entry.id)));
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
       // The server has them now, so a full disk must not keep them in the outbox.
-      await sentShelf.write([[`${next}@${now()}`, sent]], serializeBatch).catch(() => {});
+      await sentStorage.write([[`${next}@${now()}`, sent]], serializeBatch).catch(() => {});
       await remove([...done, ...findSuperseded(done)]);
     },
-    sent: async () => (await sentShelf.readAll()).flat(),
+    sent: async () => (await sentStorage.readAll()).flat(),
     resendAcknowledged: async () => {
       const names = await sentNames();
-      const sent = (await sentShelf.read(names)).flat();
+      const sent = (await sentStorage.read(names)).flat().map(upgradeEntry);
       const first = entries[0]?.order ?? 0;
       await put(sent.map((entry, index) => ({ ...entry, order: first - sent.length + index })));
-      await sentShelf.remove(names);
+      await sentStorage.remove(names);
     },
     forgetOldSent: async () => {
       const isOld = (name) => now() - Number(name.split("@")[1]) > KEEP_SENT_MS;
-      await sentShelf.remove((await sentNames()).filter(isOld));
+      await sentStorage.remove((await sentNames()).filter(isOld));
     },
     /** Forgets the acknowledged entries of the scopes that `isUnwanted` picks, or all of them. */
     forgetSent: async (isUnwanted = () => true) => {
       for (const name of await sentNames()) {
-        const [batch] = await sentShelf.read([name]);
+        const [batch] = await sentStorage.read([name]);
         const kept = batch.filter(({ subject }) => !isUnwanted(subject.scope));
-        await (kept.length ? sentShelf.write([[name, kept]]) : sentShelf.remove([name]));
+        await (kept.length ? sentStorage.write([[name, kept]]) : sentStorage.remove([name]));
       }
     },
   };

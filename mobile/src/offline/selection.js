@@ -1,3 +1,8 @@
+import { NotLoadedError } from "./startupSnapshot.js";
+
+/** The answer of a selector that needs rows which are still loading. */
+export const NOT_LOADED = Symbol("notLoaded");
+
 /** Makes a reader that remembers its last answer, and which tables that answer came from. */
 export const createSelection = () => {
   let last = null;
@@ -15,8 +20,13 @@ export const createSelection = () => {
       versions.set(table, view.versionOf(table));
       return read(table, query);
     };
-    const result = select({ get: noting(view.get), find: noting(view.find) }, ...values);
-    last = { inputs, versions, result };
-    return result;
+    try {
+      const result = select({ get: noting(view.get), find: noting(view.find) }, ...values);
+      last = { inputs, versions, result };
+      return result;
+    } catch (error) {
+      if (error instanceof NotLoadedError) return NOT_LOADED;
+      throw error;
+    }
   };
 };

@@ -1,95 +1,128 @@
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/features/sync/protocol.js";
+import { detachFile } from "./detachFile.js";
 import { serializeEntry } from "./outbox.js";
 
 /** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */
 const MAX_BATCH_CHARACTERS = 600_000;
-const CRASHES_BEFORE_PARKING = 3;
-const ROUNDS_TO_REST = 5;
+const MAX_ATTEMPTS = 3;
 
-/** Decides which outbox entries go next, uploads their files, and learns from failures. */
-export const createSender = ({ outbox, view, fileStore, api, park, setStatus }) => {
-  const uploaded = new Set();
-  const reuploaded = new Set();
-  const crashes = new Map();
+/** This device has run the operation, so only an older server can refuse it for these reasons. */
+const OLD_SERVER_REASONS = ["unknown_command", "field_unknown"];
+
+/**
+ * Decides which outbox entries go next, and what becomes of one that fails: a refusal parks it, and
+ * any other failure delays it. `change(work)` runs a change to local state and shows the result.
+ */
+export const createSender = ({ outbox, records, uploader, backoff, change, reportError }) => {
+  const { view } = records;
   let batchLimit = MAX_BATCH_OPERATIONS;
-  let restingRounds = 0;
 
   const isHeld = ({ waitsFor }) => waitsFor && view.find(waitsFor.table, waitsFor.where).length > 0;
-  const unsentFiles = (entry) => entry.files.filter(({ key }) => !uploaded.has(key));
 
-  const stall = (entry, error) => {
-    if (error.status) restingRounds = ROUNDS_TO_REST;
-    setStatus({ stalled: error.status ? { id: entry.id, code: error.code } : null });
-  };
-
-  const uploadFile = async (file, onProgress) => {
-    const options = { fields: { id: file.key, name: file.name }, onProgress };
-    const { mime } = await api.upload("/media", await fileStore.formPart(file), options);
-    // The server converts HEIC, which most browsers cannot decode. Keep its JPEG instead.
-    if (mime !== file.mime) await fileStore.put(file.key, await api.download(`/media/${file.key}`));
-  };
-
-  const uploadFiles = async (entry) => {
-    const onProgress = (fraction) => setStatus({ upload: { id: entry.id, fraction } });
-    for (const file of unsentFiles(entry)) {
-      // If the device has lost the file, the server may still have it, and will say so if not.
-      if (await fileStore.has(file.key)) await uploadFile(file, onProgress);
-      uploaded.add(file.key);
+  /** Returns the delayed entries, and those that read a row which one before them writes. */
+  const findBlocked = async (entries) => {
+    const blocked = new Set();
+    if (!entries.some(backoff.isDelayed)) return blocked;
+    const blockedRowIds = new Set();
+    for (const { entry, readIds, writtenIds } of await records.dryRun(entries)) {
+      if (!backoff.isDelayed(entry) && !readIds.some((id) => id && blockedRowIds.has(id))) continue;
+      blocked.add(entry);
+      writtenIds.forEach((id) => blockedRowIds.add(id));
     }
+    return blocked;
   };
 
-  /** Resolves to "ready", "parked" or "stalled". */
-  const prepare = async (entry) => {
-    try {
-      await uploadFiles(entry);
-      return "ready";
-    } catch (error) {
-      await (error.isRefusal ? park(entry, error.code) : stall(entry, error));
-      return error.isRefusal ? "parked" : "stalled";
-    } finally {
-      setStatus({ upload: null });
-    }
+  const listSendable = async () => {
+    const entries = outbox.waiting();
+    const blocked = await findBlocked(entries);
+    return entries.filter((entry) => !blocked.has(entry) && !isHeld(entry));
   };
 
-  const nextBatch = async () => {
+  /** Ends before the first pending upload, so that what is ready does not wait for it. */
+  const takeBatch = (entries) => {
     const batch = [];
     let size = 0;
-    for (const entry of outbox.waiting().filter((waiting) => !isHeld(waiting))) {
+    for (const entry of entries.slice(0, batchLimit)) {
       size += serializeEntry(entry).length;
-      const uploads = unsentFiles(entry).length > 0;
-      // What is ready goes now, instead of waiting behind an upload.
-      if (batch.length && (uploads || batch.length >= batchLimit || size > MAX_BATCH_CHARACTERS))
-        break;
-      const state = uploads ? await prepare(entry) : "ready";
-      if (state === "stalled") break;
-      if (state === "ready") batch.push(entry);
+      if (batch.length && (uploader.findPendingFile(entry) || size > MAX_BATCH_CHARACTERS)) break;
+      batch.push(entry);
     }
     return batch;
   };
 
+  /** Gives `file` an entry of its own where possible, so that the rest goes. `failure` parks it. */
+  const isolateFile = ({ id }, file, failure) =>
+    change(async () => {
+      const entry = outbox.get(id);
+      if (!entry) return;
+      const [rest, fileEntry] = detachFile(view, entry, file) ?? [null, entry];
+      if (rest || failure) backoff.reset(entry);
+      const isolated = failure ? { ...fileEntry, failure, failedFileKey: file.key } : fileEntry;
+      await outbox.put([isolated, rest].filter(Boolean));
+    });
+
+  const uploadNextFile = async (entry, pull) => {
+    const file = uploader.findPendingFile(entry);
+    try {
+      await uploader.upload(entry, file);
+    } catch (error) {
+      if (error.isRefusal || error instanceof Refusal) return isolateFile(entry, file, error.code);
+      // This rejects if the fault lies with the connection or the session, and not with the file.
+      await pull();
+      const code = error.code === "offline" ? "upload_interrupted" : reportError(error);
+      if (backoff.recordFailure(entry, code) === MAX_ATTEMPTS) await isolateFile(entry, file);
+    }
+  };
+
+  const handleRefusal = async (entry, { code, reason }) => {
+    if (code === "media_missing" && uploader.scheduleReupload(entry)) return;
+    backoff.reset(entry);
+    await outbox.park(entry, reason);
+  };
+
   return {
-    nextBatch: async () => (restingRounds-- > 0 ? [] : nextBatch()),
-    wake: () => {
-      restingRounds = 0;
+    /** Uploads what the next entries need, and returns them. `pull()` syncs without sending. */
+    prepareBatch: async (pull) => {
+      let entries = await listSendable();
+      while (entries.length > 0 && uploader.findPendingFile(entries[0])) {
+        await uploadNextFile(entries[0], pull);
+        entries = await listSendable();
+      }
+      return takeBatch(entries);
     },
-    delivered: () => {
-      batchLimit = Math.min(MAX_BATCH_OPERATIONS, batchLimit * 2);
-      setStatus({ stalled: null });
+
+    /** Acknowledges, parks or delays each entry of `batch`. Runs inside `change`. */
+    applyResults: async (batch, results) => {
+      const acknowledged = [];
+      const replayInputs = new Map();
+      let isServerOld = false;
+      for (const [index, result] of results.entries()) {
+        const entry = batch[index];
+        if (result.status === 200) {
+          acknowledged.push(entry);
+          replayInputs.set(entry.id, result.replayInput);
+          backoff.reset(entry);
+        } else if (OLD_SERVER_REASONS.includes(result.reason)) {
+          backoff.recordFailure(entry, "protocol_too_new");
+          // Later refusals may only follow from this one, so their entries go on waiting.
+          isServerOld = true;
+        } else if (!isServerOld) {
+          await handleRefusal(entry, result);
+        }
+      }
+      if (acknowledged.length) await outbox.acknowledge(acknowledged, replayInputs);
+      if (results.length) batchLimit = Math.min(MAX_BATCH_OPERATIONS, batchLimit * 2);
     },
-    /** The server lacks one of the entry's files. True if it is worth uploading them again. */
-    willUploadAgain: (entry) => {
-      entry.files.forEach(({ key }) => uploaded.delete(key));
-      return !reuploaded.delete(entry.id) && Boolean(reuploaded.add(entry.id));
-    },
-    /** A working server failed on this batch. Narrow it down, so one entry cannot block the rest. */
-    crashed: async (batch, error) => {
+
+    /** A working server failed on this batch. Bisects it, so that one entry cannot block the rest. */
+    handleBatchError: async (batch, error) => {
       const [entry] = batch;
       batchLimit = Math.ceil(batch.length / 2);
       if (batch.length > 1) return;
-      crashes.set(entry.id, (crashes.get(entry.id) ?? 0) + 1);
-      await (crashes.get(entry.id) < CRASHES_BEFORE_PARKING
-        ? stall(entry, error)
-        : park(entry, error.code));
+      if (error.isRefusal || backoff.recordFailure(entry, error.code) >= MAX_ATTEMPTS) {
+        await change(() => handleRefusal(entry, { reason: error.code }));
+      }
     },
   };
 };

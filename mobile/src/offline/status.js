@@ -1,3 +1,5 @@
+const CONNECTIONS = { offline: "offline", signed_out: "signedOut" };
+
 const subscribeTo = (listeners) => (listener) => {
   listeners.add(listener);
   return () => void listeners.delete(listener);
@@ -8,15 +10,19 @@ export const createStatus = () => {
   const listeners = new Set();
   const syncListeners = new Set();
   let current = {
-    /** "connecting", "online", "offline" or "signedOut". */
+    /** "connecting", "online", "offline", "signedOut", or "failed" for any other error. */
     connection: "connecting",
+    /** The code of the error that ended the last sync. */
+    errorCode: null,
+    /** False while the view holds only the startup snapshot. */
+    isLoaded: false,
     /** Counts changes to the records. */
     revision: 0,
     outbox: [],
     /** `{ id, fraction }` of the entry whose file is going up. */
     upload: null,
-    /** `{ id, code }` of the entry that the server failed on, and that will be tried again. */
-    stalled: null,
+    /** Maps the id of each entry that failed, and will be tried again, to its error code. */
+    stalled: {},
   };
 
   const set = (changes) => {
@@ -32,8 +38,9 @@ export const createStatus = () => {
     /** Calls back after each sync that reached the server, whether or not anything was new. */
     onSynced: subscribeTo(syncListeners),
     synced: () => {
-      set({ connection: "online" });
+      set({ connection: "online", errorCode: null });
       syncListeners.forEach((listener) => listener());
     },
+    failed: (errorCode) => set({ connection: CONNECTIONS[errorCode] ?? "failed", errorCode }),
   };
 };

@@ -1,3 +1,6 @@
+import { PROTOCOL_VERSION } from "@tendbook/domain/features/sync/protocol.js";
+import { NewerFormatError } from "./formatVersion.js";
+
 /** What a 204 response stands for. */
 const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
 
@@ -7,30 +10,16 @@ const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input,
  * Makes the function that sends all that waits and fetches all that is new. `change(work)` runs
  * a change to local state in its turn, then shows the result.
  */
-export const createSyncRound = ({ api, cache, outbox, sender, files, change, now }) => {
+export const createSyncRound = ({ api, storage, cache, outbox, sender, files, change, now }) => {
   // These outlive an exchange, which can fail after some of its pages have arrived.
   let hasNews = false;
   let hasRemovals = false;
+  let saveError = null;
 
   const postSync = async (batch) => {
     const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
-    return (await api.post("/sync", { cursors: cache.cursors(), ...push })) || EMPTY_REPLY;
-  };
-
-  const applyResults = async (batch, results) => {
-    const acknowledged = [];
-    const replayInputs = new Map();
-    for (const [index, { status, code, reason, replayInput }] of results.entries()) {
-      const entry = batch[index];
-      if (status === 200) {
-        acknowledged.push(entry);
-        if (replayInput) replayInputs.set(entry.id, replayInput);
-      } else if (code !== "media_missing" || !sender.willUploadAgain(entry)) {
-        await outbox.park(entry, reason);
-      }
-    }
-    if (acknowledged.length) await outbox.acknowledge(acknowledged, replayInputs);
-    if (results.length) sender.delivered();
+    const request = { protocolVersion: PROTOCOL_VERSION, cursors: cache.cursors(), ...push };
+    return (await api.post("/sync", request)) || EMPTY_REPLY;
   };
 
   const takePage = async ({ feeds, lost }) => {
@@ -60,7 +49,8 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
       await change(() => takePage(reply), { quietly: true });
     }
     if (reply.reset) await change(startOver);
-    else if (hasNews || batch.length > 0) await change(() => finish(reply, batch, results));
+    else if (hasNews || saveError || batch.length > 0)
+      await change(() => finish(reply, batch, results));
     const hasUnusedFiles = hasRemovals && !reply.reset;
     hasNews = hasRemovals = false;
     // A step of its own, since it reads the view, which only now lacks the removed rows.
@@ -68,25 +58,36 @@ export const createSyncRound = ({ api, cache, outbox, sender, files, change, now
     return !reply.reset;
   };
 
+  /** The cache can be fetched again, so a failure here holds up nothing that waits to be sent. */
+  const saveCache = async () => {
+    saveError = null;
+    await cache.save().catch((error) => {
+      if (error instanceof NewerFormatError) throw error;
+      if (!storage.isFullError(error)) saveError = error;
+    });
+  };
+
   const finish = async (lastPage, batch, results) => {
     await takePage(lastPage);
-    // The cache can be fetched again, so a full disk need not stop the sync.
-    await cache.save().catch(() => {});
+    await saveCache();
     // Only now, with their rows here, can entries leave the outbox without leaving the screen.
-    await applyResults(batch, results);
+    await sender.applyResults(batch, results);
   };
+
+  const pull = () => exchange([]);
 
   return async () => {
     for (let more = true; more;) {
-      const batch = await sender.nextBatch();
+      const batch = await sender.prepareBatch(pull);
       try {
         const complete = await exchange(batch);
         more = !complete || (batch.length > 0 && outbox.waiting().length > 0);
       } catch (error) {
         if (!batch.length || !(error.status === 500 || error.isRefusal)) throw error;
-        await exchange([]);
-        await sender.crashed(batch, error);
+        await pull();
+        await sender.handleBatchError(batch, error);
       }
     }
+    if (saveError) throw saveError;
   };
 };

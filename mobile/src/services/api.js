@@ -1,23 +1,38 @@
-import { create } from "axios";
+import { create, isAxiosError } from "axios";
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
+
+/** For a reply without Tendbook's JSON body, such as a proxy's error page. */
+const CODES_BY_STATUS = { 413: "proxy_limit", 429: "too_many_requests", 503: "busy" };
 
 /** A failed call. `status` is 0 and `code` is "offline" when no reply came. */
 export class ApiError extends Error {
   constructor(response) {
     const body = response?.data;
-    super(body?.message ?? "The server could not be reached.");
-    this.status = response?.status ?? 0;
-    this.code = body?.code ?? (response ? "server_error" : "offline");
+    const status = response?.status ?? 0;
+    super(body?.message ?? (response ? `HTTP status ${status}.` : "No response from the server."));
+    this.name = "ApiError";
+    this.status = status;
+    this.code = body?.code ?? CODES_BY_STATUS[status] ?? (response ? "server_error" : "offline");
     this.fields = body?.fields;
   }
 
-  /** Tendbook itself said no, and would again. A proxy's page or an outage is not that. */
+  /** The same request would be refused again. An outage is not that. */
   get isRefusal() {
     return [400, 403, 404, 409, 413].includes(this.status) && this.code !== "server_error";
   }
 }
+
+/** The JSON body of a refused download arrives as the bytes or Blob that were asked for. */
+const decodeErrorResponse = async ({ status, data }) => {
+  try {
+    const text = data.text ? await data.text() : new TextDecoder().decode(data);
+    return { status, data: JSON.parse(text) };
+  } catch {
+    return { status };
+  }
+};
 
 /** The server's API for one session. It also runs under Node. */
 export const createApi = ({ baseUrl, token }) => {
@@ -27,8 +42,11 @@ export const createApi = ({ baseUrl, token }) => {
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
   const request = (config) =>
-    http.request(config).catch((error) => {
-      throw new ApiError(error.response);
+    http.request(config).catch(async (error) => {
+      if (!isAxiosError(error)) throw error;
+      const { response } = error;
+      const isBinary = response && config.responseType;
+      throw new ApiError(isBinary ? await decodeErrorResponse(response) : response);
     });
   const send = async (config) => (await request(config)).data;
 

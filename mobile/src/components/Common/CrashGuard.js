@@ -1,10 +1,24 @@
 import { Component } from "react";
 import { useTranslation } from "react-i18next";
+import { errorLog, shareErrorLog } from "../../services/errorLog";
 import EmptyState from "./EmptyState";
 import Lobby from "./Lobby";
 
+function OutdatedApp() {
+  const { t } = useTranslation();
+  return (
+    <Lobby>
+      <EmptyState icon="update" title={t("sync.updateApp")} message={t("errors.app_outdated")} />
+    </Lobby>
+  );
+}
+
 function Apology({ onRetry }) {
   const { t } = useTranslation();
+  const actions = [
+    { label: t("common.retry"), onPress: onRetry },
+    { label: t("errorLog.share"), onPress: shareErrorLog },
+  ];
   return (
     <Lobby>
       <EmptyState
@@ -12,7 +26,7 @@ function Apology({ onRetry }) {
         tone="danger"
         title={t("crash.title")}
         message={t("crash.message")}
-        actions={[{ label: t("common.retry"), onPress: onRetry }]}
+        actions={actions}
       />
     </Lobby>
   );
@@ -22,12 +36,17 @@ function Apology({ onRetry }) {
 export default class CrashGuard extends Component {
   state = { crashed: false };
 
-  static getDerivedStateFromError() {
-    return { crashed: true };
+  static getDerivedStateFromError(error) {
+    return { crashed: true, isAppOutdated: error?.code === "app_outdated" };
+  }
+
+  componentDidCatch(error) {
+    errorLog.record("crash", error);
   }
 
   render() {
     if (!this.state.crashed) return this.props.children;
+    if (this.state.isAppOutdated) return <OutdatedApp />;
     return <Apology onRetry={() => this.setState({ crashed: false })} />;
   }
 }

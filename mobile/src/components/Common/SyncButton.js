@@ -11,8 +11,8 @@ const LOOKS = {
 };
 
 const stateOf = ({ connection, outbox, stalled }) => {
-  if (connection === "signedOut" || stalled || outbox.some(({ failure }) => failure))
-    return "failed";
+  const hasFailedEntry = outbox.some(({ id, failure }) => failure || stalled[id]);
+  if (hasFailedEntry || ["signedOut", "failed"].includes(connection)) return "failed";
   if (connection === "offline") return "offline";
   return outbox.length || connection === "connecting" ? "sending" : "synced";
 };

@@ -6,7 +6,7 @@ import Progress from "./Progress";
 /** "failed", "waiting", how much of its file has gone up, or null once the server has it. */
 const stateOf = ({ outbox, upload, stalled, connection }, id) => {
   const entries = outbox.filter(({ subject }) => subject.id === id);
-  if (entries.some((entry) => entry.failure || entry.id === stalled?.id)) return "failed";
+  if (entries.some((entry) => entry.failure || stalled[entry.id])) return "failed";
   if (connection === "online" && entries.some((entry) => entry.id === upload?.id))
     return upload.fraction;
   // Online, a change is gone within moments, and a mark would only flicker.

@@ -3,15 +3,18 @@ import SessionEnded from "../../components/Accounts/SessionEnded";
 import { Button, EmptyState, Notice } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useClient, useSyncStatus } from "../../context/RecordsContext";
+import { useFormat } from "../../hooks/useFormat";
 import OutboxRow from "./OutboxRow";
 
 const group = (heading, entries) => (entries.length ? [heading, ...entries] : []);
 
 export default function Outbox() {
   const { t } = useTranslation();
+  const format = useFormat();
   const client = useClient();
   const entries = useSyncStatus(({ outbox }) => outbox);
   const offline = useSyncStatus(({ connection }) => connection === "offline");
+  const errorCode = useSyncStatus((status) => status.connection === "failed" && status.errorCode);
   const waiting = entries.filter(({ failure }) => !failure);
   const rows = [
     ...group(
@@ -30,6 +33,13 @@ export default function Outbox() {
           icon="cloud-off-outline"
           title={t("outbox.offline")}
           message={t("outbox.offlineHelp")}
+        />
+      )}
+      {errorCode && (
+        <Notice
+          tone="danger"
+          title={t("outbox.syncFailed")}
+          message={format.errorCode(errorCode)}
         />
       )}
       {waiting.length > 0 && (

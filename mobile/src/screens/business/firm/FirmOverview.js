@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
-import { Banner, Card, Notice, Row, Section } from "../../../components/Common";
+import { Banner, Card, Loading, Notice, Row, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
@@ -36,6 +37,34 @@ function Greeting({ jobs }) {
   );
 }
 
+/** It reads every customer and task, so in a large firm it shows after the jobs. */
+function CustomerSummary({ business }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, scope } = business;
+  const due = useMaintenanceDue(scope);
+  const customers = useRecords(selectCustomerCount, scope);
+  return (
+    <>
+      <Glimpse
+        title={t("firm.due")}
+        rows={due}
+        Row={DueRow}
+        onSeeAll={() => navigation.navigate("MaintenanceDue", { id })}
+      />
+      <Card rows>
+        <Row
+          icon="account-group-outline"
+          title={t("tabs.Customers")}
+          subtitle={t("customer.count", { count: customers })}
+          onPress={() => openTab(navigation, "Customers")}
+        />
+        <TeamRow business={business} />
+      </Card>
+    </>
+  );
+}
+
 function Dashboard({ business, notices, workspaceList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -43,8 +72,6 @@ function Dashboard({ business, notices, workspaceList }) {
   const { id, scope } = business;
   const isAdmin = useIsAdmin(business);
   const lists = useJobLists(scope);
-  const due = useMaintenanceDue(scope);
-  const customers = useRecords(selectCustomerCount, scope);
 
   const today = lists.today.filter(({ technicianId }) => isAdmin || technicianId === user.id);
   const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
@@ -74,22 +101,10 @@ function Dashboard({ business, notices, workspaceList }) {
           <Queues lists={lists} onOpen={openList} />
         </Section>
       )}
-      <Glimpse
-        title={t("firm.due")}
-        rows={due}
-        Row={DueRow}
-        onSeeAll={() => navigation.navigate("MaintenanceDue", { id })}
-      />
-      <Card rows>
-        <Row
-          icon="account-group-outline"
-          title={t("tabs.Customers")}
-          subtitle={t("customer.count", { count: customers })}
-          onPress={() => openTab(navigation, "Customers")}
-        />
-        <TeamRow business={business} />
-      </Card>
-      {workspaceList}
+      <Suspense fallback={<Loading />}>
+        <CustomerSummary business={business} />
+        {workspaceList}
+      </Suspense>
     </Screen>
   );
 }

@@ -1,0 +1,16 @@
+/* global ErrorUtils */
+
+/** Passes every uncaught exception and unhandled rejection to `onError`, which must not reject. */
+export const watchUnhandledErrors = (onError) => {
+  const handleByDefault = ErrorUtils.getGlobalHandler();
+  // The default handler ends the app on a fatal error, so it waits until `onError` is done.
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    onError(error).then(() => handleByDefault(error, isFatal)),
+  );
+  // Hermes has one tracker, which in development belongs to LogBox.
+  if (__DEV__) return;
+  globalThis.HermesInternal?.enablePromiseRejectionTracker?.({
+    allRejections: true,
+    onUnhandled: (id, error) => onError(error),
+  });
+};

@@ -1,0 +1,92 @@
+import { toViewer } from "@tendbook/domain/access/viewer.js";
+import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
+import { selectWorkspaces } from "@tendbook/mobile/src/context/workspaces.js";
+import { MIN_CACHE_ROWS, NotLoadedError } from "@tendbook/mobile/src/offline/startupSnapshot.js";
+import { selectJobLists } from "@tendbook/mobile/src/selectors/business.js";
+import { createDisk, getStoredText, openDevice, openSyncedDevice } from "../support/device.js";
+import { newFirm } from "../support/firm.js";
+import { useServer } from "../support/server.js";
+
+const server = useServer();
+const today = dateIn(Date.now(), "UTC");
+
+let firm;
+let texts;
+
+beforeAll(async () => {
+  firm = await newFirm(server);
+  await firm.jobAt("invoiced");
+  const device = await openSyncedDevice(server, firm.admin);
+  const addMany = (length, name, input) =>
+    device.runAll(Array.from({ length }, () => ({ name, input })));
+  await addMany(MIN_CACHE_ROWS, "addCustomer", { businessId: firm.business.id, name: "Lee" });
+  await addMany(250, "addProperty", { customerId: firm.customer.id, name: "Shop" });
+  await addMany(250, "addJob", { customerId: firm.customer.id });
+  await device.sync();
+  ({ texts } = device.disk);
+});
+
+const copyDisk = () => {
+  const disk = createDisk();
+  for (const [key, text] of texts) disk.texts.set(key, text);
+  return disk;
+};
+
+const startApp = (disk = copyDisk()) =>
+  openDevice(server, firm.admin, { disk, online: false, loadsAllRows: false });
+
+const selectFirstScreen = ({ view, user }, date = today) => {
+  const viewer = toViewer(
+    view.get("users", user.id),
+    view.find("memberships", { userId: user.id }),
+  );
+  const lists = Object.entries(selectJobLists(view, firm.business.scope, user.id, date));
+  const describeJobs = (jobs) =>
+    jobs.map(({ id, customerId }) => id + view.get("customers", customerId).name).sort();
+  return [selectWorkspaces(view, viewer), lists.map(([name, jobs]) => [name, describeJobs(jobs)])];
+};
+
+test.each([0, 3])(
+  "the first screen is right before the cache loads, %i days later",
+  async (days) => {
+    const device = await startApp();
+    const shown = selectFirstScreen(device, plusDays(today, days));
+    expect(device.status.get().isLoaded).toBe(false);
+    await device.load();
+    expect(shown).toEqual(selectFirstScreen(device, plusDays(today, days)));
+  },
+);
+
+test("a query gets no partial answer", async () => {
+  const { view } = await startApp();
+  expect(() => view.find("customers")).toThrow(NotLoadedError);
+  expect(() => view.find("jobs", { status: ["requested", "invoiced"] })).toThrow(NotLoadedError);
+});
+
+test("a command waits for the whole cache", async () => {
+  const device = await startApp();
+  await device.run("addCustomer", { businessId: firm.business.id, name: "Kim" });
+  expect(device.view.find("customers")).toHaveLength(MIN_CACHE_ROWS + 2);
+});
+
+test("unsent work is on the first screen", async () => {
+  const first = await startApp();
+  await first.run("addJob", { customerId: firm.customer.id });
+  await first.sync();
+
+  const restarted = await startApp(first.disk);
+  expect(restarted.status.get().isLoaded).toBe(false);
+  expect(selectFirstScreen(restarted)).toEqual(selectFirstScreen(first));
+});
+
+test("a snapshot that is behind the outbox is not shown", async () => {
+  const first = await startApp();
+  await first.run("addJob", { customerId: firm.customer.id });
+  expect(selectFirstScreen(await startApp(first.disk))).toEqual(selectFirstScreen(first));
+});
+
+test("sign-out erases the snapshot", async () => {
+  const device = await startApp();
+  await device.forget();
+  expect(getStoredText(device)).not.toContain(firm.customer.name);
+});
