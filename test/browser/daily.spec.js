@@ -222,12 +222,12 @@ test("a history entry is edited", async ({ server, person }) => {
   await person.sees("$19.99");
 });
 
-test("a history entry is deleted", async ({ server, person }) => {
+test("a history entry is deleted, and Undo restores it", async ({ server, person }) => {
   await openHistoryEntry(server, person);
   await person.tap("Delete");
-  await person.sees("Delete “Replaced the belt”?");
-  await person.tap("Delete");
   await person.sees("No history yet");
+  await person.tap("Undo");
+  await person.sees("Replaced the belt");
 });
 
 test("a refused offline edit keeps its text in the Outbox", async ({ server, person }) => {
