@@ -1,5 +1,3 @@
-/* global ErrorUtils */
-
 /** Passes every uncaught exception and unhandled rejection to `onError`, which must not reject. */
 export const watchUnhandledErrors = (onError) => {
   const handleByDefault = ErrorUtils.getGlobalHandler();
