@@ -192,3 +192,17 @@ test("an older offline edit does not remove equipment that was worked on since",
 
   expect((await firm.admin.read(`/jobs/${job.id}`)).itemIds).toContain(boiler.id);
 });
+
+test("an edit of the equipment keeps a colleague's work on another item", async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("in_progress");
+  const addItem = (name) => firm.admin.create("/items", { propertyId: firm.site.id, name });
+  const [boiler, pump] = [await addItem("Boiler"), await addItem("Pump")];
+  await firm.step(job, "work", { itemId: boiler.id, summary: "Bled" });
+  const phone = await openOfflineDevice(firm);
+  const seen = { itemIds: job.itemIds };
+  await phone.run("editJob", { id: job.id, itemIds: [pump.id] }, { seen });
+  await reconnect(phone);
+
+  expect((await firm.admin.read(`/jobs/${job.id}`)).itemIds).toEqual([boiler.id, pump.id]);
+});

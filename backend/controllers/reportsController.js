@@ -5,16 +5,14 @@ import { pathId } from "../utils/pathId.js";
 import { languageOf, sendPdf } from "../utils/pdfReply.js";
 
 export const sendReport = async (req, res) => {
-  const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req) });
+  const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req), again: true });
   await waitUntilSent(req.parts, job.id);
   res.json(job);
 };
 
 const printing = (readSheet) => async (req, res) => {
-  const { user } = req.viewer;
-  const sheet = await readSheet(req.parts, user, pathId(req));
-  const reader = { language: languageOf(req), timeZone: user.timeZone };
-  await sendPdf(req, res, await typeset(req.parts, sheet, reader));
+  const sheet = await readSheet(req.parts, req.viewer.user, pathId(req));
+  await sendPdf(req, res, await typeset(req.parts, sheet, { language: languageOf(req) }));
 };
 
 export const printJob = printing(readJobSheet);

@@ -1,3 +1,4 @@
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { describeReplacement } from "@tendbook/domain/features/reports/templates/index.js";
 import { formatFor } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
@@ -11,6 +12,11 @@ const wording = createWording({
     total: "Total: {{total}}",
     keep: "To keep it with your home's own records, sign in to Tendbook with {{email}}. It will be waiting there. {{firm}} sees nothing of your home.",
     open: "Keep this record",
+    voidSubject: "Invoice {{number}} from {{firm}} is void",
+    voided:
+      "Hello {{customer}}. {{firm}} has cancelled invoice {{number}} of {{date}}, for {{total}}. It is void: do not pay it.",
+    voidHelp:
+      "If it is replaced, the new invoice has a new number. If you have already paid, contact {{firm}}.",
   },
   ar: {
     report: "تقرير خدمة من {{firm}}",
@@ -19,14 +25,25 @@ const wording = createWording({
     total: "الإجمالي: {{total}}",
     keep: "لحفظه مع سجلات منزلك، سجّل الدخول إلى Tendbook بالعنوان {{email}} وستجده بانتظارك. لا ترى {{firm}} شيئًا من منزلك.",
     open: "احفظ هذا السجل",
+    voidSubject: "الفاتورة {{number}} من {{firm}} ملغاة",
+    voided:
+      "مرحبًا {{customer}}. ألغت {{firm}} الفاتورة {{number}} الصادرة في {{date}} بمبلغ {{total}}. لا تسددها.",
+    voidHelp: "إن صدرت فاتورة بديلة فستحمل رقمًا جديدًا. وإن كنت قد سددتها فتواصل مع {{firm}}.",
   },
 });
 
-export const reportMail = ({ sheet, email, language, url }) => {
+/** Returns `message` with the sheet's PDF attached, and with replies going to the firm. */
+const addPdfAndReplyTo = (message, { firm }, { name }, bytes) => ({
+  ...message,
+  ...(firm.email && { replyTo: { name: firm.name, address: firm.email } }),
+  attachments: [{ filename: name, contentType: PDF, content: bytes }],
+});
+
+export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
   const t = wording(language);
   const format = formatFor(language);
   const { number, firm, customer, date, totals, currency } = sheet;
-  return mailLayout({
+  const message = mailLayout({
     language,
     subject: t(number ? "invoice" : "report", { number, firm: firm.name }),
     paragraphs: [
@@ -38,4 +55,23 @@ export const reportMail = ({ sheet, email, language, url }) => {
     ].filter(Boolean),
     action: { label: t("open"), url },
   });
+  return addPdfAndReplyTo(message, sheet, pdf, bytes);
+};
+
+export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
+  const t = wording(language);
+  const format = formatFor(language);
+  const values = {
+    customer: sheet.customer.name,
+    firm: sheet.firm.name,
+    number: sheet.number,
+    date: format.date(sheet.issueDate),
+    total: format.money(sheet.totals.total, sheet.currency),
+  };
+  const message = mailLayout({
+    language,
+    subject: t("voidSubject", values),
+    paragraphs: [t("voided", values), t("voidHelp", values)],
+  });
+  return addPdfAndReplyTo(message, sheet, pdf, bytes);
 };

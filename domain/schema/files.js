@@ -23,3 +23,8 @@ export const listAddedFiles = ({ table, before, after }) => {
   const previousKeys = listFiles(table, before);
   return listFiles(table, after).filter((key) => !previousKeys.includes(key));
 };
+
+export const isSignatureFile = (table, row, key) => {
+  const { fields, fileFields } = ENTITIES[table];
+  return fileFields.some((name) => fields[name].isSignature && row[name] === key);
+};

@@ -71,6 +71,7 @@ test("with no signal, a phone records a note, takes a signature and prints the r
   expect([kept.extension, await kept.text()]).toEqual([".m4a", "take.m4a"]);
 
   await pressButton("Sign and send");
+  await pressButton("Continue to sign");
   await confirmSignature("EMPTY");
   await screen.findByText("Sign in the white box first.");
   const ink = await toDataURL("Any picture will do");

@@ -1,9 +1,10 @@
 import { clearCopyCost, refreshCopy, withdrawCopies } from "../../services/reports/deliveries.js";
-import { mailReport } from "../../services/reports/reportSending.js";
+import { reportComposer } from "../../services/reports/reportSending.js";
+import { composeVoidNotice } from "../../services/reports/voidNotices.js";
 
 export default {
+  mails: { report: reportComposer, voidNotice: { compose: composeVoidNotice } },
   listeners: {
-    reportQueued: { mailReport },
     jobInvoiced: { refreshCopy },
     invoiceVoided: { refreshCopy },
     copyOutdated: { refreshCopy },

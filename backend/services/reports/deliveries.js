@@ -1,9 +1,10 @@
 import { addressAudience } from "@tendbook/domain/access/audiences.js";
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
-import { insert, purge } from "@tendbook/domain/commands/rows.js";
-import { fileCopy } from "@tendbook/domain/features/reports/commands/fileCopy.js";
-import { reportIdOf, sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { purge } from "@tendbook/domain/commands/rows.js";
+import { offerCopy, updateFiledCopy } from "@tendbook/domain/features/reports/commands/fileCopy.js";
+import { clearFiledCosts } from "@tendbook/domain/features/reports/commands/filedRows.js";
+import { loadInvoiceSheet, reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { reportWording } from "@tendbook/domain/features/reports/templates/wording.js";
 import { derivedId, newId } from "@tendbook/domain/utils/ids.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
@@ -24,7 +25,7 @@ const findNewerSheet = async (db, job, edition) => {
   const last =
     (await db.get("invoices", job.invoiceId)) ??
     sortedBy(invoices, ({ createdAt, number }) => createdAt + number).at(-1);
-  const sheet = sheetOf(job, last);
+  const sheet = await loadInvoiceSheet(db, last);
   return editionOf(sheet) === edition ? null : sheet;
 };
 
@@ -42,8 +43,8 @@ const withEquipment = (sheet, language) => {
 };
 
 /** Prints a sheet for an address. The PDF is stored as that address's, not as anyone's at the firm. */
-export const printCopy = async (parts, sheet, { email, language, timeZone }) => {
-  const { html, name } = await typeset(parts, sheet, { language, timeZone });
+export const printCopy = async (parts, sheet, { email, language }) => {
+  const { html, name } = await typeset(parts, sheet, { language });
   const bytes = await parts.printer.print(html);
   const holder = { id: derivedId(addressAudience(email)) };
   const { id: mediaKey, mime, sizeBytes } = await storeFile(parts, holder, { name, bytes });
@@ -54,18 +55,17 @@ export const printCopy = async (parts, sheet, { email, language, timeZone }) => 
 const findDelivery = async (db, job, email) =>
   (await db.find("deliveries", { jobId: job.id, scope: addressAudience(email) }))[0];
 
-/** The home that took the delivery, for as long as whoever claimed it may write there. */
-const homeOf = async (db, delivery) => {
+/** Returns the `home` that took the delivery and its claimant as `viewer`, while they may edit it. */
+const findClaim = async (db, delivery) => {
   const home = await db.get("properties", delivery.propertyId);
   const claimant = await db.get("users", delivery.claimedBy);
-  return home && claimant && isPermitted(await loadViewer(db, claimant), "edit", home)
-    ? home
-    : null;
+  const viewer = home && claimant && (await loadViewer(db, claimant));
+  return viewer && isPermitted(viewer, "edit", home) ? { home, viewer } : null;
 };
 
 /** Inside `writeRecords`: updates the customer's copy where they filed it, or leaves it waiting. */
-export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
-  const { db, emit } = ledger;
+export const deliverCopy = async (unitOfWork, jobId, { email, sheet, pdf, isMailed = false }) => {
+  const { db, emit } = unitOfWork;
   const job = await db.get("jobs", jobId);
   // The address may have been corrected, or the invoice voided, while this was being printed.
   if ((await db.get("customers", job?.customerId))?.email !== email) return;
@@ -75,10 +75,15 @@ export const deliverCopy = async (ledger, jobId, { email, sheet, pdf }) => {
 
   const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
   const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
-  const home = await homeOf(db, delivery);
-  const unclaimed = { status: "waiting", claimedBy: null, propertyId: null, placements: null };
-  if (home) await fileCopy(ledger, delivery, home);
-  else insert(ledger, "deliveries", { ...delivery, ...unclaimed });
+  const claim = await findClaim(db, delivery);
+  if (claim) {
+    const ctx = { ...unitOfWork, viewer: claim.viewer };
+    return updateFiledCopy(ctx, delivery, claim.home, { isMailed });
+  }
+  // One that waits already keeps its `filingIds`: a device may have claimed it offline.
+  const pieceIds = delivery.status === "waiting" ? [] : sheet.equipment.map(({ itemId }) => itemId);
+  const unclaimed = { ...delivery, claimedBy: null, propertyId: null, placements: null };
+  offerCopy(unitOfWork, unclaimed, pieceIds);
 };
 
 const findOutdatedCopy = async (db, jobId) => {
@@ -110,10 +115,8 @@ export const clearCopyCost = (parts, { jobId }) =>
 
     const { sheet } = delivery;
     if (sheet) db.put("deliveries", { ...delivery, sheet: { ...sheet, voided: true } });
-    const home = await homeOf(db, delivery);
-    const records = home ? await db.find("serviceRecords", { jobId, scope: home.scope }) : [];
-    for (const record of records)
-      db.put("serviceRecords", { ...record, cost: null, currency: null });
+    const claim = await findClaim(db, delivery);
+    if (claim) await clearFiledCosts({ db, viewer: claim.viewer }, delivery);
   });
 
 /** Takes back what still waits at an address that is no longer the customer's. */

@@ -1,71 +1,67 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { notFound, Refusal } from "@tendbook/domain/errors/refusal.js";
-import { isCurrent, reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { createWorkSnapshot } from "@tendbook/domain/features/business/workSnapshot.js";
+import { saveInvoiceWithNotice } from "@tendbook/domain/features/reports/commands/voidNotice.js";
+import { isCurrent, loadSheet, reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { readSnapshot } from "../../database/reader.js";
-import { writeRecords } from "../../sync/unitOfWork.js";
 import { reportMail } from "../../views/reportMail.js";
 import { deliverCopy, printCopy } from "./deliveries.js";
-import { loadSheet } from "./reportSheets.js";
 
-const MAX_REASON = 500;
 const POLL_MS = 100;
 const SEND_TIMEOUT_MS = 2 * MINUTE;
 
-/** A failed connection has no reply, and its message would name our own hosts to the firm. */
-const toFailure = ({ command, response, message }) => {
-  if (command === "CONN" && !response) return { failure: "mail_unreachable" };
-  const reason = (response ?? message).replace(/\p{Cc}+/gu, " ").slice(0, MAX_REASON);
-  return { failure: "mail_refused", reason: reason.toWellFormed() };
-};
-
-const mailCopy = ({ mailer, publicUrl }, { email, sheet, pdf, bytes }, language) =>
-  mailer.send({
-    to: email,
-    ...(sheet.firm.email && { replyTo: { name: sheet.firm.name, address: sheet.firm.email } }),
-    ...reportMail({ sheet, email, language, url: `${publicUrl}/app/` }),
-    attachments: [{ filename: pdf.name, contentType: pdf.mime, content: bytes }],
-  });
-
-/** Resolves to `{ copy }` or `{ failure, reason }`: the firm is told, and decides about retrying. */
-const printAndMail = async (parts, report, sheet) => {
-  if (!sheet) return { failure: "report_outdated" };
-  try {
-    const copy = await printCopy(parts, sheet, report);
-    return await mailCopy(parts, copy, report.language).then(() => ({ copy }), toFailure);
-  } catch (error) {
-    parts.logger.error({ err: error }, "printing a report failed");
-    return { failure: error instanceof Refusal ? error.code : "server_error" };
-  }
-};
-
-/** The report, unless this attempt is over or a later one has taken its place. */
-const findQueued = async (db, { jobId, attempt }) =>
-  (await db.find("reports", { id: reportIdOf(jobId), attempt, status: "queued" }))[0];
+/** The report that `mail` was queued for, unless a later sending has taken its place. */
+const findReport = async (db, { jobId, params }) =>
+  (await db.find("reports", { id: reportIdOf(jobId), attempt: params.attempt }))[0];
 
 /**
- * Returns the queued `report` and its `sheet`, which is null if the report is outdated. `email` is
- * read again, because the customer's address may have been corrected since the report was queued.
+ * Returns the `sheet` to send, or null if the report is outdated. `email` is read again, because
+ * the customer's address may have been corrected since the report was queued.
  */
-const loadQueuedReport = async (db, request) => {
-  const report = await findQueued(db, request);
-  if (!report) return {};
-  const job = await db.get("jobs", request.jobId);
+const loadQueuedSheet = async (db, mail) => {
+  const report = await findReport(db, mail);
+  if (!report) return null;
+  const job = await db.get("jobs", mail.jobId);
   const { email } = await db.get("customers", job.customerId);
-  if (!email || !isCurrent(report, job)) return { report, sheet: null };
-  return { report: { ...report, email }, sheet: await loadSheet(db, job) };
+  return email && isCurrent(report, job) ? { email, sheet: await loadSheet(db, job) } : null;
 };
 
-export const mailReport = async (parts, request) => {
-  const { report, sheet } = await readSnapshot(parts.store, (db) => loadQueuedReport(db, request));
-  if (!report) return;
+const composeReportMail = async (dependencies, mail) => {
+  const { store, publicUrl } = dependencies;
+  const queued = await readSnapshot(store, (db) => loadQueuedSheet(db, mail));
+  if (!queued) return null;
+  const { language } = mail;
+  const copy = await printCopy(dependencies, queued.sheet, { email: queued.email, language });
+  const message = reportMail({ ...copy, language, url: `${publicUrl}/app/` });
+  return { to: queued.email, message, copy, work: createWorkSnapshot(queued.sheet) };
+};
 
-  const { copy, ...failed } = await printAndMail(parts, report, sheet);
-  await writeRecords(parts, [report.scope], async (ledger) => {
-    const outcome = copy ? { status: "sent", sentAt: ledger.now } : { status: "failed", ...failed };
-    if (await findQueued(ledger.db, request)) ledger.db.put("reports", { ...report, ...outcome });
-    if (copy) await deliverCopy(ledger, request.jobId, copy);
-  });
+const markInvoiceMailed = async (unitOfWork, jobId, { number }) => {
+  const { db, now } = unitOfWork;
+  const [invoice] = number ? await db.find("invoices", { jobId, number }) : [];
+  if (invoice) await saveInvoiceWithNotice(unitOfWork, { ...invoice, mailedAt: now });
+};
+
+const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) => {
+  const { jobId, status, to: email, sentAt, failure, reason } = mail;
+  const outcome =
+    status === "cancelled"
+      ? { status: "failed", failure: "report_outdated" }
+      : { status, email, sentAt, failure, reason, work };
+  const report = await findReport(unitOfWork.db, mail);
+  if (report) unitOfWork.db.put("reports", { ...report, ...outcome });
+
+  const mayHaveArrived = status === "sent" || failure === "mail_unconfirmed";
+  if (copy && mayHaveArrived) await markInvoiceMailed(unitOfWork, jobId, copy.sheet);
+  if (status === "sent") await deliverCopy(unitOfWork, jobId, { ...copy, isMailed: true });
+};
+
+/** The firm is told of any failure at once, and decides about retrying. */
+export const reportComposer = {
+  compose: composeReportMail,
+  onSettled: saveReportOutcome,
+  isAttemptedOnce: true,
 };
 
 const toRefusal = ({ failure, reason }) => {

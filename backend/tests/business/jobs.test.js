@@ -93,6 +93,8 @@ describe.each(STORES)("a job, on %s", (store) => {
     [{ quantity: 0 }, "400 invalid_input quantity"],
     [{ quantity: "0.00" }, "400 invalid_input quantity"],
     [{ quantity: -1 }, "400 invalid_input quantity"],
+    [{ quantity: "1:75" }, "400 invalid_input quantity"],
+    [{ quantity: "0:00" }, "400 invalid_input quantity"],
     [{ unitPrice: "free" }, "400 invalid_input unitPrice"],
     [{ kind: "tip" }, "400 invalid_input kind"],
     [{ quantity: 1000, unitPrice: 999_999_999 }, "409 total_too_big"],

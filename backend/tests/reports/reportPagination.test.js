@@ -15,7 +15,7 @@ const printPages = async (lineCount) => {
   const { content } = await admin.read(`/invoices/${job.invoiceId}`);
   const sheet = { ...content, lines: Array(lineCount).fill(content.lines[0]) };
   const pictures = await inlinePictures(server.parts, [job.signatureKey]);
-  const html = reportPage(sheet, { language: "en", timeZone: "UTC", pictures });
+  const html = reportPage(sheet, { language: "en", pictures });
   const { text } = await extractText(new Uint8Array(await server.parts.printer.print(html)));
   return text;
 };

@@ -3,6 +3,8 @@ import { digestOfText } from "../../utils/digest.js";
 import { sortedBy } from "../../utils/lists.js";
 import { asciiDigits } from "../../utils/numbers.js";
 
+export const PRICING_FIELDS = ["taxRate", "currency"];
+
 const toCents = (value) => value.round(2, Big.roundHalfUp);
 const sum = (values) => values.reduce((total, value) => total.plus(value), new Big(0));
 const exactAmount = ({ quantity, unitPrice }) => new Big(quantity).times(unitPrice);

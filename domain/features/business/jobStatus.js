@@ -50,6 +50,10 @@ export const isOpen = (job) => OPEN_STATUSES.includes(job.status);
 export const isNoteFrozen = (job, { internal, createdAt }) =>
   job.status === "invoiced" && !internal && createdAt <= job.closedAt;
 
+/** So does a photo. Photos are only appended, so the invoice's are the job's first. */
+export const isPhotoFrozen = ({ status, photoKeys, invoicedPhotoCount }, mediaKey) =>
+  status === "invoiced" && photoKeys.slice(0, invoicedPhotoCount ?? Infinity).includes(mediaKey);
+
 /** The code of why a step cannot be taken now, or null if it can. */
 export const obstacleTo = (step, job) => {
   const { from, done = [], tooSoon = "job_completed", signed } = STEPS[step];

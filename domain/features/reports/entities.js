@@ -4,20 +4,24 @@ import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
 import { email, id, instant, optional } from "../../schema/fieldRules.js";
 import { mapFileKeys } from "../../schema/fieldTypes.js";
 import { JOB_CHILD } from "../business/entities/jobs.js";
+import { WORK_SNAPSHOT } from "../business/entities/signatures.js";
 
-/** How the last sending of a job's report stands. */
+/** How the last sending of a job's report stands, and the charges and work that it holds. */
 export const reports = defineEntity({
   ...JOB_CHILD,
   fields: {
     jobId: { rule: id },
     invoiceId: { rule: optional(id) },
+    contentDigest: { rule: optional(z.hash("sha256")) },
     email: { rule: email },
     status: { rule: z.enum(["queued", "sent", "failed"]) },
     failure: { rule: optional(z.string()) },
     reason: { rule: optional(z.string()) },
     sentAt: { rule: optional(instant) },
+    work: WORK_SNAPSHOT,
   },
-  serverFields: ["language", "timeZone", "attempt"],
+  serverFields: ["language", "attempt"],
+  getExportPath: () => ["Sent report"],
 });
 
 /**
@@ -40,6 +44,8 @@ export const deliveries = defineEntity({
       mapFiles: (pdf, mapKey) => ({ ...pdf, mediaKey: mapKey(pdf.mediaKey) }),
     },
     propertyId: { rule: optional(id) },
+    // By the firm's item id: what the ids of its filed rows derive from, and the customer's item.
+    filingIds: { rule: optional(z.record(id, id)) },
     placements: { rule: optional(z.record(id, id)) },
   },
   serverFields: ["customerId", "edition", "claimedBy"],

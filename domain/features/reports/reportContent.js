@@ -3,6 +3,7 @@ import { findAll, findAllSync } from "../../store/queries.js";
 import { sortedBy } from "../../utils/lists.js";
 import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
+import { getSigningDate, selectSignature } from "../business/signatures.js";
 import { longestWarranty, warrantyStatus } from "../equipment/warranty.js";
 
 const FIRM = [
@@ -30,6 +31,7 @@ const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...jo
   warranties: { itemId: job.itemIds },
   jobLines: { jobId },
   jobWork: { jobId },
+  jobSignatures: { jobId },
   invoices: { jobId },
 });
 
@@ -74,16 +76,28 @@ const listVoidedNumbers = (invoices) => {
   );
 };
 
+const describeSignature = (signature) => ({
+  key: signature.signatureKey,
+  signerName: signature.signerName,
+  signedAt: signature.createdAt,
+  date: getSigningDate(signature),
+  work: signature.work,
+});
+
+/** The firm's invoice terms are the ones that the signer was shown, where that is on record. */
+const describeFirm = (business, signature) =>
+  pick(signature?.work ? { ...business, invoiceTerms: signature.invoiceTerms } : business, FIRM);
+
 const buildContent = (rows, job, today) => {
   const terms = termsOf(job, rows.jobLines);
   const totals = totalsOf(terms);
-  const date = job.completedDate ?? today;
-  const { signatureKey: key, signerName, signedAt } = job;
+  const signature = isSigned(job) ? selectSignature(rows.jobSignatures, job.contentDigest) : null;
+  const date = job.completedDate ?? (signature ? getSigningDate(signature) : today);
   return {
-    firm: pick(rows.businesses[0], FIRM),
+    firm: describeFirm(rows.businesses[0], signature),
     customer: pick(rows.customers[0], ["name", "email", "phone"]),
     site: pick(rows.properties[0], ["name", "address"]),
-    technicianName: rows.memberships[0]?.displayName ?? null,
+    technicianName: rows.memberships[0]?.displayName ?? job.technicianName ?? null,
     date,
     problem: job.problem,
     equipment: equipmentOf(rows, job, { date, total: totals.total }),
@@ -93,7 +107,7 @@ const buildContent = (rows, job, today) => {
     lines: terms.lines.map((line) => ({ ...line, amount: amountOf(line) })),
     totals,
     replacedNumbers: listVoidedNumbers(rows.invoices),
-    signature: isSigned(job) ? { key, signerName, signedAt } : null,
+    signature: signature ? describeSignature(signature) : null,
   };
 };
 

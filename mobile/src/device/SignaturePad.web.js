@@ -1,8 +1,8 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
 import Pad from "signature_pad";
 import { INK } from "./signatureInk";
+import { fitStrokes, mapPoints, measureStrokes } from "./signatureStrokes";
 
-const MARGIN = 4;
 const FILL = { position: "absolute", width: "100%", height: "100%", cursor: "crosshair" };
 
 const resize = (canvas, width, height) => {
@@ -11,21 +11,13 @@ const resize = (canvas, width, height) => {
   canvas.getContext("2d").scale(devicePixelRatio, devicePixelRatio);
 };
 
-const extentOf = (strokes, axis) => {
-  const values = strokes.flatMap(({ points }) => points.map((point) => point[axis]));
-  const start = Math.min(...values) - MARGIN;
-  return [start, Math.max(...values) + MARGIN - start];
-};
-
-/** Drawn afresh from the strokes, so that a window made smaller meanwhile cuts none off. */
 const toPicture = (strokes) => {
-  const [left, width] = extentOf(strokes, "x");
-  const [top, height] = extentOf(strokes, "y");
-  const shift = (point) => ({ ...point, x: point.x - left, y: point.y - top });
+  const across = measureStrokes(strokes, "x");
+  const down = measureStrokes(strokes, "y");
   const canvas = document.createElement("canvas");
-  resize(canvas, width, height);
+  resize(canvas, across.length, down.length);
   const copy = new Pad(canvas, INK);
-  copy.fromData(strokes.map((stroke) => ({ ...stroke, points: stroke.points.map(shift) })));
+  copy.fromData(mapPoints(strokes, ({ x, y }) => ({ x: x - across.start, y: y - down.start })));
   return copy.toDataURL();
 };
 
@@ -38,7 +30,8 @@ export default function SignaturePad({ ref, onBegin }) {
     const opened = new Pad(canvas.current, INK);
     const observer = new ResizeObserver(([{ target, contentRect }]) => {
       resize(target, contentRect.width, contentRect.height);
-      opened.redraw();
+      // A screen that another one covers has no size.
+      if (contentRect.height) opened.fromData(fitStrokes(opened.toData(), contentRect));
     });
     observer.observe(canvas.current);
     pad.current = opened;

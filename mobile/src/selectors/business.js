@@ -2,7 +2,7 @@ import { OPEN_STATUSES, queueOf } from "@tendbook/domain/features/business/jobSt
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
-import { selectFailedJobIds } from "../services/reportRequests";
+import { selectFailedJobIds, selectUnsentJobs } from "../services/reportRequests";
 import { alphabetical, findItems, soonestFirst } from "./equipment";
 
 /** Requests, which wait for a date, come before all that have one. */
@@ -35,6 +35,7 @@ export const selectJobLists = (view, scope, userId, today) => {
     upcoming: queues.get("upcoming") ?? [],
     awaitingSignature: queues.get("awaitingSignature") ?? [],
     toInvoice: queues.get("toInvoice") ?? [],
+    toSend: newestJobsFirst(selectUnsentJobs(view, scope)),
     sendFailed: soonestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
   };
 };
@@ -47,11 +48,15 @@ export const selectTasksDue = (view, scope, today) => {
   return soonestFirst(view.find("tasks", { scope }).filter(isDue));
 };
 
-/** The tasks whose equipment is on no open job. */
+/** The tasks that no open job plans to do. */
 export const selectUnbooked = (view, tasks, scope) => {
   const jobs = view.find("jobs", { status: OPEN_STATUSES, scope, completedDate: null });
-  const booked = new Set(jobs.flatMap(({ itemIds }) => itemIds));
-  return tasks.filter(({ itemId }) => !booked.has(itemId));
+  const bookedIds = new Set(
+    jobs
+      .flatMap(({ id, itemIds }) => view.find("jobWork", { jobId: id, itemId: itemIds }))
+      .flatMap(({ taskIds }) => taskIds),
+  );
+  return tasks.filter(({ id }) => !bookedIds.has(id));
 };
 
 export const memberName = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;
@@ -64,9 +69,9 @@ export const selectMemberName = (view, scope, userId) =>
   userId && view.find("memberships", { userId, scope }).map(memberName).at(-1);
 
 /** A job that has not started counts as unassigned once its technician's membership has ended. */
-export const selectTechnicianName = (view, { scope, technicianId, startedAt }) => {
+export const selectTechnicianName = (view, { scope, technicianId, technicianName, startedAt }) => {
+  if (startedAt) return selectMemberName(view, scope, technicianId) ?? technicianName;
   if (!technicianId) return undefined;
-  if (startedAt) return selectMemberName(view, scope, technicianId);
   const [membership] = view.find("memberships", { userId: technicianId, scope, status: "active" });
   return membership && memberName(membership);
 };

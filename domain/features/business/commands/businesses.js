@@ -7,6 +7,7 @@ import { text } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { dissolve } from "../../members/commands/departure.js";
 import { addFounder } from "../../properties/commands/workspaces.js";
+import { PRICING_FIELDS } from "../invoice.js";
 import { isSigned, OPEN_STATUSES } from "../jobStatus.js";
 import { saveJob } from "./saveJob.js";
 
@@ -32,11 +33,17 @@ export const addBusiness = defineCreateCommand({
 
 /** Open jobs follow a new rate or currency, unless they are signed or were given their own. */
 const repriceOpenJobs = async (ctx, before, after) => {
-  for (const field of ["taxRate", "currency"].filter((name) => before[name] !== after[name])) {
-    const where = { status: OPEN_STATUSES, businessId: after.id, [field]: before[field] };
-    for (const job of await ctx.db.find("jobs", where)) {
-      if (!isSigned(job)) await saveJob(ctx, { ...job, [field]: after[field] });
-    }
+  const changedFields = PRICING_FIELDS.filter((field) => before[field] !== after[field]);
+  if (!changedFields.length) return;
+  for (const job of await ctx.db.find("jobs", { status: OPEN_STATUSES, businessId: after.id })) {
+    const fields = changedFields.filter((field) => job[field] === before[field]);
+    if (isSigned(job) || !fields.length) continue;
+    const { taxRate, currency, formerPricings = [] } = job;
+    await saveJob(ctx, {
+      ...job,
+      ...Object.fromEntries(fields.map((field) => [field, after[field]])),
+      formerPricings: [...formerPricings, { taxRate, currency }],
+    });
   }
 };
 

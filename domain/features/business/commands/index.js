@@ -6,3 +6,4 @@ export * from "./jobNotes.js";
 export * from "./jobs.js";
 export * from "./jobSteps.js";
 export * from "./jobWork.js";
+export * from "./signing.js";

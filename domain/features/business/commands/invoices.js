@@ -5,6 +5,7 @@ import { insert } from "../../../commands/rows.js";
 import { date, optional, text } from "../../../schema/fieldRules.js";
 import { dateIn } from "../../../utils/dates.js";
 import { newId } from "../../../utils/ids.js";
+import { saveInvoiceWithNotice } from "../../reports/commands/voidNotice.js";
 import { loadReportContent } from "../../reports/reportContent.js";
 import { invoiceNumber, parseInvoiceSequence } from "../invoice.js";
 import { afterStep } from "../jobStatus.js";
@@ -55,7 +56,7 @@ const withoutInvoice = async (ctx, job) => {
   if (job.status !== "invoiced") return job;
   checkPermitted(ctx.viewer, "administer", job);
   const invoice = await ctx.db.get("invoices", job.invoiceId);
-  if (invoice) ctx.db.put("invoices", { ...invoice, voidedAt: ctx.receivedAt });
+  if (invoice) await saveInvoiceWithNotice(ctx, { ...invoice, voidedAt: ctx.receivedAt });
   ctx.emit("invoiceVoided", { jobId: job.id });
   return { ...job, invoiceId: null, invoiceNumber: null, closedAt: null, archived: false };
 };
@@ -70,8 +71,8 @@ export const invoiceJob = defineUpdateCommand({
   capability: "edit",
   input: invoiceInput,
   run: async (ctx, job, { originalInvoice }) => {
-    const invoicedJob = afterStep("invoice", job);
-    if (invoicedJob === job) return job;
+    if (job.status === "invoiced") return job;
+    const invoicedJob = { ...afterStep("invoice", job), invoicedPhotoCount: job.photoKeys.length };
     if (!ctx.onServer) return saveJob(ctx, invoicedJob);
     return saveJob(ctx, await issueInvoice(ctx, invoicedJob, originalInvoice));
   },

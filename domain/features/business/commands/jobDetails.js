@@ -45,5 +45,12 @@ export const withCheckedDetails = async (ctx, job, before = {}) => {
   }
   const reassigned = job.technicianId && job.technicianId !== before.technicianId;
   const technicianId = reassigned ? await assign(ctx, job) : job.technicianId;
-  return { ...booked, propertyId, technicianId, itemIds: items.map(({ id }) => id) };
+  const technicianName = technicianId === before.technicianId ? job.technicianName : null;
+  return {
+    ...booked,
+    propertyId,
+    technicianId,
+    technicianName,
+    itemIds: items.map(({ id }) => id),
+  };
 };

@@ -6,12 +6,14 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { derivedId } from "../../../utils/ids.js";
 import { afterStep } from "../jobStatus.js";
 import { withCheckedDetails } from "./jobDetails.js";
+import { mergeList } from "./mergeList.js";
 import { saveJob } from "./saveJob.js";
 
-const saveWork = async (ctx, job, { itemId, ...changes }) => {
+const saveWork = async (ctx, job, { itemId, summary, taskIds: tickedIds }) => {
   const workId = derivedId("jobWork", job.id, itemId);
   const blank = { id: workId, scope: job.scope, jobId: job.id, itemId, summary: null, taskIds: [] };
-  const work = mergeFields(ctx, (await ctx.db.get("jobWork", workId)) ?? blank, changes);
+  const existing = (await ctx.db.get("jobWork", workId)) ?? blank;
+  const work = mergeList(ctx, mergeFields(ctx, existing, { summary }), "taskIds", tickedIds);
   const tasks = await ctx.db.find("tasks", { itemId });
   const taskIds = work.taskIds.filter((taskId) => tasks.some((task) => task.id === taskId));
   insert(ctx, "jobWork", { ...work, taskIds });

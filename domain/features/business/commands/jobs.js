@@ -7,8 +7,10 @@ import { id, ids, instant, optional, text } from "../../../schema/fieldRules.js"
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { MAX_NOTE_LENGTH, MAX_NOTES } from "../inputRules.js";
-import { afterStep } from "../jobStatus.js";
+import { PRICING_FIELDS } from "../invoice.js";
+import { isPhotoFrozen } from "../jobStatus.js";
 import { withCheckedDetails } from "./jobDetails.js";
+import { mergeList } from "./mergeList.js";
 import { appendNotes } from "./noteWriting.js";
 import { saveJob } from "./saveJob.js";
 
@@ -34,14 +36,16 @@ export const addJob = defineCreateCommand({
 });
 
 /** Notes and photos only ever add to a job's own, and a closed job still takes them. */
-const applyEdit = async (ctx, row, { notes, photoKeys = [], ...changes }) => {
-  const edited = photoKeys.reduce(withPhoto, mergeFields(ctx, row, changes));
+const applyEdit = async (ctx, row, { notes, photoKeys = [], itemIds, ...changes }) => {
+  const merged = mergeList(ctx, mergeFields(ctx, row, changes), "itemIds", itemIds);
+  const edited = photoKeys.reduce(withPhoto, merged);
   const differs = (field) => JSON.stringify(edited[field]) !== JSON.stringify(row[field]);
-  const checked = Object.keys(changes).some(differs)
+  const checked = ["itemIds", ...Object.keys(changes)].some(differs)
     ? await withCheckedDetails(ctx, edited, row)
     : edited;
   await appendNotes(ctx, row, notes);
-  return saveJob(ctx, checked);
+  // A rate or currency that was chosen for this job is not undone by a late signature.
+  return saveJob(ctx, PRICING_FIELDS.some(differs) ? { ...checked, formerPricings: [] } : checked);
 };
 
 export const editJob = defineUpdateCommand({
@@ -80,5 +84,8 @@ export const removeJobPhoto = defineUpdateCommand({
   table: "jobs",
   capability: "edit",
   input: photo,
-  run: (ctx, row, { mediaKey }) => saveJob(ctx, withoutPhoto(afterStep("change", row), mediaKey)),
+  run: (ctx, row, { mediaKey }) => {
+    if (isPhotoFrozen(row, mediaKey)) throw refused("job_invoiced");
+    return saveJob(ctx, withoutPhoto(row, mediaKey));
+  },
 });

@@ -4,6 +4,7 @@ import { sortedBy } from "../../../utils/lists.js";
 import { MAX_AMOUNT } from "../../../utils/money.js";
 import { digestOf, termsOf, totalsOf } from "../invoice.js";
 import { isOpen } from "../jobStatus.js";
+import { selectSignature } from "../signatures.js";
 import { updateHistory } from "./history.js";
 
 const oldestFirst = (rows) => sortedBy(rows, ({ createdAt, id }) => createdAt + id);
@@ -15,14 +16,22 @@ export const publicNotesOf = async (ctx, job) =>
 
 /** The job shows the signature that counts or, failing one, the latest. */
 const signatureOf = async (ctx, job, contentDigest) => {
-  const all = oldestFirst(await ctx.db.find("jobSignatures", { jobId: job.id }));
-  const shown = all.findLast((one) => one.contentDigest === contentDigest) ?? all.at(-1);
+  const shown = selectSignature(
+    await ctx.db.find("jobSignatures", { jobId: job.id }),
+    contentDigest,
+  );
   return {
     signatureKey: shown?.signatureKey,
     signerName: shown?.signerName,
     signedAt: shown?.createdAt,
     signedDigest: shown?.contentDigest,
   };
+};
+
+const findTechnicianName = async (ctx, { scope, startedAt, technicianId, technicianName }) => {
+  if (!startedAt || !technicianId) return technicianName;
+  const memberships = await ctx.db.find("memberships", { userId: technicianId, scope });
+  return oldestFirst(memberships).at(-1)?.displayName;
 };
 
 /** Saves a job with all that follows from its lines, notes and signatures. */
@@ -34,6 +43,7 @@ export const saveJob = async (ctx, job) => {
   const saved = insert(ctx, "jobs", {
     ...job,
     ...(await signatureOf(ctx, job, contentDigest)),
+    technicianName: await findTechnicianName(ctx, job),
     total,
     contentDigest,
     notes: (await publicNotesOf(ctx, job)).join("\n\n"),

@@ -5,7 +5,7 @@ import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { amount, currency, email, id, optional, text } from "../../../schema/fieldRules.js";
 import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { DEFAULT_CURRENCY } from "../../../utils/money.js";
-import { LINE_KINDS, taxRate } from "../inputRules.js";
+import { LINE_KINDS, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 
 const phone = optional(text(40));
 
@@ -23,7 +23,7 @@ export const businesses = defineEntity({
     email: { rule: optional(email), input: true },
     licenseNumber: { rule: optional(text(60)), input: true },
     taxNumber: { rule: optional(text(60)), input: true },
-    invoiceTerms: { rule: optional(text(1000)), input: true },
+    invoiceTerms: { rule: optional(text(MAX_TERMS_LENGTH)), input: true },
   },
   serverFields: ["lastInvoice"],
   listOwnAudiences: (business) => [businessAudience(business.id)],

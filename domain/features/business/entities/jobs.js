@@ -5,15 +5,20 @@ import {
   amount,
   currency,
   date,
-  decimal,
   id,
   ids,
   instant,
   optional,
   text,
 } from "../../../schema/fieldRules.js";
-import { FILE, PHOTOS } from "../../../schema/fieldTypes.js";
-import { LINE_KINDS, MAX_JOB_ITEMS, MAX_LINES, MAX_NOTE_LENGTH, taxRate } from "../inputRules.js";
+import { copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
+import {
+  LINE_KINDS,
+  MAX_JOB_ITEMS,
+  MAX_NOTE_LENGTH,
+  lineQuantity,
+  taxRate,
+} from "../inputRules.js";
 import { OPEN_STATUSES } from "../jobStatus.js";
 
 const digest = z.hash("sha256");
@@ -42,10 +47,16 @@ export const jobs = defineEntity({
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },
     scheduledAt: { rule: optional(instant), input: true },
     technicianId: { rule: optional(id), input: true },
+    // Set once the job is started. It outlasts the technician's account.
+    technicianName: { rule: optional(copiedName) },
     notes: { rule: z.string() },
     photoKeys: PHOTOS,
+    // How many of `photoKeys`, from the first, the invoice was issued with.
+    invoicedPhotoCount: { rule: optional(z.int()) },
     taxRate: { rule: taxRate, input: taxRate.optional() },
     currency: { rule: currency, input: currency.optional() },
+    // What changes of the firm's rate or currency replaced. An offline device may still show one.
+    formerPricings: { rule: z.array(z.object({ taxRate, currency })), default: [] },
     total: { rule: amount },
     contentDigest: { rule: digest },
     // The file itself is held by one of the job's `jobSignatures`.
@@ -75,10 +86,7 @@ export const jobLines = defineEntity({
     position: { rule: z.int() },
     kind: { rule: z.enum(LINE_KINDS), input: true },
     description: { rule: text(200), input: true },
-    quantity: {
-      rule: decimal({ places: 4, max: 1_000_000 }).refine((value) => value !== "0", "above_zero"),
-      input: true,
-    },
+    quantity: { rule: lineQuantity, input: true },
     unitPrice: { rule: amount, input: true },
   },
 });
@@ -102,23 +110,4 @@ export const jobWork = defineEntity({
     summary: { rule: optional(text(500)), input: true },
     taskIds: { rule: ids(50), input: true, default: [] },
   },
-});
-
-/** What a signature agrees to. */
-export const jobTerms = z.object({
-  lines: z.array(jobLines.inputSchema.omit({ itemId: true })).max(MAX_LINES),
-  taxRate,
-  currency,
-});
-
-export const jobSignatures = defineEntity({
-  ...JOB_CHILD,
-  fields: {
-    jobId: { rule: id },
-    signatureKey: FILE,
-    signerName: { rule: text(80) },
-    contentDigest: { rule: digest },
-    terms: { rule: optional(jobTerms) },
-  },
-  getExportPath: () => ["Signatures"],
 });

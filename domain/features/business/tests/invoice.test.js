@@ -1,6 +1,6 @@
 import Big from "big.js";
 import fc from "fast-check";
-import { taxPercent } from "../inputRules.js";
+import { lineQuantity, taxPercent } from "../inputRules.js";
 import {
   amountOf,
   digestOf,
@@ -113,4 +113,13 @@ test("invoice numbers grow past four digits, and are found however they are type
     Array(4).fill("INV-0012"),
   );
   expect(readInvoiceNumber("12 Quay Road")).toBeNull();
+});
+
+test.each([
+  ["1:30", "1.5"],
+  ["0:20", "0.3333"],
+  [":45", "0.75"],
+  ["٢:١٥", "2.25"],
+])("the quantity %s is %s hours", (typed, expected) => {
+  expect(lineQuantity.parse(typed)).toBe(expected);
 });

@@ -1,10 +1,7 @@
 import { insert } from "../../../commands/rows.js";
 import { selectFields } from "../../../schema/selectRecords.js";
 import { derivedId } from "../../../utils/ids.js";
-
-/** The id of the service record at `index` that a job writes on the customer's item `itemId`. */
-export const deriveRecordId = ({ jobId, piece, itemId }, index) =>
-  derivedId("deliveredRecord", jobId, piece.itemId, itemId, index);
+import { deriveFiledId, deriveRecordId } from "../placements.js";
 
 const insertWarranty = (ctx, { id: itemId, scope }, warranty) =>
   insert(ctx, "warranties", {
@@ -14,11 +11,10 @@ const insertWarranty = (ctx, { id: itemId, scope }, warranty) =>
     itemId,
   });
 
-const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
+const insertTasks = (ctx, { id: itemId, scope }, delivery, piece) => {
+  const placed = { ...delivery, placements: { [piece.itemId]: itemId } };
   // `nextDueDate` already counts this job, so `move` excludes its records from the schedule.
-  const entryIds = piece.tasksDone.map((_, index) =>
-    deriveRecordId({ jobId, piece, itemId }, index),
-  );
+  const entryIds = piece.tasksDone.map((_, index) => deriveRecordId(placed, piece.itemId, index));
   for (const [index, task] of piece.dueNext.entries()) {
     insert(ctx, "tasks", {
       ...task,
@@ -26,7 +22,7 @@ const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
       scope,
       itemId,
       firstDueDate: task.nextDueDate,
-      move: { to: task.nextDueDate, on: sheet.date, entryIds },
+      move: { to: task.nextDueDate, on: delivery.sheet.date, entryIds },
     });
   }
 };
@@ -35,7 +31,7 @@ const insertTasks = (ctx, { id: itemId, scope }, { jobId, sheet }, piece) => {
 export const insertDeliveredItem = (ctx, { delivery, home }, piece) => {
   const item = insert(ctx, "items", {
     ...selectFields("items", piece, "delivery"),
-    id: derivedId("deliveredItem", delivery.id, home.id, piece.itemId),
+    id: deriveFiledId(delivery, piece.itemId, "deliveredItem", delivery.id, home.id, piece.itemId),
     scope: home.scope,
     propertyId: home.id,
     sharedWithTenant: false,

@@ -24,9 +24,11 @@ export const claimDelivery = defineUpdateCommand({
   load: loadWholeRow,
   run: async (ctx, delivery, { propertyId, choices }) => {
     const home = await loadOwnProperty(ctx, propertyId);
-    if (delivery.propertyId === propertyId) return delivery;
+    const isSameHome = delivery.propertyId === propertyId;
+    if (delivery.status === "claimed" && isSameHome) return delivery;
     if (delivery.status === "claimed") throw refused("already_claimed");
-    return fileCopy(ctx, { ...delivery, claimedBy: ctx.viewer.user.id }, home, choices);
+    const placements = isSameHome ? delivery.placements : null;
+    return fileCopy(ctx, { ...delivery, placements, claimedBy: ctx.viewer.user.id }, home, choices);
   },
   copiesFiles: true,
 });

@@ -1,73 +1,29 @@
-import { insert, purge } from "../../../commands/rows.js";
-import { derivedId } from "../../../utils/ids.js";
-import { unique } from "../../../utils/lists.js";
-import { refreshSchedule } from "../../maintenance/commands/schedule.js";
-import { squash } from "../../search/search.js";
-import { findMatch } from "../placements.js";
-import { entriesFor } from "../serviceEntries.js";
-import { deriveRecordId, insertDeliveredItem } from "./deliveredItem.js";
+import { insert } from "../../../commands/rows.js";
+import { newId } from "../../../utils/ids.js";
+import { matchEquipment } from "../placements.js";
+import { insertDeliveredItem } from "./deliveredItem.js";
+import { findVisit, removeOutdatedRows, writeFiledRows } from "./filedRows.js";
 
 /** Maps each of the firm's item ids to an item id in `home`. Existing placements are kept. */
 const placePieces = async (ctx, { delivery, home }, choices) => {
+  const { equipment } = delivery.sheet;
   const items = await ctx.db.find("items", { propertyId: home.id });
-  const earlier = await ctx.db.find("deliveries", { scope: delivery.scope, propertyId: home.id });
-  const findItem = (piece) =>
-    piece.itemId in choices
-      ? items.find(({ id }) => id === choices[piece.itemId])
-      : findMatch(piece, items, earlier);
+  const deliveries = await ctx.db.find("deliveries", {
+    scope: delivery.scope,
+    propertyId: home.id,
+  });
+  const jobIds = deliveries.map(({ jobId }) => jobId);
+  const serviceRecords = await ctx.db.find("serviceRecords", { jobId: jobIds, scope: home.scope });
+  const matches = matchEquipment(equipment, { items, deliveries, serviceRecords });
 
   const placements = { ...delivery.placements };
-  for (const piece of delivery.sheet.equipment) {
-    if (placements[piece.itemId]) continue;
-    const item = findItem(piece) ?? insertDeliveredItem(ctx, { delivery, home }, piece);
+  for (const piece of equipment.filter(({ itemId }) => !placements[itemId])) {
+    const itemId = piece.itemId in choices ? choices[piece.itemId] : matches[piece.itemId]?.itemId;
+    const item =
+      items.find(({ id }) => id === itemId) ?? insertDeliveredItem(ctx, { delivery, home }, piece);
     placements[piece.itemId] = item.id;
   }
   return placements;
-};
-
-/** A task that the firm did completes the home's own task of the same name. */
-const recordsOf = async (ctx, { jobId, sheet }, piece, { id: itemId, scope }) => {
-  const tasks = await ctx.db.find("tasks", { itemId });
-  const ownTaskId = (firmTaskId) => {
-    const done = piece.tasksDone.find(({ id }) => id === firmTaskId);
-    return done && tasks.find(({ title }) => squash(title) === squash(done.title))?.id;
-  };
-  return entriesFor(sheet, piece).map((entry, index) => ({
-    ...entry,
-    ...(sheet.voided && { cost: null, currency: null }),
-    id: deriveRecordId({ jobId, piece, itemId }, index),
-    scope,
-    jobId,
-    itemId,
-    taskId: ownTaskId(entry.taskId),
-  }));
-};
-
-/** What the customer deleted stays deleted. */
-const writeUnlessDeleted = async (ctx, table, row) => {
-  if (await ctx.db.get("tombstones", row.id)) return;
-  insert(ctx, table, { ...(await ctx.db.get(table, row.id)), ...row });
-};
-
-const missingFrom = (rows, earlier) =>
-  earlier.filter(({ id }) => !rows.some((row) => row.id === id));
-
-const replaceRecords = async (ctx, where, records) => {
-  const earlier = await ctx.db.find("serviceRecords", where);
-  for (const { id } of missingFrom(records, earlier)) ctx.db.remove("serviceRecords", id);
-  for (const record of records) await writeUnlessDeleted(ctx, "serviceRecords", record);
-  for (const taskId of unique([...earlier, ...records].map((record) => record.taskId))) {
-    await refreshSchedule(ctx, taskId);
-  }
-};
-
-const replaceReceipts = async (ctx, where, pdf, itemIds) => {
-  const receipts = itemIds.map((itemId) => {
-    const id = derivedId("deliveredReceipt", where.jobId, itemId);
-    return { ...pdf, ...where, id, itemId, type: "receipt" };
-  });
-  await purge(ctx, "documents", missingFrom(receipts, await ctx.db.find("documents", where)));
-  for (const receipt of receipts) await writeUnlessDeleted(ctx, "documents", receipt);
 };
 
 /**
@@ -75,16 +31,43 @@ const replaceReceipts = async (ctx, where, pdf, itemIds) => {
  * returns the delivery as claimed.
  */
 export const fileCopy = async (ctx, delivery, home, choices = {}) => {
-  const { jobId, sheet, pdf } = delivery;
-  const placements = await placePieces(ctx, { delivery, home }, choices);
-  const records = [];
-  for (const piece of sheet.equipment) {
-    const item = await ctx.db.get("items", placements[piece.itemId]);
-    if (item?.scope === home.scope) records.push(...(await recordsOf(ctx, delivery, piece, item)));
+  const placed = { ...delivery, placements: await placePieces(ctx, { delivery, home }, choices) };
+  await removeOutdatedRows(ctx, placed, home, await writeFiledRows(ctx, placed));
+  const claim = { status: "claimed", sheet: null, pdf: null, propertyId: home.id };
+  return ctx.db.put("deliveries", { ...placed, ...claim });
+};
+
+/**
+ * Leaves a delivery waiting for the customer to place the pieces `pieceIds`. They get new
+ * `filingIds`, because the ids of rows that were deleted cannot be used again.
+ */
+export const offerCopy = (ctx, delivery, pieceIds) => {
+  const placements = Object.entries(delivery.placements ?? {}).filter(
+    ([pieceId]) => !pieceIds.includes(pieceId),
+  );
+  const newFilingIds = Object.fromEntries(pieceIds.map((pieceId) => [pieceId, newId()]));
+  return insert(ctx, "deliveries", {
+    ...delivery,
+    status: "waiting",
+    placements: placements.length ? Object.fromEntries(placements) : null,
+    filingIds: { ...delivery.filingIds, ...newFilingIds },
+  });
+};
+
+/** The placed pieces whose entry, or the item that it is on, the customer has deleted. */
+const findDeletedPieceIds = async (ctx, delivery) => {
+  const pieceIds = [];
+  for (const { itemId: pieceId } of delivery.sheet.equipment) {
+    if (!delivery.placements?.[pieceId]) continue;
+    const item = await ctx.db.get("items", (await findVisit(ctx, delivery, pieceId))?.itemId);
+    if (!item || item.deletedAt) pieceIds.push(pieceId);
   }
-  const where = { jobId, scope: home.scope };
-  await replaceRecords(ctx, where, records);
-  await replaceReceipts(ctx, where, pdf, unique(records.map(({ itemId }) => itemId)));
-  const filed = { status: "claimed", sheet: null, pdf: null, propertyId: home.id, placements };
-  return ctx.db.put("deliveries", { ...delivery, ...filed });
+  return pieceIds;
+};
+
+/** Brings a filed copy up to a new edition. If that `isMailed`, what was deleted waits again. */
+export const updateFiledCopy = async (ctx, delivery, home, { isMailed }) => {
+  const deletedIds = isMailed ? await findDeletedPieceIds(ctx, delivery) : [];
+  if (delivery.status === "claimed" && !deletedIds.length) await fileCopy(ctx, delivery, home);
+  else await writeFiledRows(ctx, offerCopy(ctx, delivery, deletedIds));
 };

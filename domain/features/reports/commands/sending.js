@@ -1,36 +1,56 @@
+import { z } from "zod";
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
-import { isCurrent, obstacleToSending, reportIdOf } from "../reportSheet.js";
+import { compareWork, hasChanges } from "../../business/workSnapshot.js";
+import { needsAttention } from "../../mail/mails.js";
+import { queueMail } from "../../mail/queueMail.js";
+import { isCurrent, loadSheet, obstacleToSending, reportIdOf } from "../reportSheet.js";
 
-/** Puts the report in line for the mail. Asked again while it is there, it still goes once. */
+/** True if `report` is on its way to `email` or, unless it is requested `again`, went there as it is. */
+const isDuplicate = async (ctx, report, { job, email, again }) => {
+  if (report?.email !== email || !isCurrent(report, job)) return false;
+  if (report.status === "queued") return true;
+  if (report.status === "failed" || again) return false;
+  return !hasChanges(compareWork(report.work, await loadSheet(ctx.db, job)));
+};
+
+const dismissFailedMails = async (ctx, job) => {
+  const mails = await ctx.db.find("mails", { jobId: job.id, kind: "report" });
+  for (const mail of mails.filter(needsAttention)) {
+    ctx.db.put("mails", { ...mail, dismissedAt: ctx.now });
+  }
+};
+
+/** Queues the report's mail. However many devices ask for the same report, it goes once. */
 export const sendReport = defineUpdateCommand({
   table: "jobs",
   capability: "edit",
-  run: async (ctx, job) => {
+  input: z.object({ again: z.boolean().optional() }),
+  run: async (ctx, job, { again }) => {
     const obstacle = obstacleToSending(job);
     if (obstacle) throw refused(obstacle);
     const { email } = await ctx.db.get("customers", job.customerId);
     if (!email) throw refused("no_customer_email");
 
-    const id = reportIdOf(job.id);
-    const last = await ctx.db.get("reports", id);
-    if (last?.status === "queued" && last.email === email && isCurrent(last, job)) return job;
+    const { id: jobId, scope, invoiceId, contentDigest } = job;
+    const lastReport = await ctx.db.get("reports", reportIdOf(jobId));
+    if (await isDuplicate(ctx, lastReport, { job, email, again })) return job;
 
-    const { language, timeZone } = ctx.viewer.user;
-    const attempt = (last?.attempt ?? 0) + 1;
+    const attempt = (lastReport?.attempt ?? 0) + 1;
     insert(ctx, "reports", {
-      id,
-      scope: job.scope,
-      jobId: job.id,
-      invoiceId: job.invoiceId,
+      id: reportIdOf(jobId),
+      scope,
+      jobId,
+      invoiceId,
+      contentDigest,
       status: "queued",
       email,
-      language,
-      timeZone,
+      language: ctx.viewer.user.language,
       attempt,
     });
-    ctx.emit("reportQueued", { jobId: job.id, attempt });
+    await dismissFailedMails(ctx, job);
+    await queueMail(ctx, { kind: "report", scope, jobId, to: email, params: { attempt } });
     return job;
   },
 });

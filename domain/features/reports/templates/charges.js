@@ -1,7 +1,8 @@
 import Big from "big.js";
 import { html } from "../../../templates/html.js";
 import { typed } from "../../../templates/page.js";
-import { dateIn } from "../../../utils/dates.js";
+import { getSigningDate } from "../../business/signatures.js";
+import { hasChanges } from "../../business/workSnapshot.js";
 import { code, dotted } from "./parties.js";
 
 const lineTable = ({ lines, currency }, { t, format }) => {
@@ -38,10 +39,13 @@ const sums = ({ totals, taxRate, currency }, { t, format }) => {
   </table>`;
 };
 
-const signed = ({ key, signerName, signedAt }, { t, format, pictures, timeZone }) =>
-  html`<p class="label">${t("signedBy")}</p>
+const signed = (signature, { t, format, pictures, changes }) => {
+  const { key, signerName } = signature;
+  return html`<p class="label">${t("signedBy")}</p>
     ${pictures[key] && html`<img class="signature" src="${pictures[key]}" alt="" />`}
-    <p>${dotted(html`<b>${typed(signerName)}</b>`, format.date(dateIn(signedAt, timeZone)))}</p>`;
+    <p>${dotted(html`<b>${typed(signerName)}</b>`, format.date(getSigningDate(signature)))}</p>
+    ${hasChanges(changes) && html`<p class="caveat">${t("changesNotSigned")}</p>`}`;
+};
 
 export const charges = (sheet, press) => {
   const { lines, signature, firm } = sheet;

@@ -1,11 +1,13 @@
 import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
-import { photoRows, printPage } from "../../../templates/page.js";
+import { printPage } from "../../../templates/page.js";
+import { compareWork } from "../../business/workSnapshot.js";
+import { renderRemovedWork } from "./changes.js";
 import { charges } from "./charges.js";
 import { letterhead, renderParties } from "./parties.js";
 import { reportStyles } from "./styles.js";
 import { reportWording } from "./wording.js";
-import { dueNext, prose, workDone } from "./work.js";
+import { dueNext, renderNotes, renderPhotos, renderProblem, workDone } from "./work.js";
 
 const titleOf = ({ firm, number, date, voided }, t) =>
   [number ?? `${t("report")} ${date}`, voided && t("void"), firm.name].filter(Boolean).join(" ");
@@ -29,11 +31,11 @@ const renderReplacementNotice = (sheet, language) => {
 };
 
 /** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
-export const reportPage = (sheet, { language, timeZone, pictures }) => {
+export const reportPage = (sheet, { language, pictures }) => {
   const t = reportWording(language);
-  const press = { t, format: formatFor(language), timeZone, pictures };
+  const changes = compareWork(sheet.signature?.work, sheet);
+  const press = { t, format: formatFor(language), pictures, changes };
   const section = (name, content) => content && [html`<h2>${t(name)}</h2>`, content];
-  const photos = sheet.photoKeys.filter((key) => pictures[key]);
   const cancellation = html`<p class="card voided">${t("voided")}</p>
     <p class="stamp">${t("void")}</p>`;
 
@@ -45,12 +47,13 @@ export const reportPage = (sheet, { language, timeZone, pictures }) => {
       letterhead(sheet, press),
       sheet.voided ? cancellation : renderReplacementNotice(sheet, language),
       renderParties(sheet, press),
-      section("problem", prose(sheet.problem)),
+      section("problem", renderProblem(sheet, press)),
       section("work", workDone(sheet, press)),
-      section("notes", prose(sheet.notes)),
+      section("notes", renderNotes(sheet, press)),
+      section("removedAfterSigning", renderRemovedWork(press)),
       section("charges", charges(sheet, press)),
       section("dueNext", dueNext(sheet, press)),
-      section("photos", photos.length > 0 && photoRows(photos, pictures)),
+      section("photos", renderPhotos(sheet, press)),
     ],
   });
 };

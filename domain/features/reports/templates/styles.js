@@ -84,6 +84,25 @@ export const reportStyles = (number) =>
     .terms {
       margin-top: 8pt;
     }
+    .mark {
+      padding: 1pt 6pt;
+      border-radius: 8pt;
+      background: ${LIGHT.warningTint};
+      white-space: nowrap;
+    }
+    .mark,
+    .caveat {
+      color: ${LIGHT.warning};
+      font-size: 8pt;
+      font-weight: 700;
+    }
+    .caption {
+      margin-top: 6pt;
+      break-after: avoid;
+    }
+    .removed {
+      padding-inline-start: 12pt;
+    }
     .replacement {
       margin-bottom: 12pt;
       background: ${LIGHT.tint};

@@ -1,10 +1,19 @@
 import { html } from "../../../templates/html.js";
-import { typed } from "../../../templates/page.js";
+import { photoRows, typed } from "../../../templates/page.js";
 import { sortedBy } from "../../../utils/lists.js";
+import { splitParagraphs } from "../../business/workSnapshot.js";
+import { isAdded, renderAddedMark } from "./changes.js";
 import { code, dotted } from "./parties.js";
 
 /** Each paragraph has its own direction, since notes on one job may be in several languages. */
-export const prose = (text) => text && text.split(/\n+/).map((line) => html`<p>${typed(line)}</p>`);
+const renderParagraphs = (text, renderMark) =>
+  text && splitParagraphs(text).map((line) => html`<p>${typed(line)}${renderMark(line)}</p>`);
+
+export const renderProblem = ({ problem }, press) =>
+  renderParagraphs(problem, () => renderAddedMark({ kind: "problem" }, press));
+
+export const renderNotes = ({ notes }, press) =>
+  renderParagraphs(notes, (text) => renderAddedMark({ kind: "note", text }, press));
 
 const fact = (label, value) =>
   value &&
@@ -13,19 +22,23 @@ const fact = (label, value) =>
     ${value}
   </div>`;
 
-const pieceCard = (piece, { t, format }) => {
+const pieceCard = (piece, press) => {
+  const { t, format } = press;
   const { name, brand, room, model, serial, installDate, warranty, summary, tasksDone } = piece;
   const cover = ({ lifetime, endDate }) =>
     lifetime ? t("lifetime") : t("until", { date: format.date(endDate) });
-  const tasks = tasksDone.map(({ title }) => html`<li>${typed(title)}</li>`);
+  const mark = (kind, text) => renderAddedMark({ kind, itemId: piece.itemId, text }, press);
+  const tasks = tasksDone.map(({ title }) => html`<li>${typed(title)}${mark("work", title)}</li>`);
   return html`<div class="card piece whole">
-    <p>${dotted(html`<b>${typed(name)}</b>`, typed(brand), typed(room))}</p>
+    <p>
+      ${dotted(html`<b>${typed(name)}</b>`, typed(brand), typed(room))}${mark("equipment", name)}
+    </p>
     <div class="facts">
       ${fact(t("model"), code(model))} ${fact(t("serial"), code(serial))}
       ${fact(t("installed"), installDate && format.date(installDate))}
       ${fact(t("warranty"), warranty && cover(warranty))}
     </div>
-    ${prose(summary)}
+    ${renderParagraphs(summary, () => mark("work", summary))}
     ${
       tasks.length > 0 &&
       html`<ul>
@@ -54,4 +67,17 @@ export const dueNext = ({ equipment }, { format }) => {
       ${rows}
     </table>`
   );
+};
+
+export const renderPhotos = ({ photoKeys }, press) => {
+  const { t, pictures } = press;
+  const keys = photoKeys.filter((key) => pictures[key]);
+  if (!keys.length) return null;
+  const addedKeys = keys.filter((value) => isAdded({ kind: "photo", value }, press));
+  const signedKeys = keys.filter((key) => !addedKeys.includes(key));
+  const addedPhotos = html`<p class="caption">
+      <span class="mark">${t("addedAfterSigning")}</span>
+    </p>
+    ${photoRows(addedKeys, pictures)}`;
+  return [photoRows(signedKeys, pictures), addedKeys.length > 0 && addedPhotos];
 };

@@ -1,4 +1,3 @@
-import { findSameSerial } from "@tendbook/domain/features/equipment/serials.js";
 import { entriesFor } from "@tendbook/domain/features/reports/serviceEntries.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useWatch } from "react-hook-form";
@@ -11,7 +10,7 @@ import { dotted } from "../../hooks/useFormat";
 export const NEW_ITEM = "new";
 
 /** What was done to one piece of equipment, and which of the home's `items` that is. */
-export default function DeliveredPiece({ sheet, piece, items }) {
+export default function DeliveredPiece({ sheet, piece, items, match }) {
   const { t } = useTranslation();
   const field = `choices.${piece.itemId}`;
   const chosen = useWatch({ name: field });
@@ -40,7 +39,7 @@ export default function DeliveredPiece({ sheet, piece, items }) {
         <SelectField
           name={field}
           label={t("delivery.recordOn")}
-          hint={findSameSerial(items, piece)?.id === chosen && t("delivery.sameSerial")}
+          hint={match && match.itemId === chosen && t(`delivery.matches.${match.reason}`)}
           options={options}
         />
       )}

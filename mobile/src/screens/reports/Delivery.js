@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { findMatch } from "@tendbook/domain/features/reports/placements.js";
+import { matchEquipment } from "@tendbook/domain/features/reports/placements.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Card, Headline, Notice, Pill, Row } from "../../components/Common";
+import { Card, Headline, Notice, Row } from "../../components/Common";
 import { localCurrency, SelectField, TextField, useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
@@ -13,14 +13,23 @@ import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { useOwnHomes } from "../../hooks/useOwnHomes";
 import DeliveredPiece, { NEW_ITEM } from "./DeliveredPiece";
+import VoidPill from "./VoidPill";
 
 const selectItems = (view, propertyId) => view.find("items", { propertyId, deletedAt: null });
 
-const matchesIn = (view, propertyId, { equipment }) => {
+const selectMatches = (view, propertyId, { equipment }) => {
+  const deliveries = view.find("deliveries", { propertyId });
+  const serviceRecords = view.find("serviceRecords", {
+    jobId: deliveries.map(({ jobId }) => jobId),
+  });
   const items = selectItems(view, propertyId);
-  const earlier = view.find("deliveries", { propertyId });
-  const choose = (piece) => [piece.itemId, findMatch(piece, items, earlier)?.id ?? NEW_ITEM];
-  return Object.fromEntries(equipment.map(choose));
+  return matchEquipment(equipment, { items, deliveries, serviceRecords });
+};
+
+const suggestChoices = (view, propertyId, sheet) => {
+  const matches = selectMatches(view, propertyId, sheet);
+  const suggestChoice = ({ itemId }) => [itemId, matches[itemId]?.itemId ?? NEW_ITEM];
+  return Object.fromEntries(sheet.equipment.map(suggestChoice));
 };
 
 /** Someone with no home yet gets one in the same step. */
@@ -37,7 +46,8 @@ const toRequests = (id, { propertyId, name, choices }) => {
   ];
 };
 
-function Claim({ delivery: { id, sheet, pdf } }) {
+function Claim({ delivery }) {
+  const { id, sheet, pdf } = delivery;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const client = useClient();
@@ -45,13 +55,19 @@ function Claim({ delivery: { id, sheet, pdf } }) {
   const confirmedRun = useConfirmedRun();
   const { workspace, switchTo } = useWorkspace();
   const homes = useOwnHomes();
-  const usualId = (homes.find((home) => home.id === workspace.id) ?? homes[0])?.id ?? "";
+  const findHome = (propertyId) => homes.find((home) => home.id === propertyId);
+  const usualId = (findHome(delivery.propertyId) ?? findHome(workspace.id) ?? homes[0])?.id ?? "";
   const form = useRecordForm({
     propertyId: usualId,
     name: t("start.myHome"),
-    choices: matchesIn(client.view, usualId, sheet),
+    choices: suggestChoices(client.view, usualId, sheet),
   });
-  const items = useRecords(selectItems, useWatch({ control: form.control, name: "propertyId" }));
+  const chosenHomeId = useWatch({ control: form.control, name: "propertyId" });
+  const items = useRecords(selectItems, chosenHomeId);
+  const matches = useRecords(selectMatches, chosenHomeId, sheet);
+  // A report that waits again keeps the places of the entries that were not deleted.
+  const isPlaced = ({ itemId }) =>
+    chosenHomeId === delivery.propertyId && delivery.placements?.[itemId];
 
   const save = async (values) => {
     const { propertyId, placements } = (await client.runAll(toRequests(id, values))).at(-1);
@@ -74,7 +90,7 @@ function Claim({ delivery: { id, sheet, pdf } }) {
         title={sheet.firm.name}
         subtitle={dotted(format.date(sheet.date), format.money(sheet.totals.total, sheet.currency))}
       >
-        {sheet.voided && <Pill tone="danger" icon="cancel" label={t("delivery.voided")} />}
+        <VoidPill sheet={sheet} />
       </Headline>
       <Card rows>
         <Row
@@ -90,14 +106,22 @@ function Claim({ delivery: { id, sheet, pdf } }) {
             name="propertyId"
             label={t("delivery.home")}
             options={homes.map((home) => ({ value: home.id, label: home.name }))}
-            onChange={(homeId) => form.setValue("choices", matchesIn(client.view, homeId, sheet))}
+            onChange={(homeId) =>
+              form.setValue("choices", suggestChoices(client.view, homeId, sheet))
+            }
           />
         ) : (
           <TextField name="name" label={t("start.names.own")} />
         )}
       </Card>
       {sheet.equipment.map((piece) => (
-        <DeliveredPiece key={piece.itemId} sheet={sheet} piece={piece} items={items} />
+        <DeliveredPiece
+          key={piece.itemId}
+          sheet={sheet}
+          piece={piece}
+          items={isPlaced(piece) ? [] : items}
+          match={matches[piece.itemId]}
+        />
       ))}
       <Notice icon="lock-outline" message={t("delivery.private", { firm: sheet.firm.name })} />
     </FormScreen>

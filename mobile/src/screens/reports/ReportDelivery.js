@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Inline, Notice } from "../../components/Common";
 import ReviewButton from "../../components/Dictation/ReviewButton";
+import { useDescribeChanges } from "../../hooks/useDescribeChanges";
 import { useFormat } from "../../hooks/useFormat";
 import SharePdfButton from "./SharePdfButton";
 import { useSending } from "./useSending";
@@ -16,6 +17,7 @@ const STATES = {
   offline: { icon: "cloud-clock-outline", editLabel: "sending.changeAddress" },
   queued: { icon: "email-fast-outline" },
   sent: { tone: "success", action: "sending.sendAgain" },
+  changed: { tone: "warning", icon: "email-edit-outline", action: "sending.sendAgain" },
   moved: { tone: "warning", action: "sending.send" },
   failed: { tone: "danger", action: "common.retry", editLabel: "sending.changeAddress" },
 };
@@ -24,21 +26,27 @@ export default function ReportDelivery({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { state, email, report, send } = useSending(job);
+  const describeChanges = useDescribeChanges();
+  const { state, email, report, changes, send } = useSending(job);
   if (obstacleToSending(job)) return null;
+  // Until there is an invoice, sending is part of the job's next step.
+  if (job.status !== "invoiced" && !report) return <SharePdfButton job={job} />;
 
   const { action, editLabel, ...noticeProps } = STATES[state];
   const facts = { email, sentTo: report?.email, date: report?.sentAt && format.day(report.sentAt) };
-  const message =
-    state === "failed"
-      ? [format.errorCode(report.failure), report.reason, t("sending.failed.message", { email })]
-          .filter(Boolean)
-          .join("\n")
-      : t(`sending.${state}.message`, facts);
+  const lines = [
+    ...(state === "failed" ? [format.errorCode(report.failure), report.reason] : []),
+    t(`sending.${state}.message`, facts),
+    state === "changed" && describeChanges(changes),
+  ];
 
   return (
     <View style={styles.delivery}>
-      <Notice {...noticeProps} title={t(`sending.${state}.title`)} message={message} />
+      <Notice
+        {...noticeProps}
+        title={t(`sending.${state}.title`)}
+        message={lines.filter(Boolean).join("\n")}
+      />
       <Inline>
         <SharePdfButton grow job={job} kind={state === "noEmail" ? "filled" : "tonal"} />
         {state === "transcripts" && <ReviewButton job={job} />}

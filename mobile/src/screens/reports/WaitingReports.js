@@ -4,6 +4,7 @@ import { Card, Row, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { selectWaitingReports } from "../../selectors/reports";
+import VoidPill from "./VoidPill";
 
 /** On Home: the reports that firms have sent to the user's address. */
 export default function WaitingReports() {
@@ -28,6 +29,7 @@ export default function WaitingReports() {
             <Text variant="label" tone="onTint">
               {dotted(sheet.number, format.money(sheet.totals.total, sheet.currency))}
             </Text>
+            <VoidPill sheet={sheet} />
           </Row>
         ))}
       </Card>

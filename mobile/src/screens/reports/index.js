@@ -1,13 +1,14 @@
 import Delivery from "./Delivery";
 import ReportDelivery from "./ReportDelivery";
 import SharePdfButton from "./SharePdfButton";
+import VoidNoticeStatus from "./VoidNoticeStatus";
 import WaitingReports from "./WaitingReports";
 
 export default {
   screens: { Delivery: { component: Delivery, path: "deliveries/:id" } },
   slots: {
     homeNotices: [WaitingReports],
-    invoicedJobNotices: [ReportDelivery],
-    reportActions: [SharePdfButton],
+    jobReportNotices: [ReportDelivery],
+    reportActions: [VoidNoticeStatus, SharePdfButton],
   },
 };

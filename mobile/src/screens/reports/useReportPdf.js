@@ -1,6 +1,5 @@
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
-import { sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { selectSheet } from "@tendbook/domain/features/reports/reportSheet.js";
 import {
   reportFileName,
   reportPage,
@@ -10,7 +9,6 @@ import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { printer } from "../../device/printer";
 import { shareFile } from "../../device/sharing";
-import { deviceTimeZone } from "../../device/timeZone";
 import { usePdf } from "../../hooks/usePdf";
 import { useToday } from "../../hooks/useToday";
 
@@ -39,13 +37,13 @@ export const useReportPdf = () => {
 
   return async (job, chosen) => {
     const invoice = chosen ?? (await invoiceOf(client, job));
-    const sheet = invoice ? sheetOf(job, invoice) : reportContentOf(client.view, job, today);
+    const sheet = selectSheet(client.view, job, invoice, today);
     const name = reportFileName(sheet, language);
     if (!printer || client.status.get().connection === "online") {
       return sharePdf(invoice ? `/invoices/${invoice.id}/pdf` : `/jobs/${job.id}/report`, name);
     }
     const pictures = await picturesAtHand(client, sheet);
-    const html = reportPage(sheet, { language, timeZone: deviceTimeZone(), pictures });
+    const html = reportPage(sheet, { language, pictures });
     return shareFile({ uri: await printer.print(html), name, mime: PDF });
   };
 };

@@ -31,7 +31,7 @@ export const useSending = (job) => {
 
   const queueReport = async () => {
     await saveActiveRecording();
-    await client.runAll([sendReportRequest(job)]);
+    await client.runAll([sendReportRequest(job, { again: sending.state === "sent" })]);
   };
 
   return {

@@ -1,5 +1,6 @@
 import { LINE_KINDS } from "@tendbook/domain/features/business/inputRules.js";
 import { isSigned } from "@tendbook/domain/features/business/jobStatus.js";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Notice } from "../../../components/Common";
 import {
@@ -18,6 +19,23 @@ import PastLines from "./PastLines";
 import { withJobPart } from "./withJobPart";
 
 const BLANK = { kind: "part", description: "", quantity: "1", unitPrice: "", itemId: "" };
+
+/** Hours can be typed as 1:30, and a decimal keypad has no colon. */
+const HOURS_KEYPAD = { inputMode: undefined, keyboardType: "numbers-and-punctuation" };
+
+function QuantityField() {
+  const { t } = useTranslation();
+  const isLabour = useWatch({ name: "kind" }) === "labour";
+  return (
+    <TextField
+      name="quantity"
+      kind="decimal"
+      label={t("line.quantity")}
+      selectTextOnFocus
+      {...(isLabour && { ...HOURS_KEYPAD, hint: t("line.hoursHint") })}
+    />
+  );
+}
 
 function LineEditor({ job, row: line, params }) {
   const { t } = useTranslation();
@@ -58,7 +76,7 @@ function LineEditor({ job, row: line, params }) {
         <TextField name="description" label={t("line.description")} autoFocus={!line} />
         {!line && <PastLines job={job} />}
         <FieldPair minWidth={120}>
-          <TextField name="quantity" kind="decimal" label={t("line.quantity")} selectTextOnFocus />
+          <QuantityField />
           <TextField
             name="unitPrice"
             kind="decimal"

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
+import ChangesSinceSigning from "./ChangesSinceSigning";
 import RefusedChangesNotice from "./RefusedChangesNotice";
 
 const isUnsent = (outbox, job) =>
@@ -12,7 +13,8 @@ const isUnsent = (outbox, job) =>
   );
 
 /** How a job's changes, signature, invoice and report stand. */
-export default function JobNotices({ file: { job } }) {
+export default function JobNotices({ file }) {
+  const { job } = file;
   const { t } = useTranslation();
   const unsent = useSyncStatus(({ outbox }) => isUnsent(outbox, job));
   const invoiced = job.status === "invoiced";
@@ -34,7 +36,8 @@ export default function JobNotices({ file: { job } }) {
           message={t("errors.signature_outdated")}
         />
       )}
-      {invoiced && <Slot name="invoicedJobNotices" job={job} />}
+      <Slot name="jobReportNotices" job={job} />
+      {isSigned(job) && <ChangesSinceSigning file={file} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { isSigned, obstacleTo } from "@tendbook/domain/features/business/jobStatus.js";
+import { getSigningDate, selectSignature } from "@tendbook/domain/features/business/signatures.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
@@ -10,7 +11,9 @@ import SignedBy from "../report/SignedBy";
 import AddButton from "./AddButton";
 
 /** A signature that no longer counts, kept with what it agreed to. */
-function EarlierRow({ row: { signatureKey, signerName, createdAt, terms } }) {
+function EarlierRow({ row: signature }) {
+  const { signatureKey, signerName, terms } = signature;
+  const date = getSigningDate(signature);
   const { t } = useTranslation();
   const format = useFormat();
   const [open, setOpen] = useState(false);
@@ -21,13 +24,13 @@ function EarlierRow({ row: { signatureKey, signerName, createdAt, terms } }) {
         icon="draw"
         tone="neutral"
         title={title}
-        subtitle={dotted(signerName, format.day(createdAt))}
+        subtitle={dotted(signerName, format.date(date))}
         onPress={() => setOpen(true)}
       />
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           {terms && <Charges terms={terms} />}
-          <SignedBy mediaKey={signatureKey} name={signerName} at={createdAt} />
+          <SignedBy mediaKey={signatureKey} name={signerName} date={date} />
         </Sheet>
       )}
     </>
@@ -37,15 +40,19 @@ function EarlierRow({ row: { signatureKey, signerName, createdAt, terms } }) {
 export default function JobSignatures({ file: { job, signatures } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const wanted = !isSigned(job) && !obstacleTo("sign", job);
+  const needsSignature = !isSigned(job) && !obstacleTo("sign", job);
   const earlier = signatures.filter(({ contentDigest }) => contentDigest !== job.contentDigest);
-  if (!wanted && !signatures.length) return null;
+  if (!needsSignature && !signatures.length) return null;
   return (
     <Section title={t("signaturePad.signature")}>
       {isSigned(job) && (
-        <SignedBy mediaKey={job.signatureKey} name={job.signerName} at={job.signedAt} />
+        <SignedBy
+          mediaKey={job.signatureKey}
+          name={job.signerName}
+          date={getSigningDate(selectSignature(signatures, job.contentDigest) ?? job)}
+        />
       )}
-      {wanted && (
+      {needsSignature && (
         <AddButton
           job={job}
           icon="draw"

@@ -12,6 +12,7 @@ export const QUEUE_ICONS = {
   upcoming: STATUS_LOOKS.scheduled.icon,
   awaitingSignature: "draw",
   toInvoice: STATUS_LOOKS.invoiced.icon,
+  toSend: "email-outline",
   sendFailed: "email-alert-outline",
 };
 

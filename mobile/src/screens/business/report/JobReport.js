@@ -1,6 +1,5 @@
 import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
-import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
-import { sheetOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { selectSheet } from "@tendbook/domain/features/reports/reportSheet.js";
 import { useTranslation } from "react-i18next";
 import { Card, Headline, Notice, Pill } from "../../../components/Common";
 import { Screen, withRecord } from "../../../components/Page";
@@ -15,16 +14,13 @@ import { withJobFile } from "../job/withJobFile";
 import JobRow from "../jobs/JobRow";
 import ReportPreview from "./ReportPreview";
 
-const selectContent = (view, invoice, job, today) =>
-  invoice ? sheetOf(job, invoice) : reportContentOf(view, job, today);
-
 /** The invoice `invoiceId`, or else the job's current one, or else a preview of its first. */
 function Report({ file, route, invoiceId = route?.params.invoiceId }) {
   const { job, invoices } = file;
   const { t } = useTranslation();
   const format = useFormat();
   const invoice = invoices.find(({ id }) => id === (invoiceId ?? job.invoiceId));
-  const content = useRecords(selectContent, invoice, job, useToday());
+  const content = useRecords(selectSheet, job, invoice, useToday());
   const { firm, totals, currency } = content;
 
   return (

@@ -1,37 +1,16 @@
+import { getSigningDate } from "@tendbook/domain/features/business/signatures.js";
 import { useTranslation } from "react-i18next";
-import { Card, Facts, Photos, Pill, Row, Section, Text } from "../../../components/Common";
+import { Facts, Section } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import { iconOfItem } from "../../../styles/equipmentIcons";
 import Charges from "./Charges";
 import SignedBy from "./SignedBy";
-
-function Piece({ piece }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  return (
-    <Row
-      icon={iconOfItem(piece)}
-      title={piece.name}
-      subtitle={dotted(piece.brand, piece.model, piece.serial)}
-    >
-      {piece.summary && <Text>{piece.summary}</Text>}
-      {piece.tasksDone.map(({ id, title }) => (
-        <Pill key={id} tone="success" icon="check" label={title} />
-      ))}
-      {piece.dueNext.map(({ title, nextDueDate }, index) => (
-        <Text key={index} variant="small" tone="muted">
-          {t("home.next", { title, date: format.date(nextDueDate) })}
-        </Text>
-      ))}
-    </Row>
-  );
-}
+import WorkDone from "./WorkDone";
 
 /** A report's `content` on screen: all that its PDF will say, and nothing else. */
 export default function ReportPreview({ content }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { firm, customer, site, equipment, photoKeys, signature } = content;
+  const { firm, customer, site, signature } = content;
   return (
     <>
       <Facts
@@ -43,25 +22,19 @@ export default function ReportPreview({ content }) {
             value: dotted(format.date(content.date), content.technicianName),
           },
           { label: t("job.problem"), value: content.problem },
-          { label: t("common.notes"), value: content.notes },
         ]}
       />
-      {equipment.length > 0 && (
-        <Section title={t("jobWork.title")}>
-          <Card rows>
-            {equipment.map((piece) => (
-              <Piece key={piece.itemId} piece={piece} />
-            ))}
-          </Card>
-        </Section>
-      )}
-      <Photos keys={photoKeys} />
+      <WorkDone content={content} />
       <Section title={t("line.many")}>
         <Charges terms={content} />
       </Section>
       {signature && (
         <Section title={t("signaturePad.signature")}>
-          <SignedBy mediaKey={signature.key} name={signature.signerName} at={signature.signedAt} />
+          <SignedBy
+            mediaKey={signature.key}
+            name={signature.signerName}
+            date={getSigningDate(signature)}
+          />
         </Section>
       )}
       <Facts

@@ -3,14 +3,14 @@ import { Text } from "../../../components/Common";
 import SignatureImage from "../../../components/Signature/SignatureImage";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 
-export default function SignedBy({ mediaKey, name, at }) {
+export default function SignedBy({ mediaKey, name, date }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <>
       <SignatureImage mediaKey={mediaKey} />
       <Text variant="small" tone="muted" center>
-        {dotted(t("jobSignature.by", { name }), format.day(at), format.time(at))}
+        {dotted(t("jobSignature.by", { name }), format.date(date))}
       </Text>
     </>
   );

@@ -1,0 +1,73 @@
+import { newFirm } from "../../../test/support/firm.js";
+import { newHousehold } from "../../../test/support/household.js";
+import { useServer } from "../../../test/support/server.js";
+
+const server = useServer();
+
+/** A firm has sent the report of a job on its furnace and on `otherNames`, and it is claimed. */
+const fileReport = async (otherNames = []) => {
+  const firm = await newFirm(server);
+  const itemIds = [firm.item.id];
+  for (const name of otherNames) {
+    itemIds.push((await firm.admin.create("/items", { propertyId: firm.site.id, name })).id);
+  }
+  const { owner, home, item } = await newHousehold(server, { email: firm.customer.email });
+  const job = await firm.step(await firm.jobAt("invoiced", { itemIds }), "report");
+  const claim = async (choices) => {
+    const [{ id }] = await owner.list("/deliveries");
+    return owner.create(`/deliveries/${id}/claim`, { propertyId: home.id, choices });
+  };
+  const takeSteps = async (...names) => {
+    for (const name of names) await firm.step(job, name);
+    await server.parts.worker.runErrands();
+  };
+  const duplicateId = (await claim()).placements[firm.item.id];
+  return { owner, item, pieceId: firm.item.id, duplicateId, claim, takeSteps };
+};
+
+describe("a report that the firm sends again", () => {
+  test("can go on the right item, once its duplicate was deleted", async () => {
+    const { owner, item, pieceId, duplicateId, claim, takeSteps } = await fileReport();
+    await owner.delete(`/items/${duplicateId}`);
+    await takeSteps("report");
+    expect(await owner.list("/deliveries")).toMatchObject([{ status: "waiting" }]);
+
+    await claim({ [pieceId]: item.id });
+    expect(await owner.list("/service-records")).toMatchObject([{ itemId: item.id }]);
+    expect(await owner.list("/documents")).toMatchObject([{ itemId: item.id }]);
+  });
+
+  test("can go on the same item, once its entry was deleted", async () => {
+    const { owner, duplicateId, claim, takeSteps } = await fileReport();
+    await owner.delete(`/service-records/${(await owner.list("/service-records"))[0].id}`);
+    await takeSteps("report");
+    await claim();
+
+    expect(await owner.list("/service-records")).toMatchObject([{ itemId: duplicateId }]);
+    expect(await owner.list("/documents")).toHaveLength(1);
+  });
+
+  test("can go on a new item, while the first is in the trash", async () => {
+    const { owner, pieceId, duplicateId, claim, takeSteps } = await fileReport();
+    await owner.delete(`/items/${duplicateId}`);
+    await takeSteps("report");
+    const { placements } = await claim();
+
+    expect(placements[pieceId]).not.toBe(duplicateId);
+    expect(await owner.list("/service-records")).toMatchObject([{ itemId: placements[pieceId] }]);
+  });
+
+  test("keeps the entries that were not deleted", async () => {
+    const { owner, duplicateId, claim, takeSteps } = await fileReport(["Boiler"]);
+    const kept = (await owner.list("/service-records")).find(
+      ({ itemId }) => itemId !== duplicateId,
+    );
+    await owner.delete(`/items/${duplicateId}`);
+    await takeSteps("report");
+    await claim();
+
+    const records = await owner.list("/service-records");
+    expect(records).toHaveLength(2);
+    expect(records).toContainEqual(kept);
+  });
+});

@@ -1,0 +1,56 @@
+import { z } from "zod";
+import { defineEntity } from "../../../schema/defineEntity.js";
+import { currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
+import { composedText, mapFileKeys, MAX_PHOTOS, FILE } from "../../../schema/fieldTypes.js";
+import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
+import { NOTE_DIGEST_LENGTH } from "../workSnapshot.js";
+import { JOB_CHILD, jobLines } from "./jobs.js";
+
+/** The charges that a signature agrees to. It counts only while they are the job's. */
+export const jobTerms = z.object({
+  lines: z.array(jobLines.inputSchema.omit({ itemId: true })).max(MAX_LINES),
+  taxRate,
+  currency,
+});
+
+const snapshotItem = z.object({
+  itemId: id,
+  name: composedText,
+  summary: optional(text(500)),
+  taskTitles: z.array(composedText).max(50),
+});
+
+/** A field that holds the result of `createWorkSnapshot`. */
+export const WORK_SNAPSHOT = {
+  rule: optional(
+    z.object({
+      problem: optional(text(2000)),
+      equipment: z.array(snapshotItem).max(MAX_JOB_ITEMS),
+      noteDigests: z.array(z.hex().length(NOTE_DIGEST_LENGTH)),
+      photoKeys: ids(MAX_PHOTOS),
+    }),
+  ),
+  mapFiles: (work, mapKey) => ({ ...work, photoKeys: mapFileKeys(work.photoKeys, mapKey) }),
+  mapIds: (work, mapId) => ({
+    ...work,
+    equipment: work.equipment.map((piece) => ({
+      ...piece,
+      itemId: mapId("items", piece.itemId) ?? piece.itemId,
+    })),
+  }),
+};
+
+export const jobSignatures = defineEntity({
+  ...JOB_CHILD,
+  fields: {
+    jobId: { rule: id },
+    signatureKey: FILE,
+    signerName: { rule: text(80) },
+    date: { rule: optional(date) },
+    contentDigest: { rule: z.hash("sha256") },
+    terms: { rule: optional(jobTerms) },
+    work: WORK_SNAPSHOT,
+    invoiceTerms: { rule: optional(text(MAX_TERMS_LENGTH)) },
+  },
+  getExportPath: () => ["Signatures"],
+});

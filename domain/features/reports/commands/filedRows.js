@@ -1,0 +1,98 @@
+import { isPermitted } from "../../../access/permissions.js";
+import { insert, purge } from "../../../commands/rows.js";
+import { unique } from "../../../utils/lists.js";
+import { refreshSchedule } from "../../maintenance/commands/schedule.js";
+import { squash } from "../../search/search.js";
+import { deriveFiledId, deriveRecordId } from "../placements.js";
+import { entriesFor } from "../serviceEntries.js";
+
+// The service records and receipts that a delivery keeps in the records of `ctx.viewer`.
+
+/** Returns a placed piece's first service record, wherever it is now, or null if it was deleted. */
+export const findVisit = (ctx, delivery, pieceId) =>
+  ctx.db.get("serviceRecords", deriveRecordId(delivery, pieceId, 0));
+
+const findEditableVisits = async (ctx, delivery) => {
+  const visits = [];
+  for (const pieceId in delivery.placements) visits.push(await findVisit(ctx, delivery, pieceId));
+  return visits.filter((visit) => visit && isPermitted(ctx.viewer, "edit", visit));
+};
+
+/**
+ * Returns the row `id` as it stands, or a new one on the item `itemId`. Returns null if the
+ * customer deleted it, or may no longer edit it.
+ */
+const loadWritableRow = async (ctx, table, id, itemId) => {
+  if (await ctx.db.get("tombstones", id)) return null;
+  const existing = await ctx.db.get(table, id);
+  const item = await ctx.db.get("items", existing?.itemId ?? itemId);
+  if (!item || !isPermitted(ctx.viewer, "edit", item)) return null;
+  return { ...existing, id, itemId: item.id, scope: item.scope };
+};
+
+/** A task that the firm did completes the customer's own task of the same name. */
+const findOwnTaskId = async (ctx, itemId, firmTask) => {
+  const tasks = firmTask ? await ctx.db.find("tasks", { itemId }) : [];
+  return tasks.find(({ title }) => squash(title) === squash(firmTask.title))?.id;
+};
+
+const writeRecords = async (ctx, delivery, piece, itemId) => {
+  const { jobId, sheet } = delivery;
+  const entries = entriesFor(sheet, piece);
+  const ids = entries.map((_, index) => deriveRecordId(delivery, piece.itemId, index));
+  for (const [index, entry] of entries.entries()) {
+    const row = await loadWritableRow(ctx, "serviceRecords", ids[index], itemId);
+    if (!row) continue;
+    const firmTask = piece.tasksDone.find(({ id }) => id === entry.taskId);
+    const taskId = await findOwnTaskId(ctx, row.itemId, firmTask);
+    const voidedCost = sheet.voided && { cost: null, currency: null };
+    insert(ctx, "serviceRecords", { ...row, ...entry, ...voidedCost, jobId, taskId });
+    for (const id of unique([row.taskId, taskId])) await refreshSchedule(ctx, id);
+  }
+  return ids;
+};
+
+/** Pieces that were placed on one item share one receipt. */
+const writeReceipt = async (ctx, delivery, piece, itemId) => {
+  const { jobId, pdf, placements } = delivery;
+  const placedId = placements[piece.itemId];
+  const pieceIds = Object.keys(placements).filter((pieceId) => placements[pieceId] === placedId);
+  const id = deriveFiledId(delivery, pieceIds.sort()[0], "deliveredReceipt", jobId, placedId);
+  const row = await loadWritableRow(ctx, "documents", id, itemId);
+  if (row) insert(ctx, "documents", { ...row, ...pdf, jobId, type: "receipt" });
+  return id;
+};
+
+/** Writes the rows of each placed piece over those of an earlier edition, and returns their ids. */
+export const writeFiledRows = async (ctx, delivery) => {
+  const { sheet, placements } = delivery;
+  const ids = [];
+  for (const piece of sheet.equipment.filter(({ itemId }) => placements?.[itemId])) {
+    const visit = await findVisit(ctx, delivery, piece.itemId);
+    const itemId = visit?.itemId ?? placements[piece.itemId];
+    ids.push(...(await writeRecords(ctx, delivery, piece, itemId)));
+    ids.push(await writeReceipt(ctx, delivery, piece, itemId));
+  }
+  return ids;
+};
+
+/** Removes what earlier editions filed, in `home` or wherever it was moved, but for `currentIds`. */
+export const removeOutdatedRows = async (ctx, delivery, home, currentIds) => {
+  const visits = await findEditableVisits(ctx, delivery);
+  const scopes = unique([home, ...visits].map(({ scope }) => scope));
+  const findOutdated = async (table) => {
+    const rows = await ctx.db.find(table, { jobId: delivery.jobId, scope: scopes });
+    return rows.filter(({ id }) => !currentIds.includes(id));
+  };
+  await purge(ctx, "documents", await findOutdated("documents"));
+  for (const { id, taskId } of await findOutdated("serviceRecords")) {
+    ctx.db.remove("serviceRecords", id);
+    await refreshSchedule(ctx, taskId);
+  }
+};
+
+export const clearFiledCosts = async (ctx, delivery) => {
+  for (const visit of await findEditableVisits(ctx, delivery)) {
+    ctx.db.put("serviceRecords", { ...visit, cost: null, currency: null });
+  }
+};

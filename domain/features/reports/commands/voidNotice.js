@@ -1,0 +1,20 @@
+import { queueMail } from "../../mail/queueMail.js";
+import { reportIdOf } from "../reportSheet.js";
+
+/** Saves `invoice`. Once it has been both mailed and voided, the customer is told, once. */
+export const saveInvoiceWithNotice = async (ctx, invoice) => {
+  const { id: invoiceId, scope, jobId, mailedAt, voidedAt, voidNoticeId } = invoice;
+  const { email } = await ctx.db.get("customers", invoice.customerId);
+  if (!mailedAt || !voidedAt || voidNoticeId || !email) return ctx.db.put("invoices", invoice);
+
+  const report = await ctx.db.get("reports", reportIdOf(jobId));
+  const notice = await queueMail(ctx, {
+    kind: "voidNotice",
+    scope,
+    jobId,
+    to: email,
+    language: report?.language ?? null,
+    params: { invoiceId },
+  });
+  return ctx.db.put("invoices", { ...invoice, voidNoticeId: notice.id });
+};

@@ -1,0 +1,30 @@
+const MARGIN = 4;
+
+/** Returns the `start` and `length` of the ink along `axis`, with a margin for the pen's width. */
+export const measureStrokes = (strokes, axis) => {
+  const values = strokes.flatMap(({ points }) => points.map((point) => point[axis]));
+  const start = Math.min(...values) - MARGIN;
+  return { start, length: Math.max(...values) + MARGIN - start };
+};
+
+export const mapPoints = (strokes, mapPoint) =>
+  strokes.map((stroke) => ({
+    ...stroke,
+    points: stroke.points.map((point) => ({ ...point, ...mapPoint(point) })),
+  }));
+
+/** Returns `strokes` centred in a pad of a new size, and shrunk if need be, unless they fit as is. */
+export const fitStrokes = (strokes, { width, height }) => {
+  if (!strokes.length) return strokes;
+  const across = measureStrokes(strokes, "x");
+  const down = measureStrokes(strokes, "y");
+  if (across.start + across.length <= width && down.start + down.length <= height) return strokes;
+
+  const scale = Math.min(1, width / across.length, height / down.length);
+  const centre = (value, { start, length }, size) =>
+    (value - start - length / 2) * scale + size / 2;
+  return mapPoints(strokes, ({ x, y }) => ({
+    x: centre(x, across, width),
+    y: centre(y, down, height),
+  }));
+};
