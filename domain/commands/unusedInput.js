@@ -1,7 +1,14 @@
 import { buildFullView, visibleTo } from "../access/visibility.js";
 import { invalid } from "../errors/refusal.js";
+import { sortedBy } from "../utils/lists.js";
 
-const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+/** PostgreSQL reorders the keys of a stored object. */
+const sortKeys = (key, value) =>
+  value && typeof value === "object" && !Array.isArray(value)
+    ? Object.fromEntries(sortedBy(Object.entries(value), ([name]) => name))
+    : value;
+
+const isEqual = (a, b) => JSON.stringify(a, sortKeys) === JSON.stringify(b, sortKeys);
 
 /**
  * Refuses an `input` with a field that `command` does not take, so that nothing is dropped

@@ -1,4 +1,6 @@
+import { PARTIES, selectContent } from "@tendbook/domain/features/rentals/inspections.js";
 import { newRental, signBoth, uploadPhoto } from "../support/rental.js";
+import { createVacantUnit } from "../support/tenancy.js";
 import { day, expect, test } from "./fixtures.js";
 
 test("check 8: a tenant sees only the shared item, and it is read-only", async ({
@@ -89,6 +91,55 @@ test("a landlord adds a check-in that was signed under an ended tenancy to the n
   await person.sees(/This cannot be undone/);
   await person.tap("Add to this tenancy");
   await expect.poll(() => tenant.list("/inspections")).toMatchObject([{ id: checkIn.id }]);
+});
+
+test("the app asks whose check-out it is, and names them for signing", async ({
+  server,
+  person,
+}) => {
+  const { landlord, unit, holdInspection, endTenancy, admitTenant } =
+    await createVacantUnit(server);
+  const checkIn = await holdInspection("check_in", { tenantName: "Ann Lee" });
+  await endTenancy(checkIn);
+  await admitTenant();
+
+  await person.signIn(landlord.user.email, `units/${unit.id}`);
+  await person.tap("Check out");
+  await person.sees("Whose check-out?");
+  await person.choose("Ann Lee");
+  await person.tap("Start");
+  await person.tap("Sign as tenant");
+  await person.sees("Check-out for Ann Lee");
+  await expect
+    .poll(() => landlord.list("/inspections"))
+    .toMatchObject([
+      { id: checkIn.id },
+      { tenancyId: checkIn.tenancyId, checkIn: { id: checkIn.id } },
+    ]);
+});
+
+test("Home says that a check-in changed while both signed it offline", async ({
+  server,
+  person,
+}) => {
+  const { landlord, tenant, unit } = await newRental(server);
+  const checkIn = await landlord.create("/inspections", { unitId: unit.id, kind: "check_in" });
+  const path = `/inspections/${checkIn.id}`;
+  await tenant.update(path, { tenantComments: "Mould behind the fridge" });
+  const shown = { contentDigest: checkIn.contentDigest, content: selectContent(checkIn) };
+  for (const party of PARTIES) {
+    await landlord.create(`${path}/sign`, {
+      ...shown,
+      party,
+      signatureKey: await uploadPhoto(landlord),
+    });
+  }
+
+  await person.signIn(landlord.user.email);
+  await person.sees("A check-in changed elsewhere during signing");
+  await person.tap("See the change");
+  await person.sees("Signed and locked");
+  await person.sees("Mould behind the fridge");
 });
 
 test("a seller can browse a sold building's units, but has no way to change them", async ({

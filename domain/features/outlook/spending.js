@@ -5,22 +5,25 @@ import { byItem } from "../equipment/itemRecords.js";
 
 const yearOf = (date) => (date ? Number(date.slice(0, 4)) : null);
 
+const toUpkeep = ({ cost, currency }, category, date) => ({
+  kind: "upkeep",
+  amount: cost,
+  currency,
+  category,
+  year: yearOf(date),
+});
+
 /** Every price and cost as `{ kind, amount, currency, category, year }`. An undated one has no year. */
-export const expensesOf = ({ items, serviceRecords }) => {
+export const expensesOf = ({ items, serviceRecords, problems = [] }) => {
   const entriesOf = byItem(serviceRecords);
   const ofItem = (item) => {
     const { price, currency, category } = item;
     const year = yearOf(item.purchaseDate ?? item.installDate);
-    const upkeep = entriesOf(item).map((entry) => ({
-      kind: "upkeep",
-      amount: entry.cost,
-      currency: entry.currency,
-      category,
-      year: yearOf(entry.date),
-    }));
+    const upkeep = entriesOf(item).map((entry) => toUpkeep(entry, category, entry.date));
     return [{ kind: "purchase", amount: price, currency, category, year }, ...upkeep];
   };
-  return items.flatMap(ofItem).filter(({ amount }) => Number(amount) > 0);
+  const repairsToNoItem = problems.map((row) => toUpkeep(row, "other", row.resolvedDate));
+  return [...items.flatMap(ofItem), ...repairsToNoItem].filter(({ amount }) => Number(amount) > 0);
 };
 
 /** The currencies of some expenses, the most used first. */

@@ -1,7 +1,6 @@
 import { refused } from "../../errors/refusal.js";
 import {
   hasTenantInput,
-  isCheckedOut,
   isMovingIn,
   listCheckOutCandidates,
   listOngoingTenancies,
@@ -44,14 +43,14 @@ export const inferCheckOutTenancy = (tenancies, today) => {
   return selectOnly(candidates.filter((tenancy) => tenancy.checkIn || !isMovingIn(tenancy, today)));
 };
 
+/** A tenant who was never invited, and who has lived there for a while, may since have left. */
+const mayHaveLeft = (tenancy, today) =>
+  !tenancy.people.length &&
+  (Boolean(tenancy.checkOut) || (isCheckedIn(tenancy) && !isMovingIn(tenancy, today)));
+
 export const inferInvitationTenancy = (tenancies, today) => {
-  // A tenant who was never invited and has lived there for a while may since have left.
-  const isJoinable = (tenancy) =>
-    tenancy.people.length ||
-    (!tenancy.checkOut && (!isCheckedIn(tenancy) || isMovingIn(tenancy, today)));
-  const tenancy = selectOnly(listOngoingTenancies(tenancies).filter(isJoinable));
-  if (!tenancy && tenancies.some((other) => other.people.length && isCheckedOut(other))) {
-    throw refused("tenancy_checked_out");
-  }
-  return tenancy;
+  const ongoing = selectOnly(listOngoingTenancies(tenancies));
+  if (ongoing) return mayHaveLeft(ongoing, today) ? undefined : ongoing;
+  if (tenancies.some(({ people }) => people.length)) throw refused("tenancy_checked_out");
+  return undefined;
 };

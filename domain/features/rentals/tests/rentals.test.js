@@ -1,3 +1,4 @@
+import { expensesOf } from "../../outlook/spending.js";
 import { formatUnit } from "../formatUnit.js";
 import {
   blankRoom,
@@ -117,4 +118,11 @@ test("a unit's name cannot put a path in a PDF's", () => {
   expect(inspectionFileName({ kind: "check_in", unitLabel: "../2/شقة", date: "2027-01-07" })).toBe(
     "check-in-2-شقة-2027-01-07.pdf",
   );
+});
+
+test("a repair to no item counts as spending", () => {
+  const problems = [{ cost: "80.00", currency: "USD", resolvedDate: "2027-01-07" }];
+  expect(expensesOf({ items: [], serviceRecords: [], problems })).toEqual([
+    { kind: "upkeep", amount: "80.00", currency: "USD", category: "other", year: 2027 },
+  ]);
 });

@@ -9,8 +9,6 @@ import { Pill, Row, SyncMark } from "../Common";
 export const listUnitOptions = (units) =>
   units.map(({ id, label }) => ({ value: id, label: describeUnit(label), icon: "door" }));
 
-export const unitOptions = (t, units) => listUnitOptions(units);
-
 const countOpenProblems = (view, unitId) =>
   view.find("problems", { unitId, status: "open" }).length;
 

@@ -18,7 +18,8 @@ const KINDS = ["all", "purchase", "upkeep"];
 
 const selectExpenses = (view, items) => {
   const serviceRecords = view.find("serviceRecords", { itemId: items.map(({ id }) => id) });
-  const expenses = expensesOf({ items, serviceRecords });
+  const problems = view.find("problems", { propertyId: items.map(({ propertyId }) => propertyId) });
+  const expenses = expensesOf({ items, serviceRecords, problems });
   return { expenses, currencies: currenciesOf(expenses) };
 };
 

@@ -1,4 +1,6 @@
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../../components/Common";
@@ -6,6 +8,7 @@ import { DateField, PhotosField, TextField, useRecordForm } from "../../../compo
 import { checkWorkDate } from "../../../components/Maintenance/checkWorkDate";
 import CostFields from "../../../components/Maintenance/CostFields";
 import { FormScreen, withRecord } from "../../../components/Page";
+import { useFormDisclosures } from "../../../components/Sharing/useFormDisclosures";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useCurrency } from "../../../hooks/useCurrency";
 import { useToday } from "../../../hooks/useToday";
@@ -39,19 +42,27 @@ function EntryDetails({ propertyId }) {
 function ResolveProblem({ row: problem }) {
   const { t } = useTranslation();
   const client = useClient();
-  const { id, propertyId, unitId, tenancyId, cost, provider, notes } = problem;
+  const { id, scope, propertyId, unitId, cost, provider, notes } = problem;
   const today = useToday();
   const item = useRow("items", problem.itemId);
   const isOutOfUse = Boolean(problem.itemId && (!item || item.deletedAt || item.retiredDate));
   // A null `itemId` is a question not yet answered, and "" is the answer "no item".
   const itemId = isOutOfUse ? null : (problem.itemId ?? "");
   const form = useRecordForm(BLANK, { date: today, itemId, cost, provider, notes });
+  const [serviceRecordId] = useState(newId);
+  const chosenItemId = useWatch({ control: form.control, name: "itemId" });
+  const { notice, listDecisions } = useFormDisclosures(
+    form,
+    { table: "problems", row: problem, fieldMap: { resolution: "summary" } },
+    ...(chosenItemId ? [{ table: "serviceRecords", row: { id: serviceRecordId, scope } }] : []),
+  );
 
   const save = ({ newPhotos: files, ...values }) => {
     if (values.itemId === null) throw invalidField("itemId", "item_out_of_use");
     checkWorkDate(values.date, today);
     const photoKeys = files.map(({ key }) => key);
-    return client.run("resolveProblem", { ...values, id, photoKeys }, { files });
+    const input = { ...values, id, serviceRecordId, photoKeys, disclosures: listDecisions() };
+    return client.run("resolveProblem", input, { files });
   };
 
   return (
@@ -68,8 +79,8 @@ function ResolveProblem({ row: problem }) {
           name="summary"
           label={t("entry.summary")}
           placeholder={t("entry.summaryExample")}
-          hint={tenancyId && t("problem.summaryHint")}
         />
+        {notice}
         <DateField name="date" label={t("entry.date")} />
         <EquipmentField
           propertyId={propertyId}
