@@ -20,6 +20,7 @@ router.post("/units/:id/copy-equipment", command("copyEquipment"));
 router.post("/tenancies/:id/end", command("endTenancy"));
 router.post("/tenancies/:id/assign-check-in", command("assignCheckIn"));
 router.post("/problems/from-room", command("planRepair", 201));
+router.post("/problems/:id/add-photo", command("addProblemPhoto"));
 router.post("/problems/:id/resolve", command("resolveProblem"));
 router.post("/problems/:id/reopen", command("reopenProblem"));
 router.post("/inspections/:id/save-room", command("saveRoom"));

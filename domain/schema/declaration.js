@@ -43,6 +43,8 @@ const field = z.strictObject({
   shownToAuthor: z.literal(true).optional(),
   /** `(value, mapKey)`: the value with each of its media keys mapped. */
   mapFiles: callback.optional(),
+  /** The value is the key of a signature's picture, which is refused if it has no ink. */
+  isSignature: z.literal(true).optional(),
   /** `(value, mapId)`: the value with each id inside it mapped by `mapId(table, id)`. */
   mapIds: callback.optional(),
   /** The value is an id from another scope. A restore replaces it, so that it cannot be forged. */

@@ -55,6 +55,11 @@ const endpoints = [
   ["GET /problems", null, ofUnit],
   ["GET /problems/:id", null, selectId("problem")],
   [
+    "POST /problems/:id/add-photo",
+    "addProblemPhoto",
+    ({ problem, mediaKey }) => ({ id: problem.id, mediaKey }),
+  ],
+  [
     "POST /problems",
     "reportProblem",
     ({ unit, fridge, mediaKey }) => ({

@@ -4,3 +4,4 @@ export * from "./problems.js";
 export * from "./rooms.js";
 export * from "./tenancies.js";
 export * from "./units.js";
+export * from "./problemPhotos.js";
