@@ -5,7 +5,11 @@ import { edit, insert, purge, purgeScope } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { checkNothingSigned } from "../../rentals/commands/custody.js";
+import {
+  checkNothingSigned,
+  checkNotLastRentedHome,
+  hasTenants,
+} from "../../rentals/commands/custody.js";
 import { addFounder } from "./workspaces.js";
 
 const addOwnProperty = (ctx, input) => {
@@ -47,8 +51,8 @@ export const deleteProperty = defineUpdateCommand({
     const items = await ctx.db.find("items", { propertyId: row.id });
     if (items.length) throw refused("property_not_empty");
     await checkNothingSigned(ctx, { propertyId: row.id });
-    const openTenancies = await ctx.db.find("tenancies", { propertyId: row.id, endDate: null });
-    if (openTenancies.length) throw refused("building_occupied");
+    if (await hasTenants(ctx.db, { scope: row.scope })) throw refused("building_occupied");
+    await checkNotLastRentedHome(ctx, row);
     await (row.businessId ? purge(ctx, "properties", [row]) : purgeScope(ctx, row.scope));
   },
 });
