@@ -2,7 +2,7 @@ import Big from "big.js";
 import { amount } from "../../schema/fieldRules.js";
 import { isAmbiguousAmount, readAmount } from "../../utils/money.js";
 import { asciiDigits } from "../../utils/numbers.js";
-import { checked, EXPONENT, textOf } from "./cells.js";
+import { checked, CurrencyCell, EXPONENT, FAILED_FORMULA, textOf } from "./cells.js";
 
 /** The decimal mark of an amount that leaves no doubt about it. */
 const markIn = (text) => /([.,])\d{1,2}\D*$/.exec(asciiDigits(text))?.[1];
@@ -17,7 +17,9 @@ const typedPrice = (text, currency) => {
 };
 
 export const price = (cell, { currency }) => {
+  if (cell instanceof CurrencyCell) return price(cell.number, { currency });
   const text = textOf(cell);
+  if (FAILED_FORMULA.test(text)) return { error: "import_formula_error" };
   // Other apps write a bare 0 where nobody entered a price.
   if (text === "0") return {};
   if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text, currency);
