@@ -7,7 +7,7 @@ import { useToday } from "../../hooks/useToday";
 import { IconButton, Pill, Row, SyncMark } from "../Common";
 
 export const WARRANTY_LOOKS = {
-  upcoming: { icon: "shield-outline", tone: "neutral" },
+  upcoming: { icon: "shield-outline" },
   active: { icon: "shield-check-outline", tone: "success" },
   expiring: { icon: "shield-alert-outline", tone: "warning" },
   expired: { icon: "shield-off-outline", tone: "danger" },

@@ -66,7 +66,7 @@ export default function Trash() {
   const { t } = useTranslation();
   const rows = useRecords(selectTrashRows, useViewer(), t);
   const empty = (
-    <EmptyState icon="trash-can-outline" title={t("trash.empty")} message={t("trash.keeps")} />
+    <EmptyState icon="trash-can-outline" title={t("trash.empty")} message={t("trash.emptyHelp")} />
   );
   return (
     <ListScreen
