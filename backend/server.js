@@ -1,5 +1,3 @@
-// First, because it compiles only the schemas that are constructed after it.
-import "zod/compile";
 import { mkdir } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import dotenv from "dotenv";

@@ -14,6 +14,7 @@ export const connect = (url, logger) => {
   if (!url.includes("@")) pg.defaults.user ??= userInfo().username;
   return knex({
     client: "pg",
+    // Without `pipeline`, pg does not support concurrent queries in one transaction.
     connection: { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true },
     pool: { min: 0, max: 10 },
     acquireConnectionTimeout: 30_000,

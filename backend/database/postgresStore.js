@@ -10,9 +10,6 @@ const BEGIN_SNAPSHOT = "begin isolation level repeatable read read only";
 const TAKE_LOCKS = `select pg_advisory_xact_lock(hash) from
   (select distinct hashtextextended(key, 0) as hash from unnest($1::text[]) as key order by 1) as keys`;
 
-// Checks the deferred foreign keys of the rows written so far, so that the commit need not.
-const CHECK_CONSTRAINTS = "set constraints all immediate; set constraints all deferred";
-
 const SELECT_COLUMN_TYPES = `select table_name, json_object_agg(column_name, udt_name) as types
   from information_schema.columns where table_schema = current_schema() group by table_name`;
 
@@ -22,10 +19,10 @@ const loadColumnTypes = async (database) => {
   return Object.fromEntries(rows.map((row) => [row.table_name, row.types]));
 };
 
-/** The `tx` that the store's callers get. A write resolves when it is sent, not when it is done. */
-const createTx = ({ query, enqueue }, columnTypes) => {
+/** The `tx` that the store's callers get. */
+const createTx = (query, columnTypes) => {
   const createWrite = (buildQuery) => async (table, values) => {
-    if (values.length) enqueue(buildQuery(table, columnTypes[table], values));
+    if (values.length) await query(buildQuery(table, columnTypes[table], values));
   };
   return {
     find: async (table, where, options) =>
@@ -33,17 +30,16 @@ const createTx = ({ query, enqueue }, columnTypes) => {
     insert: createWrite(buildInsert),
     put: createWrite(buildUpsert),
     remove: createWrite(buildDelete),
-    checkConstraints: async () => enqueue(CHECK_CONSTRAINTS),
   };
 };
 
 const createStore = (database, columnTypes) => ({
   read: (work) =>
-    runTransaction(database, BEGIN_SNAPSHOT, (session) => work(createTx(session, columnTypes))),
+    runTransaction(database, BEGIN_SNAPSHOT, (query) => work(createTx(query, columnTypes))),
   write: (lockKeys, work) =>
-    runTransaction(database, "begin", async (session) => {
-      await session.query({ text: TAKE_LOCKS, values: [lockKeys] });
-      return work(createTx(session, columnTypes));
+    runTransaction(database, "begin", async (query) => {
+      await query({ text: TAKE_LOCKS, values: [lockKeys] });
+      return work(createTx(query, columnTypes));
     }),
   close: () => database.destroy(),
 });

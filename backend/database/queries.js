@@ -1,7 +1,6 @@
 // Builders of pg query configs. `types` maps each column of `table` to the name of its type.
 import { isComparison } from "@tendbook/domain/store/where.js";
 import { escapeIdentifier } from "pg";
-import { encodeTextArray } from "./textArray.js";
 
 const OPERATORS = { lt: "<", lte: "<=", gt: ">", gte: ">=", not: "<>" };
 
@@ -20,7 +19,7 @@ const toText = (value, type) => {
 };
 
 const bindArray = (bind, values, type) =>
-  `${bind(encodeTextArray(values.map((value) => toText(value, type))))}::text[]`;
+  `${bind(values.map((value) => toText(value, type)))}::text[]`;
 
 const buildCondition = (bind, field, type, condition) => {
   const column = escapeIdentifier(field);
@@ -66,11 +65,8 @@ const listColumns = (rows) => {
   return [...columns];
 };
 
-/** A column is one array parameter, or a scalar if it has the same value in all `rows`. */
 const bindColumn = (bind, rows, column, type) => {
   const values = rows.map((row) => row[column]);
-  const isConstant = values.every((value) => value === values[0]);
-  if (isConstant) return `${bind(toText(values[0], type))}::${type}`;
   return `unnest(${bindArray(bind, values, type)})::${type}`;
 };
 

@@ -1,46 +1,24 @@
-const createSession = (connection) => {
+/** Runs `work(query)`, where `query` works only until `work` has settled. */
+const runSession = async (connection, work) => {
   let isClosed = false;
-  let firstError;
-  let lastEnqueued;
-
-  const query = (config) => {
+  const query = async (config) => {
     // A concurrent task can outlive a failure. After the rollback, its query would autocommit.
     if (isClosed) throw new Error("The transaction has ended.");
     return connection.query(config);
   };
-  const enqueue = (config) => {
-    lastEnqueued = query(config).catch((error) => {
-      firstError ??= error;
-    });
-  };
-  /** Rejects with the first error of an enqueued query, which is the cause of any later error. */
-  const close = async () => {
-    isClosed = true;
-    await lastEnqueued;
-    if (firstError) throw firstError;
-  };
-  return { query, enqueue, close };
-};
-
-const runSession = async (connection, beginStatement, work) => {
-  const session = createSession(connection);
   try {
-    session.enqueue(beginStatement);
-    return await work(session);
+    return await work(query);
   } finally {
-    await session.close();
+    isClosed = true;
   }
 };
 
-/**
- * Runs `work({ query, enqueue })` in a transaction on a pipelined connection. Both functions send a
- * pg query at once, so queries run in call order. `query` resolves to the result. `enqueue` does
- * not wait for one, and its failure rejects the whole transaction.
- */
+/** Runs `work(query)` in a transaction. `query` takes a pg query config and resolves to its result. */
 export const runTransaction = async (database, beginStatement, work) => {
   const connection = await database.client.acquireConnection();
   try {
-    const result = await runSession(connection, beginStatement, work);
+    await connection.query(beginStatement);
+    const result = await runSession(connection, work);
     await connection.query("commit");
     return result;
   } catch (error) {

@@ -1,5 +1,4 @@
 import { randomBytes } from "node:crypto";
-import { matcher } from "@tendbook/domain/store/where.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
 export const getEntryId = ({ audience, table, id }) => `${audience}/${table}/${id}`;
@@ -7,54 +6,30 @@ export const getEntryId = ({ audience, table, id }) => `${audience}/${table}/${i
 const createMark = () => randomBytes(9).toString("base64url");
 
 /**
- * Numbers updates within their audience's feed. The caller holds each audience's lock, so
+ * Numbers `updates` within their audience's feed. The caller holds each audience's lock, so
  * positions commit in order and a reader can never step over one. A feed keeps one entry a row.
  */
-export const createFeedWriter = (tx, { db, prefetch }) => {
-  const positions = new Map();
-  let writtenEntries = [];
-
-  const loadPositions = async (audiences) => {
-    const newAudiences = unique(audiences).filter((audience) => !positions.has(audience));
-    await prefetch("feedHeads", newAudiences);
-    for (const audience of newAudiences) {
-      const head = await db.get("feedHeads", audience);
-      positions.set(audience, head?.position ?? 0);
-    }
-  };
-
-  const createEntry = (update) => {
+export const appendToFeeds = async (tx, updates, changedAt) => {
+  if (!updates.length) return;
+  const oldHeads = await tx.find("feedHeads", {
+    id: unique(updates.map(({ audience }) => audience)),
+  });
+  const positions = new Map(oldHeads.map(({ id, position }) => [id, position]));
+  const entries = [];
+  for (const update of updates) {
     const { audience, table, id: rowId, json } = update;
-    const position = positions.get(audience) + 1;
+    const position = (positions.get(audience) ?? 0) + 1;
     positions.set(audience, position);
-    return { id: getEntryId(update), audience, position, table, rowId, json };
-  };
-
-  const append = async (updates) => {
-    await loadPositions(updates.map(({ audience }) => audience));
-    const entries = updates.map(createEntry);
-    await tx.put("feedEntries", entries);
-    writtenEntries = writtenEntries.concat(entries);
-  };
-
-  const saveHeads = async (changedAt) => {
-    const heads = [...positions].map(([id, position]) =>
-      db.put("feedHeads", { id, position, changedAt, mark: createMark() }),
-    );
-    const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));
-    await tx.put("feedHeads", heads);
-    await tx.insert("feedMarks", marks);
-    positions.clear();
-  };
-
-  /** Finds a `position` range of one feed, without a query if this writer filled the range. */
-  const findEntries = (where, options) => {
-    const entries = writtenEntries.filter(matcher(where));
-    // Of two entries for one row, the table holds only the later.
-    const rowCount = unique(entries.map(({ rowId }) => rowId)).length;
-    const isComplete = rowCount === where.position.lte - where.position.gt;
-    return isComplete ? entries : tx.find("feedEntries", where, options);
-  };
-
-  return { append, saveHeads, findEntries };
+    entries.push({ id: getEntryId(update), audience, position, table, rowId, json });
+  }
+  const heads = [...positions].map(([id, position]) => ({
+    id,
+    position,
+    changedAt,
+    mark: createMark(),
+  }));
+  const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));
+  await tx.put("feedEntries", entries);
+  await tx.put("feedHeads", heads);
+  await tx.insert("feedMarks", marks);
 };

@@ -2,10 +2,7 @@ import { reloadViewer, VIEWER_TABLES } from "@tendbook/domain/access/viewer.js";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { applyOperation } from "./operations.js";
 import { prefetchNamedRows } from "./prefetch.js";
-import { reserveReceipts } from "./receipts.js";
-
-/** PostgreSQL stores one group of operations while this process runs the next. */
-export const OPERATIONS_PER_FLUSH = 200;
+import { loadReceipts } from "./receipts.js";
 
 /**
  * Returns a function from a reading of the device's clock to the server's time. Only the interval
@@ -21,22 +18,25 @@ const createTimeConverter = ({ sentAt, now, user }) => {
 };
 
 /** Applies `operation`, and returns its receipt. */
-const applyNewOperation = async (ledger, operation, batch) => {
+const applyNewOperation = async (unitOfWork, operation, batch) => {
   const { viewer, receipts } = batch;
   const { user } = viewer;
   const madeAt = batch.toServerTime(operation.editedAt);
-  const { command, row, draft } = await applyOperation(ledger, user, operation, { madeAt, viewer });
+  const { command, row, draft } = await applyOperation(unitOfWork, user, operation, {
+    madeAt,
+    viewer,
+  });
   if (VIEWER_TABLES.some((table) => draft.edits.has(table))) {
-    batch.viewer = await reloadViewer(ledger.db, user);
+    batch.viewer = await reloadViewer(unitOfWork.db, user);
   }
-  return receipts.confirm(operation, await command.getReplayInput?.(ledger.db, row));
+  return receipts.add(operation, await command.getReplayInput?.(unitOfWork.db, row));
 };
 
 /** Returns the entry for `operation` in the response's `results`. */
-const processOperation = async (ledger, operation, batch) => {
+const processOperation = async (unitOfWork, operation, batch) => {
   try {
     const { replayInput } =
-      batch.receipts.get(operation) ?? (await applyNewOperation(ledger, operation, batch));
+      batch.receipts.get(operation) ?? (await applyNewOperation(unitOfWork, operation, batch));
     return { id: operation.id, status: 200, ...(replayInput && { replayInput }) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
@@ -45,21 +45,20 @@ const processOperation = async (ledger, operation, batch) => {
 };
 
 /** Applies a device's `operations` in order, each at most once, and returns their results. */
-export const pushOperations = async (ledger, viewer, { operations, sentAt }) => {
+export const pushOperations = async (unitOfWork, viewer, { operations, sentAt }) => {
   const { user } = viewer;
   const [receipts] = await Promise.all([
-    reserveReceipts(ledger.tx, user, operations),
-    prefetchNamedRows(ledger.prefetch, operations),
+    loadReceipts(unitOfWork.tx, user, operations),
+    prefetchNamedRows(unitOfWork.prefetch, operations),
   ]);
-  const toServerTime = createTimeConverter({ sentAt, now: ledger.now, user });
+  const toServerTime = createTimeConverter({ sentAt, now: unitOfWork.now, user });
   const batch = { viewer, receipts, toServerTime };
   const results = [];
   for (const operation of operations) {
-    results.push(await processOperation(ledger, operation, batch));
+    results.push(await processOperation(unitOfWork, operation, batch));
     // The device will upload the file again, and what follows must keep its place behind it.
     if (results.at(-1).code === "media_missing") break;
-    if (results.length % OPERATIONS_PER_FLUSH === 0) await ledger.flush();
   }
-  await receipts.removeUnconfirmed();
+  await receipts.save();
   return results;
 };

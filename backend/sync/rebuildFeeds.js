@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from "node:util";
 import { buildViews } from "@tendbook/domain/access/feedUpdates.js";
 import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
-import { createDraft } from "@tendbook/domain/store/draft.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { createBatchingReader } from "../database/batchingReader.js";
-import { MissingLocksError, writeWithLocks } from "./audienceLocks.js";
-import { createFeedWriter, getEntryId } from "./feedWriter.js";
+import { requireLocks, writeWithLocks } from "./audienceLocks.js";
+import { appendToFeeds, getEntryId } from "./feedWriter.js";
 
 /** A page locks the audiences of its rows, and PostgreSQL has room for a few thousand locks. */
 export const REBUILD_PAGE_ROWS = 500;
@@ -97,13 +96,9 @@ const rebuildNextPage = async (tx, locks) => {
 
   const db = createBatchingReader(tx);
   const { updates, tableProgress } = await scanPage({ tx, db }, table, progress[table]);
-  const audiences = unique(updates.map(({ audience }) => audience));
-  const missingLocks = audiences.filter((audience) => !locks.includes(audience));
-  if (missingLocks.length) throw new MissingLocksError(missingLocks);
-
-  const feedWriter = createFeedWriter(tx, { db: createDraft(db), prefetch: db.prefetch });
-  await feedWriter.append(updates);
-  await feedWriter.saveHeads(new Date().toISOString());
+  const audiences = updates.map(({ audience }) => audience);
+  requireLocks(locks, audiences);
+  await appendToFeeds(tx, updates, new Date().toISOString());
   await tx.put("feedRebuilds", [{ ...rebuild, progress: { ...progress, [table]: tableProgress } }]);
   return true;
 };

@@ -4,28 +4,26 @@ import { pushOperations } from "./push.js";
 import { RESET_REPLY, serializeReply } from "./reply.js";
 import { writeRecords } from "./unitOfWork.js";
 
-const pull = async (db, user, cursors, results = []) => {
-  const viewer = await loadViewer(db, user);
-  if (!(await knowsCursors(db, viewer, cursors))) return RESET_REPLY;
-  return serializeReply({ results, ...(await readFeeds(db, viewer, cursors)) });
-};
-
-const pushAndPull = async (ledger, { user, audiences }, request) => {
-  const [viewer] = await Promise.all([
+/** Returns the results of the request's operations, or null if its cursors are unknown. */
+const push = (dependencies, { user, audiences }, request) =>
+  writeRecords(dependencies, audiences, async (unitOfWork) => {
     // A membership may have ended while this request waited for its locks.
-    reloadViewer(ledger.db, user),
-    // Cached now, so that neither the push nor the pull waits for it behind the writes.
-    ledger.db.find("feedHeads", { id: audiences }),
-  ]);
-  // After a restore, new work must wait until the device has replayed what it builds on.
-  if (!(await knowsCursors(ledger.db, viewer, request.cursors))) return RESET_REPLY;
-  const results = await pushOperations(ledger, viewer, request);
-  await ledger.save();
-  return pull({ find: ledger.findSaved }, user, request.cursors, results);
-};
+    const viewer = await reloadViewer(unitOfWork.db, user);
+    // After a restore, new work must wait until the device has replayed what it builds on.
+    if (!(await knowsCursors(unitOfWork.tx, viewer, request.cursors))) return null;
+    return pushOperations(unitOfWork, viewer, request);
+  });
+
+/** Returns the changes after `cursors`, or null if those are unknown. */
+const pull = ({ store }, user, cursors) =>
+  store.read(async (tx) => {
+    const viewer = await loadViewer(tx, user);
+    return (await knowsCursors(tx, viewer, cursors)) ? readFeeds(tx, viewer, cursors) : null;
+  });
 
 /** Applies a device's operations, and returns the body of the reply, with what is new to it. */
-export const synchronize = (parts, viewer, request) =>
-  request.operations.length > 0
-    ? writeRecords(parts, viewer.audiences, (ledger) => pushAndPull(ledger, viewer, request))
-    : parts.store.read((tx) => pull(tx, viewer.user, request.cursors));
+export const synchronize = async (dependencies, viewer, request) => {
+  const results = request.operations.length ? await push(dependencies, viewer, request) : [];
+  const changes = results && (await pull(dependencies, viewer.user, request.cursors));
+  return changes ? serializeReply({ results, ...changes }) : RESET_REPLY;
+};

@@ -29,7 +29,6 @@ export const createMemoryStore = () => {
         },
         put,
         remove: async (table, ids) => ids.forEach((id) => draft.remove(table, id)),
-        checkConstraints: async () => {},
       });
       for (const { table, id, after } of await draft.changes()) rows.set(table, id, after);
       return result;

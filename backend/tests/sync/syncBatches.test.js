@@ -1,22 +1,21 @@
-// Batches long enough that the server flushes some operations before it runs the rest.
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { everythingSyncedTo, newRental } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 import { viewerOfToken } from "../../services/accounts/sessions.js";
-import { OPERATIONS_PER_FLUSH } from "../../sync/push.js";
 import { synchronize } from "../../sync/synchronize.js";
 
 const buildOperation = (name, input) => ({ id: newId(), name, input, editedAt: 0 });
 
-/** Enough operations to force a flush between those before and after them. */
+const PADDING_COUNT = 3;
+
 const buildPadding = (propertyId) =>
-  Array.from({ length: OPERATIONS_PER_FLUSH }, () =>
+  Array.from({ length: PADDING_COUNT }, () =>
     buildOperation("addItem", { propertyId, name: "Padding" }),
   );
 
 const listStatuses = ({ results }) => [...new Set(results.map(({ status }) => status))];
 
-describe.each(STORES)("a long batch, on %s", (store) => {
+describe.each(STORES)("a batch, on %s", (store) => {
   const server = useServer(store);
 
   const createHome = async () => {
@@ -34,11 +33,11 @@ describe.each(STORES)("a long batch, on %s", (store) => {
     ];
     const { feeds } = await account.create("/sync", { operations });
 
-    expect(feeds[`property:${id}`].rows.items).toHaveLength(2 * OPERATIONS_PER_FLUSH);
+    expect(feeds[`property:${id}`].rows.items).toHaveLength(2 * PADDING_COUNT);
     expect(feeds).toEqual((await account.create("/sync")).feeds);
   });
 
-  test("replies with only the last version of a row that it edits after a flush", async () => {
+  test("replies with only the last version of a row that it adds and edits", async () => {
     const { account, home } = await createHome();
     const { cursor } = (await account.create("/sync")).feeds[home.scope];
     const id = newId();
@@ -56,7 +55,7 @@ describe.each(STORES)("a long batch, on %s", (store) => {
     expect(versions).toMatchObject([{ name: "Pump", room: "Attic" }]);
   });
 
-  test("purges a flushed row with its flushed children", async () => {
+  test("purges a row that it added, with its children", async () => {
     const { account, home } = await createHome();
     const id = newId();
     const operations = [
@@ -72,7 +71,7 @@ describe.each(STORES)("a long batch, on %s", (store) => {
     expect(await everythingSyncedTo(account)).not.toContain("Pump");
   });
 
-  test("applies once when an operation after a flush needs another lock", async () => {
+  test("applies once when one of its operations needs another lock", async () => {
     const { landlord, tenant, building, shared } = await newRental(server);
     const operations = [
       ...buildPadding(building.id),
@@ -82,7 +81,7 @@ describe.each(STORES)("a long batch, on %s", (store) => {
     await landlord.create("/sync", { operations });
 
     const padding = await server.rows("items", { propertyId: building.id, name: "Padding" });
-    expect(padding).toHaveLength(2 * OPERATIONS_PER_FLUSH);
+    expect(padding).toHaveLength(2 * PADDING_COUNT);
     expect(await everythingSyncedTo(tenant)).toContain("Pantry");
   });
 
