@@ -1,8 +1,10 @@
-import { getDestination, OUTSIDERS, withholdValues } from "../access/disclosures.js";
+import { getDestination, withholdValues } from "../access/disclosures.js";
 import { findAll } from "../store/queries.js";
 import { ENTITIES, listTables } from "./registry.js";
 
 // `records` are lists of rows by table.
+
+const DESTINATIONS_WITH_EXTRAS = ["handover", "handbook"];
 
 const ITEM_CHILD_TABLES = listTables(
   ({ parents, policies }) => parents.itemId && Object.values(policies).some(Boolean),
@@ -39,7 +41,7 @@ export const filterRecords = (records, destination, context = {}) => {
 export const listFieldNames = (table, destination, { extras = [] } = {}) => {
   const { fields, policies } = ENTITIES[table];
   const { fieldNames } = policies[destination];
-  if (!OUTSIDERS.includes(destination)) return fieldNames;
+  if (!DESTINATIONS_WITH_EXTRAS.includes(destination)) return fieldNames;
   return fieldNames.filter((name) => !fields[name].extra || extras.includes(fields[name].extra));
 };
 
