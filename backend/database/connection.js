@@ -2,11 +2,15 @@ import { userInfo } from "node:os";
 import knex from "knex";
 import pg from "pg";
 
-const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
+const { DATE, INT8, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
+
+/** A zone's early offsets have seconds, as in "+03:06:52", and `Date` cannot parse those. */
+const parseInstant = (text) =>
+  new Date(text).toJSON() ?? pg.types.getTypeParser(TIMESTAMP)(text).toISOString();
 
 // Rows hold the same plain values here as on a device: dates and instants are ISO strings.
 pg.types.setTypeParser(DATE, (text) => text);
-pg.types.setTypeParser(TIMESTAMPTZ, (text) => new Date(text).toISOString());
+pg.types.setTypeParser(TIMESTAMPTZ, parseInstant);
 pg.types.setTypeParser(INT8, Number);
 
 export const connect = (url, logger) => {

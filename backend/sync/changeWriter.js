@@ -1,6 +1,7 @@
 import { listFeedUpdates } from "@tendbook/domain/access/feedUpdates.js";
 import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { emitAccessChanges } from "../services/backups/accessChanges.js";
 import { relinkFiles } from "../services/media/fileLinks.js";
 import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
@@ -50,6 +51,7 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
 
   await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
+  emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);
   return changes;

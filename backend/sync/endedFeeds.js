@@ -6,10 +6,13 @@ export const removeWhere = async (tx, table, where) =>
     (await tx.find(table, where)).map(({ id }) => id),
   );
 
-const listEndedAudiences = ({ table, before, after }) =>
-  before && !after ? listOwnAudiences(table, before) : [];
+const listEndedAudiences = ({ table, before, after }) => {
+  if (!before) return [];
+  const keptAudiences = after ? listOwnAudiences(table, after) : [];
+  return listOwnAudiences(table, before).filter((audience) => !keptAudiences.includes(audience));
+};
 
-/** Erases the feed of each audience whose row `changes` purge. */
+/** Erases the feed of each audience that ends with a purged row, or with a user's old address. */
 export const eraseEndedFeeds = async (tx, changes) => {
   const audience = changes.flatMap(listEndedAudiences);
   if (!audience.length) return;

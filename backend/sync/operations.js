@@ -3,7 +3,7 @@ import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { cleanInput, runCommand } from "@tendbook/domain/commands/run.js";
 import { invalid, refused } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { holdsFiles, listAddedFiles } from "@tendbook/domain/schema/files.js";
+import { holdsFiles, isSignatureFile, listAddedFiles } from "@tendbook/domain/schema/files.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { mayAttach } from "../services/media/fileLinks.js";
 import { writeRecords } from "./unitOfWork.js";
@@ -12,8 +12,11 @@ const checkFiles = async (db, user, draft) => {
   for (const change of await draft.changes(holdsFiles)) {
     for (const key of listAddedFiles(change)) {
       if (!(await mayAttach(db, await loadViewer(db, user), key))) throw refused("media_missing");
-      const { mime } = await db.get("media", key);
+      const { mime, isBlank } = await db.get("media", key);
       if (mime === PDF && !ENTITIES[change.table].holdsPdfs) throw invalid("photo_needed");
+      if (isBlank && isSignatureFile(change.table, change.after, key)) {
+        throw invalid("signature_blank");
+      }
     }
   }
 };
@@ -43,11 +46,11 @@ export const applyOperation = async (
 };
 
 /** Runs and commits one command. Returns its row as the user now sees it, or null. */
-export const perform = async (parts, { user, audiences }, name, input) => {
+export const perform = async (dependencies, { user, audiences }, name, input) => {
   // Cleaned out here, so that a new row keeps its id if the write has to run again.
   const operation = { name, input: { ...cleanInput(name, input), ...input } };
-  return writeRecords(parts, audiences, async (ledger) => {
-    const { command, row } = await applyOperation(ledger, user, operation);
-    return visibleTo(ledger.db, await loadViewer(ledger.db, user), command.table, row);
+  return writeRecords(dependencies, audiences, async (unitOfWork) => {
+    const { command, row } = await applyOperation(unitOfWork, user, operation);
+    return visibleTo(unitOfWork.db, await loadViewer(unitOfWork.db, user), command.table, row);
   });
 };
