@@ -41,7 +41,7 @@ import trash from "./trash";
  * | settingsCards      | cards in Settings                             |              |
  * | propertyDetail     | the detail pane of a list of properties       | id           |
  * | jobNoteControls    | controls under a job's notes                  | job          |
- * | invoicedJobNotices | notices at the top of an invoiced job         | job          |
+ * | jobReportNotices   | how a job's report stands, at its top         | job          |
  * | reportActions      | buttons under a report                        | job, invoice |
  *
  * Three slots hold descriptions instead:
