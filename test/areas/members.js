@@ -41,6 +41,7 @@ const screens = {
     "records",
     "more",
     "units/{problems|unitId}",
+    "items/{items:Dishwasher}",
     "items/{items:Dishwasher}?tab=history",
     "problems/{problems}/resolve",
   ],
