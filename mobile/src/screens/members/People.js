@@ -55,7 +55,7 @@ export default function People({ route }) {
   };
   return (
     <Screen title={t(title)} fab={fab}>
-      <Text tone="muted">{t(help, { name: place.name })}</Text>
+      <Text tone="muted">{fab ? t(help, { name: place.name }) : place.name}</Text>
       <RowCard rows={members} Row={MemberRow} />
       {inviting && (
         <InviteSheet

@@ -25,12 +25,14 @@ export default function More({ navigation }) {
             onPress={to("People", { id: workspace.id })}
           />
           <Slot name="moreLinks" workspace={workspace} />
-          <Row
-            icon="trash-can-outline"
-            title={t("trash.title")}
-            subtitle={t("trash.keeps")}
-            onPress={to("Trash")}
-          />
+          {!workspace.readOnly && (
+            <Row
+              icon="trash-can-outline"
+              title={t("trash.title")}
+              subtitle={t("trash.keeps")}
+              onPress={to("Trash")}
+            />
+          )}
         </Card>
       )}
       <Card rows>

@@ -11,7 +11,7 @@ import SoldPill from "../../../components/Handovers/SoldPill";
 import { Screen, useClose, withRecord } from "../../../components/Page";
 import { useClient, useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
-import { usePermission } from "../../../hooks/usePermission";
+import { usePermission, useRole } from "../../../hooks/usePermission";
 import {
   describeUnit,
   selectProblems,
@@ -66,7 +66,7 @@ function Unit({ row: unit }) {
   const confirmedRun = useConfirmedRun();
   const close = useClose();
   const editable = usePermission("edit", unit);
-  const isOwner = usePermission("readAll", unit);
+  const isTenant = useRole(unit) === "tenant";
   const hasTenants = useRecords(selectTenancies, unit.id).some(({ people }) => people.length);
   const building = useRow("properties", unit.propertyId);
   const [renaming, setRenaming] = useState(false);
@@ -89,7 +89,7 @@ function Unit({ row: unit }) {
         <SyncMark id={unit.id} />
       </Headline>
       <OpenTenancies unit={unit} editable={editable} />
-      {isOwner && <UnitLinks unit={unit} editable={editable} />}
+      {!isTenant && <UnitLinks unit={unit} editable={editable} />}
       <UnitInspections unit={unit} editable={editable} />
       <UnitProblems unit={unit} editable={editable} />
       <PastTenancies unit={unit} editable={editable} />
