@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Button, Headline, Inline, Loading, Notice } from "../../components/Common";
 import { Missing, Screen, withRecord } from "../../components/Page";
-import { useClient } from "../../context/RecordsContext";
+import { useClient, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFetched } from "../../hooks/useFetched";
@@ -53,7 +53,7 @@ function Answers({ id, isBuyer }) {
 function Handover({ row: handover }) {
   const { t } = useTranslation();
   const { id, sellerName, buyerEmail: email } = handover;
-  const isBuyer = email === useClient().user.email;
+  const isBuyer = email === useViewer().user.email;
   if (handover.status !== "offered") return <Missing />;
 
   const note = isBuyer
