@@ -1,7 +1,6 @@
 export default {
   testEnvironment: "node",
   transform: {},
-  setupFiles: ["zod/compile"],
   roots: ["domain", "backend", "test"],
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["<rootDir>/test/integration/", "/node_modules/"],
