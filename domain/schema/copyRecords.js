@@ -46,7 +46,7 @@ export const buildCopies = (records, options) => {
   const buildCopy = (table, row) => {
     const copy = { ...mapRowIds(table, row, mapId), scope };
     const { override } = ENTITIES[table].policies[getDestination(recipient)];
-    return { ...copy, ...override?.(copy, options) };
+    return { ...copy, ...override?.(copy, options, { row, records }) };
   };
   return Object.entries(selected).flatMap(([table, rows]) =>
     rows.map((row) => ({ table, row: buildCopy(table, row) })),

@@ -1,5 +1,6 @@
 import { getSuggestionTitle } from "@tendbook/domain/features/equipment/catalog/taskTitles.js";
 import { openDevice } from "../../../test/support/device.js";
+import { exportOf, restoreTo, zip } from "../../../test/support/exports.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { useServer } from "../../../test/support/server.js";
@@ -78,6 +79,15 @@ describe("a paused task stays paused", () => {
     const { buyer } = await sellHome(server, await createPlan(), { extras: ["costs"] });
     const activeTasks = (await buyer.list("/tasks")).filter(({ active }) => active);
     expect(activeTasks).toMatchObject([{ title: "Running" }]);
+  });
+
+  test("when it is restored from an export that has only `active`", async () => {
+    const { entries, rows } = await exportOf((await createPlan()).owner);
+    const tasks = rows("tasks").map(({ paused, ...task }) => task);
+    const other = await server.signIn();
+    await restoreTo(other, await zip({ ...entries, "json/tasks.json": JSON.stringify(tasks) }));
+    const pausedTasks = (await other.list("/tasks")).filter(({ paused }) => paused);
+    expect(pausedTasks).toMatchObject([{ title: "Paused" }]);
   });
 
   test("in a copy from a sold home", async () => {
