@@ -63,6 +63,16 @@ export default defineConfig([
   keepApart("backend", ["mobile"]),
   keepApart("mobile", ["backend"]),
   {
+    files: ["backend/**"],
+    ignores: ["backend/services/mail/**", "backend/tests/**"],
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "mailer", message: "Use queueMail or sendMailNow, which record the mail." },
+      ],
+    },
+  },
+  {
     files: ["mobile/src/**"],
     rules: { "import/no-restricted-paths": ["error", { basePath: APP_SOURCE, zones: APP_ZONES }] },
   },

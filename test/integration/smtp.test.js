@@ -61,6 +61,13 @@ test("an invitation arrives under the Message-ID of its record", async () => {
   });
 });
 
+test("an address with an international domain arrives at its ASCII form", async () => {
+  await attemptInvitation(await startServer(), "jo@bäckerei-süd.example");
+  expect((await waitForDelivery("jo@xn--bckerei-sd-q5a01a.example")).subject).toContain(
+    "Alder Street",
+  );
+});
+
 test("an unknown recipient fails with a reason that does not name the mail server", async () => {
   expect(await attemptInvitation(await startServer(), "unknown@example.test")).toMatchObject({
     status: "failed",

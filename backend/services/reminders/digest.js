@@ -53,6 +53,18 @@ const settleDigest = async (unitOfWork, { status, failure }, composed) => {
 
 export const digestComposer = { compose: composeDigest, onSettled: settleDigest };
 
+/** Today's digest has the notices of any that failed, and so replaces their warnings too. */
+const queueDigest = async (unitOfWork, user, today) => {
+  const { db, now } = unitOfWork;
+  const digest = { kind: "digest", recipientId: user.id };
+  const delayedDigests = await db.find("mails", { ...digest, status: "queued" });
+  if (delayedDigests.length) return;
+  for (const mail of await db.find("mails", { ...digest, status: "failed", dismissedAt: null })) {
+    db.put("mails", { ...mail, dismissedAt: now });
+  }
+  await queueMail(unitOfWork, { ...digest, id: derivedId("digest", user.id, today) });
+};
+
 /** The day is marked in the transaction that queues the mail, so a day has at most one. */
 export const sendDigest = async (dependencies, user, { today, byEmail }) => {
   if (user.digestDate >= today) return;
@@ -65,11 +77,7 @@ export const sendDigest = async (dependencies, user, { today, byEmail }) => {
     const unsubscribeToken = current.unsubscribeToken ?? newToken();
     db.put("users", { ...current, digestDate: today, unsubscribeToken });
     if (!byEmail || !lines.length) return clearDigestLines(unitOfWork, waiting);
-
-    const digest = { kind: "digest", recipientId: user.id };
-    const delayedDigests = await db.find("mails", { ...digest, status: "queued" });
-    if (delayedDigests.length) return;
-    await queueMail(unitOfWork, { ...digest, id: derivedId("digest", user.id, today) });
+    await queueDigest(unitOfWork, user, today);
   });
 };
 

@@ -13,21 +13,17 @@ export default function CorrectableMailStatus({ mail, failedTitle, actions = [] 
   const [isCorrecting, setIsCorrecting] = useState(false);
   const { capability } = COMMANDS.get(CORRECTIONS[mail.kind].command);
   const mayCorrect = usePermission(capability, mail);
-  const corrections = [
-    { label: t("mail.correctAddress"), onPress: () => setIsCorrecting(true) },
-    {
-      label: t("common.retry"),
-      kind: "plain",
-      onPress: () => client.run("retryMail", { id: mail.id }),
-    },
-  ];
+  // Only a reply about the recipient is given as a `reason`. Any other failure is not the address's.
+  const remedy = mail.reason
+    ? { label: t("mail.correctAddress"), onPress: () => setIsCorrecting(true) }
+    : { label: t("common.retry"), onPress: () => client.run("retryMail", { id: mail.id }) };
 
   return (
     <>
       <MailStatus
         mail={mail}
         failedTitle={failedTitle}
-        actions={mayCorrect ? [...corrections, ...actions] : actions}
+        actions={mayCorrect ? [remedy, ...actions] : actions}
       />
       {isCorrecting && <CorrectAddressSheet mail={mail} onClose={() => setIsCorrecting(false)} />}
     </>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import CorrectableMailStatus from "../../components/Mail/CorrectableMailStatus";
 import { CORRECTIONS } from "../../components/Mail/CorrectAddressSheet";
 import MailStatus from "../../components/Mail/MailStatus";
-import { useClient, useRecords } from "../../context/RecordsContext";
+import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { selectUndeliveredMails } from "../../selectors/mail";
 
 const RECORD_SCREENS = { jobId: "Job", inspectionId: "Inspection", problemId: "Problem" };
@@ -34,6 +34,6 @@ function UndeliveredMail({ mail }) {
 }
 
 export default function UndeliveredMails() {
-  const mails = useRecords(selectUndeliveredMails, useClient().user);
+  const mails = useRecords(selectUndeliveredMails, useViewer().user);
   return mails.map((mail) => <UndeliveredMail key={mail.id} mail={mail} />);
 }
