@@ -112,6 +112,14 @@ test("a discarded draft's photo leaves the device", async () => {
   expect(app.device.disk.blobs.size).toBe(0);
 });
 
+test("a photo that finishes loading after a discard does not bring the draft back", async () => {
+  const form = app.openForm();
+  await form.edit({ summary: "New belt" });
+  await form.close();
+  await form.edit({ newPhotos: [await pickedPhoto()] });
+  expect(app.store.getAll()).toEqual([]);
+});
+
 test("drafts and their photos are erased with the account", async () => {
   await app.openForm().edit({ summary: "New belt", newPhotos: [await pickedPhoto()] });
   await app.device.erase();

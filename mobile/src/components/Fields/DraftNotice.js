@@ -14,7 +14,9 @@ export default function DraftNotice({ form, hasFailed }) {
     <Notice
       icon="file-edit-outline"
       message={t("draft.restored", { date: format.day(form.restoredAt) })}
-      actions={[{ label: t("draft.startOver"), kind: "plain", onPress: confirmStartOver }]}
+      actions={[
+        { label: t("draft.startOver"), kind: "plain", icon: "restore", onPress: confirmStartOver },
+      ]}
     />
   );
 }

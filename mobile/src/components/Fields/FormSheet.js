@@ -10,13 +10,13 @@ import { useDraft } from "./useDraft";
 /** A form of a field or two, in a sheet that closes once `onSave` succeeds. */
 export default function FormSheet({ form, title, saveLabel, danger, onSave, onClose, children }) {
   const { t } = useTranslation();
-  const { hasFailed, closeDraft } = useDraft(form, { title, opensWithRoute: false });
-  const confirmDiscard = useDiscardGuard(form.isDirty, closeDraft);
+  const { hasFailed } = useDraft(form, { title, opensWithRoute: false });
+  const confirmDiscard = useDiscardGuard(form.isDirty, form.draft.close);
   const requestClose = async () => (await confirmDiscard()) && onClose();
   const save = () =>
     form.attempt(async (...typed) => {
       await onSave(...typed);
-      closeDraft();
+      form.draft.close();
       onClose();
     });
   return (

@@ -7,18 +7,20 @@ import { useState } from "react";
 export const useFilePicker = ({ draft, waitFor, getValues, setValue }, name) => {
   const [rejected, setRejected] = useState([]);
   // `useDraft` reports a draft that cannot be stored.
-  const setPendingField = (pendingField) => void draft.update({ pendingField }).catch(() => {});
+  const updateDraft = (state) => void draft.update(state).catch(() => {});
 
   const addFiles = async (picker) => {
     // Not awaited: a browser opens a picker only during the user's gesture.
-    setPendingField(name);
+    updateDraft({ pendingField: name });
     try {
       const result = await picker();
       setRejected(result.rejected);
       setValue(name, [...getValues(name), ...result.files], { shouldDirty: true });
+      // The form may have been unmounted meanwhile, by the loss of its record.
+      if (result.files.length) updateDraft({ values: getValues() });
       return getValues(name);
     } finally {
-      setPendingField(undefined);
+      updateDraft({ pendingField: undefined });
     }
   };
 

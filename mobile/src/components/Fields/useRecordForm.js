@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useRef, useState } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import { get, useForm } from "react-hook-form";
 import { useDraftStore } from "../../context/DraftsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
@@ -20,6 +20,13 @@ const useDraftLocation = () => {
   return store && route ? { store, route, workspaceId } : null;
 };
 
+/** A field that fills itself in until it is touched must not overwrite a restored choice. */
+const useTouchRestoredFields = ({ setValue }, draft) =>
+  useEffect(() => {
+    for (const [name, value] of Object.entries(draft.getEdits(draft.startValues).changes))
+      setValue(name, value, { shouldTouch: true });
+  }, [draft, setValue]);
+
 /**
  * A react-hook-form form that starts from `record`, or from `blank` where that has no value.
  * It has no rules of its own: the command's are the only ones.
@@ -35,6 +42,7 @@ export const useRecordForm = (blank, record) => {
   const location = useDraftLocation();
   const [draft] = useState(() => createFormDraft(location, record ?? {}, toTyped(blank, record)));
   const form = useForm({ defaultValues: draft.startValues });
+  useTouchRestoredFields(form, draft);
   const [restoredAt, setRestoredAt] = useState(draft.restoredAt);
   const [saveCount, setSaveCount] = useState(0);
   const saving = useRef(false);

@@ -10,8 +10,11 @@ const CLOSED = { step: "closed" };
 
 const afterAsking = ({ granted }) => ({ step: granted ? "open" : "denied" });
 
-/** "Scan label" in the item editor. With `atOnce`, the camera opens without a tap. */
-export default function ScanButton({ atOnce, getCurrentValues, onConfirm }) {
+/**
+ * "Scan label" in the item editor. With `atOnce`, the camera opens without a tap.
+ * `onReviewChange(previousPhoto, photo)` reports a change of the photo that is under review.
+ */
+export default function ScanButton({ atOnce, getCurrentValues, onReviewChange, onConfirm }) {
   const { t } = useTranslation();
   const [, askForCamera] = useCameraPermissions({ get: false });
   const [{ step, capture }, setState] = useState(CLOSED);
@@ -20,14 +23,19 @@ export default function ScanButton({ atOnce, getCurrentValues, onConfirm }) {
     if (atOnce) askForCamera().then((answer) => setState(afterAsking(answer)));
   }, [atOnce, askForCamera]);
 
-  const openCamera = async () => setState(afterAsking(await askForCamera()));
-  const review = (captured) => setState({ step: "open", capture: captured });
+  const changeStep = (state) => {
+    if (capture?.photo || state.capture?.photo)
+      onReviewChange(capture?.photo, state.capture?.photo);
+    setState(state);
+  };
+  const openCamera = async () => changeStep(afterAsking(await askForCamera()));
+  const review = (captured) => changeStep({ step: "open", capture: captured });
   const choosePhoto = async () => {
     const photo = await pickPhoto();
     if (photo) review({ photo });
   };
   const confirm = (label) => {
-    setState(CLOSED);
+    changeStep(CLOSED);
     onConfirm(label);
   };
   const deniedActions = [
@@ -55,7 +63,7 @@ export default function ScanButton({ atOnce, getCurrentValues, onConfirm }) {
           onChoosePhoto={choosePhoto}
           onScanAgain={openCamera}
           onConfirm={confirm}
-          onClose={() => setState(CLOSED)}
+          onClose={() => changeStep(CLOSED)}
         />
       )}
     </>

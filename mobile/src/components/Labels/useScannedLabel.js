@@ -24,6 +24,13 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
     for (const [name, value] of Object.entries(applyLabel(form.getValues(), label)))
       form.setValue(name, value, { shouldDirty: true });
   };
+  // A photo under review is in the draft already. After a restart, it is read like an offline one.
+  const replaceReviewedPhoto = (previousPhoto, photo) => {
+    const replacedKeys = [previousPhoto?.key, photo?.key];
+    const photos = form.getValues("labelPhotos").filter(({ key }) => !replacedKeys.includes(key));
+    if (photo) photos.push({ ...photo, isUnread: true });
+    form.setValue("labelPhotos", photos, { shouldDirty: true });
+  };
   const save = async (request) => {
     const photos = form.getValues("labelPhotos");
     const [saved] = await client.runAll([request, ...photos.map((photo) => keepPhoto(id, photo))]);
@@ -35,6 +42,7 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
       <ScanButton
         atOnce={atOnce && !form.draft.restoredAt}
         getCurrentValues={form.getValues}
+        onReviewChange={replaceReviewedPhoto}
         onConfirm={takeLabel}
       />
       <LabelPhotos />

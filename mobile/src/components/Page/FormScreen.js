@@ -30,12 +30,12 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { largeText } = useLayout();
   const finished = useRef(false);
-  const { hasFailed, closeDraft } = useDraft(form, { title: frame.title, opensWithRoute: true });
-  useLeaveGuard(form.isDirty, finished, closeDraft);
+  const { hasFailed } = useDraft(form, { title: frame.title, opensWithRoute: true });
+  useLeaveGuard(form.isDirty, finished, form.draft.close);
 
   const finish = (leave = navigation.goBack, result) => {
     finished.current = true;
-    closeDraft();
+    form.draft.close();
     leave(result);
   };
   const save = () =>

@@ -30,6 +30,7 @@ export const createFormDraft = (location, record, initialValues) => {
   const fields = new Map();
   let restored = store?.get(id);
   let state = { values: initialValues };
+  let isClosed = false;
 
   const getEdits = (values) => {
     const names = Object.keys(values).filter(
@@ -49,6 +50,7 @@ export const createFormDraft = (location, record, initialValues) => {
 
   /** Merges `{ values, title, opensWithRoute, pendingField }` into the draft, and stores it. */
   const update = async (newState) => {
+    if (isClosed) return;
     state = { ...state, ...newState };
     const { changes, seen } = getEdits(state.values);
     const names = Object.keys(changes);
@@ -77,6 +79,14 @@ export const createFormDraft = (location, record, initialValues) => {
     getEdits,
     update,
     remove,
+    open: () => {
+      isClosed = false;
+    },
+    /** Removes the draft, and ignores input that arrives while its form closes. */
+    close: () => {
+      isClosed = true;
+      return remove();
+    },
     /** Forgets the restored draft, for a form that starts over. */
     reset: () => {
       restored = undefined;
