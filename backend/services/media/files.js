@@ -4,6 +4,7 @@ import { refused } from "@tendbook/domain/errors/refusal.js";
 import { checkFile, nameForType, PDF } from "@tendbook/domain/features/media/files.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
+import { isBlankPicture } from "../../adapters/blankPicture.js";
 
 const STORAGE_GB = 10;
 const UNUSED_UPLOAD_DAYS = 2;
@@ -60,6 +61,7 @@ const storeNew = async (parts, user, { id, name, bytes }) => {
     name: nameForType(name, kept.mime),
     mime: kept.mime,
     sizeBytes: kept.bytes.length,
+    isBlank: kept.thumbnail ? await isBlankPicture(kept.thumbnail) : null,
     attached: false,
   };
   await parts.media.put(file.storedAs, kept.bytes);
