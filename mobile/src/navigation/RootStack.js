@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import WhenLoaded from "../components/Sync/WhenLoaded";
 import { DraftsProvider } from "../context/DraftsContext";
 import { useLook } from "../context/LookContext";
 import { Slot, SlotContext } from "../context/SlotContext";
@@ -56,7 +57,9 @@ function Shell({ state, navigation, children }) {
       <View role="main" style={styles.main}>
         {children}
       </View>
-      <Slot name="background" navigation={navigation} />
+      <WhenLoaded>
+        <Slot name="background" navigation={navigation} />
+      </WhenLoaded>
     </SafeAreaView>
   );
 }

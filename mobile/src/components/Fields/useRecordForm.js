@@ -4,6 +4,7 @@ import { get, useForm } from "react-hook-form";
 import { useDraftStore } from "../../context/DraftsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { createFormDraft } from "../../services/drafts/formDraft";
+import { logIfUnexpected } from "../../services/errorLog";
 
 const toTyped = (blank, record) =>
   Object.fromEntries(
@@ -72,6 +73,7 @@ export const useRecordForm = (blank, record) => {
       draft.remove();
       setSaveCount((count) => count + 1);
     } catch (error) {
+      logIfUnexpected(error);
       showErrors(error);
     } finally {
       saving.current = false;
