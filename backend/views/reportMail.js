@@ -1,3 +1,4 @@
+import { compareWork, hasChanges } from "@tendbook/domain/features/business/workSnapshot.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { describeReplacement } from "@tendbook/domain/features/reports/templates/index.js";
 import { formatFor } from "@tendbook/domain/templates/format.js";
@@ -9,6 +10,7 @@ const wording = createWording({
     report: "Service report from {{firm}}",
     invoice: "Service report and invoice {{number}} from {{firm}}",
     attached: "Hello {{customer}}. The report of the visit on {{date}} is attached.",
+    changed: "Part of it was changed after it was signed. The report marks each change.",
     total: "Total: {{total}}",
     keep: "To keep it with your home's own records, sign in to Tendbook with {{email}}. It will be waiting there. {{firm}} sees nothing of your home.",
     open: "Keep this record",
@@ -22,6 +24,7 @@ const wording = createWording({
     report: "تقرير خدمة من {{firm}}",
     invoice: "تقرير خدمة وفاتورة {{number}} من {{firm}}",
     attached: "مرحبًا {{customer}}. مرفق تقرير الزيارة بتاريخ {{date}}.",
+    changed: "تغيّر جزء منه بعد توقيعه، ويشير التقرير إلى كل تغيير.",
     total: "الإجمالي: {{total}}",
     keep: "لحفظه مع سجلات منزلك، سجّل الدخول إلى Tendbook بالعنوان {{email}} وستجده بانتظارك. لا ترى {{firm}} شيئًا من منزلك.",
     open: "احفظ هذا السجل",
@@ -48,6 +51,7 @@ export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
     subject: t(number ? "invoice" : "report", { number, firm: firm.name }),
     paragraphs: [
       t("attached", { customer: customer.name, date: format.date(date) }),
+      hasChanges(compareWork(sheet.signature.work, sheet)) && t("changed"),
       t("total", { total: format.money(totals.total, currency) }),
       describeReplacement(sheet, language),
       number && firm.invoiceTerms,

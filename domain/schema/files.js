@@ -26,5 +26,7 @@ export const listAddedFiles = ({ table, before, after }) => {
 
 export const isSignatureFile = (table, row, key) => {
   const { fields, fileFields } = ENTITIES[table];
-  return fileFields.some((name) => fields[name].isSignature && row[name] === key);
+  return fileFields.some(
+    (name) => fields[name].isSignature && listFiles(table, { [name]: row[name] }).includes(key),
+  );
 };

@@ -52,8 +52,15 @@ export const printCopy = async (parts, sheet, { email, language }) => {
   return { email, sheet: withEquipment(sheet, language), pdf, bytes };
 };
 
-const findDelivery = async (db, job, email) =>
-  (await db.find("deliveries", { jobId: job.id, scope: addressAudience(email) }))[0];
+/** A copy moves with its holder to a new address, which the firm may not know. */
+const findDelivery = async (db, job, email) => {
+  const audience = addressAudience(email);
+  const deliveries = await db.find("deliveries", { jobId: job.id });
+  return (
+    deliveries.find(({ scope }) => scope === audience) ??
+    deliveries.find(({ formerScopes }) => formerScopes?.includes(audience))
+  );
+};
 
 /** Returns the `home` that took the delivery and its claimant as `viewer`, while they may edit it. */
 const findClaim = async (db, delivery) => {

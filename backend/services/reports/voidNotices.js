@@ -4,10 +4,11 @@ import { renderVoidNotice } from "../../views/reportMail.js";
 import { typeset } from "./reportSheets.js";
 
 /** Tells the customer, at their current address, not to pay an invoice that they were mailed. */
-export const composeVoidNotice = async (dependencies, { params, language }) => {
-  const sheet = await readSnapshot(dependencies.store, async (db) =>
-    loadInvoiceSheet(db, await db.get("invoices", params.invoiceId)),
-  );
+export const composeVoidNotice = async (dependencies, { jobId, params, language }) => {
+  const sheet = await readSnapshot(dependencies.store, async (db) => {
+    const [invoice] = await db.find("invoices", { jobId, number: params.number });
+    return loadInvoiceSheet(db, invoice);
+  });
   if (!sheet.customer.email) return null;
   const { html, name } = await typeset(dependencies, sheet, { language });
   const bytes = await dependencies.printer.print(html);

@@ -2,6 +2,7 @@ import { createWorkSnapshot } from "@tendbook/domain/features/business/workSnaps
 import { reportPage } from "@tendbook/domain/features/reports/templates/index.js";
 import { DAY, plusDays } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
+import sharp from "sharp";
 import { deleteAccount } from "../../../test/support/deletion.js";
 import { makePhoto } from "../../../test/support/files.js";
 import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
@@ -124,6 +125,18 @@ test("a signature is kept although a photo that the signer saw never arrived", a
   const work = createWorkSnapshot({ ...(await readSheet(admin, job)), photoKeys: [newId()] });
   const signed = await step(job, "sign", { signatureKey: await uploadPhoto(admin), work });
   expect(signed.signedDigest).toBe(job.contentDigest);
+});
+
+test.each([
+  ["white", '<rect width="100%" height="100%" fill="white"/>', "400 signature_blank"],
+  ["transparent", "", "400 signature_blank"],
+  ["one thin stroke", '<path d="M100 100L300 200" stroke="black" stroke-width="2"/>', "200"],
+])("a signature that is %s", async (_, shapes, expectedVerdict) => {
+  const { admin, jobAt } = await newFirm(server);
+  const { id } = await jobAt("in_progress");
+  const svg = Buffer.from(`<svg width="2000" height="800">${shapes}</svg>`);
+  const signatureKey = await admin.upload(await sharp(svg).png().toBuffer());
+  expect(await verdictOf(admin.post(`/jobs/${id}/sign`, { signatureKey }))).toBe(expectedVerdict);
 });
 
 describe("the terms of a signing", () => {

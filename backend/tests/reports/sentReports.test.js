@@ -23,6 +23,14 @@ test("a retry to a corrected address prints that address", async () => {
   expect((await readPdf(attachments[0].content)).text).toContain("Dvořák dana@right.test");
 });
 
+test("the mail says that the report was changed after it was signed", async () => {
+  const { admin, customer, jobAt, step } = await newFirm(server);
+  const job = await jobAt("invoiced");
+  await admin.create("/job-notes", { jobId: job.id, text: "Flue is loose" });
+  await step(job, "report");
+  expect(server.parts.mailer.to(customer.email)[0].text).toContain("changed after it was signed");
+});
+
 describe("voiding an invoice", () => {
   test("that was mailed tells the customer once, with its PDF marked void", async () => {
     const { customer, jobAt, step } = await newFirm(server);

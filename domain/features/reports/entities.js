@@ -48,7 +48,7 @@ export const deliveries = defineEntity({
     filingIds: { rule: optional(z.record(id, id)) },
     placements: { rule: optional(z.record(id, id)) },
   },
-  serverFields: ["customerId", "edition", "claimedBy"],
+  serverFields: ["customerId", "edition", "claimedBy", "formerScopes"],
   holdsPdfs: true,
   getExportPath: ({ sheet }) => ["Service reports", `${sheet.date} ${sheet.firm.name}`],
 });

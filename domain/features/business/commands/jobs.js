@@ -3,7 +3,7 @@ import { loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { mergeFields, purge, withoutPhoto, withPhoto } from "../../../commands/rows.js";
 import { notFound, refused } from "../../../errors/refusal.js";
-import { id, ids, instant, optional, text } from "../../../schema/fieldRules.js";
+import { id, ids, optional, recentInstant, text } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { MAX_NOTE_LENGTH, MAX_NOTES } from "../inputRules.js";
@@ -58,7 +58,9 @@ export const editJob = defineUpdateCommand({
 export const scheduleJob = defineUpdateCommand({
   table: "jobs",
   capability: "edit",
-  input: ENTITIES.jobs.inputSchema.pick({ technicianId: true }).extend({ scheduledAt: instant }),
+  input: ENTITIES.jobs.inputSchema
+    .pick({ technicianId: true })
+    .extend({ scheduledAt: recentInstant }),
   run: applyEdit,
 });
 

@@ -9,14 +9,15 @@ import {
   ids,
   instant,
   optional,
+  recentInstant,
   text,
 } from "../../../schema/fieldRules.js";
 import { copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
 import {
   LINE_KINDS,
+  lineQuantity,
   MAX_JOB_ITEMS,
   MAX_NOTE_LENGTH,
-  lineQuantity,
   taxRate,
 } from "../inputRules.js";
 import { OPEN_STATUSES } from "../jobStatus.js";
@@ -45,7 +46,7 @@ export const jobs = defineEntity({
     itemIds: { rule: ids(MAX_JOB_ITEMS), input: true, default: [] },
     problem: { rule: optional(text(2000)), input: true },
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },
-    scheduledAt: { rule: optional(instant), input: true },
+    scheduledAt: { rule: optional(instant), input: optional(recentInstant) },
     technicianId: { rule: optional(id), input: true },
     // Set once the job is started. It outlasts the technician's account.
     technicianName: { rule: optional(copiedName) },

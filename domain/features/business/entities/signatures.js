@@ -44,7 +44,7 @@ export const jobSignatures = defineEntity({
   ...JOB_CHILD,
   fields: {
     jobId: { rule: id },
-    signatureKey: FILE,
+    signatureKey: { ...FILE, isSignature: true },
     signerName: { rule: text(80) },
     date: { rule: optional(date) },
     contentDigest: { rule: z.hash("sha256") },

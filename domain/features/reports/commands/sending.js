@@ -50,7 +50,9 @@ export const sendReport = defineUpdateCommand({
       attempt,
     });
     await dismissFailedMails(ctx, job);
-    await queueMail(ctx, { kind: "report", scope, jobId, to: email, params: { attempt } });
+    // The mail's id derives from `params`, and a database restore can repeat an `attempt`.
+    const params = { attempt, number: job.invoiceNumber };
+    await queueMail(ctx, { kind: "report", scope, jobId, to: email, params });
     return job;
   },
 });

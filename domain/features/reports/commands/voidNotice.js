@@ -3,7 +3,7 @@ import { reportIdOf } from "../reportSheet.js";
 
 /** Saves `invoice`. Once it has been both mailed and voided, the customer is told, once. */
 export const saveInvoiceWithNotice = async (ctx, invoice) => {
-  const { id: invoiceId, scope, jobId, mailedAt, voidedAt, voidNoticeId } = invoice;
+  const { number, scope, jobId, mailedAt, voidedAt, voidNoticeId } = invoice;
   const { email } = await ctx.db.get("customers", invoice.customerId);
   if (!mailedAt || !voidedAt || voidNoticeId || !email) return ctx.db.put("invoices", invoice);
 
@@ -14,7 +14,7 @@ export const saveInvoiceWithNotice = async (ctx, invoice) => {
     jobId,
     to: email,
     language: report?.language ?? null,
-    params: { invoiceId },
+    params: { number },
   });
   return ctx.db.put("invoices", { ...invoice, voidNoticeId: notice.id });
 };

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
-import ChangesSinceSigning from "./ChangesSinceSigning";
+import ChangesSinceSigning from "../report/ChangesSinceSigning";
 import RefusedChangesNotice from "./RefusedChangesNotice";
 
 const isUnsent = (outbox, job) =>
@@ -36,8 +36,8 @@ export default function JobNotices({ file }) {
           message={t("errors.signature_outdated")}
         />
       )}
+      {isOpen(job) && isSigned(job) && <ChangesSinceSigning job={job} />}
       <Slot name="jobReportNotices" job={job} />
-      {isSigned(job) && <ChangesSinceSigning file={file} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Row, Section, Sheet } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import ChangesSinceSigning from "../report/ChangesSinceSigning";
 import Charges from "../report/Charges";
 import SignedBy from "../report/SignedBy";
 import AddButton from "./AddButton";
@@ -37,7 +38,7 @@ function EarlierRow({ row: signature }) {
   );
 }
 
-export default function JobSignatures({ file: { job, signatures } }) {
+export default function JobSignatures({ file: { job, signatures, invoices } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const needsSignature = !isSigned(job) && !obstacleTo("sign", job);
@@ -51,6 +52,9 @@ export default function JobSignatures({ file: { job, signatures } }) {
           name={job.signerName}
           date={getSigningDate(selectSignature(signatures, job.contentDigest) ?? job)}
         />
+      )}
+      {job.status === "invoiced" && (
+        <ChangesSinceSigning job={job} invoice={invoices.find(({ id }) => id === job.invoiceId)} />
       )}
       {needsSignature && (
         <AddButton

@@ -12,6 +12,7 @@ import JobNotices from "../job/JobNotices";
 import NextSteps from "../job/NextSteps";
 import { withJobFile } from "../job/withJobFile";
 import JobRow from "../jobs/JobRow";
+import ChangesSinceSigning from "./ChangesSinceSigning";
 import ReportPreview from "./ReportPreview";
 
 /** The invoice `invoiceId`, or else the job's current one, or else a preview of its first. */
@@ -22,11 +23,12 @@ function Report({ file, route, invoiceId = route?.params.invoiceId }) {
   const invoice = invoices.find(({ id }) => id === (invoiceId ?? job.invoiceId));
   const content = useRecords(selectSheet, job, invoice, useToday());
   const { firm, totals, currency } = content;
+  const isPreview = !invoice && isOpen(job);
 
   return (
     <Screen
       title={t("jobReport.title")}
-      footer={!invoice && isOpen(job) && <NextSteps job={job} />}
+      footer={isPreview && <NextSteps job={job} />}
       footerKey={job.status}
     >
       <Headline
@@ -52,7 +54,10 @@ function Report({ file, route, invoiceId = route?.params.invoiceId }) {
       ) : (
         <JobNotices file={file} />
       )}
-      <ReportPreview content={content} />
+      <ReportPreview
+        content={content}
+        signatureNotice={!isPreview && <ChangesSinceSigning job={job} invoice={invoice} />}
+      />
       <Card rows>
         <JobRow row={job} />
       </Card>

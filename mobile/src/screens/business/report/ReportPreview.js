@@ -7,7 +7,7 @@ import SignedBy from "./SignedBy";
 import WorkDone from "./WorkDone";
 
 /** A report's `content` on screen: all that its PDF will say, and nothing else. */
-export default function ReportPreview({ content }) {
+export default function ReportPreview({ content, signatureNotice }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { firm, customer, site, signature } = content;
@@ -35,6 +35,7 @@ export default function ReportPreview({ content }) {
             name={signature.signerName}
             date={getSigningDate(signature)}
           />
+          {signatureNotice}
         </Section>
       )}
       <Facts

@@ -24,6 +24,7 @@ function SignJob({ row: job }) {
   const { closeOut, mailed } = useCloseOut(job);
   const content = useRecords(reportContentOf, job, useToday());
   const { firm, customer, lines, taxRate, currency } = content;
+  const total = format.money(content.totals.total, currency);
   const shown = {
     terms: { lines, taxRate, currency },
     work: createWorkSnapshot(content),
@@ -44,7 +45,7 @@ function SignJob({ row: job }) {
   return (
     <SignatureScreen
       key={shownKey}
-      title={t("jobSignature.title")}
+      title={t("jobSignature.title", { total })}
       signerName={customer.name}
       onSigned={save}
     >
@@ -56,7 +57,7 @@ function SignJob({ row: job }) {
         title={firm.name}
         subtitle={content.site?.address}
       >
-        <Pill label={format.money(content.totals.total, currency)} />
+        <Pill label={total} />
         <Pill tone="neutral" icon="calendar-outline" label={format.date(content.date)} />
       </Headline>
       <Facts facts={[{ label: t("job.problem"), value: content.problem }]} />

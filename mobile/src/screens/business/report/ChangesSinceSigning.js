@@ -8,12 +8,11 @@ import { useRecords } from "../../../context/RecordsContext";
 import { useDescribeChanges } from "../../../hooks/useDescribeChanges";
 import { useToday } from "../../../hooks/useToday";
 
-/** Lists the work that a signed job's signature does not cover, if there is any. */
-export default function ChangesSinceSigning({ file: { job, invoices } }) {
+/** Lists any work on `invoice`, or without one on the job as it stands, that was not signed. */
+export default function ChangesSinceSigning({ job, invoice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const describeChanges = useDescribeChanges();
-  const invoice = invoices.find(({ id }) => id === job.invoiceId);
   const sheet = useRecords(selectSheet, job, invoice, useToday());
   const changes = compareWork(sheet.signature?.work, sheet);
   if (!hasChanges(changes)) return null;
@@ -28,7 +27,7 @@ export default function ChangesSinceSigning({ file: { job, invoices } }) {
       icon="file-edit-outline"
       title={t("jobSignature.changed")}
       message={`${t("jobSignature.changedHelp")}\n${describeChanges(changes)}`}
-      actions={isOpen(job) ? [signAgain] : []}
+      actions={!invoice && isOpen(job) ? [signAgain] : []}
     />
   );
 }
