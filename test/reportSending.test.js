@@ -6,10 +6,11 @@ import {
   sendReportRequest,
 } from "@tendbook/mobile/src/services/reportRequests.js";
 import { openDevice } from "./support/device.js";
+import { createFakePrinter } from "./support/fakePrinter.js";
 import { newFirm } from "./support/firm.js";
 import { useServer } from "./support/server.js";
 
-const server = useServer();
+const server = useServer("postgres", { printer: createFakePrinter() });
 
 const settle = async (device) => {
   device.link.online = true;

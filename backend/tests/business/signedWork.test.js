@@ -184,6 +184,13 @@ test("a photo that arrived after the invoice is removed without a reissue", asyn
   expect(await step(job, "remove-photo", { mediaKey })).toEqual(job);
 });
 
+test("a report says when a warranty that is not in force yet starts", async () => {
+  const { admin, item, jobAt } = await newFirm(server);
+  const term = { startDate: "2098-03-01", endDate: "2099-03-01" };
+  await admin.create("/warranties", { ...term, itemId: item.id, provider: "Carrier" });
+  expect(await readReportText(admin, await jobAt("signed"))).toContain("Starts Mar 1, 2098");
+});
+
 describe("a technician's name", () => {
   const completeAsSam = async () => {
     const firm = await newFirm(server);

@@ -1,8 +1,9 @@
+import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer();
+const server = useServer("postgres", { printer: createFakePrinter() });
 
 /** A firm has sent the report of a job on its furnace and on `otherNames`, and it is claimed. */
 const fileReport = async (otherNames = []) => {
@@ -69,5 +70,55 @@ describe("a report that the firm sends again", () => {
     const records = await owner.list("/service-records");
     expect(records).toHaveLength(2);
     expect(records).toContainEqual(kept);
+  });
+});
+
+describe("a later edition", () => {
+  const expectVoidCopyOn = async (owner, itemId) => {
+    expect(await owner.list("/service-records")).toMatchObject([{ itemId, cost: null }]);
+    expect(await owner.list("/documents")).toMatchObject([
+      { itemId, name: expect.stringContaining("VOID") },
+    ]);
+  };
+
+  const moveCopy = async (owner, itemId) => {
+    for (const path of ["/service-records", "/documents"]) {
+      await owner.create(`${path}/${(await owner.list(path))[0].id}/move`, { itemId });
+    }
+  };
+
+  test("follows an entry and its PDF off a duplicate that is then deleted", async () => {
+    const { owner, item, duplicateId, takeSteps } = await fileReport();
+    await moveCopy(owner, item.id);
+    await owner.delete(`/items/${duplicateId}`);
+    await takeSteps("report", "reissue");
+
+    await expectVoidCopyOn(owner, item.id);
+    expect(await owner.list("/deliveries")).toMatchObject([{ status: "claimed" }]);
+  });
+
+  test("follows them to another home", async () => {
+    const { owner, takeSteps } = await fileReport();
+    const cabin = await owner.create("/properties", { name: "Cabin" });
+    const stove = await owner.create("/items", { propertyId: cabin.id, name: "Stove" });
+    await moveCopy(owner, stove.id);
+    await takeSteps("reissue");
+    await expectVoidCopyOn(owner, stove.id);
+  });
+
+  test("follows a merge of their item", async () => {
+    const { owner, item, duplicateId, takeSteps } = await fileReport();
+    await owner.create(`/items/${item.id}/merge`, { duplicateId });
+    await takeSteps("reissue");
+    await expectVoidCopyOn(owner, item.id);
+  });
+
+  test("reaches an entry in the trash, which is restored without its void cost", async () => {
+    const { owner, duplicateId, takeSteps } = await fileReport();
+    const [{ id }] = await owner.list("/service-records");
+    await owner.delete(`/service-records/${id}`);
+    await takeSteps("reissue");
+    await owner.create(`/trashed-records/${id}/restore`);
+    await expectVoidCopyOn(owner, duplicateId);
   });
 });

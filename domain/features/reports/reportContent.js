@@ -4,7 +4,7 @@ import { sortedBy } from "../../utils/lists.js";
 import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
 import { getSigningDate, selectSignature } from "../business/signatures.js";
-import { longestWarranty, warrantyStatus } from "../equipment/warranty.js";
+import { selectMainWarranty, warrantyStatus } from "../equipment/warranty.js";
 
 const FIRM = [
   "name",
@@ -46,7 +46,7 @@ const equipmentOf = (rows, job, { date, total }) => {
   return items.map((item, index) => {
     const own = (table) => rows[table].filter(({ itemId }) => itemId === item.id);
     const [{ summary = null, taskIds = [] } = {}] = own("jobWork");
-    const warranty = longestWarranty(own("warranties"));
+    const warranty = selectMainWarranty(own("warranties"), date);
     const covered = warranty && warrantyStatus(warranty, date) !== "expired";
     // Until completion moves it on, a task done today still shows the date that it was due.
     const ahead = own("tasks").filter(

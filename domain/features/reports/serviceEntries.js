@@ -1,5 +1,7 @@
 const MAX_SUMMARY = 500;
 
+export const NO_COST = { cost: null, currency: null };
+
 const shortened = (text) => {
   const characters = [...text];
   return characters.length > MAX_SUMMARY

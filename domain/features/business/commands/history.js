@@ -3,7 +3,8 @@ import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { loadReportContent } from "../../reports/reportContent.js";
-import { entriesFor } from "../../reports/serviceEntries.js";
+import { entriesFor, NO_COST } from "../../reports/serviceEntries.js";
+import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
 
 const TABLE = "serviceRecords";
 
@@ -26,6 +27,7 @@ const rewrite = async (ctx, job) => {
   for (const { id } of earlier) ctx.db.remove(TABLE, id);
   for (const record of records) {
     const { createdAt = ctx.now } = earlier.find(({ id }) => id === record.id) ?? {};
+    await amendTrashedRecord(ctx, record.id, record);
     // One that somebody deleted stays deleted.
     if (!(await ctx.db.get("tombstones", record.id))) insert(ctx, TABLE, { ...record, createdAt });
   }
@@ -36,10 +38,13 @@ const rewrite = async (ctx, job) => {
 
 /** An item's first record is the visit, which alone has the notes, photos and cost. */
 const amendVisits = async (ctx, job, changes) => {
-  const { notes, photoKeys } = job;
+  const values = { notes: job.notes || null, photoKeys: job.photoKeys, ...changes };
+  for (const itemId of job.itemIds) {
+    await amendTrashedRecord(ctx, deriveRecordId(job, itemId, 0), values);
+  }
   for (const record of await recordsOf(ctx, job)) {
     if (record.id !== deriveRecordId(job, record.itemId, 0)) continue;
-    ctx.db.put(TABLE, { ...record, notes: notes || null, photoKeys, ...changes });
+    ctx.db.put(TABLE, { ...record, ...values });
   }
 };
 
@@ -51,5 +56,5 @@ export const updateHistory = async (ctx, job) => {
   const { status } = job;
   if (status === "completed") await rewrite(ctx, job);
   if (status === "invoiced") await amendVisits(ctx, job);
-  if (status === "cancelled") await amendVisits(ctx, job, { cost: null, currency: null });
+  if (status === "cancelled") await amendVisits(ctx, job, NO_COST);
 };

@@ -3,8 +3,9 @@ import { insert, purge } from "../../../commands/rows.js";
 import { unique } from "../../../utils/lists.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { squash } from "../../search/search.js";
+import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
 import { deriveFiledId, deriveRecordId } from "../placements.js";
-import { entriesFor } from "../serviceEntries.js";
+import { entriesFor, NO_COST } from "../serviceEntries.js";
 
 // The service records and receipts that a delivery keeps in the records of `ctx.viewer`.
 
@@ -38,15 +39,18 @@ const findOwnTaskId = async (ctx, itemId, firmTask) => {
 
 const writeRecords = async (ctx, delivery, piece, itemId) => {
   const { jobId, sheet } = delivery;
-  const entries = entriesFor(sheet, piece);
+  const entries = entriesFor(sheet, piece).map((entry) => ({
+    ...entry,
+    ...(sheet.voided && NO_COST),
+  }));
   const ids = entries.map((_, index) => deriveRecordId(delivery, piece.itemId, index));
-  for (const [index, entry] of entries.entries()) {
+  for (const [index, { taskId: firmTaskId, ...entry }] of entries.entries()) {
+    await amendTrashedRecord(ctx, ids[index], entry);
     const row = await loadWritableRow(ctx, "serviceRecords", ids[index], itemId);
     if (!row) continue;
-    const firmTask = piece.tasksDone.find(({ id }) => id === entry.taskId);
+    const firmTask = piece.tasksDone.find(({ id }) => id === firmTaskId);
     const taskId = await findOwnTaskId(ctx, row.itemId, firmTask);
-    const voidedCost = sheet.voided && { cost: null, currency: null };
-    insert(ctx, "serviceRecords", { ...row, ...entry, ...voidedCost, jobId, taskId });
+    insert(ctx, "serviceRecords", { ...row, ...entry, jobId, taskId });
     for (const id of unique([row.taskId, taskId])) await refreshSchedule(ctx, id);
   }
   return ids;
@@ -58,6 +62,7 @@ const writeReceipt = async (ctx, delivery, piece, itemId) => {
   const placedId = placements[piece.itemId];
   const pieceIds = Object.keys(placements).filter((pieceId) => placements[pieceId] === placedId);
   const id = deriveFiledId(delivery, pieceIds.sort()[0], "deliveredReceipt", jobId, placedId);
+  await amendTrashedRecord(ctx, id, pdf);
   const row = await loadWritableRow(ctx, "documents", id, itemId);
   if (row) insert(ctx, "documents", { ...row, ...pdf, jobId, type: "receipt" });
   return id;
@@ -80,10 +85,12 @@ export const writeFiledRows = async (ctx, delivery) => {
 export const removeOutdatedRows = async (ctx, delivery, home, currentIds) => {
   const visits = await findEditableVisits(ctx, delivery);
   const scopes = unique([home, ...visits].map(({ scope }) => scope));
-  const findOutdated = async (table) => {
-    const rows = await ctx.db.find(table, { jobId: delivery.jobId, scope: scopes });
-    return rows.filter(({ id }) => !currentIds.includes(id));
-  };
+  const isOutdated = ({ id }) => !currentIds.includes(id);
+  const findOutdated = async (table) =>
+    (await ctx.db.find(table, { jobId: delivery.jobId, scope: scopes })).filter(isOutdated);
+  const trashedRecords = await ctx.db.find("trashedRecords", { scope: scopes });
+  const isOfJob = ({ values }) => values.jobId === delivery.jobId;
+  await purge(ctx, "trashedRecords", trashedRecords.filter(isOfJob).filter(isOutdated));
   await purge(ctx, "documents", await findOutdated("documents"));
   for (const { id, taskId } of await findOutdated("serviceRecords")) {
     ctx.db.remove("serviceRecords", id);
@@ -93,6 +100,9 @@ export const removeOutdatedRows = async (ctx, delivery, home, currentIds) => {
 
 export const clearFiledCosts = async (ctx, delivery) => {
   for (const visit of await findEditableVisits(ctx, delivery)) {
-    ctx.db.put("serviceRecords", { ...visit, cost: null, currency: null });
+    ctx.db.put("serviceRecords", { ...visit, ...NO_COST });
+  }
+  for (const pieceId in delivery.placements) {
+    await amendTrashedRecord(ctx, deriveRecordId(delivery, pieceId, 0), NO_COST);
   }
 };

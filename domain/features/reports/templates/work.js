@@ -22,11 +22,14 @@ const fact = (label, value) =>
     ${value}
   </div>`;
 
-const pieceCard = (piece, press) => {
+const describeWarranty = ({ lifetime, startDate, endDate }, visitDate, { t, format }) => {
+  if (startDate > visitDate) return t("starts", { date: format.date(startDate) });
+  return lifetime ? t("lifetime") : t("until", { date: format.date(endDate) });
+};
+
+const pieceCard = (piece, visitDate, press) => {
   const { t, format } = press;
   const { name, brand, room, model, serial, installDate, warranty, summary, tasksDone } = piece;
-  const cover = ({ lifetime, endDate }) =>
-    lifetime ? t("lifetime") : t("until", { date: format.date(endDate) });
   const mark = (kind, text) => renderAddedMark({ kind, itemId: piece.itemId, text }, press);
   const tasks = tasksDone.map(({ title }) => html`<li>${typed(title)}${mark("work", title)}</li>`);
   return html`<div class="card piece whole">
@@ -36,7 +39,7 @@ const pieceCard = (piece, press) => {
     <div class="facts">
       ${fact(t("model"), code(model))} ${fact(t("serial"), code(serial))}
       ${fact(t("installed"), installDate && format.date(installDate))}
-      ${fact(t("warranty"), warranty && cover(warranty))}
+      ${fact(t("warranty"), warranty && describeWarranty(warranty, visitDate, press))}
     </div>
     ${renderParagraphs(summary, () => mark("work", summary))}
     ${
@@ -48,8 +51,8 @@ const pieceCard = (piece, press) => {
   </div>`;
 };
 
-export const workDone = ({ equipment }, press) =>
-  equipment.length > 0 && equipment.map((piece) => pieceCard(piece, press));
+export const workDone = ({ equipment, date }, press) =>
+  equipment.length > 0 && equipment.map((piece) => pieceCard(piece, date, press));
 
 export const dueNext = ({ equipment }, { format }) => {
   const tasks = equipment.flatMap((piece) => piece.dueNext.map((task) => ({ ...task, piece })));
