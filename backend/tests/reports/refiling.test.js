@@ -1,3 +1,4 @@
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -108,7 +109,7 @@ describe("a later edition", () => {
 
   test("follows a merge of their item", async () => {
     const { owner, item, duplicateId, takeSteps } = await fileReport();
-    await owner.create(`/items/${item.id}/merge`, { duplicateId });
+    await owner.create(`/items/${duplicateId}/merge`, { intoId: item.id });
     await takeSteps("reissue");
     await expectVoidCopyOn(owner, item.id);
   });
@@ -120,5 +121,19 @@ describe("a later edition", () => {
     await takeSteps("reissue");
     await owner.create(`/trashed-records/${id}/restore`);
     await expectVoidCopyOn(owner, duplicateId);
+  });
+
+  test("reaches a PDF in the trash, which keeps its new file", async () => {
+    const { owner, takeSteps } = await fileReport();
+    const [{ id }] = await owner.list("/documents");
+    await owner.delete(`/documents/${id}`);
+    await takeSteps("reissue");
+    server.parts.clock.advance(7 * DAY);
+    await server.parts.worker.runChores();
+    await owner.create(`/trashed-records/${id}/restore`);
+
+    const { name, mediaKey } = await owner.read(`/documents/${id}`);
+    expect(name).toContain("VOID");
+    expect((await owner.get(`/media/${mediaKey}`)).status).toBe(200);
   });
 });

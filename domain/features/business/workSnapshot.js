@@ -8,7 +8,7 @@ export const NOTE_DIGEST_LENGTH = 16;
 
 export const NO_CHANGES = { added: [], removed: [] };
 
-export const splitParagraphs = (text) => (text ? text.split(/\n+/) : []);
+export const splitParagraphs = (text) => (text ?? "").split("\n").filter(Boolean);
 
 const digestParagraph = (text) => digestOfText(text).slice(0, NOTE_DIGEST_LENGTH);
 
