@@ -18,8 +18,8 @@ const selectOpenJobs = (view, scope) =>
 export const selectClosedJobs = (view, scope) =>
   newestJobsFirst(view.find("jobs", { status: ["invoiced", "cancelled"], scope }));
 
-/** The firm's current work, as the named lists that Home and the Jobs tab show. */
-export const selectJobLists = (view, scope, userId, today) => {
+/** The lists of the firm's first screen. They read only what `startupSnapshot.js` holds. */
+export const selectStartupJobLists = (view, scope, userId, today) => {
   const open = selectOpenJobs(view, scope);
   const queues = groupBy(open, queueOf);
   const midnight = new Date(`${plusDays(today, 1)}T00:00:00`).toISOString();
@@ -35,10 +35,15 @@ export const selectJobLists = (view, scope, userId, today) => {
     upcoming: queues.get("upcoming") ?? [],
     awaitingSignature: queues.get("awaitingSignature") ?? [],
     toInvoice: queues.get("toInvoice") ?? [],
-    toSend: newestJobsFirst(selectUnsentJobs(view, scope)),
-    sendFailed: soonestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
   };
 };
+
+/** The firm's current work, as the named lists that Home and the Jobs tab show. */
+export const selectJobLists = (view, scope, userId, today) => ({
+  ...selectStartupJobLists(view, scope, userId, today),
+  toSend: newestJobsFirst(selectUnsentJobs(view, scope)),
+  sendFailed: soonestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
+});
 
 export const selectTasksDue = (view, scope, today) => {
   const urgencyOf = urgencyOn(today);
