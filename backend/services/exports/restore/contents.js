@@ -31,7 +31,9 @@ const readProperties = async (readTable, propertyIds, mappers) => {
   const propertyIdsByRow = new Map(propertyIds.map((propertyId) => [propertyId, propertyId]));
   for (const table of RESTORED_TABLES) {
     const field = getOwningField(table);
-    const groups = groupBy(await readTable(table), (row) => propertyIdsByRow.get(row[field]));
+    const groups = groupBy(await readTable(table), (row) =>
+      propertyIdsByRow.get(row[field] ?? row.id),
+    );
     for (const [propertyId, records] of properties) {
       records[table] = (groups.get(propertyId) ?? []).map((row) =>
         parseExportedRow(table, row, mappers),
