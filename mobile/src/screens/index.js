@@ -64,7 +64,6 @@ const AREAS = [
   rentals,
   labels,
   settings,
-  sync,
   trash,
   reminders,
   sharing,
@@ -72,6 +71,7 @@ const AREAS = [
   imports,
   handovers,
   exportsArea,
+  sync,
   accounts,
 ];
 
