@@ -45,6 +45,15 @@ describe.each(STORES)("an inspection's tenancy, on %s", (store) => {
     expect(await listMailedInspectionIds(server, next)).toEqual([]);
   });
 
+  test("the landlord sees that a tenant's copy could not be mailed", async () => {
+    const tenant = await rental.admitTenant();
+    server.parts.mailer.refusal = "550 No such mailbox";
+    const { id } = await rental.holdInspection("check_in");
+    expect(await listMailedInspectionIds(server, tenant)).toEqual([]);
+    const query = `inspectionId=${id}&recipientId=${tenant.user.id}`;
+    expect(await rental.landlord.list(`/mails?${query}`)).toMatchObject([{ status: "failed" }]);
+  });
+
   test("a check-in after a signed check-out is the next tenant's", async () => {
     const former = await moveIn();
     await rental.holdInspection("check_out");

@@ -1,3 +1,4 @@
+import { blankPicture } from "../../../test/support/files.js";
 import { newRental, signBoth, tenantOf, uploadPhoto } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
@@ -73,6 +74,15 @@ describe.each(STORES)("inspections, on %s", (store) => {
     ]) {
       expect((await tenant.patch(path, change)).body.code).toBe("read_only");
     }
+  });
+
+  test.each(["landlordSig", "tenantSig"])("a white image is refused as %s", async (field) => {
+    const rental = await newRental(server);
+    const { path } = await inspect(rental);
+    const key = await rental.landlord.upload(
+      await blankPicture(300, 100, "white").png().toBuffer(),
+    );
+    expect((await rental.landlord.patch(path, { [field]: key })).body.code).toBe("signature_blank");
   });
 
   test("every edit clears the signatures, and a save that changes nothing does not", async () => {

@@ -20,7 +20,7 @@ describe.each(STORES)("a problem's repair, on %s", (store) => {
   const resolveProblem = async () => {
     const reported = await reportProblem();
     const { serviceRecordId } = await reported.resolve();
-    return { ...reported, serviceRecordId, entryPath: `/service-records/${serviceRecordId}` };
+    return { ...reported, entryPath: `/service-records/${serviceRecordId}` };
   };
 
   test("an edit to its date and summary reaches the tenant", async () => {
@@ -46,6 +46,14 @@ describe.each(STORES)("a problem's repair, on %s", (store) => {
     const { landlord, tenant, path, entryPath } = await resolveProblem();
     await landlord.delete(entryPath);
     expect(await tenant.read(path)).toMatchObject({ status: "open", resolution: null });
+  });
+
+  test("restoring it resolves the problem again", async () => {
+    const { landlord, tenant, path, entryPath } = await resolveProblem();
+    await landlord.delete(entryPath);
+    const [trashed] = await landlord.list("/trashed-records");
+    await landlord.create(`/trashed-records/${trashed.id}/restore`);
+    expect(await tenant.read(path)).toMatchObject({ status: "resolved", resolution: "New pump" });
   });
 
   test("it stays in the item's history when the landlord reopens the problem", async () => {

@@ -9,6 +9,7 @@ export default {
   tenancy_ended: "That tenancy has ended. Start a new one.",
   tenancy_ambiguous: "More than one of this unit's tenancies could be meant. Say which.",
   tenancy_named_twice: "Choose a tenancy or name a new tenant, but not both.",
+  tenant_not_chosen: "Choose whose inspection this is.",
   home_rented: "Your tenancy shows in this home, so the home stays while you rent.",
   previous_tenancy_open: "Ask your landlord to end the previous tenancy and invite you again.",
   check_in_not_assignable: "This check-in cannot be added to that tenancy.",

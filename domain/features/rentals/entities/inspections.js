@@ -120,14 +120,15 @@ export const inspections = defineEntity({
       ...SHARED,
     },
     contentDigest: { rule: z.hash("sha256"), readers: SHARED.readers, copies: [] },
-    landlordSig: { ...OPTIONAL_FILE, input: true, ...SHARED },
+    landlordSig: { ...OPTIONAL_FILE, isSignature: true, input: true, ...SHARED },
     landlordSigning: { rule: optional(signingRule), ...SHARED },
-    tenantSig: { ...OPTIONAL_FILE, input: true, ...SHARED },
+    tenantSig: { ...OPTIONAL_FILE, isSignature: true, input: true, ...SHARED },
     tenantSigning: { rule: optional(signingRule), ...SHARED },
     lockedAt: { rule: optional(instant), ...SHARED },
     // A signature given on the landlord's device for content that has changed since.
     supersededSignature: {
       rule: optional(signatureRule),
+      isSignature: true,
       mapFiles: (value, mapKey) => ({ ...value, signatureKey: mapKey(value.signatureKey) }),
       readers: [],
       copies: [],

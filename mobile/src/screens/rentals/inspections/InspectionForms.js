@@ -5,6 +5,7 @@ import { Card } from "../../../components/Common";
 import { DateField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
+import { LowReadingPill } from "./Readings";
 import { ClearsSignatures } from "./Signatures";
 
 const BLANK = Object.fromEntries(
@@ -36,7 +37,7 @@ function ReadingField({ name, checkIn }) {
       label={t(`inspection.readings.${name}`)}
       placeholder={name === "keys" ? t("inspection.keysExample") : undefined}
       hint={hint}
-      warning={isLower && t("inspection.belowReading", { value })}
+      warning={isLower && <LowReadingPill />}
     />
   );
 }

@@ -1,8 +1,13 @@
 import { isBelowCheckIn, READINGS } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Card, Pill, Text } from "../../../components/Common";
 import { Column, Columns, listColumns } from "./RoomState";
+
+export function LowReadingPill() {
+  const { t } = useTranslation();
+  return <Pill tone="warning" icon="alert-outline" label={t("inspection.belowCheckIn")} />;
+}
 
 /** Keys and meter readings, in a check-out beside those of the check-in. */
 export default function Readings({ inspection }) {
@@ -13,7 +18,7 @@ export default function Readings({ inspection }) {
     <Card>
       {!noted.length && <Text tone="muted">{t("inspection.nothingNoted")}</Text>}
       {noted.map((field) => (
-        <View key={field}>
+        <View key={field} style={styles.reading}>
           <Text variant="strong">{t(`inspection.readings.${field}`)}</Text>
           <Columns>
             {columns.map(({ heading, found }) => (
@@ -22,11 +27,11 @@ export default function Readings({ inspection }) {
               </Column>
             ))}
           </Columns>
-          {isBelowCheckIn(inspection, field) && (
-            <Pill tone="warning" icon="alert-outline" label={t("inspection.belowCheckIn")} />
-          )}
+          {isBelowCheckIn(inspection, field) && <LowReadingPill />}
         </View>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ reading: { gap: 4 } });

@@ -50,7 +50,7 @@ export default function StartInspectionSheet({ kind, candidates, lastRooms, onSt
   const needsRooms = Boolean(choice) && !draft && !(kind === "check_out" && tenancy?.checkIn);
 
   const start = ({ tenantName }) => {
-    if (!tenancy && choice !== NEW_TENANT) throw invalidField("choice", "required");
+    if (!tenancy && choice !== NEW_TENANT) throw invalidField("choice", "tenant_not_chosen");
     if (!tenancy && !tenantName.trim()) throw invalidField("tenantName", "required");
     return onStart(tenancy, {
       ...(!tenancy && { tenantName }),

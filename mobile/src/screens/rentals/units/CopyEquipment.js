@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
 import { Button, CheckRow, Notice, Section, Text } from "../../../components/Common";
@@ -16,8 +17,8 @@ import {
 } from "../../../selectors/rentals";
 
 /** The user's buildings with their other `units`, starting with this unit's own. */
-const selectTargets = (view, { scopes }, source) =>
-  findBuildings(view, scopes, source.propertyId)
+const selectTargets = (view, viewer, source) =>
+  findBuildings(view, listPermittedScopes(viewer, "edit"), source.propertyId)
     .map((building) => ({
       ...building,
       units: selectUnits(view, building.id).filter(({ id }) => id !== source.id),

@@ -24,14 +24,17 @@ function TenancyRow({ row: tenancy, editable }) {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const { id, endDate, people } = tenancy;
+  const { id, name, endDate, people } = tenancy;
+  const stay = describeStay(t, format, tenancy);
+  // Its people have rows of their own below.
+  const isNamedByPeople = !name && people.length > 0;
   return (
     <>
       <Row
         icon={endDate ? "history" : "key-outline"}
         tone={endDate ? "neutral" : "brand"}
-        title={describeTenancy(tenancy)}
-        subtitle={describeStay(t, format, tenancy)}
+        title={isNamedByPeople ? stay : describeTenancy(tenancy)}
+        subtitle={isNamedByPeople ? undefined : stay}
         onPress={editable ? () => setIsEditing(true) : undefined}
       >
         {!endDate && !people.length && (

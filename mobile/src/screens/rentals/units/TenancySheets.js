@@ -19,6 +19,7 @@ export function EditTenancySheet({ tenancy, onClose }) {
         name="name"
         autoCapitalize="words"
         label={t("tenancy.name")}
+        hint={t("tenancy.nameHint")}
         placeholder={describeTenancy(tenancy)}
       />
       <DateField name="startDate" label={t("tenancy.startDate")} />
