@@ -54,15 +54,18 @@ describe.each(STORES)("an inspection's tenancy, on %s", (store) => {
     expect(await rental.landlord.list(`/mails?${query}`)).toMatchObject([{ status: "failed" }]);
   });
 
-  test("a check-in after a signed check-out is the next tenant's", async () => {
-    const former = await moveIn();
-    await rental.holdInspection("check_out");
-    const checkIn = await rental.holdInspection("check_in");
-    await rental.endTenancy(former);
+  test.each([false, true])(
+    "a check-in after a signed check-out is the next tenant's (former tenancy named: %s)",
+    async (isNamed) => {
+      const former = await moveIn();
+      const { tenancyId } = await rental.holdInspection("check_out");
+      const checkIn = await rental.holdInspection("check_in", isNamed ? { tenancyId } : {});
+      await rental.endTenancy(former);
 
-    expect(await listInspectionIds(await rental.admitTenant())).toEqual([checkIn.id]);
-    expect(await listInspectionIds(former)).not.toContain(checkIn.id);
-  });
+      expect(await listInspectionIds(await rental.admitTenant())).toEqual([checkIn.id]);
+      expect(await listInspectionIds(former)).not.toContain(checkIn.id);
+    },
+  );
 
   test.each([{}, { tenancyId: null }])(
     "the second of two uninvited tenants is compared with their own check-in, given %j",

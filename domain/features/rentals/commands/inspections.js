@@ -14,6 +14,7 @@ import {
 } from "../inferTenancy.js";
 import { blankRoom, PARTIES } from "../inspections.js";
 import { partyTo } from "../parties.js";
+import { isCheckedOut } from "../tenancies.js";
 import { checkTenancyId, loadTenancies, purgeUnusedTenancy, startTenancy } from "./occupancy.js";
 import { loadCheckInSnapshot, refreshCheckOuts, reviseInspection } from "./revision.js";
 import { applySignature, loadUnlocked, saveInspection } from "./signing.js";
@@ -36,9 +37,12 @@ const withSignatures = (ctx, row, sent, earlier = {}) =>
  */
 const findTenancyId = async (ctx, { unitId, kind, tenancyId, tenantName }) => {
   if (tenancyId && tenantName) throw invalidField("tenantName", "tenancy_named_twice");
-  if (tenancyId) return checkTenancyId(ctx, { unitId, tenancyId });
   if (tenantName) return null;
   const tenancies = await loadTenancies(ctx.db, unitId);
+  // A check-in after a signed check-out is the next tenant's, whatever an outdated device says.
+  const isPast = tenancies.some((tenancy) => tenancy.id === tenancyId && isCheckedOut(tenancy));
+  if (kind === "check_in" && isPast) return null;
+  if (tenancyId) return checkTenancyId(ctx, { unitId, tenancyId });
   // A null `tenancyId` says that the inspection is for someone who has no invitation.
   const isUninvited = tenancyId === null;
   if (kind === "check_in") return isUninvited ? null : inferCheckInTenancy(tenancies)?.id;

@@ -35,15 +35,24 @@ const getDefaultChoice = (kind, [first, second]) => {
  * Asks whose inspection this is, among the tenancies in `candidates`, and with which rooms it
  * starts. It calls `onStart(tenancy, input)`, with no tenancy for a new tenant.
  */
-export default function StartInspectionSheet({ kind, candidates, lastRooms, onStart, onClose }) {
+export default function StartInspectionSheet({
+  unitId,
+  kind,
+  candidates,
+  lastRooms,
+  onStart,
+  onClose,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const layouts = listLayouts(t, lastRooms);
-  const form = useRecordForm({
+  const blank = {
     choice: getDefaultChoice(kind, candidates),
     tenantName: "",
     layout: layouts.last ? "last" : "oneBedroom",
-  });
+  };
+  // The id keeps a separate draft of this form for each unit and kind.
+  const form = useRecordForm(blank, { id: `${unitId}/${kind}` });
   const { choice, layout } = useWatch({ control: form.control });
   const tenancy = candidates.find(({ id }) => id === choice);
   const draft = findDraft(tenancy, kind);

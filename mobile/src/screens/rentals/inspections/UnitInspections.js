@@ -61,6 +61,7 @@ export default function UnitInspections({ unit: { id: unitId }, editable }) {
       )}
       {askedKind && (
         <StartInspectionSheet
+          unitId={unitId}
           kind={askedKind}
           candidates={candidates[askedKind]}
           lastRooms={inspections[0]?.rooms ?? []}

@@ -31,7 +31,7 @@ export function EditTenancySheet({ tenancy, onClose }) {
 export function EndTenancySheet({ tenancy, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ endDate: later(useToday(), tenancy.startDate) });
+  const form = useRecordForm({ endDate: later(useToday(), tenancy.startDate) }, tenancy);
   const save = (values) => client.run("endTenancy", { ...values, id: tenancy.id });
   return (
     <FormSheet
