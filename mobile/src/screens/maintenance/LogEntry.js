@@ -16,7 +16,7 @@ import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import CostFields from "../../components/Maintenance/CostFields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
-import { useClient, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -41,6 +41,12 @@ const editsOf = (opened, values, { changes, seen }, disclosures) => [
   ...photoEdits({ ...PHOTO_COMMANDS, target: { id: opened.id }, opened }, values),
 ];
 
+/** The problem that an entry resolved repeats its summary, even if the item is not shared. */
+const selectProblemTargets = (view, serviceRecordId = []) =>
+  view
+    .find("problems", { serviceRecordId })
+    .map((row) => ({ table: "problems", row, fieldMap: { resolution: "summary" } }));
+
 function EntryForm({ item, task, entry, isTaskDeleted }) {
   const { t } = useTranslation();
   const client = useClient();
@@ -57,7 +63,12 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
 
   const newEntry = { itemId: item.id, scope: item.scope, summary: task?.title };
   const row = entry ?? inheritConsents(newEntry, "summary", task, "title");
-  const { notice, listDecisions } = useFormDisclosures(form, { table: "serviceRecords", row });
+  const problemTargets = useRecords(selectProblemTargets, entry?.id);
+  const { notice, listDecisions } = useFormDisclosures(
+    form,
+    { table: "serviceRecords", row },
+    ...problemTargets,
+  );
 
   const edit = (values, edits) => client.runAll(editsOf(opened, values, edits, listDecisions()));
   const add = async ({ newPhotos: files, ...values }) => {
