@@ -1,0 +1,150 @@
+// An edit is `(context, n) => requests`: the commands that a device runs together. `n` varies its
+// values. `context` has the world's records, and `pickRow(table)`, which returns one of the device's.
+import { plusDays } from "@tendbook/domain/utils/dates.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+import { newEmail } from "../support/account.js";
+import { pickedPhoto } from "../support/files.js";
+import { IGNITER } from "../support/firm.js";
+
+const getDate = (n) => plusDays("2027-01-07", n);
+
+const run = (name, buildInput) => (context, n) => [{ name, input: buildInput(context, n) }];
+
+/** `createdId` names what must be on the server in the end. */
+const create = (name, buildInput) => (context, n) => {
+  const id = newId();
+  return [{ name, input: { ...buildInput(context, n), id }, createdId: id }];
+};
+
+const editText = (name, field, selectRow) => (context, n) => {
+  const row = selectRow(context);
+  return [{ name, input: { id: row.id, [field]: `${field} ${n}` }, seen: { [field]: row[field] } }];
+};
+
+const addPhoto = (name, buildInput) => async (context) => {
+  const photo = await pickedPhoto();
+  const input = { ...buildInput(context), mediaKey: photo.key };
+  return [{ name, input, files: [photo], createdId: photo.key }];
+};
+
+/** Takes a new job from its request to its report. */
+const workWholeJob = async ({ customer, site, siteItem }) => {
+  const id = newId();
+  const signature = await pickedPhoto();
+  const place = { customerId: customer.id, propertyId: site.id, itemIds: [siteItem.id] };
+  return [
+    { name: "addJob", input: { id, ...place }, createdId: id },
+    { name: "startJob", input: { id } },
+    { name: "addJobLine", input: { jobId: id, ...IGNITER } },
+    { name: "signJob", input: { id, signatureKey: signature.key }, files: [signature] },
+    { name: "completeJob", input: { id } },
+    { name: "invoiceJob", input: { id } },
+    { name: "sendReport", input: { id } },
+  ];
+};
+
+const addAndDeleteWarranty = ({ item }, n) => {
+  const id = newId();
+  return [
+    { name: "addWarranty", input: { id, itemId: item.id, startDate: getDate(n), lifetime: true } },
+    { name: "deleteWarranty", input: { id } },
+  ];
+};
+
+const deleteAndRestoreWarranty = ({ warranty: { id } }) => [
+  { name: "deleteWarranty", input: { id } },
+  { name: "restoreRecord", input: { id } },
+];
+
+const pickItem = ({ pickRow }) => pickRow("items");
+
+/** These need only a home with an item, a task and an entry, and none is ever refused. */
+export const HOUSEHOLD_EDITS = {
+  items: [
+    create("addItem", ({ home }, n) => ({ propertyId: home.id, name: `Item ${n}` })),
+    editText("editItem", "name", pickItem),
+    editText("editItem", "room", pickItem),
+    run("trashItem", (context) => ({ id: pickItem(context).id })),
+  ],
+  tasks: [
+    run("editTask", ({ pickRow }, n) => ({ id: pickRow("tasks").id, nextDueDate: getDate(n) })),
+  ],
+  serviceRecords: [
+    create("logService", ({ pickRow }, n) => {
+      const { id: taskId, itemId } = pickRow("tasks");
+      return { itemId, taskId, date: getDate(n), summary: "Done" };
+    }),
+    addPhoto("addServicePhoto", ({ pickRow }) => ({ id: pickRow("serviceRecords").id })),
+  ],
+};
+
+/** The edits that change each table, in a world from `buildWorld`. */
+export const EDITS = {
+  ...HOUSEHOLD_EDITS,
+  users: [run("editProfile", (_, n) => ({ displayName: `Name ${n}` }))],
+  reminderSettings: [run("editReminderSettings", (_, n) => ({ hour: 9 + (n % 10) }))],
+  notices: [run("readNotice", ({ notice }) => ({ id: notice.id }))],
+  properties: [editText("editProperty", "name", ({ home }) => home)],
+  memberships: [
+    create("invite", ({ home }) => ({
+      scopeType: "property",
+      scopeId: home.id,
+      role: "viewer",
+      inviteEmail: newEmail(),
+    })),
+  ],
+  mails: [run("retryMail", ({ failedMail }) => ({ id: failedMail.id }))],
+  documents: [addPhoto("addDocument", ({ item }) => ({ itemId: item.id, type: "photo" }))],
+  warranties: [editText("editWarranty", "provider", ({ warranty }) => warranty)],
+  trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
+  shareLinks: [run("revokeShareLink", ({ shareLink }) => ({ id: shareLink.id }))],
+  handovers: [run("endHandover", ({ handover }) => ({ id: handover.id }))],
+  deliveries: [
+    run("claimDelivery", ({ delivery, building }) => ({
+      id: delivery.id,
+      propertyId: building.id,
+    })),
+  ],
+
+  units: [
+    editText("editUnit", "label", ({ unit }) => unit),
+    run("copyEquipment", ({ unit, nextDoor }) => ({ id: unit.id, unitIds: [nextDoor.id] })),
+  ],
+  tenancies: [
+    run("editTenancy", ({ tenancy }, n) => ({ id: tenancy.id, startDate: getDate(-1000 - n) })),
+  ],
+  inspections: [
+    run("saveRoom", ({ inspection }, n) => ({
+      id: inspection.id,
+      room: `Room ${n % 3}`,
+      rating: 1 + (n % 5),
+    })),
+    addPhoto("addRoomPhoto", ({ inspection }) => ({ id: inspection.id, room: "Kitchen" })),
+  ],
+  problems: [
+    create("reportProblem", ({ unit }, n) => ({ unitId: unit.id, description: `Leak ${n}` })),
+  ],
+
+  businesses: [editText("editBusiness", "phone", ({ business }) => business)],
+  customers: [editText("editCustomer", "phone", ({ customer }) => customer)],
+  jobs: [
+    editText("editJob", "problem", ({ job }) => job),
+    addPhoto("addJobPhoto", ({ job }) => ({ id: job.id })),
+  ],
+  jobLines: [create("addJobLine", ({ job }) => ({ jobId: job.id, ...IGNITER }))],
+  linePrices: [editText("editJobLine", "description", ({ jobLine }) => jobLine)],
+  jobNotes: [create("addJobNote", ({ job }, n) => ({ jobId: job.id, text: `Note ${n}` }))],
+  jobWork: [
+    run("recordWork", ({ job, siteItem }, n) => ({
+      id: job.id,
+      itemId: siteItem.id,
+      summary: `Work ${n}`,
+    })),
+  ],
+  jobSignatures: [workWholeJob],
+  invoices: [workWholeJob],
+  reports: [workWholeJob],
+};
+
+/** No command writes these, so no device can change them offline. */
+export const ONLINE_ONLY_TABLES = ["calendarLinks"];
