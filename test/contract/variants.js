@@ -1,0 +1,47 @@
+import { DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
+import { newId } from "@tendbook/domain/utils/ids.js";
+
+const buildReportContent = () => ({
+  date: "2020-01-01",
+  firm: { name: "Harbor Heating", logoKey: newId() },
+  signature: { key: newId() },
+  photoKeys: [newId()],
+});
+
+/**
+ * The values that a field's own rule cannot give: those that a constraint ties to other fields, and
+ * required server fields. A table gets one row for each variant, or one row if it has none, and
+ * other rows refer to the first. `ids` maps each table to the id of that row.
+ */
+export const buildVariants = (ids, photo) => ({
+  properties: [
+    ids.businesses ? { ownerId: null } : { ownerId: ids.users, rented: false, soldAt: null },
+  ],
+  memberships: [{ userId: ids.users, scopeType: "unit", role: "tenant", status: "removed" }],
+  items: [{ retiredDate: null, deletedAt: null }, { deletedAt: null }, {}],
+  documents: [
+    ...DOCUMENT_TYPES.map((type) => ({ ...photo, type, jobId: null })),
+    { ...photo, type: "receipt" },
+  ],
+  warranties: [{ lifetime: false, endDate: "2199-01-01" }, { endDate: null }],
+  tasks: [{ intervalMonths: null, active: true, paused: false }, { intervalDays: null }],
+  tenancies: [{ endDate: null }, {}],
+  inspections: [{ keeperIds: [ids.users] }],
+  problems: [{ status: "resolved" }],
+  handovers: [{ status: "withdrawn" }],
+  shareLinks: [{ createdBy: ids.users, tokenHash: newId() }],
+  calendarLinks: [{ tokenHash: newId() }],
+  mails: [{ status: "failed", params: {} }],
+  businesses: [{ lastInvoice: 0 }],
+  jobs: [
+    {
+      status: "invoiced",
+      contentDigest: "f".repeat(64),
+      signedDigest: "f".repeat(64),
+      archived: false,
+    },
+  ],
+  invoices: [{ content: buildReportContent() }],
+  reports: [{ invoiceId: ids.invoices, status: "failed", attempt: 1 }],
+  deliveries: [{ sheet: buildReportContent(), customerId: newId(), edition: "1" }],
+});
