@@ -20,8 +20,8 @@ export const properties = defineEntity({
   exported: true,
   fields: {
     ownerId: { rule: optional(id), readers: [], copies: [] },
-    businessId: { rule: optional(id), readers: [], copies: [] },
-    customerId: { rule: optional(id), readers: [], copies: [] },
+    businessId: { rule: optional(id), readers: [], copies: ["restore"] },
+    customerId: { rule: optional(id), readers: [], copies: ["restore"] },
     name: { rule: text(80), input: true, ...IDENTITY },
     address: { rule: optional(text(200)), input: true, ...IDENTITY },
     kind: { rule: z.enum(["home", "rental"]), input: true, default: "home", ...IDENTITY },
