@@ -20,7 +20,7 @@ const isSameView = (a, b) =>
 const findChildren = async (db, parentTable, id) => {
   const children = {};
   for (const { table, field } of listReferrers(parentTable, "parents")) {
-    children[table] = await db.find(table, { [field]: id });
+    children[table] = (children[table] ?? []).concat(await db.find(table, { [field]: id }));
   }
   return children;
 };

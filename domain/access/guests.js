@@ -35,8 +35,9 @@ const findGuestsAs = async (db, reader, table, row) => {
 export const findGuests = async (db, table, row) => {
   const guests = [];
   for (const reader of Object.keys(GUEST_FINDERS)) {
-    for (const guest of await findGuestsAs(db, reader, table, row))
+    for (const guest of await findGuestsAs(db, reader, table, row)) {
       guests.push({ ...guest, reader });
+    }
   }
   return guests;
 };

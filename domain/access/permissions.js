@@ -1,4 +1,5 @@
 import { notFound, Refusal, refused } from "../errors/refusal.js";
+import { restrictViewer } from "./viewer.js";
 import { visibleTo } from "./visibility.js";
 
 /** True if one of the viewer's roles grants `capability` in the scope of `row`. */
@@ -33,6 +34,12 @@ export const loadWholeRow = async (ctx, table, id) => {
   return row;
 };
 
+/** Roles do not add up: a tenant who is also a viewer sees other units, but may not act on them. */
+const isSeenByCapableRole = ({ db, viewer }, capability, { table, row }) => {
+  const memberships = viewer.memberships.filter(({ scope }) => scope === row.scope);
+  return memberships.length <= 1 || visibleTo(db, restrictViewer(viewer, capability), table, row);
+};
+
 /**
  * Returns a whole row on which the viewer has `capability`, by default that of the running
  * command. Every id in a command's input goes through this.
@@ -40,5 +47,6 @@ export const loadWholeRow = async (ctx, table, id) => {
 export const loadPermitted = async (ctx, table, id, capability = ctx.capability) => {
   const row = await loadWholeRow(ctx, table, id);
   checkPermitted(ctx.viewer, capability, row);
+  if (!(await isSeenByCapableRole(ctx, capability, { table, row }))) throw refused("read_only");
   return row;
 };
