@@ -1,7 +1,8 @@
 import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
-import { composedText, mapFileKeys, MAX_PHOTOS, FILE } from "../../../schema/fieldTypes.js";
+import { composedText, FILE, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { derivedId } from "../../../utils/ids.js";
 import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 import { NOTE_DIGEST_LENGTH } from "../workSnapshot.js";
 import { JOB_CHILD, jobLines } from "./jobs.js";
@@ -20,6 +21,10 @@ const snapshotItem = z.object({
   taskTitles: z.array(composedText).max(50),
 });
 
+/** A purged item still needs an id, and one that cannot be another firm's. */
+export const mapItemId = (itemId, mapId) =>
+  mapId("items", itemId) ?? derivedId("purgedItem", itemId);
+
 /** A field that holds the result of `createWorkSnapshot`. */
 export const WORK_SNAPSHOT = {
   rule: optional(
@@ -35,7 +40,7 @@ export const WORK_SNAPSHOT = {
     ...work,
     equipment: work.equipment.map((piece) => ({
       ...piece,
-      itemId: mapId("items", piece.itemId) ?? piece.itemId,
+      itemId: mapItemId(piece.itemId, mapId),
     })),
   }),
 };

@@ -37,7 +37,7 @@ const findOwnTaskId = async (ctx, itemId, firmTask) => {
   return tasks.find(({ title }) => squash(title) === squash(firmTask.title))?.id;
 };
 
-const writeRecords = async (ctx, delivery, piece, itemId) => {
+const writeServiceRecords = async (ctx, delivery, piece, itemId) => {
   const { jobId, sheet } = delivery;
   const entries = entriesFor(sheet, piece).map((entry) => ({
     ...entry,
@@ -75,7 +75,7 @@ export const writeFiledRows = async (ctx, delivery) => {
   for (const piece of sheet.equipment.filter(({ itemId }) => placements?.[itemId])) {
     const visit = await findVisit(ctx, delivery, piece.itemId);
     const itemId = visit?.itemId ?? placements[piece.itemId];
-    ids.push(...(await writeRecords(ctx, delivery, piece, itemId)));
+    ids.push(...(await writeServiceRecords(ctx, delivery, piece, itemId)));
     ids.push(await writeReceipt(ctx, delivery, piece, itemId));
   }
   return ids;
