@@ -1,6 +1,9 @@
+import { listTables } from "@tendbook/domain/schema/registry.js";
+import { findAttachCommand } from "@tendbook/mobile/src/offline/detachFile.js";
 import { openSyncedDevice } from "../support/device.js";
 import { makePhoto, pickedPhoto } from "../support/files.js";
 import { newFirm } from "../support/firm.js";
+import { newRental } from "../support/rental.js";
 import { useServer } from "../support/server.js";
 import {
   addDocument,
@@ -43,6 +46,23 @@ test("a refused document is parked whole", async () => {
   await addDocument(device, item, { ...(await pickedPhoto()), content: { bytes: "<html>" } });
   await device.sync();
   expect(device.unsent()).toMatchObject([{ name: "addDocument", failure: "file_type" }]);
+});
+
+test("a damaged photo does not take a tenant's report", async () => {
+  const { landlord, tenant, unit } = await newRental(server);
+  const device = await openSyncedDevice(server, tenant);
+  const photo = await pickTruncatedPhoto();
+  const input = { unitId: unit.id, description: "The sink leaks", photoKeys: [photo.key] };
+  await device.run("reportProblem", input, { files: [photo] });
+  await device.sync();
+
+  expect(await landlord.list("/problems")).toHaveLength(1);
+  expect(listUnsentNames(device)).toEqual(["addProblemPhoto"]);
+});
+
+test("every list of photos has a command that adds one later", () => {
+  const tables = listTables(({ fileFields }) => fileFields.includes("photoKeys"));
+  expect(tables.filter((table) => !findAttachCommand(table, "photoKeys"))).toEqual([]);
 });
 
 test("a refused logo leaves the old one, and the rest of the edit goes", async () => {

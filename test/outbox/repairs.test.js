@@ -60,6 +60,27 @@ describe("the office deletes a job that was worked and signed offline", () => {
       signatureKey: ink.key,
     });
   });
+
+  test("the signature does not go to another customer's job", async () => {
+    const { firm, device } = await workOnDeletedJob();
+    const customer = await device.run("addCustomer", { businessId: firm.business.id, name: "Lee" });
+    const { id } = await device.run("addJob", { customerId: customer.id });
+    await device.retargetEntry(findEntry(device, "addJobLine"), id);
+    await device.sync();
+
+    expect(listUnsentNames(device)).toEqual(["signJob"]);
+  });
+
+  test("discarding the signature takes the steps that closed the job", async () => {
+    const { device } = await workOnDeletedJob();
+    await device.discard(findEntry(device, "signJob"));
+    expect(listUnsentNames(device)).toEqual([
+      "startJob",
+      "addJobLine",
+      "editJobLine",
+      "addJobPhoto",
+    ]);
+  });
 });
 
 describe("a buyer accepts while work on a kept item is unsent", () => {

@@ -2,7 +2,7 @@ import { toViewer } from "@tendbook/domain/access/viewer.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { selectWorkspaces } from "@tendbook/mobile/src/context/workspaces.js";
 import { MIN_CACHE_ROWS, NotLoadedError } from "@tendbook/mobile/src/offline/startupSnapshot.js";
-import { selectJobLists } from "@tendbook/mobile/src/selectors/business.js";
+import { selectStartupJobLists } from "@tendbook/mobile/src/selectors/business.js";
 import { createDisk, getStoredText, openDevice, openSyncedDevice } from "../support/device.js";
 import { newFirm } from "../support/firm.js";
 import { useServer } from "../support/server.js";
@@ -40,7 +40,7 @@ const selectFirstScreen = ({ view, user }, date = today) => {
     view.get("users", user.id),
     view.find("memberships", { userId: user.id }),
   );
-  const lists = Object.entries(selectJobLists(view, firm.business.scope, user.id, date));
+  const lists = Object.entries(selectStartupJobLists(view, firm.business.scope, user.id, date));
   const describeJobs = (jobs) =>
     jobs.map(({ id, customerId }) => id + view.get("customers", customerId).name).sort();
   return [selectWorkspaces(view, viewer), lists.map(([name, jobs]) => [name, describeJobs(jobs)])];

@@ -42,6 +42,8 @@ export const listLineage = (getRow, table, row) => {
   return [{ table, row }, ...ancestors];
 };
 
+export const getCurrency = (lineage) => lineage.map(({ row }) => row.currency).find(Boolean);
+
 /** Returns `{ table, id }` for each row that the `input` of `command` names. */
 const listReferences = (command, input) =>
   Object.entries(input).flatMap(([field, value]) => {
@@ -62,17 +64,16 @@ const listContextRecords = (references, getRow) => {
 /** Completes `entry` from the outcome of running it on this device. */
 export const describeEntry = (entry, { command, input, row }, { getRow, creators }) => {
   const subject = row ?? getRow(command.table, input.id);
-  const references = listReferences(command, input);
-  const currency = listLineage(getRow, command.table, subject)
-    .map((ancestor) => ancestor.row.currency)
-    .find(Boolean);
-  const creatorIds = unique(references.map(({ id }) => creators.get(id)));
+  const references = listReferences(command, input).filter(
+    ({ id }) => creators.get(id) !== entry.id,
+  );
+  const currency = getCurrency(listLineage(getRow, command.table, subject));
   return {
     ...entry,
     input,
     subject: subject ? { id: subject.id, scope: subject.scope, label: getRowLabel(subject) } : {},
     context: { currency, records: listContextRecords(references, getRow) },
-    requires: creatorIds.filter((id) => id && id !== entry.id),
+    requires: unique(references.flatMap(({ id }) => creators.get(id) ?? [])),
   };
 };
 

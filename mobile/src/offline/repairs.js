@@ -1,7 +1,7 @@
 import { cleanInput } from "@tendbook/domain/commands/run.js";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { withoutFailure } from "./entries.js";
-import { retargetEntries } from "./retarget.js";
+import { getRowLabel, withoutFailure } from "./entries.js";
+import { listLaterSteps, retargetEntries } from "./retarget.js";
 
 /**
  * What a user can do about an unsent change. `change(work)` runs a change to local state and shows
@@ -21,12 +21,13 @@ export const createRepairs = ({ outbox, records, files, change }) => {
   const listApplicable = async (entries) =>
     (await records.dryRun(entries)).filter(({ applies }) => applies).map(({ entry }) => entry);
 
-  /** Returns the entries that cannot succeed without `first`. */
+  /** Returns the entries that build on `first`. */
   const listDependents = async (first) => {
     const waiting = outbox.waiting();
     const unaffected = new Set(await listApplicable(waiting.filter(({ id }) => id !== first.id)));
     const broken = (await listApplicable(waiting)).filter((entry) => !unaffected.has(entry));
-    const ids = new Set([first, ...broken].map(({ id }) => id));
+    const steps = first.failure ? listLaterSteps(listParked(), first) : [];
+    const ids = new Set([first, ...broken, ...steps].map(({ id }) => id));
     for (const { id, requires } of outbox.all())
       if (requires.some((one) => ids.has(one))) ids.add(id);
     return outbox.all().filter(({ id }) => ids.has(id) && id !== first.id);
@@ -56,7 +57,8 @@ export const createRepairs = ({ outbox, records, files, change }) => {
     } catch (error) {
       if (!(error instanceof Refusal) || error.fields) throw error;
       // The fault is not in what was typed. The edit is kept, to be sent to another record.
-      await outbox.put([edited]);
+      const label = getRowLabel(edited.input) ?? entry.subject.label;
+      await outbox.put([{ ...edited, subject: { ...entry.subject, label } }]);
     }
   };
 

@@ -1,6 +1,7 @@
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
-import { notFound, Refusal } from "@tendbook/domain/errors/refusal.js";
+import { notFound } from "@tendbook/domain/errors/refusal.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import { getCurrency, listLineage } from "./entries.js";
 import { listInputFields } from "./inputFields.js";
 
 /** Deleting, sharing or inviting is never repeated on another record. */
@@ -18,6 +19,7 @@ const isMovable = ({ name }) => MOVABLE_CAPABILITIES.includes(COMMANDS.get(name)
 
 /** Returns the `{ table, id }` of the row that `entry` changes, or that it adds a row to. */
 const getTarget = ({ name, input }) => {
+  if (!COMMANDS.has(name)) return null;
   const { table, input: rule } = COMMANDS.get(name);
   const addsRow = rule.shape.id?.safeParse(undefined).success;
   if (!addsRow) return input.id && { table, id: input.id };
@@ -48,6 +50,14 @@ const listRelated = (parked, first) => {
 export const countCompanions = (parked, entry) =>
   listRelated(parked, entry).filter((other) => other.id !== entry.id && hasContent(other)).length;
 
+const isStepOn = (entry, target) => !hasContent(entry) && getTarget(entry)?.id === target.id;
+
+/** Returns the `parked` bare steps that follow `entry` on its row, such as invoicing its job. */
+export const listLaterSteps = (parked, entry) => {
+  const target = getTarget(entry);
+  return parked.filter((other) => target && other.order > entry.order && isStepOn(other, target));
+};
+
 const replaceTarget = (entry, sourceId, target) => {
   const input = Object.fromEntries(
     Object.entries(entry.input).map(([name, value]) => [
@@ -75,12 +85,17 @@ const applyToTarget = async (update, steps, entry) => {
   }
 };
 
-const checkCurrency = (original, moved) => {
-  const hasAmount = listInputFields(original).some(({ kind, value }) => kind === "amount" && value);
-  const { currency = moved.context.currency } = original.context;
-  if (!hasAmount || currency === moved.context.currency) return;
-  const message = `The entry's currency is ${currency}, and the target's ${moved.context.currency}.`;
-  throw Object.assign(new Error(message), { code: "currency_differs" });
+const createError = (code) => Object.assign(new Error(`Cannot retarget: ${code}.`), { code });
+
+/** Throws if `entry` would mean something else on the row whose `lineage` is given. */
+const checkTarget = (entry, source, lineage) => {
+  const { currency, records } = entry.context;
+  const hasAmount = listInputFields(entry).some(({ kind, value }) => kind === "amount" && value);
+  if (hasAmount && currency && currency !== getCurrency(lineage))
+    throw createError("currency_differs");
+  const ids = [source.id, ...lineage.map(({ row }) => row.id)];
+  const hasSameParents = records.every(({ id }) => ids.includes(id));
+  if (entry.input.signatureKey && !hasSameParents) throw createError("signature_bound");
 };
 
 /**
@@ -96,21 +111,25 @@ export const retargetEntries = async ({ view, beginUpdate }, parked, { entry, ta
   const moved = [];
   let steps = [];
 
-  for (const original of listRelated(parked, entry)) {
+  const move = async (original) => {
+    checkTarget(original, source, listLineage(view.get, source.table, target));
     const candidate = replaceTarget(original, source.id, target);
-    if (!hasContent(original) && getTarget(original)?.id === source.id) {
-      steps.push(candidate);
-      continue;
+    try {
+      moved.push(...(await applyToTarget(update, [], candidate)));
+    } catch (error) {
+      if (!steps.length) throw error;
+      moved.push(...(await applyToTarget(update, steps, candidate)));
+      steps = [];
     }
-    const applied = await applyToTarget(update, [], candidate)
-      .catch((error) => applyToTarget(update, steps, candidate).catch(() => Promise.reject(error)))
-      .catch((error) => {
-        if (original.id === entry.id || !(error instanceof Refusal)) throw error;
-        return [];
-      });
-    if (applied.length > 0) checkCurrency(original, applied.at(-1));
-    if (applied.length > 1) steps = [];
-    moved.push(...applied);
+  };
+
+  for (const original of listRelated(parked, entry)) {
+    try {
+      if (isStepOn(original, source)) steps.push(replaceTarget(original, source.id, target));
+      else await move(original);
+    } catch (error) {
+      if (original.id === entry.id || !error.code) throw error;
+    }
   }
   return { moved, obsolete: view.get(source.table, source.id) ? [] : steps };
 };

@@ -21,7 +21,6 @@ const buildStartupQueries = (now) => ({
   memberships: [{}],
   // Yesterday in UTC can be today where the user is.
   jobs: [{ status: OPEN_STATUSES }, { completedDate: { gte: plusDays(dateIn(now, "UTC"), -1) } }],
-  reports: [{ status: "failed" }],
 });
 
 export class NotLoadedError extends Error {}

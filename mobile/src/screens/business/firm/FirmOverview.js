@@ -6,8 +6,9 @@ import { Banner, Card, Loading, Notice, Row, Section } from "../../../components
 import { Screen } from "../../../components/Page";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { useToday } from "../../../hooks/useToday";
 import { openTab } from "../../../navigation/tabs";
-import { selectCustomerCount } from "../../../selectors/business";
+import { selectCustomerCount, selectStartupJobLists } from "../../../selectors/business";
 import JobRow from "../jobs/JobRow";
 import { useIsAdmin, useJobLists, useMaintenanceDue } from "../useFirm";
 import { DueRow } from "./MaintenanceDue";
@@ -35,6 +36,10 @@ function Greeting({ jobs }) {
       message={done > 0 && t("firm.doneSoFar", { count: done })}
     />
   );
+}
+
+function AllQueues({ scope, onOpen }) {
+  return <Queues lists={useJobLists(scope)} onOpen={onOpen} />;
 }
 
 /** It reads every customer and task, so in a large firm it shows after the jobs. */
@@ -71,11 +76,16 @@ function Dashboard({ business, notices, workspaceList }) {
   const { user } = useViewer();
   const { id, scope } = business;
   const isAdmin = useIsAdmin(business);
-  const lists = useJobLists(scope);
+  const lists = useRecords(selectStartupJobLists, scope, user.id, useToday());
 
   const today = lists.today.filter(({ technicianId }) => isAdmin || technicianId === user.id);
   const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
   const openList = (list) => openTab(navigation, "Jobs", { list });
+  const queues = (
+    <Suspense fallback={<Queues lists={lists} onOpen={openList} />}>
+      <AllQueues scope={scope} onOpen={openList} />
+    </Suspense>
+  );
   const editProfile = {
     label: t("firm.edit"),
     onPress: () => navigation.navigate("BusinessEditor", { id }),
@@ -88,7 +98,7 @@ function Dashboard({ business, notices, workspaceList }) {
       {isAdmin && !business.address && (
         <Notice title={t("firm.setUp")} message={t("firm.setUpHelp")} actions={[editProfile]} />
       )}
-      {isAdmin && <Queues lists={lists} onOpen={openList} />}
+      {isAdmin && queues}
       <Glimpse
         title={t(isAdmin ? "firm.today" : "firm.yourToday")}
         rows={today}
@@ -96,11 +106,7 @@ function Dashboard({ business, notices, workspaceList }) {
         onSeeAll={() => openList(isAdmin ? "today" : "mine")}
       />
       <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
-      {!isAdmin && (
-        <Section title={t("firm.wholeFirm")}>
-          <Queues lists={lists} onOpen={openList} />
-        </Section>
-      )}
+      {!isAdmin && <Section title={t("firm.wholeFirm")}>{queues}</Section>}
       <Suspense fallback={<Loading />}>
         <CustomerSummary business={business} />
         {workspaceList}

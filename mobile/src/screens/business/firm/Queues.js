@@ -8,13 +8,13 @@ import { QUEUE_ICONS } from "../jobs/looks";
 function Queue({ name, count, onPress }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const tone = count === 0 ? "muted" : name === "sendFailed" ? "danger" : "link";
+  const tone = !count ? "muted" : name === "sendFailed" ? "danger" : "link";
   return (
     <Touchable onPress={onPress} style={styles.queue}>
       <Inline>
         <Icon name={QUEUE_ICONS[name]} tone={tone} />
         <Text variant="strong" tone={tone} style={styles.count}>
-          {format.number(count)}
+          {count === undefined ? "…" : format.number(count)}
         </Text>
       </Inline>
       <Text variant="small" tone="muted" center>
@@ -24,12 +24,12 @@ function Queue({ name, count, onPress }) {
   );
 }
 
-/** How many jobs wait at each stage, from request to report. */
+/** How many jobs wait at each stage, from request to report. A missing list is still loading. */
 export default function Queues({ lists, onOpen }) {
   return (
     <Card rows style={styles.queues}>
       {Object.keys(QUEUE_ICONS).map((name) => (
-        <Queue key={name} name={name} count={lists[name].length} onPress={() => onOpen(name)} />
+        <Queue key={name} name={name} count={lists[name]?.length} onPress={() => onOpen(name)} />
       ))}
     </Card>
   );
