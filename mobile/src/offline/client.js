@@ -1,6 +1,5 @@
 import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
-import { ApiError } from "../services/api.js";
 import { createBackoff } from "./backoff.js";
 import { createEntry } from "./entries.js";
 import { NewerFormatError } from "./formatVersion.js";
@@ -20,7 +19,7 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
 
   /** Logs an error of the sync loop, and returns the code to show for it. */
   const reportError = (error) => {
-    const isKnown = error instanceof ApiError || error instanceof NewerFormatError;
+    const isKnown = error.name === "ApiError" || error instanceof NewerFormatError;
     const code = isKnown ? error.code : storage.isFullError(error) ? "device_full" : "sync_failed";
     if (code !== "offline" && !state.isClosed()) errorLog.record("sync", error);
     return code;
