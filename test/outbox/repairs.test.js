@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { listInputFields } from "@tendbook/mobile/src/offline/inputFields.js";
 import { openDevice, openSyncedDevice } from "../support/device.js";
 import { pickedPhoto } from "../support/files.js";
@@ -191,4 +193,16 @@ describe("discarding a waiting change", () => {
 
     expect(device.view.get("items", item.id)).toMatchObject({ room: null, brand: "Trane" });
   });
+});
+
+test("the Outbox has a label for every input field that it shows", async () => {
+  const locale = new URL("../../mobile/src/locales/en/sync.json", import.meta.url);
+  const labels = JSON.parse(await readFile(locale, "utf8")).outbox.fields;
+  const fields = [...COMMANDS].flatMap(([name, command]) => {
+    const input = Object.fromEntries(
+      Object.keys(command.input.shape).map((field) => [field, null]),
+    );
+    return listInputFields({ name, input });
+  });
+  expect(fields.filter(({ name, kind }) => kind !== "choice" && !labels[name])).toEqual([]);
 });

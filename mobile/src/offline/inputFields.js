@@ -2,7 +2,14 @@ import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { amount, date, instant } from "@tendbook/domain/schema/fieldRules.js";
 
 /** Input that the app adds to what the user enters. */
-const GENERATED_FIELDS = ["choices", "content", "disclosures", "originalInvoice"];
+const GENERATED_FIELDS = [
+  "again",
+  "choices",
+  "content",
+  "disclosures",
+  "noteDigests",
+  "originalInvoice",
+];
 
 const KINDS_BY_RULE = new Map([
   [amount, "amount"],
