@@ -11,9 +11,15 @@ const TYPED_FIELDS = new Set(
   Object.values(ENTITIES).flatMap(({ inputSchema }) => Object.keys(inputSchema.shape)),
 );
 
+/** True if the user ticked rows, such as the tasks that some work completes. */
+const hasSelection = ({ input }) =>
+  Object.entries(input).some(([name, value]) => TYPED_FIELDS.has(name) && Array.isArray(value));
+
 /** False for a bare step, such as starting or invoicing a job. */
 const hasContent = (entry) =>
-  entry.files.length > 0 || listInputFields(entry).some(({ name }) => TYPED_FIELDS.has(name));
+  entry.files.length > 0 ||
+  hasSelection(entry) ||
+  listInputFields(entry).some(({ name }) => TYPED_FIELDS.has(name));
 
 const isMovable = ({ name }) => MOVABLE_CAPABILITIES.includes(COMMANDS.get(name)?.capability);
 
