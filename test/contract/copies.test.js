@@ -42,8 +42,6 @@ const NOT_RESTORED = [
   "memberships.invitedByName",
   "memberships.readOnly",
   "memberships.userId",
-  "properties.businessId",
-  "properties.customerId",
   "serviceRecords.createdBy",
   "trashedRecords",
 ];
