@@ -1,0 +1,83 @@
+import { z } from "zod";
+import {
+  amount,
+  currency,
+  date,
+  email,
+  id,
+  ids,
+  instant,
+  optional,
+  text,
+} from "../../../schema/fieldRules.js";
+import { composedText, copiedName, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { items, warranties } from "../../equipment/entities.js";
+import { tasks } from "../../maintenance/entities.js";
+import { MAX_JOB_ITEMS, MAX_LINES, taxRate } from "../inputRules.js";
+import { businesses } from "./businesses.js";
+import { jobLines, jobs, jobWork } from "./jobs.js";
+import { mapItemId, WORK_SNAPSHOT } from "./signatures.js";
+
+/** The rules of the fields that a report shows of an `entity`, and passes to the customer's home. */
+const buildDeliverySchema = ({ fields, policies }) =>
+  z.object(
+    Object.fromEntries(policies.delivery.fieldNames.map((name) => [name, fields[name].rule])),
+  );
+
+const signedAmount = z.string().regex(/^-?\d{1,12}\.\d\d$/);
+
+const equipmentRule = buildDeliverySchema(items).extend({
+  itemId: id,
+  summary: jobWork.fields.summary.rule,
+  cost: amount,
+  tasksDone: z.array(z.object({ id, title: tasks.fields.title.rule })),
+  warranty: buildDeliverySchema(warranties).refine(warranties.isValid).nullable(),
+  dueNext: z.array(buildDeliverySchema(tasks).refine(tasks.isValid)),
+});
+
+const contentRule = z.object({
+  firm: businesses.inputSchema.omit({ currency: true, taxRate: true }),
+  customer: z.object({ name: copiedName, email: optional(email), phone: optional(text(40)) }),
+  site: optional(z.object({ name: copiedName, address: optional(composedText) })),
+  technicianName: optional(copiedName),
+  date,
+  problem: jobs.fields.problem.rule,
+  equipment: z.array(equipmentRule).max(MAX_JOB_ITEMS),
+  notes: jobs.fields.notes.rule,
+  photoKeys: ids(MAX_PHOTOS),
+  lines: z.array(jobLines.inputSchema.omit({ itemId: true }).extend({ amount })).max(MAX_LINES),
+  taxRate,
+  currency,
+  totals: z.object({ subtotal: amount, tax: amount, rounding: signedAmount, total: amount }),
+  replacedNumbers: z.array(text(20)),
+  signature: z.object({
+    key: id,
+    signerName: copiedName,
+    signedAt: instant,
+    date: optional(date),
+    work: WORK_SNAPSHOT.rule,
+  }),
+});
+
+const mapFiles = ({ firm, signature, photoKeys, ...content }, mapKey) => ({
+  ...content,
+  firm: { ...firm, logoKey: firm.logoKey && mapKey(firm.logoKey) },
+  signature: {
+    ...signature,
+    key: mapKey(signature.key),
+    work: signature.work && WORK_SNAPSHOT.mapFiles(signature.work, mapKey),
+  },
+  photoKeys: mapFileKeys(photoKeys, mapKey),
+});
+
+const mapIds = ({ equipment, signature, ...content }, mapId) => ({
+  ...content,
+  equipment: equipment.map((piece) => ({ ...piece, itemId: mapItemId(piece.itemId, mapId) })),
+  signature: { ...signature, work: signature.work && WORK_SNAPSHOT.mapIds(signature.work, mapId) },
+});
+
+/**
+ * A job's report as it stood at invoicing: see `reports/reportContent.js`. It can be filed in a
+ * customer's home, so an export's is validated in full.
+ */
+export const INVOICE_CONTENT = { rule: contentRule, mapFiles, mapIds };
