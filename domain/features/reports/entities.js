@@ -3,20 +3,26 @@ import { defineEntity } from "../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
 import { email, id, instant, optional } from "../../schema/fieldRules.js";
 import { mapFileKeys } from "../../schema/fieldTypes.js";
-import { JOB_CHILD } from "../business/entities/jobs.js";
+import { defineFirmEntity } from "../business/entities/defineFirmEntity.js";
+import { INVOICE_REFERENCE, JOB_CHILD } from "../business/entities/jobs.js";
 import { WORK_SNAPSHOT } from "../business/entities/signatures.js";
 
 /** How the last sending of a job's report stands, and the charges and work that it holds. */
-export const reports = defineEntity({
+export const reports = defineFirmEntity({
   ...JOB_CHILD,
+  // A restore sends no mail, so a report that had not gone is left for the firm to send.
+  restore: {
+    filter: ({ status }) => status === "sent",
+    override: (report, { user }) => ({ language: user.language, attempt: 1 }),
+  },
   fields: {
     jobId: { rule: id },
-    invoiceId: { rule: optional(id) },
+    invoiceId: INVOICE_REFERENCE,
     contentDigest: { rule: optional(z.hash("sha256")) },
     email: { rule: email },
     status: { rule: z.enum(["queued", "sent", "failed"]) },
-    failure: { rule: optional(z.string()) },
-    reason: { rule: optional(z.string()) },
+    failure: { rule: optional(z.string()), copies: [] },
+    reason: { rule: optional(z.string()), copies: [] },
     sentAt: { rule: optional(instant) },
     work: WORK_SNAPSHOT,
   },

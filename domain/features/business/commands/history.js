@@ -1,23 +1,21 @@
 import { insert } from "../../../commands/rows.js";
-import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { loadReportContent } from "../../reports/reportContent.js";
 import { entriesFor, NO_COST } from "../../reports/serviceEntries.js";
 import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
+import { deriveJobRecordId } from "../derivedIds.js";
 
 const TABLE = "serviceRecords";
 
 const recordsOf = (ctx, job) => ctx.db.find(TABLE, { jobId: job.id, scope: job.scope });
-
-const deriveRecordId = (job, itemId, index) => derivedId("jobRecord", job.id, itemId, index);
 
 const rewrite = async (ctx, job) => {
   const content = await loadReportContent(ctx.db, job);
   const records = content.equipment.flatMap((piece) =>
     entriesFor(content, piece).map((entry, index) => ({
       ...entry,
-      id: deriveRecordId(job, piece.itemId, index),
+      id: deriveJobRecordId(job.id, piece.itemId, index),
       scope: job.scope,
       jobId: job.id,
       itemId: piece.itemId,
@@ -40,10 +38,10 @@ const rewrite = async (ctx, job) => {
 const amendVisits = async (ctx, job, changes) => {
   const values = { notes: job.notes || null, photoKeys: job.photoKeys, ...changes };
   for (const itemId of job.itemIds) {
-    await amendTrashedRecord(ctx, deriveRecordId(job, itemId, 0), values);
+    await amendTrashedRecord(ctx, deriveJobRecordId(job.id, itemId, 0), values);
   }
   for (const record of await recordsOf(ctx, job)) {
-    if (record.id !== deriveRecordId(job, record.itemId, 0)) continue;
+    if (record.id !== deriveJobRecordId(job.id, record.itemId, 0)) continue;
     ctx.db.put(TABLE, { ...record, ...values });
   }
 };

@@ -3,14 +3,14 @@ import { defineUpdateCommand } from "../../../commands/define.js";
 import { insert, mergeFields, overwrite } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { derivedId } from "../../../utils/ids.js";
+import { deriveWorkId } from "../derivedIds.js";
 import { afterStep } from "../jobStatus.js";
 import { withCheckedDetails } from "./jobDetails.js";
 import { mergeList } from "./mergeList.js";
 import { saveJob } from "./saveJob.js";
 
 const saveWork = async (ctx, job, { itemId, summary, taskIds: tickedIds }) => {
-  const workId = derivedId("jobWork", job.id, itemId);
+  const workId = deriveWorkId(job.id, itemId);
   const blank = { id: workId, scope: job.scope, jobId: job.id, itemId, summary: null, taskIds: [] };
   const existing = (await ctx.db.get("jobWork", workId)) ?? blank;
   const work = mergeList(ctx, mergeFields(ctx, existing, { summary }), "taskIds", tickedIds);

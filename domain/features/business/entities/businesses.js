@@ -1,18 +1,14 @@
 import { z } from "zod";
 import { businessAudience } from "../../../access/audiences.js";
-import { defineEntity } from "../../../schema/defineEntity.js";
-import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { amount, currency, email, id, optional, text } from "../../../schema/fieldRules.js";
 import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { DEFAULT_CURRENCY } from "../../../utils/money.js";
 import { LINE_KINDS, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
+import { defineFirmEntity } from "./defineFirmEntity.js";
 
 const phone = optional(text(40));
 
-export const businesses = defineEntity({
-  readers: NO_READERS,
-  copies: NO_COPIES,
-  exported: true,
+export const businesses = defineFirmEntity({
   fields: {
     name: { rule: text(80), input: true },
     currency: { rule: currency, input: true, default: DEFAULT_CURRENCY },
@@ -30,11 +26,8 @@ export const businesses = defineEntity({
   getExportPath: ({ name }) => [name],
 });
 
-export const customers = defineEntity({
+export const customers = defineFirmEntity({
   parents: { businessId: "businesses" },
-  readers: NO_READERS,
-  copies: NO_COPIES,
-  exported: true,
   fields: {
     businessId: { rule: id },
     name: { rule: text(80), input: true },
@@ -45,17 +38,14 @@ export const customers = defineEntity({
   getExportPath: ({ name }) => [name],
 });
 
-export const linePrices = defineEntity({
+export const linePrices = defineFirmEntity({
   parents: { businessId: "businesses" },
-  readers: NO_READERS,
-  copies: NO_COPIES,
-  exported: true,
   fields: {
     businessId: { rule: id },
     kind: { rule: z.enum(LINE_KINDS) },
     description: { rule: text(200) },
     unitPrice: { rule: amount },
     currency: { rule: currency },
-    uses: { rule: z.int() },
+    uses: { rule: z.int32() },
   },
 });

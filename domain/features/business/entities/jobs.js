@@ -1,6 +1,4 @@
 import { z } from "zod";
-import { defineEntity } from "../../../schema/defineEntity.js";
-import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import {
   amount,
   currency,
@@ -12,7 +10,7 @@ import {
   recentInstant,
   text,
 } from "../../../schema/fieldRules.js";
-import { copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
+import { composedText, copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
 import {
   LINE_KINDS,
   lineQuantity,
@@ -21,39 +19,52 @@ import {
   taxRate,
 } from "../inputRules.js";
 import { OPEN_STATUSES } from "../jobStatus.js";
+import { defineFirmEntity } from "./defineFirmEntity.js";
 
 const digest = z.hash("sha256");
 
-/** The options of every entity that belongs to a job. Nothing of a job leaves its firm. */
+const createListMapper = (table) => (values, mapId) =>
+  values.flatMap((value) => mapId(table, value) ?? []);
+
+export const INVOICE_REFERENCE = {
+  rule: optional(id),
+  mapIds: (invoiceId, mapId) => mapId("invoices", invoiceId),
+};
+
+const hasConsistentStatus = ({ status, invoiceId, invoiceNumber, signedDigest, contentDigest }) =>
+  status === "invoiced"
+    ? Boolean(invoiceId && invoiceNumber) && signedDigest === contentDigest
+    : !invoiceId && !invoiceNumber;
+
+/** The options of every entity that belongs to a job. */
 export const JOB_CHILD = {
   parents: { jobId: "jobs" },
-  readers: NO_READERS,
-  copies: NO_COPIES,
-  exported: true,
   isArchived: async (db, { jobId }) => (await db.get("jobs", jobId))?.archived,
 };
 
-export const jobs = defineEntity({
+export const jobs = defineFirmEntity({
   parents: { businessId: "businesses", customerId: "customers" },
   links: { propertyId: "properties", technicianId: "users" },
-  readers: NO_READERS,
-  copies: NO_COPIES,
-  exported: true,
   fields: {
     businessId: { rule: id },
     customerId: { rule: id },
     propertyId: { rule: optional(id), input: true },
-    itemIds: { rule: ids(MAX_JOB_ITEMS), input: true, default: [] },
+    itemIds: {
+      rule: ids(MAX_JOB_ITEMS),
+      input: true,
+      default: [],
+      mapIds: createListMapper("items"),
+    },
     problem: { rule: optional(text(2000)), input: true },
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },
     scheduledAt: { rule: optional(instant), input: optional(recentInstant) },
     technicianId: { rule: optional(id), input: true },
     // Set once the job is started. It outlasts the technician's account.
     technicianName: { rule: optional(copiedName) },
-    notes: { rule: z.string() },
+    notes: { rule: z.literal("").or(composedText) },
     photoKeys: PHOTOS,
     // How many of `photoKeys`, from the first, the invoice was issued with.
-    invoicedPhotoCount: { rule: optional(z.int()) },
+    invoicedPhotoCount: { rule: optional(z.int32()) },
     taxRate: { rule: taxRate, input: taxRate.optional() },
     currency: { rule: currency, input: currency.optional() },
     // What changes of the firm's rate or currency replaced. An offline device may still show one.
@@ -61,30 +72,31 @@ export const jobs = defineEntity({
     total: { rule: amount },
     contentDigest: { rule: digest },
     // The file itself is held by one of the job's `jobSignatures`.
-    signatureKey: { rule: optional(id) },
+    signatureKey: { rule: optional(id), isExternalId: true },
     signerName: { rule: optional(text(80)) },
     signedAt: { rule: optional(instant) },
     signedDigest: { rule: optional(digest) },
     startedAt: { rule: optional(instant) },
     completedDate: { rule: optional(date) },
-    invoiceId: { rule: optional(id) },
+    invoiceId: INVOICE_REFERENCE,
     invoiceNumber: { rule: optional(text(20)) },
     closedAt: { rule: optional(instant) },
     archived: { rule: z.boolean() },
   },
+  isValid: hasConsistentStatus,
   isArchived: (db, job) => job.archived,
   getExportPath: ({ completedDate, createdAt, problem }) => [
     `${completedDate ?? createdAt.slice(0, 10)} ${problem ?? "Job"}`,
   ],
 });
 
-export const jobLines = defineEntity({
+export const jobLines = defineFirmEntity({
   ...JOB_CHILD,
   links: { itemId: "items" },
   fields: {
     jobId: { rule: id },
     itemId: { rule: optional(id), input: true },
-    position: { rule: z.int() },
+    position: { rule: z.int32() },
     kind: { rule: z.enum(LINE_KINDS), input: true },
     description: { rule: text(200), input: true },
     quantity: { rule: lineQuantity, input: true },
@@ -92,23 +104,23 @@ export const jobLines = defineEntity({
   },
 });
 
-export const jobNotes = defineEntity({
+export const jobNotes = defineFirmEntity({
   ...JOB_CHILD,
   fields: {
     jobId: { rule: id },
     text: { rule: text(MAX_NOTE_LENGTH), input: true },
     internal: { rule: z.boolean(), input: true, default: false },
-    createdBy: { rule: id },
+    createdBy: { rule: id, isExternalId: true },
   },
 });
 
-export const jobWork = defineEntity({
+export const jobWork = defineFirmEntity({
   ...JOB_CHILD,
   parents: { jobId: "jobs", itemId: "items" },
   fields: {
     jobId: { rule: id },
     itemId: { rule: id },
     summary: { rule: optional(text(500)), input: true },
-    taskIds: { rule: ids(50), input: true, default: [] },
+    taskIds: { rule: ids(50), input: true, default: [], mapIds: createListMapper("tasks") },
   },
 });

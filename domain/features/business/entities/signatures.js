@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { defineEntity } from "../../../schema/defineEntity.js";
 import { currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
 import { composedText, FILE, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { derivedId } from "../../../utils/ids.js";
 import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 import { NOTE_DIGEST_LENGTH } from "../workSnapshot.js";
+import { defineFirmEntity } from "./defineFirmEntity.js";
 import { JOB_CHILD, jobLines } from "./jobs.js";
 
 /** The charges that a signature agrees to. It counts only while they are the job's. */
@@ -45,7 +45,7 @@ export const WORK_SNAPSHOT = {
   }),
 };
 
-export const jobSignatures = defineEntity({
+export const jobSignatures = defineFirmEntity({
   ...JOB_CHILD,
   fields: {
     jobId: { rule: id },
