@@ -22,5 +22,5 @@ export const receiveExport = (req, res) =>
   withTemporaryFolder(async (folder) => {
     checkExportSize(Number(req.get("Content-Length")));
     await promisify(upload(MAX_EXPORT_BYTES, folder))(req, res);
-    await replyWhenDone(res, restoreAccount(req.parts, req.viewer.user, req.file.path));
+    await replyWhenDone(res, restoreAccount(req.parts, req.viewer, req.file.path));
   });

@@ -8,18 +8,28 @@ import { eraseAccount } from "../accounts/deleteAccount.js";
 import { readAccessChanges } from "./accessJournal.js";
 import { replayMembership } from "./replayMembership.js";
 
+/** The user's device sets both when it next opens. */
+const DEFAULT_PROFILE = { language: "en", timeZone: "UTC" };
+
 /** Recreates an account that the backup lacks, or takes it away from an address that it has left. */
 const replayAccount = async (ctx, { id, alias, aliasKeyId, createdAt }) => {
   const aliasKey = await loadAliasKey(ctx.db);
   // The backup is older than the key, so nobody could sign in under this alias.
   if (aliasKeyId !== aliasKey.id) return;
   const user = await ctx.db.get("users", id);
-  if (!user) {
-    const profile = { email: alias, language: "en", timeZone: "UTC" };
-    insert(ctx, "users", { id, scope: userAudience(id), createdAt, ...profile });
-  } else if (getAlias(aliasKey, user.email) !== alias) {
-    await changeAddress(ctx, user, alias);
-  }
+  if (user && getAlias(aliasKey, user.email) === alias) return;
+  // After an earlier restore, an account that has since left the address may still have its alias.
+  const [formerHolder] = await ctx.db.find("users", { email: alias });
+  if (formerHolder) await changeAddress(ctx, formerHolder, getAlias(aliasKey, formerHolder.id));
+  if (user) await changeAddress(ctx, user, alias);
+  else
+    insert(ctx, "users", {
+      id,
+      scope: userAudience(id),
+      createdAt,
+      email: alias,
+      ...DEFAULT_PROFILE,
+    });
 };
 
 const revokeShareLink = async ({ db, now }, { id }) => {

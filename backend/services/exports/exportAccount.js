@@ -3,6 +3,7 @@ import path from "node:path";
 import { Readable } from "node:stream";
 import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { csvPath, FORMAT, jsonPath, MANIFEST, VERSION } from "./layout.js";
+import { addPdfs } from "./pdfs.js";
 import { spoolRecords } from "./spool.js";
 import { writeZip } from "./zipWriter.js";
 
@@ -24,13 +25,14 @@ const addFiles = async (add, media, files) => {
 export const exportAccount = (parts, user, output) =>
   withTemporaryFolder(async (folder) => {
     const stamp = { format: FORMAT, version: VERSION, exportedAt: parts.clock.now() };
-    const { counts, ownProperties, files } = await spoolRecords(parts, user, folder);
+    const { counts, ownProperties, files, pdfs } = await spoolRecords(parts, user, folder);
     await writeZip(output, async (add) => {
       for (const name of Object.keys(counts).flatMap((one) => [jsonPath(one), csvPath(one)])) {
         await add(createReadStream(path.join(folder, name)), { name });
       }
       const missingFiles = await addFiles(add, parts.media, files);
-      const manifest = { ...stamp, counts, ownProperties, missingFiles };
+      const missingPdfs = await addPdfs(parts, user, { add, pdfs });
+      const manifest = { ...stamp, counts, ownProperties, missingFiles, missingPdfs };
       await add(Readable.from([JSON.stringify(manifest, null, 2)]), { name: MANIFEST });
     });
   });

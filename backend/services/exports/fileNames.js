@@ -26,24 +26,28 @@ const getPathSegments = async ({ db, viewer }, table, row) => {
   return [...parentSegments, ...(ENTITIES[table].getExportPath?.(row) ?? [])];
 };
 
-/** Makes a function that gives each file a path of its own, like `files/Home/Boiler/Manual.pdf`. */
+/** Gives each file and each printed PDF of one export a path of its own. */
 export const createFileNamer = () => {
-  const taken = new Set();
-  const claimPath = (stem, extension) => {
-    let name = stem + extension;
-    for (let copy = 2; taken.has(name.toLowerCase()); copy += 1) {
-      name = `${stem} (${copy})${extension}`;
+  const takenPaths = new Set();
+  const claimPath = (segments, extension) => {
+    const stem = segments.map(safeName).join("/");
+    let path = stem + extension;
+    for (let copy = 2; takenPaths.has(path.toLowerCase()); copy += 1) {
+      path = `${stem} (${copy})${extension}`;
     }
-    taken.add(name.toLowerCase());
-    return name;
+    takenPaths.add(path.toLowerCase());
+    return path;
   };
 
-  return async (ctx, table, { row, file }) => {
-    const segments = await getPathSegments(ctx, table, row);
-    // A document's last segment is its file name. Any other row's is a directory.
-    const name = nameForType(table === "documents" ? segments.pop() : file.name, file.mime);
-    const dot = name.lastIndexOf(".");
-    const stem = ["files", ...segments, name.slice(0, dot)].map(safeName).join("/");
-    return claimPath(stem, name.slice(dot));
+  return {
+    claimPdfPath: (segments) => claimPath(segments, ".pdf"),
+    /** Resolves to a path like `files/Home/Boiler/Manual.pdf`. */
+    claimFilePath: async (ctx, table, { row, file }) => {
+      const segments = await getPathSegments(ctx, table, row);
+      // A document's last segment is its file name. Any other row's is a directory.
+      const name = nameForType(table === "documents" ? segments.pop() : file.name, file.mime);
+      const dot = name.lastIndexOf(".");
+      return claimPath(["files", ...segments, name.slice(0, dot)], name.slice(dot));
+    },
   };
 };

@@ -3,6 +3,7 @@ import { listFiles } from "@tendbook/domain/schema/files.js";
 import { listTables } from "@tendbook/domain/schema/registry.js";
 import { createReader } from "../../database/reader.js";
 import { findVisible } from "../records/lists.js";
+import { listPdfs } from "./pdfs.js";
 
 const PAGE_ROWS = 1000;
 
@@ -46,7 +47,7 @@ export const summarizeExport = ({ store }, user) =>
     const summary = { records: {}, files: 0, sizeBytes: 0 };
     for await (const { table, rows, files } of exportPages(tx, user)) {
       summary.records[table] = (summary.records[table] ?? 0) + rows.length;
-      summary.files += files.length;
+      summary.files += files.length + listPdfs({ table, rows }).length;
       for (const { file } of files) summary.sizeBytes += file.sizeBytes;
     }
     return summary;

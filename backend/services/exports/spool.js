@@ -8,6 +8,7 @@ import { toCsvTable } from "./csvTable.js";
 import { createFileNamer } from "./fileNames.js";
 import { csvPath, FILE_LIST, jsonPath } from "./layout.js";
 import { exportPages } from "./pages.js";
+import { listPdfs } from "./pdfs.js";
 
 const FILE_COLUMNS = ["id", "path", "name", "mime", "sizeBytes"];
 
@@ -43,7 +44,7 @@ const createTableWriter = (directory) => {
   };
 };
 
-const listFiles = async ({ ctx, table, files }, pathFor) => {
+const listFiles = async ({ ctx, table, files }, namer) => {
   for (const [field, parent] of Object.entries(ENTITIES[table].parents)) {
     await ctx.db.prefetch(
       parent,
@@ -54,7 +55,7 @@ const listFiles = async ({ ctx, table, files }, pathFor) => {
   for (const shown of files) {
     const { id, mime, sizeBytes, storedAs } = shown.file;
     const name = getShownName(ctx.viewer, { table, ...shown });
-    const filePath = await pathFor(ctx, table, { ...shown, file: { name, mime } });
+    const filePath = await namer.claimFilePath(ctx, table, { ...shown, file: { name, mime } });
     listed.push({ id, path: filePath, name, mime, sizeBytes, storedAs });
   }
   return listed;
@@ -65,23 +66,27 @@ const isOwn = (viewer, property) =>
 
 /**
  * Writes the records of `user` to `directory`, so that a slow download does not hold the database
- * snapshot open. Returns the row `counts` by table, the `files` that the rows reference and the
- * ids of the user's `ownProperties`.
+ * snapshot open. Returns the row `counts` by table, the `files` that the rows reference, the
+ * `pdfs` to print and the ids of the user's `ownProperties`.
  */
 export const spoolRecords = ({ store }, user, directory) =>
   store.read(async (tx) => {
     const writer = createTableWriter(directory);
-    const pathFor = createFileNamer();
+    const namer = createFileNamer();
     const files = [];
+    const pdfs = [];
     const ownProperties = [];
     for await (const page of exportPages(tx, user)) {
       const { ctx, table, rows } = page;
       await writer.addRows(table, rows, await toCsvTable(page));
-      const pageFiles = await listFiles(page, pathFor);
+      const pageFiles = await listFiles(page, namer);
       await writer.addRows(FILE_LIST, pageFiles, { columns: FILE_COLUMNS, rows: pageFiles });
       files.push(pageFiles);
+      pdfs.push(
+        ...listPdfs(page).map((pdf) => ({ ...pdf, path: namer.claimPdfPath(pdf.segments) })),
+      );
       if (table !== "properties") continue;
       ownProperties.push(...rows.filter((row) => isOwn(ctx.viewer, row)).map(({ id }) => id));
     }
-    return { counts: await writer.finish(), files: files.flat(), ownProperties };
+    return { counts: await writer.finish(), files: files.flat(), pdfs, ownProperties };
   });

@@ -2,9 +2,10 @@ import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
 import { id, instant, text } from "@tendbook/domain/schema/fieldRules.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
-import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { entryOf, groupBy } from "@tendbook/domain/utils/lists.js";
 import { z } from "zod";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../layout.js";
+import { BLANK_SIGNATURE, checkFirmRecords } from "./firms.js";
 import { checked, createJsonReader } from "./json.js";
 import { checkReferences, getOwningField, parseExportedRow, RESTORED_TABLES } from "./rows.js";
 import { damaged } from "./zipReader.js";
@@ -18,6 +19,9 @@ const manifestRules = z.object({
 
 const fileRules = z.object({ id, path: z.string(), name: text(255).catch("file") });
 
+/** Makes an id from an export the user's own, so that it cannot name anyone else's file or job. */
+export const toOwnId = (user, exportedId) => derivedId("restored", user.id, exportedId);
+
 const readManifest = async (readJson) => {
   const manifest = await readJson(MANIFEST);
   if (manifest?.format !== FORMAT) throw invalid("not_an_export");
@@ -25,53 +29,91 @@ const readManifest = async (readJson) => {
   return checked(manifestRules, manifest);
 };
 
-/** Returns each of the exporter's own properties, as its rows by table. The rest is skipped. */
-const readProperties = async (readTable, propertyIds, mappers) => {
-  const properties = new Map(propertyIds.map((propertyId) => [propertyId, {}]));
-  const propertyIdsByRow = new Map(propertyIds.map((propertyId) => [propertyId, propertyId]));
+/** Returns a function that resolves to a table's unvalidated rows, and reads each table once. */
+const createTableReader = (readJson, counts) => {
+  const tables = new Map();
+  return (table) =>
+    entryOf(tables, table, async () => {
+      const rows = counts[table] ? await readJson(jsonPath(table)) : [];
+      if (!Array.isArray(rows) || !rows.every((row) => row?.id)) throw damaged();
+      return rows;
+    });
+};
+
+/** Returns the `files` by their new keys, as `{ name, read }`, and the `mapKey` that gives those. */
+const readFiles = async (zip, user, { readTable, missingFiles }) => {
+  const files = new Map();
+  const missingKeys = new Set(missingFiles);
+  for (const row of await readTable(FILE_LIST)) {
+    const { id: key, name, path } = checked(fileRules, row);
+    if (missingKeys.has(key)) continue;
+    const read = async () => {
+      if (zip.sizeOf(path) > MAX_FILE_BYTES) throw damaged();
+      return zip.read(path);
+    };
+    files.set(toOwnId(user, key), { name, read });
+  }
+  for (const { signatureKey } of await readTable("jobSignatures")) {
+    if (missingKeys.delete(signatureKey)) files.set(toOwnId(user, signatureKey), BLANK_SIGNATURE);
+  }
+  const mapKey = (exportedKey) => {
+    if (missingKeys.has(exportedKey)) return null;
+    const key = toOwnId(user, exportedKey);
+    if (!files.has(key)) throw damaged();
+    return key;
+  };
+  return { files, mapKey };
+};
+
+/** A trashed record is read as a row of its own table, and is trashed again once it is restored. */
+const readRowsWithTrash = async (readTable, table) => {
+  const trashedRows = (await readTable("trashedRecords"))
+    .filter((trashed) => trashed.table === table)
+    .map((trashed) => ({ ...trashed.values, id: trashed.id, itemId: trashed.itemId }));
+  return [...(await readTable(table)), ...trashedRows];
+};
+
+/** Returns each of `roots` with its `records`. A row that belongs to none of them is skipped. */
+const readWorkspaces = async (readTable, roots, mapKey) => {
+  const workspacesByRowId = new Map(roots.map((root) => [root.id, { ...root, records: {} }]));
+  const workspaces = [...workspacesByRowId.values()];
   for (const table of RESTORED_TABLES) {
     const field = getOwningField(table);
-    const groups = groupBy(await readTable(table), (row) =>
-      propertyIdsByRow.get(row[field] ?? row.id),
-    );
-    for (const [propertyId, records] of properties) {
-      records[table] = (groups.get(propertyId) ?? []).map((row) =>
-        parseExportedRow(table, row, mappers),
+    const rows = await readRowsWithTrash(readTable, table);
+    const groups = groupBy(rows, (row) => workspacesByRowId.get(row[field] ?? row.id));
+    for (const workspace of workspaces) {
+      const ownRows = (groups.get(workspace) ?? []).map((row) =>
+        parseExportedRow(table, row, mapKey),
       );
-      for (const row of records[table]) propertyIdsByRow.set(row.id, propertyId);
+      for (const row of ownRows) workspacesByRowId.set(row.id, workspace);
+      workspace.records[table] = ownRows;
     }
   }
-  for (const records of properties.values()) {
-    if (records.properties.length !== 1) throw damaged();
-    checkReferences(records);
-  }
-  return [...properties.values()];
+  return workspaces;
+};
+
+const checkWorkspace = ({ table, id: rootId, records }) => {
+  const roots = [...records.businesses, ...records.properties.filter((row) => !row.businessId)];
+  if (roots.length !== 1 || records[table][0]?.id !== rootId) throw damaged();
+  checkReferences(records);
+  checkFirmRecords(records);
 };
 
 /**
- * Reads an export, trusting none of it. Returns its `properties`, and its `files` by key. Keys and
- * job ids have become the user's own, so no row can name anyone else's file or job.
+ * Reads an export, trusting none of it. Returns its `workspaces`, which are the exporter's own
+ * properties and firms as `{ table, id, records }`, its `files`, and the `trashedIds` among its rows.
  */
 export const readContents = async (zip, user) => {
-  const ownId = (oldId) => derivedId("restored", user.id, oldId);
   const readJson = createJsonReader(zip);
   const { counts, ownProperties, missingFiles, exportedAt } = await readManifest(readJson);
-  const readTable = async (table) => {
-    const rows = counts[table] ? await readJson(jsonPath(table)) : [];
-    if (!Array.isArray(rows) || !rows.every((row) => row?.id)) throw damaged();
-    return rows;
-  };
-
-  const listed = (await readTable(FILE_LIST)).map((one) => checked(fileRules, one));
-  const files = new Map(listed.map((one) => [ownId(one.id), one]));
-  const missing = new Set(missingFiles);
-  const mapKey = (oldKey) => {
-    if (missing.has(oldKey)) return null;
-    const key = ownId(oldKey);
-    if (!files.has(key) || zip.sizeOf(files.get(key).path) > MAX_FILE_BYTES) throw damaged();
-    return key;
-  };
-
-  const mappers = { mapKey, mapExternalId: ownId };
-  return { files, properties: await readProperties(readTable, ownProperties, mappers), exportedAt };
+  const readTable = createTableReader(readJson, counts);
+  const { files, mapKey } = await readFiles(zip, user, { readTable, missingFiles });
+  const roots = [
+    ...ownProperties.map((propertyId) => ({ table: "properties", id: propertyId })),
+    ...(await readTable("businesses")).map((row) => ({ table: "businesses", id: row.id })),
+  ];
+  const workspaces = await readWorkspaces(readTable, roots, mapKey);
+  workspaces.forEach(checkWorkspace);
+  const trashedIds = new Set((await readTable("trashedRecords")).map((row) => row.id));
+  return { workspaces, files, trashedIds, exportedAt };
 };

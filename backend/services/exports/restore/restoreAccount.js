@@ -1,11 +1,6 @@
-import { propertyAudience } from "@tendbook/domain/access/audiences.js";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
-import { markSold } from "@tendbook/domain/features/handovers/commands/markSold.js";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import {
-  copyProperty,
-  idForCopy,
-} from "@tendbook/domain/features/properties/commands/propertyCopies.js";
 import { listFiles } from "@tendbook/domain/schema/files.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import pLimit from "p-limit";
@@ -13,72 +8,78 @@ import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
 import { readAs } from "../../records/lists.js";
 import { readContents } from "./contents.js";
+import { findDeletedSince, offerInTrash } from "./deletedSince.js";
+import { locateWorkspace, restoreWorkspace } from "./workspaces.js";
 import { damaged, withExport } from "./zipReader.js";
 
 const FILES_AT_ONCE = 3;
 
-/** The properties that the user has neither as the original nor as a copy, as `{ id, rows }`. */
-const lackedBy = async (ctx, properties) => {
-  const holds = (id) => ctx.viewer.audiences.includes(propertyAudience(id));
-  const lacked = [];
-  for (const rows of properties) {
-    const [original] = rows.properties;
-    const id = await idForCopy(ctx, original.id);
-    if (!holds(original.id) && !holds(id)) lacked.push({ id, rows });
+/** Sorts an export's workspaces into those that the viewer lacks and those that they hold. */
+const planRestore = async (ctx, { workspaces, trashedIds }) => {
+  const plan = { added: [], held: [] };
+  for (const exported of workspaces) {
+    const workspace = await locateWorkspace(ctx, exported);
+    if (!workspace.isHeld) plan.added.push(workspace);
+    else plan.held.push({ ...workspace, ...(await findDeletedSince(ctx, workspace, trashedIds)) });
   }
-  return lacked;
+  return plan;
 };
 
-const filesHeldBy = ({ rows }) =>
-  Object.entries(rows).flatMap(([table, list]) =>
-    list.flatMap((row) => listFiles(table, row)).map((key) => ({ key, table })),
-  );
+/** Returns each use of a file by the rows that `plan` inserts, as `{ key, table }`. */
+const listFileUses = ({ added, held }) =>
+  [...added.map(({ records }) => records), ...held.map(({ deletedRecords }) => deletedRecords)]
+    .flatMap(Object.entries)
+    .flatMap(([table, rows]) =>
+      rows.flatMap((row) => listFiles(table, row)).map((key) => ({ key, table })),
+    );
 
 /** Checks and keeps each file as if it were uploaded, and returns their rows by key. */
-const storeFiles = async (parts, user, { zip, files, held }) => {
-  const stored = new Map();
+const storeFiles = async (dependencies, user, files, fileUses) => {
+  const storedFiles = new Map();
   const limit = pLimit(FILES_AT_ONCE);
-  const store = async (key) => {
-    const { name, path } = files.get(key);
-    stored.set(key, await storeFile(parts, user, { id: key, name, bytes: await zip.read(path) }));
+  const store = async (id) => {
+    const { name, read } = files.get(id);
+    storedFiles.set(id, await storeFile(dependencies, user, { id, name, bytes: await read() }));
   };
-  const keys = new Set(held.map(({ key }) => key));
+  const keys = new Set(fileUses.map(({ key }) => key));
   await Promise.all([...keys].map((key) => limit(store, key))).finally(limit.clearQueue);
 
   const isMisplaced = ({ key, table }) =>
-    stored.get(key).mime === PDF && !ENTITIES[table].holdsPdfs;
-  if (held.some(isMisplaced)) throw damaged();
-  return stored;
+    storedFiles.get(key).mime === PDF && !ENTITIES[table].holdsPdfs;
+  if (fileUses.some(isMisplaced)) throw damaged();
+  return storedFiles;
 };
 
-const restoreProperty = async (ctx, { id, rows }, { storedFiles, exportedAt }) => {
-  const context = { storedFiles, exportedAt, now: ctx.now, user: ctx.viewer.user };
-  const property = await copyProperty(ctx, rows, {
-    recipient: "restore",
-    propertyId: id,
-    ...context,
-  });
-  if (property.soldAt) await markSold(ctx, property, property.soldAt);
+const applyPlan = async (ctx, { added, held }, options) => {
+  for (const workspace of added) await restoreWorkspace(ctx, workspace, options);
+  const offers = [];
+  for (const workspace of held) offers.push(await offerInTrash(ctx, workspace, options));
+  const listAddedIds = (table) =>
+    added.filter((workspace) => workspace.table === table).map(({ targetId }) => targetId);
+  return {
+    propertyIds: listAddedIds("properties"),
+    businessIds: listAddedIds("businesses"),
+    alreadyHere: held.length,
+    offeredIds: offers.flat(),
+  };
 };
 
-/** Adds to an account the properties that it lacks from the export at `file`: all, or none. */
-export const restoreAccount = (parts, user, file) =>
-  withExport(file, async (zip) => {
-    const { properties, files, exportedAt } = await readContents(zip, user);
-    const wanted = await readAs(parts, user, (ctx) => lackedBy(ctx, properties));
-    const stored = await storeFiles(parts, user, { zip, files, held: wanted.flatMap(filesHeldBy) });
+/** Adds to an account what it lacks from the export at `path`: all of it, or nothing. */
+export const restoreAccount = (dependencies, { user, audiences }, path) =>
+  withExport(path, async (zip) => {
+    const contents = await readContents(zip, user);
+    const { files, trashedIds, exportedAt } = contents;
+    const draftPlan = await readAs(dependencies, user, (ctx) =>
+      planRestore({ ...ctx, prefetch: ctx.db.prefetch }, contents),
+    );
+    const storedFiles = await storeFiles(dependencies, user, files, listFileUses(draftPlan));
 
-    return writeRecords(parts, [user.scope], async (ledger) => {
-      const ctx = { ...ledger, viewer: await loadViewer(ledger.db, user) };
-      // Asked again under the lock, since the same export may be on its way twice.
-      const added = await lackedBy(
-        ctx,
-        wanted.map(({ rows }) => rows),
-      );
-      for (const property of added) {
-        await restoreProperty(ctx, property, { storedFiles: stored, exportedAt });
-      }
-      const propertyIds = added.map(({ id }) => id);
-      return { propertyIds, alreadyHere: properties.length - added.length };
+    return writeRecords(dependencies, audiences, async (unitOfWork) => {
+      const ctx = { ...unitOfWork, viewer: await loadViewer(unitOfWork.db, user) };
+      // Planned again under the locks: records may have come or gone while the files were stored.
+      const plan = await planRestore(ctx, contents);
+      if (!listFileUses(plan).every(({ key }) => storedFiles.has(key)))
+        throw new Refusal(503, "busy");
+      return applyPlan(ctx, plan, { storedFiles, trashedIds, exportedAt });
     });
   });

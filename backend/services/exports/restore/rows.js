@@ -20,16 +20,11 @@ const ROW_SCHEMAS = Object.fromEntries(
   RESTORED_TABLES.map((table) => [table, buildRowSchema(ENTITIES[table])]),
 );
 
-/** Validates one exported row, and replaces its media keys and its ids from other scopes. */
-export const parseExportedRow = (table, exportedRow, { mapKey, mapExternalId }) => {
-  const row = mapRowFiles(table, checked(ROW_SCHEMAS[table], exportedRow), mapKey);
-  for (const [name, { isExternalId }] of Object.entries(ENTITIES[table].fields)) {
-    if (isExternalId) row[name] &&= mapExternalId(row[name]);
-  }
-  return row;
-};
+/** Validates one exported row, and replaces its media keys. */
+export const parseExportedRow = (table, exportedRow, mapKey) =>
+  mapRowFiles(table, checked(ROW_SCHEMAS[table], exportedRow), mapKey);
 
-/** Returns the field through which a row of `table` belongs to a property. */
+/** Returns the field through which a row of `table` belongs to a workspace. */
 export const getOwningField = (table) => {
   const { references } = ENTITIES[table];
   return (
@@ -37,7 +32,7 @@ export const getOwningField = (table) => {
   );
 };
 
-/** Checks that no id stands twice in one property's `records`, and that no parent is missing. */
+/** Checks that no id stands twice in one workspace's `records`, and that no parent is missing. */
 export const checkReferences = (records) => {
   const ids = {};
   for (const [table, rows] of Object.entries(records)) {

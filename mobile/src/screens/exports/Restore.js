@@ -3,12 +3,13 @@ import { checkExportSize } from "@tendbook/domain/features/exports/exportFile.js
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import Points from "../../components/Cards/Points";
-import { Card, Row, Section, Text } from "../../components/Common";
+import { Card, Notice, Row, Section, Text } from "../../components/Common";
 import { Screen } from "../../components/Page";
 import { useClient } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 import { pickAnyFile } from "../../device/pickers";
+import { openTab } from "../../navigation/tabs";
 import { ApiError } from "../../services/api";
 import TransferFooter from "./TransferFooter";
 import { useTransfer } from "./useTransfer";
@@ -35,14 +36,32 @@ function RestoredRow({ row: { id, kind, name, address } }) {
   const navigation = useNavigation();
   const { switchTo } = useWorkspace();
   const open = () => {
-    navigation.replace("Property", { id });
+    if (kind === "business") openTab(navigation, "Home");
+    else navigation.replace("Property", { id });
     return switchTo(id);
   };
   return <Row icon={WORKSPACE_ICONS[kind]} title={name} subtitle={address} onPress={open} />;
 }
 
-const describeOutcome = (t, { propertyIds, alreadyHere }) => {
+function OfferNotice({ count }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Notice
+      icon="delete-restore"
+      title={t("restore.offered.title", { number: count })}
+      message={t("restore.offered.help")}
+      actions={[
+        { label: t("restore.offered.action"), onPress: () => navigation.navigate("Trash") },
+      ]}
+    />
+  );
+}
+
+const describeOutcome = (t, { propertyIds, businessIds, alreadyHere, offeredIds }) => {
+  if (businessIds.length) return t("restore.doneWithBusiness");
   if (propertyIds.length) return t("restore.done", { count: propertyIds.length });
+  if (offeredIds.length) return t("restore.unchanged");
   return t(alreadyHere ? "restore.alreadyHere" : "restore.noProperties");
 };
 
@@ -51,7 +70,8 @@ export default function Restore() {
   const client = useClient();
   const transfer = useTransfer();
   const { fraction, result } = transfer;
-  const restored = useWorkspace().workspaces.filter(({ id }) => result?.propertyIds.includes(id));
+  const restoredIds = result ? [...result.propertyIds, ...result.businessIds] : [];
+  const restored = useWorkspace().workspaces.filter(({ id }) => restoredIds.includes(id));
 
   const choose = async () => {
     const file = await pickAnyFile();
@@ -83,6 +103,7 @@ export default function Restore() {
       ) : (
         <Text tone="muted">{t("restore.help")}</Text>
       )}
+      {result?.offeredIds.length > 0 && <OfferNotice count={result.offeredIds.length} />}
       <Points topic="restore.rules" icons={RULES} />
     </Screen>
   );

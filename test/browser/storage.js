@@ -1,0 +1,15 @@
+/** Resolves to every key in every IndexedDB store of the page. */
+export const listStoredKeys = (page) =>
+  page.evaluate(async () => {
+    const getResult = (request) =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const database = await getResult(indexedDB.open(name));
+      for (const store of database.objectStoreNames) {
+        const found = await getResult(database.transaction(store).objectStore(store).getAllKeys());
+        keys.push(...found.map((key) => `${name}/${key}`));
+      }
+    }
+    return keys;
+  });
