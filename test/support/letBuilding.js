@@ -57,7 +57,8 @@ const settle = async (server, landlord, unit) => {
   });
   const { id, landlordSig, tenantSig } = await signBoth({ landlord, tenant }, draft);
   const keeps = [...namedIn(membership), id, room, landlordSig, tenantSig];
-  return { ...tenant, membership, keeps, sees: [...keeps, problem.id, report] };
+  const [reportMail] = await landlord.list(`/mails?problemId=${problem.id}`);
+  return { ...tenant, membership, keeps, sees: [...keeps, problem.id, report, reportMail.id] };
 };
 
 /**

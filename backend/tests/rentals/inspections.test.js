@@ -1,4 +1,4 @@
-import { blankPicture } from "../../../test/support/files.js";
+import { makePhoto } from "../../../test/support/files.js";
 import { newRental, signBoth, tenantOf, uploadPhoto } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
@@ -79,9 +79,7 @@ describe.each(STORES)("inspections, on %s", (store) => {
   test.each(["landlordSig", "tenantSig"])("a white image is refused as %s", async (field) => {
     const rental = await newRental(server);
     const { path } = await inspect(rental);
-    const key = await rental.landlord.upload(
-      await blankPicture(300, 100, "white").png().toBuffer(),
-    );
+    const key = await rental.landlord.upload(await makePhoto(300, 100, "white"));
     expect((await rental.landlord.patch(path, { [field]: key })).body.code).toBe("signature_blank");
   });
 

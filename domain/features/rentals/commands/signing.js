@@ -1,4 +1,4 @@
-import { checkPermitted, loadWholeRow } from "../../../access/permissions.js";
+import { loadPermitted, loadWholeRow } from "../../../access/permissions.js";
 import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { later } from "../../../utils/dates.js";
@@ -15,8 +15,7 @@ import { findTenants, loadTenantNames } from "./tenantNames.js";
 export const loadUnlocked = async (ctx, table, id) => {
   const row = await loadWholeRow(ctx, table, id);
   if (row.lockedAt) throw refused("inspection_locked");
-  checkPermitted(ctx.viewer, ctx.capability, row);
-  return row;
+  return loadPermitted(ctx, table, id);
 };
 
 const withSignature = (row, { party, signatureKey, signing }) => ({

@@ -5,12 +5,12 @@ import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { describeTenancy } from "../../../selectors/rentals";
 
-/** Offers to give the unit's newest tenancy a check-in that its tenant had under an earlier one. */
+/** Offers to give an open tenancy a check-in that its tenant had under an earlier one. */
 export default function AssignCheckInNotice({ tenancies }) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirmedRun = useConfirmedRun();
-  const tenancy = tenancies.at(-1);
+  const tenancy = tenancies.findLast((target) => findCheckInSource(tenancies, target));
   const checkIn = tenancy && findCheckInSource(tenancies, tenancy)?.checkIn;
   if (!checkIn) return null;
 
