@@ -3,7 +3,7 @@ import { DAY } from "@tendbook/domain/utils/dates.js";
 import { exportOf, restoreTo, sha256, zip } from "../../../test/support/exports.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { lockedCheckIn, newFurnishedHome } from "../../../test/support/furnished.js";
-import { newRental, tenantOf } from "../../../test/support/rental.js";
+import { newRental, signBoth, tenantOf } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
 const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
@@ -165,7 +165,7 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     const { landlord, unit } = await newRental(server);
     const addInspection = (kind) => landlord.create("/inspections", { unitId: unit.id, kind });
     const checkIn = await addInspection("check_in");
-    await addInspection("check_out");
+    await signBoth({ landlord, tenant: landlord }, await addInspection("check_out"));
     await landlord.delete(`/inspections/${checkIn.id}`);
 
     const heir = await restoreToNewAccount(await restoreToNewAccount(landlord));
