@@ -11,13 +11,13 @@ export const warrantyStatus = ({ lifetime, startDate, endDate }, today) => {
 };
 
 /** The warranty that covers an item the longest, if it has any. */
-export const longestWarranty = (warranties) =>
+const findLongestWarranty = (warranties) =>
   warranties.find(({ lifetime }) => lifetime) ??
   sortedBy(warranties, ({ endDate }) => endDate).at(-1);
 
 /** Returns the warranty in force that lasts longest, or else the next to start or the last to end. */
 export const selectMainWarranty = (warranties, today) => {
-  const longest = longestWarranty(warranties.filter(({ startDate }) => startDate <= today));
+  const longest = findLongestWarranty(warranties.filter(({ startDate }) => startDate <= today));
   if (longest && warrantyStatus(longest, today) !== "expired") return longest;
   const upcoming = warranties.filter(({ startDate }) => startDate > today);
   return sortedBy(upcoming, ({ startDate }) => startDate)[0] ?? longest;

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, CheckRow, Inline } from "../../components/Common";
+import { CheckRow } from "../../components/Common";
+import SelectionBar from "../../components/Common/SelectionBar";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import MoveItemsSheet from "./MoveItemsSheet";
@@ -17,19 +18,16 @@ export default function MoveSeveral({ items, shownItems, ticks, onDone }) {
   const [movingItems, setMovingItems] = useState(null);
   const chosen = ticks.among(items);
   const count = chosen.length;
+  const action = {
+    disabled: !count,
+    label: count ? t("move.items", { count }) : t("move.action"),
+    onPress: () => setMovingItems(chosen),
+  };
   return (
-    <Inline>
-      <Button kind="tonal" size="small" {...ticks.allButtonOf(shownItems)} />
-      <Button
-        grow
-        size="small"
-        disabled={!count}
-        label={count ? t("move.items", { count }) : t("move.action")}
-        onPress={() => setMovingItems(chosen)}
-      />
+    <SelectionBar rows={shownItems} ticks={ticks} action={action}>
       {movingItems && (
         <MoveItemsSheet items={movingItems} onMoved={onDone} onClose={() => setMovingItems(null)} />
       )}
-    </Inline>
+    </SelectionBar>
   );
 }

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DuePill } from "../../components/Cards";
-import { Button, CheckRow, Inline, Text } from "../../components/Common";
+import { CheckRow, Text } from "../../components/Common";
+import SelectionBar from "../../components/Common/SelectionBar";
 import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
@@ -58,17 +59,14 @@ export default function MarkSeveral({ shownTasks, ticks, onDone }) {
   const [logging, setLogging] = useState(false);
   const chosen = ticks.among(useRecords(selectAllTasks));
   const count = chosen.length;
+  const action = {
+    disabled: !count,
+    label: count ? t("several.mark", { count }) : t("task.markDone"),
+    onPress: () => setLogging(true),
+  };
   return (
-    <Inline>
-      <Button kind="tonal" size="small" {...ticks.allButtonOf(shownTasks)} />
-      <Button
-        grow
-        size="small"
-        disabled={!count}
-        label={count ? t("several.mark", { count }) : t("task.markDone")}
-        onPress={() => setLogging(true)}
-      />
+    <SelectionBar rows={shownTasks} ticks={ticks} action={action}>
       {logging && <LogSheet tasks={chosen} onDone={onDone} onClose={() => setLogging(false)} />}
-    </Inline>
+    </SelectionBar>
   );
 }

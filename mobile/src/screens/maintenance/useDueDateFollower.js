@@ -14,12 +14,13 @@ const intervalRules = ENTITIES.tasks.inputSchema.pick({ intervalDays: true, inte
 export const useDueDateFollower = (form, task) => {
   const today = useToday();
   const [openedTask] = useState(task);
-  const shownDate = useRef(task?.nextDueDate);
 
   const deriveDueDate = ({ repeat, ...values }) => {
     const interval = intervalRules.safeParse({ [repeat]: values[repeat] }).data;
     return openedTask && interval?.[repeat] && getDueDateForInterval(openedTask, interval, today);
   };
+  // A restored draft may start with another interval.
+  const shownDate = useRef(deriveDueDate(form.getValues()) ?? task?.nextDueDate);
 
   return {
     updateDueDate: () => {
