@@ -36,9 +36,9 @@ export const eraseAccount = async (unitOfWork, user) => {
 };
 
 /** Deletes an account in one transaction. The files that it frees are erased right after. */
-export const deleteAccount = async (parts, { user, audiences }, { code }) => {
+export const deleteAccount = async (dependencies, { user, audiences }, { code }) => {
   // First, so that a refusal does not use the code up.
-  await readAs(parts, user, checkFreeToGo);
-  await spendCodes(parts, [{ email: user.email, code }]);
-  await writeRecords(parts, audiences, (unitOfWork) => eraseAccount(unitOfWork, user));
+  await readAs(dependencies, user, checkFreeToGo);
+  await spendCodes(dependencies, [{ email: user.email, code }]);
+  await writeRecords(dependencies, audiences, (unitOfWork) => eraseAccount(unitOfWork, user));
 };

@@ -22,15 +22,19 @@ const findOrCreateUser = async (unitOfWork, profile) => {
 };
 
 /** Opens a session for an address that has proved itself, making its account on first use. */
-export const openSession = (parts, { email, language = "en", timeZone = "UTC" }) => {
+export const openSession = (dependencies, { email, language = "en", timeZone = "UTC" }) => {
   const id = newId();
   const token = newToken();
-  return writeRecords(parts, [addressAudience(email), userAudience(id)], async (unitOfWork) => {
-    const { db, now } = unitOfWork;
-    const user = await findOrCreateUser(unitOfWork, { id, email, language, timeZone });
-    db.put("sessions", { id: hashToken(token), userId: user.id, lastSeenAt: now });
-    return { token, user: buildFullView("users", user) };
-  });
+  return writeRecords(
+    dependencies,
+    [addressAudience(email), userAudience(id)],
+    async (unitOfWork) => {
+      const { db, now } = unitOfWork;
+      const user = await findOrCreateUser(unitOfWork, { id, email, language, timeZone });
+      db.put("sessions", { id: hashToken(token), userId: user.id, lastSeenAt: now });
+      return { token, user: buildFullView("users", user) };
+    },
+  );
 };
 
 const keepAlive = (store, { id, userId }, now) =>

@@ -22,16 +22,16 @@ const addFiles = async (add, media, files) => {
 };
 
 /** Streams a ZIP of all that a user may export to `output`. */
-export const exportAccount = (parts, user, output) =>
+export const exportAccount = (dependencies, user, output) =>
   withTemporaryFolder(async (folder) => {
-    const stamp = { format: FORMAT, version: VERSION, exportedAt: parts.clock.now() };
-    const { counts, ownProperties, files, pdfs } = await spoolRecords(parts, user, folder);
+    const stamp = { format: FORMAT, version: VERSION, exportedAt: dependencies.clock.now() };
+    const { counts, ownProperties, files, pdfs } = await spoolRecords(dependencies, user, folder);
     await writeZip(output, async (add) => {
       for (const name of Object.keys(counts).flatMap((one) => [jsonPath(one), csvPath(one)])) {
         await add(createReadStream(path.join(folder, name)), { name });
       }
-      const missingFiles = await addFiles(add, parts.media, files);
-      const missingPdfs = await addPdfs(parts, user, { add, pdfs });
+      const missingFiles = await addFiles(add, dependencies.media, files);
+      const missingPdfs = await addPdfs(dependencies, user, { add, pdfs });
       const manifest = { ...stamp, counts, ownProperties, missingFiles, missingPdfs };
       await add(Readable.from([JSON.stringify(manifest, null, 2)]), { name: MANIFEST });
     });

@@ -7,6 +7,9 @@ import { listPdfs } from "./pdfs.js";
 
 const PAGE_ROWS = 1000;
 
+/** A PDF is printed only as the export is sent, and the progress bar needs its size before that. */
+const ESTIMATED_PDF_BYTES = 100_000;
+
 const EXPORTED_TABLES = listTables(({ exported }) => exported);
 
 /** The files that rows show, as `{ row, file }`, less those whose key has been `met` before. */
@@ -47,7 +50,9 @@ export const summarizeExport = ({ store }, user) =>
     const summary = { records: {}, files: 0, sizeBytes: 0 };
     for await (const { table, rows, files } of exportPages(tx, user)) {
       summary.records[table] = (summary.records[table] ?? 0) + rows.length;
-      summary.files += files.length + listPdfs({ table, rows }).length;
+      const pdfCount = listPdfs({ table, rows }).length;
+      summary.files += files.length + pdfCount;
+      summary.sizeBytes += pdfCount * ESTIMATED_PDF_BYTES;
       for (const { file } of files) summary.sizeBytes += file.sizeBytes;
     }
     return summary;

@@ -2,9 +2,11 @@ import { domainToASCII } from "node:url";
 import { email as emailRule } from "@tendbook/domain/schema/fieldRules.js";
 import { signIn } from "../../../test/support/account.js";
 import { lastCodeIn } from "../../../test/support/fakeMailer.js";
-import { startServer } from "../../../test/support/server.js";
+import { startServer, useServer } from "../../../test/support/server.js";
 import { startSmtp } from "../../../test/support/smtp.js";
 import { createSmtpMailer } from "../../adapters/smtpMailer.js";
+import { connect } from "../../database/connection.js";
+import { up as convertDomains } from "../../database/migrations/017-unicode-domains.js";
 
 const ADDRESS = "jo@bäckerei-süd.example";
 
@@ -32,4 +34,16 @@ test("an address with an internationalized domain signs in through SMTP", async 
     await server.close();
     await smtp.close();
   }
+});
+
+describe("an account that was stored with a Punycode domain", () => {
+  const server = useServer();
+
+  test("still opens after the migration", async () => {
+    const { user } = await server.signIn({ email: `jo@${domainToASCII("bäckerei-süd.example")}` });
+    const database = connect(server.database.url, server.parts.logger);
+    await database.transaction(convertDomains).finally(() => database.destroy());
+
+    expect((await server.signIn({ email: ADDRESS })).user.id).toBe(user.id);
+  });
 });
