@@ -1,18 +1,10 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
-import { entryOf, sortedBy } from "@tendbook/domain/utils/lists.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { upgradeEntry } from "./formatVersion.js";
 
 const KEEP_SENT_MS = 7 * DAY;
 
 const inOrder = (entries) => sortedBy(entries, ({ order }) => order);
-
-const serializedEntries = new WeakMap();
-
-/** Memoized: an entry is immutable, and is serialized to be stored, measured and archived. */
-export const serializeEntry = (entry) =>
-  entryOf(serializedEntries, entry, () => JSON.stringify(entry));
-
-const serializeBatch = (batch) => `[${batch.map(serializeEntry).join(",")}]`;
 
 const mergeInput = (entry, input) =>
   input ? { ...entry, input: { ...entry.input, ...input } } : entry;
@@ -37,10 +29,7 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
   };
 
   const put = async (changed) => {
-    await storage.write(
-      changed.map((entry) => [entry.id, entry]),
-      serializeEntry,
-    );
+    await storage.write(changed.map((entry) => [entry.id, entry]));
     entries = inOrder([...without(changed), ...changed]);
   };
 
@@ -81,7 +70,7 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
       const sent = done.map((entry) => mergeInput(entry, replayInputs.get(entry.id)));
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
       // The server has them now, so a full disk must not keep them in the outbox.
-      await sentStorage.write([[`${next}@${now()}`, sent]], serializeBatch).catch(() => {});
+      await sentStorage.write([[`${next}@${now()}`, sent]]).catch(() => {});
       await remove([...done, ...findSuperseded(done)]);
     },
     sent: async () => (await sentStorage.readAll()).flat(),

@@ -1,7 +1,6 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/features/sync/protocol.js";
 import { detachFile } from "./detachFile.js";
-import { serializeEntry } from "./outbox.js";
 
 /** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */
 const MAX_BATCH_CHARACTERS = 600_000;
@@ -44,7 +43,7 @@ export const createSender = ({ outbox, records, uploader, backoff, change, repor
     const batch = [];
     let size = 0;
     for (const entry of entries.slice(0, batchLimit)) {
-      size += serializeEntry(entry).length;
+      size += JSON.stringify(entry).length;
       if (batch.length && (uploader.findPendingFile(entry) || size > MAX_BATCH_CHARACTERS)) break;
       batch.push(entry);
     }
