@@ -3,10 +3,15 @@ const onPlatform = (platform) => ({
   displayName: platform,
   testMatch: ["<rootDir>/tests/*.test.js", `<rootDir>/tests/${platform}/*.test.js`],
   setupFilesAfterEnv: ["<rootDir>/tests/nativeModules.js"],
-  // The app talks to a real server here, and Node has no XMLHttpRequest.
-  moduleNameMapper: { "^axios$": require.resolve("axios") },
+  moduleNameMapper: {
+    // The app talks to a real server here, and Node has no XMLHttpRequest.
+    "^axios$": require.resolve("axios"),
+    // The sources that Metro bundles. Worklets do not work in these libraries' CommonJS builds.
+    "^(@gorhom/bottom-sheet|react-native-gesture-handler)$": "$1/src",
+    "^(react-native-gesture-handler)/(ReanimatedSwipeable)$": "$1/src/components/$2",
+  },
   transformIgnorePatterns: [
-    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|@shopify|standard-navigation|uuid|@noble|country-to-currency))",
+    "/node_modules/(?!(@?react-native|@?expo|@react-navigation|@formatjs|@shopify|@gorhom|standard-navigation|uuid|@noble|country-to-currency))",
   ],
 });
 

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { getI18n } from "react-i18next";
-import { Appearance, BackHandler, Keyboard, Modal, StyleSheet } from "react-native";
+import { Appearance, BackHandler, Modal, StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast from "../src/components/Common/Toast";
 import { dotted } from "../src/hooks/useFormat";
 import { openApp, tours } from "./openApp";
@@ -21,8 +22,9 @@ test("a confirmation is presented from inside the open sheet's Modal", async () 
 test("a toast is placed above the open keyboard", async () => {
   const keyboardHeight = 336;
   await openApp(session, "search");
-  jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
-  jest.spyOn(Keyboard, "metrics").mockReturnValue({ height: keyboardHeight });
+  useKeyboardState.mockImplementation((select) =>
+    select({ isVisible: true, height: keyboardHeight }),
+  );
   fireEvent.changeText(screen.getByPlaceholderText("Name, brand, model, serial"), "rg240");
   fireEvent.press(await screen.findByLabelText("Copy RG240T6-1NAWW"));
   await screen.findByText("Copied");

@@ -1,5 +1,7 @@
 // Stand-ins for the native code that jest-expo does not cover.
 
+import "react-native-gesture-handler/jestSetup";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -7,6 +9,22 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet"),
+  // The real list needs a native view's handle.
+  BottomSheetFlatList: jest.requireActual("react-native").FlatList,
+}));
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  selectionAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
 jest.mock("expo-notifications", () => jest.requireActual("./notificationCentre").expoModule);
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("@react-native-community/datetimepicker", () => ({

@@ -5,14 +5,10 @@ import Button from "./Button";
 import SheetModal from "./SheetModal";
 import Text from "./Text";
 
-function InlineModal({ onRequestClose, children }) {
+function InlineModal({ children }) {
   useEffect(() => Keyboard.dismiss(), []);
   return (
-    <View
-      accessibilityViewIsModal
-      onAccessibilityEscape={onRequestClose}
-      style={StyleSheet.absoluteFill}
-    >
+    <View accessibilityViewIsModal style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );

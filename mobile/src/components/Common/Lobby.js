@@ -1,8 +1,8 @@
-import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
 import { GUTTER } from "../../styles/theme";
-import KeyboardScrollView from "./KeyboardScrollView";
+import ScrollArea from "./ScrollArea";
 import Wordmark from "./Wordmark";
 
 /** The page for what comes before the tabs, such as sign-in. */
@@ -10,12 +10,12 @@ export default function Lobby({ children }) {
   const { colors } = useLook();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.page }]}>
-      <KeyboardAvoidingView role="main" behavior="padding" style={styles.fill}>
-        <KeyboardScrollView contentContainerStyle={styles.column}>
+      <View role="main" style={styles.fill}>
+        <ScrollArea contentStyle={styles.column}>
           <Wordmark />
           {children}
-        </KeyboardScrollView>
-      </KeyboardAvoidingView>
+        </ScrollArea>
+      </View>
     </SafeAreaView>
   );
 }

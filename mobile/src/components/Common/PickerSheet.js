@@ -1,19 +1,19 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useSearch } from "../../hooks/useSearch";
 import Icon from "./Icon";
 import Row from "./Row";
 import SearchBox from "./SearchBox";
 import Sheet from "./Sheet";
 import Text from "./Text";
+import VirtualRows from "./VirtualRows";
 
 const SEARCH_FROM = 9;
-const MOST_SHOWN = 40;
 
 const textOf = ({ label, detail }) => [label, detail];
+const getOptionKey = ({ value }) => String(value);
 
-/** Picks one of `{ value, label, detail, icon }`. A long list is searched instead of scrolled. */
+/** Picks one of `{ value, label, detail, icon }`. A long list can also be searched. */
 export default function PickerSheet({ title, options, value, onPick, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
@@ -23,30 +23,23 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
     onClose();
     return onPick(option.value);
   };
+  const renderOption = (option) => (
+    <Row
+      icon={option.icon}
+      title={option.label}
+      subtitle={option.detail}
+      selected={option.value === value}
+      trailing={option.value === value && <Icon name="check" tone="link" />}
+      onPress={() => pick(option)}
+    />
+  );
   return (
     <Sheet title={title} fullHeight={isSearchable} onClose={onClose}>
       {isSearchable && <SearchBox label={t("search.title")} value={query} onChange={setQuery} />}
-      <View>
-        {found.slice(0, MOST_SHOWN).map((option) => (
-          <Row
-            key={option.value}
-            icon={option.icon}
-            title={option.label}
-            subtitle={option.detail}
-            selected={option.value === value}
-            trailing={option.value === value && <Icon name="check" tone="link" />}
-            onPress={() => pick(option)}
-          />
-        ))}
-      </View>
+      <VirtualRows rows={found} getKey={getOptionKey} renderRow={renderOption} />
       {found.length === 0 && (
         <Text tone="muted" center>
           {t("search.nothing")}
-        </Text>
-      )}
-      {found.length > MOST_SHOWN && (
-        <Text variant="small" tone="muted" center>
-          {t("search.forMore")}
         </Text>
       )}
     </Sheet>

@@ -1,7 +1,10 @@
 import { OverlayHost } from "./Overlays";
 import SheetModal from "./SheetModal";
 
-/** A modal dialog, visible while it is mounted. Toasts and confirmations appear above it. */
+/**
+ * A modal dialog, visible while it is mounted. `footer` stays in view while `children` scroll.
+ * Toasts and confirmations appear above it.
+ */
 export default function Sheet(props) {
   return <SheetModal {...props} overlay={<OverlayHost />} />;
 }

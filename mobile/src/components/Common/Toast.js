@@ -1,7 +1,9 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, Keyboard, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
+import { playHaptic } from "../../device/haptics";
+import { useKeyboardHeight } from "../../device/keyboard";
 import { RADIUS, SHADOW, TOUCH_TARGET } from "../../styles/theme";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -10,17 +12,19 @@ const BRIEF_MS = 3000;
 const LONG_MS = 8000;
 
 /** The toast's bottom offset: above the keyboard and a footer, or the tab bar and floating button. */
-const getBottomOffset = (bottomInset) =>
-  Keyboard.isVisible() ? Keyboard.metrics().height + bottomInset + 88 : bottomInset + 148;
+const getBottomOffset = (keyboardHeight, bottomInset) =>
+  keyboardHeight ? keyboardHeight + 100 : bottomInset + 148;
 
 /** A passing message. Taps go through it to the screen, except on its action. */
 export default function Toast({ toast, onChange }) {
   const { message, action, failed } = toast;
   const { colors } = useLook();
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.failed) playHaptic("error");
     const timer = setTimeout(
       () => onChange(null),
       toast.action || toast.failed ? LONG_MS : BRIEF_MS,
@@ -34,7 +38,7 @@ export default function Toast({ toast, onChange }) {
   };
 
   return (
-    <View style={[styles.place, { bottom: getBottomOffset(bottom) }]}>
+    <View style={[styles.place, { bottom: getBottomOffset(keyboardHeight, bottom) }]}>
       <View
         role="alert"
         style={[styles.toast, { backgroundColor: failed ? colors.danger : colors.text }]}

@@ -1,7 +1,9 @@
 import { Pressable, StyleSheet } from "react-native";
+import { playHaptic } from "../../device/haptics";
 import { useAction } from "../../hooks/useAction";
 
-const SPACE_KEY_ROLES = ["checkbox", "radio", "switch", "tab"];
+const CHECKABLE_ROLES = ["checkbox", "radio", "switch"];
+const SPACE_KEY_ROLES = [...CHECKABLE_ROLES, "tab"];
 
 let lastPressed;
 
@@ -24,6 +26,11 @@ export default function Touchable({ onPress, style, disabled, children, ...props
     pressed && styles.pressed,
     disabled && styles.disabled,
   ];
+  const handlePress = (event) => {
+    if (isStray(event)) return undefined;
+    if (CHECKABLE_ROLES.includes(props.role)) playHaptic("selection");
+    return run();
+  };
   // react-native-web activates only the "button" role with the space key.
   const handleKeyDown = (event) => {
     if (event.key !== " " || disabled || !SPACE_KEY_ROLES.includes(props.role)) return;
@@ -33,7 +40,7 @@ export default function Touchable({ onPress, style, disabled, children, ...props
   return (
     <Pressable
       role="button"
-      onPress={(event) => isStray(event) || run()}
+      onPress={handlePress}
       onKeyDown={handleKeyDown}
       disabled={disabled}
       style={look}

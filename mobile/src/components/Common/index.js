@@ -30,5 +30,6 @@ export { default as Text } from "./Text";
 export { default as Thumbnail } from "./Thumbnail";
 export { default as Toggle } from "./Toggle";
 export { default as Touchable } from "./Touchable";
+export { default as VirtualRows } from "./VirtualRows";
 export { default as Wordmark } from "./Wordmark";
 export { default as ZoomView } from "./ZoomView";

@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
 import { AccessibilityInfo } from "react-native";
+import { playHaptic } from "../../device/haptics";
 import { useFormat } from "../../hooks/useFormat";
 import Notice from "../Common/Notice";
 
@@ -11,7 +12,9 @@ export default function FormError() {
   const message = code && format.errorCode(code);
   // Native screen readers do not announce a view for its "alert" role.
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message);
+    playHaptic("error");
   }, [message]);
   return message ? <Notice tone="danger" message={message} /> : null;
 }

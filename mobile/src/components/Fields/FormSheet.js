@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { playHaptic } from "../../device/haptics";
 import Button from "../Common/Button";
 import Sheet from "../Common/Sheet";
 import DraftNotice from "./DraftNotice";
@@ -16,21 +17,26 @@ export default function FormSheet({ form, title, saveLabel, danger, onSave, onCl
   const save = () =>
     form.attempt(async (...typed) => {
       await onSave(...typed);
+      playHaptic("success");
       form.draft.close();
       onClose();
     });
+  const footer = (
+    <>
+      <FormError />
+      <Button
+        kind={danger ? "danger" : "filled"}
+        label={saveLabel ?? t("common.save")}
+        onPress={save}
+      />
+    </>
+  );
   return (
-    <Sheet title={title} onClose={requestClose}>
-      <Form form={form} onSubmit={save}>
+    <Form form={form} onSubmit={save}>
+      <Sheet title={title} footer={footer} onClose={requestClose}>
         <DraftNotice form={form} hasFailed={hasFailed} />
         {children}
-        <FormError />
-        <Button
-          kind={danger ? "danger" : "filled"}
-          label={saveLabel ?? t("common.save")}
-          onPress={save}
-        />
-      </Form>
-    </Sheet>
+      </Sheet>
+    </Form>
   );
 }

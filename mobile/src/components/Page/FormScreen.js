@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { playHaptic } from "../../device/haptics";
 import { useLayout } from "../../hooks/useLayout";
 import Button from "../Common/Button";
 import Inline from "../Common/Inline";
@@ -35,6 +36,7 @@ export default function FormScreen({
 
   const finish = (leave = navigation.goBack, result) => {
     finished.current = true;
+    playHaptic("success");
     form.draft.close();
     leave(result);
   };
@@ -60,7 +62,7 @@ export default function FormScreen({
 
   return (
     <Form form={form} onSubmit={save}>
-      <Screen actions={[remove]} footer={footer} {...frame}>
+      <Screen actions={[remove]} footer={footer} refreshable={false} {...frame}>
         <DraftNotice form={form} hasFailed={hasFailed} />
         {children}
         {largeText && secondaryButton}

@@ -1,10 +1,12 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { createContext, useContext, useEffect, useState } from "react";
-import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { StyleSheet, View } from "react-native";
+import { SafeAreaView, useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
+import { KeyboardStickyView } from "../../device/keyboard";
 import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
 import Button from "../Common/Button";
+import { FooterHeightContext } from "../Common/FooterHeightContext";
 import { ScreenHeader } from "./Header";
 
 /** Where a screen stands: on its own ("stack"), under the tabs' header ("tab"), or in a "pane". */
@@ -26,14 +28,20 @@ function DoubleTapGuard() {
 }
 
 /** All footers are in one spot, so a double tap's second half would press the next one's button. */
-function Footer({ contentKey, children }) {
+function Footer({ contentKey, isSticky, onLayout, children }) {
   const { colors } = useLook();
   const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { borderColor: colors.edge, backgroundColor: colors.card }]}>
+    <KeyboardStickyView
+      enabled={isSticky}
+      offset={{ opened: insets.bottom }}
+      onLayout={onLayout}
+      style={[styles.footer, { borderColor: colors.edge, backgroundColor: colors.card }]}
+    >
       <View style={styles.footerColumn}>{children}</View>
       <DoubleTapGuard key={`${isFocused} ${contentKey}`} />
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -47,6 +55,8 @@ export default function Frame({ title, actions, fab, footer, footerKey, children
   const navigation = useNavigation();
   const place = useContext(PlaceContext);
   const edges = place === "stack" ? ["top", "bottom"] : [];
+  const [footerHeight, setFooterHeight] = useState(0);
+  const hasStickyFooter = Boolean(footer) && place === "stack";
 
   // The navigator uses this option for the browser's document title.
   useEffect(() => {
@@ -55,16 +65,24 @@ export default function Frame({ title, actions, fab, footer, footerKey, children
 
   return (
     <SafeAreaView edges={edges} style={[styles.fill, { backgroundColor: colors.page }]}>
-      <KeyboardAvoidingView behavior="padding" enabled={place === "stack"} style={styles.fill}>
-        {place !== "tab" && (
-          <ScreenHeader title={title} actions={actions} inPane={place === "pane"} />
-        )}
-        <View style={styles.fill}>
+      {place !== "tab" && (
+        <ScreenHeader title={title} actions={actions} inPane={place === "pane"} />
+      )}
+      <View style={styles.fill}>
+        <FooterHeightContext value={hasStickyFooter ? footerHeight : 0}>
           {children}
-          {fab ? <Button icon="plus" {...fab} style={styles.fab} /> : null}
-        </View>
-        {footer ? <Footer contentKey={footerKey}>{footer}</Footer> : null}
-      </KeyboardAvoidingView>
+        </FooterHeightContext>
+        {fab ? <Button icon="plus" {...fab} style={styles.fab} /> : null}
+      </View>
+      {footer ? (
+        <Footer
+          contentKey={footerKey}
+          isSticky={hasStickyFooter}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        >
+          {footer}
+        </Footer>
+      ) : null}
     </SafeAreaView>
   );
 }

@@ -3,9 +3,11 @@ import { useMemo, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { GUTTER, PAGE_WIDTH, RADIUS } from "../../styles/theme";
+import KeyboardScrollView from "../Common/KeyboardScrollView";
 import Text from "../Common/Text";
 import Frame from "./Frame";
 import TabTitle from "./TabTitle";
+import { useRefreshControl } from "./useRefreshControl";
 
 const isRow = (entry) => Boolean(entry) && !entry.heading;
 const keyOf = (entry) => entry.id ?? entry.heading;
@@ -31,9 +33,10 @@ function Cell({ first, last, children }) {
  * Instead of `rows`, `getRows(limit)` may return at least the first `limit` of them.
  */
 export default function ListScreen({ rows, getRows, renderRow, header, empty, after, ...frame }) {
+  const refreshControl = useRefreshControl();
   const [limit, setLimit] = useState(ROWS_AT_A_TIME);
   const data = useMemo(() => (rows ?? getRows(limit)).slice(0, limit), [rows, getRows, limit]);
-  const showMore = () => data.length === limit && setLimit(limit + ROWS_AT_A_TIME);
+  const raiseLimit = () => data.length === limit && setLimit(limit + ROWS_AT_A_TIME);
 
   const renderItem = ({ item, index }) => (
     <View style={styles.column}>
@@ -60,9 +63,10 @@ export default function ListScreen({ rows, getRows, renderRow, header, empty, af
         renderItem={renderItem}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        onEndReached={showMore}
+        onEndReached={raiseLimit}
         onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        renderScrollComponent={KeyboardScrollView}
         keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
         maintainVisibleContentPosition={STAY_AT_TOP}
         ListHeaderComponent={

@@ -1,17 +1,22 @@
 import { StyleSheet } from "react-native";
 import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
-import KeyboardScrollView from "../Common/KeyboardScrollView";
+import ScrollArea from "../Common/ScrollArea";
 import Frame from "./Frame";
 import TabTitle from "./TabTitle";
+import { useRefreshControl } from "./useRefreshControl";
 
-/** A scrolling page. It takes Frame's props. */
-export default function Screen({ children, ...frame }) {
+/** A scrolling page, which syncs when pulled down if it is `refreshable`. It takes Frame's props. */
+export default function Screen({ refreshable = true, children, ...frame }) {
+  const refreshControl = useRefreshControl();
   return (
     <Frame {...frame}>
-      <KeyboardScrollView contentContainerStyle={[styles.column, frame.fab && styles.underFab]}>
+      <ScrollArea
+        refreshControl={refreshable ? refreshControl : undefined}
+        contentStyle={[styles.column, frame.fab && styles.underFab]}
+      >
         <TabTitle {...frame} />
         {children}
-      </KeyboardScrollView>
+      </ScrollArea>
     </Frame>
   );
 }

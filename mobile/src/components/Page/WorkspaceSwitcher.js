@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 import { useLayout } from "../../hooks/useLayout";
@@ -9,8 +9,7 @@ import { openTab } from "../../navigation/tabs";
 import { TOUCH_TARGET } from "../../styles/theme";
 import Icon from "../Common/Icon";
 import IconTile from "../Common/IconTile";
-import Row from "../Common/Row";
-import Sheet from "../Common/Sheet";
+import PickerSheet from "../Common/PickerSheet";
 import Text from "../Common/Text";
 import Touchable from "../Common/Touchable";
 import Wordmark from "../Common/Wordmark";
@@ -21,10 +20,20 @@ export default function WorkspaceSwitcher() {
   const { wide } = useLayout();
   const { workspace, workspaces, switchTo } = useWorkspace();
   const [open, setOpen] = useState(false);
+  const options = useMemo(
+    () =>
+      workspaces.map(({ id, kind, name }) => ({
+        value: id,
+        label: name,
+        detail: t(`workspace.kinds.${kind}`),
+        icon: WORKSPACE_ICONS[kind],
+      })),
+    [t, workspaces],
+  );
   if (!workspace.id) return wide ? null : <Wordmark />;
 
-  const choose = ({ id, kind }) => {
-    setOpen(false);
+  const chooseWorkspace = (id) => {
+    const { kind } = workspaces.find((candidate) => candidate.id === id);
     if (kind !== workspace.kind) openTab(navigation, "Home");
     return switchTo(id);
   };
@@ -43,20 +52,13 @@ export default function WorkspaceSwitcher() {
         <Icon name="chevron-down" tone="muted" />
       </Touchable>
       {open && (
-        <Sheet title={t("workspace.title")} onClose={() => setOpen(false)}>
-          <View>
-            {workspaces.map((one) => (
-              <Row
-                key={one.id}
-                icon={WORKSPACE_ICONS[one.kind]}
-                title={one.name}
-                subtitle={t(`workspace.kinds.${one.kind}`)}
-                selected={one.id === workspace.id}
-                onPress={() => choose(one)}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <PickerSheet
+          title={t("workspace.title")}
+          options={options}
+          value={workspace.id}
+          onPick={chooseWorkspace}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

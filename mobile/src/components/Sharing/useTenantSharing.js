@@ -49,9 +49,12 @@ export const useTenantSharing = () => {
   };
 
   const sheet = review && (
-    <Sheet title={t("tenantSharing.title")} onClose={() => setReview(null)}>
+    <Sheet
+      title={t("tenantSharing.title")}
+      footer={<Button label={t("share.action")} onPress={() => save(review)} />}
+      onClose={() => setReview(null)}
+    >
       <DisclosureSection destination="tenant" disclosures={review.unseen} choices={choices} />
-      <Button label={t("share.action")} onPress={() => save(review)} />
     </Sheet>
   );
   return { setShared, sheet };

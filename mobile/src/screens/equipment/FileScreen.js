@@ -1,5 +1,5 @@
 import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
 import { EmptyState, IconButton, Loading, Row, ZoomView } from "../../components/Common";
@@ -9,9 +9,26 @@ import { shareFile } from "../../device/sharing";
 import { useFileUri } from "../../hooks/useFileUri";
 import { useFormat } from "../../hooks/useFormat";
 
+/** Android throws when it draws a bitmap of over 100 MB, which is 25 million pixels. */
+const MAX_FULL_SIZE_PIXELS = 16_000_000;
+
+/** By default Android decodes an image at the size of its view, which blurs it when zoomed. */
+const useResizeMethod = (uri) => {
+  const [resizeMethod, setResizeMethod] = useState("auto");
+  useEffect(() => {
+    Image.getSize(
+      uri,
+      (width, height) => setResizeMethod(width * height <= MAX_FULL_SIZE_PIXELS ? "none" : "auto"),
+      () => setResizeMethod("auto"),
+    );
+  }, [uri]);
+  return resizeMethod;
+};
+
 function ImageView({ uri, title }) {
   const { t } = useTranslation();
   const [isUndecodable, setIsUndecodable] = useState(false);
+  const resizeMethod = useResizeMethod(uri);
   if (isUndecodable)
     return (
       <EmptyState
@@ -29,6 +46,7 @@ function ImageView({ uri, title }) {
           accessible
           aria-label={title}
           resizeMode="contain"
+          resizeMethod={resizeMethod}
           onError={() => setIsUndecodable(true)}
           style={size}
         />

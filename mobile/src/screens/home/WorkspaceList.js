@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Inline, Row, Section, SyncMark } from "../../components/Common";
+import { Button, Card, Inline, Row, Section, SyncMark, VirtualRows } from "../../components/Common";
 import AccessPill from "../../components/Members/AccessPill";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
@@ -19,18 +19,20 @@ export default function WorkspaceList() {
   return (
     <Section title={t("workspace.title")}>
       <Card rows>
-        {workspaces.map((one) => (
-          <Row
-            key={one.id}
-            icon={WORKSPACE_ICONS[one.kind]}
-            title={one.name}
-            subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
-            onPress={() => open(one)}
-          >
-            {one.readOnly && <AccessPill propertyId={one.id} />}
-            <SyncMark id={one.id} />
-          </Row>
-        ))}
+        <VirtualRows
+          rows={workspaces}
+          renderRow={(one) => (
+            <Row
+              icon={WORKSPACE_ICONS[one.kind]}
+              title={one.name}
+              subtitle={one.address ?? t(`workspace.kinds.${one.kind}`)}
+              onPress={() => open(one)}
+            >
+              {one.readOnly && <AccessPill propertyId={one.id} />}
+              <SyncMark id={one.id} />
+            </Row>
+          )}
+        />
       </Card>
       <Inline>
         <Button

@@ -1,0 +1,2 @@
+// A browser handles gestures and the keyboard itself.
+export { Fragment as default } from "react";
