@@ -14,8 +14,12 @@ export const buildViews = async (db, table, row) => {
 
 const isSameValue = (a, b) => a === b || JSON.stringify(a) === JSON.stringify(b);
 
-const isSameView = (a, b) =>
-  a && b && Object.keys({ ...a, ...b }).every((name) => isSameValue(a[name], b[name]));
+const isSameView = (a = {}, b = {}) => {
+  const names = Object.keys(a);
+  return (
+    names.length === Object.keys(b).length && names.every((name) => isSameValue(a[name], b[name]))
+  );
+};
 
 const findChildren = async (db, parentTable, id) => {
   const children = {};
