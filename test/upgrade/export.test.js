@@ -3,22 +3,27 @@ import { exportOf, restoreTo, sha256, unzip } from "../support/exports.js";
 import { useServer } from "../support/server.js";
 import { readFixture } from "./version1.js";
 
-/** The rows of the owner's home and building. The firm's records are exported but not restored. */
+/** The rows of the owner's home, building and firm. */
 const EXPECTED_COUNTS = {
-  properties: 2,
+  properties: 3,
   units: 2,
-  items: 7,
+  items: 8,
   documents: 3,
   warranties: 1,
   tasks: 2,
-  serviceRecords: 5,
+  serviceRecords: 6,
   tenancies: 2,
   inspections: 2,
   problems: 2,
+  businesses: 1,
+  customers: 2,
+  jobs: 3,
+  jobSignatures: 2,
+  invoices: 2,
 };
 
-/** A restore ends open tenancies, and starts the trash's 30 days anew. */
-const RESET_FIELDS = ["tenancies.endDate", "items.deletedAt"];
+/** A restore ends open tenancies, starts the trash's 30 days anew, and brings no team along. */
+const RESET_FIELDS = ["tenancies.endDate", "items.deletedAt", "jobs.technicianId"];
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
@@ -56,10 +61,9 @@ test.each(Object.entries(EXPECTED_COUNTS))("a version 1 export restores its %s",
 
 test("a version 1 export restores its files unchanged", () => {
   const originalFiles = JSON.parse(originalEntries["json/files.json"]);
-  const ownFiles = originalFiles.filter(({ path }) => !path.includes("Harbor Heating"));
   const listDigests = (files, entries) => files.map(({ path }) => sha256(entries[path])).sort();
-  expect(ownFiles).toHaveLength(9);
+  expect(originalFiles).toHaveLength(11);
   expect(listDigests(restored.rows("files"), restored.entries)).toEqual(
-    listDigests(ownFiles, originalEntries),
+    listDigests(originalFiles, originalEntries),
   );
 });
