@@ -5,32 +5,66 @@ import { queued } from "./queued.js";
 const QUEUE = { concurrency: 2, maxQueue: 16 };
 const TIMEOUT_MS = 60_000;
 
+/** Opening a page costs several times more than printing one, so each browser's are reused. */
+const createPagePool = (browser) => {
+  const idlePages = new Set();
+
+  const openPage = async () => {
+    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
+    page.once("crash", () => page.close().catch(() => {}));
+    page.once("close", () => idlePages.delete(page));
+    return page;
+  };
+
+  return {
+    acquire: async () => {
+      const [page] = idlePages;
+      return idlePages.delete(page) ? page : openPage();
+    },
+    release: async (page) => {
+      // Frees the document and its pictures.
+      await page.setContent("");
+      idlePages.add(page);
+    },
+  };
+};
+
 const launch = async (executablePath) => {
   // Imported on first use, because it takes longer to load than the rest of the server.
   const { chromium } = await import("playwright-core");
-  return chromium.launch({
+  const browser = await chromium.launch({
     executablePath,
     // Chromium refuses to start its sandbox as root.
     chromiumSandbox: process.getuid?.() !== 0,
-    // No host resolves, for a page or for the browser's own services.
-    args: ["--host-resolver-rules=MAP * ~NOTFOUND"],
+    args: [
+      // No host resolves, for a page or for the browser's own services.
+      "--host-resolver-rules=MAP * ~NOTFOUND",
+      // A PDF needs neither a GPU nor its emulation.
+      "--disable-gpu",
+      "--disable-software-rasterizer",
+    ],
     // On a signal the server finishes its requests, and only then closes the printer.
     handleSIGHUP: false,
     handleSIGINT: false,
     handleSIGTERM: false,
   });
+  return { browser, pagePool: createPagePool(browser) };
 };
 
-const printIn = async (browser, html) => {
-  const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-  // Printing has no time limit of its own, and a stuck page would keep its turn for good.
+const printHtml = async (pagePool, html) => {
+  const page = await pagePool.acquire();
+  // Printing has no timeout of its own, and a stuck page would block the queue.
   const deadline = setTimeout(() => page.close({ reason: "Printing took too long." }), TIMEOUT_MS);
   try {
     await page.setContent(html);
-    return await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
+    const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
+    await pagePool.release(page);
+    return pdf;
+  } catch (error) {
+    await page.close();
+    throw error;
   } finally {
     clearTimeout(deadline);
-    await page.close();
   }
 };
 
@@ -51,7 +85,7 @@ export const createPrinter = ({ chromiumPath }) => {
     if (isClosed) throw new Error("The printer is closed.");
     if (!running) {
       running = launch(findChromium(chromiumPath));
-      running.then((browser) => browser.once("disconnected", forget), forget);
+      running.then(({ browser }) => browser.once("disconnected", forget), forget);
     }
     return running;
   };
@@ -60,19 +94,19 @@ export const createPrinter = ({ chromiumPath }) => {
     fontCss ??= await loadFontCss();
     // The fonts go last, since anything ahead of the doctype would turn on quirks mode.
     const withFonts = `${html}<style>${fontCss}</style>`;
-    const browser = await openBrowser();
+    const { browser, pagePool } = await openBrowser();
     try {
-      return await printIn(browser, withFonts);
+      return await printHtml(pagePool, withFonts);
     } catch (error) {
       if (browser.isConnected()) throw error;
       // The browser died, so this page gets one more try in a new one.
-      return printIn(await openBrowser(), withFonts);
+      return printHtml((await openBrowser()).pagePool, withFonts);
     }
   };
 
   const close = async () => {
     isClosed = true;
-    await running?.then((browser) => browser.close(), forget);
+    await running?.then(({ browser }) => browser.close(), forget);
   };
 
   return { print: queued(print, QUEUE), close };

@@ -69,6 +69,14 @@ describe("a printed page", () => {
     expect(pdf.includes("/ShadingType")).toBe(true);
   });
 
+  test("has neither the text nor the styles of the previous one", async () => {
+    await print(`<style>p { break-after: page }</style><p>First invoice</p>`);
+    expect(await readPdf(await print("<p>One</p><p>Two</p>"))).toEqual({
+      pages: 1,
+      text: "One Two",
+    });
+  });
+
   test("runs no script", async () => {
     expect(await printedText(`Invoice<script>document.write("ran")</script>`)).toBe("Invoice");
   });
