@@ -1,4 +1,10 @@
+import { fileURLToPath } from "node:url";
+
+const resolvePath = (path) => fileURLToPath(new URL(path, import.meta.url));
+
 export default {
+  globalSetup: resolvePath("test/support/createTemplateDatabase.js"),
+  globalTeardown: resolvePath("test/support/dropTemplateDatabase.js"),
   testEnvironment: "node",
   transform: {},
   roots: ["domain", "backend", "test"],

@@ -49,13 +49,17 @@ const findServer = async (databaseUrl) => {
   );
 };
 
-/** Makes the named database on the developer's PostgreSQL server, unless it is there already. */
-export const ensureDatabase = async (name, databaseUrl = process.env.DATABASE_URL) => {
+/** Creates the named database from `template` on the developer's server, unless it exists. */
+export const ensureDatabase = async (
+  name,
+  databaseUrl = process.env.DATABASE_URL,
+  template = "template0",
+) => {
   const server = await findServer(databaseUrl);
   await withServer(server, async (sql) => {
     const existing = await sql("pg_database").where({ datname: name });
     if (!existing.length)
-      await sql.raw("create database ?? template template0 encoding 'UTF8'", [name]);
+      await sql.raw("create database ?? template ?? encoding 'UTF8'", [name, template]);
   });
   return {
     url: replaceDatabaseName(server, name),

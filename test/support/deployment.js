@@ -8,7 +8,7 @@ import pino from "pino";
 import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
 import { newEmail, signIn, toAccount } from "./account.js";
 import { createTestClock } from "./clock.js";
-import { createThrowawayDatabase } from "./database.js";
+import { cloneTemplateDatabase } from "./database.js";
 import { lastCodeIn } from "./fakeMailer.js";
 import { startSmtp } from "./smtp.js";
 
@@ -38,7 +38,7 @@ const startProcess = async (env) => {
 /** A throwaway database, media folder and mail server, on which `start` runs the production entry point. */
 export const createDeployment = async () => {
   const smtp = await startSmtp();
-  const database = await createThrowawayDatabase();
+  const database = await cloneTemplateDatabase();
   const media = await createTemporaryMedia();
   const processes = [];
   const settings = {

@@ -9,15 +9,16 @@ import { createMemoryStore } from "../../dev/standIns/memoryStore.js";
 import { createTemporaryMedia } from "../../dev/standIns/temporaryMedia.js";
 import { newEmail, toAccount } from "./account.js";
 import { createTestClock } from "./clock.js";
-import { createThrowawayDatabase } from "./database.js";
+import { cloneTemplateDatabase } from "./database.js";
 import { createFakeMailer } from "./fakeMailer.js";
 
-export const STORES = ["postgres", "memory"];
+/** The stores that the API tests run on. test/stores.test.js checks that the two behave alike. */
+export const STORES = (process.env.TEST_STORES ?? "postgres").split(",");
 
 /** The real server on a loopback port, with a throwaway database. `given` replaces any part. */
 export const startServer = async (storeKind = "postgres", given = {}) => {
   const logger = pino({ level: process.env.TEST_LOG_LEVEL ?? "silent" });
-  const database = storeKind === "postgres" ? await createThrowawayDatabase() : null;
+  const database = storeKind === "postgres" ? await cloneTemplateDatabase() : null;
   const parts = assembleParts({
     logger,
     store: database ? await openPostgresStore(database.url, logger) : createMemoryStore(),
