@@ -15,6 +15,7 @@ router.use(
 
 router.post("/tasks/accept-suggestion", command("acceptSuggestion"));
 router.post("/tasks/:id/skip", command("skipTask"));
+router.post("/service-records/:id/undo", command("undoService"));
 router.post("/service-records/:id/add-photo", command("addServicePhoto"));
 router.post("/service-records/:id/remove-photo", command("removeServicePhoto"));
 router.post("/service-records/:id/move", command("moveService"));

@@ -48,6 +48,7 @@ const endpoints = [
     "moveService",
     ({ entry, wornItem }) => ({ id: entry.id, itemId: wornItem.id }),
   ],
+  ["POST /service-records/:id/undo", "undoService", selectId("entry")],
   ["DELETE /service-records/:id", "deleteService", selectId("entry")],
 ];
 

@@ -1,3 +1,4 @@
 export * from "./serviceRecords.js";
 export * from "./suggestions.js";
 export * from "./tasks.js";
+export * from "./undoService.js";

@@ -4,10 +4,11 @@ import { text } from "@tendbook/domain/schema/fieldRules.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
 import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
 import { Button, Card, Inline } from "../Common";
+import KeyboardScrollView from "../Common/KeyboardScrollView";
 import { Form, FormError, TextField, useRecordForm } from "../Fields";
 import { Frame } from "../Page";
 import { useLeaveGuard } from "../Page/useLeaveGuard";
@@ -71,12 +72,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
   return (
     <Form form={form}>
       <Frame title={title} footer={footer} footerKey={isSigning}>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.column}
-          {...scrollViewProps}
-        >
+        <KeyboardScrollView tabIndex={0} contentContainerStyle={styles.column} {...scrollViewProps}>
           <View style={styles.document} onLayout={measureDocument}>
             {children}
             <Card>
@@ -91,7 +87,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
             onBegin={() => setHasInk(true)}
             onReadAgain={showDocument}
           />
-        </ScrollView>
+        </KeyboardScrollView>
       </Frame>
     </Form>
   );

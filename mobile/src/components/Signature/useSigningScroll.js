@@ -1,6 +1,5 @@
 import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { getFocusedInput } from "../../device/page";
 
 /** The pad counts as reached this many points before the end of the page. */
 const END_TOLERANCE = 48;
@@ -14,11 +13,6 @@ export const useSigningScroll = () => {
   const [isSigning, setIsSigning] = useState(false);
   const [viewportHeight, setViewportHeight] = useState(0);
   const documentHeight = useRef(0);
-  const scrollToDocumentEnd = (visibleHeight) =>
-    ref.current.scrollTo({
-      y: Math.max(0, documentHeight.current - visibleHeight),
-      animated: false,
-    });
 
   const showPad = () => {
     Keyboard.dismiss();
@@ -27,19 +21,18 @@ export const useSigningScroll = () => {
   };
   const showDocument = () => {
     setIsSigning(false);
-    scrollToDocumentEnd(viewportHeight);
+    const y = Math.max(0, documentHeight.current - viewportHeight);
+    ref.current.scrollTo({ y, animated: false });
   };
 
   const scrollViewProps = {
     ref,
     scrollEnabled: !isSigning,
     scrollEventThrottle: 16,
-    onLayout: ({ nativeEvent: { layout } }) => {
-      setViewportHeight(layout.height);
-      // Keeps the document's last field, the signer's name, above the keyboard.
-      if (!isSigning && getFocusedInput()) scrollToDocumentEnd(layout.height);
-    },
+    onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
     onScroll: ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
+      // On a short screen, revealing the name field scrolls almost to the end.
+      if (Keyboard.isVisible()) return;
       const remaining = contentSize.height - layoutMeasurement.height - contentOffset.y;
       if (!isSigning && contentOffset.y > 0 && remaining <= END_TOLERANCE) showPad();
     },
