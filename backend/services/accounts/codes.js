@@ -4,7 +4,8 @@ import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { DAY, MINUTE, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newToken } from "../../utils/tokens.js";
 
-// A one-time code proves control of an e-mail address. An address has one valid code at a time.
+// A one-time code proves control of an e-mail address. A new code leaves the earlier ones valid, or
+// anyone could keep an address's owner out by requesting codes for it.
 
 export const CODE_MINUTES = 10;
 const REQUEST_LIMIT = { count: 8, window: 15 * MINUTE };
@@ -20,7 +21,8 @@ const hashCode = async (code, salt) => (await promisify(scrypt)(code, salt, 32))
 const listRecent = (times, { window }, now) =>
   times.filter((time) => time > shiftInstant(now, -window));
 
-const hasValidCode = (state, now) => state.triesLeft > 0 && state.expiresAt > now;
+const listValidCodes = ({ codes }, now) =>
+  codes.filter(({ triesLeft, expiresAt }) => triesLeft > 0 && expiresAt > now);
 
 /** Past the failure limit codes get longer. A lockout would let anyone keep the owner out. */
 const chooseCodeFormat = (state, now) => {
@@ -33,48 +35,53 @@ const getLockKey = (email) => `code:${email}`;
 
 const loadState = async (tx, email) => {
   const [state] = await tx.find("signInCodes", { id: email });
-  return state ?? { id: email, requests: [], failures: [] };
+  return state ?? { id: email, codes: [], requests: [], failures: [] };
 };
 
-/** Replaces the code of `email`, and returns the new one. */
+/** Adds a code for `email`, and returns it. */
 export const issueCode = ({ store, clock }, email) =>
   store.write([getLockKey(email)], async (tx) => {
     const now = clock.now();
     const state = await loadState(tx, email);
     const requests = listRecent(state.requests, REQUEST_LIMIT, now);
+    const validCodes = listValidCodes(state, now);
     // The limit holds only while the owner's mailbox has a code that works.
-    if (requests.length >= REQUEST_LIMIT.count && hasValidCode(state, now)) {
+    if (requests.length >= REQUEST_LIMIT.count && validCodes.length) {
       throw new Refusal(429, "code_already_sent");
     }
-    const { digits, tries } = chooseCodeFormat(state, now);
+    const { digits, tries: triesLeft } = chooseCodeFormat(state, now);
     const code = String(randomInt(10 ** digits)).padStart(digits, "0");
-    const salt = newToken();
+    // The valid codes share a salt, so that a try costs one hash.
+    const salt = validCodes.length ? state.salt : newToken();
+    const expiresAt = shiftInstant(now, CODE_MINUTES * MINUTE);
+    const codes = [...validCodes, { hash: await hashCode(code, salt), expiresAt, triesLeft }];
     await tx.put("signInCodes", [
-      {
-        ...state,
-        requests: [...requests, now],
-        salt,
-        codeHash: await hashCode(code, salt),
-        expiresAt: shiftInstant(now, CODE_MINUTES * MINUTE),
-        triesLeft: tries,
-      },
+      { ...state, requests: [...requests, now], salt, codes, expiresAt },
     ]);
     return code;
   });
 
-export const revokeCode = ({ store }, email) =>
+export const revokeCode = ({ store }, email, code) =>
   store.write([getLockKey(email)], async (tx) => {
     const [state] = await tx.find("signInCodes", { id: email });
-    if (state) await tx.put("signInCodes", [{ ...state, triesLeft: 0 }]);
+    if (!state) return;
+    const revokedHash = await hashCode(code, state.salt);
+    const codes = state.codes.filter(({ hash }) => hash !== revokedHash);
+    await tx.put("signInCodes", [{ ...state, codes }]);
   });
 
-/** Returns the state of `email` if `code` is its code. Otherwise it counts the failure. */
+/** Returns the state of `email` if `code` is one of its codes. Otherwise it counts the failure. */
 const verifyCode = async (tx, { email, code }, now) => {
   const state = await loadState(tx, email);
-  if (!hasValidCode(state, now)) return null;
-  if ((await hashCode(code, state.salt)) === state.codeHash) return state;
-  const failures = [...state.failures, now].slice(-FAILURE_LIMIT.count);
-  await tx.put("signInCodes", [{ ...state, failures, triesLeft: state.triesLeft - 1 }]);
+  const validCodes = listValidCodes(state, now);
+  if (!validCodes.length) return null;
+  const triedHash = await hashCode(code, state.salt);
+  if (validCodes.some(({ hash }) => hash === triedHash)) return state;
+
+  // A try is a guess at every valid code, so it counts as a failure for each.
+  const failures = [...state.failures, ...validCodes.map(() => now)].slice(-FAILURE_LIMIT.count);
+  const codes = validCodes.map((valid) => ({ ...valid, triesLeft: valid.triesLeft - 1 }));
+  await tx.put("signInCodes", [{ ...state, failures, codes }]);
   return null;
 };
 
@@ -90,7 +97,7 @@ export const spendCodes = async ({ store, clock }, answers) => {
     for (const answer of answers) {
       const state = await verifyCode(tx, answer, clock.now());
       if (!state) return answer;
-      spentStates.push({ ...state, triesLeft: 0 });
+      spentStates.push({ ...state, codes: [] });
     }
     await tx.put("signInCodes", spentStates);
     return null;

@@ -26,6 +26,6 @@ export const sendCode = async (dependencies, { email, language, purpose = "signI
     },
   );
   if (!failure) return;
-  await revokeCode(dependencies, email);
+  await revokeCode(dependencies, email, code);
   throw new Refusal(502, ERROR_CODES[failure] ?? "mail_server_down");
 };

@@ -65,6 +65,34 @@ describe.each(STORES)("sign-in on %s", (store) => {
     expect((await verify(email, code)).status).toBe(200);
   });
 
+  test("a code still works after a stranger has requested more for its address", async () => {
+    const { email, code } = await newCode();
+    await statuses(8, () => request(email));
+    expect((await verify(email, code)).status).toBe(200);
+  });
+
+  test("a code still works after a later one could not be mailed", async () => {
+    const { email, code } = await newCode();
+    server.parts.mailer.refusal = "450 Too many messages";
+    await request(email).expect(502);
+    server.parts.mailer.refusal = null;
+    expect((await verify(email, code)).status).toBe(200);
+  });
+
+  test("signing in uses up every code of the address", async () => {
+    const { email, code } = await newCode();
+    await verify(email, (await newCode(email)).code).expect(200);
+    expect((await verify(email, code)).status).toBe(400);
+  });
+
+  test("a later code does not extend an earlier one", async () => {
+    const { email, code } = await newCode();
+    server.parts.clock.advance(6 * MINUTE);
+    await request(email);
+    server.parts.clock.advance(5 * MINUTE);
+    expect((await verify(email, code)).status).toBe(400);
+  });
+
   test("no reply shows whether an account exists", async () => {
     const { user } = await server.signIn();
     const replies = async (email) =>
