@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, writeFile } from "node:fs/promises";
+import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 const EXTENSION = ".json";
@@ -22,6 +22,7 @@ export const createJournal = (root) => {
       await writeFile(temporaryPath, JSON.stringify(value), { flush: true, mode: 0o600 });
       await rename(temporaryPath, getPath(topic, key));
     },
+    remove: (topic, key) => rm(getPath(topic, key), { force: true }),
     /** Resolves to null if `key` was never written. */
     read: (topic, key) =>
       readFile(getPath(topic, key), "utf8").then(JSON.parse, defaultIfMissing(null)),

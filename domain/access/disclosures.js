@@ -51,19 +51,38 @@ export const withholdValues = ({ table, row, values, recipient }, context) => {
   return disclosed;
 };
 
+const listDecisions = ({ consents }) =>
+  Object.entries(consents ?? {}).flatMap(([recipient, decisions]) =>
+    Object.entries(decisions).map(([valueKey, decision]) => ({ recipient, valueKey, decision })),
+  );
+
+const filterDecisions = (row, predicate) => {
+  const consents = {};
+  for (const { recipient, valueKey, decision } of listDecisions(row).filter(predicate)) {
+    (consents[recipient] ??= {})[valueKey] = decision;
+  }
+  return { ...row, consents };
+};
+
 /** Returns `row` without the consents for values that it no longer has. */
 export const pruneConsents = (table, row) => {
   const { disclosureFields, authorFields } = ENTITIES[table];
   const currentKeys = [...disclosureFields, ...authorFields].flatMap((field) =>
     listFieldValues(row, field).map((value) => getValueKey(field, value)),
   );
-  const consents = {};
-  for (const [recipient, decisions] of Object.entries(row.consents)) {
-    const entries = Object.entries(decisions).filter(([key]) => currentKeys.includes(key));
-    if (entries.length) consents[recipient] = Object.fromEntries(entries);
-  }
-  return { ...row, consents };
+  return filterDecisions(row, ({ valueKey }) => currentKeys.includes(valueKey));
 };
+
+/** Returns the grants of `row` as sorted strings. A grant is a decision that shows a current value. */
+export const listGrants = (table, row) =>
+  listDecisions(pruneConsents(table, row))
+    .filter(({ decision }) => decision)
+    .map((grant) => JSON.stringify(grant))
+    .sort();
+
+/** Returns `row` without the grants that fail `predicate`, which gets them as `listGrants` gives them. */
+export const filterGrants = (row, predicate) =>
+  filterDecisions(row, (entry) => !entry.decision || predicate(JSON.stringify(entry)));
 
 /** Returns `row` with `decision` about the `value` of its `field`, for `recipient`. */
 export const setDecision = (row, { recipient, field, value }, decision) => {

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 
 export const up = async (knex) => {
   await knex.raw(`
-    create table "aliasKeys" ("id" uuid primary key, "secret" text not null);
+    create table "journalKeys" ("id" uuid primary key, "secret" text not null);
     alter table "databaseRestores"
       add "backupAt" timestamptz,
       add "isFinished" boolean not null default true;
@@ -10,7 +10,7 @@ export const up = async (knex) => {
     alter table "memberships" add "editedAt" jsonb;
     alter table "deliveries" add "formerScopes" jsonb;
   `);
-  await knex("aliasKeys").insert({ id: randomUUID(), secret: randomBytes(32).toString("hex") });
+  await knex("journalKeys").insert({ id: randomUUID(), secret: randomBytes(32).toString("hex") });
 };
 
 export const down = (knex) =>
@@ -19,5 +19,5 @@ export const down = (knex) =>
     alter table "memberships" drop "editedAt";
     alter table "users" drop "restoredBackupAt";
     alter table "databaseRestores" drop "backupAt", drop "isFinished";
-    drop table "aliasKeys";
+    drop table "journalKeys";
   `);

@@ -3,7 +3,6 @@ import { refused } from "@tendbook/domain/errors/refusal.js";
 import { changeAddress } from "@tendbook/domain/features/accounts/commands/changeAddress.js";
 import { checkNewAddress } from "@tendbook/domain/features/accounts/signIn.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
-import { findUserByAddress } from "./addressAliases.js";
 import { spendCodes } from "./codes.js";
 import { sendCode } from "./sendCode.js";
 
@@ -31,7 +30,7 @@ export const finishEmailChange = async (dependencies, viewer, { email, oldCode, 
   return writeRecords(dependencies, [...audiences, addressAudience(email)], async (unitOfWork) => {
     const { db } = unitOfWork;
     // Only after the proof, so that nobody learns whether another's address has an account.
-    if (await findUserByAddress(db, email)) throw refused("address_taken");
+    if ((await db.find("users", { email })).length) throw refused("address_taken");
     return changeAddress({ ...unitOfWork, viewer }, await db.get("users", user.id), email);
   });
 };

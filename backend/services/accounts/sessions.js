@@ -2,23 +2,19 @@ import { addressAudience, userAudience } from "@tendbook/domain/access/audiences
 import { reloadViewer } from "@tendbook/domain/access/viewer.js";
 import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
-import { changeAddress } from "@tendbook/domain/features/accounts/commands/changeAddress.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { hashToken, newToken } from "../../utils/tokens.js";
-import { findUserByAddress } from "./addressAliases.js";
 
 /** A home's records may go unopened for a year, and signing in again needs a connection. */
 const IDLE_DAYS = 400;
 
 const findOrCreateUser = async (unitOfWork, profile) => {
   const { id, email } = profile;
-  const user = await findUserByAddress(unitOfWork.db, email);
-  if (!user) return insert(unitOfWork, "users", { ...profile, scope: userAudience(id) });
-  if (user.email === email) return user;
-  return changeAddress({ ...unitOfWork, viewer: { user } }, user, email);
+  const [user] = await unitOfWork.db.find("users", { email });
+  return user ?? insert(unitOfWork, "users", { ...profile, scope: userAudience(id) });
 };
 
 /** Opens a session for an address that has proved itself, making its account on first use. */

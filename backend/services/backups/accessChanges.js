@@ -1,57 +1,118 @@
+import { listGrants } from "@tendbook/domain/access/disclosures.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 
 // An access change is the part of a committed change that a database restore must not undo, as
-// `{ kind, id, ...state }`. `replay.js` has a function for each kind.
+// `{ kind, table, id, ...state }`. `replay.js` has a function for each kind. Only a row's last
+// change of a kind is replayed, so a change that gives access back is described too.
 
 const hasChanged = ({ before, after }, fields) =>
+  Boolean(before && after) &&
   fields.some((field) => (before[field] ?? null) !== (after[field] ?? null));
 
 const describeUser = ({ before, after }) => {
-  if (!after) return { kind: "deletedAccount" };
-  if (before?.email === after.email) return null;
-  return { kind: "account", email: after.email, createdAt: after.createdAt };
+  if (before?.email === after?.email) return null;
+  const accountEmails = [before?.email, after?.email].filter(Boolean);
+  if (!after) return { kind: "deletedAccount", accountEmails };
+  const { email, createdAt, language, timeZone } = after;
+  return { kind: "account", accountEmails, email, profile: { createdAt, language, timeZone } };
 };
 
 const describeMembership = (change) => {
   const { before, after } = change;
-  if (!before || (after && !hasChanged(change, ["status", "role", "readOnly"]))) return null;
-  const { scope, userId, role, readOnly } = after ?? before;
-  return { kind: "membership", scope, userId, role, readOnly, status: after?.status ?? "removed" };
+  if (after && !hasChanged(change, ["status", "role", "readOnly", "inviteEmail"])) return null;
+  const { scope, userId, role, readOnly, inviteEmail: email } = after ?? before;
+  const status = after?.status ?? "removed";
+  return { kind: "membership", scope, userId, role, readOnly, email, status };
 };
 
 /** A customer's site is a property too, but its scope is its firm's. */
 const describeWorkspace = ({ before, after }) =>
-  after || before.businessId ? null : { kind: "deletedWorkspace", scope: before.scope };
+  !after &&
+  !before.businessId && {
+    kind: "deletedWorkspace",
+    scope: before.scope,
+    lastInvoice: before.lastInvoice,
+  };
 
 const describeShareLink = ({ before, after }) =>
-  !before?.revokedAt && (!after || after.revokedAt) ? { kind: "revokedShareLink" } : null;
+  !before?.revokedAt && (!after || after.revokedAt) && { kind: "revokedShareLink" };
 
-const describeCalendarLink = ({ after }) => (after ? null : { kind: "revokedCalendarLink" });
+const describeCalendarLink = ({ after }) => !after && { kind: "revokedCalendarLink" };
 
-const describeHandover = ({ before, after }) => {
-  const status = after?.status ?? "withdrawn";
-  const isEnded = before?.status === "offered" && ["withdrawn", "declined"].includes(status);
-  return isEnded ? { kind: "endedOffer", status } : null;
+const describeOffer = (change) => {
+  const { before, after } = change;
+  if (before?.status !== "offered") return null;
+  if (!after) return { kind: "offer", status: "withdrawn" };
+  const { status, buyerEmail: email } = after;
+  return hasChanged(change, ["status", "buyerEmail"]) && { kind: "offer", status, email };
+};
+
+const describeItemSharing = (change) =>
+  hasChanged(change, ["sharedWithTenant", "deletedAt"]) && {
+    kind: "itemSharing",
+    sharedWithTenant: change.after.sharedWithTenant,
+    isTrashed: Boolean(change.after.deletedAt),
+  };
+
+const describeItemMove = (change) =>
+  hasChanged(change, ["propertyId", "unitId"]) && {
+    kind: "itemMove",
+    scope: change.after.scope,
+    unitId: change.after.unitId ?? null,
+  };
+
+/** A record that leaves the trash without being restored is purged, and stays described as trashed. */
+const describeTrashedRecord = ({ id, before, after }, changes) => {
+  if (!before) return { kind: "recordTrash", table: after.table, isTrashed: true };
+  const isRestored =
+    !after && changes.some((other) => other.id === id && other.table === before.table);
+  return isRestored && { kind: "recordTrash", table: before.table, isTrashed: false };
+};
+
+/** Its type decides who gets a document: a tenant sees a manual, but no receipt. */
+const describeDocumentType = (change) =>
+  hasChanged(change, ["type"]) && { kind: "documentType", type: change.after.type };
+
+const describeDigest = ({ before, after }) =>
+  after &&
+  before?.byEmail !== after.byEmail && {
+    kind: "digest",
+    scope: after.scope,
+    byEmail: after.byEmail,
+  };
+
+const describeConsents = ({ table, before, after }) => {
+  if (!before || !after || !(before.consents || after.consents)) return null;
+  const grants = listGrants(table, after);
+  return grants.join() !== listGrants(table, before).join() && { kind: "consents", grants };
 };
 
 const DESCRIBERS = {
-  users: describeUser,
-  memberships: describeMembership,
-  properties: describeWorkspace,
-  businesses: describeWorkspace,
-  shareLinks: describeShareLink,
-  calendarLinks: describeCalendarLink,
-  handovers: describeHandover,
+  users: [describeUser],
+  memberships: [describeMembership],
+  properties: [describeWorkspace],
+  businesses: [describeWorkspace],
+  shareLinks: [describeShareLink],
+  calendarLinks: [describeCalendarLink],
+  handovers: [describeOffer],
+  items: [describeItemSharing, describeItemMove],
+  trashedRecords: [describeTrashedRecord],
+  documents: [describeDocumentType],
+  reminderSettings: [describeDigest],
 };
+
+const describeChange = (change, changes) =>
+  [describeConsents, ...(DESCRIBERS[change.table] ?? [])]
+    .map((describe) => describe(change, changes))
+    .filter(Boolean)
+    .map((description) => ({ table: change.table, id: change.id, ...description }));
 
 /** Queues the access changes among `changes` for the journal, in the same transaction. */
 export const emitAccessChanges = (changes, { emit, now }) => {
-  const accessChanges = changes.flatMap((change) => {
-    const description = (change.before || change.after) && DESCRIBERS[change.table]?.(change);
-    return description
-      ? { table: change.table, id: change.id, changedAt: now, ...description }
-      : [];
-  });
+  const accessChanges = changes
+    .filter(({ before, after }) => before || after)
+    .flatMap((change) => describeChange(change, changes))
+    .map((description) => ({ ...description, changedAt: now }));
   // Ids are time-ordered, and the audiences' locks are held, so keys sort in commit order.
   if (accessChanges.length) emit("accessChanged", { key: newId(), accessChanges });
 };

@@ -9,16 +9,29 @@ const server = useServer("memory");
 
 afterEach(() => jest.restoreAllMocks());
 
-test("the journal holds no address and no name", async () => {
+test("the journal holds no address, name or typed text", async () => {
   const write = jest.spyOn(server.parts.media.journal, "write");
-  const { owner, addCoOwner } = await newHousehold(server);
+  const { owner, item, addCoOwner } = await newHousehold(server);
+  await owner.create("/share-links", { itemIds: [item.id] });
   await owner.update("/account", { displayName: "Zelda" });
   await addCoOwner();
   await deleteAccount(server, owner);
 
   const text = JSON.stringify(write.mock.calls);
   expect(text).toContain(owner.user.id);
-  expect(text).not.toMatch(/example\.test|Zelda|Alder/);
+  expect(text).not.toMatch(/example\.test|Zelda|Alder|Furnace/);
+});
+
+test("a deleted account's encrypted address leaves the journal", async () => {
+  const { media, worker } = server.parts;
+  const expectedKeys = await worker.runErrands().then(() => media.journal.listKeys("addresses"));
+  const account = await server.signIn();
+  await worker.runErrands();
+  expect(await media.journal.listKeys("addresses")).toHaveLength(expectedKeys.length + 1);
+
+  await deleteAccount(server, account);
+
+  expect(await media.journal.listKeys("addresses")).toEqual(expectedKeys);
 });
 
 test("a link is revoked while the journal cannot be written, and is journaled later", async () => {

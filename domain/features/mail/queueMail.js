@@ -1,31 +1,41 @@
 import { userAudience } from "../../access/audiences.js";
 import { insert } from "../../commands/rows.js";
-import { derivedId, newId } from "../../utils/ids.js";
+import { derivedId } from "../../utils/ids.js";
 import { findLatestMail, getRecordFilter } from "./mails.js";
 
-const insertMail = (ctx, values) =>
-  insert(ctx, "mails", {
-    scope: userAudience(values.recipientId),
-    senderId: ctx.viewer?.user.id,
-    language: ctx.viewer?.user.language ?? null,
-    status: "queued",
-    ...values,
-  });
+/**
+ * The server sends each id once, and remembers that across a database restore. So a replayed
+ * command must get the id that it had, and one that is made after a restore must get a new id.
+ */
+const deriveMailId = async ({ db, now }, deduplicationKey, earlierMails) => {
+  const restores = await db.find("databaseRestores", { restoredAt: { lte: now } });
+  let id = derivedId("mail", deduplicationKey, ...restores.map((restore) => restore.id).sort());
+  const usedIds = new Set(earlierMails.map((mail) => mail.id));
+  while (usedIds.has(id)) id = derivedId("mail", id);
+  return id;
+};
 
-/** The id is derived, so that a command replayed after a database restore sends nothing twice. */
-const findOrInsertMail = async (ctx, values, recordFilter) => {
+const findOrInsertMail = async (ctx, values) => {
   const { kind, recipientId, to, params } = values;
+  const recordFilter = getRecordFilter(values);
   const deduplicationKey = derivedId(
     JSON.stringify([kind, recordFilter, recipientId ?? to, params]),
   );
-  const earlierMails = await ctx.db.find("mails", { ...recordFilter, kind });
+  const earlierMails = recordFilter ? await ctx.db.find("mails", { ...recordFilter, kind }) : [];
   const duplicate = earlierMails.find(
     (mail) => mail.status === "queued" && mail.deduplicationKey === deduplicationKey,
   );
   if (duplicate) return duplicate;
-  const sequence = (findLatestMail(earlierMails)?.sequence ?? 0) + 1;
-  const id = derivedId("mail", deduplicationKey, sequence);
-  return insertMail(ctx, { ...values, id, sequence, deduplicationKey });
+  return insert(ctx, "mails", {
+    scope: userAudience(recipientId),
+    senderId: ctx.viewer?.user.id,
+    language: ctx.viewer?.user.language ?? null,
+    ...values,
+    id: values.id ?? (await deriveMailId(ctx, deduplicationKey, earlierMails)),
+    status: "queued",
+    sequence: (findLatestMail(earlierMails)?.sequence ?? 0) + 1,
+    deduplicationKey,
+  });
 };
 
 /**
@@ -35,15 +45,13 @@ const findOrInsertMail = async (ctx, values, recordFilter) => {
  * - `kind` names the composer, which an area lists under `mails` in `backend/background/`.
  * - `to` is an address, or `recipientId` a user, whose address and language are read when it is sent.
  * - `scope` sees its state. The default is the recipient's own scope.
- * - One field of `RECORD_TABLES`, such as `jobId`, names the record that it is about. A mail
- *   about no record needs an `id` that is the same whenever its cause is replayed.
+ * - One field of `RECORD_TABLES`, such as `jobId`, names the record that it is about.
+ * - A mail about no record, or one that a background job can queue, needs an `id` that is the same
+ *   whenever its cause is replayed.
  * - `params` are stored for the composer, and so must hold no secret.
  */
 export const queueMail = async (ctx, { params = {}, ...values }) => {
-  const recordFilter = getRecordFilter(values);
-  const mail = recordFilter
-    ? await findOrInsertMail(ctx, { ...values, params }, recordFilter)
-    : insertMail(ctx, { id: newId(), sequence: 1, ...values, params });
+  const mail = await findOrInsertMail(ctx, { ...values, params });
   ctx.emit("mailQueued", { mailId: mail.id });
   return mail;
 };

@@ -1,3 +1,4 @@
+import { derivedId } from "../../../utils/ids.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { reportIdOf } from "../reportSheet.js";
 
@@ -9,6 +10,7 @@ export const saveInvoiceWithNotice = async (ctx, invoice) => {
 
   const report = await ctx.db.get("reports", reportIdOf(jobId));
   const notice = await queueMail(ctx, {
+    id: derivedId("void notice", jobId, number),
     kind: "voidNotice",
     scope,
     jobId,
