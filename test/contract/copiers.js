@@ -3,7 +3,12 @@
 import { exportOf, restoreTo } from "../support/exports.js";
 import { newFirm } from "../support/firm.js";
 import { consentToAll } from "./declarations.js";
-import { createFilledHome, createFilledItems, ITEM_TABLES } from "./filledRecords.js";
+import {
+  createFilledFirm,
+  createFilledHome,
+  createFilledItems,
+  ITEM_TABLES,
+} from "./filledRecords.js";
 
 /** Returns the first item of `records`, and the rows that belong to it. */
 const selectItemRecords = (records) => ({
@@ -23,8 +28,8 @@ const sellHome = async (server, owner, records, extras) => {
   return buyer.create(`/handovers/${id}/accept`);
 };
 
-const restore = async (server, owner) => {
-  const records = await createFilledHome(server, owner);
+const restore = async (server, owner, { source }) => {
+  const records = await (source === "firm" ? createFilledFirm : createFilledHome)(server, owner);
   const { bytes } = await exportOf(owner);
   const copy = async () => {
     const account = await server.signIn();
@@ -34,7 +39,7 @@ const restore = async (server, owner) => {
   return { records, copy };
 };
 
-const handover = async (server, owner, extras) => {
+const handover = async (server, owner, { extras }) => {
   const records = await createFilledHome(server, owner);
   return { records, copy: () => sellHome(server, owner, records, extras) };
 };

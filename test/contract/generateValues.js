@@ -37,6 +37,12 @@ const listScalars = (count, minLength) => [
   false,
 ];
 
+/** The whole object, and for a rule whose keys exclude each other, the object with one of them null. */
+const listObjectCandidates = (object) => [
+  object,
+  ...Object.keys(object).map((key) => ({ ...object, [key]: null })),
+];
+
 /** Returns a function from a zod rule to a value that it accepts, with every nested key filled. */
 export const createValueGenerator = () => {
   let count = 0;
@@ -51,7 +57,7 @@ export const createValueGenerator = () => {
     enum: (def) => Object.values(def.entries),
     literal: (def) => def.values,
     array: (def) => [[generateValue(def.element)]],
-    object: (def) => [generateObject(def.shape)],
+    object: (def) => listObjectCandidates(generateObject(def.shape)),
     record: (def) => [{ [generateValue(def.keyType)]: generateValue(def.valueType) }],
   };
 

@@ -3,10 +3,20 @@ import { newId } from "@tendbook/domain/utils/ids.js";
 
 const buildReportContent = () => ({
   date: "2020-01-01",
-  firm: { name: "Harbor Heating", logoKey: newId() },
-  signature: { key: newId() },
+  firm: { name: "Harbor Heating" },
   photoKeys: [newId()],
 });
+
+const buildInvoicedJobVariants = () => {
+  const number = "INV-0001";
+  const signature = { signatureKey: newId(), contentDigest: "f".repeat(64) };
+  const invoiced = { status: "invoiced", invoiceNumber: number, archived: false };
+  return {
+    jobs: [{ ...signature, ...invoiced, signedDigest: signature.contentDigest }],
+    jobSignatures: [signature],
+    invoices: [{ number }],
+  };
+};
 
 /**
  * The values that a field's own rule cannot give: those that a constraint ties to other fields, and
@@ -33,15 +43,10 @@ export const buildVariants = (ids, photo) => ({
   calendarLinks: [{ tokenHash: newId() }],
   mails: [{ status: "failed", params: {} }],
   businesses: [{ lastInvoice: 0 }],
-  jobs: [
-    {
-      status: "invoiced",
-      contentDigest: "f".repeat(64),
-      signedDigest: "f".repeat(64),
-      archived: false,
-    },
+  ...buildInvoicedJobVariants(),
+  reports: [
+    { status: "sent", failure: null, attempt: 1 },
+    { status: "failed", attempt: 1 },
   ],
-  invoices: [{ content: buildReportContent() }],
-  reports: [{ invoiceId: ids.invoices, status: "failed", attempt: 1 }],
   deliveries: [{ sheet: buildReportContent(), customerId: newId(), edition: "1" }],
 });

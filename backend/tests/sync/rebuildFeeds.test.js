@@ -25,6 +25,13 @@ const openStore = async () =>
 
 const rebuildFeeds = () => scheduleFeedRebuild(knex).then(openStore);
 
+/** Waits for the invitation's mail, whose status is also written to the feed. */
+const createRental = async () => {
+  const rental = await newRental(server);
+  await server.parts.worker.runErrands();
+  return rental;
+};
+
 const openSyncedDevice = async (account) => {
   const device = await openDevice(server, account);
   await device.sync();
@@ -34,7 +41,7 @@ const openSyncedDevice = async (account) => {
 const getFeedPosition = async (id) => (await server.rows("feedHeads", { id }))[0].position;
 
 test("a synced device gets a value that a migration changed", async () => {
-  const { landlord, shared } = await newRental(server);
+  const { landlord, shared } = await createRental();
   const device = await openSyncedDevice(landlord);
   await knex("items").where({ id: shared.id }).update({ brand: "Bosch" });
 
@@ -45,7 +52,7 @@ test("a synced device gets a value that a migration changed", async () => {
 });
 
 test("a synced device gets a row that it may now see", async () => {
-  const { tenant, unshared } = await newRental(server);
+  const { tenant, unshared } = await createRental();
   const device = await openSyncedDevice(tenant);
   await knex("items").where({ id: unshared.id }).update({ sharedWithTenant: true });
 
@@ -56,7 +63,7 @@ test("a synced device gets a row that it may now see", async () => {
 });
 
 test("a synced device loses a row that it may no longer see", async () => {
-  const { tenant, shared } = await newRental(server);
+  const { tenant, shared } = await createRental();
   const device = await openSyncedDevice(tenant);
   await knex("items").where({ id: shared.id }).update({ sharedWithTenant: false });
 
@@ -67,7 +74,7 @@ test("a synced device loses a row that it may no longer see", async () => {
 });
 
 test("a synced device loses a row that a migration deleted", async () => {
-  const { landlord, shared, unshared } = await newRental(server);
+  const { landlord, shared, unshared } = await createRental();
   const device = await openSyncedDevice(landlord);
   await knex("items").where({ id: unshared.id }).delete();
 
@@ -78,7 +85,7 @@ test("a synced device loses a row that a migration deleted", async () => {
 });
 
 test("the entries of a table that is no longer an entity become removals", async () => {
-  const { unshared } = await newRental(server);
+  const { unshared } = await createRental();
   const id = `${unshared.scope}/droppedTable/${unshared.id}`;
   await knex("feedEntries").where({ rowId: unshared.id }).update({ id, table: "droppedTable" });
 
@@ -88,7 +95,7 @@ test("the entries of a table that is no longer an entity become removals", async
 });
 
 test("feeds that are up to date do not change", async () => {
-  await newRental(server);
+  await createRental();
   const heads = await knex("feedHeads").orderBy("id");
 
   await rebuildFeeds();
@@ -97,7 +104,7 @@ test("feeds that are up to date do not change", async () => {
 });
 
 test("a completed rebuild does not run at the next start", async () => {
-  const { shared } = await newRental(server);
+  const { shared } = await createRental();
   await rebuildFeeds();
   await knex("items").where({ id: shared.id }).update({ brand: "Bosch" });
   const position = await getFeedPosition(shared.scope);
