@@ -3,21 +3,33 @@ import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { cleanInput, runCommand } from "@tendbook/domain/commands/run.js";
 import { invalid, refused } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { holdsFiles, isSignatureFile, listAddedFiles } from "@tendbook/domain/schema/files.js";
-import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import {
+  holdsFiles,
+  isSignatureFile,
+  listAddedFiles,
+  listPictureFiles,
+} from "@tendbook/domain/schema/files.js";
 import { mayAttach } from "../services/media/fileLinks.js";
 import { writeRecords } from "./unitOfWork.js";
+
+const checkPictures = async (db, { table, before, after }) => {
+  const previousKeys = listPictureFiles(table, before);
+  for (const key of listPictureFiles(table, after)) {
+    if (previousKeys.includes(key)) continue;
+    if ((await db.get("media", key)).mime === PDF) throw invalid("photo_needed");
+  }
+};
 
 const checkFiles = async (db, user, draft) => {
   for (const change of await draft.changes(holdsFiles)) {
     for (const key of listAddedFiles(change)) {
       if (!(await mayAttach(db, await loadViewer(db, user), key))) throw refused("media_missing");
-      const { mime, isBlank } = await db.get("media", key);
-      if (mime === PDF && !ENTITIES[change.table].holdsPdfs) throw invalid("photo_needed");
+      const { isBlank } = await db.get("media", key);
       if (isBlank && isSignatureFile(change.table, change.after, key)) {
         throw invalid("signature_blank");
       }
     }
+    await checkPictures(db, change);
   }
 };
 

@@ -25,7 +25,7 @@ const findGuestsAs = async (db, reader, table, row) => {
   const entity = ENTITIES[table];
   if (!row || !entity.policies[reader]?.filter(row)) return [];
   // A row of an item is shown only to those who see the item.
-  if (entity.parents.itemId && reader !== "addressee") {
+  if (entity.parents.itemId && row.itemId && reader !== "addressee") {
     return findGuestsAs(db, reader, "items", await db.get("items", row.itemId));
   }
   return GUEST_FINDERS[reader](db, entity, row);

@@ -17,7 +17,7 @@ const mapRowIds = (table, row, mapId) => {
   const { fields, references } = ENTITIES[table];
   const copy = { ...row, id: mapId(table, row.id) };
   for (const [name, { mapIds }] of Object.entries(fields)) {
-    if (references[name]) copy[name] = mapId(references[name], row[name]);
+    if (references[name] && row[name] !== null) copy[name] = mapId(references[name], row[name]);
     if (mapIds && row[name]) copy[name] = mapIds(row[name], mapId);
   }
   return copy;
@@ -36,8 +36,8 @@ const checkIdsUnused = async (db, table, rows) => {
  *
  * - `recipient`: the kind of copy, or one handover. `scope`: the scope of the new rows.
  * - `deriveId(table, id)`: the id of a copied row.
- * - `targetIds`: table → the id that every reference to that table gets. Any other reference to a
- *   row that is not copied becomes null.
+ * - `targetIds`: table → the id that every reference to that table gets, unless it is copied as
+ *   null. Any other reference to a row that is not copied becomes null.
  */
 export const buildCopies = (records, options) => {
   const { recipient, scope } = options;

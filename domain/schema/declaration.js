@@ -63,8 +63,8 @@ const entity = z.strictObject({
   fields: z.record(z.string(), field),
   /** Columns that never leave the server. */
   serverFields: z.array(z.string()).default([]),
-  /** The row's files may be PDFs as well as pictures. */
-  holdsPdfs: z.boolean().default(false),
+  /** The row's files may be PDFs as well as pictures: all of them, or those of these fields. */
+  holdsPdfs: z.union([z.boolean(), z.array(z.string())]).default(false),
   /** `(row)`: the rules that span fields, for a row that no command has checked. */
   isValid: callback.optional(),
   /** `(db, row)`: true for a row that devices fetch on demand instead of holding. */

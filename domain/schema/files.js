@@ -24,6 +24,15 @@ export const listAddedFiles = ({ table, before, after }) => {
   return listFiles(table, after).filter((key) => !previousKeys.includes(key));
 };
 
+/** Returns the media keys in those fields of `row` that take no PDF. */
+export const listPictureFiles = (table, row) => {
+  const { fileFields, holdsPdfs } = ENTITIES[table];
+  const pdfFields = holdsPdfs === true ? fileFields : holdsPdfs || [];
+  return fileFields
+    .filter((name) => !pdfFields.includes(name))
+    .flatMap((name) => listFiles(table, { [name]: row?.[name] }));
+};
+
 export const isSignatureFile = (table, row, key) => {
   const { fields, fileFields } = ENTITIES[table];
   return fileFields.some(

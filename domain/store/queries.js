@@ -12,3 +12,12 @@ export const findAllSync = (view, queries) =>
   Object.fromEntries(
     Object.entries(queries).map(([table, where]) => [table, view.find(table, where)]),
   );
+
+/** Returns the rows of two results together. */
+export const mergeRecords = (records, others) => {
+  const merged = { ...records };
+  for (const [table, rows] of Object.entries(others)) {
+    merged[table] = records[table]?.concat(rows) ?? rows;
+  }
+  return merged;
+};

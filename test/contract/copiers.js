@@ -1,5 +1,6 @@
 // Makes each kind of copy through its route. A copier stores filled `records`, and returns those
 // that are offered to the copy, and a function that makes the copy and returns a row of its scope.
+import { belongsToItem } from "@tendbook/domain/features/equipment/recordParent.js";
 import { exportOf, restoreTo } from "../support/exports.js";
 import { newFirm } from "../support/firm.js";
 import { consentToAll } from "./declarations.js";
@@ -12,7 +13,9 @@ import {
 
 /** Returns the first item of `records`, and the rows that belong to it. */
 const selectItemRecords = (records) => ({
-  ...Object.fromEntries(ITEM_TABLES.map((table) => [table, records[table] ?? []])),
+  ...Object.fromEntries(
+    ITEM_TABLES.map((table) => [table, (records[table] ?? []).filter(belongsToItem)]),
+  ),
   items: records.items.slice(0, 1),
 });
 

@@ -44,6 +44,7 @@ const NOT_RESTORED = [
   "memberships.readOnly",
   "memberships.userId",
   "serviceRecords.createdBy",
+  "tasks.assigneeId",
   "trashedRecords",
 ];
 

@@ -49,9 +49,12 @@ const fillConsents = (table, row) => {
 };
 
 const generateRow = (table, variant, context) => {
-  const row = { ...variant };
+  const { parents } = ENTITIES[table];
+  // A record belongs to the item, unless its variant has no `itemId`.
+  const isItemRecord = parents.itemId && parents.propertyId && variant.itemId !== null;
+  const row = { ...(isItemRecord && { propertyId: null }), ...variant };
   for (const name of Object.keys(ENTITIES[table].fields)) {
-    if (!(name in variant)) row[name] = generateField(table, name, context);
+    if (!(name in row)) row[name] = generateField(table, name, context);
   }
   return row.consents ? fillConsents(table, row) : row;
 };
@@ -78,10 +81,11 @@ const fillScope = async (server, account, { rootTable, root, tables }) => {
   const photo = await makePhoto();
   const variants = buildVariants(ids, { mime: "image/jpeg", sizeBytes: photo.length });
   const context = { ids, generateValue: createValueGenerator() };
+  const isVariantFilled = ({ itemId }) => itemId !== null || tables.includes("properties");
 
   const records = {};
   for (const table of tables) {
-    records[table] = (variants[table] ?? [{}]).map((variant, index) => ({
+    records[table] = (variants[table] ?? [{}]).filter(isVariantFilled).map((variant, index) => ({
       id: index === 0 ? ids[table] : newId(),
       scope: isUserScoped(table) ? account.user.scope : root.scope,
       ...generateRow(table, variant, context),

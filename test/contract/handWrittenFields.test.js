@@ -19,7 +19,8 @@ const TENANT_FIELDS = parseFieldLists({
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
     manufactureDate sharedWithTenant`,
   documents: "itemId type name mediaKey mime sizeBytes",
-  tasks: "itemId title intervalDays intervalMonths leadDays active nextDueDate lastDoneDate",
+  tasks: `itemId assigneeId title intervalDays intervalMonths leadDays active nextDueDate
+    lastDoneDate`,
   serviceRecords: "itemId taskId date kind summary",
   problems: `propertyId unitId tenancyId itemId room description photoKeys reportedBy reporterName
     status resolvedDate resolution`,
@@ -36,18 +37,26 @@ const BUYER_FIELDS = parseFieldLists({
   units: "propertyId label",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
     manufactureDate retiredDate`,
-  documents: "itemId type name mediaKey mime sizeBytes",
+  documents: "itemId propertyId type name mediaKey mime sizeBytes date",
   warranties: "itemId provider startDate endDate lifetime documentId",
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
-    firstDueDate move nextDueDate lastDoneDate`,
-  serviceRecords: "itemId taskId date kind summary provider photoKeys",
+    firstDueDate move nextDueDate lastDoneDate propertyId`,
+  serviceRecords: "itemId propertyId taskId date kind summary provider photoKeys",
 });
 
 /** The fields that each of the seller's extras adds to `BUYER_FIELDS`. */
 const BUYER_EXTRA_FIELDS = {
-  costs: ["items.price", "items.currency", "serviceRecords.cost", "serviceRecords.currency"],
+  costs: [
+    "documents.seller",
+    "documents.amount",
+    "documents.currency",
+    "items.price",
+    "items.currency",
+    "serviceRecords.cost",
+    "serviceRecords.currency",
+  ],
   notes: ["items.notes", "serviceRecords.notes"],
-  receipts: [],
+  receipts: ["serviceRecords.billKey"],
   jobReports: [],
 };
 

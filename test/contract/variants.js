@@ -32,9 +32,16 @@ export const buildVariants = (ids, photo) => ({
   documents: [
     ...DOCUMENT_TYPES.map((type) => ({ ...photo, type, jobId: null })),
     { ...photo, type: "receipt" },
+    ...["manual", "contract"].map((type) => ({ ...photo, type, jobId: null, itemId: null })),
   ],
   warranties: [{ lifetime: false, endDate: "2199-01-01" }, { endDate: null }],
-  tasks: [{ intervalMonths: null, active: true, paused: false }, { intervalDays: null }],
+  tasks: [
+    { intervalMonths: null, active: true, paused: false },
+    { intervalDays: null },
+    { intervalMonths: null, active: true, paused: false, itemId: null },
+  ],
+  serviceRecords: [{}, { itemId: null, taskId: null, jobId: null }],
+  trashedRecords: [{}, { itemId: null }],
   tenancies: [{ endDate: null }, {}],
   inspections: [{ keeperIds: [ids.users] }],
   problems: [{ status: "resolved" }],

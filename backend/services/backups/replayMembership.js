@@ -1,5 +1,6 @@
 import { ROLES } from "@tendbook/domain/access/roles.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
+import { clearFormerAssignees } from "@tendbook/domain/features/maintenance/assignees.js";
 import { removeMember } from "@tendbook/domain/features/members/commands/removeMember.js";
 import { moveOut } from "@tendbook/domain/features/rentals/commands/occupancy.js";
 
@@ -38,6 +39,7 @@ const activateMembership = async ({ db, now }, membership, { userId, role }) => 
   if (!user || membership.tenancyId) return;
   const changes = { status: "active", userId, inviteEmail: user.email, role };
   db.put("memberships", { ...membership, ...changes, editedAt: { role: now } });
+  await clearFormerAssignees(db, membership.scope);
 };
 
 /** A sale that the backup lacks can be made again, but the seller's links stay closed. */

@@ -37,11 +37,17 @@ const withPlaces = async (ctx, found) => {
   return view;
 };
 
-/** The tasks and warranties where the viewer owns or rents, narrowed by a condition for each. */
+/**
+ * The tasks and warranties where the viewer owns or rents, and the tasks assigned to them, narrowed
+ * by a condition for each table.
+ */
 export const viewOfHomes = async (ctx, { tasks = {}, warranties = {} } = {}) => {
   const atHome = { ...ctx, viewer: restrictViewer(ctx.viewer, "receiveReminders") };
-  return withPlaces(atHome, {
-    tasks: await findVisible(atHome, "tasks", tasks),
+  return withPlaces(ctx, {
+    tasks: [
+      ...(await findVisible(atHome, "tasks", { ...tasks, assigneeId: null })),
+      ...(await findVisible(ctx, "tasks", { ...tasks, assigneeId: ctx.viewer.user.id })),
+    ],
     warranties: await findVisible(atHome, "warranties", warranties),
   });
 };

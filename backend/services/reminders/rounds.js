@@ -2,6 +2,7 @@ import { listRolesWith } from "@tendbook/domain/access/roles.js";
 import { loadSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { instantAt } from "@tendbook/domain/features/reminders/timing.js";
 import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import pLimit from "p-limit";
 import { readSnapshot } from "../../database/reader.js";
 import { sendDigest } from "./digest.js";
@@ -18,11 +19,19 @@ const CLAIM_MINUTES = 10;
 const RECENT_MINUTES = 2;
 const RETRY_MINUTES = { least: 5, most: 120 };
 
+const findAssigneeIds = async (tx, scope) => {
+  if (!scope.length) return [];
+  const assigned = { scope, active: true, assigneeId: { not: null } };
+  const tasks = await tx.find("tasks", assigned, { columns: ["assigneeId"] });
+  return tasks.map(({ assigneeId }) => assigneeId);
+};
+
 const usersWithNews = async (tx, now) => {
   const changedAt = { gt: shiftInstant(now, -RECENT_MINUTES * MINUTE) };
   const scope = (await tx.find("feedHeads", { changedAt })).map(({ id }) => id);
   const atHome = { scope, status: "active", role: listRolesWith("receiveReminders") };
-  const id = (await tx.find("memberships", atHome)).map(({ userId }) => userId);
+  const residentIds = (await tx.find("memberships", atHome)).map(({ userId }) => userId);
+  const id = unique([...residentIds, ...(await findAssigneeIds(tx, scope))]);
   return [...(await tx.find("users", { scope })), ...(await tx.find("users", { id }))];
 };
 

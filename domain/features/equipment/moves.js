@@ -1,6 +1,6 @@
 import { propertyAudience } from "../../access/audiences.js";
 
-const isInHome = ({ scope }) => scope.startsWith(propertyAudience(""));
+export const isInHome = ({ scope }) => scope.startsWith(propertyAudience(""));
 
 /** Records move between homes, or within one business. */
 export const canMoveBetween = (source, destination) =>

@@ -29,6 +29,8 @@ export const handovers = defineEntity({
       input: true,
       readers: [],
     },
+    // The documents that go only if the seller chooses each, such as the property's own.
+    documentIds: { rule: ids(MAX_ITEMS), input: true, default: [], readers: [] },
     extras: {
       rule: z.array(z.enum(EXTRAS)).transform(unique),
       input: true,

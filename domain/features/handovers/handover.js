@@ -23,8 +23,8 @@ export const loadOfferedRecords = (db, { scope, itemIds }) => {
 
 /** Returns the rows that the buyer would get today, by table, under the seller's ids. */
 export const loadBuyerRecords = async (db, handover, language) => {
-  const { recipient, extras } = getHandoverShare(handover);
-  return selectRecords(await loadOfferedRecords(db, handover), recipient, { extras, language });
+  const { recipient, ...choices } = getHandoverShare(handover);
+  return selectRecords(await loadOfferedRecords(db, handover), recipient, { ...choices, language });
 };
 
 const COUNTED_TABLES = HANDED_OVER_TABLES.filter((table) => ENTITIES[table].parents.itemId);

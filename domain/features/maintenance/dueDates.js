@@ -9,6 +9,10 @@ const SOON_DAYS = 30;
 const REPEAT_DAYS_PER_MONTH = 7;
 export const DEFAULT_LEAD_DAYS = 7;
 
+/** False for a one-off task, which has no interval. */
+export const isRecurring = ({ intervalDays, intervalMonths }) =>
+  Boolean(intervalDays || intervalMonths);
+
 /** The first date of a calendar task after `date`. Counting from the first keeps the 31st. */
 const occurrenceAfter = ({ firstDueDate, intervalMonths }, date) => {
   const passed = Math.floor(wholeMonthsBetween(firstDueDate, date) / intervalMonths);
@@ -56,8 +60,15 @@ const listDatesSinceMove = ({ move }, entries) => {
   );
 };
 
+/** A one-off task keeps its date. Rescheduling it opens it again, whatever was logged before. */
+const getOneOffSchedule = ({ move, firstDueDate }, entries) => ({
+  lastDoneDate: datesOf(entries.filter(({ id }) => !move?.entryIds.includes(id))).at(-1) ?? null,
+  nextDueDate: move?.to ?? firstDueDate,
+});
+
 /** A task's `lastDoneDate` and `nextDueDate`, given every entry logged for it. */
 export const scheduleOf = (task, entries) => {
+  if (!isRecurring(task)) return getOneOffSchedule(task, entries);
   const sinceMove = listDatesSinceMove(task, entries);
   return {
     lastDoneDate: datesOf(entries).at(-1) ?? null,
@@ -85,6 +96,8 @@ export const firstDueFrom = ({ intervalMonths, intervalDays }, today) =>
 /** Returns the due date that `task` gets with a new `interval`, unless the user names one. */
 export const getDueDateForInterval = (task, interval, today) => {
   const { nextDueDate, lastDoneDate } = task;
+  if (!isRecurring(interval)) return nextDueDate;
+  if (!isRecurring(task)) return lastDoneDate ? firstDueFrom(interval, lastDoneDate) : nextDueDate;
   const dueFromToday = firstDueFrom(interval, today);
   const isShorter = dueFromToday < firstDueFrom(task, today);
   if (lastDoneDate && interval.intervalDays && interval.intervalDays !== task.intervalDays) {

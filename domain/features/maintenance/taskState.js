@@ -1,7 +1,12 @@
 import { getSuggestionKey } from "../equipment/catalog/taskTitles.js";
+import { isRecurring } from "./dueDates.js";
 
-/** The value of `task.active` on `item`, in a home that has not been sold. */
-export const isTaskActive = (task, item) => !task.paused && !item.retiredDate;
+/** True for a one-off task whose work has been logged. */
+export const isTaskCompleted = (task) => !isRecurring(task) && Boolean(task.lastDoneDate);
+
+/** The value of `task.active` in a home that has not been sold. A property's task has no `item`. */
+export const isTaskActive = (task, item) =>
+  !task.paused && !item?.retiredDate && !isTaskCompleted(task);
 
 const getWorkKey = (task) => getSuggestionKey(task) ?? task.title.toLowerCase();
 

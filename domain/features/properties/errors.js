@@ -1,3 +1,4 @@
 export default {
-  property_not_empty: "Delete this property's equipment and empty its trash first.",
+  property_not_empty: "Delete this property's equipment and records, and empty its trash first.",
+  not_assignable: "Choose someone who can log work at this property.",
 };

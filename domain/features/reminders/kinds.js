@@ -5,10 +5,13 @@ const inService = (view, itemId) => {
   return Boolean(item) && !item.deletedAt && !item.retiredDate;
 };
 
+const isForUser = ({ assigneeId }, user) => !assigneeId || assigneeId === user.id;
+
 const ofTask = {
   table: "tasks",
   occasionOf: (task) => task.nextDueDate,
-  holds: (task, view) => task.active && inService(view, task.itemId),
+  holds: (task, view, user) =>
+    task.active && isForUser(task, user) && (!task.itemId || inService(view, task.itemId)),
 };
 
 /**

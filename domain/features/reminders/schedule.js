@@ -9,15 +9,19 @@ import { keyOf, KINDS } from "./kinds.js";
 const CATCH_UP_DAYS = 7;
 const MAX_LEAD_DAYS = 60;
 
-/** People are reminded where they own or rent. A firm's staff work from jobs instead. */
+/** People are reminded where they own or rent. Others are only of the tasks given to them. */
 const homeMemberships = (viewer) =>
   viewer.memberships.filter((membership) => hasCapability(membership, "receiveReminders"));
 
 /** The tasks and warranties whose dates matter to the viewer. Warranties are an owner's concern. */
 export const watchedIn = (view, viewer) => {
   const scope = homeMemberships(viewer).map((membership) => membership.scope);
+  const tasks = [
+    ...view.find("tasks", { scope, assigneeId: null }),
+    ...view.find("tasks", { assigneeId: viewer.user.id }),
+  ];
   return {
-    tasks: view.find("tasks", { scope }).filter((task) => KINDS.taskDue.holds(task, view)),
+    tasks: tasks.filter((task) => KINDS.taskDue.holds(task, view, viewer.user)),
     warranties: view
       .find("warranties", { scope })
       .filter((one) => isPermitted(viewer, "edit", one) && KINDS.warrantyEnding.holds(one, view)),

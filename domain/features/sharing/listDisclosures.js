@@ -5,17 +5,21 @@ import {
   needsConsent,
 } from "../../access/disclosures.js";
 import { ENTITIES, listTables } from "../../schema/registry.js";
-import { filterRecords, listFieldNames, loadItemRecords } from "../../schema/selectRecords.js";
+import { buildItemQueries, filterRecords, listFieldNames } from "../../schema/selectRecords.js";
+import { findAll, mergeRecords } from "../../store/queries.js";
 import { selectLinkRows } from "./publicItems.js";
 
 // A disclosure is one typed text or history photo that one recipient would get:
 // `{ table, row, field, value, recipient, decision }`. `decision` is undefined while it waits for
 // an owner.
 
-/** The tables that have disclosures and do not belong to an item. */
+/** The tables that have disclosures, and rows that do not belong to an item. */
 export const ROOT_TABLES = listTables(
-  ({ disclosureFields, parents }) => disclosureFields.length > 0 && !parents.itemId,
+  ({ disclosureFields, parents }) =>
+    disclosureFields.length > 0 && (!parents.itemId || parents.propertyId),
 );
+
+export const isRoot = (table, row) => !(ENTITIES[table].parents.itemId && row.itemId);
 
 /** A digit of any script, or an at sign: the text may hold an amount or a contact detail. */
 const SENSITIVE_CHARACTER = /[\p{N}@﹫＠]/u;
@@ -60,8 +64,8 @@ export const filterSharedRoots = ({ items = [], ...others }, share) => {
 /** Like `listDisclosures`, for `roots` and the rows of the items among them. */
 export const loadDisclosures = async (db, roots, share, today) => {
   const shared = filterSharedRoots(roots, share);
-  const itemRecords = shared.items.length ? await loadItemRecords(db, shared.items) : {};
-  return listDisclosures({ ...shared, ...itemRecords }, share, today);
+  const itemRecords = shared.items.length ? await findAll(db, buildItemQueries(shared.items)) : {};
+  return listDisclosures(mergeRecords(shared, itemRecords), share, today);
 };
 
 /** Returns the query, by table, for the roots of the property `propertyId`. */

@@ -3,13 +3,15 @@ import { findAll } from "../../store/queries.js";
 import { findLinksInScope, isLinkBacked, linkStatus } from "./linkAccess.js";
 
 // A share is `{ recipient, itemIds, extras }`: one recipient, and what it is given. Without
-// `itemIds`, the entities' policies alone say which items those are.
+// `itemIds`, the entities' policies alone say which items those are. A handover also has
+// `documentIds`.
 
 export const getLinkShare = ({ id, itemIds }) => ({ recipient: `link:${id}`, itemIds });
 
-export const getHandoverShare = ({ id, itemIds, extras }) => ({
+export const getHandoverShare = ({ id, itemIds, documentIds, extras }) => ({
   recipient: `handover:${id}`,
   itemIds,
+  documentIds,
   extras,
 });
 

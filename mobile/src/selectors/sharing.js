@@ -1,3 +1,4 @@
+import { getDestination } from "@tendbook/domain/access/disclosures.js";
 import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
 import {
@@ -5,11 +6,10 @@ import {
   filterSharedRoots,
   isShownByDefault,
   listDisclosures,
-  ROOT_TABLES,
 } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { listShares } from "@tendbook/domain/features/sharing/recipients.js";
 import { buildItemQueries } from "@tendbook/domain/schema/selectRecords.js";
-import { findAllSync } from "@tendbook/domain/store/queries.js";
+import { findAllSync, mergeRecords } from "@tendbook/domain/store/queries.js";
 
 /** Returns the shares of `scope`. A link counts through the day on which it expires. */
 export const selectShares = (view, scope, today) =>
@@ -21,7 +21,7 @@ export const selectShares = (view, scope, today) =>
 /** Returns the disclosures that `share` makes of `roots` and the rows of the items among them. */
 export const selectDisclosures = (view, roots, share, today) => {
   const shared = filterSharedRoots(roots, share);
-  const records = { ...shared, ...findAllSync(view, buildItemQueries(shared.items)) };
+  const records = mergeRecords(shared, findAllSync(view, buildItemQueries(shared.items)));
   return listDisclosures(records, share, today);
 };
 
@@ -29,10 +29,12 @@ export const selectDisclosures = (view, roots, share, today) => {
 export const selectPropertyDisclosures = (view, propertyId, share) =>
   selectDisclosures(view, findAllSync(view, buildRootQueries(propertyId)), share);
 
-const selectRoots = (view, scope, { itemIds }) =>
-  itemIds
-    ? { items: view.find("items", { id: itemIds, scope }) }
-    : findAllSync(view, Object.fromEntries(ROOT_TABLES.map((table) => [table, { scope }])));
+const selectRoots = (view, scope, { recipient, itemIds }) => {
+  if (getDestination(recipient) === "link")
+    return { items: view.find("items", { id: itemIds, scope }) };
+  const propertyIds = view.find("properties", { scope }).map(({ id }) => id);
+  return findAllSync(view, buildRootQueries(propertyIds));
+};
 
 /** Returns the disclosures of every current share that `viewer` may decide about. */
 export const selectCurrentDisclosures = (view, viewer, today) =>

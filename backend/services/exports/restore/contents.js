@@ -1,4 +1,5 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
 import { id, instant, text } from "@tendbook/domain/schema/fieldRules.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
@@ -69,7 +70,7 @@ const readFiles = async (zip, user, { readTable, missingFiles }) => {
 const readRowsWithTrash = async (readTable, table) => {
   const trashedRows = (await readTable("trashedRecords"))
     .filter((trashed) => trashed.table === table)
-    .map((trashed) => ({ ...trashed.values, id: trashed.id, itemId: trashed.itemId }));
+    .map((trashed) => ({ ...trashed.values, id: trashed.id, ...pickParent(trashed) }));
   return [...(await readTable(table)), ...trashedRows];
 };
 
@@ -78,9 +79,8 @@ const readWorkspaces = async (readTable, roots, mapKey) => {
   const workspacesByRowId = new Map(roots.map((root) => [root.id, { ...root, records: {} }]));
   const workspaces = [...workspacesByRowId.values()];
   for (const table of RESTORED_TABLES) {
-    const field = getOwningField(table);
     const rows = await readRowsWithTrash(readTable, table);
-    const groups = groupBy(rows, (row) => workspacesByRowId.get(row[field] ?? row.id));
+    const groups = groupBy(rows, (row) => workspacesByRowId.get(row[getOwningField(table, row)]));
     for (const workspace of workspaces) {
       const ownRows = (groups.get(workspace) ?? []).map((row) =>
         parseExportedRow(table, row, mapKey),

@@ -59,7 +59,8 @@ export const findDeletedSince = async ({ db, viewer, prefetch }, workspace, tras
   if (!isPermitted(viewer, "administer", workspace)) return { deletedRecords, ids };
   for (const table of MAPPED_TABLES) {
     const parents = Object.entries(ENTITIES[table].parents).filter(([, parent]) => ids[parent]);
-    const hasParents = (row) => parents.every(([field, parent]) => ids[parent].get(row[field]));
+    const hasParents = (row) =>
+      parents.every(([field, parent]) => !row[field] || ids[parent].get(row[field]));
     const rows = workspace.records[table].filter(
       (row) => hasParents(row) && !trashedIds.has(row.id),
     );

@@ -1,8 +1,7 @@
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { listFiles } from "@tendbook/domain/schema/files.js";
-import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import { listFiles, listPictureFiles } from "@tendbook/domain/schema/files.js";
 import pLimit from "p-limit";
 import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
@@ -25,12 +24,12 @@ const planRestore = async (ctx, { workspaces, trashedIds }) => {
   return plan;
 };
 
-/** Returns each use of a file by the rows that `plan` inserts, as `{ key, table }`. */
+/** Returns each use of a file by the rows that `plan` inserts, as `{ key, table, row }`. */
 const listFileUses = ({ added, held }) =>
   [...added.map(({ records }) => records), ...held.map(({ deletedRecords }) => deletedRecords)]
     .flatMap(Object.entries)
     .flatMap(([table, rows]) =>
-      rows.flatMap((row) => listFiles(table, row)).map((key) => ({ key, table })),
+      rows.flatMap((row) => listFiles(table, row).map((key) => ({ key, table, row }))),
     );
 
 /** Checks and keeps each file as if it were uploaded, and returns their rows by key. */
@@ -44,8 +43,8 @@ const storeFiles = async (dependencies, user, files, fileUses) => {
   const keys = new Set(fileUses.map(({ key }) => key));
   await Promise.all([...keys].map((key) => limit(store, key))).finally(limit.clearQueue);
 
-  const isMisplaced = ({ key, table }) =>
-    storedFiles.get(key).mime === PDF && !ENTITIES[table].holdsPdfs;
+  const isMisplaced = ({ key, table, row }) =>
+    storedFiles.get(key).mime === PDF && listPictureFiles(table, row).includes(key);
   if (fileUses.some(isMisplaced)) throw damaged();
   return storedFiles;
 };

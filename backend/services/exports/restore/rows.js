@@ -24,11 +24,13 @@ const ROW_SCHEMAS = Object.fromEntries(
 export const parseExportedRow = (table, exportedRow, mapKey) =>
   mapRowFiles(table, checked(ROW_SCHEMAS[table], exportedRow), mapKey);
 
-/** Returns the field through which a row of `table` belongs to a workspace. */
-export const getOwningField = (table) => {
+/** Returns the field through which `row` belongs to a workspace. */
+export const getOwningField = (table, row) => {
   const { references } = ENTITIES[table];
   return (
-    Object.keys(references).find((field) => RESTORED_TABLES.includes(references[field])) ?? "id"
+    Object.keys(references).find(
+      (field) => row[field] && RESTORED_TABLES.includes(references[field]),
+    ) ?? "id"
   );
 };
 

@@ -4,6 +4,7 @@ import { edit, insert, purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { hasContents } from "../../equipment/recordTables.js";
 
 export const addCustomer = defineCreateCommand({
   table: "customers",
@@ -32,8 +33,8 @@ export const deleteCustomer = defineUpdateCommand({
   run: async (ctx, row) => {
     const jobs = await ctx.db.find("jobs", { customerId: row.id });
     const sites = await ctx.db.find("properties", { customerId: row.id });
-    const items = await ctx.db.find("items", { propertyId: sites.map((site) => site.id) });
-    if (jobs.length || items.length) throw refused("customer_in_use");
+    const siteIds = sites.map((site) => site.id);
+    if (jobs.length || (await hasContents(ctx.db, siteIds))) throw refused("customer_in_use");
     await purge(ctx, "customers", [row]);
   },
 });

@@ -8,6 +8,7 @@ import { id, optional } from "../../../schema/fieldRules.js";
 import { listReferrers } from "../../../schema/registry.js";
 import { OPEN_STATUSES } from "../../business/jobStatus.js";
 import { substituteOfferedItem } from "../../handovers/commands/offeredItems.js";
+import { clearFormerAssignees } from "../../maintenance/assignees.js";
 import { substituteLinkedItem } from "../../sharing/commands/linkedItems.js";
 import { changeScope, checkMovable } from "./moveRecord.js";
 
@@ -33,6 +34,7 @@ const moveToOtherHome = async (ctx, item, scope) => {
     const row = await db.get(referrer.table, referrer.id);
     if (row.scope !== scope) await setLink(db, referrer, null);
   }
+  await clearFormerAssignees(db, scope);
 };
 
 /** A job's equipment must be at the job's site. */

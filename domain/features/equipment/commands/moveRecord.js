@@ -1,11 +1,12 @@
 import { z } from "zod";
-import { checkPermitted, loadPermitted } from "../../../access/permissions.js";
+import { checkPermitted } from "../../../access/permissions.js";
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { findReferrers, setLink } from "../../../commands/referrers.js";
 import { refused } from "../../../errors/refusal.js";
-import { id } from "../../../schema/fieldRules.js";
 import { canMoveBetween } from "../moves.js";
+import { hasSameParent } from "../recordParent.js";
 import { canLinkToRecord } from "../recordTables.js";
+import { loadParentFields, PARENT_INPUT } from "./loadParent.js";
 import { afterRecordChange } from "./recordEffects.js";
 
 /** The members of a scope lose for good what is moved out of it. */
@@ -18,9 +19,9 @@ export const checkMovable = ({ viewer }, row, destination) => {
 export const changeScope = (row, scope) =>
   row.scope === scope ? row : { ...row, scope, ...(row.consents && { consents: null }) };
 
-const moveRecord = async (ctx, table, before, { item, changes }) => {
+const moveRecord = async (ctx, table, before, { parent, changes }) => {
   const { db } = ctx;
-  const after = db.put(table, { ...changeScope(before, item.scope), ...changes, itemId: item.id });
+  const after = db.put(table, { ...changeScope(before, parent.scope), ...changes, ...parent });
   for (const referrer of await findReferrers(db, table, [after.id])) {
     const row = await db.get(referrer.table, referrer.id);
     if (!canLinkToRecord(referrer.table, row, after)) await setLink(db, referrer, null);
@@ -30,20 +31,21 @@ const moveRecord = async (ctx, table, before, { item, changes }) => {
 };
 
 /**
- * Defines the command that moves a record of `table` to the item `itemId`.
- * `getChanges(ctx, record, item)` returns the other values that change with the item.
+ * Defines the command that moves a record of `table` to another item or property.
+ * `getChanges(ctx, record, parent)` returns the other values that change with the parent.
  */
 export const defineMoveCommand = (table, getChanges) =>
   defineUpdateCommand({
     table,
     capability: "edit",
-    input: z.object({ itemId: id }),
-    run: async (ctx, record, { itemId }) => {
-      const item = await loadPermitted(ctx, "items", itemId);
-      if (item.id === record.itemId) return record;
-      if (item.deletedAt) throw refused("item_in_trash");
-      checkMovable(ctx, record, item);
-      const changes = await getChanges?.(ctx, record, item);
-      return moveRecord(ctx, table, record, { item, changes });
+    input: z.object(PARENT_INPUT),
+    run: async (ctx, record, input) => {
+      const parent = await loadParentFields(ctx, input);
+      if (hasSameParent(record, parent)) return record;
+      const item = await ctx.db.get("items", parent.itemId);
+      if (item?.deletedAt) throw refused("item_in_trash");
+      checkMovable(ctx, record, parent);
+      const changes = await getChanges?.(ctx, record, parent);
+      return moveRecord(ctx, table, record, { parent, changes });
     },
   });

@@ -1,3 +1,4 @@
+import { clearFormerAssignees } from "../../maintenance/assignees.js";
 import { afterEntryChange } from "../../maintenance/commands/entryEffects.js";
 import { putScheduled } from "../../maintenance/commands/schedule.js";
 import { isTaskActive } from "../../maintenance/taskState.js";
@@ -6,6 +7,7 @@ const afterTaskChange = async (ctx, { after: task }) => {
   if (!task) return;
   const item = await ctx.db.get("items", task.itemId);
   await putScheduled(ctx, { ...task, active: isTaskActive(task, item) });
+  await clearFormerAssignees(ctx.db, task.scope);
 };
 
 const EFFECTS = { serviceRecords: afterEntryChange, tasks: afterTaskChange };

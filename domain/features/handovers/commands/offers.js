@@ -9,10 +9,11 @@ import { insert } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { findAll } from "../../../store/queries.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { copyProperty, idForCopy } from "../../properties/commands/propertyCopies.js";
 import { disclosuresRule, saveDecisions } from "../../sharing/decisions.js";
-import { loadDisclosures } from "../../sharing/listDisclosures.js";
+import { buildRootQueries, loadDisclosures } from "../../sharing/listDisclosures.js";
 import { getHandoverShare } from "../../sharing/recipients.js";
 import { canBeSold, checkOpen, loadOfferedRecords } from "../handover.js";
 import { markSold } from "./markSold.js";
@@ -48,6 +49,9 @@ export const offerHandover = defineCreateCommand({
     checkBuyer(ctx, input.buyerEmail);
     const items = await db.find("items", { id: input.itemIds, scope });
     if (items.length < input.itemIds.length) throw notFound();
+    const { documentIds = [] } = input;
+    const documents = await db.find("documents", { id: documentIds, scope });
+    if (documents.length < documentIds.length) throw notFound();
     const waiting = await db.find("handovers", { scope, status: "offered" });
     if (waiting.length) throw refused("handover_waiting");
 
@@ -60,7 +64,8 @@ export const offerHandover = defineCreateCommand({
       sellerName: viewer.user.displayName ?? viewer.user.email,
       status: "offered",
     });
-    const disclosures = await loadDisclosures(db, { items }, getHandoverShare(handover));
+    const roots = await findAll(db, buildRootQueries(property.id));
+    const disclosures = await loadDisclosures(db, roots, getHandoverShare(handover));
     await saveDecisions(db, disclosures, decisions);
     return announceOffer(ctx, handover);
   },

@@ -1,10 +1,18 @@
 import { scheduleOf } from "../dueDates.js";
+import { isTaskActive, isTaskCompleted } from "../taskState.js";
 
 const entriesOf = (ctx, task) => ctx.db.find("serviceRecords", { taskId: task.id });
 
-/** Saves a task with the due date that follows from its log. */
-export const putScheduled = async (ctx, task) =>
-  ctx.db.put("tasks", { ...task, ...scheduleOf(task, await entriesOf(ctx, task)) });
+/** Saves a task with the due date that follows from its log. That may complete or reopen it. */
+export const putScheduled = async (ctx, task) => {
+  const { db } = ctx;
+  const scheduled = { ...task, ...scheduleOf(task, await entriesOf(ctx, task)) };
+  const stored = (await db.get("tasks", task.id)) ?? task;
+  if (isTaskCompleted(stored) || isTaskCompleted(scheduled)) {
+    scheduled.active = isTaskActive(scheduled, await db.get("items", task.itemId));
+  }
+  return db.put("tasks", scheduled);
+};
 
 /** Call after a task's log has changed. `taskId` is null for work done outside any plan. */
 export const refreshSchedule = async (ctx, taskId) => {

@@ -14,8 +14,11 @@ import { refused } from "../../../errors/refusal.js";
 import { id, ids, optional } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { loadParentFields, PARENT_INPUT } from "../../equipment/commands/loadParent.js";
 import { defineMoveCommand } from "../../equipment/commands/moveRecord.js";
-import { currencyAt } from "../../properties/commands/workspaces.js";
+import { isInHome } from "../../equipment/moves.js";
+import { pickParent } from "../../equipment/recordParent.js";
+import { findRecordCurrency } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { deferLink } from "../../trash/commands/links.js";
 import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
@@ -25,40 +28,43 @@ import { afterEntryChange } from "./entryEffects.js";
 const TABLE = "serviceRecords";
 
 const newRecord = ENTITIES.serviceRecords.inputSchema.extend({
-  itemId: id,
+  ...PARENT_INPUT,
   taskId: optional(id),
   photoKeys: ids(MAX_PHOTOS).default([]),
 });
 
-/** A cost keeps the currency that it was entered in, whatever the property uses later. */
 const save = async (ctx, record) => {
-  const { propertyId } = await ctx.db.get("items", record.itemId);
-  const currency = record.cost ? (record.currency ?? (await currencyAt(ctx.db, propertyId))) : null;
+  const currency = record.cost ? await findRecordCurrency(ctx.db, record) : null;
   const before = await ctx.db.get(TABLE, record.id);
   const after = await putAsAuthor(ctx, TABLE, { ...record, currency });
   await afterEntryChange(ctx, { before, after });
   return after;
 };
 
-/** Logs work on an item. With a `taskId`, this is how a task is marked done. */
+/** Work with no provider was done by whoever logs it, unless they say otherwise. */
+const getDoneBy = ({ displayName, email }, { doneBy, provider }) =>
+  doneBy === undefined && !provider ? (displayName ?? email) : doneBy;
+
+/** Logs work on an item or a property. With a `taskId`, this is how a task is marked done. */
 export const logService = withDisclosures(
   defineCreateCommand({
     table: TABLE,
     capability: "logWork",
     input: newRecord,
     run: async (ctx, input) => {
-      const { scope } = await loadPermitted(ctx, "items", input.itemId);
+      const parent = await loadParentFields(ctx, input);
       const taskId = await checkLink(ctx, {
         table: "tasks",
         field: "taskId",
         row: input,
-        sharing: "itemId",
+        sharing: parent.itemId ? "itemId" : "propertyId",
       });
       if (!taskId)
         await deferLink(ctx.db, { table: TABLE, field: "taskId", row: input }, input.taskId);
       const kind = input.kind ?? (input.taskId ? "maintenance" : "repair");
-      const createdBy = ctx.viewer.user.id;
-      const record = { ...createRow(ctx, TABLE, input), scope, taskId, kind, createdBy };
+      const { user } = ctx.viewer;
+      const author = { createdBy: user.id, doneBy: getDoneBy(user, input) };
+      const record = createRow(ctx, TABLE, { ...input, ...parent, ...author, taskId, kind });
       return save(
         ctx,
         inheritConsents(record, "summary", await ctx.db.get("tasks", taskId), "title"),
@@ -87,17 +93,16 @@ export const editService = withDisclosures(
 
 export const deleteService = defineTrashCommand(TABLE);
 
-/** Returns the task of `item` that `record` completes there: the like of the one that it did. */
-const findEquivalentTask = async (db, record, item) => {
+/** Returns the task of `parent` that `record` completes there: the like of the one that it did. */
+const findEquivalentTask = async (db, record, parent) => {
   const doneTask = (await db.get("tasks", record.taskId)) ?? { title: record.summary };
-  return (await db.find("tasks", { itemId: item.id })).find((task) => isSameWork(task, doneTask));
+  return (await db.find("tasks", pickParent(parent))).find((task) => isSameWork(task, doneTask));
 };
 
 /** A customer may move a firm's entry. In the firm's own records, its job says where it belongs. */
-export const moveService = defineMoveCommand(TABLE, async (ctx, record, item) => {
-  const { businessId } = await ctx.db.get("properties", item.propertyId);
-  if (record.jobId && businessId) throw refused("read_only");
-  return { taskId: (await findEquivalentTask(ctx.db, record, item))?.id ?? null };
+export const moveService = defineMoveCommand(TABLE, async (ctx, record, parent) => {
+  if (record.jobId && !isInHome(parent)) throw refused("read_only");
+  return { taskId: (await findEquivalentTask(ctx.db, record, parent))?.id ?? null };
 });
 
 const photo = z.object({ mediaKey: id });

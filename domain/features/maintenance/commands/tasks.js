@@ -1,23 +1,35 @@
 import { z } from "zod";
-import { loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { insert, mergeFields } from "../../../commands/rows.js";
-import { invalidField } from "../../../errors/refusal.js";
-import { date, id } from "../../../schema/fieldRules.js";
+import { invalidField, refused } from "../../../errors/refusal.js";
+import { date } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { loadParentFields, PARENT_INPUT } from "../../equipment/commands/loadParent.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
-import { dueAfterSkip, firstDueFrom, getDueDateForInterval, hasSameInterval } from "../dueDates.js";
+import { checkAssignee } from "../assignees.js";
+import {
+  dueAfterSkip,
+  firstDueFrom,
+  getDueDateForInterval,
+  hasSameInterval,
+  isRecurring,
+} from "../dueDates.js";
 import { moveTo, putScheduled } from "./schedule.js";
 
+/** A task is one-off only on request, so that a forgotten interval is still an error. */
+const taskInput = ENTITIES.tasks.inputSchema.extend({ oneOff: z.boolean().optional() });
+
 /** A task repeats in days or in months, never both, so setting one clears the other. */
-const withOneInterval = (input) => {
+const withOneInterval = ({ oneOff, ...input }) => {
+  if (oneOff && isRecurring(input)) throw invalidField("oneOff", "invalid_value");
+  if (oneOff) return { ...input, intervalDays: null, intervalMonths: null };
   if (input.intervalMonths) return { ...input, intervalDays: null };
   return input.intervalDays ? { ...input, intervalMonths: null } : input;
 };
 
-const checkInterval = ({ intervalDays, intervalMonths }) => {
-  if (!intervalDays && !intervalMonths) throw invalidField("intervalDays", "required");
+const checkInterval = (task, oneOff) => {
+  if (!oneOff && !isRecurring(task)) throw invalidField("intervalDays", "required");
 };
 
 /** Keeps the row's interval if only one of the edit's two interval fields wins the merge. */
@@ -31,13 +43,15 @@ export const addTask = withDisclosures(
   defineCreateCommand({
     table: "tasks",
     capability: "edit",
-    input: ENTITIES.tasks.inputSchema.extend({ itemId: id }),
+    input: taskInput.extend(PARENT_INPUT),
     run: async (ctx, input) => {
-      const { scope } = await loadPermitted(ctx, "items", input.itemId);
-      checkInterval(input);
+      const parent = await loadParentFields(ctx, input);
+      checkInterval(input, input.oneOff);
+      if (input.oneOff && !input.nextDueDate) throw invalidField("nextDueDate", "required");
       const due = input.nextDueDate ?? firstDueFrom(input, ctx.getToday());
-      const row = { ...withOneInterval(input), scope, paused: input.active === false };
-      return insert(ctx, "tasks", { ...row, firstDueDate: due, nextDueDate: due });
+      const row = { ...withOneInterval(input), ...parent, paused: input.active === false };
+      const assigneeId = await checkAssignee(ctx, row);
+      return insert(ctx, "tasks", { ...row, assigneeId, firstDueDate: due, nextDueDate: due });
     },
   }),
 );
@@ -60,10 +74,12 @@ export const editTask = withDisclosures(
   defineUpdateCommand({
     table: "tasks",
     capability: "edit",
-    input: ENTITIES.tasks.inputSchema.partial(),
-    run: (ctx, row, changes) => {
+    input: taskInput.partial(),
+    run: async (ctx, row, changes) => {
       const edited = mergeTaskEdit(ctx, row, changes);
-      checkInterval(edited);
+      checkInterval(edited, changes.oneOff ?? !isRecurring(row));
+      if (edited.assigneeId !== row.assigneeId)
+        edited.assigneeId = await checkAssignee(ctx, edited);
       if (edited.active !== row.active) edited.paused = !edited.active;
       const dueDate = edited.nextDueDate ?? row.nextDueDate;
       if (dueDate !== row.nextDueDate) return rescheduleTask(ctx, edited, dueDate);
@@ -80,6 +96,7 @@ export const skipTask = defineUpdateCommand({
   capability: "edit",
   input: z.object({ dueDate: date.optional() }),
   run: async (ctx, row, { dueDate }) => {
+    if (!isRecurring(row)) throw refused("one_off_skipped");
     if (dueDate && dueDate < row.nextDueDate) return row;
     return putScheduled(ctx, {
       ...row,

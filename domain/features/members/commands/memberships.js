@@ -4,6 +4,7 @@ import { defineUpdateCommand } from "../../../commands/define.js";
 import { edit } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { clearFormerAssignees } from "../../maintenance/assignees.js";
 import { moveOut } from "../../rentals/commands/occupancy.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
 import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
@@ -75,6 +76,7 @@ export const changeRole = defineUpdateCommand({
     checkRoleFits(role, membership.scopeType);
     const changed = edit(ctx, "memberships", membership, { role });
     await settleLostCapabilities(ctx, membership, changed);
+    await clearFormerAssignees(ctx.db, changed.scope);
     await saveMemberDecisions(ctx.db, changed, decisions);
     return changed;
   },

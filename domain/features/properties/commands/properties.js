@@ -5,6 +5,7 @@ import { edit, insert, purge, purgeScope } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { hasContents } from "../../equipment/recordTables.js";
 import {
   checkNothingSigned,
   checkNotLastRentedHome,
@@ -48,8 +49,7 @@ export const deleteProperty = defineUpdateCommand({
   table: "properties",
   capability: "administer",
   run: async (ctx, row) => {
-    const items = await ctx.db.find("items", { propertyId: row.id });
-    if (items.length) throw refused("property_not_empty");
+    if (await hasContents(ctx.db, row.id)) throw refused("property_not_empty");
     await checkNothingSigned(ctx, { propertyId: row.id });
     if (await hasTenants(ctx.db, { scope: row.scope })) throw refused("building_occupied");
     await checkNotLastRentedHome(ctx, row);

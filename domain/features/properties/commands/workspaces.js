@@ -33,3 +33,9 @@ export const currencyAt = async (db, propertyId) => {
   const property = await db.get("properties", propertyId);
   return ((await db.get("businesses", property.businessId)) ?? property).currency;
 };
+
+/** An amount keeps the currency that it was entered in, whatever the property uses later. */
+export const findRecordCurrency = async (db, record) => {
+  const item = await db.get("items", record.itemId);
+  return record.currency ?? currencyAt(db, (item ?? record).propertyId);
+};

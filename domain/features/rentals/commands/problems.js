@@ -67,11 +67,13 @@ export const planRepair = defineCreateCommand({
   },
 });
 
-const resolution = ENTITIES.serviceRecords.inputSchema.extend({
-  itemId: optional(id),
-  photoKeys: ids(MAX_PHOTOS).default([]),
-  serviceRecordId: id.default(newId),
-});
+const resolution = ENTITIES.serviceRecords.inputSchema
+  .omit({ billKey: true, doneBy: true })
+  .extend({
+    itemId: optional(id),
+    photoKeys: ids(MAX_PHOTOS).default([]),
+    serviceRecordId: id.default(newId),
+  });
 
 /** Work on no equipment, such as a wall, has no history to go in: the problem is its record. */
 const buildRepairDetails = async (ctx, row, { cost, provider, notes, photoKeys }) => {

@@ -4,7 +4,7 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { createDraft } from "../../../store/draft.js";
 import { findAll } from "../../../store/queries.js";
 import { disclosuresRule, saveDecisions } from "../decisions.js";
-import { loadDisclosures, ROOT_TABLES } from "../listDisclosures.js";
+import { isRoot, loadDisclosures } from "../listDisclosures.js";
 import { loadShares } from "../recipients.js";
 
 /** Returns the query, by table, for the roots of the rows with disclosures that `draft` writes. */
@@ -12,9 +12,7 @@ const buildEditedRootQueries = async (draft) => {
   const changes = await draft.changes((table) => ENTITIES[table]?.disclosureFields.length > 0);
   const queries = {};
   for (const { table, after } of changes.filter((change) => change.after)) {
-    const [rootTable, id] = ROOT_TABLES.includes(table)
-      ? [table, after.id]
-      : ["items", after.itemId];
+    const [rootTable, id] = isRoot(table, after) ? [table, after.id] : ["items", after.itemId];
     (queries[rootTable] ??= { id: [] }).id.push(id);
   }
   return queries;

@@ -1,4 +1,5 @@
 import { ENTITIES } from "../../../schema/registry.js";
+import { hasSameParent } from "../../equipment/recordParent.js";
 import { canLinkToRecord, RECORD_TABLES } from "../../equipment/recordTables.js";
 
 // Whichever end of a link is in the trash remembers it, so that any order of restores brings it back.
@@ -16,7 +17,7 @@ export const resolveOutgoingLinks = async (db, table, row) => {
   const resolved = { ...row };
   for (const [field, targetTable] of Object.entries(ENTITIES[table].links)) {
     const target = await db.get(targetTable, row[field]);
-    const hasMoved = target && RECORD_TABLES.includes(targetTable) && target.itemId !== row.itemId;
+    const hasMoved = target && RECORD_TABLES.includes(targetTable) && !hasSameParent(target, row);
     if (!target) await deferLink(db, { table, field, row }, row[field]);
     if (!target || hasMoved) resolved[field] = null;
   }
@@ -31,7 +32,7 @@ export const restoreIncomingLinks = async (db, referrers, record) => {
       db.put(table, { ...row, [field]: record.id });
     }
     const trashed = row ? null : await db.get("trashedRecords", id);
-    if (trashed?.itemId === record.itemId && !trashed.values[field]) {
+    if (trashed && hasSameParent(trashed, record) && !trashed.values[field]) {
       db.put("trashedRecords", { ...trashed, values: { ...trashed.values, [field]: record.id } });
     }
   }

@@ -4,6 +4,7 @@ import { defineCommand, defineUpdateCommand } from "../../../commands/define.js"
 import { insert, purge } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
+import { pickParent } from "../../equipment/recordParent.js";
 import { RECORD_TABLES } from "../../equipment/recordTables.js";
 import { checkRestorable } from "../retention.js";
 import { resolveOutgoingLinks, restoreIncomingLinks } from "./links.js";
@@ -19,13 +20,13 @@ const reinsertRecord = async (ctx, { table, values, referrers, ...trashed }) => 
   const { db } = ctx;
   db.remove(TABLE, trashed.id);
   db.remove("tombstones", trashed.id);
-  const row = { ...values, id: trashed.id, scope: trashed.scope, itemId: trashed.itemId };
+  const row = { ...values, id: trashed.id, scope: trashed.scope, ...pickParent(trashed) };
   const record = insert(ctx, table, await resolveOutgoingLinks(db, table, row));
   await restoreIncomingLinks(db, referrers, record);
   await afterRecordChange(ctx, table, { before: null, after: record });
 };
 
-/** Puts a trashed record back on its item. It does nothing to one that is back already. */
+/** Puts a trashed record back on its parent. It does nothing to one that is back already. */
 export const restoreRecord = defineCommand({
   table: TABLE,
   capability: "delete",

@@ -5,13 +5,14 @@ import { insert, purge } from "../../../commands/rows.js";
 import { listFiles } from "../../../schema/files.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
 
-/** Purges one of an item's records, and keeps in `trashedRecords` all that undoes the purge. */
+/** Purges a record, and keeps in `trashedRecords` all that undoes the purge. */
 export const trashRecord = async (ctx, table, row) => {
-  const { id, scope, itemId, ...values } = buildFullView(table, row);
+  const { id, scope, itemId, propertyId, ...values } = buildFullView(table, row);
   insert(ctx, "trashedRecords", {
     id,
     scope,
     itemId,
+    propertyId,
     table,
     values,
     referrers: await findReferrers(ctx.db, table, [id]),

@@ -1,9 +1,9 @@
 import { getDestination } from "@tendbook/domain/access/disclosures.js";
 import {
   filterSharedRoots,
+  isRoot,
   isShownByDefault,
   listDisclosures,
-  ROOT_TABLES,
 } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
@@ -32,7 +32,7 @@ const applyValues = ({ table, row, fieldMap = {} }, values) => {
 };
 
 const selectRowDisclosures = (view, table, row, share) => {
-  if (ROOT_TABLES.includes(table)) return selectDisclosures(view, { [table]: [row] }, share);
+  if (isRoot(table, row)) return selectDisclosures(view, { [table]: [row] }, share);
   const items = view.find("items", { id: row.itemId });
   const shared = filterSharedRoots({ items }, share);
   return shared.items.length ? listDisclosures({ [table]: [row] }, share) : [];
