@@ -57,6 +57,13 @@ const updateOwnerId = async ({ db }, { scope, scopeId }) => {
   db.put("properties", { ...property, ownerId: owners[0].userId });
 };
 
+/** The address that an invitation was corrected from must not be able to accept it. */
+const endReaddressedInvitation = async (ctx, { id, emailHash }) => {
+  const membership = await ctx.db.get("memberships", id);
+  const isReaddressed = ctx.journalKey.hash(membership.inviteEmail) !== emailHash;
+  if (membership.status === "invited" && isReaddressed) await endMembership(ctx, membership);
+};
+
 /** Gives a membership the status and the role that it last had. */
 export const replayMembership = async (ctx, entry) => {
   const isRemoved = entry.status === "removed";
@@ -69,6 +76,14 @@ export const replayMembership = async (ctx, entry) => {
   }
   if (isRemoved) await endMembership(ctx, membership);
   if (entry.status === "active") await activateMembership(ctx, membership, entry);
+  if (
+    entry.status === "invited" &&
+    membership.status === "invited" &&
+    membership.role !== entry.role
+  ) {
+    ctx.db.put("memberships", { ...membership, role: entry.role });
+  }
+  await endReaddressedInvitation(ctx, entry);
   if (entry.readOnly && !membership.readOnly) await closeLinks(ctx, entry);
   if (membership.scopeType === "property") await updateOwnerId(ctx, membership);
 };

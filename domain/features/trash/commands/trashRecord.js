@@ -1,7 +1,10 @@
+import { z } from "zod";
+import { loadPermitted } from "../../../access/permissions.js";
 import { buildFullView } from "../../../access/visibility.js";
-import { defineUpdateCommand } from "../../../commands/define.js";
+import { defineCommand } from "../../../commands/define.js";
 import { findReferrers } from "../../../commands/referrers.js";
 import { insert, purge } from "../../../commands/rows.js";
+import { id as idRule } from "../../../schema/fieldRules.js";
 import { listFiles } from "../../../schema/files.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
 
@@ -25,10 +28,16 @@ export const trashRecord = async (ctx, table, row) => {
   await purge(ctx, table, [row]);
 };
 
+/** Like an item, a record that is in the trash already can be deleted again, to no effect. */
 export const defineTrashCommand = (table) =>
-  defineUpdateCommand({
+  defineCommand({
     table,
     capability: "delete",
+    input: z.object({ id: idRule }),
     copiesFiles: true,
-    run: (ctx, row) => trashRecord(ctx, table, row),
+    run: async (ctx, { id }) => {
+      const isTrashed = (await ctx.db.get("trashedRecords", id))?.table === table;
+      const row = await loadPermitted(ctx, isTrashed ? "trashedRecords" : table, id);
+      if (!isTrashed) await trashRecord(ctx, table, row);
+    },
   });
