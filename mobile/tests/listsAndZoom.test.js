@@ -1,7 +1,8 @@
 import "../src/device/polyfills";
 import "../src/i18n";
 import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
-import { FlatList, ScrollView, Text, View } from "react-native";
+import { Dimensions, FlatList, ScrollView, Text, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 import RowCard from "../src/components/Cards/RowCard";
 import PickerSheet from "../src/components/Common/PickerSheet";
@@ -59,10 +60,17 @@ test("a picker lists every option without a search", async () => {
   expect(screen.UNSAFE_getAllByType(FlatList).at(-1).props.data).toEqual(rows);
 });
 
-test("a sheet's footer is outside its scrolling content", async () => {
+test.each([
+  ["is pinned", 400, 0],
+  ["scrolls with the content", 190, 1],
+])("a sheet's footer %s in %i points above the keyboard", async (_, room, expectedCount) => {
+  const { height, fontScale } = Dimensions.get("window");
+  const keyboard = { isVisible: true, height: height - room * fontScale };
+  useKeyboardState.mockImplementation((select) => select(keyboard));
   await renderWithLook(<Sheet title="Share" footer={<Text>Send</Text>} />);
   expect(screen.getByText("Send")).toBeOnTheScreen();
-  expect(within(screen.UNSAFE_getByType(ScrollView)).queryByText("Send")).toBeNull();
+  const content = within(screen.UNSAFE_getByType(ScrollView));
+  expect(content.queryAllByText("Send")).toHaveLength(expectedCount);
 });
 
 test("the zoom buttons stop at the largest scale that a pinch reaches", async () => {

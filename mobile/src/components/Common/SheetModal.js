@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet, View } from "react-native";
+import { Modal, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useLook } from "../../context/LookContext";
+import { useKeyboardHeight } from "../../device/keyboard";
 import { directionProps } from "../../device/page";
 import IconButton from "./IconButton";
 import SheetSurface from "./SheetSurface";
@@ -9,6 +10,9 @@ import Touchable from "./Touchable";
 
 // By default, iOS rotates a phone's Modal to portrait.
 const ORIENTATIONS = ["portrait", "landscape"];
+
+/** In less room, as above the keyboard in landscape, a pinned footer would hide the content. */
+const MIN_HEIGHT_TO_PIN_FOOTER = 300;
 
 /**
  * The layout of Sheet and ConfirmSheet. Unlike Paper's Dialog, it traps focus and keeps React
@@ -25,6 +29,9 @@ export default function SheetModal({
 }) {
   const { t } = useTranslation();
   const { paper, direction } = useLook();
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height - useKeyboardHeight() >= MIN_HEIGHT_TO_PIN_FOOTER * fontScale;
+  const isFooterPinned = Boolean(footer) && hasRoom;
   const header = (
     <View style={styles.header}>
       <Text variant="heading" lines={4} style={styles.fill}>
@@ -59,10 +66,11 @@ export default function SheetModal({
         >
           <SheetSurface
             {...{ header, backdrop, fullHeight, onClose }}
-            footer={footer ? <View style={styles.footer}>{footer}</View> : null}
-            contentStyle={[styles.content, footer && styles.aboveFooter]}
+            footer={isFooterPinned ? <View style={styles.footer}>{footer}</View> : null}
+            contentStyle={[styles.content, isFooterPinned && styles.aboveFooter]}
           >
             {children}
+            {!isFooterPinned && footer}
           </SheetSurface>
         </View>
         {overlay}
