@@ -4,9 +4,12 @@ import { useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
+import { useToday } from "../../hooks/useToday";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { IconButton, Row, SyncMark } from "../Common";
+import SwipeRow from "../Common/SwipeRow";
 import DuePill from "./DuePill";
+import { useMarkDone } from "./useMarkDone";
 
 /** Formats a task's interval, as in "every 90 days" or "every 3 years". */
 export const describeRepeat = (t, { intervalMonths, intervalDays }) => {
@@ -17,12 +20,16 @@ export const describeRepeat = (t, { intervalMonths, intervalDays }) => {
     : t("task.everyDays", { count: intervalDays });
 };
 
+/** Its button opens the log form, and a swipe marks the task done. `trailing` replaces both. */
 export default function TaskRow({ row: task, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const item = useRow("items", task.itemId);
   const subtitle = dotted(item?.name, usePlaceName(item));
-  const markDone = usePermission("logWork", task) && (
+  const today = useToday();
+  const markDone = useMarkDone(task, today);
+  const canMarkDone = usePermission("logWork", task) && !("trailing" in props);
+  const markDoneButton = canMarkDone && (
     <IconButton
       tinted
       icon="check"
@@ -31,16 +38,23 @@ export default function TaskRow({ row: task, ...props }) {
     />
   );
   return (
-    <Row
-      icon={item && iconOfItem(item)}
-      title={task.title}
-      subtitle={subtitle}
-      trailing={markDone}
-      onPress={() => navigation.navigate("Task", { id: task.id })}
-      {...props}
+    <SwipeRow
+      icon="check"
+      label={t("task.markDone")}
+      enabled={canMarkDone && task.lastDoneDate !== today}
+      onSwipe={markDone}
     >
-      <DuePill task={task} />
-      <SyncMark id={task.id} />
-    </Row>
+      <Row
+        icon={item && iconOfItem(item)}
+        title={task.title}
+        subtitle={subtitle}
+        trailing={markDoneButton}
+        onPress={() => navigation.navigate("Task", { id: task.id })}
+        {...props}
+      >
+        <DuePill task={task} />
+        <SyncMark id={task.id} />
+      </Row>
+    </SwipeRow>
   );
 }
