@@ -1,5 +1,7 @@
 import * as accounts from "../features/accounts/entities.js";
 import * as business from "../features/business/entities.js";
+import * as claims from "../features/claims/entities.js";
+import * as contacts from "../features/contacts/entities.js";
 import * as equipment from "../features/equipment/entities.js";
 import * as handovers from "../features/handovers/entities.js";
 import * as mail from "../features/mail/entities.js";
@@ -16,6 +18,8 @@ import { groupBy } from "../utils/lists.js";
 const DECLARED_ENTITIES = {
   ...accounts,
   ...business,
+  ...claims,
+  ...contacts,
   ...equipment,
   ...handovers,
   ...mail,

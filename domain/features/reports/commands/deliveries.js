@@ -4,6 +4,7 @@ import { defineUpdateCommand } from "../../../commands/define.js";
 import { purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
+import { addFirmContact } from "../../contacts/commands/keepContact.js";
 import { loadOwnProperty } from "../../properties/commands/workspaces.js";
 import { fileCopy } from "./fileCopy.js";
 
@@ -28,6 +29,7 @@ export const claimDelivery = defineUpdateCommand({
     if (delivery.status === "claimed" && isSameHome) return delivery;
     if (delivery.status === "claimed") throw refused("already_claimed");
     const placements = isSameHome ? delivery.placements : null;
+    await addFirmContact(ctx, delivery, home);
     return fileCopy(ctx, { ...delivery, placements, claimedBy: ctx.viewer.user.id }, home, choices);
   },
   copiesFiles: true,

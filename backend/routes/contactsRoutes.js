@@ -1,0 +1,7 @@
+import { resource } from "./resource.js";
+
+export default resource("/contacts", "contacts", {
+  add: "addContact",
+  edit: "editContact",
+  remove: "deleteContact",
+});

@@ -1,0 +1,37 @@
+import { insert } from "../../../commands/rows.js";
+import { derivedId } from "../../../utils/ids.js";
+import { sortedBy, unique } from "../../../utils/lists.js";
+import { DETAIL_FIELDS } from "../addressBook.js";
+import { getNameKey, listNameKeys, MAX_FORMER_NAMES } from "../names.js";
+
+const TABLE = "contacts";
+
+/** Gives `property` the contact `source`. One that it has under that name only gains what it lacks. */
+const keepContact = async (ctx, { id: propertyId, scope }, source) => {
+  const { db } = ctx;
+  const rows = await db.find(TABLE, { propertyId, removedAt: null });
+  const existing = rows.find((row) => listNameKeys(row).includes(getNameKey(source.name)));
+  const formerNames = [existing, source].flatMap((contact) => contact?.formerNames ?? []);
+  const values = { formerNames: unique(formerNames).slice(0, MAX_FORMER_NAMES) };
+  for (const field of DETAIL_FIELDS) values[field] = existing?.[field] ?? source[field] ?? null;
+  if (existing) return db.put(TABLE, { ...existing, ...values });
+
+  const id = derivedId("contact", propertyId, source.id);
+  const wasDeleted = (await db.get(TABLE, id)) ?? (await db.get("tombstones", id));
+  if (!wasDeleted) insert(ctx, TABLE, { ...values, id, scope, propertyId, name: source.name });
+};
+
+/** Makes the firm that sent `delivery` a contact of `home`. */
+export const addFirmContact = (ctx, delivery, home) =>
+  keepContact(ctx, home, { ...delivery.sheet.firm, id: delivery.id });
+
+/** A building's contacts serve all its owner's buildings, so they outlast its sale or deletion. */
+export const passOnContacts = async (ctx, { id, kind, ownerId, soldAt }) => {
+  if (kind !== "rental" || !ownerId || soldAt) return;
+  const contacts = await ctx.db.find(TABLE, { propertyId: id, removedAt: null });
+  if (!contacts.length) return;
+  const buildings = await ctx.db.find("properties", { ownerId, kind, soldAt: null });
+  const target = sortedBy(buildings, (one) => one.createdAt + one.id).find((one) => one.id !== id);
+  if (!target) return;
+  for (const contact of contacts) await keepContact(ctx, target, contact);
+};
