@@ -5,7 +5,8 @@ import { pathId } from "../utils/pathId.js";
 import { languageOf, sendPdf } from "../utils/pdfReply.js";
 
 export const sendReport = async (req, res) => {
-  const job = await perform(req.parts, req.viewer, "sendReport", { id: pathId(req), again: true });
+  const input = { id: pathId(req), again: true, isAwaited: true };
+  const job = await perform(req.parts, req.viewer, "sendReport", input);
   await waitUntilSent(req.parts, job.id);
   res.json(job);
 };

@@ -49,7 +49,7 @@ const saveOutcome = (dependencies, mail, outcome, { onSettled }) =>
  * - `compose(dependencies, mail)`, which resolves to `{ message }`, with `to` if the address has
  *   changed, or to null if the mail is no longer needed. A `Refusal` fails the mail with its code.
  * - `onSettled(unitOfWork, mail, composed)`, if more must commit with the mail's final status.
- * - `isAttemptedOnce`, if even a temporary failure is final until a user retries the mail.
+ * - `isAttemptedOnce(mail)`, true if even a temporary failure is final until a user retries.
  */
 export const createMailListener =
   (composers) =>
@@ -61,7 +61,7 @@ export const createMailListener =
       (await attemptDelivery(dependencies, mail, composer)) ?? (isLastAttempt && UNCONFIRMED);
     if (!outcome) throw new Error(`Mail ${mailId} is being sent by another attempt.`);
 
-    const willRetry = outcome.isTemporary && !isLastAttempt && !composer.isAttemptedOnce;
+    const willRetry = outcome.isTemporary && !isLastAttempt && !composer.isAttemptedOnce?.(mail);
     const status = willRetry ? "queued" : outcome.status;
     await saveOutcome(dependencies, mail, { ...outcome, status }, composer);
     if (willRetry) throw new Error(`Mail ${mailId} will be retried after ${outcome.failure}.`);

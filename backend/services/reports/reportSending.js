@@ -57,11 +57,11 @@ const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) =
   if (status === "sent") await deliverCopy(unitOfWork, jobId, { ...copy, isMailed: true });
 };
 
-/** The firm is told of any failure at once, and decides about retrying. */
 export const reportComposer = {
   compose: composeReportMail,
   onSettled: saveReportOutcome,
-  isAttemptedOnce: true,
+  // A client that was told of the failure retries by itself, and the report would go twice.
+  isAttemptedOnce: ({ params }) => params.isAwaited,
 };
 
 const toRefusal = ({ failure, reason }) => {

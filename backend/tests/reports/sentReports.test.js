@@ -1,3 +1,4 @@
+import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { newEmail } from "../../../test/support/account.js";
 import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
@@ -79,5 +80,36 @@ describe("voiding an invoice", () => {
     await step(await jobAt("invoiced"), "reissue");
     await settle();
     expect(listSubjects(customer.email)).toEqual([]);
+  });
+});
+
+describe("after a temporary mail failure", () => {
+  const deferFirstAttempt = async (send) => {
+    const { admin, customer, jobAt } = await newFirm(server);
+    const job = await jobAt("invoiced");
+    server.parts.mailer.refusal = "451 Try again later";
+    await send(admin, job);
+    await settle();
+    server.parts.mailer.refusal = null;
+    server.parts.clock.advance(2 * MINUTE);
+    await settle();
+    return { subjects: listSubjects(customer.email), reports: await admin.list("/reports") };
+  };
+
+  test("a report that a device queued is sent without being asked again", async () => {
+    expect(
+      await deferFirstAttempt((admin, { id }) => admin.push("sendReport", { id })),
+    ).toMatchObject({
+      subjects: [expect.any(String)],
+      reports: [{ status: "sent" }],
+    });
+  });
+
+  test("a report whose request got a 502 is left to its client", async () => {
+    const send = (admin, { id }) => admin.post(`/jobs/${id}/report`).expect(502);
+    expect(await deferFirstAttempt(send)).toMatchObject({
+      subjects: [],
+      reports: [{ status: "failed" }],
+    });
   });
 });

@@ -22,12 +22,15 @@ const dismissFailedMails = async (ctx, job) => {
   }
 };
 
-/** Queues the report's mail. However many devices ask for the same report, it goes once. */
+/**
+ * Queues the report's mail. However many devices ask for the same report, it goes once.
+ * `isAwaited` means that the caller waits for the outcome of the first attempt.
+ */
 export const sendReport = defineUpdateCommand({
   table: "jobs",
   capability: "edit",
-  input: z.object({ again: z.boolean().optional() }),
-  run: async (ctx, job, { again }) => {
+  input: z.object({ again: z.boolean().optional(), isAwaited: z.boolean().optional() }),
+  run: async (ctx, job, { again, isAwaited = false }) => {
     const obstacle = obstacleToSending(job);
     if (obstacle) throw refused(obstacle);
     const { email } = await ctx.db.get("customers", job.customerId);
@@ -51,7 +54,7 @@ export const sendReport = defineUpdateCommand({
     });
     await dismissFailedMails(ctx, job);
     // The mail's id derives from `params`, and a database restore can repeat an `attempt`.
-    const params = { attempt, number: job.invoiceNumber };
+    const params = { attempt, number: job.invoiceNumber, isAwaited };
     await queueMail(ctx, { kind: "report", scope, jobId, to: email, params });
     return job;
   },

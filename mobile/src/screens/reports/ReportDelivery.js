@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Inline, Notice } from "../../components/Common";
 import ReviewButton from "../../components/Dictation/ReviewButton";
+import MailStatus from "../../components/Mail/MailStatus";
+import { useRecords } from "../../context/RecordsContext";
 import { useDescribeChanges } from "../../hooks/useDescribeChanges";
 import { useFormat } from "../../hooks/useFormat";
 import SharePdfButton from "./SharePdfButton";
@@ -22,12 +24,16 @@ const STATES = {
   failed: { tone: "danger", action: "common.retry", editLabel: "sending.changeAddress" },
 };
 
+const selectDelayedMail = (view, jobId) =>
+  view.find("mails", { jobId, kind: "report", status: "queued" }).find(({ failure }) => failure);
+
 export default function ReportDelivery({ job }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const describeChanges = useDescribeChanges();
   const { state, email, report, changes, send } = useSending(job);
+  const delayedMail = useRecords(selectDelayedMail, job.id);
   if (obstacleToSending(job)) return null;
   // Until there is an invoice, sending is part of the job's next step.
   if (job.status !== "invoiced" && !report) return <SharePdfButton job={job} />;
@@ -47,6 +53,7 @@ export default function ReportDelivery({ job }) {
         title={t(`sending.${state}.title`)}
         message={lines.filter(Boolean).join("\n")}
       />
+      {state === "queued" && <MailStatus mail={delayedMail} />}
       <Inline>
         <SharePdfButton grow job={job} kind={state === "noEmail" ? "filled" : "tonal"} />
         {state === "transcripts" && <ReviewButton job={job} />}
