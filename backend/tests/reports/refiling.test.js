@@ -49,6 +49,17 @@ describe("a report that the firm sends again", () => {
     expect(await owner.list("/documents")).toHaveLength(1);
   });
 
+  test.each(["in the trash", "purged"])("brings back its PDF, once that is %s", async (state) => {
+    const { owner, duplicateId, takeSteps } = await fileReport();
+    const [{ id }] = await owner.list("/documents");
+    await owner.delete(`/documents/${id}`);
+    if (state === "purged") await owner.create(`/trashed-records/${id}/purge`);
+    await takeSteps("report");
+
+    expect(await owner.list("/documents")).toMatchObject([{ itemId: duplicateId }]);
+    expect(await owner.list("/trashed-records")).toEqual([]);
+  });
+
   test("can go on a new item, while the first is in the trash", async () => {
     const { owner, pieceId, duplicateId, claim, takeSteps } = await fileReport();
     await owner.delete(`/items/${duplicateId}`);

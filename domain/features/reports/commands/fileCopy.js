@@ -2,7 +2,7 @@ import { insert } from "../../../commands/rows.js";
 import { newId } from "../../../utils/ids.js";
 import { matchEquipment } from "../placements.js";
 import { insertDeliveredItem } from "./deliveredItem.js";
-import { findVisit, removeOutdatedRows, writeFiledRows } from "./filedRows.js";
+import { findVisit, removeOutdatedRows, undeleteReceipt, writeFiledRows } from "./filedRows.js";
 
 /** Maps each of the firm's item ids to an item id in `home`. Existing placements are kept. */
 const placePieces = async (ctx, { delivery, home }, choices) => {
@@ -54,20 +54,24 @@ export const offerCopy = (ctx, delivery, pieceIds) => {
   });
 };
 
-/** The placed pieces whose entry, or the item that it is on, the customer has deleted. */
-const findDeletedPieceIds = async (ctx, delivery) => {
-  const pieceIds = [];
+/** Undeletes the receipts of the pieces that are still filed, and returns the other pieces' ids. */
+const prepareRefiling = async (ctx, delivery) => {
+  const deletedIds = [];
   for (const { itemId: pieceId } of delivery.sheet.equipment) {
     if (!delivery.placements?.[pieceId]) continue;
     const item = await ctx.db.get("items", (await findVisit(ctx, delivery, pieceId))?.itemId);
-    if (!item || item.deletedAt) pieceIds.push(pieceId);
+    if (!item || item.deletedAt) deletedIds.push(pieceId);
+    else await undeleteReceipt(ctx, delivery, pieceId);
   }
-  return pieceIds;
+  return deletedIds;
 };
 
-/** Brings a filed copy up to a new edition. If that `isMailed`, what was deleted waits again. */
+/**
+ * Brings a filed copy up to a new edition. If that `isMailed`, a deleted PDF returns, and a piece
+ * whose entry or item was deleted waits again.
+ */
 export const updateFiledCopy = async (ctx, delivery, home, { isMailed }) => {
-  const deletedIds = isMailed ? await findDeletedPieceIds(ctx, delivery) : [];
+  const deletedIds = isMailed ? await prepareRefiling(ctx, delivery) : [];
   if (delivery.status === "claimed" && !deletedIds.length) await fileCopy(ctx, delivery, home);
   else await writeFiledRows(ctx, offerCopy(ctx, delivery, deletedIds));
 };

@@ -4,6 +4,7 @@ import { unique } from "../../../utils/lists.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { squash } from "../../search/search.js";
 import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
+import { restoreIncomingLinks } from "../../trash/commands/links.js";
 import { deriveFiledId, deriveRecordId } from "../placements.js";
 import { entriesFor, NO_COST } from "../serviceEntries.js";
 
@@ -57,11 +58,29 @@ const writeServiceRecords = async (ctx, delivery, piece, itemId) => {
 };
 
 /** Pieces that were placed on one item share one receipt. */
+const deriveReceiptId = (delivery, pieceId) => {
+  const { jobId, placements } = delivery;
+  const placedId = placements[pieceId];
+  const pieceIds = Object.keys(placements).filter((otherId) => placements[otherId] === placedId);
+  return deriveFiledId(delivery, pieceIds.sort()[0], "deliveredReceipt", jobId, placedId);
+};
+
+/** Undoes the deletion of a placed piece's receipt, so that `writeFiledRows` writes it again. */
+export const undeleteReceipt = async (ctx, delivery, pieceId) => {
+  const { db } = ctx;
+  const id = deriveReceiptId(delivery, pieceId);
+  const isEditable = isPermitted(ctx.viewer, "edit", await findVisit(ctx, delivery, pieceId));
+  if (!isEditable || !(await db.get("tombstones", id))) return;
+  db.remove("tombstones", id);
+  const trashed = await db.get("trashedRecords", id);
+  if (!trashed) return;
+  db.remove("trashedRecords", id);
+  await restoreIncomingLinks(db, trashed.referrers, trashed);
+};
+
 const writeReceipt = async (ctx, delivery, piece, itemId) => {
-  const { jobId, pdf, placements } = delivery;
-  const placedId = placements[piece.itemId];
-  const pieceIds = Object.keys(placements).filter((pieceId) => placements[pieceId] === placedId);
-  const id = deriveFiledId(delivery, pieceIds.sort()[0], "deliveredReceipt", jobId, placedId);
+  const { jobId, pdf } = delivery;
+  const id = deriveReceiptId(delivery, piece.itemId);
   await amendTrashedRecord(ctx, id, pdf);
   const row = await loadWritableRow(ctx, "documents", id, itemId);
   if (row) insert(ctx, "documents", { ...row, ...pdf, jobId, type: "receipt" });
