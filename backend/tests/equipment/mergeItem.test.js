@@ -1,3 +1,4 @@
+import { compareWork } from "@tendbook/domain/features/business/workSnapshot.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newFurnishedHome } from "../../../test/support/furnished.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -84,6 +85,54 @@ test("a problem with the duplicate names the kept item", async () => {
   expect(await landlord.list("/problems")).toMatchObject([{ itemId: unshared.id }]);
 });
 
+describe("a firm's duplicates that both have jobs", () => {
+  /** Merges the furnace, on which `job` completed a task, into its like. */
+  const mergeWorkedItems = async () => {
+    const firm = await newFirm(server);
+    const { admin, site, item, jobAt, step } = firm;
+    const kept = await admin.create("/items", { propertyId: site.id, name: "Furnace" });
+    const addTask = ({ id }) =>
+      admin.create("/tasks", { itemId: id, title: "Filter", intervalDays: 90 });
+    const [task, keptTask] = [await addTask(item), await addTask(kept)];
+    await jobAt("invoiced", { itemIds: [kept.id] });
+    const job = await jobAt("in_progress");
+    await step(job, "work", { itemId: item.id, summary: "New igniter", taskIds: [task.id] });
+    await firm.sign(job);
+    for (const name of ["complete", "invoice"]) await step(job, name);
+    const invoices = await admin.list("/invoices");
+    await admin.create(`/items/${item.id}/merge`, { intoId: kept.id });
+    const listEntries = () => admin.list(`/service-records?jobId=${job.id}`);
+    return { ...firm, kept, keptTask, job, invoices, listEntries };
+  };
+
+  test("merge without a change to their invoices", async () => {
+    const { admin, kept, invoices } = await mergeWorkedItems();
+    expect(await admin.list("/invoices")).toEqual(invoices);
+    expect(await admin.list("/jobs")).toMatchObject(Array(2).fill({ itemIds: [kept.id] }));
+  });
+
+  test("keep the duplicate's work in the history when its job is reissued", async () => {
+    const { kept, keptTask, job, step, listEntries } = await mergeWorkedItems();
+    await step(job, "reissue");
+    expect(await listEntries()).toMatchObject([
+      { itemId: kept.id, taskId: keptTask.id, summary: "New igniter", cost: "33.00" },
+    ]);
+  });
+
+  test("show no change after signing on a reissued invoice", async () => {
+    const { admin, job, step } = await mergeWorkedItems();
+    await step(job, "reissue");
+    const { content } = await admin.read(`/invoices/${(await step(job, "invoice")).invoiceId}`);
+    expect(compareWork(content.signature.work, content)).toEqual({ added: [], removed: [] });
+  });
+
+  test("lose the cost of the duplicate's job when that is cancelled", async () => {
+    const { job, step, listEntries } = await mergeWorkedItems();
+    await step(job, "cancel");
+    expect(await listEntries()).toMatchObject([{ cost: null }]);
+  });
+});
+
 describe("a merge is refused", () => {
   test("into the item itself", async () => {
     const { owner, item } = await newHousehold(server);
@@ -95,10 +144,10 @@ describe("a merge is refused", () => {
     await expect(merge()).rejects.toThrow("merged_notes_too_long");
   });
 
-  test("if a job names the duplicate", async () => {
+  test("if one job names both items", async () => {
     const { admin, site, item, jobAt } = await newFirm(server);
-    await jobAt("scheduled");
     const kept = await admin.create("/items", { propertyId: site.id, name: "Furnace" });
+    await jobAt("scheduled", { itemIds: [item.id, kept.id] });
     await admin
       .post(`/items/${item.id}/merge`, { intoId: kept.id })
       .expect(409, /duplicate_on_job/);

@@ -2,15 +2,13 @@ import {
   deriveJobRecordId,
   deriveLinePriceId,
   deriveWorkId,
+  findJobRecordIndex,
 } from "@tendbook/domain/features/business/derivedIds.js";
 import { invoiceNumber, parseInvoiceSequence } from "@tendbook/domain/features/business/invoice.js";
 import { reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import sharp from "sharp";
 import { damaged } from "./zipReader.js";
-
-/** A job writes one entry on an item for each of its tasks, of which it completes at most 50. */
-const ENTRY_INDEXES = Array.from({ length: 50 }, (_, index) => index);
 
 const BLANK_PIXEL = { width: 1, height: 1, channels: 3, background: "white" };
 
@@ -50,7 +48,7 @@ export const ID_DERIVATIONS = {
   reports: ({ jobId }, mapId) => reportIdOf(mapId("jobs", jobId)),
   serviceRecords: ({ id, jobId, itemId }, mapId) => {
     if (!jobId) return null;
-    const index = ENTRY_INDEXES.findIndex((one) => deriveJobRecordId(jobId, itemId, one) === id);
+    const index = findJobRecordIndex({ id, jobId, itemId });
     return index < 0
       ? null
       : deriveJobRecordId(mapId("jobs", jobId), mapId("items", itemId), index);

@@ -7,6 +7,7 @@ import { invalidField, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { notesRule } from "../../../schema/fieldTypes.js";
 import { LANGUAGES } from "../../accounts/signIn.js";
+import { substituteJobItem } from "../../business/commands/substituteJobItem.js";
 import { substituteOfferedItem } from "../../handovers/commands/offeredItems.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { hasSameInterval } from "../../maintenance/dueDates.js";
@@ -17,16 +18,10 @@ import { getMergedValues } from "../mergedValues.js";
 import { RECORD_TABLES } from "../recordTables.js";
 import { afterRecordChange } from "./recordEffects.js";
 
-const checkMergeable = async (db, item, duplicate) => {
+const checkMergeable = (item, duplicate) => {
   if (item.id === duplicate.id) throw invalidField("intoId", "invalid_value");
   if (item.propertyId !== duplicate.propertyId) throw refused("merge_across_properties");
   if (item.deletedAt || duplicate.deletedAt) throw refused("item_in_trash");
-  // A job's signatures and invoices name its equipment, and must not change.
-  const jobs = await db.find("jobs", { propertyId: duplicate.propertyId });
-  const isOnJob =
-    jobs.some(({ itemIds }) => itemIds.includes(duplicate.id)) ||
-    (await db.find("jobWork", { itemId: duplicate.id })).length > 0;
-  if (isOnJob) throw refused("duplicate_on_job");
 };
 
 const transferRecords = async (ctx, item, duplicate) => {
@@ -50,8 +45,12 @@ const isRedundantTask = (task, keptTask) =>
   task.active === keptTask.active &&
   [null, keptTask.supplies].includes(task.supplies);
 
-/** A task that both items had goes to the trash, and its entries complete the kept one. */
+/**
+ * A task that both items had goes to the trash, and its entries complete the kept one. Returns the
+ * kept task's id by the trashed one's.
+ */
 const mergeTasks = async (ctx, item, keptTasks) => {
+  const mergedIds = {};
   const keptIds = keptTasks.map((task) => task.id);
   const tasks = await ctx.db.find("tasks", { itemId: item.id });
   for (const task of tasks.filter((one) => !keptIds.includes(one.id))) {
@@ -60,7 +59,9 @@ const mergeTasks = async (ctx, item, keptTasks) => {
     await redirectLinks(ctx.db, "tasks", task, keptTask);
     await trashRecord(ctx, "tasks", task);
     await refreshSchedule(ctx, keptTask.id);
+    mergedIds[task.id] = keptTask.id;
   }
+  return mergedIds;
 };
 
 /** Merges the duplicate `id` into the item `intoId` of the same property, and returns that item. */
@@ -71,13 +72,14 @@ export const mergeItem = defineUpdateCommand({
   run: async (ctx, duplicate, { intoId, language = ctx.viewer.user.language }) => {
     const { db } = ctx;
     const item = await loadPermitted(ctx, "items", intoId);
-    await checkMergeable(db, item, duplicate);
+    checkMergeable(item, duplicate);
     const values = getMergedValues(item, duplicate, language);
     if (!notesRule.safeParse(values.notes).success) throw refused("merged_notes_too_long");
 
     const keptTasks = await db.find("tasks", { itemId: item.id });
     await transferRecords(ctx, item, duplicate);
-    await mergeTasks(ctx, item, keptTasks);
+    const mergedIds = { ...(await mergeTasks(ctx, item, keptTasks)), [duplicate.id]: item.id };
+    await substituteJobItem(ctx, duplicate, item, (table, rowId) => mergedIds[rowId] ?? rowId);
     await redirectLinks(db, "items", duplicate, item);
     await substituteLinkedItem(ctx, duplicate, [item.id]);
     await substituteOfferedItem(ctx, duplicate, [item.id]);
