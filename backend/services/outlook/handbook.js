@@ -32,6 +32,7 @@ const loadHandbookRecords = async (
   const records = {
     properties: [property],
     units: await db.find("units", { propertyId }),
+    problems: await db.find("problems", { propertyId }),
     ...(await loadItemRecords(db, await findItems())),
   };
   return selectRecords(records, share.recipient, { ...share, language });

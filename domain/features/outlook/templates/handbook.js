@@ -25,6 +25,7 @@ const wording = createWording({
     source: "From the owner's own records. This is not an inspection or a valuation.",
     equipment: "Equipment",
     retired: "Replaced equipment",
+    otherRepairs: "Other repairs",
     price: "Price",
     date: "Date",
     kind: "Kind",
@@ -42,6 +43,7 @@ const wording = createWording({
     source: "من سجلات المالك نفسه. هذا ليس تقرير فحص ولا تقييمًا.",
     equipment: "المعدات",
     retired: "المعدات المستبدلة",
+    otherRepairs: "إصلاحات أخرى",
     price: "السعر",
     date: "التاريخ",
     kind: "النوع",
@@ -108,6 +110,21 @@ const chapter = (book, title, items) =>
   html`<h2>${book.t(title)}</h2>
     ${items.map((item) => itemCard(book, item))}`;
 
+/** A problem keeps the cost of a repair to no item. */
+const otherRepairs = (book, problems) => {
+  const entries = problems.map((problem) => ({
+    ...problem,
+    kind: "repair",
+    date: problem.resolvedDate ?? problem.createdAt.slice(0, 10),
+    summary: problem.resolution,
+  }));
+  return (
+    entries.length > 0 &&
+    html`<h2>${book.t("otherRepairs")}</h2>
+      ${history(book, entries)}`
+  );
+};
+
 /** The items with their `place`, in the order of a walk: unit by unit, then room by room. */
 const walkThrough = ({ language }, { items, units }) => {
   const unitNames = new Map(units.map(({ id, label }) => [id, formatUnit(label, language)]));
@@ -131,7 +148,7 @@ const totalFacts = ({ t, format }, home) => {
 
 /** Every item of a property, for a buyer or an insurer. `photos` are data: URLs by item id. */
 export const handbookPage = (home, { costs, language, today }) => {
-  const { property, warranties, serviceRecords, photos } = home;
+  const { property, warranties, serviceRecords, problems = [], photos } = home;
   const t = wording(language);
   const format = formatFor(language);
   const book = {
@@ -145,7 +162,7 @@ export const handbookPage = (home, { costs, language, today }) => {
   const summary = [
     { label: t("prepared"), value: format.date(today) },
     { label: t("inService"), value: format.number(inService.length) },
-    ...(costs ? totalFacts(book, { items, serviceRecords }) : []),
+    ...(costs ? totalFacts(book, { items, serviceRecords, problems }) : []),
   ];
   const body = html`<header>
       <p class="kicker">${t("title")}</p>
@@ -154,7 +171,8 @@ export const handbookPage = (home, { costs, language, today }) => {
       ${factList(summary)}
     </header>
     <p class="muted source">${t("source")}</p>
-    ${chapter(book, "equipment", inService)} ${chapter(book, "retired", retired)}`;
+    ${chapter(book, "equipment", inService)} ${chapter(book, "retired", retired)}
+    ${otherRepairs(book, problems)}`;
   const title = `${t("title")}: ${property.name}`;
   return printPage({ language, title, styles: HANDBOOK_STYLES, body });
 };

@@ -7,6 +7,8 @@ import { copiedName, notesRule, PHOTOS } from "../../../schema/fieldTypes.js";
 const SHARED = { readers: ["tenant", "maintainer"], copies: ["restore"] };
 const REPAIR_DETAIL = { shownToAuthor: true, readers: [], copies: ["restore"] };
 
+const IN_HANDBOOK = { extra: "costs", readers: [...SHARED.readers, "handbook"] };
+
 const RESTORE = {
   override: ({ resolvedDate }, { user }) => ({
     reportedBy: user.id,
@@ -22,6 +24,7 @@ export const problems = defineEntity({
     ...NO_READERS,
     tenant: { filter: ({ tenancyId }) => Boolean(tenancyId) },
     maintainer: true,
+    handbook: { filter: ({ cost }, { extras }) => Boolean(cost && extras?.includes("costs")) },
   },
   copies: { ...NO_COPIES, restore: RESTORE },
   exported: true,
@@ -37,7 +40,7 @@ export const problems = defineEntity({
     reportedBy: { rule: id, readers: ["tenant"], copies: [] },
     reporterName: { rule: copiedName, ...SHARED },
     status: { rule: z.enum(["open", "resolved"]), readers: SHARED.readers, copies: [] },
-    resolvedDate: { rule: optional(date), ...SHARED },
+    resolvedDate: { rule: optional(date), ...SHARED, ...IN_HANDBOOK },
     resolution: {
       rule: optional(text(500)),
       disclosure: "text",
@@ -45,11 +48,17 @@ export const problems = defineEntity({
       getSource: ({ serviceRecordId }) => ({ id: serviceRecordId, field: "summary" }),
       shownToAuthor: true,
       ...SHARED,
+      ...IN_HANDBOOK,
     },
     serviceRecordId: { rule: optional(id), readers: [], copies: ["restore"] },
     // A repair to no item has no service record, so its details are kept here.
-    cost: { rule: optional(amount), ...REPAIR_DETAIL },
-    currency: { rule: optional(currency), readers: ["maintainer"], copies: ["restore"] },
+    cost: { rule: optional(amount), ...REPAIR_DETAIL, extra: "costs", readers: ["handbook"] },
+    currency: {
+      rule: optional(currency),
+      extra: "costs",
+      readers: ["maintainer", "handbook"],
+      copies: ["restore"],
+    },
     provider: { rule: optional(text(80)), ...REPAIR_DETAIL },
     notes: { rule: notesRule, ...REPAIR_DETAIL },
   },
