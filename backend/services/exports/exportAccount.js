@@ -3,11 +3,12 @@ import path from "node:path";
 import { Readable } from "node:stream";
 import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { csvPath, FORMAT, jsonPath, MANIFEST, VERSION } from "./layout.js";
+import { renderMissingList } from "./missingList.js";
 import { addPdfs } from "./pdfs.js";
 import { spoolRecords } from "./spool.js";
 import { writeZip } from "./zipWriter.js";
 
-/** Returns the ids of files that were deleted meanwhile: one of those must not cost all the rest. */
+/** Returns the files that were deleted meanwhile: one of those must not cost all the rest. */
 const addFiles = async (add, media, files) => {
   const missing = [];
   for (const file of files) {
@@ -16,7 +17,7 @@ const addFiles = async (add, media, files) => {
     });
     // Photos and PDFs are compressed already.
     if (content) await add(content, { name: file.path, store: true });
-    else missing.push(file.id);
+    else missing.push(file);
   }
   return missing;
 };
@@ -30,8 +31,14 @@ export const exportAccount = (dependencies, user, output) =>
       for (const name of Object.keys(counts).flatMap((one) => [jsonPath(one), csvPath(one)])) {
         await add(createReadStream(path.join(folder, name)), { name });
       }
-      const missingFiles = await addFiles(add, dependencies.media, files);
+      const lostFiles = await addFiles(add, dependencies.media, files);
       const missingPdfs = await addPdfs(dependencies, user, { add, pdfs });
+      const missingPaths = [...lostFiles.map((file) => file.path), ...missingPdfs];
+      if (missingPaths.length) {
+        const { name, text } = renderMissingList(missingPaths, user.language);
+        await add(Readable.from([text]), { name });
+      }
+      const missingFiles = lostFiles.map(({ id }) => id);
       const manifest = { ...stamp, counts, ownProperties, missingFiles, missingPdfs };
       await add(Readable.from([JSON.stringify(manifest, null, 2)]), { name: MANIFEST });
     });

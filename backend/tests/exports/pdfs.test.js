@@ -1,3 +1,5 @@
+import { jest } from "@jest/globals";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { exportOf } from "../../../test/support/exports.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { lockedCheckIn } from "../../../test/support/furnished.js";
@@ -43,7 +45,7 @@ test.each(["landlord", "tenant"])(
   },
 );
 
-test("the manifest names a PDF that could not be printed", async () => {
+test("the manifest and a note name a PDF that could not be printed", async () => {
   const { admin, jobAt } = await newFirm(server);
   const [signature] = await server.rows("media", { id: (await jobAt("invoiced")).signatureKey });
   await server.parts.media.remove(signature.storedAs);
@@ -51,4 +53,14 @@ test("the manifest names a PDF that could not be printed", async () => {
   const { entries } = await exportOf(admin);
 
   expect(JSON.parse(entries["tendbook.json"]).missingPdfs).toEqual([INVOICE_PATH]);
+  expect(String(entries["MISSING FROM THIS EXPORT.txt"])).toContain(INVOICE_PATH);
+});
+
+test("a full print queue delays a PDF instead of leaving it out", async () => {
+  const { admin, jobAt } = await newFirm(server);
+  await jobAt("invoiced");
+  await server.parts.worker.runErrands();
+  jest.spyOn(server.parts.printer, "print").mockRejectedValueOnce(new Refusal(503, "busy"));
+
+  expect(listPaths(await exportOf(admin), "invoices")).toEqual([INVOICE_PATH]);
 });
