@@ -1,5 +1,7 @@
 import { removeMember } from "../../members/commands/removeMember.js";
+import { findLandlordIds } from "../../rentals/commands/mails.js";
 import { closeTenancy } from "../../rentals/commands/occupancy.js";
+import { ensureRentedHomes } from "../../rentals/commands/rentedHome.js";
 
 /** Turns a property into its sellers' read-only copy, in which nothing is due, open or shared. */
 export const markSold = async (ctx, property, soldAt) => {
@@ -17,4 +19,5 @@ export const markSold = async (ctx, property, soldAt) => {
     if (stays) db.put("memberships", { ...member, readOnly: true });
     else await removeMember(ctx, member);
   }
+  await ensureRentedHomes(ctx, await findLandlordIds(db, scope));
 };

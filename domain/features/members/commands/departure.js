@@ -1,6 +1,7 @@
 import { addressAudience } from "../../../access/audiences.js";
 import { purge, purgeScope } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
+import { sortedBy } from "../../../utils/lists.js";
 import { passOnInspections } from "../../rentals/commands/custody.js";
 import { isLastInRole } from "../members.js";
 import { endMembership } from "./memberships.js";
@@ -34,7 +35,8 @@ export const checkFreeToGo = async ({ db, viewer }) => {
 export const removeViewer = async (ctx) => {
   const { user } = ctx.viewer;
   const theirs = () => ctx.db.find("memberships", { inviteEmail: user.email });
-  for (const { id } of await theirs()) {
+  // Tenancies end first, because a tenant who leaves their home would be given a new one.
+  for (const { id } of sortedBy(await theirs(), ({ tenancyId }) => (tenancyId ? 0 : 1))) {
     // A property that goes takes the viewer's other memberships of it along.
     const membership = await ctx.db.get("memberships", id);
     if (membership) await giveUp(ctx, membership);

@@ -89,7 +89,7 @@ export const moveIn = async (ctx, membership) => {
   const { id: userId, displayName } = ctx.viewer.user;
   await checkNotNextTenant(db, membership);
   db.put("memberships", { ...membership, status: "active", userId, displayName });
-  await ensureRentedHome(ctx, membership);
+  await ensureRentedHome(ctx, userId);
   await updateRentedHome(ctx, userId);
   await refreshTenantNames(ctx, tenancyId);
   for (const inspection of await db.find("inspections", { tenancyId, lockedAt: { not: null } })) {

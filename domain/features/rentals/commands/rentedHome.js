@@ -1,7 +1,8 @@
-import { overwrite } from "../../../commands/rows.js";
+import { propertyAudience } from "../../../access/audiences.js";
+import { insert, overwrite } from "../../../commands/rows.js";
 import { derivedId } from "../../../utils/ids.js";
 import { sortedBy } from "../../../utils/lists.js";
-import { addProperty } from "../../properties/commands/properties.js";
+import { addFounder } from "../../properties/commands/workspaces.js";
 import { findOwnHomes } from "./custody.js";
 
 // A tenant sees what their landlord shares inside a home of their own, which follows the tenancy.
@@ -45,12 +46,24 @@ export const updateRentedHome = async (ctx, userId) => {
   if (changes.length) db.put("properties", overwrite(ctx, home, Object.fromEntries(changes)));
 };
 
-export const ensureRentedHome = async (ctx, membership) => {
-  const { db, viewer } = ctx;
-  if ((await findOwnHomes(db, viewer.user.id)).length) return;
-  await addProperty.run(ctx, {
+/** Gives the user a new home if they rent a unit and own no home, as after selling or leaving it. */
+export const ensureRentedHome = async (ctx, userId) => {
+  const { db } = ctx;
+  const user = await db.get("users", userId);
+  if (!user) return;
+  const [membership] = await db.find("memberships", { userId, role: "tenant", status: "active" });
+  if (!membership || (await findOwnHomes(db, userId)).length) return;
+  const id = await findUnusedHomeId(db, membership.id);
+  const home = insert(ctx, "properties", {
     ...(await loadHomeDefaults(db, membership)),
-    id: await findUnusedHomeId(db, membership.id),
+    id,
+    scope: propertyAudience(id),
+    ownerId: userId,
     rented: true,
   });
+  addFounder({ ...ctx, viewer: { user } }, home, { scopeType: "property", role: "owner" });
+};
+
+export const ensureRentedHomes = async (ctx, userIds) => {
+  for (const userId of userIds) await ensureRentedHome(ctx, userId);
 };
