@@ -18,7 +18,7 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
     signals: new EventEmitter(),
     pictures: createPictures(),
     printer: createPrinter({ chromiumPath: given.chromiumPath }),
-    transcriber: createTranscriber(),
+    transcriber: createTranscriber({ speechCommand: given.speechCommand }),
     labelReader: createLabelReader(),
     sheetReader: createSheetReader(),
     ...given,

@@ -34,6 +34,7 @@ export const readSettings = (env) => {
     port: readPort(env.PORT),
     host: env.HOST || undefined,
     chromiumPath: env.CHROMIUM_PATH || undefined,
+    speechCommand: env.SPEECH_COMMAND || undefined,
     trustProxy: readTrustProxy(env.TRUST_PROXY),
   };
 };

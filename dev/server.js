@@ -40,6 +40,7 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
     publicUrl: apiUrl,
     appOrigins: [appUrl, `http://localhost:${appPort}`, `http://127.0.0.1:${appPort}`],
     chromiumPath: process.env.CHROMIUM_PATH,
+    speechCommand: process.env.SPEECH_COMMAND,
   });
   await seedDemo(parts);
   // Logs the demo data's mail now, so that it does not bury the startup message.

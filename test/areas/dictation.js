@@ -1,5 +1,8 @@
 import { getEmptyInput } from "../support/endpointInputs.js";
 
-const endpoints = [["POST /transcribe", null, getEmptyInput]];
+const endpoints = [
+  ["GET /transcribe", null, getEmptyInput],
+  ["POST /transcribe", null, getEmptyInput],
+];
 
-export default { endpoints };
+export default { endpoints, screens: { "technician@tendbook.test": ["recordings"] } };

@@ -12,7 +12,6 @@ const VOICE_BAND_RATE = 2000;
 const INAUDIBLE = 0.0001;
 const SYLLABLE_REACH = seconds(0.04);
 const PAUSE_REACH = seconds(0.2);
-const SHORTEST_HALF = seconds(1);
 const SHORTEST_PHRASE = seconds(6);
 const LONGEST_PHRASE = seconds(15);
 
@@ -61,18 +60,8 @@ const cutAtPauses = (frames) => {
   return [phrase, ...cutAtPauses(rest)];
 };
 
-/**
- * The speech in `samples`, in pieces that Moonshine can take: it gives up after a second of quiet,
- * and loses its place in a long passage.
- */
+/** The speech in `samples`, in short phrases. Pauses are cut, as noise in them is heard as words. */
 export const splitIntoPhrases = (samples) => {
   const speech = trimPauses(toFrames(samples));
   return speech.length === 0 ? [] : cutAtPauses(speech).map(joinBlocks);
-};
-
-/** A phrase in two, cut in its middle third, or nothing if it is too short for that. */
-export const halvePhrase = (phrase) => {
-  const frames = toFrames(phrase);
-  const third = Math.floor(frames.length / 3);
-  return third < SHORTEST_HALF ? [] : cutWhereQuietest(frames, third, 2 * third).map(joinBlocks);
 };

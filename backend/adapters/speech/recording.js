@@ -2,13 +2,14 @@ import libsamplerate from "@alexanderolsen/libsamplerate-js";
 import decode from "@audio/decode";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { MAX_DICTATION_MINUTES } from "@tendbook/domain/features/dictation/limits.js";
-import { BufferSource, Input, MP4, OGG, WAVE, WEBM } from "mediabunny";
+import { ADTS, BufferSource, Input, MP4, OGG, WAVE, WEBM } from "mediabunny";
 import { blocksOf, joinBlocks, SAMPLE_RATE } from "./samples.js";
 
 // A recorder that is told to stop at the limit runs a little over.
 const MAX_SECONDS = MAX_DICTATION_MINUTES * 60 + 5;
 
 const DECODERS = new Map([
+  [ADTS, "aac"],
   [MP4, "mp4"],
   [WEBM, "webm"],
   [OGG, "opus"],
@@ -49,7 +50,10 @@ const decodeToMono = async (bytes, decoder) => {
 };
 
 const resample = async ({ samples, rate }) => {
-  const resampler = await libsamplerate.create(1, rate, SAMPLE_RATE);
+  const resampler = await libsamplerate.create(1, rate, SAMPLE_RATE, {
+    // The default converter cuts off at 6.4 kHz, below what PocketSphinx's model listens to.
+    converterType: libsamplerate.ConverterType.SRC_SINC_MEDIUM_QUALITY,
+  });
   const resampled = resampler.simple(samples);
   resampler.destroy();
   return resampled;

@@ -1,4 +1,4 @@
-/** The only rate that Moonshine understands. */
+/** The rate that speech programs are given. */
 export const SAMPLE_RATE = 16_000;
 
 /** Views of a typed array, each `size` long but for the last. */

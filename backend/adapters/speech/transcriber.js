@@ -1,22 +1,74 @@
-import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import {
   MAX_DICTATION_BYTES,
   MAX_DICTATION_MB,
 } from "@tendbook/domain/features/dictation/limits.js";
+import { queued } from "../queued.js";
 import { createWorkerPool } from "../workerPool.js";
+import { createCommandRecognizer } from "./commandRecognizer.js";
+import { findPocketSphinx } from "./pocketSphinx.js";
 
 const MAX_QUEUE = 8;
 
-/** Turns recorded English into text, on this server. A recording with no speech gives "". */
-export const createTranscriber = () => {
-  const pool = createWorkerPool(new URL("./worker.js", import.meta.url), { maxQueue: MAX_QUEUE });
+// Together these stay within the `proxy_read_timeout` of deploy/nginx.conf.
+const MAX_WAIT_MS = 50_000;
+const TIMEOUT_MS = 4 * 60_000;
+
+const recognizeInTemporaryDirectory = async (recognizer, wavs, signal) => {
+  const directory = await mkdtemp(path.join(tmpdir(), "tendbook-speech-"));
+  try {
+    const wavPaths = wavs.map((_, index) => path.join(directory, `speech-${index}.wav`));
+    await Promise.all(wavs.map((wav, index) => writeFile(wavPaths[index], wav)));
+    return await recognizer.recognize(wavPaths, { directory, signal });
+  } finally {
+    await rm(directory, { recursive: true, force: true });
+  }
+};
+
+/**
+ * Turns recorded English into text with the program that `speechCommand` names, or else with
+ * PocketSphinx. A recording with no speech gives "".
+ */
+export const createTranscriber = ({
+  speechCommand,
+  recognizer = speechCommand ? createCommandRecognizer(speechCommand) : findPocketSphinx(),
+  timeoutMs = TIMEOUT_MS,
+} = {}) => {
+  const decoder = createWorkerPool(new URL("./worker.js", import.meta.url), { maxQueue: 1 });
+  const shutdown = new AbortController();
+
+  const runTranscription = async ({ bytes, queuedAt }) => {
+    // The app sends a recording again after `busy`, but not after a proxy's timeout.
+    const hasWaitedTooLong = performance.now() - queuedAt > MAX_WAIT_MS;
+    if (hasWaitedTooLong || shutdown.signal.aborted) throw new Refusal(503, "busy");
+    const wavs = await decoder.run({ bytes, needsPhrases: recognizer.needsPhrases });
+    if (wavs.length === 0) return "";
+
+    const deadline = new AbortController();
+    const timeoutError = new Error(`The speech program did not finish within ${timeoutMs} ms.`);
+    const timer = setTimeout(() => deadline.abort(timeoutError), timeoutMs);
+    const signal = AbortSignal.any([deadline.signal, shutdown.signal]);
+    return recognizeInTemporaryDirectory(recognizer, wavs, signal).finally(() =>
+      clearTimeout(timer),
+    );
+  };
+  const enqueue = queued(runTranscription, { concurrency: 1, maxQueue: MAX_QUEUE });
 
   const transcribe = async (bytes) => {
+    if (!recognizer) throw new Refusal(501, "transcription_unavailable");
     if (bytes.length > MAX_DICTATION_BYTES) {
       throw invalid(`recording_too_large:${MAX_DICTATION_MB}`);
     }
-    return pool.run(bytes);
+    return enqueue({ bytes, queuedAt: performance.now() });
   };
 
-  return { transcribe, close: pool.close };
+  const close = () => {
+    shutdown.abort(new Refusal(503, "busy"));
+    return decoder.close();
+  };
+
+  return { isAvailable: Boolean(recognizer), transcribe, close };
 };

@@ -1,18 +1,11 @@
-import { recognise } from "./moonshine.js";
-import { halvePhrase, splitIntoPhrases } from "./phrases.js";
+import { splitIntoPhrases } from "./phrases.js";
 import { readRecording } from "./recording.js";
+import { encodeWav } from "./wav.js";
 
-const recogniseAll = async (phrases) => {
-  const texts = [];
-  for (const phrase of phrases) {
-    const text = await recognise(phrase);
-    // Rustling ahead of the words makes Moonshine hear nothing, so it listens again in halves.
-    texts.push(...(text ? [text] : await recogniseAll(halvePhrase(phrase))));
-  }
-  return texts;
-};
-
-export default async (bytes) => {
-  const texts = await recogniseAll(splitIntoPhrases(await readRecording(bytes)));
-  return texts.join(" ");
+/** A recording as WAV files: none if it holds no speech, else one, or one for each phrase. */
+export default async ({ bytes, needsPhrases }) => {
+  const samples = await readRecording(bytes);
+  const phrases = splitIntoPhrases(samples);
+  const parts = needsPhrases || phrases.length === 0 ? phrases : [samples];
+  return Promise.all(parts.map(encodeWav));
 };
