@@ -1,20 +1,40 @@
-import { readFile } from "node:fs/promises";
 import {
-  keepRecording,
+  saveRecording,
+  selectOrphanedRecordings,
   selectRecordings,
   transcribeWaiting,
+  updateRecording,
 } from "@tendbook/mobile/src/services/recordings.js";
+import {
+  createRecordingSession,
+  recoverRecording,
+} from "@tendbook/mobile/src/services/recordingSession.js";
 import {
   acceptRecording,
   selectFailedJobIds,
   sendReportRequest,
 } from "@tendbook/mobile/src/services/reportRequests.js";
 import { readPdf } from "./pdfText.js";
-import { openDevice } from "./support/device.js";
+import { openDevice, openSyncedDevice } from "./support/device.js";
 import { newFirm } from "./support/firm.js";
 import { useServer } from "./support/server.js";
+import { FAKE_SPEECH_COMMAND, readSpeechFixture, SENTENCE } from "./support/speech.js";
 
-const server = useServer();
+const server = useServer("postgres", { speechCommand: FAKE_SPEECH_COMMAND });
+
+const AUDIO = { content: { bytes: readSpeechFixture("sentence.aac") }, mime: "audio/aac" };
+
+const startRecording = (phone, job, captured = { audio: AUDIO }) =>
+  createRecordingSession(phone, { read: () => captured, stop: async () => {} }, { jobId: job.id });
+
+const fetchTranscripts = (phone) =>
+  transcribeWaiting({ ...phone, fileStore: phone.disk.fileStore });
+
+const openJob = async () => {
+  const firm = await newFirm(server);
+  const job = await firm.jobAt("requested");
+  return { firm, job, phone: await openSyncedDevice(server, firm.admin) };
+};
 
 /** A phone with no signal, on which a note is dictated and the job is invoiced and sent. */
 const closeOutOffline = async () => {
@@ -23,13 +43,12 @@ const closeOutOffline = async () => {
   const phone = await openDevice(server, firm.admin);
   await phone.sync();
   phone.link.online = false;
-  const bytes = await readFile(new URL("fixtures/speech/sentence.m4a", import.meta.url));
-  await keepRecording(phone, { jobId: job.id, seconds: 3, content: { bytes }, mime: "audio/mp4" });
+  await startRecording(phone, job).finish();
   await phone.runAll([{ name: "invoiceJob", input: { id: job.id } }, sendReportRequest(job)]);
 
   const catchUp = async () => {
     await phone.sync();
-    await transcribeWaiting({ ...phone, fileStore: phone.disk.fileStore });
+    await fetchTranscripts(phone);
     await server.parts.worker.runErrands();
     await phone.sync();
     return selectRecordings(phone.view, job.id)[0];
@@ -75,4 +94,60 @@ test("a failed report stops counting once its invoice is void", async () => {
 
   await phone.run("reissueJob", { id: job.id });
   expect(selectFailedJobIds(phone.view, job.scope)).toEqual([]);
+});
+
+test.each([
+  ["audio", undefined, AUDIO, SENTENCE],
+  ["recognised words", "Filter replaced", undefined, "Filter replaced"],
+])("a checkpoint of %s becomes a draft after a restart", async (_kind, text, audio, expected) => {
+  const { firm, job, phone } = await openJob();
+  await saveRecording(phone, { id: "cut-short", jobId: job.id, status: "recording", text }, audio);
+
+  const restarted = await openDevice(server, firm.admin, { disk: phone.disk });
+  await recoverRecording(restarted, "cut-short");
+  await fetchTranscripts(restarted);
+
+  expect(selectRecordings(restarted.view, job.id)).toMatchObject([
+    { status: "draft", text: expected },
+  ]);
+});
+
+test("a recording that is still being made is not recovered", async () => {
+  const { job, phone } = await openJob();
+  await startRecording(phone, job).checkpoint();
+  await recoverRecording(phone, selectRecordings(phone.view, job.id)[0].id);
+  expect(selectRecordings(phone.view, job.id)).toMatchObject([{ status: "recording" }]);
+});
+
+test("audio that the phone has recognised is not sent to the server", async () => {
+  const { job, phone } = await openJob();
+  await startRecording(phone, job, { audio: AUDIO, text: "Filter replaced" }).finish();
+  const { requests } = phone.link;
+  await fetchTranscripts(phone);
+  expect(phone.link.requests).toBe(requests);
+});
+
+test("a note typed after a failure is kept when a retry succeeds", async () => {
+  const { job, phone } = await openJob();
+  await startRecording(phone, job, { audio: AUDIO, failure: "no_speech" }).finish();
+  const [{ id }] = selectRecordings(phone.view, job.id);
+
+  await Promise.all([
+    updateRecording(phone, id, { text: "Typed by hand" }),
+    updateRecording(phone, id, { status: "waiting" }),
+  ]);
+  await fetchTranscripts(phone);
+
+  expect(selectRecordings(phone.view, job.id)).toMatchObject([
+    { status: "draft", text: "Typed by hand", transcript: SENTENCE },
+  ]);
+});
+
+test("a recording whose job was deleted is still transcribed", async () => {
+  const { firm, job, phone } = await openJob();
+  await startRecording(phone, job).finish();
+  await firm.admin.delete(`/jobs/${job.id}`);
+  await phone.sync();
+  await fetchTranscripts(phone);
+  expect(selectOrphanedRecordings(phone.view)).toMatchObject([{ text: SENTENCE }]);
 });

@@ -1,4 +1,5 @@
 import { fileURLToPath } from "node:url";
+import { createTranscriber } from "@tendbook/backend/adapters/speech/transcriber.js";
 import { readPdf } from "../pdfText.js";
 import { newFirm } from "../support/firm.js";
 import { LAUNCH_OPTIONS } from "./chromium.js";
@@ -21,11 +22,11 @@ const openJob = async (person, server) => {
   return { ...firm, notes: () => firm.admin.list(`/job-notes?jobId=${job.id}`) };
 };
 
-/** The clip loops, so five seconds hold all of its words wherever they begin. */
+/** Three seconds are past the first checkpoint. */
 const speak = async (person) => {
   await person.page.context().grantPermissions(["microphone"]);
   await person.tap("Dictate a note");
-  await person.sees(/^Stop recording · 0:(0[5-9]|[1-5]\d)/);
+  await person.sees(/^Stop recording · 0:(0[3-9]|[1-5]\d)/);
 };
 
 test("a dictated note is a draft to correct, and survives leaving the screen", async ({
@@ -84,13 +85,14 @@ test("a report sent during a recording waits for its transcript", async ({ perso
   expect(server.parts.mailer.to(firm.customer.email)).toEqual([]);
 });
 
-test("a recording that failed can be played, tried again and discarded", async ({
+test("a recording that failed can be played, typed out, tried again and discarded", async ({
   person,
   server,
 }) => {
   const { notes } = await openJob(person, server);
   const { transcriber } = server.parts;
   server.parts.transcriber = {
+    ...transcriber,
     transcribe: () => {
       server.parts.transcriber = transcriber;
       throw new Error("Out of memory.");
@@ -102,8 +104,11 @@ test("a recording that failed can be played, tried again and discarded", async (
   await person.tap("Play recording");
   await person.tap("Stop playing");
 
+  await person.fill({ Transcript: "Typed by hand." });
   await person.tap("Retry");
-  await expect(person.field("Transcript")).toHaveValue(/filter|pressure/i);
+  await person.sees("Heard in the recording");
+  await person.tap("Add to the note");
+  await expect(person.field("Transcript")).toHaveValue(/^Typed by hand\.\n.*filter/);
   await person.tap("Discard");
   await person.sees("Discard this recording?");
   await person.tap("Discard");
@@ -130,4 +135,60 @@ test("a correction is kept when the screen closes while the field has focus", as
   await person.byRole("button", "Back").dispatchEvent("click");
   await person.tap("Review");
   await expect(person.field("Transcript")).toHaveValue("Replaced the 16x25 filter.");
+});
+
+test("a double tap on Stop starts no new recording", async ({ person, server }) => {
+  await openJob(person, server);
+  await speak(person);
+  // On a busy machine the two taps would otherwise be too far apart to be a double tap.
+  await person.page.evaluate(() => {
+    const frozenTime = Date.now();
+    Date.now = () => frozenTime;
+  });
+  await person.doubleTap(/^Stop recording/);
+  await expect(person.field("Transcript")).toHaveValue(/filter/);
+  await person.seesNo(/^Stop recording/);
+});
+
+test("a recording survives a reload", async ({ person, server }) => {
+  await openJob(person, server);
+  await speak(person);
+  await person.page.reload();
+  await expect(person.field("Transcript")).toHaveValue(/filter/);
+});
+
+test("a recording whose job is deleted can be played and moved to another job", async ({
+  person,
+  server,
+}) => {
+  const { admin, customer, jobAt, notes } = await openJob(person, server);
+  const duplicate = await jobAt("requested");
+  await person.visit(`jobs/${duplicate.id}`);
+  await speak(person);
+  await admin.delete(`/jobs/${duplicate.id}`);
+
+  await person.sees("Your dictation is kept");
+  await person.tap("Review");
+  await expect(person.field("Transcript")).toHaveValue(/filter/);
+  await person.tap("Play recording");
+  await person.tap("Stop playing");
+  await person.tap("Move to a job");
+  await person.tap(new RegExp(`^${customer.name}`));
+  await person.tap("Accept");
+  await expect.poll(notes).toMatchObject([{ text: expect.stringContaining("filter") }]);
+});
+
+test("with no speech program the job says so, also offline", async ({ person, server }) => {
+  const { transcriber } = server.parts;
+  server.parts.transcriber = createTranscriber({ recognizer: null });
+  try {
+    await openJob(person, server);
+    await person.sees("Dictation is not available here");
+    await person.setOffline(true);
+    await person.page.reload();
+    await person.sees("Dictation is not available here");
+    await person.seesNo("Dictate a note");
+  } finally {
+    server.parts.transcriber = transcriber;
+  }
 });

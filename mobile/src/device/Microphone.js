@@ -5,42 +5,47 @@ import {
   useAudioRecorder,
 } from "expo-audio";
 import { createRef, useImperativeHandle } from "react";
-import { inspectFile } from "./fileStore";
+import { deleteTemporaryFile } from "./temporaryFile";
 
-// AAC on phones. The smaller preset is AMR on Android, which the server cannot read.
-const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
+// AAC in ADTS frames, which stay readable wherever the file ends. M4A needs its closing index.
+const SPEECH_OPTIONS = {
+  ...RecordingPresets.HIGH_QUALITY,
+  extension: ".aac",
+  numberOfChannels: 1,
+  bitRate: 64_000,
+  android: { outputFormat: "aac_adts", audioEncoder: "aac" },
+};
 
-/** `start()` resolves to false if the microphone is denied; `stop()` to `{ content, mime }`. */
-export const microphone = createRef();
+const recorderRef = createRef();
 
 // While it allows recording, an iPhone plays sound through the earpiece.
 const allowRecording = (allowsRecording) =>
   setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
 
+/** Resolves to a capture (see `recordingSession.js`), or to null if the microphone is denied. */
+export const startAudioCapture = async () => {
+  const recorder = recorderRef.current;
+  if (!(await requestRecordingPermissionsAsync()).granted) return null;
+  await allowRecording(true);
+  // Without options, iOS would reuse the last recording's file.
+  await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
+  recorder.record();
+  const { uri } = recorder;
+
+  return {
+    isActive: () => recorder.isRecording,
+    read: () => ({ audio: { content: { uri }, mime: "audio/aac" } }),
+    stop: async () => {
+      await recorder.stop();
+      await allowRecording(false);
+    },
+    release: () => deleteTemporaryFile(uri),
+  };
+};
+
 /** Always mounted, because a recorder that went with its screen would take the recording along. */
 export default function Microphone() {
-  const recorder = useAudioRecorder(SPEECH);
-
-  useImperativeHandle(
-    microphone,
-    () => ({
-      start: async () => {
-        if (!(await requestRecordingPermissionsAsync()).granted) return false;
-        await allowRecording(true);
-        await recorder.prepareToRecordAsync();
-        recorder.record();
-        return true;
-      },
-      isRecording: () => recorder.isRecording,
-      stop: async () => {
-        await recorder.stop();
-        await allowRecording(false);
-        const { content } = await inspectFile({ uri: recorder.uri });
-        return { content, mime: content.mime ?? "audio/mp4" };
-      },
-    }),
-    [recorder],
-  );
-
+  const recorder = useAudioRecorder(SPEECH_OPTIONS);
+  useImperativeHandle(recorderRef, () => recorder, [recorder]);
   return null;
 }

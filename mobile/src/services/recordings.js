@@ -1,46 +1,79 @@
-import { newId } from "@tendbook/domain/utils/ids.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
 
 /**
- * Dictation that has yet to become a note. These rows stay on the device. One is "waiting" for
- * its transcript, a "draft" with its `text`, or "failed" with the `failure`'s code.
+ * Dictation that has yet to become a note. These rows stay on the device. The `status` is
+ * "recording", "waiting" for the server's transcript, "draft", or "failed" with a `failure` code.
+ * `text` is the note so far. A transcript that arrives after the user has typed is `transcript`.
  */
 export const RECORDINGS = "recordings";
 
-export const selectRecordings = (view, jobId) =>
-  sortedBy(view.find(RECORDINGS, { jobId }), ({ createdAt }) => createdAt);
-
-export const keepRecording = (client, { jobId, seconds, content, mime }) => {
-  const id = newId();
-  // iOS judges a sound by its extension.
-  const fileKey = `${id}.${mime.includes("mp4") ? "m4a" : "webm"}`;
-  const createdAt = new Date().toISOString();
-  const row = { id, jobId, createdAt, seconds, fileKey, mime, status: "waiting" };
-  return client.putLocal(RECORDINGS, row, [{ key: fileKey, content }]);
+// iOS judges a sound by its extension.
+const EXTENSIONS = {
+  "audio/aac": "aac",
+  "audio/mp4": "m4a",
+  "audio/wav": "wav",
+  "audio/webm": "webm",
 };
 
-/** Changes a recording, unless it was accepted or discarded meanwhile. */
-export const updateRecording = async (client, id, changes) => {
-  const row = client.view.get(RECORDINGS, id);
-  if (row) await client.putLocal(RECORDINGS, { ...row, ...changes });
-};
+// Each write replaces the whole row, so an update must read it after the write before.
+const runExclusive = inTurn();
 
-const transcriptOf = async ({ api, fileStore }, { fileKey, mime }) => {
+const sortOldestFirst = (recordings) => sortedBy(recordings, ({ createdAt }) => createdAt);
+
+export const selectRecordings = (view, jobId) => sortOldestFirst(view.find(RECORDINGS, { jobId }));
+
+export const canTakeRecording = (job) => Boolean(job) && !job.archived;
+
+/** Recordings whose job was deleted or archived, or is no longer shared with this user. */
+export const selectOrphanedRecordings = (view) =>
+  sortOldestFirst(
+    view.find(RECORDINGS).filter(({ jobId }) => !canTakeRecording(view.get("jobs", jobId))),
+  );
+
+/** Stores `row`, with its `audio` as `{ content, mime }` if there is any. */
+export const saveRecording = (client, row, audio) =>
+  runExclusive(() => {
+    if (!audio) return client.putLocal(RECORDINGS, row);
+    const { content, mime } = audio;
+    const fileKey = `${row.id}.${EXTENSIONS[mime]}`;
+    return client.putLocal(RECORDINGS, { ...row, fileKey, mime }, [{ key: fileKey, content }]);
+  });
+
+/** Applies `changes`, or `changes(row)`, unless the recording was accepted or discarded meanwhile. */
+export const updateRecording = (client, id, changes) =>
+  runExclusive(async () => {
+    const row = client.view.get(RECORDINGS, id);
+    if (!row) return;
+    const values = typeof changes === "function" ? changes(row) : changes;
+    await client.putLocal(RECORDINGS, { ...row, ...values });
+  });
+
+export const removeRecording = (client, id) =>
+  runExclusive(() => client.removeLocal(RECORDINGS, id));
+
+const requestTranscript = async ({ api, fileStore }, { fileKey, mime }) => {
   try {
     const part = await fileStore.formPart({ key: fileKey, name: fileKey, mime });
     const { text } = await api.upload("/transcribe", part);
-    return text ? { status: "draft", text } : { status: "failed", failure: "no_speech" };
+    return text ? { transcript: text } : { failure: "no_speech" };
   } catch (error) {
     if (["offline", "busy", "signed_out"].includes(error.code)) throw error;
-    return { status: "failed", failure: String(error.code) };
+    return { failure: String(error.code) };
   }
 };
+
+const storeTranscript = (client, id, { transcript, failure }) =>
+  updateRecording(client, id, ({ text }) => {
+    if (failure) return { status: "failed", failure };
+    return text?.trim() ? { status: "draft", transcript } : { status: "draft", text: transcript };
+  });
 
 /** Never rejects: what could not be transcribed now still waits, for the next sync. */
 export const transcribeWaiting = async (client) => {
   for (const recording of client.view.find(RECORDINGS, { status: "waiting" })) {
-    await transcriptOf(client, recording)
-      .then((outcome) => updateRecording(client, recording.id, outcome))
+    await requestTranscript(client, recording)
+      .then((outcome) => storeTranscript(client, recording.id, outcome))
       .catch(() => {});
   }
 };

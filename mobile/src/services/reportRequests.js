@@ -8,7 +8,7 @@ import {
   reportIdOf,
   selectSheet,
 } from "@tendbook/domain/features/reports/reportSheet.js";
-import { RECORDINGS } from "./recordings.js";
+import { RECORDINGS, removeRecording } from "./recordings.js";
 
 /** For `client.runAll`. The report stays on the device while any of the job's dictation does. */
 export const sendReportRequest = ({ id }, input) => ({
@@ -83,5 +83,5 @@ export const updateCustomer = async (client, customerId, { changes, seen }) => {
 export const acceptRecording = async (client, { id, jobId }, note) => {
   await client.run("addJobNote", { ...note, id, jobId });
   await requeueReport(client, client.view.get("jobs", jobId));
-  await client.removeLocal(RECORDINGS, id);
+  await removeRecording(client, id);
 };

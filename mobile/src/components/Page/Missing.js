@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
 import { openTab } from "../../navigation/tabs";
 import { getRouteId } from "../../services/drafts/draftValues";
 import EmptyState from "../Common/EmptyState";
@@ -31,6 +32,7 @@ export default function Missing() {
           actions={[home]}
         />
       )}
+      <Slot name="missingNotices" />
       {drafts.map((draft) => (
         <Section key={draft.id} title={t("draft.kept")}>
           <DraftContents draft={draft} />

@@ -1,37 +1,39 @@
-import { MAX_DICTATION_MINUTES } from "@tendbook/domain/features/dictation/limits.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Notice, Text } from "../../components/Common";
+import { Card, Notice } from "../../components/Common";
 import Recording from "../../components/Dictation/Recording";
 import { useRecords } from "../../context/RecordsContext";
 import { useDictation } from "../../hooks/useDictation";
 import { useFeedback } from "../../hooks/useFeedback";
-import { asClock, selectRecordings } from "../../services/recordings";
+import { selectRecordings } from "../../services/recordings";
+import RecordControls from "./RecordControls";
 import RecordingGuard from "./RecordingGuard";
+import { useDictationEngine } from "./useDictationEngine";
 
 export default function Dictation({ job }) {
   const { t } = useTranslation();
   const { showError } = useFeedback();
-  const recordings = useRecords(selectRecordings, job.id);
-  const { seconds, denied, start, stop } = useDictation(job.id);
-  const isRecording = seconds !== null;
-  const button = isRecording
-    ? {
-        kind: "danger",
-        icon: "stop-circle",
-        label: t("dictation.stopAt", { length: asClock(seconds) }),
-        onPress: stop,
-      }
-    : { kind: "tonal", icon: "microphone", label: t("dictation.start"), onPress: start };
+  const engine = useDictationEngine();
+  const { progress, isDenied, start, stop } = useDictation(job, engine);
+  const isRecording = progress !== null;
+  const recordings = useRecords(selectRecordings, job.id).filter(
+    ({ status }) => !isRecording || status !== "recording",
+  );
+  if (engine.isLoading) return null;
 
   return (
     <View style={styles.dictation}>
       {isRecording && <RecordingGuard onBackground={() => stop().catch(showError)} />}
-      <Button size="gloved" {...button} />
-      <Text variant="small" tone="muted" center>
-        {t("dictation.hint", { minutes: MAX_DICTATION_MINUTES })}
-      </Text>
-      {denied && (
+      {engine.language || isRecording ? (
+        <RecordControls engine={engine} progress={progress} onStart={start} onStop={stop} />
+      ) : (
+        <Notice
+          icon="microphone-off"
+          title={t("dictation.unavailable")}
+          message={t("dictation.unavailableHelp")}
+        />
+      )}
+      {isDenied && (
         <Notice
           tone="warning"
           icon="microphone-off"

@@ -3,12 +3,13 @@ import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import { RECORDINGS } from "../../services/recordings";
+import { canTakeRecording, RECORDINGS } from "../../services/recordings";
 
 const selectJobs = (view) => {
   const unread = view.find(RECORDINGS, { status: ["draft", "failed"] });
   return view
     .find("jobs", { id: unique(unread.map(({ jobId }) => jobId)) })
+    .filter(canTakeRecording)
     .map(({ id, customerId }) => ({ id, customer: view.get("customers", customerId)?.name }));
 };
 
