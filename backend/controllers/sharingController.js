@@ -1,5 +1,4 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
 import { newShareLink, newStickers } from "@tendbook/domain/features/sharing/links.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
 import { listPropertyDisclosures } from "../services/sharing/disclosures.js";
@@ -7,6 +6,8 @@ import { createShareLink, openShareLink } from "../services/sharing/shareLinks.j
 import { printStickers } from "../services/sharing/stickers.js";
 import { pathId } from "../utils/pathId.js";
 import { languageOf } from "../utils/pdfReply.js";
+import { getReaderLanguage } from "../utils/readerLanguage.js";
+import { hashToken } from "../utils/tokens.js";
 import { sharePage, unavailablePage } from "../views/sharePage.js";
 
 const PUBLIC_HEADERS = {
@@ -25,8 +26,6 @@ export const createStickers = async (req, res) => {
   res.status(201).attachment("stickers.pdf").send(pdf);
 };
 
-const getReaderLanguage = (req) => req.acceptsLanguages(LANGUAGES) || LANGUAGES[0];
-
 /** Sends `shared` as HTML or JSON. If it is null, sends the 404 that every dead link gets. */
 const sendSharedItems = (req, res, shared) => {
   res.set(PUBLIC_HEADERS).status(shared ? 200 : 404);
@@ -34,7 +33,9 @@ const sendSharedItems = (req, res, shared) => {
     return res.json(shared ?? new Refusal(404, "link_unavailable"));
   }
   const language = getReaderLanguage(req);
-  res.send(shared ? sharePage(shared, language) : unavailablePage(language));
+  res.send(
+    shared ? sharePage(shared, language, hashToken(req.params.token)) : unavailablePage(language),
+  );
 };
 
 export const showSharedItems = async (req, res) =>

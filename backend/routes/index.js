@@ -13,6 +13,7 @@ import membersRoutes from "./membersRoutes.js";
 import outlookRoutes from "./outlookRoutes.js";
 import propertiesRoutes from "./propertiesRoutes.js";
 import publicAccountsRoutes from "./public/accountsRoutes.js";
+import publicPhonesRoutes from "./public/phonesRoutes.js";
 import publicRemindersRoutes from "./public/remindersRoutes.js";
 import publicSharingRoutes from "./public/sharingRoutes.js";
 import remindersRoutes from "./remindersRoutes.js";
@@ -22,7 +23,12 @@ import sharingRoutes from "./sharingRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 import trashRoutes from "./trashRoutes.js";
 
-export const ROUTES_FOR_ANYONE = [publicAccountsRoutes, publicRemindersRoutes, publicSharingRoutes];
+export const ROUTES_FOR_ANYONE = [
+  publicAccountsRoutes,
+  publicPhonesRoutes,
+  publicRemindersRoutes,
+  publicSharingRoutes,
+];
 
 export const ROUTES_FOR_USERS = [
   syncRoutes,

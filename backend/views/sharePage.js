@@ -4,17 +4,21 @@ import {
   labelFacts,
 } from "@tendbook/domain/features/equipment/templates/itemFacts.js";
 import { factList } from "@tendbook/domain/templates/factList.js";
-import { directionOf, formatFor } from "@tendbook/domain/templates/format.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
 import { typed } from "@tendbook/domain/templates/page.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
-import { SHARE_STYLES } from "./shareStyles.js";
+import { renderPublicPage } from "./publicPage.js";
 
 const wording = createWording({
   en: {
     title: "Equipment record",
     asOf: "Shared with you, as of {{date}}.",
     source: "A read-only page from the sender's own records.",
+    isItYours: "Is this your equipment?",
+    openInApp: "Open in Tendbook",
+    openInBrowser: "No app? Continue in the browser",
+    privacy: "Privacy",
     unavailable: "This link is no longer available",
     askAgain: "Ask the person who shared it for a new one.",
   },
@@ -22,31 +26,23 @@ const wording = createWording({
     title: "سجل المعدات",
     asOf: "تمت مشاركته معك، وهو محدّث حتى {{date}}.",
     source: "صفحة للقراءة فقط من سجلات المرسل.",
+    isItYours: "هل هذه معداتك؟",
+    openInApp: "افتح في Tendbook",
+    openInBrowser: "ليس لديك التطبيق؟ تابع في المتصفح",
+    privacy: "الخصوصية",
     unavailable: "هذا الرابط لم يعد متاحًا",
     askAgain: "اطلب رابطًا جديدًا ممن شاركه معك.",
   },
 });
 
-// The title names no item, since chat apps fetch it to draw a preview of the link.
-export const publicPage = (language, title, content) =>
-  String(
-    html`<!doctype html>
-      <html lang="${language}" dir="${directionOf(language)}">
-        <head>
-          <meta charset="utf-8" />
-          <meta name="viewport" content="width=device-width, initial-scale=1" />
-          <meta name="robots" content="noindex, nofollow" />
-          <meta name="format-detection" content="telephone=no" />
-          <link rel="icon" href="data:," />
-          <title>${title}</title>
-          ${SHARE_STYLES}
-        </head>
-        <body>
-          <header>Tendbook</header>
-          ${content}
-        </body>
-      </html>`,
-  );
+// A browser does not hand a link to its own host to the app, so a phone gets the app's scheme.
+const renderAppLinks = (tokenHash, t) =>
+  html`<aside>
+    <p>${t("isItYours")}</p>
+    <a class="button touch-only" href="tendbook://app/open/${tokenHash}">${t("openInApp")}</a>
+    <a class="touch-only" href="/app/open/${tokenHash}">${t("openInBrowser")}</a>
+    <a class="button mouse-only" href="/app/open/${tokenHash}">${t("openInApp")}</a>
+  </aside>`;
 
 const itemCard = (item, language) =>
   html`<article>
@@ -55,15 +51,18 @@ const itemCard = (item, language) =>
     ${factList(labelFacts(item, language))} ${factList(careFacts(item, language))}
   </article>`;
 
-export const sharePage = ({ asOf, items }, language) => {
+export const sharePage = ({ asOf, items }, language, tokenHash) => {
   const t = wording(language);
   const content = html`<main>
       <h1>${t("title")}</h1>
       <p>${t("asOf", { date: formatFor(language).date(asOf) })}</p>
-      ${items.map((item) => itemCard(item, language))}
+      ${items.map((item) => itemCard(item, language))} ${renderAppLinks(tokenHash, t)}
     </main>
-    <footer><p>${t("source")}</p></footer>`;
-  return publicPage(language, `${t("title")} · Tendbook`, content);
+    <footer>
+      <p>${t("source")} <a href="/privacy">${t("privacy")}</a></p>
+    </footer>`;
+  // The title names no item, since chat apps fetch it to draw a preview of the link.
+  return renderPublicPage(language, `${t("title")} · Tendbook`, content);
 };
 
 export const unavailablePage = (language) => {
@@ -74,5 +73,5 @@ export const unavailablePage = (language) => {
       <p>${t("askAgain")}</p>
     </article>
   </main>`;
-  return publicPage(language, "Tendbook", content);
+  return renderPublicPage(language, "Tendbook", content);
 };

@@ -30,6 +30,9 @@ const LAYOUT = html`<style>
     overflow-wrap: anywhere;
   }
   header {
+    display: flex;
+    align-items: center;
+    gap: 10px;
     margin-bottom: 20px;
     color: var(--link);
     font-size: 1.375rem;
@@ -46,6 +49,9 @@ const LAYOUT = html`<style>
   }
   h2 {
     font-size: 1.375rem;
+  }
+  h2 + p {
+    margin-top: 4px;
   }
   p,
   dt {
@@ -120,4 +126,48 @@ const LAYOUT = html`<style>
   }
 </style>`;
 
-export const SHARE_STYLES = [COLORS, LAYOUT];
+const LINKS = html`<style>
+  a {
+    color: var(--link);
+    font-weight: 700;
+  }
+  aside {
+    margin-top: 24px;
+    text-align: center;
+  }
+  aside a {
+    display: block;
+    padding: 12px;
+  }
+  .button {
+    display: inline-block;
+    margin-top: 12px;
+    padding: 16px 24px;
+    border: 0;
+    border-radius: 20px;
+    background: var(--fill);
+    color: var(--onFill);
+    font: inherit;
+    font-weight: 700;
+    text-decoration: none;
+    cursor: pointer;
+  }
+  @media (pointer: coarse) {
+    aside .mouse-only {
+      display: none;
+    }
+  }
+  @media not all and (pointer: coarse) {
+    aside .touch-only {
+      display: none;
+    }
+  }
+  @media print {
+    aside,
+    footer a {
+      display: none;
+    }
+  }
+</style>`;
+
+export const SHARE_STYLES = [COLORS, LAYOUT, LINKS];

@@ -1,6 +1,6 @@
 import { html } from "@tendbook/domain/templates/html.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
-import { publicPage } from "./sharePage.js";
+import { renderPublicPage } from "./publicPage.js";
 
 const wording = createWording({
   en: {
@@ -25,18 +25,14 @@ const wording = createWording({
   },
 });
 
-const BUTTON =
-  "display:inline-block;margin-top:20px;padding:16px 24px;border:0;border-radius:20px;cursor:pointer;" +
-  "background:var(--fill);color:var(--onFill);font:inherit;font-weight:700;text-decoration:none";
-
 /** `step` is "asking", "done" or "unknown". */
 export const unsubscribePage = (step, language = "en") => {
   const t = wording(language);
   const title = t(`${step}.title`);
   const action =
     step === "asking"
-      ? html`<form method="post"><button style="${BUTTON}">${t("unsubscribe")}</button></form>`
-      : html`<a href="/app/settings" style="${BUTTON}">${t("settings")}</a>`;
+      ? html`<form method="post"><button class="button">${t("unsubscribe")}</button></form>`
+      : html`<a href="/app/settings" class="button">${t("settings")}</a>`;
   const content = html`<main>
     <article>
       <h1>${title}</h1>
@@ -44,5 +40,5 @@ export const unsubscribePage = (step, language = "en") => {
       ${action}
     </article>
   </main>`;
-  return publicPage(language, title, content);
+  return renderPublicPage(language, title, content);
 };

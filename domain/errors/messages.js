@@ -9,6 +9,7 @@ import mail from "../features/mail/errors.js";
 import media from "../features/media/errors.js";
 import members from "../features/members/errors.js";
 import outlook from "../features/outlook/errors.js";
+import phones from "../features/phones/errors.js";
 import properties from "../features/properties/errors.js";
 import rentals from "../features/rentals/errors.js";
 import reports from "../features/reports/errors.js";
@@ -30,6 +31,7 @@ export const MESSAGES = {
   ...media,
   ...members,
   ...outlook,
+  ...phones,
   ...properties,
   ...rentals,
   ...reports,

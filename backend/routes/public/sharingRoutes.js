@@ -4,7 +4,9 @@ import { showSharedItems, showUnavailablePage } from "../../controllers/sharingC
 const router = express.Router();
 
 router.get("/public/share/:token", showSharedItems);
+// The installed app claims the path above, so it opens other people's links in a browser by this one.
+router.get("/public/page/:token", showSharedItems);
 // A truncated or extended URL would otherwise get the API's 401.
-router.use("/public/share", showUnavailablePage);
+router.use(["/public/share", "/public/page"], showUnavailablePage);
 
 export default router;

@@ -1,11 +1,12 @@
-import { addWeeks, format } from "date-fns";
+import { addWeeks } from "date-fns/addWeeks";
+import { lightFormat } from "date-fns/lightFormat";
 import { squash } from "./spelling.js";
 
 const MONTH_LETTERS = "ABCDEFGHJKLM";
 const BRADFORD_WHITE_YEARS = "ABCDEFGHJKLMNPSTWXYZ";
 const EARLIEST = "1970-01-01";
 
-const day = (date) => format(date, "yyyy-MM-dd");
+const day = (date) => lightFormat(date, "yyyy-MM-dd");
 
 const inMonth = (year, month) =>
   month >= 1 && month <= 12 ? [day(new Date(year, month - 1))] : [];

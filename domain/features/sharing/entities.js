@@ -18,7 +18,8 @@ export const shareLinks = defineEntity({
     createdBy: { rule: id, ...FOR_ADMINS },
     expiresAt: { rule: optional(instant), ...FOR_ADMINS },
     revokedAt: { rule: optional(instant), ...FOR_ADMINS },
+    // Lets a device recognise a scanned sticker offline. The hash opens no page.
+    tokenHash: { rule: z.string(), ...FOR_ADMINS },
   },
-  serverFields: ["tokenHash"],
   findAddressees: findLinkAdmins,
 });
