@@ -26,7 +26,32 @@
       #root {
         display: flex;
       }
+      #splash {
+        position: fixed;
+        inset: 0;
+        display: grid;
+        place-content: center;
+        justify-items: center;
+        gap: 16px;
+        color: #6d28d9;
+        font:
+          800 28px system-ui,
+          sans-serif;
+      }
+      @media (prefers-reduced-motion: no-preference) {
+        #splash img {
+          animation: pulse 0.9s ease-in-out infinite alternate;
+        }
+      }
+      @keyframes pulse {
+        to {
+          opacity: 0.55;
+        }
+      }
       @media (prefers-color-scheme: dark) {
+        #splash {
+          color: #c4b5fd;
+        }
         body {
           background: #0f0d1a;
         }
@@ -37,5 +62,6 @@
   <body>
     <noscript>Tendbook needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="splash"><img src="/app/icon.png" alt="" width="96" height="96" />Tendbook</div>
   </body>
 </html>

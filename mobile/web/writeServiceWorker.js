@@ -1,18 +1,19 @@
 import { createHash } from "node:crypto";
-import { readdirSync, readFileSync, statSync, writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
+import { join, relative } from "node:path";
+import { listFiles, OUTPUT_DIRECTORY } from "./output.js";
 
-const OUTPUT = new URL("../dist/web/", import.meta.url);
+const toUrlPath = (path) => `/app/${relative(OUTPUT_DIRECTORY, path).replaceAll("\\", "/")}`;
 
-const names = readdirSync(OUTPUT, { recursive: true })
-  .map((name) => name.replaceAll("\\", "/"))
-  .filter((name) => statSync(new URL(name, OUTPUT)).isFile());
+export const writeServiceWorker = () => {
+  const paths = listFiles(OUTPUT_DIRECTORY);
+  const hash = createHash("sha256");
+  for (const path of paths) hash.update(readFileSync(path));
 
-const hash = createHash("sha256");
-for (const name of names) hash.update(readFileSync(new URL(name, OUTPUT)));
-
-const build = { name: hash.digest("hex"), files: names.map((name) => `/app/${name}`) };
-const source = readFileSync(new URL("serviceWorker.js", import.meta.url), "utf8");
-writeFileSync(
-  new URL("serviceWorker.js", OUTPUT),
-  `const BUILD = ${JSON.stringify(build)};\n${source}`,
-);
+  const build = { name: hash.digest("hex"), files: paths.map(toUrlPath) };
+  const source = readFileSync(new URL("serviceWorker.js", import.meta.url), "utf8");
+  writeFileSync(
+    join(OUTPUT_DIRECTORY, "serviceWorker.js"),
+    `const BUILD = ${JSON.stringify(build)};\n${source}`,
+  );
+};

@@ -11,6 +11,7 @@ import maintenance from "./maintenance.js";
 import media from "./media.js";
 import members from "./members.js";
 import outlook from "./outlook.js";
+import phones from "./phones.js";
 import properties from "./properties.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
@@ -52,4 +53,5 @@ export const AREAS = [
   imports,
   exportsArea,
   handovers,
+  phones,
 ];

@@ -8,6 +8,7 @@ const twoItems = ({ item, wornItem }) => ({ itemIds: [wornItem.id, item.id] });
 
 const endpoints = [
   ["GET /public/share/:token", null, ({ shareLink }) => ({ token: shareLink.id })],
+  ["GET /public/page/:token", null, ({ shareLink }) => ({ token: shareLink.id })],
   ["GET /share-links", null, getEmptyInput],
   ["GET /share-links/:id", null, selectId("shareLink")],
   ["POST /share-links", null, twoItems],
@@ -30,6 +31,7 @@ const screens = {
     "share?itemId={items:Water heater}",
     "links",
     "links/{shareLinks}",
+    "open/{shareLinks}",
     "shared-text",
     "stickers?propertyId={properties}",
   ],

@@ -19,7 +19,7 @@ const PAPER_SETTINGS = {
   ),
 };
 
-const resolveLook = ({ theme = "system", language: chosen } = {}, systemScheme) => {
+export const resolveLook = ({ theme = "system", language: chosen } = {}, systemScheme) => {
   const locales = getLocales();
   const language =
     chosen ??

@@ -38,7 +38,7 @@ export function SessionProvider({ apiUrl, children }) {
       begin: setSession,
       end: async () => {
         clearCacheDirectory();
-        await rememberEndedSession(session);
+        await rememberEndedSession(apiUrl, session);
         await setSession(null);
       },
     }),

@@ -61,6 +61,9 @@ const convertAssets = async (result, convert) => {
   return { files, rejected };
 };
 
+/** Checks and resizes `{ uri, name }` assets that did not come from a picker. */
+export const toDocuments = (assets) => convertAssets({ assets }, toFile);
+
 const openLibrary = (options) =>
   ImagePicker.launchImageLibraryAsync({ ...PHOTO_OPTIONS, ...options });
 

@@ -1,50 +1,19 @@
-import { useEffect } from "react";
-import { useLook } from "../context/LookContext";
-import { RecordsProvider, useClient, useRow } from "../context/RecordsContext";
+import { Suspense, useEffect } from "react";
+import Loading from "../components/Common/Loading";
 import { useSession } from "../context/SessionContext";
-import { useWorkspace, WorkspaceProvider } from "../context/WorkspaceContext";
-import { deviceTimeZone } from "../device/timeZone";
-import { useStored } from "../hooks/useStored";
-import DeletionWatcher from "../screens/accounts/DeletionWatcher";
-import FirstSync from "../screens/accounts/FirstSync";
-import GetStarted from "../screens/accounts/GetStarted";
 import SignIn from "../screens/accounts/SignIn";
-import RootStack from "./RootStack";
+import { preloadScreens, SignedInApp } from "./startup";
 
-/** The server words mail and times reminders by the device that was opened last. */
-const useProfileOfDevice = (ready) => {
-  const client = useClient();
-  const { language } = useLook();
-  useEffect(() => {
-    const user = client.view.get("users", client.user.id);
-    const timeZone = deviceTimeZone();
-    if (!user || (user.language === language && user.timeZone === timeZone)) return;
-    client.run("editProfile", { language, timeZone }).catch(() => {});
-  }, [client, language, ready]);
-};
-
-function SignedIn() {
-  const { id } = useClient().user;
-  const user = useRow("users", id);
-  const { workspaces } = useWorkspace();
-  const [postponed, setPostponed] = useStored(`postponedStart/${id}`);
-  useProfileOfDevice(Boolean(user));
-
-  if (!user || postponed === undefined) return <FirstSync />;
-  const isNew = !user.displayName && !workspaces.length && !postponed;
-  return isNew ? <GetStarted onPostpone={() => setPostponed(true)} /> : <RootStack />;
-}
-
-/** Chooses between signing in, getting started and the app itself. */
 export default function Entrance() {
   const { session } = useSession();
+  useEffect(() => {
+    preloadScreens();
+  }, []);
+
   if (!session) return <SignIn />;
   return (
-    <RecordsProvider key={session.token}>
-      <DeletionWatcher />
-      <WorkspaceProvider>
-        <SignedIn />
-      </WorkspaceProvider>
-    </RecordsProvider>
+    <Suspense fallback={<Loading />}>
+      <SignedInApp />
+    </Suspense>
   );
 }

@@ -1,9 +1,11 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import WhenLoaded from "../components/Sync/WhenLoaded";
 import { DraftsProvider } from "../context/DraftsContext";
+import { useIncomingLink } from "../context/IncomingLinkContext";
 import { useLook } from "../context/LookContext";
 import { Slot, SlotContext } from "../context/SlotContext";
 import { useLayout } from "../hooks/useLayout";
@@ -19,7 +21,8 @@ const pathsOf = (screens) =>
   Object.fromEntries(Object.entries(screens).map(([name, { path }]) => [name, path]));
 
 const LINKING = {
-  prefixes: ["tendbook://"],
+  // The system hands the app only the https links of the host that the build claims.
+  prefixes: ["tendbook://", "https://*"],
   config: {
     path: "app",
     initialRouteName: "Tabs",
@@ -66,13 +69,15 @@ function Shell({ state, navigation, children }) {
 
 export default function RootStack() {
   const { navigator, direction } = useLook();
+  const { url } = useIncomingLink();
+  const [linking] = useState({ ...LINKING, getInitialURL: () => url });
   return (
     <DraftsProvider>
       <SlotContext value={SLOTS}>
         <NavigationContainer
           theme={navigator}
           direction={direction}
-          linking={LINKING}
+          linking={linking}
           documentTitle={TITLE}
         >
           <Stack.Navigator

@@ -12,3 +12,6 @@ export const popToOpenRecord = (router) => ({
     return router.getStateForAction(state, popAction || action, options);
   },
 });
+
+/** Replaces the current screen by a record's, or goes back to that one if it is already open. */
+export const replaceWithRecord = (navigation, screen, params) => navigation.popTo(screen, params);

@@ -1,7 +1,5 @@
-import { Rubik_400Regular } from "@expo-google-fonts/rubik/400Regular";
-import { Rubik_600SemiBold } from "@expo-google-fonts/rubik/600SemiBold";
-import { Rubik_800ExtraBold } from "@expo-google-fonts/rubik/800ExtraBold";
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { TEXT_FONT_FILES } from "../device/textFonts";
 
 /** Rubik is round and heavy, and covers Latin, Cyrillic and Arabic. */
 export const FONTS = {
@@ -10,9 +8,5 @@ export const FONTS = {
   heavy: "Rubik_800ExtraBold",
 };
 
-export const FONT_FILES = {
-  Rubik_400Regular,
-  Rubik_600SemiBold,
-  Rubik_800ExtraBold,
-  ...MaterialCommunityIcons.font,
-};
+/** The fonts that load before the first screen. */
+export const FONT_FILES = { ...TEXT_FONT_FILES, ...MaterialCommunityIcons.font };

@@ -15,6 +15,7 @@ const KINDS = {
   multiline: { multiline: true, submitBehavior: "newline" },
   code: { ...LITERAL, autoCapitalize: "characters" },
   email: { ...LITERAL, inputMode: "email", autoCapitalize: "none" },
+  url: { ...LITERAL, inputMode: "url", autoCapitalize: "none" },
   phone: { inputMode: "tel" },
   decimal: { inputMode: "decimal" },
   integer: { inputMode: "numeric" },

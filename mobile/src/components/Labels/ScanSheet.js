@@ -8,6 +8,7 @@ import { Button, Notice, Sheet } from "../Common";
 import { useDiscardGuard } from "../Fields";
 import DelayedReadingNotice from "./DelayedReadingNotice";
 import LabelReview from "./LabelReview";
+import { useRecordedItems } from "./useRecordedItems";
 import Viewfinder from "./Viewfinder";
 
 const useReading = (photo) => {
@@ -64,10 +65,19 @@ export default function ScanSheet({
   const { t } = useTranslation();
   const confirmDiscard = useDiscardGuard(Boolean(capture));
   const requestClose = async () => (await confirmDiscard()) && onClose();
+  const { findBySerial, openItem, openIfSticker } = useRecordedItems(onClose);
+  const recordedItem = findBySerial(capture?.live?.serial[0]);
   return (
     <Sheet title={t(capture ? "scan.check" : "item.scan")} onClose={requestClose}>
       {capture ? (
         <>
+          {recordedItem && (
+            <Notice
+              icon="check-decagram-outline"
+              message={t("scan.alreadyRecorded", { name: recordedItem.name })}
+              actions={[{ label: t("scan.openItem"), onPress: () => openItem(recordedItem) }]}
+            />
+          )}
           <Captured
             key={capture.photo?.key}
             {...capture}
@@ -77,7 +87,7 @@ export default function ScanSheet({
           <Button kind="plain" label={t("scan.again")} onPress={onScanAgain} />
         </>
       ) : (
-        <Viewfinder onCapture={onCapture} onChoosePhoto={onChoosePhoto} />
+        <Viewfinder onCode={openIfSticker} onCapture={onCapture} onChoosePhoto={onChoosePhoto} />
       )}
     </Sheet>
   );

@@ -1,19 +1,13 @@
 import { suggestFromCodes } from "@tendbook/domain/features/labels/suggestions.js";
-import { CameraView } from "expo-camera";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { prepareBarcodeDecoder } from "../../device/barcodeDecoder";
 import { toPhoto } from "../../device/pickers";
-import { CONTROL_HEIGHT, RADIUS } from "../../styles/theme";
+import { CONTROL_HEIGHT } from "../../styles/theme";
 import { Button, IconButton, Inline, Notice } from "../Common";
-
-const SCANNER = { barcodeTypes: ["code128", "code39", "datamatrix", "qr"] };
+import CameraWindow from "./CameraWindow";
 
 /** A plate often has two codes, and the second comes into focus a moment after the first. */
 const WAIT_FOR_OTHER_CODES_MS = 1500;
-
-prepareBarcodeDecoder();
 
 function CameraNotice({ hasFailed, hasCode }) {
   const { t } = useTranslation();
@@ -24,7 +18,7 @@ function CameraNotice({ hasFailed, hasCode }) {
 }
 
 /** The live camera. A useful barcode, or the shutter, ends in `onCapture({ photo, live })`. */
-export default function Viewfinder({ onCapture, onChoosePhoto }) {
+export default function Viewfinder({ onCode, onCapture, onChoosePhoto }) {
   const { t } = useTranslation();
   const camera = useRef(null);
   const pendingPhoto = useRef(null);
@@ -34,12 +28,10 @@ export default function Viewfinder({ onCapture, onChoosePhoto }) {
   const live = suggestFromCodes(codes);
   const found = live.model.length + live.serial.length > 0;
 
-  // A browser keeps calling the first closure that it was given, so this reads no state.
-  const addCode = ({ data, raw, type: format }) => {
-    // On Android, `data` is ML Kit's display value, which may omit part of the `raw` payload.
-    const text = raw || data;
+  const addCode = (code) => {
+    onCode?.(code);
     setCodes((previous) =>
-      previous.some((code) => code.text === text) ? previous : [...previous, { text, format }],
+      previous.some(({ text }) => text === code.text) ? previous : [...previous, code],
     );
   };
 
@@ -66,21 +58,13 @@ export default function Viewfinder({ onCapture, onChoosePhoto }) {
 
   return (
     <>
-      <View style={styles.window}>
-        <CameraView
-          ref={camera}
-          facing="back"
-          enableTorch={torch}
-          barcodeScannerSettings={SCANNER}
-          onBarcodeScanned={addCode}
-          onCameraReady={() =>
-            setCameraStatus((status) => (status === "failed" ? status : "ready"))
-          }
-          onMountError={() => setCameraStatus("failed")}
-          style={styles.camera}
-        />
-        <View style={styles.guide} />
-      </View>
+      <CameraWindow
+        ref={camera}
+        enableTorch={torch}
+        onCode={addCode}
+        onCameraReady={() => setCameraStatus((status) => (status === "failed" ? status : "ready"))}
+        onMountError={() => setCameraStatus("failed")}
+      />
       <CameraNotice hasFailed={cameraStatus === "failed"} hasCode={found} />
       <Inline>
         <IconButton
@@ -107,25 +91,3 @@ export default function Viewfinder({ onCapture, onChoosePhoto }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  window: {
-    aspectRatio: 1,
-    borderRadius: RADIUS.control,
-    overflow: "hidden",
-    backgroundColor: "black",
-  },
-  camera: { flex: 1 },
-  guide: {
-    position: "absolute",
-    top: "14%",
-    bottom: "14%",
-    start: "6%",
-    end: "6%",
-    borderWidth: 2,
-    borderColor: "white",
-    borderRadius: RADIUS.tile,
-    // Dims the surroundings, so the guide is visible on a white appliance.
-    boxShadow: "0 0 0 200px rgba(0, 0, 0, 0.4)",
-  },
-});

@@ -15,6 +15,7 @@ import maintenance from "./maintenance.json";
 import media from "./media.json";
 import members from "./members.json";
 import outlook from "./outlook.json";
+import phones from "./phones.json";
 import properties from "./properties.json";
 import reminders from "./reminders.json";
 import rentals from "./rentals.json";
@@ -42,6 +43,7 @@ export default [
   media,
   members,
   outlook,
+  phones,
   properties,
   reminders,
   rentals,

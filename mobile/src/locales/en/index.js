@@ -14,6 +14,7 @@ import mail from "./mail.json";
 import maintenance from "./maintenance.json";
 import members from "./members.json";
 import outlook from "./outlook.json";
+import phones from "./phones.json";
 import properties from "./properties.json";
 import reminders from "./reminders.json";
 import rentals from "./rentals.json";
@@ -40,6 +41,7 @@ export default [
   maintenance,
   members,
   outlook,
+  phones,
   properties,
   reminders,
   rentals,

@@ -3,13 +3,18 @@ import { parse } from "@tendbook/domain/schema/parse.js";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import LanguageChoice from "../../components/Accounts/LanguageChoice";
-import { Banner, Button, Card, Inline, Lobby, Text } from "../../components/Common";
+import { Banner, Button, Card, Inline, Lobby, Notice, Text } from "../../components/Common";
 import { CodeField, Form, FormError, TextField, useRecordForm } from "../../components/Fields";
 import { useLook } from "../../context/LookContext";
+import { useReceivedFiles } from "../../context/ReceivedFilesContext";
 import { useSession } from "../../context/SessionContext";
 import { interceptBackButton } from "../../device/page";
 import { deviceTimeZone } from "../../device/timeZone";
 import { useFeedback } from "../../hooks/useFeedback";
+import { isUserOfOtherServer } from "../../services/endedSessions";
+import ChooseServer from "./ChooseServer";
+import SignInLinks from "./SignInLinks";
+import { useOpenSharePage } from "./useOpenSharePage";
 
 function AddressStep({ email, onSubmit }) {
   const { t } = useTranslation();
@@ -35,16 +40,26 @@ function AddressStep({ email, onSubmit }) {
 
 function CodeStep({ email, onResend, onBack }) {
   const { t } = useTranslation();
-  const { api, begin } = useSession();
+  const { api, apiUrl, begin } = useSession();
   const { language } = useLook();
-  const { toast } = useFeedback();
+  const { confirm, toast } = useFeedback();
   const form = useRecordForm({ code: "" });
   useEffect(() => interceptBackButton(onBack), [onBack]);
 
+  const confirmServerMove = () =>
+    confirm({
+      title: t("server.movedQuestion", { host: new URL(apiUrl).host }),
+      message: t("server.movedHelp"),
+      action: t("server.movedAction"),
+    });
   const submit = () =>
     form.attempt(async ({ code }) => {
       const answer = parse(codeAnswer, { email, code, language, timeZone: deviceTimeZone() });
-      await begin(await api.post("/auth/verify", answer));
+      const session = await api.post("/auth/verify", answer);
+      // Unsent work is stored by user id, so it would go to any server that returns the same id.
+      if ((await isUserOfOtherServer(apiUrl, session.user.id)) && !(await confirmServerMove()))
+        onBack();
+      else await begin(session);
     });
   const resend = async () => {
     await onResend();
@@ -73,6 +88,9 @@ export default function SignIn() {
   const { language } = useLook();
   const { toast } = useFeedback();
   const [{ email, sent }, setAddress] = useState({ email: "", sent: false });
+  const [isChoosingServer, setIsChoosingServer] = useState(false);
+  const hasReceivedFiles = useReceivedFiles().entries.some(({ key }) => key);
+  useOpenSharePage();
 
   const sendCode = async (typed) => {
     const request = parse(codeRequest, { email: typed, language });
@@ -84,9 +102,11 @@ export default function SignIn() {
     setAddress({ email: request.email, sent: true });
   };
 
+  if (isChoosingServer) return <ChooseServer onClose={() => setIsChoosingServer(false)} />;
   return (
     <Lobby>
       <Banner title={t("signIn.promise")} message={t("signIn.pitch")} />
+      {hasReceivedFiles && <Notice icon="tray-arrow-down" message={t("received.signInFirst")} />}
       <Card>
         {sent ? (
           <CodeStep
@@ -99,6 +119,7 @@ export default function SignIn() {
         )}
       </Card>
       <LanguageChoice />
+      <SignInLinks onChangeServer={() => setIsChoosingServer(true)} />
     </Lobby>
   );
 }

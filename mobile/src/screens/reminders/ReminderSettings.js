@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Row, Section, Toggle } from "../../components/Common";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { selectCalendarLink } from "./CalendarFeed";
+import HibernationNotice from "./HibernationNotice";
 import HourRow from "./HourRow";
 import PermissionNotice from "./PermissionNotice";
 
@@ -30,6 +31,7 @@ export default function ReminderSettings() {
           />
         ))}
       </Card>
+      {settings.onDevice && <HibernationNotice />}
       <Card rows>
         <HourRow hour={settings.hour} onChange={change("hour")} />
         <Row

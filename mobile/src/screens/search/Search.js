@@ -36,6 +36,13 @@ export default function Search({ navigation }) {
   return (
     <ListScreen
       title={t("search.title")}
+      actions={[
+        {
+          icon: "barcode-scan",
+          label: t("scanner.title"),
+          onPress: () => navigation.navigate("Scanner"),
+        },
+      ]}
       header={<SearchBox label={t("search.hint")} value={typed} onChange={setTyped} autoFocus />}
       rows={query ? everything.flatMap(resultsOf) : []}
       renderRow={({ row, source }) => (

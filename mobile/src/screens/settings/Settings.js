@@ -7,6 +7,7 @@ import { Screen } from "../../components/Page";
 import { useLook } from "../../context/LookContext";
 import { useClient, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { useOpenPrivacyPage } from "../../hooks/useOpenPrivacyPage";
 
 const THEME_ICONS = {
   system: "theme-light-dark",
@@ -34,6 +35,7 @@ export default function Settings() {
   const { t } = useTranslation();
   const { user } = useViewer();
   const { theme, change } = useLook();
+  const openPrivacyPage = useOpenPrivacyPage();
   const [renaming, setRenaming] = useState(false);
   const themes = Object.entries(THEME_ICONS).map(([value, icon]) => ({
     value,
@@ -65,6 +67,14 @@ export default function Settings() {
         </Field>
       </Card>
       <Slot name="settingsCards" />
+      <Card rows>
+        <Row
+          icon="shield-lock-outline"
+          title={t("privacy.title")}
+          subtitle={t("privacy.summary")}
+          onPress={openPrivacyPage}
+        />
+      </Card>
       {renaming && <NameEditor user={user} onClose={() => setRenaming(false)} />}
     </Screen>
   );

@@ -1,0 +1,2 @@
+/** This is the installed app. */
+export const openInInstalledApp = null;

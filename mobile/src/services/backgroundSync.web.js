@@ -1,0 +1,2 @@
+/** A browser runs the app only while a tab is open. */
+export const startBackgroundSync = () => {};
