@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
+import { EQUIPMENT_DOCUMENT_TYPES } from "@tendbook/domain/features/equipment/entities/documents.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Row, Sheet, Text } from "../../components/Common";
@@ -12,7 +12,7 @@ import { useToday } from "../../hooks/useToday";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 
 export const getDocumentTypeOptions = (t) =>
-  DOCUMENT_TYPES.map((value) => ({
+  EQUIPMENT_DOCUMENT_TYPES.map((value) => ({
     value,
     label: t(`document.types.${value}`),
     icon: DOCUMENT_ICONS[value],
