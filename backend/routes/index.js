@@ -1,5 +1,7 @@
 import accountsRoutes from "./accountsRoutes.js";
 import businessRoutes from "./businessRoutes.js";
+import claimsRoutes from "./claimsRoutes.js";
+import contactsRoutes from "./contactsRoutes.js";
 import dictationRoutes from "./dictationRoutes.js";
 import equipmentRoutes from "./equipmentRoutes.js";
 import exportsRoutes from "./exportsRoutes.js";
@@ -34,6 +36,8 @@ export const ROUTES_FOR_USERS = [
   syncRoutes,
   accountsRoutes,
   businessRoutes,
+  claimsRoutes,
+  contactsRoutes,
   dictationRoutes,
   equipmentRoutes,
   exportsRoutes,

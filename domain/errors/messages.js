@@ -1,5 +1,6 @@
 import accounts from "../features/accounts/errors.js";
 import business from "../features/business/errors.js";
+import claims from "../features/claims/errors.js";
 import dictation from "../features/dictation/errors.js";
 import equipment from "../features/equipment/errors.js";
 import exportsArea from "../features/exports/errors.js";
@@ -22,6 +23,7 @@ export const MESSAGES = {
   ...general,
   ...accounts,
   ...business,
+  ...claims,
   ...dictation,
   ...equipment,
   ...exportsArea,

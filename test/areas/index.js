@@ -1,5 +1,7 @@
 import accounts from "./accounts.js";
 import business from "./business.js";
+import claims from "./claims.js";
+import contacts from "./contacts.js";
 import dictation from "./dictation.js";
 import equipment from "./equipment.js";
 import exportsArea from "./exports.js";
@@ -43,6 +45,8 @@ export const AREAS = [
   maintenance,
   search,
   business,
+  claims,
+  contacts,
   reports,
   dictation,
   rentals,

@@ -1,5 +1,7 @@
 import accounts from "./accounts";
 import business from "./business";
+import claims from "./claims";
+import contacts from "./contacts";
 import dictation from "./dictation";
 import equipment from "./equipment";
 import exportsArea from "./exports";
@@ -57,6 +59,8 @@ const AREAS = [
   equipment,
   maintenance,
   business,
+  claims,
+  contacts,
   members,
   mail,
   dictation,

@@ -1,7 +1,9 @@
 import catalog from "@tendbook/domain/features/equipment/catalog/names/en.js";
 import accounts from "./accounts.json";
 import business from "./business.json";
+import claims from "./claims.json";
 import common from "./common.json";
+import contacts from "./contacts.json";
 import dictation from "./dictation.json";
 import drafts from "./drafts.json";
 import equipment from "./equipment.json";
@@ -28,6 +30,8 @@ export default [
   catalog,
   accounts,
   business,
+  claims,
+  contacts,
   common,
   dictation,
   drafts,
