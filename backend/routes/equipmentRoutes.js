@@ -6,6 +6,11 @@ const router = express.Router();
 
 router.use(
   resource("/items", "items", { add: "addItem", edit: "editItem", remove: "trashItem" }),
+  resource("/item-details", "itemDetails", {
+    add: "addItemDetail",
+    edit: "editItemDetail",
+    remove: "deleteItemDetail",
+  }),
   resource("/warranties", "warranties", {
     add: "addWarranty",
     edit: "editWarranty",

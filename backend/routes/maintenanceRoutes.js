@@ -14,6 +14,7 @@ router.use(
 );
 
 router.post("/tasks/accept-suggestion", command("acceptSuggestion"));
+router.post("/tasks/:id/stock", command("markTaskStocked"));
 router.post("/tasks/:id/skip", command("skipTask"));
 router.post("/service-records/:id/undo", command("undoService"));
 router.post("/service-records/:id/add-photo", command("addServicePhoto"));

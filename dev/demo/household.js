@@ -83,6 +83,18 @@ const addFurnace = async ({ run, day }, propertyId) => {
     intervalMonths: 12,
     nextDueDate: day(240),
   });
+  await run("addItemDetail", {
+    itemId,
+    kind: "supply",
+    label: "Thermostat batteries",
+    value: "2 × AA",
+  });
+  await run("addItemDetail", {
+    itemId,
+    kind: "detail",
+    label: "Breaker",
+    value: "14, in the garage panel",
+  });
   return itemId;
 };
 

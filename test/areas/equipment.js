@@ -9,6 +9,7 @@ const build = async ({ account: { create }, home, mediaKey }) => {
     item,
     wornItem: await create("/items", { propertyId: home.id, name: "Old boiler" }),
     document: await create("/documents", { itemId, type: "receipt", mediaKey }),
+    itemDetail: await create("/item-details", { itemId, kind: "supply", label: "Filter" }),
     warranty: await create("/warranties", { itemId, startDate: date, lifetime: true }),
   };
 };
@@ -33,6 +34,15 @@ const endpoints = [
   ],
   ["PATCH /documents/:id", "editDocument", selectId("document")],
   ["DELETE /documents/:id", "deleteDocument", selectId("document")],
+  ["GET /item-details", null, selectItemId],
+  ["GET /item-details/:id", null, selectId("itemDetail")],
+  [
+    "POST /item-details",
+    "addItemDetail",
+    ({ item, task }) => ({ itemId: item.id, taskId: task.id, kind: "supply", label: "Belt" }),
+  ],
+  ["PATCH /item-details/:id", "editItemDetail", selectId("itemDetail")],
+  ["DELETE /item-details/:id", "deleteItemDetail", selectId("itemDetail")],
   ["GET /warranties", null, selectItemId],
   ["GET /warranties/:id", null, selectId("warranty")],
   [

@@ -12,6 +12,7 @@ const endpoints = [
   ["GET /tasks/:id", null, selectId("task")],
   ["POST /tasks", "addTask", ({ item }) => ({ itemId: item.id, title: "Oil", intervalDays: 30 })],
   ["PATCH /tasks/:id", "editTask", selectId("task")],
+  ["POST /tasks/:id/stock", "markTaskStocked", ({ task }) => ({ id: task.id, stocked: true })],
   ["POST /tasks/:id/skip", "skipTask", selectId("task")],
   [
     "POST /tasks/accept-suggestion",
@@ -55,6 +56,7 @@ const endpoints = [
 const screens = {
   "owner@tendbook.test": [
     "tasks",
+    "shopping-list",
     "items/{items:Water heater}/plan",
     "tasks/{tasks}",
     "edit/task?id={tasks}",

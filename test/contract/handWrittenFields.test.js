@@ -36,7 +36,8 @@ const BUYER_FIELDS = parseFieldLists({
   properties: "name address kind rented currency",
   units: "propertyId label",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
-    manufactureDate retiredDate`,
+    manufactureDate retiredDate coverKey`,
+  itemDetails: "itemId kind label value taskId",
   documents: "itemId propertyId type name mediaKey mime sizeBytes date",
   warranties: "itemId provider startDate endDate lifetime documentId",
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey

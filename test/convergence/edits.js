@@ -96,6 +96,7 @@ export const EDITS = {
   mails: [run("retryMail", ({ failedMail }) => ({ id: failedMail.id }))],
   documents: [addPhoto("addDocument", ({ item }) => ({ itemId: item.id, type: "photo" }))],
   warranties: [editText("editWarranty", "provider", ({ warranty }) => warranty)],
+  itemDetails: [editText("editItemDetail", "value", ({ itemDetail }) => itemDetail)],
   trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
   shareLinks: [run("revokeShareLink", ({ shareLink }) => ({ id: shareLink.id }))],
   handovers: [run("endHandover", ({ handover }) => ({ id: handover.id }))],

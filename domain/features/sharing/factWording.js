@@ -7,12 +7,14 @@ export const getFactWording = createWording({
   en: {
     types: englishNames.types,
     unnamed: { ...englishNames.categories, other: "Equipment" },
+    detailKinds: { supply: "Supply", detail: "Detail" },
     documentTypes: { manual: "Manual", receipt: "Receipt", warranty: "Warranty", photo: "Photo" },
     serviceKinds: { maintenance: "Maintenance", repair: "Repair" },
   },
   ar: {
     types: arabicNames.types,
     unnamed: { ...arabicNames.categories, other: "جهاز" },
+    detailKinds: { supply: "مستلزم", detail: "تفصيل" },
     documentTypes: { manual: "دليل", receipt: "إيصال", warranty: "ضمان", photo: "صورة" },
     serviceKinds: { maintenance: "صيانة", repair: "إصلاح" },
   },

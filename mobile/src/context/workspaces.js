@@ -65,3 +65,11 @@ export const selectWorkspaces = (view, viewer) => {
     ...oldestFirst(businesses).map(toBusinessWorkspace),
   ];
 };
+
+/** Returns the scopes of all the homes and buildings that the user has not sold. */
+export const listHouseholdScopes = (workspaces) =>
+  unique(
+    workspaces
+      .filter(({ kind, sold }) => kind !== "business" && !sold)
+      .flatMap(({ scopes }) => scopes),
+  );

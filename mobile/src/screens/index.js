@@ -50,7 +50,8 @@ import trash from "./trash";
  * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
  *   `workspaceList`.
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
- * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`.
+ * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`, and `getId(row)` if the
+ *   screen is another record's.
  */
 const AREAS = [
   home,

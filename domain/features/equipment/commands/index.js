@@ -1,4 +1,5 @@
 export * from "./documents.js";
+export * from "./itemDetails.js";
 export * from "./items.js";
 export * from "./mergeItem.js";
 export * from "./moveItem.js";

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { COPIES, FULL_COPIES, READERS } from "../../../schema/destinations.js";
 import { amount, currency, date, id, instant, optional, text } from "../../../schema/fieldRules.js";
-import { notesRule } from "../../../schema/fieldTypes.js";
+import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { CATEGORIES, TYPES } from "../catalog/equipment.js";
 
 const OUTSIDE_TRASH = { filter: ({ deletedAt }) => !deletedAt };
@@ -99,6 +99,7 @@ export const items = defineEntity({
       readers: ["tenant"],
       copies: ["restore", "unitCopy", "replacement"],
     },
+    coverKey: { ...OPTIONAL_FILE, input: true, readers: ["handbook"], copies: FULL_COPIES },
     createdBy: { rule: optional(id), readers: [], copies: [] },
     retiredDate: {
       rule: optional(date),

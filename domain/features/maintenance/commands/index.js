@@ -1,4 +1,5 @@
 export * from "./serviceRecords.js";
 export * from "./suggestions.js";
+export * from "./supplies.js";
 export * from "./tasks.js";
 export * from "./undoService.js";

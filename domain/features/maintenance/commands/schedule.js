@@ -11,6 +11,8 @@ export const putScheduled = async (ctx, task) => {
   if (isTaskCompleted(stored) || isTaskCompleted(scheduled)) {
     scheduled.active = isTaskActive(scheduled, await db.get("items", task.itemId));
   }
+  // New work uses up the supplies that were bought for it.
+  if (scheduled.lastDoneDate > (task.lastDoneDate ?? "")) scheduled.stocked = false;
   return db.put("tasks", scheduled);
 };
 

@@ -125,6 +125,8 @@ export const tasks = defineEntity({
       readers: MEMBERS,
       copies: [...FULL_COPIES, "unitCopy", "delivery"],
     },
+    // The supplies for the next time have been bought.
+    stocked: { rule: z.boolean(), default: false, readers: ["maintainer"], copies: ["restore"] },
     lastDoneDate: { rule: optional(date), readers: MEMBERS, copies: FULL_COPIES },
   },
   isValid: (task) =>

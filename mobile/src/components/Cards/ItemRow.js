@@ -4,16 +4,20 @@ import { useRole } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { CopyButton, Pill, Row, SyncMark, Text } from "../Common";
+import Thumbnail from "../Common/Thumbnail";
+import AttentionPills from "../Equipment/AttentionPills";
 
 /** An item with its model number in view, and a tap away from the clipboard. */
-export default function ItemRow({ row: item, ...props }) {
+export default function ItemRow({ row: item, hidesRoom, ...props }) {
   const { t } = useTranslation();
   const subtitle =
-    dotted(item.brand, usePlaceName(item), item.room) || t(`categories.${item.category}`);
+    dotted(item.brand, usePlaceName(item), !hidesRoom && item.room) ||
+    t(`categories.${item.category}`);
   const isLandlords = useRole(item) === "tenant";
   return (
     <Row
       icon={iconOfItem(item)}
+      leading={item.coverKey ? <Thumbnail mediaKey={item.coverKey} /> : undefined}
       title={item.name}
       subtitle={subtitle}
       trailing={item.model ? <CopyButton text={item.model} /> : undefined}
@@ -24,6 +28,7 @@ export default function ItemRow({ row: item, ...props }) {
           {item.model}
         </Text>
       )}
+      {!item.retiredDate && <AttentionPills item={item} />}
       {isLandlords && <Pill icon="lock-outline" tone="accent" label={t("item.landlords")} />}
       {item.retiredDate && <Pill icon="archive-outline" tone="neutral" label={t("item.retired")} />}
       <SyncMark id={item.id} />

@@ -14,7 +14,7 @@ const textOf = ({ label, detail }) => [label, detail];
 const getOptionKey = ({ value }) => String(value);
 
 /** Picks one of `{ value, label, detail, icon }`. A long list can also be searched. */
-export default function PickerSheet({ title, options, value, onPick, onClose }) {
+export default function PickerSheet({ title, options, value, footer, onPick, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
   const found = useSearch(options, query, textOf);
@@ -34,7 +34,7 @@ export default function PickerSheet({ title, options, value, onPick, onClose }) 
     />
   );
   return (
-    <Sheet title={title} fullHeight={isSearchable} onClose={onClose}>
+    <Sheet title={title} fullHeight={isSearchable} footer={footer} onClose={onClose}>
       {isSearchable && <SearchBox label={t("search.title")} value={query} onChange={setQuery} />}
       <VirtualRows rows={found} getKey={getOptionKey} renderRow={renderOption} />
       {found.length === 0 && (

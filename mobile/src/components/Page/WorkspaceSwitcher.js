@@ -7,8 +7,10 @@ import { WORKSPACE_ICONS } from "../../context/workspaces";
 import { useLayout } from "../../hooks/useLayout";
 import { openTab } from "../../navigation/tabs";
 import { TOUCH_TARGET } from "../../styles/theme";
+import Button from "../Common/Button";
 import Icon from "../Common/Icon";
 import IconTile from "../Common/IconTile";
+import Inline from "../Common/Inline";
 import PickerSheet from "../Common/PickerSheet";
 import Text from "../Common/Text";
 import Touchable from "../Common/Touchable";
@@ -38,6 +40,31 @@ export default function WorkspaceSwitcher() {
     return switchTo(id);
   };
 
+  const openEditor = (screen) => {
+    setOpen(false);
+    navigation.navigate(screen);
+  };
+  const addButtons = (
+    <Inline>
+      <Button
+        grow
+        kind="tonal"
+        size="small"
+        icon="home-plus-outline"
+        label={t("property.add")}
+        onPress={() => openEditor("PropertyEditor")}
+      />
+      <Button
+        grow
+        kind="tonal"
+        size="small"
+        icon="briefcase-outline"
+        label={t("home.createBusiness")}
+        onPress={() => openEditor("BusinessEditor")}
+      />
+    </Inline>
+  );
+
   return (
     <>
       <Touchable
@@ -56,6 +83,7 @@ export default function WorkspaceSwitcher() {
           title={t("workspace.title")}
           options={options}
           value={workspace.id}
+          footer={addButtons}
           onPick={chooseWorkspace}
           onClose={() => setOpen(false)}
         />

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { Headline, Notice, Pill, SyncMark, Tabs } from "../../components/Common";
 import AccessPill from "../../components/Members/AccessPill";
 import { Screen, withRecord } from "../../components/Page";
-import { useClient } from "../../context/RecordsContext";
+import { useClient, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import CoverPhoto from "./CoverPhoto";
 import ItemDocuments from "./ItemDocuments";
 import ItemHistory from "./ItemHistory";
 import ItemInfo from "./ItemInfo";
@@ -27,6 +27,7 @@ function Item({ row: item }) {
   const { params } = useRoute();
   const { id } = item;
   const own = usePermission("edit", item);
+  const property = useRow("properties", item.propertyId);
   const editable = own && !item.deletedAt;
   const tab = Object.keys(PARTS).find((name) => name === params?.tab) ?? "info";
   const Part = PARTS[tab];
@@ -47,11 +48,11 @@ function Item({ row: item }) {
   const restore = { label: t("trash.restore"), onPress: () => client.run("restoreItem", { id }) };
 
   return (
-    <Screen title={t("item.one")} actions={editable ? [share, edit] : []}>
+    <Screen title={item.room ?? property?.name} actions={editable ? [share, edit] : []}>
       <Headline
-        icon={iconOfItem(item)}
+        leading={<CoverPhoto item={item} editable={editable} />}
         title={item.name}
-        subtitle={dotted(kind, usePlaceName(item), item.room)}
+        subtitle={dotted(item.brand, kind !== item.name && kind, usePlaceName(item))}
       >
         {!own && <AccessPill propertyId={item.propertyId} />}
         {item.retiredDate && (

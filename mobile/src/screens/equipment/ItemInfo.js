@@ -6,6 +6,7 @@ import { useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { selectWarranties } from "../../selectors/equipment";
 import ItemActions from "./ItemActions";
+import ItemDetails from "./ItemDetails";
 import ItemFacts from "./ItemFacts";
 import ItemStats from "./ItemStats";
 
@@ -35,6 +36,7 @@ export default function ItemInfo({ item, editable }) {
   return (
     <>
       <ItemStats item={item} />
+      <ItemDetails item={item} editable={editable} />
       <Slot name="itemCards" item={item} />
       <ItemFacts item={item} />
       <Warranties item={item} editable={editable} />

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { CATEGORIES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ItemRow } from "../../components/Cards";
@@ -41,6 +42,22 @@ const retiredLast = (items) => [
   ...items.filter((item) => item.retiredDate),
 ];
 
+/** Returns `items` under a heading for each room. Without any room, there are no headings. */
+const groupByRoom = (t, items) => {
+  const inService = items.filter((item) => !item.retiredDate);
+  const rooms = roomsOf(inService);
+  if (!rooms.length) return items;
+  const byRoom = groupBy(inService, ({ room }) => getRoomKey(room));
+  const groups = [
+    ...rooms.map((room) => [room, byRoom.get(getRoomKey(room))]),
+    [t("item.noRoom"), byRoom.get(undefined) ?? []],
+    [t("item.retired"), items.filter((item) => item.retiredDate)],
+  ];
+  return groups.flatMap(([heading, group], index) =>
+    group.length ? [{ id: `heading/${index}`, heading }, ...group] : [],
+  );
+};
+
 /** While several items are being ticked, the list leaves out those that a landlord shares. */
 const useSelection = (allItems, propertyId) => {
   const { t } = useTranslation();
@@ -75,6 +92,9 @@ export default function ItemList({ title, items: allItems, place }) {
   const found = useSearch(items, useDeferredValue(query), itemText);
   const rows = useMemo(() => retiredLast(found.filter(filter.test)), [found, filter]);
 
+  // Search results keep their ranking.
+  const isGrouped = !query.trim();
+  const listRows = useMemo(() => (isGrouped ? groupByRoom(t, rows) : rows), [t, rows, isGrouped]);
   const add = (params) => navigation.navigate("ItemEditor", { ...place, ...params });
   const mayAdd = usePermission("edit", useRow("properties", place.propertyId));
   const hasItems = items.length > 0;
@@ -108,7 +128,12 @@ export default function ItemList({ title, items: allItems, place }) {
     selection.isActive ? (
       <ItemChoice item={row} ticks={ticks} />
     ) : (
-      <ItemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
+      <ItemRow
+        row={row}
+        hidesRoom={isGrouped && !row.retiredDate}
+        selected={row.id === openId}
+        onPress={() => open(row.id)}
+      />
     );
 
   return (
@@ -119,7 +144,7 @@ export default function ItemList({ title, items: allItems, place }) {
       <ListScreen
         title={title}
         header={header}
-        rows={rows}
+        rows={listRows}
         renderRow={renderRow}
         empty={empty}
         actions={[mayAdd && selection.action]}

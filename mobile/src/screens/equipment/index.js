@@ -4,6 +4,7 @@ import { findItems, findOfItems, itemText } from "../../selectors/equipment";
 import Document from "./Document";
 import { Equipment, PropertyItems } from "./Equipment";
 import Item from "./Item";
+import { DetailRow } from "./ItemDetails";
 import ItemEditor from "./ItemEditor";
 import MergeItem from "./MergeItem";
 import ReceivedFiles from "./ReceivedFiles";
@@ -37,6 +38,14 @@ export default {
         textOf: itemText,
         Row: ItemRow,
         screen: "Item",
+      },
+      {
+        key: "details",
+        select: (view) => findOfItems(view, "itemDetails"),
+        textOf: ({ label, value }) => [label, value],
+        Row: DetailRow,
+        screen: "Item",
+        getId: ({ itemId }) => itemId,
       },
     ],
     recordKinds: [

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Inline, Row, Section, SyncMark, VirtualRows } from "../../components/Common";
+import { Card, Row, Section, SyncMark, VirtualRows } from "../../components/Common";
 import AccessPill from "../../components/Members/AccessPill";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
@@ -34,24 +34,6 @@ export default function WorkspaceList() {
           )}
         />
       </Card>
-      <Inline>
-        <Button
-          grow
-          kind="tonal"
-          size="small"
-          icon="home-plus-outline"
-          label={t("property.add")}
-          onPress={() => navigation.navigate("PropertyEditor")}
-        />
-        <Button
-          grow
-          kind="tonal"
-          size="small"
-          icon="briefcase-outline"
-          label={t("home.createBusiness")}
-          onPress={() => navigation.navigate("BusinessEditor")}
-        />
-      </Inline>
     </Section>
   );
 }

@@ -3,6 +3,7 @@ import { findOfItems } from "../../selectors/equipment";
 import Entry from "./Entry";
 import LogEntry from "./LogEntry";
 import PlanBuilder from "./PlanBuilder";
+import ShoppingList, { ShoppingListLink } from "./ShoppingList";
 import Task from "./Task";
 import TaskEditor from "./TaskEditor";
 import Tasks from "./Tasks";
@@ -12,11 +13,13 @@ export default {
   screens: {
     PlanBuilder: { component: PlanBuilder, path: "items/:id/plan" },
     Task: { component: Task, path: "tasks/:id" },
+    ShoppingList: { component: ShoppingList, path: "shopping-list" },
     TaskEditor: { component: TaskEditor, path: "edit/task" },
     Entry: { component: Entry, path: "history/:id" },
     LogEntry: { component: LogEntry, path: "edit/entry" },
   },
   slots: {
+    moreLinks: [ShoppingListLink],
     recordKinds: [
       {
         key: "history",

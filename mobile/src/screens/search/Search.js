@@ -46,7 +46,10 @@ export default function Search({ navigation }) {
       header={<SearchBox label={t("search.hint")} value={typed} onChange={setTyped} autoFocus />}
       rows={query ? everything.flatMap(resultsOf) : []}
       renderRow={({ row, source }) => (
-        <source.Row row={row} onPress={() => navigation.navigate(source.screen, { id: row.id })} />
+        <source.Row
+          row={row}
+          onPress={() => navigation.navigate(source.screen, { id: source.getId?.(row) ?? row.id })}
+        />
       )}
       empty={
         <EmptyState

@@ -2,7 +2,9 @@ import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { ENTRY_LOOKS } from "../../components/Cards";
 import { describeWarrantyName } from "../../components/Equipment/describeWarrantyName";
+import { DETAIL_ICONS } from "../../components/Equipment/detailIcons";
 import { findOfItems } from "../../selectors/equipment";
+import { describeDetail } from "../../selectors/supplies";
 import { DOCUMENT_ICONS, iconOfItem } from "../../styles/equipmentIcons";
 
 const RECORD_LOOKS = {
@@ -14,6 +16,11 @@ const RECORD_LOOKS = {
   warranties: (t, warranty) => ({
     name: describeWarrantyName(t, warranty),
     icon: "shield-outline",
+  }),
+  itemDetails: (t, detail) => ({
+    name: describeDetail(detail),
+    icon: DETAIL_ICONS[detail.kind],
+    kind: t(`detail.${detail.kind}.one`),
   }),
   tasks: (t, { title }) => ({ name: title, icon: "calendar-sync-outline", kind: t("task.one") }),
   serviceRecords: (t, { summary, kind }) => ({

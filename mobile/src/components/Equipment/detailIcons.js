@@ -1,0 +1,1 @@
+export const DETAIL_ICONS = { supply: "cart-outline", detail: "tag-text-outline" };
