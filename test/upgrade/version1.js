@@ -63,11 +63,12 @@ export const loadDisk = async (name) => {
 
 /**
  * Starts a server on the fixture's database and media, at the time when they were written.
- * `originalRows` and `originalFiles` are those before the upgrade.
+ * `originalRows` and `originalFiles` are those before the upgrade, after `editRows(rowsByTable)`.
  */
-const startUpgradedServer = async () => {
+const startUpgradedServer = async (editRows) => {
   const { "database.json": json, ...originalFiles } = await unzip(readFixture("server.zip"));
   const originalRows = JSON.parse(json);
+  editRows?.(originalRows);
   const database = await createThrowawayDatabase();
   await loadDatabase(database.url, originalRows);
   const server = await startServer("memory", {
@@ -91,9 +92,9 @@ const startUpgradedServer = async () => {
 };
 
 /** One upgraded server for a Jest file or `describe`. */
-export const useUpgradedServer = () => {
+export const useUpgradedServer = (editRows) => {
   const server = {};
-  beforeAll(async () => void Object.assign(server, await startUpgradedServer()));
+  beforeAll(async () => void Object.assign(server, await startUpgradedServer(editRows)));
   afterAll(() => server.close?.());
   return server;
 };
