@@ -1,0 +1,44 @@
+import { insertCopies } from "@tendbook/domain/schema/copyRecords.js";
+import { toOwnId } from "./contents.js";
+import { OFFERED_TABLES } from "./deletedSince.js";
+import { buildRestoredRows, trashCopies } from "./workspaces.js";
+
+/** Every row is copied, so that references to those that still exist are mapped too. */
+const buildDeletedRows = (ctx, { scope, records, ids }, deletedIds, options) => {
+  const exportedFiles = records.documents.map((document) => [document.mediaKey, document]);
+  return buildRestoredRows(ctx, records, {
+    ...options,
+    scope,
+    deriveId: (table, id) => ids[table].get(id) ?? null,
+    storedFiles: new Map([...exportedFiles, ...options.storedFiles]),
+  }).filter(({ row }) => deletedIds.has(row.id));
+};
+
+const listIds = (copies) => copies.map(({ row }) => row.id);
+
+/**
+ * Brings back the result of `findDeletedSince`. Returns the `offeredIds` that the trash now lists,
+ * and the `reinstatedIds` of the rows that have no trash, such as customers.
+ */
+export const returnDeleted = async (ctx, workspace, options) => {
+  const deletedIds = new Set(
+    Object.entries(workspace.deletedRecords).flatMap(([table, rows]) =>
+      rows.map(({ id }) => workspace.ids[table].get(id)),
+    ),
+  );
+  const copies = deletedIds.size ? buildDeletedRows(ctx, workspace, deletedIds, options) : [];
+  const offered = copies.filter(({ table }) => OFFERED_TABLES.includes(table));
+  for (const { table, row } of offered) {
+    if (table === "items") row.deletedAt = ctx.now;
+    // Its job would remove an entry whose id it did not derive.
+    row.jobId &&= toOwnId(ctx.viewer.user, row.jobId);
+  }
+  await insertCopies(ctx, copies);
+  // An item in the trash takes its records along.
+  const isListed = ({ itemId }) => !deletedIds.has(itemId);
+  await trashCopies(ctx, offered, isListed);
+  return {
+    offeredIds: listIds(offered.filter(({ row }) => isListed(row))),
+    reinstatedIds: listIds(copies.filter(({ table }) => !OFFERED_TABLES.includes(table))),
+  };
+};
