@@ -9,7 +9,8 @@ const COLUMNS = `
     add "cost" numeric(14, 2) check ("cost" >= 0),
     add "currency" char(3),
     add "provider" text,
-    add "notes" text;`;
+    add "notes" text,
+    add "earlierRepairs" jsonb not null default '[]';`;
 
 // Each check-in without a tenancy starts one, which takes the check-outs up to the first signed
 // one. It has no members, so nobody gains access. It stays open only if nothing came after it.
@@ -64,7 +65,8 @@ export const up = (knex) =>
 
 export const down = (knex) =>
   knex.raw(`
-    alter table "problems" drop "cost", drop "currency", drop "provider", drop "notes";
+    alter table "problems" drop "cost", drop "currency", drop "provider", drop "notes",
+      drop "earlierRepairs";
     alter table "inspections"
       drop "commentsDevice", drop "supersededSignature", drop "unsignedChanges";
     update "tenancies" set "endDate" = "startDate"

@@ -10,6 +10,7 @@ import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
 import { formatUnit } from "../../rentals/formatUnit.js";
+import { listPaidRepairs } from "../../rentals/paidRepairs.js";
 import { expensesOf } from "../spending.js";
 import { HANDBOOK_STYLES } from "./handbookStyles.js";
 
@@ -112,12 +113,9 @@ const chapter = (book, title, items) =>
 
 /** A problem keeps the cost of a repair to no item. */
 const otherRepairs = (book, problems) => {
-  const entries = problems.map((problem) => ({
-    ...problem,
-    kind: "repair",
-    date: problem.resolvedDate ?? problem.createdAt.slice(0, 10),
-    summary: problem.resolution,
-  }));
+  const entries = problems
+    .flatMap(listPaidRepairs)
+    .map((repair) => ({ ...repair, kind: "repair" }));
   return (
     entries.length > 0 &&
     html`<h2>${book.t("otherRepairs")}</h2>

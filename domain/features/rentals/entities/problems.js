@@ -9,6 +9,8 @@ const REPAIR_DETAIL = { shownToAuthor: true, readers: [], copies: ["restore"] };
 
 const IN_HANDBOOK = { extra: "costs", readers: [...SHARED.readers, "handbook"] };
 
+const earlierRepair = z.object({ date, summary: optional(text(500)), cost: amount, currency });
+
 const RESTORE = {
   override: ({ resolvedDate }, { user }) => ({
     reportedBy: user.id,
@@ -24,7 +26,7 @@ export const problems = defineEntity({
     ...NO_READERS,
     tenant: { filter: ({ tenancyId }) => Boolean(tenancyId) },
     maintainer: true,
-    handbook: { filter: ({ cost }, { extras }) => Boolean(cost && extras?.includes("costs")) },
+    handbook: { filter: (problem, { extras }) => Boolean(extras?.includes("costs")) },
   },
   copies: { ...NO_COPIES, restore: RESTORE },
   exported: true,
@@ -61,6 +63,14 @@ export const problems = defineEntity({
     },
     provider: { rule: optional(text(80)), ...REPAIR_DETAIL },
     notes: { rule: notesRule, ...REPAIR_DETAIL },
+    // The repairs to no item after which the problem was reopened.
+    earlierRepairs: {
+      rule: z.array(earlierRepair),
+      default: [],
+      extra: "costs",
+      readers: ["handbook"],
+      copies: ["restore"],
+    },
   },
   isValid: (problem) => !problem.cost || Boolean(problem.currency),
   getTenancyFilter: ({ tenancyId }) => ({ id: tenancyId }),

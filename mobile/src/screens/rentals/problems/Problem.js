@@ -69,6 +69,10 @@ function Problem({ row: problem }) {
             label: t("problem.reportedBy"),
             value: dotted(problem.reporterName, format.day(problem.createdAt)),
           },
+          ...(problem.earlierRepairs ?? []).map((repair) => ({
+            label: dotted(format.date(repair.date), repair.summary),
+            value: format.money(repair.cost, repair.currency),
+          })),
           { label: t("entry.cost"), value: cost && format.money(cost, currency) },
           { label: t("entry.provider"), value: problem.provider },
           { label: t("common.notes"), value: problem.notes },
