@@ -1,11 +1,12 @@
+import { isSecureUrl } from "@tendbook/domain/features/phones/serverUrl.js";
+import { readPhoneSettings } from "./phoneSettings.js";
+
 const REQUIRED = ["DATABASE_URL", "SMTP_URL", "MAIL_FROM", "MEDIA_DIR", "PUBLIC_URL", "PORT"];
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const readPublicUrl = (text) => {
   const url = URL.parse(text);
-  const secure =
-    url?.protocol === "https:" || (url?.protocol === "http:" && LOOPBACK.test(url.hostname));
-  if (!secure) throw new Error("PUBLIC_URL must be an https:// address, unless it is on loopback.");
+  if (!url || !isSecureUrl(url))
+    throw new Error("PUBLIC_URL must be an https:// address, unless it is on loopback.");
   if (url.pathname !== "/") throw new Error("PUBLIC_URL must have no path.");
   return url.origin;
 };
@@ -36,5 +37,6 @@ export const readSettings = (env) => {
     chromiumPath: env.CHROMIUM_PATH || undefined,
     speechCommand: env.SPEECH_COMMAND || undefined,
     trustProxy: readTrustProxy(env.TRUST_PROXY),
+    ...readPhoneSettings(env),
   };
 };
