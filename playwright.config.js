@@ -1,10 +1,14 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { LAUNCH_OPTIONS } from "./test/browser/chromium.js";
 
 export default defineConfig({
   testDir: "test/browser",
   testMatch: "*.spec.js",
-  workers: 2,
+  // A worker, with its server and its browser, keeps more than one core busy.
+  workers: Math.ceil(availableParallelism() * 0.75),
+  // Plain JavaScript needs no Babel transform.
+  build: { external: ["**/*.js"] },
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: "list",

@@ -1,5 +1,5 @@
-import AxeBuilder from "@axe-core/playwright";
 import { unique } from "@tendbook/domain/utils/lists.js";
+import axe from "axe-core";
 import { newEmail } from "../support/account.js";
 import { prepareTour, STOPS } from "../support/demoTour.js";
 import { newHousehold } from "../support/household.js";
@@ -36,12 +36,13 @@ const waitUntilRendered = async (page) => {
 };
 
 const findSeriousViolations = async (page) => {
-  const { violations } = await new AxeBuilder({ page })
+  // Injecting axe costs twice as much as a run, so a page keeps it from screen to screen.
+  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
     // Every rule still runs; axe only skips describing the nodes that pass.
-    .options({ resultTypes: ["violations"] })
-    .setLegacyMode()
-    .exclude("iframe")
-    .analyze();
+    const results = await window.axe.run({ exclude: ["iframe"] }, { resultTypes: ["violations"] });
+    return results.violations;
+  });
   return violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))
     .map(({ id, nodes: [node] }) => `${id}: ${node.html} ${node.failureSummary}`);
@@ -58,7 +59,7 @@ test.describe.configure({ mode: "parallel", timeout: 600_000 });
 test("sign-in and getting started are accessible", async ({ person }) => {
   await person.visit();
   await checkScreen(person, "sign-in");
-  await person.signIn(newEmail());
+  await person.signInWithCode(newEmail());
   await checkScreen(person, "getting started");
 });
 
@@ -80,20 +81,25 @@ test("the check reports a button without a name", async ({ page }) => {
   expect(await findSeriousViolations(page)).toContainEqual(expect.stringMatching(/^button-name/));
 });
 
-for (const email of unique(STOPS.map(([login]) => login))) {
-  for (const { description, options, language } of DEVICES) {
-    test(`every screen of ${email} is accessible ${description}`, async ({ server, newPerson }) => {
-      const { paths } = await prepareTour(server, email);
-      const person = await newPerson(options);
-      await person.signIn(email, "settings");
-      await person.isSynced();
-      if (language) await person.choose(language);
-      for (const [screenName, path] of paths) {
-        await test.step(screenName || "Home", async () => {
-          await navigateInApp(person.page, path);
-          await checkScreen(person, screenName);
-        });
-      }
-    });
-  }
+for (const { description, options, language } of DEVICES) {
+  test.describe(description, () => {
+    // Each worker has its own server, so a device's tours share one to seed the demo once.
+    test.describe.configure({ mode: "default" });
+
+    for (const email of unique(STOPS.map(([login]) => login))) {
+      test(`every screen of ${email} is accessible`, async ({ server, newPerson }) => {
+        const { paths } = await prepareTour(server, email);
+        const person = await newPerson(options);
+        await person.signIn(email, "settings");
+        await person.isSynced();
+        if (language) await person.choose(language);
+        for (const [screenName, path] of paths) {
+          await test.step(screenName || "Home", async () => {
+            await navigateInApp(person.page, path);
+            await checkScreen(person, screenName);
+          });
+        }
+      });
+    }
+  });
 }
