@@ -11,4 +11,6 @@ export default {
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["<rootDir>/test/integration/", "/node_modules/"],
   testTimeout: 120_000,
+  // Node never frees the ES modules of a finished test file, so Jest restarts a worker that grows.
+  workerIdleMemoryLimit: "1GB",
 };
