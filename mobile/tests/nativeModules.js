@@ -1,6 +1,7 @@
 // Stand-ins for the native code that jest-expo does not cover.
 
 import "react-native-gesture-handler/jestSetup";
+import { Image } from "react-native";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -19,6 +20,8 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   // The real list needs a native view's handle.
   BottomSheetFlatList: jest.requireActual("react-native").FlatList,
 }));
+// jest-expo's ImageLoader has an older signature than React Native calls it with.
+Image.getSize = (uri, onSuccess) => onSuccess(320, 240);
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   selectionAsync: jest.fn(async () => {}),

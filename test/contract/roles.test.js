@@ -30,6 +30,8 @@ const EXCEPTIONS = {
   editService: { maintainer: "denied" },
   addServicePhoto: { maintainer: "denied" },
   removeServicePhoto: { maintainer: "denied" },
+  // Only its author undoes an entry.
+  undoService: { owner: "denied", maintainer: "denied" },
   // A tenant does not act for the landlord.
   withdrawProblem: { tenant: "denied" },
   editInspection: { tenant: "denied" },

@@ -8,8 +8,8 @@ const TABLE = "serviceRecords";
 
 const UNDO_WINDOW_MS = 5 * MINUTE;
 
-const hasDetails = ({ jobId, notes, cost, provider, photoKeys }) =>
-  Boolean(jobId || notes || cost || provider || photoKeys?.length);
+const hasDetails = ({ jobId, notes, cost, provider, billKey, photoKeys }) =>
+  Boolean(jobId || notes || cost || provider || billKey || photoKeys?.length);
 
 const canUndo = ({ viewer, now }, record) =>
   record.createdBy === viewer.user.id &&

@@ -1,3 +1,5 @@
+import { pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
+import { isRecurring } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { playHaptic } from "../../device/haptics";
@@ -5,16 +7,19 @@ import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 
 /** Returns a function that logs `task` as done on `date`, without a form, and offers to undo it. */
-export const useMarkDone = ({ id: taskId, itemId, title }, date) => {
+export const useMarkDone = (task, date) => {
   const { t } = useTranslation();
   const client = useClient();
   const format = useFormat();
   const { toast } = useFeedback();
   return async () => {
-    const { id } = await client.run("logService", { itemId, taskId, summary: title, date });
-    const { nextDueDate } = client.view.get("tasks", taskId);
+    const entry = { ...pickParent(task), taskId: task.id, summary: task.title, date };
+    const { id } = await client.run("logService", entry);
+    const message = isRecurring(task)
+      ? t("entry.nextDue", { date: format.date(client.view.get("tasks", task.id).nextDueDate) })
+      : t("several.done", { count: 1 });
     playHaptic("success");
-    toast(t("entry.nextDue", { date: format.date(nextDueDate) }), {
+    toast(message, {
       label: t("common.undo"),
       onPress: () => client.run("undoService", { id }),
     });
