@@ -11,6 +11,7 @@ import { newEmail, toAccount } from "./account.js";
 import { createTestClock } from "./clock.js";
 import { cloneTemplateDatabase } from "./database.js";
 import { createFakeMailer } from "./fakeMailer.js";
+import { FAKE_SPEECH_COMMAND } from "./speech.js";
 
 /** The stores that the API tests run on. test/stores.test.js checks that the two behave alike. */
 export const STORES = (process.env.TEST_STORES ?? "postgres").split(",");
@@ -26,6 +27,7 @@ export const startServer = async (storeKind = "postgres", given = {}) => {
     mailer: createFakeMailer(),
     clock: createTestClock(),
     chromiumPath: process.env.CHROMIUM_PATH,
+    speechCommand: FAKE_SPEECH_COMMAND,
     ...given,
   });
   const app = createApp(parts);
