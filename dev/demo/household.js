@@ -1,4 +1,5 @@
 import { drawLeaflet, drawSlip } from "./papers.js";
+import { addPropertyRecords } from "./propertyRecords.js";
 
 const addHeater = async ({ run, day, upload }, propertyId) => {
   const { id: itemId } = await run("addItem", {
@@ -157,6 +158,7 @@ const seed = async ([maya, sam]) => {
   });
   await maya.admit(sam, { scopeType: "property", scopeId: home.id, role: "owner" });
   await addHeater(maya, home.id);
+  await addPropertyRecords(maya, sam, home.id);
   await maya.share([await addFurnace(maya, home.id)]);
   for (const {
     age,

@@ -15,6 +15,7 @@ const createFormat = (locale) => {
   const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
   // Right to left, a symbol such as US$ comes apart.
   const currencyDisplay = directionOf(locale.split("-")[0]) === "rtl" ? "code" : "symbol";
+  const monthFormats = new Map();
   const currencies = new Map();
   const inCurrency = (currency) =>
     entryOf(currencies, currency, () => {
@@ -31,6 +32,13 @@ const createFormat = (locale) => {
   return {
     /** A YYYY-MM-DD date, which reads the same in every time zone. */
     date: (date) => calendar.format(new Date(date)),
+    /** The name of a date's month. `width` is "long", "short" or "narrow". */
+    month: (date, width) =>
+      entryOf(
+        monthFormats,
+        width,
+        () => new Intl.DateTimeFormat(locale, { month: width, timeZone: "UTC" }),
+      ).format(new Date(date)),
     number: (value) => decimal.format(Number(value)),
     money: (amount, currency) => inCurrency(currency).format(Number(amount)),
   };

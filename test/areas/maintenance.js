@@ -57,6 +57,9 @@ const screens = {
   "owner@tendbook.test": [
     "tasks",
     "shopping-list",
+    "year",
+    "edit/task?propertyId={properties}",
+    "edit/document?propertyId={properties}",
     "items/{items:Water heater}/plan",
     "tasks/{tasks}",
     "edit/task?id={tasks}",

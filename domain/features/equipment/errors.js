@@ -7,4 +7,5 @@ export default {
   duplicate_on_job: "The duplicate is named on a job. Keep that item, and merge the other into it.",
   merged_notes_too_long: "The two items' notes are too long together. Shorten one first.",
   one_off_skipped: "This task does not repeat. Reschedule it or delete it instead.",
+  bill_not_pdf: "A bill is one PDF. Add a picture of a bill as a photo.",
 };

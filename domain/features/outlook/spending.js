@@ -22,8 +22,13 @@ export const expensesOf = ({ items, serviceRecords, problems = [] }) => {
     const upkeep = entriesOf(item).map((entry) => toUpkeep(entry, category, entry.date));
     return [{ kind: "purchase", amount: price, currency, category, year }, ...upkeep];
   };
-  const repairsToNoItem = problems.map((row) => toUpkeep(row, "other", row.resolvedDate));
-  return [...items.flatMap(ofItem), ...repairsToNoItem].filter(({ amount }) => Number(amount) > 0);
+  const workOnNoItem = [
+    ...serviceRecords
+      .filter(({ itemId }) => !itemId)
+      .map((row) => toUpkeep(row, "other", row.date)),
+    ...problems.map((row) => toUpkeep(row, "other", row.resolvedDate)),
+  ];
+  return [...items.flatMap(ofItem), ...workOnNoItem].filter(({ amount }) => Number(amount) > 0);
 };
 
 /** The currencies of some expenses, the most used first. */

@@ -49,7 +49,7 @@ export const selectTasksDue = (view, scope, today) => {
   const urgencyOf = urgencyOn(today);
   const isInUse = (item) => item && !item.deletedAt && !item.retiredDate;
   const isDue = ({ active, nextDueDate, itemId }) =>
-    active && urgencyOf(nextDueDate) !== "later" && isInUse(view.get("items", itemId));
+    active && urgencyOf(nextDueDate) !== "later" && (!itemId || isInUse(view.get("items", itemId)));
   return soonestFirst(view.find("tasks", { scope }).filter(isDue));
 };
 

@@ -10,7 +10,7 @@ import {
   withoutPhoto,
   withPhoto,
 } from "../../../commands/rows.js";
-import { refused } from "../../../errors/refusal.js";
+import { invalidField, refused } from "../../../errors/refusal.js";
 import { id, ids, optional } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
@@ -18,6 +18,7 @@ import { loadParentFields, PARENT_INPUT } from "../../equipment/commands/loadPar
 import { defineMoveCommand } from "../../equipment/commands/moveRecord.js";
 import { isInHome } from "../../equipment/moves.js";
 import { pickParent } from "../../equipment/recordParent.js";
+import { PDF } from "../../media/files.js";
 import { findRecordCurrency } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { deferLink } from "../../trash/commands/links.js";
@@ -33,9 +34,15 @@ const newRecord = ENTITIES.serviceRecords.inputSchema.extend({
   photoKeys: ids(MAX_PHOTOS).default([]),
 });
 
+const checkBill = async (db, billKey) => {
+  const file = await db.get("media", billKey);
+  if (file && file.mime !== PDF) throw invalidField("billKey", "bill_not_pdf");
+};
+
 const save = async (ctx, record) => {
   const currency = record.cost ? await findRecordCurrency(ctx.db, record) : null;
   const before = await ctx.db.get(TABLE, record.id);
+  if (record.billKey !== before?.billKey) await checkBill(ctx.db, record.billKey);
   const after = await putAsAuthor(ctx, TABLE, { ...record, currency });
   await afterEntryChange(ctx, { before, after });
   return after;

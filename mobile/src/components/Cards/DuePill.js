@@ -1,4 +1,5 @@
 import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { daysBetween } from "@tendbook/domain/utils/dates.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
@@ -11,6 +12,10 @@ export default function DuePill({ task }) {
   const today = useToday();
   const days = daysBetween(today, task.nextDueDate);
 
+  if (isTaskCompleted(task)) {
+    const label = t("task.doneOn", { date: format.date(task.lastDoneDate) });
+    return <Pill tone="success" icon="check" label={label} />;
+  }
   if (!task.active) return <Pill tone="neutral" icon="pause" label={t("task.paused")} />;
   if (days < 0)
     return (

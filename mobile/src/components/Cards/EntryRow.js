@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
-import { usePlaceName } from "../../hooks/usePlaceName";
+import { useParentLabel } from "../../hooks/useParentLabel";
 import { Row, SyncMark, Text, Thumbnail } from "../Common";
 
 export const ENTRY_LOOKS = {
@@ -13,15 +12,14 @@ export const ENTRY_LOOKS = {
 export default function EntryRow({ row: entry, alone, ...props }) {
   const navigation = useNavigation();
   const format = useFormat();
-  const item = useRow("items", entry.itemId);
-  const where = dotted(item?.name, usePlaceName(item));
+  const parent = useParentLabel(entry);
   const photo = entry.photoKeys?.[0];
   return (
     <Row
       {...ENTRY_LOOKS[entry.kind]}
       leading={photo && <Thumbnail mediaKey={photo} />}
       title={entry.summary}
-      subtitle={!alone && where}
+      subtitle={!alone && parent.label}
       onPress={() => navigation.navigate("Entry", { id: entry.id })}
       {...props}
     >

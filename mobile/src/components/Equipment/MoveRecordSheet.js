@@ -1,46 +1,48 @@
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { canMoveBetween } from "@tendbook/domain/features/equipment/moves.js";
-import { useWatch } from "react-hook-form";
+import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
 import { useTranslation } from "react-i18next";
-import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { findItems } from "../../selectors/equipment";
 import { Notice } from "../Common";
 import { FormSheet, SelectField, useRecordForm } from "../Fields";
-import { listItemOptions } from "./itemOptions";
+import { listItemOptions, listPropertyOptions } from "./itemOptions";
+import { useChosenParent } from "./ParentField";
 
 const selectDestinations = (view, viewer, record) => {
-  const { propertyId } = view.get("items", record.itemId) ?? {};
-  const items = findItems(view).filter(
-    (item) =>
-      item.id !== record.itemId &&
-      canMoveBetween(record, item) &&
-      isPermitted(viewer, "edit", item),
-  );
-  return [
-    ...listItemOptions(
+  const { propertyId } = view.get("items", record.itemId) ?? record;
+  const isDestination = (row) =>
+    row.id !== getParentId(record) &&
+    canMoveBetween(record, row) &&
+    isPermitted(viewer, "edit", row);
+  const items = findItems(view).filter(isDestination);
+  const properties = view.find("properties").filter(isDestination);
+  const listOptions = (matches) => [
+    ...listPropertyOptions(
       view,
-      items.filter((item) => item.propertyId === propertyId),
+      properties.filter(({ id }) => matches(id)),
     ),
     ...listItemOptions(
       view,
-      items.filter((item) => item.propertyId !== propertyId),
+      items.filter((item) => matches(item.propertyId)),
     ),
   ];
+  return [...listOptions((id) => id === propertyId), ...listOptions((id) => id !== propertyId)];
 };
 
-/** Asks for the item to which `command` moves an entry or a document. */
+/** Asks for the item or property to which `command` moves an entry or a document. */
 export default function MoveRecordSheet({ command, record, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
   const options = useRecords(selectDestinations, useViewer(), record);
-  const form = useRecordForm({ itemId: "" });
-  const item = useRow("items", useWatch({ control: form.control, name: "itemId" }));
+  const form = useRecordForm({ parentId: "" });
+  const { parent, getParentInput } = useChosenParent(form);
 
-  const move = async ({ itemId }) => {
-    await client.run(command, { id: record.id, itemId });
-    toast(t("move.done", { name: item.name }));
+  const move = async () => {
+    await client.run(command, { id: record.id, ...getParentInput() });
+    toast(t("move.done", { name: parent.name }));
   };
 
   return (
@@ -52,12 +54,12 @@ export default function MoveRecordSheet({ command, record, onClose }) {
       onClose={onClose}
     >
       <SelectField
-        name="itemId"
+        name="parentId"
         label={t("item.one")}
         hint={!options.length && t("move.noOtherItem")}
         options={options}
       />
-      {item && item.scope !== record.scope && (
+      {parent && parent.scope !== record.scope && (
         <Notice tone="warning" message={t("move.recordLeavesHome")} />
       )}
     </FormSheet>

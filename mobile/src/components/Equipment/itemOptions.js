@@ -23,3 +23,12 @@ export const listItemOptions = (view, items) =>
       ),
     };
   });
+
+/** Returns a picker's options for `properties`, to stand beside those of items. */
+export const listPropertyOptions = (view, properties) =>
+  alphabetical(properties).map(({ id, name, customerId }) => ({
+    value: id,
+    label: name,
+    icon: "home-outline",
+    detail: dotted(view.get("customers", customerId)?.name, getI18n().t("property.whole")),
+  }));

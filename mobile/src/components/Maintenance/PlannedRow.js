@@ -1,14 +1,18 @@
 import { useTranslation } from "react-i18next";
+import { useRecords } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
-import { describeRepeat, TaskRow } from "../Cards";
+import { selectAssigneeName } from "../../selectors/assignees";
+import { TaskRow } from "../Cards";
+import { describeSchedule } from "./describeSchedule";
 
 export default function PlannedRow({ row, ...props }) {
   const { t } = useTranslation();
+  const assigneeName = useRecords(selectAssigneeName, row);
   return (
     <TaskRow
       row={row}
       icon="calendar-sync-outline"
-      subtitle={dotted(t("task.repeats", { how: describeRepeat(t, row) }), row.supplies)}
+      subtitle={dotted(describeSchedule(t, row), row.supplies, assigneeName)}
       {...props}
     />
   );

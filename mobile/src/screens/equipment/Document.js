@@ -1,20 +1,23 @@
+import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { describeDocumentFacts } from "../../components/Equipment/describeDocument";
+import DocumentFields, { BLANK_DOCUMENT } from "../../components/Equipment/DocumentFields";
 import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
-import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
+import { FormSheet, useRecordForm } from "../../components/Fields";
 import { withRecord } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
-import { useClient, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
-import { getDocumentTypeOptions } from "./AddDocuments";
+import { selectParent } from "../../selectors/recordParents";
 import FileScreen from "./FileScreen";
 
-function DocumentEditor({ document, onClose }) {
+function DocumentEditor({ document, parent, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ name: "", type: "" }, document);
+  const form = useRecordForm(BLANK_DOCUMENT, document);
   const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: document });
   const save = (values, { changes, seen }) =>
     client.run(
@@ -24,8 +27,7 @@ function DocumentEditor({ document, onClose }) {
     );
   return (
     <FormSheet form={form} title={t("document.edit")} onSave={save} onClose={onClose}>
-      <TextField name="name" label={t("common.name")} />
-      <ChoiceField name="type" label={t("item.type")} options={getDocumentTypeOptions(t)} />
+      <DocumentFields parent={parent} currency={document.currency} />
       {notice}
     </FormSheet>
   );
@@ -34,7 +36,7 @@ function DocumentEditor({ document, onClose }) {
 function Document({ row: document }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const item = useRow("items", document.itemId);
+  const parent = useRecords(selectParent, getParentId(document));
   const [editing, setEditing] = useState(false);
   const [isMoving, setIsMoving] = useState(false);
   const edit = {
@@ -51,11 +53,13 @@ function Document({ row: document }) {
   return (
     <FileScreen
       title={t(`document.types.${document.type}`)}
-      subtitle={dotted(item?.name, format.size(document.sizeBytes))}
+      subtitle={dotted(parent?.name, describeDocumentFacts(t, format, document))}
       file={document}
       actions={usePermission("edit", document) ? [edit, move, remove] : []}
     >
-      {editing && <DocumentEditor document={document} onClose={() => setEditing(false)} />}
+      {editing && (
+        <DocumentEditor document={document} parent={parent} onClose={() => setEditing(false)} />
+      )}
       {isMoving && (
         <MoveRecordSheet
           command="moveDocument"

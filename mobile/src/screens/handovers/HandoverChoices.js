@@ -4,6 +4,7 @@ import { RowCard } from "../../components/Cards";
 import { Card, CheckRow, Notice, Section, Text } from "../../components/Common";
 import { SwitchField, TextField, useField } from "../../components/Fields";
 import { dotted } from "../../hooks/useFormat";
+import DocumentChoices from "./DocumentChoices";
 
 function ItemChoice({ row: item, chosen, onChange }) {
   const { t } = useTranslation();
@@ -44,6 +45,7 @@ export default function HandoverChoices({ property, items }) {
         <TextField name="buyerEmail" kind="email" label={t("handover.buyerEmail")} />
       </Card>
       <ItemChoices items={items} />
+      <DocumentChoices property={property} />
       <Section title={t("handover.alsoGive")}>
         <Card>
           {EXTRAS.map((extra) => (

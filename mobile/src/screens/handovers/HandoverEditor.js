@@ -49,7 +49,12 @@ function HandoverEditor({ row: property }) {
   const client = useClient();
   const navigation = useNavigation();
   const items = useRecords(selectItems, property.id);
-  const form = useRecordForm({ buyerEmail: "", itemIds: items.map(({ id }) => id), ...NO_EXTRAS });
+  const form = useRecordForm({
+    buyerEmail: "",
+    itemIds: items.map(({ id }) => id),
+    documentIds: [],
+    ...NO_EXTRAS,
+  });
   const [{ offer, preview, disclosures }, setReview] = useState({});
   const choices = useChoices();
 

@@ -1,10 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { propertyAudience } from "@tendbook/domain/access/audiences.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
-import { Button, Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
-import ItemLink from "../../components/Equipment/ItemLink";
+import {
+  Button,
+  Card,
+  Facts,
+  Headline,
+  Photos,
+  Pill,
+  Row,
+  SyncMark,
+} from "../../components/Common";
 import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
 import { Screen, withRecord } from "../../components/Page";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
@@ -12,6 +21,7 @@ import { useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
+import ParentLink from "./ParentLink";
 
 function Entry({ row: entry }) {
   const { t } = useTranslation();
@@ -31,6 +41,8 @@ function Entry({ row: entry }) {
     onPress: () => navigation.navigate("LogEntry", { id: entry.id }),
   };
   const remove = useTrashAction("deleteService", { id: entry.id, name: entry.summary });
+  const openBill = () =>
+    navigation.navigate("Viewer", { mediaKey: entry.billKey, name: t("entry.bill"), mime: PDF });
 
   return (
     <Screen title={t("entry.one")} actions={[editable && edit, removable && remove]}>
@@ -43,11 +55,22 @@ function Entry({ row: entry }) {
         facts={[
           { label: t("entry.cost"), value: entry.cost && format.money(entry.cost, entry.currency) },
           { label: t("entry.provider"), value: entry.provider },
+          { label: t("entry.doneBy"), value: entry.doneBy },
           { label: t("common.notes"), value: entry.notes },
         ]}
       />
+      {entry.billKey && (
+        <Card rows>
+          <Row
+            icon="receipt-text-outline"
+            title={t("entry.bill")}
+            subtitle="PDF"
+            onPress={openBill}
+          />
+        </Card>
+      )}
       <Slot name="entryCards" entry={entry} />
-      <ItemLink id={entry.itemId} />
+      <ParentLink record={entry} />
       {removable && (
         <Button
           kind="tonal"

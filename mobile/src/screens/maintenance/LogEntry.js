@@ -1,9 +1,11 @@
 import { inheritConsents } from "@tendbook/domain/access/disclosures.js";
+import { getParentId, pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { SERVICE_KINDS } from "@tendbook/domain/features/maintenance/entities/serviceRecords.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
 import { Card, Notice, Row } from "../../components/Common";
+import ParentField, { useChosenParent } from "../../components/Equipment/ParentField";
 import {
   ChoiceField,
   DateField,
@@ -14,30 +16,49 @@ import {
 import { photoEdits } from "../../components/Fields/photoEdits";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import CostFields from "../../components/Maintenance/CostFields";
+import { describeCompletion } from "../../components/Maintenance/describeCompletion";
 import { FormScreen, Missing } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
-import { useClient, useRecords, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useCurrency } from "../../hooks/useCurrency";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
+import { useParentLabel } from "../../hooks/useParentLabel";
 import { useToday } from "../../hooks/useToday";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import { selectParent } from "../../selectors/recordParents";
+import BillField from "./BillField";
+import { DoneByField } from "./MemberFields";
 
 const BLANK = {
+  parentId: "",
   date: "",
   summary: "",
   kind: "repair",
   notes: "",
   cost: "",
   provider: "",
+  doneBy: "",
+  billKey: "",
+  newBills: [],
   photoKeys: [],
   newPhotos: [],
 };
 
 const PHOTO_COMMANDS = { add: "addServicePhoto", remove: "removeServicePhoto" };
 
+/** Returns the input that follows from the form's other values. */
+const deriveInput = ({ provider, newBills: [bill] }) => ({
+  ...(provider.trim() && { doneBy: null }),
+  ...(bill && { billKey: bill.key }),
+});
+
 const editsOf = (opened, values, { changes, seen }, disclosures) => [
-  { name: "editService", input: { ...changes, id: opened.id, disclosures }, seen },
+  {
+    name: "editService",
+    input: { ...changes, ...deriveInput(values), id: opened.id, disclosures },
+    seen,
+    files: values.newBills,
+  },
   ...photoEdits({ ...PHOTO_COMMANDS, target: { id: opened.id }, opened }, values),
 ];
 
@@ -47,21 +68,35 @@ const selectProblemTargets = (view, serviceRecordId = []) =>
     .find("problems", { serviceRecordId })
     .map((row) => ({ table: "problems", row, fieldMap: { resolution: "summary" } }));
 
-function EntryForm({ item, task, entry, isTaskDeleted }) {
+function ParentCard({ parent, supplies }) {
+  const { icon } = useParentLabel(pickParent(parent));
+  return (
+    <Card rows>
+      <Row icon={icon} title={parent.name} subtitle={supplies ?? parent.item?.room} />
+    </Card>
+  );
+}
+
+function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
   const { t } = useTranslation();
   const client = useClient();
   const format = useFormat();
   const { toast } = useFeedback();
   const today = useToday();
-  const currency = useCurrency(item.propertyId);
+  const { displayName, email } = useViewer().user;
   // As it was on opening: a photo that arrives from another device meanwhile was not removed.
   const [opened] = useState(entry);
-  const form = useRecordForm(
-    BLANK,
-    entry ?? { date: today, summary: task?.title, kind: task && "maintenance" },
-  );
+  const defaults = {
+    date: today,
+    summary: task?.title,
+    kind: task && "maintenance",
+    doneBy: displayName ?? email,
+  };
+  const form = useRecordForm(BLANK, { ...(entry ?? defaults), parentId });
+  const { parent, newRow, getParentInput } = useChosenParent(form);
+  const currency = useCurrency(parent?.propertyId);
 
-  const newEntry = { itemId: item.id, scope: item.scope, summary: task?.title };
+  const newEntry = { ...newRow, summary: task?.title };
   const row = entry ?? inheritConsents(newEntry, "summary", task, "title");
   const problemTargets = useRecords(selectProblemTargets, entry?.id);
   const { notice, listDecisions } = useFormDisclosures(
@@ -71,15 +106,19 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
   );
 
   const edit = (values, edits) => client.runAll(editsOf(opened, values, edits, listDecisions()));
-  const add = async ({ newPhotos: files, ...values }) => {
-    const photoKeys = files.map(({ key }) => key);
-    await client.run(
-      "logService",
-      { ...values, itemId: item.id, taskId: task?.id, photoKeys, disclosures: listDecisions() },
-      { files },
-    );
-    const nextDueDate = client.view.get("tasks", task?.id)?.nextDueDate;
-    if (nextDueDate) toast(t("entry.nextDue", { date: format.date(nextDueDate) }));
+  const add = async (values) => {
+    const { newPhotos, newBills } = values;
+    const input = {
+      ...values,
+      ...deriveInput(values),
+      ...getParentInput(),
+      taskId: task?.id,
+      photoKeys: newPhotos.map(({ key }) => key),
+      disclosures: listDecisions(),
+    };
+    await client.run("logService", input, { files: [...newPhotos, ...newBills] });
+    const doneTask = client.view.get("tasks", task?.id);
+    if (doneTask) toast(describeCompletion(t, format, doneTask));
   };
   const save = (values, edits) => {
     if (values.date !== opened?.date) checkWorkDate(values.date, today);
@@ -89,10 +128,9 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
   return (
     <FormScreen form={form} title={t(entry ? "entry.edit" : "entry.add")} onSave={save}>
       {isTaskDeleted && <Notice tone="warning" message={t("draft.taskDeleted")} />}
-      <Card rows>
-        <Row icon={iconOfItem(item)} title={item.name} subtitle={task?.supplies ?? item.room} />
-      </Card>
+      {!asksParent && parent && <ParentCard parent={parent} supplies={task?.supplies} />}
       <Card>
+        {asksParent && <ParentField parent={parent} capability="logWork" />}
         <TextField
           name="summary"
           label={t("entry.summary")}
@@ -115,20 +153,27 @@ function EntryForm({ item, task, entry, isTaskDeleted }) {
       </Card>
       <Card>
         <CostFields currency={entry?.currency ?? currency} />
+        <DoneByField scope={row.scope} />
+        <BillField form={form} />
       </Card>
     </FormScreen>
   );
 }
 
-/** Edits the entry `id`, marks the task `taskId` done, or logs other work on `itemId`. */
+/**
+ * Edits the entry `id`, marks the task `taskId` done, or logs other work on `itemId`. With none of
+ * them, the form asks what the work was for, and starts with `propertyId`.
+ */
 export default function LogEntry({ route: { params = {} } }) {
   const entry = useRow("serviceRecords", params.id);
   const task = useRow("tasks", params.taskId);
   // Outlasts the task, so that the work can still be saved if someone deletes that.
-  const [taskItemId, setTaskItemId] = useState();
-  if (task && task.itemId !== taskItemId) setTaskItemId(task.itemId);
-  const item = useRow("items", entry?.itemId ?? taskItemId ?? params.itemId);
-  if (!item) return <Missing />;
+  const [taskParentId, setTaskParentId] = useState();
+  if (task && getParentId(task) !== taskParentId) setTaskParentId(getParentId(task));
+  const parentId = taskParentId ?? getParentId(entry ?? params);
+  const parent = useRecords(selectParent, parentId);
+  const asksParent = !params.id && !params.taskId && !params.itemId;
+  if (!parent && !asksParent) return <Missing />;
   const isTaskDeleted = Boolean(params.taskId) && !task;
-  return <EntryForm {...{ item, task, entry, isTaskDeleted }} />;
+  return <EntryForm key={parentId} {...{ parentId, asksParent, task, entry, isTaskDeleted }} />;
 }

@@ -1,3 +1,4 @@
+import { pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DuePill } from "../../components/Cards";
@@ -5,27 +6,22 @@ import { CheckRow, Text } from "../../components/Common";
 import SelectionBar from "../../components/Common/SelectionBar";
 import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
-import { useClient, useRecords, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted } from "../../hooks/useFormat";
-import { usePlaceName } from "../../hooks/usePlaceName";
+import { useParentLabel } from "../../hooks/useParentLabel";
 import { useToday } from "../../hooks/useToday";
 import { findOfItems } from "../../selectors/equipment";
 
 export function TaskChoice({ task, ticks }) {
-  const item = useRow("items", task.itemId);
+  const { label } = useParentLabel(task);
   return (
-    <CheckRow
-      title={task.title}
-      subtitle={dotted(item?.name, usePlaceName(item))}
-      {...ticks.boxOf(task)}
-    >
+    <CheckRow title={task.title} subtitle={label} {...ticks.boxOf(task)}>
       <DuePill task={task} />
     </CheckRow>
   );
 }
 
-function LogSheet({ tasks, onDone, onClose }) {
+export function LogSheet({ tasks, onDone, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
@@ -35,10 +31,15 @@ function LogSheet({ tasks, onDone, onClose }) {
 
   const save = async (values) => {
     checkWorkDate(values.date, today);
-    const entryOf = ({ id, itemId, title }) => ({ ...values, itemId, taskId: id, summary: title });
+    const entryOf = (task) => ({
+      ...values,
+      ...pickParent(task),
+      taskId: task.id,
+      summary: task.title,
+    });
     await client.runAll(tasks.map((task) => ({ name: "logService", input: entryOf(task) })));
     toast(t("several.done", { count }));
-    onDone();
+    onDone?.();
   };
 
   return (

@@ -1,14 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
+import { isRecurring } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { useTranslation } from "react-i18next";
-import { describeRepeat, DuePill, EntryRow, RowCard } from "../../components/Cards";
+import { DuePill, EntryRow, RowCard } from "../../components/Cards";
 import { Facts, Headline, Section, SyncMark } from "../../components/Common";
-import ItemLink from "../../components/Equipment/ItemLink";
+import { describeSchedule } from "../../components/Maintenance/describeSchedule";
 import { Screen, withRecord } from "../../components/Page";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
-import { useRecords } from "../../context/RecordsContext";
+import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
+import { selectAssigneeName } from "../../selectors/assignees";
 import { selectHistory } from "../../selectors/equipment";
+import ParentLink from "./ParentLink";
 import TaskButtons from "./TaskButtons";
 
 function Task({ row: task }) {
@@ -18,6 +22,10 @@ function Task({ row: task }) {
   const own = usePermission("edit", task);
   const canLog = usePermission("logWork", task);
   const entries = useRecords(selectHistory, "taskId", task.id);
+  const assigneeName = useRecords(selectAssigneeName, task);
+  const { user } = useViewer();
+  const isOpen = !isTaskCompleted(task);
+  const remindsUser = task.assigneeId ? task.assigneeId === user.id : own;
   const edit = {
     icon: "pencil-outline",
     label: t("task.edit"),
@@ -28,25 +36,30 @@ function Task({ row: task }) {
   return (
     <Screen title={t("task.one")} actions={own ? [edit, remove] : []}>
       <Headline
-        icon="calendar-sync-outline"
+        icon={isRecurring(task) ? "calendar-sync-outline" : "calendar-check-outline"}
         title={task.title}
-        subtitle={t("task.repeats", { how: describeRepeat(t, task) })}
+        subtitle={describeSchedule(t, task)}
       >
         <DuePill task={task} />
         <SyncMark id={task.id} />
       </Headline>
-      {canLog && <TaskButtons task={task} editable={own} />}
+      {canLog && isOpen && <TaskButtons task={task} editable={own} />}
       <Facts
         facts={[
-          { label: t("task.nextDue"), value: format.date(task.nextDueDate) },
-          { label: t("task.supplies"), value: task.supplies },
-          own && {
-            label: t("task.reminder"),
-            value: t("task.remindsBefore", { count: task.leadDays }),
+          {
+            label: t(isRecurring(task) ? "task.nextDue" : "task.due"),
+            value: format.date(task.nextDueDate),
           },
+          { label: t("task.assignee"), value: assigneeName },
+          { label: t("task.supplies"), value: task.supplies },
+          isOpen &&
+            remindsUser && {
+              label: t("task.reminder"),
+              value: t("task.remindsBefore", { count: task.leadDays }),
+            },
         ]}
       />
-      <ItemLink id={task.itemId} />
+      <ParentLink record={task} />
       {entries.length > 0 && (
         <Section title={t("item.tabs.history")}>
           <RowCard rows={entries} Row={EntryRow} alone />

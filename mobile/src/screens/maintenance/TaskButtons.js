@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { dueAfterSkip } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { dueAfterSkip, isRecurring } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Inline } from "../../components/Common";
@@ -22,13 +22,10 @@ function Reschedule({ task, onClose }) {
   );
 }
 
-export default function TaskButtons({ task, editable }) {
+function SkipButton({ task }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirmedRun = useConfirmedRun();
   const date = useFormat().date(dueAfterSkip(task, useToday()));
-  const [rescheduling, setRescheduling] = useState(false);
-
   const question = {
     title: t("task.skipQuestion"),
     message: t("task.skipHelp", { date }),
@@ -36,7 +33,13 @@ export default function TaskButtons({ task, editable }) {
     danger: false,
   };
   const skip = () => confirmedRun("skipTask", { id: task.id, dueDate: task.nextDueDate }, question);
+  return <Button grow kind="tonal" icon="debug-step-over" label={t("task.skip")} onPress={skip} />;
+}
 
+export default function TaskButtons({ task, editable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [rescheduling, setRescheduling] = useState(false);
   return (
     <Inline>
       <Button
@@ -47,7 +50,7 @@ export default function TaskButtons({ task, editable }) {
       />
       {editable && (
         <>
-          <Button grow kind="tonal" icon="debug-step-over" label={t("task.skip")} onPress={skip} />
+          {isRecurring(task) && <SkipButton task={task} />}
           <Button
             grow
             kind="tonal"

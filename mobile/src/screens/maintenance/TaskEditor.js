@@ -1,21 +1,20 @@
+import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
 import { DEFAULT_LEAD_DAYS } from "@tendbook/domain/features/maintenance/dueDates.js";
-import { useWatch } from "react-hook-form";
+import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
-import {
-  ChoiceField,
-  DateField,
-  FieldPair,
-  SwitchField,
-  TextField,
-  useRecordForm,
-} from "../../components/Fields";
+import ParentField, { useChosenParent } from "../../components/Equipment/ParentField";
+import { SwitchField, TextField, useRecordForm } from "../../components/Fields";
 import { FormScreen, Missing } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
-import { useClient, useRow } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
+import { selectParent } from "../../selectors/recordParents";
+import { AssigneeField } from "./MemberFields";
+import ScheduleFields, { getRepeat, withChosenInterval } from "./ScheduleFields";
 import { useDueDateFollower } from "./useDueDateFollower";
 
 const BLANK = {
+  parentId: "",
   title: "",
   repeat: "intervalDays",
   intervalDays: "90",
@@ -23,29 +22,19 @@ const BLANK = {
   nextDueDate: "",
   leadDays: String(DEFAULT_LEAD_DAYS),
   supplies: "",
+  assigneeId: "",
   active: true,
 };
 
-const REPEATS = ["intervalDays", "intervalMonths"];
-
-/** The form holds both intervals, and `repeat` names the one that counts. */
-const withChosenInterval = ({ repeat, intervalDays, intervalMonths, ...fields }, values) => {
-  const touched = [repeat, intervalDays, intervalMonths].some((value) => value !== undefined);
-  return touched ? { ...fields, [values.repeat]: values[values.repeat].trim() || "0" } : fields;
-};
-
-function TaskForm({ item, task, start }) {
+function TaskForm({ task, start }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(
-    BLANK,
-    task ? { ...task, repeat: REPEATS.find((field) => task[field]) } : start,
-  );
-  const repeat = useWatch({ control: form.control, name: "repeat" });
+  const initialValues = task ? { ...task, repeat: getRepeat(task) } : start;
+  const form = useRecordForm(BLANK, { ...initialValues, parentId: getParentId(initialValues) });
+  const { parent, newRow, getParentInput } = useChosenParent(form);
   const { updateDueDate, getChosenDueDate } = useDueDateFollower(form, task);
-  const row = task ?? { itemId: item.id, scope: item.scope };
+  const row = task ?? newRow;
   const { notice, listDecisions } = useFormDisclosures(form, { table: "tasks", row });
-  const repeats = REPEATS.map((value) => ({ value, label: t(`task.${value}.choice`) }));
 
   const edit = (values, { changes: { nextDueDate, ...changes }, seen }) => {
     const edits = [{ ...withChosenInterval(changes, values), disclosures: listDecisions() }];
@@ -56,11 +45,11 @@ function TaskForm({ item, task, start }) {
       edits.map((input) => ({ name: "editTask", input: { ...input, id: task.id }, seen })),
     );
   };
-  const add = (values) => {
+  const add = ({ parentId, ...values }) => {
     const { suggestionKey } = start;
     const input = {
       ...withChosenInterval(values, values),
-      itemId: item.id,
+      ...getParentInput(),
       disclosures: listDecisions(),
     };
     return suggestionKey
@@ -77,46 +66,27 @@ function TaskForm({ item, task, start }) {
           label={t("task.title")}
           placeholder={t("suggestions.replaceFilter")}
         />
+        {start.propertyId && <ParentField parent={parent} capability="edit" />}
         <TextField name="supplies" label={t("task.supplies")} hint={t("task.suppliesHint")} />
         {notice}
       </Card>
       <Card>
-        <ChoiceField
-          name="repeat"
-          label={t("task.repeat")}
-          hint={t(`task.${repeat}.hint`)}
-          options={repeats}
-          onChange={updateDueDate}
-        />
-        <FieldPair>
-          <TextField
-            key={repeat}
-            name={repeat}
-            kind="integer"
-            label={t(`task.${repeat}.label`)}
-            onChange={updateDueDate}
-          />
-          <TextField
-            name="leadDays"
-            kind="integer"
-            label={t("task.leadDays")}
-            hint={t("task.leadDaysHint")}
-          />
-        </FieldPair>
-        <DateField
-          name="nextDueDate"
-          label={t(task ? "task.nextDue" : "task.firstDue")}
-          hint={!task && t("task.firstDueHint")}
-        />
-        {task && <SwitchField name="active" label={t("task.active")} hint={t("task.activeHint")} />}
+        <ScheduleFields isNew={!task} onIntervalChange={updateDueDate} />
+        <AssigneeField scope={row?.scope} />
+        {task && !isTaskCompleted(task) && (
+          <SwitchField name="active" label={t("task.active")} hint={t("task.activeHint")} />
+        )}
       </Card>
     </FormScreen>
   );
 }
 
-/** Edits the task `id`, or adds one to `itemId`, perhaps from a suggestion's title and interval. */
+/**
+ * Edits the task `id`, or adds one to `itemId`, perhaps from a suggestion's title and interval.
+ * With `propertyId` instead, the form asks what the task is for.
+ */
 export default function TaskEditor({ route: { params = {} } }) {
   const task = useRow("tasks", params.id);
-  const item = useRow("items", task?.itemId ?? params.itemId);
-  return item ? <TaskForm item={item} task={task} start={params} /> : <Missing />;
+  const parent = useRecords(selectParent, getParentId(task ?? params));
+  return parent ? <TaskForm task={task} start={params} /> : <Missing />;
 }

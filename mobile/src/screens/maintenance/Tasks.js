@@ -3,19 +3,25 @@ import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { TaskRow } from "../../components/Cards";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import UnitFilter from "../../components/Rentals/UnitFilter";
-import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { usePermission } from "../../hooks/usePermission";
 import { searchRows } from "../../hooks/useSearch";
 import { useTicks } from "../../hooks/useTicks";
 import { useToday } from "../../hooks/useToday";
+import { foldTasks } from "./foldTasks";
 import MarkSeveral, { TaskChoice } from "./MarkSeveral";
 import Task from "./Task";
-import { placesOf, placeToShow, selectTasksAt } from "./taskPlaces";
+import { usePlaceTasks } from "./taskPlaces";
+import { useFoldedRows } from "./useFoldedRows";
+import YearGlance from "./YearGlance";
+
+/** A shorter list is taken in at a glance as it is. */
+const MIN_YEAR_TASKS = 4;
 
 const titleOf = ({ title }) => [title];
 
@@ -24,12 +30,12 @@ const titled = (tasks, words) => {
   return tasks.filter((task) => found.has(task));
 };
 
-const underHeadings = (t, tasks, today) => {
+const selectRowsByUrgency = (view, t, tasks, today, isFolded) => {
   const urgencyOf = urgencyOn(today);
   return [...groupBy(tasks, ({ nextDueDate }) => urgencyOf(nextDueDate))].flatMap(
     ([urgency, group]) => [
       { heading: t(`task.groups.${urgency}`), tone: urgency === "overdue" ? "danger" : "text" },
-      ...group,
+      ...(isFolded ? foldTasks(view, group, urgency) : group),
     ],
   );
 };
@@ -65,13 +71,21 @@ const useTicking = (tasks) => {
 export default function Tasks({ route: { params = {} }, navigation }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { workspace, workspaces } = useWorkspace();
+  const { workspace } = useWorkspace();
   const { open, openId } = useOpenRow("Task");
-  const places = useMemo(() => placesOf(t, workspaces), [t, workspaces]);
-  const place = placeToShow(places, params.place, workspace);
-  const tasks = useRecords(selectTasksAt, place, params.unit);
+  const { places, place, tasks } = usePlaceTasks(params);
   const { shown, ticks, ...ticking } = useTicking(tasks);
-  const rows = useMemo(() => underHeadings(t, shown, today), [t, shown, today]);
+  const folded = useFoldedRows(
+    useRecords(selectRowsByUrgency, t, shown, today, !ticking.active),
+    ({ id }) => ({ selected: id === openId, onPress: () => open(id) }),
+  );
+  const shownProperty = useRow("properties", place.value);
+  const property = useRow("properties", shownProperty?.id ?? workspace.id);
+  const fab = usePermission("edit", property) &&
+    !ticking.active && {
+      label: t("task.add"),
+      onPress: () => navigation.navigate("TaskEditor", { propertyId: property.id }),
+    };
 
   const header = (
     <>
@@ -92,6 +106,12 @@ export default function Tasks({ route: { params = {} }, navigation }) {
           onChange={(unit) => navigation.setParams({ unit })}
         />
       )}
+      {!ticking.active && tasks.length >= MIN_YEAR_TASKS && (
+        <YearGlance
+          tasks={tasks}
+          onPress={() => navigation.navigate("TaskYear", { place: place.value, unit: params.unit })}
+        />
+      )}
       {ticking.active && (
         <SearchBox label={t("several.search")} value={ticking.query} onChange={ticking.setQuery} />
       )}
@@ -108,11 +128,7 @@ export default function Tasks({ route: { params = {} }, navigation }) {
     ? { title: t("search.nothing"), message: t("search.nothingHelp") }
     : { title: t("task.empty"), message: t("task.emptyHelp"), actions: [toEquipment] };
   const renderRow = (row) =>
-    ticking.active ? (
-      <TaskChoice task={row} ticks={ticks} />
-    ) : (
-      <TaskRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />
-    );
+    ticking.active ? <TaskChoice task={row} ticks={ticks} /> : folded.renderRow(row);
 
   return (
     <Split
@@ -122,12 +138,14 @@ export default function Tasks({ route: { params = {} }, navigation }) {
       <ListScreen
         title={t("tabs.Tasks")}
         actions={[ticking.offered && { ...toggle, onPress: ticking.toggle }]}
-        {...{ header, rows, renderRow }}
+        rows={folded.rows}
+        {...{ header, renderRow, fab }}
         empty={<EmptyState icon="calendar-check-outline" {...empty} />}
         footer={
           ticking.active && <MarkSeveral shownTasks={shown} ticks={ticks} onDone={ticking.toggle} />
         }
       />
+      {folded.logSheet}
     </Split>
   );
 }

@@ -16,6 +16,7 @@ export const useDueDateFollower = (form, task) => {
   const [openedTask] = useState(task);
 
   const deriveDueDate = ({ repeat, ...values }) => {
+    if (repeat === "oneOff") return openedTask?.nextDueDate;
     const interval = intervalRules.safeParse({ [repeat]: values[repeat] }).data;
     return openedTask && interval?.[repeat] && getDueDateForInterval(openedTask, interval, today);
   };

@@ -9,16 +9,20 @@ import Spending from "./Spending";
 
 const selectItems = (view, propertyId) => alphabetical(findItems(view, { propertyId }));
 
+const selectHasHistory = (view, propertyId) =>
+  view.find("serviceRecords", { propertyId }).length > 0;
+
 function Outlook({ row: property }) {
   const { t } = useTranslation();
   const items = useRecords(selectItems, property.id);
+  const hasHistory = useRecords(selectHasHistory, property.id);
   return (
     <Screen title={t("outlook.title")}>
-      {items.length ? (
+      {items.length || hasHistory ? (
         <>
           <Text variant="title">{property.name}</Text>
-          <Spending items={items} />
-          <Lifespans items={items} />
+          <Spending propertyId={property.id} items={items} />
+          {items.length > 0 && <Lifespans items={items} />}
         </>
       ) : (
         <NoEquipment property={property} icon="chart-bar" message={t("outlook.emptyHelp")} />

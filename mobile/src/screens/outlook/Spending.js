@@ -16,9 +16,11 @@ import YearColumns from "./YearColumns";
 
 const KINDS = ["all", "purchase", "upkeep"];
 
-const selectExpenses = (view, items) => {
-  const serviceRecords = view.find("serviceRecords", { itemId: items.map(({ id }) => id) });
-  const problems = view.find("problems", { propertyId: items.map(({ propertyId }) => propertyId) });
+const selectExpenses = (view, propertyId, items) => {
+  const serviceRecords = [{ itemId: items.map(({ id }) => id) }, { propertyId }].flatMap((parent) =>
+    view.find("serviceRecords", parent),
+  );
+  const problems = view.find("problems", { propertyId });
   const expenses = expensesOf({ items, serviceRecords, problems });
   return { expenses, currencies: currenciesOf(expenses) };
 };
@@ -50,10 +52,10 @@ function Charts({ spending, currency }) {
 }
 
 /** Spending by year and category, in one currency at a time. */
-export default function Spending({ items }) {
+export default function Spending({ propertyId, items }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { expenses, currencies } = useRecords(selectExpenses, items);
+  const { expenses, currencies } = useRecords(selectExpenses, propertyId, items);
   const [kind, setKind] = useState("all");
   const [chosen, setChosen] = useState(null);
   const currency = currencies.includes(chosen) ? chosen : currencies[0];

@@ -14,12 +14,13 @@ import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
 import { findItemsAt } from "../../selectors/equipment";
+import PropertyRecords, { AddRecordRow } from "./PropertyRecords";
 
 const selectCounts = (view, workspaces, propertyId, today) => {
   const itemId = findItemsAt(view, workspaces, propertyId).map(({ id }) => id);
   const urgencyOf = urgencyOn(today);
-  const due = view
-    .find("tasks", { itemId, active: true })
+  const due = [{ itemId }, { propertyId }]
+    .flatMap((parent) => view.find("tasks", { ...parent, active: true }))
     .filter(({ nextDueDate }) => urgencyOf(nextDueDate) !== "later");
   return { items: itemId.length, due: due.length };
 };
@@ -79,8 +80,10 @@ function Property({ row: property }) {
       <Slot name="propertyCards" property={property} />
       <Card rows>
         <Row icon="toolbox-outline" title={t("tabs.Equipment")} onPress={openItems} />
+        <AddRecordRow property={property} />
         {own && <Slot name="propertyLinks" property={property} />}
       </Card>
+      <PropertyRecords property={property} />
     </Screen>
   );
 }

@@ -3,11 +3,13 @@ import { sortedBy, sortPartially } from "@tendbook/domain/utils/lists.js";
 import { useCallback, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Chips, EmptyState, SearchBox } from "../../components/Common";
+import AddRecordSheet, { useRecordForms } from "../../components/Equipment/AddRecordSheet";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
-import { useRecords } from "../../context/RecordsContext";
+import { useRecords, useRow } from "../../context/RecordsContext";
 import { useSlot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useRecordSearch } from "./useRecordSearch";
+import { useTypeFilter } from "./useTypeFilter";
 
 const selectByKind = (view, kinds, workspace) =>
   kinds
@@ -68,12 +70,19 @@ export default function Records({ navigation }) {
   if (key && !byKind.some(({ kind }) => kind.key === key)) setKey(null);
   // An entry's search text is cached and partly translated, so each language has its own entries.
   const entries = useRecords(selectEntries, byKind, key, i18n.language);
-  const groups = useRecordSearch(entries, useDeferredValue(query).trim());
+  const chosenKind = byKind.find(({ kind }) => kind.key === key)?.kind;
+  const { shownEntries, typeChips } = useTypeFilter(entries, chosenKind);
+  const groups = useRecordSearch(shownEntries, useDeferredValue(query).trim());
   const getRows = useCallback(
     (limit) => groups.flatMap((group) => pickNewest(group, limit)),
     [groups],
   );
   const opened = openId && entries.find(({ id }) => id === openId);
+  const property = useRow("properties", workspace.id);
+  const business = useRow("businesses", workspace.id);
+  // A task is not listed here, and is added from Tasks.
+  const forms = useRecordForms(property ?? business).filter((form) => form.key !== "task");
+  const [isAdding, setIsAdding] = useState(false);
 
   const filters = [
     { value: null, label: t("common.all") },
@@ -83,6 +92,7 @@ export default function Records({ navigation }) {
     <>
       <SearchBox label={t("records.search")} value={query} onChange={setQuery} />
       <Chips scroll label={t("records.kind")} options={filters} value={key} onChange={setKey} />
+      {typeChips && <Chips scroll {...typeChips} />}
     </>
   );
   const empty = byKind.length ? (
@@ -104,7 +114,15 @@ export default function Records({ navigation }) {
           <kind.Row row={row} selected={id === openId} onPress={() => open(id, kind.screen)} />
         )}
         empty={empty}
+        fab={forms.length > 0 && { label: t("records.add"), onPress: () => setIsAdding(true) }}
       />
+      {isAdding && (
+        <AddRecordSheet
+          forms={forms}
+          propertyId={property?.id}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
     </Split>
   );
 }

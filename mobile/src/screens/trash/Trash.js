@@ -11,14 +11,14 @@ import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { selectTrashRows } from "./trashRows";
 
-function TrashedRow({ row: { id, name, icon, kind, item, deletedAt, commands } }) {
+function TrashedRow({ row: { id, name, icon, kind, parent, deletedAt, commands } }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
   const { toast } = useFeedback();
-  const isItem = item.id === id;
-  const canPurge = usePermission("administer", item);
-  const subtitle = dotted(kind, !isItem && item.name, usePlaceName(item));
+  const isItem = parent.id === id;
+  const canPurge = usePermission("administer", parent);
+  const subtitle = dotted(kind, !isItem && parent.name, usePlaceName(parent));
   const date = useFormat().day(shiftInstant(deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {

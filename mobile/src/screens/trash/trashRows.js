@@ -35,15 +35,15 @@ const describeItem = (item) => ({
   deletedAt: item.deletedAt,
   name: item.name,
   icon: iconOfItem(item),
-  item,
+  parent: item,
   commands: { restore: "restoreItem", purge: "purgeItem" },
 });
 
-const describeRecord = (t, { id, deletedAt, table, values }, item) => ({
+const describeRecord = (t, { id, deletedAt, table, values }, parent) => ({
   id,
   deletedAt,
   ...RECORD_LOOKS[table](t, values),
-  item,
+  parent,
   commands: { restore: "restoreRecord", purge: "purgeRecord" },
 });
 
@@ -52,9 +52,13 @@ export const selectTrashRows = (view, viewer, t) => {
   const scope = listPermittedScopes(viewer, "delete");
   const items = view.find("items", { scope, deletedAt: { not: null } }).map(describeItem);
   const records = findOfItems(view, "trashedRecords", { scope }).map((record) =>
-    describeRecord(t, record, view.get("items", record.itemId)),
+    describeRecord(
+      t,
+      record,
+      view.get("items", record.itemId) ?? view.get("properties", record.propertyId),
+    ),
   );
-  // During a first sync, a record can arrive before its item.
-  const rows = [...items, ...records].filter(({ item }) => item);
+  // During a first sync, a record can arrive before its parent.
+  const rows = [...items, ...records].filter(({ parent }) => parent);
   return sortedBy(rows, ({ deletedAt }) => deletedAt).reverse();
 };

@@ -5,10 +5,11 @@ import { EmptyState, Text } from "../../../components/Common";
 import { ListScreen, withRecord } from "../../../components/Page";
 import { useMaintenanceDue } from "../useFirm";
 
-/** A customer's task, which opens as a new job. */
+/** A customer's task, which opens as a new job. A job completes only the tasks of items. */
 export function DueRow({ row: task }) {
   const navigation = useNavigation();
   const book = () => navigation.navigate("JobEditor", { taskId: task.id });
+  if (!task.itemId) return <TaskRow row={task} />;
   return <TaskRow row={task} trailing={undefined} onPress={book} />;
 }
 
