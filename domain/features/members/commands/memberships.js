@@ -6,6 +6,7 @@ import { refused } from "../../../errors/refusal.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { clearFormerAssignees } from "../../maintenance/assignees.js";
 import { moveOut } from "../../rentals/commands/occupancy.js";
+import { ensureRentedHome } from "../../rentals/commands/rentedHome.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
 import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
 import { saveMemberDecisions } from "./memberDecisions.js";
@@ -44,6 +45,7 @@ const settleLostCapabilities = async (ctx, before, after) => {
   // A seller's read-only copy has no capabilities to lose, but it too needs an owner.
   if (isLost("administer") || before.readOnly) await passOnAdministration(ctx, before);
   if (isLost("invite")) await withdrawInvitationsBy(ctx, before);
+  if (isLost("administer")) await ensureRentedHome(ctx, before.userId);
 };
 
 /** Declines or withdraws an invitation, leaves, or removes a member. */

@@ -11,6 +11,8 @@ import {
   checkNotLastRentedHome,
   hasTenants,
 } from "../../rentals/commands/custody.js";
+import { findLandlordIds } from "../../rentals/commands/mails.js";
+import { ensureRentedHomes } from "../../rentals/commands/rentedHome.js";
 import { addFounder } from "./workspaces.js";
 
 const addOwnProperty = (ctx, input) => {
@@ -42,7 +44,12 @@ export const editProperty = defineUpdateCommand({
   table: "properties",
   capability: "edit",
   input: ENTITIES.properties.inputSchema.partial(),
-  run: (ctx, row, changes) => edit(ctx, "properties", row, changes),
+  run: async (ctx, row, changes) => {
+    const edited = edit(ctx, "properties", row, changes);
+    if (edited.kind !== row.kind)
+      await ensureRentedHomes(ctx, await findLandlordIds(ctx.db, row.scope));
+    return edited;
+  },
 });
 
 export const deleteProperty = defineUpdateCommand({
@@ -53,6 +60,8 @@ export const deleteProperty = defineUpdateCommand({
     await checkNothingSigned(ctx, { propertyId: row.id });
     if (await hasTenants(ctx.db, { scope: row.scope })) throw refused("building_occupied");
     await checkNotLastRentedHome(ctx, row);
+    const ownerIds = await findLandlordIds(ctx.db, row.scope);
     await (row.businessId ? purge(ctx, "properties", [row]) : purgeScope(ctx, row.scope));
+    await ensureRentedHomes(ctx, ownerIds);
   },
 });
