@@ -50,6 +50,7 @@ import trash from "./trash";
  * - `overviews`: `{ kinds, Overview }`, Home in those workspaces. It places `notices` and
  *   `workspaceList`.
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
+ *   With `getTypeLabelKey(row)`, the kind can be filtered by type.
  * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`, and `getId(row)` if the
  *   screen is another record's.
  */

@@ -1,7 +1,7 @@
-import { getI18n } from "react-i18next";
-import { DocumentRow, ItemRow } from "../../components/Cards";
+import { ItemRow } from "../../components/Cards";
 import { findItems, findOfItems, itemText } from "../../selectors/equipment";
 import Document from "./Document";
+import documentRecordKind from "./documentRecordKind";
 import { Equipment, PropertyItems } from "./Equipment";
 import Item from "./Item";
 import { DetailRow } from "./ItemDetails";
@@ -48,16 +48,6 @@ export default {
         getId: ({ itemId }) => itemId,
       },
     ],
-    recordKinds: [
-      {
-        key: "documents",
-        find: (view, { scopes }) => findOfItems(view, "documents", { scope: scopes }),
-        dateOf: ({ createdAt }) => createdAt,
-        textOf: ({ name, type }) => [name, getI18n().t(`document.types.${type}`)],
-        Row: DocumentRow,
-        Detail: Document,
-        screen: "Document",
-      },
-    ],
+    recordKinds: [documentRecordKind],
   },
 };
