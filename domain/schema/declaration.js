@@ -17,6 +17,11 @@ const policy = z.union([
     override: callback.optional(),
     /** For `restore`, field → table: references that must name a row of the same export. */
     requires: references,
+    /**
+     * For `restore`, `(row)`: true if a deleted row that has no trash is inserted again when its
+     * export is restored into the same account. By default, it is only with a parent that is.
+     */
+    isReinstated: callback.optional(),
   }),
 ]);
 

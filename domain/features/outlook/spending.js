@@ -2,6 +2,7 @@ import { groupBy, sortedBy } from "../../utils/lists.js";
 import { sumByCurrency } from "../../utils/money.js";
 import { CATEGORIES } from "../equipment/catalog/equipment.js";
 import { byItem } from "../equipment/itemRecords.js";
+import { listPaidRepairs } from "../rentals/paidRepairs.js";
 
 const yearOf = (date) => (date ? Number(date.slice(0, 4)) : null);
 
@@ -23,11 +24,9 @@ export const expensesOf = ({ items, serviceRecords, problems = [] }) => {
     return [{ kind: "purchase", amount: price, currency, category, year }, ...upkeep];
   };
   const workOnNoItem = [
-    ...serviceRecords
-      .filter(({ itemId }) => !itemId)
-      .map((row) => toUpkeep(row, "other", row.date)),
-    ...problems.map((row) => toUpkeep(row, "other", row.resolvedDate)),
-  ];
+    ...serviceRecords.filter(({ itemId }) => !itemId),
+    ...problems.flatMap(listPaidRepairs),
+  ].map((work) => toUpkeep(work, "other", work.date));
   return [...items.flatMap(ofItem), ...workOnNoItem].filter(({ amount }) => Number(amount) > 0);
 };
 

@@ -1,23 +1,15 @@
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { RECORD_TABLES } from "@tendbook/domain/features/equipment/recordTables.js";
-import { insertCopies } from "@tendbook/domain/schema/copyRecords.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
+import { ID_DERIVATIONS } from "./firms.js";
 import { RESTORED_TABLES } from "./rows.js";
-import { buildRestoredRows, trashCopies } from "./workspaces.js";
 
-// A workspace that the account already has is left as it is. What the export holds and the
-// workspace no longer does is offered in the trash, where the user restores it or lets it expire.
+// Finds what an export holds and its workspace no longer does. `returnDeleted.js` brings that back.
 
-const OFFERED_TABLES = RESTORED_TABLES.filter(
+/** The tables whose deleted rows are offered in the trash. Those of any other are reinstated. */
+export const OFFERED_TABLES = RESTORED_TABLES.filter(
   (table) => table === "items" || RECORD_TABLES.includes(table),
-);
-
-const isReferenced = (target) =>
-  OFFERED_TABLES.some((table) => Object.values(ENTITIES[table].references).includes(target));
-
-const MAPPED_TABLES = RESTORED_TABLES.filter(
-  (table) => OFFERED_TABLES.includes(table) || isReferenced(table),
 );
 
 const findLiveOrTrashed = async (db, table, id) =>
@@ -30,11 +22,24 @@ const findOfferId = async (db, table, seed) => {
   return (await db.get("tombstones", id)) ? findOfferId(db, table, id) : id;
 };
 
+/** True if an exported row that the workspace lacks is to be brought back. */
+const isReturned = async ({ db, reinstatedIds }, table, row, originalId) => {
+  const { parents, policies } = ENTITIES[table];
+  if (!OFFERED_TABLES.includes(table)) {
+    const hasReinstatedParent = Object.keys(parents).some((field) => reinstatedIds.has(row[field]));
+    return policies.restore.isReinstated?.(row) ?? hasReinstatedParent;
+  }
+  // Without a tombstone, a job's entry was replaced by a later edition of its report.
+  const isSuperseded = row.jobId && !(await db.get("tombstones", originalId));
+  return !row.deletedAt && !isSuperseded;
+};
+
 /**
  * Returns the `id` that an exported row has or will have in `scope`, and whether it `isDeleted`.
- * `id` is null for a row that no offer may refer to, such as one that is in another scope.
+ * `id` is null for a row that nothing may refer to, such as one that is in another scope.
  */
-const locateRow = async (db, { scope, deriveId }, table, row) => {
+const locateRow = async (search, table, row) => {
+  const { db, scope, deriveId, ids } = search;
   const originalId = deriveId(table, row.id);
   const hasOriginal = await findLiveOrTrashed(db, table, originalId);
   const id = hasOriginal
@@ -43,10 +48,9 @@ const locateRow = async (db, { scope, deriveId }, table, row) => {
   if (await findLiveOrTrashed(db, table, id)) {
     return { id: (await db.get(table, id))?.scope === scope ? id : null };
   }
-  // Without a tombstone, a job's entry was replaced by a later edition of its report.
-  const isSuperseded = row.jobId && !(await db.get("tombstones", originalId));
-  const isOffered = OFFERED_TABLES.includes(table) && !row.deletedAt && !isSuperseded;
-  return isOffered ? { id, isDeleted: true } : { id: null };
+  if (!(await isReturned(search, table, row, originalId))) return { id: null };
+  const deriveOwnId = OFFERED_TABLES.includes(table) ? null : ID_DERIVATIONS[table];
+  return { id: deriveOwnId?.(row, (name, oldId) => ids[name].get(oldId)) ?? id, isDeleted: true };
 };
 
 /**
@@ -57,10 +61,12 @@ export const findDeletedSince = async ({ db, viewer, prefetch }, workspace, tras
   const deletedRecords = {};
   const ids = {};
   if (!isPermitted(viewer, "administer", workspace)) return { deletedRecords, ids };
-  for (const table of MAPPED_TABLES) {
-    const parents = Object.entries(ENTITIES[table].parents).filter(([, parent]) => ids[parent]);
+  const search = { ...workspace, db, ids, reinstatedIds: new Set() };
+  for (const table of RESTORED_TABLES) {
     const hasParents = (row) =>
-      parents.every(([field, parent]) => !row[field] || ids[parent].get(row[field]));
+      Object.entries(ENTITIES[table].parents).every(
+        ([field, parent]) => !row[field] || ids[parent].get(row[field]),
+      );
     const rows = workspace.records[table].filter(
       (row) => hasParents(row) && !trashedIds.has(row.id),
     );
@@ -70,37 +76,12 @@ export const findDeletedSince = async ({ db, viewer, prefetch }, workspace, tras
     );
     ids[table] = new Map();
     for (const row of rows) {
-      const { id, isDeleted } = await locateRow(db, workspace, table, row);
+      const { id, isDeleted } = await locateRow(search, table, row);
       ids[table].set(row.id, id);
-      if (isDeleted) (deletedRecords[table] ??= []).push(row);
+      if (!isDeleted) continue;
+      (deletedRecords[table] ??= []).push(row);
+      if (!OFFERED_TABLES.includes(table)) search.reinstatedIds.add(row.id);
     }
   }
   return { deletedRecords, ids };
-};
-
-/** Puts the result of `findDeletedSince` in the trash, and returns the ids that the trash lists. */
-export const offerInTrash = async (ctx, workspace, { storedFiles }) => {
-  const { scope, records, deletedRecords, ids } = workspace;
-  const offeredIds = new Set(
-    Object.entries(deletedRecords).flatMap(([table, rows]) =>
-      rows.map(({ id }) => ids[table].get(id)),
-    ),
-  );
-  if (!offeredIds.size) return [];
-
-  // Every row is copied, so that references to those that still exist are mapped too.
-  const mappedRecords = Object.fromEntries(MAPPED_TABLES.map((table) => [table, records[table]]));
-  const exportedFiles = records.documents.map((document) => [document.mediaKey, document]);
-  const copies = buildRestoredRows(ctx, mappedRecords, {
-    scope,
-    deriveId: (table, id) => ids[table].get(id) ?? null,
-    storedFiles: new Map([...exportedFiles, ...storedFiles]),
-  }).filter(({ row }) => offeredIds.has(row.id));
-
-  for (const { table, row } of copies) if (table === "items") row.deletedAt = ctx.now;
-  await insertCopies(ctx, copies);
-  // An item in the trash takes its records along.
-  const isListed = ({ itemId }) => !offeredIds.has(itemId);
-  await trashCopies(ctx, copies, isListed);
-  return copies.filter(({ row }) => isListed(row)).map(({ row }) => row.id);
 };

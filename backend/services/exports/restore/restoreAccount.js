@@ -7,7 +7,8 @@ import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
 import { readAs } from "../../records/lists.js";
 import { readContents } from "./contents.js";
-import { findDeletedSince, offerInTrash } from "./deletedSince.js";
+import { findDeletedSince } from "./deletedSince.js";
+import { returnDeleted } from "./returnDeleted.js";
 import { locateWorkspace, restoreWorkspace } from "./workspaces.js";
 import { damaged, withExport } from "./zipReader.js";
 
@@ -51,15 +52,16 @@ const storeFiles = async (dependencies, user, files, fileUses) => {
 
 const applyPlan = async (ctx, { added, held }, options) => {
   for (const workspace of added) await restoreWorkspace(ctx, workspace, options);
-  const offers = [];
-  for (const workspace of held) offers.push(await offerInTrash(ctx, workspace, options));
+  const returned = [];
+  for (const workspace of held) returned.push(await returnDeleted(ctx, workspace, options));
   const listAddedIds = (table) =>
     added.filter((workspace) => workspace.table === table).map(({ targetId }) => targetId);
   return {
     propertyIds: listAddedIds("properties"),
     businessIds: listAddedIds("businesses"),
     alreadyHere: held.length,
-    offeredIds: offers.flat(),
+    offeredIds: returned.flatMap(({ offeredIds }) => offeredIds),
+    reinstatedIds: returned.flatMap(({ reinstatedIds }) => reinstatedIds),
   };
 };
 
@@ -74,7 +76,8 @@ export const restoreAccount = (dependencies, { user, audiences }, path) =>
     const storedFiles = await storeFiles(dependencies, user, files, listFileUses(draftPlan));
 
     return writeRecords(dependencies, audiences, async (unitOfWork) => {
-      const ctx = { ...unitOfWork, viewer: await loadViewer(unitOfWork.db, user) };
+      const { journal } = dependencies.media;
+      const ctx = { ...unitOfWork, journal, viewer: await loadViewer(unitOfWork.db, user) };
       // Planned again under the locks: records may have come or gone while the files were stored.
       const plan = await planRestore(ctx, contents);
       if (!listFileUses(plan).every(({ key }) => storedFiles.has(key)))

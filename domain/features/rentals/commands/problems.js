@@ -13,6 +13,7 @@ import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { roomRule } from "../entities/inspections.js";
 import { roomNamed } from "../inspections.js";
+import { listPaidRepairs } from "../paidRepairs.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
 import { findLandlordIds, queueMails } from "./mails.js";
 import { checkRepairDate, markOpen, markResolved } from "./repairs.js";
@@ -79,7 +80,12 @@ const resolution = ENTITIES.serviceRecords.inputSchema
 const buildRepairDetails = async (ctx, row, { cost, provider, notes, photoKeys }) => {
   if (photoKeys.length) throw invalidField("itemId", "item_needed");
   const currency = cost ? await currencyAt(ctx.db, row.propertyId) : null;
-  return { cost: cost ?? null, currency, provider: provider ?? null, notes: notes ?? null };
+  return {
+    cost: cost ?? null,
+    currency,
+    provider: provider ?? row.provider,
+    notes: notes ?? row.notes,
+  };
 };
 
 /** If the reported item has been replaced, only the caller knows which of the two was repaired. */
@@ -96,7 +102,7 @@ const logRepair = async (ctx, row, { itemId: chosenId, serviceRecordId, ...entry
   if (!itemId) return buildRepairDetails(ctx, row, entry);
   await checkRepairedItem(ctx, row, { itemId, isChosen });
   await logService.run(ctx, { ...entry, id: serviceRecordId, itemId, disclosures: [] });
-  return { serviceRecordId, cost: null, currency: null, provider: null, notes: null };
+  return { serviceRecordId };
 };
 
 /** Logs the repair. Of the entry, the tenant sees the date and the summary. */
@@ -115,11 +121,18 @@ export const resolveProblem = withDisclosures(
   }),
 );
 
-/** The repair that did not help stays in its item's history. */
+/** The repair that did not help stays in its item's history or, with no item, on the problem. */
 export const reopenProblem = defineUpdateCommand({
   table: TABLE,
   capability: "edit",
-  run: (ctx, row) => ctx.db.put(TABLE, { ...markOpen(row), serviceRecordId: null }),
+  run: (ctx, row) =>
+    ctx.db.put(TABLE, {
+      ...markOpen(row),
+      serviceRecordId: null,
+      earlierRepairs: listPaidRepairs(row),
+      cost: null,
+      currency: null,
+    }),
 });
 
 export const withdrawProblem = defineUpdateCommand({
