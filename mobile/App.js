@@ -10,6 +10,7 @@ import { LookProvider } from "./src/context/LookContext";
 import { PushProvider } from "./src/context/PushContext";
 import { ReceivedFilesProvider } from "./src/context/ReceivedFilesContext";
 import { ServerProvider } from "./src/context/ServerContext";
+import InputProvider from "./src/device/InputProvider";
 import Entrance from "./src/navigation/Entrance";
 import { hideSplashScreen } from "./src/navigation/startup";
 import ChooseServer from "./src/screens/accounts/ChooseServer";
@@ -26,21 +27,23 @@ export default function App({ apiUrl, pushChannel }) {
   if (!isReady) return null;
   return (
     <SafeAreaProvider>
-      <LookProvider>
-        <CrashGuard>
-          <FeedbackProvider>
-            <IncomingLinkProvider>
-              <ReceivedFilesProvider>
-                <ServerProvider defaultUrl={apiUrl} fallback={<ChooseServer />}>
-                  <PushProvider channel={pushChannel}>
-                    <Entrance />
-                  </PushProvider>
-                </ServerProvider>
-              </ReceivedFilesProvider>
-            </IncomingLinkProvider>
-          </FeedbackProvider>
-        </CrashGuard>
-      </LookProvider>
+      <InputProvider>
+        <LookProvider>
+          <CrashGuard>
+            <FeedbackProvider>
+              <IncomingLinkProvider>
+                <ReceivedFilesProvider>
+                  <ServerProvider defaultUrl={apiUrl} fallback={<ChooseServer />}>
+                    <PushProvider channel={pushChannel}>
+                      <Entrance />
+                    </PushProvider>
+                  </ServerProvider>
+                </ReceivedFilesProvider>
+              </IncomingLinkProvider>
+            </FeedbackProvider>
+          </CrashGuard>
+        </LookProvider>
+      </InputProvider>
     </SafeAreaProvider>
   );
 }
