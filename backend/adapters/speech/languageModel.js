@@ -1,12 +1,5 @@
 // Builds the bigram model of PocketSphinx's second pass, in ARPA format.
-import { readFileSync } from "node:fs";
-
-const splitWords = (text) => text.split(" ").filter(Boolean);
-
-const TRADE_TERMS = readFileSync(new URL("./tradeTerms.txt", import.meta.url), "utf8")
-  .trim()
-  .split(/\r?\n/)
-  .map(splitWords);
+import { splitWords, TRADE_TERMS } from "./tradeTerms.js";
 
 // A misheard term often swallows the short word beside it.
 const FUNCTION_WORDS = splitWords(
@@ -39,7 +32,7 @@ const countNgrams = (corpora) => {
   return { unigrams, bigrams, histories };
 };
 
-/** A model that expects one of the first pass's `hypotheses`, but lets trade terms compete. */
+/** A model in which the trade terms compete with the words of the first pass's `hypotheses`. */
 export const buildLanguageModel = (hypotheses) => {
   const sentences = hypotheses.map((text) => ["<s>", ...splitWords(text), "</s>"]);
   const { unigrams, bigrams, histories } = countNgrams([

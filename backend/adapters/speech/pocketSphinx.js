@@ -4,6 +4,7 @@ import path from "node:path";
 import { buildLanguageModel } from "./languageModel.js";
 import { findProgram, runProgram } from "./programs.js";
 import { convertSpokenNumbers } from "./spokenNumbers.js";
+import { adoptTradeTerms } from "./tradeTerms.js";
 
 const DICTIONARY_FROM_PROGRAM = "../../share/pocketsphinx/model/en-us/cmudict-en-us.dict";
 const TRADE_DICTIONARY = new URL("./tradeTerms.dict", import.meta.url);
@@ -37,7 +38,7 @@ const readHypotheses = async (filePath) =>
 
 /**
  * The first pass uses the general English model, which rarely expects a trade's words. The second
- * listens again for the words of the first one's hypotheses and for the trade terms.
+ * expects them strongly and knows little grammar, so only its trade terms are taken.
  */
 const recognizePhrase = async (wavPath, { program, dictionaryPath, signal }) => {
   const { dir, name } = path.parse(wavPath);
@@ -57,9 +58,12 @@ const recognizePhrase = async (wavPath, { program, dictionaryPath, signal }) => 
     ...(await readHypotheses(getPath(".nbest"))),
   ];
   await writeFile(getPath(".lm"), buildLanguageModel(hypotheses));
-  return (
-    (await decode({ ...SECOND_PASS_OPTIONS, lm: getPath(".lm"), dict: dictionaryPath })) ?? best
-  );
+  const alternative = await decode({
+    ...SECOND_PASS_OPTIONS,
+    lm: getPath(".lm"),
+    dict: dictionaryPath,
+  });
+  return adoptTradeTerms(best, alternative ?? best);
 };
 
 const capitalize = (text) => text.replace(/^[a-z]|\bi\b/g, (letter) => letter.toUpperCase());
