@@ -11,10 +11,14 @@ export const checkRoleFits = (role, scopeType) => {
   if (ROLES[role]?.scopeType !== scopeType) throw invalidField("role", "invalid_value");
 };
 
-/** Returns the membership `id` if it is for the viewer's address, or null. */
+/** Returns the membership `id` if the viewer accepted it, or if nobody has and it is for their address. */
 export const findOwnMembership = async ({ db, viewer }, id) => {
   const membership = await db.get("memberships", id);
-  return membership?.inviteEmail === viewer.user.email ? membership : null;
+  const { user } = viewer;
+  const isOwn = membership?.userId
+    ? membership.userId === user.id
+    : membership?.inviteEmail === user.email;
+  return isOwn ? membership : null;
 };
 
 /** Returns the unanswered memberships of the invitation that `membership` belongs to. */

@@ -5,11 +5,12 @@ import { removeMember } from "../../members/commands/removeMember.js";
 
 const moveMemberships = async (ctx, oldEmail, newEmail) => {
   const { db } = ctx;
-  for (const membership of await db.find("memberships", { inviteEmail: oldEmail })) {
+  // An ended membership keeps the old address: a former landlord or partner must not learn the new one.
+  const status = ["active", "invited"];
+  for (const membership of await db.find("memberships", { inviteEmail: oldEmail, status })) {
     db.put("memberships", { ...membership, inviteEmail: newEmail });
   }
   // Both addresses may have been invited to one place, where a user has only one membership.
-  const status = ["active", "invited"];
   const memberships = await db.find("memberships", { inviteEmail: newEmail, status });
   for (const group of groupBy(memberships, ({ scopeId }) => scopeId).values()) {
     const kept = group.find((membership) => membership.status === "active") ?? group[0];

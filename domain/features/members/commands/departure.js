@@ -31,17 +31,22 @@ export const checkFreeToGo = async ({ db, viewer }) => {
   }
 };
 
+const findMembershipsOf = async (db, { id, email }) => [
+  ...(await db.find("memberships", { userId: id })),
+  ...(await db.find("memberships", { inviteEmail: email, userId: null })),
+];
+
 /** Takes the viewer out of everything that they share, and purges all that is theirs alone. */
 export const removeViewer = async (ctx) => {
   const { user } = ctx.viewer;
-  const theirs = () => ctx.db.find("memberships", { inviteEmail: user.email });
   // Tenancies end first, because a tenant who leaves their home would be given a new one.
-  for (const { id } of sortedBy(await theirs(), ({ tenancyId }) => (tenancyId ? 0 : 1))) {
+  const memberships = await findMembershipsOf(ctx.db, user);
+  for (const { id } of sortedBy(memberships, ({ tenancyId }) => (tenancyId ? 0 : 1))) {
     // A property that goes takes the viewer's other memberships of it along.
     const membership = await ctx.db.get("memberships", id);
     if (membership) await giveUp(ctx, membership);
   }
-  await purge(ctx, "memberships", await theirs());
+  await purge(ctx, "memberships", await findMembershipsOf(ctx.db, user));
   await dissolve(ctx, addressAudience(user.email));
   await dissolve(ctx, user.scope);
 };
