@@ -261,6 +261,28 @@ const SCENARIOS = {
     expect((await signInAgain(second)).user.id).toBe(first.user.id);
   },
 
+  async *"an item that was moved out of a home outlasts that home's deletion"() {
+    const { owner, home, item } = await newHousehold(server);
+    yield;
+    const cabin = await owner.create("/properties", { name: "Cabin" });
+    await owner.create(`/items/${item.id}/move`, { propertyId: cabin.id });
+    await owner.delete(`/properties/${home.id}`).expect(204);
+    yield;
+    expect(await (await signInAgain(owner)).list("/items")).toMatchObject([{ id: item.id }]);
+  },
+
+  async *"a buyer can accept again, although the seller has deleted their copy"() {
+    const household = await newHousehold(server);
+    const { buyer, path } = await offerHome(server, household);
+    yield;
+    await buyer.create(`${path}/accept`);
+    await household.owner.delete(`/properties/${household.home.id}/copy`).expect(204);
+    yield;
+    const account = await signInAgain(buyer);
+    await account.create(`${path}/accept`);
+    expect(await account.list("/items")).toHaveLength(1);
+  },
+
   async *"a closed firm stays closed"() {
     const { admin, business } = await newFirm(server);
     yield;

@@ -17,8 +17,11 @@ const describeUser = ({ before, after }) => {
   return { kind: "account", accountEmails, email, profile: { createdAt, language, timeZone } };
 };
 
-const describeMembership = (change) => {
+const describeMembership = (change, changes) => {
   const { before, after } = change;
+  const deletesWorkspace = (other) => other.id === before.scopeId && !other.after;
+  // The workspace's deletion stands for its memberships.
+  if (!after && before.scopeType !== "unit" && changes.some(deletesWorkspace)) return null;
   if (after && !hasChanged(change, ["status", "role", "readOnly", "inviteEmail"])) return null;
   const { scope, userId, role, readOnly, inviteEmail: email } = after ?? before;
   const status = after?.status ?? "removed";
@@ -43,8 +46,8 @@ const describeOffer = (change) => {
   const { before, after } = change;
   if (before?.status !== "offered") return null;
   if (!after) return { kind: "offer", status: "withdrawn" };
-  const { status, buyerEmail: email } = after;
-  return hasChanged(change, ["status", "buyerEmail"]) && { kind: "offer", status, email };
+  const { scope, status, buyerEmail: email } = after;
+  return hasChanged(change, ["status", "buyerEmail"]) && { kind: "offer", scope, status, email };
 };
 
 const describeItemSharing = (change) =>
@@ -107,12 +110,15 @@ const describeChange = (change, changes) =>
     .filter(Boolean)
     .map((description) => ({ table: change.table, id: change.id, ...description }));
 
+/** Ids are time-ordered, and the audiences' locks are held, so keys sort in commit order. */
+export const queueAccessChanges = (emit, accessChanges) =>
+  emit("accessChanged", { key: newId(), accessChanges });
+
 /** Queues the access changes among `changes` for the journal, in the same transaction. */
 export const emitAccessChanges = (changes, { emit, now }) => {
   const accessChanges = changes
     .filter(({ before, after }) => before || after)
     .flatMap((change) => describeChange(change, changes))
     .map((description) => ({ ...description, changedAt: now }));
-  // Ids are time-ordered, and the audiences' locks are held, so keys sort in commit order.
-  if (accessChanges.length) emit("accessChanged", { key: newId(), accessChanges });
+  if (accessChanges.length) queueAccessChanges(emit, accessChanges);
 };

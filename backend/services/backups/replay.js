@@ -1,10 +1,10 @@
-import { dissolve } from "@tendbook/domain/features/members/commands/departure.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { readAccessChanges } from "./accessJournal.js";
 import { loadJournalKey } from "./journalKey.js";
 import { replayAccount, replayAccountDeletion, replayDigest } from "./replayAccount.js";
 import { replayMembership } from "./replayMembership.js";
 import * as sharing from "./replaySharing.js";
+import { replayWorkspaceDeletion } from "./replayWorkspace.js";
 
 /** By kind, in the order in which they run. Each does nothing where the backup has the change. */
 const REPLAYERS = {
@@ -19,7 +19,7 @@ const REPLAYERS = {
   itemSharing: sharing.replayItemSharing,
   itemMove: sharing.replayItemMove,
   recordTrash: sharing.replayRecordTrash,
-  deletedWorkspace: (ctx, { scope }) => dissolve(ctx, scope),
+  deletedWorkspace: replayWorkspaceDeletion,
   deletedAccount: replayAccountDeletion,
 };
 
@@ -30,7 +30,7 @@ const createReplayContext = (unitOfWork, { changedAt }) => ({
   receivedAt: unitOfWork.now,
   getToday: () => changedAt.slice(0, 10),
   emit: (event, payload) => {
-    if (event === "filesReleased") unitOfWork.emit(event, payload);
+    if (["filesReleased", "accessChanged"].includes(event)) unitOfWork.emit(event, payload);
     if (event === "mailQueued") unitOfWork.db.remove("mails", payload.mailId);
   },
 });
@@ -43,7 +43,7 @@ export const replayAccessChanges = async (dependencies) => {
   for (const [kind, replay] of Object.entries(REPLAYERS)) {
     for (const entry of entries.filter((candidate) => candidate.kind === kind)) {
       await writeRecords(dependencies, [], (unitOfWork) =>
-        replay({ ...createReplayContext(unitOfWork, entry), journal, journalKey }, entry),
+        replay({ ...createReplayContext(unitOfWork, entry), journal, journalKey, entries }, entry),
       );
     }
   }
