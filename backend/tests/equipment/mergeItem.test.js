@@ -1,4 +1,5 @@
 import { compareWork } from "@tendbook/domain/features/business/workSnapshot.js";
+import { makePhoto } from "../../../test/support/files.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newFurnishedHome } from "../../../test/support/furnished.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -76,6 +77,19 @@ test("a link to the duplicate shows the kept item, without its typed name", asyn
   const { text } = await server.anonymous.get(new URL(url).pathname);
   expect(text).toContain("59SC5B060");
   expect(text).not.toContain("Uncle Joe");
+});
+
+test("a second cover photo leaves no media key in the notes", async () => {
+  const { owner, home } = await newHousehold(server);
+  const addItem = async () =>
+    owner.create("/items", {
+      propertyId: home.id,
+      name: "Boiler",
+      coverKey: await owner.upload(await makePhoto()),
+    });
+  const [duplicate, kept] = [await addItem(), await addItem()];
+  const merged = await owner.create(`/items/${duplicate.id}/merge`, { intoId: kept.id });
+  expect(merged).toMatchObject({ coverKey: kept.coverKey, notes: null });
 });
 
 test("a problem with the duplicate names the kept item", async () => {

@@ -38,6 +38,8 @@ const FACT_FIELDS = Object.keys(
   }).shape,
 );
 
+const NOTED_FIELDS = FACT_FIELDS.filter((field) => !ENTITIES.items.fileFields.includes(field));
+
 const formatFact = (item, field) =>
   field === "price" ? `${item.price} ${item.currency}` : item[field];
 
@@ -55,7 +57,7 @@ const fillBlankFacts = (item, duplicate) => {
 const mergeNotes = (item, duplicate, t) => {
   const differs = (field) =>
     item[field] && duplicate[field] && formatFact(item, field) !== formatFact(duplicate, field);
-  const lines = FACT_FIELDS.filter(differs).map(
+  const lines = NOTED_FIELDS.filter(differs).map(
     (field) => `${t(field)}: ${formatFact(duplicate, field)}`,
   );
   if (duplicate.notes && duplicate.notes !== item.notes) lines.push(duplicate.notes);
