@@ -1,31 +1,9 @@
+import { TASKS } from "./tasks.js";
+import { TYPE_GROUPS } from "./types.js";
+
 export const CATEGORIES = ["appliance", "hvac", "water_heater", "fixture", "other"];
 
-/** Typical intervals in days. An item's own manual overrides them. */
-export const TASK_INTERVALS = {
-  replaceFilter: 90,
-  checkUp: 365,
-  clearOutdoorUnit: 365,
-  flushTank: 365,
-  testReliefValve: 365,
-  inspectAnode: 1095,
-  descale: 365,
-  cleaningCycle: 30,
-  replaceHoses: 1825,
-  cleanVent: 365,
-  replaceWaterFilter: 180,
-  vacuumCoils: 365,
-  cleanFilter: 30,
-  testAlarm: 30,
-  changeBattery: 365,
-  replaceAlarm: 3650,
-  testOutlet: 30,
-  checkGauge: 30,
-  inspectChimney: 365,
-  inspectSeptic: 1095,
-  testPump: 90,
-  checkLeaks: 365,
-  cleanAndInspect: 365,
-};
+export const TYPES = Object.assign({}, ...Object.values(TYPE_GROUPS));
 
 const CATEGORY_TASKS = {
   appliance: ["cleanAndInspect"],
@@ -35,52 +13,24 @@ const CATEGORY_TASKS = {
   other: ["cleanAndInspect"],
 };
 
-/** `life` is the typical range in years. A type without `tasks` takes its category's. */
-export const TYPES = {
-  refrigerator: {
-    category: "appliance",
-    life: [9, 13],
-    tasks: ["replaceWaterFilter", "vacuumCoils"],
-  },
-  freezer: { category: "appliance", life: [10, 20], tasks: ["vacuumCoils"] },
-  dishwasher: { category: "appliance", life: [9, 9], tasks: ["cleanFilter"] },
-  washer: { category: "appliance", life: [5, 15], tasks: ["cleaningCycle", "replaceHoses"] },
-  dryer: { category: "appliance", life: [13, 13], tasks: ["cleanVent"] },
-  electric_range: { category: "appliance", life: [13, 15] },
-  gas_range: { category: "appliance", life: [15, 17] },
-  microwave: { category: "appliance", life: [9, 9] },
-  range_hood: { category: "appliance", life: [14, 14], tasks: ["cleanFilter"] },
-  waste_disposer: { category: "appliance", life: [12, 12] },
-  furnace: { category: "hvac", life: [15, 25], tasks: ["replaceFilter", "checkUp"] },
-  central_air: { category: "hvac", life: [7, 15] },
-  heat_pump: { category: "hvac", life: [16, 16] },
-  window_unit: { category: "hvac", life: [5, 7], tasks: ["cleanFilter"] },
-  boiler: { category: "hvac", life: [20, 40], tasks: ["checkUp", "testReliefValve"] },
-  humidifier: { category: "hvac", life: [8, 8], tasks: ["replaceFilter", "descale"] },
-  chimney: { category: "hvac", tasks: ["inspectChimney"] },
-  tank_heater: { category: "water_heater", life: [6, 12] },
-  tankless_heater: { category: "water_heater", life: [20, 20], tasks: ["descale"] },
-  faucet: { category: "fixture", life: [15, 20] },
-  toilet: { category: "fixture" },
-  gfci_outlet: { category: "fixture", tasks: ["testOutlet"] },
-  smoke_alarm: {
-    category: "fixture",
-    life: [10, 10],
-    tasks: ["testAlarm", "changeBattery", "replaceAlarm"],
-  },
-  co_alarm: { category: "fixture", tasks: ["testAlarm", "changeBattery"] },
-  sump_pump: { category: "other", life: [7, 7], tasks: ["testPump"] },
-  well_pump: { category: "other", life: [15, 15], tasks: ["checkUp"] },
-  water_softener: { category: "other" },
-  septic_tank: { category: "other", tasks: ["inspectSeptic"] },
-  fire_extinguisher: { category: "other", tasks: ["checkGauge"] },
-  garage_door: { category: "other" },
-  generator: { category: "other", tasks: ["checkUp"] },
+const DAYS_PER_MONTH = 365 / 12;
+
+/**
+ * Returns the task `key` as it is suggested for an item. A seasonal task repeats in months, on the
+ * calendar, so that late work does not move it out of its season.
+ */
+export const getSuggestion = ({ type }, key) => {
+  const { intervalDays, minutes, isProfessional = false } = TASKS[key];
+  const season = TASKS[key].season ?? TYPES[type]?.seasons?.[key];
+  return {
+    key,
+    minutes,
+    isProfessional,
+    season,
+    isWeatherDependent: Boolean(TASKS[key].season),
+    ...(season ? { intervalMonths: Math.round(intervalDays / DAYS_PER_MONTH) } : { intervalDays }),
+  };
 };
 
-/** Suggested tasks as `{ key, intervalDays }`. The app words each key in the user's language. */
-export const suggestTasks = ({ category, type }) =>
-  (TYPES[type]?.tasks ?? CATEGORY_TASKS[category]).map((key) => ({
-    key,
-    intervalDays: TASK_INTERVALS[key],
-  }));
+export const suggestTasks = (item) =>
+  (TYPES[item.type]?.tasks ?? CATEGORY_TASKS[item.category]).map((key) => getSuggestion(item, key));

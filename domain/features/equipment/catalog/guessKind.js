@@ -1,44 +1,59 @@
-import { squash } from "../../search/search.js";
 import { TYPES } from "./equipment.js";
-import { KIND_WORDS } from "./kindWords.js";
+import { parseTerms, splitWords } from "./nameTerms.js";
+import { VARIANT_WORDS } from "./words/kinds.js";
 
-const MOST_WORDS = 4;
-const ARABIC_ARTICLE = /^ال/;
+/** A spreadsheet's cell can be far longer than a name. */
+const MAX_NAME_LENGTH = 200;
+const PARENTHESES = /\([^)]*\)/g;
 
-/** A "dryer vent brush" is no dryer. */
-const ACCESSORY = /^(filter|hose|remote|cover|stand|pedestal|brush|kit|magnet|paper|seat)s?$/;
+const isType = (kind) => Object.hasOwn(TYPES, kind);
 
-const wordsOf = (text) =>
-  text
-    .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .map((word) => squash(word).replace(ARABIC_ARTICLE, ""))
-    .filter(Boolean);
+/** Returns the terms that name the thing itself: "Fridge" in "Fridge with ice maker (old)". */
+const parseMainClause = (name) => {
+  const terms = parseTerms(name.replace(PARENTHESES, " "));
+  const end = terms.findIndex(({ startsClause }, index) => startsClause && index > 0);
+  return end < 0 ? terms : terms.slice(0, end);
+};
 
-const toKind = (key) =>
-  key in TYPES ? { category: TYPES[key].category, type: key } : { category: key, type: null };
+/** A type that is also a place is the head only if no other is: "Dehumidifier, attic". */
+const findHeadIndex = (terms) => {
+  const index = terms.findLastIndex(({ kind, isModifier }) => kind && !isModifier);
+  return index < 0 ? terms.findLastIndex(({ kind }) => kind) : index;
+};
 
-const KINDS = new Map(
-  Object.entries(KIND_WORDS).flatMap(([key, phrases]) =>
-    phrases.split(",").map((phrase) => [wordsOf(phrase).join(""), toKind(key)]),
-  ),
-);
+const selectVariant = (kind, words) => {
+  const variants = Object.entries(VARIANT_WORDS[kind] ?? {});
+  const match = variants.find(([, list]) => splitWords(list).some((word) => words.includes(word)));
+  return match?.[0] ?? kind;
+};
 
-const kindOf = (phrase) => KINDS.get(phrase) ?? KINDS.get(phrase.replace(/s$/, ""));
+/** Another type before the head makes the head one of its parts, as in "oven thermostat". */
+const canPrecede = (term, head) => {
+  if (term.isModifier || term.isLeadingModifier) return true;
+  if (isType(term.kind)) return term.kind === head.kind;
+  return !term.isExcluding && !head.isAmbiguous;
+};
 
 /**
- * The `{ category, type }` that a name suggests, or null. `type` is null where only the category
- * is clear. The longest phrase decides, so a "hair dryer" does not get a dryer's plan.
+ * Returns the `{ category, type }` of the head noun of a name, or null when in doubt: a "pool table"
+ * is no pool. `type` is null where only the category is clear.
  */
-export const guessKind = (name) => {
-  const words = wordsOf(name);
-  if (ACCESSORY.test(words.at(-1))) return null;
-  let longest = "";
-  for (const start of words.keys()) {
-    let phrase = "";
-    for (const word of words.slice(start, start + MOST_WORDS)) {
-      phrase += word;
-      if (phrase.length > longest.length && kindOf(phrase)) longest = phrase;
-    }
-  }
-  return kindOf(longest) ?? null;
+export const guessKind = (text) => {
+  const name = text.slice(0, MAX_NAME_LENGTH);
+  const words = splitWords(name);
+  const terms = parseMainClause(name).map((term) => ({
+    ...term,
+    kind: selectVariant(term.kind, words),
+  }));
+  const headIndex = findHeadIndex(terms);
+  if (headIndex < 0) return null;
+
+  const head = terms[headIndex];
+  const isCertain =
+    terms.slice(0, headIndex).every((term) => canPrecede(term, head)) &&
+    terms.slice(headIndex + 1).every(({ isModifier }) => isModifier);
+  if (!isCertain) return null;
+  return isType(head.kind)
+    ? { category: TYPES[head.kind].category, type: head.kind }
+    : { category: head.kind, type: null };
 };

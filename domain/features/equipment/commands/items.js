@@ -6,6 +6,7 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { TYPES } from "../catalog/equipment.js";
+import { guessKind } from "../catalog/guessKind.js";
 
 /** Settles the fields that depend on others, which two merged edits may have set apart. */
 const consistent = async (ctx, row) => {
@@ -25,6 +26,12 @@ const consistent = async (ctx, row) => {
   };
 };
 
+/** An omitted `type` is guessed from the name. A null one is the user's choice of none. */
+const resolveKind = ({ name, category, type }) => {
+  const kind = type === undefined ? guessKind(name) : { type, category: TYPES[type]?.category };
+  return { category: category ?? kind?.category ?? "other", type: kind?.type };
+};
+
 export const addItem = withDisclosures(
   defineCreateCommand({
     table: "items",
@@ -35,7 +42,7 @@ export const addItem = withDisclosures(
       const row = {
         ...createRow(ctx, "items", input),
         scope,
-        category: input.category ?? TYPES[input.type]?.category ?? "other",
+        ...resolveKind(input),
         createdBy: ctx.viewer.user.id,
       };
       return ctx.db.put("items", await consistent(ctx, row));

@@ -297,7 +297,7 @@ describe("columns", () => {
   test.each([
     [{ Name: "Kühlschrank" }, "appliance", "refrigerator"],
     [{ Name: "Bosch 800", Category: "Dishwashers" }, "appliance", "dishwasher"],
-    [{ Name: "Water heater", Category: "Plumbing" }, "water_heater", null],
+    [{ Name: "Water heater", Category: "Plumbing" }, "water_heater", "tank_heater"],
     [{ Name: "Toy dryer", Category: "other" }, "other", null],
   ])("%j is %s, %s", (row, category, type) => {
     expect(readRow(row).record).toMatchObject({ category, type });
