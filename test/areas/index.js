@@ -19,6 +19,7 @@ import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
 import search from "./search.js";
+import setup from "./setup.js";
 import sharing from "./sharing.js";
 import sync from "./sync.js";
 import trash from "./trash.js";
@@ -54,6 +55,7 @@ export const AREAS = [
   reminders,
   sharing,
   outlook,
+  setup,
   imports,
   exportsArea,
   handovers,

@@ -106,10 +106,9 @@ test("Home's first steps lead to a plan, and end once it has a task", async ({
 }) => {
   const { owner } = await newHousehold(server);
   await person.signIn(owner.user.email);
-  await person.tap(/^Plan its maintenance/);
-  await person.tap("Accept: Replace filter");
-  await person.tap("Done");
-  await person.sees("All caught up");
+  await person.tap(/^Plan for the whole house/);
+  await person.tap("Accept 2 tasks");
+  await person.sees("Replace filter");
   await person.seesNo("First steps");
 });
 

@@ -1,36 +1,11 @@
-import { readFile, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-import sharp from "sharp";
-import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
 import { makePlate } from "../plates/makePlate.js";
 import { newHousehold } from "../support/household.js";
-import { LAUNCH_OPTIONS } from "./chromium.js";
 import { expect, test } from "./fixtures.js";
+import { configureLabelCamera } from "./labelCamera.js";
 
 const SERIAL = "CNK8181G2C";
-const [WIDTH, HEIGHT] = [640, 480];
-const VIDEO = path.join(tmpdir(), `tendbook-label-${process.pid}.y4m`);
 
-const camera = ["--use-fake-device-for-media-stream", `--use-file-for-fake-video-capture=${VIDEO}`];
-test.use({ launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, ...camera] } });
-
-// Chromium's camera films one grey frame that holds a real Code128.
-test.beforeAll(async () => {
-  const wasmBinary = await readFile(
-    new URL(import.meta.resolve("zxing-wasm/writer/zxing_writer.wasm")),
-  );
-  prepareZXingModule({ overrides: { wasmBinary } });
-  const { image } = await writeBarcode(SERIAL, { format: "Code128", scale: 3 });
-  const brightness = await sharp(await image.arrayBuffer())
-    .resize(WIDTH, HEIGHT, { fit: "contain", background: "white", withoutEnlargement: true })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420jpeg\nFRAME\n`;
-  await writeFile(VIDEO, [header, brightness, Buffer.alloc((WIDTH * HEIGHT) / 2, 128)]);
-});
-test.afterAll(() => rm(VIDEO));
+configureLabelCamera(SERIAL);
 
 const openEditor = async (server, person) => {
   const household = await newHousehold(server);

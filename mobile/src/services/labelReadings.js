@@ -24,6 +24,15 @@ export const combine = (live, read) => {
   return Object.fromEntries(LABEL_FIELDS.map((field) => [field, ranked(field)]));
 };
 
+/** Ranks the `values` that the user has typed before the `suggestions`. */
+export const prependValues = (values, suggestions) =>
+  Object.fromEntries(
+    LABEL_FIELDS.map((field) => [
+      field,
+      unique([values[field], ...suggestions[field]]).filter(Boolean),
+    ]),
+  );
+
 /** Whether `item` has a model or serial, and the best `suggestions` add nothing to it. */
 export const isRedundant = (suggestions, item) => {
   const isSaved = ([best], ...values) =>

@@ -8,7 +8,7 @@ export const CATEGORY_ICONS = {
 
 const TYPE_ICONS = {
   refrigerator: "fridge-outline",
-  range: "countertop-outline",
+  range: "stove",
   dishwasher: "dishwasher",
   microwave: "microwave",
   range_hood: "air-filter",
@@ -16,7 +16,7 @@ const TYPE_ICONS = {
   oven: "toaster-oven",
   cooktop: "pot-steam-outline",
   gas_range: "gas-burner",
-  electric_range: "stove",
+  electric_range: "record-circle-outline",
   freezer: "snowflake",
   coffee_maker: "coffee-maker-outline",
   wine_cooler: "glass-wine",

@@ -23,6 +23,7 @@ import reminders from "./reminders.json";
 import rentals from "./rentals.json";
 import reports from "./reports.json";
 import search from "./search.json";
+import setup from "./setup.json";
 import sharing from "./sharing.json";
 import sync from "./sync.json";
 import trash from "./trash.json";
@@ -53,6 +54,7 @@ export default [
   rentals,
   reports,
   search,
+  setup,
   sharing,
   sync,
   trash,

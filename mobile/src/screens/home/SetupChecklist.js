@@ -1,43 +1,106 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Card, Pill, Row, Section } from "../../components/Common";
+import { StyleSheet, View } from "react-native";
+import { Button, Card, IconTile, Pill, Row, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import { findItems, findOfItems } from "../../selectors/equipment";
+import { selectItemsAndTasks, selectUnplannedItems } from "../../selectors/setup";
+import { iconOfItem } from "../../styles/equipmentIcons";
 
-const selectProgress = (view, { id, scopes }) => ({
-  item: findItems(view, { propertyId: id }).find(({ retiredDate }) => !retiredDate),
-  hasDocument: findOfItems(view, "documents", { scope: scopes }).length > 0,
-  hasTask: findOfItems(view, "tasks", { scope: scopes }).length > 0,
-});
+const PICTURE_TONES = {
+  refrigerator: "warning",
+  washer: "brand",
+  furnace: "accent",
+  tank_heater: "brand",
+  roof: "success",
+};
 
-function Step({ name, icon, isDone, onPress }) {
+const selectProgress = (view, propertyId) => {
+  const { items, tasks } = selectItemsAndTasks(view, propertyId);
+  return {
+    hasItem: items.length > 0,
+    hasLabel: items.some(({ model, serial }) => model || serial),
+    hasTask: tasks.length > 0,
+    hasSuggestions: selectUnplannedItems(view, propertyId).length > 0,
+  };
+};
+
+function FirstRunCard({ onOpenGrid, onOpenWalk }) {
   const { t } = useTranslation();
-  const title = t(`home.setup.${name}`);
-  if (!isDone)
-    return (
-      <Row icon={icon} title={title} subtitle={t(`home.setup.${name}Help`)} onPress={onPress} />
-    );
-  const donePill = <Pill tone="success" label={t("common.done")} />;
-  return <Row icon="check" tone="success" title={title} trailing={donePill} />;
+  return (
+    <Card>
+      <View style={styles.pictures}>
+        {Object.entries(PICTURE_TONES).map(([type, tone]) => (
+          <IconTile key={type} icon={iconOfItem({ type })} tone={tone} size={48} />
+        ))}
+      </View>
+      <View>
+        <Text variant="heading" center>
+          {t("setup.question")}
+        </Text>
+        <Text tone="muted" center>
+          {t("setup.questionHelp")}
+        </Text>
+      </View>
+      <Button label={t("setup.title")} onPress={onOpenGrid} />
+      <Button
+        kind="plain"
+        size="small"
+        icon="camera-burst"
+        label={t("walk.title")}
+        onPress={onOpenWalk}
+      />
+    </Card>
+  );
 }
 
-/** The first steps in the home of `workspace`, shown until it has a maintenance task. */
-export default function SetupChecklist({ workspace }) {
+function Step({ isDone, ...row }) {
+  const { t } = useTranslation();
+  if (!isDone) return <Row {...row} />;
+  const donePill = <Pill tone="success" label={t("common.done")} />;
+  return <Row {...row} icon="check" tone="success" subtitle={null} trailing={donePill} />;
+}
+
+/** The first steps in the home of `workspace`, shown until one of its items has a task. */
+export default function SetupChecklist({ workspace: { id } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { item, hasDocument, hasTask } = useRecords(selectProgress, workspace);
+  const { hasItem, hasLabel, hasTask, hasSuggestions } = useRecords(selectProgress, id);
   if (hasTask) return null;
 
-  const addItem = () => navigation.navigate("ItemEditor", { propertyId: workspace.id });
-  const addDocument = () => navigation.navigate("Item", { id: item.id, tab: "documents" });
-  const buildPlan = () => navigation.navigate("PlanBuilder", { id: item.id });
+  const openGrid = () => navigation.navigate("SetupGrid", { id });
+  const openWalk = () => navigation.navigate("LabelWalk", { id });
+  const openPlan = () => navigation.navigate("HousePlan", { id });
+
+  if (!hasItem) return <FirstRunCard onOpenGrid={openGrid} onOpenWalk={openWalk} />;
   return (
-    <Section title={t("home.setup.title")}>
+    <Section title={t("setup.firstSteps")}>
       <Card rows>
-        <Step name="item" icon="toolbox-outline" isDone={Boolean(item)} onPress={addItem} />
-        <Step name="document" icon="paperclip" isDone={hasDocument} onPress={item && addDocument} />
-        <Step name="plan" icon="calendar-check-outline" onPress={item && buildPlan} />
+        <Row
+          icon="view-grid-plus-outline"
+          title={t("setup.title")}
+          subtitle={t("setup.linkHelp")}
+          onPress={openGrid}
+        />
+        <Step
+          icon="camera-burst"
+          title={t("walk.title")}
+          subtitle={t("walk.linkHelp")}
+          isDone={hasLabel}
+          onPress={openWalk}
+        />
+        {hasSuggestions && (
+          <Row
+            icon="calendar-star"
+            title={t("housePlan.title")}
+            subtitle={t("housePlan.linkHelp")}
+            onPress={openPlan}
+          />
+        )}
       </Card>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  pictures: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", gap: 8 },
+});

@@ -1,4 +1,3 @@
-import { unique } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Notice, Sheet } from "../../components/Common";
@@ -6,16 +5,7 @@ import DelayedReadingNotice from "../../components/Labels/DelayedReadingNotice";
 import LabelReview from "../../components/Labels/LabelReview";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
-import { LABEL_FIELDS, READINGS } from "../../services/labelReadings";
-
-/** What the user has typed since stays first. */
-const besideItem = (item, suggestions) =>
-  Object.fromEntries(
-    LABEL_FIELDS.map((field) => [
-      field,
-      unique([item[field], ...suggestions[field]]).filter(Boolean),
-    ]),
-  );
+import { prependValues, READINGS } from "../../services/labelReadings";
 
 function ReviewSheet({ reading, item, onClose }) {
   const { t } = useTranslation();
@@ -31,7 +21,7 @@ function ReviewSheet({ reading, item, onClose }) {
       <LabelReview
         uri={uri}
         currentValues={item}
-        suggestions={besideItem(item, reading.suggestions)}
+        suggestions={prependValues(item, reading.suggestions)}
         onConfirm={confirm}
       />
     </Sheet>

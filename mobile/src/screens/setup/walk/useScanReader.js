@@ -1,0 +1,35 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useClient, useSyncStatus } from "../../../context/RecordsContext";
+import { toFormPart } from "../../../device/fileStore";
+import { isUnusablePhoto, NOTHING_READ } from "../../../services/labelReadings";
+import { needsReading } from "./scans";
+
+/** A photo from a restored draft has no `content`, and is in the file store. */
+const uploadLabel = async ({ api, fileStore }, photo) =>
+  api.upload("/labels/read", photo.content ? toFormPart(photo) : await fileStore.formPart(photo));
+
+/** Has the server read the scans' photos, one at a time. Returns the code of what delays that. */
+export const useScanReader = ({ scans, getPhoto, updateScan }) => {
+  const client = useClient();
+  const isOffline = useSyncStatus(({ connection }) => connection === "offline");
+  const [failure, setFailure] = useState({});
+  const nextScan = scans.find(needsReading);
+  const nextId = nextScan?.id;
+
+  const readNextScan = useEffectEvent(() =>
+    uploadLabel(client, getPhoto(nextScan)).then(
+      (read) => updateScan(nextId, { read }),
+      (error) =>
+        isUnusablePhoto(error)
+          ? updateScan(nextId, { read: NOTHING_READ, photoKey: undefined })
+          : setFailure({ scanId: nextId, code: error.code }),
+    ),
+  );
+  useEffect(() => {
+    if (nextId && !isOffline) readNextScan();
+  }, [nextId, isOffline]);
+
+  if (!nextId) return null;
+  if (isOffline) return "offline";
+  return failure.scanId === nextId ? failure.code : null;
+};
