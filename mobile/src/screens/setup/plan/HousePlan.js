@@ -17,12 +17,18 @@ import { selectItemsAndTasks } from "../../../selectors/setup";
 import { withEditableProperty } from "../withEditableProperty";
 import ProposalRow from "./ProposalRow";
 
+/** The property's own tasks count towards a week's work too. */
+const selectPlanRecords = (view, propertyId) => {
+  const { items, tasks } = selectItemsAndTasks(view, propertyId);
+  return { items, tasks: [...tasks, ...view.find("tasks", { propertyId })] };
+};
+
 /** Returns the plan's `proposals`, and the list's `rows`, which have a heading for each item. */
 const useHousePlan = ({ propertyId, unitId, lastDoneDates }) => {
   const { view } = useClient();
   const today = useToday();
   const { timeZone } = useViewer().user;
-  const { items, tasks } = useRecords(selectItemsAndTasks, propertyId);
+  const { items, tasks } = useRecords(selectPlanRecords, propertyId);
   return useMemo(() => {
     const getHeading = (item) => dotted(view.get("units", item.unitId)?.label, item.name);
     const unitItems = alphabetical(
