@@ -3,11 +3,21 @@ import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 import { Axios, AxiosError } from "axios";
 import * as Haptics from "expo-haptics";
 import { Platform, RefreshControl } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { KeyboardProvider } from "react-native-keyboard-controller";
 import TaskRow from "../src/components/Cards/TaskRow";
 import { openApp, tours } from "./openApp";
 
 const [{ session }] = tours;
+
+// The libraries do not check for these under Jest, but fail without them on a phone.
+test("screens are inside the gesture root and the keyboard provider", async () => {
+  await openApp(session);
+  const gestureRoot = screen.UNSAFE_getByType(GestureHandlerRootView);
+  const keyboardProvider = within(gestureRoot).UNSAFE_getByType(KeyboardProvider);
+  expect(within(keyboardProvider).getByLabelText("Everything is synced")).toBeOnTheScreen();
+});
 
 describe("dragging a sheet away", () => {
   const getSheetProps = () => screen.UNSAFE_getAllByType(BottomSheet.type)[0].props;
