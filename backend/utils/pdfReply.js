@@ -5,8 +5,10 @@ import { PDF } from "@tendbook/domain/features/media/files.js";
 export const languageOf = ({ query, viewer }) =>
   LANGUAGES.includes(query.language) ? query.language : viewer.user.language;
 
-/** Prints a page, and replies with it as a download. `name` ends in ".pdf". */
-export const sendPdf = async (req, res, { html, name }) => {
-  const bytes = await req.parts.printer.print(String(html));
+/** Prints a page, adds `appendedPdfs`, and replies with it as a download. `name` ends in ".pdf". */
+export const sendPdf = async (req, res, { html, name, appendedPdfs = [] }) => {
+  const { printer, pdfMerger } = req.parts;
+  const printed = await printer.print(String(html));
+  const bytes = appendedPdfs.length ? await pdfMerger.append(printed, appendedPdfs) : printed;
   res.attachment(name).type(PDF).send(bytes);
 };

@@ -16,6 +16,7 @@ const selectPhoto = ({ claim, mediaKey }) => ({ id: claim.id, mediaKey });
 const endpoints = [
   ["GET /claims", null, selectItemId],
   ["GET /claims/:id", null, selectId("claim")],
+  ["GET /claims/:id/pdf", null, selectId("claim")],
   ["POST /claims", "addClaim", (world) => ({ ...buildInput(world), photoKeys: [world.looseKey] })],
   [
     "PATCH /claims/:id",

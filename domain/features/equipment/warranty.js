@@ -10,6 +10,9 @@ export const warrantyStatus = ({ lifetime, startDate, endDate }, today) => {
   return endDate <= plusDays(today, EXPIRING_DAYS) ? "expiring" : "active";
 };
 
+export const isInForce = (warranty, date) =>
+  ["active", "expiring"].includes(warrantyStatus(warranty, date));
+
 /** The warranty that covers an item the longest, if it has any. */
 const findLongestWarranty = (warranties) =>
   warranties.find(({ lifetime }) => lifetime) ??

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../hooks/useFormat";
+import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
-import { IconButton, Pill, Row, SyncMark } from "../Common";
+import { IconButton, Pill, Row, SyncMark, Text } from "../Common";
 
 export const WARRANTY_LOOKS = {
   upcoming: { icon: "shield-outline" },
@@ -22,6 +22,8 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const openDocument = () => navigation.navigate("Document", { id: warranty.documentId });
   const edit = () => navigation.navigate("WarrantyEditor", { id: warranty.id });
   const editable = usePermission("edit", warranty);
+  const { policyNumber, coverage } = warranty;
+  const details = dotted(policyNumber && t("warranty.policy", { number: policyNumber }), coverage);
   return (
     <Row
       title={warranty.provider ?? t("warranty.one")}
@@ -39,6 +41,11 @@ export default function WarrantyRow({ row: warranty, ...props }) {
       onPress={editable ? edit : undefined}
       {...props}
     >
+      {details ? (
+        <Text variant="small" tone="muted">
+          {details}
+        </Text>
+      ) : null}
       <Pill {...WARRANTY_LOOKS[status]} label={t(`warranty.status.${status}`)} />
       <SyncMark id={warranty.id} />
     </Row>

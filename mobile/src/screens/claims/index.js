@@ -1,1 +1,28 @@
-export default {};
+import { findOfItems } from "../../selectors/equipment";
+import Claim from "./Claim";
+import ClaimEditor from "./ClaimEditor";
+import ClaimRow from "./ClaimRow";
+import { AddClaimLink, ItemClaims, OpenClaims } from "./entryPoints";
+
+export default {
+  screens: {
+    Claim: { component: Claim, path: "claims/:id" },
+    ClaimEditor: { component: ClaimEditor, path: "edit/claim" },
+  },
+  slots: {
+    homeNotices: [OpenClaims],
+    itemCards: [ItemClaims],
+    itemLinks: [AddClaimLink],
+    recordKinds: [
+      {
+        key: "claims",
+        find: (view, { scopes }) => findOfItems(view, "claims", { scope: scopes }),
+        dateOf: ({ faultDate }) => faultDate,
+        textOf: ({ fault, reference }) => [fault, reference],
+        Row: ClaimRow,
+        Detail: Claim,
+        screen: "Claim",
+      },
+    ],
+  },
+};

@@ -1,1 +1,29 @@
-export default {};
+import { getContactTexts, selectSavedContacts } from "../../selectors/contacts";
+import Contact from "./Contact";
+import ContactEditor from "./ContactEditor";
+import ContactRow from "./ContactRow";
+import Contacts from "./Contacts";
+import { ContactsLink, EntryContactCard } from "./entryPoints";
+import WhomToCall from "./WhomToCall";
+
+export default {
+  screens: {
+    Contacts: { component: Contacts, path: "workspaces/:id/contacts" },
+    Contact: { component: Contact, path: "contacts/:id" },
+    ContactEditor: { component: ContactEditor, path: "edit/contact" },
+  },
+  slots: {
+    itemCards: [WhomToCall],
+    entryCards: [EntryContactCard],
+    moreLinks: [ContactsLink],
+    searchSources: [
+      {
+        key: "contacts",
+        select: selectSavedContacts,
+        textOf: getContactTexts,
+        Row: ContactRow,
+        screen: "Contact",
+      },
+    ],
+  },
+};

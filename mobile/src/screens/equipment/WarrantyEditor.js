@@ -7,6 +7,7 @@ import { describeWarrantyName } from "../../components/Equipment/describeWarrant
 import {
   ChoiceField,
   DateField,
+  FieldPair,
   SelectField,
   TextField,
   useRecordForm,
@@ -20,6 +21,16 @@ import { selectDocuments } from "../../selectors/equipment";
 
 const YEARS = [1, 2, 3, 5, 6, 10];
 const LIFETIME = "lifetime";
+
+const BLANK = {
+  provider: "",
+  endDate: "",
+  preset: null,
+  documentId: "",
+  phone: "",
+  policyNumber: "",
+  coverage: "",
+};
 
 const endAfter = (startDate, years) => plusMonths(startDate, years * 12);
 
@@ -84,10 +95,7 @@ function WarrantyForm({ item, warranty }) {
   const start = warranty
     ? { ...warranty, preset: lengthOf(warranty) }
     : { provider: item.brand, startDate: item.purchaseDate ?? item.installDate };
-  const form = useRecordForm(
-    { provider: "", startDate: today, endDate: "", preset: null, documentId: "" },
-    start,
-  );
+  const form = useRecordForm({ ...BLANK, startDate: today }, start);
 
   const row = warranty ?? { itemId: item.id, scope: item.scope };
   const { notice, listDecisions } = useFormDisclosures(form, { table: "warranties", row });
@@ -129,6 +137,18 @@ function WarrantyForm({ item, warranty }) {
             options={[{ value: "", label: t("item.none") }, ...documents]}
           />
         )}
+      </Card>
+      <Card>
+        <FieldPair>
+          <TextField name="phone" kind="phone" label={t("warranty.phone")} />
+          <TextField name="policyNumber" kind="code" label={t("warranty.policyNumber")} />
+        </FieldPair>
+        <TextField
+          name="coverage"
+          kind="multiline"
+          label={t("warranty.coverage")}
+          placeholder={t("warranty.coverageExample")}
+        />
       </Card>
     </FormScreen>
   );

@@ -1,6 +1,7 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Headline, Notice, Text, Toggle } from "../../components/Common";
+import { Button, Card, Headline, Notice, Row, Text, Toggle } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
 import DisclosureSection from "../../components/Sharing/DisclosureSection";
 import { useChoices } from "../../components/Sharing/useChoices";
@@ -9,6 +10,7 @@ import { useRecords } from "../../context/RecordsContext";
 import { usePdf } from "../../hooks/usePdf";
 import { findItems } from "../../selectors/equipment";
 import { selectPropertyDisclosures } from "../../selectors/sharing";
+import { INVENTORY_ICON } from "./Inventory";
 import NoEquipment from "./NoEquipment";
 
 const ICON = "book-open-page-variant-outline";
@@ -19,6 +21,7 @@ const selectCount = (view, propertyId) => findItems(view, { propertyId }).length
 
 function Handbook({ row: property }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const sharePdf = usePdf();
   const { id, name } = property;
   const count = useRecords(selectCount, id);
@@ -53,6 +56,14 @@ function Handbook({ row: property }) {
     <Screen title={title} footer={footer}>
       <Headline icon={ICON} title={name} subtitle={t("handbook.items", { count })} />
       <Text tone="muted">{t("handbook.help")}</Text>
+      <Card rows>
+        <Row
+          icon={INVENTORY_ICON}
+          title={t("inventory.title")}
+          subtitle={t("inventory.hint")}
+          onPress={() => navigation.navigate("Inventory", { id })}
+        />
+      </Card>
       <Card>
         <Toggle
           label={t("handbook.costs")}

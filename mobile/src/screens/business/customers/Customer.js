@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { ItemRow, RowCard } from "../../../components/Cards";
 import {
   Button,
@@ -16,9 +15,9 @@ import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
 import { selectSiteItems, selectSites } from "../../../selectors/business";
+import { callPhone, composeEmail } from "../../../services/contactLinks";
 import { useIsAdmin } from "../useFirm";
 import CustomerJobs from "./CustomerJobs";
-import { call } from "./CustomerRow";
 import SiteRow from "./SiteRow";
 
 const MOST_ITEMS = 6;
@@ -113,7 +112,7 @@ function Customer({ row: customer }) {
             size="small"
             icon="phone-outline"
             label={t("customer.call")}
-            onPress={() => call(phone)}
+            onPress={() => callPhone(phone)}
           />
         )}
         {email && (
@@ -123,9 +122,7 @@ function Customer({ row: customer }) {
             size="small"
             icon="email-outline"
             label={t("customer.write")}
-            onPress={() =>
-              Linking.openURL(`mailto:${email.split("@").map(encodeURIComponent).join("@")}`)
-            }
+            onPress={() => composeEmail(email)}
           />
         )}
       </Inline>

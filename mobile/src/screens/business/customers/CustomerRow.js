@@ -1,16 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { asciiDigits } from "@tendbook/domain/utils/numbers.js";
 import { useTranslation } from "react-i18next";
-import { Linking } from "react-native";
 import { IconButton, Row, SyncMark, Text } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
 import { selectSites } from "../../../selectors/business";
-
-/** Dials the first number in what was typed, leaving out an extension or a remark. */
-export const call = (phone) => {
-  const [number = ""] = /\+?[\d(][\d\s().\-–/]*/.exec(asciiDigits(phone)) ?? [];
-  return Linking.openURL(`tel:${number.replace(/[^+\d]/g, "")}`);
-};
+import { callPhone } from "../../../services/contactLinks";
 
 export default function CustomerRow({ row: customer, buttonSize, ...props }) {
   const { t } = useTranslation();
@@ -23,7 +16,7 @@ export default function CustomerRow({ row: customer, buttonSize, ...props }) {
       tone="link"
       size={buttonSize}
       label={t("customer.callThis", { name })}
-      onPress={() => call(phone)}
+      onPress={() => callPhone(phone)}
     />
   );
   return (
