@@ -28,4 +28,6 @@ const endpoints = [
   ["DELETE /claims/:id", "deleteClaim", selectId("claim")],
 ];
 
-export default { build, endpoints };
+const screens = { "owner@tendbook.test": ["claims/{claims}", "edit/claim?id={claims}"] };
+
+export default { build, endpoints, screens };

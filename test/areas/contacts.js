@@ -15,4 +15,12 @@ const endpoints = [
   ["DELETE /contacts/:id", "deleteContact", selectId("contact")],
 ];
 
-export default { build, endpoints };
+const screens = {
+  "owner@tendbook.test": [
+    "workspaces/{properties}/contacts",
+    "contacts/{contacts:Harbor Plumbing}",
+    "edit/contact?id={contacts}",
+  ],
+};
+
+export default { build, endpoints, screens };

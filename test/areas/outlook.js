@@ -11,7 +11,11 @@ const endpoints = [
 ];
 
 const screens = {
-  "owner@tendbook.test": ["properties/{properties}/outlook", "properties/{properties}/handbook"],
+  "owner@tendbook.test": [
+    "properties/{properties}/outlook",
+    "properties/{properties}/handbook",
+    "properties/{properties}/inventory",
+  ],
 };
 
 export default { endpoints, screens };

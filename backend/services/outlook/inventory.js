@@ -8,7 +8,7 @@ import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { listAppendedPdfs, loadPrintedReceipts } from "../media/printedReceipts.js";
 import { readAs } from "../records/lists.js";
-import { loadItemPhotos } from "./itemPhotos.js";
+import { loadCoverPhotos } from "./coverPhotos.js";
 
 const loadInventoryRecords = async (ctx, propertyId, itemIds) => {
   const { db, viewer } = ctx;
@@ -35,12 +35,13 @@ const listReceipts = (rooms, documents) => {
 
 /** Returns the inventory of `itemIds`, or of all items in service, as `sendPdf` takes it. */
 export const composeInventory = async (dependencies, user, propertyId, { itemIds, language }) => {
-  const { property, ...records } = await readAs(dependencies, user, (ctx) =>
+  const records = await readAs(dependencies, user, (ctx) =>
     loadInventoryRecords(ctx, propertyId, itemIds),
   );
+  const { property } = records;
   const rooms = groupByRoom(records, language);
   const receipts = await loadPrintedReceipts(dependencies, listReceipts(rooms, records.documents));
-  const photos = await loadItemPhotos(dependencies, records);
+  const photos = await loadCoverPhotos(dependencies, records);
   const today = dateIn(dependencies.clock.now(), user.timeZone);
   return {
     html: renderInventoryPage({ property, rooms, photos, receipts }, { language, today }),

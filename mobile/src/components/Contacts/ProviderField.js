@@ -40,7 +40,7 @@ export default function ProviderField({ scope }) {
       <TextField
         name="provider"
         label={t("entry.provider")}
-        placeholder={t("entry.providerHint")}
+        hint={t("entry.providerHint")}
         onFocus={() => setWasFocused(true)}
       />
       <Suspense>{wasFocused && <Suggestions scope={scope} />}</Suspense>

@@ -19,18 +19,22 @@ const SHARE = { recipient: "handbook" };
 
 const selectCount = (view, propertyId) => findItems(view, { propertyId }).length;
 
+const selectHasOwnRecords = (view, propertyId) =>
+  ["tasks", "serviceRecords"].some((table) => view.find(table, { propertyId }).length > 0);
+
 function Handbook({ row: property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sharePdf = usePdf();
   const { id, name } = property;
   const count = useRecords(selectCount, id);
+  const hasOwnRecords = useRecords(selectHasOwnRecords, id);
   const [costs, setCosts] = useState(false);
   const choices = useChoices();
   const disclosures = useRecords(selectPropertyDisclosures, id, SHARE);
   const title = t("handbook.title");
 
-  if (!count) {
+  if (!count && !hasOwnRecords) {
     return (
       <Screen title={title}>
         <NoEquipment property={property} icon={ICON} message={t("handbook.help")} />

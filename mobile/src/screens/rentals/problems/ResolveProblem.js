@@ -3,6 +3,7 @@ import { newId } from "@tendbook/domain/utils/ids.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import CoverageNotice from "../../../components/Claims/CoverageNotice";
 import { Card, Row } from "../../../components/Common";
 import { DateField, PhotosField, TextField, useRecordForm } from "../../../components/Fields";
 import { checkWorkDate } from "../../../components/Maintenance/checkWorkDate";
@@ -28,12 +29,12 @@ const BLANK = {
 };
 
 /** Only an item's history keeps photos. They stay in view while any is attached. */
-function EntryDetails({ propertyId }) {
+function EntryDetails({ propertyId, scope }) {
   const currency = useCurrency(propertyId);
   const { itemId, newPhotos } = useWatch();
   return (
     <Card>
-      <CostFields currency={currency} />
+      <CostFields currency={currency} scope={scope} />
       {Boolean(itemId || newPhotos.length) && <PhotosField />}
     </Card>
   );
@@ -89,7 +90,8 @@ function ResolveProblem({ row: problem }) {
           hint={t(isOutOfUse ? "errors.item_out_of_use" : "problem.historyHint")}
         />
       </Card>
-      <EntryDetails propertyId={propertyId} />
+      {chosenItemId ? <CoverageNotice itemId={chosenItemId} /> : null}
+      <EntryDetails propertyId={propertyId} scope={scope} />
     </FormScreen>
   );
 }
