@@ -1,3 +1,4 @@
+import { addContactsAndClaim } from "./contacts.js";
 import { drawLeaflet, drawSlip } from "./papers.js";
 import { addPropertyRecords } from "./propertyRecords.js";
 
@@ -27,13 +28,14 @@ const addHeater = async ({ run, day, upload }, propertyId) => {
   });
   const manual = await upload("Owner's manual.pdf", drawLeaflet("Water heater: care and safety"));
   await run("addDocument", { itemId, type: "manual", mediaKey: manual });
-  await run("addWarranty", {
+  const warranty = await run("addWarranty", {
     itemId,
     provider: "Bradford White",
     startDate: day(-2170),
     endDate: day(21),
     documentId,
   });
+  await addContactsAndClaim({ run, day }, propertyId, warranty);
   const flush = await run("addTask", { itemId, title: "Flush the tank", intervalDays: 365 });
   await run("logService", { itemId, taskId: flush.id, date: day(-377), summary: "Flush the tank" });
   await run("logService", {

@@ -39,7 +39,7 @@ const BUYER_FIELDS = parseFieldLists({
     manufactureDate retiredDate coverKey`,
   itemDetails: "itemId kind label value taskId",
   documents: "itemId propertyId type name mediaKey mime sizeBytes date",
-  warranties: "itemId provider startDate endDate lifetime documentId",
+  warranties: "itemId provider startDate endDate lifetime phone policyNumber coverage documentId",
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
     firstDueDate move nextDueDate lastDoneDate propertyId`,
   serviceRecords: "itemId propertyId taskId date kind summary provider photoKeys",

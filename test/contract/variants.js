@@ -27,6 +27,7 @@ export const buildVariants = (ids, photo) => ({
   properties: [
     ids.businesses ? { ownerId: null } : { ownerId: ids.users, rented: false, soldAt: null },
   ],
+  contacts: [ids.businesses ? { propertyId: null } : {}],
   memberships: [{ userId: ids.users, scopeType: "unit", role: "tenant", status: "removed" }],
   items: [{ retiredDate: null, deletedAt: null }, { deletedAt: null }, {}],
   documents: [

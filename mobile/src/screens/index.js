@@ -19,6 +19,7 @@ import rentals from "./rentals";
 import reports from "./reports";
 import search from "./search";
 import settings from "./settings";
+import setup from "./setup";
 import sharing from "./sharing";
 import sync from "./sync";
 import trash from "./trash";
@@ -32,6 +33,7 @@ import trash from "./trash";
  * | background         | always mounted, and draw nothing              | navigation   |
  * | header             | icon buttons in the tabs' header              |              |
  * | homeNotices        | cards at the top of Home                      |              |
+ * | missingNotices     | notices on the screen of a missing record     |              |
  * | propertyCards      | cards on a property                           | property     |
  * | propertyLinks      | rows on a property                            | property     |
  * | itemFields         | fields in the item editor                     | property     |
@@ -74,6 +76,7 @@ const AREAS = [
   reminders,
   sharing,
   outlook,
+  setup,
   imports,
   handovers,
   exportsArea,

@@ -15,9 +15,14 @@ export const checkMovable = ({ viewer }, row, destination) => {
   if (row.scope !== destination.scope) checkPermitted(viewer, "administer", row);
 };
 
+const clearConsents = (values) => (values.consents ? { ...values, consents: null } : values);
+
 /** Returns `row` in `scope`. Its consents were given for the outsiders of its old scope. */
-export const changeScope = (row, scope) =>
-  row.scope === scope ? row : { ...row, scope, ...(row.consents && { consents: null }) };
+export const changeScope = (row, scope) => {
+  if (row.scope === scope) return row;
+  // A trashed record has its own consents among its `values`.
+  return { ...clearConsents(row), scope, ...(row.values && { values: clearConsents(row.values) }) };
+};
 
 const moveRecord = async (ctx, table, before, { parent, changes }) => {
   const { db } = ctx;

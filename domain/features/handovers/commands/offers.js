@@ -10,6 +10,7 @@ import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { findAll } from "../../../store/queries.js";
+import { passOnContacts } from "../../contacts/commands/keepContact.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { copyProperty, idForCopy } from "../../properties/commands/propertyCopies.js";
 import { disclosuresRule, saveDecisions } from "../../sharing/decisions.js";
@@ -123,7 +124,9 @@ export const acceptHandover = defineCommand({
       propertyId: copyId,
       language: ctx.viewer.user.language,
     });
-    await markSold(ctx, await ctx.db.get("properties", handover.propertyId), ctx.receivedAt);
+    const property = await ctx.db.get("properties", handover.propertyId);
+    await passOnContacts(ctx, property);
+    await markSold(ctx, property, ctx.receivedAt);
     await tellOwners(ctx, close(ctx, handover, "accepted"));
     return bought;
   },

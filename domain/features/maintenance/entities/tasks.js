@@ -29,6 +29,7 @@ const inferPaused = ({ active, paused }, context, { row, records }) => {
 };
 
 const MEMBERS = ["tenant", "maintainer"];
+const PLAN_READERS = [...MEMBERS, "handbook"];
 const PLAN_COPIES = [...FULL_COPIES, "unitCopy", "replacement"];
 
 /** What a maintainer's device needs to work out the next due date. */
@@ -41,6 +42,7 @@ export const tasks = defineEntity({
     ...NO_READERS,
     tenant: { filter: (task) => task.active && belongsToItem(task) },
     maintainer: true,
+    handbook: { filter: ({ active }) => active },
   },
   copies: {
     restore: { override: inferPaused },
@@ -59,7 +61,7 @@ export const tasks = defineEntity({
   },
   exported: true,
   fields: {
-    itemId: { rule: optional(id), readers: MEMBERS, copies: PLAN_COPIES },
+    itemId: { rule: optional(id), readers: PLAN_READERS, copies: PLAN_COPIES },
     propertyId: { rule: optional(id), readers: ["maintainer"], copies: PLAN_COPIES },
     // Only this user is reminded, so the device of everyone else who would be needs it too.
     assigneeId: {
@@ -74,19 +76,19 @@ export const tasks = defineEntity({
       disclosure: "text",
       isFact: isCatalogTaskTitle,
       getFallback: (task, t) => t("serviceKinds.maintenance"),
-      readers: MEMBERS,
+      readers: PLAN_READERS,
       copies: COPIES,
     },
     intervalDays: {
       rule: optional(wholeNumber(1, 3650)),
       input: true,
-      readers: MEMBERS,
+      readers: PLAN_READERS,
       copies: COPIES,
     },
     intervalMonths: {
       rule: optional(wholeNumber(1, 120)),
       input: true,
-      readers: MEMBERS,
+      readers: PLAN_READERS,
       copies: COPIES,
     },
     leadDays: {
@@ -100,7 +102,7 @@ export const tasks = defineEntity({
       rule: optional(text(200)),
       input: true,
       disclosure: "text",
-      readers: ["maintainer"],
+      readers: ["maintainer", "handbook"],
       copies: PLAN_COPIES,
     },
     active: {
@@ -122,7 +124,7 @@ export const tasks = defineEntity({
     nextDueDate: {
       rule: dueDate,
       input: optional(date),
-      readers: MEMBERS,
+      readers: PLAN_READERS,
       copies: [...FULL_COPIES, "unitCopy", "delivery"],
     },
     // The supplies for the next time have been bought.

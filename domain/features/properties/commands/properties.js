@@ -5,6 +5,7 @@ import { edit, insert, purge, purgeScope } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { passOnContacts } from "../../contacts/commands/keepContact.js";
 import { hasContents } from "../../equipment/recordTables.js";
 import {
   checkNothingSigned,
@@ -61,6 +62,7 @@ export const deleteProperty = defineUpdateCommand({
     if (await hasTenants(ctx.db, { scope: row.scope })) throw refused("building_occupied");
     await checkNotLastRentedHome(ctx, row);
     const ownerIds = await findLandlordIds(ctx.db, row.scope);
+    await passOnContacts(ctx, row);
     await (row.businessId ? purge(ctx, "properties", [row]) : purgeScope(ctx, row.scope));
     await ensureRentedHomes(ctx, ownerIds);
   },

@@ -4,6 +4,7 @@ import { SERVICE_KINDS } from "@tendbook/domain/features/maintenance/entities/se
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
+import CoverageNotice from "../../components/Claims/CoverageNotice";
 import { Card, Notice, Row } from "../../components/Common";
 import ParentField, { useChosenParent } from "../../components/Equipment/ParentField";
 import {
@@ -129,6 +130,7 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
     <FormScreen form={form} title={t(entry ? "entry.edit" : "entry.add")} onSave={save}>
       {isTaskDeleted && <Notice tone="warning" message={t("draft.taskDeleted")} />}
       {!asksParent && parent && <ParentCard parent={parent} supplies={task?.supplies} />}
+      {!entry && parent?.item && <CoverageNotice itemId={parent.item.id} />}
       <Card>
         {asksParent && <ParentField parent={parent} capability="logWork" />}
         <TextField
@@ -152,7 +154,7 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
         <PhotosField />
       </Card>
       <Card>
-        <CostFields currency={entry?.currency ?? currency} />
+        <CostFields scope={row.scope} currency={entry?.currency ?? currency} />
         <DoneByField scope={row.scope} />
         <BillField form={form} />
       </Card>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { DuePill } from "../../components/Cards";
 import { CheckRow, Text } from "../../components/Common";
 import SelectionBar from "../../components/Common/SelectionBar";
+import ProviderField from "../../components/Contacts/ProviderField";
 import { DateField, FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import { useClient, useRecords } from "../../context/RecordsContext";
@@ -46,7 +47,7 @@ export function LogSheet({ tasks, onDone, onClose }) {
     <FormSheet form={form} title={t("several.mark", { count })} onSave={save} onClose={onClose}>
       <Text tone="muted">{t("several.help")}</Text>
       <DateField name="date" label={t("entry.date")} />
-      <TextField name="provider" label={t("entry.provider")} hint={t("entry.providerHint")} />
+      <ProviderField scope={tasks[0]?.scope} />
       <TextField name="cost" kind="decimal" label={t("several.costEach")} />
     </FormSheet>
   );

@@ -22,6 +22,7 @@ const RECORD_LOOKS = {
     icon: DETAIL_ICONS[detail.kind],
     kind: t(`detail.${detail.kind}.one`),
   }),
+  claims: (t, { fault }) => ({ name: fault, icon: "shield-edit-outline", kind: t("claim.one") }),
   tasks: (t, { title }) => ({ name: title, icon: "calendar-sync-outline", kind: t("task.one") }),
   serviceRecords: (t, { summary, kind }) => ({
     name: summary,
