@@ -12,7 +12,7 @@ import { ChoiceField, DateField, FieldPair, TextField } from "../Fields";
 export const BLANK_DOCUMENT = { name: "", type: "", date: "", seller: "", amount: "" };
 
 /** What can be typed about a document of `parent`. `currency` is that of an amount it has already. */
-export default function DocumentFields({ parent, currency }) {
+export default function DocumentFields({ parent, currency, nameHint }) {
   const { t } = useTranslation();
   const [type, seller, amount] = useWatch({ name: ["type", "seller", "amount"] });
   const propertyCurrency = useCurrency(parent?.propertyId);
@@ -25,7 +25,7 @@ export default function DocumentFields({ parent, currency }) {
   return (
     <>
       <ChoiceField name="type" label={t("item.type")} options={options} />
-      <TextField name="name" label={t("common.name")} />
+      <TextField name="name" label={t("common.name")} hint={nameHint} />
       {isPurchase && (
         <FieldPair>
           <TextField name="seller" label={t("document.seller")} />

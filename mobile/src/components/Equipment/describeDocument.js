@@ -1,4 +1,5 @@
 import { isGeneratedFileName } from "@tendbook/domain/features/equipment/documentNames.js";
+import { getI18n } from "react-i18next";
 import { dotted } from "../../hooks/useFormat";
 
 /** True for the name that the app gives a photo from its own camera, such as "Receipt, Jan 9, 2027". */
@@ -9,9 +10,9 @@ const isPhotoName = (t, format, { name, type, createdAt }) =>
 /** Returns a document's name, or a title like "Dishwasher receipt" if nobody has named it. */
 export const describeDocumentTitle = (t, format, document, parentName) => {
   const isUnnamed = isGeneratedFileName(document.name) || isPhotoName(t, format, document);
-  return isUnnamed && parentName
-    ? t(`document.titles.${document.type}`, { name: parentName })
-    : document.name;
+  // A property has many receipts, which only their sellers tell apart.
+  const name = (document.propertyId && document.seller) || parentName;
+  return isUnnamed && name ? t(`document.titles.${document.type}`, { name }) : document.name;
 };
 
 /** Returns the seller, date and amount of a purchase, or else the date, type and size of the file. */
@@ -22,3 +23,10 @@ export const describeDocumentFacts = (t, format, document) => {
     ? dotted(seller, date, amount && format.money(amount, currency))
     : dotted(date, t(`document.types.${type}`), format.size(sizeBytes));
 };
+
+/** Returns the texts by which a search finds a document. */
+export const listDocumentTexts = ({ name, type, seller }) => [
+  name,
+  getI18n().t(`document.types.${type}`),
+  seller,
+];

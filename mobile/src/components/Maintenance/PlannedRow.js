@@ -3,7 +3,7 @@ import { useRecords } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { selectAssigneeName } from "../../selectors/assignees";
 import { TaskRow } from "../Cards";
-import { describeSchedule } from "./describeSchedule";
+import { describeSchedule, getScheduleIcon } from "./describeSchedule";
 
 export default function PlannedRow({ row, ...props }) {
   const { t } = useTranslation();
@@ -11,7 +11,7 @@ export default function PlannedRow({ row, ...props }) {
   return (
     <TaskRow
       row={row}
-      icon="calendar-sync-outline"
+      icon={getScheduleIcon(row)}
       subtitle={dotted(describeSchedule(t, row), row.supplies, assigneeName)}
       {...props}
     />

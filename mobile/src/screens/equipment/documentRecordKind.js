@@ -1,5 +1,5 @@
-import { getI18n } from "react-i18next";
 import { DocumentRow } from "../../components/Cards";
+import { listDocumentTexts } from "../../components/Equipment/describeDocument";
 import { findOfItems } from "../../selectors/equipment";
 import Document from "./Document";
 
@@ -7,7 +7,7 @@ export default {
   key: "documents",
   find: (view, { scopes }) => findOfItems(view, "documents", { scope: scopes }),
   dateOf: ({ date, createdAt }) => date ?? createdAt,
-  textOf: ({ name, type, seller }) => [name, getI18n().t(`document.types.${type}`), seller],
+  textOf: listDocumentTexts,
   getTypeLabelKey: ({ type }) => `document.types.${type}`,
   Row: DocumentRow,
   Detail: Document,

@@ -1,19 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
+import { getSuggestion } from "@tendbook/domain/features/equipment/catalog/equipment.js";
+import { TASKS } from "@tendbook/domain/features/equipment/catalog/tasks.js";
+import { getSuggestionKey } from "@tendbook/domain/features/equipment/catalog/taskTitles.js";
 import { isRecurring } from "@tendbook/domain/features/maintenance/dueDates.js";
 import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { useTranslation } from "react-i18next";
 import { DuePill, EntryRow, RowCard } from "../../components/Cards";
-import { Facts, Headline, Section, SyncMark } from "../../components/Common";
-import { describeSchedule } from "../../components/Maintenance/describeSchedule";
+import { Card, Facts, Headline, Section, SyncMark } from "../../components/Common";
+import { describeSchedule, getScheduleIcon } from "../../components/Maintenance/describeSchedule";
 import { Screen, withRecord } from "../../components/Page";
+import TaskGuidance from "../../components/Setup/TaskGuidance";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
-import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { selectAssigneeName } from "../../selectors/assignees";
 import { selectHistory } from "../../selectors/equipment";
 import ParentLink from "./ParentLink";
 import TaskButtons from "./TaskButtons";
+
+/** Why and how to do a task that came from the catalog. */
+function Guidance({ task }) {
+  const item = useRow("items", task.itemId);
+  const key = getSuggestionKey(task);
+  if (!Object.hasOwn(TASKS, key)) return null;
+  return (
+    <Card>
+      <TaskGuidance suggestion={getSuggestion(item ?? {}, key)} />
+    </Card>
+  );
+}
 
 function Task({ row: task }) {
   const { t } = useTranslation();
@@ -36,7 +52,7 @@ function Task({ row: task }) {
   return (
     <Screen title={t("task.one")} actions={own ? [edit, remove] : []}>
       <Headline
-        icon={isRecurring(task) ? "calendar-sync-outline" : "calendar-check-outline"}
+        icon={getScheduleIcon(task)}
         title={task.title}
         subtitle={describeSchedule(t, task)}
       >
@@ -59,6 +75,7 @@ function Task({ row: task }) {
             },
         ]}
       />
+      <Guidance task={task} />
       <ParentLink record={task} />
       {entries.length > 0 && (
         <Section title={t("item.tabs.history")}>

@@ -49,6 +49,8 @@ export default function TaskYear({ route: { params = {} } }) {
   const month = months[chosenIndex];
   const { rows, renderRow, logSheet } = useFoldedRows(
     useRecords(foldTasks, month.tasks, month.startDate),
+    // Marking a task done completes its next turn, which may lie before the month in view.
+    { canMarkDone: chosenIndex === 0 },
   );
 
   const header = (

@@ -1,5 +1,5 @@
-import { getI18n } from "react-i18next";
 import { DocumentRow, EntryRow, TaskRow } from "../../components/Cards";
+import { listDocumentTexts } from "../../components/Equipment/describeDocument";
 import { findOfItems } from "../../selectors/equipment";
 import { findPropertyRecords } from "../../selectors/recordParents";
 import Entry from "./Entry";
@@ -29,7 +29,7 @@ export default {
       {
         key: "propertyDocuments",
         select: (view) => findPropertyRecords(view, "documents"),
-        textOf: ({ name, type, seller }) => [name, getI18n().t(`document.types.${type}`), seller],
+        textOf: listDocumentTexts,
         Row: DocumentRow,
         screen: "Document",
       },

@@ -3,17 +3,19 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { DuePill, TaskRow } from "../../components/Cards";
 import { IconButton, Row } from "../../components/Common";
-import { useRow } from "../../context/RecordsContext";
+import { useRecords, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
+import { selectAssigneeName } from "../../selectors/assignees";
+import { describeUnit } from "../../selectors/rentals";
 import { LogSheet } from "./MarkSeveral";
 
 function FoldRow({ fold: { tasks, unitCount }, isExpanded, onToggle, onMarkDone }) {
   const { t } = useTranslation();
   const [soonest] = tasks;
   const placeName = usePlaceName({ propertyId: useRow("items", soonest.itemId)?.propertyId });
-  const markDoneButton = usePermission("logWork", soonest) && (
+  const markDoneButton = usePermission("logWork", soonest) && onMarkDone && (
     <IconButton
       tinted
       icon="check-all"
@@ -35,11 +37,28 @@ function FoldRow({ fold: { tasks, unitCount }, isExpanded, onToggle, onMarkDone 
   );
 }
 
+/** Its fold has the title and the building, so it is named by its unit. */
+function NestedTaskRow({ row: task, ...props }) {
+  const item = useRow("items", task.itemId);
+  const unit = useRow("units", item?.unitId);
+  const subtitle = dotted(item?.name, useRecords(selectAssigneeName, task));
+  return (
+    <View style={styles.nested}>
+      <TaskRow
+        row={task}
+        title={unit ? describeUnit(unit.label) : task.title}
+        subtitle={subtitle}
+        {...props}
+      />
+    </View>
+  );
+}
+
 /**
  * Shows the result of `foldTasks`. Returns a list's `rows` and `renderRow`, and the `logSheet` that
  * marks all of a fold done. `getRowProps(task)` returns more props for a task's row.
  */
-export const useFoldedRows = (foldedRows, getRowProps) => {
+export const useFoldedRows = (foldedRows, { getRowProps, canMarkDone = true }) => {
   const [isExpandedById, setIsExpandedById] = useState({});
   const [loggedTasks, setLoggedTasks] = useState(null);
   const rows = useMemo(
@@ -52,17 +71,21 @@ export const useFoldedRows = (foldedRows, getRowProps) => {
     [foldedRows, isExpandedById],
   );
 
-  const renderTask = (task) => <TaskRow row={task} {...getRowProps?.(task)} />;
+  const getProps = (task) => ({
+    row: task,
+    ...(!canMarkDone && { trailing: undefined }),
+    ...getRowProps?.(task),
+  });
   const renderRow = (row) => {
-    if (row.nestedTask) return <View style={styles.nested}>{renderTask(row.nestedTask)}</View>;
-    if (!row.tasks) return renderTask(row);
+    if (row.nestedTask) return <NestedTaskRow {...getProps(row.nestedTask)} />;
+    if (!row.tasks) return <TaskRow {...getProps(row)} />;
     const isExpanded = Boolean(isExpandedById[row.id]);
     return (
       <FoldRow
         fold={row}
         isExpanded={isExpanded}
         onToggle={() => setIsExpandedById({ ...isExpandedById, [row.id]: !isExpanded })}
-        onMarkDone={() => setLoggedTasks(row.tasks)}
+        onMarkDone={canMarkDone && (() => setLoggedTasks(row.tasks))}
       />
     );
   };

@@ -13,6 +13,7 @@ import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures"
 import { useClient } from "../../context/RecordsContext";
 import { pickDocuments } from "../../device/pickers";
 import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
 
 const BLANK = { ...BLANK_DOCUMENT, parentId: "", files: [] };
 
@@ -59,17 +60,27 @@ function FilesField({ form }) {
 export default function NewDocument({ route: { params = {} } }) {
   const { t } = useTranslation();
   const client = useClient();
+  const date = useFormat().date(useToday());
   const form = useRecordForm(BLANK, { parentId: params.propertyId });
   const { parent, newRow, getParentInput } = useChosenParent(form);
   const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: newRow });
 
   const save = ({ files, parentId, amount, ...values }) => {
     if (!files.length) throw invalidField("files", "required");
+    if (!values.type) throw invalidField("type", "required");
+    const name = values.name.trim() || undefined;
     const input = { ...values, ...getParentInput(), disclosures: listDecisions() };
+    // The camera's file name is a generated id.
+    const photoName = t("document.photoName", { type: t(`document.types.${values.type}`), date });
     // The pages of one receipt were paid for once.
     const toRequest = (file, index) => ({
       name: "addDocument",
-      input: { ...input, amount: index === 0 ? amount : null, mediaKey: file.key },
+      input: {
+        ...input,
+        name: name ?? (file.isFromCamera ? photoName : undefined),
+        amount: index === 0 ? amount : null,
+        mediaKey: file.key,
+      },
       files: [file],
     });
     return client.runAll(files.map(toRequest));
@@ -82,7 +93,7 @@ export default function NewDocument({ route: { params = {} } }) {
       </Card>
       <Card>
         <ParentField parent={parent} capability="edit" />
-        <DocumentFields parent={parent} />
+        <DocumentFields parent={parent} nameHint={t("document.nameHint")} />
         {notice}
       </Card>
     </FormScreen>
