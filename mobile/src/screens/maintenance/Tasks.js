@@ -75,10 +75,9 @@ export default function Tasks({ route: { params = {} }, navigation }) {
   const { open, openId } = useOpenRow("Task");
   const { places, place, tasks } = usePlaceTasks(params);
   const { shown, ticks, ...ticking } = useTicking(tasks);
-  const folded = useFoldedRows(
-    useRecords(selectRowsByUrgency, t, shown, today, !ticking.active),
-    ({ id }) => ({ selected: id === openId, onPress: () => open(id) }),
-  );
+  const folded = useFoldedRows(useRecords(selectRowsByUrgency, t, shown, today, !ticking.active), {
+    getRowProps: ({ id }) => ({ selected: id === openId, onPress: () => open(id) }),
+  });
   const shownProperty = useRow("properties", place.value);
   const property = useRow("properties", shownProperty?.id ?? workspace.id);
   const fab = usePermission("edit", property) &&
