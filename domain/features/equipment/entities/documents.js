@@ -38,7 +38,7 @@ export const documents = defineEntity({
     ...NO_READERS,
     tenant: ITEM_MANUALS,
     maintainer: { filter: isManual },
-    handbook: { filter: ({ type, mime }) => type === "photo" && mime !== PDF },
+    handbook: { filter: (row) => belongsToItem(row) && row.type === "photo" && row.mime !== PDF },
   },
   copies: {
     restore: {

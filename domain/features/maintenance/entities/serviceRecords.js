@@ -19,10 +19,21 @@ const COST = { extra: "costs", copies: FULL_COPIES };
 
 const OF_ITEMS = { filter: belongsToItem };
 
+/** A handbook prints each item's history. That of the property counts only in its total cost. */
+const IN_HANDBOOK = {
+  filter: (row, { extras = [] }) => belongsToItem(row) || extras.includes("costs"),
+};
+
 export const serviceRecords = defineEntity({
   parents: RECORD_PARENTS,
   links: { taskId: "tasks", createdBy: "users" },
-  readers: { tenant: OF_ITEMS, maintainer: true, link: OF_ITEMS, handbook: true, addressee: false },
+  readers: {
+    tenant: OF_ITEMS,
+    maintainer: true,
+    link: OF_ITEMS,
+    handbook: IN_HANDBOOK,
+    addressee: false,
+  },
   copies: { ...NO_COPIES, restore: true, handover: true, move: true },
   exported: true,
   fields: {
