@@ -9,23 +9,26 @@ import CameraWindow from "./CameraWindow";
 /** A plate often has two codes, and the second comes into focus a moment after the first. */
 const WAIT_FOR_OTHER_CODES_MS = 1500;
 
-function CameraNotice({ hasFailed, hasCode }) {
+function CameraNotice({ hasFailed, hasCode, children }) {
   const { t } = useTranslation();
   if (hasFailed)
     return <Notice tone="warning" icon="camera-off-outline" message={t("scan.cameraFailed")} />;
   if (hasCode) return <Notice tone="success" message={t("scan.holdStill")} />;
-  return <Notice icon="crop-free" message={t("scan.aim")} />;
+  return children ?? <Notice icon="crop-free" message={t("scan.aim")} />;
 }
 
-/** The live camera. A useful barcode, or the shutter, ends in `onCapture({ photo, live })`. */
-export default function Viewfinder({ onCode, onCapture, onChoosePhoto }) {
+/**
+ * The live camera. A useful barcode, or the shutter, calls `onCapture({ photo, live })`. Codes that
+ * were captured are ignored from then on. `children` replace the hint about aiming.
+ */
+export default function Viewfinder({ onCode, onCapture, onChoosePhoto, children }) {
   const { t } = useTranslation();
   const camera = useRef(null);
   const pendingPhoto = useRef(null);
   const [cameraStatus, setCameraStatus] = useState("starting");
   const [torch, setTorch] = useState(false);
   const [codes, setCodes] = useState([]);
-  const live = suggestFromCodes(codes);
+  const live = suggestFromCodes(codes.filter(({ isCaptured }) => !isCaptured));
   const found = live.model.length + live.serial.length > 0;
 
   const addCode = (code) => {
@@ -45,9 +48,13 @@ export default function Viewfinder({ onCode, onCapture, onChoosePhoto }) {
       });
     return pendingPhoto.current;
   };
+  const finishCapture = (photo) => {
+    setCodes((previous) => previous.map((code) => ({ ...code, isCaptured: true })));
+    onCapture({ live, photo });
+  };
   // The codes are worth having even if the picture fails.
   const finishWithCodes = useEffectEvent(async () =>
-    onCapture({ live, photo: await capturePhoto().catch(() => null) }),
+    finishCapture(await capturePhoto().catch(() => null)),
   );
 
   useEffect(() => {
@@ -65,7 +72,9 @@ export default function Viewfinder({ onCode, onCapture, onChoosePhoto }) {
         onCameraReady={() => setCameraStatus((status) => (status === "failed" ? status : "ready"))}
         onMountError={() => setCameraStatus("failed")}
       />
-      <CameraNotice hasFailed={cameraStatus === "failed"} hasCode={found} />
+      <CameraNotice hasFailed={cameraStatus === "failed"} hasCode={found}>
+        {children}
+      </CameraNotice>
       <Inline>
         <IconButton
           tinted
@@ -78,7 +87,7 @@ export default function Viewfinder({ onCode, onCapture, onChoosePhoto }) {
           grow
           label={t("photos.take")}
           disabled={cameraStatus !== "ready"}
-          onPress={async () => onCapture({ live, photo: await capturePhoto() })}
+          onPress={async () => finishCapture(await capturePhoto())}
         />
         <IconButton
           tinted
