@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import { createPrinter } from "./adapters/chromiumPrinter.js";
 import { createLabelReader } from "./adapters/labels/labelReader.js";
+import { createPdfMerger } from "./adapters/pdfMerger.js";
 import { createPictures } from "./adapters/pictures.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
@@ -17,6 +18,7 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
     clock: { now: () => new Date().toISOString() },
     signals: new EventEmitter(),
     pictures: createPictures(),
+    pdfMerger: createPdfMerger(),
     printer: createPrinter({ chromiumPath: given.chromiumPath }),
     transcriber: createTranscriber({ speechCommand: given.speechCommand }),
     labelReader: createLabelReader(),
