@@ -34,3 +34,14 @@ export const exportOf = async (account) => {
 };
 
 export const restoreTo = (account, bytes) => account.sendFile("/restore", bytes, "export.zip");
+
+/** Returns the bytes of an export whose JSON entries went through `edit(text, name)`. */
+export const editJsonEntries = ({ entries }, edit) =>
+  zip(
+    Object.fromEntries(
+      Object.entries(entries).map(([name, bytes]) => [
+        name,
+        name.endsWith(".json") ? edit(String(bytes), name) : bytes,
+      ]),
+    ),
+  );

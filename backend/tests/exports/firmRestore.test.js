@@ -104,7 +104,13 @@ describe.each(STORES)("restoring a firm's export, on %s", (store) => {
     const { admin, exported } = await exportFirm();
     for (const account of [admin, (await restoreToNewAccount(exported.bytes)).admin]) {
       const { body } = await restoreTo(account, exported.bytes);
-      expect(body).toEqual({ propertyIds: [], businessIds: [], alreadyHere: 1, offeredIds: [] });
+      expect(body).toEqual({
+        propertyIds: [],
+        businessIds: [],
+        alreadyHere: 1,
+        offeredIds: [],
+        reinstatedIds: [],
+      });
     }
   });
 

@@ -59,7 +59,13 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     for (const account of [heir, owner]) {
       const before = await feedsOf(account);
       const { body } = await restoreTo(account, bytes).expect(200);
-      expect(body).toEqual({ propertyIds: [], businessIds: [], alreadyHere: 1, offeredIds: [] });
+      expect(body).toEqual({
+        propertyIds: [],
+        businessIds: [],
+        alreadyHere: 1,
+        offeredIds: [],
+        reinstatedIds: [],
+      });
       expect(await feedsOf(account)).toEqual(before);
       expect(await account.list("/properties")).toHaveLength(1);
       expect(await server.rows("media", { uploaderId: account.user.id })).toHaveLength(3);

@@ -4,22 +4,40 @@ import { useServer } from "../../../test/support/server.js";
 
 const server = useServer("postgres", { printer: createFakePrinter() });
 
-const printWithRepairToNoItem = async (costs) => {
+const logRepairToNoItem = async () => {
   const { landlord, tenant, building, unit } = await newRental(server);
-  const { id, createdAt } = await tenant.create("/problems", {
-    unitId: unit.id,
-    description: "Draught",
-  });
-  const repair = { date: createdAt.slice(0, 10), summary: "Sealed the window", cost: "85" };
-  await landlord.create(`/problems/${id}/resolve`, repair);
-  await landlord.get(`/properties/${building.id}/handbook?costs=${costs}`).expect(200);
-  return server.parts.printer.pages.at(-1);
+  const problem = await tenant.create("/problems", { unitId: unit.id, description: "Draught" });
+  const resolve = (summary, cost) =>
+    landlord.create(`/problems/${problem.id}/resolve`, {
+      date: problem.createdAt.slice(0, 10),
+      summary,
+      cost,
+    });
+  const printHandbook = async (costs) => {
+    await landlord.get(`/properties/${building.id}/handbook?costs=${costs}`).expect(200);
+    return server.parts.printer.pages.at(-1);
+  };
+  await resolve("Sealed the window", "85");
+  return {
+    resolve,
+    printHandbook,
+    reopen: () => landlord.create(`/problems/${problem.id}/reopen`),
+  };
 };
 
 test("a handbook with costs lists a repair to no item", async () => {
-  expect(await printWithRepairToNoItem(true)).toMatch(/Sealed the window.*\$85\.00/s);
+  const { printHandbook } = await logRepairToNoItem();
+  expect(await printHandbook(true)).toMatch(/Sealed the window.*\$85\.00/s);
+});
+
+test("a repair that did not help still counts once its problem is resolved again", async () => {
+  const { resolve, reopen, printHandbook } = await logRepairToNoItem();
+  await reopen();
+  await resolve("New frame", "200");
+  expect(await printHandbook(true)).toContain("$285.00");
 });
 
 test("a handbook without costs has nothing of a problem", async () => {
-  expect(await printWithRepairToNoItem(false)).not.toMatch(/Draught|Sealed|85\.00/);
+  const { printHandbook } = await logRepairToNoItem();
+  expect(await printHandbook(false)).not.toMatch(/Draught|Sealed|85\.00/);
 });

@@ -16,7 +16,11 @@ export const properties = defineEntity({
     maintainer: true,
     handbook: true,
   },
-  copies: { ...NO_COPIES, restore: true, handover: true },
+  copies: {
+    ...NO_COPIES,
+    restore: { isReinstated: ({ customerId }) => Boolean(customerId) },
+    handover: true,
+  },
   exported: true,
   fields: {
     ownerId: { rule: optional(id), readers: [], copies: [] },

@@ -8,7 +8,11 @@ import { invoiceNumber, parseInvoiceSequence } from "@tendbook/domain/features/b
 import { reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import sharp from "sharp";
+import { readLastInvoice } from "../../backups/accessJournal.js";
 import { damaged } from "./zipReader.js";
+
+/** How many invoices a firm from another server is presumed to have issued since its export. */
+const SKIPPED_INVOICE_COUNT = 1000;
 
 const BLANK_PIXEL = { width: 1, height: 1, channels: 3, background: "white" };
 
@@ -35,8 +39,21 @@ export const checkFirmRecords = ({ properties, jobs, jobSignatures, invoices }) 
   if (!isValid) throw damaged();
 };
 
-export const findLastInvoiceSequence = (invoices) =>
-  invoices.reduce((last, { number }) => Math.max(last, parseInvoiceSequence(number)), 0);
+/** Returns the invoice counter of a firm that is or was on this server, or undefined. */
+const findCounter = async ({ db, journal }, businessId) =>
+  (await db.get("businesses", businessId))?.lastInvoice ?? readLastInvoice(journal, businessId);
+
+/**
+ * Returns the counter of a restored firm, past every number that it may have issued since its
+ * export. `formerIds` are the exported firm's id and those of the account's earlier copies of it.
+ */
+export const findLastInvoiceSequence = async (ctx, invoices, formerIds) => {
+  let last = invoices.reduce((max, { number }) => Math.max(max, parseInvoiceSequence(number)), 0);
+  for (const id of formerIds) {
+    last = Math.max(last, (await findCounter(ctx, id)) ?? last + SKIPPED_INVOICE_COUNT);
+  }
+  return last;
+};
 
 /**
  * Commands find these rows by an id that derives from other ids, so a copy's id must derive from

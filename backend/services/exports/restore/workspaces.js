@@ -12,10 +12,13 @@ import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { toOwnId } from "./contents.js";
 import { findLastInvoiceSequence, ID_DERIVATIONS } from "./firms.js";
+import { addMissingTenancies } from "./tenancies.js";
+
+const deriveFirmCopyId = ({ user }, sourceId) => derivedId("copy", user.id, sourceId);
 
 /** Like `idForCopy`, for a firm. */
 const findFirmCopyId = async ({ db, viewer }, sourceId) => {
-  const id = derivedId("copy", viewer.user.id, sourceId);
+  const id = deriveFirmCopyId(viewer, sourceId);
   if (viewer.audiences.includes(businessAudience(id))) return id;
   const isTaken = (await db.get("businesses", id)) ?? (await db.get("tombstones", id));
   return isTaken ? findFirmCopyId({ db, viewer }, id) : id;
@@ -24,14 +27,16 @@ const findFirmCopyId = async ({ db, viewer }, sourceId) => {
 const finishProperty = async (ctx, copy) => {
   const property = ctx.db.put("properties", { ...copy, ownerId: ctx.viewer.user.id });
   addFounder(ctx, property, { scopeType: "property", role: "owner" });
+  await addMissingTenancies(ctx, property);
   if (property.soldAt) await markSold(ctx, property, property.soldAt);
 };
 
-const finishFirm = (ctx, copy, { invoices }) => {
-  const firm = ctx.db.put("businesses", {
-    ...copy,
-    lastInvoice: findLastInvoiceSequence(invoices),
-  });
+const finishFirm = async (ctx, copy, { id: exportedId, records }) => {
+  const formerIds = [];
+  for (let id = exportedId; id !== copy.id; id = deriveFirmCopyId(ctx.viewer, id))
+    formerIds.push(id);
+  const lastInvoice = await findLastInvoiceSequence(ctx, records.invoices, formerIds);
+  const firm = ctx.db.put("businesses", { ...copy, lastInvoice });
   addFounder(ctx, firm, { scopeType: "business", role: "admin" });
 };
 
@@ -111,5 +116,5 @@ export const restoreWorkspace = async (ctx, workspace, { trashedIds, ...options 
     RECORD_TABLES.flatMap((name) => [...trashedIds].map((id) => deriveId(name, id))),
   );
   await trashCopies(ctx, copies, ({ id }) => trashedCopyIds.has(id));
-  await WORKSPACE_KINDS[table].finish(ctx, await ctx.db.get(table, targetId), records);
+  await WORKSPACE_KINDS[table].finish(ctx, await ctx.db.get(table, targetId), workspace);
 };

@@ -27,6 +27,7 @@ export const businesses = defineFirmEntity({
 });
 
 export const customers = defineFirmEntity({
+  restore: { isReinstated: () => true },
   parents: { businessId: "businesses" },
   fields: {
     businessId: { rule: id },

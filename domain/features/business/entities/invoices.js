@@ -4,6 +4,7 @@ import { INVOICE_CONTENT } from "./invoiceContent.js";
 import { JOB_CHILD } from "./jobs.js";
 
 export const invoices = defineFirmEntity({
+  restore: { isReinstated: () => false },
   ...JOB_CHILD,
   parents: { businessId: "businesses", customerId: "customers", jobId: "jobs" },
   fields: {

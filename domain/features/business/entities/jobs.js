@@ -43,6 +43,8 @@ export const JOB_CHILD = {
 };
 
 export const jobs = defineFirmEntity({
+  // Only a job that was never started can have been deleted.
+  restore: { isReinstated: ({ startedAt, invoiceId }) => !startedAt && !invoiceId },
   parents: { businessId: "businesses", customerId: "customers" },
   links: { propertyId: "properties", technicianId: "users" },
   fields: {

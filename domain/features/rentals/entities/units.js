@@ -7,7 +7,7 @@ const COPIED = ["restore", "handover"];
 export const units = defineEntity({
   parents: { propertyId: "properties" },
   readers: { tenant: true, maintainer: true, link: true, handbook: true, addressee: false },
-  copies: { ...NO_COPIES, restore: true, handover: true },
+  copies: { ...NO_COPIES, restore: { isReinstated: () => true }, handover: true },
   exported: true,
   fields: {
     propertyId: { rule: id, readers: ["tenant", "maintainer"], copies: COPIED },

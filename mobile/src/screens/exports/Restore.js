@@ -58,9 +58,11 @@ function OfferNotice({ count }) {
   );
 }
 
-const describeOutcome = (t, { propertyIds, businessIds, alreadyHere, offeredIds }) => {
+const describeOutcome = (t, result) => {
+  const { propertyIds, businessIds, alreadyHere, offeredIds, reinstatedIds } = result;
   if (businessIds.length) return t("restore.doneWithBusiness");
   if (propertyIds.length) return t("restore.done", { count: propertyIds.length });
+  if (reinstatedIds.length) return t("restore.reinstated");
   if (offeredIds.length) return t("restore.unchanged");
   return t(alreadyHere ? "restore.alreadyHere" : "restore.noProperties");
 };

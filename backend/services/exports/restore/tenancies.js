@@ -1,0 +1,38 @@
+import { startTenancy } from "@tendbook/domain/features/rentals/commands/occupancy.js";
+import { refreshCheckOuts } from "@tendbook/domain/features/rentals/commands/revision.js";
+import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
+
+/** Splits a unit's inspections by tenant: a group begins at a check-in, or after a signed check-out. */
+const groupByTenant = (inspections) => {
+  const groups = [];
+  for (const inspection of sortedBy(inspections, ({ createdAt }) => createdAt)) {
+    const previous = groups.at(-1)?.at(-1);
+    const isVacated = !previous || (previous.kind === "check_out" && previous.lockedAt);
+    if (isVacated || inspection.kind === "check_in") groups.push([]);
+    groups.at(-1).push(inspection);
+  }
+  return groups;
+};
+
+const addEndedTenancy = async (ctx, inspections) => {
+  const [{ id: seed, unitId, createdAt }] = inspections;
+  const dates = inspections.map(({ date }) => date).sort();
+  const signerName = inspections.map(({ tenantSigning }) => tenantSigning?.name).find(Boolean);
+  const { id: tenancyId } = await startTenancy(ctx, await ctx.db.get("units", unitId), {
+    seed,
+    createdAt,
+    name: signerName && [...signerName].slice(0, 80).join(""),
+    startDate: dates[0],
+    endDate: dates.at(-1),
+  });
+  for (const inspection of inspections) ctx.db.put("inspections", { ...inspection, tenancyId });
+  await refreshCheckOuts(ctx, tenancyId);
+};
+
+/** In an older export, the inspections of a tenant who was never invited have no tenancy. */
+export const addMissingTenancies = async (ctx, { scope }) => {
+  const inspections = await ctx.db.find("inspections", { scope, tenancyId: null });
+  for (const unitInspections of groupBy(inspections, ({ unitId }) => unitId).values()) {
+    for (const group of groupByTenant(unitInspections)) await addEndedTenancy(ctx, group);
+  }
+};
