@@ -93,7 +93,7 @@ test("after a database restore a user is told its date, and keeps unsent work", 
   await person.sees(/^The backup is from .*\d{4}.* Sign in again/);
   await person.tap("Sign in again");
   await person.sees("Send code");
-  await person.signIn(owner.user.email);
+  await person.signInWithCode(owner.user.email);
 
   await person.sees(/^The backup is from .*\d{4}.* Check anything newer/);
   await person.tap("Got it");

@@ -15,7 +15,7 @@ test("a new owner's first day, partly offline, is all there in a second browser"
   newPerson,
 }) => {
   const email = newEmail();
-  await person.signIn(email);
+  await person.signInWithCode(email);
   await person.fill({ "Your name": "Maya" });
   await person.tap("Save");
   await person.tap("Add item");
@@ -45,7 +45,7 @@ test("a new owner's first day, partly offline, is all there in a second browser"
   await person.sees("Everything is sent");
 
   const elsewhere = await newPerson();
-  await elsewhere.signIn(email, "records");
+  await elsewhere.signInWithCode(email, "records");
   await elsewhere.sees("Гарантия.pdf");
   await elsewhere.tap(/^Flush the tank/);
   await elsewhere.sees("$19.99");

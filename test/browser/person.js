@@ -1,19 +1,9 @@
 import { expect } from "@playwright/test";
+import { deferServiceWorker, storeSession } from "./initScripts.js";
 
 const DOUBLE_TAP_GAP_MS = 150;
 
 const exactly = (name) => ({ name, exact: typeof name === "string" });
-
-/** Runs in the page before the app, and writes where mobile/src/device/storage.web.js reads. */
-const storeSession = (session) => {
-  const request = indexedDB.open("tendbook-records");
-  request.onupgradeneeded = () => request.result.createObjectStore("texts");
-  request.onsuccess = () => {
-    const store = request.result.transaction("texts", "readwrite").objectStore("texts");
-    store.put(JSON.stringify(session), "device/session");
-    request.result.close();
-  };
-};
 
 /** Someone using the app in a page: what they see, tap and type, by the names on the screen. */
 export const toPerson = (page, server) => {
@@ -71,11 +61,14 @@ export const toPerson = (page, server) => {
     signIn: async (email, path) => {
       const timeZone = await page.evaluate(() => Intl.DateTimeFormat().resolvedOptions().timeZone);
       const { token, user } = await server.signIn({ email, timeZone });
-      const initScript = await page.addInitScript(storeSession, { token, user });
+      const initScripts = [
+        await page.addInitScript(storeSession, { token, user }),
+        await page.addInitScript(deferServiceWorker),
+      ];
       await person.visit(path);
       await expect(page.getByRole("heading").first()).toBeVisible();
       // Otherwise a reload would undo a sign-out.
-      await initScript.dispose();
+      await Promise.all(initScripts.map((script) => script.dispose()));
     },
     /** Signs in through the screen, for the tests that are about sign-in. */
     signInWithCode: async (email, path) => {
