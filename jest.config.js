@@ -12,5 +12,5 @@ export default {
   testPathIgnorePatterns: ["<rootDir>/test/integration/", "/node_modules/"],
   testTimeout: 120_000,
   // Node never frees the ES modules of a finished test file, so Jest restarts a worker that grows.
-  workerIdleMemoryLimit: "1GB",
+  workerIdleMemoryLimit: "512MB",
 };
