@@ -27,7 +27,7 @@ test("Home lists what needs attention, worst first, and each thing once", async 
   await owner.create("/items", { propertyId: home.id, name: "Dryer", type: "dryer" });
   await person.signIn(owner.user.email);
   await expect(person.page.locator("body")).toContainText(
-    /Overdue.*Getting old.*28 years.*Warranties ending.*1 thing to buy/,
+    /Overdue.*Getting old.*28 years.*Warranties ending.*1 thing to buy.*1 item has no plan/,
   );
   await expect(person.text(/Replace filter/)).toHaveCount(1);
   await person.seesNo("Create business");

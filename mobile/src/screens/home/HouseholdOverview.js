@@ -6,7 +6,7 @@ import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
-import { AgeingRow, ExpiringRow, ShoppingCard } from "./attentionRows";
+import { AgeingRow, ExpiringRow, ShoppingCard, UnplannedCard } from "./attentionRows";
 import AttentionSection from "./AttentionSection";
 import Greeting from "./Greeting";
 import { selectAttention } from "./selectAttention";
@@ -44,6 +44,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
         onSeeAll={openTasks}
       />
       <ShoppingCard />
+      {!readOnly && <UnplannedCard workspace={workspace} />}
       {kind === "home" && !readOnly && <SetupChecklist workspace={workspace} />}
       {workspaceList}
     </Screen>

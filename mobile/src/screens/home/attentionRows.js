@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { ItemRow, WarrantyRow } from "../../components/Cards";
 import { Card, Row } from "../../components/Common";
-import { useRow } from "../../context/RecordsContext";
+import { useRecords, useRow } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { useShoppingList } from "../../hooks/useShoppingList";
+import { selectItemsAndTasks, selectUnplannedItems } from "../../selectors/setup";
 import { iconOfItem } from "../../styles/equipmentIcons";
 
 export function AgeingRow({ row }) {
@@ -40,6 +42,29 @@ export function ShoppingCard() {
         title={t("home.toBuy", { count: rows.length })}
         subtitle={dotted(...rows.map(({ text }) => text))}
         onPress={() => navigation.navigate("ShoppingList")}
+      />
+    </Card>
+  );
+}
+
+/** Until a home has any task, its first steps offer the plan instead. */
+const selectItemsToPlan = (view, { id, kind }) =>
+  kind === "home" && !selectItemsAndTasks(view, id).tasks.length
+    ? []
+    : selectUnplannedItems(view, id);
+
+export function UnplannedCard({ workspace }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const items = useRecords(selectItemsToPlan, workspace);
+  if (!items.length) return null;
+  return (
+    <Card rows>
+      <Row
+        icon="calendar-plus"
+        title={t("home.unplanned", { count: items.length })}
+        subtitle={dotted(...unique(items.map(({ name }) => name)))}
+        onPress={() => navigation.navigate("HousePlan", { id: workspace.id })}
       />
     </Card>
   );
