@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { useRow } from "../../context/RecordsContext";
+import { useRecords } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
+import { useParentLabel } from "../../hooks/useParentLabel";
 import { usePermission } from "../../hooks/usePermission";
-import { usePlaceName } from "../../hooks/usePlaceName";
 import { useToday } from "../../hooks/useToday";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import { selectAssigneeName } from "../../selectors/assignees";
 import { IconButton, Row, SyncMark } from "../Common";
 import SwipeRow from "../Common/SwipeRow";
 import DuePill from "./DuePill";
@@ -24,8 +24,8 @@ export const describeRepeat = (t, { intervalMonths, intervalDays }) => {
 export default function TaskRow({ row: task, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const item = useRow("items", task.itemId);
-  const subtitle = dotted(item?.name, usePlaceName(item));
+  const parent = useParentLabel(task);
+  const subtitle = dotted(parent.label, useRecords(selectAssigneeName, task));
   const today = useToday();
   const markDone = useMarkDone(task, today);
   const canMarkDone = usePermission("logWork", task) && !("trailing" in props);
@@ -45,7 +45,7 @@ export default function TaskRow({ row: task, ...props }) {
       onSwipe={markDone}
     >
       <Row
-        icon={item && iconOfItem(item)}
+        icon={parent.icon}
         title={task.title}
         subtitle={subtitle}
         trailing={markDoneButton}
