@@ -1,7 +1,7 @@
 import { factList } from "../../../templates/factList.js";
 import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
-import { printPage, typed } from "../../../templates/page.js";
+import { photoRows, printPage, typed } from "../../../templates/page.js";
 import { createWording } from "../../../templates/wording.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { sumByCurrency } from "../../../utils/money.js";
@@ -13,6 +13,7 @@ import { formatUnit } from "../../rentals/formatUnit.js";
 import { listPaidRepairs } from "../../rentals/paidRepairs.js";
 import { expensesOf } from "../spending.js";
 import { HANDBOOK_STYLES } from "./handbookStyles.js";
+import { renderPlan } from "./plan.js";
 
 export const MAX_HANDBOOK_ITEMS = 1000;
 
@@ -24,6 +25,7 @@ const wording = createWording({
     purchase: "Purchases",
     upkeep: "Upkeep",
     source: "From the owner's own records. This is not an inspection or a valuation.",
+    property: "The property",
     equipment: "Equipment",
     retired: "Replaced equipment",
     otherRepairs: "Other repairs",
@@ -42,6 +44,7 @@ const wording = createWording({
     purchase: "المشتريات",
     upkeep: "الصيانة والإصلاح",
     source: "من سجلات المالك نفسه. هذا ليس تقرير فحص ولا تقييمًا.",
+    property: "العقار",
     equipment: "المعدات",
     retired: "المعدات المستبدلة",
     otherRepairs: "إصلاحات أخرى",
@@ -111,6 +114,16 @@ const chapter = (book, title, items) =>
   html`<h2>${book.t(title)}</h2>
     ${items.map((item) => itemCard(book, item))}`;
 
+/** The photo and the history that belong to the property itself. */
+const renderPropertyChapter = (book, { property, serviceRecords }) => {
+  const entries = serviceRecords.filter(({ itemId }) => !itemId);
+  return (
+    (entries.length > 0 || property.id in book.photos) &&
+    html`<h2>${book.t("property")}</h2>
+      ${history(book, entries)} ${photoRows([property.id], book.photos)}`
+  );
+};
+
 /** A problem keeps the cost of a repair to no item. */
 const otherRepairs = (book, problems) => {
   const entries = problems
@@ -144,9 +157,9 @@ const totalFacts = ({ t, format }, home) => {
     .filter(({ value }) => value);
 };
 
-/** Every item of a property, for a buyer or an insurer. `photos` are data: URLs by item id. */
+/** A property's plan, history and items. `photos` are data: URLs by item or property id. */
 export const handbookPage = (home, { costs, language, today }) => {
-  const { property, warranties, serviceRecords, problems = [], photos } = home;
+  const { property, warranties, tasks, serviceRecords, problems = [], photos } = home;
   const t = wording(language);
   const format = formatFor(language);
   const book = {
@@ -169,6 +182,7 @@ export const handbookPage = (home, { costs, language, today }) => {
       ${factList(summary)}
     </header>
     <p class="muted source">${t("source")}</p>
+    ${renderPlan({ tasks, items }, book)} ${renderPropertyChapter(book, home)}
     ${chapter(book, "equipment", inService)} ${chapter(book, "retired", retired)}
     ${otherRepairs(book, problems)}`;
   const title = `${t("title")}: ${property.name}`;
