@@ -10,7 +10,12 @@ const { ids, paths } = MANIFEST;
 const REBUILT_TABLES = ["feedEntries", "feedHeads", "errands"];
 
 /** The values that a migration is meant to change, as "table.field" or "table.field of id". */
-const MIGRATED_VALUES = ["reports.timeZone", `memberships.status of ${ids.coOwnerInvitation}`];
+const MIGRATED_VALUES = [
+  "reports.timeZone",
+  "signInCodes.codeHash",
+  "signInCodes.triesLeft",
+  `memberships.status of ${ids.coOwnerInvitation}`,
+];
 
 /** Returns the values of `row` that must survive. A migration may fill in a null. */
 const selectKeptValues = (table, row) => {
