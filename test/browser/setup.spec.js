@@ -6,6 +6,9 @@ import { configureLabelCamera } from "./labelCamera.js";
 
 const SERIAL = "CNK8181G2C";
 
+/** The server reads one label at a time, and earlier tests may have left some in its queue. */
+const READING_TIMEOUT_MS = 90_000;
+
 const ITEM_NAMES = `Refrigerator, Stove, Dishwasher, Microwave, Range hood, Waste disposer, Washer,
   Dryer, Furnace, Central air conditioner, Fireplace and chimney, Tank water heater, Water softener,
   Sump pump, Toilet, Shower, Smoke alarm, Carbon monoxide alarm, Fire extinguisher,
@@ -116,7 +119,7 @@ test("a walk survives a restart offline, and its photos are read later", async (
   await person.page.reload();
   await person.sees(`Serial number: ${SERIAL}`);
   await person.setOffline(false);
-  await person.sees(new RegExp(model));
+  await expect(person.text(new RegExp(model))).toBeVisible({ timeout: READING_TIMEOUT_MS });
   await person.tap("Confirm 2 labels");
   await expect.poll(() => owner.list("/documents")).toHaveLength(2);
   expect(await owner.list("/items")).toContainEqual(

@@ -121,4 +121,7 @@ export const DOCUMENT_ICONS = {
   receipt: "receipt-text-outline",
   warranty: "shield-check-outline",
   photo: "image-outline",
+  report: "clipboard-text-outline",
+  contract: "file-sign",
+  other: "file-document-outline",
 };
