@@ -16,6 +16,7 @@ import { getFirstDueDate, MIN_SEASONAL_GAP_DAYS } from "../../setup/firstDueDate
 import { getNextSeason } from "../../setup/seasons.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { firstDueFrom } from "../dueDates.js";
+import { isTaskCompleted } from "../taskState.js";
 import { moveTo, putScheduled } from "./schedule.js";
 import { logService } from "./serviceRecords.js";
 import { addTask, editTask } from "./tasks.js";
@@ -104,7 +105,9 @@ export const acceptSuggestion = withDisclosures(
     run: async (ctx, { itemId, suggestionKey, lastDoneDate, ...values }) => {
       const item = await loadPermitted(ctx, "items", itemId);
       const tasks = await ctx.db.find("tasks", { itemId });
-      const accepted = tasks.find((task) => getSuggestionKey(task) === suggestionKey);
+      const accepted = tasks.find(
+        (task) => getSuggestionKey(task) === suggestionKey && !isTaskCompleted(task),
+      );
       if (!accepted) return addSuggestedTask(ctx, item, { ...values, suggestionKey, lastDoneDate });
       if (lastDoneDate && !accepted.lastDoneDate) await logLastDone(ctx, accepted, lastDoneDate);
       return adjustTask(ctx, accepted, values);
