@@ -1,7 +1,8 @@
 import { toViewer } from "@tendbook/domain/access/viewer.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { selectWorkspaces } from "@tendbook/mobile/src/context/workspaces.js";
-import { MIN_CACHE_ROWS, NotLoadedError } from "@tendbook/mobile/src/offline/startupSnapshot.js";
+import { NotLoadedError } from "@tendbook/mobile/src/offline/notLoadedError.js";
+import { MIN_CACHE_ROWS } from "@tendbook/mobile/src/offline/startupSnapshot.js";
 import { selectStartupJobLists } from "@tendbook/mobile/src/selectors/business.js";
 import { createDisk, getStoredText, openDevice, openSyncedDevice } from "../support/device.js";
 import { newFirm } from "../support/firm.js";

@@ -1,4 +1,4 @@
-import { NotLoadedError } from "./startupSnapshot.js";
+import { NotLoadedError } from "./notLoadedError.js";
 
 /** The answer of a selector that needs rows which are still loading. */
 export const NOT_LOADED = Symbol("notLoaded");

@@ -9,6 +9,7 @@ import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { listLineage } from "./entries.js";
 import { FORMAT_VERSION } from "./formatVersion.js";
+import { NotLoadedError } from "./notLoadedError.js";
 
 /** A smaller cache loads about as fast as its snapshot would. */
 export const MIN_CACHE_ROWS = 2000;
@@ -22,8 +23,6 @@ const buildStartupQueries = (now) => ({
   // Yesterday in UTC can be today where the user is.
   jobs: [{ status: OPEN_STATUSES }, { completedDate: { gte: plusDays(dateIn(now, "UTC"), -1) } }],
 });
-
-export class NotLoadedError extends Error {}
 
 /** True if every row that matches `where` also matches `query`. */
 const implies = (where, query) =>

@@ -1,6 +1,6 @@
 import { DefaultTheme } from "@react-navigation/native";
 import { DARK, LIGHT } from "@tendbook/domain/templates/brand.js";
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from "react-native-paper";
+import { configureFonts, DefaultTheme as PAPER_THEME } from "react-native-paper";
 import { FONTS } from "./fonts";
 
 export const RADIUS = { card: 26, control: 20, tile: 14 };
@@ -57,4 +57,8 @@ const toTheme = (paperBase, colors) => ({
   navigator: forNavigator(paperBase.dark, colors),
 });
 
-export const THEMES = { light: toTheme(MD3LightTheme, LIGHT), dark: toTheme(MD3DarkTheme, DARK) };
+// Paper's Babel plugin does not know `MD3DarkTheme`, so importing that would bundle all of Paper.
+export const THEMES = {
+  light: toTheme(PAPER_THEME, LIGHT),
+  dark: toTheme({ ...PAPER_THEME, dark: true }, DARK),
+};

@@ -1,0 +1,2 @@
+/** Thrown by a read of rows that are still loading. */
+export class NotLoadedError extends Error {}
