@@ -11,6 +11,7 @@ export default {
   testMatch: ["**/*.test.js"],
   testPathIgnorePatterns: ["<rootDir>/test/integration/", "/node_modules/"],
   testTimeout: 120_000,
-  // Node never frees the ES modules of a finished test file, so Jest restarts a worker that grows.
-  workerIdleMemoryLimit: "512MB",
+  // A worker's heap grows with each test file. Keep restarts rare: Jest reports one that follows
+  // the run's last file as a worker that failed to exit.
+  workerIdleMemoryLimit: "1500MB",
 };
