@@ -1,14 +1,15 @@
 import { daysBetween } from "../../utils/dates.js";
 import { suggestTasks } from "../equipment/catalog/equipment.js";
+import { isRecurring } from "../maintenance/dueDates.js";
 import { getDueWindow } from "./firstDueDate.js";
 import { createWorkload } from "./workload.js";
 
 /** Categories whose tasks are specific enough without a type. A sofa or a kettle needs no plan. */
 const PLANNED_CATEGORIES = ["hvac", "water_heater"];
 
-/** Returns the `items` in service that the catalog has tasks for, and that have none of `tasks`. */
+/** Returns the `items` in service that the catalog has tasks for, and that have no recurring one. */
 export const filterUnplannedItems = (items, tasks) => {
-  const plannedIds = new Set(tasks.map(({ itemId }) => itemId));
+  const plannedIds = new Set(tasks.filter(isRecurring).map(({ itemId }) => itemId));
   return items
     .filter(({ id, deletedAt, retiredDate }) => !deletedAt && !retiredDate && !plannedIds.has(id))
     .filter(({ type, category }) => type || PLANNED_CATEGORIES.includes(category));

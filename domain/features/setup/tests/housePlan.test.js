@@ -62,9 +62,14 @@ test("a task counts from its last-done date", () => {
   ]);
 });
 
-test("an item that has a task is left out", () => {
-  const tasks = [{ itemId: "dryer", title: "Wipe", active: false }];
+test("an item that has a recurring task, even a paused one, is left out", () => {
+  const tasks = [{ itemId: "dryer", title: "Wipe", intervalDays: 30, active: false }];
   expect(buildPlan([createItem("dryer")], { tasks })).toEqual([]);
+});
+
+test("an item that has only a one-off task is planned", () => {
+  const tasks = [{ itemId: "dryer", title: "Fix the door", active: true, nextDueDate: TODAY }];
+  expect(buildPlan([createItem("dryer")], { tasks })).toHaveLength(1);
 });
 
 test.each([

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { suggestTasks } from "@tendbook/domain/features/equipment/catalog/equipment.js";
 import { getSuggestionKey } from "@tendbook/domain/features/equipment/catalog/taskTitles.js";
 import { DEFAULT_LEAD_DAYS, firstDueFrom } from "@tendbook/domain/features/maintenance/dueDates.js";
+import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { getFirstDueDate } from "@tendbook/domain/features/setup/firstDueDate.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -116,7 +117,7 @@ function PlanBuilder({ row: item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const itemId = item.id;
-  const tasks = useRecords(selectItemTasks, itemId);
+  const tasks = useRecords(selectItemTasks, itemId).filter((task) => !isTaskCompleted(task));
   const tasksByKey = new Map(tasks.map((task) => [getSuggestionKey(task), task]));
 
   const footer = (
