@@ -283,6 +283,16 @@ const SCENARIOS = {
     expect(await account.list("/items")).toHaveLength(1);
   },
 
+  async *"a buyer keeps the home of a seller who has deleted their account"() {
+    const household = await newHousehold(server);
+    const { buyer, path } = await offerHome(server, household);
+    yield;
+    const { id: propertyId } = await buyer.create(`${path}/accept`);
+    await deleteAccount(household.owner);
+    yield;
+    expect(await (await signInAgain(buyer)).list("/items")).toMatchObject([{ propertyId }]);
+  },
+
   async *"a closed firm stays closed"() {
     const { admin, business } = await newFirm(server);
     yield;
