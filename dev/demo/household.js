@@ -1,4 +1,5 @@
 import { addContactsAndClaim } from "./contacts.js";
+import { addOldEquipment } from "./oldEquipment.js";
 import { drawLeaflet, drawSlip } from "./papers.js";
 import { addPropertyRecords } from "./propertyRecords.js";
 
@@ -161,6 +162,7 @@ const seed = async ([maya, sam]) => {
   await maya.admit(sam, { scopeType: "property", scopeId: home.id, role: "owner" });
   await addHeater(maya, home.id);
   await addPropertyRecords(maya, sam, home.id);
+  await addOldEquipment(maya, home.id);
   await maya.share([await addFurnace(maya, home.id)]);
   for (const {
     age,
