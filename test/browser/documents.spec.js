@@ -50,6 +50,7 @@ test("zooming keeps the centre of a photo in place", async ({ person }) => {
 test("a camera photo is named by its document type and date", async ({ person }) => {
   await person.pickFile("Take photo", await photoFile("1a2b3c4d.jpg"));
   await person.tap("Receipt");
+  await person.tap(/^Furnace receipt/);
   await person.sees(`Receipt, ${formatFor("en-US").date(day(0))}`);
 });
 

@@ -1,11 +1,12 @@
 import { exportOf, restoreTo } from "../../../test/support/exports.js";
+import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { makePdf } from "../../../test/support/files.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { everythingSyncedTo, tenantOf } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres");
+const server = useServer("postgres", { printer: createFakePrinter() });
 
 const PATHS = ["/documents", "/tasks", "/service-records"];
 
@@ -191,4 +192,12 @@ test("a document's amount takes the property's currency", async () => {
     amount: "12.50",
     currency: "USD",
   });
+});
+
+test("the handbook has the property's tasks, and its costs in the total", async () => {
+  const { owner, propertyId } = await createHome();
+  await owner.create(`/properties/${propertyId}/handbook?costs=true`, {});
+  const page = server.parts.printer.pages.at(-1);
+  expect(page).toContain("Sweep the yard");
+  expect(page).toContain("$80.00");
 });
