@@ -1,4 +1,5 @@
 import { newestFirst } from "@tendbook/domain/features/equipment/itemRecords.js";
+import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { getI18n } from "react-i18next";
 
@@ -55,7 +56,11 @@ export const soonestFirst = (tasks) => sortedBy(tasks, ({ nextDueDate, id }) => 
 export const selectOpenTasks = (view, scopes) =>
   soonestFirst(findOfItems(view, "tasks", { scope: scopes, active: true }));
 
-export const selectItemTasks = (view, itemId) => soonestFirst(view.find("tasks", { itemId }));
+/** Returns the plan of an item or a property. A completed one-off task is left to the history. */
+export const selectPlan = (view, parent) =>
+  soonestFirst(view.find("tasks", parent).filter((task) => !isTaskCompleted(task)));
+
+export const selectItemTasks = (view, itemId) => selectPlan(view, { itemId });
 
 export const selectHistory = (view, field, id) =>
   newestFirst(view.find("serviceRecords", { [field]: id }));

@@ -52,7 +52,8 @@ function TaskForm({ task, start }) {
       ...getParentInput(),
       disclosures: listDecisions(),
     };
-    return suggestionKey
+    // Doing a suggested task just once does not put it in the plan.
+    return suggestionKey && !input.oneOff
       ? client.run("acceptSuggestion", { ...input, suggestionKey })
       : client.run("addTask", input);
   };

@@ -1,4 +1,3 @@
-import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,15 +6,14 @@ import { Row, Section } from "../../components/Common";
 import AddRecordSheet, { useRecordForms } from "../../components/Equipment/AddRecordSheet";
 import PlannedRow from "../../components/Maintenance/PlannedRow";
 import { useRecords } from "../../context/RecordsContext";
-import { selectHistory, soonestFirst } from "../../selectors/equipment";
+import { selectHistory, selectPlan } from "../../selectors/equipment";
 
 const selectRecords = (view, propertyId) => ({
   documents: sortedBy(
     view.find("documents", { propertyId }),
     ({ date, createdAt }) => date ?? createdAt,
   ).reverse(),
-  // The history has the entry of a completed task.
-  tasks: soonestFirst(view.find("tasks", { propertyId }).filter((task) => !isTaskCompleted(task))),
+  tasks: selectPlan(view, { propertyId }),
   entries: selectHistory(view, "propertyId", propertyId),
 });
 
