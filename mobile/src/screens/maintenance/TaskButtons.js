@@ -41,15 +41,14 @@ export default function TaskButtons({ task, editable }) {
   const navigation = useNavigation();
   const [rescheduling, setRescheduling] = useState(false);
   return (
-    <Inline>
+    <>
       <Button
-        grow
         icon="check"
         label={t("task.markDone")}
         onPress={() => navigation.navigate("LogEntry", { taskId: task.id })}
       />
       {editable && (
-        <>
+        <Inline>
           {isRecurring(task) && <SkipButton task={task} />}
           <Button
             grow
@@ -58,9 +57,9 @@ export default function TaskButtons({ task, editable }) {
             label={t("task.reschedule")}
             onPress={() => setRescheduling(true)}
           />
-        </>
+        </Inline>
       )}
       {rescheduling && <Reschedule task={task} onClose={() => setRescheduling(false)} />}
-    </Inline>
+    </>
   );
 }
