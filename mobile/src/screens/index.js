@@ -33,11 +33,13 @@ import trash from "./trash";
  * | background         | always mounted, and draw nothing              | navigation   |
  * | header             | icon buttons in the tabs' header              |              |
  * | homeNotices        | cards at the top of Home                      |              |
+ * | homeSections       | sections on Home, after what is urgent        |              |
  * | missingNotices     | notices on the screen of a missing record     |              |
  * | propertyCards      | cards on a property                           | property     |
  * | propertyLinks      | rows on a property                            | property     |
  * | itemFields         | fields in the item editor                     | property     |
- * | itemCards          | cards on an item's Info                       | item         |
+ * | itemCards          | cards at the top of an item's Info            | item         |
+ * | itemSections       | sections under an item's facts                | item         |
  * | itemLinks          | rows at the end of an item's Info, for owners | item         |
  * | entryCards         | cards on a service record                     | entry        |
  * | taskNotices        | notices at the top of Tasks                   |              |

@@ -6,13 +6,14 @@ import { iconOfItem } from "../../styles/equipmentIcons";
 import { CopyButton, Pill, Row, SyncMark, Text } from "../Common";
 import Thumbnail from "../Common/Thumbnail";
 import AttentionPills from "../Equipment/AttentionPills";
+import { describeKind } from "../Equipment/describeKind";
 
 /** An item with its model number in view, and a tap away from the clipboard. */
 export default function ItemRow({ row: item, hidesRoom, ...props }) {
   const { t } = useTranslation();
+  const kind = describeKind(t, item);
   const subtitle =
-    dotted(item.brand, usePlaceName(item), !hidesRoom && item.room) ||
-    t(`categories.${item.category}`);
+    dotted(item.brand, usePlaceName(item), !hidesRoom && item.room) || (kind !== item.name && kind);
   const isLandlords = useRole(item) === "tenant";
   return (
     <Row

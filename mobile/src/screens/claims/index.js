@@ -10,8 +10,8 @@ export default {
     ClaimEditor: { component: ClaimEditor, path: "edit/claim" },
   },
   slots: {
-    homeNotices: [OpenClaims],
-    itemCards: [ItemClaims],
+    homeSections: [OpenClaims],
+    itemSections: [ItemClaims],
     itemLinks: [AddClaimLink],
     recordKinds: [
       {

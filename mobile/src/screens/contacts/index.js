@@ -13,7 +13,7 @@ export default {
     ContactEditor: { component: ContactEditor, path: "edit/contact" },
   },
   slots: {
-    itemCards: [WhomToCall],
+    itemSections: [WhomToCall],
     entryCards: [EntryContactCard],
     moreLinks: [ContactsLink],
     searchSources: [

@@ -1,6 +1,7 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Headline, Notice, Pill, SyncMark, Tabs } from "../../components/Common";
+import { describeKind } from "../../components/Equipment/describeKind";
 import AccessPill from "../../components/Members/AccessPill";
 import { Screen, withRecord } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
@@ -33,7 +34,7 @@ function Item({ row: item }) {
   const Part = PARTS[tab];
   const planRests = tab === "maintenance" && Boolean(item.retiredDate);
 
-  const kind = item.type ? t(`types.${item.type}`) : t(`categories.${item.category}`);
+  const kind = describeKind(t, item);
   const tabs = Object.keys(PARTS).map((value) => ({ value, label: t(`item.tabs.${value}`) }));
   const edit = {
     icon: "pencil-outline",

@@ -36,9 +36,10 @@ export default function ItemInfo({ item, editable }) {
   return (
     <>
       <ItemStats item={item} />
-      <ItemDetails item={item} editable={editable} />
       <Slot name="itemCards" item={item} />
       <ItemFacts item={item} />
+      <ItemDetails item={item} editable={editable} />
+      <Slot name="itemSections" item={item} />
       <Warranties item={item} editable={editable} />
       {editable && <ItemActions item={item} />}
     </>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TaskRow } from "../../components/Cards";
 import { Screen } from "../../components/Page";
 import { useRecords, useViewer } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useToday } from "../../hooks/useToday";
 import { openTab } from "../../navigation/tabs";
@@ -37,6 +38,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
       />
       <AttentionSection title={t("home.ageing")} rows={attention.ageing} Row={AgeingRow} />
       <AttentionSection title={t("home.expiring")} rows={attention.expiring} Row={ExpiringRow} />
+      <Slot name="homeSections" />
       <AttentionSection
         title={t("task.groups.soon")}
         rows={attention.soon}

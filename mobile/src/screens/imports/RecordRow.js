@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, Text } from "../../components/Common";
+import { describeKind } from "../../components/Equipment/describeKind";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { iconOfItem } from "../../styles/equipmentIcons";
 import { FLAGGED, STATUSES } from "./statuses";
@@ -11,7 +12,7 @@ const describeItem = (item, { t, format, currency }) => {
   return {
     icon: iconOfItem(item),
     lines: [
-      dotted(t(item.type ? `types.${item.type}` : `categories.${item.category}`), item.room),
+      dotted(describeKind(t, item), item.room),
       dotted(item.brand, item.model, item.serial),
       dotted(date && format.date(date), item.price && format.money(item.price, currency)),
     ],

@@ -5,6 +5,7 @@ import { RowCard } from "../../../components/Cards";
 import { Banner, Card, Loading, Notice, Row, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useToday } from "../../../hooks/useToday";
 import { openTab } from "../../../navigation/tabs";
@@ -108,6 +109,7 @@ function Dashboard({ business, notices, workspaceList }) {
       <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
       {!isAdmin && <Section title={t("firm.wholeFirm")}>{queues}</Section>}
       <Suspense fallback={<Loading />}>
+        <Slot name="homeSections" />
         <CustomerSummary business={business} />
         {workspaceList}
       </Suspense>
