@@ -97,6 +97,14 @@ export const EDITS = {
   documents: [addPhoto("addDocument", ({ item }) => ({ itemId: item.id, type: "photo" }))],
   warranties: [editText("editWarranty", "provider", ({ warranty }) => warranty)],
   itemDetails: [editText("editItemDetail", "value", ({ itemDetail }) => itemDetail)],
+  claims: [
+    editText("editClaim", "reference", ({ claim }) => claim),
+    addPhoto("addClaimPhoto", ({ claim }) => ({ id: claim.id })),
+  ],
+  contacts: [
+    create("addContact", ({ home }, n) => ({ propertyId: home.id, name: `Plumber ${n % 3}` })),
+    editText("editContact", "name", ({ contact }) => contact),
+  ],
   trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
   shareLinks: [run("revokeShareLink", ({ shareLink }) => ({ id: shareLink.id }))],
   handovers: [run("endHandover", ({ handover }) => ({ id: handover.id }))],

@@ -56,10 +56,13 @@ export const buildAddressBook = ({ contacts, serviceRecords, problems = [] }) =>
     getGroup(key).rows.push(row);
     for (const formerKey of formerKeys) currentKeys.set(formerKey, key);
   }
+  // A name that a contact has now is no longer another's former name.
+  for (const { name, removedAt } of rows) if (!removedAt) currentKeys.delete(getNameKey(name));
+
   const allEntries = serviceRecords.concat(problems.map(problemToEntry)).filter(namesContact);
   for (const [provider, entries] of groupBy(allEntries, (entry) => entry.provider)) {
     const key = getNameKey(provider);
-    const group = groups.get(key) ?? getGroup(currentKeys.get(key) ?? key);
+    const group = getGroup(currentKeys.get(key) ?? key);
     group.entries = group.entries.concat(entries);
   }
   return [...groups.values()].filter(isListed).map(toContact);

@@ -38,6 +38,16 @@ test("a renamed contact keeps the work logged under its former name", () => {
   ]);
 });
 
+test("a deleted contact does not take the work of one that was renamed from its name", () => {
+  const contacts = [
+    createContact("Joe", { removedAt: "2026-01-01T00:00:00.000Z" }),
+    createContact("Joe Diaz", { formerNames: ["Joe"] }),
+  ];
+  expect(build({ contacts, serviceRecords: [createEntry("Joe")] })).toMatchObject([
+    { name: "Joe Diaz", entries: [{}] },
+  ]);
+});
+
 test.each([
   ["before", "2027-01-01T00:00:00.000Z", []],
   ["after", "2027-03-01T00:00:00.000Z", ["Joe"]],

@@ -85,7 +85,11 @@ function Claim({ row: claim }) {
   );
 
   return (
-    <Screen title={t("claim.one")} actions={[canEdit && edit, canDelete && remove]} footer={footer}>
+    <Screen
+      title={t("claim.title")}
+      actions={[canEdit && edit, canDelete && remove]}
+      footer={footer}
+    >
       <Headline
         icon={CLAIM_ICON}
         tone={CLAIM_LOOKS[status].tone}
