@@ -146,8 +146,8 @@ test.each(["viewer", "maintainer", "seller"])(
   "a member who is %s is refused every write that is no command",
   async (memberName) => {
     const member = await addMember(MEMBERS[memberName]);
-    // A handbook's POST only prints.
-    const isWrite = (route) => !route.startsWith("GET") && !route.endsWith("/handbook");
+    // A handbook's or an inventory's POST only prints.
+    const isWrite = (route) => !route.startsWith("GET") && !/(handbook|inventory)$/.test(route);
     expect(await callOtherRoutes(member, isWrite)).toEqual([]);
   },
 );
