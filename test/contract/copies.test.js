@@ -66,9 +66,10 @@ const createIdReplacer = async (scope) => {
   return (value) => JSON.parse(JSON.stringify(value).replace(UUID, describeId));
 };
 
-/** True for a new row that copies none: a founder's membership, or what a report says of its job. */
-const isOriginal = (destination, row) =>
-  ["owner", "admin"].includes(row.role) || (destination === "delivery" && row.jobId);
+/** True for a new row that copies none: a founder's membership, or what a report says of its job or firm. */
+const isOriginal = (destination, table, row) =>
+  ["owner", "admin"].includes(row.role) ||
+  (destination === "delivery" && (row.jobId || table === "contacts"));
 
 /** Makes one copy, and returns its `actual` rows and the `expected` ones, by table. */
 const makeCopy = async (options) => {
@@ -91,7 +92,7 @@ const makeCopy = async (options) => {
     const defaults = Object.fromEntries(names.map((name) => [name, fields[name].default ?? null]));
 
     actual[table] = rows
-      .filter((row) => !earlierIds.has(row.id) && !isOriginal(destination, row))
+      .filter((row) => !earlierIds.has(row.id) && !isOriginal(destination, table, row))
       .map((row) => replaceCopyIds(pickFields(row, names)));
     expected[table] = listDeclaredRows(records, table, destination, extras).map((row) =>
       replaceSourceIds(pickFields({ ...defaults, ...pickFields(row, declaredNames) }, names)),
