@@ -168,7 +168,9 @@ describe("a tenant", () => {
 
     expect((await tenant.read(`/items/${id}`)).name).toBe("Refrigerator");
     expect(await tenant.list("/documents")).toMatchObject([{ name: "Manual.pdf" }]);
-    await tenant.get(`/media/${mediaKey}`).expect("Content-Disposition", /"Manual\.pdf"/);
+    await tenant
+      .get(`/media/${mediaKey}`)
+      .expect("Content-Disposition", "attachment; filename=Manual.pdf");
   });
 
   test("gets a ticked task title in the entry that completes the task", async () => {

@@ -7,6 +7,7 @@ const GENERATED_FIELDS = [
   "choices",
   "content",
   "disclosures",
+  "isAwaited",
   "noteDigests",
   "originalInvoice",
 ];
