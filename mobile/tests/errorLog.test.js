@@ -21,6 +21,19 @@ test("a fatal error is stored before the default handler ends the app", async ()
   expect(storedAtExit).toContain("[unhandled] RangeError");
 });
 
+test("an unhandled rejection is reported", () => {
+  const onError = jest.fn().mockResolvedValue();
+  const error = new RangeError();
+  ErrorUtils.setGlobalHandler(jest.fn());
+  globalThis.HermesInternal = {
+    enablePromiseRejectionTracker: ({ onUnhandled }) => onUnhandled(1, error),
+  };
+  watchUnhandledErrors(onError);
+  delete globalThis.HermesInternal;
+
+  expect(onError).toHaveBeenCalledWith(error);
+});
+
 test("the log goes to the share sheet as a text file", async () => {
   await errorLog.record("crash", new TypeError());
   await shareErrorLog();

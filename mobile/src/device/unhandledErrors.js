@@ -5,10 +5,9 @@ export const watchUnhandledErrors = (onError) => {
   ErrorUtils.setGlobalHandler((error, isFatal) =>
     onError(error).then(() => handleByDefault(error, isFatal)),
   );
-  // Hermes has one tracker, which in development belongs to LogBox.
-  if (__DEV__) return;
+  // This replaces LogBox's tracker, so a rejection takes the path of a non-fatal exception.
   globalThis.HermesInternal?.enablePromiseRejectionTracker?.({
     allRejections: true,
-    onUnhandled: (id, error) => onError(error),
+    onUnhandled: (id, error) => ErrorUtils.reportError(error),
   });
 };
