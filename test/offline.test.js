@@ -53,6 +53,22 @@ test("a sync with nothing new is one request", async () => {
   expect(phone.link.requests).toBe(1);
 });
 
+test("a device whose clock is a year ahead restores an item from the trash", async () => {
+  const { owner, item } = await newHousehold(server);
+  await owner.delete(`/items/${item.id}`);
+  const phone = await syncedDevice(owner, { now: () => Date.now() + 365 * DAY });
+  await phone.run("restoreItem", { id: item.id });
+  await phone.sync();
+  expect(await owner.list("/items")).toMatchObject([{ id: item.id }]);
+});
+
+test("the server refuses a restore after 30 days, even before the trash is emptied", async () => {
+  const { owner, item } = await newHousehold(server);
+  await owner.delete(`/items/${item.id}`);
+  server.parts.clock.advance(31 * DAY);
+  expect((await owner.post(`/items/${item.id}/restore`)).body.code).toBe("trash_expired");
+});
+
 test("edits merge by field, and the later one wins though its clock is a year behind", async () => {
   const { owner, item } = await newHousehold(server);
   let elapsed = 0;

@@ -15,7 +15,7 @@ export const restoreItem = defineUpdateCommand({
   table: "items",
   capability: "delete",
   run: (ctx, row) => {
-    checkRestorable(row, ctx.now);
+    checkRestorable(ctx, row);
     return ctx.db.put("items", { ...row, deletedAt: null });
   },
 });

@@ -36,7 +36,7 @@ export const restoreRecord = defineCommand({
     const table = (await findRecordTable(ctx.db, input.id)) ?? TABLE;
     const row = await loadPermitted(ctx, table, input.id);
     if (table !== TABLE) return;
-    checkRestorable(row, ctx.now);
+    checkRestorable(ctx, row);
     await reinsertRecord(ctx, row);
   },
 });
