@@ -1,4 +1,5 @@
 import { newFirm } from "../support/firm.js";
+import { newHousehold } from "../support/household.js";
 import { expect, test } from "./fixtures.js";
 
 test("a part on a deleted job is shown from Home, edited and sent to another job", async ({
@@ -36,4 +37,16 @@ test("a part on a deleted job is shown from Home, edited and sent to another job
     .poll(() => admin.list("/job-lines"))
     .toMatchObject([{ jobId: otherJob.id, quantity: "2", unitPrice: "1040.50" }]);
   await person.sees("Everything is sent");
+});
+
+test("a missing record does not blame the connection for a server error", async ({
+  server,
+  person,
+}) => {
+  const { owner } = await newHousehold(server);
+  await person.signIn(owner.user.email);
+  await person.isSynced();
+  await person.page.context().route(/\/sync/, (route) => route.fulfill({ status: 500 }));
+  await person.visit(`items/${crypto.randomUUID()}`);
+  await person.sees(/^Sync is not working/);
 });

@@ -1,5 +1,10 @@
 const CONNECTIONS = { offline: "offline", signed_out: "signedOut" };
 
+const SYNC_PROBLEMS = { offline: "offline", signedOut: "syncFailed", failed: "syncFailed" };
+
+/** Returns why nothing syncs: "offline", "syncFailed" if the server answers, or else null. */
+export const getSyncProblem = ({ connection }) => SYNC_PROBLEMS[connection] ?? null;
+
 const subscribeTo = (listeners) => (listener) => {
   listeners.add(listener);
   return () => void listeners.delete(listener);

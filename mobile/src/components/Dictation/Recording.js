@@ -1,14 +1,15 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSyncStatus } from "../../context/RecordsContext";
+import { getSyncProblem } from "../../offline/status";
 import { asClock } from "../../services/recordings";
 import { Text } from "../Common";
 import PlayButton from "./PlayButton";
 import RecordingActions from "./RecordingActions";
 import TranscriptForm from "./TranscriptForm";
 
-const getStateName = (status, { isOnline, isOrphaned }) => {
-  if (status === "waiting" && !isOnline) return "offline";
+const getStateName = (status, { syncProblem, isOrphaned }) => {
+  if (status === "waiting" && syncProblem) return syncProblem;
   return status === "draft" && isOrphaned ? "orphaned" : status;
 };
 
@@ -18,9 +19,9 @@ const getStateName = (status, { isOnline, isOrphaned }) => {
  */
 export default function Recording({ recording, muted, onMove }) {
   const { t } = useTranslation();
-  const isOnline = useSyncStatus(({ connection }) => connection === "online");
+  const syncProblem = useSyncStatus(getSyncProblem);
   const { id, status, seconds, fileKey, text } = recording;
-  const state = getStateName(status, { isOnline, isOrphaned: Boolean(onMove) });
+  const state = getStateName(status, { syncProblem, isOrphaned: Boolean(onMove) });
   const isFinished = status !== "recording";
   const isEditable = isFinished && (status !== "waiting" || Boolean(text?.trim()));
 

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { openTab } from "../../navigation/tabs";
-import { getRouteId } from "../../services/drafts/draftValues";
+import { getSyncProblem } from "../../offline/status";
+import { filterByRoute } from "../../services/drafts/draftValues";
 import EmptyState from "../Common/EmptyState";
 import Loading from "../Common/Loading";
 import Section from "../Common/Section";
@@ -16,10 +17,9 @@ export default function Missing() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const connection = useSyncStatus((status) => status.connection);
-  const routeId = getRouteId(useRoute());
-  const drafts = useDrafts().filter(({ route }) => getRouteId(route) === routeId);
+  const drafts = filterByRoute(useDrafts(), useRoute());
   const home = { label: t("missing.home"), onPress: () => openTab(navigation, "Home") };
-  const message = t(connection === "online" ? "missing.gone" : "missing.offline");
+  const message = t(`missing.${getSyncProblem({ connection }) ?? "gone"}`);
   return (
     <Screen title={t("missing.header")}>
       {connection === "connecting" ? (

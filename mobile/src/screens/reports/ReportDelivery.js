@@ -17,6 +17,7 @@ const STATES = {
   unsent: { icon: "email-outline", action: "sending.send" },
   transcripts: { tone: "warning", icon: "microphone-message" },
   offline: { icon: "cloud-clock-outline", editLabel: "sending.changeAddress" },
+  syncFailed: { tone: "warning", icon: "sync-alert", editLabel: "sending.changeAddress" },
   queued: { icon: "email-fast-outline" },
   sent: { tone: "success", action: "sending.sendAgain" },
   changed: { tone: "warning", icon: "email-edit-outline", action: "sending.sendAgain" },

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { saveActiveRecording } from "../../hooks/useDictation";
 import { useFetched } from "../../hooks/useFetched";
+import { getSyncProblem } from "../../offline/status";
 import { selectRecordings } from "../../services/recordings";
 import { selectSending, sendReportRequest, unsentReports } from "../../services/reportRequests";
 
@@ -26,8 +27,8 @@ export const useSending = (job) => {
   const sending = useRecords(selectSending, job, archive.report);
   const dictating = useRecords(selectRecordings, job.id).length > 0;
   const here = useSyncStatus((status) => unsentReports(status, job.id).length > 0);
-  const online = useSyncStatus(({ connection }) => connection === "online");
-  const waitingFor = dictating ? "transcripts" : online ? "queued" : "offline";
+  const syncProblem = useSyncStatus(getSyncProblem);
+  const waitingFor = dictating ? "transcripts" : (syncProblem ?? "queued");
 
   const queueReport = async () => {
     await saveActiveRecording();

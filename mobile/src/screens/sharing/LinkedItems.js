@@ -7,12 +7,14 @@ import { ListScreen } from "../../components/Page";
 import { useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { replaceWithRecord } from "../../navigation/stackRouter";
 import { openTab } from "../../navigation/tabs";
+import { getSyncProblem } from "../../offline/status";
 
 /** Where a link or sticker leads its owner: to its item, or to a list if it has several. */
 export default function LinkedItems({ route, navigation }) {
   const { t } = useTranslation();
   const items = useRecords(findLinkedItems, route.params.tokenHash);
   const connection = useSyncStatus((status) => status.connection);
+  const syncProblem = getSyncProblem({ connection });
   const onlyItemId = items.length === 1 ? items[0].id : null;
 
   useEffect(() => {
@@ -23,7 +25,7 @@ export default function LinkedItems({ route, navigation }) {
     <EmptyState
       icon="link-variant-off"
       title={t("linkedItems.notFound")}
-      message={t(connection === "online" ? "linkedItems.notFoundHelp" : "missing.offline")}
+      message={t(syncProblem ? `missing.${syncProblem}` : "linkedItems.notFoundHelp")}
       actions={[{ label: t("missing.home"), onPress: () => openTab(navigation, "Home") }]}
     />
   );

@@ -25,12 +25,13 @@ const mergeList = ({ baseline, edited, current }) => {
 };
 
 /** Applies a draft's edits to `initialValues`, which may have changed since it was written. */
-export const applyDraft = (initialValues, { values, baseline }) => {
+export const applyDraft = (initialValues, { values, baseline, pinnedValues }) => {
   const restoreField = ([name, edited]) => {
     const versions = { baseline: baseline[name], edited, current: initialValues[name] };
     return [name, Object.values(versions).every(Array.isArray) ? mergeList(versions) : edited];
   };
-  return { ...initialValues, ...Object.fromEntries(Object.entries(values).map(restoreField)) };
+  const edits = Object.fromEntries(Object.entries(values).map(restoreField));
+  return { ...initialValues, ...pinnedValues, ...edits };
 };
 
 /** Identifies a route across a reload, which reorders its params and turns them into strings. */
@@ -40,3 +41,6 @@ export const getRouteId = ({ name, params = {} }) => {
     .map(([key, value]) => `${key}=${value}`);
   return `${name}?${pairs.sort().join("&")}`;
 };
+
+export const filterByRoute = (drafts, route) =>
+  drafts.filter((draft) => getRouteId(draft.route) === getRouteId(route));
