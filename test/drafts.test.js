@@ -15,8 +15,13 @@ const startApp = async (account, disk) => {
   const device = await openDevice(server, account, { disk });
   const store = createDraftStore({ client: device, storage: device.disk.storage });
   await store.load();
-  const openForm = ({ record = {}, route = ROUTE, workspaceId = "home" } = {}) => {
-    const draft = createFormDraft({ store, route, workspaceId }, record, { ...BLANK, ...record });
+  const openForm = ({ record = {}, route = ROUTE, workspaceId = "home", pinnedFields } = {}) => {
+    const draft = createFormDraft(
+      { store, route, workspaceId },
+      record,
+      { ...BLANK, ...record },
+      pinnedFields,
+    );
     const edit = (changes) => draft.update({ values: { ...draft.startValues, ...changes } });
     return { ...draft, edit };
   };
@@ -38,6 +43,24 @@ describe("a restored draft", () => {
     await restartApp();
     const { startValues } = app.openForm({ record: { summary: "Belt", notes: "By a partner" } });
     expect(startValues).toMatchObject({ summary: "New belt", notes: "By a partner" });
+  });
+
+  test("keeps the default that a pinned field had when the draft was begun", async () => {
+    const openOn = (date) => app.openForm({ record: { date }, pinnedFields: ["date"] });
+    await openOn("2027-01-06").edit({ summary: "New belt" });
+    await restartApp();
+    expect(openOn("2027-01-09").startValues.date).toBe("2027-01-06");
+  });
+
+  test("keeps the owner's choices for outsiders through further edits", async () => {
+    const choices = { "tenant/Key under the mat": { shown: false, rewording: null } };
+    const form = app.openForm();
+    await form.update({ choices });
+    await form.edit({ summary: "New belt" });
+    await restartApp();
+    await app.openForm().edit({ notes: "Worn" });
+    await restartApp();
+    expect(app.openForm().restoredChoices).toEqual(choices);
   });
 
   test("reports as seen the value that its author saw", async () => {

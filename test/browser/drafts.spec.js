@@ -1,5 +1,6 @@
 import { newHousehold } from "../support/household.js";
 import { expect, photoFile, test } from "./fixtures.js";
+import { waitUntilStored } from "./storage.js";
 
 const UNFINISHED = /^Not saved yet/;
 
@@ -14,8 +15,7 @@ const startEntry = async (person, path = `edit/entry?itemId=${item.id}`) => {
   await person.pickFile("Choose photo", await photoFile("belt.jpg"));
   await expect(person.byRole("button", "Remove photo 1")).toBeVisible();
   await person.fill({ "What was done": "Replaced the belt" });
-  const readStorage = () => person.page.context().storageState({ indexedDB: true });
-  await expect.poll(async () => JSON.stringify(await readStorage())).toContain("Replaced the belt");
+  await waitUntilStored(person, "Replaced the belt");
 };
 
 test("after a restart, Home leads back to a form, which saves with its photo", async ({
@@ -65,4 +65,18 @@ test("work on a task that is deleted meanwhile is saved on the item", async ({ p
   await expect
     .poll(() => owner.list("/service-records"))
     .toMatchObject([{ itemId: item.id, taskId: null, summary: "Replaced the belt" }]);
+});
+
+test("a text that was unticked is still unticked in the restored form", async ({ person }) => {
+  await owner.create("/tasks", { itemId: item.id, title: "Key under the mat", intervalDays: 365 });
+  const getCheckbox = () => person.byRole("checkbox", /^Key under the mat/);
+  await person.signIn(owner.user.email, `people/${item.propertyId}`);
+  await person.tap(/^Invite/);
+  await person.choose("Maintainer");
+  await getCheckbox().click();
+  await person.fill({ "E-mail address": "handy@example.com" });
+  await waitUntilStored(person, "handy@example.com");
+  await person.page.reload();
+  await person.tap(/^Invite/);
+  await expect(getCheckbox()).not.toBeChecked();
 });

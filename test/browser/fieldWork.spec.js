@@ -3,6 +3,7 @@ import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { expect, photoFile, test } from "./fixtures.js";
 import { signOnPad } from "./signing.js";
+import { waitUntilStored } from "./storage.js";
 
 /** A technician on their first screen, with a job of their own at `stage`. */
 const arrive = async (person, firm, stage) => {
@@ -118,6 +119,23 @@ test("three taps close a job; if the office changed it meanwhile, it is signed a
   await person.sees("$49.50");
   await person.tap(/^Earlier signature/);
   await person.sees("$33.00");
+});
+
+test("a signer's name survives a reload, and its draft ends with the signature", async ({
+  server,
+  person,
+}) => {
+  const job = await arrive(person, await newFirm(server), "in_progress");
+  await person.visit(`jobs/${job.id}/sign`);
+  await person.fill({ "Signer's name": "Robin Neighbour" });
+  await waitUntilStored(person, "Robin Neighbour");
+  await person.page.reload();
+  await expect(person.field("Signer's name")).toHaveValue("Robin Neighbour");
+  await signOnPad(person);
+  await person.seesNo("Confirm signature");
+  await person.visit();
+  await person.sees("Your jobs today");
+  await person.seesNo(/^Not saved yet/);
 });
 
 /** Adds a part and closes a job offline while the office cancels it, then reconnects. */

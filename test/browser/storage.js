@@ -1,3 +1,5 @@
+import { expect } from "@playwright/test";
+
 /** Resolves to every key in every IndexedDB store of the page. */
 export const listStoredKeys = (page) =>
   page.evaluate(async () => {
@@ -13,3 +15,8 @@ export const listStoredKeys = (page) =>
     }
     return keys;
   });
+
+export const waitUntilStored = (person, text) => {
+  const readStorage = () => person.page.context().storageState({ indexedDB: true });
+  return expect.poll(async () => JSON.stringify(await readStorage())).toContain(text);
+};

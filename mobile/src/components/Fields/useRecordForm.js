@@ -37,11 +37,14 @@ const useTouchRestoredFields = ({ setValue }, draft) =>
  * `waitFor(promise)` delays the next attempt until input that is still loading has arrived.
  *
  * FormScreen and FormSheet keep a draft of the edited fields, which is restored on top of `record`.
- * `restoredAt` is when that draft was written, and `startOver()` drops it.
+ * `restoredAt` is when that draft was written, and `startOver()` drops it. `pinnedFields` are
+ * restored even if unedited, for defaults that would differ later, such as today's date.
  */
-export const useRecordForm = (blank, record) => {
+export const useRecordForm = (blank, record, { pinnedFields } = {}) => {
   const location = useDraftLocation();
-  const [draft] = useState(() => createFormDraft(location, record ?? {}, toTyped(blank, record)));
+  const [draft] = useState(() =>
+    createFormDraft(location, record ?? {}, toTyped(blank, record), pinnedFields),
+  );
   const form = useForm({ defaultValues: draft.startValues });
   useTouchRestoredFields(form, draft);
   const [restoredAt, setRestoredAt] = useState(draft.restoredAt);

@@ -20,7 +20,7 @@ const selectUndecided = (view, role, scopeId, otherIds = []) =>
  */
 export const useRoleField = (form, { scopeType, scopeId }) => {
   const { t } = useTranslation();
-  const choices = useChoices();
+  const choices = useChoices({ draft: form.draft });
   const [role, scopeIds] = useWatch({ control: form.control, name: ["role", "scopeIds"] });
   const disclosures = useRecords(selectUndecided, role, scopeId, scopeIds);
   const options = listScopeRoles(scopeType).map((value) => ({

@@ -9,17 +9,25 @@ const getInitialChoice = (disclosure) => {
   return { shown: Boolean(decision), rewording: typeof decision === "string" ? decision : null };
 };
 
-/** Holds the owner's unsaved choice, `{ shown, rewording }`, for each key of any disclosures. */
-export const useChoices = (getKey = getDisclosureKey) => {
-  const [choices, setChoices] = useState({});
+/**
+ * Holds the owner's unsaved choice, `{ shown, rewording }`, for each key of any disclosures. A form
+ * passes its `draft`, so that a text that was unticked is not ticked again when that is restored.
+ */
+export const useChoices = ({ draft, getKey = getDisclosureKey } = {}) => {
+  const [choices, setChoices] = useState(draft?.restoredChoices ?? {});
+  const setChoice = (disclosure, choice) => {
+    const newChoices = { ...choices, [getKey(disclosure)]: choice };
+    setChoices(newChoices);
+    // The form reports a draft that cannot be stored.
+    draft?.update({ choices: newChoices }).catch(() => {});
+  };
   const getChoice = (disclosure) => choices[getKey(disclosure)] ?? getInitialChoice(disclosure);
 
   return {
     getChoice,
     isDirty: Object.keys(choices).length > 0,
     isChosen: (disclosure) => getKey(disclosure) in choices,
-    setChoice: (disclosure, choice) =>
-      setChoices((current) => ({ ...current, [getKey(disclosure)]: choice })),
+    setChoice,
     /** Returns the choices about `disclosures`, as a command or a route takes them. */
     listDecisions: (disclosures, { withRecipient = false } = {}) =>
       disclosures.map((disclosure) => {

@@ -102,7 +102,7 @@ function FormDisclosures({ targets, choices }) {
 export const useFormDisclosures = (form, ...targets) => {
   const { view } = useClient();
   const today = useToday();
-  const choices = useChoices(getTextKey);
+  const choices = useChoices({ draft: form.draft, getKey: getTextKey });
   const canShare = usePermission("share", targets[0].row);
   const listDecisions = () => {
     const disclosures = canShare ? selectUndecided(view, targets, form.getValues(), today) : [];

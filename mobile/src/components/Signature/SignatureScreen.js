@@ -6,10 +6,12 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
+import { confirmBeforeUnload } from "../../device/page";
 import { GUTTER, PAGE_WIDTH } from "../../styles/theme";
 import { Button, Card, Inline } from "../Common";
 import KeyboardScrollView from "../Common/KeyboardScrollView";
 import { Form, FormError, TextField, useRecordForm } from "../Fields";
+import { useDraft } from "../Fields/useDraft";
 import { Frame } from "../Page";
 import { useLeaveGuard } from "../Page/useLeaveGuard";
 import PadPage from "./PadPage";
@@ -31,7 +33,11 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
   const pad = useRef(null);
   const [hasInk, setHasInk] = useState(false);
   const isSaving = useRef(false);
-  useLeaveGuard(hasInk, isSaving);
+  useDraft(form, { title, opensWithRoute: true });
+  useLeaveGuard(hasInk || form.isDirty, isSaving, form.draft.close);
+
+  // The draft has no ink, because the document may have changed by the time it is restored.
+  useEffect(() => (hasInk ? confirmBeforeUnload() : undefined), [hasInk]);
 
   // On iOS a stroke to the right would otherwise swipe the screen away.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
@@ -46,6 +52,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
       await onSigned({ file, ...named }).finally(() => {
         isSaving.current = false;
       });
+      form.draft.close();
     });
   const clear = () => {
     pad.current.clear();

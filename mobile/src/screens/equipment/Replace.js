@@ -21,7 +21,9 @@ function Replace({ row: old }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [successorId] = useState(newId);
-  const form = useRecordForm(startingValues(old, useToday()));
+  const form = useRecordForm(startingValues(old, useToday()), null, {
+    pinnedFields: ["installDate"],
+  });
   const { scanner, save } = useScannedLabel(form, successorId);
   const row = { ...old, id: successorId };
   const { notice, listDecisions } = useFormDisclosures(form, { table: "items", row });

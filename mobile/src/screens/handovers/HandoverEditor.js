@@ -56,7 +56,7 @@ function HandoverEditor({ row: property }) {
     ...NO_EXTRAS,
   });
   const [{ offer, preview, disclosures }, setReview] = useState({});
-  const choices = useChoices();
+  const choices = useChoices({ draft: form.draft });
 
   const review = () =>
     form.attempt(async (values) => {

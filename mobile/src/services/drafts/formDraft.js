@@ -20,16 +20,18 @@ const summarizeEdits = (fields, values, initialValues) =>
  * The draft of one open form. `location` is `{ store, route, workspaceId }`, or null outside the
  * signed-in screens, where nothing is stored. A stored draft has:
  * - `values`: the edited fields; `baseline` and `seen`: the form's and the record's earlier values
+ * - `pinnedValues`: the values of `pinnedFields`, edited or not
+ * - `choices`: what the owner has ticked or reworded for outsiders
  * - `route`, `workspaceId` and `opensWithRoute`: the way back to the form
  * - `title`, `summary` and `updatedAt`: what the user reads elsewhere
  * - `pendingField`: the list field for which a system picker is open
  */
-export const createFormDraft = (location, record, initialValues) => {
+export const createFormDraft = (location, record, initialValues, pinnedFields = []) => {
   const { store, route, workspaceId } = location ?? {};
   const id = location && getDraftId(location, record, initialValues);
   const fields = new Map();
   let restored = store?.get(id);
-  let state = { values: initialValues };
+  let state = { values: initialValues, choices: restored?.choices };
   let isClosed = false;
 
   const getEdits = (values) => {
@@ -48,7 +50,7 @@ export const createFormDraft = (location, record, initialValues) => {
 
   const remove = async () => store?.remove(id);
 
-  /** Merges `{ values, title, opensWithRoute, pendingField }` into the draft, and stores it. */
+  /** Merges `{ values, choices, title, opensWithRoute, pendingField }` into the stored draft. */
   const update = async (newState) => {
     if (isClosed) return;
     state = { ...state, ...newState };
@@ -64,6 +66,7 @@ export const createFormDraft = (location, record, initialValues) => {
       route: { name: route.name, params: route.params },
       workspaceId,
       values: changes,
+      pinnedValues: pickFields(state.values, pinnedFields),
       baseline: pickFields(initialValues, names),
       seen,
       summary: summarizeEdits(fields, state.values, initialValues),
@@ -75,6 +78,7 @@ export const createFormDraft = (location, record, initialValues) => {
   return {
     startValues: hasInput ? applyDraft(initialValues, restored) : initialValues,
     restoredAt: hasInput ? restored.updatedAt : null,
+    restoredChoices: restored?.choices,
     initialValues,
     getEdits,
     update,

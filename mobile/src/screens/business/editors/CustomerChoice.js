@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, SearchBox, Section } from "../../../components/Common";
 import { Field, useField } from "../../../components/Fields";
+import { useFieldDescription } from "../../../components/Fields/useFieldDescription";
 import { useRow } from "../../../context/RecordsContext";
 import CustomerFields from "../customers/CustomerFields";
 import CustomerRow from "../customers/CustomerRow";
@@ -45,6 +46,7 @@ export default function CustomerChoice({ scope, onChange }) {
   const { t } = useTranslation();
   const { value, error, change } = useField("customerId", onChange);
   const customer = useRow("customers", value);
+  useFieldDescription("customerId", { label: t("customer.one"), format: () => customer?.name });
   const undo = { kind: "plain", size: "small", onPress: () => change("") };
 
   if (value === NEW_CUSTOMER) {

@@ -11,6 +11,7 @@ import {
   useField,
 } from "../../../components/Fields";
 import TimeInput from "../../../components/Fields/TimeInput";
+import { useFieldDescription } from "../../../components/Fields/useFieldDescription";
 import { useInputStyle } from "../../../components/Fields/useInputStyle";
 import { useRecords } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
@@ -22,6 +23,7 @@ const MOST_CHIPS = 5;
 
 function TimeField({ name, label, onChange }) {
   const { value, error, change } = useField(name, onChange);
+  useFieldDescription(name, { label });
   return (
     <Field label={label} error={error}>
       <TimeInput label={label} value={value} onChange={change} style={useInputStyle(error)} />

@@ -49,7 +49,11 @@ function ResolveProblem({ row: problem }) {
   const isOutOfUse = Boolean(problem.itemId && (!item || item.deletedAt || item.retiredDate));
   // A null `itemId` is a question not yet answered, and "" is the answer "no item".
   const itemId = isOutOfUse ? null : (problem.itemId ?? "");
-  const form = useRecordForm(BLANK, { date: today, itemId, cost, provider, notes });
+  const form = useRecordForm(
+    BLANK,
+    { date: today, itemId, cost, provider, notes },
+    { pinnedFields: ["date"] },
+  );
   const [serviceRecordId] = useState(newId);
   const chosenItemId = useWatch({ control: form.control, name: "itemId" });
   const { notice, listDecisions } = useFormDisclosures(
