@@ -2,6 +2,7 @@ import { makePlate } from "../plates/makePlate.js";
 import { newHousehold } from "../support/household.js";
 import { expect, test } from "./fixtures.js";
 import { configureLabelCamera } from "./labelCamera.js";
+import { waitUntilStored } from "./storage.js";
 
 const SERIAL = "CNK8181G2C";
 
@@ -51,6 +52,20 @@ test("a lone barcode can be moved to the model field", async ({ server, person }
   await person.tap("Confirm");
   await expect(person.field("Model")).toHaveValue(SERIAL);
   await expect(person.field("Serial number")).toHaveValue("");
+});
+
+test("a correction in an unconfirmed review is in the form after a reload", async ({
+  server,
+  person,
+}) => {
+  await person.page.context().grantPermissions(["camera"]);
+  await openEditor(server, person);
+  await person.tap("Scan label");
+  await expect(person.field("Serial number")).toHaveValue(SERIAL);
+  await person.fill({ Model: "XR95-TYPED" });
+  await waitUntilStored(person, "XR95-TYPED");
+  await person.page.reload();
+  await expect(person.field("Model")).toHaveValue("XR95-TYPED");
 });
 
 test("a scan shows the value that it replaces, and a tap outside asks first", async ({
@@ -128,6 +143,11 @@ test("offline, a barcode still scans, and a photo is read on reconnect", async (
   const serials = async () => (await owner.list("/items")).map(({ serial }) => serial);
   expect(await serials()).toEqual([null, null]);
   await person.tap("Check the values");
+  await person.fill({ Model: "XR95-TYPED" });
+  await waitUntilStored(person, "XR95-TYPED");
+  await person.page.reload();
+  await person.tap("Check the values");
+  await expect(person.field("Model")).toHaveValue("XR95-TYPED");
   await person.tap("Confirm");
   await expect.poll(serials).toContain(printed.serial);
 });

@@ -12,9 +12,16 @@ const afterAsking = ({ granted }) => ({ step: granted ? "open" : "denied" });
 
 /**
  * "Scan label" in the item editor. With `atOnce`, the camera opens without a tap.
- * `onReviewChange(previousPhoto, photo)` reports a change of the photo that is under review.
+ * `onReviewChange(previousPhoto, photo)` reports a change of the photo that is under review,
+ * and `onCorrect(values)` the corrections typed in that review, or null once it ends.
  */
-export default function ScanButton({ atOnce, getCurrentValues, onReviewChange, onConfirm }) {
+export default function ScanButton({
+  atOnce,
+  getCurrentValues,
+  onReviewChange,
+  onCorrect,
+  onConfirm,
+}) {
   const { t } = useTranslation();
   const [, askForCamera] = useCameraPermissions({ get: false });
   const [{ step, capture }, setState] = useState(CLOSED);
@@ -26,6 +33,7 @@ export default function ScanButton({ atOnce, getCurrentValues, onReviewChange, o
   const changeStep = (state) => {
     if (capture?.photo || state.capture?.photo)
       onReviewChange(capture?.photo, state.capture?.photo);
+    if (capture) onCorrect(null);
     setState(state);
   };
   const openCamera = async () => changeStep(afterAsking(await askForCamera()));
@@ -62,6 +70,7 @@ export default function ScanButton({ atOnce, getCurrentValues, onReviewChange, o
           onCapture={review}
           onChoosePhoto={choosePhoto}
           onScanAgain={openCamera}
+          onCorrect={onCorrect}
           onConfirm={confirm}
           onClose={() => changeStep(CLOSED)}
         />

@@ -35,7 +35,7 @@ function ReadingStatus({ read, error }) {
   );
 }
 
-function Captured({ photo, live = NOTHING_READ, currentValues, onConfirm }) {
+function Captured({ photo, live = NOTHING_READ, currentValues, onCorrect, onConfirm }) {
   const { read, error } = useReading(photo);
   const kept = isUnusablePhoto(error) ? null : photo;
   const confirm = (values) =>
@@ -47,6 +47,7 @@ function Captured({ photo, live = NOTHING_READ, currentValues, onConfirm }) {
       suggestions={read ? combine(live, read) : live}
       currentValues={currentValues}
       status={status}
+      onCorrect={onCorrect}
       onConfirm={confirm}
     />
   );
@@ -59,6 +60,7 @@ export default function ScanSheet({
   onCapture,
   onChoosePhoto,
   onScanAgain,
+  onCorrect,
   onConfirm,
   onClose,
 }) {
@@ -82,6 +84,7 @@ export default function ScanSheet({
             key={capture.photo?.key}
             {...capture}
             currentValues={currentValues}
+            onCorrect={onCorrect}
             onConfirm={onConfirm}
           />
           <Button kind="plain" label={t("scan.again")} onPress={onScanAgain} />

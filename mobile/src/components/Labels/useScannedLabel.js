@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from "react";
 import { useClient } from "../../context/RecordsContext";
 import { applyLabel, keepPhoto, readLater } from "../../services/labelReadings";
 import { Photos } from "../Common";
@@ -5,7 +6,7 @@ import { useField } from "../Fields";
 import ScanButton from "./ScanButton";
 
 /** The fields that scanning adds to a form. They are in its draft, but no input of its command. */
-export const BLANK_SCAN = { labelPhotos: [], automaticName: "" };
+export const BLANK_SCAN = { labelPhotos: [], labelCorrections: null, automaticName: "" };
 
 function LabelPhotos() {
   const { value: photos, change } = useField("labelPhotos");
@@ -31,6 +32,17 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
     if (photo) photos.push({ ...photo, isUnread: true });
     form.setValue("labelPhotos", photos, { shouldDirty: true });
   };
+  const setCorrections = (values) =>
+    form.setValue("labelCorrections", values, { shouldDirty: true });
+  // A restart closes the review, so the corrections typed in it move to the form's own fields.
+  const restoreCorrections = useEffectEvent(() => {
+    const values = form.getValues("labelCorrections");
+    if (!values) return;
+    takeLabel({ values });
+    setCorrections(null);
+  });
+  useEffect(() => restoreCorrections(), []);
+
   const save = async (request) => {
     const photos = form.getValues("labelPhotos");
     const [saved] = await client.runAll([request, ...photos.map((photo) => keepPhoto(id, photo))]);
@@ -43,6 +55,7 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
         atOnce={atOnce && !form.draft.restoredAt}
         getCurrentValues={form.getValues}
         onReviewChange={replaceReviewedPhoto}
+        onCorrect={setCorrections}
         onConfirm={takeLabel}
       />
       <LabelPhotos />

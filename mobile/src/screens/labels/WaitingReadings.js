@@ -1,14 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Notice, Sheet } from "../../components/Common";
+import { Notice } from "../../components/Common";
 import DelayedReadingNotice from "../../components/Labels/DelayedReadingNotice";
-import LabelReview from "../../components/Labels/LabelReview";
+import LabelReviewSheet from "../../components/Labels/LabelReviewSheet";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
 import { prependValues, READINGS } from "../../services/labelReadings";
 
 function ReviewSheet({ reading, item, onClose }) {
-  const { t } = useTranslation();
   const client = useClient();
   const { uri } = useFileUri(reading.fileKey);
   const { brand, model, serial } = item;
@@ -17,14 +16,14 @@ function ReviewSheet({ reading, item, onClose }) {
     await client.removeLocal(READINGS, reading.id);
   };
   return (
-    <Sheet title={t("scan.check")} onClose={onClose}>
-      <LabelReview
-        uri={uri}
-        currentValues={item}
-        suggestions={prependValues(item, reading.suggestions)}
-        onConfirm={confirm}
-      />
-    </Sheet>
+    <LabelReviewSheet
+      id={reading.id}
+      uri={uri}
+      currentValues={item}
+      suggestions={prependValues(item, reading.suggestions)}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
   );
 }
 

@@ -2,10 +2,10 @@ import { findSameSerial } from "@tendbook/domain/features/equipment/serials.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, IconButton, IconTile, Notice, Row, Sheet, Text } from "../../../components/Common";
+import { Card, IconButton, IconTile, Notice, Row, Text } from "../../../components/Common";
 import SquareImage from "../../../components/Common/SquareImage";
 import { FieldPair, SelectField, TextField } from "../../../components/Fields";
-import LabelReview from "../../../components/Labels/LabelReview";
+import LabelReviewSheet from "../../../components/Labels/LabelReviewSheet";
 import { useFileUri } from "../../../hooks/useFileUri";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { prependValues } from "../../../services/labelReadings";
@@ -20,10 +20,6 @@ function LabelRow({ scan, number, scanList }) {
   const photo = scanList.getPhoto(scan);
   const { uri = photo?.uri } = useFileUri(photo?.uri ? null : photo?.key);
   const { brand, model, serial } = getLabelValues(scan);
-  const confirmValues = (checkedValues) => {
-    scanList.updateScan(scan.id, { checkedValues });
-    setIsChecking(false);
-  };
   const removeButton = (
     <IconButton
       icon="trash-can-outline"
@@ -52,14 +48,13 @@ function LabelRow({ scan, number, scanList }) {
         </Text>
       </Row>
       {isChecking && (
-        <Sheet title={t("scan.check")} onClose={() => setIsChecking(false)}>
-          <LabelReview
-            uri={uri}
-            currentValues={{}}
-            suggestions={prependValues(scan.checkedValues ?? {}, getSuggestions(scan))}
-            onConfirm={confirmValues}
-          />
-        </Sheet>
+        <LabelReviewSheet
+          id={scan.id}
+          uri={uri}
+          suggestions={prependValues(scan.checkedValues ?? {}, getSuggestions(scan))}
+          onConfirm={(checkedValues) => scanList.updateScan(scan.id, { checkedValues })}
+          onClose={() => setIsChecking(false)}
+        />
       )}
     </>
   );
