@@ -1,3 +1,4 @@
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newHousehold } from "../support/household.js";
 import { expect, photoFile, test } from "./fixtures.js";
 import { waitUntilStored } from "./storage.js";
@@ -65,6 +66,27 @@ test("work on a task that is deleted meanwhile is saved on the item", async ({ p
   await expect
     .poll(() => owner.list("/service-records"))
     .toMatchObject([{ itemId: item.id, taskId: null, summary: "Replaced the belt" }]);
+});
+
+test("work on a task that is deleted before a restart is saved on the item", async ({ person }) => {
+  const task = await owner.create("/tasks", { itemId: item.id, title: "Oil", intervalDays: 365 });
+  await startEntry(person, `edit/entry?taskId=${task.id}`);
+  await owner.delete(`/tasks/${task.id}`);
+  await person.sees(/^Someone deleted this task/);
+  await person.visit();
+  await person.tap("Continue");
+  await person.tap("Save");
+  await expect
+    .poll(() => owner.list("/service-records"))
+    .toMatchObject([{ itemId: item.id, kind: "maintenance", summary: "Replaced the belt" }]);
+});
+
+test("work that is resumed days later keeps the day on which it was begun", async ({ person }) => {
+  await startEntry(person);
+  const startDate = await person.field("Date").inputValue();
+  await person.page.clock.setSystemTime(Date.now() + 3 * DAY);
+  await person.page.reload();
+  await expect(person.field("Date")).toHaveValue(startDate);
 });
 
 test("a text that was unticked is still unticked in the restored form", async ({ person }) => {

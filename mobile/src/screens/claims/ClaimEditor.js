@@ -64,6 +64,7 @@ function ClaimForm({ item, claim, params }) {
       faultDate: params.faultDate ?? today,
       warrantyId: params.warrantyId ?? selectMainWarranty(warranties, today)?.id,
     },
+    { pinnedFields: claim ? [] : ["faultDate"] },
   );
 
   const add = ({ newPhotos: files, ...values }) =>

@@ -29,6 +29,7 @@ import { useToday } from "../../hooks/useToday";
 import { selectParent } from "../../selectors/recordParents";
 import BillField from "./BillField";
 import { DoneByField } from "./MemberFields";
+import { useTaskParentId } from "./useTaskParentId";
 
 const BLANK = {
   parentId: "",
@@ -44,6 +45,9 @@ const BLANK = {
   photoKeys: [],
   newPhotos: [],
 };
+
+/** Defaults that a resumed draft keeps, since the day changes and the task may be deleted. */
+const PINNED_FIELDS = ["parentId", "date", "summary", "kind"];
 
 const PHOTO_COMMANDS = { add: "addServicePhoto", remove: "removeServicePhoto" };
 
@@ -93,7 +97,8 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
     kind: task && "maintenance",
     doneBy: displayName ?? email,
   };
-  const form = useRecordForm(BLANK, { ...(entry ?? defaults), parentId });
+  const pinnedFields = entry ? [] : PINNED_FIELDS;
+  const form = useRecordForm(BLANK, { ...(entry ?? defaults), parentId }, { pinnedFields });
   const { parent, newRow, getParentInput } = useChosenParent(form);
   const currency = useCurrency(parent?.propertyId);
 
@@ -166,13 +171,11 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
  * Edits the entry `id`, marks the task `taskId` done, or logs other work on `itemId`. With none of
  * them, the form asks what the work was for, and starts with `propertyId`.
  */
-export default function LogEntry({ route: { params = {} } }) {
+export default function LogEntry({ route }) {
+  const { params = {} } = route;
   const entry = useRow("serviceRecords", params.id);
   const task = useRow("tasks", params.taskId);
-  // Outlasts the task, so that the work can still be saved if someone deletes that.
-  const [taskParentId, setTaskParentId] = useState();
-  if (task && getParentId(task) !== taskParentId) setTaskParentId(getParentId(task));
-  const parentId = taskParentId ?? getParentId(entry ?? params);
+  const parentId = useTaskParentId(route, task) ?? getParentId(entry ?? params);
   const parent = useRecords(selectParent, parentId);
   const asksParent = !params.id && !params.taskId && !params.itemId;
   if (!parent && !asksParent) return <Missing />;

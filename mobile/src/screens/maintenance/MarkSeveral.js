@@ -27,7 +27,9 @@ export function LogSheet({ tasks, onDone, onClose }) {
   const client = useClient();
   const { toast } = useFeedback();
   const today = useToday();
-  const form = useRecordForm({ date: today, provider: "", cost: "" });
+  const form = useRecordForm({ date: today, provider: "", cost: "" }, null, {
+    pinnedFields: ["date"],
+  });
   const count = tasks.length;
 
   const save = async (values) => {
