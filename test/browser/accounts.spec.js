@@ -107,7 +107,7 @@ test("a user changes their address with a code from each mailbox", async ({ serv
   const [oldEmail, email] = [owner.user.email, newEmail()];
   const { codeFor } = server.parts.mailer;
   await person.signIn(oldEmail, "settings");
-  await person.tap(/^Change e-mail address/);
+  await person.tap(/^Change e-mail/);
   await person.fill({ "New e-mail address": email });
   await person.tap("Send codes");
   await person.sees("Enter both codes");

@@ -44,6 +44,7 @@ import trash from "./trash";
  * | entryCards         | cards on a service record                     | entry        |
  * | taskNotices        | notices at the top of Tasks                   |              |
  * | moreLinks          | rows in More                                  | workspace    |
+ * | moreSetupLinks     | rows in More that add records in bulk         | workspace    |
  * | settingsCards      | cards in Settings                             |              |
  * | propertyDetail     | the detail pane of a list of properties       | id           |
  * | jobNoteControls    | controls under a job's notes                  | job          |

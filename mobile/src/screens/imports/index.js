@@ -6,5 +6,5 @@ export default {
     EquipmentImport: { component: EquipmentImport, path: "properties/:id/import" },
     CustomerImport: { component: CustomerImport, path: "businesses/:id/import" },
   },
-  slots: { propertyLinks: [PropertyImportLink], moreLinks: [WorkspaceImportLink] },
+  slots: { propertyLinks: [PropertyImportLink], moreSetupLinks: [WorkspaceImportLink] },
 };

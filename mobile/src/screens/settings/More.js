@@ -25,14 +25,17 @@ export default function More({ navigation }) {
             onPress={to("People", { id: workspace.id })}
           />
           <Slot name="moreLinks" workspace={workspace} />
-          {!workspace.readOnly && (
-            <Row
-              icon="trash-can-outline"
-              title={t("trash.title")}
-              subtitle={t("trash.keeps")}
-              onPress={to("Trash")}
-            />
-          )}
+        </Card>
+      )}
+      {workspace.id && !workspace.readOnly && (
+        <Card rows>
+          <Slot name="moreSetupLinks" workspace={workspace} />
+          <Row
+            icon="trash-can-outline"
+            title={t("trash.title")}
+            subtitle={t("trash.keeps")}
+            onPress={to("Trash")}
+          />
         </Card>
       )}
       <Card rows>

@@ -9,5 +9,5 @@ export default {
     HousePlan: { component: HousePlan, path: "properties/:id/plan" },
     LabelWalk: { component: LabelWalk, path: "properties/:id/walk" },
   },
-  slots: { propertyLinks: [PropertySetupLinks], moreLinks: [WorkspaceSetupLinks] },
+  slots: { propertyLinks: [PropertySetupLinks], moreSetupLinks: [WorkspaceSetupLinks] },
 };
