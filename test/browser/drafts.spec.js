@@ -102,3 +102,17 @@ test("a text that was unticked is still unticked in the restored form", async ({
   await person.tap(/^Invite/);
   await expect(getCheckbox()).not.toBeChecked();
 });
+
+test("an owner who is made a viewer gets the draft instead of a form", async ({
+  server,
+  person,
+}) => {
+  const partner = await server.signIn();
+  const scope = { scopeType: "property", scopeId: item.propertyId };
+  const membership = await owner.admit(partner, { ...scope, role: "owner" });
+  await person.signIn(partner.user.email, `edit/entry?itemId=${item.id}`);
+  await person.fill({ "What was done": "Replaced the belt" });
+  await owner.update(`/memberships/${membership.id}`, { role: "viewer" });
+  await person.sees("You cannot change this");
+  await person.sees("Replaced the belt");
+});

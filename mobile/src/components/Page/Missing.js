@@ -12,25 +12,26 @@ import DraftContents from "../Drafts/DraftContents";
 import { useDrafts } from "../Drafts/useDrafts";
 import Screen from "./Screen";
 
-/** The screen of a record that this device does not have, with any draft written there. */
-export default function Missing() {
+/** Replaces a screen whose record is absent, or that `isForbidden`, and shows any draft of it. */
+export default function Missing({ isForbidden }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const connection = useSyncStatus((status) => status.connection);
   const drafts = filterByRoute(useDrafts(), useRoute());
   const home = { label: t("missing.home"), onPress: () => openTab(navigation, "Home") };
-  const message = t(`missing.${getSyncProblem({ connection }) ?? "gone"}`);
+  const explanation = isForbidden
+    ? { icon: "lock-outline", title: t("missing.forbidden"), message: t("missing.forbiddenHelp") }
+    : {
+        icon: "file-question-outline",
+        title: t("missing.title"),
+        message: t(`missing.${getSyncProblem({ connection }) ?? "gone"}`),
+      };
   return (
     <Screen title={t("missing.header")}>
-      {connection === "connecting" ? (
+      {connection === "connecting" && !isForbidden ? (
         <Loading />
       ) : (
-        <EmptyState
-          icon="file-question-outline"
-          title={t("missing.title")}
-          message={message}
-          actions={[home]}
-        />
+        <EmptyState {...explanation} actions={[home]} />
       )}
       <Slot name="missingNotices" />
       {drafts.map((draft) => (

@@ -2,6 +2,7 @@ export { default as FormScreen } from "./FormScreen";
 export { default as Frame } from "./Frame";
 export { default as ListScreen } from "./ListScreen";
 export { default as Missing } from "./Missing";
+export { default as PermissionGate } from "./PermissionGate";
 export { default as Screen } from "./Screen";
 export { default as Split } from "./Split";
 export { useOpenRow } from "./Split";

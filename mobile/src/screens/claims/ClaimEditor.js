@@ -12,10 +12,9 @@ import {
   useRecordForm,
 } from "../../components/Fields";
 import { photoEdits } from "../../components/Fields/photoEdits";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, PermissionGate } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
-import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { selectWarranties } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -109,5 +108,9 @@ function ClaimForm({ item, claim, params }) {
 export default function ClaimEditor({ route: { params = {} } }) {
   const claim = useRow("claims", params.id);
   const item = useRow("items", claim?.itemId ?? params.itemId);
-  return usePermission("edit", item) ? <ClaimForm {...{ item, claim, params }} /> : <Missing />;
+  return (
+    <PermissionGate capability="edit" row={item}>
+      <ClaimForm {...{ item, claim, params }} />
+    </PermissionGate>
+  );
 }

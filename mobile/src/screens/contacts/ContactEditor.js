@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
 import { getTradeIcon } from "../../components/Contacts/tradeIcons";
 import { FieldPair, SelectField, TextField, useRecordForm } from "../../components/Fields";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, PermissionGate } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useContactScopes } from "../../hooks/useContactScopes";
-import { usePermission } from "../../hooks/usePermission";
 import { selectContacts, selectWorkspaceRow } from "../../selectors/contacts";
 import { buildAddRequest, buildRowRequests } from "./contactRequests";
 import { useContact } from "./useContact";
@@ -66,9 +65,9 @@ export default function ContactEditor({ route: { params = {} } }) {
   const contact = useContact(params.id);
   const workspaceRow = useRecords(selectWorkspaceRow, params.workspaceId);
   const target = contact ?? workspaceRow;
-  return usePermission("edit", target) ? (
-    <ContactForm scope={target.scope} contact={contact} />
-  ) : (
-    <Missing />
+  return (
+    <PermissionGate capability="edit" row={target}>
+      <ContactForm scope={target?.scope} contact={contact} />
+    </PermissionGate>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
 import { useRecordForm } from "../../components/Fields";
 import { BLANK_SCAN, useScannedLabel } from "../../components/Labels/useScannedLabel";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, Missing, PermissionGate } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
@@ -92,5 +92,9 @@ export default function ItemEditor({ route: { params = {} }, navigation }) {
   const item = useRow("items", params.id);
   const property = useRow("properties", item?.propertyId ?? params.propertyId);
   if (!property || (params.id && !item)) return <Missing />;
-  return <ItemForm key={params.previousId} {...{ item, property, params, navigation }} />;
+  return (
+    <PermissionGate capability="edit" row={property}>
+      <ItemForm key={params.previousId} {...{ item, property, params, navigation }} />
+    </PermissionGate>
+  );
 }

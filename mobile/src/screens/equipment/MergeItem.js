@@ -89,4 +89,4 @@ function MergeItem({ row: item }) {
   );
 }
 
-export default withRecord("items", MergeItem);
+export default withRecord("items", MergeItem, { capability: "delete" });

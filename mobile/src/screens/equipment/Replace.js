@@ -54,4 +54,4 @@ function Replace({ row: old }) {
   );
 }
 
-export default withRecord("items", Replace);
+export default withRecord("items", Replace, { capability: "edit" });

@@ -12,7 +12,7 @@ import {
   TextField,
   useRecordForm,
 } from "../../components/Fields";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, PermissionGate } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useToday } from "../../hooks/useToday";
@@ -158,5 +158,9 @@ function WarrantyForm({ item, warranty }) {
 export default function WarrantyEditor({ route: { params = {} } }) {
   const warranty = useRow("warranties", params.id);
   const item = useRow("items", warranty?.itemId ?? params.itemId);
-  return item ? <WarrantyForm item={item} warranty={warranty} /> : <Missing />;
+  return (
+    <PermissionGate capability="edit" row={item}>
+      <WarrantyForm item={item} warranty={warranty} />
+    </PermissionGate>
+  );
 }

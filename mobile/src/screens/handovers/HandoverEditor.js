@@ -113,4 +113,4 @@ function HandoverEditor({ row: property }) {
   );
 }
 
-export default withRecord("properties", HandoverEditor);
+export default withRecord("properties", HandoverEditor, { capability: "administer" });

@@ -12,6 +12,8 @@ const importOf = (kind, placeField) =>
     return <Step kind={kind} place={place} flow={flow} />;
   };
 
-export const EquipmentImport = withRecord("properties", importOf("equipment", "propertyId"));
+export const EquipmentImport = withRecord("properties", importOf("equipment", "propertyId"), {
+  capability: "edit",
+});
 
 export const CustomerImport = withRecord("businesses", importOf("customers", "businessId"));

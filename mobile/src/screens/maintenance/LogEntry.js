@@ -18,7 +18,7 @@ import { photoEdits } from "../../components/Fields/photoEdits";
 import { checkWorkDate } from "../../components/Maintenance/checkWorkDate";
 import CostFields from "../../components/Maintenance/CostFields";
 import { describeCompletion } from "../../components/Maintenance/describeCompletion";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, PermissionGate } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useCurrency } from "../../hooks/useCurrency";
@@ -178,7 +178,14 @@ export default function LogEntry({ route }) {
   const parentId = useTaskParentId(route, task) ?? getParentId(entry ?? params);
   const parent = useRecords(selectParent, parentId);
   const asksParent = !params.id && !params.taskId && !params.itemId;
-  if (!parent && !asksParent) return <Missing />;
   const isTaskDeleted = Boolean(params.taskId) && !task;
-  return <EntryForm key={parentId} {...{ parentId, asksParent, task, entry, isTaskDeleted }} />;
+  const form = (
+    <EntryForm key={parentId} {...{ parentId, asksParent, task, entry, isTaskDeleted }} />
+  );
+  if (asksParent) return form;
+  return (
+    <PermissionGate capability="logWork" row={parent}>
+      {form}
+    </PermissionGate>
+  );
 }

@@ -157,4 +157,4 @@ function PlanBuilder({ row: item }) {
   );
 }
 
-export default withRecord("items", PlanBuilder);
+export default withRecord("items", PlanBuilder, { capability: "edit" });

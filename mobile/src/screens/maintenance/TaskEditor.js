@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card } from "../../components/Common";
 import ParentField, { useChosenParent } from "../../components/Equipment/ParentField";
 import { SwitchField, TextField, useRecordForm } from "../../components/Fields";
-import { FormScreen, Missing } from "../../components/Page";
+import { FormScreen, PermissionGate } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { selectParent } from "../../selectors/recordParents";
@@ -89,5 +89,9 @@ function TaskForm({ task, start }) {
 export default function TaskEditor({ route: { params = {} } }) {
   const task = useRow("tasks", params.id);
   const parent = useRecords(selectParent, getParentId(task ?? params));
-  return parent ? <TaskForm task={task} start={params} /> : <Missing />;
+  return (
+    <PermissionGate capability="edit" row={parent}>
+      <TaskForm task={task} start={params} />
+    </PermissionGate>
+  );
 }

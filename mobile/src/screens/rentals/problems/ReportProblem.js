@@ -51,4 +51,4 @@ function ReportProblem({ row: { id: unitId, propertyId } }) {
   );
 }
 
-export default withRecord("units", ReportProblem);
+export default withRecord("units", ReportProblem, { capability: "reportProblems" });

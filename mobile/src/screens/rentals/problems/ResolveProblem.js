@@ -100,4 +100,4 @@ function ResolveProblem({ row: problem }) {
   );
 }
 
-export default withRecord("problems", ResolveProblem);
+export default withRecord("problems", ResolveProblem, { capability: "logWork" });

@@ -94,4 +94,4 @@ function CopyEquipment({ row: source }) {
   );
 }
 
-export default withRecord("units", CopyEquipment);
+export default withRecord("units", CopyEquipment, { capability: "edit" });

@@ -107,4 +107,4 @@ function TenantSharing({ row: { id: propertyId } }) {
   );
 }
 
-export default withRecord("properties", TenantSharing);
+export default withRecord("properties", TenantSharing, { capability: "share" });

@@ -6,11 +6,10 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Text } from "../../../components/Common";
 import { useRecordForm } from "../../../components/Fields";
-import { FormScreen } from "../../../components/Page";
+import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { BLANK_PLACEMENT, useNewItems, useUnitItems } from "../useNewItems";
-import { withEditableProperty } from "../withEditableProperty";
 import TypeGrid from "./TypeGrid";
 
 /** A selection is `{ id, type }`. Its id is in the draft, so saving twice adds one item. */
@@ -24,7 +23,7 @@ const createItems = (t, selections, recordedItems) => {
   });
 };
 
-function SetupGrid({ property }) {
+function SetupGrid({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
   const form = useRecordForm(BLANK);
@@ -64,4 +63,4 @@ function SetupGrid({ property }) {
   );
 }
 
-export default withEditableProperty(SetupGrid);
+export default withRecord("properties", SetupGrid, { capability: "edit" });

@@ -4,7 +4,7 @@ import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Headline, Text } from "../../../components/Common";
-import { ListScreen } from "../../../components/Page";
+import { ListScreen, withRecord } from "../../../components/Page";
 import { useLeaveGuard } from "../../../components/Page/useLeaveGuard";
 import UnitFilter, { isInUnit } from "../../../components/Rentals/UnitFilter";
 import LastDoneSheet from "../../../components/Setup/LastDoneSheet";
@@ -14,7 +14,6 @@ import { dotted } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { alphabetical } from "../../../selectors/equipment";
 import { selectItemsAndTasks } from "../../../selectors/setup";
-import { withEditableProperty } from "../withEditableProperty";
 import ProposalRow from "./ProposalRow";
 
 /** The property's own tasks count towards a week's work too. */
@@ -55,7 +54,7 @@ const createRequest = (t, { item, suggestion, dueDate, lastDoneDate }) => ({
   },
 });
 
-function HousePlan({ property }) {
+function HousePlan({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
@@ -135,4 +134,4 @@ function HousePlan({ property }) {
   );
 }
 
-export default withEditableProperty(HousePlan);
+export default withRecord("properties", HousePlan, { capability: "edit" });

@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Notice } from "../../../components/Common";
 import { useRecordForm } from "../../../components/Fields";
 import DelayedReadingNotice from "../../../components/Labels/DelayedReadingNotice";
-import { FormScreen } from "../../../components/Page";
+import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { openAppSettings } from "../../../device/appSettings";
 import { pickPhoto } from "../../../device/pickers";
 import { keepPhoto, readLater } from "../../../services/labelReadings";
 import { BLANK_PLACEMENT, useNewItems, useUnitItems } from "../useNewItems";
-import { withEditableProperty } from "../withEditableProperty";
 import CameraSheet from "./CameraSheet";
 import ScanCard from "./ScanCard";
 import { createEditRequest, createItems, findTargetItem, needsReading } from "./scans";
@@ -56,7 +55,7 @@ function ReadingStatus({ scanList }) {
   return isReading && <Notice icon="text-recognition" message={t("scan.reading")} />;
 }
 
-function LabelWalk({ property }) {
+function LabelWalk({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
   const form = useRecordForm(BLANK);
@@ -124,4 +123,4 @@ function LabelWalk({ property }) {
   );
 }
 
-export default withEditableProperty(LabelWalk);
+export default withRecord("properties", LabelWalk, { capability: "edit" });
