@@ -62,11 +62,11 @@ const BUYER_EXTRA_FIELDS = {
 };
 
 describe("the registry agrees with the lists in this file", () => {
-  const listFieldsByTable = (destination) =>
+  const listFieldsByTable = (destination, extras) =>
     Object.fromEntries(
       listTables(({ policies }) => policies[destination]).map((table) => [
         table,
-        listDeclaredFields(table, destination, []).sort(),
+        listDeclaredFields(table, destination, extras).sort(),
       ]),
     );
 
@@ -75,7 +75,8 @@ describe("the registry agrees with the lists in this file", () => {
     expect({ ...listFieldsByTable("tenant"), mails }).toEqual(TENANT_FIELDS);
   });
 
-  test("on what a buyer gets", () => expect(listFieldsByTable("handover")).toEqual(BUYER_FIELDS));
+  test("on what a buyer gets", () =>
+    expect(listFieldsByTable("handover", [])).toEqual(BUYER_FIELDS));
 
   test.each(EXTRAS)("on what a buyer gets with %s", (extra) => {
     const basicPaths = listDeclaredPaths("handover", []);

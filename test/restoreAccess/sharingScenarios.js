@@ -62,7 +62,7 @@ export const SHARING_SCENARIOS = {
     await device.sync();
     await admin.update(`/memberships/${id}`, { role: "technician" });
     yield;
-    await (await server.signInAgain(server, device, admin)).sync();
+    await (await server.signInAgain(device, admin)).sync();
     expect(await admin.read(`/memberships/${id}`)).toMatchObject({ role: "technician" });
   },
 
