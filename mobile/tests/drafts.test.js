@@ -19,6 +19,7 @@ import { LookProvider } from "../src/context/LookContext";
 import { RecordsProvider } from "../src/context/RecordsProvider";
 import { SessionProvider } from "../src/context/SessionContext";
 import { deviceShelf } from "../src/hooks/useStored";
+import ChecklistField from "../src/screens/business/editors/ChecklistField";
 import { createAsset } from "./pickedAssets";
 
 jest.mock("expo-image-picker", () => ({
@@ -35,7 +36,7 @@ const onSave = jest.fn();
 const onRender = jest.fn();
 
 function NoteSheet({ children }) {
-  const form = useRecordForm({ note: "", code: "", photoKeys: [], newPhotos: [] });
+  const form = useRecordForm({ note: "", code: "", taskIds: [], photoKeys: [], newPhotos: [] });
   onRender();
   return (
     <FormSheet form={form} title="Add a note" onSave={onSave} onClose={() => {}}>
@@ -127,6 +128,19 @@ test("starting over empties the form and removes the draft", async () => {
   await pressButton("Discard");
   expect(screen.getByLabelText("Note")).toHaveDisplayValue("");
   expect(await readStoredDrafts()).toEqual([]);
+});
+
+test("a draft's readable copy names the ticked options of a checklist", async () => {
+  const options = ["Flush", "Descale"].map((title) => ({ id: title.toLowerCase(), title }));
+  startApp(
+    <NoteSheet>
+      <ChecklistField name="taskIds" label="Tasks" options={options} />
+    </NoteSheet>,
+  );
+  await pressButton("Descale");
+  const [key] = await readStoredDrafts();
+  const { summary } = JSON.parse(await AsyncStorage.getItem(key));
+  expect(summary).toEqual([{ label: "Tasks", value: "Descale" }]);
 });
 
 test("a form with a one-time code keeps no draft", async () => {
