@@ -10,6 +10,8 @@ export const CAPABILITIES = [
   // Make links, and decide which typed text outsiders read.
   "share",
   "export",
+  // Make a handbook or its insurer's version.
+  "printHandbook",
   // Invite members, change their roles and remove them.
   "invite",
   // Delete for good, hand over, edit a firm's profile, void invoices and revoke anyone's links.
@@ -19,7 +21,7 @@ export const CAPABILITIES = [
   "manageOwnAccount",
 ];
 
-const STAFF_CAPABILITIES = ["readAll", "edit", "delete", "logWork", "share"];
+const STAFF_CAPABILITIES = ["readAll", "edit", "delete", "logWork", "share", "printHandbook"];
 const ADMIN_CAPABILITIES = [...STAFF_CAPABILITIES, "export", "invite", "administer"];
 const RESIDENT_CAPABILITIES = ["reportProblems", "signInspections", "receiveReminders"];
 
@@ -44,7 +46,7 @@ export const ROLES = {
 export const OWN_CAPABILITIES = ["readAll", "export", "manageOwnAccount"];
 
 /** What a seller keeps in a home that has been handed over. */
-const READ_ONLY_CAPABILITIES = ["readAll", "export"];
+const READ_ONLY_CAPABILITIES = ["readAll", "export", "printHandbook"];
 
 export const listCapabilities = ({ role, status, readOnly }) => {
   const capabilities = (status === "active" && ROLES[role]?.capabilities) || [];

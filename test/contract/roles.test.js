@@ -21,7 +21,7 @@ const MEMBERS = {
       { role, capabilities: ROLES[role].capabilities ?? [] },
     ]),
   ),
-  seller: { role: "owner", readOnly: true, capabilities: ["readAll", "export"] },
+  seller: { role: "owner", readOnly: true, capabilities: ["readAll", "export", "printHandbook"] },
 };
 
 /** Where a rule about the row itself, not the command's capability, decides the outcome. */

@@ -23,8 +23,7 @@ const loadHandbookRecords = async (
   { costs, language, disclosures: decisions },
 ) => {
   const property = await loadVisible(ctx, "properties", propertyId);
-  // A tenant or a maintainer sees the property, but not everything in it.
-  if (!isPermitted(ctx.viewer, "readAll", property)) throw notFound();
+  if (!isPermitted(ctx.viewer, "printHandbook", property)) throw notFound();
   const db = createDraft(ctx.db);
   const loadRoots = () =>
     findAll(db, { ...buildRootQueries(propertyId), items: { propertyId, deletedAt: null } });

@@ -13,7 +13,7 @@ import { loadCoverPhotos } from "./coverPhotos.js";
 const loadInventoryRecords = async (ctx, propertyId, itemIds) => {
   const { db, viewer } = ctx;
   const property = await loadVisible(ctx, "properties", propertyId);
-  if (!isPermitted(viewer, "readAll", property)) throw notFound();
+  if (!isPermitted(viewer, "printHandbook", property)) throw notFound();
   const selection = itemIds ? { id: itemIds } : { retiredDate: null };
   const items = await db.find("items", { ...selection, propertyId, deletedAt: null });
   if (itemIds && !items.length) throw invalidField("itemIds", "not_found");

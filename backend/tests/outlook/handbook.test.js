@@ -76,6 +76,13 @@ describe.each(STORES)("the home handbook on %s", (store) => {
     expect(text).toContain("New igniter, €185 €185.00");
   });
 
+  test.each(["handbook", "inventory"])("a viewer cannot print the %s", async (path) => {
+    const { owner, home } = await newHousehold(server);
+    const viewer = await server.signIn();
+    await owner.admit(viewer, { scopeType: "property", scopeId: home.id, role: "viewer" });
+    await viewer.post(`/properties/${home.id}/${path}`, {}).expect(404);
+  });
+
   test("a tenant cannot print the landlord's", async () => {
     const { tenant, building } = await newRental(server);
     await tenant.get(`/properties/${building.id}/handbook`).expect(404);

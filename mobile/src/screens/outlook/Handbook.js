@@ -82,4 +82,4 @@ function Handbook({ row: property }) {
   );
 }
 
-export default withRecord("properties", Handbook);
+export default withRecord("properties", Handbook, { capability: "printHandbook" });

@@ -85,4 +85,4 @@ function Inventory({ row: property }) {
   );
 }
 
-export default withRecord("properties", Inventory);
+export default withRecord("properties", Inventory, { capability: "printHandbook" });

@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 import { Row } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+import { usePermission } from "../../hooks/usePermission";
 
-export function PropertyOutlookLinks({ property: { id } }) {
+export function PropertyOutlookLinks({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canPrint = usePermission("printHandbook", property);
+  const { id } = property;
   return (
     <>
       <Row
@@ -15,12 +18,14 @@ export function PropertyOutlookLinks({ property: { id } }) {
         subtitle={t("outlook.hint")}
         onPress={() => navigation.navigate("Outlook", { id })}
       />
-      <Row
-        icon="book-open-page-variant-outline"
-        title={t("handbook.title")}
-        subtitle={t("handbook.hint")}
-        onPress={() => navigation.navigate("Handbook", { id })}
-      />
+      {canPrint && (
+        <Row
+          icon="book-open-page-variant-outline"
+          title={t("handbook.title")}
+          subtitle={t("handbook.hint")}
+          onPress={() => navigation.navigate("Handbook", { id })}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { FormScreen, Missing } from "../../components/Page";
 import { tenureOf, TENURES } from "../../components/Properties/tenures";
 import { useClient, useRow } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
+import { usePermission } from "../../hooks/usePermission";
 
 /** Adds a property, or with `customerId` a customer's site. With `id`, edits one. */
 export default function PropertyEditor({ route: { params = {} } }) {
@@ -23,7 +24,8 @@ export default function PropertyEditor({ route: { params = {} } }) {
     { name: "", address: "", tenure, currency: localCurrency() },
     property && { ...property, tenure: tenureOf(property) },
   );
-  if (id && !property) return <Missing />;
+  const canEdit = usePermission("edit", property);
+  if (id && !canEdit) return <Missing isForbidden={Boolean(property)} />;
 
   const save = async (values, { changes, seen }) => {
     if (id)

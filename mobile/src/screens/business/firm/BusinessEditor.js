@@ -9,7 +9,8 @@ import {
   useField,
   useRecordForm,
 } from "../../../components/Fields";
-import { FormScreen, Missing } from "../../../components/Page";
+import { FormScreen } from "../../../components/Page";
+import PermissionGate from "../../../components/Page/PermissionGate";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { pickPhoto } from "../../../device/pickers";
@@ -110,5 +111,10 @@ function BusinessForm({ business }) {
 /** Creates a business or, with `id`, edits its profile. */
 export default function BusinessEditor({ route: { params = {} } }) {
   const business = useRow("businesses", params.id);
-  return params.id && !business ? <Missing /> : <BusinessForm business={business} />;
+  if (!params.id) return <BusinessForm />;
+  return (
+    <PermissionGate capability="administer" row={business}>
+      <BusinessForm business={business} />
+    </PermissionGate>
+  );
 }

@@ -79,4 +79,4 @@ function RoomEditor({ row: inspection }) {
   return room ? <RoomForm key={room} inspection={inspection} name={room} /> : <Missing />;
 }
 
-export default withRecord("inspections", RoomEditor);
+export default withRecord("inspections", RoomEditor, { capability: "edit" });
