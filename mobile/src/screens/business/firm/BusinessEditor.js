@@ -9,8 +9,7 @@ import {
   useField,
   useRecordForm,
 } from "../../../components/Fields";
-import { FormScreen } from "../../../components/Page";
-import PermissionGate from "../../../components/Page/PermissionGate";
+import { FormScreen, PermissionGate } from "../../../components/Page";
 import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { pickPhoto } from "../../../device/pickers";
