@@ -17,6 +17,13 @@ const createTimeConverter = ({ sentAt, now, user }) => {
   };
 };
 
+/** A replay gives no consent, because another device may since have withdrawn it. */
+const buildReplayInput = async (db, { command, row }, { disclosures }) => {
+  const replayInput = await command.getReplayInput?.(db, row);
+  if (!disclosures?.some(({ shown }) => shown)) return replayInput;
+  return { ...replayInput, disclosures: disclosures.filter(({ shown }) => !shown) };
+};
+
 /** Applies `operation`, and returns its receipt. */
 const applyNewOperation = async (unitOfWork, operation, batch) => {
   const { viewer, receipts } = batch;
@@ -29,7 +36,8 @@ const applyNewOperation = async (unitOfWork, operation, batch) => {
   if (VIEWER_TABLES.some((table) => draft.edits.has(table))) {
     batch.viewer = await reloadViewer(unitOfWork.db, user);
   }
-  return receipts.add(operation, await command.getReplayInput?.(unitOfWork.db, row));
+  const replayInput = await buildReplayInput(unitOfWork.db, { command, row }, operation.input);
+  return receipts.add(operation, replayInput);
 };
 
 /** Returns the entry for `operation` in the response's `results`. */

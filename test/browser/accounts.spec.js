@@ -1,4 +1,5 @@
 import { finishDatabaseRestore } from "@tendbook/backend/services/backups/databaseRestore.js";
+import { removeWhere } from "@tendbook/backend/sync/endedFeeds.js";
 import { newEmail } from "../support/account.js";
 import { deleteAccount } from "../support/deletion.js";
 import { newFirm } from "../support/firm.js";
@@ -9,6 +10,11 @@ import { listStoredKeys } from "./storage.js";
 
 const listUserKeys = async ({ page }, { user }) =>
   (await listStoredKeys(page)).filter((key) => key.includes(user.id));
+
+// The worker's later tests share this server, and a restore makes older firms skip invoice numbers.
+test.afterEach(({ server }) =>
+  server.parts.store.write([], (tx) => removeWhere(tx, "databaseRestores", {})),
+);
 
 /** Leaves the device offline, with one unsent change. */
 const renameOffline = async (person) => {

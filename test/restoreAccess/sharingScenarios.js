@@ -132,6 +132,38 @@ export const SHARING_SCENARIOS = {
     ]);
   },
 
+  async *"a replayed share does not undo a later unshare"(server) {
+    const { landlord, building, admitTenant } = await createVacantUnit(server);
+    const tenant = await admitTenant();
+    const { id } = await landlord.create("/items", { propertyId: building.id, name: "Boiler" });
+    const device = await openDevice(server, landlord);
+    yield;
+    await device.sync();
+    const seen = { sharedWithTenant: false };
+    await device.run("editItem", { id, sharedWithTenant: true }, { seen });
+    await device.sync();
+    expect(await tenant.list("/items")).toHaveLength(1);
+    await landlord.update(`/items/${id}`, { sharedWithTenant: false });
+    yield;
+    await (await server.signInAgain(device, landlord)).sync();
+    expect(await (await signInAgain(server, tenant)).list("/items")).toEqual([]);
+  },
+
+  async *"a replayed entry gets no consent, since it may have been withdrawn"(server) {
+    const { owner, item, url } = await shareNewItem(server);
+    const device = await openDevice(server, owner);
+    const work = { itemId: item.id, kind: "repair", date: "2024-06-01", summary: "Gate code 4821" };
+    yield;
+    await device.sync();
+    await device.run("logService", { ...work, disclosures: [{ field: "summary", shown: true }] });
+    await device.sync();
+    expect(await fetchText(server, url)).toContain(work.summary);
+    yield;
+    await (await server.signInAgain(device, owner)).sync();
+    expect(await owner.list("/service-records")).toContainEqual(expect.objectContaining(work));
+    expect(await fetchText(server, url)).not.toContain(work.summary);
+  },
+
   async *"a trashed item stays off its link"(server) {
     const { owner, item, url } = await shareNewItem(server);
     yield;

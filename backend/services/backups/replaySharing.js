@@ -26,10 +26,9 @@ export const replayOffer = async ({ db, journalKey }, { id, status, emailHash })
   }
 };
 
+/** Writes an unshared item too: the edit's time keeps a device from replaying an earlier share. */
 const unshareItem = (ctx, item) =>
-  item.sharedWithTenant
-    ? ctx.db.put("items", overwrite(ctx, item, { sharedWithTenant: false }))
-    : item;
+  ctx.db.put("items", overwrite(ctx, item, { sharedWithTenant: false }));
 
 export const replayItemSharing = async (ctx, { id, sharedWithTenant, isTrashed }) => {
   const stored = await ctx.db.get("items", id);

@@ -57,10 +57,10 @@ export const editItem = withDisclosures(
     input: ENTITIES.items.inputSchema.partial(),
     run: async (ctx, row, changes) => {
       const category = changes.category ?? TYPES[changes.type]?.category;
-      return ctx.db.put(
-        "items",
-        await consistent(ctx, mergeFields(ctx, row, { ...changes, category })),
-      );
+      // A share must not undo a later unshare, although its editor saw that same value.
+      const seen = changes.sharedWithTenant ? { ...ctx.seen, sharedWithTenant: null } : ctx.seen;
+      const edited = mergeFields({ ...ctx, seen }, row, { ...changes, category });
+      return ctx.db.put("items", await consistent(ctx, edited));
     },
   }),
 );
