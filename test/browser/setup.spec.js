@@ -1,6 +1,8 @@
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { makePlate } from "../plates/makePlate.js";
+import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
+import { newRental } from "../support/rental.js";
 import { day, expect, test } from "./fixtures.js";
 import { configureLabelCamera } from "./labelCamera.js";
 
@@ -57,6 +59,38 @@ test("a new home gets 25 items with a plan in 28 taps, offline", async ({ server
   expect(items.map(({ name }) => name).sort()).toEqual([...ITEM_NAMES].sort());
   expect(unique((await owner.list("/tasks")).map(({ itemId }) => itemId))).toHaveLength(25);
 });
+
+const PROPERTY_FACTORIES = {
+  "a renter's home": async (server) => {
+    const { tenant, building } = await newRental(server);
+    const properties = await tenant.list("/properties");
+    return { account: tenant, property: properties.find(({ id }) => id !== building.id) };
+  },
+  "a landlord's building": async (server) => {
+    const { landlord, building } = await newRental(server);
+    return { account: landlord, property: building };
+  },
+  "a firm's site": async (server) => {
+    const { admin, site } = await newFirm(server);
+    return { account: admin, property: site };
+  },
+};
+
+for (const [name, createProperty] of Object.entries(PROPERTY_FACTORIES)) {
+  test(`${name} gets a ticked item with its plan`, async ({ server, person }) => {
+    const { account, property } = await createProperty(server);
+    await person.signIn(account.user.email, `properties/${property.id}/setup`);
+    await person.byRole("checkbox", "Dryer").click();
+    await person.tap("Add 1 item");
+    await person.tap(/^Accept \d+ task/);
+    await person.sees("The plan is ready");
+    await person.isSynced();
+
+    const items = await account.list(`/items?propertyId=${property.id}`);
+    const dryer = items.find(({ type }) => type === "dryer");
+    expect(await account.list(`/tasks?itemId=${dryer.id}`)).not.toEqual([]);
+  });
+}
 
 test("the house plan takes a last-done date, and omits an unticked task", async ({
   server,

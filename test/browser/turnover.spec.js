@@ -28,7 +28,8 @@ const sign = async (person, party) => {
 
 const checkInOnTwoPhones = async (landlord, tenant) => {
   await landlord.tap("Check in");
-  await landlord.tap(/^Studio/);
+  await landlord.choose("Studio");
+  await landlord.tap("Start");
   await landlord.sees("0 of 4 rated");
   await landlord.tap("Kitchen");
   await landlord.choose("5 · Like new");
