@@ -21,7 +21,7 @@ test("a new owner's first day, partly offline, is all there in a second browser"
   await person.tap("Add item");
   await person.tap(/^Type: /);
   await person.fill({ Search: "tank water" });
-  await person.tap("Tank water heater");
+  await person.tap(/^Tank water heater/);
   await person.tap("Save");
   await person.openTab("Documents");
   await person.pickFile("Choose file", pdfFile("Гарантия.pdf"));

@@ -1,6 +1,7 @@
 import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { createPushLog, digestsTo, newFilterPlan, tick } from "../../../test/support/reminders.js";
 import { STORES, useServer } from "../../../test/support/server.js";
+import { createMediaFolder } from "../../adapters/mediaFolder.js";
 import { openPostgresStore } from "../../database/postgresStore.js";
 import { assembleParts, closeParts } from "../../parts.js";
 
@@ -137,7 +138,8 @@ describe("several server processes", () => {
   const startProcess = async () => {
     const { clock, mailer, logger, publicUrl } = server.parts;
     const store = await openPostgresStore(server.database.url, logger);
-    return assembleParts({ ...pushes.given, store, clock, mailer, logger, publicUrl });
+    const media = createMediaFolder(server.parts.media.root);
+    return assembleParts({ ...pushes.given, store, media, clock, mailer, logger, publicUrl });
   };
 
   test("two of them and a restart send one reminder on 03-31 and one on 04-07", async () => {
