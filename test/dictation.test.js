@@ -17,10 +17,10 @@ import {
 import { readPdf } from "./pdfText.js";
 import { openDevice, openSyncedDevice } from "./support/device.js";
 import { newFirm } from "./support/firm.js";
-import { useServer } from "./support/server.js";
+import { usePrintingServer } from "./support/server.js";
 import { FAKE_SPEECH_COMMAND, readSpeechFixture, SENTENCE } from "./support/speech.js";
 
-const server = useServer("postgres", { speechCommand: FAKE_SPEECH_COMMAND });
+const server = usePrintingServer("postgres", { speechCommand: FAKE_SPEECH_COMMAND });
 
 const AUDIO = { content: { bytes: readSpeechFixture("sentence.aac") }, mime: "audio/aac" };
 

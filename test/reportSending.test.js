@@ -6,11 +6,10 @@ import {
   sendReportRequest,
 } from "@tendbook/mobile/src/services/reportRequests.js";
 import { openDevice } from "./support/device.js";
-import { createFakePrinter } from "./support/fakePrinter.js";
 import { newFirm } from "./support/firm.js";
 import { useServer } from "./support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const settle = async (device) => {
   device.link.online = true;

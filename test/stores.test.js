@@ -1,12 +1,11 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { LOGINS, seedDemo } from "../dev/demo/index.js";
 import { openSyncedDevice } from "./support/device.js";
-import { createFakePrinter } from "./support/fakePrinter.js";
 import { newHousehold } from "./support/household.js";
 import { useServer } from "./support/server.js";
 
 describe.each(["postgres", "memory"])("the %s store", (storeKind) => {
-  const server = useServer(storeKind, { printer: createFakePrinter() });
+  const server = useServer(storeKind);
   const write = (work) => server.parts.store.write([], work);
   let audience;
   let entries;
@@ -71,7 +70,7 @@ describe.each(["postgres", "memory"])("the %s store", (storeKind) => {
 });
 
 describe("npm run dev:memory", () => {
-  const server = useServer("memory", { printer: createFakePrinter() });
+  const server = useServer("memory");
 
   test("seeds every demo login", async () => {
     await seedDemo(server.parts);

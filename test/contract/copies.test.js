@@ -3,7 +3,6 @@ import { COPIES } from "@tendbook/domain/schema/destinations.js";
 import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
 import { findAll } from "@tendbook/domain/store/queries.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
-import { createFakePrinter } from "../support/fakePrinter.js";
 import { useServer } from "../support/server.js";
 import { COPIERS } from "./copiers.js";
 import { listDeclaredFields, listDeclaredRows, pickFields } from "./declarations.js";
@@ -50,7 +49,7 @@ const NOT_RESTORED = [
 
 const UUID = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const loadRecords = (where) =>
   server.parts.store.read((tx) =>

@@ -1,7 +1,6 @@
 import { listFiles } from "@tendbook/domain/schema/files.js";
 import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
 import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
-import { createFakePrinter } from "../support/fakePrinter.js";
 import { everythingSyncedTo, tenantOf } from "../support/rental.js";
 import { useServer } from "../support/server.js";
 import {
@@ -14,7 +13,7 @@ import {
 import { createFilledHome, listRows } from "./filledRecords.js";
 import { isGeneratedText, listStrings } from "./generateValues.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 /** True for the generated texts, amounts and dates, each of which only one field has. */
 const isSearchable = (value) => isGeneratedText(value) || /^(7\d\d\.\d\d|2020-[\d-]+)$/.test(value);

@@ -8,7 +8,6 @@ import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { AREAS } from "../areas/index.js";
 import { exportOf } from "../support/exports.js";
-import { createFakePrinter } from "../support/fakePrinter.js";
 import { useServer } from "../support/server.js";
 import { buildWorld, callRoute } from "../support/world.js";
 
@@ -48,7 +47,7 @@ const DENIAL_CODES = ["not_found", "read_only", "admins_only", "id_taken", "not_
 
 const ENDPOINTS = AREAS.flatMap(({ endpoints = [] }) => endpoints);
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 let world;
 let worldRows;
 

@@ -4,14 +4,13 @@ import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import fc from "fast-check";
-import { createFakePrinter } from "../support/fakePrinter.js";
 import { newHousehold } from "../support/household.js";
 import { useServer } from "../support/server.js";
 import { buildWorld } from "../support/world.js";
 import { EDITS, HOUSEHOLD_EDITS, ONLINE_ONLY_TABLES } from "./edits.js";
 import { createHistoryArbitrary, playHistory } from "./histories.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 /** Returns the rows, by table, that a device of `user` should hold. They are read from the tables. */
 const loadServerRecords = (user) =>

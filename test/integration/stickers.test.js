@@ -1,13 +1,13 @@
 import { writeFile } from "node:fs/promises";
 import { newHousehold } from "../support/household.js";
-import { useServer } from "../support/server.js";
+import { usePrintingServer } from "../support/server.js";
 import { runProgram, useTemporaryDirectory } from "./support/programs.js";
 
 // A sheet of stickers, rasterised by Poppler and scanned by ZBar.
 
 const STICKERS_PER_PAGE = 12;
 
-const server = useServer();
+const server = usePrintingServer();
 const resolvePath = useTemporaryDirectory();
 const models = Array.from({ length: STICKERS_PER_PAGE }, (_, index) => `MODEL-${index + 10}`);
 

@@ -11,6 +11,7 @@ import { newEmail, toAccount } from "./account.js";
 import { createTestClock } from "./clock.js";
 import { cloneTemplateDatabase } from "./database.js";
 import { createFakeMailer } from "./fakeMailer.js";
+import { createFakePrinter } from "./fakePrinter.js";
 import { FAKE_SPEECH_COMMAND } from "./speech.js";
 
 /** The stores that the API tests run on. test/stores.test.js checks that the two behave alike. */
@@ -53,8 +54,8 @@ export const startServer = async (storeKind = "postgres", given = {}) => {
   };
 };
 
-/** One server for a Jest file or `describe`. Tests keep apart by signing in as new users. */
-export const useServer = (...options) => {
+/** Like `useServer`, for the tests that read a PDF that the server printed. */
+export const usePrintingServer = (...options) => {
   const server = {};
   beforeAll(async () => void Object.assign(server, await startServer(...options)));
   afterEach(() => {
@@ -64,3 +65,7 @@ export const useServer = (...options) => {
   afterAll(() => server.close?.());
   return server;
 };
+
+/** One server for a Jest file or `describe`. Tests keep apart by signing in as new users. */
+export const useServer = (storeKind, given) =>
+  usePrintingServer(storeKind, { printer: createFakePrinter(), ...given });

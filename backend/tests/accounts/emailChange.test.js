@@ -1,13 +1,12 @@
 import { newEmail } from "../../../test/support/account.js";
 import { openDevice } from "../../../test/support/device.js";
 import { changeEmail, requestEmailChange } from "../../../test/support/emailChange.js";
-import { makePdf } from "../../../test/support/files.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
 describe.each(STORES)("changing the e-mail address, on %s", (store) => {
-  const server = useServer(store, { printer: { print: async () => makePdf() } });
+  const server = useServer(store);
 
   const invite = ({ owner, home }, inviteEmail) =>
     owner.create("/memberships", {

@@ -1,4 +1,3 @@
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -8,7 +7,7 @@ import { STORES, useServer } from "../../../test/support/server.js";
 const PLUMBER = { name: "Joe Diaz", trade: "plumber", phone: "555 0142", email: "joe@diaz.test" };
 
 describe.each(STORES)("contacts on %s", (store) => {
-  const server = useServer(store, { printer: createFakePrinter() });
+  const server = useServer(store);
 
   const createHomeWithContact = async () => {
     const household = await newHousehold(server);

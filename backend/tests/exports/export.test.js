@@ -23,7 +23,7 @@ const attach = async (account, { id: itemId }, { type = "manual", name, bytes = 
   account.create("/documents", { itemId, type, name, mediaKey: await account.upload(bytes) });
 
 describe.each(STORES)("an export, on %s", (store) => {
-  const server = useServer(store, { printer: { print: async () => makePdf("Printed") } });
+  const server = useServer(store);
 
   test("holds versioned JSON, a CSV of each kind, and each file under a readable name", async () => {
     const { owner, home, item, manual } = await newFurnishedHome(server);

@@ -1,6 +1,6 @@
 import { listTables } from "@tendbook/domain/schema/registry.js";
 import { exportOf, restoreTo, zip } from "../../../test/support/exports.js";
-import { makePdf, makePhoto } from "../../../test/support/files.js";
+import { makePhoto } from "../../../test/support/files.js";
 import { IGNITER, newFirm } from "../../../test/support/firm.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
@@ -16,7 +16,7 @@ const describeRows = ({ rows }, table) =>
     .sort();
 
 describe.each(STORES)("restoring a firm's export, on %s", (store) => {
-  const server = useServer(store, { printer: { print: async () => makePdf("Invoice") } });
+  const server = useServer(store);
 
   /** A firm with a job that completed a task, and was invoiced and sent. */
   const exportFirm = async () => {

@@ -1,10 +1,9 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { editJsonEntries, exportOf, restoreTo } from "../../../test/support/exports.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 /** A firm that issues INV-0001, is exported, and issues INV-0002. */
 const invoiceAroundExport = async () => {

@@ -1,10 +1,9 @@
 import { exportOf, restoreTo } from "../../../test/support/exports.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { IGNITER, newFirm } from "../../../test/support/firm.js";
 import { useServer } from "../../../test/support/server.js";
 import { createVacantUnit } from "../../../test/support/tenancy.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const restore = async (account, { bytes }) => (await restoreTo(account, bytes).expect(200)).body;
 

@@ -1,7 +1,6 @@
 import { inspectionDigest } from "@tendbook/domain/features/rentals/inspections.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { exportOf, restoreTo, sha256, zip } from "../../../test/support/exports.js";
-import { makePdf } from "../../../test/support/files.js";
 import { lockedCheckIn, newFurnishedHome } from "../../../test/support/furnished.js";
 import { newRental, tenantOf } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
@@ -27,7 +26,7 @@ const HOUSEHOLD = ["properties", "items", "documents", "warranties", "tasks", "s
 const feedsOf = async (account) => (await account.create("/sync")).feeds;
 
 describe.each(STORES)("restoring an export, on %s", (store) => {
-  const server = useServer(store, { printer: { print: async () => makePdf("Printed") } });
+  const server = useServer(store);
 
   const restoreToNewAccount = async (account) => {
     const heir = await server.signIn();

@@ -1,12 +1,11 @@
 import { exportOf, restoreTo } from "../../../test/support/exports.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { makePdf } from "../../../test/support/files.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { everythingSyncedTo, tenantOf } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const PATHS = ["/documents", "/tasks", "/service-records"];
 

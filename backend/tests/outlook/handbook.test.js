@@ -2,10 +2,10 @@ import { readPdf } from "../../../test/pdfText.js";
 import { makePhoto } from "../../../test/support/files.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { newRental } from "../../../test/support/rental.js";
-import { STORES, useServer } from "../../../test/support/server.js";
+import { STORES, usePrintingServer } from "../../../test/support/server.js";
 
 describe.each(STORES)("the home handbook on %s", (store) => {
-  const server = useServer(store);
+  const server = usePrintingServer(store);
 
   const printHome = async (query = "") => {
     server.parts.clock.set("2027-01-07T12:00:00Z");

@@ -1,8 +1,7 @@
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newRental } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const logRepairToNoItem = async () => {
   const { landlord, tenant, building, unit } = await newRental(server);

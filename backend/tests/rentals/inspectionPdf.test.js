@@ -1,8 +1,8 @@
 import { readPdf } from "../../../test/pdfText.js";
 import { newRental, signBoth, uploadPhoto } from "../../../test/support/rental.js";
-import { useServer } from "../../../test/support/server.js";
+import { usePrintingServer } from "../../../test/support/server.js";
 
-const server = useServer();
+const server = usePrintingServer();
 
 const textAt = async (account, { id }) =>
   (await readPdf(await account.read(`/inspections/${id}/pdf`))).text;

@@ -5,11 +5,11 @@ import { newEmail } from "../../../test/support/account.js";
 import { makePhoto } from "../../../test/support/files.js";
 import { IGNITER, newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
-import { STORES, useServer } from "../../../test/support/server.js";
+import { STORES, usePrintingServer } from "../../../test/support/server.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 
 describe.each(STORES)("the customer's copy on %s", (store) => {
-  const server = useServer(store);
+  const server = usePrintingServer(store);
   const settle = () => server.parts.worker.runErrands();
 
   /** A firm, and its customer with a home of their own. */

@@ -1,10 +1,9 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 /** A firm has sent the report of a job on its furnace and on `otherNames`, and it is claimed. */
 const fileReport = async (otherNames = []) => {

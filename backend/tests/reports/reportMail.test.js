@@ -1,10 +1,10 @@
 import { readPdf } from "../../../test/pdfText.js";
 import { newFirm } from "../../../test/support/firm.js";
-import { useServer } from "../../../test/support/server.js";
+import { usePrintingServer } from "../../../test/support/server.js";
 import { startSmtp } from "../../../test/support/smtp.js";
 import { createSmtpMailer } from "../../adapters/smtpMailer.js";
 
-const server = useServer();
+const server = usePrintingServer();
 let smtp;
 let fakeMailer;
 let firm;

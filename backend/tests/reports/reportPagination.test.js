@@ -1,13 +1,13 @@
 import { reportPage } from "@tendbook/domain/features/reports/templates/index.js";
 import { extractText } from "unpdf";
 import { newFirm } from "../../../test/support/firm.js";
-import { useServer } from "../../../test/support/server.js";
+import { usePrintingServer } from "../../../test/support/server.js";
 import { inlinePictures } from "../../services/media/printing.js";
 
 // At these counts the line table ends just above the bottom of page 1 or page 2.
 const LINE_COUNTS = [16, 45, 46, 47];
 
-const server = useServer("memory");
+const server = usePrintingServer("memory");
 
 const printPages = async (lineCount) => {
   const { admin, jobAt } = await newFirm(server);

@@ -3,10 +3,10 @@ import { readPdf } from "../../../test/pdfText.js";
 import { newEmail } from "../../../test/support/account.js";
 import { makePhoto } from "../../../test/support/files.js";
 import { IGNITER, newFirm } from "../../../test/support/firm.js";
-import { STORES, useServer } from "../../../test/support/server.js";
+import { STORES, usePrintingServer } from "../../../test/support/server.js";
 
 describe.each(STORES)("job reports on %s", (store) => {
-  const server = useServer(store);
+  const server = usePrintingServer(store);
   const mailTo = ({ email }) => server.parts.mailer.to(email);
 
   test("the PDF shows the firm, the equipment, the work, the charges and what is due", async () => {

@@ -1,10 +1,9 @@
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { newEmail } from "../../../test/support/account.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { useServer } from "../../../test/support/server.js";
 
-const server = useServer("postgres", { printer: createFakePrinter() });
+const server = useServer();
 
 const settle = () => server.parts.worker.runErrands();
 const listSubjects = (email) => server.parts.mailer.to(email).map(({ subject }) => subject);

@@ -5,12 +5,14 @@ import { readPdf } from "../../../test/pdfText.js";
 import { openDevice } from "../../../test/support/device.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { newRental } from "../../../test/support/rental.js";
-import { STORES, useServer } from "../../../test/support/server.js";
+import { STORES, usePrintingServer } from "../../../test/support/server.js";
 import { hashToken } from "../../utils/tokens.js";
 
 describe.each(STORES)("share links on %s", (store) => {
   const log = [];
-  const server = useServer(store, { logger: pino({}, { write: (line) => log.push(line) }) });
+  const server = usePrintingServer(store, {
+    logger: pino({}, { write: (line) => log.push(line) }),
+  });
 
   const open = ({ url }) => server.anonymous.get(new URL(url).pathname);
   const namesAt = async (link) =>
@@ -201,7 +203,7 @@ describe.each(STORES)("share links on %s", (store) => {
 });
 
 describe("when printing fails", () => {
-  const server = useServer("memory", {
+  const server = usePrintingServer("memory", {
     printer: { print: () => Promise.reject(new Error("Jam")) },
   });
 
