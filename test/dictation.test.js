@@ -18,9 +18,9 @@ import { readPdf } from "./pdfText.js";
 import { openDevice, openSyncedDevice } from "./support/device.js";
 import { newFirm } from "./support/firm.js";
 import { usePrintingServer } from "./support/server.js";
-import { FAKE_SPEECH_COMMAND, readSpeechFixture, SENTENCE } from "./support/speech.js";
+import { readSpeechFixture, SENTENCE } from "./support/speech.js";
 
-const server = usePrintingServer("postgres", { speechCommand: FAKE_SPEECH_COMMAND });
+const server = usePrintingServer();
 
 const AUDIO = { content: { bytes: readSpeechFixture("sentence.aac") }, mime: "audio/aac" };
 

@@ -1,12 +1,10 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { readPdf } from "../../../test/pdfText.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { makePdf, makePhoto } from "../../../test/support/files.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { useServer } from "../../../test/support/server.js";
 
-const printer = createFakePrinter();
-const server = useServer("postgres", { printer });
+const server = useServer();
 
 const createEncryptedPdf = async (text, userPassword) => {
   const pdf = await PDFDocument.load(makePdf(text));
@@ -50,7 +48,7 @@ const printClaim = async (receipt) => {
     photoKeys: [await owner.upload(await makePhoto())],
   });
   const { body } = await owner.get(`/claims/${claim.id}/pdf`).expect(200);
-  return { bytes: body, html: printer.pages.at(-1) };
+  return { bytes: body, html: server.parts.printer.pages.at(-1) };
 };
 
 describe("a claim's page", () => {

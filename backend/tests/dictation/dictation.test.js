@@ -1,10 +1,10 @@
 import { MAX_DICTATION_BYTES } from "@tendbook/domain/features/dictation/limits.js";
 import { useServer } from "../../../test/support/server.js";
-import { FAKE_SPEECH_COMMAND, readSpeechFixture, SENTENCE } from "../../../test/support/speech.js";
+import { readSpeechFixture, SENTENCE } from "../../../test/support/speech.js";
 import { createTranscriber } from "../../adapters/speech/transcriber.js";
 
 describe("a server with a speech program", () => {
-  const server = useServer("postgres", { speechCommand: FAKE_SPEECH_COMMAND });
+  const server = useServer();
   const transcribe = async (bytes) => (await server.signIn()).sendFile("/transcribe", bytes);
 
   test("says that it transcribes", async () => {

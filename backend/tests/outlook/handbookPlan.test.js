@@ -1,13 +1,11 @@
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { useServer } from "../../../test/support/server.js";
 
-const printer = createFakePrinter();
-const server = useServer("postgres", { printer });
+const server = useServer();
 
 const printHandbookText = async ({ owner, home }, { costs = true, disclosures } = {}) => {
   await owner.post(`/properties/${home.id}/handbook?costs=${costs}`, { disclosures }).expect(200);
-  return printer.pages
+  return server.parts.printer.pages
     .at(-1)
     .replace(/<[^>]+>/g, " ")
     .replace(/\s+/g, " ");

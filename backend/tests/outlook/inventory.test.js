@@ -1,12 +1,10 @@
 import { readPdf } from "../../../test/pdfText.js";
-import { createFakePrinter } from "../../../test/support/fakePrinter.js";
 import { makePdf } from "../../../test/support/files.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { newRental } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 
-const printer = createFakePrinter();
-const server = useServer("postgres", { printer });
+const server = useServer();
 
 const printKitchen = async () => {
   const { owner, home } = await newHousehold(server);
@@ -22,7 +20,7 @@ const printKitchen = async () => {
   ];
   await addItem("Dryer", "Laundry", "600");
   const { body } = await owner.post(`/properties/${home.id}/inventory`, { itemIds }).expect(200);
-  return { html: printer.pages.at(-1), bytes: body };
+  return { html: server.parts.printer.pages.at(-1), bytes: body };
 };
 
 test("an inventory totals the chosen items, by room and in all", async () => {
