@@ -1,5 +1,6 @@
 import accountsRoutes from "./accountsRoutes.js";
 import businessRoutes from "./businessRoutes.js";
+import checklistsRoutes from "./checklistsRoutes.js";
 import claimsRoutes from "./claimsRoutes.js";
 import contactsRoutes from "./contactsRoutes.js";
 import dictationRoutes from "./dictationRoutes.js";
@@ -36,6 +37,7 @@ export const ROUTES_FOR_USERS = [
   syncRoutes,
   accountsRoutes,
   businessRoutes,
+  checklistsRoutes,
   claimsRoutes,
   contactsRoutes,
   dictationRoutes,

@@ -1,6 +1,7 @@
 // Every write that Tendbook knows. Outboxes store these names, so a name never changes.
 export * from "../features/accounts/commands/index.js";
 export * from "../features/business/commands/index.js";
+export * from "../features/checklists/commands/index.js";
 export * from "../features/claims/commands/index.js";
 export * from "../features/contacts/commands/index.js";
 export * from "../features/equipment/commands/index.js";

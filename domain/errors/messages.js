@@ -1,5 +1,6 @@
 import accounts from "../features/accounts/errors.js";
 import business from "../features/business/errors.js";
+import checklists from "../features/checklists/errors.js";
 import claims from "../features/claims/errors.js";
 import dictation from "../features/dictation/errors.js";
 import equipment from "../features/equipment/errors.js";
@@ -23,6 +24,7 @@ export const MESSAGES = {
   ...general,
   ...accounts,
   ...business,
+  ...checklists,
   ...claims,
   ...dictation,
   ...equipment,

@@ -1,5 +1,6 @@
 import * as accounts from "../features/accounts/entities.js";
 import * as business from "../features/business/entities.js";
+import * as checklists from "../features/checklists/entities.js";
 import * as claims from "../features/claims/entities.js";
 import * as contacts from "../features/contacts/entities.js";
 import * as equipment from "../features/equipment/entities.js";
@@ -18,6 +19,7 @@ import { groupBy } from "../utils/lists.js";
 const DECLARED_ENTITIES = {
   ...accounts,
   ...business,
+  ...checklists,
   ...claims,
   ...contacts,
   ...equipment,

@@ -1,5 +1,6 @@
 import accounts from "./accounts.js";
 import business from "./business.js";
+import checklists from "./checklists.js";
 import claims from "./claims.js";
 import contacts from "./contacts.js";
 import dictation from "./dictation.js";
@@ -46,6 +47,7 @@ export const AREAS = [
   maintenance,
   search,
   business,
+  checklists,
   claims,
   contacts,
   reports,

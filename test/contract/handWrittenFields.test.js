@@ -39,7 +39,8 @@ const BUYER_FIELDS = parseFieldLists({
     manufactureDate retiredDate coverKey`,
   itemDetails: "itemId kind label value taskId",
   documents: "itemId propertyId type name mediaKey mime sizeBytes date",
-  warranties: "itemId provider startDate endDate lifetime phone policyNumber coverage documentId",
+  warranties: `itemId coversWork provider startDate endDate lifetime phone policyNumber coverage
+    documentId`,
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
     firstDueDate move nextDueDate lastDoneDate propertyId`,
   serviceRecords: "itemId propertyId taskId date kind summary provider photoKeys",
@@ -58,7 +59,7 @@ const BUYER_EXTRA_FIELDS = {
   ],
   notes: ["items.notes", "serviceRecords.notes"],
   receipts: ["serviceRecords.billKey"],
-  jobReports: [],
+  jobReports: ["serviceRecords.readings"],
 };
 
 describe("the registry agrees with the lists in this file", () => {

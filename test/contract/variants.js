@@ -35,7 +35,10 @@ export const buildVariants = (ids, photo) => ({
     { ...photo, type: "receipt" },
     ...["manual", "contract"].map((type) => ({ ...photo, type, jobId: null, itemId: null })),
   ],
-  warranties: [{ lifetime: false, endDate: "2199-01-01" }, { endDate: null }],
+  warranties: [
+    { lifetime: false, endDate: "2199-01-01" },
+    { endDate: null, coversWork: false },
+  ],
   tasks: [
     { intervalMonths: null, active: true, paused: false },
     { intervalDays: null },

@@ -140,6 +140,14 @@ export const EDITS = {
     editText("editJob", "problem", ({ job }) => job),
     addPhoto("addJobPhoto", ({ job }) => ({ id: job.id })),
   ],
+  checklists: [editText("editChecklist", "name", ({ checklist }) => checklist)],
+  jobChecklists: [
+    run("answerPoint", ({ jobChecklist: { id, points } }, n) => {
+      const { label, unit } = points[n % points.length];
+      return { id, label, unit, note: `Note ${n}` };
+    }),
+    addPhoto("addPointPhoto", ({ jobChecklist }) => ({ id: jobChecklist.id, label: "Burners" })),
+  ],
   jobLines: [create("addJobLine", ({ job }) => ({ jobId: job.id, ...IGNITER }))],
   linePrices: [editText("editJobLine", "description", ({ jobLine }) => jobLine)],
   jobNotes: [create("addJobNote", ({ job }, n) => ({ jobId: job.id, text: `Note ${n}` }))],

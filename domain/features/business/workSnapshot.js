@@ -1,5 +1,6 @@
 import { digestOfText } from "../../utils/digest.js";
 import { unique } from "../../utils/lists.js";
+import { listChecklistPhotoKeys, listReportedPoints } from "../checklists/jobChecklists.js";
 
 // A signature and a sent report each keep a snapshot of the work that the customer was shown.
 // Comparing it with the report as it stands gives what has changed since.
@@ -12,38 +13,69 @@ export const splitParagraphs = (text) => (text ?? "").split("\n").filter(Boolean
 
 const digestParagraph = (text) => digestOfText(text).slice(0, NOTE_DIGEST_LENGTH);
 
+const ANSWER_FIELDS = ["label", "unit", "value", "result", "note"];
+
+const pickAnswer = (point) => Object.fromEntries(ANSWER_FIELDS.map((name) => [name, point[name]]));
+
+/** The `value` of the statement that an answered point of a checklist makes. */
+export const getAnswerKey = (point) => JSON.stringify(ANSWER_FIELDS.map((name) => point[name]));
+
+/** The photos of a report's `content`: the job's own, and those of its checklists. */
+export const listWorkPhotoKeys = ({ photoKeys, equipment }) =>
+  unique([...photoKeys, ...listChecklistPhotoKeys(equipment)]);
+
 /**
  * Returns the snapshot of a report's `content`. Notes are kept as digests, so that one which is
  * later made internal is in no document.
  */
-export const createWorkSnapshot = ({ problem, notes, photoKeys, equipment }) => ({
-  problem,
-  equipment: equipment.map(({ itemId, name, summary, tasksDone }) => ({
-    itemId,
-    name,
-    summary,
-    taskTitles: tasksDone.map(({ title }) => title),
+export const createWorkSnapshot = (content) => ({
+  problem: content.problem,
+  equipment: content.equipment.map((piece) => ({
+    itemId: piece.itemId,
+    name: piece.name,
+    summary: piece.summary,
+    taskTitles: piece.tasksDone.map(({ title }) => title),
+    answers: listReportedPoints(piece).map(pickAnswer),
+    equipmentWarrantyMonths: piece.equipmentWarrantyMonths ?? null,
   })),
-  noteDigests: unique(splitParagraphs(notes)).map(digestParagraph),
-  photoKeys,
+  noteDigests: unique(splitParagraphs(content.notes)).map(digestParagraph),
+  photoKeys: listWorkPhotoKeys(content),
+  workWarrantyMonths: content.workWarrantyMonths ?? null,
 });
 
-/** A statement is one thing that a report says. `kind`, `itemId` and `value` identify it. */
-const listStatements = ({ problem, equipment, noteDigests, photoKeys }) =>
+/** The warranties that a snapshot or a report's content gives. Each `value` is in months. */
+export const listWarrantyStatements = ({ workWarrantyMonths, equipment }) =>
   [
-    { kind: "problem", value: problem, text: problem },
-    ...equipment.flatMap(({ itemId, name, summary, taskTitles }) => [
-      { kind: "equipment", itemId, value: itemId, text: name },
-      ...[summary, ...taskTitles].map((text) => ({
-        kind: "work",
-        itemId,
-        name,
-        value: text,
-        text,
-      })),
-    ]),
-    ...noteDigests.map((value) => ({ kind: "note", value })),
-    ...photoKeys.map((value) => ({ kind: "photo", value })),
+    { kind: "warranty", value: workWarrantyMonths },
+    ...equipment.map(({ itemId, name, equipmentWarrantyMonths }) => ({
+      kind: "warranty",
+      itemId,
+      name,
+      value: equipmentWarrantyMonths,
+    })),
+  ].filter(({ value }) => value);
+
+/** An older snapshot has no `answers`. */
+const listItemStatements = ({ itemId, name, summary, taskTitles, answers = [] }) => [
+  { kind: "equipment", itemId, value: itemId, text: name },
+  ...[summary, ...taskTitles].map((text) => ({ kind: "work", itemId, name, value: text, text })),
+  ...answers.map((answer) => ({
+    kind: "answer",
+    itemId,
+    name,
+    value: getAnswerKey(answer),
+    answer,
+  })),
+];
+
+/** A statement is one thing that a report says. `kind`, `itemId` and `value` identify it. */
+const listStatements = (snapshot) =>
+  [
+    { kind: "problem", value: snapshot.problem, text: snapshot.problem },
+    ...snapshot.equipment.flatMap(listItemStatements),
+    ...listWarrantyStatements(snapshot),
+    ...snapshot.noteDigests.map((value) => ({ kind: "note", value })),
+    ...snapshot.photoKeys.map((value) => ({ kind: "photo", value })),
   ].filter(({ value }) => value);
 
 const getStatementKey = ({ kind, itemId, value }) => [kind, itemId, value].join("/");

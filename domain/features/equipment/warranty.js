@@ -18,8 +18,12 @@ const findLongestWarranty = (warranties) =>
   warranties.find(({ lifetime }) => lifetime) ??
   sortedBy(warranties, ({ endDate }) => endDate).at(-1);
 
-/** Returns the warranty in force that lasts longest, or else the next to start or the last to end. */
-export const selectMainWarranty = (warranties, today) => {
+/**
+ * Returns the equipment's warranty in force that lasts longest, or else the next to start or the
+ * last to end. One on a firm's work says nothing of the equipment's own cover.
+ */
+export const selectMainWarranty = (itemWarranties, today) => {
+  const warranties = itemWarranties.filter(({ coversWork }) => !coversWork);
   const longest = findLongestWarranty(warranties.filter(({ startDate }) => startDate <= today));
   if (longest && warrantyStatus(longest, today) !== "expired") return longest;
   const upcoming = warranties.filter(({ startDate }) => startDate > today);

@@ -3,7 +3,9 @@ import { findAll, findAllSync } from "../../store/queries.js";
 import { sortedBy } from "../../utils/lists.js";
 import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
+import { getWorkWarrantyMonths } from "../business/jobWarranties.js";
 import { getSigningDate, selectSignature } from "../business/signatures.js";
+import { listReportedChecklists } from "../checklists/jobChecklists.js";
 import { selectMainWarranty, warrantyStatus } from "../equipment/warranty.js";
 
 const FIRM = [
@@ -31,6 +33,7 @@ const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...jo
   warranties: { itemId: job.itemIds },
   jobLines: { jobId },
   jobWork: { jobId },
+  jobChecklists: { jobId },
   jobSignatures: { jobId },
   invoices: { jobId },
 });
@@ -45,8 +48,9 @@ const equipmentOf = (rows, job, { date, total }) => {
 
   return items.map((item, index) => {
     const own = (table) => rows[table].filter(({ itemId }) => itemId === item.id);
-    const [{ summary = null, taskIds = [] } = {}] = own("jobWork");
-    const warranty = selectMainWarranty(own("warranties"), date);
+    const [{ summary = null, taskIds = [], equipmentWarrantyMonths } = {}] = own("jobWork");
+    const earlierWarranties = own("warranties").filter(({ jobId }) => jobId !== job.id);
+    const warranty = selectMainWarranty(earlierWarranties, date);
     const covered = warranty && warrantyStatus(warranty, date) !== "expired";
     // Until completion moves it on, a task done today still shows the date that it was due.
     const ahead = own("tasks").filter(
@@ -57,6 +61,8 @@ const equipmentOf = (rows, job, { date, total }) => {
       itemId: item.id,
       ...selectFields("items", item, "delivery"),
       summary,
+      checklists: listReportedChecklists(rows.jobChecklists, item.id),
+      equipmentWarrantyMonths: equipmentWarrantyMonths || null,
       cost: costs[index],
       tasksDone: taskIds
         .flatMap((taskId) => own("tasks").filter(({ id }) => id === taskId))
@@ -91,7 +97,8 @@ const describeFirm = (business, signature) =>
 const buildContent = (rows, job, today) => {
   const terms = termsOf(job, rows.jobLines);
   const totals = totalsOf(terms);
-  const signature = isSigned(job) ? selectSignature(rows.jobSignatures, job.contentDigest) : null;
+  const lastSignature = selectSignature(rows.jobSignatures, job.contentDigest);
+  const signature = isSigned(job) ? lastSignature : null;
   const date = job.completedDate ?? (signature ? getSigningDate(signature) : today);
   return {
     firm: describeFirm(rows.businesses[0], signature),
@@ -101,6 +108,7 @@ const buildContent = (rows, job, today) => {
     date,
     problem: job.problem,
     equipment: equipmentOf(rows, job, { date, total: totals.total }),
+    workWarrantyMonths: getWorkWarrantyMonths(job, rows.businesses[0], lastSignature),
     notes: job.notes,
     photoKeys: job.photoKeys,
     ...terms,

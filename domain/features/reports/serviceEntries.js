@@ -1,3 +1,5 @@
+import { listRecordedReadings } from "../checklists/readings.js";
+
 const MAX_SUMMARY = 500;
 
 export const NO_COST = { cost: null, currency: null };
@@ -33,6 +35,7 @@ export const entriesFor = (content, piece) => {
     cost: piece.cost,
     currency: content.currency,
     photoKeys: content.photoKeys,
+    readings: listRecordedReadings(piece),
   };
   const chore = ({ id, title }) => ({ ...common, taskId: id, summary: title, photoKeys: [] });
   return [visit, ...otherTasks.map(chore)];

@@ -4,12 +4,14 @@ import { amount, date, instant } from "@tendbook/domain/schema/fieldRules.js";
 /** Input that the app adds to what the user enters. */
 const GENERATED_FIELDS = [
   "again",
+  "answers",
   "choices",
   "content",
   "disclosures",
   "isAwaited",
   "noteDigests",
   "originalInvoice",
+  "starterKey",
 ];
 
 const KINDS_BY_RULE = new Map([

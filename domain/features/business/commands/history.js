@@ -5,6 +5,7 @@ import { loadReportContent } from "../../reports/reportContent.js";
 import { entriesFor, NO_COST } from "../../reports/serviceEntries.js";
 import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
 import { deriveJobRecordId } from "../derivedIds.js";
+import { rewriteFirmWarranties } from "./warrantyRows.js";
 
 const TABLE = "serviceRecords";
 
@@ -32,6 +33,7 @@ const rewrite = async (ctx, job) => {
   for (const taskId of unique([...earlier, ...records].map((record) => record.taskId))) {
     await refreshSchedule(ctx, taskId);
   }
+  await rewriteFirmWarranties(ctx, job, content);
 };
 
 /** An item's first record is the visit, which alone has the notes, photos and cost. */
@@ -47,8 +49,8 @@ const amendVisits = async (ctx, job, changes) => {
 };
 
 /**
- * Keeps the service records of a job's equipment in line with the job. Signed work was done even
- * if the job is cancelled afterwards, but nothing was charged for it.
+ * Keeps the service records and warranties of a job's equipment in line with the job. Signed work
+ * was done and warranted even if the job is cancelled afterwards, but nothing was charged for it.
  */
 export const updateHistory = async (ctx, job) => {
   const { status } = job;

@@ -9,11 +9,11 @@ import { withCheckedDetails } from "./jobDetails.js";
 import { mergeList } from "./mergeList.js";
 import { saveJob } from "./saveJob.js";
 
-const saveWork = async (ctx, job, { itemId, summary, taskIds: tickedIds }) => {
+const saveWork = async (ctx, job, { itemId, taskIds: tickedIds, ...changes }) => {
   const workId = deriveWorkId(job.id, itemId);
   const blank = { id: workId, scope: job.scope, jobId: job.id, itemId, summary: null, taskIds: [] };
   const existing = (await ctx.db.get("jobWork", workId)) ?? blank;
-  const work = mergeList(ctx, mergeFields(ctx, existing, { summary }), "taskIds", tickedIds);
+  const work = mergeList(ctx, mergeFields(ctx, existing, changes), "taskIds", tickedIds);
   const tasks = await ctx.db.find("tasks", { itemId });
   const taskIds = work.taskIds.filter((taskId) => tasks.some((task) => task.id === taskId));
   insert(ctx, "jobWork", { ...work, taskIds });

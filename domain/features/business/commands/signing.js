@@ -9,7 +9,7 @@ import { loadReportContent } from "../../reports/reportContent.js";
 import { jobTerms } from "../entities/signatures.js";
 import { digestOf, termsOf } from "../invoice.js";
 import { afterStep, isSigned } from "../jobStatus.js";
-import { createWorkSnapshot } from "../workSnapshot.js";
+import { createWorkSnapshot, listWorkPhotoKeys } from "../workSnapshot.js";
 import { saveJob } from "./saveJob.js";
 
 const { fields } = ENTITIES.jobSignatures;
@@ -42,7 +42,8 @@ const restoreSignedPricing = (job, lines, signedDigest) => {
 /** A photo whose upload was refused is left out, so that it cannot take the signature with it. */
 const getSignedWork = (shownWork, content) => {
   if (!shownWork) return createWorkSnapshot(content);
-  const photoKeys = shownWork.photoKeys.filter((key) => content.photoKeys.includes(key));
+  const heldKeys = listWorkPhotoKeys(content);
+  const photoKeys = shownWork.photoKeys.filter((key) => heldKeys.includes(key));
   return { ...shownWork, photoKeys };
 };
 

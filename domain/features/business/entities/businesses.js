@@ -4,6 +4,7 @@ import { amount, currency, email, id, optional, text } from "../../../schema/fie
 import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { DEFAULT_CURRENCY } from "../../../utils/money.js";
 import { LINE_KINDS, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
+import { warrantyMonths } from "../jobWarranties.js";
 import { defineFirmEntity } from "./defineFirmEntity.js";
 
 const phone = optional(text(40));
@@ -13,6 +14,7 @@ export const businesses = defineFirmEntity({
     name: { rule: text(80), input: true },
     currency: { rule: currency, input: true, default: DEFAULT_CURRENCY },
     taxRate: { rule: taxRate, input: true, default: "0" },
+    workWarrantyMonths: { rule: warrantyMonths, input: true },
     logoKey: { ...OPTIONAL_FILE, input: true },
     address: { rule: optional(text(200)), input: true },
     phone: { rule: phone, input: true },

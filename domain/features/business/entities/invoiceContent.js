@@ -11,9 +11,12 @@ import {
   text,
 } from "../../../schema/fieldRules.js";
 import { composedText, copiedName, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { answeredPoint } from "../../checklists/inputRules.js";
+import { mapChecklistPhotos } from "../../checklists/points.js";
 import { items, warranties } from "../../equipment/entities.js";
 import { tasks } from "../../maintenance/entities.js";
 import { MAX_JOB_ITEMS, MAX_LINES, taxRate } from "../inputRules.js";
+import { warrantyMonths } from "../jobWarranties.js";
 import { businesses } from "./businesses.js";
 import { jobLines, jobs, jobWork } from "./jobs.js";
 import { mapItemId, WORK_SNAPSHOT } from "./signatures.js";
@@ -29,6 +32,8 @@ const signedAmount = z.string().regex(/^-?\d{1,12}\.\d\d$/);
 const equipmentRule = buildDeliverySchema(items).extend({
   itemId: id,
   summary: jobWork.fields.summary.rule,
+  checklists: z.array(z.object({ name: text(80), points: z.array(answeredPoint) })).optional(),
+  equipmentWarrantyMonths: warrantyMonths,
   cost: amount,
   tasksDone: z.array(z.object({ id, title: tasks.fields.title.rule })),
   warranty: buildDeliverySchema(warranties).refine(warranties.isValid).nullable(),
@@ -36,13 +41,14 @@ const equipmentRule = buildDeliverySchema(items).extend({
 });
 
 const contentRule = z.object({
-  firm: businesses.inputSchema.omit({ currency: true, taxRate: true }),
+  firm: businesses.inputSchema.omit({ currency: true, taxRate: true, workWarrantyMonths: true }),
   customer: z.object({ name: copiedName, email: optional(email), phone: optional(text(40)) }),
   site: optional(z.object({ name: copiedName, address: optional(composedText) })),
   technicianName: optional(copiedName),
   date,
   problem: jobs.fields.problem.rule,
   equipment: z.array(equipmentRule).max(MAX_JOB_ITEMS),
+  workWarrantyMonths: warrantyMonths,
   notes: jobs.fields.notes.rule,
   photoKeys: ids(MAX_PHOTOS),
   lines: z.array(jobLines.inputSchema.omit({ itemId: true }).extend({ amount })).max(MAX_LINES),
@@ -68,6 +74,7 @@ const mapFiles = ({ firm, signature, photoKeys, ...content }, mapKey) => ({
     work: signature.work && WORK_SNAPSHOT.mapFiles(signature.work, mapKey),
   },
   photoKeys: mapFileKeys(photoKeys, mapKey),
+  equipment: content.equipment.map((piece) => mapChecklistPhotos(piece, mapKey)),
 });
 
 const mapIds = ({ equipment, signature, ...content }, mapId) => ({

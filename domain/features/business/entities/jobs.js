@@ -19,6 +19,7 @@ import {
   taxRate,
 } from "../inputRules.js";
 import { OPEN_STATUSES } from "../jobStatus.js";
+import { warrantyMonths } from "../jobWarranties.js";
 import { defineFirmEntity } from "./defineFirmEntity.js";
 
 const digest = z.hash("sha256");
@@ -58,6 +59,8 @@ export const jobs = defineFirmEntity({
       mapIds: createListMapper("items"),
     },
     problem: { rule: optional(text(2000)), input: true },
+    // Null stands for the firm's length, and 0 for no warranty.
+    workWarrantyMonths: { rule: warrantyMonths, input: true },
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },
     scheduledAt: { rule: optional(instant), input: optional(recentInstant) },
     technicianId: { rule: optional(id), input: true },
@@ -123,6 +126,7 @@ export const jobWork = defineFirmEntity({
     jobId: { rule: id },
     itemId: { rule: id },
     summary: { rule: optional(text(500)), input: true },
+    equipmentWarrantyMonths: { rule: warrantyMonths, input: true },
     taskIds: { rule: ids(50), input: true, default: [], mapIds: createListMapper("tasks") },
   },
 });

@@ -2,7 +2,9 @@ import { z } from "zod";
 import { currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
 import { composedText, FILE, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { derivedId } from "../../../utils/ids.js";
+import { pointAnswer, pointKey } from "../../checklists/inputRules.js";
 import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
+import { warrantyMonths } from "../jobWarranties.js";
 import { NOTE_DIGEST_LENGTH } from "../workSnapshot.js";
 import { defineFirmEntity } from "./defineFirmEntity.js";
 import { JOB_CHILD, jobLines } from "./jobs.js";
@@ -19,6 +21,8 @@ const snapshotItem = z.object({
   name: composedText,
   summary: optional(text(500)),
   taskTitles: z.array(composedText).max(50),
+  answers: z.array(pointKey.extend(pointAnswer.shape)).optional(),
+  equipmentWarrantyMonths: warrantyMonths,
 });
 
 /** A purged item still needs an id, and one that cannot be another firm's. */
@@ -32,7 +36,9 @@ export const WORK_SNAPSHOT = {
       problem: optional(text(2000)),
       equipment: z.array(snapshotItem).max(MAX_JOB_ITEMS),
       noteDigests: z.array(z.hex().length(NOTE_DIGEST_LENGTH)),
-      photoKeys: ids(MAX_PHOTOS),
+      // The job's own photos, and as many from its checklists.
+      photoKeys: ids(2 * MAX_PHOTOS),
+      workWarrantyMonths: warrantyMonths,
     }),
   ),
   mapFiles: (work, mapKey) => ({ ...work, photoKeys: mapFileKeys(work.photoKeys, mapKey) }),

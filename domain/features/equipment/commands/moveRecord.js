@@ -24,7 +24,7 @@ export const changeScope = (row, scope) => {
   return { ...clearConsents(row), scope, ...(row.values && { values: clearConsents(row.values) }) };
 };
 
-const moveRecord = async (ctx, table, before, { parent, changes }) => {
+export const moveRecord = async (ctx, table, before, { parent, changes }) => {
   const { db } = ctx;
   const after = db.put(table, { ...changeScope(before, parent.scope), ...changes, ...parent });
   for (const referrer of await findReferrers(db, table, [after.id])) {
@@ -38,8 +38,9 @@ const moveRecord = async (ctx, table, before, { parent, changes }) => {
 /**
  * Defines the command that moves a record of `table` to another item or property.
  * `getChanges(ctx, record, parent)` returns the other values that change with the parent.
+ * `afterMove(ctx, record, parent)` moves whatever follows the record.
  */
-export const defineMoveCommand = (table, getChanges) =>
+export const defineMoveCommand = (table, getChanges, afterMove) =>
   defineUpdateCommand({
     table,
     capability: "edit",
@@ -51,6 +52,8 @@ export const defineMoveCommand = (table, getChanges) =>
       if (item?.deletedAt) throw refused("item_in_trash");
       checkMovable(ctx, record, parent);
       const changes = await getChanges?.(ctx, record, parent);
-      return moveRecord(ctx, table, record, { parent, changes });
+      const moved = await moveRecord(ctx, table, record, { parent, changes });
+      await afterMove?.(ctx, record, parent);
+      return moved;
     },
   });

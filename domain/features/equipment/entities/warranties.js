@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { FULL_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { date, id, optional, text } from "../../../schema/fieldRules.js";
+import { JOB_REFERENCE } from "../../../schema/fieldTypes.js";
 
 const TERM = { readers: ["link", "handbook"], copies: [...FULL_COPIES, "delivery"] };
 
@@ -23,6 +24,9 @@ export const warranties = defineEntity({
   exported: true,
   fields: {
     itemId: { rule: id, readers: TERM.readers, copies: FULL_COPIES },
+    jobId: JOB_REFERENCE,
+    // It covers what that job did, and not the equipment itself.
+    coversWork: { rule: z.boolean(), default: false, readers: TERM.readers, copies: FULL_COPIES },
     provider: { rule: optional(text(80)), input: true, disclosure: "text", ...TERM },
     startDate: { rule: date, input: true, ...TERM },
     endDate: { rule: optional(date), input: true, ...TERM },

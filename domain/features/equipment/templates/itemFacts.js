@@ -23,6 +23,7 @@ const wording = createWording({
     sameVisit: "Same as the last service",
     noneRecorded: "None recorded",
     warranty: "Warranty",
+    workWarranty: "Warranty on work",
     noneOpen: "None open",
     lifetime: "Lifetime",
     upcoming: "Starts {{date}}",
@@ -55,6 +56,7 @@ const wording = createWording({
     sameVisit: "هو نفسه آخر خدمة",
     noneRecorded: "لا شيء مسجّل",
     warranty: "الضمان",
+    workWarranty: "ضمان العمل",
     noneOpen: "لا ضمان ساريًا",
     lifetime: "مدى الحياة",
     upcoming: "يبدأ في {{date}}",
@@ -88,11 +90,12 @@ export const labelFacts = (item, language) => {
   ].filter(({ value }) => value);
 };
 
-export const warrantyFact = ({ provider, lifetime, startDate, endDate, status }, language) => {
+export const warrantyFact = (warranty, language) => {
+  const { provider, coversWork, lifetime, startDate, endDate, status } = warranty;
   const t = wording(language);
   const date = status === "upcoming" ? startDate : !lifetime && endDate;
   const value = date ? t(status, { date: formatFor(language).date(date) }) : t("lifetime");
-  return { label: t("warranty"), value, detail: provider };
+  return { label: t(coversWork ? "workWarranty" : "warranty"), value, detail: provider };
 };
 
 /** What was last done to a shared item, and what still covers it. */

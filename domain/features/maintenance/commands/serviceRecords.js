@@ -15,7 +15,7 @@ import { id, ids, optional } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { loadParentFields, PARENT_INPUT } from "../../equipment/commands/loadParent.js";
-import { defineMoveCommand } from "../../equipment/commands/moveRecord.js";
+import { defineMoveCommand, moveRecord } from "../../equipment/commands/moveRecord.js";
 import { isInHome } from "../../equipment/moves.js";
 import { pickParent } from "../../equipment/recordParent.js";
 import { PDF } from "../../media/files.js";
@@ -107,10 +107,25 @@ const findEquivalentTask = async (db, record, parent) => {
 };
 
 /** A customer may move a firm's entry. In the firm's own records, its job says where it belongs. */
-export const moveService = defineMoveCommand(TABLE, async (ctx, record, parent) => {
+const getMoveChanges = async (ctx, record, parent) => {
   if (record.jobId && !isInHome(parent)) throw refused("read_only");
   return { taskId: (await findEquivalentTask(ctx.db, record, parent))?.id ?? null };
-});
+};
+
+/** The warranties that a job gave follow the last of its entries to leave an item. */
+const moveJobWarranties = async (ctx, { jobId, itemId }, parent) => {
+  if (!jobId || !itemId || !parent.itemId) return;
+  if ((await ctx.db.find(TABLE, { itemId, jobId })).length) return;
+  const destination = { itemId: parent.itemId, scope: parent.scope };
+  for (const warranty of await ctx.db.find("warranties", { itemId, jobId })) {
+    await moveRecord(ctx, "warranties", warranty, {
+      parent: destination,
+      changes: { documentId: null },
+    });
+  }
+};
+
+export const moveService = defineMoveCommand(TABLE, getMoveChanges, moveJobWarranties);
 
 const photo = z.object({ mediaKey: id });
 

@@ -10,6 +10,7 @@ import {
   PHOTOS,
   copiedName,
 } from "../../../schema/fieldTypes.js";
+import { reading } from "../../checklists/inputRules.js";
 import { isCatalogTaskTitle } from "../../equipment/catalog/taskTitles.js";
 import { belongsToItem, hasOneParent, RECORD_PARENTS } from "../../equipment/recordParent.js";
 
@@ -88,6 +89,13 @@ export const serviceRecords = defineEntity({
       ...PHOTOS,
       disclosure: "photos",
       shownToAuthor: true,
+      readers: [],
+      copies: FULL_COPIES,
+    },
+    // What a firm measured. A buyer gets it only with the reports that print it.
+    readings: {
+      rule: optional(z.array(reading)),
+      extra: "jobReports",
       readers: [],
       copies: FULL_COPIES,
     },

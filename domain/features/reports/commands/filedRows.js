@@ -1,6 +1,8 @@
 import { isPermitted } from "../../../access/permissions.js";
 import { insert, purge } from "../../../commands/rows.js";
 import { unique } from "../../../utils/lists.js";
+import { removeJobWarranties, writeJobWarranty } from "../../business/commands/warrantyRows.js";
+import { listJobWarranties } from "../../business/jobWarranties.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
 import { squash } from "../../search/search.js";
 import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
@@ -8,7 +10,7 @@ import { restoreIncomingLinks } from "../../trash/commands/links.js";
 import { deriveFiledId, deriveRecordId } from "../placements.js";
 import { entriesFor, NO_COST } from "../serviceEntries.js";
 
-// The service records and receipts that a delivery keeps in the records of `ctx.viewer`.
+// The service records, receipts and warranties that a delivery keeps in the records of `ctx.viewer`.
 
 /** Returns a placed piece's first service record, wherever it is now, or null if it was deleted. */
 export const findVisit = (ctx, delivery, pieceId) =>
@@ -87,6 +89,20 @@ const writeReceipt = async (ctx, delivery, piece, itemId) => {
   return id;
 };
 
+const writeWarranties = async (ctx, delivery, piece, itemId) => {
+  const { jobId, sheet, placements } = delivery;
+  const ids = [];
+  for (const values of listJobWarranties(sheet, piece)) {
+    const segments = [jobId, piece.itemId, placements[piece.itemId], values.coversWork];
+    const id = deriveFiledId(delivery, piece.itemId, "deliveredJobWarranty", ...segments);
+    ids.push(id);
+    await amendTrashedRecord(ctx, id, values);
+    const row = await loadWritableRow(ctx, "warranties", id, itemId);
+    if (row) await writeJobWarranty(ctx, { ...row, jobId }, values);
+  }
+  return ids;
+};
+
 /** Writes the rows of each placed piece over those of an earlier edition, and returns their ids. */
 export const writeFiledRows = async (ctx, delivery) => {
   const { sheet, placements } = delivery;
@@ -96,6 +112,7 @@ export const writeFiledRows = async (ctx, delivery) => {
     const itemId = visit?.itemId ?? placements[piece.itemId];
     ids.push(...(await writeServiceRecords(ctx, delivery, piece, itemId)));
     ids.push(await writeReceipt(ctx, delivery, piece, itemId));
+    ids.push(...(await writeWarranties(ctx, delivery, piece, itemId)));
   }
   return ids;
 };
@@ -111,6 +128,7 @@ export const removeOutdatedRows = async (ctx, delivery, home, currentIds) => {
   const isOfJob = ({ values }) => values.jobId === delivery.jobId;
   await purge(ctx, "trashedRecords", trashedRecords.filter(isOfJob).filter(isOutdated));
   await purge(ctx, "documents", await findOutdated("documents"));
+  await removeJobWarranties(ctx, await findOutdated("warranties"));
   for (const { id, taskId } of await findOutdated("serviceRecords")) {
     ctx.db.remove("serviceRecords", id);
     await refreshSchedule(ctx, taskId);

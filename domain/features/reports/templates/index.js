@@ -1,13 +1,16 @@
 import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
 import { printPage } from "../../../templates/page.js";
-import { compareWork } from "../../business/workSnapshot.js";
+import { compareWork, listWorkPhotoKeys } from "../../business/workSnapshot.js";
+import { renderRecommendations } from "../../checklists/templates/checklist.js";
 import { renderRemovedWork } from "./changes.js";
 import { charges } from "./charges.js";
 import { letterhead, renderParties } from "./parties.js";
+import { renderPhotos } from "./photos.js";
 import { reportStyles } from "./styles.js";
+import { renderWarranties } from "./warranties.js";
 import { reportWording } from "./wording.js";
-import { dueNext, renderNotes, renderPhotos, renderProblem, workDone } from "./work.js";
+import { dueNext, renderNotes, renderProblem, workDone } from "./work.js";
 
 const titleOf = ({ firm, number, date, voided }, t) =>
   [number ?? `${t("report")} ${date}`, voided && t("void"), firm.name].filter(Boolean).join(" ");
@@ -16,8 +19,8 @@ const titleOf = ({ firm, number, date, voided }, t) =>
 export const reportFileName = (sheet, language) =>
   `${titleOf(sheet, reportWording(language)).replace(/[/\\\n\r]/g, "-")}.pdf`;
 
-export const reportPictureKeys = ({ firm, signature, photoKeys }) =>
-  [firm.logoKey, signature?.key, ...photoKeys].filter(Boolean);
+export const reportPictureKeys = (sheet) =>
+  [sheet.firm.logoKey, sheet.signature?.key, ...listWorkPhotoKeys(sheet)].filter(Boolean);
 
 /** Returns the sentence that names the voided invoices which this one replaces, or null. */
 export const describeReplacement = ({ number, replacedNumbers = [] }, language) => {
@@ -49,7 +52,9 @@ export const reportPage = (sheet, { language, pictures }) => {
       renderParties(sheet, press),
       section("problem", renderProblem(sheet, press)),
       section("work", workDone(sheet, press)),
+      section("checklist.recommendations", renderRecommendations(sheet, press)),
       section("notes", renderNotes(sheet, press)),
+      section("givenWarranty.title", renderWarranties(sheet, press)),
       section("removedAfterSigning", renderRemovedWork(press)),
       section("charges", charges(sheet, press)),
       section("dueNext", dueNext(sheet, press)),

@@ -43,7 +43,8 @@ export const reportStyles = (number) =>
       color: ${LIGHT.muted};
       font-size: 8pt;
     }
-    .piece + .piece {
+    .piece + .piece,
+    .recommendation + .recommendation {
       margin-top: 6pt;
     }
     .piece > * + * {
@@ -51,6 +52,22 @@ export const reportStyles = (number) =>
     }
     .piece ul {
       padding-inline-start: 12pt;
+    }
+    .checklist td {
+      padding-block: 2.5pt;
+    }
+    .checklist td:first-child {
+      width: 100%;
+    }
+    .checklist .photos img {
+      height: 28mm;
+    }
+    .pass {
+      color: ${LIGHT.success};
+    }
+    .fail {
+      color: ${LIGHT.danger};
+      font-weight: 700;
     }
     .facts {
       display: flex;

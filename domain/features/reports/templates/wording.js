@@ -1,4 +1,6 @@
 import { createWording } from "../../../templates/wording.js";
+import { CHECKLIST_WORDING } from "../../checklists/templates/wording.js";
+import { WARRANTY_WORDING } from "./warrantyWording.js";
 
 export const reportWording = createWording({
   en: {
@@ -47,6 +49,8 @@ export const reportWording = createWording({
     terms: "Terms",
     dueNext: "Due next",
     photos: "Photos",
+    checklist: CHECKLIST_WORDING.en,
+    givenWarranty: WARRANTY_WORDING.en,
   },
   ar: {
     report: "تقرير خدمة",
@@ -94,5 +98,7 @@ export const reportWording = createWording({
     terms: "الشروط",
     dueNext: "الصيانة القادمة",
     photos: "الصور",
+    checklist: CHECKLIST_WORDING.ar,
+    givenWarranty: WARRANTY_WORDING.ar,
   },
 });

@@ -1,8 +1,9 @@
 import { html } from "../../../templates/html.js";
-import { photoRows, typed } from "../../../templates/page.js";
+import { typed } from "../../../templates/page.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { splitParagraphs } from "../../business/workSnapshot.js";
-import { isAdded, renderAddedMark } from "./changes.js";
+import { renderChecklists } from "../../checklists/templates/checklist.js";
+import { renderAddedMark } from "./changes.js";
 import { code, dotted } from "./parties.js";
 
 /** Each paragraph has its own direction, since notes on one job may be in several languages. */
@@ -32,7 +33,9 @@ const pieceCard = (piece, visitDate, press) => {
   const { name, brand, room, model, serial, installDate, warranty, summary, tasksDone } = piece;
   const mark = (kind, text) => renderAddedMark({ kind, itemId: piece.itemId, text }, press);
   const tasks = tasksDone.map(({ title }) => html`<li>${typed(title)}${mark("work", title)}</li>`);
-  return html`<div class="card piece whole">
+  const checklists = renderChecklists(piece, press);
+  // A card with a checklist is too tall to keep on one page.
+  return html`<div class="card piece ${checklists.length === 0 && "whole"}">
     <p>
       ${dotted(html`<b>${typed(name)}</b>`, typed(brand), typed(room))}${mark("equipment", name)}
     </p>
@@ -48,6 +51,7 @@ const pieceCard = (piece, visitDate, press) => {
         ${tasks}
       </ul>`
     }
+    ${checklists}
   </div>`;
 };
 
@@ -70,17 +74,4 @@ export const dueNext = ({ equipment }, { format }) => {
       ${rows}
     </table>`
   );
-};
-
-export const renderPhotos = ({ photoKeys }, press) => {
-  const { t, pictures } = press;
-  const keys = photoKeys.filter((key) => pictures[key]);
-  if (!keys.length) return null;
-  const addedKeys = keys.filter((value) => isAdded({ kind: "photo", value }, press));
-  const signedKeys = keys.filter((key) => !addedKeys.includes(key));
-  const addedPhotos = html`<p class="caption">
-      <span class="mark">${t("addedAfterSigning")}</span>
-    </p>
-    ${photoRows(addedKeys, pictures)}`;
-  return [photoRows(signedKeys, pictures), addedKeys.length > 0 && addedPhotos];
 };

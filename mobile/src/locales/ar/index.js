@@ -1,6 +1,7 @@
 import catalog from "@tendbook/domain/features/equipment/catalog/names/ar.js";
 import accounts from "./accounts.json";
 import business from "./business.json";
+import checklists from "./checklists.json";
 import claims from "./claims.json";
 import common from "./common.json";
 import contacts from "./contacts.json";
@@ -32,6 +33,7 @@ export default [
   catalog,
   accounts,
   business,
+  checklists,
   claims,
   contacts,
   common,

@@ -1,0 +1,2 @@
+export * from "./checklists.js";
+export * from "./jobChecklists.js";
