@@ -24,6 +24,7 @@ router.use(
 );
 
 router.post("/items/:id/replace", command("replaceItem", 201));
+router.post("/items/:id/retire", command("retireItem"));
 router.post("/items/:id/reinstate", command("reinstateItem"));
 router.post("/items/:id/move", command("moveItem"));
 router.post("/items/:id/merge", command("mergeItem"));

@@ -5,6 +5,7 @@ import { MAX_PHOTOS } from "../schema/fieldTypes.js";
 import { ENTITIES, listReferrers, listTables } from "../schema/registry.js";
 import { later } from "../utils/dates.js";
 import { unique } from "../utils/lists.js";
+import { buildPrecision } from "../utils/precision.js";
 
 /** Returns a new row. A declared field that `values` leaves out has its default, or is null. */
 export const createRow = (ctx, table, values) => {
@@ -19,7 +20,8 @@ export const insert = (ctx, table, values) => ctx.db.put(table, createRow(ctx, t
 
 /**
  * The row with an edit merged in, field by field. An editor who saw the current value wins;
- * otherwise the later edit does. The server keeps the times in `editedAt`.
+ * otherwise the later edit does. The server keeps the times in `editedAt`. A changed value is exact,
+ * unless the edit also sets `precision`.
  */
 export const mergeFields = (ctx, row, { id, ...changes }) => {
   const result = { ...row, editedAt: { ...row.editedAt } };
@@ -29,6 +31,9 @@ export const mergeFields = (ctx, row, { id, ...changes }) => {
     if (value === undefined || !wins) continue;
     result[field] = value;
     result.editedAt[field] = later(ctx.now, lastEdit);
+    if (row.precision?.[field] && value !== row[field] && changes.precision === undefined) {
+      result.precision = buildPrecision({ ...result.precision, [field]: null });
+    }
   }
   return result;
 };

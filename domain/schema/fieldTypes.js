@@ -1,3 +1,5 @@
+import { z } from "zod";
+import { PRECISIONS } from "../utils/precision.js";
 import { id, ids, optional, text } from "./fieldRules.js";
 
 // Parts of field declarations that many entities share.
@@ -11,6 +13,10 @@ export const composedText = text(1_000_000);
 
 /** Someone who has given no name goes by their e-mail address, which can be this long. */
 export const copiedName = text(254);
+
+/** The rule of a row's `precision`, for the `fields` that may be approximate. */
+export const createPrecisionRule = (fields) =>
+  optional(z.partialRecord(z.enum(fields), z.enum(PRECISIONS)));
 
 const mapFileKey = (key, mapKey) => mapKey(key);
 

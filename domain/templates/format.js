@@ -9,13 +9,18 @@ export const buildLocale = (language, region) =>
   `${/^[A-Z]{2}$/.test(region) ? `${language}-${region}` : language}-u-ca-gregory-nu-latn`;
 
 const DATE = { year: "numeric", month: "short", day: "numeric", timeZone: "UTC" };
+const PERIODS = { month: { ...DATE, day: undefined }, year: { year: "numeric", timeZone: "UTC" } };
+
+const ESTIMATE_PREFIXES = { en: "about", ar: "نحو" };
 
 const createFormat = (locale) => {
+  const [language] = locale.split("-");
   const calendar = new Intl.DateTimeFormat(locale, DATE);
   const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 6 });
   // Right to left, a symbol such as US$ comes apart.
-  const currencyDisplay = directionOf(locale.split("-")[0]) === "rtl" ? "code" : "symbol";
+  const currencyDisplay = directionOf(language) === "rtl" ? "code" : "symbol";
   const monthFormats = new Map();
+  const periodFormats = new Map();
   const currencies = new Map();
   const inCurrency = (currency) =>
     entryOf(currencies, currency, () => {
@@ -28,6 +33,13 @@ const createFormat = (locale) => {
         ...places,
       });
     });
+  const formatMoney = (amount, currency) => inCurrency(currency).format(Number(amount));
+  const markEstimate = (text, isEstimate) =>
+    isEstimate ? `${ESTIMATE_PREFIXES[language]} ${text}` : text;
+  const getCalendar = (precision) =>
+    PERIODS[precision]
+      ? entryOf(periodFormats, precision, () => new Intl.DateTimeFormat(locale, PERIODS[precision]))
+      : calendar;
 
   return {
     /** A YYYY-MM-DD date, which reads the same in every time zone. */
@@ -40,7 +52,25 @@ const createFormat = (locale) => {
         () => new Intl.DateTimeFormat(locale, { month: width, timeZone: "UTC" }),
       ).format(new Date(date)),
     number: (value) => decimal.format(Number(value)),
-    money: (amount, currency) => inCurrency(currency).format(Number(amount)),
+    money: formatMoney,
+    /** The date in `field` of `row`, no more exactly than the row's `precision` allows. */
+    dateOf: (row, field) => {
+      const precision = row.precision?.[field];
+      return markEstimate(
+        getCalendar(precision).format(new Date(row[field])),
+        precision === "estimate",
+      );
+    },
+    /** The amount in `field` of `row`, marked if the row's `precision` calls it an estimate. */
+    moneyOf: (row, field) =>
+      markEstimate(formatMoney(row[field], row.currency), row.precision?.[field]),
+    /** Totals from `sumByCurrency`, which are never added to each other. */
+    totals: (totals) =>
+      totals
+        .map(({ amount, currency, isEstimate }) =>
+          markEstimate(formatMoney(amount, currency), isEstimate),
+        )
+        .join(" + "),
   };
 };
 

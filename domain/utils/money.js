@@ -24,13 +24,22 @@ export const isAmbiguousAmount = (typed, currency) =>
   THREE_DECIMAL_CURRENCIES.includes(currency) &&
   readDecimal(typed, { places: 3 }).error === "ambiguous_number";
 
-/** Adds up `{ amount, currency }` entries into one total for each currency. */
+/**
+ * Adds up `{ amount, currency }` entries into one total for each currency. A total `isEstimate`
+ * if any of its entries is.
+ */
 export const sumByCurrency = (entries) => {
   const totals = new Map();
-  for (const { amount, currency } of entries) {
+  const estimatedCurrencies = new Set();
+  for (const { amount, currency, isEstimate } of entries) {
+    if (isEstimate) estimatedCurrencies.add(currency);
     if (amount != null) totals.set(currency, new Big(amount).plus(totals.get(currency) ?? 0));
   }
-  return [...totals].map(([currency, total]) => ({ amount: total.toFixed(2), currency }));
+  return [...totals].map(([currency, total]) => ({
+    amount: total.toFixed(2),
+    currency,
+    ...(estimatedCurrencies.has(currency) && { isEstimate: true }),
+  }));
 };
 
 export const DEFAULT_CURRENCY = "USD";

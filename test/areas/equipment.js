@@ -66,6 +66,11 @@ const endpoints = [
     "replaceItem",
     ({ wornItem, item }) => ({ id: wornItem.id, successorId: item.id }),
   ],
+  [
+    "POST /items/:id/retire",
+    "retireItem",
+    ({ wornItem }) => ({ id: wornItem.id, retiredDate: date }),
+  ],
   ["POST /items/:id/reinstate", "reinstateItem", selectId("wornItem")],
   [
     "POST /items/:id/move",

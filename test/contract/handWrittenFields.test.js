@@ -17,11 +17,11 @@ const TENANT_FIELDS = parseFieldLists({
   units: "propertyId label",
   tenancies: "propertyId unitId name startDate endDate",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
-    manufactureDate sharedWithTenant`,
+    manufactureDate precision sharedWithTenant`,
   documents: "itemId type name mediaKey mime sizeBytes",
   tasks: `itemId assigneeId title intervalDays intervalMonths leadDays active nextDueDate
     lastDoneDate`,
-  serviceRecords: "itemId taskId date kind summary",
+  serviceRecords: "itemId taskId date precision kind summary",
   problems: `propertyId unitId tenancyId itemId room description photoKeys reportedBy reporterName
     status resolvedDate resolution`,
   inspections: `propertyId unitId tenancyId kind date buildingName address unitLabel tenantNames
@@ -36,14 +36,14 @@ const BUYER_FIELDS = parseFieldLists({
   properties: "name address kind rented currency",
   units: "propertyId label",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
-    manufactureDate retiredDate coverKey`,
+    manufactureDate precision retiredDate coverKey`,
   itemDetails: "itemId kind label value taskId",
   documents: "itemId propertyId type name mediaKey mime sizeBytes date",
-  warranties: `itemId coversWork provider startDate endDate lifetime phone policyNumber coverage
+  warranties: `itemId coversWork provider startDate endDate lifetime precision phone policyNumber coverage
     documentId`,
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
     firstDueDate move nextDueDate lastDoneDate propertyId`,
-  serviceRecords: "itemId propertyId taskId date kind summary provider photoKeys",
+  serviceRecords: "itemId propertyId taskId date precision kind summary provider photoKeys",
 });
 
 /** The fields that each of the seller's extras adds to `BUYER_FIELDS`. */

@@ -65,7 +65,7 @@ describe.each(STORES)("the home handbook on %s", (store) => {
       "Repair",
     ];
     expect(facts.filter((fact) => !text.includes(fact))).toEqual([]);
-    expect(text).toMatch(/New dryer.*Replaced equipment Old dryer/);
+    expect(text).toMatch(/New dryer.*Retired equipment Old dryer/);
     expect(text).not.toMatch(/[$€]|185|4,350|Key under|Trashed/);
     expect(pictureWidths).toEqual(["64"]);
   });

@@ -6,9 +6,9 @@ import { wholeMonthsBetween } from "../../utils/dates.js";
  * A replaced item keeps the age at which it was retired.
  */
 export const ageOf = (item, today) => {
-  const known = item.installDate ?? item.purchaseDate;
-  const since = known ?? item.manufactureDate;
-  if (!since) return null;
-  const months = Math.max(0, wholeMonthsBetween(since, item.retiredDate ?? today));
-  return { years: Math.floor(months / 12), months: months % 12, estimated: !known };
+  const field = ["installDate", "purchaseDate", "manufactureDate"].find((name) => item[name]);
+  if (!field) return null;
+  const estimated = field === "manufactureDate" || Boolean(item.precision?.[field]);
+  const months = Math.max(0, wholeMonthsBetween(item[field], item.retiredDate ?? today));
+  return { years: Math.floor(months / 12), months: months % 12, estimated };
 };

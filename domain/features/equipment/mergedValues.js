@@ -1,5 +1,6 @@
 import { ENTITIES } from "../../schema/registry.js";
 import { createWording } from "../../templates/wording.js";
+import { mergePrecision } from "../../utils/precision.js";
 
 const wording = createWording({
   en: {
@@ -35,6 +36,7 @@ const FACT_FIELDS = Object.keys(
     type: true,
     unitId: true,
     sharedWithTenant: true,
+    precision: true,
   }).shape,
 );
 
@@ -51,7 +53,10 @@ const mergeKind = (item, { category, type }) => {
 const fillBlankFacts = (item, duplicate) => {
   const fields = FACT_FIELDS.filter((field) => !item[field] && duplicate[field]);
   if (fields.includes("price")) fields.push("currency");
-  return Object.fromEntries(fields.map((field) => [field, duplicate[field]]));
+  return {
+    ...Object.fromEntries(fields.map((field) => [field, duplicate[field]])),
+    precision: mergePrecision(item, duplicate, fields),
+  };
 };
 
 const mergeNotes = (item, duplicate, t) => {

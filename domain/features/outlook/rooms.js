@@ -1,12 +1,11 @@
 import { groupBy } from "../../utils/lists.js";
 import { sumByCurrency } from "../../utils/money.js";
+import { selectAmount } from "../../utils/precision.js";
 import { describePlace } from "../equipment/templates/itemFacts.js";
 
 /** Returns the sum of the prices of `items`, as one `{ amount, currency }` for each currency. */
 export const sumPrices = (items) =>
-  sumByCurrency(
-    items.filter(({ price }) => price).map(({ price, currency }) => ({ amount: price, currency })),
-  );
+  sumByCurrency(items.filter(({ price }) => price).map((item) => selectAmount(item, "price")));
 
 /**
  * Returns `{ id, name, items }` for each room of each unit, in natural order. Items with no unit

@@ -1,15 +1,15 @@
 import { groupBy, sortedBy } from "../../utils/lists.js";
 import { sumByCurrency } from "../../utils/money.js";
+import { selectAmount } from "../../utils/precision.js";
 import { CATEGORIES } from "../equipment/catalog/equipment.js";
 import { byItem } from "../equipment/itemRecords.js";
 import { listPaidRepairs } from "../rentals/paidRepairs.js";
 
 const yearOf = (date) => (date ? Number(date.slice(0, 4)) : null);
 
-const toUpkeep = ({ cost, currency }, category, date) => ({
+const toUpkeep = (work, category, date) => ({
   kind: "upkeep",
-  amount: cost,
-  currency,
+  ...selectAmount(work, "cost"),
   category,
   year: yearOf(date),
 });
@@ -18,10 +18,10 @@ const toUpkeep = ({ cost, currency }, category, date) => ({
 export const expensesOf = ({ items, serviceRecords, problems = [] }) => {
   const entriesOf = byItem(serviceRecords);
   const ofItem = (item) => {
-    const { price, currency, category } = item;
+    const { category } = item;
     const year = yearOf(item.purchaseDate ?? item.installDate);
     const upkeep = entriesOf(item).map((entry) => toUpkeep(entry, category, entry.date));
-    return [{ kind: "purchase", amount: price, currency, category, year }, ...upkeep];
+    return [{ kind: "purchase", ...selectAmount(item, "price"), category, year }, ...upkeep];
   };
   const workOnNoItem = [
     ...serviceRecords.filter(({ itemId }) => !itemId),
@@ -44,7 +44,8 @@ const breakDown = (expenses) => {
     category,
     total: totalOf(groups.get(category)),
   }));
-  return { total: totalOf(expenses), categories };
+  const { amount: total = "0.00", isEstimate } = sumByCurrency(expenses)[0] ?? {};
+  return { total, isEstimate, categories };
 };
 
 /**

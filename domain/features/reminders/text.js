@@ -68,9 +68,9 @@ const ofProblem =
 const TEXTS = {
   taskSoon: ofTask,
   taskDue: ofTask,
-  warrantyEnding: ({ endDate }, { t, format, place }) => ({
+  warrantyEnding: (warranty, { t, format, place }) => ({
     title: t("warranty"),
-    body: joined(t("ends", { date: format.date(endDate) }), place),
+    body: joined(t("ends", { date: format.dateOf(warranty, "endDate") }), place),
   }),
   invited: ({ invitedByName, scopeName }, { t }) => ({
     title: t("invited", { invitedByName, scopeName }),

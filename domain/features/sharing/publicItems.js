@@ -26,13 +26,25 @@ export const selectLinkRows = ({ serviceRecords = [], warranties = [], ...record
   warranties: warranties.filter((warranty) => warrantyStatus(warranty, today) !== "expired"),
 });
 
+/** The precision of the one date that a link shows. That of an amount stays private. */
+const pickPrecision = ({ precision }, field) =>
+  precision?.[field] && { precision: { [field]: precision[field] } };
+
 const toPublicEntry = (entry) =>
-  entry ? { date: entry.date, kind: entry.kind, summary: entry.summary } : null;
+  entry
+    ? {
+        date: entry.date,
+        kind: entry.kind,
+        summary: entry.summary,
+        ...pickPrecision(entry, "date"),
+      }
+    : null;
 
 const toPublicWarranties = (warranties, today) =>
   sortedBy(warranties, ({ startDate, id }) => startDate + id).map(
-    ({ id, itemId, createdAt, ...warranty }) => ({
+    ({ id, itemId, createdAt, precision, ...warranty }) => ({
       ...warranty,
+      ...(precision && { precision }),
       status: warrantyStatus(warranty, today),
     }),
   );
@@ -51,9 +63,10 @@ export const buildPublicItems = (records, link, { today, language }) => {
   const getWarranties = byItem(shown.warranties);
   const getEntries = byItem(newestFirst(shown.serviceRecords));
   return shown.items.map((item) => {
-    const { id, createdAt, unitId, purchaseDate, manufactureDate, ...facts } = item;
+    const { id, createdAt, unitId, purchaseDate, manufactureDate, precision, ...facts } = item;
     return {
       ...facts,
+      ...pickPrecision(item, "installDate"),
       unit: unitLabels.get(unitId) ?? null,
       age: ageOf(item, today),
       lastService: toPublicEntry(getEntries(item)[0]),

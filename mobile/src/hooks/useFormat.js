@@ -29,9 +29,6 @@ const createFormat = (locale, t) => {
     /** The local date of an ISO instant. */
     day: (instant) => format.date(fromLocalDate(new Date(instant))),
     time: (instant) => getTimeFormat(locale).format(new Date(instant)),
-    /** Totals from `sumByCurrency`, which are never added to each other. */
-    totals: (totals) =>
-      totals.map(({ amount, currency }) => format.money(amount, currency)).join(" + "),
     size: (bytes) =>
       bytes < KILOBYTE ** 2
         ? t("common.kilobytes", { size: format.number(Math.ceil(bytes / KILOBYTE)) })

@@ -75,19 +75,19 @@ const renderWarranty = ({ t, format }, warranty) =>
     ${renderKnownFacts([
       { label: t("provider"), value: warranty.provider },
       { label: t("policyNumber"), value: warranty.policyNumber, code: true },
-      { label: t("startDate"), value: format.date(warranty.startDate) },
+      { label: t("startDate"), value: format.dateOf(warranty, "startDate") },
       {
         label: t("endDate"),
-        value: warranty.lifetime ? t("lifetime") : format.date(warranty.endDate),
+        value: warranty.lifetime ? t("lifetime") : format.dateOf(warranty, "endDate"),
       },
     ])}
     <p class="source">${typed(warranty.coverage)}</p>`;
 
-const renderEntry = (format, { date, summary, provider }) =>
+const renderEntry = (format, entry) =>
   html`<tr>
-    <td class="narrow">${format.date(date)}</td>
-    <td>${typed(summary)}</td>
-    <td>${typed(provider)}</td>
+    <td class="narrow">${format.dateOf(entry, "date")}</td>
+    <td>${typed(entry.summary)}</td>
+    <td>${typed(entry.provider)}</td>
   </tr>`;
 
 const renderHistory = ({ t, format }, entries) =>

@@ -1,8 +1,9 @@
+import { z } from "zod";
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { overwrite } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
 import { copyRecords } from "../../../schema/copyRecords.js";
-import { id } from "../../../schema/fieldRules.js";
+import { date, id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { buildItemQueries, selectFields } from "../../../schema/selectRecords.js";
 import { findAll } from "../../../store/queries.js";
@@ -14,11 +15,11 @@ import { TYPES } from "../catalog/equipment.js";
 import { addItem } from "./items.js";
 
 /** An item's tasks are inactive for as long as the item is retired. */
-const retireItem = async (ctx, item, retiredDate) => {
+const markRetired = async (ctx, item, retiredDate) => {
   for (const task of await ctx.db.find("tasks", { itemId: item.id })) {
     ctx.db.put("tasks", { ...overwrite(ctx, task, { active: false }), paused: !task.active });
   }
-  ctx.db.put("items", { ...item, retiredDate });
+  return ctx.db.put("items", { ...item, retiredDate });
 };
 
 const addSuccessor = async (ctx, old, values) => {
@@ -57,12 +58,21 @@ export const replaceItem = withDisclosures(
       }
       const successor = await addSuccessor(ctx, old, { ...values, id: successorId, installDate });
       await copyItemRows(ctx, old, successor);
-      await retireItem(ctx, old, installDate);
+      await markRetired(ctx, old, installDate);
       await substituteOfferedItem(ctx, old, [old.id, successor.id]);
       return successor;
     },
   }),
 );
+
+/** Retires an item that has no successor, such as one that was sold. */
+export const retireItem = defineUpdateCommand({
+  table: "items",
+  capability: "edit",
+  input: z.object({ retiredDate: date }),
+  run: (ctx, item, { retiredDate }) =>
+    item.retiredDate ? item : markRetired(ctx, item, retiredDate),
+});
 
 /** Puts a retired item back in service with the tasks that were active. Its successor stays. */
 export const reinstateItem = defineUpdateCommand({

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { COPIES, FULL_COPIES, READERS } from "../../../schema/destinations.js";
 import { amount, currency, date, id, instant, optional, text } from "../../../schema/fieldRules.js";
-import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
+import { createPrecisionRule, notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { CATEGORIES, TYPES } from "../catalog/equipment.js";
 
 const OUTSIDE_TRASH = { filter: ({ deletedAt }) => !deletedAt };
@@ -83,6 +83,11 @@ export const items = defineEntity({
     manufactureDate: { rule: optional(date), input: true, readers: READERS, copies: FULL_COPIES },
     price: { rule: optional(amount), input: true, ...COST },
     currency: { rule: optional(currency), ...COST },
+    precision: {
+      rule: createPrecisionRule(["purchaseDate", "installDate", "manufactureDate", "price"]),
+      input: true,
+      ...SERIAL_FACT,
+    },
     notes: {
       rule: notesRule,
       input: true,

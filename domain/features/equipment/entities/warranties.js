@@ -2,7 +2,7 @@ import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { FULL_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { date, id, optional, text } from "../../../schema/fieldRules.js";
-import { JOB_REFERENCE } from "../../../schema/fieldTypes.js";
+import { createPrecisionRule, JOB_REFERENCE } from "../../../schema/fieldTypes.js";
 
 const TERM = { readers: ["link", "handbook"], copies: [...FULL_COPIES, "delivery"] };
 
@@ -31,6 +31,7 @@ export const warranties = defineEntity({
     startDate: { rule: date, input: true, ...TERM },
     endDate: { rule: optional(date), input: true, ...TERM },
     lifetime: { rule: z.boolean(), input: true, default: false, ...TERM },
+    precision: { rule: createPrecisionRule(["startDate", "endDate"]), input: true, ...TERM },
     phone: { rule: optional(text(40)), ...CLAIM_DETAIL },
     policyNumber: { rule: optional(text(80)), ...CLAIM_DETAIL },
     coverage: { rule: optional(text(2000)), ...CLAIM_DETAIL },

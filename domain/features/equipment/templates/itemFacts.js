@@ -17,7 +17,7 @@ const wording = createWording({
     months_other: "{{count}} months",
     installDate: "Installed",
     purchaseDate: "Purchased",
-    retiredDate: "Replaced",
+    retiredDate: "Retired",
     lastService: "Last service",
     lastRepair: "Last repair",
     sameVisit: "Same as the last service",
@@ -50,7 +50,7 @@ const wording = createWording({
     months_many: "{{count}} شهرًا",
     installDate: "تاريخ التركيب",
     purchaseDate: "تاريخ الشراء",
-    retiredDate: "تاريخ الاستبدال",
+    retiredDate: "تاريخ الخروج من الخدمة",
     lastService: "آخر خدمة",
     lastRepair: "آخر إصلاح",
     sameVisit: "هو نفسه آخر خدمة",
@@ -79,7 +79,7 @@ export const labelFacts = (item, language) => {
   const t = wording(language);
   const dated = (field) => ({
     label: t(field),
-    value: item[field] && formatFor(language).date(item[field]),
+    value: item[field] && formatFor(language).dateOf(item, field),
   });
   return [
     { label: t("brand"), value: item.brand },
@@ -91,10 +91,12 @@ export const labelFacts = (item, language) => {
 };
 
 export const warrantyFact = (warranty, language) => {
-  const { provider, coversWork, lifetime, startDate, endDate, status } = warranty;
+  const { provider, coversWork, lifetime, status } = warranty;
   const t = wording(language);
-  const date = status === "upcoming" ? startDate : !lifetime && endDate;
-  const value = date ? t(status, { date: formatFor(language).date(date) }) : t("lifetime");
+  const field = status === "upcoming" ? "startDate" : !lifetime && "endDate";
+  const value = field
+    ? t(status, { date: formatFor(language).dateOf(warranty, field) })
+    : t("lifetime");
   return { label: t(coversWork ? "workWarranty" : "warranty"), value, detail: provider };
 };
 
@@ -103,7 +105,7 @@ export const careFacts = ({ lastService, lastRepair, warranties }, language) => 
   const t = wording(language);
   const describe = (entry) =>
     entry
-      ? { value: formatFor(language).date(entry.date), detail: entry.summary }
+      ? { value: formatFor(language).dateOf(entry, "date"), detail: entry.summary }
       : { value: t("noneRecorded") };
   const repair = lastService?.kind === "repair" ? { value: t("sameVisit") } : describe(lastRepair);
   const cover = warranties.map((warranty) => warrantyFact(warranty, language));

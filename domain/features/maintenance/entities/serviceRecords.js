@@ -4,6 +4,7 @@ import { FULL_COPIES, NO_COPIES, READERS } from "../../../schema/destinations.js
 import { amount, currency, date, id, optional, text } from "../../../schema/fieldRules.js";
 import {
   composedText,
+  createPrecisionRule,
   JOB_REFERENCE,
   notesRule,
   OPTIONAL_FILE,
@@ -77,6 +78,12 @@ export const serviceRecords = defineEntity({
       ...COST,
     },
     currency: { rule: optional(currency), readers: ["maintainer", "handbook"], ...COST },
+    precision: {
+      rule: createPrecisionRule(["date", "cost"]),
+      input: true,
+      readers: READERS,
+      copies: FULL_COPIES,
+    },
     provider: {
       rule: optional(text(80)),
       input: true,

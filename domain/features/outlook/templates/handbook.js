@@ -27,7 +27,7 @@ const wording = createWording({
     source: "From the owner's own records. This is not an inspection or a valuation.",
     property: "The property",
     equipment: "Equipment",
-    retired: "Replaced equipment",
+    retired: "Retired equipment",
     otherRepairs: "Other repairs",
     price: "Price",
     date: "Date",
@@ -46,7 +46,7 @@ const wording = createWording({
     source: "من سجلات المالك نفسه. هذا ليس تقرير فحص ولا تقييمًا.",
     property: "العقار",
     equipment: "المعدات",
-    retired: "المعدات المستبدلة",
+    retired: "المعدات الخارجة من الخدمة",
     otherRepairs: "إصلاحات أخرى",
     price: "السعر",
     date: "التاريخ",
@@ -60,13 +60,13 @@ const wording = createWording({
 
 const entryRow = ({ t, format, costs }, entry) =>
   html`<tr>
-    <td class="narrow">${format.date(entry.date)}</td>
+    <td class="narrow">${format.dateOf(entry, "date")}</td>
     <td class="narrow">${t(entry.kind)}</td>
     <td>
       ${typed(entry.summary)}
       <p class="muted">${typed(entry.provider)}</p>
     </td>
-    ${costs && html`<td class="figure">${entry.cost && format.money(entry.cost, entry.currency)}</td>`}
+    ${costs && html`<td class="figure">${entry.cost && format.moneyOf(entry, "cost")}</td>`}
   </tr>`;
 
 const history = (book, entries) =>
@@ -91,7 +91,7 @@ const factsOf = ({ t, format, costs, language, today, warrantiesOf }, item) => {
   }));
   return [
     ...labelFacts(label, language),
-    costs && item.price && { label: t("price"), value: format.money(item.price, item.currency) },
+    costs && item.price && { label: t("price"), value: format.moneyOf(item, "price") },
     ...cover.map((warranty) => warrantyFact(warranty, language)),
   ].filter(Boolean);
 };
@@ -149,9 +149,7 @@ const walkThrough = ({ language }, { items, units }) => {
 const totalFacts = ({ t, format }, home) => {
   const expenses = expensesOf(home);
   const totalOf = (kind) =>
-    sumByCurrency(expenses.filter((expense) => expense.kind === kind))
-      .map(({ amount, currency }) => format.money(amount, currency))
-      .join(" + ");
+    format.totals(sumByCurrency(expenses.filter((expense) => expense.kind === kind)));
   return ["purchase", "upkeep"]
     .map((kind) => ({ label: t(kind), value: totalOf(kind) }))
     .filter(({ value }) => value);

@@ -42,10 +42,7 @@ const wording = createWording({
   },
 });
 
-const formatTotal = (format, items) =>
-  sumPrices(items)
-    .map(({ amount, currency }) => format.money(amount, currency))
-    .join(" + ");
+const formatTotal = (format, items) => format.totals(sumPrices(items));
 
 const renderItem = ({ t, format, language, today, photos, getReceipts }, item) => {
   const receiptNumbers = getReceipts(item).map((receipt) => formatReceiptNumber(receipt, language));

@@ -23,9 +23,10 @@ const fact = (label, value) =>
     ${value}
   </div>`;
 
-const describeWarranty = ({ lifetime, startDate, endDate }, visitDate, { t, format }) => {
-  if (startDate > visitDate) return t("starts", { date: format.date(startDate) });
-  return lifetime ? t("lifetime") : t("until", { date: format.date(endDate) });
+const describeWarranty = (warranty, visitDate, { t, format }) => {
+  const { lifetime, startDate } = warranty;
+  if (startDate > visitDate) return t("starts", { date: format.dateOf(warranty, "startDate") });
+  return lifetime ? t("lifetime") : t("until", { date: format.dateOf(warranty, "endDate") });
 };
 
 const pieceCard = (piece, visitDate, press) => {
@@ -41,7 +42,7 @@ const pieceCard = (piece, visitDate, press) => {
     </p>
     <div class="facts">
       ${fact(t("model"), code(model))} ${fact(t("serial"), code(serial))}
-      ${fact(t("installed"), installDate && format.date(installDate))}
+      ${fact(t("installed"), installDate && format.dateOf(piece, "installDate"))}
       ${fact(t("warranty"), warranty && describeWarranty(warranty, visitDate, press))}
     </div>
     ${renderParagraphs(summary, () => mark("work", summary))}

@@ -25,8 +25,8 @@ export default function EntryRow({ row: entry, alone, ...props }) {
     >
       <Text variant="small" tone="muted" lines={2}>
         {dotted(
-          format.date(entry.date),
-          entry.cost && format.money(entry.cost, entry.currency),
+          format.dateOf(entry, "date"),
+          entry.cost && format.moneyOf(entry, "cost"),
           entry.provider,
         )}
       </Text>

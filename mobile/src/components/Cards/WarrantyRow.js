@@ -18,7 +18,7 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const navigation = useNavigation();
   const format = useFormat();
   const status = warrantyStatus(warranty, useToday());
-  const end = warranty.lifetime ? t("warranty.lifetime") : format.date(warranty.endDate);
+  const end = warranty.lifetime ? t("warranty.lifetime") : format.dateOf(warranty, "endDate");
   const openDocument = () => navigation.navigate("Document", { id: warranty.documentId });
   const edit = () => navigation.navigate("WarrantyEditor", { id: warranty.id });
   const editable = usePermission("edit", warranty);
@@ -27,7 +27,7 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   return (
     <Row
       title={warranty.provider ?? t("warranty.one")}
-      subtitle={`${format.date(warranty.startDate)} – ${end}`}
+      subtitle={`${format.dateOf(warranty, "startDate")} – ${end}`}
       trailing={
         warranty.documentId ? (
           <IconButton

@@ -17,7 +17,7 @@ function WarrantyNotice({ warranty }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { getValues } = useFormContext();
-  const { id: warrantyId, itemId, phone, lifetime, endDate, coverage } = warranty;
+  const { id: warrantyId, itemId, phone, lifetime, coverage } = warranty;
   const isStillInForce = isInForce(warranty, useToday());
   const canClaim = usePermission("edit", warranty);
   const openClaim = useRecords(selectItemClaims, itemId)
@@ -39,7 +39,7 @@ function WarrantyNotice({ warranty }) {
   ];
   const term = lifetime
     ? t("warranty.lifetime")
-    : t("warranty.until", { date: format.date(endDate) });
+    : t("warranty.until", { date: format.dateOf(warranty, "endDate") });
   return (
     <Notice
       tone="success"

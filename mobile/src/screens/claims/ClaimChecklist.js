@@ -49,7 +49,7 @@ export default function ClaimChecklist({ claim }) {
     { label: t("claim.serial"), value: serial, route: itemEditor },
     {
       label: t(`claim.${dateField}`),
-      value: item[dateField] && format.date(item[dateField]),
+      value: item[dateField] && format.dateOf(item, dateField),
       route: itemEditor,
     },
     {

@@ -29,8 +29,10 @@ function CoverageFields({ warranties }) {
   const [faultDate, warrantyId] = useWatch({ name: ["faultDate", "warrantyId"] });
   const chosen = warranties.find(({ id }) => id === warrantyId);
   const isOutsideTerm = Boolean(chosen && faultDate) && !isInForce(chosen, faultDate);
-  const describeTerm = ({ lifetime, endDate }) =>
-    lifetime ? t("warranty.lifetime") : t("warranty.until", { date: format.date(endDate) });
+  const describeTerm = (warranty) =>
+    warranty.lifetime
+      ? t("warranty.lifetime")
+      : t("warranty.until", { date: format.dateOf(warranty, "endDate") });
   const options = warranties.map((warranty) => ({
     value: warranty.id,
     label: dotted(warranty.provider, describeTerm(warranty)),

@@ -7,7 +7,7 @@ export default function ItemFacts({ item }) {
   const format = useFormat();
   const getDateFact = (field) => ({
     label: t(`item.${field}`),
-    value: item[field] && format.date(item[field]),
+    value: item[field] && format.dateOf(item, field),
   });
   return (
     <Facts
@@ -17,7 +17,7 @@ export default function ItemFacts({ item }) {
         { label: t("item.serial"), value: item.serial, code: true },
         getDateFact("installDate"),
         getDateFact("purchaseDate"),
-        { label: t("item.price"), value: item.price && format.money(item.price, item.currency) },
+        { label: t("item.price"), value: item.price && format.moneyOf(item, "price") },
         { label: t("common.notes"), value: item.notes },
       ]}
     />

@@ -4,6 +4,7 @@ import {
   warrantyStatus,
 } from "@tendbook/domain/features/equipment/warranty.js";
 import { sumByCurrency } from "@tendbook/domain/utils/money.js";
+import { selectAmount } from "@tendbook/domain/utils/precision.js";
 import { useTranslation } from "react-i18next";
 import { WARRANTY_LOOKS } from "../../components/Cards";
 import { Stats } from "../../components/Common";
@@ -14,23 +15,23 @@ import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
-const selectSummary = (view, { id: itemId, price, currency }, today) => {
-  const costs = view
-    .find("serviceRecords", { itemId })
-    .map((entry) => ({ amount: entry.cost, currency: entry.currency }));
+const selectSummary = (view, item, today) => {
+  const itemId = item.id;
+  const costs = view.find("serviceRecords", { itemId }).map((entry) => selectAmount(entry, "cost"));
   return {
     warranty: selectMainWarranty(view.find("warranties", { itemId }), today),
     next: selectItemTasks(view, itemId).find(({ active }) => active),
     upkeep: sumByCurrency(costs),
-    total: sumByCurrency([{ amount: price, currency }, ...costs]),
+    total: sumByCurrency([selectAmount(item, "price"), ...costs]),
   };
 };
 
-const describeTerm = ({ t, format }, { startDate, endDate, lifetime }, status) => {
-  if (status === "upcoming") return t("warranty.starts", { date: format.date(startDate) });
-  if (lifetime) return t("warranty.lifetime");
+const describeTerm = ({ t, format }, warranty, status) => {
+  if (status === "upcoming")
+    return t("warranty.starts", { date: format.dateOf(warranty, "startDate") });
+  if (warranty.lifetime) return t("warranty.lifetime");
   return t(status === "expired" ? "warranty.ended" : "warranty.until", {
-    date: format.date(endDate),
+    date: format.dateOf(warranty, "endDate"),
   });
 };
 
@@ -41,7 +42,7 @@ const describeWarranty = ({ t, format, today }, warranty) => {
   return { ...WARRANTY_LOOKS[status], value: t(`warranty.status.${status}`), detail };
 };
 
-/** Age, warranty, cost so far and what is due next, or when the item was replaced. */
+/** Age, warranty, cost so far and what is due next, or when the item was retired. */
 export default function ItemStats({ item }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -63,7 +64,7 @@ export default function ItemStats({ item }) {
     : { value: t("item.nothingPlanned") };
   const retired = item.retiredDate && {
     icon: "archive-outline",
-    label: t("replace.replaced"),
+    label: t("replace.retiredDate"),
     value: format.date(item.retiredDate),
   };
 

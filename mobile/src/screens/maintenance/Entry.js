@@ -46,14 +46,14 @@ function Entry({ row: entry }) {
 
   return (
     <Screen title={t("entry.one")} actions={[editable && edit, removable && remove]}>
-      <Headline {...look} title={entry.summary} subtitle={format.date(entry.date)}>
+      <Headline {...look} title={entry.summary} subtitle={format.dateOf(entry, "date")}>
         <Pill tone={look.tone} label={t(`entry.kinds.${entry.kind}`)} />
         <SyncMark id={entry.id} />
       </Headline>
       <Photos keys={entry.photoKeys ?? []} />
       <Facts
         facts={[
-          { label: t("entry.cost"), value: entry.cost && format.money(entry.cost, entry.currency) },
+          { label: t("entry.cost"), value: entry.cost && format.moneyOf(entry, "cost") },
           { label: t("entry.provider"), value: entry.provider },
           { label: t("entry.doneBy"), value: entry.doneBy },
           { label: t("common.notes"), value: entry.notes },

@@ -40,7 +40,7 @@ function Inventory({ row: property }) {
   const describeItems = (items) =>
     dotted(
       t("handbook.items", { count: items.length }),
-      ...sumPrices(items).map(({ amount, currency }) => format.money(amount, currency)),
+      ...sumPrices(items).map((total) => format.totals([total])),
     );
   const makePdf = () => {
     const itemIds = chosenItems.map((item) => item.id);

@@ -30,7 +30,7 @@ function Charts({ spending, currency }) {
   const format = useFormat();
   const [chosenYear, setChosenYear] = useState(null);
   const period = spending.years.find(({ year }) => year === chosenYear) ?? spending;
-  const { year, total, undated } = period;
+  const { year, total, isEstimate, undated } = period;
   const money = (amount) => format.money(amount, currency);
   return (
     <Card>
@@ -38,7 +38,7 @@ function Charts({ spending, currency }) {
         <Text variant="small" tone="muted">
           {year ? t("spending.inYear", { year }) : t("spending.allYears")}
         </Text>
-        <Text style={TYPE.title}>{money(total)}</Text>
+        <Text style={TYPE.title}>{format.totals([{ amount: total, currency, isEstimate }])}</Text>
       </View>
       <YearColumns years={spending.years} money={money} value={year} onChange={setChosenYear} />
       <CategoryBars period={period} money={money} />
