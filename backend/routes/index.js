@@ -1,4 +1,5 @@
 import accountsRoutes from "./accountsRoutes.js";
+import billingRoutes from "./billingRoutes.js";
 import businessRoutes from "./businessRoutes.js";
 import checklistsRoutes from "./checklistsRoutes.js";
 import claimsRoutes from "./claimsRoutes.js";
@@ -36,6 +37,7 @@ export const ROUTES_FOR_ANYONE = [
 export const ROUTES_FOR_USERS = [
   syncRoutes,
   accountsRoutes,
+  billingRoutes,
   businessRoutes,
   checklistsRoutes,
   claimsRoutes,

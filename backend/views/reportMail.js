@@ -1,8 +1,9 @@
 import { compareWork, hasChanges } from "@tendbook/domain/features/business/workSnapshot.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { describeReplacement } from "@tendbook/domain/features/reports/templates/index.js";
-import { formatFor } from "@tendbook/domain/templates/format.js";
+import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
+import { describeAmountDue } from "./amountDue.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({
@@ -11,7 +12,6 @@ const wording = createWording({
     invoice: "Service report and invoice {{number}} from {{firm}}",
     attached: "Hello {{customer}}. The report of the visit on {{date}} is attached.",
     changed: "Part of it was changed after it was signed. The report marks each change.",
-    total: "Total: {{total}}",
     keep: "To keep it with your home's own records, sign in to Tendbook with {{email}}. It will be waiting there. {{firm}} sees nothing of your home.",
     open: "Keep this record",
     voidSubject: "Invoice {{number}} from {{firm}} is void",
@@ -25,7 +25,6 @@ const wording = createWording({
     invoice: "تقرير خدمة وفاتورة {{number}} من {{firm}}",
     attached: "مرحبًا {{customer}}. مرفق تقرير الزيارة بتاريخ {{date}}.",
     changed: "تغيّر جزء منه بعد توقيعه، ويشير التقرير إلى كل تغيير.",
-    total: "الإجمالي: {{total}}",
     keep: "لحفظه مع سجلات منزلك، سجّل الدخول إلى Tendbook بالعنوان {{email}} وستجده بانتظارك. لا ترى {{firm}} شيئًا من منزلك.",
     open: "احفظ هذا السجل",
     voidSubject: "الفاتورة {{number}} من {{firm}} ملغاة",
@@ -36,23 +35,23 @@ const wording = createWording({
 });
 
 /** Returns `message` with the sheet's PDF attached, and with replies going to the firm. */
-const addPdfAndReplyTo = (message, { firm }, { name }, bytes) => ({
+export const addPdfAndReplyTo = (message, { firm }, { name }, bytes) => ({
   ...message,
   ...(firm.email && { replyTo: { name: firm.name, address: firm.email } }),
   attachments: [{ filename: name, contentType: PDF, content: bytes }],
 });
 
 export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
-  const t = wording(language);
-  const format = formatFor(language);
-  const { number, firm, customer, date, totals, currency } = sheet;
+  const t = wording(language, sheet.firm.country);
+  const format = formatForCountry(language, sheet.firm.country);
+  const { number, firm, customer, date } = sheet;
   const message = mailLayout({
     language,
     subject: t(number ? "invoice" : "report", { number, firm: firm.name }),
     paragraphs: [
       t("attached", { customer: customer.name, date: format.date(date) }),
       hasChanges(compareWork(sheet.signature.work, sheet)) && t("changed"),
-      t("total", { total: format.money(totals.total, currency) }),
+      describeAmountDue(sheet, language),
       describeReplacement(sheet, language),
       number && firm.invoiceTerms,
       t("keep", { email, firm: firm.name }),
@@ -63,8 +62,8 @@ export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
 };
 
 export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
-  const t = wording(language);
-  const format = formatFor(language);
+  const t = wording(language, sheet.firm.country);
+  const format = formatForCountry(language, sheet.firm.country);
   const values = {
     customer: sheet.customer.name,
     firm: sheet.firm.name,

@@ -60,7 +60,8 @@ const JOBS = [
     problem: "Sump pump hums but does not start",
     at: [0, "07:45"],
     summary: "Freed the float and replaced the check valve",
-    lines: [part("Check valve", 1, "24.75"), hours(0.75)],
+    lines: [part("Check valve", 1, "24.75"), hours(0.75), part("Returning customer", 1, "-10")],
+    deposit: "40",
     steps: SENT,
   },
   { customer: "omar", problem: "Outdoor unit ices over", at: [0, "14:30"] },
@@ -90,13 +91,14 @@ const addCustomer = async ({ run, day, upload }, businessId, { address, items, .
 };
 
 const work = async (
-  { run, upload },
+  { run, day, upload },
   { id, itemIds },
-  { summary, lines, notes = [], photo, steps = [] },
+  { summary, lines, deposit, notes = [], photo, steps = [] },
 ) => {
   await run("startJob", { id });
   await run("recordWork", { id, itemId: itemIds[0], summary });
   for (const line of lines) await run("addJobLine", { ...line, jobId: id });
+  if (deposit) await run("addPayment", { jobId: id, date: day(-2), amount: deposit });
   for (const note of notes) await run("addJobNote", { ...note, jobId: id });
   if (photo)
     await run("addJobPhoto", {
@@ -111,7 +113,9 @@ const work = async (
 const seed = async ([owner, technician]) => {
   const business = await owner.run("addBusiness", {
     name: "Harbor Heating",
-    taxRate: "0.0825",
+    country: "US",
+    taxes: [{ name: "Sales tax", rate: "0.0825" }],
+    paymentDays: 14,
     logoKey: await owner.upload("logo.png", await drawPng(240, 240, LOGO)),
     address: "300 Dock Street, Portland",
     phone: "(503) 555-0100",

@@ -1,5 +1,5 @@
 import { invalid } from "../errors/refusal.js";
-import { isAmbiguousAmount, readAmount } from "../utils/money.js";
+import { isAmbiguousAmount, readSignedAmount } from "../utils/money.js";
 
 /** A job's line has no currency of its own, but its job is saved with it. */
 const findWrittenCurrency = (draft) =>
@@ -15,7 +15,7 @@ export const checkAmbiguousAmounts = ({ input, cleaned, row, draft }) => {
     typeof typed === "string" &&
     typed.includes(",") &&
     typed !== cleaned[name] &&
-    readAmount(typed).value === cleaned[name];
+    readSignedAmount(typed).value === cleaned[name];
   const errors = Object.entries(input ?? {})
     .filter(isTypedAmount)
     .filter(([, typed]) => isAmbiguousAmount(typed, row?.currency ?? findWrittenCurrency(draft)))

@@ -27,6 +27,9 @@ export const defineCommand = ({ capability, run, ...options }) => {
   return { ...options, capability, run: (ctx, input) => run({ ...ctx, capability }, input) };
 };
 
+/** True on the server for a command that a device has already run, on records that may be stale. */
+export const wasQueued = ({ now, receivedAt }) => now < receivedAt;
+
 const isRepeat = async ({ db, viewer, capability }, table, existing) =>
   isPermitted(viewer, capability, existing) &&
   Boolean(await visibleTo(db, viewer, table, existing));

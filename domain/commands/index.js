@@ -1,5 +1,6 @@
 // Every write that Tendbook knows. Outboxes store these names, so a name never changes.
 export * from "../features/accounts/commands/index.js";
+export * from "../features/billing/commands/index.js";
 export * from "../features/business/commands/index.js";
 export * from "../features/checklists/commands/index.js";
 export * from "../features/claims/commands/index.js";

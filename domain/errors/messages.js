@@ -1,4 +1,5 @@
 import accounts from "../features/accounts/errors.js";
+import billing from "../features/billing/errors.js";
 import business from "../features/business/errors.js";
 import checklists from "../features/checklists/errors.js";
 import claims from "../features/claims/errors.js";
@@ -23,6 +24,7 @@ import general from "./general.js";
 export const MESSAGES = {
   ...general,
   ...accounts,
+  ...billing,
   ...business,
   ...checklists,
   ...claims,

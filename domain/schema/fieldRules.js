@@ -1,7 +1,7 @@
 import punycode from "punycode.js";
 import { z } from "zod";
 import { dateIn } from "../utils/dates.js";
-import { readAmount } from "../utils/money.js";
+import { readAmount, readSignedAmount } from "../utils/money.js";
 import { asciiDigits, readDecimal } from "../utils/numbers.js";
 
 // Every rule accepts its own output unchanged, because the server checks again what a device
@@ -33,6 +33,8 @@ const typedNumber = (read) =>
   });
 
 export const amount = typedNumber((typed) => readAmount(typed));
+
+export const signedAmount = typedNumber(readSignedAmount);
 
 export const wholeNumber = (min, max) =>
   typedNumber((typed) => {

@@ -1,4 +1,5 @@
 import * as accounts from "../features/accounts/entities.js";
+import * as billing from "../features/billing/entities.js";
 import * as business from "../features/business/entities.js";
 import * as checklists from "../features/checklists/entities.js";
 import * as claims from "../features/claims/entities.js";
@@ -20,6 +21,7 @@ const DECLARED_ENTITIES = {
   ...accounts,
   ...business,
   ...checklists,
+  ...billing,
   ...claims,
   ...contacts,
   ...equipment,

@@ -77,3 +77,7 @@ const createFormat = (locale) => {
 const formats = new Map();
 
 export const formatFor = (locale) => entryOf(formats, locale, () => createFormat(locale));
+
+/** The formats of a firm's document. A firm may have no `country`. */
+export const formatForCountry = (language, country) =>
+  formatFor(country ? buildLocale(language, country) : language);

@@ -1,10 +1,10 @@
 import { LIGHT } from "./brand.js";
+import { getPaperSize } from "./countries.js";
 import { directionOf } from "./format.js";
 import { html } from "./html.js";
 
 const SHARED_STYLES = html`<style>
   @page {
-    size: A4;
     margin: 16mm 16mm 18mm;
     @bottom-left {
       content: "Tendbook";
@@ -125,14 +125,22 @@ export const photoRows = (keys, pictures) =>
     ${keys.map((key) => pictures[key] && html`<img src="${pictures[key]}" alt="" />`)}
   </div>`;
 
-/** A whole A4 document in Tendbook's look. `styles` is a style element of the document's own. */
-export const printPage = ({ language, title, styles, body }) =>
+/**
+ * A whole document in Tendbook's look, on the paper of `country` or else on A4. `styles` is a style
+ * element of the document's own.
+ */
+export const printPage = ({ language, country, title, styles, body }) =>
   String(
     html`<!doctype html>
       <html lang="${language}" dir="${directionOf(language)}">
         <head>
           <meta charset="utf-8" />
           <title>${title}</title>
+          <style>
+            @page {
+              size: ${getPaperSize(country)};
+            }
+          </style>
           ${SHARED_STYLES} ${styles}
         </head>
         <body>

@@ -1,16 +1,31 @@
 import { createInstance } from "i18next";
+import { toAmericanSpelling, usesAmericanSpelling } from "./countries.js";
+
+const mapSentences = (sentences, convert) =>
+  Object.fromEntries(
+    Object.entries(sentences).map(([key, value]) => [
+      key,
+      typeof value === "string" ? convert(value) : mapSentences(value, convert),
+    ]),
+  );
 
 /**
  * Takes a page's, mail's or PDF's sentences as `{ en, ar }`, and returns a function from a
- * language to its `t`. Values are not escaped here, because `html` escapes them.
+ * language, and for a firm's document its country, to the `t`. `en` is in British spelling.
+ * Values are not escaped here, because `html` escapes them.
  */
 export const createWording = ({ en, ar }) => {
   const i18n = createInstance();
   i18n.init({
-    resources: { en: { translation: en }, ar: { translation: ar } },
+    resources: {
+      en: { translation: en },
+      "en-US": { translation: mapSentences(en, toAmericanSpelling) },
+      ar: { translation: ar },
+    },
     fallbackLng: "en",
     initAsync: false,
     interpolation: { escapeValue: false },
   });
-  return (language) => i18n.getFixedT(language);
+  return (language, country) =>
+    i18n.getFixedT(language === "en" && usesAmericanSpelling(country) ? "en-US" : language);
 };

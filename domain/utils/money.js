@@ -1,5 +1,5 @@
 import Big from "big.js";
-import { readDecimal } from "./numbers.js";
+import { asciiDigits, readDecimal } from "./numbers.js";
 
 export const MAX_AMOUNT = 999_999_999;
 
@@ -16,13 +16,37 @@ export const readAmount = (typed, decimalMark) => {
   return value.gt(MAX_AMOUNT) ? { error: `too_big:${MAX_AMOUNT}` } : { value: value.toFixed(2) };
 };
 
+/** A minus sign before the first digit, as in "-$5" or "$-5", or an accountant's brackets. */
+const NEGATIVE_AMOUNT = /^([^\d.,]*)[-−–](.+)$|^\((.+)\)$/;
+
+/** Splits a typed amount into `isNegative` and the `magnitude` that is left. */
+export const splitSign = (typed) => {
+  if (typeof typed === "number") return { isNegative: typed < 0, magnitude: Math.abs(typed) };
+  const match = NEGATIVE_AMOUNT.exec(asciiDigits(typed).trim());
+  return { isNegative: Boolean(match), magnitude: match ? match.slice(1).join("") : typed };
+};
+
+export const negateAmount = (amount) => new Big(amount).neg().toFixed(2);
+
+/** Like `readAmount`, for one that may be negative. */
+export const readSignedAmount = (typed) => {
+  const { isNegative, magnitude } = splitSign(typed);
+  const { value, error } = readAmount(magnitude);
+  if (error) return { error };
+  return { value: isNegative ? negateAmount(value) : value };
+};
+
+/** Adds up decimal strings or Bigs, into a Big. */
+export const sumDecimals = (values) =>
+  values.reduce((total, value) => total.plus(value), new Big(0));
+
 /** The currencies with three minor digits in ISO 4217. */
 const THREE_DECIMAL_CURRENCIES = ["BHD", "IQD", "JOD", "KWD", "LYD", "OMR", "TND"];
 
 /** True for text such as "45,500", which in dinars can mean 45500 or 45.5. */
 export const isAmbiguousAmount = (typed, currency) =>
   THREE_DECIMAL_CURRENCIES.includes(currency) &&
-  readDecimal(typed, { places: 3 }).error === "ambiguous_number";
+  readDecimal(splitSign(typed).magnitude, { places: 3 }).error === "ambiguous_number";
 
 /**
  * Adds up `{ amount, currency }` entries into one total for each currency. A total `isEstimate`

@@ -1,4 +1,5 @@
 import accounts from "./accounts.js";
+import billing from "./billing.js";
 import business from "./business.js";
 import checklists from "./checklists.js";
 import claims from "./claims.js";
@@ -48,6 +49,7 @@ export const AREAS = [
   search,
   business,
   checklists,
+  billing,
   claims,
   contacts,
   reports,

@@ -62,7 +62,7 @@ test("a job is worked and signed offline, across a reload, and joins the custome
   await person.fill({ "What was done": "Replaced the igniter" });
   await person.tap("Save");
   await person.tap("Add part");
-  await person.tap(/^Igniter Last charged at \$15\.00/);
+  await person.tap(/^Igniter \$15\.00/);
   await person.tap("Save");
   await addNoteAndPhoto(person);
 

@@ -30,6 +30,7 @@ const listScalars = (count, minLength) => [
   count.toString(16).padStart(minLength, "0"),
   `https://example.test/${toLetters(count)}`,
   "EUR",
+  "FR",
   "Europe/Paris",
   "0.25",
   3,

@@ -149,7 +149,14 @@ export const EDITS = {
     addPhoto("addPointPhoto", ({ jobChecklist }) => ({ id: jobChecklist.id, label: "Burners" })),
   ],
   jobLines: [create("addJobLine", ({ job }) => ({ jobId: job.id, ...IGNITER }))],
-  linePrices: [editText("editJobLine", "description", ({ jobLine }) => jobLine)],
+  linePrices: [
+    editText("editJobLine", "description", ({ jobLine }) => jobLine),
+    run("editPrice", ({ price }, n) => ({ id: price.id, unitPrice: n })),
+  ],
+  payments: [
+    create("addPayment", ({ job }, n) => ({ jobId: job.id, date: getDate(n), amount: 1 })),
+    run("markInvoicePaid", ({ invoice }, n) => ({ id: invoice.id, date: getDate(n) })),
+  ],
   jobNotes: [create("addJobNote", ({ job }, n) => ({ jobId: job.id, text: `Note ${n}` }))],
   jobWork: [
     run("recordWork", ({ job, siteItem }, n) => ({

@@ -1,5 +1,6 @@
 import { createMailListener } from "../../services/mail/deliverMail.js";
 import accounts from "./accounts.js";
+import billing from "./billing.js";
 import business from "./business.js";
 import portability from "./handovers.js";
 import housekeeping from "./housekeeping.js";
@@ -13,7 +14,7 @@ import reports from "./reports.js";
  * `chores` run as `chore(dependencies)` every minute, in every server process. Its `mails` map each
  * kind of mail to a composer: see `createMailListener`.
  */
-const AREAS = [housekeeping, accounts, business, reports, rentals, reminders, portability];
+const AREAS = [housekeeping, accounts, billing, business, reports, rentals, reminders, portability];
 
 const gather = (pick) => Object.assign({}, ...AREAS.map(pick));
 

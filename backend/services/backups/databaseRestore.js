@@ -1,4 +1,5 @@
 import { overwrite } from "@tendbook/domain/commands/rows.js";
+import { getInvoiceCounter } from "@tendbook/domain/features/business/invoice.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { removeWhere } from "../../sync/endedFeeds.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
@@ -9,7 +10,10 @@ const skipInvoiceNumbers = async (tx, skipCount) => {
   const businesses = await tx.find("businesses", {});
   await tx.put(
     "businesses",
-    businesses.map((business) => ({ ...business, lastInvoice: business.lastInvoice + skipCount })),
+    businesses.map((business) => ({
+      ...business,
+      lastInvoice: getInvoiceCounter(business) + skipCount,
+    })),
   );
 };
 

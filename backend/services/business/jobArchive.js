@@ -12,18 +12,29 @@ import { readAs } from "../records/lists.js";
 /** Small enough that a firm's own writes never wait long for its lock. */
 const BATCH = 50;
 
-/** Takes long-closed jobs off their firms' devices. The server keeps them for good. */
-export const archiveOldJobs = async (parts) => {
-  const cutoff = shiftInstant(parts.clock.now(), -ARCHIVE_DAYS * DAY);
-  const due = { archived: false, closedAt: { lt: cutoff } };
-  const jobs = await parts.store.read((tx) => tx.find("jobs", due, { limit: BATCH }));
-  for (const [scope, ofFirm] of groupBy(jobs, (job) => job.scope)) {
-    await writeRecords(parts, [scope], async ({ db }) => {
-      const stillDue = await db.find("jobs", { id: ofFirm.map(({ id }) => id), ...due });
-      for (const job of stillDue) db.put("jobs", { ...job, archived: true });
-    });
+/** A job whose invoice was paid late stays this much longer, so that a mistake can be undone. */
+const DAYS_AFTER_PAYMENT = 14;
+
+const archiveJobs = async ({ db, now }, where) => {
+  const createdAt = { gt: shiftInstant(now, -DAYS_AFTER_PAYMENT * DAY) };
+  const recentPayments = await db.find("payments", { jobId: where.id, createdAt });
+  for (const job of await db.find("jobs", where)) {
+    const isRecentlyPaid = recentPayments.some(({ jobId }) => jobId === job.id);
+    if (!isRecentlyPaid) db.put("jobs", { ...job, archived: true });
   }
-  if (jobs.length === BATCH) await archiveOldJobs(parts);
+};
+
+/** Takes long-closed jobs off their firms' devices, unless unpaid. The server keeps them for good. */
+export const archiveOldJobs = async (parts, cursor = {}) => {
+  const cutoff = shiftInstant(parts.clock.now(), -ARCHIVE_DAYS * DAY);
+  const due = { archived: false, closedAt: { lt: cutoff }, awaitsPayment: false };
+  const page = { columns: ["id", "scope"], order: "id", limit: BATCH };
+  const jobs = await parts.store.read((tx) => tx.find("jobs", { ...due, ...cursor }, page));
+  for (const [scope, ofFirm] of groupBy(jobs, (job) => job.scope)) {
+    const where = { id: ofFirm.map(({ id }) => id), ...due };
+    await writeRecords(parts, [scope], (unitOfWork) => archiveJobs(unitOfWork, where));
+  }
+  if (jobs.length === BATCH) await archiveOldJobs(parts, { id: { gt: jobs.at(-1).id } });
 };
 
 /** A job and every row that belongs to it, by table, whether or not devices still hold them. */

@@ -1,4 +1,5 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
+import { AMOUNT_COLUMNS } from "@tendbook/domain/features/billing/invoiceColumns.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
@@ -9,6 +10,9 @@ const NAME_COLUMNS = {
   itemId: { column: "itemName", table: "items", field: "name" },
   customerId: { column: "customerName", table: "customers", field: "name" },
 };
+
+/** By table, column → function of a row, for values that would otherwise be inside a JSON cell. */
+const COMPUTED_COLUMNS = { invoices: AMOUNT_COLUMNS };
 
 const addNameColumn = async ({ db, viewer }, rows, foreignKey) => {
   const { column, table, field } = NAME_COLUMNS[foreignKey];
@@ -31,6 +35,10 @@ export const toCsvTable = async ({ ctx, table, rows }) => {
   const csvRows = rows.map((row) => ({ ...row }));
   for (const foreignKey of fields.filter((field) => field in NAME_COLUMNS)) {
     await addNameColumn(ctx, csvRows, foreignKey);
+  }
+  for (const [column, getCell] of Object.entries(COMPUTED_COLUMNS[table] ?? {})) {
+    columns.push(column);
+    for (const row of csvRows) row[column] = getCell(row);
   }
   return { columns: unique(columns), rows: csvRows };
 };

@@ -2,7 +2,7 @@ import { appendFile, mkdir } from "node:fs/promises";
 import path from "node:path";
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
-import Papa from "papaparse";
+import { formatCsvHeader, formatCsvRows } from "../../utils/csv.js";
 import { getShownName } from "../media/fileLinks.js";
 import { toCsvTable } from "./csvTable.js";
 import { createFileNamer } from "./fileNames.js";
@@ -12,12 +12,7 @@ import { listPdfs } from "./pdfs.js";
 
 const FILE_COLUMNS = ["id", "path", "name", "mime", "sizeBytes"];
 
-// The library's own pattern misses a formula that runs over several lines.
-const FORMULA = /^[=+\-@\t\r]/;
-
 const toCell = (value) => (value && typeof value === "object" ? JSON.stringify(value) : value);
-
-const csvLines = (lines) => `${Papa.unparse(lines, { escapeFormulae: FORMULA })}\r\n`;
 
 /** Writes each table as a JSON list and as a CSV under `directory`, a page at a time. */
 const createTableWriter = (directory) => {
@@ -30,9 +25,9 @@ const createTableWriter = (directory) => {
   return {
     addRows: async (table, rows, { columns, rows: csvRows }) => {
       if (!rows.length) return;
-      if (!counts[table]) await append(csvPath(table), Papa.BYTE_ORDER_MARK + csvLines([columns]));
+      if (!counts[table]) await append(csvPath(table), formatCsvHeader(columns));
       const cells = csvRows.map((row) => columns.map((column) => toCell(row[column])));
-      await append(csvPath(table), csvLines(cells));
+      await append(csvPath(table), formatCsvRows(cells));
       const lines = rows.map(({ scope, storedAs, ...row }) => JSON.stringify(row));
       await append(jsonPath(table), `${counts[table] ? "," : "["}\n${lines.join(",\n")}`);
       counts[table] = (counts[table] ?? 0) + rows.length;

@@ -37,7 +37,9 @@ const composeReportMail = async (dependencies, mail) => {
   return { to: queued.email, message, copy, work: createWorkSnapshot(queued.sheet) };
 };
 
-const markInvoiceMailed = async (unitOfWork, jobId, { number }) => {
+/** Records that the invoice `number` has reached the customer, if `mail` may have arrived. */
+export const markInvoiceMailed = async (unitOfWork, { jobId, status, failure }, { number }) => {
+  if (status !== "sent" && failure !== "mail_unconfirmed") return;
   const { db, now } = unitOfWork;
   const [invoice] = number ? await db.find("invoices", { jobId, number }) : [];
   if (invoice) await saveInvoiceWithNotice(unitOfWork, { ...invoice, mailedAt: now });
@@ -52,8 +54,7 @@ const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) =
   const report = await findReport(unitOfWork.db, mail);
   if (report) unitOfWork.db.put("reports", { ...report, ...outcome });
 
-  const mayHaveArrived = status === "sent" || failure === "mail_unconfirmed";
-  if (copy && mayHaveArrived) await markInvoiceMailed(unitOfWork, jobId, copy.sheet);
+  if (copy) await markInvoiceMailed(unitOfWork, mail, copy.sheet);
   if (status === "sent") await deliverCopy(unitOfWork, jobId, { ...copy, isMailed: true });
 };
 

@@ -77,9 +77,10 @@ describe.each(STORES)("an invoice, on %s", (store) => {
     expect((await jobAt("invoiced")).invoiceNumber).toBe("INV-10000");
   });
 
-  test("leaves devices with its job after 90 days, and is still found online", async () => {
+  test("that is paid leaves devices with its job after 90 days, and is still found online", async () => {
     const { admin, business, jobAt, step } = await newFirm(server);
     const [old, open] = [await jobAt("invoiced", { notes: "Old" }), await jobAt("requested")];
+    await admin.create(`/invoices/${old.invoiceId}/mark-paid`, { date: "2027-01-07" });
     const phone = await openDevice(server, admin);
     const heldAfter = async (days) => {
       server.parts.clock.advance(days * DAY);

@@ -1,7 +1,8 @@
 import { selectFields } from "../../schema/selectRecords.js";
 import { findAll, findAllSync } from "../../store/queries.js";
 import { sortedBy } from "../../utils/lists.js";
-import { amountOf, sharesOf, termsOf, totalsOf } from "../business/invoice.js";
+import { sumPayments } from "../billing/balance.js";
+import { describeCharges, sharesOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
 import { getWorkWarrantyMonths } from "../business/jobWarranties.js";
 import { getSigningDate, selectSignature } from "../business/signatures.js";
@@ -12,6 +13,7 @@ const FIRM = [
   "name",
   "logoKey",
   "address",
+  "country",
   "phone",
   "email",
   "licenseNumber",
@@ -36,6 +38,7 @@ const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...jo
   jobChecklists: { jobId },
   jobSignatures: { jobId },
   invoices: { jobId },
+  payments: { jobId },
 });
 
 const equipmentOf = (rows, job, { date, total }) => {
@@ -44,6 +47,7 @@ const equipmentOf = (rows, job, { date, total }) => {
     total,
     rows.jobLines,
     items.map(({ id }) => id),
+    job.taxRate,
   );
 
   return items.map((item, index) => {
@@ -94,26 +98,30 @@ const describeSignature = (signature) => ({
 const describeFirm = (business, signature) =>
   pick(signature?.work ? { ...business, invoiceTerms: signature.invoiceTerms } : business, FIRM);
 
+/** A customer with no billing address is billed at the job's site. */
+export const describeCustomer = (customer, site) => ({
+  ...pick(customer, ["name", "email", "phone"]),
+  billingAddress: customer?.billingAddress ?? site?.address ?? null,
+});
+
 const buildContent = (rows, job, today) => {
-  const terms = termsOf(job, rows.jobLines);
-  const totals = totalsOf(terms);
+  const charges = describeCharges(job, rows.jobLines);
   const lastSignature = selectSignature(rows.jobSignatures, job.contentDigest);
   const signature = isSigned(job) ? lastSignature : null;
   const date = job.completedDate ?? (signature ? getSigningDate(signature) : today);
   return {
     firm: describeFirm(rows.businesses[0], signature),
-    customer: pick(rows.customers[0], ["name", "email", "phone"]),
+    customer: describeCustomer(rows.customers[0], rows.properties[0]),
     site: pick(rows.properties[0], ["name", "address"]),
     technicianName: rows.memberships[0]?.displayName ?? job.technicianName ?? null,
     date,
     problem: job.problem,
-    equipment: equipmentOf(rows, job, { date, total: totals.total }),
     workWarrantyMonths: getWorkWarrantyMonths(job, rows.businesses[0], lastSignature),
+    equipment: equipmentOf(rows, job, { date, total: charges.totals.total }),
     notes: job.notes,
     photoKeys: job.photoKeys,
-    ...terms,
-    lines: terms.lines.map((line) => ({ ...line, amount: amountOf(line) })),
-    totals,
+    ...charges,
+    paidAmount: sumPayments(rows.payments),
     replacedNumbers: listVoidedNumbers(rows.invoices),
     signature: signature ? describeSignature(signature) : null,
   };

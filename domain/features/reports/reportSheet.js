@@ -4,7 +4,7 @@ import { createWorkSnapshot } from "../business/workSnapshot.js";
 import { loadReportContent, reportContentOf } from "./reportContent.js";
 
 // A sheet is all that one PDF shows: a report's content and, once there is an invoice, its
-// `number`, its `issueDate` and whether it is `voided`.
+// `number`, its dates, the `paidAmount` so far and whether it is `voided`.
 
 /**
  * The charges are as invoiced. Notes and photos that arrive later still join a valid invoice, and
@@ -12,7 +12,7 @@ import { loadReportContent, reportContentOf } from "./reportContent.js";
  */
 export const sheetOf = (
   { notes, photoKeys },
-  { content, number, issueDate, voidedAt },
+  { content, number, issueDate, dueDate, paidAmount, paidDate, voidedAt },
   customer,
 ) => ({
   ...content,
@@ -22,6 +22,9 @@ export const sheetOf = (
   signature: { ...content.signature, work: content.signature.work ?? createWorkSnapshot(content) },
   number,
   issueDate,
+  dueDate,
+  paidAmount,
+  paidDate,
   voided: Boolean(voidedAt),
 });
 

@@ -1,5 +1,6 @@
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
-import { amount, date, instant } from "@tendbook/domain/schema/fieldRules.js";
+import { paymentAmount } from "@tendbook/domain/features/billing/inputRules.js";
+import { amount, date, instant, signedAmount } from "@tendbook/domain/schema/fieldRules.js";
 
 /** Input that the app adds to what the user enters. */
 const GENERATED_FIELDS = [
@@ -16,6 +17,8 @@ const GENERATED_FIELDS = [
 
 const KINDS_BY_RULE = new Map([
   [amount, "amount"],
+  [signedAmount, "amount"],
+  [paymentAmount, "amount"],
   [date, "date"],
   [instant, "instant"],
 ]);

@@ -1,4 +1,5 @@
 import accounts from "./accounts";
+import billing from "./billing";
 import business from "./business";
 import claims from "./claims";
 import contacts from "./contacts";
@@ -47,6 +48,8 @@ import trash from "./trash";
  * | moreSetupLinks     | rows in More that add records in bulk         | workspace    |
  * | settingsCards      | cards in Settings                             |              |
  * | propertyDetail     | the detail pane of a list of properties       | id           |
+ * | jobChargeControls  | controls under a job's lines                  | job          |
+ * | jobPayments        | a job's payments, and what is still owed      | file         |
  * | jobNoteControls    | controls under a job's notes                  | job          |
  * | jobReportNotices   | how a job's report stands, at its top         | job          |
  * | reportActions      | buttons under a report                        | job, invoice |
@@ -66,6 +69,7 @@ const AREAS = [
   equipment,
   maintenance,
   business,
+  billing,
   claims,
   contacts,
   members,

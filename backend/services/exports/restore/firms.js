@@ -4,7 +4,11 @@ import {
   deriveWorkId,
   findJobRecordIndex,
 } from "@tendbook/domain/features/business/derivedIds.js";
-import { invoiceNumber, parseInvoiceSequence } from "@tendbook/domain/features/business/invoice.js";
+import {
+  getInvoiceCounter,
+  invoiceNumber,
+  parseInvoiceSequence,
+} from "@tendbook/domain/features/business/invoice.js";
 import { reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import sharp from "sharp";
@@ -47,10 +51,13 @@ const findCounter = async ({ db, journal }, businessId) =>
  * Returns the counter of a restored firm, past every number that it may have issued since its
  * export. `formerIds` are the exported firm's id and those of the account's earlier copies of it.
  */
-export const findLastInvoiceSequence = async (ctx, invoices, formerIds) => {
+export const findLastInvoiceSequence = async (ctx, { businesses, invoices }, formerIds) => {
+  const [{ nextInvoiceNumber }] = businesses;
   let last = invoices.reduce((max, { number }) => Math.max(max, parseInvoiceSequence(number)), 0);
   for (const id of formerIds) {
-    last = Math.max(last, (await findCounter(ctx, id)) ?? last + SKIPPED_INVOICE_COUNT);
+    const presumed =
+      getInvoiceCounter({ lastInvoice: last, nextInvoiceNumber }) + SKIPPED_INVOICE_COUNT;
+    last = Math.max(last, (await findCounter(ctx, id)) ?? presumed);
   }
   return last;
 };

@@ -35,7 +35,7 @@ const finishFirm = async (ctx, copy, { id: exportedId, records }) => {
   const formerIds = [];
   for (let id = exportedId; id !== copy.id; id = deriveFirmCopyId(ctx.viewer, id))
     formerIds.push(id);
-  const lastInvoice = await findLastInvoiceSequence(ctx, records.invoices, formerIds);
+  const lastInvoice = await findLastInvoiceSequence(ctx, records, formerIds);
   const firm = ctx.db.put("businesses", { ...copy, lastInvoice });
   addFounder(ctx, firm, { scopeType: "business", role: "admin" });
 };

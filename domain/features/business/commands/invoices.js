@@ -2,19 +2,20 @@ import { z } from "zod";
 import { checkPermitted } from "../../../access/permissions.js";
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { insert } from "../../../commands/rows.js";
-import { date, optional, text } from "../../../schema/fieldRules.js";
-import { dateIn } from "../../../utils/dates.js";
+import { date, id, optional, text } from "../../../schema/fieldRules.js";
+import { dateIn, plusDays } from "../../../utils/dates.js";
 import { newId } from "../../../utils/ids.js";
+import { saveBalance } from "../../billing/commands/saveBalance.js";
 import { saveInvoiceWithNotice } from "../../reports/commands/voidNotice.js";
 import { loadReportContent } from "../../reports/reportContent.js";
-import { invoiceNumber, parseInvoiceSequence } from "../invoice.js";
+import { getInvoiceCounter, invoiceNumber, parseInvoiceSequence } from "../invoice.js";
 import { afterStep } from "../jobStatus.js";
 import { saveJob } from "./saveJob.js";
 
 /** `lastInvoice` is server-only, and is incremented under the business's lock. */
 const allocateInvoice = (ctx, business) => {
-  const lastInvoice = business.lastInvoice + 1;
-  ctx.db.put("businesses", { ...business, lastInvoice });
+  const lastInvoice = getInvoiceCounter(business) + 1;
+  ctx.db.put("businesses", { ...business, lastInvoice, nextInvoiceNumber: null });
   return {
     number: invoiceNumber(lastInvoice),
     // Uses `receivedAt`, so that a higher number never has an earlier date.
@@ -37,10 +38,15 @@ const issueInvoice = async (ctx, job, originalInvoice) => {
   const { scope, businessId, customerId } = job;
   const business = await ctx.db.get("businesses", businessId);
   const keepsOriginal =
-    originalInvoice && (await isSkippedNumber(ctx, business, originalInvoice.number));
+    originalInvoice &&
+    (await isSkippedNumber(ctx, business, originalInvoice.number)) &&
+    !(await ctx.db.get("invoices", originalInvoice.id));
+  const identity = keepsOriginal ? originalInvoice : allocateInvoice(ctx, business);
   const invoice = insert(ctx, "invoices", {
-    ...(keepsOriginal ? originalInvoice : allocateInvoice(ctx, business)),
-    id: newId(),
+    ...identity,
+    // Replayed payments name the id that the invoice had.
+    id: identity.id ?? newId(),
+    dueDate: plusDays(identity.issueDate, business.paymentDays),
     scope,
     businessId,
     customerId,
@@ -56,13 +62,22 @@ const withoutInvoice = async (ctx, job) => {
   if (job.status !== "invoiced") return job;
   checkPermitted(ctx.viewer, "administer", job);
   const invoice = await ctx.db.get("invoices", job.invoiceId);
-  if (invoice) await saveInvoiceWithNotice(ctx, { ...invoice, voidedAt: ctx.receivedAt });
+  // The payments stay with the job, and count for its next invoice.
+  const voided = { voidedAt: ctx.receivedAt, paidAmount: "0.00", paidDate: null };
+  if (invoice) await saveInvoiceWithNotice(ctx, { ...invoice, ...voided });
   ctx.emit("invoiceVoided", { jobId: job.id });
-  return { ...job, invoiceId: null, invoiceNumber: null, closedAt: null, archived: false };
+  return {
+    ...job,
+    invoiceId: null,
+    invoiceNumber: null,
+    closedAt: null,
+    awaitsPayment: false,
+    archived: false,
+  };
 };
 
 const invoiceInput = z.object({
-  originalInvoice: z.object({ number: text(20), issueDate: date }).optional(),
+  originalInvoice: z.object({ id: id.optional(), number: text(20), issueDate: date }).optional(),
 });
 
 /** On a device only the job's status changes: the server creates the invoice and its number. */
@@ -74,11 +89,12 @@ export const invoiceJob = defineUpdateCommand({
     if (job.status === "invoiced") return job;
     const invoicedJob = { ...afterStep("invoice", job), invoicedPhotoCount: job.photoKeys.length };
     if (!ctx.onServer) return saveJob(ctx, invoicedJob);
-    return saveJob(ctx, await issueInvoice(ctx, invoicedJob, originalInvoice));
+    const issuedJob = await issueInvoice(ctx, invoicedJob, originalInvoice);
+    return saveBalance(ctx, await saveJob(ctx, issuedJob));
   },
   getReplayInput: async (db, job) => {
     const { number, issueDate } = await db.get("invoices", job.invoiceId);
-    return { originalInvoice: { number, issueDate } };
+    return { originalInvoice: { id: job.invoiceId, number, issueDate } };
   },
 });
 

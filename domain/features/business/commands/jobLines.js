@@ -1,12 +1,14 @@
 import { loadPermitted } from "../../../access/permissions.js";
-import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import { defineCreateCommand, defineUpdateCommand, wasQueued } from "../../../commands/define.js";
 import { insert, mergeFields, purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { MAX_AMOUNT } from "../../../utils/money.js";
+import { recordPriceUse, removeAddedPrice } from "../../billing/commands/priceUpdates.js";
 import { MAX_LINES } from "../inputRules.js";
+import { amountOf, totalsOf } from "../invoice.js";
 import { afterStep } from "../jobStatus.js";
-import { releasePrice, rememberPrice } from "./linePrices.js";
 import { saveJob } from "./saveJob.js";
 
 const TABLE = "jobLines";
@@ -14,11 +16,24 @@ const TABLE = "jobLines";
 const loadOpenJob = async (ctx, jobId) =>
   afterStep("change", await loadPermitted(ctx, "jobs", jobId));
 
+/**
+ * Refuses to put `newLines` in the place of the line `lineId` if that makes the discounts exceed the
+ * charges, or exceed them further. A queued change is kept, and the total stops at zero.
+ */
+const checkDiscounts = async (ctx, job, lineId, newLines) => {
+  if (wasQueued(ctx)) return;
+  const getExcess = (lines) => Number(totalsOf({ ...job, lines }).unusedDiscount ?? 0);
+  const before = await ctx.db.find(TABLE, { jobId: job.id });
+  const after = [...before.filter((line) => line.id !== lineId), ...newLines];
+  if (getExcess(after) > getExcess(before)) throw refused("total_negative");
+};
+
 /** A line for equipment that has left the job is the whole job's. */
 const saveLine = async (ctx, job, line) => {
+  if (Math.abs(amountOf(line)) > MAX_AMOUNT) throw refused("total_too_big");
+  await checkDiscounts(ctx, job, line.id, [line]);
   const itemId = job.itemIds.includes(line.itemId) && (await ctx.db.get("items", line.itemId))?.id;
   const row = insert(ctx, TABLE, { ...line, itemId: itemId || null });
-  await rememberPrice(ctx, job, row);
   await saveJob(ctx, job);
   return row;
 };
@@ -31,8 +46,10 @@ export const addJobLine = defineCreateCommand({
     const job = await loadOpenJob(ctx, input.jobId);
     const lines = await ctx.db.find(TABLE, { jobId: job.id });
     if (lines.length >= MAX_LINES) throw refused(`too_many_lines:${MAX_LINES}`);
-    const position = Math.max(0, ...lines.map((line) => line.position)) + 1;
-    return saveLine(ctx, job, { ...input, scope: job.scope, position });
+    const position = Math.max(0, ...lines.map((other) => other.position)) + 1;
+    const line = await saveLine(ctx, job, { ...input, scope: job.scope, position });
+    await recordPriceUse(ctx, job, line);
+    return line;
   },
 });
 
@@ -42,8 +59,9 @@ export const editJobLine = defineUpdateCommand({
   input: ENTITIES.jobLines.inputSchema.partial(),
   run: async (ctx, line, changes) => {
     const job = await loadOpenJob(ctx, line.jobId);
-    await releasePrice(ctx, job, line);
-    return saveLine(ctx, job, mergeFields(ctx, line, changes));
+    const edited = await saveLine(ctx, job, mergeFields(ctx, line, changes));
+    if (await removeAddedPrice(ctx, job, line)) await recordPriceUse(ctx, job, edited);
+    return edited;
   },
 });
 
@@ -52,7 +70,8 @@ export const deleteJobLine = defineUpdateCommand({
   capability: "delete",
   run: async (ctx, line) => {
     const job = await loadOpenJob(ctx, line.jobId);
-    await releasePrice(ctx, job, line);
+    await checkDiscounts(ctx, job, line.id, []);
+    await removeAddedPrice(ctx, job, line);
     await purge(ctx, TABLE, [line]);
     await saveJob(ctx, job);
   },

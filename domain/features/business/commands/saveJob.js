@@ -2,6 +2,7 @@ import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { MAX_AMOUNT } from "../../../utils/money.js";
+import { matchTaxes } from "../../billing/taxes.js";
 import { digestOf, termsOf, totalsOf } from "../invoice.js";
 import { isOpen } from "../jobStatus.js";
 import { selectSignature } from "../signatures.js";
@@ -34,6 +35,15 @@ const findTechnicianName = async (ctx, { scope, startedAt, technicianId, technic
   return oldestFirst(memberships).at(-1)?.displayName;
 };
 
+/** An open job takes the firm's tax names, or keeps its own if it has an earlier rate. */
+const findTaxes = async (ctx, job) => {
+  if (!isOpen(job)) return job.taxes;
+  const business = await ctx.db.get("businesses", job.businessId);
+  const hasFirmRate = job.taxRate === business.taxRate;
+  const ownTaxes = hasFirmRate ? null : matchTaxes(job.taxes, job.taxRate);
+  return ownTaxes ?? matchTaxes(business.taxes, job.taxRate);
+};
+
 /** Saves a job with all that follows from its lines, notes and signatures. */
 export const saveJob = async (ctx, job) => {
   const terms = termsOf(job, await ctx.db.find("jobLines", { jobId: job.id }));
@@ -44,6 +54,7 @@ export const saveJob = async (ctx, job) => {
     ...job,
     ...(await signatureOf(ctx, job, contentDigest)),
     technicianName: await findTechnicianName(ctx, job),
+    taxes: await findTaxes(ctx, job),
     total,
     contentDigest,
     notes: (await publicNotesOf(ctx, job)).join("\n\n"),

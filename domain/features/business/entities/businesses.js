@@ -1,9 +1,15 @@
 import { z } from "zod";
 import { businessAudience } from "../../../access/audiences.js";
-import { amount, currency, email, id, optional, text } from "../../../schema/fieldRules.js";
+import { currency, email, id, optional, text, wholeNumber } from "../../../schema/fieldRules.js";
 import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { DEFAULT_CURRENCY } from "../../../utils/money.js";
-import { LINE_KINDS, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
+import {
+  country,
+  DEFAULT_PAYMENT_DAYS,
+  invoiceSequence,
+  namedTaxes,
+} from "../../billing/inputRules.js";
+import { MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 import { warrantyMonths } from "../jobWarranties.js";
 import { defineFirmEntity } from "./defineFirmEntity.js";
 
@@ -15,6 +21,13 @@ export const businesses = defineFirmEntity({
     currency: { rule: currency, input: true, default: DEFAULT_CURRENCY },
     taxRate: { rule: taxRate, input: true, default: "0" },
     workWarrantyMonths: { rule: warrantyMonths, input: true },
+    taxes: { rule: namedTaxes, input: true },
+    // Whether the app starts a new labour line out taxed.
+    isLabourTaxed: { rule: z.boolean(), input: true, default: true },
+    country: { rule: optional(country), input: true },
+    paymentDays: { rule: wholeNumber(0, 365), input: true, default: DEFAULT_PAYMENT_DAYS },
+    // Set to continue the numbers of another system. The invoice that takes it clears it.
+    nextInvoiceNumber: { rule: optional(invoiceSequence), input: true },
     logoKey: { ...OPTIONAL_FILE, input: true },
     address: { rule: optional(text(200)), input: true },
     phone: { rule: phone, input: true },
@@ -36,19 +49,8 @@ export const customers = defineFirmEntity({
     name: { rule: text(80), input: true },
     email: { rule: optional(email), input: true },
     phone: { rule: phone, input: true },
+    billingAddress: { rule: optional(text(200)), input: true },
     notes: { rule: notesRule, input: true },
   },
   getExportPath: ({ name }) => [name],
-});
-
-export const linePrices = defineFirmEntity({
-  parents: { businessId: "businesses" },
-  fields: {
-    businessId: { rule: id },
-    kind: { rule: z.enum(LINE_KINDS) },
-    description: { rule: text(200) },
-    unitPrice: { rule: amount },
-    currency: { rule: currency },
-    uses: { rule: z.int32() },
-  },
 });

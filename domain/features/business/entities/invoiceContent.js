@@ -11,6 +11,7 @@ import {
   text,
 } from "../../../schema/fieldRules.js";
 import { composedText, copiedName, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
+import { namedTaxes } from "../../billing/inputRules.js";
 import { answeredPoint } from "../../checklists/inputRules.js";
 import { mapChecklistPhotos } from "../../checklists/points.js";
 import { items, warranties } from "../../equipment/entities.js";
@@ -27,7 +28,8 @@ const buildDeliverySchema = ({ fields, policies }) =>
     Object.fromEntries(policies.delivery.fieldNames.map((name) => [name, fields[name].rule])),
   );
 
-const signedAmount = z.string().regex(/^-?\d{1,12}\.\d\d$/);
+/** A sum, which may be negative or larger than an amount that can be typed. */
+export const computedAmount = z.string().regex(/^-?\d{1,12}\.\d\d$/);
 
 const equipmentRule = buildDeliverySchema(items).extend({
   itemId: id,
@@ -40,9 +42,47 @@ const equipmentRule = buildDeliverySchema(items).extend({
   dueNext: z.array(buildDeliverySchema(tasks).refine(tasks.isValid)),
 });
 
+export const FIRM_RULE = businesses.inputSchema.pick({
+  name: true,
+  logoKey: true,
+  address: true,
+  country: true,
+  phone: true,
+  email: true,
+  licenseNumber: true,
+  taxNumber: true,
+  invoiceTerms: true,
+});
+
+export const CUSTOMER_RULE = z.object({
+  name: copiedName,
+  email: optional(email),
+  phone: optional(text(40)),
+  billingAddress: optional(composedText),
+});
+
+/** The rules of what `describeCharges` returns. */
+export const CHARGE_RULES = {
+  lines: z
+    .array(jobLines.inputSchema.omit({ itemId: true }).extend({ amount: computedAmount }))
+    .max(MAX_LINES),
+  taxRate,
+  taxes: namedTaxes,
+  currency,
+  totals: z.object({
+    subtotal: computedAmount,
+    tax: computedAmount,
+    rounding: computedAmount,
+    total: amount,
+    unusedDiscount: computedAmount.optional(),
+    taxBase: computedAmount.optional(),
+    taxAmounts: z.array(computedAmount).max(2).optional(),
+  }),
+};
+
 const contentRule = z.object({
-  firm: businesses.inputSchema.omit({ currency: true, taxRate: true, workWarrantyMonths: true }),
-  customer: z.object({ name: copiedName, email: optional(email), phone: optional(text(40)) }),
+  firm: FIRM_RULE,
+  customer: CUSTOMER_RULE,
   site: optional(z.object({ name: copiedName, address: optional(composedText) })),
   technicianName: optional(copiedName),
   date,
@@ -51,10 +91,8 @@ const contentRule = z.object({
   workWarrantyMonths: warrantyMonths,
   notes: jobs.fields.notes.rule,
   photoKeys: ids(MAX_PHOTOS),
-  lines: z.array(jobLines.inputSchema.omit({ itemId: true }).extend({ amount })).max(MAX_LINES),
-  taxRate,
-  currency,
-  totals: z.object({ subtotal: amount, tax: amount, rounding: signedAmount, total: amount }),
+  ...CHARGE_RULES,
+  paidAmount: computedAmount.optional(),
   replacedNumbers: z.array(text(20)),
   signature: z.object({
     key: id,

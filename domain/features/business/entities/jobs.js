@@ -8,9 +8,11 @@ import {
   instant,
   optional,
   recentInstant,
+  signedAmount,
   text,
 } from "../../../schema/fieldRules.js";
 import { composedText, copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
+import { namedTaxes } from "../../billing/inputRules.js";
 import {
   LINE_KINDS,
   lineQuantity,
@@ -71,9 +73,14 @@ export const jobs = defineFirmEntity({
     // How many of `photoKeys`, from the first, the invoice was issued with.
     invoicedPhotoCount: { rule: optional(z.int32()) },
     taxRate: { rule: taxRate, input: taxRate.optional() },
+    // The firm's names for `taxRate`.
+    taxes: { rule: namedTaxes },
     currency: { rule: currency, input: currency.optional() },
     // What changes of the firm's rate or currency replaced. An offline device may still show one.
-    formerPricings: { rule: z.array(z.object({ taxRate, currency })), default: [] },
+    formerPricings: {
+      rule: z.array(z.object({ taxRate, taxes: namedTaxes, currency })),
+      default: [],
+    },
     total: { rule: amount },
     contentDigest: { rule: digest },
     // The file itself is held by one of the job's `jobSignatures`.
@@ -86,6 +93,8 @@ export const jobs = defineFirmEntity({
     invoiceId: INVOICE_REFERENCE,
     invoiceNumber: { rule: optional(text(20)) },
     closedAt: { rule: optional(instant) },
+    // Its invoice is unpaid, which keeps it on devices.
+    awaitsPayment: { rule: z.boolean(), default: false },
     archived: { rule: z.boolean() },
   },
   isValid: hasConsistentStatus,
@@ -105,7 +114,9 @@ export const jobLines = defineFirmEntity({
     kind: { rule: z.enum(LINE_KINDS), input: true },
     description: { rule: text(200), input: true },
     quantity: { rule: lineQuantity, input: true },
-    unitPrice: { rule: amount, input: true },
+    // A negative price makes the line a discount.
+    unitPrice: { rule: signedAmount, input: true },
+    taxable: { rule: z.boolean(), input: true, default: true },
   },
 });
 

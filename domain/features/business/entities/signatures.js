@@ -2,6 +2,7 @@ import { z } from "zod";
 import { currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
 import { composedText, FILE, mapFileKeys, MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { derivedId } from "../../../utils/ids.js";
+import { namedTaxes } from "../../billing/inputRules.js";
 import { pointAnswer, pointKey } from "../../checklists/inputRules.js";
 import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 import { warrantyMonths } from "../jobWarranties.js";
@@ -13,6 +14,7 @@ import { JOB_CHILD, jobLines } from "./jobs.js";
 export const jobTerms = z.object({
   lines: z.array(jobLines.inputSchema.omit({ itemId: true })).max(MAX_LINES),
   taxRate,
+  taxes: namedTaxes,
   currency,
 });
 

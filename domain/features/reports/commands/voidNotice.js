@@ -1,4 +1,5 @@
 import { derivedId } from "../../../utils/ids.js";
+import { LANGUAGES } from "../../accounts/signIn.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { reportIdOf } from "../reportSheet.js";
 
@@ -15,7 +16,8 @@ export const saveInvoiceWithNotice = async (ctx, invoice) => {
     scope,
     jobId,
     to: email,
-    language: report?.language ?? null,
+    // An invoice that went only with a payment reminder has no report.
+    language: report?.language ?? ctx.viewer?.user.language ?? LANGUAGES[0],
     params: { number },
   });
   return ctx.db.put("invoices", { ...invoice, voidNoticeId: notice.id });

@@ -1,18 +1,20 @@
-import Big from "big.js";
 import { html } from "../../../templates/html.js";
 import { typed } from "../../../templates/page.js";
+import { listTotalRows } from "../../billing/totalRows.js";
+import { getLineType, isTaxable } from "../../business/invoice.js";
 import { getSigningDate } from "../../business/signatures.js";
 import { hasChanges } from "../../business/workSnapshot.js";
 import { code, dotted } from "./parties.js";
 
-const lineTable = ({ lines, currency }, { t, format }) => {
-  const row = ({ description, kind, quantity, unitPrice, amount }) =>
+/** The lines of a result of `describeCharges`. `t` is from `reportWording`. */
+export const renderLineTable = ({ lines, currency }, { t, format }) => {
+  const renderLine = (line) =>
     html`<tr>
-      <td>${typed(description)}</td>
-      <td class="muted tight">${t(kind)}</td>
-      <td class="figure">${format.number(quantity)}</td>
-      <td class="figure">${format.money(unitPrice, currency)}</td>
-      <td class="figure">${format.money(amount, currency)}</td>
+      <td>${typed(line.description)}</td>
+      <td class="muted tight">${dotted(t(getLineType(line)), !isTaxable(line) && t("untaxed"))}</td>
+      <td class="figure">${format.number(line.quantity)}</td>
+      <td class="figure">${format.money(line.unitPrice, currency)}</td>
+      <td class="figure">${format.money(line.amount, currency)}</td>
     </tr>`;
   return html`<table>
     <thead>
@@ -22,20 +24,23 @@ const lineTable = ({ lines, currency }, { t, format }) => {
         ${["quantity", "unitPrice", "amount"].map((name) => html`<th class="figure">${t(name)}</th>`)}
       </tr>
     </thead>
-    ${lines.map(row)}
+    ${lines.map(renderLine)}
   </table>`;
 };
 
-const sums = ({ totals, taxRate, currency }, { t, format }) => {
-  const row = (name, detail) =>
-    html`<tr class="${name}">
-      <th>${t(name)} ${detail}</th>
-      <td class="figure">${format.money(totals[name], currency)}</td>
+/** What those lines come to, less the `paidAmount` if `sheet` has one. */
+export const renderTotals = (sheet, { t, format }) => {
+  const formatMoney = (amount) => format.money(amount, sheet.currency);
+  const renderRow = ({ key, name, percent, base, amount }) => {
+    const rate = percent && code(`(${format.number(percent)}%)`);
+    const taxBase = base && t("taxBase", { amount: formatMoney(base) });
+    return html`<tr class="${key}">
+      <th>${name ? typed(name) : t(key)} ${rate} ${taxBase}</th>
+      <td class="figure">${formatMoney(amount)}</td>
     </tr>`;
-  const percent = code(`(${format.number(new Big(taxRate).times(100))}%)`);
+  };
   return html`<table class="sums">
-    ${row("subtotal")} ${row("tax", percent)} ${Number(totals.rounding) !== 0 && row("rounding")}
-    ${row("total")}
+    ${listTotalRows(sheet).map(renderRow)}
   </table>`;
 };
 
@@ -51,10 +56,10 @@ export const charges = (sheet, press) => {
   const { lines, signature, firm } = sheet;
   const terms = html`<p class="label terms">${press.t("terms")}</p>
     <p>${typed(firm.invoiceTerms)}</p>`;
-  return html`${lines.length > 0 && lineTable(sheet, press)}
+  return html`${lines.length > 0 && renderLineTable(sheet, press)}
     <div class="columns closing whole">
       <div class="card">${signature ? signed(signature, press) : press.t("unsigned")}</div>
-      <div>${sums(sheet, press)}</div>
+      <div>${renderTotals(sheet, press)}</div>
     </div>
     <div class="whole">${firm.invoiceTerms && terms}</div>`;
 };

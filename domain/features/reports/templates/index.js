@@ -1,4 +1,4 @@
-import { formatFor } from "../../../templates/format.js";
+import { formatForCountry } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
 import { printPage } from "../../../templates/page.js";
 import { compareWork, listWorkPhotoKeys } from "../../business/workSnapshot.js";
@@ -23,9 +23,9 @@ export const reportPictureKeys = (sheet) =>
   [sheet.firm.logoKey, sheet.signature?.key, ...listWorkPhotoKeys(sheet)].filter(Boolean);
 
 /** Returns the sentence that names the voided invoices which this one replaces, or null. */
-export const describeReplacement = ({ number, replacedNumbers = [] }, language) => {
+export const describeReplacement = ({ firm, number, replacedNumbers = [] }, language) => {
   if (!number || replacedNumbers.length === 0) return null;
-  return reportWording(language)("replaces", { numbers: replacedNumbers.join(", ") });
+  return reportWording(language, firm.country)("replaces", { numbers: replacedNumbers.join(", ") });
 };
 
 const renderReplacementNotice = (sheet, language) => {
@@ -35,15 +35,17 @@ const renderReplacementNotice = (sheet, language) => {
 
 /** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
 export const reportPage = (sheet, { language, pictures }) => {
-  const t = reportWording(language);
+  const { country } = sheet.firm;
+  const t = reportWording(language, country);
   const changes = compareWork(sheet.signature?.work, sheet);
-  const press = { t, format: formatFor(language), pictures, changes };
+  const press = { t, format: formatForCountry(language, country), pictures, changes };
   const section = (name, content) => content && [html`<h2>${t(name)}</h2>`, content];
   const cancellation = html`<p class="card voided">${t("voided")}</p>
     <p class="stamp">${t("void")}</p>`;
 
   return printPage({
     language,
+    country,
     title: titleOf(sheet, t),
     styles: reportStyles(sheet.number),
     body: [

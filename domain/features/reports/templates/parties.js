@@ -10,7 +10,15 @@ export const dotted = (...parts) =>
 
 const lines = (...values) => values.map((value) => value && html`<p>${value}</p>`);
 
-export const letterhead = ({ firm, number, issueDate }, { t, format, pictures }) => {
+/** Says when an invoice was paid or is due. A void one, and one with no due date, get nothing. */
+export const describePaymentState = ({ voided, dueDate, paidDate }, { t, format }) => {
+  if (paidDate) return t("paidOn", { date: format.date(paidDate) });
+  return dueDate && !voided ? t("dueOn", { date: format.date(dueDate) }) : null;
+};
+
+export const letterhead = (sheet, { t, format, pictures }) => {
+  const { firm, number, issueDate } = sheet;
+  const paymentState = describePaymentState(sheet, { t, format });
   const logo = pictures[firm.logoKey];
   const registered = (field) => firm[field] && html`${t(field)} ${code(firm[field])}`;
   return html`<header>
@@ -31,6 +39,7 @@ export const letterhead = ({ firm, number, issueDate }, { t, format, pictures })
       <p class="muted">
         ${number ? t("issued", { date: format.date(issueDate) }) : t("notInvoice")}
       </p>
+      ${paymentState && html`<b>${paymentState}</b>`}
     </div>
   </header>`;
 };
@@ -44,10 +53,12 @@ const party = (label, name, ...details) =>
 
 const listSiteLines = ({ address, name }) => unique([address, name].filter(Boolean));
 
-export const renderParties = ({ customer, site, date, technicianName }, { t, format }) => {
+export const renderParties = ({ customer, site, date, technicianName, dueDate }, { t, format }) => {
+  const { name, billingAddress, phone, email } = customer;
   const technician = technicianName && html`${t("technician")}: ${typed(technicianName)}`;
+  const contactLines = [typed(billingAddress), code(phone), code(email)];
   return html`<div class="columns">
-    ${party(t("customer"), typed(customer.name), code(customer.phone), code(customer.email))}
+    ${party(t(dueDate ? "billTo" : "customer"), typed(name), ...contactLines)}
     ${site && party(t("site"), ...listSiteLines(site).map(typed))}
     ${party(t("visit"), format.date(date), technician)}
   </div>`;

@@ -98,6 +98,10 @@ export const reportStyles = (number) =>
       font-size: 13pt;
       font-weight: 700;
     }
+    .sums .balance > * {
+      font-size: 11pt;
+      font-weight: 700;
+    }
     .terms {
       margin-top: 8pt;
     }

@@ -1,5 +1,6 @@
 export { default as ChoiceField } from "./ChoiceField";
 export { default as CodeField } from "./CodeField";
+export { default as CountryField } from "./CountryField";
 export { default as CurrencyField } from "./CurrencyField";
 export { default as DateField } from "./DateField";
 export { default as Field } from "./Field";
@@ -11,6 +12,7 @@ export { default as PhotosField } from "./PhotosField";
 export { default as SelectField } from "./SelectField";
 export { default as SwitchField } from "./SwitchField";
 export { default as TextField } from "./TextField";
+export { getLocalCountry } from "./CountryField";
 export { localCurrency } from "./CurrencyField";
 export { useDiscardGuard } from "./useDiscardGuard";
 export { useField } from "./useField";

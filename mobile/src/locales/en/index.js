@@ -1,5 +1,6 @@
 import catalog from "@tendbook/domain/features/equipment/catalog/names/en.js";
 import accounts from "./accounts.json";
+import billing from "./billing.json";
 import business from "./business.json";
 import checklists from "./checklists.json";
 import claims from "./claims.json";
@@ -31,6 +32,7 @@ import trash from "./trash.json";
 export default [
   catalog,
   accounts,
+  billing,
   business,
   checklists,
   claims,

@@ -5,6 +5,7 @@ import {
   ChoiceField,
   Form,
   FormError,
+  getLocalCountry,
   localCurrency,
   TextField,
   useRecordForm,
@@ -28,7 +29,11 @@ const selectIsAwaited = (view, user) =>
 
 const firstWorkspace = ({ role, name }) => ({
   name: role === "business" ? "addBusiness" : "addProperty",
-  input: { name, currency: localCurrency(), ...TENURES[role] },
+  input: {
+    name,
+    currency: localCurrency(),
+    ...(role === "business" ? { country: getLocalCountry() } : TENURES[role]),
+  },
 });
 
 function WaitingReportNotice() {

@@ -44,6 +44,6 @@ export const useReportPdf = () => {
     }
     const pictures = await picturesAtHand(client, sheet);
     const html = reportPage(sheet, { language, pictures });
-    return shareFile({ uri: await printer.print(html), name, mime: PDF });
+    return shareFile({ uri: await printer.print(html, sheet.firm.country), name, mime: PDF });
   };
 };

@@ -130,6 +130,7 @@ function Customer({ row: customer }) {
         facts={[
           { label: t("customer.phone"), value: phone, code: true },
           { label: t("common.email"), value: email, code: true },
+          { label: t("billing.address"), value: customer.billingAddress },
           { label: t("common.notes"), value: customer.notes },
         ]}
       />

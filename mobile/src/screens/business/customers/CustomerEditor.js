@@ -9,7 +9,7 @@ import { updateCustomer } from "../../../services/reportRequests";
 import CustomerFields from "./CustomerFields";
 import { newCustomer } from "./newCustomer";
 
-const BLANK = { name: "", address: "", phone: "", email: "", notes: "" };
+const BLANK = { name: "", address: "", phone: "", email: "", billingAddress: "", notes: "" };
 
 function CustomerForm({ business, customer }) {
   const { t } = useTranslation();
@@ -30,6 +30,11 @@ function CustomerForm({ business, customer }) {
     <FormScreen form={form} {...(customer ? editing : adding)}>
       <Card>
         <CustomerFields scope={(customer ?? business).scope} customerId={customer?.id} />
+        <TextField
+          name="billingAddress"
+          label={t("billing.address")}
+          hint={t("billing.addressHint")}
+        />
         <TextField
           name="notes"
           kind="multiline"

@@ -1,52 +1,91 @@
-import { LINE_KINDS } from "@tendbook/domain/features/business/inputRules.js";
+import { isTaxedByDefault } from "@tendbook/domain/features/billing/taxes.js";
+import { isDiscount } from "@tendbook/domain/features/business/invoice.js";
 import { isSigned } from "@tendbook/domain/features/business/jobStatus.js";
+import { splitSign } from "@tendbook/domain/utils/money.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import KindField from "../../../components/Billing/KindField";
 import { Card, Notice } from "../../../components/Common";
 import {
-  ChoiceField,
   FieldPair,
   SelectField,
+  SwitchField,
   TextField,
   useRecordForm,
 } from "../../../components/Fields";
 import { FormScreen } from "../../../components/Page";
-import { useClient, useRecords } from "../../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { selectJobItems } from "../../../selectors/business";
-import { LINE_ICONS } from "../jobs/looks";
-import PastLines from "./PastLines";
+import DiscountFields from "./DiscountFields";
+import PriceSuggestions from "./PriceSuggestions";
 import { withJobPart } from "./withJobPart";
 
-const BLANK = { kind: "part", description: "", quantity: "1", unitPrice: "", itemId: "" };
+const BLANK = {
+  kind: "part",
+  description: "",
+  quantity: "1",
+  unitPrice: "",
+  percent: "",
+  taxable: true,
+  itemId: "",
+};
 
 /** Hours can be typed as 1:30, and a decimal keypad has no colon. */
 const HOURS_KEYPAD = { inputMode: undefined, keyboardType: "numbers-and-punctuation" };
 
-function QuantityField() {
+function ChargeFields({ job, business, isBlank }) {
   const { t } = useTranslation();
   const isLabour = useWatch({ name: "kind" }) === "labour";
   return (
-    <TextField
-      name="quantity"
-      kind="decimal"
-      label={t("line.quantity")}
-      selectTextOnFocus
-      {...(isLabour && { ...HOURS_KEYPAD, hint: t("line.hoursHint") })}
-    />
+    <>
+      <KindField business={business} />
+      <TextField name="description" label={t("line.description")} autoFocus={isBlank} />
+      {isBlank && <PriceSuggestions job={job} />}
+      <FieldPair minWidth={120}>
+        <TextField
+          name="quantity"
+          kind="decimal"
+          label={t("line.quantity")}
+          selectTextOnFocus
+          {...(isLabour && { ...HOURS_KEYPAD, hint: t("line.hoursHint") })}
+        />
+        <TextField
+          name="unitPrice"
+          kind="decimal"
+          label={t("line.unitPrice")}
+          unit={job.currency}
+        />
+      </FieldPair>
+    </>
   );
 }
 
-function LineEditor({ job, row: line, params }) {
+/** A discount's form holds its price with no sign. */
+const toLineInput = ({ percent, ...values }, isDiscountForm) =>
+  isDiscountForm && values.unitPrice
+    ? { ...values, unitPrice: `-${splitSign(values.unitPrice).magnitude}` }
+    : values;
+
+/** Edits `line`, or adds one: the listed price `priceId`, or a blank one of `kind` or a "discount". */
+function LineEditor({ job, row: line, params: { kind, priceId } }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
+  const business = useRow("businesses", job.businessId);
+  const price = useRow("linePrices", priceId);
   const items = useRecords(selectJobItems, job);
-  const form = useRecordForm(BLANK, line ?? { kind: params.kind });
+  const isDiscountForm = line ? isDiscount(line) && line.quantity === "1" : kind === "discount";
+  const discount = line
+    ? { ...line, unitPrice: splitSign(line.unitPrice).magnitude }
+    : { description: t("line.kinds.discount") };
+  const charge = line ?? price ?? { kind, taxable: isTaxedByDefault(business, kind) };
+  const form = useRecordForm(BLANK, isDiscountForm ? discount : charge);
+  const toInput = (values) => toLineInput(values, isDiscountForm);
   const editing = {
-    title: t("line.edit"),
+    title: t(isDiscountForm ? "discount.edit" : "line.edit"),
     onSave: (values, { changes, seen }) =>
-      client.run("editJobLine", { ...changes, id: line.id }, { seen }),
+      client.run("editJobLine", { ...toInput(changes), id: line.id }, { seen: toInput(seen) }),
     onDelete: () =>
       confirmedRun(
         "deleteJobLine",
@@ -55,14 +94,9 @@ function LineEditor({ job, row: line, params }) {
       ),
   };
   const adding = {
-    title: t("line.add"),
-    onSave: (values) => client.run("addJobLine", { ...values, jobId: job.id }),
+    title: t(isDiscountForm ? "discount.add" : "line.add"),
+    onSave: (values) => client.run("addJobLine", { ...toInput(values), jobId: job.id }),
   };
-  const kinds = LINE_KINDS.map((value) => ({
-    value,
-    icon: LINE_ICONS[value],
-    label: t(`line.kinds.${value}`),
-  }));
   const owners = [
     { value: "", label: t("line.wholeJob") },
     ...items.map(({ id, name }) => ({ value: id, label: name })),
@@ -72,18 +106,17 @@ function LineEditor({ job, row: line, params }) {
     <FormScreen form={form} {...(line ? editing : adding)}>
       {isSigned(job) && <Notice tone="warning" message={t("line.signedWarning")} />}
       <Card>
-        <ChoiceField name="kind" label={t("line.kind")} options={kinds} />
-        <TextField name="description" label={t("line.description")} autoFocus={!line} />
-        {!line && <PastLines job={job} />}
-        <FieldPair minWidth={120}>
-          <QuantityField />
-          <TextField
-            name="unitPrice"
-            kind="decimal"
-            label={t("line.unitPrice")}
-            unit={job.currency}
+        {isDiscountForm ? (
+          <DiscountFields job={job} isNew={!line} />
+        ) : (
+          <ChargeFields job={job} business={business} isBlank={!line && !price} />
+        )}
+        {Number(job.taxRate) > 0 && (
+          <SwitchField
+            name="taxable"
+            label={t(isDiscountForm ? "discount.beforeTax" : "billing.taxed")}
           />
-        </FieldPair>
+        )}
         {items.length > 1 && (
           <SelectField
             name="itemId"

@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { percentOf } from "@tendbook/domain/features/business/invoice.js";
+import { invoiceNumber, percentOf } from "@tendbook/domain/features/business/invoice.js";
 import { useTranslation } from "react-i18next";
 import { Card, Facts, Headline, Notice, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
-import { useFormat } from "../../../hooks/useFormat";
+import { dotted, useFormat } from "../../../hooks/useFormat";
 import { selectCustomerCount } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
 import Logo from "./Logo";
@@ -22,7 +22,9 @@ function Business({ row: business }) {
     label: t("firm.edit"),
     onPress: () => navigation.navigate("BusinessEditor", { id: business.id }),
   };
-  const percent = format.number(percentOf(business.taxRate));
+  const { taxRate, taxes, paymentDays, nextInvoiceNumber } = business;
+  const describeTax = ({ name = "", rate }) =>
+    `${name} ${t("firm.percent", { percent: format.number(percentOf(rate)) })}`.trim();
 
   return (
     <Screen title={t("firm.profile")} actions={isAdmin ? [edit, unused && remove] : []}>
@@ -37,11 +39,19 @@ function Business({ row: business }) {
       <Facts
         facts={[
           { label: t("common.currency"), value: business.currency },
-          { label: t("firm.taxRate"), value: t("firm.percent", { percent }) },
+          {
+            label: t("firm.taxRate"),
+            value: dotted(...(taxes ?? [{ rate: taxRate }]).map(describeTax)),
+          },
           { label: t("customer.phone"), value: business.phone, code: true },
           { label: t("common.email"), value: business.email, code: true },
           { label: t("firm.licenseNumber"), value: business.licenseNumber, code: true },
           { label: t("firm.taxNumber"), value: business.taxNumber, code: true },
+          { label: t("billing.paymentDays"), value: paymentDays?.toString() },
+          nextInvoiceNumber && {
+            label: t("billing.nextNumber"),
+            value: invoiceNumber(nextInvoiceNumber),
+          },
           { label: t("firm.terms"), value: business.invoiceTerms },
         ]}
       />

@@ -1,9 +1,12 @@
-import { percentOf } from "@tendbook/domain/features/business/invoice.js";
+import { DEFAULT_PAYMENT_DAYS } from "@tendbook/domain/features/billing/inputRules.js";
 import { useTranslation } from "react-i18next";
 import { Button, Card, Photos, Section } from "../../../components/Common";
 import {
+  CountryField,
+  CurrencyField,
   Field,
   FieldPair,
+  getLocalCountry,
   localCurrency,
   TextField,
   useField,
@@ -14,11 +17,14 @@ import { useClient, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { pickPhoto } from "../../../device/pickers";
 import ContactFields from "../editors/ContactFields";
-import PricingFields, { withTaxRate } from "../editors/PricingFields";
+import TaxFields, { BLANK_TAXES, toTaxInput, toTaxValues } from "./TaxFields";
 
 const BLANK = {
   name: "",
-  taxRate: "",
+  country: "",
+  currency: "",
+  ...BLANK_TAXES,
+  isLabourTaxed: true,
   logoKey: null,
   newLogo: null,
   address: "",
@@ -26,7 +32,16 @@ const BLANK = {
   email: "",
   licenseNumber: "",
   taxNumber: "",
+  paymentDays: String(DEFAULT_PAYMENT_DAYS),
+  nextInvoiceNumber: "",
   invoiceTerms: "",
+};
+
+/** Returns `edited`, a part of the form's `values`, with the tax fields as commands take them. */
+const toInput = (edited, values) => {
+  const entries = Object.entries(edited).filter(([name]) => !(name in BLANK_TAXES));
+  const hasTaxes = entries.length < Object.keys(edited).length;
+  return { ...Object.fromEntries(entries), ...(hasTaxes && toTaxInput(values)) };
 };
 
 function LogoField() {
@@ -64,8 +79,10 @@ function BusinessForm({ business }) {
   const client = useClient();
   const { switchTo } = useWorkspace();
   const form = useRecordForm(
-    { ...BLANK, currency: localCurrency() },
-    business && { ...business, taxRate: percentOf(business.taxRate) },
+    BLANK,
+    business
+      ? { ...business, ...toTaxValues(business) }
+      : { country: getLocalCountry(), currency: localCurrency() },
   );
 
   const save = async ({ newLogo, ...values }, { changes, seen }) => {
@@ -73,18 +90,22 @@ function BusinessForm({ business }) {
     if (business) {
       return client.run(
         "editBusiness",
-        { ...withTaxRate(changes), id: business.id },
-        { seen: withTaxRate(seen), files },
+        { ...toInput(changes, values), id: business.id },
+        { seen: toInput(seen, { ...values, ...seen }), files },
       );
     }
-    return switchTo((await client.run("addBusiness", withTaxRate(values), { files })).id);
+    return switchTo((await client.run("addBusiness", toInput(values, values), { files })).id);
   };
 
   return (
     <FormScreen form={form} title={t(business ? "firm.edit" : "home.createBusiness")} onSave={save}>
       <Card>
         <TextField name="name" label={t("start.names.business")} autoFocus={!business} />
-        <PricingFields hint={business && t("firm.pricingHint")} />
+        <FieldPair>
+          <CountryField hint={t("billing.countryHint")} />
+          <CurrencyField hint={business && t("firm.pricingHint")} />
+        </FieldPair>
+        <TaxFields />
       </Card>
       <Section title={t("firm.onInvoices")}>
         <Card>
@@ -94,6 +115,20 @@ function BusinessForm({ business }) {
           <FieldPair>
             <TextField name="licenseNumber" kind="code" label={t("firm.licenseNumber")} />
             <TextField name="taxNumber" kind="code" label={t("firm.taxNumber")} />
+          </FieldPair>
+          <FieldPair>
+            <TextField
+              name="paymentDays"
+              kind="integer"
+              label={t("billing.paymentDays")}
+              hint={t("billing.paymentDaysHint")}
+            />
+            <TextField
+              name="nextInvoiceNumber"
+              kind="integer"
+              label={t("billing.nextNumber")}
+              hint={t("billing.nextNumberHint")}
+            />
           </FieldPair>
           <TextField
             name="invoiceTerms"

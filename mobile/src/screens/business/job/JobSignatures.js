@@ -3,11 +3,11 @@ import { isSigned, obstacleTo } from "@tendbook/domain/features/business/jobStat
 import { getSigningDate, selectSignature } from "@tendbook/domain/features/business/signatures.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import Charges from "../../../components/Billing/Charges";
 import { RowCard } from "../../../components/Cards";
 import { Row, Section, Sheet } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import ChangesSinceSigning from "../report/ChangesSinceSigning";
-import Charges from "../report/Charges";
 import SignedBy from "../report/SignedBy";
 import AddButton from "./AddButton";
 

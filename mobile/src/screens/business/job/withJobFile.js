@@ -15,6 +15,7 @@ const toFile = (job, rowsOf) => {
     notes: oldestFirst("jobNotes"),
     signatures: oldestFirst("jobSignatures"),
     invoices: oldestFirst("invoices"),
+    payments: oldestFirst("payments"),
   };
 };
 

@@ -15,5 +15,3 @@ export const QUEUE_ICONS = {
   toSend: "email-outline",
   sendFailed: "email-alert-outline",
 };
-
-export const LINE_ICONS = { part: "package-variant-closed", labour: "clock-outline" };

@@ -1,11 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
-import { Pill, Row } from "../../../components/Common";
+import PaymentPill from "../../../components/Billing/PaymentPill";
+import { Row } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 
 /** An invoice. Under its own job (`alone`) it does not name the customer again. */
 export default function InvoiceRow({ row: invoice, alone, ...props }) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
   const { customer, totals, currency } = invoice.content;
@@ -17,7 +16,7 @@ export default function InvoiceRow({ row: invoice, alone, ...props }) {
       onPress={() => navigation.navigate("JobReport", { id: invoice.jobId, invoiceId: invoice.id })}
       {...props}
     >
-      {invoice.voidedAt && <Pill tone="danger" icon="cancel" label={t("invoice.void")} />}
+      <PaymentPill invoice={invoice} />
     </Row>
   );
 }

@@ -1,8 +1,8 @@
 import { getSigningDate } from "@tendbook/domain/features/business/signatures.js";
 import { useTranslation } from "react-i18next";
+import Charges from "../../../components/Billing/Charges";
 import { Facts, Section } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import Charges from "./Charges";
 import SignedBy from "./SignedBy";
 import WorkDone from "./WorkDone";
 
@@ -16,6 +16,10 @@ export default function ReportPreview({ content, signatureNotice }) {
       <Facts
         facts={[
           { label: t("customer.one"), value: dotted(customer.name, customer.email) },
+          customer.billingAddress !== site?.address && {
+            label: t("billing.address"),
+            value: customer.billingAddress,
+          },
           { label: t("customer.site"), value: site?.address },
           {
             label: t("jobReport.visit"),
@@ -40,6 +44,7 @@ export default function ReportPreview({ content, signatureNotice }) {
       )}
       <Facts
         facts={[
+          { label: t("billing.dueDate"), value: content.dueDate && format.date(content.dueDate) },
           { label: t("firm.terms"), value: firm.invoiceTerms },
           { label: t("firm.licenseNumber"), value: firm.licenseNumber },
           { label: t("firm.taxNumber"), value: firm.taxNumber },

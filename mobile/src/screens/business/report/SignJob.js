@@ -3,6 +3,7 @@ import { createWorkSnapshot } from "@tendbook/domain/features/business/workSnaps
 import { reportContentOf } from "@tendbook/domain/features/reports/reportContent.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import Charges from "../../../components/Billing/Charges";
 import { Facts, Headline, Notice, Pill, Section } from "../../../components/Common";
 import { withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
@@ -11,7 +12,6 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import Logo from "../firm/Logo";
 import { useCloseOut } from "../job/useJobSteps";
-import Charges from "./Charges";
 import WorkDone from "./WorkDone";
 
 /** Takes the customer's signature. With `next: "invoice"` it goes on to close the job out. */
@@ -23,10 +23,10 @@ function SignJob({ row: job }) {
   const closing = useRoute().params.next === "invoice";
   const { closeOut, mailed } = useCloseOut(job);
   const content = useRecords(reportContentOf, job, useToday());
-  const { firm, customer, lines, taxRate, currency } = content;
+  const { firm, customer, lines, taxRate, taxes, currency } = content;
   const total = format.money(content.totals.total, currency);
   const shown = {
-    terms: { lines, taxRate, currency },
+    terms: { lines, taxRate, taxes, currency },
     work: createWorkSnapshot(content),
     invoiceTerms: firm.invoiceTerms,
   };
@@ -64,7 +64,7 @@ function SignJob({ row: job }) {
       <WorkDone content={content} />
       <Section title={t("line.many")}>
         {lines.length > 0 ? (
-          <Charges terms={shown.terms} />
+          <Charges terms={content} />
         ) : (
           <Notice message={t("jobSignature.noLines")} />
         )}

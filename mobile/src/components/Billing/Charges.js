@@ -1,10 +1,16 @@
-import { amountOf, percentOf, totalsOf } from "@tendbook/domain/features/business/invoice.js";
+import { listTotalRows } from "@tendbook/domain/features/billing/totalRows.js";
+import {
+  amountOf,
+  getLineType,
+  isTaxable,
+  totalsOf,
+} from "@tendbook/domain/features/business/invoice.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Card, SyncMark, Text, Touchable } from "../../../components/Common";
-import { useLook } from "../../../context/LookContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
-import { RADIUS } from "../../../styles/theme";
+import { Card, SyncMark, Text, Touchable } from "../Common";
+import { useLook } from "../../context/LookContext";
+import { dotted, useFormat } from "../../hooks/useFormat";
+import { RADIUS } from "../../styles/theme";
 
 function Figure({ label, amount, currency, variant, style }) {
   return (
@@ -36,51 +42,57 @@ function Line({ line, currency, onPress }) {
         currency={currency}
       />
       <Text variant="small" tone="muted">
-        {dotted(t(`line.kinds.${line.kind}`), times)}
+        {dotted(
+          t(`line.kinds.${getLineType(line)}`),
+          times,
+          !isTaxable(line) && t("billing.untaxed"),
+        )}
       </Text>
       {line.id && <SyncMark id={line.id} />}
     </Box>
   );
 }
 
-export function Total({ amount, currency }) {
+function TotalRow({ row: { key, name, percent, base, amount }, currency }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const label = t(`charges.${base ? "taxOnBase" : key}`, {
+    name: name ?? t("charges.taxName"),
+    percent: percent && format.number(percent),
+    base: base && format.money(base, currency),
+  });
   return (
     <Figure
-      variant="strong"
-      style={styles.total}
-      label={t("invoice.total")}
+      variant={["total", "balance"].includes(key) ? "strong" : "small"}
+      style={key === "total" && styles.total}
+      label={label}
       amount={amount}
       currency={currency}
     />
   );
 }
 
-/** The lines of `terms`, and what they come to. */
-export default function Charges({ terms, onPressLine }) {
-  const { t } = useTranslation();
-  const { colors } = useLook();
-  const { lines, currency, taxRate } = terms;
-  const { subtotal, tax, rounding, total } = totalsOf(terms);
-  const percent = useFormat().number(percentOf(taxRate));
-  const additions = [
-    { label: t("invoice.tax", { percent }), amount: tax },
-    { label: t("invoice.rounding"), amount: rounding },
-  ].filter(({ amount }) => Number(amount) !== 0);
-  const steps = additions.length
-    ? [{ label: t("invoice.subtotal"), amount: subtotal }, ...additions]
-    : [];
+/** A screen leaves out a tax of nothing, and then a subtotal that only repeats the total. */
+const listShownRows = (terms) => {
+  const rows = listTotalRows({ ...terms, totals: terms.totals ?? totalsOf(terms) }).filter(
+    ({ key, amount }) => key !== "tax" || Number(amount) !== 0,
+  );
+  return rows.filter(({ key }, index) => key !== "subtotal" || rows[index + 1].key !== "total");
+};
 
+/** The lines of `terms` and what they come to, less the `paidAmount` if it has one. */
+export default function Charges({ terms, onPressLine }) {
+  const { colors } = useLook();
+  const { lines, currency } = terms;
   return (
     <Card rows>
       {lines.map((line, index) => (
         <Line key={line.id ?? index} line={line} currency={currency} onPress={onPressLine} />
       ))}
       <View style={[styles.totals, { backgroundColor: colors.tint }]}>
-        {steps.map((step) => (
-          <Figure key={step.label} variant="small" currency={currency} {...step} />
+        {listShownRows(terms).map((row, index) => (
+          <TotalRow key={index} row={row} currency={currency} />
         ))}
-        <Total amount={total} currency={currency} />
       </View>
     </Card>
   );

@@ -1,0 +1,37 @@
+import { loadPermitted } from "@tendbook/domain/access/permissions.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
+import { INVOICE_COLUMNS } from "@tendbook/domain/features/billing/invoiceColumns.js";
+import { parseInvoiceSequence } from "@tendbook/domain/features/business/invoice.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { createReader } from "../../database/reader.js";
+import { formatCsvHeader, formatCsvRows } from "../../utils/csv.js";
+
+/** An invoice holds its whole report, so only this many are in memory at once. */
+const PAGE_ROWS = 1000;
+
+const toCells = (invoice) => Object.values(INVOICE_COLUMNS).map((getCell) => getCell(invoice));
+
+const readRows = async (tx, where) => {
+  const rows = [];
+  for (let cursor = {}; ;) {
+    const page = await tx.find(
+      "invoices",
+      { ...where, ...cursor },
+      { order: "id", limit: PAGE_ROWS },
+    );
+    rows.push(...page.map(toCells));
+    if (page.length < PAGE_ROWS) return sortedBy(rows, ([number]) => parseInvoiceSequence(number));
+    cursor = { id: { gt: page.at(-1).id } };
+  }
+};
+
+/** The CSV of the invoices that a firm issued from `from` to `to`, both included and optional. */
+export const buildInvoiceCsv = ({ store }, user, businessId, { from, to }) =>
+  store.read(async (tx) => {
+    const db = createReader(tx);
+    const viewer = await loadViewer(db, user);
+    await loadPermitted({ db, viewer }, "businesses", businessId, "export");
+    const issueDate = { not: null, ...(from && { gte: from }), ...(to && { lte: to }) };
+    const rows = await readRows(tx, { businessId, issueDate });
+    return formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + (rows.length ? formatCsvRows(rows) : "");
+  });

@@ -1,0 +1,3 @@
+export * from "./paymentReminders.js";
+export * from "./payments.js";
+export * from "./prices.js";

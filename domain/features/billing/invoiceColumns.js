@@ -1,0 +1,36 @@
+import { getInvoiceBalance } from "./balance.js";
+import { listTaxes } from "./totalRows.js";
+
+/** Column → function of an invoice, for the amounts that its `content` holds. */
+export const AMOUNT_COLUMNS = {
+  currency: ({ content }) => content.currency,
+  subtotal: ({ content }) => content.totals.subtotal,
+  tax: ({ content }) => content.totals.tax,
+  rounding: ({ content }) => content.totals.rounding,
+  total: ({ content }) => content.totals.total,
+};
+
+const buildTaxColumns = (number) => {
+  const getTax = ({ content }) => listTaxes(content)[number - 1];
+  return {
+    [`tax${number}Name`]: (invoice) => getTax(invoice)?.name,
+    [`tax${number}Percent`]: (invoice) => getTax(invoice)?.percent,
+    [`tax${number}Amount`]: (invoice) => getTax(invoice)?.amount,
+  };
+};
+
+/** The columns of the accountant's CSV, in order. */
+export const INVOICE_COLUMNS = {
+  number: ({ number }) => number,
+  issueDate: ({ issueDate }) => issueDate,
+  dueDate: ({ dueDate }) => dueDate,
+  customer: ({ content }) => content.customer.name,
+  ...AMOUNT_COLUMNS,
+  paid: ({ paidAmount }) => paidAmount,
+  balance: (invoice) => invoice.paidAmount && getInvoiceBalance(invoice),
+  paidDate: ({ paidDate }) => paidDate,
+  void: ({ voidedAt }) => Boolean(voidedAt),
+  taxBase: ({ content: { totals } }) => totals.taxBase ?? totals.subtotal,
+  ...buildTaxColumns(1),
+  ...buildTaxColumns(2),
+};

@@ -1,0 +1,1 @@
+export const LINE_ICONS = { part: "package-variant-closed", labour: "clock-outline" };
