@@ -51,7 +51,10 @@ export default defineConfig([
   { ignores: APP, languageOptions: { globals: globals.node } },
   { files: APP.map((folder) => `${folder}/*.{js,cjs}`), extends: [expo] },
   { files: ["**/tests/**", "test/**"], languageOptions: { globals: globals.jest } },
-  { files: ["test/browser/**", "bench/screens/**"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["backend/assets/**", "test/browser/**", "bench/screens/**"],
+    languageOptions: { globals: globals.browser },
+  },
   {
     rules: {
       eqeqeq: ["error", "smart"],

@@ -1,5 +1,6 @@
 import express from "express";
 import { showInvoiceByNumber, showJobFile } from "../controllers/businessController.js";
+import { sendLinkCommand } from "../controllers/linkUrlsController.js";
 import { command } from "../controllers/recordsController.js";
 import { resource } from "./resource.js";
 
@@ -40,6 +41,7 @@ router.post("/jobs/:id/remove-item", command("removeJobItem"));
 router.post("/jobs/:id/add-photo", command("addJobPhoto"));
 router.post("/jobs/:id/remove-photo", command("removeJobPhoto"));
 router.post("/jobs/:id/sign", command("signJob"));
+router.post("/jobs/:id/signing-link", sendLinkCommand("sendSigningLink", "jobId"));
 router.post("/jobs/:id/complete", command("completeJob"));
 router.post("/jobs/:id/invoice", command("invoiceJob"));
 router.post("/jobs/:id/reissue", command("reissueJob"));

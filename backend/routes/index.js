@@ -10,6 +10,7 @@ import exportsRoutes from "./exportsRoutes.js";
 import handoversRoutes from "./handoversRoutes.js";
 import importsRoutes from "./importsRoutes.js";
 import labelsRoutes from "./labelsRoutes.js";
+import linksRoutes from "./linksRoutes.js";
 import mailRoutes from "./mailRoutes.js";
 import maintenanceRoutes from "./maintenanceRoutes.js";
 import mediaRoutes from "./mediaRoutes.js";
@@ -17,9 +18,9 @@ import membersRoutes from "./membersRoutes.js";
 import outlookRoutes from "./outlookRoutes.js";
 import propertiesRoutes from "./propertiesRoutes.js";
 import publicAccountsRoutes from "./public/accountsRoutes.js";
+import publicAssetsRoutes from "./public/assetsRoutes.js";
+import publicLinksRoutes from "./public/linksRoutes.js";
 import publicPhonesRoutes from "./public/phonesRoutes.js";
-import publicRemindersRoutes from "./public/remindersRoutes.js";
-import publicSharingRoutes from "./public/sharingRoutes.js";
 import remindersRoutes from "./remindersRoutes.js";
 import rentalsRoutes from "./rentalsRoutes.js";
 import reportsRoutes from "./reportsRoutes.js";
@@ -29,9 +30,9 @@ import trashRoutes from "./trashRoutes.js";
 
 export const ROUTES_FOR_ANYONE = [
   publicAccountsRoutes,
+  publicAssetsRoutes,
+  publicLinksRoutes,
   publicPhonesRoutes,
-  publicRemindersRoutes,
-  publicSharingRoutes,
 ];
 
 export const ROUTES_FOR_USERS = [
@@ -48,6 +49,7 @@ export const ROUTES_FOR_USERS = [
   handoversRoutes,
   importsRoutes,
   labelsRoutes,
+  linksRoutes,
   mailRoutes,
   maintenanceRoutes,
   mediaRoutes,

@@ -25,7 +25,7 @@ const asHtml = (paragraph) =>
 
 /**
  * A branded mail as `{ subject, text, html }`. A paragraph is text, or `{ title, body }`.
- * `action` and `footer` are `{ label, url }` links.
+ * `action` and `footer` are `{ label, url }` links. Replies go to `firm`, if it has an address.
  */
 export const mailLayout = ({
   language,
@@ -34,6 +34,7 @@ export const mailLayout = ({
   paragraphs,
   action,
   footer,
+  firm,
 }) => {
   const links = [action, footer].filter(Boolean).map(({ label, url }) => `${label}: ${url}`);
   const page = html`<!doctype html>
@@ -50,5 +51,6 @@ export const mailLayout = ({
     subject,
     text: [heading, ...paragraphs.map(asText), ...links].join("\n\n"),
     html: String(page),
+    ...(firm?.email && { replyTo: { name: firm.name, address: firm.email } }),
   };
 };

@@ -19,8 +19,8 @@ const LOGO = html`<svg viewBox="0 0 100 100" width="36" height="36" aria-hidden=
   />
 </svg>`;
 
-/** The frame of every page that opens without signing in. */
-export const renderPublicPage = (language, title, content) =>
+/** The frame of every page that opens without signing in. `header` replaces the brand. */
+export const renderPublicPage = (language, title, content, { header, head } = {}) =>
   String(
     html`<!doctype html>
       <html lang="${language}" dir="${directionOf(language)}">
@@ -31,10 +31,10 @@ export const renderPublicPage = (language, title, content) =>
           <meta name="format-detection" content="telephone=no" />
           <link rel="icon" href="data:," />
           <title>${title}</title>
-          ${SHARE_STYLES}
+          ${SHARE_STYLES} ${head}
         </head>
         <body>
-          <header>${LOGO} Tendbook</header>
+          <header>${header ?? html`${LOGO} Tendbook`}</header>
           ${content}
         </body>
       </html>`,

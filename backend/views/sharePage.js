@@ -19,8 +19,6 @@ const wording = createWording({
     openInApp: "Open in Tendbook",
     openInBrowser: "No app? Continue in the browser",
     privacy: "Privacy",
-    unavailable: "This link is no longer available",
-    askAgain: "Ask the person who shared it for a new one.",
   },
   ar: {
     title: "سجل المعدات",
@@ -30,8 +28,6 @@ const wording = createWording({
     openInApp: "افتح في Tendbook",
     openInBrowser: "ليس لديك التطبيق؟ تابع في المتصفح",
     privacy: "الخصوصية",
-    unavailable: "هذا الرابط لم يعد متاحًا",
-    askAgain: "اطلب رابطًا جديدًا ممن شاركه معك.",
   },
 });
 
@@ -51,7 +47,7 @@ const itemCard = (item, language) =>
     ${factList(labelFacts(item, language))} ${factList(careFacts(item, language))}
   </article>`;
 
-export const sharePage = ({ asOf, items }, language, tokenHash) => {
+export const renderSharePage = ({ asOf, items }, { language, tokenHash }) => {
   const t = wording(language);
   const content = html`<main>
       <h1>${t("title")}</h1>
@@ -63,15 +59,4 @@ export const sharePage = ({ asOf, items }, language, tokenHash) => {
     </footer>`;
   // The title names no item, since chat apps fetch it to draw a preview of the link.
   return renderPublicPage(language, `${t("title")} · Tendbook`, content);
-};
-
-export const unavailablePage = (language) => {
-  const t = wording(language);
-  const content = html`<main>
-    <article>
-      <h1>${t("unavailable")}</h1>
-      <p>${t("askAgain")}</p>
-    </article>
-  </main>`;
-  return renderPublicPage(language, "Tendbook", content);
 };

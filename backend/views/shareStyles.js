@@ -38,6 +38,21 @@ const LAYOUT = html`<style>
     font-size: 1.375rem;
     font-weight: 900;
   }
+  header img {
+    max-width: 40%;
+    max-height: 56px;
+    padding: 4px;
+    border-radius: 12px;
+    background: ${LIGHT.card};
+  }
+  [role="alert"]:not(:empty) {
+    margin-bottom: 16px;
+    padding: 12px 16px;
+    border-radius: 20px;
+    background: var(--dangerTint);
+    color: var(--danger);
+    font-weight: 700;
+  }
   h1,
   h2 {
     font-weight: 900;
@@ -130,6 +145,10 @@ const LINKS = html`<style>
   a {
     color: var(--link);
     font-weight: 700;
+  }
+  footer a {
+    display: inline-block;
+    padding: 12px 4px;
   }
   aside {
     margin-top: 24px;

@@ -1,6 +1,6 @@
 import { html } from "@tendbook/domain/templates/html.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
-import { renderPublicPage } from "./publicPage.js";
+import { renderMessagePage } from "./linkPages.js";
 
 const wording = createWording({
   en: {
@@ -26,19 +26,11 @@ const wording = createWording({
 });
 
 /** `step` is "asking", "done" or "unknown". */
-export const unsubscribePage = (step, language = "en") => {
-  const t = wording(language);
-  const title = t(`${step}.title`);
+export const renderUnsubscribePage = (step, page) => {
+  const t = wording(page.language);
   const action =
     step === "asking"
-      ? html`<form method="post"><button class="button">${t("unsubscribe")}</button></form>`
-      : html`<a href="/app/settings" class="button">${t("settings")}</a>`;
-  const content = html`<main>
-    <article>
-      <h1>${title}</h1>
-      <p>${t(`${step}.text`)}</p>
-      ${action}
-    </article>
-  </main>`;
-  return renderPublicPage(language, title, content);
+      ? { button: t("unsubscribe") }
+      : { content: html`<a href="/app/settings" class="button">${t("settings")}</a>` };
+  return renderMessagePage(page, { title: t(`${step}.title`), text: t(`${step}.text`), ...action });
 };

@@ -7,6 +7,7 @@ export * from "../features/claims/commands/index.js";
 export * from "../features/contacts/commands/index.js";
 export * from "../features/equipment/commands/index.js";
 export * from "../features/handovers/commands/index.js";
+export * from "../features/links/commands/index.js";
 export * from "../features/mail/commands/index.js";
 export * from "../features/maintenance/commands/index.js";
 export * from "../features/members/commands/index.js";

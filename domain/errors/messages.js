@@ -8,6 +8,7 @@ import equipment from "../features/equipment/errors.js";
 import exportsArea from "../features/exports/errors.js";
 import handovers from "../features/handovers/errors.js";
 import imports from "../features/imports/errors.js";
+import links from "../features/links/errors.js";
 import mail from "../features/mail/errors.js";
 import media from "../features/media/errors.js";
 import members from "../features/members/errors.js";
@@ -33,6 +34,7 @@ export const MESSAGES = {
   ...exportsArea,
   ...handovers,
   ...imports,
+  ...links,
   ...mail,
   ...media,
   ...members,

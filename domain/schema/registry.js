@@ -6,6 +6,7 @@ import * as claims from "../features/claims/entities.js";
 import * as contacts from "../features/contacts/entities.js";
 import * as equipment from "../features/equipment/entities.js";
 import * as handovers from "../features/handovers/entities.js";
+import * as links from "../features/links/entities.js";
 import * as mail from "../features/mail/entities.js";
 import * as maintenance from "../features/maintenance/entities.js";
 import * as members from "../features/members/entities.js";
@@ -26,6 +27,7 @@ const DECLARED_ENTITIES = {
   ...contacts,
   ...equipment,
   ...handovers,
+  ...links,
   ...mail,
   ...maintenance,
   ...members,

@@ -42,3 +42,11 @@ export const DARK = {
   danger: "#F87171",
   dangerTint: "#301519",
 };
+
+/** The options of a signature pad. It is dark on white in either theme, as it ends up on paper. */
+export const SIGNATURE_INK = {
+  penColor: LIGHT.text,
+  backgroundColor: LIGHT.card,
+  minWidth: 1.2,
+  maxWidth: 3,
+};

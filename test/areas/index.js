@@ -10,6 +10,7 @@ import exportsArea from "./exports.js";
 import handovers from "./handovers.js";
 import imports from "./imports.js";
 import labels from "./labels.js";
+import links from "./links.js";
 import mail from "./mail.js";
 import maintenance from "./maintenance.js";
 import media from "./media.js";
@@ -52,6 +53,7 @@ export const AREAS = [
   billing,
   claims,
   contacts,
+  links,
   reports,
   dictation,
   rentals,

@@ -8,9 +8,6 @@ const build = async ({ account, task }, { parts }) => {
   return { notice: (await account.list("/notices"))[0] };
 };
 
-/** The ids that a user's devices hold open nothing as tokens. */
-const guessedToken = ({ account }) => ({ token: account.user.id });
-
 const endpoints = [
   ["GET /notices", null, ({ task }) => ({ recordId: task.id })],
   ["POST /notices/read", "readNotices", () => ({ until: "2199-01-01T00:00:00Z" })],
@@ -19,9 +16,6 @@ const endpoints = [
   ["PATCH /reminder-settings", "editReminderSettings", () => ({ byEmail: false })],
   ["POST /calendar-link", null, getEmptyInput],
   ["DELETE /calendar-link", null, getEmptyInput],
-  ["GET /public/calendar/:token/tendbook.ics", null, guessedToken],
-  ["GET /public/unsubscribe/:token", null, guessedToken],
-  ["POST /public/unsubscribe/:token", null, guessedToken],
 ];
 
 export default { build, endpoints, screens: { "owner@tendbook.test": ["notices", "calendar"] } };

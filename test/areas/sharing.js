@@ -7,8 +7,6 @@ const build = async ({ account: { create }, item }) => ({
 const twoItems = ({ item, wornItem }) => ({ itemIds: [wornItem.id, item.id] });
 
 const endpoints = [
-  ["GET /public/share/:token", null, ({ shareLink }) => ({ token: shareLink.id })],
-  ["GET /public/page/:token", null, ({ shareLink }) => ({ token: shareLink.id })],
   ["GET /share-links", null, getEmptyInput],
   ["GET /share-links/:id", null, selectId("shareLink")],
   ["POST /share-links", null, twoItems],

@@ -106,6 +106,10 @@ export const EDITS = {
     editText("editContact", "name", ({ contact }) => contact),
   ],
   trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
+  publicLinks: [
+    create("sendSigningLink", ({ job }) => ({ jobId: job.id })),
+    run("revokePublicLink", ({ pickRow }) => ({ id: pickRow("publicLinks").id })),
+  ],
   shareLinks: [run("revokeShareLink", ({ shareLink }) => ({ id: shareLink.id }))],
   handovers: [run("endHandover", ({ handover }) => ({ id: handover.id }))],
   deliveries: [

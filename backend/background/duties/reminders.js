@@ -6,6 +6,7 @@ import { remindUsers } from "../../services/reminders/rounds.js";
 
 const matchInvitee = ({ row }) => ({ email: row.inviteEmail });
 const matchTechnician = ({ row }) => ({ id: row.technicianId });
+const matchLinkSender = ({ payload }) => ({ id: payload.senderId });
 const matchBuyer = ({ row }) => ({ email: row.buyerEmail });
 const matchLandlord = ({ payload }) => ({ id: payload.userId });
 
@@ -20,6 +21,7 @@ export default {
     jobAssigned: {
       notifyTechnician: createNoticeListener("jobAssigned", "jobId", matchTechnician),
     },
+    jobSignedByLink: { notifySender: createNoticeListener("jobSigned", "jobId", matchLinkSender) },
     problemReported: {
       notifyLandlord: createNoticeListener("problemReported", "problemId", matchLandlord),
     },

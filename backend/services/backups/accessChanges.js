@@ -40,6 +40,14 @@ const describeWorkspace = ({ before, after }) =>
 const describeShareLink = ({ before, after }) =>
   !before?.revokedAt && (!after || after.revokedAt) && { kind: "revokedShareLink" };
 
+/** A new link is described too, so that a device does not make it again without its tokens. */
+const describePublicLink = (change) => {
+  const { before, after } = change;
+  if (!before) return after.membershipId && { kind: "publicLink", isEnded: false };
+  const isEnded = !after || hasChanged(change, ["revokedAt", "usedAt"]);
+  return isEnded && { kind: "publicLink", isEnded };
+};
+
 const describeCalendarLink = ({ after }) => !after && { kind: "revokedCalendarLink" };
 
 const describeOffer = (change) => {
@@ -96,6 +104,7 @@ const DESCRIBERS = {
   properties: [describeWorkspace],
   businesses: [describeWorkspace],
   shareLinks: [describeShareLink],
+  publicLinks: [describePublicLink],
   calendarLinks: [describeCalendarLink],
   handovers: [describeOffer],
   items: [describeItemSharing, describeItemMove],

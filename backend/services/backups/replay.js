@@ -12,6 +12,7 @@ const REPLAYERS = {
   digest: replayDigest,
   membership: replayMembership,
   revokedShareLink: sharing.revokeShareLink,
+  publicLink: sharing.replayPublicLink,
   revokedCalendarLink: sharing.revokeCalendarLink,
   offer: sharing.replayOffer,
   consents: sharing.replayConsents,

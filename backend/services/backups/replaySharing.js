@@ -1,12 +1,20 @@
 import { filterGrants, listGrants } from "@tendbook/domain/access/disclosures.js";
 import { overwrite } from "@tendbook/domain/commands/rows.js";
 import { substituteOfferedItem } from "@tendbook/domain/features/handovers/commands/offeredItems.js";
+import { revokeLink } from "@tendbook/domain/features/links/publicLinks.js";
 import { substituteLinkedItem } from "@tendbook/domain/features/sharing/commands/linkedItems.js";
 import { trashRecord } from "@tendbook/domain/features/trash/commands/trashRecord.js";
 
 export const revokeShareLink = async ({ db, now }, { id }) => {
   const link = await db.get("shareLinks", id);
   if (link && !link.revokedAt) db.put("shareLinks", { ...link, revokedAt: now });
+};
+
+/** A link that was used is withdrawn, since the backup lacks the answer that it was given. */
+export const replayPublicLink = async (ctx, { id, isEnded }) => {
+  const link = await ctx.db.get("publicLinks", id);
+  if (!link) ctx.db.put("tombstones", { id });
+  else if (isEnded) await revokeLink(ctx, link);
 };
 
 export const revokeCalendarLink = async ({ db }, { id }) => {

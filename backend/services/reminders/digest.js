@@ -5,12 +5,12 @@ import { loadSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { readSnapshot } from "../../database/reader.js";
-import { perform } from "../../sync/operations.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { newToken } from "../../utils/tokens.js";
 import { renderDigestMail } from "../../views/digestMail.js";
 import { readAs } from "../records/lists.js";
 import { viewOfNotices } from "./recordViews.js";
+import { unsubscribeLink } from "./unsubscribeLink.js";
 
 const isNews = ({ kind, readAt }) => !readAt && !KINDS[kind].hasOwnMail;
 
@@ -40,7 +40,7 @@ const composeDigest = async (dependencies, { recipientId, language }) => {
   if (!byEmail || !lines.length) return null;
   const links = {
     url: `${publicUrl}/app/notices`,
-    unsubscribeUrl: `${publicUrl}/public/unsubscribe/${user.unsubscribeToken}`,
+    unsubscribeUrl: publicUrl + unsubscribeLink.getPath(user.unsubscribeToken),
   };
   return { message: renderDigestMail({ lines, language, ...links }), waiting };
 };
@@ -80,9 +80,3 @@ export const sendDigest = async (dependencies, user, { today, byEmail }) => {
     await queueDigest(unitOfWork, user, today);
   });
 };
-
-export const subscriberOf = async ({ store }, unsubscribeToken) =>
-  (await store.read((tx) => tx.find("users", { unsubscribeToken })))[0];
-
-export const unsubscribe = (parts, user) =>
-  perform(parts, { user, audiences: [user.scope] }, "editReminderSettings", { byEmail: false });

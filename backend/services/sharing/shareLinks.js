@@ -4,7 +4,7 @@ import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { refused } from "@tendbook/domain/errors/refusal.js";
 import { saveDecisions } from "@tendbook/domain/features/sharing/decisions.js";
-import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
+import { linkShows } from "@tendbook/domain/features/sharing/linkAccess.js";
 import { membershipsOver } from "@tendbook/domain/features/sharing/links.js";
 import { loadDisclosures } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { buildPublicItems } from "@tendbook/domain/features/sharing/publicItems.js";
@@ -13,15 +13,44 @@ import { loadItemRecords } from "@tendbook/domain/schema/selectRecords.js";
 import { dateIn, DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
-import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
-import { hashToken, newToken } from "../../utils/tokens.js";
+import { renderSharePage } from "../../views/sharePage.js";
+import { defineLink, findByTokenHash } from "../links/defineLink.js";
+import { createLinkToken } from "../links/linkTokens.js";
+
+const loadShownItems = async (db, link) => {
+  const memberships = await db.find("memberships", { id: link.membershipIds });
+  await db.prefetch("items", link.itemIds);
+  const items = await Promise.all(link.itemIds.map((id) => db.get("items", id)));
+  return items.filter((item) => item && linkShows(link, memberships, item));
+};
+
+const loadSharedItems = async ({ db, link, today, language }) => {
+  const items = await loadShownItems(db, link);
+  if (!items.length) return null;
+  const units = await db.find("units", { id: items.flatMap(({ unitId }) => unitId ?? []) });
+  const records = { ...(await loadItemRecords(db, items)), units };
+  return { asOf: today, items: buildPublicItems(records, link, { today, language }) };
+};
+
+const defineShareLink = (path) =>
+  defineLink({
+    path,
+    findLink: findByTokenHash("shareLinks"),
+    load: loadSharedItems,
+    toJson: (shared) => shared,
+    renderPage: renderSharePage,
+  });
+
+export const shareLink = defineShareLink("/public/share/:token");
+
+/** The installed app claims the path above, so it opens other people's links in a browser by this. */
+export const browserShareLink = defineShareLink("/public/page/:token");
 
 /** Returns a link that is not saved yet, and its `url`. Only the hash of its token is stored. */
-export const buildLink = ({ publicUrl }, values) => {
-  const token = newToken();
-  const link = { id: newId(), ...values, tokenHash: hashToken(token) };
-  return { link, url: `${publicUrl}/public/share/${token}` };
+export const buildLink = (dependencies, values) => {
+  const { url, tokenHash } = createLinkToken(dependencies, shareLink);
+  return { link: { id: newId(), ...values, tokenHash }, url };
 };
 
 const loadShareableItems = async (ctx, itemIds) => {
@@ -63,26 +92,4 @@ export const createShareLink = (dependencies, viewer, { expiresInDays, disclosur
     const expiresAt = expiresInDays && shiftInstant(ctx.now, expiresInDays * DAY);
     const { link, url } = buildLink(dependencies, { ...values, kind: "link", expiresAt });
     return { ...buildFullView("shareLinks", await insertLink(ctx, link, disclosures)), url };
-  });
-
-const loadShownItems = async (db, link) => {
-  const memberships = await db.find("memberships", { id: link.membershipIds });
-  await db.prefetch("items", link.itemIds);
-  const items = await Promise.all(link.itemIds.map((id) => db.get("items", id)));
-  return items.filter((item) => item && linkShows(link, memberships, item));
-};
-
-/** Returns what `token` shows, as `{ asOf, items }`, or null if it shows nothing. */
-export const openShareLink = ({ store, clock }, token, language) =>
-  readSnapshot(store, async (db) => {
-    const now = clock.now();
-    const [link] = await db.find("shareLinks", { tokenHash: hashToken(token) });
-    if (!link || linkStatus(link, now) !== "open") return null;
-    const items = await loadShownItems(db, link);
-    if (!items.length) return null;
-
-    const units = await db.find("units", { id: items.flatMap(({ unitId }) => unitId ?? []) });
-    const records = { ...(await loadItemRecords(db, items)), units };
-    const today = dateIn(now, (await db.get("users", link.createdBy)).timeZone);
-    return { asOf: today, items: buildPublicItems(records, link, { today, language }) };
   });

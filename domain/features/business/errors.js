@@ -11,6 +11,7 @@ export default {
   job_not_invoiced: "This job has no invoice to cancel.",
   job_invoiced: "This job is invoiced. To change it, cancel and reissue the invoice.",
   job_cancelled: "This job was cancelled. Reopen it first.",
+  job_signed: "This job is already signed.",
   signature_needed: "The customer must sign before the job can be completed.",
   signature_outdated: "The job changed after it was signed. The customer must sign again.",
   job_has_work: "A job that was worked on is kept. Cancel it instead.",

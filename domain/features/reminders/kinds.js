@@ -1,4 +1,4 @@
-import { isOpen } from "../business/jobStatus.js";
+import { isOpen, isSigned } from "../business/jobStatus.js";
 
 const inService = (view, itemId) => {
   const item = view.get("items", itemId);
@@ -45,6 +45,7 @@ export const KINDS = {
     holds: (job, view, user) => job.technicianId === user.id && isOpen(job),
     getOccasionTime: (job) => job.editedAt?.technicianId,
   },
+  jobSigned: { table: "jobs", occasionOf: (job) => job.signedAt, holds: isSigned },
   problemReported: {
     table: "problems",
     occasionOf: (problem) => problem.createdAt,

@@ -16,6 +16,7 @@ const wording = createWording({
     invited: "{{invitedByName}} invited you to {{scopeName}}",
     job: "New job: {{customer}}",
     problem: "Problem reported: {{description}}",
+    signed: "{{signerName}} signed for {{total}}",
     resolved: "Resolved: {{description}}",
     handover: "{{sellerName}} offers you the records of {{propertyName}}",
     answer: "Waiting for your answer",
@@ -30,6 +31,7 @@ const wording = createWording({
     invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
     job: "عمل جديد: {{customer}}",
     problem: "بلاغ عن مشكلة: {{description}}",
+    signed: "وقّع {{signerName}} على {{total}}",
     resolved: "تم الحل: {{description}}",
     handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
     answer: "بانتظار ردّك",
@@ -78,6 +80,10 @@ const TEXTS = {
   }),
   jobAssigned: ({ customerId, problem }, { t, view, place }) => ({
     title: t("job", { customer: view.get("customers", customerId)?.name }),
+    body: joined(problem && opening(problem), place),
+  }),
+  jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
+    title: t("signed", { signerName, total: format.money(total, currency) }),
     body: joined(problem && opening(problem), place),
   }),
   problemReported: ofProblem("problem"),

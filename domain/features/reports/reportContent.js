@@ -5,7 +5,12 @@ import { sumPayments } from "../billing/balance.js";
 import { describeCharges, sharesOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
 import { getWorkWarrantyMonths } from "../business/jobWarranties.js";
-import { getSigningDate, selectSignature } from "../business/signatures.js";
+import {
+  getSigningDate,
+  getSigningMethod,
+  getVisitDate,
+  selectSignature,
+} from "../business/signatures.js";
 import { listReportedChecklists } from "../checklists/jobChecklists.js";
 import { selectMainWarranty, warrantyStatus } from "../equipment/warranty.js";
 
@@ -89,6 +94,7 @@ const listVoidedNumbers = (invoices) => {
 const describeSignature = (signature) => ({
   key: signature.signatureKey,
   signerName: signature.signerName,
+  method: getSigningMethod(signature),
   signedAt: signature.createdAt,
   date: getSigningDate(signature),
   work: signature.work,
@@ -108,7 +114,7 @@ const buildContent = (rows, job, today) => {
   const charges = describeCharges(job, rows.jobLines);
   const lastSignature = selectSignature(rows.jobSignatures, job.contentDigest);
   const signature = isSigned(job) ? lastSignature : null;
-  const date = job.completedDate ?? (signature ? getSigningDate(signature) : today);
+  const date = job.completedDate ?? (signature ? getVisitDate(signature) : today);
   return {
     firm: describeFirm(rows.businesses[0], signature),
     customer: describeCustomer(rows.customers[0], rows.properties[0]),

@@ -5,11 +5,6 @@ import { groupBy } from "../../utils/lists.js";
 // A link rests on the memberships under which it was made, so inviting its maker back does not
 // reopen it.
 
-export const linkStatus = ({ revokedAt, expiresAt }, now) => {
-  if (revokedAt) return "revoked";
-  return expiresAt && expiresAt <= now ? "expired" : "open";
-};
-
 /** True if the maker of `link` may still share under one of `memberships`. */
 export const isLinkBacked = (link, memberships) =>
   memberships.some(

@@ -1,6 +1,7 @@
 import { getReader } from "../../access/roles.js";
 import { findAll } from "../../store/queries.js";
-import { findLinksInScope, isLinkBacked, linkStatus } from "./linkAccess.js";
+import { getLinkStatus } from "../links/status.js";
+import { findLinksInScope, isLinkBacked } from "./linkAccess.js";
 
 // A share is `{ recipient, itemIds, extras }`: one recipient, and what it is given. Without
 // `itemIds`, the entities' policies alone say which items those are. A handover also has
@@ -25,7 +26,7 @@ export const listShares = ({ memberships, handovers, shareLinks }, now) => [
     : []),
   ...(memberships.some(isMaintainer) ? [{ recipient: "maintainer" }] : []),
   ...shareLinks
-    .filter((link) => linkStatus(link, now) === "open" && isLinkBacked(link, memberships))
+    .filter((link) => getLinkStatus(link, now) === "open" && isLinkBacked(link, memberships))
     .map(getLinkShare),
   ...handovers.filter(({ status }) => status === "offered").map(getHandoverShare),
 ];

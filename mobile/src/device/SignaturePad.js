@@ -1,8 +1,8 @@
+import { SIGNATURE_INK } from "@tendbook/domain/templates/brand.js";
+import { fitStrokes } from "@tendbook/domain/utils/signatureStrokes.js";
 import { useImperativeHandle, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import SignatureCanvas from "react-native-signature-canvas";
-import { INK } from "./signatureInk";
-import { fitStrokes } from "./signatureStrokes";
 
 const BARE_CANVAS = `
   .m-signature-pad, .m-signature-pad--body { border: 0; box-shadow: none }
@@ -46,7 +46,7 @@ export default function SignaturePad({ ref, onBegin }) {
     <View style={StyleSheet.absoluteFill} onLayout={requestStrokes}>
       <SignatureCanvas
         ref={canvas}
-        {...INK}
+        {...SIGNATURE_INK}
         trimWhitespace
         webStyle={BARE_CANVAS}
         onBegin={handleBegin}

@@ -1,7 +1,7 @@
+import { SIGNATURE_INK } from "@tendbook/domain/templates/brand.js";
+import { cropStrokes, fitStrokes } from "@tendbook/domain/utils/signatureStrokes.js";
 import { useEffect, useImperativeHandle, useRef } from "react";
 import Pad from "signature_pad";
-import { INK } from "./signatureInk";
-import { fitStrokes, mapPoints, measureStrokes } from "./signatureStrokes";
 
 const FILL = { position: "absolute", width: "100%", height: "100%", cursor: "crosshair" };
 
@@ -11,13 +11,11 @@ const resize = (canvas, width, height) => {
   canvas.getContext("2d").scale(devicePixelRatio, devicePixelRatio);
 };
 
-const toPicture = (strokes) => {
-  const across = measureStrokes(strokes, "x");
-  const down = measureStrokes(strokes, "y");
+const toPicture = ({ strokes, width, height }) => {
   const canvas = document.createElement("canvas");
-  resize(canvas, across.length, down.length);
-  const copy = new Pad(canvas, INK);
-  copy.fromData(mapPoints(strokes, ({ x, y }) => ({ x: x - across.start, y: y - down.start })));
+  resize(canvas, width, height);
+  const copy = new Pad(canvas, SIGNATURE_INK);
+  copy.fromData(strokes);
   return copy.toDataURL();
 };
 
@@ -27,7 +25,7 @@ export default function SignaturePad({ ref, onBegin }) {
   const pad = useRef(null);
 
   useEffect(() => {
-    const opened = new Pad(canvas.current, INK);
+    const opened = new Pad(canvas.current, SIGNATURE_INK);
     const observer = new ResizeObserver(([{ target, contentRect }]) => {
       resize(target, contentRect.width, contentRect.height);
       // A screen that another one covers has no size.
@@ -43,7 +41,7 @@ export default function SignaturePad({ ref, onBegin }) {
 
   useImperativeHandle(ref, () => ({
     clear: () => pad.current.clear(),
-    read: async () => (pad.current.isEmpty() ? null : toPicture(pad.current.toData())),
+    read: async () => (pad.current.isEmpty() ? null : toPicture(cropStrokes(pad.current.toData()))),
   }));
 
   return <canvas ref={canvas} style={FILL} onPointerDown={onBegin} />;

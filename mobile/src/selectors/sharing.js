@@ -1,6 +1,7 @@
 import { getDestination } from "@tendbook/domain/access/disclosures.js";
 import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
-import { linkShows, linkStatus } from "@tendbook/domain/features/sharing/linkAccess.js";
+import { getLinkStatus } from "@tendbook/domain/features/links/status.js";
+import { linkShows } from "@tendbook/domain/features/sharing/linkAccess.js";
 import {
   buildRootQueries,
   filterSharedRoots,
@@ -59,5 +60,5 @@ export const selectLinkState = (view, link, now) => {
   const items = view.find("items", { id: link.itemIds });
   const memberships = view.find("memberships", { id: link.membershipIds });
   const shown = items.filter((item) => linkShows(link, memberships, item));
-  return { ...link, items, shown, maker: memberships[0], status: linkStatus(link, now) };
+  return { ...link, items, shown, maker: memberships[0], status: getLinkStatus(link, now) };
 };

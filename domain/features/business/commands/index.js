@@ -7,3 +7,4 @@ export * from "./jobs.js";
 export * from "./jobSteps.js";
 export * from "./jobWork.js";
 export * from "./signing.js";
+export * from "./signingLinks.js";

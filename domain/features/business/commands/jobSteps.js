@@ -1,6 +1,6 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { afterStep } from "../jobStatus.js";
-import { getSigningDate, selectSignature } from "../signatures.js";
+import { getVisitDate, selectSignature } from "../signatures.js";
 import { saveJob } from "./saveJob.js";
 
 const hasActiveTechnician = async (ctx, { scope, technicianId }) => {
@@ -25,7 +25,7 @@ export const startJob = defineUpdateCommand({
 /** The visit is dated by its signature, however much later the job is completed. */
 const findVisitDate = async (ctx, job) => {
   const signatures = await ctx.db.find("jobSignatures", { jobId: job.id });
-  return getSigningDate(selectSignature(signatures, job.contentDigest));
+  return getVisitDate(selectSignature(signatures, job.contentDigest));
 };
 
 export const completeJob = defineUpdateCommand({

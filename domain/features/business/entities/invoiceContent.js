@@ -20,7 +20,7 @@ import { MAX_JOB_ITEMS, MAX_LINES, taxRate } from "../inputRules.js";
 import { warrantyMonths } from "../jobWarranties.js";
 import { businesses } from "./businesses.js";
 import { jobLines, jobs, jobWork } from "./jobs.js";
-import { mapItemId, WORK_SNAPSHOT } from "./signatures.js";
+import { jobSignatures, mapItemId, WORK_SNAPSHOT } from "./signatures.js";
 
 /** The rules of the fields that a report shows of an `entity`, and passes to the customer's home. */
 const buildDeliverySchema = ({ fields, policies }) =>
@@ -97,6 +97,7 @@ const contentRule = z.object({
   signature: z.object({
     key: id,
     signerName: copiedName,
+    method: jobSignatures.fields.method.rule,
     signedAt: instant,
     date: optional(date),
     work: WORK_SNAPSHOT.rule,

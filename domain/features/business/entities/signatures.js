@@ -6,6 +6,7 @@ import { namedTaxes } from "../../billing/inputRules.js";
 import { pointAnswer, pointKey } from "../../checklists/inputRules.js";
 import { MAX_JOB_ITEMS, MAX_LINES, MAX_TERMS_LENGTH, taxRate } from "../inputRules.js";
 import { warrantyMonths } from "../jobWarranties.js";
+import { SIGNING_METHODS } from "../signatures.js";
 import { NOTE_DIGEST_LENGTH } from "../workSnapshot.js";
 import { defineFirmEntity } from "./defineFirmEntity.js";
 import { JOB_CHILD, jobLines } from "./jobs.js";
@@ -59,7 +60,9 @@ export const jobSignatures = defineFirmEntity({
     jobId: { rule: id },
     signatureKey: { ...FILE, isSignature: true },
     signerName: { rule: text(80) },
+    method: { rule: optional(z.enum(SIGNING_METHODS)) },
     date: { rule: optional(date) },
+    visitDate: { rule: optional(date) },
     contentDigest: { rule: z.hash("sha256") },
     terms: { rule: optional(jobTerms) },
     work: WORK_SNAPSHOT,

@@ -2,7 +2,7 @@ import { html } from "../../../templates/html.js";
 import { typed } from "../../../templates/page.js";
 import { listTotalRows } from "../../billing/totalRows.js";
 import { getLineType, isTaxable } from "../../business/invoice.js";
-import { getSigningDate } from "../../business/signatures.js";
+import { getSigningDate, getSigningMethod } from "../../business/signatures.js";
 import { hasChanges } from "../../business/workSnapshot.js";
 import { code, dotted } from "./parties.js";
 
@@ -16,7 +16,7 @@ export const renderLineTable = ({ lines, currency }, { t, format }) => {
       <td class="figure">${format.money(line.unitPrice, currency)}</td>
       <td class="figure">${format.money(line.amount, currency)}</td>
     </tr>`;
-  return html`<table>
+  return html`<table class="lines">
     <thead>
       <tr>
         <th class="wide">${t("description")}</th>
@@ -49,6 +49,7 @@ const signed = (signature, { t, format, pictures, changes }) => {
   return html`<p class="label">${t("signedBy")}</p>
     ${pictures[key] && html`<img class="signature" src="${pictures[key]}" alt="" />`}
     <p>${dotted(html`<b>${typed(signerName)}</b>`, format.date(getSigningDate(signature)))}</p>
+    <p class="label">${t(`signingMethods.${getSigningMethod(signature)}`)}</p>
     ${hasChanges(changes) && html`<p class="caveat">${t("changesNotSigned")}</p>`}`;
 };
 

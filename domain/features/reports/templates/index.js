@@ -16,8 +16,10 @@ const titleOf = ({ firm, number, date, voided }, t) =>
   [number ?? `${t("report")} ${date}`, voided && t("void"), firm.name].filter(Boolean).join(" ");
 
 /** A slash in a firm's name, as in "A/C", would turn the file's name into a path. */
+export const toPdfName = (title) => `${title.replace(/[/\\\n\r]/g, "-")}.pdf`;
+
 export const reportFileName = (sheet, language) =>
-  `${titleOf(sheet, reportWording(language)).replace(/[/\\\n\r]/g, "-")}.pdf`;
+  toPdfName(titleOf(sheet, reportWording(language)));
 
 export const reportPictureKeys = (sheet) =>
   [sheet.firm.logoKey, sheet.signature?.key, ...listWorkPhotoKeys(sheet)].filter(Boolean);
@@ -33,13 +35,36 @@ const renderReplacementNotice = (sheet, language) => {
   return message && html`<p class="card replacement">${message}</p>`;
 };
 
+/** What the templates render a sheet with. */
+export const createPress = (sheet, { language, pictures }) => ({
+  t: reportWording(language, sheet.firm.country),
+  format: formatForCountry(language, sheet.firm.country),
+  pictures,
+  changes: compareWork(sheet.signature?.work, sheet),
+});
+
+/** All that a report says under its letterhead, in its PDF and on the page of a signing link. */
+export const renderReportSections = (sheet, press) => {
+  const section = (name, content) => content && [html`<h2>${press.t(name)}</h2>`, content];
+  return [
+    renderParties(sheet, press),
+    section("problem", renderProblem(sheet, press)),
+    section("work", workDone(sheet, press)),
+    section("checklist.recommendations", renderRecommendations(sheet, press)),
+    section("notes", renderNotes(sheet, press)),
+    section("givenWarranty.title", renderWarranties(sheet, press)),
+    section("removedAfterSigning", renderRemovedWork(press)),
+    section("charges", charges(sheet, press)),
+    section("dueNext", dueNext(sheet, press)),
+    section("photos", renderPhotos(sheet, press)),
+  ];
+};
+
 /** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
 export const reportPage = (sheet, { language, pictures }) => {
   const { country } = sheet.firm;
-  const t = reportWording(language, country);
-  const changes = compareWork(sheet.signature?.work, sheet);
-  const press = { t, format: formatForCountry(language, country), pictures, changes };
-  const section = (name, content) => content && [html`<h2>${t(name)}</h2>`, content];
+  const press = createPress(sheet, { language, pictures });
+  const { t } = press;
   const cancellation = html`<p class="card voided">${t("voided")}</p>
     <p class="stamp">${t("void")}</p>`;
 
@@ -51,16 +76,7 @@ export const reportPage = (sheet, { language, pictures }) => {
     body: [
       letterhead(sheet, press),
       sheet.voided ? cancellation : renderReplacementNotice(sheet, language),
-      renderParties(sheet, press),
-      section("problem", renderProblem(sheet, press)),
-      section("work", workDone(sheet, press)),
-      section("checklist.recommendations", renderRecommendations(sheet, press)),
-      section("notes", renderNotes(sheet, press)),
-      section("givenWarranty.title", renderWarranties(sheet, press)),
-      section("removedAfterSigning", renderRemovedWork(press)),
-      section("charges", charges(sheet, press)),
-      section("dueNext", dueNext(sheet, press)),
-      section("photos", renderPhotos(sheet, press)),
+      renderReportSections(sheet, press),
     ],
   });
 };

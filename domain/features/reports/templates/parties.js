@@ -16,9 +16,8 @@ export const describePaymentState = ({ voided, dueDate, paidDate }, { t, format 
   return dueDate && !voided ? t("dueOn", { date: format.date(dueDate) }) : null;
 };
 
-export const letterhead = (sheet, { t, format, pictures }) => {
-  const { firm, number, issueDate } = sheet;
-  const paymentState = describePaymentState(sheet, { t, format });
+/** The firm's logo and details, beside the document's own `heading`. */
+export const renderLetterhead = (firm, heading, { t, pictures }) => {
   const logo = pictures[firm.logoKey];
   const registered = (field) => firm[field] && html`${t(field)} ${code(firm[field])}`;
   return html`<header>
@@ -33,15 +32,19 @@ export const letterhead = (sheet, { t, format, pictures }) => {
         )}
       </div>
     </div>
-    <div class="figure">
-      ${number && html`<b>${t("reportAndInvoice")}</b>`}
-      <p class="number">${number ?? t("report")}</p>
-      <p class="muted">
-        ${number ? t("issued", { date: format.date(issueDate) }) : t("notInvoice")}
-      </p>
-      ${paymentState && html`<b>${paymentState}</b>`}
-    </div>
+    <div class="figure">${heading}</div>
   </header>`;
+};
+
+export const letterhead = (sheet, press) => {
+  const { firm, number, issueDate } = sheet;
+  const { t, format } = press;
+  const paymentState = describePaymentState(sheet, press);
+  const heading = html`${number && html`<b>${t("reportAndInvoice")}</b>`}
+    <p class="number">${number ?? t("report")}</p>
+    <p class="muted">${number ? t("issued", { date: format.date(issueDate) }) : t("notInvoice")}</p>
+    ${paymentState && html`<b>${paymentState}</b>`}`;
+  return renderLetterhead(firm, heading, press);
 };
 
 const party = (label, name, ...details) =>
@@ -60,6 +63,6 @@ export const renderParties = ({ customer, site, date, technicianName, dueDate },
   return html`<div class="columns">
     ${party(t(dueDate ? "billTo" : "customer"), typed(name), ...contactLines)}
     ${site && party(t("site"), ...listSiteLines(site).map(typed))}
-    ${party(t("visit"), format.date(date), technician)}
+    ${date && party(t("visit"), format.date(date), technician)}
   </div>`;
 };

@@ -1,7 +1,7 @@
+import { SIGNATURE_INK } from "@tendbook/domain/templates/brand.js";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
-import { INK } from "../../device/signatureInk";
 import SignaturePad from "../../device/SignaturePad";
 import { GUTTER, RADIUS } from "../../styles/theme";
 import { Button, Text } from "../Common";
@@ -51,6 +51,6 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     borderWidth: 1,
     borderRadius: RADIUS.control,
-    backgroundColor: INK.backgroundColor,
+    backgroundColor: SIGNATURE_INK.backgroundColor,
   },
 });

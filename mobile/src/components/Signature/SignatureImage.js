@@ -1,7 +1,7 @@
+import { SIGNATURE_INK } from "@tendbook/domain/templates/brand.js";
 import { useTranslation } from "react-i18next";
 import { Image, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
-import { INK } from "../../device/signatureInk";
 import { useFileUri } from "../../hooks/useFileUri";
 import { RADIUS } from "../../styles/theme";
 import { Icon } from "../Common";
@@ -20,7 +20,7 @@ export default function SignatureImage({ mediaKey }) {
       {uri ? (
         <Image aria-hidden source={{ uri }} resizeMode="contain" style={styles.ink} />
       ) : (
-        <Icon name="draw" size={32} tone={INK.penColor} />
+        <Icon name="draw" size={32} tone={SIGNATURE_INK.penColor} />
       )}
     </View>
   );
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     padding: 12,
     borderWidth: 1,
     borderRadius: RADIUS.control,
-    backgroundColor: INK.backgroundColor,
+    backgroundColor: SIGNATURE_INK.backgroundColor,
   },
   ink: { width: "100%", height: "100%" },
 });

@@ -23,8 +23,9 @@ const signer = z.object({ signerName: text(80) });
 /**
  * Shows `children`, which are what is being signed, and after them a pad that fills the screen.
  * `onSigned({ file, signerName })` saves and leaves; if it throws, the ink stays and the reason shows.
+ * `alternative` is a button for those who will not sign here.
  */
-export default function SignatureScreen({ title, signerName, onSigned, children }) {
+export default function SignatureScreen({ title, signerName, onSigned, alternative, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isSigning, viewportHeight, showPad, showDocument, measureDocument, scrollViewProps } =
@@ -68,12 +69,15 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
       </Inline>
     </>
   ) : (
-    <Button
-      size="gloved"
-      icon="chevron-down"
-      label={t("signaturePad.continue")}
-      onPress={showPad}
-    />
+    <>
+      <Button
+        size="gloved"
+        icon="chevron-down"
+        label={t("signaturePad.continue")}
+        onPress={showPad}
+      />
+      {alternative}
+    </>
   );
 
   return (

@@ -1,8 +1,6 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
+import { MIN_SIGNATURE_SPAN } from "@tendbook/domain/utils/signatureStrokes.js";
 import { PixelRatio } from "react-native";
-
-/** In points. Ink that spans less than this is a stray tap. */
-const SMALLEST_MARK = 20;
 
 /** Where a PNG keeps its width and its height. */
 const SIZE_OFFSETS = [16, 20];
@@ -12,7 +10,7 @@ export const toSignatureFile = (picture) => {
   if (!picture) return null;
   const bytes = Uint8Array.from(atob(picture.split(",")[1]), (byte) => byte.charCodeAt(0));
   const span = Math.max(...SIZE_OFFSETS.map((at) => new DataView(bytes.buffer).getUint32(at)));
-  if (span < PixelRatio.getPixelSizeForLayoutSize(SMALLEST_MARK)) return null;
+  if (span < PixelRatio.getPixelSizeForLayoutSize(MIN_SIGNATURE_SPAN)) return null;
   const mime = "image/png";
   return {
     key: newId(),

@@ -14,6 +14,7 @@ import handovers from "./handovers.json";
 import home from "./home.json";
 import imports from "./imports.json";
 import labels from "./labels.json";
+import links from "./links.json";
 import mail from "./mail.json";
 import maintenance from "./maintenance.json";
 import members from "./members.json";
@@ -46,6 +47,7 @@ export default [
   home,
   imports,
   labels,
+  links,
   mail,
   maintenance,
   members,

@@ -1,10 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { setStringAsync } from "expo-clipboard";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Inline, Notice, Text } from "../../components/Common";
+import { Button, Card, Notice, Text } from "../../components/Common";
+import UrlButtons from "../../components/Links/UrlButtons";
 import { Screen } from "../../components/Page";
-import { canShareLinks, shareLink } from "../../device/sharing";
-import { useFeedback } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 import QrCode from "./QrCode";
 
@@ -13,12 +11,6 @@ export default function LinkReady({ link: { url, expiresAt } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { toast } = useFeedback();
-
-  const copy = async () => {
-    await setStringAsync(url);
-    toast(t("common.copied"));
-  };
   const done = <Button kind="tonal" label={t("common.done")} onPress={navigation.goBack} />;
 
   return (
@@ -28,26 +20,7 @@ export default function LinkReady({ link: { url, expiresAt } }) {
           {expiresAt ? t("share.worksUntil", { date: format.day(expiresAt) }) : t("share.worksOn")}
         </Text>
         <QrCode text={url} label={t("share.qrCode")} />
-        <Text variant="small" tone="muted" center ltr selectable>
-          {url}
-        </Text>
-        <Inline>
-          {canShareLinks && (
-            <Button
-              grow
-              icon="share-variant-outline"
-              label={t("share.action")}
-              onPress={() => shareLink(url)}
-            />
-          )}
-          <Button
-            grow
-            kind={canShareLinks ? "tonal" : "filled"}
-            icon="content-copy"
-            label={t("share.copy")}
-            onPress={copy}
-          />
-        </Inline>
+        <UrlButtons url={url} />
       </Card>
       <Notice message={t("share.shownOnce")} />
     </Screen>

@@ -4,6 +4,7 @@ import { Notice } from "../../../components/Common";
 import { useSyncStatus } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import ChangesSinceSigning from "../report/ChangesSinceSigning";
+import SigningLinkStatus from "../signing/SigningLinkStatus";
 import RefusedChangesNotice from "./RefusedChangesNotice";
 
 const isUnsent = (outbox, job) =>
@@ -36,6 +37,7 @@ export default function JobNotices({ file }) {
           message={t("errors.signature_outdated")}
         />
       )}
+      <SigningLinkStatus job={job} />
       {isOpen(job) && isSigned(job) && <ChangesSinceSigning job={job} />}
       <Slot name="jobReportNotices" job={job} />
       {invoiced && <Slot name="jobPayments" file={file} />}

@@ -5,11 +5,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Charges from "../../../components/Billing/Charges";
 import { RowCard } from "../../../components/Cards";
-import { Row, Section, Sheet } from "../../../components/Common";
+import { Inline, Row, Section, Sheet } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import ChangesSinceSigning from "../report/ChangesSinceSigning";
 import SignedBy from "../report/SignedBy";
-import AddButton from "./AddButton";
+import SigningLinkButton from "../signing/SigningLinkButton";
+import AddButton, { buttonSizeOn } from "./AddButton";
 
 /** A signature that no longer counts, kept with what it agreed to. */
 function EarlierRow({ row: signature }) {
@@ -31,7 +32,7 @@ function EarlierRow({ row: signature }) {
       {open && (
         <Sheet title={title} onClose={() => setOpen(false)}>
           {terms && <Charges terms={terms} />}
-          <SignedBy mediaKey={signatureKey} name={signerName} date={date} />
+          <SignedBy mediaKey={signatureKey} signature={signature} />
         </Sheet>
       )}
     </>
@@ -49,20 +50,22 @@ export default function JobSignatures({ file: { job, signatures, invoices } }) {
       {isSigned(job) && (
         <SignedBy
           mediaKey={job.signatureKey}
-          name={job.signerName}
-          date={getSigningDate(selectSignature(signatures, job.contentDigest) ?? job)}
+          signature={selectSignature(signatures, job.contentDigest) ?? job}
         />
       )}
       {job.status === "invoiced" && (
         <ChangesSinceSigning job={job} invoice={invoices.find(({ id }) => id === job.invoiceId)} />
       )}
       {needsSignature && (
-        <AddButton
-          job={job}
-          icon="draw"
-          label={t("jobSignature.get")}
-          onPress={() => navigation.navigate("SignJob", { id: job.id })}
-        />
+        <Inline>
+          <AddButton
+            job={job}
+            icon="draw"
+            label={t("jobSignature.get")}
+            onPress={() => navigation.navigate("SignJob", { id: job.id })}
+          />
+          <SigningLinkButton job={job} grow size={buttonSizeOn(job)} />
+        </Inline>
       )}
       <RowCard rows={earlier} Row={EarlierRow} />
     </Section>

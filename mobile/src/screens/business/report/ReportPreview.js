@@ -1,4 +1,3 @@
-import { getSigningDate } from "@tendbook/domain/features/business/signatures.js";
 import { useTranslation } from "react-i18next";
 import Charges from "../../../components/Billing/Charges";
 import { Facts, Section } from "../../../components/Common";
@@ -34,11 +33,7 @@ export default function ReportPreview({ content, signatureNotice }) {
       </Section>
       {signature && (
         <Section title={t("signaturePad.signature")}>
-          <SignedBy
-            mediaKey={signature.key}
-            name={signature.signerName}
-            date={getSigningDate(signature)}
-          />
+          <SignedBy mediaKey={signature.key} signature={signature} />
           {signatureNotice}
         </Section>
       )}

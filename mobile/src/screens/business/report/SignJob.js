@@ -12,6 +12,7 @@ import { useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import Logo from "../firm/Logo";
 import { useCloseOut } from "../job/useJobSteps";
+import SigningLinkButton from "../signing/SigningLinkButton";
 import WorkDone from "./WorkDone";
 
 /** Takes the customer's signature. With `next: "invoice"` it goes on to close the job out. */
@@ -48,6 +49,15 @@ function SignJob({ row: job }) {
       title={t("jobSignature.title", { total })}
       signerName={customer.name}
       onSigned={save}
+      alternative={
+        <SigningLinkButton
+          job={job}
+          kind="plain"
+          size="small"
+          sendsInvoice={closing}
+          onSent={navigation.goBack}
+        />
+      }
     >
       {shownKey !== firstShownKey && (
         <Notice tone="warning" message={t("jobSignature.justChanged")} />

@@ -1,0 +1,41 @@
+import express from "express";
+import {
+  answerLink,
+  requireOpenLink,
+  showLink,
+  showLinkError,
+  showLinkPicture,
+  showUnavailable,
+  useDeclaration,
+} from "../../controllers/linksController.js";
+import { clientLimit } from "../../middleware/clientLimit.js";
+import { readLinkForm } from "../../middleware/linkForm.js";
+import { LINKS } from "../../services/links/registry.js";
+
+const MAX_SUBMISSIONS = 20;
+
+// A calendar service fetches many users' feeds from one address, so only failures count.
+const limitFailures = clientLimit({ skipSuccessfulRequests: true });
+
+const limitSubmissions = clientLimit({
+  limit: MAX_SUBMISSIONS,
+  keyGenerator: (req, res) => res.locals.opened.link.id,
+});
+
+const router = express.Router();
+
+for (const declaration of LINKS) {
+  const { path, kind, submit } = declaration;
+  const [prefix] = path.split("/:token");
+  router.use(prefix, useDeclaration(declaration), limitFailures);
+  router.get(path, showLink);
+  if (kind) router.get(`${path}/pictures/:key`, showLinkPicture);
+  if (submit) {
+    const readForm = readLinkForm(declaration);
+    router.post(path, requireOpenLink, limitSubmissions, readForm, answerLink, showLinkError);
+  }
+  // A truncated or extended URL would otherwise get the API's 401.
+  router.use(prefix, showUnavailable, showLinkError);
+}
+
+export default router;

@@ -1,0 +1,14 @@
+import { jobSigningLink } from "../business/signingLink.js";
+import { calendarLink } from "../reminders/calendar.js";
+import { unsubscribeLink } from "../reminders/unsubscribeLink.js";
+import { browserShareLink, shareLink } from "../sharing/shareLinks.js";
+
+/** Every kind of public link. */
+export const LINKS = [
+  shareLink,
+  browserShareLink,
+  calendarLink,
+  // Those below take an answer.
+  unsubscribeLink,
+  jobSigningLink,
+];

@@ -1,0 +1,69 @@
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
+import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { parse } from "@tendbook/domain/schema/parse.js";
+import { applyOperation } from "../../sync/operations.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { eraseReleasedFiles, storeFile } from "../media/files.js";
+import { openLink } from "./openLink.js";
+
+const checkUpload = ({ type, isRequired }, files) => {
+  if (isRequired && !files.length) throw invalid("file_missing");
+  for (const { mime, isBlank } of files) {
+    if (type !== "document" && mime === PDF) throw invalid("photo_needed");
+    if (type === "signature" && isBlank) throw invalid("signature_blank");
+  }
+};
+
+/** Checks `storedFiles` against the declared `uploads`, and returns their media keys by field. */
+const toUploadInput = (uploads, storedFiles) => {
+  const entries = Object.entries(uploads).map(([field, upload]) => {
+    const files = storedFiles.filter((file) => file.field === field);
+    checkUpload(upload, files);
+    const keys = files.map(({ id }) => id);
+    return [field, upload.maxCount > 1 ? keys : (keys[0] ?? null)];
+  });
+  return Object.fromEntries(entries);
+};
+
+const createSubmitContext = async (unitOfWork, { link, maker, today }) => ({
+  ...unitOfWork,
+  link,
+  viewer: link.membershipId ? await loadViewer(unitOfWork.db, maker) : null,
+  capability: link.capability,
+  receivedAt: unitOfWork.now,
+  onServer: true,
+  seen: {},
+  getToday: () => today,
+  run: async (name, input) => (await applyOperation(unitOfWork, maker, { name, input })).row,
+});
+
+/** Opens the link again under its scope's lock, so that of two answers at once only one counts. */
+const commitSubmission = (dependencies, declaration, { request, scope, input }) =>
+  writeRecords(dependencies, [scope], async (unitOfWork) => {
+    const opened = await openLink(unitOfWork, declaration, request);
+    if (!opened) throw new Refusal(404, "link_unavailable");
+    if (opened.obstacle) throw new Refusal(410, opened.obstacle);
+    if (declaration.isSingleUse) {
+      unitOfWork.db.put("publicLinks", { ...opened.link, usedAt: unitOfWork.now });
+    }
+    await declaration.submit(await createSubmitContext(unitOfWork, opened), opened.subject, input);
+  });
+
+/**
+ * Runs the `submit` of an `opened` link on a form's `body` and `files`. The files count towards
+ * the storage of the link's maker, and those that no record takes are erased at once.
+ */
+export const submitLink = async (dependencies, declaration, { request, opened, body, files }) => {
+  const values = declaration.input && parse(declaration.input, body);
+  const storedFiles = [];
+  try {
+    for (const { field, ...file } of files) {
+      storedFiles.push({ field, ...(await storeFile(dependencies, opened.maker, file)) });
+    }
+    const input = { ...values, ...toUploadInput(declaration.uploads, storedFiles) };
+    await commitSubmission(dependencies, declaration, { request, scope: opened.link.scope, input });
+  } finally {
+    await eraseReleasedFiles(dependencies, { keys: storedFiles.map(({ id }) => id) });
+  }
+};
