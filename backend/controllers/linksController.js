@@ -37,7 +37,7 @@ const buildPage = (req, declaration, { subject, obstacle }, error) => ({
   values: (error && req.body) ?? {},
 });
 
-export const useDeclaration = (declaration) => (req, res, next) => {
+export const selectDeclaration = (declaration) => (req, res, next) => {
   res.locals.declaration = declaration;
   res.set({
     "Content-Security-Policy": `${BASE_POLICY}; ${declaration.submit ? FORM_POLICY : READ_ONLY_POLICY}`,

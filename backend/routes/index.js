@@ -21,6 +21,7 @@ import publicAccountsRoutes from "./public/accountsRoutes.js";
 import publicAssetsRoutes from "./public/assetsRoutes.js";
 import publicLinksRoutes from "./public/linksRoutes.js";
 import publicPhonesRoutes from "./public/phonesRoutes.js";
+import quotesRoutes from "./quotesRoutes.js";
 import remindersRoutes from "./remindersRoutes.js";
 import rentalsRoutes from "./rentalsRoutes.js";
 import reportsRoutes from "./reportsRoutes.js";
@@ -56,6 +57,7 @@ export const ROUTES_FOR_USERS = [
   membersRoutes,
   outlookRoutes,
   propertiesRoutes,
+  quotesRoutes,
   remindersRoutes,
   rentalsRoutes,
   reportsRoutes,

@@ -66,7 +66,11 @@ const JOBS = [
   },
   { customer: "omar", problem: "Outdoor unit ices over", at: [0, "14:30"] },
   { customer: "ruth", problem: "Radiators upstairs stay cold", at: [2, "09:00"] },
-  { customer: "omar", problem: "Quote for a smart thermostat" },
+  {
+    customer: "omar",
+    problem: "Fit a smart thermostat",
+    quotedLines: [part("Smart thermostat", 1, "219"), hours(1.5)],
+  },
 ];
 
 const addCustomer = async ({ run, day, upload }, businessId, { address, items, ...customer }) => {
@@ -110,6 +114,12 @@ const work = async (
   for (const step of steps) await run(step, { id, signatureKey });
 };
 
+const sendQuote = async ({ run }, { id: jobId }, lines) => {
+  for (const line of lines) await run("addJobLine", { ...line, jobId });
+  const quote = await run("issueQuote", { jobId, note: "Includes setting it up on your phone." });
+  await run("sendQuote", { quoteId: quote.id });
+};
+
 const seed = async ([owner, technician]) => {
   const business = await owner.run("addBusiness", {
     name: "Harbor Heating",
@@ -140,6 +150,7 @@ const seed = async ([owner, technician]) => {
       technicianId: technician.user.id,
     };
     const job = await owner.run("addJob", { ...places[customer], problem, ...booking });
+    if (visit.quotedLines) await sendQuote(owner, job, visit.quotedLines);
     if (visit.lines) await work(technician, job, visit);
   }
 };

@@ -12,6 +12,7 @@ export * from "../features/mail/commands/index.js";
 export * from "../features/maintenance/commands/index.js";
 export * from "../features/members/commands/index.js";
 export * from "../features/properties/commands/index.js";
+export * from "../features/quotes/commands/index.js";
 export * from "../features/reminders/commands/index.js";
 export * from "../features/rentals/commands/index.js";
 export * from "../features/reports/commands/index.js";

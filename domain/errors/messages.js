@@ -15,6 +15,7 @@ import members from "../features/members/errors.js";
 import outlook from "../features/outlook/errors.js";
 import phones from "../features/phones/errors.js";
 import properties from "../features/properties/errors.js";
+import quotes from "../features/quotes/errors.js";
 import rentals from "../features/rentals/errors.js";
 import reports from "../features/reports/errors.js";
 import sharing from "../features/sharing/errors.js";
@@ -41,6 +42,7 @@ export const MESSAGES = {
   ...outlook,
   ...phones,
   ...properties,
+  ...quotes,
   ...rentals,
   ...reports,
   ...sharing,

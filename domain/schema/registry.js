@@ -11,6 +11,7 @@ import * as mail from "../features/mail/entities.js";
 import * as maintenance from "../features/maintenance/entities.js";
 import * as members from "../features/members/entities.js";
 import * as properties from "../features/properties/entities.js";
+import * as quotes from "../features/quotes/entities.js";
 import * as reminders from "../features/reminders/entities.js";
 import * as rentals from "../features/rentals/entities.js";
 import * as reports from "../features/reports/entities.js";
@@ -32,6 +33,7 @@ const DECLARED_ENTITIES = {
   ...maintenance,
   ...members,
   ...properties,
+  ...quotes,
   ...reminders,
   ...rentals,
   ...reports,

@@ -18,6 +18,7 @@ import members from "./members.js";
 import outlook from "./outlook.js";
 import phones from "./phones.js";
 import properties from "./properties.js";
+import quotes from "./quotes.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
@@ -54,6 +55,7 @@ export const AREAS = [
   claims,
   contacts,
   links,
+  quotes,
   reports,
   dictation,
   rentals,

@@ -1,8 +1,8 @@
 import { unique } from "@tendbook/domain/utils/lists.js";
-import axe from "axe-core";
 import { newEmail } from "../support/account.js";
 import { prepareTour, STOPS } from "../support/demoTour.js";
 import { newHousehold } from "../support/household.js";
+import { findSeriousViolations } from "./axe.js";
 import { expect, test } from "./fixtures.js";
 
 const DEVICES = [
@@ -33,19 +33,6 @@ const waitUntilRendered = async (page) => {
   await page.waitForFunction(() =>
     document.getAnimations().every(({ playState }) => playState !== "running"),
   );
-};
-
-const findSeriousViolations = async (page) => {
-  // Injecting axe costs twice as much as a run, so a page keeps it from screen to screen.
-  if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
-  const violations = await page.evaluate(async () => {
-    // Every rule still runs; axe only skips describing the nodes that pass.
-    const results = await window.axe.run({ exclude: ["iframe"] }, { resultTypes: ["violations"] });
-    return results.violations;
-  });
-  return violations
-    .filter(({ impact }) => ["serious", "critical"].includes(impact))
-    .map(({ id, nodes: [node] }) => `${id}: ${node.html} ${node.failureSummary}`);
 };
 
 const checkScreen = async ({ page }, screenName) => {

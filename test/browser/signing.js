@@ -1,5 +1,5 @@
-/** Scribbles on the signature pad that is in view, and confirms. */
-export const signOnPad = async (person) => {
+/** Scribbles on the signature pad that is in view. */
+export const drawOnPad = async (person) => {
   const { mouse } = person.page;
   const pad = person.byRole("img", "Signature pad");
   await pad.hover({ position: { x: 40, y: 90 } });
@@ -9,5 +9,9 @@ export const signOnPad = async (person) => {
     await mouse.move(x + 40 + step * 25, y + (step % 2 ? 40 : 110), { steps: 3 });
   }
   await mouse.up();
+};
+
+export const signOnPad = async (person) => {
+  await drawOnPad(person);
   await person.tap("Confirm signature");
 };

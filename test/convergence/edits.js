@@ -43,6 +43,17 @@ const workWholeJob = async ({ customer, site, siteItem }) => {
   ];
 };
 
+const sendAndApproveQuote = ({ customer }) => {
+  const [jobId, id] = [newId(), newId()];
+  return [
+    { name: "addJob", input: { id: jobId, customerId: customer.id } },
+    { name: "addJobLine", input: { jobId, ...IGNITER } },
+    { name: "issueQuote", input: { id, jobId }, createdId: id },
+    { name: "sendQuote", input: { quoteId: id } },
+    { name: "approveQuote", input: { id } },
+  ];
+};
+
 const addAndDeleteWarranty = ({ item }, n) => {
   const id = newId();
   return [
@@ -109,6 +120,10 @@ export const EDITS = {
   publicLinks: [
     create("sendSigningLink", ({ job }) => ({ jobId: job.id })),
     run("revokePublicLink", ({ pickRow }) => ({ id: pickRow("publicLinks").id })),
+  ],
+  quotes: [
+    create("issueQuote", ({ quotedJob }, n) => ({ jobId: quotedJob.id, note: `Note ${n}` })),
+    sendAndApproveQuote,
   ],
   shareLinks: [run("revokeShareLink", ({ shareLink }) => ({ id: shareLink.id }))],
   handovers: [run("endHandover", ({ handover }) => ({ id: handover.id }))],

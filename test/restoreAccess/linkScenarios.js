@@ -1,4 +1,4 @@
-import { newFirm } from "../support/firm.js";
+import { IGNITER, newFirm } from "../support/firm.js";
 import { signLink } from "../support/publicLinks.js";
 import { fetchStatus, signInAgain } from "./steps.js";
 
@@ -14,6 +14,18 @@ export const LINK_SCENARIOS = {
     yield;
     const statuses = [withdrawn, used, open].map(({ url }) => fetchStatus(server, url));
     expect(await Promise.all(statuses)).toEqual([404, 404, 200]);
+  },
+
+  async *"no quote number is issued twice, and a replayed quote keeps its own"(server) {
+    const { admin, jobAt } = await newFirm(server);
+    const jobId = (await jobAt("requested")).id;
+    await admin.create("/job-lines", { jobId, ...IGNITER });
+    yield;
+    const { replayInput } = await admin.push("issueQuote", { jobId });
+    yield;
+    const { create } = await signInAgain(server, admin);
+    expect((await create("/quotes", { jobId })).number).not.toBe("Q-0001");
+    expect((await create("/quotes", { jobId, ...replayInput })).number).toBe("Q-0001");
   },
 
   async *"a device that replays a lost signing link is told to send a new one"(server) {

@@ -4,6 +4,7 @@ import billing from "./billing.js";
 import business from "./business.js";
 import portability from "./handovers.js";
 import housekeeping from "./housekeeping.js";
+import quotes from "./quotes.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
@@ -14,7 +15,17 @@ import reports from "./reports.js";
  * `chores` run as `chore(dependencies)` every minute, in every server process. Its `mails` map each
  * kind of mail to a composer: see `createMailListener`.
  */
-const AREAS = [housekeeping, accounts, billing, business, reports, rentals, reminders, portability];
+const AREAS = [
+  housekeeping,
+  accounts,
+  billing,
+  business,
+  quotes,
+  reports,
+  rentals,
+  reminders,
+  portability,
+];
 
 const gather = (pick) => Object.assign({}, ...AREAS.map(pick));
 

@@ -2,11 +2,11 @@ import express from "express";
 import {
   answerLink,
   requireOpenLink,
+  selectDeclaration,
   showLink,
   showLinkError,
   showLinkPicture,
   showUnavailable,
-  useDeclaration,
 } from "../../controllers/linksController.js";
 import { clientLimit } from "../../middleware/clientLimit.js";
 import { readLinkForm } from "../../middleware/linkForm.js";
@@ -27,7 +27,7 @@ const router = express.Router();
 for (const declaration of LINKS) {
   const { path, kind, submit } = declaration;
   const [prefix] = path.split("/:token");
-  router.use(prefix, useDeclaration(declaration), limitFailures);
+  router.use(prefix, selectDeclaration(declaration), limitFailures);
   router.get(path, showLink);
   if (kind) router.get(`${path}/pictures/:key`, showLinkPicture);
   if (submit) {

@@ -5,14 +5,15 @@ import { removeWhere } from "../../sync/endedFeeds.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { replayAccessChanges } from "./replay.js";
 
-/** The backup lacks the invoices issued after it, and their numbers must not be issued again. */
-const skipInvoiceNumbers = async (tx, skipCount) => {
+/** The backup lacks the invoices and quotes issued after it, whose numbers must not be used again. */
+const skipDocumentNumbers = async (tx, skipCount) => {
   const businesses = await tx.find("businesses", {});
   await tx.put(
     "businesses",
     businesses.map((business) => ({
       ...business,
       lastInvoice: getInvoiceCounter(business) + skipCount,
+      lastQuote: (business.lastQuote ?? 0) + skipCount,
     })),
   );
 };
@@ -35,7 +36,7 @@ const startRestore = ({ store, clock }, skipCount) =>
       isFinished: false,
     };
     await tx.insert("databaseRestores", [restore]);
-    await skipInvoiceNumbers(tx, skipCount);
+    await skipDocumentNumbers(tx, skipCount);
     await removeWhere(tx, "sessions", {});
     await removeWhere(tx, "signInCodes", {});
     return restore;

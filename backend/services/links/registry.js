@@ -1,4 +1,5 @@
 import { jobSigningLink } from "../business/signingLink.js";
+import { quoteLink } from "../quotes/quoteLink.js";
 import { calendarLink } from "../reminders/calendar.js";
 import { unsubscribeLink } from "../reminders/unsubscribeLink.js";
 import { browserShareLink, shareLink } from "../sharing/shareLinks.js";
@@ -10,5 +11,6 @@ export const LINKS = [
   calendarLink,
   // Those below take an answer.
   unsubscribeLink,
+  quoteLink,
   jobSigningLink,
 ];

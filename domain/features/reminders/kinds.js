@@ -1,4 +1,5 @@
 import { isOpen, isSigned } from "../business/jobStatus.js";
+import { isAnswered } from "../quotes/quoteState.js";
 
 const inService = (view, itemId) => {
   const item = view.get("items", itemId);
@@ -57,6 +58,7 @@ export const KINDS = {
     occasionOf: (problem) => problem.resolvedDate,
     holds: (problem) => problem.status === "resolved",
   },
+  quoteAnswered: { table: "quotes", occasionOf: (quote) => quote.status, holds: isAnswered },
   handoverOffered: {
     table: "handovers",
     occasionOf: (handover) => handover.createdAt,

@@ -19,6 +19,10 @@ const wording = createWording({
     signed: "{{signerName}} signed for {{total}}",
     resolved: "Resolved: {{description}}",
     handover: "{{sellerName}} offers you the records of {{propertyName}}",
+    quote: {
+      approved: "{{name}} approved quote {{number}}",
+      declined: "{{name}} declined quote {{number}}",
+    },
     answer: "Waiting for your answer",
     several: "{{number}} things need your attention",
   },
@@ -34,6 +38,10 @@ const wording = createWording({
     signed: "وقّع {{signerName}} على {{total}}",
     resolved: "تم الحل: {{description}}",
     handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
+    quote: {
+      approved: "وافق {{name}} على عرض السعر {{number}}",
+      declined: "رفض {{name}} عرض السعر {{number}}",
+    },
     answer: "بانتظار ردّك",
     several: "أمور تحتاج إلى انتباهك: {{number}}",
   },
@@ -88,6 +96,13 @@ const TEXTS = {
   }),
   problemReported: ofProblem("problem"),
   problemResolved: ofProblem("resolved"),
+  quoteAnswered: ({ status, number, declineReason, content }, { t, format }) => ({
+    title: t(`quote.${status}`, { name: content.customer.name, number }),
+    body: joined(
+      format.money(content.totals.total, content.currency),
+      opening(declineReason ?? content.problem ?? ""),
+    ),
+  }),
   handoverOffered: ({ sellerName, propertyName }, { t }) => ({
     title: t("handover", { sellerName, propertyName }),
     body: t("answer"),

@@ -12,6 +12,7 @@ const GENERATED_FIELDS = [
   "isAwaited",
   "noteDigests",
   "originalInvoice",
+  "originalNumber",
   "starterKey",
 ];
 

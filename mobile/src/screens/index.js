@@ -15,6 +15,7 @@ import maintenance from "./maintenance";
 import members from "./members";
 import outlook from "./outlook";
 import properties from "./properties";
+import quotes from "./quotes";
 import reminders from "./reminders";
 import rentals from "./rentals";
 import reports from "./reports";
@@ -51,6 +52,8 @@ import trash from "./trash";
  * | jobChargeControls  | controls under a job's lines                  | job          |
  * | jobPayments        | a job's payments, and what is still owed      | file         |
  * | jobNoteControls    | controls under a job's notes                  | job          |
+ * | jobQuotes          | sections under a job's lines                  | job, quotes  |
+ * | quoteLines         | the editor of the lines that a quote takes    | id           |
  * | jobReportNotices   | how a job's report stands, at its top         | job          |
  * | reportActions      | buttons under a report                        | job, invoice |
  *
@@ -69,6 +72,7 @@ const AREAS = [
   equipment,
   maintenance,
   business,
+  quotes,
   billing,
   claims,
   contacts,

@@ -1,8 +1,16 @@
 import {
+  getObstacleToSigningLink,
+  SIGNING_LINK_KIND,
+} from "@tendbook/domain/features/business/signingLinks.js";
+import {
   findLatestMail,
   getRecordFilter,
   needsAttention,
 } from "@tendbook/domain/features/mail/mails.js";
+import {
+  getObstacleToQuoting,
+  QUOTE_LINK_KIND,
+} from "@tendbook/domain/features/quotes/quoteState.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 
 const sortOldestFirst = (mails) => sortedBy(mails, ({ createdAt }) => createdAt);
@@ -26,11 +34,23 @@ export const selectOfferMail = (view, handoverId) =>
     ? selectLatestMail(view, "handoverOffer", "handoverId", handoverId)
     : null;
 
+/** True for the mail of a job's link whose question has been answered another way, or dropped. */
+const isLinkMailObsolete = (view, { kind, jobId }) => {
+  const job = view.get("jobs", jobId);
+  if (!job) return false;
+  if (kind === SIGNING_LINK_KIND) return Boolean(getObstacleToSigningLink(job));
+  if (kind !== QUOTE_LINK_KIND) return false;
+  return (
+    Boolean(getObstacleToQuoting(job)) || !view.find("quotes", { jobId, status: "open" }).length
+  );
+};
+
 /** False once a newer mail has replaced `mail`, or what it asked for has been settled. */
 const isCurrent = (view, mail) => {
   const { kind, recipientId = null } = mail;
   if (kind === "invitation") return selectInvitationMail(view, mail.membershipId)?.id === mail.id;
   if (kind === "handoverOffer") return selectOfferMail(view, mail.handoverId)?.id === mail.id;
+  if (isLinkMailObsolete(view, mail)) return false;
   const similarMails = view.find("mails", { ...getRecordFilter(mail), kind, recipientId });
   return findLatestMail(sortOldestFirst(similarMails)).id === mail.id;
 };

@@ -6,6 +6,7 @@ import {
   idForCopy,
 } from "@tendbook/domain/features/properties/commands/propertyCopies.js";
 import { addFounder } from "@tendbook/domain/features/properties/commands/workspaces.js";
+import { findLastQuoteSequence } from "@tendbook/domain/features/quotes/quoteNumbers.js";
 import { trashRecord } from "@tendbook/domain/features/trash/commands/trashRecord.js";
 import { buildCopies, insertCopies } from "@tendbook/domain/schema/copyRecords.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
@@ -36,7 +37,8 @@ const finishFirm = async (ctx, copy, { id: exportedId, records }) => {
   for (let id = exportedId; id !== copy.id; id = deriveFirmCopyId(ctx.viewer, id))
     formerIds.push(id);
   const lastInvoice = await findLastInvoiceSequence(ctx, records, formerIds);
-  const firm = ctx.db.put("businesses", { ...copy, lastInvoice });
+  const lastQuote = findLastQuoteSequence(records.quotes);
+  const firm = ctx.db.put("businesses", { ...copy, lastInvoice, lastQuote });
   addFounder(ctx, firm, { scopeType: "business", role: "admin" });
 };
 

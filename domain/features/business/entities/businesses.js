@@ -36,7 +36,7 @@ export const businesses = defineFirmEntity({
     taxNumber: { rule: optional(text(60)), input: true },
     invoiceTerms: { rule: optional(text(MAX_TERMS_LENGTH)), input: true },
   },
-  serverFields: ["lastInvoice"],
+  serverFields: ["lastInvoice", "lastQuote"],
   listOwnAudiences: (business) => [businessAudience(business.id)],
   getExportPath: ({ name }) => [name],
 });

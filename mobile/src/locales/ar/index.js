@@ -22,6 +22,7 @@ import members from "./members.json";
 import outlook from "./outlook.json";
 import phones from "./phones.json";
 import properties from "./properties.json";
+import quotes from "./quotes.json";
 import reminders from "./reminders.json";
 import rentals from "./rentals.json";
 import reports from "./reports.json";
@@ -56,6 +57,7 @@ export default [
   outlook,
   phones,
   properties,
+  quotes,
   reminders,
   rentals,
   reports,

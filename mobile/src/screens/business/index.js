@@ -12,6 +12,8 @@ import BusinessEditor from "./firm/BusinessEditor";
 import FirmOverview from "./firm/FirmOverview";
 import MaintenanceDue from "./firm/MaintenanceDue";
 import Job from "./job/Job";
+import JobLines from "./job/JobLines";
+import { withJobFile } from "./job/withJobFile";
 import JobRow from "./jobs/JobRow";
 import Jobs from "./jobs/Jobs";
 import { BusinessLink, EntryJobLink, ItemJobLink, SiteLinks } from "./links";
@@ -48,6 +50,7 @@ export default {
     propertyLinks: [SiteLinks],
     itemLinks: [ItemJobLink],
     entryCards: [EntryJobLink],
+    quoteLines: [withJobFile(JobLines)],
     recordKinds: [
       {
         key: "invoices",

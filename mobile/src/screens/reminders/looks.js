@@ -15,5 +15,6 @@ export const LOOKS = {
   problemReported: { icon: "alert-circle-outline", tone: "danger", route: to("Problem") },
   jobSigned: { icon: "draw", tone: "success", route: to("Job") },
   problemResolved: { icon: "check-circle-outline", tone: "success", route: to("Problem") },
+  quoteAnswered: { icon: "file-sign", route: to("Quote") },
   handoverOffered: { icon: "key-variant", route: to("Handover") },
 };

@@ -5,6 +5,7 @@ import { RowCard } from "../../../components/Cards";
 import { Headline, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
 import { useRow } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { STATUS_LOOKS } from "../jobs/looks";
 import StatusPills from "../jobs/StatusPills";
 import InvoiceRow from "../report/InvoiceRow";
@@ -44,6 +45,7 @@ function Job({ file }) {
       <JobVisit job={job} customer={customer} />
       <JobEquipment file={file} />
       <JobLines file={file} />
+      <Slot name="jobQuotes" job={job} quotes={file.quotes} />
       <JobNotes file={file} />
       <JobPhotos job={job} />
       <JobSignatures file={file} />

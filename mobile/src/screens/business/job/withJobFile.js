@@ -12,6 +12,7 @@ const toFile = (job, rowsOf) => {
     job,
     lines: inLineOrder(rowsOf("jobLines")),
     work: rowsOf("jobWork"),
+    quotes: rowsOf("quotes"),
     notes: oldestFirst("jobNotes"),
     signatures: oldestFirst("jobSignatures"),
     invoices: oldestFirst("invoices"),
