@@ -15,6 +15,8 @@ export const compareToRange = ({ value, min, max }) => {
   return max && Number(value) > Number(max) ? "high" : "normal";
 };
 
+export const isOutOfRange = (reading) => ["low", "high"].includes(compareToRange(reading));
+
 /** Returns "pass", "fail" or null. A reading goes by its range, unless it was given a result. */
 export const getResult = (point) => {
   const level = compareToRange(point);

@@ -1,6 +1,7 @@
 import accounts from "./accounts";
 import billing from "./billing";
 import business from "./business";
+import checklists from "./checklists";
 import claims from "./claims";
 import contacts from "./contacts";
 import dictation from "./dictation";
@@ -51,6 +52,9 @@ import trash from "./trash";
  * | propertyDetail     | the detail pane of a list of properties       | id           |
  * | jobChargeControls  | controls under a job's lines                  | job          |
  * | jobPayments        | a job's payments, and what is still owed      | file         |
+ * | jobItemRows        | rows under a piece of a job's equipment       | file, item   |
+ * | jobItemControls    | buttons beside an open job's Add equipment    | job, size    |
+ * | jobItemSections    | sections after a job's equipment              | file, size   |
  * | jobNoteControls    | controls under a job's notes                  | job          |
  * | jobQuotes          | sections under a job's lines                  | job, quotes  |
  * | quoteLines         | the editor of the lines that a quote takes    | id           |
@@ -74,6 +78,7 @@ const AREAS = [
   business,
   quotes,
   billing,
+  checklists,
   claims,
   contacts,
   members,

@@ -6,6 +6,7 @@ import { FONTS } from "./fonts";
 export const RADIUS = { card: 26, control: 20, tile: 14 };
 export const CONTROL_HEIGHT = 56;
 export const TOUCH_TARGET = 48;
+export const GLOVED_TARGET = 64;
 export const GUTTER = 16;
 export const PAGE_WIDTH = 760;
 export const SHADOW = "0 8px 24px rgba(91, 33, 182, 0.08)";

@@ -1,4 +1,4 @@
-import { compareToRange } from "../points.js";
+import { compareToRange, isOutOfRange } from "../points.js";
 
 // `t` is the report's wording, and `format` the reader's.
 
@@ -12,10 +12,8 @@ export const describeRange = ({ min, max }, { t, format }) => {
 };
 
 /** Returns what to tell the customer about a failed point. */
-export const describeRecommendation = (point, { t }) => {
-  const level = compareToRange(point);
-  return point.note ?? t(`checklist.${level && level !== "normal" ? level : "needsAttention"}`);
-};
+export const describeRecommendation = (point, { t }) =>
+  point.note ?? t(`checklist.${isOutOfRange(point) ? compareToRange(point) : "needsAttention"}`);
 
 /** Returns a point and its answer on one line. */
 export const describeAnswer = (point, press) => {

@@ -5,6 +5,7 @@ import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { IconButton, Pill, Row, SyncMark, Text } from "../Common";
+import { describeListedWarranty } from "../Equipment/describeWarrantyName";
 
 export const WARRANTY_LOOKS = {
   upcoming: { icon: "shield-outline" },
@@ -26,8 +27,8 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const details = dotted(policyNumber && t("warranty.policy", { number: policyNumber }), coverage);
   return (
     <Row
-      title={warranty.provider ?? t("warranty.one")}
       subtitle={`${format.dateOf(warranty, "startDate")} – ${end}`}
+      title={describeListedWarranty(t, warranty)}
       trailing={
         warranty.documentId ? (
           <IconButton

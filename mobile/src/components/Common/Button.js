@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { useLook } from "../../context/LookContext";
-import { CONTROL_HEIGHT, RADIUS, TOUCH_TARGET } from "../../styles/theme";
+import { CONTROL_HEIGHT, GLOVED_TARGET, RADIUS, TOUCH_TARGET } from "../../styles/theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -12,7 +12,7 @@ const KINDS = {
   plain: { ink: "link" },
 };
 
-const HEIGHTS = { small: TOUCH_TARGET, regular: CONTROL_HEIGHT, gloved: 64 };
+const HEIGHTS = { small: TOUCH_TARGET, regular: CONTROL_HEIGHT, gloved: GLOVED_TARGET };
 
 export default function Button({
   label,

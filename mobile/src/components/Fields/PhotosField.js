@@ -9,7 +9,7 @@ import { useField } from "./useField";
 import { useFilePicker } from "./useFilePicker";
 
 /** Edits two of the form's fields: the stored `photoKeys`, and `newPhotos` from a picker. */
-export default function PhotosField() {
+export default function PhotosField({ size }) {
   const { t } = useTranslation();
   const { pickWith, rejected } = useFilePicker(useContext(FormContext).form, "newPhotos");
   const stored = useField("photoKeys");
@@ -21,7 +21,7 @@ export default function PhotosField() {
   return (
     <Field label={t("photos.title")} error={stored.error}>
       <Photos keys={stored.value} unsaved={added.value} onRemove={remove} />
-      <PhotoSources onChoose={pickWith} />
+      <PhotoSources size={size} onChoose={pickWith} />
       <RejectedFiles rejected={rejected} />
     </Field>
   );

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from "react";
-import { StyleSheet, TextInput } from "react-native";
+import { Platform, StyleSheet, TextInput } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { MAX_FONT_SCALE, TYPE } from "../Common/Text";
 import Field from "./Field";
@@ -18,6 +18,10 @@ const KINDS = {
   url: { ...LITERAL, inputMode: "url", autoCapitalize: "none" },
   phone: { inputMode: "tel" },
   decimal: { inputMode: "decimal" },
+  // A decimal keypad has no minus sign.
+  signedDecimal: {
+    keyboardType: Platform.select({ android: "numeric", ios: "numbers-and-punctuation" }),
+  },
   integer: { inputMode: "numeric" },
 };
 

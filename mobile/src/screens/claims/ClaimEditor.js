@@ -4,6 +4,7 @@ import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
+import { describeListedWarranty } from "../../components/Equipment/describeWarrantyName";
 import {
   DateField,
   PhotosField,
@@ -23,6 +24,12 @@ const BLANK = { fault: "", faultDate: "", warrantyId: "", photoKeys: [], newPhot
 
 const PHOTO_COMMANDS = { add: "addClaimPhoto", remove: "removeClaimPhoto" };
 
+/** The equipment's own warranty, unless only one on a firm's work is in force. */
+const selectLikelyWarranty = (warranties, today) => {
+  const main = selectMainWarranty(warranties, today);
+  return [main, ...warranties].find((one) => one && isInForce(one, today)) ?? main;
+};
+
 function CoverageFields({ warranties }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -35,7 +42,7 @@ function CoverageFields({ warranties }) {
       : t("warranty.until", { date: format.dateOf(warranty, "endDate") });
   const options = warranties.map((warranty) => ({
     value: warranty.id,
-    label: dotted(warranty.provider, describeTerm(warranty)),
+    label: dotted(describeListedWarranty(t, warranty), describeTerm(warranty)),
   }));
   return (
     <>
@@ -63,7 +70,7 @@ function ClaimForm({ item, claim, params }) {
     BLANK,
     claim ?? {
       faultDate: params.faultDate ?? today,
-      warrantyId: params.warrantyId ?? selectMainWarranty(warranties, today)?.id,
+      warrantyId: params.warrantyId ?? selectLikelyWarranty(warranties, today)?.id,
     },
     { pinnedFields: claim ? [] : ["faultDate"] },
   );

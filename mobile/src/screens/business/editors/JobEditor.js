@@ -22,6 +22,7 @@ import {
 } from "./jobForm";
 import PricingFields from "./PricingFields";
 import VisitFields from "./VisitFields";
+import WarrantyField from "./WarrantyField";
 
 /** At a site with more equipment than this, it is searched for on the job's own screen. */
 const MOST_TICKED = 12;
@@ -96,6 +97,7 @@ function NewJob({ start }) {
 function EditJob({ job }) {
   const { t } = useTranslation();
   const client = useClient();
+  const business = useRow("businesses", job.businessId);
   const [opened] = useState(job);
   const form = useRecordForm(BLANK_JOB, valuesOfJob(opened));
   return (
@@ -107,6 +109,12 @@ function EditJob({ job }) {
       <VisitFields scope={job.scope} />
       <RequestFields />
       <Card>
+        <WarrantyField
+          name="workWarrantyMonths"
+          label={t("jobWarranty.work")}
+          hint={t("jobWarranty.workHint")}
+          defaultMonths={business?.workWarrantyMonths}
+        />
         <PricingFields hint={t("job.pricingHint")} />
       </Card>
     </FormScreen>

@@ -8,6 +8,9 @@ import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import { selectItemTasks } from "../../../selectors/equipment";
 import ChecklistField from "./ChecklistField";
+import WarrantyField from "./WarrantyField";
+
+const BLANK = { summary: "", taskIds: [], equipmentWarrantyMonths: "" };
 
 const selectWork = (view, jobId, itemId) => view.find("jobWork", { jobId, itemId })[0];
 
@@ -16,7 +19,7 @@ function WorkForm({ job, item }) {
   const client = useClient();
   const confirmedRun = useConfirmedRun();
   const tasks = useRecords(selectItemTasks, item.id);
-  const form = useRecordForm({ summary: "", taskIds: [] }, useRecords(selectWork, job.id, item.id));
+  const form = useRecordForm(BLANK, useRecords(selectWork, job.id, item.id));
   const ids = { id: job.id, itemId: item.id };
   const save = (values, { changes, seen }) =>
     client.run("recordWork", { ...changes, ...ids }, { seen });
@@ -47,6 +50,11 @@ function WorkForm({ job, item }) {
             title: task.title,
             children: <DuePill task={task} />,
           }))}
+        />
+        <WarrantyField
+          name="equipmentWarrantyMonths"
+          label={t("jobWarranty.equipment")}
+          hint={t("jobWarranty.equipmentHint")}
         />
       </Card>
     </FormScreen>

@@ -30,6 +30,7 @@ export const BLANK_JOB = {
   date: "",
   time: "09:00",
   technicianId: "",
+  workWarrantyMonths: "",
   taxRate: "",
   currency: "",
 };

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { invoiceNumber, percentOf } from "@tendbook/domain/features/business/invoice.js";
+import { describeMonths } from "@tendbook/domain/features/reports/templates/describeStatement.js";
 import { useTranslation } from "react-i18next";
 import { Card, Facts, Headline, Notice, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useReportWording } from "../../../hooks/useReportWording";
 import { selectCustomerCount } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
 import Logo from "./Logo";
@@ -14,6 +16,8 @@ function Business({ row: business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const wording = useReportWording();
+  const months = business.workWarrantyMonths;
   const isAdmin = useIsAdmin(business);
   const unused = useRecords(selectCustomerCount, business.scope) === 0;
   const remove = useDeleteAction("deleteBusiness", business.id, business.name);
@@ -53,6 +57,7 @@ function Business({ row: business }) {
             value: invoiceNumber(nextInvoiceNumber),
           },
           { label: t("firm.terms"), value: business.invoiceTerms },
+          { label: t("jobWarranty.work"), value: months && describeMonths(months, wording.t) },
         ]}
       />
       <Card rows>

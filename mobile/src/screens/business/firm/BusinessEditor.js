@@ -18,6 +18,7 @@ import { useWorkspace } from "../../../context/WorkspaceContext";
 import { pickPhoto } from "../../../device/pickers";
 import ContactFields from "../editors/ContactFields";
 import TaxFields, { BLANK_TAXES, toTaxInput, toTaxValues } from "./TaxFields";
+import WarrantyField from "../editors/WarrantyField";
 
 const BLANK = {
   name: "",
@@ -35,6 +36,7 @@ const BLANK = {
   paymentDays: String(DEFAULT_PAYMENT_DAYS),
   nextInvoiceNumber: "",
   invoiceTerms: "",
+  workWarrantyMonths: "",
 };
 
 /** Returns `edited`, a part of the form's `values`, with the tax fields as commands take them. */
@@ -135,6 +137,11 @@ function BusinessForm({ business }) {
             kind="multiline"
             label={t("firm.terms")}
             placeholder={t("firm.termsExample")}
+          />
+          <WarrantyField
+            name="workWarrantyMonths"
+            label={t("jobWarranty.work")}
+            hint={t("jobWarranty.firmHint")}
           />
         </Card>
       </Section>

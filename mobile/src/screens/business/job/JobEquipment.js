@@ -3,19 +3,29 @@ import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../../components/Cards";
-import { IconButton, PickerSheet, Pill, Row, Section, Text } from "../../../components/Common";
+import {
+  IconButton,
+  Inline,
+  PickerSheet,
+  Pill,
+  Row,
+  Section,
+  Text,
+} from "../../../components/Common";
 import { useClient, useRecords } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
 import { idsOf, selectJobItems, selectSiteItems, selectSites } from "../../../selectors/business";
 import { iconOfItem } from "../../../styles/equipmentIcons";
-import AddButton, { iconSizeOn } from "./AddButton";
+import AddButton, { buttonSizeOn, iconSizeOn } from "./AddButton";
+import { ItemWarrantyPills, WorkWarrantyPill } from "./WarrantyPills";
 
 const NEW_ITEM = "new";
 
 const selectTasksDone = (view, work) => view.find("tasks", { id: work?.taskIds ?? [] });
 
-function WorkRow({ row: item, file: { job, work } }) {
+function WorkRow({ item, file: { job, work } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const done = work.find(({ itemId }) => itemId === item.id);
@@ -45,12 +55,22 @@ function WorkRow({ row: item, file: { job, work } }) {
       {tasks.map(({ id, title }) => (
         <Pill key={id} label={title} {...(job.startedAt && { tone: "success", icon: "check" })} />
       ))}
+      <ItemWarrantyPills job={job} itemId={item.id} work={done} />
       {editable && job.startedAt && !done?.summary && (
         <Text variant="label" tone="link">
           {t("jobWork.describe")}
         </Text>
       )}
     </Row>
+  );
+}
+
+function ItemRows({ row: item, file }) {
+  return (
+    <>
+      <WorkRow item={item} file={file} />
+      <Slot name="jobItemRows" item={item} file={file} />
+    </>
   );
 }
 
@@ -108,14 +128,22 @@ export default function JobEquipment({ file }) {
   const items = useRecords(selectJobItems, job);
   const [picking, setPicking] = useState(false);
   if (!isOpen(job) && !items.length) return null;
+  const size = buttonSizeOn(job);
   return (
-    <Section title={t("tabs.Equipment")}>
-      <RowCard rows={items} Row={WorkRow} file={file} />
-      {!items.length && <Text tone="muted">{t("jobWork.none")}</Text>}
-      {isOpen(job) && (
-        <AddButton job={job} label={t("jobWork.add")} onPress={() => setPicking(true)} />
-      )}
-      {picking && <ItemPicker job={job} onClose={() => setPicking(false)} />}
-    </Section>
+    <>
+      <Section title={t("tabs.Equipment")}>
+        <RowCard rows={items} Row={ItemRows} file={file} />
+        {!items.length && <Text tone="muted">{t("jobWork.none")}</Text>}
+        <WorkWarrantyPill file={file} />
+        {isOpen(job) && (
+          <Inline>
+            <AddButton job={job} label={t("jobWork.add")} onPress={() => setPicking(true)} />
+            <Slot name="jobItemControls" job={job} size={size} />
+          </Inline>
+        )}
+        {picking && <ItemPicker job={job} onClose={() => setPicking(false)} />}
+      </Section>
+      <Slot name="jobItemSections" file={file} size={size} />
+    </>
   );
 }

@@ -13,6 +13,7 @@ const toFile = (job, rowsOf) => {
     lines: inLineOrder(rowsOf("jobLines")),
     work: rowsOf("jobWork"),
     quotes: rowsOf("quotes"),
+    checklists: rowsOf("jobChecklists"),
     notes: oldestFirst("jobNotes"),
     signatures: oldestFirst("jobSignatures"),
     invoices: oldestFirst("invoices"),

@@ -1,6 +1,12 @@
+import { listRecommendations } from "@tendbook/domain/features/checklists/jobChecklists.js";
+import { describeWarranties } from "@tendbook/domain/features/reports/templates/warranties.js";
+import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
+import RecommendationRow from "../../../components/Checklists/RecommendationRow";
+import ReportedChecklist from "../../../components/Checklists/ReportedChecklist";
 import { Card, Facts, Photos, Pill, Row, Section, Text } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useReportWording } from "../../../hooks/useReportWording";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 
 function Piece({ piece }) {
@@ -25,8 +31,7 @@ function Piece({ piece }) {
   );
 }
 
-/** What a report's `content` says was done: on each piece of equipment, in notes and in photos. */
-export default function WorkDone({ content: { equipment, notes, photoKeys } }) {
+function Work({ content: { equipment, notes, photoKeys } }) {
   const { t } = useTranslation();
   if (!equipment.length && !notes && !photoKeys.length) return null;
   return (
@@ -34,12 +39,64 @@ export default function WorkDone({ content: { equipment, notes, photoKeys } }) {
       {equipment.length > 0 && (
         <Card rows>
           {equipment.map((piece) => (
-            <Piece key={piece.itemId} piece={piece} />
+            <Fragment key={piece.itemId}>
+              <Piece piece={piece} />
+              {piece.checklists?.map((checklist, index) => (
+                <ReportedChecklist key={index} checklist={checklist} />
+              ))}
+            </Fragment>
           ))}
         </Card>
       )}
       <Facts facts={[{ label: t("common.notes"), value: notes }]} />
       <Photos keys={photoKeys} />
     </Section>
+  );
+}
+
+function Recommendations({ content }) {
+  const { t } = useTranslation();
+  const recommendations = listRecommendations(content.equipment);
+  if (!recommendations.length) return null;
+  return (
+    <Section title={t("recommendation.many")}>
+      <Card rows>
+        {recommendations.map(({ piece, point }, index) => (
+          <RecommendationRow key={index} point={point} itemName={piece.name} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+function Warranties({ content }) {
+  const wording = useReportWording();
+  const warranties = describeWarranties(content, wording);
+  if (!warranties.length) return null;
+  return (
+    <Section title={t("jobWarranty.given")}>
+      <Card rows>
+        {warranties.map(({ label, term }, index) => (
+          <Row
+            key={index}
+            icon="shield-check-outline"
+            tone="success"
+            title={label}
+            subtitle={term}
+          />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+/** What a report's `content` says was done, what it recommends, and what it warrants. */
+export default function WorkDone({ content }) {
+  return (
+    <>
+      <Work content={content} />
+      <Recommendations content={content} />
+      <Warranties content={content} />
+    </>
   );
 }
