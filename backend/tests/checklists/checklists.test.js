@@ -191,7 +191,9 @@ describe("a reading", () => {
     const { admin, job, item, closeJob } = await startTuneUp([NORMAL_RISE]);
     await closeJob(job);
     const { invoiceId } = await admin.read(`/jobs/${job.id}`);
-    await admin.create(`/invoices/${invoiceId}/mark-paid`, { date: server.parts.clock.now().slice(0, 10) });
+    await admin.create(`/invoices/${invoiceId}/mark-paid`, {
+      date: server.parts.clock.now().slice(0, 10),
+    });
     server.parts.clock.advance(91 * DAY);
     await archiveOldJobs(server.parts);
     const { view } = await openSyncedDevice(
