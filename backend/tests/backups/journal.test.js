@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { deleteAccount } from "../../../test/support/deletion.js";
 import { newHousehold } from "../../../test/support/household.js";

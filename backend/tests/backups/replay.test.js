@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { changeEmail } from "../../../test/support/emailChange.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";

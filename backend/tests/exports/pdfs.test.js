@@ -1,4 +1,3 @@
-import { jest } from "@jest/globals";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { exportOf } from "../../../test/support/exports.js";
 import { newFirm } from "../../../test/support/firm.js";
