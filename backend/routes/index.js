@@ -28,6 +28,7 @@ import reportsRoutes from "./reportsRoutes.js";
 import sharingRoutes from "./sharingRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 import trashRoutes from "./trashRoutes.js";
+import visitsRoutes from "./visitsRoutes.js";
 
 export const ROUTES_FOR_ANYONE = [
   publicAccountsRoutes,
@@ -63,4 +64,5 @@ export const ROUTES_FOR_USERS = [
   reportsRoutes,
   sharingRoutes,
   trashRoutes,
+  visitsRoutes,
 ];

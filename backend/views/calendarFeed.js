@@ -1,5 +1,6 @@
 import { watchedIn } from "@tendbook/domain/features/reminders/schedule.js";
 import { placeOf } from "@tendbook/domain/features/reminders/text.js";
+import { getVisitEnd, listVisits } from "@tendbook/domain/features/visits/visits.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
@@ -13,8 +14,23 @@ const wording = createWording({
   ar: { warranty: "انتهاء الضمان" },
 });
 
-/** The soonest due dates and warranty ends, as all-day events that keep their ids as they move. */
-export const calendarFeed = ({ view, viewer, now, appUrl }) => {
+/** The job's problem is left out, since it may hold a gate code. */
+const listVisitEvents = (job, { jobView, viewer, now, appUrl }) =>
+  listVisits(job)
+    .filter(({ technicianId }) => technicianId === viewer.user.id)
+    .map((visit) => ({
+      id: `${job.id}.${visit.id}@tendbook`,
+      stamp: now,
+      start: visit.scheduledAt,
+      end: getVisitEnd(visit),
+      summary: jobView.get("customers", job.customerId).name,
+      location: jobView.get("properties", job.propertyId)?.address,
+      url: `${appUrl}/jobs/${job.id}`,
+      description: `${appUrl}/jobs/${job.id}`,
+    }));
+
+/** The soonest due dates, warranty ends and visits, as events that keep their ids as they move. */
+export const calendarFeed = ({ view, jobView, viewer, now, appUrl }) => {
   const { language, timeZone } = viewer.user;
   const { tasks, warranties } = watchedIn(view, viewer);
   const createEvent = (record, { title, date, path }) => ({
@@ -40,7 +56,13 @@ export const calendarFeed = ({ view, viewer, now, appUrl }) => {
     });
   const today = dateIn(now, timeZone);
   const activeWarranties = warranties.filter(({ endDate }) => endDate >= today);
-  const all = [...tasks.map(createTaskEvent), ...activeWarranties.map(createWarrantyEvent)];
+  const all = [
+    ...tasks.map(createTaskEvent),
+    ...activeWarranties.map(createWarrantyEvent),
+    ...jobView
+      .find("jobs")
+      .flatMap((job) => listVisitEvents(job, { jobView, viewer, now, appUrl })),
+  ];
   const events = sortedBy(all, ({ start }) => start).slice(0, MAX_EVENTS);
   return ical({
     name: "Tendbook",

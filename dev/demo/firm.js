@@ -25,7 +25,7 @@ const hours = (quantity) => ({
 const DONE = ["signJob", "completeJob"];
 const SENT = [...DONE, "invoiceJob", "sendReport"];
 
-/** `at` is `[days from today, time]`. A job with `lines` is started, and then takes its `steps`. */
+/** `at` and `againAt` are `[days from today, time]`. A job with `lines` is started, and then takes its `steps`. */
 const JOBS = [
   {
     customer: "dana",
@@ -65,7 +65,12 @@ const JOBS = [
     steps: SENT,
   },
   { customer: "omar", problem: "Outdoor unit ices over", at: [0, "14:30"] },
-  { customer: "ruth", problem: "Radiators upstairs stay cold", at: [2, "09:00"] },
+  {
+    customer: "ruth",
+    problem: "Radiators upstairs stay cold",
+    at: [2, "09:00"],
+    againAt: [4, "13:00"],
+  },
   {
     customer: "omar",
     problem: "Fit a smart thermostat",
@@ -144,13 +149,15 @@ const seed = async ([owner, technician]) => {
   for (const [name, customer] of Object.entries(CUSTOMERS)) {
     places[name] = await addCustomer(owner, business.id, customer);
   }
-  for (const { customer, problem, at, ...visit } of JOBS) {
-    const booking = at && {
-      scheduledAt: new Date(`${owner.day(at[0])}T${at[1]}`).toISOString(),
-      technicianId: technician.user.id,
-    };
+  const toInstant = ([offset, time]) => new Date(`${owner.day(offset)}T${time}`).toISOString();
+  for (const { customer, problem, at, againAt, ...visit } of JOBS) {
+    const booking = at && { scheduledAt: toInstant(at), technicianId: technician.user.id };
     const job = await owner.run("addJob", { ...places[customer], problem, ...booking });
     if (visit.quotedLines) await sendQuote(owner, job, visit.quotedLines);
+    if (againAt) {
+      const secondVisit = { scheduledAt: toInstant(againAt), technicianId: owner.user.id };
+      await owner.run("addVisit", { ...secondVisit, id: job.id, durationMinutes: 180 });
+    }
     if (visit.lines) await work(technician, job, visit);
   }
 };

@@ -18,3 +18,4 @@ export * from "../features/rentals/commands/index.js";
 export * from "../features/reports/commands/index.js";
 export * from "../features/sharing/commands/index.js";
 export * from "../features/trash/commands/index.js";
+export * from "../features/visits/commands/index.js";

@@ -21,6 +21,7 @@ import reports from "../features/reports/errors.js";
 import sharing from "../features/sharing/errors.js";
 import sync from "../features/sync/errors.js";
 import trash from "../features/trash/errors.js";
+import visits from "../features/visits/errors.js";
 import general from "./general.js";
 
 export const MESSAGES = {
@@ -48,6 +49,7 @@ export const MESSAGES = {
   ...sharing,
   ...sync,
   ...trash,
+  ...visits,
 };
 
 /** A code may carry a limit after a colon, as in `too_long:80`. */

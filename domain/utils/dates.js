@@ -13,6 +13,12 @@ export const fromLocalDate = (localDate) => formatISO(localDate, { representatio
 
 export const plusDays = (date, days) => fromLocalDate(addDays(toLocalDate(date), days));
 
+/** The instants `{ start, end }` between which `dayCount` local days from `date` lie. */
+export const getLocalPeriod = (date, dayCount) => ({
+  start: new Date(`${date}T00:00:00`).toISOString(),
+  end: new Date(`${plusDays(date, dayCount)}T00:00:00`).toISOString(),
+});
+
 export const plusMonths = (date, months) => fromLocalDate(addMonths(toLocalDate(date), months));
 
 export const daysBetween = (from, to) =>

@@ -27,6 +27,7 @@ import setup from "./setup.js";
 import sharing from "./sharing.js";
 import sync from "./sync.js";
 import trash from "./trash.js";
+import visits from "./visits.js";
 
 /**
  * What the tests that span the whole product need to know of each area:
@@ -68,4 +69,5 @@ export const AREAS = [
   exportsArea,
   handovers,
   phones,
+  visits,
 ];

@@ -119,7 +119,7 @@ test("a customer found by serial is booked in six taps, and due maintenance in t
   await person.sees("Scheduled");
   await person.tap("Back");
   await person.sees("1 job today");
-  await person.seesNo("Maintenance due");
+  await person.seesNo("Services due");
   await person.isSynced();
   expect(await admin.list(`/jobs?technicianId=${user.id}`)).toMatchObject([
     { itemIds: [item.id], scheduledAt: `${day(1)}T14:30:00.000Z` },

@@ -158,6 +158,7 @@ export const EDITS = {
   jobs: [
     editText("editJob", "problem", ({ job }) => job),
     addPhoto("addJobPhoto", ({ job }) => ({ id: job.id })),
+    run("addVisit", ({ job }, n) => ({ id: job.id, scheduledAt: `${getDate(n)}T09:00:00Z` })),
   ],
   checklists: [editText("editChecklist", "name", ({ checklist }) => checklist)],
   jobChecklists: [

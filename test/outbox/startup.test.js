@@ -4,6 +4,7 @@ import { selectWorkspaces } from "@tendbook/mobile/src/context/workspaces.js";
 import { NotLoadedError } from "@tendbook/mobile/src/offline/notLoadedError.js";
 import { MIN_CACHE_ROWS } from "@tendbook/mobile/src/offline/startupSnapshot.js";
 import { selectStartupJobLists } from "@tendbook/mobile/src/selectors/business.js";
+import { selectWeek } from "@tendbook/mobile/src/selectors/visits.js";
 import { createDisk, getStoredText, openDevice, openSyncedDevice } from "../support/device.js";
 import { newFirm } from "../support/firm.js";
 import { useServer } from "../support/server.js";
@@ -17,6 +18,7 @@ let texts;
 beforeAll(async () => {
   firm = await newFirm(server);
   await firm.jobAt("invoiced");
+  await firm.jobAt("scheduled", { scheduledAt: `${plusDays(today, 8)}T12:00:00Z` });
   const device = await openSyncedDevice(server, firm.admin);
   const addMany = (length, name, input) =>
     device.runAll(Array.from({ length }, () => ({ name, input })));
@@ -57,6 +59,14 @@ test.each([0, 3])(
     expect(shown).toEqual(selectFirstScreen(device, plusDays(today, days)));
   },
 );
+
+test("the week has its addresses before the cache loads, 3 days later", async () => {
+  const { view, user } = await startApp();
+  const date = plusDays(today, 3);
+  const [{ entries }] = selectWeek(view, firm.business.scope, user.id, date, date);
+  const sites = entries.map(({ job }) => view.get("properties", job.propertyId));
+  expect(sites).toMatchObject([{ address: firm.site.address }]);
+});
 
 test("a query gets no partial answer", async () => {
   const { view } = await startApp();

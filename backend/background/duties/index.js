@@ -8,6 +8,7 @@ import quotes from "./quotes.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
+import visits from "./visits.js";
 
 /**
  * An area's `listeners` map each event to named functions, run as
@@ -25,6 +26,7 @@ const AREAS = [
   rentals,
   reminders,
   portability,
+  visits,
 ];
 
 const gather = (pick) => Object.assign({}, ...AREAS.map(pick));

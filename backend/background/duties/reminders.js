@@ -5,7 +5,7 @@ import { remindUsers } from "../../services/reminders/rounds.js";
 // Each `match` function returns the condition on `users` that selects a notice's recipients.
 
 const matchInvitee = ({ row }) => ({ email: row.inviteEmail });
-const matchTechnician = ({ row }) => ({ id: row.technicianId });
+const matchTechnician = ({ row, payload }) => ({ id: payload.userId ?? row.technicianId });
 const matchLinkSender = ({ payload }) => ({ id: payload.senderId });
 const matchBuyer = ({ row }) => ({ email: row.buyerEmail });
 const matchLandlord = ({ payload }) => ({ id: payload.userId });
@@ -20,6 +20,9 @@ export default {
     invited: { notifyInvitee: createNoticeListener("invited", "membershipId", matchInvitee) },
     jobAssigned: {
       notifyTechnician: createNoticeListener("jobAssigned", "jobId", matchTechnician),
+    },
+    visitChanged: {
+      notifyTechnician: createNoticeListener("visitChanged", "jobId", matchTechnician),
     },
     jobSignedByLink: { notifySender: createNoticeListener("jobSigned", "jobId", matchLinkSender) },
     problemReported: {

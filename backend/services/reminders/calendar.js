@@ -1,17 +1,23 @@
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
+import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { calendarFeed } from "../../views/calendarFeed.js";
 import { defineLink, findByTokenHash } from "../links/defineLink.js";
 import { createLinkToken } from "../links/linkTokens.js";
-import { viewOfHomes } from "./recordViews.js";
+import { viewOfAssignedJobs, viewOfHomes } from "./recordViews.js";
+
+/** How long the visits of a completed job stay in the calendar. */
+const PAST_VISIT_DAYS = 30;
 
 /** The feed holds what its user may see now. */
 const loadCalendar = async ({ db, link, now }) => {
   const [user] = await db.find("users", { scope: link.scope });
   const viewer = await loadViewer(db, user);
-  return { view: await viewOfHomes({ db, viewer }), viewer, now };
+  const sinceDate = plusDays(dateIn(now, user.timeZone), -PAST_VISIT_DAYS);
+  const jobView = await viewOfAssignedJobs({ db, viewer }, sinceDate);
+  return { view: await viewOfHomes({ db, viewer }), jobView, viewer, now };
 };
 
 export const calendarLink = defineLink({

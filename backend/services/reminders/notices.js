@@ -33,10 +33,8 @@ export const sendReminders = async (parts, user, today) => {
   for (const reminder of inOrder) await send(parts, user, view, reminder);
 };
 
-/** The key for `row`, with a time suffix if `user` has a notice from before its occasion recurred. */
-const buildKey = async (db, user, kind, row) => {
-  const key = keyOf(kind, row);
-  const time = KINDS[kind].getOccasionTime?.(row);
+/** Returns `key`, with the suffix `time` if `user` has a notice with that key from before then. */
+const buildKey = async (db, user, key, time) => {
   if (!time) return key;
   const earlier = await db.find("notices", { scope: user.scope, key, createdAt: { lt: time } });
   return earlier.length ? `${key}/${time}` : key;
@@ -45,6 +43,7 @@ const buildKey = async (db, user, kind, row) => {
 /**
  * Returns an event listener that sends notices of `kind` about the row `payload[idField]`.
  * `matchRecipients({ row, payload, db })` returns the condition that selects the users to notify.
+ * An event that can recur has its time as `payload.occurredAt`.
  */
 export const createNoticeListener = (kind, idField, matchRecipients) => async (parts, payload) => {
   const { table, holds } = KINDS[kind];
@@ -54,7 +53,7 @@ export const createNoticeListener = (kind, idField, matchRecipients) => async (p
     const users = row ? await db.find("users", await matchRecipients({ row, payload, db })) : [];
     const loadRecipient = async (user) => ({
       user,
-      key: await buildKey(db, user, kind, row),
+      key: await buildKey(db, user, keyOf(kind, row), payload.occurredAt),
       view: await viewOfRecord({ db, viewer: await loadViewer(db, user) }, table, id),
     });
     return Promise.all(users.map(loadRecipient));

@@ -1,6 +1,7 @@
 import { restrictViewer } from "@tendbook/domain/access/viewer.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { KINDS } from "@tendbook/domain/features/reminders/kinds.js";
+import { BOOKED_STATUSES, isAssignedTo } from "@tendbook/domain/features/visits/visits.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { findVisible } from "../records/lists.js";
@@ -50,6 +51,16 @@ export const viewOfHomes = async (ctx, { tasks = {}, warranties = {} } = {}) => 
     ],
     warranties: await findVisible(atHome, "warranties", warranties),
   });
+};
+
+/** The viewer's jobs that are booked, or were completed on or after `sinceDate`. */
+export const viewOfAssignedJobs = async (ctx, sinceDate) => {
+  const completed = { status: ["completed", "invoiced"], completedDate: { gte: sinceDate } };
+  const jobs = [
+    ...(await findVisible(ctx, "jobs", { status: BOOKED_STATUSES })),
+    ...(await findVisible(ctx, "jobs", completed)),
+  ];
+  return withPlaces(ctx, { jobs: jobs.filter((job) => isAssignedTo(job, ctx.viewer.user.id)) });
 };
 
 /** Notices, with those of their records that the viewer may still see. */

@@ -1,5 +1,6 @@
 import { isOpen, isSigned } from "../business/jobStatus.js";
 import { isAnswered } from "../quotes/quoteState.js";
+import { isAssignedTo } from "../visits/visits.js";
 
 const inService = (view, itemId) => {
   const item = view.get("items", itemId);
@@ -15,6 +16,13 @@ const ofTask = {
     task.active && isForUser(task, user) && (!task.itemId || inService(view, task.itemId)),
 };
 
+/** Its occasions are set apart by the time of their event, which the server appends to the key. */
+const ofJob = {
+  table: "jobs",
+  occasionOf: () => "",
+  holds: (job, view, user) => isAssignedTo(job, user.id) && isOpen(job),
+};
+
 /**
  * All that a user can be told. A kind declares:
  *
@@ -22,7 +30,6 @@ const ofTask = {
  * - `occasionOf(record)`: what sets this time apart from the next, such as a due date.
  * - `holds(record, view, user)`: whether it is still true.
  * - `hasExpired(record, today)`: whether it has become false by the date alone.
- * - `getOccasionTime(row)`: for an occasion that can recur, when it last began. Server only.
  * - `hasOwnMail`: it is mailed at once, and so is left out of the digest.
  */
 export const KINDS = {
@@ -40,12 +47,8 @@ export const KINDS = {
     holds: (membership) => membership.status === "invited",
     hasOwnMail: true,
   },
-  jobAssigned: {
-    table: "jobs",
-    occasionOf: (job) => job.technicianId,
-    holds: (job, view, user) => job.technicianId === user.id && isOpen(job),
-    getOccasionTime: (job) => job.editedAt?.technicianId,
-  },
+  jobAssigned: ofJob,
+  visitChanged: ofJob,
   jobSigned: { table: "jobs", occasionOf: (job) => job.signedAt, holds: isSigned },
   problemReported: {
     table: "problems",

@@ -15,6 +15,7 @@ const wording = createWording({
     ends: "Ends {{date}}",
     invited: "{{invitedByName}} invited you to {{scopeName}}",
     job: "New job: {{customer}}",
+    visit: "New visit time: {{customer}}",
     problem: "Problem reported: {{description}}",
     signed: "{{signerName}} signed for {{total}}",
     resolved: "Resolved: {{description}}",
@@ -34,6 +35,7 @@ const wording = createWording({
     ends: "ينتهي في {{date}}",
     invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
     job: "عمل جديد: {{customer}}",
+    visit: "موعد زيارة جديد: {{customer}}",
     problem: "بلاغ عن مشكلة: {{description}}",
     signed: "وقّع {{signerName}} على {{total}}",
     resolved: "تم الحل: {{description}}",
@@ -75,6 +77,13 @@ const ofProblem =
     body: place,
   });
 
+const ofJob =
+  (sentence) =>
+  ({ customerId, problem }, { t, view, place }) => ({
+    title: t(sentence, { customer: view.get("customers", customerId)?.name }),
+    body: joined(problem && opening(problem), place),
+  });
+
 const TEXTS = {
   taskSoon: ofTask,
   taskDue: ofTask,
@@ -86,10 +95,8 @@ const TEXTS = {
     title: t("invited", { invitedByName, scopeName }),
     body: t("answer"),
   }),
-  jobAssigned: ({ customerId, problem }, { t, view, place }) => ({
-    title: t("job", { customer: view.get("customers", customerId)?.name }),
-    body: joined(problem && opening(problem), place),
-  }),
+  jobAssigned: ofJob("job"),
+  visitChanged: ofJob("visit"),
   jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
     title: t("signed", { signerName, total: format.money(total, currency) }),
     body: joined(problem && opening(problem), place),

@@ -2,10 +2,11 @@
 // screen reads, which is shown while the rest loads. It never gives a partial answer: a read that
 // it cannot answer in full throws `NotLoadedError`.
 import { OPEN_STATUSES } from "@tendbook/domain/features/business/jobStatus.js";
+import { listVisits } from "@tendbook/domain/features/visits/visits.js";
 import { listTables } from "@tendbook/domain/schema/registry.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { isComparison, listValues, matcher } from "@tendbook/domain/store/where.js";
-import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
+import { dateIn, DAY, plusDays } from "@tendbook/domain/utils/dates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { listLineage } from "./entries.js";
 import { FORMAT_VERSION } from "./formatVersion.js";
@@ -23,6 +24,16 @@ const buildStartupQueries = (now) => ({
   // Yesterday in UTC can be today where the user is.
   jobs: [{ status: OPEN_STATUSES }, { completedDate: { gte: plusDays(dateIn(now, "UTC"), -1) } }],
 });
+
+/** Home shows the addresses of a week's visits, and the app may next be opened days later. */
+const SITE_DAYS = 11;
+
+const selectVisitedSites = (view, now) => {
+  const end = new Date(now + SITE_DAYS * DAY).toISOString();
+  const jobs = buildStartupQueries(now).jobs.flatMap((where) => view.find("jobs", where));
+  const nearJobs = jobs.filter((job) => listVisits(job)[0]?.scheduledAt < end);
+  return view.find("properties", { id: nearJobs.map(({ propertyId }) => propertyId) });
+};
 
 /** True if every row that matches `where` also matches `query`. */
 const implies = (where, query) =>
@@ -59,8 +70,8 @@ const createSnapshotView = (partialTables, entries) => {
 };
 
 /** Returns the snapshot's rows as `[table, row]`, by chunk name. */
-const selectChunks = (view, partialTables) => {
-  const tablesByRow = new Map();
+const selectChunks = (view, partialTables, now) => {
+  const tablesByRow = new Map(selectVisitedSites(view, now).map((site) => [site, "properties"]));
   for (const name of listTables()) {
     const rows = (partialTables[name] ?? [{}]).flatMap((where) => view.find(name, where));
     const lineages = rows.flatMap((row) => listLineage(view.get, name, row));
@@ -95,7 +106,7 @@ export const createStartupSnapshot = (storage, records) => {
     const partialTables = Object.fromEntries(
       largeTables.map((table) => [table, queries[table] ?? []]),
     );
-    const chunks = selectChunks(records.view, partialTables);
+    const chunks = selectChunks(records.view, partialTables, now);
     // Another tab may have written its own since.
     const isOurs = saved.chunks && (await readManifest())?.stateKey === saved.stateKey;
     const isStored = (name) => isOurs && haveSameRows(chunks.get(name), saved.chunks.get(name));

@@ -26,6 +26,7 @@ import setup from "./setup";
 import sharing from "./sharing";
 import sync from "./sync";
 import trash from "./trash";
+import visits from "./visits";
 
 /**
  * Each folder is an area of the app, and lists its `tabs` and `screens` by name, with their
@@ -37,6 +38,7 @@ import trash from "./trash";
  * | header             | icon buttons in the tabs' header              |              |
  * | homeNotices        | cards at the top of Home                      |              |
  * | homeSections       | sections on Home, after what is urgent        |              |
+ * | firmSections       | sections on a firm's Home, beside the week    | business     |
  * | missingNotices     | notices on the screen of a missing record     |              |
  * | propertyCards      | cards on a property                           | property     |
  * | propertyLinks      | rows on a property                            | property     |
@@ -58,7 +60,7 @@ import trash from "./trash";
  * | jobNoteControls    | controls under a job's notes                  | job          |
  * | jobQuotes          | sections under a job's lines                  | job, quotes  |
  * | quoteLines         | the editor of the lines that a quote takes    | id           |
- * | jobReportNotices   | how a job's report stands, at its top         | job          |
+ * | jobReportNotices   | notices at the top of a job and its report    | job          |
  * | reportActions      | buttons under a report                        | job, invoice |
  *
  * Three slots hold descriptions instead:
@@ -96,6 +98,7 @@ const AREAS = [
   imports,
   handovers,
   exportsArea,
+  visits,
   sync,
   accounts,
 ];

@@ -1,36 +1,37 @@
 import { OPEN_STATUSES, queueOf } from "@tendbook/domain/features/business/jobStatus.js";
-import { urgencyOn } from "@tendbook/domain/features/maintenance/dueDates.js";
-import { plusDays } from "@tendbook/domain/utils/dates.js";
+import {
+  isAssignedTo,
+  isDueOn,
+  listCurrentVisits,
+} from "@tendbook/domain/features/visits/visits.js";
+import { getLocalPeriod } from "@tendbook/domain/utils/dates.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { selectFailedJobIds, selectUnsentJobs } from "../services/reportRequests";
-import { alphabetical, findItems, soonestFirst } from "./equipment";
+import { alphabetical, findItems } from "./equipment";
 
 /** Requests, which wait for a date, come before all that have one. */
-const soonestJobsFirst = (jobs) =>
-  sortedBy(jobs, ({ scheduledAt, createdAt }) => `${scheduledAt ?? ""} ${createdAt}`);
+const soonestJobsFirst = (jobs, day) =>
+  sortedBy(jobs, (job) => `${listCurrentVisits(job, day)[0]?.scheduledAt ?? ""} ${job.createdAt}`);
 
 export const newestJobsFirst = (jobs) =>
   sortedBy(jobs, ({ scheduledAt, createdAt }) => scheduledAt ?? createdAt).reverse();
-
-const selectOpenJobs = (view, scope) =>
-  soonestJobsFirst(view.find("jobs", { status: OPEN_STATUSES, scope }));
 
 export const selectClosedJobs = (view, scope) =>
   newestJobsFirst(view.find("jobs", { status: ["invoiced", "cancelled"], scope }));
 
 /** The lists of the firm's first screen. They read only what `startupSnapshot.js` holds. */
 export const selectStartupJobLists = (view, scope, userId, today) => {
-  const open = selectOpenJobs(view, scope);
+  const day = getLocalPeriod(today, 1);
+  const open = soonestJobsFirst(view.find("jobs", { status: OPEN_STATUSES, scope }), day);
   const queues = groupBy(open, queueOf);
-  const midnight = new Date(`${plusDays(today, 1)}T00:00:00`).toISOString();
-  // Includes overdue jobs, and jobs started ahead of their `scheduledAt`.
-  const isDue = ({ status, scheduledAt }) =>
-    status === "in_progress" || (status === "scheduled" && scheduledAt < midnight);
   const done = view.find("jobs", { completedDate: today, scope, status: { not: "cancelled" } });
+  const todaysJobs = [...open.filter((job) => isDueOn(job, day)), ...soonestJobsFirst(done, day)];
+  const isOwnVisit = ({ technicianId }) => technicianId === userId;
   return {
     open,
-    mine: open.filter(({ technicianId }) => technicianId === userId),
-    today: [...open.filter(isDue), ...soonestJobsFirst(done)],
+    mine: open.filter((job) => isAssignedTo(job, userId)),
+    today: todaysJobs,
+    mineToday: todaysJobs.filter((job) => listCurrentVisits(job, day).some(isOwnVisit)),
     requested: queues.get("requested") ?? [],
     upcoming: queues.get("upcoming") ?? [],
     awaitingSignature: queues.get("awaitingSignature") ?? [],
@@ -42,27 +43,8 @@ export const selectStartupJobLists = (view, scope, userId, today) => {
 export const selectJobLists = (view, scope, userId, today) => ({
   ...selectStartupJobLists(view, scope, userId, today),
   toSend: newestJobsFirst(selectUnsentJobs(view, scope)),
-  sendFailed: soonestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
+  sendFailed: newestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
 });
-
-export const selectTasksDue = (view, scope, today) => {
-  const urgencyOf = urgencyOn(today);
-  const isInUse = (item) => item && !item.deletedAt && !item.retiredDate;
-  const isDue = ({ active, nextDueDate, itemId }) =>
-    active && urgencyOf(nextDueDate) !== "later" && (!itemId || isInUse(view.get("items", itemId)));
-  return soonestFirst(view.find("tasks", { scope }).filter(isDue));
-};
-
-/** The tasks that no open job plans to do. */
-export const selectUnbooked = (view, tasks, scope) => {
-  const jobs = view.find("jobs", { status: OPEN_STATUSES, scope, completedDate: null });
-  const bookedIds = new Set(
-    jobs
-      .flatMap(({ id, itemIds }) => view.find("jobWork", { jobId: id, itemId: itemIds }))
-      .flatMap(({ taskIds }) => taskIds),
-  );
-  return tasks.filter(({ id }) => !bookedIds.has(id));
-};
 
 export const memberName = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;
 
@@ -73,12 +55,17 @@ export const selectTeam = (view, scope) =>
 export const selectMemberName = (view, scope, userId) =>
   userId && view.find("memberships", { userId, scope }).map(memberName).at(-1);
 
-/** A job that has not started counts as unassigned once its technician's membership has ended. */
-export const selectTechnicianName = (view, { scope, technicianId, technicianName, startedAt }) => {
-  if (startedAt) return selectMemberName(view, scope, technicianId) ?? technicianName;
-  if (!technicianId) return undefined;
-  const [membership] = view.find("memberships", { userId: technicianId, scope, status: "active" });
-  return membership && memberName(membership);
+/** A visit counts as unassigned once its technician has left, unless they had already made it. */
+export const selectTechnicianName = (view, job, { technicianId, scheduledAt } = job) => {
+  const { scope, startedAt, completedDate } = job;
+  const memberships = technicianId ? view.find("memberships", { userId: technicianId, scope }) : [];
+  const member = memberships.find(
+    ({ status, endedAt }) =>
+      status === "active" || completedDate || (startedAt && scheduledAt < endedAt),
+  );
+  if (member) return memberName(member);
+  const hasDeletedAccount = !memberships.length && technicianId === job.technicianId;
+  return hasDeletedAccount && scheduledAt === job.scheduledAt ? job.technicianName : undefined;
 };
 
 export const selectSites = (view, customerId) =>

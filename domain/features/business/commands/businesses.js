@@ -56,6 +56,7 @@ export const addBusiness = defineCreateCommand({
     const row = insert(ctx, "businesses", {
       ...deriveTaxRate(input),
       scope: businessAudience(input.id),
+      timeZone: input.timeZone ?? ctx.viewer.user.timeZone,
       lastInvoice: await countSkippedInvoiceNumbers(ctx),
     });
     return addFounder(ctx, row, { scopeType: "business", role: "admin" });

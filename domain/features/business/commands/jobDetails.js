@@ -1,19 +1,10 @@
 import { loadPermitted } from "../../../access/permissions.js";
 import { checkLink } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
+import { fillFirstVisit } from "../../visits/commands/firstVisit.js";
+import { checkTechnician } from "../../visits/commands/technicians.js";
 import { MAX_JOB_ITEMS } from "../inputRules.js";
 import { afterStep } from "../jobStatus.js";
-
-/** A job given offline to someone who has left since is kept, unassigned. */
-const assign = async (ctx, { id, scope, technicianId: userId }) => {
-  const memberships = await ctx.db.find("memberships", { userId, scope });
-  if (!memberships.some(({ status }) => status === "active")) {
-    if (memberships.length && ctx.now < ctx.receivedAt) return null;
-    throw invalidField("technicianId", "not_on_team");
-  }
-  if (userId !== ctx.viewer.user.id) ctx.emit("jobAssigned", { jobId: id });
-  return userId;
-};
 
 /** Items purged meanwhile drop out, so that offline work is still kept. */
 const loadItems = async (ctx, itemIds, earlierIds = []) => {
@@ -28,8 +19,8 @@ const loadItems = async (ctx, itemIds, earlierIds = []) => {
 };
 
 /** A job whose site, equipment, technician or time has changed since `before`, checked. */
-export const withCheckedDetails = async (ctx, job, before = {}) => {
-  const booked = afterStep("book", job);
+export const withCheckedDetails = async (ctx, edited, before = {}) => {
+  const job = afterStep("book", await fillFirstVisit(ctx, edited));
   if (job.itemIds.length > MAX_JOB_ITEMS) throw refused(`too_many:${MAX_JOB_ITEMS}`);
   const items = await loadItems(ctx, job.itemIds, before.itemIds);
   const siteId = job.propertyId ?? items[0]?.propertyId;
@@ -43,11 +34,13 @@ export const withCheckedDetails = async (ctx, job, before = {}) => {
   if (items.some((item) => item.propertyId !== propertyId)) {
     throw invalidField("itemIds", "not_at_site");
   }
-  const reassigned = job.technicianId && job.technicianId !== before.technicianId;
-  const technicianId = reassigned ? await assign(ctx, job) : job.technicianId;
+  const isReassigned = job.technicianId !== before.technicianId;
+  const technicianId = isReassigned
+    ? await checkTechnician(ctx, job.scope, job.technicianId)
+    : job.technicianId;
   const technicianName = technicianId === before.technicianId ? job.technicianName : null;
   return {
-    ...booked,
+    ...job,
     propertyId,
     technicianId,
     technicianName,

@@ -1,13 +1,8 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
+import { isOnTeam } from "../../visits/commands/technicians.js";
 import { afterStep } from "../jobStatus.js";
 import { getVisitDate, selectSignature } from "../signatures.js";
 import { saveJob } from "./saveJob.js";
-
-const hasActiveTechnician = async (ctx, { scope, technicianId }) => {
-  if (!technicianId) return false;
-  const where = { userId: technicianId, scope, status: "active" };
-  return (await ctx.db.find("memberships", where)).length > 0;
-};
 
 /** Schedules an unscheduled job for now, and assigns one with no active technician to the viewer. */
 export const startJob = defineUpdateCommand({
@@ -18,7 +13,9 @@ export const startJob = defineUpdateCommand({
       ...afterStep("start", job),
       startedAt: job.startedAt ?? ctx.now,
       scheduledAt: job.scheduledAt ?? ctx.now,
-      technicianId: (await hasActiveTechnician(ctx, job)) ? job.technicianId : ctx.viewer.user.id,
+      technicianId: (await isOnTeam(ctx, job.scope, job.technicianId))
+        ? job.technicianId
+        : ctx.viewer.user.id,
     }),
 });
 

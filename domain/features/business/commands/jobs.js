@@ -6,6 +6,7 @@ import { notFound, refused } from "../../../errors/refusal.js";
 import { id, ids, optional, recentInstant, text } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { notifyJobDeletion } from "../../visits/commands/notifyVisitChanges.js";
 import { MAX_NOTE_LENGTH, MAX_NOTES } from "../inputRules.js";
 import { PRICING_FIELDS } from "../invoice.js";
 import { isPhotoFrozen } from "../jobStatus.js";
@@ -59,7 +60,7 @@ export const scheduleJob = defineUpdateCommand({
   table: "jobs",
   capability: "edit",
   input: ENTITIES.jobs.inputSchema
-    .pick({ technicianId: true })
+    .pick({ technicianId: true, durationMinutes: true, confirmsVisits: true })
     .extend({ scheduledAt: recentInstant }),
   run: applyEdit,
 });
@@ -67,8 +68,9 @@ export const scheduleJob = defineUpdateCommand({
 export const deleteJob = defineUpdateCommand({
   table: "jobs",
   capability: "administer",
-  run: (ctx, row) => {
+  run: async (ctx, row) => {
     if (row.startedAt) throw refused("job_has_work");
+    await notifyJobDeletion(ctx, row);
     return purge(ctx, "jobs", [row]);
   },
 });

@@ -3,6 +3,7 @@ import { refused } from "../../../errors/refusal.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { MAX_AMOUNT } from "../../../utils/money.js";
 import { matchTaxes } from "../../billing/taxes.js";
+import { notifyVisitChanges } from "../../visits/commands/notifyVisitChanges.js";
 import { digestOf, termsOf, totalsOf } from "../invoice.js";
 import { isOpen } from "../jobStatus.js";
 import { selectSignature } from "../signatures.js";
@@ -50,6 +51,7 @@ export const saveJob = async (ctx, job) => {
   const { total } = totalsOf(terms);
   if (Number(total) > MAX_AMOUNT) throw refused("total_too_big");
   const contentDigest = digestOf(terms);
+  const before = await ctx.db.get("jobs", job.id);
   const saved = insert(ctx, "jobs", {
     ...job,
     ...(await signatureOf(ctx, job, contentDigest)),
@@ -62,5 +64,6 @@ export const saveJob = async (ctx, job) => {
     archived: !isOpen(job) && job.archived,
   });
   await updateHistory(ctx, saved);
+  await notifyVisitChanges(ctx, before, saved);
   return saved;
 };

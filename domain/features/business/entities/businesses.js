@@ -1,6 +1,14 @@
 import { z } from "zod";
 import { businessAudience } from "../../../access/audiences.js";
-import { currency, email, id, optional, text, wholeNumber } from "../../../schema/fieldRules.js";
+import {
+  currency,
+  email,
+  id,
+  optional,
+  text,
+  timeZone,
+  wholeNumber,
+} from "../../../schema/fieldRules.js";
 import { notesRule, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
 import { DEFAULT_CURRENCY } from "../../../utils/money.js";
 import {
@@ -32,6 +40,8 @@ export const businesses = defineFirmEntity({
     address: { rule: optional(text(200)), input: true },
     phone: { rule: phone, input: true },
     email: { rule: optional(email), input: true },
+    // Mails to customers give the times of visits in it.
+    timeZone: { rule: optional(timeZone), input: true },
     licenseNumber: { rule: optional(text(60)), input: true },
     taxNumber: { rule: optional(text(60)), input: true },
     invoiceTerms: { rule: optional(text(MAX_TERMS_LENGTH)), input: true },

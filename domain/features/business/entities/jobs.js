@@ -13,6 +13,7 @@ import {
 } from "../../../schema/fieldRules.js";
 import { composedText, copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
 import { namedTaxes } from "../../billing/inputRules.js";
+import { VISIT_FIELDS } from "../../visits/visitFields.js";
 import {
   LINE_KINDS,
   lineQuantity,
@@ -66,6 +67,7 @@ export const jobs = defineFirmEntity({
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },
     scheduledAt: { rule: optional(instant), input: optional(recentInstant) },
     technicianId: { rule: optional(id), input: true },
+    ...VISIT_FIELDS,
     // Set once the job is started. It outlasts the technician's account.
     technicianName: { rule: optional(copiedName) },
     notes: { rule: z.literal("").or(composedText) },

@@ -6,13 +6,13 @@ import TabTitle from "./TabTitle";
 import { useRefreshControl } from "./useRefreshControl";
 
 /** A scrolling page, which syncs when pulled down if it is `refreshable`. It takes Frame's props. */
-export default function Screen({ refreshable = true, children, ...frame }) {
+export default function Screen({ refreshable = true, maxWidth = PAGE_WIDTH, children, ...frame }) {
   const refreshControl = useRefreshControl();
   return (
     <Frame {...frame}>
       <ScrollArea
         refreshControl={refreshable ? refreshControl : undefined}
-        contentStyle={[styles.column, frame.fab && styles.underFab]}
+        contentStyle={[styles.column, { maxWidth }, frame.fab && styles.underFab]}
       >
         <TabTitle {...frame} />
         {children}
@@ -26,7 +26,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
     gap: 16,
     width: "100%",
-    maxWidth: PAGE_WIDTH,
     padding: GUTTER,
     paddingBottom: 32,
   },

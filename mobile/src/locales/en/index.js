@@ -30,6 +30,7 @@ import setup from "./setup.json";
 import sharing from "./sharing.json";
 import sync from "./sync.json";
 import trash from "./trash.json";
+import visits from "./visits.json";
 
 export default [
   catalog,
@@ -64,4 +65,5 @@ export default [
   sharing,
   sync,
   trash,
+  visits,
 ];

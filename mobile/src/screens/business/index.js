@@ -10,7 +10,7 @@ import WorkEditor from "./editors/WorkEditor";
 import Business from "./firm/Business";
 import BusinessEditor from "./firm/BusinessEditor";
 import FirmOverview from "./firm/FirmOverview";
-import MaintenanceDue from "./firm/MaintenanceDue";
+import Week from "./firm/Week";
 import Job from "./job/Job";
 import JobLines from "./job/JobLines";
 import { withJobFile } from "./job/withJobFile";
@@ -31,7 +31,7 @@ export default {
   screens: {
     Business: { component: Business, path: "businesses/:id" },
     BusinessEditor: { component: BusinessEditor, path: "edit/business" },
-    MaintenanceDue: { component: MaintenanceDue, path: "businesses/:id/due" },
+    Week: { component: Week, path: "businesses/:id/week" },
     Customer: { component: Customer, path: "customers/:id" },
     CustomerEditor: { component: CustomerEditor, path: "edit/customer" },
     Job: { component: Job, path: "jobs/:id" },

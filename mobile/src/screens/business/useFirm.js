@@ -2,7 +2,7 @@ import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useToday } from "../../hooks/useToday";
-import { selectJobLists, selectTasksDue, selectUnbooked } from "../../selectors/business";
+import { selectJobLists } from "../../selectors/business";
 
 /** The scope of the firm whose tabs are in view. */
 export const useFirmScope = () => useWorkspace().workspace.scopes[0];
@@ -11,7 +11,3 @@ export const useIsAdmin = (row) => isPermitted(useViewer(), "administer", row);
 
 export const useJobLists = (scope) =>
   useRecords(selectJobLists, scope, useViewer().user.id, useToday());
-
-/** Customers' maintenance that is overdue or due soon, and not booked yet. */
-export const useMaintenanceDue = (scope) =>
-  useRecords(selectUnbooked, useRecords(selectTasksDue, scope, useToday()), scope);

@@ -1,10 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
+import { getFirstVisitId } from "@tendbook/domain/features/visits/visits.js";
 import { useState } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { SelectField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, Missing } from "../../../components/Page";
+import VisitFields from "../../../components/Visits/VisitFields";
 import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { dotted } from "../../../hooks/useFormat";
@@ -17,11 +19,11 @@ import {
   editingRequest,
   firstSiteId,
   likelyItemIds,
+  NEW_CUSTOMER,
   startOfJob,
   valuesOfJob,
 } from "./jobForm";
 import PricingFields from "./PricingFields";
-import VisitFields from "./VisitFields";
 import WarrantyField from "./WarrantyField";
 
 /** At a site with more equipment than this, it is searched for on the job's own screen. */
@@ -76,6 +78,14 @@ function RequestFields({ scope }) {
   );
 }
 
+function FirstVisitFields(props) {
+  const [customerId, typedEmail] = useWatch({ name: ["customerId", "email"] });
+  const customer = useRow("customers", customerId);
+  return (
+    <VisitFields email={customerId === NEW_CUSTOMER ? typedEmail : customer?.email} {...props} />
+  );
+}
+
 function NewJob({ start }) {
   const { t } = useTranslation();
   const client = useClient();
@@ -89,7 +99,7 @@ function NewJob({ start }) {
       onSaved={(rows) => navigation.replace("Job", { id: rows.at(-1).id })}
     >
       <RequestFields scope={start.business.scope} />
-      <VisitFields scope={start.business.scope} />
+      <FirstVisitFields scope={start.business.scope} />
     </FormScreen>
   );
 }
@@ -106,7 +116,9 @@ function EditJob({ job }) {
       title={t("job.edit")}
       onSave={(...typed) => client.runAll([editingRequest(opened, ...typed)])}
     >
-      <VisitFields scope={job.scope} />
+      {!job.furtherVisits?.length && (
+        <FirstVisitFields scope={job.scope} visitId={getFirstVisitId(job)} />
+      )}
       <RequestFields />
       <Card>
         <WarrantyField

@@ -1,10 +1,11 @@
 import { percentOf } from "@tendbook/domain/features/business/invoice.js";
-import { date } from "@tendbook/domain/schema/fieldRules.js";
-import { parse } from "@tendbook/domain/schema/parse.js";
-import { fromLocalDate, MINUTE } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { lightFormat } from "date-fns/lightFormat";
-import { z } from "zod";
+import {
+  BLANK_VISIT,
+  toVisitChanges,
+  toVisitInput,
+  toVisitValues,
+} from "../../../components/Visits/visitForm";
 import {
   idsOf,
   selectCustomerCount,
@@ -14,7 +15,7 @@ import {
 import { newCustomer } from "../customers/newCustomer";
 import { withTaxRate } from "./PricingFields";
 
-// Between a job and its form, which splits the time in two and may hold a new customer as well.
+// Between a job and its form, which may hold a new customer as well.
 
 export const NEW_CUSTOMER = "new";
 
@@ -27,27 +28,10 @@ export const BLANK_JOB = {
   propertyId: "",
   itemIds: [],
   problem: "",
-  date: "",
-  time: "09:00",
-  technicianId: "",
+  ...BLANK_VISIT,
   workWarrantyMonths: "",
   taxRate: "",
   currency: "",
-};
-
-/** Returns `time` ("HH:mm"), or the next half hour if `day` is today and `time` has passed. */
-export const suggestTime = (day, time, now) => {
-  if (day !== fromLocalDate(now) || time >= lightFormat(now, "HH:mm")) return time;
-  const nextHalfHour = new Date(now.getTime() + (30 - (now.getMinutes() % 30)) * MINUTE);
-  return fromLocalDate(nextHalfHour) === day ? lightFormat(nextHalfHour, "HH:mm") : "23:59";
-};
-
-const booking = z.object({ date, time: z.iso.time({ precision: -1 }) });
-
-const scheduledAtOf = (values) => {
-  if (!values.date) return null;
-  const { date: day, time } = parse(booking, values);
-  return new Date(`${day}T${time}:00`).toISOString();
 };
 
 /** Where there is only one piece of equipment, the job is about that. */
@@ -78,14 +62,7 @@ export const startOfJob = (view, params, workspaceId) => {
   };
 };
 
-export const valuesOfJob = (job) => {
-  const moment = job.scheduledAt && new Date(job.scheduledAt);
-  return {
-    ...job,
-    taxRate: percentOf(job.taxRate),
-    ...(moment && { date: fromLocalDate(moment), time: lightFormat(moment, "HH:mm") }),
-  };
-};
+export const valuesOfJob = (job) => ({ ...toVisitValues(job), taxRate: percentOf(job.taxRate) });
 
 /** The requests that add a job. The last one's row is the job. */
 export const addingRequests = (t, { business, task }, values) => {
@@ -94,21 +71,17 @@ export const addingRequests = (t, { business, task }, values) => {
     customerId,
     propertyId,
   } = values.customerId === NEW_CUSTOMER ? newCustomer(t, business.id, values) : values;
-  const { itemIds, problem, technicianId } = values;
+  const { itemIds, problem } = values;
   const id = newId();
-  const scheduledAt = scheduledAtOf(values);
-  const input = { id, customerId, propertyId, itemIds, problem, scheduledAt, technicianId };
+  const input = { id, customerId, propertyId, itemIds, problem, ...toVisitInput(values) };
   const planned = itemIds.includes(task?.itemId)
     ? [{ name: "recordWork", input: { id, itemId: task.itemId, taskIds: [task.id] } }]
     : [];
   return [...requests, { name: "addJob", input }, ...planned];
 };
 
-export const editingRequest = (job, values, { changes, seen }) => {
-  const moved = ("date" in changes || "time" in changes) && { scheduledAt: scheduledAtOf(values) };
-  return {
-    name: "editJob",
-    input: { ...withTaxRate(changes), ...moved, id: job.id },
-    seen: { ...withTaxRate(seen), scheduledAt: job.scheduledAt },
-  };
-};
+export const editingRequest = (job, values, { changes, seen }) => ({
+  name: "editJob",
+  input: { ...withTaxRate(toVisitChanges(values, changes)), id: job.id },
+  seen: { ...withTaxRate(seen), scheduledAt: job.scheduledAt },
+});

@@ -11,6 +11,7 @@ import { selectCustomerCount } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
 import Logo from "./Logo";
 import TeamRow from "./TeamRow";
+import TimeZoneRow from "./TimeZoneRow";
 
 function Business({ row: business }) {
   const { t } = useTranslation();
@@ -62,6 +63,7 @@ function Business({ row: business }) {
       />
       <Card rows>
         <TeamRow business={business} />
+        <TimeZoneRow business={business} />
       </Card>
     </Screen>
   );

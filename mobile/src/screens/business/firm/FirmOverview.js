@@ -1,27 +1,31 @@
 import { useNavigation } from "@react-navigation/native";
 import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../../components/Cards";
 import { Banner, Card, Loading, Notice, Row, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { useLayout } from "../../../hooks/useLayout";
 import { useToday } from "../../../hooks/useToday";
 import { openTab } from "../../../navigation/tabs";
 import { selectCustomerCount, selectStartupJobLists } from "../../../selectors/business";
 import JobRow from "../jobs/JobRow";
-import { useIsAdmin, useJobLists, useMaintenanceDue } from "../useFirm";
-import { DueRow } from "./MaintenanceDue";
+import { useIsAdmin, useJobLists } from "../useFirm";
 import Queues from "./Queues";
 import TeamRow from "./TeamRow";
+import { WeekLink, WeekSection } from "./Week";
 
-function Glimpse({ title, rows, Row: Part = JobRow, most = 4, onSeeAll }) {
+const TWO_COLUMN_WIDTH = 1400;
+
+function Glimpse({ title, rows, most = 4, onSeeAll }) {
   const { t } = useTranslation();
   if (!rows.length) return null;
   return (
     <Section title={title} action={{ label: t("common.seeAll"), onPress: onSeeAll }}>
-      <RowCard rows={rows.slice(0, most)} Row={Part} />
+      <RowCard rows={rows.slice(0, most)} Row={JobRow} />
     </Section>
   );
 }
@@ -43,31 +47,21 @@ function AllQueues({ scope, onOpen }) {
   return <Queues lists={useJobLists(scope)} onOpen={onOpen} />;
 }
 
-/** It reads every customer and task, so in a large firm it shows after the jobs. */
-function CustomerSummary({ business }) {
+/** It reads every customer, so in a large firm it shows after the jobs. */
+function FirmLinks({ business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, scope } = business;
-  const due = useMaintenanceDue(scope);
-  const customers = useRecords(selectCustomerCount, scope);
+  const count = useRecords(selectCustomerCount, business.scope);
   return (
-    <>
-      <Glimpse
-        title={t("firm.due")}
-        rows={due}
-        Row={DueRow}
-        onSeeAll={() => navigation.navigate("MaintenanceDue", { id })}
+    <Card rows>
+      <Row
+        icon="account-group-outline"
+        title={t("tabs.Customers")}
+        subtitle={t("customer.count", { count })}
+        onPress={() => openTab(navigation, "Customers")}
       />
-      <Card rows>
-        <Row
-          icon="account-group-outline"
-          title={t("tabs.Customers")}
-          subtitle={t("customer.count", { count: customers })}
-          onPress={() => openTab(navigation, "Customers")}
-        />
-        <TeamRow business={business} />
-      </Card>
-    </>
+      <TeamRow business={business} />
+    </Card>
   );
 }
 
@@ -75,11 +69,12 @@ function Dashboard({ business, notices, workspaceList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useViewer();
+  const { split } = useLayout();
   const { id, scope } = business;
   const isAdmin = useIsAdmin(business);
   const lists = useRecords(selectStartupJobLists, scope, user.id, useToday());
 
-  const today = lists.today.filter(({ technicianId }) => isAdmin || technicianId === user.id);
+  const today = isAdmin ? lists.today : lists.mineToday;
   const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
   const openList = (list) => openTab(navigation, "Jobs", { list });
   const queues = (
@@ -91,14 +86,45 @@ function Dashboard({ business, notices, workspaceList }) {
     label: t("firm.edit"),
     onPress: () => navigation.navigate("BusinessEditor", { id }),
   };
-
-  return (
-    <Screen fab={{ label: t("job.add"), onPress: () => navigation.navigate("JobEditor") }}>
-      <Greeting jobs={today} />
+  const allNotices = (
+    <>
       {notices}
       {isAdmin && !business.address && (
         <Notice title={t("firm.setUp")} message={t("firm.setUpHelp")} actions={[editProfile]} />
       )}
+    </>
+  );
+  const sections = (
+    <Suspense fallback={<Loading />}>
+      <Slot name="homeSections" />
+      <Slot name="firmSections" business={business} />
+      <FirmLinks business={business} />
+      {workspaceList}
+    </Suspense>
+  );
+  const fab = { label: t("job.add"), onPress: () => navigation.navigate("JobEditor") };
+
+  if (split) {
+    return (
+      <Screen fab={fab} maxWidth={TWO_COLUMN_WIDTH}>
+        <View style={styles.columns}>
+          <View style={styles.main}>
+            {allNotices}
+            {queues}
+            <WeekSection business={business} />
+          </View>
+          <View style={styles.side}>
+            <Greeting jobs={today} />
+            {sections}
+          </View>
+        </View>
+      </Screen>
+    );
+  }
+  return (
+    <Screen fab={fab}>
+      <Greeting jobs={today} />
+      {allNotices}
       {isAdmin && queues}
       <Glimpse
         title={t(isAdmin ? "firm.today" : "firm.yourToday")}
@@ -106,13 +132,10 @@ function Dashboard({ business, notices, workspaceList }) {
         most={8}
         onSeeAll={() => openList(isAdmin ? "today" : "mine")}
       />
+      {lists.open.length > 0 && <WeekLink business={business} />}
       <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
       {!isAdmin && <Section title={t("firm.wholeFirm")}>{queues}</Section>}
-      <Suspense fallback={<Loading />}>
-        <Slot name="homeSections" />
-        <CustomerSummary business={business} />
-        {workspaceList}
-      </Suspense>
+      {sections}
     </Screen>
   );
 }
@@ -121,3 +144,9 @@ export default function FirmOverview(props) {
   const business = useRow("businesses", useWorkspace().workspace.id);
   return business && <Dashboard business={business} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", alignItems: "flex-start", gap: 16 },
+  main: { flex: 1, gap: 16 },
+  side: { width: 340, gap: 16 },
+});

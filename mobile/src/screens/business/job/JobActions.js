@@ -22,7 +22,7 @@ export default function JobActions({ job }) {
       { id },
       {
         title: t("job.cancelQuestion"),
-        message: t("job.cancelHelp"),
+        message: t(job.confirmsVisits ? "visit.cancelHelp" : "job.cancelHelp"),
         action: t("job.cancel"),
         cancel: t("job.keep"),
       },

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { BOOKED_STATUSES } from "@tendbook/domain/features/visits/visits.js";
 import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, Text } from "../../../components/Common";
 import { useClient, useRow } from "../../../context/RecordsContext";
@@ -14,7 +15,7 @@ export default function JobRow({ row: job, alone, ...props }) {
   const format = useFormat();
   const { user } = useClient();
   const customer = useRow("customers", job.customerId);
-  const { when = t("job.notBooked"), who } = useVisit(job);
+  const { when = t("job.notBooked"), who, technicianId } = useVisit(job);
   return (
     <Row
       {...STATUS_LOOKS[job.status]}
@@ -29,10 +30,10 @@ export default function JobRow({ row: job, alone, ...props }) {
       </Text>
       <Inline>
         <StatusPills job={job} />
-        {!who && job.status === "scheduled" && (
+        {!who && BOOKED_STATUSES.includes(job.status) && (
           <Pill tone="warning" icon="account-question-outline" label={t("job.unassigned")} />
         )}
-        {who && job.technicianId !== user.id && (
+        {who && technicianId !== user.id && (
           <Text variant="small" tone="muted">
             {who}
           </Text>

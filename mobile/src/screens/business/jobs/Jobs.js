@@ -2,23 +2,22 @@ import { readInvoiceNumber } from "@tendbook/domain/features/business/invoice.js
 import { ARCHIVE_DAYS } from "@tendbook/domain/features/business/jobStatus.js";
 import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Card, Chips, EmptyState, SearchBox, Text } from "../../../components/Common";
+import { Card, EmptyState, SearchBox, Text } from "../../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useFetched } from "../../../hooks/useFetched";
 import { dotted } from "../../../hooks/useFormat";
-import { useLayout } from "../../../hooks/useLayout";
 import { selectClosedJobs } from "../../../selectors/business";
 import Job from "../job/Job";
 import InvoiceRow from "../report/InvoiceRow";
 import { useFirmScope, useIsAdmin, useJobLists } from "../useFirm";
 import { useJobSearch } from "../useFirmSearch";
+import JobListChoice, { LISTS } from "./JobListChoice";
 import JobRow from "./JobRow";
 import { QUEUE_ICONS } from "./looks";
 
 const ICON = "clipboard-text-outline";
-const LISTS = ["mine", "open", "today", ...Object.keys(QUEUE_ICONS), "closed"];
 
 // Closed jobs far outnumber the rest, so they are read only when asked for.
 const selectList = (view, lists, list, scope) => lists[list] ?? selectClosedJobs(view, scope);
@@ -48,7 +47,6 @@ export default function Jobs({ route, navigation }) {
   const listed = useRecords(selectList, jobLists, list, scope);
   const found = useJobSearch(scope, query);
   const { open, openId } = useOpenRow("Job");
-  const { wide } = useLayout();
   const rows = query ? found : listed;
   const hasJobs = jobLists.open.length > 0 || rows.length > 0;
 
@@ -59,13 +57,7 @@ export default function Jobs({ route, navigation }) {
   const header = (
     <>
       <SearchBox label={t("job.search")} value={typed} onChange={setTyped} />
-      <Chips
-        scroll={!wide}
-        label={t("job.list")}
-        options={LISTS.map((value) => ({ value, label: t(`job.lists.${value}`) }))}
-        value={query ? null : list}
-        onChange={choose}
-      />
+      <JobListChoice lists={jobLists} value={query ? null : list} onChange={choose} />
       {query ? (
         <InvoiceOnServer query={query} jobs={found} onOpen={open} />
       ) : (

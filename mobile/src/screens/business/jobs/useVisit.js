@@ -1,21 +1,20 @@
-import { daysBetween, fromLocalDate } from "@tendbook/domain/utils/dates.js";
-import { useTranslation } from "react-i18next";
-import { useRecords } from "../../../context/RecordsContext";
-import { useFormat } from "../../../hooks/useFormat";
+import { listCurrentVisits } from "@tendbook/domain/features/visits/visits.js";
+import { getLocalPeriod } from "@tendbook/domain/utils/dates.js";
+import { useVisitFormat } from "../../../components/Visits/useVisitFormat";
+import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useToday } from "../../../hooks/useToday";
 import { selectTechnicianName } from "../../../selectors/business";
 
-export const NEAR_DAYS = ["common.today", "job.tomorrow"];
+const selectCurrentVisit = (view, job, userId, today) => {
+  const visits = listCurrentVisits(job, getLocalPeriod(today, 1));
+  const visit = visits.find(({ technicianId }) => technicianId === userId) ?? visits[0] ?? job;
+  return { visit, who: selectTechnicianName(view, job, visit) };
+};
 
-/** Returns the job's formatted time as `when` and its technician as `who`, each if it is set. */
+/** Returns the time of the job's current visit as `when` and its technician as `who`, each if set. */
 export const useVisit = (job) => {
-  const { scheduledAt } = job;
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const who = useRecords(selectTechnicianName, job);
-  if (!scheduledAt) return { who };
-  const near = NEAR_DAYS[daysBetween(today, fromLocalDate(new Date(scheduledAt)))];
-  const day = near ? t(near) : format.day(scheduledAt);
-  return { who, when: t("job.dayAndTime", { day, time: format.time(scheduledAt) }) };
+  const visitFormat = useVisitFormat();
+  const { visit, who } = useRecords(selectCurrentVisit, job, useClient().user.id, useToday());
+  const { scheduledAt, technicianId } = visit;
+  return { who, technicianId, when: scheduledAt ? visitFormat.start(scheduledAt) : undefined };
 };

@@ -1,0 +1,58 @@
+import { deriveWorkId } from "@tendbook/domain/features/business/derivedIds.js";
+import { listNextServices } from "@tendbook/domain/features/visits/nextService.js";
+import {
+  isServiceDue,
+  mapBookedTasks,
+  UNFINISHED_STATUSES,
+} from "@tendbook/domain/features/visits/servicesDue.js";
+import { plusDays } from "@tendbook/domain/utils/dates.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { idsOf } from "./business";
+
+/** Services that fall due within this many days of each other are booked as one job. */
+const SAME_VISIT_DAYS = 30;
+
+const selectBookedTasks = (view, where) => {
+  const jobs = view.find("jobs", { ...where, status: UNFINISHED_STATUSES });
+  return mapBookedTasks(jobs, view.find("jobWork", { jobId: idsOf(jobs) }));
+};
+
+export const selectTasksDue = (view, scope, until) => {
+  const tasks = view
+    .find("tasks", { nextDueDate: { lte: until }, scope })
+    .filter((task) => isServiceDue(task, view.get("items", task.itemId), until));
+  return sortedBy(tasks, ({ nextDueDate }) => nextDueDate);
+};
+
+/** The tasks that no unfinished job plans to do. */
+export const selectUnbooked = (view, tasks, scope) => {
+  const bookedTasks = selectBookedTasks(view, { scope });
+  return tasks.filter(({ id }) => !bookedTasks.has(id));
+};
+
+/**
+ * Returns what follows a completed job, or null: `{ date, requests }` if a service has yet to be
+ * planned, or else `{ date, tasks, nextJob }`, where `nextJob` is the job that has booked it.
+ */
+export const selectNextService = (view, { id, itemIds, customerId, propertyId, completedDate }) => {
+  const listOfItem = (item) =>
+    listNextServices({
+      item,
+      tasks: view.find("tasks", { itemId: item.id }),
+      doneTaskIds: view.get("jobWork", deriveWorkId(id, item.id))?.taskIds ?? [],
+      completedDate,
+    });
+  const items = view.find("items", { id: itemIds, propertyId });
+  const services = sortedBy(items.flatMap(listOfItem), (service) => service.date);
+  if (!services.length) return null;
+
+  const unplanned = services.filter(({ request }) => request);
+  if (unplanned.length) {
+    return { date: unplanned[0].date, requests: unplanned.map(({ request }) => request) };
+  }
+  const [{ date }] = services;
+  const tasks = services
+    .filter((service) => service.date <= plusDays(date, SAME_VISIT_DAYS))
+    .map(({ task }) => task);
+  return { date, tasks, nextJob: selectBookedTasks(view, { customerId }).get(tasks[0].id) };
+};
