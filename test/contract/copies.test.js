@@ -42,6 +42,7 @@ const NOT_RESTORED = [
   "memberships.invitedByName",
   "memberships.readOnly",
   "memberships.userId",
+  "publicLinks",
   "serviceRecords.createdBy",
   "tasks.assigneeId",
   "trashedRecords",

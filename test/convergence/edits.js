@@ -119,7 +119,7 @@ export const EDITS = {
   trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
   publicLinks: [
     create("sendSigningLink", ({ job }) => ({ jobId: job.id })),
-    run("revokePublicLink", ({ pickRow }) => ({ id: pickRow("publicLinks").id })),
+    run("revokePublicLink", ({ publicLink }) => ({ id: publicLink.id })),
   ],
   quotes: [
     create("issueQuote", ({ quotedJob }, n) => ({ jobId: quotedJob.id, note: `Note ${n}` })),
