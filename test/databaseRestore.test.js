@@ -67,6 +67,22 @@ test("a replayed invoice and its reissue keep their original numbers", async () 
   expect(device.view.get("jobs", id).invoiceNumber).toBe("INV-0002");
 });
 
+test("a replayed invoice keeps the number that the firm chose, and its payment", async () => {
+  const { id } = await firm.jobAt("completed");
+  await rollBackChanges(async () => {
+    await device.run("editBusiness", { id: firm.business.id, nextInvoiceNumber: 5000 });
+    await device.run("invoiceJob", { id });
+    await device.sync();
+    const { invoiceId } = device.view.get("jobs", id);
+    await device.run("markInvoicePaid", { id: invoiceId, date: "2027-01-07" });
+  });
+
+  await device.sync();
+
+  expect(device.view.find("invoices")).toMatchObject([{ number: "INV-5000", paidAmount: "33.00" }]);
+  expect((await firm.jobAt("invoiced")).invoiceNumber).toBe("INV-6000");
+});
+
 test("a replayed report and a replayed invitation are not mailed again", async () => {
   const { id } = await firm.jobAt("completed");
   const inviteEmail = newEmail();
