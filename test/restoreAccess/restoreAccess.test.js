@@ -2,10 +2,16 @@ import { startRestorableServer } from "../support/databaseRestore.js";
 import { ACCOUNT_SCENARIOS } from "./accountScenarios.js";
 import { LINK_SCENARIOS } from "./linkScenarios.js";
 import { SHARING_SCENARIOS } from "./sharingScenarios.js";
+import { TRANSFER_SCENARIOS } from "./transferScenarios.js";
 
 // A restore takes seconds, so all scenarios share one. Each has its own accounts, and is a
 // generator whose first `yield` stands for the backup and whose second stands for the restore.
-const SCENARIOS = { ...ACCOUNT_SCENARIOS, ...LINK_SCENARIOS, ...SHARING_SCENARIOS };
+const SCENARIOS = {
+  ...ACCOUNT_SCENARIOS,
+  ...LINK_SCENARIOS,
+  ...SHARING_SCENARIOS,
+  ...TRANSFER_SCENARIOS,
+};
 
 let server;
 const runs = new Map();

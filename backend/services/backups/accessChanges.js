@@ -2,7 +2,7 @@ import { listGrants } from "@tendbook/domain/access/disclosures.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 
 // An access change is the part of a committed change that a database restore must not undo, as
-// `{ kind, table, id, ...state }`. `replay.js` has a function for each kind. Only a row's last
+// `{ kind, table, id, ...state }`. `replay.js` applies them. Only a row's last
 // change of a kind is replayed, so a change that gives access back is described too.
 
 const hasChanged = ({ before, after }, fields) =>
@@ -23,9 +23,9 @@ const describeMembership = (change, changes) => {
   // The workspace's deletion stands for its memberships.
   if (!after && before.scopeType !== "unit" && changes.some(deletesWorkspace)) return null;
   if (after && !hasChanged(change, ["status", "role", "readOnly", "inviteEmail"])) return null;
-  const { scope, userId, role, readOnly, inviteEmail: email } = after ?? before;
+  const { scope, userId, invitedBy, role, readOnly, inviteEmail: email } = after ?? before;
   const status = after?.status ?? "removed";
-  return { kind: "membership", scope, userId, role, readOnly, email, status };
+  return { kind: "membership", scope, userId, invitedBy, role, readOnly, email, status };
 };
 
 /** A customer's site is a property too, but its scope is its firm's. */
@@ -50,12 +50,21 @@ const describePublicLink = (change) => {
 
 const describeCalendarLink = ({ after }) => !after && { kind: "revokedCalendarLink" };
 
-const describeOffer = (change) => {
+/** What a restore needs to repeat a sale whose offer the backup lacks. */
+const describeSale = ({ itemIds, documentIds, extras }, changes) => {
+  const isBuyerHome = ({ table, before, after }) =>
+    table === "properties" && !before && after && !after.rented;
+  return { buyerId: changes.find(isBuyerHome)?.after.ownerId, itemIds, documentIds, extras };
+};
+
+const describeOffer = (change, changes) => {
   const { before, after } = change;
   if (before?.status !== "offered") return null;
   if (!after) return { kind: "offer", status: "withdrawn" };
+  if (!hasChanged(change, ["status", "buyerEmail"])) return null;
   const { scope, status, buyerEmail: email } = after;
-  return hasChanged(change, ["status", "buyerEmail"]) && { kind: "offer", scope, status, email };
+  const sale = status === "accepted" ? describeSale(after, changes) : undefined;
+  return { kind: "offer", scope, status, email, sale };
 };
 
 const describeItemSharing = (change) =>
@@ -70,6 +79,13 @@ const describeItemMove = (change) =>
     kind: "itemMove",
     scope: change.after.scope,
     unitId: change.after.unitId ?? null,
+  };
+
+const describeRecordMove = (change) =>
+  hasChanged(change, ["itemId", "propertyId"]) && {
+    kind: "recordMove",
+    scope: change.after.scope,
+    itemId: change.after.itemId ?? null,
   };
 
 /** A record that leaves the trash without being restored is purged, and stays described as trashed. */
@@ -109,7 +125,8 @@ const DESCRIBERS = {
   handovers: [describeOffer],
   items: [describeItemSharing, describeItemMove],
   trashedRecords: [describeTrashedRecord],
-  documents: [describeDocumentType],
+  documents: [describeDocumentType, describeRecordMove],
+  serviceRecords: [describeRecordMove],
   reminderSettings: [describeDigest],
 };
 

@@ -1,13 +1,12 @@
 import { userAudience } from "@tendbook/domain/access/audiences.js";
-import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { insert, overwrite } from "@tendbook/domain/commands/rows.js";
 import { changeAddress } from "@tendbook/domain/features/accounts/commands/changeAddress.js";
-import { acceptHandover } from "@tendbook/domain/features/handovers/commands/offers.js";
 import { dissolve } from "@tendbook/domain/features/members/commands/departure.js";
 import { DEFAULT_SETTINGS } from "@tendbook/domain/features/reminders/settings.js";
-import { findLandlordIds } from "@tendbook/domain/features/rentals/commands/mails.js";
 import { eraseAccount } from "../accounts/deleteAccount.js";
 import { readAddress } from "./accessJournal.js";
+import { repeatMoves } from "./repeatMoves.js";
+import { repeatSale } from "./repeatSale.js";
 
 /** Recreates an account that the backup lacks, or gives it the address that it last had. */
 export const replayAccount = async (ctx, { id, emailHash, profile }) => {
@@ -30,29 +29,15 @@ export const replayDigest = async (ctx, { id, scope, byEmail }) => {
   if (settings.byEmail) ctx.db.put("reminderSettings", overwrite(ctx, settings, { byEmail }));
 };
 
-/** The seller's home is about to be erased, so its buyer could not accept it again. */
-const completeSale = async (ctx, { scope, sellerId }) => {
-  const { db, entries } = ctx;
-  if (!(await findLandlordIds(db, scope)).includes(sellerId)) return;
-  for (const { id, buyerEmail } of await db.find("handovers", {
-    scope,
-    sellerId,
-    status: "offered",
-  })) {
-    const [buyer] = await db.find("users", { email: buyerEmail });
-    if (!buyer || !entries.some((entry) => entry.id === id && entry.status === "accepted"))
-      continue;
-    await acceptHandover.run({ ...ctx, viewer: await loadViewer(db, buyer) }, { id });
-  }
-};
-
 export const replayAccountDeletion = async (ctx, { id }) => {
   const user = await ctx.db.get("users", id);
   if (!user) return;
   // Memberships are replayed first, so these have no other owner.
-  for (const { scope } of await ctx.db.find("properties", { ownerId: id })) {
-    await completeSale(ctx, { scope, sellerId: id });
-    await dissolve(ctx, scope);
+  for (const home of await ctx.db.find("properties", { ownerId: id })) {
+    // Nobody will be left to pass on again what has left the home since the backup.
+    await repeatMoves(ctx, home, user);
+    await repeatSale(ctx, home, user);
+    await dissolve(ctx, home.scope);
   }
   await eraseAccount(ctx, user);
 };

@@ -38,6 +38,12 @@ const checkBuyer = ({ viewer }, buyerEmail) => {
   if (buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
 };
 
+/** Returns the texts and photos of an offer that need the seller's consent. */
+export const loadOfferDisclosures = async (db, handover) => {
+  const roots = await findAll(db, buildRootQueries(handover.propertyId));
+  return loadDisclosures(db, roots, getHandoverShare(handover));
+};
+
 export const offerHandover = defineCreateCommand({
   table: "handovers",
   capability: "administer",
@@ -65,9 +71,7 @@ export const offerHandover = defineCreateCommand({
       sellerName: viewer.user.displayName ?? viewer.user.email,
       status: "offered",
     });
-    const roots = await findAll(db, buildRootQueries(property.id));
-    const disclosures = await loadDisclosures(db, roots, getHandoverShare(handover));
-    await saveDecisions(db, disclosures, decisions);
+    await saveDecisions(db, await loadOfferDisclosures(db, handover), decisions);
     return announceOffer(ctx, handover);
   },
 });
