@@ -19,7 +19,7 @@ const policy = z.union([
     requires: references,
     /**
      * For `restore`, `(row)`: true if a deleted row that has no trash is inserted again when its
-     * export is restored into the same account. By default, it is only with a parent that is.
+     * export is restored into the same account. If undefined, it is only with a parent that is.
      */
     isReinstated: callback.optional(),
   }),

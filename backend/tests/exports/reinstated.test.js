@@ -1,5 +1,7 @@
 import { exportOf, restoreTo } from "../../../test/support/exports.js";
 import { IGNITER, newFirm } from "../../../test/support/firm.js";
+import { newHousehold } from "../../../test/support/household.js";
+import { newRental } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 import { createVacantUnit } from "../../../test/support/tenancy.js";
 
@@ -60,5 +62,47 @@ describe("restoring into the same account", () => {
     await landlord.delete(`/units/${unit.id}`).expect(204);
     await restore(landlord, exported);
     expect(await landlord.list("/units")).toMatchObject([{ label: unit.label }]);
+  });
+
+  test.each([
+    ["no entry names", "Another firm"],
+    ["an entry names", "Ace Plumbing"],
+  ])("brings back, once, a deleted contact that %s", async (_, provider) => {
+    const { owner, home, item } = await newHousehold(server);
+    const details = { name: "Ace Plumbing", phone: "555 0100" };
+    const { id } = await owner.create("/contacts", { propertyId: home.id, ...details });
+    const entry = { itemId: item.id, date: "2024-05-01", summary: "Valve", provider };
+    await owner.create("/service-records", entry);
+    const exported = await exportOf(owner);
+    await owner.delete(`/contacts/${id}`).expect(204);
+    await restore(owner, exported);
+    await restore(owner, exported);
+    expect(await server.rows("contacts", { propertyId: home.id, removedAt: null })).toMatchObject([
+      details,
+    ]);
+  });
+
+  test("brings back the landlord's own problem, but not one that its tenant withdrew", async () => {
+    const { landlord, tenant, unit } = await newRental(server);
+    const report = (account, description) =>
+      account.create("/problems", { unitId: unit.id, description });
+    const [own, withdrawn] = [await report(landlord, "Loose tile"), await report(tenant, "Leak")];
+    const exported = await exportOf(landlord);
+    await landlord.delete(`/problems/${own.id}`).expect(204);
+    await tenant.delete(`/problems/${withdrawn.id}`).expect(204);
+    await restore(landlord, exported);
+    expect(await landlord.list("/problems")).toMatchObject([{ description: "Loose tile" }]);
+  });
+
+  test("brings back a deleted draft inspection, which the next tenant does not get", async () => {
+    const { landlord, unit, admitTenant } = await createVacantUnit(server);
+    const draft = { unitId: unit.id, kind: "check_in", keys: "Two for the door" };
+    const { id } = await landlord.create("/inspections", draft);
+    const exported = await exportOf(landlord);
+    await landlord.delete(`/inspections/${id}`).expect(204);
+    await restore(landlord, exported);
+    const nextTenant = await admitTenant();
+    expect(await landlord.list("/inspections")).toMatchObject([draft]);
+    expect(await nextTenant.list("/inspections")).toEqual([]);
   });
 });

@@ -11,7 +11,7 @@ const RESTORED = { copies: ["restore"] };
 export const contacts = defineEntity({
   parents: { propertyId: "properties", businessId: "businesses" },
   readers: NO_READERS,
-  copies: { ...NO_COPIES, restore: true },
+  copies: { ...NO_COPIES, restore: { isReinstated: ({ removedAt }) => !removedAt } },
   exported: true,
   fields: {
     propertyId: { rule: optional(id), ...RESTORED },

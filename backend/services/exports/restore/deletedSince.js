@@ -12,14 +12,18 @@ export const OFFERED_TABLES = RESTORED_TABLES.filter(
   (table) => table === "items" || RECORD_TABLES.includes(table),
 );
 
-const findLiveOrTrashed = async (db, table, id) =>
-  (await db.get(table, id)) ?? db.get("trashedRecords", id);
+/** A row with `removedAt` only marks its own deletion. */
+const findLiveOrTrashed = async (db, table, id) => {
+  const row = (await db.get(table, id)) ?? (await db.get("trashedRecords", id));
+  return row?.removedAt ? null : row;
+};
 
 /** A purged id is never used again, so an offer that was purged too leads on to the next id. */
 const findOfferId = async (db, table, seed) => {
   const id = derivedId("offered", seed);
   if (await findLiveOrTrashed(db, table, id)) return id;
-  return (await db.get("tombstones", id)) ? findOfferId(db, table, id) : id;
+  const isUsed = (await db.get(table, id)) ?? (await db.get("tombstones", id));
+  return isUsed ? findOfferId(db, table, id) : id;
 };
 
 /** True if an exported row that the workspace lacks is to be brought back. */

@@ -1,6 +1,7 @@
 import { insertCopies } from "@tendbook/domain/schema/copyRecords.js";
 import { toOwnId } from "./contents.js";
 import { OFFERED_TABLES } from "./deletedSince.js";
+import { addMissingTenancies } from "./tenancies.js";
 import { buildRestoredRows, trashCopies } from "./workspaces.js";
 
 /** Every row is copied, so that references to those that still exist are mapped too. */
@@ -34,6 +35,7 @@ export const returnDeleted = async (ctx, workspace, options) => {
     row.jobId &&= toOwnId(ctx.viewer.user, row.jobId);
   }
   await insertCopies(ctx, copies);
+  if (workspace.deletedRecords.inspections) await addMissingTenancies(ctx, workspace);
   // An item in the trash takes its records along.
   const isListed = ({ itemId }) => !deletedIds.has(itemId);
   await trashCopies(ctx, offered, isListed);

@@ -29,7 +29,7 @@ const addEndedTenancy = async (ctx, inspections) => {
   await refreshCheckOuts(ctx, tenancyId);
 };
 
-/** In an older export, the inspections of a tenant who was never invited have no tenancy. */
+/** An inspection has no tenancy if an older export gave it none, or if that was deleted with it. */
 export const addMissingTenancies = async (ctx, { scope }) => {
   const inspections = await ctx.db.find("inspections", { scope, tenancyId: null });
   for (const unitInspections of groupBy(inspections, ({ unitId }) => unitId).values()) {

@@ -74,6 +74,7 @@ const hasConsistentSignatures = (row) =>
 
 const RESTORE = {
   requires: { unitId: "units" },
+  isReinstated: ({ lockedAt }) => !lockedAt,
   // A signature whose file the export lists as missing is null, and no longer counts.
   override: (copy) => ({
     contentDigest: inspectionDigest(copy),
