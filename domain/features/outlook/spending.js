@@ -3,7 +3,7 @@ import { sumByCurrency } from "../../utils/money.js";
 import { selectAmount } from "../../utils/precision.js";
 import { CATEGORIES } from "../equipment/catalog/equipment.js";
 import { byItem } from "../equipment/itemRecords.js";
-import { listPaidRepairs } from "../rentals/paidRepairs.js";
+import { listProblemRepairs } from "../rentals/problemRepairs.js";
 
 const yearOf = (date) => (date ? Number(date.slice(0, 4)) : null);
 
@@ -25,7 +25,7 @@ export const expensesOf = ({ items, serviceRecords, problems = [] }) => {
   };
   const workOnNoItem = [
     ...serviceRecords.filter(({ itemId }) => !itemId),
-    ...problems.flatMap(listPaidRepairs),
+    ...problems.flatMap(listProblemRepairs),
   ].map((work) => toUpkeep(work, "other", work.date));
   return [...items.flatMap(ofItem), ...workOnNoItem].filter(({ amount }) => Number(amount) > 0);
 };

@@ -10,7 +10,7 @@ import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
 import { formatUnit } from "../../rentals/formatUnit.js";
-import { listPaidRepairs } from "../../rentals/paidRepairs.js";
+import { listProblemRepairs } from "../../rentals/problemRepairs.js";
 import { expensesOf } from "../spending.js";
 import { HANDBOOK_STYLES } from "./handbookStyles.js";
 import { renderPlan } from "./plan.js";
@@ -127,7 +127,7 @@ const renderPropertyChapter = (book, { property, serviceRecords }) => {
 /** A problem keeps the cost of a repair to no item. */
 const otherRepairs = (book, problems) => {
   const entries = problems
-    .flatMap(listPaidRepairs)
+    .flatMap(listProblemRepairs)
     .map((repair) => ({ ...repair, kind: "repair" }));
   return (
     entries.length > 0 &&

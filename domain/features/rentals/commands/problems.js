@@ -13,8 +13,8 @@ import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { roomRule } from "../entities/inspections.js";
 import { roomNamed } from "../inspections.js";
-import { listPaidRepairs } from "../paidRepairs.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
+import { listProblemRepairs } from "../problemRepairs.js";
 import { findLandlordIds, queueMails } from "./mails.js";
 import { checkRepairDate, markOpen, markResolved } from "./repairs.js";
 
@@ -80,12 +80,7 @@ const resolution = ENTITIES.serviceRecords.inputSchema
 const buildRepairDetails = async (ctx, row, { cost, provider, notes, photoKeys }) => {
   if (photoKeys.length) throw invalidField("itemId", "item_needed");
   const currency = cost ? await currencyAt(ctx.db, row.propertyId) : null;
-  return {
-    cost: cost ?? null,
-    currency,
-    provider: provider ?? row.provider,
-    notes: notes ?? row.notes,
-  };
+  return { cost: cost ?? null, currency, provider: provider ?? null, notes: notes ?? null };
 };
 
 /** If the reported item has been replaced, only the caller knows which of the two was repaired. */
@@ -129,9 +124,11 @@ export const reopenProblem = defineUpdateCommand({
     ctx.db.put(TABLE, {
       ...markOpen(row),
       serviceRecordId: null,
-      earlierRepairs: listPaidRepairs(row),
+      earlierRepairs: listProblemRepairs(row),
       cost: null,
       currency: null,
+      provider: null,
+      notes: null,
     }),
 });
 

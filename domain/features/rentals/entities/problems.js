@@ -9,9 +9,18 @@ const REPAIR_DETAIL = { shownToAuthor: true, readers: [], copies: ["restore"] };
 
 const IN_HANDBOOK = { extra: "costs", readers: [...SHARED.readers, "handbook"] };
 
-const earlierRepair = z.object({ date, summary: optional(text(500)), cost: amount, currency });
+const earlierRepair = z.object({
+  date,
+  summary: optional(text(500)),
+  cost: optional(amount),
+  currency: optional(currency),
+  provider: optional(text(80)),
+  notes: notesRule,
+});
 
 const RESTORE = {
+  // Only its tenant can withdraw a tenant's report, so a landlord's export does not bring it back.
+  isReinstated: ({ tenancyId }) => (tenancyId ? undefined : true),
   override: ({ resolvedDate }, { user }) => ({
     reportedBy: user.id,
     status: resolvedDate ? "resolved" : "open",

@@ -71,7 +71,11 @@ function Problem({ row: problem }) {
           },
           ...(problem.earlierRepairs ?? []).map((repair) => ({
             label: dotted(format.date(repair.date), repair.summary),
-            value: format.money(repair.cost, repair.currency),
+            value: dotted(
+              repair.cost && format.money(repair.cost, repair.currency),
+              repair.provider,
+              repair.notes,
+            ),
           })),
           { label: t("entry.cost"), value: cost && format.money(cost, currency) },
           { label: t("entry.provider"), value: problem.provider },
