@@ -1,6 +1,6 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newHousehold } from "../support/household.js";
-import { expect, photoFile, test } from "./fixtures.js";
+import { day, expect, photoFile, test } from "./fixtures.js";
 import { waitUntilStored } from "./storage.js";
 
 const UNFINISHED = /^Not saved yet/;
@@ -115,4 +115,15 @@ test("an owner who is made a viewer gets the draft instead of a form", async ({
   await owner.update(`/memberships/${membership.id}`, { role: "viewer" });
   await person.sees("You cannot change this");
   await person.sees("Replaced the belt");
+});
+
+test("a rewording for a link outlasts a reload", async ({ person }) => {
+  await owner.create("/service-records", { itemId: item.id, date: day(-1), summary: "Belt, $45" });
+  await person.signIn(owner.user.email, `items/${item.id}`);
+  await person.tap("Share");
+  await person.tap("Reword: Belt, $45");
+  await person.fill({ "What they read instead": "A new belt" });
+  await waitUntilStored(person, "A new belt");
+  await person.page.reload();
+  await expect(person.field("What they read instead")).toHaveValue("A new belt");
 });

@@ -5,6 +5,7 @@ import { newHousehold } from "../support/household.js";
 import { newRental } from "../support/rental.js";
 import { day, expect, test } from "./fixtures.js";
 import { configureLabelCamera } from "./labelCamera.js";
+import { waitUntilStored } from "./storage.js";
 
 const SERIAL = "CNK8181G2C";
 
@@ -92,16 +93,18 @@ for (const [name, createProperty] of Object.entries(PROPERTY_FACTORIES)) {
   });
 }
 
-test("the house plan takes a last-done date, and omits an unticked task", async ({
+test("the house plan keeps a last-done date over a reload, and omits an unticked task", async ({
   server,
   person,
 }) => {
   const { owner, home } = await newHousehold(server);
   await person.signIn(owner.user.email, `properties/${home.id}/plan`);
-  await person.byRole("checkbox", /^Professional check-up/).click();
   await person.tap(/^Details and last done: Replace filter/);
   await person.fill({ "Last done": day(-30) });
   await person.tap("Done");
+  await waitUntilStored(person, "answers");
+  await person.page.reload();
+  await person.byRole("checkbox", /^Professional check-up/).click();
   await person.tap("Accept 1 task");
   await expect
     .poll(() => owner.list("/tasks"))

@@ -1,5 +1,6 @@
 import { isShownByDefault } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { useState } from "react";
+import { useRecordForm } from "../Fields/useRecordForm";
 
 export const getDisclosureKey = ({ recipient, row, field, value }) =>
   [recipient, row.id, field, value].join("/");
@@ -41,4 +42,10 @@ export const useChoices = ({ draft, getKey = getDisclosureKey } = {}) => {
         };
       }),
   };
+};
+
+/** Like `useChoices`, for a screen with no form. Rewordings are kept until `removeDraft()`. */
+export const useDraftChoices = () => {
+  const { draft } = useRecordForm({});
+  return { ...useChoices({ draft }), removeDraft: draft.remove };
 };

@@ -4,7 +4,7 @@ import { useClient } from "../../context/RecordsContext";
 import { isPending, isPlainItemText, selectDisclosures } from "../../selectors/sharing";
 import { Button, Sheet } from "../Common";
 import DisclosureSection from "./DisclosureSection";
-import { useChoices } from "./useChoices";
+import { useDraftChoices } from "./useChoices";
 
 const SHARE = { recipient: "tenant" };
 
@@ -20,7 +20,7 @@ const selectUndecided = (view, item) =>
 export const useTenantSharing = () => {
   const { t } = useTranslation();
   const client = useClient();
-  const choices = useChoices();
+  const choices = useDraftChoices();
   const [review, setReview] = useState(null);
 
   const save = async ({ items, disclosuresByItem, shared, onSaved }) => {
@@ -35,6 +35,7 @@ export const useTenantSharing = () => {
         seen: { sharedWithTenant: !shared },
       })),
     );
+    choices.removeDraft();
     setReview(null);
     onSaved?.();
   };

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, Headline, Notice, Row, Text, Toggle } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
 import DisclosureSection from "../../components/Sharing/DisclosureSection";
-import { useChoices } from "../../components/Sharing/useChoices";
+import { useDraftChoices } from "../../components/Sharing/useChoices";
 import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useRecords } from "../../context/RecordsContext";
 import { usePdf } from "../../hooks/usePdf";
@@ -30,7 +30,7 @@ function Handbook({ row: property }) {
   const count = useRecords(selectCount, id);
   const hasOwnRecords = useRecords(selectHasOwnRecords, id);
   const [costs, setCosts] = useState(false);
-  const choices = useChoices();
+  const choices = useDraftChoices();
   const disclosures = useRecords(selectPropertyDisclosures, id, SHARE);
   const title = t("handbook.title");
 

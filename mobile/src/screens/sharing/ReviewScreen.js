@@ -6,7 +6,7 @@ import { Button } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useLeaveGuard } from "../../components/Page/useLeaveGuard";
 import PlacedDisclosureRow from "../../components/Sharing/PlacedDisclosureRow";
-import { useChoices } from "../../components/Sharing/useChoices";
+import { useDraftChoices } from "../../components/Sharing/useChoices";
 import { useClient } from "../../context/RecordsContext";
 import { isPending, selectDisclosedItem } from "../../selectors/sharing";
 
@@ -24,15 +24,16 @@ export default function ReviewScreen({ rows, renderRow, ...props }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
-  const choices = useChoices();
+  const choices = useDraftChoices();
   const isSaved = useRef(false);
-  useLeaveGuard(choices.isDirty, isSaved);
+  useLeaveGuard(choices.isDirty, isSaved, choices.removeDraft);
   const unsaved = rows
     .flatMap(({ disclosure }) => disclosure ?? [])
     .filter((disclosure) => isPending(disclosure) || choices.isChosen(disclosure));
 
   const save = async () => {
     await client.runAll(buildRequests(client.view, unsaved, choices));
+    choices.removeDraft();
     isSaved.current = true;
     navigation.goBack();
   };

@@ -22,6 +22,7 @@ export default function Share({ route }) {
   const create = async () => {
     const input = { ...choice.getInput(), expiresInDays };
     const made = await client.online((api) => api.post("/share-links", input));
+    choice.choices.removeDraft();
     setLink(made);
     if (canShareLinks) await shareLink(made.url);
   };

@@ -14,6 +14,7 @@ export default function Stickers({ route, navigation }) {
 
   const print = async () => {
     await sharePdf("/share-links/stickers", `${title}.pdf`, {}, choice.getInput());
+    choice.choices.removeDraft();
     toast(t("stickers.made"));
     navigation.popTo("ShareLinks");
   };

@@ -2,7 +2,7 @@ import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { MAX_SHARED_ITEMS } from "@tendbook/domain/features/sharing/links.js";
 import { getLinkShare } from "@tendbook/domain/features/sharing/recipients.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
-import { useChoices } from "../../components/Sharing/useChoices";
+import { useDraftChoices } from "../../components/Sharing/useChoices";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useTicks } from "../../hooks/useTicks";
@@ -35,7 +35,7 @@ const selectLinkDisclosures = (view, joinedIds, today) => {
  * it lists the items of that item's property and preselects the item.
  */
 export const useItemChoice = ({ itemId, propertyId } = {}) => {
-  const choices = useChoices();
+  const choices = useDraftChoices();
   const { scopes } = useWorkspace().workspace;
   const items = useRecords(selectShareableItems, useViewer(), scopes, itemId, propertyId);
   const selection = useTicks([{ id: itemId }]);

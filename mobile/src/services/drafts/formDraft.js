@@ -56,7 +56,8 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
     state = { ...state, ...newState };
     const { changes, seen } = getEdits(state.values);
     const names = Object.keys(changes);
-    const isEmpty = !names.length && !state.pendingField;
+    const hasRewording = Object.values(state.choices ?? {}).some(({ rewording }) => rewording);
+    const isEmpty = !names.length && !state.pendingField && !hasRewording;
     const hasSecret = [...fields.values()].some(({ isSecret }) => isSecret);
     if (isEmpty || hasSecret) return remove();
     const isUnchanged = isSameValue(changes, restored?.values);

@@ -15,6 +15,7 @@ import { useToday } from "../../../hooks/useToday";
 import { alphabetical } from "../../../selectors/equipment";
 import { selectItemsAndTasks } from "../../../selectors/setup";
 import ProposalRow from "./ProposalRow";
+import { useLastDoneDates } from "./useLastDoneDates";
 
 /** The property's own tasks count towards a week's work too. */
 const selectPlanRecords = (view, propertyId) => {
@@ -60,17 +61,18 @@ function HousePlan({ row: property }) {
   const navigation = useNavigation();
   const { toast } = useFeedback();
   const [unitId, setUnitId] = useState();
-  const [lastDoneDates, setLastDoneDates] = useState({});
+  const { form, draftNotice, lastDoneDates, setLastDoneDate } = useLastDoneDates();
   const [isDeclinedById, setIsDeclinedById] = useState({});
   const [openProposal, setOpenProposal] = useState(null);
   const isSavedRef = useRef(false);
-  useLeaveGuard(Object.values(lastDoneDates).some(Boolean), isSavedRef);
+  useLeaveGuard(form.isDirty, isSavedRef, form.draft.close);
 
   const { proposals, rows } = useHousePlan({ propertyId: property.id, unitId, lastDoneDates });
   const selected = proposals.filter(({ id }) => !isDeclinedById[id]);
 
   const acceptPlan = async () => {
     await client.runAll(selected.map((proposal) => createRequest(t, proposal)));
+    form.draft.close();
     isSavedRef.current = true;
     toast(t("housePlan.accepted"));
     navigation.goBack();
@@ -86,6 +88,7 @@ function HousePlan({ row: property }) {
   );
   const header = (
     <>
+      {draftNotice}
       {proposals.length > 0 && (
         <>
           <Headline
@@ -126,7 +129,7 @@ function HousePlan({ row: property }) {
           suggestion={openProposal.suggestion}
           lastDoneDate={openProposal.lastDoneDate}
           saveLabel={t("common.done")}
-          onSave={(date) => setLastDoneDates({ ...lastDoneDates, [openProposal.id]: date })}
+          onSave={(date) => setLastDoneDate(openProposal, date)}
           onClose={() => setOpenProposal(null)}
         />
       )}
