@@ -1,10 +1,10 @@
 import { EventEmitter } from "node:events";
 import { createPrinter } from "./adapters/chromiumPrinter.js";
-import { createLabelReader } from "./adapters/labels/labelReader.js";
 import { createPdfMerger } from "./adapters/pdfMerger.js";
 import { createPictures } from "./adapters/pictures.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
+import { createTextReader } from "./adapters/text/textReader.js";
 import { createWorker } from "./background/worker.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
 
@@ -21,7 +21,7 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
     pdfMerger: createPdfMerger(),
     printer: createPrinter({ chromiumPath: given.chromiumPath }),
     transcriber: createTranscriber({ speechCommand: given.speechCommand }),
-    labelReader: createLabelReader(),
+    textReader: createTextReader(),
     sheetReader: createSheetReader(),
     ...given,
   };

@@ -6,5 +6,5 @@ export const readLabel = async ({ parts, file }, res) => {
   if (mime === PDF) throw invalid("photo_needed");
   const picture = await parts.pictures.prepare(file.buffer, mime);
   if (picture.mime === PDF) throw invalid("photo_needed");
-  res.json(await parts.labelReader.read(picture.bytes));
+  res.json(await parts.textReader.readLabel(picture.bytes));
 };

@@ -1,4 +1,4 @@
-import { cutOut } from "./picture.js";
+import { cutOut } from "../ocr/picture.js";
 
 const SAMPLE_HEIGHT = 24;
 const MAX_ASPECT_RATIO = 12;

@@ -1,7 +1,7 @@
 import { apart } from "@tendbook/domain/features/labels/layout.js";
 import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
-import { aligned, isLine, uprightAngle } from "./orientation.js";
-import { wholeOf } from "./picture.js";
+import { aligned, isLine, uprightAngle } from "../ocr/orientation.js";
+import { wholeOf } from "../ocr/picture.js";
 
 const MOST_ZOOMS = 3;
 /** Heights in the detector's view: it merges `small` lines, and misses most `tiny` ones. */

@@ -1,6 +1,6 @@
 import { offset, pointIn } from "@tendbook/domain/features/labels/layout.js";
-import { detectText } from "./detectText.js";
-import { aligned } from "./orientation.js";
+import { detectText } from "../ocr/detectText.js";
+import { aligned } from "../ocr/orientation.js";
 
 const PIXELS = { least: 150_000, most: 1_100_000 };
 const IDEAL_LINE_PIXELS = 22;

@@ -3,7 +3,7 @@ import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { suggestFromLabel } from "@tendbook/domain/features/labels/suggestions.js";
 import { findPlate } from "./findPlate.js";
 import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
-import { decodePicture, withLocalContrast } from "./picture.js";
+import { decodePicture, withLocalContrast } from "../ocr/picture.js";
 import { isSettled, proofread, readLines } from "./readLines.js";
 import { scanPhoto, scanPlate } from "./scanCodes.js";
 import { WIDE_LOOKS } from "./wideLooks.js";
@@ -50,7 +50,7 @@ const readPlate = async (picture, found, label) => {
   return { codes, lines: await readAgainNearby(picture, { codes, lines }) };
 };
 
-export default async function readLabel(bytes) {
+export default async function readLabel({ bytes }) {
   const picture = await decodePicture(bytes);
   let label = { codes: await scanPhoto(picture), lines: [] };
   for (const look of WIDE_LOOKS) {

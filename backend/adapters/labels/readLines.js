@@ -3,9 +3,9 @@ import { closeness } from "@tendbook/domain/features/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
 import { estimateSlant } from "./estimateSlant.js";
-import { lengthOf, turnedOver } from "./orientation.js";
+import { lengthOf, turnedOver } from "../ocr/orientation.js";
 import { mostPromising } from "./readingOrder.js";
-import { recogniseText } from "./recogniseText.js";
+import { recogniseText } from "../ocr/recogniseText.js";
 
 // A dense plate has a hundred lines of ratings and warnings, which would take ten seconds.
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine.

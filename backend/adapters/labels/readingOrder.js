@@ -1,5 +1,5 @@
 import { apart, closeness, offset } from "@tendbook/domain/features/labels/layout.js";
-import { lengthOf } from "./orientation.js";
+import { lengthOf } from "../ocr/orientation.js";
 
 /** Models and serials tend to be large, near the top, by a code, and of middling length. */
 const promiseOfShape = (box, area, codes) => {

@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 import { areaAround } from "./lookCloser.js";
-import { cutOut, filtered, wholeOf } from "./picture.js";
+import { cutOut, filtered, wholeOf } from "../ocr/picture.js";
 
 // Without its binary handed in, the library would fetch it from a CDN.
 const wasmPath = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing_reader.wasm");

@@ -1,5 +1,5 @@
-import { detectText } from "./detectText.js";
-import { wholeOf, withLocalContrast } from "./picture.js";
+import { detectText } from "../ocr/detectText.js";
+import { wholeOf, withLocalContrast } from "../ocr/picture.js";
 
 const usualPixels = ({ data }) => (data.length > 4_000_000 ? 750_000 : 480_000);
 

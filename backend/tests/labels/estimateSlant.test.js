@@ -1,6 +1,6 @@
 import sharp from "sharp";
 import { estimateSlant } from "../../adapters/labels/estimateSlant.js";
-import { decodePicture, wholeOf } from "../../adapters/labels/picture.js";
+import { decodePicture, wholeOf } from "../../adapters/ocr/picture.js";
 
 const renderShearedText = async (slant) => {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="48">
