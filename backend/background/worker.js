@@ -1,5 +1,6 @@
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
+import { runTextJobs } from "../services/media/textExtraction.js";
 import { CHORES } from "./duties/index.js";
 import { runErrands } from "./errands.js";
 
@@ -12,18 +13,30 @@ export const createWorker = (parts) => {
     for (const [name, chore] of Object.entries(CHORES)) await logged(name, chore(parts));
     await errands.run();
   });
+  // A long scan takes an hour, so text extraction has a loop of its own that nothing awaits.
+  const shutdown = new AbortController();
+  const textJobs = coalesced(() => logged("text extraction", runTextJobs(parts, shutdown.signal)));
+  const runPeriodicJobs = () => {
+    chores.run();
+    textJobs.run();
+  };
   let timer;
   parts.signals.on("errands", errands.run);
 
   return {
     runErrands: errands.run,
     runChores: chores.run,
+    extractTexts: textJobs.run,
     start: () => {
-      timer = setInterval(chores.run, MINUTE);
-      chores.run();
+      parts.signals.on("textJobs", textJobs.run);
+      timer = setInterval(runPeriodicJobs, MINUTE);
+      runPeriodicJobs();
     },
     stop: async () => {
       clearInterval(timer);
+      shutdown.abort();
+      parts.textReader.abortPageBatch();
+      await textJobs.idle();
       await chores.idle();
       await errands.idle();
     },

@@ -1,5 +1,6 @@
 import express from "express";
 import { command } from "../controllers/recordsController.js";
+import { showDocument } from "../controllers/textsController.js";
 import { resource } from "./resource.js";
 
 const router = express.Router();
@@ -20,6 +21,7 @@ router.use(
     add: "addDocument",
     edit: "editDocument",
     remove: "deleteDocument",
+    showRecord: showDocument,
   }),
 );
 

@@ -3,6 +3,7 @@ import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { emitAccessChanges } from "../services/backups/accessChanges.js";
 import { relinkFiles } from "../services/media/fileLinks.js";
+import { queueTextJobs } from "../services/media/fileTexts.js";
 import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { appendToFeeds } from "./feedWriter.js";
@@ -51,6 +52,7 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
 
   await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
+  await queueTextJobs(tx, changes, now);
   emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);

@@ -1,6 +1,7 @@
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { createBatchingReader } from "../database/batchingReader.js";
+import { listAddedDocumentFiles } from "../services/media/fileTexts.js";
 import { writeWithLocks } from "./audienceLocks.js";
 import { saveDraft } from "./changeWriter.js";
 
@@ -17,7 +18,7 @@ const runUnitOfWork = async (tx, { locks, now }, work) => {
   const changes = await saveDraft(tx, { reader, draft, locks, now, emit });
   await tx.insert("errands", backgroundJobs);
   for (const hook of hooks) await hook(tx, { changes });
-  return { result, backgroundJobs };
+  return { result, changes, backgroundJobs };
 };
 
 /**
@@ -32,9 +33,10 @@ const runUnitOfWork = async (tx, { locks, now }, work) => {
  * effect outside the transaction, and must reach the same audiences each time.
  */
 export const writeRecords = async ({ store, clock, signals }, locks, work) => {
-  const { result, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
+  const { result, changes, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
     runUnitOfWork(tx, { locks: heldLocks, now: clock.now() }, work),
   );
   if (backgroundJobs.length) signals.emit("errands");
+  if (listAddedDocumentFiles(changes).length) signals.emit("textJobs");
   return result;
 };

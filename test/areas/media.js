@@ -10,6 +10,8 @@ const endpoints = [
   ["POST /media", null, getEmptyInput],
   ["GET /media/:key", null, ({ mediaKey }) => ({ key: mediaKey })],
   ["GET /media/:key", null, ({ looseKey }) => ({ key: looseKey })],
+  ["GET /media/:key/text", null, ({ mediaKey }) => ({ key: mediaKey })],
+  ["POST /media/texts", null, ({ mediaKey }) => ({ mediaKeys: [mediaKey] })],
   ["GET /media/:key/thumbnail", null, ({ mediaKey }) => ({ key: mediaKey })],
 ];
 

@@ -54,6 +54,13 @@ describe("a version 1 database", () => {
     expect(scopeTypes.sort()).toEqual(["business", "property", "property", "user"]);
   });
 
+  test("queues the file of every document for text extraction", async () => {
+    const jobIds = (await server.rows("textJobs")).map(({ id }) => id);
+    const mediaKeys = server.originalRows.documents.map(({ mediaKey }) => mediaKey);
+    expect(jobIds.length).toBeGreaterThan(0);
+    expect(new Set(jobIds)).toEqual(new Set(mediaKeys));
+  });
+
   test("serves every file that the owner uploaded, unchanged", async () => {
     const owner = server.getAccount("owner");
     const files = server.originalRows.media.filter((file) => file.uploaderId === owner.user.id);

@@ -14,11 +14,13 @@ const dropErrandsAbout = async (tx, ids) => {
 };
 
 const disownFiles = async (tx, user) => {
-  const files = await tx.find("media", { uploaderId: user.id });
-  await tx.put(
-    "media",
-    files.map((file) => ({ ...file, uploaderId: NOBODY })),
-  );
+  for (const table of ["media", "textJobs"]) {
+    const rows = await tx.find(table, { uploaderId: user.id });
+    await tx.put(
+      table,
+      rows.map((row) => ({ ...row, uploaderId: NOBODY })),
+    );
+  }
   await tx.remove("storageUse", [user.id]);
 };
 

@@ -5,6 +5,7 @@ import { checkFile, nameForType, PDF } from "@tendbook/domain/features/media/fil
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { isBlankPicture } from "../../adapters/blankPicture.js";
+import { removeFileText } from "./fileTexts.js";
 
 const STORAGE_GB = 10;
 const UNUSED_UPLOAD_DAYS = 2;
@@ -84,6 +85,7 @@ const eraseUnusedFiles = async ({ store, media }, where) => {
       const file = await findFile(tx, id);
       const [link] = await tx.find("mediaLinks", { mediaKey: id }, { limit: 1 });
       if (!file || link) return null;
+      await removeFileText(tx, id);
       await tx.remove("media", [id]);
       await countStorage(tx, uploaderId, -file.sizeBytes);
       return file;

@@ -1,0 +1,53 @@
+import { listAddedFiles } from "@tendbook/domain/schema/files.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
+
+// Text belongs to a file, so every copy of a document shares it. A pending text has a row in
+// `textJobs`, which `textExtraction.js` runs.
+
+const PENDING_TEXT = { status: "pending", problem: null, pageCount: null, pages: [] };
+
+/** Returns the keys of the files that `changes` put on documents. */
+export const listAddedDocumentFiles = (changes) =>
+  unique(changes.filter(({ table }) => table === "documents").flatMap(listAddedFiles));
+
+/** Queues each file that `changes` put on a document for the first time. */
+export const queueTextJobs = async (tx, changes, now) => {
+  const keys = listAddedDocumentFiles(changes);
+  if (!keys.length) return;
+  const texts = await tx.find("fileTexts", { id: keys }, { columns: ["id"] });
+  const queuedKeys = new Set(texts.map(({ id }) => id));
+  const files = await tx.find("media", { id: keys.filter((key) => !queuedKeys.has(key)) });
+  await tx.put(
+    "fileTexts",
+    files.map(({ id }) => ({ id, ...PENDING_TEXT })),
+  );
+  await tx.put(
+    "textJobs",
+    files.map(({ id, uploaderId }) => ({ id, uploaderId, failureCount: 0, runAt: now })),
+  );
+};
+
+export const removeFileText = async (tx, mediaKey) => {
+  await tx.remove("textJobs", [mediaKey]);
+  await tx.remove("fileTexts", [mediaKey]);
+};
+
+const toTextStatus = ({ status, problem }) => ({
+  textStatus: status,
+  textProblem: status === "pending" ? null : problem,
+});
+
+/** Returns `{ textStatus, textProblem }` for the file of a document. */
+export const loadTextStatus = async (db, mediaKey) => {
+  const [text] = await db.find("fileTexts", { id: mediaKey }, { columns: ["status", "problem"] });
+  return toTextStatus(text);
+};
+
+/** Returns the texts of those `mediaKeys` that a document has held. It checks no access. */
+export const loadFileTexts = async (db, mediaKeys) =>
+  (await db.find("fileTexts", { id: mediaKeys })).map((text) => ({
+    mediaKey: text.id,
+    ...toTextStatus(text),
+    pageCount: text.pageCount,
+    pages: text.status === "pending" ? [] : text.pages,
+  }));
