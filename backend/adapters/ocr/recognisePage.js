@@ -8,6 +8,8 @@ import { recogniseText } from "./recogniseText.js";
 /** Enough to tell apart the lines of six-point print on a letter or A4 page. */
 const MAX_DETECTION_PIXELS = 1_600_000;
 const MAX_ENLARGEMENT = 2;
+/** Narrower lines are read faster, and as accurately. */
+const STRETCH = 0.85;
 const MIN_CONFIDENCE = 0.6;
 /** In line heights. A dense page has about 3,000; a texture that resembles text has no bound. */
 const MAX_TEXT_LENGTH = 8000;
@@ -16,7 +18,7 @@ const recogniseLines = async (picture, boxes) => {
   const lines = [];
   let textLength = 0;
   for (const box of boxes) {
-    const line = await recogniseText(picture, box);
+    const line = await recogniseText(picture, box, STRETCH);
     if (line.confidence > MIN_CONFIDENCE) lines.push(line);
     textLength += 1 + lengthOf(box);
     if (textLength > MAX_TEXT_LENGTH) break;
@@ -37,7 +39,7 @@ export const recognisePage = async (picture) => {
     const { along, down } = offset(wholeOf(picture), box, angle);
     const centre = { x: width / 2 + along, y: height / 2 + down };
     return {
-      text: text.normalize("NFKC"),
+      text,
       confidence,
       box: { ...centre, width: box.width, height: box.height, angle: 0 },
     };

@@ -1,8 +1,10 @@
 import { ALPHABET, runRecogniser } from "./models.js";
 import { cutOut, withFullContrast } from "./picture.js";
+import { findWordGaps } from "./wordGaps.js";
 
 const HEIGHT = 48;
-const WIDEST = 1600;
+const STEP_WIDTH = 8;
+const WIDEST = 2800;
 const BLANK = 0;
 const SPACE = ALPHABET.length - 1;
 /** Trained mostly on Chinese, the model is shy of spaces, so a small chance is enough. */
@@ -22,11 +24,27 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
     } else if (best === previous) {
       letters.at(-1).chance = Math.max(letters.at(-1).chance, chances[best]);
     } else {
-      letters.push({ letter: ALPHABET[best], chance: chances[best], step, isAfterSpace });
+      letters.push({
+        letter: ALPHABET[best].normalize("NFKC"),
+        chance: chances[best],
+        step,
+        isAfterSpace,
+      });
       [previous, isAfterSpace] = [best, false];
     }
   }
   return letters;
+};
+
+/** Narrow characters leave wide gaps inside a number and by punctuation, and so does a T. */
+const UNBREAKABLE_PAIR = /^[\d.,:]\d|[.,:;!?)/'-]$|^[(/'-]|^T[a-z]/;
+
+const addWordGaps = (letters, strip) => {
+  const positions = letters.map(({ step }) => (step + 0.5) * STEP_WIDTH);
+  const isAfterGap = findWordGaps(strip, positions);
+  const startsWord = (index) =>
+    isAfterGap[index] && !UNBREAKABLE_PAIR.test(letters[index - 1].letter + letters[index].letter);
+  return letters.map((each, index) => (startsWord(index) ? { ...each, isAfterSpace: true } : each));
 };
 
 /** A gap of several letters becomes two spaces, which no value runs across. */
@@ -42,9 +60,10 @@ const spaced = (letters) => {
 
 /** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
 export const recogniseText = async (picture, box, stretch = 1) => {
-  const steps = Math.ceil((stretch * HEIGHT * box.width) / box.height / 8);
-  const strip = cutOut(picture, box, Math.min(WIDEST, Math.max(32, steps * 8)), HEIGHT);
-  const letters = lettersIn(await runRecogniser(withFullContrast(strip)));
+  const steps = Math.ceil((stretch * HEIGHT * box.width) / box.height / STEP_WIDTH);
+  const width = Math.min(WIDEST, Math.max(32, steps * STEP_WIDTH));
+  const strip = withFullContrast(cutOut(picture, box, width, HEIGHT));
+  const letters = addWordGaps(lettersIn(await runRecogniser(strip)), strip);
   const confidence = letters.reduce((sum, { chance }) => sum + chance / letters.length, 0);
   return { text: spaced(letters).trim(), confidence, box };
 };

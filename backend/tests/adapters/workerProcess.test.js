@@ -3,7 +3,6 @@ import { createWorkerProcess, WorkerExitError } from "../../adapters/workerProce
 const WORKER_URL = new URL("../../../test/fixtures/worker.js", import.meta.url);
 const TIMEOUT_MS = 60_000;
 
-const { jest } = import.meta;
 const worker = createWorkerProcess(WORKER_URL, { maxQueue: 1, timeoutMs: TIMEOUT_MS });
 afterEach(() => jest.useRealTimers());
 afterAll(() => worker.close());
