@@ -36,8 +36,8 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
   return letters;
 };
 
-/** Narrow characters leave wide gaps inside a number and by punctuation, and so does a T. */
-const UNBREAKABLE_PAIR = /^[\d.,:]\d|[.,:;!?)/'-]$|^[(/'-]|^T[a-z]/;
+/** Narrow characters leave wide gaps inside a code and by punctuation, and so does a T. */
+const UNBREAKABLE_PAIR = /^[A-Z\d.,:]\d|^\d[A-Z]|[.,:;!?)/'-]$|^[(/'-]|^T[a-z]/;
 
 const addWordGaps = (letters, strip) => {
   const positions = letters.map(({ step }) => (step + 0.5) * STEP_WIDTH);

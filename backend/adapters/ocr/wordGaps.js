@@ -1,7 +1,7 @@
 /** How far a grey must be from the background's to count as ink. */
 const MIN_INK_CONTRAST = 100;
 /** The share of a strip's height, at its top and its bottom, where adjacent lines may intrude. */
-const MARGIN_SHARE = 0.15;
+const MARGIN_SHARE = 0.04;
 /** How much wider than the median gap a word gap is, as a share of a letter's width. */
 const MIN_WORD_GAP_SHARE = 0.3;
 

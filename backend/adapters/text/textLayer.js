@@ -1,7 +1,7 @@
 const MAX_PAGE_CHARACTERS = 100_000;
 /** A wider gap, in line heights, separates two columns or cells. */
 const MAX_WORD_GAP = 1.2;
-const MAX_UNMAPPED_SHARE = 0.5;
+const MAX_UNMAPPED_SHARE = 0.1;
 const MAX_CODE_POINT = 0x10ffff;
 /** PDFium's mark for a hyphen at the end of a line. */
 const LINE_END_HYPHEN = 2;

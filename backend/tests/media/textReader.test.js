@@ -3,7 +3,7 @@ import { groupIntoRows, joinLines } from "@tendbook/domain/features/media/textLa
 import { buildPdf, buildTextPdf, renderTextPhoto } from "../../../test/support/textFiles.js";
 import { createTextReader } from "../../adapters/text/textReader.js";
 
-const SENTENCES = ["The dishwasher does not drain.", "Clean the filter and try again."];
+const SENTENCES = ["The dishwasher does not drain", "Clean the filter and try again"];
 
 const reader = createTextReader();
 afterAll(() => reader.close());
