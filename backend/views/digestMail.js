@@ -52,9 +52,6 @@ export const renderDigestMail = ({ lines, language, url, unsubscribeUrl }) => {
       action: { label: t("open"), url },
       footer: { label: t("unsubscribe"), url: unsubscribeUrl },
     }),
-    headers: {
-      "List-Unsubscribe": `<${unsubscribeUrl}>`,
-      "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
-    },
+    headers: buildUnsubscribeHeaders(unsubscribeUrl),
   };
 };

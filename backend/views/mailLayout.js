@@ -54,3 +54,9 @@ export const mailLayout = ({
     ...(firm?.email && { replyTo: { name: firm.name, address: firm.email } }),
   };
 };
+
+/** With these, a mail program offers a button that posts to `url` (RFC 8058). */
+export const buildUnsubscribeHeaders = (url) => ({
+  "List-Unsubscribe": `<${url}>`,
+  "List-Unsubscribe-Post": "List-Unsubscribe=One-Click",
+});

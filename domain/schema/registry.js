@@ -17,6 +17,7 @@ import * as rentals from "../features/rentals/entities.js";
 import * as reports from "../features/reports/entities.js";
 import * as sharing from "../features/sharing/entities.js";
 import * as trash from "../features/trash/entities.js";
+import * as visits from "../features/visits/entities.js";
 import { groupBy } from "../utils/lists.js";
 
 const DECLARED_ENTITIES = {
@@ -39,6 +40,7 @@ const DECLARED_ENTITIES = {
   ...reports,
   ...sharing,
   ...trash,
+  ...visits,
 };
 
 const sortParentsFirst = (entities) => {

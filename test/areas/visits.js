@@ -1,3 +1,15 @@
+import { selectId } from "../support/endpointInputs.js";
+import { findReminderPaths, remindNewCustomer, UNTIL } from "../support/serviceReminders.js";
+
+const build = async ({ account, business }, server) => {
+  const { customer, serviceReminder } = await remindNewCustomer(account, business);
+  await server.parts.worker.runErrands();
+  const [mail] = server.parts.mailer.to(customer.email);
+  await server.anonymous.post(findReminderPaths(mail).unsubscribe).expect(200);
+  const [reminderOptOut] = await account.list("/reminder-opt-outs");
+  return { serviceReminder, reminderOptOut };
+};
+
 const selectVisit = ({ job }) => ({ id: job.id, visitId: job.id });
 
 const endpoints = [
@@ -16,13 +28,24 @@ const endpoints = [
     (world) => ({ ...selectVisit(world), technicianId: world.technician.userId }),
   ],
   ["POST /jobs/:id/remove-visit", "removeVisit", selectVisit],
+
+  ["GET /service-reminders", null, ({ serviceReminder: { customerId } }) => ({ customerId })],
+  ["GET /service-reminders/:id", null, selectId("serviceReminder")],
+  [
+    "POST /service-reminders",
+    "remindCustomer",
+    ({ customer }) => ({ customerId: customer.id, until: UNTIL }),
+  ],
+  ["GET /reminder-opt-outs", null, ({ business }) => ({ businessId: business.id })],
+  ["GET /reminder-opt-outs/:id", null, selectId("reminderOptOut")],
 ];
 
 const screens = {
   "firm@tendbook.test": [
     "businesses/{businesses}/week",
+    `businesses/{businesses}/remind?until=${UNTIL}`,
     "edit/visit?jobId={jobs:Radiators}&id={jobs:Radiators}",
   ],
 };
 
-export default { endpoints, screens };
+export default { build, endpoints, screens };

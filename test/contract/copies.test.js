@@ -16,7 +16,7 @@ const ASSIGNED_FIELDS = {
     tenancies: ["endDate"],
     memberships: ["scopeType", "role", "status"],
     inspections: ["contentDigest"],
-    jobs: ["technicianId"],
+    jobs: ["technicianId", "furtherVisits"],
     problems: ["reportedBy", "status"],
   },
   handover: { properties: ["ownerId"] },

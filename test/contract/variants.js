@@ -51,6 +51,7 @@ export const buildVariants = (ids, photo) => ({
   problems: [{ status: "resolved" }],
   handovers: [{ status: "withdrawn" }],
   shareLinks: [{ createdBy: ids.users, tokenHash: newId() }],
+  serviceReminders: [{ status: "sent" }, { status: "queued" }],
   calendarLinks: [{ tokenHash: newId() }],
   mails: [{ status: "failed", params: {} }],
   businesses: [{ lastInvoice: 0 }],

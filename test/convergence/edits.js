@@ -185,10 +185,13 @@ export const EDITS = {
       summary: `Work ${n}`,
     })),
   ],
+  serviceReminders: [
+    run("remindCustomer", ({ customer }) => ({ customerId: customer.id, until: "2199-01-01" })),
+  ],
   jobSignatures: [workWholeJob],
   invoices: [workWholeJob],
   reports: [workWholeJob],
 };
 
 /** No command writes these, so no device can change them offline. */
-export const ONLINE_ONLY_TABLES = ["calendarLinks"];
+export const ONLINE_ONLY_TABLES = ["reminderOptOuts", "calendarLinks"];

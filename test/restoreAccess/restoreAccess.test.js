@@ -1,6 +1,7 @@
 import { startRestorableServer } from "../support/databaseRestore.js";
 import { ACCOUNT_SCENARIOS } from "./accountScenarios.js";
 import { LINK_SCENARIOS } from "./linkScenarios.js";
+import { REMINDER_SCENARIOS } from "./reminderScenarios.js";
 import { SHARING_SCENARIOS } from "./sharingScenarios.js";
 import { TRANSFER_SCENARIOS } from "./transferScenarios.js";
 
@@ -9,6 +10,7 @@ import { TRANSFER_SCENARIOS } from "./transferScenarios.js";
 const SCENARIOS = {
   ...ACCOUNT_SCENARIOS,
   ...LINK_SCENARIOS,
+  ...REMINDER_SCENARIOS,
   ...SHARING_SCENARIOS,
   ...TRANSFER_SCENARIOS,
 };

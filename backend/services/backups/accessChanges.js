@@ -108,6 +108,9 @@ const describeDigest = ({ before, after }) =>
     byEmail: after.byEmail,
   };
 
+const describeReminderOptOut = ({ after }) =>
+  after && { kind: "reminderOptOut", businessId: after.businessId, emailDigest: after.emailDigest };
+
 const describeConsents = ({ table, before, after }) => {
   if (!before || !after || !(before.consents || after.consents)) return null;
   const grants = listGrants(table, after);
@@ -128,6 +131,7 @@ const DESCRIBERS = {
   documents: [describeDocumentType, describeRecordMove],
   serviceRecords: [describeRecordMove],
   reminderSettings: [describeDigest],
+  reminderOptOuts: [describeReminderOptOut],
 };
 
 const describeChange = (change, changes) =>

@@ -1,4 +1,5 @@
 import { writeRecords } from "../../sync/unitOfWork.js";
+import { saveOptOut } from "../visits/optOuts.js";
 import { readAccessChanges } from "./accessJournal.js";
 import { loadJournalKey } from "./journalKey.js";
 import { replayAccount, replayAccountDeletion, replayDigest } from "./replayAccount.js";
@@ -10,6 +11,7 @@ import { replayWorkspaceDeletion } from "./replayWorkspace.js";
 const REPLAYERS = {
   account: replayAccount,
   digest: replayDigest,
+  reminderOptOut: saveOptOut,
   membership: replayMembership,
   revokedShareLink: sharing.revokeShareLink,
   publicLink: sharing.replayPublicLink,

@@ -3,6 +3,7 @@ import { quoteLink } from "../quotes/quoteLink.js";
 import { calendarLink } from "../reminders/calendar.js";
 import { unsubscribeLink } from "../reminders/unsubscribeLink.js";
 import { browserShareLink, shareLink } from "../sharing/shareLinks.js";
+import { reminderOptOutLink, serviceReminderLink } from "../visits/reminderLinks.js";
 
 /** Every kind of public link. */
 export const LINKS = [
@@ -13,4 +14,6 @@ export const LINKS = [
   unsubscribeLink,
   quoteLink,
   jobSigningLink,
+  serviceReminderLink,
+  reminderOptOutLink,
 ];

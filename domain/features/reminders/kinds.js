@@ -49,6 +49,7 @@ export const KINDS = {
   },
   jobAssigned: ofJob,
   visitChanged: ofJob,
+  reminderAnswered: { ...ofJob, holds: (job) => job.status === "requested" },
   jobSigned: { table: "jobs", occasionOf: (job) => job.signedAt, holds: isSigned },
   problemReported: {
     table: "problems",

@@ -15,6 +15,7 @@ const wording = createWording({
     ends: "Ends {{date}}",
     invited: "{{invitedByName}} invited you to {{scopeName}}",
     job: "New job: {{customer}}",
+    answered: "{{customer}} asks for a service",
     visit: "New visit time: {{customer}}",
     problem: "Problem reported: {{description}}",
     signed: "{{signerName}} signed for {{total}}",
@@ -35,6 +36,7 @@ const wording = createWording({
     ends: "ينتهي في {{date}}",
     invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
     job: "عمل جديد: {{customer}}",
+    answered: "طلب صيانة من {{customer}}",
     visit: "موعد زيارة جديد: {{customer}}",
     problem: "بلاغ عن مشكلة: {{description}}",
     signed: "وقّع {{signerName}} على {{total}}",
@@ -97,6 +99,7 @@ const TEXTS = {
   }),
   jobAssigned: ofJob("job"),
   visitChanged: ofJob("visit"),
+  reminderAnswered: ofJob("answered"),
   jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
     title: t("signed", { signerName, total: format.money(total, currency) }),
     body: joined(problem && opening(problem), place),

@@ -6,8 +6,8 @@ import {
 } from "@tendbook/domain/features/visits/visits.js";
 import { getLocalPeriod } from "@tendbook/domain/utils/dates.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
-import { selectFailedJobIds, selectUnsentJobs } from "../services/reportRequests";
-import { alphabetical, findItems } from "./equipment";
+import { selectFailedJobIds, selectUnsentJobs } from "../services/reportRequests.js";
+import { alphabetical, findItems } from "./equipment.js";
 
 /** Requests, which wait for a date, come before all that have one. */
 const soonestJobsFirst = (jobs, day) =>

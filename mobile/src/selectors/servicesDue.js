@@ -1,12 +1,17 @@
 import { deriveWorkId } from "@tendbook/domain/features/business/derivedIds.js";
 import { listNextServices } from "@tendbook/domain/features/visits/nextService.js";
 import {
+  findReminder,
+  getOptOutKey,
+  needsReminder,
+} from "@tendbook/domain/features/visits/serviceReminders.js";
+import {
   isServiceDue,
   mapBookedTasks,
   UNFINISHED_STATUSES,
 } from "@tendbook/domain/features/visits/servicesDue.js";
 import { plusDays } from "@tendbook/domain/utils/dates.js";
-import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
 import { idsOf } from "./business";
 
 /** Services that fall due within this many days of each other are booked as one job. */
@@ -28,6 +33,40 @@ export const selectTasksDue = (view, scope, until) => {
 export const selectUnbooked = (view, tasks, scope) => {
   const bookedTasks = selectBookedTasks(view, { scope });
   return tasks.filter(({ id }) => !bookedTasks.has(id));
+};
+
+const selectCustomerOf = (view, { itemId }) => {
+  const site = view.get("properties", view.get("items", itemId)?.propertyId);
+  return view.get("customers", site?.customerId);
+};
+
+const selectIsUnsubscribed = (view, customer) =>
+  view.find("reminderOptOuts", getOptOutKey(customer)).length > 0;
+
+/** Returns `{ status, sentAt }` if the task's customer was reminded of it or has unsubscribed. */
+export const selectReminderState = (view, task) => {
+  const customer = selectCustomerOf(view, task);
+  if (!customer?.email) return undefined;
+  if (selectIsUnsubscribed(view, customer)) return { status: "unsubscribed" };
+  return findReminder(view.find("serviceReminders", { customerId: customer.id }), task);
+};
+
+const selectRecipient = (view, customer, dueTasks) => {
+  const { id, email } = customer;
+  const reminders = view.find("serviceReminders", { customerId: id });
+  const tasks = dueTasks.filter((task) => needsReminder(reminders, task));
+  if (!email) return { group: "noEmail" };
+  if (!tasks.length) return { group: "reminded" };
+  if (selectIsUnsubscribed(view, customer)) return { group: "unsubscribed" };
+  return { group: "ready", id, customer, tasks };
+};
+
+/** Groups the customers of `tasks` as `ready` for a reminder, `noEmail`, `reminded` or `unsubscribed`. */
+export const selectRecipients = (view, tasks) => {
+  const recipients = [...groupBy(tasks, (task) => selectCustomerOf(view, task))]
+    .filter(([customer]) => customer)
+    .map(([customer, dueTasks]) => selectRecipient(view, customer, dueTasks));
+  return Object.fromEntries(groupBy(recipients, ({ group }) => group));
 };
 
 /**

@@ -9,8 +9,8 @@ import {
 } from "@tendbook/domain/features/visits/visits.js";
 import { getLocalPeriod, plusDays } from "@tendbook/domain/utils/dates.js";
 import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
-import { selectTechnicianName } from "./business";
-import { alphabetical } from "./equipment";
+import { selectTechnicianName } from "./business.js";
+import { alphabetical } from "./equipment.js";
 
 export const WEEK_DAYS = 7;
 

@@ -1,1 +1,2 @@
+export * from "./serviceReminders.js";
 export * from "./visits.js";

@@ -12,6 +12,7 @@ export const LOOKS = {
   },
   invited: { icon: "email-open-outline", route: toHome },
   jobAssigned: { icon: "briefcase-outline", route: to("Job") },
+  reminderAnswered: { icon: "calendar-refresh-outline", route: to("Job") },
   visitChanged: { icon: "calendar-clock-outline", route: to("Job") },
   problemReported: { icon: "alert-circle-outline", tone: "danger", route: to("Problem") },
   jobSigned: { icon: "draw", tone: "success", route: to("Job") },

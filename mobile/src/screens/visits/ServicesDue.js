@@ -42,8 +42,9 @@ export function ServicesDueLink({ workspace: { id, kind } }) {
   return <Row icon="calendar-refresh-outline" title={t("servicesDue.title")} onPress={open} />;
 }
 
-function ServicesDue({ row: { scope } }) {
+function ServicesDue({ row: { id, scope } }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const inputStyle = useInputStyle();
   const today = useToday();
   const options = MONTH_COUNTS.map((count) => ({
@@ -54,6 +55,11 @@ function ServicesDue({ row: { scope } }) {
   const until = date.safeParse(typedDate).data ?? today;
   const tasks = useServicesDue(scope, until);
 
+  const remind = {
+    icon: "email-outline",
+    label: t("serviceReminder.title"),
+    onPress: () => navigation.navigate("RemindCustomers", { id, until }),
+  };
   const label = t("servicesDue.until");
   const header = (
     <>
@@ -70,6 +76,7 @@ function ServicesDue({ row: { scope } }) {
     <ListScreen
       title={t("servicesDue.title")}
       header={header}
+      fab={tasks.length > 0 && remind}
       rows={tasks}
       renderRow={(row) => <ServiceRow row={row} />}
       empty={

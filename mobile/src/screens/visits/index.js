@@ -1,4 +1,5 @@
 import NextServiceOffer from "./NextServiceOffer";
+import RemindCustomers from "./RemindCustomers";
 import ServicesDue, { ServicesDueLink, ServicesDueSection } from "./ServicesDue";
 import VisitEditor from "./VisitEditor";
 
@@ -6,6 +7,7 @@ export default {
   screens: {
     VisitEditor: { component: VisitEditor, path: "edit/visit" },
     ServicesDue: { component: ServicesDue, path: "businesses/:id/due" },
+    RemindCustomers: { component: RemindCustomers, path: "businesses/:id/remind" },
   },
   slots: {
     firmSections: [ServicesDueSection],
