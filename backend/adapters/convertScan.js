@@ -6,7 +6,8 @@ import { openImage, readCheckedMetadata, toBrowserImage } from "./images.js";
 const MAX_PAGES = 100;
 const A4_WIDTH_POINTS = 595;
 
-const toPdf = async (pages) => {
+/** Returns `{ bytes, mime }` for a PDF with a page for the `bytes` of each JPEG or PNG. */
+export const imagesToPdf = async (pages) => {
   // Loaded on first use, since most servers never get such a scan.
   const { default: PdfDocument } = await import("pdfkit");
   const pdf = new PdfDocument({ autoFirstPage: false });
@@ -31,5 +32,5 @@ export const convertScan = async (tiff, pageCount = 1) => {
     checkFileSize(sizeBytes);
     pages.push(converted);
   }
-  return pageCount === 1 ? pages[0] : toPdf(pages);
+  return pageCount === 1 ? pages[0] : imagesToPdf(pages);
 };

@@ -1,6 +1,7 @@
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
 import { runTextJobs } from "../services/media/textExtraction.js";
+import { readWaitingPapers } from "../services/papers/reading.js";
 import { CHORES } from "./duties/index.js";
 import { runErrands } from "./errands.js";
 
@@ -16,9 +17,13 @@ export const createWorker = (parts) => {
   // A long scan takes an hour, so text extraction has a loop of its own that nothing awaits.
   const shutdown = new AbortController();
   const textJobs = coalesced(() => logged("text extraction", runTextJobs(parts, shutdown.signal)));
+  const papers = coalesced(() =>
+    logged("paper reading", readWaitingPapers(parts, shutdown.signal)),
+  );
   const runPeriodicJobs = () => {
     chores.run();
     textJobs.run();
+    papers.run();
   };
   let timer;
   parts.signals.on("errands", errands.run);
@@ -27,8 +32,10 @@ export const createWorker = (parts) => {
     runErrands: errands.run,
     runChores: chores.run,
     extractTexts: textJobs.run,
+    readPapers: papers.run,
     start: () => {
       parts.signals.on("textJobs", textJobs.run);
+      parts.signals.on("papers", papers.run);
       timer = setInterval(runPeriodicJobs, MINUTE);
       runPeriodicJobs();
     },
@@ -37,6 +44,7 @@ export const createWorker = (parts) => {
       shutdown.abort();
       parts.textReader.abortPageBatch();
       await textJobs.idle();
+      await papers.idle();
       await chores.idle();
       await errands.idle();
     },

@@ -16,6 +16,7 @@ import maintenanceRoutes from "./maintenanceRoutes.js";
 import mediaRoutes from "./mediaRoutes.js";
 import membersRoutes from "./membersRoutes.js";
 import outlookRoutes from "./outlookRoutes.js";
+import papersRoutes from "./papersRoutes.js";
 import propertiesRoutes from "./propertiesRoutes.js";
 import publicAccountsRoutes from "./public/accountsRoutes.js";
 import publicAssetsRoutes from "./public/assetsRoutes.js";
@@ -57,6 +58,7 @@ export const ROUTES_FOR_USERS = [
   mediaRoutes,
   membersRoutes,
   outlookRoutes,
+  papersRoutes,
   propertiesRoutes,
   quotesRoutes,
   remindersRoutes,

@@ -2,6 +2,7 @@ import { addContactsAndClaim } from "./contacts.js";
 import { addOldEquipment } from "./oldEquipment.js";
 import { drawLeaflet, drawSlip } from "./papers.js";
 import { addPropertyRecords } from "./propertyRecords.js";
+import { addUnfiledPapers } from "./unfiledPapers.js";
 
 const addHeater = async ({ run, day, upload }, propertyId) => {
   const { id: itemId } = await run("addItem", {
@@ -162,6 +163,7 @@ const seed = async ([maya, sam]) => {
   await maya.admit(sam, { scopeType: "property", scopeId: home.id, role: "owner" });
   await addHeater(maya, home.id);
   await addPropertyRecords(maya, sam, home.id);
+  await addUnfiledPapers(maya);
   await addOldEquipment(maya, home.id);
   await maya.share([await addFurnace(maya, home.id)]);
   for (const {

@@ -11,6 +11,7 @@ export * from "../features/links/commands/index.js";
 export * from "../features/mail/commands/index.js";
 export * from "../features/maintenance/commands/index.js";
 export * from "../features/members/commands/index.js";
+export * from "../features/papers/commands/index.js";
 export * from "../features/properties/commands/index.js";
 export * from "../features/quotes/commands/index.js";
 export * from "../features/reminders/commands/index.js";

@@ -13,6 +13,7 @@ import mail from "../features/mail/errors.js";
 import media from "../features/media/errors.js";
 import members from "../features/members/errors.js";
 import outlook from "../features/outlook/errors.js";
+import papers from "../features/papers/errors.js";
 import phones from "../features/phones/errors.js";
 import properties from "../features/properties/errors.js";
 import quotes from "../features/quotes/errors.js";
@@ -41,6 +42,7 @@ export const MESSAGES = {
   ...media,
   ...members,
   ...outlook,
+  ...papers,
   ...phones,
   ...properties,
   ...quotes,

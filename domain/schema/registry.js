@@ -10,6 +10,7 @@ import * as links from "../features/links/entities.js";
 import * as mail from "../features/mail/entities.js";
 import * as maintenance from "../features/maintenance/entities.js";
 import * as members from "../features/members/entities.js";
+import * as papers from "../features/papers/entities.js";
 import * as properties from "../features/properties/entities.js";
 import * as quotes from "../features/quotes/entities.js";
 import * as reminders from "../features/reminders/entities.js";
@@ -33,6 +34,7 @@ const DECLARED_ENTITIES = {
   ...mail,
   ...maintenance,
   ...members,
+  ...papers,
   ...properties,
   ...quotes,
   ...reminders,

@@ -16,6 +16,7 @@ import maintenance from "./maintenance.js";
 import media from "./media.js";
 import members from "./members.js";
 import outlook from "./outlook.js";
+import papers from "./papers.js";
 import phones from "./phones.js";
 import properties from "./properties.js";
 import quotes from "./quotes.js";
@@ -47,6 +48,7 @@ export const AREAS = [
   members,
   mail,
   equipment,
+  papers,
   trash,
   maintenance,
   search,

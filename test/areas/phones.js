@@ -7,4 +7,4 @@ const endpoints = [
   ["GET /privacy", null, getEmptyInput],
 ];
 
-export default { endpoints, screens: { "owner@tendbook.test": ["received"] } };
+export default { endpoints };

@@ -18,7 +18,7 @@ const TENANT_FIELDS = parseFieldLists({
   tenancies: "propertyId unitId name startDate endDate",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
     manufactureDate precision sharedWithTenant`,
-  documents: "itemId type name mediaKey mime sizeBytes",
+  documents: "itemId type name mediaKey mime sizeBytes pageKeys",
   tasks: `itemId assigneeId title intervalDays intervalMonths leadDays active nextDueDate
     lastDoneDate`,
   serviceRecords: "itemId taskId date precision kind summary",
@@ -38,7 +38,7 @@ const BUYER_FIELDS = parseFieldLists({
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
     manufactureDate precision retiredDate coverKey`,
   itemDetails: "itemId kind label value taskId",
-  documents: "itemId propertyId type name mediaKey mime sizeBytes date",
+  documents: "itemId propertyId type name mediaKey mime sizeBytes pageKeys date",
   warranties: `itemId coversWork provider startDate endDate lifetime precision phone policyNumber coverage
     documentId`,
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey

@@ -67,6 +67,15 @@ const deleteAndRestoreWarranty = ({ warranty: { id } }) => [
   { name: "restoreRecord", input: { id } },
 ];
 
+const addAndFilePaper = async ({ item }, n) => {
+  const [id, paperId, photo] = [newId(), newId(), await pickedPhoto()];
+  const filing = { id, paperId, itemId: item.id, type: "receipt", purchaseDate: getDate(-n) };
+  return [
+    { name: "addPaper", input: { id: paperId, mediaKey: photo.key }, files: [photo] },
+    { name: "filePaper", input: filing, createdId: id },
+  ];
+};
+
 const pickItem = ({ pickRow }) => pickRow("items");
 
 /** These need only a home with an item, a task and an entry, and none is ever refused. */
@@ -106,6 +115,7 @@ export const EDITS = {
   ],
   mails: [run("retryMail", ({ failedMail }) => ({ id: failedMail.id }))],
   documents: [addPhoto("addDocument", ({ item }) => ({ itemId: item.id, type: "photo" }))],
+  papers: [addPhoto("addPaper", () => ({})), addAndFilePaper],
   warranties: [editText("editWarranty", "provider", ({ warranty }) => warranty)],
   itemDetails: [editText("editItemDetail", "value", ({ itemDetail }) => itemDetail)],
   claims: [

@@ -5,6 +5,7 @@ import business from "./business.js";
 import portability from "./handovers.js";
 import housekeeping from "./housekeeping.js";
 import quotes from "./quotes.js";
+import papers from "./papers.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
@@ -25,6 +26,7 @@ const AREAS = [
   reports,
   rentals,
   reminders,
+  papers,
   portability,
   visits,
 ];

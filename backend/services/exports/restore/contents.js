@@ -8,6 +8,7 @@ import { z } from "zod";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../layout.js";
 import { BLANK_SIGNATURE, checkFirmRecords } from "./firms.js";
 import { checked, createJsonReader } from "./json.js";
+import { readPapers } from "./papers.js";
 import { checkReferences, getOwningField, parseExportedRow, RESTORED_TABLES } from "./rows.js";
 import { damaged } from "./zipReader.js";
 
@@ -101,7 +102,8 @@ const checkWorkspace = ({ table, id: rootId, records }) => {
 
 /**
  * Reads an export, trusting none of it. Returns its `workspaces`, which are the exporter's own
- * properties and firms as `{ table, id, records }`, its `files`, and the `trashedIds` among its rows.
+ * properties and firms as `{ table, id, records }`, its unfiled `papers`, its `files`, and the
+ * `trashedIds` among its rows.
  */
 export const readContents = async (zip, user) => {
   const readJson = createJsonReader(zip);
@@ -115,5 +117,6 @@ export const readContents = async (zip, user) => {
   const workspaces = await readWorkspaces(readTable, roots, mapKey);
   workspaces.forEach(checkWorkspace);
   const trashedIds = new Set((await readTable("trashedRecords")).map((row) => row.id));
-  return { workspaces, files, trashedIds, exportedAt };
+  const papers = await readPapers(readTable, user, mapKey);
+  return { workspaces, papers, files, trashedIds, exportedAt };
 };

@@ -8,6 +8,7 @@ import { storeFile } from "../../media/files.js";
 import { readAs } from "../../records/lists.js";
 import { readContents } from "./contents.js";
 import { findDeletedSince } from "./deletedSince.js";
+import { findMissingPapers, restorePapers } from "./papers.js";
 import { returnDeleted } from "./returnDeleted.js";
 import { locateWorkspace, restoreWorkspace } from "./workspaces.js";
 import { damaged, withExport } from "./zipReader.js";
@@ -15,8 +16,8 @@ import { damaged, withExport } from "./zipReader.js";
 const FILES_AT_ONCE = 3;
 
 /** Sorts an export's workspaces into those that the viewer lacks and those that they hold. */
-const planRestore = async (ctx, { workspaces, trashedIds }) => {
-  const plan = { added: [], held: [] };
+const planRestore = async (ctx, { workspaces, papers, trashedIds }) => {
+  const plan = { added: [], held: [], papers: await findMissingPapers(ctx.db, papers) };
   for (const exported of workspaces) {
     const workspace = await locateWorkspace(ctx, exported);
     if (!workspace.isHeld) plan.added.push(workspace);
@@ -26,8 +27,12 @@ const planRestore = async (ctx, { workspaces, trashedIds }) => {
 };
 
 /** Returns each use of a file by the rows that `plan` inserts, as `{ key, table, row }`. */
-const listFileUses = ({ added, held }) =>
-  [...added.map(({ records }) => records), ...held.map(({ deletedRecords }) => deletedRecords)]
+const listFileUses = ({ added, held, papers }) =>
+  [
+    ...added.map(({ records }) => records),
+    ...held.map(({ deletedRecords }) => deletedRecords),
+    { papers },
+  ]
     .flatMap(Object.entries)
     .flatMap(([table, rows]) =>
       rows.flatMap((row) => listFiles(table, row).map((key) => ({ key, table, row }))),
@@ -50,7 +55,8 @@ const storeFiles = async (dependencies, user, files, fileUses) => {
   return storedFiles;
 };
 
-const applyPlan = async (ctx, { added, held }, options) => {
+const applyPlan = async (ctx, { added, held, papers }, options) => {
+  restorePapers(ctx, papers, options);
   for (const workspace of added) await restoreWorkspace(ctx, workspace, options);
   const returned = [];
   for (const workspace of held) returned.push(await returnDeleted(ctx, workspace, options));

@@ -10,7 +10,16 @@ const afterTaskChange = async (ctx, { after: task }) => {
   await clearFormerAssignees(ctx.db, task.scope);
 };
 
-const EFFECTS = { serviceRecords: afterEntryChange, tasks: afterTaskChange };
+/** A document that went to the trash before its photos were joined comes back with them apart. */
+const afterDocumentChange = (ctx, { after: document }) => {
+  if (document?.pageKeys?.length) ctx.emit("documentPhotosAdded", { id: document.id });
+};
+
+const EFFECTS = {
+  documents: afterDocumentChange,
+  serviceRecords: afterEntryChange,
+  tasks: afterTaskChange,
+};
 
 /** Updates the values derived from a record that was trashed, restored or given another item. */
 export const afterRecordChange = (ctx, table, change) => EFFECTS[table]?.(ctx, change);

@@ -1,14 +1,16 @@
 import { z } from "zod";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { FULL_COPIES, NO_READERS } from "../../../schema/destinations.js";
-import { amount, currency, date, id, optional, text } from "../../../schema/fieldRules.js";
-import { composedText, FILE, JOB_REFERENCE } from "../../../schema/fieldTypes.js";
+import { amount, currency, date, id, ids, optional, text } from "../../../schema/fieldRules.js";
+import { composedText, FILE, JOB_REFERENCE, PHOTOS } from "../../../schema/fieldTypes.js";
 import { nameForType, PDF } from "../../media/files.js";
 import { belongsToItem, hasOneParent, RECORD_PARENTS } from "../recordParent.js";
 
 export const EQUIPMENT_DOCUMENT_TYPES = ["manual", "receipt", "warranty", "photo"];
 
 export const DOCUMENT_TYPES = [...EQUIPMENT_DOCUMENT_TYPES, "report", "contract", "other"];
+
+export const MAX_DOCUMENT_PHOTOS = 12;
 
 const isManual = ({ type }) => type === "manual";
 
@@ -72,12 +74,14 @@ export const documents = defineEntity({
     mediaKey: { ...FILE, ...WITH_FILE },
     mime: { rule: text(80), ...WITH_FILE },
     sizeBytes: { rule: z.int().positive(), ...WITH_FILE },
+    // The photos of further pages, until the server has made one PDF of them and `mediaKey`.
+    pageKeys: { ...PHOTOS, rule: ids(MAX_DOCUMENT_PHOTOS - 1), ...WITH_FILE },
     date: { rule: optional(date), input: true, readers: [], copies: FULL_COPIES },
     seller: { rule: optional(text(80)), input: true, ...PURCHASE },
     amount: { rule: optional(amount), input: true, ...PURCHASE },
     currency: { rule: optional(currency), ...PURCHASE },
   },
   isValid: (document) => hasOneParent(document) && (!document.amount || Boolean(document.currency)),
-  holdsPdfs: true,
+  holdsPdfs: ["mediaKey"],
   getExportPath: ({ name }) => [name],
 });

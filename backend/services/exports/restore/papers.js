@@ -1,0 +1,42 @@
+import { insert } from "@tendbook/domain/commands/rows.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
+import { id } from "@tendbook/domain/schema/fieldRules.js";
+import { mapRowFiles } from "@tendbook/domain/schema/files.js";
+import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import { derivedId } from "@tendbook/domain/utils/ids.js";
+import { z } from "zod";
+import { checked } from "./json.js";
+import { damaged } from "./zipReader.js";
+
+const paperRules = z.object({ id, files: ENTITIES.papers.fields.files.rule });
+
+/** Returns an export's unfiled papers, under the ids that they have or get in `user`'s account. */
+export const readPapers = async (readTable, user, mapKey) => {
+  const isExporter = (await readTable("users")).some((row) => row.id === user.id);
+  return (await readTable("papers"))
+    .map((row) => mapRowFiles("papers", checked(paperRules, row), mapKey))
+    .filter(({ files }) => files.length > 0)
+    .map((paper) => (isExporter ? paper : { ...paper, id: derivedId("copy", user.id, paper.id) }));
+};
+
+/** Leaves out the `papers` that wait in the account, and those that were filed or discarded. */
+export const findMissingPapers = async (db, papers) => {
+  const where = { id: papers.map((paper) => paper.id) };
+  const knownRows = [...(await db.find("papers", where)), ...(await db.find("tombstones", where))];
+  const knownIds = new Set(knownRows.map((row) => row.id));
+  return papers.filter((paper) => !knownIds.has(paper.id));
+};
+
+/** Adds `papers` unread, since nothing in an export's `reading` is checked. */
+export const restorePapers = (ctx, papers, { storedFiles }) => {
+  const describeFile = ({ key }) => {
+    const { name, mime, sizeBytes } = storedFiles.get(key);
+    return { key, name, mime, sizeBytes };
+  };
+  for (const paper of papers) {
+    const files = paper.files.map(describeFile);
+    if (files.length > 1 && files.some(({ mime }) => mime === PDF)) throw damaged();
+    insert(ctx, "papers", { id: paper.id, scope: ctx.viewer.user.scope, files });
+  }
+  if (papers.length) ctx.emit("paperChanged", {});
+};

@@ -1,0 +1,36 @@
+import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import { imagesToPdf } from "../../adapters/convertScan.js";
+import { openImage } from "../../adapters/images.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
+import { storeFile } from "../media/files.js";
+
+/** An A4 page at about 230 dpi, so that the most photos of a document fit in one file. */
+const MAX_PAGE_PIXELS = 5_000_000;
+
+const toPageImage = async (bytes) => {
+  const image = openImage(bytes);
+  const { width, height } = await image.metadata();
+  const scale = Math.min(1, Math.sqrt(MAX_PAGE_PIXELS / (width * height)));
+  const page = image.resize(Math.ceil(width * scale)).flatten({ background: "white" });
+  return { bytes: await page.jpeg({ quality: 80 }).toBuffer() };
+};
+
+/** Gives the document `id`, if it is several photos, one PDF of them instead. */
+export const joinDocumentPhotos = async (parts, { id }) => {
+  const [document] = await parts.store.read((tx) => tx.find("documents", { id }));
+  if (!document?.pageKeys.length) return;
+  const keys = [document.mediaKey, ...document.pageKeys];
+  const files = await parts.store.read((tx) => tx.find("media", { id: keys }));
+  const pages = [];
+  for (const key of keys) {
+    const { storedAs } = files.find((file) => file.id === key);
+    pages.push(await toPageImage(await parts.media.read(storedAs)));
+  }
+  const upload = { ...(await imagesToPdf(pages)), name: nameForType(document.name, PDF) };
+  const pdf = await storeFile(parts, { id: files[0].uploaderId }, upload);
+  const changes = { mediaKey: pdf.id, mime: PDF, sizeBytes: pdf.sizeBytes, pageKeys: [] };
+  await writeRecords(parts, [document.scope], async ({ db }) => {
+    const current = await db.get("documents", id);
+    if (current?.pageKeys.length) db.put("documents", { ...current, ...changes });
+  });
+};

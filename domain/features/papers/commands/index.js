@@ -1,0 +1,2 @@
+export * from "./filePaper.js";
+export * from "./papers.js";

@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { loadPermitted } from "../../../access/permissions.js";
+import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import { insert, purge } from "../../../commands/rows.js";
+import { invalid, invalidField, refused } from "../../../errors/refusal.js";
+import { id } from "../../../schema/fieldRules.js";
+import { MAX_DOCUMENT_PHOTOS } from "../../equipment/entities/documents.js";
+import { PDF } from "../../media/files.js";
+
+const TABLE = "papers";
+
+const OWN_PAPERS = { table: TABLE, capability: "manageOwnAccount" };
+
+/** Saves a paper whose files are new or have changed, so that the server reads it. */
+const saveUnread = (ctx, paper) => {
+  ctx.emit("paperChanged", {});
+  return insert(ctx, TABLE, { ...paper, reading: null });
+};
+
+export const addPaper = defineCreateCommand({
+  ...OWN_PAPERS,
+  input: z.object({ mediaKey: id }),
+  run: async (ctx, input) => {
+    const file = await ctx.db.get("media", input.mediaKey);
+    if (!file) throw refused("media_missing");
+    const { id: key, name, mime, sizeBytes } = file;
+    const files = [{ key, name, mime, sizeBytes }];
+    return saveUnread(ctx, { id: input.id, scope: ctx.viewer.user.scope, files });
+  },
+});
+
+/** Appends the photos of the paper `paperId`, which then no longer exists. */
+export const joinPapers = defineUpdateCommand({
+  ...OWN_PAPERS,
+  input: z.object({ paperId: id }),
+  run: async (ctx, paper, { paperId }) => {
+    if (paperId === paper.id) throw invalidField("paperId", "invalid_value");
+    const appended = await loadPermitted(ctx, TABLE, paperId);
+    const files = [...paper.files, ...appended.files];
+    if (files.some(({ mime }) => mime === PDF)) throw invalid("photo_needed");
+    if (files.length > MAX_DOCUMENT_PHOTOS) throw invalid(`too_many_pages:${MAX_DOCUMENT_PHOTOS}`);
+    await purge(ctx, TABLE, [appended]);
+    return saveUnread(ctx, { ...paper, files });
+  },
+});
+
+/** Makes a new paper of the photo `mediaKey` of the paper `paperId`, and of those after it. */
+export const splitPaper = defineCreateCommand({
+  ...OWN_PAPERS,
+  input: z.object({ paperId: id, mediaKey: id }),
+  run: async (ctx, input) => {
+    const paper = await loadPermitted(ctx, TABLE, input.paperId);
+    const index = paper.files.findLastIndex(({ key }) => key === input.mediaKey);
+    if (index < 1) throw invalidField("mediaKey", "invalid_value");
+    saveUnread(ctx, { ...paper, files: paper.files.slice(0, index) });
+    return saveUnread(ctx, { ...paper, id: input.id, files: paper.files.slice(index) });
+  },
+});
+
+export const discardPaper = defineUpdateCommand({
+  ...OWN_PAPERS,
+  run: (ctx, paper) => purge(ctx, TABLE, [paper]),
+});

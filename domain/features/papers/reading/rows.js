@@ -1,0 +1,65 @@
+import { asciiDigits } from "../../../utils/numbers.js";
+import { groupIntoRows } from "../../media/textLayout.js";
+import { squash } from "../../search/search.js";
+import { findAmounts, usesThreeDecimals } from "./amounts.js";
+
+/** These bound the rules' work on a PDF whose text layer is no receipt's. */
+const MAX_ROWS = 600;
+const MAX_ROW_CELLS = 20;
+const MAX_CELL_CHARACTERS = 300;
+
+const LETTERS_BY_DIGIT = { 0: "o", 1: "l", 5: "s" };
+
+const foldLookalikes = (text) => text.replace(/i/g, "l").replace(/m/g, "n");
+
+/** Lower-case letters alone, since OCR misplaces spaces. Letters that it confuses are made one. */
+export const toKey = (text) => {
+  const spelt = text.replace(/(?<=\p{L})[015](?=\p{L})/gu, (digit) => LETTERS_BY_DIGIT[digit]);
+  return foldLookalikes(squash(spelt).replace(/\d/g, ""));
+};
+
+/** Returns a pattern that finds any of the comma-separated `phrases` in a key. */
+export const createKeyPattern = (phrases) =>
+  new RegExp(foldLookalikes(phrases).replace(/\s/g, "").replace(/,/g, "|"));
+
+const cleanText = (text) =>
+  asciiDigits(text.slice(0, MAX_CELL_CHARACTERS))
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
+    .trim();
+
+/**
+ * Returns the rows of `pages` from top to bottom, as `{ index, page, text, key, cells, amounts }`.
+ * A cell is one run of text, as `{ text, key, box, amounts }`.
+ */
+export const listRows = (pages) => {
+  const groups = pages
+    .flatMap(({ lines }, page) => groupIntoRows(lines).map((rowLines) => ({ page, rowLines })))
+    .slice(0, MAX_ROWS);
+  const texts = groups.flatMap(({ rowLines }) => rowLines.map(({ text }) => cleanText(text)));
+  const hasThreeDecimals = usesThreeDecimals(texts.join("\n"));
+  return groups.map(({ page, rowLines }, index) => {
+    const cells = rowLines.slice(0, MAX_ROW_CELLS).map((line) => {
+      const text = cleanText(line.text);
+      return { ...line, text, key: toKey(text), amounts: findAmounts(text, { hasThreeDecimals }) };
+    });
+    const text = cells.map((cell) => cell.text).join("  ");
+    const amounts = cells.flatMap((cell) => cell.amounts);
+    return { index, page, text, key: toKey(text), cells, amounts };
+  });
+};
+
+export const isInSameColumn = ({ box: a }, { box: b }) =>
+  Math.abs(a.x - b.x) < (a.width + b.width) / 2;
+
+/** Returns the cells of the `count` rows before `row` that stand over `cell`, nearest first. */
+export const listCellsAbove = (rows, row, cell, count) =>
+  rows
+    .slice(Math.max(0, row.index - count), row.index)
+    .filter(({ page }) => page === row.page)
+    .reverse()
+    .flatMap(({ cells }) => cells.filter((other) => isInSameColumn(cell, other)));
+
+/** Returns the distinct `value`s of `candidates`, the highest `score` first. */
+export const rankValues = (candidates) => [
+  ...new Set([...candidates].sort((a, b) => b.score - a.score).map(({ value }) => value)),
+];
