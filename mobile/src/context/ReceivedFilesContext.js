@@ -8,22 +8,16 @@ const ReceivedFilesContext = createContext(null);
 export function ReceivedFilesProvider({ children }) {
   const showError = useEffectEvent(useFeedback().showError);
   const [entries, setEntries] = useState([]);
-  const [hasUnseen, setHasUnseen] = useState(false);
   const [store] = useState(() => createReceivedFiles(setEntries));
 
-  useEffect(() => {
-    const collectFiles = async () => {
-      if (await store.collect()) setHasUnseen(true);
-    };
-    return watchSharedFiles(() => collectFiles().catch((error) => showError(error)));
-  }, [store]);
-
-  const value = useMemo(
-    () => ({ store, entries, hasUnseen, markSeen: () => setHasUnseen(false) }),
-    [store, entries, hasUnseen],
+  useEffect(
+    () => watchSharedFiles(() => store.collect().catch((error) => showError(error))),
+    [store],
   );
+
+  const value = useMemo(() => ({ store, entries }), [store, entries]);
   return <ReceivedFilesContext value={value}>{children}</ReceivedFilesContext>;
 }
 
-/** The files that other apps have shared, and that wait to be attached to an item. */
+/** The shared and dropped files that are not yet in a user's inbox of papers. */
 export const useReceivedFiles = () => useContext(ReceivedFilesContext);

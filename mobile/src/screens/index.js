@@ -15,6 +15,7 @@ import mail from "./mail";
 import maintenance from "./maintenance";
 import members from "./members";
 import outlook from "./outlook";
+import papers from "./papers";
 import properties from "./properties";
 import quotes from "./quotes";
 import reminders from "./reminders";
@@ -39,6 +40,7 @@ import visits from "./visits";
  * | homeNotices        | cards at the top of Home                      |              |
  * | homeSections       | sections on Home, after what is urgent        |              |
  * | firmSections       | sections on a firm's Home, beside the week    | business     |
+ * | homeToDos          | cards on Home for what can wait               |              |
  * | missingNotices     | notices on the screen of a missing record     |              |
  * | propertyCards      | cards on a property                           | property     |
  * | propertyLinks      | rows on a property                            | property     |
@@ -95,6 +97,7 @@ const AREAS = [
   sharing,
   outlook,
   setup,
+  papers,
   imports,
   handovers,
   exportsArea,

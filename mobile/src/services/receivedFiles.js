@@ -1,5 +1,5 @@
 import { inTurn } from "@tendbook/domain/utils/turns.js";
-import { createFileStore } from "../device/fileStore";
+import { createFileStore, inspectFile } from "../device/fileStore";
 import { toDocuments } from "../device/pickers";
 import { consumeSharedFiles } from "../device/shareTarget";
 import { deviceShelf } from "../hooks/useStored";
@@ -21,9 +21,15 @@ const storeAsset = async (asset) => {
   return { id: asset.uri, key, name, mime, sizeBytes };
 };
 
+/** Returns an entry's file as `client.run` takes it. */
+const readFile = async ({ key, name, mime, sizeBytes }) => {
+  const { content } = await inspectFile({ uri: await openFileStore().uriOf(key) });
+  return { key, name, mime, sizeBytes, content: { ...content, mime } };
+};
+
 /**
- * Keeps what other apps have shared until the user attaches or discards it. It belongs to the
- * device, since it can arrive while nobody is signed in. An entry is `{ id, key, name, mime,
+ * Keeps shared and dropped files until they are papers of a signed-in user. They belong to the
+ * device, since they can arrive while nobody is signed in. An entry is `{ id, key, name, mime,
  * sizeBytes }`, or `{ id, name, errorCode }` for a file that cannot be used.
  */
 export const createReceivedFiles = (onChange) => {
@@ -42,27 +48,30 @@ export const createReceivedFiles = (onChange) => {
     }
   };
 
+  const removeEntry = async ({ id, key }) => {
+    await writeEntries((await readEntries()).filter((entry) => entry.id !== id));
+    const fileStore = openFileStore();
+    if (key && (await fileStore.has(key))) await fileStore.remove(key);
+  };
+
   return {
-    /** Stores newly shared files. Resolves to true if there were any. */
+    /** Stores newly shared files. */
     collect: () =>
       runExclusive(async () => {
         const entries = await readEntries();
         if (entries.length) onChange(entries);
         await consumeSharedFiles(addAssets);
-        return (await readEntries()).length > entries.length;
       }),
 
-    /** Returns an entry's file as `client.run` takes it. */
-    readFile: async ({ key, name, mime, sizeBytes }) => {
-      const content = { uri: await openFileStore().uriOf(key), mime };
-      return { key, name, mime, sizeBytes, content };
-    },
-
-    remove: ({ id, key }) =>
+    /** Passes each usable file to `save(file)`, and removes its entry once that resolves. */
+    moveFiles: (save) =>
       runExclusive(async () => {
-        await writeEntries((await readEntries()).filter((entry) => entry.id !== id));
-        const fileStore = openFileStore();
-        if (key && (await fileStore.has(key))) await fileStore.remove(key);
+        for (const entry of (await readEntries()).filter(({ key }) => key)) {
+          await save(await readFile(entry));
+          await removeEntry(entry);
+        }
       }),
+
+    remove: (entry) => runExclusive(() => removeEntry(entry)),
   };
 };

@@ -5,6 +5,7 @@ import { useViewer } from "../../context/RecordsContext";
 import { PickerSheet } from "../Common";
 
 const RECORD_FORMS = [
+  { screen: "Papers", key: "papers", icon: "file-document-multiple-outline", capability: "edit" },
   { screen: "NewDocument", key: "document", icon: "file-document-outline", capability: "edit" },
   { screen: "LogEntry", key: "entry", icon: "wrench-outline", capability: "logWork" },
   { screen: "TaskEditor", key: "task", icon: "calendar-check-outline", capability: "edit" },

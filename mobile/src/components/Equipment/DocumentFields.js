@@ -2,19 +2,27 @@ import {
   DOCUMENT_TYPES,
   EQUIPMENT_DOCUMENT_TYPES,
 } from "@tendbook/domain/features/equipment/entities/documents.js";
+import { listLikelyDates } from "@tendbook/domain/features/papers/dateQuestion.js";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useCurrency } from "../../hooks/useCurrency";
+import { useFormat } from "../../hooks/useFormat";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
-import { ChoiceField, DateField, FieldPair, TextField } from "../Fields";
+import { ChoiceField, DateField, TextField } from "../Fields";
+import SuggestionChips from "./SuggestionChips";
 
 export const BLANK_DOCUMENT = { name: "", type: "", date: "", seller: "", amount: "" };
 
-/** What can be typed about a document of `parent`. `currency` is that of an amount it has already. */
-export default function DocumentFields({ parent, currency, nameHint }) {
+/**
+ * What can be typed about a document of `parent`. `currency` is that of an amount it has already,
+ * and `suggestions` are the `{ seller, date, total }` that were read on it.
+ */
+export default function DocumentFields({ parent, currency, nameHint, suggestions }) {
   const { t } = useTranslation();
-  const [type, seller, amount] = useWatch({ name: ["type", "seller", "amount"] });
+  const format = useFormat();
+  const [type, seller, amount, date] = useWatch({ name: ["type", "seller", "amount", "date"] });
+  const asksDate = !date && listLikelyDates(suggestions?.date ?? []).length > 1;
   const propertyCurrency = useCurrency(parent?.propertyId);
   // The fields stay once they are in view, so that emptying one does not take it away.
   const [isPurchase, setIsPurchase] = useState(false);
@@ -27,17 +35,33 @@ export default function DocumentFields({ parent, currency, nameHint }) {
       <ChoiceField name="type" label={t("item.type")} options={options} />
       <TextField name="name" label={t("common.name")} hint={nameHint} />
       {isPurchase && (
-        <FieldPair>
+        <>
           <TextField name="seller" label={t("document.seller")} />
+          <SuggestionChips
+            name="seller"
+            label={t("document.suggestedSellers")}
+            values={suggestions?.seller}
+          />
           <TextField
             name="amount"
             kind="decimal"
             label={t("document.amount")}
             unit={currency ?? propertyCurrency}
           />
-        </FieldPair>
+          <SuggestionChips
+            name="amount"
+            label={t("document.suggestedAmounts")}
+            values={suggestions?.total}
+          />
+        </>
       )}
-      <DateField name="date" label={t("entry.date")} />
+      <DateField name="date" label={t("entry.date")} hint={asksDate && t("document.whichDate")} />
+      <SuggestionChips
+        name="date"
+        label={t("document.suggestedDates")}
+        values={suggestions?.date}
+        formatValue={format.date}
+      />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { isPermitted } from "@tendbook/domain/access/permissions.js";
+import { isPermitted, listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
 import { pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { useWatch } from "react-hook-form";
@@ -27,7 +27,8 @@ export const useChosenParent = (form) => {
   };
 };
 
-const selectOptions = (view, viewer, capability, { scopes }, parentScope) => {
+const selectOptions = (view, viewer, capability, workspace, parentScope) => {
+  const scopes = workspace?.scopes ?? listPermittedScopes(viewer, capability);
   const scope = [...scopes, parentScope].filter((one) =>
     isPermitted(viewer, capability, { scope: one }),
   );
@@ -37,10 +38,14 @@ const selectOptions = (view, viewer, capability, { scopes }, parentScope) => {
   ];
 };
 
-/** Picks the property or item that a new record is for, among those where the user has `capability`. */
-export default function ParentField({ parent, capability, onChange }) {
+/**
+ * Picks the property or item that a new record is for, among those where the user has `capability`:
+ * in the current workspace, unless it `spansWorkspaces`.
+ */
+export default function ParentField({ parent, capability, spansWorkspaces, onChange }) {
   const { t } = useTranslation();
   const { workspace } = useWorkspace();
-  const options = useRecords(selectOptions, useViewer(), capability, workspace, parent?.scope);
+  const listed = spansWorkspaces ? null : workspace;
+  const options = useRecords(selectOptions, useViewer(), capability, listed, parent?.scope);
   return <SelectField name="parentId" label={t("property.recordFor")} {...{ options, onChange }} />;
 }

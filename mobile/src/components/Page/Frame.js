@@ -15,7 +15,7 @@ export const PlaceContext = createContext("stack");
 const DOUBLE_TAP_MS = 400;
 
 /** Invisibly covers its parent, and takes its touches for `DOUBLE_TAP_MS` after mounting. */
-function DoubleTapGuard() {
+export function DoubleTapGuard() {
   const [isExpired, setIsExpired] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsExpired(true), DOUBLE_TAP_MS);

@@ -20,6 +20,7 @@ import maintenance from "./maintenance.json";
 import media from "./media.json";
 import members from "./members.json";
 import outlook from "./outlook.json";
+import papers from "./papers.json";
 import phones from "./phones.json";
 import properties from "./properties.json";
 import quotes from "./quotes.json";
@@ -56,6 +57,7 @@ export default [
   media,
   members,
   outlook,
+  papers,
   phones,
   properties,
   quotes,

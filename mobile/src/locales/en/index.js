@@ -19,6 +19,7 @@ import mail from "./mail.json";
 import maintenance from "./maintenance.json";
 import members from "./members.json";
 import outlook from "./outlook.json";
+import papers from "./papers.json";
 import phones from "./phones.json";
 import properties from "./properties.json";
 import quotes from "./quotes.json";
@@ -54,6 +55,7 @@ export default [
   maintenance,
   members,
   outlook,
+  papers,
   phones,
   properties,
   quotes,

@@ -106,7 +106,7 @@ export default function SignIn() {
   return (
     <Lobby>
       <Banner title={t("signIn.promise")} message={t("signIn.pitch")} />
-      {hasReceivedFiles && <Notice icon="tray-arrow-down" message={t("received.signInFirst")} />}
+      {hasReceivedFiles && <Notice icon="tray-arrow-down" message={t("papers.signInFirst")} />}
       <Card>
         {sent ? (
           <CodeStep

@@ -1,9 +1,11 @@
 import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Card, Photos, Text } from "../../components/Common";
 import { describeDocumentFacts } from "../../components/Equipment/describeDocument";
 import DocumentFields, { BLANK_DOCUMENT } from "../../components/Equipment/DocumentFields";
 import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
+import ReadReceiptButton from "../../components/Equipment/ReadReceiptButton";
 import { FormSheet, useRecordForm } from "../../components/Fields";
 import { withRecord } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
@@ -19,6 +21,8 @@ function DocumentEditor({ document, parent, onClose }) {
   const client = useClient();
   const form = useRecordForm(BLANK_DOCUMENT, document);
   const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: document });
+  const [suggestions, setSuggestions] = useState();
+  const canRead = document.type === "receipt" && !document.amount && !suggestions;
   const save = (values, { changes, seen }) =>
     client.run(
       "editDocument",
@@ -27,7 +31,8 @@ function DocumentEditor({ document, parent, onClose }) {
     );
   return (
     <FormSheet form={form} title={t("document.edit")} onSave={save} onClose={onClose}>
-      <DocumentFields parent={parent} currency={document.currency} />
+      {canRead && <ReadReceiptButton document={document} onRead={setSuggestions} />}
+      <DocumentFields parent={parent} currency={document.currency} suggestions={suggestions} />
       {notice}
     </FormSheet>
   );
@@ -57,6 +62,12 @@ function Document({ row: document }) {
       file={document}
       actions={usePermission("edit", document) ? [edit, move, remove] : []}
     >
+      {document.pageKeys?.length > 0 && (
+        <Card>
+          <Text variant="label">{t("document.morePages")}</Text>
+          <Photos keys={document.pageKeys} />
+        </Card>
+      )}
       {editing && (
         <DocumentEditor document={document} parent={parent} onClose={() => setEditing(false)} />
       )}

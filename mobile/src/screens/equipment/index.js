@@ -7,8 +7,6 @@ import Item from "./Item";
 import { DetailRow } from "./ItemDetails";
 import ItemEditor from "./ItemEditor";
 import MergeItem from "./MergeItem";
-import ReceivedFiles from "./ReceivedFiles";
-import { ReceivedFilesNotice, ReceivedFilesOpener } from "./ReceivedFilesNotice";
 import Replace from "./Replace";
 import UnitItems from "./UnitItems";
 import Viewer from "./Viewer";
@@ -25,12 +23,9 @@ export default {
     MergeItem: { component: MergeItem, path: "items/:id/merge" },
     WarrantyEditor: { component: WarrantyEditor, path: "edit/warranty" },
     Document: { component: Document, path: "documents/:id" },
-    ReceivedFiles: { component: ReceivedFiles, path: "received" },
     Viewer: { component: Viewer, path: "files/:mediaKey" },
   },
   slots: {
-    background: [ReceivedFilesOpener],
-    homeNotices: [ReceivedFilesNotice],
     searchSources: [
       {
         key: "items",

@@ -46,6 +46,7 @@ export default function HouseholdOverview({ notices, workspaceList }) {
         onSeeAll={openTasks}
       />
       <ShoppingCard />
+      <Slot name="homeToDos" />
       {!readOnly && <UnplannedCard workspace={workspace} />}
       {kind === "home" && !readOnly && <SetupChecklist workspace={workspace} />}
       {workspaceList}

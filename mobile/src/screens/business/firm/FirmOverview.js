@@ -97,6 +97,7 @@ function Dashboard({ business, notices, workspaceList }) {
   const sections = (
     <Suspense fallback={<Loading />}>
       <Slot name="homeSections" />
+      <Slot name="homeToDos" />
       <Slot name="firmSections" business={business} />
       <FirmLinks business={business} />
       {workspaceList}

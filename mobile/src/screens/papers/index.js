@@ -1,0 +1,16 @@
+import { PapersCard, PapersLink } from "./entryPoints";
+import FilePaper from "./FilePaper";
+import Papers from "./Papers";
+import ReceivedFilesCollector from "./ReceivedFilesCollector";
+
+export default {
+  screens: {
+    Papers: { component: Papers, path: "papers" },
+    FilePaper: { component: FilePaper, path: "papers/:id" },
+  },
+  slots: {
+    background: [ReceivedFilesCollector],
+    homeToDos: [PapersCard],
+    moreSetupLinks: [PapersLink],
+  },
+};

@@ -1,0 +1,14 @@
+import { useTranslation } from "react-i18next";
+import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+
+/** Returns a function that asks, discards `paper`, and resolves to whether it did. */
+export const useDiscardPaper = ({ id }) => {
+  const { t } = useTranslation();
+  const confirmedRun = useConfirmedRun();
+  const question = {
+    title: t("papers.discardQuestion"),
+    message: t("papers.discardHelp"),
+    action: t("form.discard"),
+  };
+  return () => confirmedRun("discardPaper", { id }, question);
+};
