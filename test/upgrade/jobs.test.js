@@ -50,7 +50,5 @@ test("a version 1 invoice prints on A4, with no due date, billing address or bal
 });
 
 test("a version 1 firm's days to pay are those that its terms name", async () => {
-  expect(await server.rows("businesses", {})).toMatchObject([
-    { paymentDays: 14 },
-  ]);
+  expect(await server.rows("businesses", {})).toMatchObject([{ paymentDays: 14 }]);
 });

@@ -1,5 +1,8 @@
+import { describeCharges } from "@tendbook/domain/features/business/invoice.js";
+import fc from "fast-check";
 import { buildLine, runOffline } from "../../../test/support/billing.js";
 import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
+import { chargeScenarios } from "../../../test/support/randomCharges.js";
 import { useServer } from "../../../test/support/server.js";
 
 const server = useServer();
@@ -13,6 +16,14 @@ const printReport = async (admin, job) => {
   await admin.get(`/jobs/${job.id}/report`).expect(200);
   return server.parts.printer.pages.at(-1);
 };
+
+test("random charges come to what whole-number arithmetic gives", () => {
+  const property = fc.property(chargeScenarios, ({ expected, ...terms }) => {
+    const { lines, totals } = describeCharges(terms, terms.lines);
+    expect({ ...totals, amounts: lines.map(({ amount }) => amount) }).toMatchObject(expected);
+  });
+  fc.assert(property, { seed: 18, numRuns: 300 });
+});
 
 describe("a discount", () => {
   const startDiscountedJob = async () => {
