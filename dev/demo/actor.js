@@ -6,7 +6,7 @@ import {
 import { storeFile } from "@tendbook/backend/services/media/files.js";
 import { createShareLink } from "@tendbook/backend/services/sharing/shareLinks.js";
 import { perform } from "@tendbook/backend/sync/operations.js";
-import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
+import { dateIn, DAY, plusDays, shiftInstant } from "@tendbook/domain/utils/dates.js";
 
 /** A new account that makes its records through the real commands. */
 export const createActor = async (parts, { email, displayName }) => {
@@ -20,6 +20,11 @@ export const createActor = async (parts, { email, displayName }) => {
   return {
     user,
     run,
+    /** Like `run`, so many days from today. */
+    runOnDay: (offset, name, input) => {
+      const clock = { now: () => shiftInstant(parts.clock.now(), offset * DAY) };
+      return perform({ ...parts, clock }, viewer, name, input);
+    },
     /** The date so many days from today. */
     day: (offset) => plusDays(dateIn(parts.clock.now(), timeZone), offset),
     upload: async (name, bytes) => (await storeFile(parts, user, { name, bytes })).id,

@@ -1,3 +1,4 @@
+import { addPastTuneUps, fillFurnaceChecklist, FURNACE_ANSWERS } from "./checklists.js";
 import { drawPng } from "./drawPng.js";
 import { CUSTOMERS } from "./firmCustomers.js";
 import { drawLeaflet, drawSlip } from "./papers.js";
@@ -51,8 +52,9 @@ const JOBS = [
     lines: [part("Hot surface igniter", 1, "64.90"), hours(1.25)],
     notes: [
       { text: "The igniter was cracked. Three full heating cycles ran cleanly afterwards." },
-      { text: "The blower bearing is getting loud. Quote a motor next visit.", internal: true },
+      { text: "The basement light is out. Bring a lamp.", internal: true },
     ],
+    answers: FURNACE_ANSWERS,
     photo: ["LENNOX", "MOD  ML180UH070", "SER  5919C20871"],
   },
   {
@@ -99,6 +101,8 @@ const addCustomer = async ({ run, day, upload }, businessId, { address, items, .
   return { customerId, propertyId, itemIds: itemIds.slice(0, 1) };
 };
 
+const uploadSignature = async (upload) => upload("signature.png", await drawPng(520, 190, SCRAWL));
+
 const work = async (
   { run, day, upload },
   { id, itemIds },
@@ -115,7 +119,7 @@ const work = async (
       mediaKey: await upload("Rating plate.jpg", await drawSlip(photo)),
     });
   if (!steps.length) return;
-  const signatureKey = await upload("signature.png", await drawPng(520, 190, SCRAWL));
+  const signatureKey = await uploadSignature(upload);
   for (const step of steps) await run(step, { id, signatureKey });
 };
 
@@ -137,7 +141,8 @@ const seed = async ([owner, technician]) => {
     email: "office@tendbook.test",
     licenseNumber: "CCB 204817",
     taxNumber: "93-0000000",
-    invoiceTerms: "Payable within 14 days. Parts and labour are guaranteed for a year.",
+    invoiceTerms: "Payable within 14 days.",
+    workWarrantyMonths: 12,
   });
   await owner.admit(technician, {
     scopeType: "business",
@@ -149,6 +154,8 @@ const seed = async ([owner, technician]) => {
   for (const [name, customer] of Object.entries(CUSTOMERS)) {
     places[name] = await addCustomer(owner, business.id, customer);
   }
+  const signatureKey = await uploadSignature(owner.upload);
+  await addPastTuneUps(owner, { businessId: business.id, place: places.dana, signatureKey });
   const toInstant = ([offset, time]) => new Date(`${owner.day(offset)}T${time}`).toISOString();
   for (const { customer, problem, at, againAt, ...visit } of JOBS) {
     const booking = at && { scheduledAt: toInstant(at), technicianId: technician.user.id };
@@ -159,6 +166,7 @@ const seed = async ([owner, technician]) => {
       await owner.run("addVisit", { ...secondVisit, id: job.id, durationMinutes: 180 });
     }
     if (visit.lines) await work(technician, job, visit);
+    if (visit.answers) await fillFurnaceChecklist(technician, job, visit.answers);
   }
 };
 

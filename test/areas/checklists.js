@@ -41,4 +41,13 @@ const endpoints = [
   ["DELETE /job-checklists/:id", "removeJobChecklist", selectId("jobChecklist")],
 ];
 
-export default { build, endpoints };
+const screens = {
+  "firm@tendbook.test": ["businesses/{businesses}/checklists", "edit/checklist?id={checklists}"],
+  "technician@tendbook.test": [
+    "job-checklists/{jobChecklists:bearing}",
+    "job-checklists/{jobChecklists:bearing}/answer?label=Blower",
+    "items/{items:Gas furnace}",
+  ],
+};
+
+export default { build, endpoints, screens };

@@ -1,10 +1,12 @@
+import { expect } from "@playwright/test";
+
 /** The controls of one point of the checklist that is open. */
 export const getPoint = (person, label) => person.byRole("group", label);
 
 export const setResult = async (person, label, result) => {
   const button = getPoint(person, label).getByRole("checkbox", { name: result });
   await button.click();
-  await button.and(person.page.locator("[aria-checked=true]")).waitFor();
+  await expect(button).toBeChecked();
 };
 
 export const enterReading = async (person, label, value) => {

@@ -3,6 +3,7 @@ import { makePlate } from "../plates/makePlate.js";
 import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { newRental } from "../support/rental.js";
+import { countTaps } from "./countTaps.js";
 import { day, expect, test } from "./fixtures.js";
 import { configureLabelCamera } from "./labelCamera.js";
 import { waitUntilStored } from "./storage.js";
@@ -18,17 +19,6 @@ const ITEM_NAMES = `Refrigerator, Stove, Dishwasher, Microwave, Range hood, Wast
   Electrical panel, Roof, Gutters, Windows, Garage door opener, Deck`.split(/,\s+/);
 
 configureLabelCamera(SERIAL);
-
-/** Returns the number of taps that the page receives while `action` runs. */
-const countTaps = async ({ page }, action) => {
-  const counter = await page.evaluateHandle(() => {
-    const taps = { count: 0 };
-    document.addEventListener("pointerdown", () => taps.count++, { capture: true });
-    return taps;
-  });
-  await action();
-  return (await counter.jsonValue()).count;
-};
 
 const openWalk = async (server, person) => {
   const household = await newHousehold(server);

@@ -8,7 +8,7 @@ import { listJobWarranties } from "../jobWarranties.js";
 
 const TABLE = "warranties";
 
-const TERM_FIELDS = ["startDate", "endDate", "lifetime"];
+const TERM_FIELDS = ["startDate", "endDate", "lifetime", "precision"];
 
 /** The fields of a term are one decision, so an edit of one keeps them all. */
 const pickEditedValues = (row) => {

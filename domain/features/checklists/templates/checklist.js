@@ -18,7 +18,7 @@ const renderPoint = (point, itemId, press) => {
       ${note && result !== "fail" && html`<p class="muted">${typed(note)}</p>`}
       ${renderPhotos(point, press)}
     </td>
-    <td class="figure">${code(formatReading(point, press))}</td>
+    <td class="figure"><span dir="ltr">${formatReading(point, press)}</span></td>
     <td class="figure ${result}">${result && press.t(`checklist.${result}`)}</td>
   </tr>`;
 };

@@ -13,7 +13,7 @@ export const CHECKLIST_WORDING = {
   },
   ar: {
     pass: "سليم",
-    fail: "غير سليم",
+    fail: "معيب",
     between: "الطبيعي: من {{min}} إلى {{max}}",
     atLeast: "الطبيعي: {{min}} فأكثر",
     atMost: "الطبيعي: حتى {{max}}",

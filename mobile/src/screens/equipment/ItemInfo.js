@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { useTranslation } from "react-i18next";
 import { RowCard, WarrantyRow } from "../../components/Cards";
 import { Card, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { useToday } from "../../hooks/useToday";
 import { selectWarranties } from "../../selectors/equipment";
 import ItemActions from "./ItemActions";
 import ItemDetails from "./ItemDetails";
@@ -13,7 +15,11 @@ import ItemStats from "./ItemStats";
 function Warranties({ item, editable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const warranties = useRecords(selectWarranties, item.id);
+  const today = useToday();
+  // Each visit of a firm may leave a warranty on its work, and those that ended would pile up.
+  const warranties = useRecords(selectWarranties, item.id).filter(
+    (warranty) => !warranty.coversWork || warrantyStatus(warranty, today) !== "expired",
+  );
   const add = {
     label: t("warranty.add"),
     icon: "plus",

@@ -70,6 +70,7 @@ function Recommendations({ content }) {
 }
 
 function Warranties({ content }) {
+  const { t } = useTranslation();
   const wording = useReportWording();
   const warranties = describeWarranties(content, wording);
   if (!warranties.length) return null;

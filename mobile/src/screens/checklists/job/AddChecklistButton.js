@@ -59,7 +59,8 @@ export default function AddChecklistButton({ job, size }) {
         kind="tonal"
         icon="plus"
         size={size}
-        label={t("checklist.start")}
+        label={t("checklist.one")}
+        aria-label={t("checklist.start")}
         onPress={() => setIsPicking(true)}
       />
       {isPicking && (

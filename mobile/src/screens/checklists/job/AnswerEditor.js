@@ -76,7 +76,6 @@ function NoteField({ point }) {
       name="note"
       kind="multiline"
       label={t(hasFailed ? "recommendation.one" : "point.note")}
-      placeholder={hasFailed ? t("recommendation.example") : undefined}
       hint={t("point.noteHint")}
     />
   );

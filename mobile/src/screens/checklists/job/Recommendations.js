@@ -3,7 +3,6 @@ import { listItemChecklists } from "@tendbook/domain/features/checklists/jobChec
 import { isFailed } from "@tendbook/domain/features/checklists/points.js";
 import { buildQuoteRequests } from "@tendbook/domain/features/checklists/quoteRequests.js";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 import RecommendationRow from "../../../components/Checklists/RecommendationRow";
 import { Button, Card, Section } from "../../../components/Common";
 import { useClient, useRecords } from "../../../context/RecordsContext";
@@ -45,26 +44,28 @@ export default function Recommendations({ file: { job, checklists }, size }) {
 
   const renderRecommendation = (recommendation, index) => {
     const { item, point, quoteJob } = recommendation;
+    const button = quoteJob
+      ? { kind: "plain", label: t("recommendation.openQuote"), onPress: () => openQuote(quoteJob) }
+      : {
+          kind: "tonal",
+          label: t("recommendation.quote"),
+          "aria-label": t("recommendation.quoteThis", { name: point.label }),
+          onPress: () => createQuote([recommendation]),
+        };
     return (
-      <Card key={index} rows role="group" aria-label={point.label}>
-        <RecommendationRow point={point} itemName={item.name} />
-        <Button
-          kind={quoteJob ? "plain" : "tonal"}
-          size={size}
-          icon="file-document-edit-outline"
-          label={t(quoteJob ? "recommendation.openQuote" : "recommendation.quote")}
-          style={styles.button}
-          onPress={() => (quoteJob ? openQuote(quoteJob) : createQuote([recommendation]))}
-        />
-      </Card>
+      <RecommendationRow
+        key={index}
+        icon={null}
+        point={point}
+        itemName={item.name}
+        trailing={<Button size={size} {...button} />}
+      />
     );
   };
 
   return (
     <Section title={t("recommendation.many")} action={unquoted.length > 1 && quoteAll}>
-      {recommendations.map(renderRecommendation)}
+      <Card rows>{recommendations.map(renderRecommendation)}</Card>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ button: { margin: 6 } });

@@ -31,7 +31,7 @@ export default function PointsField() {
       key={index}
       icon={KIND_ICONS[point.kind]}
       title={point.label}
-      subtitle={dotted(point.unit ?? t(`point.kinds.${point.kind}`), describeRange(point, wording))}
+      subtitle={dotted(t(`point.kinds.${point.kind}`), point.unit, describeRange(point, wording))}
       onPress={() => setEditedIndex(index)}
       trailing={
         index > 0 && (
