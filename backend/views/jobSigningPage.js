@@ -12,9 +12,9 @@ const wording = createWording({
     title: "Service report",
     intro: "{{firm}} asks you to read this report, and to sign at its end.",
     statement: "I accept this work, and the charges of {{total}}.",
-    signed: { title: "Thank you. It is signed", text: "{{firm}} has your signature." },
+    signed: { title: "Thank you for signing", text: "{{firm}} has your signature." },
     sent: {
-      title: "Thank you. It is signed",
+      title: "Thank you for signing",
       text: "{{firm}} has your signature. The report and invoice follow by e-mail.",
     },
     signedElsewhere: { title: "This report is already signed", text: "There is nothing to do." },

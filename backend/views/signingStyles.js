@@ -10,7 +10,8 @@ const DOCUMENT = html`<style>
     margin: 28px 0 10px;
     font-size: 1.125rem;
   }
-  .document p {
+  .document p,
+  .document bdi[dir] {
     color: inherit;
   }
   .document .muted,
@@ -102,19 +103,35 @@ const DOCUMENT = html`<style>
     font-size: 1.25rem;
     font-weight: 900;
   }
-  /* Five columns do not fit a phone, so a line's description takes a row of its own. */
+  /* Five columns do not fit a phone, so a line reads as in the app: "Part · 2 × $15.00". */
   @media screen and (max-width: 560px) {
+    .lines thead {
+      display: none;
+    }
     .lines tr {
-      display: grid;
-      grid-template-columns: 4fr 3fr 6fr 6fr;
-      padding: 8px 4px;
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 4px;
+      padding: 8px;
     }
-    .lines tr > * {
-      padding: 0 4px;
+    .lines td {
+      padding: 0;
+      color: var(--muted);
     }
-    .lines tr > :first-child {
-      grid-column: 1 / -1;
+    .lines td:first-child,
+    .lines td:last-child {
+      flex-grow: 1;
+      color: inherit;
       font-weight: 700;
+    }
+    .lines td:first-child {
+      width: 100%;
+    }
+    .lines td:nth-child(2)::after {
+      content: " ·";
+    }
+    .lines td:nth-child(3)::after {
+      content: " ×";
     }
   }
 </style>`;

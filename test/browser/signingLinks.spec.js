@@ -50,7 +50,7 @@ test("a link that was queued offline is signed on the customer's phone, and invo
   expect(await pad.evaluate(hasInk)).toBe(true);
   await signer.page.context().setOffline(false);
   await signer.tap("Confirm signature");
-  await signer.sees("Thank you. It is signed");
+  await signer.sees("Thank you for signing");
 
   await person.sees("INV-0001");
   await person.sees(/^Signed by Dana Dvořák · .* · By link$/);

@@ -23,9 +23,8 @@ const signer = z.object({ signerName: text(80) });
 /**
  * Shows `children`, which are what is being signed, and after them a pad that fills the screen.
  * `onSigned({ file, signerName })` saves and leaves; if it throws, the ink stays and the reason shows.
- * `alternative` is a button for those who will not sign here.
  */
-export default function SignatureScreen({ title, signerName, onSigned, alternative, children }) {
+export default function SignatureScreen({ title, signerName, onSigned, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isSigning, viewportHeight, showPad, showDocument, measureDocument, scrollViewProps } =
@@ -69,15 +68,12 @@ export default function SignatureScreen({ title, signerName, onSigned, alternati
       </Inline>
     </>
   ) : (
-    <>
-      <Button
-        size="gloved"
-        icon="chevron-down"
-        label={t("signaturePad.continue")}
-        onPress={showPad}
-      />
-      {alternative}
-    </>
+    <Button
+      size="gloved"
+      icon="chevron-down"
+      label={t("signaturePad.continue")}
+      onPress={showPad}
+    />
   );
 
   return (

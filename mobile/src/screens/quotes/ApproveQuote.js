@@ -37,13 +37,11 @@ function ApproveQuote({ row: quote }) {
       title={t("quote.approveFor", { total })}
       signerName={content.customer.name}
       onSigned={save}
-      alternative={
-        <Button kind="plain" size="small" label={t("quote.unsigned")} onPress={saveUnsigned} />
-      }
     >
       <Headline icon={QUOTE_ICON} title={content.firm.name} subtitle={number ?? t("quote.one")}>
         <Pill label={total} />
       </Headline>
+      <Button kind="tonal" size="small" label={t("quote.unsigned")} onPress={saveUnsigned} />
       <QuoteContent quote={quote} />
       <Notice icon="draw" title={t("quote.agree")} />
     </SignatureScreen>

@@ -40,6 +40,7 @@ export default function QuoteStatus({ quote, job, state, link }) {
         email={email}
         title={t("quote.waiting")}
         message={t("quote.waitingHelp")}
+        actions={email ? [{ label: t("sending.sendAgain"), onPress: send }] : []}
         onResend={send}
         onEditAddress={() => navigation.navigate("CustomerEditor", { id: job.customerId })}
       />

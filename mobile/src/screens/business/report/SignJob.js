@@ -49,15 +49,6 @@ function SignJob({ row: job }) {
       title={t("jobSignature.title", { total })}
       signerName={customer.name}
       onSigned={save}
-      alternative={
-        <SigningLinkButton
-          job={job}
-          kind="plain"
-          size="small"
-          sendsInvoice={closing}
-          onSent={navigation.goBack}
-        />
-      }
     >
       {shownKey !== firstShownKey && (
         <Notice tone="warning" message={t("jobSignature.justChanged")} />
@@ -70,6 +61,13 @@ function SignJob({ row: job }) {
         <Pill label={total} />
         <Pill tone="neutral" icon="calendar-outline" label={format.date(content.date)} />
       </Headline>
+      <SigningLinkButton
+        job={job}
+
+        size="small"
+        sendsInvoice={closing}
+        onSent={navigation.goBack}
+      />
       <Facts facts={[{ label: t("job.problem"), value: content.problem }]} />
       <WorkDone content={content} />
       <Section title={t("line.many")}>
