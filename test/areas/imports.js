@@ -7,8 +7,11 @@ const endpoints = [
 ];
 
 const screens = {
-  "owner@tendbook.test": ["properties/{properties}/import"],
-  "firm@tendbook.test": ["businesses/{businesses}/import"],
+  "owner@tendbook.test": [
+    "properties/{properties}/import",
+    "properties/{properties}/import-history",
+  ],
+  "firm@tendbook.test": ["businesses/{businesses}/import", "businesses/{businesses}/import-prices"],
 };
 
 export default { endpoints, screens };

@@ -11,7 +11,7 @@ const fileOf = (name, content) => ({
 
 const HOUSE = fileOf(
   "house.csv",
-  `Item,Made by,Model,Bought,Warranty,Colour
+  `Item,Badge,Model,Bought,Warranty,Colour
 Dishwasher,Bosch,SHX78,03/04/2022,10 years,Steel
 Dryer,LG,6.37702E+15,,,White
 `,
@@ -33,7 +33,7 @@ test("a sheet is checked, remapped and imported, and a second time adds nothing"
   await person.sees("A spreadsheet took this for a number and dropped its last digits.");
   await person.sees("The row is imported, with this cell in its notes.");
   await person.openTab("Columns");
-  await person.tap(/^Made by/);
+  await person.tap(/^Badge/);
   await person.tap("Brand");
   expect(await owner.list("/items")).toHaveLength(1);
 
@@ -55,6 +55,37 @@ test("a sheet is checked, remapped and imported, and a second time adds nothing"
   await person.sees("Already here: 2");
 });
 
+test("a row is unticked and a cell corrected, and a later change is chosen", async ({
+  server,
+  person,
+}) => {
+  const { owner, home } = await newHousehold(server);
+  const createFile = (room) =>
+    fileOf(
+      "list.csv",
+      `Item,Serial,Room,Bought,Price\nBoiler,B1,${room},09/30/0202,~4000\nKettle,K1,Den,,`,
+    );
+  const listImported = async () =>
+    (await owner.list("/items")).filter(({ serial }) => /^[BK]1$/.test(serial));
+  await person.signIn(owner.user.email, `properties/${home.id}/import`);
+  await person.pickFile("Choose a file", createFile("Cellar"));
+  await person.byRole("checkbox", /^Kettle/).click();
+  await person.tap("Correct row 2");
+  await person.fill({ Bought: "March 2015" });
+  await person.tap("Use these values");
+  await person.sees("Mar 2015 · about $4,000.00");
+  await person.tap("Import 1 item");
+  await person.sees("1 item added");
+  expect(await listImported()).toMatchObject([{ purchaseDate: "2015-03-01", room: "Cellar" }]);
+
+  await person.pickFile("Import another file", createFile("Attic"));
+  await person.sees("Cellar");
+  await person.choose("Use new");
+  await person.tap("Import 1 item");
+  await person.sees("1 item added");
+  expect((await listImported()).map(({ room }) => room).sort()).toEqual(["Attic", "Den"]);
+});
+
 test("a wrong file, no connection and a wrong encoding each have a way on", async ({
   server,
   person,
@@ -72,9 +103,9 @@ test("a wrong file, no connection and a wrong encoding each have a way on", asyn
   await person.setOffline(false);
 
   await person.pickFile("Choose a file", oldMac);
-  await person.tap(/^Read as/);
-  await person.tap(/^Western \(old Mac\)/);
-  await person.sees("Kühlschrank");
+  await expect(person.byRole("button", "Answer above to continue")).toBeDisabled();
+  await person.choose("Kühlschrank");
+  await expect(person.byRole("checkbox", /^Kühlschrank/)).toBeChecked();
   await person.sees("$1,000.99");
 });
 

@@ -115,12 +115,13 @@ describe.each(STORES)("on %s", (store) => {
     });
   });
 
-  test("an asset tag names its item wherever it moves, and a row count does not", async () => {
+  test("an asset tag names its item wherever it moves, and a row count only beside its name", async () => {
     const { counts } = await newHome();
     await counts("Asset Tag,Name,Location\nICC-20,Drill,Shed");
     expect(await counts("Asset Tag,Name,Location\nICC-20,Drill,Van")).toEqual({ present: 1 });
     await counts("ID,Name,Location\n1,Fan,Hall");
-    expect(await counts("ID,Name,Location\n1,Fan,Attic")).toEqual({ new: 1 });
+    expect(await counts("ID,Name,Location\n1,Fan,Attic")).toEqual({ present: 1 });
+    expect(await counts("ID,Name,Location\n1,Lamp,Hall")).toEqual({ new: 1 });
   });
 
   test("what was trashed or purged since comes back only when asked for", async () => {

@@ -5,6 +5,7 @@ import { squash } from "../search/search.js";
 // a cell into:
 //
 // - `{ value }`, or `{ error }` with a code;
+// - a `precision` beside a value that is approximate;
 // - a `hint` too, where the cell shows how its column is written;
 // - `readings`, one result for each hint, where it can be read in two ways;
 // - and then a `question` for the user, should the column not settle it.
@@ -17,7 +18,7 @@ const GUARDED = /^'(?=[=+\-@\t\r])|^="([^"]*)"$/;
 
 export const FAILED_FORMULA = /^#([A-Z/0]+[!?]|N\/A)$/;
 
-const PLACEHOLDER = /^([-–—?=*_`]+|[Nn]\/[Aa]|null|NULL|[Nn]one|[Uu]nknown)$/;
+const PLACEHOLDER = /^([-–—?=*_`]+|n\/a|null|\\N|none|unknown|tbd|\(blank\))$/i;
 
 /** What a spreadsheet makes of a long number, once it has dropped the last digits. */
 export const EXPONENT = /^\d([.,]\d+)?e[+-]\d{2,3}$/i;
@@ -38,8 +39,17 @@ export class CurrencyCell {
   }
 }
 
+/** A workbook's date whose format shows no day. `text` is what it does show, as in "2015-03". */
+export class PartialDateCell extends Date {
+  constructor(text) {
+    super(text);
+    this.text = text;
+  }
+}
+
 export const textOf = (cell) => {
   if (cell == null || cell === "") return "";
+  if (cell instanceof PartialDateCell) return cell.text;
   if (cell instanceof Date) return cell.toJSON()?.split("T")[0] ?? "#NUM!";
   if (typeof cell === "number") return numberText(cell);
   if (PLAIN.test(cell)) return String(cell).trim();
@@ -54,7 +64,8 @@ export const lineOf = (cell) => textOf(cell).replace(/\s+/g, " ");
 
 export const isFilled = (cell) => cell != null && /\S/.test(cell);
 
-export const saysNothing = (cell) => PLACEHOLDER.test(textOf(cell) || "-");
+export const saysNothing = (cell) =>
+  cell == null || (typeof cell === "string" && PLACEHOLDER.test(textOf(cell) || "-"));
 
 export const wordList = (words) => words.split(",").map(squash);
 
@@ -84,6 +95,15 @@ export const textBy = (rule) => (cell) => {
 export const codeBy = (rule) => (cell) => {
   if (cell instanceof Date) return { error: "import_became_date" };
   return EXPONENT.test(textOf(cell)) ? { error: "import_lost_digits" } : textBy(rule)(cell);
+};
+
+/** Reads a column of Tendbook's own export that holds JSON. */
+export const jsonBy = (rule) => (cell) => {
+  try {
+    return { value: rule.parse(JSON.parse(cell)) };
+  } catch {
+    return { error: "invalid_value" };
+  }
 };
 
 const YES = wordList("true, yes, y, x, 1, lifetime, wahr, ja, vrai, oui, verdadero, sí, نعم");

@@ -23,6 +23,8 @@ const CURRENCY_WORD = new RegExp(
   "iu",
 );
 
+export const isCurrencyWord = (word) => CURRENCY_WORD.test(word);
+
 /** Returns the words and currency symbols in `text`, without dots or the Arabic prefix "in". */
 const listTokens = (text) =>
   text
@@ -57,10 +59,12 @@ const canMean = (token, code) =>
 
 /** True if a price or currency cell's `text` has any word or symbol that cannot mean `code`. */
 export const hasOtherCurrency = (text, code) =>
-  !EXPONENT.test(text) && listTokens(text).some((token) => !canMean(token, code));
+  /[^\d.,]/.test(text) &&
+  !EXPONENT.test(text) &&
+  listTokens(text).some((token) => !canMean(token, code));
 
 /** The same for a column's `title`, in which only known currency words count. */
 export const hasOtherCurrencyInTitle = (title, code) =>
   listTokens(title)
-    .filter((token) => ISO_CODES.has(token) || CURRENCY_WORD.test(token))
+    .filter((token) => ISO_CODES.has(token) || isCurrencyWord(token))
     .some((token) => !canMean(token, code));

@@ -3,6 +3,7 @@ import { plusDays } from "../../utils/dates.js";
 import { asciiDigits } from "../../utils/numbers.js";
 import { squash } from "../search/search.js";
 import { checked, textOf } from "./cells.js";
+import { markAsEstimate, stripEstimateMarker } from "./estimates.js";
 
 const monthNames = (locale, month) => {
   const format = new Intl.DateTimeFormat(locale, { month, timeZone: "UTC" });
@@ -15,7 +16,9 @@ const MONTHS = new Map(
     ...monthNames(locale, "long"),
     ...monthNames(locale, "short"),
   ]),
-);
+).set("sept", "9");
+
+const PARTS_OF_YEAR = ["early", "mid", "late", "spring", "summer", "autumn", "fall", "winter"];
 
 const LONGEST_DATE = 80;
 const TIME = /[T\s,]+\d{1,2}:\d{2}.*$/;
@@ -43,20 +46,41 @@ const inEitherOrder = ([first, second, year], latestYear) => {
   return dmy.value ? { ...dmy, hint: "dmy" } : { ...mdy, hint: "mdy" };
 };
 
+/** A month or a year is stored as its first day. */
+const toPeriod = (year, month, latestYear) => {
+  const { value } = toDate([year, month ?? "1", "1"], latestYear);
+  return value ? { value, precision: month ? "month" : "year" } : UNREADABLE;
+};
+
+/** "Mar-19" is how a spreadsheet writes March 2019, but "March 19" may be a day with no year. */
+const isYear = (number, text) => number.length === 4 || /\p{L}\.? ?['’-]\d\d$/u.test(text);
+
 const withMonthName = (month, numbers, latestYear) => {
-  if (!month || numbers.length > 2) return UNREADABLE;
-  if (numbers.length < 2) return PARTIAL;
   const [year, day] = numbers[0].length === 4 ? numbers : numbers.reverse();
   return toDate([year, month, day], latestYear);
 };
 
+const withWord = (text, word, numbers, latestYear) => {
+  const month = MONTHS.get(word);
+  const isPeriod = numbers.length === 1 && isYear(numbers[0], text);
+  if (isPeriod && (month || PARTS_OF_YEAR.includes(word))) {
+    return toPeriod(numbers[0], month, latestYear);
+  }
+  if (!month || numbers.length > 2) return UNREADABLE;
+  return numbers.length < 2 ? PARTIAL : withMonthName(month, numbers, latestYear);
+};
+
 const inNumbers = (numbers, latestYear) => {
-  if (numbers.length !== 3) return numbers.some((n) => n.length === 4) ? PARTIAL : UNREADABLE;
-  return (numbers[0].length === 4 ? toDate : inEitherOrder)(numbers, latestYear);
+  const startsWithYear = numbers[0]?.length === 4;
+  if (numbers.length === 3) return (startsWithYear ? toDate : inEitherOrder)(numbers, latestYear);
+  const [year, month] = startsWithYear ? numbers : numbers.reverse();
+  return numbers.length < 3 && year?.length === 4 ? toPeriod(year, month, latestYear) : UNREADABLE;
 };
 
 const readDate = (written, latestYear) => {
   if (written.length > LONGEST_DATE) return UNREADABLE;
+  const exactText = stripEstimateMarker(written);
+  if (exactText !== written) return markAsEstimate(readDate(exactText, latestYear));
   const text = asciiDigits(written)
     .replace(TIME, "")
     .replace(FILLER, "")
@@ -65,9 +89,7 @@ const readDate = (written, latestYear) => {
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return { value: plusDays(DAY_ZERO, parseInt(text)) };
   const numbers = text.match(/\d+/g) ?? [];
   const word = squash(text.replace(/[\d年月日]/g, ""));
-  return word
-    ? withMonthName(MONTHS.get(word), numbers, latestYear)
-    : inNumbers(numbers, latestYear);
+  return word ? withWord(text, word, numbers, latestYear) : inNumbers(numbers, latestYear);
 };
 
 const dateWithin =

@@ -1,8 +1,9 @@
 import Big from "big.js";
 import { amount } from "../../schema/fieldRules.js";
 import { isAmbiguousAmount, readAmount } from "../../utils/money.js";
-import { asciiDigits } from "../../utils/numbers.js";
+import { asciiDigits, readDecimal } from "../../utils/numbers.js";
 import { checked, CurrencyCell, EXPONENT, FAILED_FORMULA, textOf } from "./cells.js";
+import { markAsEstimate, stripEstimateMarker } from "./estimates.js";
 
 /** The decimal mark of an amount that leaves no doubt about it. */
 const markIn = (text) => /([.,])\d{1,2}\D*$/.exec(asciiDigits(text))?.[1];
@@ -22,7 +23,20 @@ export const price = (cell, { currency }) => {
   if (FAILED_FORMULA.test(text)) return { error: "import_formula_error" };
   // Other apps write a bare 0 where nobody entered a price.
   if (text === "0") return {};
+  const exactText = stripEstimateMarker(text);
+  if (exactText && exactText !== text) return markAsEstimate(typedPrice(exactText, currency));
   if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text, currency);
   // A formula's result has more decimals than its cell shows.
   return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
+};
+
+const MAX_QUANTITY_LENGTH = 20;
+
+/** Reads a count such as "6", "x6" or "6 pcs". */
+export const readQuantity = (cell) => {
+  const text = textOf(cell).replace(/^x ?| ?(x|pcs?|pieces?|ea|each|units?|stk)\.?$/gi, "");
+  const typed = EXPONENT.test(text) ? Number(text) : text;
+  const { value } =
+    text.length > MAX_QUANTITY_LENGTH ? {} : readDecimal(typed, { places: 3, decimalMark: "." });
+  return value ? { value: value.toNumber() } : { error: "import_not_a_quantity" };
 };

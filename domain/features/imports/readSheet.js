@@ -1,96 +1,134 @@
 import { describe } from "../../errors/messages.js";
 import { id } from "../../schema/fieldRules.js";
-import { entryOf, sortedBy, unique } from "../../utils/lists.js";
-import { checked, saysNothing, textOf } from "./cells.js";
-import { describeColumns, noteLabel } from "./columns.js";
-import { KINDS } from "./kinds.js";
-import { mergeRepeats } from "./repeats.js";
-import { openRow } from "./row.js";
-import { faultOf, toTable } from "./table.js";
+import { entryOf, groupBy } from "../../utils/lists.js";
+import { checked, lineOf, textOf } from "./cells.js";
+import { describeColumns, findColumnProblem } from "./columns/columns.js";
+import { readColumns } from "./columns/readColumns.js";
+import { KINDS } from "./kinds/index.js";
+import { TITLE_DEPTH } from "./limits.js";
+import { mergeRepeats } from "./rows/repeats.js";
+import { listRowRoles } from "./rows/roles.js";
+import { Row } from "./rows/row.js";
+import { toTable } from "./rows/table.js";
 
-/** A cell that reads in two ways follows the rest of its column, or else the user's answer. */
-const readColumn = (cells, read, { ask, ...context }) => {
-  const known = new Map();
-  const readCell = (cell) => (saysNothing(cell) ? {} : read(cell, context));
-  const results = cells.map((cell) => entryOf(known, cell, () => readCell(cell)));
-  const hints = unique(results.flatMap(({ hint }) => hint ?? []));
-  return results.map((result, position) => {
-    if (result.readings && hints.length === 1) return result.readings[hints[0]];
-    return result.question ? ask(result, cells[position]) : result;
-  });
-};
+const quoteCells = (cells) => cells.map(lineOf).filter(Boolean).join(", ").slice(0, 80);
 
-const readColumns = (columns, rows, kind, options) => {
-  const questions = new Map();
-  const resultsOf = ({ index, title, field }) => {
-    const ask = ({ question: key, readings }, cell) => {
-      const answer = options[key] ?? null;
-      const first = () => ({ key, column: title, example: textOf(cell), readings, answer });
-      entryOf(questions, key, first);
-      return readings[answer] ?? { error: "import_two_readings", outcome: "asked" };
-    };
-    const cells = rows.map((row) => row.cells[index]);
-    return readColumn(cells, kind.readers[field], { ...options, ask });
-  };
-  const read = columns.map((column) => ({
-    ...column,
-    label: noteLabel(column, kind),
-    results: column.field && resultsOf(column),
-  }));
-  return { read: sortedBy(read, ({ label }) => label), questions: [...questions.values()] };
-};
-
-const leftOut = (row, code, cells = []) => {
-  const value = cells.map(textOf).filter(Boolean).join(", ").slice(0, 80);
-  return { row, column: null, field: null, value, code, outcome: "skipped" };
-};
+/** Returns a problem of the whole sheet, unless `values` name its row or column. */
+export const createProblem = (code, values) => ({
+  ...{ row: null, column: null, field: null, value: "", code, outcome: "skipped" },
+  ...values,
+});
 
 /** An exported id or an asset tag names a record for good. A row count, 1, 2, 3, does not. */
-const identityOf = (row) => {
-  const { reference = "" } = row.values;
+const readIdentity = (row) => {
+  const { reference } = row.values;
+  if (!reference) return {};
   const exportedId = checked(id, reference).value;
   if (exportedId) return { exportedId };
   row.spare("reference");
-  return /^(\d{0,5}|[0-]+)$/.test(reference) ? {} : { tag: reference };
+  if (row.getColumn("reference").shapes.includes("count")) return { isNumbered: true };
+  return /^[0-]+$/.test(reference) ? {} : { tag: reference };
 };
 
-const toEntry = (row, kind, options) => {
+const toEntry = (row, kind, context) => {
   if (row.values.deletedAt) return { fault: "import_deleted_row" };
-  const record = kind.toRecord(row, options);
-  if (!record) return { fault: "import_no_name" };
-  const identity = identityOf(row);
-  return { ...identity, record: { ...record, notes: row.toNotes(options.notes) } };
+  const { record, fault } = kind.toRecord(row, context);
+  if (fault) return { fault };
+  const identity = readIdentity(row);
+  if (kind.readers.notes) record.notes = row.toNotes(context.notes);
+  return { row: row.source.number, ...identity, record };
 };
 
-const readRows = (table, columns, kind, options) => {
+const readRows = (table, columns, kind, context) => {
   const entries = [];
   const problems = [];
+  const roles = listRowRoles(table, columns, kind, context);
+  const readableColumns = readColumns(columns, table.rows, kind, context);
   for (const [position, source] of table.rows.entries()) {
-    const row = openRow(source, position, columns);
-    const entry = toEntry(row, kind, options);
-    const fault = faultOf(source, table) ?? entry.fault;
-    problems.push(...(fault ? [leftOut(source.number, fault, source.cells)] : row.problems));
-    if (!fault) entries.push({ row: source.number, ...entry });
+    const role = roles[position];
+    const row = new Row(source, position, readableColumns, role);
+    const entry = role.fault ? role : toEntry(row, kind, context);
+    if (entry.fault) {
+      const value = quoteCells(source.cells);
+      const question = row.problems.find(({ outcome }) => outcome === "asked");
+      problems.push(question ?? createProblem(entry.fault, { row: source.number, value }));
+    } else {
+      entries.push(entry);
+      problems.push(...row.problems);
+    }
   }
-  if (entries.length) return { entries: mergeRepeats(entries, kind), problems };
-  if (!table.rows.length) return { entries, problems: [leftOut(null, "import_no_rows")] };
-  const isNamed = columns.some(({ field }) => field === "name");
-  return { entries, problems: isNamed ? problems : [leftOut(null, "import_no_name_column")] };
+  return { entries: mergeRepeats(entries, kind, new Set(context.skip)), problems };
 };
 
+const listColumnProblems = (columns, keepsNotes) =>
+  columns.flatMap((column) => {
+    const { code, outcome } = findColumnProblem(column, keepsNotes) || {};
+    const { index: columnIndex, title, field, example: value } = column;
+    return code ? createProblem(code, { column: title, columnIndex, field, value, outcome }) : [];
+  });
+
+/** Returns the problems of the sheet and its columns, once each, and then those of its rows. */
+const listProblems = ({ entries, problems }, { table, columns, kind, options }) => {
+  if (!table.rows.length) return [createProblem("import_no_rows")];
+  const isNamed = columns.some(({ field }) => kind.nameFields.includes(field));
+  if (!entries.length && !isNamed) return [createProblem("import_no_name_column")];
+
+  const hasKnownTitle = columns.some(({ field, isGuessed }) => field && !isGuessed);
+  const isHeaderChosen = options.headerRow !== undefined || table.headerRow === null;
+  const repeated = problems.filter(({ row }) => !row);
+  const groups = groupBy(repeated, ({ columnIndex, code }) => `${columnIndex} ${code}`);
+  return [
+    ...(hasKnownTitle || isHeaderChosen ? [] : [createProblem("import_unknown_titles")]),
+    ...listColumnProblems(columns, options.notes && kind.readers.notes),
+    ...[...groups.values()].map(([first]) => first),
+    ...problems.filter(({ row }) => row),
+  ];
+};
+
+/** Returns the texts of each row's cells by its number, for the user to correct. */
+const listCellTexts = ({ rows }) =>
+  Object.fromEntries(rows.map(({ number, cells }) => [number, Array.from(cells, textOf)]));
+
 /**
- * Turns a sheet's rows of `{ number, cells }` into `entries` of `{ row, record }`, with all that a
- * preview shows. `options` are the user's choices, `today`, and the place's `currency` and `units`.
+ * Turns a `source` into `entries` of `{ row, record }`, with all that a preview shows. `source` has
+ * `rows` of `{ number, cells }`, and may have a `sheet` name and its own `problems` and `questions`.
+ * `options` are the user's choices, `today`, `language`, and what the kind loaded of the place.
  */
-export const readSheet = (rows, options) => {
+export const readSheet = ({ rows, ...source }, options) => {
   const kind = KINDS[options.kind];
   const fields = Object.keys(kind.readers).filter(
     (one) => one !== "unitId" || options.units?.length,
   );
   const table = toTable(rows, kind, options);
   const columns = describeColumns(table, kind, { fields, mapping: options.mapping });
-  const { read, questions } = readColumns(columns, table.rows, kind, options);
-  const { entries, problems } = readRows(table, read, kind, options);
-  const worded = problems.map((problem) => ({ ...problem, message: describe(problem.code) }));
-  return { entries, problems: worded, questions, columns, fields };
+
+  const questions = new Map(source.questions?.map((question) => [question.key, question]));
+  /** Adds a question once. Returns the user's answer, or else the one that the file suggests. */
+  const ask = ({ answer = null, ...question }) => {
+    const { key, suggestion } = question;
+    const asked = entryOf(questions, key, () => ({ ...question, answer: options[key] ?? answer }));
+    if (asked.suggestion !== suggestion) asked.suggestion = undefined;
+    return asked.answer ?? suggestion;
+  };
+  const context = { ...options, ...kind.createContext?.(options), sheet: source.sheet, ask };
+  const result = readRows(table, columns, kind, context);
+  const problems = listProblems(result, { table, columns, kind, options });
+
+  return {
+    ...source,
+    entries: result.entries,
+    problems: [...(source.problems ?? []), ...problems].map((problem) => ({
+      ...problem,
+      message: describe(problem.code),
+    })),
+    questions: [...questions.values()],
+    columns: columns.map(({ shapes, isGuessed, priority, ...column }) => column),
+    fields,
+    repeatableFields: kind.repeatableFields,
+    headerRow: table.headerRow,
+    topRows: rows
+      .slice(0, TITLE_DEPTH)
+      .map(({ number, cells }) => ({ row: number, text: quoteCells(cells) })),
+    ...(options.cells && { cells: listCellTexts(table) }),
+  };
 };

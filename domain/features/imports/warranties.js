@@ -1,8 +1,9 @@
 import { date } from "../../schema/fieldRules.js";
 import { ENTITIES } from "../../schema/registry.js";
-import { plusMonths } from "../../utils/dates.js";
+import { plusDays, plusMonths } from "../../utils/dates.js";
 import { sortedBy } from "../../utils/lists.js";
 import { asciiDigits } from "../../utils/numbers.js";
+import { buildPrecision } from "../../utils/precision.js";
 import { squash } from "../search/search.js";
 import { checked, textOf, wordList, yesOrNo } from "./cells.js";
 import { anyDate } from "./dates.js";
@@ -13,19 +14,47 @@ const LIFETIME =
 const LENGTH = /^(\d{1,3}(?:[.,]\d{1,2})?)[\s-]*(\p{L}*)\.?$/u;
 const YEARS = wordList("y, yr, yrs, year, years, jahr, jahre, an, ans, año, años, سنة, سنوات");
 const MONTHS = wordList("m, mo, mos, month, months, monat, monate, mois, mes, meses, شهر, أشهر");
+const DAYS = wordList("d, day, days, tag, tage, jour, jours, día, días, يوم, أيام");
 
-const lasting = (months) => {
-  if (!Number.isInteger(months)) return { error: "import_not_a_term" };
-  return months ? { value: { months } } : {};
+const MAX_TERM_LENGTH = 200;
+const CLAUSE_SEPARATOR = /(?<=\D)(?:[,;/+&]| and )\s*(?=\d)/;
+/** One length among words that say what it covers, as in "1 yr parts". */
+const COVERED_LENGTH = /^\D*(\d{1,3})[\s-]*(\p{L}+)\D*$/u;
+const QUALIFIED = /lifetime|\b(not?|left|remaining|ago|after|from|if|expired|extra|more)\b/i;
+
+const NOT_A_TERM = { error: "import_not_a_term" };
+
+const lasting = (unit, count) => {
+  if (!Number.isInteger(count)) return NOT_A_TERM;
+  return count ? { value: { [unit]: count } } : {};
 };
 
 const readLength = ([, number, word], unit) => {
   const count = Number(number.replace(",", "."));
-  const readings = { years: lasting(count * 12), months: lasting(count) };
+  const readings = { years: lasting("months", count * 12), months: lasting("months", count) };
   if (YEARS.includes(squash(word))) return readings.years;
   if (MONTHS.includes(squash(word)) || !count) return readings.months;
-  if (word) return { error: "import_not_a_term" };
+  if (DAYS.includes(squash(word)) || (!word && unit === "days")) return lasting("days", count);
+  if (word) return NOT_A_TERM;
   return readings[unit] ?? { question: "warrantyUnit", readings };
+};
+
+/** Reads "5 years parts, 1 year labour" as a length with its `coverage`, and the `others`. */
+const readCoveredLengths = (text) => {
+  if (text.length > MAX_TERM_LENGTH || QUALIFIED.test(text)) return NOT_A_TERM;
+  const terms = text.split(CLAUSE_SEPARATOR).map((clause) => {
+    const match = COVERED_LENGTH.exec(clause);
+    const length = match && readLength(match).value;
+    return length && { ...length, coverage: clause.trim() };
+  });
+  const [first, ...others] = terms;
+  return terms.every(Boolean) ? { value: { ...first, others } } : NOT_A_TERM;
+};
+
+/** A warranty that ends "in 2027" has not expired on 2 January. */
+const moveToEndOfPeriod = (result) => {
+  const months = { month: 1, year: 12 }[result.precision];
+  return months ? { ...result, value: plusDays(plusMonths(result.value, months), -1) } : result;
 };
 
 /** Reads an end date, a length or "lifetime". `unit` is what the title says a bare number counts. */
@@ -36,13 +65,20 @@ export const termIn = (unit) => (cell, context) => {
   if (LIFETIME.test(squash(text))) return { value: { lifetime: true } };
   if (yesOrNo(cell).value === false) return {};
   const end = anyDate(cell, context);
-  return end.error === "import_not_a_date" ? { error: "import_not_a_term" } : end;
+  return end.error === "import_not_a_date" ? readCoveredLengths(text) : moveToEndOfPeriod(end);
 };
 
 const isEndDate = (term) => typeof term === "string";
 
 /** Returns `{ field, term }` for each filled column, with end dates first. */
-const listTerms = ({ warrantyEnd, warrantyTerm, warrantyYears, warrantyMonths, lifetime }) => {
+const listTerms = ({
+  warrantyEnd,
+  warrantyTerm,
+  warrantyYears,
+  warrantyMonths,
+  warrantyDays,
+  lifetime,
+}) => {
   // 2 years and 6 months are one length in two columns; 2 years and 24 months state it twice.
   const isSplit = warrantyYears?.months % 12 === 0 && warrantyMonths?.months < 12;
   const total = isSplit && { months: warrantyYears.months + warrantyMonths.months };
@@ -51,6 +87,7 @@ const listTerms = ({ warrantyEnd, warrantyTerm, warrantyYears, warrantyMonths, l
     warrantyTerm,
     warrantyYears: total || warrantyYears,
     warrantyMonths: total || warrantyMonths,
+    warrantyDays,
     lifetime: lifetime && { lifetime },
   };
   const terms = Object.entries(termsByField).flatMap(([field, term]) =>
@@ -62,7 +99,9 @@ const listTerms = ({ warrantyEnd, warrantyTerm, warrantyYears, warrantyMonths, l
 /** Returns null for a lifetime, and undefined for a length with no `knownStart`. */
 const getEndDate = (term, knownStart) => {
   if (isEndDate(term)) return term;
-  return term.lifetime ? null : knownStart && plusMonths(knownStart, term.months);
+  if (term.lifetime) return null;
+  if (!knownStart) return undefined;
+  return term.days ? plusDays(knownStart, term.days) : plusMonths(knownStart, term.months);
 };
 
 /** Returns the `terms` that contradict the first. */
@@ -78,7 +117,7 @@ const computeDates = (term, knownStart, today) => {
   const endDate = getEndDate(term, knownStart);
   if (!endDate) return { error: "import_no_warranty_start" };
   if (endDate < knownStart) return { error: "import_warranty_backwards" };
-  if (checked(date, endDate).error) return { error: "import_not_a_term" };
+  if (checked(date, endDate).error) return NOT_A_TERM;
   return { startDate: knownStart ?? (endDate < today ? endDate : today), endDate, lifetime: false };
 };
 
@@ -88,28 +127,41 @@ const skipWarranty = (row, terms, error) => {
   return [];
 };
 
-/** The row's warranty, in a list that is empty if it has none. Only an end date wins a conflict. */
+const START_FIELDS = ["warrantyStart", "purchaseDate", "installDate"];
+
+/** A length that counts from an approximate start has an end that is as approximate. */
+const getTermPrecision = (row, startField, { field, term }) => {
+  const precision = row.getPrecision([startField, field]);
+  const endField = isEndDate(term) ? field : !term.lifetime && startField;
+  return (
+    precision && buildPrecision({ startDate: precision[startField], endDate: precision[endField] })
+  );
+};
+
+/** Returns the row's warranties. Only an end date wins a conflict. */
 export const warrantiesOf = (row, { today }) => {
   const { values } = row;
   const terms = listTerms(values);
   if (!terms.length) return skipWarranty(row, terms);
 
   const [first] = terms;
-  const knownStart = values.warrantyStart ?? values.purchaseDate ?? values.installDate;
+  const startField = START_FIELDS.find((field) => values[field]);
+  const knownStart = values[startField];
   const conflicts = findConflicts(terms, knownStart);
   if (conflicts.length && !isEndDate(first.term)) {
     return skipWarranty(row, terms, "import_warranty_conflict");
   }
-  const { error, ...dates } = computeDates(first.term, knownStart, today);
+  const warranties = [first.term, ...(first.term.others ?? [])].map((term) => ({
+    ...computeDates(term, knownStart, today),
+    ...(term.coverage && { coverage: term.coverage }),
+  }));
+  const error = warranties.find((warranty) => warranty.error)?.error;
   if (error) return skipWarranty(row, terms, error);
 
   for (const { field } of conflicts) row.flag(field, "import_warranty_conflict", "noted");
   if (!knownStart) row.flag(first.field, "import_no_warranty_start", "started");
-  const provider = values.provider ?? values.brand ?? values.vendor;
-  return [
-    {
-      provider: checked(ENTITIES.warranties.inputSchema.shape.provider, provider).value ?? null,
-      ...dates,
-    },
-  ];
+  const name = values.provider ?? values.brand ?? values.vendor;
+  const provider = checked(ENTITIES.warranties.inputSchema.shape.provider, name).value ?? null;
+  const precision = getTermPrecision(row, startField, first);
+  return warranties.map((warranty) => ({ provider, ...warranty, ...(precision && { precision }) }));
 };

@@ -1,39 +1,26 @@
 import { useTranslation } from "react-i18next";
 import { Pill } from "../../components/Common";
+import { getColumnTitle, getFieldLabel } from "./labels";
 import PickerRow from "./PickerRow";
+import { useColumnPicker } from "./useColumnPicker";
 
-const LEAVE_OUT = "";
-
-const fieldLabel = (t, field) => t([`sheets.fields.${field}`, `item.${field}`, `common.${field}`]);
-
-const pillOf = (t, { field, ignored }, choices) => {
-  if (field) return { icon: "check", tone: "success", label: fieldLabel(t, field) };
-  if (choices.notes && !ignored) return { icon: "note-text-outline", label: t("sheets.inNotes") };
+const pillOf = (t, { field, ignored }, { choices, preview }) => {
+  if (field) return { icon: "check", tone: "success", label: getFieldLabel(t, field) };
+  const isNoted = choices.notes && !ignored && preview.fields.includes("notes");
+  if (isNoted) return { icon: "note-text-outline", label: t("sheets.inNotes") };
   return { icon: "cancel", tone: "neutral", label: t("sheets.leftOut") };
 };
 
-/** A field has one column, so choosing it here takes it from any other. Notes can have many. */
-const remapped = (mapping, index, field) => {
-  const stays = ([, other]) => other !== field || field === "notes";
-  return { ...Object.fromEntries(Object.entries(mapping).filter(stays)), [index]: field || null };
-};
-
-export default function ColumnRow({ row: column, flow: { preview, choices, choose } }) {
+export default function ColumnRow({ row: column, flow }) {
   const { t } = useTranslation();
-  const title = column.title || t("sheets.untitled", { n: column.index + 1 });
-  const fields = preview.fields.map((value) => ({ value, label: fieldLabel(t, value) }));
+  const getPicker = useColumnPicker(flow);
   return (
     <PickerRow
-      title={title}
+      title={getColumnTitle(t, column)}
       subtitle={column.example || t("sheets.emptyColumn")}
-      picker={{
-        title: t("sheets.whatIs", { title }),
-        options: [{ value: LEAVE_OUT, label: t("sheets.leaveOut") }, ...fields],
-        value: column.ignored ? LEAVE_OUT : column.field,
-        onPick: (field) => choose({ mapping: remapped(choices.mapping, column.index, field) }),
-      }}
+      picker={getPicker(column)}
     >
-      <Pill {...pillOf(t, column, choices)} />
+      <Pill {...pillOf(t, column, flow)} />
     </PickerRow>
   );
 }

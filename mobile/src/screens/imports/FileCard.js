@@ -1,4 +1,4 @@
-import { ENCODINGS } from "@tendbook/domain/features/imports/limits.js";
+import { COMMON_ENCODINGS } from "@tendbook/domain/features/imports/limits.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, IconButton, Pill, Row, Toggle } from "../../components/Common";
@@ -20,7 +20,7 @@ function EncodingRow({ flow: { preview, choose } }) {
       subtitle={t("sheets.encodingHint")}
       picker={{
         title: t("sheets.encoding"),
-        options: ENCODINGS.map(toOption),
+        options: COMMON_ENCODINGS.map(toOption),
         value: preview.encoding,
         onPick: (encoding) => choose({ encoding }),
       }}
@@ -28,7 +28,7 @@ function EncodingRow({ flow: { preview, choose } }) {
   );
 }
 
-function SheetRow({ flow: { preview, choose } }) {
+function SheetRow({ flow: { preview, chooseSheet } }) {
   const { t } = useTranslation();
   return (
     <PickerRow
@@ -39,7 +39,7 @@ function SheetRow({ flow: { preview, choose } }) {
         title: t("sheets.sheet"),
         options: preview.sheets.map((value) => ({ value, label: value })),
         value: preview.sheet,
-        onPick: (sheet) => choose({ sheet, mapping: {} }),
+        onPick: chooseSheet,
       }}
     />
   );

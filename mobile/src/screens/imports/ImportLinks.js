@@ -2,7 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../components/Common";
 
-const SCREENS = { equipment: "EquipmentImport", customers: "CustomerImport" };
+const SCREENS = {
+  equipment: "EquipmentImport",
+  history: "HistoryImport",
+  customers: "CustomerImport",
+};
 
 function ImportLink({ kind, id }) {
   const { t } = useTranslation();
@@ -11,17 +15,23 @@ function ImportLink({ kind, id }) {
     <Row
       icon="file-table-outline"
       title={t(`sheets.${kind}.title`)}
-      subtitle={t("sheets.fromSpreadsheet")}
+      subtitle={t(`sheets.${kind}.source`)}
       onPress={() => navigation.navigate(SCREENS[kind], { id })}
     />
   );
 }
 
 export function PropertyImportLink({ property }) {
-  return <ImportLink kind="equipment" id={property.id} />;
+  return (
+    <>
+      <ImportLink kind="equipment" id={property.id} />
+      <ImportLink kind="history" id={property.id} />
+    </>
+  );
 }
 
 export function WorkspaceImportLink({ workspace: { kind, id, readOnly } }) {
   if (readOnly) return null;
-  return <ImportLink kind={kind === "business" ? "customers" : "equipment"} id={id} />;
+  if (kind === "business") return <ImportLink kind="customers" id={id} />;
+  return <PropertyImportLink property={{ id }} />;
 }

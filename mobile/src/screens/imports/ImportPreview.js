@@ -1,31 +1,54 @@
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Card, Notice, Tabs, Toggle } from "../../components/Common";
+import { Button, Notice, SearchBox, Tabs } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
+import { useLeaveGuard } from "../../components/Page/useLeaveGuard";
 import { useFormat } from "../../hooks/useFormat";
+import { useSearch } from "../../hooks/useSearch";
+import ColumnChoices from "./ColumnChoices";
 import ColumnRow from "./ColumnRow";
 import FileCard from "./FileCard";
 import ProblemRow from "./ProblemRow";
 import Question from "./Question";
 import RecordRow from "./RecordRow";
+import RowEditor from "./RowEditor";
 import { countAdded, countByStatus } from "./statuses";
 
-const ROWS = { records: RecordRow, columns: ColumnRow, problems: ProblemRow };
+const ROWS = { records: RecordRow, changes: RecordRow, columns: ColumnRow, problems: ProblemRow };
+
+const SEARCH_FROM = 20;
 
 const withIds = (prefix, rows) => rows.map((row, index) => ({ ...row, id: prefix + index }));
 
+const hasPlace = ({ row, columnIndex }) => Boolean(row) || columnIndex !== undefined;
+
+const getSearchFields = ({ record }) =>
+  [
+    "name",
+    "brand",
+    "model",
+    "serial",
+    "room",
+    "email",
+    "phone",
+    "summary",
+    "itemName",
+    "description",
+  ].map((field) => record[field]);
+
 const toLists = ({ items, rows, columns, problems }) => {
-  const ofRows = problems.filter(({ row }) => row);
-  const flagged = new Set(ofRows.map(({ row }) => row));
-  const records = rows.map(({ row, status }, index) => ({
+  const flagged = new Set(problems.map(({ row }) => row));
+  const records = rows.map((entry, index) => ({
+    ...entry,
+    id: `record${entry.row}`,
     record: items[index],
-    status,
-    flagged: flagged.has(row),
+    flagged: flagged.has(entry.row),
   }));
   return {
-    records: withIds("record", records),
+    records,
+    changes: records.filter(({ changes }) => changes),
     columns: withIds("column", columns),
-    problems: withIds("problem", ofRows),
+    problems: withIds("problem", problems.filter(hasPlace)),
   };
 };
 
@@ -35,68 +58,82 @@ function SaveButton({ kind, counts, flow: { preview, reading, save } }) {
   if (preview.questions.some(({ answer }) => !answer)) {
     return <Button disabled busy={reading} label={t("sheets.answerFirst")} />;
   }
-  if (!count && !counts.fills)
+  if (!count && !counts.fills && !counts.updated) {
     return <Button disabled busy={reading} label={t("sheets.nothing")} />;
-  const label = count ? t(`sheets.${kind}.add`, { count }) : t("sheets.fill");
+  }
+  const otherLabel = t(counts.updated ? "sheets.update" : "sheets.fill");
+  const label = count ? t(`sheets.${kind}.add`, { count }) : otherLabel;
   return <Button icon="check" label={label} busy={reading} disabled={reading} onPress={save} />;
 }
 
-function ColumnChoices({ flow: { choices, choose } }) {
+function ChangesNotice({ flow: { select } }) {
   const { t } = useTranslation();
-  return (
-    <Card>
-      <Toggle
-        label={t("sheets.keepInNotes")}
-        value={choices.notes}
-        onChange={(notes) => choose({ notes })}
-      />
-      <Toggle
-        label={t("sheets.titled")}
-        value={choices.titled}
-        onChange={(titled) => choose({ titled })}
-      />
-    </Card>
-  );
+  const actions = [
+    { label: t("sheets.changes.useAll"), onPress: () => select({ update: true, decisions: {} }) },
+    {
+      kind: "plain",
+      label: t("sheets.changes.keepAll"),
+      onPress: () => select({ update: false, decisions: {} }),
+    },
+  ];
+  return <Notice icon="compare-horizontal" message={t("sheets.changes.help")} actions={actions} />;
 }
 
 export default function ImportPreview({ kind, place, flow }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { preview } = flow;
+  const { preview, choices, selection } = flow;
   const lists = useMemo(() => toLists(preview), [preview]);
-  const counts = useMemo(() => countByStatus(preview.rows), [preview]);
-  const [tab, setTab] = useState(preview.items.length ? "records" : "columns");
-  const Row = ROWS[tab];
+  const counts = useMemo(() => countByStatus(preview.rows, selection), [preview, selection]);
+  const [chosenTab, setChosenTab] = useState(null);
+  const [query, setQuery] = useState("");
+  const [editedRow, setEditedRow] = useState(null);
+  const foundRecords = useSearch(lists.records, query, getSearchFields);
+  useLeaveGuard(Object.keys(choices.corrections).length > 0, useRef(false));
 
-  const problemCount = format.number(lists.problems.length);
+  const countOf = (list) => ({ n: format.number(list.length) });
   const tabs = [
     { value: "records", label: t(`sheets.${kind}.records`) },
+    { value: "changes", label: t("sheets.changes.title", countOf(lists.changes)) },
     { value: "columns", label: t("sheets.columns") },
-    { value: "problems", label: t("sheets.problems", { n: problemCount }) },
-  ];
-  const sheetProblem = preview.problems.find(({ row }) => !row);
+    { value: "problems", label: t("sheets.problems", countOf(lists.problems)) },
+  ].filter(({ value }) => value !== "changes" || lists.changes.length > 0);
+  const firstTab = ["changes", "records"].find((name) => lists[name].length) ?? "columns";
+  const tab = tabs.some(({ value }) => value === chosenTab) ? chosenTab : firstTab;
+  // A new preview must not move the user to another tab.
+  if (chosenTab !== tab) setChosenTab(tab);
+  const Row = ROWS[tab];
+
+  const sheetProblems = preview.problems.filter((problem) => !hasPlace(problem));
+  const isSearchable = tab === "records" && (lists.records.length >= SEARCH_FROM || query !== "");
   const header = (
     <>
       <FileCard flow={flow} place={place} counts={counts} problems={lists.problems} />
-      {sheetProblem && <Notice tone="warning" message={format.errorCode(sheetProblem.code)} />}
-      {preview.questions.map((question) => (
-        <Question key={question.key} question={question} flow={flow} />
+      {sheetProblems.map(({ code, value }) => (
+        <Notice key={code} tone="warning" title={value} message={format.errorCode(code)} />
       ))}
-      <Tabs options={tabs} value={tab} onChange={setTab} />
+      {preview.questions.map((question) => (
+        <Question key={question.key} question={question} place={place} flow={flow} />
+      ))}
+      <Tabs options={tabs} value={tab} onChange={setChosenTab} />
+      {isSearchable && <SearchBox label={t("sheets.findRow")} value={query} onChange={setQuery} />}
+      {tab === "changes" && lists.changes.length > 1 && <ChangesNotice flow={flow} />}
       {tab === "columns" && <ColumnChoices flow={flow} />}
+      {editedRow && <RowEditor row={editedRow} flow={flow} onClose={() => setEditedRow(null)} />}
     </>
   );
+  const emptyNotices = {
+    records: query !== "" && <Notice message={t("search.nothing")} />,
+    problems: !sheetProblems.length && <Notice tone="success" message={t("sheets.noProblems")} />,
+  };
 
   return (
     <ListScreen
       title={t(`sheets.${kind}.title`)}
       header={header}
-      rows={lists[tab]}
-      renderRow={(row) => <Row row={row} kind={kind} place={place} flow={flow} />}
-      empty={
-        tab === "problems" &&
-        !sheetProblem && <Notice tone="success" message={t("sheets.noProblems")} />
-      }
+      rows={tab === "records" ? foundRecords : lists[tab]}
+      renderRow={(row) => <Row {...{ row, kind, place, flow }} onCorrect={setEditedRow} />}
+      empty={emptyNotices[tab]}
       footer={<SaveButton kind={kind} counts={counts} flow={flow} />}
     />
   );

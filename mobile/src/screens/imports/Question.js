@@ -5,16 +5,18 @@ import { useLook } from "../../context/LookContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
 
 /** Asks how to read the cells that could mean two things, by what one of them would become. */
-export default function Question({ question, flow: { choices, choose } }) {
+export default function Question({ question, place, flow: { choices, choose } }) {
   const { t } = useTranslation();
   const { colors } = useLook();
   const format = useFormat();
   const { key, example, readings, answer } = question;
-  const write = { dateOrder: format.date, decimalMark: format.number }[key];
+  const formatMoney = (amount) => format.money(amount, place.currency);
+  const write = { dateOrder: format.date, decimalMark: formatMoney, priceBasis: formatMoney }[key];
   const title = t(`sheets.questions.${key}`, { example });
   const options = Object.entries(readings).map(([choice, { value }]) => ({
     value: choice,
-    label: dotted(t(`sheets.answers.${choice}`), value && write?.(value)),
+    label:
+      key === "encoding" ? value : dotted(t(`sheets.answers.${choice}`), value && write?.(value)),
   }));
 
   return (
@@ -28,7 +30,7 @@ export default function Question({ question, flow: { choices, choose } }) {
       <Chips
         label={title}
         options={options}
-        value={choices[key]}
+        value={choices[key] ?? answer}
         onChange={(choice) => choose({ [key]: choice })}
       />
     </Card>

@@ -1,50 +1,59 @@
+import { resolveStatus } from "@tendbook/domain/features/imports/statuses.js";
 import { useTranslation } from "react-i18next";
-import { Inline, Pill, Row, Text } from "../../components/Common";
-import { describeKind } from "../../components/Equipment/describeKind";
-import { dotted, useFormat } from "../../hooks/useFormat";
-import { iconOfItem } from "../../styles/equipmentIcons";
+import { CheckRow, IconButton, Inline, Pill, Text } from "../../components/Common";
+import { useFormat } from "../../hooks/useFormat";
+import Changes from "./Changes";
+import { describeRecord } from "./describeRecord";
 import { FLAGGED, STATUSES } from "./statuses";
 
-const describeItem = (item, { t, format, currency }) => {
-  const date = item.installDate ?? item.purchaseDate;
-  const termOf = ({ endDate }) =>
-    endDate ? t("warranty.until", { date: format.date(endDate) }) : t("warranty.lifetime");
-  return {
-    icon: iconOfItem(item),
-    lines: [
-      dotted(describeKind(t, item), item.room),
-      dotted(item.brand, item.model, item.serial),
-      dotted(date && format.date(date), item.price && format.money(item.price, currency)),
-    ],
-    pills: item.warranties.map((one) => ({ icon: "shield-check-outline", label: termOf(one) })),
-  };
-};
-
-const describeCustomer = ({ email, phone, properties }) => ({
-  icon: "account-outline",
-  lines: [email, phone, dotted(...properties.map(({ address }) => address))],
-  pills: [],
-});
-
 /** A row of the sheet as the record that it would become. */
-export default function RecordRow({ row: { record, status, flagged }, kind, place: { currency } }) {
+export default function RecordRow({ row: entry, kind, place: { currency }, flow, onCorrect }) {
   const { t } = useTranslation();
-  const describe = kind === "customers" ? describeCustomer : describeItem;
-  const { icon, lines, pills } = describe(record, { t, format: useFormat(), currency });
+  const { row, record, changes, flagged } = entry;
+  const status = resolveStatus(entry, flow.selection);
+  const { title, lines, pills } = describeRecord(kind, record, {
+    t,
+    format: useFormat(),
+    currency,
+  });
   if (status !== "new") pills.push({ ...STATUSES[status], label: t(`sheets.status.${status}`) });
   if (flagged) pills.push({ ...FLAGGED, label: t("sheets.flagged") });
+
+  const setChecked = (isChecked) => {
+    const skippedRows = new Set(flow.selection.skippedRows);
+    if (isChecked) skippedRows.delete(row);
+    else skippedRows.add(row);
+    flow.select({ skippedRows });
+  };
+  const correctButton = (
+    <IconButton
+      icon="pencil-outline"
+      tone="muted"
+      label={t("sheets.correctRow", { n: row })}
+      onPress={() => onCorrect(row)}
+    />
+  );
+
   return (
-    <Row icon={icon} title={record.name}>
-      {lines.filter(Boolean).map((line, index) => (
-        <Text key={index} variant="small" tone="muted" lines={3}>
-          {line}
-        </Text>
-      ))}
-      <Inline>
-        {pills.map((pill) => (
-          <Pill key={pill.icon} {...pill} />
+    <>
+      <CheckRow
+        title={title}
+        checked={status !== "skipped"}
+        onChange={setChecked}
+        trailing={correctButton}
+      >
+        {lines.filter(Boolean).map((line, index) => (
+          <Text key={index} variant="small" tone="muted" lines={3}>
+            {line}
+          </Text>
         ))}
-      </Inline>
-    </Row>
+        <Inline>
+          {pills.filter(Boolean).map((pill, index) => (
+            <Pill key={index} {...pill} />
+          ))}
+        </Inline>
+      </CheckRow>
+      {changes && status !== "skipped" && <Changes entry={entry} currency={currency} flow={flow} />}
+    </>
   );
 }

@@ -1,19 +1,26 @@
+import { resolveStatus } from "@tendbook/domain/features/imports/statuses.js";
+
 /** How each thing that an import can do with a row looks. */
 export const STATUSES = {
   new: { icon: "plus-circle-outline", tone: "success" },
   revived: { icon: "restore", tone: "success" },
   fills: { icon: "pencil-plus-outline", tone: "accent" },
+  updated: { icon: "update", tone: "accent" },
   present: { icon: "check", tone: "neutral" },
   deleted: { icon: "trash-can-outline", tone: "neutral" },
+  skipped: { icon: "checkbox-blank-outline", tone: "neutral" },
 };
 
 export const FLAGGED = { icon: "alert-outline", tone: "warning" };
 
 export const SKIPPED = { icon: "cancel", tone: "danger" };
 
-export const countByStatus = (rows) => {
+export const countByStatus = (rows, selection) => {
   const counts = {};
-  for (const { status } of rows) counts[status] = (counts[status] ?? 0) + 1;
+  for (const row of rows) {
+    const status = resolveStatus(row, selection);
+    counts[status] = (counts[status] ?? 0) + 1;
+  }
   return counts;
 };
 

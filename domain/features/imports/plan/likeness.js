@@ -1,4 +1,4 @@
-import { groupBy, sortedBy } from "../../utils/lists.js";
+import { groupBy, sortedBy } from "../../../utils/lists.js";
 
 const filledIn = (traits) => Object.keys(traits).filter((field) => traits[field]);
 

@@ -1,31 +1,19 @@
-import { listPermittedScopes } from "../../access/permissions.js";
-import { derivedId } from "../../utils/ids.js";
-import { groupBy, sortedBy } from "../../utils/lists.js";
-import { trashCutoff } from "../trash/retention.js";
+import { listPermittedScopes } from "../../../access/permissions.js";
+import { derivedId } from "../../../utils/ids.js";
+import { groupBy, sortedBy } from "../../../utils/lists.js";
+import { trashCutoff } from "../../trash/retention.js";
+import { withIds } from "./ids.js";
 import { keyOf, pairByLikeness, pairByNotes } from "./likeness.js";
-
-/**
- * Gives each entry the `id` that it gets in a place, every time that it is imported there: from
- * its exported id or tag, or else from its content, and from how many like rows came before it.
- */
-export const withIds = (entries, kind, placeId) => {
-  const counts = new Map();
-  return entries.map((entry) => {
-    const { exportedId, tag, record } = entry;
-    const key = exportedId ?? keyOf(tag ? { tag, name: record.name } : kind.likenesses(record)[0]);
-    counts.set(key, (counts.get(key) ?? 0) + 1);
-    return { ...entry, id: derivedId("import", placeId, key, counts.get(key)) };
-  });
-};
+import { pairByCorrection } from "./nearMatches.js";
+import { loadParts } from "./parts.js";
 
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** The place's records by id, each with its parts. */
-const loadSaved = async (db, { table, place, part }, placeId) => {
-  const rows = await db.find(table, { [place.field]: placeId });
-  const parts = await db.find(part.table, { [part.field]: rows.map(({ id }) => id) });
-  const partsOf = groupBy(parts, (one) => one[part.field]);
-  return byId(rows.map((row) => ({ ...row, [part.table]: partsOf.get(row.id) ?? [] })));
+const loadSaved = async (db, { type, place, loadRows }, placeId, entries) => {
+  const rows = await (loadRows?.(db, placeId) ?? db.find(type.table, { [place.field]: placeId }));
+  const records = entries.map(({ record }) => record);
+  return byId(await loadParts(db, type, rows, records));
 };
 
 /** Records of one import share a `createdAt`, so the order of like rows comes from their ids. */
@@ -40,6 +28,7 @@ const getNameKey = ({ name }) => keyOf({ name });
 
 /** Sets each entry's `saved` to what `pair` finds among the live records whose id `isFree`. */
 const pairEntries = (entries, place, { pair, isFree }) => {
+  if (!entries.length || !place.saved.size) return;
   const records = entries.map(({ record }) => record);
   // Sorting hashes each record, so only those that could match are sorted.
   const names = new Set(records.map(getNameKey));
@@ -87,11 +76,49 @@ const passSpentIds = async (db, entries, { isExpired, vacatedIds }) => {
  * An export lists the records of all its owner's places. Read back into one of them, it must not
  * copy the others' records there.
  */
-const findElsewhere = async ({ db, viewer }, { table }, entries, saved) => {
+const findElsewhere = async ({ db, viewer }, table, entries, saved) => {
   const ids = entries.flatMap(({ exportedId }) => exportedId ?? []);
   const others = ids.filter((id) => !saved.has(id));
   if (others.length === ids.length) return new Map();
   return byId(await db.find(table, { id: others, scope: listPermittedScopes(viewer, "edit") }));
+};
+
+/** Sets `saved` on each entry that shares a key, such as a serial, with exactly one of `rows`. */
+const matchByKey = (entries, rows, getKey) => {
+  const rowsByKey = groupBy(rows, getKey);
+  for (const [key, group] of groupBy(entries, ({ record }) => getKey(record))) {
+    const matches = (key && rowsByKey.get(key)) || [];
+    const liveMatches = matches.filter(({ deletedAt }) => !deletedAt);
+    const candidates = liveMatches.length ? liveMatches : matches;
+    if (group.length === 1 && candidates.length === 1) [group[0].saved] = candidates;
+  }
+};
+
+/** Matches the entries that no id has matched with the `unclaimed` records, the surest first. */
+const matchByContent = (entries, place, { unclaimed, isExpired }) => {
+  const listOpenEntries = () => {
+    for (const { saved } of entries) unclaimed.delete(saved?.id);
+    return entries.filter(({ saved, isElsewhere }) => !saved && !isElsewhere);
+  };
+  const listFreeRows = () => [...unclaimed.values()].filter(({ id }) => !isExpired(id));
+  for (const getKey of place.kind.type.matchKeys) {
+    matchByKey(listOpenEntries(), listFreeRows(), getKey);
+  }
+  pairEntries(listOpenEntries(), place, {
+    pair: pairByLikeness,
+    isFree: (id) => unclaimed.has(id),
+  });
+
+  const open = listOpenEntries().filter(({ wasPurged }) => !wasPurged);
+  const isSameSheet = open.length <= entries.length / 2;
+  const numbered = new Set(open.filter(({ isNumbered }) => isNumbered).map(({ record }) => record));
+  const pairs = pairByCorrection(
+    open.filter(({ tag }) => !tag).map(({ record }) => record),
+    listFreeRows().filter(({ deletedAt }) => !deletedAt),
+    place.kind,
+    (record) => isSameSheet || numbered.has(record),
+  );
+  for (const entry of open) entry.saved = pairs.get(entry.record);
 };
 
 /**
@@ -99,9 +126,12 @@ const findElsewhere = async ({ db, viewer }, { table }, entries, saved) => {
  * (perhaps in the trash), `isElsewhere` in the user's records, or `wasPurged`.
  */
 export const matchEntries = async (ctx, kind, placeId, given) => {
-  const entries = given.map((entry) => ({ ...entry }));
-  const unclaimed = await loadSaved(ctx.db, kind, placeId);
-  const elsewhere = await findElsewhere(ctx, kind, entries, unclaimed);
+  const unclaimed = await loadSaved(ctx.db, kind, placeId, given);
+  const entries = given.map((entry) => ({
+    ...entry,
+    id: unclaimed.has(entry.formerId) ? entry.formerId : entry.id,
+  }));
+  const elsewhere = await findElsewhere(ctx, kind.type.table, entries, unclaimed);
   const place = { kind, placeId, saved: new Map(unclaimed) };
   matchByNotes(entries, place, elsewhere);
   const matched = entries.filter(({ saved }) => saved);
@@ -121,7 +151,6 @@ export const matchEntries = async (ctx, kind, placeId, given) => {
     entry.isElsewhere = !unclaimed.delete(id) && elsewhere.delete(entry.exportedId);
   }
 
-  const open = entries.filter(({ saved, isElsewhere }) => !saved && !isElsewhere);
-  pairEntries(open, place, { pair: pairByLikeness, isFree: (id) => unclaimed.has(id) });
+  if (unclaimed.size) matchByContent(entries, place, { unclaimed, isExpired });
   return entries;
 };

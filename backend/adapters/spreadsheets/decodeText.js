@@ -1,0 +1,76 @@
+import { isAscii } from "node:buffer";
+import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { ENCODINGS } from "@tendbook/domain/features/imports/limits.js";
+import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
+import chardet from "chardet";
+import iconv from "iconv-lite";
+
+// eslint-disable-next-line no-control-regex -- No text holds these, and every picture does.
+const NOT_TEXT = /^%PDF|[\x01-\x08]/;
+
+const BLOCK = 16 * 1024;
+const MAX_SAMPLE_WORDS = 3;
+const MAX_READINGS = 4;
+
+/** What a wrong encoding makes of a word: "WŠrme", "CafŽ", "gro§", "Õîëîä" or "Kьhl". */
+const GARBLED =
+  /\p{L}(?![A-Z])\p{Lu}\p{Ll}|\p{Ll}(?![A-Z])\p{Lu}|\p{L}[§†‡‰‚„¸¯¨ˆ˜¤¦¬¶‹›]|[\p{Cc}\ufffd]|[À-ÿ]{4}|[a-z](?!\p{sc=Latin}|[’–—´·×])[^ -~][a-z]/u;
+
+const isUnicode = (encoding) => /^(UTF-|ASCII)/.test(encoding);
+
+/**
+ * What chardet is shown: whole lines from where ASCII ends, since it takes seconds over a large
+ * file, and their accents again, since with fewer than four it takes UTF-8 for Latin-1.
+ */
+const sampleLines = (buffer) => {
+  let start = 0;
+  while (start + BLOCK < buffer.length && isAscii(buffer.subarray(start, start + BLOCK))) {
+    start += BLOCK;
+  }
+  const blocks = buffer.subarray(start, start + 4 * BLOCK);
+  const lines = blocks.subarray(0, blocks.indexOf("\n", BLOCK) + 1 || undefined);
+  const accents = lines.filter((byte) => byte > 0x7f);
+  return { lines, sample: Buffer.concat([lines, accents, accents, accents]) };
+};
+
+/** Returns the bytes of a few words with different accents, those that read badly first. */
+const selectSampleWords = (lines, encoding) => {
+  const listAccents = (word) => word.replace(/[^\x80-\xff]/g, "");
+  const words = lines.toString("latin1").match(/[\w\x80-\xff]{1,30}/g) ?? [];
+  const distinct = [...groupBy(words.filter(listAccents), listAccents).values()];
+  const readsWell = ([word]) => !GARBLED.test(iconv.decode(Buffer.from(word, "latin1"), encoding));
+  const chosen = sortedBy(distinct, readsWell).slice(0, MAX_SAMPLE_WORDS);
+  return Buffer.from(chosen.map(([word]) => word).join(" "), "latin1");
+};
+
+/** Asks which reading of some words is right. The `guess` is the suggestion if it reads well. */
+const createEncodingQuestion = (lines, guess, answer = null) => {
+  const words = selectSampleWords(lines, guess);
+  const readings = unique([answer ?? guess, guess, ...ENCODINGS.filter((one) => !isUnicode(one))])
+    .map((encoding) => [encoding, { value: iconv.decode(words, encoding) }])
+    .filter(([encoding, { value }]) => encoding === answer || !GARBLED.test(value));
+  const distinct = [...groupBy(readings, ([, { value }]) => value).values()].map(([one]) => one);
+  const example = iconv.decode(words, guess);
+  const offered = distinct.length ? distinct.slice(0, MAX_READINGS) : [[guess, { value: example }]];
+  return {
+    key: "encoding",
+    column: null,
+    example,
+    readings: Object.fromEntries(sortedBy(offered, ([encoding]) => ENCODINGS.indexOf(encoding))),
+    suggestion: GARBLED.test(example) ? undefined : guess,
+    answer,
+  };
+};
+
+/** Returns a file's `text`, its `encoding`, and the `questions` that confirm one outside Unicode. */
+export const decodeText = (buffer, options) => {
+  const { lines, sample } = sampleLines(buffer);
+  const guess = chardet.detect(sample);
+  const encoding = options.encoding ?? guess;
+  if (!iconv.encodingExists(encoding)) throw invalid("import_unknown_encoding");
+  const text = iconv.decode(buffer, encoding).replace(/\r+\n?/g, "\n");
+  if (NOT_TEXT.test(text.slice(0, 200))) throw invalid("import_not_a_sheet");
+  const isInDoubt = ENCODINGS.includes(guess) && !isUnicode(guess) && !isAscii(lines);
+  const questions = isInDoubt ? [createEncodingQuestion(lines, guess, options.encoding)] : [];
+  return { text, encoding, questions };
+};

@@ -1,0 +1,85 @@
+import leven from "leven";
+import { groupBy } from "../../../utils/lists.js";
+import { splitWords } from "../../equipment/catalog/nameTerms.js";
+import { isCurrencyWord } from "../currencies.js";
+import { STOP_WORDS, WORDS_BY_CONCEPT } from "./vocabulary.js";
+
+const MAX_WORD_LENGTH = 30;
+
+const CONCEPTS = new Map(
+  Object.entries(WORDS_BY_CONCEPT).flatMap(([concept, words]) =>
+    splitWords(words).map((word) => [word, concept]),
+  ),
+);
+const WORDS_BY_INITIAL = groupBy(CONCEPTS.keys(), (word) => word[0]);
+const IGNORED_WORDS = new Set(splitWords(STOP_WORDS));
+
+const findConcept = (word) => CONCEPTS.get(word) ?? CONCEPTS.get(word.replace(/s$/, ""));
+
+/** Shorter parts than three letters would turn up in any word, so only these may end one. */
+const SHORT_SUFFIXES = ["id", "no", "nr"];
+
+/** Returns the concepts of a compound such as "kaufdatum" or "serialno", or undefined. */
+const splitCompound = (word) => {
+  const concept = (word.length > 2 || SHORT_SUFFIXES.includes(word)) && findConcept(word);
+  if (concept) return [concept];
+  for (let end = word.length - 2; end >= 3; end--) {
+    const head = findConcept(word.slice(0, end));
+    const tail = head && splitCompound(word.slice(end));
+    if (tail) return [head, ...tail];
+  }
+  return undefined;
+};
+
+const sortLetters = (word) => [...word].sort().join("");
+
+/** In a short word, another letter makes another word: "rate" is no misspelt "date". */
+const isMisspelling = (word, knownWord, isWholeTitle) => {
+  if (Math.min(word.length, knownWord.length) < 4) return false;
+  const distance = leven(word, knownWord);
+  if (distance === 2) return knownWord.length > 8 || sortLetters(word) === sortLetters(knownWord);
+  if (distance > 2 || (isWholeTitle && word.length === 4)) return false;
+  return knownWord.length > 5 || (knownWord.length === 5 && word.length !== 5);
+};
+
+const correctWord = (word, isWholeTitle) => {
+  const candidates = WORDS_BY_INITIAL.get(word[0]) ?? [];
+  const knownWord = candidates.find((candidate) => isMisspelling(word, candidate, isWholeTitle));
+  return knownWord && [CONCEPTS.get(knownWord)];
+};
+
+const listConcepts = (word, isWholeTitle) => {
+  if (word.length > MAX_WORD_LENGTH) return undefined;
+  const concept = findConcept(word);
+  return concept ? [concept] : (splitCompound(word) ?? correctWord(word, isWholeTitle));
+};
+
+const splitTitle = (title) =>
+  splitWords(
+    title
+      .replace(/#|№|\bn[°º]/gi, " number ")
+      .replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, " "),
+  );
+
+/** Joins the neighbours that the vocabulary has as one word, such as "e mail" and "s n". */
+const joinKnownPairs = (words) =>
+  words.reduce((joined, word) => {
+    const isPair = joined.length > 0 && CONCEPTS.has(joined.at(-1) + word.replace(/(?<=..)s$/, ""));
+    return isPair ? [...joined.slice(0, -1), joined.at(-1) + word] : [...joined, word];
+  }, []);
+
+/** Returns the Set of `concepts` in `title`, its `numbers`, and how many words are unknown. */
+export const parseTitle = (title) => {
+  const words = joinKnownPairs(splitTitle(title)).filter(
+    (word) => !IGNORED_WORDS.has(word) && !isCurrencyWord(word),
+  );
+  const isNumber = (word) => /^\d+$/.test(word);
+  const lists = words
+    .filter((word) => !isNumber(word))
+    .map((word) => listConcepts(word, words.length === 1));
+  return {
+    concepts: new Set(lists.filter(Boolean).flat()),
+    numbers: words.filter(isNumber).map(Number),
+    unknownCount: lists.filter((list) => !list).length,
+  };
+};

@@ -1,0 +1,58 @@
+import { sortedBy, unique } from "../../../utils/lists.js";
+import { isFilled, lineOf } from "../cells.js";
+import { TITLE_DEPTH } from "../limits.js";
+import { parseTitle } from "./concepts.js";
+import { isGuess, matchTitle } from "./patterns.js";
+import { listCellShapes } from "./shapes.js";
+
+export const LONGEST_TITLE = 80;
+
+/** The concepts that a cell above several titles passes on to them. */
+const GROUP_CONCEPTS = ["purchase", "install", "warranty", "retire", "billing", "site"];
+
+/** A title as a person would write it, without Homebox's prefix. */
+const titleOf = (cell) =>
+  lineOf(cell)
+    .slice(0, LONGEST_TITLE)
+    .replace(/^HB[. ](field[. ])?/i, "")
+    .replace(/_/g, " ");
+
+const findField = (title, kind) =>
+  matchTitle(title, kind.patterns).find((match) => !isGuess(match) && !match.unknownCount)?.field;
+
+const isValue = (cell) =>
+  listCellShapes(cell).some((shape) => ["date", "email", "phone", "number"].includes(shape));
+
+/**
+ * Finds the column titles among `rows` of `{ cells }`: the row that names the most fields, as
+ * `{ index, score, hasValues }`. A score of 1 may be a caption, so the first row that is about as
+ * wide as the table then wins, unless the sheet is a single-column list.
+ */
+export const findTitleRow = (rows, kind) => {
+  const candidates = rows.slice(0, TITLE_DEPTH).map(({ cells }, index) => {
+    const filled = cells.filter(isFilled);
+    const fields = unique(filled.flatMap((cell) => findField(titleOf(cell), kind) ?? []));
+    const hasValues = filled.some(isValue);
+    return { index, width: filled.length, hasValues, score: fields.length - Number(hasValues) };
+  });
+  const [best] = sortedBy(candidates, ({ score }) => -score);
+  if (best?.score > 1) return best;
+  const maxWidth = Math.max(...candidates.map(({ width }) => width));
+  const wideRows = candidates.filter(({ width }) => width > Math.max(1, maxWidth / 2));
+  if (!wideRows.length) return best ?? { index: 0, score: 0 };
+  const isSingleColumn = wideRows.length < candidates.length / 2;
+  return isSingleColumn && best.score > wideRows[0].score ? best : wideRows[0];
+};
+
+/** Returns the titles in `cells`. "Date" under a "Warranty" in `cellsAbove` is "Warranty Date". */
+export const buildTitles = (cells, cellsAbove = [], kind) => {
+  const isCaption = cellsAbove.findLastIndex(isFilled) <= cells.findIndex(isFilled);
+  let group = "";
+  return Array.from(cells, (cell, index) => {
+    const title = titleOf(cell);
+    if (isFilled(cellsAbove[index]) && !isCaption) group = titleOf(cellsAbove[index]);
+    const { concepts } = parseTitle(group);
+    if (!title || title === group || !GROUP_CONCEPTS.some((one) => concepts.has(one))) return title;
+    return findField(`${group} ${title}`, kind) ? `${group} ${title}` : title;
+  });
+};

@@ -1,0 +1,51 @@
+import { entryOf, sortedBy } from "../../../utils/lists.js";
+import { saysNothing, textOf } from "../cells.js";
+import { noteLabel } from "./columns.js";
+import { parseTitle } from "./concepts.js";
+
+/** One clear date settles up to this many others without a question. */
+const MAX_SETTLED_BY_ONE_CELL = 2;
+
+/** An amount in a cell that is merged over several rows counts once. */
+const AMOUNT_FIELDS = ["price", "totalPrice", "cost"];
+
+/**
+ * Returns the result for each of `cells`, or null for one that says nothing. A cell that reads in
+ * two ways follows the rest of its column, or else the user's answer.
+ */
+const readCells = (cells, read, { ask, ...context }) => {
+  const resultsByCell = new Map();
+  const readCell = (cell) => (saysNothing(cell) ? null : read(cell, context));
+  const results = cells.map((cell) => entryOf(resultsByCell, cell, () => readCell(cell)));
+  const hints = results.filter((result) => result?.hint).map(({ hint }) => hint);
+  const hint = new Set(hints).size === 1 ? hints[0] : undefined;
+  const unclearDates = results.filter((result) => result?.question === "dateOrder");
+  const isDoubtful = hints.length === 1 && unclearDates.length > MAX_SETTLED_BY_ONE_CELL;
+
+  return results.map((result, position) => {
+    if (result?.readings && hint && !isDoubtful) return result.readings[hint];
+    if (!result?.question) return result;
+    const { question: key, readings } = result;
+    const answer = ask({ key, example: textOf(cells[position]), readings, suggestion: hint });
+    return readings[answer] ?? { error: "import_two_readings", outcome: "asked" };
+  });
+};
+
+/**
+ * Returns the `columns` that are not ignored, in the order in which they are read. Each has the
+ * `results` of its cells in `rows`, its title's `concepts` and `numbers`, and its `label` in notes.
+ */
+export const readColumns = (columns, rows, kind, context) => {
+  const readColumn = (column) => {
+    const { index, title, field } = column;
+    const isCounted = (row) => AMOUNT_FIELDS.includes(field) && row.mergedColumns?.includes(index);
+    const cells = rows.map((row) => (isCounted(row) ? null : row.cells[index]));
+    const ask = (question) => context.ask({ column: title, ...question });
+    const results = readCells(cells, kind.readers[field] ?? (() => ({})), { ...context, ask });
+    return { ...column, ...parseTitle(title), label: noteLabel(column), results };
+  };
+  const read = columns.filter(({ ignored }) => !ignored).map(readColumn);
+  const inNoteOrder = sortedBy(read, ({ label, title }) => label || `\0${title.toLowerCase()}`);
+  const ordered = inNoteOrder.map((column, noteOrder) => ({ ...column, noteOrder }));
+  return sortedBy(kind.extendColumns?.(ordered) ?? ordered, ({ priority }) => priority);
+};

@@ -1,0 +1,68 @@
+import { guessKind } from "../../equipment/catalog/guessKind.js";
+import { lineOf, saysNothing, yesOrNo } from "../cells.js";
+import { anyDate } from "../dates.js";
+import { price } from "../prices.js";
+import { isRoomName } from "../rows/roomNames.js";
+
+const SAMPLE_SIZE = 40;
+const MAX_TEXT_LENGTH = 200;
+
+/** What other apps write for an amount or a date that nobody entered. */
+const UNSET = /^(0([.,]0+)?|000[01]-0[01]-0[01].*)$/;
+const EMAIL = /[^\s@]@[^\s@]+\.\p{L}{2}/u;
+/** Bare digits are more often an id, so a phone number needs a prefix or a separator. */
+const PHONE = /^(?=[+(0]|.*\d[ ./-]\d)(?=(\D*\d){7,15}$)\+?[\d ()./-]+$/;
+const STREET_WORD =
+  /\b(st|street|ave|avenue|rd|road|dr|drive|ln|lane|way|blvd|ct|court|pl|place|row|close|hwy|rue|calle|avenida)\b|(straße|strasse|str\.|weg|gasse|platz) \d|شارع/i;
+const TWO_DECIMALS = /\d[.,]\d\d$/;
+
+const isDate = (text) => {
+  const { value, readings } = anyDate(text, { today: "2000" });
+  return Boolean(value || readings) && !/^\d+([.,]\d+)?$/.test(text);
+};
+
+const isNumber = (cell) => !price(cell, {}).error;
+
+/** Returns the shapes of one cell. A text can also be an address, a room or a kind of equipment. */
+export const listCellShapes = (cell) => {
+  const text = lineOf(cell).slice(0, MAX_TEXT_LENGTH);
+  if (cell instanceof Date || isDate(text)) return ["date"];
+  if (EMAIL.test(text)) return ["email"];
+  if (/\p{Sc}/u.test(text) && isNumber(cell)) return ["currency", "money", "number"];
+  if (TWO_DECIMALS.test(text) && isNumber(cell)) return ["money", "number"];
+  if (PHONE.test(text) && !/^\d+\.\d+$/.test(text)) return ["phone"];
+  if (/^(19|20)\d\d$/.test(text)) return ["year", "number"];
+  if (/^(?=.*\d)\S+$/.test(text))
+    return [/\p{L}/u.test(text) || !isNumber(cell) ? "code" : "number"];
+  if (isNumber(cell)) return ["number"];
+  if (!yesOrNo(cell).error) return ["boolean"];
+  if (/\d/.test(text) && STREET_WORD.test(text)) return ["address", "text"];
+  if (isRoomName(text)) return ["room", "text"];
+  return guessKind(text) ? ["equipment", "text"] : ["text"];
+};
+
+/** Only some equipment and rooms are known by name, and only some amounts have decimals. */
+const MIN_SHARES = { equipment: 0.3, room: 0.4, money: 0.25 };
+
+/** Returns the first cells in column `index` of `rows` that say anything. */
+export const sampleColumn = (rows, index) => {
+  const sample = [];
+  for (const { cells } of rows) {
+    if (!saysNothing(cells[index])) sample.push(cells[index]);
+    if (sample.length === SAMPLE_SIZE) break;
+  }
+  return sample;
+};
+
+/** Returns the shapes that most cells of `sample` have, with "count" if they run 1, 2, 3. */
+export const listColumnShapes = (sample) => {
+  const cells = sample.filter((cell) => !UNSET.test(lineOf(cell)));
+  const shapes = cells.flatMap(listCellShapes);
+  const getShare = (shape) => shapes.filter((other) => other === shape).length / cells.length;
+  const common = [...new Set(shapes)].filter(
+    (shape) => getShare(shape) >= (MIN_SHARES[shape] ?? 0.5),
+  );
+  const isCount =
+    sample.length && sample.every((cell, index) => Number(lineOf(cell)) === index + 1);
+  return isCount ? [...common, "count"] : common;
+};

@@ -1,0 +1,118 @@
+/**
+ * The words of column titles, by the concept that they stand for, in English, German, French,
+ * Spanish and Arabic. Case, accents, plurals in -s and compounds need no entry of their own. Two
+ * words that mean something else together are written as one, as in "inservice".
+ */
+export const WORDS_BY_CONCEPT = {
+  item: `item product equipment equip appliance device asset machine tool article thing what system
+    fixture hardware instrument vehicle object gerät geräte artikel gegenstand anlage appareil
+    équipement objet produit matériel equipo aparato artículo producto جهاز عنصر معدات صنف`,
+  record: "record entry log inventory inventar",
+  name: "name bezeichnung désignation nom nombre اسم",
+  title: "title titel titre título",
+  description: "description desc summary particulars beschreibung libellé descripción وصف بيان",
+  notes: `note comment remark detail memo observation notiz notizen bemerkung bemerkungen remarque
+    commentaire nota observaciones comentario ملاحظات`,
+  category: "category class kategorie catégorie categoría فئة",
+  type: "type kind typ art tipo نوع",
+  brand:
+    "brand manufacturer make maker mfr mfg marke hersteller marque fabricant marca fabricante ماركة علامةتجارية شركةمصنعة",
+  model: "model modell modèle modelo طراز موديل",
+  serial: "serial ser sn vin serien série تسلسلي",
+  number: "number no nr num nummer numéro رقم",
+  id: "id uuid code ref reference tag barcode sku código رمز",
+  label: "label",
+  import: "import",
+  room: "room raum zimmer pièce habitación غرفة",
+  place: "location place area where standort emplacement lieu ubicación lugar موقع مكان",
+  folder: "folder",
+  unit: "unit وحدة",
+  apartment: "apartment apt flat suite wohnung logement vivienda شقة",
+
+  date: "date dt when time timestamp datum fecha تاريخ",
+  year: "year yr jahr jahre an année año سنة",
+  month: "month mo monat monate mois mes meses شهر",
+  day: "day tage jour día",
+  purchase: `purchase purchased purch bought buy acquired acquisition kauf gekauft anschaffung achat
+    acheté compra adquisición شراء`,
+  order: "order invoice receipt received delivery",
+  install: `install installed installation inservice commissioned einbau inbetriebnahme instalación
+    تركيب`,
+  manufacture: "manufacture manufactured made built bau herstellung fabrication fabricación صنع",
+  retire: "sold archived retired disposed disposal decommissioned verkauft vendu vendido",
+  deleted: "deleted",
+  status: "status estatus statut حالة",
+  precision: "precision",
+
+  price: "price preis prix precio سعر",
+  cost: "cost kosten coût coste costo تكلفة",
+  value: "value worth wert valeur valor قيمة",
+  amount: "amount amt betrag montant importe مبلغ",
+  rate: "rate fee charge tarif tarifa",
+  paid: "paid original bezahlt payé pagado",
+  sale: "sale selling sell retail list verkauf vente venta",
+  estimate: "estimate estimated est approx approximate estimé estimée estimado",
+  current: "current replacement market",
+  total: "total extended gesamt إجمالي",
+  each: "each ea per einzel unitaire unitario",
+  quantity: "quantity qty count anzahl menge stück quantité qté cantidad كمية عدد",
+  currency: "currency währung devise moneda عملة",
+  tax: "tax taxable taxed",
+  vendor: `vendor supplier retailer store seller shop merchant dealer händler lieferant vendeur
+    magasin fournisseur proveedor tienda بائع متجر مورد`,
+
+  warranty: "warranty warranties guarantee garantie garantía ضمان",
+  end: "end ending expire expiration expiry exp until till thru through bis ende ablauf fin vencimiento نهاية انتهاء",
+  start: "start begin beginn début inicio بداية",
+  length: "length period term duration dauer durée duración مدة",
+  lifetime: "lifetime",
+  provider: `provider technician tech contractor mechanic engineer who geber handwerker techniker
+    prestataire technicien técnico فني جهةضامنة`,
+
+  service: `service serviced servicing maintenance maint maintained repair visit tuneup wartung
+    entretien intervention servicio mantenimiento صيانة خدمة`,
+  task: "task action activity job tätigkeit leistung travaux tarea",
+  done: "done completed completion performed taken erledigt effectué réalisé realizado",
+  issue: "issue problem fault",
+  part: "part material",
+
+  customer: "customer cust client kunde kunden cliente عميل",
+  account: "account owner homeowner",
+  contact: "contact contactperson kontakt ansprechpartner contacto",
+  full: "full display formatted complete complet completo كامل",
+  first: "first given forename vorname prénom أول",
+  middle: "middle",
+  last: "last latest letzte dernier dernière último آخر",
+  surname: "surname family nachname famille apellido عائلة",
+  company:
+    "company business organization organisation org firm firma société entreprise empresa شركة",
+  email: "email mail courriel correo correoelectrónico بريدإلكتروني",
+  phone: "phone ph telephone tel telefon teléfono هاتف",
+  mobile: "mobile mob cell cellular whatsapp mobil handy portable móvil celular جوال",
+  address: "address addr adresse anschrift dirección domicilio عنوان",
+  street: "street straße hausnummer rue calle شارع",
+  line: "line",
+  city: "city town suburb locality ort stadt ville ciudad مدينة",
+  state: "state",
+  region: "region province prov county bundesland provincia منطقة",
+  postcode: "postcode zip postal pincode plz postleitzahl cp بريدي",
+  country: "country land pays país دولة",
+  site: "site property jobsite shipping ship physical",
+  billing: "billing bill mailing rechnung facturation",
+  home: "home house privat",
+  work: "work office arbeit trabajo عمل",
+  main: "main primary default standard",
+  other: "other alt alternate alternative secondary additional",
+
+  from: "from",
+  to: "to",
+  by: "by durch par por",
+  /** These give a title another meaning, or would be taken for misspellings of the above. */
+  unrelated: `next due scheduled planned needed created updated modified birth birthday fax pager
+    user assigned manager emergency spouse assistant ip mac web website contract series tags labels
+    labor labour fuel`,
+};
+
+/** Words that change no meaning. */
+export const STOP_WORDS = `the of on at in is was and or a s if any known optional required am der
+  des und de d du la le l del el y`;

@@ -1,0 +1,193 @@
+import Big from "big.js";
+import { buildPrecision } from "../../../utils/precision.js";
+import { splitWords } from "../../equipment/catalog/nameTerms.js";
+import { normalizeSerial } from "../../equipment/serials.js";
+import { currencyAt } from "../../properties/commands/workspaces.js";
+import { squash } from "../../search/search.js";
+import { anyText, checked, jsonBy, wordList, yesOrNo } from "../cells.js";
+import { pastDate } from "../dates.js";
+import { price, readQuantity } from "../prices.js";
+import { isRoomName } from "../rows/roomNames.js";
+import { readUnit } from "../units.js";
+import { warrantiesOf } from "../warranties.js";
+import { getAmount } from "./amounts.js";
+import { COMMON_READERS, COMMON_TITLES, PROPERTY } from "./commonFields.js";
+import {
+  fillBrandAndModel,
+  getItemName,
+  getKind,
+  getLastService,
+  ITEM_DATE_FIELDS,
+  ITEM_READERS,
+  ITEM_RULES,
+  ITEM_TITLES,
+  readKind,
+} from "./itemFields.js";
+import { ITEM_TRAITS, ITEM_TYPE } from "./recordTypes.js";
+
+const TITLES = {
+  ...ITEM_TITLES,
+  ...COMMON_TITLES,
+  name: "item name (description), name (description), item :text, title, item description",
+  category: "category (type main)",
+  type: "type",
+  serial: `${ITEM_TITLES.serial}, service id`,
+  room: "room (place number), place (current site home), folder (main), room|place * :text, * :room",
+  unitId: "unit label, unit|apartment (number id)",
+  purchaseDate: `${ITEM_TITLES.purchaseDate}, order date, date, * :date`,
+  manufactureDate: `${ITEM_TITLES.manufactureDate}, year :year`,
+  price: `purchase|paid price|cost|value|amount (each unit estimate), price|cost (each unit estimate value),
+    paid :number, value|price|cost (each unit estimate current) :number, amount|purchase :money,
+    * :currency`,
+  totalPrice: "total (price cost value amount purchase paid estimate current) :number",
+  quantity: "quantity (total)",
+  currency: "currency",
+  vendor: "vendor (purchase from), purchase from|place (vendor), purchase :text",
+  warrantyEnd: `${ITEM_TITLES.warrantyEnd}, end (date)`,
+  provider: `${ITEM_TITLES.provider}, provider`,
+  status: "status|state (current)",
+  retired: "retire :boolean",
+  retiredDate: "retire date, retire :date",
+  precision: "precision",
+  reference: "import id, item id|number (number), id (number), record number, item :code",
+};
+
+const RETIRED_STATUSES = wordList(`sold, archived, retired, disposed, disposed of, scrapped,
+  decommissioned, discarded, donated, recycled, written off, lost, stolen, verkauft, entsorgt,
+  ausgemustert, vendu, vendido, مباع`);
+
+/** A heading with one of these words groups by kind, and is no room. */
+const CATEGORY_WORDS = splitWords(`appliances electronics furniture tools equipment jewelry
+  jewellery clothing computers hvac plumbing electrical heating lighting fixtures systems items
+  misc miscellaneous other`);
+
+const getTraits = (values) => {
+  const traits = {};
+  for (const field of ITEM_TRAITS) traits[field] = values[field] ?? null;
+  return traits;
+};
+
+/** What a thing is worth only estimates what it cost. */
+const isValuation = ({ concepts }) =>
+  ["estimate", "current"].some((concept) => concepts.has(concept)) ||
+  (concepts.has("value") && !["purchase", "paid"].some((concept) => concepts.has(concept)));
+
+/** Returns what all of the row's pieces cost, which the user is asked to confirm. */
+const multiplyPrice = (row, amount, { ask }) => {
+  const { quantity, totalPrice } = row.values;
+  const { title, concepts } = row.getColumn("price");
+  const each = checked(ITEM_RULES.price, new Big(amount).times(quantity).toFixed(2));
+  const readings = { each, total: { value: amount } };
+  const isPerPiece = totalPrice || concepts.has("each") || concepts.has("unit");
+  const question = { key: "priceBasis", column: title, example: row.join(["price"]), readings };
+  const { value = null, error } = isPerPiece
+    ? each
+    : readings[ask({ ...question, answer: "each" })];
+  if (error) row.flag("price", error, "noted");
+  if (value !== amount) row.note("price");
+  return value;
+};
+
+/** Returns the `price` of the whole row, and its `precision`. */
+const getPrice = (row, context) => {
+  const { quantity = 1 } = row.values;
+  const field = row.values.price ? "price" : "totalPrice";
+  if (quantity !== 1) row.note("quantity");
+  if (field === "price") row.spare("totalPrice");
+  const amount = getAmount(row, field, context);
+  if (!amount) return {};
+  const column = row.getColumn(field);
+  return {
+    price: field === "price" && quantity > 1 ? multiplyPrice(row, amount, context) : amount,
+    precision: isValuation(column) ? "estimate" : row.getResult(column).precision,
+  };
+};
+
+const getRoom = ({ values, role: { heading, roomAbove } }, { ask }) => {
+  if (!values.room && roomAbove) {
+    const readings = { above: checked(ITEM_RULES.room, roomAbove), none: {} };
+    return readings[
+      ask({ key: "blankRoom", column: null, example: roomAbove, readings, answer: "above" })
+    ].value;
+  }
+  if (values.room || !heading) return values.room;
+  const isKind = readKind(heading).value?.type && !isRoomName(heading);
+  return isKind || splitWords(heading).some((word) => CATEGORY_WORDS.includes(word))
+    ? null
+    : heading;
+};
+
+/** An item that went on an unknown day is retired on the day of the import. */
+const getRetiredDate = (row, { today }) => {
+  const { retiredDate, retired, status } = row.values;
+  row.spare("status");
+  const isRetired = retired || (status && RETIRED_STATUSES.includes(squash(status)));
+  if (retiredDate > today) row.flag("retiredDate", "import_future_date", "noted");
+  return retiredDate <= today ? retiredDate : isRetired && today;
+};
+
+const flagRepeatedSerial = (row, { seenSerials }) => {
+  const serial = normalizeSerial(row.values.serial);
+  if (serial && seenSerials.has(serial)) row.flag("serial", "import_repeated_serial", "kept");
+  seenSerials.add(serial);
+};
+
+const toRecord = (row, context) => {
+  const name = getItemName(row, "name");
+  if (!name) return { fault: "import_no_name" };
+  if (!row.values.name) row.flag("name", "import_no_name", "named");
+  fillBrandAndModel(row);
+  flagRepeatedSerial(row, context);
+  row.note("vendor");
+  const { price = null, precision } = getPrice(row, context);
+  const retiredDate = getRetiredDate(row, context);
+  const record = {
+    ...getTraits(row.values),
+    ...{ name, price, room: getRoom(row, context) ?? null },
+    ...getKind(row, name, context.kindsByName),
+    precision:
+      row.values.precision ??
+      buildPrecision({ ...row.getPrecision(ITEM_DATE_FIELDS), price: price && precision }),
+    ...(retiredDate && { retiredDate }),
+    warranties: warrantiesOf(row, context),
+    ...getLastService(row, context),
+    ...row.source.parts,
+  };
+  return { record };
+};
+
+export const equipment = {
+  type: ITEM_TYPE,
+  place: PROPERTY,
+  loadPlace: async (db, propertyId) => ({
+    units: await db.find("units", { propertyId }),
+    currency: await currencyAt(db, propertyId),
+  }),
+  titles: TITLES,
+  neutralConcepts: ["item", "record", "name"],
+  nameFields: ["name"],
+  fallbackTitles: `description, type, item, unit :text, name|description * :text, item type (main) *,
+    category, * :equipment`,
+  hasRoomHeadings: true,
+  readers: {
+    name: anyText,
+    category: readKind,
+    type: readKind,
+    ...ITEM_READERS,
+    unitId: readUnit,
+    price,
+    totalPrice: price,
+    quantity: readQuantity,
+    currency: anyText,
+    vendor: anyText,
+    status: anyText,
+    retired: yesOrNo,
+    retiredDate: pastDate,
+    precision: jsonBy(ITEM_RULES.precision),
+    ...COMMON_READERS,
+  },
+  createContext: () => ({ kindsByName: new Map(), seenSerials: new Set() }),
+  toRecord,
+  likenesses: (record) => [getTraits(record)],
+  correctableTraits: ITEM_TRAITS,
+};

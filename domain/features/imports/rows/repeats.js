@@ -1,0 +1,35 @@
+import { notesRule } from "../../../schema/fieldTypes.js";
+import { groupBy, unique } from "../../../utils/lists.js";
+import { checked } from "../cells.js";
+
+/** Returns the first of `records` with the parts of all, and equal parts merged in turn. */
+const mergeRecords = (records, { parts }) => {
+  const merged = { ...records[0] };
+  for (const part of parts.filter(({ table }) => records.some((record) => record[table]))) {
+    const all = records.flatMap((record) => record[part.table] ?? []);
+    const groups = groupBy(all, (record) => part.getMergeKey(record) || record);
+    merged[part.table] = [...groups.values()].map((group) => mergeRecords(group, part));
+  }
+  return merged;
+};
+
+const mergeEntries = (entries, type) => {
+  const records = entries.map(({ record }) => record);
+  const lines = unique(records.flatMap((record) => record.notes?.split("\n") ?? []));
+  const { value: notes, error } = checked(notesRule, lines.join("\n"));
+  // Notes too long for one record are kept whole by keeping the rows apart.
+  return error ? entries : { ...entries[0], record: { ...mergeRecords(records, type), notes } };
+};
+
+/**
+ * A customer who stands on several rows is one customer with several sites. The first row stands
+ * for them all, so only a later one among `skippedRows` is left out here.
+ */
+export const mergeRepeats = (entries, { getRepeatKey, type }, skippedRows) => {
+  if (!getRepeatKey) return entries;
+  const getKey = (entry) => (!entry.exportedId && getRepeatKey(entry)) || entry;
+  return [...groupBy(entries, getKey).values()].flatMap(([first, ...others]) => {
+    const repeats = others.filter(({ row }) => !skippedRows.has(row));
+    return repeats.length ? mergeEntries([first, ...repeats], type) : first;
+  });
+};

@@ -1,0 +1,81 @@
+import { squash } from "../../search/search.js";
+import { isFilled, lineOf, wordList } from "../cells.js";
+import { parseTitle } from "../columns/concepts.js";
+import {
+  createHeadingFinder,
+  findFirstHeading,
+  findLoneCell,
+  MAX_HEADING_LENGTH,
+} from "./headings.js";
+import { isRoomName } from "./roomNames.js";
+
+const TOTAL_WORDS = String.raw`(?:(?:sub|sous|grand)[ -]?)?totals?|sum|(?:zwischen|gesamt)?summe|gesamt(?:wert)?|(?:ال)?(?:مجموع|إجمالي)`;
+const TOTAL = new RegExp(String.raw`(?<!\p{L})(?:${TOTAL_WORDS})(?!\p{L})`, "iu");
+const FIGURE = /^(\P{L}*|[A-Z]{3} |[A-Z]{1,2}\p{Sc})\p{Nd}|^-$/u;
+const REMARK = /^(\*+\s*\p{L}|(notes?|nb|source|hinweis|remarque|nota)\s*:)/iu;
+const FOLDER_TYPES = wordList("folder, location, room, ordner, dossier, carpeta, مجلد");
+
+/** A separator inside an unquoted text pushes the rest of its row into the wrong columns. */
+const isShifted = (cells, width) =>
+  cells.length > width &&
+  (cells.slice(width).some(isFilled) || cells.some((cell) => /^\s+"[^"]*$/.test(cell)));
+
+/** "Kitchen total" and "Total value" add up other rows. A "Total Gym" does not. */
+const isTotal = (cells, headings) => {
+  const labelCell = cells.find((cell) => typeof cell === "string" && TOTAL.test(cell));
+  if (!labelCell || labelCell.length > MAX_HEADING_LENGTH) return false;
+  const isBareLabel = !squash(labelCell.replace(TOTAL, ""));
+  if (isBareLabel && labelCell === cells.find(isFilled)) return true;
+  const isFigure = (cell) => FIGURE.test(lineOf(cell)) || isRoomName(lineOf(cell));
+  if (!cells.every((cell) => cell === labelCell || !isFilled(cell) || isFigure(cell))) return false;
+  const subject = lineOf(labelCell).split(TOTAL).at(-1);
+  return (
+    /^\s*([-–:(]|(for|of|all)\b)/i.test(subject) ||
+    !parseTitle(subject).unknownCount ||
+    isRoomName(subject) ||
+    headings.has(squash(subject))
+  );
+};
+
+/** True if the first column names each room once, as merged cells do in a CSV file. */
+const namesRoomsOnce = ({ rows }, [first]) => {
+  if (first?.field !== "room") return false;
+  const rooms = rows.map(({ cells }) => cells[first.index]).filter(isFilled);
+  return new Set(rooms).size === rooms.length;
+};
+
+/**
+ * Returns the role of each row of `table`: the code of the `fault` that keeps it from being a
+ * record, the `heading` that it stands under, and the `roomAbove` that a blank room may stand for.
+ * A row whose number is in `options.include` has no fault.
+ */
+export const listRowRoles = (table, columns, kind, options) => {
+  const includedRows = new Set(options.include);
+  const typeIndex = columns.find(({ field }) => field === "type")?.index;
+  const isFolder = (cell) => isFilled(cell) && FOLDER_TYPES.includes(squash(lineOf(cell)));
+  const findHeading = createHeadingFinder(table.rows, columns, kind);
+  const roomIndex = namesRoomsOnce(table, columns) ? columns[0].index : undefined;
+  const headings = new Set();
+
+  const classifyRow = (row, position, previous) => {
+    if (isShifted(row.cells, table.titles.length)) return { fault: "import_shifted_row" };
+    if (isTotal(row.cells, headings)) return { fault: "import_totals_row" };
+    if (isFolder(row.cells[typeIndex])) return { fault: "import_folder_row" };
+    const loneText = findLoneCell(row.cells)?.text;
+    if (loneText && REMARK.test(loneText)) return { fault: "import_remark_row" };
+    const followsBreak =
+      previous.fault === "import_totals_row" || row.number > table.rows[position - 1]?.number + 1;
+    const heading = findHeading(position, { hasSections: Boolean(previous.heading), followsBreak });
+    if (heading) return { fault: "import_heading_row", heading };
+    return { fault: loneText && row.isMergedAcross ? "import_remark_row" : null };
+  };
+
+  let role = { heading: findFirstHeading(table, options.sheet) };
+  return table.rows.map((row, position) => {
+    const { fault, heading } = includedRows.has(row.number) ? {} : classifyRow(row, position, role);
+    if (heading) headings.add(squash(heading));
+    const roomAbove = fault ? undefined : lineOf(row.cells[roomIndex]) || role.roomAbove;
+    role = { fault, heading: heading ?? role.heading, roomAbove };
+    return role;
+  });
+};
