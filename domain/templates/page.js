@@ -28,6 +28,8 @@ const SHARED_STYLES = html`<style>
     -webkit-print-color-adjust: exact;
   }
   body {
+    /* On Letter, the page's fractional width would clip a card's right border. */
+    padding-right: 0.75pt;
     color: ${LIGHT.text};
     font:
       9.5pt/1.45 "Noto Sans",

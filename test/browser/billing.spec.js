@@ -38,20 +38,20 @@ test("a firm sets its taxes and number, then prices, discounts and is paid offli
   await person.tap("Add discount");
   await person.fill({ "Or per cent": "10" });
   await person.tap("Save");
-  await person.sees("GST 5% on $20.00");
+  await person.sees("GST 5% on $27.00");
   await person.tap("Add deposit");
   await person.fill({ Amount: "40" });
   await person.tap("Save");
   await person.tap("Sign and invoice");
-  await person.sees("Sign for $92.40");
+  await person.sees("Sign for $93.24");
   await signOnPad(person);
-  await person.sees("$52.40 owed");
+  await person.sees("$53.24 owed");
   for (const name of ["Mark paid", "Save"]) await person.tap(name);
   await person.sees("Nothing owed");
 
   await person.setOffline(false);
   await person.sees("INV-1042");
-  expect(await admin.list("/invoices")).toMatchObject([{ paidAmount: "92.40", paidDate: day(0) }]);
+  expect(await admin.list("/invoices")).toMatchObject([{ paidAmount: "93.24", paidDate: day(0) }]);
 });
 
 test("Home shows who owes, mails a reminder and takes payments, which reach the CSV", async ({
@@ -77,7 +77,7 @@ test("Home shows who owes, mails a reminder and takes payments, which reach the 
   await person.sees("That is more than the 33.00 still owed.");
   await person.fill({ Amount: "13" });
   await person.tap("Save");
-  await person.sees("$20.00 owed · INV-0001");
+  await person.sees("$20.00 · INV-0001");
 
   await person.openTab("More");
   await person.tap("For your accountant");

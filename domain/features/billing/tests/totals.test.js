@@ -1,6 +1,7 @@
 import { signedAmount } from "../../../schema/fieldRules.js";
 import { digestOfText } from "../../../utils/digest.js";
 import { describeCharges, digestOf, sharesOf, totalsOf } from "../../business/invoice.js";
+import { splitDiscount } from "../discounts.js";
 import { getPeriodDates } from "../periods.js";
 import { listTotalRows } from "../totalRows.js";
 
@@ -59,6 +60,20 @@ describe("two named taxes", () => {
       expect(totalsOf({ taxRate: QUEBEC.taxRate, lines }).total).toBe(total);
     },
   );
+});
+
+test.each([
+  ["taxed", [taxed("100.00")], [{ unitPrice: "10.00", taxable: true }]],
+  [
+    "partly taxed",
+    [taxed("33.33"), untaxed("66.67")],
+    [
+      { unitPrice: "3.33", taxable: true },
+      { unitPrice: "6.67", taxable: false },
+    ],
+  ],
+])("a discount on all of a %s job is taxed as the job is", (_, lines, expected) => {
+  expect(splitDiscount("10.00", lines)).toEqual(expected);
 });
 
 describe("an item's share of the total", () => {

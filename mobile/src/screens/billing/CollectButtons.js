@@ -10,7 +10,7 @@ import { useToday } from "../../hooks/useToday";
 import { selectLastReminder } from "../../selectors/billing";
 import { NewPaymentSheet } from "./PaymentSheet";
 
-function RemindButton({ invoice, ...props }) {
+function RemindButton({ invoice, ActionButton }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
@@ -31,30 +31,33 @@ function RemindButton({ invoice, ...props }) {
     await client.run("sendPaymentReminder", { id: invoice.id });
     return toast(t("unpaid.reminderQueued", { email }));
   };
-  return (
-    <Button icon="email-outline" label={t("unpaid.remind")} onPress={sendReminder} {...props} />
-  );
+  return <ActionButton icon="email-outline" label={t("unpaid.remind")} onPress={sendReminder} />;
 }
 
-/** Remind and Mark paid. The props are those of `NewPaymentSheet`. */
-export default function CollectButtons(target) {
+/** Remind and Mark paid, each an `ActionButton`. The other props go to `NewPaymentSheet`. */
+export default function CollectButtons({ ActionButton, ...target }) {
   const { t } = useTranslation();
   const [isPaying, setIsPaying] = useState(false);
-  const look = { grow: true, kind: "tonal", size: "small" };
   return (
     <>
-      <Inline style={styles.buttons}>
-        {target.invoice && <RemindButton invoice={target.invoice} {...look} />}
-        <Button
-          icon="check"
-          label={t("payment.markPaid")}
-          onPress={() => setIsPaying(true)}
-          {...look}
-        />
-      </Inline>
+      {target.invoice && <RemindButton invoice={target.invoice} ActionButton={ActionButton} />}
+      <ActionButton icon="check" label={t("payment.markPaid")} onPress={() => setIsPaying(true)} />
       {isPaying && <NewPaymentSheet {...target} onClose={() => setIsPaying(false)} />}
     </>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { paddingHorizontal: 10, paddingBottom: 10 } });
+function WideButton(props) {
+  return <Button grow kind="tonal" size="small" {...props} />;
+}
+
+/** The same buttons, across the foot of a card. */
+export function CollectButtonRow(target) {
+  return (
+    <Inline style={styles.row}>
+      <CollectButtons {...target} ActionButton={WideButton} />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: 10, paddingBottom: 10 } });

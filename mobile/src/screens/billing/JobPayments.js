@@ -4,7 +4,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row, SyncMark } from "../../components/Common";
 import { useFormat } from "../../hooks/useFormat";
-import CollectButtons from "./CollectButtons";
+import { CollectButtonRow } from "./CollectButtons";
 import InvoiceState from "./InvoiceState";
 import { EditPaymentSheet } from "./PaymentSheet";
 
@@ -46,7 +46,7 @@ function BalanceRow({ invoice, balance, currency }) {
   };
   return (
     <Row icon="receipt-text-outline" title={getTitle()}>
-      {invoice && <InvoiceState invoice={invoice} />}
+      {invoice && <InvoiceState invoice={invoice} showsFailureReason />}
     </Row>
   );
 }
@@ -65,7 +65,7 @@ export default function JobPayments({ file: { job, invoices, payments } }) {
         <PaymentRow key={payment.id} payment={payment} job={job} />
       ))}
       {isInvoiced && !job.archived && Number(balance) > 0 && (
-        <CollectButtons jobId={job.id} {...target} />
+        <CollectButtonRow jobId={job.id} {...target} />
       )}
     </Card>
   );

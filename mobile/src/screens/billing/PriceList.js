@@ -52,17 +52,23 @@ function PriceList({ row: business }) {
     label: t("priceList.add"),
     onPress: () => navigation.navigate("PriceEditor", { businessId: business.id }),
   };
+  const importSheet = canEdit && {
+    icon: "table-arrow-down",
+    label: t("priceList.import"),
+    onPress: () => navigation.navigate("PriceImport", { id: business.id }),
+  };
   const empty = hasPrices
     ? { icon: "magnify", title: t("search.nothing") }
     : {
         icon: "tag-multiple-outline",
         title: t("priceList.empty"),
         message: t("priceList.emptyHelp"),
-        actions: [add],
+        actions: [add, importSheet],
       };
   return (
     <ListScreen
       title={t("priceList.title")}
+      actions={[hasPrices && importSheet]}
       header={
         hasPrices && <SearchBox label={t("priceList.search")} value={query} onChange={setQuery} />
       }

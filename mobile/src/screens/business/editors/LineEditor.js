@@ -1,3 +1,4 @@
+import { splitDiscount } from "@tendbook/domain/features/billing/discounts.js";
 import { isTaxedByDefault } from "@tendbook/domain/features/billing/taxes.js";
 import { isDiscount } from "@tendbook/domain/features/business/invoice.js";
 import { isSigned } from "@tendbook/domain/features/business/jobStatus.js";
@@ -67,6 +68,14 @@ const toLineInput = ({ percent, ...values }, isDiscountForm) =>
     ? { ...values, unitPrice: `-${splitSign(values.unitPrice).magnitude}` }
     : values;
 
+/** A percentage that comes off before tax becomes two lines on a job that is only partly taxed. */
+const listNewLines = (values, lines) =>
+  values.percent && values.taxable && Number(values.unitPrice) > 0
+    ? splitDiscount(values.unitPrice, lines).map((part) => ({ ...values, ...part }))
+    : [values];
+
+const selectLines = (view, jobId) => view.find("jobLines", { jobId });
+
 /** Edits `line`, or adds one: the listed price `priceId`, or a blank one of `kind` or a "discount". */
 function LineEditor({ job, row: line, params: { kind, priceId } }) {
   const { t } = useTranslation();
@@ -75,6 +84,7 @@ function LineEditor({ job, row: line, params: { kind, priceId } }) {
   const business = useRow("businesses", job.businessId);
   const price = useRow("linePrices", priceId);
   const items = useRecords(selectJobItems, job);
+  const lines = useRecords(selectLines, job.id);
   const isDiscountForm = line ? isDiscount(line) && line.quantity === "1" : kind === "discount";
   const discount = line
     ? { ...line, unitPrice: splitSign(line.unitPrice).magnitude }
@@ -95,7 +105,13 @@ function LineEditor({ job, row: line, params: { kind, priceId } }) {
   };
   const adding = {
     title: t(isDiscountForm ? "discount.add" : "line.add"),
-    onSave: (values) => client.run("addJobLine", { ...toInput(values), jobId: job.id }),
+    onSave: (values) =>
+      client.runAll(
+        listNewLines(values, lines).map((newLine) => ({
+          name: "addJobLine",
+          input: { ...toInput(newLine), jobId: job.id },
+        })),
+      ),
   };
   const owners = [
     { value: "", label: t("line.wholeJob") },
@@ -107,7 +123,7 @@ function LineEditor({ job, row: line, params: { kind, priceId } }) {
       {isSigned(job) && <Notice tone="warning" message={t("line.signedWarning")} />}
       <Card>
         {isDiscountForm ? (
-          <DiscountFields job={job} isNew={!line} />
+          <DiscountFields job={job} lines={lines} isNew={!line} />
         ) : (
           <ChargeFields job={job} business={business} isBlank={!line && !price} />
         )}
