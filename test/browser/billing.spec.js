@@ -9,7 +9,7 @@ test("a firm sets its taxes and number, then prices, discounts and is paid offli
   server,
   person,
 }) => {
-  const { admin, business, jobAt } = await newFirm(server, { customer: { email: null } });
+  const { admin, jobAt } = await newFirm(server, { customer: { email: null } });
   const job = await jobAt("in_progress");
   await person.signIn(admin.user.email);
   await person.tap("Edit profile");
