@@ -26,6 +26,7 @@ import quotesRoutes from "./quotesRoutes.js";
 import remindersRoutes from "./remindersRoutes.js";
 import rentalsRoutes from "./rentalsRoutes.js";
 import reportsRoutes from "./reportsRoutes.js";
+import searchRoutes from "./searchRoutes.js";
 import sharingRoutes from "./sharingRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 import trashRoutes from "./trashRoutes.js";
@@ -64,6 +65,7 @@ export const ROUTES_FOR_USERS = [
   remindersRoutes,
   rentalsRoutes,
   reportsRoutes,
+  searchRoutes,
   sharingRoutes,
   trashRoutes,
   visitsRoutes,

@@ -1,4 +1,5 @@
 import { MESSAGES } from "@tendbook/domain/errors/messages.js";
+import { TRADE_NAMES } from "@tendbook/domain/features/contacts/tradeNames.js";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import ar from "./locales/ar";
@@ -17,5 +18,7 @@ i18n.init({
 
 // A language's files are merged, so any of them can add to `errors` or `commands`.
 for (const [language, bundles] of Object.entries({ en, ar })) {
-  for (const bundle of bundles) i18n.addResourceBundle(language, "translation", bundle, true);
+  for (const bundle of [...bundles, { contact: { trades: TRADE_NAMES[language] } }]) {
+    i18n.addResourceBundle(language, "translation", bundle, true);
+  }
 }

@@ -77,7 +77,7 @@ test("check 2: a heater installed three years ago shows its age and is found", a
 
   await pressButton("Back");
   await pressButton("Search");
-  await typeText("Name, brand, model, serial", "garage");
+  await typeText("Name, model, size or error code", "garage");
   await expectText("Garage heater");
   await waitFor(() => expect(screen.queryByText("Furnace")).toBeNull());
 });

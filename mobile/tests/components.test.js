@@ -25,7 +25,7 @@ test("a toast is placed above the open keyboard", async () => {
   useKeyboardState.mockImplementation((select) =>
     select({ isVisible: true, height: keyboardHeight }),
   );
-  fireEvent.changeText(screen.getByPlaceholderText("Name, brand, model, serial"), "rg240");
+  fireEvent.changeText(screen.getByPlaceholderText("Name, model, size or error code"), "rg240");
   fireEvent.press(await screen.findByLabelText("Copy RG240T6-1NAWW"));
   await screen.findByText("Copied");
   const [container] = screen.UNSAFE_getByType(Toast).children;

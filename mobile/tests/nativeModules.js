@@ -42,7 +42,7 @@ jest.mock("expo-audio", () => ({
   useAudioPlayer: () => ({}),
   useAudioPlayerStatus: () => ({ playing: false }),
 }));
-jest.mock("expo-intent-launcher", () => ({ startActivityAsync: jest.fn(async () => ({})) }));
+jest.mock("expo/dom/internal", () => ({ WebView: "DomComponent" }));
 jest.mock("expo-camera", () => {
   const grantPermission = async () => ({ granted: true });
   return {

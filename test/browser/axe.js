@@ -5,7 +5,7 @@ export const findSeriousViolations = async (page) => {
   if (!(await page.evaluate(() => "axe" in window))) await page.evaluate(axe.source);
   const violations = await page.evaluate(async () => {
     // Every rule still runs; axe only skips describing the nodes that pass.
-    const results = await window.axe.run({ exclude: ["iframe"] }, { resultTypes: ["violations"] });
+    const results = await window.axe.run({ resultTypes: ["violations"] });
     return results.violations;
   });
   return violations

@@ -25,7 +25,7 @@ test("a PDF's text is rendered in a phone's browser, even offline", async ({ per
   await person.setOffline(true);
   await addAndOpenManual(person, makePdf("Installation guide"));
   await person.tap("Zoom in");
-  const canvas = person.byRole("img", "Page 1").locator("canvas");
+  const canvas = person.byRole("group", "Page 1").locator("canvas");
   await expect.poll(() => canvas.evaluate(countBlackPixels)).toBeGreaterThan(0);
 });
 

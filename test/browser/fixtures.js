@@ -9,8 +9,7 @@ export { expect };
 
 const WEB_ROOT = fileURLToPath(new URL("../../mobile/dist/web", import.meta.url));
 
-// chrome and chrome-extension are the browser's own PDF viewer.
-const LOCAL = /^(blob:|data:|chrome(-extension)?:|http:\/\/127\.0\.0\.1[:/])/;
+const LOCAL = /^(blob:|data:|http:\/\/127\.0\.0\.1[:/])/;
 
 /** The date so many days from today, in the browser's time zone. */
 export const day = (offset) => plusDays(dateIn(Date.now(), "UTC"), offset);

@@ -29,6 +29,7 @@ export const createDisk = () => {
     has: async (name) => blobs.has(name),
     put: async (name, { bytes }) => void blobs.set(name, new Blob([bytes])),
     remove: async (name) => void blobs.delete(name),
+    readText: async (name) => blobs.get(name)?.text() ?? null,
     formPart: async ({ key }) => blobs.get(key),
   };
   return disk;

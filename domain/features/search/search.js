@@ -1,34 +1,10 @@
-import { asciiDigits } from "../../utils/numbers.js";
+import { normalizeLines } from "./normalize.js";
+import { parseQuery } from "./query.js";
+import { tokenize } from "./tokens.js";
 
-const UNMARKED = {
-  ß: "ss",
-  ø: "o",
-  ł: "l",
-  đ: "d",
-  æ: "ae",
-  œ: "oe",
-  ı: "i",
-  ς: "σ",
-  ة: "ه",
-  ى: "ي",
-};
-const UNMARKED_LETTER = new RegExp(`[${Object.keys(UNMARKED).join("")}]`, "g");
+export { squash } from "./normalize.js";
 
-const normalizeUnicodeLines = (text) =>
-  asciiDigits(text)
-    .normalize("NFKD")
-    .toLowerCase()
-    .replace(UNMARKED_LETTER, (letter) => UNMARKED[letter])
-    .replace(/[^\p{L}\p{N}\n\0]+/gu, "");
-
-/** Keeps only letters, digits, line feeds and NULs, and removes case and accents. */
-const normalizeLines = (text) =>
-  /[^ -~\n\0]/.test(text)
-    ? normalizeUnicodeLines(text)
-    : text.toLowerCase().replace(/[^a-z0-9\n\0]+/g, "");
-
-/** Letters and digits alone, without case or accents: "RG240T6-1" becomes "rg240t61". */
-export const squash = (text) => normalizeLines(text).replace(/[\n\0]/g, "");
+// Records are short and change often, so they are scanned. Pages have an index: see pageIndex.js.
 
 /** Returns a 30-bit Bloom filter of the characters in `text`. */
 const computeCharacterMask = (text) => {
@@ -37,72 +13,156 @@ const computeCharacterMask = (text) => {
   return mask;
 };
 
-const joinFields = (fields) => `\n${fields.filter(Boolean).join("\n")}\n`;
+const ALL_CHARACTERS = -1;
 
-/** Normalizes each value's fields once, one per line, so that each keystroke is a plain scan. */
+const joinNames = (fields) =>
+  `\n${fields.filter((field) => field && typeof field === "string").join("\n")}\n`;
+
+const joinProseKeys = (fields) => {
+  let keys = "";
+  for (const field of fields) {
+    if (field?.prose) for (const { key } of tokenize(field.prose)) keys += ` ${key}`;
+  }
+  return keys && `${keys} `;
+};
+
+/**
+ * Normalizes the fields of each value once, so that each keystroke is a plain scan. A field that is
+ * a string, such as a name or a serial, is found by any part. `{ prose }` is found by its words.
+ */
 export const createSearchEntries = (values, getFields) => {
+  const fieldLists = values.map((value) => getFields(value));
   // One long text normalizes twice as fast as many short ones. No stored text contains a NUL.
-  const joinedText = values.map((value) => joinFields(getFields(value))).join("\0");
-  const texts = normalizeLines(joinedText).split("\0");
+  const names = normalizeLines(fieldLists.map(joinNames).join("\0")).split("\0");
   return values.map((value, index) => {
-    const text = texts[index];
-    return { value, text, mask: computeCharacterMask(text) };
+    const keys = joinProseKeys(fieldLists[index]);
+    // Prose can match by a synonym, which need not share a character with the query.
+    const mask = keys ? ALL_CHARACTERS : computeCharacterMask(names[index]);
+    return { value, names: names[index], keys, mask };
   });
 };
 
 /** Matches `text` with O and 0, or I, L and 1, interchanged: they are misread on labels. */
-const createLookalikePattern = (text) =>
-  new RegExp(text.replace(/[o0]/g, "[o0]").replace(/[il1]/g, "[il1]"));
-
-const createTerm = (text) => ({
-  text,
-  fieldPrefix: `\n${text}`,
-  wholeField: `\n${text}\n`,
+export const createLookalikePattern = (text) =>
   // The look-alikes of a short or all-letter term would match nearly every entry.
-  lookalikePattern: text.length > 3 && /\d/.test(text) ? createLookalikePattern(text) : null,
+  text.length > 3 && /\d/.test(text)
+    ? new RegExp(text.replace(/[o0]/g, "[o0]").replace(/[il1]/g, "[il1]"))
+    : null;
+
+/** Returns the part of a term that its other forms share: "batter" for "batteries". */
+export const getRoot = ({ text, variants }) => {
+  const root = variants[0]?.key.replace(/i$/, "");
+  return root?.length > 2 && text.includes(root) ? root : text;
+};
+
+const createPatterns = (term) => ({
+  text: term.text,
+  root: getRoot(term),
+  namePrefix: `\n${term.text}`,
+  wholeName: `\n${term.text}\n`,
+  keyPrefix: ` ${term.text}`,
+  wholeKeys: term.variants.map(({ key }) => ` ${key} `),
+  lookalike: createLookalikePattern(term.text),
 });
 
-const [WHOLE_FIELD, FIELD_PREFIX, SUBSTRING, LOOKALIKE, NO_MATCH] = [0, 1, 2, 3, 4];
+const [WHOLE_NAME, NAME_PREFIX, SUBSTRING, WORD, WORD_PREFIX] = [0, 1, 2, 3, 4];
+/** The rank of a synonym, a look-alike, or another form of a name. */
+export const SIMILAR = 5;
+const NO_MATCH = 6;
 
-const rankTerm = (text, term) => {
-  if (!text.includes(term.text)) return term.lookalikePattern?.test(text) ? LOOKALIKE : NO_MATCH;
-  if (!text.includes(term.fieldPrefix)) return SUBSTRING;
-  return text.includes(term.wholeField) ? WHOLE_FIELD : FIELD_PREFIX;
+const rankProse = (keys, { wholeKeys, keyPrefix }) => {
+  if (wholeKeys.length > 0 && keys.includes(wholeKeys[0])) return WORD;
+  if (keys.includes(keyPrefix)) return WORD_PREFIX;
+  return wholeKeys.some((key) => keys.includes(key)) ? SIMILAR : NO_MATCH;
 };
 
-const rankText = (text, terms, phrase) => {
-  let rank = WHOLE_FIELD;
-  for (const term of terms) {
-    rank = Math.max(rank, rankTerm(text, term));
-    if (rank === NO_MATCH) return rank;
+const rankTerm = ({ names, keys }, patterns) => {
+  const { text, root, lookalike } = patterns;
+  if (names.includes(text)) {
+    if (!names.includes(patterns.namePrefix)) return SUBSTRING;
+    return names.includes(patterns.wholeName) ? WHOLE_NAME : NAME_PREFIX;
   }
-  return terms.length > 1 ? Math.min(rank, rankTerm(text, phrase)) : rank;
+  const rank = keys ? rankProse(keys, patterns) : NO_MATCH;
+  if (rank !== NO_MATCH) return rank;
+  return (root !== text && names.includes(root)) || lookalike?.test(names) ? SIMILAR : NO_MATCH;
 };
 
-/** A record may have "&" or "+" for these, and no symbol is indexed. */
-const CONJUNCTIONS = ["and", "و"];
-
-const splitQuery = (query) => {
-  const words = query.split(/\s+/).map(squash).filter(Boolean);
-  return words.filter((word, index) => index === 0 || !CONJUNCTIONS.includes(word));
+/** Returns the worst rank of the `required` terms in `entry`. */
+const rankAlone = (entry, required) => {
+  let rank = WHOLE_NAME;
+  for (const patterns of required) {
+    rank = Math.max(rank, rankTerm(entry, patterns));
+    if (rank === NO_MATCH) break;
+  }
+  return rank;
 };
 
-/** Returns the values of the `entries` that contain every word of `query`, in one array a rank. */
-export const rankEntries = (entries, query) => {
-  const words = splitQuery(query);
-  if (!words.length) return [];
-  const terms = words.map(createTerm);
-  const phrase = createTerm(words.join(""));
-  const valuesByRank = [[], [], [], []];
+const createRanker = (required) => {
   // Rules out most entries without reading their text. Look-alike characters are not required.
-  const requiredMask = computeCharacterMask(phrase.text.replace(/[o0il1]/g, ""));
-  for (const { text, value, mask } of entries) {
-    if ((mask & requiredMask) !== requiredMask) continue;
-    const rank = rankText(text, terms, phrase);
-    if (rank !== NO_MATCH) valuesByRank[rank].push(value);
+  const characters = required.map(({ root }) => root.replace(/[o0il1]/g, "")).join("");
+  const mask = computeCharacterMask(characters);
+  return (entry) => ((entry.mask & mask) === mask ? rankAlone(entry, required) : NO_MATCH);
+};
+
+/** Like `createRanker`, but a term can also be in the entry's parent. */
+const createChildRanker = (required, { ranksById, getId, needsOwnTerm }) => {
+  const rankEntry = createRanker(required);
+  return (entry) => {
+    const parentRanks = ranksById.get(getId(entry.value));
+    if (!parentRanks) return rankEntry(entry);
+    let [worstRank, bestOwnRank] = [WHOLE_NAME, NO_MATCH];
+    for (let index = 0; index < required.length; index++) {
+      const ownRank = rankTerm(entry, required[index]);
+      worstRank = Math.max(worstRank, Math.min(ownRank, parentRanks[index]));
+      bestOwnRank = Math.min(bestOwnRank, ownRank);
+    }
+    return needsOwnTerm ? Math.max(worstRank, bestOwnRank) : worstRank;
+  };
+};
+
+const listRequiredPatterns = ({ terms }) =>
+  terms.filter(({ isRequired }) => isRequired).map(createPatterns);
+
+/** Maps the id of each of the `entries` that has a required term of `query` to its rank for each. */
+export const rankParents = (entries, query) => {
+  const rankers = listRequiredPatterns(query).map((patterns) => createRanker([patterns]));
+  const ranksById = new Map();
+  for (const entry of entries) {
+    const ranks = rankers.map((rankEntry) => rankEntry(entry));
+    if (ranks.some((rank) => rank !== NO_MATCH)) ranksById.set(entry.value.id, ranks);
+  }
+  return ranksById;
+};
+
+/**
+ * Returns the values of the `entries` that have every required term of a parsed `query`, in one
+ * array a rank. With `parents`, "furnace filter" finds the furnace's "Filter": `ranksById` is from
+ * `rankParents`, `getId(value)` names a value's parent, and `needsOwnTerm` leaves out a value that
+ * only its parent matches.
+ */
+export const rankEntries = (entries, query, parents) => {
+  const valuesByRank = Array.from({ length: NO_MATCH }, () => []);
+  const required = listRequiredPatterns(query);
+  if (!required.length) return valuesByRank;
+  const rankEntry = parents?.ranksById?.size
+    ? createChildRanker(required, parents)
+    : createRanker(required);
+  const phrase =
+    query.phrase !== required[0].text && createPatterns({ text: query.phrase, variants: [] });
+  const negations = query.terms.filter(({ isNegated }) => isNegated).map(createPatterns);
+
+  for (const entry of entries) {
+    let rank = rankEntry(entry);
+    if (rank === NO_MATCH) continue;
+    if (phrase) rank = Math.min(rank, rankTerm(entry, phrase));
+    for (const patterns of negations) {
+      if (rankProse(entry.keys, patterns) !== NO_MATCH) rank = Math.min(rank, SUBSTRING);
+    }
+    valuesByRank[rank].push(entry.value);
   }
   return valuesByRank;
 };
 
-/** Like `rankEntries`, but returns one array, best match first. */
-export const searchEntries = (entries, query) => [].concat(...rankEntries(entries, query));
+/** Returns the values of the `entries` that match the typed `text`, best first. */
+export const searchEntries = (entries, text) =>
+  [].concat(...rankEntries(entries, parseQuery(text)));

@@ -53,6 +53,7 @@ function SyncLoop() {
   const isAppOutdated = useSyncStatus(({ errorCode }) => errorCode === "app_outdated");
 
   useEffect(() => keepInSync(client), [client]);
+  useEffect(() => client.status.onSynced(client.texts.download), [client]);
   // A sync loads every row, which must not compete with drawing the first screen.
   useEffect(() => {
     if (isLoaded) client.sync().then(client.tidy);

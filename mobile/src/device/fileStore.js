@@ -5,7 +5,7 @@ import { Directory, File, Paths } from "expo-file-system";
 // iOS takes a picture with no extension for one of the app's own assets.
 const PLAIN = ".bin";
 
-/** One user's files. A `content` is `{ bytes }`, or `{ uri }` for a file that a picker made. */
+/** One user's files. A `content` is `{ bytes }`, which may be a string, or a picked file's `{ uri }`. */
 export const createFileStore = (userId) => {
   const folder = new Directory(Paths.document, "files", userId);
   const fileOf = (name) => new File(folder, name.includes(".") ? name : name + PLAIN);
@@ -23,6 +23,7 @@ export const createFileStore = (userId) => {
       await partial.move(fileOf(name), { overwrite: true });
     },
     remove: async (name) => fileOf(name).delete(),
+    readText: async (name) => (fileOf(name).exists ? fileOf(name).text() : null),
     uriOf: async (name) => fileOf(name).uri,
     formPart: async ({ key, name, mime }) => ({ uri: fileOf(key).uri, name, type: mime }),
   };

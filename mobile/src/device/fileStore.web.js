@@ -3,7 +3,7 @@ import { FILE_HEAD_BYTES } from "@tendbook/domain/features/media/files.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { createStore, del, get, keys, set } from "idb-keyval";
 
-/** One user's files. A `content` is `{ bytes, mime }`, where `bytes` may be a Blob. */
+/** One user's files. A `content` is `{ bytes, mime }`, where `bytes` may be a Blob or a string. */
 export const createFileStore = (userId) => {
   const store = createStore(`tendbook-files-${userId}`, "files");
   const addresses = new Map();
@@ -24,6 +24,7 @@ export const createFileStore = (userId) => {
       addresses.delete(name);
       await del(name, store);
     },
+    readText: async (name) => (await get(name, store))?.text() ?? null,
     uriOf: (name) =>
       entryOf(addresses, name, async () => URL.createObjectURL(await get(name, store))),
     formPart: ({ key }) => get(key, store),

@@ -1,6 +1,8 @@
 import { createSearchEntries, searchEntries } from "@tendbook/domain/features/search/search.js";
+import { getFieldReader } from "@tendbook/domain/features/search/sources.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useEffect, useMemo } from "react";
+import { getI18n } from "react-i18next";
 
 /** Small enough that indexing one chunk does not delay a tap. */
 const ROWS_PER_CHUNK = 500;
@@ -10,14 +12,20 @@ const cachesByGetter = new WeakMap();
 
 const getCache = (getFields) => entryOf(cachesByGetter, getFields, () => new WeakMap());
 
-/** Returns the search entries of `rows`, after indexing at least the first `count`. */
-export const indexRows = (rows, getFields, count = rows.length) => {
+/** Returns the `getFields` by which every search reads a row of `table`. */
+export const getSearchFields = (table) => getFieldReader(table, getI18n().language);
+
+/** Returns the search entries of the first `rows`, after indexing up to `maxCount` more of them. */
+export const indexRows = (rows, getFields, maxCount = Infinity) => {
   const cache = getCache(getFields);
   const entries = entryOf(cache, rows, () => []);
-  const addedRows = rows.slice(entries.length, count);
-  const uncachedRows = addedRows.filter((row) => !cache.has(row));
+  const uncachedRows = [];
+  let end = entries.length;
+  for (; end < rows.length && uncachedRows.length < maxCount; end++) {
+    if (!cache.has(rows[end])) uncachedRows.push(rows[end]);
+  }
   for (const entry of createSearchEntries(uncachedRows, getFields)) cache.set(entry.value, entry);
-  for (const row of addedRows) entries.push(cache.get(row));
+  for (const row of rows.slice(entries.length, end)) entries.push(cache.get(row));
   return entries;
 };
 
@@ -29,13 +37,12 @@ export const searchRows = (rows, query, getFields) =>
 const scheduleIdleTask = globalThis.requestIdleCallback ?? setTimeout;
 
 /** Indexes `rows` in idle time, ahead of the first keystroke. Returns a cancel function. */
-export const indexInBackground = (rows, getFields) => {
-  let indexedCount = 0;
+export const indexInBackground = (rows, getFields, onDone) => {
   let isCancelled = false;
   const indexNextChunk = (deadline) => {
-    if (isCancelled || indexedCount >= rows.length) return;
-    indexedCount = indexRows(rows, getFields, indexedCount + ROWS_PER_CHUNK).length;
-    if (deadline?.timeRemaining() > 0) indexNextChunk(deadline);
+    if (isCancelled) return;
+    if (indexRows(rows, getFields, ROWS_PER_CHUNK).length === rows.length) onDone?.();
+    else if (deadline?.timeRemaining() > 0) indexNextChunk(deadline);
     else scheduleIdleTask(indexNextChunk);
   };
   scheduleIdleTask(indexNextChunk);

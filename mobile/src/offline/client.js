@@ -1,6 +1,7 @@
 import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
 import { createBackoff } from "./backoff.js";
+import { createDocumentTexts } from "./documentTexts.js";
 import { createEntry } from "./entries.js";
 import { NewerFormatError } from "./formatVersion.js";
 import { createLocalState } from "./localState.js";
@@ -30,6 +31,8 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
   const sender = createSender({ outbox, records, uploader, backoff, change, reportError });
   const syncRound = createSyncRound({ api, storage, cache, outbox, sender, files, change, now });
   const repairs = createRepairs({ outbox, records, files, change });
+  const { view } = records;
+  const texts = createDocumentTexts({ fileStore, api, view, change, reportError, now });
 
   const { run: sync } = coalesced(async () => {
     if (state.isClosed() || status.get().connection === "signedOut") return;
@@ -71,7 +74,8 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
 
   return {
     user,
-    view: records.view,
+    view,
+    texts,
     status,
     sync,
     close,

@@ -28,7 +28,8 @@ export const createFileKeeper = ({ fileStore, api, outbox, localRows, view }) =>
     await Promise.all([outbox.load(), localRows.load()]);
     const kept = new Set([...keys, ...keysIn(outbox.all()), ...localRows.fileKeys()]);
     for (const name of await fileStore.names()) {
-      if (!kept.has(name.replace(THUMBNAIL, ""))) await fileStore.remove(name);
+      // A thumbnail, a text and an index have the key of their file, and an extension.
+      if (!kept.has(name.split(".")[0])) await fileStore.remove(name);
     }
   };
 

@@ -70,8 +70,9 @@ import visits from "./visits";
  *   `workspaceList`.
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
  *   With `getTypeLabelKey(row)`, the kind can be filtered by type.
- * - `searchSources`: `{ key, select(view), textOf(row), Row, screen }`, and `getId(row)` if the
- *   screen is another record's.
+ * - `searchSources`: `{ table, Row, screen }`, for a table of the domain's search `SOURCES`. `idField`
+ *   holds the id that `screen` takes, `excerptFields` are searched but not shown by `Row`, and
+ *   `group` names the table under which the rows are listed.
  */
 const AREAS = [
   home,

@@ -4,8 +4,7 @@ import {
 } from "@tendbook/domain/features/contacts/addressBook.js";
 import { getItemTrade } from "@tendbook/domain/features/contacts/trades.js";
 import { findAllSync } from "@tendbook/domain/store/queries.js";
-import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
-import { getI18n } from "react-i18next";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { alphabetical, findOfItems } from "./equipment";
 
 /** Returns the address book of `scopes`, by name. Work on an item in the trash is left out. */
@@ -35,16 +34,3 @@ export const selectItemContacts = (view, scopes, item) => {
 
 export const selectWorkspaceRow = (view, id) =>
   view.get("properties", id) ?? view.get("businesses", id);
-
-export const getContactTexts = ({ name, trade, phone, email }) => [
-  name,
-  trade && getI18n().t(`contact.trades.${trade}`),
-  phone,
-  email,
-];
-
-/** Returns the contacts of every scope that have a row, without their work. */
-export const selectSavedContacts = (view) =>
-  [...groupBy(view.find("contacts"), ({ scope }) => scope).values()].flatMap((contacts) =>
-    buildAddressBook({ contacts, serviceRecords: [] }),
-  );

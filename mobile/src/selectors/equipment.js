@@ -1,7 +1,6 @@
 import { newestFirst } from "@tendbook/domain/features/equipment/itemRecords.js";
 import { isTaskCompleted } from "@tendbook/domain/features/maintenance/taskState.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
-import { getI18n } from "react-i18next";
 
 const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: "base" });
 
@@ -29,15 +28,6 @@ export const findOfItems = (view, table, where) => {
   const rows = view.find(table, where);
   return trashedIds.size ? rows.filter(({ itemId }) => !trashedIds.has(itemId)) : rows;
 };
-
-export const itemText = ({ name, brand, model, serial, room, type }) => [
-  name,
-  brand,
-  model,
-  serial,
-  room,
-  type && getI18n().t(`types.${type}`),
-];
 
 /** The same for "Basement" and "basement". */
 export const getRoomKey = (room) => room?.normalize().toLowerCase().replace(/\s+/g, " ");

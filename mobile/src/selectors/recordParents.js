@@ -6,7 +6,3 @@ export const selectParent = (view, id) => {
   const { name, scope } = row;
   return { item, name, scope, itemId: item?.id ?? null, propertyId: item?.propertyId ?? id };
 };
-
-/** Returns the rows of `table` that belong to a property and not to one of its items. */
-export const findPropertyRecords = (view, table, where) =>
-  view.find(table, { itemId: null, ...where });

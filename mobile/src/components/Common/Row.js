@@ -10,6 +10,7 @@ import Touchable from "./Touchable";
 /**
  * One line of a list. `children` stand under the subtitle; `trailing` stands beside the tappable
  * part, so it may hold buttons of its own. `lines` limits each text, and 0 lifts the limit.
+ * `excerpt` is the passage by which a search found the row.
  */
 export default function Row({
   icon,
@@ -17,6 +18,7 @@ export default function Row({
   leading,
   title,
   subtitle,
+  excerpt,
   trailing,
   selected,
   lines,
@@ -41,6 +43,7 @@ export default function Row({
               {subtitle}
             </Text>
           ) : null}
+          {excerpt ? <Text variant="small">{excerpt}</Text> : null}
           {children}
         </View>
         {onPress && trailing === undefined && <Icon name="chevron-right" tone="muted" />}

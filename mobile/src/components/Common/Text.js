@@ -1,13 +1,28 @@
+import { useContext } from "react";
 import { Text as NativeText, Platform, StyleSheet } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { textStart } from "../../device/page";
 import { FONTS } from "../../styles/fonts";
+import { HighlightContext } from "./HighlightContext";
 
 const HEADINGS = ["display", "title", "heading"];
 
 // iOS scales text up to 357%, at which one word is wider than a phone. WCAG requires 200%.
 export const MAX_FONT_SCALE = 2;
 const MAX_HEADING_FONT_SCALE = 1.6;
+
+const renderParts = (parts, colors) => {
+  const markStyle = [TYPE.mark, { color: colors.onTint, backgroundColor: colors.edge }];
+  return parts.map(({ text, isMatch }, index) =>
+    isMatch ? (
+      <NativeText key={index} style={markStyle}>
+        {text}
+      </NativeText>
+    ) : (
+      text
+    ),
+  );
+};
 
 /** `tone` names a palette colour. `ltr` keeps a model or serial number left to right in Arabic. */
 export default function Text({
@@ -17,9 +32,11 @@ export default function Text({
   ltr,
   lines,
   style,
+  children,
   ...props
 }) {
   const { colors, direction } = useLook();
+  const splitText = useContext(HighlightContext);
   const look = { color: colors[tone] ?? tone, textAlign: center ? "center" : textStart(direction) };
   const heading = HEADINGS.includes(variant) && { role: "heading", "aria-level": 2 };
   return (
@@ -29,7 +46,11 @@ export default function Text({
       style={[TYPE[variant], look, ltr && TYPE.ltr, style]}
       {...heading}
       {...props}
-    />
+    >
+      {splitText && typeof children === "string"
+        ? renderParts(splitText(children), colors)
+        : children}
+    </NativeText>
   );
 }
 
@@ -45,5 +66,6 @@ export const TYPE = StyleSheet.create({
   small: { fontFamily: family(FONTS.regular), fontSize: 14, lineHeight: 20 },
   label: { fontFamily: family(FONTS.bold), fontSize: 14, lineHeight: 20 },
   tiny: { fontFamily: family(FONTS.bold), fontSize: 12, lineHeight: 16 },
+  mark: { fontFamily: family(FONTS.bold) },
   ltr: { writingDirection: "ltr" },
 });

@@ -1,5 +1,4 @@
 import { isGeneratedFileName } from "@tendbook/domain/features/equipment/documentNames.js";
-import { getI18n } from "react-i18next";
 import { dotted } from "../../hooks/useFormat";
 
 /** True for the name that the app gives a photo from its own camera, such as "Receipt, Jan 9, 2027". */
@@ -23,10 +22,3 @@ export const describeDocumentFacts = (t, format, document) => {
     ? dotted(seller, date, amount && format.money(amount, currency))
     : dotted(date, t(`document.types.${type}`), format.size(sizeBytes));
 };
-
-/** Returns the texts by which a search finds a document. */
-export const listDocumentTexts = ({ name, type, seller }) => [
-  name,
-  getI18n().t(`document.types.${type}`),
-  seller,
-];

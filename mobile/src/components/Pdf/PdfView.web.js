@@ -1,11 +1,12 @@
-import { isTouchDevice } from "../../device/page";
-import { useLayout } from "../../hooks/useLayout";
-import PdfDocument from "./PdfDocument.web";
+import { useEffect, useEffectEvent, useState } from "react";
 
-/** Phones' browsers show one page of a PDF in an iframe, or none, so PDF.js renders it there. */
-export default function PdfView({ uri, title }) {
-  const { wide } = useLayout();
-  if (navigator.pdfViewerEnabled && wide && !isTouchDevice())
-    return <iframe src={`${uri}#navpanes=0`} title={title} style={{ flex: 1, border: 0 }} />;
-  return <PdfDocument key={uri} uri={uri} />;
+/** Shows the PDF at the local `uri`. The other props are those of `PdfPages`. */
+export default function PdfView({ uri, ...props }) {
+  const [module, setModule] = useState(null);
+  const reportError = useEffectEvent((error) => props.onLoad({ errorName: error.name }));
+  // PDF.js is large, so it is loaded on first use.
+  useEffect(() => {
+    import("./PdfPages").then(setModule, (error) => reportError(error));
+  }, []);
+  return module && <module.default url={uri} {...props} />;
 }

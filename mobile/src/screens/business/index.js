@@ -14,14 +14,16 @@ import Week from "./firm/Week";
 import Job from "./job/Job";
 import JobLines from "./job/JobLines";
 import { withJobFile } from "./job/withJobFile";
+import JobPartRow from "./jobs/JobPartRow";
 import JobRow from "./jobs/JobRow";
 import Jobs from "./jobs/Jobs";
 import { BusinessLink, EntryJobLink, ItemJobLink, SiteLinks } from "./links";
 import InvoiceRow from "./report/InvoiceRow";
 import JobReport, { Invoice } from "./report/JobReport";
 import SignJob from "./report/SignJob";
-import { customerText, jobText, siteText } from "./useFirmSearch";
 import VisitFiles from "./VisitFiles";
+
+const JOB_PART_SOURCE = { group: "jobs", Row: JobPartRow, screen: "Job", idField: "jobId" };
 
 export default {
   tabs: {
@@ -64,26 +66,16 @@ export default {
     ],
     searchSources: [
       {
-        key: "customers",
-        select: (view) => view.find("customers"),
-        textOf: customerText,
+        table: "customers",
         Row: CustomerRow,
         screen: "Customer",
+        excerptFields: ["email", "notes"],
       },
-      {
-        key: "sites",
-        select: (view) => view.find("properties", { customerId: { not: null } }),
-        textOf: siteText,
-        Row: SiteRow,
-        screen: "Property",
-      },
-      {
-        key: "jobs",
-        select: (view) => view.find("jobs"),
-        textOf: jobText,
-        Row: JobRow,
-        screen: "Job",
-      },
+      { table: "properties", Row: SiteRow, screen: "Property" },
+      { table: "jobs", Row: JobRow, screen: "Job", excerptFields: ["invoiceNumber", "notes"] },
+      { ...JOB_PART_SOURCE, table: "jobWork", excerptFields: ["summary"] },
+      { ...JOB_PART_SOURCE, table: "jobNotes", excerptFields: ["text"] },
+      { ...JOB_PART_SOURCE, table: "jobLines", excerptFields: ["description"] },
     ],
   },
 };

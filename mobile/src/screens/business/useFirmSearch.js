@@ -1,20 +1,17 @@
 import { useMemo } from "react";
 import { useRecords } from "../../context/RecordsContext";
-import { useSearch } from "../../hooks/useSearch";
+import { getSearchFields, useSearch } from "../../hooks/useSearch";
 import { idsOf, newestJobsFirst } from "../../selectors/business";
 
 /** Per table. Beyond this, refining the query is faster than scrolling. */
 const MAX_MATCHES = 100;
 
-export const customerText = ({ name, phone, email }) => [name, phone, email];
-export const siteText = ({ name, address }) => [name, address];
-export const jobText = ({ invoiceNumber, problem }) => [invoiceNumber, problem];
 const labelText = ({ serial, model, deletedAt }) => (deletedAt ? [] : [serial, model]);
 
 const selectFirmRows = (view, table, scope) => view.find(table, { scope });
 
 /** A `query` shorter than `minLength` would match nearly every row of `table`, so it matches none. */
-const useMatches = (table, getFields, { scope, query, minLength }) => {
+const useMatches = (table, { scope, query, minLength, getFields = getSearchFields(table) }) => {
   const usableQuery = query.trim().length >= minLength ? query : "";
   const matches = useSearch(useRecords(selectFirmRows, table, scope), usableQuery, getFields);
   return useMemo(() => (usableQuery ? matches.slice(0, MAX_MATCHES) : []), [usableQuery, matches]);
@@ -24,10 +21,10 @@ const useMatches = (table, getFields, { scope, query, minLength }) => {
 const useFirmSearch = (gather, scope, query) =>
   useRecords(
     gather,
-    useMatches("customers", customerText, { scope, query, minLength: 1 }),
-    useMatches("properties", siteText, { scope, query, minLength: 2 }),
-    useMatches("items", labelText, { scope, query, minLength: 3 }),
-    useMatches("jobs", jobText, { scope, query, minLength: 2 }),
+    useMatches("customers", { scope, query, minLength: 1 }),
+    useMatches("properties", { scope, query, minLength: 2 }),
+    useMatches("items", { scope, query, minLength: 3, getFields: labelText }),
+    useMatches("jobs", { scope, query, minLength: 2 }),
   );
 
 const toCustomers = (view, customers, sites, items, jobs) => {

@@ -1,3 +1,4 @@
+import { getSearchFields } from "../../hooks/useSearch";
 import { findOfItems } from "../../selectors/equipment";
 import Claim from "./Claim";
 import ClaimEditor from "./ClaimEditor";
@@ -13,12 +14,15 @@ export default {
     homeSections: [OpenClaims],
     itemSections: [ItemClaims],
     itemLinks: [AddClaimLink],
+    searchSources: [
+      { table: "claims", Row: ClaimRow, screen: "Claim", excerptFields: ["reference", "notes"] },
+    ],
     recordKinds: [
       {
         key: "claims",
         find: (view, { scopes }) => findOfItems(view, "claims", { scope: scopes }),
         dateOf: ({ faultDate }) => faultDate,
-        textOf: ({ fault, reference }) => [fault, reference],
+        textOf: (claim) => getSearchFields("claims")(claim),
         Row: ClaimRow,
         Detail: Claim,
         screen: "Claim",

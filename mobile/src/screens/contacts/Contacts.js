@@ -5,8 +5,8 @@ import { ListScreen, Missing } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
 import { useContactScopes } from "../../hooks/useContactScopes";
 import { usePermission } from "../../hooks/usePermission";
-import { useSearch } from "../../hooks/useSearch";
-import { getContactTexts, selectContacts, selectWorkspaceRow } from "../../selectors/contacts";
+import { getSearchFields, useSearch } from "../../hooks/useSearch";
+import { selectContacts, selectWorkspaceRow } from "../../selectors/contacts";
 import ContactRow from "./ContactRow";
 
 export const CONTACTS_ICON = "card-account-phone-outline";
@@ -19,7 +19,7 @@ export default function Contacts({ navigation, route: { params = {} } }) {
   const canEdit = usePermission("edit", workspaceRow);
   const scopes = useContactScopes(workspaceRow?.scope);
   const contacts = useRecords(selectContacts, scopes);
-  const matches = useSearch(contacts, query, getContactTexts);
+  const matches = useSearch(contacts, query, getSearchFields("contacts"));
   if (!scopes.length) return <Missing />;
 
   const hasContacts = contacts.length > 0;

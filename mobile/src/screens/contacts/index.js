@@ -1,4 +1,3 @@
-import { getContactTexts, selectSavedContacts } from "../../selectors/contacts";
 import Contact from "./Contact";
 import ContactEditor from "./ContactEditor";
 import ContactRow from "./ContactRow";
@@ -16,14 +15,6 @@ export default {
     itemSections: [WhomToCall],
     entryCards: [EntryContactCard],
     moreLinks: [ContactsLink],
-    searchSources: [
-      {
-        key: "contacts",
-        select: selectSavedContacts,
-        textOf: getContactTexts,
-        Row: ContactRow,
-        screen: "Contact",
-      },
-    ],
+    searchSources: [{ table: "contacts", Row: ContactRow, screen: "Contact" }],
   },
 };

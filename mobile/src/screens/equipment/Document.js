@@ -1,4 +1,5 @@
 import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Photos, Text } from "../../components/Common";
@@ -11,6 +12,7 @@ import { withRecord } from "../../components/Page";
 import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useClient, useRecords } from "../../context/RecordsContext";
+import { useDocumentText, useTextDownload } from "../../hooks/useDocumentText";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { selectParent } from "../../selectors/recordParents";
@@ -38,6 +40,18 @@ function DocumentEditor({ document, parent, onClose }) {
   );
 }
 
+/** Says why a search does not cover all of a PDF. Nobody expects that of a photo. */
+const useSearchNote = ({ mediaKey, mime }) => {
+  const { t } = useTranslation();
+  const text = useDocumentText(mediaKey);
+  useTextDownload();
+  if (mime !== PDF || text === undefined) return null;
+  const reason = text ? (text.textProblem ?? text.textStatus) : "pending";
+  return reason === "ready"
+    ? null
+    : t(`reader.unsearchable.${reason}`, { last: text?.pages.length });
+};
+
 function Document({ row: document }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -59,6 +73,7 @@ function Document({ row: document }) {
     <FileScreen
       title={t(`document.types.${document.type}`)}
       subtitle={dotted(parent?.name, describeDocumentFacts(t, format, document))}
+      note={useSearchNote(document)}
       file={document}
       actions={usePermission("edit", document) ? [edit, move, remove] : []}
     >

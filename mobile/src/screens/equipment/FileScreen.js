@@ -1,16 +1,28 @@
+import { useRoute } from "@react-navigation/native";
 import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Image } from "react-native";
-import { EmptyState, IconButton, Loading, Row, ZoomView } from "../../components/Common";
+import {
+  EmptyState,
+  IconButton,
+  Loading,
+  Notice,
+  Row,
+  Text,
+  ZoomView,
+} from "../../components/Common";
 import { Frame } from "../../components/Page";
-import PdfView from "../../components/Pdf/PdfView";
+import PdfReader from "../../components/Pdf/PdfReader";
 import { shareFile } from "../../device/sharing";
+import { useDocumentText } from "../../hooks/useDocumentText";
 import { useFileUri } from "../../hooks/useFileUri";
 import { useFormat } from "../../hooks/useFormat";
 
 /** Android throws when it draws a bitmap of over 100 MB, which is 25 million pixels. */
 const MAX_FULL_SIZE_PIXELS = 16_000_000;
+
+const SLOW_DOWNLOAD_MS = 1500;
 
 /** By default Android decodes an image at the size of its view, which blurs it when zoomed. */
 const useResizeMethod = (uri) => {
@@ -55,12 +67,62 @@ function ImageView({ uri, title }) {
   );
 }
 
-/** A stored image or PDF that fills the screen. Its name and `subtitle` are in the footer. */
-export default function FileScreen({ title, subtitle, file, actions, children }) {
+const useHasElapsed = (delayMs) => {
+  const [hasElapsed, setHasElapsed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setHasElapsed(true), delayMs);
+    return () => clearTimeout(timer);
+  }, [delayMs]);
+  return hasElapsed;
+};
+
+/** With no signal, or a weak one, a file that is not on the device yet is shown as its text. */
+function FileContent({
+  file: { mediaKey, name, mime },
+  download: { uri, error, retry },
+  ...props
+}) {
   const { t } = useTranslation();
   const format = useFormat();
+  const text = useDocumentText(mediaKey);
+  const isSlow = useHasElapsed(SLOW_DOWNLOAD_MS);
+  const retryAction = { label: t("common.retry"), onPress: retry };
+  const isOffline = error?.code === "offline";
+
+  if (uri && mime !== PDF) return <ImageView key={uri} uri={uri} title={name} />;
+  if (uri || (text?.textStatus === "ready" && (error || isSlow))) {
+    const notice =
+      error && !isOffline ? (
+        <Notice tone="warning" message={format.error(error)} actions={[retryAction]} />
+      ) : (
+        <Notice
+          icon="text-box-outline"
+          message={t(error ? "reader.textOnly" : "reader.textFirst")}
+        />
+      );
+    return <PdfReader uri={uri} mediaKey={mediaKey} text={text} notice={notice} {...props} />;
+  }
+  if (!error || text === undefined) return <Loading />;
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={t("viewer.notHere")}
+      message={isOffline ? t("viewer.offline") : format.error(error)}
+      actions={[retryAction]}
+    />
+  );
+}
+
+/**
+ * A stored image or PDF that fills the screen. Its name, `subtitle` and `note` are in the footer.
+ * The route's `page` and `find` say where a PDF opens, and which words are marked.
+ */
+export default function FileScreen({ title, subtitle, note, file, actions, children }) {
+  const { t } = useTranslation();
+  const { page, find } = useRoute().params ?? {};
   const { mediaKey, name, mime } = file;
-  const { uri, error, retry } = useFileUri(mediaKey);
+  const download = useFileUri(mediaKey);
+  const { uri } = download;
   const saveButton = (
     <IconButton
       tinted
@@ -70,24 +132,21 @@ export default function FileScreen({ title, subtitle, file, actions, children })
       onPress={() => shareFile({ uri, name: nameForType(name, mime), mime })}
     />
   );
-  const Content = mime === PDF ? PdfView : ImageView;
+  const footer = (
+    <Row title={name} subtitle={subtitle} trailing={saveButton}>
+      {note ? <Text variant="small">{note}</Text> : null}
+    </Row>
+  );
 
   return (
-    <Frame
-      title={title}
-      actions={actions}
-      footer={<Row title={name} subtitle={subtitle} trailing={saveButton} />}
-    >
-      {uri && <Content key={uri} uri={uri} title={name} />}
-      {error && (
-        <EmptyState
-          icon="cloud-off-outline"
-          title={t("viewer.notHere")}
-          message={error.code === "offline" ? t("viewer.offline") : format.error(error)}
-          actions={[{ label: t("common.retry"), onPress: retry }]}
-        />
-      )}
-      {!uri && !error && <Loading />}
+    <Frame title={title} actions={actions} footer={footer}>
+      <FileContent
+        key={`${mediaKey} ${page} ${find}`}
+        file={file}
+        download={download}
+        initialPage={Math.max(Number.parseInt(page, 10) || 1, 1)}
+        initialFindText={find && String(find)}
+      />
       {children}
     </Frame>
   );

@@ -8,9 +8,9 @@ import { Chips, EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, Split, useOpenRow } from "../../components/Page";
 import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
-import { useSearch } from "../../hooks/useSearch";
+import { getSearchFields, useSearch } from "../../hooks/useSearch";
 import { useTicks } from "../../hooks/useTicks";
-import { getRoomKey, itemText, roomsOf } from "../../selectors/equipment";
+import { getRoomKey, roomsOf } from "../../selectors/equipment";
 import { CATEGORY_ICONS } from "../../styles/equipmentIcons";
 import Item from "./Item";
 import { selectHasDestination } from "./MoveItemsSheet";
@@ -89,7 +89,7 @@ export default function ItemList({ title, items: allItems, place }) {
   const [chosen, setChosen] = useState(null);
   const filters = useMemo(() => filtersFor(t, items), [t, items]);
   const filter = filters.find(({ value }) => value === chosen) ?? filters[0];
-  const found = useSearch(items, useDeferredValue(query), itemText);
+  const found = useSearch(items, useDeferredValue(query), getSearchFields("items"));
   const rows = useMemo(() => retiredLast(found.filter(filter.test)), [found, filter]);
 
   // Search results keep their ranking.

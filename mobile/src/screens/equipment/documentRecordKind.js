@@ -1,5 +1,5 @@
 import { DocumentRow } from "../../components/Cards";
-import { listDocumentTexts } from "../../components/Equipment/describeDocument";
+import { getSearchFields } from "../../hooks/useSearch";
 import { findOfItems } from "../../selectors/equipment";
 import Document from "./Document";
 
@@ -7,7 +7,7 @@ export default {
   key: "documents",
   find: (view, { scopes }) => findOfItems(view, "documents", { scope: scopes }),
   dateOf: ({ date, createdAt }) => date ?? createdAt,
-  textOf: listDocumentTexts,
+  textOf: (document) => getSearchFields("documents")(document),
   getTypeLabelKey: ({ type }) => `document.types.${type}`,
   Row: DocumentRow,
   Detail: Document,

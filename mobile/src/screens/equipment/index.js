@@ -1,11 +1,11 @@
-import { ItemRow } from "../../components/Cards";
-import { findItems, findOfItems, itemText } from "../../selectors/equipment";
+import { DocumentRow, ItemRow } from "../../components/Cards";
 import Document from "./Document";
 import documentRecordKind from "./documentRecordKind";
 import { Equipment, PropertyItems } from "./Equipment";
 import Item from "./Item";
 import { DetailRow } from "./ItemDetails";
 import ItemEditor from "./ItemEditor";
+import ItemWarrantyRow from "./ItemWarrantyRow";
 import MergeItem from "./MergeItem";
 import Replace from "./Replace";
 import UnitItems from "./UnitItems";
@@ -27,21 +27,16 @@ export default {
   },
   slots: {
     searchSources: [
+      { table: "items", Row: ItemRow, screen: "Item", excerptFields: ["serial", "notes"] },
+      { table: "itemDetails", Row: DetailRow, screen: "Item", idField: "itemId" },
       {
-        key: "items",
-        select: (view) => findItems(view),
-        textOf: itemText,
-        Row: ItemRow,
+        table: "warranties",
+        Row: ItemWarrantyRow,
         screen: "Item",
+        idField: "itemId",
+        excerptFields: ["phone"],
       },
-      {
-        key: "details",
-        select: (view) => findOfItems(view, "itemDetails"),
-        textOf: ({ label, value }) => [label, value],
-        Row: DetailRow,
-        screen: "Item",
-        getId: ({ itemId }) => itemId,
-      },
+      { table: "documents", Row: DocumentRow, screen: "Document" },
     ],
     recordKinds: [documentRecordKind],
   },

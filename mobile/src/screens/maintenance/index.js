@@ -1,7 +1,6 @@
-import { DocumentRow, EntryRow, TaskRow } from "../../components/Cards";
-import { listDocumentTexts } from "../../components/Equipment/describeDocument";
+import { EntryRow } from "../../components/Cards";
+import { getSearchFields } from "../../hooks/useSearch";
 import { findOfItems } from "../../selectors/equipment";
-import { findPropertyRecords } from "../../selectors/recordParents";
 import Entry from "./Entry";
 import LogEntry from "./LogEntry";
 import PlanBuilder from "./PlanBuilder";
@@ -9,6 +8,7 @@ import ShoppingList, { ShoppingListLink } from "./ShoppingList";
 import Task from "./Task";
 import TaskEditor from "./TaskEditor";
 import Tasks from "./Tasks";
+import TaskSuppliesRow from "./TaskSuppliesRow";
 import TaskYear from "./TaskYear";
 
 export default {
@@ -24,36 +24,16 @@ export default {
   },
   slots: {
     moreLinks: [ShoppingListLink],
-    // An item's records are found through the item. A property's have no item to be found through.
     searchSources: [
-      {
-        key: "propertyDocuments",
-        select: (view) => findPropertyRecords(view, "documents"),
-        textOf: listDocumentTexts,
-        Row: DocumentRow,
-        screen: "Document",
-      },
-      {
-        key: "propertyTasks",
-        select: (view) => findPropertyRecords(view, "tasks", { active: true }),
-        textOf: ({ title }) => [title],
-        Row: TaskRow,
-        screen: "Task",
-      },
-      {
-        key: "propertyHistory",
-        select: (view) => findPropertyRecords(view, "serviceRecords"),
-        textOf: ({ summary, provider }) => [summary, provider],
-        Row: EntryRow,
-        screen: "Entry",
-      },
+      { table: "tasks", Row: TaskSuppliesRow, screen: "Task" },
+      { table: "serviceRecords", Row: EntryRow, screen: "Entry", excerptFields: ["notes"] },
     ],
     recordKinds: [
       {
         key: "history",
         find: (view, { scopes }) => findOfItems(view, "serviceRecords", { scope: scopes }),
         dateOf: ({ date }) => date,
-        textOf: ({ summary, provider }) => [summary, provider],
+        textOf: (entry) => getSearchFields("serviceRecords")(entry),
         getTypeLabelKey: ({ kind }) => `entry.kinds.${kind}`,
         Row: EntryRow,
         Detail: Entry,

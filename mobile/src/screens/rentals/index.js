@@ -53,6 +53,14 @@ export default {
     itemFields: [UnitFields],
     itemCards: [ItemTenancyCard],
     moreLinks: [ProblemsLink],
+    searchSources: [
+      {
+        table: "problems",
+        Row: ProblemRow,
+        screen: "Problem",
+        excerptFields: ["resolution", "notes", "reporterName", "provider"],
+      },
+    ],
     recordKinds: [
       {
         key: "inspections",

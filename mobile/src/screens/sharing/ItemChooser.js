@@ -9,13 +9,12 @@ import { getDisclosureKey } from "../../components/Sharing/useChoices";
 import { useSyncStatus } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
-import { useSearch } from "../../hooks/useSearch";
-import { itemText } from "../../selectors/equipment";
+import { getSearchFields, useSearch } from "../../hooks/useSearch";
 import { isPlainItemText } from "../../selectors/sharing";
 
 const SEARCH_FROM_ITEMS = 10;
 
-const getSearchFields = (item) => [...itemText(item), item.location];
+const getLocatedItemFields = (item) => [...getSearchFields("items")(item), item.location];
 
 function ChoiceRow({ item, choice: { selection, disclosures, choices } }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ export default function ItemChooser({ title, choice, footer, children }) {
   const offline = useSyncStatus(({ connection }) => connection === "offline");
   const [query, setQuery] = useState("");
   const { items, chosenIds, selection } = choice;
-  const rows = useSearch(items, useDeferredValue(query), getSearchFields);
+  const rows = useSearch(items, useDeferredValue(query), getLocatedItemFields);
   const hasItems = items.length > 0;
 
   const selectAll = rows.length > 1 && selection.allButtonOf(rows);

@@ -10,8 +10,7 @@ import { useTenantSharing } from "../../../components/Sharing/useTenantSharing";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
 import { dotted } from "../../../hooks/useFormat";
-import { useSearch } from "../../../hooks/useSearch";
-import { itemText } from "../../../selectors/equipment";
+import { getSearchFields, useSearch } from "../../../hooks/useSearch";
 import { findInUse, selectUnits } from "../../../selectors/rentals";
 
 const selectItems = (view, propertyId, unit) =>
@@ -59,7 +58,7 @@ function TenantSharing({ row: { id: propertyId } }) {
   const found = useSearch(
     useRecords(selectItems, propertyId, unit),
     useDeferredValue(query),
-    itemText,
+    getSearchFields("items"),
   );
   const rows = useMemo(() => underHeadings(t, found, units), [t, found, units]);
 

@@ -1,0 +1,105 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import { loadVisible } from "@tendbook/domain/access/permissions.js";
+import { buildSnippet } from "@tendbook/domain/features/search/matches.js";
+import { parseQuery } from "@tendbook/domain/features/search/query.js";
+import {
+  listContextKeys,
+  listHits,
+  mapDocumentsByFile,
+  searchDocument,
+} from "@tendbook/domain/features/search/results.js";
+import { createSearchEntries } from "@tendbook/domain/features/search/search.js";
+import {
+  buildSearchQueries,
+  getFieldReader,
+  selectSearchRows,
+} from "@tendbook/domain/features/search/sources.js";
+import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { findVisible, readAs } from "../records/lists.js";
+import { streamFileTexts, streamPageIndexes } from "./pageIndexes.js";
+
+/** Other requests get a turn after this many rows. */
+const ROWS_PER_STEP = 2000;
+
+/** Returns the user's view of the rows of `queries`, as a device would hold them. */
+const loadView = (parts, user, queries, itemId) =>
+  readAs(parts, user, async (ctx) => {
+    if (itemId) await loadVisible(ctx, "items", itemId);
+    const view = createRowSet();
+    for (const [table, where] of Object.entries(queries)) {
+      for (const row of await findVisible(ctx, table, where)) view.set(table, row.id, row);
+    }
+    return view;
+  });
+
+const createEntries = async (rows, getFields) => {
+  const entries = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
+    entries.push(...createSearchEntries(rows.slice(start, start + ROWS_PER_STEP), getFields));
+    await yieldToEventLoop();
+  }
+  return entries;
+};
+
+const searchDocuments = async (parts, documents, { view, query, language }) => {
+  const documentsByFile = mapDocumentsByFile(documents);
+  const hits = [];
+  for await (const { mediaKey, index } of streamPageIndexes(parts, [...documentsByFile.keys()])) {
+    const row = documentsByFile.get(mediaKey);
+    const contextKeys = listContextKeys(view, row, language);
+    hits.push(...searchDocument({ row, index, contextKeys }, query));
+  }
+  return hits;
+};
+
+const buildPageSnippets = async (parts, pageHits, query) => {
+  const hitsByFile = groupBy(pageHits, ({ row }) => row.mediaKey);
+  const snippets = new Map();
+  for await (const { mediaKey, pages } of streamFileTexts(parts, [...hitsByFile.keys()])) {
+    for (const hit of hitsByFile.get(mediaKey)) {
+      snippets.set(hit, buildSnippet(pages[hit.page - 1] ?? "", query));
+    }
+  }
+  return snippets;
+};
+
+const buildRecordSnippet = ({ table, row }, query, language) => {
+  const texts = getFieldReader(
+    table,
+    language,
+  )(row)
+    .map((field) => (typeof field === "string" ? field : field?.prose))
+    .filter(Boolean);
+  return buildSnippet(texts.join(" · "), query, { matchesParts: true });
+};
+
+/** Returns the rows of `GET /search`. It reads nothing but the user's own view of each record. */
+export const searchAsUser = async (parts, user, { text, itemId }) => {
+  const { language } = user;
+  const query = parseQuery(text);
+  const queries = buildSearchQueries(itemId);
+  const view = await loadView(parts, user, queries, itemId);
+
+  const entriesByTable = {};
+  for (const [table, where] of Object.entries(queries)) {
+    const rows = selectSearchRows(view, table, where);
+    entriesByTable[table] = await createEntries(rows, getFieldReader(table, language));
+  }
+  const documents = entriesByTable.documents.map(({ value }) => value);
+  const pageHits = await searchDocuments(parts, documents, { view, query, language });
+  const hits = listHits({ entriesByTable, pageHits, query, isItemSearch: Boolean(itemId) });
+
+  const pageSnippets = await buildPageSnippets(
+    parts,
+    hits.filter(({ page }) => page),
+    query,
+  );
+  return hits.map((hit) => ({
+    table: hit.table,
+    id: hit.row.id,
+    itemId: hit.table === "items" ? hit.row.id : (hit.row.itemId ?? null),
+    page: hit.page ?? null,
+    snippet: pageSnippets.get(hit) ?? buildRecordSnippet(hit, query, language),
+  }));
+};

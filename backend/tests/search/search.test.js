@@ -1,0 +1,192 @@
+import { openSyncedDevice } from "../../../test/support/device.js";
+import { newFirm, verdictOf } from "../../../test/support/firm.js";
+import { newHousehold } from "../../../test/support/household.js";
+import { addManual } from "../../../test/support/manual.js";
+import { newRental } from "../../../test/support/rental.js";
+import { useServer } from "../../../test/support/server.js";
+import { buildTextPdf } from "../../../test/support/textFiles.js";
+
+const server = useServer();
+
+const search = (account, q, more) => account.list(`/search?${new URLSearchParams({ q, ...more })}`);
+
+const findTables = async (...request) => (await search(...request)).map(({ table }) => table);
+
+const addReadManual = async (...request) => {
+  const manual = await addManual(...request);
+  await server.parts.worker.extractTexts();
+  return manual;
+};
+
+describe("GET /search for an owner", () => {
+  let owner, home, item, manual;
+
+  beforeAll(async () => {
+    ({ owner, home, item } = await newHousehold(server));
+    const itemId = item.id;
+    manual = await addReadManual(owner, item);
+    await owner.update(`/items/${itemId}`, { notes: "The closet takes BR30 bulbs." });
+    await owner.create("/item-details", {
+      itemId,
+      kind: "supply",
+      label: "Filter",
+      value: "16x25x1",
+    });
+    await owner.create("/tasks", { itemId, title: "Oil the motor", intervalDays: 90 });
+    await owner.create("/contacts", { propertyId: home.id, name: "Dana", trade: "plumber" });
+    await owner.create("/warranties", {
+      itemId,
+      startDate: "2026-01-01",
+      lifetime: true,
+      policyNumber: "P-778",
+    });
+    await owner.create("/service-records", { itemId, date: "2026-03-01", summary: "Fixed a leak" });
+  });
+
+  test("gives the page of a manual, with its words", async () =>
+    expect(await search(owner, "E24")).toEqual([
+      {
+        table: "documents",
+        id: manual.id,
+        itemId: item.id,
+        page: 10,
+        snippet: expect.stringMatching(/^E:24 is lit/),
+      },
+    ]));
+
+  test("puts a troubleshooting page before the table of contents", async () =>
+    expect((await search(owner, "not draining")).map(({ page }) => page)).toEqual([10, 2]));
+
+  test.each([
+    ["BR30", "items"],
+    ["16x25", "itemDetails"],
+    ["furnace filter size", "itemDetails"],
+    ["motor", "tasks"],
+    ["plumber", "contacts"],
+    ["p778", "warranties"],
+    ["leaking", "serviceRecords"],
+    ["manual", "documents"],
+  ])("finds %p in %s", async (q, table) => expect(await findTables(owner, q)).toEqual([table]));
+
+  test("with itemId, leaves out other items", async () => {
+    const { id: itemId } = await owner.create("/items", { propertyId: home.id, name: "Oven" });
+    expect(await search(owner, "E24", { itemId })).toEqual([]);
+  });
+
+  test("with itemId, finds a repair by one word of a question", async () =>
+    expect(await findTables(owner, "leaking onto the floor", { itemId: item.id })).toEqual([
+      "serviceRecords",
+    ]));
+
+  test("refuses a query over the limit", async () =>
+    expect(await verdictOf(owner.get(`/search?q=${"a".repeat(201)}`))).toMatch(/^400 .* q$/));
+});
+
+test("a firm finds its customers, jobs and parts", async () => {
+  const { admin, jobAt } = await newFirm(server);
+  await jobAt("in_progress", { notes: "Cracked exchanger" });
+  const found = await Promise.all(
+    ["dvorak", "exchanger", "igniter"].map((q) => findTables(admin, q)),
+  );
+  expect(found).toEqual([["customers"], ["jobs"], ["jobLines"]]);
+});
+
+test("nothing of an item in the trash is found", async () => {
+  const { owner, item } = await newHousehold(server);
+  await addReadManual(owner, item);
+  await owner.delete(`/items/${item.id}`);
+  expect([await search(owner, "E24"), await search(owner, "furnace")]).toEqual([[], []]);
+});
+
+describe.each(["tenant", "maintainer"])("a %s", (role) => {
+  let landlord, guest;
+
+  beforeAll(async () => {
+    const rental = await newRental(server);
+    const { building, shared } = rental;
+    landlord = rental.landlord;
+    guest = role === "tenant" ? rental.tenant : await server.signIn();
+    if (role === "maintainer")
+      await landlord.admit(guest, { scopeType: "property", scopeId: building.id, role });
+    const mediaKey = await landlord.upload(await buildTextPdf(["Paid by Visa"]), "Bill.pdf");
+    await landlord.create("/documents", { itemId: shared.id, type: "receipt", mediaKey });
+    await landlord.update(`/items/${shared.id}`, { notes: "Bought at auction" });
+    await addReadManual(landlord, shared, "Guide, paid $450.pdf");
+  });
+
+  test("finds a page of a manual that they may open", async () =>
+    expect(await search(guest, "E24")).toMatchObject([{ page: 10 }]));
+
+  test.each(["visa", "auction", "450"])("does not find %p, which the owner does", async (q) => {
+    expect(await search(landlord, q)).toHaveLength(1);
+    expect(await search(guest, q)).toEqual([]);
+  });
+});
+
+describe("a device", () => {
+  const downloadTexts = async (account) => {
+    const device = await openSyncedDevice(server, account);
+    await device.texts.download();
+    return device;
+  };
+
+  test("fetches no text in a sync, and keeps what it fetches afterwards", async () => {
+    const { owner, item } = await newHousehold(server);
+    const { mediaKey } = await addReadManual(owner, item);
+    const device = await openSyncedDevice(server, owner);
+    expect(await device.texts.loadText(mediaKey)).toBeNull();
+
+    await device.texts.download();
+    device.link.online = false;
+    expect((await device.texts.loadText(mediaKey)).pages[9]).toContain("E:24");
+  });
+
+  test("asks for a pending text again after a delay, and not before", async () => {
+    const { owner, item } = await newHousehold(server);
+    const { mediaKey } = await addManual(owner, item);
+    let time = Date.now();
+    const { texts } = await openSyncedDevice(server, owner, { now: () => time });
+    await texts.download();
+    await server.parts.worker.extractTexts();
+    await texts.download();
+    expect(await texts.loadIndex(mediaKey)).toBeNull();
+
+    time += 60_000;
+    await texts.download();
+    expect(await texts.loadIndex(mediaKey)).not.toBeNull();
+  });
+
+  test("rebuilds an index of another version from the stored text", async () => {
+    const { owner, item } = await newHousehold(server);
+    const { mediaKey } = await addReadManual(owner, item);
+    const { disk, texts } = await downloadTexts(owner);
+    await disk.fileStore.put(`${mediaKey}.index`, { bytes: '{"version":0}' });
+    expect((await texts.loadIndex(mediaKey)).keys).toContain("e24");
+  });
+
+  test.each([
+    [
+      "the item is unshared",
+      ({ landlord, shared }) => landlord.update(`/items/${shared.id}`, { sharedWithTenant: false }),
+    ],
+    [
+      "the tenant is removed",
+      ({ landlord, tenant }) => landlord.delete(`/memberships/${tenant.membership.id}`),
+    ],
+    [
+      "the document is deleted",
+      ({ landlord, manual }) => landlord.delete(`/documents/${manual.id}`),
+    ],
+    ["its user signs out", ({ device }) => device.forget()],
+  ])("erases a text when %s", async (_, endAccess) => {
+    const rental = await newRental(server);
+    const manual = await addReadManual(rental.landlord, rental.shared);
+    const device = await downloadTexts(rental.tenant);
+    expect(device.disk.blobs.size).toBe(2);
+
+    await endAccess({ ...rental, manual, device });
+    await device.sync();
+    await device.texts.downloadNow();
+    expect(device.disk.blobs.size).toBe(0);
+  });
+});

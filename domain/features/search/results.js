@@ -1,0 +1,112 @@
+import { sortedBy } from "../../utils/lists.js";
+import { PAGE_KINDS } from "./pageLayout.js";
+import { searchPages } from "./pageSearch.js";
+import { rankEntries, rankParents, SIMILAR } from "./search.js";
+import { SOURCES } from "./sources.js";
+import { tokenize } from "./tokens.js";
+
+// The search of the app's Search screen and of `GET /search`. A hit is `{ table, row }`, and a hit
+// in a document's text also has its `page`.
+
+/** Past this, typing on is quicker than scrolling. */
+export const MAX_HITS_PER_TABLE = 50;
+
+const MAX_PAGES_PER_DOCUMENT = 5;
+
+/** The share of a query's words that a page needs, without and with a record that has them all. */
+const MIN_COVERAGE = 0.3;
+const MIN_COVERAGE_BESIDE_RECORDS = 0.6;
+
+const PARTIAL = SIMILAR + 1;
+
+/** Returns the `count` best `hits` in order. Sorting them all would be half of a keystroke's time. */
+const selectBest = (hits, count) => {
+  const best = [];
+  for (const hit of hits) {
+    if (best.length === count && hit.score <= best[count - 1].score) continue;
+    let position = Math.min(best.length, count - 1);
+    for (; position > 0 && best[position - 1].score < hit.score; position--) {
+      best[position] = best[position - 1];
+    }
+    best[position] = hit;
+  }
+  return best;
+};
+
+/** Returns the keys that are true of a whole `document`: those of its item's names and type. */
+export const listContextKeys = (view, document, language) => {
+  const item = view.get("items", document.itemId);
+  const texts = item ? [item.name, item.brand, SOURCES.items.describeType(item, language)] : [];
+  return tokenize(texts.join("\n")).map(({ key }) => key);
+};
+
+/** Returns the hits on the best pages of the document `row`. */
+export const searchDocument = ({ row, index, contextKeys }, query) => {
+  const contextTerms = query.terms.filter(
+    ({ isRequired, variants }) =>
+      isRequired && variants.some(({ key }) => contextKeys.includes(key)),
+  );
+  return selectBest(searchPages(index, query, contextTerms), MAX_PAGES_PER_DOCUMENT).map(
+    ({ page, score, coverage }) => ({ table: "documents", row, page, score, coverage }),
+  );
+};
+
+/** Returns a hit for each page on which a troubleshooting section of the document `row` starts. */
+export const listTroubleshootingHits = ({ row, index: { pageKinds } }) =>
+  [...pageKinds].flatMap((kind, position) =>
+    kind === PAGE_KINDS.troubleshooting && pageKinds[position - 1] !== kind
+      ? { table: "documents", row, page: position + 1 }
+      : [],
+  );
+
+const findPartialMatches = (entries, { terms }) =>
+  terms.flatMap((term) => rankEntries(entries, { terms: [term], phrase: term.text }).flat());
+
+const searchTable = (table, entries, query, { parents, isItemSearch }) => {
+  const rowsByRank = rankEntries(entries, query, parents);
+  if (isItemSearch && table !== "items") rowsByRank[PARTIAL] = findPartialMatches(entries, query);
+  const hits = new Map();
+  for (const [rank, rows] of rowsByRank.entries()) {
+    for (const row of rows.slice(0, MAX_HITS_PER_TABLE - hits.size)) {
+      if (!hits.has(row)) hits.set(row, { table, row, rank });
+    }
+  }
+  return [...hits.values()];
+};
+
+const searchRecords = (entriesByTable, query, isItemSearch) => {
+  const parents = query.terms.length > 1 && {
+    ranksById: rankParents(entriesByTable.items, query),
+    getId: ({ itemId }) => itemId,
+    needsOwnTerm: true,
+  };
+  const hits = Object.entries(entriesByTable).flatMap(([table, entries]) =>
+    searchTable(table, entries, query, { parents, isItemSearch }),
+  );
+  return sortedBy(hits, ({ rank }) => rank);
+};
+
+const selectPageHits = (pageHits, minCoverage) =>
+  selectBest(
+    pageHits.filter(({ coverage }) => coverage >= minCoverage),
+    MAX_HITS_PER_TABLE,
+  );
+
+/**
+ * Returns the hits of a parsed `query` among the records and the `pageHits` of `searchDocument`,
+ * best first. One item has few records, so in its search one word of a question is enough.
+ */
+export const listHits = ({ entriesByTable, pageHits, query, isItemSearch }) => {
+  const recordHits = searchRecords(entriesByTable, query, isItemSearch);
+  const exactHits = recordHits.filter(({ rank }) => rank < SIMILAR);
+  const minCoverage = exactHits.length ? MIN_COVERAGE_BESIDE_RECORDS : MIN_COVERAGE;
+  return [
+    ...exactHits,
+    ...selectPageHits(pageHits, isItemSearch ? 0 : minCoverage),
+    ...recordHits.slice(exactHits.length),
+  ];
+};
+
+/** Maps each media key to one of the `documents` that have it. Units often share one manual. */
+export const mapDocumentsByFile = (documents) =>
+  new Map(documents.map((document) => [document.mediaKey, document]));

@@ -1,0 +1,93 @@
+import { ENTITIES } from "../../schema/registry.js";
+import { entryOf, groupBy } from "../../utils/lists.js";
+import { buildAddressBook } from "../contacts/addressBook.js";
+import { TRADE_NAMES } from "../contacts/tradeNames.js";
+import { isTaskCompleted } from "../maintenance/taskState.js";
+import { getFactWording } from "../sharing/factWording.js";
+
+const selectContacts = (rows) =>
+  [...groupBy(rows, ({ scope }) => scope).values()].flatMap((contacts) =>
+    buildAddressBook({ contacts, serviceRecords: [] }),
+  );
+
+/**
+ * What a search reads in each table, in the order in which equal matches are listed. `names` are
+ * fields that are found by any part, and `prose` are found by their words. `describeType` words a
+ * row's type, and `select(rows)` leaves out those that are not listed.
+ */
+export const SOURCES = {
+  customers: { names: ["name", "phone", "email"], prose: ["notes"] },
+  properties: {
+    names: ["name", "address"],
+    select: (rows) => rows.filter(({ customerId }) => customerId),
+  },
+  items: {
+    names: ["name", "brand", "model", "serial", "room"],
+    prose: ["notes"],
+    describeType: ({ type }, language) => type && getFactWording(language)(`types.${type}`),
+    select: (rows) => rows.filter(({ deletedAt }) => !deletedAt),
+  },
+  itemDetails: { names: ["label", "value"] },
+  tasks: {
+    names: ["supplies"],
+    prose: ["title"],
+    // Its work is found in the history.
+    select: (rows) => rows.filter((task) => !isTaskCompleted(task)),
+  },
+  contacts: {
+    names: ["name", "phone", "email"],
+    describeType: ({ trade }, language) => TRADE_NAMES[language]?.[trade],
+    select: selectContacts,
+  },
+  warranties: {
+    names: ["provider", "policyNumber", "phone"],
+    prose: ["coverage"],
+    describeType: (row, language) => getFactWording(language)("documentTypes.warranty"),
+  },
+  documents: {
+    names: ["name", "seller"],
+    describeType: ({ type }, language) => getFactWording(language)(`documentTypes.${type}`),
+  },
+  serviceRecords: { names: ["provider"], prose: ["summary", "notes"] },
+  problems: {
+    names: ["room", "reporterName", "provider"],
+    prose: ["description", "resolution", "notes"],
+  },
+  claims: { names: ["reference"], prose: ["fault", "notes"] },
+  jobs: { names: ["invoiceNumber"], prose: ["problem", "notes"] },
+  jobWork: { prose: ["summary"] },
+  // The other notes are in their job's `notes`.
+  jobNotes: { prose: ["text"], select: (rows) => rows.filter(({ internal }) => internal) },
+  jobLines: { names: ["description"] },
+};
+
+/** Returns the `where` of each table, for a search of everything or of the item `itemId`. */
+export const buildSearchQueries = (itemId) => {
+  const tables = Object.keys(SOURCES);
+  if (!itemId) return Object.fromEntries(tables.map((table) => [table, {}]));
+  const childTables = tables.filter((table) => ENTITIES[table].fields.itemId);
+  return {
+    items: { id: itemId },
+    ...Object.fromEntries(childTables.map((table) => [table, { itemId }])),
+  };
+};
+
+const fieldReaders = new Map();
+
+/** Returns the `getFields` of `table` for `createSearchEntries`: one function for each language. */
+export const getFieldReader = (table, language) =>
+  entryOf(fieldReaders, `${table} ${language}`, () => {
+    const { names = [], prose = [], describeType } = SOURCES[table];
+    return (row) => [
+      ...names.map((field) => row[field]),
+      ...prose.map((field) => ({ prose: row[field] })),
+      { prose: describeType?.(row, language) },
+    ];
+  });
+
+/** Returns the rows of `table` that a search covers. Those of an item in the trash are left out. */
+export const selectSearchRows = (view, table, where) => {
+  const trashedIds = new Set(view.find("items", { deletedAt: { not: null } }).map(({ id }) => id));
+  const rows = view.find(table, where).filter(({ itemId }) => !trashedIds.has(itemId));
+  return SOURCES[table].select?.(rows) ?? rows;
+};
