@@ -71,8 +71,8 @@ export const WORDS_BY_CONCEPT = {
 
   service: `service serviced servicing maintenance maint maintained repair visit tuneup wartung
     entretien intervention servicio mantenimiento صيانة خدمة`,
-  task: "task action activity job tätigkeit leistung travaux tarea",
-  done: "done completed completion performed taken erledigt effectué réalisé realizado",
+  task: "task action resolution activity job tätigkeit leistung travaux tarea",
+  done: "done completed completion performed taken resolved erledigt effectué réalisé realizado",
   issue: "issue problem fault",
   part: "part material",
 

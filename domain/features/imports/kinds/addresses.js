@@ -16,7 +16,7 @@ const ANY = `${QUALIFIERS.join(" ")} to address`;
 
 export const ADDRESS_TITLES = {
   address: `street (line number name ${ANY}), address (line full place ${ANY}) :text,
-    billing|site|place (${ANY}) :address, address * :address, * :address`,
+    billing|site to, billing|site|place (${ANY}) :address, address * :address, * :address`,
   addressMore: `apartment (unit number ${ANY}), unit (number) !equipment`,
   city: `city (name region state postcode ${ANY})`,
   region: `region|state (name id ${ANY}) :text`,
@@ -94,7 +94,12 @@ const toSite = (row, columns) => {
 
 /** Returns the row's `sites`. A `billingAddress` is a site only if the row has no other. */
 export const readAddresses = (row) => {
-  const groups = groupBy(row.listColumns(ADDRESS_FIELDS), ({ addressKey }) => addressKey);
+  // An accounting program begins an address with its addressee.
+  const names = [row.values.name, row.values.companyName, row.join(["firstName", "lastName"], " ")];
+  const isAddressee = (column) =>
+    column.field === "address" && column.concepts.has("to") && names.includes(row.getText(column));
+  const parts = row.listColumns(ADDRESS_FIELDS).filter((column) => !isAddressee(column));
+  const groups = groupBy(parts, ({ addressKey }) => addressKey);
   const addresses = sortedBy([...groups], ([, columns]) => columns[0].index)
     .map(([key, columns]) => ({ isBilling: key.startsWith("billing"), site: toSite(row, columns) }))
     .filter(({ site }) => site);

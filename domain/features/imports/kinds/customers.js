@@ -1,5 +1,5 @@
 import { ENTITIES } from "../../../schema/registry.js";
-import { anyText, checked, codeBy, lineOf, textOf } from "../cells.js";
+import { anyText, checked, codeBy, isFilled, lineOf, textOf } from "../cells.js";
 import { warrantiesOf } from "../warranties.js";
 import { addAddressKeys, ADDRESS_FIELDS, ADDRESS_TITLES, readAddresses } from "./addresses.js";
 import { BUSINESS, COMMON_READERS, COMMON_TITLES } from "./commonFields.js";
@@ -19,7 +19,7 @@ const RULES = ENTITIES.customers.inputSchema.shape;
 const WHOSE = "home work company billing site other";
 
 const TITLES = {
-  name: `customer name (full), full name, name, customer :text, first last name, account name,
+  name: `customer name (full), name, customer :text, full name, first last name, account name,
     contact name, contact :text`,
   firstName: "first (name)",
   middleName: "middle (name)",
@@ -49,12 +49,18 @@ const readEmail = (cell) => {
   return { ...checked(RULES.email, text), hasMore: others.length > 0 };
 };
 
+/** A label such as "Mobile:" also starts a number. */
+const PHONE_SEPARATOR = /[,;/|\n]|:::|\p{L}{1,12}:/u;
+
 const isWholeNumber = (text) => text.replace(/\D/g, "").length >= 7;
 
 const readPhone = (cell) => {
-  const numbers = textOf(cell).split(/[,;/\n]|:::/);
-  const hasMore = numbers.length > 1 && numbers.every(isWholeNumber);
-  return { ...codeBy(RULES.phone)(hasMore ? numbers[0] : cell), hasMore };
+  const numbers = textOf(cell).split(PHONE_SEPARATOR).filter(isFilled);
+  const isList = typeof cell === "string" && numbers.length > 0 && numbers.every(isWholeNumber);
+  return {
+    ...codeBy(RULES.phone)(isList ? numbers[0] : cell),
+    hasMore: isList && numbers.length > 1,
+  };
 };
 
 /** Returns the first value of `field`. A customer has one, so any others go into the notes. */
@@ -70,9 +76,11 @@ const getFirstValue = (row, field) => {
 const getName = (row) => {
   const { name = "", companyName } = row.values;
   // Beside a column of first names or last names, "Name" holds the other half or the whole.
-  const isLacking = (field) => field === "name" || !` ${name} `.includes(` ${row.values[field]} `);
+  const isLacking = (field) =>
+    field === "name" || !` ${name.replaceAll(",", "")} `.includes(` ${row.values[field]} `);
   const fields = NAME_FIELDS.filter(isLacking);
-  const isComplete = name && row.values.firstName && row.values.lastName;
+  const isBareTitle = [...(row.getColumn("name")?.concepts ?? [])].join() === "name";
+  const isComplete = name && (!isBareTitle || (row.values.firstName && row.values.lastName));
   const whole = (isComplete ? name : row.join(fields, " ")) || companyName;
   if (isComplete) row.note(...fields.filter((field) => field !== "name"));
   if (whole !== companyName) row.note("companyName");

@@ -19,7 +19,8 @@ const TITLES = {
   summary: `work|task (done name description) :text, done (item description) :text,
     service (name description) :text, description (issue)`,
   kind: "type|category (work task issue)",
-  itemName: "item (name description), name, item type, unit, title, place :equipment, * :equipment",
+  itemName:
+    "item (name description place), name, item type, unit, title, place :equipment, * :equipment",
   itemTag: "item|unit id|number",
   brand: ITEM_TITLES.brand,
   model: "model (number item)",

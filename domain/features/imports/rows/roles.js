@@ -37,6 +37,9 @@ const isTotal = (cells, headings) => {
   );
 };
 
+/** A report may end with the time at which it was printed. */
+const isRemark = (text) => REMARK.test(text) || /\d{4},? \d\d?:\d\d/.test(text);
+
 /** True if the first column names each room once, as merged cells do in a CSV file. */
 const namesRoomsOnce = ({ rows }, [first]) => {
   if (first?.field !== "room") return false;
@@ -62,7 +65,7 @@ export const listRowRoles = (table, columns, kind, options) => {
     if (isTotal(row.cells, headings)) return { fault: "import_totals_row" };
     if (isFolder(row.cells[typeIndex])) return { fault: "import_folder_row" };
     const loneText = findLoneCell(row.cells)?.text;
-    if (loneText && REMARK.test(loneText)) return { fault: "import_remark_row" };
+    if (loneText && isRemark(loneText)) return { fault: "import_remark_row" };
     const followsBreak =
       previous.fault === "import_totals_row" || row.number > table.rows[position - 1]?.number + 1;
     const heading = findHeading(position, { hasSections: Boolean(previous.heading), followsBreak });

@@ -33,6 +33,7 @@ describe("customers", () => {
     [{ "First name": "Jan", Name: "Jan Jansen" }, "Jan Jansen"],
     [{ Name: "Ana", Apellidos: "Ruiz Gil" }, "Ana Ruiz Gil"],
     [{ Name: "Acme", "First name": "Jan", "Last name": "Jansen" }, "Acme"],
+    [{ Name: "", Customer: "Acme", "First name": "Jan" }, "Acme"],
   ])("%j is called %s", (cells, name) => {
     expect(readRow(cells, { kind }).record.name).toBe(name);
   });
@@ -66,6 +67,7 @@ describe("a customer's row", () => {
       ["3 Kiln Way, Hadley, MA"],
     ],
     [{ "Billing street": "1 Elm St", "Billing city": "Salem" }, ["1 Elm St, Salem"]],
+    [{ "Bill to 1": "Thing", "Bill to 2": "1 Elm St", "Bill to 3": "Salem" }, ["1 Elm St, Salem"]],
     [{ Street: "", Country: "Canada" }, []],
   ])("%j has the sites %j", (cells, addresses) => expect(listAddresses(cells)).toEqual(addresses));
 

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Button, Card, EmptyState } from "../../components/Common";
 import { Screen } from "../../components/Page";
+import { useFormat } from "../../hooks/useFormat";
 import { openTab } from "../../navigation/tabs";
 import ProblemRow from "./ProblemRow";
 import { countAdded } from "./statuses";
@@ -21,6 +22,7 @@ export default function ImportDone({ kind, place, flow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { counts, problems = [] } = flow.result;
+  const format = useFormat();
   const count = countAdded(counts);
 
   return (
@@ -41,7 +43,7 @@ export default function ImportDone({ kind, place, flow }) {
         tone="success"
         title={
           count
-            ? t(`sheets.${kind}.added`, { count })
+            ? t(`sheets.${kind}.added`, { count, n: format.number(count) })
             : t(counts.updated ? "sheets.updated" : "sheets.filled")
         }
         message={t(`sheets.${kind}.next`)}

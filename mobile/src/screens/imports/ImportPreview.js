@@ -52,17 +52,24 @@ const toLists = ({ items, rows, columns, problems }) => {
   };
 };
 
-function SaveButton({ kind, counts, flow: { preview, reading, save } }) {
+function SaveButton({ kind, counts, hasChanges, flow: { preview, reading, save } }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const count = countAdded(counts);
   if (preview.questions.some(({ answer }) => !answer)) {
     return <Button disabled busy={reading} label={t("sheets.answerFirst")} />;
   }
   if (!count && !counts.fills && !counts.updated) {
-    return <Button disabled busy={reading} label={t("sheets.nothing")} />;
+    return (
+      <Button
+        disabled
+        busy={reading}
+        label={t(hasChanges ? "sheets.changes.noneChosen" : "sheets.nothing")}
+      />
+    );
   }
   const otherLabel = t(counts.updated ? "sheets.update" : "sheets.fill");
-  const label = count ? t(`sheets.${kind}.add`, { count }) : otherLabel;
+  const label = count ? t(`sheets.${kind}.add`, { count, n: format.number(count) }) : otherLabel;
   return <Button icon="check" label={label} busy={reading} disabled={reading} onPress={save} />;
 }
 
@@ -134,7 +141,9 @@ export default function ImportPreview({ kind, place, flow }) {
       rows={tab === "records" ? foundRecords : lists[tab]}
       renderRow={(row) => <Row {...{ row, kind, place, flow }} onCorrect={setEditedRow} />}
       empty={emptyNotices[tab]}
-      footer={<SaveButton kind={kind} counts={counts} flow={flow} />}
+      footer={
+        <SaveButton kind={kind} counts={counts} hasChanges={lists.changes.length > 0} flow={flow} />
+      }
     />
   );
 }

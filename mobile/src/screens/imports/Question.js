@@ -11,7 +11,7 @@ export default function Question({ question, place, flow: { choices, choose } })
   const format = useFormat();
   const { key, example, readings, answer } = question;
   const formatMoney = (amount) => format.money(amount, place.currency);
-  const write = { dateOrder: format.date, decimalMark: formatMoney, priceBasis: formatMoney }[key];
+  const write = { dateOrder: format.date, decimalMark: formatMoney }[key];
   const title = t(`sheets.questions.${key}`, { example });
   const options = Object.entries(readings).map(([choice, { value }]) => ({
     value: choice,

@@ -11,11 +11,13 @@ export default function RecordRow({ row: entry, kind, place: { currency }, flow,
   const { t } = useTranslation();
   const { row, record, changes, flagged } = entry;
   const status = resolveStatus(entry, flow.selection);
-  const { title, lines, pills } = describeRecord(kind, record, {
+  const { title, ...details } = describeRecord(kind, record, {
     t,
     format: useFormat(),
     currency,
   });
+  // The changes of a saved record say more than its description would.
+  const { lines, pills } = changes ? { lines: [t("sheets.row", { n: row })], pills: [] } : details;
   if (status !== "new") pills.push({ ...STATUSES[status], label: t(`sheets.status.${status}`) });
   if (flagged) pills.push({ ...FLAGGED, label: t("sheets.flagged") });
 

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { Notice } from "../../components/Common";
 import { FormSheet, TextField, useRecordForm } from "../../components/Fields";
 import { useFormat } from "../../hooks/useFormat";
 import { getColumnTitle } from "./labels";
@@ -44,7 +45,7 @@ export default function RowEditor({ row, flow: { file, preview, choices, choose 
         name={getFieldName(column)}
         label={getColumnTitle(t, column)}
         kind={cells[column.index]?.includes("\n") ? "multiline" : "text"}
-        hint={problem && format.errorCode(problem.code)}
+        warning={problem && <Notice tone="warning" message={format.errorCode(problem.code)} />}
         autoCorrect={false}
       />
     );

@@ -5,7 +5,7 @@ export const STATUSES = {
   new: { icon: "plus-circle-outline", tone: "success" },
   revived: { icon: "restore", tone: "success" },
   fills: { icon: "pencil-plus-outline", tone: "accent" },
-  updated: { icon: "update", tone: "accent" },
+  updated: { icon: "update", tone: "success" },
   present: { icon: "check", tone: "neutral" },
   deleted: { icon: "trash-can-outline", tone: "neutral" },
   skipped: { icon: "checkbox-blank-outline", tone: "neutral" },
