@@ -1,11 +1,13 @@
 import { useImperativeHandle, useRef } from "react";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { useLook } from "../../context/LookContext";
+import { useFormat } from "../../hooks/useFormat";
 import { MAX_FONT_SCALE, TYPE } from "../Common/Text";
 import Field from "./Field";
 import { useField } from "./useField";
 import { useFieldDescription } from "./useFieldDescription";
 import { useInputStyle } from "./useInputStyle";
+import { usePrecisionHint } from "./usePrecisionHint";
 import { useReturnKey } from "./useReturnKey";
 
 const LITERAL = { autoCorrect: false, spellCheck: false };
@@ -42,6 +44,7 @@ export default function TextField({
   const { colors } = useLook();
   const { value, error, change, attach } = useField(name, onChange);
   useFieldDescription(name, { label, isSecret: props.autoComplete === "one-time-code" });
+  const precisionHint = usePrecisionHint(name, value, useFormat().moneyOf);
   const inputRef = useRef(null);
   const handleReturnKey = useReturnKey(inputRef);
   useImperativeHandle(attach, () => inputRef.current);
@@ -50,7 +53,12 @@ export default function TextField({
     kind === "multiline" ? styles.multiline : kind !== "text" && TYPE.ltr,
   ];
   return (
-    <Field label={unit ? `${label} (${unit})` : label} hint={hint} error={error} warning={warning}>
+    <Field
+      label={unit ? `${label} (${unit})` : label}
+      hint={precisionHint ?? hint}
+      error={error}
+      warning={warning}
+    >
       <TextInput
         ref={inputRef}
         aria-label={label}

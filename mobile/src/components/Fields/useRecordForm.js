@@ -90,5 +90,5 @@ export const useRecordForm = (blank, record, { pinnedFields } = {}) => {
   };
 
   const isDirty = form.formState.isDirty || Boolean(restoredAt);
-  return { ...form, attempt, waitFor, isDirty, draft, restoredAt, saveCount, startOver };
+  return { ...form, record, attempt, waitFor, isDirty, draft, restoredAt, saveCount, startOver };
 };

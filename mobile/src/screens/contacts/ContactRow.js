@@ -12,7 +12,7 @@ export default function ContactRow({ row: contact, ...props }) {
   const { id, name, trade, phone, email, entries } = contact;
   const work =
     entries.length > 0 &&
-    t("contact.workCount", { count: entries.length, date: format.date(entries[0].date) });
+    t("contact.workCount", { count: entries.length, date: format.dateOf(entries[0], "date") });
   return (
     <Row
       icon={getTradeIcon(trade)}

@@ -19,6 +19,10 @@ import { useToday } from "../../hooks/useToday";
 import { useTrash } from "../../hooks/useTrash";
 import { selectDocuments } from "../../selectors/equipment";
 
+/** An approximate date would become an exact one as a warranty's start. */
+const findExactStart = (item) =>
+  item[["purchaseDate", "installDate"].find((field) => item[field] && !item.precision?.[field])];
+
 const YEARS = [1, 2, 3, 5, 6, 10];
 const LIFETIME = "lifetime";
 
@@ -94,7 +98,7 @@ function WarrantyForm({ item, warranty }) {
   }));
   const start = warranty
     ? { ...warranty, preset: lengthOf(warranty) }
-    : { provider: item.brand, startDate: item.purchaseDate ?? item.installDate };
+    : { provider: item.brand, startDate: findExactStart(item) };
   const form = useRecordForm({ ...BLANK, startDate: today }, start);
 
   const row = warranty ?? { itemId: item.id, scope: item.scope };

@@ -26,12 +26,12 @@ function ItemAdditions({ parent: { item, propertyId } }) {
       <SwitchField
         name="setsPurchaseDate"
         label={t("papers.purchaseDate")}
-        hint={describeOld(item?.purchaseDate && format.date(item.purchaseDate))}
+        hint={describeOld(item?.purchaseDate && format.dateOf(item, "purchaseDate"))}
       />
       <Addition
         name="setsPrice"
         label={t("papers.price")}
-        hint={describeOld(item?.price && format.money(item.price, item.currency))}
+        hint={describeOld(item?.price && format.moneyOf(item, "price"))}
       >
         <TextField name="price" kind="decimal" label={t("papers.itemPrice")} unit={currency} />
       </Addition>

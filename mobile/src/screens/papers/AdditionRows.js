@@ -27,13 +27,13 @@ export default function AdditionRows({ reading, item, values, currency, onChange
       hasDate &&
       date !== item?.purchaseDate && {
         title: date ? t("papers.boughtOn", { date: format.date(date) }) : t("papers.purchaseDate"),
-        subtitle: describeOld(item?.purchaseDate && format.date(item.purchaseDate)),
+        subtitle: describeOld(item?.purchaseDate && format.dateOf(item, "purchaseDate")),
       },
     setsPrice: isPurchase &&
       price &&
       price !== item?.price && {
         title: t("papers.priced", { price: format.money(price, currency) }),
-        subtitle: describeOld(item?.price && format.money(item.price, item.currency)),
+        subtitle: describeOld(item?.price && format.moneyOf(item, "price")),
       },
     addsWarranty: (item || addsItem) &&
       reading.warrantyMonths &&

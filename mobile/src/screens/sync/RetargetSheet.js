@@ -30,7 +30,9 @@ export default function RetargetSheet({ entry, onClose }) {
   const format = useFormat();
   const { confirm, toast } = useFeedback();
   const options = useRecords(selectTargets, useViewer(), entry).map(({ row, parent }) => {
-    const date = row.date ? format.date(row.date) : row.scheduledAt && format.day(row.scheduledAt);
+    const date = row.date
+      ? format.dateOf(row, "date")
+      : row.scheduledAt && format.day(row.scheduledAt);
     const [label = format.day(row.createdAt), ...details] = [
       getRowLabel(row),
       parent && getRowLabel(parent),
