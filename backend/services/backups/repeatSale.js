@@ -2,9 +2,9 @@ import { setDecision } from "@tendbook/domain/access/disclosures.js";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import {
   acceptHandover,
-  loadOfferDisclosures,
   offerHandover,
 } from "@tendbook/domain/features/handovers/commands/offers.js";
+import { loadOfferDisclosures } from "@tendbook/domain/features/handovers/handover.js";
 import { findLandlordIds } from "@tendbook/domain/features/rentals/commands/mails.js";
 import { replayConsents } from "./replaySharing.js";
 

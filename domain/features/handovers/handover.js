@@ -2,6 +2,7 @@ import { refused } from "../../errors/refusal.js";
 import { ENTITIES, listTables } from "../../schema/registry.js";
 import { selectRecords } from "../../schema/selectRecords.js";
 import { findAll } from "../../store/queries.js";
+import { buildRootQueries, loadDisclosures } from "../sharing/listDisclosures.js";
 import { getHandoverShare } from "../sharing/recipients.js";
 
 export const canBeSold = ({ businessId, rented }) => !businessId && !rented;
@@ -19,6 +20,12 @@ const HANDED_OVER_TABLES = listTables(({ policies }) => policies.handover);
 export const loadOfferedRecords = (db, { scope, itemIds }) => {
   const queries = Object.fromEntries(HANDED_OVER_TABLES.map((table) => [table, { scope }]));
   return findAll(db, { ...queries, items: { id: itemIds, scope } });
+};
+
+/** Returns the texts and photos of an offer that need the seller's consent. */
+export const loadOfferDisclosures = async (db, handover) => {
+  const roots = await findAll(db, buildRootQueries(handover.propertyId));
+  return loadDisclosures(db, roots, getHandoverShare(handover));
 };
 
 /** Returns the rows that the buyer would get today, by table, under the seller's ids. */

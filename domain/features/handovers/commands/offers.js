@@ -9,14 +9,12 @@ import { insert } from "../../../commands/rows.js";
 import { invalidField, notFound, refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { findAll } from "../../../store/queries.js";
 import { passOnContacts } from "../../contacts/commands/keepContact.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { copyProperty, idForCopy } from "../../properties/commands/propertyCopies.js";
 import { disclosuresRule, saveDecisions } from "../../sharing/decisions.js";
-import { buildRootQueries, loadDisclosures } from "../../sharing/listDisclosures.js";
 import { getHandoverShare } from "../../sharing/recipients.js";
-import { canBeSold, checkOpen, loadOfferedRecords } from "../handover.js";
+import { canBeSold, checkOpen, loadOfferDisclosures, loadOfferedRecords } from "../handover.js";
 import { markSold } from "./markSold.js";
 
 const tellOwners = async (ctx, handover) => {
@@ -36,12 +34,6 @@ const announceOffer = async (ctx, handover) => {
 
 const checkBuyer = ({ viewer }, buyerEmail) => {
   if (buyerEmail === viewer.user.email) throw invalidField("buyerEmail", "own_address");
-};
-
-/** Returns the texts and photos of an offer that need the seller's consent. */
-export const loadOfferDisclosures = async (db, handover) => {
-  const roots = await findAll(db, buildRootQueries(handover.propertyId));
-  return loadDisclosures(db, roots, getHandoverShare(handover));
 };
 
 export const offerHandover = defineCreateCommand({
