@@ -81,7 +81,13 @@ export const renderRequestPage = (subject, page) => {
     title: t("request"),
     text: t("requestHelp", { firm: subject.firm.name }),
     content: describeServices(subject, page.language).map(
-      ({ title, body }) => html`<p><b>${typed(title)}</b><br />${typed(body)}</p>`,
+      ({ title, body }) =>
+        html`<dl>
+          <div>
+            <dt>${typed(title)}</dt>
+            <dd>${typed(body)}</dd>
+          </div>
+        </dl>`,
     ),
     button: t("request"),
   });

@@ -97,6 +97,17 @@ describe("the technician of a second visit", () => {
     expect(notices.map(({ kind }) => kind).sort()).toEqual(["jobAssigned", "visitChanged"]);
   });
 
+  test("is named on the invoice, after the first", async () => {
+    const { admin, job, step, sign, technician, visit } = await bookTwoVisits();
+    await admin.push("editProfile", { displayName: "Rosa" });
+    await technician.push("editProfile", { displayName: "Theo" });
+    await step(job, "edit-visit", { ...visit, scheduledAt: server.parts.clock.now() });
+    await sign(await step(job, "start"));
+    for (const name of ["complete", "invoice"]) await step(job, name);
+    const [{ content }] = await admin.list("/invoices");
+    expect(content.technicianName).toBe("Rosa, Theo");
+  });
+
   const openCalendar = async (account) => {
     const { pathname } = new URL((await account.create("/calendar-link")).url);
     return async () => (await server.anonymous.get(pathname)).text;

@@ -13,6 +13,7 @@ import {
 } from "../business/signatures.js";
 import { listReportedChecklists } from "../checklists/jobChecklists.js";
 import { selectMainWarranty, warrantyStatus } from "../equipment/warranty.js";
+import { listTechnicianIds } from "../visits/visits.js";
 
 const FIRM = [
   "name",
@@ -34,7 +35,7 @@ const sourcesOf = ({ id: jobId, scope, businessId, customerId, propertyId, ...jo
   businesses: { id: businessId },
   customers: { id: customerId },
   properties: { id: propertyId ? [propertyId] : [] },
-  memberships: { userId: job.technicianId ? [job.technicianId] : [], scope },
+  memberships: { userId: listTechnicianIds(job), scope },
   items: { id: job.itemIds },
   tasks: { itemId: job.itemIds },
   warranties: { itemId: job.itemIds },
@@ -84,6 +85,14 @@ const equipmentOf = (rows, job, { date, total }) => {
   });
 };
 
+/** The job keeps the name of its own technician, whose account may have been deleted. */
+const joinTechnicianNames = (memberships, job) => {
+  const names = listTechnicianIds(job).map(
+    (id) => memberships.find(({ userId }) => userId === id)?.displayName,
+  );
+  return [!job.technicianId && job.technicianName, ...names].filter(Boolean).join(", ") || null;
+};
+
 const listVoidedNumbers = (invoices) => {
   const voidedInvoices = invoices.filter((invoice) => invoice.voidedAt);
   return sortedBy(voidedInvoices, ({ createdAt, number }) => createdAt + number).map(
@@ -119,7 +128,7 @@ const buildContent = (rows, job, today) => {
     firm: describeFirm(rows.businesses[0], signature),
     customer: describeCustomer(rows.customers[0], rows.properties[0]),
     site: pick(rows.properties[0], ["name", "address"]),
-    technicianName: rows.memberships[0]?.displayName ?? job.technicianName ?? null,
+    technicianName: joinTechnicianNames(rows.memberships, job),
     date,
     problem: job.problem,
     workWarrantyMonths: getWorkWarrantyMonths(job, rows.businesses[0], lastSignature),

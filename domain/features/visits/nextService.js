@@ -16,12 +16,13 @@ const planYearlyService = (item, completedDate) => {
 
 const postponeService = (task, completedDate) => {
   const date = firstDueFrom(task, completedDate);
-  return { date, request: { name: "editTask", input: { id: task.id, nextDueDate: date } } };
+  return { date, task, request: { name: "editTask", input: { id: task.id, nextDueDate: date } } };
 };
 
 /**
- * Returns the next services of an `item` on which a job did the tasks `doneTaskIds`. One that is in
- * the item's plan is `{ date, task }`, and one that is not is `{ date, request }`, which puts it there.
+ * Returns the next services of an `item` on which a job did the tasks `doneTaskIds`.
+ * Each is `{ date, task, request }`. If the item's plan lacks it, or has it on another date, the
+ * command `request` puts it there.
  */
 export const listNextServices = ({ item, tasks, doneTaskIds, completedDate }) => {
   if (!isItemInUse(item)) return [];

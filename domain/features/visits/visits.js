@@ -1,17 +1,20 @@
 // A visit is `{ id, scheduledAt, durationMinutes, technicianId }`. A job's own fields of those names
 // are its first visit, and `furtherVisits` holds the others.
 import { later, MINUTE, shiftInstant } from "../../utils/dates.js";
-import { sortedBy } from "../../utils/lists.js";
+import { sortedBy, unique } from "../../utils/lists.js";
 
 export const DEFAULT_DURATION_MINUTES = 60;
 export const MAX_VISITS = 30;
+
+/** A technician may finish a job this long before the time of their visit, on the same day. */
+const EARLY_VISIT_MS = 8 * 60 * MINUTE;
 
 /** The statuses of a job whose visits occupy their technicians. */
 export const BOOKED_STATUSES = ["scheduled", "in_progress"];
 
 export const getFirstVisitId = (job) => job.firstVisitId ?? job.id;
 
-/** Returns the visits of `job`, earliest first, less those after the signature that completed it. */
+/** Returns the visits of `job`, earliest first, less those that a completed job did not need. */
 export const listVisits = (job) => {
   const { scheduledAt, technicianId, furtherVisits, completedDate, signedAt } = job;
   if (!scheduledAt) return [];
@@ -19,7 +22,8 @@ export const listVisits = (job) => {
   const first = { id: getFirstVisitId(job), scheduledAt, durationMinutes, technicianId };
   if (!furtherVisits?.length) return [first];
   return sortedBy([first, ...furtherVisits], (visit) => visit.scheduledAt).filter(
-    (visit, index) => index === 0 || !completedDate || visit.scheduledAt <= signedAt,
+    (visit, index) =>
+      index === 0 || !completedDate || shiftInstant(visit.scheduledAt, -EARLY_VISIT_MS) <= signedAt,
   );
 };
 
@@ -27,6 +31,9 @@ export const listVisits = (job) => {
 export const isAssignedTo = (job, userId) =>
   job.technicianId === userId ||
   (job.furtherVisits ?? []).some(({ technicianId }) => technicianId === userId);
+
+export const listTechnicianIds = (job) =>
+  unique([job, ...listVisits(job)].flatMap(({ technicianId }) => technicianId ?? []));
 
 export const getVisitEnd = ({ scheduledAt, durationMinutes }) =>
   shiftInstant(scheduledAt, durationMinutes * MINUTE);

@@ -81,7 +81,6 @@ const AREAS = [
   equipment,
   maintenance,
   business,
-  quotes,
   billing,
   checklists,
   claims,
@@ -103,6 +102,7 @@ const AREAS = [
   handovers,
   exportsArea,
   visits,
+  quotes,
   sync,
   accounts,
 ];

@@ -70,8 +70,8 @@ export const selectRecipients = (view, tasks) => {
 };
 
 /**
- * Returns what follows a completed job, or null: `{ date, requests }` if a service has yet to be
- * planned, or else `{ date, tasks, nextJob }`, where `nextJob` is the job that has booked it.
+ * Returns what follows a completed job, or null: `{ date, title, requests }` if a service has yet to
+ * be planned, or else `{ date, tasks, nextJob }`, where `nextJob` is the job that has booked it.
  */
 export const selectNextService = (view, { id, itemIds, customerId, propertyId, completedDate }) => {
   const listOfItem = (item) =>
@@ -87,7 +87,8 @@ export const selectNextService = (view, { id, itemIds, customerId, propertyId, c
 
   const unplanned = services.filter(({ request }) => request);
   if (unplanned.length) {
-    return { date: unplanned[0].date, requests: unplanned.map(({ request }) => request) };
+    const [{ date, task }] = unplanned;
+    return { date, title: task?.title, requests: unplanned.map(({ request }) => request) };
   }
   const [{ date }] = services;
   const tasks = services

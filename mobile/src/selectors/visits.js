@@ -57,6 +57,7 @@ const selectWeekJobs = (view, scope, startDate, today) => {
 /** A week from today also has the last visit of each job that is overdue. */
 const selectWeekEntries = (view, scope, startDate, today) => {
   const week = getLocalPeriod(startDate, WEEK_DAYS);
+  const day = getLocalPeriod(today, 1);
   return selectWeekJobs(view, scope, startDate, today).flatMap((job) => {
     const visits = listVisits(job);
     const isOverdue = !job.completedDate && visits.at(-1)?.scheduledAt < week.start;
@@ -69,6 +70,7 @@ const selectWeekEntries = (view, scope, startDate, today) => {
       job,
       visit,
       isOverdue,
+      isUpcoming: !job.completedDate && visit.scheduledAt >= day.end,
       technicianName: selectTechnicianName(view, job, visit),
     }));
   });

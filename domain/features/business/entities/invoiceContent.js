@@ -84,7 +84,7 @@ const contentRule = z.object({
   firm: FIRM_RULE,
   customer: CUSTOMER_RULE,
   site: optional(z.object({ name: copiedName, address: optional(composedText) })),
-  technicianName: optional(copiedName),
+  technicianName: optional(composedText),
   date,
   problem: jobs.fields.problem.rule,
   equipment: z.array(equipmentRule).max(MAX_JOB_ITEMS),

@@ -80,7 +80,7 @@ export default function VisitFields({ scope, visitId, email, requiresDate }) {
       </Field>
       <DateField name="date" label={t("entry.date")} onChange={handleDateChange} />
       {hasDate && (
-        <FieldPair minWidth={135}>
+        <FieldPair minWidth={150}>
           <TimeField name="time" label={t("job.time")} onChange={handleTimeChange} />
           <DurationField name="durationMinutes" label={t("visit.duration")} />
         </FieldPair>

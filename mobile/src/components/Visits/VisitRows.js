@@ -9,7 +9,7 @@ import { dotted } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { selectTechnicianName } from "../../selectors/business";
 import { selectConfirmation, selectHasClash } from "../../selectors/visits";
-import { IconButton, Pill, Row } from "../Common";
+import { IconButton, Pill, Row, Text } from "../Common";
 import MailStatus from "../Mail/MailStatus";
 import { useVisitFormat } from "./useVisitFormat";
 
@@ -61,6 +61,9 @@ function ConfirmationStatus({ job }) {
   };
   return (
     <View style={styles.status}>
+      <Text variant="label" tone="muted">
+        {t("visit.confirmation")}
+      </Text>
       <MailStatus mail={mail} actions={[retry]} />
     </View>
   );
@@ -97,4 +100,4 @@ export default function VisitRows({ job, buttonSize }) {
   );
 }
 
-const styles = StyleSheet.create({ status: { paddingHorizontal: 10, paddingVertical: 4 } });
+const styles = StyleSheet.create({ status: { gap: 4, paddingHorizontal: 10, paddingVertical: 4 } });

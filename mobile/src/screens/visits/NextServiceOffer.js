@@ -15,13 +15,13 @@ import { selectActiveTechnicianId } from "../../selectors/visits";
 const OFFER_DAYS = 30;
 const ICON = "calendar-refresh-outline";
 
-function Offer({ job, service: { date, requests, tasks, nextJob } }) {
+function Offer({ job, service: { date, title, requests, tasks, nextJob } }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
   const format = useFormat();
   const visitFormat = useVisitFormat();
-  const values = { date: format.date(date) };
+  const values = { date: format.date(date), title: title ?? t("suggestions.checkUp") };
 
   // The next job has this one's time of day, length and technician.
   const book = () => {

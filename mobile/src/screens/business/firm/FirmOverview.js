@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Suspense } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { RowCard } from "../../../components/Cards";
 import { Banner, Card, Loading, Notice, Row, Section } from "../../../components/Common";
 import { Screen } from "../../../components/Page";
@@ -18,7 +18,9 @@ import Queues from "./Queues";
 import TeamRow from "./TeamRow";
 import { WeekLink, WeekSection } from "./Week";
 
-const TWO_COLUMN_WIDTH = 1400;
+/** In a narrower window, a second column would leave the week no room for addresses. */
+const MIN_TWO_COLUMN_WIDTH = 1240;
+const MAX_CONTENT_WIDTH = 1400;
 
 function Glimpse({ title, rows, most = 4, onSeeAll }) {
   const { t } = useTranslation();
@@ -69,7 +71,8 @@ function Dashboard({ business, notices, workspaceList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { user } = useViewer();
-  const { split } = useLayout();
+  const { wide } = useLayout();
+  const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const { id, scope } = business;
   const isAdmin = useIsAdmin(business);
   const lists = useRecords(selectStartupJobLists, scope, user.id, useToday());
@@ -105,9 +108,9 @@ function Dashboard({ business, notices, workspaceList }) {
   );
   const fab = { label: t("job.add"), onPress: () => navigation.navigate("JobEditor") };
 
-  if (split) {
+  if (hasTwoColumns) {
     return (
-      <Screen fab={fab} maxWidth={TWO_COLUMN_WIDTH}>
+      <Screen fab={fab} maxWidth={MAX_CONTENT_WIDTH}>
         <View style={styles.columns}>
           <View style={styles.main}>
             {allNotices}
@@ -127,13 +130,19 @@ function Dashboard({ business, notices, workspaceList }) {
       <Greeting jobs={today} />
       {allNotices}
       {isAdmin && queues}
-      <Glimpse
-        title={t(isAdmin ? "firm.today" : "firm.yourToday")}
-        rows={today}
-        most={8}
-        onSeeAll={() => openList(isAdmin ? "today" : "mine")}
-      />
-      {lists.open.length > 0 && <WeekLink business={business} />}
+      {wide ? (
+        <WeekSection business={business} />
+      ) : (
+        <>
+          <Glimpse
+            title={t(isAdmin ? "firm.today" : "firm.yourToday")}
+            rows={today}
+            most={8}
+            onSeeAll={() => openList(isAdmin ? "today" : "mine")}
+          />
+          {lists.open.length > 0 && <WeekLink business={business} />}
+        </>
+      )}
       <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
       {!isAdmin && <Section title={t("firm.wholeFirm")}>{queues}</Section>}
       {sections}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Pill, Text, Touchable } from "../../../components/Common";
 import { useVisitFormat } from "../../../components/Visits/useVisitFormat";
+import { useLook } from "../../../context/LookContext";
 import { useRow } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { useLayout } from "../../../hooks/useLayout";
@@ -15,10 +16,10 @@ function Details({ job }) {
 }
 
 /** A visit that is simply booked has none. */
-function StatePill({ job: { status }, hasClash, isOverdue }) {
+function StatePill({ job: { status }, hasClash, isOverdue, isUpcoming }) {
   const { t } = useTranslation();
   if (hasClash) return <Pill tone="danger" icon="alert-outline" label={t("visit.clash")} />;
-  if (status === "scheduled") {
+  if (status === "scheduled" || isUpcoming) {
     return (
       isOverdue && <Pill tone="danger" icon="alert-circle-outline" label={t("week.overdue")} />
     );
@@ -33,12 +34,13 @@ export default function WeekRow({ entry }) {
   const navigation = useNavigation();
   const format = useFormat();
   const visitFormat = useVisitFormat();
+  const { direction } = useLook();
   const { wide } = useLayout();
   const customer = useRow("customers", job.customerId);
   return (
     <Touchable style={styles.row} onPress={() => navigation.navigate("Job", { id: job.id })}>
       <View style={wide && styles.line}>
-        <Text variant="small" tone="muted" style={styles.day}>
+        <Text variant="small" tone="muted" style={DAY_STYLES[direction]}>
           {visitFormat.weekday(visit.scheduledAt)}
         </Text>
         <Text variant="label" tone="onTint" style={styles.time}>
@@ -73,7 +75,9 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: "row", alignItems: "center", gap: 8 },
   fill: { flex: 1 },
-  day: { minWidth: 84 },
   time: { minWidth: 68 },
   customer: { width: "30%" },
 });
+
+// Arabic does not abbreviate weekdays.
+const DAY_STYLES = StyleSheet.create({ ltr: { minWidth: 84 }, rtl: { minWidth: 112 } });
