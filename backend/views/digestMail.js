@@ -1,6 +1,6 @@
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
-import { mailLayout } from "./mailLayout.js";
+import { buildUnsubscribeHeaders, mailLayout } from "./mailLayout.js";
 
 const MAX_LINES = 30;
 const MAX_LINES_PER_TITLE = 5;
