@@ -1,3 +1,4 @@
+import { PDF } from "@tendbook/domain/features/media/files.js";
 import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { directionOf } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
@@ -26,6 +27,7 @@ const asHtml = (paragraph) =>
 /**
  * A branded mail as `{ subject, text, html }`. A paragraph is text, or `{ title, body }`.
  * `action` and `footer` are `{ label, url }` links. Replies go to `firm`, if it has an address.
+ * `pdf` is an attachment, as `{ name, bytes }`.
  */
 export const mailLayout = ({
   language,
@@ -35,6 +37,7 @@ export const mailLayout = ({
   action,
   footer,
   firm,
+  pdf,
 }) => {
   const links = [action, footer].filter(Boolean).map(({ label, url }) => `${label}: ${url}`);
   const page = html`<!doctype html>
@@ -52,6 +55,7 @@ export const mailLayout = ({
     text: [heading, ...paragraphs.map(asText), ...links].join("\n\n"),
     html: String(page),
     ...(firm?.email && { replyTo: { name: firm.name, address: firm.email } }),
+    ...(pdf && { attachments: [{ filename: pdf.name, contentType: PDF, content: pdf.bytes }] }),
   };
 };
 

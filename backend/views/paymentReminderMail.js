@@ -3,7 +3,6 @@ import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { describeAmountDue } from "./amountDue.js";
 import { mailLayout } from "./mailLayout.js";
-import { addPdfAndReplyTo } from "./reportMail.js";
 
 const wording = createWording({
   en: {
@@ -35,6 +34,11 @@ export const renderPaymentReminder = ({ sheet, pdf, bytes, language }) => {
     firm.invoiceTerms,
     t("thanks"),
   ].filter(Boolean);
-  const message = mailLayout({ language, subject: t("subject", values), paragraphs });
-  return addPdfAndReplyTo(message, sheet, pdf, bytes);
+  return mailLayout({
+    language,
+    subject: t("subject", values),
+    paragraphs,
+    firm,
+    pdf: { name: pdf.name, bytes },
+  });
 };

@@ -1,7 +1,6 @@
 import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
-import { addPdfAndReplyTo } from "./reportMail.js";
 
 const wording = createWording({
   en: {
@@ -22,12 +21,12 @@ const wording = createWording({
   },
 });
 
-export const renderQuoteMail = (quote, { pdf, bytes, url, language }) => {
+export const renderQuoteMail = (quote, { pdf, url, language }) => {
   const { number, revision, validUntil, content } = quote;
   const { firm, customer, problem, totals, currency } = content;
   const t = wording(language, firm.country);
   const format = formatForCountry(language, firm.country);
-  const message = mailLayout({
+  return mailLayout({
     language,
     subject: t("subject", { number, firm: firm.name }),
     paragraphs: [
@@ -38,6 +37,7 @@ export const renderQuoteMail = (quote, { pdf, bytes, url, language }) => {
       t("help", { date: format.date(validUntil) }),
     ].filter(Boolean),
     action: { label: t("open"), url },
+    firm,
+    pdf,
   });
-  return addPdfAndReplyTo(message, content, pdf, bytes);
 };

@@ -1,5 +1,4 @@
 import { compareWork, hasChanges } from "@tendbook/domain/features/business/workSnapshot.js";
-import { PDF } from "@tendbook/domain/features/media/files.js";
 import { describeReplacement } from "@tendbook/domain/features/reports/templates/index.js";
 import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
@@ -34,18 +33,11 @@ const wording = createWording({
   },
 });
 
-/** Returns `message` with the sheet's PDF attached, and with replies going to the firm. */
-export const addPdfAndReplyTo = (message, { firm }, { name }, bytes) => ({
-  ...message,
-  ...(firm.email && { replyTo: { name: firm.name, address: firm.email } }),
-  attachments: [{ filename: name, contentType: PDF, content: bytes }],
-});
-
 export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
   const t = wording(language, sheet.firm.country);
   const format = formatForCountry(language, sheet.firm.country);
   const { number, firm, customer, date } = sheet;
-  const message = mailLayout({
+  return mailLayout({
     language,
     subject: t(number ? "invoice" : "report", { number, firm: firm.name }),
     paragraphs: [
@@ -57,8 +49,9 @@ export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
       t("keep", { email, firm: firm.name }),
     ].filter(Boolean),
     action: { label: t("open"), url },
+    firm: sheet.firm,
+    pdf: { name: pdf.name, bytes },
   });
-  return addPdfAndReplyTo(message, sheet, pdf, bytes);
 };
 
 export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
@@ -71,10 +64,11 @@ export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
     date: format.date(sheet.issueDate),
     total: format.money(sheet.totals.total, sheet.currency),
   };
-  const message = mailLayout({
+  return mailLayout({
     language,
     subject: t("voidSubject", values),
     paragraphs: [t("voided", values), t("voidHelp", values)],
+    firm: sheet.firm,
+    pdf: { name: pdf.name, bytes },
   });
-  return addPdfAndReplyTo(message, sheet, pdf, bytes);
 };

@@ -50,9 +50,9 @@ export const quoteLink = defineLink({
 });
 
 const buildQuoteMail = async (dependencies, { quote }, { url, language }) => {
-  const pdf = await typesetQuote(dependencies, quote, language);
-  const bytes = await dependencies.printer.print(pdf.html);
-  return renderQuoteMail(quote, { pdf, bytes, url, language });
+  const { html, name } = await typesetQuote(dependencies, quote, language);
+  const pdf = { name, bytes: await dependencies.printer.print(html) };
+  return renderQuoteMail(quote, { pdf, url, language });
 };
 
 export const quoteComposer = createLinkComposer(quoteLink, buildQuoteMail);
