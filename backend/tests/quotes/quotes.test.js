@@ -67,6 +67,13 @@ describe.each(STORES)("quotes on %s", (store) => {
       expect(content.totals.total).toBe("33.00");
     });
 
+    test("makes it searchable by its number", async () => {
+      const { admin, quote } = await issueQuote();
+      expect(await admin.list("/search?q=q0001")).toMatchObject([
+        { table: "quotes", id: quote.id },
+      ]);
+    });
+
     test("goes on from the last number in a firm that was restored from an export", async () => {
       const { admin } = await issueQuote();
       const other = await server.signIn();

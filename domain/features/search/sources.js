@@ -59,6 +59,7 @@ export const SOURCES = {
   // The other notes are in their job's `notes`.
   jobNotes: { prose: ["text"], select: (rows) => rows.filter(({ internal }) => internal) },
   jobLines: { names: ["description"] },
+  quotes: { names: ["number"] },
 };
 
 /** Returns the `where` of each table, for a search of everything or of the item `itemId`. */

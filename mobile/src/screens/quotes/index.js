@@ -15,6 +15,7 @@ export default {
   slots: {
     jobQuotes: [JobQuotes],
     firmSections: [PendingQuotes],
+    searchSources: [{ table: "quotes", Row: QuoteRow, screen: "Quote" }],
     recordKinds: [
       {
         key: "quotes",
