@@ -6,7 +6,7 @@ import {
   listContextKeys,
   listHits,
   mapDocumentsByFile,
-  searchDocument,
+  searchDocuments,
 } from "@tendbook/domain/features/search/results.js";
 import { createSearchEntries } from "@tendbook/domain/features/search/search.js";
 import {
@@ -42,13 +42,13 @@ const createEntries = async (rows, getFields) => {
   return entries;
 };
 
-const searchDocuments = async (parts, documents, { view, query, language }) => {
+const findPageHits = async (parts, documents, { view, query, language }) => {
   const documentsByFile = mapDocumentsByFile(documents);
   const hits = [];
   for await (const { mediaKey, index } of streamPageIndexes(parts, [...documentsByFile.keys()])) {
     const row = documentsByFile.get(mediaKey);
     const contextKeys = listContextKeys(view, row, language);
-    hits.push(...searchDocument({ row, index, contextKeys }, query));
+    hits.push(...searchDocuments([{ row, index, contextKeys }], query));
   }
   return hits;
 };
@@ -87,7 +87,7 @@ export const searchAsUser = async (parts, user, { text, itemId }) => {
     entriesByTable[table] = await createEntries(rows, getFieldReader(table, language));
   }
   const documents = entriesByTable.documents.map(({ value }) => value);
-  const pageHits = await searchDocuments(parts, documents, { view, query, language });
+  const pageHits = await findPageHits(parts, documents, { view, query, language });
   const hits = listHits({ entriesByTable, pageHits, query, isItemSearch: Boolean(itemId) });
 
   const pageSnippets = await buildPageSnippets(

@@ -3,8 +3,8 @@ export const PAGE_KINDS = { body: 0, contents: 1, troubleshooting: 2, safety: 3 
 /** A short line that starts with a capital, perhaps after a number, and is not part of a sentence. */
 const HEADING = /^(?:[\d.]+ )?\p{Lu}[^\n.,;]{2,40}$(?!\n\p{Ll})/gmu;
 
-const CONTENTS_TITLE = /^(?:(?:table of )?contents?|index|المحتويات|الفهرس)$/im;
-const CONTENTS_LINE = /(?:\. ?){3}\s*\d{1,3}$/gm;
+const CONTENTS_TITLE = /^(?:table of )?contents\b(?! of)|^(?:content|index|المحتويات|الفهرس)$/im;
+const CONTENTS_LINE = /(?:\. ?){3}\s*\d{1,3}\b/g;
 
 /** The title of a table of faults, or of one of its columns. */
 const TROUBLESHOOTING_TITLE =

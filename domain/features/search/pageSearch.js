@@ -22,11 +22,26 @@ const TROUBLESHOOTING_WEIGHT_FOR_FAULT = 2.5;
 /** What a term adds by naming the document's item, as in "dishwasher not draining". */
 const CONTEXT_SCORE = 3;
 
+/** Reused, because a keystroke searches every document. */
+const matchBuffers = [];
+
+/** Returns the zeroed `scores` and `blocks`, by page, of the term at `position` in a query. */
+const resetMatch = (position, pageCount) => {
+  if (!(matchBuffers[position]?.scores.length >= pageCount)) {
+    matchBuffers[position] = {
+      scores: new Float64Array(pageCount),
+      blocks: new Int32Array(pageCount),
+    };
+  }
+  const match = matchBuffers[position];
+  match.scores.fill(0, 0, pageCount);
+  match.blocks.fill(0, 0, pageCount);
+  return match;
+};
+
 /** Adds the `postings` of one variant of a term to the term's `match`. */
 const addPostings = (match, index, { start, end }, weight) => {
   const { pages, frequencies, blocks, pageLengths } = index;
-  match.scores ??= new Array(pageLengths.length).fill(0);
-  match.blocks ??= new Array(pageLengths.length).fill(0);
   const rarity = Math.log(1 + Math.max(pageLengths.length, MIN_PAGE_COUNT) / (end - start + 1));
   for (let posting = start; posting < end; posting++) {
     const page = pages[posting];
@@ -38,75 +53,86 @@ const addPostings = (match, index, { start, end }, weight) => {
   }
 };
 
-/** Returns the `scores` and `blocks` of `term` by page. Both are null if no page has it. */
-const matchTerm = (index, term) => {
-  const { text, variants } = term;
-  const match = { term, scores: null, blocks: null };
-  const termWeight = term.isRequired || term.isNegated ? 1 : OPTIONAL_TERM_WEIGHT;
-  for (const variant of variants) {
-    const postings = findPostings(index, variant.key);
-    if (postings) {
-      addPostings(match, index, postings, termWeight * variant.weight);
-    } else if (variant === variants[0] && text.length >= MIN_PREFIX_LENGTH) {
-      // The document lacks the word itself, so it may be the start of a longer one.
-      const longerWords = findPrefixPostings(index, text);
-      if (longerWords) addPostings(match, index, longerWords, termWeight * PARTIAL_WEIGHT);
+/** Returns `{ isRequired, isContext, scores, blocks }` for each term of `query` that a page has. */
+const matchTerms = (index, query, contextTerms) => {
+  const matches = [];
+  for (const term of query.terms) {
+    const { text, variants, isRequired, isNegated } = term;
+    const termWeight = isRequired || isNegated ? 1 : OPTIONAL_TERM_WEIGHT;
+    let match = null;
+    for (const variant of variants) {
+      const exactPostings = findPostings(index, variant.key);
+      // If the document lacks the term's own word, that may be the start of a longer one.
+      const isPrefix =
+        !exactPostings && variant === variants[0] && text.length >= MIN_PREFIX_LENGTH;
+      const postings = isPrefix ? findPrefixPostings(index, text) : exactPostings;
+      if (!postings) continue;
+      match ??= resetMatch(matches.length, index.pageKinds.length);
+      addPostings(
+        match,
+        index,
+        postings,
+        termWeight * (isPrefix ? PARTIAL_WEIGHT : variant.weight),
+      );
     }
+    const isContext = contextTerms.includes(term);
+    if (match) matches.push({ isRequired, isContext, scores: match.scores, blocks: match.blocks });
   }
-  return match;
+  return matches;
 };
 
 /** A term counts for more if another is in its block of the page, or in the next one. */
-const scorePage = (matches, page) => {
-  let score = 0;
-  for (let position = 0; position < matches.length; position++) {
-    const { scores, blocks } = matches[position];
-    if (scores[page] === 0) continue;
-    let others = 0;
-    for (let other = 0; other < matches.length; other++) {
-      if (other !== position) others |= matches[other].blocks[page];
-    }
-    const hasNeighbor = blocks[page] & (others | (others << 1) | (others >>> 1));
-    score += scores[page] * (hasNeighbor ? 1 + PROXIMITY_WEIGHT : 1);
+const scoreTerm = (matches, position, page) => {
+  const { scores, blocks } = matches[position];
+  let others = 0;
+  for (let other = 0; other < matches.length; other++) {
+    if (other !== position) others |= matches[other].blocks[page];
   }
-  return score;
-};
-
-const countMatches = (matches, page) => {
-  let count = 0;
-  for (let position = 0; position < matches.length; position++) {
-    if (matches[position].scores[page] > 0) count++;
-  }
-  return count;
+  const hasNeighbor = blocks[page] & (others | (others << 1) | (others >>> 1));
+  return scores[page] * (hasNeighbor ? 1 + PROXIMITY_WEIGHT : 1);
 };
 
 const weighPageKind = (kind, { describesFault }) => {
+  if (kind === PAGE_KINDS.body) return 1;
   if (kind === PAGE_KINDS.contents) return CONTENTS_WEIGHT;
   if (kind === PAGE_KINDS.safety) return SAFETY_WEIGHT;
-  if (kind !== PAGE_KINDS.troubleshooting) return 1;
   return describesFault ? TROUBLESHOOTING_WEIGHT_FOR_FAULT : TROUBLESHOOTING_WEIGHT;
 };
 
+/** Inserts `hit` into `hits`, which are sorted best first, and keeps the `limit` best. */
+export const insertHit = (hits, hit, limit) => {
+  let position = hits.length;
+  for (; position > 0 && hits[position - 1].score < hit.score; position--) {
+    if (position < limit) hits[position] = hits[position - 1];
+  }
+  if (position < limit) hits[position] = hit;
+};
+
 /**
- * Returns `{ page, score, coverage }` for each page of `index` that has a required term of a parsed
- * `query`, in page order. `page` counts from 1. `coverage` is the share of the required terms that
+ * Returns `{ page, score, coverage }` for the `limit` best pages of `index` that have a required
+ * term of a parsed `query`. `page` counts from 1. `coverage` is the share of the required terms that
  * are on the page or among the `contextTerms`, which are true of the whole document.
  */
-export const searchPages = (index, query, contextTerms = []) => {
-  const matches = query.terms.map((term) => matchTerm(index, term)).filter(({ scores }) => scores);
-  const requiredMatches = matches.filter(({ term }) => term.isRequired);
-  if (!requiredMatches.length) return [];
-  const contextMatches = matches.filter(({ term }) => contextTerms.includes(term));
-  const requiredCount = query.terms.filter(({ isRequired }) => isRequired).length;
+export const searchPages = (index, query, { contextTerms = [], limit = Infinity } = {}) => {
+  const matches = matchTerms(index, query, contextTerms);
   const hits = [];
-  for (let page = 0; page < index.pageKinds.length; page++) {
-    const foundCount = countMatches(requiredMatches, page);
-    if (foundCount === 0) continue;
-    const coverage =
-      (foundCount + contextTerms.length - countMatches(contextMatches, page)) / requiredCount;
-    const termScore = scorePage(matches, page) + CONTEXT_SCORE * contextTerms.length;
+  for (let page = 0; matches.length > 0 && page < index.pageKinds.length; page++) {
+    let termScore = CONTEXT_SCORE * contextTerms.length;
+    let coveredCount = contextTerms.length;
+    let hasRequiredTerm = false;
+    for (let position = 0; position < matches.length; position++) {
+      const match = matches[position];
+      if (match.scores[page] === 0) continue;
+      termScore += scoreTerm(matches, position, page);
+      hasRequiredTerm ||= match.isRequired;
+      if (match.isRequired && !match.isContext) coveredCount++;
+    }
+    if (!hasRequiredTerm) continue;
+    const coverage = coveredCount / query.requiredTerms.length;
     const score = termScore * Math.sqrt(coverage) * weighPageKind(index.pageKinds[page], query);
-    hits.push({ page: page + 1, score, coverage });
+    if (hits.length < limit || score > hits[limit - 1].score) {
+      insertHit(hits, { page: page + 1, score, coverage }, limit);
+    }
   }
   return hits;
 };
@@ -114,6 +140,7 @@ export const searchPages = (index, query, contextTerms = []) => {
 /** Returns the numbers of the pages that have the most terms of `query`, for a reader's "find". */
 export const findPages = (index, query) => {
   const hits = searchPages(index, query);
-  const bestCoverage = Math.max(0, ...hits.map(({ coverage }) => coverage));
-  return hits.filter(({ coverage }) => coverage === bestCoverage).map(({ page }) => page);
+  const bestCoverage = Math.max(...hits.map(({ coverage }) => coverage));
+  const bestHits = hits.filter(({ coverage }) => coverage === bestCoverage);
+  return bestHits.map(({ page }) => page).sort((a, b) => a - b);
 };

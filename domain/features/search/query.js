@@ -10,10 +10,20 @@ const SYNONYM_WEIGHT = 0.8;
 export const PARTIAL_WEIGHT = 0.5;
 
 /** While "draining" is typed, "drainin" is neither its stem nor a prefix of that. */
-const SUFFIXES = ["ing", "ation", "ion", "ment"];
+const UNFINISHED_SUFFIXES = {
+  i: "ng",
+  in: "g",
+  a: "tion",
+  at: "ion",
+  io: "n",
+  m: "ent",
+  me: "nt",
+  men: "t",
+};
 
-/** The spaces in "E 24" and in "16 x 25". */
-const SPACE_IN_CODE = /(?<=(?:^|\s)[b-hj-z]:?) +(?=\d)|(?<=\d["”]?) *[x×] *(?=\d)/gi;
+/** "E 24" and "16 x 25" are each one word. */
+const SPACED_CODE = /(^|\s)([b-hj-z]):? +(?=\d)/gi;
+const SPACED_SIZE = /(\d)["”]? *[x×] *(?=\d)/gi;
 
 const synonymsByStem = new Map();
 for (const { words, alsoFinds } of SYNONYMS) {
@@ -26,18 +36,17 @@ const SYMPTOM_STEMS = new Set([...SYMPTOMS].map(getStem));
 const splitWords = (text) =>
   text
     .slice(0, MAX_QUERY_LENGTH)
-    .replace(SPACE_IN_CODE, (match) => match.trim())
+    .replace(SPACED_SIZE, "$1x")
+    .replace(SPACED_CODE, "$1$2")
     .replace(/[\u3040-\u9fff]/g, " $& ")
     .split(/\s+/)
     .map((typed) => ({ typed, text: squash(typed) }))
     .filter((word) => word.text);
 
 const listCompletions = (text) =>
-  SUFFIXES.flatMap((suffix) =>
-    [...suffix].flatMap((_, length) =>
-      length > 0 && text.endsWith(suffix.slice(0, length)) ? text + suffix.slice(length) : [],
-    ),
-  );
+  Object.entries(UNFINISHED_SUFFIXES)
+    .filter(([start]) => text.endsWith(start))
+    .map(([, rest]) => text + rest);
 
 /** Returns the `{ key, weight }` of each token key that matches the word at `position`. */
 const listVariants = (words, position) => {
@@ -101,6 +110,7 @@ export const parseQuery = (text) => {
   return {
     text,
     terms,
+    requiredTerms: terms.filter(({ isRequired }) => isRequired),
     phrase: words.map((word) => word.text).join(""),
     describesFault: terms.some(isSymptom),
   };

@@ -1,7 +1,7 @@
 import { sortedBy } from "../../utils/lists.js";
 import { PAGE_KINDS } from "./pageLayout.js";
-import { searchPages } from "./pageSearch.js";
-import { rankEntries, rankParents, SIMILAR } from "./search.js";
+import { insertHit, searchPages } from "./pageSearch.js";
+import { rankEntries, rankParents, searchEntries, SIMILAR } from "./search.js";
 import { SOURCES } from "./sources.js";
 import { tokenize } from "./tokens.js";
 
@@ -19,20 +19,6 @@ const MIN_COVERAGE_BESIDE_RECORDS = 0.6;
 
 const PARTIAL = SIMILAR + 1;
 
-/** Returns the `count` best `hits` in order. Sorting them all would be half of a keystroke's time. */
-const selectBest = (hits, count) => {
-  const best = [];
-  for (const hit of hits) {
-    if (best.length === count && hit.score <= best[count - 1].score) continue;
-    let position = Math.min(best.length, count - 1);
-    for (; position > 0 && best[position - 1].score < hit.score; position--) {
-      best[position] = best[position - 1];
-    }
-    best[position] = hit;
-  }
-  return best;
-};
-
 /** Returns the keys that are true of a whole `document`: those of its item's names and type. */
 export const listContextKeys = (view, document, language) => {
   const item = view.get("items", document.itemId);
@@ -40,15 +26,19 @@ export const listContextKeys = (view, document, language) => {
   return tokenize(texts.join("\n")).map(({ key }) => key);
 };
 
-/** Returns the hits on the best pages of the document `row`. */
-export const searchDocument = ({ row, index, contextKeys }, query) => {
-  const contextTerms = query.terms.filter(
-    ({ isRequired, variants }) =>
-      isRequired && variants.some(({ key }) => contextKeys.includes(key)),
-  );
-  return selectBest(searchPages(index, query, contextTerms), MAX_PAGES_PER_DOCUMENT).map(
-    ({ page, score, coverage }) => ({ table: "documents", row, page, score, coverage }),
-  );
+/** Returns the hits on the best pages of each of `documents`, which are `{ row, index, contextKeys }`. */
+export const searchDocuments = (documents, query) => {
+  const hits = [];
+  for (const { row, index, contextKeys } of documents) {
+    const contextTerms = query.requiredTerms.filter(({ variants }) =>
+      variants.some(({ key }) => contextKeys.includes(key)),
+    );
+    const options = { contextTerms, limit: MAX_PAGES_PER_DOCUMENT };
+    for (const { page, score, coverage } of searchPages(index, query, options)) {
+      hits.push({ table: "documents", row, page, score, coverage });
+    }
+  }
+  return hits;
 };
 
 /** Returns a hit for each page on which a troubleshooting section of the document `row` starts. */
@@ -59,8 +49,8 @@ export const listTroubleshootingHits = ({ row, index: { pageKinds } }) =>
       : [],
   );
 
-const findPartialMatches = (entries, { terms }) =>
-  terms.flatMap((term) => rankEntries(entries, { terms: [term], phrase: term.text }).flat());
+const findPartialMatches = (entries, { requiredTerms }) =>
+  requiredTerms.flatMap(({ text }) => searchEntries(entries, text));
 
 const searchTable = (table, entries, query, { parents, isItemSearch }) => {
   const rowsByRank = rankEntries(entries, query, parents);
@@ -75,7 +65,7 @@ const searchTable = (table, entries, query, { parents, isItemSearch }) => {
 };
 
 const searchRecords = (entriesByTable, query, isItemSearch) => {
-  const parents = query.terms.length > 1 && {
+  const parents = query.requiredTerms.length > 1 && {
     ranksById: rankParents(entriesByTable.items, query),
     getId: ({ itemId }) => itemId,
     needsOwnTerm: true,
@@ -86,14 +76,15 @@ const searchRecords = (entriesByTable, query, isItemSearch) => {
   return sortedBy(hits, ({ rank }) => rank);
 };
 
-const selectPageHits = (pageHits, minCoverage) =>
-  selectBest(
-    pageHits.filter(({ coverage }) => coverage >= minCoverage),
-    MAX_HITS_PER_TABLE,
-  );
+const selectPageHits = (pageHits, minCoverage) => {
+  const hits = [];
+  for (const hit of pageHits)
+    if (hit.coverage >= minCoverage) insertHit(hits, hit, MAX_HITS_PER_TABLE);
+  return hits;
+};
 
 /**
- * Returns the hits of a parsed `query` among the records and the `pageHits` of `searchDocument`,
+ * Returns the hits of a parsed `query` among the records and the `pageHits` of `searchDocuments`,
  * best first. One item has few records, so in its search one word of a question is enough.
  */
 export const listHits = ({ entriesByTable, pageHits, query, isItemSearch }) => {

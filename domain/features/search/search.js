@@ -13,8 +13,6 @@ const computeCharacterMask = (text) => {
   return mask;
 };
 
-const ALL_CHARACTERS = -1;
-
 const joinNames = (fields) =>
   `\n${fields.filter((field) => field && typeof field === "string").join("\n")}\n`;
 
@@ -36,8 +34,7 @@ export const createSearchEntries = (values, getFields) => {
   const names = normalizeLines(fieldLists.map(joinNames).join("\0")).split("\0");
   return values.map((value, index) => {
     const keys = joinProseKeys(fieldLists[index]);
-    // Prose can match by a synonym, which need not share a character with the query.
-    const mask = keys ? ALL_CHARACTERS : computeCharacterMask(names[index]);
+    const mask = computeCharacterMask(names[index]) | computeCharacterMask(keys);
     return { value, names: names[index], keys, mask };
   });
 };
@@ -55,7 +52,14 @@ export const getRoot = ({ text, variants }) => {
   return root?.length > 2 && text.includes(root) ? root : text;
 };
 
+/** Returns the characters that every match of `term` has, apart from look-alikes. */
+const computeTermMask = (term) =>
+  [getRoot(term), ...term.variants.map(({ key }) => key)]
+    .map((text) => computeCharacterMask(text.replace(/[o0il1]/g, "")))
+    .reduce((shared, mask) => shared & mask);
+
 const createPatterns = (term) => ({
+  mask: computeTermMask(term),
   text: term.text,
   root: getRoot(term),
   namePrefix: `\n${term.text}`,
@@ -76,7 +80,9 @@ const rankProse = (keys, { wholeKeys, keyPrefix }) => {
   return wholeKeys.some((key) => keys.includes(key)) ? SIMILAR : NO_MATCH;
 };
 
-const rankTerm = ({ names, keys }, patterns) => {
+const rankTerm = ({ names, keys, mask }, patterns) => {
+  // Rules out most entries without reading their text.
+  if ((mask & patterns.mask) !== patterns.mask) return NO_MATCH;
   const { text, root, lookalike } = patterns;
   if (names.includes(text)) {
     if (!names.includes(patterns.namePrefix)) return SUBSTRING;
@@ -97,38 +103,27 @@ const rankAlone = (entry, required) => {
   return rank;
 };
 
-const createRanker = (required) => {
-  // Rules out most entries without reading their text. Look-alike characters are not required.
-  const characters = required.map(({ root }) => root.replace(/[o0il1]/g, "")).join("");
-  const mask = computeCharacterMask(characters);
-  return (entry) => ((entry.mask & mask) === mask ? rankAlone(entry, required) : NO_MATCH);
+/** Like `rankAlone`, but a term can also be in the entry's parent. */
+const rankWithParent = (entry, required, { ranksById, getId, needsOwnTerm }) => {
+  if (needsOwnTerm && !required.some(({ mask }) => (entry.mask & mask) === mask)) return NO_MATCH;
+  const parentRanks = ranksById.get(getId(entry.value));
+  if (!parentRanks) return rankAlone(entry, required);
+  let worstRank = WHOLE_NAME;
+  let bestOwnRank = NO_MATCH;
+  for (let index = 0; index < required.length; index++) {
+    const ownRank = rankTerm(entry, required[index]);
+    worstRank = Math.max(worstRank, Math.min(ownRank, parentRanks[index]));
+    bestOwnRank = Math.min(bestOwnRank, ownRank);
+  }
+  return needsOwnTerm ? Math.max(worstRank, bestOwnRank) : worstRank;
 };
-
-/** Like `createRanker`, but a term can also be in the entry's parent. */
-const createChildRanker = (required, { ranksById, getId, needsOwnTerm }) => {
-  const rankEntry = createRanker(required);
-  return (entry) => {
-    const parentRanks = ranksById.get(getId(entry.value));
-    if (!parentRanks) return rankEntry(entry);
-    let [worstRank, bestOwnRank] = [WHOLE_NAME, NO_MATCH];
-    for (let index = 0; index < required.length; index++) {
-      const ownRank = rankTerm(entry, required[index]);
-      worstRank = Math.max(worstRank, Math.min(ownRank, parentRanks[index]));
-      bestOwnRank = Math.min(bestOwnRank, ownRank);
-    }
-    return needsOwnTerm ? Math.max(worstRank, bestOwnRank) : worstRank;
-  };
-};
-
-const listRequiredPatterns = ({ terms }) =>
-  terms.filter(({ isRequired }) => isRequired).map(createPatterns);
 
 /** Maps the id of each of the `entries` that has a required term of `query` to its rank for each. */
 export const rankParents = (entries, query) => {
-  const rankers = listRequiredPatterns(query).map((patterns) => createRanker([patterns]));
+  const required = query.requiredTerms.map(createPatterns);
   const ranksById = new Map();
   for (const entry of entries) {
-    const ranks = rankers.map((rankEntry) => rankEntry(entry));
+    const ranks = required.map((patterns) => rankTerm(entry, patterns));
     if (ranks.some((rank) => rank !== NO_MATCH)) ranksById.set(entry.value.id, ranks);
   }
   return ranksById;
@@ -142,17 +137,15 @@ export const rankParents = (entries, query) => {
  */
 export const rankEntries = (entries, query, parents) => {
   const valuesByRank = Array.from({ length: NO_MATCH }, () => []);
-  const required = listRequiredPatterns(query);
-  if (!required.length) return valuesByRank;
-  const rankEntry = parents?.ranksById?.size
-    ? createChildRanker(required, parents)
-    : createRanker(required);
+  const required = query.requiredTerms.map(createPatterns);
+  if (!required.length || !entries.length) return valuesByRank;
+  const usesParents = parents && parents.ranksById.size > 0;
   const phrase =
     query.phrase !== required[0].text && createPatterns({ text: query.phrase, variants: [] });
   const negations = query.terms.filter(({ isNegated }) => isNegated).map(createPatterns);
 
   for (const entry of entries) {
-    let rank = rankEntry(entry);
+    let rank = usesParents ? rankWithParent(entry, required, parents) : rankAlone(entry, required);
     if (rank === NO_MATCH) continue;
     if (phrase) rank = Math.min(rank, rankTerm(entry, phrase));
     for (const patterns of negations) {

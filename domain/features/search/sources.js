@@ -5,6 +5,12 @@ import { TRADE_NAMES } from "../contacts/tradeNames.js";
 import { isTaskCompleted } from "../maintenance/taskState.js";
 import { getFactWording } from "../sharing/factWording.js";
 
+const translations = new Map();
+
+/** i18next takes longer over one word than a row takes to index. */
+const translate = (language, key) =>
+  entryOf(translations, `${language} ${key}`, () => getFactWording(language)(key));
+
 const selectContacts = (rows) =>
   [...groupBy(rows, ({ scope }) => scope).values()].flatMap((contacts) =>
     buildAddressBook({ contacts, serviceRecords: [] }),
@@ -24,7 +30,7 @@ export const SOURCES = {
   items: {
     names: ["name", "brand", "model", "serial", "room"],
     prose: ["notes"],
-    describeType: ({ type }, language) => type && getFactWording(language)(`types.${type}`),
+    describeType: ({ type }, language) => type && translate(language, `types.${type}`),
     select: (rows) => rows.filter(({ deletedAt }) => !deletedAt),
   },
   itemDetails: { names: ["label", "value"] },
@@ -42,11 +48,11 @@ export const SOURCES = {
   warranties: {
     names: ["provider", "policyNumber", "phone"],
     prose: ["coverage"],
-    describeType: (row, language) => getFactWording(language)("documentTypes.warranty"),
+    describeType: (row, language) => translate(language, "documentTypes.warranty"),
   },
   documents: {
     names: ["name", "seller"],
-    describeType: ({ type }, language) => getFactWording(language)(`documentTypes.${type}`),
+    describeType: ({ type }, language) => translate(language, `documentTypes.${type}`),
   },
   serviceRecords: { names: ["provider"], prose: ["summary", "notes"] },
   problems: {

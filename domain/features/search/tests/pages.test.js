@@ -2,7 +2,7 @@ import { buildSnippet, findMatchRanges } from "../matches.js";
 import { buildPageIndex, parsePageIndex, serializePageIndex } from "../pageIndex.js";
 import { findPages } from "../pageSearch.js";
 import { parseQuery } from "../query.js";
-import { listTroubleshootingHits, searchDocument } from "../results.js";
+import { listTroubleshootingHits, searchDocuments } from "../results.js";
 
 const CHAPTERS = [
   "Safety",
@@ -27,7 +27,7 @@ const PAGES = {
 
 const rankPages = async (text) => {
   const index = await buildPageIndex(Object.values(PAGES));
-  const hits = searchDocument({ index, contextKeys: [] }, parseQuery(text));
+  const hits = searchDocuments([{ index, contextKeys: [] }], parseQuery(text));
   return hits.map(({ page }) => Object.keys(PAGES)[page - 1]);
 };
 
@@ -53,7 +53,7 @@ test.each([
 test("a word that names a document's item raises its pages", async () => {
   const index = await buildPageIndex([PAGES.troubleshooting]);
   const query = parseQuery("dryer not draining");
-  const getScore = (contextKeys) => searchDocument({ index, contextKeys }, query)[0].score;
+  const getScore = (contextKeys) => searchDocuments([{ index, contextKeys }], query)[0].score;
   expect(getScore(["dryer"])).toBeGreaterThan(getScore(["oven"]));
 });
 

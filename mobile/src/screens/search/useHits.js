@@ -3,7 +3,7 @@ import {
   listHits,
   listTroubleshootingHits,
   mapDocumentsByFile,
-  searchDocument,
+  searchDocuments,
 } from "@tendbook/domain/features/search/results.js";
 import {
   buildSearchQueries,
@@ -100,7 +100,7 @@ export const useHits = (query, itemId) => {
       .map((document) => ({ ...document, index: indexes.get(document.row.mediaKey) }))
       .filter(({ index }) => index);
     if (!query.terms.length) return itemId ? indexed.flatMap(listTroubleshootingHits) : [];
-    const pageHits = indexed.flatMap((document) => searchDocument(document, query));
+    const pageHits = searchDocuments(indexed, query);
     return listHits({ entriesByTable, pageHits, query, isItemSearch: Boolean(itemId) });
   }, [entriesByTable, documents, indexes, query, itemId]);
 
