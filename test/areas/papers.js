@@ -13,7 +13,7 @@ const endpoints = [
   ["POST /receipts/read", null, getEmptyInput],
   ["GET /papers", null, getEmptyInput],
   ["GET /papers/:id", null, selectId("paper")],
-  ["POST /papers", "addPaper", ({ looseKey }) => ({ mediaKey: looseKey })],
+  ["POST /papers", "addPaper", getEmptyInput],
   [
     "POST /papers/:id/join",
     "joinPapers",

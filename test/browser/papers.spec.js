@@ -49,12 +49,12 @@ test("an ambiguous date is asked, and what is unticked is not saved", async ({
   await addPaper(owner, await printSample("usSingle"));
   await server.parts.worker.readPapers();
   await person.signIn(owner.user.email, "papers");
-  await person.tap("File under Refrigerator");
+  await person.tap("Add Refrigerator and file");
   await person.sees("Choose one first.");
 
   await person.choose("Apr 3, 2026");
   await person.byRole("checkbox", "2-year warranty").click();
-  await person.tap("File under Refrigerator");
+  await person.tap("Add Refrigerator and file");
   await expect
     .poll(() => owner.list("/items"))
     .toEqual(

@@ -91,6 +91,13 @@ describe("an unfiled paper", () => {
     await partner.get(`/media/${files[0].key}`).expect(404);
   });
 
+  test("cannot be made of another user's file", async () => {
+    const { files } = await addPhotoPaper();
+    const stranger = await server.signIn();
+    const { body } = await stranger.post("/papers", { mediaKey: files[0].key });
+    expect(body.code).toBe("media_missing");
+  });
+
   test("goes with an export into another account, once", async () => {
     await addPhotoPaper();
     const { bytes } = await exportOf(owner);

@@ -90,6 +90,7 @@ const recordWarranty = async (ctx, document, { paperId, warrantyMonths, work }) 
     itemId: item.id,
     documentId: document.id,
     provider: work ? document.seller : null,
+    coverage: work?.summary,
     startDate,
     endDate,
     ...UNDECIDED,

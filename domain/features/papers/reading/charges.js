@@ -9,8 +9,17 @@ const MAX_TEXT_LENGTH = 160;
 const TABLE_HEADING = createKeyPattern(`description, (?:qty|quantity).*(?:price|amount|total|rate),
   ^item.*(?:price|amount|total)$, bezeichnung, beschreibung, designation, descripcion, concepto`);
 
-const QUANTITY =
-  /(?:^|\s)(\d{1,3}) ?(?:[x×@*] ?(?=\D|\d+[.,]\d\d)|ea\b|pcs?\b|of:)|\bqty[.: ]*(\d+)/i;
+const POSITION_HEADING = /^(?:pos|no|nr|line|#)\b|^#/i;
+
+const QUANTITIES = [
+  /(?:^|\s)(\d{1,3}) ?(?:[x×@*] ?(?=\D|\d+[.,]\d\d)|ea\b|pcs?\b|st(?:k|ück)\b|of:)/i,
+  /\b(?:qty|quantity)[.: ]*(\d+)/i,
+  /\p{L} [x×] ?(\d{1,2})(?![\w.,])/iu,
+  /^([2-9]) (?!door|burner|ton|gal|cu|in\b|ft|hp|kw|kg|stage|speed|piece|y(?:ea)?r)\p{L}/iu,
+];
+
+const findQuantity = (text) =>
+  QUANTITIES.map((pattern) => Number(pattern.exec(text)?.[1])).find(Boolean);
 
 /** Returns the words of a row, without its amounts and its columns of numbers. */
 const getWords = ({ cells }) =>
@@ -22,7 +31,7 @@ const getWords = ({ cells }) =>
     .slice(0, MAX_TEXT_LENGTH);
 
 /** Returns the price of one piece. `detailRows` may hold it, as in "2 @ 449.00". */
-const findUnitCents = (row, detailRows) => {
+const findUnitCents = (row, detailRows, heading) => {
   const { cents } = row.amounts.at(-1);
   const rows = [row, ...detailRows];
   const counts = rows.flatMap(({ text }) => text.match(/(?<![\w.,])\d{1,3}(?![\d])/g) ?? []);
@@ -31,13 +40,14 @@ const findUnitCents = (row, detailRows) => {
     .filter((unit) => unit !== row.amounts.at(-1))
     .filter((unit) => counts.some((count) => unit.cents * count === cents));
   if (printed.length) return Math.max(...printed.map((unit) => unit.cents));
-  const [, count, captionedCount] = QUANTITY.exec(rows.map(({ text }) => text).join(" ")) ?? [];
-  return Math.round(cents / (Number(count ?? captionedCount) || 1));
+  const columns = row.cells.slice(POSITION_HEADING.test(heading?.text ?? "") ? 1 : 0);
+  const column = columns.findLast(({ text, amounts }) => /^\d\d?$/.test(text) && !amounts.length);
+  const count = Number(column?.text) || findQuantity(rows.map(({ text }) => text).join("  "));
+  return Math.round(cents / (count ?? 1));
 };
 
 /** Returns the rows between the table's heading, if it has one, and the first sum under it. */
-const selectTableRows = (rows, amounts) => {
-  const heading = rows.find((row) => !row.amounts.length && TABLE_HEADING.test(row.key));
+const selectTableRows = (rows, amounts, heading) => {
   const taxRows = amounts.filter(({ role }) => role === "tax").map(({ row }) => row);
   const below = amounts.filter(({ row }) => row.index > (heading?.index ?? -1));
   const first = below.find(({ role }) => !role || role === "amount")?.row;
@@ -49,7 +59,7 @@ const selectTableRows = (rows, amounts) => {
 };
 
 const isUnitPriceOf = (group, row) => {
-  const [, count] = QUANTITY.exec(row.text) ?? [];
+  const count = findQuantity(row.text);
   return (
     row.amounts.length === 1 && group?.row.amounts.at(-1).cents === count * row.amounts[0].cents
   );
@@ -82,14 +92,15 @@ const formatCents = (cents) => readAmount(cents / 100).value ?? null;
  * Returns what a receipt or a bill charges for, as `{ title, details, price, isSingle }`. `price`
  * is that of one piece, after its discount, and `isSingle` is false if several were bought.
  */
-export const listCharges = (rows, amounts) =>
-  groupCharges(selectTableRows(rows, amounts))
+export const listCharges = (rows, amounts) => {
+  const heading = rows.find((row) => !row.amounts.length && TABLE_HEADING.test(row.key));
+  return groupCharges(selectTableRows(rows, amounts, heading))
     .filter(({ row }) => row.amounts.at(-1).cents > 0)
     .slice(0, MAX_CHARGES)
     .map(({ row, title, detailRows: allDetailRows, discountCents }) => {
       const detailRows = allDetailRows.slice(0, MAX_DETAIL_ROWS);
       const { cents } = row.amounts.at(-1);
-      const unitCents = findUnitCents(row, detailRows);
+      const unitCents = findUnitCents(row, detailRows, heading);
       return {
         title,
         details: detailRows.map(getWords).filter(Boolean),
@@ -97,3 +108,4 @@ export const listCharges = (rows, amounts) =>
         isSingle: unitCents === cents,
       };
     });
+};

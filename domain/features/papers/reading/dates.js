@@ -1,4 +1,5 @@
 import { plusDays } from "../../../utils/dates.js";
+import { groupBy, unique } from "../../../utils/lists.js";
 import { pastDate } from "../../imports/dates.js";
 import { createKeyPattern, listCellsAbove, rankValues, toKey } from "./rows.js";
 
@@ -17,7 +18,7 @@ const DATE = new RegExp(
     // This form is unmistakable even where other numbers run into it.
     String.raw`[0-3]\d/[0-3]\d/20\d\d(?!:)`,
     String.raw`(?<!\d:?)${DAY}${GAP}${MONTH}${GAP}'?${YEAR}(?!, ?\d{4})`,
-    String.raw`${MONTH}${GAP}${DAY}(?:[.,] ?| )${YEAR}`,
+    String.raw`${MONTH}${GAP}${DAY}(?: ?[.,] ?| )${YEAR}`,
   ].join("|"),
   "giu",
 );
@@ -77,9 +78,8 @@ const listPrintedDates = (rows, today) =>
   );
 
 /** Returns the orders in which to read a date such as 03/04/2026: both, unless the paper settles it. */
-const listDateOrders = (date, { printedDates, isAmerican }) => {
-  const hints = new Set(printedDates.flatMap(({ value, hint }) => (value && hint) || []));
-  if (hints.size === 1) return [...hints];
+const listDateOrders = (date, { hints, isAmerican }) => {
+  if (hints.length === 1) return hints;
   if (isAmerican) return ["mdy", "dmy"];
   return date.text.includes(".") ? ["dmy"] : ["dmy", "mdy"];
 };
@@ -87,17 +87,20 @@ const listDateOrders = (date, { printedDates, isAmerican }) => {
 /** Returns the days on which the paper may have been issued, best first. None is in the future. */
 export const rankDates = (rows, { today, dateOrder }) => {
   // The seller's time zone can be a day ahead.
-  const isPast = (value) => Boolean(value) && value <= plusDays(today, 1);
+  const latestDate = plusDays(today, 1);
+  const isPast = (value) => Boolean(value) && value <= latestDate;
   const printedDates = listPrintedDates(rows, today);
+  const datesByText = groupBy(printedDates, ({ text }) => text);
+  const hints = unique(printedDates.flatMap(({ value, hint }) => (value && hint) || []));
   const isAmerican = rows.some(({ text, key }) => US_ADDRESS.test(text) || /salestax/.test(key));
 
   const listValues = (date) => {
+    if (date.precision) return [];
     if (!date.readings) return [date.value].filter(isPast);
-    const orders = dateOrder ? [dateOrder] : listDateOrders(date, { printedDates, isAmerican });
+    const orders = dateOrder ? [dateOrder] : listDateOrders(date, { hints, isAmerican });
     return orders.map((order) => date.readings[order].value).filter(isPast);
   };
-  const scoreRepeats = ({ text }) =>
-    Math.min(printedDates.filter((other) => other.text === text).length, 2);
+  const scoreRepeats = ({ text }) => Math.min(datesByText.get(text).length, 2);
 
   return rankValues(
     printedDates.flatMap((date) =>

@@ -23,6 +23,8 @@ const ACCESSORY =
 const INSTALLATION =
   /^(?:(?:supply|supplied|furnish) (?:and|&) )?(?:install(?:ed|ation of)?|fit(?:ted)?|replaced?)\b/i;
 
+const FEATURE = /\b(?:stainless steel|energy star|fingerprint resistant|ss)\b/gi;
+
 const joinWords = (text) => ` ${splitWords(text).join(" ")} `;
 
 const findBrand = (text, brands) => {
@@ -35,7 +37,8 @@ const getLeadingPhrase = (text) => text.split(/, | [-–|] | (?:with|w\/|incl\.?
 
 const isAccessory = (text) => ACCESSORY.test(getLeadingPhrase(text));
 
-const guessType = (text) => guessKind(getLeadingPhrase(text).replace(MODEL, ""))?.type;
+const guessType = (text) =>
+  guessKind(getLeadingPhrase(text).replace(MODEL, "").replace(FEATURE, ""))?.type;
 
 /** Returns the `{ brand, model, serial }` that `text` states. Each may be undefined. */
 export const findIdentifiers = (text) => ({

@@ -17,7 +17,7 @@ const TITLES = Object.entries({
 const UPKEEP = `tuneup, maintenance, annualservice, boilerservice, servicing, inspection, cleaning$,
   cleaned, flushed, sweep, wartung, entretien, mantenimiento, صيانه`;
 
-const REPAIR = `repair(?!kit), replaced, diagnos, unclog, cleared, leak, reparatur, reparation,
+const REPAIR = `repair(?!kit), replaced, ^installed, diagnos, unclog, cleared, leak, reparatur, reparation,
   depannage, reparacion, اصلاح`;
 
 const LABOUR = `labou?r, servicecall, callout, tripcharge, technician, workperformed, workorder,
@@ -32,6 +32,12 @@ const MAX_SUMMARY_LENGTH = 200;
 
 const describesWork = (key) => UPKEEP_PATTERN.test(key) || REPAIR_PATTERN.test(key);
 
+/** A bill with no table of `charges` describes its work among its other `texts`. */
+export const listChargeTitles = (charges, texts) =>
+  charges.length
+    ? charges.map(({ title }) => title).filter(Boolean)
+    : texts.filter((text) => describesWork(toKey(text)));
+
 const findTitleKind = (rows) => {
   const keys = rows
     .slice(0, TITLE_ROWS)
@@ -42,7 +48,7 @@ const findTitleKind = (rows) => {
 };
 
 /** Returns a document type, "bill" for a receipt that charges for work, or null without any text. */
-export const findKind = (rows, { charges, hasTotal }) => {
+export const findKind = (rows, { titles, hasTotal }) => {
   if (!rows.length) return null;
   const titleKind = findTitleKind(rows);
   const isCharged =
@@ -52,13 +58,12 @@ export const findKind = (rows, { charges, hasTotal }) => {
   const upperRows = rows.slice(0, rows.findLastIndex(({ amounts }) => amounts.length) + 1);
   const isWork =
     upperRows.some(({ key }) => LABOUR_PATTERN.test(key) && !/warrant|guarantee/.test(key)) ||
-    charges.some(({ title }) => describesWork(toKey(title)));
+    titles.some((title) => describesWork(toKey(title)));
   return isWork ? "bill" : "receipt";
 };
 
-/** Returns the `{ kind, summary }` of the history entry for a bill's `charges`. */
-export const summarizeWork = (charges) => {
-  const titles = charges.map(({ title }) => title).filter(Boolean);
+/** Returns the `{ kind, summary }` of the history entry for the `titles` of a bill's charges. */
+export const summarizeWork = (titles) => {
   const workTitles = titles.filter((title) => describesWork(toKey(title)));
   const otherTitles = titles.filter((title) => !LABOUR_PATTERN.test(toKey(title)));
   const shownTitles = titles.filter((title) => [...workTitles, ...otherTitles].includes(title));

@@ -3,7 +3,7 @@ import { listCharges } from "./charges.js";
 import { listCurrencies } from "./currencies.js";
 import { rankDates } from "./dates.js";
 import { findIdentifiers, listMentionedTypes, toProduct } from "./equipment.js";
-import { findKind, summarizeWork } from "./kinds.js";
+import { findKind, listChargeTitles, summarizeWork } from "./kinds.js";
 import { listRows } from "./rows.js";
 import { rankSellers } from "./sellers.js";
 import { listCaptionedAmounts, listTaxSums, rankTotals, SUM_ROLES } from "./totals.js";
@@ -51,15 +51,16 @@ export const readPaper = (pages, options) => {
   const { seller, date, total } = suggestValues(rows, amounts, options);
   const charges = listCharges(rows, amounts);
   const hasTotal = amounts.some(({ role }) => SUM_ROLES.includes(role));
-  const kind = findKind(rows, { charges, hasTotal });
-  const isCharged = KINDS_WITH_SELLER.includes(kind);
-  // "Ace Furnace Co." also repairs water heaters.
+  // "Ace Furnace Repair" also installs water heaters.
   const isSellerRow = ({ text }) =>
-    isCharged && seller[0] && squash(text).includes(squash(seller[0]));
+    hasTotal && seller[0] && squash(text).includes(squash(seller[0]));
   const texts = rows
     .filter((row) => !isSellerRow(row))
     .slice(0, MAX_TEXT_ROWS)
-    .map(({ text }) => [...text].slice(0, MAX_ROW_LENGTH).join(""));
+    .map(({ text }) => text.slice(0, MAX_ROW_LENGTH));
+  const titles = listChargeTitles(charges, texts);
+  const kind = findKind(rows, { titles, hasTotal });
+  const isCharged = KINDS_WITH_SELLER.includes(kind);
   const text = texts.join("\n");
   const chargedTypes = listMentionedTypes(
     charges.flatMap(({ title, details }) => [title, ...details]),
@@ -71,7 +72,7 @@ export const readPaper = (pages, options) => {
     total: isCharged ? total : [],
     currencies: listCurrencies(amounts, total[0]),
     products: isCharged ? listProducts(charges, amounts, total[0]) : [],
-    work: kind === "bill" ? summarizeWork(charges) : null,
+    work: kind === "bill" ? summarizeWork(titles) : null,
     warrantyMonths: isCharged || kind === "warranty" ? findWarrantyMonths(rows) : null,
     types: chargedTypes.length ? chargedTypes : listMentionedTypes(texts),
     ...findIdentifiers(text),

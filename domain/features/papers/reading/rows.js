@@ -1,12 +1,12 @@
 import { asciiDigits } from "../../../utils/numbers.js";
 import { groupIntoRows } from "../../media/textLayout.js";
 import { squash } from "../../search/search.js";
-import { findAmounts, usesThreeDecimals } from "./amounts.js";
+import { detectNotation, findAmounts } from "./amounts.js";
 
 /** These bound the rules' work on a PDF whose text layer is no receipt's. */
-const MAX_ROWS = 600;
-const MAX_ROW_CELLS = 20;
-const MAX_CELL_CHARACTERS = 300;
+const MAX_CHARACTERS = 20_000;
+const MAX_ROW_CELLS = 14;
+const MAX_CELL_CHARACTERS = 200;
 
 const LETTERS_BY_DIGIT = { 0: "o", 1: "l", 5: "s" };
 
@@ -22,27 +22,43 @@ export const toKey = (text) => {
 export const createKeyPattern = (phrases) =>
   new RegExp(foldLookalikes(phrases).replace(/\s/g, "").replace(/,/g, "|"));
 
+/** Drops astral characters too: a cut could leave half of one, which PostgreSQL rejects. */
 const cleanText = (text) =>
   asciiDigits(text.slice(0, MAX_CELL_CHARACTERS))
-    .replace(/[\s\p{Cc}\p{Cs}]+/gu, " ")
+    .replace(/[\s\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]+/gu, " ")
     .trim();
+
+const groupLines = (pages) => {
+  const groups = [];
+  let characterCount = 0;
+  for (const [page, { lines: pageLines }] of pages.entries()) {
+    for (const row of groupIntoRows(pageLines)) {
+      const lines = row
+        .slice(0, MAX_ROW_CELLS)
+        .map((line) => ({ ...line, text: cleanText(line.text) }));
+      const text = lines.map((line) => line.text).join("  ");
+      characterCount += text.length + 1;
+      if (characterCount > MAX_CHARACTERS) return groups;
+      groups.push({ page, text, lines });
+    }
+  }
+  return groups;
+};
 
 /**
  * Returns the rows of `pages` from top to bottom, as `{ index, page, text, key, cells, amounts }`.
  * A cell is one run of text, as `{ text, key, box, amounts }`.
  */
 export const listRows = (pages) => {
-  const groups = pages
-    .flatMap(({ lines }, page) => groupIntoRows(lines).map((rowLines) => ({ page, rowLines })))
-    .slice(0, MAX_ROWS);
-  const texts = groups.flatMap(({ rowLines }) => rowLines.map(({ text }) => cleanText(text)));
-  const hasThreeDecimals = usesThreeDecimals(texts.join("\n"));
-  return groups.map(({ page, rowLines }, index) => {
-    const cells = rowLines.slice(0, MAX_ROW_CELLS).map((line) => {
-      const text = cleanText(line.text);
-      return { ...line, text, key: toKey(text), amounts: findAmounts(text, { hasThreeDecimals }) };
-    });
-    const text = cells.map((cell) => cell.text).join("  ");
+  const groups = groupLines(pages);
+  const notation = detectNotation(groups.map(({ text }) => text).join("\n"));
+  const toCell = (line) => ({
+    ...line,
+    key: toKey(line.text),
+    amounts: findAmounts(line.text, notation),
+  });
+  return groups.map(({ page, text, lines }, index) => {
+    const cells = lines.map(toCell);
     const amounts = cells.flatMap((cell) => cell.amounts);
     return { index, page, text, key: toKey(text), cells, amounts };
   });

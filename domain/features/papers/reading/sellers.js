@@ -7,7 +7,7 @@ const MIN_SCORE = 2.5;
 
 /** A company's legal form. The longer ones are found even where OCR dropped the spaces. */
 const LEGAL_FORM =
-  /(?:sdn\.? ?bhd|berhad|(?:pt[ey]|pvt)\.? ?ltd|gmbh(?: & co\.? kg)?|l\.?l\.?c|ltd|\b(?:bhd|s\/b|inc|corp|corporation|limited|llp|plc|plt|ohg|sarl|sas|srl|[bn]\.v|s\.[al]|bv|ag)|(?<= )co\.(?! ?(?:no|reg)))(?!\p{L})\.?/giu;
+  /(?:sdn\.? ?bhd|berhad|(?:pt[ey]|pvt)\.? ?ltd|gmbh(?: & co\.? kg)?|l\.?l\.?c|ltd|\b(?:bhd|s\/b|inc|corp|corporation|limited(?! \p{L})|llp|plc|plt|ohg|sarl|sas|srl|[bn]\.v|s\.[al]|bv|ag)|(?<= )co\.(?! ?(?:no|reg)))(?!\p{L})\.?/giu;
 
 const TRADE_WORD = createKeyPattern(`enterprise, trading, company, store, shop, mart, market,
   hardware, supply, supplies, appliance, electric, electronic, plumbing, heating, cooling, hvac,
@@ -41,7 +41,7 @@ const REGISTRATION = /[(<[][^()]*\d{4}.*$|(?:store ?)?# ?\d+$|\b[A-Z]{0,3}\d{6,}
 const DOMAIN = /(?:@|www\.|\b)([a-z\d-]{4,})\.(?:com|net|org|biz|co|de|fr|es|nl|ca|example)\b/gi;
 
 /** Malaysia's "SDN BHD" is no word, so OCR often gets a letter of it wrong. */
-const MISREAD_LEGAL_FORM = /(?!sdn\.? bhd)[s5] ?[do0]i? ?[nhm][., ]*[b8] ?[hmn-] ?[do0]\b/i;
+const MISREAD_LEGAL_FORM = /(?!sdn\.? bhd)[s5] ?[do0i]i? ?[nhm][., ]*[b8] ?[hmn-] ?[do0]\b/i;
 
 const mendLetters = (text) =>
   text

@@ -1,3 +1,4 @@
+import { groupBy } from "../../../utils/lists.js";
 import { createKeyPattern, listCellsAbove, rankValues, toKey } from "./rows.js";
 
 const TAX = "(?:tax|gst|vat|hst|pst|sst|mwst|ust|tva|iva|btw)";
@@ -42,6 +43,9 @@ const ROLE_SCORES = {
 /** A longer caption is a sentence or a product's name. */
 const MAX_CAPTION_LETTERS = 36;
 
+/** Amounts are compared in pairs. */
+const MAX_AMOUNTS = 500;
+
 /** Cash is rounded to the smallest coin. */
 const MAX_ROUNDING_CENTS = 5;
 
@@ -66,14 +70,20 @@ const listTextsBefore = (row, cell, amount) => {
   return texts;
 };
 
+/** On a curled receipt, an amount can stand most of a line higher than its caption. */
+const isDisplacedCaption = (row, { box }) =>
+  row?.amounts.length === 0 && Math.abs(row.cells[0].box.y - box.y) < 0.8 * box.height;
+
 const findAmountRole = (rows, row, cell, amount) => {
   const keys = listTextsBefore(row, cell, amount)
     .map(toKey)
     .filter((key) => !CURRENCY_ONLY.test(key));
   // OCR may cut a caption in two, and an invoice may print its terms to the left of one.
   const role = findRole(keys.slice(0, 2).reverse().join("")) ?? findRole(keys[0] ?? "");
-  const above = rows[row.index - 1];
-  if (role || row.amounts.length > 1 || !above || above.amounts.length) return role;
+  if (role || row.amounts.length > 1) return role;
+  const [above, below] = [rows[row.index - 1], rows[row.index + 1]];
+  if (!keys.length && isDisplacedCaption(below, cell)) return findRole(below.key);
+  if (!above || above.amounts.length) return undefined;
   const roleAbove = findRole((listCellsAbove(rows, row, cell, 1)[0] ?? above).key);
   // Over a row with words, "Total" or "Amount" is the heading of a table's column.
   return !keys.length || ["due", "finalTotal"].includes(roleAbove) ? roleAbove : undefined;
@@ -131,12 +141,15 @@ const isRoundedTotal = (amounts, { cents, row }) =>
 /** Returns the values among captioned `amounts` that may be the paper's total, best first. */
 export const rankTotals = (amounts) => {
   const checkSums = createSumChecker(amounts);
-  const positive = amounts.filter(({ cents, isNegative }) => cents > 0 && !isNegative);
+  const positive = amounts
+    .filter(({ cents, isNegative }) => cents > 0 && !isNegative)
+    .slice(-MAX_AMOUNTS);
   const captioned = positive.filter(({ role }) => role in ROLE_SCORES);
   const largestCents = Math.max(1, ...listCents(positive, ...SUM_ROLES));
+  const amountsByCents = groupBy(positive, ({ cents }) => cents);
   const scoreAmount = (amount) => {
     const { cents, role } = amount;
-    const repeatCount = positive.filter((other) => other.cents === cents).length - 1;
+    const repeatCount = amountsByCents.get(cents).length - 1;
     return (
       (ROLE_SCORES[role] ?? 0) +
       checkSums(cents) +

@@ -47,6 +47,7 @@ test.each([
   ["Summe EUR  1.000,45", "1000.45"],
   ["T0TALRM12.50", "12.50"],
   ["Total\n$45", "45.00"],
+  ["Total  1,250", "1250.00"],
   ["Total qty  3.00", undefined],
   ["Total  -19.99", undefined],
 ])("the total of %j is %s", (text, total) => expect(readText(text).total[0]).toBe(total));
@@ -63,6 +64,21 @@ describe("prices", () => {
 
   test("one of three alike cost a third of their line", () =>
     expect(listPrices(readSample("onlineOrder"))).toEqual([["smoke_alarm", "49.99"]]));
+
+  test.each([
+    "Ceiling fan  2  100.00  200.00",
+    "Qty  Item  Amount\n2  Ceiling fan  200.00",
+    "Ceiling fan x2  200.00",
+    "2 Ceiling fan  200.00",
+    "Ceiling fan  200.00\n2 @ 100.00",
+  ])("%j is two at 100.00", (text) =>
+    expect(listPrices(readText(`${text}\nTotal  200.00`))).toEqual([["ceiling_fan", "100.00"]]),
+  );
+
+  test("a line's number is no quantity", () => {
+    const text = "No  Description  Amount\n1  Hose  9.00\n2  Washer  700.00\nTotal  709.00";
+    expect(listPrices(readText(text))).toEqual([["washer", "700.00"]]);
+  });
 
   test("a discount under a line comes off that line", () => {
     const text = "Washer  700.00\nDiscount  -50.00\nDryer  600.00\nTotal  1,250.00";
@@ -109,5 +125,6 @@ test.each([
   ["Residential Lease Agreement\nTotal rent  $1,500.00", "contract"],
   ["Home Inspection Report", "report"],
   ["Ace Roofing\nEstimate\nRoof repair  900.00\nTotal  900.00", "other"],
+  ["Ace Plumbing\nInvoice\nReplaced the anode rod\nTotal: $240", "bill"],
   ["Manual Tools Ltd\nHammer  9.00\nTotal  9.00", "receipt"],
 ])("%j is of the kind %s", (text, kind) => expect(readText(text).kind).toBe(kind));

@@ -5,7 +5,16 @@ import { EMPTY_READING } from "@tendbook/domain/features/papers/proposal.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { Button, Card, Chips, IconButton, Inline, Row, Thumbnail } from "../../components/Common";
+import {
+  Button,
+  Card,
+  Chips,
+  IconButton,
+  Inline,
+  Row,
+  Text,
+  Thumbnail,
+} from "../../components/Common";
 import { listItemOptions } from "../../components/Equipment/itemOptions";
 import { Field } from "../../components/Fields";
 import { useRecords, useViewer } from "../../context/RecordsContext";
@@ -32,6 +41,13 @@ const selectItemChoices = (view, matches) => {
     value,
     label: dotted(label, detail),
   }));
+};
+
+const describeFiling = (t, parent, { addsItem, itemName }) => {
+  if (!parent) return t("papers.file");
+  return addsItem
+    ? t("papers.addAndFile", { name: itemName })
+    : t("papers.fileUnder", { place: parent.name });
 };
 
 function Question({ label, options, value, showsError, onChange }) {
@@ -68,7 +84,6 @@ function ProposalCard({ paper, reading, destination: { matches, parentId } }) {
     label: format.date(value),
   }));
   const canFileHere = Boolean(type) && (Boolean(parent) || itemChoices.length > 0);
-  const place = values.addsItem ? values.itemName : parent?.name;
   const total = amount && (currency ? format.money(amount, currency) : format.number(amount));
 
   const choose = (changes) => setChoices({ ...choices, ...changes });
@@ -87,9 +102,12 @@ function ProposalCard({ paper, reading, destination: { matches, parentId } }) {
           paper.files[0].mime === PDF ? undefined : <Thumbnail mediaKey={paper.files[0].key} />
         }
         title={name}
-        subtitle={dotted(seller, date && format.date(date), total)}
+        subtitle={seller}
         onPress={openForm}
       >
+        {Boolean(date || total) && (
+          <Text variant="small">{dotted(date && format.date(date), total)}</Text>
+        )}
         <PaperPills paper={paper} match={matches.length === 1 ? matches[0] : undefined} />
       </Row>
       {canFileHere && (
@@ -125,7 +143,7 @@ function ProposalCard({ paper, reading, destination: { matches, parentId } }) {
           style={styles.mainButton}
           {...(canFileHere
             ? {
-                label: t(parent ? "papers.fileUnder" : "papers.file", { place }),
+                label: describeFiling(t, parent, values),
                 onPress: fileAsShown,
               }
             : { kind: "tonal", label: t("papers.fileByHand"), onPress: openForm })}
