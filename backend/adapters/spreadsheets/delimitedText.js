@@ -11,27 +11,38 @@ const LAST_SHEET_ROW = 2 ** 20;
 const MAX_TITLE_LINE_LENGTH = 16 * 1024;
 
 /** Lines above the table would mislead Papa about the separator, so it is shown only the titles. */
-const separatorOfTitles = (text, kind) => {
+const parseTitleLine = (text, kind) => {
   const lines = text
     .split(/\n+/, TITLE_DEPTH)
     .map((line) =>
       Papa.parse(line.slice(0, MAX_TITLE_LINE_LENGTH), { delimitersToGuess: SEPARATORS }),
     );
   const rows = lines.map(({ data: [cells = []] }) => ({ cells: cells.slice(0, MAX_COLUMNS) }));
-  return lines[findTitleRow(rows, kind).index].meta.delimiter;
+  return lines[findTitleRow(rows, kind).index];
+};
+
+/** A line that another program appended may have another separator than the titles. */
+const splitForeignLine = (cells, width) => {
+  if (cells.length > 1 || width < 3 || !cells[0]) return cells;
+  const [otherCells = []] = Papa.parse(cells[0], { delimitersToGuess: SEPARATORS }).data;
+  return otherCells.length >= width ? otherCells : cells;
 };
 
 /** The `rows` of a CSV or TSV file, numbered as a spreadsheet shows them. */
 export const readDelimitedText = (text, kind) => {
+  const {
+    meta,
+    data: [titles = []],
+  } = parseTitleLine(text, kind);
   const rows = [];
   let number = 0;
   Papa.parse(text, {
-    delimiter: separatorOfTitles(text, kind),
+    delimiter: meta.delimiter,
     step: ({ data, errors }) => {
       number += 1;
       if (errors.length) throw invalid(`import_open_quote:${number}`);
       if (number > LAST_SHEET_ROW + 1) throw invalid(`import_too_many_rows:${MAX_ROWS}`);
-      keepRow(rows, number, data);
+      keepRow(rows, number, splitForeignLine(data, titles.length));
     },
   });
   return { rows };

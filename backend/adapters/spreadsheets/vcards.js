@@ -6,7 +6,7 @@ import libqp from "libqp";
 import VCard from "vcf";
 import { tabulate } from "./tabulate.js";
 
-const CARD_START = /^(?=BEGIN:VCARD)/im;
+const CARD_START = /(?<=^|END:VCARD)(?=BEGIN:VCARD)/im;
 /** Version 2.1 continues a quoted-printable value after "=", with no indent. */
 const SOFT_WRAPPED_VALUE = /^[^:\n]{0,200}QUOTED-PRINTABLE[^:\n]{0,200}:(?:.*=\n)+/gim;
 
@@ -24,8 +24,10 @@ const NOTED_PROPERTIES = {
 export const isVCardText = (text) => /^\s*BEGIN:VCARD/i.test(text);
 
 const parseCard = (text, index) => {
+  // The library requires a version, which hand-made cards leave out.
+  const card = /^VERSION:/im.test(text) ? text : text.replace("\n", "\nVERSION:3.0\n");
   try {
-    return new VCard().parse(text.trim().replace(/\n+/g, VCard.EOL));
+    return new VCard().parse(card.trim().replace(/\n+/g, VCard.EOL));
   } catch {
     throw invalid(`import_damaged_card:${index + 1}`);
   }

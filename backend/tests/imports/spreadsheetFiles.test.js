@@ -163,6 +163,19 @@ test.each([
   ]);
 });
 
+test("vCards need no version, and no line break between them", async () => {
+  const cards = "BEGIN:VCARD\nFN:Ana\nEND:VCARDBEGIN:VCARD\nFN:Ben\nEND:VCARD";
+  expect((await read(cards, { kind: "customers" })).items).toMatchObject([
+    { name: "Ana" },
+    { name: "Ben" },
+  ]);
+});
+
+test("a line with another separator than the titles is split by its own", async () => {
+  const { items } = await read("Name\tBrand\tRoom\nFan\tAcme\tHall\nDrill,Makita,Shed");
+  expect(items[1]).toMatchObject({ name: "Drill", room: "Shed" });
+});
+
 const oneSheet = (xml) => makeWorkbook({ Sheet: xml });
 const farCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
 

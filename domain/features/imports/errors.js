@@ -22,7 +22,7 @@ export default {
   import_no_name_column: "No column was recognised as the name. Choose the one that holds it.",
   import_unknown_titles: "No column title was recognised. Check which row holds the titles.",
   import_other_sheets: "Other sheets hold tables too. Import each sheet in turn.",
-  import_column_guessed: "This column was matched by what its cells hold, not by its title.",
+  import_column_guessed: "The title of this column does not say for sure what it holds.",
   import_unused_email: "This column looks like e-mail addresses, and no field takes it.",
   import_unused_phone: "This column looks like phone numbers, and no field takes it.",
   import_unused_date: "This column looks like dates, and no field takes it.",

@@ -25,7 +25,8 @@ export const price = (cell, { currency }) => {
   if (text === "0") return {};
   const exactText = stripEstimateMarker(text);
   if (exactText && exactText !== text) return markAsEstimate(typedPrice(exactText, currency));
-  if (!Number.isFinite(cell) && !EXPONENT.test(text)) return typedPrice(text, currency);
+  const isComputed = Number.isFinite(cell) || EXPONENT.test(text) || /^\d+[.,]\d{4,20}$/.test(text);
+  if (!isComputed) return typedPrice(text, currency);
   // A formula's result has more decimals than its cell shows.
   return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
 };

@@ -8,6 +8,7 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { buildItemQueries, selectFields } from "../../../schema/selectRecords.js";
 import { findAll } from "../../../store/queries.js";
 import { derivedId, newId } from "../../../utils/ids.js";
+import { buildPrecision } from "../../../utils/precision.js";
 import { substituteOfferedItem } from "../../handovers/commands/offeredItems.js";
 import { isTaskActive } from "../../maintenance/taskState.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
@@ -80,7 +81,8 @@ export const reinstateItem = defineUpdateCommand({
   capability: "edit",
   run: async (ctx, row) => {
     if (!row.retiredDate) return row;
-    const item = ctx.db.put("items", { ...row, retiredDate: null });
+    const precision = buildPrecision({ ...row.precision, retiredDate: null });
+    const item = ctx.db.put("items", { ...row, retiredDate: null, precision });
     for (const task of await ctx.db.find("tasks", { itemId: item.id })) {
       ctx.db.put("tasks", overwrite(ctx, task, { active: isTaskActive(task, item) }));
     }

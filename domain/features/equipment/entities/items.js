@@ -84,7 +84,13 @@ export const items = defineEntity({
     price: { rule: optional(amount), input: true, ...COST },
     currency: { rule: optional(currency), ...COST },
     precision: {
-      rule: createPrecisionRule(["purchaseDate", "installDate", "manufactureDate", "price"]),
+      rule: createPrecisionRule([
+        "purchaseDate",
+        "installDate",
+        "manufactureDate",
+        "retiredDate",
+        "price",
+      ]),
       input: true,
       ...SERIAL_FACT,
     },

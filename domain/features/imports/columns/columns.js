@@ -25,6 +25,11 @@ const createClaimFilter = (columns) => {
     SURE_SHAPES.includes(claim.shapes[0]);
 };
 
+/** A column such as "No." or "Sr. No" that only numbers the rows. */
+const isRowCount = ({ title, shapes }) =>
+  shapes.includes("count") &&
+  ["number", "serial"].some((one) => parseTitle(title).concepts.has(one));
+
 const listClaims = (column, patterns) =>
   matchTitle(column.title, patterns)
     .filter((match) => fitsShapes(match, column))
@@ -112,8 +117,8 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
   return columns.map((column) => {
     const claim = winners.get(column);
     const field = claim?.field ?? mapping[column.index] ?? null;
-    const ignored = !field && !unmapped.includes(column);
-    const isGuessed = Boolean(claim) && isGuess(claim);
+    const ignored = !field && (!unmapped.includes(column) || isRowCount(column));
+    const isGuessed = Boolean(claim && column.example) && (isGuess(claim) || claim.isDoubtful);
     return { ...column, field, ignored, isGuessed, priority: order.indexOf(column) };
   });
 };
@@ -141,8 +146,10 @@ const normalizeTitle = (title) => {
 /** What stands before a column's text in the notes. Remarks need nothing. */
 export const noteLabel = ({ title }) => {
   const { concepts, unknownCount } = parseTitle(title.replace(TITLE_SUFFIX, ""));
-  const isRemark = [...concepts].every((one) => ["notes", "description", "item"].includes(one));
-  if (!title || (isRemark && !unknownCount && concepts.size > 0)) return "";
+  const subjects = [...concepts].filter((concept) => concept !== "item");
+  const isRemark =
+    subjects.length > 0 && subjects.every((one) => ["notes", "description"].includes(one));
+  if (!title || (isRemark && !unknownCount)) return "";
   const [first, ...rest] = unknownCount ? title : normalizeTitle(title).replace(/\bid\b/, "ID");
   return `${first.toUpperCase()}${rest.join("")}: `;
 };

@@ -15,7 +15,8 @@ const titleOf = (cell) =>
   lineOf(cell)
     .slice(0, LONGEST_TITLE)
     .replace(/^HB[. ](field[. ])?/i, "")
-    .replace(/_/g, " ");
+    .replace(/_/g, " ")
+    .trim();
 
 const findField = (title, kind) =>
   matchTitle(title, kind.patterns).find((match) => !isGuess(match) && !match.unknownCount)?.field;

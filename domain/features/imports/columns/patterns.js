@@ -9,6 +9,7 @@ import { WORDS_BY_CONCEPT } from "./vocabulary.js";
 //   *             It may have unknown words. With `**`, it may have any words.
 //   :date|year    The cells have one of these shapes. See `shapes.js`.
 //   !text|code    The cells have none of these.
+//   ?             The title could mean something else, so the preview says what it was taken for.
 
 export const TITLE_SUFFIX = /[([].*|\b(in )?(USD|EUR|GBP|CAD|AUD|CHF)$/i;
 
@@ -24,6 +25,7 @@ const parsePattern = (source, neutralConcepts) => {
     required,
     allowed: new Set(terms.includes("**") ? Object.keys(WORDS_BY_CONCEPT) : allowed),
     allowsUnknownWords: terms.some((term) => term.startsWith("*")),
+    isDoubtful: terms.includes("?"),
     shapes: findArgument(":")?.split("|"),
     excludedShapes: findArgument("!")?.split("|") ?? [],
   };

@@ -27,6 +27,7 @@ const isNumber = (cell) => !price(cell, {}).error;
 export const listCellShapes = (cell) => {
   const text = lineOf(cell).slice(0, MAX_TEXT_LENGTH);
   if (cell instanceof Date || isDate(text)) return ["date"];
+  if (/^[[{]/.test(text)) return ["json"];
   if (EMAIL.test(text)) return ["email"];
   if (/\p{Sc}/u.test(text) && isNumber(cell)) return ["currency", "money", "number"];
   if (TWO_DECIMALS.test(text) && isNumber(cell)) return ["money", "number"];

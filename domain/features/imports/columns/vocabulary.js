@@ -5,7 +5,8 @@
  */
 export const WORDS_BY_CONCEPT = {
   item: `item product equipment equip appliance device asset machine tool article thing what system
-    fixture hardware instrument vehicle object gerät geräte artikel gegenstand anlage appareil
+    fixture hardware instrument vehicle object commodity goods gear belonging possession
+    gerät geräte artikel gegenstand anlage appareil
     équipement objet produit matériel equipo aparato artículo producto جهاز عنصر معدات صنف`,
   record: "record entry log inventory inventar",
   name: "name bezeichnung désignation nom nombre اسم",
@@ -42,6 +43,7 @@ export const WORDS_BY_CONCEPT = {
   retire: "sold archived retired disposed disposal decommissioned verkauft vendu vendido",
   deleted: "deleted",
   status: "status estatus statut حالة",
+  condition: "condition zustand état estado",
   precision: "precision",
 
   price: "price preis prix precio سعر",
@@ -73,7 +75,7 @@ export const WORDS_BY_CONCEPT = {
     entretien intervention servicio mantenimiento صيانة خدمة`,
   task: "task action resolution activity job tätigkeit leistung travaux tarea",
   done: "done completed completion performed taken resolved erledigt effectué réalisé realizado",
-  issue: "issue problem fault",
+  issue: "issue problem fault failure complaint defect symptom",
   part: "part material",
 
   customer: "customer cust client kunde kunden cliente عميل",

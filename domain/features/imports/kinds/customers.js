@@ -29,6 +29,7 @@ const TITLES = {
     contact|address (notes) :email, * :email`,
   phone: `phone (number), mobile (phone number), phone|mobile (number ${WHOSE}),
     phone|mobile * :phone|number, contact (number notes) :phone|number, number|home|work :phone,
+    number :number !count ?,
     * :phone`,
   ...ADDRESS_TITLES,
   itemName: "item (name type description) :text, unit type, unit|type :equipment, * :equipment",

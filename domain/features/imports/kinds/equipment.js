@@ -3,9 +3,7 @@ import { buildPrecision } from "../../../utils/precision.js";
 import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { normalizeSerial } from "../../equipment/serials.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
-import { squash } from "../../search/search.js";
-import { anyText, checked, jsonBy, wordList, yesOrNo } from "../cells.js";
-import { pastDate } from "../dates.js";
+import { anyText, checked, jsonBy } from "../cells.js";
 import { price, readQuantity } from "../prices.js";
 import { isRoomName } from "../rows/roomNames.js";
 import { readUnit } from "../units.js";
@@ -24,6 +22,7 @@ import {
   readKind,
 } from "./itemFields.js";
 import { ITEM_TRAITS, ITEM_TYPE } from "./recordTypes.js";
+import { getRetiredDate, readRetirement } from "./retirement.js";
 
 const TITLES = {
   ...ITEM_TITLES,
@@ -34,8 +33,8 @@ const TITLES = {
   serial: `${ITEM_TITLES.serial}, service id`,
   room: "room (place number), place (current site home), folder (main), room|place * :text, * :room",
   unitId: "unit label, unit|apartment (number id)",
-  purchaseDate: `${ITEM_TITLES.purchaseDate}, order date, date, * :date`,
-  manufactureDate: `${ITEM_TITLES.manufactureDate}, year :year`,
+  purchaseDate: `${ITEM_TITLES.purchaseDate}, order date, date ?, * :date`,
+  manufactureDate: `${ITEM_TITLES.manufactureDate}, year :year ?`,
   price: `purchase|paid price|cost|value|amount (each unit estimate), price|cost (each unit estimate value),
     paid :number, value|price|cost (each unit estimate current) :number, amount|purchase :money,
     * :currency`,
@@ -45,16 +44,12 @@ const TITLES = {
   vendor: "vendor (purchase from), purchase from|place (vendor), purchase :text",
   warrantyEnd: `${ITEM_TITLES.warrantyEnd}, end (date)`,
   provider: `${ITEM_TITLES.provider}, provider`,
-  status: "status|state (current)",
+  status: "status|state (current), condition (status current)",
   retired: "retire :boolean",
-  retiredDate: "retire date, retire :date",
+  retiredDate: "retire date|year, retire !boolean|money",
   precision: "precision",
   reference: "import id, item id|number (number), id (number), record number, item :code",
 };
-
-const RETIRED_STATUSES = wordList(`sold, archived, retired, disposed, disposed of, scrapped,
-  decommissioned, discarded, donated, recycled, written off, lost, stolen, verkauft, entsorgt,
-  ausgemustert, vendu, vendido, مباع`);
 
 /** A heading with one of these words groups by kind, and is no room. */
 const CATEGORY_WORDS = splitWords(`appliances electronics furniture tools equipment jewelry
@@ -117,15 +112,6 @@ const getRoom = ({ values, role: { heading, roomAbove } }, { ask }) => {
     : heading;
 };
 
-/** An item that went on an unknown day is retired on the day of the import. */
-const getRetiredDate = (row, { today }) => {
-  const { retiredDate, retired, status } = row.values;
-  row.spare("status");
-  const isRetired = retired || (status && RETIRED_STATUSES.includes(squash(status)));
-  if (retiredDate > today) row.flag("retiredDate", "import_future_date", "noted");
-  return retiredDate <= today ? retiredDate : isRetired && today;
-};
-
 const flagRepeatedSerial = (row, { seenSerials }) => {
   const serial = normalizeSerial(row.values.serial);
   if (serial && seenSerials.has(serial)) row.flag("serial", "import_repeated_serial", "kept");
@@ -147,7 +133,10 @@ const toRecord = (row, context) => {
     ...getKind(row, name, context.kindsByName),
     precision:
       row.values.precision ??
-      buildPrecision({ ...row.getPrecision(ITEM_DATE_FIELDS), price: price && precision }),
+      buildPrecision({
+        ...row.getPrecision([...ITEM_DATE_FIELDS, "retiredDate"]),
+        price: price && precision,
+      }),
     ...(retiredDate && { retiredDate }),
     warranties: warrantiesOf(row, context),
     ...getLastService(row, context),
@@ -166,7 +155,7 @@ export const equipment = {
   titles: TITLES,
   neutralConcepts: ["item", "record", "name"],
   nameFields: ["name"],
-  fallbackTitles: `description, type, item, unit :text, name|description * :text, item type (main) *,
+  fallbackTitles: `description, type, item !json, unit :text, name|description * :text, item type (main) *,
     category, * :equipment`,
   hasRoomHeadings: true,
   readers: {
@@ -181,8 +170,8 @@ export const equipment = {
     currency: anyText,
     vendor: anyText,
     status: anyText,
-    retired: yesOrNo,
-    retiredDate: pastDate,
+    retired: readRetirement,
+    retiredDate: readRetirement,
     precision: jsonBy(ITEM_RULES.precision),
     ...COMMON_READERS,
   },

@@ -20,7 +20,7 @@ const TITLES = {
     service (name description) :text, description (issue)`,
   kind: "type|category (work task issue)",
   itemName:
-    "item (name description place), name, item type, unit, title, place :equipment, * :equipment",
+    "item (name description place), item type, unit, name ?, title ?, place :equipment, * :equipment",
   itemTag: "item|unit id|number",
   brand: ITEM_TITLES.brand,
   model: "model (number item)",
@@ -39,14 +39,33 @@ const TITLES = {
 const OPEN_STATUSES = wordList(`pending, scheduled, planned, open, to do, due, overdue, upcoming,
   not started, in progress, cancelled, canceled, no, false, offen, geplant, pendiente`);
 
-const MAINTENANCE =
-  /maint|prevent|routine|inspect|clean|flush|tune|filter|batter|\boil\b|wartung|entretien|mantenimiento|صيانة/i;
-const REPAIR = /repair|fix|correctiv|break|broke|leak|fault|emergenc|replac|r[eé]para|إصلاح|تصليح/i;
+/** The words that tell the kind of work, the surest first. A "replaced filter" is maintenance. */
+const KIND_PATTERNS = [
+  [
+    "repair",
+    /repair|fix|correctiv|breakdown|unplanned|unscheduled|emergenc|r[eé]para|إصلاح|تصليح/i,
+  ],
+  ["maintenance", /maint|prevent|routine|annual|scheduled|wartung|entretien|mantenimiento|صيانة/i],
+];
+const WORK_PATTERNS = [
+  ["repair", /broke|leak|fault|fail/i],
+  ["maintenance", /inspect|clean|flush|tune|filter|batter|\boil\b/i],
+  ["repair", /replac/i],
+];
 
-/** The row's own word for the work counts before what its summary suggests. */
-const getServiceKind = (...texts) => {
-  const text = texts.find((one) => MAINTENANCE.test(one) || REPAIR.test(one));
-  return text && !MAINTENANCE.test(text) ? "repair" : "maintenance";
+const findKind = (patterns, text) => patterns.find(([, pattern]) => pattern.test(text))?.[0];
+
+/** The row's own word for the work counts first, then a fault that it names, then its summary. */
+const getServiceKind = (row, summary) => {
+  const { kind = "" } = row.values;
+  const namesFault = row
+    .listColumns([null, "summary", "notes"])
+    .some(({ concepts, shapes }) => concepts.has("issue") && shapes.includes("text"));
+  return (
+    findKind([...KIND_PATTERNS, ...WORK_PATTERNS], kind) ??
+    findKind(KIND_PATTERNS, summary) ??
+    (namesFault ? "repair" : (findKind(WORK_PATTERNS, summary) ?? "maintenance"))
+  );
 };
 
 const getWrittenName = (row) => {
@@ -82,7 +101,7 @@ const toRecord = (row, context) => {
   const itemName = writtenName ? row.fit(ITEM_RULES.name, writtenName, ["itemName"]) : null;
   const record = {
     date,
-    kind: getServiceKind(kind, summary),
+    kind: getServiceKind(row, summary),
     summary: row.fit(RULES.summary, summary, ["summary"]),
     cost: getAmount(row, "cost", context),
     provider,

@@ -41,7 +41,7 @@ const readBrandAndModel = (cell) => {
 export const ITEM_TITLES = {
   brand: "brand, manufacture by, manufacture :text, brand * :text",
   brandModel: "brand model (number type)",
-  model: "model number (part) *, model (id type unit), part number, model *",
+  model: "model number (part) *, model (id type unit), part number (brand), model *",
   serial: "serial (number id brand) * !count, serial model (number id)",
   purchaseDate: "purchase date|year|month (estimate) *, purchase !text|boolean|money",
   installDate: "install date|year|month (estimate) *, install !text|boolean|money",

@@ -13,10 +13,17 @@ const mergeRecords = (records, { parts }) => {
   return merged;
 };
 
+/** Joins the distinct notes of `records`. A line that all of them have stands once. */
+const mergeNotes = (records) => {
+  const texts = unique(records.flatMap(({ notes }) => notes ?? []));
+  const [first = [], ...others] = texts.map((text) => text.split("\n"));
+  const sharedLines = first.filter((line) => others.every((lines) => lines.includes(line)));
+  return [...first, ...others.flat().filter((line) => !sharedLines.includes(line))].join("\n");
+};
+
 const mergeEntries = (entries, type) => {
   const records = entries.map(({ record }) => record);
-  const lines = unique(records.flatMap((record) => record.notes?.split("\n") ?? []));
-  const { value: notes, error } = checked(notesRule, lines.join("\n"));
+  const { value: notes, error } = checked(notesRule, mergeNotes(records));
   // Notes too long for one record are kept whole by keeping the rows apart.
   return error ? entries : { ...entries[0], record: { ...mergeRecords(records, type), notes } };
 };

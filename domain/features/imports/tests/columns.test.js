@@ -125,6 +125,11 @@ test("a sheet with no titles is read by its cells, and says so", () => {
   expect(flags).toEqual(Array(4).fill([null, "import_column_guessed", "guessed"]));
 });
 
+test("a title that could mean several things is a problem to show", () =>
+  expect(readRow({ Date: "2020-01-02" }).problems).toMatchObject([
+    { code: "import_column_guessed", field: "purchaseDate" },
+  ]));
+
 describe("an unused column", () => {
   test.each([
     ["ana@example.test", "email"],

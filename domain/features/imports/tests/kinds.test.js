@@ -89,6 +89,19 @@ describe("a customer's row", () => {
   });
 });
 
+test("a customer on several rows keeps the notes of each", () => {
+  const lines = [
+    "Name|Phone|Gate|Paid|Visit",
+    "Ana|555-0117|12|5|first",
+    "Ana|555-0117|12|9|second",
+    "Ana|555-0117|12|9|third",
+  ];
+  const [{ notes }] = readLines(lines, { kind: "customers", notes: true }).records;
+  expect(notes).toBe(
+    "Gate: 12\nPaid: 5\nVisit: first\nPaid: 9\nVisit: second\nPaid: 9\nVisit: third",
+  );
+});
+
 describe("a log's row", () => {
   const items = [
     { id: "fridge", name: "Refrigerator", room: "Garage", type: "refrigerator" },
@@ -112,6 +125,13 @@ describe("a log's row", () => {
   ])("with %j is about %j", (cells, item) =>
     expect(readEntry(cells).record.item).toMatchObject(item),
   );
+
+  test.each([
+    [{ Work: "Replaced filter" }, "maintenance"],
+    [{ Work: "Replaced igniter" }, "repair"],
+    [{ Work: "", "Fault description": "Impeller wear" }, "repair"],
+    [{ Type: "Corrective maintenance" }, "repair"],
+  ])("with %j is of the kind %s", (cells, kind) => expect(readEntry(cells).record.kind).toBe(kind));
 
   test("that fits two items is flagged, and joins neither", () => {
     const { record, flags } = readEntry({ Item: "Smoke alarm" });

@@ -79,6 +79,9 @@ test.each([
   [{ "Sold on": "2026-06-14" }, "2026-06-14"],
   [{ Archived: "true" }, today],
   [{ Status: "Disposed" }, today],
+  [{ Room: "Disposed of" }, today],
+  [{ Sold: "thrown out in 2025" }, today],
+  [{ Room: "Lost property room" }, undefined],
   [{ Archived: "false", Status: "In use" }, undefined],
 ])("%j is retired on %s", (cells, retiredDate) =>
   expect(readRow(cells).record.retiredDate).toBe(retiredDate),

@@ -65,7 +65,7 @@ export default function ItemStats({ item }) {
   const retired = item.retiredDate && {
     icon: "archive-outline",
     label: t("replace.retiredDate"),
-    value: format.date(item.retiredDate),
+    value: format.dateOf(item, "retiredDate"),
   };
 
   return (

@@ -62,7 +62,7 @@ const describeCustomer = ({ name, email, phone, properties }, context) => {
 const describeEntry = (entry, { t, format, currency }) => ({
   title: entry.summary,
   lines: [
-    entry.item?.name ?? t("sheets.wholeProperty"),
+    dotted(t(`entry.kinds.${entry.kind}`), entry.item?.name ?? t("sheets.wholeProperty")),
     dotted(
       format.dateOf(entry, "date"),
       entry.cost && format.moneyOf({ ...entry, currency }, "cost"),
