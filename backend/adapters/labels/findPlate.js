@@ -1,5 +1,5 @@
-import { apart } from "@tendbook/domain/features/labels/layout.js";
-import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
+import { apart, areaAround } from "@tendbook/domain/features/labels/layout.js";
+import { depthIn, lookCloser } from "./lookCloser.js";
 import { aligned, isLine, uprightAngle } from "../ocr/orientation.js";
 import { wholeOf } from "../ocr/picture.js";
 

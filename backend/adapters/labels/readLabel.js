@@ -1,8 +1,9 @@
-import { apart, pointIn } from "@tendbook/domain/features/labels/layout.js";
+import { apart, areaAround, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { suggestFromLabel } from "@tendbook/domain/features/labels/suggestions.js";
+import { listWords } from "@tendbook/domain/features/labels/words.js";
 import { findPlate } from "./findPlate.js";
-import { areaAround, depthIn, lookCloser } from "./lookCloser.js";
+import { depthIn, lookCloser } from "./lookCloser.js";
 import { decodePicture, withLocalContrast } from "../ocr/picture.js";
 import { isSettled, proofread, readLines } from "./readLines.js";
 import { scanPhoto, scanPlate } from "./scanCodes.js";
@@ -50,7 +51,7 @@ const readPlate = async (picture, found, label) => {
   return { codes, lines: await readAgainNearby(picture, { codes, lines }) };
 };
 
-export default async function readLabel({ bytes }) {
+export default async function readLabel({ bytes, today }) {
   const picture = await decodePicture(bytes);
   let label = { codes: await scanPhoto(picture), lines: [] };
   for (const look of WIDE_LOOKS) {
@@ -58,5 +59,10 @@ export default async function readLabel({ bytes }) {
     if (found.length) label = await readPlate(picture, found, label);
     if (showsPlate(rankCandidates(label))) break;
   }
-  return suggestFromLabel({ ...label, lines: await proofread(picture, label) });
+  const lines = await proofread(picture, label);
+  return {
+    ...suggestFromLabel({ codes: label.codes, lines, today }),
+    words: listWords(lines),
+    imageSize: { width: picture.width, height: picture.height },
+  };
 }

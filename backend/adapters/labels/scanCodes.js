@@ -1,8 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { pointIn } from "@tendbook/domain/features/labels/layout.js";
+import { areaAround, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
-import { areaAround } from "./lookCloser.js";
 import { cutOut, filtered, wholeOf } from "../ocr/picture.js";
 
 // Without its binary handed in, the library would fetch it from a CDN.

@@ -26,7 +26,7 @@ export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) 
 
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
-    readLabel: (bytes) => interactive.run({ operation: "readLabel", bytes }),
+    readLabel: (bytes, today) => interactive.run({ operation: "readLabel", bytes, today }),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is

@@ -23,6 +23,22 @@ export const slice = (box, from, to) => ({
   width: (to - from) * box.width,
 });
 
+/** The top left and bottom right corners of `box`. */
+export const cornersOf = (box) =>
+  [-0.5, 0.5].map((end) => pointIn(box, end * box.width, end * box.height));
+
+/** The area at `angle` that holds all the boxes, with `margin` round them. */
+export const areaAround = (boxes, angle, margin) => {
+  const origin = { x: 0, y: 0, angle };
+  const corners = boxes.flatMap(cornersOf).map((corner) => offset(origin, corner));
+  const [[left, right], [top, bottom]] = ["along", "down"].map((way) => {
+    const places = corners.map((corner) => corner[way]);
+    return [Math.min(...places) - margin, Math.max(...places) + margin];
+  });
+  const centre = pointIn(origin, (left + right) / 2, (top + bottom) / 2);
+  return { ...centre, width: right - left, height: bottom - top, angle };
+};
+
 /** Rows bend round a tank, so the way from one box to the next is between their directions. */
 const between = (a, b) => {
   const turn = Math.sin(2 * (b.angle - a.angle)) / 2;

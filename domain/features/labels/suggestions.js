@@ -1,4 +1,6 @@
 import { findBrands } from "./brands.js";
+import { findPrintedDates } from "./printedDate.js";
+import { findPrintedTypes } from "./printedType.js";
 import { rankCandidates } from "./ranking.js";
 import { respell } from "./shapes.js";
 
@@ -16,16 +18,22 @@ const spellings = ({ text, code }, field, brand) => {
 };
 
 /**
- * What a label says: `{ model, serial, brand }`, each a list of strings, best first.
- * `codes` are `{ text, format, box? }` and `lines` are `{ text, box, confidence? }`, with boxes
- * as in layout.js.
+ * What a label says: `{ model, serial, brand, type, manufactureDate }`, each a list of strings,
+ * best first. `codes` are `{ text, format, box? }` and `lines` are `{ text, box, confidence? }`,
+ * with boxes as in layout.js.
  */
-export const suggestFromLabel = ({ codes = [], lines = [] }) => {
+export const suggestFromLabel = ({ codes = [], lines = [], today }) => {
   const ranked = rankCandidates({ codes, lines });
   const brand = shortlist(findBrands({ codes, lines }));
   const offered = (field) =>
     shortlist(ranked[field].flatMap((candidate) => spellings(candidate, field, brand[0])));
-  return { model: offered("model"), serial: offered("serial"), brand };
+  return {
+    model: offered("model"),
+    serial: offered("serial"),
+    brand,
+    type: findPrintedTypes(lines),
+    manufactureDate: shortlist(findPrintedDates(lines, today)),
+  };
 };
 
 /** The same for a live scanner, from every `{ text, format }` that it has seen on one label. */

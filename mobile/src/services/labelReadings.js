@@ -1,9 +1,18 @@
+import { TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
 import { squash } from "@tendbook/domain/features/search/search.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
-export const LABEL_FIELDS = ["brand", "model", "serial"];
+export const TEXT_FIELDS = ["brand", "model", "serial"];
 
-export const NOTHING_READ = { brand: [], model: [], serial: [] };
+export const LABEL_FIELDS = [...TEXT_FIELDS, "type", "manufactureDate"];
+
+const mapFields = (getValue) =>
+  Object.fromEntries(LABEL_FIELDS.map((field) => [field, getValue(field)]));
+
+export const NOTHING_READ = mapFields(() => []);
+
+/** A reading that an earlier version stored, or that an older server sent, lacks some fields. */
+const listReadings = (suggestions, field) => suggestions[field] ?? [];
 
 const FIRST_RETRY_DELAY_MS = 30_000;
 const MAX_RETRY_DELAY_MS = 60 * 60_000;
@@ -18,27 +27,29 @@ export const READINGS = "labelReadings";
 export const combine = (live, read) => {
   const known = [...read.model, ...read.serial];
   const ranked = (field) => {
-    const missed = live[field].slice(0, 1).filter((value) => !known.includes(value));
-    return unique([...missed, ...read[field], ...live[field]]);
+    const liveValues = listReadings(live, field);
+    const missed = liveValues.slice(0, 1).filter((value) => !known.includes(value));
+    return unique([...missed, ...listReadings(read, field), ...liveValues]);
   };
-  return Object.fromEntries(LABEL_FIELDS.map((field) => [field, ranked(field)]));
+  return { ...read, ...mapFields(ranked) };
 };
 
 /** Ranks the `values` that the user has typed before the `suggestions`. */
-export const prependValues = (values, suggestions) =>
-  Object.fromEntries(
-    LABEL_FIELDS.map((field) => [
-      field,
-      unique([values[field], ...suggestions[field]]).filter(Boolean),
-    ]),
-  );
+export const prependValues = (values, suggestions) => ({
+  ...suggestions,
+  ...mapFields((field) =>
+    unique([values[field], ...listReadings(suggestions, field)]).filter(Boolean),
+  ),
+});
 
 /** Whether `item` has a model or serial, and the best `suggestions` add nothing to it. */
 export const isRedundant = (suggestions, item) => {
   const isSaved = ([best], ...values) =>
     !best || values.some((value) => value && squash(value) === squash(best));
+  const fillsBlank = (field) => !item[field] && listReadings(suggestions, field).length > 0;
   return (
     Boolean(item?.model || item?.serial) &&
+    !["type", "manufactureDate"].some(fillsBlank) &&
     isSaved(suggestions.brand, item.brand) &&
     isSaved(suggestions.model, item.model) &&
     // A lone barcode is offered as the serial, but the user may have saved it as the model.
@@ -50,12 +61,15 @@ export const isRedundant = (suggestions, item) => {
  * The changes that a confirmed label makes to the values of an item's form. Its photo joins the
  * earlier ones, and the name follows the label unless the user has typed one.
  */
-export const applyLabel = (current, { values, photo, isUnread }) => {
-  const { name, brand, model, serial, labelPhotos } = { ...current, ...values };
-  const automaticName = [brand, model || serial].filter(Boolean).join(" ");
+export const applyLabel = (current, { values, photo, isUnread }, t) => {
+  const { name, type, brand, model, serial, labelPhotos } = { ...current, ...values };
+  const automaticName = type
+    ? t(`types.${type}`)
+    : [brand, model || serial].filter(Boolean).join(" ");
   const isNameAutomatic = !name.trim() || name === current.automaticName;
   return {
     ...values,
+    ...(values.type && { category: TYPES[values.type].category }),
     ...(isNameAutomatic && { name: automaticName, automaticName }),
     ...(photo && { labelPhotos: [...labelPhotos, { ...photo, isUnread }] }),
   };

@@ -21,7 +21,8 @@ const findHeadIndex = (terms) => {
   return index < 0 ? terms.findLastIndex(({ kind }) => kind) : index;
 };
 
-const selectVariant = (kind, words) => {
+/** Returns the more specific type of `kind` that one of `words` selects, or else `kind`. */
+export const selectVariant = (kind, words) => {
   const variants = Object.entries(VARIANT_WORDS[kind] ?? {});
   const match = variants.find(([, list]) => splitWords(list).some((word) => words.includes(word)));
   return match?.[0] ?? kind;

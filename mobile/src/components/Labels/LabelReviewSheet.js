@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { LABEL_FIELDS } from "../../services/labelReadings";
 import { FormSheet, useRecordForm } from "../Fields";
-import LabelPhoto from "./LabelPhoto";
 import ReadingFields, { BLANK_LABEL, parseLabel } from "./ReadingFields";
 
 /** Reviews the earlier scan `id`, with a draft. `onConfirm` gets the fields that are not blank. */
@@ -24,8 +23,7 @@ export default function LabelReviewSheet({
       onSave={(values) => onConfirm(parseLabel(values))}
       onClose={onClose}
     >
-      {uri && <LabelPhoto uri={uri} />}
-      <ReadingFields {...{ form, suggestions, currentValues }} />
+      <ReadingFields {...{ form, uri, suggestions, currentValues }} />
     </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent } from "react";
+import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
 import { applyLabel, keepPhoto, readLater } from "../../services/labelReadings";
 import { Photos } from "../Common";
@@ -19,11 +20,13 @@ function LabelPhotos() {
  * form's command through `save`.
  */
 export const useScannedLabel = (form, id, { atOnce } = {}) => {
+  const { t } = useTranslation();
   const client = useClient();
 
+  // A touched category is no longer guessed from the name.
   const takeLabel = (label) => {
-    for (const [name, value] of Object.entries(applyLabel(form.getValues(), label)))
-      form.setValue(name, value, { shouldDirty: true });
+    for (const [name, value] of Object.entries(applyLabel(form.getValues(), label, t)))
+      form.setValue(name, value, { shouldDirty: true, shouldTouch: true });
   };
   // A photo under review is in the draft already. After a restart, it is read like an offline one.
   const replaceReviewedPhoto = (previousPhoto, photo) => {

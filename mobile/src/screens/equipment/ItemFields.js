@@ -3,7 +3,7 @@ import { guessKind } from "@tendbook/domain/features/equipment/catalog/guessKind
 import { findSameSerial } from "@tendbook/domain/features/equipment/serials.js";
 import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { useMemo } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useFormContext, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Chips, Notice } from "../../components/Common";
 import { DateField, FieldPair, SelectField, TextField, useField } from "../../components/Fields";
@@ -147,13 +147,16 @@ function ItemDateField({ name }) {
 
 export function PurchaseFields({ currency, estimated }) {
   const { t } = useTranslation();
+  const isDateScanned = useFormState().touchedFields.manufactureDate;
   return (
     <Card>
       <FieldPair>
         <ItemDateField name="installDate" />
         <ItemDateField name="purchaseDate" />
       </FieldPair>
-      {estimated && <DateField name="manufactureDate" label={t("scan.manufactureDate")} />}
+      {(estimated || isDateScanned) && (
+        <DateField name="manufactureDate" label={t("scan.manufactureDate")} />
+      )}
       <TextField name="price" kind="decimal" label={t("item.price")} unit={currency} />
       <TextField name="notes" kind="multiline" label={t("common.notes")} />
     </Card>

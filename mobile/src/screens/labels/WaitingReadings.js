@@ -5,14 +5,14 @@ import DelayedReadingNotice from "../../components/Labels/DelayedReadingNotice";
 import LabelReviewSheet from "../../components/Labels/LabelReviewSheet";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
-import { prependValues, READINGS } from "../../services/labelReadings";
+import { LABEL_FIELDS, prependValues, READINGS } from "../../services/labelReadings";
 
 function ReviewSheet({ reading, item, onClose }) {
   const client = useClient();
   const { uri } = useFileUri(reading.fileKey);
-  const { brand, model, serial } = item;
+  const seen = Object.fromEntries(LABEL_FIELDS.map((field) => [field, item[field]]));
   const confirm = async (values) => {
-    await client.run("editItem", { ...values, id: item.id }, { seen: { brand, model, serial } });
+    await client.run("editItem", { ...values, id: item.id }, { seen });
     await client.removeLocal(READINGS, reading.id);
   };
   return (

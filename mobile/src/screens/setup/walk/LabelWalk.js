@@ -47,9 +47,9 @@ function DeniedNotice({ onChoosePhoto }) {
   );
 }
 
-function ReadingStatus({ scanList }) {
+function ReadingStatus({ scanList, recordedItems }) {
   const { t } = useTranslation();
-  const errorCode = useScanReader(scanList);
+  const errorCode = useScanReader(scanList, recordedItems);
   if (errorCode) return <DelayedReadingNotice errorCode={errorCode} />;
   const isReading = scanList.scans.some(needsReading);
   return isReading && <Notice icon="text-recognition" message={t("scan.reading")} />;
@@ -105,7 +105,7 @@ function LabelWalk({ row: property }) {
         onPress={() => setCameraStatus("requested")}
       />
       {cameraStatus === "denied" && <DeniedNotice onChoosePhoto={choosePhoto} />}
-      <ReadingStatus scanList={scanList} />
+      <ReadingStatus scanList={scanList} recordedItems={recordedItems} />
       {cameraStatus === "open" ? (
         <CameraSheet
           scanList={scanList}

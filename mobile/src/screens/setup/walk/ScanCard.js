@@ -16,10 +16,11 @@ const MAX_TEXT_LENGTH = 80;
 
 function LabelRow({ scan, number, scanList }) {
   const { t } = useTranslation();
+  const format = useFormat();
   const [isChecking, setIsChecking] = useState(false);
   const photo = scanList.getPhoto(scan);
   const { uri = photo?.uri } = useFileUri(photo?.uri ? null : photo?.key);
-  const { brand, model, serial } = getLabelValues(scan);
+  const { brand, model, serial, manufactureDate } = getLabelValues(scan);
   const removeButton = (
     <IconButton
       icon="trash-can-outline"
@@ -39,7 +40,10 @@ function LabelRow({ scan, number, scanList }) {
           )
         }
         title={dotted(brand, model) || t("walk.label", { number })}
-        subtitle={serial && `${t("item.serial")}: ${serial}`}
+        subtitle={dotted(
+          serial && `${t("item.serial")}: ${serial}`,
+          manufactureDate && t("scan.madeAbout", { date: format.date(manufactureDate) }),
+        )}
         trailing={removeButton}
         onPress={() => setIsChecking(true)}
       >

@@ -5,7 +5,7 @@ import { combine, LABEL_FIELDS, NOTHING_READ } from "../../../services/labelRead
 
 // A scan is one label of a walk:
 // - `live` and `read`: the suggestions from its barcodes, and from the server's reading of its photo
-// - `checkedValues`: the brand, model and serial, once the user has edited them
+// - `checkedValues`: the brand, model, serial and manufacture date, once the user has edited them
 // - `target`: the id of the recorded item that it is on, a new item's type, or "" with a `name`
 
 /** Leaves room for a number after the name. */
@@ -20,9 +20,13 @@ export const createScan = ({ photo, live = NOTHING_READ }, room) => ({
   name: "",
 });
 
-export const getSuggestions = ({ live, read }) => (read ? combine(live, read) : live);
+/** The type is left out, since a walk asks for it as the scan's `target`. */
+export const getSuggestions = ({ live, read = NOTHING_READ }) => ({
+  ...combine(live, read),
+  type: [],
+});
 
-/** Returns the brand, model and serial that confirming would save, without the blank ones. */
+/** Returns the values that confirming would save, without the blank ones. */
 export const getLabelValues = (scan) => {
   const suggestions = getSuggestions(scan);
   const bestValues = LABEL_FIELDS.map((field) => [field, suggestions[field][0]]);
