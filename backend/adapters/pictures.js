@@ -21,6 +21,10 @@ const thumbnailOf = (bytes) =>
     .webp()
     .toBuffer();
 
+const rethrowAsDamaged = (error) => {
+  throw error instanceof Refusal ? error : invalid("image_damaged");
+};
+
 export const createPictures = () => {
   const heicDecoder = createWorkerPool(new URL("heicWorker.js", import.meta.url), { maxQueue: 16 });
 
@@ -43,8 +47,15 @@ export const createPictures = () => {
         const file = await convert(bytes, mime);
         return file.mime === PDF ? file : { ...file, thumbnail: await thumbnailOf(file.bytes) };
       } catch (error) {
-        throw error instanceof Refusal ? error : invalid("image_damaged");
+        return rethrowAsDamaged(error);
       }
+    },
+    /** A `{ bytes, mime }` that sharp can decode, for a photo that is read and not kept. */
+    prepareForReading: async (bytes, mime) => {
+      const needsConversion = ["image/heif", "image/tiff"].includes(mime);
+      if (needsConversion) return convert(bytes, mime).catch(rethrowAsDamaged);
+      await readCheckedMetadata(openImage(bytes)).catch(rethrowAsDamaged);
+      return { bytes, mime };
     },
     close: heicDecoder.close,
   };

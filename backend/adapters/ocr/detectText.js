@@ -12,7 +12,8 @@ const mean = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item)
 
 /** The groups of touching pixels that the model took for text. */
 const blobsIn = (chances, width) => {
-  const isOpen = new Uint8Array(chances.map((chance) => chance > TEXT_CHANCE));
+  const isOpen = new Uint8Array(chances.length);
+  for (let at = 0; at < chances.length; at++) isOpen[at] = chances[at] > TEXT_CHANCE ? 1 : 0;
   const blobs = [];
   for (let seed = isOpen.indexOf(1); seed >= 0; seed = isOpen.indexOf(1, seed)) {
     const pixels = [seed];

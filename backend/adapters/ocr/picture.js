@@ -1,4 +1,6 @@
+import { invalid } from "@tendbook/domain/errors/refusal.js";
 import sharp from "sharp";
+import { openImage } from "../images.js";
 
 // A picture is `{ data, width, height }`, with one grey byte for each pixel.
 
@@ -11,10 +13,12 @@ const toPicture = async (image) => {
 
 export const decodePicture = (bytes) =>
   toPicture(
-    sharp(bytes)
+    openImage(bytes, { autoOrient: true })
       .flatten({ background: "white" })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true }),
-  );
+  ).catch(() => {
+    throw invalid("image_damaged");
+  });
 
 /** The picture after `change` has applied sharp's operations to it. */
 export const filtered = ({ data, width, height }, change) =>
@@ -51,16 +55,27 @@ export const cutOut = (picture, box, width, height) => {
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   // Several samples for each pixel, so that thin strokes survive shrinking.
   const samples = Math.max(1, Math.min(3, Math.round(box.height / height)));
+  const [columnCount, rowCount] = [width * samples, height * samples];
+  // Each row of samples is the middle one, shifted.
+  const [middleXs, middleYs] = [new Float64Array(columnCount), new Float64Array(columnCount)];
+  for (let column = 0; column < columnCount; column++) {
+    const fraction = (column + 0.5) / columnCount - 0.5;
+    const [along, down] = [fraction * box.width, 4 * sag * fraction * fraction];
+    middleXs[column] = x + along * cos - down * sin;
+    middleYs[column] = y + along * sin + down * cos;
+  }
   const sums = new Float32Array(width * height);
-  for (let row = 0; row < height * samples; row++) {
-    const start = ((row / samples) | 0) * width;
-    const level = ((row + 0.5) / (height * samples) - 0.5) * box.height;
-    for (let column = 0; column < width * samples; column++) {
-      const fraction = (column + 0.5) / (width * samples) - 0.5;
-      const along = fraction * box.width + slant * level;
-      const down = level + 4 * sag * fraction * fraction;
-      const grey = greyAt(picture, x + along * cos - down * sin, y + along * sin + down * cos);
-      sums[start + ((column / samples) | 0)] += grey / (samples * samples);
+  for (let row = 0; row < rowCount; row++) {
+    const start = Math.floor(row / samples) * width;
+    const level = ((row + 0.5) / rowCount - 0.5) * box.height;
+    const shiftX = level * (slant * cos - sin);
+    const shiftY = level * (slant * sin + cos);
+    for (let index = 0, column = 0; index < width; index++) {
+      let sum = 0;
+      for (const end = column + samples; column < end; column++) {
+        sum += greyAt(picture, middleXs[column] + shiftX, middleYs[column] + shiftY);
+      }
+      sums[start + index] += sum / (samples * samples);
     }
   }
   return { data: new Uint8ClampedArray(sums), width, height };
@@ -72,10 +87,20 @@ export const withLocalContrast = (picture) => {
   return filtered(picture, (image) => image.clahe({ width: side, height: side, maxSlope: 4 }));
 };
 
+/** Returns the grey that each of `shares` of the pixels in `data` are darker than. */
+const findQuantiles = (data, shares) => {
+  const counts = new Uint32Array(256);
+  for (let index = 0; index < data.length; index++) counts[data[index]]++;
+  let total = 0;
+  const cumulativeCounts = counts.map((count) => (total += count));
+  return shares.map((share) => cumulativeCounts.findIndex((count) => count > share * data.length));
+};
+
 /** Stretches the greys to run from black to white, which rescues dark and washed-out print. */
 export const withFullContrast = (picture) => {
-  const sorted = picture.data.filter((_, i) => i % 7 === 0).sort();
-  const [dark, light] = [0.005, 0.995].map((share) => sorted[Math.floor(share * sorted.length)]);
+  const [dark, light] = findQuantiles(picture.data, [0.005, 0.995]);
   const gain = 255 / Math.max(24, light - dark);
-  return { ...picture, data: new Uint8ClampedArray(picture.data).map((v) => (v - dark) * gain) };
+  const data = new Uint8ClampedArray(picture.data);
+  for (let index = 0; index < data.length; index++) data[index] = (data[index] - dark) * gain;
+  return { ...picture, data };
 };
