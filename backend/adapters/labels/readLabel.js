@@ -51,12 +51,19 @@ const readPlate = async (picture, found, label) => {
   return { codes, lines: await readAgainNearby(picture, { codes, lines }) };
 };
 
+/** Scanning the whole photo is slow, so it is skipped once the plate has settled both values. */
+const addCodesOutsidePlate = async (picture, { codes, lines }) => {
+  if (isSettled(rankCandidates({ codes, lines }))) return { codes, lines };
+  return { codes: await scanPhoto(picture, codes, lines[0]?.box.angle), lines };
+};
+
 export default async function readLabel({ bytes, today }) {
   const picture = await decodePicture(bytes);
-  let label = { codes: await scanPhoto(picture), lines: [] };
+  let label = { codes: [], lines: [] };
   for (const look of WIDE_LOOKS) {
     const found = await look(picture);
     if (found.length) label = await readPlate(picture, found, label);
+    if (look === WIDE_LOOKS[0]) label = await addCodesOutsidePlate(picture, label);
     if (showsPlate(rankCandidates(label))) break;
   }
   const lines = await proofread(picture, label);

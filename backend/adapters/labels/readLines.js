@@ -1,4 +1,3 @@
-import { findBrands } from "@tendbook/domain/features/labels/brands.js";
 import { closeness } from "@tendbook/domain/features/labels/layout.js";
 import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
@@ -7,11 +6,15 @@ import { lengthOf, turnedOver } from "../ocr/orientation.js";
 import { mostPromising } from "./readingOrder.js";
 import { recogniseText } from "../ocr/recogniseText.js";
 
-// A dense plate has a hundred lines of ratings and warnings, which would take ten seconds.
-// Effort is counted in line heights of width, so that a photo reads alike on a busy machine.
-const EFFORT = { least: 30, forBrand: 130, most: 360, mostAgain: 170 };
+// A dense plate has a hundred lines of ratings and warnings, which would take too long.
+// Effort is counted in line heights of width, so that a photo reads alike on a busy machine. The
+// least is spent even once the model and serial are settled, on the brand, type and date.
+const EFFORT = { least: 200, most: 420 };
+const REPEAT_EFFORT = { least: 0, most: 120 };
 const QUICK_STRETCH = 0.8;
 const CONDENSED_STRETCH = 1.5;
+/** In line heights. */
+const USUAL_LETTER_WIDTH = 0.5;
 const MIN_CONFIDENCE = 0.5;
 const LOW_CONFIDENCE = 0.8;
 const MIN_SLANT = 0.2;
@@ -28,12 +31,6 @@ const SECOND_OPINIONS = [
 
 export const isSettled = ({ model, serial }) =>
   [model, serial].every(([best]) => best?.score >= SURE_SCORE);
-
-/** Whether both leading values were also read in print, which can be longer than a code's value. */
-const isConfirmedByPrint = ({ model, serial }) =>
-  [model, serial].every((candidates) =>
-    candidates.some(({ line, code }) => line && code === candidates[0].code),
-  );
 
 /** Adds `slant` to `box` when it exceeds what the recognition model tolerates. */
 const correctSlant = (picture, box) => {
@@ -75,14 +72,11 @@ const nextToRead = (boxes, { model, serial, captions }) => {
 export const readLines = async (picture, { area, boxes }, { codes, lines: known }) => {
   let unread = boxes;
   const lines = [...known];
-  const most = known.length > 10 ? EFFORT.mostAgain : EFFORT.most;
+  const { least, most } = known.length > 10 ? REPEAT_EFFORT : EFFORT;
   for (let effort = 0; unread.length && effort < most;) {
     const ranked = rankCandidates({ codes, lines });
     const urgent = nextToRead(unread, ranked);
-    if (!urgent && effort > EFFORT.least && isSettled(ranked)) {
-      const isComplete = isConfirmedByPrint(ranked) && findBrands({ codes, lines }).length > 0;
-      if (isComplete || effort > EFFORT.forBrand) break;
-    }
+    if (!urgent && effort >= least && isSettled(ranked)) break;
     const box = urgent ?? mostPromising(unread, area, { codes, lines });
     unread = unread.filter((other) => other !== box);
     const firstReading = await readEitherWay(picture, correctSlant(picture, box), area);
@@ -97,10 +91,12 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
 const readCarefully = async (picture, line) => {
   const { box } = line;
   const gist = ({ text }) => squash(mendLookalikes(text));
+  const condensation = Math.max(1, (USUAL_LETTER_WIDTH * line.text.length) / lengthOf(box));
   const readings = [line];
   for (const { wider, taller, stretch } of SECOND_OPINIONS) {
     const size = { width: box.width + wider * box.height, height: box.height * (1 + taller) };
-    const reading = { ...(await recogniseText(picture, { ...box, ...size }, stretch)), box };
+    const crop = { ...box, ...size };
+    const reading = { ...(await recogniseText(picture, crop, stretch * condensation)), box };
     const isEchoed = readings.some((other) => gist(other) === gist(reading));
     if (isEchoed && reading.confidence > 0.93) return reading;
     readings.push(reading);

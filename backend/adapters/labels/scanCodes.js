@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { areaAround, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
-import { cutOut, filtered, wholeOf } from "../ocr/picture.js";
+import { cutOut, sharpenPicture, wholeOf } from "../ocr/picture.js";
 
 // Without its binary handed in, the library would fetch it from a CDN.
 const wasmPath = createRequire(import.meta.url).resolve("zxing-wasm/reader/zxing_reader.wasm");
@@ -15,18 +15,15 @@ const OPTIONS = {
 };
 const PLATE_PIXELS = 2_500_000;
 
-const toImageData = ({ data, width, height }) => {
-  const rgba = new Uint32Array(data.length);
-  for (let i = 0; i < data.length; i++) rgba[i] = data[i] * 0x01010101;
-  return { data: new Uint8ClampedArray(rgba.buffer), width, height };
-};
+const encodePgm = ({ data, width, height }) =>
+  Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), Buffer.from(data)]);
 
 /** The codes in a `view` of `area`, with their corners in the picture. */
 const scan = async (view, area) => {
   const pixel = area.width / view.width;
   const inPicture = ({ x, y }) =>
     pointIn(area, (x - view.width / 2) * pixel, (y - view.height / 2) * pixel);
-  return (await readBarcodes(toImageData(view), OPTIONS)).map(({ text, format, position }) => ({
+  return (await readBarcodes(encodePgm(view), OPTIONS)).map(({ text, format, position }) => ({
     text,
     format,
     corners: Object.values(position).map(inPicture),
@@ -40,22 +37,20 @@ const boxAround = (corners, angle) =>
     1,
   );
 
-/** The codes in the photo as it stands: `{ text, format, corners }`. */
-export const scanPhoto = (picture) => scan(picture, wholeOf(picture));
+/** Gives each distinct code a `box` that runs at `angle`, as the plate's text does. */
+const placeCodes = (codes, angle) => {
+  const byText = new Map(codes.map((code) => [code.text, code]));
+  return [...byText.values()].map((code) => ({ ...code, box: boxAround(code.corners, angle) }));
+};
 
-/**
- * The `known` codes and those that decode only once the plate's `area` is level, enlarged and
- * sharpened, each with a `box` that runs the way the plate does.
- */
+/** The `known` codes and those in the photo as it stands: `{ text, format, corners, box }`. */
+export const scanPhoto = async (picture, known = [], angle = 0) =>
+  placeCodes([...(await scan(picture, wholeOf(picture))), ...known], angle);
+
+/** The `known` codes and those in the plate's `area`, once it is level, enlarged and sharpened. */
 export const scanPlate = async (picture, area, known) => {
   const scale = Math.min(2, Math.sqrt(PLATE_PIXELS / (area.width * area.height)));
   const [width, height] = [area.width, area.height].map((side) => Math.ceil(side * scale));
-  const view = await filtered(cutOut(picture, area, width, height), (image) =>
-    image.sharpen({ sigma: 2, m1: 2, m2: 2 }),
-  );
-  const byText = new Map([...known, ...(await scan(view, area))].map((code) => [code.text, code]));
-  return [...byText.values()].map((code) => ({
-    ...code,
-    box: boxAround(code.corners, area.angle),
-  }));
+  const view = await sharpenPicture(cutOut(picture, area, width, height));
+  return placeCodes([...known, ...(await scan(view, area))], area.angle);
 };

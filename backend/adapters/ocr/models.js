@@ -7,8 +7,9 @@ if (!isMainThread) throw new Error("A worker thread cannot set ORT_DISABLE_TELEM
 process.env.ORT_DISABLE_TELEMETRY = "1";
 const { InferenceSession, Tensor } = await import("onnxruntime-node");
 
-// More threads gain little on models this small, and would take cores from the API.
-const SESSION_OPTIONS = { intraOpNumThreads: 1 };
+// More threads gain little on models this small, and would take cores from the API. A memory
+// pattern is planned for each input shape, and almost every input has a new shape.
+const SESSION_OPTIONS = { intraOpNumThreads: 1, enableMemPattern: false };
 
 /** Both PP-OCR models take three colour planes, centred and scaled as in their training. */
 const toTensor = ({ data, width, height }, { mean, spread }) => {

@@ -5,6 +5,10 @@ import { openImage } from "../images.js";
 // A picture is `{ data, width, height }`, with one grey byte for each pixel.
 
 const LONGEST_SIDE = 4096;
+const MAX_SAMPLES = 3;
+const MIDDLE_GREY = 128;
+const SHARPENING = { sigma: 2, amount: 2 };
+const LOCAL_CONTRAST = { sigma: 16, deviation: 40, maxGain: 4 };
 
 const toPicture = async (image) => {
   const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
@@ -20,9 +24,15 @@ export const decodePicture = (bytes) =>
     throw invalid("image_damaged");
   });
 
-/** The picture after `change` has applied sharp's operations to it. */
-export const filtered = ({ data, width, height }, change) =>
-  toPicture(change(sharp(data, { raw: { width, height, channels: 1 } })));
+const blurPicture = ({ data, width, height }, sigma) =>
+  toPicture(sharp(data, { raw: { width, height, channels: 1 } }).blur(sigma));
+
+/** Returns a picture whose pixel at each `index` is `getGrey(index)`. */
+const mapPixels = (picture, getGrey) => {
+  const data = new Uint8ClampedArray(picture.data.length);
+  for (let index = 0; index < data.length; index++) data[index] = getGrey(index);
+  return { ...picture, data };
+};
 
 export const wholeOf = ({ width, height }) => ({
   x: width / 2,
@@ -45,6 +55,9 @@ const greyAt = ({ data, width, height }, atX, atY) => {
   return top + (bottom - top) * fy;
 };
 
+const getNearestGrey = ({ data, width, height }, x, y) =>
+  data[Math.max(0, Math.min(height - 1, y | 0)) * width + Math.max(0, Math.min(width - 1, x | 0))];
+
 /**
  * What lies in `box`, turned level and scaled to `width` by `height`. A box with a `sag` is
  * curved, with its ends that far below its middle, and comes out straight. A box with a `slant` is
@@ -54,7 +67,7 @@ export const cutOut = (picture, box, width, height) => {
   const { x, y, sag = 0, slant = 0 } = box;
   const [cos, sin] = [Math.cos(box.angle), Math.sin(box.angle)];
   // Several samples for each pixel, so that thin strokes survive shrinking.
-  const samples = Math.max(1, Math.min(3, Math.round(box.height / height)));
+  const samples = Math.max(1, Math.min(MAX_SAMPLES, Math.round(box.height / height)));
   const [columnCount, rowCount] = [width * samples, height * samples];
   // Each row of samples is the middle one, shifted.
   const [middleXs, middleYs] = [new Float64Array(columnCount), new Float64Array(columnCount)];
@@ -73,7 +86,13 @@ export const cutOut = (picture, box, width, height) => {
     for (let index = 0, column = 0; index < width; index++) {
       let sum = 0;
       for (const end = column + samples; column < end; column++) {
-        sum += greyAt(picture, middleXs[column] + shiftX, middleYs[column] + shiftY);
+        const sampleX = middleXs[column] + shiftX;
+        const sampleY = middleYs[column] + shiftY;
+        // The mean of this many samples needs no interpolation.
+        sum +=
+          samples === MAX_SAMPLES
+            ? getNearestGrey(picture, sampleX, sampleY)
+            : greyAt(picture, sampleX, sampleY);
       }
       sums[start + index] += sum / (samples * samples);
     }
@@ -81,10 +100,23 @@ export const cutOut = (picture, box, width, height) => {
   return { data: new Uint8ClampedArray(sums), width, height };
 };
 
+// sharp's own `sharpen` and `clahe` take several times as long as the next two.
+
+export const sharpenPicture = async (picture) => {
+  const { data } = picture;
+  const { data: means } = await blurPicture(picture, SHARPENING.sigma);
+  return mapPixels(picture, (i) => data[i] + SHARPENING.amount * (data[i] - means[i]));
+};
+
 /** Evens out glare and shadow, and brings up letters that are only stamped. */
-export const withLocalContrast = (picture) => {
-  const side = Math.min(64, picture.width, picture.height);
-  return filtered(picture, (image) => image.clahe({ width: side, height: side, maxSlope: 4 }));
+export const withLocalContrast = async (picture) => {
+  const { data } = picture;
+  const { sigma, deviation, maxGain } = LOCAL_CONTRAST;
+  const { data: means } = await blurPicture(picture, sigma);
+  const differences = mapPixels(picture, (i) => Math.abs(data[i] - means[i]));
+  const { data: deviations } = await blurPicture(differences, sigma);
+  const getGain = (i) => Math.min(maxGain, deviation / deviations[i]);
+  return mapPixels(picture, (i) => MIDDLE_GREY + getGain(i) * (data[i] - means[i]));
 };
 
 /** Returns the grey that each of `shares` of the pixels in `data` are darker than. */

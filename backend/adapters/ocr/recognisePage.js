@@ -3,7 +3,7 @@ import { sortInReadingOrder } from "@tendbook/domain/features/media/textLayout.j
 import { detectText } from "./detectText.js";
 import { aligned, isLine, lengthOf, uprightAngle } from "./orientation.js";
 import { decodePicture, wholeOf } from "./picture.js";
-import { recogniseText } from "./recogniseText.js";
+import { recogniseProse } from "./recogniseText.js";
 
 /** Enough to tell apart the lines of six-point print on a letter or A4 page. */
 const MAX_DETECTION_PIXELS = 1_600_000;
@@ -18,7 +18,7 @@ const recogniseLines = async (picture, boxes) => {
   const lines = [];
   let textLength = 0;
   for (const box of boxes) {
-    const line = await recogniseText(picture, box, STRETCH);
+    const line = await recogniseProse(picture, box, STRETCH);
     if (line.confidence > MIN_CONFIDENCE) lines.push(line);
     textLength += 1 + lengthOf(box);
     if (textLength > MAX_TEXT_LENGTH) break;

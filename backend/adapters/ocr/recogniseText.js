@@ -58,12 +58,23 @@ const spaced = (letters) => {
   return letters.map((each, i) => before(each, gaps[i]) + each.letter).join("");
 };
 
-/** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
-export const recogniseText = async (picture, box, stretch = 1) => {
+const cutOutStrip = (picture, box, stretch) => {
   const steps = Math.ceil((stretch * HEIGHT * box.width) / box.height / STEP_WIDTH);
   const width = Math.min(WIDEST, Math.max(32, steps * STEP_WIDTH));
-  const strip = withFullContrast(cutOut(picture, box, width, HEIGHT));
-  const letters = addWordGaps(lettersIn(await runRecogniser(strip)), strip);
+  return withFullContrast(cutOut(picture, box, width, HEIGHT));
+};
+
+const toLine = (letters, box) => {
   const confidence = letters.reduce((sum, { chance }) => sum + chance / letters.length, 0);
   return { text: spaced(letters).trim(), confidence, box };
+};
+
+/** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
+export const recogniseText = async (picture, box, stretch = 1) =>
+  toLine(lettersIn(await runRecogniser(cutOutStrip(picture, box, stretch))), box);
+
+/** Like `recogniseText`, but also splits words at gaps in the ink, which could break a code. */
+export const recogniseProse = async (picture, box, stretch) => {
+  const strip = cutOutStrip(picture, box, stretch);
+  return toLine(addWordGaps(lettersIn(await runRecogniser(strip)), strip), box);
 };

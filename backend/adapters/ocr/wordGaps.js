@@ -1,9 +1,10 @@
 /** How far a grey must be from the background's to count as ink. */
-const MIN_INK_CONTRAST = 100;
+const MIN_INK_CONTRAST = 75;
 /** The share of a strip's height, at its top and its bottom, where adjacent lines may intrude. */
 const MARGIN_SHARE = 0.04;
-/** How much wider than the median gap a word gap is, as a share of a letter's width. */
-const MIN_WORD_GAP_SHARE = 0.3;
+/** In letter widths: the narrowest word gap, and its least excess over the median gap. */
+const MIN_WORD_GAP = 0.45;
+const MIN_WORD_GAP_EXCESS = 0.33;
 
 const findMedian = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
 
@@ -31,6 +32,9 @@ export const findWordGaps = (strip, positions) => {
     return Math.max(0, ...runsBetween.map(({ width }) => width));
   });
   const letterWidth = (positions.at(-1) - positions[0]) / gaps.length;
-  const minWordGap = findMedian(gaps) + MIN_WORD_GAP_SHARE * letterWidth;
+  const minWordGap = Math.max(
+    MIN_WORD_GAP * letterWidth,
+    findMedian(gaps) + MIN_WORD_GAP_EXCESS * letterWidth,
+  );
   return [false, ...gaps.map((gap) => gap > minWordGap)];
 };

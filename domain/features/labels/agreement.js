@@ -2,6 +2,7 @@ import distance from "leven";
 import { silhouette, squash } from "./spelling.js";
 
 const SHORTEST_MATCH = 5;
+const MIN_EXACT_CONFIDENCE = 0.95;
 
 /** ANSI MH10.8.2 data identifiers: S and P categories, and Z for those that a maker defines. */
 const DATA_IDENTIFIER = /^(?:\d{0,2}[SP]|Z[A-Z]?)$/;
@@ -35,6 +36,13 @@ const trimCode = (code, printed) => {
   return trimmed === squash(printed) ? printed : trimmed;
 };
 
+/** Whether `code` is a confidently read `value` with a prefix or a variant's suffix. */
+const isWrappedByCode = (value, code) => {
+  const [prefix, suffix] = code.text.split(value.text);
+  const isWrapped = suffix === "" ? /^[A-Z]$/.test(prefix) : !prefix && /^\./.test(suffix);
+  return isWrapped && value.line.confidence > MIN_EXACT_CONFIDENCE;
+};
+
 /** The exact spelling of `printed` according to `code`, or null if they are unrelated. */
 const resolveSpelling = (code, printed) => {
   const [coded, recognized] = [silhouette(code.text), silhouette(printed)];
@@ -48,7 +56,11 @@ const resolveSpelling = (code, printed) => {
 export const checkAgainstCodes = (values, codes) => {
   const matches = codes.flatMap((code) => {
     const alike = values
-      .map((value) => ({ value, code, text: resolveSpelling(code, value.text) }))
+      .map((value) => ({
+        value,
+        code,
+        text: isWrappedByCode(value, code) ? value.text : resolveSpelling(code, value.text),
+      }))
       .filter(({ text }) => text)
       .map((each) => ({
         ...each,

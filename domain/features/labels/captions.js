@@ -47,12 +47,26 @@ const phrase = (words, translations = words) => {
 };
 
 const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|KIT|MODULE|FILTER|WITH|CONTAINS";
+/** These name the family that a test agency certified, and not the model that was sold. */
+const CERTIFIED_AS = "AGENCY|REGULATORY|COMPLIANCE|CERTIFICATION|BASIC|\\b(?:REG|FCC|DOE)";
+const STANDARDS_BODY = [
+  "(?:ANSI?|CSA|CGA|DIN|UL|STD|STANDARD|NSF|ASME|AHRI|ASHRAE|NFPA)\\b(?!-)",
+  "UL(?=\\d{3,5}\\b)",
+  "(?:EN|IEC|ISO)(?= ?(?:60\\d{3}|1\\d{4}|900\\d)\\b)",
+].join("|");
+/** Includes the standard's number, so that it is never a candidate. */
+const STANDARD = `\\b(?:${STANDARDS_BODY}|(?=C22\\.2))(?:\\.? ?[A-Z]?\\d[\\d.:-]*\\b(?: ?NO\\.? ?[\\d.-]+)?)?`;
+/** The captions of ratings, where one touches the end of a value. */
+const TOUCHING_RATING =
+  "(?<=\\d[A-Z0-9-]*)(?<=[A-Z0-9-]{6})(?:AMPS|WATTS|PHASE|HERTZ|RATED|RATING|SERIES)";
 const OTHER_NUMBER =
-  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID|[MZ](?=\\.?-)";
+  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID|DASH|SPEC|[MZ](?=\\.?-)";
 const OTHER_FACT = [
-  `(?:${COMPONENT})[ .]?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
+  `(?:${COMPONENT}|${CERTIFIED_AS})\\.? ?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
   `\\b(?:${OTHER_NUMBER})[ .-]*${NUMBER}`,
-  `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|ANSI|CSA|CGA|DIN|UL)\\b(?!-))`,
+  `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|12NC)\\b(?!-))`,
+  STANDARD,
+  TOUCHING_RATING,
   "(?:1[12][05]|2[234]0) ?V(?:AC)?[ ~,/-]*[56]0 ?HZ|LISTED|\\b(?:RLA|LRA|FLA)(?=\\d{0,2}\\b(?!-))",
   "(?:GAS|FUEL|REFRIGERANT|FUSE) ?TYPE|TYPE ?(?:OF|DE)? ?GA[SZ]",
   "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT|FUSE|CHARGE|PRESSURE|WEIGHT|\\bTEST|ASSET ?TAG",
@@ -64,11 +78,15 @@ const KINDS = [
   {
     field: "model",
     weight: 1.1,
-    pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}|\\bE-N[A-Z]?\\b`,
+    pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}|\\bE-N[A-Z]?\\b|^EN(?= \\w{8,}/\\d\\d$)`,
   },
   { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
   { field: "serial", weight: 1, pattern: phrase(SERIAL) },
-  { field: "serial", weight: 0.85, pattern: phrase("\\bFD(?=\\b|\\d{4,10}\\b)|\\bFABR?\\b") },
+  {
+    field: "serial",
+    weight: 0.85,
+    pattern: phrase("\\bFD(?=\\b|\\d{4,10}\\b)|\\bFABR?\\b|(?:FABRIK|HERSTELL)(?=[ .-]*N)"),
+  },
   { field: "model", weight: 0.7, pattern: `\\b(?:PRODUCT|CAT(?:ALOG)?|ITEM)[ .-]*${NUMBER}` },
   { field: "model", weight: 0.7, pattern: phrase("\\bSERVICE ?REF|\\bPROD(?:UCT)?\\b") },
   { field: "model", weight: 0.2, pattern: phrase("TYPE|\\bTYP\\b") },

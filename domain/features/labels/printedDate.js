@@ -24,7 +24,8 @@ const GAP = "[ .,/'-]{0,3}";
 const compileFormat = (...parts) => new RegExp(`^${parts.join("")}(?![./-]?\\d)`);
 
 /** Formats that are unmistakably a date, even with no caption. */
-const MONTH_FORMATS = [
+const STANDALONE_FORMATS = [
+  compileFormat(YEAR, MARK, MONTH, MARK, DAY),
   compileFormat(MONTH_NAME, GAP, YEAR),
   compileFormat(YEAR, GAP, MONTH_NAME),
   compileFormat("(?<month>\\d\\d)", MARK, YEAR),
@@ -33,13 +34,12 @@ const MONTH_FORMATS = [
 
 /** A date that fits two formats is offered in both readings, in this order. */
 const CAPTIONED_FORMATS = [
-  compileFormat(YEAR, MARK, MONTH, MARK, DAY),
   compileFormat(DAY, GAP, MONTH_NAME, GAP, SHORT_YEAR),
   compileFormat(MONTH_NAME, GAP, DAY, "[ .,/-]{1,2}", SHORT_YEAR),
   compileFormat(DAY, "\\.", MONTH, "\\.", SHORT_YEAR),
   compileFormat(MONTH, MARK, DAY, MARK, SHORT_YEAR),
   compileFormat(DAY, MARK, MONTH, MARK, SHORT_YEAR),
-  ...MONTH_FORMATS,
+  ...STANDALONE_FORMATS,
   compileFormat(MONTH_NAME, GAP, SHORT_YEAR, "(?!,? \\d)"),
   compileFormat(MONTH, `(?:${MARK}| )`, SHORT_YEAR),
   compileFormat(YEAR, "(?<month>\\d\\d)(?<day>\\d\\d)?"),
@@ -120,7 +120,7 @@ export const findPrintedDates = (printedLines, today) => {
   const isBesideOtherCaption = ({ box }) =>
     lines.some((other) => OTHER_DATE.test(other.text) && closeness(other.box, box) > MIN_CLOSENESS);
   return lines
-    .filter(({ text }) => MONTH_FORMATS.some((format) => format.exec(text)?.[0] === text))
+    .filter(({ text }) => STANDALONE_FORMATS.some((format) => format.exec(text)?.[0] === text))
     .filter((line) => !isBesideOtherCaption(line))
-    .flatMap(({ text }) => parseDates(text, MONTH_FORMATS, today));
+    .flatMap(({ text }) => parseDates(text, STANDALONE_FORMATS, today));
 };

@@ -4,6 +4,9 @@ import { plausibility } from "./shapes.js";
 import { capitals } from "./spelling.js";
 import { findModelName, findValues, isAlphabeticCode, isProse } from "./values.js";
 
+/** The position in `ZB2783563Input`, which only the letters' case shows. */
+const WORD_TOUCHING_CODE = /(?<=\d[A-Z0-9-]*)(?=[A-Z][a-z]{3})/g;
+
 const valuesAfter = (caption, text) => {
   const name = caption?.field === "model" && caption.weight >= 1 && findModelName(text);
   return name ? [name] : findValues(text);
@@ -27,7 +30,7 @@ const shareJointCaption = (text, [first, second], [a, b]) => {
 
 /** Splits a line into captions and values. A value that directly follows a caption points to it. */
 const parseLine = (line) => {
-  const text = capitals(line.text);
+  const text = capitals(line.text.replace(WORD_TOUCHING_CODE, "  "));
   const boxOf = (start, end) => slice(line.box, start / text.length, end / text.length);
   const captions = findCaptions(text).map((each) => ({
     ...each,
@@ -113,7 +116,8 @@ const adoptBareCaptions = (captions) => {
 /** Adds what was found as a line of its own, such as the `/01` of `SHPM65Z55N /01`. */
 const withSuffix = (value, lines) => {
   const suffix = lines.find(
-    ({ text, box }) => /^[/-]?(?=.*\d)[A-Z0-9]{1,6}$/.test(text) && runsOn(value.box, box),
+    ({ text, box }) =>
+      /^[/-]?[A-Z0-9]{1,6}$/.test(text) && !findCaptions(text).length && runsOn(value.box, box),
   );
   if (!suffix || !findValues(`${value.text} ${suffix.text}`).some((v) => v.end > value.text.length))
     return value;

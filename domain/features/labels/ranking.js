@@ -16,6 +16,9 @@ const WORTH = {
 };
 
 const LEAST_SCORE = 0.06;
+const MIN_LEGIBLE_CONFIDENCE = 0.9;
+const MIN_CAPTIONED_SCORE = 0.72;
+const DISAGREEING_CODE_FACTOR = 0.45;
 
 const tie = (caption, value) => {
   if (value.follows) return value.follows === caption ? 1 : 0;
@@ -51,6 +54,22 @@ const score = (value, field, captions) => {
       share * looks * (WORTH.looks + WORTH.shape * lean + (value.isLarge ? WORTH.size : 0))) *
       legibility +
     codeScore(value, field)
+  );
+};
+
+/** Lowers the codes that disagree with a legible value at the caption of `field`. */
+const demoteOtherCodes = (candidates, field, captions) => {
+  const captioned = candidates.filter(
+    (value) =>
+      value.line &&
+      (value.line.confidence ?? 1) > MIN_LEGIBLE_CONFIDENCE &&
+      plausibility(value.text) > 0.5 &&
+      captionScore(value, field, captions) > MIN_CAPTIONED_SCORE,
+  );
+  const disagrees = ({ code }) =>
+    code && captioned.length > 0 && !captioned.some((value) => value.code === code);
+  return candidates.map((value) =>
+    disagrees(value) ? { ...value, score: value.score * DISAGREEING_CODE_FACTOR } : value,
   );
 };
 
@@ -103,8 +122,11 @@ const keepApart = (model, serial) => {
 export const rankCandidates = (label) => {
   const { captions, candidates } = candidatesOn(label);
   const ranked = (field) =>
-    candidates
-      .map((value) => ({ ...value, score: score(value, field, captions) }))
+    demoteOtherCodes(
+      candidates.map((value) => ({ ...value, score: score(value, field, captions) })),
+      field,
+      captions,
+    )
       .filter((value) => value.score > LEAST_SCORE)
       .sort((a, b) => b.score - a.score);
   // Makers that print a single barcode put the serial in it, whatever its shape.

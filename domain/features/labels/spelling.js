@@ -22,7 +22,13 @@ export const joinRevision = (text) => text.replace(/^([A-Z0-9]{7,}[A-Z]) (\d\d?)
 export const mendLookalikes = (text) =>
   text.replace(/[A-Z0-9]*\d[A-Z0-9]*/g, (part) => {
     const [, letters, rest] = /^(.*?(?:PRO|ECO|EVO)(?=\d)|[A-Z]*?(?=O*\d))(.*)$/.exec(part);
-    return letters + rest.replace(/O/g, "0").replace(/(\d)I(?=\d)/g, (_, digit) => `${digit}1`);
+    // An O inside a suffix of letters, as in EWF1062EOW, is a letter.
+    return (
+      letters +
+      rest
+        .replace(/(?<![A-NP-Z])O|O(?![A-NP-Z]$)/g, "0")
+        .replace(/(\d)I(?=\d)/g, (_, digit) => `${digit}1`)
+    );
   });
 
 /**

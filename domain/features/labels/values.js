@@ -21,11 +21,15 @@ const SHORT_WORDS = new Set(
   OR OZ PH PSI PSIG RLA SEE SIZE THE THIS TO UNIT US USA USE VAC VOLT WATT WITH YEAR`.split(/\s+/),
 );
 
+const MODEL_NAME =
+  /^(?:[A-Z-]{3,12}|\d{2,4}[A-Z]|(?:[A-Z-]{2,12} ){1,2}[A-Z]{0,2}\d[A-Z0-9-]{0,4}(?: [A-Z]{1,2})?)$/;
+
 const hasDigit = (text) => /\d/.test(text);
 
 const isPlainWord = (text) => /^[A-Z]{5,}$/.test(squash(text)) || SHORT_WORDS.has(squash(text));
 
-const canBeInValue = ({ text }, next) =>
+const canBeInValue = ({ text, isCaption }, next) =>
+  !isCaption &&
   !(isPlainWord(text) && !/^[A-Z]{1,4}-/.test(text)) &&
   !RATING.test(text) &&
   !(LONE_AMOUNT.test(text) && LONE_UNIT.test(next?.text ?? "")) &&
@@ -51,7 +55,14 @@ const wordsIn = (text) =>
     text: word,
     start: index,
     end: index + word.length,
+    isCaption: !hasDigit(word) && /^\.? ?:/.test(text.slice(index + word.length)),
   }));
+
+/** Extends a value over the option code that touches it, as in `KFR-35GW(B)`. */
+const addOptionCode = ({ start, end }, text) => {
+  const [optionCode = ""] = /^\([A-Z0-9]{1,3}\)(?:-?[A-Z0-9]+)?/.exec(text.slice(end)) ?? [];
+  return { start, end: /[A-Z]/.test(text.slice(start, end)) ? end + optionCode.length : end };
+};
 
 /** The stretches of a line of capitals that could be a model or serial: `{ start, end }`. */
 export const findValues = (text) => {
@@ -62,10 +73,12 @@ export const findValues = (text) => {
     if (last && continues(last, word, text)) last.end = word.end;
     else values.push({ start: word.start, end: word.end });
   }
-  return values.filter(({ start, end }) => {
-    const value = squash(text.slice(start, end));
-    return value.length >= 3 && hasDigit(value);
-  });
+  return values
+    .filter(({ start, end }) => {
+      const value = squash(text.slice(start, end));
+      return value.length >= 3 && hasDigit(value);
+    })
+    .map((value) => addOptionCode(value, text));
 };
 
 /**
@@ -74,10 +87,8 @@ export const findValues = (text) => {
  */
 export const findModelName = (text) => {
   const words = wordsIn(text);
-  const isName = /^(?:[A-Z-]{3,12}(?: \d[A-Z0-9]{0,3})?|\d{2,4}[A-Z])$/.test(
-    words.map((word) => word.text).join(" "),
-  );
-  if (!isName || SHORT_WORDS.has(words[0].text)) return null;
+  const isName = MODEL_NAME.test(words.map((word) => word.text).join(" "));
+  if (!isName || words.some((word) => word.isCaption || SHORT_WORDS.has(word.text))) return null;
   return { start: words[0].start, end: words.at(-1).end };
 };
 
