@@ -1,5 +1,6 @@
 import { makePlate } from "../plates/makePlate.js";
 import { newHousehold } from "../support/household.js";
+import { renderTextPhoto } from "../support/textFiles.js";
 import { expect, test } from "./fixtures.js";
 import { configureLabelCamera } from "./labelCamera.js";
 import { waitUntilStored } from "./storage.js";
@@ -114,6 +115,32 @@ test("a photo of a plate with no barcode fills brand, model and serial", async (
   await person.tap("Save");
   await person.sees(`${printed.brand} ${printed.model}`);
   await person.sees(printed.serial);
+});
+
+test("a plate gives its type and date, and a tapped word replaces the model", async ({
+  server,
+  person,
+}) => {
+  const rows = ["GAS FURNACE", "MODEL 58STA090", "58PAV111", "MFG DATE JUN 1998"];
+  const file = { name: "plate.jpg", mimeType: "image/jpeg", buffer: await renderTextPhoto(rows) };
+  const { owner } = await openEditor(server, person);
+  await person.tap("Scan label");
+  await person.pickFile("Choose photo", file);
+  await expect(person.field("Model")).toHaveValue("58STA090", { timeout: 90_000 });
+  await person.tap("Tap the words on the photo");
+  await person.page.getByRole("checkbox", { name: "58PAV111" }).click();
+  await person.tap("Confirm");
+  await person.fill({ Name: "Old faithful" });
+  await person.tap("Save");
+  await expect
+    .poll(() => owner.list("/items"))
+    .toContainEqual(
+      expect.objectContaining({
+        model: "58PAV111",
+        type: "furnace",
+        manufactureDate: "1998-06-01",
+      }),
+    );
 });
 
 test("offline, a barcode still scans, and a photo is read on reconnect", async ({

@@ -1,24 +1,27 @@
 import { ALPHABET, runRecogniser } from "./models.js";
 import { cutOut, withFullContrast } from "./picture.js";
-import { findWordGaps } from "./wordGaps.js";
+import { measureLetterGaps } from "./letterGaps.js";
 
 const HEIGHT = 48;
 const STEP_WIDTH = 8;
 const WIDEST = 2800;
 const BLANK = 0;
 const SPACE = ALPHABET.length - 1;
-/** Trained mostly on Chinese, the model is shy of spaces, so a small chance is enough. */
-const SPACE_CHANCE = 0.1;
+/** Trained mostly on Chinese, the model is shy of spaces, so a gap in the ink decides too. */
+const SPACE_CHANCE = { possible: 0.1, certain: 0.6 };
+/** In letter widths: a gap that confirms a possible space, and one that is a space by itself. */
+const MIN_SPACE_EXCESS = 0.12;
+const WORD_GAP = { width: 0.45, excess: 0.33 };
 const LATIN = [...ALPHABET.keys()].filter((i) => /^[!-~°À-ÖØ-öø-ÿ：（），]$/.test(ALPHABET[i]));
 
-/** Greedy CTC decoding, held to Latin script: `{ letter, chance, step, isAfterSpace }`. */
+/** Greedy CTC decoding, held to Latin script: `{ letter, chance, step, spaceChance }`. */
 const lettersIn = ({ data, dims: [, steps, size] }) => {
   const letters = [];
-  let [previous, isAfterSpace] = [BLANK, false];
+  let [previous, spaceChance] = [BLANK, 0];
   for (let step = 0; step < steps; step++) {
     const chances = data.subarray(step * size, (step + 1) * size);
     const best = LATIN.reduce((a, b) => (chances[b] > chances[a] ? b : a), BLANK);
-    isAfterSpace ||= chances[SPACE] > SPACE_CHANCE;
+    spaceChance = Math.max(spaceChance, chances[SPACE]);
     if (best === BLANK || chances[SPACE] > chances[best]) {
       previous = BLANK;
     } else if (best === previous) {
@@ -28,9 +31,9 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
         letter: ALPHABET[best].normalize("NFKC"),
         chance: chances[best],
         step,
-        isAfterSpace,
+        spaceChance,
       });
-      [previous, isAfterSpace] = [best, false];
+      [previous, spaceChance] = [best, 0];
     }
   }
   return letters;
@@ -39,13 +42,15 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
 /** Narrow characters leave wide gaps inside a code and by punctuation, and so does a T. */
 const UNBREAKABLE_PAIR = /^[A-Z\d.,:]\d|^\d[A-Z]|[.,:;!?)/'-]$|^[(/'-]|^T[a-z]/;
 
-const addWordGaps = (letters, strip) => {
-  const positions = letters.map(({ step }) => (step + 0.5) * STEP_WIDTH);
-  const isAfterGap = findWordGaps(strip, positions);
-  const startsWord = (index) =>
-    isAfterGap[index] && !UNBREAKABLE_PAIR.test(letters[index - 1].letter + letters[index].letter);
-  return letters.map((each, index) => (startsWord(index) ? { ...each, isAfterSpace: true } : each));
-};
+const isRecognisedSpace = ({ spaceChance, gap }) =>
+  spaceChance > SPACE_CHANCE.certain ||
+  (spaceChance > SPACE_CHANCE.possible && (!gap || gap.excess > MIN_SPACE_EXCESS));
+
+const isWordBoundary = (current, previous) =>
+  isRecognisedSpace(current) ||
+  (current.gap?.width > WORD_GAP.width &&
+    current.gap.excess > WORD_GAP.excess &&
+    !UNBREAKABLE_PAIR.test(previous.letter + current.letter));
 
 /** A gap of several letters becomes two spaces, which no value runs across. */
 const spaced = (letters) => {
@@ -64,17 +69,23 @@ const cutOutStrip = (picture, box, stretch) => {
   return withFullContrast(cutOut(picture, box, width, HEIGHT));
 };
 
-const toLine = (letters, box) => {
+const recogniseLine = async (picture, box, { stretch, isSpace }) => {
+  const strip = cutOutStrip(picture, box, stretch);
+  const letters = lettersIn(await runRecogniser(strip));
+  const positions = letters.map(({ step }) => (step + 0.5) * STEP_WIDTH);
+  const gaps = measureLetterGaps(strip, positions);
+  const spacedLetters = letters.map((letter, index) => ({
+    ...letter,
+    isAfterSpace: index > 0 && isSpace({ ...letter, gap: gaps[index] }, letters[index - 1]),
+  }));
   const confidence = letters.reduce((sum, { chance }) => sum + chance / letters.length, 0);
-  return { text: spaced(letters).trim(), confidence, box };
+  return { text: spaced(spacedLetters).trim(), confidence, box };
 };
 
 /** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
-export const recogniseText = async (picture, box, stretch = 1) =>
-  toLine(lettersIn(await runRecogniser(cutOutStrip(picture, box, stretch))), box);
+export const recogniseText = (picture, box, stretch = 1) =>
+  recogniseLine(picture, box, { stretch, isSpace: isRecognisedSpace });
 
-/** Like `recogniseText`, but also splits words at gaps in the ink, which could break a code. */
-export const recogniseProse = async (picture, box, stretch) => {
-  const strip = cutOutStrip(picture, box, stretch);
-  return toLine(addWordGaps(lettersIn(await runRecogniser(strip)), strip), box);
-};
+/** Like `recogniseText`, but also splits words at every wide gap, which could break a code. */
+export const recogniseProse = (picture, box, stretch) =>
+  recogniseLine(picture, box, { stretch, isSpace: isWordBoundary });

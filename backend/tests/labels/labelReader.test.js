@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { makePlate } from "../../../test/plates/makePlate.js";
+import { renderTextPhoto } from "../../../test/support/textFiles.js";
 import { createTextReader } from "../../adapters/text/textReader.js";
 
 const NOTHING = { model: [], serial: [], brand: [] };
@@ -24,6 +25,25 @@ test.each([
   const { photo, ...printed } = await makePlate("test", { condition, codes });
   const { brand, model, serial } = await reader.readLabel(photo);
   expect({ brand: brand[0], model: model[0], serial: serial[0] }).toEqual(printed);
+});
+
+test("reads the type, date and words of a photo that is stored sideways", async () => {
+  const rows = ["GAS FURNACE", "MODEL 58STA090", "SERIAL 2398A12345", "MFG DATE JUN 1998"];
+  const pixels = await renderTextPhoto(rows, { degrees: 270 });
+  const photo = await sharp(pixels).withMetadata({ orientation: 6 }).toBuffer();
+  const label = await reader.readLabel(photo, "2027-01-09");
+  expect(label).toMatchObject({
+    type: ["furnace"],
+    manufactureDate: ["1998-06-01"],
+    imageSize: { width: 700, height: 400 },
+  });
+  expect(label.words.map(({ text }) => text)).toContain("58STA090");
+});
+
+test("refuses a photo that is cut short", async () => {
+  const photo = await renderTextPhoto(["MODEL 58STA090"]);
+  const reading = reader.readLabel(photo.subarray(0, photo.length / 2));
+  await expect(reading).rejects.toMatchObject({ status: 400, code: "image_damaged" });
 });
 
 test("finds nothing in a blank picture, and refuses more photos than it can queue", async () => {

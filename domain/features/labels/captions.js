@@ -24,6 +24,7 @@ const MODEL = [
   `${loosely("MODEL")}(?: ?(?:NAME|CODE|ID\\b))?`,
   damaged("MODEL"),
   damaged("MODELE"),
+  "^M[O0][O0D]E(?=[A-Z]{2,5}\\d)",
   `\\bM[O0]D${ENDS_OR_MEETS_VALUE}`,
   `\\bM(?:DL|[O0D]{2})\\b|\\bM[O0DGC]{2}[A-Z]{0,2}(?=[. ]*N[O0]\\b)`,
   `\\bM${SLASH}N|\\bM\\.?N(?=[.:# ]|$)|\\bMIN${BEFORE_CODE}|\\bM#`,
@@ -78,7 +79,7 @@ const KINDS = [
   {
     field: "model",
     weight: 1.1,
-    pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}|\\bE-N[A-Z]?\\b|^EN(?= \\w{8,}/\\d\\d$)`,
+    pattern: `\\bE[ .-]{0,2}NR${ENDS_OR_MEETS_VALUE}|\\bE-N[A-Z]?\\b|^EN(?= ?\\w{8,}/\\d\\d$)`,
   },
   { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
   { field: "serial", weight: 1, pattern: phrase(SERIAL) },

@@ -9,6 +9,7 @@ import { SYSTEM_WORDS } from "../equipment/catalog/words/systems.js";
 const PLATE_WORDS = {
   air_conditioner: "room air conditioner",
   central_air: "central cooling air conditioner, split system air conditioner",
+  dryer: "clothes dryer, electric dryer, gas dryer, tumble dryer",
   range: "household range",
   oven: "wall oven, built-in oven, household oven",
   tankless_heater: "instantaneous water heater",
@@ -26,7 +27,7 @@ const COMPONENT_TYPES = `ice_maker thermostat water_filter water_pump water_tank
   shower bathtub toilet co_alarm fire_extinguisher fuel_tank vacuum`.split(/\s+/);
 
 /** OCR drops spaces, so a phrase this long counts even inside a longer word. */
-const MIN_EMBEDDED_LENGTH = 5;
+const MIN_EMBEDDED_LENGTH = 6;
 const MIN_PHRASE_LENGTH = 3;
 /** The least share of a line's letters that a phrase must be, so that sentences do not count. */
 const MIN_SHARE = 0.2;
@@ -59,7 +60,7 @@ const findMentions = (text) => {
   const mentions = [];
   let remainder = lineKey;
   for (const { key, type } of (phrases ??= buildPhrases())) {
-    const isEmbeddable = key.length >= MIN_EMBEDDED_LENGTH && key !== "range";
+    const isEmbeddable = key.length >= MIN_EMBEDDED_LENGTH;
     if (!remainder.includes(key) || !(isEmbeddable || words.includes(key))) continue;
     remainder = remainder.replace(key, " ");
     const share = key.length / lineKey.length;

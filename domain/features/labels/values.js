@@ -9,6 +9,7 @@ const LONE_UNIT = new RegExp(`^(?:${UNIT})$`);
 
 const NEVER_A_VALUE = [
   /^(?:\d\d?[/.-]){1,2}(?:19|20)\d\d$|^(?:19|20)\d\d(?:[/.-]\d\d?){1,2}$|^\d\d?\/\d\d?\/\d\d$/,
+  /^\d{0,2}(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]{0,6}[.-]?(?:19|20)\d\d$/,
   /^R-?(?:22$|32$|290$|134A|4[01][07O][AC]|454B|600A$)/,
   /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|\dLBS|BTU|HZ[56]0|^PH\dHZ|LRA\d+$/,
   /^(?:1-)?\d{3}-\d{3}-\d{4}$|^\d{1,3}(?:,\d{3})+|^\d{1,3}\.\d\d?$|^[12]\d[058][/-]2[0-4][08]$/,
@@ -45,9 +46,10 @@ const standsApart = (sofar, more) => {
 /** One space joins the parts of a value, such as `G 7106 SCU`, unless one is whole by itself. */
 const continues = (value, word, text) => {
   const gap = text.slice(value.end, word.start);
-  return (
-    /^(?: | ?[/.-] ?)$/.test(gap) && !standsApart(text.slice(value.start, value.end), word.text)
-  );
+  const prefix = text.slice(value.start, value.end);
+  // Letters after a caption's colon are the value's own, and not the remains of the caption.
+  const isValuePrefix = !hasDigit(prefix) && /: ?$/.test(text.slice(0, value.start));
+  return /^(?: | ?[/.-] ?)$/.test(gap) && (isValuePrefix || !standsApart(prefix, word.text));
 };
 
 const wordsIn = (text) =>

@@ -7,12 +7,16 @@ const readRows = (rows, codeText) =>
     codes: codeText ? [{ text: codeText, format: "QRCode" }] : [],
   });
 
-test.each(["KFR-35GW(B)", "PRESTIGE SOLO 110", "VITODENS 100-W", "GA 100A", "EWF1062EOW"])(
-  "the model %s is read whole",
-  (model) => {
-    expect(readRows([`MODEL: ${model}`]).model[0]).toBe(model);
-  },
-);
+test.each([
+  "KFR-35GW(B)",
+  "PRESTIGE SOLO 110",
+  "VITODENS 100-W",
+  "GA 100A",
+  "AB CD123456",
+  "EWF1062EOW",
+])("the model %s is read whole", (model) => {
+  expect(readRows([`MODEL: ${model}`]).model[0]).toBe(model);
+});
 
 test.each([
   "Model RG240T6N Spec: 12",

@@ -41,7 +41,13 @@ describe("a live scanner", () => {
     "SA1234567",
     "AB_12",
   ])("takes the lone barcode %s, however often it is seen, as the serial", (text) => {
-    expect(scan("code128", text, text)).toEqual({ model: [], serial: [text], brand: [] });
+    expect(scan("code128", text, text)).toEqual({
+      model: [],
+      serial: [text],
+      brand: [],
+      type: [],
+      manufactureDate: [],
+    });
   });
 
   test("tells two bare barcodes apart by shape, and offers each for the other field too", () => {
@@ -59,7 +65,13 @@ describe("a live scanner", () => {
     ["qr", "Spring sale ends on January 31, 2008"],
     ["qr", "WIFI:S:Oven_12345;P:secret123;;"],
   ])("finds nothing in the %s code %s", (format, text) => {
-    expect(scan(format, text)).toEqual({ model: [], serial: [], brand: [] });
+    expect(scan(format, text)).toEqual({
+      model: [],
+      serial: [],
+      brand: [],
+      type: [],
+      manufactureDate: [],
+    });
   });
 
   test("takes the brand from a maker's link", () => {

@@ -2,9 +2,6 @@
 const MIN_INK_CONTRAST = 75;
 /** The share of a strip's height, at its top and its bottom, where adjacent lines may intrude. */
 const MARGIN_SHARE = 0.04;
-/** In letter widths: the narrowest word gap, and its least excess over the median gap. */
-const MIN_WORD_GAP = 0.45;
-const MIN_WORD_GAP_EXCESS = 0.33;
 
 const findMedian = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
 
@@ -22,8 +19,11 @@ const findBlankRuns = ({ data, width, height }) => {
   }));
 };
 
-/** Returns whether a word gap precedes each of the letters at `positions` across a `strip`. */
-export const findWordGaps = (strip, positions) => {
+/**
+ * Measures the gap before each of the letters at `positions` across a `strip`: its `width`, and its
+ * `excess` over the median gap, both in letter widths. Returns none if a rule or a stain fills them.
+ */
+export const measureLetterGaps = (strip, positions) => {
   const runs = findBlankRuns(strip);
   const gaps = positions.slice(1).map((position, index) => {
     const runsBetween = runs.filter(
@@ -31,10 +31,11 @@ export const findWordGaps = (strip, positions) => {
     );
     return Math.max(0, ...runsBetween.map(({ width }) => width));
   });
+  if (!gaps.some(Boolean)) return [];
   const letterWidth = (positions.at(-1) - positions[0]) / gaps.length;
-  const minWordGap = Math.max(
-    MIN_WORD_GAP * letterWidth,
-    findMedian(gaps) + MIN_WORD_GAP_EXCESS * letterWidth,
-  );
-  return [false, ...gaps.map((gap) => gap > minWordGap)];
+  const medianGap = findMedian(gaps);
+  return [0, ...gaps].map((gap) => ({
+    width: gap / letterWidth,
+    excess: (gap - medianGap) / letterWidth,
+  }));
 };
