@@ -42,7 +42,7 @@ describe("while the label reader answers 503", () => {
 
   beforeEach(async () => {
     [seconds, uploadTimes, isBusy] = [0, [], true];
-    server.parts.labelReader.read = async () => {
+    server.parts.textReader.readLabel = async () => {
       uploadTimes.push(seconds);
       if (isBusy) throw new Refusal(503, "busy");
       return SUGGESTIONS;

@@ -24,6 +24,11 @@ const platePhoto = async () => {
   return { printed, file: { name: "plate.jpg", mimeType: "image/jpeg", buffer } };
 };
 
+const renderFurnacePlate = async () => {
+  const rows = ["GAS FURNACE", "MODEL 58STA090", "58PAV111", "MFG DATE JUN 1998"];
+  return { name: "plate.jpg", mimeType: "image/jpeg", buffer: await renderTextPhoto(rows) };
+};
+
 test("check 3: a Code128 fills the serial, which is saved only once confirmed", async ({
   server,
   person,
@@ -121,8 +126,7 @@ test("a plate gives its type and date, and a tapped word replaces the model", as
   server,
   person,
 }) => {
-  const rows = ["GAS FURNACE", "MODEL 58STA090", "58PAV111", "MFG DATE JUN 1998"];
-  const file = { name: "plate.jpg", mimeType: "image/jpeg", buffer: await renderTextPhoto(rows) };
+  const file = await renderFurnacePlate();
   const { owner } = await openEditor(server, person);
   await person.tap("Scan label");
   await person.pickFile("Choose photo", file);
@@ -141,6 +145,17 @@ test("a plate gives its type and date, and a tapped word replaces the model", as
         manufactureDate: "1998-06-01",
       }),
     );
+});
+
+test("a walk puts a plate on the recorded item of its type", async ({ server, person }) => {
+  const { owner, home, item } = await newHousehold(server);
+  await person.signIn(owner.user.email, `properties/${home.id}/walk`);
+  await person.pickFile("Choose photo", await renderFurnacePlate());
+  await expect(person.text(/Made about Jun 1, 1998/)).toBeVisible({ timeout: 90_000 });
+  await person.tap(/^Confirm/);
+  await expect
+    .poll(() => owner.list("/items"))
+    .toMatchObject([{ id: item.id, model: "58STA090", manufactureDate: "1998-06-01" }]);
 });
 
 test("offline, a barcode still scans, and a photo is read on reconnect", async ({

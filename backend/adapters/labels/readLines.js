@@ -9,7 +9,7 @@ import { recogniseText } from "../ocr/recogniseText.js";
 // A dense plate has a hundred lines of ratings and warnings, which would take too long.
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine. The
 // least is spent even once the model and serial are settled, on the brand, type and date.
-const EFFORT = { least: 200, most: 420 };
+const EFFORT = { least: 170, most: 360 };
 const REPEAT_EFFORT = { least: 0, most: 120 };
 const QUICK_STRETCH = 0.8;
 const CONDENSED_STRETCH = 1.5;

@@ -1,6 +1,6 @@
 import { offset, pointIn } from "@tendbook/domain/features/labels/layout.js";
 import { runDetector } from "./models.js";
-import { cutOut, withFullContrast } from "./picture.js";
+import { cutOutArea, withFullContrast } from "./picture.js";
 
 const TEXT_CHANCE = 0.25;
 const LINE_CHANCE = 0.45;
@@ -81,7 +81,7 @@ export const detectText = async (picture, area, pixels, enhance = withFullContra
     (side) => Math.ceil(side / pixel / 32) * 32,
   );
   const view = { ...area, width: width * pixel, height: height * pixel };
-  const { data } = await runDetector(await enhance(cutOut(picture, view, width, height)));
+  const { data } = await runDetector(await enhance(await cutOutArea(picture, view, width, height)));
   const inPicture = ({ x, y }) => pointIn(view, (x - width / 2) * pixel, (y - height / 2) * pixel);
   return blobsIn(data, width).map((blob) => ({ ...boxAround(blob.map(inPicture), pixel), pixel }));
 };

@@ -6,13 +6,21 @@ import { openImage } from "../images.js";
 
 const LONGEST_SIDE = 4096;
 const MAX_SAMPLES = 3;
+const MAX_PRESHRINK_SCALE = 2 / 3;
 const MIDDLE_GREY = 128;
 const SHARPENING = { sigma: 2, amount: 2 };
 const LOCAL_CONTRAST = { sigma: 16, deviation: 40, maxGain: 4 };
 
 const toPicture = async (image) => {
-  const { data, info } = await image.greyscale().raw().toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height };
+  const { data, info } = await image
+    .toColourspace("b-w")
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return {
+    data: new Uint8ClampedArray(data.buffer, data.byteOffset, data.length),
+    width: info.width,
+    height: info.height,
+  };
 };
 
 export const decodePicture = (bytes) =>
@@ -24,8 +32,9 @@ export const decodePicture = (bytes) =>
     throw invalid("image_damaged");
   });
 
-const blurPicture = ({ data, width, height }, sigma) =>
-  toPicture(sharp(data, { raw: { width, height, channels: 1 } }).blur(sigma));
+const toImage = ({ data, width, height }) => sharp(data, { raw: { width, height, channels: 1 } });
+
+const blurPicture = (picture, sigma) => toPicture(toImage(picture).blur(sigma));
 
 /** Returns a picture whose pixel at each `index` is `getGrey(index)`. */
 const mapPixels = (picture, getGrey) => {
@@ -42,21 +51,33 @@ export const wholeOf = ({ width, height }) => ({
   angle: 0,
 });
 
-const greyAt = ({ data, width, height }, atX, atY) => {
-  const x = Math.max(0, Math.min(width - 1, atX - 0.5));
-  const y = Math.max(0, Math.min(height - 1, atY - 0.5));
-  const fx = x - (x | 0);
-  const fy = y - (y | 0);
-  const above = (y | 0) * width + (x | 0);
-  const below = fy ? above + width : above;
-  const right = fx ? 1 : 0;
-  const top = data[above] + (data[above + right] - data[above]) * fx;
-  const bottom = data[below] + (data[below + right] - data[below]) * fx;
-  return top + (bottom - top) * fy;
+const clamp = (value, max) => (value < 0 ? 0 : value > max ? max : value);
+
+/** Adds the greys at the points `xs` and `ys`, moved by `shift`, to `sums`, by bilinear sampling. */
+const addSamples = ({ data, width, height }, { xs, ys }, shift, sums) => {
+  const [maxX, maxY] = [width - 1, height - 1];
+  const [shiftX, shiftY] = [shift.x - 0.5, shift.y - 0.5];
+  for (let index = 0; index < sums.length; index++) {
+    const x = clamp(xs[index] + shiftX, maxX);
+    const y = clamp(ys[index] + shiftY, maxY);
+    const fx = x - (x | 0);
+    const fy = y - (y | 0);
+    const above = (y | 0) * width + (x | 0);
+    const below = fy > 0 ? above + width : above;
+    const right = fx > 0 ? 1 : 0;
+    const top = data[above] + (data[above + right] - data[above]) * fx;
+    const bottom = data[below] + (data[below + right] - data[below]) * fx;
+    sums[index] += top + (bottom - top) * fy;
+  }
 };
 
-const getNearestGrey = ({ data, width, height }, x, y) =>
-  data[Math.max(0, Math.min(height - 1, y | 0)) * width + Math.max(0, Math.min(width - 1, x | 0))];
+const writeMeans = (sums, samples, pixels) => {
+  for (let index = 0; index < pixels.length; index++) {
+    let sum = 0;
+    for (let sample = 0; sample < samples; sample++) sum += sums[index * samples + sample];
+    pixels[index] = sum / (samples * samples);
+  }
+};
 
 /**
  * What lies in `box`, turned level and scaled to `width` by `height`. A box with a `sag` is
@@ -70,34 +91,39 @@ export const cutOut = (picture, box, width, height) => {
   const samples = Math.max(1, Math.min(MAX_SAMPLES, Math.round(box.height / height)));
   const [columnCount, rowCount] = [width * samples, height * samples];
   // Each row of samples is the middle one, shifted.
-  const [middleXs, middleYs] = [new Float64Array(columnCount), new Float64Array(columnCount)];
+  const middleRow = { xs: new Float64Array(columnCount), ys: new Float64Array(columnCount) };
   for (let column = 0; column < columnCount; column++) {
     const fraction = (column + 0.5) / columnCount - 0.5;
-    const [along, down] = [fraction * box.width, 4 * sag * fraction * fraction];
-    middleXs[column] = x + along * cos - down * sin;
-    middleYs[column] = y + along * sin + down * cos;
+    const along = fraction * box.width;
+    const down = 4 * sag * fraction * fraction;
+    middleRow.xs[column] = x + along * cos - down * sin;
+    middleRow.ys[column] = y + along * sin + down * cos;
   }
-  const sums = new Float32Array(width * height);
-  for (let row = 0; row < rowCount; row++) {
-    const start = Math.floor(row / samples) * width;
-    const level = ((row + 0.5) / rowCount - 0.5) * box.height;
-    const shiftX = level * (slant * cos - sin);
-    const shiftY = level * (slant * sin + cos);
-    for (let index = 0, column = 0; index < width; index++) {
-      let sum = 0;
-      for (const end = column + samples; column < end; column++) {
-        const sampleX = middleXs[column] + shiftX;
-        const sampleY = middleYs[column] + shiftY;
-        // The mean of this many samples needs no interpolation.
-        sum +=
-          samples === MAX_SAMPLES
-            ? getNearestGrey(picture, sampleX, sampleY)
-            : greyAt(picture, sampleX, sampleY);
-      }
-      sums[start + index] += sum / (samples * samples);
+  const data = new Uint8ClampedArray(width * height);
+  const sums = new Float64Array(columnCount);
+  for (let row = 0; row < height; row++) {
+    sums.fill(0);
+    for (let sample = 0; sample < samples; sample++) {
+      const level = ((row * samples + sample + 0.5) / rowCount - 0.5) * box.height;
+      const shift = { x: level * (slant * cos - sin), y: level * (slant * sin + cos) };
+      addSamples(picture, middleRow, shift, sums);
     }
+    writeMeans(sums, samples, data.subarray(row * width, (row + 1) * width));
   }
-  return { data: new Uint8ClampedArray(sums), width, height };
+  return { data, width, height };
+};
+
+/** Like `cutOut` for a large, straight `area`, which sharp shrinks faster than sampling would. */
+export const cutOutArea = async (picture, area, width, height) => {
+  const scale = height / area.height;
+  if (scale > MAX_PRESHRINK_SCALE) return cutOut(picture, area, width, height);
+  const size = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
+  const shrunk = await toPicture(
+    toImage(picture).resize(...size, { fit: "fill", kernel: "linear" }),
+  );
+  const x = (area.x * shrunk.width) / picture.width;
+  const y = (area.y * shrunk.height) / picture.height;
+  return cutOut(shrunk, { x, y, width, height, angle: area.angle }, width, height);
 };
 
 // sharp's own `sharpen` and `clahe` take several times as long as the next two.
