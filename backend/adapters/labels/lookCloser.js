@@ -2,8 +2,8 @@ import { cornersOf, offset } from "@tendbook/domain/features/labels/layout.js";
 import { detectText } from "../ocr/detectText.js";
 import { aligned } from "../ocr/orientation.js";
 
-const PIXELS = { least: 150_000, most: 1_100_000 };
-const IDEAL_LINE_PIXELS = 22;
+const PIXELS = { least: 150_000, most: 900_000 };
+const IDEAL_LINE_PIXELS = 20;
 
 /** How far inside `area` a box lies, in its own heights. Near zero, the edge has cut it off. */
 export const depthIn = (area, box) => {

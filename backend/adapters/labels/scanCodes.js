@@ -13,7 +13,7 @@ const OPTIONS = {
   textMode: "Plain",
   maxNumberOfSymbols: 12,
 };
-const PLATE_PIXELS = 2_500_000;
+const PLATE_PIXELS = 2_000_000;
 
 const encodePgm = ({ data, width, height }) =>
   Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), Buffer.from(data)]);

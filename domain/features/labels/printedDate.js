@@ -7,7 +7,7 @@ const MONTH_NAMES = "JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC".split(" ")
 const MIN_CLOSENESS = 0.6;
 
 const MANUFACTURE_CAPTION =
-  /MANUFACTUR(?:ED?|ING)|\bMF[GDR]D?|\bMANUF?\b|\bBUIL[DT]|\bPROD(?:UCTION|UCED)?[. ]*DATE|FABRICA[CT]ION|BAUJAHR|\bBJ\b|HERSTELL\w*|\bD\.?O\.?M\b|DATE(?![A-Z])|\bYEAR\b/g;
+  /MANUFACTUR(?:ED?|ING)|\bMF[GDR](?:D\b)?|\bMANUF?\b|\bBUIL[DT]|\bPROD(?:UCTION|UCED)?[. ]*DATE|FABRICA[CT]ION|BAUJAHR|\bBJ\b|HERSTELL\w*|\bD\.?O\.?M\b|DATE|\bYEAR\b/g;
 const OTHER_DATE = /INSTAL|PURCHAS|SERVIC|INSPECT|EXPIR|WARRANT|\bREV|ISSUE|REPLACE|\bTEST/;
 /** What may stand between a caption and its date: the rest of the caption, and its translation. */
 const CAPTION_REMAINDER =

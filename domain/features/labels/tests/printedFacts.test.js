@@ -40,6 +40,7 @@ test.each([
 
 test.each([
   [["Date of Manufacture: 03/2015"], ["2015-03-01"]],
+  [["MFGDATEJUN1998"], ["1998-06-01"]],
   [["MFD.O6-98"], ["1998-06-01"]],
   [["MANUFACTURED: SEPTEMBER 2012"], ["2012-09-01"]],
   [["MFG. DATE 14JUN2016"], ["2016-06-14"]],
