@@ -132,7 +132,8 @@ test("a job closed long ago is found by its customer and its number, and can be 
 }) => {
   server.parts.clock.advance(-100 * DAY);
   const { admin, customer, jobAt } = await newFirm(server);
-  await jobAt("invoiced");
+  const { invoiceId } = await jobAt("invoiced");
+  await admin.create(`/invoices/${invoiceId}/mark-paid`, { date: "2027-01-07" });
   server.parts.clock.reset();
   await server.parts.worker.runChores();
 

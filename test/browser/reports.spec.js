@@ -71,6 +71,7 @@ test("the report of a job that has left the device is still sent and shared", as
   server.parts.clock.advance(-100 * DAY);
   const { admin, jobAt } = await newFirm(server);
   const job = await jobAt("invoiced");
+  await admin.create(`/invoices/${job.invoiceId}/mark-paid`, { date: "2027-01-07" });
   server.parts.clock.reset();
   await server.parts.worker.runChores();
   expect(await server.rows("jobs", { id: job.id })).toMatchObject([{ archived: true }]);
