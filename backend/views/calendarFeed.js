@@ -10,8 +10,8 @@ const MAX_EVENTS = 1000;
 const REFRESH_SECONDS = 6 * 60 * 60;
 
 const wording = createWording({
-  en: { warranty: "Warranty ends" },
-  ar: { warranty: "انتهاء الضمان" },
+  en: { warranty: "Warranty ends", workWarranty: "Warranty on work ends" },
+  ar: { warranty: "انتهاء الضمان", workWarranty: "انتهاء ضمان العمل" },
 });
 
 /** The job's problem is left out, since it may hold a gate code. */
@@ -50,7 +50,7 @@ export const calendarFeed = ({ view, jobView, viewer, now, appUrl }) => {
     createEvent(task, { title: task.title, date: task.nextDueDate, path: `tasks/${task.id}` });
   const createWarrantyEvent = (warranty) =>
     createEvent(warranty, {
-      title: wording(language)("warranty"),
+      title: wording(language)(warranty.coversWork ? "workWarranty" : "warranty"),
       date: warranty.endDate,
       path: `items/${warranty.itemId}`,
     });

@@ -221,3 +221,19 @@ describe("a reading", () => {
     expect(await listEntries()).toMatchObject([{ readings: null }]);
   });
 });
+
+test("a checklist whose job the office deleted can be sent to another job", async () => {
+  const { admin, item, jobAt, addTechnician } = await newFirmWithHomeowner(server);
+  const [deletedJob, otherJob] = [await jobAt("scheduled"), await jobAt("scheduled")];
+  const device = await openSyncedDevice(server, await addTechnician());
+  const start = { ...TUNE_UP, jobId: deletedJob.id, itemId: item.id };
+  const { id } = await device.run("startChecklist", { ...start, id: deriveJobChecklistId(start) });
+  await device.run("answerPoint", { id, ...NORMAL_RISE });
+  await admin.delete(`/jobs/${deletedJob.id}`).expect(204);
+  await device.sync();
+
+  await device.retargetEntry(device.unsent()[0], otherJob.id);
+  await device.sync();
+  const [{ points }] = await admin.list(`/job-checklists?jobId=${otherJob.id}`);
+  expect(points[1]).toMatchObject(NORMAL_RISE);
+});

@@ -12,6 +12,7 @@ const wording = createWording({
     dueToday: "Due today",
     wasDue: "Was due {{date}}",
     warranty: "Warranty ending",
+    workWarranty: "Warranty on work ending",
     ends: "Ends {{date}}",
     invited: "{{invitedByName}} invited you to {{scopeName}}",
     job: "New job: {{customer}}",
@@ -33,6 +34,7 @@ const wording = createWording({
     dueToday: "الموعد اليوم",
     wasDue: "كان الموعد {{date}}",
     warranty: "ضمان يوشك على الانتهاء",
+    workWarranty: "ضمان عمل يوشك على الانتهاء",
     ends: "ينتهي في {{date}}",
     invited: "دعاك {{invitedByName}} إلى {{scopeName}}",
     job: "عمل جديد: {{customer}}",
@@ -90,7 +92,7 @@ const TEXTS = {
   taskSoon: ofTask,
   taskDue: ofTask,
   warrantyEnding: (warranty, { t, format, place }) => ({
-    title: t("warranty"),
+    title: t(warranty.coversWork ? "workWarranty" : "warranty"),
     body: joined(t("ends", { date: format.dateOf(warranty, "endDate") }), place),
   }),
   invited: ({ invitedByName, scopeName }, { t }) => ({

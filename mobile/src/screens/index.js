@@ -63,6 +63,7 @@ import visits from "./visits";
  * | jobQuotes          | sections under a job's lines                  | job, quotes  |
  * | quoteLines         | the editor of the lines that a quote takes    | id           |
  * | jobReportNotices   | notices at the top of a job and its report    | job          |
+ * | jobFollowUps       | offers under a job's notices and payments     | job          |
  * | reportActions      | buttons under a report                        | job, invoice |
  *
  * Three slots hold descriptions instead:

@@ -14,7 +14,7 @@ const renderPoint = (point, itemId, press) => {
   const range = point.value && describeRange(point, press);
   return html`<tr>
     <td>
-      ${typed(label)}${mark} ${range && html`<span class="label">${range}</span>`}
+      ${typed(label)}${mark} ${range && html`<span class="label tight">${range}</span>`}
       ${note && result !== "fail" && html`<p class="muted">${typed(note)}</p>`}
       ${renderPhotos(point, press)}
     </td>

@@ -53,14 +53,19 @@ const signed = (signature, { t, format, pictures, changes }) => {
     ${hasChanges(changes) && html`<p class="caveat">${t("changesNotSigned")}</p>`}`;
 };
 
+/** So few lines stay on the page of their total. */
+const MAX_UNBROKEN_LINES = 6;
+
 export const charges = (sheet, press) => {
   const { lines, signature, firm } = sheet;
   const terms = html`<p class="label terms">${press.t("terms")}</p>
     <p>${typed(firm.invoiceTerms)}</p>`;
-  return html`${lines.length > 0 && renderLineTable(sheet, press)}
-    <div class="columns closing whole">
-      <div class="card">${signature ? signed(signature, press) : press.t("unsigned")}</div>
-      <div>${renderTotals(sheet, press)}</div>
+  return html`<div class="${lines.length <= MAX_UNBROKEN_LINES && "whole"}">
+      ${lines.length > 0 && renderLineTable(sheet, press)}
+      <div class="columns closing whole">
+        <div class="card">${signature ? signed(signature, press) : press.t("unsigned")}</div>
+        <div>${renderTotals(sheet, press)}</div>
+      </div>
     </div>
     <div class="whole">${firm.invoiceTerms && terms}</div>`;
 };

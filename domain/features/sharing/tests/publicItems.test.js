@@ -24,7 +24,7 @@ const entry = (date, kind, summary) => ({
 
 const warranty = (id, endDate, provider = null) => ({
   ...{ id, itemId: item.id, provider },
-  ...{ startDate: "2020-10-07", endDate, lifetime: !endDate },
+  ...{ startDate: "2020-10-07", endDate, lifetime: !endDate, coversWork: false },
 });
 
 const shown = (records) =>
@@ -58,6 +58,7 @@ test("exactly these fields are public, and a filter change does not hide the las
         startDate: "2020-10-07",
         endDate: "2030-10-07",
         lifetime: false,
+        coversWork: false,
         status: "active",
       },
     ],

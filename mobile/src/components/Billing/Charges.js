@@ -33,6 +33,14 @@ function Line({ line, currency, onPress }) {
     quantity: format.number(line.quantity),
     price: format.money(line.unitPrice, currency),
   });
+  const type = getLineType(line);
+  const isFlatDiscount = type === "discount" && Number(line.quantity) === 1;
+  const typeName = t(`line.kinds.${type}`);
+  const details = dotted(
+    typeName !== line.description && typeName,
+    !isFlatDiscount && times,
+    !isTaxable(line) && t("billing.untaxed"),
+  );
   return (
     <Box style={styles.line} {...(onPress && { onPress: () => onPress(line) })}>
       <Figure
@@ -41,13 +49,11 @@ function Line({ line, currency, onPress }) {
         amount={amountOf(line)}
         currency={currency}
       />
-      <Text variant="small" tone="muted">
-        {dotted(
-          t(`line.kinds.${getLineType(line)}`),
-          times,
-          !isTaxable(line) && t("billing.untaxed"),
-        )}
-      </Text>
+      {details ? (
+        <Text variant="small" tone="muted">
+          {details}
+        </Text>
+      ) : null}
       {line.id && <SyncMark id={line.id} />}
     </Box>
   );

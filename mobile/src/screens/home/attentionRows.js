@@ -15,6 +15,7 @@ export function AgeingRow({ row }) {
 }
 
 export function ExpiringRow({ row }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const item = useRow("items", row.itemId);
   return (
@@ -22,7 +23,7 @@ export function ExpiringRow({ row }) {
       <WarrantyRow
         row={row}
         icon={iconOfItem(item)}
-        title={item.name}
+        title={row.coversWork ? t("warranty.workOn", { name: item.name }) : item.name}
         onPress={() => navigation.navigate("Item", { id: item.id })}
       />
     )

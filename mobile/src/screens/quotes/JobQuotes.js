@@ -17,6 +17,9 @@ function ChangedSinceApproval({ job, quote }) {
     quoted: format.money(totals.total, currency),
     total: format.money(job.total, job.currency),
   });
+  // A discount on the day is no cause for a warning.
+  const isWithinQuote = job.currency === currency && Number(job.total) <= Number(totals.total);
+  if (isWithinQuote) return <Notice message={message} />;
   return <Notice tone="warning" title={t("quote.differs")} message={message} />;
 }
 

@@ -11,7 +11,7 @@ export default {
   },
   slots: {
     firmSections: [ServicesDueSection],
-    jobReportNotices: [NextServiceOffer],
+    jobFollowUps: [NextServiceOffer],
     moreLinks: [ServicesDueLink],
   },
 };

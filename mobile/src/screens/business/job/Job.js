@@ -18,6 +18,7 @@ import JobPhotos from "./JobPhotos";
 import JobSignatures from "./JobSignatures";
 import JobVisit from "./JobVisit";
 import NextSteps from "./NextSteps";
+import { WorkWarrantyPill } from "./WarrantyPills";
 import { withJobFile } from "./withJobFile";
 
 function Job({ file }) {
@@ -40,6 +41,7 @@ function Job({ file }) {
     >
       <Headline {...STATUS_LOOKS[job.status]} title={customer?.name} subtitle={job.problem}>
         <StatusPills job={job} />
+        <WorkWarrantyPill file={file} />
       </Headline>
       <JobNotices file={file} />
       <JobVisit job={job} customer={customer} />

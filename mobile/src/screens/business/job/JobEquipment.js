@@ -19,7 +19,7 @@ import { dotted } from "../../../hooks/useFormat";
 import { idsOf, selectJobItems, selectSiteItems, selectSites } from "../../../selectors/business";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 import AddButton, { buttonSizeOn, iconSizeOn } from "./AddButton";
-import { ItemWarrantyPills, WorkWarrantyPill } from "./WarrantyPills";
+import { ItemWarrantyPills } from "./WarrantyPills";
 
 const NEW_ITEM = "new";
 
@@ -134,7 +134,6 @@ export default function JobEquipment({ file }) {
       <Section title={t("tabs.Equipment")}>
         <RowCard rows={items} Row={ItemRows} file={file} />
         {!items.length && <Text tone="muted">{t("jobWork.none")}</Text>}
-        <WorkWarrantyPill file={file} />
         {isOpen(job) && (
           <Inline>
             <AddButton job={job} label={t("jobWork.add")} onPress={() => setPicking(true)} />

@@ -41,6 +41,7 @@ export default function JobNotices({ file }) {
       {isOpen(job) && isSigned(job) && <ChangesSinceSigning job={job} />}
       <Slot name="jobReportNotices" job={job} />
       {invoiced && <Slot name="jobPayments" file={file} />}
+      <Slot name="jobFollowUps" job={job} />
     </>
   );
 }
