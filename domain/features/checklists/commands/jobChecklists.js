@@ -117,7 +117,7 @@ export const answerPoint = defineUpdateCommand({
   run: (ctx, checklist, { label, unit, ...answer }) => {
     const point = getPoint(checklist, { label, unit });
     if (answer.value && point.kind !== "reading") throw invalidField("value", "not_a_reading");
-    const timesKey = `points/${label}`;
+    const timesKey = `points/${label}/${point.unit}`;
     const timedPoint = { ...point, editedAt: checklist.editedAt?.[timesKey] };
     const { editedAt, ...changed } = mergeAnswer(ctx, timedPoint, answer);
     return saveChecklist(ctx, {
