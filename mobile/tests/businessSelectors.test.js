@@ -1,5 +1,5 @@
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
-import { selectTechnicianName } from "../src/selectors/business";
+import { selectJobOfEntry, selectTechnicianName } from "../src/selectors/business";
 import { selectUnbooked } from "../src/selectors/servicesDue";
 import { selectWeek } from "../src/selectors/visits";
 
@@ -38,4 +38,9 @@ test("the week has a removed technician's past visit by name, and their next one
     { name: "", entries: [{ visit: nextVisit }] },
     { name: "Sam", entries: [{ visit }] },
   ]);
+});
+
+test("an outbox entry on a job's checklist belongs to that job", () => {
+  const view = createView({ jobs: [{ id: "job" }], jobChecklists: [{ id: "list", jobId: "job" }] });
+  expect(selectJobOfEntry(view, { input: { id: "list" } })).toEqual({ id: "job" });
 });

@@ -4,6 +4,7 @@ import {
   isDueOn,
   listCurrentVisits,
 } from "@tendbook/domain/features/visits/visits.js";
+import { listReferrers } from "@tendbook/domain/schema/registry.js";
 import { getLocalPeriod } from "@tendbook/domain/utils/dates.js";
 import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { selectFailedJobIds, selectUnsentJobs } from "../services/reportRequests.js";
@@ -81,8 +82,9 @@ export const selectCustomerCount = (view, scope) => view.find("customers", { sco
 
 export const selectJobItems = (view, job) => view.find("items", { id: job.itemIds });
 
-/** The job that an outbox entry changes, directly or through one of its lines or notes. */
+/** The job that an outbox entry changes, directly or through one of its rows, such as a line. */
 export const selectJobOfEntry = (view, { input }) => {
-  const { jobId } = view.get("jobLines", input.id) ?? view.get("jobNotes", input.id) ?? input;
+  const rows = listReferrers("jobs", "parents").map(({ table }) => view.get(table, input.id));
+  const { jobId } = rows.find(Boolean) ?? input;
   return view.get("jobs", jobId ?? input.id);
 };
