@@ -50,13 +50,14 @@ const createEncodingQuestion = (lines, guess, answer = null) => {
     .map((encoding) => [encoding, { value: iconv.decode(words, encoding) }])
     .filter(([encoding, { value }]) => encoding === answer || !GARBLED.test(value));
   const distinct = [...groupBy(readings, ([, { value }]) => value).values()].map(([one]) => one);
+  const getPosition = ([encoding]) => (encoding === guess ? -1 : ENCODINGS.indexOf(encoding));
   const example = iconv.decode(words, guess);
   const offered = distinct.length ? distinct.slice(0, MAX_READINGS) : [[guess, { value: example }]];
   return {
     key: "encoding",
     column: null,
     example,
-    readings: Object.fromEntries(sortedBy(offered, ([encoding]) => ENCODINGS.indexOf(encoding))),
+    readings: Object.fromEntries(sortedBy(offered, getPosition)),
     suggestion: GARBLED.test(example) ? undefined : guess,
     answer,
   };

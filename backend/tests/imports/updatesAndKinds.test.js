@@ -150,6 +150,16 @@ Ana Lee,1 Elm St,Water heater,${serial},`;
   expect(await firm.list("/service-records")).toMatchObject([{ itemId, date: "2026-10-05" }]);
 });
 
+test("a site with a corrected street keeps its equipment", async () => {
+  const firm = await createFirm("customers");
+  const createSheet = (street) =>
+    `Customer,Phone,Address,Equipment,Serial\nAna,555-0117,${street},Furnace,F1`;
+  await firm.save(createSheet("1 Elk St"));
+  await firm.save(createSheet("1 Elm St"), { update: true });
+  expect(await firm.list("/properties")).toMatchObject([{ address: "1 Elm St" }]);
+  expect(await firm.list("/items")).toHaveLength(1);
+});
+
 test("a price list is imported, and then updated", async () => {
   const firm = await createFirm("prices");
   await firm.save("Item,Price\nIgniter,45");

@@ -21,6 +21,8 @@ export default {
   import_no_rows: "There are no rows below the column titles.",
   import_no_name_column: "No column was recognised as the name. Choose the one that holds it.",
   import_unknown_titles: "No column title was recognised. Check which row holds the titles.",
+  import_no_item_column:
+    "No column was recognised as the equipment, so the entries go into the history of the whole property.",
   import_other_sheets: "Other sheets hold tables too. Import each sheet in turn.",
   import_column_guessed: "The title of this column does not say for sure what it holds.",
   import_unused_email: "This column looks like e-mail addresses, and no field takes it.",

@@ -15,7 +15,12 @@ const quoteCells = (cells) => cells.map(lineOf).filter(Boolean).join(", ").slice
 
 /** Returns a problem of the whole sheet, unless `values` name its row or column. */
 export const createProblem = (code, values) => ({
-  ...{ row: null, column: null, field: null, value: "", code, outcome: "skipped" },
+  row: null,
+  column: null,
+  field: null,
+  value: "",
+  code,
+  outcome: "skipped",
   ...values,
 });
 
@@ -75,10 +80,14 @@ const listProblems = ({ entries, problems }, { table, columns, kind, options }) 
 
   const hasKnownTitle = columns.some(({ field, isGuessed }) => field && !isGuessed);
   const isHeaderChosen = options.headerRow !== undefined || table.headerRow === null;
+  const sheetCodes = [
+    !hasKnownTitle && !isHeaderChosen && "import_unknown_titles",
+    kind.findSheetProblem?.(entries),
+  ];
   const repeated = problems.filter(({ row }) => !row);
   const groups = groupBy(repeated, ({ columnIndex, code }) => `${columnIndex} ${code}`);
   return [
-    ...(hasKnownTitle || isHeaderChosen ? [] : [createProblem("import_unknown_titles")]),
+    ...sheetCodes.filter(Boolean).map((code) => createProblem(code)),
     ...listColumnProblems(columns, options.notes && kind.readers.notes),
     ...[...groups.values()].map(([first]) => first),
     ...problems.filter(({ row }) => row),

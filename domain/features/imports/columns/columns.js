@@ -10,6 +10,9 @@ import { listColumnShapes, sampleColumn } from "./shapes.js";
 const BOOKKEEPING =
   /^((property|unit|business|task|job)Id|propertyName|created(At|By)|sharedWithTenant|\w+Keys?)$/;
 
+/** Another system's passwords must not end up in notes that a whole team reads. */
+const SECRET = /pass ?wor[dt]|mot de passe|contraseña|كلمة (ال)?مرور/i;
+
 const AMOUNT_CONCEPTS = ["price", "cost", "value", "amount", "paid"];
 
 /** Cells of these shapes leave little doubt about their field, whatever their title. */
@@ -28,7 +31,7 @@ const createClaimFilter = (columns) => {
 /** A column such as "No." or "Sr. No" that only numbers the rows. */
 const isRowCount = ({ title, shapes }) =>
   shapes.includes("count") &&
-  ["number", "serial"].some((one) => parseTitle(title).concepts.has(one));
+  (!title || ["number", "serial"].some((one) => parseTitle(title).concepts.has(one)));
 
 const listClaims = (column, patterns) =>
   matchTitle(column.title, patterns)
@@ -74,10 +77,14 @@ const assignFields = (columns, kind, fields) => {
 const assignFallbackName = (winners, columns, kind) => {
   const isName = ({ field, column }) => kind.nameFields.includes(field) && column.example;
   if ([...winners.values()].some(isName)) return;
+  const hasOtherName = [...winners.values()].some(({ field }) =>
+    kind.namingFields?.includes(field),
+  );
   const [best] = columns
     .filter(({ example }) => example)
     .flatMap((column) => listClaims(column, kind.fallbackPatterns))
     .filter((claim) => !isGuess(claim) || !winners.has(claim.column))
+    .filter((claim) => !hasOtherName || !(isGuess(claim) || claim.isDoubtful))
     .sort(compareRivals);
   if (!best) return;
   for (const [column, { field }] of winners) if (field === best.field) winners.delete(column);
@@ -106,7 +113,8 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
     })
     .filter(({ title, example }) => title || example);
   const unmapped = columns.filter(
-    ({ index, title }) => mapping[index] === undefined && !BOOKKEEPING.test(title),
+    ({ index, title }) =>
+      mapping[index] === undefined && !BOOKKEEPING.test(title) && !SECRET.test(title),
   );
   const winners = assignFields(unmapped, kind, listUnmappedFields(mapping, fields, kind));
   if (!Object.values(mapping).some((field) => kind.nameFields.includes(field))) {

@@ -12,6 +12,7 @@ const UNSET = /^(0([.,]0+)?|000[01]-0[01]-0[01].*)$/;
 const EMAIL = /[^\s@]@[^\s@]+\.\p{L}{2}/u;
 /** Bare digits are more often an id, so a phone number needs a prefix or a separator. */
 const PHONE = /^(?=[+(0]|.*\d[ ./-]\d)(?=(\D*\d){7,15}$)\+?[\d ()./-]+$/;
+const DECIMAL_OR_IP = /^\d+\.\d+$|^\d{1,3}(\.\d{1,3}){3}$/;
 const STREET_WORD =
   /\b(st|street|ave|avenue|rd|road|dr|drive|ln|lane|way|blvd|ct|court|pl|place|row|close|hwy|rue|calle|avenida)\b|(straße|strasse|str\.|weg|gasse|platz) \d|شارع/i;
 const TWO_DECIMALS = /\d[.,]\d\d$/;
@@ -31,7 +32,7 @@ export const listCellShapes = (cell) => {
   if (EMAIL.test(text)) return ["email"];
   if (/\p{Sc}/u.test(text) && isNumber(cell)) return ["currency", "money", "number"];
   if (TWO_DECIMALS.test(text) && isNumber(cell)) return ["money", "number"];
-  if (PHONE.test(text) && !/^\d+\.\d+$/.test(text)) return ["phone"];
+  if (PHONE.test(text) && !DECIMAL_OR_IP.test(text)) return ["phone"];
   if (/^(19|20)\d\d$/.test(text)) return ["year", "number"];
   if (/^(?=.*\d)\S+$/.test(text))
     return [/\p{L}/u.test(text) || !isNumber(cell) ? "code" : "number"];

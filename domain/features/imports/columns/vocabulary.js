@@ -21,7 +21,7 @@ export const WORDS_BY_CONCEPT = {
   model: "model modell modèle modelo طراز موديل",
   serial: "serial ser sn vin serien série تسلسلي",
   number: "number no nr num nummer numéro رقم",
-  id: "id uuid code ref reference tag barcode sku código رمز",
+  id: "id uuid code ref reference tag barcode sku reg registration plate código رمز",
   label: "label",
   import: "import",
   room: "room raum zimmer pièce habitación غرفة",

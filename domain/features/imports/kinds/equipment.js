@@ -31,7 +31,8 @@ const TITLES = {
   category: "category (type main)",
   type: "type",
   serial: `${ITEM_TITLES.serial}, service id`,
-  room: "room (place number), place (current site home), folder (main), room|place * :text, * :room",
+  room: `room (place number), place (current site home), folder (main), room|place * :text,
+    room|place (id number from) * :code|text ?, * :room`,
   unitId: "unit label, unit|apartment (number id)",
   purchaseDate: `${ITEM_TITLES.purchaseDate}, order date, date ?, * :date`,
   manufactureDate: `${ITEM_TITLES.manufactureDate}, year :year ?`,
@@ -129,7 +130,9 @@ const toRecord = (row, context) => {
   const retiredDate = getRetiredDate(row, context);
   const record = {
     ...getTraits(row.values),
-    ...{ name, price, room: getRoom(row, context) ?? null },
+    name,
+    price,
+    room: getRoom(row, context) ?? null,
     ...getKind(row, name, context.kindsByName),
     precision:
       row.values.precision ??
@@ -156,7 +159,8 @@ export const equipment = {
   neutralConcepts: ["item", "record", "name"],
   nameFields: ["name"],
   fallbackTitles: `description, type, item !json, unit :text, name|description * :text, item type (main) *,
-    category, * :equipment`,
+    category, * :equipment, item id|number :code ?, * :text`,
+  namingFields: ["brand", "brandModel", "model"],
   hasRoomHeadings: true,
   readers: {
     name: anyText,

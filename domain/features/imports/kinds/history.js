@@ -21,11 +21,11 @@ const TITLES = {
   kind: "type|category (work task issue)",
   itemName:
     "item (name description place), item type, unit, name ?, title ?, place :equipment, * :equipment",
-  itemTag: "item|unit id|number",
+  itemTag: "item|unit id|number (number), item (id number) * :code ?",
   brand: ITEM_TITLES.brand,
   model: "model (number item)",
   serial: "serial (number item) !count",
-  room: "room (place), place",
+  room: "room (place number), place",
   cost: `total (price cost amount) :number, cost|price|rate (paid estimate work task),
     amount|paid :number, * :currency`,
   currency: "currency",
@@ -153,6 +153,10 @@ export const history = {
     precision: jsonBy(RULES.precision),
     ...COMMON_READERS,
   },
+  findSheetProblem: (entries) =>
+    entries.length > 0 &&
+    entries.every(({ record }) => !record.itemName) &&
+    "import_no_item_column",
   createContext: ({ items = [], placeId }) => ({ findItems: createItemFinder(items, placeId) }),
   toRecord,
   // An entry's id derives from the name that the log uses, which outlasts a renamed item.

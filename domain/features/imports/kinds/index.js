@@ -25,9 +25,11 @@ const defineKind = ({ titles, fallbackTitles, neutralConcepts, ...kind }) => ({
  * It may also declare:
  *
  * - `repeatableFields`, which can have several columns.
+ * - `namingFields`, from which a name is made rather than guessed.
  * - `hasRoomHeadings`, if a row that has only a name may be a heading.
  * - `createContext(options)`: state that `toRecord` shares between rows.
  * - `extendColumns(columns)`: the columns with what `toRecord` needs to know of each.
+ * - `findSheetProblem(entries)`: the code of a problem of the whole sheet, if it has one.
  * - `getRepeatKey(entry)`: rows that share one are a single record with several parts.
  * - `correctableTraits`: a row that differs from a saved record in one of these may be that record.
  * - `loadRows(db, placeId)`: the saved records, unless they all name the place in `place.field`.

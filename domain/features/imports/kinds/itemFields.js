@@ -39,7 +39,7 @@ const readBrandAndModel = (cell) => {
 };
 
 export const ITEM_TITLES = {
-  brand: "brand, manufacture by, manufacture :text, brand * :text",
+  brand: "brand, manufacture by, manufacture :text, brand * :text, brand id :text ?",
   brandModel: "brand model (number type)",
   model: "model number (part) *, model (id type unit), part number (brand), model *",
   serial: "serial (number id brand) * !count, serial model (number id)",

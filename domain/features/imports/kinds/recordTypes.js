@@ -20,7 +20,10 @@ const joinFullKey = (...values) => (values.every(Boolean) ? joinKey(...values) :
  *   or in one of the `confirmedFields`, is a change for the user to decide on.
  */
 const defineType = (type) => ({
-  ...{ parts: [], matchKeys: [], fillableFields: [], confirmedFields: [] },
+  parts: [],
+  matchKeys: [],
+  fillableFields: [],
+  confirmedFields: [],
   getMergeKey: type.getIdKey,
   ...type,
 });
@@ -103,9 +106,13 @@ const sites = defineType({
   edit: toOperations("editProperty"),
   parts: [siteItems, { ...itemEntries, parentField: "propertyId" }],
   getIdKey: getSiteKey,
-  // A site is named after its street, so a corrected city or postcode is a change.
-  matchKeys: [getSiteKey, ({ name }) => joinKey(name)],
-  fillableFields: ["address"],
+  // A site with a corrected address is known by its street, which names it, or by its equipment.
+  matchKeys: [
+    getSiteKey,
+    ({ name }) => joinKey(name),
+    ({ items = [] }) => items.map(getSerialKey).sort().at(-1),
+  ],
+  fillableFields: ["name", "address"],
 });
 
 export const CUSTOMER_TYPE = defineType({

@@ -16,7 +16,10 @@ const saysRetired = (text) =>
 export const readRetirement = (cell, context) => {
   if (saysRetired(lineOf(cell))) return { value: true };
   const answer = yesOrNo(cell);
-  return answer.error ? pastDate(cell, context) : answer;
+  if (!answer.error) return answer;
+  const date = pastDate(cell, context);
+  const [year] = /\b(19|20)\d\d\b/.exec(lineOf(cell)) ?? [];
+  return date.error && year ? pastDate(year, context) : date;
 };
 
 /**
@@ -30,6 +33,7 @@ export const getRetiredDate = (row, { today }) => {
   const dateField = ["retiredDate", "retired"].find((field) => typeof values[field] === "string");
   row.spare("status");
   row.note(...textFields, ...(dateField ? [] : answerFields));
+  if (row.getPrecision([dateField])) row.note(dateField);
   if (textFields.includes("room")) values.room = undefined;
 
   if (values[dateField] <= today) return values[dateField];

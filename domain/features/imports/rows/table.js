@@ -32,7 +32,8 @@ const findHeaderIndex = (rows, kind, { titled, headerRow }) => {
   if (titled === false) return -1;
   if (headerRow === undefined) {
     const { index, score, hasValues } = findTitleRow(rows, kind);
-    return hasValues && score < 0 && !titled ? -1 : index;
+    const isRecord = rows.length === 1 ? score <= 0 : hasValues && score < 0;
+    return isRecord && !titled ? -1 : index;
   }
   const index = rows.findIndex(({ number }) => number === headerRow);
   if (index < 0) throw invalidField("headerRow", "invalid_value");

@@ -133,6 +133,9 @@ describe("a log's row", () => {
     [{ Type: "Corrective maintenance" }, "repair"],
   ])("with %j is of the kind %s", (cells, kind) => expect(readEntry(cells).record.kind).toBe(kind));
 
+  test("that names no equipment is a problem of the sheet", () =>
+    expect(readEntry({}).problems).toMatchObject([{ row: null, code: "import_no_item_column" }]));
+
   test("that fits two items is flagged, and joins neither", () => {
     const { record, flags } = readEntry({ Item: "Smoke alarm" });
     expect([record.item, flags]).toEqual([null, [[2, "import_ambiguous_item", "unattached"]]]);
