@@ -66,6 +66,8 @@ export const createReceivedFiles = (onChange) => {
     /** Passes each usable file to `save(file)`, and removes its entry once that resolves. */
     moveFiles: (save) =>
       runExclusive(async () => {
+        // A share that the system still holds would be added again once its entry is gone.
+        await consumeSharedFiles(addAssets);
         for (const entry of (await readEntries()).filter(({ key }) => key)) {
           await save(await readFile(entry));
           await removeEntry(entry);

@@ -5,7 +5,7 @@ const DINAR = /\b(?:JOD|KWD|BHD|OMR|TND|LYD|IQD|[JKB]D(?= *\d+[.,]\d{3}))\b|دي
 /** Digits with the marks between them. A space groups thousands only before a decimal comma. */
 const NUMBER = /\d{1,3}(?: \d{3})+,\d\d(?!\d)|\d+(?:[.,'’]\d+)*(?:(?:\. | \.)\d\d(?![\d.]))?/g;
 
-const SIGN_BEFORE = /(?:\p{Sc}|\b(?:USD|EUR|GBP|CHF|CAD|AUD|SAR|AED|RM))\s?$/u;
+const SIGN_BEFORE = /(?:\p{Sc}|\b(?:USD|EUR|GBP|CHF|CAD|AUD|SAR|AED|RM|INR|Rs\.?))\s?$/u;
 const SIGN_AFTER = /^(?:[.,][-–]|\s?(?:€|EUR\b)(?!\s?\d))/u;
 
 /** A rate, a time, a size, or a part of a date or code. */

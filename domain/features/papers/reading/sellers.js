@@ -18,7 +18,8 @@ const NOT_A_NAME = createKeyPattern(`invoice, receipt, ^bill, cashbill, cashsale
   statement, workorder, ^order, rechnung, quittung, kassenbon, factur, factuur, ^ticket, thank,
   welcome, copy$, duplicate, original$, ^page, ^date, ^datum, ^tel$, ^telno, ^phone, ^fax, ^gst, ^vat,
   ^tax, regno, ^cono, ^companyno, ^coreg, cashier, total, ^description, ^qty, ^amount, ^paid$,
-  ^customer, ^table, ^guestcheck, ^from$, ^balance, ^due, ^terms, ^licen, returnable, refund`);
+  ^customer, ^table, ^guestcheck, ^from$, ^balance, ^due, ^terms, ^licen, returnable, refund,
+  please`);
 
 const ADDRESS =
   /^(?:no|lot|unit|suite|level)\b[ .:]*\w?-?\d|^\d+[a-z]?[ ,-].*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|ln|lane|way|hwy|pkwy|rue|floor)\b|jalan|\bjln|\bp\.? ?o\.? box|stra(?:ß|ss)e|str\. ?\d|^calle\b|(?<![\d(#-])\d{5}(?![\d)-])|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}\b/i;
@@ -27,8 +28,8 @@ const CONTACT = /@|www\.|https?:|\d{3}[ ).-]+\d{3,4}[ .-]?\d{3,4}/i;
 
 const BUYER_CAPTION =
   createKeyPattern(`^bill(?:ed)?to(?!tal), ^ship(?:ped)?to, ^soldto, ^invoiceto(?!tal), ^to$,
-  ^deliver(?:y|to), ^customer(?:name)?$, ^client, ^jobsite, ^serviceaddress, ^billingaddress,
-  ^shippingaddress, ^preparedfor, ^recipient, ^rechnungsadresse, ^kunde$`);
+  ^deliver(?:y|to), ^customer(?:name)?$, ^client, ^jobsite, ^serviceaddress, ^preparedfor,
+  ^(?:billing|shipping|invoice|rechnungs|liefer|factuur|aflever)add?res, ^recipient, ^kunde$`);
 
 const SELLER_CAPTION =
   /^(?:sold by|seller|from|vendor|supplier|dealer|verkauft von|vendu par|vendido por)\b ?(?::|$)/i;
@@ -41,13 +42,13 @@ const REGISTRATION = /[(<[][^()]*\d{4}.*$|(?:store ?)?# ?\d+$|\b[A-Z]{0,3}\d{6,}
 const DOMAIN = /(?:@|www\.|\b)([a-z\d-]{4,})\.(?:com|net|org|biz|co|de|fr|es|nl|ca|example)\b/gi;
 
 /** Malaysia's "SDN BHD" is no word, so OCR often gets a letter of it wrong. */
-const MISREAD_LEGAL_FORM = /(?!sdn\.? bhd)[s5] ?[do0i]i? ?[nhm][., ]*[b8] ?[hmn-] ?[do0]\b/i;
+const MISREAD_LEGAL_FORM = /(?!sdn\.? bhd)[s5] ?[do0i]i? ?[nhm][., ]*[b8er] ?[hmn-] ?[do0]\b/i;
 
 const mendLetters = (text) =>
   text
     .replace(MISREAD_LEGAL_FORM, "SDN BHD")
     .replace(/(?<=\p{L})0(?!\d)|(?<!\d)0(?=\p{L})/gu, "O")
-    .replace(/(?<=\p{Lu})[1l](?=\p{Lu})|\b1(?=\p{Lu}{3})/gu, "I")
+    .replace(/(?<=\p{Lu})[1l](?=\p{Lu})|\b1(?=\p{Lu}{3})|(?<=\p{Lu}\.)1(?=\.\p{Lu})/gu, "I")
     .replace(/(?<=\p{Ll})[1I](?=\p{Ll}\b)/gu, "l");
 
 /** Cuts off what follows a name: a registration number, a branch's number or an address. */
@@ -66,7 +67,7 @@ const isPlausibleName = (name) => {
   const key = toKey(name.replace(LEGAL_FORM, ""));
   return (
     key.length >= 2 &&
-    toKey(name).length > name.length / 2 &&
+    toKey(name).length > 2 * name.replace(/\D/g, "").length &&
     name.length <= MAX_NAME_LENGTH &&
     name.split(" ").length <= MAX_NAME_WORDS &&
     !name.includes(":") &&
@@ -80,7 +81,7 @@ const isPlausibleName = (name) => {
 const continuesName = (firstLine = "", text = "") => {
   const name = cleanName(text);
   const rest = toKey(name.replace(LEGAL_FORM, "")).replace(new RegExp(TRADE_WORD, "g"), "");
-  const isGeneric = rest.length <= 1 || (hasLegalForm(name) && text.startsWith("("));
+  const isGeneric = rest.length <= 1 || (hasLegalForm(name) && /^(?:\(|co\b)/i.test(text));
   return (
     toKey(name).length > 2 &&
     !text.includes(":") &&

@@ -64,6 +64,8 @@ const listTextsBefore = (row, cell, amount) => {
   const texts = [cell.text.slice(previous?.end ?? 0, amount.start)];
   if (previous) return texts;
   for (const { text, amounts } of row.cells.slice(0, row.cells.indexOf(cell)).reverse()) {
+    // "Qty: 1" is a caption with its own value.
+    if (/: ?\d+$/.test(text)) break;
     texts.push(text.slice(amounts.at(-1)?.end ?? 0));
     if (amounts.length) break;
   }
@@ -89,17 +91,26 @@ const findAmountRole = (rows, row, cell, amount) => {
   return !keys.length || ["due", "finalTotal"].includes(roleAbove) ? roleAbove : undefined;
 };
 
+/** The last row of a tax table has one caption for its net amount, its tax and maybe their sum. */
+const spreadTotalRole = (amounts) => {
+  const [net, tax, ...others] = amounts;
+  if (net?.role !== "total" || !tax || tax.role || tax.cents >= net.cents) return amounts;
+  const gross = others.map((amount) => ({ ...amount, role: amount.role ?? "total" }));
+  return [{ ...net, role: "subtotal" }, { ...tax, role: "tax" }, ...gross];
+};
+
 /** Returns every amount of `rows`, with its `row` and, if its caption gives one, its `role`. */
-export const listCaptionedAmounts = (rows) =>
-  rows.flatMap((row) =>
+export const listCaptionedAmounts = (rows) => {
+  const listRowAmounts = (row) =>
     row.cells.flatMap((cell) =>
       cell.amounts.map((amount) => ({
         ...amount,
         row,
         role: findAmountRole(rows, row, cell, amount),
       })),
-    ),
-  );
+    );
+  return rows.flatMap((row) => spreadTotalRole(listRowAmounts(row)));
+};
 
 const listCents = (amounts, ...roles) =>
   amounts
@@ -138,6 +149,17 @@ const isRoundedTotal = (amounts, { cents, row }) =>
       Math.abs(other.cents - cents) < MAX_ROUNDING_CENTS,
   );
 
+/** True for the total of one section. A far smaller amount after it is only the tax that it includes. */
+const isSuperseded = (amounts, { cents, row, role }) =>
+  role === "finalTotal" &&
+  amounts.some(
+    (other) =>
+      other.role === role &&
+      other.row.index > row.index &&
+      other.cents !== cents &&
+      other.cents > cents / 2,
+  );
+
 /** Returns the values among captioned `amounts` that may be the paper's total, best first. */
 export const rankTotals = (amounts) => {
   const checkSums = createSumChecker(amounts);
@@ -154,7 +176,8 @@ export const rankTotals = (amounts) => {
       (ROLE_SCORES[role] ?? 0) +
       checkSums(cents) +
       0.5 * Math.min(repeatCount, 3) +
-      7 * isRoundedTotal(captioned, amount) +
+      7 * isRoundedTotal(captioned, amount) -
+      4 * isSuperseded(captioned, amount) +
       5 * Math.min(cents / largestCents, 1)
     );
   };

@@ -48,6 +48,9 @@ test.each([
   ["T0TALRM12.50", "12.50"],
   ["Total\n$45", "45.00"],
   ["Total  1,250", "1250.00"],
+  ["Qty: 1  Total  11.60\nTotal  10.94  0.66", "11.60"],
+  ["Total  395.00  79.00  474.00", "474.00"],
+  ["Subtotal  24.00\nTax  1.44\nTotal incl. tax  25.44\nTotal payable  33.05", "33.05"],
   ["Total qty  3.00", undefined],
   ["Total  -19.99", undefined],
 ])("the total of %j is %s", (text, total) => expect(readText(text).total[0]).toBe(total));
