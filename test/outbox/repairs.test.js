@@ -1,4 +1,4 @@
-import { readFile } from "node:fs/promises";
+import { readdir, readFile } from "node:fs/promises";
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
 import { listInputFields } from "@tendbook/mobile/src/offline/inputFields.js";
 import { openDevice, openSyncedDevice } from "../support/device.js";
@@ -196,8 +196,11 @@ describe("discarding a waiting change", () => {
 });
 
 test("the Outbox has a label for every input field that it shows", async () => {
-  const locale = new URL("../../mobile/src/locales/en/sync.json", import.meta.url);
-  const labels = JSON.parse(await readFile(locale, "utf8")).outbox.fields;
+  const folder = new URL("../../mobile/src/locales/en/", import.meta.url);
+  const labels = {};
+  for (const file of (await readdir(folder)).filter((name) => name.endsWith(".json"))) {
+    Object.assign(labels, JSON.parse(await readFile(new URL(file, folder), "utf8")).outbox?.fields);
+  }
   const fields = [...COMMANDS].flatMap(([name, command]) => {
     const input = Object.fromEntries(
       Object.keys(command.input.shape).map((field) => [field, null]),
