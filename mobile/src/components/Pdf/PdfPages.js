@@ -41,15 +41,19 @@ function PageScroller({
 }) {
   const scrollerRef = useRef(null);
   const layout = useMemo(() => layOutPages(pages), [pages]);
-  const { width, height, contentWidth, scrollOffset, handlers } = useViewport(scrollerRef, zooming);
+  const target = layout[targetPage - 1] ?? layout.at(-1);
+  const { width, height, contentWidth, scrollOffset, handlers } = useViewport(
+    scrollerRef,
+    target.start,
+    zooming,
+  );
   const viewHeight = height / contentWidth;
   const isMeasured = width > 0;
 
   const unrevealedPageRef = useRef(null);
   const jumpToTarget = useEffectEvent(() => {
-    const { page, start } = layout[targetPage - 1] ?? layout.at(-1);
-    scrollerRef.current.scrollTo({ top: start * contentWidth });
-    unrevealedPageRef.current = page.pageNumber;
+    scrollerRef.current.scrollTo({ top: target.start * contentWidth });
+    unrevealedPageRef.current = target.page.pageNumber;
   });
   useLayoutEffect(() => {
     if (isMeasured) jumpToTarget();

@@ -26,9 +26,9 @@ const useSize = (elementRef) => {
  * Follows the size, the scrolling and the pinching of the element of `scrollerRef`, which takes the
  * `handlers`. Its content is `contentWidth` wide, and grows around the pinch or the centre.
  */
-export const useViewport = (scrollerRef, { zoom, maxZoom, onZoom }) => {
+export const useViewport = (scrollerRef, initialOffset, { zoom, maxZoom, onZoom }) => {
   const size = useSize(scrollerRef);
-  const [scrollOffset, setScrollOffset] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(initialOffset);
   // `zoom` follows only when a pinch ends, since the pages are then drawn again.
   const [shown, setShown] = useState({ zoom, liveZoom: zoom });
   if (shown.zoom !== zoom) setShown({ zoom, liveZoom: zoom });
