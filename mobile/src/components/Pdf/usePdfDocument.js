@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { joinTextItems } from "./textLayer";
 
 const CHUNK_BYTES = 1_500_000;
+const PAGES_PER_STEP = 8;
 
 const pause = () => new Promise((resolve) => setTimeout(resolve));
 
@@ -57,7 +58,7 @@ const indexPages = async (pages, signal) => {
     if (signal.aborted) return null;
     const { items } = await page.getTextContent().catch(() => ({ items: [] }));
     texts.push(joinTextItems(items));
-    await pause();
+    if (texts.length % PAGES_PER_STEP === 0) await pause();
   }
   return buildPageIndex(texts, pause);
 };

@@ -17,7 +17,7 @@ import { useTextDownload, useTextRevision } from "../../hooks/useDocumentText";
 import { indexInBackground, indexRows } from "../../hooks/useSearch";
 
 const ROWS_PER_RENDER = 100;
-const INDEXES_PER_RENDER = 25;
+const INDEXES_PER_RENDER = 20;
 
 const selectSources = (view, itemId, language) =>
   Object.entries(buildSearchQueries(itemId)).map(([table, where]) => ({
@@ -67,12 +67,11 @@ const useIndexes = (documents) => {
   useTextDownload();
   useEffect(() => {
     let isCurrent = true;
+    const loadEntry = async ({ row }) => [row.mediaKey, await texts.loadIndex(row.mediaKey)];
     const loadIndexes = async () => {
       for (let start = 0; isCurrent && start < documents.length; start += INDEXES_PER_RENDER) {
-        const loaded = [];
-        for (const { row } of documents.slice(start, start + INDEXES_PER_RENDER)) {
-          loaded.push([row.mediaKey, await texts.loadIndex(row.mediaKey)]);
-        }
+        const batch = documents.slice(start, start + INDEXES_PER_RENDER);
+        const loaded = await Promise.all(batch.map(loadEntry));
         if (isCurrent) setIndexes((previous) => new Map([...previous, ...loaded]));
       }
     };
