@@ -1,3 +1,5 @@
+import { repairArabicOrder } from "./arabicOrder.js";
+
 const MAX_PAGE_CHARACTERS = 100_000;
 /** A wider gap, in line heights, separates two columns or cells. */
 const MAX_WORD_GAP = 1.2;
@@ -99,7 +101,7 @@ export const readTextLayer = (page) => {
   const unmappedCount = characters.filter(({ isUnmapped }) => isUnmapped).length;
   if (unmappedCount > MAX_UNMAPPED_SHARE * characters.length) return [];
   const toBox = createBoxMapper(page);
-  return groupIntoRuns(characters)
+  return groupIntoRuns(repairArabicOrder(characters))
     .map(({ text, bounds }) => ({ text: cleanText(text), confidence: 1, box: toBox(bounds) }))
     .filter(({ text }) => text);
 };

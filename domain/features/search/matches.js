@@ -97,7 +97,8 @@ export const buildSnippet = (text, query, options) => {
       : line;
   const rest = text.slice(offset);
   const restLength = SNIPPET_LENGTH - lead.length;
-  const tail = rest.length > restLength ? rest.slice(0, restLength).replace(/\.?\s\S*$|$/, "…") : rest;
+  const tail =
+    rest.length > restLength ? rest.slice(0, restLength).replace(/\.?\s\S*$|$/, "…") : rest;
   return (lead + tail)
     .replace(/\.{4,}/g, "…")
     .replace(/\s+/g, " ")

@@ -21,10 +21,29 @@ export const PAGE_STYLES = `
     box-shadow: 0 0 0 2px rgb(255 196 0 / 40%); border-radius: 2px; scroll-margin: 12px 40px 160px; }
 `;
 
-const getItemText = ({ str, hasEOL }) => (hasEOL ? `${str}\n` : str);
+/** Some PDFs draw an Arabic word letter by letter from its end. */
+const precedes = (item, previous) =>
+  item.dir === "rtl" &&
+  previous?.dir === "rtl" &&
+  !previous.hasEOL &&
+  item.transform[4] > previous.transform[4];
+
+/** Returns the `{ str, index }` of a page's text `items` and its line breaks, in reading order. */
+const listPieces = (items) => {
+  const words = [];
+  for (const [index, item] of items.entries()) {
+    if (!precedes(item, items[index - 1])) words.push([]);
+    words.at(-1).unshift({ str: item.str, index });
+    if (item.hasEOL) words.push([{ str: "\n" }]);
+  }
+  return words.flat();
+};
 
 /** Returns the text of a page, from the `items` of its `getTextContent`. */
-export const joinTextItems = (items) => items.map(getItemText).join("");
+export const joinTextItems = (items) =>
+  listPieces(items)
+    .map(({ str }) => str)
+    .join("");
 
 const createNode = ({ text, isMatch }) =>
   isMatch ? Object.assign(document.createElement("mark"), { textContent: text }) : text;
@@ -36,13 +55,13 @@ export const markMatches = ({ items, spans }, query) => {
   const bestOffset = findBestPassage(text, query);
   let bestMark = null;
   let offset = 0;
-  for (const [index, item] of items.entries()) {
+  for (const { str, index } of listPieces(items)) {
     const itemRanges = ranges
-      .filter(({ start, end }) => end > offset && start < offset + item.str.length)
+      .filter(({ start, end }) => end > offset && start < offset + str.length)
       .map(({ start, end }) => ({ start: Math.max(start - offset, 0), end: end - offset }));
-    spans[index]?.replaceChildren(...splitAtRanges(item.str, itemRanges).map(createNode));
+    spans[index]?.replaceChildren(...splitAtRanges(str, itemRanges).map(createNode));
     if (itemRanges.length && offset <= bestOffset) bestMark = spans[index]?.querySelector("mark");
-    offset += getItemText(item).length;
+    offset += str.length;
   }
   return bestMark;
 };
