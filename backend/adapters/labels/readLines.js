@@ -3,7 +3,7 @@ import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
 import { estimateSlant } from "./estimateSlant.js";
 import { lengthOf, turnedOver } from "../ocr/orientation.js";
-import { mostPromising } from "./readingOrder.js";
+import { findNearestHeading, mostPromising } from "./readingOrder.js";
 import { recogniseText } from "../ocr/recogniseText.js";
 
 // A dense plate has a hundred lines of ratings and warnings, which would take too long.
@@ -68,6 +68,13 @@ const nextToRead = (boxes, { model, serial, captions }) => {
   );
 };
 
+const selectNextBox = (boxes, area, label, ranked) => {
+  const captionBoxes = ranked.captions.map(({ box }) => box);
+  return isSettled(ranked) && captionBoxes.length
+    ? findNearestHeading(boxes, captionBoxes)
+    : mostPromising(boxes, area, label);
+};
+
 /** The label's lines and more from `boxes`, until everything is found or effort runs out. */
 export const readLines = async (picture, { area, boxes }, { codes, lines: known }) => {
   let unread = boxes;
@@ -77,7 +84,7 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
     const ranked = rankCandidates({ codes, lines });
     const urgent = nextToRead(unread, ranked);
     if (!urgent && effort >= least && isSettled(ranked)) break;
-    const box = urgent ?? mostPromising(unread, area, { codes, lines });
+    const box = urgent ?? selectNextBox(unread, area, { codes, lines }, ranked);
     unread = unread.filter((other) => other !== box);
     const firstReading = await readEitherWay(picture, correctSlant(picture, box), area);
     const line = await retryAsCondensed(picture, firstReading);

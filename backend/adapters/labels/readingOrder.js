@@ -30,3 +30,10 @@ export const mostPromising = (boxes, area, { codes, lines }) => {
   );
   return boxes[promises.indexOf(Math.max(...promises))];
 };
+
+/** The unread box likeliest to hold the brand, type or date: large print near the `captionBoxes`. */
+export const findNearestHeading = (boxes, captionBoxes) => {
+  const measureDistance = (box) =>
+    Math.min(...captionBoxes.map((caption) => apart(box, caption))) / box.height;
+  return boxes.reduce((a, b) => (measureDistance(b) < measureDistance(a) ? b : a));
+};

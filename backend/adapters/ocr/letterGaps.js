@@ -1,19 +1,24 @@
-/** How far a grey must be from the background's to count as ink. */
-const MIN_INK_CONTRAST = 75;
+/** The least range of greys in a column that has ink. */
+const MIN_INK_CONTRAST = 90;
 /** The share of a strip's height, at its top and its bottom, where adjacent lines may intrude. */
 const MARGIN_SHARE = 0.04;
 
 const findMedian = (values) => values.toSorted((a, b) => a - b)[values.length >> 1];
 
-/** Returns the `{ centre, width }` of each run of columns with no ink. */
-const findBlankRuns = ({ data, width, height }) => {
-  const background = data.toSorted()[data.length >> 1];
+const hasInk = ({ data, width, height }, column) => {
   const margin = Math.round(MARGIN_SHARE * height);
-  const hasInk = new Uint8Array(width);
-  for (let index = margin * width; index < (height - margin) * width; index++) {
-    if (Math.abs(data[index] - background) > MIN_INK_CONTRAST) hasInk[index % width] = 1;
+  let [darkest, lightest] = [255, 0];
+  for (let row = margin; row < height - margin; row++) {
+    darkest = Math.min(darkest, data[row * width + column]);
+    lightest = Math.max(lightest, data[row * width + column]);
   }
-  return [...hasInk.join("").matchAll(/0+/g)].map(({ index, 0: run }) => ({
+  return lightest - darkest > MIN_INK_CONTRAST;
+};
+
+/** Returns the `{ centre, width }` of each run of columns with no ink. */
+const findBlankRuns = (strip) => {
+  const columns = Array.from({ length: strip.width }, (_, x) => (hasInk(strip, x) ? "#" : " "));
+  return [...columns.join("").matchAll(/ +/g)].map(({ index, 0: run }) => ({
     centre: index + run.length / 2,
     width: run.length,
   }));
@@ -21,7 +26,7 @@ const findBlankRuns = ({ data, width, height }) => {
 
 /**
  * Measures the gap before each of the letters at `positions` across a `strip`: its `width`, and its
- * `excess` over the median gap, both in letter widths. Returns none if a rule or a stain fills them.
+ * `excess` over the median gap, both in letter widths.
  */
 export const measureLetterGaps = (strip, positions) => {
   const runs = findBlankRuns(strip);
@@ -31,7 +36,6 @@ export const measureLetterGaps = (strip, positions) => {
     );
     return Math.max(0, ...runsBetween.map(({ width }) => width));
   });
-  if (!gaps.some(Boolean)) return [];
   const letterWidth = (positions.at(-1) - positions[0]) / gaps.length;
   const medianGap = findMedian(gaps);
   return [0, ...gaps].map((gap) => ({

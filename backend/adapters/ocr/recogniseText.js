@@ -42,13 +42,14 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
 /** Narrow characters leave wide gaps inside a code and by punctuation, and so does a T. */
 const UNBREAKABLE_PAIR = /^[A-Z\d.,:]\d|^\d[A-Z]|[.,:;!?)/'-]$|^[(/'-]|^T[a-z]/;
 
+/** Blur or a stain can fill a gap, so only a visible gap of the usual width refutes a space. */
 const isRecognisedSpace = ({ spaceChance, gap }) =>
   spaceChance > SPACE_CHANCE.certain ||
-  (spaceChance > SPACE_CHANCE.possible && (!gap || gap.excess > MIN_SPACE_EXCESS));
+  (spaceChance > SPACE_CHANCE.possible && (!gap.width || gap.excess > MIN_SPACE_EXCESS));
 
 const isWordBoundary = (current, previous) =>
   isRecognisedSpace(current) ||
-  (current.gap?.width > WORD_GAP.width &&
+  (current.gap.width > WORD_GAP.width &&
     current.gap.excess > WORD_GAP.excess &&
     !UNBREAKABLE_PAIR.test(previous.letter + current.letter));
 

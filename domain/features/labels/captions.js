@@ -83,6 +83,8 @@ const KINDS = [
   },
   { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
   { field: "serial", weight: 1, pattern: phrase(SERIAL) },
+  // Alone, the four digits after FD are only the month of manufacture.
+  { field: "serial", weight: 0.4, pattern: "\\bFD(?=[ .:]*\\d{4}(?! ?\\d))" },
   {
     field: "serial",
     weight: 0.85,

@@ -79,5 +79,9 @@ export const findPrintedTypes = (lines) => {
   const mentions = lines.flatMap(({ text }) => findMentions(text));
   const sumScores = (type) =>
     mentions.reduce((sum, mention) => sum + (mention.type === type ? mention.score : 0), 0);
-  return unique(mentions.map(({ type }) => type)).sort((a, b) => sumScores(b) - sumScores(a));
+  const types = unique(mentions.map(({ type }) => type)).sort(
+    (a, b) => sumScores(b) - sumScores(a),
+  );
+  // A refrigerator's plate also rates its freezer compartment.
+  return types.filter((type) => type !== "freezer" || !types.includes("refrigerator"));
 };

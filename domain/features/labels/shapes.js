@@ -60,8 +60,9 @@ const respellModel = (text, brand) => {
 const respellSerial = (text, brand) => {
   const mended = mendLookalikes(text);
   const { masks, letterForZero } = SERIAL_MASKS.find(({ makers }) => makers.test(brand)) ?? {};
-  if (!masks) return mended;
   const compact = mended.replace(/ /g, "");
+  if (!masks)
+    return /^[A-Z] \d+$/.test(mended) && fitsExactly(compact, ALL_MASKS) ? compact : mended;
   if (fitsExactly(compact, masks)) return compact;
   const isClose = (fitted) => fitted && [...fitted].filter((c, i) => c !== compact[i]).length <= 1;
   return masks.map((mask) => fitMask(compact, mask, letterForZero)).find(isClose) ?? mended;

@@ -1,5 +1,5 @@
 import { findCaptions } from "./captions.js";
-import { slice } from "./layout.js";
+import { offset, slice } from "./layout.js";
 import { capitals, mendLookalikes } from "./spelling.js";
 
 const WORD = /[\p{L}\d/&-](?:[^\s:;|()[\]*#]*[\p{L}\d+])?/gu;
@@ -24,14 +24,29 @@ const roundBox = ({ x, y, width, height, angle }) => ({
   angle: Number(angle.toFixed(3)),
 });
 
-/** Splits a label's `lines` into the `{ text, box }` of each word that could be part of a value. */
-export const listWords = (lines) =>
-  lines.flatMap(({ text, box }) =>
-    [...blankCaptions(text).matchAll(WORD)].map(({ index, 0: word }) => ({
-      text: word,
-      box: roundBox(slice(box, index / text.length, (index + word.length) / text.length)),
-    })),
-  );
+const splitLine = ({ text, box }) =>
+  [...blankCaptions(text).matchAll(WORD)].map(({ index, 0: word }) => ({
+    text: word,
+    box: roundBox(slice(box, index / text.length, (index + word.length) / text.length)),
+  }));
+
+const containsCentre = (box, other) => {
+  const { along, down } = offset(box, other);
+  return Math.abs(along) < box.width / 2 && Math.abs(down) < box.height / 2;
+};
+
+/**
+ * Splits a label's `lines` into the `{ text, box }` of each word that could be part of a value.
+ * Where a place was read twice, only the more confident reading is kept.
+ */
+export const listWords = (lines) => {
+  const words = [];
+  for (const word of [...lines].sort((a, b) => b.confidence - a.confidence).flatMap(splitLine)) {
+    const overlaps = ({ box }) => containsCentre(box, word.box) || containsCentre(word.box, box);
+    if (!words.some(overlaps)) words.push(word);
+  }
+  return words;
+};
 
 /** Returns the value of `field` that the `texts` of the selected words spell. */
 export const joinWords = (field, texts) => {

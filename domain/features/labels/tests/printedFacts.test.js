@@ -78,6 +78,15 @@ test("a word that touches its caption is listed alone, with its own box", () => 
   ]);
 });
 
+test("a word that was read twice is listed once, in its more confident reading", () => {
+  const [{ box }] = linesOf(["AB12"]);
+  const lines = [
+    { text: "A812", confidence: 0.7, box },
+    { text: "AB12", confidence: 0.9, box },
+  ];
+  expect(listWords(lines)).toMatchObject([{ text: "AB12" }]);
+});
+
 test.each([
   ["model", ["WTW51OOHWO"], "WTW5100HW0"],
   ["model", ["SHPM65Z55N", "/01"], "SHPM65Z55N/01"],
