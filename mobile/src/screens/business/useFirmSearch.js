@@ -6,6 +6,7 @@ import { idsOf, newestJobsFirst } from "../../selectors/business";
 /** Per table. Beyond this, refining the query is faster than scrolling. */
 const MAX_MATCHES = 100;
 
+const jobText = ({ invoiceNumber, problem }) => [invoiceNumber, problem];
 const labelText = ({ serial, model, deletedAt }) => (deletedAt ? [] : [serial, model]);
 
 const selectFirmRows = (view, table, scope) => view.find(table, { scope });
@@ -24,7 +25,7 @@ const useFirmSearch = (gather, scope, query) =>
     useMatches("customers", { scope, query, minLength: 1 }),
     useMatches("properties", { scope, query, minLength: 2 }),
     useMatches("items", { scope, query, minLength: 3, getFields: labelText }),
-    useMatches("jobs", { scope, query, minLength: 2 }),
+    useMatches("jobs", { scope, query, minLength: 2, getFields: jobText }),
   );
 
 const toCustomers = (view, customers, sites, items, jobs) => {

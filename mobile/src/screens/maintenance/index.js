@@ -1,5 +1,4 @@
 import { EntryRow } from "../../components/Cards";
-import { getSearchFields } from "../../hooks/useSearch";
 import { findOfItems } from "../../selectors/equipment";
 import Entry from "./Entry";
 import LogEntry from "./LogEntry";
@@ -33,7 +32,8 @@ export default {
         key: "history",
         find: (view, { scopes }) => findOfItems(view, "serviceRecords", { scope: scopes }),
         dateOf: ({ date }) => date,
-        textOf: (entry) => getSearchFields("serviceRecords")(entry),
+        // A firm has too many entries to read their prose before the first keystroke.
+        textOf: ({ summary, provider }) => [summary, provider],
         getTypeLabelKey: ({ kind }) => `entry.kinds.${kind}`,
         Row: EntryRow,
         Detail: Entry,
