@@ -55,7 +55,7 @@ test("a sheet is checked, remapped and imported, and a second time adds nothing"
   await person.sees("Already here: 2");
 });
 
-test("a row is unticked and a cell corrected, and a later change is chosen", async ({
+test("a row is unticked and a cell corrected, a later change is chosen, and a month stays a month", async ({
   server,
   person,
 }) => {
@@ -84,6 +84,13 @@ test("a row is unticked and a cell corrected, and a later change is chosen", asy
   await person.tap("Import 1 item");
   await person.sees("1 item added");
   expect((await listImported()).map(({ room }) => room).sort()).toEqual(["Attic", "Den"]);
+
+  const boiler = (await listImported()).find(({ serial }) => serial === "B1");
+  await person.isSynced();
+  await person.visit(`items/${boiler.id}`);
+  await person.sees("Mar 2015");
+  await person.tap(/^Edit/);
+  await person.sees("Approximate: Mar 2015");
 });
 
 test("a wrong file, no connection and a wrong encoding each have a way on", async ({

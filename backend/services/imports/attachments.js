@@ -14,7 +14,7 @@ const hasFile = ({ archivePath }) => archivePath;
  * `operations` with their media keys, and the `problems` of the files that cannot be kept.
  */
 export const storeAttachments = async (dependencies, user, path, steps) => {
-  const all = steps.flatMap(({ row, operations }) => operations.map((one) => ({ row, ...one })));
+  const all = steps.flatMap(({ operations }) => operations);
   if (!all.some(hasFile)) return { operations: all, problems: [] };
 
   const attachFile = async (archive, { name, input, archivePath }) => {
@@ -36,7 +36,8 @@ export const storeAttachments = async (dependencies, user, path, steps) => {
       } catch (error) {
         // Any other refusal, such as of a full account, would meet every later file too.
         if (!(error instanceof Refusal) || error.status !== 400) throw error;
-        const values = { row: operation.row, value: operation.input.name, outcome: "dropped" };
+        const { row } = steps.find((step) => step.operations.includes(operation));
+        const values = { row, value: operation.input.name, outcome: "dropped" };
         problems.push(createProblem(CODE, { ...values, message: describe(CODE) }));
       }
     }

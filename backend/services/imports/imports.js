@@ -1,4 +1,5 @@
 import { loadPermitted } from "@tendbook/domain/access/permissions.js";
+import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { withoutDefaultConsent } from "@tendbook/domain/commands/run.js";
 import { invalid, invalidField } from "@tendbook/domain/errors/refusal.js";
 import { KINDS } from "@tendbook/domain/features/imports/kinds/index.js";
@@ -12,7 +13,7 @@ import { readAs } from "../records/lists.js";
 import { storeAttachments } from "./attachments.js";
 
 /** Others wait for the workspace's lock only this long. Importing again finishes a broken run. */
-const ROWS_PER_WRITE = 250;
+const ROWS_PER_WRITE = 500;
 
 const describePlace = async (ctx, { place, loadPlace }, id) => {
   await loadPermitted(ctx, place.table, id, place.capability);
@@ -48,8 +49,9 @@ export const previewSheet = async (parts, { user }, file, choices) => {
 const applyAll = (parts, { user, audiences }, operations) =>
   writeRecords(parts, audiences, async (ledger) => {
     await prefetchNamedRows(ledger.prefetch, operations);
+    const viewer = await loadViewer(ledger.db, user);
     for (const operation of operations) {
-      await applyOperation(ledger, user, withoutDefaultConsent(operation));
+      await applyOperation(ledger, user, withoutDefaultConsent(operation), { viewer });
     }
   });
 

@@ -128,8 +128,7 @@ const toRecord = (row, context) => {
   row.note("vendor");
   const { price = null, precision } = getPrice(row, context);
   const retiredDate = getRetiredDate(row, context);
-  const record = {
-    ...getTraits(row.values),
+  const record = Object.assign(getTraits(row.values), {
     name,
     price,
     room: getRoom(row, context) ?? null,
@@ -144,7 +143,7 @@ const toRecord = (row, context) => {
     warranties: warrantiesOf(row, context),
     ...getLastService(row, context),
     ...row.source.parts,
-  };
+  });
   return { record };
 };
 

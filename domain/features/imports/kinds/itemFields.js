@@ -87,10 +87,13 @@ export const readKind = (cell) => {
   return { value: guessKind(word) };
 };
 
-/** Returns the `{ category, type }` of an item. `kindsByName` caches the guesses of one sheet. */
+/**
+ * Returns the `{ category, type }` of an item. `kindsByName` caches the guesses of one sheet, in
+ * which "Fan 1" and "Fan 2" share one.
+ */
 export const getKind = (row, name, kindsByName) => {
   const { values } = row;
-  const guess = entryOf(kindsByName, name, () => guessKind(name));
+  const guess = entryOf(kindsByName, name.replace(/ #?\d+$/, ""), () => guessKind(name));
   const clues = [values.type, guess, values.category].filter(Boolean);
   const { category = "other" } = clues.find(({ stated }) => stated) ?? clues[0] ?? {};
   const typed = clues.find((clue) => clue.type && clue.category === category);

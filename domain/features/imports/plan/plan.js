@@ -39,13 +39,11 @@ const listEdits = ({ type, id, record, saved }, fields) => {
   return type.edit(input);
 };
 
+/** A record's lists are its parts, which are added on their own. */
 const listAdditions = ({ type, id, record, parent }) => {
-  const isOwnField = ([field]) => !type.parts.some(({ table }) => table === field);
-  return type.add({
-    ...Object.fromEntries(Object.entries(record).filter(isOwnField)),
-    id,
-    ...parent,
-  });
+  const input = { id, ...parent };
+  for (const field in record) if (!Array.isArray(record[field])) input[field] = record[field];
+  return type.add(input);
 };
 
 /** Returns the nodes of a tree, parents first, less the parts that the user has deleted. */
