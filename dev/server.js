@@ -44,7 +44,7 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
   });
   await seedDemo(parts);
   // Logs the demo data's mail now, so that it does not bury the startup message.
-  await parts.worker.runChores();
+  await parts.worker.runPeriodicJobs();
 
   // Mails link to the app at the API's address, as in production; here Expo serves it.
   const toExpo = (req, res) => res.redirect(appUrl + req.originalUrl);

@@ -22,7 +22,7 @@ const feedsOf = async ({ account }) => (await account.create("/sync")).feeds;
 beforeAll(async () => {
   owner = await buildWorld(server);
   stranger = await buildWorld(server);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
 });
 
 const routesOf = ({ stack = [] }) =>
@@ -83,7 +83,7 @@ test.each(ENDPOINTS)("%s (%s) gives a stranger nothing", async (route, command, 
       expect(replies.filter((reply) => !findsNothing(reply))).toEqual([]);
   }
 
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   expect(await feedsOf(owner)).toEqual(before);
   expect(leaksIn(await feedsOf(stranger))).toEqual([]);
 });

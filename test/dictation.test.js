@@ -49,7 +49,7 @@ const closeOutOffline = async () => {
   const catchUp = async () => {
     await phone.sync();
     await fetchTranscripts(phone);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await phone.sync();
     return selectRecordings(phone.view, job.id)[0];
   };

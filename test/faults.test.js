@@ -103,8 +103,8 @@ test("200 devices on two servers lose and double nothing through four faults", a
     for (const { key, content } of photos)
       expect((await account.read(`/media/${key}`)).equals(content.bytes)).toBe(true);
   }
-  const errands = await deployment.withParts(({ store }) => store.read((tx) => tx.find("errands")));
+  const jobs = await deployment.withParts(({ store }) => store.read((tx) => tx.find("errands")));
   // Access changes are logged in the media folder, so its outage may have delayed some.
-  const pendingJobs = errands.filter(({ event }) => event !== "accessChanged");
+  const pendingJobs = jobs.filter(({ event }) => event !== "accessChanged");
   expect(pendingJobs).toMatchObject([{ event: "mailQueued" }]);
 }, 600_000);

@@ -163,7 +163,7 @@ test("a report queued offline goes to the address that was corrected afterwards"
   await addPhoto(phone, nextJob);
   await updateCustomer(phone, firm.customer.id, { changes: { email } });
   await reconnect(phone);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
 
   expect(server.parts.mailer.to(firm.customer.email)).toHaveLength(0);
   expect(server.parts.mailer.to(email)).toHaveLength(1);

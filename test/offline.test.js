@@ -184,7 +184,7 @@ test("a file that the server has swept is uploaded again", async () => {
   await phone.sync();
 
   server.parts.clock.advance(3 * DAY);
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
   expect(await server.rows("media", { id: photo.key })).toEqual([]);
   await owner.admit(partner, { scopeType: "property", scopeId: home.id, role: "owner" });
   await phone.retry(phone.unsent()[0]);

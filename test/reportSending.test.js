@@ -14,7 +14,7 @@ const server = useServer();
 const settle = async (device) => {
   device.link.online = true;
   await device.sync();
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   await device.sync();
 };
 

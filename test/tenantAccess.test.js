@@ -55,7 +55,7 @@ const buildHome = async (account) => {
 
 beforeAll(async () => {
   ({ world, people } = await letBuilding(server, await buildWorld(server)));
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const visitors = Object.values(people).map(({ user }) => user.id);
   landlordsIds = idsIn(await everythingSyncedTo(world.account)).filter(
     (id) => !visitors.includes(id),

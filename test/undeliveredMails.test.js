@@ -10,7 +10,7 @@ import { useServer } from "./support/server.js";
 const server = useServer("memory");
 
 const listUndelivered = async (account) => {
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const device = await openDevice(server, account);
   await device.sync();
   return selectUndeliveredMails(device.view, account.user);
@@ -19,7 +19,7 @@ const listUndelivered = async (account) => {
 const failInvitation = async () => {
   server.parts.mailer.refusal = "550 No such user";
   const invitation = await inviteToNewHome(server);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   server.parts.mailer.refusal = null;
   return { ...invitation, path: `/memberships/${invitation.membership.id}` };
 };

@@ -2,17 +2,17 @@ import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
 import { runTextJobs } from "../services/media/textExtraction.js";
 import { readWaitingPapers } from "../services/papers/reading.js";
-import { CHORES } from "./duties/index.js";
-import { runErrands } from "./errands.js";
+import { PERIODIC_JOBS } from "./areas/index.js";
+import { runBackgroundJobs } from "./backgroundJobs.js";
 
 /** What the server does between requests. */
 export const createWorker = (parts) => {
   const logged = (name, work) =>
     work.catch((error) => parts.logger.error({ err: error }, `${name} failed`));
-  const errands = coalesced(() => logged("errands", runErrands(parts)));
-  const chores = coalesced(async () => {
-    for (const [name, chore] of Object.entries(CHORES)) await logged(name, chore(parts));
-    await errands.run();
+  const backgroundJobs = coalesced(() => logged("backgroundJobs", runBackgroundJobs(parts)));
+  const periodicJobs = coalesced(async () => {
+    for (const [name, job] of Object.entries(PERIODIC_JOBS)) await logged(name, job(parts));
+    await backgroundJobs.run();
   });
   // A long scan takes an hour, so text extraction has a loop of its own that nothing awaits.
   const shutdown = new AbortController();
@@ -20,24 +20,24 @@ export const createWorker = (parts) => {
   const papers = coalesced(() =>
     logged("paper reading", readWaitingPapers(parts, shutdown.signal)),
   );
-  const runPeriodicJobs = () => {
-    chores.run();
+  const runAllJobs = () => {
+    periodicJobs.run();
     textJobs.run();
     papers.run();
   };
   let timer;
-  parts.signals.on("errands", errands.run);
+  parts.signals.on("backgroundJobs", backgroundJobs.run);
 
   return {
-    runErrands: errands.run,
-    runChores: chores.run,
+    runBackgroundJobs: backgroundJobs.run,
+    runPeriodicJobs: periodicJobs.run,
     extractTexts: textJobs.run,
     readPapers: papers.run,
     start: () => {
       parts.signals.on("textJobs", textJobs.run);
       parts.signals.on("papers", papers.run);
-      timer = setInterval(runPeriodicJobs, MINUTE);
-      runPeriodicJobs();
+      timer = setInterval(runAllJobs, MINUTE);
+      runAllJobs();
     },
     stop: async () => {
       clearInterval(timer);
@@ -45,8 +45,8 @@ export const createWorker = (parts) => {
       parts.textReader.abortPageBatch();
       await textJobs.idle();
       await papers.idle();
-      await chores.idle();
-      await errands.idle();
+      await periodicJobs.idle();
+      await backgroundJobs.idle();
     },
   };
 };

@@ -36,7 +36,7 @@ export const writeRecords = async ({ store, clock, signals }, locks, work) => {
   const { result, changes, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
     runUnitOfWork(tx, { locks: heldLocks, now: clock.now() }, work),
   );
-  if (backgroundJobs.length) signals.emit("errands");
+  if (backgroundJobs.length) signals.emit("backgroundJobs");
   if (listAddedDocumentFiles(changes).length) signals.emit("textJobs");
   return result;
 };

@@ -3,7 +3,7 @@ import { selectId } from "../support/endpointInputs.js";
 
 const build = async ({ account, job }, { parts }) => {
   const publicLink = await account.create(`/jobs/${job.id}/signing-link`);
-  await parts.worker.runErrands();
+  await parts.worker.runBackgroundJobs();
   return { publicLink };
 };
 

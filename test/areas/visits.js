@@ -3,7 +3,7 @@ import { findReminderPaths, remindNewCustomer, UNTIL } from "../support/serviceR
 
 const build = async ({ account, business }, server) => {
   const { customer, serviceReminder } = await remindNewCustomer(account, business);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const [mail] = server.parts.mailer.to(customer.email);
   await server.anonymous.post(findReminderPaths(mail).unsubscribe).expect(200);
   const [reminderOptOut] = await account.list("/reminder-opt-outs");

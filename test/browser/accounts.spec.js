@@ -160,7 +160,7 @@ test("an account is deleted with a fresh code, once its firm is closed", async (
   await person.sees("Send code");
 
   expect((await listStoredKeys(person.page)).filter((key) => key.includes(id))).toEqual([]);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   expect(await server.rows("users", { email })).toEqual([]);
   expect(await server.rows("items", { scope: home.scope })).toEqual([]);
   await expect(server.parts.media.read(file.storedAs)).rejects.toThrow("ENOENT");

@@ -55,7 +55,7 @@ for (const [index, { lines, taxRate, taxes, expected }] of SCENARIOS.entries()) 
       expectAmounts(await person.page.locator("body").innerText(), rows, where);
     };
     const checkMail = async (subject, rows) => {
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       const mail = server.parts.mailer.to(customer.email).find((one) => subject.test(one.subject));
       expectAmounts(mail.text, rows, mail.subject);
       for (const { content, filename } of mail.attachments ?? []) {

@@ -135,7 +135,7 @@ test("a job closed long ago is found by its customer and its number, and can be 
   const { invoiceId } = await jobAt("invoiced");
   await admin.create(`/invoices/${invoiceId}/mark-paid`, { date: "2027-01-07" });
   server.parts.clock.reset();
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
 
   await person.signIn(admin.user.email, `customers/${customer.id}`);
   await person.sees("INV-0001");

@@ -23,7 +23,7 @@ const test = base.extend({
       await expect.poll(listMails).toHaveLength(1);
       return listMails()[0];
     });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     server.parts.mailer = fakeMailer;
     mailer.close();
     await smtp.close();

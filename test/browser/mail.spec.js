@@ -8,7 +8,7 @@ test("a refused invitation shows on Home, where its address is corrected", async
 }) => {
   server.parts.mailer.refusal = "550 5.1.1 No such user";
   const { owner, home, inviteEmail } = await inviteToNewHome(server);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   server.parts.mailer.refusal = null;
 
   await person.signIn(owner.user.email);

@@ -31,7 +31,7 @@ test("a reminder is announced once, and a tap opens its task", async ({ server, 
   const tabs = [person.page, await context.newPage()];
   await tabs[1].goto(person.page.url());
 
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
   for (const tab of tabs) await expect(tab.getByLabel("Notifications: 1 new")).toBeVisible();
   const calls = async () => (await Promise.all(tabs.map(callsIn))).sort();
   await expect.poll(calls).toContain(1);
@@ -57,7 +57,7 @@ test("a reminder is announced once, and a tap opens its task", async ({ server, 
 
 test("the bell works offline, and a task leaves it when done", async ({ server, person }) => {
   const { owner } = await newDueTask(server);
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
   await person.signIn(owner.user.email);
   await person.isSynced();
   await person.setOffline(true);
@@ -98,7 +98,7 @@ test("permission is asked for with the first task, not at launch", async ({ serv
 
 test("the digest's link unsubscribes, and Settings undo it", async ({ server, person }) => {
   const { owner } = await newDueTask(server);
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
   await person.page.setContent(digestsTo(server, owner)[0].html);
   await person.byRole("link", "Unsubscribe from these reminders").click();
   await person.tap("Unsubscribe");

@@ -73,7 +73,7 @@ test("the report of a job that has left the device is still sent and shared", as
   const job = await jobAt("invoiced");
   await admin.create(`/invoices/${job.invoiceId}/mark-paid`, { date: "2027-01-07" });
   server.parts.clock.reset();
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
   expect(await server.rows("jobs", { id: job.id })).toMatchObject([{ archived: true }]);
 
   await person.signIn(admin.user.email, `jobs/${job.id}`);
@@ -187,7 +187,7 @@ test("waiting reports show their number and total", async ({ person, server }) =
 test("a waiting invoice that was voided says so", async ({ person, server }) => {
   const { customer, jobAt, step } = await newFirm(server);
   await step(await step(await jobAt("invoiced"), "report"), "reissue");
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   await person.signIn(customer.email);
   await person.tap("Not now");
   await person.sees("Void");

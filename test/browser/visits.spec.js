@@ -21,7 +21,7 @@ test("a second visit is booked past a clash, confirmed, and shown in the week", 
   await person.tap("Save");
   await person.sees(/^Tomorrow, 9:30\sAM$/);
   await person.isSynced();
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   expect(server.parts.mailer.to(customer.email)).toMatchObject([
     { text: expect.stringMatching(/9:30\sAM UTC/) },
   ]);

@@ -73,7 +73,7 @@ const delivery = async (server, customer) => {
   const firm = await newFirm(server, { customer: { email: customer.user.email } });
   const records = selectItemRecords(await createFilledItems(server, firm.admin, firm.site));
   await firm.step(await firm.jobAt("invoiced", { itemIds: [records.items[0].id] }), "report");
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const [{ id }] = await customer.list("/deliveries");
   const { id: propertyId } = await customer.create("/properties", { name: "Home" });
   return {

@@ -35,7 +35,7 @@ test("a deleted account leaves no row or file that was its alone", async () => {
   const world = await buildWorld(server);
   const { account, business } = world;
   await account.push("editProfile", { displayName: "Zelda Gone" });
-  await server.parts.worker.runChores();
+  await server.parts.worker.runPeriodicJobs();
 
   const audiences = Object.keys((await account.create("/sync")).feeds);
   const before = await readAllRows();
@@ -47,7 +47,7 @@ test("a deleted account leaves no row or file that was its alone", async () => {
   // This leaves a mail waiting to be tried again.
   server.parts.mailer.refusal = "Mailbox full";
   await account.create(`/memberships/${world.membership.id}/resend`);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   server.parts.mailer.refusal = null;
   await deleteAccount(server, account);
   const after = await readAllRows();
@@ -91,7 +91,7 @@ describe("with every field filled", () => {
       ...listStrings(row).filter(isGeneratedText),
       ...listFiles(table, row),
     ]);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return (await readAllRows())
       .filter(({ text }) => !earlierTexts.has(text) && marks.some((mark) => text.includes(mark)))
       .map(({ table, text }) => `${table} ${text}`);

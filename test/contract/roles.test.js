@@ -53,7 +53,7 @@ let worldRows;
 
 beforeAll(async () => {
   world = await buildWorld(server);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const { feeds } = await world.account.create("/sync");
   worldRows = Object.values(feeds).flatMap(({ rows }) => Object.values(rows).flat());
 });

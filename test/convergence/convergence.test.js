@@ -60,10 +60,10 @@ const buildSharedWorld = async () => {
   });
   await account.admit(partner, { scopeType: "business", scopeId: business.id, role: "admin" });
   const { mailer, worker } = server.parts;
-  await worker.runErrands();
+  await worker.runBackgroundJobs();
   mailer.refusal = "550 No such user";
   await account.create(`/memberships/${membership.id}/resend`);
-  await worker.runErrands();
+  await worker.runBackgroundJobs();
   mailer.refusal = null;
   const [failedMail] = await server.rows("mails", { scope: home.scope, status: "failed" });
   return { ...world, partner, failedMail };

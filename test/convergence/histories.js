@@ -89,7 +89,7 @@ export const playHistory = async (server, { world, editsByTable, history }) => {
     else createdIds.push(...(await makeEdit(device, edits[editIndex], world, n)));
   }
   for (const device of devices) await reconnect(device);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   for (const device of devices) await device.sync();
   return { devices: [...devices, await devices[0].reopen()], createdIds };
 };

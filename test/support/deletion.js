@@ -6,5 +6,5 @@ export const freshCode = async (server, { user: { email } }) => {
 /** Deletes an account, and waits until its files are erased. */
 export const deleteAccount = async (server, account) => {
   await account.delete("/account", { code: await freshCode(server, account) }).expect(204);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
 };

@@ -20,7 +20,7 @@ const fillIn = (path, view) =>
 /** Fills a server with the demo records. Gives a login's session, and its paths with real ids. */
 export const prepareTour = async (server, email) => {
   await seedDemo(server.parts);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const { token, user } = await server.signIn({ email });
   const device = await openDevice(server, { token, user });
   await device.sync();

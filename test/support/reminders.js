@@ -32,7 +32,7 @@ export const newFilterPlan = async (server, who) => {
 /** Sets the server's clock, and runs what it would run in that minute. */
 export const tick = ({ parts }, instant) => {
   parts.clock.set(instant);
-  return parts.worker.runChores();
+  return parts.worker.runPeriodicJobs();
 };
 
 export const digestsTo = ({ parts }, { user }) =>

@@ -17,7 +17,7 @@ export const newFirmWithHomeowner = async (server, given) => {
   const closeJob = async (job) => {
     await firm.sign(job);
     for (const step of ["complete", "invoice", "report"]) await firm.step(job, step);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
   };
 
   const claimReport = async (job, input) => {

@@ -12,7 +12,7 @@ const createControlApp = (server) =>
     .use(express.json())
     .post("/sessions", async (req, res) => res.json(await server.signIn(req.body)))
     .post("/background-jobs", async (req, res) => {
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       res.end();
     })
     .get("/codes/:email", (req, res) => res.json(server.parts.mailer.codeFor(req.params.email)));

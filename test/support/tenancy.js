@@ -40,7 +40,7 @@ export const listInspectionIds = async (account) =>
 
 /** Sends the queued mails, and returns those that the account has received. */
 export const listMails = async (server, { user }) => {
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   return server.parts.mailer.to(user.email);
 };
 

@@ -106,7 +106,7 @@ describe("a version 1 background job", () => {
 
   test("sends its invitation", async () => {
     server.parts.clock.advance(60 * MINUTE);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(server.parts.mailer.to("next-tenant@example.test")).toHaveLength(1);
   });
 });

@@ -34,7 +34,7 @@ const addPendingEvents = (rows) => {
 
 const server = useUpgradedServer(addPendingEvents);
 
-beforeAll(() => server.parts.worker.runErrands());
+beforeAll(() => server.parts.worker.runBackgroundJobs());
 
 test.each([
   ["invitation", "next-tenant"],

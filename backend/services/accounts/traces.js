@@ -4,7 +4,7 @@ import { getReceiptFilter } from "../../sync/receipts.js";
 /** Stands as the uploader of a deleted user's files that other people's records still hold. */
 const NOBODY = "00000000-0000-0000-0000-000000000000";
 
-const dropErrandsAbout = async (tx, ids) => {
+const removeBackgroundJobsAbout = async (tx, ids) => {
   const isMoot = ({ payload }) => Object.values(payload).some((value) => ids.has(value));
   const moot = (await tx.find("errands", {})).filter(isMoot);
   await tx.remove(
@@ -32,6 +32,6 @@ export const eraseTraces = async (tx, user, changes) => {
   await tx.remove("signInCodes", [user.email]);
   await removeWhere(tx, "sessions", { userId: user.id });
   await removeWhere(tx, "receipts", getReceiptFilter(user));
-  await dropErrandsAbout(tx, new Set(purgedIds));
+  await removeBackgroundJobsAbout(tx, new Set(purgedIds));
   await disownFiles(tx, user);
 };

@@ -92,7 +92,7 @@ describe.each(STORES)("deleting an account, on %s", (store) => {
   test("tenants are told when their only landlord goes", async () => {
     const { landlord, tenant } = await newRental(server);
     await deleteAccount(server, landlord);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(server.parts.mailer.to(tenant.user.email).at(-1).subject).toMatch(/has ended$/);
   });
 
@@ -118,7 +118,7 @@ describe.each(STORES)("deleting an account, on %s", (store) => {
 
     await admin.update(`/memberships/${heir.membership.id}`, { role: "admin" });
     await admin.delete("/account", { code }).expect(204);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await heir.get(`/media/${job.signatureKey}`).expect(200);
   });
 

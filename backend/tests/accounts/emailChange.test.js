@@ -123,7 +123,7 @@ describe.each(STORES)("changing the e-mail address, on %s", (store) => {
     await changeEmail(server, owner);
 
     await firm.step(job, "cancel");
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
 
     expect(await owner.list("/service-records")).toMatchObject([{ cost: null }]);
   });

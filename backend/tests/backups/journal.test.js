@@ -23,9 +23,11 @@ test("the journal holds no address, name or typed text", async () => {
 
 test("a deleted account's encrypted address leaves the journal", async () => {
   const { media, worker } = server.parts;
-  const expectedKeys = await worker.runErrands().then(() => media.journal.listKeys("addresses"));
+  const expectedKeys = await worker
+    .runBackgroundJobs()
+    .then(() => media.journal.listKeys("addresses"));
   const account = await server.signIn();
-  await worker.runErrands();
+  await worker.runBackgroundJobs();
   expect(await media.journal.listKeys("addresses")).toHaveLength(expectedKeys.length + 1);
 
   await deleteAccount(server, account);
@@ -40,10 +42,10 @@ test("a link is revoked while the journal cannot be written, and is journaled la
   const write = jest.spyOn(media.journal, "write").mockRejectedValue(new Error("EIO"));
 
   expect(await owner.push("revokeShareLink", { id })).toMatchObject({ status: 200 });
-  await worker.runErrands();
+  await worker.runBackgroundJobs();
   write.mockRestore();
   clock.advance(2 * MINUTE);
-  await worker.runErrands();
+  await worker.runBackgroundJobs();
 
   expect((await readAccessChanges(media.journal)).map((entry) => entry.id)).toContain(id);
 });

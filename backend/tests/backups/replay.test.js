@@ -13,7 +13,7 @@ test("replaying changes that the database already has changes nothing", async ()
   await owner.push("endMembership", { id: partner.membership.id });
   await owner.admit(partner, { scopeType: "property", scopeId: home.id, role: "viewer" });
   await changeEmail(server, partner);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   const expectedReply = await partner.create("/sync");
 
   await replayAccessChanges(server.parts);

@@ -112,7 +112,7 @@ describe("an invoice", () => {
     const device = await openSyncedDevice(server, admin);
     const countInvoicesAfter = async (days) => {
       server.parts.clock.advance(days * DAY);
-      await server.parts.worker.runChores();
+      await server.parts.worker.runPeriodicJobs();
       await device.sync();
       return device.view.find("invoices").length;
     };
@@ -124,7 +124,7 @@ describe("an invoice", () => {
 
 describe("a payment reminder", () => {
   const listMails = async ({ customer }) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return server.parts.mailer.to(customer.email);
   };
   const remind = async (firm) => {

@@ -84,7 +84,7 @@ describe.each(STORES)("an invoice, on %s", (store) => {
     const phone = await openDevice(server, admin);
     const heldAfter = async (days) => {
       server.parts.clock.advance(days * DAY);
-      await server.parts.worker.runChores();
+      await server.parts.worker.runPeriodicJobs();
       await phone.sync();
       const tables = ["jobs", "jobLines", "jobNotes", "jobSignatures", "invoices"];
       return tables.map((table) => phone.view.find(table).length);

@@ -83,7 +83,7 @@ describe("the customer's copy", () => {
     async (name) => {
       const { admin, owner, job, step } = await fileInstallation();
       await step(job, name);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       expect(await listWarranties(owner)).toMatchObject(buildBothWarranties());
       expect(await listWarranties(admin)).toMatchObject(buildBothWarranties());
     },

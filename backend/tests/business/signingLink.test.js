@@ -10,7 +10,7 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     const firm = await newFirm(server, given);
     const job = await firm.jobAt("in_progress");
     const { url } = await firm.step(job, "signing-link", body);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return {
       ...firm,
       job,
@@ -40,14 +40,14 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     const { admin, job, signByLink, readJob } = await sendLink();
     expect(await verdictOf(signByLink())).toBe("200");
     expect(await readJob()).toMatchObject({ status: "completed", signerName: "Dana at home" });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await admin.list("/notices")).toMatchObject([{ kind: "jobSigned", recordId: job.id }]);
   });
 
   test("with sendsInvoice, it also invoices the job and mails the report", async () => {
     const { customer, signByLink, readJob } = await sendLink({ sendsInvoice: true });
     await signByLink();
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await readJob()).toMatchObject({ status: "invoiced", invoiceNumber: "INV-0001" });
     expect(server.parts.mailer.to(customer.email).map(({ subject }) => subject)).toEqual([
       "Please sign the service report from Harbor Heating",
@@ -62,7 +62,7 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
       await admin.get(`/jobs/${id}/report`).expect(200);
       return server.parts.printer.pages.at(-1);
     };
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await readReport(job)).toContain("Signed remotely, by link");
     expect(await readReport(await jobAt("completed"))).toContain("Signed in person");
   });
@@ -147,7 +147,7 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     const { jobAt, addTechnician, customer } = await newFirm(server);
     const job = await jobAt("in_progress");
     await (await addTechnician()).push("sendSigningLink", { jobId: job.id });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await openLink(server, findLinkUrl(server.parts.mailer.to(customer.email)[0])).expect(200);
   });
 

@@ -75,7 +75,7 @@ describe.each(STORES)("contacts on %s", (store) => {
     const addReport = async ({ owner, home }) => {
       const firm = await newFirm(server, { business: FIRM, customer: { email: owner.user.email } });
       await firm.step(await firm.jobAt("invoiced"), "report");
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       const [{ id }] = await owner.list("/deliveries");
       await owner.create(`/deliveries/${id}/claim`, { propertyId: home.id });
       return owner.list("/contacts");

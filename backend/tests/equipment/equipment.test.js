@@ -167,7 +167,7 @@ describe.each(STORES)("household records on %s", (store) => {
       await owner.delete(`/items/${item.id}`);
       expect(await owner.list("/items")).toEqual([]);
       server.parts.clock.advance(days * DAY);
-      await server.parts.worker.runChores();
+      await server.parts.worker.runPeriodicJobs();
       return (await owner.post(`/items/${item.id}/restore`)).status;
     };
 

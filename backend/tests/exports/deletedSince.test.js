@@ -14,7 +14,7 @@ describe.each(STORES)("restoring into the account that has the home, on %s", (st
   const deleteForGood = async (account, path) => {
     await account.delete(path);
     server.parts.clock.advance(31 * DAY);
-    await server.parts.worker.runChores();
+    await server.parts.worker.runPeriodicJobs();
   };
 
   const restore = async (account, bytes) =>
@@ -66,7 +66,7 @@ describe.each(STORES)("restoring into the account that has the home, on %s", (st
     expect(await restore(owner, exported.bytes)).toEqual([]);
 
     await owner.push("purgeRecord", { id });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
 
     expect(await restore(owner, exported.bytes)).toHaveLength(1);
   });

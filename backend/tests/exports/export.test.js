@@ -96,7 +96,7 @@ describe.each(STORES)("an export, on %s", (store) => {
     const { jobAt, addTechnician } = await newFirm(server);
     const technician = await addTechnician();
     await jobAt("scheduled", { technicianId: technician.user.id });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await server.rows("notices", { scope: technician.user.scope })).not.toEqual([]);
 
     const { entries } = await exportOf(technician);

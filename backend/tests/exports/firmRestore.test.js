@@ -94,7 +94,7 @@ describe.each(STORES)("restoring a firm's export, on %s", (store) => {
     const expectedDeliveries = await findDeliveries();
 
     await admin.create(`/jobs/${job.id}/cancel`);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
 
     expect(await admin.list("/service-records")).toMatchObject([{ jobId: job.id, cost: null }]);
     expect(await findDeliveries()).toEqual(expectedDeliveries);

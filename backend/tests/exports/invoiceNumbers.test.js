@@ -17,7 +17,7 @@ const invoiceAroundExport = async () => {
 const closeFirm = async (admin) => {
   const [{ id, name }] = await admin.list("/businesses");
   await admin.create(`/businesses/${id}/close`, { name });
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
 };
 
 const restoreAndInvoice = async (admin, bytes) => {

@@ -58,7 +58,7 @@ test("the manifest and a note name a PDF that could not be printed", async () =>
 test("a full print queue delays a PDF instead of leaving it out", async () => {
   const { admin, jobAt } = await newFirm(server);
   await jobAt("invoiced");
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   jest.spyOn(server.parts.printer, "print").mockRejectedValueOnce(new Refusal(503, "busy"));
 
   expect(listPaths(await exportOf(admin), "invoices")).toEqual([INVOICE_PATH]);

@@ -88,7 +88,7 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     server.parts.clock.advance(90 * DAY);
     const heir = await server.signIn();
     await restoreTo(heir, bytes).expect(200);
-    await server.parts.worker.runChores();
+    await server.parts.worker.runPeriodicJobs();
     expect(await heir.list("/items?trashed=true")).toMatchObject([{ name: "Old fan" }]);
   });
 
@@ -98,7 +98,7 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     await lockedCheckIn(rental);
     await landlord.create("/inspections", { unitId: unit.id, kind: "check_out" });
     await tenant.create("/problems", { unitId: unit.id, itemId: shared.id, description: "Leak" });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const [original, before] = [await exportOf(landlord), await feedsOf(tenant)];
     const heir = await server.signIn();
     await restoreTo(heir, original.bytes).expect(200);

@@ -15,7 +15,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
   const server = useServer(store);
 
   const subjectsFor = async ({ user }) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return server.parts.mailer.to(user.email).map(({ subject }) => subject);
   };
 
@@ -177,7 +177,7 @@ describe.each(STORES)("handing a home over, on %s", (store) => {
     await seller.owner.delete(copy).expect(204);
     expect(namesOf(await partner.list("/items"))).toEqual(["Furnace", "Washer"]);
     await partner.delete(copy).expect(204);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await server.rows("items", { scope: seller.home.scope })).toEqual([]);
     expect(await server.rows("media", { id: seller.receipt.mediaKey })).toEqual([]);
     expect(String(await download(buyer, `/media/${seller.manual.mediaKey}`))).toMatch(/^%PDF/);

@@ -65,7 +65,7 @@ describe.each(STORES)("copying an item out of a sold home, on %s", (store) => {
 
   test("the buyer's feeds do not change", async () => {
     const { buyer, copyItem } = await sellWithoutFurnace();
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const { feeds } = await buyer.create("/sync");
     await copyItem();
     expect((await buyer.create("/sync")).feeds).toEqual(feeds);
@@ -75,7 +75,7 @@ describe.each(STORES)("copying an item out of a sold home, on %s", (store) => {
     const { owner, home, manual, copyItem } = await sellWithoutFurnace();
     await copyItem();
     await owner.delete(`/properties/${home.id}/copy`).expect(204);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await owner.get(`/media/${manual.mediaKey}`).expect(200);
   });
 

@@ -16,7 +16,7 @@ describe.each(STORES)("a public link on %s", (store) => {
     const job = await firm.jobAt("in_progress");
     const sender = await pickSender(firm);
     const link = await sender.create(`/jobs/${job.id}/signing-link`);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const sign = (fields) =>
       signLink(server, link.url, { contentDigest: job.contentDigest, ...fields });
     return { ...firm, job, sender, link, url: link.url, sign };
@@ -47,7 +47,7 @@ describe.each(STORES)("a public link on %s", (store) => {
     const { url, customer } = await sendLink();
     server.parts.mailer.refusal = null;
     server.parts.clock.advance(10 * MINUTE);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const [mailedUrl] = listMailedUrls(customer.email);
     expect([await readStatus(mailedUrl), await readStatus(url)]).toEqual([200, 200]);
   });
@@ -58,7 +58,7 @@ describe.each(STORES)("a public link on %s", (store) => {
     await admin.delete(`/public-links/${link.id}`).expect(200);
     server.parts.mailer.refusal = null;
     server.parts.clock.advance(10 * MINUTE);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(listMailedUrls(customer.email)).toEqual([]);
     expect(await admin.read(`/mails/${link.mailId}`)).toMatchObject({ status: "cancelled" });
   });
@@ -70,7 +70,7 @@ describe.each(STORES)("a public link on %s", (store) => {
     const email = newEmail();
     await admin.update(`/customers/${customer.id}`, { email });
     await admin.create(`/mails/${link.mailId}/retry`);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect([await readStatus(url), await readStatus(listMailedUrls(email)[0])]).toEqual([404, 200]);
   });
 

@@ -7,7 +7,7 @@ import { STORES, useServer } from "../../../test/support/server.js";
 describe.each(STORES)("correcting an address on %s", (store) => {
   const server = useServer(store);
   const countSentTo = async (address) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return server.parts.mailer.to(address).length;
   };
 
@@ -35,7 +35,7 @@ describe.each(STORES)("correcting an address on %s", (store) => {
       server.parts.mailer.refusal = "451 Greylisted";
       const invitation = await inviteToNewHome(server);
       await correct(invitation, newEmail()).expect(200);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       server.parts.mailer.refusal = null;
       server.parts.clock.advance(DAY);
       expect(await countSentTo(invitation.inviteEmail)).toBe(0);
@@ -81,7 +81,7 @@ describe.each(STORES)("correcting an address on %s", (store) => {
       server.parts.mailer.refusal = "451 Greylisted";
       const { owner, membership } = await inviteToTwoHomes();
       await owner.delete(`/memberships/${membership.id}`);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       server.parts.mailer.refusal = null;
       server.parts.clock.advance(DAY);
       expect(await countSentTo(membership.inviteEmail)).toBe(1);
@@ -93,7 +93,7 @@ describe.each(STORES)("correcting an address on %s", (store) => {
       const { owner, home, item } = await newHousehold(server);
       const offer = { propertyId: home.id, itemIds: [item.id], buyerEmail };
       const { id } = await owner.create("/handovers", offer);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       return { owner, id };
     };
 

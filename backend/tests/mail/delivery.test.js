@@ -14,7 +14,7 @@ describe.each(STORES)("an outgoing mail on %s", (store) => {
   const listSentTo = (address) => server.parts.mailer.to(address);
   const runJobsAfter = (milliseconds) => {
     server.parts.clock.advance(milliseconds);
-    return server.parts.worker.runErrands();
+    return server.parts.worker.runBackgroundJobs();
   };
   /** Resolves once the mail server has answered a new invitation with `refusal`, or taken it. */
   const attemptInvitation = async (refusal = null) => {

@@ -27,7 +27,7 @@ describe.each(STORES)("document text on the %s store", (storeKind) => {
     const purgeItem = async () => {
       await owner.delete(`/items/${item.id}`);
       await owner.create(`/items/${item.id}/purge`);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
     };
     return { owner, item, purgeItem, ...(await addDocument(owner, item, bytes)) };
   };

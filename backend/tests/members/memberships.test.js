@@ -18,7 +18,7 @@ describe.each(STORES)("co-owners on %s", (store) => {
     return { ...household, invitation, path: `/memberships/${id}`, email: invitation.inviteEmail };
   };
   const invitationsTo = async (email) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return server.parts.mailer.to(email).filter(({ subject }) => subject.includes("Alder Street"));
   };
 

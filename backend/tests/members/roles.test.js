@@ -119,7 +119,7 @@ describe("an invitation to several buildings", () => {
 
   test("is one mail that names them all", async () => {
     const { invitee } = await inviteToTwo();
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(server.parts.mailer.to(invitee.user.email)).toMatchObject([
       { subject: expect.stringContaining("Elm House and Oak House") },
     ]);

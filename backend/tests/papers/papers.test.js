@@ -170,7 +170,7 @@ describe("several photos, joined and filed offline,", () => {
   };
 
   const countPdfPages = async ({ id }) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const { mediaKey } = await owner.read(`/documents/${id}`);
     const { body } = await owner.get(`/media/${mediaKey}`).responseType("blob");
     return (await PDFDocument.load(new Uint8Array(body))).getPageCount();
@@ -186,7 +186,7 @@ describe("several photos, joined and filed offline,", () => {
     const { device, document } = await fileTwoPhotos();
     await device.run("deleteDocument", { id: document.id });
     await device.sync();
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await owner.push("restoreRecord", { id: document.id });
     expect(await countPdfPages(document)).toBe(2);
   });

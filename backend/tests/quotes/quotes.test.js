@@ -29,7 +29,7 @@ describe.each(STORES)("quotes on %s", (store) => {
   const sendQuote = async () => {
     const issued = await issueQuote();
     const { url, mailId } = (await issued.post("send")).body;
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const declined = { status: "declined", declineReason: "Too dear" };
     return {
       ...issued,
@@ -104,7 +104,7 @@ describe.each(STORES)("quotes on %s", (store) => {
       expect(await admin.read(`/mails/${mailId}`)).toMatchObject({ failure: "mail_refused" });
       server.parts.mailer.refusal = null;
       await admin.create(`/mails/${mailId}/retry`);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       await openLink(server, findLinkUrl(server.parts.mailer.to(customer.email)[0])).expect(200);
     });
   });
@@ -118,7 +118,7 @@ describe.each(STORES)("quotes on %s", (store) => {
         signerName: "Dana at home",
         signatureKey: expect.any(String),
       });
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       const notices = await admin.list("/notices");
       expect(notices).toMatchObject([{ kind: "quoteAnswered", recordId: quote.id }]);
     });
@@ -189,7 +189,7 @@ describe.each(STORES)("quotes on %s", (store) => {
       const { admin, quote, addTechnician } = await issueQuote();
       const technician = await addTechnician();
       await technician.create(`/quotes/${quote.id}/approve`);
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       const listNotices = (account) => account.list(`/notices?recordId=${quote.id}`);
       expect([await listNotices(admin), await listNotices(technician)]).toMatchObject([[{}], []]);
     });

@@ -3,7 +3,7 @@ import { newHousehold } from "../../../test/support/household.js";
 import { createPushLog, digestsTo, tick } from "../../../test/support/reminders.js";
 import { newRental } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
-import { listenersOf } from "../../background/duties/index.js";
+import { listenersOf } from "../../background/areas/index.js";
 
 describe.each(STORES)("who is told, on %s", (store) => {
   const pushes = createPushLog();
@@ -12,7 +12,7 @@ describe.each(STORES)("who is told, on %s", (store) => {
 
   /** Whether someone who accepts at once is first told of the invitation is down to timing. */
   const newsFor = async (account) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return pushes.to(account).filter((line) => !line.includes("invited you"));
   };
   const plan = async (account, { id: itemId }) => {
@@ -55,7 +55,7 @@ describe.each(STORES)("who is told, on %s", (store) => {
     for (const [index, { user }] of [first, second, first].entries()) {
       server.parts.clock.set(`2027-03-01T13:0${index}Z`);
       await admin.update(`/jobs/${job.id}`, { technicianId: user.id });
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
     }
     return { first, job };
   };
@@ -99,7 +99,7 @@ describe.each(STORES)("who is told, on %s", (store) => {
     const friend = await server.signIn();
     const invitation = { scopeType: "property", scopeId: home.id, role: "owner" };
     await owner.create("/memberships", { ...invitation, inviteEmail: friend.user.email });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     await tick(server, "2027-03-02T09:00Z");
     expect(pushes.to(friend)).toEqual([expect.stringContaining("invited you to Alder Street")]);
     expect(digestsTo(server, friend)).toEqual([]);

@@ -43,7 +43,7 @@ test("both parties are mailed a check-out's PDF, and the tenant can still fetch 
   ];
   expect(expected.filter((words) => !text.includes(words))).toEqual([]);
 
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   for (const { user } of [landlord, tenant]) {
     const mails = server.parts.mailer.to(user.email).filter(({ attachments }) => attachments);
     expect(mails).toMatchObject([{ subject: "Signed check-out for Maple Court · 101" }]);

@@ -96,7 +96,7 @@ describe.each(STORES)("problems, on %s", (store) => {
     const ownership = { scopeType: "property", scopeId: rental.building.id, role: "owner" };
     await rental.landlord.admit(coOwner, ownership);
     const { id } = await report(rental, { description: "<b>Leak</b>\nunder the sink" });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
 
     for (const { user } of [rental.landlord, coOwner]) {
       const mails = server.parts.mailer

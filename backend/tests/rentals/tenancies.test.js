@@ -114,7 +114,7 @@ describe.each(STORES)("tenancies, on %s", (store) => {
     const endTenancy = ({ landlord, tenant }) =>
       landlord.create(`/tenancies/${tenant.membership.tenancyId}/end`);
     const listEndMails = async ({ user }, pattern = /has ended$/) => {
-      await server.parts.worker.runErrands();
+      await server.parts.worker.runBackgroundJobs();
       return server.parts.mailer.to(user.email).filter(({ subject }) => pattern.test(subject));
     };
 

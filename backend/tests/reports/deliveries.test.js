@@ -10,7 +10,7 @@ import { writeRecords } from "../../sync/unitOfWork.js";
 
 describe.each(STORES)("the customer's copy on %s", (store) => {
   const server = usePrintingServer(store);
-  const settle = () => server.parts.worker.runErrands();
+  const settle = () => server.parts.worker.runBackgroundJobs();
 
   /** A firm, and its customer with a home of their own. */
   const meet = async (given) => {
@@ -44,7 +44,7 @@ describe.each(STORES)("the customer's copy on %s", (store) => {
       purgeScope(ledger, business.scope),
     );
     server.parts.clock.advance(3 * 365 * DAY);
-    await server.parts.worker.runChores();
+    await server.parts.worker.runPeriodicJobs();
 
     const { owner, home } = await newHousehold(server, { email: customer.email });
     const [{ id, pdf }] = await owner.list("/deliveries");

@@ -20,7 +20,7 @@ const fileReport = async (otherNames = []) => {
   };
   const takeSteps = async (...names) => {
     for (const name of names) await firm.step(job, name);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
   };
   const duplicateId = (await claim()).placements[firm.item.id];
   return { owner, item, pieceId: firm.item.id, duplicateId, claim, takeSteps };
@@ -139,7 +139,7 @@ describe("a later edition", () => {
     await owner.delete(`/documents/${id}`);
     await takeSteps("reissue");
     server.parts.clock.advance(7 * DAY);
-    await server.parts.worker.runChores();
+    await server.parts.worker.runPeriodicJobs();
     await owner.create(`/trashed-records/${id}/restore`);
 
     const { name, mediaKey } = await owner.read(`/documents/${id}`);

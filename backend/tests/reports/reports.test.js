@@ -102,7 +102,7 @@ describe.each(STORES)("job reports on %s", (store) => {
   const pushTogether = async ({ admin }, job, names) => {
     const toOperation = (name) => ({ id: newId(), name, input: { id: job.id }, editedAt: 0 });
     await admin.create("/sync", { operations: names.map(toOperation) });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
   };
 
   test("a report asked for twice goes once", async () => {
@@ -120,7 +120,7 @@ describe.each(STORES)("job reports on %s", (store) => {
       { id: newId(), editedAt: 0, name: "editCustomer", input: { id: customer.id, email } },
     ];
     await admin.create("/sync", { operations });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
 
     expect(mailTo(customer)).toHaveLength(0);
     expect(mailTo({ email })).toHaveLength(1);

@@ -5,7 +5,7 @@ import { useServer } from "../../../test/support/server.js";
 
 const server = useServer();
 
-const settle = () => server.parts.worker.runErrands();
+const settle = () => server.parts.worker.runBackgroundJobs();
 const listSubjects = (email) => server.parts.mailer.to(email).map(({ subject }) => subject);
 
 const VOID_SUBJECT = "Invoice INV-0001 from Harbor Heating is void";

@@ -28,7 +28,7 @@ const rebuildFeeds = () => scheduleFeedRebuild(knex).then(openStore);
 /** Waits for the invitation's mail, whose status is also written to the feed. */
 const createRental = async () => {
   const rental = await newRental(server);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   return rental;
 };
 

@@ -75,7 +75,7 @@ test("a co-owner deletes and restores another's document offline", async () => {
   await device.run("deleteDocument", { id: receipt.id });
   await device.run("restoreRecord", { id: receipt.id });
   await device.sync();
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   expect(device.unsent()).toEqual([]);
   await owner.get(`/media/${receipt.mediaKey}`).expect(200);
 });
@@ -90,7 +90,7 @@ test.each([
     await trash("/documents");
     server.parts.clock.advance(days * DAY);
     await emptyOldTrash(server.parts);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await owner.list("/trashed-records")).toHaveLength(count);
     expect(await server.rows("media", { id: receipt.mediaKey })).toHaveLength(count);
     await owner.get(`/media/${receipt.mediaKey}`).expect(status);

@@ -15,7 +15,7 @@ const planTuneUp = async () => {
     sender.post("/service-reminders", { customerId: customer.id, until: UNTIL });
   const remind = async (sender) => {
     await post(sender).expect(201);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return readMails().map(findReminderPaths).at(-1);
   };
   return { ...firm, task: await addTask(), addTask, readMails, post, remind };
@@ -96,7 +96,7 @@ describe("a reminder's button", () => {
     const { request } = await remind(technician);
     await admin.delete(`/memberships/${technician.membership.id}`);
     await server.anonymous.post(request);
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     expect(await admin.list("/notices")).toMatchObject([{ kind: "reminderAnswered" }]);
   });
 

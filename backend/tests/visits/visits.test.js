@@ -15,7 +15,7 @@ const bookJob = async (fields) => {
   const firm = await newFirm(server, { admin });
   const booking = { scheduledAt: MONDAY, technicianId: admin.user.id, ...fields };
   const job = await firm.jobAt("requested", booking);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   return { ...firm, job };
 };
 
@@ -25,7 +25,7 @@ const bookTwoVisits = async () => {
   const technician = await firm.addTechnician();
   const visit = { visitId: newId(), scheduledAt: THURSDAY, technicianId: technician.user.id };
   const job = await firm.step(firm.job, "add-visit", visit);
-  await server.parts.worker.runErrands();
+  await server.parts.worker.runBackgroundJobs();
   return { ...firm, job, technician, visit };
 };
 
@@ -92,7 +92,7 @@ describe("the technician of a second visit", () => {
   test("is told of the job, and of a new time", async () => {
     const { job, step, technician, visit } = await bookTwoVisits();
     await step(job, "edit-visit", { ...visit, scheduledAt: "2040-03-09T17:00:00Z" });
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     const notices = await technician.list(`/notices?recordId=${job.id}`);
     expect(notices.map(({ kind }) => kind).sort()).toEqual(["jobAssigned", "visitChanged"]);
   });
@@ -132,7 +132,7 @@ describe("the technician of a second visit", () => {
 
 describe("confirmations", () => {
   const readMails = async ({ email }) => {
-    await server.parts.worker.runErrands();
+    await server.parts.worker.runBackgroundJobs();
     return server.parts.mailer.to(email);
   };
 

@@ -37,6 +37,6 @@ export const entriesFor = (content, piece) => {
     photoKeys: content.photoKeys,
     readings: listRecordedReadings(piece),
   };
-  const chore = ({ id, title }) => ({ ...common, taskId: id, summary: title, photoKeys: [] });
-  return [visit, ...otherTasks.map(chore)];
+  const toTaskEntry = ({ id, title }) => ({ ...common, taskId: id, summary: title, photoKeys: [] });
+  return [visit, ...otherTasks.map(toTaskEntry)];
 };

@@ -35,6 +35,6 @@ export default {
       notifyBuyer: createNoticeListener("handoverOffered", "handoverId", matchBuyer),
     },
   },
-  chores: { remindUsers, sweepNotices },
+  periodicJobs: { remindUsers, sweepNotices },
   mails: { digest: digestComposer },
 };

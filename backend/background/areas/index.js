@@ -14,7 +14,7 @@ import visits from "./visits.js";
 /**
  * An area's `listeners` map each event to named functions, run as
  * `listener(dependencies, payload, { isLastAttempt })` and tried again later if they throw. Its
- * `chores` run as `chore(dependencies)` every minute, in every server process. Its `mails` map each
+ * `periodicJobs` run as `job(dependencies)` every minute, in every server process. Its `mails` map each
  * kind of mail to a composer: see `createMailListener`.
  */
 const AREAS = [
@@ -38,4 +38,4 @@ const deliverMail = createMailListener(gather(({ mails }) => mails));
 export const listenersOf = (event) =>
   event === "mailQueued" ? { deliverMail } : gather(({ listeners }) => listeners?.[event]);
 
-export const CHORES = gather(({ chores }) => chores);
+export const PERIODIC_JOBS = gather(({ periodicJobs }) => periodicJobs);

@@ -6,6 +6,6 @@ import { emptyOldTrash } from "../../services/trash/trash.js";
 
 export default {
   listeners: { filesReleased: { eraseReleasedFiles } },
-  chores: { emptyOldTrash, sweepUploads, sweepCodes, deleteOldMails },
+  periodicJobs: { emptyOldTrash, sweepUploads, sweepCodes, deleteOldMails },
   mails: { invitation: { compose: composeInvitation } },
 };
