@@ -1,7 +1,7 @@
 import { cutOut } from "../ocr/picture.js";
 
 const SAMPLE_HEIGHT = 24;
-const MAX_ASPECT_RATIO = 12;
+const MAX_ASPECT_RATIO = 9;
 /** Horizontal shift per unit of height. Zero is first, so it wins ties. */
 const SLANTS = [0, -0.1, 0.1, -0.2, 0.2, -0.3, 0.3, -0.4, 0.4];
 

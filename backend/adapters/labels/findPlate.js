@@ -3,7 +3,7 @@ import { depthIn, lookCloser } from "./lookCloser.js";
 import { aligned, isLine, uprightAngle } from "../ocr/orientation.js";
 import { wholeOf } from "../ocr/picture.js";
 
-const MOST_ZOOMS = 3;
+const MOST_ZOOMS = 2;
 /** Heights in the detector's view: it merges `small` lines, and misses most `tiny` ones. */
 const LINE_PIXELS = { heading: 28, small: 14, tiny: 11 };
 const FEW_LINES = 6;

@@ -2,7 +2,7 @@ import { cornersOf, offset } from "@tendbook/domain/features/labels/layout.js";
 import { detectText } from "../ocr/detectText.js";
 import { aligned } from "../ocr/orientation.js";
 
-const PIXELS = { least: 150_000, most: 900_000 };
+const PIXELS = { least: 150_000, most: 750_000 };
 const IDEAL_LINE_PIXELS = 20;
 
 /** How far inside `area` a box lies, in its own heights. Near zero, the edge has cut it off. */

@@ -1,4 +1,5 @@
 import { closeness } from "@tendbook/domain/features/labels/layout.js";
+import { endsWithDateCaption } from "@tendbook/domain/features/labels/printedDate.js";
 import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
 import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
 import { estimateSlant } from "./estimateSlant.js";
@@ -9,12 +10,14 @@ import { recogniseText } from "../ocr/recogniseText.js";
 // A dense plate has a hundred lines of ratings and warnings, which would take too long.
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine. The
 // least is spent even once the model and serial are settled, on the brand, type and date.
-const EFFORT = { least: 170, most: 360 };
-const REPEAT_EFFORT = { least: 0, most: 120 };
+const EFFORT = { least: 140, most: 300 };
+const REPEAT_EFFORT = { least: 0, most: 80 };
 const QUICK_STRETCH = 0.8;
 const CONDENSED_STRETCH = 1.5;
 /** In line heights. */
 const USUAL_LETTER_WIDTH = 0.5;
+/** In line heights. Longer lines are skipped once a caption has been found. */
+const SENTENCE_LENGTH = 24;
 const MIN_CONFIDENCE = 0.5;
 const LOW_CONFIDENCE = 0.8;
 const MIN_SLANT = 0.2;
@@ -57,8 +60,11 @@ const readEitherWay = async (picture, box, area) => {
 };
 
 /** The first box by a caption that lacks its value, or else by a value that lacks its caption. */
-const nextToRead = (boxes, { model, serial, captions }) => {
-  const open = captions.filter(({ isAnswered }) => !isAnswered);
+const nextToRead = (boxes, lines, { model, serial, captions }) => {
+  const open = [
+    ...captions.filter(({ isAnswered }) => !isAnswered),
+    ...lines.filter(({ text }) => endsWithDateCaption(text)),
+  ];
   const loose = [...model.slice(0, 3), ...serial.slice(0, 3)].filter(
     (value) => value.box && value.score > LIKELY_SCORE && value.score < SURE_SCORE,
   );
@@ -82,10 +88,11 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
   const { least, most } = known.length > 10 ? REPEAT_EFFORT : EFFORT;
   for (let effort = 0; unread.length && effort < most;) {
     const ranked = rankCandidates({ codes, lines });
-    const urgent = nextToRead(unread, ranked);
+    const urgent = nextToRead(unread, lines, ranked);
     if (!urgent && effort >= least && isSettled(ranked)) break;
     const box = urgent ?? selectNextBox(unread, area, { codes, lines }, ranked);
     unread = unread.filter((other) => other !== box);
+    if (!urgent && ranked.captions.length && lengthOf(box) > SENTENCE_LENGTH) continue;
     const firstReading = await readEitherWay(picture, correctSlant(picture, box), area);
     const line = await retryAsCondensed(picture, firstReading);
     if (line.confidence > MIN_CONFIDENCE) lines.push(line);

@@ -7,7 +7,7 @@ const damaged = (word) => {
   const forms = [...word].map(
     (_, i) => `${loosely(word.slice(0, i))}[A-Z]?${loosely(word.slice(i + 1))}`,
   );
-  return `\\b(?!MODE[MS]?\\b|SERIES)(?:${forms.join("|")})(?=\\b|N[O0]\\b|NUM)`;
+  return `\\b(?!MODE[MS]?\\b|SERIES)(?:${forms.join("|")})(?=\\b(?!-\\d)|N[O0]\\b|NUM)`;
 };
 
 // Text recognition often drops spaces, so a caption may run straight into its value.
@@ -49,7 +49,8 @@ const phrase = (words, translations = words) => {
 
 const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|KIT|MODULE|FILTER|WITH|CONTAINS";
 /** These name the family that a test agency certified, and not the model that was sold. */
-const CERTIFIED_AS = "AGENCY|REGULATORY|COMPLIANCE|CERTIFICATION|BASIC|\\b(?:REG|FCC|DOE)";
+const CERTIFIED_AS =
+  "AGENCY|REGULATORY|COMPLIANCE|CERTIFICATION|BASIC|\\b(?:REG|FCC|DOE[A-Z ]{0,7})";
 const STANDARDS_BODY = [
   "(?:ANSI?|CSA|CGA|DIN|UL|STD|STANDARD|NSF|ASME|AHRI|ASHRAE|NFPA)\\b(?!-)",
   "UL(?=\\d{3,5}\\b)",
@@ -92,7 +93,7 @@ const KINDS = [
   },
   { field: "model", weight: 0.7, pattern: `\\b(?:PRODUCT|CAT(?:ALOG)?|ITEM)[ .-]*${NUMBER}` },
   { field: "model", weight: 0.7, pattern: phrase("\\bSERVICE ?REF|\\bPROD(?:UCT)?\\b") },
-  { field: "model", weight: 0.2, pattern: phrase("TYPE|\\bTYP\\b") },
+  { field: "model", weight: 0.2, isType: true, pattern: phrase("TYPE|\\bTYP\\b") },
   { field: "serial", weight: 0.6, bare: true, pattern: "(?<=^|\\d\\S* +| {2})N(?:[O0R]\\b|°)" },
 ].map((kind) => ({ ...kind, pattern: new RegExp(kind.pattern, "g") }));
 

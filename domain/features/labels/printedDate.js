@@ -71,17 +71,21 @@ const parseDates = (text, formats, today) =>
     return year ? resolveDate(listYears(year), monthNumber, Number(day), today) : [];
   });
 
-const parseCaptionedDates = (text, today) =>
-  parseDates(text.replace(CAPTION_REMAINDER, ""), CAPTIONED_FORMATS, today);
+const listTextsAfterCaptions = (text) =>
+  [...text.matchAll(MANUFACTURE_CAPTION)]
+    .filter(({ 0: caption }) => !/DATE|YEAR/.test(caption) || !OTHER_DATE.test(text))
+    .map(({ index, 0: caption }) =>
+      text.slice(index + caption.length).replace(CAPTION_REMAINDER, ""),
+    );
+
+/** Whether `text` ends with the caption of a manufacture date, whose value is on another line. */
+export const endsWithDateCaption = (text) => listTextsAfterCaptions(capitals(text)).includes("");
 
 const findDatesByCaption = (line, lines, today) => {
-  const captionEnds = [...line.text.matchAll(MANUFACTURE_CAPTION)]
-    .filter(({ 0: caption }) => !/DATE|YEAR/.test(caption) || !OTHER_DATE.test(line.text))
-    .map(({ index, 0: caption }) => index + caption.length);
-  const remainders = captionEnds.map((end) => line.text.slice(end));
-  const inlineDates = remainders.flatMap((text) => parseCaptionedDates(text, today));
-  const endsWithCaption = remainders.some((text) => !text.replace(CAPTION_REMAINDER, ""));
-  if (inlineDates.length || !endsWithCaption) return inlineDates;
+  const inlineDates = listTextsAfterCaptions(line.text).flatMap((text) =>
+    parseDates(text, CAPTIONED_FORMATS, today),
+  );
+  if (inlineDates.length || !endsWithDateCaption(line.text)) return inlineDates;
 
   const measureCloseness = ({ box }) => closeness(line.box, box);
   return (
@@ -98,6 +102,11 @@ const parseFdCode = ({ text }, today) => {
   const candidateYears = [2020, 1920].map((epoch) => epoch + Number(years));
   return years ? resolveDate(candidateYears, Number(month), 1, today) : [];
 };
+
+const startsWithDate = (text) =>
+  STANDALONE_FORMATS.some(
+    (format) => format.test(text) && /^(?: |$)/.test(text.replace(format, "")),
+  );
 
 /** OCR reads a zero as the letter O, and the O of October as a zero. */
 const normalizeText = (text) =>
@@ -120,7 +129,7 @@ export const findPrintedDates = (printedLines, today) => {
   const isBesideOtherCaption = ({ box }) =>
     lines.some((other) => OTHER_DATE.test(other.text) && closeness(other.box, box) > MIN_CLOSENESS);
   return lines
-    .filter(({ text }) => STANDALONE_FORMATS.some((format) => format.exec(text)?.[0] === text))
+    .filter(({ text }) => startsWithDate(text))
     .filter((line) => !isBesideOtherCaption(line))
     .flatMap(({ text }) => parseDates(text, STANDALONE_FORMATS, today));
 };

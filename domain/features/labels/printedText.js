@@ -1,3 +1,4 @@
+import { entryOf } from "../../utils/lists.js";
 import { findCaptions } from "./captions.js";
 import { apart, closeness, isDirectlyAbove, runsOn, slice, slip } from "./layout.js";
 import { plausibility } from "./shapes.js";
@@ -28,11 +29,14 @@ const shareJointCaption = (text, [first, second], [a, b]) => {
   [a.follows, b.follows] = [first, second];
 };
 
+// The reader ranks all lines again after each new one.
+const captionsByLine = new WeakMap();
+
 /** Splits a line into captions and values. A value that directly follows a caption points to it. */
 const parseLine = (line) => {
   const text = capitals(line.text.replace(WORD_TOUCHING_CODE, "  "));
   const boxOf = (start, end) => slice(line.box, start / text.length, end / text.length);
-  const captions = findCaptions(text).map((each) => ({
+  const captions = entryOf(captionsByLine, line, () => findCaptions(text)).map((each) => ({
     ...each,
     box: boxOf(each.start, each.end),
   }));
@@ -113,6 +117,13 @@ const adoptBareCaptions = (captions) => {
   }
 };
 
+/** On a plate that captions its serial but no model, the "type" is the model. */
+const promoteTypeCaptions = (captions) => {
+  const hasCaption = (name) => captions.some(({ field, weight }) => field === name && weight >= 1);
+  if (hasCaption("model") || !hasCaption("serial")) return;
+  for (const caption of captions.filter(({ isType }) => isType)) caption.weight *= 2.5;
+};
+
 /** Adds what was found as a line of its own, such as the `/01` of `SHPM65Z55N /01`. */
 const withSuffix = (value, lines) => {
   const suffix = lines.find(
@@ -142,6 +153,7 @@ export const parseLines = (lines) => {
   const parsed = lines.map(parseLine);
   const values = parsed.flatMap((line) => line.values).map((value) => withSuffix(value, lines));
   const captions = parsed.flatMap((line) => line.captions);
+  promoteTypeCaptions(captions);
   pairColumns(captions, values);
   pairValuesAbove(captions, values);
   adoptBareCaptions(captions);

@@ -64,7 +64,7 @@ const findMentions = (text) => {
     if (!remainder.includes(key) || !(isEmbeddable || words.includes(key))) continue;
     remainder = remainder.replace(key, " ");
     const share = key.length / lineKey.length;
-    const isComponent = COMPONENT_TYPES.includes(type);
+    const isComponent = COMPONENT_TYPES.includes(type) || /\d ?WATTS/i.test(text);
     if (!type || share < (isComponent ? MIN_COMPONENT_SHARE : MIN_SHARE)) continue;
     mentions.push({
       type: selectVariant(type, words),

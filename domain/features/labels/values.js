@@ -1,7 +1,7 @@
 import { squash } from "./spelling.js";
 
 const UNIT =
-  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|PH|[CM]M|°[CF]?";
+  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|R/MIN|L/(?:S|MIN)|CFM|GPM|PH|[CM]M|°[CF]?";
 const AMOUNT = "\\d{1,4}(?:[.,/-]\\d{1,4}){0,3}";
 const RATING = new RegExp(`^(?:AC|DC)?(?:${AMOUNT}(?:${UNIT})[~,/.-]*){1,4}$`);
 const LONE_AMOUNT = new RegExp(`^${AMOUNT}$`);

@@ -12,6 +12,7 @@ test.each([
   "PRESTIGE SOLO 110",
   "VITODENS 100-W",
   "GA 100A",
+  "MDDFR-20DEN7",
   "AB CD123456",
   "EWF1062EOW",
 ])("the model %s is read whole", (model) => {
@@ -50,4 +51,10 @@ test.each([
 ])("captioned values outrank a code with %s", (_, codeText) => {
   const { model, serial } = readRows(["MODEL DLE8400WE", "SERIAL Q13734509"], codeText);
   expect([model[0], serial[0]]).toEqual(["DLE8400WE", "Q13734509"]);
+});
+
+test("the type is the model on a plate that captions no other", () => {
+  expect(readRows(["Type     ZT15", "Serial   API799420", "", "", "KM4410BX"]).model[0]).toBe(
+    "ZT15",
+  );
 });

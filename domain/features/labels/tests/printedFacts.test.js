@@ -29,6 +29,7 @@ test.each([
 test.each([
   "VOLTAGE RANGE 187-253",
   "ICE MAKER 165 W",
+  "HOT WATER HEATER 1200 WATTS",
   "120 V AC ONLY",
   "AIR DRYER",
   "BOILER & PRESSURE VESSEL CODE",
@@ -53,6 +54,7 @@ test.each([
   [["YEAR BUILT        1987"], ["1987-01-01"]],
   [["MFG DATE     VOLTS", "11/2003      240"], ["2003-11-01"]],
   [["E-Nr. SMS46KI01E/03  FD 9707 00312"], ["2017-07-01"]],
+  [["06.2022 15 place settings"], ["2022-06-01"]],
   [["FD 0211"], ["2022-11-01"]],
   [["MADE IN KOREA     2019.03"], ["2019-03-01"]],
 ])("%j was manufactured on %j", (rows, expectedDates) => {

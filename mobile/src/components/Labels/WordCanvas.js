@@ -3,6 +3,9 @@ import { Image, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { Touchable } from "../Common";
 
+/** The share of the height that has no words, since the zoom buttons would cover them. */
+const BOTTOM_MARGIN = 0.22;
+
 /** The area that holds all `words`, turned as the widest of them is. */
 const findTextArea = (words) => {
   const boxes = words.map(({ box }) => box);
@@ -14,7 +17,8 @@ const findTextArea = (words) => {
 export default function WordCanvas({ uri, imageSize, words, size, selectedWords, onToggle }) {
   const { colors } = useLook();
   const area = findTextArea(words);
-  const scale = Math.min(size.width / area.width, size.height / area.height);
+  const bottomMargin = BOTTOM_MARGIN * size.height;
+  const scale = Math.min(size.width / area.width, (size.height - bottomMargin) / area.height);
   const imageBox = { ...imageSize, x: imageSize.width / 2, y: imageSize.height / 2, angle: 0 };
 
   // Translated from the centre, since a right-to-left layout would mirror `left`.
@@ -26,7 +30,7 @@ export default function WordCanvas({ uri, imageSize, words, size, selectedWords,
       height: box.height * scale,
       transform: [
         { translateX: along * scale },
-        { translateY: down * scale },
+        { translateY: down * scale - bottomMargin / 2 },
         { rotate: `${box.angle - area.angle}rad` },
       ],
     };

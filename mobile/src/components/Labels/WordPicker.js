@@ -28,6 +28,13 @@ export default function WordPicker({ onPick, ...photoProps }) {
 
   return (
     <>
+      <View style={styles.frame}>
+        <ZoomView>
+          {(size) => (
+            <WordCanvas {...photoProps} {...{ size, selectedWords }} onToggle={toggleWord} />
+          )}
+        </ZoomView>
+      </View>
       <Chips
         label={t("scan.fieldToFill")}
         options={TEXT_FIELDS.map((field) => ({ value: field, label: t(`item.${field}`) }))}
@@ -37,20 +44,13 @@ export default function WordPicker({ onPick, ...photoProps }) {
       <Text tone={selectedWords.length ? "text" : "muted"} aria-live="polite">
         {selectedWords.length ? `${t(`item.${name}`)}: ${value}` : t(`scan.tapWords.${name}`)}
       </Text>
-      <View style={styles.frame}>
-        <ZoomView>
-          {(size) => (
-            <WordCanvas {...photoProps} {...{ size, selectedWords }} onToggle={toggleWord} />
-          )}
-        </ZoomView>
-      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    height: 300,
+    height: 340,
     borderRadius: RADIUS.control,
     overflow: "hidden",
     backgroundColor: "black",
