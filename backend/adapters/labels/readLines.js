@@ -16,8 +16,8 @@ const QUICK_STRETCH = 0.8;
 const CONDENSED_STRETCH = 1.5;
 /** In line heights. */
 const USUAL_LETTER_WIDTH = 0.5;
-/** In line heights. Longer lines are skipped once a caption has been found. */
-const SENTENCE_LENGTH = 24;
+/** In line heights. Once a caption has been found, longer lines are skipped as sentences. */
+const MAX_LINE_LENGTH = { unsettled: 30, settled: 24 };
 const MIN_CONFIDENCE = 0.5;
 const LOW_CONFIDENCE = 0.8;
 const MIN_SLANT = 0.2;
@@ -74,6 +74,10 @@ const nextToRead = (boxes, lines, { model, serial, captions }) => {
   );
 };
 
+const isSentence = (box, ranked) =>
+  ranked.captions.length > 0 &&
+  lengthOf(box) > (isSettled(ranked) ? MAX_LINE_LENGTH.settled : MAX_LINE_LENGTH.unsettled);
+
 const selectNextBox = (boxes, area, label, ranked) => {
   const captionBoxes = ranked.captions.map(({ box }) => box);
   return isSettled(ranked) && captionBoxes.length
@@ -92,7 +96,7 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
     if (!urgent && effort >= least && isSettled(ranked)) break;
     const box = urgent ?? selectNextBox(unread, area, { codes, lines }, ranked);
     unread = unread.filter((other) => other !== box);
-    if (!urgent && ranked.captions.length && lengthOf(box) > SENTENCE_LENGTH) continue;
+    if (!urgent && isSentence(box, ranked)) continue;
     const firstReading = await readEitherWay(picture, correctSlant(picture, box), area);
     const line = await retryAsCondensed(picture, firstReading);
     if (line.confidence > MIN_CONFIDENCE) lines.push(line);

@@ -15,6 +15,7 @@ const WHITE = 0xffffffff;
 /** About 200 dots an inch on a letter or A4 page. */
 const RENDER_PIXELS = 4_000_000;
 const MIN_SCAN_COVERAGE = 0.25;
+const MIN_OUTLINE_OBJECTS = 50;
 
 const loadDocument = (api, bytes) => {
   const { malloc } = api.pdfium.wasmExports;
@@ -73,11 +74,11 @@ const measureImageArea = ({ api, readFloats }, object) => {
   return (right - left) * (top - bottom);
 };
 
-/** Whether `page` may show its words as an image or, if it has no text, as outlines. */
+/** Whether `page` may show its words as an image or as outlines. */
 export const isScannedPage = (page, { hasText }) => {
   const { api, handle, width, height } = page;
   const objectCount = api.FPDFPage_CountObjects(handle);
-  if (!hasText) return objectCount > 0;
+  if (objectCount >= (hasText ? MIN_OUTLINE_OBJECTS : 1)) return true;
   let imageArea = 0;
   for (let index = 0; index < objectCount; index++) {
     imageArea += measureImageArea(page, api.FPDFPage_GetObject(handle, index));
