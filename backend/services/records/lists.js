@@ -10,7 +10,7 @@ export const readAs = (parts, user, work) =>
   readSnapshot(parts.store, async (db) => work({ db, viewer: await loadViewer(db, user) }));
 
 /** Other people's rows that are shown to the viewer. Their feeds say which those are. */
-const guestRowIds = async ({ db, viewer }, table) => {
+export const guestRowIds = async ({ db, viewer }, table) => {
   const scopes = listPermittedScopes(viewer, "readAll");
   const audience = [viewer.user.scope, ...viewer.audiences.filter((one) => !scopes.includes(one))];
   const where = { audience, table, json: { not: null } };

@@ -1,5 +1,4 @@
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { loadVisible } from "@tendbook/domain/access/permissions.js";
 import { buildSnippet } from "@tendbook/domain/features/search/matches.js";
 import { parseQuery } from "@tendbook/domain/features/search/query.js";
 import {
@@ -14,24 +13,12 @@ import {
   getFieldReader,
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
-import { createRowSet } from "@tendbook/domain/store/rowSet.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
-import { findVisible, readAs } from "../records/lists.js";
 import { streamFileTexts, streamPageIndexes } from "./pageIndexes.js";
+import { loadSearchView } from "./searchView.js";
 
 /** Other requests get a turn after this many rows. */
 const ROWS_PER_STEP = 2000;
-
-/** Returns the user's view of the rows of `queries`, as a device would hold them. */
-const loadView = (parts, user, queries, itemId) =>
-  readAs(parts, user, async (ctx) => {
-    if (itemId) await loadVisible(ctx, "items", itemId);
-    const view = createRowSet();
-    for (const [table, where] of Object.entries(queries)) {
-      for (const row of await findVisible(ctx, table, where)) view.set(table, row.id, row);
-    }
-    return view;
-  });
 
 const createEntries = async (rows, getFields) => {
   const entries = [];
@@ -78,11 +65,10 @@ const buildRecordSnippet = ({ table, row }, query, language) => {
 export const searchAsUser = async (parts, user, { text, itemId }) => {
   const { language } = user;
   const query = parseQuery(text);
-  const queries = buildSearchQueries(itemId);
-  const view = await loadView(parts, user, queries, itemId);
+  const view = await loadSearchView(parts, user, itemId);
 
   const entriesByTable = {};
-  for (const [table, where] of Object.entries(queries)) {
+  for (const [table, where] of Object.entries(buildSearchQueries(itemId))) {
     const rows = selectSearchRows(view, table, where);
     entriesByTable[table] = await createEntries(rows, getFieldReader(table, language));
   }

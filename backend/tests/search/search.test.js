@@ -91,6 +91,19 @@ test("a firm finds its customers, jobs and parts", async () => {
   expect(found).toEqual([["customers"], ["jobs"], ["jobLines"]]);
 });
 
+test("equal matches are listed newest first", async () => {
+  const { owner, item } = await newHousehold(server);
+  for (const year of [2024, 2026, 2025]) {
+    await owner.create("/service-records", {
+      itemId: item.id,
+      date: `${year}-01-01`,
+      summary: `Flushed ${year}`,
+    });
+  }
+  const snippets = (await search(owner, "flush")).map(({ snippet }) => snippet);
+  expect(snippets).toEqual(["Flushed 2026", "Flushed 2025", "Flushed 2024"]);
+});
+
 test("nothing of an item in the trash is found", async () => {
   const { owner, item } = await newHousehold(server);
   await addReadManual(owner, item);

@@ -7,6 +7,9 @@ import { tokenize } from "./tokens.js";
 const SNIPPET_LENGTH = 130;
 const SNIPPET_LEAD_LENGTH = 30;
 
+/** Only names match by their parts, and no record has more of those than this. */
+const MAX_NAMES_LENGTH = 500;
+
 const findWordMatches = (text, { terms }) => {
   const matches = [];
   for (const { key, start, end } of tokenize(text)) {
@@ -20,7 +23,7 @@ const findWordMatches = (text, { terms }) => {
 
 /** Finds `terms` as a scan of names does: anywhere, and across spaces and punctuation. */
 const findPartMatches = (text, terms) => {
-  const characters = text.split("").map(squash);
+  const characters = text.slice(0, MAX_NAMES_LENGTH).split("").map(squash);
   const offsets = characters.flatMap((letters, offset) => [...letters].map(() => offset));
   const squashedText = characters.join("");
   return terms.flatMap((term) => {

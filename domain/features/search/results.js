@@ -1,4 +1,4 @@
-import { sortedBy } from "../../utils/lists.js";
+import { sortedBy, sortPartially } from "../../utils/lists.js";
 import { PAGE_KINDS } from "./pageLayout.js";
 import { insertHit, searchPages } from "./pageSearch.js";
 import { rankEntries, rankParents, searchEntries, SIMILAR } from "./search.js";
@@ -52,16 +52,20 @@ export const listTroubleshootingHits = ({ row, index: { pageKinds } }) =>
 const findPartialMatches = (entries, { requiredTerms }) =>
   requiredTerms.flatMap(({ text }) => searchEntries(entries, text));
 
+/** Ids rise with time. */
+const compareNewestFirst = (a, b) =>
+  (a.date === b.date ? a.id < b.id : (a.date ?? "") < (b.date ?? "")) ? 1 : -1;
+
 const searchTable = (table, entries, query, { parents, isItemSearch }) => {
   const rowsByRank = rankEntries(entries, query, parents);
   if (isItemSearch && table !== "items") rowsByRank[PARTIAL] = findPartialMatches(entries, query);
   const hits = new Map();
   for (const [rank, rows] of rowsByRank.entries()) {
-    for (const row of rows.slice(0, MAX_HITS_PER_TABLE - hits.size)) {
+    for (const row of sortPartially(rows, compareNewestFirst, MAX_HITS_PER_TABLE)) {
       if (!hits.has(row)) hits.set(row, { table, row, rank });
     }
   }
-  return [...hits.values()];
+  return [...hits.values()].slice(0, MAX_HITS_PER_TABLE);
 };
 
 const searchRecords = (entriesByTable, query, isItemSearch) => {

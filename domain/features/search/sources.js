@@ -95,6 +95,7 @@ export const getFieldReader = (table, language) =>
 /** Returns the rows of `table` that a search covers. Those of an item in the trash are left out. */
 export const selectSearchRows = (view, table, where) => {
   const trashedIds = new Set(view.find("items", { deletedAt: { not: null } }).map(({ id }) => id));
-  const rows = view.find(table, where).filter(({ itemId }) => !trashedIds.has(itemId));
+  const allRows = view.find(table, where);
+  const rows = trashedIds.size ? allRows.filter(({ itemId }) => !trashedIds.has(itemId)) : allRows;
   return SOURCES[table].select?.(rows) ?? rows;
 };

@@ -10,7 +10,7 @@ import {
   getFieldReader,
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
-import { useEffect, useMemo, useState } from "react";
+import { useDeferredValue, useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useTextDownload, useTextRevision } from "../../hooks/useDocumentText";
@@ -19,10 +19,10 @@ import { indexInBackground, indexRows } from "../../hooks/useSearch";
 const ROWS_PER_RENDER = 100;
 const INDEXES_PER_RENDER = 20;
 
-const selectSources = (view, itemId, language) =>
+const selectSources = (view, itemId, language, isShown) =>
   Object.entries(buildSearchQueries(itemId)).map(([table, where]) => ({
     table,
-    rows: selectSearchRows(view, table, where),
+    rows: isShown ? selectSearchRows(view, table, where) : [],
     getFields: getFieldReader(table, language),
   }));
 
@@ -39,7 +39,9 @@ const readEntries = (sources) => {
 
 /** A firm's records take seconds to index, so its tables join the search one after another. */
 const useEntries = (itemId, language) => {
-  const sources = useRecords(selectSources, itemId, language);
+  // The search box is drawn first, and the rows are selected afterwards.
+  const isShown = useDeferredValue(true, false);
+  const sources = useRecords(selectSources, itemId, language, isShown);
   const [state, setState] = useState(() => readEntries(sources));
   if (state.sources !== sources) setState(readEntries(sources));
   const { pendingSource } = state;
