@@ -51,7 +51,8 @@ test("a sheet is checked, remapped and imported, and a second time adds nothing"
   await person.tap(/^Import equipment/);
   await person.pickFile("Choose a file", HOUSE);
   await person.choose("Day first · Apr 3, 2022");
-  await expect(person.byRole("button", "Nothing to import")).toBeDisabled();
+  // The column that is not remapped this time would change the notes.
+  await expect(person.byRole("button", "No change is chosen")).toBeDisabled();
   await person.sees("Already here: 2");
 });
 

@@ -1,7 +1,7 @@
 import { isAscii } from "node:buffer";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { ENCODINGS } from "@tendbook/domain/features/imports/limits.js";
-import { groupBy, sortedBy, unique } from "@tendbook/domain/utils/lists.js";
+import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
 import chardet from "chardet";
 import iconv from "iconv-lite";
 
@@ -10,11 +10,12 @@ const NOT_TEXT = /^%PDF|[\x01-\x08]/;
 
 const BLOCK = 16 * 1024;
 const MAX_SAMPLE_WORDS = 3;
+const MAX_WORD_BYTES = 30;
 const MAX_READINGS = 4;
 
 /** What a wrong encoding makes of a word: "WŠrme", "CafŽ", "gro§", "Õîëîä" or "Kьhl". */
 const GARBLED =
-  /\p{L}(?![A-Z])\p{Lu}\p{Ll}|\p{Ll}(?![A-Z])\p{Lu}|\p{L}[§†‡‰‚„¸¯¨ˆ˜¤¦¬¶‹›]|[\p{Cc}\ufffd]|[À-ÿ]{4}|[a-z](?!\p{sc=Latin}|[’–—´·×])[^ -~][a-z]/u;
+  /[A-Z](?![A-Z])\p{Lu}[a-z]|[a-z](?![A-Z])\p{Lu}|\p{L}[§†‡‰‚„¸¯¨ˆ˜¤¦¬¶‹›]|[\p{Cc}\ufffd]|[À-ÿ]{4}|[a-z](?!\p{sc=Latin}|[’–—´·×])[^ -~][a-z]/u;
 
 const isUnicode = (encoding) => /^(UTF-|ASCII)/.test(encoding);
 
@@ -36,7 +37,9 @@ const sampleLines = (buffer) => {
 /** Returns the bytes of a few words with different accents, those that read badly first. */
 const selectSampleWords = (lines, encoding) => {
   const listAccents = (word) => word.replace(/[^\x80-\xff]/g, "");
-  const words = lines.toString("latin1").match(/[\w\x80-\xff]{1,30}/g) ?? [];
+  // The later bytes of a Japanese or Chinese character can be digits, letters or brackets.
+  const allWords = lines.toString("latin1").match(/[\d@-\xff]+/g) ?? [];
+  const words = sortedBy(allWords, ({ length }) => length > MAX_WORD_BYTES);
   const distinct = [...groupBy(words.filter(listAccents), listAccents).values()];
   const readsWell = ([word]) => !GARBLED.test(iconv.decode(Buffer.from(word, "latin1"), encoding));
   const chosen = sortedBy(distinct, readsWell).slice(0, MAX_SAMPLE_WORDS);
@@ -46,19 +49,20 @@ const selectSampleWords = (lines, encoding) => {
 /** Asks which reading of some words is right. The `guess` is the suggestion if it reads well. */
 const createEncodingQuestion = (lines, guess, answer = null) => {
   const words = selectSampleWords(lines, guess);
-  const readings = unique([answer ?? guess, guess, ...ENCODINGS.filter((one) => !isUnicode(one))])
-    .map((encoding) => [encoding, { value: iconv.decode(words, encoding) }])
-    .filter(([encoding, { value }]) => encoding === answer || !GARBLED.test(value));
-  const distinct = [...groupBy(readings, ([, { value }]) => value).values()].map(([one]) => one);
-  const getPosition = ([encoding]) => (encoding === guess ? -1 : ENCODINGS.indexOf(encoding));
-  const example = iconv.decode(words, guess);
-  const offered = distinct.length ? distinct.slice(0, MAX_READINGS) : [[guess, { value: example }]];
+  const decode = (encoding) => iconv.decode(words, encoding);
+  const isGarbled = (encoding) => GARBLED.test(decode(encoding));
+  const others = ENCODINGS.filter((encoding) => !isUnicode(encoding) && !isGarbled(encoding));
+  const candidates = [...groupBy([guess, ...others], decode).values()].slice(0, MAX_READINGS);
+  // Encodings that read the words alike are one choice, which the answer stands for.
+  const offered = [...candidates.map(([encoding]) => encoding), answer ?? guess];
+  const encodingsByText = new Map(offered.map((encoding) => [decode(encoding), encoding]));
+  const encodings = sortedBy([...encodingsByText.values()], isGarbled);
   return {
     key: "encoding",
     column: null,
-    example,
-    readings: Object.fromEntries(sortedBy(offered, getPosition)),
-    suggestion: GARBLED.test(example) ? undefined : guess,
+    example: decode(guess),
+    readings: Object.fromEntries(encodings.map((one) => [one, { value: decode(one) }])),
+    suggestion: isGarbled(guess) ? undefined : guess,
     answer,
   };
 };

@@ -72,6 +72,14 @@ test.each([
   expect(Object.values(question.readings)).toContainEqual({ value: "Kühlschrank" });
 });
 
+test.each([
+  ["windows-1251", "Стиральная машина на кухне мощностью 2 кВт"],
+  ["Shift_JIS", "リビングのエアコンとソーラーパネルの表示ユニット"],
+])("well-formed text in %s is suggested as it is", async (encoding, name) => {
+  const { items, questions } = await read(iconv.encode(`Name\n${`${name}\n`.repeat(3)}`, encoding));
+  expect([items[0].name, questions[0].suggestion]).toEqual([name, encoding]);
+});
+
 test("the encoding is named, and can be changed", async () => {
   const oldMac = iconv.encode(CLEAN, "macintosh");
   expect(await read(oldMac, { encoding: "macintosh" })).toMatchObject({

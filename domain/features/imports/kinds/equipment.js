@@ -158,7 +158,7 @@ export const equipment = {
   neutralConcepts: ["item", "record", "name"],
   nameFields: ["name"],
   fallbackTitles: `description, type, item !json, unit :text, name|description * :text, item type (main) *,
-    category, * :equipment, item id|number :code ?, * :text`,
+    category, * :equipment, item id|number :code|text ?, * :text`,
   namingFields: ["brand", "brandModel", "model"],
   hasRoomHeadings: true,
   readers: {
