@@ -1,6 +1,6 @@
+import { withFairQueue } from "./fairQueue.js";
 import { findChromium } from "./findChromium.js";
 import { loadFontCss } from "./printFonts.js";
-import { queued } from "./queued.js";
 
 const QUEUE = { concurrency: 2, maxQueue: 16 };
 const TIMEOUT_MS = 60_000;
@@ -109,5 +109,5 @@ export const createPrinter = ({ chromiumPath }) => {
     await running?.then(({ browser }) => browser.close(), forget);
   };
 
-  return { print: queued(print, QUEUE), close };
+  return { print: withFairQueue(print, QUEUE), close };
 };

@@ -1,10 +1,13 @@
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { convertScan } from "./convertScan.js";
+import { createFairQueue } from "./fairQueue.js";
 import { openImage, readCheckedMetadata, toBrowserImage } from "./images.js";
 import { createWorkerPool } from "./workerPool.js";
 
 const THUMBNAIL_PIXELS = 480;
+/** sharp works in libuv's four threads, which every file access needs too. */
+const QUEUE = { concurrency: 2 };
 
 /** Metadata can say where a picture was taken. One without any keeps its exact bytes. */
 const withoutMetadata = (bytes, { exif, xmp, iptc, comments, format }) => {
@@ -27,6 +30,7 @@ const rethrowAsDamaged = (error) => {
 
 export const createPictures = () => {
   const heicDecoder = createWorkerPool(new URL("heicWorker.js", import.meta.url), { maxQueue: 16 });
+  const enqueue = createFairQueue(QUEUE);
 
   const convert = async (original, mime) => {
     const metadata = await readCheckedMetadata(openImage(original));
@@ -37,26 +41,30 @@ export const createPictures = () => {
     return { bytes: await withoutMetadata(original, metadata), mime };
   };
 
+  const prepare = async (bytes, mime) => {
+    const file = await convert(bytes, mime);
+    return file.mime === PDF ? file : { ...file, thumbnail: await thumbnailOf(file.bytes) };
+  };
+
+  const prepareForReading = async (bytes, mime) => {
+    if (["image/heif", "image/tiff"].includes(mime)) return convert(bytes, mime);
+    await readCheckedMetadata(openImage(bytes));
+    return { bytes, mime };
+  };
+
+  const withQueue =
+    (work) =>
+    (bytes, mime, { accountId } = {}) =>
+      enqueue(() => work(bytes, mime), { accountId }).catch(rethrowAsDamaged);
+
   return {
     /**
      * An upright `{ bytes, mime, thumbnail }` that any browser shows and that holds no location. A
      * TIFF of several pages becomes a PDF, which has no thumbnail.
      */
-    prepare: async (bytes, mime) => {
-      try {
-        const file = await convert(bytes, mime);
-        return file.mime === PDF ? file : { ...file, thumbnail: await thumbnailOf(file.bytes) };
-      } catch (error) {
-        return rethrowAsDamaged(error);
-      }
-    },
+    prepare: withQueue(prepare),
     /** A `{ bytes, mime }` that sharp can decode, for a photo that is read and not kept. */
-    prepareForReading: async (bytes, mime) => {
-      const needsConversion = ["image/heif", "image/tiff"].includes(mime);
-      if (needsConversion) return convert(bytes, mime).catch(rethrowAsDamaged);
-      await readCheckedMetadata(openImage(bytes)).catch(rethrowAsDamaged);
-      return { bytes, mime };
-    },
+    prepareForReading: withQueue(prepareForReading),
     close: heicDecoder.close,
   };
 };

@@ -1,13 +1,13 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { Piscina } from "piscina";
-import { queued } from "./queued.js";
+import { withFairQueue } from "./fairQueue.js";
 
 const IDLE_MS = 5 * 60_000;
 
 /**
  * Runs the default export of the module at `fileUrl` off the event loop, one input at a time,
- * with at most `maxQueue` waiting. The thread starts on first use, and ends when idle to give
- * its model's memory back. A Buffer arrives there as a Uint8Array.
+ * as `run(input, { accountId })` behind a fair queue. The thread starts on first use, and ends when
+ * idle to give its model's memory back. A Buffer arrives there as a Uint8Array.
  */
 export const createWorkerPool = (fileUrl, { maxQueue }) => {
   const pool = new Piscina({
@@ -24,5 +24,5 @@ export const createWorkerPool = (fileUrl, { maxQueue }) => {
   };
 
   // Piscina's own queue would leave its work waiting if the only thread died.
-  return { run: queued(run, { concurrency: 1, maxQueue }), close: () => pool.destroy() };
+  return { run: withFairQueue(run, { concurrency: 1, maxQueue }), close: () => pool.destroy() };
 };

@@ -3,7 +3,7 @@ import { once } from "node:events";
 import os from "node:os";
 import { fileURLToPath } from "node:url";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { queued } from "./queued.js";
+import { withFairQueue } from "./fairQueue.js";
 
 const ENTRY_PATH = fileURLToPath(new URL("workerProcessEntry.js", import.meta.url));
 const IDLE_MS = 5 * 60_000;
@@ -73,5 +73,5 @@ export const createWorkerProcess = (fileUrl, { maxQueue, timeoutMs, priority }) 
     }
   };
 
-  return { run: queued(run, { concurrency: 1, maxQueue }), close: killChild };
+  return { run: withFairQueue(run, { concurrency: 1, maxQueue }), close: killChild };
 };

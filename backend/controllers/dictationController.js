@@ -1,5 +1,5 @@
 export const getAvailability = (req, res) =>
   res.json({ available: req.parts.transcriber.isAvailable });
 
-export const transcribe = async (req, res) =>
-  res.json({ text: await req.parts.transcriber.transcribe(req.file.buffer) });
+export const transcribe = async ({ parts: { transcriber, accountId }, file }, res) =>
+  res.json({ text: await transcriber.transcribe(file.buffer, { accountId }) });

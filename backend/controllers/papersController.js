@@ -9,6 +9,8 @@ export const sendReceiptReading = async ({ parts, viewer, body, file }, res) => 
   const options = parse(receiptOptions, body);
   const bytes = file.buffer;
   const mime = checkFile({ head: bytes, sizeBytes: file.size });
-  const upright = mime === PDF ? { bytes, mime } : await parts.pictures.prepare(bytes, mime);
+  const { pictures, accountId } = parts;
+  const upright =
+    mime === PDF ? { bytes, mime } : await pictures.prepare(bytes, mime, { accountId });
   res.json(await readReceiptFile(parts, viewer.user, upright, options));
 };

@@ -1,5 +1,6 @@
 import { LANGUAGES } from "@tendbook/domain/features/accounts/signIn.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
+import { printPdf } from "../services/media/printPdf.js";
 
 /** The language that a request asks for with `?language=`, or else the user's own. */
 export const languageOf = ({ query, viewer }) =>
@@ -7,8 +8,10 @@ export const languageOf = ({ query, viewer }) =>
 
 /** Prints a page, adds `appendedPdfs`, and replies with it as a download. `name` ends in ".pdf". */
 export const sendPdf = async (req, res, { html, name, appendedPdfs = [] }) => {
-  const { printer, pdfMerger } = req.parts;
-  const printed = await printer.print(String(html));
-  const bytes = appendedPdfs.length ? await pdfMerger.append(printed, appendedPdfs) : printed;
+  const { pdfMerger, accountId } = req.parts;
+  const printed = await printPdf(req.parts, String(html));
+  const bytes = appendedPdfs.length
+    ? await pdfMerger.append(printed, appendedPdfs, { accountId })
+    : printed;
   res.attachment(name).type(PDF).send(bytes);
 };

@@ -6,7 +6,7 @@ import {
   MAX_DICTATION_BYTES,
   MAX_DICTATION_MB,
 } from "@tendbook/domain/features/dictation/limits.js";
-import { queued } from "../queued.js";
+import { withFairQueue } from "../fairQueue.js";
 import { createWorkerPool } from "../workerPool.js";
 import { createCommandRecognizer } from "./commandRecognizer.js";
 import { findPocketSphinx } from "./pocketSphinx.js";
@@ -55,14 +55,14 @@ export const createTranscriber = ({
       clearTimeout(timer),
     );
   };
-  const enqueue = queued(runTranscription, { concurrency: 1, maxQueue: MAX_QUEUE });
+  const enqueue = withFairQueue(runTranscription, { concurrency: 1, maxQueue: MAX_QUEUE });
 
-  const transcribe = async (bytes) => {
+  const transcribe = async (bytes, { accountId } = {}) => {
     if (!recognizer) throw new Refusal(501, "transcription_unavailable");
     if (bytes.length > MAX_DICTATION_BYTES) {
       throw invalid(`recording_too_large:${MAX_DICTATION_MB}`);
     }
-    return enqueue({ bytes, queuedAt: performance.now() });
+    return enqueue({ bytes, queuedAt: performance.now() }, { accountId });
   };
 
   const close = () => {

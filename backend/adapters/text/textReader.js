@@ -18,15 +18,16 @@ export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) 
     priority: os.constants.priority.PRIORITY_BELOW_NORMAL,
   });
 
-  const readPages = async (worker, bytes, mime, maxPages) => {
-    const text = await worker.run({ operation: "readPages", bytes, mime, maxPages });
+  const readPages = async (worker, bytes, mime, { maxPages, accountId }) => {
+    const text = await worker.run({ operation: "readPages", bytes, mime, maxPages }, { accountId });
     const isTruncated = text.pages.length < text.pageCount;
     return { ...text, problem: text.problem ?? (isTruncated ? "page_limit" : null) };
   };
 
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
-    readLabel: (bytes, today) => interactive.run({ operation: "readLabel", bytes, today }),
+    readLabel: (bytes, today, { accountId } = {}) =>
+      interactive.run({ operation: "readLabel", bytes, today }, { accountId }),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is
@@ -34,10 +35,10 @@ export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) 
      * `problem` is null, "encrypted", "damaged" or "page_limit". With `isBackground`, a crash or
      * a timeout rejects, so that the caller can retry.
      */
-    readPages: async (bytes, mime, { maxPages = MAX_TEXT_PAGES, isBackground } = {}) => {
-      if (isBackground) return readPages(background, bytes, mime, maxPages);
+    readPages: async (bytes, mime, { maxPages = MAX_TEXT_PAGES, isBackground, accountId } = {}) => {
+      if (isBackground) return readPages(background, bytes, mime, { maxPages, accountId });
       try {
-        return await readPages(interactive, bytes, mime, maxPages);
+        return await readPages(interactive, bytes, mime, { maxPages, accountId });
       } catch (error) {
         if (!(error instanceof WorkerExitError)) throw error;
         return { pages: [], pageCount: null, problem: "damaged" };

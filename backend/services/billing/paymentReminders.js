@@ -2,6 +2,7 @@ import { hasBalanceDue } from "@tendbook/domain/features/billing/balance.js";
 import { loadInvoiceSheet } from "@tendbook/domain/features/reports/reportSheet.js";
 import { readSnapshot } from "../../database/reader.js";
 import { renderPaymentReminder } from "../../views/paymentReminderMail.js";
+import { printPdf } from "../media/printPdf.js";
 import { markInvoiceMailed } from "../reports/reportSending.js";
 import { typeset } from "../reports/reportSheets.js";
 
@@ -13,7 +14,7 @@ const composeReminder = async (dependencies, { jobId, params, language }) => {
   });
   if (!sheet?.customer.email) return null;
   const { html, name } = await typeset(dependencies, sheet, { language });
-  const bytes = await dependencies.printer.print(html);
+  const bytes = await printPdf(dependencies, html);
   const message = renderPaymentReminder({ sheet, pdf: { name }, bytes, language });
   return { to: sheet.customer.email, message };
 };

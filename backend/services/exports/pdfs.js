@@ -1,12 +1,11 @@
 import { Readable } from "node:stream";
-import { setTimeout as sleep } from "node:timers/promises";
 import { loadVisible } from "@tendbook/domain/access/permissions.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
+import { retryWhileBusy } from "../../adapters/fairQueue.js";
+import { printPdf } from "../media/printPdf.js";
 import { readAs } from "../records/lists.js";
 import { inspectionToPrint } from "../rentals/inspections.js";
 import { readInvoiceSheet, typeset } from "../reports/reportSheets.js";
-
-const BUSY_DELAY_MS = 1000;
 
 /** The records that an export also holds as PDFs, by table. */
 const PRINTED_TABLES = {
@@ -35,24 +34,16 @@ export const listPdfs = ({ table, rows }) => {
     .map((row) => ({ table, id: row.id, segments: [table, ...getPath(row)] }));
 };
 
-/** An export has one page in the printer's queue at a time, and waits while others fill it. */
-const printWhenFree = (printer, html) =>
-  printer.print(html).catch(async (error) => {
-    if (error.code !== "busy") throw error;
-    await sleep(BUSY_DELAY_MS);
-    return printWhenFree(printer, html);
-  });
-
-const printPdf = async (dependencies, user, { table, id }) => {
+const printRecord = async (dependencies, user, { table, id }) => {
   const { html } = await PRINTED_TABLES[table].render(dependencies, user, id);
-  return printWhenFree(dependencies.printer, html);
+  return retryWhileBusy(() => printPdf(dependencies, html));
 };
 
 /** Prints `pdfs` into the ZIP. Returns the paths of any that failed, which must not cost the rest. */
 export const addPdfs = async (dependencies, user, { add, pdfs }) => {
   const missingPaths = [];
   for (const pdf of pdfs) {
-    const bytes = await printPdf(dependencies, user, pdf).catch((error) => {
+    const bytes = await printRecord(dependencies, user, pdf).catch((error) => {
       dependencies.logger.error({ err: error }, "printing a PDF for an export failed");
     });
     if (bytes) await add(Readable.from([bytes]), { name: pdf.path, store: true });

@@ -30,7 +30,7 @@ const study = async (parts, user, file, choices) => {
   const place = await inPlace((ctx) => describePlace(ctx, kind, placeId));
   const today = dateIn(now, user.timeZone);
   const options = { ...choices, ...place, placeId, today, language: user.language };
-  const read = await parts.sheetReader.read({ file, options });
+  const read = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
   return { ...read, steps: await inPlace((ctx) => planImport(ctx, kind, options, read.entries)) };
 };
 

@@ -51,7 +51,8 @@ const register = async ({ store, media }, file) => {
 
 const storeNew = async (parts, user, { id, name, bytes }) => {
   const mime = checkFile({ head: bytes, sizeBytes: bytes.length });
-  const kept = mime === PDF ? { bytes, mime } : await parts.pictures.prepare(bytes, mime);
+  const { pictures, accountId } = parts;
+  const kept = mime === PDF ? { bytes, mime } : await pictures.prepare(bytes, mime, { accountId });
   const file = {
     id,
     createdAt: parts.clock.now(),

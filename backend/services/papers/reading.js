@@ -11,8 +11,12 @@ export const MAX_READ_PAGES = 6;
 const loadRules = () => import("@tendbook/domain/features/papers/reading/readPaper.js");
 
 /** Resolves to the reply of `POST /receipts/read`, for a PDF or an upright image. */
-export const readReceiptFile = async ({ textReader, clock }, user, { bytes, mime }, options) => {
-  const { pages, problem } = await textReader.readPages(bytes, mime, { maxPages: MAX_READ_PAGES });
+export const readReceiptFile = async (dependencies, user, { bytes, mime }, options) => {
+  const { textReader, clock, accountId } = dependencies;
+  const { pages, problem } = await textReader.readPages(bytes, mime, {
+    maxPages: MAX_READ_PAGES,
+    accountId,
+  });
   if (!pages.length)
     throw invalid(problem === "encrypted" ? "receipt_encrypted" : "receipt_damaged");
   const { readReceipt } = await loadRules();

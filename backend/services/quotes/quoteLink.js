@@ -12,6 +12,7 @@ import { renderQuoteMail } from "../../views/quoteMail.js";
 import { renderQuotePage, renderQuoteResult } from "../../views/quotePage.js";
 import { defineLink } from "../links/defineLink.js";
 import { createLinkComposer } from "../links/linkMails.js";
+import { printPdf } from "../media/printPdf.js";
 import { typesetQuote } from "./quotePdf.js";
 
 const loadQuote = async ({ db, link, today }) => {
@@ -51,7 +52,7 @@ export const quoteLink = defineLink({
 
 const buildQuoteMail = async (dependencies, { quote }, { url, language }) => {
   const { html, name } = await typesetQuote(dependencies, quote, language);
-  const pdf = { name, bytes: await dependencies.printer.print(html) };
+  const pdf = { name, bytes: await printPdf(dependencies, html) };
   return renderQuoteMail(quote, { pdf, url, language });
 };
 

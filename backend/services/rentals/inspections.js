@@ -4,6 +4,7 @@ import { inspectionPage } from "@tendbook/domain/features/rentals/templates/insp
 import { listFiles } from "@tendbook/domain/schema/files.js";
 import { readSnapshot } from "../../database/reader.js";
 import { inspectionMail } from "../../views/inspectionMail.js";
+import { printPdf } from "../media/printPdf.js";
 import { inlinePictures } from "../media/printing.js";
 
 /** Many mail servers refuse more than 20 MB, and encoding adds a third. */
@@ -20,11 +21,11 @@ export const inspectionToPrint = async (dependencies, inspection, language) => {
 
 /** Composes one party's copy of a locked inspection. */
 export const composeInspection = async (dependencies, { inspectionId, language }) => {
-  const { store, printer, publicUrl } = dependencies;
+  const { store, publicUrl } = dependencies;
   const inspection = await readSnapshot(store, (db) => db.get("inspections", inspectionId));
   if (!inspection) return null;
   const { html, name } = await inspectionToPrint(dependencies, inspection, language);
-  const content = await printer.print(html);
+  const content = await printPdf(dependencies, html);
   const attached = content.length <= MAX_ATTACHED_BYTES;
   const url = `${publicUrl}/app/inspections/${inspectionId}`;
   const attachments = attached ? [{ filename: name, content, contentType: PDF }] : [];

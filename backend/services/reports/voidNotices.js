@@ -1,6 +1,7 @@
 import { loadInvoiceSheet } from "@tendbook/domain/features/reports/reportSheet.js";
 import { readSnapshot } from "../../database/reader.js";
 import { renderVoidNotice } from "../../views/reportMail.js";
+import { printPdf } from "../media/printPdf.js";
 import { typeset } from "./reportSheets.js";
 
 /** Tells the customer, at their current address, not to pay an invoice that they were mailed. */
@@ -11,7 +12,7 @@ export const composeVoidNotice = async (dependencies, { jobId, params, language 
   });
   if (!sheet.customer.email) return null;
   const { html, name } = await typeset(dependencies, sheet, { language });
-  const bytes = await dependencies.printer.print(html);
+  const bytes = await printPdf(dependencies, html);
   const message = renderVoidNotice({ sheet, pdf: { name }, bytes, language });
   return { to: sheet.customer.email, message };
 };

@@ -2,6 +2,7 @@ import { getLinkShare } from "@tendbook/domain/features/sharing/recipients.js";
 import { selectFields } from "@tendbook/domain/schema/selectRecords.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { renderStickerPage } from "../../views/stickerPage.js";
+import { printPdf } from "../media/printPdf.js";
 import { readAs } from "../records/lists.js";
 import { buildLink, insertLink, writeAs } from "./shareLinks.js";
 
@@ -30,7 +31,7 @@ export const printStickers = async (dependencies, viewer, input) => {
     await ctx.db.prefetch("items", itemIds);
     return previewStickers({ ...ctx, now: dependencies.clock.now() }, stickers, input);
   });
-  const pdf = await dependencies.printer.print(renderStickerPage({ stickers: previews, language }));
+  const pdf = await printPdf(dependencies, renderStickerPage({ stickers: previews, language }));
   await writeAs(dependencies, viewer, async (ctx) => {
     await ctx.prefetch("items", itemIds);
     for (const { link } of stickers) await insertLink(ctx, link, disclosures);

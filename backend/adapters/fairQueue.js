@@ -1,0 +1,65 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
+
+const BUSY_DELAY_MS = 1000;
+
+/**
+ * Returns `enqueue(task, { accountId })`, which resolves to the result of `task()`. At most
+ * `concurrency` tasks run at once, and accounts take turns, round-robin. `maxQueue` limits each
+ * account's waiting tasks, so that only the account that overflows is refused as `busy`.
+ */
+export const createFairQueue = ({ concurrency, maxQueue = Infinity }) => {
+  // In the order of their turns.
+  const accounts = new Map();
+  let runningCount = 0;
+
+  const moveToBack = (accountId, account) => {
+    accounts.delete(accountId);
+    if (account.taskCount) accounts.set(accountId, account);
+  };
+
+  const startNextTask = () => {
+    if (runningCount >= concurrency) return;
+    for (const [accountId, account] of accounts) {
+      const start = account.waiting.shift();
+      if (!start) continue;
+      runningCount += 1;
+      moveToBack(accountId, account);
+      return start();
+    }
+  };
+
+  return async (task, { accountId } = {}) => {
+    const account = entryOf(accounts, accountId, () => ({ waiting: [], taskCount: 0 }));
+    if (account.taskCount >= concurrency + maxQueue) throw new Refusal(503, "busy");
+    account.taskCount += 1;
+    await new Promise((resolve) => {
+      account.waiting.push(resolve);
+      startNextTask();
+    });
+    try {
+      return await task();
+    } finally {
+      runningCount -= 1;
+      account.taskCount -= 1;
+      // An account that arrived during this task goes ahead of this account's next one.
+      moveToBack(accountId, account);
+      startNextTask();
+    }
+  };
+};
+
+/** Returns `work(input)` behind a fair queue of its own, as `(input, { accountId })`. */
+export const withFairQueue = (work, limits) => {
+  const enqueue = createFairQueue(limits);
+  return (input, options) => enqueue(() => work(input), options);
+};
+
+/** Repeats `task` until it is not refused as `busy`. For work that no client would send again. */
+export const retryWhileBusy = (task) =>
+  task().catch(async (error) => {
+    if (error.code !== "busy") throw error;
+    await sleep(BUSY_DELAY_MS);
+    return retryWhileBusy(task);
+  });
