@@ -17,9 +17,10 @@ export default function AgeEstimate({ item }) {
   const undated = !item.installDate && !item.purchaseDate && !item.manufactureDate;
   if (!usePermission("edit", item) || !undated || !dates.length) return null;
 
+  const precision = { ...item.precision, manufactureDate: "month" };
   const actions = dates.map((manufactureDate) => ({
     label: t("scan.useDate", { date: new Date(manufactureDate).toLocaleDateString(locale, MONTH) }),
-    onPress: () => client.run("editItem", { id: item.id, manufactureDate }),
+    onPress: () => client.run("editItem", { id: item.id, manufactureDate, precision }),
   }));
   return (
     <Notice
