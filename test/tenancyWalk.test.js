@@ -1,5 +1,7 @@
 import fc from "fast-check";
-import { everythingSyncedTo } from "./support/rental.js";
+import { newEmail } from "./support/account.js";
+import { signLink } from "./support/publicLinks.js";
+import { everythingSyncedTo, uploadPhoto } from "./support/rental.js";
 import { useServer } from "./support/server.js";
 import {
   createVacantUnit,
@@ -18,6 +20,21 @@ const isOngoing = ({ tenancyId, isEnded, check_out }) =>
   tenancyId && !isEnded && !check_out?.lockedAt;
 const canJoin = (tenant) => !tenant.tenancyId || isOngoing(tenant);
 const listOwnInspections = ({ check_in, check_out }) => [check_in, check_out].filter(Boolean);
+
+const findDraft = (tenant) => listOwnInspections(tenant).find(({ lockedAt }) => !lockedAt);
+
+/** Defines the action in which the landlord signs a tenant's draft alone, and `finish` locks it. */
+const defineAbsenceAction = (finish) => ({
+  isPossible: findDraft,
+  run: async ({ landlord, server }, tenant) => {
+    const { id, kind } = findDraft(tenant);
+    const path = `/inspections/${id}`;
+    await landlord.update(path, { landlordSig: await uploadPhoto(landlord) });
+    await finish({ landlord, server, path });
+    tenant[kind] = await landlord.read(path);
+    expect(tenant[kind].lockedAt).not.toBeNull();
+  },
+});
 
 const startInspection =
   (kind) =>
@@ -52,10 +69,24 @@ const ACTIONS = {
     run: startInspection("check_out"),
   },
   sign: {
-    isPossible: (tenant) => listOwnInspections(tenant).some(({ lockedAt }) => !lockedAt),
+    isPossible: findDraft,
     run: async (rental, tenant) => {
-      const draft = listOwnInspections(tenant).find(({ lockedAt }) => !lockedAt);
+      const draft = findDraft(tenant);
       tenant[draft.kind] = await rental.signInspection(draft);
+    },
+  },
+  signByLink: defineAbsenceAction(async ({ landlord, server, path }) => {
+    const { url, params } = await landlord.create(`${path}/signing-link`, { email: newEmail() });
+    await signLink(server, url, { contentDigest: params.contentDigest });
+  }),
+  closeUnsigned: defineAbsenceAction(({ landlord, path }) => landlord.create(`${path}/close`)),
+  addPhoto: {
+    isPossible: (tenant) => ACTIONS.leave.isPossible(tenant) && findDraft(tenant),
+    run: async (rental, tenant) => {
+      const mediaKey = await uploadPhoto(tenant);
+      const path = `/inspections/${findDraft(tenant).id}/add-tenant-photo`;
+      await tenant.create(path, { room: "Hall", mediaKey });
+      tenant.photoKeys.push(mediaKey);
     },
   },
   end: {
@@ -102,8 +133,7 @@ const takeStep = async (rental, tenants, { tenantIndex, actionIndex, ...options 
 const listOthersIds = (tenant, tenants) =>
   tenants
     .filter((other) => other !== tenant)
-    .flatMap(listOwnInspections)
-    .map(({ id }) => id);
+    .flatMap((other) => [...listOwnInspections(other).map(({ id }) => id), ...other.photoKeys]);
 
 const expectNoneOfOthersInFeed = async (tenant, tenants) => {
   const feed = await everythingSyncedTo(tenant);
@@ -135,10 +165,10 @@ describe.each([
   const server = useServer(store, { printer: HTML_PRINTER });
 
   const walk = async (steps) => {
-    const rental = await createVacantUnit(server);
+    const rental = { ...(await createVacantUnit(server)), server };
     const tenants = [];
     for (let index = 0; index < TENANT_COUNT; index++) {
-      tenants.push({ ...(await server.signIn()), name: `Tenant ${index}` });
+      tenants.push({ ...(await server.signIn()), name: `Tenant ${index}`, photoKeys: [] });
     }
     for (const options of steps) {
       await takeStep(rental, tenants, options);

@@ -1,9 +1,12 @@
 import express from "express";
+import { sendLinkCommand } from "../controllers/linkUrlsController.js";
 import { command } from "../controllers/recordsController.js";
-import { sendInspection } from "../controllers/rentalsController.js";
+import { listEquipmentByDefault, sendInspection } from "../controllers/rentalsController.js";
 import { resource } from "./resource.js";
 
 const router = express.Router();
+
+router.post("/inspections", listEquipmentByDefault);
 
 router.use(
   resource("/units", "units", { add: "addUnit", edit: "editUnit", remove: "deleteUnit" }),
@@ -28,6 +31,16 @@ router.post("/inspections/:id/remove-room", command("removeRoom"));
 router.post("/inspections/:id/add-photo", command("addRoomPhoto"));
 router.post("/inspections/:id/remove-photo", command("removeRoomPhoto"));
 router.post("/inspections/:id/sign", command("signInspection"));
+router.post("/inspections/:id/add-tenant-photo", command("addTenantPhoto"));
+router.post("/inspections/:id/remove-tenant-photo", command("removeTenantPhoto"));
+router.post("/inspections/:id/update-equipment", command("updateInspectionEquipment"));
+router.post("/inspections/:id/signing-link", sendLinkCommand("sendInspectionLink", "inspectionId"));
+router.post("/inspections/:id/close", command("closeInspection"));
 router.get("/inspections/:id/pdf", sendInspection);
+
+router.post("/inspections/by-renter", command("startRenterInspection", 201));
+router.post("/problems/:id/mail", command("mailRepairRequest"));
+router.post("/problems/:id/note-sending", command("noteRepairRequest"));
+router.post("/problems/:id/remove-sending", command("removeRequestSending"));
 
 export default router;

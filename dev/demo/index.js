@@ -2,10 +2,11 @@ import { createActor } from "./actor.js";
 import firm from "./firm.js";
 import household from "./household.js";
 import landlord from "./landlord.js";
+import renter from "./renter.js";
 import sale from "./sale.js";
 
 /** Each story is `{ logins, seed(actors) }`, with one actor for each of its logins. */
-const STORIES = [household, firm, landlord, sale];
+const STORIES = [household, firm, landlord, renter, sale];
 
 export const LOGINS = STORIES.flatMap(({ logins }) => logins);
 

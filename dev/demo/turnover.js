@@ -1,6 +1,6 @@
 import { drawPng } from "./drawPng.js";
 
-const drawKitchen = (scorched) =>
+export const drawKitchen = (scorched) =>
   drawPng(
     800,
     600,
@@ -11,7 +11,7 @@ const drawKitchen = (scorched) =>
      ${scorched ? '<ellipse cx="300" cy="355" rx="90" ry="24" fill="#3B2415"/>' : ""}`,
   );
 
-const drawSignature = ({ user: { email } }) => {
+export const drawSignature = ({ user: { email } }) => {
   const loops = [...email.slice(0, 7)].map(
     (letter) => `q 60 -${40 + (letter.charCodeAt(0) % 13) * 12} 20 0 t 45 0`,
   );
@@ -35,6 +35,7 @@ export const moveIn = async (landlord, tenant, { id: unitId }, days) => {
   const { id, contentDigest } = await landlord.run("startInspection", {
     unitId,
     kind: "check_in",
+    listsEquipment: true,
     date,
     rooms: [
       { room: "Kitchen", rating: 5, note: "New oak worktop.", photoKeys },
@@ -58,6 +59,7 @@ export const moveOut = async ({ run, upload }, { id: unitId }) => {
   const { id } = await run("startInspection", {
     unitId,
     kind: "check_out",
+    listsEquipment: true,
     keys: "2 front door",
     electricityMeter: "22871",
   });

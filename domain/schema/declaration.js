@@ -15,7 +15,7 @@ const policy = z.union([
     filter: callback.optional(),
     /** `(copy, context, { row, records })`: the values that a copy gets in place of those of `row`. */
     override: callback.optional(),
-    /** For `restore`, field → table: references that must name a row of the same export. */
+    /** For `restore`, field → table: references that, if set, must name a row of the same export. */
     requires: references,
     /**
      * For `restore`, `(row)`: true if a deleted row that has no trash is inserted again when its

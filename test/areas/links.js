@@ -10,8 +10,13 @@ const build = async ({ account, job }, { parts }) => {
 /** The ids that a user's devices hold open nothing as tokens. */
 const guessToken = ({ publicLink, mediaKey }) => ({ token: publicLink.id, key: mediaKey });
 
-const listRoutes = ({ path, kind, submit }) =>
-  [`GET ${path}`, kind && `GET ${path}/pictures/:key`, submit && `POST ${path}`].filter(Boolean);
+const listRoutes = ({ path, kind, submit, renderPdf }) =>
+  [
+    `GET ${path}`,
+    kind && `GET ${path}/pictures/:key`,
+    renderPdf && `GET ${path}/pdf`,
+    submit && `POST ${path}`,
+  ].filter(Boolean);
 
 const endpoints = [
   ...LINKS.flatMap(listRoutes).map((route) => [route, null, guessToken]),

@@ -3,6 +3,8 @@ import { selectId } from "../support/endpointInputs.js";
 import { tenantOf } from "../support/rental.js";
 
 const room = "Kitchen";
+const email = "absent@example.test";
+const PHONE_CALL = { method: "phone", date: "2024-03-01" };
 
 const build = async ({ account: { create } }) => {
   const building = await create("/properties", { name: "Maple Court", kind: "rental" });
@@ -13,7 +15,11 @@ const build = async ({ account: { create } }) => {
     ...tenantOf(unit),
     inviteEmail: newEmail(),
   });
+  const rentedHome = await create("/properties", { name: "Elm Road", rented: true });
+  const { id } = await create("/problems", { propertyId: rentedHome.id, description: "Damp" });
   return {
+    rentedHome,
+    repairRequest: await create(`/problems/${id}/note-sending`, PHONE_CALL),
     building,
     unit,
     tenancy: { id: tenancyId },
@@ -118,8 +124,36 @@ const endpoints = [
       contentDigest,
     }),
   ],
+  ["POST /inspections/:id/add-tenant-photo", "addTenantPhoto", roomPhoto],
+  ["POST /inspections/:id/remove-tenant-photo", "removeTenantPhoto", roomPhoto],
+  ["POST /inspections/:id/update-equipment", "updateInspectionEquipment", selectId("inspection")],
+  ["POST /inspections/:id/signing-link", null, ({ inspection }) => ({ id: inspection.id, email })],
+  [null, "sendInspectionLink", ({ inspection }) => ({ inspectionId: inspection.id, email })],
+  ["POST /inspections/:id/close", "closeInspection", selectId("inspection")],
   ["POST /inspections/:id/remove-room", "removeRoom", theRoom],
   ["DELETE /inspections/:id", "deleteInspection", selectId("inspection")],
+
+  [
+    "POST /inspections/by-renter",
+    "startRenterInspection",
+    ({ rentedHome }) => ({ propertyId: rentedHome.id, kind: "check_in" }),
+  ],
+  [
+    "POST /problems",
+    "reportProblem",
+    ({ rentedHome }) => ({ propertyId: rentedHome.id, description: "No heat" }),
+  ],
+  ["POST /problems/:id/mail", "mailRepairRequest", ({ repairRequest: { id } }) => ({ id, email })],
+  [
+    "POST /problems/:id/note-sending",
+    "noteRepairRequest",
+    ({ repairRequest: { id } }) => ({ id, ...PHONE_CALL }),
+  ],
+  [
+    "POST /problems/:id/remove-sending",
+    "removeRequestSending",
+    ({ repairRequest: { id, sendings } }) => ({ id, sendingId: sendings[0].id }),
+  ],
 
   ["GET /tenancies", null, ofUnit],
   ["GET /tenancies/:id", null, selectId("tenancy")],
@@ -168,6 +202,13 @@ const screens = {
     "items/{items:Dishwasher}?tab=history",
     "problems/{problems}",
     "inspections/{inspections}",
+    "inspections/{inspections}/photos?room=Kitchen",
+  ],
+  "renter@tendbook.test": [
+    "",
+    "inspections/{inspections}",
+    "problems/{problems}",
+    "properties/{properties}/repair",
   ],
 };
 

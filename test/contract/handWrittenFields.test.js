@@ -27,7 +27,7 @@ const TENANT_FIELDS = parseFieldLists({
   inspections: `propertyId unitId tenancyId kind date buildingName address unitLabel tenantNames
     rooms keys electricityMeter gasMeter waterMeter otherMeters tenantComments checkIn contentDigest
     landlordSig landlordSigning tenantSig tenantSigning lockedAt keeperIds commentsDevice
-    unsignedChanges`,
+    unsignedChanges recordedBy equipment tenantPhotos repairRequests unsignedParty mailing`,
   mails: `kind membershipId handoverId problemId inspectionId jobId sequence senderId status sentAt
     failure dismissedAt`,
 });

@@ -35,6 +35,9 @@ const EXCEPTIONS = {
   withdrawProblem: { tenant: "denied" },
   editInspection: { tenant: "denied" },
   signInspection: { tenant: "denied" },
+  // A landlord does not act for the tenant.
+  addTenantPhoto: { tenant: "done" },
+  removeTenantPhoto: { tenant: "done" },
   // Only its reporter adds a photo to a problem.
   addProblemPhoto: { owner: "denied", tenant: "denied" },
   // Voiding an invoice takes "administer".
@@ -68,7 +71,7 @@ const addMember = async ({ role, readOnly }) => {
   const account = await server.signIn();
   const { scopeType } = ROLES[role];
   const places = {
-    property: [world.home, world.building],
+    property: [world.home, world.building, world.rentedHome],
     unit: [world.unit],
     business: [world.business],
   }[scopeType];

@@ -34,6 +34,11 @@ const linkOptions = z.strictObject({
   /** `(subject)`: the media keys of the pictures that the page shows, beside the firm's logo. */
   listPictures: callback.optional(),
   /**
+   * `(dependencies, subject, language)`: `{ html, name }` to print at `<path>/pdf`, or null if there
+   * is none yet. It is also served once the link is used.
+   */
+  renderPdf: callback.optional(),
+  /**
    * `(ctx, subject, input)`: what a POST does, in one transaction. `ctx` is a command's context, as
    * the link's maker, and `ctx.run(name, input)` runs a command. If the link outlives its maker,
    * `ctx.viewer` is null.

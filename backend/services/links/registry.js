@@ -2,6 +2,7 @@ import { jobSigningLink } from "../business/signingLink.js";
 import { quoteLink } from "../quotes/quoteLink.js";
 import { calendarLink } from "../reminders/calendar.js";
 import { unsubscribeLink } from "../reminders/unsubscribeLink.js";
+import { inspectionSigningLink } from "../rentals/inspectionLink.js";
 import { browserShareLink, shareLink } from "../sharing/shareLinks.js";
 import { reminderOptOutLink, serviceReminderLink } from "../visits/reminderLinks.js";
 
@@ -14,6 +15,7 @@ export const LINKS = [
   unsubscribeLink,
   quoteLink,
   jobSigningLink,
+  inspectionSigningLink,
   serviceReminderLink,
   reminderOptOutLink,
 ];

@@ -1,9 +1,8 @@
-import { PDF } from "@tendbook/domain/features/media/files.js";
 import { inspectionFileName } from "@tendbook/domain/features/rentals/inspections.js";
 import { inspectionPage } from "@tendbook/domain/features/rentals/templates/inspection.js";
 import { listFiles } from "@tendbook/domain/schema/files.js";
 import { readSnapshot } from "../../database/reader.js";
-import { inspectionMail } from "../../views/inspectionMail.js";
+import { renderInspectionCopyMail } from "../../views/inspectionMail.js";
 import { printPdf } from "../media/printPdf.js";
 import { inlinePictures } from "../media/printing.js";
 
@@ -19,15 +18,19 @@ export const inspectionToPrint = async (dependencies, inspection, language) => {
   };
 };
 
-/** Composes one party's copy of a locked inspection. */
-export const composeInspection = async (dependencies, { inspectionId, language }) => {
+/** Resolves to an inspection's PDF as `{ name, bytes }`, or to null if it is too large to mail. */
+export const printInspectionAttachment = async (dependencies, inspection, language) => {
+  const { html, name } = await inspectionToPrint(dependencies, inspection, language);
+  const bytes = await printPdf(dependencies, html);
+  return bytes.length <= MAX_ATTACHED_BYTES ? { name, bytes } : null;
+};
+
+/** Composes one party's copy of a locked inspection. With no `recipientId`, they have no account. */
+export const composeInspection = async (dependencies, { inspectionId, recipientId, language }) => {
   const { store, publicUrl } = dependencies;
   const inspection = await readSnapshot(store, (db) => db.get("inspections", inspectionId));
   if (!inspection) return null;
-  const { html, name } = await inspectionToPrint(dependencies, inspection, language);
-  const content = await printPdf(dependencies, html);
-  const attached = content.length <= MAX_ATTACHED_BYTES;
-  const url = `${publicUrl}/app/inspections/${inspectionId}`;
-  const attachments = attached ? [{ filename: name, content, contentType: PDF }] : [];
-  return { message: { ...inspectionMail({ inspection, language, url, attached }), attachments } };
+  const pdf = await printInspectionAttachment(dependencies, inspection, language);
+  const url = recipientId && `${publicUrl}/app/inspections/${inspectionId}`;
+  return { message: renderInspectionCopyMail({ inspection, language, url, pdf }) };
 };

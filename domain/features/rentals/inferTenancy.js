@@ -14,7 +14,8 @@ const selectOnly = (candidates) => {
   return candidates[0];
 };
 
-const isCheckedIn = ({ checkIn }) => Boolean(checkIn) && hasTenantInput(checkIn);
+const isCheckedIn = ({ checkIn }) =>
+  Boolean(checkIn && (checkIn.lockedAt || hasTenantInput(checkIn)));
 
 export const inferCheckInTenancy = (tenancies) => {
   const ongoing = listOngoingTenancies(tenancies);

@@ -1,4 +1,5 @@
 import { isPermitted } from "../../access/permissions.js";
+import { isRenterInspection } from "./renterRecords.js";
 
 /** The viewer's membership of the unit's open tenancy, if they rent it. */
 export const membershipAt = (viewer, unitId) =>
@@ -6,9 +7,12 @@ export const membershipAt = (viewer, unitId) =>
     ({ role, status, scopeId }) => role === "tenant" && status === "active" && scopeId === unitId,
   );
 
-/** What the viewer is today to an inspection's unit: "landlord", "tenant" or null. */
-export const partyTo = (viewer, { unitId, scope }) => {
-  if (unitId && isPermitted(viewer, "edit", { scope })) return "landlord";
+/** What the viewer is today to an inspected place: "landlord", "tenant" or null. */
+export const partyTo = (viewer, inspection) => {
+  const { unitId } = inspection;
+  const mayEdit = isPermitted(viewer, "edit", inspection);
+  if (isRenterInspection(inspection)) return mayEdit ? "tenant" : null;
+  if (unitId && mayEdit) return "landlord";
   return membershipAt(viewer, unitId) ? "tenant" : null;
 };
 

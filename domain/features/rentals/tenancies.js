@@ -9,8 +9,8 @@ const MOVE_IN_WINDOW_DAYS = 30;
 
 const isCurrent = ({ status }) => status !== "removed";
 
-export const hasTenantInput = ({ tenantSig, tenantComments }) =>
-  Boolean(tenantSig || tenantComments);
+export const hasTenantInput = ({ tenantSig, tenantComments, tenantPhotos }) =>
+  Boolean(tenantSig || tenantComments || tenantPhotos?.length);
 
 /** Returns the signed one of `inspections` with this `kind`, or else the latest draft. */
 export const selectInspection = (inspections, kind) =>
@@ -30,7 +30,7 @@ export const selectTenantsAt = (members, instant) => {
 /** Names each of `tenants`. With none, the name is the tenancy's or else that of its signer. */
 export const listTenantNames = (tenancy, tenants, signerName) => {
   const names = tenants.length
-    ? tenants.map(({ displayName, inviteEmail }) => displayName ?? tenancy.name ?? inviteEmail)
+    ? tenants.map(({ displayName, inviteEmail }) => displayName ?? tenancy?.name ?? inviteEmail)
     : [tenancy?.name ?? signerName];
   return unique(names).filter(Boolean).sort();
 };

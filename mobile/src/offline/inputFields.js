@@ -10,6 +10,7 @@ const GENERATED_FIELDS = [
   "content",
   "disclosures",
   "isAwaited",
+  "listsEquipment",
   "noteDigests",
   "originalInvoice",
   "originalNumber",

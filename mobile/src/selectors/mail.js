@@ -11,6 +11,10 @@ import {
   getObstacleToQuoting,
   QUOTE_LINK_KIND,
 } from "@tendbook/domain/features/quotes/quoteState.js";
+import {
+  getObstacleToInspectionLink,
+  INSPECTION_LINK_KIND,
+} from "@tendbook/domain/features/rentals/inspectionLinks.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 
 const sortOldestFirst = (mails) => sortedBy(mails, ({ createdAt }) => createdAt);
@@ -34,8 +38,10 @@ export const selectOfferMail = (view, handoverId) =>
     ? selectLatestMail(view, "handoverOffer", "handoverId", handoverId)
     : null;
 
-/** True for the mail of a job's link whose question has been answered another way, or dropped. */
-const isLinkMailObsolete = (view, { kind, jobId }) => {
+/** True for the mail of a link whose question has been answered another way, or dropped. */
+const isLinkMailObsolete = (view, { kind, jobId, inspectionId }) => {
+  const inspection = kind === INSPECTION_LINK_KIND && view.get("inspections", inspectionId);
+  if (inspection) return Boolean(getObstacleToInspectionLink(inspection));
   const job = view.get("jobs", jobId);
   if (!job) return false;
   if (kind === SIGNING_LINK_KIND) return Boolean(getObstacleToSigningLink(job));

@@ -39,7 +39,7 @@ export const describeTenancy = ({ name, people, members, checkIn, checkOut }) =>
 export const findInUse = (view, where) =>
   alphabetical(findItems(view, { ...where, retiredDate: null }));
 
-export const selectUnitItems = (view, unitId) => findInUse(view, { unitId });
+export const selectUnitItems = (view, unitId) => (unitId ? findInUse(view, { unitId }) : []);
 
 /** A unit's own equipment, then what serves its whole building. */
 export const selectServing = (view, propertyId, unitId) => [

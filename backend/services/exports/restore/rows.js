@@ -45,8 +45,7 @@ export const checkReferences = (records) => {
     const { parents, policies } = ENTITIES[table];
     const { requires = {} } = policies.restore;
     for (const [field, target] of Object.entries({ ...parents, ...requires })) {
-      const isDangling = (row) =>
-        (row[field] || field in requires) && !ids[target]?.has(row[field]);
+      const isDangling = (row) => row[field] && !ids[target]?.has(row[field]);
       if (rows.some(isDangling)) throw damaged();
     }
   }

@@ -26,12 +26,13 @@ const addEndedTenancy = async (ctx, inspections) => {
     endDate: dates.at(-1),
   });
   for (const inspection of inspections) ctx.db.put("inspections", { ...inspection, tenancyId });
-  await refreshCheckOuts(ctx, tenancyId);
+  await refreshCheckOuts(ctx, { tenancyId });
 };
 
 /** An inspection has no tenancy if an older export gave it none, or if that was deleted with it. */
 export const addMissingTenancies = async (ctx, { scope }) => {
-  const inspections = await ctx.db.find("inspections", { scope, tenancyId: null });
+  const where = { scope, tenancyId: null, unitId: { not: null } };
+  const inspections = await ctx.db.find("inspections", where);
   for (const unitInspections of groupBy(inspections, ({ unitId }) => unitId).values()) {
     for (const group of groupByTenant(unitInspections)) await addEndedTenancy(ctx, group);
   }

@@ -12,7 +12,7 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
 import { queueMail } from "../../mail/queueMail.js";
-import { joinTenancy, moveIn } from "../../rentals/commands/occupancy.js";
+import { joinTenancy, moveIn, revokeInviteeLinks } from "../../rentals/commands/occupancy.js";
 import { refreshTenantNames } from "../../rentals/commands/tenantNames.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
 import { checkRoleFits, findInvitedTogether, findOwnMembership } from "../members.js";
@@ -120,6 +120,7 @@ export const correctInvitation = defineUpdateCommand({
       saveInvitation(ctx, { ...invited, inviteEmail });
     }
     const corrected = await ctx.db.get("memberships", membership.id);
+    if (inviteEmail !== membership.inviteEmail) await revokeInviteeLinks(ctx, membership);
     await refreshTenantNames(ctx, corrected.tenancyId);
     await notifyInvitee(ctx, corrected);
     return corrected;

@@ -1,6 +1,7 @@
 import { userAudience } from "../../../access/audiences.js";
 import { refused } from "../../../errors/refusal.js";
 import { sortedBy } from "../../../utils/lists.js";
+import { isRenterInspection } from "../renterRecords.js";
 
 // What keeps a unit, a building or a tenant's home from being deleted.
 
@@ -9,7 +10,9 @@ const findSigned = (ctx, where) =>
 
 /** A signed inspection is evidence for both parties, so neither can make it go away. */
 export const checkNothingSigned = async (ctx, where) => {
-  if ((await findSigned(ctx, where)).length) throw refused("signed_inspections");
+  const signed = await findSigned(ctx, where);
+  if (!signed.length) return;
+  throw refused(signed.every(isRenterInspection) ? "signed_renter_records" : "signed_inspections");
 };
 
 /** True if anyone rents, or is invited to rent, a unit whose memberships match `where`. */

@@ -1,21 +1,24 @@
 import { z } from "zod";
-import { isPermitted, loadPermitted } from "../../../access/permissions.js";
+import { isPermitted, loadPermitted, loadWholeRow } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { mergeFields, overwrite, purge } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
 import { id, optional, text } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { contentRule, INSPECTION_KINDS } from "../entities/inspections.js";
+import { contentRule, INSPECTION_KINDS } from "../entities/inspectionRules.js";
 import { tenancyNameRule } from "../entities/tenancies.js";
 import {
   inferCheckInTenancy,
   inferCheckOutTenancy,
   inferUninvitedTenancy,
 } from "../inferTenancy.js";
+import { buildEquipmentList } from "../inspectionEquipment.js";
 import { blankRoom, PARTIES } from "../inspections.js";
 import { partyTo } from "../parties.js";
+import { isRenterInspection } from "../renterRecords.js";
 import { isCheckedOut } from "../tenancies.js";
 import { checkTenancyId, loadTenancies, purgeUnusedTenancy, startTenancy } from "./occupancy.js";
+import { loadRentedHome } from "./rentedHome.js";
 import { loadCheckInSnapshot, refreshCheckOuts, reviseInspection } from "./revision.js";
 import { applySignature, loadUnlocked, saveInspection } from "./signing.js";
 
@@ -59,35 +62,77 @@ const startInspectedTenancy = (ctx, unit, { id, kind, date, tenantName }) =>
     endDate: kind === "check_out" ? date : null,
   });
 
+const loadEquipment = async (db, unitId) => buildEquipmentList(await db.find("items", { unitId }));
+
+/** Saves a new inspection. A check-out that names no rooms gets those of its check-in. */
+const insertInspection = async (ctx, values) => {
+  const checkIn = values.kind === "check_out" ? await loadCheckInSnapshot(ctx.db, values) : null;
+  const row = reviseInspection({
+    ...values,
+    checkIn,
+    rooms: values.rooms ?? checkIn?.rooms.map(({ room }) => blankRoom(room)) ?? [],
+    commentsDevice: values.tenantComments && values.recordedBy,
+    keeperIds: [],
+  });
+  return saveInspection(ctx, withSignatures(ctx, row, values));
+};
+
+const startInput = inputSchema.extend({ kind: z.enum(INSPECTION_KINDS) });
+
 export const startInspection = defineCreateCommand({
   table: TABLE,
   capability: "edit",
-  input: inputSchema.extend({
+  input: startInput.extend({
     unitId: id,
     tenancyId: optional(id),
     tenantName: tenancyNameRule,
-    kind: z.enum(INSPECTION_KINDS),
+    // An older app does not send it, and the signatures that it has queued cover no equipment.
+    listsEquipment: z.boolean().default(false),
   }),
   run: async (ctx, input) => {
-    const { tenantName, date = ctx.getToday(), ...values } = input;
+    const { tenantName, listsEquipment, date = ctx.getToday(), ...values } = input;
     const unit = await loadPermitted(ctx, "units", input.unitId);
     const tenancyId =
       (await findTenancyId(ctx, input)) ??
       (await startInspectedTenancy(ctx, unit, { ...input, date })).id;
-    const checkIn =
-      input.kind === "check_out" ? await loadCheckInSnapshot(ctx.db, tenancyId) : null;
-    const row = reviseInspection({
+    return insertInspection(ctx, {
       ...values,
+      recordedBy: "landlord",
       scope: unit.scope,
       propertyId: unit.propertyId,
       tenancyId,
-      checkIn,
       date,
-      rooms: input.rooms ?? checkIn?.rooms.map(({ room }) => blankRoom(room)) ?? [],
-      commentsDevice: input.tenantComments && "landlord",
-      keeperIds: [],
+      equipment: listsEquipment ? await loadEquipment(ctx.db, unit.id) : [],
     });
-    return saveInspection(ctx, withSignatures(ctx, row, input));
+  },
+});
+
+/** Starts a renter's own record of their home, for a landlord who has no account. */
+export const startRenterInspection = defineCreateCommand({
+  table: TABLE,
+  capability: "edit",
+  input: startInput.extend({ propertyId: id }),
+  run: async (ctx, { date = ctx.getToday(), ...values }) => {
+    const { scope } = await loadRentedHome(ctx, values.propertyId);
+    return insertInspection(ctx, {
+      ...values,
+      recordedBy: "tenant",
+      scope,
+      date,
+      createdAt: ctx.now,
+    });
+  },
+});
+
+/** Lists the unit's equipment as its tenant sees it now. */
+export const updateInspectionEquipment = defineUpdateCommand({
+  table: TABLE,
+  capability: "edit",
+  load: loadUnlocked,
+  run: async (ctx, row) => {
+    if (isRenterInspection(row)) return row;
+    const equipment = await loadEquipment(ctx.db, row.unitId);
+    return saveInspection(ctx, reviseInspection({ ...row, equipment }));
   },
 });
 
@@ -132,13 +177,35 @@ export const signInspection = defineUpdateCommand({
   run: (ctx, row, signature) => saveInspection(ctx, applySignature(ctx, row, signature)),
 });
 
+/** Locks an inspection as "tenant did not sign". A signature that came meanwhile stands. */
+export const closeInspection = defineUpdateCommand({
+  table: TABLE,
+  capability: "edit",
+  run: (ctx, row) => {
+    if (row.lockedAt) return row;
+    if (!row.landlordSig) throw refused("inspection_unsigned");
+    return saveInspection(ctx, { ...row, unsignedParty: "tenant" });
+  },
+});
+
+/** Nobody deletes another person's evidence. */
+const loadDeletable = async (ctx, table, inspectionId) => {
+  const row = await loadWholeRow(ctx, table, inspectionId);
+  await (isRenterInspection(row) ? loadPermitted : loadUnlocked)(ctx, table, inspectionId);
+  const { viewer } = ctx;
+  if (row.keeperIds.some((userId) => userId !== viewer.user.id)) throw refused("kept_by_flatmate");
+  if (row.tenantPhotos?.length && partyTo(viewer, row) !== "tenant")
+    throw refused("photos_by_tenant");
+  return row;
+};
+
 export const deleteInspection = defineUpdateCommand({
   table: TABLE,
   capability: "delete",
-  load: loadUnlocked,
+  load: loadDeletable,
   run: async (ctx, row) => {
     await purge(ctx, TABLE, [row]);
-    await refreshCheckOuts(ctx, row.tenancyId);
-    await purgeUnusedTenancy(ctx, row);
+    await refreshCheckOuts(ctx, row);
+    if (row.tenancyId) await purgeUnusedTenancy(ctx, row);
   },
 });

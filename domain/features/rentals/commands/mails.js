@@ -1,3 +1,4 @@
+import { unique } from "../../../utils/lists.js";
 import { queueMail } from "../../mail/queueMail.js";
 
 export const findLandlordIds = async (db, scope) => {
@@ -12,3 +13,18 @@ export const queueMails = async (ctx, mail, recipientIds) => {
 
 export const mailInspection = (ctx, { id: inspectionId, scope }, recipientIds) =>
   queueMails(ctx, { kind: "inspection", scope, inspectionId }, recipientIds);
+
+/** Mails a locked inspection to both parties, and to the address that was sent a link to sign it. */
+export const mailInspectionCopies = async (ctx, inspection) => {
+  const { db } = ctx;
+  const { id: inspectionId, scope, keeperIds } = inspection;
+  const userIds = unique([...(await findLandlordIds(db, scope)), ...keeperIds]);
+  await mailInspection(ctx, inspection, userIds);
+
+  const [link] = await db.find("publicLinks", { inspectionId, revokedAt: null });
+  const to = link?.params.email;
+  const users = await db.find("users", { id: userIds });
+  if (to && !users.some(({ email }) => email === to)) {
+    await queueMail(ctx, { kind: "inspection", scope, inspectionId, to });
+  }
+};

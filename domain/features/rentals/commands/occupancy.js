@@ -4,6 +4,7 @@ import { findAll } from "../../../store/queries.js";
 import { later } from "../../../utils/dates.js";
 import { derivedId } from "../../../utils/ids.js";
 import { unique } from "../../../utils/lists.js";
+import { revokeLink } from "../../links/publicLinks.js";
 import { inferInvitationTenancy } from "../inferTenancy.js";
 import { buildTenancyQueries, isCheckedOut, isUsed, summarizeTenancies } from "../tenancies.js";
 import { unitName } from "../units.js";
@@ -71,6 +72,16 @@ export const shareLockedInspection = async (ctx, inspection, userIds) => {
   await mailInspection(ctx, inspection, keeperIds.slice(inspection.keeperIds.length));
 };
 
+/** Call when an invitation is corrected or withdrawn: a link to its address may be with a stranger. */
+export const revokeInviteeLinks = async (ctx, { tenancyId, inviteEmail }) => {
+  if (!tenancyId) return;
+  const inspections = await ctx.db.find("inspections", { tenancyId });
+  const links = await ctx.db.find("publicLinks", { inspectionId: inspections.map(({ id }) => id) });
+  for (const link of links.filter(({ params }) => params.email === inviteEmail)) {
+    await revokeLink(ctx, link);
+  }
+};
+
 /** Unless the invitee was the tenancy's only person at its check-out, they may be the next tenant. */
 const checkNotNextTenant = async (db, { id: membershipId, scopeId, tenancyId }) => {
   const tenancy = await loadTenancy(db, scopeId, tenancyId);
@@ -116,6 +127,7 @@ export const moveOut = async (ctx, leaver) => {
   const { id: membershipId, scope, scopeId, tenancyId, userId } = leaver;
   const tenancy = await loadTenancy(db, scopeId, tenancyId);
   if (!tenancy) return;
+  if (leaver.status === "invited") await revokeInviteeLinks(ctx, leaver);
   if (!staysOpenWithout(leaver, tenancy)) {
     closeTenancy(ctx, await db.get("tenancies", tenancyId));
     await moveInviteesToNewTenancy(ctx, tenancy);

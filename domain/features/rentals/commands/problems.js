@@ -11,11 +11,12 @@ import { newId } from "../../../utils/ids.js";
 import { logService } from "../../maintenance/commands/serviceRecords.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
-import { roomRule } from "../entities/inspections.js";
+import { roomRule } from "../entities/inspectionRules.js";
 import { roomNamed } from "../inspections.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
 import { listProblemRepairs } from "../problemRepairs.js";
 import { findLandlordIds, queueMails } from "./mails.js";
+import { loadRentedHome } from "./rentedHome.js";
 import { checkRepairDate, markOpen, markResolved } from "./repairs.js";
 
 const TABLE = "problems";
@@ -39,13 +40,25 @@ const notifyLandlords = async (ctx, scope, problemId) => {
   await queueMails(ctx, { kind: "problem", scope, problemId }, userIds);
 };
 
+/** Returns the unit, or for a renter's own request the same fields of their home, with no `id`. */
+const loadReportedPlace = async (ctx, { unitId, propertyId }) => {
+  if (unitId) return loadPermitted(ctx, "units", unitId);
+  if (!propertyId) throw invalidField("unitId", "required");
+  const { scope } = await loadRentedHome(ctx, propertyId);
+  return { id: null, scope, propertyId };
+};
+
 export const reportProblem = defineCreateCommand({
   table: TABLE,
   capability: "reportProblems",
-  input: ENTITIES.problems.inputSchema.extend({ unitId: id, itemId: optional(id) }),
+  input: ENTITIES.problems.inputSchema.extend({
+    unitId: optional(id),
+    propertyId: optional(id),
+    itemId: optional(id),
+  }),
   run: async (ctx, input) => {
     const tenancyId = membershipAt(ctx.viewer, input.unitId)?.tenancyId;
-    const unit = await loadPermitted(ctx, "units", input.unitId);
+    const unit = await loadReportedPlace(ctx, input);
     if (tenancyId) await notifyLandlords(ctx, unit.scope, input.id);
     const itemId = await knownItemId(ctx, unit, input.itemId);
     return open(ctx, unit, { ...input, tenancyId, itemId });

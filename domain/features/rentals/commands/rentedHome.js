@@ -1,5 +1,7 @@
 import { propertyAudience } from "../../../access/audiences.js";
+import { loadPermitted } from "../../../access/permissions.js";
 import { insert, overwrite } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
 import { derivedId } from "../../../utils/ids.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { addFounder } from "../../properties/commands/workspaces.js";
@@ -62,6 +64,13 @@ export const ensureRentedHome = async (ctx, userId) => {
     rented: true,
   });
   addFounder({ ...ctx, viewer: { user } }, home, { scopeType: "property", role: "owner" });
+};
+
+/** Loads a home that the viewer rents, for a record that they keep without their landlord. */
+export const loadRentedHome = async (ctx, propertyId) => {
+  const home = await loadPermitted(ctx, "properties", propertyId, "edit");
+  if (!home.rented || home.businessId) throw refused("home_not_rented");
+  return home;
 };
 
 export const ensureRentedHomes = async (ctx, userIds) => {

@@ -2,9 +2,12 @@ import { inheritConsents } from "../../../access/disclosures.js";
 import { putAsAuthor } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { dateIn } from "../../../utils/dates.js";
+import { listDatedSendings } from "../renterRecords.js";
 
+/** A renter may log a request long after they made it, so its sendings count as reports too. */
 export const checkRepairDate = ({ viewer }, problem, date) => {
-  if (date < dateIn(problem.createdAt, viewer.user.timeZone)) {
+  const wasSentBefore = listDatedSendings(problem).some((sending) => sending.date <= date);
+  if (!wasSentBefore && date < dateIn(problem.createdAt, viewer.user.timeZone)) {
     throw invalidField("date", "repair_before_report");
   }
 };

@@ -1,6 +1,7 @@
 import { refused } from "../../../errors/refusal.js";
-import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../entities/inspections.js";
+import { MAX_INSPECTION_PHOTOS, MAX_ROOMS } from "../entities/inspectionRules.js";
 import { blankRoom, inspectionDigest, PARTIES, roomNamed, selectContent } from "../inspections.js";
+import { getRenterInspectionFilter, isRenterInspection, selectStay } from "../renterRecords.js";
 import { selectInspection } from "../tenancies.js";
 
 export const UNSIGNED = {
@@ -32,10 +33,21 @@ export const reviseInspection = (row) => {
   return contentDigest === row.contentDigest ? row : { ...clearSignatures(row), contentDigest };
 };
 
-/** Returns what a check-out of the tenancy is compared with, or null. */
-export const loadCheckInSnapshot = async (db, tenancyId) => {
-  const checkIn = selectInspection(await db.find("inspections", { tenancyId }), "check_in");
-  return checkIn ? { id: checkIn.id, lockedAt: checkIn.lockedAt, ...selectContent(checkIn) } : null;
+/** Selects the inspections of the same tenancy or, for a renter's own, of the same home. */
+const getRelatedFilter = (inspection) =>
+  isRenterInspection(inspection)
+    ? getRenterInspectionFilter(inspection.propertyId)
+    : { tenancyId: inspection.tenancyId };
+
+/** Returns what `checkOut` is compared with, or null. */
+export const loadCheckInSnapshot = async (db, checkOut) => {
+  const inspections = await db.find("inspections", getRelatedFilter(checkOut));
+  const checkIn = isRenterInspection(checkOut)
+    ? selectStay({ inspections }, checkOut.createdAt).checkIn
+    : selectInspection(inspections, "check_in");
+  if (!checkIn) return null;
+  const { id, lockedAt, unsignedParty = null, mailing = null } = checkIn;
+  return { id, lockedAt, unsignedParty, mailing, ...selectContent(checkIn) };
 };
 
 /** A room that is new in `checkIn` is added. One that the check-out has dropped is not. */
@@ -50,11 +62,11 @@ const withCheckIn = (checkOut, checkIn) => {
   return reviseInspection({ ...row, checkIn, rooms });
 };
 
-/** Call after a tenancy's check-in changes. A check-out follows it until both have signed. */
-export const refreshCheckOuts = async ({ db }, tenancyId) => {
-  if (!tenancyId) return;
-  const drafts = await db.find("inspections", { tenancyId, kind: "check_out", lockedAt: null });
-  for (const checkOut of drafts) {
-    db.put("inspections", withCheckIn(checkOut, await loadCheckInSnapshot(db, tenancyId)));
+/** Call after `checkIn` changes. A check-out follows its check-in until it is locked. */
+export const refreshCheckOuts = async ({ db }, checkIn) => {
+  if (!checkIn.tenancyId && !isRenterInspection(checkIn)) return;
+  const where = { ...getRelatedFilter(checkIn), kind: "check_out", lockedAt: null };
+  for (const checkOut of await db.find("inspections", where)) {
+    db.put("inspections", withCheckIn(checkOut, await loadCheckInSnapshot(db, checkOut)));
   }
 };

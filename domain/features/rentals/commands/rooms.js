@@ -1,7 +1,7 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { mergeFields, withoutPhoto, withPhoto } from "../../../commands/rows.js";
 import { id } from "../../../schema/fieldRules.js";
-import { roomRule } from "../entities/inspections.js";
+import { roomRule } from "../entities/inspectionRules.js";
 import { blankRoom, roomNamed } from "../inspections.js";
 import { reviseInspection } from "./revision.js";
 import { loadUnlocked, saveInspection } from "./signing.js";

@@ -58,7 +58,7 @@ const moveCheckIn = async (ctx, checkIn, { id: tenancyId, people }) => {
   const userIds = people.map(({ userId }) => userId).filter(Boolean);
   if (moved.lockedAt) await shareLockedInspection(ctx, moved, userIds);
   await refreshTenantNames(ctx, tenancyId);
-  await refreshCheckOuts(ctx, tenancyId);
+  await refreshCheckOuts(ctx, moved);
   await purgeUnusedTenancy(ctx, checkIn);
 };
 

@@ -1,7 +1,12 @@
+import { isRenterInspection } from "../renterRecords.js";
 import { listTenantNames, selectTenantsAt } from "../tenancies.js";
 
 /** Returns the tenants of `inspection` when the command was given, which offline may be days ago. */
-export const findTenants = async (ctx, { tenancyId, kind }) => {
+export const findTenants = async (ctx, inspection) => {
+  const { scope, tenancyId, kind } = inspection;
+  if (isRenterInspection(inspection)) {
+    return ctx.db.find("memberships", { scope, role: "owner", status: "active" });
+  }
   const members = tenancyId ? await ctx.db.find("memberships", { tenancyId }) : [];
   const accepted = members.filter(({ userId }) => userId);
   // Someone who is only invited when another tenant checks out may be the next tenant.

@@ -2,86 +2,62 @@ import { z } from "zod";
 import { userAudience } from "../../../access/audiences.js";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
-import { date, id, ids, instant, optional, text, wholeNumber } from "../../../schema/fieldRules.js";
-import { copiedName, mapFileKeys, MAX_PHOTOS, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
-import { unique } from "../../../utils/lists.js";
-import { inspectionDigest, PARTIES } from "../inspections.js";
-
-export const INSPECTION_KINDS = ["check_in", "check_out"];
-export const MAX_ROOMS = 40;
-export const MAX_INSPECTION_PHOTOS = 200;
-
-/** A room is known by its name, within an inspection and from check-in to check-out. */
-export const roomRule = z.object({
-  room: text(80),
-  rating: optional(wholeNumber(1, 5)),
-  note: optional(text(2000)),
-});
-
-const wholeRoom = roomRule
-  .extend({ photoKeys: ids(MAX_PHOTOS).default([]) })
-  .transform(({ rating = null, note = null, ...rest }) => ({ ...rest, rating, note }));
-
-const roomsRule = z
-  .array(wholeRoom)
-  .max(MAX_ROOMS, `too_many:${MAX_ROOMS}`)
-  .refine((rooms) => unique(rooms.map(({ room }) => room)).length === rooms.length, "room_exists");
-
-const meterRule = optional(text(40));
-const listRule = optional(text(500));
-const commentsRule = optional(text(5000));
-
-/** All that the parties enter in an inspection. */
-export const contentRule = z.object({
-  date,
-  rooms: roomsRule,
-  keys: listRule,
-  electricityMeter: meterRule,
-  gasMeter: meterRule,
-  waterMeter: meterRule,
-  otherMeters: listRule,
-  tenantComments: commentsRule,
-});
-
-/** A check-out's snapshot of the check-in. */
-const checkInRule = contentRule.extend({ id: optional(id), lockedAt: optional(instant) });
-
-const signingRule = z.object({
-  name: optional(copiedName),
-  device: z.enum(PARTIES),
-  at: instant,
-  date,
-});
-
-const signatureRule = z.object({
-  party: z.enum(PARTIES),
-  signatureKey: id,
-  signing: signingRule,
-  contentDigest: z.hash("sha256"),
-});
+import { date, id, instant, optional } from "../../../schema/fieldRules.js";
+import { copiedName, mapFileKeys, OPTIONAL_FILE } from "../../../schema/fieldTypes.js";
+import { inspectionDigest, isSigningOver, PARTIES } from "../inspections.js";
+import { isRenterInspection } from "../renterRecords.js";
+import {
+  checkInRule,
+  commentsRule,
+  contentRule,
+  equipmentRule,
+  INSPECTION_KINDS,
+  listRule,
+  mailingRule,
+  meterRule,
+  partyRule,
+  repairRequestsRule,
+  roomsRule,
+  signatureRule,
+  signingRule,
+  tenantPhotosRule,
+} from "./inspectionRules.js";
 
 const mapRoomFiles = (rooms, mapKey) =>
   rooms.map((room) => ({ ...room, photoKeys: mapFileKeys(room.photoKeys, mapKey) }));
 
+const mapTenantPhotoFiles = (photos, mapKey) =>
+  photos
+    .map((photo) => ({ ...photo, mediaKey: mapKey(photo.mediaKey) }))
+    .filter(({ mediaKey }) => mediaKey);
+
 const mapContentFiles = (content, mapKey) => ({
   ...content,
   rooms: mapRoomFiles(content.rooms, mapKey),
+  tenantPhotos: mapTenantPhotoFiles(content.tenantPhotos ?? [], mapKey),
 });
 
 const hasConsistentSignatures = (row) =>
-  Boolean(row.lockedAt) === PARTIES.every((party) => row[`${party}Sig`]) &&
+  Boolean(row.lockedAt) === isSigningOver(row) &&
+  (!row.unsignedParty || (Boolean(row.lockedAt) && !row[`${row.unsignedParty}Sig`])) &&
   PARTIES.every((party) => !row[`${party}Sig`] === !row[`${party}Signing`]);
 
 const RESTORE = {
   requires: { unitId: "units" },
-  isReinstated: ({ lockedAt }) => !lockedAt,
+  isReinstated: (row) => !row.lockedAt || isRenterInspection(row),
   // A signature whose file the export lists as missing is null, and no longer counts.
   override: (copy) => ({
     contentDigest: inspectionDigest(copy),
     landlordSigning: copy.landlordSig && copy.landlordSigning,
     tenantSigning: copy.tenantSig && copy.tenantSigning,
-    lockedAt: copy.landlordSig && copy.tenantSig && copy.lockedAt,
+    ...(!isSigningOver(copy) && { lockedAt: null, unsignedParty: null }),
   }),
+};
+
+const getExportName = (row) => {
+  const direction = row.kind === "check_in" ? "in" : "out";
+  const name = `${row.date} ${isRenterInspection(row) ? "Move" : "Check"}-${direction}`;
+  return row.unsignedParty === "tenant" ? `${name} (tenant did not sign)` : name;
 };
 
 const SHARED = { readers: ["tenant", "addressee"], copies: ["restore"] };
@@ -100,11 +76,13 @@ export const inspections = defineEntity({
     propertyId: { rule: optional(id), ...SHARED },
     unitId: { rule: optional(id), ...SHARED },
     tenancyId: { rule: optional(id), ...SHARED },
+    // "tenant" for a renter's own record, which has no unit and no tenancy.
+    recordedBy: { rule: partyRule, default: "landlord", ...SHARED },
     kind: { rule: z.enum(INSPECTION_KINDS), ...SHARED },
     date: { rule: date, input: date.optional(), ...SHARED },
     buildingName: { rule: copiedName, ...SHARED },
     address: { rule: optional(copiedName), ...SHARED },
-    unitLabel: { rule: copiedName, ...SHARED },
+    unitLabel: { rule: optional(copiedName), ...SHARED },
     tenantNames: { rule: z.array(copiedName), ...SHARED },
     rooms: { rule: roomsRule, input: true, default: [], mapFiles: mapRoomFiles, ...SHARED },
     keys: { rule: listRule, input: true, ...SHARED },
@@ -113,7 +91,11 @@ export const inspections = defineEntity({
     waterMeter: { rule: meterRule, input: true, ...SHARED },
     otherMeters: { rule: listRule, input: true, ...SHARED },
     tenantComments: { rule: commentsRule, input: true, ...SHARED },
-    commentsDevice: { rule: optional(z.enum(PARTIES)), ...SHARED },
+    commentsDevice: { rule: optional(partyRule), ...SHARED },
+    equipment: { rule: equipmentRule, default: [], ...SHARED },
+    tenantPhotos: { rule: tenantPhotosRule, default: [], mapFiles: mapTenantPhotoFiles, ...SHARED },
+    // A renter's check-out lists their repair requests as they stood when it was signed.
+    repairRequests: { rule: repairRequestsRule, default: [], ...SHARED },
     checkIn: {
       rule: optional(checkInRule),
       mapFiles: mapContentFiles,
@@ -126,6 +108,10 @@ export const inspections = defineEntity({
     tenantSig: { ...OPTIONAL_FILE, isSignature: true, input: true, ...SHARED },
     tenantSigning: { rule: optional(signingRule), ...SHARED },
     lockedAt: { rule: optional(instant), ...SHARED },
+    // The party whose signature a locked inspection lacks.
+    unsignedParty: { rule: optional(partyRule), ...SHARED },
+    // Where and when the link to sign was mailed.
+    mailing: { rule: mailingRule, ...SHARED },
     // A signature given on the landlord's device for content that has changed since.
     supersededSignature: {
       rule: optional(signatureRule),
@@ -143,13 +129,9 @@ export const inspections = defineEntity({
     // The tenants who keep a signed inspection after their tenancy.
     keeperIds: { rule: z.array(id), default: [], readers: SHARED.readers, copies: [] },
   },
-  isValid: hasConsistentSignatures,
+  isValid: (row) => hasConsistentSignatures(row) && isRenterInspection(row) === !row.unitId,
   getTenancyFilter: ({ tenancyId }) => ({ id: tenancyId }),
   findAddressees: (db, { keeperIds }) =>
     keeperIds.map((userId) => ({ audience: userAudience(userId) })),
-  getExportPath: (row) => [
-    row.buildingName,
-    row.unitLabel,
-    `${row.date} ${row.kind === "check_in" ? "Check-in" : "Check-out"}`,
-  ],
+  getExportPath: (row) => [row.buildingName, row.unitLabel, getExportName(row)].filter(Boolean),
 });

@@ -3,6 +3,7 @@ import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { amount, currency, date, id, optional, text } from "../../../schema/fieldRules.js";
 import { copiedName, notesRule, PHOTOS } from "../../../schema/fieldTypes.js";
+import { sendingsRule } from "./sendings.js";
 
 const SHARED = { readers: ["tenant", "maintainer"], copies: ["restore"] };
 const REPAIR_DETAIL = { shownToAuthor: true, readers: [], copies: ["restore"] };
@@ -41,7 +42,9 @@ export const problems = defineEntity({
   exported: true,
   fields: {
     propertyId: { rule: id, ...SHARED },
-    unitId: { rule: id, ...SHARED },
+    // Null for a renter's request to a landlord who has no account.
+    unitId: { rule: optional(id), ...SHARED },
+    sendings: { rule: sendingsRule, default: [], readers: [], copies: ["restore"] },
     tenancyId: { rule: optional(id), readers: ["tenant"], copies: ["restore"] },
     itemId: { rule: optional(id), ...SHARED },
     inspectionId: { rule: optional(id), readers: [], copies: ["restore"] },

@@ -1,19 +1,23 @@
 import { LIGHT } from "../../../templates/brand.js";
 import { formatFor } from "../../../templates/format.js";
 import { html } from "../../../templates/html.js";
-import { photoRows, printPage, typed } from "../../../templates/page.js";
+import { printPage, typed } from "../../../templates/page.js";
 import { formatUnit } from "../formatUnit.js";
-import { compareRooms, isBelowCheckIn, PARTIES, READINGS } from "../inspections.js";
-import { inspectionWording } from "./inspectionWording.js";
+import { PARTIES, stageOf } from "../inspections.js";
+import { renderFindings } from "./inspectionFindings.js";
+import { getInspectionWording } from "./inspectionWording.js";
 
 const STYLES = html`<style>
   table {
     table-layout: fixed;
   }
-  thead th:first-child {
-    width: 32mm;
+  thead th {
+    white-space: normal;
   }
-  header .card {
+  .findings thead th:first-child {
+    width: 40mm;
+  }
+  .place {
     margin-top: 8pt;
   }
   .warning {
@@ -23,109 +27,48 @@ const STYLES = html`<style>
   .worsened {
     background: ${LIGHT.dangerTint};
   }
+  .label {
+    margin-top: 4pt;
+    color: ${LIGHT.muted};
+    font-size: 8.5pt;
+  }
+  .summary {
+    margin-bottom: 6pt;
+  }
   .digest {
     margin-top: 10pt;
     font-size: 7.5pt;
   }
 </style>`;
 
-const header = ({ t, format, language }, inspection) => {
-  const { kind, date, buildingName, address, unitLabel, tenantNames, lockedAt } = inspection;
-  return html`<header>
-    <h1>${t(`titles.${kind}`)}</h1>
-    <p class="${lockedAt ? "muted" : "warning"}">
-      ${format.date(date)} · ${t(lockedAt ? "locked" : "draft")}
-    </p>
-    <div class="card columns">
-      <div>
-        <h3>${typed(buildingName)} · ${typed(formatUnit(unitLabel, language))}</h3>
-        ${typed(address)}
-      </div>
-      ${
-        tenantNames.length > 0 &&
-        html`<div>
-          <h3>${t("tenants")}</h3>
-          ${typed(tenantNames.join("\n"))}
-        </div>`
-      }
-    </div>
-  </header>`;
-};
+const createKit = ({ inspection, pictures, language }) => ({
+  t: getInspectionWording(language, inspection),
+  format: formatFor(language),
+  language,
+  pictures,
+});
 
-/** One column of findings, or for a check-out two, side by side. */
-const findingsTable = ({ t, format }, { date, checkIn }, rows) => {
-  const dated = (key, day) => t(key, { date: format.date(day) });
-  const headings = checkIn
-    ? [
-        dated(checkIn.lockedAt ? "atCheckIn" : "atUnsignedCheckIn", checkIn.date),
-        dated("atCheckOut", date),
-      ]
-    : [format.date(date)];
-  return html`<table>
-    <thead>
-      <tr>
-        <th></th>
-        ${headings.map((heading) => html`<th>${heading}</th>`)}
-      </tr>
-    </thead>
-    <tbody>
-      ${rows}
-    </tbody>
-  </table>`;
-};
+/** A renter's name for their home is their own, so its address stands in for it. */
+const renderAddress = ({ t, language }, { buildingName, address, unitLabel }) =>
+  unitLabel
+    ? html`<h3>${typed(buildingName)} · ${typed(formatUnit(unitLabel, language))}</h3>
+        ${typed(address)}`
+    : html`<h3>${t("address")}</h3>
+        ${typed(address ?? buildingName)}`;
 
-const stateCell = ({ t, pictures }, state) => {
-  if (!state) return html`<td class="muted">${t("absent")}</td>`;
-  const { rating, note, photoKeys } = state;
-  return html`<td>
-    <b>${rating ? t("rated", { rating, word: t(`ratings.${rating}`) }) : t("unrated")}</b>
-    <p>${typed(note)}</p>
-    ${photoRows(photoKeys, pictures)}
-  </td>`;
-};
+const renderPlace = (kit, inspection) =>
+  html`<div class="card columns place">
+    <div>${renderAddress(kit, inspection)}</div>
+    ${
+      inspection.tenantNames.length > 0 &&
+      html`<div>
+        <h3>${kit.t("tenants")}</h3>
+        ${typed(inspection.tenantNames.join("\n"))}
+      </div>`
+    }
+  </div>`;
 
-const rooms = (kit, inspection) => {
-  const row = ({ name, now, before, worsened }) =>
-    html`<tr class="${worsened && "worsened"}">
-      <td><b>${typed(name)}</b>${worsened && html`<p class="warning">${kit.t("worsened")}</p>`}</td>
-      ${inspection.checkIn && stateCell(kit, before)}${stateCell(kit, now)}
-    </tr>`;
-  return html`<h2>${kit.t("rooms")}</h2>
-    ${findingsTable(kit, inspection, compareRooms(inspection).map(row))}`;
-};
-
-const readings = (kit, inspection) => {
-  const columns = [inspection.checkIn, inspection].filter(Boolean);
-  const rows = READINGS.filter((field) => columns.some((column) => column[field])).map(
-    (field) =>
-      html`<tr>
-        <td>
-          <b>${kit.t(field)}</b>
-          ${isBelowCheckIn(inspection, field) && html`<p class="warning">${kit.t("belowCheckIn")}</p>`}
-        </td>
-        ${columns.map((column) => html`<td>${typed(column[field])}</td>`)}
-      </tr>`,
-  );
-  return (
-    rows.length > 0 &&
-    html`<h2>${kit.t("readings")}</h2>
-      ${findingsTable(kit, inspection, rows)}`
-  );
-};
-
-const renderComments = ({ t }, { checkIn, tenantComments, unsignedChanges }) =>
-  Object.entries({
-    checkInComments: checkIn?.tenantComments,
-    comments: tenantComments,
-    unsignedComments: unsignedChanges?.tenantComments,
-  }).map(
-    ([heading, comments]) =>
-      comments &&
-      html`<h2>${t(heading)}</h2>
-        <p>${typed(comments)}</p>`,
-  );
-
-const signature = ({ t, format, pictures }, inspection, party) => {
+const renderSignature = ({ t, format, pictures }, inspection, party) => {
   const signing = inspection[`${party}Signing`];
   const signed =
     signing &&
@@ -134,20 +77,31 @@ const signature = ({ t, format, pictures }, inspection, party) => {
       <p class="muted">${t(`signedOn.${signing.device}`, { date: format.date(signing.date) })}</p>`;
   return html`<div class="card">
     <h3>${t(party)}</h3>
-    ${signed ?? t("unsigned")}
+    ${signed ?? t(inspection.unsignedParty === "tenant" ? "tenantUnsigned" : "unsigned")}
   </div>`;
 };
 
+/** Returns the markup of all that is signed. `pictures` maps the inspection's media keys to URLs. */
+export const renderInspectionContent = (options) => {
+  const kit = createKit(options);
+  return html`${renderPlace(kit, options.inspection)} ${renderFindings(kit, options.inspection)}`;
+};
+
 /** A check-in or check-out to print. `pictures` maps its media keys to data: URLs. */
-export const inspectionPage = ({ inspection, pictures, language }) => {
-  const t = inspectionWording(language);
-  const kit = { t, format: formatFor(language), language, pictures };
-  const { kind, contentDigest } = inspection;
-  const body = html`${header(kit, inspection)} ${rooms(kit, inspection)}
-    ${readings(kit, inspection)} ${renderComments(kit, inspection)}
+export const inspectionPage = (options) => {
+  const { inspection, language } = options;
+  const kit = createKit(options);
+  const { t, format } = kit;
+  const { kind, date, lockedAt, mailing, contentDigest } = inspection;
+  const stage = lockedAt ? stageOf(inspection) : "draft";
+  const isWarning = ["draft", "tenantUnsigned"].includes(stage);
+  const body = html`<h1>${t(`titles.${kind}`)}</h1>
+    <p class="${isWarning ? "warning" : "muted"}">${format.date(date)} · ${t(`stages.${stage}`)}</p>
+    ${renderInspectionContent(options)}
     <section class="whole">
       <h2>${t("signatures")}</h2>
-      <div class="columns">${PARTIES.map((party) => signature(kit, inspection, party))}</div>
+      <div class="columns">${PARTIES.map((party) => renderSignature(kit, inspection, party))}</div>
+      ${mailing && html`<p class="label">${t("mailed", { ...mailing, date: format.date(mailing.date) })}</p>`}
       <p class="digest muted">${t("digest")}: ${typed(contentDigest)}</p>
     </section>`;
   return printPage({ language, title: t(`titles.${kind}`), styles: STYLES, body });

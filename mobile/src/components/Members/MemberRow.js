@@ -3,12 +3,13 @@ import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { isLastInRole } from "@tendbook/domain/features/members/members.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useLayout } from "../../hooks/useLayout";
 import { openTab } from "../../navigation/tabs";
 import { IconButton, Inline, Pill, Row } from "../Common";
 import InvitationMail from "../Mail/InvitationMail";
+import { getTenureContext } from "../Properties/tenures";
 import RoleButton from "./RoleButton";
 
 /** A property always keeps an owner, and a business an admin. */
@@ -25,6 +26,7 @@ export default function MemberRow({ row: member }) {
   const { confirm, toast } = useFeedback();
   const { wide } = useLayout();
   const mustStay = useRecords(selectMustStay, member);
+  const property = useRow("properties", member.scopeId);
   const { id, inviteEmail: email } = member;
   const name = member.displayName ?? email;
   const isMe = member.userId === viewer.user.id;
@@ -80,7 +82,7 @@ export default function MemberRow({ row: member }) {
     >
       <View style={styles.footer}>
         <Inline style={styles.pills}>
-          <Pill label={t(`people.roles.${member.role}`)} />
+          <Pill label={t(`people.roles.${member.role}`, getTenureContext(property))} />
           {invited && <Pill tone="warning" icon="email-outline" label={t("people.invited")} />}
         </Inline>
         {!wide && buttons}

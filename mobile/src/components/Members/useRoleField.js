@@ -1,9 +1,10 @@
 import { getReader, listScopeRoles } from "@tendbook/domain/access/roles.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useRecords } from "../../context/RecordsContext";
+import { useRecords, useRow } from "../../context/RecordsContext";
 import { isPending, selectPropertyDisclosures } from "../../selectors/sharing";
 import { ChoiceField } from "../Fields";
+import { getTenureContext } from "../Properties/tenures";
 import DisclosureSection from "../Sharing/DisclosureSection";
 import { useChoices } from "../Sharing/useChoices";
 
@@ -23,9 +24,10 @@ export const useRoleField = (form, { scopeType, scopeId }) => {
   const choices = useChoices({ draft: form.draft });
   const [role, scopeIds] = useWatch({ control: form.control, name: ["role", "scopeIds"] });
   const disclosures = useRecords(selectUndecided, role, scopeId, scopeIds);
+  const property = useRow("properties", scopeId);
   const options = listScopeRoles(scopeType).map((value) => ({
     value,
-    label: t(`people.roles.${value}`),
+    label: t(`people.roles.${value}`, getTenureContext(property)),
   }));
   return {
     field: options.length > 1 && (

@@ -7,3 +7,6 @@ export const TENURES = {
 
 export const tenureOf = ({ kind, rented }) =>
   kind === "rental" ? "landlord" : rented ? "rent" : "own";
+
+/** Returns the options with which `t` uses a renter's words for a home that is rented. */
+export const getTenureContext = (property) => (property?.rented ? { context: "renter" } : {});

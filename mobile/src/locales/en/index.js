@@ -25,6 +25,7 @@ import properties from "./properties.json";
 import quotes from "./quotes.json";
 import reminders from "./reminders.json";
 import rentals from "./rentals.json";
+import renters from "./renters.json";
 import reports from "./reports.json";
 import search from "./search.json";
 import setup from "./setup.json";
@@ -61,6 +62,7 @@ export default [
   quotes,
   reminders,
   rentals,
+  renters,
   reports,
   search,
   setup,

@@ -83,7 +83,7 @@ export default function GetStarted({ onPostpone }) {
           <ChoiceField
             name="role"
             label={t("start.role")}
-            hint={t("start.roleHint")}
+            hint={t("start.roleHint", { context: role })}
             options={roles}
           />
           {role !== "invited" && (

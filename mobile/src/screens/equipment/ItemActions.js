@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
+import { getTenureContext } from "../../components/Properties/tenures";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
-import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { findItems } from "../../selectors/equipment";
 import MoveItemsSheet, { selectHasDestination } from "./MoveItemsSheet";
@@ -16,6 +17,7 @@ export default function ItemActions({ item }) {
   const navigation = useNavigation();
   const { id, name, propertyId } = item;
   const [isMoving, setIsMoving] = useState(false);
+  const property = useRow("properties", propertyId);
   const canMove = useRecords(selectHasDestination, useViewer(), propertyId);
   const canMerge = useRecords(selectHasOtherItems, propertyId);
   const trash = useTrashAction("trashItem", { id, name, undoCommand: "restoreItem" });
@@ -27,7 +29,7 @@ export default function ItemActions({ item }) {
         <Row
           icon="home-export-outline"
           title={t("move.action")}
-          subtitle={t("move.hint")}
+          subtitle={t("move.hint", getTenureContext(property))}
           onPress={() => setIsMoving(true)}
         />
       )}

@@ -8,6 +8,7 @@ import { Row, Text } from "../../components/Common";
 import InviteSheet from "../../components/Members/InviteSheet";
 import MemberRow from "../../components/Members/MemberRow";
 import { Missing, Screen } from "../../components/Page";
+import { getTenureContext } from "../../components/Properties/tenures";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import OtherPropertiesField from "./OtherPropertiesField";
 
@@ -55,7 +56,9 @@ export default function People({ route }) {
   };
   return (
     <Screen title={t(title)} fab={fab}>
-      <Text tone="muted">{fab ? t(help, { name: place.name }) : place.name}</Text>
+      <Text tone="muted">
+        {fab ? t(help, { name: place.name, ...getTenureContext(place) }) : place.name}
+      </Text>
       <RowCard rows={members} Row={MemberRow} />
       {inviting && (
         <InviteSheet

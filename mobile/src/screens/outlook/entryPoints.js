@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../components/Common";
+import { getTenureContext } from "../../components/Properties/tenures";
 import { useRow } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { usePermission } from "../../hooks/usePermission";
@@ -22,7 +23,7 @@ export function PropertyOutlookLinks({ property }) {
         <Row
           icon="book-open-page-variant-outline"
           title={t("handbook.title")}
-          subtitle={t("handbook.hint")}
+          subtitle={t("handbook.hint", getTenureContext(property))}
           onPress={() => navigation.navigate("Handbook", { id })}
         />
       )}

@@ -3,6 +3,7 @@ import { CommentsEditor, ReadingsEditor } from "./inspections/InspectionForms";
 import InspectionRow from "./inspections/InspectionRow";
 import RoomEditor from "./inspections/RoomEditor";
 import SignInspection from "./inspections/SignInspection";
+import TenantPhotosEditor from "./inspections/TenantPhotosEditor";
 import ThumbnailPrefetcher from "./inspections/ThumbnailPrefetcher";
 import { ItemTenancyCard, UnitFields } from "./ItemSlots";
 import Problem from "./problems/Problem";
@@ -13,6 +14,8 @@ import ResolveProblem from "./problems/ResolveProblem";
 import Properties from "./Properties";
 import { LandlordLinks, UnitsCard } from "./PropertySlots";
 import RentalNotices from "./RentalNotices";
+import RenterCard, { HomeRenterCard } from "./renter/RenterCard";
+import RequestRepair from "./renter/RequestRepair";
 import { getInspectionFields, getProblemFields } from "./searchFields";
 import CopyEquipment from "./units/CopyEquipment";
 import FirstUnitsNotice from "./units/FirstUnitsNotice";
@@ -21,7 +24,8 @@ import Unit from "./units/Unit";
 
 /** A home's Records also keep the signed inspections of every place that the user once rented. */
 const findInspections = (view, { kind, scopes }) => {
-  const isOthers = ({ scope }) => !view.find("memberships", { scope, role: "owner" }).length;
+  const isOthers = ({ scope }) =>
+    !view.find("memberships", { scope, role: "owner", status: "active" }).length;
   return view
     .find("inspections")
     .filter((one) => scopes.includes(one.scope) || (kind === "home" && isOthers(one)));
@@ -43,12 +47,14 @@ export default {
     RoomEditor: { component: RoomEditor, path: "inspections/:id/room" },
     ReadingsEditor: { component: ReadingsEditor, path: "inspections/:id/readings" },
     CommentsEditor: { component: CommentsEditor, path: "inspections/:id/comments" },
+    TenantPhotosEditor: { component: TenantPhotosEditor, path: "inspections/:id/photos" },
+    RequestRepair: { component: RequestRepair, path: "properties/:id/repair" },
     SignInspection: { component: SignInspection, path: "inspections/:id/sign" },
   },
   slots: {
     background: [ThumbnailPrefetcher],
-    homeNotices: [FirstUnitsNotice, RentalNotices],
-    propertyCards: [UnitsCard],
+    homeNotices: [FirstUnitsNotice, RentalNotices, HomeRenterCard],
+    propertyCards: [UnitsCard, RenterCard],
     propertyLinks: [LandlordLinks],
     itemFields: [UnitFields],
     itemCards: [ItemTenancyCard],

@@ -1,10 +1,10 @@
-import { useTranslation } from "react-i18next";
 import { Card, Text } from "../../../components/Common";
 import { Column, Columns, listColumns } from "./RoomState";
+import { useInspectionWording } from "./useInspectionWording";
 
 /** The tenant's comments, in a check-out beside those of the check-in. */
 export default function Comments({ inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   return (
     <Card>
       <Columns>

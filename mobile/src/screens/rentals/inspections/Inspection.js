@@ -1,29 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { inspectionFileName } from "@tendbook/domain/features/rentals/inspections.js";
 import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
-import { useTranslation } from "react-i18next";
-import { Button, Headline, Notice, Section, SyncMark } from "../../../components/Common";
+import { isRenterInspection } from "@tendbook/domain/features/rentals/renterRecords.js";
+import { Button, Headline, Section, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
+import RequestSummary from "../renter/RequestSummary";
+import AbsentParty from "./AbsentParty";
 import Comments from "./Comments";
 import { describeInspection, describePlace, INSPECTION_ICONS, StagePill } from "./InspectionRow";
-import MailedCopies from "./MailedCopies";
+import MailedCopies, { NoTenantCopyNotice } from "./MailedCopies";
 import Readings from "./Readings";
 import Rooms from "./Rooms";
 import Signatures from "./Signatures";
 import UnsignedChanges from "./UnsignedChanges";
+import { useInspectionWording } from "./useInspectionWording";
 
 function Inspection({ row: inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const format = useFormat();
   const sharePdf = usePdf();
-  const { id, kind, date, commentsDevice, unsignedChanges, lockedAt, keeperIds } = inspection;
+  const { id, kind, date, commentsDevice, unsignedChanges, lockedAt } = inspection;
   const party = partyTo(useViewer(), inspection);
   const device = lockedAt ? null : party;
-  const editable = device === "landlord";
+  const isRenter = isRenterInspection(inspection) && party === "tenant";
+  const editable = device === "landlord" || (isRenter && !lockedAt);
   const canComment = device === "tenant" || (editable && commentsDevice !== "tenant");
   const title = describeInspection(t, inspection);
 
@@ -40,8 +44,13 @@ function Inspection({ row: inspection }) {
     onPress: () => navigation.navigate(screen, { id }),
   });
 
+  // The key returns a renter who has just signed to the top, where they send the record.
   return (
-    <Screen title={t("inspection.one")} actions={[!lockedAt && pdf, editable && remove]}>
+    <Screen
+      key={isRenter && Boolean(lockedAt)}
+      title={t("inspection.one")}
+      actions={[!lockedAt && pdf, (editable || isRenter) && remove]}
+    >
       <Headline
         icon={INSPECTION_ICONS[kind]}
         title={title}
@@ -50,12 +59,12 @@ function Inspection({ row: inspection }) {
         <StagePill inspection={inspection} />
         <SyncMark id={id} />
       </Headline>
-      {lockedAt && <Button {...pdf} />}
-      {lockedAt && party === "landlord" && keeperIds.length === 0 && (
-        <Notice icon="email-outline" message={t("inspection.noTenantCopy")} />
-      )}
-      {unsignedChanges && <UnsignedChanges changes={unsignedChanges} />}
-      <Rooms inspection={inspection} editable={editable} offersRepair={party === "landlord"} />
+      {isRenter && <AbsentParty inspection={inspection} />}
+      {lockedAt && <Button kind={isRenter ? "tonal" : "filled"} {...pdf} />}
+      {party === "landlord" && <NoTenantCopyNotice inspection={inspection} />}
+      {unsignedChanges && <UnsignedChanges inspection={inspection} />}
+      <Rooms inspection={inspection} editable={editable} party={party} />
+      <RequestSummary inspection={inspection} />
       <Section
         title={t("inspection.keysAndMeters")}
         action={editable && editIn("ReadingsEditor", t("inspection.keysAndMeters"))}
@@ -69,7 +78,8 @@ function Inspection({ row: inspection }) {
         <Comments inspection={inspection} />
       </Section>
       <Signatures inspection={inspection} device={device} />
-      {party === "landlord" && <MailedCopies inspectionId={id} />}
+      {device === "landlord" && <AbsentParty inspection={inspection} />}
+      {(party === "landlord" || isRenter) && <MailedCopies inspectionId={id} />}
     </Screen>
   );
 }

@@ -1,12 +1,12 @@
 import { isBelowCheckIn, METERS, READINGS } from "@tendbook/domain/features/rentals/inspections.js";
 import { useWatch } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { DateField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
 import { LowReadingPill } from "./Readings";
 import { ClearsSignatures } from "./Signatures";
+import { useInspectionWording } from "./useInspectionWording";
 
 const BLANK = Object.fromEntries(
   ["date", "tenantComments", ...READINGS].map((field) => [field, ""]),
@@ -25,8 +25,9 @@ function InspectionForm({ inspection, title, children }) {
   );
 }
 
-function ReadingField({ name, checkIn }) {
-  const { t } = useTranslation();
+function ReadingField({ name, inspection }) {
+  const { checkIn } = inspection;
+  const t = useInspectionWording(inspection);
   const value = checkIn?.[name];
   const hint = value && t("inspection.atCheckIn", { value });
   const isLower = isBelowCheckIn({ checkIn, [name]: useWatch({ name }) }, name);
@@ -37,17 +38,17 @@ function ReadingField({ name, checkIn }) {
       label={t(`inspection.readings.${name}`)}
       placeholder={name === "keys" ? t("inspection.keysExample") : undefined}
       hint={hint}
-      warning={isLower && <LowReadingPill />}
+      warning={isLower && <LowReadingPill inspection={inspection} />}
     />
   );
 }
 
 export const ReadingsEditor = withRecord("inspections", function Readings({ row: inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   return (
     <InspectionForm inspection={inspection} title={t("inspection.keysAndMeters")}>
       {READINGS.map((field) => (
-        <ReadingField key={field} name={field} checkIn={inspection.checkIn} />
+        <ReadingField key={field} name={field} inspection={inspection} />
       ))}
       <DateField name="date" label={t("inspection.date")} />
     </InspectionForm>
@@ -55,7 +56,7 @@ export const ReadingsEditor = withRecord("inspections", function Readings({ row:
 });
 
 export const CommentsEditor = withRecord("inspections", function Comments({ row: inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   return (
     <InspectionForm inspection={inspection} title={t(`inspection.kinds.${inspection.kind}`)}>
       <TextField

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { daysBetween } from "@tendbook/domain/utils/dates.js";
-import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useRecords, useViewer } from "../../../context/RecordsContext";
 import { useStored } from "../../../hooks/useStored";
 import { useToday } from "../../../hooks/useToday";
 import { describePlace } from "./InspectionRow";
+import { useInspectionWording } from "./useInspectionWording";
 
 const UNSIGNED_CHANGES_NOTICE_DAYS = 30;
 
@@ -27,7 +27,7 @@ const selectWithUnsignedChanges = (view, scopes, today) =>
     );
 
 function SignatureNotice({ inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const { id, kind } = inspection;
   return (
@@ -43,7 +43,7 @@ function SignatureNotice({ inspection }) {
 }
 
 function UnsignedChangesNotice({ inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const { id, kind } = inspection;
   const [isRead, setIsRead] = useStored(`unsignedChanges/${useViewer().user.id}/${id}`);

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
-import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { describeUnit } from "../../../selectors/rentals";
+import { useInspectionWording } from "./useInspectionWording";
 
 export const INSPECTION_ICONS = {
   check_in: "home-import-outline",
@@ -15,11 +15,13 @@ const STAGE_LOOKS = {
   landlord: { icon: "draw", tone: "warning" },
   tenant: { icon: "draw", tone: "warning" },
   locked: { icon: "lock-outline", tone: "success" },
+  tenantUnsigned: { icon: "lock-alert-outline", tone: "warning" },
+  landlordUnsigned: { icon: "lock-outline", tone: "success" },
 };
 
 /** From the inspection's own names, which are all that a former tenant has. */
-export const describePlace = ({ buildingName, unitLabel }) =>
-  dotted(buildingName, describeUnit(unitLabel));
+export const describePlace = ({ buildingName, unitLabel, address }) =>
+  unitLabel ? dotted(buildingName, describeUnit(unitLabel)) : (address ?? buildingName);
 
 /** As in "Check-out for Noor Haddad". */
 export const describeInspection = (t, { kind, tenantNames }) =>
@@ -28,14 +30,22 @@ export const describeInspection = (t, { kind, tenantNames }) =>
     : t(`inspection.kinds.${kind}`);
 
 export function StagePill({ inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const stage = stageOf(inspection);
-  return <Pill {...STAGE_LOOKS[stage]} label={t(`inspection.stages.${stage}`)} />;
+  const format = useFormat();
+  if (stage === "landlordUnsigned" && !inspection.mailing) {
+    return <Pill icon="email-alert-outline" tone="warning" label={t("renter.notSent")} />;
+  }
+  const label =
+    stage === "landlordUnsigned"
+      ? t("renter.sentOn", { date: format.date(inspection.mailing.date) })
+      : t(`inspection.stages.${stage}`);
+  return <Pill {...STAGE_LOOKS[stage]} label={label} />;
 }
 
 /** An inspection. Under its own unit (`alone`) it names its tenants instead of the unit. */
 export default function InspectionRow({ row: inspection, alone, ...props }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const format = useFormat();
   const { id, kind, date, tenantNames } = inspection;

@@ -1,17 +1,17 @@
 import { isBelowCheckIn, READINGS } from "@tendbook/domain/features/rentals/inspections.js";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, Pill, Text } from "../../../components/Common";
 import { Column, Columns, listColumns } from "./RoomState";
+import { useInspectionWording } from "./useInspectionWording";
 
-export function LowReadingPill() {
-  const { t } = useTranslation();
+export function LowReadingPill({ inspection }) {
+  const t = useInspectionWording(inspection);
   return <Pill tone="warning" icon="alert-outline" label={t("inspection.belowCheckIn")} />;
 }
 
 /** Keys and meter readings, in a check-out beside those of the check-in. */
 export default function Readings({ inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const columns = listColumns(t, inspection);
   const noted = READINGS.filter((field) => columns.some(({ found }) => found[field]));
   return (
@@ -27,7 +27,7 @@ export default function Readings({ inspection }) {
               </Column>
             ))}
           </Columns>
-          {isBelowCheckIn(inspection, field) && <LowReadingPill />}
+          {isBelowCheckIn(inspection, field) && <LowReadingPill inspection={inspection} />}
         </View>
       ))}
     </Card>

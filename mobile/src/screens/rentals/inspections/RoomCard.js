@@ -1,11 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
+import { listTenantPhotoKeys } from "@tendbook/domain/features/rentals/inspections.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Button, Card, Pill, Row } from "../../../components/Common";
 import { useLook } from "../../../context/LookContext";
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { lookOfProblem } from "../problems/ProblemRow";
+import { EquipmentList } from "./Equipment";
 import RoomState, { Columns } from "./RoomState";
+import { useInspectionWording } from "./useInspectionWording";
 
 const GOOD = 4;
 
@@ -39,10 +42,12 @@ function RepairButton({ inspectionId, room }) {
 export default function RoomCard({
   inspection,
   room: { name, now, before, worsened },
+  equipment,
   onEdit,
+  onAddPhotos,
   offersRepair,
 }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const { colors } = useLook();
   const compared = Boolean(inspection.checkIn);
   return (
@@ -52,9 +57,30 @@ export default function RoomCard({
       </Row>
       <View style={styles.body}>
         <Columns>
-          {compared && <RoomState heading={t("inspection.kinds.check_in")} state={before} />}
-          <RoomState heading={compared && t("inspection.kinds.check_out")} state={now} />
+          {compared && (
+            <RoomState
+              heading={t("inspection.kinds.check_in")}
+              state={before}
+              tenantPhotoKeys={listTenantPhotoKeys(inspection.checkIn, name)}
+            />
+          )}
+          <RoomState
+            heading={compared && t("inspection.kinds.check_out")}
+            state={now}
+            tenantPhotoKeys={listTenantPhotoKeys(inspection, name)}
+          />
         </Columns>
+        <EquipmentList entries={equipment} />
+        {onAddPhotos && (
+          <Button
+            kind="tonal"
+            size="small"
+            icon="camera-plus-outline"
+            label={t("inspection.tenantPhotos.add")}
+            aria-label={`${t("inspection.tenantPhotos.add")}: ${name}`}
+            onPress={onAddPhotos}
+          />
+        )}
         {offersRepair && (worsened || mayNeedWork(now)) && (
           <RepairButton inspectionId={inspection.id} room={name} />
         )}

@@ -1,7 +1,10 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { blankRoom, roomNamed } from "@tendbook/domain/features/rentals/inspections.js";
+import {
+  blankRoom,
+  listTenantPhotoKeys,
+  roomNamed,
+} from "@tendbook/domain/features/rentals/inspections.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "../../../components/Common";
 import { ChoiceField, PhotosField, TextField, useRecordForm } from "../../../components/Fields";
 import { photoEdits } from "../../../components/Fields/photoEdits";
@@ -10,13 +13,14 @@ import { useClient } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
 import RoomState, { Columns, describeRating } from "./RoomState";
 import { ClearsSignatures } from "./Signatures";
+import { useInspectionWording } from "./useInspectionWording";
 
 const BLANK = { rating: null, note: "", photoKeys: [], newPhotos: [] };
 const RATINGS = [1, 2, 3, 4, 5];
 const PHOTO_COMMANDS = { add: "addRoomPhoto", remove: "removeRoomPhoto" };
 
 function RoomForm({ inspection, name }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const client = useClient();
   const navigation = useNavigation();
   const confirmedRun = useConfirmedRun();
@@ -52,7 +56,11 @@ function RoomForm({ inspection, name }) {
       {checkIn && (
         <Card>
           <Columns>
-            <RoomState heading={t("inspection.kinds.check_in")} state={roomNamed(checkIn, name)} />
+            <RoomState
+              heading={t("inspection.kinds.check_in")}
+              state={roomNamed(checkIn, name)}
+              tenantPhotoKeys={listTenantPhotoKeys(checkIn, name)}
+            />
           </Columns>
         </Card>
       )}

@@ -1,12 +1,17 @@
-import { useTranslation } from "react-i18next";
+import {
+  listRoomEquipment,
+  listTenantPhotoKeys,
+} from "@tendbook/domain/features/rentals/inspections.js";
 import { StyleSheet, View } from "react-native";
 import { Inline, Text } from "../../../components/Common";
 import { dotted } from "../../../hooks/useFormat";
-import { RatingPill } from "./RoomState";
+import { EquipmentList } from "./Equipment";
+import { RatingPill, TenantPhotos } from "./RoomState";
+import { useInspectionWording } from "./useInspectionWording";
 
 /** One of `compareRooms` on one line. Its note is signed too, so it follows in full. */
-export default function RoomLine({ room: { name, now, worsened } }) {
-  const { t } = useTranslation();
+export default function RoomLine({ inspection, room: { name, now, worsened } }) {
+  const t = useInspectionWording(inspection);
   const count = now?.photoKeys.length;
   return (
     <View>
@@ -26,6 +31,8 @@ export default function RoomLine({ room: { name, now, worsened } }) {
           {now.note}
         </Text>
       ) : null}
+      <TenantPhotos keys={listTenantPhotoKeys(inspection, name)} />
+      <EquipmentList entries={listRoomEquipment(inspection.equipment, name)} />
     </View>
   );
 }

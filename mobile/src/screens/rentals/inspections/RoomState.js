@@ -48,13 +48,27 @@ export function RatingPill({ state }) {
   return <Pill tone="neutral" icon="circle-outline" label={label} />;
 }
 
+export function TenantPhotos({ keys = [] }) {
+  const { t } = useTranslation();
+  if (!keys.length) return null;
+  return (
+    <>
+      <Text variant="small" tone="muted">
+        {t("inspection.tenantPhotos.title")}
+      </Text>
+      <Photos keys={keys} />
+    </>
+  );
+}
+
 /** What one inspection found in a room. `state` is missing if it left the room out. */
-export default function RoomState({ heading, state }) {
+export default function RoomState({ heading, state, tenantPhotoKeys }) {
   return (
     <Column heading={heading}>
       <RatingPill state={state} />
       {state && <Photos keys={state.photoKeys} />}
       {state?.note && <Text selectable>{state.note}</Text>}
+      <TenantPhotos keys={tenantPhotoKeys} />
     </Column>
   );
 }

@@ -1,17 +1,29 @@
 import { useNavigation } from "@react-navigation/native";
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
-import { compareRooms, roomNamed } from "@tendbook/domain/features/rentals/inspections.js";
+import {
+  compareRooms,
+  listOtherEquipment,
+  listRoomEquipment,
+  roomNamed,
+  stageOf,
+} from "@tendbook/domain/features/rentals/inspections.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Notice, Section, Text } from "../../../components/Common";
+import { Card, Notice, Section, Text } from "../../../components/Common";
 import { FormSheet, TextField, useRecordForm } from "../../../components/Fields";
-import { useClient } from "../../../context/RecordsContext";
+import { useClient, useRecords } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { EquipmentList, EquipmentNotice, selectShownEquipment } from "./Equipment";
 import RoomCard from "./RoomCard";
 import { ClearsSignatures } from "./Signatures";
+import { useInspectionWording } from "./useInspectionWording";
+
+const COMPARISON_KEYS = {
+  draft: "inspection.besideUnsigned",
+  tenantUnsigned: "inspection.besideTenantUnsigned",
+};
 
 function AddRoomSheet({ inspection, onClose }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const client = useClient();
   const form = useRecordForm({ room: "" });
   const save = ({ room }) => {
@@ -26,12 +38,17 @@ function AddRoomSheet({ inspection, onClose }) {
   );
 }
 
-export default function Rooms({ inspection, editable, offersRepair }) {
-  const { t } = useTranslation();
+/** `party` is what the user is to the inspected place. */
+export default function Rooms({ inspection, editable, party }) {
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const format = useFormat();
   const [adding, setAdding] = useState(false);
   const { id, checkIn } = inspection;
+  const isLandlordDraft = editable && party === "landlord";
+  const addsPhotos = party === "tenant" && !editable && !inspection.lockedAt;
+  const equipment = useRecords(selectShownEquipment, inspection, isLandlordDraft);
+  const otherEquipment = listOtherEquipment(equipment, inspection);
   const rooms = compareRooms(inspection);
   const count = rooms.filter(({ worsened }) => worsened).length;
   const progress = {
@@ -40,10 +57,14 @@ export default function Rooms({ inspection, editable, offersRepair }) {
   };
   const comparison =
     checkIn &&
-    t(checkIn.lockedAt ? "inspection.beside" : "inspection.besideUnsigned", {
+    t(COMPARISON_KEYS[stageOf(checkIn)] ?? "inspection.beside", {
       date: format.date(checkIn.date),
     });
   const add = { label: t("inspection.addRoom"), icon: "plus", onPress: () => setAdding(true) };
+  const openRoom =
+    (screen, { name }) =>
+    () =>
+      navigation.navigate(screen, { id, room: name });
 
   return (
     <Section title={t("inspection.rooms")} action={editable && add}>
@@ -60,12 +81,20 @@ export default function Rooms({ inspection, editable, offersRepair }) {
       {rooms.map((room) => (
         <RoomCard
           key={room.name}
-          {...{ inspection, room, offersRepair }}
-          onEdit={
-            editable ? () => navigation.navigate("RoomEditor", { id, room: room.name }) : undefined
-          }
+          {...{ inspection, room }}
+          equipment={listRoomEquipment(equipment, room.name)}
+          offersRepair={party === "landlord"}
+          onEdit={editable ? openRoom("RoomEditor", room) : undefined}
+          onAddPhotos={addsPhotos && openRoom("TenantPhotosEditor", room)}
         />
       ))}
+      {otherEquipment.length > 0 && (
+        <Card>
+          <Text variant="strong">{t("inspection.equipment.other")}</Text>
+          <EquipmentList entries={otherEquipment} showsRoom />
+        </Card>
+      )}
+      {isLandlordDraft && <EquipmentNotice inspection={inspection} />}
       {adding && <AddRoomSheet inspection={inspection} onClose={() => setAdding(false)} />}
     </Section>
   );

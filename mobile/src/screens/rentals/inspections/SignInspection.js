@@ -1,24 +1,27 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import {
   compareRooms,
+  listOtherEquipment,
   PARTIES,
   selectContent,
 } from "@tendbook/domain/features/rentals/inspections.js";
 import { partyTo } from "@tendbook/domain/features/rentals/parties.js";
 import { useState } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Facts, Notice, Pill, Text } from "../../../components/Common";
 import { Missing, withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import RequestSummary from "../renter/RequestSummary";
+import { EquipmentList } from "./Equipment";
 import { describeInspection, describePlace } from "./InspectionRow";
 import Readings from "./Readings";
 import RoomLine from "./RoomLine";
+import { useInspectionWording } from "./useInspectionWording";
 
 function SignInspection({ row: inspection }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const client = useClient();
   const navigation = useNavigation();
   const format = useFormat();
@@ -61,8 +64,10 @@ function SignInspection({ row: inspection }) {
         <Pill tone="warning" icon="alert-outline" label={t("inspection.unratedCount", { count })} />
       )}
       {compareRooms(inspection).map((room) => (
-        <RoomLine key={room.name} room={room} />
+        <RoomLine key={room.name} inspection={inspection} room={room} />
       ))}
+      <EquipmentList entries={listOtherEquipment(inspection.equipment, inspection)} showsRoom />
+      <RequestSummary inspection={inspection} />
       <Readings inspection={inspection} />
       <Facts
         facts={[

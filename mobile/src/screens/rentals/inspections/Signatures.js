@@ -1,29 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { PARTIES, stageOf } from "@tendbook/domain/features/rentals/inspections.js";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Card, Notice, Section, Text } from "../../../components/Common";
 import { FieldPair } from "../../../components/Fields";
 import SignatureImage from "../../../components/Signature/SignatureImage";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useInspectionWording } from "./useInspectionWording";
 
 /** Says, above a form, that saving a change will undo a signature. */
-export function ClearsSignatures({ inspection: { landlordSig, tenantSig } }) {
-  const { t } = useTranslation();
-  return landlordSig || tenantSig ? (
+export function ClearsSignatures({ inspection }) {
+  const t = useInspectionWording(inspection);
+  return inspection.landlordSig || inspection.tenantSig ? (
     <Notice tone="warning" message={t("inspection.editClears")} />
   ) : null;
 }
 
 function Signature({ inspection, party, device }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   const navigation = useNavigation();
   const format = useFormat();
   const signing = inspection[`${party}Signing`];
   const maySign = !signing && (device === "landlord" || device === party);
+  const unsignedKey =
+    inspection.unsignedParty === "tenant"
+      ? "inspection.stages.tenantUnsigned"
+      : "inspection.unsigned";
   const state = signing
     ? t(`inspection.signedOn.${signing.device}`, { date: format.date(signing.date) })
-    : t(maySign && device !== party ? "inspection.handOver" : "inspection.unsigned");
+    : t(maySign && device !== party ? "inspection.handOver" : unsignedKey);
   return (
     <Card>
       <View>
@@ -47,7 +51,7 @@ function Signature({ inspection, party, device }) {
 
 /** `device` is the party whose device this is, if they may still sign. */
 export default function Signatures({ inspection, device }) {
-  const { t } = useTranslation();
+  const t = useInspectionWording(inspection);
   return (
     <Section title={t("inspection.signatures")}>
       {device && inspection.supersededSignature && stageOf(inspection) === "draft" && (
@@ -61,6 +65,11 @@ export default function Signatures({ inspection, device }) {
       {device && (
         <Text variant="small" tone="muted">
           {t("inspection.locks")}
+        </Text>
+      )}
+      {device === "landlord" && stageOf(inspection) === "draft" && (
+        <Text variant="small" tone="muted">
+          {t("inspectionLink.signFirst")}
         </Text>
       )}
     </Section>

@@ -1,26 +1,13 @@
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
-import { ROOM_TEMPLATES } from "@tendbook/domain/features/equipment/catalog/rooms.js";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField, FormSheet, TextField, useRecordForm } from "../../../components/Fields";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useFormat } from "../../../hooks/useFormat";
 import { describeTenancy } from "../../../selectors/rentals";
 import { describeStay } from "../units/describeStay";
+import LayoutField, { listLayouts } from "./LayoutField";
 
 const NEW_TENANT = "new";
-
-/** Returns the room names of each layout to start from: last time's first, then the templates. */
-const listLayouts = (t, lastRooms) => {
-  const nameRoom = ([key, number]) => [t(`rooms.${key}`), number].filter(Boolean).join(" ");
-  const templates = Object.entries(ROOM_TEMPLATES).map(([key, rooms]) => [
-    key,
-    rooms.map(nameRoom),
-  ]);
-  return {
-    ...(lastRooms.length > 0 && { last: lastRooms.map(({ room }) => room) }),
-    ...Object.fromEntries(templates),
-  };
-};
 
 export const findDraft = (tenancy, kind) =>
   [tenancy?.checkIn, tenancy?.checkOut].find((row) => row?.kind === kind && !row.lockedAt);
@@ -95,17 +82,7 @@ export default function StartInspectionSheet({
           hint={t("tenancy.nameHint")}
         />
       )}
-      {needsRooms && (
-        <ChoiceField
-          name="layout"
-          label={t("inspection.whichRooms")}
-          hint={dotted(...layouts[layout])}
-          options={Object.keys(layouts).map((value) => ({
-            value,
-            label: t(`inspection.layouts.${value}`),
-          }))}
-        />
-      )}
+      {needsRooms && <LayoutField layouts={layouts} />}
     </FormSheet>
   );
 }

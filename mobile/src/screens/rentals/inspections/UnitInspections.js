@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { INSPECTION_KINDS } from "@tendbook/domain/features/rentals/entities/inspections.js";
+import { INSPECTION_KINDS } from "@tendbook/domain/features/rentals/entities/inspectionRules.js";
 import {
   listCheckOutCandidates,
   listOngoingTenancies,
@@ -30,7 +30,7 @@ export default function UnitInspections({ unit: { id: unitId }, editable }) {
     check_out: listCheckOutCandidates(tenancies, date),
   };
   const openInspection = async (kind, tenancy, input) => {
-    const values = { ...input, kind, unitId, tenancyId: tenancy?.id, date };
+    const values = { ...input, kind, unitId, tenancyId: tenancy?.id, date, listsEquipment: true };
     const { id } = findDraft(tenancy, kind) ?? (await client.run("startInspection", values));
     navigation.navigate("Inspection", { id });
   };

@@ -1,12 +1,18 @@
-import { READINGS } from "@tendbook/domain/features/rentals/inspections.js";
-import { useTranslation } from "react-i18next";
+import {
+  listRoomNames,
+  listTenantPhotoKeys,
+  READINGS,
+  roomNamed,
+} from "@tendbook/domain/features/rentals/inspections.js";
 import { Card, Facts, Notice, Section } from "../../../components/Common";
 import { useFormat } from "../../../hooks/useFormat";
 import RoomState, { Columns } from "./RoomState";
+import { useInspectionWording } from "./useInspectionWording";
 
 /** What was saved on other devices while both parties signed. */
-export default function UnsignedChanges({ changes }) {
-  const { t } = useTranslation();
+export default function UnsignedChanges({ inspection }) {
+  const { unsignedChanges: changes } = inspection;
+  const t = useInspectionWording(inspection);
   const format = useFormat();
   const facts = [
     { label: t("inspection.comments"), value: changes.tenantComments },
@@ -20,10 +26,14 @@ export default function UnsignedChanges({ changes }) {
     <Section title={t("inspection.unsignedChanges.title")}>
       <Notice tone="warning" message={t("inspection.unsignedChanges.help")} />
       <Facts facts={facts} />
-      {changes.rooms.map((state) => (
-        <Card key={state.room}>
+      {listRoomNames(changes).map((name) => (
+        <Card key={name}>
           <Columns>
-            <RoomState heading={state.room} state={state} />
+            <RoomState
+              heading={name}
+              state={roomNamed(changes, name) ?? roomNamed(inspection, name)}
+              tenantPhotoKeys={listTenantPhotoKeys(changes, name)}
+            />
           </Columns>
         </Card>
       ))}

@@ -17,7 +17,7 @@ export default function EquipmentField({ propertyId, unitId, replacedItem, hint 
     label: item.name,
     detail: dotted(
       item.retiredDate && t("problem.replaced"),
-      !item.unitId && t("unit.wholeBuilding"),
+      unitId && !item.unitId && t("unit.wholeBuilding"),
       item.room,
     ),
     icon: iconOfItem(item),

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { mayWithdraw } from "@tendbook/domain/features/rentals/parties.js";
+import { isRenterRequest } from "@tendbook/domain/features/rentals/renterRecords.js";
 import { useTranslation } from "react-i18next";
 import { EntryRow } from "../../../components/Cards";
 import {
@@ -19,6 +20,7 @@ import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
 import InspectionRow from "../inspections/InspectionRow";
+import RepairRequest from "../renter/RepairRequest";
 import { lookOfProblem, ProblemPill } from "./ProblemRow";
 
 function Related({ problem }) {
@@ -104,4 +106,6 @@ function Problem({ row: problem }) {
   );
 }
 
-export default withRecord("problems", Problem);
+export default withRecord("problems", function ProblemOrRequest({ row }) {
+  return isRenterRequest(row) ? <RepairRequest row={row} /> : <Problem row={row} />;
+});

@@ -1,4 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
+import {
+  isRenterRequest,
+  listDatedSendings,
+} from "@tendbook/domain/features/rentals/renterRecords.js";
 import { useTranslation } from "react-i18next";
 import { Pill, Row, SyncMark, Thumbnail } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
@@ -8,10 +12,22 @@ const LOOKS = {
   reported: { icon: "alert-circle-outline", tone: "warning" },
   toDo: { icon: "hammer-wrench", tone: "accent" },
   resolved: { icon: "check-circle-outline", tone: "success" },
+  unsent: { icon: "email-alert-outline", tone: "warning" },
+  asked: { icon: "hammer-wrench", tone: "accent" },
+  fixed: { icon: "check-circle-outline", tone: "success" },
 };
 
-const stateOf = ({ status, tenancyId }) =>
-  status === "resolved" ? status : tenancyId ? "reported" : "toDo";
+const getRequestState = (problem) => {
+  if (problem.status === "resolved") return "fixed";
+  return listDatedSendings(problem).length ? "asked" : "unsent";
+};
+
+const stateOf = (problem) => {
+  const { status, tenancyId, sendings } = problem;
+  // A maintainer does not get the sendings.
+  if (isRenterRequest(problem) && sendings) return getRequestState(problem);
+  return status === "resolved" ? status : tenancyId ? "reported" : "toDo";
+};
 
 export const lookOfProblem = (problem) => LOOKS[stateOf(problem)];
 

@@ -10,26 +10,29 @@ import ProblemRow from "./ProblemRow";
 
 const ICON = "hammer-wrench";
 
+const getTitleKey = ({ kind }) => (kind === "home" ? "repairRequest.many" : "problem.many");
+
 export function ProblemsLink({ workspace }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (workspace.kind !== "landlord") return null;
-  return (
-    <Row icon={ICON} title={t("problem.many")} onPress={() => navigation.navigate("Problems")} />
-  );
+  const title = t(getTitleKey(workspace));
+  const hasProblems = useRecords(selectProblems, "scope", workspace.scopes).length > 0;
+  if (workspace.kind !== "landlord" && !hasProblems) return null;
+  return <Row icon={ICON} title={title} onPress={() => navigation.navigate("Problems")} />;
 }
 
 export default function Problems() {
   const { t } = useTranslation();
   const { open, openId } = useOpenRow("Problem");
-  const problems = useRecords(selectProblems, "scope", useWorkspace().workspace.scopes);
+  const { workspace } = useWorkspace();
+  const problems = useRecords(selectProblems, "scope", workspace.scopes);
   return (
     <Split
       detail={openId && <Problem id={openId} />}
       hint={problems.length > 0 && { icon: ICON, title: t("problem.choose") }}
     >
       <ListScreen
-        title={t("problem.many")}
+        title={t(getTitleKey(workspace))}
         rows={problems}
         renderRow={(row) => (
           <ProblemRow row={row} selected={row.id === openId} onPress={() => open(row.id)} />

@@ -71,7 +71,11 @@ function ResolveProblem({ row: problem }) {
   };
 
   return (
-    <FormScreen form={form} title={t("problem.resolve")} onSave={save}>
+    <FormScreen
+      form={form}
+      title={t(unitId ? "problem.resolve" : "repairRequest.fix")}
+      onSave={save}
+    >
       <Card rows>
         <Row
           {...lookOfProblem(problem)}
