@@ -25,6 +25,10 @@ const toLinkRequest = (req) => ({ token: req.params.token, language: getReaderLa
 const readRequestedLink = (req, res) =>
   readLink(req.parts, res.locals.declaration, toLinkRequest(req));
 
+/** A body can also hold lists and objects, which no input can show. */
+const pickTexts = (body) =>
+  Object.fromEntries(Object.entries(body ?? {}).filter(([, value]) => typeof value === "string"));
+
 /** What a page is rendered with. After a refused POST, `error` and `values` say what was wrong. */
 const buildPage = (req, declaration, { subject, obstacle }, error) => ({
   language: subject.language ?? getReaderLanguage(req),
@@ -34,7 +38,7 @@ const buildPage = (req, declaration, { subject, obstacle }, error) => ({
   firm: subject.firm,
   obstacle,
   error,
-  values: (error && req.body) ?? {},
+  values: error ? pickTexts(req.body) : {},
 });
 
 export const selectDeclaration = (declaration) => (req, res, next) => {

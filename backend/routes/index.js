@@ -27,6 +27,7 @@ import remindersRoutes from "./remindersRoutes.js";
 import rentalsRoutes from "./rentalsRoutes.js";
 import reportsRoutes from "./reportsRoutes.js";
 import searchRoutes from "./searchRoutes.js";
+import serviceRequestsRoutes from "./serviceRequestsRoutes.js";
 import sharingRoutes from "./sharingRoutes.js";
 import syncRoutes from "./syncRoutes.js";
 import trashRoutes from "./trashRoutes.js";
@@ -66,6 +67,7 @@ export const ROUTES_FOR_USERS = [
   rentalsRoutes,
   reportsRoutes,
   searchRoutes,
+  serviceRequestsRoutes,
   sharingRoutes,
   trashRoutes,
   visitsRoutes,

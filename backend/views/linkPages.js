@@ -19,6 +19,16 @@ const wording = createWording({
       too_many_requests: "Too many tries. Try again in 15 minutes.",
       file_too_large: "That file is larger than {{limit}} MB.",
       file_type: "That file is not a PDF or a photo.",
+      file_empty: "That file is empty.",
+      image_damaged: "That picture is damaged and cannot be opened.",
+      image_too_large: "That picture has more than {{limit}} megapixels.",
+      storage_full: "The sender has no room for more files. Leave them out, or contact the sender.",
+      invalid_date: "Enter a real date.",
+      work_in_future: "Enter today or an earlier date.",
+      invalid_amount: "Enter an amount, like 19.99.",
+      ambiguous_number: "This could be thousands or decimals. Write it like 1250 or 1.25.",
+      too_many_decimals: "Use at most {{limit}} decimal places.",
+      too_big: "Enter {{limit}} or less.",
       photo_needed: "Choose a photo here, not a PDF.",
       signature_blank: "Sign in the white box first.",
       link_content_changed: "This changed while you were reading it. Please read it again.",
@@ -39,6 +49,16 @@ const wording = createWording({
       too_many_requests: "محاولات كثيرة. حاول مجددًا بعد 15 دقيقة.",
       file_too_large: "حجم هذا الملف أكبر من {{limit}} ميغابايت.",
       file_type: "هذا الملف ليس PDF ولا صورة.",
+      file_empty: "هذا الملف فارغ.",
+      image_damaged: "هذه الصورة تالفة ولا يمكن فتحها.",
+      image_too_large: "دقة هذه الصورة أكبر من {{limit}} ميغابكسل.",
+      storage_full: "لا مساحة لدى المرسل لملفات أخرى. أرسل من دونها أو تواصل معه.",
+      invalid_date: "أدخل تاريخًا صحيحًا.",
+      work_in_future: "أدخل تاريخ اليوم أو تاريخًا سابقًا.",
+      invalid_amount: "أدخل مبلغًا، مثل 19.99.",
+      ambiguous_number: "قد يكون هذا آلافًا أو كسورًا. اكتبه مثل 1250 أو 1.25.",
+      too_many_decimals: "الحد الأقصى للمنازل العشرية هو {{limit}}.",
+      too_big: "أدخل {{limit}} أو أقل.",
       photo_needed: "اختر صورة هنا، لا ملف PDF.",
       signature_blank: "وقّع في المربع الأبيض أولًا.",
       link_content_changed: "تغيّر المحتوى أثناء قراءتك له. يُرجى قراءته مجددًا.",
@@ -49,7 +69,7 @@ const wording = createWording({
 
 export const getPictureUrl = ({ path }, mediaKey) => `${path}/pictures/${mediaKey}`;
 
-const describeLinkError = (code, language) => {
+export const describeLinkError = (code, language) => {
   const { key, limit } = splitCode(code);
   return wording(language)([`errors.${key}`, "errors.other"], { limit });
 };

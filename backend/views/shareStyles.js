@@ -69,7 +69,8 @@ const LAYOUT = html`<style>
     margin-top: 4px;
   }
   p,
-  dt {
+  dt,
+  .source {
     color: var(--muted);
   }
   article {
@@ -100,6 +101,7 @@ const LAYOUT = html`<style>
     background: var(--tint);
   }
   dt,
+  .source,
   footer {
     font-size: 0.875rem;
   }

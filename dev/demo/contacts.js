@@ -27,8 +27,15 @@ const addHeaterClaim = async ({ run, day }, { id: warrantyId, itemId }) => {
   });
 };
 
-/** Gives a home its contacts, and a claim under its water heater's `warranty`. */
+const askPlumber = ({ run }, itemId) => {
+  const [{ name: recipientName, email }] = CONTACTS;
+  const details = { description: "Please look at the leak", preferredTimes: "Weekday mornings" };
+  return run("requestService", { itemId, recipientName, email, ...details });
+};
+
+/** Gives a home its contacts, and its water heater a claim under `warranty` and a service request. */
 export const addContactsAndClaim = async (actor, propertyId, warranty) => {
   for (const contact of CONTACTS) await actor.run("addContact", { ...contact, propertyId });
   await addHeaterClaim(actor, warranty);
+  await askPlumber(actor, warranty.itemId);
 };

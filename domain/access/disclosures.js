@@ -41,6 +41,17 @@ const getDisclosedValue = ({ table, row, recipient }, field, language) => {
   );
 };
 
+const isReworded = (table, row, recipient) =>
+  ENTITIES[table].disclosureFields.some(
+    (field) => typeof getDecision(row, recipient, field, row[field]) === "string",
+  );
+
+const clearVouchingFields = (table, values) => {
+  const { fields } = ENTITIES[table];
+  const clearedNames = Object.keys(values).filter((name) => fields[name].isClearedByRewording);
+  return { ...values, ...Object.fromEntries(clearedNames.map((name) => [name, null])) };
+};
+
 /** Returns `values`, which were selected from `row`, without what `recipient` has no consent for. */
 export const withholdValues = ({ table, row, values, recipient }, context) => {
   if (!needsConsent(recipient, context)) return values;
@@ -48,7 +59,7 @@ export const withholdValues = ({ table, row, values, recipient }, context) => {
   for (const field of ENTITIES[table].disclosureFields) {
     disclosed[field] &&= getDisclosedValue({ table, row, recipient }, field, context.language);
   }
-  return disclosed;
+  return isReworded(table, row, recipient) ? clearVouchingFields(table, disclosed) : disclosed;
 };
 
 const listDecisions = ({ consents }) =>

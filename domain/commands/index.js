@@ -17,6 +17,7 @@ export * from "../features/quotes/commands/index.js";
 export * from "../features/reminders/commands/index.js";
 export * from "../features/rentals/commands/index.js";
 export * from "../features/reports/commands/index.js";
+export * from "../features/serviceRequests/commands/index.js";
 export * from "../features/sharing/commands/index.js";
 export * from "../features/trash/commands/index.js";
 export * from "../features/visits/commands/index.js";

@@ -19,6 +19,7 @@ import properties from "../features/properties/errors.js";
 import quotes from "../features/quotes/errors.js";
 import rentals from "../features/rentals/errors.js";
 import reports from "../features/reports/errors.js";
+import serviceRequests from "../features/serviceRequests/errors.js";
 import sharing from "../features/sharing/errors.js";
 import sync from "../features/sync/errors.js";
 import trash from "../features/trash/errors.js";
@@ -48,6 +49,7 @@ export const MESSAGES = {
   ...quotes,
   ...rentals,
   ...reports,
+  ...serviceRequests,
   ...sharing,
   ...sync,
   ...trash,

@@ -44,6 +44,8 @@ const field = z.strictObject({
   getFallback: callback.optional(),
   /** `(row)`: the `{ id, field }` that the text repeats. A decision about that counts for both. */
   getSource: callback.optional(),
+  /** The value vouches for the row's texts, so it is null for a recipient of a reworded one. */
+  isClearedByRewording: z.literal(true).optional(),
   /** A maintainer sees a value that they entered, even if `readers` leaves them out. */
   shownToAuthor: z.literal(true).optional(),
   /** `(value, mapKey)`: the value with each of its media keys mapped. */

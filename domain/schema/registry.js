@@ -16,6 +16,7 @@ import * as quotes from "../features/quotes/entities.js";
 import * as reminders from "../features/reminders/entities.js";
 import * as rentals from "../features/rentals/entities.js";
 import * as reports from "../features/reports/entities.js";
+import * as serviceRequests from "../features/serviceRequests/entities.js";
 import * as sharing from "../features/sharing/entities.js";
 import * as trash from "../features/trash/entities.js";
 import * as visits from "../features/visits/entities.js";
@@ -40,6 +41,7 @@ const DECLARED_ENTITIES = {
   ...reminders,
   ...rentals,
   ...reports,
+  ...serviceRequests,
   ...sharing,
   ...trash,
   ...visits,

@@ -24,6 +24,7 @@ import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
 import search from "./search.js";
+import serviceRequests from "./serviceRequests.js";
 import setup from "./setup.js";
 import sharing from "./sharing.js";
 import sync from "./sync.js";
@@ -72,4 +73,5 @@ export const AREAS = [
   handovers,
   phones,
   visits,
+  serviceRequests,
 ];

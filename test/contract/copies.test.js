@@ -32,6 +32,7 @@ const ASSIGNED_FIELDS = {
 
 /** All that a restore leaves out of a home, in alphabetical order. */
 const NOT_RESTORED = [
+  "contacts.firmId",
   "handovers",
   "inspections.keeperIds",
   "inspections.supersededSignature",
@@ -44,6 +45,10 @@ const NOT_RESTORED = [
   "memberships.userId",
   "publicLinks",
   "serviceRecords.createdBy",
+  "serviceRequests.businessId",
+  "serviceRequests.createdBy",
+  "serviceRequests.jobId",
+  "serviceRequests.submission",
   "tasks.assigneeId",
   "trashedRecords",
 ];

@@ -21,7 +21,7 @@ const TENANT_FIELDS = parseFieldLists({
   documents: "itemId type name mediaKey mime sizeBytes pageKeys",
   tasks: `itemId assigneeId title intervalDays intervalMonths leadDays active nextDueDate
     lastDoneDate`,
-  serviceRecords: "itemId taskId date precision kind summary",
+  serviceRecords: "itemId taskId date precision kind summary origin",
   problems: `propertyId unitId tenancyId itemId room description photoKeys reportedBy reporterName
     status resolvedDate resolution`,
   inspections: `propertyId unitId tenancyId kind date buildingName address unitLabel tenantNames
@@ -29,7 +29,7 @@ const TENANT_FIELDS = parseFieldLists({
     landlordSig landlordSigning tenantSig tenantSigning lockedAt keeperIds commentsDevice
     unsignedChanges recordedBy equipment tenantPhotos repairRequests unsignedParty mailing`,
   mails: `kind membershipId handoverId problemId inspectionId jobId sequence senderId status sentAt
-    failure dismissedAt`,
+    failure dismissedAt serviceRequestId`,
 });
 
 const BUYER_FIELDS = parseFieldLists({
@@ -43,7 +43,7 @@ const BUYER_FIELDS = parseFieldLists({
     documentId`,
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
     firstDueDate move nextDueDate lastDoneDate propertyId`,
-  serviceRecords: "itemId propertyId taskId date precision kind summary provider photoKeys",
+  serviceRecords: "itemId propertyId taskId date precision kind summary provider photoKeys origin",
 });
 
 /** The fields that each of the seller's extras adds to `BUYER_FIELDS`. */

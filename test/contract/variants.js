@@ -45,6 +45,7 @@ export const buildVariants = (ids, photo) => ({
     { intervalMonths: null, active: true, paused: false, itemId: null },
   ],
   serviceRecords: [{}, { itemId: null, taskId: null, jobId: null }],
+  serviceRequests: [{ status: "done" }, { status: "sent", itemId: null, taskId: null }],
   trashedRecords: [{}, { itemId: null }],
   tenancies: [{ endDate: null }, {}],
   inspections: [

@@ -126,6 +126,15 @@ export const EDITS = {
     create("addContact", ({ home }, n) => ({ propertyId: home.id, name: `Plumber ${n % 3}` })),
     editText("editContact", "name", ({ contact }) => contact),
   ],
+  serviceRequests: [
+    run("requestService", ({ home }, n) => ({
+      propertyId: home.id,
+      email: "roofer@example.test",
+      description: `Leak ${n % 3}`,
+    })),
+    run("withdrawRequest", ({ serviceRequest }) => ({ id: serviceRequest.id })),
+    run("approveSubmission", ({ submittedRequest }) => ({ id: submittedRequest.id })),
+  ],
   trashedRecords: [addAndDeleteWarranty, deleteAndRestoreWarranty],
   publicLinks: [
     create("sendSigningLink", ({ job }) => ({ jobId: job.id })),

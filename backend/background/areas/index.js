@@ -9,6 +9,7 @@ import papers from "./papers.js";
 import reminders from "./reminders.js";
 import rentals from "./rentals.js";
 import reports from "./reports.js";
+import serviceRequests from "./serviceRequests.js";
 import visits from "./visits.js";
 
 /**
@@ -28,6 +29,7 @@ const AREAS = [
   reminders,
   papers,
   portability,
+  serviceRequests,
   visits,
 ];
 

@@ -9,10 +9,14 @@ import { spoolRecords } from "./spool.js";
 import { writeZip } from "./zipWriter.js";
 
 /** Returns the files that were deleted meanwhile: one of those must not cost all the rest. */
-const addFiles = async (add, media, files) => {
+const addFiles = async (add, media, { files, sealCollector }) => {
+  const openFile = async (file) => {
+    await sealCollector.addFile(media, file);
+    return media.stream(file.storedAs);
+  };
   const missing = [];
   for (const file of files) {
-    const content = await media.stream(file.storedAs).catch((error) => {
+    const content = await openFile(file).catch((error) => {
       if (error.code !== "ENOENT") throw error;
     });
     // Photos and PDFs are compressed already.
@@ -26,12 +30,13 @@ const addFiles = async (add, media, files) => {
 export const exportAccount = (dependencies, user, output) =>
   withTemporaryFolder(async (folder) => {
     const stamp = { format: FORMAT, version: VERSION, exportedAt: dependencies.clock.now() };
-    const { counts, ownProperties, files, pdfs } = await spoolRecords(dependencies, user, folder);
+    const spooled = await spoolRecords(dependencies, user, folder);
+    const { counts, ownProperties, pdfs, sealCollector } = spooled;
     await writeZip(output, async (add) => {
       for (const name of Object.keys(counts).flatMap((one) => [jsonPath(one), csvPath(one)])) {
         await add(createReadStream(path.join(folder, name)), { name });
       }
-      const lostFiles = await addFiles(add, dependencies.media, files);
+      const lostFiles = await addFiles(add, dependencies.media, spooled);
       const missingPdfs = await addPdfs(dependencies, user, { add, pdfs });
       const missingPaths = [...lostFiles.map((file) => file.path), ...missingPdfs];
       if (missingPaths.length) {
@@ -39,7 +44,8 @@ export const exportAccount = (dependencies, user, output) =>
         await add(Readable.from([text]), { name });
       }
       const missingFiles = lostFiles.map(({ id }) => id);
-      const manifest = { ...stamp, counts, ownProperties, missingFiles, missingPdfs };
+      const { seals } = sealCollector;
+      const manifest = { ...stamp, counts, ownProperties, missingFiles, missingPdfs, seals };
       await add(Readable.from([JSON.stringify(manifest, null, 2)]), { name: MANIFEST });
     });
   });

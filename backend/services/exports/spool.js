@@ -9,6 +9,7 @@ import { createFileNamer } from "./fileNames.js";
 import { csvPath, FILE_LIST, jsonPath } from "./layout.js";
 import { exportPages } from "./pages.js";
 import { listPdfs } from "./pdfs.js";
+import { createSealCollector, loadSealer } from "./seals.js";
 
 const FILE_COLUMNS = ["id", "path", "name", "mime", "sizeBytes"];
 
@@ -62,7 +63,7 @@ const isOwn = (viewer, property) =>
 /**
  * Writes the records of `user` to `directory`, so that a slow download does not hold the database
  * snapshot open. Returns the row `counts` by table, the `files` that the rows reference, the
- * `pdfs` to print and the ids of the user's `ownProperties`.
+ * `pdfs` to print, the ids of the user's `ownProperties` and a `sealCollector` that has the rows.
  */
 export const spoolRecords = ({ store }, user, directory) =>
   store.read(async (tx) => {
@@ -71,6 +72,7 @@ export const spoolRecords = ({ store }, user, directory) =>
     const files = [];
     const pdfs = [];
     const ownProperties = [];
+    const sealCollector = createSealCollector(await loadSealer(tx));
     for await (const page of exportPages(tx, user)) {
       const { ctx, table, rows } = page;
       await writer.addRows(table, rows, await toCsvTable(page));
@@ -80,8 +82,15 @@ export const spoolRecords = ({ store }, user, directory) =>
       pdfs.push(
         ...listPdfs(page).map((pdf) => ({ ...pdf, path: namer.claimPdfPath(pdf.segments) })),
       );
+      sealCollector.addRows(page);
       if (table !== "properties") continue;
       ownProperties.push(...rows.filter((row) => isOwn(ctx.viewer, row)).map(({ id }) => id));
     }
-    return { counts: await writer.finish(), files: files.flat(), pdfs, ownProperties };
+    return {
+      counts: await writer.finish(),
+      files: files.flat(),
+      pdfs,
+      ownProperties,
+      sealCollector,
+    };
   });

@@ -4,7 +4,7 @@ import { hashToken } from "../../utils/tokens.js";
 const callback = z.custom((value) => typeof value === "function");
 
 const upload = z.strictObject({
-  /** A "document" may be a PDF, a "photo" may not, and a "signature" must also have ink. */
+  /** A "document" is a PDF or becomes one. A "photo" is a picture, and a "signature" has ink. */
   type: z.enum(["signature", "photo", "document"]),
   maxCount: z.int().default(1),
   isRequired: z.boolean().default(false),

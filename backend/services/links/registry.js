@@ -3,6 +3,7 @@ import { quoteLink } from "../quotes/quoteLink.js";
 import { calendarLink } from "../reminders/calendar.js";
 import { unsubscribeLink } from "../reminders/unsubscribeLink.js";
 import { inspectionSigningLink } from "../rentals/inspectionLink.js";
+import { serviceRequestLink } from "../serviceRequests/requestLink.js";
 import { browserShareLink, shareLink } from "../sharing/shareLinks.js";
 import { reminderOptOutLink, serviceReminderLink } from "../visits/reminderLinks.js";
 
@@ -18,4 +19,5 @@ export const LINKS = [
   inspectionSigningLink,
   serviceReminderLink,
   reminderOptOutLink,
+  serviceRequestLink,
 ];

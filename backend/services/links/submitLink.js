@@ -5,6 +5,7 @@ import { parse } from "@tendbook/domain/schema/parse.js";
 import { applyOperation } from "../../sync/operations.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { eraseReleasedFiles, storeFile } from "../media/files.js";
+import { storePhotosAsPdf } from "../papers/joinPhotos.js";
 import { openLink } from "./openLink.js";
 
 const checkUpload = ({ type, isRequired }, files) => {
@@ -14,6 +15,11 @@ const checkUpload = ({ type, isRequired }, files) => {
     if (type === "signature" && isBlank) throw invalid("signature_blank");
   }
 };
+
+const convertUpload = (dependencies, { type }, file) =>
+  type === "document" && file.mime !== PDF
+    ? storePhotosAsPdf(dependencies, [file], file.name)
+    : file;
 
 /** Checks `storedFiles` against the declared `uploads`, and returns their media keys by field. */
 const toUploadInput = (uploads, storedFiles) => {
@@ -57,13 +63,18 @@ const commitSubmission = (dependencies, declaration, { request, scope, input }) 
 export const submitLink = async (dependencies, declaration, { request, opened, body, files }) => {
   const values = declaration.input && parse(declaration.input, body);
   const storedFiles = [];
+  const storedKeys = [];
   try {
-    for (const { field, ...file } of files) {
-      storedFiles.push({ field, ...(await storeFile(dependencies, opened.maker, file)) });
+    for (const { field, ...upload } of files) {
+      const original = await storeFile(dependencies, opened.maker, upload);
+      storedKeys.push(original.id);
+      const file = await convertUpload(dependencies, declaration.uploads[field], original);
+      storedKeys.push(file.id);
+      storedFiles.push({ field, ...file });
     }
     const input = { ...values, ...toUploadInput(declaration.uploads, storedFiles) };
     await commitSubmission(dependencies, declaration, { request, scope: opened.link.scope, input });
   } finally {
-    await eraseReleasedFiles(dependencies, { keys: storedFiles.map(({ id }) => id) });
+    await eraseReleasedFiles(dependencies, { keys: storedKeys });
   }
 };

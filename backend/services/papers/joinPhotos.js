@@ -15,19 +15,24 @@ const toPageImage = async (bytes) => {
   return { bytes: await page.jpeg({ quality: 80 }).toBuffer() };
 };
 
+/** Stores one PDF with a page for each of the stored `photos`, and returns its row. */
+export const storePhotosAsPdf = async (dependencies, photos, name) => {
+  const pages = [];
+  for (const { storedAs } of photos) {
+    pages.push(await toPageImage(await dependencies.media.read(storedAs)));
+  }
+  const upload = { ...(await imagesToPdf(pages)), name: nameForType(name, PDF) };
+  return storeFile(dependencies, { id: photos[0].uploaderId }, upload);
+};
+
 /** Gives the document `id`, if it is several photos, one PDF of them instead. */
 export const joinDocumentPhotos = async (parts, { id }) => {
   const [document] = await parts.store.read((tx) => tx.find("documents", { id }));
   if (!document?.pageKeys.length) return;
   const keys = [document.mediaKey, ...document.pageKeys];
   const files = await parts.store.read((tx) => tx.find("media", { id: keys }));
-  const pages = [];
-  for (const key of keys) {
-    const { storedAs } = files.find((file) => file.id === key);
-    pages.push(await toPageImage(await parts.media.read(storedAs)));
-  }
-  const upload = { ...(await imagesToPdf(pages)), name: nameForType(document.name, PDF) };
-  const pdf = await storeFile(parts, { id: files[0].uploaderId }, upload);
+  const photos = keys.map((key) => files.find((file) => file.id === key));
+  const pdf = await storePhotosAsPdf(parts, photos, document.name);
   const changes = { mediaKey: pdf.id, mime: PDF, sizeBytes: pdf.sizeBytes, pageKeys: [] };
   await writeRecords(parts, [document.scope], async ({ db }) => {
     const current = await db.get("documents", id);

@@ -6,6 +6,11 @@ import { offerCopy, updateFiledCopy } from "@tendbook/domain/features/reports/co
 import { clearFiledCosts } from "@tendbook/domain/features/reports/commands/filedRows.js";
 import { loadInvoiceSheet, reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
 import { reportWording } from "@tendbook/domain/features/reports/templates/wording.js";
+import {
+  completeReportedRequest,
+  fileRequestedReport,
+  findRequestClaim,
+} from "@tendbook/domain/features/serviceRequests/commands/fileRequestedReport.js";
 import { derivedId, newId } from "@tendbook/domain/utils/ids.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { readSnapshot } from "../../database/reader.js";
@@ -62,6 +67,20 @@ const findDelivery = async (db, job, email) => {
   );
 };
 
+/**
+ * Returns the job's copy for `email`, or a new one with no `status`. That of a requested job is
+ * held at `holderEmail`, an owner's current address, which need not be the one that the firm has.
+ */
+const loadDelivery = async (db, job, { email, holderEmail }) => {
+  const existing = await findDelivery(db, job, email);
+  if (existing) return existing;
+  const { id: jobId, customerId, businessId } = job;
+  const fresh = { id: newId(), scope: addressAudience(holderEmail), jobId, customerId, businessId };
+  if (holderEmail === email) return fresh;
+  const held = (await findDelivery(db, job, holderEmail)) ?? fresh;
+  return { ...held, formerScopes: [...(held.formerScopes ?? []), addressAudience(email)] };
+};
+
 /** Returns the `home` that took the delivery and its claimant as `viewer`, while they may edit it. */
 const findClaim = async (db, delivery) => {
   const home = await db.get("properties", delivery.propertyId);
@@ -80,12 +99,20 @@ export const deliverCopy = async (unitOfWork, jobId, { email, sheet, pdf, isMail
   if (await findNewerSheet(db, job, edition)) emit("copyOutdated", { jobId });
   if (job.status === "cancelled") emit("jobCancelled", { jobId });
 
-  const fresh = { id: newId(), scope: addressAudience(email), jobId, customerId: job.customerId };
-  const delivery = { ...((await findDelivery(db, job, email)) ?? fresh), edition, sheet, pdf };
-  const claim = await findClaim(db, delivery);
+  const requestClaim = await findRequestClaim(db, job, email);
+  const holderEmail = requestClaim?.viewer.user.email ?? email;
+  const delivery = {
+    ...(await loadDelivery(db, job, { email, holderEmail })),
+    edition,
+    sheet,
+    pdf,
+  };
+  const claim = (await findClaim(db, delivery)) ?? (!delivery.status && requestClaim);
   if (claim) {
-    const ctx = { ...unitOfWork, viewer: claim.viewer };
-    return updateFiledCopy(ctx, delivery, claim.home, { isMailed });
+    const ctx = { ...unitOfWork, viewer: claim.viewer, receivedAt: unitOfWork.now };
+    if (claim.request) await fileRequestedReport(ctx, delivery, claim);
+    else await updateFiledCopy(ctx, delivery, claim.home, { isMailed });
+    return completeReportedRequest(ctx, delivery);
   }
   // One that waits already keeps its `filingIds`: a device may have claimed it offline.
   const pieceIds = delivery.status === "waiting" ? [] : sheet.equipment.map(({ itemId }) => itemId);

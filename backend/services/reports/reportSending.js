@@ -3,6 +3,7 @@ import { notFound, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { createWorkSnapshot } from "@tendbook/domain/features/business/workSnapshot.js";
 import { saveInvoiceWithNotice } from "@tendbook/domain/features/reports/commands/voidNotice.js";
 import { isCurrent, loadSheet, reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
+import { findRequestClaim } from "@tendbook/domain/features/serviceRequests/commands/fileRequestedReport.js";
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { readSnapshot } from "../../database/reader.js";
 import { reportMail } from "../../views/reportMail.js";
@@ -45,6 +46,10 @@ export const markInvoiceMailed = async (unitOfWork, { jobId, status, failure }, 
   if (invoice) await saveInvoiceWithNotice(unitOfWork, { ...invoice, mailedAt: now });
 };
 
+/** The report of a requested job reaches the customer's records even if its mail is refused. */
+const isRequested = async (db, { jobId, to }) =>
+  Boolean(await findRequestClaim(db, await db.get("jobs", jobId), to));
+
 const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) => {
   const { jobId, status, to: email, sentAt, failure, reason } = mail;
   const outcome =
@@ -54,8 +59,12 @@ const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) =
   const report = await findReport(unitOfWork.db, mail);
   if (report) unitOfWork.db.put("reports", { ...report, ...outcome });
 
-  if (copy) await markInvoiceMailed(unitOfWork, mail, copy.sheet);
-  if (status === "sent") await deliverCopy(unitOfWork, jobId, { ...copy, isMailed: true });
+  if (!copy) return;
+  await markInvoiceMailed(unitOfWork, mail, copy.sheet);
+  const isMailed = status === "sent";
+  if (isMailed || (await isRequested(unitOfWork.db, mail))) {
+    await deliverCopy(unitOfWork, jobId, { ...copy, isMailed });
+  }
 };
 
 export const reportComposer = {

@@ -3,7 +3,7 @@ import { entryOf, groupBy, sortedBy } from "../../utils/lists.js";
 import { newestFirst } from "../equipment/itemRecords.js";
 import { getNameKey, listNameKeys } from "./names.js";
 
-export const DETAIL_FIELDS = ["trade", "phone", "email"];
+export const DETAIL_FIELDS = ["trade", "phone", "email", "firmId"];
 
 /** In a firm's own records, the provider of a job's entry is that firm itself. */
 const namesContact = ({ provider, jobId, scope }) =>

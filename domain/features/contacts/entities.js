@@ -22,6 +22,8 @@ export const contacts = defineEntity({
     trade: { rule: optional(z.enum(TRADES)), input: true, ...RESTORED },
     phone: { rule: optional(text(40)), input: true, ...RESTORED },
     email: { rule: optional(email), input: true, ...RESTORED },
+    // The business on this server whose report made the contact. It can be asked for service.
+    firmId: { rule: optional(id), copies: [] },
     // Set on a deleted contact that entries still name, so that those do not list it again.
     removedAt: { rule: optional(instant), ...RESTORED },
   },

@@ -2,6 +2,7 @@ import { refused } from "../../errors/refusal.js";
 import { ENTITIES, listTables } from "../../schema/registry.js";
 import { selectRecords } from "../../schema/selectRecords.js";
 import { findAll } from "../../store/queries.js";
+import { groupBy } from "../../utils/lists.js";
 import { buildRootQueries, loadDisclosures } from "../sharing/listDisclosures.js";
 import { getHandoverShare } from "../sharing/recipients.js";
 
@@ -36,6 +37,11 @@ export const loadBuyerRecords = async (db, handover, language) => {
 
 const COUNTED_TABLES = HANDED_OVER_TABLES.filter((table) => ENTITIES[table].parents.itemId);
 
+const countOrigins = (entries) => {
+  const groups = [...groupBy(entries, ({ origin }) => origin ?? "owner")];
+  return Object.fromEntries(groups.map(([origin, group]) => [origin, group.length]));
+};
+
 /** What both sides see before a handover: each item, and how much else comes along. */
 export const previewOf = (rows) => ({
   items: rows.items.map(({ id, name, category, type, brand, model, room }) => ({
@@ -48,4 +54,5 @@ export const previewOf = (rows) => ({
     room,
   })),
   counts: Object.fromEntries(COUNTED_TABLES.map((table) => [table, rows[table].length])),
+  origins: countOrigins(rows.serviceRecords),
 });

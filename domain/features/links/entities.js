@@ -5,7 +5,12 @@ import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
 import { id, instant, optional } from "../../schema/fieldRules.js";
 
 /** Field → table, for the records that a link can be about. */
-const LINK_PARENTS = { jobId: "jobs", customerId: "customers", inspectionId: "inspections" };
+const LINK_PARENTS = {
+  jobId: "jobs",
+  customerId: "customers",
+  inspectionId: "inspections",
+  serviceRequestId: "serviceRequests",
+};
 
 const parentFields = Object.keys(LINK_PARENTS).map((name) => [name, { rule: optional(id) }]);
 

@@ -7,6 +7,7 @@ export const RECORD_TABLES = {
   problemId: "problems",
   inspectionId: "inspections",
   jobId: "jobs",
+  serviceRequestId: "serviceRequests",
 };
 
 export const getRecordField = (mail) => Object.keys(RECORD_TABLES).find((name) => mail[name]);

@@ -50,6 +50,14 @@ export const KINDS = {
   jobAssigned: ofJob,
   visitChanged: ofJob,
   reminderAnswered: { ...ofJob, holds: (job) => job.status === "requested" },
+  serviceRequested: { ...ofJob, holds: (job) => job.status === "requested", hasOwnMail: true },
+  requestWithdrawn: { ...ofJob, holds: (job) => job.status === "cancelled" },
+  requestAnswered: {
+    table: "serviceRequests",
+    occasionOf: ({ status, submission, scheduledAt }) =>
+      `${status}/${submission?.id ?? scheduledAt ?? ""}`,
+    holds: (request) => request.status !== "withdrawn",
+  },
   jobSigned: { table: "jobs", occasionOf: (job) => job.signedAt, holds: isSigned },
   problemReported: {
     table: "problems",

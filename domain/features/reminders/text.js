@@ -26,6 +26,14 @@ const wording = createWording({
       approved: "{{name}} approved quote {{number}}",
       declined: "{{name}} declined quote {{number}}",
     },
+    withdrawn: "{{customer}} withdrew their request",
+    request: {
+      sent: "{{name}} has no visit booked now",
+      booked: "{{name}} booked your visit",
+      submitted: "{{name}} sent their work for your approval",
+      done: "{{name}} has done the work",
+      declined: "{{name}} cannot take your request",
+    },
     answer: "Waiting for your answer",
     several: "{{number}} things need your attention",
   },
@@ -47,6 +55,14 @@ const wording = createWording({
     quote: {
       approved: "وافق {{name}} على عرض السعر {{number}}",
       declined: "رفض {{name}} عرض السعر {{number}}",
+    },
+    withdrawn: "سُحب طلب {{customer}}",
+    request: {
+      sent: "لا زيارة محجوزة الآن لدى {{name}}",
+      booked: "حُجزت زيارتك لدى {{name}}",
+      submitted: "عمل {{name}} بانتظار موافقتك",
+      done: "اكتمل عمل {{name}}",
+      declined: "اعتذار عن طلبك من {{name}}",
     },
     answer: "بانتظار ردّك",
     several: "أمور تحتاج إلى انتباهك: {{number}}",
@@ -102,6 +118,12 @@ const TEXTS = {
   jobAssigned: ofJob("job"),
   visitChanged: ofJob("visit"),
   reminderAnswered: ofJob("answered"),
+  serviceRequested: ofJob("answered"),
+  requestWithdrawn: ofJob("withdrawn"),
+  requestAnswered: ({ status, recipientName, email, description }, { t, place }) => ({
+    title: t(`request.${status}`, { name: recipientName ?? email }),
+    body: joined(opening(description), place),
+  }),
   jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
     title: t("signed", { signerName, total: format.money(total, currency) }),
     body: joined(problem && opening(problem), place),

@@ -40,6 +40,7 @@ export const deliveries = defineEntity({
   exported: true,
   fields: {
     jobId: { rule: id },
+    businessId: { rule: optional(id) },
     status: { rule: z.enum(["waiting", "claimed"]) },
     sheet: {
       rule: optional(z.looseObject({})),

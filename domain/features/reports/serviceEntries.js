@@ -25,6 +25,7 @@ export const entriesFor = (content, piece) => {
   const common = {
     date: content.date,
     provider: content.firm.name,
+    origin: "firm",
     kind: firstTask ? "maintenance" : "repair",
   };
   const visit = {

@@ -24,9 +24,11 @@ export const isRoot = (table, row) => !(ENTITIES[table].parents.itemId && row.it
 /** A digit of any script, or an at sign: the text may hold an amount or a contact detail. */
 const SENSITIVE_CHARACTER = /[\p{N}@﹫＠]/u;
 
+export const isSensitiveText = (text) => SENSITIVE_CHARACTER.test(text);
+
 /** True if the disclosure starts ticked. A photo never does, since it may show a bill. */
 export const isShownByDefault = ({ table, field, value }) =>
-  ENTITIES[table].fields[field].disclosure === "text" && !SENSITIVE_CHARACTER.test(value);
+  ENTITIES[table].fields[field].disclosure === "text" && !isSensitiveText(value);
 
 const listRowDisclosures = (table, row, share) => {
   const { recipient } = share;

@@ -36,6 +36,7 @@ const toPublicEntry = (entry) =>
         date: entry.date,
         kind: entry.kind,
         summary: entry.summary,
+        ...(entry.origin && { origin: entry.origin }),
         ...pickPrecision(entry, "date"),
       }
     : null;

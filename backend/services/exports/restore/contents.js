@@ -8,6 +8,7 @@ import { z } from "zod";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../layout.js";
 import { BLANK_SIGNATURE, checkFirmRecords } from "./firms.js";
 import { checked, createJsonReader } from "./json.js";
+import { createOriginVerifier } from "./origins.js";
 import { readPapers } from "./papers.js";
 import { checkReferences, getOwningField, parseExportedRow, RESTORED_TABLES } from "./rows.js";
 import { damaged } from "./zipReader.js";
@@ -17,6 +18,7 @@ const manifestRules = z.object({
   counts: z.record(z.string(), z.number()),
   ownProperties: z.array(id),
   missingFiles: z.array(id),
+  seals: z.record(z.string(), z.string()).catch({}),
 });
 
 const fileRules = z.object({ id, path: z.string(), name: text(255).catch("file") });
@@ -76,11 +78,12 @@ const readRowsWithTrash = async (readTable, table) => {
 };
 
 /** Returns each of `roots` with its `records`. A row that belongs to none of them is skipped. */
-const readWorkspaces = async (readTable, roots, mapKey) => {
+const readWorkspaces = async (readTable, roots, { mapKey, verifyOrigin }) => {
   const workspacesByRowId = new Map(roots.map((root) => [root.id, { ...root, records: {} }]));
   const workspaces = [...workspacesByRowId.values()];
   for (const table of RESTORED_TABLES) {
     const rows = await readRowsWithTrash(readTable, table);
+    for (const row of rows) row.origin &&= await verifyOrigin(row);
     const groups = groupBy(rows, (row) => workspacesByRowId.get(row[getOwningField(table, row)]));
     for (const workspace of workspaces) {
       const ownRows = (groups.get(workspace) ?? []).map((row) =>
@@ -105,16 +108,18 @@ const checkWorkspace = ({ table, id: rootId, records }) => {
  * properties and firms as `{ table, id, records }`, its unfiled `papers`, its `files`, and the
  * `trashedIds` among its rows.
  */
-export const readContents = async (zip, user) => {
+export const readContents = async (zip, user, sealer) => {
   const readJson = createJsonReader(zip);
-  const { counts, ownProperties, missingFiles, exportedAt } = await readManifest(readJson);
+  const { counts, ownProperties, missingFiles, exportedAt, seals } = await readManifest(readJson);
   const readTable = createTableReader(readJson, counts);
   const { files, mapKey } = await readFiles(zip, user, { readTable, missingFiles });
   const roots = [
     ...ownProperties.map((propertyId) => ({ table: "properties", id: propertyId })),
     ...(await readTable("businesses")).map((row) => ({ table: "businesses", id: row.id })),
   ];
-  const workspaces = await readWorkspaces(readTable, roots, mapKey);
+  const readFile = (key) => files.get(toOwnId(user, key))?.read();
+  const verifyOrigin = createOriginVerifier(sealer, { seals, readFile });
+  const workspaces = await readWorkspaces(readTable, roots, { mapKey, verifyOrigin });
   workspaces.forEach(checkWorkspace);
   const trashedIds = new Set((await readTable("trashedRecords")).map((row) => row.id));
   const papers = await readPapers(readTable, user, mapKey);

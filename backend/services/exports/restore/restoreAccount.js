@@ -6,6 +6,7 @@ import pLimit from "p-limit";
 import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
 import { readAs } from "../../records/lists.js";
+import { loadSealer } from "../seals.js";
 import { readContents } from "./contents.js";
 import { findDeletedSince } from "./deletedSince.js";
 import { findMissingPapers, restorePapers } from "./papers.js";
@@ -74,7 +75,7 @@ const applyPlan = async (ctx, { added, held, papers }, options) => {
 /** Adds to an account what it lacks from the export at `path`: all of it, or nothing. */
 export const restoreAccount = (dependencies, { user, audiences }, path) =>
   withExport(path, async (zip) => {
-    const contents = await readContents(zip, user);
+    const contents = await readContents(zip, user, await dependencies.store.read(loadSealer));
     const { files, trashedIds, exportedAt } = contents;
     const draftPlan = await readAs(dependencies, user, (ctx) =>
       planRestore({ ...ctx, prefetch: ctx.db.prefetch }, contents),

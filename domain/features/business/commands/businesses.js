@@ -9,6 +9,7 @@ import { applyProfileToPrices } from "../../billing/commands/priceUpdates.js";
 import { matchTaxes, sumTaxRates } from "../../billing/taxes.js";
 import { dissolve } from "../../members/commands/departure.js";
 import { addFounder } from "../../properties/commands/workspaces.js";
+import { declineRequests } from "../../serviceRequests/commands/followJob.js";
 import { parseInvoiceSequence, PRICING_FIELDS } from "../invoice.js";
 import { isSigned, OPEN_STATUSES } from "../jobStatus.js";
 import { saveJob } from "./saveJob.js";
@@ -127,6 +128,7 @@ export const closeBusiness = defineUpdateCommand({
   input: z.object({ name: text(80) }),
   run: async (ctx, business, { name }) => {
     if (normalizeName(name) !== normalizeName(business.name)) throw invalid("name_differs");
+    await declineRequests(ctx, { businessId: business.id }, { isFirmUnavailable: true });
     await dissolve(ctx, business.scope);
   },
 });

@@ -6,6 +6,7 @@ import { notFound, refused } from "../../../errors/refusal.js";
 import { id, ids, optional, recentInstant, text } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
 import { ENTITIES } from "../../../schema/registry.js";
+import { declineRequests } from "../../serviceRequests/commands/followJob.js";
 import { notifyJobDeletion } from "../../visits/commands/notifyVisitChanges.js";
 import { MAX_NOTE_LENGTH, MAX_NOTES } from "../inputRules.js";
 import { PRICING_FIELDS } from "../invoice.js";
@@ -71,6 +72,7 @@ export const deleteJob = defineUpdateCommand({
   run: async (ctx, row) => {
     if (row.startedAt) throw refused("job_has_work");
     await notifyJobDeletion(ctx, row);
+    if (row.request) await declineRequests(ctx, { jobId: row.id });
     return purge(ctx, "jobs", [row]);
   },
 });

@@ -3,6 +3,7 @@ import { refused } from "../../../errors/refusal.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { MAX_AMOUNT } from "../../../utils/money.js";
 import { matchTaxes } from "../../billing/taxes.js";
+import { followJob } from "../../serviceRequests/commands/followJob.js";
 import { notifyVisitChanges } from "../../visits/commands/notifyVisitChanges.js";
 import { digestOf, termsOf, totalsOf } from "../invoice.js";
 import { isOpen } from "../jobStatus.js";
@@ -65,5 +66,6 @@ export const saveJob = async (ctx, job) => {
   });
   await updateHistory(ctx, saved);
   await notifyVisitChanges(ctx, before, saved);
+  await followJob(ctx, saved);
   return saved;
 };

@@ -42,6 +42,7 @@ export const businesses = defineFirmEntity({
     email: { rule: optional(email), input: true },
     // Mails to customers give the times of visits in it.
     timeZone: { rule: optional(timeZone), input: true },
+    acceptsRequests: { rule: z.boolean(), input: true, default: true },
     licenseNumber: { rule: optional(text(60)), input: true },
     taxNumber: { rule: optional(text(60)), input: true },
     invoiceTerms: { rule: optional(text(MAX_TERMS_LENGTH)), input: true },

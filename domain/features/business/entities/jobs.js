@@ -13,6 +13,7 @@ import {
 } from "../../../schema/fieldRules.js";
 import { composedText, copiedName, PHOTOS } from "../../../schema/fieldTypes.js";
 import { namedTaxes } from "../../billing/inputRules.js";
+import { SNAPSHOT_RULES } from "../../serviceRequests/snapshot.js";
 import { VISIT_FIELDS } from "../../visits/visitFields.js";
 import {
   LINE_KINDS,
@@ -62,6 +63,8 @@ export const jobs = defineFirmEntity({
       mapIds: createListMapper("items"),
     },
     problem: { rule: optional(text(2000)), input: true },
+    // What the customer sent, if they asked for this job from their own records.
+    request: { rule: optional(z.object({ ...SNAPSHOT_RULES, withdrawnAt: optional(instant) })) },
     // Null stands for the firm's length, and 0 for no warranty.
     workWarrantyMonths: { rule: warrantyMonths, input: true },
     status: { rule: z.enum([...OPEN_STATUSES, "invoiced", "cancelled"]) },

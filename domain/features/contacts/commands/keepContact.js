@@ -14,6 +14,8 @@ const keepContact = async (ctx, { id: propertyId, scope }, source) => {
   const formerNames = [existing, source].flatMap((contact) => contact?.formerNames ?? []);
   const values = { formerNames: unique(formerNames).slice(0, MAX_FORMER_NAMES) };
   for (const field of DETAIL_FIELDS) values[field] = existing?.[field] ?? source[field] ?? null;
+  // A firm that has closed may have started again under the same name.
+  values.firmId = source.firmId ?? values.firmId;
   if (existing) return db.put(TABLE, { ...existing, ...values });
 
   const id = derivedId("contact", propertyId, source.id);
@@ -23,7 +25,7 @@ const keepContact = async (ctx, { id: propertyId, scope }, source) => {
 
 /** Makes the firm that sent `delivery` a contact of `home`. */
 export const addFirmContact = (ctx, delivery, home) =>
-  keepContact(ctx, home, { ...delivery.sheet.firm, id: delivery.id });
+  keepContact(ctx, home, { ...delivery.sheet.firm, id: delivery.id, firmId: delivery.businessId });
 
 /** A building's contacts serve all its owner's buildings, so they outlast its sale or deletion. */
 export const passOnContacts = async (ctx, { id, kind, ownerId, soldAt }) => {

@@ -1,5 +1,6 @@
 import { formatFor } from "../../../templates/format.js";
 import { createWording } from "../../../templates/wording.js";
+import { describeOrigin } from "../../maintenance/origin.js";
 import { formatUnit } from "../../rentals/formatUnit.js";
 
 const wording = createWording({
@@ -72,7 +73,7 @@ const describeAge = (t, { years, months, estimated }) => {
   return estimated ? t("about", { age }) : age;
 };
 
-// A fact is `{ label, value, detail, code }`. A `code` reads left to right in any language.
+// A fact is `{ label, value, detail, source, code }`. A `code` reads left to right in any language.
 
 /** What an item is and how old, from those of these fields that it has. */
 export const labelFacts = (item, language) => {
@@ -105,7 +106,11 @@ export const careFacts = ({ lastService, lastRepair, warranties }, language) => 
   const t = wording(language);
   const describe = (entry) =>
     entry
-      ? { value: formatFor(language).dateOf(entry, "date"), detail: entry.summary }
+      ? {
+          value: formatFor(language).dateOf(entry, "date"),
+          detail: entry.summary,
+          source: describeOrigin(entry, language),
+        }
       : { value: t("noneRecorded") };
   const repair = lastService?.kind === "repair" ? { value: t("sameVisit") } : describe(lastRepair);
   const cover = warranties.map((warranty) => warrantyFact(warranty, language));

@@ -15,7 +15,8 @@ const differs = ({ record, saved }, field) =>
 const compareFields = (node) => {
   const { type, saved } = node;
   // Only its job may change a record that a job wrote.
-  const compared = saved.jobId ? [] : [...type.fillableFields, ...type.confirmedFields];
+  const compared =
+    saved.jobId || saved.origin ? [] : [...type.fillableFields, ...type.confirmedFields];
   const fields = compared.filter((field) => differs(node, field));
   const isBlank = (field) =>
     type.fillableFields.includes(field) && saved[field] === null && !saved.editedAt?.[field];

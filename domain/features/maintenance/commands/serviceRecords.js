@@ -23,6 +23,7 @@ import { findRecordCurrency } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { deferLink } from "../../trash/commands/links.js";
 import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
+import { reviseOrigin } from "../origin.js";
 import { isSameWork } from "../taskState.js";
 import { afterEntryChange } from "./entryEffects.js";
 
@@ -94,7 +95,7 @@ export const editService = withDisclosures(
     capability: "logWork",
     input: ENTITIES.serviceRecords.inputSchema.partial(),
     load: loadEditable,
-    run: (ctx, row, changes) => save(ctx, mergeFields(ctx, row, changes)),
+    run: (ctx, row, changes) => save(ctx, reviseOrigin(row, mergeFields(ctx, row, changes))),
   }),
 );
 
@@ -135,7 +136,8 @@ export const addServicePhoto = withDisclosures(
     capability: "logWork",
     input: photo,
     load: loadEditable,
-    run: (ctx, row, { mediaKey }) => putAsAuthor(ctx, TABLE, withPhoto(row, mediaKey)),
+    run: (ctx, row, { mediaKey }) =>
+      putAsAuthor(ctx, TABLE, reviseOrigin(row, withPhoto(row, mediaKey))),
   }),
 );
 
@@ -144,5 +146,6 @@ export const removeServicePhoto = defineUpdateCommand({
   capability: "logWork",
   input: photo,
   load: loadEditable,
-  run: (ctx, row, { mediaKey }) => ctx.db.put(TABLE, withoutPhoto(row, mediaKey)),
+  run: (ctx, row, { mediaKey }) =>
+    ctx.db.put(TABLE, reviseOrigin(row, withoutPhoto(row, mediaKey))),
 });

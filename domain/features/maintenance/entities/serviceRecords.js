@@ -14,6 +14,7 @@ import {
 import { reading } from "../../checklists/inputRules.js";
 import { isCatalogTaskTitle } from "../../equipment/catalog/taskTitles.js";
 import { belongsToItem, hasOneParent, RECORD_PARENTS } from "../../equipment/recordParent.js";
+import { ORIGINS } from "../origin.js";
 
 export const SERVICE_KINDS = ["maintenance", "repair"];
 
@@ -43,6 +44,13 @@ export const serviceRecords = defineEntity({
     propertyId: { rule: optional(id), readers: ["maintainer", "handbook"], copies: FULL_COPIES },
     taskId: { rule: optional(id), readers: ["tenant", "maintainer"], copies: FULL_COPIES },
     jobId: JOB_REFERENCE,
+    // Null for an entry that a member typed or imported.
+    origin: {
+      rule: optional(z.enum(ORIGINS)),
+      isClearedByRewording: true,
+      readers: READERS,
+      copies: FULL_COPIES,
+    },
     date: { rule: date, input: true, readers: READERS, copies: FULL_COPIES },
     kind: {
       rule: z.enum(SERVICE_KINDS),

@@ -9,6 +9,7 @@ import { ageOf } from "../../equipment/age.js";
 import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
+import { describeOrigin } from "../../maintenance/origin.js";
 import { formatUnit } from "../../rentals/formatUnit.js";
 import { listProblemRepairs } from "../../rentals/problemRepairs.js";
 import { expensesOf } from "../spending.js";
@@ -58,13 +59,15 @@ const wording = createWording({
   },
 });
 
-const entryRow = ({ t, format, costs }, entry) =>
+const entryRow = ({ t, format, costs, language }, entry) =>
   html`<tr>
     <td class="narrow">${format.dateOf(entry, "date")}</td>
     <td class="narrow">${t(entry.kind)}</td>
     <td>
       ${typed(entry.summary)}
-      <p class="muted">${typed(entry.provider)}</p>
+      <p class="muted">
+        ${entry.provider && html`${typed(entry.provider)} · `}${describeOrigin(entry, language)}
+      </p>
     </td>
     ${costs && html`<td class="figure">${entry.cost && format.moneyOf(entry, "cost")}</td>`}
   </tr>`;

@@ -6,6 +6,7 @@ import { refused } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
 import { addFirmContact } from "../../contacts/commands/keepContact.js";
 import { loadOwnProperty } from "../../properties/commands/workspaces.js";
+import { completeReportedRequest } from "../../serviceRequests/commands/fileRequestedReport.js";
 import { fileCopy } from "./fileCopy.js";
 
 const TABLE = "deliveries";
@@ -30,7 +31,10 @@ export const claimDelivery = defineUpdateCommand({
     if (delivery.status === "claimed") throw refused("already_claimed");
     const placements = isSameHome ? delivery.placements : null;
     await addFirmContact(ctx, delivery, home);
-    return fileCopy(ctx, { ...delivery, placements, claimedBy: ctx.viewer.user.id }, home, choices);
+    const claimedBy = ctx.viewer.user.id;
+    const filed = await fileCopy(ctx, { ...delivery, placements, claimedBy }, home, choices);
+    if (ctx.onServer) await completeReportedRequest(ctx, delivery);
+    return filed;
   },
   copiesFiles: true,
 });

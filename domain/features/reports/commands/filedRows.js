@@ -29,9 +29,9 @@ const findEditableVisits = async (ctx, delivery) => {
 const loadWritableRow = async (ctx, table, id, itemId) => {
   if (await ctx.db.get("tombstones", id)) return null;
   const existing = await ctx.db.get(table, id);
-  const item = await ctx.db.get("items", existing?.itemId ?? itemId);
-  if (!item || !isPermitted(ctx.viewer, "edit", item)) return null;
-  return { ...existing, id, itemId: item.id, scope: item.scope };
+  const item = await ctx.db.get("items", itemId);
+  const row = existing ?? (item && { id, itemId, scope: item.scope });
+  return row && isPermitted(ctx.viewer, "edit", row) ? row : null;
 };
 
 /** A task that the firm did completes the customer's own task of the same name. */

@@ -4,6 +4,7 @@ import { buildFullView } from "../../../access/visibility.js";
 import { defineCommand } from "../../../commands/define.js";
 import { findReferrers } from "../../../commands/referrers.js";
 import { insert, purge } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
 import { id as idRule } from "../../../schema/fieldRules.js";
 import { listFiles } from "../../../schema/files.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
@@ -28,8 +29,11 @@ export const trashRecord = async (ctx, table, row) => {
   await purge(ctx, table, [row]);
 };
 
-/** Like an item, a record that is in the trash already can be deleted again, to no effect. */
-export const defineTrashCommand = (table) =>
+/**
+ * Like an item, a record that is in the trash already can be deleted again, to no effect.
+ * `getObstacle(row)` returns the error code of why a record cannot be deleted yet, or null.
+ */
+export const defineTrashCommand = (table, getObstacle) =>
   defineCommand({
     table,
     capability: "delete",
@@ -38,6 +42,9 @@ export const defineTrashCommand = (table) =>
     run: async (ctx, { id }) => {
       const isTrashed = (await ctx.db.get("trashedRecords", id))?.table === table;
       const row = await loadPermitted(ctx, isTrashed ? "trashedRecords" : table, id);
-      if (!isTrashed) await trashRecord(ctx, table, row);
+      if (isTrashed) return;
+      const obstacle = getObstacle?.(row);
+      if (obstacle) throw refused(obstacle);
+      await trashRecord(ctx, table, row);
     },
   });

@@ -29,6 +29,7 @@ import rentals from "./rentals.json";
 import renters from "./renters.json";
 import reports from "./reports.json";
 import search from "./search.json";
+import serviceRequests from "./serviceRequests.json";
 import setup from "./setup.json";
 import sharing from "./sharing.json";
 import sync from "./sync.json";
@@ -67,6 +68,7 @@ export default [
   renters,
   reports,
   search,
+  serviceRequests,
   setup,
   sharing,
   sync,

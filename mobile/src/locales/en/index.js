@@ -28,6 +28,7 @@ import rentals from "./rentals.json";
 import renters from "./renters.json";
 import reports from "./reports.json";
 import search from "./search.json";
+import serviceRequests from "./serviceRequests.json";
 import setup from "./setup.json";
 import sharing from "./sharing.json";
 import sync from "./sync.json";
@@ -65,6 +66,7 @@ export default [
   renters,
   reports,
   search,
+  serviceRequests,
   setup,
   sharing,
   sync,

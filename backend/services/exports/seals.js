@@ -1,0 +1,41 @@
+// A seal is a keyed hash in an export's manifest, of an entry that has an `origin` or of one of its
+// files. The key never leaves the database, so an edited export cannot bring the origin back.
+import { createHash } from "node:crypto";
+import { serializeVouchedValues } from "@tendbook/domain/features/maintenance/origin.js";
+import { listFiles } from "@tendbook/domain/schema/files.js";
+import { loadJournalKey } from "../backups/journalKey.js";
+
+export const loadSealer = async (db) => {
+  const { hash } = await loadJournalKey(db);
+  return {
+    sealEntry: (entry) =>
+      hash(`entry seal/${entry.id}/${entry.origin}/${serializeVouchedValues(entry)}`),
+    sealFile: (key, bytes) =>
+      hash(`file seal/${key}/${createHash("sha256").update(bytes).digest("hex")}`),
+  };
+};
+
+/** Returns the entries that have an origin among exported `rows`, those in the trash too. */
+const listMarkedEntries = ({ table, rows }) => {
+  if (table === "serviceRecords") return rows.filter(({ origin }) => origin);
+  if (table !== "trashedRecords") return [];
+  return rows.filter(({ values }) => values.origin).map(({ id, values }) => ({ ...values, id }));
+};
+
+/** Collects an export's `seals`, by an entry's id or a media key. Rows are added before files. */
+export const createSealCollector = ({ sealEntry, sealFile }) => {
+  const seals = {};
+  const entryFileKeys = new Set();
+  return {
+    seals,
+    addRows: (page) => {
+      for (const entry of listMarkedEntries(page)) {
+        seals[entry.id] = sealEntry(entry);
+        for (const key of listFiles("serviceRecords", entry)) entryFileKeys.add(key);
+      }
+    },
+    addFile: async (media, { id: key, storedAs }) => {
+      if (entryFileKeys.has(key)) seals[key] = sealFile(key, await media.read(storedAs));
+    },
+  };
+};

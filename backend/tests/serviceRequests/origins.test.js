@@ -1,0 +1,112 @@
+import { editJsonEntries, exportOf, restoreTo, zip } from "../../../test/support/exports.js";
+import { makePdf } from "../../../test/support/files.js";
+import { verdictOf } from "../../../test/support/firm.js";
+import { offerHome, sellHome } from "../../../test/support/handover.js";
+import { openLink } from "../../../test/support/publicLinks.js";
+import { useServer } from "../../../test/support/server.js";
+import {
+  mailRequest,
+  newFirmWithFiledReport,
+  submitWork,
+} from "../../../test/support/serviceRequests.js";
+
+const ORIGINS = { "No heat": "firm", "Replaced the igniter": "contractor", Dusted: null };
+
+const server = useServer();
+let owner, home, item, signed, submitted, typed;
+
+beforeEach(async () => {
+  ({ owner, home, ownItem: item } = await newFirmWithFiledReport(server));
+  [signed] = await owner.list("/service-records");
+  const { request, url } = await mailRequest(server, owner, { itemId: item.id });
+  await submitWork(server, url, { date: "2026-02-01" })
+    .attach("bill", makePdf("Bill"), "bill.pdf")
+    .expect(200);
+  const { serviceRecordId } = await owner.create(`/service-requests/${request.id}/approve`);
+  submitted = await owner.read(`/service-records/${serviceRecordId}`);
+  const entry = { itemId: item.id, date: "2026-01-01", summary: "Dusted" };
+  typed = await owner.create("/service-records", { ...entry, origin: "firm" });
+});
+
+const readOrigins = async (account) =>
+  Object.fromEntries(
+    (await account.list("/service-records")).map((row) => [row.summary, row.origin]),
+  );
+
+const restoreAndReadOrigins = async (bytes) => {
+  const account = await server.signIn();
+  await restoreTo(account, bytes).expect(200);
+  return readOrigins(account);
+};
+
+const rewordSigned = () => [
+  { id: signed.id, field: "summary", shown: true, rewording: "New furnace" },
+];
+
+test("no input sets an origin", async () => {
+  const reply = owner.patch(`/service-records/${typed.id}`, { origin: "firm" });
+  expect(await verdictOf(reply)).toBe("400 invalid_input origin");
+  expect(await readOrigins(owner)).toEqual(ORIGINS);
+});
+
+test("an edit clears the origin only if it changes something", async () => {
+  const path = `/service-records/${submitted.id}`;
+  expect(await owner.update(path, { summary: submitted.summary })).toMatchObject({
+    origin: "contractor",
+  });
+  expect(await owner.update(path, { date: "2026-03-01" })).toMatchObject({ origin: null });
+});
+
+test("a share page shows the origin, unless the entry is reworded for it", async () => {
+  const readPage = async (disclosures) => {
+    const { url } = await owner.create("/share-links", { itemIds: [item.id], disclosures });
+    return (await openLink(server, url)).text;
+  };
+  expect(await readPage()).toContain("signed report");
+  expect(await readPage(rewordSigned())).toMatch(/New furnace.*own entry/s);
+});
+
+test("the handbook names each entry's origin", async () => {
+  await owner.get(`/properties/${home.id}/handbook`).expect(200);
+  expect(server.parts.printer.pages.at(-1)).toMatch(
+    /signed report.*Submitted by a contractor.*own entry/s,
+  );
+});
+
+test("a buyer gets the origins, and sees them counted beforehand", async () => {
+  const { buyer, path } = await offerHome(server, { owner, home, item });
+  expect((await buyer.read(`${path}/preview`)).origins).toEqual({
+    firm: 1,
+    contractor: 1,
+    owner: 1,
+  });
+  await buyer.create(`${path}/accept`);
+  expect(await readOrigins(buyer)).toEqual(ORIGINS);
+});
+
+test("an entry that is reworded for a buyer arrives with no origin", async () => {
+  const { buyer } = await sellHome(server, { owner, home, item }, { disclosures: rewordSigned() });
+  expect(await readOrigins(buyer)).toMatchObject({ "New furnace": null });
+});
+
+test("an untouched export keeps the origins", async () => {
+  expect(await restoreAndReadOrigins((await exportOf(owner)).bytes)).toEqual(ORIGINS);
+});
+
+test("an edited export gives no origin to a changed entry, or to one that had none", async () => {
+  const bytes = await editJsonEntries(await exportOf(owner), (text) =>
+    text.replaceAll("No heat", "New furnace").replaceAll('"origin":null', '"origin":"firm"'),
+  );
+  expect(await restoreAndReadOrigins(bytes)).toEqual({
+    "New furnace": null,
+    "Replaced the igniter": "contractor",
+    Dusted: null,
+  });
+});
+
+test("an entry whose bill was swapped in the export loses its origin", async () => {
+  const { entries, rows } = await exportOf(owner);
+  const { path } = rows("files").find(({ id }) => id === submitted.billKey);
+  const bytes = await zip({ ...entries, [path]: makePdf("Another bill") });
+  expect(await restoreAndReadOrigins(bytes)).toEqual({ ...ORIGINS, "Replaced the igniter": null });
+});

@@ -1,0 +1,39 @@
+import { z } from "zod";
+import { defineUpdateCommand } from "../../../commands/define.js";
+import { insert } from "../../../commands/rows.js";
+import { refused } from "../../../errors/refusal.js";
+import { id } from "../../../schema/fieldRules.js";
+import { derivedId } from "../../../utils/ids.js";
+import { pickParent } from "../../equipment/recordParent.js";
+import { completeRequest } from "./completeRequest.js";
+import { saveRequest } from "./saveRequest.js";
+
+/** With `submissionId`, a decision that was made offline cannot reach a later submission. */
+const defineDecision = (resultStatus, decide) =>
+  defineUpdateCommand({
+    table: "serviceRequests",
+    capability: "edit",
+    input: z.object({ submissionId: id.optional() }),
+    run: (ctx, request, { submissionId = request.submission?.id }) => {
+      if (request.status === resultStatus) return request;
+      if (!submissionId || submissionId !== request.submission?.id)
+        throw refused("submission_missing");
+      return decide(ctx, request);
+    },
+  });
+
+export const approveSubmission = defineDecision("done", (ctx, request) => {
+  const entry = insert(ctx, "serviceRecords", {
+    ...request.submission,
+    ...pickParent(request),
+    id: derivedId("submittedEntry", request.id),
+    scope: request.scope,
+    origin: "contractor",
+  });
+  return completeRequest(ctx, request, entry);
+});
+
+/** Discards what was entered, with its files. The request stays open, for a new link. */
+export const rejectSubmission = defineDecision("sent", (ctx, request) =>
+  saveRequest(ctx, { ...request, status: "sent", submission: null }),
+);
