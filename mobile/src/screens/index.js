@@ -22,6 +22,7 @@ import reminders from "./reminders";
 import rentals from "./rentals";
 import reports from "./reports";
 import search from "./search";
+import serviceRequests from "./serviceRequests";
 import settings from "./settings";
 import setup from "./setup";
 import sharing from "./sharing";
@@ -49,6 +50,8 @@ import visits from "./visits";
  * | itemSections       | sections under an item's facts                | item         |
  * | itemLinks          | rows at the end of an item's Info, for owners | item         |
  * | entryCards         | cards on a service record                     | entry        |
+ * | taskControls       | controls under a task's buttons               | task         |
+ * | problemControls    | controls under a problem's buttons            | problem      |
  * | taskNotices        | notices at the top of Tasks                   |              |
  * | moreLinks          | rows in More                                  | workspace    |
  * | moreSetupLinks     | rows in More that add records in bulk         | workspace    |
@@ -86,6 +89,7 @@ const AREAS = [
   checklists,
   claims,
   contacts,
+  serviceRequests,
   members,
   mail,
   dictation,

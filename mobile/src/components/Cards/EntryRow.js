@@ -2,14 +2,18 @@ import { useNavigation } from "@react-navigation/native";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { useParentLabel } from "../../hooks/useParentLabel";
 import { Row, SyncMark, Text, Thumbnail } from "../Common";
+import OriginPill from "../Maintenance/OriginPill";
 
 export const ENTRY_LOOKS = {
   maintenance: { icon: "check-circle-outline", tone: "success" },
   repair: { icon: "wrench-outline", tone: "accent" },
 };
 
-/** A service record. Under its own item (`alone`) it does not name the item again. */
-export default function EntryRow({ row: entry, alone, ...props }) {
+/**
+ * A service record. Under its own item (`alone`) it does not name the item again. One that was
+ * typed says so only with `showsOrigin`.
+ */
+export default function EntryRow({ row: entry, alone, showsOrigin, ...props }) {
   const navigation = useNavigation();
   const format = useFormat();
   const parent = useParentLabel(entry);
@@ -30,6 +34,7 @@ export default function EntryRow({ row: entry, alone, ...props }) {
           entry.provider,
         )}
       </Text>
+      {(entry.origin || showsOrigin) && <OriginPill entry={entry} />}
       <SyncMark id={entry.id} />
     </Row>
   );

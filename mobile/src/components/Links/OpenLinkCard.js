@@ -36,9 +36,16 @@ function LinkDelivery({ link, email, isUnsent, onResend, onEditAddress }) {
 
 /**
  * An open public link: how its mail to `email` stands, and Share link. `actions` are the props of
- * more buttons.
+ * more buttons. `shareHelp` says what its holder can do, if that is not to answer as a customer.
  */
-export default function OpenLinkCard({ link, title, message, actions = [], ...delivery }) {
+export default function OpenLinkCard({
+  link,
+  title,
+  message,
+  shareHelp,
+  actions = [],
+  ...delivery
+}) {
   const { t } = useTranslation();
   const client = useClient();
   const [url, setUrl] = useState(null);
@@ -63,7 +70,7 @@ export default function OpenLinkCard({ link, title, message, actions = [], ...de
       </Inline>
       {url && (
         <Sheet title={t("publicLink.share")} onClose={() => setUrl(null)}>
-          <Text>{t("publicLink.shareHelp")}</Text>
+          <Text>{shareHelp ?? t("publicLink.shareHelp")}</Text>
           <UrlButtons url={url} />
         </Sheet>
       )}

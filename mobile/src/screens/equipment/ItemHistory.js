@@ -27,7 +27,12 @@ export default function ItemHistory({ item }) {
           onPress={() => navigation.navigate("LogEntry", { itemId: item.id })}
         />
       )}
-      <RowCard rows={entries} Row={EntryRow} alone />
+      <RowCard
+        rows={entries}
+        Row={EntryRow}
+        alone
+        showsOrigin={entries.some(({ origin }) => origin)}
+      />
     </>
   );
 }

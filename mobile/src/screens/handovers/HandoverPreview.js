@@ -2,6 +2,7 @@ import { EXTRAS } from "@tendbook/domain/features/handovers/extras.js";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Inline, Pill, Row, Section, Stats, Text } from "../../components/Common";
+import { ORIGIN_LOOKS } from "../../components/Maintenance/OriginPill";
 import { dotted, useFormat } from "../../hooks/useFormat";
 import { alphabetical } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -26,7 +27,7 @@ function OfferedItem({ row: item }) {
 }
 
 /** What the buyer gets. Both sides see the same. */
-export default function HandoverPreview({ preview: { items, counts }, extras }) {
+export default function HandoverPreview({ preview: { items, counts, origins = {} }, extras }) {
   const { t } = useTranslation();
   const format = useFormat();
   const stats = Object.entries(PART_ICONS).map(([table, icon]) => ({
@@ -43,6 +44,16 @@ export default function HandoverPreview({ preview: { items, counts }, extras }) 
     <>
       <Stats stats={stats} />
       <Inline>
+        {Object.entries(origins).map(([origin, count]) => (
+          <Pill
+            key={origin}
+            {...ORIGIN_LOOKS[origin]}
+            label={t("origin.counted", {
+              origin: t(`origin.${origin}`),
+              number: format.number(count),
+            })}
+          />
+        ))}
         {EXTRAS.map((extra) => (
           <Pill key={extra} {...lookOf(extra)} />
         ))}

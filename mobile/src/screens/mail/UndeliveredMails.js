@@ -7,7 +7,12 @@ import MailStatus from "../../components/Mail/MailStatus";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { selectUndeliveredMails } from "../../selectors/mail";
 
-const RECORD_SCREENS = { jobId: "Job", inspectionId: "Inspection", problemId: "Problem" };
+const RECORD_SCREENS = {
+  jobId: "Job",
+  inspectionId: "Inspection",
+  problemId: "Problem",
+  serviceRequestId: "ServiceRequest",
+};
 
 function UndeliveredMail({ mail }) {
   const { t } = useTranslation();

@@ -1,20 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { propertyAudience } from "@tendbook/domain/access/audiences.js";
-import { PDF } from "@tendbook/domain/features/media/files.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ENTRY_LOOKS } from "../../components/Cards";
-import {
-  Button,
-  Card,
-  Facts,
-  Headline,
-  Photos,
-  Pill,
-  Row,
-  SyncMark,
-} from "../../components/Common";
+import { Button, Card, Facts, Headline, Photos, Pill, SyncMark } from "../../components/Common";
 import MoveRecordSheet from "../../components/Equipment/MoveRecordSheet";
+import BillRow from "../../components/Maintenance/BillRow";
+import OriginPill from "../../components/Maintenance/OriginPill";
 import { Screen, withRecord } from "../../components/Page";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useViewer } from "../../context/RecordsContext";
@@ -41,13 +33,12 @@ function Entry({ row: entry }) {
     onPress: () => navigation.navigate("LogEntry", { id: entry.id }),
   };
   const remove = useTrashAction("deleteService", { id: entry.id, name: entry.summary });
-  const openBill = () =>
-    navigation.navigate("Viewer", { mediaKey: entry.billKey, name: t("entry.bill"), mime: PDF });
 
   return (
     <Screen title={t("entry.one")} actions={[editable && edit, removable && remove]}>
       <Headline {...look} title={entry.summary} subtitle={format.dateOf(entry, "date")}>
         <Pill tone={look.tone} label={t(`entry.kinds.${entry.kind}`)} />
+        <OriginPill entry={entry} />
         <SyncMark id={entry.id} />
       </Headline>
       <Photos keys={entry.photoKeys ?? []} />
@@ -61,12 +52,7 @@ function Entry({ row: entry }) {
       />
       {entry.billKey && (
         <Card rows>
-          <Row
-            icon="receipt-text-outline"
-            title={t("entry.bill")}
-            subtitle="PDF"
-            onPress={openBill}
-          />
+          <BillRow mediaKey={entry.billKey} />
         </Card>
       )}
       <Slot name="entryCards" entry={entry} />

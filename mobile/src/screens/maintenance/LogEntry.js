@@ -134,6 +134,12 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
   return (
     <FormScreen form={form} title={t(entry ? "entry.edit" : "entry.add")} onSave={save}>
       {isTaskDeleted && <Notice tone="warning" message={t("draft.taskDeleted")} />}
+      {entry?.origin && (
+        <Notice
+          tone="warning"
+          message={t("origin.editWarning", { origin: t(`origin.${entry.origin}`) })}
+        />
+      )}
       {!asksParent && parent && <ParentCard parent={parent} supplies={task?.supplies} />}
       {!entry && parent?.item && <CoverageNotice itemId={parent.item.id} />}
       <Card>

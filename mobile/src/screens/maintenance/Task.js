@@ -12,6 +12,7 @@ import { Screen, withRecord } from "../../components/Page";
 import TaskGuidance from "../../components/Setup/TaskGuidance";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
+import { Slot } from "../../context/SlotContext";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { selectAssigneeName } from "../../selectors/assignees";
@@ -60,6 +61,7 @@ function Task({ row: task }) {
         <SyncMark id={task.id} />
       </Headline>
       {canLog && isOpen && <TaskButtons task={task} editable={own} />}
+      <Slot name="taskControls" task={task} />
       <Facts
         facts={[
           {

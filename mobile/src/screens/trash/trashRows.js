@@ -23,6 +23,11 @@ const RECORD_LOOKS = {
     kind: t(`detail.${detail.kind}.one`),
   }),
   claims: (t, { fault }) => ({ name: fault, icon: "shield-edit-outline", kind: t("claim.one") }),
+  serviceRequests: (t, { description }) => ({
+    name: description,
+    icon: "account-wrench-outline",
+    kind: t("serviceRequest.one"),
+  }),
   tasks: (t, { title }) => ({ name: title, icon: "calendar-sync-outline", kind: t("task.one") }),
   serviceRecords: (t, { summary, kind }) => ({
     name: summary,

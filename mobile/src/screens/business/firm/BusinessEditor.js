@@ -8,6 +8,7 @@ import {
   FieldPair,
   getLocalCountry,
   localCurrency,
+  SwitchField,
   TextField,
   useField,
   useRecordForm,
@@ -37,6 +38,7 @@ const BLANK = {
   nextInvoiceNumber: "",
   invoiceTerms: "",
   workWarrantyMonths: "",
+  acceptsRequests: true,
 };
 
 /** Returns `edited`, a part of the form's `values`, with the tax fields as commands take them. */
@@ -145,6 +147,15 @@ function BusinessForm({ business }) {
           />
         </Card>
       </Section>
+      {business && (
+        <Card>
+          <SwitchField
+            name="acceptsRequests"
+            label={t("serviceRequest.accepts")}
+            hint={t("serviceRequest.acceptsHint")}
+          />
+        </Card>
+      )}
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ import ItemLink from "../../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import UnitRow from "../../../components/Rentals/UnitRow";
 import { useClient, useRow, useViewer } from "../../../context/RecordsContext";
+import { Slot } from "../../../context/SlotContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
@@ -100,6 +101,7 @@ function Problem({ row: problem }) {
           onPress={() => client.run("reopenProblem", { id })}
         />
       )}
+      <Slot name="problemControls" problem={problem} />
       <ItemLink id={problem.itemId} />
       <Related problem={problem} />
     </Screen>
