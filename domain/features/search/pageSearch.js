@@ -82,14 +82,21 @@ const matchTerms = (index, query, contextTerms) => {
 };
 
 /** A term counts for more if another is in its block of the page, or in the next one. */
-const scoreTerm = (matches, position, page) => {
-  const { scores, blocks } = matches[position];
-  let others = 0;
-  for (let other = 0; other < matches.length; other++) {
-    if (other !== position) others |= matches[other].blocks[page];
+const scoreProximity = (matches, page) => {
+  // The blocks that are near one term, and those that are near two. A term is near itself.
+  let nearOne = 0;
+  let nearTwo = 0;
+  for (let position = 0; position < matches.length; position++) {
+    const blocks = matches[position].blocks[page];
+    const nearBlocks = blocks | (blocks << 1) | (blocks >>> 1);
+    nearTwo |= nearOne & nearBlocks;
+    nearOne |= nearBlocks;
   }
-  const hasNeighbor = blocks[page] & (others | (others << 1) | (others >>> 1));
-  return scores[page] * (hasNeighbor ? 1 + PROXIMITY_WEIGHT : 1);
+  let score = 0;
+  for (let position = 0; nearTwo && position < matches.length; position++) {
+    if (matches[position].blocks[page] & nearTwo) score += matches[position].scores[page];
+  }
+  return PROXIMITY_WEIGHT * score;
 };
 
 const weighPageKind = (kind, { describesFault }) => {
@@ -115,21 +122,28 @@ export const insertHit = (hits, hit, limit) => {
  */
 export const searchPages = (index, query, { contextTerms = [], limit = Infinity } = {}) => {
   const matches = matchTerms(index, query, contextTerms);
+  if (!matches.length) return [];
+  const { pageKinds } = index;
+  const [matchCount, contextCount] = [matches.length, contextTerms.length];
   const hits = [];
-  for (let page = 0; matches.length > 0 && page < index.pageKinds.length; page++) {
-    let termScore = CONTEXT_SCORE * contextTerms.length;
-    let coveredCount = contextTerms.length;
+  for (let page = 0, pageCount = pageKinds.length; page < pageCount; page++) {
+    let termScore = 0;
+    let foundCount = 0;
+    let coveredCount = contextCount;
     let hasRequiredTerm = false;
-    for (let position = 0; position < matches.length; position++) {
+    for (let position = 0; position < matchCount; position++) {
       const match = matches[position];
-      if (match.scores[page] === 0) continue;
-      termScore += scoreTerm(matches, position, page);
+      if (match.blocks[page] === 0) continue;
+      termScore += match.scores[page];
+      foundCount++;
       hasRequiredTerm ||= match.isRequired;
       if (match.isRequired && !match.isContext) coveredCount++;
     }
     if (!hasRequiredTerm) continue;
+    termScore +=
+      CONTEXT_SCORE * contextCount + (foundCount > 1 ? scoreProximity(matches, page) : 0);
     const coverage = coveredCount / query.requiredTerms.length;
-    const score = termScore * Math.sqrt(coverage) * weighPageKind(index.pageKinds[page], query);
+    const score = termScore * Math.sqrt(coverage) * weighPageKind(pageKinds[page], query);
     if (hits.length < limit || score > hits[limit - 1].score) {
       insertHit(hits, { page: page + 1, score, coverage }, limit);
     }
