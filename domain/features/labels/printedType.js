@@ -16,10 +16,12 @@ const PLATE_WORDS = {
 };
 
 /** On a plate, these are ratings, places, parts or other equipment. */
-const DECOY_WORDS = `temperature range, temp range, voltage range, pressure range, frequency range,
-  operating range, cost range, range of, air dryer, hair dryer, filter drier, toaster oven,
-  rice cooker, pressure cooker, slow cooker, pressure washer, boiler pressure vessel,
-  boiler and pressure vessel, split system, air conditioning, freezer compartment, fuse box`;
+const DECOY_WORDS = `air dryer, hair dryer, filter drier, toaster oven, rice cooker, pressure cooker,
+  slow cooker, pressure washer, boiler pressure vessel, boiler and pressure vessel, split system,
+  air conditioning, freezer compartment, fuse box`;
+
+/** These name a type only alone on a line: a "voltage range" is no range. */
+const STANDALONE_WORDS = ["range"];
 
 /** Other equipment's plates rate these as their components, or name them in warnings. */
 const COMPONENT_TYPES = `ice_maker thermostat water_filter water_pump water_tank water_main
@@ -31,7 +33,7 @@ const MIN_EMBEDDED_LENGTH = 6;
 const MIN_PHRASE_LENGTH = 3;
 /** The least share of a line's letters that a phrase must be, so that sentences do not count. */
 const MIN_SHARE = 0.2;
-const MIN_COMPONENT_SHARE = 0.9;
+const MIN_STANDALONE_SHARE = 0.9;
 const COMPONENT_WEIGHT = 0.2;
 
 const toKey = (phrase) => splitWords(phrase).join("");
@@ -65,7 +67,8 @@ const findMentions = (text) => {
     remainder = remainder.replace(key, " ");
     const share = key.length / lineKey.length;
     const isComponent = COMPONENT_TYPES.includes(type) || /\d ?WATTS/i.test(text);
-    if (!type || share < (isComponent ? MIN_COMPONENT_SHARE : MIN_SHARE)) continue;
+    const mustStandAlone = isComponent || STANDALONE_WORDS.includes(key);
+    if (!type || share < (mustStandAlone ? MIN_STANDALONE_SHARE : MIN_SHARE)) continue;
     mentions.push({
       type: selectVariant(type, words),
       score: isComponent ? COMPONENT_WEIGHT : share,

@@ -28,6 +28,7 @@ test.each([
 
 test.each([
   "VOLTAGE RANGE 187-253",
+  "MPPT Input Range",
   "ICE MAKER 165 W",
   "HOT WATER HEATER 1200 WATTS",
   "120 V AC ONLY",
