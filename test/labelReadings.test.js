@@ -2,6 +2,7 @@ import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import {
   applyLabel,
   keepPhoto,
+  prependValues,
   READINGS,
   readLater,
   readWaitingLabels,
@@ -27,6 +28,11 @@ describe("a second label", () => {
 
   test("keeps a typed name", () =>
     expect(scanLabel({ ...scanLabel(BLANK, FIRST), name: "Attic" }, SECOND).name).toBe("Attic"));
+});
+
+test("a stored reading that has no type or date gets empty lists", () => {
+  const storedSuggestions = { brand: [], model: ["XE50"], serial: [] };
+  expect(prependValues({}, storedSuggestions)).toMatchObject({ type: [], manufactureDate: [] });
 });
 
 describe("while the label reader answers 503", () => {

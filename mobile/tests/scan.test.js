@@ -5,6 +5,7 @@ import { CameraView } from "expo-camera";
 import { Linking } from "react-native";
 import ScanButton from "../src/components/Labels/ScanButton";
 import Viewfinder from "../src/components/Labels/Viewfinder";
+import WordCanvas from "../src/components/Labels/WordCanvas";
 import { LookProvider } from "../src/context/LookContext";
 
 jest.mock("expo-camera", () => {
@@ -83,4 +84,14 @@ test("a denied permission links to the device's settings", async () => {
   render(<ScanButton atOnce />, { wrapper: LookProvider });
   fireEvent.press(await findText("Open device settings"));
   expect(openSettings).toHaveBeenCalled();
+});
+
+test("a word on the photo is a checkbox that reports its word", async () => {
+  const word = { text: "58STA090", box: { x: 200, y: 100, width: 160, height: 30, angle: 1.5 } };
+  const size = { width: 400, height: 300 };
+  const onToggle = jest.fn();
+  const props = { uri: "file:///label.jpg", imageSize: size, size, words: [word], onToggle };
+  render(<WordCanvas {...props} selectedWords={[]} />, { wrapper: LookProvider });
+  fireEvent.press(await screen.findByRole("checkbox", { name: word.text }, WAIT_OPTIONS));
+  await waitFor(() => expect(onToggle).toHaveBeenCalledWith(word), WAIT_OPTIONS);
 });

@@ -1,6 +1,7 @@
 import { TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
 import { squash } from "@tendbook/domain/features/search/search.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
+import { buildPrecision } from "@tendbook/domain/utils/precision.js";
 
 export const TEXT_FIELDS = ["brand", "model", "serial"];
 
@@ -73,6 +74,19 @@ export const applyLabel = (current, { values, photo, isUnread }, t) => {
     ...(isNameAutomatic && { name: automaticName, automaticName }),
     ...(photo && { labelPhotos: [...labelPhotos, { ...photo, isUnread }] }),
   };
+};
+
+/** The reader gives a year or a month as its first day. */
+const inferPrecision = (date) => {
+  if (date.endsWith("-01-01")) return "year";
+  return date.endsWith("-01") ? "month" : null;
+};
+
+/** Adds the precision of a label's manufacture date to the `values` that are saved on `item`. */
+export const addDatePrecision = (values, item) => {
+  if (!values.manufactureDate) return values;
+  const manufactureDate = inferPrecision(values.manufactureDate);
+  return { ...values, precision: buildPrecision({ ...item?.precision, manufactureDate }) };
 };
 
 /** The request that keeps a label's photo on its item. */

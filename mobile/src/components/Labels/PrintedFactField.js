@@ -1,6 +1,7 @@
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../hooks/useFormat";
+import { addDatePrecision } from "../../services/labelReadings";
 import { ChoiceField } from "../Fields";
 
 /** A choice among the `readings` of "type" or "manufactureDate". With none, it takes no room. */
@@ -11,7 +12,9 @@ export default function PrintedFactField({ name, currentValue, readings, onEdit 
 
   const isType = name === "type";
   const toOption = (value) => {
-    const text = isType ? t(`types.${value}`) : format.date(value);
+    const text = isType
+      ? t(`types.${value}`)
+      : format.dateOf(addDatePrecision({ [name]: value }), name);
     return { value, label: value === currentValue ? t("scan.keep", { value: text }) : text };
   };
   const options = unique([currentValue, ...readings].filter(Boolean)).map(toOption);

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useClient } from "../../context/RecordsContext";
-import { applyLabel, keepPhoto, readLater } from "../../services/labelReadings";
+import { addDatePrecision, applyLabel, keepPhoto, readLater } from "../../services/labelReadings";
 import { Photos } from "../Common";
 import { useField } from "../Fields";
 import ScanButton from "./ScanButton";
@@ -48,7 +48,13 @@ export const useScannedLabel = (form, id, { atOnce } = {}) => {
 
   const save = async (request) => {
     const photos = form.getValues("labelPhotos");
-    const [saved] = await client.runAll([request, ...photos.map((photo) => keepPhoto(id, photo))]);
+    const input = photos.length
+      ? addDatePrecision(request.input, client.view.get("items", id))
+      : request.input;
+    const [saved] = await client.runAll([
+      { ...request, input },
+      ...photos.map((photo) => keepPhoto(id, photo)),
+    ]);
     for (const photo of photos) if (photo.isUnread) await readLater(client, id, photo);
     return saved;
   };

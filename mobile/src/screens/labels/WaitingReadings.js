@@ -5,14 +5,19 @@ import DelayedReadingNotice from "../../components/Labels/DelayedReadingNotice";
 import LabelReviewSheet from "../../components/Labels/LabelReviewSheet";
 import { useClient, useRecords, useSyncStatus } from "../../context/RecordsContext";
 import { useFileUri } from "../../hooks/useFileUri";
-import { LABEL_FIELDS, prependValues, READINGS } from "../../services/labelReadings";
+import {
+  addDatePrecision,
+  LABEL_FIELDS,
+  prependValues,
+  READINGS,
+} from "../../services/labelReadings";
 
 function ReviewSheet({ reading, item, onClose }) {
   const client = useClient();
   const { uri } = useFileUri(reading.fileKey);
   const seen = Object.fromEntries(LABEL_FIELDS.map((field) => [field, item[field]]));
   const confirm = async (values) => {
-    await client.run("editItem", { ...values, id: item.id }, { seen });
+    await client.run("editItem", { ...addDatePrecision(values, item), id: item.id }, { seen });
     await client.removeLocal(READINGS, reading.id);
   };
   return (

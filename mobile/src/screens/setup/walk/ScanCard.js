@@ -8,7 +8,7 @@ import { FieldPair, SelectField, TextField } from "../../../components/Fields";
 import LabelReviewSheet from "../../../components/Labels/LabelReviewSheet";
 import { useFileUri } from "../../../hooks/useFileUri";
 import { dotted, useFormat } from "../../../hooks/useFormat";
-import { prependValues } from "../../../services/labelReadings";
+import { addDatePrecision, prependValues } from "../../../services/labelReadings";
 import { findTargetItem, getAutomaticName, getLabelValues, getSuggestions } from "./scans";
 import { listAllTargets } from "./targetOptions";
 
@@ -20,7 +20,8 @@ function LabelRow({ scan, number, scanList }) {
   const [isChecking, setIsChecking] = useState(false);
   const photo = scanList.getPhoto(scan);
   const { uri = photo?.uri } = useFileUri(photo?.uri ? null : photo?.key);
-  const { brand, model, serial, manufactureDate } = getLabelValues(scan);
+  const values = addDatePrecision(getLabelValues(scan));
+  const { brand, model, serial, manufactureDate } = values;
   const removeButton = (
     <IconButton
       icon="trash-can-outline"
@@ -42,7 +43,7 @@ function LabelRow({ scan, number, scanList }) {
         title={dotted(brand, model) || t("walk.label", { number })}
         subtitle={dotted(
           serial && `${t("item.serial")}: ${serial}`,
-          manufactureDate && t("scan.madeAbout", { date: format.date(manufactureDate) }),
+          manufactureDate && t("scan.made", { date: format.dateOf(values, "manufactureDate") }),
         )}
         trailing={removeButton}
         onPress={() => setIsChecking(true)}

@@ -1,7 +1,12 @@
 import { TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
 import { createNameAllocator } from "@tendbook/domain/features/setup/itemNames.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { combine, LABEL_FIELDS, NOTHING_READ } from "../../../services/labelReadings";
+import {
+  addDatePrecision,
+  combine,
+  LABEL_FIELDS,
+  NOTHING_READ,
+} from "../../../services/labelReadings";
 
 // A scan is one label of a walk:
 // - `live` and `read`: the suggestions from its barcodes, and from the server's reading of its photo
@@ -53,7 +58,7 @@ export const createItems = (t, scans, recordedItems) => {
   return scans
     .filter((scan) => !findTargetItem(scan, recordedItems))
     .map((scan) => ({
-      ...getLabelValues(scan),
+      ...addDatePrecision(getLabelValues(scan)),
       id: scan.id,
       type: getTargetType(scan),
       name: scan.name.trim() || allocateName(getAutomaticName(t, scan)),
@@ -65,5 +70,6 @@ export const createItems = (t, scans, recordedItems) => {
 export const createEditRequest = (scan, item) => {
   const blankValues = Object.entries(getLabelValues(scan)).filter(([field]) => !item[field]);
   const room = scan.room.trim() || undefined;
-  return { name: "editItem", input: { ...Object.fromEntries(blankValues), id: item.id, room } };
+  const values = addDatePrecision(Object.fromEntries(blankValues), item);
+  return { name: "editItem", input: { ...values, id: item.id, room } };
 };
