@@ -34,6 +34,6 @@ export const mostPromising = (boxes, area, { codes, lines }) => {
 /** The unread box likeliest to hold the brand, type or date: large print near the `captionBoxes`. */
 export const findNearestHeading = (boxes, captionBoxes) => {
   const measureDistance = (box) =>
-    Math.min(...captionBoxes.map((caption) => apart(box, caption))) / box.height;
+    Math.min(...captionBoxes.map((caption) => apart(box, caption))) / box.height ** 3;
   return boxes.reduce((a, b) => (measureDistance(b) < measureDistance(a) ? b : a));
 };
