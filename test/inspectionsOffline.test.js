@@ -54,6 +54,26 @@ test("two phones that work on one room offline keep all that both found", async 
   ]);
 });
 
+test.each([
+  ["lists equipment", { listsEquipment: true }, 1],
+  ["is too old to list equipment", {}, 0],
+])("a check-in that is held offline stands, from an app that %s", async (name, fields, count) => {
+  const { landlord, unit } = await newRental(server);
+  const phone = await syncedDevice(landlord);
+  const { id } = await phone.run("startInspection", {
+    unitId: unit.id,
+    kind: "check_in",
+    ...fields,
+  });
+  await sign(phone, id, "landlord");
+  await phone.run("closeInspection", { id });
+  await phone.sync();
+
+  const inspection = await landlord.read(`/inspections/${id}`);
+  expect(inspection.unsignedParty).toBe("tenant");
+  expect(inspection.equipment).toHaveLength(count);
+});
+
 test("a signature given offline does not count once the inspection has changed", async () => {
   const rental = await newRental(server);
   const { id } = await checkIn(rental);

@@ -21,8 +21,7 @@ const getWording = createInspectionWording({
       locked: "Both parties have signed, so it can no longer be changed.",
       tenantUnsigned:
         "The tenant did not sign. The landlord has signed and closed it, so it can no longer be changed.",
-      landlordUnsigned:
-        "It is signed and dated, and can no longer be changed. Your landlord gets it when you send it to them.",
+      landlordUnsigned: "It is signed and dated, and can no longer be changed.",
     },
     kept: "It stays in your Records, also after the tenancy ends.",
     attached: "Your copy is attached.",
@@ -58,7 +57,7 @@ const getWording = createInspectionWording({
     stages: {
       locked: "وقّع الطرفان، فلا يمكن تغيير شيء بعد الآن.",
       tenantUnsigned: "لم يوقّع المستأجر. وقّعها المؤجّر وأقفلها، فلا يمكن تغييرها بعد الآن.",
-      landlordUnsigned: "المحضر موقّع ومؤرّخ، ولا يمكن تغييره. يصل إلى المؤجّر حين ترسله إليه.",
+      landlordUnsigned: "المحضر موقّع ومؤرّخ، ولا يمكن تغييره.",
     },
     kept: "تبقى نسختك في سجلاتك حتى بعد انتهاء الإيجار.",
     attached: "نسختك مرفقة بهذه الرسالة.",

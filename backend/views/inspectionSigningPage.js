@@ -56,7 +56,8 @@ const STYLES = html`<style>
     min-width: 0;
     overflow-wrap: anywhere;
   }
-  .document td:first-child {
+  .document td:first-child,
+  .document table:not(.findings) td {
     flex-basis: 100%;
     padding-bottom: 0;
   }
@@ -66,6 +67,9 @@ const STYLES = html`<style>
   .document .photos img {
     height: auto;
     max-height: 200px;
+  }
+  form + .label {
+    margin-top: 12px;
   }
   .document .warning {
     color: var(--danger);

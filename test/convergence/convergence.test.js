@@ -55,7 +55,7 @@ const buildSharedWorld = async () => {
   const partner = await server.signIn();
   await account.admit(partner, {
     scopeType: "property",
-    scopeIds: [home.id, building.id],
+    scopeIds: [home.id, building.id, world.rentedHome.id],
     role: "owner",
   });
   await account.admit(partner, { scopeType: "business", scopeId: business.id, role: "admin" });

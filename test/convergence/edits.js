@@ -167,9 +167,15 @@ export const EDITS = {
       rating: 1 + (n % 5),
     })),
     addPhoto("addRoomPhoto", ({ inspection }) => ({ id: inspection.id, room: "Kitchen" })),
+    run("updateInspectionEquipment", ({ inspection }) => ({ id: inspection.id })),
   ],
   problems: [
     create("reportProblem", ({ unit }, n) => ({ unitId: unit.id, description: `Leak ${n}` })),
+    run("noteRepairRequest", ({ repairRequest: { id } }, n) => ({
+      id,
+      method: "text",
+      date: getDate(-n),
+    })),
   ],
 
   businesses: [editText("editBusiness", "phone", ({ business }) => business)],

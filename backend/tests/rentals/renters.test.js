@@ -139,7 +139,9 @@ describe("a renter's repair request", () => {
       {
         subject: "Repair request for 7 Elm Road, Flat 2",
         text: expect.stringContaining("No heat"),
-        attachments: [{ filename: "photo-1.jpg" }],
+        attachments: [
+          { filename: "photo-1.jpg", path: expect.stringMatching(/^data:image\/jpeg/) },
+        ],
       },
     ]);
     expect((await renter.read(path)).sendings).toEqual([{ ...sending, date: expect.any(String) }]);

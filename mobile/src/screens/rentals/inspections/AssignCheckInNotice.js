@@ -26,7 +26,11 @@ export default function AssignCheckInNotice({ tenancies }) {
     <Notice
       icon="home-import-outline"
       title={title}
-      message={dotted(format.date(checkIn.date), ...checkIn.tenantNames)}
+      message={dotted(
+        format.date(checkIn.date),
+        ...checkIn.tenantNames,
+        checkIn.unsignedParty && t("inspection.stages.tenantUnsigned"),
+      )}
       actions={[{ label, onPress: assignCheckIn }]}
     />
   );

@@ -29,6 +29,16 @@ export const describeInspection = (t, { kind, tenantNames }) =>
     ? t(`inspection.titles.${kind}`, { names: dotted(...tenantNames) })
     : t(`inspection.kinds.${kind}`);
 
+const BASELINE_KEYS = {
+  draft: "inspection.besideUnsigned",
+  tenantUnsigned: "inspection.besideTenantUnsigned",
+};
+
+/** Says which `checkIn` a check-out is compared with, if there is one, and who did not sign it. */
+export const describeBaseline = (t, format, checkIn) =>
+  checkIn &&
+  t(BASELINE_KEYS[stageOf(checkIn)] ?? "inspection.beside", { date: format.date(checkIn.date) });
+
 export function StagePill({ inspection }) {
   const t = useInspectionWording(inspection);
   const stage = stageOf(inspection);

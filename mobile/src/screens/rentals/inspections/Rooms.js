@@ -5,7 +5,6 @@ import {
   listOtherEquipment,
   listRoomEquipment,
   roomNamed,
-  stageOf,
 } from "@tendbook/domain/features/rentals/inspections.js";
 import { useState } from "react";
 import { Card, Notice, Section, Text } from "../../../components/Common";
@@ -13,14 +12,10 @@ import { FormSheet, TextField, useRecordForm } from "../../../components/Fields"
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { EquipmentList, EquipmentNotice, selectShownEquipment } from "./Equipment";
+import { describeBaseline } from "./InspectionRow";
 import RoomCard from "./RoomCard";
 import { ClearsSignatures } from "./Signatures";
 import { useInspectionWording } from "./useInspectionWording";
-
-const COMPARISON_KEYS = {
-  draft: "inspection.besideUnsigned",
-  tenantUnsigned: "inspection.besideTenantUnsigned",
-};
 
 function AddRoomSheet({ inspection, onClose }) {
   const t = useInspectionWording(inspection);
@@ -55,11 +50,6 @@ export default function Rooms({ inspection, editable, party }) {
     rated: rooms.filter(({ now }) => now?.rating).length,
     total: inspection.rooms.length,
   };
-  const comparison =
-    checkIn &&
-    t(COMPARISON_KEYS[stageOf(checkIn)] ?? "inspection.beside", {
-      date: format.date(checkIn.date),
-    });
   const add = { label: t("inspection.addRoom"), icon: "plus", onPress: () => setAdding(true) };
   const openRoom =
     (screen, { name }) =>
@@ -69,7 +59,7 @@ export default function Rooms({ inspection, editable, party }) {
   return (
     <Section title={t("inspection.rooms")} action={editable && add}>
       <Text variant="small" tone="muted">
-        {dotted(t("inspection.progress", progress), comparison)}
+        {dotted(t("inspection.progress", progress), describeBaseline(t, format, checkIn))}
       </Text>
       {count > 0 && (
         <Notice

@@ -15,7 +15,7 @@ import { useClient, useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import RequestSummary from "../renter/RequestSummary";
 import { EquipmentList } from "./Equipment";
-import { describeInspection, describePlace } from "./InspectionRow";
+import { describeBaseline, describeInspection, describePlace } from "./InspectionRow";
 import Readings from "./Readings";
 import RoomLine from "./RoomLine";
 import { useInspectionWording } from "./useInspectionWording";
@@ -57,7 +57,11 @@ function SignInspection({ row: inspection }) {
       <View>
         <Text variant="strong">{describeInspection(t, inspection)}</Text>
         <Text variant="small" tone="muted">
-          {dotted(describePlace(inspection), format.date(date))}
+          {dotted(
+            describePlace(inspection),
+            format.date(date),
+            describeBaseline(t, format, checkIn),
+          )}
         </Text>
       </View>
       {count > 0 && (

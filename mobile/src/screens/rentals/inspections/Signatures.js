@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { PARTIES, stageOf } from "@tendbook/domain/features/rentals/inspections.js";
+import { isRenterInspection } from "@tendbook/domain/features/rentals/renterRecords.js";
 import { View } from "react-native";
 import { Button, Card, Notice, Section, Text } from "../../../components/Common";
 import { FieldPair } from "../../../components/Fields";
@@ -52,13 +53,14 @@ function Signature({ inspection, party, device }) {
 /** `device` is the party whose device this is, if they may still sign. */
 export default function Signatures({ inspection, device }) {
   const t = useInspectionWording(inspection);
+  const parties = isRenterInspection(inspection) ? ["tenant", "landlord"] : PARTIES;
   return (
     <Section title={t("inspection.signatures")}>
       {device && inspection.supersededSignature && stageOf(inspection) === "draft" && (
         <Notice tone="warning" message={t("inspection.signAgain")} />
       )}
       <FieldPair minWidth={280}>
-        {PARTIES.map((party) => (
+        {parties.map((party) => (
           <Signature key={party} {...{ inspection, party, device }} />
         ))}
       </FieldPair>

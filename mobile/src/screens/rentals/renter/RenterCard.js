@@ -2,8 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row, Section } from "../../../components/Common";
+import { tenureOf } from "../../../components/Properties/tenures";
 import { useClient, useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
+import { usePermission } from "../../../hooks/usePermission";
 import { useToday } from "../../../hooks/useToday";
 import { selectRentedUnits } from "../../../selectors/rentals";
 import InspectionRow, { INSPECTION_ICONS } from "../inspections/InspectionRow";
@@ -23,13 +25,12 @@ function RecordRow({ kind, inspection, onStart }) {
   );
 }
 
-function StaySection({ home, scopes }) {
+function StaySection({ home, hasTenancy }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
   const date = useToday();
   const { checkIn, checkOut, problems } = useRecords(selectLatestStay, home.id);
-  const hasTenancy = useRecords(selectRentedUnits, useViewer(), scopes).length > 0;
   const [askedKind, setAskedKind] = useState(null);
   const hasMovedOut = Boolean(checkOut?.lockedAt);
   // A landlord who is on Tendbook holds the inspections, unless the renter's own are under way.
@@ -79,12 +80,15 @@ function StaySection({ home, scopes }) {
 }
 
 /** The steps that protect a renter's deposit, in a home that they rent and may edit. */
-export default function RenterCard({ property }) {
-  const workspace = useWorkspace().workspaces.find(({ id }) => id === property?.id);
-  if (!property?.rented || workspace?.kind !== "home" || workspace.readOnly) return null;
-  return <StaySection home={property} scopes={workspace.scopes} />;
+export default function RenterCard({ property, hasTenancy }) {
+  const editable = usePermission("edit", property);
+  if (!editable || tenureOf(property) !== "rent") return null;
+  return <StaySection home={property} hasTenancy={hasTenancy} />;
 }
 
+/** Only Home gives way to a tenancy, which may be that of the flat that the renter is leaving. */
 export function HomeRenterCard() {
-  return <RenterCard property={useRow("properties", useWorkspace().workspace.id)} />;
+  const { id, scopes } = useWorkspace().workspace;
+  const hasTenancy = useRecords(selectRentedUnits, useViewer(), scopes).length > 0;
+  return <RenterCard property={useRow("properties", id)} hasTenancy={hasTenancy} />;
 }

@@ -16,6 +16,7 @@ import MemberRow from "../../../components/Members/MemberRow";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFormat } from "../../../hooks/useFormat";
 import { describeTenancy, selectOpenTenancies, selectTenancies } from "../../../selectors/rentals";
+import { StagePill } from "../inspections/InspectionRow";
 import { describeStay } from "./describeStay";
 import InviteTenantSheet from "./InviteTenantSheet";
 import { EditTenancySheet, EndTenancySheet } from "./TenancySheets";
@@ -43,6 +44,7 @@ function TenancyRow({ row: tenancy, editable }) {
         {!endDate && isCheckedOut(tenancy) && (
           <Pill tone="warning" icon="home-export-outline" label={t("tenancy.checkedOut")} />
         )}
+        {tenancy.checkOut?.unsignedParty && <StagePill inspection={tenancy.checkOut} />}
         <SyncMark id={id} />
       </Row>
       {isEditing && <EditTenancySheet tenancy={tenancy} onClose={() => setIsEditing(false)} />}

@@ -1,0 +1,23 @@
+import { inspectionDigest } from "../inspections.js";
+
+const inspection = {
+  id: "a",
+  kind: "check_in",
+  date: "2026-01-05",
+  rooms: [{ room: "Hall", rating: 4, note: null, photoKeys: [] }],
+  tenantComments: null,
+  checkIn: null,
+};
+
+/** As format version 1 computed it. */
+const STORED_DIGEST = "";
+
+test("an inspection with no equipment and no tenant's photos keeps its stored digest", () => {
+  expect(inspectionDigest(inspection)).toBe(STORED_DIGEST);
+  expect(inspectionDigest({ ...inspection, equipment: [], tenantPhotos: [] })).toBe(STORED_DIGEST);
+});
+
+test.each([{ equipment: [{ name: "Oven" }] }, { tenantPhotos: [{ room: "Hall", mediaKey: "b" }] }])(
+  "the digest covers %j",
+  (content) => expect(inspectionDigest({ ...inspection, ...content })).not.toBe(STORED_DIGEST),
+);
