@@ -14,7 +14,7 @@ const loadRequest = async (db, { problemId, senderId, params: { sendingId } }) =
 const loadPhotoAttachments = async (dependencies, { photoKeys }) =>
   Object.values(await inlinePictures(dependencies, photoKeys)).map((dataUrl, index) => ({
     filename: `photo-${index + 1}.jpg`,
-    path: dataUrl,
+    content: Buffer.from(dataUrl.split(",")[1], "base64"),
   }));
 
 const compose = async (dependencies, mail) => {

@@ -139,9 +139,7 @@ describe("a renter's repair request", () => {
       {
         subject: "Repair request for 7 Elm Road, Flat 2",
         text: expect.stringContaining("No heat"),
-        attachments: [
-          { filename: "photo-1.jpg", path: expect.stringMatching(/^data:image\/jpeg/) },
-        ],
+        attachments: [{ filename: "photo-1.jpg", content: expect.any(Buffer) }],
       },
     ]);
     expect((await renter.read(path)).sendings).toEqual([{ ...sending, date: expect.any(String) }]);

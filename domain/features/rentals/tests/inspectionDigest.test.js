@@ -9,8 +9,8 @@ const inspection = {
   checkIn: null,
 };
 
-/** As format version 1 computed it. */
-const STORED_DIGEST = "";
+/** As it was computed before inspections had those fields. */
+const STORED_DIGEST = "76e665d93c0dee517f48c8030ae13fbaf61e5b3e74a9268e6ecb5c423f36e734";
 
 test("an inspection with no equipment and no tenant's photos keeps its stored digest", () => {
   expect(inspectionDigest(inspection)).toBe(STORED_DIGEST);
