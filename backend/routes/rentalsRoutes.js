@@ -11,7 +11,13 @@ router.post("/inspections", listEquipmentByDefault);
 router.use(
   resource("/units", "units", { add: "addUnit", edit: "editUnit", remove: "deleteUnit" }),
   resource("/tenancies", "tenancies", { edit: "editTenancy" }),
-  resource("/problems", "problems", { add: "reportProblem", remove: "withdrawProblem" }),
+  resource("/problems", "problems", {
+    add: "reportProblem",
+    edit: "setProblemUrgency",
+    remove: "withdrawProblem",
+  }),
+  resource("/problem-steps", "problemSteps", { add: "replyToProblem" }),
+  resource("/task-reports", "taskReports", { add: "reportTaskDone", remove: "withdrawTaskReport" }),
   resource("/inspections", "inspections", {
     add: "startInspection",
     edit: "editInspection",
@@ -26,6 +32,10 @@ router.post("/problems/from-room", command("planRepair", 201));
 router.post("/problems/:id/add-photo", command("addProblemPhoto"));
 router.post("/problems/:id/resolve", command("resolveProblem"));
 router.post("/problems/:id/reopen", command("reopenProblem"));
+router.post("/problems/:id/plan-visit", command("planProblemVisit"));
+router.post("/problems/:id/cancel-visit", command("cancelProblemVisit"));
+router.post("/task-reports/:id/accept", command("acceptTaskReport"));
+router.post("/task-reports/:id/decline", command("declineTaskReport"));
 router.post("/inspections/:id/save-room", command("saveRoom"));
 router.post("/inspections/:id/remove-room", command("removeRoom"));
 router.post("/inspections/:id/add-photo", command("addRoomPhoto"));

@@ -1,4 +1,4 @@
-import { textOf } from "@tendbook/domain/features/reminders/text.js";
+import { placeOf, textOf } from "@tendbook/domain/features/reminders/text.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
@@ -7,16 +7,17 @@ const wording = createWording({
   ar: { heading: "بلاغ عن عطل من {{name}}", open: "افتح البلاغ" },
 });
 
-/** `view` holds the item, unit and property that `problem` refers to. */
-export const renderProblemMail = ({ problem, view, language, url }) => {
+/** `notice` is about a problem or one of its steps. `view` holds the problem and its place. */
+export const renderProblemMail = (notice, view, { language, timeZone, url }) => {
   const t = wording(language);
-  const notice = { kind: "problemReported", record: problem };
-  const { title: subject, body: location } = textOf(notice, view, { locale: language });
+  const { kind, record } = notice;
+  const problem = view.get("problems", record.problemId ?? record.id);
+  const report = { title: placeOf(problem, view, language), body: problem.description };
   return mailLayout({
     language,
-    subject,
-    heading: t("heading", { name: problem.reporterName }),
-    paragraphs: [{ title: location, body: problem.description }],
+    subject: textOf(notice, view, { locale: language, timeZone }).title,
+    heading: kind === "problemReported" ? t("heading", { name: problem.reporterName }) : undefined,
+    paragraphs: [record.text ?? record.resolution, report].filter(Boolean),
     action: { label: t("open"), url },
   });
 };

@@ -41,7 +41,11 @@ const IN_EACH_UNIT = [
 ];
 
 const addBuilding = async ({ run, day }, { units: range, ...fields }, index) => {
-  const { id: propertyId } = await run("addProperty", { ...fields, kind: "rental" });
+  const { id: propertyId } = await run("addProperty", {
+    ...fields,
+    kind: "rental",
+    emergencyPhone: "(503) 555-0142",
+  });
   const { id: itemId } = await run("addItem", {
     propertyId,
     name: "Boiler",
@@ -65,7 +69,7 @@ const addBuilding = async ({ run, day }, { units: range, ...fields }, index) => 
   return units;
 };
 
-/** Equips one unit, copies that to the others, and returns its dishwasher. */
+/** Equips one unit, copies that to the others, and returns its dishwasher with its `taskId`. */
 const equip = async ({ run, day, upload }, [first, ...others]) => {
   const items = [];
   for (const {
@@ -78,8 +82,13 @@ const equip = async ({ run, day, upload }, [first, ...others]) => {
       unitId: first.id,
       installDate: day(-1100),
     });
-    await run("addTask", { itemId: item.id, title, intervalDays, nextDueDate: day(due) });
-    items.push(item);
+    const task = await run("addTask", {
+      itemId: item.id,
+      title,
+      intervalDays,
+      nextDueDate: day(due),
+    });
+    items.push({ ...item, taskId: task.id });
   }
   const itemId = items[0].id;
   const mediaKey = await upload("Dishwasher manual.pdf", drawLeaflet("Dishwasher manual"));
@@ -117,11 +126,21 @@ const seed = async ([landlord, tenant, leaver, handyman]) => {
     purchaseDate: tenant.day(-190),
   });
   await moveIn(landlord, tenant, units[0], -200);
-  await tenant.run("reportProblem", {
+  const { id: problemId } = await tenant.run("reportProblem", {
     unitId: units[0].id,
     itemId: dishwasher.id,
     description: "The dishwasher does not drain, and water stays in the bottom.",
+    urgency: "urgent",
   });
+  await landlord.run("replyToProblem", {
+    problemId,
+    text: "Sorry about that. Please leave it off until Hal has seen it.",
+  });
+  await handyman.run("planProblemVisit", {
+    id: problemId,
+    scheduledAt: new Date(`${handyman.day(1)}T10:00`).toISOString(),
+  });
+  await tenant.run("reportTaskDone", { taskId: dishwasher.taskId, date: tenant.day(-1) });
   await moveIn(landlord, leaver, units[1], -730);
   await moveOut(landlord, units[1]);
 };

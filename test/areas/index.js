@@ -18,6 +18,7 @@ import members from "./members.js";
 import outlook from "./outlook.js";
 import papers from "./papers.js";
 import phones from "./phones.js";
+import problems from "./problems.js";
 import properties from "./properties.js";
 import quotes from "./quotes.js";
 import reminders from "./reminders.js";
@@ -63,6 +64,7 @@ export const AREAS = [
   reports,
   dictation,
   rentals,
+  problems,
   labels,
   reminders,
   sharing,

@@ -43,6 +43,7 @@ const NOT_RESTORED = [
   "memberships.invitedByName",
   "memberships.readOnly",
   "memberships.userId",
+  "problems.assigneeId",
   "publicLinks",
   "serviceRecords.createdBy",
   "serviceRequests.businessId",

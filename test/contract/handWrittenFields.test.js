@@ -13,7 +13,7 @@ const parseFieldLists = (lists) =>
   );
 
 const TENANT_FIELDS = parseFieldLists({
-  properties: "name address kind",
+  properties: "name address kind landlordName emergencyPhone",
   units: "propertyId label",
   tenancies: "propertyId unitId name startDate endDate",
   items: `propertyId unitId category type name brand model serial room purchaseDate installDate
@@ -23,7 +23,10 @@ const TENANT_FIELDS = parseFieldLists({
     lastDoneDate`,
   serviceRecords: "itemId taskId date precision kind summary origin",
   problems: `propertyId unitId tenancyId itemId room description photoKeys reportedBy reporterName
-    status resolvedDate resolution`,
+    urgency status resolvedDate resolution`,
+  problemSteps: `problemId tenancyId kind authorRole authorName text urgency visitorName scheduledAt
+    resolvedDate`,
+  taskReports: "unitId tenancyId taskId date reporterName status",
   inspections: `propertyId unitId tenancyId kind date buildingName address unitLabel tenantNames
     rooms keys electricityMeter gasMeter waterMeter otherMeters tenantComments checkIn contentDigest
     landlordSig landlordSigning tenantSig tenantSigning lockedAt keeperIds commentsDevice

@@ -40,6 +40,10 @@ const EXCEPTIONS = {
   removeTenantPhoto: { tenant: "done" },
   // Only its reporter adds a photo to a problem.
   addProblemPhoto: { owner: "denied", tenant: "denied" },
+  // A tenant does not see the landlord's own problem.
+  replyToProblem: { tenant: "denied" },
+  setProblemUrgency: { tenant: "denied" },
+  reopenProblem: { tenant: "denied" },
   // Voiding an invoice takes "administer".
   reissueJob: { technician: "denied" },
   // A link is in its maker's scope, but any owner of its items may revoke it.

@@ -177,6 +177,11 @@ export const EDITS = {
       date: getDate(-n),
     })),
   ],
+  problemSteps: [
+    create("replyToProblem", ({ problem }, n) => ({ problemId: problem.id, text: `Reply ${n}` })),
+    run("planProblemVisit", ({ problem }, n) => ({ id: problem.id, visitorName: `Visitor ${n}` })),
+  ],
+  taskReports: [run("acceptTaskReport", ({ taskReport }) => ({ id: taskReport.id }))],
 
   businesses: [editText("editBusiness", "phone", ({ business }) => business)],
   customers: [editText("editCustomer", "phone", ({ customer }) => customer)],

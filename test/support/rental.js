@@ -48,3 +48,15 @@ export const everythingSyncedTo = async (account) => {
   const { feeds } = await account.create("/sync");
   return JSON.stringify(Object.values(feeds).map(({ rows }) => rows));
 };
+
+/** Like `newRental`, with a `maintainer`, and a name for each of the three. */
+export const newStaffedRental = async (server) => {
+  const rental = await newRental(server);
+  const { landlord, tenant, building } = rental;
+  const account = await server.signIn();
+  await landlord.push("editProfile", { displayName: "Lena" });
+  await tenant.push("editProfile", { displayName: "Tomás" });
+  await account.push("editProfile", { displayName: "Hal" });
+  const role = { scopeType: "property", scopeId: building.id, role: "maintainer" };
+  return { ...rental, maintainer: { ...account, membership: await landlord.admit(account, role) } };
+};

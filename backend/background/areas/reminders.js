@@ -9,11 +9,16 @@ const matchTechnician = ({ row, payload }) => ({ id: payload.userId ?? row.techn
 const matchLinkSender = ({ payload }) => ({ id: payload.senderId });
 const matchBuyer = ({ row }) => ({ email: row.buyerEmail });
 const matchLandlord = ({ payload }) => ({ id: payload.userId });
+const matchListedUsers = ({ payload }) => ({ id: payload.userIds });
 
 const matchTenants = async ({ row: { scope, tenancyId }, db }) => {
   const memberships = await db.find("memberships", { scope, tenancyId, status: "active" });
   return { id: memberships.map(({ userId }) => userId) };
 };
+
+/** An event that an older release queued lists no users. */
+const matchOtherSides = (event) =>
+  event.payload.userIds ? matchListedUsers(event) : matchTenants(event);
 
 export default {
   listeners: {
@@ -29,7 +34,16 @@ export default {
       notifyLandlord: createNoticeListener("problemReported", "problemId", matchLandlord),
     },
     problemResolved: {
-      notifyTenants: createNoticeListener("problemResolved", "problemId", matchTenants),
+      notifyTenants: createNoticeListener("problemResolved", "problemId", matchOtherSides),
+    },
+    problemStep: {
+      notifyOtherSides: createNoticeListener("problemStep", "stepId", matchListedUsers),
+    },
+    taskReported: {
+      notifyLandlords: createNoticeListener("taskReported", "reportId", matchListedUsers),
+    },
+    taskReportAnswered: {
+      notifyTenants: createNoticeListener("taskReportAnswered", "reportId", matchTenants),
     },
     handoverOffered: {
       notifyBuyer: createNoticeListener("handoverOffered", "handoverId", matchBuyer),

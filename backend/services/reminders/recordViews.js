@@ -9,6 +9,8 @@ import { findVisible } from "../records/lists.js";
 // The reminder rules read a view, as a device holds one. These load the part that they need.
 
 const PLACES = {
+  problemId: "problems",
+  taskId: "tasks",
   itemId: "items",
   unitId: "units",
   propertyId: "properties",
@@ -29,7 +31,7 @@ const withPlaces = async (ctx, found) => {
   const all = { ...found };
   for (const [field, table] of Object.entries(PLACES)) {
     const ids = Object.values(all).flatMap((rows) => rows.map((row) => row[field]));
-    all[table] = await visibleAmong(ctx, table, ids);
+    all[table] = (all[table] ?? []).concat(await visibleAmong(ctx, table, ids));
   }
   const view = createRowSet();
   for (const [table, rows] of Object.entries(all)) {

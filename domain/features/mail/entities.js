@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { tenancyAudience } from "../../access/audiences.js";
+import { maintainerAudience, tenancyAudience } from "../../access/audiences.js";
 import { defineEntity } from "../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
 import { email, id, instant, optional, text } from "../../schema/fieldRules.js";
@@ -17,6 +17,12 @@ const recordFields = Object.keys(RECORD_TABLES).map((name) => [
 const findReportingTenancy = async (db, { problemId }) => {
   const tenancyId = (await db.get("problems", problemId))?.tenancyId;
   return tenancyId ? [{ audience: tenancyAudience(tenancyId) }] : [];
+};
+
+const findSendingMaintainer = async (db, { scope, senderId: userId }) => {
+  const where = { userId, scope, role: "maintainer", status: "active" };
+  const members = userId ? await db.find("memberships", where) : [];
+  return members.map((member) => ({ audience: maintainerAudience(member.id) }));
 };
 
 /** Devices hold a mail with its record. One that has no record matters to them only if it fails. */
@@ -48,5 +54,8 @@ export const mails = defineEntity({
   },
   serverFields: ["params", "language", "deduplicationKey", "sendingSince"],
   isArchived,
-  findAddressees: findReportingTenancy,
+  findAddressees: async (db, mail) => [
+    ...(await findReportingTenancy(db, mail)),
+    ...(await findSendingMaintainer(db, mail)),
+  ],
 });

@@ -4,9 +4,16 @@ import { defineEntity } from "../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
 import { currency, id, instant, optional, text } from "../../schema/fieldRules.js";
 import { DEFAULT_CURRENCY } from "../../utils/money.js";
+import { asciiDigits } from "../../utils/numbers.js";
 
 const COPIED = ["restore", "handover"];
 const IDENTITY = { readers: ["tenant", "maintainer", "handbook"], copies: COPIED };
+const FOR_TENANTS = { input: true, readers: ["tenant"], copies: ["restore"] };
+
+const dialableText = text(40).refine(
+  (value) => /\d/.test(asciiDigits(value)),
+  "phone_needs_digits",
+);
 
 export const properties = defineEntity({
   parents: { businessId: "businesses", customerId: "customers" },
@@ -37,6 +44,8 @@ export const properties = defineEntity({
       readers: ["maintainer"],
       copies: COPIED,
     },
+    landlordName: { rule: optional(text(80)), ...FOR_TENANTS },
+    emergencyPhone: { rule: optional(dialableText), ...FOR_TENANTS },
     soldAt: { rule: optional(instant), readers: [], copies: ["restore"] },
   },
   getTenancyFilter: (property) => ({ propertyId: property.id }),

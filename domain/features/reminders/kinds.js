@@ -1,5 +1,7 @@
 import { isOpen, isSigned } from "../business/jobStatus.js";
 import { isAnswered } from "../quotes/quoteState.js";
+import { isStepCurrent } from "../rentals/problemTimeline.js";
+import { isAwaitingAnswer } from "../rentals/taskReports.js";
 import { isAssignedTo } from "../visits/visits.js";
 
 const inService = (view, itemId) => {
@@ -69,6 +71,29 @@ export const KINDS = {
     table: "problems",
     occasionOf: (problem) => problem.resolvedDate,
     holds: (problem) => problem.status === "resolved",
+    hasOwnMail: true,
+  },
+  problemStep: {
+    table: "problemSteps",
+    occasionOf: () => "",
+    holds: (step, view) => {
+      const { problemId } = step;
+      const problem = view.get("problems", problemId);
+      return (
+        Boolean(problem) && isStepCurrent(step, problem, view.find("problemSteps", { problemId }))
+      );
+    },
+    hasOwnMail: true,
+  },
+  taskReported: {
+    table: "taskReports",
+    occasionOf: () => "",
+    holds: (report, view) => isAwaitingAnswer(report, view.get("tasks", report.taskId)),
+  },
+  taskReportAnswered: {
+    table: "taskReports",
+    occasionOf: (report) => report.status,
+    holds: (report) => report.status !== "pending",
   },
   quoteAnswered: { table: "quotes", occasionOf: (quote) => quote.status, holds: isAnswered },
   handoverOffered: {

@@ -1,9 +1,11 @@
 import { formatFor } from "../../templates/format.js";
 import { createWording } from "../../templates/wording.js";
+import { abridgeText } from "../../utils/abridgeText.js";
 import { groupBy } from "../../utils/lists.js";
 import { formatUnit } from "../rentals/formatUnit.js";
+import { getUrgency } from "../rentals/problemTimeline.js";
+import { describeStep } from "../rentals/templates/problemSteps.js";
 
-const MOST_LETTERS = 80;
 const MAX_SUMMARY_TITLES = 3;
 
 const wording = createWording({
@@ -18,7 +20,16 @@ const wording = createWording({
     job: "New job: {{customer}}",
     answered: "{{customer}} asks for a service",
     visit: "New visit time: {{customer}}",
-    problem: "Problem reported: {{description}}",
+    problem: {
+      normal: "Problem reported: {{description}}",
+      urgent: "Urgent problem: {{description}}",
+      emergency: "Emergency: {{description}}",
+    },
+    taskReport: {
+      pending: "{{name}} says that a task is done",
+      accepted: "Your landlord accepted the work",
+      declined: "Your landlord did not accept the work",
+    },
     signed: "{{signerName}} signed for {{total}}",
     resolved: "Resolved: {{description}}",
     handover: "{{sellerName}} offers you the records of {{propertyName}}",
@@ -48,7 +59,16 @@ const wording = createWording({
     job: "عمل جديد: {{customer}}",
     answered: "طلب صيانة من {{customer}}",
     visit: "موعد زيارة جديد: {{customer}}",
-    problem: "بلاغ عن مشكلة: {{description}}",
+    problem: {
+      normal: "بلاغ عن مشكلة: {{description}}",
+      urgent: "مشكلة عاجلة: {{description}}",
+      emergency: "حالة طارئة: {{description}}",
+    },
+    taskReport: {
+      pending: "بلاغ من {{name}} بإنجاز مهمة",
+      accepted: "قبل المؤجّر العمل",
+      declined: "لم يقبل المؤجّر العمل",
+    },
     signed: "وقّع {{signerName}} على {{total}}",
     resolved: "تم الحل: {{description}}",
     handover: "يعرض عليك {{sellerName}} سجلات {{propertyName}}",
@@ -84,24 +104,32 @@ const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {
   return { title, body: joined(t(tense, { date: format.date(nextDueDate) }), place) };
 };
 
-/** The start of a long text, on one line. */
-const opening = (text) => {
-  const letters = [...text.replace(/\s+/g, " ")];
-  return letters.slice(0, MOST_LETTERS).join("") + (letters.length > MOST_LETTERS ? "…" : "");
-};
-
 const ofProblem =
   (sentence) =>
   ({ description }, { t, place }) => ({
-    title: t(sentence, { description: opening(description) }),
+    title: t(sentence, { description: abridgeText(description) }),
     body: place,
   });
+
+const ofProblemStep = (step, { view, locale, timeZone }) => {
+  const problem = view.get("problems", step.problemId);
+  return {
+    title: describeStep(step, { locale, timeZone }),
+    body: joined(step.text && abridgeText(step.text), problem && abridgeText(problem.description)),
+  };
+};
+
+/** A tenant no longer sees a one-off task once it is done, so the notice stands without its title. */
+const ofTaskReport = ({ status, reporterName, taskId }, { t, view, place }) => ({
+  title: t(`taskReport.${status}`, { name: reporterName }),
+  body: joined(view.get("tasks", taskId)?.title, place),
+});
 
 const ofJob =
   (sentence) =>
   ({ customerId, problem }, { t, view, place }) => ({
     title: t(sentence, { customer: view.get("customers", customerId)?.name }),
-    body: joined(problem && opening(problem), place),
+    body: joined(problem && abridgeText(problem), place),
   });
 
 const TEXTS = {
@@ -122,19 +150,23 @@ const TEXTS = {
   requestWithdrawn: ofJob("withdrawn"),
   requestAnswered: ({ status, recipientName, email, description }, { t, place }) => ({
     title: t(`request.${status}`, { name: recipientName ?? email }),
-    body: joined(opening(description), place),
+    body: joined(abridgeText(description), place),
   }),
   jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
     title: t("signed", { signerName, total: format.money(total, currency) }),
-    body: joined(problem && opening(problem), place),
+    body: joined(problem && abridgeText(problem), place),
   }),
-  problemReported: ofProblem("problem"),
+  problemReported: (problem, context) =>
+    ofProblem(`problem.${getUrgency(problem)}`)(problem, context),
   problemResolved: ofProblem("resolved"),
+  problemStep: ofProblemStep,
+  taskReported: ofTaskReport,
+  taskReportAnswered: ofTaskReport,
   quoteAnswered: ({ status, number, declineReason, content }, { t, format }) => ({
     title: t(`quote.${status}`, { name: content.customer.name, number }),
     body: joined(
       format.money(content.totals.total, content.currency),
-      opening(declineReason ?? content.problem ?? ""),
+      abridgeText(declineReason ?? content.problem ?? ""),
     ),
   }),
   handoverOffered: ({ sellerName, propertyName }, { t }) => ({
@@ -144,11 +176,13 @@ const TEXTS = {
 };
 
 /** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
-export const textOf = ({ kind, record }, view, { locale, today = "" }) =>
+export const textOf = ({ kind, record }, view, { locale, timeZone, today = "" }) =>
   TEXTS[kind](record, {
     t: wording(locale),
     format: formatFor(locale),
     place: placeOf(record, view, locale),
+    locale,
+    timeZone,
     today,
     view,
   });

@@ -31,5 +31,11 @@ export default {
   item_needed: "Choose the equipment whose history will keep these photos.",
   item_out_of_use: "The reported item has been replaced or deleted. Choose where the repair goes.",
   repair_before_report: "A repair cannot be dated before the problem was reported.",
+  problem_answered:
+    "Your landlord has answered, so this stays on record. Reply if you no longer need the repair.",
+  too_many_replies: "A problem holds at most {{limit}} replies.",
+  visitor_named_twice: "Choose a member or type a name, but not both.",
+  task_already_done: "This task is already logged as done on that day or later.",
+  task_report_answered: "The landlord has already answered this.",
   too_many_copies: "That makes more than {{limit}} items and tasks. Copy to fewer units at a time.",
 };

@@ -1,4 +1,5 @@
 import { formatUnit } from "@tendbook/domain/features/rentals/formatUnit.js";
+import { sortProblems } from "@tendbook/domain/features/rentals/problemTimeline.js";
 import {
   buildTenancyQueries,
   summarizeTenancies,
@@ -47,9 +48,10 @@ export const selectServing = (view, propertyId, unitId) => [
   ...findInUse(view, { propertyId, unitId: null }),
 ];
 
-/** Open problems first, and the newest first among each. */
 export const selectProblems = (view, field, value) =>
-  sortedBy(latestFirst(view.find("problems", { [field]: value })), ({ status }) => status);
+  sortProblems(view.find("problems", { [field]: value }));
+
+export const selectProblemSteps = (view, problemId) => view.find("problemSteps", { problemId });
 
 export const selectInspections = (view, unitId) =>
   latestFirst(view.find("inspections", { unitId }));

@@ -5,6 +5,7 @@ import { edit } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { clearFormerAssignees } from "../../maintenance/assignees.js";
+import { cancelFormerMembersVisits } from "../../rentals/commands/followVisitors.js";
 import { moveOut } from "../../rentals/commands/occupancy.js";
 import { ensureRentedHome } from "../../rentals/commands/rentedHome.js";
 import { disclosuresRule } from "../../sharing/decisions.js";
@@ -79,6 +80,7 @@ export const changeRole = defineUpdateCommand({
     const changed = edit(ctx, "memberships", membership, { role });
     await settleLostCapabilities(ctx, membership, changed);
     await clearFormerAssignees(ctx.db, changed.scope);
+    await cancelFormerMembersVisits(ctx, changed.scope);
     await saveMemberDecisions(ctx.db, changed, decisions);
     return changed;
   },

@@ -8,3 +8,5 @@ export * from "./rooms.js";
 export * from "./tenancies.js";
 export * from "./units.js";
 export * from "./problemPhotos.js";
+export * from "./problemSteps.js";
+export * from "./taskReports.js";

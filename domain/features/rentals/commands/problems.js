@@ -2,7 +2,7 @@ import { z } from "zod";
 import { loadPermitted } from "../../../access/permissions.js";
 import { visibleTo } from "../../../access/visibility.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
-import { insert, purge, putAsAuthor } from "../../../commands/rows.js";
+import { insert, purge } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
 import { id, ids, optional } from "../../../schema/fieldRules.js";
 import { MAX_PHOTOS } from "../../../schema/fieldTypes.js";
@@ -12,12 +12,15 @@ import { logService } from "../../maintenance/commands/serviceRecords.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { roomRule } from "../entities/inspectionRules.js";
+import { replyRule } from "../entities/problemSteps.js";
 import { roomNamed } from "../inspections.js";
 import { mayWithdraw, membershipAt } from "../parties.js";
 import { listProblemRepairs } from "../problemRepairs.js";
+import { isAnswered } from "../problemTimeline.js";
+import { addReply } from "./addStep.js";
 import { findLandlordIds, queueMails } from "./mails.js";
 import { loadRentedHome } from "./rentedHome.js";
-import { checkRepairDate, markOpen, markResolved } from "./repairs.js";
+import { checkRepairDate, markOpen, markResolved, saveStatus } from "./repairs.js";
 
 const TABLE = "problems";
 
@@ -122,19 +125,26 @@ export const resolveProblem = withDisclosures(
     run: async (ctx, row, entry) => {
       if (row.status === "resolved") throw refused("problem_resolved");
       checkRepairDate(ctx, row, entry.date);
-      if (row.tenancyId) ctx.emit("problemResolved", { problemId: row.id });
       const repair = await logRepair(ctx, row, entry);
-      return putAsAuthor(ctx, TABLE, { ...markResolved(row, entry), ...repair });
+      return saveStatus(ctx, row, { ...markResolved(row, entry), ...repair });
     },
   }),
 );
 
-/** The repair that did not help stays in its item's history or, with no item, on the problem. */
+/**
+ * The repair that did not help stays in its item's history or, with no item, on the problem. If
+ * someone else has reopened it first, `text` is kept as a reply.
+ */
 export const reopenProblem = defineUpdateCommand({
   table: TABLE,
-  capability: "edit",
-  run: (ctx, row) =>
-    ctx.db.put(TABLE, {
+  capability: "reportProblems",
+  input: z.object({ text: optional(replyRule) }),
+  run: async (ctx, row, { text }) => {
+    if (row.status === "open") {
+      if (text) await addReply(ctx, row, { text });
+      return row;
+    }
+    const reopened = {
       ...markOpen(row),
       serviceRecordId: null,
       earlierRepairs: listProblemRepairs(row),
@@ -142,15 +152,19 @@ export const reopenProblem = defineUpdateCommand({
       currency: null,
       provider: null,
       notes: null,
-    }),
+    };
+    return saveStatus(ctx, row, reopened, text);
+  },
 });
 
 export const withdrawProblem = defineUpdateCommand({
   table: TABLE,
   capability: "reportProblems",
-  run: (ctx, row) => {
+  run: async (ctx, row) => {
     if (!mayWithdraw(ctx.viewer, row)) throw refused("read_only");
     if (row.status === "resolved") throw refused("problem_resolved");
+    const steps = await ctx.db.find("problemSteps", { problemId: row.id });
+    if (isAnswered(row, steps)) throw refused("problem_answered");
     return purge(ctx, TABLE, [row]);
   },
 });

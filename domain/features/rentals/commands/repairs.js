@@ -3,6 +3,7 @@ import { putAsAuthor } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { dateIn } from "../../../utils/dates.js";
 import { listDatedSendings } from "../renterRecords.js";
+import { addStep, notifyOtherSides } from "./addStep.js";
 
 /** A renter may log a request long after they made it, so its sendings count as reports too. */
 export const checkRepairDate = ({ viewer }, problem, date) => {
@@ -26,6 +27,16 @@ export const markOpen = (problem) => ({
   resolution: null,
 });
 
+/** Saves `problem` in place of `before`. A change of status is told, a reopening with its `text`. */
+export const saveStatus = async (ctx, before, problem, text) => {
+  const saved = await putAsAuthor(ctx, "problems", problem);
+  if (problem.status === before.status) return saved;
+  if (problem.status === "resolved")
+    await notifyOtherSides(ctx, saved, { kind: "problemResolved" });
+  else await addStep(ctx, saved, { kind: "reopened", resolvedDate: before.resolvedDate, text });
+  return saved;
+};
+
 /**
  * Call after a service record changes from `before` to `after`, either of which may be null. The
  * problem that it resolved takes its date and summary, and is open again while it is deleted.
@@ -37,6 +48,6 @@ export const followRepair = async (ctx, { before, after }) => {
     const updated = after
       ? inheritConsents(markResolved(problem, after), "resolution", after, "summary")
       : markOpen(problem);
-    await putAsAuthor(ctx, "problems", updated);
+    await saveStatus(ctx, problem, updated);
   }
 };

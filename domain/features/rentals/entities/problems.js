@@ -3,6 +3,7 @@ import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { amount, currency, date, id, optional, text } from "../../../schema/fieldRules.js";
 import { copiedName, notesRule, PHOTOS } from "../../../schema/fieldTypes.js";
+import { URGENCIES } from "../problemTimeline.js";
 import { sendingsRule } from "./sendings.js";
 
 const SHARED = { readers: ["tenant", "maintainer"], copies: ["restore"] };
@@ -31,7 +32,12 @@ const RESTORE = {
 /** A tenant's report belongs to their tenancy. A landlord's own has none, so no tenant sees it. */
 export const problems = defineEntity({
   parents: { propertyId: "properties", unitId: "units", tenancyId: "tenancies" },
-  links: { itemId: "items", inspectionId: "inspections", serviceRecordId: "serviceRecords" },
+  links: {
+    itemId: "items",
+    inspectionId: "inspections",
+    serviceRecordId: "serviceRecords",
+    assigneeId: "users",
+  },
   readers: {
     ...NO_READERS,
     tenant: { filter: ({ tenancyId }) => Boolean(tenancyId) },
@@ -51,6 +57,9 @@ export const problems = defineEntity({
     room: { rule: optional(text(80)), ...SHARED },
     description: { rule: text(2000), input: true, ...SHARED },
     photoKeys: { ...PHOTOS, input: true, ...SHARED },
+    urgency: { rule: z.enum(URGENCIES), input: true, default: "normal", ...SHARED },
+    // The member who is to see to it. A tenant reads their name in the timeline.
+    assigneeId: { rule: optional(id), readers: ["maintainer"], copies: [] },
     reportedBy: { rule: id, readers: ["tenant"], copies: [] },
     reporterName: { rule: copiedName, ...SHARED },
     status: { rule: z.enum(["open", "resolved"]), readers: SHARED.readers, copies: [] },

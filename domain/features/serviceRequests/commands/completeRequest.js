@@ -30,7 +30,6 @@ const resolveRequestedProblem = async (ctx, { problemId }, entry) => {
   if (problem?.scope !== entry.scope || problem.status === "resolved") return;
   ctx.db.put("problems", { ...problem, serviceRecordId: entry.id });
   await followRepair(ctx, { before: null, after: entry });
-  if (problem.tenancyId) ctx.emit("problemResolved", { problemId });
 };
 
 /**

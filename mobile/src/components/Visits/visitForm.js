@@ -28,7 +28,7 @@ const localTime = z
 /** Returns the form's `scheduledAt`, or undefined while its date or time is incomplete. */
 export const readScheduledAt = (values) => localTime.safeParse(values).data;
 
-const parseScheduledAt = (values) => (values.date ? parse(localTime, values) : null);
+export const parseScheduledAt = (values) => (values.date ? parse(localTime, values) : null);
 
 /** Returns a job or a visit with its `date` and `time`. */
 export const toVisitValues = (visit) => {

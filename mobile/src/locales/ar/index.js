@@ -22,6 +22,7 @@ import members from "./members.json";
 import outlook from "./outlook.json";
 import papers from "./papers.json";
 import phones from "./phones.json";
+import problems from "./problems.json";
 import properties from "./properties.json";
 import quotes from "./quotes.json";
 import reminders from "./reminders.json";
@@ -61,6 +62,7 @@ export default [
   outlook,
   papers,
   phones,
+  problems,
   properties,
   quotes,
   reminders,

@@ -21,6 +21,7 @@ import members from "./members.json";
 import outlook from "./outlook.json";
 import papers from "./papers.json";
 import phones from "./phones.json";
+import problems from "./problems.json";
 import properties from "./properties.json";
 import quotes from "./quotes.json";
 import reminders from "./reminders.json";
@@ -59,6 +60,7 @@ export default [
   outlook,
   papers,
   phones,
+  problems,
   properties,
   quotes,
   reminders,

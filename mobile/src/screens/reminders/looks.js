@@ -20,6 +20,20 @@ export const LOOKS = {
   problemReported: { icon: "alert-circle-outline", tone: "danger", route: to("Problem") },
   jobSigned: { icon: "draw", tone: "success", route: to("Job") },
   problemResolved: { icon: "check-circle-outline", tone: "success", route: to("Problem") },
+  problemStep: {
+    icon: "message-alert-outline",
+    route: ({ problemId }) => ["Problem", { id: problemId }],
+  },
+  taskReported: {
+    icon: "account-check-outline",
+    tone: "success",
+    route: ({ taskId }) => ["Task", { id: taskId }],
+  },
+  // An accepted one-off task is no longer on the tenant's device.
+  taskReportAnswered: {
+    icon: "account-check-outline",
+    route: () => ["Tabs", { screen: "Tasks" }, { pop: true }],
+  },
   quoteAnswered: { icon: "file-sign", route: to("Quote") },
   handoverOffered: { icon: "key-variant", route: to("Handover") },
 };

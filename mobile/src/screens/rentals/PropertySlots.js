@@ -7,6 +7,7 @@ import UnitRow, { listUnitOptions } from "../../components/Rentals/UnitRow";
 import { useRecords } from "../../context/RecordsContext";
 import { usePermission, useRole } from "../../hooks/usePermission";
 import { selectUnits } from "../../selectors/rentals";
+import { EmergencyNumberLink } from "./landlord/EmergencyNumber";
 import AddUnitsSheet from "./units/AddUnitsSheet";
 import InviteTenantSheet from "./units/InviteTenantSheet";
 
@@ -48,6 +49,7 @@ export function LandlordLinks({ property }) {
         title={t("tenantSharing.title")}
         onPress={() => navigation.navigate("TenantSharing", { id: property.id })}
       />
+      <EmergencyNumberLink property={property} />
       {picking && (
         <PickerSheet
           title={t("unit.choose")}

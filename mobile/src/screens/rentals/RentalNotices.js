@@ -7,6 +7,7 @@ import { useWorkspace } from "../../context/WorkspaceContext";
 import { useUnitName } from "../../hooks/useUnitName";
 import { selectProblems, selectRentedUnits } from "../../selectors/rentals";
 import InspectionNotices from "./inspections/InspectionNotices";
+import { LandlordRow } from "./landlord/LandlordContact";
 import ProblemRow from "./problems/ProblemRow";
 
 const MOST_SHOWN = 3;
@@ -22,6 +23,7 @@ function RentedUnit({ id }) {
         subtitle={useUnitName(id)}
         onPress={() => navigation.navigate("Unit", { id })}
       />
+      <LandlordRow unitId={id} />
       <Row
         icon="alert-circle-outline"
         tone="accent"

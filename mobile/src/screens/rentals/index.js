@@ -6,6 +6,7 @@ import SignInspection from "./inspections/SignInspection";
 import TenantPhotosEditor from "./inspections/TenantPhotosEditor";
 import ThumbnailPrefetcher from "./inspections/ThumbnailPrefetcher";
 import { ItemTenancyCard, UnitFields } from "./ItemSlots";
+import { EmergencyNumberPrompt } from "./landlord/EmergencyNumber";
 import Problem from "./problems/Problem";
 import ProblemRow from "./problems/ProblemRow";
 import Problems, { ProblemsLink } from "./problems/Problems";
@@ -17,6 +18,7 @@ import RentalNotices from "./RentalNotices";
 import RenterCard, { HomeRenterCard } from "./renter/RenterCard";
 import RequestRepair from "./renter/RequestRepair";
 import { getInspectionFields, getProblemFields } from "./searchFields";
+import { OpenTaskReports, TaskReportControls } from "./taskReports/TaskReports";
 import CopyEquipment from "./units/CopyEquipment";
 import FirstUnitsNotice from "./units/FirstUnitsNotice";
 import TenantSharing from "./units/TenantSharing";
@@ -53,11 +55,13 @@ export default {
   },
   slots: {
     background: [ThumbnailPrefetcher],
-    homeNotices: [FirstUnitsNotice, RentalNotices, HomeRenterCard],
+    homeNotices: [FirstUnitsNotice, RentalNotices, OpenTaskReports, HomeRenterCard],
     propertyCards: [UnitsCard, RenterCard],
     propertyLinks: [LandlordLinks],
     itemFields: [UnitFields],
     itemCards: [ItemTenancyCard],
+    homeSections: [EmergencyNumberPrompt],
+    taskControls: [TaskReportControls],
     moreLinks: [ProblemsLink],
     searchSources: [
       {

@@ -1,28 +1,28 @@
-import { useNavigation } from "@react-navigation/native";
 import { mayWithdraw } from "@tendbook/domain/features/rentals/parties.js";
 import { isRenterRequest } from "@tendbook/domain/features/rentals/renterRecords.js";
+import { findCurrentVisit, isAnswered } from "@tendbook/domain/features/rentals/problemTimeline.js";
+import { abridgeText } from "@tendbook/domain/utils/abridgeText.js";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EntryRow } from "../../../components/Cards";
-import {
-  Button,
-  Card,
-  Facts,
-  Headline,
-  Notice,
-  Photos,
-  SyncMark,
-} from "../../../components/Common";
+import { Card, Facts, Headline, SyncMark } from "../../../components/Common";
 import ItemLink from "../../../components/Equipment/ItemLink";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import UnitRow from "../../../components/Rentals/UnitRow";
-import { useClient, useRow, useViewer } from "../../../context/RecordsContext";
+import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
+import { selectProblemSteps } from "../../../selectors/rentals";
 import InspectionRow from "../inspections/InspectionRow";
 import RepairRequest from "../renter/RepairRequest";
+import { LandlordCard } from "../landlord/LandlordContact";
+import ProblemButtons from "./ProblemButtons";
 import { lookOfProblem, ProblemPill } from "./ProblemRow";
+import SentMailStatus from "./SentMailStatus";
+import { UrgencySheet } from "./StepSheets";
+import Timeline from "./Timeline";
 
 function Related({ problem }) {
   const entry = useRow("serviceRecords", problem.serviceRecordId);
@@ -37,73 +37,66 @@ function Related({ problem }) {
   );
 }
 
+/** What the repairs cost and who did them. A tenant's row has none of these fields. */
+function RepairFacts({ problem }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const formatCost = ({ cost, currency }) => cost && format.money(cost, currency);
+  return (
+    <Facts
+      facts={[
+        ...(problem.earlierRepairs ?? []).map((repair) => ({
+          label: dotted(format.date(repair.date), repair.summary),
+          value: dotted(formatCost(repair), repair.provider, repair.notes),
+        })),
+        { label: t("entry.cost"), value: formatCost(problem) },
+        { label: t("entry.provider"), value: problem.provider },
+        { label: t("common.notes"), value: problem.notes },
+      ]}
+    />
+  );
+}
+
 function Problem({ row: problem }) {
   const { t } = useTranslation();
-  const client = useClient();
-  const navigation = useNavigation();
-  const format = useFormat();
   const viewer = useViewer();
-  const canEdit = usePermission("edit", problem);
-  const canResolve = usePermission("logWork", problem);
-  const { id, resolvedDate, cost, currency } = problem;
-  const title = useRow("items", problem.itemId)?.name ?? problem.room ?? t("problem.one");
-  const withdraw = useDeleteAction("withdrawProblem", id, t("problem.one"));
+  const { id, unitId, description, room } = problem;
+  const isOpen = problem.status === "open";
+  const canReply = usePermission("reportProblems", problem);
+  const steps = useRecords(selectProblemSteps, id);
+  const [isEditingUrgency, setIsEditingUrgency] = useState(false);
+  const title = abridgeText(description);
+  const withdraw = useDeleteAction("withdrawProblem", id, title);
+  const actions = [
+    canReply && {
+      icon: "alarm-light-outline",
+      label: t("urgency.change"),
+      onPress: () => setIsEditingUrgency(true),
+    },
+    mayWithdraw(viewer, problem) && !isAnswered(problem, steps) && withdraw,
+  ];
 
   return (
-    <Screen
-      title={t("problem.one")}
-      actions={[!resolvedDate && mayWithdraw(viewer, problem) && withdraw]}
-    >
-      <Headline {...lookOfProblem(problem)} title={title} subtitle={useUnitName(problem.unitId)}>
+    <Screen title={t("problem.one")} actions={isOpen ? actions : []}>
+      <Headline
+        {...lookOfProblem(problem)}
+        title={title}
+        subtitle={dotted(useUnitName(unitId), room)}
+      >
         <ProblemPill problem={problem} />
         <SyncMark id={id} />
       </Headline>
-      {resolvedDate && (
-        <Notice
-          tone="success"
-          title={t("problem.resolvedOn", { date: format.date(resolvedDate) })}
-          message={problem.resolution}
-        />
-      )}
-      <Facts
-        facts={[
-          { label: t("problem.description"), value: problem.description },
-          {
-            label: t("problem.reportedBy"),
-            value: dotted(problem.reporterName, format.day(problem.createdAt)),
-          },
-          ...(problem.earlierRepairs ?? []).map((repair) => ({
-            label: dotted(format.date(repair.date), repair.summary),
-            value: dotted(
-              repair.cost && format.money(repair.cost, repair.currency),
-              repair.provider,
-              repair.notes,
-            ),
-          })),
-          { label: t("entry.cost"), value: cost && format.money(cost, currency) },
-          { label: t("entry.provider"), value: problem.provider },
-          { label: t("common.notes"), value: problem.notes },
-        ]}
-      />
-      <Photos keys={problem.photoKeys} />
-      {canResolve && !resolvedDate && (
-        <Button
-          icon="check"
-          label={t("problem.resolve")}
-          onPress={() => navigation.navigate("ResolveProblem", { id })}
-        />
-      )}
-      {canEdit && resolvedDate && (
-        <Button
-          kind="tonal"
-          icon="restore"
-          label={t("problem.reopen")}
-          onPress={() => client.run("reopenProblem", { id })}
-        />
-      )}
+      <Timeline problem={problem} steps={steps} showsDescription={title !== description} />
+      <SentMailStatus problemId={id} />
+      <ProblemButtons problem={problem} visit={findCurrentVisit(problem, steps)} />
       <Slot name="problemControls" problem={problem} />
+      {isOpen && <LandlordCard unitId={unitId} />}
+      <RepairFacts problem={problem} />
       <ItemLink id={problem.itemId} />
       <Related problem={problem} />
+      {isEditingUrgency && (
+        <UrgencySheet problem={problem} onClose={() => setIsEditingUrgency(false)} />
+      )}
     </Screen>
   );
 }

@@ -3,10 +3,15 @@ import {
   isRenterRequest,
   listDatedSendings,
 } from "@tendbook/domain/features/rentals/renterRecords.js";
+import { findCurrentVisit, getUrgency } from "@tendbook/domain/features/rentals/problemTimeline.js";
+import { describeStep } from "@tendbook/domain/features/rentals/templates/problemSteps.js";
 import { useTranslation } from "react-i18next";
-import { Pill, Row, SyncMark, Thumbnail } from "../../../components/Common";
+import { Inline, Pill, Row, SyncMark, Thumbnail } from "../../../components/Common";
+import { useLook } from "../../../context/LookContext";
+import { useRecords } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { useUnitName } from "../../../hooks/useUnitName";
+import { selectProblemSteps } from "../../../selectors/rentals";
 
 const LOOKS = {
   reported: { icon: "alert-circle-outline", tone: "warning" },
@@ -29,13 +34,26 @@ const stateOf = (problem) => {
   return status === "resolved" ? status : tenancyId ? "reported" : "toDo";
 };
 
-export const lookOfProblem = (problem) => LOOKS[stateOf(problem)];
+const URGENCY_LOOKS = {
+  emergency: { icon: "alarm-light-outline", tone: "danger" },
+  urgent: { icon: "clock-alert-outline", tone: "danger" },
+};
+
+const getUrgencyLook = (problem) => problem.status === "open" && URGENCY_LOOKS[getUrgency(problem)];
+
+export const lookOfProblem = (problem) => getUrgencyLook(problem) || LOOKS[stateOf(problem)];
 
 export const describeProblemState = (t, problem) => t(`problem.states.${stateOf(problem)}`);
 
 export function ProblemPill({ problem }) {
   const { t } = useTranslation();
-  return <Pill {...lookOfProblem(problem)} label={describeProblemState(t, problem)} />;
+  const urgencyLook = getUrgencyLook(problem);
+  return (
+    <Inline>
+      {urgencyLook && <Pill {...urgencyLook} label={t(`urgency.levels.${problem.urgency}`)} />}
+      <Pill {...LOOKS[stateOf(problem)]} label={describeProblemState(t, problem)} />
+    </Inline>
+  );
 }
 
 /** A problem. Under its own unit (`alone`) it does not name the unit again. */
@@ -43,6 +61,8 @@ export default function ProblemRow({ row: problem, alone, ...props }) {
   const navigation = useNavigation();
   const format = useFormat();
   const where = useUnitName(problem.unitId);
+  const { locale } = useLook();
+  const visit = findCurrentVisit(problem, useRecords(selectProblemSteps, problem.id));
   const [photo] = problem.photoKeys;
   return (
     <Row
@@ -50,6 +70,7 @@ export default function ProblemRow({ row: problem, alone, ...props }) {
       leading={photo && <Thumbnail mediaKey={photo} />}
       title={problem.description}
       subtitle={dotted(!alone && where, problem.room, format.day(problem.createdAt))}
+      excerpt={visit && describeStep(visit, { locale })}
       onPress={() => navigation.navigate("Problem", { id: problem.id })}
       {...props}
     >

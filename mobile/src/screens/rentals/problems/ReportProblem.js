@@ -1,14 +1,18 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { membershipAt } from "@tendbook/domain/features/rentals/parties.js";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Card, Notice, Row } from "../../../components/Common";
 import { PhotosField, TextField, useRecordForm } from "../../../components/Fields";
 import { FormScreen, withRecord } from "../../../components/Page";
+import OfflineNotice from "../../../components/Sync/OfflineNotice";
 import { useClient, useViewer } from "../../../context/RecordsContext";
 import { useUnitName } from "../../../hooks/useUnitName";
+import { EmergencyNotice } from "../landlord/LandlordContact";
 import EquipmentField from "./EquipmentField";
+import UrgencyField from "./UrgencyField";
 
-const BLANK = { description: "", itemId: "", photoKeys: [], newPhotos: [] };
+const BLANK = { description: "", urgency: "normal", itemId: "", photoKeys: [], newPhotos: [] };
 
 /** A tenant's report to their landlord, or a landlord's own repair to do. */
 function ReportProblem({ row: { id: unitId, propertyId } }) {
@@ -17,6 +21,7 @@ function ReportProblem({ row: { id: unitId, propertyId } }) {
   const navigation = useNavigation();
   const rents = membershipAt(useViewer(), unitId);
   const form = useRecordForm(BLANK, { itemId: useRoute().params.itemId });
+  const isEmergency = useWatch({ control: form.control, name: "urgency" }) === "emergency";
 
   const save = ({ newPhotos: files, ...values }) =>
     client.run(
@@ -33,6 +38,7 @@ function ReportProblem({ row: { id: unitId, propertyId } }) {
       onSave={save}
       onSaved={({ id }) => navigation.replace("Problem", { id })}
     >
+      {rents && <OfflineNotice message={t("landlord.offline")} />}
       <Card rows>
         <Row icon="door" title={useUnitName(unitId)} />
       </Card>
@@ -43,10 +49,12 @@ function ReportProblem({ row: { id: unitId, propertyId } }) {
           label={t("problem.description")}
           placeholder={t("problem.example")}
         />
+        <UrgencyField />
+        {rents && <EmergencyNotice unitId={unitId} isEmergency={isEmergency} />}
         <EquipmentField propertyId={propertyId} unitId={unitId} />
         <PhotosField />
       </Card>
-      <Notice message={t(rents ? "problem.emergency" : "problem.private")} />
+      {!rents && <Notice message={t("problem.private")} />}
     </FormScreen>
   );
 }

@@ -19,6 +19,7 @@ import {
   selectUnits,
 } from "../../../selectors/rentals";
 import UnitInspections from "../inspections/UnitInspections";
+import { LandlordCard } from "../landlord/LandlordContact";
 import ProblemRow from "../problems/ProblemRow";
 import { OpenTenancies, PastTenancies } from "./Tenancies";
 import UnitLinks from "./UnitLinks";
@@ -89,6 +90,7 @@ function Unit({ row: unit }) {
         <SyncMark id={unit.id} />
       </Headline>
       <OpenTenancies unit={unit} editable={editable} />
+      <LandlordCard unitId={unit.id} />
       {!isTenant && <UnitLinks unit={unit} editable={editable} />}
       <UnitInspections unit={unit} editable={editable} />
       <UnitProblems unit={unit} editable={editable} />
