@@ -6,6 +6,7 @@ import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
 import { createTextReader } from "./adapters/text/textReader.js";
 import { createWorker } from "./background/worker.js";
+import { createHealthChecker } from "./services/health/healthChecker.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
 
 /**
@@ -19,12 +20,13 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
     signals: new EventEmitter(),
     pictures: createPictures(),
     pdfMerger: createPdfMerger(),
-    printer: createPrinter({ chromiumPath: given.chromiumPath }),
+    printer: createPrinter(given),
     transcriber: createTranscriber({ speechCommand: given.speechCommand }),
     textReader: createTextReader(),
     sheetReader: createSheetReader(),
     ...given,
   };
+  parts.healthChecker = createHealthChecker(parts);
   parts.push = createPush(parts);
   parts.worker = createWorker(parts);
   return parts;
@@ -32,5 +34,6 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
 
 export const closeParts = async (parts) => {
   await parts.worker.stop();
+  await parts.healthChecker.idle();
   await Promise.all(Object.values(parts).map((part) => part?.close?.()));
 };

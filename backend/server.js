@@ -27,6 +27,7 @@ const start = async () => {
   const server = await listen(createApp(parts), { port, host });
   parts.worker.start();
   logger.info({ port: server.port }, "Tendbook is listening");
+  parts.healthChecker.check();
 
   await new Promise((resolve) => process.once("SIGTERM", resolve).once("SIGINT", resolve));
   await server.close();

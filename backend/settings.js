@@ -19,7 +19,8 @@ const readPort = (text) => {
 
 /** A count of proxies, or their addresses. "true" means one: trusting all would let clients lie. */
 const readTrustProxy = (text) => {
-  if (!text || text === "false") return false;
+  if (!text) return "loopback";
+  if (text === "false") return false;
   if (text === "true") return 1;
   return /^\d+$/.test(text) ? Number(text) : text;
 };
@@ -35,6 +36,7 @@ export const readSettings = (env) => {
     port: readPort(env.PORT),
     host: env.HOST || undefined,
     chromiumPath: env.CHROMIUM_PATH || undefined,
+    chromiumSandbox: env.CHROMIUM_SANDBOX !== "false",
     speechCommand: env.SPEECH_COMMAND || undefined,
     trustProxy: readTrustProxy(env.TRUST_PROXY),
     ...readPhoneSettings(env),

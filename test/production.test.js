@@ -32,6 +32,24 @@ test("PUBLIC_URL must be HTTPS unless it is loopback", () => {
   expect(() => publicUrl("http://tendbook.example")).toThrow("https://");
 });
 
+test("start-up logs that Chromium does not work", async () => {
+  const server = await deployment.start({ CHROMIUM_PATH: "no-such-browser" });
+  await server.signIn();
+  expect(server.log.join("\n")).toContain('"check":"chromium","status":"failing"');
+});
+
+test("by default, each client of a proxy on loopback has its own limit", async () => {
+  const server = await deployment.start();
+  const readRemaining = async (address) => {
+    const options = { method: "POST", headers: { "X-Forwarded-For": address } };
+    return (await fetch(`${server.url}/auth/code`, options)).headers.get("ratelimit-remaining");
+  };
+  expect([await readRemaining("192.0.2.1"), await readRemaining("192.0.2.2")]).toEqual([
+    "999",
+    "999",
+  ]);
+});
+
 test("two servers migrate together, run a home and a job over SMTP, and log no token", async () => {
   const [one, other] = await Promise.all([deployment.start(), deployment.start()]);
   const { owner, item } = await newHousehold(one);

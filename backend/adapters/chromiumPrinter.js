@@ -29,13 +29,13 @@ const createPagePool = (browser) => {
   };
 };
 
-const launch = async (executablePath) => {
+const launch = async (executablePath, usesSandbox) => {
   // Imported on first use, because it takes longer to load than the rest of the server.
   const { chromium } = await import("playwright-core");
   const browser = await chromium.launch({
     executablePath,
     // Chromium refuses to start its sandbox as root.
-    chromiumSandbox: process.getuid?.() !== 0,
+    chromiumSandbox: usesSandbox && process.getuid?.() !== 0,
     args: [
       // No host resolves, for a page or for the browser's own services.
       "--host-resolver-rules=MAP * ~NOTFOUND",
@@ -72,7 +72,7 @@ const printHtml = async (pagePool, html) => {
  * Prints HTML to PDF, with scripts and the network off, so pictures must be `data:` URLs.
  * The families "Noto Sans" and "Noto Sans Arabic" are supplied.
  */
-export const createPrinter = ({ chromiumPath }) => {
+export const createPrinter = ({ chromiumPath, chromiumSandbox = true }) => {
   let running;
   let fontCss;
   let isClosed = false;
@@ -84,7 +84,7 @@ export const createPrinter = ({ chromiumPath }) => {
   const openBrowser = () => {
     if (isClosed) throw new Error("The printer is closed.");
     if (!running) {
-      running = launch(findChromium(chromiumPath));
+      running = launch(findChromium(chromiumPath), chromiumSandbox);
       running.then(({ browser }) => browser.once("disconnected", forget), forget);
     }
     return running;

@@ -31,5 +31,5 @@ export const createSmtpMailer = ({ url, from }) => {
       throw Object.assign(error, { serverName: hostname, isTransmitted });
     }
   };
-  return { send, close: () => transport.close() };
+  return { send, verify: () => transport.verify(), close: () => transport.close() };
 };

@@ -48,5 +48,5 @@ export const createMailbox = () => {
     mails.push(mail);
     console.log(`Mail to ${mail.to}: ${mail.subject}`);
   };
-  return { mailer: { send }, routes };
+  return { mailer: { send, verify: async () => {} }, routes };
 };

@@ -11,6 +11,7 @@ export const createFakeMailer = () => {
       if (response) throw Object.assign(new Error(response), { command: "RCPT TO", response });
       mailer.sent.push(mail);
     },
+    verify: async () => {},
     to: (address) => mailer.sent.filter(({ to }) => to === address),
     codeFor: (address) => lastCodeIn(mailer.to(address)),
   };
