@@ -8,6 +8,7 @@ import { createTextReader } from "./adapters/text/textReader.js";
 import { createWorker } from "./background/worker.js";
 import { createHealthChecker } from "./services/health/healthChecker.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
+import { createSubscriptions } from "./sync/subscriptions.js";
 
 /**
  * Everything that the server works with. An entry point hands in the `store`, `mailer`, `media`,
@@ -28,6 +29,7 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
   };
   parts.healthChecker = createHealthChecker(parts);
   parts.push = createPush(parts);
+  parts.subscriptions = createSubscriptions(parts);
   parts.worker = createWorker(parts);
   return parts;
 };

@@ -30,7 +30,7 @@ const start = async () => {
   parts.healthChecker.check();
 
   await new Promise((resolve) => process.once("SIGTERM", resolve).once("SIGINT", resolve));
-  await server.close();
+  await Promise.all([parts.subscriptions.close(), server.close()]);
   await closeParts(parts);
 };
 

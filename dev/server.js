@@ -54,5 +54,9 @@ export const startDevServer = async ({ memory, apiUrl, appUrl, host }) => {
     .use(createApp(parts));
   const server = await listen(app, { port: new URL(apiUrl).port, host });
   parts.worker.start();
-  return { close: () => server.close().then(() => closeParts(parts)) };
+  const close = async () => {
+    await Promise.all([parts.subscriptions.close(), server.close()]);
+    await closeParts(parts);
+  };
+  return { close };
 };

@@ -55,10 +55,12 @@ const writeWhile = async (homes, strike) => {
   return devices.filter((device) => device.unsent().length > 0).length;
 };
 
-/** Only polls, as the app does: nobody presses Retry. */
-const pollUntilSent = async (device) => {
-  for (let polls = 0; polls < 30 && device.unsent().length > 0; polls++)
+/** Only lets time pass and syncs again, as the app does: nobody presses Retry. */
+const syncUntilSent = async (device) => {
+  for (let attempt = 0; attempt < 30 && device.unsent().length > 0; attempt++) {
+    device.advanceClock(15_000);
     await device.sync().then(() => pause(100));
+  }
 };
 
 test("200 devices on two servers lose and double nothing through four faults", async () => {
@@ -90,7 +92,7 @@ test("200 devices on two servers lose and double nothing through four faults", a
   await rm(root);
   await rename(`${root}.away`, root);
 
-  await Promise.all(devices.map(pollUntilSent));
+  await Promise.all(devices.map(syncUntilSent));
   await Promise.all(devices.map((device) => device.sync()));
   expect(devices.flatMap((device) => device.unsent())).toEqual([]);
   for (const { account, items, photos, devices: own } of homes) {

@@ -6,6 +6,7 @@ import { promisify } from "node:util";
 import { readSettings } from "@tendbook/backend/settings.js";
 import { readPdf } from "./pdfText.js";
 import { createDeployment, ENTRY } from "./support/deployment.js";
+import { openEventStream } from "./support/eventStream.js";
 import { newFirm } from "./support/firm.js";
 import { newHousehold } from "./support/household.js";
 
@@ -66,7 +67,7 @@ test("two servers migrate together, run a home and a job over SMTP, and log no t
   for (const token of [owner.token, pathname.split("/").at(-1)]) expect(log).not.toContain(token);
 });
 
-test("shutdown lets a request under way finish", async () => {
+test("shutdown ends the event streams, and lets a request under way finish", async () => {
   const server = await deployment.start();
   const { token } = await server.signIn();
   const headers = {
@@ -76,8 +77,10 @@ test("shutdown lets a request under way finish", async () => {
   };
   const slow = request(`${server.url}/properties`, { method: "POST", headers });
   await once(slow, "continue");
+  const stream = await openEventStream({ url: server.url, token });
 
   const exitCode = server.stop();
+  expect(await stream.countEvents()).toBe(0);
   const takesRequests = () =>
     fetch(`${server.url}/health`, { headers: { Connection: "close" } }).then(Boolean, () => false);
   while (await takesRequests());

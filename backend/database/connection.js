@@ -1,4 +1,5 @@
 import { userInfo } from "node:os";
+import { callbackify } from "node:util";
 import knex from "knex";
 import pg from "pg";
 
@@ -13,15 +14,19 @@ pg.types.setTypeParser(DATE, (text) => text);
 pg.types.setTypeParser(TIMESTAMPTZ, parseInstant);
 pg.types.setTypeParser(INT8, Number);
 
-export const connect = (url, logger) => {
+export const buildConnectionConfig = (url) => {
   // As psql does. Left alone, pg reads $USER, which a service or container may not set.
   if (!url.includes("@")) pg.defaults.user ??= userInfo().username;
-  return knex({
+  // Without `pipeline`, pg does not support concurrent queries in one transaction.
+  return { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true };
+};
+
+/** Returns a pool, which awaits `onConnect(connection)` before it uses a new connection. */
+export const connect = (url, logger, onConnect) =>
+  knex({
     client: "pg",
-    // Without `pipeline`, pg does not support concurrent queries in one transaction.
-    connection: { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true },
-    pool: { min: 0, max: 10 },
+    connection: buildConnectionConfig(url),
+    pool: { min: 0, max: 10, afterCreate: onConnect && callbackify(onConnect) },
     acquireConnectionTimeout: 30_000,
     log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
   });
-};

@@ -1,8 +1,10 @@
 import { runScheduledFeedRebuild } from "../sync/rebuildFeeds.js";
-import { connect } from "./connection.js";
+import { buildConnectionConfig, connect } from "./connection.js";
 import { migrate } from "./migrate.js";
+import { buildNotify, openListener } from "./notifications.js";
 import { buildDelete, buildInsert, buildSelect, buildUpsert } from "./queries.js";
 import { runTransaction } from "./transaction.js";
+import { createWatchdog } from "./watchdog.js";
 
 const BEGIN_SNAPSHOT = "begin isolation level repeatable read read only";
 
@@ -30,10 +32,13 @@ const createTx = (query, columnTypes) => {
     insert: createWrite(buildInsert),
     put: createWrite(buildUpsert),
     remove: createWrite(buildDelete),
+    notify: async (texts) => {
+      if (texts.length) await query(buildNotify(texts));
+    },
   };
 };
 
-const createStore = (database, columnTypes) => ({
+const createTransactions = (database, columnTypes) => ({
   read: (work) =>
     runTransaction(database, BEGIN_SNAPSHOT, (query) => work(createTx(query, columnTypes))),
   write: (lockKeys, work) =>
@@ -41,19 +46,25 @@ const createStore = (database, columnTypes) => ({
       await query({ text: TAKE_LOCKS, values: [lockKeys] });
       return work(createTx(query, columnTypes));
     }),
-  close: () => database.destroy(),
 });
 
 /** Connects to PostgreSQL, brings its tables and feeds up to date and returns the store. */
-export const openPostgresStore = async (url, logger) => {
-  const database = connect(url, logger);
+export const openPostgresStore = async (url, logger, { watchdogIntervalMs } = {}) => {
+  const config = buildConnectionConfig(url);
+  const watchdog = createWatchdog(config, logger, watchdogIntervalMs);
+  const database = connect(url, logger, watchdog.watch);
+  const close = () => database.destroy().finally(watchdog.stop);
   try {
     await migrate(database);
-    const store = createStore(database, await loadColumnTypes(database));
+    const store = {
+      ...createTransactions(database, await loadColumnTypes(database)),
+      listen: (callbacks) => openListener(config, watchdog, callbacks),
+      close,
+    };
     await runScheduledFeedRebuild(store);
     return store;
   } catch (error) {
-    await database.destroy();
+    await close();
     throw error;
   }
 };

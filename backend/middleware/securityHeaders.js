@@ -20,8 +20,8 @@ const setHelmetHeaders = helmet({
 });
 
 /**
- * Every open app polls `/sync`, where helmet's headers would double the traffic. They protect
- * documents, and a browser cannot navigate to a POST that needs a bearer token.
+ * Every change makes open apps call `/sync`, where helmet's headers would double the traffic.
+ * They protect documents, and a browser cannot navigate to a POST that needs a bearer token.
  */
 export const setSecurityHeaders = (req, res, next) =>
   req.method === "POST" && req.path === "/sync" ? next() : setHelmetHeaders(req, res, next);

@@ -7,6 +7,7 @@ import { queueTextJobs } from "../services/media/fileTexts.js";
 import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { appendToFeeds } from "./feedWriter.js";
+import { notifyReaders } from "./notifications.js";
 
 const writeRows = async (tx, changes) => {
   for (const [table, tableChanges] of groupBy(changes, (change) => change.table)) {
@@ -56,5 +57,6 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
   emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);
+  await notifyReaders(tx, { feedUpdates, changes });
   return changes;
 };

@@ -14,10 +14,12 @@ const arrange = (rows, { order, limit } = {}) => {
 export const createMemoryStore = () => {
   const rows = createRowSet();
   const takeTurn = inTurn();
+  const listeners = new Set();
 
   const transact = (work) =>
     takeTurn(async () => {
       const draft = createDraft(rows);
+      const notifications = [];
       const put = async (table, list) => list.forEach((row) => draft.put(table, copy(row)));
       const result = await work({
         find: async (table, where = {}, page) =>
@@ -29,10 +31,17 @@ export const createMemoryStore = () => {
         },
         put,
         remove: async (table, ids) => ids.forEach((id) => draft.remove(table, id)),
+        notify: async (texts) => void notifications.push(...texts),
       });
       for (const { table, id, after } of await draft.changes()) rows.set(table, id, after);
+      for (const text of notifications) listeners.forEach((listener) => listener(text));
       return result;
     });
 
-  return { read: transact, write: (lockKeys, work) => transact(work) };
+  const listen = async ({ onNotification }) => {
+    listeners.add(onNotification);
+    return { close: () => listeners.delete(onNotification) };
+  };
+
+  return { read: transact, write: (lockKeys, work) => transact(work), listen };
 };

@@ -1,6 +1,7 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { BackgroundTaskResult, registerTaskAsync } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
+import { AppState } from "react-native";
 import { newFirm } from "../../test/support/firm";
 import { newHousehold } from "../../test/support/household";
 import { notifications } from "../src/device/notifications";
@@ -37,6 +38,12 @@ const openAndCloseApp = async (account) => {
   screen.unmount();
 };
 
+const setAppState = (state) =>
+  act(async () => {
+    AppState.currentState = state;
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+  });
+
 beforeEach(async () => {
   resetCentre({ permission: { status: "granted" } });
   await startBackgroundSync({
@@ -47,6 +54,24 @@ beforeEach(async () => {
 
 test("the task is registered with the system", () =>
   expect(registerTaskAsync).toHaveBeenCalledWith("sync", { minimumInterval: 15 }));
+
+test("the app listens for changes in the foreground, and not in the background", async () => {
+  const { owner, item } = await newHousehold(server);
+  const initialState = AppState.currentState;
+  const countOpenStreams = () =>
+    fetch.mock.calls.filter(([, { signal }]) => !signal.aborted).length;
+  await openApp(owner, `items/${item.id}`);
+  await setAppState("background");
+  expect(countOpenStreams()).toBe(0);
+
+  await setAppState("active");
+  AppState.currentState = initialState;
+  for (const name of ["Boiler", "Heat pump"]) {
+    await owner.update(`/items/${item.id}`, { name });
+    await screen.findAllByText(name);
+  }
+  expect([fetch.mock.calls.length, countOpenStreams()]).toEqual([2, 1]);
+});
 
 test("work that was queued offline is sent while the app is closed", async () => {
   const { owner, item } = await newHousehold(server);

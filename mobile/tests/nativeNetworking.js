@@ -1,6 +1,7 @@
 // Stand-ins for what a phone's networking does and Node's does not.
 
 import { Agent } from "node:http";
+import { Readable } from "node:stream";
 import axios from "axios";
 import { File } from "expo-file-system";
 
@@ -26,7 +27,14 @@ class PhoneFormData extends FormData {
   }
 }
 
+/** Expo's `fetch` is native code. The app uses it only to read a stream. */
+const fetchStream = async (url, options) => {
+  const { data } = await axios.get(url, { ...options, responseType: "stream" });
+  return { ok: true, body: Readable.toWeb(data) };
+};
+
 axios.defaults.httpAgent = new PhoneAgent();
+globalThis.fetch = jest.fn(fetchStream);
 globalThis.FormData = PhoneFormData;
 
 afterEach(() => setAirplaneMode(false));

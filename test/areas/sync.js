@@ -1,6 +1,9 @@
 import { getEmptyInput } from "../support/endpointInputs.js";
 
-const endpoints = [["POST /sync", null, getEmptyInput]];
+const endpoints = [
+  ["POST /sync", null, getEmptyInput],
+  ["GET /sync/events", null, getEmptyInput],
+];
 
 const screens = { "owner@tendbook.test": ["outbox", "outbox/{users}"] };
 

@@ -5,6 +5,7 @@ import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
 import supertest from "supertest";
 import { toAccount } from "../support/account.js";
 import { openDevice } from "../support/device.js";
+import { openEventStream } from "../support/eventStream.js";
 import { download, exportOf, restoreTo, sha256 } from "../support/exports.js";
 import { pickedPhoto } from "../support/files.js";
 import { newHousehold } from "../support/household.js";
@@ -102,6 +103,14 @@ describe("nginx with the documented settings", () => {
 
 describe("nginx with its defaults", () => {
   const proxy = useNginx("defaults", "location / { proxy_pass http://tendbook; }");
+
+  test("the event stream is not buffered", async () => {
+    const { owner, item } = await newHousehold(proxy);
+    const stream = await openEventStream(owner);
+    await owner.update(`/items/${item.id}`, { room: "Attic" });
+    expect([stream.firstEvent, await stream.readEvent()]).toEqual(["change", "change"]);
+    stream.close();
+  });
 
   test("a photo of more than 1 MB is parked with its cause, and a later edit goes", async () => {
     const household = await openHousehold(proxy);

@@ -36,8 +36,12 @@ export const pickLargePhoto = async () => {
 
 export const listUnsentNames = (device) => device.unsent().map(({ name }) => name);
 
+/** The rounds are three seconds apart on the device's clock. */
 export const syncRepeatedly = async (device, roundCount) => {
-  for (let round = 0; round < roundCount; round++) await device.sync();
+  for (let round = 0; round < roundCount; round++) {
+    await device.sync();
+    device.advanceClock(3000);
+  }
 };
 
 /** A reverse proxy for `server`. `proxy.onOversize(res)` answers bodies over 1 MB, unless null. */

@@ -14,6 +14,7 @@ export const toAccount = (url, { token, user }) => {
   const call = (method) => (path, body) =>
     supertest(url)[method](path).auth(token, { type: "bearer" }).send(body);
   const account = {
+    url,
     token,
     user,
     get: call("get"),

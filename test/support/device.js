@@ -53,16 +53,20 @@ const overLink = (api, link) => {
 export const openDevice = async (
   { url },
   { token, user },
-  { disk = createDisk(), now, online = true, loadsAllRows = true } = {},
+  { disk = createDisk(), now = Date.now, online = true, loadsAllRows = true } = {},
 ) => {
   const link = { online, losesReplies: false, requests: 0 };
   const api = overLink(createApi({ baseUrl: url, token }), link);
   const { storage, fileStore } = disk;
   const errorLog = createErrorLog({ storage });
-  const client = createClient({ user, storage, fileStore, api, errorLog, now });
+  let clockOffset = 0;
+  const advanceClock = (milliseconds) => void (clockOffset += milliseconds);
+  const readClock = () => now() + clockOffset;
+  const client = createClient({ user, storage, fileStore, api, errorLog, now: readClock });
   await client.open();
   if (loadsAllRows) await client.load();
-  return { ...client, api, link, disk, errorLog, unsent: () => client.status.get().outbox };
+  const unsent = () => client.status.get().outbox;
+  return { ...client, api, link, disk, errorLog, advanceClock, unsent };
 };
 
 /** Opens a device that has fetched its records. */

@@ -47,7 +47,7 @@ export const startServer = async (storeKind = "postgres", given = {}) => {
       toAccount(url, await openSession(parts, { email: newEmail(), ...profile })),
     rows: (table, where) => parts.store.read((tx) => tx.find(table, where)),
     close: async () => {
-      await http.close();
+      await Promise.all([parts.subscriptions.close(), http.close()]);
       await closeParts(parts);
       await database?.drop();
     },

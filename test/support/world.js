@@ -1,4 +1,5 @@
 import { AREAS } from "../areas/index.js";
+import { readFirstEvent } from "./eventStream.js";
 
 /** A new account with one of every record, by the names that the areas give them. */
 export const buildWorld = async (server) => {
@@ -9,6 +10,7 @@ export const buildWorld = async (server) => {
 
 /** Calls an endpoint's route, as in "GET /items/:id". The input fills the path, and the query or body. */
 export const callRoute = (account, route, input) => {
+  if (route === "GET /sync/events") return readFirstEvent(account);
   const [method, pattern] = route.split(" ");
   const path = pattern.replace(/:(\w+)/g, (_, name) => input[name]);
   return method === "GET"

@@ -5,6 +5,7 @@ import { insert } from "@tendbook/domain/commands/rows.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { readSnapshot } from "../../database/reader.js";
+import { notifyEndedSessions } from "../../sync/notifications.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { hashToken, newToken } from "../../utils/tokens.js";
 
@@ -54,5 +55,13 @@ export const viewerOfToken = async ({ store, clock }, token) => {
   return viewer;
 };
 
+/** Removes the sessions that `where` finds, and ends their event streams. */
+export const endSessions = async (tx, where) => {
+  const sessions = await tx.find("sessions", where);
+  const ids = sessions.map(({ id }) => id);
+  await tx.remove("sessions", ids);
+  await notifyEndedSessions(tx, sessions);
+};
+
 export const closeSession = ({ store }, user, token) =>
-  store.write([user.scope], (tx) => tx.remove("sessions", [hashToken(token)]));
+  store.write([user.scope], (tx) => endSessions(tx, { id: hashToken(token) }));

@@ -1,5 +1,6 @@
 import { removeWhere } from "../../sync/endedFeeds.js";
 import { getReceiptFilter } from "../../sync/receipts.js";
+import { endSessions } from "./sessions.js";
 
 /** Stands as the uploader of a deleted user's files that other people's records still hold. */
 const NOBODY = "00000000-0000-0000-0000-000000000000";
@@ -30,7 +31,7 @@ export const eraseTraces = async (tx, user, changes) => {
   // Only this user's devices could have brought these rows back.
   await tx.remove("tombstones", purgedIds);
   await tx.remove("signInCodes", [user.email]);
-  await removeWhere(tx, "sessions", { userId: user.id });
+  await endSessions(tx, { userId: user.id });
   await removeWhere(tx, "receipts", getReceiptFilter(user));
   await removeBackgroundJobsAbout(tx, new Set(purgedIds));
   await disownFiles(tx, user);

@@ -3,6 +3,7 @@ import { getInvoiceCounter } from "@tendbook/domain/features/business/invoice.js
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { removeWhere } from "../../sync/endedFeeds.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
+import { endSessions } from "../accounts/sessions.js";
 import { replayAccessChanges } from "./replay.js";
 
 /** The backup lacks the invoices and quotes issued after it, whose numbers must not be used again. */
@@ -37,7 +38,7 @@ const startRestore = ({ store, clock }, skipCount) =>
     };
     await tx.insert("databaseRestores", [restore]);
     await skipDocumentNumbers(tx, skipCount);
-    await removeWhere(tx, "sessions", {});
+    await endSessions(tx, {});
     await removeWhere(tx, "signInCodes", {});
     return restore;
   });

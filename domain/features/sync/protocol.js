@@ -14,6 +14,9 @@ export const PROTOCOL_VERSION = 2;
 export const MAX_BATCH_OPERATIONS = 1000;
 export const MAX_REQUEST_BYTES = 8 * 1024 * 1024;
 
+/** How often an idle event stream shows that it is alive. Proxies hang up on a minute's silence. */
+export const HEARTBEAT_INTERVAL_MS = 15_000;
+
 /** Any JSON object. Unlike `z.record`, this does not copy it. */
 const values = z.custom(
   (value) => typeof value === "object" && value !== null && !Array.isArray(value),

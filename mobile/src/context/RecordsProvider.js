@@ -2,19 +2,19 @@ import { Suspense, useEffect, useState } from "react";
 import { AppState } from "react-native";
 import Loading from "../components/Common/Loading";
 import { NewerFormatError } from "../offline/formatVersion";
+import { startOnlineTask } from "../offline/onlineTask";
+import { startForegroundSync } from "../services/foregroundSync";
 import { acquireClient } from "../services/sharedClient";
 import { RecordsContext, useClient, useSyncStatus } from "./RecordsContext";
 import { useSession } from "./SessionContext";
 
-const POLL_MS = 3000;
-
-const keepInSync = (client) => {
-  const syncIfInUse = () => AppState.currentState !== "background" && client.sync();
-  const timer = setInterval(syncIfInUse, POLL_MS);
-  const appState = AppState.addEventListener("change", client.sync);
+const keepTextsDownloaded = ({ status, texts }) => {
+  const task = startOnlineTask(status, () => texts.download().then(texts.getRetryDelay));
+  // A screen's own download brings the next retry forward.
+  const unsubscribe = texts.subscribe(task.run);
   return () => {
-    clearInterval(timer);
-    appState.remove();
+    unsubscribe();
+    task.stop();
   };
 };
 
@@ -24,7 +24,7 @@ const forScreens = (client, { api, fileStore }) => {
     (save) =>
     async (...request) => {
       const result = await save(...request);
-      client.sync();
+      if (client.status.get().outbox.some(({ failure }) => !failure)) client.sync();
       return result;
     };
   return {
@@ -35,6 +35,10 @@ const forScreens = (client, { api, fileStore }) => {
     runAll: thenSync(client.runAll),
     editEntry: thenSync(client.editEntry),
     retargetEntry: thenSync(client.retargetEntry),
+    discard: thenSync(client.discard),
+    // An entry may be waiting for a local row to change or go.
+    putLocal: thenSync(client.putLocal),
+    removeLocal: thenSync(client.removeLocal),
     /** For the few actions that need a connection: calls the API, then fetches what it changed. */
     online: async (call) => {
       // The call may be about a record that is still in the outbox.
@@ -52,8 +56,8 @@ function SyncLoop() {
   const isLoaded = useSyncStatus((status) => status.isLoaded);
   const isAppOutdated = useSyncStatus(({ errorCode }) => errorCode === "app_outdated");
 
-  useEffect(() => keepInSync(client), [client]);
-  useEffect(() => client.status.onSynced(client.texts.download), [client]);
+  useEffect(() => startForegroundSync(client), [client]);
+  useEffect(() => keepTextsDownloaded(client), [client]);
   // A sync loads every row, which must not compete with drawing the first screen.
   useEffect(() => {
     if (isLoaded) client.sync().then(client.tidy);

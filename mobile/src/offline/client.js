@@ -26,7 +26,7 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
     return code;
   };
 
-  const backoff = createBackoff((stalled) => status.set({ stalled }));
+  const backoff = createBackoff((stalled) => status.set({ stalled }), now);
   const uploader = createUploader({ fileStore, api, setStatus: status.set });
   const sender = createSender({ outbox, records, uploader, backoff, change, reportError });
   const syncRound = createSyncRound({ api, storage, cache, outbox, sender, files, change, now });
@@ -78,6 +78,7 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
     texts,
     status,
     sync,
+    getRetryDelay: backoff.getRetryDelay,
     close,
     fetchFile: files.fetch,
     /** Resolves once `view` can show the first screen. */

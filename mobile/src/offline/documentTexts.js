@@ -121,6 +121,8 @@ export const createDocumentTexts = ({ fileStore, api, view, change, reportError,
   return {
     /** Fetches what is missing, if the documents have changed or a retry is due. It never rejects. */
     download,
+    /** Returns the milliseconds until a retry is due, or Infinity. */
+    getRetryDelay: () => retry.time - now(),
     /** Like `download`, but without waiting for a retry to be due. */
     downloadNow: () => {
       checkedVersion = null;

@@ -14,6 +14,7 @@ const subscribeTo = (listeners) => (listener) => {
 export const createStatus = () => {
   const listeners = new Set();
   const syncListeners = new Set();
+  const failureListeners = new Set();
   let current = {
     /** "connecting", "online", "offline", "signedOut", or "failed" for any other error. */
     connection: "connecting",
@@ -46,6 +47,11 @@ export const createStatus = () => {
       set({ connection: "online", errorCode: null });
       syncListeners.forEach((listener) => listener());
     },
-    failed: (errorCode) => set({ connection: CONNECTIONS[errorCode] ?? "failed", errorCode }),
+    /** Calls back after each failure, even if it is the same as the last. */
+    onFailed: subscribeTo(failureListeners),
+    failed: (errorCode) => {
+      set({ connection: CONNECTIONS[errorCode] ?? "failed", errorCode });
+      failureListeners.forEach((listener) => listener());
+    },
   };
 };

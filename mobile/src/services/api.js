@@ -36,11 +36,8 @@ const decodeErrorResponse = async ({ status, data }) => {
 
 /** The server's API for one session. It also runs under Node. */
 export const createApi = ({ baseUrl, token }) => {
-  const http = create({
-    baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-  });
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const http = create({ baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS, headers });
   const request = (config) =>
     http.request(config).catch(async (error) => {
       if (!isAxiosError(error)) throw error;
@@ -56,6 +53,18 @@ export const createApi = ({ baseUrl, token }) => {
     get: (url, params) => send({ url, params }),
     post: (url, data) => send({ method: "post", url, data }),
     delete: (url, data) => send({ method: "delete", url, data }),
+
+    /** Passes the text of an event stream to `onText` as it arrives. On a phone, only `fetch` can. */
+    stream: async (url, { signal, onText }) => {
+      const options = { headers: { ...headers, Accept: "text/event-stream" }, signal };
+      const response = await fetch(http.getUri({ url }), options);
+      if (!response.ok) throw new ApiError(response);
+      const reader = response.body.getReader();
+      const decoder = new TextDecoder();
+      for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+        onText(decoder.decode(chunk.value, { stream: true }));
+      }
+    },
 
     /** `part` is what this platform's FormData takes for a file. */
     upload: (url, part, { fields = {}, onProgress, ...options } = {}) => {

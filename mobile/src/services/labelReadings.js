@@ -120,7 +120,10 @@ const readLabel = async (client, row, now) => {
   }
 };
 
-/** Uploads each unread label, with exponential backoff after a failure. */
+/**
+ * Uploads each unread label, with exponential backoff after a failure. Resolves to the milliseconds
+ * until the next retry is due, or Infinity.
+ */
 export const readWaitingLabels = async (client, now = Date.now) => {
   for (const row of client.view.find(READINGS, { suggestions: null })) {
     if (row.failure?.retryAt > now()) continue;
@@ -131,4 +134,6 @@ export const readWaitingLabels = async (client, now = Date.now) => {
       await client.removeLocal(READINGS, row.id);
     else await client.putLocal(READINGS, updated);
   }
+  const unread = client.view.find(READINGS, { suggestions: null });
+  return Math.min(...unread.map(({ failure }) => failure?.retryAt ?? Infinity)) - now();
 };

@@ -8,6 +8,8 @@ import { inTurn } from "@tendbook/domain/utils/turns.js";
  */
 export const RECORDINGS = "recordings";
 
+const RETRY_DELAY_MS = 10_000;
+
 // iOS judges a sound by its extension.
 const EXTENSIONS = {
   "audio/aac": "aac",
@@ -69,13 +71,14 @@ const storeTranscript = (client, id, { transcript, failure }) =>
     return text?.trim() ? { status: "draft", transcript } : { status: "draft", text: transcript };
   });
 
-/** Never rejects: what could not be transcribed now still waits, for the next sync. */
+/** Never rejects. Resolves to the milliseconds until a retry is due, or Infinity if nothing waits. */
 export const transcribeWaiting = async (client) => {
   for (const recording of client.view.find(RECORDINGS, { status: "waiting" })) {
     await requestTranscript(client, recording)
       .then((outcome) => storeTranscript(client, recording.id, outcome))
       .catch(() => {});
   }
+  return client.view.find(RECORDINGS, { status: "waiting" }).length ? RETRY_DELAY_MS : Infinity;
 };
 
 export const asClock = (seconds) =>
