@@ -68,8 +68,9 @@ export function BookAgainButton({ entry }) {
 
 export function OpenRequests() {
   const { t } = useTranslation();
-  const requests = useRecords(selectOpenRequests, "scope", useWorkspace().workspace.scopes);
-  if (!requests.length) return null;
+  const { scopes, readOnly } = useWorkspace().workspace;
+  const requests = useRecords(selectOpenRequests, "scope", scopes);
+  if (readOnly || !requests.length) return null;
   return (
     <Section title={t("serviceRequest.many")}>
       <RowCard rows={requests} Row={RequestRow} />
