@@ -83,6 +83,32 @@ test("an approved entry resolves the tenant's problem", async () => {
   expect(await tenant.read(`/problems/${problem.id}`)).toMatchObject({ status: "resolved" });
 });
 
+test("an approved contractor is a contact, with their address", async () => {
+  const { request, url, path } = await ask();
+  await submitWork(server, url).expect(200);
+  await owner.create(`${path}/approve`);
+  expect(await owner.list("/contacts")).toMatchObject([
+    { name: "Rosa Delgado", email: request.email },
+  ]);
+});
+
+test.each([
+  ["viewer", "409 read_only"],
+  ["maintainer", "404 not_found"],
+])("a %s of the home cannot get the link's URL", async (role, verdict) => {
+  const member = await server.signIn();
+  await owner.admit(member, { scopeType: "property", scopeId: home.id, role });
+  await ask();
+  const [link] = await owner.list("/public-links");
+  expect(await verdictOf(member.post(`/public-links/${link.id}/url`))).toBe(verdict);
+});
+
+test("a share link takes no submission, at either path", async () => {
+  const { url } = await owner.create("/share-links", { itemIds: [item.id] });
+  await submitWork(server, url).expect(404);
+  await submitWork(server, url.replace("/share/", "/request/")).expect(404);
+});
+
 test("a link takes one submission", async () => {
   const { url } = await ask();
   const replies = await Promise.all([submitWork(server, url), submitWork(server, url)]);

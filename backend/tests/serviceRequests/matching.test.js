@@ -123,3 +123,11 @@ test("other equipment on the report waits for the owner to place it", async () =
   await firm.claimReport(job);
   expect(await owner.list(`/service-records?jobId=${job.id}`)).toHaveLength(2);
 });
+
+test("an entry that was moved to the property follows its voided invoice", async () => {
+  const [{ id }] = await owner.list("/service-records");
+  await owner.create(`/service-records/${id}/move`, { propertyId: firm.home.id });
+  await firm.step(firm.firstJob, "reissue");
+  await server.parts.worker.runBackgroundJobs();
+  expect(await owner.read(`/service-records/${id}`)).toMatchObject({ itemId: null, cost: null });
+});

@@ -2,6 +2,7 @@ import { editJsonEntries, exportOf, restoreTo, zip } from "../../../test/support
 import { makePdf } from "../../../test/support/files.js";
 import { verdictOf } from "../../../test/support/firm.js";
 import { offerHome, sellHome } from "../../../test/support/handover.js";
+import { newHousehold } from "../../../test/support/household.js";
 import { openLink } from "../../../test/support/publicLinks.js";
 import { useServer } from "../../../test/support/server.js";
 import {
@@ -9,6 +10,7 @@ import {
   newFirmWithFiledReport,
   submitWork,
 } from "../../../test/support/serviceRequests.js";
+import { sheetsOf } from "../../../test/support/sheets.js";
 
 const ORIGINS = { "No heat": "firm", "Replaced the igniter": "contractor", Dusted: null };
 
@@ -55,6 +57,14 @@ test("an edit clears the origin only if it changes something", async () => {
     origin: "contractor",
   });
   expect(await owner.update(path, { date: "2026-03-01" })).toMatchObject({ origin: null });
+});
+
+test("a spreadsheet, even the export's own, imports entries with no origin", async () => {
+  const { entries } = await exportOf(owner);
+  const { owner: importer, home: otherHome } = await newHousehold(server);
+  const { save } = sheetsOf(importer, { kind: "history", propertyId: otherHome.id });
+  await save(entries["csv/serviceRecords.csv"]);
+  expect(Object.values(await readOrigins(importer))).toEqual([null, null, null]);
 });
 
 test("a share page shows the origin, unless the entry is reworded for it", async () => {

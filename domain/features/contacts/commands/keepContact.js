@@ -7,7 +7,7 @@ import { getNameKey, listNameKeys, MAX_FORMER_NAMES } from "../names.js";
 const TABLE = "contacts";
 
 /** Gives `property` the contact `source`. One that it has under that name only gains what it lacks. */
-const keepContact = async (ctx, { id: propertyId, scope }, source) => {
+export const keepContact = async (ctx, { id: propertyId, scope }, source) => {
   const { db } = ctx;
   const rows = await db.find(TABLE, { propertyId, removedAt: null });
   const existing = rows.find((row) => listNameKeys(row).includes(getNameKey(source.name)));

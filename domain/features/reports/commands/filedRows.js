@@ -40,6 +40,16 @@ const findOwnTaskId = async (ctx, itemId, firmTask) => {
   return tasks.find(({ title }) => squash(title) === squash(firmTask.title))?.id;
 };
 
+/** All that a filed entry keeps of its earlier self, so that the firm's mark covers nothing else. */
+const pickOwnerValues = ({ id, scope, itemId, propertyId, createdAt, consents }) => ({
+  id,
+  scope,
+  itemId,
+  propertyId,
+  createdAt,
+  consents,
+});
+
 const writeServiceRecords = async (ctx, delivery, piece, itemId) => {
   const { jobId, sheet } = delivery;
   const entries = entriesFor(sheet, piece).map((entry) => ({
@@ -53,7 +63,7 @@ const writeServiceRecords = async (ctx, delivery, piece, itemId) => {
     if (!row) continue;
     const firmTask = piece.tasksDone.find(({ id }) => id === firmTaskId);
     const taskId = await findOwnTaskId(ctx, row.itemId, firmTask);
-    insert(ctx, "serviceRecords", { ...row, ...entry, jobId, taskId });
+    insert(ctx, "serviceRecords", { ...pickOwnerValues(row), ...entry, jobId, taskId });
     for (const id of unique([row.taskId, taskId])) await refreshSchedule(ctx, id);
   }
   return ids;

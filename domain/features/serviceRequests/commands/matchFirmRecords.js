@@ -63,12 +63,11 @@ export const findSites = async (db, { home, deliveries, customer, request }) => 
   };
   const hasSameAddress = ({ address }) => squash(address ?? "") === squash(request.address);
   const siteIds = [
+    ...(request.address ? sites.filter(hasSameAddress).map(({ id }) => id) : []),
     ...(await listReportedSiteIds(home.id)),
     deriveSiteId(customer, home),
     // With no address to go by, a report that is in no home yet is the only clue.
-    ...(request.address
-      ? sites.filter(hasSameAddress).map(({ id }) => id)
-      : await listReportedSiteIds(null)),
+    ...(request.address ? [] : await listReportedSiteIds(null)),
   ];
   return unique(siteIds).flatMap((siteId) => sites.filter(({ id }) => id === siteId));
 };

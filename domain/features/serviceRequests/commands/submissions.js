@@ -4,6 +4,7 @@ import { insert } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { derivedId } from "../../../utils/ids.js";
+import { keepContact } from "../../contacts/commands/keepContact.js";
 import { pickParent } from "../../equipment/recordParent.js";
 import { completeRequest } from "./completeRequest.js";
 import { saveRequest } from "./saveRequest.js";
@@ -22,7 +23,18 @@ const defineDecision = (resultStatus, decide) =>
     },
   });
 
-export const approveSubmission = defineDecision("done", (ctx, request) => {
+/** The contractor becomes a contact with their address, so that they can be asked again. */
+const addContractorContact = async (
+  ctx,
+  { id: requestId, itemId, propertyId, email, submission },
+) => {
+  const item = await ctx.db.get("items", itemId);
+  const home = await ctx.db.get("properties", item?.propertyId ?? propertyId);
+  await keepContact(ctx, home, { id: requestId, name: submission.provider, email });
+};
+
+export const approveSubmission = defineDecision("done", async (ctx, request) => {
+  await addContractorContact(ctx, request);
   const entry = insert(ctx, "serviceRecords", {
     ...request.submission,
     ...pickParent(request),

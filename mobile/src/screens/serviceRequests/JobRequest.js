@@ -1,5 +1,7 @@
+import { squash } from "@tendbook/domain/features/search/search.js";
 import { useTranslation } from "react-i18next";
 import { Notice, Section } from "../../components/Common";
+import { useRow } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFormat } from "../../hooks/useFormat";
 import { REQUEST_ICON } from "./RequestPill";
@@ -26,9 +28,22 @@ export function JobRequestNotice({ job: { id, status, request } }) {
       icon={REQUEST_ICON}
       title={request.preferredTimes && t("serviceRequest.suits", { times: request.preferredTimes })}
       message={t("serviceRequest.customerFollows")}
-      actions={[{ kind: "danger", label: question.action, onPress: decline }]}
+      actions={[{ kind: "plain", label: question.action, onPress: decline }]}
     />
   );
+}
+
+/** One of two spellings may add the town. */
+const isSameAddress = (first, second) =>
+  squash(first).includes(squash(second)) || squash(second).includes(squash(first));
+
+/** The customer may have moved since the report that ties their home to the job's site. */
+export function JobAddressNotice({ job: { propertyId, startedAt, request } }) {
+  const { t } = useTranslation();
+  const site = useRow("properties", request && propertyId);
+  const address = request?.address;
+  if (startedAt || !address || !site?.address || isSameAddress(address, site.address)) return null;
+  return <Notice tone="warning" message={t("serviceRequest.otherAddress", { address })} />;
 }
 
 export function JobRequestSection({ file: { job } }) {

@@ -9,7 +9,7 @@ import {
   ProblemRequests,
   TaskRequests,
 } from "./entryPoints";
-import { JobRequestNotice, JobRequestSection } from "./JobRequest";
+import { JobAddressNotice, JobRequestNotice, JobRequestSection } from "./JobRequest";
 import RequestRow from "./RequestRow";
 import { getRecipientName } from "./selectors";
 import ServiceRequest from "./ServiceRequest";
@@ -27,7 +27,7 @@ export default {
     entryCards: [BookAgainButton],
     taskControls: [TaskRequests],
     problemControls: [ProblemRequests],
-    jobReportNotices: [JobRequestNotice],
+    jobReportNotices: [JobRequestNotice, JobAddressNotice],
     jobItemSections: [JobRequestSection],
     recordKinds: [
       {
