@@ -5,7 +5,7 @@ import { isRenterInspection } from "@tendbook/domain/features/rentals/renterReco
 import { Button, Headline, Section, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
-import { useFormat } from "../../../hooks/useFormat";
+import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
 import RequestSummary from "../renter/RequestSummary";
 import AbsentParty from "./AbsentParty";
@@ -54,7 +54,7 @@ function Inspection({ row: inspection }) {
       <Headline
         icon={INSPECTION_ICONS[kind]}
         title={title}
-        subtitle={`${describePlace(inspection)}\n${format.date(date)}`}
+        subtitle={dotted(describePlace(inspection), format.date(date))}
       >
         <StagePill inspection={inspection} />
         <SyncMark id={id} />
