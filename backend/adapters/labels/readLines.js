@@ -11,6 +11,7 @@ import { recogniseText } from "../ocr/recogniseText.js";
 // Effort is counted in line heights of width, so that a photo reads alike on a busy machine. The
 // least is spent even once the model and serial are settled, on the brand, type and date.
 const EFFORT = { least: 140, most: 300 };
+const HEADING_EFFORT = 40;
 const REPEAT_EFFORT = { least: 0, most: 80 };
 const QUICK_STRETCH = 0.8;
 const CONDENSED_STRETCH = 1.5;
@@ -90,10 +91,12 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
   let unread = boxes;
   const lines = [...known];
   const { least, most } = known.length > 10 ? REPEAT_EFFORT : EFFORT;
+  let settledEffort = 0;
   for (let effort = 0; unread.length && effort < most;) {
     const ranked = rankCandidates({ codes, lines });
     const urgent = nextToRead(unread, lines, ranked);
-    if (!urgent && effort >= least && isSettled(ranked)) break;
+    if (!isSettled(ranked)) settledEffort = effort;
+    if (!urgent && effort >= Math.max(least, settledEffort + HEADING_EFFORT)) break;
     const box = urgent ?? selectNextBox(unread, area, { codes, lines }, ranked);
     unread = unread.filter((other) => other !== box);
     if (!urgent && isSentence(box, ranked)) continue;
