@@ -45,7 +45,12 @@ const zoomIn = async (picture, angle, { boxes, unclear }) => {
   const area = areaAround(patch, angle, height * (isGlimpse ? 11 : 4));
   const found = await lookCloser(picture, area, height * (patch.length < FEW_LINES ? 0.7 : 1));
   const isWhole = (box) => depthIn(area, box) > 0.5;
-  const kept = boxes.filter((box) => depthIn(area, box) < 1 || box.height > 3 * height);
+  // At the scale of the small print, the detector can miss a heading.
+  const isMissedHeading = (box) =>
+    box.height > 1.5 * height && !found.some((other) => apart(box, other) < box.width / 2);
+  const kept = boxes.filter(
+    (box) => depthIn(area, box) < 1 || box.height > 3 * height || isMissedHeading(box),
+  );
   const isNew = (box) => !kept.some((other) => depthIn(other, { ...box, width: 0 }) > -0.5);
   const cutOff = found.filter((box) => !isWhole(box) && isNew(box));
   const stillTiny = found.filter(
