@@ -1,10 +1,13 @@
 import { pipeline } from "node:stream/promises";
+import { promisify } from "node:util";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { text } from "@tendbook/domain/schema/fieldRules.js";
+import { readLinkUploads } from "../middleware/linkForm.js";
 import { readLink } from "../services/links/openLink.js";
 import { submitLink } from "../services/links/submitLink.js";
 import { thumbnailName } from "../services/media/files.js";
 import { getReaderLanguage } from "../utils/readerLanguage.js";
+import { withTemporaryFolder } from "../utils/temporaryFolder.js";
 import { hashToken } from "../utils/tokens.js";
 import { renderErrorPage, renderUnavailablePage } from "../views/linkPages.js";
 
@@ -83,17 +86,24 @@ export const requireOpenLink = async (req, res, next) => {
   next();
 };
 
-export const answerLink = async (req, res) => {
-  const { declaration, opened } = res.locals;
-  const files = Object.values(req.files ?? {})
+const receiveFiles = async (req, res, folder) => {
+  await promisify(readLinkUploads(res.locals.declaration.uploads, folder))(req, res);
+  return Object.values(req.files ?? {})
     .flat()
-    .map(({ fieldname, originalname, buffer }) => ({
+    .map(({ fieldname, originalname, path }) => ({
       field: fieldname,
       name: fileName.parse(originalname),
-      bytes: buffer,
+      path,
     }));
-  const submission = { request: toLinkRequest(req), opened, body: req.body, files };
-  await submitLink(req.parts, declaration, submission);
+};
+
+export const answerLink = async (req, res) => {
+  const { declaration, opened } = res.locals;
+  await withTemporaryFolder(async (folder) => {
+    const files = await receiveFiles(req, res, folder);
+    const submission = { request: toLinkRequest(req), opened, body: req.body, files };
+    await submitLink(req.parts, declaration, submission);
+  });
 
   const { subject } = (await readRequestedLink(req, res)) ?? opened;
   if (acceptsOnlyJson(req)) return res.json(declaration.toJson?.(subject) ?? {});

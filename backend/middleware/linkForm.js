@@ -9,9 +9,11 @@ const toDomainError = ({ code, field }, uploads) => {
   return invalid(isOverCount ? `too_many:${uploads[field].maxCount}` : "bad_request");
 };
 
-const readMultipart = (uploads) => {
+/** Returns the middleware that reads a multipart POST, and writes its `req.files` to `folder`. */
+export const readLinkUploads = (uploads, folder) => {
   const fields = Object.entries(uploads).map(([name, { maxCount }]) => ({ name, maxCount }));
   const receive = multer({
+    dest: folder,
     defParamCharset: "utf8",
     limits: { fileSize: MAX_FILE_BYTES, fields: 20, fieldSize: 100_000 },
   }).fields(fields);
@@ -19,9 +21,5 @@ const readMultipart = (uploads) => {
     receive(req, res, (error) => next(error && toDomainError(error, uploads)));
 };
 
-/** Returns the middleware that reads a POST to a link into `req.body` and `req.files`. */
-export const readLinkForm = ({ uploads }) => [
-  express.json(),
-  express.urlencoded(),
-  readMultipart(uploads),
-];
+/** Reads a POST with no files into `req.body`. */
+export const readLinkForm = [express.json(), express.urlencoded()];

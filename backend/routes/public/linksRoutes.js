@@ -35,8 +35,7 @@ for (const declaration of LINKS) {
   if (kind) router.get(`${path}/pictures/:key`, showLinkPicture);
   if (renderPdf) router.get(`${path}/pdf`, requireLink, limitPdfs, showLinkPdf);
   if (submit) {
-    const readForm = readLinkForm(declaration);
-    router.post(path, requireOpenLink, limitSubmissions, readForm, answerLink, showLinkError);
+    router.post(path, requireOpenLink, limitSubmissions, readLinkForm, answerLink, showLinkError);
   }
   // A truncated or extended URL would otherwise get the API's 401.
   router.use(prefix, showUnavailable, showLinkError);

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
@@ -65,7 +66,9 @@ export const submitLink = async (dependencies, declaration, { request, opened, b
   const storedFiles = [];
   const storedKeys = [];
   try {
-    for (const { field, ...upload } of files) {
+    // One at a time, so that a form with many large files holds only one in memory.
+    for (const { field, name, path } of files) {
+      const upload = { name, bytes: await readFile(path) };
       const original = await storeFile(dependencies, opened.maker, upload);
       storedKeys.push(original.id);
       const file = await convertUpload(dependencies, declaration.uploads[field], original);
