@@ -1,13 +1,9 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { defaultIfMissing, listDirectory, removeIfStale } from "../utils/staleFiles.js";
 
 const EXTENSION = ".json";
-
-const defaultIfMissing = (defaultValue) => (error) => {
-  if (error.code === "ENOENT") return defaultValue;
-  throw error;
-};
 
 /**
  * Facts that a database restore must not roll back, as JSON values under server-made keys. Each is
@@ -28,11 +24,19 @@ export const createJournal = (root) => {
       readFile(getPath(topic, key), "utf8").then(JSON.parse, defaultIfMissing(null)),
     /** Resolves to the topic's keys, sorted. */
     listKeys: async (topic) => {
-      const names = await readdir(path.join(root, topic)).catch(defaultIfMissing([]));
+      const names = await listDirectory(path.join(root, topic));
       return names
         .filter((name) => name.endsWith(EXTENSION))
         .map((name) => path.basename(name, EXTENSION))
         .sort();
+    },
+    /** Removes the temporary files of writes that failed. */
+    sweepFragments: async () => {
+      for (const topic of await listDirectory(root)) {
+        for (const name of await listDirectory(path.join(root, topic))) {
+          if (!name.endsWith(EXTENSION)) await removeIfStale(path.join(root, topic, name));
+        }
+      }
     },
   };
 };

@@ -1,6 +1,9 @@
 import { mkdir, open, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+import { listDirectory, removeIfStale } from "../utils/staleFiles.js";
 import { createJournal } from "./journal.js";
+
+const SHARD_NAME = /^[\da-f]{2}$/;
 
 /** Files under server-made names. A name is written once, before any row refers to it. */
 export const createMediaFolder = (root) => {
@@ -13,6 +16,13 @@ export const createMediaFolder = (root) => {
     read: (name) => readFile(pathOf(name)),
     stream: async (name) => (await open(pathOf(name))).createReadStream(),
     remove: (name) => rm(pathOf(name), { force: true }),
+    removeIfStale: (name) => removeIfStale(pathOf(name)),
+    /** Yields the names of all files, one directory's at a time. */
+    async *listByShard() {
+      for (const shard of await listDirectory(root)) {
+        if (SHARD_NAME.test(shard)) yield listDirectory(path.join(root, shard));
+      }
+    },
     journal: createJournal(path.join(root, "journal")),
   };
 };

@@ -1,21 +1,9 @@
 import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { formatCursor, parseCursor } from "./cursors.js";
 import { joinJsonArray, joinJsonObject } from "./joinJson.js";
 
-const PAGE_ROWS = 5000;
+export const PAGE_ROWS = 5000;
 const ENTRY_QUERY_OPTIONS = { columns: ["table", "rowId", "json"], order: "position" };
-
-// A cursor is "position.mark". The mark is random for each commit, so a database restored from
-// a backup does not know the marks that were handed out after it.
-const readCursor = (cursor = "0") => {
-  const [position, mark] = cursor.split(".");
-  return { position: Number(position), mark };
-};
-
-export const knowsCursors = async (tx, viewer, cursors) => {
-  const held = viewer.audiences.filter((audience) => cursors[audience]);
-  const marks = held.map((audience) => readCursor(cursors[audience]).mark);
-  return (await tx.find("feedMarks", { id: marks })).length === marks.length;
-};
 
 /** Serializes `{ cursor, rows, removed }`. The entries already hold their rows as JSON. */
 const serializePage = (cursor, entries) => {
@@ -33,15 +21,18 @@ const serializePage = (cursor, entries) => {
 };
 
 /**
- * Reads the feed after `startPosition` until it ends or `minCount` entries are read. Each query has
+ * Reads the feed after `start` until it ends or `minCount` entries are read. Each query has
  * an upper bound: with only a LIMIT and stale statistics, PostgreSQL sorts the rest of the feed.
  */
-const readEntries = async (tx, head, startPosition, minCount) => {
+const readEntries = async (tx, head, start, minCount) => {
   const entries = [];
-  let endPosition = startPosition;
+  let endPosition = start.position;
   while (endPosition < head.position && entries.length < minCount) {
-    const position = { gt: endPosition, lte: Math.min(endPosition + PAGE_ROWS, head.position) };
-    const where = { audience: head.id, position };
+    // The device has never had the rows that were removed before its first sync began.
+    const skipsRemovals = endPosition < start.horizon;
+    const maxPosition = Math.min(head.position, skipsRemovals ? start.horizon : Infinity);
+    const position = { gt: endPosition, lte: Math.min(endPosition + PAGE_ROWS, maxPosition) };
+    const where = { audience: head.id, position, ...(skipsRemovals && { json: { not: null } }) };
     entries.push(...(await tx.find("feedEntries", where, ENTRY_QUERY_OPTIONS)));
     endPosition = position.lte;
   }
@@ -49,17 +40,19 @@ const readEntries = async (tx, head, startPosition, minCount) => {
 };
 
 /**
- * Reads about `PAGE_ROWS` changes after `cursors`, across all of the viewer's audiences. `pages`
+ * Reads about `PAGE_ROWS` changes after `cursors`, across the `heads` of the viewer's feeds. `pages`
  * maps each audience that has changes to its page, as JSON text.
  */
-export const readFeeds = async (tx, viewer, cursors) => {
+export const readFeeds = async (tx, viewer, { heads, cursors }) => {
   const pages = {};
   let remainingCount = PAGE_ROWS;
-  for (const head of await tx.find("feedHeads", { id: viewer.audiences })) {
-    const startPosition = readCursor(cursors[head.id]).position;
-    if (startPosition === head.position || remainingCount <= 0) continue;
-    const { entries, endPosition } = await readEntries(tx, head, startPosition, remainingCount);
-    pages[head.id] = serializePage(`${endPosition}.${head.mark}`, entries);
+  for (const head of heads) {
+    const cursor = cursors[head.id];
+    const start = cursor ? parseCursor(cursor) : { position: 0, horizon: head.position };
+    if (start.position === head.position || remainingCount <= 0) continue;
+    const { entries, endPosition } = await readEntries(tx, head, start, remainingCount);
+    const endCursor = formatCursor({ ...start, position: endPosition, mark: head.mark });
+    pages[head.id] = serializePage(endCursor, entries);
     remainingCount -= entries.length;
   }
   const lost = Object.keys(cursors).filter((audience) => !viewer.audiences.includes(audience));

@@ -28,8 +28,12 @@ export const appendToFeeds = async (tx, updates, changedAt) => {
     changedAt,
     mark: createMark(),
   }));
-  const marks = heads.map(({ id, mark }) => ({ id: mark, audience: id }));
+  const oldMarks = oldHeads.map(({ id, mark }) => ({
+    id: mark,
+    audience: id,
+    replacedAt: changedAt,
+  }));
   await tx.put("feedEntries", entries);
   await tx.put("feedHeads", heads);
-  await tx.insert("feedMarks", marks);
+  await tx.put("feedMarks", oldMarks);
 };

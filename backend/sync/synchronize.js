@@ -1,5 +1,6 @@
 import { loadViewer, reloadViewer } from "@tendbook/domain/access/viewer.js";
-import { knowsCursors, readFeeds } from "./feedReader.js";
+import { loadHeads } from "./cursors.js";
+import { readFeeds } from "./feedReader.js";
 import { pushOperations } from "./push.js";
 import { RESET_REPLY, serializeReply } from "./reply.js";
 import { writeRecords } from "./unitOfWork.js";
@@ -10,7 +11,7 @@ const push = (dependencies, { user, audiences }, request) =>
     // A membership may have ended while this request waited for its locks.
     const viewer = await reloadViewer(unitOfWork.db, user);
     // After a restore, new work must wait until the device has replayed what it builds on.
-    if (!(await knowsCursors(unitOfWork.tx, viewer, request.cursors))) return null;
+    if (!(await loadHeads(unitOfWork.tx, viewer, request.cursors))) return null;
     return pushOperations(unitOfWork, viewer, request);
   });
 
@@ -18,7 +19,8 @@ const push = (dependencies, { user, audiences }, request) =>
 const pull = ({ store }, user, cursors) =>
   store.read(async (tx) => {
     const viewer = await loadViewer(tx, user);
-    return (await knowsCursors(tx, viewer, cursors)) ? readFeeds(tx, viewer, cursors) : null;
+    const heads = await loadHeads(tx, viewer, cursors);
+    return heads && readFeeds(tx, viewer, { heads, cursors });
   });
 
 /** Applies a device's operations, and returns the body of the reply, with what is new to it. */

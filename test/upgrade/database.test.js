@@ -7,7 +7,7 @@ import { MANIFEST, useUpgradedServer } from "./version1.js";
 const { ids, paths } = MANIFEST;
 
 /** These hold no records of their own, and an upgrade may rewrite them. */
-const REBUILT_TABLES = ["feedEntries", "feedHeads", "errands"];
+const REBUILT_TABLES = ["feedEntries", "feedHeads", "receipts", "errands"];
 
 /** The values that a migration is meant to change, as "table.field" or "table.field of id". */
 const MIGRATED_VALUES = [

@@ -1,11 +1,11 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import {
   MAX_DICTATION_BYTES,
   MAX_DICTATION_MB,
 } from "@tendbook/domain/features/dictation/limits.js";
+import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { withFairQueue } from "../fairQueue.js";
 import { createWorkerPool } from "../workerPool.js";
 import { createCommandRecognizer } from "./commandRecognizer.js";
@@ -17,16 +17,12 @@ const MAX_QUEUE = 8;
 const MAX_WAIT_MS = 50_000;
 const TIMEOUT_MS = 4 * 60_000;
 
-const recognizeInTemporaryDirectory = async (recognizer, wavs, signal) => {
-  const directory = await mkdtemp(path.join(tmpdir(), "tendbook-speech-"));
-  try {
+const recognizeInTemporaryDirectory = (recognizer, wavs, signal) =>
+  withTemporaryFolder(async (directory) => {
     const wavPaths = wavs.map((_, index) => path.join(directory, `speech-${index}.wav`));
     await Promise.all(wavs.map((wav, index) => writeFile(wavPaths[index], wav)));
-    return await recognizer.recognize(wavPaths, { directory, signal });
-  } finally {
-    await rm(directory, { recursive: true, force: true });
-  }
-};
+    return recognizer.recognize(wavPaths, { directory, signal });
+  });
 
 /**
  * Turns recorded English into text with the program that `speechCommand` names, or else with

@@ -1,11 +1,20 @@
 import { sweepCodes } from "../../services/accounts/codes.js";
 import { deleteOldMails } from "../../services/mail/retention.js";
 import { eraseReleasedFiles, sweepUploads } from "../../services/media/files.js";
+import { sweepFragments } from "../../services/media/fragments.js";
 import { composeInvitation } from "../../services/members/invitations.js";
 import { emptyOldTrash } from "../../services/trash/trash.js";
+import { sweepFeedMarks } from "../../sync/cursors.js";
 
 export default {
   listeners: { filesReleased: { eraseReleasedFiles } },
-  periodicJobs: { emptyOldTrash, sweepUploads, sweepCodes, deleteOldMails },
+  periodicJobs: {
+    emptyOldTrash,
+    sweepUploads,
+    sweepFragments,
+    sweepFeedMarks,
+    sweepCodes,
+    deleteOldMails,
+  },
   mails: { invitation: { compose: composeInvitation } },
 };

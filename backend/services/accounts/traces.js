@@ -1,5 +1,4 @@
 import { removeWhere } from "../../sync/endedFeeds.js";
-import { getReceiptFilter } from "../../sync/receipts.js";
 import { endSessions } from "./sessions.js";
 
 /** Stands as the uploader of a deleted user's files that other people's records still hold. */
@@ -32,7 +31,7 @@ export const eraseTraces = async (tx, user, changes) => {
   await tx.remove("tombstones", purgedIds);
   await tx.remove("signInCodes", [user.email]);
   await endSessions(tx, { userId: user.id });
-  await removeWhere(tx, "receipts", getReceiptFilter(user));
+  await removeWhere(tx, "receipts", { userId: user.id });
   await removeBackgroundJobsAbout(tx, new Set(purgedIds));
   await disownFiles(tx, user);
 };

@@ -29,10 +29,10 @@ test("any text and null round-trip through a multi-row insert", async () => {
 });
 
 test("jsonb values keep their types", async () => {
-  const values = [{ key: "value" }, ["é"], "text", 1, false, null];
-  const rows = values.map((replayInput) => ({ id: newId(), replayInput }));
-  await write((tx) => tx.put("receipts", rows));
-  const stored = await server.rows("receipts", { id: rows.map(({ id }) => id) });
+  const values = [{ key: "value" }, ["é"], "text", 1, false];
+  const rows = values.map((progress) => ({ id: newId(), progress }));
+  await write((tx) => tx.put("feedRebuilds", rows));
+  const stored = await server.rows("feedRebuilds", { id: rows.map(({ id }) => id) });
   expect(stored).toEqual(rows);
 });
 

@@ -37,7 +37,9 @@ const syncRequest = z.object({
     .max(MAX_BATCH_OPERATIONS, `too_many:${MAX_BATCH_OPERATIONS}`)
     .default([]),
   sentAt: z.number().default(0),
-  cursors: z.record(z.string().max(300), z.string().regex(/^\d{1,15}\.[\w-]{1,40}$/)).default({}),
+  cursors: z
+    .record(z.string().max(300), z.string().regex(/^\d{1,15}\.[\w-]{1,40}(\.\d{1,15})?$/))
+    .default({}),
 });
 
 const versionedRequest = z.object({ protocolVersion: z.int().min(1).default(1) });

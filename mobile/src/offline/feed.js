@@ -59,8 +59,11 @@ export const createFeed = (storage, audience, savedCursor) => {
       // Another tab may have got further, or storage may have been cleared to make room.
       const stored = await readFeedHeader(storage, audience);
       if (positionOf(stored.cursor) < positionOf(feed.cursor)) {
+        // A first sync names no removed rows, so it cannot build on whatever is stored.
         const isIncremental =
-          stored.version === FORMAT_VERSION && positionOf(stored.cursor) >= positionOf(saved);
+          saved &&
+          stored.version === FORMAT_VERSION &&
+          positionOf(stored.cursor) >= positionOf(saved);
         await write(isIncremental ? [...dirty] : BUCKETS);
         await storage.write([
           [nameOf("version"), FORMAT_VERSION],
