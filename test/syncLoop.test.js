@@ -39,7 +39,7 @@ const startApp = ({ hasStream = true } = {}) => {
   };
   const getRetryDelay = () => app.retryDelay;
   const client = { user: { id: "user" }, api: { stream }, status, sync, getRetryDelay };
-  app.stop = startSyncLoop(client, shareAcrossTabs);
+  app.stop = startSyncLoop({ ...client, receiveChange: sync }, shareAcrossTabs);
   app.receive = (event, retryWindowMs = 0) =>
     app.streams.at(-1).onText(`event: ${event}\ndata: ${JSON.stringify({ retryWindowMs })}\n\n`);
   return app;

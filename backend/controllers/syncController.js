@@ -9,6 +9,8 @@ const EVENT_STREAM_HEADERS = {
   "X-Accel-Buffering": "no",
 };
 
+const MAX_UNSENT_BYTES = 64 * 1024;
+
 export const handleSync = async (req, res) => {
   const body = await synchronize(req.parts, req.viewer, parseSyncRequest(req.body));
   if (body) res.type("json").send(body);
@@ -18,9 +20,10 @@ export const handleSync = async (req, res) => {
 const createSubscriber = (res, userId, sessionId) => ({
   userId,
   sessionId,
-  send: (event, data) => {
-    const hasBufferSpace = res.write(`event: ${event}\ndata: ${JSON.stringify(data)}\n\n`);
-    if (!hasBufferSpace) res.destroy();
+  send: (event, json) => {
+    // A client that does not read must not fill the memory. It syncs when it reconnects.
+    if (res.writableLength > MAX_UNSENT_BYTES) res.destroy();
+    else res.write(`event: ${event}\ndata: ${json}\n\n`);
   },
   end: () => res.end(),
 });

@@ -51,12 +51,12 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
     listTouchedAudiences(changes, feedUpdates),
   );
 
-  await appendToFeeds(tx, feedUpdates, now);
+  const advances = await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
   await queueTextJobs(tx, changes, now);
   emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);
-  await notifyReaders(tx, { feedUpdates, changes });
+  await notifyReaders(tx, { advances, changes });
   return changes;
 };

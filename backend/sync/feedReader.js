@@ -3,6 +3,7 @@ import { formatCursor, parseCursor } from "./cursors.js";
 import { joinJsonArray, joinJsonObject } from "./joinJson.js";
 
 export const PAGE_ROWS = 5000;
+export const MAX_STREAMED_ROWS = 20;
 const ENTRY_QUERY_OPTIONS = { columns: ["table", "rowId", "json"], order: "position" };
 
 /** Serializes `{ cursor, rows, removed }`. The entries already hold their rows as JSON. */
@@ -57,4 +58,16 @@ export const readFeeds = async (tx, viewer, { heads, cursors }) => {
   }
   const lost = Object.keys(cursors).filter((audience) => !viewer.audiences.includes(audience));
   return { pages, lost, more: remainingCount <= 0 };
+};
+
+/** Returns the page of one commit's `advance` as JSON text, or null if it is large or outdated. */
+export const readAdvance = async (store, { audience, previousCursor = "0", cursor }) => {
+  const position = { gt: parseCursor(previousCursor).position, lte: parseCursor(cursor).position };
+  const rowCount = position.lte - position.gt;
+  if (rowCount > MAX_STREAMED_ROWS) return null;
+  const entries = await store.read((tx) =>
+    tx.find("feedEntries", { audience, position }, ENTRY_QUERY_OPTIONS),
+  );
+  // A later commit moves the entry of each row that it changes.
+  return entries.length === rowCount ? serializePage(cursor, entries) : null;
 };

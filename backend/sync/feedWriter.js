@@ -1,5 +1,6 @@
 import { randomBytes } from "node:crypto";
 import { unique } from "@tendbook/domain/utils/lists.js";
+import { formatCursor } from "./cursors.js";
 
 export const getEntryId = ({ audience, table, id }) => `${audience}/${table}/${id}`;
 
@@ -8,9 +9,10 @@ const createMark = () => randomBytes(9).toString("base64url");
 /**
  * Numbers `updates` within their audience's feed. The caller holds each audience's lock, so
  * positions commit in order and a reader can never step over one. A feed keeps one entry a row.
+ * Returns each feed's advance, as `{ audience, previousCursor, cursor }`.
  */
 export const appendToFeeds = async (tx, updates, changedAt) => {
-  if (!updates.length) return;
+  if (!updates.length) return [];
   const oldHeads = await tx.find("feedHeads", {
     id: unique(updates.map(({ audience }) => audience)),
   });
@@ -36,4 +38,11 @@ export const appendToFeeds = async (tx, updates, changedAt) => {
   await tx.put("feedEntries", entries);
   await tx.put("feedHeads", heads);
   await tx.put("feedMarks", oldMarks);
+
+  const previousCursors = new Map(oldHeads.map((head) => [head.id, formatCursor(head)]));
+  return heads.map((head) => ({
+    audience: head.id,
+    previousCursor: previousCursors.get(head.id),
+    cursor: formatCursor(head),
+  }));
 };

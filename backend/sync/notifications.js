@@ -1,54 +1,91 @@
-// A notification tells every server process that a user's devices have something to fetch. It
-// commits with its transaction. Its text is "<userId>", or "<userId>/<sessionId>" if a session ended.
+// A notification tells every server process that some users' devices have something to fetch. It
+// commits with its transaction, and is the JSON of `{ userIds, advance?, endedSessionId? }`.
+import { addressAudience } from "@tendbook/domain/access/audiences.js";
 import { listRolesWith } from "@tendbook/domain/access/roles.js";
+import { getMemberAudience } from "@tendbook/domain/access/viewer.js";
 import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
+
+/** PostgreSQL limits a notification to 8,000 bytes. */
+const USERS_PER_NOTIFICATION = 150;
 
 const getKind = (audience) => audience.slice(0, audience.indexOf(":"));
 
 const getKey = (audience) => audience.slice(audience.indexOf(":") + 1);
 
-const findMemberIds = async (tx, where) => {
-  const options = { columns: ["userId"] };
+const findMembers = async (tx, where) => {
+  const options = { columns: ["id", "userId", "scope", "role", "status", "tenancyId"] };
   const memberships = await tx.find("memberships", { ...where, status: "active" }, options);
-  return memberships.map(({ userId }) => userId);
+  return memberships.map((row) => ({ userId: row.userId, audience: getMemberAudience(row) }));
 };
 
-/** Returns the ids of the users in `audiences`, which are of one `kind`. The inverse of `toViewer`. */
-const findUserIds = async (tx, kind, audiences) => {
+const findAddressees = async (tx, email) => {
+  const users = await tx.find("users", { email }, { columns: ["id", "email"] });
+  return users.map((user) => ({ userId: user.id, audience: addressAudience(user.email) }));
+};
+
+/** Returns each `{ userId, audience }` of `audiences`, all of one `kind`. The inverse of `toViewer`. */
+const findReaders = (tx, kind, audiences) => {
   const keys = audiences.map(getKey);
   switch (kind) {
     case "user":
-      return keys;
+      return audiences.map((audience) => ({ userId: getKey(audience), audience }));
     case "address":
-      return (await tx.find("users", { email: keys }, { columns: ["id"] })).map(({ id }) => id);
+      return findAddressees(tx, keys);
     case "tenancy":
-      return findMemberIds(tx, { tenancyId: keys });
+      return findMembers(tx, { tenancyId: keys });
     case "maintainer":
-      return findMemberIds(tx, { id: keys });
+      return findMembers(tx, { id: keys });
     default:
-      return findMemberIds(tx, { scope: audiences, role: listRolesWith("readAll") });
+      return findMembers(tx, { scope: audiences, role: listRolesWith("readAll") });
   }
 };
 
+const serializeNotifications = ({ userIds, ...fields }) => {
+  const texts = [];
+  for (let start = 0; start < userIds.length; start += USERS_PER_NOTIFICATION) {
+    const batch = userIds.slice(start, start + USERS_PER_NOTIFICATION);
+    texts.push(JSON.stringify({ userIds: batch, ...fields }));
+  }
+  return texts;
+};
+
+/** Returns the ids of the users whom a change may take into an audience, or out of one. */
+const listMovedUserIds = ({ table, id, before, after }) => {
+  if (table === "users") return [id];
+  return table === "memberships" ? [before?.userId, after?.userId].filter(Boolean) : [];
+};
+
 /**
- * Notifies the users whom `feedUpdates` reach, and those who may have left an audience through
- * `changes`. The writer looks them up, so a listener costs the same however many audiences it has.
+ * Notifies the readers of the feeds that a commit's `advances` name. The writer looks them up, so a
+ * listener costs the same however many audiences it has. A user gets the `advance` itself if it is
+ * all that the commit means to them.
  */
-export const notifyReaders = async (tx, { feedUpdates, changes }) => {
-  const audiences = unique(feedUpdates.map(({ audience }) => audience));
-  const readerIds = await Promise.all(
-    [...groupBy(audiences, getKind)].map(([kind, group]) => findUserIds(tx, kind, group)),
+export const notifyReaders = async (tx, { advances, changes }) => {
+  const audiences = advances.map(({ audience }) => audience);
+  const lookups = [...groupBy(audiences, getKind)].map(([kind, group]) =>
+    findReaders(tx, kind, group),
   );
-  const formerMemberIds = changes
-    .filter(({ table, before }) => table === "memberships" && before?.status === "active")
-    .map(({ before }) => before.userId);
-  await tx.notify(unique([...readerIds.flat(), ...formerMemberIds]));
+  const readers = (await Promise.all(lookups)).flat();
+
+  const syncingUserIds = new Set(changes.flatMap(listMovedUserIds));
+  for (const [userId, userReaders] of groupBy(readers, (reader) => reader.userId)) {
+    // Any database role can listen, so a notification must not hold an e-mail address.
+    const isAddress = getKind(userReaders[0].audience) === "address";
+    if (userReaders.length > 1 || isAddress) syncingUserIds.add(userId);
+  }
+  const otherReaders = readers.filter(({ userId }) => !syncingUserIds.has(userId));
+  const readersByAudience = groupBy(otherReaders, ({ audience }) => audience);
+  const toNotification = (advance) => ({
+    userIds: readersByAudience.get(advance.audience)?.map(({ userId }) => userId) ?? [],
+    advance,
+  });
+  const notifications = [{ userIds: [...syncingUserIds] }, ...advances.map(toNotification)];
+  await tx.notify(notifications.flatMap(serializeNotifications));
 };
 
 export const notifyEndedSessions = (tx, sessions) =>
-  tx.notify(sessions.map(({ id, userId }) => `${userId}/${id}`));
-
-export const parseNotification = (text) => {
-  const [userId, endedSessionId] = text.split("/");
-  return { userId, endedSessionId };
-};
+  tx.notify(
+    sessions.flatMap(({ id, userId }) =>
+      serializeNotifications({ userIds: [userId], endedSessionId: id }),
+    ),
+  );

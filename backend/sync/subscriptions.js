@@ -1,6 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS } from "@tendbook/domain/features/sync/protocol.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
-import { parseNotification } from "./notifications.js";
+import { readAdvance } from "./feedReader.js";
+import { joinJsonObject } from "./joinJson.js";
 
 export const MAX_SUBSCRIBERS_PER_USER = 50;
 
@@ -9,7 +10,7 @@ const RETRY_WINDOW_MS_PER_SUBSCRIBER = 4;
 
 /**
  * The open apps that this process tells of changes. A subscriber is `{ userId, sessionId,
- * send(event, data), end() }`. All of them share one listener on the store. If that is lost they are
+ * send(event, json), end() }`. All of them share one listener on the store. If that is lost they are
  * ended, since they may miss a notification, and the next subscriber starts a new one.
  */
 export const createSubscriptions = ({ store, logger }, heartbeatMs = HEARTBEAT_INTERVAL_MS) => {
@@ -18,10 +19,11 @@ export const createSubscriptions = ({ store, logger }, heartbeatMs = HEARTBEAT_I
   let listener = null;
   let isClosed = false;
 
-  const sendEvent = (subscriber, event) =>
-    subscriber.send(event, {
-      retryWindowMs: heartbeatTimers.size * RETRY_WINDOW_MS_PER_SUBSCRIBER,
-    });
+  /** The values of `fields` are JSON text. */
+  const sendEvent = (subscriber, event, fields) => {
+    const retryWindowMs = heartbeatTimers.size * RETRY_WINDOW_MS_PER_SUBSCRIBER;
+    subscriber.send(event, joinJsonObject({ retryWindowMs, ...fields }));
+  };
 
   const remove = (subscriber) => {
     const siblings = subscribersByUser.get(subscriber.userId);
@@ -34,12 +36,35 @@ export const createSubscriptions = ({ store, logger }, heartbeatMs = HEARTBEAT_I
 
   const removeAll = () => [...heartbeatTimers.keys()].forEach(remove);
 
-  const onNotification = (text) => {
-    const { userId, endedSessionId } = parseNotification(text);
-    for (const subscriber of subscribersByUser.get(userId) ?? []) {
-      if (endedSessionId && subscriber.sessionId !== endedSessionId) continue;
+  const listSubscribers = (userIds) =>
+    userIds.flatMap((userId) => [...(subscribersByUser.get(userId) ?? [])]);
+
+  const endSession = ({ userIds, endedSessionId }) => {
+    for (const subscriber of listSubscribers(userIds)) {
+      if (subscriber.sessionId !== endedSessionId) continue;
       sendEvent(subscriber, "change");
-      if (endedSessionId) remove(subscriber);
+      remove(subscriber);
+    }
+  };
+
+  /** One read serves every subscriber. If it gives no page, each of them syncs for itself. */
+  const sendChange = async ({ userIds, advance }) => {
+    if (!userIds.some((userId) => subscribersByUser.has(userId))) return;
+    const page = advance && (await readAdvance(store, advance).catch(() => null));
+    const fields = page && {
+      audience: JSON.stringify(advance.audience),
+      previousCursor: JSON.stringify(advance.previousCursor ?? null),
+      page,
+    };
+    for (const subscriber of listSubscribers(userIds)) sendEvent(subscriber, "change", fields);
+  };
+
+  const onNotification = async (text) => {
+    try {
+      const notification = JSON.parse(text);
+      await (notification.endedSessionId ? endSession(notification) : sendChange(notification));
+    } catch (error) {
+      logger.error({ err: error }, "notification failed");
     }
   };
 

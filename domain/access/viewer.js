@@ -7,7 +7,7 @@ const READER_AUDIENCES = {
   maintainer: ({ id }) => maintainerAudience(id),
 };
 
-const getMemberAudience = (membership) =>
+export const getMemberAudience = (membership) =>
   hasCapability(membership, "readAll")
     ? membership.scope
     : READER_AUDIENCES[getReader(membership)]?.(membership);

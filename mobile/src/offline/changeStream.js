@@ -5,7 +5,7 @@ export const SILENCE_TIMEOUT_MS = 2 * HEARTBEAT_INTERVAL_MS;
 
 /**
  * Reads the server's events until the stream ends or `signal` aborts, and resolves to whether any
- * arrived. `onEvent` gets `{ type: "change" | "heartbeat", retryWindowMs }`, and
+ * arrived. `onEvent` gets each event's data with its `type`, "change" or "heartbeat", and
  * `{ type: "timeout" }` if a working stream goes silent.
  */
 export const readChangeStream = async (api, { signal, onEvent }) => {

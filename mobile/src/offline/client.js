@@ -34,18 +34,37 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
   const { view } = records;
   const texts = createDocumentTexts({ fileStore, api, view, change, reportError, now });
 
-  const { run: sync } = coalesced(async () => {
+  let isRoundDue = false;
+  const streamedEvents = [];
+
+  const { run: catchUp } = coalesced(async () => {
+    const needsRound = isRoundDue || status.get().connection !== "online";
+    const events = streamedEvents.splice(0);
+    isRoundDue = false;
     if (state.isClosed() || status.get().connection === "signedOut") return;
     try {
       await state.load();
-      backoff.startRound();
-      await syncRound();
-      status.synced();
+      if (needsRound || !(await syncRound.takeStreamedPages(events))) {
+        backoff.startRound();
+        await syncRound.run();
+        status.synced();
+      }
     } catch (error) {
       if (!state.isClosed()) status.failed(reportError(error));
     }
     await state.saveSnapshot().catch(reportError);
   });
+
+  const sync = () => {
+    isRoundDue = true;
+    return catchUp();
+  };
+
+  const receiveChange = (event) => {
+    if (!event.page) return sync();
+    streamedEvents.push(event);
+    return catchUp();
+  };
 
   const runAll = (requests) =>
     change(
@@ -78,6 +97,8 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
     texts,
     status,
     sync,
+    /** Takes a "change" event of the server's stream. It syncs unless the event has the rows. */
+    receiveChange,
     getRetryDelay: backoff.getRetryDelay,
     close,
     fetchFile: files.fetch,

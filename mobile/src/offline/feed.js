@@ -4,7 +4,7 @@ import { checkFormatVersion, FORMAT_VERSION } from "./formatVersion.js";
 
 const BUCKETS = Array.from({ length: 256 }, (_, index) => index.toString(16).padStart(2, "0"));
 
-const positionOf = (cursor) => parseInt(cursor ?? "0", 10);
+export const positionOf = (cursor) => parseInt(cursor ?? "0", 10);
 
 const getBucketName = (id) => id.slice(-2);
 

@@ -7,7 +7,8 @@ const MIN_RETRY_WINDOW_MS = 4000;
  * Syncs `client` when the server reports a change, and when a retry is due. Returns a function that
  * stops it. `shareAcrossTabs` is the platform's, from `device/tabs.js`.
  */
-export const startSyncLoop = ({ user, api, status, sync, getRetryDelay }, shareAcrossTabs) => {
+export const startSyncLoop = (client, shareAcrossTabs) => {
+  const { user, api, status, sync, receiveChange, getRetryDelay } = client;
   const lifetime = new AbortController();
   const { signal } = lifetime;
   let retryWindowMs = 0;
@@ -27,7 +28,8 @@ export const startSyncLoop = ({ user, api, status, sync, getRetryDelay }, shareA
   const handleEvent = (event) => {
     if (event.type === "timeout") return status.failed("offline");
     retryWindowMs = event.retryWindowMs;
-    if (event.type === "change" || status.get().connection === "offline") sync();
+    if (event.type === "change") receiveChange(event);
+    else if (status.get().connection === "offline") sync();
   };
 
   const listen = async () => {

@@ -1,4 +1,5 @@
 import { PROTOCOL_VERSION } from "@tendbook/domain/features/sync/protocol.js";
+import { positionOf } from "./feed.js";
 import { NewerFormatError } from "./formatVersion.js";
 
 /** What a 204 response stands for. */
@@ -7,8 +8,8 @@ const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
 const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
 /**
- * Makes the function that sends all that waits and fetches all that is new. `change(work)` runs
- * a change to local state in its turn, then shows the result.
+ * Moves changes between the device and the server. `change(work)` runs a change to local state in
+ * its turn, then shows the result.
  */
 export const createSyncRound = ({ api, storage, cache, outbox, sender, files, change, now }) => {
   // These outlive an exchange, which can fail after some of its pages have arrived.
@@ -76,7 +77,8 @@ export const createSyncRound = ({ api, storage, cache, outbox, sender, files, ch
 
   const pull = () => exchange([]);
 
-  return async () => {
+  /** Sends all that waits, and fetches all that is new. */
+  const run = async () => {
     for (let more = true; more;) {
       const batch = await sender.prepareBatch(pull);
       try {
@@ -90,4 +92,29 @@ export const createSyncRound = ({ api, storage, cache, outbox, sender, files, ch
     }
     if (saveError) throw saveError;
   };
+
+  /**
+   * Takes the pages of the stream's `events`, which are `{ audience, previousCursor, page }`.
+   * Resolves to false if they cannot stand in for a `run`.
+   */
+  const takeStreamedPages = async (events) => {
+    const cursors = cache.cursors();
+    const replies = [];
+    for (const { audience, previousCursor, page } of events) {
+      if (positionOf(page.cursor) <= positionOf(cursors[audience])) continue;
+      // A page may hold the result of a waiting entry, which would then show twice.
+      if (previousCursor !== cursors[audience] || outbox.waiting().length) return false;
+      cursors[audience] = page.cursor;
+      replies.push({ feeds: { [audience]: page }, lost: [] });
+    }
+    if (!replies.length) return true;
+    await change(() => {
+      replies.forEach(({ feeds }) => cache.apply(feeds));
+      return saveCache();
+    });
+    if (replies.some(removesRows)) await change(files.dropUnused, { quietly: true });
+    return !saveError;
+  };
+
+  return { run, takeStreamedPages };
 };
