@@ -1,7 +1,7 @@
 import { detectText } from "../ocr/detectText.js";
 import { wholeOf, withLocalContrast } from "../ocr/picture.js";
 
-const usualPixels = ({ data }) => (data.length > 4_000_000 ? 640_000 : 480_000);
+const usualPixels = ({ data }) => (data.length > 4_000_000 ? 750_000 : 400_000);
 
 const asItIs = (picture) => detectText(picture, wholeOf(picture), usualPixels(picture));
 
