@@ -51,7 +51,7 @@ test("a second device of a deleted account shows the sign-in screen, and stores 
 
   await person.sees("Your account has been deleted.");
   await person.sees("Send code");
-  expect(await listUserKeys(person, owner)).toEqual([]);
+  await expect.poll(() => listUserKeys(person, owner)).toEqual([]);
 });
 
 test("signing out offline ends the token on reconnecting", async ({ server, person }) => {
