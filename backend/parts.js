@@ -7,6 +7,7 @@ import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
 import { createTextReader } from "./adapters/text/textReader.js";
 import { createWorker } from "./background/worker.js";
 import { createHealthChecker } from "./services/health/healthChecker.js";
+import { createTransmissionQueue } from "./services/mail/transmitOnce.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
 import { createSubscriptions } from "./sync/subscriptions.js";
 
@@ -15,7 +16,7 @@ import { createSubscriptions } from "./sync/subscriptions.js";
  * `logger` and `publicUrl`, and may replace any of the rest, which start only when first used.
  * The PushChannel needs the other parts, so it is replaced as `createPush(parts)`.
  */
-export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
+export const assembleParts = (given) => {
   const parts = {
     clock: { now: () => new Date().toISOString() },
     signals: new EventEmitter(),
@@ -25,11 +26,13 @@ export const assembleParts = ({ createPush = createPushChannel, ...given }) => {
     transcriber: createTranscriber({ speechCommand: given.speechCommand }),
     textReader: createTextReader(),
     sheetReader: createSheetReader(),
+    enqueueTransmission: createTransmissionQueue(),
+    createPush: createPushChannel,
     ...given,
   };
   parts.healthChecker = createHealthChecker(parts);
-  parts.push = createPush(parts);
   parts.subscriptions = createSubscriptions(parts);
+  parts.push = parts.createPush(parts);
   parts.worker = createWorker(parts);
   return parts;
 };

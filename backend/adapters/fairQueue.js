@@ -6,10 +6,15 @@ const BUSY_DELAY_MS = 1000;
 
 /**
  * Returns `enqueue(task, { accountId })`, which resolves to the result of `task()`. At most
- * `concurrency` tasks run at once, and accounts take turns, round-robin. `maxQueue` limits each
- * account's waiting tasks, so that only the account that overflows is refused as `busy`.
+ * `concurrency` tasks run at once, `accountConcurrency` of them for one account, and accounts take
+ * turns, round-robin. `maxQueue` limits each account's waiting tasks, so that only the account that
+ * overflows is refused as `busy`.
  */
-export const createFairQueue = ({ concurrency, maxQueue = Infinity }) => {
+export const createFairQueue = ({
+  concurrency,
+  accountConcurrency = concurrency,
+  maxQueue = Infinity,
+}) => {
   // In the order of their turns.
   const accounts = new Map();
   let runningCount = 0;
@@ -22,8 +27,9 @@ export const createFairQueue = ({ concurrency, maxQueue = Infinity }) => {
   const startNextTask = () => {
     if (runningCount >= concurrency) return;
     for (const [accountId, account] of accounts) {
-      const start = account.waiting.shift();
-      if (!start) continue;
+      const { waiting, taskCount } = account;
+      if (!waiting.length || taskCount - waiting.length >= accountConcurrency) continue;
+      const start = waiting.shift();
       runningCount += 1;
       moveToBack(accountId, account);
       return start();
@@ -32,7 +38,7 @@ export const createFairQueue = ({ concurrency, maxQueue = Infinity }) => {
 
   return async (task, { accountId } = {}) => {
     const account = entryOf(accounts, accountId, () => ({ waiting: [], taskCount: 0 }));
-    if (account.taskCount >= concurrency + maxQueue) throw new Refusal(503, "busy");
+    if (account.taskCount >= accountConcurrency + maxQueue) throw new Refusal(503, "busy");
     account.taskCount += 1;
     await new Promise((resolve) => {
       account.waiting.push(resolve);

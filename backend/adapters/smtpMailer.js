@@ -1,6 +1,8 @@
 import nodemailer from "nodemailer";
 
 const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
+/** The pool has no limit of its own, so that no mail waits behind a hung one. */
+const POOL = { pool: true, maxConnections: Infinity, idleTimeout: 5000 };
 
 /** A nodemailer plugin. The connection reads a message only once the server has asked for it. */
 const reportTransmission = ({ data, message }, done) => {
@@ -16,7 +18,7 @@ export const createSmtpMailer = ({ url, from }) => {
   const { hostname, password } = new URL(url);
   // Otherwise the password goes in clear text to a server that does not offer STARTTLS.
   const requireTLS = Boolean(password);
-  const transport = nodemailer.createTransport({ url, requireTLS, ...TIMEOUTS }, { from });
+  const transport = nodemailer.createTransport({ url, requireTLS, ...TIMEOUTS, ...POOL }, { from });
   transport.use("stream", reportTransmission);
 
   const send = async ({ to, ...message }) => {

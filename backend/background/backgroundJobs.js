@@ -1,53 +1,52 @@
 import { MINUTE, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { listenersOf } from "./areas/index.js";
 
-// A background job is an event that committed with its change, and that listeners have yet to hear.
+// A background job is an event that committed with its change, and whose listeners have yet to run.
+// Its `accountId` is the account that caused it, or null for the server's own work.
 
-const AT_ONCE = 4;
-const CLAIM_MINUTES = 5;
+const TABLE = "errands";
+const LEASE_MS = 5 * MINUTE;
 const MAX_ATTEMPTS = 12;
 
-/** Moves due jobs into the future, so that no other process takes them unless this one dies. */
-const claim = ({ store, clock }) =>
-  store.write(["errands"], async (tx) => {
-    const now = clock.now();
-    const due = await tx.find(
-      "errands",
-      { runAt: { lte: now } },
-      { order: "runAt", limit: AT_ONCE },
-    );
-    const runAt = shiftInstant(now, CLAIM_MINUTES * MINUTE);
-    const claimed = due.map((job) => ({ ...job, runAt, attempts: job.attempts + 1 }));
-    await tx.put("errands", claimed);
-    return claimed;
+export const listAccountsWithDueJobs = ({ store, clock }) =>
+  store.read(async (tx) => {
+    const jobs = await tx.find(TABLE, { runAt: { lte: clock.now() } }, { columns: ["accountId"] });
+    return unique(jobs.map(({ accountId }) => accountId));
   });
 
-const run = async (parts, job) => {
-  const listeners = listenersOf(job.event);
+/** Leases up to `limit` due jobs, so that no other process takes them unless this one dies. */
+export const claimJobs = ({ store, clock, accountId }, limit) =>
+  store.write([`backgroundJobs:${accountId}`], async (tx) => {
+    const now = clock.now();
+    const where = { accountId, runAt: { lte: now } };
+    const dueJobs = await tx.find(TABLE, where, { order: "runAt", limit });
+    const runAt = shiftInstant(now, LEASE_MS);
+    const jobs = dueJobs.map((job) => ({ ...job, runAt, attempts: job.attempts + 1 }));
+    await tx.put(TABLE, jobs);
+    return jobs;
+  });
+
+/** Runs the listeners that have not yet succeeded. If one fails, the job is retried with backoff. */
+export const runJob = async (dependencies, job) => {
+  const { store, clock, logger } = dependencies;
+  const { event, payload, attempts } = job;
+  const listeners = listenersOf(event);
   const heardBy = [...job.heardBy];
-  const isLastAttempt = job.attempts >= MAX_ATTEMPTS;
+  const isLastAttempt = attempts >= MAX_ATTEMPTS;
   for (const [name, listener] of Object.entries(listeners)) {
     if (heardBy.includes(name)) continue;
     try {
-      await listener(parts, job.payload, { isLastAttempt });
+      await listener(dependencies, payload, { isLastAttempt });
       heardBy.push(name);
     } catch (error) {
-      parts.logger.error(
-        { err: error, listener: name, attempts: job.attempts },
-        "background job failed",
-      );
+      logger.error({ err: error, listener: name, attempts }, "background job failed");
     }
   }
-  const over = Object.keys(listeners).every((name) => heardBy.includes(name)) || isLastAttempt;
-  const runAt = shiftInstant(parts.clock.now(), 2 ** (job.attempts - 1) * MINUTE);
-  await parts.store.write([], (tx) =>
-    over ? tx.remove("errands", [job.id]) : tx.put("errands", [{ ...job, heardBy, runAt }]),
+  const isFinished =
+    isLastAttempt || Object.keys(listeners).every((name) => heardBy.includes(name));
+  const runAt = shiftInstant(clock.now(), 2 ** (attempts - 1) * MINUTE);
+  await store.write([], (tx) =>
+    isFinished ? tx.remove(TABLE, [job.id]) : tx.put(TABLE, [{ ...job, heardBy, runAt }]),
   );
-};
-
-/** Runs every job that is due. */
-export const runBackgroundJobs = async (parts) => {
-  for (let batch = await claim(parts); batch.length; batch = await claim(parts)) {
-    await Promise.all(batch.map((job) => run(parts, job)));
-  }
 };

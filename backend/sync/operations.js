@@ -39,7 +39,7 @@ const checkFiles = async (db, user, draft) => {
  * its input, and so may pass on files that the user could not read before.
  */
 export const applyOperation = async (
-  { db, emit, now },
+  { db, emit, now, accountId },
   user,
   operation,
   { madeAt = now, viewer } = {},
@@ -50,6 +50,7 @@ export const applyOperation = async (
     now: madeAt,
     receivedAt: now,
     onServer: true,
+    accountId,
   });
   if (!outcome.command.copiesFiles) await checkFiles(db, user, outcome.draft);
   db.adopt(outcome.draft);

@@ -22,7 +22,7 @@ export const cleanInput = (name, input) => {
 export const runCommand = async (
   base,
   { name, input, seen = {} },
-  { user, viewer: cachedViewer, now, receivedAt, onServer },
+  { user, viewer: cachedViewer, now, receivedAt, onServer, accountId },
 ) => {
   const command = COMMANDS.get(name);
   const cleaned = cleanInput(name, input);
@@ -33,6 +33,7 @@ export const runCommand = async (
     now,
     receivedAt,
     onServer,
+    accountId,
     db: draft,
     viewer,
     seen,

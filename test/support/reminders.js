@@ -1,3 +1,4 @@
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { createLocalPush } from "../../dev/standIns/localPush.js";
 import { newHousehold } from "./household.js";
 
@@ -28,6 +29,25 @@ export const newFilterPlan = async (server, who) => {
     });
   return { ...household, addTask, task: await addTask() };
 };
+
+/** Stores `count` copies of the account `user`, with its home `scope` and that home's tasks. */
+export const cloneHousehold = (store, { user, scope }, count) =>
+  store.write([], async (tx) => {
+    const original = { users: await tx.find("users", { id: user.id }) };
+    for (const table of ["properties", "memberships", "items", "tasks"]) {
+      original[table] = await tx.find(table, { scope });
+    }
+    const ids = Object.values(original).flatMap((rows) => rows.map(({ id }) => id));
+    const clones = Array.from({ length: count }, () => {
+      let json = JSON.stringify(original).replaceAll(user.email, `${newId()}@example.test`);
+      for (const id of ids) json = json.replaceAll(id, newId());
+      return JSON.parse(json);
+    });
+    for (const table of Object.keys(original)) {
+      const rows = clones.flatMap((clone) => clone[table]);
+      await tx.put(table, rows);
+    }
+  });
 
 /** Sets the server's clock, and runs what it would run in that minute. */
 export const tick = ({ parts }, instant) => {

@@ -1,4 +1,5 @@
 import { sweepCodes } from "../../services/accounts/codes.js";
+import { deleteFullMailBuckets } from "../../services/mail/limits.js";
 import { deleteOldMails } from "../../services/mail/retention.js";
 import { eraseReleasedFiles, sweepUploads } from "../../services/media/files.js";
 import { sweepFragments } from "../../services/media/fragments.js";
@@ -15,6 +16,7 @@ export default {
     sweepFeedMarks,
     sweepCodes,
     deleteOldMails,
+    deleteFullMailBuckets,
   },
   mails: { invitation: { compose: composeInvitation } },
 };

@@ -3,12 +3,14 @@ import { refused } from "@tendbook/domain/errors/refusal.js";
 import { changeAddress } from "@tendbook/domain/features/accounts/commands/changeAddress.js";
 import { checkNewAddress } from "@tendbook/domain/features/accounts/signIn.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
+import { chargeUnqueuedMail } from "../mail/limits.js";
 import { spendCodes } from "./codes.js";
 import { sendCode } from "./sendCode.js";
 
 /** Mails one code to the user's address and another to `email`. */
 export const startEmailChange = async (dependencies, user, { email }) => {
   checkNewAddress(user, email);
+  await chargeUnqueuedMail(dependencies, { kind: "code", to: email });
   const { language } = user;
   await sendCode(dependencies, { email, language, purpose: "newAddress" });
   await sendCode(dependencies, {

@@ -32,6 +32,7 @@ export const eraseTraces = async (tx, user, changes) => {
   await tx.remove("signInCodes", [user.email]);
   await endSessions(tx, { userId: user.id });
   await removeWhere(tx, "receipts", { userId: user.id });
+  await removeWhere(tx, "mailBuckets", { accountId: user.id });
   await removeBackgroundJobsAbout(tx, new Set(purgedIds));
   await disownFiles(tx, user);
 };

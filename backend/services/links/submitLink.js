@@ -61,7 +61,9 @@ const commitSubmission = (dependencies, declaration, { request, scope, input }) 
  * Runs the `submit` of an `opened` link on a form's `body` and `files`. The files count towards
  * the storage of the link's maker, and those that no record takes are erased at once.
  */
-export const submitLink = async (dependencies, declaration, { request, opened, body, files }) => {
+export const submitLink = async (parts, declaration, { request, opened, body, files }) => {
+  // A link takes turns of its own in every queue, so that its holder cannot delay its maker.
+  const dependencies = { ...parts, accountId: opened.link.id };
   const values = declaration.input && parse(declaration.input, body);
   const storedFiles = [];
   const storedKeys = [];

@@ -1,4 +1,6 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
+import { isOverLimit } from "@tendbook/domain/features/mail/limits.js";
+import { retryWhileBusy } from "../../adapters/fairQueue.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { toRowValues } from "./transmit.js";
@@ -21,7 +23,7 @@ const toComposeFailure = (error) =>
 const attemptDelivery = async (dependencies, mail, { compose }) => {
   let composed;
   try {
-    composed = await compose(dependencies, mail);
+    composed = await retryWhileBusy(async () => compose(dependencies, mail));
   } catch (error) {
     dependencies.logger.error({ err: error, mailId: mail.id }, "composing a mail failed");
     return toComposeFailure(error);
@@ -61,7 +63,8 @@ export const createMailListener =
       (await attemptDelivery(dependencies, mail, composer)) ?? (isLastAttempt && UNCONFIRMED);
     if (!outcome) throw new Error(`Mail ${mailId} is being sent by another attempt.`);
 
-    const willRetry = outcome.isTemporary && !isLastAttempt && !composer.isAttemptedOnce?.(mail);
+    const isFinal = isLastAttempt || isOverLimit(mail) || composer.isAttemptedOnce?.(mail);
+    const willRetry = outcome.isTemporary && !isFinal;
     const status = willRetry ? "queued" : outcome.status;
     await saveOutcome(dependencies, mail, { ...outcome, status }, composer);
     if (willRetry) throw new Error(`Mail ${mailId} will be retried after ${outcome.failure}.`);

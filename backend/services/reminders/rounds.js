@@ -3,7 +3,8 @@ import { loadSettings } from "@tendbook/domain/features/reminders/settings.js";
 import { instantAt } from "@tendbook/domain/features/reminders/timing.js";
 import { dateIn, MINUTE, plusDays, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
-import pLimit from "p-limit";
+import { LRUCache } from "lru-cache";
+import { createBatchingStore } from "../../database/batchingStore.js";
 import { readSnapshot } from "../../database/reader.js";
 import { sendDigest } from "./digest.js";
 import { sendReminders } from "./notices.js";
@@ -12,12 +13,20 @@ import { amendUser } from "./userState.js";
 // A round is one look at one user's reminders. It comes each day at their hour, and again when
 // their homes or settings change, so a quiet minute reads no task at all.
 
-const AT_ONCE = 3;
-const MOST_A_MINUTE = 2000;
+/** The rounds of a batch share their transactions. */
+const BATCH_SIZE = 50;
+const MAX_USERS_PER_RUN = 30_000;
 const CLAIM_MINUTES = 10;
 /** Over a minute, so that no change falls between two runs. One missed waits for the daily round. */
 const RECENT_MINUTES = 2;
 const RETRY_MINUTES = { least: 5, most: 120 };
+
+const LISTED = { columns: ["id", "scope", "nextRoundAt"] };
+
+// Finding a local hour's instant is slow, and most users share theirs.
+const instants = new LRUCache({ max: 1000, memoMethod: (key) => instantAt(...JSON.parse(key)) });
+const getRoundInstant = (date, hour, timeZone) =>
+  instants.memo(JSON.stringify([date, hour, timeZone]));
 
 const findAssigneeIds = async (tx, scope) => {
   if (!scope.length) return [];
@@ -32,13 +41,16 @@ const usersWithNews = async (tx, now) => {
   const atHome = { scope, status: "active", role: listRolesWith("receiveReminders") };
   const residentIds = (await tx.find("memberships", atHome)).map(({ userId }) => userId);
   const id = unique([...residentIds, ...(await findAssigneeIds(tx, scope))]);
-  return [...(await tx.find("users", { scope })), ...(await tx.find("users", { id }))];
+  return [
+    ...(await tx.find("users", { scope }, LISTED)),
+    ...(await tx.find("users", { id }, LISTED)),
+  ];
 };
 
 const usersToVisit = ({ store, clock }) =>
   store.read(async (tx) => {
     const now = clock.now();
-    const page = { order: "nextRoundAt", limit: MOST_A_MINUTE };
+    const page = { order: "nextRoundAt", limit: MAX_USERS_PER_RUN, ...LISTED };
     const users = [
       ...(await usersWithNews(tx, now)),
       ...(await tx.find("users", { nextRoundAt: { lte: now } }, page)),
@@ -66,12 +78,12 @@ const retryAt = (now, dueAt) => {
 const runRound = async (parts, user, now) => {
   const { hour, byEmail } = await readSnapshot(parts.store, (db) => loadSettings(db, user));
   const today = dateIn(now, user.timeZone);
-  const dueAt = instantAt(today, hour, user.timeZone);
+  const dueAt = getRoundInstant(today, hour, user.timeZone);
   if (now < dueAt) return dueAt;
   try {
     await sendReminders(parts, user, today);
     await sendDigest(parts, user, { today, byEmail });
-    return instantAt(plusDays(today, 1), hour, user.timeZone);
+    return getRoundInstant(plusDays(today, 1), hour, user.timeZone);
   } catch (error) {
     parts.logger.error({ err: error, userId: user.id }, "reminders failed");
     return retryAt(now, dueAt);
@@ -86,7 +98,12 @@ const visit = async (parts, listed) => {
   await amendUser(parts, user, () => ({ nextRoundAt, roundClaimedUntil: null }));
 };
 
-export const remindUsers = async (parts) => {
-  const limit = pLimit(AT_ONCE);
-  await Promise.all((await usersToVisit(parts)).map((user) => limit(visit, parts, user)));
+/** Runs every round that is due, unless the server is stopping. */
+export const remindUsers = async (dependencies) => {
+  const users = await usersToVisit(dependencies);
+  const batching = { ...dependencies, store: createBatchingStore(dependencies.store) };
+  batching.push = dependencies.createPush(batching);
+  while (users.length && !dependencies.shutdownSignal.aborted) {
+    await Promise.all(users.splice(0, BATCH_SIZE).map((user) => visit(batching, user)));
+  }
 };

@@ -16,6 +16,7 @@ import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { storeFile } from "../media/files.js";
+import { printPdf } from "../media/printPdf.js";
 import { typeset } from "./reportSheets.js";
 
 const editionOf = (sheet) => `${sheet.number ?? "report"}${sheet.voided ? " void" : ""}`;
@@ -50,7 +51,7 @@ const withEquipment = (sheet, language) => {
 /** Prints a sheet for an address. The PDF is stored as that address's, not as anyone's at the firm. */
 export const printCopy = async (parts, sheet, { email, language }) => {
   const { html, name } = await typeset(parts, sheet, { language });
-  const bytes = await parts.printer.print(html);
+  const bytes = await printPdf(parts, html);
   const holder = { id: derivedId(addressAudience(email)) };
   const { id: mediaKey, mime, sizeBytes } = await storeFile(parts, holder, { name, bytes });
   const pdf = { mediaKey, name, mime, sizeBytes };

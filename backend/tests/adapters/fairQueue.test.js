@@ -18,6 +18,11 @@ test("the first free slot goes to an account that arrived behind a burst", async
   expect(await runTasks(createFairQueue({ concurrency: 2 }), names)).toBe("a1 a2 b1 a3 a4");
 });
 
+test("an account at its own concurrency leaves the other slots free", async () => {
+  const enqueue = createFairQueue({ concurrency: 2, accountConcurrency: 1 });
+  expect(await runTasks(enqueue, ["a1", "a2", "b1"])).toBe("a1 b1 a2");
+});
+
 test("only the account that overflows is refused", async () => {
   const enqueue = createFairQueue({ concurrency: 1, maxQueue: 1 });
   const results = await Promise.allSettled(

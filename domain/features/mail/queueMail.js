@@ -1,7 +1,29 @@
 import { userAudience } from "../../access/audiences.js";
+import { wasQueued } from "../../commands/define.js";
 import { insert } from "../../commands/rows.js";
+import { Refusal } from "../../errors/refusal.js";
 import { derivedId } from "../../utils/ids.js";
+import { chargeMail } from "./limits.js";
 import { findLatestMail, getRecordFilter } from "./mails.js";
+
+/** The commands that queue these have no other purpose, so refusing one loses no work. */
+const REFUSABLE_KINDS = [
+  "invitation",
+  "handoverOffer",
+  "report",
+  "paymentReminder",
+  "serviceReminder",
+];
+
+/**
+ * Applies the mail limits. Past one, a client that is waiting for the reply gets a 429 if the mail
+ * `isRefusable`. Any other command commits, and this resolves to the `failure` that its mail gets.
+ */
+export const applyMailLimits = async (ctx, mail, { isRefusable }) => {
+  const failure = await chargeMail(ctx, mail);
+  if (failure && isRefusable && !wasQueued(ctx)) throw new Refusal(429, failure);
+  return failure;
+};
 
 /**
  * The server sends each id once, and remembers that across a database restore. So a replayed
@@ -26,6 +48,7 @@ const findOrInsertMail = async (ctx, values) => {
     (mail) => mail.status === "queued" && mail.deduplicationKey === deduplicationKey,
   );
   if (duplicate) return duplicate;
+  const isRefusable = REFUSABLE_KINDS.includes(kind);
   return insert(ctx, "mails", {
     scope: userAudience(recipientId),
     senderId: ctx.viewer?.user.id,
@@ -33,6 +56,7 @@ const findOrInsertMail = async (ctx, values) => {
     ...values,
     id: values.id ?? (await deriveMailId(ctx, deduplicationKey, earlierMails)),
     status: "queued",
+    failure: await applyMailLimits(ctx, values, { isRefusable }),
     sequence: (findLatestMail(earlierMails)?.sequence ?? 0) + 1,
     deduplicationKey,
   });
@@ -40,7 +64,8 @@ const findOrInsertMail = async (ctx, values) => {
 
 /**
  * Queues a mail with the changes of `ctx`, a command's context or a unit of work, and returns its
- * row. While an identical mail about the same record is queued, it adds no second one.
+ * row. While an identical mail about the same record is queued, it adds no second one. A mail
+ * that exceeds a limit fails when its turn comes, so that its composer settles it like any other.
  *
  * - `kind` names the composer, which an area lists under `mails` in `backend/background/`.
  * - `to` is an address, or `recipientId` a user, whose address and language are read when it is sent.

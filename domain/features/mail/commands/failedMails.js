@@ -1,19 +1,20 @@
 import { loadPermitted, loadWholeRow } from "../../../access/permissions.js";
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { needsAttention } from "../mails.js";
+import { applyMailLimits } from "../queueMail.js";
 
 /** Queues a failed mail again, under the same Message-ID. Any other mail is left as it is. */
 export const retryMail = defineUpdateCommand({
   table: "mails",
   capability: "edit",
-  run: (ctx, mail) => {
+  run: async (ctx, mail) => {
     if (mail.status !== "failed") return mail;
     ctx.emit("mailQueued", { mailId: mail.id });
     return ctx.db.put("mails", {
       ...mail,
       senderId: ctx.viewer.user.id,
       status: "queued",
-      failure: null,
+      failure: await applyMailLimits(ctx, mail, { isRefusable: true }),
       reason: null,
       dismissedAt: null,
     });
