@@ -1,6 +1,7 @@
 // Builders of pg query configs. `types` maps each column of `table` to the name of its type.
 import { isComparison } from "@tendbook/domain/store/where.js";
 import { escapeIdentifier } from "pg";
+import { encodeTextArray } from "./textArray.js";
 
 const OPERATORS = { lt: "<", lte: "<=", gt: ">", gte: ">=", not: "<>" };
 
@@ -19,7 +20,7 @@ const toText = (value, type) => {
 };
 
 const bindArray = (bind, values, type) =>
-  `${bind(values.map((value) => toText(value, type)))}::text[]`;
+  `${bind(encodeTextArray(values.map((value) => toText(value, type))))}::text[]`;
 
 const buildCondition = (bind, field, type, condition) => {
   const column = escapeIdentifier(field);
