@@ -21,11 +21,30 @@ const parseTitleLine = (text, kind) => {
   return lines[findTitleRow(rows, kind).index];
 };
 
-/** A line that another program appended may have another separator than the titles. */
+const splitCell = (cell) => Papa.parse(cell, { delimitersToGuess: SEPARATORS }).data[0] ?? [];
+
+/**
+ * A line that another program appended may have another separator than the titles. A spreadsheet
+ * that did not know the separator saves each line as one quoted cell.
+ */
 const splitForeignLine = (cells, width) => {
   if (cells.length > 1 || width < 3 || !cells[0]) return cells;
-  const [otherCells = []] = Papa.parse(cells[0], { delimitersToGuess: SEPARATORS }).data;
+  const otherCells = splitCell(cells[0]);
   return otherCells.length >= width ? otherCells : cells;
+};
+
+/**
+ * In a file that was typed by hand, a comma before a space is part of a text. Such cells are
+ * joined only if that gives the row exactly as many cells as there are titles.
+ */
+const joinUnquotedTexts = (cells, width, separator) => {
+  if (cells.length <= width) return cells;
+  const joined = [];
+  for (const cell of cells) {
+    const isContinuation = joined.length > 0 && /^ [^"]+$/.test(cell);
+    joined.push(isContinuation ? joined.pop() + separator + cell : cell);
+  }
+  return joined.length === width ? joined : cells;
 };
 
 /** The `rows` of a CSV or TSV file, numbered as a spreadsheet shows them. */
@@ -34,6 +53,7 @@ export const readDelimitedText = (text, kind) => {
     meta,
     data: [titles = []],
   } = parseTitleLine(text, kind);
+  const { length: width } = titles.length === 1 ? splitCell(titles[0]) : titles;
   const rows = [];
   let number = 0;
   Papa.parse(text, {
@@ -42,7 +62,11 @@ export const readDelimitedText = (text, kind) => {
       number += 1;
       if (errors.length) throw invalid(`import_open_quote:${number}`);
       if (number > LAST_SHEET_ROW + 1) throw invalid(`import_too_many_rows:${MAX_ROWS}`);
-      keepRow(rows, number, splitForeignLine(data, titles.length));
+      keepRow(
+        rows,
+        number,
+        joinUnquotedTexts(splitForeignLine(data, width), width, meta.delimiter),
+      );
     },
   });
   return { rows };

@@ -47,13 +47,16 @@ const readSource = async (file, options) => {
   return (signature === ZIP ? readZip : readText)(file, options);
 };
 
+/** Resolves to JSON text, which leaves a worker in a fraction of the time that its objects take. */
 export default async ({ file, options }) => {
   const { isTabulated, ...source } = await readSource(file, options);
   const header = isTabulated && source.rows.length > 0 && { titled: true, headerRow: 0 };
-  const { entries, topRows, ...read } = readSheet(source, { ...options, ...header });
-  return {
+  const { entries, topRows, problems, ...read } = readSheet(source, { ...options, ...header });
+  return JSON.stringify({
     ...read,
+    // The titles of a tabulated file are the importer's own, so none was misunderstood.
+    problems: problems.filter(({ code }) => !isTabulated || code !== "import_unmatched_columns"),
     topRows: isTabulated ? [] : topRows,
     entries: withIds(entries, KINDS[options.kind], options.placeId),
-  };
+  });
 };

@@ -76,7 +76,10 @@ const listSheets = (workbook, readRow, kind) =>
       .slice(0, TITLE_DEPTH)
       .map((cells) => ({ cells: readRow(cells.slice(0, MAX_COLUMNS)) }));
     const isHidden = workbook.Workbook?.Sheets?.[index].Hidden;
-    return { name, score: isHidden ? -Infinity : findTitleRow(rows, kind).score };
+    if (isHidden) return { name, score: -Infinity };
+    const titleRow = findTitleRow(rows, kind);
+    const hasRecords = filled.length > titleRow.index + 1;
+    return { name, score: hasRecords ? titleRow.score : -1 };
   });
 
 /** The `rows` of the `sheet` that was asked for, or else of the one with the most known titles. */

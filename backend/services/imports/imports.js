@@ -30,7 +30,8 @@ const study = async (parts, user, file, choices) => {
   const place = await inPlace((ctx) => describePlace(ctx, kind, placeId));
   const today = dateIn(now, user.timeZone);
   const options = { ...choices, ...place, placeId, today, language: user.language };
-  const read = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
+  const json = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
+  const read = JSON.parse(json);
   return { ...read, steps: await inPlace((ctx) => planImport(ctx, kind, options, read.entries)) };
 };
 

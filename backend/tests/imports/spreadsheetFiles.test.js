@@ -54,6 +54,13 @@ describe.each(["utf8", "windows-1252"])("one apostrophe in English text, as %s",
   });
 });
 
+test.each([
+  ["a comma inside an unquoted text", "Name,Room,Price\nFan,Hall, upstairs,5"],
+  ["each line quoted as one cell", '"Name,Room,Price"\n"Fan,""Hall, upstairs"",5"'],
+])("a CSV file with %s keeps its columns", async (_, content) =>
+  expect((await read(content)).items).toMatchObject([{ room: "Hall, upstairs", price: "5.00" }]),
+);
+
 test("an Arabic file in Windows-1256 is decoded", async () => {
   const text = "الاسم,السعر\nثلاجة,1200\nسخان المياه,300\nغسالة,700\nمكيف,900\n";
   expect((await read(iconv.encode(text, "windows-1256"))).items[0].name).toBe("ثلاجة");

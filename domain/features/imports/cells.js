@@ -62,7 +62,7 @@ export const textOf = (cell) => {
 
 export const lineOf = (cell) => textOf(cell).replace(/\s+/g, " ");
 
-export const isFilled = (cell) => cell != null && /\S/.test(cell);
+export const isFilled = (cell) => (typeof cell === "string" ? cell.trim() !== "" : cell != null);
 
 export const saysNothing = (cell) =>
   cell == null || (typeof cell === "string" && PLACEHOLDER.test(textOf(cell) || "-"));

@@ -63,8 +63,14 @@ export const hasOtherCurrency = (text, code) =>
   !EXPONENT.test(text) &&
   listTokens(text).some((token) => !canMean(token, code));
 
+/** Codes that are also words, and so count only in capitals. */
+const WORD_CODES = ["all", "bob", "cup", "gel", "mad", "mop", "pen", "top", "try"];
+
+const isCurrencyCode = (token) =>
+  ISO_CODES.has(WORD_CODES.includes(token.toLowerCase()) ? token : token.toUpperCase());
+
 /** The same for a column's `title`, in which only known currency words count. */
 export const hasOtherCurrencyInTitle = (title, code) =>
   listTokens(title)
-    .filter((token) => ISO_CODES.has(token) || isCurrencyWord(token))
+    .filter((token) => isCurrencyCode(token) || isCurrencyWord(token))
     .some((token) => !canMean(token, code));

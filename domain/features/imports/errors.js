@@ -24,6 +24,10 @@ export default {
   import_no_item_column:
     "No column was recognised as the equipment, so the entries go into the history of the whole property.",
   import_other_sheets: "Other sheets hold tables too. Import each sheet in turn.",
+  import_unmatched_columns:
+    "No field takes these columns. If one belongs in a field, choose it under Columns.",
+  import_unknown_status:
+    "Some statuses do not say whether the work was done. Their rows count as done.",
   import_column_guessed: "The title of this column does not say for sure what it holds.",
   import_unused_email: "This column looks like e-mail addresses, and no field takes it.",
   import_unused_phone: "This column looks like phone numbers, and no field takes it.",

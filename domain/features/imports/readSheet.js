@@ -2,7 +2,7 @@ import { describe } from "../../errors/messages.js";
 import { id } from "../../schema/fieldRules.js";
 import { entryOf, groupBy } from "../../utils/lists.js";
 import { checked, lineOf, textOf } from "./cells.js";
-import { describeColumns, findColumnProblem } from "./columns/columns.js";
+import { describeColumns, findColumnProblem, isUnmatched } from "./columns/columns.js";
 import { readColumns } from "./columns/readColumns.js";
 import { KINDS } from "./kinds/index.js";
 import { TITLE_DEPTH } from "./limits.js";
@@ -72,11 +72,19 @@ const listColumnProblems = (columns, keepsNotes) =>
     return code ? createProblem(code, { column: title, columnIndex, field, value, outcome }) : [];
   });
 
+/** One problem names all unmatched columns, so that a title that was not understood is seen. */
+const listUnmatchedProblems = (columns, keepsNotes) => {
+  const titles = columns.filter(isUnmatched).map(({ title, example }) => title || example);
+  const values = { value: titles.join(", "), outcome: keepsNotes ? "noted" : "dropped" };
+  return titles.length ? [createProblem("import_unmatched_columns", values)] : [];
+};
+
 /** Returns the problems of the sheet and its columns, once each, and then those of its rows. */
 const listProblems = ({ entries, problems }, { table, columns, kind, options }) => {
   if (!table.rows.length) return [createProblem("import_no_rows")];
   const isNamed = columns.some(({ field }) => kind.nameFields.includes(field));
-  if (!entries.length && !isNamed) return [createProblem("import_no_name_column")];
+  const lacksName = problems.some(({ code }) => code === "import_no_name");
+  if (!entries.length && !isNamed && lacksName) return [createProblem("import_no_name_column")];
 
   const hasKnownTitle = columns.some(({ field, isGuessed }) => field && !isGuessed);
   const isHeaderChosen = options.headerRow !== undefined || table.headerRow === null;
@@ -84,11 +92,13 @@ const listProblems = ({ entries, problems }, { table, columns, kind, options }) 
     !hasKnownTitle && !isHeaderChosen && "import_unknown_titles",
     kind.findSheetProblem?.(entries),
   ];
+  const keepsNotes = options.notes && kind.readers.notes;
   const repeated = problems.filter(({ row }) => !row);
   const groups = groupBy(repeated, ({ columnIndex, code }) => `${columnIndex} ${code}`);
   return [
     ...sheetCodes.filter(Boolean).map((code) => createProblem(code)),
-    ...listColumnProblems(columns, options.notes && kind.readers.notes),
+    ...listUnmatchedProblems(columns, keepsNotes),
+    ...listColumnProblems(columns, keepsNotes),
     ...[...groups.values()].map(([first]) => first),
     ...problems.filter(({ row }) => row),
   ];

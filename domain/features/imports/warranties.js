@@ -1,7 +1,7 @@
 import { date } from "../../schema/fieldRules.js";
 import { ENTITIES } from "../../schema/registry.js";
 import { plusDays, plusMonths } from "../../utils/dates.js";
-import { sortedBy } from "../../utils/lists.js";
+import { entryOf } from "../../utils/lists.js";
 import { asciiDigits } from "../../utils/numbers.js";
 import { buildPrecision } from "../../utils/precision.js";
 import { squash } from "../search/search.js";
@@ -82,18 +82,15 @@ const listTerms = ({
   // 2 years and 6 months are one length in two columns; 2 years and 24 months state it twice.
   const isSplit = warrantyYears?.months % 12 === 0 && warrantyMonths?.months < 12;
   const total = isSplit && { months: warrantyYears.months + warrantyMonths.months };
-  const termsByField = {
-    warrantyEnd,
-    warrantyTerm,
-    warrantyYears: total || warrantyYears,
-    warrantyMonths: total || warrantyMonths,
-    warrantyDays,
-    lifetime: lifetime && { lifetime },
-  };
-  const terms = Object.entries(termsByField).flatMap(([field, term]) =>
-    term ? { field, term } : [],
-  );
-  return sortedBy(terms, ({ term }) => !isEndDate(term));
+  const terms = [
+    { field: "warrantyEnd", term: warrantyEnd },
+    { field: "warrantyTerm", term: warrantyTerm },
+    { field: "warrantyYears", term: total || warrantyYears },
+    { field: "warrantyMonths", term: total || warrantyMonths },
+    { field: "warrantyDays", term: warrantyDays },
+    { field: "lifetime", term: lifetime && { lifetime } },
+  ];
+  return terms.filter(({ term }) => term).sort((a, b) => isEndDate(b.term) - isEndDate(a.term));
 };
 
 /** Returns null for a lifetime, and undefined for a length with no `knownStart`. */
@@ -121,6 +118,12 @@ const computeDates = (term, knownStart, today) => {
   return { startDate: knownStart ?? (endDate < today ? endDate : today), endDate, lifetime: false };
 };
 
+/** Many rows of a sheet share a term and a start, so `datesByTerm` caches their dates. */
+const getDates = (term, knownStart, { today, datesByTerm }) => {
+  const datesByStart = entryOf(datesByTerm, term, () => new Map());
+  return entryOf(datesByStart, knownStart, () => computeDates(term, knownStart, today));
+};
+
 const skipWarranty = (row, terms, error) => {
   for (const { field } of terms) row.flag(field, error, "noted");
   row.note("warrantyStart", "provider");
@@ -139,7 +142,7 @@ const getTermPrecision = (row, startField, { field, term }) => {
 };
 
 /** Returns the row's warranties. Only an end date wins a conflict. */
-export const warrantiesOf = (row, { today }) => {
+export const warrantiesOf = (row, context) => {
   const { values } = row;
   const terms = listTerms(values);
   if (!terms.length) return skipWarranty(row, terms);
@@ -152,7 +155,7 @@ export const warrantiesOf = (row, { today }) => {
     return skipWarranty(row, terms, "import_warranty_conflict");
   }
   const warranties = [first.term, ...(first.term.others ?? [])].map((term) => ({
-    ...computeDates(term, knownStart, today),
+    ...getDates(term, knownStart, context),
     ...(term.coverage && { coverage: term.coverage }),
   }));
   const error = warranties.find((warranty) => warranty.error)?.error;

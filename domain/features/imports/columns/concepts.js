@@ -2,16 +2,21 @@ import leven from "leven";
 import { groupBy } from "../../../utils/lists.js";
 import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { isCurrencyWord } from "../currencies.js";
+import { BASIC_WORDS_BY_CONCEPT } from "./basicVocabulary.js";
 import { STOP_WORDS, WORDS_BY_CONCEPT } from "./vocabulary.js";
 
 const MAX_WORD_LENGTH = 30;
 
 const CONCEPTS = new Map(
-  Object.entries(WORDS_BY_CONCEPT).flatMap(([concept, words]) =>
-    splitWords(words).map((word) => [word, concept]),
-  ),
+  [BASIC_WORDS_BY_CONCEPT, WORDS_BY_CONCEPT]
+    .flatMap(Object.entries)
+    .flatMap(([concept, words]) => splitWords(words).map((word) => [word, concept])),
 );
-const WORDS_BY_INITIAL = groupBy(CONCEPTS.keys(), (word) => word[0]);
+/** The basic vocabulary is not among these, or "position" would be a misspelt "posizione". */
+const WORDS_BY_INITIAL = groupBy(
+  Object.values(WORDS_BY_CONCEPT).flatMap(splitWords),
+  (word) => word[0],
+);
 const IGNORED_WORDS = new Set(splitWords(STOP_WORDS));
 
 const findConcept = (word) => CONCEPTS.get(word) ?? CONCEPTS.get(word.replace(/s$/, ""));
@@ -21,9 +26,10 @@ const SHORT_SUFFIXES = ["id", "no", "nr"];
 
 /** Returns the concepts of a compound such as "kaufdatum" or "serialno", or undefined. */
 const splitCompound = (word) => {
-  const concept = (word.length > 2 || SHORT_SUFFIXES.includes(word)) && findConcept(word);
+  const minLength = /\p{sc=Han}/u.test(word) ? 1 : 3;
+  const concept = (word.length >= minLength || SHORT_SUFFIXES.includes(word)) && findConcept(word);
   if (concept) return [concept];
-  for (let end = word.length - 2; end >= 3; end--) {
+  for (let end = word.length - 1; end >= minLength; end--) {
     const head = findConcept(word.slice(0, end));
     const tail = head && splitCompound(word.slice(end));
     if (tail) return [head, ...tail];
@@ -68,18 +74,19 @@ const joinKnownPairs = (words) =>
     return isPair ? [...joined.slice(0, -1), joined.at(-1) + word] : [...joined, word];
   }, []);
 
-/** Returns the Set of `concepts` in `title`, its `numbers`, and how many words are unknown. */
+/** Returns the Set of `concepts` in `title`, its `numbers`, and its unknown words. */
 export const parseTitle = (title) => {
   const words = joinKnownPairs(splitTitle(title)).filter(
     (word) => !IGNORED_WORDS.has(word) && !isCurrencyWord(word),
   );
   const isNumber = (word) => /^\d+$/.test(word);
-  const lists = words
-    .filter((word) => !isNumber(word))
-    .map((word) => listConcepts(word, words.length === 1));
+  const terms = words.filter((word) => !isNumber(word));
+  const lists = terms.map((word) => listConcepts(word, words.length === 1));
+  const unknownWords = terms.filter((_, index) => !lists[index]);
   return {
     concepts: new Set(lists.filter(Boolean).flat()),
     numbers: words.filter(isNumber).map(Number),
-    unknownCount: lists.filter((list) => !list).length,
+    unknownWords,
+    unknownCount: unknownWords.length,
   };
 };

@@ -2,7 +2,7 @@ import { sortedBy, unique } from "../../../utils/lists.js";
 import { isFilled, lineOf } from "../cells.js";
 import { TITLE_DEPTH } from "../limits.js";
 import { parseTitle } from "./concepts.js";
-import { isGuess, matchTitle } from "./patterns.js";
+import { isWeak, matchTitle } from "./patterns.js";
 import { listCellShapes } from "./shapes.js";
 
 export const LONGEST_TITLE = 80;
@@ -19,10 +19,16 @@ const titleOf = (cell) =>
     .trim();
 
 const findField = (title, kind) =>
-  matchTitle(title, kind.patterns).find((match) => !isGuess(match) && !match.unknownCount)?.field;
+  matchTitle(title, kind.patterns).find((match) => !isWeak(match) && !match.unknownCount)?.field;
+
+/** An id such as "EQ-001". A title such as "Phone2" has fewer digits. */
+const ID = /^[A-Z]+-?\d{3,}$/;
 
 const isValue = (cell) =>
+  ID.test(cell) ||
   listCellShapes(cell).some((shape) => ["date", "email", "phone", "number"].includes(shape));
+
+const isYear = (cell) => listCellShapes(cell).includes("year");
 
 /**
  * Finds the column titles among `rows` of `{ cells }`: the row that names the most fields, as
@@ -32,12 +38,24 @@ const isValue = (cell) =>
 export const findTitleRow = (rows, kind) => {
   const candidates = rows.slice(0, TITLE_DEPTH).map(({ cells }, index) => {
     const filled = cells.filter(isFilled);
-    const fields = unique(filled.flatMap((cell) => findField(titleOf(cell), kind) ?? []));
-    const hasValues = filled.some(isValue);
-    return { index, width: filled.length, hasValues, score: fields.length - Number(hasValues) };
+    const titles = filled.filter((cell) => !isValue(cell)).map(titleOf);
+    const fields = unique(titles.flatMap((title) => findField(title, kind) ?? []));
+    const valueCount = filled.length - titles.length;
+    // A record may hold one known word by chance, but titles may also be years.
+    const penalty = Math.min(valueCount, fields.length > 1 || filled.some(isYear) ? 1 : 2);
+    return {
+      index,
+      width: filled.length,
+      hasValues: valueCount > 0,
+      score: fields.length - penalty,
+    };
   });
   const [best] = sortedBy(candidates, ({ score }) => -score);
-  if (best?.score > 1) return best;
+  // A record such as "Computer, Office, Retired" may name more fields than the titles above it.
+  if (best?.score > 1)
+    return candidates.find(
+      ({ score, width }) => score > Math.max(1, best.score / 2) && width >= best.width,
+    );
   const maxWidth = Math.max(...candidates.map(({ width }) => width));
   const wideRows = candidates.filter(({ width }) => width > Math.max(1, maxWidth / 2));
   if (!wideRows.length) return best ?? { index: 0, score: 0 };

@@ -6,12 +6,15 @@ import { WORDS_BY_CONCEPT } from "./vocabulary.js";
 //
 //   price|cost    The title has one of these concepts of the vocabulary.
 //   (paid each)   It may have these too. Any other concept rules the column out.
-//   *             It may have unknown words. With `**`, it may have any words.
+//   *             It may have unknown words, and is then doubtful.
+//   **            It may also have any concept but `unrelated`.
 //   :date|year    The cells have one of these shapes. See `shapes.js`.
 //   !text|code    The cells have none of these.
 //   ?             The title could mean something else, so the preview says what it was taken for.
 
 export const TITLE_SUFFIX = /[([].*|\b(in )?(USD|EUR|GBP|CAD|AUD|CHF)$/i;
+
+const RELATED_CONCEPTS = Object.keys(WORDS_BY_CONCEPT).filter((one) => one !== "unrelated");
 
 const parsePattern = (source, neutralConcepts) => {
   const [, optional = ""] = /\(([^)]*)\)/.exec(source) ?? [];
@@ -23,7 +26,7 @@ const parsePattern = (source, neutralConcepts) => {
   if (unknownConcept) throw new Error(`Pattern "${source}" has no concept "${unknownConcept}".`);
   return {
     required,
-    allowed: new Set(terms.includes("**") ? Object.keys(WORDS_BY_CONCEPT) : allowed),
+    allowed: new Set([...allowed, ...(terms.includes("**") ? RELATED_CONCEPTS : [])]),
     allowsUnknownWords: terms.some((term) => term.startsWith("*")),
     isDoubtful: terms.includes("?"),
     shapes: findArgument(":")?.split("|"),
@@ -46,6 +49,8 @@ const fitsTitle = ({ required, allowed, allowsUnknownWords }, { concepts, unknow
 
 /** True for a pattern that goes by the cells alone. */
 export const isGuess = ({ required }) => required.length === 0;
+
+export const isWeak = (pattern) => isGuess(pattern) || pattern.isDoubtful;
 
 /**
  * Returns the `patterns` that fit `title`, each with the title's `unknownCount`. "Warranty

@@ -1,11 +1,16 @@
 import { guessKind } from "../../equipment/catalog/guessKind.js";
+import { isBrand } from "../brands.js";
 import { lineOf, saysNothing, yesOrNo } from "../cells.js";
 import { anyDate } from "../dates.js";
+import { saysRetired } from "../kinds/retirement.js";
+import { isWorkKind } from "../kinds/workWords.js";
 import { price } from "../prices.js";
 import { isRoomName } from "../rows/roomNames.js";
 
 const SAMPLE_SIZE = 40;
 const MAX_TEXT_LENGTH = 200;
+/** Fewer cells than this may all differ by chance. */
+const MIN_DISTINCT_CELLS = 5;
 
 /** What other apps write for an amount or a date that nobody entered. */
 const UNSET = /^(0([.,]0+)?|000[01]-0[01]-0[01].*)$/;
@@ -24,7 +29,7 @@ const isDate = (text) => {
 
 const isNumber = (cell) => !price(cell, {}).error;
 
-/** Returns the shapes of one cell. A text can also be an address, a room or a kind of equipment. */
+/** Returns the shapes of one cell. A text can have a second one, such as "address" or "room". */
 export const listCellShapes = (cell) => {
   const text = lineOf(cell).slice(0, MAX_TEXT_LENGTH);
   if (cell instanceof Date || isDate(text)) return ["date"];
@@ -34,17 +39,21 @@ export const listCellShapes = (cell) => {
   if (TWO_DECIMALS.test(text) && isNumber(cell)) return ["money", "number"];
   if (PHONE.test(text) && !DECIMAL_OR_IP.test(text)) return ["phone"];
   if (/^(19|20)\d\d$/.test(text)) return ["year", "number"];
-  if (/^(?=.*\d)\S+$/.test(text))
+  if (/^\d{7,15}$/.test(text)) return ["digits", "number"];
+  if (/^(?=.*\d)[!-~]+$/.test(text))
     return [/\p{L}/u.test(text) || !isNumber(cell) ? "code" : "number"];
   if (isNumber(cell)) return ["number"];
   if (!yesOrNo(cell).error) return ["boolean"];
   if (/\d/.test(text) && STREET_WORD.test(text)) return ["address", "text"];
   if (isRoomName(text)) return ["room", "text"];
+  if (saysRetired(text)) return ["retired", "text"];
+  if (isWorkKind(text)) return ["workKind", "text"];
+  if (isBrand(text)) return ["brand", "text"];
   return guessKind(text) ? ["equipment", "text"] : ["text"];
 };
 
 /** Only some equipment and rooms are known by name, and only some amounts have decimals. */
-const MIN_SHARES = { equipment: 0.3, room: 0.4, money: 0.25 };
+const MIN_SHARES = { equipment: 0.3, room: 0.4, money: 0.25, retired: 0 };
 
 /** Returns the first cells in column `index` of `rows` that say anything. */
 export const sampleColumn = (rows, index) => {
@@ -56,7 +65,12 @@ export const sampleColumn = (rows, index) => {
   return sample;
 };
 
-/** Returns the shapes that most cells of `sample` have, with "count" if they run 1, 2, 3. */
+export const countDistinct = (cells) => new Set(cells.map(lineOf)).size;
+
+/**
+ * Returns the shapes that most cells of `sample` have, with "count" if they run 1, 2, 3 and
+ * "distinct" if none repeats.
+ */
 export const listColumnShapes = (sample) => {
   const cells = sample.filter((cell) => !UNSET.test(lineOf(cell)));
   const shapes = cells.flatMap(listCellShapes);
@@ -66,5 +80,6 @@ export const listColumnShapes = (sample) => {
   );
   const isCount =
     sample.length && sample.every((cell, index) => Number(lineOf(cell)) === index + 1);
-  return isCount ? [...common, "count"] : common;
+  const isDistinct = countDistinct(sample) === Math.max(sample.length, MIN_DISTINCT_CELLS);
+  return [...common, ...(isCount ? ["count"] : []), ...(isDistinct ? ["distinct"] : [])];
 };

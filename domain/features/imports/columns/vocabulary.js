@@ -5,27 +5,34 @@
  */
 export const WORDS_BY_CONCEPT = {
   item: `item product equipment equip appliance device asset machine tool article thing what system
-    fixture hardware instrument vehicle object commodity goods gear belonging possession
+    fixture hardware instrument vehicle object commodity goods gear belonging possession eq eqp eqpt
+    machinery apparatus computer host car truck bus aircraft vessel
     gerät geräte artikel gegenstand anlage appareil
     équipement objet produit matériel equipo aparato artículo producto جهاز عنصر معدات صنف`,
-  record: "record entry log inventory inventar",
+  component: "component assembly subsystem",
+  record:
+    "record entry log inventory inv event ticket case incident report request history wo inventar",
   name: "name bezeichnung désignation nom nombre اسم",
   title: "title titel titre título",
   description: "description desc summary particulars beschreibung libellé descripción وصف بيان",
   notes: `note comment remark detail memo observation notiz notizen bemerkung bemerkungen remarque
     commentaire nota observaciones comentario ملاحظات`,
-  category: "category class kategorie catégorie categoría فئة",
-  type: "type kind typ art tipo نوع",
-  brand:
-    "brand manufacturer make maker mfr mfg marke hersteller marque fabricant marca fabricante ماركة علامةتجارية شركةمصنعة",
+  category: "category cat class classification kategorie catégorie categoría فئة",
+  type: "type kind subtype subcategory typ art tipo نوع",
+  brand: `brand manufacturer make maker mfr mfg manuf oem marke hersteller marque fabricant marca
+    fabricante ماركة علامةتجارية شركةمصنعة`,
   model: "model modell modèle modelo طراز موديل",
   serial: "serial ser sn vin serien série تسلسلي",
   number: "number no nr num nummer numéro رقم",
-  id: "id uuid code ref reference tag barcode sku reg registration plate código رمز",
+  id: "id identifier identification uuid code ref reference tag barcode sku código رمز",
+  plate: "plate reg registration licenseplate licenceplate",
   label: "label",
   import: "import",
   room: "room raum zimmer pièce habitación غرفة",
-  place: "location place area where standort emplacement lieu ubicación lugar موقع مكان",
+  place:
+    "location loc located place area where standort emplacement lieu ubicación lugar موقع مكان",
+  building: `building bldg floor zone lab laboratory facility warehouse depot branch campus plant
+    station ward gebäude bâtiment edificio مبنى`,
   folder: "folder",
   unit: "unit وحدة",
   apartment: "apartment apt flat suite wohnung logement vivienda شقة",
@@ -34,16 +41,19 @@ export const WORDS_BY_CONCEPT = {
   year: "year yr jahr jahre an année año سنة",
   month: "month mo monat monate mois mes meses شهر",
   day: "day tage jour día",
-  purchase: `purchase purchased purch bought buy acquired acquisition kauf gekauft anschaffung achat
+  purchase: `purchase purchased purch bought buy acquired acquisition acq procured
+    procurement kauf gekauft anschaffung achat
     acheté compra adquisición شراء`,
-  order: "order invoice receipt received delivery",
-  install: `install installed installation inservice commissioned einbau inbetriebnahme instalación
-    تركيب`,
+  order: "order invoice receipt received",
+  delivery: "delivery delivered liefer livraison entrega envío",
+  created: "created logged recorded reported opened raised scheduled planned",
+  install: `install installed installation inservice commissioned commissioning einbau
+    inbetriebnahme instalación تركيب`,
   manufacture: "manufacture manufactured made built bau herstellung fabrication fabricación صنع",
   retire: "sold archived retired disposed disposal decommissioned verkauft vendu vendido",
   deleted: "deleted",
-  status: "status estatus statut حالة",
-  condition: "condition zustand état estado",
+  status: "status lifecycle availability estatus statut حالة",
+  condition: "condition zustand",
   precision: "precision",
 
   price: "price preis prix precio سعر",
@@ -51,34 +61,44 @@ export const WORDS_BY_CONCEPT = {
   value: "value worth wert valeur valor قيمة",
   amount: "amount amt betrag montant importe مبلغ",
   rate: "rate fee charge tarif tarifa",
-  paid: "paid original bezahlt payé pagado",
+  paid: "paid spent expense original initial actual final bezahlt payé pagado",
   sale: "sale selling sell retail list verkauf vente venta",
   estimate: "estimate estimated est approx approximate estimé estimée estimado",
-  current: "current replacement market",
+  current: "current replacement market book",
   total: "total extended gesamt إجمالي",
   each: "each ea per einzel unitaire unitario",
-  quantity: "quantity qty count anzahl menge stück quantité qté cantidad كمية عدد",
+  quantity: "quantity qty stock onhand anzahl menge stück quantité qté cantidad كمية عدد",
+  count: "count units pcs",
   currency: "currency währung devise moneda عملة",
   tax: "tax taxable taxed",
   vendor: `vendor supplier retailer store seller shop merchant dealer händler lieferant vendeur
     magasin fournisseur proveedor tienda بائع متجر مورد`,
 
   warranty: "warranty warranties guarantee garantie garantía ضمان",
-  end: "end ending expire expiration expiry exp until till thru through bis ende ablauf fin vencimiento نهاية انتهاء",
-  start: "start begin beginn début inicio بداية",
+  end: `end ending expire expiration expiry exp until till upto thru through bis ende ablauf fin
+    vencimiento نهاية انتهاء`,
+  start: "start started begin beginn début inicio بداية",
   length: "length period term duration dauer durée duración مدة",
   lifetime: "lifetime",
-  provider: `provider technician tech contractor mechanic engineer who geber handwerker techniker
-    prestataire technicien técnico فني جهةضامنة`,
+  provider: `provider technician tech contractor mechanic engineer inspector servicecenter
+    servicecentre who geber handwerker techniker prestataire technicien técnico فني جهةضامنة`,
+  assigned: "assigned",
+  team: "team crew staff employee worker personnel responsible assignee workshop garage",
 
-  service: `service serviced servicing maintenance maint maintained repair visit tuneup wartung
-    entretien intervention servicio mantenimiento صيانة خدمة`,
-  task: "task action resolution activity job tätigkeit leistung travaux tarea",
-  done: "done completed completion performed taken resolved erledigt effectué réalisé realizado",
-  issue: "issue problem fault failure complaint defect symptom",
-  part: "part material",
+  service: `service serviced servicing maintenance maint pm maintained repair repaired visit
+    tuneup wartung entretien intervention servicio mantenimiento صيانة خدمة`,
+  inspection: "inspection inspected calibration calibrated checked",
+  task: `task action resolution solution remedy fix operation procedure activity job tätigkeit
+    leistung travaux tarea`,
+  done: `done completed completion performed taken resolved closed finished applied corrective
+    erledigt effectué réalisé realizado`,
+  issue: "issue problem fault failure complaint defect symptom damage breakdown",
+  cause: "cause rootcause diagnosis",
+  finding: "finding reason",
+  part: "part material spare",
+  labour: "labor labour",
 
-  customer: "customer cust client kunde kunden cliente عميل",
+  customer: "customer cust client party kunde kunden cliente عميل",
   account: "account owner homeowner",
   contact: "contact contactperson kontakt ansprechpartner contacto",
   full: "full display formatted complete complet completo كامل",
@@ -86,18 +106,19 @@ export const WORDS_BY_CONCEPT = {
   middle: "middle",
   last: "last latest letzte dernier dernière último آخر",
   surname: "surname family nachname famille apellido عائلة",
-  company:
-    "company business organization organisation org firm firma société entreprise empresa شركة",
+  company: `company business organization organisation org firm firma société entreprise
+    raisonsociale empresa شركة`,
   email: "email mail courriel correo correoelectrónico بريدإلكتروني",
   phone: "phone ph telephone tel telefon teléfono هاتف",
   mobile: "mobile mob cell cellular whatsapp mobil handy portable móvil celular جوال",
   address: "address addr adresse anschrift dirección domicilio عنوان",
-  street: "street straße hausnummer rue calle شارع",
+  street: "street road straße hausnummer rue calle شارع",
   line: "line",
-  city: "city town suburb locality ort stadt ville ciudad مدينة",
-  state: "state",
+  city: `city town village suburb locality district neighborhood neighbourhood municipality ort
+    stadt ville ciudad مدينة`,
+  state: "state état estado",
   region: "region province prov county bundesland provincia منطقة",
-  postcode: "postcode zip postal pincode plz postleitzahl cp بريدي",
+  postcode: "postcode zip postal pincode eircode plz postleitzahl cp بريدي",
   country: "country land pays país دولة",
   site: "site property jobsite shipping ship physical",
   billing: "billing bill mailing rechnung facturation",
@@ -109,12 +130,14 @@ export const WORDS_BY_CONCEPT = {
   from: "from",
   to: "to",
   by: "by durch par por",
-  /** These give a title another meaning, or would be taken for misspellings of the above. */
-  unrelated: `next due scheduled planned needed created updated modified birth birthday fax pager
-    user assigned manager emergency spouse assistant ip mac web website contract series tags labels
-    labor labour fuel`,
+  /** No field takes a title with one of these, whatever its other words are. */
+  unrelated: `next due needed recommended updated modified birth birthday age gender fax pager user
+    manager emergency spouse assistant ip mac os version web website url link image photo
+    contract series tags labels fuel mileage odometer hour hrs minute downtime interval frequency
+    priority severity criticality color colour size weight insured center centre rental rent hourly
+    daily weekly monthly annual depreciation salvage residual min minimum max maximum reorder`,
 };
 
 /** Words that change no meaning. */
-export const STOP_WORDS = `the of on at in is was and or a s if any known optional required am der
-  des und de d du la le l del el y`;
+export const STOP_WORDS = `the of on at in is was and or a s if any known optional required found
+  placed put   info information am der des und de d du la le l del el y da do di`;

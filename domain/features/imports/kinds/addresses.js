@@ -10,21 +10,24 @@ export const ADDRESS_FIELDS = ["address", "addressMore", "city", "region", "post
 const STREET_FIELDS = ["address", "addressMore"];
 
 /** The concepts that tell one of a customer's addresses from another. */
-const QUALIFIERS = ["billing", "site", "service", "home", "work", "company", "other"];
+const QUALIFIERS = ["billing", "site", "delivery", "service", "home", "work", "company", "other"];
 
-const ANY = `${QUALIFIERS.join(" ")} to address`;
+const ANY = `${QUALIFIERS.join(" ")} to address account vendor current`;
 
 export const ADDRESS_TITLES = {
   address: `street (line number name ${ANY}), address (line full place ${ANY}) :text,
-    billing|site to, billing|site|place (${ANY}) :address, address * :address, * :address`,
-  addressMore: `apartment (unit number ${ANY}), unit (number) !equipment`,
-  city: `city (name region state postcode ${ANY})`,
+    billing|site to, billing|site|place (${ANY}) :address, address|street (line) * :text,
+    * :address`,
+  addressMore: `apartment (unit number ${ANY}), unit (number) !equipment,
+    home number !phone|digits`,
+  city: `city (name region state postcode place ${ANY}), city * :text, place :text ?`,
   region: `region|state (name id ${ANY}) :text`,
-  postcode: `postcode (id ${ANY})`,
-  country: `country (name id region ${ANY}) :text`,
+  postcode: `postcode (id ${ANY}) *`,
+  country: `country (name id region ${ANY}) * :text`,
 };
 
-const getQualifier = ({ concepts }) => QUALIFIERS.find((concept) => concepts.has(concept)) ?? "";
+const getQualifier = ({ concepts, unknownWords }) =>
+  QUALIFIERS.find((concept) => concepts.has(concept)) ?? unknownWords.join();
 
 /**
  * Gives each address column the `addressKey` of the address that it is part of. "Address 2" is the

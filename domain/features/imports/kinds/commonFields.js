@@ -1,7 +1,7 @@
 import { anyText, yesOrNo } from "../cells.js";
 
 export const COMMON_TITLES = {
-  notes: "notes **, description, description * :text",
+  notes: "notes (unrelated) **, description, description * :text",
   deletedAt: "deleted (date)",
 };
 

@@ -4,6 +4,7 @@ import { warrantiesOf } from "../warranties.js";
 import { addAddressKeys, ADDRESS_FIELDS, ADDRESS_TITLES, readAddresses } from "./addresses.js";
 import { BUSINESS, COMMON_READERS, COMMON_TITLES } from "./commonFields.js";
 import {
+  createItemCaches,
   fillBrandAndModel,
   getItemName,
   getKind,
@@ -16,27 +17,28 @@ import { CUSTOMER_TYPE } from "./recordTypes.js";
 
 const RULES = ENTITIES.customers.inputSchema.shape;
 
-const WHOSE = "home work company billing site other";
+const WHOSE = "home work company billing site delivery other account vendor";
 
 const TITLES = {
-  name: `customer name (full), name, customer :text, full name, first last name, account name,
+  name: `customer name (full), name, customer :text, full name, first last name,
     contact name, contact :text`,
-  firstName: "first (name)",
+  firstName: "first name, first :text",
   middleName: "middle (name)",
-  lastName: "last|surname (name)",
-  companyName: "company (name) :text",
+  lastName: "last|surname name, last|surname :text",
+  companyName: "company (name) :text, account|vendor name",
   email: `email (address id), email (address id ${WHOSE}), email * :email,
     contact|address (notes) :email, * :email`,
   phone: `phone (number), mobile (phone number), phone|mobile (number ${WHOSE}),
     phone|mobile * :phone|number, contact (number notes) :phone|number, number|home|work :phone,
-    number :number !count ?,
+    number :digits ?,
     * :phone`,
   ...ADDRESS_TITLES,
   itemName: "item (name type description) :text, unit type, unit|type :equipment, * :equipment",
   ...ITEM_TITLES,
   room: "item|unit place|room",
   ...COMMON_TITLES,
-  reference: "customer|account id|number, id (number), customer :code|number",
+  reference:
+    "customer|account id, customer|account number (id) !phone, id (number), customer :code|number",
 };
 
 const NAME_FIELDS = ["firstName", "middleName", "name", "lastName"];
@@ -74,14 +76,20 @@ const getFirstValue = (row, field) => {
   return row.values[field] ?? null;
 };
 
+/** "Name" beside "First name" may be the surname. "Customer" beside "First name" is not. */
+const isHalfOfName = (row) => {
+  const halves = row.listColumns(["firstName", "lastName"]);
+  const subjects = [...row.getColumn("name").concepts].filter((concept) => concept !== "name");
+  return halves.length < 2 && subjects.every((concept) => halves[0]?.concepts.has(concept));
+};
+
 const getName = (row) => {
   const { name = "", companyName } = row.values;
   // Beside a column of first names or last names, "Name" holds the other half or the whole.
   const isLacking = (field) =>
     field === "name" || !` ${name.replaceAll(",", "")} `.includes(` ${row.values[field]} `);
   const fields = NAME_FIELDS.filter(isLacking);
-  const isBareTitle = [...(row.getColumn("name")?.concepts ?? [])].join() === "name";
-  const isComplete = name && (!isBareTitle || (row.values.firstName && row.values.lastName));
+  const isComplete = name && !isHalfOfName(row);
   const whole = (isComplete ? name : row.join(fields, " ")) || companyName;
   if (isComplete) row.note(...fields.filter((field) => field !== "name"));
   if (whole !== companyName) row.note("companyName");
@@ -146,8 +154,13 @@ export const customers = {
   loadPlace: () => ({}),
   titles: TITLES,
   neutralConcepts: ["customer", "contact", "main", "value"],
-  nameFields: ["name", "firstName", "lastName", "companyName"],
-  fallbackTitles: "account :text, name (billing site to) * :text, * :text",
+  fallbacks: [
+    {
+      fields: ["name", "firstName", "lastName", "companyName"],
+      titles: `account :text, name (billing site to vendor building) * :text, name ** :text ?,
+        (building site) * :text`,
+    },
+  ],
   repeatableFields: ["notes", "email", "phone", ...ADDRESS_FIELDS],
   readers: {
     name: anyText,
@@ -162,7 +175,7 @@ export const customers = {
     ...ITEM_READERS,
     ...COMMON_READERS,
   },
-  createContext: () => ({ kindsByName: new Map() }),
+  createContext: createItemCaches,
   extendColumns: addAddressKeys,
   toRecord,
   getRepeatKey,

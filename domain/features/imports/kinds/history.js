@@ -1,71 +1,47 @@
+import Big from "big.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { guessKind } from "../../equipment/catalog/guessKind.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
-import { squash } from "../../search/search.js";
-import { anyText, jsonBy, textBy, wordList } from "../cells.js";
+import { anyText, checked, fitted, jsonBy, textBy } from "../cells.js";
 import { pastDate } from "../dates.js";
 import { price } from "../prices.js";
 import { getAmount } from "./amounts.js";
 import { COMMON_READERS, COMMON_TITLES, PROPERTY } from "./commonFields.js";
 import { createItemFinder } from "./itemFinder.js";
-import { getDefaultSummary, ITEM_READERS, ITEM_RULES, ITEM_TITLES } from "./itemFields.js";
+import { getDefaultSummary, ITEM_READERS, ITEM_RULES } from "./itemFields.js";
 import { ENTRY_TYPE } from "./recordTypes.js";
+import { getServiceKind, readWorkStatus } from "./workWords.js";
 
 const RULES = ENTITIES.serviceRecords.inputSchema.shape;
 
 const TITLES = {
-  date: `done date (work task), date (work task last), last service|done, done|service :date,
-    year|month :date|year, date * :date, * :date`,
+  date: `done date (work task), date (work task last paid), last service|done, done|service :date,
+    end (date) :date, start (date) :date, date * :date, year|month :date|year ?,
+    created|issue|order (date work) * :date ?, * :date`,
   summary: `work|task (done name description) :text, done (item description) :text,
-    service (name description) :text, description (issue)`,
-  kind: "type|category (work task issue)",
-  itemName:
-    "item (name description place), item type, unit, name ?, title ?, place :equipment, * :equipment",
-  itemTag: "item|unit id|number (number), item (id number) * :code ?",
-  brand: ITEM_TITLES.brand,
-  model: "model (number item)",
+    service (name description) :text, description (issue work order), work|task notes :text,
+    work|task (done description) * :text`,
+  kind: "type|category (work task order), issue type|category",
+  itemName: `item (name description place component) !number, item type|category, unit, name ?,
+    place :equipment, * :equipment`,
+  itemTag:
+    "item|unit id|number (number), plate (item number), item :number, item (id number) * :code ?",
+  brand: "brand (item name)",
+  model: "model (number item name brand)",
   serial: "serial (number item) !count",
-  room: "room (place number), place",
-  cost: `total (price cost amount) :number, cost|price|rate (paid estimate work task),
-    amount|paid :number, * :currency`,
+  room: "room (place number name), place (name item building), building|site (name) :text ?",
+  cost: `total (price cost amount paid order) :number, cost|price (paid work task amount),
+    cost|price|rate (estimate work task), amount|paid (order) :number, cost|price (total) * :number,
+    * :currency`,
+  costShare: "part|labour|other cost|price|amount (total paid), part|labour :money",
   currency: "currency",
-  provider: "provider|vendor|company (name), by (done work)",
-  status: "status (work task), done :boolean",
+  provider: `provider|vendor|company (name team assigned), by (done work), team (name),
+    provider|vendor id, provider|vendor (name type) * :text ?, team id ?, assigned (to team) ?`,
+  status: "status|state (work task order done), done :boolean",
   precision: "precision",
   ...COMMON_TITLES,
-  reference: "id (number work order task), order number (work)",
-};
-
-const OPEN_STATUSES = wordList(`pending, scheduled, planned, open, to do, due, overdue, upcoming,
-  not started, in progress, cancelled, canceled, no, false, offen, geplant, pendiente`);
-
-/** The words that tell the kind of work, the surest first. A "replaced filter" is maintenance. */
-const KIND_PATTERNS = [
-  [
-    "repair",
-    /repair|fix|correctiv|breakdown|unplanned|unscheduled|emergenc|r[eé]para|إصلاح|تصليح/i,
-  ],
-  ["maintenance", /maint|prevent|routine|annual|scheduled|wartung|entretien|mantenimiento|صيانة/i],
-];
-const WORK_PATTERNS = [
-  ["repair", /broke|leak|fault|fail/i],
-  ["maintenance", /inspect|clean|flush|tune|filter|batter|\boil\b/i],
-  ["repair", /replac/i],
-];
-
-const findKind = (patterns, text) => patterns.find(([, pattern]) => pattern.test(text))?.[0];
-
-/** The row's own word for the work counts first, then a fault that it names, then its summary. */
-const getServiceKind = (row, summary) => {
-  const { kind = "" } = row.values;
-  const namesFault = row
-    .listColumns([null, "summary", "notes"])
-    .some(({ concepts, shapes }) => concepts.has("issue") && shapes.includes("text"));
-  return (
-    findKind([...KIND_PATTERNS, ...WORK_PATTERNS], kind) ??
-    findKind(KIND_PATTERNS, summary) ??
-    (namesFault ? "repair" : (findKind(WORK_PATTERNS, summary) ?? "maintenance"))
-  );
+  reference: `id (number work order task), order|record number (work), work order :code,
+    record :code|number`,
 };
 
 const getWrittenName = (row) => {
@@ -77,7 +53,9 @@ const getWrittenName = (row) => {
 /** Returns the `item` that the row is about, or null for work on the property as a whole. */
 const findItem = (row, name, { findItems }) => {
   const { itemTag: tag, brand, model, serial, room } = row.values;
-  const matches = name ? findItems({ name, tag, brand, model, serial, room }) : [];
+  const tagNote = tag && tag !== name ? row.getColumn("itemTag").label + tag : undefined;
+  const notes = tagNote && fitted(ITEM_RULES.notes, tagNote).value;
+  const matches = name ? findItems({ name, tag, brand, model, serial, room, notes }) : [];
   if (matches.length > 1) row.flag("itemName", "import_ambiguous_item", "unattached");
   if (matches.length === 1) return matches[0];
   row.note("itemName", "itemTag", "brand", "model", "serial", "room");
@@ -85,10 +63,22 @@ const findItem = (row, name, { findItems }) => {
 };
 
 const findFault = (row, today) => {
-  const { date, status = "" } = row.values;
-  if (OPEN_STATUSES.includes(squash(status))) return "import_not_done";
+  const { date, status } = row.values;
+  if (status === false) return "import_not_done";
   if (!date) return row.getColumn("date") ? "import_not_a_date" : "import_no_date";
   return date > today ? "import_future_date" : null;
+};
+
+/** A log that has no total may have the cost in shares, such as parts and labour. */
+const getCost = (row, context) => {
+  row.note("costShare");
+  if (row.getColumn("cost")) return getAmount(row, "cost", context);
+  const shares = row.listColumns(["costShare"]).map((column) => row.getResult(column));
+  if (shares.some(({ error }) => error) || !getAmount(row, "costShare", context)) return null;
+  const total = shares.reduce((sum, { value = 0 }) => sum.plus(value), new Big(0));
+  const { value = null, error } = checked(RULES.cost, total.toFixed(2));
+  if (error) row.flag("costShare", error, "noted");
+  return value;
 };
 
 const toRecord = (row, context) => {
@@ -96,6 +86,9 @@ const toRecord = (row, context) => {
   const summary = row.values.summary ?? (kind || getDefaultSummary(context.language));
   const fault = findFault(row, context.today);
   if (fault) return { fault };
+  if (row.getColumn("status") && !row.values.status) {
+    row.flagColumn(row.getColumn("status"), "import_unknown_status", "noted");
+  }
   row.spare("status", ...(RULES.kind.safeParse(kind).success ? [] : ["kind"]));
   const writtenName = getWrittenName(row);
   const itemName = writtenName ? row.fit(ITEM_RULES.name, writtenName, ["itemName"]) : null;
@@ -103,7 +96,7 @@ const toRecord = (row, context) => {
     date,
     kind: getServiceKind(row, summary),
     summary: row.fit(RULES.summary, summary, ["summary"]),
-    cost: getAmount(row, "cost", context),
+    cost: getCost(row, context),
     provider,
     precision: row.values.precision ?? row.getPrecision(["date", "cost"]),
     itemName,
@@ -133,9 +126,22 @@ export const history = {
   loadPlace,
   loadRows,
   titles: TITLES,
-  neutralConcepts: ["service", "record"],
-  nameFields: ["summary"],
-  fallbackTitles: "issue (type) *, type (work task), notes (work), title, category, * :text",
+  neutralConcepts: ["service", "inspection", "record"],
+  fallbacks: [
+    {
+      fields: ["itemName", "itemTag", "serial", "model"],
+      titles: `name * :text ?, id|number * :code|number !distinct ?, component (name type id),
+        part (name) :text ?`,
+    },
+    {
+      fields: ["summary"],
+      titles: `title (work task order issue), issue (type name notes created),
+        type (work task order) !workKind, notes (work provider finding), cause|finding (issue),
+        type (work task order), category, issue (type) * :text, component,
+        notes|description ** :text ?, * :text`,
+    },
+  ],
+  repeatableFields: ["notes", "costShare"],
   readers: {
     date: pastDate,
     summary: anyText,
@@ -147,9 +153,10 @@ export const history = {
     serial: ITEM_READERS.serial,
     room: ITEM_READERS.room,
     cost: price,
+    costShare: price,
     currency: anyText,
     provider: textBy(RULES.provider),
-    status: anyText,
+    status: readWorkStatus,
     precision: jsonBy(RULES.precision),
     ...COMMON_READERS,
   },

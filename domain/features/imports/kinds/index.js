@@ -4,11 +4,15 @@ import { equipment } from "./equipment.js";
 import { history } from "./history.js";
 import { priceList } from "./priceList.js";
 
-const defineKind = ({ titles, fallbackTitles, neutralConcepts, ...kind }) => ({
+const defineKind = ({ titles, fallbacks, neutralConcepts, ...kind }) => ({
   repeatableFields: ["notes"],
   ...kind,
   patterns: parsePatterns(titles, neutralConcepts),
-  fallbackPatterns: parsePatterns({ [kind.nameFields[0]]: fallbackTitles }, neutralConcepts),
+  nameFields: fallbacks.at(-1).fields,
+  fallbacks: fallbacks.map((fallback) => ({
+    ...fallback,
+    patterns: parsePatterns({ [fallback.fields[0]]: fallback.titles }, neutralConcepts),
+  })),
 });
 
 /**
@@ -18,14 +22,14 @@ const defineKind = ({ titles, fallbackTitles, neutralConcepts, ...kind }) => ({
  * - `place`: the `table` and the option, `field`, of what its records go into.
  * - `loadPlace(db, placeId)`: what reading needs to know of that place, as further options.
  * - `titles` and `readers` for each field. See `columns/patterns.js` and `cells.js`.
- * - `nameFields`, of which a record needs one, and the `fallbackTitles` that may stand in.
+ * - `fallbacks`: each has `fields` of which a sheet should have one, and the `titles` that may
+ *   stand in. None is guessed beside one of its `namingFields`. The last is for the record's name.
  * - `toRecord(row, context)`: `{ record }`, or the `{ fault }` that leaves the row out.
  * - `likenesses(record)`: the traits by which a saved record is known again.
  *
  * It may also declare:
  *
  * - `repeatableFields`, which can have several columns.
- * - `namingFields`, from which a name is made rather than guessed.
  * - `hasRoomHeadings`, if a row that has only a name may be a heading.
  * - `createContext(options)`: state that `toRecord` shares between rows.
  * - `extendColumns(columns)`: the columns with what `toRecord` needs to know of each.

@@ -3,8 +3,7 @@ import { createWording } from "../../../templates/wording.js";
 import { entryOf } from "../../../utils/lists.js";
 import { CATEGORIES, TYPES } from "../../equipment/catalog/equipment.js";
 import { guessKind } from "../../equipment/catalog/guessKind.js";
-import { DISTINCT_BRANDS, EVERYDAY_BRANDS } from "../../labels/brandNames.js";
-import { squash } from "../../search/search.js";
+import { isBrand } from "../brands.js";
 import { checked, codeBy, lineOf, textBy, yesOrNo } from "../cells.js";
 import { pastDate } from "../dates.js";
 import { termIn } from "../warranties.js";
@@ -15,11 +14,9 @@ export const ITEM_RULES = ENTITIES.items.inputSchema.shape;
 
 const wording = createWording({ en: { service: "Service" }, ar: { service: "صيانة" } });
 
-const BRANDS = new Set([...DISTINCT_BRANDS, ...EVERYDAY_BRANDS, "General Electric"].map(squash));
-
 /** Returns how many of `words` are the brand. A lone word with a digit is a model. */
 const countBrandWords = (words) =>
-  [3, 2, 1].find((count) => BRANDS.has(squash(words.slice(0, count).join("")))) ??
+  [3, 2, 1].find((count) => isBrand(words.slice(0, count).join(""))) ??
   (words.length === 1 && /\d/.test(words[0]) ? 0 : 1);
 
 const splitBrandAndModel = (text) => {
@@ -39,10 +36,11 @@ const readBrandAndModel = (cell) => {
 };
 
 export const ITEM_TITLES = {
-  brand: "brand, manufacture by, manufacture :text, brand * :text, brand id :text ?",
+  brand:
+    "brand (vendor company), manufacture by, manufacture :text, brand * :text, brand id :text ?",
   brandModel: "brand model (number type)",
-  model: "model number (part) *, model (id type unit), part number (brand), model *",
-  serial: "serial (number id brand) * !count, serial model (number id)",
+  model: "model number (part) *, model (id type unit description), part number (brand), model *",
+  serial: "serial (number id brand unit service) * !count, serial model (number id)",
   purchaseDate: "purchase date|year|month (estimate) *, purchase !text|boolean|money",
   installDate: "install date|year|month (estimate) *, install !text|boolean|money",
   manufactureDate: "manufacture|brand date|year, model year, manufacture :date|year",
@@ -54,7 +52,8 @@ export const ITEM_TITLES = {
   lifetime: "lifetime warranty, lifetime :boolean",
   warrantyStart: "warranty start|from (date)",
   provider: "warranty provider|company|vendor",
-  lastServiceDate: "last service|task (date done), service date, service :date",
+  lastServiceDate:
+    "last service|task (date done), service date, service :date, last inspection (date)",
 };
 
 export const ITEM_READERS = {
@@ -78,6 +77,8 @@ export const ITEM_READERS = {
 };
 
 export const ITEM_DATE_FIELDS = ["purchaseDate", "installDate", "manufactureDate"];
+
+export const createItemCaches = () => ({ kindsByName: new Map(), datesByTerm: new Map() });
 
 /** One of Tendbook's own words is `stated`, and outranks what the name suggests. */
 export const readKind = (cell) => {

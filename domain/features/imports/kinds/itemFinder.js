@@ -53,7 +53,9 @@ export const createItemFinder = (items, placeId) => {
   const matchesByKey = new Map();
   return (description) => {
     const { name, tag, serial, room } = description;
-    const key = normalizeSerial(serial) || [tag ?? name, room ?? ""].map(squash).join("/");
+    // A bare number may be that of a flat, with several pieces of equipment.
+    const traits = /\p{L}/u.test(tag ?? "") ? [tag] : [tag ?? "", name, room ?? ""];
+    const key = normalizeSerial(serial) || traits.map(squash).join("/");
     return entryOf(matchesByKey, key, () => findItems(description));
   };
 };

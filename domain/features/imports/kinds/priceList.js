@@ -60,8 +60,7 @@ export const priceList = {
   loadPlace: async (db, id) => ({ currency: (await db.get("businesses", id)).currency }),
   titles: TITLES,
   neutralConcepts: [],
-  nameFields: ["description"],
-  fallbackTitles: "item|part (id number), * :text",
+  fallbacks: [{ fields: ["description"], titles: "item|part (id number), * :text" }],
   repeatableFields: [],
   readers: {
     description: anyText,

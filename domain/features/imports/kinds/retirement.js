@@ -4,12 +4,13 @@ import { pastDate } from "../dates.js";
 
 const RETIRED_WORDS = wordList(`sold, archived, retired, disposed, scrapped, decommissioned,
   discarded, donated, recycled, trashed, garbage, thrown, given away, gave away, written off,
-  condemned, lost, stolen, verkauft, entsorgt, ausgemustert, vendu, vendido, مباع`);
+  write off, scrap, disposal, destroyed, junked, condemned, lost, stolen, verkauft, entsorgt,
+  ausgemustert, vendu, vendido, مباع`);
 
 const DETAIL = /[,(:].*| (in|on|to|for|of|at|\d+)\b.*|(?<=thrown) .*/i;
 
 /** "Sold to Ana" and "Disposed of" say that an item is gone. "Lost property room" does not. */
-const saysRetired = (text) =>
+export const saysRetired = (text) =>
   Boolean(text) && RETIRED_WORDS.includes(squash(text.replace(DETAIL, "")));
 
 /** Reads a cell under a title such as "Sold" as a date, or else as whether the item is gone. */
@@ -28,7 +29,10 @@ export const readRetirement = (cell, context) => {
  */
 export const getRetiredDate = (row, { today }) => {
   const { values } = row;
-  const textFields = ["status", "room"].filter((field) => saysRetired(values[field]));
+  const textFields = row
+    .listColumns(["status", "room"])
+    .filter((column) => saysRetired(row.getResult(column).value))
+    .map(({ field }) => field);
   const answerFields = ["retiredDate", "retired"].filter((field) => values[field] === true);
   const dateField = ["retiredDate", "retired"].find((field) => typeof values[field] === "string");
   row.spare("status");

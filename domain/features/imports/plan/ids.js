@@ -31,7 +31,7 @@ export const withIds = (entries, kind, placeId) => {
     const id = derivedId("import", placeId, key, countKey(key));
     const isUnique =
       tag && !SHORT_NUMBER.test(tag) && entriesByTag.get(keyOf({ tag })).length === 1;
-    if (!isUnique) return { ...entry, id };
-    return { ...entry, id: deriveTaggedId(placeId, kind.type.table, tag), formerId: id };
+    if (!isUnique) return { id, ...entry };
+    return { id: deriveTaggedId(placeId, kind.type.table, tag), formerId: id, ...entry };
   });
 };

@@ -127,9 +127,13 @@ const matchByContent = (entries, place, { unclaimed, isExpired }) => {
  */
 export const matchEntries = async (ctx, kind, placeId, given) => {
   const unclaimed = await loadSaved(ctx.db, kind, placeId, given);
-  const entries = given.map((entry) => ({
-    ...entry,
-    id: unclaimed.has(entry.formerId) ? entry.formerId : entry.id,
+  const entries = given.map(({ row, id, formerId, exportedId, tag, isNumbered, record }) => ({
+    id: unclaimed.has(formerId) ? formerId : id,
+    row,
+    exportedId,
+    tag,
+    isNumbered,
+    record,
   }));
   const elsewhere = await findElsewhere(ctx, kind.type.table, entries, unclaimed);
   const place = { kind, placeId, saved: new Map(unclaimed) };

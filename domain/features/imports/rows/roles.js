@@ -13,6 +13,8 @@ const TOTAL_WORDS = String.raw`(?:(?:sub|sous|grand)[ -]?)?totals?|sum|(?:zwisch
 const TOTAL = new RegExp(String.raw`(?<!\p{L})(?:${TOTAL_WORDS})(?!\p{L})`, "iu");
 const FIGURE = /^(\P{L}*|[A-Z]{3} |[A-Z]{1,2}\p{Sc})\p{Nd}|^-$/u;
 const REMARK = /^(\*+\s*\p{L}|(notes?|nb|source|hinweis|remarque|nota)\s*:)/iu;
+const COMMENT = /^#+ \p{L}/u;
+const INSTRUCTION = /^\W*(required|optional|mandatory|e\.g\.|yyyy|dd\Wmm|mm\Wdd)/i;
 const FOLDER_TYPES = wordList("folder, location, room, ordner, dossier, carpeta, مجلد");
 
 /** A separator inside an unquoted text pushes the rest of its row into the wrong columns. */
@@ -40,6 +42,12 @@ const isTotal = (cells, headings) => {
 /** A report may end with the time at which it was printed. */
 const isRemark = (text) => REMARK.test(text) || /\d{4},? \d\d?:\d\d/.test(text);
 
+/** A template may explain itself in comments, or in a row that says how to fill each column. */
+const isInstruction = (cells) =>
+  COMMENT.test(cells[0]) ||
+  cells.filter((cell) => typeof cell === "string" && INSTRUCTION.test(cell)).length >
+    cells.length / 2;
+
 /** True if the first column names each room once, as merged cells do in a CSV file. */
 const namesRoomsOnce = ({ rows }, [first]) => {
   if (first?.field !== "room") return false;
@@ -61,6 +69,7 @@ export const listRowRoles = (table, columns, kind, options) => {
   const headings = new Set();
 
   const classifyRow = (row, position, previous) => {
+    if (isInstruction(row.cells)) return { fault: "import_remark_row" };
     if (isShifted(row.cells, table.titles.length)) return { fault: "import_shifted_row" };
     if (isTotal(row.cells, headings)) return { fault: "import_totals_row" };
     if (isFolder(row.cells[typeIndex])) return { fault: "import_folder_row" };

@@ -7,7 +7,8 @@ const LAST_WORDS = new Set(
   splitWords(`room kitchen bedroom bathroom bath toilet wc ensuite basement cellar garage attic loft
     hall hallway entry entrance entryway foyer landing laundry utility office study studio den
     lounge pantry closet nursery playroom mudroom sunroom conservatory porch patio balcony garden
-    yard backyard shed barn workshop upstairs downstairs outside outdoors exterior floor
+    yard backyard shed barn workshop upstairs downstairs outside outdoors exterior floor lab
+    laboratory classroom lobby reception storeroom warehouse
     küche keller bad badezimmer wohnzimmer schlafzimmer kinderzimmer flur büro dachboden garten
     cuisine salon chambre cave grenier bureau jardin cocina baño dormitorio sótano garaje
     مطبخ حمام صالة صالون مجلس مرآب حديقة`),

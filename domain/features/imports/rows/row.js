@@ -18,6 +18,7 @@ export class Row {
   problems = [];
   #position;
   #columns;
+  #isExact = true;
   #notedColumns = [];
   #spareFields = [null];
 
@@ -27,8 +28,9 @@ export class Row {
     this.#position = position;
     this.#columns = columns.filter(({ results }) => results[position]);
     for (const column of this.#columns) {
-      const { value, error, outcome = "noted" } = this.getResult(column);
+      const { value, precision, error, outcome = "noted" } = this.getResult(column);
       if (error) this.#addProblem(column, { code: error, outcome });
+      if (precision) this.#isExact = false;
       if (column.field) this.values[column.field] ??= value ?? undefined;
     }
   }
@@ -64,6 +66,7 @@ export class Row {
 
   /** Returns the `precision` of a record that has these `fields`. */
   getPrecision(fields) {
+    if (this.#isExact) return null;
     const columns = this.listColumns(fields);
     const entries = columns.map((column) => [column.field, this.getResult(column).precision]);
     return buildPrecision(Object.fromEntries(entries));

@@ -33,6 +33,7 @@ describe("customers", () => {
     [{ "First name": "Jan", Name: "Jan Jansen" }, "Jan Jansen"],
     [{ Name: "Ana", Apellidos: "Ruiz Gil" }, "Ana Ruiz Gil"],
     [{ Name: "Acme", "First name": "Jan", "Last name": "Jansen" }, "Acme"],
+    [{ Name: "", "Nom client": "Petit", "Prénom client": "Léa" }, "Léa Petit"],
     [{ Name: "", Customer: "Acme", "First name": "Jan" }, "Acme"],
   ])("%j is called %s", (cells, name) => {
     expect(readRow(cells, { kind }).record.name).toBe(name);

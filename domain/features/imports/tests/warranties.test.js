@@ -4,7 +4,7 @@ describe("warranties", () => {
   const bought = { PurchaseDate: "2024-01-15", Vendor: "Costco" };
 
   test.each([
-    [{ IsLifetime: "FALSE", ExpirationDate: "2027-01-15" }, "2027-01-15"],
+    [{ IsLifetime: "FALSE", WarrantyExpiration: "2027-01-15" }, "2027-01-15"],
     [{ IsLifetime: "TRUE", ExpirationDate: "" }, null],
     [{ "Warranty Expiration": "2027-01-15", "Warranty Lifetime": false }, "2027-01-15"],
     [{ "HB.lifetime_warranty": "true", "HB.warranty_expires": "0001-01-01" }, null],
