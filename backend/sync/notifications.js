@@ -3,7 +3,7 @@
 import { addressAudience } from "@tendbook/domain/access/audiences.js";
 import { listRolesWith } from "@tendbook/domain/access/roles.js";
 import { getMemberAudience } from "@tendbook/domain/access/viewer.js";
-import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
+import { groupBy } from "@tendbook/domain/utils/lists.js";
 
 /** PostgreSQL limits a notification to 8,000 bytes. */
 const USERS_PER_NOTIFICATION = 150;

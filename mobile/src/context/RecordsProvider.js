@@ -1,5 +1,4 @@
 import { Suspense, useEffect, useState } from "react";
-import { AppState } from "react-native";
 import Loading from "../components/Common/Loading";
 import { NewerFormatError } from "../offline/formatVersion";
 import { startOnlineTask } from "../offline/onlineTask";
