@@ -28,6 +28,7 @@ jest.mock("expo-haptics", () => ({
   notificationAsync: jest.fn(async () => {}),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
+jest.mock("expo-network", () => ({ addNetworkStateListener: () => ({ remove: () => {} }) }));
 jest.mock("expo-notifications", () => jest.requireActual("./notificationCentre").expoModule);
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
 jest.mock("@react-native-community/datetimepicker", () => ({
