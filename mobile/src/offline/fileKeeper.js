@@ -29,7 +29,8 @@ export const createFileKeeper = ({ fileStore, api, outbox, localRows, view }) =>
     const kept = new Set([...keys, ...keysIn(outbox.all()), ...localRows.fileKeys()]);
     for (const name of await fileStore.names()) {
       // A thumbnail, a text and an index have the key of their file, and an extension.
-      if (!kept.has(name.split(".")[0])) await fileStore.remove(name);
+      const isKept = kept.has(name) || kept.has(name.split(".")[0]);
+      if (!isKept) await fileStore.remove(name);
     }
   };
 
