@@ -13,7 +13,7 @@ const createFixture = async () => {
       rows.set("tasks", id, { id, itemId, active });
     }
   }
-  const find = import.meta.jest.fn(rows.find);
+  const find = jest.fn(rows.find);
   const reader = createBatchingReader({ find });
   await reader.prefetch("items", ITEM_IDS);
   find.mockClear();
