@@ -5,11 +5,11 @@ import { createBatchingStore } from "../database/batchingStore.js";
 import { createBatcher } from "../utils/batcher.js";
 import { claimJobs, listAccountsWithDueJobs, runJob } from "./backgroundJobs.js";
 
-const CONCURRENCY = 80;
+const CONCURRENCY = 130;
 /** An account whose jobs all hang leaves the other slots free. */
 const ACCOUNT_CONCURRENCY = 8;
 /** The server's own jobs are mostly digests, and the more run at once, the more share a statement. */
-const SERVER_CONCURRENCY = 50;
+const SERVER_CONCURRENCY = 100;
 
 /**
  * Runs background jobs. An account with due jobs has a few consumers, each of which takes a turn in

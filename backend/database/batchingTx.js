@@ -1,5 +1,5 @@
 import { isComparison, listValues, matcher } from "@tendbook/domain/store/where.js";
-import { entryOf, unique } from "@tendbook/domain/utils/lists.js";
+import { entryOf, groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { createBatcher } from "../utils/batcher.js";
 
 const isEquality = (condition) => condition != null && !isComparison(condition);
@@ -10,6 +10,18 @@ const getShape = (where) =>
 
 const buildWhere = (fields, getCondition) =>
   Object.fromEntries(fields.map((field) => [field, getCondition(field)]));
+
+/** Returns a function from a `where` to those of `rows` that match it in `fields`, in order. */
+const createRowSelector = (rows, fields) => {
+  const [keyField] = fields;
+  const indexesByKey = groupBy(rows.keys(), (index) => rows[index][keyField]);
+  return (where) =>
+    listValues(where[keyField])
+      .flatMap((key) => indexesByKey.get(key) ?? [])
+      .sort((a, b) => a - b)
+      .map((index) => rows[index])
+      .filter(matcher(buildWhere(fields, (field) => where[field])));
+};
 
 /** Resolves to the rows for each of `wheres`, which have one shape, from a single query. */
 const findTogether = async (tx, table, wheres, options) => {
@@ -23,7 +35,7 @@ const findTogether = async (tx, table, wheres, options) => {
     { ...first, ...buildWhere(fields, listAllValues) },
     { ...options, columns: options.columns && unique([...options.columns, ...fields]) },
   );
-  return wheres.map((where) => rows.filter(matcher(buildWhere(fields, (field) => where[field]))));
+  return wheres.map(fields.length ? createRowSelector(rows, fields) : () => [...rows]);
 };
 
 /** Wraps `tx` so that concurrent calls of one shape share one statement. */

@@ -13,7 +13,7 @@ export const UNCONFIRMED = { status: "failed", failure: "mail_unconfirmed" };
 
 /** Each transmission takes an SMTP connection, and mail servers limit those of one client. */
 export const createTransmissionQueue = () =>
-  createFairQueue({ concurrency: 40, accountConcurrency: 10 });
+  createFairQueue({ concurrency: 50, accountConcurrency: 20 });
 
 /** Marks the mail as being sent. Resolves to false if another attempt has done so, or settled it. */
 const claimMail = ({ store, clock }, { id, scope }) =>

@@ -14,7 +14,7 @@ import { amendUser } from "./userState.js";
 // their homes or settings change, so a quiet minute reads no task at all.
 
 /** The rounds of a batch share their transactions. */
-const BATCH_SIZE = 50;
+const BATCH_SIZE = 100;
 const MAX_USERS_PER_RUN = 30_000;
 const CLAIM_MINUTES = 10;
 /** Over a minute, so that no change falls between two runs. One missed waits for the daily round. */
