@@ -1,11 +1,16 @@
-import { ENTITIES } from "../schema/registry.js";
+import { ENTITIES, listTables } from "../schema/registry.js";
+import { findAll, mergeRecords } from "../store/queries.js";
+import { matcher } from "../store/where.js";
 import { maintainerAudience, tenancyAudience } from "./audiences.js";
 import { listRoles } from "./roles.js";
 
 const MAINTAINER_ROLES = listRoles(({ reader }) => reader === "maintainer");
 
-const findTenants = async (db, entity, row) => {
-  const tenancies = await db.find("tenancies", { ...entity.getTenancyFilter(row), endDate: null });
+const TENANCY_TABLES = listTables((entity) => entity.getTenancyFilter && entity.fields.tenancyId);
+
+const findTenants = async (db, entity, row, onlyTenancies) => {
+  const where = { ...entity.getTenancyFilter(row), endDate: null };
+  const tenancies = onlyTenancies?.filter(matcher(where)) ?? (await db.find("tenancies", where));
   return tenancies.map(({ id }) => ({ audience: tenancyAudience(id) }));
 };
 
@@ -21,23 +26,39 @@ const GUEST_FINDERS = {
   addressee: (db, entity, row) => entity.findAddressees(db, row),
 };
 
-const findGuestsAs = async (db, reader, table, row) => {
+const findGuestsAs = async (db, reader, table, row, onlyTenancies) => {
   const entity = ENTITIES[table];
   if (!row || !entity.policies[reader]?.filter(row)) return [];
   // A row of an item is shown only to those who see the item.
   if (entity.parents.itemId && row.itemId && reader !== "addressee") {
-    return findGuestsAs(db, reader, "items", await db.get("items", row.itemId));
+    return findGuestsAs(db, reader, "items", await db.get("items", row.itemId), onlyTenancies);
   }
-  return GUEST_FINDERS[reader](db, entity, row);
+  return GUEST_FINDERS[reader](db, entity, row, onlyTenancies);
 };
 
-/** Returns those who see `row` without seeing its whole scope, as `{ audience, reader }`. */
-export const findGuests = async (db, table, row) => {
+/**
+ * Returns those who see `row` without seeing its whole scope, as `{ audience, reader }`. With
+ * `onlyTenancies`, it leaves out the tenants of all other tenancies.
+ */
+export const findGuests = async (db, table, row, onlyTenancies) => {
   const guests = [];
   for (const reader of Object.keys(GUEST_FINDERS)) {
-    for (const guest of await findGuestsAs(db, reader, table, row)) {
+    for (const guest of await findGuestsAs(db, reader, table, row, onlyTenancies)) {
       guests.push({ ...guest, reader });
     }
   }
   return guests;
+};
+
+/** The inverse of `getTenancyFilter`: the rows, by table, whose filter may match `tenancies`. */
+export const findTenancyRows = async (db, tenancies) => {
+  const listIds = (field) => tenancies.map((tenancy) => tenancy[field]);
+  const [tenancyId, unitId, propertyId] = ["id", "unitId", "propertyId"].map(listIds);
+  const records = await findAll(db, {
+    properties: { id: propertyId },
+    units: { id: unitId },
+    items: { unitId },
+    ...Object.fromEntries(TENANCY_TABLES.map((table) => [table, { tenancyId }])),
+  });
+  return mergeRecords(records, { items: await db.find("items", { propertyId, unitId: null }) });
 };

@@ -2,7 +2,6 @@ import { tenancyAudience } from "../../../access/audiences.js";
 import { defineEntity } from "../../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../../schema/destinations.js";
 import { date, id, optional, text } from "../../../schema/fieldRules.js";
-import { findAll } from "../../../store/queries.js";
 import { later } from "../../../utils/dates.js";
 
 /** Whoever was invited to a restored open tenancy would see the last tenant's records. */
@@ -31,8 +30,5 @@ export const tenancies = defineEntity({
     endDate: { rule: optional(date), input: true, ...SHARED },
   },
   getTenancyFilter: (tenancy) => ({ id: tenancy.id }),
-  // The property takes its children along: the unit, the problems and the shared items.
-  findDependents: (db, tenancy) =>
-    findAll(db, { properties: { id: tenancy.propertyId }, inspections: { tenancyId: tenancy.id } }),
   listOwnAudiences: (tenancy) => [tenancyAudience(tenancy.id)],
 });
