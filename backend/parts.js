@@ -5,7 +5,9 @@ import { createPictures } from "./adapters/pictures.js";
 import { createTranscriber } from "./adapters/speech/transcriber.js";
 import { createSheetReader } from "./adapters/spreadsheets/sheetReader.js";
 import { createTextReader } from "./adapters/text/textReader.js";
+import { createWorkerProcess } from "./adapters/workerProcess.js";
 import { createWorker } from "./background/worker.js";
+import { createFairStore } from "./database/fairStore.js";
 import { createHealthChecker } from "./services/health/healthChecker.js";
 import { createTransmissionQueue } from "./services/mail/transmitOnce.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
@@ -17,18 +19,21 @@ import { createSubscriptions } from "./sync/subscriptions.js";
  * The PushChannel needs the other parts, so it is replaced as `createPush(parts)`.
  */
 export const assembleParts = (given) => {
+  const workerProcess = createWorkerProcess();
   const parts = {
     clock: { now: () => new Date().toISOString() },
     signals: new EventEmitter(),
-    pictures: createPictures(),
-    pdfMerger: createPdfMerger(),
+    workerProcess,
+    pictures: createPictures({ workerProcess }),
+    pdfMerger: createPdfMerger({ workerProcess }),
     printer: createPrinter(given),
-    transcriber: createTranscriber({ speechCommand: given.speechCommand }),
-    textReader: createTextReader(),
-    sheetReader: createSheetReader(),
+    transcriber: createTranscriber({ speechCommand: given.speechCommand, workerProcess }),
+    textReader: createTextReader({ workerProcess }),
+    sheetReader: createSheetReader({ workerProcess }),
     enqueueTransmission: createTransmissionQueue(),
     createPush: createPushChannel,
     ...given,
+    store: createFairStore(given.store),
   };
   parts.healthChecker = createHealthChecker(parts);
   parts.subscriptions = createSubscriptions(parts);

@@ -1,113 +1,86 @@
-import { withFairQueue } from "./fairQueue.js";
-import { findChromium } from "./findChromium.js";
-import { loadFontCss } from "./printFonts.js";
+import { Piscina } from "piscina";
+import { createFairQueue } from "./fairQueue.js";
 
 const QUEUE = { concurrency: 2, maxQueue: 16 };
-const TIMEOUT_MS = 60_000;
+const IDLE_MS = 30_000;
 
-/** Opening a page costs several times more than printing one, so each browser's are reused. */
-const createPagePool = (browser) => {
-  const idlePages = new Set();
+// Past either, a document takes so much memory that no second such one prints beside it.
+const LARGE_HTML_LENGTH = 200_000;
+const LARGE_FILE_BYTES = 5_000_000;
 
-  const openPage = async () => {
-    const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
-    page.once("crash", () => page.close().catch(() => {}));
-    page.once("close", () => idlePages.delete(page));
-    return page;
-  };
+const isLargeDocument = ({ html, files }) =>
+  html.length > LARGE_HTML_LENGTH ||
+  files.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0) > LARGE_FILE_BYTES;
 
-  return {
-    acquire: async () => {
-      const [page] = idlePages;
-      return idlePages.delete(page) ? page : openPage();
-    },
-    release: async (page) => {
-      // Frees the document and its pictures.
-      await page.setContent("");
-      idlePages.add(page);
-    },
-  };
-};
-
-const launch = async (executablePath, usesSandbox) => {
-  // Imported on first use, because it takes longer to load than the rest of the server.
-  const { chromium } = await import("playwright-core");
-  const browser = await chromium.launch({
-    executablePath,
-    // Chromium refuses to start its sandbox as root.
-    chromiumSandbox: usesSandbox && process.getuid?.() !== 0,
-    args: [
-      // No host resolves, for a page or for the browser's own services.
-      "--host-resolver-rules=MAP * ~NOTFOUND",
-      // A PDF needs neither a GPU nor its emulation.
-      "--disable-gpu",
-      "--disable-software-rasterizer",
-    ],
-    // On a signal the server finishes its requests, and only then closes the printer.
-    handleSIGHUP: false,
-    handleSIGINT: false,
-    handleSIGTERM: false,
+/** In the server's own thread, Playwright would hold the event loop as it loads, and slow promises. */
+const startThread = (workerData) =>
+  new Piscina({
+    filename: new URL("chromiumThread.js", import.meta.url).href,
+    workerData,
+    minThreads: 1,
+    maxThreads: 1,
+    concurrentTasksPerWorker: Infinity,
+    // The thread must hear of the browser's exit while it is idle.
+    atomics: "disabled",
   });
-  return { browser, pagePool: createPagePool(browser) };
-};
 
-const printHtml = async (pagePool, html) => {
-  const page = await pagePool.acquire();
-  // Printing has no timeout of its own, and a stuck page would block the queue.
-  const deadline = setTimeout(() => page.close({ reason: "Printing took too long." }), TIMEOUT_MS);
-  try {
-    await page.setContent(html);
-    const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
-    await pagePool.release(page);
-    return pdf;
-  } catch (error) {
-    await page.close();
-    throw error;
-  } finally {
-    clearTimeout(deadline);
-  }
+const stopThread = async (thread) => {
+  // This fails only if the browser or the thread has already ended.
+  await thread.run(null, { name: "close" }).catch(() => {});
+  await thread.destroy();
 };
 
 /**
- * Prints HTML to PDF, with scripts and the network off, so pictures must be `data:` URLs.
- * The families "Noto Sans" and "Noto Sans Arabic" are supplied.
+ * Prints HTML to PDF, with scripts and the network off. The families "Noto Sans" and "Noto Sans
+ * Arabic" are supplied. The browser starts on first use, and exits when it has been idle.
  */
-export const createPrinter = ({ chromiumPath, chromiumSandbox = true }) => {
-  let running;
-  let fontCss;
+export const createPrinter = ({ chromiumPath, chromiumSandbox = true, idleMs = IDLE_MS }) => {
+  const enqueue = createFairQueue(QUEUE);
+  const enqueueLarge = createFairQueue({ ...QUEUE, concurrency: 1 });
+  let thread;
+  let browserExit;
+  let idleTimer;
+  let activeCount = 0;
   let isClosed = false;
 
-  const forget = () => {
-    running = undefined;
-  };
-
-  const openBrowser = () => {
+  const printInThread = async (document) => {
     if (isClosed) throw new Error("The printer is closed.");
-    if (!running) {
-      running = launch(findChromium(chromiumPath), chromiumSandbox);
-      running.then(({ browser }) => browser.once("disconnected", forget), forget);
-    }
-    return running;
+    thread ??= startThread({ chromiumPath, chromiumSandbox });
+    const { buffer, byteOffset, length } = await thread.run(document, { name: "print" });
+    return Buffer.from(buffer, byteOffset, length);
   };
 
-  const print = async (html) => {
-    fontCss ??= await loadFontCss();
-    // The fonts go last, since anything ahead of the doctype would turn on quirks mode.
-    const withFonts = `${html}<style>${fontCss}</style>`;
-    const { browser, pagePool } = await openBrowser();
+  const closeBrowser = () => {
+    if (thread) browserExit = stopThread(thread);
+    thread = undefined;
+    return browserExit;
+  };
+
+  /** The page can load nothing but `files`, each `{ url, path, sizeBytes }`. */
+  const print = async (html, { accountId, files = [] } = {}) => {
+    const isLarge = isLargeDocument({ html, files });
+    const printInTurn = () => enqueue(() => printInThread({ html, files, isLarge }), { accountId });
+    activeCount += 1;
+    clearTimeout(idleTimer);
     try {
-      return await printHtml(pagePool, withFonts);
-    } catch (error) {
-      if (browser.isConnected()) throw error;
-      // The browser died, so this page gets one more try in a new one.
-      return printHtml((await openBrowser()).pagePool, withFonts);
+      return await (isLarge ? enqueueLarge(printInTurn, { accountId }) : printInTurn());
+    } finally {
+      activeCount -= 1;
+      if (!activeCount) idleTimer = setTimeout(closeBrowser, idleMs).unref();
     }
   };
 
-  const close = async () => {
-    isClosed = true;
-    await running?.then(({ browser }) => browser.close(), forget);
+  /** Rejects unless a page can be printed. It leaves no browser running that was not before. */
+  const verify = async () => {
+    const wasRunning = Boolean(thread);
+    await print("<!doctype html>");
+    if (!wasRunning && !activeCount) await closeBrowser();
   };
 
-  return { print: withFairQueue(print, QUEUE), close };
+  const close = () => {
+    isClosed = true;
+    return closeBrowser();
+  };
+
+  return { print, verify, close };
 };

@@ -2,25 +2,59 @@ import { invalid } from "@tendbook/domain/errors/refusal.js";
 import sharp from "sharp";
 
 const MAX_MEGAPIXELS = 120;
+/** What the worker process may spend on one picture's pixels. */
+const MAX_PIXEL_MB = 384;
+
+/** The measured bytes per pixel of decoders that hold a whole frame, by codec. */
+const WHOLE_FRAME_BYTES = { hevc: 3.5, webp: 8, gif: 8, av1: 15 };
+const SAMPLE_BYTES = { uchar: 1, ushort: 2 };
+
+// No picture is opened twice, and the cache would keep decoded frames and open files.
+sharp.cache(false);
 
 // Cameras write JPEGs with small flaws that every viewer forgives.
-export const openImage = (bytes, options) =>
-  sharp(bytes, { failOn: "truncated", limitInputPixels: false, ...options });
+export const openImage = (source, options) =>
+  sharp(source, { failOn: "truncated", limitInputPixels: false, ...options });
+
+const getFrameBytesPerPixel = ({ channels, depth }) => channels * (SAMPLE_BYTES[depth] ?? 4);
+
+/** Any other decoder streams, a few rows at a time. */
+const getDecoderBytesPerPixel = (metadata) => {
+  const { format, compression, isProgressive, chromaSubsampling, channels, depth } = metadata;
+  if (compression === "av1") return WHOLE_FRAME_BYTES.av1 * SAMPLE_BYTES[depth];
+  const wholeFrameBytes = WHOLE_FRAME_BYTES[format === "heif" ? compression : format];
+  if (wholeFrameBytes || !isProgressive) return wholeFrameBytes ?? 0;
+  if (format === "jpeg") return chromaSubsampling === "4:2:0" ? 3 : 2 * channels;
+  return getFrameBytesPerPixel(metadata);
+};
+
+const getBytesPerPixel = (metadata) =>
+  getDecoderBytesPerPixel(metadata) +
+  (metadata.orientation > 1 ? getFrameBytesPerPixel(metadata) : 0);
+
+/** The memory that it takes to decode a picture and turn it upright, given its `metadata`. */
+export const estimateDecodeMb = (metadata) =>
+  (metadata.width * metadata.height * getBytesPerPixel(metadata)) / 1e6;
+
+export const checkPixelCount = ({ width, height }, bytesPerPixel) => {
+  const maxMegapixels = Math.min(MAX_MEGAPIXELS, Math.floor(MAX_PIXEL_MB / bytesPerPixel));
+  if (width * height > maxMegapixels * 1e6) throw invalid(`image_too_large:${maxMegapixels}`);
+};
 
 /** Reads the header of `image`, and refuses it if it is too large to decode. */
 export const readCheckedMetadata = async (image) => {
   const metadata = await image.metadata();
-  if (metadata.width * metadata.height > MAX_MEGAPIXELS * 1e6) {
-    throw invalid(`image_too_large:${MAX_MEGAPIXELS}`);
-  }
+  checkPixelCount(metadata, getBytesPerPixel(metadata));
   return metadata;
 };
 
-/** Encodes `image` upright: as a PNG if it is transparent or black and white, else as a JPEG. */
-export const toBrowserImage = async (image, { hasAlpha, bitsPerSample }) => {
+/** Returns `image` upright: as a PNG if it is one, or transparent, or bilevel, else as a JPEG. */
+export const toBrowserImage = (image, { format, hasAlpha, bitsPerSample }) => {
   const isBilevel = bitsPerSample === 1;
   const upright = image.rotate();
-  return hasAlpha || isBilevel
-    ? { bytes: await upright.png(isBilevel ? { colours: 2 } : {}).toBuffer(), mime: "image/png" }
-    : { bytes: await upright.jpeg({ quality: 90 }).toBuffer(), mime: "image/jpeg" };
+  if (format === "png" || hasAlpha || isBilevel) {
+    return upright.png(isBilevel ? { colours: 2 } : {});
+  }
+  // To optimise its coding, the encoder would hold five bytes for each pixel.
+  return upright.jpeg({ quality: 90, optimiseCoding: false });
 };

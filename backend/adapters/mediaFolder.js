@@ -9,6 +9,8 @@ const SHARD_NAME = /^[\da-f]{2}$/;
 export const createMediaFolder = (root) => {
   const pathOf = (name) => path.join(root, name.slice(0, 2), name);
   return {
+    getPath: pathOf,
+    /** `bytes` may be a stream. */
     put: async (name, bytes) => {
       await mkdir(path.dirname(pathOf(name)), { recursive: true, mode: 0o700 });
       await writeFile(pathOf(name), bytes, { flush: true, mode: 0o600 });

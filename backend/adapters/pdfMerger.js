@@ -1,18 +1,15 @@
-import { createWorkerPool } from "./workerPool.js";
+const WORKER_URL = new URL("pdfMergerWorker.js", import.meta.url);
 
-/** Joins PDFs in a worker thread, since parsing a large upload would block the event loop. */
-export const createPdfMerger = () => {
-  const pool = createWorkerPool(new URL("pdfMergerWorker.js", import.meta.url), { maxQueue: 16 });
+/** Joins PDFs in the worker process. Every method takes `{ accountId }` last. */
+export const createPdfMerger = ({ workerProcess }) => {
+  const { run } = workerProcess.openModule(WORKER_URL, { maxQueue: 16 });
   return {
-    /** Resolves to `{ bytes, pageCount }` for `append`, or to null for a locked or damaged PDF. */
-    extractPages: (bytes, { accountId } = {}) =>
-      pool.run({ operation: "extractPages", bytes }, { accountId }),
+    /** Resolves to null for a PDF that is locked or damaged. */
+    countPages: (path, options) => run({ operation: "countPages", path }, options),
     /**
-     * Adds `files`, each `{ name, bytes, pageCount }`, to the end of the PDF `bytes`. One without a
-     * `pageCount` is embedded as an attached file.
+     * Adds `files`, each `{ name, path, pageCount }`, to the end of the PDF at `path`. One without
+     * a `pageCount` is embedded as an attached file.
      */
-    append: async (bytes, files, { accountId } = {}) =>
-      Buffer.from(await pool.run({ operation: "append", bytes, files }, { accountId })),
-    close: pool.close,
+    append: (path, files, options) => run({ operation: "append", path, files }, options),
   };
 };

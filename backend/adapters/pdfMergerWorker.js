@@ -1,3 +1,4 @@
+import { readFile, writeFile } from "node:fs/promises";
 import { PDFDocument } from "@cantoo/pdf-lib";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 
@@ -9,26 +10,29 @@ const appendPages = async (target, bytes) => {
   for (const page of await target.copyPages(source, source.getPageIndices())) target.addPage(page);
 };
 
-const extractPages = async ({ bytes }) => {
+/** Also copies and saves the pages, since some damage shows only then. */
+const countPages = async ({ path }) => {
+  const bytes = await readFile(path);
   const pdf = await PDFDocument.create();
   try {
     await appendPages(pdf, bytes);
-    const pageCount = pdf.getPageCount();
-    return pageCount ? { bytes: await pdf.save(), pageCount } : null;
+    await pdf.save({ addDefaultPage: false });
+    return pdf.getPageCount() || null;
   } catch {
     return null;
   }
 };
 
-const append = async ({ bytes, files }) => {
-  const pdf = await loadPdf(bytes);
+const append = async ({ path, files }) => {
+  const pdf = await loadPdf(await readFile(path));
   for (const file of files) {
-    if (file.pageCount) await appendPages(pdf, file.bytes);
-    else await pdf.attach(file.bytes, file.name, { mimeType: PDF });
+    const bytes = await readFile(file.path);
+    if (file.pageCount) await appendPages(pdf, bytes);
+    else await pdf.attach(bytes, file.name, { mimeType: PDF });
   }
-  return pdf.save();
+  await writeFile(path, await pdf.save());
 };
 
-const OPERATIONS = { extractPages, append };
+const OPERATIONS = { countPages, append };
 
 export default (input) => OPERATIONS[input.operation](input);

@@ -1,70 +1,71 @@
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
-import { convertScan } from "./convertScan.js";
-import { createFairQueue } from "./fairQueue.js";
-import { openImage, readCheckedMetadata, toBrowserImage } from "./images.js";
-import { createWorkerPool } from "./workerPool.js";
+import { withFairQueue } from "./fairQueue.js";
+import { estimateDecodeMb, openImage, readCheckedMetadata } from "./images.js";
+import runOperation from "./pictureOperations.js";
 
-const THUMBNAIL_PIXELS = 480;
+export const THUMBNAIL_PIXELS = 480;
+
+const WORKER_URL = new URL("pictureOperations.js", import.meta.url);
+const THUMBNAIL = { maxSide: THUMBNAIL_PIXELS, format: "webp", quality: 80 };
 /** sharp works in libuv's four threads, which every file access needs too. */
 const QUEUE = { concurrency: 2 };
+const MAX_IN_PROCESS_MB = 16;
+/** A picture that takes more is converted to one that streams, since OCR decodes it too. */
+const MAX_UNCONVERTED_MB = 48;
 
-/** Metadata can say where a picture was taken. One without any keeps its exact bytes. */
-const withoutMetadata = (bytes, { exif, xmp, iptc, comments, format }) => {
-  if (!exif && !xmp && !iptc && !comments) return bytes;
-  return openImage(bytes)
-    .rotate()
-    .toFormat(format, format === "png" ? {} : { quality: 90 })
-    .toBuffer();
-};
+const isBrowserFormat = ({ format }) => !["heif", "tiff"].includes(format);
 
-const thumbnailOf = (bytes) =>
-  openImage(bytes)
-    .resize(THUMBNAIL_PIXELS, THUMBNAIL_PIXELS, { fit: "inside", withoutEnlargement: true })
-    .webp()
-    .toBuffer();
+const isReadable = (metadata) =>
+  isBrowserFormat(metadata) && estimateDecodeMb(metadata) <= MAX_UNCONVERTED_MB;
 
+/** Metadata can say where a picture was taken. */
+const isStorable = ({ exif, xmp, iptc, comments, ...metadata }) =>
+  isReadable(metadata) && !exif && !xmp && !iptc && !comments;
+
+/** libvips gives no error codes. A full disk is the server's failure, and the upload is retried. */
 const rethrowAsDamaged = (error) => {
-  throw error instanceof Refusal ? error : invalid("image_damaged");
+  const isWriteError = error.syscall || /write error|No space left/i.test(error.message);
+  throw error instanceof Refusal || isWriteError ? error : invalid("image_damaged");
 };
 
-export const createPictures = () => {
-  const heicDecoder = createWorkerPool(new URL("heicWorker.js", import.meta.url), { maxQueue: 16 });
-  const enqueue = createFairQueue(QUEUE);
+/** Every method takes `{ accountId }` last. A converted file is written beside its original. */
+export const createPictures = ({ workerProcess }) => {
+  const worker = workerProcess.openModule(WORKER_URL);
+  const runInProcess = withFairQueue(runOperation, QUEUE);
 
-  const convert = async (original, mime) => {
-    const metadata = await readCheckedMetadata(openImage(original));
-    if (mime === "image/tiff") return convertScan(original, metadata.pages);
-    if (mime === "image/avif") return toBrowserImage(openImage(original), metadata);
-    if (mime === "image/heif")
-      return { bytes: Buffer.from(await heicDecoder.run(original)), mime: "image/jpeg" };
-    return { bytes: await withoutMetadata(original, metadata), mime };
+  const run = (input, metadata, options) => {
+    const isSmall = isBrowserFormat(metadata) && estimateDecodeMb(metadata) <= MAX_IN_PROCESS_MB;
+    return (isSmall ? runInProcess : worker.run)(input, options);
   };
 
-  const prepare = async (bytes, mime) => {
-    const file = await convert(bytes, mime);
-    return file.mime === PDF ? file : { ...file, thumbnail: await thumbnailOf(file.bytes) };
+  const shrink = async (path, output, options) =>
+    run({ operation: "shrink", path, ...output }, await openImage(path).metadata(), options);
+
+  const convertUnless = async (isUsable, { path, mime }, options) => {
+    const metadata = await readCheckedMetadata(openImage(path));
+    if (isUsable(metadata)) return { path, mime };
+    const outputPath = `${path}.converted`;
+    const input = { operation: "convert", path, outputPath };
+    return { path: outputPath, mime: await run(input, metadata, options) };
   };
 
-  const prepareForReading = async (bytes, mime) => {
-    if (["image/heif", "image/tiff"].includes(mime)) return convert(bytes, mime);
-    await readCheckedMetadata(openImage(bytes));
-    return { bytes, mime };
+  const prepare = async (original, options) => {
+    const file = await convertUnless(isStorable, original, options);
+    if (file.mime === PDF) return file;
+    return { ...file, thumbnail: await shrink(file.path, THUMBNAIL, options) };
   };
-
-  const withQueue =
-    (work) =>
-    (bytes, mime, { accountId } = {}) =>
-      enqueue(() => work(bytes, mime), { accountId }).catch(rethrowAsDamaged);
 
   return {
     /**
-     * An upright `{ bytes, mime, thumbnail }` that any browser shows and that holds no location. A
-     * TIFF of several pages becomes a PDF, which has no thumbnail.
+     * Turns a `{ path, mime }` into an upright `{ path, mime, thumbnail }` that any browser shows
+     * and that holds no location. A TIFF of several pages becomes a PDF, which has no thumbnail.
      */
-    prepare: withQueue(prepare),
-    /** A `{ bytes, mime }` that sharp can decode, for a photo that is read and not kept. */
-    prepareForReading: withQueue(prepareForReading),
-    close: heicDecoder.close,
+    prepare: (file, options) => prepare(file, options).catch(rethrowAsDamaged),
+    /** Returns a `{ path, mime }` that the text reader takes, for a photo that is not kept. */
+    prepareForReading: (file, options) =>
+      convertUnless(isReadable, file, options).catch(rethrowAsDamaged),
+    /** Returns the bytes of a smaller copy, given `{ maxSide, maxPixels, format, quality }`. */
+    shrink,
   };
 };

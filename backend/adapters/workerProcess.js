@@ -1,77 +1,87 @@
-import { fork } from "node:child_process";
-import { once } from "node:events";
-import os from "node:os";
-import { fileURLToPath } from "node:url";
-import { Refusal } from "@tendbook/domain/errors/refusal.js";
-import { withFairQueue } from "./fairQueue.js";
+import { inTurn } from "@tendbook/domain/utils/turns.js";
+import { startChildProcess } from "./childProcess.js";
+import { createFairQueue } from "./fairQueue.js";
 
-const ENTRY_PATH = fileURLToPath(new URL("workerProcessEntry.js", import.meta.url));
-const IDLE_MS = 5 * 60_000;
-const MAX_HEAP_MB = 512;
-const WASM_PAGES_PER_MB = 16;
-
-const FORK_OPTIONS = {
-  execArgv: [
-    `--max-old-space-size=${MAX_HEAP_MB}`,
-    `--wasm-max-mem-pages=${MAX_HEAP_MB * WASM_PAGES_PER_MB}`,
-  ],
-  serialization: "advanced",
-  stdio: ["ignore", "ignore", "inherit", "ipc"],
-};
-
-/** The process crashed, timed out or was closed before it replied. */
-export class WorkerExitError extends Error {}
-
-const sendRequest = (child, request) =>
-  new Promise((resolve, reject) => {
-    const rejectOnExit = (code, signal) =>
-      reject(new WorkerExitError(`The worker process exited with ${signal ?? code}.`));
-    child.once("exit", rejectOnExit).once("message", (reply) => {
-      child.off("exit", rejectOnExit);
-      resolve(reply);
-    });
-    child.send(request, (error) => error && reject(error));
-  });
+const IDLE_MS = 60_000;
+const DEFAULT_TIMEOUT_MS = 2 * 60_000;
+/** After this long, background work queues like a user's, so that no account can starve it. */
+const MAX_DEFERRAL_MS = 60_000;
 
 /**
- * Like `createWorkerPool`, but in a child process with the scheduling `priority`. Unlike a thread,
- * a process can be killed inside native code after `timeoutMs`, and can crash without the server.
+ * Runs all work that takes much memory, one request at a time, in one child process. The process
+ * holds one module, and is replaced for another, so no two kinds of work add up. Unlike a thread,
+ * it can be killed inside native code, and then returns all of its memory.
  */
-export const createWorkerProcess = (fileUrl, { maxQueue, timeoutMs, priority }) => {
+export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) => {
+  const runExclusively = inTurn();
+  const foregroundResults = new Set();
+  let preemption = new AbortController();
   let child;
   let killTimer;
 
   const killChild = () => {
     clearTimeout(killTimer);
-    child?.kill("SIGKILL");
-  };
-  const scheduleKill = (delayMs) => {
-    clearTimeout(killTimer);
-    killTimer = setTimeout(killChild, delayMs);
-  };
-  const startChild = async () => {
-    child = fork(ENTRY_PATH, FORK_OPTIONS);
-    await once(child, "spawn");
-    // Only the timer of a running request keeps the server's process alive.
-    child.unref();
-    child.channel.unref();
-    // Only a privileged process may raise a priority, which is to lower its number.
-    if (priority > os.getPriority()) os.setPriority(child.pid, priority);
+    return child?.kill();
   };
 
-  const run = async (input) => {
-    scheduleKill(timeoutMs);
+  const execute = async (request, signal) => {
+    signal?.throwIfAborted();
+    if (!child?.canRun(request)) {
+      await killChild();
+      child = await startChildProcess(request);
+    }
+    clearTimeout(killTimer);
+    // Only the timer of a running request keeps the server's process alive.
+    killTimer = setTimeout(killChild, request.timeoutMs);
+    signal?.addEventListener("abort", killChild);
     try {
-      if (!child?.connected || child.killed) await startChild();
-      const { output, refusal, error } = await sendRequest(child, { file: String(fileUrl), input });
-      if (refusal) throw new Refusal(...refusal);
-      if (error) throw error;
-      return output;
+      signal?.throwIfAborted();
+      return await child.run(request.input);
     } finally {
-      scheduleKill(IDLE_MS);
-      killTimer.unref();
+      signal?.removeEventListener("abort", killChild);
+      clearTimeout(killTimer);
+      killTimer = setTimeout(killChild, IDLE_MS).unref();
     }
   };
 
-  return { run: withFairQueue(run, { concurrency: 1, maxQueue }), close: killChild };
+  const preemptFor = (result) => {
+    foregroundResults.add(result);
+    preemption.abort();
+    preemption = new AbortController();
+    return result.finally(() => foregroundResults.delete(result));
+  };
+
+  const runInBackground = async (request, cancellation) => {
+    const promotionTime = performance.now() + maxDeferralMs;
+    while (performance.now() < promotionTime) {
+      if (foregroundResults.size) {
+        await Promise.race(foregroundResults).catch(() => {});
+        continue;
+      }
+      const { signal } = preemption;
+      try {
+        return await runExclusively(() =>
+          execute({ ...request, isBackground: true }, AbortSignal.any([signal, cancellation])),
+        );
+      } catch (error) {
+        if (!signal.aborted) throw error;
+      }
+    }
+    return runExclusively(() => execute(request, cancellation));
+  };
+
+  return {
+    /** Returns the ways to run the default export of the module at `url`. */
+    openModule: (url, { maxQueue, maxHeapMb, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
+      const enqueue = createFairQueue({ concurrency: 1, maxQueue });
+      const toRequest = (input) => ({ moduleUrl: String(url), maxHeapMb, timeoutMs, input });
+      return {
+        run: (input, { accountId } = {}) =>
+          preemptFor(enqueue(() => runExclusively(() => execute(toRequest(input))), { accountId })),
+        /** Runs at low priority until `signal` aborts. Any `run` kills it, and it starts again. */
+        runInBackground: (input, signal) => runInBackground(toRequest(input), signal),
+      };
+    },
+    close: killChild,
+  };
 };

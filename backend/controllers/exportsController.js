@@ -1,16 +1,14 @@
-import { promisify } from "node:util";
 import {
   checkExportSize,
   exportName,
   MAX_EXPORT_BYTES,
 } from "@tendbook/domain/features/exports/exportFile.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
-import { upload } from "../middleware/upload.js";
+import { withUpload } from "../middleware/upload.js";
 import { exportAccount } from "../services/exports/exportAccount.js";
 import { summarizeExport } from "../services/exports/pages.js";
 import { restoreAccount } from "../services/exports/restore/restoreAccount.js";
 import { replyWhenDone } from "../utils/slowReply.js";
-import { withTemporaryFolder } from "../utils/temporaryFolder.js";
 
 export const showExportSummary = async (req, res) =>
   res.json(await summarizeExport(req.parts, req.viewer.user));
@@ -18,9 +16,11 @@ export const showExportSummary = async (req, res) =>
 export const sendExport = ({ parts, viewer: { user } }, res) =>
   exportAccount(parts, user, res.attachment(exportName(dateIn(parts.clock.now(), user.timeZone))));
 
-export const receiveExport = (req, res) =>
-  withTemporaryFolder(async (folder) => {
-    checkExportSize(Number(req.get("Content-Length")));
-    await promisify(upload(MAX_EXPORT_BYTES, folder))(req, res);
-    await replyWhenDone(res, restoreAccount(req.parts, req.viewer, req.file.path));
-  });
+const restoreUpload = withUpload(MAX_EXPORT_BYTES, (req, res) =>
+  replyWhenDone(res, restoreAccount(req.parts, req.viewer, req.file.path)),
+);
+
+export const receiveExport = (req, res) => {
+  checkExportSize(Number(req.get("Content-Length")));
+  return restoreUpload(req, res);
+};

@@ -61,7 +61,7 @@ export const showUnavailable = (req, res) => {
   res.status(404).send(renderUnavailable({ language: getReaderLanguage(req) }));
 };
 
-const sendLink = (req, res, opened, error) => {
+const sendLink = async (req, res, opened, error) => {
   if (!opened) return showUnavailable(req, res);
   const { declaration } = res.locals;
   const { subject, obstacle } = opened;
@@ -71,7 +71,7 @@ const sendLink = (req, res, opened, error) => {
     return res.status(410).send(declaration.renderResult(subject, page));
   }
   if (acceptsOnlyJson(req) && declaration.toJson) return res.json(declaration.toJson(subject));
-  const body = declaration.renderPage(subject, buildPage(req, declaration, opened, error));
+  const body = await declaration.renderPage(subject, buildPage(req, declaration, opened, error));
   res.status(error?.status ?? 200);
   res.type(declaration.contentType).send(body);
 };

@@ -13,7 +13,7 @@ const uploadFields = z.object({ id: id.optional(), name: text(255).catch("file")
 
 export const receiveFile = async (req, res) => {
   const fields = parse(uploadFields, { name: req.file.originalname, ...req.body });
-  const file = await storeFile(req.parts, req.viewer.user, { ...fields, bytes: req.file.buffer });
+  const file = await storeFile(req.parts, req.viewer.user, { ...fields, path: req.file.path });
   res
     .status(201)
     .json({ mediaKey: file.id, name: file.name, mime: file.mime, sizeBytes: file.sizeBytes });

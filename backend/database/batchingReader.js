@@ -31,6 +31,7 @@ const createLoader = (reader, table, field, filter) => {
 
   return async (ids) => {
     if (ids.some(isUncached)) await load(ids.filter(isUncached));
+    else await reader.yieldIfDue();
     callCount += 1;
     return ids.flatMap((id) => rowsById.get(id));
   };

@@ -3,6 +3,8 @@ import { callbackify } from "node:util";
 import knex from "knex";
 import pg from "pg";
 
+const LARGE_CHUNK_BYTES = 8192;
+
 const { DATE, INT8, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
 
 /** A zone's early offsets have seconds, as in "+03:06:52", and `Date` cannot parse those. */
@@ -21,12 +23,27 @@ export const buildConnectionConfig = (url) => {
   return { connectionString: url, connectionTimeoutMillis: 5000, pipeline: true };
 };
 
+/** Node would hand pg up to 2 MB of a large result to parse before any other request had a turn. */
+const readOneChunkPerTurn = (socket) =>
+  socket.on("data", (chunk) => {
+    if (chunk.length < LARGE_CHUNK_BYTES) return;
+    socket.pause();
+    setImmediate(() => socket.resume());
+  });
+
 /** Returns a pool, which awaits `onConnect(connection)` before it uses a new connection. */
 export const connect = (url, logger, onConnect) =>
   knex({
     client: "pg",
     connection: buildConnectionConfig(url),
-    pool: { min: 0, max: 10, afterCreate: onConnect && callbackify(onConnect) },
+    pool: {
+      min: 0,
+      max: 10,
+      afterCreate: callbackify(async (connection) => {
+        readOneChunkPerTurn(connection.connection.stream);
+        await onConnect?.(connection);
+      }),
+    },
     acquireConnectionTimeout: 30_000,
     log: { warn: (message) => logger.warn(message), error: (message) => logger.error(message) },
   });

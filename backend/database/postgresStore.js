@@ -6,6 +6,9 @@ import { buildDelete, buildInsert, buildSelect, buildUpsert } from "./queries.js
 import { runTransaction } from "./transaction.js";
 import { createWatchdog } from "./watchdog.js";
 
+/** Serializing more would hold the event loop for over a few milliseconds. */
+const ROWS_PER_STATEMENT = 250;
+
 const BEGIN_SNAPSHOT = "begin isolation level repeatable read read only";
 
 // Every writer takes its locks in one order, so none can deadlock.
@@ -24,7 +27,10 @@ const loadColumnTypes = async (database) => {
 /** The `tx` that the store's callers get. */
 const createTx = (query, columnTypes) => {
   const createWrite = (buildQuery) => async (table, values) => {
-    if (values.length) await query(buildQuery(table, columnTypes[table], values));
+    for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
+      const batch = values.slice(start, start + ROWS_PER_STATEMENT);
+      await query(buildQuery(table, columnTypes[table], batch));
+    }
   };
   return {
     find: async (table, where, options) =>

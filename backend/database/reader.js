@@ -1,8 +1,10 @@
 import { entryOf } from "@tendbook/domain/utils/lists.js";
+import { yieldIfDue } from "../utils/timeSlices.js";
 
 /**
  * The `get` and `find` that domain code reads through, remembering each answer for the length of
- * one transaction. `prefetch` turns many later `get`s into one query.
+ * one transaction. `prefetch` turns many later `get`s into one query. A cached answer does not
+ * return to the event loop, so `find` yields to it, and a long loop with none calls `yieldIfDue`.
  */
 export const createReader = (tx) => {
   const tables = new Map();
@@ -32,7 +34,12 @@ export const createReader = (tx) => {
     },
     /** Includes the ids that turned out to have no row. */
     listLoadedIds: (table) => [...known(table).keys()],
-    find: (...request) => entryOf(queries, JSON.stringify(request), () => query(...request)),
+    find: async (...request) => {
+      const rows = await entryOf(queries, JSON.stringify(request), () => query(...request));
+      await yieldIfDue();
+      return rows;
+    },
+    yieldIfDue,
   };
 };
 

@@ -9,6 +9,7 @@ export const signedIn = async (req, res, next) => {
   req.token = /^Bearer (\S+)$/i.exec(req.get("Authorization") ?? "")?.[1];
   req.viewer = req.token && (await viewerOfToken(req.parts, req.token));
   if (!req.viewer) throw new Refusal(401, "signed_out");
-  req.parts = { ...req.parts, accountId: req.viewer.user.id };
+  const accountId = req.viewer.user.id;
+  req.parts = { ...req.parts, accountId, store: req.parts.store.forClient(accountId) };
   next();
 };

@@ -1,22 +1,27 @@
+import { promisify } from "node:util";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import multer from "multer";
+import { withTemporaryFolder } from "../utils/temporaryFolder.js";
 
 /**
- * Middleware that reads the multipart field `file` into `req.file`, up to `maxBytes`. It holds
- * the bytes in memory, unless it is given a `folder` to write them to. `fieldLimits` replace
- * multer's limits on the other fields.
+ * Returns a handler that streams the multipart field `file`, of up to `maxBytes`, to the temporary
+ * `req.file.path`, and then runs `handle(req, res)`. `fieldLimits` replace multer's limits on the
+ * other fields.
  */
-export const upload = (maxBytes, folder, fieldLimits) => {
-  const receive = multer({
-    dest: folder,
-    defParamCharset: "utf8",
-    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 100_000, ...fieldLimits },
-  }).single("file");
-  const tooLarge = `file_too_large:${Math.round(maxBytes / 1024 ** 2)}`;
+export const withUpload = (maxBytes, handle, fieldLimits) => (req, res) =>
+  withTemporaryFolder(async (folder) => {
+    const receive = multer({
+      dest: folder,
+      defParamCharset: "utf8",
+      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 100_000, ...fieldLimits },
+    }).single("file");
 
-  return (req, res, next) =>
-    receive(req, res, (error) => {
-      if (error?.code === "LIMIT_FILE_SIZE") return next(invalid(tooLarge));
-      next(error || !req.file ? invalid("file_missing") : undefined);
+    await promisify(receive)(req, res).catch((error) => {
+      // A full disk is the server's failure, and the upload is retried.
+      if (error.syscall) throw error;
+      if (error.code !== "LIMIT_FILE_SIZE") throw invalid("file_missing");
+      throw invalid(`file_too_large:${Math.round(maxBytes / 1024 ** 2)}`);
     });
-};
+    if (!req.file) throw invalid("file_missing");
+    return handle(req, res);
+  });

@@ -1,10 +1,10 @@
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
 import express from "express";
 import { readLabel } from "../controllers/labelsController.js";
-import { upload } from "../middleware/upload.js";
+import { withUpload } from "../middleware/upload.js";
 
 const router = express.Router();
 
-router.post("/labels/read", upload(MAX_FILE_BYTES), readLabel);
+router.post("/labels/read", withUpload(MAX_FILE_BYTES, readLabel));
 
 export default router;

@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
 import express from "express";
 import { sendReceiptReading } from "../controllers/papersController.js";
 import { command } from "../controllers/recordsController.js";
-import { upload } from "../middleware/upload.js";
+import { withUpload } from "../middleware/upload.js";
 import { resource } from "./resource.js";
 
 const router = express.Router();
@@ -11,6 +11,6 @@ router.use(resource("/papers", "papers", { add: "addPaper", remove: "discardPape
 router.post("/papers/:id/join", command("joinPapers"));
 router.post("/papers/split", command("splitPaper", 201));
 router.post("/papers/file", command("filePaper", 201));
-router.post("/receipts/read", upload(MAX_FILE_BYTES), sendReceiptReading);
+router.post("/receipts/read", withUpload(MAX_FILE_BYTES, sendReceiptReading));
 
 export default router;

@@ -54,7 +54,7 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
   const advances = await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
   await queueTextJobs(tx, changes, now);
-  emitAccessChanges(changes, { emit, now });
+  await emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);
   await notifyReaders(tx, { advances, changes });

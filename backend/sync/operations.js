@@ -44,6 +44,7 @@ export const applyOperation = async (
   operation,
   { madeAt = now, viewer } = {},
 ) => {
+  await db.yieldIfDue();
   const outcome = await runCommand(db, operation, {
     user,
     viewer,

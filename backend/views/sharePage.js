@@ -8,6 +8,7 @@ import { formatFor } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
 import { typed } from "@tendbook/domain/templates/page.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
+import { mapInSlices } from "../utils/timeSlices.js";
 import { renderPublicPage } from "./publicPage.js";
 
 const wording = createWording({
@@ -47,12 +48,13 @@ const itemCard = (item, language) =>
     ${factList(labelFacts(item, language))} ${factList(careFacts(item, language))}
   </article>`;
 
-export const renderSharePage = ({ asOf, items }, { language, tokenHash }) => {
+export const renderSharePage = async ({ asOf, items }, { language, tokenHash }) => {
   const t = wording(language);
+  const cards = await mapInSlices(items, (item) => itemCard(item, language));
   const content = html`<main>
       <h1>${t("title")}</h1>
       <p>${t("asOf", { date: formatFor(language).date(asOf) })}</p>
-      ${items.map((item) => itemCard(item, language))} ${renderAppLinks(tokenHash, t)}
+      ${cards} ${renderAppLinks(tokenHash, t)}
     </main>
     <footer>
       <p>${t("source")} <a href="/privacy">${t("privacy")}</a></p>

@@ -3,7 +3,7 @@ import { insert } from "../commands/rows.js";
 import { refused } from "../errors/refusal.js";
 import { groupBy } from "../utils/lists.js";
 import { ENTITIES } from "./registry.js";
-import { selectRecords } from "./selectRecords.js";
+import { filterRecords, selectFields } from "./selectRecords.js";
 
 const createIdMapper = (records, { deriveId, targetIds }) => {
   const copiedKeys = new Set(
@@ -39,27 +39,36 @@ const checkIdsUnused = async (db, table, rows) => {
  * - `targetIds`: table → the id that every reference to that table gets, unless it is copied as
  *   null. Any other reference to a row that is not copied becomes null.
  */
-export const buildCopies = (records, options) => {
+export const buildCopies = async (db, records, options) => {
   const { recipient, scope } = options;
-  const selected = selectRecords(records, recipient, options);
+  const selected = filterRecords(records, getDestination(recipient), options);
   const mapId = createIdMapper(selected, options);
-  const buildCopy = (table, row) => {
+  const buildCopy = (table, original) => {
+    const row = { id: original.id, ...selectFields(table, original, recipient, options) };
     const copy = { ...mapRowIds(table, row, mapId), scope };
     const { override } = ENTITIES[table].policies[getDestination(recipient)];
     return { ...copy, ...override?.(copy, options, { row, records }) };
   };
-  return Object.entries(selected).flatMap(([table, rows]) =>
-    rows.map((row) => ({ table, row: buildCopy(table, row) })),
-  );
+  const copies = [];
+  for (const [table, rows] of Object.entries(selected)) {
+    for (const row of rows) {
+      copies.push({ table, row: buildCopy(table, row) });
+      await db.yieldIfDue?.();
+    }
+  }
+  return copies;
 };
 
 export const insertCopies = async (ctx, copies) => {
   for (const [table, tableCopies] of groupBy(copies, (copy) => copy.table)) {
     const rows = tableCopies.map(({ row }) => row);
     await checkIdsUnused(ctx.db, table, rows);
-    for (const row of rows) insert(ctx, table, row);
+    for (const row of rows) {
+      insert(ctx, table, row);
+      await ctx.db.yieldIfDue?.();
+    }
   }
 };
 
-export const copyRecords = (ctx, records, options) =>
-  insertCopies(ctx, buildCopies(records, options));
+export const copyRecords = async (ctx, records, options) =>
+  insertCopies(ctx, await buildCopies(ctx.db, records, options));

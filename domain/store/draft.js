@@ -36,6 +36,8 @@ export const createDraft = (base) => {
     /** Maps each table to its edits: id → row, or null if removed. */
     edits,
     overlay,
+    /** Only on the server, where a long loop awaits it to let other requests run. */
+    yieldIfDue: base.yieldIfDue,
     /** Returns the row, or a promise of it if `base` has to query for it. */
     get: (table, id) => {
       if (!id) return null;

@@ -121,7 +121,7 @@ const SHARED_STYLES = html`<style>
 /** What a user typed, with its own line breaks and direction whatever the page's language. */
 export const typed = (text) => text && html`<bdi>${text}</bdi>`;
 
-/** Rows of photos, uncropped. `pictures` maps media keys to data: URLs. */
+/** Rows of photos, uncropped. `pictures` maps media keys to URLs. */
 export const photoRows = (keys, pictures) =>
   html`<div class="photos">
     ${keys.map((key) => pictures[key] && html`<img src="${pictures[key]}" alt="" />`)}

@@ -3,11 +3,9 @@ import { makePdf } from "./files.js";
 /** Keeps the HTML of the `pages` that it is asked to print, and starts no browser. */
 export const createFakePrinter = () => {
   const pages = [];
-  return {
-    pages,
-    print: async (html) => {
-      pages.push(String(html));
-      return makePdf("Printed page");
-    },
+  const print = async (html) => {
+    pages.push(String(html));
+    return makePdf("Printed page");
   };
+  return { pages, print, verify: () => print("") };
 };

@@ -1,7 +1,11 @@
 import libsamplerate from "@alexanderolsen/libsamplerate-js";
 import decode from "@audio/decode";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { MAX_DICTATION_MINUTES } from "@tendbook/domain/features/dictation/limits.js";
+import {
+  MAX_DICTATION_BYTES,
+  MAX_DICTATION_MB,
+  MAX_DICTATION_MINUTES,
+} from "@tendbook/domain/features/dictation/limits.js";
 import { ADTS, BufferSource, Input, MP4, OGG, WAVE, WEBM } from "mediabunny";
 import { blocksOf, joinBlocks, SAMPLE_RATE } from "./samples.js";
 
@@ -61,6 +65,7 @@ const resample = async ({ samples, rate }) => {
 
 /** A recording's sound, as mono samples at `SAMPLE_RATE`. */
 export const readRecording = async (bytes) => {
+  if (bytes.length > MAX_DICTATION_BYTES) throw invalid(`recording_too_large:${MAX_DICTATION_MB}`);
   // A small file can hold hours of sound, so its length is checked before it is decoded.
   const stated = await inspect(bytes).catch(refuseAsUnreadable);
   refuseIfTooLong(stated.seconds);

@@ -1,13 +1,9 @@
 import { writeFile } from "node:fs/promises";
 import path from "node:path";
-import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
-import {
-  MAX_DICTATION_BYTES,
-  MAX_DICTATION_MB,
-} from "@tendbook/domain/features/dictation/limits.js";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { withFairQueue } from "../fairQueue.js";
-import { createWorkerPool } from "../workerPool.js";
+import { createWorkerProcess } from "../workerProcess.js";
 import { createCommandRecognizer } from "./commandRecognizer.js";
 import { findPocketSphinx } from "./pocketSphinx.js";
 
@@ -32,15 +28,16 @@ export const createTranscriber = ({
   speechCommand,
   recognizer = speechCommand ? createCommandRecognizer(speechCommand) : findPocketSphinx(),
   timeoutMs = TIMEOUT_MS,
+  workerProcess = createWorkerProcess(),
 } = {}) => {
-  const decoder = createWorkerPool(new URL("./worker.js", import.meta.url), { maxQueue: 1 });
+  const decoder = workerProcess.openModule(new URL("./worker.js", import.meta.url));
   const shutdown = new AbortController();
 
-  const runTranscription = async ({ bytes, queuedAt }) => {
+  const runTranscription = async ({ source, queuedAt }) => {
     // The app sends a recording again after `busy`, but not after a proxy's timeout.
     const hasWaitedTooLong = performance.now() - queuedAt > MAX_WAIT_MS;
     if (hasWaitedTooLong || shutdown.signal.aborted) throw new Refusal(503, "busy");
-    const wavs = await decoder.run({ bytes, needsPhrases: recognizer.needsPhrases });
+    const wavs = await decoder.run({ source, needsPhrases: recognizer.needsPhrases });
     if (wavs.length === 0) return "";
 
     const deadline = new AbortController();
@@ -53,17 +50,15 @@ export const createTranscriber = ({
   };
   const enqueue = withFairQueue(runTranscription, { concurrency: 1, maxQueue: MAX_QUEUE });
 
-  const transcribe = async (bytes, { accountId } = {}) => {
+  /** `source` is the recording's path or its bytes. */
+  const transcribe = async (source, { accountId } = {}) => {
     if (!recognizer) throw new Refusal(501, "transcription_unavailable");
-    if (bytes.length > MAX_DICTATION_BYTES) {
-      throw invalid(`recording_too_large:${MAX_DICTATION_MB}`);
-    }
-    return enqueue({ bytes, queuedAt: performance.now() }, { accountId });
+    return enqueue({ source, queuedAt: performance.now() }, { accountId });
   };
 
   const close = () => {
     shutdown.abort(new Refusal(503, "busy"));
-    return decoder.close();
+    return workerProcess.close();
   };
 
   return { isAvailable: Boolean(recognizer), transcribe, close };

@@ -24,16 +24,23 @@ export const checkUnpackedSize = (archive, names) => {
   }
 };
 
-/** Runs `work({ names, getSize(name), read(name) })` on the ZIP file at `path`. */
+/** Runs `work({ names, getSize(name), read(name), stream(name) })` on the ZIP file at `path`. */
 export const withArchive = async (path, work) => {
   const zip = await yauzl.openPromise(path, { autoClose: false }).catch(refuseAsDamaged);
   try {
     const entries = await listEntries(zip).catch(refuseAsDamaged);
-    const unpack = async (name) => buffer(await zip.openReadStreamPromise(entries.get(name)));
+    async function* stream(name) {
+      try {
+        yield* await zip.openReadStreamPromise(entries.get(name));
+      } catch (error) {
+        refuseAsDamaged(error);
+      }
+    }
     return await work({
       names: [...entries.keys()],
       getSize: (name) => entries.get(name)?.uncompressedSize ?? 0,
-      read: (name) => unpack(name).catch(refuseAsDamaged),
+      read: (name) => buffer(stream(name)),
+      stream,
     });
   } finally {
     zip.close();

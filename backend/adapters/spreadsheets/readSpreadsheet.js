@@ -14,6 +14,7 @@ import { isVCardText, readVCards } from "./vcards.js";
 
 const ZIP = "504b0304";
 const OLD_OFFICE = "d0cf11e0";
+const ENTRIES_PER_PIECE = 200;
 
 const checkSheetSize = ({ size }) => {
   if (size > MAX_SHEET_BYTES) throw invalid(`file_too_large:${MAX_SHEET_MB}`);
@@ -47,16 +48,22 @@ const readSource = async (file, options) => {
   return (signature === ZIP ? readZip : readText)(file, options);
 };
 
-/** Resolves to JSON text, which leaves a worker in a fraction of the time that its objects take. */
+/** JSON leaves a worker far faster than objects do, and the server can parse it piece by piece. */
+const toJsonPieces = (entries) =>
+  Array.from({ length: Math.ceil(entries.length / ENTRIES_PER_PIECE) }, (_, index) =>
+    JSON.stringify(entries.slice(index * ENTRIES_PER_PIECE, (index + 1) * ENTRIES_PER_PIECE)),
+  );
+
 export default async ({ file, options }) => {
   const { isTabulated, ...source } = await readSource(file, options);
   const header = isTabulated && source.rows.length > 0 && { titled: true, headerRow: 0 };
   const { entries, topRows, problems, ...read } = readSheet(source, { ...options, ...header });
-  return JSON.stringify({
+  const summaryJson = JSON.stringify({
     ...read,
     // The titles of a tabulated file are the importer's own, so none was misunderstood.
     problems: problems.filter(({ code }) => !isTabulated || code !== "import_unmatched_columns"),
     topRows: isTabulated ? [] : topRows,
-    entries: withIds(entries, KINDS[options.kind], options.placeId),
   });
+  const entryPieces = toJsonPieces(withIds(entries, KINDS[options.kind], options.placeId));
+  return { summaryJson, entryPieces };
 };

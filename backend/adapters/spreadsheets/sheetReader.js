@@ -1,7 +1,17 @@
-import { createWorkerPool } from "../workerPool.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 
-/** `read({ file, options })` takes the `{ path, size }` of a file, and gives its entries and problems. */
-export const createSheetReader = () => {
-  const pool = createWorkerPool(new URL("./readSpreadsheet.js", import.meta.url), { maxQueue: 16 });
-  return { read: pool.run, close: pool.close };
+const WORKER_URL = new URL("./readSpreadsheet.js", import.meta.url);
+/** Enough for a workbook at its limit. */
+const MAX_HEAP_MB = 1024;
+
+export const createSheetReader = ({ workerProcess }) => {
+  const worker = workerProcess.openModule(WORKER_URL, { maxQueue: 16, maxHeapMb: MAX_HEAP_MB });
+  return {
+    /** Takes `{ file: { path, size }, options }`, and resolves to the file's entries and problems. */
+    read: async (input, options) => {
+      const { summaryJson, entryPieces } = await worker.run(input, options);
+      const entries = await mapInSlices(entryPieces, (json) => JSON.parse(json));
+      return { ...JSON.parse(summaryJson), entries: entries.flat() };
+    },
+  };
 };

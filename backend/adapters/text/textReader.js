@@ -1,33 +1,35 @@
-import os from "node:os";
 import { MAX_TEXT_PAGES } from "@tendbook/domain/features/media/textLayout.js";
-import { createWorkerProcess, WorkerExitError } from "../workerProcess.js";
+import { WorkerExitError } from "../childProcess.js";
+import { createWorkerProcess } from "../workerProcess.js";
 
 const WORKER_URL = new URL("worker.js", import.meta.url);
 const TIMEOUT_MS = 60_000;
 const BATCH_LIMITS = { maxPages: 100, maxScannedPages: 1 };
 
-/**
- * Reads labels, receipts and documents. Background work has a low-priority process of its own, so
- * a user never waits behind it. Each process starts on first use.
- */
-export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) => {
-  const interactive = createWorkerProcess(WORKER_URL, { maxQueue, timeoutMs });
-  const background = createWorkerProcess(WORKER_URL, {
-    maxQueue,
-    timeoutMs,
-    priority: os.constants.priority.PRIORITY_BELOW_NORMAL,
-  });
+const addPageLimit = (text) => {
+  const isTruncated = text.pages.length < text.pageCount;
+  return { ...text, problem: text.problem ?? (isTruncated ? "page_limit" : null) };
+};
 
-  const readPages = async (worker, bytes, mime, { maxPages, accountId }) => {
-    const text = await worker.run({ operation: "readPages", bytes, mime, maxPages }, { accountId });
-    const isTruncated = text.pages.length < text.pageCount;
-    return { ...text, problem: text.problem ?? (isTruncated ? "page_limit" : null) };
+/** Reads labels, receipts and documents. A `source` is a file's path or its bytes. */
+export const createTextReader = ({
+  workerProcess = createWorkerProcess(),
+  maxQueue = 8,
+  timeoutMs = TIMEOUT_MS,
+} = {}) => {
+  const worker = workerProcess.openModule(WORKER_URL, { maxQueue, timeoutMs });
+  let cancellation = new AbortController();
+
+  const runInBackground = (input) => worker.runInBackground(input, cancellation.signal);
+  const abortPageBatch = () => {
+    cancellation.abort();
+    cancellation = new AbortController();
   };
 
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
-    readLabel: (bytes, today, { accountId } = {}) =>
-      interactive.run({ operation: "readLabel", bytes, today }, { accountId }),
+    readLabel: (source, today, { accountId } = {}) =>
+      worker.run({ operation: "readLabel", source, today }, { accountId }),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is
@@ -35,10 +37,15 @@ export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) 
      * `problem` is null, "encrypted", "damaged" or "page_limit". With `isBackground`, a crash or
      * a timeout rejects, so that the caller can retry.
      */
-    readPages: async (bytes, mime, { maxPages = MAX_TEXT_PAGES, isBackground, accountId } = {}) => {
-      if (isBackground) return readPages(background, bytes, mime, { maxPages, accountId });
+    readPages: async (
+      source,
+      mime,
+      { maxPages = MAX_TEXT_PAGES, isBackground, accountId } = {},
+    ) => {
+      const input = { operation: "readPages", source, mime, maxPages };
+      if (isBackground) return addPageLimit(await runInBackground(input));
       try {
-        return await readPages(interactive, bytes, mime, { maxPages, accountId });
+        return addPageLimit(await worker.run(input, { accountId }));
       } catch (error) {
         if (!(error instanceof WorkerExitError)) throw error;
         return { pages: [], pageCount: null, problem: "damaged" };
@@ -49,14 +56,14 @@ export const createTextReader = ({ maxQueue = 8, timeoutMs = TIMEOUT_MS } = {}) 
      * Like `readPages`, in the background, for a few seconds' worth of pages from `startIndex`.
      * Rejects with a `WorkerExitError` after a crash or a timeout.
      */
-    readPageBatch: (bytes, mime, startIndex) =>
-      background.run({ operation: "readPages", bytes, mime, startIndex, ...BATCH_LIMITS }),
+    readPageBatch: (source, mime, startIndex) =>
+      runInBackground({ operation: "readPages", source, mime, startIndex, ...BATCH_LIMITS }),
 
-    abortPageBatch: background.close,
+    abortPageBatch,
 
     close: () => {
-      interactive.close();
-      background.close();
+      abortPageBatch();
+      return workerProcess.close();
     },
   };
 };

@@ -1,3 +1,4 @@
+import { mapInSlices } from "../../utils/timeSlices.js";
 import { loadJournalKey } from "./journalKey.js";
 
 const ACCESS_CHANGES = "accessChanges";
@@ -31,7 +32,7 @@ export const journalAccessChanges = async (dependencies, { key, accessChanges })
       await journal.write(DELETED_ACCOUNTS, id, { deletedAt: changedAt });
     if (table === "businesses") await journal.write(DELETED_FIRMS, id, { lastInvoice });
   }
-  const entries = accessChanges.map((change) => toEntry(journalKey, change));
+  const entries = await mapInSlices(accessChanges, (change) => toEntry(journalKey, change));
   await journal.write(ACCESS_CHANGES, key, entries);
 };
 

@@ -5,22 +5,26 @@ import { parseInvoiceSequence } from "@tendbook/domain/features/business/invoice
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { createReader } from "../../database/reader.js";
 import { formatCsvHeader, formatCsvRows } from "../../utils/csv.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 
 /** An invoice holds its whole report, so only this many are in memory at once. */
 const PAGE_ROWS = 1000;
 
-const toCells = (invoice) => Object.values(INVOICE_COLUMNS).map((getCell) => getCell(invoice));
+const toLine = (invoice) => ({
+  sequence: parseInvoiceSequence(invoice.number),
+  text: formatCsvRows([Object.values(INVOICE_COLUMNS).map((getCell) => getCell(invoice))]),
+});
 
-const readRows = async (tx, where) => {
-  const rows = [];
+const readLines = async (tx, where) => {
+  const lines = [];
   for (let cursor = {}; ;) {
     const page = await tx.find(
       "invoices",
       { ...where, ...cursor },
       { order: "id", limit: PAGE_ROWS },
     );
-    rows.push(...page.map(toCells));
-    if (page.length < PAGE_ROWS) return sortedBy(rows, ([number]) => parseInvoiceSequence(number));
+    lines.push(...(await mapInSlices(page, toLine)));
+    if (page.length < PAGE_ROWS) return sortedBy(lines, ({ sequence }) => sequence);
     cursor = { id: { gt: page.at(-1).id } };
   }
 };
@@ -32,6 +36,6 @@ export const buildInvoiceCsv = ({ store }, user, businessId, { from, to }) =>
     const viewer = await loadViewer(db, user);
     await loadPermitted({ db, viewer }, "businesses", businessId, "export");
     const issueDate = { not: null, ...(from && { gte: from }), ...(to && { lte: to }) };
-    const rows = await readRows(tx, { businessId, issueDate });
-    return formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + (rows.length ? formatCsvRows(rows) : "");
+    const lines = await readLines(tx, { businessId, issueDate });
+    return formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + lines.map(({ text }) => text).join("");
   });

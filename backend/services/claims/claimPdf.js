@@ -7,7 +7,7 @@ import { renderClaimPage } from "@tendbook/domain/features/claims/templates/clai
 import { findAll } from "@tendbook/domain/store/queries.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { listAppendedPdfs, loadPrintedReceipts } from "../media/printedReceipts.js";
-import { inlinePictures } from "../media/printing.js";
+import { loadPictureUrls } from "../media/printing.js";
 import { readAs } from "../records/lists.js";
 
 /** Only a member who reads the whole scope sees a claim. At a customer's site, the firm claims. */
@@ -31,7 +31,7 @@ const loadClaimContents = async (ctx, claimId) => {
 export const composeClaim = async (dependencies, user, claimId, language) => {
   const contents = await readAs(dependencies, user, (ctx) => loadClaimContents(ctx, claimId));
   const { claim, item, itemPhotoKeys, attachments } = contents;
-  const pictures = await inlinePictures(dependencies, [...claim.photoKeys, ...itemPhotoKeys]);
+  const pictures = await loadPictureUrls(dependencies, [...claim.photoKeys, ...itemPhotoKeys]);
   const receipts = await loadPrintedReceipts(dependencies, attachments);
   const today = dateIn(dependencies.clock.now(), user.timeZone);
   return {

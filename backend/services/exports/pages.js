@@ -5,7 +5,8 @@ import { createReader } from "../../database/reader.js";
 import { findVisible } from "../records/lists.js";
 import { listPdfs } from "./pdfs.js";
 
-const PAGE_ROWS = 1000;
+/** Other requests wait while a page is formatted. */
+const PAGE_ROWS = 250;
 
 /** A PDF is printed only as the export is sent, and the progress bar needs its size before that. */
 const ESTIMATED_PDF_BYTES = 100_000;

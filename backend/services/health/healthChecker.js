@@ -14,7 +14,7 @@ const probeMedia = async ({ media }) => {
 const PROBES = {
   media: { maxAgeMs: 5000, run: probeMedia },
   mail: { maxAgeMs: MINUTE, run: ({ mailer }) => mailer.verify() },
-  chromium: { maxAgeMs: 5 * MINUTE, run: ({ printer }) => printer.print("<!doctype html>") },
+  chromium: { maxAgeMs: 5 * MINUTE, run: ({ printer }) => printer.verify() },
 };
 
 /** Resolves to `ok`, `failing` or `sandbox_unavailable`. The cause goes only to the log. */

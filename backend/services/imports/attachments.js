@@ -22,7 +22,7 @@ export const storeAttachments = async (dependencies, user, path, steps) => {
     await storeFile(dependencies, user, {
       id,
       name: input.name,
-      bytes: await archive.read(archivePath),
+      bytes: archive.stream(archivePath),
     });
     return { name, input: { ...input, mediaKey: id } };
   };

@@ -30,8 +30,7 @@ const study = async (parts, user, file, choices) => {
   const place = await inPlace((ctx) => describePlace(ctx, kind, placeId));
   const today = dateIn(now, user.timeZone);
   const options = { ...choices, ...place, placeId, today, language: user.language };
-  const json = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
-  const read = JSON.parse(json);
+  const read = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
   return { ...read, steps: await inPlace((ctx) => planImport(ctx, kind, options, read.entries)) };
 };
 

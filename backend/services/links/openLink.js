@@ -38,4 +38,6 @@ export const openLink = async (ctx, declaration, { token, language }) => {
 
 /** `openLink` on a read-only snapshot. Mail scanners open links, so a GET must change nothing. */
 export const readLink = ({ store, clock }, declaration, request) =>
-  readSnapshot(store, (db) => openLink({ db, now: clock.now() }, declaration, request));
+  readSnapshot(store.forClient(request.token), (db) =>
+    openLink({ db, now: clock.now() }, declaration, request),
+  );

@@ -1,4 +1,3 @@
-import { readFile } from "node:fs/promises";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
@@ -68,9 +67,7 @@ export const submitLink = async (parts, declaration, { request, opened, body, fi
   const storedFiles = [];
   const storedKeys = [];
   try {
-    // One at a time, so that a form with many large files holds only one in memory.
-    for (const { field, name, path } of files) {
-      const upload = { name, bytes: await readFile(path) };
+    for (const { field, ...upload } of files) {
       const original = await storeFile(dependencies, opened.maker, upload);
       storedKeys.push(original.id);
       const file = await convertUpload(dependencies, declaration.uploads[field], original);

@@ -2,17 +2,21 @@ import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
 import { holdsFiles, listAddedFiles, listFiles } from "@tendbook/domain/schema/files.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 
 const linksOf = ({ table, id: rowId }, keys) =>
   unique(keys).map((mediaKey) => ({ id: `${mediaKey}/${table}/${rowId}`, mediaKey, table, rowId }));
+
+const listAddedLinks = async (changes) =>
+  (await mapInSlices(changes, (change) => linksOf(change, listAddedFiles(change)))).flat();
 
 const undone = (change) => ({ ...change, before: change.after, after: change.before });
 
 /** Records which rows hold which files, so that a file's rights and life follow its rows'. */
 export const relinkFiles = async (tx, changes, emit) => {
   const fileChanges = changes.filter(({ table }) => holdsFiles(table));
-  const added = fileChanges.flatMap((change) => linksOf(change, listAddedFiles(change)));
-  const dropped = fileChanges.flatMap((change) => linksOf(change, listAddedFiles(undone(change))));
+  const added = await listAddedLinks(fileChanges);
+  const dropped = await listAddedLinks(fileChanges.map(undone));
   const keysOf = (links) => unique(links.map(({ mediaKey }) => mediaKey));
 
   if (added.length) {

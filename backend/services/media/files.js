@@ -1,10 +1,20 @@
 import { randomUUID } from "node:crypto";
+import { createReadStream } from "node:fs";
+import { stat, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { buffer } from "node:stream/consumers";
 import { userAudience } from "@tendbook/domain/access/audiences.js";
 import { refused } from "@tendbook/domain/errors/refusal.js";
-import { checkFile, nameForType, PDF } from "@tendbook/domain/features/media/files.js";
+import {
+  checkFile,
+  FILE_HEAD_BYTES,
+  nameForType,
+  PDF,
+} from "@tendbook/domain/features/media/files.js";
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { isBlankPicture } from "../../adapters/blankPicture.js";
+import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { removeFileText } from "./fileTexts.js";
 
 const STORAGE_GB = 10;
@@ -49,10 +59,31 @@ const register = async ({ store, media }, file) => {
   }
 };
 
-const storeNew = async (parts, user, { id, name, bytes }) => {
-  const mime = checkFile({ head: bytes, sizeBytes: bytes.length });
-  const { pictures, accountId } = parts;
-  const kept = mime === PDF ? { bytes, mime } : await pictures.prepare(bytes, mime, { accountId });
+/** Returns the file at `path` as `{ path, mime }`, or refuses it. */
+export const identifyFile = async (path) => {
+  const head = await buffer(createReadStream(path, { end: FILE_HEAD_BYTES - 1 }));
+  return { path, mime: checkFile({ head, sizeBytes: (await stat(path)).size }) };
+};
+
+/** Opens the file only once it is read, so that a write that fails earlier leaks no descriptor. */
+async function* readChunks(path) {
+  yield* createReadStream(path);
+}
+
+const writeBytes = async (media, file, { path, thumbnail }) => {
+  try {
+    await media.put(file.storedAs, readChunks(path));
+    if (thumbnail) await media.put(thumbnailName(file), thumbnail);
+  } catch (error) {
+    await eraseBytes(media, file);
+    throw error;
+  }
+};
+
+const storeFromPath = async (parts, user, { id, name, path }) => {
+  const { pictures, accountId = user.id } = parts;
+  const original = await identifyFile(path);
+  const kept = original.mime === PDF ? original : await pictures.prepare(original, { accountId });
   const file = {
     id,
     createdAt: parts.clock.now(),
@@ -62,21 +93,40 @@ const storeNew = async (parts, user, { id, name, bytes }) => {
     storedAs: randomUUID(),
     name: nameForType(name, kept.mime),
     mime: kept.mime,
-    sizeBytes: kept.bytes.length,
+    sizeBytes: (await stat(kept.path)).size,
     isBlank: kept.thumbnail ? await isBlankPicture(kept.thumbnail) : null,
     attached: false,
   };
-  await parts.media.put(file.storedAs, kept.bytes);
-  if (kept.thumbnail) await parts.media.put(thumbnailName(file), kept.thumbnail);
+  await writeBytes(parts.media, file, kept);
   return register(parts, file);
 };
 
-/** Checks and keeps a file for a user, and returns its row. One `id` is stored only once. */
-export const storeFile = async (parts, user, { id = newId(), name, bytes }) => {
+const storeFromBytes = (parts, user, { bytes, ...upload }) =>
+  withTemporaryFolder(async (folder) => {
+    const path = join(folder, "upload");
+    await writeFile(path, bytes);
+    return storeFromPath(parts, user, { ...upload, path });
+  });
+
+/**
+ * Checks and keeps a file for a user, and returns its row. One `id` is stored only once. `upload`
+ * has a `name`, and either a `path` in a temporary folder or `bytes`, which may be a stream.
+ */
+export const storeFile = async (parts, user, { id = newId(), ...upload }) => {
+  const storeNew = upload.path ? storeFromPath : storeFromBytes;
   const existing = await parts.store.read((tx) => findFile(tx, id));
-  const file = existing ?? (await storeNew(parts, user, { id, name, bytes }));
+  const file = existing ?? (await storeNew(parts, user, { ...upload, id }));
   if (file.uploaderId !== user.id) throw refused("id_taken");
   return file;
+};
+
+/** Returns the bytes of a smaller copy of each of `files`. `output` is as in `pictures.shrink`. */
+export const shrinkPhotos = async ({ media, pictures, accountId }, files, output) => {
+  const photos = [];
+  for (const { storedAs } of files) {
+    photos.push(await pictures.shrink(media.getPath(storedAs), output, { accountId }));
+  }
+  return photos;
 };
 
 /** Erases each of the files that `where` finds, unless a record holds it. */

@@ -1,12 +1,59 @@
+import { writeFile } from "node:fs/promises";
+import path from "node:path";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import pLimit from "p-limit";
-import { toPrintPicture } from "../../adapters/printPicture.js";
+import { THUMBNAIL_PIXELS } from "../../adapters/pictures.js";
+import { thumbnailName } from "./files.js";
 
-const PICTURES_AT_ONCE = 4;
+// A page names its pictures by URLs that only the printer resolves, so that its HTML stays small.
+// No user's text can match the pattern, because its quotation marks are escaped.
+const PICTURE_ORIGIN = "https://pictures.invalid";
+const PICTURE_URLS = /(?<=src=")https:\/\/pictures\.invalid\/\w+\/[\w-]+(?=")/g;
 
-/** An object from each media key to a data: URL. The caller has checked the right to see them. */
-export const inlinePictures = async ({ store, media }, keys) => {
+const PICTURES_AT_ONCE = 2;
+
+export const PRINTED_PHOTO = { maxSide: 900, format: "jpeg", quality: 82 };
+
+/** Chromium holds several copies of every picture. The least is 230 dpi at a photo's printed size. */
+const PHOTO_SIZES = [
+  { maxCount: 260, maxSide: PRINTED_PHOTO.maxSide },
+  { maxCount: 560, maxSide: 640 },
+  { maxCount: Infinity, maxSide: THUMBNAIL_PIXELS },
+];
+
+/** Enough to read the small print of a receipt that fills an A4 page. */
+const RECEIPT_PIXELS = 2000;
+
+/** `kind` is "photo" or "receipt". */
+export const getPictureUrl = ({ storedAs }, kind) => `${PICTURE_ORIGIN}/${kind}/${storedAs}`;
+
+/** Maps each media key to a URL for `printPdf`. The caller has checked the right to see them. */
+export const loadPictureUrls = async ({ store }, keys) => {
   const files = await store.read((tx) => tx.find("media", { id: keys.filter(Boolean) }));
-  const inTurn = pLimit(PICTURES_AT_ONCE);
-  const inline = async ({ id, storedAs }) => [id, await toPrintPicture(await media.read(storedAs))];
-  return Object.fromEntries(await Promise.all(files.map((file) => inTurn(inline, file))));
+  return Object.fromEntries(files.map((file) => [file.id, getPictureUrl(file, "photo")]));
+};
+
+/**
+ * Writes each picture that `html` names to `folder` as a JPEG, which goes into a PDF as it is.
+ * Returns them as `{ url, path, sizeBytes }`, and calls `onReceipt(sizeBytes)` for each receipt.
+ */
+export const writePictures = ({ media, pictures, accountId }, html, { folder, onReceipt }) => {
+  const urls = unique(html.match(PICTURE_URLS) ?? []);
+  const photoSize = PHOTO_SIZES.find(({ maxCount }) => urls.length <= maxCount);
+
+  const writePicture = async (url, index) => {
+    const [kind, storedAs] = url.split("/").slice(-2);
+    const maxSide = kind === "receipt" ? RECEIPT_PIXELS : photoSize.maxSide;
+    const name = maxSide > THUMBNAIL_PIXELS ? storedAs : thumbnailName({ storedAs });
+    const output = { ...PRINTED_PHOTO, maxSide };
+    const bytes = await pictures.shrink(media.getPath(name), output, { accountId });
+    if (kind === "receipt") onReceipt(bytes.length);
+    const file = { url, path: path.join(folder, `${index}.jpg`), sizeBytes: bytes.length };
+    await writeFile(file.path, bytes);
+    return file;
+  };
+
+  const limit = pLimit(PICTURES_AT_ONCE);
+  const writes = urls.map((url, index) => limit(writePicture, url, index));
+  return Promise.all(writes).finally(limit.clearQueue);
 };

@@ -1,7 +1,7 @@
 import { userAudience } from "@tendbook/domain/access/audiences.js";
 import { joinLines, MAX_TEXT_PAGES } from "@tendbook/domain/features/media/textLayout.js";
 import { DAY, MINUTE, shiftInstant } from "@tendbook/domain/utils/dates.js";
-import { WorkerExitError } from "../../adapters/workerProcess.js";
+import { WorkerExitError } from "../../adapters/childProcess.js";
 
 /** Longer than a batch's timeout, so that no other server process takes a running job. */
 const LEASE_MS = 2 * MINUTE;
@@ -78,9 +78,9 @@ const getFailureProgress = ({ job, text }, error) => {
 
 const runBatch = async (parts, { job, file, text }, signal) => {
   try {
-    const bytes = await parts.media.read(file.storedAs);
+    const path = parts.media.getPath(file.storedAs);
     signal.throwIfAborted();
-    const batch = await parts.textReader.readPageBatch(bytes, file.mime, text.pages.length);
+    const batch = await parts.textReader.readPageBatch(path, file.mime, text.pages.length);
     return { text: appendBatch(text, batch) };
   } catch (error) {
     if (signal.aborted) return { text, failureCount: job.failureCount };

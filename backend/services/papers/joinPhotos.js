@@ -1,27 +1,15 @@
 import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
 import { imagesToPdf } from "../../adapters/convertScan.js";
-import { openImage } from "../../adapters/images.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
-import { storeFile } from "../media/files.js";
+import { shrinkPhotos, storeFile } from "../media/files.js";
 
 /** An A4 page at about 230 dpi, so that the most photos of a document fit in one file. */
-const MAX_PAGE_PIXELS = 5_000_000;
-
-const toPageImage = async (bytes) => {
-  const image = openImage(bytes);
-  const { width, height } = await image.metadata();
-  const scale = Math.min(1, Math.sqrt(MAX_PAGE_PIXELS / (width * height)));
-  const page = image.resize(Math.ceil(width * scale)).flatten({ background: "white" });
-  return { bytes: await page.jpeg({ quality: 80 }).toBuffer() };
-};
+const PAGE_IMAGE = { maxPixels: 5_000_000, format: "jpeg", quality: 80 };
 
 /** Stores one PDF with a page for each of the stored `photos`, and returns its row. */
 export const storePhotosAsPdf = async (dependencies, photos, name) => {
-  const pages = [];
-  for (const { storedAs } of photos) {
-    pages.push(await toPageImage(await dependencies.media.read(storedAs)));
-  }
-  const upload = { ...(await imagesToPdf(pages)), name: nameForType(name, PDF) };
+  const pages = await shrinkPhotos(dependencies, photos, PAGE_IMAGE);
+  const upload = { bytes: await imagesToPdf(pages), name: nameForType(name, PDF) };
   return storeFile(dependencies, { id: photos[0].uploaderId }, upload);
 };
 

@@ -1,7 +1,7 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
-import { WorkerExitError } from "../../adapters/workerProcess.js";
+import { WorkerExitError } from "../../adapters/childProcess.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 
 /** An invoice's total is within these, and a manual shows on them what it is for. */
@@ -10,10 +10,10 @@ export const MAX_READ_PAGES = 6;
 // Loaded on first use, to keep the word lists out of the server's start-up.
 const loadRules = () => import("@tendbook/domain/features/papers/reading/readPaper.js");
 
-/** Resolves to the reply of `POST /receipts/read`, for a PDF or an upright image. */
-export const readReceiptFile = async (dependencies, user, { bytes, mime }, options) => {
+/** Resolves to the reply of `POST /receipts/read`, for a PDF or an image. */
+export const readReceiptFile = async (dependencies, user, { path, mime }, options) => {
   const { textReader, clock, accountId } = dependencies;
-  const { pages, problem } = await textReader.readPages(bytes, mime, {
+  const { pages, problem } = await textReader.readPages(path, mime, {
     maxPages: MAX_READ_PAGES,
     accountId,
   });
@@ -28,9 +28,8 @@ const extractPages = async ({ store, media, textReader }, { files }) => {
   for (const { key } of files.slice(0, MAX_READ_PAGES)) {
     const [file] = await store.read((tx) => tx.find("media", { id: key }));
     if (!file || file.isBlank) continue;
-    const bytes = await media.read(file.storedAs);
     const options = { maxPages: MAX_READ_PAGES, isBackground: true };
-    texts.push(await textReader.readPages(bytes, file.mime, options));
+    texts.push(await textReader.readPages(media.getPath(file.storedAs), file.mime, options));
   }
   const pages = texts.flatMap((text) => text.pages);
   if (pages.some(({ lines }) => lines.length)) return { pages, problem: null };

@@ -3,11 +3,11 @@ import {
   listQuotePictures,
   renderQuoteDocument,
 } from "@tendbook/domain/features/quotes/templates/quote.js";
-import { inlinePictures } from "../media/printing.js";
+import { loadPictureUrls } from "../media/printing.js";
 
 /** A quote made ready for the printer, as `{ html, name }`. */
 export const typesetQuote = async (dependencies, quote, language) => {
-  const pictures = await inlinePictures(dependencies, listQuotePictures(quote));
+  const pictures = await loadPictureUrls(dependencies, listQuotePictures(quote));
   return {
     html: renderQuoteDocument(quote, { language, pictures }),
     name: getQuoteFileName(quote),

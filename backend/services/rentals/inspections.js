@@ -4,14 +4,14 @@ import { listFiles } from "@tendbook/domain/schema/files.js";
 import { readSnapshot } from "../../database/reader.js";
 import { renderInspectionCopyMail } from "../../views/inspectionMail.js";
 import { printPdf } from "../media/printPdf.js";
-import { inlinePictures } from "../media/printing.js";
+import { loadPictureUrls } from "../media/printing.js";
 
 /** Many mail servers refuse more than 20 MB, and encoding adds a third. */
 const MAX_ATTACHED_BYTES = 14 * 1024 * 1024;
 
 /** An inspection as `{ html, name }`, ready to print. */
 export const inspectionToPrint = async (dependencies, inspection, language) => {
-  const pictures = await inlinePictures(dependencies, listFiles("inspections", inspection));
+  const pictures = await loadPictureUrls(dependencies, listFiles("inspections", inspection));
   return {
     html: inspectionPage({ inspection, pictures, language }),
     name: inspectionFileName(inspection),

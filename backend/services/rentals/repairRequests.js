@@ -1,7 +1,8 @@
 import { readSnapshot } from "../../database/reader.js";
 import { renderRepairRequestMail } from "../../views/repairRequestMail.js";
 import { loadSentDate } from "../mail/sentDate.js";
-import { inlinePictures } from "../media/printing.js";
+import { shrinkPhotos } from "../media/files.js";
+import { PRINTED_PHOTO } from "../media/printing.js";
 
 const loadRequest = async (db, { problemId, senderId, params: { sendingId } }) => {
   const problem = await db.get("problems", problemId);
@@ -11,11 +12,11 @@ const loadRequest = async (db, { problemId, senderId, params: { sendingId } }) =
   return { problem, sender, home: await db.get("properties", problem.propertyId) };
 };
 
-const loadPhotoAttachments = async (dependencies, { photoKeys }) =>
-  Object.values(await inlinePictures(dependencies, photoKeys)).map((dataUrl, index) => ({
-    filename: `photo-${index + 1}.jpg`,
-    content: Buffer.from(dataUrl.split(",")[1], "base64"),
-  }));
+const loadPhotoAttachments = async (dependencies, { photoKeys }) => {
+  const files = await dependencies.store.read((tx) => tx.find("media", { id: photoKeys }));
+  const photos = await shrinkPhotos(dependencies, files, PRINTED_PHOTO);
+  return photos.map((content, index) => ({ filename: `photo-${index + 1}.jpg`, content }));
+};
 
 const compose = async (dependencies, mail) => {
   const request = await readSnapshot(dependencies.store, (db) => loadRequest(db, mail));

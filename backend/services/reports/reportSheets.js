@@ -6,7 +6,7 @@ import {
   reportPictureKeys,
 } from "@tendbook/domain/features/reports/templates/index.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
-import { inlinePictures } from "../media/printing.js";
+import { loadPictureUrls } from "../media/printing.js";
 import { readAs } from "../records/lists.js";
 
 export const readJobSheet = (parts, user, jobId) =>
@@ -22,7 +22,7 @@ export const readInvoiceSheet = (parts, user, invoiceId) =>
 
 /** A sheet made ready for the printer, as `{ html, name }`. */
 export const typeset = async (parts, sheet, { language }) => {
-  const pictures = await inlinePictures(parts, reportPictureKeys(sheet));
+  const pictures = await loadPictureUrls(parts, reportPictureKeys(sheet));
   return {
     html: reportPage(sheet, { language, pictures }),
     name: reportFileName(sheet, language),

@@ -1,7 +1,7 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { buildPageIndex } from "@tendbook/domain/features/search/pageIndex.js";
 import { LRUCache } from "lru-cache";
 import { readSnapshot } from "../../database/reader.js";
+import { yieldIfDue } from "../../utils/timeSlices.js";
 import { loadFileTexts } from "../media/fileTexts.js";
 
 const FILES_PER_QUERY = 20;
@@ -30,7 +30,7 @@ export async function* streamPageIndexes(parts, mediaKeys) {
   }
   for await (const { mediaKey, textStatus, pages } of streamFileTexts(parts, uncachedKeys)) {
     if (textStatus === "pending") continue;
-    const index = await buildPageIndex(pages, yieldToEventLoop);
+    const index = await buildPageIndex(pages, yieldIfDue);
     indexCache.set(mediaKey, index);
     yield { mediaKey, index };
   }

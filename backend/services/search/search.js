@@ -1,4 +1,3 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { buildSnippet } from "@tendbook/domain/features/search/matches.js";
 import { parseQuery } from "@tendbook/domain/features/search/query.js";
 import {
@@ -14,17 +13,17 @@ import {
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { yieldIfDue } from "../../utils/timeSlices.js";
 import { streamFileTexts, streamPageIndexes } from "./pageIndexes.js";
 import { loadSearchView } from "./searchView.js";
 
-/** Other requests get a turn after this many rows. */
-const ROWS_PER_STEP = 2000;
+const ROWS_PER_STEP = 100;
 
 const createEntries = async (rows, getFields) => {
   const entries = [];
   for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
     entries.push(...createSearchEntries(rows.slice(start, start + ROWS_PER_STEP), getFields));
-    await yieldToEventLoop();
+    await yieldIfDue();
   }
   return entries;
 };
@@ -36,6 +35,7 @@ const findPageHits = async (parts, documents, { view, query, language }) => {
     const row = documentsByFile.get(mediaKey);
     const contextKeys = listContextKeys(view, row, language);
     hits.push(...searchDocuments([{ row, index, contextKeys }], query));
+    await yieldIfDue();
   }
   return hits;
 };

@@ -3,6 +3,7 @@ import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { buildSearchQueries, SOURCES } from "@tendbook/domain/features/search/sources.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 import { guestRowIds, readAs } from "../records/lists.js";
 
 /** A source's callbacks may read any field. A firm's largest tables have none, and need few columns. */
@@ -38,7 +39,7 @@ export const loadSearchView = (parts, user, itemId) =>
     for (const [table, where] of Object.entries(buildSearchQueries(itemId))) {
       // Own rows come last, so that a whole row replaces a guest's view of it.
       for (const findRows of [findGuestViews, findOwnRows]) {
-        for (const row of await findRows(ctx, table, where)) view.set(table, row.id, row);
+        await mapInSlices(await findRows(ctx, table, where), (row) => view.set(table, row.id, row));
       }
     }
     return view;

@@ -3,6 +3,7 @@ import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { createServer } from "node:http";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { setTimeout } from "node:timers/promises";
 import { pathToFileURL } from "node:url";
 import { readPdf } from "../../../test/pdfText.js";
 import { createPrinter } from "../../adapters/chromiumPrinter.js";
@@ -29,18 +30,21 @@ const print = (body) =>
 
 const printedText = async (body) => (await readPdf(await print(body))).text;
 
-beforeEach(async () => {
+const startPrinter = async () => {
   tempDirectory = await mkdtemp(join(tmpdir(), "tendbook-printer-"));
   await installBrowser();
   printer = createPrinter({ chromiumPath: join(tempDirectory, "browser") });
-});
+};
 
-afterEach(async () => {
+const stopPrinter = async () => {
   await printer.close();
   await rm(tempDirectory, { recursive: true });
-});
+};
 
 describe("a printed page", () => {
+  beforeAll(startPrinter);
+  afterAll(stopPrinter);
+
   test("sets every supported script in the fonts that are supplied", async () => {
     const names = "Dvořák Гарантия Қызмет Εγγύηση Nguyễn";
     const pdf = await print(`<p>${names}</p><p>ضمان</p><h1>${names}</h1><h1>ضمان</h1>`);
@@ -100,6 +104,9 @@ describe("a printed page", () => {
 });
 
 describe("the printer", () => {
+  beforeEach(startPrinter);
+  afterEach(stopPrinter);
+
   test("gives each of a crowd its own PDF from one browser, and refuses the overflow", async () => {
     const titles = Array.from({ length: 18 }, (_, number) => `Invoice ${number}`);
     const admitted = titles.map(printedText);
@@ -113,6 +120,14 @@ describe("the printer", () => {
     await print("Before");
     process.kill((await startedIds())[0], "SIGKILL");
 
+    expect(await printedText("After")).toBe("After");
+    expect(await startedIds()).toHaveLength(2);
+  });
+
+  test("ends the browser when it is idle, and starts another on demand", async () => {
+    printer = createPrinter({ chromiumPath: join(tempDirectory, "browser"), idleMs: 0 });
+    await print("Before");
+    await setTimeout(1);
     expect(await printedText("After")).toBe("After");
     expect(await startedIds()).toHaveLength(2);
   });
@@ -133,6 +148,9 @@ describe("the printer", () => {
 });
 
 describe("finding Chromium", () => {
+  beforeAll(startPrinter);
+  afterAll(stopPrinter);
+
   test("the setting comes first", () => {
     expect(findChromium(join(tempDirectory, "browser"))).toBe(join(tempDirectory, "browser"));
   });

@@ -1,9 +1,23 @@
-import { createWorkerProcess, WorkerExitError } from "../../adapters/workerProcess.js";
+import { existsSync } from "node:fs";
+import path from "node:path";
+import { waitUntil } from "../../../test/support/waitUntil.js";
+import { WorkerExitError } from "../../adapters/childProcess.js";
+import { createWorkerProcess } from "../../adapters/workerProcess.js";
+import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 
 const WORKER_URL = new URL("../../../test/fixtures/worker.js", import.meta.url);
 
-const worker = createWorkerProcess(WORKER_URL, { maxQueue: 1, timeoutMs: 60_000 });
-afterAll(() => worker.close());
+const { signal } = new AbortController();
+
+const workerProcess = createWorkerProcess();
+const worker = workerProcess.openModule(WORKER_URL, { maxQueue: 1 });
+afterAll(() => workerProcess.close());
+
+const listInFinishingOrder = async (requests) => {
+  const inputs = [];
+  await Promise.all(requests.map(async (request) => inputs.push((await request).input)));
+  return inputs;
+};
 
 test("a domain error in the process arrives as a domain error", async () => {
   await expect(worker.run("refuse")).rejects.toMatchObject({ status: 400, code: "invalid_input" });
@@ -19,6 +33,32 @@ test.each([
 });
 
 test("a request that exceeds the timeout rejects", async () => {
-  const { run } = createWorkerProcess(WORKER_URL, { maxQueue: 0, timeoutMs: 10 });
+  const { run } = workerProcess.openModule(WORKER_URL, { timeoutMs: 10 });
   await expect(run("hang")).rejects.toThrow(WorkerExitError);
+});
+
+test("requests to one module share a process", async () => {
+  const [first, second] = await Promise.all([worker.run(1), worker.runInBackground(2, signal)]);
+  expect(second.pid).toBe(first.pid);
+});
+
+test("a request to another module ends the previous process", async () => {
+  const { pid } = await worker.run(1);
+  await workerProcess.openModule(`${WORKER_URL}?other`).run(2);
+  expect(() => process.kill(pid, 0)).toThrow("ESRCH");
+});
+
+test("a user's request preempts background work, which then runs again", () =>
+  withTemporaryFolder(async (folder) => {
+    const input = { markerPath: path.join(folder, "started") };
+    const background = worker.runInBackground(input, signal);
+    await waitUntil(() => existsSync(input.markerPath));
+    expect(await listInFinishingOrder([background, worker.run(1)])).toEqual([1, input]);
+  }));
+
+test("background work that has been deferred too long keeps its turn", async () => {
+  const { openModule, close } = createWorkerProcess({ maxDeferralMs: 0 });
+  const { run, runInBackground } = openModule(WORKER_URL);
+  const inputs = await listInFinishingOrder([runInBackground(1, signal), run(2)]).finally(close);
+  expect(inputs).toEqual([1, 2]);
 });

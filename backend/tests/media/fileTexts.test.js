@@ -1,10 +1,11 @@
+import { readFileSync } from "node:fs";
 import { MAX_TEXT_PAGES } from "@tendbook/domain/features/media/textLayout.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { newRental } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 import { buildTextPdf } from "../../../test/support/textFiles.js";
-import { WorkerExitError } from "../../adapters/workerProcess.js";
+import { WorkerExitError } from "../../adapters/childProcess.js";
 
 describe.each(STORES)("document text on the %s store", (storeKind) => {
   const server = useServer(storeKind);
@@ -76,7 +77,7 @@ describe.each(STORES)("document text on the %s store", (storeKind) => {
     await addManual(otherPdf);
     const batchSpy = spyOnBatches();
     await extractTexts();
-    const isOtherPdf = batchSpy.mock.calls.map(([bytes]) => otherPdf.equals(bytes));
+    const isOtherPdf = batchSpy.mock.calls.map(([path]) => otherPdf.equals(readFileSync(path)));
     expect(isOtherPdf).toEqual([false, true, false, false]);
   });
 

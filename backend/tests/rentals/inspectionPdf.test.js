@@ -50,3 +50,15 @@ test("both parties are mailed a check-out's PDF, and the tenant can still fetch 
     expect((await readPdf(mails[0].attachments[0].content)).text).toBe(text);
   }
 });
+
+test("a room's photo is in the PDF, as a JPEG", async () => {
+  const { landlord, unit } = await newRental(server);
+  const rooms = [{ room: "Hall", photoKeys: [await uploadPhoto(landlord)] }];
+  const { id } = await landlord.create("/inspections", {
+    unitId: unit.id,
+    kind: "check_in",
+    rooms,
+  });
+  const pdf = await landlord.read(`/inspections/${id}/pdf`);
+  expect(pdf.toString("latin1").match(/DCTDecode/g)).toHaveLength(1);
+});

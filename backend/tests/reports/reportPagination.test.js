@@ -2,7 +2,8 @@ import { reportPage } from "@tendbook/domain/features/reports/templates/index.js
 import { extractText } from "unpdf";
 import { newFirm } from "../../../test/support/firm.js";
 import { usePrintingServer } from "../../../test/support/server.js";
-import { inlinePictures } from "../../services/media/printing.js";
+import { printPdf } from "../../services/media/printPdf.js";
+import { loadPictureUrls } from "../../services/media/printing.js";
 
 // At these counts the line table ends just above the bottom of page 1 or page 2.
 const LINE_COUNTS = [16, 45, 46, 47];
@@ -14,9 +15,9 @@ const printPages = async (lineCount) => {
   const job = await jobAt("invoiced");
   const { content } = await admin.read(`/invoices/${job.invoiceId}`);
   const sheet = { ...content, lines: Array(lineCount).fill(content.lines[0]) };
-  const pictures = await inlinePictures(server.parts, [job.signatureKey]);
+  const pictures = await loadPictureUrls(server.parts, [job.signatureKey]);
   const html = reportPage(sheet, { language: "en", pictures });
-  const { text } = await extractText(new Uint8Array(await server.parts.printer.print(html)));
+  const { text } = await extractText(new Uint8Array(await printPdf(server.parts, html)));
   return text;
 };
 

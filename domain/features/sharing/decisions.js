@@ -69,5 +69,6 @@ export const saveDecisions = async (db, disclosures, decisions) => {
   for (const disclosure of disclosures) {
     const decision = decide(disclosure) ?? disclosure.decision;
     if (decision !== disclosure.decision) await saveDecision(db, disclosure, decision);
+    await db.yieldIfDue?.();
   }
 };

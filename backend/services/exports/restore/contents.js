@@ -1,3 +1,4 @@
+import { buffer } from "node:stream/consumers";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
@@ -5,6 +6,7 @@ import { id, instant, text } from "@tendbook/domain/schema/fieldRules.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { entryOf, groupBy } from "@tendbook/domain/utils/lists.js";
 import { z } from "zod";
+import { mapInSlices } from "../../../utils/timeSlices.js";
 import { FILE_LIST, FORMAT, jsonPath, MANIFEST, VERSION } from "../layout.js";
 import { BLANK_SIGNATURE, checkFirmRecords } from "./firms.js";
 import { checked, createJsonReader } from "./json.js";
@@ -44,18 +46,18 @@ const createTableReader = (readJson, counts) => {
     });
 };
 
-/** Returns the `files` by their new keys, as `{ name, read }`, and the `mapKey` that gives those. */
+/** Returns the `files` by their new keys, as `{ name, stream }`, and the `mapKey` that gives those. */
 const readFiles = async (zip, user, { readTable, missingFiles }) => {
   const files = new Map();
   const missingKeys = new Set(missingFiles);
   for (const row of await readTable(FILE_LIST)) {
     const { id: key, name, path } = checked(fileRules, row);
     if (missingKeys.has(key)) continue;
-    const read = async () => {
+    const stream = () => {
       if (zip.sizeOf(path) > MAX_FILE_BYTES) throw damaged();
-      return zip.read(path);
+      return zip.stream(path);
     };
-    files.set(toOwnId(user, key), { name, read });
+    files.set(toOwnId(user, key), { name, stream });
   }
   for (const { signatureKey } of await readTable("jobSignatures")) {
     if (missingKeys.delete(signatureKey)) files.set(toOwnId(user, signatureKey), BLANK_SIGNATURE);
@@ -86,7 +88,7 @@ const readWorkspaces = async (readTable, roots, { mapKey, verifyOrigin }) => {
     for (const row of rows) row.origin &&= await verifyOrigin(row);
     const groups = groupBy(rows, (row) => workspacesByRowId.get(row[getOwningField(table, row)]));
     for (const workspace of workspaces) {
-      const ownRows = (groups.get(workspace) ?? []).map((row) =>
+      const ownRows = await mapInSlices(groups.get(workspace) ?? [], (row) =>
         parseExportedRow(table, row, mapKey),
       );
       for (const row of ownRows) workspacesByRowId.set(row.id, workspace);
@@ -117,7 +119,10 @@ export const readContents = async (zip, user, sealer) => {
     ...ownProperties.map((propertyId) => ({ table: "properties", id: propertyId })),
     ...(await readTable("businesses")).map((row) => ({ table: "businesses", id: row.id })),
   ];
-  const readFile = (key) => files.get(toOwnId(user, key))?.read();
+  const readFile = (key) => {
+    const file = files.get(toOwnId(user, key));
+    return file && buffer(file.stream());
+  };
   const verifyOrigin = createOriginVerifier(sealer, { seals, readFile });
   const workspaces = await readWorkspaces(readTable, roots, { mapKey, verifyOrigin });
   workspaces.forEach(checkWorkspace);

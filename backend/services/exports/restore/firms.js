@@ -23,7 +23,7 @@ const BLANK_PIXEL = { width: 1, height: 1, channels: 3, background: "white" };
 /** Replaces a signature's lost file, because an invoiced job must keep its signature's row. */
 export const BLANK_SIGNATURE = {
   name: "signature.png",
-  read: () => sharp({ create: BLANK_PIXEL }).png().toBuffer(),
+  stream: () => sharp({ create: BLANK_PIXEL }).png(),
 };
 
 /** Checks the rules that span a firm's rows, which its commands would have kept. */

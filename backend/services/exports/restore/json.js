@@ -1,4 +1,5 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
+import { mapInSlices } from "../../../utils/timeSlices.js";
 import { damaged } from "./zipReader.js";
 
 const MAX_RECORDS_MB = 100;
@@ -15,6 +16,31 @@ const countValues = (text) => {
   return count;
 };
 
+/** An export writes a table with one row on each line. No JSON string holds a line break. */
+const ROW_BOUNDARY = '},\n{"';
+const PIECE_BYTES = 100_000;
+
+const decoder = new TextDecoder();
+
+/** Cuts the JSON of a long table into the JSON of several short ones. Other JSON stays whole. */
+function* splitTable(bytes) {
+  for (let start = 0; ;) {
+    const opening = start ? "[" : "";
+    const end = bytes.indexOf(ROW_BOUNDARY, start + PIECE_BYTES);
+    if (end < 0) return yield opening + decoder.decode(bytes.subarray(start));
+    yield `${opening}${decoder.decode(bytes.subarray(start, end))}}]`;
+    start = end + ROW_BOUNDARY.indexOf("{");
+  }
+}
+
+const parseJson = (text) => {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw damaged();
+  }
+};
+
 /** Makes a function that reads a JSON entry. All that it reads share one limit. */
 export const createJsonReader = (zip) => {
   let room = MAX_RECORDS_MB * 1024 ** 2;
@@ -25,13 +51,11 @@ export const createJsonReader = (zip) => {
 
   return async (name) => {
     take(zip.sizeOf(name));
-    const text = new TextDecoder().decode(await zip.read(name));
-    take(countValues(text) * BYTES_A_VALUE - zip.sizeOf(name));
-    try {
-      return JSON.parse(text);
-    } catch {
-      throw damaged();
-    }
+    const pieces = await mapInSlices(splitTable(await zip.read(name)), (text) => {
+      take(countValues(text) * BYTES_A_VALUE - Buffer.byteLength(text));
+      return parseJson(text);
+    });
+    return pieces.length > 1 ? pieces.flat() : pieces[0];
   };
 };
 

@@ -44,8 +44,8 @@ const storeFiles = async (dependencies, user, files, fileUses) => {
   const storedFiles = new Map();
   const limit = pLimit(FILES_AT_ONCE);
   const store = async (id) => {
-    const { name, read } = files.get(id);
-    storedFiles.set(id, await storeFile(dependencies, user, { id, name, bytes: await read() }));
+    const { name, stream } = files.get(id);
+    storedFiles.set(id, await storeFile(dependencies, user, { id, name, bytes: stream() }));
   };
   const keys = new Set(fileUses.map(({ key }) => key));
   await Promise.all([...keys].map((key) => limit(store, key))).finally(limit.clearQueue);

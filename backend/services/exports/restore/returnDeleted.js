@@ -5,14 +5,15 @@ import { addMissingTenancies } from "./tenancies.js";
 import { buildRestoredRows, trashCopies } from "./workspaces.js";
 
 /** Every row is copied, so that references to those that still exist are mapped too. */
-const buildDeletedRows = (ctx, { scope, records, ids }, deletedIds, options) => {
+const buildDeletedRows = async (ctx, { scope, records, ids }, deletedIds, options) => {
   const exportedFiles = records.documents.map((document) => [document.mediaKey, document]);
-  return buildRestoredRows(ctx, records, {
+  const copies = await buildRestoredRows(ctx, records, {
     ...options,
     scope,
     deriveId: (table, id) => ids[table].get(id) ?? null,
     storedFiles: new Map([...exportedFiles, ...options.storedFiles]),
-  }).filter(({ row }) => deletedIds.has(row.id));
+  });
+  return copies.filter(({ row }) => deletedIds.has(row.id));
 };
 
 const listIds = (copies) => copies.map(({ row }) => row.id);
@@ -27,7 +28,7 @@ export const returnDeleted = async (ctx, workspace, options) => {
       rows.map(({ id }) => workspace.ids[table].get(id)),
     ),
   );
-  const copies = deletedIds.size ? buildDeletedRows(ctx, workspace, deletedIds, options) : [];
+  const copies = deletedIds.size ? await buildDeletedRows(ctx, workspace, deletedIds, options) : [];
   const offered = copies.filter(({ table }) => OFFERED_TABLES.includes(table));
   for (const { table, row } of offered) {
     if (table === "items") row.deletedAt = ctx.now;

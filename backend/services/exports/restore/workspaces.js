@@ -79,14 +79,14 @@ export const locateWorkspace = async (ctx, workspace) => {
 };
 
 /** Builds the copies of `records` under the `restore` policies, as `{ table, row }`. */
-export const buildRestoredRows = (ctx, records, options) => {
+export const buildRestoredRows = async (ctx, records, options) => {
   const { user } = ctx.viewer;
   const jobIds = new Set(records.jobs?.map(({ id }) => id));
   const mapExternalId = (id) => {
     if (jobIds.has(id)) return options.deriveId("jobs", id);
     return id === user.id ? id : toOwnId(user, id);
   };
-  const copies = buildCopies(records, {
+  const copies = await buildCopies(ctx.db, records, {
     ...options,
     recipient: "restore",
     targetIds: {},
@@ -112,7 +112,7 @@ export const trashCopies = async (ctx, copies, isTrashed) => {
 /** Adds a located workspace to the viewer's account, with the viewer as its only member. */
 export const restoreWorkspace = async (ctx, workspace, { trashedIds, ...options }) => {
   const { table, targetId, records, scope, deriveId } = workspace;
-  const copies = buildRestoredRows(ctx, records, { ...options, scope, deriveId });
+  const copies = await buildRestoredRows(ctx, records, { ...options, scope, deriveId });
   await insertCopies(ctx, copies);
   const trashedCopyIds = new Set(
     RECORD_TABLES.flatMap((name) => [...trashedIds].map((id) => deriveId(name, id))),

@@ -34,13 +34,20 @@ const rootOf = (entries) => {
 };
 
 /** The library stops at the size that an entry claims, but does not check its checksum. */
-const unpack = async (zip, entry) => {
-  const bytes = await buffer(await zip.openReadStreamPromise(entry));
-  if (crc32(bytes) !== entry.crc32) throw damaged();
-  return bytes;
-};
+async function* unpack(zip, entry) {
+  let checksum = 0;
+  try {
+    for await (const chunk of await zip.openReadStreamPromise(entry)) {
+      checksum = crc32(chunk, checksum);
+      yield chunk;
+    }
+  } catch {
+    throw damaged();
+  }
+  if (checksum !== entry.crc32) throw damaged();
+}
 
-/** Runs `work({ sizeOf(name), read(name) })` on the export at `file`. */
+/** Runs `work({ sizeOf(name), read(name), stream(name) })` on the export at `file`. */
 export const withExport = async (file, work) => {
   const zip = await yauzl
     .openPromise(file, { autoClose: false, decodeStrings: false })
@@ -54,7 +61,8 @@ export const withExport = async (file, work) => {
     };
     return await work({
       sizeOf: (name) => entryAt(name).uncompressedSize,
-      read: (name) => unpack(zip, entryAt(name)).catch(refuseAs("export_damaged")),
+      read: (name) => buffer(unpack(zip, entryAt(name))),
+      stream: (name) => unpack(zip, entryAt(name)),
     });
   } finally {
     zip.close();

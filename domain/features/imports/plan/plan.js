@@ -119,9 +119,12 @@ export const listWrites = async ({ db }, kind, placeId, steps) => {
   const trees = writingSteps.map(({ entry }) => entry).map(createTreeBuilder(kind, placeId));
   const copyIds = writingSteps.filter(({ changes }) => changes).map(({ entry }) => entry.id);
   const purgedIds = await findPurgedIds(db, [...copyIds, ...trees.flatMap(listNewPartIds)]);
-  return writingSteps.flatMap(({ entry: { row }, status }, index) => {
-    if (purgedIds.has(trees[index].id)) return [];
+  const writes = [];
+  for (const [index, { entry, status }] of writingSteps.entries()) {
+    if (purgedIds.has(trees[index].id)) continue;
     const nodes = listLiveNodes(trees[index], purgedIds);
-    return { row, operations: listOperations(nodes, status === "updated") };
-  });
+    writes.push({ row: entry.row, operations: listOperations(nodes, status === "updated") });
+    await db.yieldIfDue?.();
+  }
+  return writes;
 };

@@ -158,7 +158,7 @@ const totalFacts = ({ t, format }, home) => {
     .filter(({ value }) => value);
 };
 
-/** A property's plan, history and items. `photos` are data: URLs by item or property id. */
+/** A property's plan, history and items. `photos` are URLs by item or property id. */
 export const handbookPage = (home, { costs, language, today }) => {
   const { property, warranties, tasks, serviceRecords, problems = [], photos } = home;
   const t = wording(language);

@@ -67,7 +67,7 @@ const renderRoom = (context, { name, items }) =>
     </h2>
     ${items.map((item) => renderItem(context, item))}`;
 
-/** The handbook's version for an insurer. `photos` are data: URLs by item id. */
+/** The handbook's version for an insurer. `photos` are URLs by item id. */
 export const renderInventoryPage = ({ property, rooms, photos, receipts }, { language, today }) => {
   const t = wording(language);
   const format = formatFor(language);

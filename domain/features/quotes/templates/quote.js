@@ -54,7 +54,7 @@ export const renderQuoteSections = (quote, options) => {
   ];
 };
 
-/** The HTML of a quote's PDF. `pictures` maps its media keys to data: URLs. */
+/** The HTML of a quote's PDF. `pictures` maps its media keys to URLs. */
 export const renderQuoteDocument = (quote, { language, pictures }) => {
   const { number, issueDate, validUntil, content } = quote;
   const { country } = content.firm;

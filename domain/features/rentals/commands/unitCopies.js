@@ -14,7 +14,7 @@ const IN_USE = { deletedAt: null, retiredDate: null };
 const getPlaceKey = (unitId, { name, room }) => `${unitId}/${name}/${room}`.toLowerCase();
 
 const buildUnitCopies = (ctx, records, unit, seed) =>
-  buildCopies(records, {
+  buildCopies(ctx.db, records, {
     recipient: "unitCopy",
     scope: unit.scope,
     deriveId: (table, rowId) => derivedId("copy", seed, unit.id, rowId),
@@ -39,7 +39,7 @@ export const copyEquipment = defineUpdateCommand({
     for (const unitId of unitIds) {
       const unit = await loadPermitted(ctx, "units", unitId);
       const items = records.items.filter((item) => !takenPlaces.has(getPlaceKey(unitId, item)));
-      copies.push(...buildUnitCopies(ctx, { ...records, items }, unit, seed));
+      copies.push(...(await buildUnitCopies(ctx, { ...records, items }, unit, seed)));
       if (copies.length > MAX_COPIES) throw refused(`too_many_copies:${MAX_COPIES}`);
     }
     await insertCopies(ctx, copies);

@@ -87,7 +87,7 @@ export const renderInspectionContent = (options) => {
   return html`${renderPlace(kit, options.inspection)} ${renderFindings(kit, options.inspection)}`;
 };
 
-/** A check-in or check-out to print. `pictures` maps its media keys to data: URLs. */
+/** A check-in or check-out to print. `pictures` maps its media keys to URLs. */
 export const inspectionPage = (options) => {
   const { inspection, language } = options;
   const kit = createKit(options);

@@ -60,7 +60,7 @@ export const renderReportSections = (sheet, press) => {
   ];
 };
 
-/** The HTML of a job's sheet. `pictures` maps its media keys to data: URLs, and may lack some. */
+/** The HTML of a job's sheet. `pictures` maps its media keys to URLs, and may lack some. */
 export const reportPage = (sheet, { language, pictures }) => {
   const { country } = sheet.firm;
   const press = createPress(sheet, { language, pictures });

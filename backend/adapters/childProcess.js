@@ -1,0 +1,72 @@
+import { fork } from "node:child_process";
+import { once } from "node:events";
+import os from "node:os";
+import { fileURLToPath } from "node:url";
+import { Refusal } from "@tendbook/domain/errors/refusal.js";
+
+const ENTRY_PATH = fileURLToPath(new URL("workerProcessEntry.js", import.meta.url));
+const BACKGROUND_PRIORITY = os.constants.priority.PRIORITY_BELOW_NORMAL;
+const DEFAULT_HEAP_MB = 320;
+const MAX_WASM_MB = 384;
+const WASM_PAGES_PER_MB = 16;
+
+/** Left alone, glibc raises these thresholds, and then keeps freed blocks of up to 32 MB. */
+const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: 4e6, MALLOC_TRIM_THRESHOLD_: 16e6 };
+
+const buildForkOptions = (maxHeapMb = DEFAULT_HEAP_MB) => ({
+  execArgv: [
+    `--max-old-space-size=${maxHeapMb}`,
+    `--wasm-max-mem-pages=${MAX_WASM_MB * WASM_PAGES_PER_MB}`,
+    "--max-semi-space-size=4",
+    "--expose-gc",
+  ],
+  env: { ...ALLOCATOR_SETTINGS, ...process.env },
+  serialization: "advanced",
+  stdio: ["ignore", "ignore", "inherit", "ipc"],
+});
+
+/** The process crashed, timed out or was killed before it replied. */
+export class WorkerExitError extends Error {}
+
+const sendRequest = (child, input) =>
+  new Promise((resolve, reject) => {
+    const rejectOnExit = (code, signal) =>
+      reject(new WorkerExitError(`The worker process exited with ${signal ?? code}.`));
+    child.once("exit", rejectOnExit).once("message", (reply) => {
+      child.off("exit", rejectOnExit);
+      resolve(reply);
+    });
+    child.send({ input }, (error) => error && rejectOnExit(error.code));
+  });
+
+/** Starts a process that runs the default export of the module at `moduleUrl`. */
+export const startChildProcess = async ({ moduleUrl, maxHeapMb, isBackground }) => {
+  const child = fork(ENTRY_PATH, [moduleUrl], buildForkOptions(maxHeapMb));
+  await once(child, "spawn");
+  const exited = new Promise((resolve) => child.once("exit", resolve));
+  child.unref();
+  child.channel.unref();
+  // Only a privileged process may raise a priority, which is to lower its number.
+  if (isBackground && BACKGROUND_PRIORITY > os.getPriority()) {
+    os.setPriority(child.pid, BACKGROUND_PRIORITY);
+  }
+
+  return {
+    canRun: (request) =>
+      child.connected &&
+      !child.killed &&
+      request.moduleUrl === moduleUrl &&
+      (request.isBackground || !isBackground),
+    run: async (input) => {
+      const { output, refusal, error } = await sendRequest(child, input);
+      if (refusal) throw new Refusal(...refusal);
+      if (error) throw error;
+      return output;
+    },
+    kill: () => {
+      child.ref();
+      child.kill("SIGKILL");
+      return exited;
+    },
+  };
+};

@@ -1,0 +1,49 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { blankPicture } from "../../../test/support/files.js";
+import { decodeHeic } from "../../adapters/decodeHeic.js";
+import { readCheckedMetadata } from "../../adapters/images.js";
+import runOperation from "../../adapters/pictureOperations.js";
+import { createPictures } from "../../adapters/pictures.js";
+import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
+
+const countWorkerRequests = (image) =>
+  withTemporaryFolder(async (folder) => {
+    const run = jest.fn(runOperation);
+    const file = { path: path.join(folder, "upload"), mime: "image/jpeg" };
+    await image.jpeg().toFile(file.path);
+    await createPictures({ workerProcess: { openModule: () => ({ run }) } }).prepare(file);
+    return run.mock.calls.length;
+  });
+
+test.each([
+  ["upright", 0, 1],
+  ["sideways", 1, 6],
+])(
+  "a large photo that is %s takes %i turns in the worker process",
+  async (_, count, orientation) => {
+    const photo = blankPicture(3000, 2000).withMetadata({ orientation });
+    expect(await countWorkerRequests(photo)).toBe(count);
+  },
+);
+
+test.each([
+  [120, { format: "jpeg", orientation: 6 }],
+  [64, { format: "jpeg", orientation: 6, isProgressive: true, chromaSubsampling: "4:2:0" }],
+  [109, { format: "heif", compression: "hevc" }],
+  [48, { format: "webp" }],
+  [25, { format: "heif", compression: "av1" }],
+])("the limit is %i megapixels for %j", async (limit, kind) => {
+  const metadata = () => ({ width: 12_000, height: 11_000, channels: 3, depth: "uchar", ...kind });
+  await expect(readCheckedMetadata({ metadata })).rejects.toMatchObject({
+    code: `image_too_large:${limit}`,
+  });
+});
+
+test("the tiles of a rotated HEIC meet where its cropped edge puts them", async () => {
+  // 180 × 100 pixels of 64-pixel tiles, turned clockwise: 36 columns of yellow, then 64 of red.
+  const heic = await readFile(new URL("../../../test/fixtures/rotated-grid.heic", import.meta.url));
+  const row = decodeHeic(heic).extract({ left: 0, top: 40, width: 100, height: 1 });
+  const greens = await row.extractChannel("green").raw().toBuffer();
+  expect(greens.findIndex((green) => green < 128)).toBe(36);
+});
