@@ -34,7 +34,7 @@ const attemptDelivery = async (dependencies, mail, { compose }) => {
   return outcome && { ...outcome, to, composed };
 };
 
-const saveOutcome = (dependencies, mail, outcome, { onSettled }) =>
+const commitOutcome = (dependencies, mail, outcome, onSettled) =>
   writeRecords(dependencies, [mail.scope], async (unitOfWork) => {
     const row = await unitOfWork.db.get("mails", mail.id);
     if (row?.status !== "queued") return;
@@ -45,12 +45,23 @@ const saveOutcome = (dependencies, mail, outcome, { onSettled }) =>
     if (saved.status !== "queued") await onSettled?.(unitOfWork, saved, outcome.composed);
   });
 
+const saveOutcome = async (dependencies, mail, outcome, { onSettled, onSettledFallback }) => {
+  try {
+    await commitOutcome(dependencies, mail, outcome, onSettled);
+  } catch (error) {
+    if (!onSettledFallback) throw error;
+    dependencies.logger.error({ err: error, mailId: mail.id }, "saving a mail's outcome failed");
+    await commitOutcome(dependencies, mail, outcome, onSettledFallback);
+  }
+};
+
 /**
  * Creates the listener that sends a queued mail. `composers` maps each kind of mail to:
  *
  * - `compose(dependencies, mail)`, which resolves to `{ message }`, with `to` if the address has
  *   changed, or to null if the mail is no longer needed. A `Refusal` fails the mail with its code.
  * - `onSettled(unitOfWork, mail, composed)`, if more must commit with the mail's final status.
+ * - `onSettledFallback`, which commits in place of an `onSettled` whose transaction failed.
  * - `isAttemptedOnce(mail)`, true if even a temporary failure is final until a user retries.
  */
 export const createMailListener =

@@ -6,6 +6,7 @@ import { isCurrent, loadSheet, reportIdOf } from "@tendbook/domain/features/repo
 import { findRequestClaim } from "@tendbook/domain/features/serviceRequests/commands/fileRequestedReport.js";
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { readSnapshot } from "../../database/reader.js";
+import { writeRecords } from "../../sync/unitOfWork.js";
 import { reportMail } from "../../views/reportMail.js";
 import { deliverCopy, printCopy } from "./deliveries.js";
 
@@ -50,7 +51,7 @@ export const markInvoiceMailed = async (unitOfWork, { jobId, status, failure }, 
 const isRequested = async (db, { jobId, to }) =>
   Boolean(await findRequestClaim(db, await db.get("jobs", jobId), to));
 
-const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) => {
+const saveReportStatus = async (unitOfWork, mail, { copy, work = null } = {}) => {
   const { jobId, status, to: email, sentAt, failure, reason } = mail;
   const outcome =
     status === "cancelled"
@@ -58,18 +59,35 @@ const saveReportOutcome = async (unitOfWork, mail, { copy, work = null } = {}) =
       : { status, email, sentAt, failure, reason, work };
   const report = await findReport(unitOfWork.db, mail);
   if (report) unitOfWork.db.put("reports", { ...report, ...outcome });
+  if (copy) await markInvoiceMailed(unitOfWork, mail, copy.sheet);
+};
 
-  if (!copy) return;
-  await markInvoiceMailed(unitOfWork, mail, copy.sheet);
-  const isMailed = status === "sent";
+const deliverReport = async (unitOfWork, mail, copy) => {
+  const isMailed = mail.status === "sent";
   if (isMailed || (await isRequested(unitOfWork.db, mail))) {
-    await deliverCopy(unitOfWork, jobId, { ...copy, isMailed });
+    await deliverCopy(unitOfWork, mail.jobId, { ...copy, isMailed });
   }
+};
+
+/** Leaves the customer's copy to a background job, so that the firm learns the outcome now. */
+const deferDelivery = ({ emit }, { jobId, params, status, to }, { bytes, ...copy }) =>
+  emit("deliveryDeferred", { mail: { jobId, params, status, to }, copy });
+
+/** Does nothing if the report has been sent again since. */
+export const retryDelivery = (dependencies, { mail, copy }) =>
+  writeRecords(dependencies, [], async (unitOfWork) => {
+    if (await findReport(unitOfWork.db, mail)) await deliverReport(unitOfWork, mail, copy);
+  });
+
+const createOutcomeSaver = (handleCopy) => async (unitOfWork, mail, composed) => {
+  await saveReportStatus(unitOfWork, mail, composed);
+  if (composed) await handleCopy(unitOfWork, mail, composed.copy);
 };
 
 export const reportComposer = {
   compose: composeReportMail,
-  onSettled: saveReportOutcome,
+  onSettled: createOutcomeSaver(deliverReport),
+  onSettledFallback: createOutcomeSaver(deferDelivery),
   // A client that was told of the failure retries by itself, and the report would go twice.
   isAttemptedOnce: ({ params }) => params.isAwaited,
 };
