@@ -4,7 +4,7 @@ import { mailLayout } from "./mailLayout.js";
 const wording = createWording({
   en: {
     subject: "{{invitedByName}} invited you to {{scopeName}} on Tendbook",
-    owner: "As a co-owner you can see and change its equipment, documents and maintenance.",
+    owner: "You get full access: you can see and change its equipment, documents and maintenance.",
     tenant:
       "As a tenant you can see what your landlord shares, and keep private records of your own.",
     maintainer: "As a maintainer you can see its equipment, tasks and problems, and log your work.",
@@ -16,7 +16,7 @@ const wording = createWording({
   },
   ar: {
     subject: "دعاك {{invitedByName}} إلى {{scopeName}} في Tendbook",
-    owner: "بصفتك مالكًا مشاركًا يمكنك الاطلاع على المعدات والمستندات والصيانة وتعديلها.",
+    owner: "ستكون لك صلاحية كاملة: يمكنك الاطلاع على المعدات والمستندات والصيانة وتعديلها.",
     tenant: "بصفتك مستأجرًا يمكنك الاطلاع على ما يشاركه المؤجر والاحتفاظ بسجلاتك الخاصة.",
     maintainer: "بصفتك مسؤول صيانة يمكنك الاطلاع على المعدات والمهام والمشكلات وتسجيل عملك.",
     viewer: "بصفتك مطّلعًا يمكنك الاطلاع على السجلات دون تعديلها.",
