@@ -48,6 +48,7 @@ router.post("/inspections/:id/signing-link", sendLinkCommand("sendInspectionLink
 router.post("/inspections/:id/close", command("closeInspection"));
 router.get("/inspections/:id/pdf", sendInspection);
 
+router.post("/inspections/:id/remove-countersignature", command("removeCountersignature"));
 router.post("/inspections/by-renter", command("startRenterInspection", 201));
 router.post("/problems/:id/mail", command("mailRepairRequest"));
 router.post("/problems/:id/note-sending", command("noteRepairRequest"));

@@ -12,7 +12,11 @@ router.use(
   }),
 );
 router.post("/service-requests/:id/add-photo", command("addRequestPhoto"));
-router.post("/service-requests/:id/resend", sendLinkCommand("resendRequest", "serviceRequestId"));
+// The mailed URL gives an entry the origin "contractor", so its sender never gets that one.
+router.post(
+  "/service-requests/:id/resend",
+  sendLinkCommand("resendRequest", "serviceRequestId", { isMailed: false }),
+);
 router.post("/service-requests/:id/withdraw", command("withdrawRequest"));
 router.post("/service-requests/:id/approve", command("approveSubmission"));
 router.post("/service-requests/:id/reject", command("rejectSubmission"));

@@ -129,6 +129,11 @@ const endpoints = [
   ["POST /inspections/:id/update-equipment", "updateInspectionEquipment", selectId("inspection")],
   ["POST /inspections/:id/signing-link", null, ({ inspection }) => ({ id: inspection.id, email })],
   [null, "sendInspectionLink", ({ inspection }) => ({ inspectionId: inspection.id, email })],
+  [
+    "POST /inspections/:id/remove-countersignature",
+    "removeCountersignature",
+    selectId("inspection"),
+  ],
   ["POST /inspections/:id/close", "closeInspection", selectId("inspection")],
   ["POST /inspections/:id/remove-room", "removeRoom", theRoom],
   ["DELETE /inspections/:id", "deleteInspection", selectId("inspection")],

@@ -18,6 +18,7 @@ const ASSIGNED_FIELDS = {
     inspections: ["contentDigest"],
     jobs: ["technicianId", "furtherVisits"],
     problems: ["reportedBy", "status"],
+    serviceRequests: ["submission"],
   },
   handover: { properties: ["ownerId"] },
   move: {},
@@ -49,7 +50,6 @@ const NOT_RESTORED = [
   "serviceRequests.businessId",
   "serviceRequests.createdBy",
   "serviceRequests.jobId",
-  "serviceRequests.submission",
   "tasks.assigneeId",
   "trashedRecords",
 ];

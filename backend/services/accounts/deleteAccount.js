@@ -27,7 +27,8 @@ const stopBeingGuest = async (ctx) => {
 export const eraseAccount = async (unitOfWork, user) => {
   const { db, now } = unitOfWork;
   const getToday = () => dateIn(now, user.timeZone);
-  const ctx = { ...unitOfWork, getToday, viewer: await loadViewer(db, user) };
+  const viewer = await loadViewer(db, user);
+  const ctx = { ...unitOfWork, getToday, viewer, receivedAt: now, onServer: true };
   await stopBeingGuest(ctx);
   await removeViewer(ctx);
   unitOfWork.beforeCommit((tx, { changes }) => eraseTraces(tx, user, changes));

@@ -31,6 +31,7 @@ const createReplayContext = (unitOfWork, { changedAt }) => ({
   ...unitOfWork,
   viewer: { user: {}, capabilities: new Map() },
   receivedAt: unitOfWork.now,
+  onServer: true,
   getToday: () => changedAt.slice(0, 10),
   emit: (event, payload) => {
     if (["filesReleased", "accessChanged"].includes(event)) unitOfWork.emit(event, payload);

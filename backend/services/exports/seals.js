@@ -1,6 +1,7 @@
 // A seal is a keyed hash in an export's manifest, of an entry that has an `origin` or of one of its
 // files. The key never leaves the database, so an edited export cannot bring the origin back.
 import { createHash } from "node:crypto";
+import { getParentId, pickParent } from "@tendbook/domain/features/equipment/recordParent.js";
 import { serializeVouchedValues } from "@tendbook/domain/features/maintenance/origin.js";
 import { listFiles } from "@tendbook/domain/schema/files.js";
 import { loadJournalKey } from "../backups/journalKey.js";
@@ -8,8 +9,10 @@ import { loadJournalKey } from "../backups/journalKey.js";
 export const loadSealer = async (db) => {
   const { hash } = await loadJournalKey(db);
   return {
-    sealEntry: (entry) =>
-      hash(`entry seal/${entry.id}/${entry.origin}/${serializeVouchedValues(entry)}`),
+    sealEntry: (entry) => {
+      const segments = [entry.id, getParentId(entry), entry.origin, serializeVouchedValues(entry)];
+      return hash(`entry seal/${segments.join("/")}`);
+    },
     sealFile: (key, bytes) =>
       hash(`file seal/${key}/${createHash("sha256").update(bytes).digest("hex")}`),
   };
@@ -19,7 +22,9 @@ export const loadSealer = async (db) => {
 const listMarkedEntries = ({ table, rows }) => {
   if (table === "serviceRecords") return rows.filter(({ origin }) => origin);
   if (table !== "trashedRecords") return [];
-  return rows.filter(({ values }) => values.origin).map(({ id, values }) => ({ ...values, id }));
+  return rows
+    .filter(({ values }) => values.origin)
+    .map((row) => ({ ...row.values, id: row.id, ...pickParent(row) }));
 };
 
 /** Collects an export's `seals`, by an entry's id or a media key. Rows are added before files. */

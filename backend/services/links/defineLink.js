@@ -41,7 +41,7 @@ const linkOptions = z.strictObject({
   /**
    * `(ctx, subject, input)`: what a POST does, in one transaction. `ctx` is a command's context, as
    * the link's maker, and `ctx.run(name, input)` runs a command. If the link outlives its maker,
-   * `ctx.viewer` is null.
+   * `ctx.viewer` is null. `ctx.mailedTo` is the address that this URL was mailed to, or null.
    */
   submit: callback.optional(),
   input: z.instanceof(z.ZodType).optional(),

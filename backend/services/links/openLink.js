@@ -28,12 +28,13 @@ export const loadLink = async ({ db, now }, declaration, { link, language }) => 
   return { link, maker, today, subject, obstacle };
 };
 
-/** `loadLink` for the link that `token` names. */
+/** `loadLink` for the link that `token` names, with the address that it was `mailedTo`, or null. */
 export const openLink = async (ctx, declaration, { token, language }) => {
   const { link, email } = await resolveToken(ctx.db, declaration, token);
   const opened = await loadLink(ctx, declaration, { link, language });
-  const { email: currentEmail = email } = opened?.subject ?? {};
-  return email && email !== currentEmail ? null : opened;
+  if (!opened) return null;
+  const { email: currentEmail = email } = opened.subject;
+  return email && email !== currentEmail ? null : { ...opened, mailedTo: email ?? null };
 };
 
 /** `openLink` on a read-only snapshot. Mail scanners open links, so a GET must change nothing. */

@@ -32,9 +32,10 @@ const toUploadInput = (uploads, storedFiles) => {
   return Object.fromEntries(entries);
 };
 
-const createSubmitContext = async (unitOfWork, { link, maker, today }) => ({
+const createSubmitContext = async (unitOfWork, { link, mailedTo, maker, today }) => ({
   ...unitOfWork,
   link,
+  mailedTo,
   viewer: link.membershipId ? await loadViewer(unitOfWork.db, maker) : null,
   capability: link.capability,
   receivedAt: unitOfWork.now,

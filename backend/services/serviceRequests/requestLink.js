@@ -1,10 +1,14 @@
 import { invalidField } from "@tendbook/domain/errors/refusal.js";
+import { checkWorkDate } from "@tendbook/domain/features/maintenance/workDate.js";
+import { findOwners } from "@tendbook/domain/features/members/members.js";
 import { findRecordCurrency } from "@tendbook/domain/features/properties/commands/workspaces.js";
 import { saveAnswer } from "@tendbook/domain/features/serviceRequests/commands/saveRequest.js";
-import { submissionInput } from "@tendbook/domain/features/serviceRequests/submission.js";
+import {
+  getSubmissionOrigin,
+  submissionInput,
+} from "@tendbook/domain/features/serviceRequests/submission.js";
 import { pickSnapshot } from "@tendbook/domain/features/serviceRequests/snapshot.js";
 import { REQUEST_LINK_KIND } from "@tendbook/domain/features/serviceRequests/status.js";
-import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { isAmbiguousAmount } from "@tendbook/domain/utils/money.js";
 import { z } from "zod";
 import { renderRequestMail } from "../../views/requestMails.js";
@@ -27,9 +31,12 @@ const workInput = z.preprocess(
   submissionInput.extend({ typedCost: z.unknown() }),
 );
 
-const submitWork = (ctx, { request, today, currency }, { photos, bill, typedCost, ...work }) => {
-  // The contractor's day may be ahead of the sender's.
-  if (work.date > plusDays(today, 1)) throw invalidField("date", "work_in_future");
+const submitWork = async (
+  ctx,
+  { request, today, currency },
+  { photos, bill, typedCost, ...work },
+) => {
+  checkWorkDate(work.date, today);
   if (work.cost && isAmbiguousAmount(typedCost, currency))
     throw invalidField("cost", "ambiguous_number");
   const submission = {
@@ -38,6 +45,7 @@ const submitWork = (ctx, { request, today, currency }, { photos, bill, typedCost
     currency: work.cost ? currency : null,
     photoKeys: photos,
     billKey: bill,
+    origin: getSubmissionOrigin(ctx.mailedTo, await findOwners(ctx.db, request.scope)),
   };
   return saveAnswer(ctx, request, { status: "submitted", submission });
 };

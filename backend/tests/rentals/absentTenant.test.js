@@ -86,6 +86,12 @@ describe("a tenant's photo", () => {
     expect(await readPdf(landlord, after)).toMatch(/Kitchen[^]*Tenant&#39;s photos[^]*<img/);
   });
 
+  test("keeps its unit from being deleted after the tenant has left", async () => {
+    const { landlord, tenant, unit } = await addTenantPhoto();
+    await landlord.delete(`/memberships/${tenant.membership.id}`);
+    expect((await landlord.delete(`/units/${unit.id}`)).body.code).toBe("tenant_photos_kept");
+  });
+
   test("stays beside an earlier version that both sign on the landlord's device", async () => {
     const { landlord, tenant, before, path, photo } = await addTenantPhoto();
     for (const party of ["landlord", "tenant"]) {
@@ -215,6 +221,7 @@ describe("closing an inspection that the tenant did not sign", () => {
 
     expect((await sign()).status).toBe(410);
     await landlord.patch(path, { tenantSig: await uploadPhoto(landlord) }).expect(409);
+    await landlord.post(`${path}/remove-countersignature`).expect(409);
     await landlord.delete(path).expect(409);
   });
 

@@ -79,6 +79,35 @@ describe("a renter's move-in record", () => {
     expect((await renter.read(path)).mailing.email).toBe(corrected.email);
   });
 
+  const removeStrangersSignature = async () => {
+    const steps = await moveIn();
+    const { renter, sendRecord, path, checkIn } = steps;
+    const countersign = async (signerName) => {
+      const link = await sendRecord();
+      await signLink(server, link.url, { contentDigest: checkIn.contentDigest, signerName });
+      return link;
+    };
+    const { url } = await countersign("A stranger");
+    const input = { signatureKey: (await renter.read(path)).landlordSig };
+    const removeSignature = () => renter.create(`${path}/remove-countersignature`, input);
+    await removeSignature();
+    return { ...steps, url, countersign, removeSignature };
+  };
+
+  test("is closed to a stranger whose countersignature is removed", async () => {
+    const { url } = await removeStrangersSignature();
+    await openLink(server, `${url}/pdf`).expect(404);
+  });
+
+  test("takes the landlord's countersignature after that, which a late removal leaves", async () => {
+    const { countersign, removeSignature, checkIn } = await removeStrangersSignature();
+    await countersign("Mr Stone");
+    expect(await removeSignature()).toMatchObject({
+      lockedAt: checkIn.lockedAt,
+      landlordSigning: { name: "Mr Stone" },
+    });
+  });
+
   test("does not count as mailed if the mail is refused", async () => {
     const { renter, path } = await moveIn();
     server.parts.mailer.refusal = "550 No such user";

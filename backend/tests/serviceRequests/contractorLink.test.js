@@ -1,5 +1,6 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newEmail } from "../../../test/support/account.js";
+import { exportOf, restoreTo } from "../../../test/support/exports.js";
 import { makePdf, makePhoto } from "../../../test/support/files.js";
 import { verdictOf } from "../../../test/support/firm.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -60,6 +61,40 @@ test("submitted work enters the history, with its files, only once it is approve
   expect(await owner.read(`/tasks/${task.id}`)).toMatchObject({ lastDoneDate: getToday(server) });
   await owner.get(`/media/${entries[0].photoKeys[0]}`).expect(200);
   await owner.get(`/media/${entries[0].billKey}`).expect(200);
+});
+
+describe("work that an owner could have entered has no origin", () => {
+  const approveAndReadEntry = async (account) => {
+    const [{ id }] = await account.list("/service-requests");
+    const { serviceRecordId } = await account.create(`/service-requests/${id}/approve`);
+    return account.read(`/service-records/${serviceRecordId}`);
+  };
+  const shareLink = async () => {
+    await ask();
+    const [link] = await owner.list("/public-links");
+    return owner.create(`/public-links/${link.id}/url`);
+  };
+
+  test.each([
+    ["mailed to the sender", () => ask({ email: owner.user.email })],
+    ["mailed to their subaddress", () => ask({ email: owner.user.email.replace("@", "+rosa@") })],
+    ["mailed to a co-owner", async () => ask({ email: owner.user.email }, await addCoOwner())],
+    ["shared from the app", shareLink],
+    ["in the reply to a resend", async () => owner.create(`${(await ask()).path}/resend`)],
+  ])("through a URL %s", async (_, createLink) => {
+    await submitWork(server, (await createLink()).url).expect(200);
+    expect(await approveAndReadEntry(owner)).toMatchObject({ origin: null });
+  });
+
+  test("in an export, which restores it with its bill", async () => {
+    const { url } = await ask();
+    await submitWork(server, url).attach("bill", makePdf("Bill"), "bill.pdf").expect(200);
+    const account = await server.signIn();
+    await restoreTo(account, (await exportOf(owner)).bytes).expect(200);
+    const { origin, billKey } = await approveAndReadEntry(account);
+    expect(origin).toBeNull();
+    await account.get(`/media/${billKey}`).expect(200);
+  });
 });
 
 test("a photographed bill is kept as a PDF", async () => {

@@ -1,5 +1,8 @@
 import { newId } from "@tendbook/domain/utils/ids.js";
+import { deleteAccount } from "../../../test/support/deletion.js";
+import { exportOf, restoreTo } from "../../../test/support/exports.js";
 import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
+import { sellHome } from "../../../test/support/handover.js";
 import { everythingSyncedTo, tenantOf, uploadPhoto } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 import { newFirmWithFiledReport } from "../../../test/support/serviceRequests.js";
@@ -20,6 +23,23 @@ const listNoticeKinds = async (account) => {
 };
 
 const listEntries = (job) => owner.list(`/service-records?jobId=${job.id}`);
+
+const failNextInsert = (failingTable) => {
+  const { store } = server.parts;
+  const { write } = store;
+  const failure = { hasOccurred: false };
+  const wrapTransaction = (tx) => ({
+    ...tx,
+    insert: (table, rows) => {
+      if (table !== failingTable || !rows.length) return tx.insert(table, rows);
+      store.write = write;
+      failure.hasOccurred = true;
+      throw new Error(`Simulated failure of an insert into "${table}".`);
+    },
+  });
+  store.write = (locks, work) => write(locks, (tx) => work(wrapTransaction(tx)));
+  return failure;
+};
 
 test("a request arrives as a requested job on the firm's own records, and its admin is told", async () => {
   const photoKeys = [await uploadPhoto(owner)];
@@ -149,6 +169,15 @@ test("a report whose mail is refused is filed all the same", async () => {
   expect(await listEntries(job)).toHaveLength(1);
 });
 
+test("a report that cannot be filed counts as sent at once, and is filed by a background job", async () => {
+  const { path, job } = await firm.askFirm();
+  const failure = failNextInsert("deliveries");
+  await firm.finishJob(job);
+  await server.parts.worker.runBackgroundJobs();
+  expect(failure.hasOccurred).toBe(true);
+  expect(await owner.read(path)).toMatchObject({ serviceRecordId: expect.any(String) });
+});
+
 test.each([
   ["cancels the job", (job) => firm.step(job, "cancel")],
   ["deletes the job", (job) => admin.delete(`/jobs/${job.id}`)],
@@ -172,6 +201,32 @@ test("a withdrawal cancels the job, and a report that follows anyway waits on Ho
   await firm.finishJob(job);
   expect(await owner.read(path)).toMatchObject({ status: "withdrawn" });
   expect(await owner.list(`/deliveries?jobId=${job.id}`)).toMatchObject([{ status: "waiting" }]);
+});
+
+test.each([
+  ["its item is deleted", () => owner.delete(`/items/${firm.ownItem.id}`)],
+  ["its home is sold", () => sellHome(server, { owner, home: firm.home, item: firm.ownItem })],
+  ["its home's last owner deletes their account", () => deleteAccount(server, owner)],
+])("a booked request is withdrawn when %s", async (_, removeSubject) => {
+  const { job } = await firm.askFirm();
+  await firm.step(job, "schedule", { scheduledAt: VISIT_TIME });
+  await removeSubject();
+  expect(await admin.read(`/jobs/${job.id}`)).toMatchObject({ status: "cancelled" });
+  expect(await listNoticeKinds(admin)).toContain("requestWithdrawn");
+});
+
+test("a sender gets no notice of their own withdrawal", async () => {
+  await owner.create(`${(await firm.askFirm()).path}/withdraw`);
+  expect(await listNoticeKinds(owner)).not.toContain("requestAnswered");
+});
+
+test("an export restores an open request as withdrawn", async () => {
+  await firm.askFirm();
+  const account = await server.signIn();
+  await restoreTo(account, (await exportOf(owner)).bytes).expect(200);
+  expect(await account.list("/service-requests")).toMatchObject([
+    { status: "withdrawn", description: "It rattles", jobId: null },
+  ]);
 });
 
 test("a request whose work has begun can be neither withdrawn nor deleted", async () => {

@@ -106,10 +106,12 @@ test("the report stays with an item that was replaced", async () => {
   expect(await finishAndListItemIds(job)).toEqual([ownItem.id]);
 });
 
-test("the report on a deleted item waits on Home, and completes the request once it is added", async () => {
+test("the report on an item deleted during the work waits on Home, and completes the request once it is added", async () => {
   const { path, job } = await firm.askFirm();
+  await firm.step(job, "start");
   await owner.delete(`/items/${ownItem.id}`);
-  expect(await finishAndListItemIds(job)).toEqual([]);
+  await firm.closeJob(job);
+  expect(await owner.list(`/service-records?jobId=${job.id}`)).toEqual([]);
   await owner.create(`/items/${ownItem.id}/restore`);
   await firm.claimReport(job);
   expect(await owner.read(path)).toMatchObject({ serviceRecordId: expect.any(String) });

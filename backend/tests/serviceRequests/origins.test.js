@@ -15,10 +15,11 @@ import { sheetsOf } from "../../../test/support/sheets.js";
 const ORIGINS = { "No heat": "firm", "Replaced the igniter": "contractor", Dusted: null };
 
 const server = useServer();
-let owner, home, item, signed, submitted, typed;
+let firm, owner, home, item, signed, submitted, typed;
 
 beforeEach(async () => {
-  ({ owner, home, ownItem: item } = await newFirmWithFiledReport(server));
+  firm = await newFirmWithFiledReport(server);
+  ({ owner, home, ownItem: item } = firm);
   [signed] = await owner.list("/service-records");
   const { request, url } = await mailRequest(server, owner, { itemId: item.id });
   await submitWork(server, url, { date: "2026-02-01" })
@@ -57,6 +58,48 @@ test("an edit clears the origin only if it changes something", async () => {
     origin: "contractor",
   });
   expect(await owner.update(path, { date: "2026-03-01" })).toMatchObject({ origin: null });
+});
+
+describe("a signed entry", () => {
+  const addItem = (serial) =>
+    owner.create("/items", { propertyId: home.id, name: "Boiler", serial });
+  const moveEntry = (parent) => owner.create(`/service-records/${signed.id}/move`, parent);
+  const readOrigin = async () => (await owner.read(`/service-records/${signed.id}`)).origin;
+
+  test.each([
+    ["77-123", "77123", "firm"],
+    ["77-123", "88456", null],
+    ["N/A", "N/A", null],
+    [null, null, null],
+  ])("moved from serial %s to serial %s has the origin %s", async (serial, otherSerial, origin) => {
+    await owner.update(`/items/${item.id}`, { serial });
+    await moveEntry({ itemId: (await addItem(otherSerial)).id });
+    expect(await readOrigin()).toBe(origin);
+  });
+
+  test("keeps its origin on its home, but not from there to another item", async () => {
+    expect((await moveEntry({ propertyId: home.id })).origin).toBe("firm");
+    expect((await moveEntry({ itemId: (await addItem()).id })).origin).toBeNull();
+  });
+
+  test("that was moved gets no origin from a later edition of its report", async () => {
+    await moveEntry({ itemId: (await addItem()).id });
+    await firm.step(firm.firstJob, "report");
+    expect(await readOrigin()).toBeNull();
+  });
+
+  test("keeps its origin when its item is merged", async () => {
+    await owner.create(`/items/${item.id}/merge`, { intoId: (await addItem()).id });
+    expect(await readOrigin()).toBe("firm");
+  });
+
+  test("loses its origin if an edited export gives it to another item", async () => {
+    const otherItem = await addItem();
+    const bytes = await editJsonEntries(await exportOf(owner), (text) =>
+      text.replaceAll(`"itemId":"${item.id}"`, `"itemId":"${otherItem.id}"`),
+    );
+    expect(await restoreAndReadOrigins(bytes)).toMatchObject({ "No heat": null });
+  });
 });
 
 test("a spreadsheet, even the export's own, imports entries with no origin", async () => {

@@ -1,4 +1,5 @@
 import { createWording } from "../../templates/wording.js";
+import { findSameSerial } from "../equipment/serials.js";
 
 /** Who stands behind an entry: a firm whose job was signed, or a contractor who used a link. */
 export const ORIGINS = ["firm", "contractor"];
@@ -26,6 +27,15 @@ export const reviseOrigin = (entry, edited) =>
   serializeVouchedValues(entry) === serializeVouchedValues(edited)
     ? edited
     : { ...edited, origin: null };
+
+/**
+ * True if an entry keeps its origin when it moves from `source` to `destination`, each a
+ * `{ scope, item }`: to an item with the same serial, or to its own home as a whole.
+ */
+export const keepsOriginOnMove = (source, destination) =>
+  destination.item
+    ? Boolean(source.item && findSameSerial([destination.item], source.item))
+    : destination.scope === source.scope;
 
 const wording = createWording({
   en: {

@@ -29,3 +29,6 @@ export const findInvitedTogether = async (db, membership) => {
     ? db.find("memberships", { inviteEmail, invitationId, status })
     : [membership];
 };
+
+export const findOwners = (db, scope) =>
+  db.find("memberships", { scope, role: "owner", status: "active" });

@@ -19,6 +19,7 @@ export default {
   inspection_signed: "The other party has signed it already.",
   inspection_closed: "This inspection was closed without the tenant's signature.",
   photos_by_tenant: "The tenant has added photos, which only they can remove.",
+  tenant_photos_kept: "An inspection here has a tenant's photos, so this cannot be deleted.",
   kept_by_flatmate: "A flatmate keeps this signed record too, so it cannot be deleted.",
   signed_renter_records: "This home has signed move-in or move-out records. Delete those first.",
   home_not_rented: "This is only for a home that you rent.",

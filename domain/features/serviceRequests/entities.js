@@ -16,6 +16,12 @@ const snapshotFields = Object.entries(SNAPSHOT_RULES).map(([name, rule]) => [
   { rule, ...RESTORED },
 ]);
 
+/** A restore brings no firm's job along, and nothing in an export vouches for a submission. */
+const getRestoredValues = (request) => ({
+  ...(!request.email && isRequestOpen(request) && { status: "withdrawn", scheduledAt: null }),
+  submission: request.submission && { ...request.submission, origin: null },
+});
+
 /** A home's request for service, to a firm on this server (`businessId`) or to an `email`. */
 export const serviceRequests = defineEntity({
   parents: RECORD_PARENTS,
@@ -26,8 +32,7 @@ export const serviceRequests = defineEntity({
     createdBy: "users",
   },
   readers: NO_READERS,
-  // A restore brings no job or link along, so nothing would answer an open request.
-  copies: { ...NO_COPIES, restore: { filter: (request) => !isRequestOpen(request) } },
+  copies: { ...NO_COPIES, restore: { override: getRestoredValues } },
   exported: true,
   fields: {
     itemId: { rule: optional(id), ...RESTORED },
@@ -46,13 +51,14 @@ export const serviceRequests = defineEntity({
     jobId: { rule: optional(id), ...NOT_COPIED },
     scheduledAt: { rule: optional(instant), ...RESTORED },
     startedAt: { rule: optional(instant), ...RESTORED },
-    submission: { ...SUBMISSION, ...NOT_COPIED },
+    submission: { ...SUBMISSION, ...RESTORED },
     serviceRecordId: { rule: optional(id), ...RESTORED },
     createdBy: { rule: optional(id), ...NOT_COPIED },
   },
   // The firm's own record of the equipment.
   serverFields: ["firmItemId"],
   holdsPdfs: ["submission"],
-  isValid: hasOneParent,
+  isValid: (request) =>
+    hasOneParent(request) && (request.status !== "submitted" || Boolean(request.submission)),
   getExportPath: ({ createdAt }) => [`${createdAt.slice(0, 10)} Service request`],
 });

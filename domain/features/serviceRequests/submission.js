@@ -17,7 +17,19 @@ const submission = submissionInput.extend({
   currency: optional(currency),
   photoKeys: PHOTOS.rule,
   billKey: optional(id),
+  origin: optional(z.literal("contractor")),
 });
+
+const removeSubaddress = (email) => email.replace(/\+[^@]*@/, "@");
+
+/**
+ * Returns the origin of work that came through a URL which was mailed to `mailedTo`. An owner could
+ * have entered it if the URL was copied from the app (`mailedTo` is null) or went to one of `owners`.
+ */
+export const getSubmissionOrigin = (mailedTo, owners) => {
+  const ownerEmails = owners.map(({ inviteEmail }) => removeSubaddress(inviteEmail));
+  return mailedTo && !ownerEmails.includes(removeSubaddress(mailedTo)) ? "contractor" : null;
+};
 
 export const SUBMISSION = {
   rule: optional(submission),

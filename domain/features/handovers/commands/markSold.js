@@ -2,11 +2,13 @@ import { removeMember } from "../../members/commands/removeMember.js";
 import { findLandlordIds } from "../../rentals/commands/mails.js";
 import { closeTenancy } from "../../rentals/commands/occupancy.js";
 import { ensureRentedHomes } from "../../rentals/commands/rentedHome.js";
+import { withdrawRequests } from "../../serviceRequests/commands/withdrawal.js";
 
 /** Turns a property into its sellers' read-only copy, in which nothing is due, open or shared. */
 export const markSold = async (ctx, property, soldAt) => {
   const { db } = ctx;
   const { scope } = property;
+  await withdrawRequests(ctx, { scope });
   db.put("properties", { ...property, soldAt });
   for (const task of await db.find("tasks", { scope, active: true })) {
     db.put("tasks", { ...task, active: false });

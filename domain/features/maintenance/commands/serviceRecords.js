@@ -23,7 +23,7 @@ import { findRecordCurrency } from "../../properties/commands/workspaces.js";
 import { withDisclosures } from "../../sharing/commands/withDisclosures.js";
 import { deferLink } from "../../trash/commands/links.js";
 import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
-import { reviseOrigin } from "../origin.js";
+import { keepsOriginOnMove, reviseOrigin } from "../origin.js";
 import { isSameWork } from "../taskState.js";
 import { afterEntryChange } from "./entryEffects.js";
 
@@ -107,10 +107,14 @@ const findEquivalentTask = async (db, record, parent) => {
   return (await db.find("tasks", pickParent(parent))).find((task) => isSameWork(task, doneTask));
 };
 
+const loadPlace = async (db, { scope, itemId }) => ({ scope, item: await db.get("items", itemId) });
+
 /** A customer may move a firm's entry. In the firm's own records, its job says where it belongs. */
-const getMoveChanges = async (ctx, record, parent) => {
+const getMoveChanges = async ({ db }, record, parent) => {
   if (record.jobId && !isInHome(parent)) throw refused("read_only");
-  return { taskId: (await findEquivalentTask(ctx.db, record, parent))?.id ?? null };
+  const taskId = (await findEquivalentTask(db, record, parent))?.id ?? null;
+  const keepsOrigin = keepsOriginOnMove(await loadPlace(db, record), await loadPlace(db, parent));
+  return keepsOrigin ? { taskId } : { taskId, origin: null };
 };
 
 /** The warranties that a job gave follow the last of its entries to leave an item. */

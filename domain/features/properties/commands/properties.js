@@ -8,7 +8,7 @@ import { ENTITIES } from "../../../schema/registry.js";
 import { passOnContacts } from "../../contacts/commands/keepContact.js";
 import { hasContents } from "../../equipment/recordTables.js";
 import {
-  checkNothingSigned,
+  checkNoEvidence,
   checkNotLastRentedHome,
   hasTenants,
 } from "../../rentals/commands/custody.js";
@@ -58,7 +58,7 @@ export const deleteProperty = defineUpdateCommand({
   capability: "administer",
   run: async (ctx, row) => {
     if (await hasContents(ctx.db, row.id)) throw refused("property_not_empty");
-    await checkNothingSigned(ctx, { propertyId: row.id });
+    await checkNoEvidence(ctx, { propertyId: row.id });
     if (await hasTenants(ctx.db, { scope: row.scope })) throw refused("building_occupied");
     await checkNotLastRentedHome(ctx, row);
     const ownerIds = await findLandlordIds(ctx.db, row.scope);

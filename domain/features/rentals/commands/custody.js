@@ -5,14 +5,18 @@ import { isRenterInspection } from "../renterRecords.js";
 
 // What keeps a unit, a building or a tenant's home from being deleted.
 
-const findSigned = (ctx, where) =>
-  ctx.db.find("inspections", { ...where, lockedAt: { not: null } });
-
-/** A signed inspection is evidence for both parties, so neither can make it go away. */
-export const checkNothingSigned = async (ctx, where) => {
-  const signed = await findSigned(ctx, where);
-  if (!signed.length) return;
-  throw refused(signed.every(isRenterInspection) ? "signed_renter_records" : "signed_inspections");
+/** A signed inspection and a tenant's photos are evidence, which no party can make go away. */
+export const checkNoEvidence = async ({ db }, where) => {
+  const inspections = await db.find("inspections", where);
+  const signed = inspections.filter(({ lockedAt }) => lockedAt);
+  if (signed.length) {
+    throw refused(
+      signed.every(isRenterInspection) ? "signed_renter_records" : "signed_inspections",
+    );
+  }
+  if (inspections.some((row) => !isRenterInspection(row) && row.tenantPhotos?.length)) {
+    throw refused("tenant_photos_kept");
+  }
 };
 
 /** True if anyone rents, or is invited to rent, a unit whose memberships match `where`. */
@@ -40,7 +44,7 @@ export const checkNotLastRentedHome = async ({ db, viewer }, property) => {
  * one of the tenants who keep it, and the others still see it.
  */
 export const passOnInspections = async (ctx, scope) => {
-  for (const inspection of await findSigned(ctx, { scope })) {
+  for (const inspection of await ctx.db.find("inspections", { scope, lockedAt: { not: null } })) {
     const keepers = await ctx.db.find("users", { id: inspection.keeperIds });
     const [heir, ...keeperIds] = keepers.map(({ id }) => id).sort();
     if (heir) ctx.db.put("inspections", { ...inspection, scope: userAudience(heir), keeperIds });

@@ -1,10 +1,9 @@
 import { unique } from "../../../utils/lists.js";
 import { queueMail } from "../../mail/queueMail.js";
+import { findOwners } from "../../members/members.js";
 
-export const findLandlordIds = async (db, scope) => {
-  const owners = await db.find("memberships", { scope, role: "owner", status: "active" });
-  return owners.map(({ userId }) => userId);
-};
+export const findLandlordIds = async (db, scope) =>
+  (await findOwners(db, scope)).map(({ userId }) => userId);
 
 /** Queues one `mail` for each recipient, so that a failure affects no other. */
 export const queueMails = async (ctx, mail, recipientIds) => {

@@ -4,10 +4,10 @@ import { defineCreateCommand, defineUpdateCommand, wasQueued } from "../../../co
 import { insert, purge } from "../../../commands/rows.js";
 import { invalidField, refused } from "../../../errors/refusal.js";
 import { date, id, optional } from "../../../schema/fieldRules.js";
-import { plusDays } from "../../../utils/dates.js";
 import { derivedId } from "../../../utils/ids.js";
 import { pickParent } from "../../equipment/recordParent.js";
 import { logService } from "../../maintenance/commands/serviceRecords.js";
+import { checkWorkDate } from "../../maintenance/workDate.js";
 import { membershipAt } from "../parties.js";
 import { findServedMembership, isAwaitingAnswer, isReportCovered } from "../taskReports.js";
 import { findLandlordIds } from "./mails.js";
@@ -26,8 +26,7 @@ export const reportTaskDone = defineCreateCommand({
     if (!membership) throw refused("read_only");
     const { scope, scopeId: unitId, tenancyId } = membership;
     const report = { ...input, date: input.date ?? ctx.getToday(), scope, unitId, tenancyId };
-    // A device can be a day ahead of its user's stored time zone.
-    if (report.date > plusDays(ctx.getToday(), 1)) throw invalidField("date", "work_in_future");
+    checkWorkDate(report.date, ctx.getToday());
     if (isReportCovered(report, task) && !wasQueued(ctx)) {
       throw invalidField("date", "task_already_done");
     }

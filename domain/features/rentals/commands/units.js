@@ -5,7 +5,7 @@ import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { loadOwnProperty } from "../../properties/commands/workspaces.js";
 import { trashItem } from "../../trash/commands/items.js";
-import { checkNothingSigned, hasTenants } from "./custody.js";
+import { checkNoEvidence, hasTenants } from "./custody.js";
 
 export const addUnit = defineCreateCommand({
   table: "units",
@@ -31,7 +31,7 @@ export const deleteUnit = defineUpdateCommand({
   capability: "delete",
   run: async (ctx, row) => {
     const inUnit = { unitId: row.id };
-    await checkNothingSigned(ctx, inUnit);
+    await checkNoEvidence(ctx, inUnit);
     if (await hasTenants(ctx.db, { scope: row.scope, scopeId: row.id }))
       throw refused("unit_occupied");
     for (const item of await ctx.db.find("items", inUnit)) {

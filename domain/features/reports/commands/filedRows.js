@@ -57,13 +57,16 @@ const writeServiceRecords = async (ctx, delivery, piece, itemId) => {
     ...(sheet.voided && NO_COST),
   }));
   const ids = entries.map((_, index) => deriveRecordId(delivery, piece.itemId, index));
-  for (const [index, { taskId: firmTaskId, ...entry }] of entries.entries()) {
+  const visit = await findVisit(ctx, delivery, piece.itemId);
+  for (const [index, { taskId: firmTaskId, origin: firmOrigin, ...entry }] of entries.entries()) {
     await amendTrashedRecord(ctx, ids[index], entry);
     const row = await loadWritableRow(ctx, "serviceRecords", ids[index], itemId);
     if (!row) continue;
     const firmTask = piece.tasksDone.find(({ id }) => id === firmTaskId);
     const taskId = await findOwnTaskId(ctx, row.itemId, firmTask);
-    insert(ctx, "serviceRecords", { ...pickOwnerValues(row), ...entry, jobId, taskId });
+    // A move to other equipment clears the origin for good, also for entries that follow the visit.
+    const { origin = visit ? visit.origin : firmOrigin } = row;
+    insert(ctx, "serviceRecords", { ...pickOwnerValues(row), ...entry, jobId, taskId, origin });
     for (const id of unique([row.taskId, taskId])) await refreshSchedule(ctx, id);
   }
   return ids;

@@ -3,6 +3,7 @@ import { loadViewer } from "../../../access/viewer.js";
 import { createRow } from "../../../commands/rows.js";
 import { addFirmContact } from "../../contacts/commands/keepContact.js";
 import { normalizeSerial } from "../../equipment/serials.js";
+import { findOwners } from "../../members/members.js";
 import { updateFiledCopy } from "../../reports/commands/fileCopy.js";
 import { findVisit } from "../../reports/commands/filedRows.js";
 import { completeRequest } from "./completeRequest.js";
@@ -18,11 +19,7 @@ export const findRequestClaim = async (db, job, email) => {
   if (!request) return null;
   const item = await db.get("items", request.itemId);
   const home = await db.get("properties", (item ?? request).propertyId);
-  const owners = await db.find("memberships", {
-    scope: home.scope,
-    role: "owner",
-    status: "active",
-  });
+  const owners = await findOwners(db, home.scope);
   const owner =
     owners.find(({ inviteEmail }) => inviteEmail === email) ??
     owners.find(({ userId }) => userId === request.createdBy) ??

@@ -3,6 +3,7 @@ import { addressAudience, propertyAudience } from "../../../access/audiences.js"
 import { isPermitted } from "../../../access/permissions.js";
 import { derivedId } from "../../../utils/ids.js";
 import { sortedBy, unique } from "../../../utils/lists.js";
+import { findOwners } from "../../members/members.js";
 import { deriveRecordId, matchEquipment } from "../../reports/placements.js";
 import { squash } from "../../search/search.js";
 import { isItemInUse } from "../../visits/servicesDue.js";
@@ -38,11 +39,7 @@ const mapPlacements = async (db, deliveries) => {
  * current address or a former one. Returns undefined if the firm has no such customer.
  */
 export const findCustomer = async ({ db, viewer }, { home, deliveries, businessId }) => {
-  const owners = await db.find("memberships", {
-    scope: home.scope,
-    role: "owner",
-    status: "active",
-  });
+  const owners = await findOwners(db, home.scope);
   const ownerScopes = owners.map(({ inviteEmail }) => addressAudience(inviteEmail));
   const homeFirst = sortedBy(deliveries, ({ propertyId }) => (propertyId === home.id ? 0 : 1));
   for (const { customerId, scope, formerScopes } of homeFirst) {

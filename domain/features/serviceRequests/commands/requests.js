@@ -12,10 +12,11 @@ import { defineTrashCommand } from "../../trash/commands/trashRecord.js";
 import { describeEquipment } from "../describeEquipment.js";
 import { MAX_SNAPSHOT_ENTRIES, SNAPSHOT_RULES } from "../snapshot.js";
 import { getObstacleToWithdrawal, isRequestOpen, OPEN_REQUEST_STATUSES } from "../status.js";
-import { addRequestedJobPhoto, cancelRequestedJob, sendToFirm } from "./firmJob.js";
+import { addRequestedJobPhoto, sendToFirm } from "./firmJob.js";
 import { loadSubject } from "./loadSubject.js";
-import { deriveFirstLinkId, endRequestLink, mailRequestLink } from "./requestLink.js";
+import { deriveFirstLinkId, mailRequestLink } from "./requestLink.js";
 import { saveRequest } from "./saveRequest.js";
+import { saveWithdrawal } from "./withdrawal.js";
 
 const TABLE = "serviceRequests";
 
@@ -120,9 +121,7 @@ export const withdrawRequest = defineUpdateCommand({
     if (["withdrawn", "declined"].includes(request.status)) return request;
     const obstacle = getObstacleToWithdrawal(request);
     if (obstacle) throw refused(obstacle);
-    if (request.email) await endRequestLink(ctx, request);
-    else if (ctx.onServer) await cancelRequestedJob(ctx, request);
-    return saveRequest(ctx, { ...request, status: "withdrawn", scheduledAt: null });
+    return saveWithdrawal(ctx, request);
   },
 });
 

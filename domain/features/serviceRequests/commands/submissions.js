@@ -40,7 +40,6 @@ export const approveSubmission = defineDecision("done", async (ctx, request) => 
     ...pickParent(request),
     id: derivedId("submittedEntry", request.id),
     scope: request.scope,
-    origin: "contractor",
   });
   return completeRequest(ctx, request, entry);
 });

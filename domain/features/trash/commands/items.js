@@ -1,14 +1,17 @@
 import { defineUpdateCommand } from "../../../commands/define.js";
 import { purge } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
+import { withdrawRequests } from "../../serviceRequests/commands/withdrawal.js";
 import { checkRestorable } from "../retention.js";
 
 export const trashItem = defineUpdateCommand({
   table: "items",
   capability: "delete",
-  run: (ctx, row) =>
+  run: async (ctx, row) => {
+    await withdrawRequests(ctx, { itemId: row.id });
     // The 30 days start when the others can see it, however long this device was offline.
-    ctx.db.put("items", { ...row, deletedAt: row.deletedAt ?? ctx.receivedAt }),
+    return ctx.db.put("items", { ...row, deletedAt: row.deletedAt ?? ctx.receivedAt });
+  },
 });
 
 export const restoreItem = defineUpdateCommand({

@@ -1,8 +1,9 @@
 import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { canMoveBetween } from "@tendbook/domain/features/equipment/moves.js";
 import { getParentId } from "@tendbook/domain/features/equipment/recordParent.js";
+import { keepsOriginOnMove } from "@tendbook/domain/features/maintenance/origin.js";
 import { useTranslation } from "react-i18next";
-import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { findItems } from "../../selectors/equipment";
 import { Notice } from "../Common";
@@ -39,6 +40,7 @@ export default function MoveRecordSheet({ command, record, onClose }) {
   const options = useRecords(selectDestinations, useViewer(), record);
   const form = useRecordForm({ parentId: "" });
   const { parent, getParentInput } = useChosenParent(form);
+  const source = { scope: record.scope, item: useRow("items", record.itemId) };
 
   const move = async () => {
     await client.run(command, { id: record.id, ...getParentInput() });
@@ -61,6 +63,12 @@ export default function MoveRecordSheet({ command, record, onClose }) {
       />
       {parent && parent.scope !== record.scope && (
         <Notice tone="warning" message={t("move.recordLeavesHome")} />
+      )}
+      {parent && record.origin && !keepsOriginOnMove(source, parent) && (
+        <Notice
+          tone="warning"
+          message={t("origin.moveWarning", { origin: t(`origin.${record.origin}`) })}
+        />
       )}
     </FormSheet>
   );

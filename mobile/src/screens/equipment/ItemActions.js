@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { getObstacleToWithdrawal } from "@tendbook/domain/features/serviceRequests/status.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
@@ -6,10 +7,14 @@ import { getTenureContext } from "../../components/Properties/tenures";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { useFeedback } from "../../hooks/useFeedback";
 import { findItems } from "../../selectors/equipment";
 import MoveItemsSheet, { selectHasDestination } from "./MoveItemsSheet";
 
 const selectHasOtherItems = (view, propertyId) => findItems(view, { propertyId }).length > 1;
+
+const selectHasWithdrawableRequest = (view, itemId) =>
+  view.find("serviceRequests", { itemId }).some((request) => !getObstacleToWithdrawal(request));
 
 /** The rows at the end of an item's Info tab, for those who may edit it. */
 export default function ItemActions({ item }) {
@@ -21,6 +26,19 @@ export default function ItemActions({ item }) {
   const canMove = useRecords(selectHasDestination, useViewer(), propertyId);
   const canMerge = useRecords(selectHasOtherItems, propertyId);
   const trash = useTrashAction("trashItem", { id, name, undoCommand: "restoreItem" });
+  const hasRequest = useRecords(selectHasWithdrawableRequest, id);
+  const { confirm } = useFeedback();
+
+  // Undo restores the item, but not a visit that was cancelled.
+  const deleteItem = async () => {
+    const question = {
+      title: t("serviceRequest.deleteItemQuestion", { name }),
+      message: t("serviceRequest.deleteItemHelp"),
+      action: trash.label,
+      danger: true,
+    };
+    if (!hasRequest || (await confirm(question))) await trash.onPress();
+  };
 
   return (
     <Card rows>
@@ -47,7 +65,7 @@ export default function ItemActions({ item }) {
         title={trash.label}
         subtitle={t("trash.keeps")}
         trailing={null}
-        onPress={trash.onPress}
+        onPress={deleteItem}
       />
       {isMoving && <MoveItemsSheet items={[item]} onClose={() => setIsMoving(false)} />}
     </Card>

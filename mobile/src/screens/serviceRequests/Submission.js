@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { Button, Card, Facts, Photos, Section } from "../../components/Common";
+import { Button, Card, Facts, Notice, Photos, Section } from "../../components/Common";
 import BillRow from "../../components/Maintenance/BillRow";
 import { useClient } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
@@ -36,6 +36,7 @@ export default function Submission({ request }) {
           <BillRow mediaKey={submission.billKey} />
         </Card>
       )}
+      {!submission.origin && <Notice message={t("serviceRequest.unmarked")} />}
       {canDecide && (
         <>
           <Button
