@@ -140,4 +140,4 @@ export const WORDS_BY_CONCEPT = {
 
 /** Words that change no meaning. */
 export const STOP_WORDS = `the of on at in is was and or a s if any known optional required found
-  placed put   info information am der des und de d du la le l del el y da do di`;
+  placed put storage stored   info information am der des und de d du la le l del el y da do di`;
