@@ -40,6 +40,7 @@ export default {
   import_no_name: "This row has no name.",
   import_totals_row: "This row only adds up the others.",
   import_heading_row: "This row is a heading for the rows below it.",
+  import_lone_name: "This row has only a name, and may be a heading.",
   import_folder_row: "This row is a folder, not an item.",
   import_remark_row: "This row is a remark on the sheet.",
   import_repeated_serial: "An earlier row has the same serial number.",

@@ -5,6 +5,7 @@ import { normalizeSerial } from "../../equipment/serials.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { anyText, checked, jsonBy } from "../cells.js";
 import { price, readQuantity } from "../prices.js";
+import { CATEGORY_WORDS } from "../rows/headings.js";
 import { isRoomName } from "../rows/roomNames.js";
 import { readUnit } from "../units.js";
 import { warrantiesOf } from "../warranties.js";
@@ -38,7 +39,7 @@ const TITLES = {
     folder (main), room|place * :text, room|place (id number from description) * :code|text ?,
     building|site|work (number) :text|code|number ?, building|site id :text|code ?, * :room`,
   unitId: "unit label, unit|apartment (number id)",
-  purchaseDate: `${ITEM_TITLES.purchaseDate}, order|delivery date, date ?, * :date`,
+  purchaseDate: `${ITEM_TITLES.purchaseDate}, order|delivery date (vendor purchase), date ?, * :date`,
   manufactureDate: `${ITEM_TITLES.manufactureDate}, year :year ?`,
   price: `purchase|paid price|cost|value|amount (each unit estimate),
     price|cost (each unit estimate value), paid :number,
@@ -58,11 +59,6 @@ const TITLES = {
   reference:
     "import id, item id|number (number), id (number), record number, plate (number), item :code",
 };
-
-/** A heading with one of these words groups by kind, and is no room. */
-const CATEGORY_WORDS = splitWords(`appliances electronics furniture tools equipment jewelry
-  jewellery clothing computers hvac plumbing electrical heating lighting fixtures systems items
-  misc miscellaneous other`);
 
 const getTraits = (values) => {
   const traits = {};
@@ -130,6 +126,7 @@ const toRecord = (row, context) => {
   const name = getItemName(row, "name");
   if (!name) return { fault: "import_no_name" };
   if (!row.values.name) row.flag("name", "import_no_name", "named");
+  if (row.role.isDoubtful) row.flag("name", "import_lone_name", "kept");
   fillBrandAndModel(row);
   flagRepeatedSerial(row, context);
   row.note("vendor");

@@ -7,7 +7,7 @@ import { pastDate } from "../dates.js";
 import { price } from "../prices.js";
 import { getAmount } from "./amounts.js";
 import { COMMON_READERS, COMMON_TITLES, PROPERTY } from "./commonFields.js";
-import { createItemFinder } from "./itemFinder.js";
+import { createItemFinder, isSameText } from "./itemFinder.js";
 import { getDefaultSummary, ITEM_READERS, ITEM_RULES } from "./itemFields.js";
 import { ENTRY_TYPE } from "./recordTypes.js";
 import { getServiceKind, readWorkStatus } from "./workWords.js";
@@ -44,6 +44,8 @@ const TITLES = {
     record :code|number`,
 };
 
+const ITEM_FIELDS = ["brand", "model", "serial", "room"];
+
 const getWrittenName = (row) => {
   const { itemName, itemTag, serial } = row.values;
   const heading = guessKind(row.role.heading ?? "")?.type ? row.role.heading : undefined;
@@ -57,9 +59,11 @@ const findItem = (row, name, { findItems }) => {
   const notes = tagNote && fitted(ITEM_RULES.notes, tagNote).value;
   const matches = name ? findItems({ name, tag, brand, model, serial, room, notes }) : [];
   if (matches.length > 1) row.flag("itemName", "import_ambiguous_item", "unattached");
-  if (matches.length === 1) return matches[0];
-  row.note("itemName", "itemTag", "brand", "model", "serial", "room");
-  return null;
+  const item = matches.length === 1 ? matches[0] : null;
+  // What the row says and its item does not is kept in the entry's notes.
+  row.note(...ITEM_FIELDS.filter((field) => !isSameText(row.values[field], item?.[field])));
+  if (!isSameText(name, item?.name)) row.note("itemName", "itemTag");
+  return item && (item.isNew ? item : { id: item.id, name: item.name });
 };
 
 const findFault = (row, today) => {

@@ -13,12 +13,14 @@ const canMeanItem = (name, item) => {
   return otherWords.every((word) => guessKind(word)?.type === item.type);
 };
 
+export const isSameText = (a, b) => Boolean(a && b) && (a === b || squash(a) === squash(b));
+
 /** Returns those of `items` that pass `filter`, or all of them if none does. */
 const narrow = (items, filter) => (items.some(filter) ? items.filter(filter) : items);
 
 /**
- * Returns a function from what a row of a log says of its equipment, `{ name, tag, serial, room }`,
- * to the matching `items` of a property. Equipment that it does not have is one item that `isNew`.
+ * Returns a function from what a row of a log says of its equipment, such as its name and tag, to the
+ * matching `items` of a property. Equipment that it does not have is one item that `isNew`.
  */
 export const createItemFinder = (items, placeId) => {
   const indexBy = (getKey) => {
@@ -45,17 +47,27 @@ export const createItemFinder = (items, placeId) => {
   };
 
   const findItems = ({ tag, ...values }) => {
-    const matches = narrow(listCandidates({ tag, ...values }), (item) => !item.retiredDate);
-    if (!matches.length) return [{ ...values, id: newId(), isNew: true }];
-    return matches.map(({ id, name }) => ({ id, name }));
+    const preferences = [
+      (item) => !item.retiredDate,
+      (item) => values.notes && item.notes?.split("\n").includes(values.notes),
+      (item) => isSameText(item.model, values.model),
+    ];
+    const matches = preferences.reduce(narrow, listCandidates({ tag, ...values }));
+    return matches.length ? matches : [{ ...values, id: newId(), isNew: true }];
   };
 
   const matchesByKey = new Map();
   return (description) => {
-    const { name, tag, serial, room } = description;
+    const { name, tag = "", serial, model, room = "" } = description;
     // A bare number may be that of a flat, with several pieces of equipment.
-    const traits = /\p{L}/u.test(tag ?? "") ? [tag] : [tag ?? "", name, room ?? ""];
-    const key = normalizeSerial(serial) || traits.map(squash).join("/");
-    return entryOf(matchesByKey, key, () => findItems(description));
+    const identity = normalizeSerial(serial) || (/\p{L}/u.test(tag) && squash(tag));
+    const key = identity || [tag, name, room].map(squash).join("/");
+    const matchesByModel = entryOf(matchesByKey, key, () => new Map());
+    // Two models are two items, and a row without a model is about the first.
+    const [firstModel = ""] = matchesByModel.keys();
+    const isOwnModel = !identity && model && !matchesByModel.has("");
+    return entryOf(matchesByModel, isOwnModel ? squash(model) : firstModel, () =>
+      findItems(description),
+    );
   };
 };

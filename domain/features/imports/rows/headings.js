@@ -1,8 +1,14 @@
 import { guessKind } from "../../equipment/catalog/guessKind.js";
+import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { isFilled, lineOf } from "../cells.js";
 import { isRoomName } from "./roomNames.js";
 
 export const MAX_HEADING_LENGTH = 60;
+
+/** A heading with one of these words groups by kind, and is no room. */
+export const CATEGORY_WORDS = splitWords(`appliances electronics furniture tools equipment jewelry
+  jewellery clothing computers hvac plumbing electrical heating lighting fixtures systems items
+  misc miscellaneous other`);
 
 /** A cell that stands alone in one of these columns may be a record that has nothing else. */
 const IDENTIFYING_FIELDS = ["type", "brand", "brandModel", "model", "serial", "email", "phone"];
@@ -14,6 +20,10 @@ export const findLoneCell = (cells) => {
   const text = lineOf(cells[index]);
   return /\p{L}/u.test(text) ? { index, text } : undefined;
 };
+
+/** True for a bare name of no known type above a fuller row, which only the user can judge. */
+export const mayBeHeading = (text, nextRow) =>
+  Boolean(text && nextRow) && !findLoneCell(nextRow.cells) && !guessKind(text)?.type;
 
 const isUpperCase = (text) => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
 
@@ -44,6 +54,7 @@ export const createHeadingFinder = (rows, columns, kind) => {
     if (isRoomName(text)) return hasSections || isFirst || isUpperCase(text);
     const { cells: nextCells } = rows[position + 1];
     if (guessKind(text)?.type || findLoneCell(nextCells)) return false;
+    if (CATEGORY_WORDS.includes(splitWords(text).at(-1))) return true;
     const standsOut = isUpperCase(text) && !isUpperCase(lineOf(nextCells[index]));
     return isFirst
       ? standsOut || rows.some(findRoomCell)

@@ -6,6 +6,7 @@ import {
   findFirstHeading,
   findLoneCell,
   MAX_HEADING_LENGTH,
+  mayBeHeading,
 } from "./headings.js";
 import { isRoomName } from "./roomNames.js";
 
@@ -58,7 +59,7 @@ const namesRoomsOnce = ({ rows }, [first]) => {
 /**
  * Returns the role of each row of `table`: the code of the `fault` that keeps it from being a
  * record, the `heading` that it stands under, and the `roomAbove` that a blank room may stand for.
- * A row whose number is in `options.include` has no fault.
+ * A record that may be a heading `isDoubtful`. A row in `options.include` has no fault.
  */
 export const listRowRoles = (table, columns, kind, options) => {
   const includedRows = new Set(options.include);
@@ -79,15 +80,18 @@ export const listRowRoles = (table, columns, kind, options) => {
       previous.fault === "import_totals_row" || row.number > table.rows[position - 1]?.number + 1;
     const heading = findHeading(position, { hasSections: Boolean(previous.heading), followsBreak });
     if (heading) return { fault: "import_heading_row", heading };
-    return { fault: loneText && row.isMergedAcross ? "import_remark_row" : null };
+    if (loneText && row.isMergedAcross) return { fault: "import_remark_row" };
+    return { isDoubtful: !previous.heading && mayBeHeading(loneText, table.rows[position + 1]) };
   };
 
   let role = { heading: findFirstHeading(table, options.sheet) };
   return table.rows.map((row, position) => {
-    const { fault, heading } = includedRows.has(row.number) ? {} : classifyRow(row, position, role);
+    const { fault, heading, isDoubtful } = includedRows.has(row.number)
+      ? {}
+      : classifyRow(row, position, role);
     if (heading) headings.add(squash(heading));
     const roomAbove = fault ? undefined : lineOf(row.cells[roomIndex]) || role.roomAbove;
-    role = { fault, heading: heading ?? role.heading, roomAbove };
+    role = { fault, heading: heading ?? role.heading, roomAbove, isDoubtful };
     return role;
   });
 };

@@ -13,6 +13,7 @@ test.each([
   ["Cost center", "4100", null],
   ["Date placed in service", "2020-01-02", "installDate"],
   ["ExpirationDate", "2030-01-02", "warrantyEnd"],
+  ["Supplier invoice date", "2020-01-02", "purchaseDate"],
   ["Vendor", "Whirlpool", "brand"],
   ["Data de aquisição", "2020-01-02", "purchaseDate"],
   ["購入日期", "2020-01-02", "purchaseDate"],
@@ -108,6 +109,16 @@ describe("a log", () => {
     expect(readLog(["Date|Issue|Work", "2020-01-02|Routine check|Oiled"]).records).toMatchObject([
       { kind: "maintenance" },
     ]));
+
+  test("takes two models of one name for two items", () => {
+    const lines = ["Date|Item|Model", "2020-01-02|Fan|A1", "2020-01-03|Fan|B2", "2020-01-04|Fan|"];
+    expect(readLog(lines).records.map(({ item }) => item.model)).toEqual(["A1", "B2", "A1"]);
+  });
+
+  test("keeps a room that is not its item's in the entry's notes", () => {
+    const lines = ["Date|Asset tag|Room", "2020-01-02|F-1|Hall", "2020-02-02|F-1|Den"];
+    expect(readLog(lines).records).toMatchObject([{ notes: null }, { notes: "Room: Den" }]);
+  });
 
   test("adds up parts and labour", () =>
     expect(readLog(["Date|Parts cost|Labor cost", "2020-01-02|12.50|40"]).records).toMatchObject([

@@ -86,3 +86,10 @@ test.each([
 ])("%j is retired on %s", (cells, retiredDate) =>
   expect(readRow(cells).record.retiredDate).toBe(retiredDate),
 );
+
+test.each([
+  ["Garden tools", [2, "import_heading_row", "skipped"]],
+  ["Woodwork", [2, "import_lone_name", "kept"]],
+])("the lone name %s above a fuller row is the problem %j", (text, flag) =>
+  expect(readLines(["Item|Qty", text, "Rake|2"]).flags).toEqual([flag]),
+);
