@@ -197,6 +197,8 @@ const farCell = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
 test.each([
   ["file_empty", () => ""],
   ["file_too_large:20", () => Buffer.alloc(MAX_SHEET_BYTES + 1, "a")],
+  // Refused unread, or it would be a damaged workbook.
+  ["file_too_large:20", () => Buffer.alloc(MAX_SHEET_BYTES * 1.5, "PK\x03\x04")],
   ["import_not_a_sheet", () => makePhoto()],
   ["import_not_a_sheet", () => "%PDF-1.7\n"],
   ["import_contacts_file", () => "BEGIN:VCARD\nVERSION:3.0\nFN:Ana\nEND:VCARD"],
