@@ -3,9 +3,10 @@ import { getFieldReader } from "@tendbook/domain/features/search/sources.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useEffect, useMemo } from "react";
 import { getI18n } from "react-i18next";
+import { scheduleIdleTask } from "../device/idleTasks";
 
 /** Small enough that indexing one chunk does not delay a tap. */
-const ROWS_PER_CHUNK = 500;
+const ROWS_PER_CHUNK = 200;
 
 // Rows and row arrays are immutable, so their search entries are cached for their lifetime.
 const cachesByGetter = new WeakMap();
@@ -32,9 +33,6 @@ export const indexRows = (rows, getFields, maxCount = Infinity) => {
 /** Returns the `rows` that match `query`, best first. `getFields` must be a stable function. */
 export const searchRows = (rows, query, getFields) =>
   searchEntries(indexRows(rows, getFields), query);
-
-// Safari has no requestIdleCallback, and so passes no `deadline`.
-const scheduleIdleTask = globalThis.requestIdleCallback ?? setTimeout;
 
 /** Indexes `rows` in idle time, ahead of the first keystroke. Returns a cancel function. */
 export const indexInBackground = (rows, getFields, onDone) => {

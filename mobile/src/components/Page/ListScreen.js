@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
+import { scheduleIdleTask } from "../../device/idleTasks";
 import { GUTTER, PAGE_WIDTH, RADIUS } from "../../styles/theme";
 import KeyboardScrollView from "../Common/KeyboardScrollView";
 import Text from "../Common/Text";
@@ -18,12 +19,27 @@ const STAY_AT_TOP = { disabled: true };
 // The list lays out every row that it is given, so it gets more only as the user nears the end.
 const ROWS_AT_A_TIME = 200;
 
+/** FlashList's own defaults, to which an undefined `drawDistance` does not return. */
+const DRAW_DISTANCE = Platform.select({ web: 500, default: 250 });
+
 /** Draws its share of the card that a run of rows stands in. */
 function Cell({ first, last, children }) {
   const { colors } = useLook();
   const look = { backgroundColor: colors.card, borderColor: colors.edge };
   return (
     <View style={[styles.cell, look, first && styles.first, last && styles.last]}>{children}</View>
+  );
+}
+
+/** FlashList would render up to 1,000 px of off-screen rows before its first frame. */
+function ViewportFirstList(props) {
+  const [hasOverscan, setHasOverscan] = useState(false);
+  return (
+    <FlashList
+      {...props}
+      drawDistance={hasOverscan ? DRAW_DISTANCE : 0}
+      onLoad={() => scheduleIdleTask(() => setHasOverscan(true))}
+    />
   );
 }
 
@@ -58,7 +74,7 @@ export default function ListScreen({ rows, getRows, renderRow, header, empty, af
 
   return (
     <Frame {...frame}>
-      <FlashList
+      <ViewportFirstList
         data={data}
         renderItem={renderItem}
         keyExtractor={keyOf}
