@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation, useRoute } from "@react-navigation/native"
 import { Suspense, useCallback } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import Loading from "../components/Common/Loading";
+import { OpenIdContext } from "../components/Page/Split";
 import WhenLoaded from "../components/Sync/WhenLoaded";
 import { ChangesContext, useClient } from "../context/RecordsContext";
 
@@ -13,7 +14,8 @@ export default function Stage({ children }) {
   const { status } = useClient();
   const navigation = useNavigation();
   const focused = useIsFocused();
-  const Boundary = STARTUP_ROUTES.includes(useRoute().name) ? Suspense : WhenLoaded;
+  const { name, params } = useRoute();
+  const Boundary = STARTUP_ROUTES.includes(name) ? Suspense : WhenLoaded;
 
   const subscribe = useCallback(
     (listener) => {
@@ -29,7 +31,9 @@ export default function Stage({ children }) {
   return (
     <View style={[styles.stage, !focused && styles.behind]}>
       <ChangesContext value={subscribe}>
-        <Boundary fallback={<Loading />}>{children}</Boundary>
+        <OpenIdContext value={params?.open}>
+          <Boundary fallback={<Loading />}>{children}</Boundary>
+        </OpenIdContext>
       </ChangesContext>
     </View>
   );

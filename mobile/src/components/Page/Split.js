@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from "@react-navigation/native";
-import { useContext } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { createContext, useContext } from "react";
 import { StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useLook } from "../../context/LookContext";
@@ -7,13 +7,16 @@ import { useLayout } from "../../hooks/useLayout";
 import EmptyState from "../Common/EmptyState";
 import { PlaceContext } from "./Frame";
 
+/** The route's `open` param. With `useRoute`, every change of tab would render the hidden ones too. */
+export const OpenIdContext = createContext();
+
 /** Opens a row beside its list on a wide screen, and as the screen `screenName` otherwise. */
 export const useOpenRow = (screenName) => {
   const navigation = useNavigation();
-  const { params } = useRoute();
+  const openId = useContext(OpenIdContext);
   const { split } = useLayout();
   return {
-    openId: split ? params?.open : undefined,
+    openId: split ? openId : undefined,
     open: (id, name = screenName) =>
       split ? navigation.setParams({ open: id }) : navigation.navigate(name, { id }),
   };
