@@ -143,8 +143,11 @@ export const rankEntries = (entries, query, parents) => {
   const phrase =
     query.phrase !== required[0].text && createPatterns({ text: query.phrase, variants: [] });
   const negations = query.terms.filter(({ isNegated }) => isNegated).map(createPatterns);
+  // Unless a parent can supply a term, a match has the characters of all of them.
+  const queryMask = usesParents ? 0 : required.reduce((union, { mask }) => union | mask, 0);
 
   for (const entry of entries) {
+    if ((entry.mask & queryMask) !== queryMask) continue;
     let rank = usesParents ? rankWithParent(entry, required, parents) : rankAlone(entry, required);
     if (rank === NO_MATCH) continue;
     if (phrase) rank = Math.min(rank, rankTerm(entry, phrase));

@@ -92,10 +92,14 @@ export const getFieldReader = (table, language) =>
     ];
   });
 
+const omitTrashedItemRows = (view, rows) => {
+  if (!rows.some(({ itemId }) => itemId)) return rows;
+  const trashedIds = new Set(view.find("items", { deletedAt: { not: null } }).map(({ id }) => id));
+  return trashedIds.size ? rows.filter(({ itemId }) => !trashedIds.has(itemId)) : rows;
+};
+
 /** Returns the rows of `table` that a search covers. Those of an item in the trash are left out. */
 export const selectSearchRows = (view, table, where) => {
-  const trashedIds = new Set(view.find("items", { deletedAt: { not: null } }).map(({ id }) => id));
-  const allRows = view.find(table, where);
-  const rows = trashedIds.size ? allRows.filter(({ itemId }) => !trashedIds.has(itemId)) : allRows;
+  const rows = omitTrashedItemRows(view, view.find(table, where));
   return SOURCES[table].select?.(rows) ?? rows;
 };
