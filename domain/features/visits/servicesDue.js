@@ -9,8 +9,11 @@ export const UNFINISHED_STATUSES = ["requested", "scheduled", "in_progress"];
 export const isItemInUse = (item) => Boolean(item) && !item.deletedAt && !item.retiredDate;
 
 /** `item` is null for a task of a whole site. */
-export const isServiceDue = ({ active, nextDueDate, itemId }, item, until) =>
-  active && nextDueDate <= until && (!itemId || isItemInUse(item));
+export const isServiceActive = ({ active, itemId }, item) =>
+  active && (!itemId || isItemInUse(item));
+
+export const isServiceDue = (task, item, until) =>
+  isServiceActive(task, item) && task.nextDueDate <= until;
 
 /** Maps the id of each task that one of `jobs` plans to do to that job. `works` are their `jobWork`. */
 export const mapBookedTasks = (jobs, works) => {

@@ -1,4 +1,5 @@
 import { toViewer } from "@tendbook/domain/access/viewer.js";
+import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { createContext, use, useContext, useState, useSyncExternalStore } from "react";
 import { createSelection, NOT_LOADED } from "../offline/selection";
 
@@ -15,17 +16,30 @@ export const useSyncStatus = (pick) => {
   return useSyncExternalStore(status.subscribe, () => pick(status.get()));
 };
 
+const useSelection = (read, select, values) => {
+  const { status, view, load } = useClient();
+  const subscribe = useContext(ChangesContext) ?? status.subscribe;
+  const result = useSyncExternalStore(subscribe, () => read(view, select, values));
+  if (result === NOT_LOADED) use(load());
+  return result;
+};
+
 /**
  * `select(view, ...values)`, run again only when a value or a table that it read has changed.
  * Define `select` outside the component. It suspends while rows that it reads are still loading.
  */
 export const useRecords = (select, ...values) => {
-  const { status, view, load } = useClient();
   const [read] = useState(createSelection);
-  const subscribe = useContext(ChangesContext) ?? status.subscribe;
-  const result = useSyncExternalStore(subscribe, () => read(view, select, values));
-  if (result === NOT_LOADED) use(load());
-  return result;
+  return useSelection(read, select, values);
+};
+
+const selectionsByView = new WeakMap();
+
+/** Like `useRecords`, but all components share one result. For a slow selector of a whole scope. */
+export const useSharedRecords = (select, scope) => {
+  const selectionsBySelector = entryOf(selectionsByView, useClient().view, () => new Map());
+  const selectionsByScope = entryOf(selectionsBySelector, select, () => new Map());
+  return useSelection(entryOf(selectionsByScope, scope, createSelection), select, [scope]);
 };
 
 const selectRow = (view, table, id) => view.get(table, id);

@@ -40,11 +40,10 @@ export const selectStartupJobLists = (view, scope, userId, today) => {
   };
 };
 
-/** The firm's current work, as the named lists that Home and the Jobs tab show. */
-export const selectJobLists = (view, scope, userId, today) => ({
-  ...selectStartupJobLists(view, scope, userId, today),
-  toSend: newestJobsFirst(selectUnsentJobs(view, scope)),
-  sendFailed: newestJobsFirst(view.find("jobs", { id: selectFailedJobIds(view, scope) })),
+/** The lists of jobs whose report has not gone out. They are unsorted, as most readers only count. */
+export const selectReportJobLists = (view, scope) => ({
+  toSend: selectUnsentJobs(view, scope),
+  sendFailed: view.find("jobs", { id: selectFailedJobIds(view, scope) }),
 });
 
 export const memberName = ({ displayName, inviteEmail }) => displayName ?? inviteEmail;

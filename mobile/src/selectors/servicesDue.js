@@ -6,7 +6,7 @@ import {
   needsReminder,
 } from "@tendbook/domain/features/visits/serviceReminders.js";
 import {
-  isServiceDue,
+  isServiceActive,
   mapBookedTasks,
   UNFINISHED_STATUSES,
 } from "@tendbook/domain/features/visits/servicesDue.js";
@@ -22,22 +22,19 @@ const selectBookedTasks = (view, where) => {
   return mapBookedTasks(jobs, view.find("jobWork", { jobId: idsOf(jobs) }));
 };
 
-export const selectTasksDue = (view, scope, until) => {
-  const tasks = view
-    .find("tasks", { nextDueDate: { lte: until }, scope })
-    .filter((task) => isServiceDue(task, view.get("items", task.itemId), until));
-  return sortedBy(tasks, ({ nextDueDate }) => nextDueDate);
-};
+/** Maps the id of each task that an unfinished job plans to do to that job. */
+export const selectFirmBookedTasks = (view, scope) => selectBookedTasks(view, { scope });
 
-/** The tasks that no unfinished job plans to do. */
-export const selectUnbooked = (view, tasks, scope) => {
-  const bookedTasks = selectBookedTasks(view, { scope });
-  return tasks.filter(({ id }) => !bookedTasks.has(id));
-};
+const selectCustomerId = (view, item) => view.get("properties", item?.propertyId)?.customerId;
 
-const selectCustomerOf = (view, { itemId }) => {
-  const site = view.get("properties", view.get("items", itemId)?.propertyId);
-  return view.get("customers", site?.customerId);
+/** Returns `{ id, task, customerId }` for each active service of a firm, the soonest due first. */
+export const selectServices = (view, scope) => {
+  const services = view.find("tasks", { nextDueDate: { not: null }, scope }).flatMap((task) => {
+    const item = view.get("items", task.itemId);
+    if (!isServiceActive(task, item)) return [];
+    return { id: task.id, task, customerId: selectCustomerId(view, item) };
+  });
+  return sortedBy(services, ({ task }) => task.nextDueDate);
 };
 
 const selectIsUnsubscribed = (view, customer) =>
@@ -45,27 +42,33 @@ const selectIsUnsubscribed = (view, customer) =>
 
 /** Returns `{ status, sentAt }` if the task's customer was reminded of it or has unsubscribed. */
 export const selectReminderState = (view, task) => {
-  const customer = selectCustomerOf(view, task);
+  const customer = view.get("customers", selectCustomerId(view, view.get("items", task.itemId)));
   if (!customer?.email) return undefined;
   if (selectIsUnsubscribed(view, customer)) return { status: "unsubscribed" };
   return findReminder(view.find("serviceReminders", { customerId: customer.id }), task);
 };
 
-const selectRecipient = (view, customer, dueTasks) => {
+const selectRecipient = (view, customer, services, { remindersByCustomer, hasOptOuts }) => {
   const { id, email } = customer;
-  const reminders = view.find("serviceReminders", { customerId: id });
-  const tasks = dueTasks.filter((task) => needsReminder(reminders, task));
+  const reminders = remindersByCustomer.get(id) ?? [];
+  const tasks = services.map(({ task }) => task).filter((task) => needsReminder(reminders, task));
   if (!email) return { group: "noEmail" };
   if (!tasks.length) return { group: "reminded" };
-  if (selectIsUnsubscribed(view, customer)) return { group: "unsubscribed" };
+  if (hasOptOuts && selectIsUnsubscribed(view, customer)) return { group: "unsubscribed" };
   return { group: "ready", id, customer, tasks };
 };
 
-/** Groups the customers of `tasks` as `ready` for a reminder, `noEmail`, `reminded` or `unsubscribed`. */
-export const selectRecipients = (view, tasks) => {
-  const recipients = [...groupBy(tasks, (task) => selectCustomerOf(view, task))]
+/** Groups the customers of `services` as `ready` for a reminder, `noEmail`, `reminded` or `unsubscribed`. */
+export const selectRecipients = (view, services, scope) => {
+  const reminders = view.find("serviceReminders", { scope });
+  const firmState = {
+    remindersByCustomer: groupBy(reminders, ({ customerId }) => customerId),
+    // Looking up an opt-out hashes the address.
+    hasOptOuts: view.find("reminderOptOuts", { scope }).length > 0,
+  };
+  const recipients = [...groupBy(services, ({ customerId }) => view.get("customers", customerId))]
     .filter(([customer]) => customer)
-    .map(([customer, dueTasks]) => selectRecipient(view, customer, dueTasks));
+    .map(([customer, ownServices]) => selectRecipient(view, customer, ownServices, firmState));
   return Object.fromEntries(groupBy(recipients, ({ group }) => group));
 };
 

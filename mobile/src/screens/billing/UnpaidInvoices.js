@@ -2,7 +2,7 @@ import { useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState, SearchBox } from "../../components/Common";
 import { ListScreen, withRecord } from "../../components/Page";
-import { useRecords } from "../../context/RecordsContext";
+import { useSharedRecords } from "../../context/RecordsContext";
 import { useSearch } from "../../hooks/useSearch";
 import { selectUnpaidInvoices } from "../../selectors/billing";
 import UnpaidRow from "./UnpaidRow";
@@ -17,7 +17,7 @@ const getInvoiceTexts = ({ number, content }) => [
 function UnpaidInvoices({ row: business }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const invoices = useRecords(selectUnpaidInvoices, business.scope);
+  const invoices = useSharedRecords(selectUnpaidInvoices, business.scope);
   const matches = useSearch(invoices, useDeferredValue(query), getInvoiceTexts);
   const hasInvoices = invoices.length > 0;
   const header = hasInvoices && (

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { getInvoiceBalance } from "@tendbook/domain/features/billing/balance.js";
+import { memo } from "react";
 import { View } from "react-native";
 import { Row } from "../../components/Common";
 import { dotted, useFormat } from "../../hooks/useFormat";
@@ -8,7 +9,7 @@ import CollectButtons, { CollectButtonRow } from "./CollectButtons";
 import CompactButton from "./CompactButton";
 import InvoiceState from "./InvoiceState";
 
-export default function UnpaidRow({ row: invoice }) {
+function UnpaidRow({ row: invoice }) {
   const navigation = useNavigation();
   const format = useFormat();
   const { largeText } = useLayout();
@@ -33,3 +34,5 @@ export default function UnpaidRow({ row: invoice }) {
     </View>
   );
 }
+
+export default memo(UnpaidRow);

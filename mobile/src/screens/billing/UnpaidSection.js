@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Section } from "../../components/Common";
-import { useRecords } from "../../context/RecordsContext";
+import { useSharedRecords } from "../../context/RecordsContext";
 import { usePermission } from "../../hooks/usePermission";
 import { selectUnpaidInvoices } from "../../selectors/billing";
 import UnpaidRow from "./UnpaidRow";
@@ -15,7 +15,7 @@ export default function UnpaidSection({ business }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAdmin = usePermission("administer", business);
-  const invoices = useRecords(selectUnpaidInvoices, business.scope);
+  const invoices = useSharedRecords(selectUnpaidInvoices, business.scope);
   if (!isAdmin || !invoices.length) return null;
 
   const seeAll = {

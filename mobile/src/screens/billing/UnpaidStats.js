@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Stats } from "../../components/Common";
 import { useFormat } from "../../hooks/useFormat";
@@ -5,7 +6,7 @@ import { useToday } from "../../hooks/useToday";
 import { sumBalances } from "../../selectors/billing";
 
 /** What the unpaid `invoices` come to, and how much of that is overdue. */
-export default function UnpaidStats({ invoices }) {
+function UnpaidStats({ invoices }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -29,3 +30,5 @@ export default function UnpaidStats({ invoices }) {
     />
   );
 }
+
+export default memo(UnpaidStats);

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Inline, Row, SyncMark } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
@@ -30,7 +31,9 @@ export function JobQuoteRow({ row: quote, job, alone, ...props }) {
   );
 }
 
-export default function QuoteRow(props) {
+function QuoteRow(props) {
   const job = useRow("jobs", props.row.jobId);
   return job && <JobQuoteRow job={job} {...props} />;
 }
+
+export default memo(QuoteRow);

@@ -21,7 +21,8 @@ function RemindCustomers({ row: { scope } }) {
   const { toast } = useFeedback();
   const today = useToday();
   const until = date.safeParse(useRoute().params.until).data ?? today;
-  const { ready = [], ...skipped } = useRecords(selectRecipients, useServicesDue(scope, until));
+  const services = useServicesDue(scope, until);
+  const { ready = [], ...skipped } = useRecords(selectRecipients, services, scope);
   const ticks = useTicks(ready);
   const chosen = ticks.among(ready);
 

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { TaskRow } from "../../components/Cards";
 import DuePill from "../../components/Cards/DuePill";
@@ -39,6 +40,8 @@ function ItemServiceRow({ task }) {
 }
 
 /** A customer's task, which opens as a new job. A job completes only the tasks of items. */
-export default function ServiceRow({ row: task }) {
+function ServiceRow({ row: { task } }) {
   return task.itemId ? <ItemServiceRow task={task} /> : <TaskRow row={task} />;
 }
+
+export default memo(ServiceRow);

@@ -20,8 +20,8 @@ const MAX_HOME_ROWS = 4;
 export function ServicesDueSection({ business: { id, scope } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const tasks = useServicesDue(scope, plusMonths(useToday(), MONTH_COUNTS[0]));
-  if (!tasks.length) return null;
+  const services = useServicesDue(scope, plusMonths(useToday(), MONTH_COUNTS[0]));
+  if (!services.length) return null;
   const action = {
     label: t("common.seeAll"),
     "aria-label": t("servicesDue.seeAll"),
@@ -29,7 +29,7 @@ export function ServicesDueSection({ business: { id, scope } }) {
   };
   return (
     <Section title={t("servicesDue.title")} action={action}>
-      <RowCard rows={tasks.slice(0, MAX_HOME_ROWS)} Row={ServiceRow} />
+      <RowCard rows={services.slice(0, MAX_HOME_ROWS)} Row={ServiceRow} />
     </Section>
   );
 }
@@ -53,7 +53,7 @@ function ServicesDue({ row: { id, scope } }) {
   }));
   const [typedDate, setTypedDate] = useState(options[0].value);
   const until = date.safeParse(typedDate).data ?? today;
-  const tasks = useServicesDue(scope, until);
+  const services = useServicesDue(scope, until);
 
   const remind = {
     icon: "email-outline",
@@ -67,8 +67,8 @@ function ServicesDue({ row: { id, scope } }) {
         <DateInput label={label} value={typedDate} onChange={setTypedDate} style={inputStyle} />
       </Field>
       <Chips scroll label={label} options={options} value={until} onChange={setTypedDate} />
-      {tasks.length > 0 && (
-        <Text tone="muted">{t("servicesDue.help", { count: tasks.length })}</Text>
+      {services.length > 0 && (
+        <Text tone="muted">{t("servicesDue.help", { count: services.length })}</Text>
       )}
     </>
   );
@@ -76,8 +76,8 @@ function ServicesDue({ row: { id, scope } }) {
     <ListScreen
       title={t("servicesDue.title")}
       header={header}
-      fab={tasks.length > 0 && remind}
-      rows={tasks}
+      fab={services.length > 0 && remind}
+      rows={services}
       renderRow={(row) => <ServiceRow row={row} />}
       empty={
         <EmptyState

@@ -1,6 +1,13 @@
-import { useRecords } from "../../context/RecordsContext";
-import { selectTasksDue, selectUnbooked } from "../../selectors/servicesDue";
+import { useMemo } from "react";
+import { useSharedRecords } from "../../context/RecordsContext";
+import { selectFirmBookedTasks, selectServices } from "../../selectors/servicesDue";
 
-/** The customers' tasks that are due by the date `until`, and not booked yet. */
-export const useServicesDue = (scope, until) =>
-  useRecords(selectUnbooked, useRecords(selectTasksDue, scope, until), scope);
+/** Those of `selectServices` that are due by the date `until`, and not booked yet. */
+export const useServicesDue = (scope, until) => {
+  const services = useSharedRecords(selectServices, scope);
+  const bookedTasks = useSharedRecords(selectFirmBookedTasks, scope);
+  return useMemo(
+    () => services.filter(({ id, task }) => task.nextDueDate <= until && !bookedTasks.has(id)),
+    [services, bookedTasks, until],
+  );
+};

@@ -9,11 +9,10 @@ import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useLayout } from "../../../hooks/useLayout";
-import { useToday } from "../../../hooks/useToday";
 import { openTab } from "../../../navigation/tabs";
-import { selectCustomerCount, selectStartupJobLists } from "../../../selectors/business";
+import { selectCustomerCount, selectReportJobLists } from "../../../selectors/business";
 import JobRow from "../jobs/JobRow";
-import { useIsAdmin, useJobLists } from "../useFirm";
+import { useIsAdmin, useStartupJobLists } from "../useFirm";
 import Queues from "./Queues";
 import TeamRow from "./TeamRow";
 import { WeekLink, WeekSection } from "./Week";
@@ -45,8 +44,9 @@ function Greeting({ jobs }) {
   );
 }
 
-function AllQueues({ scope, onOpen }) {
-  return <Queues lists={useJobLists(scope)} onOpen={onOpen} />;
+function AllQueues({ scope, lists, onOpen }) {
+  const reportLists = useRecords(selectReportJobLists, scope);
+  return <Queues lists={{ ...lists, ...reportLists }} onOpen={onOpen} />;
 }
 
 /** It reads every customer, so in a large firm it shows after the jobs. */
@@ -70,19 +70,18 @@ function FirmLinks({ business }) {
 function Dashboard({ business, notices, workspaceList }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { user } = useViewer();
   const { wide } = useLayout();
   const hasTwoColumns = useWindowDimensions().width >= MIN_TWO_COLUMN_WIDTH;
   const { id, scope } = business;
   const isAdmin = useIsAdmin(business);
-  const lists = useRecords(selectStartupJobLists, scope, user.id, useToday());
+  const lists = useStartupJobLists(scope);
 
   const today = isAdmin ? lists.today : lists.mineToday;
   const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
   const openList = (list) => openTab(navigation, "Jobs", { list });
   const queues = (
     <Suspense fallback={<Queues lists={lists} onOpen={openList} />}>
-      <AllQueues scope={scope} onOpen={openList} />
+      <AllQueues scope={scope} lists={lists} onOpen={openList} />
     </Suspense>
   );
   const editProfile = {

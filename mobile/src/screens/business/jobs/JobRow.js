@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { BOOKED_STATUSES } from "@tendbook/domain/features/visits/visits.js";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, Text } from "../../../components/Common";
 import { useClient, useRow } from "../../../context/RecordsContext";
@@ -9,7 +10,7 @@ import StatusPills from "./StatusPills";
 import { useVisit } from "./useVisit";
 
 /** A job. Under its own customer (`alone`) it does not name them again. */
-export default function JobRow({ row: job, alone, ...props }) {
+function JobRow({ row: job, alone, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -42,3 +43,5 @@ export default function JobRow({ row: job, alone, ...props }) {
     </Row>
   );
 }
+
+export default memo(JobRow);

@@ -8,10 +8,14 @@ import { useRecords } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useFetched } from "../../../hooks/useFetched";
 import { dotted } from "../../../hooks/useFormat";
-import { selectClosedJobs } from "../../../selectors/business";
+import {
+  newestJobsFirst,
+  selectClosedJobs,
+  selectReportJobLists,
+} from "../../../selectors/business";
 import Job from "../job/Job";
 import InvoiceRow from "../report/InvoiceRow";
-import { useFirmScope, useIsAdmin, useJobLists } from "../useFirm";
+import { useFirmScope, useIsAdmin, useStartupJobLists } from "../useFirm";
 import { useJobSearch } from "../useFirmSearch";
 import JobListChoice, { LISTS } from "./JobListChoice";
 import JobRow from "./JobRow";
@@ -20,7 +24,10 @@ import { QUEUE_ICONS } from "./looks";
 const ICON = "clipboard-text-outline";
 
 // Closed jobs far outnumber the rest, so they are read only when asked for.
-const selectList = (view, lists, list, scope) => lists[list] ?? selectClosedJobs(view, scope);
+const selectList = (view, list, startupLists, reportLists, scope) => {
+  if (list === "closed") return selectClosedJobs(view, scope);
+  return startupLists[list] ?? newestJobsFirst(reportLists[list]);
+};
 
 /** An old or voided invoice, which no job on this device is known by. */
 function InvoiceOnServer({ query, jobs, onOpen }) {
@@ -43,8 +50,10 @@ export default function Jobs({ route, navigation }) {
   const list = LISTS.find((name) => name === route.params?.list) ?? usual;
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed).trim();
-  const jobLists = useJobLists(scope);
-  const listed = useRecords(selectList, jobLists, list, scope);
+  const startupLists = useStartupJobLists(scope);
+  const reportLists = useRecords(selectReportJobLists, scope);
+  const jobLists = { ...startupLists, ...reportLists };
+  const listed = useRecords(selectList, list, startupLists, reportLists, scope);
   const found = useJobSearch(scope, query);
   const { open, openId } = useOpenRow("Job");
   const rows = query ? found : listed;
