@@ -50,11 +50,21 @@ describe("an invoice", () => {
 
   test("is paid once when a colleague has marked it paid offline", async () => {
     const { admin, job, markPaid, readInvoice } = await issueInvoice();
-    const input = { id: job.invoiceId, date, paymentId: newId() };
+    const input = { id: job.invoiceId, date, paymentId: newId(), amount: 33, isFullPayment: true };
     const reconnect = await runOffline(server, admin, "markInvoicePaid", input);
     await markPaid();
     expect(await reconnect()).toEqual([]);
     expect((await readInvoice()).paidAmount).toBe("33.00");
+  });
+
+  test("takes only what was received offline, if more is owed by the time that syncs", async () => {
+    const { admin, job, readInvoice } = await issueInvoice();
+    const bounced = await admin.create("/payments", { jobId: job.id, date, amount: 10 });
+    const input = { id: job.invoiceId, date, amount: 23, isFullPayment: true };
+    const reconnect = await runOffline(server, admin, "markInvoicePaid", input);
+    await admin.delete(`/payments/${bounced.id}`).expect(204);
+    await reconnect();
+    expect(await readInvoice()).toMatchObject({ paidAmount: "23.00", paidDate: null });
   });
 
   test.each([
@@ -120,6 +130,13 @@ describe("an invoice", () => {
     await markPaid();
     expect([await countInvoicesAfter(13), await countInvoicesAfter(2)]).toEqual([1, 0]);
   });
+});
+
+test("a job with a deposit cannot be deleted", async () => {
+  const { admin, jobAt } = await newFirm(server);
+  const job = await jobAt("requested");
+  await admin.create("/payments", { jobId: job.id, date, amount: 10 });
+  expect(await verdictOf(admin.delete(`/jobs/${job.id}`))).toBe("409 job_has_payments");
 });
 
 describe("a payment reminder", () => {

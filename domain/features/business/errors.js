@@ -15,6 +15,7 @@ export default {
   signature_needed: "The customer must sign before the job can be completed.",
   signature_outdated: "The job changed after it was signed. The customer must sign again.",
   job_has_work: "A job that was worked on is kept. Cancel it instead.",
+  job_has_payments: "A job with a deposit is kept. If you refunded it, delete the deposit first.",
   customer_in_use: "A customer with jobs or equipment cannot be deleted.",
   business_in_use: "A business with customers cannot be deleted.",
   name_differs: "Type the business's name as it is shown.",

@@ -66,18 +66,27 @@ const isRepeatedPayment = async ({ db }, invoice, { paymentId, date: paymentDate
   return (await db.find(TABLE, where)).some((payment) => payment.amount === amount);
 };
 
-/** Records a payment of `amount`, by default all that is left of the invoice's total. */
+/**
+ * Records a payment of `amount`, by default all that is left of the invoice's total. One that
+ * `isFullPayment` is all that its sender saw owed, and is skipped if a colleague has recorded that.
+ */
 export const markInvoicePaid = defineUpdateCommand({
   table: "invoices",
   capability: "edit",
-  input: z.object({ date, amount: paymentAmount.nullish(), paymentId: id.optional() }),
+  input: z.object({
+    date,
+    amount: paymentAmount.nullish(),
+    paymentId: id.optional(),
+    isFullPayment: z.boolean().optional(),
+  }),
   run: async (ctx, invoice, input) => {
     if (invoice.voidedAt && !wasQueued(ctx)) throw refused("invoice_void");
     if (await isRepeatedPayment(ctx, invoice, input)) return invoice;
     const { jobId, content } = invoice;
     const paidAmount = sumPayments(await ctx.db.find(TABLE, { jobId }));
-    const amount = input.amount ?? calculateBalance(content.totals.total, paidAmount);
-    if (Number(amount) <= 0) return invoice;
+    const balance = calculateBalance(content.totals.total, paidAmount);
+    if (Number(balance) <= 0 && (input.isFullPayment || !input.amount)) return invoice;
+    const amount = input.amount ?? balance;
 
     const payment = { id: input.paymentId ?? newId(), invoiceId: invoice.id, date: input.date };
     await savePayment(ctx, await ctx.db.get("jobs", jobId), { ...payment, amount });

@@ -71,6 +71,8 @@ export const deleteJob = defineUpdateCommand({
   capability: "administer",
   run: async (ctx, row) => {
     if (row.startedAt) throw refused("job_has_work");
+    const payments = await ctx.db.find("payments", { jobId: row.id });
+    if (payments.length) throw refused("job_has_payments");
     await notifyJobDeletion(ctx, row);
     if (row.request) await declineRequests(ctx, { jobId: row.id });
     return purge(ctx, "jobs", [row]);

@@ -28,11 +28,10 @@ function PaymentFields({ currency, ...amountProps }) {
   );
 }
 
-/** A payment in full names no amount, so two people who both record it pay the invoice once. */
 const buildRequest = ({ jobId, invoice, balance }, paymentId, { date, amount }) => {
   if (!invoice) return { name: "addPayment", input: { id: paymentId, jobId, date, amount } };
-  const isPartial = readAmount(amount).value !== balance;
-  const input = { id: invoice.id, paymentId, date, ...(isPartial && { amount }) };
+  const isFullPayment = readAmount(amount).value === balance;
+  const input = { id: invoice.id, paymentId, date, amount, isFullPayment };
   return { name: "markInvoicePaid", input };
 };
 
