@@ -195,3 +195,12 @@ test.each([
   const { admin, jobAt } = await newFirm(server, { customer: { billingAddress } });
   expect(await printReport(admin, await jobAt("invoiced"))).toMatch(expected);
 });
+
+test("a discount is not named as work in the item's history", async () => {
+  const { admin, jobAt } = await newFirm(server);
+  await jobAt("completed", {
+    problem: null,
+    lines: [buildLine("Valve", 20), buildLine("Coupon", -5)],
+  });
+  expect(await admin.list("/service-records")).toMatchObject([{ summary: "Valve" }]);
+});

@@ -36,11 +36,13 @@ export const totalsOf = ({ lines, taxRate, taxes }) => {
   const taxBase = clampToZero(sumLines(lines.filter(isTaxable)));
   const signedTotal = toCents(sumLines(lines).plus(taxBase.times(taxRate)));
   const total = clampToZero(signedTotal);
-  const unusedDiscount = total.minus(signedTotal);
-  const subtotal = sumDecimals(lines.map(amountOf)).plus(unusedDiscount);
   const rates = taxes?.map(({ rate }) => rate) ?? [taxRate];
   const taxAmounts = rates.map((rate) => toCents(taxBase.times(rate)).toFixed(2));
   const tax = sumDecimals(taxAmounts);
+  const printedSum = sumDecimals(lines.map(amountOf));
+  // A discount of all that prints can exceed the exact sum. That is only rounding.
+  const unusedDiscount = signedTotal.lt(0) ? clampToZero(printedSum.plus(tax).neg()) : ZERO;
+  const subtotal = printedSum.plus(unusedDiscount);
   return {
     subtotal: subtotal.toFixed(2),
     tax: tax.toFixed(2),

@@ -1,3 +1,4 @@
+import { isDiscount } from "../business/invoice.js";
 import { listRecordedReadings } from "../checklists/readings.js";
 
 const MAX_SUMMARY = 500;
@@ -11,10 +12,14 @@ const shortened = (text) => {
     : text;
 };
 
+const describeLines = (lines) =>
+  lines
+    .filter((line) => !isDiscount(line))
+    .map(({ description }) => description)
+    .join(", ");
+
 const summaryOf = ({ problem, lines, firm }, { summary, tasksDone }) =>
-  summary ??
-  tasksDone[0]?.title ??
-  shortened(problem ?? (lines.map((line) => line.description).join(", ") || firm.name));
+  summary ?? tasksDone[0]?.title ?? shortened(problem ?? (describeLines(lines) || firm.name));
 
 /**
  * The entries that a report puts in the history of one `piece` of its equipment. The first tells

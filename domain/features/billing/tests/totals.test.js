@@ -37,6 +37,12 @@ describe("totals at 10%", () => {
     expect(totalsOf({ lines, taxRate: "0.1" })).toMatchObject({ tax, total, rounding: "0.00" });
   });
 
+  test("use all of a discount that equals a line which was rounded up", () => {
+    const lines = [{ ...taxed("99.99"), quantity: "1.5" }, taxed("-149.99")];
+    const expected = { subtotal: "0.00", tax: "0.00", rounding: "0.00", total: "0.00" };
+    expect(totalsOf({ lines, taxRate: "0.1" })).toEqual(expected);
+  });
+
   test("stop at zero, and say how much of the discount was not used", () => {
     expect(totalsOf({ lines: [taxed("30.00"), taxed("-40.00")], taxRate: "0.1" })).toEqual({
       unusedDiscount: "10.00",
