@@ -13,13 +13,13 @@ import { renderQuotePage, renderQuoteResult } from "../../views/quotePage.js";
 import { defineLink } from "../links/defineLink.js";
 import { createLinkComposer } from "../links/linkMails.js";
 import { printPdf } from "../media/printPdf.js";
-import { typesetQuote } from "./quotePdf.js";
+import { loadQuoteToShow, typesetQuote } from "./quotePdf.js";
 
 const loadQuote = async ({ db, link, today }) => {
-  const quote = await db.get("quotes", link.params.quoteId);
+  const quote = await loadQuoteToShow(db, await db.get("quotes", link.params.quoteId));
   const job = await db.get("jobs", link.jobId);
-  const { email } = await db.get("customers", job.customerId);
-  return { quote, state: getQuoteState(quote, job, today), firm: quote.content.firm, email };
+  const { firm, customer } = quote.content;
+  return { quote, state: getQuoteState(quote, job, today), firm, email: customer.email };
 };
 
 const answerQuote = (ctx, { quote }, { file: signatureKey, ...answer }) => {

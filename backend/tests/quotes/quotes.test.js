@@ -6,6 +6,12 @@ import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
 import { findLinkUrl, openLink, postToLink, signLink } from "../../../test/support/publicLinks.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 
+/** Syncs an approval that was taken `delay` milliseconds ago. */
+const approveOffline = (account, { id }, delay) => {
+  const operations = [{ id: newId(), name: "approveQuote", input: { id }, editedAt: 0 }];
+  return account.create("/sync", { operations, sentAt: delay });
+};
+
 describe.each(STORES)("quotes on %s", (store) => {
   const server = useServer(store);
 
@@ -96,6 +102,12 @@ describe.each(STORES)("quotes on %s", (store) => {
       const content = /Q-0001.*No heat.*Igniter.*\$33\.00.*Takes an hour/s;
       expect(server.parts.printer.pages.at(-1)).toMatch(content);
       await openLink(server, url).expect(200, content);
+    });
+
+    test("prints the customer's corrected address", async () => {
+      const { admin, customer, post } = await issueQuote();
+      await admin.update(`/customers/${customer.id}`, { email: "corrected@example.test" });
+      await openLink(server, (await post("send")).body.url).expect(200, /corrected@example/);
     });
 
     test("shows a refused mail to the firm, and a retry sends it", async () => {
@@ -202,16 +214,28 @@ describe.each(STORES)("quotes on %s", (store) => {
       expect(await readQuote()).toMatchObject({ status: "approved", declineReason: null });
     });
 
+    test("adds a signature to an approval that came by phone", async () => {
+      const { admin, post, readQuote } = await issueQuote();
+      const signatureKey = await admin.upload(await makePhoto());
+      for (const body of [{}, { signatureKey }, {}]) await post("approve", body).expect(200);
+      expect(await readQuote()).toMatchObject({ answerMethod: "device", signatureKey });
+    });
+
+    test("that syncs late does not undo a decline of a later day", async () => {
+      const { admin, quote, post, readQuote } = await issueQuote();
+      server.parts.clock.advance(2 * DAY);
+      await post("decline").expect(200);
+      await approveOffline(admin, quote, DAY);
+      expect((await readQuote()).status).toBe("declined");
+    });
+
     test("is kept after the job's start only if it was given offline before it", async () => {
       const { admin, job, quote, step, post, readQuote } = await issueQuote();
       server.parts.clock.advance(60 * MINUTE);
       await step(job, "start");
       expect(await verdictOf(post("approve"))).toBe("409 job_started");
 
-      const operations = [
-        { id: newId(), name: "approveQuote", input: { id: quote.id }, editedAt: 0 },
-      ];
-      await admin.create("/sync", { operations, sentAt: 30 * MINUTE });
+      await approveOffline(admin, quote, 30 * MINUTE);
       expect((await readQuote()).status).toBe("approved");
     });
   });

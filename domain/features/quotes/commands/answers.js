@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { defineUpdateCommand } from "../../../commands/define.js";
+import { defineUpdateCommand, wasQueued } from "../../../commands/define.js";
 import { refused } from "../../../errors/refusal.js";
 import { id, optional, text } from "../../../schema/fieldRules.js";
 import { declineReason } from "../inputRules.js";
@@ -13,13 +13,18 @@ const checkAnswerable = async (ctx, quote) => {
   checkQuotable(ctx, await ctx.db.get("jobs", quote.jobId));
 };
 
-/** Records an approval, with or without a signature. A customer who declined may still approve. */
+/**
+ * Records an approval, with or without a signature. A customer who declined may still approve, and
+ * one who approved by phone may still sign.
+ */
 export const approveQuote = defineUpdateCommand({
   table: "quotes",
   capability: "edit",
   input: z.object({ signerName: optional(text(80)), signatureKey: optional(id) }),
   run: async (ctx, quote, { signerName, signatureKey }) => {
-    if (quote.status === "approved") return quote;
+    if (quote.status === "approved" && (quote.signatureKey || !signatureKey)) return quote;
+    const wasDeclinedLater = quote.status === "declined" && quote.answerDate > ctx.getToday();
+    if (wasDeclinedLater && wasQueued(ctx)) throw refused("quote_answered");
     await checkAnswerable(ctx, quote);
     const answerMethod = signatureKey ? "device" : "staff";
     return saveAnswer(ctx, quote, { status: "approved", answerMethod, signerName, signatureKey });
