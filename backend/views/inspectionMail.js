@@ -1,8 +1,8 @@
-import { INSPECTION_LINK_DAYS } from "@tendbook/domain/features/rentals/inspectionLinks.js";
 import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { isRenterInspection } from "@tendbook/domain/features/rentals/renterRecords.js";
 import { createInspectionWording } from "@tendbook/domain/features/rentals/templates/inspectionWording.js";
 import { unitName } from "@tendbook/domain/features/rentals/units.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
 import { mailLayout } from "./mailLayout.js";
 
 const getWording = createInspectionWording({
@@ -39,7 +39,7 @@ const getWording = createInspectionWording({
       "{{name}} has recorded the condition of {{place}}. Please read it, and sign it if you agree. You then get a copy.",
     intro_renter:
       "{{name}}, who rents {{place}}, has recorded its condition and signed the record. If you agree, please countersign it. If you see something differently, reply to this e-mail.",
-    help: "You need no account or app. The link works for {{days}} days, and is for you only.",
+    help: "You need no account or app. The link expires on {{date}}, and is for you only.",
     sign: "Read and sign",
     sign_renter: "Read and countersign",
   },
@@ -74,7 +74,7 @@ const getWording = createInspectionWording({
     intro: "سجّل {{name}} حالة {{place}}. يُرجى قراءتها وتوقيعها إن كنت توافق، وستصلك نسخة منها.",
     intro_renter:
       "سجّل {{name}}، مستأجر {{place}}، حالة المسكن ووقّع المحضر. إن كنت توافق فيُرجى توقيعه أيضًا، وإن كان لك رأي آخر فرُدّ على هذه الرسالة.",
-    help: "لا تحتاج إلى حساب أو تطبيق. يعمل الرابط مدة {{days}} يومًا، وهو لك وحدك.",
+    help: "لا تحتاج إلى حساب أو تطبيق. تنتهي صلاحية الرابط في {{date}}، وهو لك وحدك.",
     sign: "اقرأ ووقّع",
     sign_renter: "اقرأ ووقّع",
   },
@@ -99,10 +99,21 @@ export const renderInspectionCopyMail = ({ inspection, language, url, pdf }) => 
 };
 
 /** A landlord's reply goes to the renter. A tenant is not given the landlord's address. */
-export const renderInspectionLinkMail = ({ inspection, sender, language, url, pdf }) => {
+export const renderInspectionLinkMail = ({
+  inspection,
+  sender,
+  language,
+  url,
+  expiryDate,
+  pdf,
+}) => {
   const t = getWording(language, inspection);
   const { name } = inspection[`${inspection.recordedBy}Signing`];
-  const values = { name, place: describePlace(inspection), days: INSPECTION_LINK_DAYS };
+  const values = {
+    name,
+    place: describePlace(inspection),
+    date: formatFor(language).date(expiryDate),
+  };
   const keys = ["intro", inspection.lockedAt && (pdf ? "attached" : "tooLargeByLink"), "help"];
   const message = mailLayout({
     language,

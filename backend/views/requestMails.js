@@ -1,12 +1,12 @@
-import { REQUEST_LINK_DAYS } from "@tendbook/domain/features/serviceRequests/status.js";
 import { listSnapshotFacts } from "@tendbook/domain/features/serviceRequests/templates/snapshotFacts.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({
   en: {
     subject: "{{name}} asks for service",
-    help: "The link has the details and any photos. Reply to this e-mail to agree on a time. After the work, enter what you did and your bill at the same link. It needs no account, and works for {{days}} days.",
+    help: "The link has the details and any photos. Reply to this e-mail to agree on a time. After the work, enter what you did and your bill at the same link. It needs no account, and expires on {{date}}.",
     openRequest: "Open the request",
     openJob: "Open the job",
     withdrawn: "{{name}} withdrew their request",
@@ -14,7 +14,7 @@ const wording = createWording({
   },
   ar: {
     subject: "طلب صيانة من {{name}}",
-    help: "في الرابط التفاصيل والصور إن وُجدت. رُدّ على هذه الرسالة للاتفاق على موعد. بعد العمل، أدخل ما أنجزته وفاتورتك في الرابط نفسه. لا يحتاج إلى حساب، ويعمل مدة {{days}} يومًا.",
+    help: "في الرابط التفاصيل والصور إن وُجدت. رُدّ على هذه الرسالة للاتفاق على موعد. بعد العمل، أدخل ما أنجزته وفاتورتك في الرابط نفسه. لا يحتاج إلى حساب، وتنتهي صلاحيته في {{date}}.",
     openRequest: "افتح الطلب",
     openJob: "افتح العمل",
     withdrawn: "سُحب طلب {{name}}",
@@ -28,12 +28,12 @@ const replyToSender = (message, { senderName: name, senderEmail: address }) => (
 });
 
 /** The address and the equipment stay behind the link, which can be ended if it went astray. */
-export const renderRequestMail = (request, { url, language }) => {
+export const renderRequestMail = (request, { url, expiryDate, language }) => {
   const t = wording(language);
   const message = mailLayout({
     language,
     subject: t("subject", { name: request.senderName }),
-    paragraphs: [request.description, t("help", { days: REQUEST_LINK_DAYS })],
+    paragraphs: [request.description, t("help", { date: formatFor(language).date(expiryDate) })],
     action: { label: t("openRequest"), url },
   });
   return replyToSender(message, request);

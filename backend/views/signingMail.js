@@ -1,6 +1,6 @@
-import { SIGNING_LINK_DAYS } from "@tendbook/domain/features/business/signingLinks.js";
 import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
+import { describeAmountDue } from "./amountDue.js";
 import { mailLayout } from "./mailLayout.js";
 
 const wording = createWording({
@@ -8,22 +8,20 @@ const wording = createWording({
     subject: "Please sign the service report from {{firm}}",
     intro:
       "Hello {{customer}}. {{firm}} has finished the work of {{date}}. Please read the report, and sign it if you accept the work and the charges.",
-    total: "Total: {{total}}",
-    help: "You need no account or app. The link works for {{days}} days, and is for you only.",
+    help: "You need no account or app. The link expires on {{date}}, and is for you only.",
     open: "Read and sign",
   },
   ar: {
     subject: "يُرجى توقيع تقرير الخدمة من {{firm}}",
     intro:
       "مرحبًا {{customer}}. أنهت {{firm}} العمل بتاريخ {{date}}. يُرجى قراءة التقرير وتوقيعه إن كنت توافق على العمل والتكاليف.",
-    total: "الإجمالي: {{total}}",
-    help: "لا تحتاج إلى حساب أو تطبيق. يعمل الرابط مدة {{days}} يومًا، وهو لك وحدك.",
+    help: "لا تحتاج إلى حساب أو تطبيق. تنتهي صلاحية الرابط في {{date}}، وهو لك وحدك.",
     open: "اقرأ ووقّع",
   },
 });
 
-export const renderSigningMail = (sheet, { url, language }) => {
-  const { firm, customer, date, totals, currency } = sheet;
+export const renderSigningMail = (sheet, { url, expiryDate, language }) => {
+  const { firm, customer, date } = sheet;
   const t = wording(language, firm.country);
   const format = formatForCountry(language, firm.country);
   return mailLayout({
@@ -32,8 +30,8 @@ export const renderSigningMail = (sheet, { url, language }) => {
     subject: t("subject", { firm: firm.name }),
     paragraphs: [
       t("intro", { customer: customer.name, firm: firm.name, date: format.date(date) }),
-      t("total", { total: format.money(totals.total, currency) }),
-      t("help", { days: SIGNING_LINK_DAYS }),
+      describeAmountDue(sheet, language),
+      t("help", { date: format.date(expiryDate) }),
     ],
     action: { label: t("open"), url },
   });

@@ -1,3 +1,4 @@
+import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { readSnapshot } from "../../database/reader.js";
 import { issueLinkUrl } from "./linkTokens.js";
 import { loadLink } from "./openLink.js";
@@ -5,7 +6,7 @@ import { loadLink } from "./openLink.js";
 /**
  * Returns the composer of the mails that `mailPublicLink` queues. A mail goes to the current
  * `email` of its link's subject, and is cancelled if the link can no longer be answered.
- * `renderMail(dependencies, subject, { url, language })` resolves to the message.
+ * `renderMail(dependencies, subject, { url, expiryDate, language })` resolves to the message.
  */
 export const createLinkComposer = (declaration, renderMail) => ({
   compose: async (dependencies, { params: { linkId }, language }) => {
@@ -17,7 +18,9 @@ export const createLinkComposer = (declaration, renderMail) => ({
     if (!email || opened.obstacle) return null;
     const url = await issueLinkUrl(dependencies, declaration, linkId, { email });
     if (!url) return null;
-    const message = await renderMail(dependencies, opened.subject, { url, language });
+    const { link, maker, subject } = opened;
+    const expiryDate = link.expiresAt && dateIn(link.expiresAt, maker?.timeZone ?? "UTC");
+    const message = await renderMail(dependencies, subject, { url, expiryDate, language });
     return { to: email, message };
   },
 });

@@ -55,10 +55,10 @@ export const inspectionSigningLink = defineLink({
 });
 
 /** A renter's record is locked before it is sent, so its PDF goes with the link. */
-const renderMail = async (dependencies, { inspection, sender }, { url, language }) => {
+const renderMail = async (dependencies, { inspection, sender }, { url, expiryDate, language }) => {
   const pdf =
     inspection.lockedAt && (await printInspectionAttachment(dependencies, inspection, language));
-  return renderInspectionLinkMail({ inspection, sender, language, url, pdf });
+  return renderInspectionLinkMail({ inspection, sender, language, url, expiryDate, pdf });
 };
 
 /** The inspection keeps the day on which it first went to its latest address. */

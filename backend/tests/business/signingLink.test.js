@@ -143,6 +143,18 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     ]);
   });
 
+  test("a mail that is retried days later gives the link's own expiry date", async () => {
+    server.parts.clock.set("2027-04-01T15:00:00Z");
+    server.parts.mailer.refusal = "550 Mailbox full";
+    const { admin, customer } = await sendLink();
+    server.parts.mailer.refusal = null;
+    server.parts.clock.advance(12 * DAY);
+    const [{ mailId }] = await admin.list("/public-links");
+    await admin.create(`/mails/${mailId}/retry`);
+    await server.parts.worker.runBackgroundJobs();
+    expect(server.parts.mailer.to(customer.email)[0].text).toContain("expires on Apr 15, 2027");
+  });
+
   test("a link that a device queued is mailed when it syncs", async () => {
     const { jobAt, addTechnician, customer } = await newFirm(server);
     const job = await jobAt("in_progress");
