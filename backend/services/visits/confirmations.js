@@ -20,7 +20,6 @@ const loadConfirmation = async (db, { id, jobId, senderId, params }, now) => {
   if (!comparison) return null;
 
   const firm = await db.get("businesses", customer.businessId);
-  // A firm that was restored from an older export has no time zone.
   const timeZone = firm.timeZone ?? (await db.get("users", senderId))?.timeZone ?? "UTC";
   return { ...comparison, firm, customer, timeZone, site: await db.get("properties", propertyId) };
 };

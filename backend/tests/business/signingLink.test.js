@@ -1,4 +1,5 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
+import { buildLine } from "../../../test/support/billing.js";
 import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
 import { findLinkUrl, openLink, signLink } from "../../../test/support/publicLinks.js";
 import { STORES, useServer } from "../../../test/support/server.js";
@@ -8,7 +9,7 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
 
   const sendLink = async (body, given) => {
     const firm = await newFirm(server, given);
-    const job = await firm.jobAt("in_progress");
+    const job = await firm.jobAt("in_progress", { scheduledAt: server.parts.clock.now() });
     const { url } = await firm.step(job, "signing-link", body);
     await server.parts.worker.runBackgroundJobs();
     return {
@@ -141,6 +142,25 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     expect(await server.rows("jobSignatures", { jobId: job.id })).toMatchObject([
       { date: "2027-03-04" },
     ]);
+  });
+
+  test.each([
+    [
+      "a discount",
+      "2027-03-11",
+      ({ admin, job }) => admin.create("/job-lines", buildLine("Goodwill", -5, { jobId: job.id })),
+    ],
+    [
+      "another visit",
+      "2027-03-14",
+      ({ job, step }) => step(job, "add-visit", { scheduledAt: "2027-03-14T12:00:00Z" }),
+    ],
+  ])("after %s, a new link dates the visit %s", async (_, expected, changeJob) => {
+    server.parts.clock.set("2027-03-11T15:00:00Z");
+    const sent = await sendLink();
+    server.parts.clock.advance(3 * DAY);
+    await changeJob(sent);
+    expect((await sent.step(sent.job, "signing-link")).params.visitDate).toBe(expected);
   });
 
   test("a mail that is retried days later gives the link's own expiry date", async () => {

@@ -1,6 +1,7 @@
 import { listVisits } from "@tendbook/domain/features/visits/visits.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { openSyncedDevice } from "../../../test/support/device.js";
+import { exportOf, restoreTo } from "../../../test/support/exports.js";
 import { newFirm, verdictOf } from "../../../test/support/firm.js";
 import { useServer } from "../../../test/support/server.js";
 
@@ -72,6 +73,23 @@ describe("visits", () => {
     const expected = "400 invalid_input technicianId";
     expect(await post("edit-visit", input)).toBe(expected);
     expect(await post("add-visit", { ...input, visitId: newId() })).toBe(expected);
+  });
+
+  test("the report has the firm's dates of earlier visits, and none that is to come", async () => {
+    const { admin, job, step, sign } = await bookTwoVisits();
+    await step(job, "schedule", { scheduledAt: "2026-03-06T02:00:00Z" });
+    await sign(await step(job, "start"));
+    await step(job, "complete");
+    await admin.get(`/jobs/${job.id}/report`).expect(200);
+    expect(server.parts.printer.pages.at(-1)).toContain("<p>Also on Mar 5, 2026</p>");
+  });
+
+  test("a firm that is restored with no time zone takes its admin's", async () => {
+    const { admin, business } = await newFirm(server);
+    await admin.update(`/businesses/${business.id}`, { timeZone: null });
+    const other = await server.signIn({ timeZone: "Asia/Amman" });
+    await restoreTo(other, (await exportOf(admin)).bytes).expect(200);
+    expect(await other.list("/businesses")).toMatchObject([{ timeZone: "Asia/Amman" }]);
   });
 
   test("two offline devices that change different fields of a visit keep both", async () => {

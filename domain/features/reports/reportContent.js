@@ -1,6 +1,6 @@
 import { selectFields } from "../../schema/selectRecords.js";
 import { findAll, findAllSync } from "../../store/queries.js";
-import { sortedBy } from "../../utils/lists.js";
+import { sortedBy, unique } from "../../utils/lists.js";
 import { sumPayments } from "../billing/balance.js";
 import { describeCharges, sharesOf } from "../business/invoice.js";
 import { isSigned } from "../business/jobStatus.js";
@@ -13,7 +13,7 @@ import {
 } from "../business/signatures.js";
 import { listReportedChecklists } from "../checklists/jobChecklists.js";
 import { selectMainWarranty, warrantyStatus } from "../equipment/warranty.js";
-import { listTechnicianIds } from "../visits/visits.js";
+import { listTechnicianIds, listVisitsUntil } from "../visits/visits.js";
 
 const FIRM = [
   "name",
@@ -86,11 +86,23 @@ const equipmentOf = (rows, job, { date, total }) => {
 };
 
 /** The job keeps the name of its own technician, whose account may have been deleted. */
-const joinTechnicianNames = (memberships, job) => {
-  const names = listTechnicianIds(job).map(
+const joinTechnicianNames = (memberships, job, visits) => {
+  const names = listTechnicianIds(job, visits).map(
     (id) => memberships.find(({ userId }) => userId === id)?.displayName,
   );
   return [!job.technicianId && job.technicianName, ...names].filter(Boolean).join(", ") || null;
+};
+
+/** A job's only visit is dated by its signature alone, since it may not have kept to its booking. */
+const describeVisits = ({ businesses: [business], memberships }, job, date) => {
+  const visits = job.furtherVisits?.length
+    ? listVisitsUntil(job, date, business?.timeZone ?? "UTC")
+    : [];
+  return {
+    technicianName: joinTechnicianNames(memberships, job, visits),
+    date,
+    earlierVisitDates: unique(visits.map((visit) => visit.date)).filter((other) => other < date),
+  };
 };
 
 const listVoidedNumbers = (invoices) => {
@@ -128,8 +140,7 @@ const buildContent = (rows, job, today) => {
     firm: describeFirm(rows.businesses[0], signature),
     customer: describeCustomer(rows.customers[0], rows.properties[0]),
     site: pick(rows.properties[0], ["name", "address"]),
-    technicianName: joinTechnicianNames(rows.memberships, job),
-    date,
+    ...describeVisits(rows, job, date),
     problem: job.problem,
     workWarrantyMonths: getWorkWarrantyMonths(job, rows.businesses[0], lastSignature),
     equipment: equipmentOf(rows, job, { date, total: charges.totals.total }),

@@ -1,6 +1,6 @@
 // A visit is `{ id, scheduledAt, durationMinutes, technicianId }`. A job's own fields of those names
 // are its first visit, and `furtherVisits` holds the others.
-import { later, MINUTE, shiftInstant } from "../../utils/dates.js";
+import { dateIn, later, MINUTE, shiftInstant } from "../../utils/dates.js";
 import { sortedBy, unique } from "../../utils/lists.js";
 
 export const DEFAULT_DURATION_MINUTES = 60;
@@ -32,8 +32,14 @@ export const isAssignedTo = (job, userId) =>
   job.technicianId === userId ||
   (job.furtherVisits ?? []).some(({ technicianId }) => technicianId === userId);
 
-export const listTechnicianIds = (job) =>
-  unique([job, ...listVisits(job)].flatMap(({ technicianId }) => technicianId ?? []));
+/** Returns the visits of `job` up to and including `lastDate`, each with its `date` in `timeZone`. */
+export const listVisitsUntil = (job, lastDate, timeZone) =>
+  listVisits(job)
+    .map((visit) => ({ ...visit, date: dateIn(visit.scheduledAt, timeZone) }))
+    .filter(({ date }) => date <= lastDate);
+
+export const listTechnicianIds = (job, visits = listVisits(job)) =>
+  unique([job, ...visits].flatMap(({ technicianId }) => technicianId ?? []));
 
 export const getVisitEnd = ({ scheduledAt, durationMinutes }) =>
   shiftInstant(scheduledAt, durationMinutes * MINUTE);

@@ -24,6 +24,8 @@ import { defineFirmEntity } from "./defineFirmEntity.js";
 const phone = optional(text(40));
 
 export const businesses = defineFirmEntity({
+  // An older export has no time zone.
+  restore: { override: ({ timeZone }, { user }) => ({ timeZone: timeZone ?? user.timeZone }) },
   fields: {
     name: { rule: text(80), input: true },
     currency: { rule: currency, input: true, default: DEFAULT_CURRENCY },
@@ -40,7 +42,7 @@ export const businesses = defineFirmEntity({
     address: { rule: optional(text(200)), input: true },
     phone: { rule: phone, input: true },
     email: { rule: optional(email), input: true },
-    // Mails to customers give the times of visits in it.
+    // Mails and reports give the times and dates of visits in it.
     timeZone: { rule: optional(timeZone), input: true },
     acceptsRequests: { rule: z.boolean(), input: true, default: true },
     licenseNumber: { rule: optional(text(60)), input: true },

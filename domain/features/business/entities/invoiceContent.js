@@ -16,6 +16,7 @@ import { answeredPoint } from "../../checklists/inputRules.js";
 import { mapChecklistPhotos } from "../../checklists/points.js";
 import { items, warranties } from "../../equipment/entities.js";
 import { tasks } from "../../maintenance/entities.js";
+import { MAX_VISITS } from "../../visits/visits.js";
 import { MAX_JOB_ITEMS, MAX_LINES, taxRate } from "../inputRules.js";
 import { warrantyMonths } from "../jobWarranties.js";
 import { businesses } from "./businesses.js";
@@ -86,6 +87,7 @@ const contentRule = z.object({
   site: optional(z.object({ name: copiedName, address: optional(composedText) })),
   technicianName: optional(composedText),
   date,
+  earlierVisitDates: z.array(date).max(MAX_VISITS).optional(),
   problem: jobs.fields.problem.rule,
   equipment: z.array(equipmentRule).max(MAX_JOB_ITEMS),
   workWarrantyMonths: warrantyMonths,

@@ -56,13 +56,20 @@ const party = (label, name, ...details) =>
 
 const listSiteLines = ({ address, name }) => unique([address, name].filter(Boolean));
 
-export const renderParties = ({ customer, site, date, technicianName, dueDate }, { t, format }) => {
+/** An older invoice has no `earlierVisitDates`. */
+export const describeEarlierVisits = ({ earlierVisitDates = [] }, { t, format }) =>
+  earlierVisitDates.length > 0 &&
+  t("earlierVisits", { dates: earlierVisitDates.map(format.date).join(" · ") });
+
+export const renderParties = (sheet, press) => {
+  const { customer, site, date, technicianName, dueDate } = sheet;
+  const { t, format } = press;
   const { name, billingAddress, phone, email } = customer;
   const technician = technicianName && html`${t("technician")}: ${typed(technicianName)}`;
   const contactLines = [typed(billingAddress), code(phone), code(email)];
   return html`<div class="columns">
     ${party(t(dueDate ? "billTo" : "customer"), typed(name), ...contactLines)}
     ${site && party(t("site"), ...listSiteLines(site).map(typed))}
-    ${date && party(t("visit"), format.date(date), technician)}
+    ${date && party(t("visit"), format.date(date), describeEarlierVisits(sheet, press), technician)}
   </div>`;
 };

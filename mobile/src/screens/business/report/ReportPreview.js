@@ -1,7 +1,9 @@
+import { describeEarlierVisits } from "@tendbook/domain/features/reports/templates/parties.js";
 import { useTranslation } from "react-i18next";
 import Charges from "../../../components/Billing/Charges";
 import { Facts, Section } from "../../../components/Common";
 import { dotted, useFormat } from "../../../hooks/useFormat";
+import { useReportWording } from "../../../hooks/useReportWording";
 import SignedBy from "./SignedBy";
 import WorkDone from "./WorkDone";
 
@@ -9,6 +11,7 @@ import WorkDone from "./WorkDone";
 export default function ReportPreview({ content, signatureNotice }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const earlierVisits = describeEarlierVisits(content, useReportWording());
   const { firm, customer, site, signature } = content;
   return (
     <>
@@ -22,7 +25,7 @@ export default function ReportPreview({ content, signatureNotice }) {
           { label: t("customer.site"), value: site?.address },
           {
             label: t("jobReport.visit"),
-            value: dotted(format.date(content.date), content.technicianName),
+            value: dotted(format.date(content.date), earlierVisits, content.technicianName),
           },
           { label: t("job.problem"), value: content.problem },
         ]}
