@@ -17,7 +17,7 @@ const wording = createWording({
   },
 });
 
-export const renderPaymentReminder = ({ sheet, pdf, bytes, language }) => {
+export const renderPaymentReminder = ({ sheet, pdf, language }) => {
   const { firm, customer, number, issueDate, totals, paidAmount, currency } = sheet;
   const t = wording(language, firm.country);
   const format = formatForCountry(language, firm.country);
@@ -39,6 +39,6 @@ export const renderPaymentReminder = ({ sheet, pdf, bytes, language }) => {
     subject: t("subject", values),
     paragraphs,
     firm,
-    pdf: { name: pdf.name, bytes },
+    pdf,
   });
 };

@@ -54,7 +54,7 @@ export const reportMail = ({ sheet, pdf, bytes, email, language, url }) => {
   });
 };
 
-export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
+export const renderVoidNotice = ({ sheet, pdf, language }) => {
   const t = wording(language, sheet.firm.country);
   const format = formatForCountry(language, sheet.firm.country);
   const values = {
@@ -69,6 +69,6 @@ export const renderVoidNotice = ({ sheet, pdf, bytes, language }) => {
     subject: t("voidSubject", values),
     paragraphs: [t("voided", values), t("voidHelp", values)],
     firm: sheet.firm,
-    pdf: { name: pdf.name, bytes },
+    pdf,
   });
 };

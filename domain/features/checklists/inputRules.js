@@ -26,7 +26,7 @@ export const pointKey = z.object({ label: text(80), unit: optional(text(16)) });
 
 const RANGE = { min: optional(readingValue), max: optional(readingValue) };
 
-export const pointDefinition = pointKey.extend({ kind: z.enum(POINT_KINDS), ...RANGE });
+const pointDefinition = pointKey.extend({ kind: z.enum(POINT_KINDS), ...RANGE });
 
 export const pointAnswer = z.object({
   result: optional(z.enum(RESULTS)),

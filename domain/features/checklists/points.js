@@ -1,6 +1,6 @@
 import { mapFileKeys } from "../../schema/fieldTypes.js";
 
-export const isSamePoint = (point, other) =>
+const isSamePoint = (point, other) =>
   point.label === other.label && (point.unit ?? null) === (other.unit ?? null);
 
 export const findPoint = (points, key) => points.find((point) => isSamePoint(point, key));

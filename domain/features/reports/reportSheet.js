@@ -10,7 +10,7 @@ import { loadReportContent, reportContentOf } from "./reportContent.js";
  * The charges are as invoiced. Notes and photos that arrive later still join a valid invoice, and
  * the `customer`'s e-mail address follows a correction.
  */
-export const sheetOf = (
+const sheetOf = (
   { notes, photoKeys },
   { content, number, issueDate, dueDate, paidAmount, paidDate, voidedAt },
   customer,

@@ -26,3 +26,5 @@ export const sumBalances = (invoices) =>
   );
 
 export const getPriceTexts = ({ description }) => [description];
+
+export const selectJobLines = (view, jobId) => view.find("jobLines", { jobId });

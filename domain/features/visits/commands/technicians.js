@@ -1,3 +1,4 @@
+import { wasQueued } from "../../../commands/define.js";
 import { invalidField } from "../../../errors/refusal.js";
 
 export const isOnTeam = async (ctx, scope, userId) =>
@@ -9,6 +10,6 @@ export const checkTechnician = async (ctx, scope, userId) => {
   if (!userId) return null;
   if (await isOnTeam(ctx, scope, userId)) return userId;
   const memberships = await ctx.db.find("memberships", { userId, scope });
-  if (memberships.length && ctx.now < ctx.receivedAt) return null;
+  if (memberships.length && wasQueued(ctx)) return null;
   throw invalidField("technicianId", "not_on_team");
 };

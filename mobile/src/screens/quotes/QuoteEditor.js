@@ -10,10 +10,9 @@ import { DateField, TextField, useRecordForm } from "../../components/Fields";
 import { FormScreen, withRecord } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
+import { selectJobLines } from "../../selectors/billing";
 import { useToday } from "../../hooks/useToday";
 import { QUOTE_ICON } from "./QuoteStatePill";
-
-const selectLines = (view, jobId) => view.find("jobLines", { jobId });
 
 const selectLastQuote = (view, jobId) => sortQuotes(view.find("quotes", { jobId })).at(-1);
 
@@ -23,7 +22,7 @@ function QuoteEditor({ row: job }) {
   const client = useClient();
   const navigation = useNavigation();
   const customer = useRow("customers", job.customerId);
-  const lines = useRecords(selectLines, job.id);
+  const lines = useRecords(selectJobLines, job.id);
   const lastQuote = useRecords(selectLastQuote, job.id);
   const form = useRecordForm(
     { validUntil: plusDays(useToday(), DEFAULT_VALID_DAYS), note: "" },

@@ -17,6 +17,7 @@ import {
 import { FormScreen } from "../../../components/Page";
 import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
+import { selectJobLines } from "../../../selectors/billing";
 import { selectJobItems } from "../../../selectors/business";
 import DiscountFields from "./DiscountFields";
 import PriceSuggestions from "./PriceSuggestions";
@@ -74,8 +75,6 @@ const listNewLines = (values, lines) =>
     ? splitDiscount(values.unitPrice, lines).map((part) => ({ ...values, ...part }))
     : [values];
 
-const selectLines = (view, jobId) => view.find("jobLines", { jobId });
-
 /** Edits `line`, or adds one: the listed price `priceId`, or a blank one of `kind` or a "discount". */
 function LineEditor({ job, row: line, params: { kind, priceId } }) {
   const { t } = useTranslation();
@@ -84,7 +83,7 @@ function LineEditor({ job, row: line, params: { kind, priceId } }) {
   const business = useRow("businesses", job.businessId);
   const price = useRow("linePrices", priceId);
   const items = useRecords(selectJobItems, job);
-  const lines = useRecords(selectLines, job.id);
+  const lines = useRecords(selectJobLines, job.id);
   const isDiscountForm = line ? isDiscount(line) && line.quantity === "1" : kind === "discount";
   const discount = line
     ? { ...line, unitPrice: splitSign(line.unitPrice).magnitude }
