@@ -8,6 +8,7 @@ import {
   TUNE_UP,
 } from "../../../test/support/checklists.js";
 import { openSyncedDevice } from "../../../test/support/device.js";
+import { exportOf, restoreTo } from "../../../test/support/exports.js";
 import { makePhoto, pickedPhoto } from "../../../test/support/files.js";
 import { verdictOf } from "../../../test/support/firm.js";
 import { newFirmWithHomeowner, readReportText } from "../../../test/support/reports.js";
@@ -236,4 +237,13 @@ test("a checklist whose job the office deleted can be sent to another job", asyn
   await device.sync();
   const [{ points }] = await admin.list(`/job-checklists?jobId=${otherJob.id}`);
   expect(points[1]).toMatchObject(NORMAL_RISE);
+});
+
+test("a restored job's checklist that is added again has its answers", async () => {
+  const { admin, path } = await startTuneUp([CRACKED]);
+  await admin.delete(path);
+  const other = await server.signIn();
+  await restoreTo(other, (await exportOf(admin)).bytes).expect(200);
+  const [job] = await other.list("/jobs");
+  expect((await fillTuneUp(other, job)).points[0]).toMatchObject(CRACKED);
 });

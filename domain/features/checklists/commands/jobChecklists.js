@@ -66,10 +66,12 @@ export const startChecklist = defineCommand({
     points: pointsInput,
   }),
   run: async (ctx, input) => {
-    const { jobId, itemId } = input;
+    const { jobId, itemId, name } = input;
     const job = await recordWork.run(ctx, { id: jobId, itemId });
     if (!job.itemIds.includes(itemId)) throw notFound();
-    const checklistId = input.id ?? deriveJobChecklistId(input);
+    // A merge or a restore changes the ids that a new row's derives from.
+    const [started] = await ctx.db.find(TABLE, { jobId, itemId, name });
+    const checklistId = started?.id ?? input.id ?? deriveJobChecklistId(input);
     const existing = await ctx.db.get(TABLE, checklistId);
     const isTaken = existing
       ? existing.jobId !== jobId
