@@ -7,7 +7,7 @@ const LETTER_COUNTRIES = [
   ...["BZ", "CA", "CL", "CO", "CR", "GT", "MX", "NI", "PA", "SV", "VE"],
 ];
 
-/** British → American, for the starts of the words that documents use. */
+/** British → American, for the starts of the words that Tendbook uses. */
 const AMERICAN_SPELLINGS = {
   authoris: "authoriz",
   cancelled: "canceled",
@@ -19,7 +19,7 @@ const AMERICAN_SPELLINGS = {
 };
 
 const BRITISH_WORD = new RegExp(
-  `(?<!\\{)\\b(?:${Object.keys(AMERICAN_SPELLINGS).join("|")})`,
+  `(?<![{.])\\b(?:${Object.keys(AMERICAN_SPELLINGS).join("|")})`,
   "gi",
 );
 
@@ -27,9 +27,18 @@ export const getPaperSize = (country) => (LETTER_COUNTRIES.includes(country) ? "
 
 export const usesAmericanSpelling = (country) => AMERICAN_SPELLING_COUNTRIES.includes(country);
 
-/** Respells one of Tendbook's own sentences, but not its {{placeholders}}. Never pass users' text. */
-export const toAmericanSpelling = (sentence) =>
-  sentence.replace(
-    BRITISH_WORD,
-    (word) => word[0] + AMERICAN_SPELLINGS[word.toLowerCase()].slice(1),
+const respellWord = (word) => word[0] + AMERICAN_SPELLINGS[word.toLowerCase()].slice(1);
+
+/**
+ * Respells a tree of Tendbook's own `sentences`, but not their {{placeholders}} or the keys that
+ * they nest. Never pass users' text.
+ */
+export const toAmericanSpelling = (sentences) =>
+  Object.fromEntries(
+    Object.entries(sentences).map(([key, value]) => [
+      key,
+      typeof value === "string"
+        ? value.replace(BRITISH_WORD, respellWord)
+        : toAmericanSpelling(value),
+    ]),
   );

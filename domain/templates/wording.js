@@ -1,14 +1,6 @@
 import { createInstance } from "i18next";
 import { toAmericanSpelling, usesAmericanSpelling } from "./countries.js";
 
-const mapSentences = (sentences, convert) =>
-  Object.fromEntries(
-    Object.entries(sentences).map(([key, value]) => [
-      key,
-      typeof value === "string" ? convert(value) : mapSentences(value, convert),
-    ]),
-  );
-
 /**
  * Takes a page's, mail's or PDF's sentences as `{ en, ar }`, and returns a function from a
  * language, and for a firm's document its country, to the `t`. `en` is in British spelling.
@@ -19,7 +11,7 @@ export const createWording = ({ en, ar }) => {
   i18n.init({
     resources: {
       en: { translation: en },
-      "en-US": { translation: mapSentences(en, toAmericanSpelling) },
+      "en-US": { translation: toAmericanSpelling(en) },
       ar: { translation: ar },
     },
     fallbackLng: "en",

@@ -90,3 +90,13 @@ test("Home shows who owes, mails a reminder and takes payments, which reach the 
     { number: "INV-0001", total: "33.00", paid: "13.00" },
   ]);
 });
+
+test("a firm's screens are spelled as its country spells", async ({ server, person }) => {
+  const { admin, business, jobAt } = await newFirm(server, { business: { country: "US" } });
+  const job = await jobAt("in_progress", { problem: "Labour only" });
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.sees("Parts and labor");
+  await person.sees("Labour only");
+  await admin.update(`/businesses/${business.id}`, { country: "GB" });
+  await person.sees("Parts and labour");
+});

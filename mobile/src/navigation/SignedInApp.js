@@ -3,6 +3,7 @@ import { useLook } from "../context/LookContext";
 import { useClient, useRow } from "../context/RecordsContext";
 import { RecordsProvider } from "../context/RecordsProvider";
 import { useSession } from "../context/SessionContext";
+import { SpellingProvider } from "../context/SpellingProvider";
 import { useWorkspace, WorkspaceProvider } from "../context/WorkspaceContext";
 import { deviceTimeZone } from "../device/timeZone";
 import { useStored } from "../hooks/useStored";
@@ -42,7 +43,9 @@ export default function SignedInApp() {
     <RecordsProvider key={session.token}>
       <DeletionWatcher />
       <WorkspaceProvider>
-        <Screens />
+        <SpellingProvider>
+          <Screens />
+        </SpellingProvider>
       </WorkspaceProvider>
     </RecordsProvider>
   );
