@@ -6,6 +6,7 @@ import checklists from "./checklists.json";
 import claims from "./claims.json";
 import common from "./common.json";
 import contacts from "./contacts.json";
+import countries from "./countries.json";
 import dictation from "./dictation.json";
 import drafts from "./drafts.json";
 import equipment from "./equipment.json";
@@ -45,6 +46,7 @@ export default [
   claims,
   contacts,
   common,
+  countries,
   dictation,
   drafts,
   equipment,
