@@ -52,7 +52,7 @@ const isRequested = async (db, { jobId, to }) =>
   Boolean(await findRequestClaim(db, await db.get("jobs", jobId), to));
 
 const saveReportStatus = async (unitOfWork, mail, { copy, work = null } = {}) => {
-  const { jobId, status, to: email, sentAt, failure, reason } = mail;
+  const { status, to: email, sentAt, failure, reason } = mail;
   const outcome =
     status === "cancelled"
       ? { status: "failed", failure: "report_outdated" }
