@@ -17,6 +17,8 @@ const startThread = (workerData) =>
   new Piscina({
     filename: new URL("chromiumThread.js", import.meta.url).href,
     workerData,
+    // V8 collects garbage sooner in a small heap.
+    resourceLimits: { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 256 },
     minThreads: 1,
     maxThreads: 1,
     concurrentTasksPerWorker: Infinity,

@@ -1,12 +1,24 @@
 // The thread of `chromiumPrinter.js` that drives the browser.
-import { workerData } from "piscina";
 import pLimit from "p-limit";
+import { move, workerData } from "piscina";
 import { chromium } from "playwright-core";
 import { findChromium } from "./findChromium.js";
 import { loadFontCss } from "./printFonts.js";
 
 const TIMEOUT_MS = 120_000;
 const FILES_AT_ONCE = 4;
+const PDF_CHUNK_BYTES = 256 * 1024;
+
+const PDF_OPTIONS = {
+  transferMode: "ReturnAsStream",
+  preferCSSPageSize: true,
+  printBackground: true,
+  generateTaggedPDF: true,
+  marginTop: 0,
+  marginRight: 0,
+  marginBottom: 0,
+  marginLeft: 0,
+};
 
 const fontCss = await loadFontCss();
 
@@ -67,6 +79,20 @@ const serveFiles = (page, files) => {
   );
 };
 
+/** `page.pdf` reads the result in pieces so large that their copies take several times its size. */
+const printToPdf = async (page) => {
+  const session = await page.context().newCDPSession(page);
+  const { stream: handle } = await session.send("Page.printToPDF", PDF_OPTIONS);
+  const chunks = [];
+  for (let isAtEnd = false; !isAtEnd;) {
+    const chunk = await session.send("IO.read", { handle, size: PDF_CHUNK_BYTES });
+    chunks.push(Buffer.from(chunk.data, chunk.base64Encoded ? "base64" : "utf8"));
+    isAtEnd = chunk.eof;
+  }
+  await session.detach();
+  return Buffer.concat(chunks);
+};
+
 const printDocument = async (pagePool, { html, files, isLarge }) => {
   const page = await pagePool.acquire();
   // Printing has no timeout of its own, and a stuck page would block the queue.
@@ -74,11 +100,12 @@ const printDocument = async (pagePool, { html, files, isLarge }) => {
   try {
     if (files.length) await serveFiles(page, files);
     await page.setContent(html, { timeout: TIMEOUT_MS });
-    const pdf = await page.pdf({ preferCSSPageSize: true, printBackground: true, tagged: true });
+    const pdf = await printToPdf(page);
     if (files.length) await page.unrouteAll();
     // Only the end of a page's process returns all of its memory.
     await (isLarge ? page.close() : pagePool.release(page));
-    return pdf;
+    // A small buffer shares its memory with others, so it must be copied.
+    return pdf.length > Buffer.poolSize ? move(pdf) : pdf;
   } catch (error) {
     await page.close();
     throw error;

@@ -82,6 +82,8 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
         runInBackground: (input, signal) => runInBackground(toRequest(input), signal),
       };
     },
+    /** Gives `task`, which runs another program that takes much memory, a turn of its own. */
+    takeTurn: (task) => preemptFor(runExclusively(task)),
     close: killChild,
   };
 };

@@ -57,8 +57,8 @@ const addCodesOutsidePlate = async (picture, { codes, lines }) => {
   return { codes: await scanPhoto(picture, codes, lines[0]?.box.angle), lines };
 };
 
-export default async function readLabel({ bytes, today }) {
-  const picture = await decodePicture(bytes);
+export default async function readLabel({ source, today }) {
+  const picture = await decodePicture(source);
   let label = { codes: [], lines: [] };
   for (const look of WIDE_LOOKS) {
     const found = await look(picture);

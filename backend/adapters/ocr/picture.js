@@ -23,9 +23,9 @@ const toPicture = async (image) => {
   };
 };
 
-export const decodePicture = (bytes) =>
+export const decodePicture = (source) =>
   toPicture(
-    openImage(bytes, { autoOrient: true })
+    openImage(source, { autoOrient: true })
       .flatten({ background: "white" })
       .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: "inside", withoutEnlargement: true }),
   ).catch(() => {

@@ -29,6 +29,8 @@ const recogniseLines = async (picture, boxes) => {
 /** Reads all of the text in `picture`, as `{ width, height, lines }` of the page turned upright. */
 export const recognisePage = async (picture) => {
   const pixels = Math.min(MAX_DETECTION_PIXELS, MAX_ENLARGEMENT * picture.data.length);
+  // Detection is the worker process's peak, so what came before it is freed first.
+  globalThis.gc?.();
   const boxes = await detectText(picture, wholeOf(picture), pixels);
   const angle = await uprightAngle(picture, boxes.filter(isLine));
   const [cos, sin] = [Math.abs(Math.cos(angle)), Math.abs(Math.sin(angle))];
@@ -48,4 +50,4 @@ export const recognisePage = async (picture) => {
   return { width, height, lines: sortInReadingOrder(lines.map(toUprightLine)) };
 };
 
-export const recognisePhoto = async (bytes) => recognisePage(await decodePicture(bytes));
+export const recognisePhoto = async (source) => recognisePage(await decodePicture(source));

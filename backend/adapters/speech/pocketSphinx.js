@@ -69,7 +69,7 @@ const recognizePhrase = async (wavPath, { program, dictionaryPath, signal }) => 
 const capitalize = (text) => text.replace(/^[a-z]|\bi\b/g, (letter) => letter.toUpperCase());
 
 /** Returns null unless PocketSphinx is on the PATH and its English model is installed. */
-export const findPocketSphinx = () => {
+export const findPocketSphinx = ({ takeTurn }) => {
   const program = findProgram("pocketsphinx_batch");
   const dictionary = program && path.join(realpathSync(program), DICTIONARY_FROM_PROGRAM);
   if (!dictionary || !existsSync(dictionary)) return null;
@@ -79,7 +79,9 @@ export const findPocketSphinx = () => {
     await writeFile(dictionaryPath, [await readFile(dictionary), await readFile(TRADE_DICTIONARY)]);
     const texts = [];
     for (const wavPath of wavPaths) {
-      texts.push(await recognizePhrase(wavPath, { program, dictionaryPath, signal }));
+      texts.push(
+        await takeTurn(() => recognizePhrase(wavPath, { program, dictionaryPath, signal })),
+      );
     }
     return capitalize(convertSpokenNumbers(texts.filter(Boolean).join(" ")));
   };

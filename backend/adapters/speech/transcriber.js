@@ -26,9 +26,11 @@ const recognizeInTemporaryDirectory = (recognizer, wavs, signal) =>
  */
 export const createTranscriber = ({
   speechCommand,
-  recognizer = speechCommand ? createCommandRecognizer(speechCommand) : findPocketSphinx(),
-  timeoutMs = TIMEOUT_MS,
   workerProcess = createWorkerProcess(),
+  recognizer = speechCommand
+    ? createCommandRecognizer(speechCommand)
+    : findPocketSphinx(workerProcess),
+  timeoutMs = TIMEOUT_MS,
 } = {}) => {
   const decoder = workerProcess.openModule(new URL("./worker.js", import.meta.url));
   const shutdown = new AbortController();

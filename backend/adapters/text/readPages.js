@@ -1,4 +1,5 @@
 import { PDF } from "@tendbook/domain/features/media/files.js";
+import { readSource } from "../readSource.js";
 import { isScannedPage, loadPage, openPdf, renderPage } from "./pdfium.js";
 import { readTextLayer } from "./textLayer.js";
 
@@ -45,24 +46,37 @@ const addRecognisedLines = async (layer, picture) => {
   return { ...scan, lines: [...scan.lines, ...layerLines] };
 };
 
-const readPdf = async (bytes, { startIndex = 0, maxPages, maxScannedPages = Infinity }) => {
-  const { pdf, pageCount = null, problem } = await openPdf(bytes);
-  if (problem) return { pages: [], pageCount, problem };
-  const pages = [];
-  const endIndex = Math.min(pageCount, startIndex + maxPages);
-  let scannedCount = 0;
-  for (let index = startIndex; index < endIndex && scannedCount < maxScannedPages; index++) {
+/**
+ * Extracts pages up to the first that needs OCR, so that the document's memory is free during
+ * that, or up to a damaged one, after which the instance is unusable.
+ */
+const extractPages = async (source, startIndex, endIndex) => {
+  const { pdf, pageCount = null, problem = null } = await openPdf(await readSource(source));
+  const layers = [];
+  for (let index = startIndex; index < Math.min(pageCount, endIndex); index++) {
     const { layer, picture, isDamaged } = extractPage(pdf, index);
-    pages.push(picture ? await addRecognisedLines(layer, picture) : layer);
-    // An instance is unusable after a trap. The next batch opens another.
-    if (isDamaged) return { pages, pageCount, problem: "damaged" };
-    if (picture) scannedCount++;
+    if (picture) return { layers, scan: { layer, picture }, pageCount, problem };
+    layers.push(layer);
+    if (isDamaged) return { layers, pageCount, problem: "damaged" };
   }
-  return { pages, pageCount, problem: null };
+  return { layers, pageCount, problem };
 };
 
-export default async function readPages({ bytes, mime, ...limits }) {
-  if (mime === PDF) return readPdf(bytes, limits);
+const readPdf = async (source, { startIndex = 0, maxPages, maxScannedPages = Infinity }) => {
+  const pages = [];
+  const endIndex = startIndex + maxPages;
+  for (let scannedCount = 1; ; scannedCount++) {
+    const extracted = await extractPages(source, startIndex + pages.length, endIndex);
+    const { layers, scan, pageCount, problem } = extracted;
+    pages.push(...layers);
+    if (scan) pages.push(await addRecognisedLines(scan.layer, scan.picture));
+    const isAtEnd = !scan || startIndex + pages.length === Math.min(pageCount, endIndex);
+    if (isAtEnd || scannedCount === maxScannedPages) return { pages, pageCount, problem };
+  }
+};
+
+export default async function readPages({ source, mime, ...limits }) {
+  if (mime === PDF) return readPdf(source, limits);
   const { recognisePhoto } = await loadOcr();
-  return { pages: [await recognisePhoto(bytes)], pageCount: 1, problem: null };
+  return { pages: [await recognisePhoto(source)], pageCount: 1, problem: null };
 }
