@@ -6,10 +6,11 @@ import { findPlate } from "./findPlate.js";
 import { depthIn, lookCloser } from "./lookCloser.js";
 import { decodePicture, withLocalContrast } from "../ocr/picture.js";
 import { isSettled, proofread, readLines } from "./readLines.js";
-import { scanPhoto, scanPlate } from "./scanCodes.js";
+import { scanNearValues, scanPhoto, scanPlate, scanReducedPhoto } from "./scanCodes.js";
 import { WIDE_LOOKS } from "./wideLooks.js";
 
 const TWO_LIKELY_VALUES = 0.72;
+const CLEAR_CONFIDENCE = 0.9;
 
 const showsPlate = ({ model, serial, captions }) =>
   captions.some(({ weight }) => weight >= 1) ||
@@ -42,19 +43,32 @@ const readAgainNearby = async (picture, label) => {
   return readLines(picture, { area, boxes }, label);
 };
 
+/** Clearly printed values need only the barcodes that repeat them, which are next to them. */
+const scanPlateCodes = (picture, area, label) => {
+  const ranked = rankCandidates(label);
+  const values = [ranked.model[0], ranked.serial[0]];
+  const isClear =
+    isSettled(ranked) && values.every(({ line }) => line?.confidence > CLEAR_CONFIDENCE);
+  if (!isClear) return scanPlate(picture, area, label.codes);
+  const boxes = values.map(({ box }) => box);
+  return scanNearValues(picture, boxes, label.codes);
+};
+
 /** Adds to `label` the codes and lines of the plate that a wide look has `found`. */
 const readPlate = async (picture, found, label) => {
   const unread = (boxes) => boxes.filter((box) => !isRead(box, label.lines));
   const { area, boxes } = await findPlate(picture, unread(found));
-  const codes = await scanPlate(picture, area, label.codes);
-  const lines = await readLines(picture, { area, boxes: unread(boxes) }, { ...label, codes });
+  const lines = await readLines(picture, { area, boxes: unread(boxes) }, label);
+  const codes = await scanPlateCodes(picture, area, { ...label, lines });
   return { codes, lines: await readAgainNearby(picture, { codes, lines }) };
 };
 
 /** Scanning the whole photo is slow, so it is skipped once the plate has settled both values. */
 const addCodesOutsidePlate = async (picture, { codes, lines }) => {
-  if (isSettled(rankCandidates({ codes, lines }))) return { codes, lines };
-  return { codes: await scanPhoto(picture, codes, lines[0]?.box.angle), lines };
+  const ranked = rankCandidates({ codes, lines });
+  if (isSettled(ranked)) return { codes, lines };
+  const scanCodes = showsPlate(ranked) ? scanReducedPhoto : scanPhoto;
+  return { codes: await scanCodes(picture, codes, lines[0]?.box.angle), lines };
 };
 
 export default async function readLabel({ source, today }) {

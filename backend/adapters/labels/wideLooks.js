@@ -1,7 +1,11 @@
 import { detectText } from "../ocr/detectText.js";
 import { wholeOf, withLocalContrast } from "../ocr/picture.js";
 
-const usualPixels = ({ data }) => (data.length > 4_000_000 ? 750_000 : 400_000);
+const LARGE_PHOTO_PIXELS = 4_000_000;
+const VIEW_PIXELS = { small: 400_000, large: 750_000 };
+
+const usualPixels = ({ data }) =>
+  data.length > LARGE_PHOTO_PIXELS ? VIEW_PIXELS.large : VIEW_PIXELS.small;
 
 const asItIs = (picture) => detectText(picture, wholeOf(picture), usualPixels(picture));
 

@@ -10,21 +10,31 @@ const LONGEST_SIDE = 2048;
 
 const mean = (items, valueOf) => items.reduce((sum, item) => sum + valueOf(item), 0) / items.length;
 
+/** Clears the pixels of `mask` that are connected to `seed`, and returns their indexes. */
+const floodFill = (mask, width, seed) => {
+  const indexes = [];
+  const visitPixel = (index) => {
+    if (!mask[index]) return;
+    mask[index] = 0;
+    indexes.push(index);
+  };
+  visitPixel(seed);
+  for (const index of indexes) {
+    if (index % width) visitPixel(index - 1);
+    if ((index + 1) % width) visitPixel(index + 1);
+    if (index >= width) visitPixel(index - width);
+    if (index + width < mask.length) visitPixel(index + width);
+  }
+  return indexes;
+};
+
 /** The groups of touching pixels that the model took for text. */
 const blobsIn = (chances, width) => {
   const isOpen = new Uint8Array(chances.length);
   for (let at = 0; at < chances.length; at++) isOpen[at] = chances[at] > TEXT_CHANCE ? 1 : 0;
   const blobs = [];
   for (let seed = isOpen.indexOf(1); seed >= 0; seed = isOpen.indexOf(1, seed)) {
-    const pixels = [seed];
-    isOpen[seed] = 0;
-    for (const at of pixels) {
-      const sides = [at % width ? at - 1 : at, (at + 1) % width ? at + 1 : at];
-      for (const next of [...sides, at - width, at + width].filter((each) => isOpen[each])) {
-        isOpen[next] = 0;
-        pixels.push(next);
-      }
-    }
+    const pixels = floodFill(isOpen, width, seed);
     if (pixels.length < 12 || mean(pixels, (at) => chances[at]) < LINE_CHANCE) continue;
     blobs.push(pixels.map((at) => ({ x: (at % width) + 0.5, y: Math.floor(at / width) + 0.5 })));
   }

@@ -113,14 +113,16 @@ export const cutOut = (picture, box, width, height) => {
   return { data, width, height };
 };
 
+export const shrinkPicture = (picture, scale) => {
+  const size = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
+  return toPicture(toImage(picture).resize(...size, { fit: "fill", kernel: "linear" }));
+};
+
 /** Like `cutOut` for a large, straight `area`, which sharp shrinks faster than sampling would. */
 export const cutOutArea = async (picture, area, width, height) => {
   const scale = height / area.height;
   if (scale > MAX_PRESHRINK_SCALE) return cutOut(picture, area, width, height);
-  const size = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
-  const shrunk = await toPicture(
-    toImage(picture).resize(...size, { fit: "fill", kernel: "linear" }),
-  );
+  const shrunk = await shrinkPicture(picture, scale);
   const x = (area.x * shrunk.width) / picture.width;
   const y = (area.y * shrunk.height) / picture.height;
   return cutOut(shrunk, { x, y, width, height, angle: area.angle }, width, height);
@@ -131,7 +133,11 @@ export const cutOutArea = async (picture, area, width, height) => {
 export const sharpenPicture = async (picture) => {
   const { data } = picture;
   const { data: means } = await blurPicture(picture, SHARPENING.sigma);
-  return mapPixels(picture, (i) => data[i] + SHARPENING.amount * (data[i] - means[i]));
+  const sharpened = new Uint8ClampedArray(data.length);
+  for (let index = 0; index < data.length; index++) {
+    sharpened[index] = data[index] + SHARPENING.amount * (data[index] - means[index]);
+  }
+  return { ...picture, data: sharpened };
 };
 
 /** Evens out glare and shadow, and brings up letters that are only stamped. */
@@ -158,7 +164,8 @@ const findQuantiles = (data, shares) => {
 export const withFullContrast = (picture) => {
   const [dark, light] = findQuantiles(picture.data, [0.005, 0.995]);
   const gain = 255 / Math.max(24, light - dark);
+  const greys = new Uint8ClampedArray(256).map((_, grey) => (grey - dark) * gain);
   const data = new Uint8ClampedArray(picture.data);
-  for (let index = 0; index < data.length; index++) data[index] = (data[index] - dark) * gain;
+  for (let index = 0; index < data.length; index++) data[index] = greys[data[index]];
   return { ...picture, data };
 };

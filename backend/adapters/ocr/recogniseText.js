@@ -12,15 +12,15 @@ const SPACE_CHANCE = { possible: 0.1, certain: 0.6 };
 /** In letter widths: a gap that confirms a possible space, and one that is a space by itself. */
 const MIN_SPACE_EXCESS = 0.12;
 const WORD_GAP = { width: 0.45, excess: 0.33 };
-const LATIN = [...ALPHABET.keys()].filter((i) => /^[!-~°À-ÖØ-öø-ÿ：（），]$/.test(ALPHABET[i]));
+const LETTERS = [...ALPHABET.keys()].slice(BLANK + 1, SPACE);
 
-/** Greedy CTC decoding, held to Latin script: `{ letter, chance, step, spaceChance }`. */
+/** Greedy CTC decoding: `{ letter, chance, step, spaceChance }`. */
 const lettersIn = ({ data, dims: [, steps, size] }) => {
   const letters = [];
   let [previous, spaceChance] = [BLANK, 0];
   for (let step = 0; step < steps; step++) {
     const chances = data.subarray(step * size, (step + 1) * size);
-    const best = LATIN.reduce((a, b) => (chances[b] > chances[a] ? b : a), BLANK);
+    const best = LETTERS.reduce((a, b) => (chances[b] > chances[a] ? b : a), BLANK);
     spaceChance = Math.max(spaceChance, chances[SPACE]);
     if (best === BLANK || chances[SPACE] > chances[best]) {
       previous = BLANK;
@@ -28,7 +28,7 @@ const lettersIn = ({ data, dims: [, steps, size] }) => {
       letters.at(-1).chance = Math.max(letters.at(-1).chance, chances[best]);
     } else {
       letters.push({
-        letter: ALPHABET[best].normalize("NFKC"),
+        letter: ALPHABET[best],
         chance: chances[best],
         step,
         spaceChance,
