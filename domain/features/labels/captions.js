@@ -24,7 +24,7 @@ const MODEL = [
   `${loosely("MODEL")}(?: ?(?:NAME|CODE|ID\\b))?`,
   damaged("MODEL"),
   damaged("MODELE"),
-  "^M[O0][O0D]E(?=[A-Z]{2,5}\\d)",
+  "^M?[O0][O0D]E(?=[A-Z]{2,5}\\d)",
   `\\bM[O0]D${ENDS_OR_MEETS_VALUE}`,
   `\\bM(?:DL|[O0D]{2})\\b|\\bM[O0DGC]{2}[A-Z]{0,2}(?=[. ]*N[O0]\\b)`,
   `\\bM${SLASH}N|\\bM\\.?N(?=[.:# ]|$)|\\bMIN${BEFORE_CODE}|\\bM#`,
@@ -97,10 +97,17 @@ const KINDS = [
   { field: "serial", weight: 0.6, bare: true, pattern: "(?<=^|\\d\\S* +| {2})N(?:[O0R]\\b|°)" },
 ].map((kind) => ({ ...kind, pattern: new RegExp(kind.pattern, "g") }));
 
+/** `matchAll` copies its pattern, and the copy is compiled again after a garbage collection. */
+const findMatches = (text, pattern) => {
+  const matches = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+};
+
 /** The captions in a line of capitals, left to right: `{ field, weight, bare, start, end }`. */
 export const findCaptions = (text) => {
   const matches = KINDS.flatMap(({ pattern, ...kind }) =>
-    [...text.matchAll(pattern)].map(({ index, 0: words }) => ({
+    findMatches(text, pattern).map(({ index, 0: words }) => ({
       ...kind,
       start: index,
       end: index + words.length,

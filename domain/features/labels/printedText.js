@@ -3,7 +3,7 @@ import { findCaptions } from "./captions.js";
 import { apart, closeness, isDirectlyAbove, runsOn, slice, slip } from "./layout.js";
 import { plausibility } from "./shapes.js";
 import { capitals } from "./spelling.js";
-import { findModelName, findValues, isAlphabeticCode, isProse } from "./values.js";
+import { findModelName, findValues, isProse, isSingleCode } from "./values.js";
 
 /** The position in `ZB2783563Input`, which only the letters' case shows. */
 const WORD_TOUCHING_CODE = /(?<=\d[A-Z0-9-]*)(?=[A-Z][a-z]{3})/g;
@@ -135,15 +135,15 @@ const withSuffix = (value, lines) => {
   return { ...value, text: `${value.text} ${suffix.text}`.replace(/ ([/-])/, "$1") };
 };
 
-/** Digit-free lines, which are model candidates only when adjacent to a model caption. */
-const findAlphabeticModels = (captions, lines) => {
+/** Next to a model caption, a line is one value even with no digit, or with spaces. */
+const findWholeLineModels = (captions, lines) => {
   const isAdjacent = (line) =>
     captions.some(
       ({ field, weight, isAnswered, box }) =>
-        field === "model" && weight >= 1 && !isAnswered && closeness(box, line.box) > 0.7,
+        field === "model" && weight >= 0.5 && !isAnswered && closeness(box, line.box) > 0.7,
     );
   return lines
-    .filter((line) => isAlphabeticCode(line.text) && isAdjacent(line))
+    .filter((line) => isSingleCode(line.text) && isAdjacent(line))
     .filter((line) => !findCaptions(line.text).length)
     .map((line) => ({ text: line.text, box: line.box, line }));
 };
@@ -157,5 +157,9 @@ export const parseLines = (lines) => {
   pairColumns(captions, values);
   pairValuesAbove(captions, values);
   adoptBareCaptions(captions);
-  return { captions, values: [...values, ...findAlphabeticModels(captions, lines)] };
+  const wholeLines = findWholeLineModels(captions, lines).filter(
+    ({ line }) => !values.some((value) => value.line === line && value.follows),
+  );
+  const isFragment = (value) => wholeLines.some(({ line }) => line === value.line);
+  return { captions, values: [...values.filter((value) => !isFragment(value)), ...wholeLines] };
 };

@@ -25,6 +25,10 @@ const SHORT_WORDS = new Set(
 const MODEL_NAME =
   /^(?:[A-Z-]{3,12}|\d{2,4}[A-Z]|(?:[A-Z-]{2,12} ){1,2}[A-Z]{0,2}\d[A-Z0-9-]{0,4}(?: [A-Z]{1,2})?)$/;
 
+const ALPHABETIC_CODE = /^(?:[A-Z]{3}|[A-Z]{2,4}(?:[ -][A-Z]{1,4}){1,2})$/;
+const SPACED_CODE = /^[A-Z]{1,4}(?: [A-Z0-9./+-]+)+$/;
+const MIN_STANDALONE_LENGTH = 7;
+
 const hasDigit = (text) => /\d/.test(text);
 
 const isPlainWord = (text) => /^[A-Z]{5,}$/.test(squash(text)) || SHORT_WORDS.has(squash(text));
@@ -94,8 +98,16 @@ export const findModelName = (text) => {
   return { start: words[0].start, end: words.at(-1).end };
 };
 
-/** Whether `text` is a model code without digits, such as `HDV LP`: short groups, none a word. */
-export const isAlphabeticCode = (text) =>
-  /^[A-Z]{2,4}(?:[ -][A-Z]{1,4}){1,2}$/.test(text) && !text.split(/[ -]/).some(isPlainWord);
+/** Whether all of `text` could be one model, such as `HDV LP` or `J TP20C0F4CC`. */
+export const isSingleCode = (text) => {
+  if (!hasDigit(text)) return ALPHABETIC_CODE.test(text) && !text.split(/[ -]/).some(isPlainWord);
+  const groups = text.split(" ");
+  return (
+    SPACED_CODE.test(text) &&
+    groups.every((group) => canBeInValue({ text: group })) &&
+    groups.filter((group) => group.length >= MIN_STANDALONE_LENGTH).length <= 1 &&
+    !LONE_UNIT.test(groups.at(-1))
+  );
+};
 
 export const isProse = (text) => (text.match(/\b[A-Z]{2,}\b/g) ?? []).join("").length >= 16;

@@ -58,3 +58,14 @@ test("the type is the model on a plate that captions no other", () => {
     "ZT15",
   );
 });
+
+test.each(["J TP20C0F4CC", "CD 85+ -40 115 V MK5ST C", "KCU"])(
+  "the line %s is one model next to its caption",
+  (model) => {
+    expect(readRows([`MODEL NO.   ${model}`]).model[0]).toBe(model);
+  },
+);
+
+test.each(["AB 1234X 120V", "AB 1234X 120 V"])("the rating in the line %s is no model", (line) => {
+  expect(readRows([`MODEL NO.   ${line}`]).model[0]).toBe("AB 1234X");
+});
