@@ -9,7 +9,7 @@ const MAX_CACHE_BYTES = 100_000_000;
 
 const estimateBytes = ({ keys, pages }) => 1000 + 40 * keys.length + 7 * pages.length;
 
-/** By media key. A file's text never changes once it is extracted. */
+/** By `storedAs`, since a client may upload another file under the media key of an erased one. */
 const indexCache = new LRUCache({ maxSize: MAX_CACHE_BYTES, sizeCalculation: estimateBytes });
 
 /** Yields the text of each of `mediaKeys`, so that only a few are in memory. It checks no access. */
@@ -22,16 +22,20 @@ export async function* streamFileTexts({ store }, mediaKeys) {
 
 /** Yields `{ mediaKey, index }` for each of `mediaKeys` whose text is extracted. */
 export async function* streamPageIndexes(parts, mediaKeys) {
-  const uncachedKeys = [];
-  for (const mediaKey of mediaKeys) {
-    const index = indexCache.get(mediaKey);
+  const files = await parts.store.read((tx) =>
+    tx.find("media", { id: mediaKeys }, { columns: ["id", "storedAs"], order: "id" }),
+  );
+  const missingCacheKeys = new Map();
+  for (const { id: mediaKey, storedAs } of files) {
+    const index = indexCache.get(storedAs);
     if (index) yield { mediaKey, index };
-    else uncachedKeys.push(mediaKey);
+    else missingCacheKeys.set(mediaKey, storedAs);
   }
-  for await (const { mediaKey, textStatus, pages } of streamFileTexts(parts, uncachedKeys)) {
+  const texts = streamFileTexts(parts, [...missingCacheKeys.keys()]);
+  for await (const { mediaKey, textStatus, pages } of texts) {
     if (textStatus === "pending") continue;
     const index = await buildPageIndex(pages, yieldIfDue);
-    indexCache.set(mediaKey, index);
+    indexCache.set(missingCacheKeys.get(mediaKey), index);
     yield { mediaKey, index };
   }
 }

@@ -8,9 +8,9 @@ import { guestRowIds, readAs } from "../records/lists.js";
 
 /** A source's callbacks may read any field. A firm's largest tables have none, and need few columns. */
 const listColumns = (table) => {
-  const { names = [], prose = [], select, describeType } = SOURCES[table];
+  const { names = [], prose = [], ...callbacks } = SOURCES[table];
   const isNeeded = (field) =>
-    select || describeType || [...names, ...prose, "itemId", "date"].includes(field);
+    Object.keys(callbacks).length > 0 || [...names, ...prose, "itemId", "date"].includes(field);
   return ["id", "scope", ...Object.keys(ENTITIES[table].fields).filter(isNeeded)];
 };
 

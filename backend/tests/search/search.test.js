@@ -1,5 +1,6 @@
 import { openSyncedDevice } from "../../../test/support/device.js";
 import { newFirm, verdictOf } from "../../../test/support/firm.js";
+import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { addManual } from "../../../test/support/manual.js";
 import { newRental } from "../../../test/support/rental.js";
@@ -109,6 +110,50 @@ test("nothing of an item in the trash is found", async () => {
   await addReadManual(owner, item);
   await owner.delete(`/items/${item.id}`);
   expect([await search(owner, "E24"), await search(owner, "furnace")]).toEqual([[], []]);
+});
+
+test("a file under the key of an erased one is not found by that one's text", async () => {
+  const { owner, home, item } = await newHousehold(server);
+  const { mediaKey } = await addReadManual(owner, item);
+  await search(owner, "E24");
+  await owner.delete(`/items/${item.id}`);
+  await owner.create(`/items/${item.id}/purge`);
+  await server.parts.worker.runBackgroundJobs();
+
+  await owner.sendFile("/media", await buildTextPdf(["Deed"])).field("id", mediaKey);
+  await owner.create("/documents", { propertyId: home.id, type: "other", mediaKey });
+  expect(await search(owner, "E24")).toEqual([]);
+});
+
+test("a buyer finds a page of a manual that was handed over", async () => {
+  const seller = await newHousehold(server);
+  await addReadManual(seller.owner, seller.item);
+  const { buyer } = await sellHome(server, seller);
+  expect(await search(buyer, "E24")).toMatchObject([{ page: 10 }]);
+});
+
+describe("in a rental", () => {
+  let rental, neighbour;
+
+  beforeAll(async () => {
+    rental = await newRental(server);
+    neighbour = await rental.addTenant(await rental.addUnit("202"));
+    const rooms = [{ room: "Hall", note: "Scratched floor" }];
+    await rental.landlord.create("/inspections", {
+      unitId: rental.unit.id,
+      kind: "check_in",
+      rooms,
+    });
+  });
+
+  test.each([
+    ["unit 101", "units"],
+    ["hall scratches", "inspections"],
+  ])("%p finds %s, but not for another unit's tenant", async (q, table) => {
+    expect(await findTables(rental.landlord, q)).toEqual([table]);
+    expect(await findTables(rental.tenant, q)).toEqual([table]);
+    expect(await findTables(neighbour, q)).toEqual([]);
+  });
 });
 
 describe.each(["tenant", "maintainer"])("a %s", (role) => {

@@ -9,7 +9,7 @@ import { tokenize } from "./tokens.js";
 // in a document's text also has its `page`.
 
 /** Past this, typing on is quicker than scrolling. */
-export const MAX_HITS_PER_TABLE = 50;
+const MAX_HITS_PER_TABLE = 50;
 
 const MAX_PAGES_PER_DOCUMENT = 5;
 

@@ -3,6 +3,7 @@ import { entryOf, groupBy } from "../../utils/lists.js";
 import { buildAddressBook } from "../contacts/addressBook.js";
 import { TRADE_NAMES } from "../contacts/tradeNames.js";
 import { isTaskCompleted } from "../maintenance/taskState.js";
+import { formatUnit } from "../rentals/formatUnit.js";
 import { getFactWording } from "../sharing/factWording.js";
 
 const translations = new Map();
@@ -19,7 +20,8 @@ const selectContacts = (rows) =>
 /**
  * What a search reads in each table, in the order in which equal matches are listed. `names` are
  * fields that are found by any part, and `prose` are found by their words. `describeType` words a
- * row's type, and `select(rows)` leaves out those that are not listed.
+ * row's type, `listNestedTexts(row)` gives the prose inside its lists, and `select(rows)` leaves out
+ * those that are not listed.
  */
 export const SOURCES = {
   customers: { names: ["name", "phone", "email"], prose: ["notes"] },
@@ -59,6 +61,15 @@ export const SOURCES = {
     names: ["room", "reporterName", "provider"],
     prose: ["description", "resolution", "notes"],
   },
+  units: { names: ["label"], describeType: ({ label }, language) => formatUnit(label, language) },
+  inspections: {
+    names: ["buildingName", "unitLabel"],
+    prose: ["tenantComments", "keys"],
+    listNestedTexts: ({ tenantNames, rooms }) => [
+      ...tenantNames,
+      ...rooms.filter(({ note }) => note).map(({ room, note }) => `${room}: ${note}`),
+    ],
+  },
   claims: { names: ["reference"], prose: ["fault", "notes"] },
   jobs: { names: ["invoiceNumber"], prose: ["problem", "notes"] },
   jobWork: { prose: ["summary"] },
@@ -84,10 +95,11 @@ const fieldReaders = new Map();
 /** Returns the `getFields` of `table` for `createSearchEntries`: one function for each language. */
 export const getFieldReader = (table, language) =>
   entryOf(fieldReaders, `${table} ${language}`, () => {
-    const { names = [], prose = [], describeType } = SOURCES[table];
+    const { names = [], prose = [], describeType, listNestedTexts } = SOURCES[table];
     return (row) => [
       ...names.map((field) => row[field]),
       ...prose.map((field) => ({ prose: row[field] })),
+      ...(listNestedTexts?.(row) ?? []).map((text) => ({ prose: text })),
       { prose: describeType?.(row, language) },
     ];
   });

@@ -23,6 +23,7 @@ import CopyEquipment from "./units/CopyEquipment";
 import FirstUnitsNotice from "./units/FirstUnitsNotice";
 import TenantSharing from "./units/TenantSharing";
 import Unit from "./units/Unit";
+import UnitHitRow from "./units/UnitHitRow";
 
 /** A home's Records also keep the signed inspections of every place that the user once rented. */
 const findInspections = (view, { kind, scopes }) => {
@@ -64,6 +65,13 @@ export default {
     taskControls: [TaskReportControls],
     moreLinks: [ProblemsLink],
     searchSources: [
+      { table: "units", Row: UnitHitRow, screen: "Unit" },
+      {
+        table: "inspections",
+        Row: InspectionRow,
+        screen: "Inspection",
+        excerptFields: ["tenantComments", "keys"],
+      },
       {
         table: "problems",
         Row: ProblemRow,

@@ -1,14 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { buildSnippet, findMatchRanges } from "@tendbook/domain/features/search/matches.js";
+import { SOURCES } from "@tendbook/domain/features/search/sources.js";
 import Highlight from "../../components/Search/Highlight";
 import PageRow from "./PageRow";
 
 const MATCH_OPTIONS = { matchesParts: true };
 
 const buildExcerpt = ({ row, source }, query) => {
-  const text = source.excerptFields
-    ?.map((field) => row[field])
-    .find((value) => value && findMatchRanges(value, query, MATCH_OPTIONS).length > 0);
+  const { table, excerptFields = [] } = source;
+  const texts = [
+    ...excerptFields.map((field) => row[field]),
+    ...(SOURCES[table].listNestedTexts?.(row) ?? []),
+  ];
+  const text = texts.find(
+    (value) => value && findMatchRanges(value, query, MATCH_OPTIONS).length > 0,
+  );
   return text && buildSnippet(text, query, MATCH_OPTIONS);
 };
 
