@@ -2,7 +2,7 @@ import { listFeedUpdates } from "@tendbook/domain/access/feedUpdates.js";
 import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { emitAccessChanges } from "../services/backups/accessChanges.js";
-import { relinkFiles } from "../services/media/fileLinks.js";
+import { queuePhotoJoins, relinkFiles } from "../services/media/fileLinks.js";
 import { queueTextJobs } from "../services/media/fileTexts.js";
 import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
@@ -53,6 +53,7 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
 
   const advances = await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
+  queuePhotoJoins(changes, emit);
   await queueTextJobs(tx, changes, now);
   await emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);

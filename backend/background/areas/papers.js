@@ -1,4 +1,4 @@
-import { joinDocumentPhotos } from "../../services/papers/joinPhotos.js";
+import { attachPhotographedBill, joinDocumentPhotos } from "../../services/papers/joinPhotos.js";
 
 /** A pile takes minutes to read, so the worker does that in a loop of its own. */
 const wakePaperReader = ({ signals }) => void signals.emit("papers");
@@ -7,5 +7,6 @@ export default {
   listeners: {
     paperChanged: { wakePaperReader },
     documentPhotosAdded: { joinDocumentPhotos },
+    photographedBillFiled: { attachPhotographedBill },
   },
 };

@@ -36,6 +36,14 @@ export const relinkFiles = async (tx, changes, emit) => {
   }
 };
 
+/** Queues the PDF of each new document of several photos, whether filed, copied or restored. */
+export const queuePhotoJoins = (changes, emit) => {
+  for (const { table, id, before, after } of changes) {
+    if (table === "documents" && !before && after?.pageKeys?.length)
+      emit("documentPhotosAdded", { id });
+  }
+};
+
 /** A photo's uploaded name is typed text, which only its uploader gets. A document has its own. */
 export const getShownName = (viewer, { table, row, file }) => {
   if (table === "documents")

@@ -13,17 +13,42 @@ export const storePhotosAsPdf = async (dependencies, photos, name) => {
   return storeFile(dependencies, { id: photos[0].uploaderId }, upload);
 };
 
-/** Gives the document `id`, if it is several photos, one PDF of them instead. */
-export const joinDocumentPhotos = async (parts, { id }) => {
-  const [document] = await parts.store.read((tx) => tx.find("documents", { id }));
-  if (!document?.pageKeys.length) return;
-  const keys = [document.mediaKey, ...document.pageKeys];
-  const files = await parts.store.read((tx) => tx.find("media", { id: keys }));
+const findDocument = async ({ store }, id) =>
+  (await store.read((tx) => tx.find("documents", { id })))[0];
+
+const storeDocumentAsPdf = async (dependencies, { mediaKey, pageKeys, name }) => {
+  const keys = [mediaKey, ...pageKeys];
+  const files = await dependencies.store.read((tx) => tx.find("media", { id: keys }));
   const photos = keys.map((key) => files.find((file) => file.id === key));
-  const pdf = await storePhotosAsPdf(parts, photos, document.name);
+  return storePhotosAsPdf(dependencies, photos, name);
+};
+
+/** Gives the document `id`, if it is several photos, and its units' copies one PDF instead. */
+export const joinDocumentPhotos = async (dependencies, { id }) => {
+  const document = await findDocument(dependencies, id);
+  if (!document?.pageKeys.length) return;
+  const { mediaKey, pageKeys } = document;
+  const pdf = await storeDocumentAsPdf(dependencies, document);
   const changes = { mediaKey: pdf.id, mime: PDF, sizeBytes: pdf.sizeBytes, pageKeys: [] };
-  await writeRecords(parts, [document.scope], async ({ db }) => {
-    const current = await db.get("documents", id);
-    if (current?.pageKeys.length) db.put("documents", { ...current, ...changes });
+  await writeRecords(dependencies, [document.scope], async ({ db }) => {
+    const { scope } = (await db.get("documents", id)) ?? document;
+    for (const row of await db.find("documents", { scope, mediaKey })) {
+      if (row.pageKeys.join() === pageKeys.join()) db.put("documents", { ...row, ...changes });
+    }
+  });
+};
+
+/** Gives the history entry `entryId` a PDF of the document `documentId` as its bill. */
+export const attachPhotographedBill = async (dependencies, { documentId, entryId }) => {
+  await joinDocumentPhotos(dependencies, { id: documentId });
+  const document = await findDocument(dependencies, documentId);
+  if (!document) return;
+  const billKey =
+    document.mime === PDF
+      ? document.mediaKey
+      : (await storeDocumentAsPdf(dependencies, document)).id;
+  await writeRecords(dependencies, [document.scope], async ({ db }) => {
+    const entry = await db.get("serviceRecords", entryId);
+    if (entry && !entry.billKey) db.put("serviceRecords", { ...entry, billKey });
   });
 };

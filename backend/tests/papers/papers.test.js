@@ -1,7 +1,9 @@
 import { PDFDocument } from "@cantoo/pdf-lib";
+import { deriveFiledId } from "@tendbook/domain/features/papers/filedIds.js";
 import { openSyncedDevice } from "../../../test/support/device.js";
 import { exportOf } from "../../../test/support/exports.js";
 import { makePhoto, pickedPhoto } from "../../../test/support/files.js";
+import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { addPaper, printSample } from "../../../test/support/papers.js";
 import { useServer } from "../../../test/support/server.js";
@@ -84,6 +86,15 @@ describe("an unfiled paper", () => {
     expect(second.files).toEqual(papers[1].files);
   });
 
+  test("that is discarded offline keeps a photo that was joined to it since", async () => {
+    const [first, second] = [await addPhotoPaper(), await addPhotoPaper()];
+    const device = await openSyncedDevice(server, owner);
+    await device.run("discardPaper", { id: first.id, mediaKeys: [first.files[0].key] });
+    await joinPapers(first, second);
+    await device.sync();
+    expect(await owner.list("/papers")).toMatchObject([{ files: second.files }]);
+  });
+
   test("is hidden even from a co-owner", async () => {
     const partner = await addCoOwner();
     const { id, files } = await addPhotoPaper();
@@ -141,6 +152,42 @@ describe("filing", () => {
     ]);
   });
 
+  const REPAIR = { ...BILL, work: { summary: "New igniter" } };
+
+  test("gives an entry its photographed bill as a PDF", async () => {
+    await filePaper(await addPhotoPaper(), REPAIR);
+    await server.parts.worker.runBackgroundJobs();
+    const [{ billKey }] = await owner.list("/service-records");
+    await owner.get(`/media/${billKey}`).expect("Content-Type", /pdf/);
+  });
+
+  test("keeps a photographed bill from a buyer who gets no receipts", async () => {
+    await filePaper(await addPhotoPaper(), REPAIR);
+    await server.parts.worker.runBackgroundJobs();
+    const { buyer } = await sellHome(server, { owner, home, item }, { extras: ["costs"] });
+    expect(await buyer.list("/service-records")).toMatchObject([{ billKey: null, photoKeys: [] }]);
+  });
+
+  test("puts a repair's warranty on the work, and not on the item", async () => {
+    await filePaper(await addPhotoPaper(), { ...REPAIR, warrantyMonths: 12 });
+    expect(await owner.list("/warranties")).toMatchObject([{ coversWork: true }]);
+  });
+
+  test.each([
+    ["accepts an equal repeat", {}, undefined],
+    ["refuses a repeat that adds more", { warrantyMonths: 12 }, "paper_filed"],
+  ])("%s", async (_, additions, expectedCode) => {
+    const paper = await addPhotoPaper();
+    const filing = buildFiling(paper, {
+      ...BILL,
+      price: "5",
+      id: deriveFiledId(paper.id, "documents"),
+    });
+    await owner.create("/papers/file", filing);
+    const { body } = await owner.post("/papers/file", { ...filing, ...additions });
+    expect(body.code).toBe(expectedCode);
+  });
+
   test("saves nothing if a part of it is refused", async () => {
     const paper = await addPhotoPaper();
     const undated = buildFiling(paper, { price: "5", warrantyMonths: 12 });
@@ -169,10 +216,10 @@ describe("several photos, joined and filed offline,", () => {
     return { device, document: await device.run("filePaper", buildFiling(papers[0])) };
   };
 
-  const countPdfPages = async ({ id }) => {
+  const countPdfPages = async ({ id }, account = owner) => {
     await server.parts.worker.runBackgroundJobs();
-    const { mediaKey } = await owner.read(`/documents/${id}`);
-    const { body } = await owner.get(`/media/${mediaKey}`).responseType("blob");
+    const { mediaKey } = await account.read(`/documents/${id}`);
+    const { body } = await account.get(`/media/${mediaKey}`).responseType("blob");
     return (await PDFDocument.load(new Uint8Array(body))).getPageCount();
   };
 
@@ -180,6 +227,14 @@ describe("several photos, joined and filed offline,", () => {
     const { device, document } = await fileTwoPhotos();
     await device.sync();
     expect(await countPdfPages(document)).toBe(2);
+  });
+
+  test("become one PDF in a copy that was made before the join", async () => {
+    const { device } = await fileTwoPhotos();
+    await device.sync();
+    const { buyer } = await sellHome(server, { owner, home, item }, { extras: ["receipts"] });
+    const [copy] = await buyer.list("/documents");
+    expect(await countPdfPages(copy, buyer)).toBe(2);
   });
 
   test("become one PDF after a stay in the trash", async () => {

@@ -28,6 +28,9 @@ export const findNewEquipment = (reading) => {
   return { ...dearest, model: dearest.model ?? model, serial: dearest.serial ?? serial };
 };
 
+/** The warranty on a bill that sold no equipment covers the work, and not the item. */
+export const isWorkOnlyBill = (reading) => reading.kind === "bill" && !findNewEquipment(reading);
+
 /** A value that the item has is replaced only if the user ticks it. */
 const proposePurchase = (reading, item, product) => {
   const isLaterThan = (date) => listLikelyDates(reading.date).every((one) => one > date);
@@ -55,7 +58,9 @@ export const proposeAdditions = (reading, { item, warranties = [], entries = [] 
     Boolean(reading.work?.summary) &&
     dates.length > 0 &&
     !entries.some(({ date }) => dates.includes(date));
-  const coversProduct = (isItsPurchase || reading.kind === "warranty") && !warranties.length;
+  const coversProduct =
+    (isItsPurchase || reading.kind === "warranty") &&
+    warranties.every(({ coversWork }) => coversWork);
   const hasStartDate = Boolean(dates[0] ?? item?.purchaseDate ?? item?.installDate);
   return {
     ...purchase,
@@ -97,10 +102,11 @@ const buildNewItem = (reading, { itemName, brand, model, serial, date }) => ({
 export const buildFilingInput = (reading, parent, values) => {
   const { type, name, date, seller, amount, currency, price, warrantyMonths, summary } = values;
   const addsItem = !parent.itemId && values.addsItem;
+  const coverage = reading.kind === "bill" && { coversWork: isWorkOnlyBill(reading) };
   const itemAdditions = {
     ...(values.setsPurchaseDate && { purchaseDate: date }),
     ...(values.setsPrice && { price }),
-    ...(values.addsWarranty && { warrantyMonths }),
+    ...(values.addsWarranty && { warrantyMonths, ...coverage }),
   };
   return {
     ...parent,

@@ -10,13 +10,7 @@ const afterTaskChange = async (ctx, { after: task }) => {
   await clearFormerAssignees(ctx.db, task.scope);
 };
 
-/** A document that went to the trash before its photos were joined comes back with them apart. */
-const afterDocumentChange = (ctx, { after: document }) => {
-  if (document?.pageKeys?.length) ctx.emit("documentPhotosAdded", { id: document.id });
-};
-
 const EFFECTS = {
-  documents: afterDocumentChange,
   serviceRecords: afterEntryChange,
   tasks: afterTaskChange,
 };

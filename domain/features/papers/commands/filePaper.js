@@ -1,14 +1,15 @@
+import { z } from "zod";
 import { loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand } from "../../../commands/define.js";
 import { insert, purge } from "../../../commands/rows.js";
-import { invalidField } from "../../../errors/refusal.js";
+import { invalidField, refused } from "../../../errors/refusal.js";
 import { amount, currency, date, id, wholeNumber } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { plusMonths } from "../../../utils/dates.js";
 import { addItem, editItem } from "../../equipment/commands/items.js";
 import { loadParentFields, PARENT_INPUT } from "../../equipment/commands/loadParent.js";
 import { addWarranty } from "../../equipment/commands/warranties.js";
-import { pickParent } from "../../equipment/recordParent.js";
+import { hasSameParent, pickParent } from "../../equipment/recordParent.js";
 import { logService } from "../../maintenance/commands/serviceRecords.js";
 import { PDF } from "../../media/files.js";
 import { findRecordCurrency } from "../../properties/commands/workspaces.js";
@@ -37,6 +38,7 @@ const filingInput = ENTITIES.documents.inputSchema.extend({
   purchaseDate: date.optional(),
   price: amount.optional(),
   warrantyMonths: wholeNumber(1, MAX_WARRANTY_MONTHS).optional(),
+  coversWork: z.boolean().optional(),
   work: ENTITIES.serviceRecords.inputSchema.pick({ summary: true, kind: true }).strict().optional(),
 });
 
@@ -79,7 +81,8 @@ const recordPurchase = async (ctx, document, input) => {
 };
 
 /** A contractor warrants their own work. Who warrants a product, a receipt does not say. */
-const recordWarranty = async (ctx, document, { paperId, warrantyMonths, work }) => {
+const recordWarranty = async (ctx, document, input) => {
+  const { paperId, warrantyMonths, work, newItem, coversWork = Boolean(work) && !newItem } = input;
   const item = await loadItem(ctx, document);
   const startDate = document.date ?? item.purchaseDate ?? item.installDate;
   if (!startDate) throw invalidField("date", "required");
@@ -89,7 +92,8 @@ const recordWarranty = async (ctx, document, { paperId, warrantyMonths, work }) 
     id: deriveFiledId(paperId, "warranties"),
     itemId: item.id,
     documentId: document.id,
-    provider: work ? document.seller : null,
+    coversWork,
+    provider: work || coversWork ? document.seller : null,
     coverage: work?.summary,
     startDate,
     endDate,
@@ -97,10 +101,10 @@ const recordWarranty = async (ctx, document, { paperId, warrantyMonths, work }) 
   });
 };
 
+/** The paper becomes the entry's `billKey`. A buyer gets `photoKeys` even without the receipts. */
 const recordWork = async (ctx, document, { paperId, work }) => {
   if (!document.date) throw invalidField("date", "required");
-  const { mediaKey, pageKeys, mime } = document;
-  await logService.run(ctx, {
+  const entry = await logService.run(ctx, {
     ...work,
     ...pickParent(document),
     id: deriveFiledId(paperId, "serviceRecords"),
@@ -109,27 +113,56 @@ const recordWork = async (ctx, document, { paperId, work }) => {
     doneBy: null,
     cost: document.amount,
     currency: document.currency,
-    billKey: mime === PDF ? mediaKey : null,
-    photoKeys: mime === PDF ? [] : [mediaKey, ...pageKeys],
+    billKey: document.mime === PDF ? document.mediaKey : null,
+    photoKeys: [],
     ...UNDECIDED,
   });
+  if (!entry.billKey)
+    ctx.emit("photographedBillFiled", { documentId: document.id, entryId: entry.id });
 };
 
-/** Turns a paper into a document, with what the user confirmed: all of it, or nothing. */
-export const filePaper = withDisclosures(
-  defineCreateCommand({
-    table: "documents",
-    capability: "edit",
-    input: filingInput,
-    run: async (ctx, input) => {
-      const paper = await loadPermitted(ctx, "papers", input.paperId, "manageOwnAccount");
-      const document = await insertDocument(ctx, paper, input);
-      if (input.purchaseDate || input.price) await recordPurchase(ctx, document, input);
-      if (input.warrantyMonths) await recordWarranty(ctx, document, input);
-      if (input.work) await recordWork(ctx, document, input);
-      await purge(ctx, "papers", [paper]);
-      if (document.pageKeys.length) ctx.emit("documentPhotosAdded", { id: document.id });
-      return document;
-    },
-  }),
-);
+const createFiling = defineCreateCommand({
+  table: "documents",
+  capability: "edit",
+  input: filingInput,
+  run: async (ctx, input) => {
+    const paper = await loadPermitted(ctx, "papers", input.paperId, "manageOwnAccount");
+    const document = await insertDocument(ctx, paper, input);
+    if (input.purchaseDate || input.price) await recordPurchase(ctx, document, input);
+    if (input.warrantyMonths) await recordWarranty(ctx, document, input);
+    if (input.work) await recordWork(ctx, document, input);
+    await purge(ctx, "papers", [paper]);
+    return document;
+  },
+});
+
+/** False if an earlier filing made `document` on another parent, or without one of the additions. */
+const isFilingSaved = async (db, document, input) => {
+  const { paperId, newItem, purchaseDate, price, warrantyMonths, work } = input;
+  const getFiledRow = (table) => db.get(table, deriveFiledId(paperId, table));
+  const parent = newItem ? { itemId: deriveFiledId(paperId, "items") } : input;
+  const item = await db.get("items", document.itemId);
+  const additions = [
+    [purchaseDate, item?.purchaseDate],
+    [price, item?.price],
+    [warrantyMonths, await getFiledRow("warranties")],
+    [work, await getFiledRow("serviceRecords")],
+  ];
+  return (
+    hasSameParent(document, parent) && additions.every(([requested, saved]) => !requested || saved)
+  );
+};
+
+/**
+ * Turns a paper into a document, with what the user confirmed: all of it, or nothing. Two devices
+ * give one paper the same document id, so a repeat that differs is refused rather than dropped.
+ */
+export const filePaper = withDisclosures({
+  ...createFiling,
+  run: async (ctx, input) => {
+    const isRepeat = Boolean(await ctx.db.get("documents", input.id));
+    const document = await createFiling.run(ctx, input);
+    if (isRepeat && !(await isFilingSaved(ctx.db, document, input))) throw refused("paper_filed");
+    return document;
+  },
+});

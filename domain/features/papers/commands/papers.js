@@ -3,7 +3,7 @@ import { loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
 import { insert, purge } from "../../../commands/rows.js";
 import { invalid, invalidField, refused } from "../../../errors/refusal.js";
-import { id } from "../../../schema/fieldRules.js";
+import { id, ids } from "../../../schema/fieldRules.js";
 import { MAX_DOCUMENT_PHOTOS } from "../../equipment/entities/documents.js";
 import { PDF } from "../../media/files.js";
 
@@ -57,7 +57,13 @@ export const splitPaper = defineCreateCommand({
   },
 });
 
+/** With the `mediaKeys` that the user saw, it keeps the photos that another device has joined since. */
 export const discardPaper = defineUpdateCommand({
   ...OWN_PAPERS,
-  run: (ctx, paper) => purge(ctx, TABLE, [paper]),
+  input: z.object({ mediaKeys: ids(MAX_DOCUMENT_PHOTOS).optional() }),
+  run: async (ctx, paper, { mediaKeys }) => {
+    const files = mediaKeys ? paper.files.filter(({ key }) => !mediaKeys.includes(key)) : [];
+    if (files.length) saveUnread(ctx, { ...paper, files });
+    else await purge(ctx, TABLE, [paper]);
+  },
 });

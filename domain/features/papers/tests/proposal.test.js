@@ -80,6 +80,14 @@ describe("additions", () => {
   test("a bill for work that is logged adds no second entry", () =>
     expect(listTicked("usHvac", { item: FURNACE, entries: [{ date: "2026-10-22" }] })).toEqual([]));
 
+  test.each([
+    ["usHvac", true],
+    ["usDeposit", false],
+  ])("the warranty on the bill %s has coversWork %p", (name, coversWork) => {
+    const input = buildFilingInput(readSample(name), { itemId: "item" }, { addsWarranty: true });
+    expect(input).toMatchObject({ coversWork });
+  });
+
   test("an installer's bill adds the item, and its cost only once", () => {
     const reading = readSample("usDeposit");
     const values = { ...proposeValues(reading, "USD"), ...proposeAdditions(reading, {}) };

@@ -1,4 +1,5 @@
 import { findProduct } from "@tendbook/domain/features/papers/matching.js";
+import { isWorkOnlyBill } from "@tendbook/domain/features/papers/proposal.js";
 import { useTranslation } from "react-i18next";
 import { CheckRow } from "../../components/Common";
 import { dotted, useFormat } from "../../hooks/useFormat";
@@ -39,6 +40,7 @@ export default function AdditionRows({ reading, item, values, currency, onChange
       reading.warrantyMonths &&
       (hasDate || item?.purchaseDate || item?.installDate) && {
         title: describeTerm(t, reading.warrantyMonths),
+        subtitle: isWorkOnlyBill(reading) ? t("jobWarranty.work") : undefined,
       },
     addsEntry: values.summary && hasDate && { title: t("papers.entry"), subtitle: values.summary },
   };

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 
 /** Returns a function that asks, discards `paper`, and resolves to whether it did. */
-export const useDiscardPaper = ({ id }) => {
+export const useDiscardPaper = ({ id, files }) => {
   const { t } = useTranslation();
   const confirmedRun = useConfirmedRun();
   const question = {
@@ -10,5 +10,6 @@ export const useDiscardPaper = ({ id }) => {
     message: t("papers.discardHelp"),
     action: t("form.discard"),
   };
-  return () => confirmedRun("discardPaper", { id }, question);
+  const mediaKeys = files.map(({ key }) => key);
+  return () => confirmedRun("discardPaper", { id, mediaKeys }, question);
 };
