@@ -1,6 +1,7 @@
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import pTimeout from "p-timeout";
+import { verifyMailServer } from "../mail/transmit.js";
 
 const REPLY_TIMEOUT_MS = 3000;
 
@@ -13,7 +14,7 @@ const probeMedia = async ({ media }) => {
 /** `/health` is public, so a probe's result is reused for `maxAgeMs`. */
 const PROBES = {
   media: { maxAgeMs: 5000, run: probeMedia },
-  mail: { maxAgeMs: MINUTE, run: ({ mailer }) => mailer.verify() },
+  mail: { maxAgeMs: MINUTE, run: verifyMailServer },
   chromium: { maxAgeMs: 5 * MINUTE, run: ({ printer }) => printer.verify() },
 };
 

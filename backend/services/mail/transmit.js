@@ -7,6 +7,9 @@ const describeError = ({ code, command, message }) => ({
   message: message.replace(/[^\s<]+@[^\s>]+/g, "[address]"),
 });
 
+/** Rejects unless the mail server takes a connection and the password. It sends nothing. */
+export const verifyMailServer = ({ mailer }) => mailer.verify();
+
 /**
  * Hands `message` to the mail server. Resolves to the outcome: `{ status: "sent" }`, or
  * `{ status: "failed", failure, reason, isTemporary }`.
