@@ -1,7 +1,7 @@
 import { closeness } from "@tendbook/domain/features/labels/layout.js";
 import { endsWithDateCaption } from "@tendbook/domain/features/labels/printedDate.js";
 import { rankCandidates } from "@tendbook/domain/features/labels/ranking.js";
-import { mendLookalikes, squash } from "@tendbook/domain/features/labels/spelling.js";
+import { mendLookalikes, toAlphanumeric } from "@tendbook/domain/features/labels/spelling.js";
 import { estimateSlant } from "./estimateSlant.js";
 import { lengthOf, turnedOver } from "../ocr/orientation.js";
 import { findNearestHeading, mostPromising } from "./readingOrder.js";
@@ -111,7 +111,7 @@ export const readLines = async (picture, { area, boxes }, { codes, lines: known 
 /** Reads a line from other crops until two agree, or else keeps the most confident reading. */
 const readCarefully = async (picture, line) => {
   const { box } = line;
-  const gist = ({ text }) => squash(mendLookalikes(text));
+  const gist = ({ text }) => toAlphanumeric(mendLookalikes(text));
   const condensation = Math.max(1, (USUAL_LETTER_WIDTH * line.text.length) / lengthOf(box));
   const readings = [line];
   for (const { wider, taller, stretch } of SECOND_OPINIONS) {

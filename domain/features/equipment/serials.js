@@ -1,4 +1,4 @@
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 
 /** What people type for a number that they do not have. */
 const PLACEHOLDERS = new Set(
@@ -9,12 +9,12 @@ const PLACEHOLDERS = new Set(
     ["لا يوجد", "لا شيء", "بدون", "غير معروف", "غير متوفر", "غير متاح", "غير موجود", "غير واضح"],
   ]
     .flat()
-    .map(squash),
+    .map(toCompactKey),
 );
 
 /** Returns the form in which serial or model numbers are compared, or "" for a placeholder. */
 export const normalizeSerial = (serial) => {
-  const normalized = squash(serial ?? "");
+  const normalized = toCompactKey(serial ?? "");
   return PLACEHOLDERS.has(normalized) || /^(0+|x+)$/.test(normalized) ? "" : normalized;
 };
 

@@ -1,5 +1,5 @@
 import { splitCode } from "../../errors/messages.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 
 // A cell is text or, in a workbook, a number, a boolean, a Date or a CurrencyCell. A reader turns
 // a cell into:
@@ -67,7 +67,7 @@ export const isFilled = (cell) => (typeof cell === "string" ? cell.trim() !== ""
 export const saysNothing = (cell) =>
   cell == null || (typeof cell === "string" && PLACEHOLDER.test(textOf(cell) || "-"));
 
-export const wordList = (words) => words.split(",").map(squash);
+export const wordList = (words) => words.split(",").map(toCompactKey);
 
 /** Checks a value by the rule that the forms use. */
 export const checked = (rule, value) => {
@@ -110,7 +110,7 @@ const YES = wordList("true, yes, y, x, 1, lifetime, wahr, ja, vrai, oui, verdade
 const NO = wordList("false, no, n, 0, falsch, nein, faux, non, falso, لا");
 
 export const yesOrNo = (cell) => {
-  const word = squash(textOf(cell));
+  const word = toCompactKey(textOf(cell));
   if (YES.includes(word)) return { value: true };
   return NO.includes(word) ? { value: false } : { error: "import_yes_or_no" };
 };

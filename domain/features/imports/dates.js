@@ -1,13 +1,13 @@
 import { date } from "../../schema/fieldRules.js";
 import { plusDays } from "../../utils/dates.js";
 import { asciiDigits } from "../../utils/numbers.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 import { checked, textOf } from "./cells.js";
 import { markAsEstimate, stripEstimateMarker } from "./estimates.js";
 
 const monthNames = (locale, month) => {
   const format = new Intl.DateTimeFormat(locale, { month, timeZone: "UTC" });
-  const nameOf = (index) => squash(format.format(Date.UTC(2000, index)));
+  const nameOf = (index) => toCompactKey(format.format(Date.UTC(2000, index)));
   return Array.from({ length: 12 }, (_, index) => [nameOf(index), String(index + 1)]);
 };
 
@@ -88,7 +88,7 @@ const readDate = (written, latestYear) => {
   if (UNSET.test(text)) return {};
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return { value: plusDays(DAY_ZERO, parseInt(text)) };
   const numbers = text.match(/\d+/g) ?? [];
-  const word = squash(text.replace(/[\d年月日]/g, ""));
+  const word = toCompactKey(text.replace(/[\d年月日]/g, ""));
   return word ? withWord(text, word, numbers, latestYear) : inNumbers(numbers, latestYear);
 };
 

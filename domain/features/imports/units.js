@@ -1,5 +1,5 @@
 import { id } from "../../schema/fieldRules.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 import { checked, lineOf } from "./cells.js";
 
 const DIGIT_SEPARATOR = /(?<=\p{Nd})[^\p{L}\p{Nd}]+(?=\p{Nd})/u;
@@ -8,7 +8,7 @@ const DIGIT_SEPARATOR = /(?<=\p{Nd})[^\p{L}\p{Nd}]+(?=\p{Nd})/u;
 const normalizeLabel = (label) =>
   label
     .split(DIGIT_SEPARATOR)
-    .map(squash)
+    .map(toCompactKey)
     .join("-")
     .replace(/^(unit|apartment|apt|flat)/, "");
 

@@ -4,11 +4,11 @@ import { plusDays, plusMonths } from "../../utils/dates.js";
 import { entryOf } from "../../utils/lists.js";
 import { asciiDigits } from "../../utils/numbers.js";
 import { buildPrecision } from "../../utils/precision.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 import { checked, textOf, wordList, yesOrNo } from "./cells.js";
 import { anyDate } from "./dates.js";
 
-/** Matches a whole squashed cell, because "10 years parts, lifetime tank" is not for life. */
+/** Matches a whole compacted cell, because "10 years parts, lifetime tank" is not for life. */
 const LIFETIME =
   /^(limited|full|garanti[ae]|ضمان)?(lifetime|lebenslange?|avie|deporvida|مديالحياه)(limited)?(warranty|guarantee|garantie)?$/;
 const LENGTH = /^(\d{1,3}(?:[.,]\d{1,2})?)[\s-]*(\p{L}*)\.?$/u;
@@ -32,9 +32,10 @@ const lasting = (unit, count) => {
 const readLength = ([, number, word], unit) => {
   const count = Number(number.replace(",", "."));
   const readings = { years: lasting("months", count * 12), months: lasting("months", count) };
-  if (YEARS.includes(squash(word))) return readings.years;
-  if (MONTHS.includes(squash(word)) || !count) return readings.months;
-  if (DAYS.includes(squash(word)) || (!word && unit === "days")) return lasting("days", count);
+  if (YEARS.includes(toCompactKey(word))) return readings.years;
+  if (MONTHS.includes(toCompactKey(word)) || !count) return readings.months;
+  if (DAYS.includes(toCompactKey(word)) || (!word && unit === "days"))
+    return lasting("days", count);
   if (word) return NOT_A_TERM;
   return readings[unit] ?? { question: "warrantyUnit", readings };
 };
@@ -62,7 +63,7 @@ export const termIn = (unit) => (cell, context) => {
   const text = asciiDigits(textOf(cell));
   const length = LENGTH.exec(text);
   if (length) return readLength(length, unit);
-  if (LIFETIME.test(squash(text))) return { value: { lifetime: true } };
+  if (LIFETIME.test(toCompactKey(text))) return { value: { lifetime: true } };
   if (yesOrNo(cell).value === false) return {};
   const end = anyDate(cell, context);
   return end.error === "import_not_a_date" ? readCoveredLengths(text) : moveToEndOfPeriod(end);

@@ -1,5 +1,5 @@
 import distance from "leven";
-import { silhouette, squash } from "./spelling.js";
+import { silhouette, toAlphanumeric } from "./spelling.js";
 
 const SHORTEST_MATCH = 5;
 const MIN_EXACT_CONFIDENCE = 0.95;
@@ -9,13 +9,13 @@ const DATA_IDENTIFIER = /^(?:\d{0,2}[SP]|Z[A-Z]?)$/;
 
 /** Barcodes often omit separators, so `code.text` takes those of an otherwise equal `printed`. */
 const restoreSeparators = (code, printed) =>
-  squash(printed) === code.text && /[./-]/.test(printed) ? printed : code.text;
+  toAlphanumeric(printed) === code.text && /[./-]/.test(printed) ? printed : code.text;
 
 /** `printed` with the exact spelling of a code that omits its serial prefix or model suffix. */
 const extendCode = (code, printed) => {
   const [coded, recognized] = [silhouette(code.text), silhouette(printed)];
   if (code.field === "serial" && recognized.endsWith(coded)) {
-    return squash(printed).slice(0, -coded.length) + code.text;
+    return toAlphanumeric(printed).slice(0, -coded.length) + code.text;
   }
   const [, base = "", suffix] = /^(.+)([ /]\d{2,3})$/.exec(printed) ?? [];
   return code.field === "model" && silhouette(base) === coded ? code.text + suffix : null;
@@ -27,13 +27,13 @@ const trimCode = (code, printed) => {
   const index = coded.indexOf(recognized);
   if (code.field || code.hint || index < 0) return null;
   const extraLength = coded.length - recognized.length;
-  const prefix = squash(code.text).slice(0, index);
+  const prefix = toAlphanumeric(code.text).slice(0, index);
   const hasPrefix = index === extraLength && DATA_IDENTIFIER.test(prefix);
   const hasCheckCharacter = extraLength === 1 && index === 0 && /39/.test(code.format);
   const hasSecondValue = extraLength >= 7 && recognized.length >= 7;
   if (!hasPrefix && !hasCheckCharacter && !hasSecondValue) return null;
-  const trimmed = squash(code.text).slice(index, index + recognized.length);
-  return trimmed === squash(printed) ? printed : trimmed;
+  const trimmed = toAlphanumeric(code.text).slice(index, index + recognized.length);
+  return trimmed === toAlphanumeric(printed) ? printed : trimmed;
 };
 
 /** Whether `code` is a confidently read `value` with a prefix or a variant's suffix. */

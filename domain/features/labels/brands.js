@@ -1,13 +1,13 @@
 import distance from "leven";
 import { DISTINCT_BRANDS, EVERYDAY_BRANDS, MAKERS_MARKS } from "./brandNames.js";
 import { findCaptions } from "./captions.js";
-import { capitals, squash } from "./spelling.js";
+import { capitals, toAlphanumeric } from "./spelling.js";
 
 const COMPANY = /^(?:$|CORP|INC|CO$|COMPANY|APPLIANCE|WATERHEATER|HEATING|PROFILE|SELECT|RANGE)/;
 const HEADING =
   /WARN|CAUTION|DANGER|NOTICE|AVERT|ATTENTION|LISTED|MADE|ENERGY|HEAT|FURNACE|WASHER|DRYER|REFRIG|CONDITION|UNIT|OVEN|HOUSEHOLD|ELECTRIC|INTERTEK|CERTIF/;
 
-const keyOf = (text) => squash(capitals(text)).replace(/0/g, "O");
+const keyOf = (text) => toAlphanumeric(capitals(text)).replace(/0/g, "O");
 
 const NAMES = [
   ...DISTINCT_BRANDS.map((brand) => ({ brand, key: keyOf(brand), worth: 1 })),

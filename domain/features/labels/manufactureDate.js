@@ -1,6 +1,6 @@
 import { addWeeks } from "date-fns/addWeeks";
 import { lightFormat } from "date-fns/lightFormat";
-import { squash } from "./spelling.js";
+import { toAlphanumeric } from "./spelling.js";
 
 const MONTH_LETTERS = "ABCDEFGHJKLM";
 const BRADFORD_WHITE_YEARS = "ABCDEFGHJKLMNPSTWXYZ";
@@ -65,7 +65,7 @@ const datesBy = ({ pattern, years = eitherCentury }, serial) => {
  */
 export const estimateManufactureDates = ({ brand, category, serial }, today) =>
   (RULES[category] ?? [])
-    .filter(({ makers }) => makers.test(squash(brand ?? "")))
-    .flatMap((rule) => datesBy(rule, squash(serial ?? "")))
+    .filter(({ makers }) => makers.test(toAlphanumeric(brand ?? "")))
+    .flatMap((rule) => datesBy(rule, toAlphanumeric(serial ?? "")))
     .filter((date) => date >= EARLIEST && date <= today)
     .slice(0, 2);

@@ -3,7 +3,7 @@ import { isRetailCode, isRetailNumber, valuesInCodes } from "./codes.js";
 import { closeness } from "./layout.js";
 import { parseLines } from "./printedText.js";
 import { plausibility, serialLean } from "./shapes.js";
-import { mendLookalikes, silhouette, squash } from "./spelling.js";
+import { mendLookalikes, silhouette, toAlphanumeric } from "./spelling.js";
 
 /** What each kind of evidence adds to a score. A caption right beside a value adds about 1. */
 const WORTH = {
@@ -74,7 +74,7 @@ const demoteOtherCodes = (candidates, field, captions) => {
 };
 
 const isRetail = (value, codes) => {
-  const digits = squash(value.text);
+  const digits = toAlphanumeric(value.text);
   const isUnder = (code) => isRetailCode(code) && digits.length > 4 && code.text.includes(digits);
   const isPrintedUpc = /^0\d{11}$|^\d /.test(value.text) && isRetailNumber(digits);
   return codes.some(isUnder) || (!value.follows?.field && isPrintedUpc);

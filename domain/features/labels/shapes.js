@@ -1,4 +1,4 @@
-import { fitMask, joinRevision, mendLookalikes, squash } from "./spelling.js";
+import { fitMask, joinRevision, mendLookalikes, toAlphanumeric } from "./spelling.js";
 
 /**
  * How makers lay out their serials: 9 is a digit, A a letter, * either. Makers that never use O
@@ -37,13 +37,14 @@ export const serialLean = (text) => {
   const value = text.toUpperCase().replace(/ /g, "");
   if (fitsExactly(value, ALL_MASKS) || /^(?:SN|SER)[^/]*$/.test(text)) return 1;
   if (/\d{7}/.test(value)) return 0.7;
-  if (MODEL_SHAPE.test(squash(text)) || /^[A-Z]{1,3} \d{3,5} [A-Z]{1,4}$/.test(text)) return -1;
+  if (MODEL_SHAPE.test(toAlphanumeric(text)) || /^[A-Z]{1,3} \d{3,5} [A-Z]{1,4}$/.test(text))
+    return -1;
   return /^[A-Z]{3}|[A-Z].*[/-]/.test(text) ? -0.5 : 0;
 };
 
 /** From 0 to 1: how much a string looks like an identifier rather than any other number. */
 export const plausibility = (text) => {
-  const value = squash(text);
+  const value = toAlphanumeric(text);
   if (!/\d/.test(value)) return 0;
   if (value.length > 22 || PART_NUMBER.test(value)) return 0.3;
   return Math.min(1, Math.max(0, value.length - (/[A-Z]/.test(value) ? 2 : 3)) / 5);

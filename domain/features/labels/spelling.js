@@ -10,10 +10,10 @@ export const capitals = (text) =>
     .toUpperCase();
 
 /** Only the letters and digits, so that spacing and punctuation do not tell two values apart. */
-export const squash = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g, "");
+export const toAlphanumeric = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g, "");
 
 /** The same for any two strings that differ only in characters that look alike. */
-export const silhouette = (text) => squash(text).replace(/[A-Z]/g, (c) => AS_DIGIT[c] ?? c);
+export const silhouette = (text) => toAlphanumeric(text).replace(/[A-Z]/g, (c) => AS_DIGIT[c] ?? c);
 
 /** Some makers set a model's last digit apart: `WFE505W0HB 1` is WFE505W0HB1. */
 export const joinRevision = (text) => text.replace(/^([A-Z0-9]{7,}[A-Z]) (\d\d?)$/, "$1$2");

@@ -1,4 +1,4 @@
-import { squash } from "./spelling.js";
+import { toAlphanumeric } from "./spelling.js";
 
 const UNIT =
   "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|R/MIN|L/(?:S|MIN)|CFM|GPM|PH|[CM]M|°[CF]?";
@@ -31,7 +31,8 @@ const MIN_STANDALONE_LENGTH = 7;
 
 const hasDigit = (text) => /\d/.test(text);
 
-const isPlainWord = (text) => /^[A-Z]{5,}$/.test(squash(text)) || SHORT_WORDS.has(squash(text));
+const isPlainWord = (text) =>
+  /^[A-Z]{5,}$/.test(toAlphanumeric(text)) || SHORT_WORDS.has(toAlphanumeric(text));
 
 const canBeInValue = ({ text, isCaption }, next) =>
   !isCaption &&
@@ -41,7 +42,7 @@ const canBeInValue = ({ text, isCaption }, next) =>
   !NEVER_A_VALUE.some((pattern) => pattern.test(text));
 
 const standsApart = (sofar, more) => {
-  const [before, after] = [squash(sofar).length, squash(more).length];
+  const [before, after] = [toAlphanumeric(sofar).length, toAlphanumeric(more).length];
   if (!hasDigit(sofar)) return after >= 8 && (/^[A-Z]/.test(more) || sofar.includes(" "));
   if (/\d{7}$/.test(sofar)) return after > 1;
   return (before >= 7 && after >= 7) || (before >= 9 && after >= 3 && !hasDigit(more));
@@ -81,7 +82,7 @@ export const findValues = (text) => {
   }
   return values
     .filter(({ start, end }) => {
-      const value = squash(text.slice(start, end));
+      const value = toAlphanumeric(text.slice(start, end));
       return value.length >= 3 && hasDigit(value);
     })
     .map((value) => addOptionCode(value, text));

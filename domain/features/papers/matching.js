@@ -1,6 +1,6 @@
 import { normalizeSerial } from "../equipment/serials.js";
 import { silhouette } from "../labels/spelling.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 
 /** A shorter code, or one of digits alone, turns up in prices and phone numbers by chance. */
 const MIN_CODE_LENGTH = 5;
@@ -30,7 +30,7 @@ const isSameType = (type, other) => Boolean(type) && toGeneralType(type) === toG
 const joinWords = (text) =>
   ` ${text
     .split(/[^\p{L}\p{N}]+/u)
-    .map(squash)
+    .map(toCompactKey)
     .join(" ")
     .trim()} `;
 
@@ -45,7 +45,7 @@ const indexText = (text) => {
       const shape = silhouette(code);
       return /\d/.test(code) && shape.length >= minLength && codes.includes(shape);
     },
-    hasWords: (phrase) => Boolean(squash(phrase ?? "")) && words.includes(joinWords(phrase)),
+    hasWords: (phrase) => Boolean(toCompactKey(phrase ?? "")) && words.includes(joinWords(phrase)),
   };
 };
 

@@ -1,6 +1,6 @@
 import { derivedId } from "../../utils/ids.js";
 import { findSameSerial, normalizeSerial } from "../equipment/serials.js";
-import { squash } from "../search/search.js";
+import { toCompactKey } from "../search/search.js";
 
 /** The id of a row that `delivery` files for a piece of equipment. Each filing has its own ids. */
 export const deriveFiledId = ({ filingIds }, pieceId, ...segments) =>
@@ -32,9 +32,11 @@ const findSameModel = (items, piece) => {
     (item) =>
       normalizeSerial(item.model) === model &&
       !isConflict(normalizeSerial(item.serial), normalizeSerial(piece.serial)) &&
-      !isConflict(squash(item.brand ?? ""), squash(piece.brand ?? "")),
+      !isConflict(toCompactKey(item.brand ?? ""), toCompactKey(piece.brand ?? "")),
   );
-  const namesakes = candidates.filter(({ name }) => squash(name) === squash(piece.name));
+  const namesakes = candidates.filter(
+    ({ name }) => toCompactKey(name) === toCompactKey(piece.name),
+  );
   const matches = namesakes.length || !model ? namesakes : candidates;
   return matches.length === 1 ? matches[0] : undefined;
 };

@@ -1,5 +1,5 @@
 import { sortedBy } from "../../utils/lists.js";
-import { squash } from "./normalize.js";
+import { toCompactKey } from "./normalize.js";
 import { weighKey } from "./query.js";
 import { createLookalikePattern, getRoot } from "./search.js";
 import { tokenize } from "./tokens.js";
@@ -23,13 +23,13 @@ const findWordMatches = (text, { terms }) => {
 
 /** Finds `terms` as a scan of names does: anywhere, and across spaces and punctuation. */
 const findPartMatches = (text, terms) => {
-  const characters = text.slice(0, MAX_NAMES_LENGTH).split("").map(squash);
+  const characters = text.slice(0, MAX_NAMES_LENGTH).split("").map(toCompactKey);
   const offsets = characters.flatMap((letters, offset) => [...letters].map(() => offset));
-  const squashedText = characters.join("");
+  const compactText = characters.join("");
   return terms.flatMap((term) => {
     // A term holds only letters and digits.
     const pattern = createLookalikePattern(term.text) ?? `${term.text}|${getRoot(term)}`;
-    const match = squashedText.match(pattern);
+    const match = compactText.match(pattern);
     if (!match) return [];
     const end = offsets[match.index + match[0].length - 1] + 1;
     return { start: offsets[match.index], end, term, weight: 1 };

@@ -31,4 +31,4 @@ export const normalizeLines = (text) =>
     : text.toLowerCase().replace(/[^a-z0-9\n\0]+/g, "");
 
 /** Letters and digits alone, without case or accents: "RG240T6-1" becomes "rg240t61". */
-export const squash = (text) => normalizeLines(text).replace(/[\n\0]/g, "");
+export const toCompactKey = (text) => normalizeLines(text).replace(/[\n\0]/g, "");

@@ -1,5 +1,5 @@
 import { entryOf } from "../../utils/lists.js";
-import { squash } from "./normalize.js";
+import { toCompactKey } from "./normalize.js";
 import { getStem, negateKey, tokenize } from "./tokens.js";
 import { NEGATIONS, OPTIONAL_WORDS, STOP_WORDS, SYMPTOMS, SYNONYMS } from "./vocabulary.js";
 
@@ -40,7 +40,7 @@ const splitWords = (text) =>
     .replace(SPACED_CODE, "$1$2")
     .replace(/[\u3040-\u9fff]/g, " $& ")
     .split(/\s+/)
-    .map((typed) => ({ typed, text: squash(typed) }))
+    .map((typed) => ({ typed, text: toCompactKey(typed) }))
     .filter((word) => word.text);
 
 const listCompletions = (text) =>
@@ -101,7 +101,7 @@ const isSymptom = ({ text, isNegated }) =>
   isNegated || SYMPTOM_STEMS.has(getStem(text)) || /^([a-z]\d{1,3}|\d{1,2}[a-z])$/.test(text);
 
 /**
- * Parses what a user typed. Each of the `terms` is one word: its squashed `text`, and its
+ * Parses what a user typed. Each of the `terms` is one word: its compacted `text`, and its
  * `variants`, of which the first is its stem. A word after a negation gives a second, optional term.
  */
 export const parseQuery = (text) => {

@@ -2,7 +2,7 @@ import { normalizeLines } from "./normalize.js";
 import { parseQuery } from "./query.js";
 import { tokenize } from "./tokens.js";
 
-export { squash } from "./normalize.js";
+export { toCompactKey } from "./normalize.js";
 
 // Records are short and change often, so they are scanned. Pages have an index: see pageIndex.js.
 

@@ -1,6 +1,6 @@
 import { stem as stemEnglish } from "porter2";
 import { entryOf } from "../../utils/lists.js";
-import { squash } from "./normalize.js";
+import { toCompactKey } from "./normalize.js";
 import { NEGATIONS, STOP_WORDS } from "./vocabulary.js";
 
 /** Chinese and Japanese have no spaces, so each of their characters counts as a word. */
@@ -16,7 +16,7 @@ const NEGATED_WORD_COUNT = 2;
 
 const MAX_CACHED_WORDS = 20_000;
 
-/** Returns the stem of a squashed word. */
+/** Returns the stem of a compacted word. */
 export const getStem = (text) => {
   if (/^[a-z]+$/.test(text)) return stemEnglish(text);
   return /^[\u0621-\u064a]+$/.test(text) ? text.replace(ARABIC_WORD, "$1") : text;
@@ -26,7 +26,7 @@ export const getStem = (text) => {
 export const negateKey = (key) => `!${key}`;
 
 const analyzeWord = (typedWord) => {
-  const text = squash(typedWord);
+  const text = toCompactKey(typedWord);
   const isNegation = NEGATIONS.has(text);
   const key = isNegation || STOP_WORDS.has(text) ? "" : getStem(text);
   return { text, key, isNegation, hasDigit: /\d/.test(text), isAffix: /^[a-z]{1,2}$/.test(key) };

@@ -1,8 +1,8 @@
-import { squash } from "./normalize.js";
+import { toCompactKey } from "./normalize.js";
 
 // A change to STOP_WORDS or NEGATIONS changes the keys of a text, so it needs a new INDEX_VERSION.
 
-const toSet = (text) => new Set(text.trim().split(/\s+/).map(squash));
+const toSet = (text) => new Set(text.trim().split(/\s+/).map(toCompactKey));
 
 /** Not indexed, and left out of a query that has other words. */
 export const STOP_WORDS = toSet(`

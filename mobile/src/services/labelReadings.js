@@ -1,5 +1,5 @@
 import { TYPES } from "@tendbook/domain/features/equipment/catalog/equipment.js";
-import { squash } from "@tendbook/domain/features/search/search.js";
+import { toCompactKey } from "@tendbook/domain/features/search/search.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { buildPrecision } from "@tendbook/domain/utils/precision.js";
 
@@ -46,7 +46,7 @@ export const prependValues = (values, suggestions) => ({
 /** Whether `item` has a model or serial, and the best `suggestions` add nothing to it. */
 export const isRedundant = (suggestions, item) => {
   const isSaved = ([best], ...values) =>
-    !best || values.some((value) => value && squash(value) === squash(best));
+    !best || values.some((value) => value && toCompactKey(value) === toCompactKey(best));
   const fillsBlank = (field) => !item[field] && listReadings(suggestions, field).length > 0;
   return (
     Boolean(item?.model || item?.serial) &&

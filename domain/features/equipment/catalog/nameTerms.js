@@ -1,6 +1,6 @@
 import { entryOf } from "../../../utils/lists.js";
 import { DISTINCT_BRANDS, EVERYDAY_BRANDS } from "../../labels/brandNames.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import arabicNames from "./names/ar.js";
 import englishNames from "./names/en.js";
 import { AMBIGUOUS_WORDS, KIND_WORDS } from "./words/kinds.js";
@@ -21,7 +21,7 @@ export const splitWords = (text) =>
   text
     .replace(POSSESSIVE, "")
     .split(/[^\p{L}\p{M}\p{N}]+/u)
-    .map((word) => squash(word).replace(ARABIC_ARTICLE, ""))
+    .map((word) => toCompactKey(word).replace(ARABIC_ARTICLE, ""))
     .filter(Boolean);
 
 const buildDictionary = () => {

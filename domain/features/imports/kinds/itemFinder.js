@@ -3,7 +3,7 @@ import { entryOf, groupBy } from "../../../utils/lists.js";
 import { guessKind } from "../../equipment/catalog/guessKind.js";
 import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { normalizeSerial } from "../../equipment/serials.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { deriveTaggedId } from "../plan/ids.js";
 
 /** "Fridge" and "Garage fridge" can mean the "Refrigerator" in the garage. "Bar fridge" cannot. */
@@ -13,7 +13,8 @@ const canMeanItem = (name, item) => {
   return otherWords.every((word) => guessKind(word)?.type === item.type);
 };
 
-export const isSameText = (a, b) => Boolean(a && b) && (a === b || squash(a) === squash(b));
+export const isSameText = (a, b) =>
+  Boolean(a && b) && (a === b || toCompactKey(a) === toCompactKey(b));
 
 /** Returns those of `items` that pass `filter`, or all of them if none does. */
 const narrow = (items, filter) => (items.some(filter) ? items.filter(filter) : items);
@@ -29,19 +30,19 @@ export const createItemFinder = (items, placeId) => {
   };
   const findById = indexBy(({ id }) => id);
   const findBySerial = indexBy(({ serial }) => normalizeSerial(serial));
-  const findByName = indexBy(({ name }) => squash(name));
+  const findByName = indexBy(({ name }) => toCompactKey(name));
   const findByType = indexBy(({ type }) => type);
 
   const listCandidates = ({ name, tag, serial, room }) => {
     const serialKey = normalizeSerial(serial);
     const isCompatible = (item) =>
       !(serialKey && normalizeSerial(item.serial)) &&
-      !(room && item.room && squash(room) !== squash(item.room));
+      !(room && item.room && toCompactKey(room) !== toCompactKey(item.room));
     const ofType = findByType(guessKind(name)?.type).filter((item) => canMeanItem(name, item));
     const lists = [
       tag ? [tag, deriveTaggedId(placeId, "items", tag)].flatMap(findById) : [],
       findBySerial(serialKey),
-      ...[findByName(squash(name)), ofType].map((list) => list.filter(isCompatible)),
+      ...[findByName(toCompactKey(name)), ofType].map((list) => list.filter(isCompatible)),
     ];
     return lists.find(({ length }) => length) ?? [];
   };
@@ -60,13 +61,13 @@ export const createItemFinder = (items, placeId) => {
   return (description) => {
     const { name, tag = "", serial, model, room = "" } = description;
     // A bare number may be that of a flat, with several pieces of equipment.
-    const identity = normalizeSerial(serial) || (/\p{L}/u.test(tag) && squash(tag));
-    const key = identity || [tag, name, room].map(squash).join("/");
+    const identity = normalizeSerial(serial) || (/\p{L}/u.test(tag) && toCompactKey(tag));
+    const key = identity || [tag, name, room].map(toCompactKey).join("/");
     const matchesByModel = entryOf(matchesByKey, key, () => new Map());
     // Two models are two items, and a row without a model is about the first.
     const [firstModel = ""] = matchesByModel.keys();
     const isOwnModel = !identity && model && !matchesByModel.has("");
-    return entryOf(matchesByModel, isOwnModel ? squash(model) : firstModel, () =>
+    return entryOf(matchesByModel, isOwnModel ? toCompactKey(model) : firstModel, () =>
       findItems(description),
     );
   };

@@ -1,9 +1,9 @@
 import { normalizeSerial } from "../../equipment/serials.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 
 const toOperations = (name) => (input) => [{ name, input }];
 
-const joinKey = (...values) => values.map((value) => squash(value ?? "")).join("/");
+const joinKey = (...values) => values.map((value) => toCompactKey(value ?? "")).join("/");
 
 /** Returns a key only if each of `values` is given. */
 const joinFullKey = (...values) => (values.every(Boolean) ? joinKey(...values) : "");
@@ -97,7 +97,7 @@ const siteItems = {
     !getSerialKey(item) || !getSerialKey(saved) || getSerialKey(item) === getSerialKey(saved),
 };
 
-const getSiteKey = ({ name, address }) => squash(address ?? name);
+const getSiteKey = ({ name, address }) => toCompactKey(address ?? name);
 
 const sites = defineType({
   table: "properties",

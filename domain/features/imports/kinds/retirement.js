@@ -1,4 +1,4 @@
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { lineOf, wordList, yesOrNo } from "../cells.js";
 import { pastDate } from "../dates.js";
 
@@ -11,7 +11,7 @@ const DETAIL = /[,(:].*| (in|on|to|for|of|at|\d+)\b.*|(?<=thrown) .*/i;
 
 /** "Sold to Ana" and "Disposed of" say that an item is gone. "Lost property room" does not. */
 export const saysRetired = (text) =>
-  Boolean(text) && RETIRED_WORDS.includes(squash(text.replace(DETAIL, "")));
+  Boolean(text) && RETIRED_WORDS.includes(toCompactKey(text.replace(DETAIL, "")));
 
 /** Reads a cell under a title such as "Sold" as a date, or else as whether the item is gone. */
 export const readRetirement = (cell, context) => {

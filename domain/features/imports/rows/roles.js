@@ -1,4 +1,4 @@
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { isFilled, lineOf, wordList } from "../cells.js";
 import { parseTitle } from "../columns/concepts.js";
 import {
@@ -27,7 +27,7 @@ const isShifted = (cells, width) =>
 const isTotal = (cells, headings) => {
   const labelCell = cells.find((cell) => typeof cell === "string" && TOTAL.test(cell));
   if (!labelCell || labelCell.length > MAX_HEADING_LENGTH) return false;
-  const isBareLabel = !squash(labelCell.replace(TOTAL, ""));
+  const isBareLabel = !toCompactKey(labelCell.replace(TOTAL, ""));
   if (isBareLabel && labelCell === cells.find(isFilled)) return true;
   const isFigure = (cell) => FIGURE.test(lineOf(cell)) || isRoomName(lineOf(cell));
   if (!cells.every((cell) => cell === labelCell || !isFilled(cell) || isFigure(cell))) return false;
@@ -36,7 +36,7 @@ const isTotal = (cells, headings) => {
     /^\s*([-–:(]|(for|of|all)\b)/i.test(subject) ||
     !parseTitle(subject).unknownCount ||
     isRoomName(subject) ||
-    headings.has(squash(subject))
+    headings.has(toCompactKey(subject))
   );
 };
 
@@ -64,7 +64,7 @@ const namesRoomsOnce = ({ rows }, [first]) => {
 export const listRowRoles = (table, columns, kind, options) => {
   const includedRows = new Set(options.include);
   const typeIndex = columns.find(({ field }) => field === "type")?.index;
-  const isFolder = (cell) => isFilled(cell) && FOLDER_TYPES.includes(squash(lineOf(cell)));
+  const isFolder = (cell) => isFilled(cell) && FOLDER_TYPES.includes(toCompactKey(lineOf(cell)));
   const findHeading = createHeadingFinder(table.rows, columns, kind);
   const roomIndex = namesRoomsOnce(table, columns) ? columns[0].index : undefined;
   const headings = new Set();
@@ -89,7 +89,7 @@ export const listRowRoles = (table, columns, kind, options) => {
     const { fault, heading, isDoubtful } = includedRows.has(row.number)
       ? {}
       : classifyRow(row, position, role);
-    if (heading) headings.add(squash(heading));
+    if (heading) headings.add(toCompactKey(heading));
     const roomAbove = fault ? undefined : lineOf(row.cells[roomIndex]) || role.roomAbove;
     role = { fault, heading: heading ?? role.heading, roomAbove, isDoubtful };
     return role;

@@ -1,4 +1,4 @@
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { listCharges } from "./charges.js";
 import { listCurrencies } from "./currencies.js";
 import { rankDates } from "./dates.js";
@@ -53,7 +53,7 @@ export const readPaper = (pages, options) => {
   const hasTotal = amounts.some(({ role }) => SUM_ROLES.includes(role));
   // "Ace Furnace Repair" also installs water heaters.
   const isSellerRow = ({ text }) =>
-    hasTotal && seller[0] && squash(text).includes(squash(seller[0]));
+    hasTotal && seller[0] && toCompactKey(text).includes(toCompactKey(seller[0]));
   const texts = rows
     .filter((row) => !isSellerRow(row))
     .slice(0, MAX_TEXT_ROWS)

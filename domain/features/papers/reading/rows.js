@@ -1,6 +1,6 @@
 import { asciiDigits } from "../../../utils/numbers.js";
 import { groupIntoRows } from "../../media/textLayout.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { detectNotation, findAmounts } from "./amounts.js";
 
 /** These bound the rules' work on a PDF whose text layer is no receipt's. */
@@ -15,7 +15,7 @@ const foldLookalikes = (text) => text.replace(/i/g, "l").replace(/m/g, "n");
 /** Lower-case letters alone, since OCR misplaces spaces. Letters that it confuses are made one. */
 export const toKey = (text) => {
   const spelt = text.replace(/(?<=\p{L})[015](?=\p{L})/gu, (digit) => LETTERS_BY_DIGIT[digit]);
-  return foldLookalikes(squash(spelt).replace(/\d/g, ""));
+  return foldLookalikes(toCompactKey(spelt).replace(/\d/g, ""));
 };
 
 /** Returns a pattern that finds any of the comma-separated `phrases` in a key. */

@@ -1,4 +1,4 @@
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { listLikelyDates } from "../dateQuestion.js";
 import { readPaper, readReceipt } from "../reading/readPaper.js";
 import { SAMPLES, toPages } from "./samples.js";
@@ -10,8 +10,8 @@ const readSample = (name) => readPaper(SAMPLES[name].pages, { today });
 
 test.each(Object.entries(SAMPLES))("the first suggestions for %s are right", (_, sample) => {
   const { seller, date, total } = readReceipt(sample.pages, { today });
-  expect([squash(seller[0]), date[0], total[0]]).toEqual([
-    squash(sample.seller),
+  expect([toCompactKey(seller[0]), date[0], total[0]]).toEqual([
+    toCompactKey(sample.seller),
     sample.date,
     sample.total,
   ]);

@@ -4,7 +4,7 @@ import { unique } from "../../../utils/lists.js";
 import { removeJobWarranties, writeJobWarranty } from "../../business/commands/warrantyRows.js";
 import { listJobWarranties } from "../../business/jobWarranties.js";
 import { refreshSchedule } from "../../maintenance/commands/schedule.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { amendTrashedRecord } from "../../trash/commands/amendTrashedRecord.js";
 import { restoreIncomingLinks } from "../../trash/commands/links.js";
 import { deriveFiledId, deriveRecordId } from "../placements.js";
@@ -37,7 +37,7 @@ const loadWritableRow = async (ctx, table, id, itemId) => {
 /** A task that the firm did completes the customer's own task of the same name. */
 const findOwnTaskId = async (ctx, itemId, firmTask) => {
   const tasks = firmTask ? await ctx.db.find("tasks", { itemId }) : [];
-  return tasks.find(({ title }) => squash(title) === squash(firmTask.title))?.id;
+  return tasks.find(({ title }) => toCompactKey(title) === toCompactKey(firmTask.title))?.id;
 };
 
 /** All that a filed entry keeps of its earlier self, so that the firm's mark covers nothing else. */

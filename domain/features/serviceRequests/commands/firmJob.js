@@ -11,7 +11,7 @@ import { afterStep } from "../../business/jobStatus.js";
 import { addItem } from "../../equipment/commands/items.js";
 import { queueMail } from "../../mail/queueMail.js";
 import { addProperty } from "../../properties/commands/properties.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { listTechnicianIds } from "../../visits/visits.js";
 import { pickSnapshot } from "../snapshot.js";
 import {
@@ -74,7 +74,7 @@ const placeRequest = async (ctx, firmContext, { request, home, deliveries }) => 
 /** Ticks the firm's own tasks that the request names, so that it does not remind of them too. */
 const tickNamedTasks = async (ctx, job, item) => {
   const tasks = await ctx.db.find("tasks", { itemId: item.id, active: true });
-  const isNamed = ({ title }) => squash(job.problem).startsWith(squash(title));
+  const isNamed = ({ title }) => toCompactKey(job.problem).startsWith(toCompactKey(title));
   const taskIds = tasks.filter(isNamed).map(({ id }) => id);
   if (taskIds.length) await recordWork.run(ctx, { id: job.id, itemId: item.id, taskIds });
 };

@@ -5,7 +5,7 @@ import { derivedId } from "../../../utils/ids.js";
 import { sortedBy, unique } from "../../../utils/lists.js";
 import { findOwners } from "../../members/members.js";
 import { deriveRecordId, matchEquipment } from "../../reports/placements.js";
-import { squash } from "../../search/search.js";
+import { toCompactKey } from "../../search/search.js";
 import { isItemInUse } from "../../visits/servicesDue.js";
 
 export const deriveSiteId = (customer, home) => derivedId("requestedSite", customer.id, home.id);
@@ -58,7 +58,8 @@ export const findSites = async (db, { home, deliveries, customer, request }) => 
     const jobs = await Promise.all(filed.map(({ jobId }) => db.get("jobs", jobId)));
     return jobs.map((job) => job?.propertyId);
   };
-  const hasSameAddress = ({ address }) => squash(address ?? "") === squash(request.address);
+  const hasSameAddress = ({ address }) =>
+    toCompactKey(address ?? "") === toCompactKey(request.address);
   const siteIds = [
     ...(request.address ? sites.filter(hasSameAddress).map(({ id }) => id) : []),
     ...(await listReportedSiteIds(home.id)),

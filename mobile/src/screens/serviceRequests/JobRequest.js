@@ -1,4 +1,4 @@
-import { squash } from "@tendbook/domain/features/search/search.js";
+import { toCompactKey } from "@tendbook/domain/features/search/search.js";
 import { useTranslation } from "react-i18next";
 import { Notice, Section } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
@@ -35,7 +35,8 @@ export function JobRequestNotice({ job: { id, status, request } }) {
 
 /** One of two spellings may add the town. */
 const isSameAddress = (first, second) =>
-  squash(first).includes(squash(second)) || squash(second).includes(squash(first));
+  toCompactKey(first).includes(toCompactKey(second)) ||
+  toCompactKey(second).includes(toCompactKey(first));
 
 /** The customer may have moved since the report that ties their home to the job's site. */
 export function JobAddressNotice({ job: { propertyId, startedAt, request } }) {

@@ -1,6 +1,6 @@
 import { TYPE_GROUPS } from "@tendbook/domain/features/equipment/catalog/types.js";
 import { KIND_WORDS } from "@tendbook/domain/features/equipment/catalog/words/kinds.js";
-import { squash } from "@tendbook/domain/features/search/search.js";
+import { toCompactKey } from "@tendbook/domain/features/search/search.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -32,7 +32,7 @@ export default function TypeGrid({ checkedTypes, recordedItems, onToggle }) {
   const matchesQuery = (type) =>
     !query ||
     [t(`types.${type}`), ...KIND_WORDS[type].split(",")].some((name) =>
-      squash(name).includes(squash(query)),
+      toCompactKey(name).includes(toCompactKey(query)),
     );
   const groups = Object.entries(TYPE_GROUPS)
     .map(([group, types]) => ({ group, types: Object.keys(types).filter(matchesQuery) }))
