@@ -8,7 +8,8 @@ export default function LanguageChoice() {
   const { language, change } = useLook();
   const options = LANGUAGES.map((value) => ({
     value,
-    label: t("settings.ownName", { lng: value }),
+    // A firm's spelling namespace exists only in English.
+    label: t("settings.ownName", { lng: value, ns: "translation" }),
   }));
   return (
     <Chips
