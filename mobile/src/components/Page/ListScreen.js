@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo, useState } from "react";
+import { useLayoutEffect, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { scheduleIdleTask } from "../../device/idleTasks";
@@ -31,12 +31,23 @@ function Cell({ first, last, children }) {
   );
 }
 
+/** A layout event can arrive after its row has left the list, and FlashList throws on that index. */
+function CellContainer({ onLayout, index, ...props }) {
+  const onLayoutRef = useRef(null);
+  useLayoutEffect(() => {
+    onLayoutRef.current = onLayout;
+    return () => void (onLayoutRef.current = null);
+  }, [onLayout]);
+  return <View {...props} onLayout={(event) => onLayoutRef.current?.(event)} />;
+}
+
 /** FlashList would render up to 1,000 px of off-screen rows before its first frame. */
 function ViewportFirstList(props) {
   const [hasOverscan, setHasOverscan] = useState(false);
   return (
     <FlashList
       {...props}
+      CellRendererComponent={CellContainer}
       drawDistance={hasOverscan ? DRAW_DISTANCE : 0}
       onLoad={() => scheduleIdleTask(() => setHasOverscan(true))}
     />
