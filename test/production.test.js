@@ -9,6 +9,7 @@ import { createDeployment, ENTRY } from "./support/deployment.js";
 import { openEventStream } from "./support/eventStream.js";
 import { newFirm } from "./support/firm.js";
 import { newHousehold } from "./support/household.js";
+import { waitUntil } from "./support/waitUntil.js";
 
 let deployment;
 beforeAll(async () => void (deployment = await createDeployment()));
@@ -35,8 +36,9 @@ test("PUBLIC_URL must be HTTPS unless it is loopback", () => {
 
 test("start-up logs that Chromium does not work", async () => {
   const server = await deployment.start({ CHROMIUM_PATH: "no-such-browser" });
-  await server.signIn();
-  expect(server.log.join("\n")).toContain('"check":"chromium","status":"failing"');
+  const findLine = () => server.log.find((line) => line.includes('"check":"chromium"'));
+  await waitUntil(findLine);
+  expect(JSON.parse(findLine())).toMatchObject({ status: "failing" });
 });
 
 test("by default, each client of a proxy on loopback has its own limit", async () => {

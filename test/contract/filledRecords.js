@@ -79,7 +79,12 @@ const fillScope = async (server, account, { rootTable, root, tables }) => {
   const ids = Object.fromEntries(tables.map((table) => [table, newId()]));
   Object.assign(ids, { users: account.user.id, [rootTable]: root.id });
   const photo = await makePhoto();
-  const variants = buildVariants(ids, { mime: "image/jpeg", sizeBytes: photo.length });
+  // The server would replace a document that has `pageKeys` by a PDF while the test runs.
+  const variants = buildVariants(ids, {
+    mime: "image/jpeg",
+    sizeBytes: photo.length,
+    pageKeys: [],
+  });
   const context = { ids, generateValue: createValueGenerator() };
   const isVariantFilled = ({ itemId }) => itemId !== null || tables.includes("properties");
 
