@@ -84,6 +84,7 @@ test("a replayed invoice keeps the number that the firm chose, and its payment",
 });
 
 test("a replayed report and a replayed invitation are not mailed again", async () => {
+  server.enablePrinting();
   const { id } = await firm.jobAt("completed");
   const inviteEmail = newEmail();
   const invitation = {

@@ -15,12 +15,14 @@ export const startRestorableServer = async () => {
   const deployment = await createDeployment();
   const mediaDirectory = deployment.media.root;
   const backupDirectory = `${mediaDirectory}.backup`;
-  let server = await deployment.start();
+  // Otherwise the health check would launch Chromium at each of the many restarts.
+  let settings = { CHROMIUM_PATH: "no-such-browser" };
+  let server = await deployment.start(settings);
 
   const runWithServerStopped = async (task) => {
     await server.stop();
     await task();
-    server = await deployment.start({ PORT: String(server.port) });
+    server = await deployment.start({ ...settings, PORT: String(server.port) });
   };
 
   const backUp = async () => {
@@ -49,6 +51,8 @@ export const startRestorableServer = async () => {
     smtp: deployment.smtp,
     rows: (table, where) =>
       deployment.withParts(({ store }) => store.read((tx) => tx.find(table, where))),
+    /** Lets the server print PDFs, from the next backup on. */
+    enablePrinting: () => void (settings = {}),
     backUp: () => runWithServerStopped(backUp),
     restore: () => runWithServerStopped(restore),
     // A server finishes them before it stops.
