@@ -2,8 +2,9 @@ import { newEmail, signIn } from "../support/account.js";
 import { createDeployment } from "../support/deployment.js";
 import { lastCodeIn } from "../support/fakeMailer.js";
 import { inviteToNewHome } from "../support/mail.js";
+import { waitUntil } from "../support/waitUntil.js";
 import { startExim } from "./support/exim.js";
-import { pollUntil, useTemporaryDirectory } from "./support/programs.js";
+import { useTemporaryDirectory } from "./support/programs.js";
 
 // The production entry point against Exim.
 
@@ -30,12 +31,12 @@ const startServer = async (settings) => {
   return { ...server, signIn: async () => (await deployment.newAccounts(server, 1))[0] };
 };
 
-const waitForDelivery = (address) => pollUntil(async () => (await exim.listMailsTo(address))[0]);
+const waitForDelivery = (address) => waitUntil(async () => (await exim.listMailsTo(address))[0]);
 
 /** Invites `address`, and resolves to the mail's row after its first attempt. */
 const attemptInvitation = async (server, address = newEmail()) => {
   const { readMail } = await inviteToNewHome(server, address);
-  return pollUntil(async () => {
+  return waitUntil(async () => {
     const mail = await readMail();
     return (mail.sentAt || mail.failure) && mail;
   });
@@ -103,6 +104,6 @@ test.each(["smtps", "smtp"])("%s sends nothing to an untrusted certificate", asy
 test("the log of a refusal has the server's reply, but not the recipient's address", async () => {
   const server = await startServer();
   const { to } = await attemptInvitation(server, "unknown@example.test");
-  const line = await pollUntil(() => server.log.find((entry) => entry.includes("550 5.1.1")));
+  const line = await waitUntil(() => server.log.find((entry) => entry.includes("550 5.1.1")));
   expect(line).not.toContain(to);
 });

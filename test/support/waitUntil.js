@@ -1,6 +1,10 @@
 import { setTimeout } from "node:timers/promises";
 
-/** Resolves once `isDone()` is true. Only the test's own timeout ends the wait. */
-export const waitUntil = async (isDone) => {
-  while (!(await isDone())) await setTimeout(10, null, { ref: false });
+/** Resolves to the first truthy result of `check()`. Only the test's own timeout ends the wait. */
+export const waitUntil = async (check) => {
+  for (;;) {
+    const result = await check();
+    if (result) return result;
+    await setTimeout(10, null, { ref: false });
+  }
 };

@@ -4,8 +4,8 @@ import { mkdtemp, rm } from "node:fs/promises";
 import { connect, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { setTimeout as sleep } from "node:timers/promises";
 import { promisify } from "node:util";
+import { waitUntil } from "../../support/waitUntil.js";
 
 export const LOOPBACK = "127.0.0.1";
 
@@ -34,15 +34,6 @@ export const findFreePort = async () => {
   return port;
 };
 
-/** Resolves to the first truthy result of `check`. Jest's timeout bounds the wait. */
-export const pollUntil = async (check) => {
-  for (;;) {
-    const result = await check();
-    if (result) return result;
-    await sleep(50, null, { ref: false });
-  }
-};
-
 const isListening = (port) => {
   const socket = connect(port, LOOPBACK);
   return once(socket, "connect")
@@ -58,7 +49,7 @@ export const startDaemon = async (command, args, { port, ...options }) => {
   const child = spawn(command, args, { env, stdio: ["ignore", "ignore", "inherit"], ...options });
   await once(child, "spawn");
   const exited = once(child, "exit");
-  await pollUntil(() => {
+  await waitUntil(() => {
     if (child.exitCode !== null) throw new Error(`${command} exited with code ${child.exitCode}.`);
     return isListening(port);
   });
