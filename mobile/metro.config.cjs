@@ -6,7 +6,8 @@ const config = getDefaultConfig(process.cwd());
 // The browser's barcode decoder and fonts ship with the app instead of coming from a CDN.
 config.resolver.assetExts.push("wasm", "woff2");
 
-// Metro would otherwise reuse what it transformed under an earlier Babel configuration.
-config.cacheVersion = JSON.stringify(require("./babel.config.cjs"));
+// All checkouts on a machine share Metro's cache. Its keys omit the Babel configuration and the
+// checkout's directory, although a transformed DOM component contains its absolute path.
+config.cacheVersion = JSON.stringify([require("./babel.config.cjs"), __dirname]);
 
 module.exports = config;
