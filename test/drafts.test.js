@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { createDraftStore } from "@tendbook/mobile/src/services/drafts/draftStore.js";
 import { createFormDraft } from "@tendbook/mobile/src/services/drafts/formDraft.js";
 import { openDevice } from "./support/device.js";
@@ -15,11 +17,11 @@ const startApp = async (account, disk) => {
   const device = await openDevice(server, account, { disk });
   const store = createDraftStore({ client: device, storage: device.disk.storage });
   await store.load();
-  const openForm = ({ record = {}, route = ROUTE, workspaceId = "home", pinnedFields } = {}) => {
+  const openForm = ({ record = {}, blank = BLANK, pinnedFields, ...location } = {}) => {
     const draft = createFormDraft(
-      { store, route, workspaceId },
+      { store, route: ROUTE, workspaceId: "home", formName: "entry", ...location },
       record,
-      { ...BLANK, ...record },
+      { ...blank, ...record },
       pinnedFields,
     );
     const edit = (changes) => draft.update({ values: { ...draft.startValues, ...changes } });
@@ -86,6 +88,13 @@ describe("a restored draft", () => {
     expect(app.openForm({ route }).startValues.summary).toBe("New belt");
   });
 
+  test("is found after an update has given its form another field", async () => {
+    await app.openForm().edit({ summary: "New belt" });
+    await restartApp();
+    const { startValues } = app.openForm({ blank: { ...BLANK, cost: "" } });
+    expect(startValues).toMatchObject({ summary: "New belt", cost: "" });
+  });
+
   test("has a photo that survives cleanup and reaches the server", async () => {
     const photo = await pickedPhoto();
     await app.openForm().edit({ newPhotos: [photo] });
@@ -104,6 +113,11 @@ describe("a draft is not restored", () => {
     await app.openForm().edit({ summary: "New belt" });
     const route = { name: "LogEntry", params: { itemId: "dryer", scan: true } };
     expect(app.openForm({ route }).startValues).toEqual(BLANK);
+  });
+
+  test("in another form with the same fields", async () => {
+    await app.openForm({ formName: "reply" }).edit({ summary: "On my way" });
+    expect(app.openForm({ formName: "reopen" }).startValues).toEqual(BLANK);
   });
 
   test("in another workspace, if its route has no params", async () => {
@@ -163,4 +177,15 @@ test("keystrokes that queue up are stored in one write", async () => {
   const form = app.openForm();
   await Promise.all(["B", "Be", "Bel", "Belt"].map((summary) => form.edit({ summary })));
   expect(writes.map(([, text]) => JSON.parse(text).values)).toEqual([{ summary: "Belt" }]);
+});
+
+test("every form has a name of its own", () => {
+  const source = new URL("../mobile/src/", import.meta.url);
+  const names = readdirSync(source, { recursive: true })
+    .filter((path) => path.endsWith(".js"))
+    .map((path) => readFileSync(new URL(path, source), "utf8"))
+    .flatMap((code) => [...code.matchAll(/useRecordForm\(\s*(?:"(\w+)")?/g)])
+    .map(([, name]) => name);
+  expect(names).toContain("reply");
+  expect(names).toEqual(unique(names.filter(Boolean)));
 });

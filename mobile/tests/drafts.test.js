@@ -36,7 +36,13 @@ const onSave = jest.fn();
 const onRender = jest.fn();
 
 function NoteSheet({ children }) {
-  const form = useRecordForm({ note: "", code: "", taskIds: [], photoKeys: [], newPhotos: [] });
+  const form = useRecordForm("note", {
+    note: "",
+    code: "",
+    taskIds: [],
+    photoKeys: [],
+    newPhotos: [],
+  });
   onRender();
   return (
     <FormSheet form={form} title="Add a note" onSave={onSave} onClose={() => {}}>

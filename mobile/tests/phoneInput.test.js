@@ -30,7 +30,7 @@ test("opening an empty date field leaves it empty", async () => {
 });
 
 test("a form is saved only after the input that it waits for has arrived", async () => {
-  const form = renderHook(() => useRecordForm({ newPhotos: [] })).result.current;
+  const form = renderHook(() => useRecordForm("photos", { newPhotos: [] })).result.current;
   const save = jest.fn();
   await act(() => {
     form.waitFor(Promise.resolve().then(() => form.setValue("newPhotos", ["photo"])));

@@ -61,7 +61,7 @@ export default function TranscriptForm({ recording, onMove }) {
   const format = useFormat();
   const { id, status, failure, transcript, text = "", internal = false } = recording;
   const { language = SERVER_DICTATION_LANGUAGE } = recording;
-  const form = useRecordForm({ text });
+  const form = useRecordForm("transcript", { text });
   const save = useAutosave(form, { id, text });
 
   const retry = () => save({ status: "waiting" }).then(client.sync);

@@ -38,7 +38,7 @@ export default function MoveRecordSheet({ command, record, onClose }) {
   const client = useClient();
   const { toast } = useFeedback();
   const options = useRecords(selectDestinations, useViewer(), record);
-  const form = useRecordForm({ parentId: "" });
+  const form = useRecordForm("moveRecord", { parentId: "" });
   const { parent, getParentInput } = useChosenParent(form);
   const source = { scope: record.scope, item: useRow("items", record.itemId) };
 

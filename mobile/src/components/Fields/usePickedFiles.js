@@ -6,7 +6,7 @@ import { useRecordForm } from "./useRecordForm";
 
 /** Files that are picked outside any form. They are a draft named `title` until `clearFiles()`. */
 export const usePickedFiles = (title) => {
-  const form = useRecordForm({ files: [] });
+  const form = useRecordForm("pickedFiles", { files: [] });
   useDraft(form, { title, opensWithRoute: true });
   const files = useWatch({ control: form.control, name: "files" });
   // Only a photo from the camera is stored nowhere else.

@@ -14,11 +14,11 @@ const toTyped = (blank, record) =>
     }),
   );
 
-const useDraftLocation = () => {
+const useDraftLocation = (formName) => {
   const store = useDraftStore();
   const route = useContext(NavigationRouteContext);
   const workspaceId = useWorkspace()?.workspace.id;
-  return store && route ? { store, route, workspaceId } : null;
+  return store && route ? { store, route, workspaceId, formName } : null;
 };
 
 /** A field that fills itself in until it is touched must not overwrite a restored choice. */
@@ -37,11 +37,12 @@ const useTouchRestoredFields = ({ setValue }, draft) =>
  * `waitFor(promise)` delays the next attempt until input that is still loading has arrived.
  *
  * FormScreen and FormSheet keep a draft of the edited fields, which is restored on top of `record`.
+ * Stored drafts are found by `formName`, so it is unique and never changes.
  * `restoredAt` is when that draft was written, and `startOver()` drops it. `pinnedFields` are
  * restored even if unedited, for defaults that would differ later, such as today's date.
  */
-export const useRecordForm = (blank, record, { pinnedFields } = {}) => {
-  const location = useDraftLocation();
+export const useRecordForm = (formName, blank, record, { pinnedFields } = {}) => {
+  const location = useDraftLocation(formName);
   const [draft] = useState(() =>
     createFormDraft(location, record ?? {}, toTyped(blank, record), pinnedFields),
   );

@@ -6,7 +6,7 @@ import ReadingFields, { BLANK_LABEL, parseLabel } from "./ReadingFields";
 /** Reviews a label that was just scanned. `onConfirm` gets the fields that are not blank. */
 export default function LabelReview({ onConfirm, ...fieldProps }) {
   const { t } = useTranslation();
-  const form = useRecordForm(BLANK_LABEL);
+  const form = useRecordForm("labelReview", BLANK_LABEL);
   const confirm = () => form.attempt((values) => onConfirm(parseLabel(values)));
   return (
     <Form form={form} onSubmit={confirm}>

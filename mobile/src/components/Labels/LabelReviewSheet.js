@@ -14,7 +14,10 @@ export default function LabelReviewSheet({
 }) {
   const { t } = useTranslation();
   const bestValues = LABEL_FIELDS.map((name) => [name, suggestions[name][0]]);
-  const form = useRecordForm(BLANK_LABEL, { id, ...Object.fromEntries(bestValues) });
+  const form = useRecordForm("earlierLabelReview", BLANK_LABEL, {
+    id,
+    ...Object.fromEntries(bestValues),
+  });
   return (
     <FormSheet
       form={form}

@@ -14,7 +14,7 @@ export default function CorrectAddressSheet({ mail, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const { command, table, field } = CORRECTIONS[mail.kind];
-  const form = useRecordForm({ [field]: "" }, { id: mail.id, [field]: mail.to });
+  const form = useRecordForm("correctAddress", { [field]: "" }, { id: mail.id, [field]: mail.to });
 
   const correctAddress = (values) => {
     const { id, ...input } = cleanInput(command, { ...values, id: mail[getRecordField(mail)] });

@@ -14,7 +14,7 @@ export default function InviteSheet({ title, scope, extra, onClose, children }) 
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
-  const form = useRecordForm({
+  const form = useRecordForm("invite", {
     inviteEmail: "",
     role: listScopeRoles(scope.scopeType)[0],
     ...extra,

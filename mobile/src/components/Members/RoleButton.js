@@ -10,7 +10,7 @@ import { useRoleField } from "./useRoleField";
 function RoleSheet({ member, title, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ role: "" }, member);
+  const form = useRecordForm("role", { role: "" }, member);
   const { field, review, listDecisions } = useRoleField(form, member);
   const save = ({ role }) =>
     client.run("changeRole", { id: member.id, role, disclosures: listDecisions() });

@@ -16,6 +16,7 @@ export default function LastDoneSheet({ item, suggestion, lastDoneDate, onSave, 
   const { t } = useTranslation();
   const today = useToday();
   const form = useRecordForm(
+    "lastDone",
     { date: "" },
     { id: `${item.id}/${suggestion.key}`, date: lastDoneDate },
   );

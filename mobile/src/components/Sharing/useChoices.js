@@ -46,6 +46,6 @@ export const useChoices = ({ draft, getKey = getDisclosureKey } = {}) => {
 
 /** Like `useChoices`, for a screen with no form. Rewordings are kept until `removeDraft()`. */
 export const useDraftChoices = () => {
-  const { draft } = useRecordForm({});
+  const { draft } = useRecordForm("disclosureChoices", {});
   return { ...useChoices({ draft }), removeDraft: draft.remove };
 };

@@ -29,7 +29,7 @@ export default function SignatureScreen({ title, signerName, onSigned, children 
   const navigation = useNavigation();
   const { isSigning, viewportHeight, showPad, showDocument, measureDocument, scrollViewProps } =
     useSigningScroll();
-  const form = useRecordForm({ signerName: "" }, { signerName });
+  const form = useRecordForm("signature", { signerName: "" }, { signerName });
   const pad = useRef(null);
   const [hasInk, setHasInk] = useState(false);
   const isSaving = useRef(false);

@@ -19,7 +19,7 @@ const EFFECTS = { follows: "home-import-outline", firms: "briefcase-outline" };
 function AddressStep({ email, onSubmit }) {
   const { t } = useTranslation();
   const { user } = useViewer();
-  const form = useRecordForm({ email });
+  const form = useRecordForm("newEmail", { email });
   const submit = () => form.attempt((values) => onSubmit(values.email));
   return (
     <Form form={form} onSubmit={submit}>
@@ -42,7 +42,7 @@ function CodesStep({ email, onResend, onBack, onChanged }) {
   const client = useClient();
   const { user } = useViewer();
   const { toast } = useFeedback();
-  const form = useRecordForm({ oldCode: "", newCode: "" });
+  const form = useRecordForm("emailCodes", { oldCode: "", newCode: "" });
 
   const submit = () =>
     form.attempt(async (codes) => {

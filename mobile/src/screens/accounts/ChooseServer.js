@@ -11,7 +11,7 @@ import { interceptBackButton } from "../../device/page";
 export default function ChooseServer({ onClose }) {
   const { t } = useTranslation();
   const { apiUrl, chooseServer } = useServer();
-  const form = useRecordForm({ address: apiUrl ?? "" });
+  const form = useRecordForm("chooseServer", { address: apiUrl ?? "" });
   useEffect(() => onClose && interceptBackButton(onClose), [onClose]);
 
   const submit = () =>

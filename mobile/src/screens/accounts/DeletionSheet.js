@@ -15,7 +15,7 @@ export default function DeletionSheet({ onResend, onClose }) {
   const { user } = useViewer();
   const eraseDevice = useEraseDevice();
   const { toast } = useFeedback();
-  const form = useRecordForm({ code: "" });
+  const form = useRecordForm("deletion", { code: "" });
   const replyWasLost = useRef(false);
 
   // If an earlier try did go through, the session has gone with the account.

@@ -53,7 +53,11 @@ export default function GetStarted({ onPostpone }) {
   const { t } = useTranslation();
   const client = useClient();
   const invited = useRecords(selectIsAwaited, client.user);
-  const form = useRecordForm({ displayName: "", role: invited ? "invited" : "own", name: "" });
+  const form = useRecordForm("getStarted", {
+    displayName: "",
+    role: invited ? "invited" : "own",
+    name: "",
+  });
   const role = useWatch({ control: form.control, name: "role" });
   const roles = Object.entries(ROLE_ICONS)
     .filter(([value]) => invited || value !== "invited")

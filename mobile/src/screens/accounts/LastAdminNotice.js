@@ -9,7 +9,7 @@ import { useClient } from "../../context/RecordsContext";
 function ClosingSheet({ business: { id, name }, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ name: "" });
+  const form = useRecordForm("closeBusiness", { name: "" });
   const close = (typed) => {
     const input = cleanInput("closeBusiness", { id, ...typed });
     return client.online((api) => api.post(`/businesses/${id}/close`, input));

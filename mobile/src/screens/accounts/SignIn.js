@@ -18,7 +18,7 @@ import { useOpenSharePage } from "./useOpenSharePage";
 
 function AddressStep({ email, onSubmit }) {
   const { t } = useTranslation();
-  const form = useRecordForm({ email });
+  const form = useRecordForm("signInEmail", { email });
   const submit = () => form.attempt((values) => onSubmit(values.email));
   return (
     <Form form={form} onSubmit={submit}>
@@ -43,7 +43,7 @@ function CodeStep({ email, onResend, onBack }) {
   const { api, apiUrl, begin } = useSession();
   const { language } = useLook();
   const { confirm, toast } = useFeedback();
-  const form = useRecordForm({ code: "" });
+  const form = useRecordForm("signInCode", { code: "" });
   useEffect(() => interceptBackButton(onBack), [onBack]);
 
   const confirmServerMove = () =>

@@ -36,7 +36,7 @@ function PeriodChips({ form }) {
 function InvoiceExport({ row: business }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(getPeriodDates("thisMonth", useToday()));
+  const form = useRecordForm("invoiceExport", getPeriodDates("thisMonth", useToday()));
   const download = () =>
     form.attempt(async (values) => {
       const period = parse(invoicePeriod, values);

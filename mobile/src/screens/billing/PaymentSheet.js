@@ -45,7 +45,7 @@ export function NewPaymentSheet({ currency, onClose, ...target }) {
   const client = useClient();
   const { toast } = useFeedback();
   const start = { id: jobId, amount: balance, date: useToday() };
-  const form = useRecordForm(BLANK, start, { pinnedFields: ["date"] });
+  const form = useRecordForm("newPayment", BLANK, start, { pinnedFields: ["date"] });
   const save = async (values) => {
     const id = newId();
     await client.runAll([buildRequest(target, id, values)]);
@@ -71,7 +71,7 @@ export function EditPaymentSheet({ payment, currency, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
-  const form = useRecordForm(BLANK, payment);
+  const form = useRecordForm("editPayment", BLANK, payment);
   const { id } = payment;
   const save = (values, { changes, seen }) =>
     client.run("editPayment", { ...changes, id }, { seen });

@@ -13,7 +13,7 @@ function PriceForm({ business, price }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
-  const form = useRecordForm(BLANK, price);
+  const form = useRecordForm("price", BLANK, price);
   const editing = {
     title: t("priceList.edit"),
     onSave: (values, { changes, seen }) =>

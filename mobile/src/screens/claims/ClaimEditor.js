@@ -67,6 +67,7 @@ function ClaimForm({ item, claim, params }) {
   // As it was on opening: a photo that arrives from another device meanwhile was not removed.
   const [opened] = useState(claim);
   const form = useRecordForm(
+    "claim",
     BLANK,
     claim ?? {
       faultDate: params.faultDate ?? today,

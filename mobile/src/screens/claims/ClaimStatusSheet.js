@@ -42,7 +42,7 @@ function StatusFields() {
 export default function ClaimStatusSheet({ claim, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK, claim);
+  const form = useRecordForm("claimStatus", BLANK, claim);
   const save = (values, { changes, seen }) =>
     client.run("editClaim", { ...changes, id: claim.id }, { seen });
   return (

@@ -29,7 +29,7 @@ function NameField({ scope, contact }) {
 function ContactForm({ scope, contact }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK, contact);
+  const form = useRecordForm("contact", BLANK, contact);
   const trades = TRADES.map((value) => ({
     value,
     label: t(`contact.trades.${value}`),

@@ -26,7 +26,7 @@ function DeleteButton({ detail, onDeleted }) {
 export default function DetailSheet({ item, detail, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK, detail);
+  const form = useRecordForm("detail", BLANK, detail);
   const kind = useWatch({ control: form.control, name: "kind" });
   const tasks = useRecords(selectItemTasks, item.id);
   const row = detail ?? { itemId: item.id, scope: item.scope };

@@ -21,7 +21,7 @@ import FileScreen from "./FileScreen";
 function DocumentEditor({ document, parent, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK_DOCUMENT, document);
+  const form = useRecordForm("document", BLANK_DOCUMENT, document);
   const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: document });
   const [suggestions, setSuggestions] = useState();
   const canRead = document.type === "receipt" && !document.amount && !suggestions;

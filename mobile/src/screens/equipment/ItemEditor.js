@@ -34,7 +34,7 @@ function ItemForm({ item, property, params, navigation }) {
   const { t } = useTranslation();
   const { toast } = useFeedback();
   const [id] = useState(() => item?.id ?? newId());
-  const form = useRecordForm(BLANK, item ?? { room: params.room, unitId: params.unitId });
+  const form = useRecordForm("item", BLANK, item ?? { room: params.room, unitId: params.unitId });
   const { scanner, save } = useScannedLabel(form, id, { atOnce: params.scan });
   const propertyId = property.id;
   const currency = useCurrency(propertyId);

@@ -45,7 +45,7 @@ export default function MoveItemsSheet({ items, onMoved, onClose }) {
   const client = useClient();
   const { toast } = useFeedback();
   const [source] = items;
-  const form = useRecordForm({ propertyId: "", unitId: "" }, source);
+  const form = useRecordForm("moveItems", { propertyId: "", unitId: "" }, source);
   const propertyId = useWatch({ control: form.control, name: "propertyId" });
   const property = useRow("properties", propertyId);
   const propertyOptions = useRecords(selectPropertyOptions, useViewer(), source);

@@ -21,7 +21,7 @@ function Replace({ row: old }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [successorId] = useState(newId);
-  const form = useRecordForm(startingValues(old, useToday()), null, {
+  const form = useRecordForm("replace", startingValues(old, useToday()), null, {
     pinnedFields: ["installDate"],
   });
   const { scanner, save } = useScannedLabel(form, successorId);

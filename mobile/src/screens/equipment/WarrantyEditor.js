@@ -99,7 +99,7 @@ function WarrantyForm({ item, warranty }) {
   const start = warranty
     ? { ...warranty, preset: lengthOf(warranty) }
     : { provider: item.brand, startDate: findExactStart(item) };
-  const form = useRecordForm({ ...BLANK, startDate: today }, start);
+  const form = useRecordForm("warranty", { ...BLANK, startDate: today }, start);
 
   const row = warranty ?? { itemId: item.id, scope: item.scope };
   const { notice, listDecisions } = useFormDisclosures(form, { table: "warranties", row });

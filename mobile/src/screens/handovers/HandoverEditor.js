@@ -49,7 +49,7 @@ function HandoverEditor({ row: property }) {
   const client = useClient();
   const navigation = useNavigation();
   const items = useRecords(selectItems, property.id);
-  const form = useRecordForm({
+  const form = useRecordForm("handover", {
     buyerEmail: "",
     itemIds: items.map(({ id }) => id),
     documentIds: [],

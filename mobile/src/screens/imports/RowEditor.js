@@ -23,6 +23,7 @@ export default function RowEditor({ row, flow: { file, preview, choices, choose 
   const toValues = (getText) =>
     Object.fromEntries(columns.map((column) => [getFieldName(column), getText(column)]));
   const form = useRecordForm(
+    "importRow",
     toValues(() => ""),
     { id: [file.name, preview.sheet, row].join("/"), ...toValues(({ index }) => cells[index]) },
   );

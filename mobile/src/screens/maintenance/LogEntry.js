@@ -98,7 +98,12 @@ function EntryForm({ parentId, asksParent, task, entry, isTaskDeleted }) {
     doneBy: displayName ?? email,
   };
   const pinnedFields = entry ? [] : PINNED_FIELDS;
-  const form = useRecordForm(BLANK, { ...(entry ?? defaults), parentId }, { pinnedFields });
+  const form = useRecordForm(
+    "entry",
+    BLANK,
+    { ...(entry ?? defaults), parentId },
+    { pinnedFields },
+  );
   const { parent, newRow, getParentInput } = useChosenParent(form);
   const currency = useCurrency(parent?.propertyId);
 

@@ -27,7 +27,7 @@ export function LogSheet({ tasks, onDone, onClose }) {
   const client = useClient();
   const { toast } = useFeedback();
   const today = useToday();
-  const form = useRecordForm({ date: today, provider: "", cost: "" }, null, {
+  const form = useRecordForm("markSeveral", { date: today, provider: "", cost: "" }, null, {
     pinnedFields: ["date"],
   });
   const count = tasks.length;

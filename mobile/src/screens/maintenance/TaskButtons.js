@@ -12,7 +12,7 @@ import { useToday } from "../../hooks/useToday";
 function Reschedule({ task, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ nextDueDate: "" }, task);
+  const form = useRecordForm("reschedule", { nextDueDate: "" }, task);
   const save = (values, { changes, seen }) =>
     client.run("editTask", { ...changes, id: task.id }, { seen });
   return (

@@ -30,7 +30,10 @@ function TaskForm({ task, start }) {
   const { t } = useTranslation();
   const client = useClient();
   const initialValues = task ? { ...task, repeat: getRepeat(task) } : start;
-  const form = useRecordForm(BLANK, { ...initialValues, parentId: getParentId(initialValues) });
+  const form = useRecordForm("task", BLANK, {
+    ...initialValues,
+    parentId: getParentId(initialValues),
+  });
   const { parent, newRow, getParentInput } = useChosenParent(form);
   const { updateDueDate, getChosenDueDate } = useDueDateFollower(form, task);
   const row = task ?? newRow;

@@ -56,6 +56,7 @@ function FilingForm({ paper, reading, onUseReading }) {
   const { parentId } = useRecords(selectDestination, useViewer(), workspaceState, reading);
   const proposal = useRecords(selectProposal, reading, parentId);
   const form = useRecordForm(
+    "filePaper",
     { ...proposal, itemName: describeNewItem(t, reading) },
     { id: paper.id },
   );

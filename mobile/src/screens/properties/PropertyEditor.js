@@ -21,6 +21,7 @@ export default function PropertyEditor({ route: { params = {} } }) {
   const { id, customerId, tenure = "own" } = params;
   const property = useRow("properties", id);
   const form = useRecordForm(
+    "property",
     { name: "", address: "", tenure, currency: localCurrency() },
     property && { ...property, tenure: tenureOf(property) },
   );

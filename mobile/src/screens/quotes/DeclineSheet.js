@@ -5,7 +5,7 @@ import { useClient } from "../../context/RecordsContext";
 export default function DeclineSheet({ quote, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ declineReason: "" });
+  const form = useRecordForm("declineQuote", { declineReason: "" });
   return (
     <FormSheet
       danger

@@ -25,6 +25,7 @@ function QuoteEditor({ row: job }) {
   const lines = useRecords(selectJobLines, job.id);
   const lastQuote = useRecords(selectLastQuote, job.id);
   const form = useRecordForm(
+    "quote",
     { validUntil: plusDays(useToday(), DEFAULT_VALID_DAYS), note: "" },
     { note: lastQuote?.content.note },
   );

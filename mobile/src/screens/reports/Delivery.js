@@ -57,7 +57,7 @@ function Claim({ delivery }) {
   const homes = useOwnHomes();
   const findHome = (propertyId) => homes.find((home) => home.id === propertyId);
   const usualId = (findHome(delivery.propertyId) ?? findHome(workspace.id) ?? homes[0])?.id ?? "";
-  const form = useRecordForm({
+  const form = useRecordForm("delivery", {
     propertyId: usualId,
     name: t("start.myHome"),
     choices: suggestChoices(client.view, usualId, sheet),

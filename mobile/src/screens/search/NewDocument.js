@@ -61,7 +61,7 @@ export default function NewDocument({ route: { params = {} } }) {
   const { t } = useTranslation();
   const client = useClient();
   const date = useFormat().date(useToday());
-  const form = useRecordForm(BLANK, { parentId: params.propertyId });
+  const form = useRecordForm("newDocument", BLANK, { parentId: params.propertyId });
   const { parent, newRow, getParentInput } = useChosenParent(form);
   const { notice, listDecisions } = useFormDisclosures(form, { table: "documents", row: newRow });
 

@@ -59,7 +59,7 @@ function RequestForm({ initialParent, task, problem, source, firmId }) {
   const recipients = useRecords(selectRecipients, viewer, scopes);
   const likelyKey = useRecords(selectLikelyRecipientKey, scopes, initialParent.item);
   const [lastRequest] = useRecords(selectRequests, "createdBy", viewer.user.id);
-  const form = useRecordForm(BLANK, {
+  const form = useRecordForm("serviceRequest", BLANK, {
     parentId: getParentId(initialParent),
     recipientKey: source ? null : (firmId ?? likelyKey),
     description: (source ?? problem)?.description ?? task?.title,

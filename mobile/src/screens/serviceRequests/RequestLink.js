@@ -11,7 +11,7 @@ const selectRequestLink = (view, serviceRequestId) => selectPendingLink(view, { 
 
 function AddressSheet({ request, onSave, onClose }) {
   const { t } = useTranslation();
-  const form = useRecordForm({ email: "" }, request);
+  const form = useRecordForm("requestLink", { email: "" }, request);
   return (
     <FormSheet
       form={form}

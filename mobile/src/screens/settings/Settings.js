@@ -18,7 +18,7 @@ const THEME_ICONS = {
 function NameEditor({ user, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ displayName: "" }, user);
+  const form = useRecordForm("displayName", { displayName: "" }, user);
   return (
     <FormSheet
       form={form}

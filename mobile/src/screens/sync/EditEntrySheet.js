@@ -38,7 +38,7 @@ export default function EditEntrySheet({ entry, onClose }) {
   const { title, getFieldLabel } = useEntryText(entry);
   const fields = listEditableFields(entry);
   const blank = fields.map(({ name, kind }) => [name, kind === "boolean" ? false : ""]);
-  const form = useRecordForm(Object.fromEntries(blank), entry.input);
+  const form = useRecordForm("outboxEntry", Object.fromEntries(blank), entry.input);
   return (
     <FormSheet
       form={form}

@@ -25,7 +25,7 @@ function VisitForm({ job, visitId }) {
   const [openedVisit] = useState(currentVisit);
   const technicianId = useRecords(selectActiveTechnicianId, job);
   const start = openedVisit ? toVisitValues(openedVisit) : { technicianId };
-  const form = useRecordForm(BLANK_VISIT, { ...start, confirmsVisits });
+  const form = useRecordForm("visit", BLANK_VISIT, { ...start, confirmsVisits });
 
   // A visit that a colleague removes meanwhile is saved as a new one.
   const save = (values, { changes }) => {

@@ -2,11 +2,11 @@ import { get } from "react-hook-form";
 import { applyDraft, getRouteId, isSameValue, pickFields } from "./draftValues.js";
 
 /** A route without params, such as a new job's, means something else in each workspace. */
-const getDraftId = ({ route, workspaceId }, record, initialValues) =>
+const getDraftId = ({ route, workspaceId, formName }, record) =>
   [
     getRouteId(route),
     record.id ?? (Object.keys(route.params ?? {}).length ? "" : workspaceId),
-    Object.keys(initialValues).sort(),
+    formName,
   ].join("/");
 
 /** The edited fields as `{ label, value }` text, which is readable without the form. */
@@ -17,8 +17,8 @@ const summarizeEdits = (fields, values, initialValues) =>
     .filter(({ value }) => value);
 
 /**
- * The draft of one open form. `location` is `{ store, route, workspaceId }`, or null outside the
- * signed-in screens, where nothing is stored. A stored draft has:
+ * The draft of one open form. `location` is `{ store, route, workspaceId, formName }`, or null
+ * outside the signed-in screens, where nothing is stored. A stored draft has:
  * - `values`: the edited fields; `baseline` and `seen`: the form's and the record's earlier values
  * - `pinnedValues`: the values of `pinnedFields`, edited or not
  * - `choices`: what the owner has ticked or reworded for outsiders
@@ -28,7 +28,7 @@ const summarizeEdits = (fields, values, initialValues) =>
  */
 export const createFormDraft = (location, record, initialValues, pinnedFields = []) => {
   const { store, route, workspaceId } = location ?? {};
-  const id = location && getDraftId(location, record, initialValues);
+  const id = location && getDraftId(location, record);
   const fields = new Map();
   let restored = store?.get(id);
   let state = { values: initialValues, choices: restored?.choices };

@@ -15,7 +15,7 @@ function CustomerForm({ business, customer }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
-  const form = useRecordForm(BLANK, customer);
+  const form = useRecordForm("customer", BLANK, customer);
   const editing = {
     title: t("customer.edit"),
     onSave: (values, edit) => updateCustomer(client, customer.id, edit),

@@ -90,7 +90,7 @@ function NewJob({ start }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
-  const form = useRecordForm(BLANK_JOB, start.values);
+  const form = useRecordForm("newJob", BLANK_JOB, start.values);
   return (
     <FormScreen
       form={form}
@@ -109,7 +109,7 @@ function EditJob({ job }) {
   const client = useClient();
   const business = useRow("businesses", job.businessId);
   const [opened] = useState(job);
-  const form = useRecordForm(BLANK_JOB, valuesOfJob(opened));
+  const form = useRecordForm("editJob", BLANK_JOB, valuesOfJob(opened));
   return (
     <FormScreen
       form={form}

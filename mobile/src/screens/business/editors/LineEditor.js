@@ -89,7 +89,7 @@ function LineEditor({ job, row: line, params: { kind, priceId } }) {
     ? { ...line, unitPrice: splitSign(line.unitPrice).magnitude }
     : { description: t("line.kinds.discount") };
   const charge = line ?? price ?? { kind, taxable: isTaxedByDefault(business, kind) };
-  const form = useRecordForm(BLANK, isDiscountForm ? discount : charge);
+  const form = useRecordForm("line", BLANK, isDiscountForm ? discount : charge);
   const toInput = (values) => toLineInput(values, isDiscountForm);
   const editing = {
     title: t(isDiscountForm ? "discount.edit" : "line.edit"),

@@ -13,7 +13,7 @@ function NoteEditor({ job, row: note }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
-  const form = useRecordForm({ text: "", internal: false }, note);
+  const form = useRecordForm("note", { text: "", internal: false }, note);
   const isInternal = useWatch({ control: form.control, name: "internal" });
   const { report } = useRecords(selectSending, job);
   const isReportWaiting = useSyncStatus((status) => unsentReports(status, job.id).length > 0);

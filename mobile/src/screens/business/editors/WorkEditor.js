@@ -19,7 +19,7 @@ function WorkForm({ job, item }) {
   const client = useClient();
   const confirmedRun = useConfirmedRun();
   const tasks = useRecords(selectItemTasks, item.id);
-  const form = useRecordForm(BLANK, useRecords(selectWork, job.id, item.id));
+  const form = useRecordForm("work", BLANK, useRecords(selectWork, job.id, item.id));
   const ids = { id: job.id, itemId: item.id };
   const save = (values, { changes, seen }) =>
     client.run("recordWork", { ...changes, ...ids }, { seen });

@@ -83,6 +83,7 @@ function BusinessForm({ business }) {
   const client = useClient();
   const { switchTo } = useWorkspace();
   const form = useRecordForm(
+    "business",
     BLANK,
     business
       ? { ...business, ...toTaxValues(business) }

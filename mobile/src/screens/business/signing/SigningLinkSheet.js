@@ -11,7 +11,7 @@ export default function SigningLinkSheet({ job, sendsInvoice = true, onSent, onC
   const client = useClient();
   const email = useRow("customers", job.customerId)?.email;
   const total = useFormat().money(job.total, job.currency);
-  const form = useRecordForm({ sendsInvoice });
+  const form = useRecordForm("signingLink", { sendsInvoice });
   const send = async (values) => {
     await client.run("sendSigningLink", { ...values, jobId: job.id });
     onSent?.();

@@ -86,7 +86,7 @@ function AnswerForm({ checklist, point }) {
   // As it was on opening: a photo that arrives from another device meanwhile was not removed.
   const [opened] = useState(point);
   const isReading = point.kind === "reading";
-  const form = useRecordForm(BLANK, {
+  const form = useRecordForm("answer", BLANK, {
     ...opened,
     isAccepted: isReading && opened.result === "pass",
   });

@@ -16,7 +16,7 @@ function ChecklistForm({ businessId, checklist, starterKey }) {
   const confirmedRun = useConfirmedRun();
   const { starters } = useRecords(selectChecklists, businessId, i18n.language);
   const starter = starters.find((one) => one.starterKey === starterKey);
-  const form = useRecordForm(BLANK, checklist ?? starter);
+  const form = useRecordForm("checklist", BLANK, checklist ?? starter);
 
   const save = (values, { changes, seen }) =>
     checklist

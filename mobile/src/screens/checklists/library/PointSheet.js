@@ -38,7 +38,7 @@ function ReadingFields() {
 export default function PointSheet({ point, otherPoints, onSave, onRemove, onClose }) {
   const { t } = useTranslation();
   // The `id` keeps the drafts of different points apart.
-  const form = useRecordForm(BLANK, point && { ...point, id: point.label });
+  const form = useRecordForm("point", BLANK, point && { ...point, id: point.label });
   const save = (values) => {
     const saved = parse(
       pointInput,

@@ -14,7 +14,7 @@ const BLANK = Object.fromEntries(
 
 function InspectionForm({ inspection, title, children }) {
   const client = useClient();
-  const form = useRecordForm(BLANK, inspection);
+  const form = useRecordForm("inspection", BLANK, inspection);
   const save = (values, { changes, seen }) =>
     client.run("editInspection", { ...changes, id: inspection.id }, { seen });
   return (

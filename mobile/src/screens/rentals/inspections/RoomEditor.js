@@ -26,7 +26,7 @@ function RoomForm({ inspection, name }) {
   const confirmedRun = useConfirmedRun();
   // As it was on opening: a photo that arrives from another device meanwhile was not removed.
   const [opened] = useState(roomNamed(inspection, name) ?? blankRoom(name));
-  const form = useRecordForm(BLANK, opened);
+  const form = useRecordForm("room", BLANK, opened);
   const { id, rooms, checkIn } = inspection;
   const target = { id, room: name };
   const next = rooms[rooms.findIndex(({ room }) => room === name) + 1];

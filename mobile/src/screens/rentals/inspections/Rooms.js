@@ -20,7 +20,7 @@ import { useInspectionWording } from "./useInspectionWording";
 function AddRoomSheet({ inspection, onClose }) {
   const t = useInspectionWording(inspection);
   const client = useClient();
-  const form = useRecordForm({ room: "" });
+  const form = useRecordForm("addRoom", { room: "" });
   const save = ({ room }) => {
     if (roomNamed(inspection, room.trim())) throw invalidField("room", "room_exists");
     return client.run("saveRoom", { id: inspection.id, room });

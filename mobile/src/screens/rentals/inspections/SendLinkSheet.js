@@ -23,6 +23,7 @@ export default function SendLinkSheet({ inspection, link, onClose }) {
   const knownEmail = useRecords(selectSignerEmail, inspection);
   const { id: inspectionId } = inspection;
   const form = useRecordForm(
+    "sendLink",
     { email: "" },
     { id: inspectionId, email: link?.params.email ?? knownEmail },
   );

@@ -39,7 +39,7 @@ export default function StartInspectionSheet({
     layout: layouts.last ? "last" : "oneBedroom",
   };
   // The id keeps a separate draft of this form for each unit and kind.
-  const form = useRecordForm(blank, { id: `${unitId}/${kind}` });
+  const form = useRecordForm("startInspection", blank, { id: `${unitId}/${kind}` });
   const { choice, layout } = useWatch({ control: form.control });
   const tenancy = candidates.find(({ id }) => id === choice);
   const draft = findDraft(tenancy, kind);

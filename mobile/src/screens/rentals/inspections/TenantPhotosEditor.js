@@ -18,7 +18,7 @@ function TenantPhotosForm({ inspection, room }) {
   const { t } = useTranslation();
   const client = useClient();
   const [opened] = useState({ photoKeys: listTenantPhotoKeys(inspection, room) });
-  const form = useRecordForm(BLANK, opened);
+  const form = useRecordForm("tenantPhotos", BLANK, opened);
   const target = { id: inspection.id, room };
   const save = (values) => client.runAll(photoEdits({ ...PHOTO_COMMANDS, target, opened }, values));
 

@@ -16,6 +16,7 @@ function EmergencyNumberSheet({ buildings, onClose }) {
   const { user } = useViewer();
   const [{ id, landlordName, emergencyPhone }] = buildings;
   const form = useRecordForm(
+    "emergencyNumber",
     { landlordName: "", emergencyPhone: "" },
     { id, landlordName: landlordName ?? user.displayName, emergencyPhone },
   );

@@ -20,7 +20,7 @@ function ReportProblem({ row: { id: unitId, propertyId } }) {
   const client = useClient();
   const navigation = useNavigation();
   const rents = membershipAt(useViewer(), unitId);
-  const form = useRecordForm(BLANK, { itemId: useRoute().params.itemId });
+  const form = useRecordForm("reportProblem", BLANK, { itemId: useRoute().params.itemId });
   const isEmergency = useWatch({ control: form.control, name: "urgency" }) === "emergency";
 
   const save = ({ newPhotos: files, ...values }) =>

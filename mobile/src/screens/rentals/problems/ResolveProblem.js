@@ -50,6 +50,7 @@ function ResolveProblem({ row: problem }) {
   // A null `itemId` is a question not yet answered, and "" is the answer "no item".
   const itemId = isOutOfUse ? null : (problem.itemId ?? "");
   const form = useRecordForm(
+    "resolveProblem",
     BLANK,
     { date: today, itemId, cost, provider, notes },
     { pinnedFields: ["date"] },

@@ -17,7 +17,7 @@ function MessageField({ problem, label }) {
 export function ReplySheet({ problem, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ text: "" }, { id: problem.id });
+  const form = useRecordForm("reply", { text: "" }, { id: problem.id });
   return (
     <FormSheet
       form={form}
@@ -34,7 +34,7 @@ export function ReplySheet({ problem, onClose }) {
 export function ReopenSheet({ problem, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ text: "" }, { id: problem.id });
+  const form = useRecordForm("reopen", { text: "" }, { id: problem.id });
   return (
     <FormSheet
       form={form}
@@ -51,7 +51,7 @@ export function ReopenSheet({ problem, onClose }) {
 export function UrgencySheet({ problem, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ urgency: "normal" }, problem);
+  const form = useRecordForm("urgency", { urgency: "normal" }, problem);
   const save = ({ urgency }, { seen }) =>
     client.run("setProblemUrgency", { id: problem.id, urgency }, { seen });
   return (

@@ -45,7 +45,7 @@ export default function VisitSheet({ problem, visit, title, onClose }) {
   const client = useClient();
   const { user } = useViewer();
   const isOwner = usePermission("edit", problem);
-  const form = useRecordForm(BLANK, getStartValues(problem, visit, user));
+  const form = useRecordForm("problemVisit", BLANK, getStartValues(problem, visit, user));
 
   const save = ({ assigneeId, visitorName, ...values }) => {
     if (!assigneeId && !visitorName.trim()) throw invalidField("visitorName", "required");

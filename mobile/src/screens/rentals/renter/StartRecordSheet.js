@@ -13,7 +13,7 @@ export default function StartRecordSheet({ home, kind, onClose }) {
   const navigation = useNavigation();
   const date = useToday();
   const layouts = listLayouts(t);
-  const form = useRecordForm({ address: "", layout: "oneBedroom" }, home);
+  const form = useRecordForm("startRecord", { address: "", layout: "oneBedroom" }, home);
 
   const start = async ({ address, layout }) => {
     const rooms = layouts[layout].map((room) => ({ room }));

@@ -25,6 +25,7 @@ export const useSendingForm = (problem, blank) => {
   const knownEmail = useRecords(selectEmail, problem.propertyId, problem.createdAt);
   const methods = problem.resolvedDate ? NOTED_METHODS : ["app", ...NOTED_METHODS];
   const form = useRecordForm(
+    "sending",
     { ...BLANK, email: knownEmail ?? "", ...blank },
     { id: problem.id, method: methods[0], date: today, address: home.address },
     { pinnedFields: ["date"] },

@@ -17,7 +17,7 @@ function ReportDoneSheet({ task, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const today = useToday();
-  const form = useRecordForm({ date: "" }, { id: task.id, date: today });
+  const form = useRecordForm("reportDone", { date: "" }, { id: task.id, date: today });
   const save = ({ date }) => {
     checkWorkDate(date, today);
     return client.run("reportTaskDone", { taskId: task.id, date });

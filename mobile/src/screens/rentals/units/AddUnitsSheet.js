@@ -23,7 +23,7 @@ export default function AddUnitsSheet({ propertyId, onClose }) {
   const client = useClient();
   const { toast } = useFeedback();
   const units = useRecords(selectUnits, propertyId);
-  const form = useRecordForm({ label: "", literal: false });
+  const form = useRecordForm("addUnits", { label: "", literal: false });
   const typed = useWatch({ control: form.control });
 
   const read = readUnitLabels(typed.label);

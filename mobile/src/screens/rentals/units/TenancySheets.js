@@ -10,7 +10,7 @@ import { describeTenancy } from "../../../selectors/rentals";
 export function EditTenancySheet({ tenancy, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ name: "", startDate: "", endDate: "" }, tenancy);
+  const form = useRecordForm("editTenancy", { name: "", startDate: "", endDate: "" }, tenancy);
   const save = (values, { changes, seen }) =>
     client.run("editTenancy", { ...changes, id: tenancy.id }, { seen });
   return (
@@ -31,7 +31,11 @@ export function EditTenancySheet({ tenancy, onClose }) {
 export function EndTenancySheet({ tenancy, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm({ endDate: later(useToday(), tenancy.startDate) }, tenancy);
+  const form = useRecordForm(
+    "endTenancy",
+    { endDate: later(useToday(), tenancy.startDate) },
+    tenancy,
+  );
   const save = (values) => client.run("endTenancy", { ...values, id: tenancy.id });
   return (
     <FormSheet

@@ -28,7 +28,7 @@ function RenameSheet({ unit, onClose }) {
   const { t } = useTranslation();
   const client = useClient();
   const others = useRecords(selectUnits, unit.propertyId).filter(({ id }) => id !== unit.id);
-  const form = useRecordForm({ label: "" }, unit);
+  const form = useRecordForm("renameUnit", { label: "" }, unit);
   const save = ({ label }, { changes, seen }) => {
     if (hasLabel(others, label)) throw invalidField("label", "unit_exists");
     return client.run("editUnit", { ...changes, id: unit.id }, { seen });

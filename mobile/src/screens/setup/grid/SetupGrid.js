@@ -26,7 +26,7 @@ const createItems = (t, selections, recordedItems) => {
 function SetupGrid({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK);
+  const form = useRecordForm("setupGrid", BLANK);
   const { control, getValues, setValue } = form;
   const selections = useWatch({ control, name: "selections" });
   const recordedItems = useUnitItems(form, property);

@@ -10,7 +10,7 @@ import { dotted, useFormat } from "../../../hooks/useFormat";
 export const useLastDoneDates = () => {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useRecordForm({ answers: [] });
+  const form = useRecordForm("lastDoneDates", { answers: [] });
   const { field } = useController({ control: form.control, name: "answers" });
   const { hasFailed } = useDraft(form, { title: t("housePlan.title"), opensWithRoute: true });
   const { value: answers, onChange: setAnswers } = field;

@@ -58,7 +58,7 @@ function ReadingStatus({ scanList, recordedItems }) {
 function LabelWalk({ row: property }) {
   const { t } = useTranslation();
   const client = useClient();
-  const form = useRecordForm(BLANK);
+  const form = useRecordForm("labelWalk", BLANK);
   const [cameraStatus, setCameraStatus] = useCameraStatus(form.restoredAt ? "closed" : "requested");
   const scanList = useScans(form);
   const { scans, addScan, getPhoto } = scanList;
