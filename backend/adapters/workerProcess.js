@@ -1,4 +1,4 @@
-import { inTurn } from "@tendbook/domain/utils/turns.js";
+import { setTimeout as sleep } from "node:timers/promises";
 import { startChildProcess } from "./childProcess.js";
 import { createFairQueue } from "./fairQueue.js";
 
@@ -6,14 +6,19 @@ const IDLE_MS = 60_000;
 const DEFAULT_TIMEOUT_MS = 2 * 60_000;
 /** After this long, background work queues like a user's, so that no account can starve it. */
 const MAX_DEFERRAL_MS = 60_000;
+/** A user's next step follows within this time, and would only kill the process again. */
+const RESUME_DELAY_MS = 500;
+/** All background work shares the turns of one account. */
+const BACKGROUND = { accountId: "background" };
 
 /**
- * Runs all work that takes much memory, one request at a time, in one child process. The process
- * holds one module, and is replaced for another, so no two kinds of work add up. Unlike a thread,
- * it can be killed inside native code, and then returns all of its memory.
+ * Runs all work that takes much memory, one request at a time, in one child process. Accounts take
+ * turns, so each waits for at most one request of each other. The process holds one module, and is
+ * replaced for another, so no two kinds of work add up. Unlike a thread, it can be killed inside
+ * native code, and then returns all of its memory.
  */
 export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) => {
-  const runExclusively = inTurn();
+  const enqueue = createFairQueue({ concurrency: 1 });
   const foregroundResults = new Set();
   let preemption = new AbortController();
   let child;
@@ -37,6 +42,8 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     try {
       signal?.throwIfAborted();
       return await child.run(request.input);
+    } catch (error) {
+      throw signal?.aborted ? signal.reason : error;
     } finally {
       signal?.removeEventListener("abort", killChild);
       clearTimeout(killTimer);
@@ -44,7 +51,8 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     }
   };
 
-  const preemptFor = (result) => {
+  const runInForeground = (task, options) => {
+    const result = enqueue(task, options);
     foregroundResults.add(result);
     preemption.abort();
     preemption = new AbortController();
@@ -56,34 +64,44 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     while (performance.now() < promotionTime) {
       if (foregroundResults.size) {
         await Promise.race(foregroundResults).catch(() => {});
+        await sleep(RESUME_DELAY_MS);
         continue;
       }
       const { signal } = preemption;
+      const anySignal = AbortSignal.any([signal, cancellation]);
       try {
-        return await runExclusively(() =>
-          execute({ ...request, isBackground: true }, AbortSignal.any([signal, cancellation])),
+        return await enqueue(
+          () => execute({ ...request, isBackground: true }, anySignal),
+          BACKGROUND,
         );
       } catch (error) {
         if (!signal.aborted) throw error;
       }
     }
-    return runExclusively(() => execute(request, cancellation));
+    return enqueue(() => execute(request, cancellation), BACKGROUND);
   };
 
   return {
-    /** Returns the ways to run the default export of the module at `url`. */
+    /**
+     * Returns `run(input, options)`, which runs the default export of the module at `url` in the
+     * turn of `options.accountId`. With `options.backgroundSignal`, it runs at low priority until
+     * that aborts: any other request kills it, and it starts again.
+     */
     openModule: (url, { maxQueue, maxHeapMb, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
-      const enqueue = createFairQueue({ concurrency: 1, maxQueue });
-      const toRequest = (input) => ({ moduleUrl: String(url), maxHeapMb, timeoutMs, input });
-      return {
-        run: (input, { accountId } = {}) =>
-          preemptFor(enqueue(() => runExclusively(() => execute(toRequest(input))), { accountId })),
-        /** Runs at low priority until `signal` aborts. Any `run` kills it, and it starts again. */
-        runInBackground: (input, signal) => runInBackground(toRequest(input), signal),
+      const admit = createFairQueue({ concurrency: Infinity, accountConcurrency: 1, maxQueue });
+      const run = (input, { accountId, backgroundSignal } = {}) => {
+        const request = { moduleUrl: String(url), maxHeapMb, timeoutMs, input };
+        if (backgroundSignal) return runInBackground(request, backgroundSignal);
+        return admit(() => runInForeground(() => execute(request), { accountId }), { accountId });
       };
+      return { run };
     },
-    /** Gives `task`, which runs another program that takes much memory, a turn of its own. */
-    takeTurn: (task) => preemptFor(runExclusively(task)),
+    /** Gives `task`, which takes much memory in another process, a turn in place of the child's. */
+    takeTurn: (task, options) =>
+      runInForeground(async () => {
+        await killChild();
+        return task();
+      }, options),
     close: killChild,
   };
 };

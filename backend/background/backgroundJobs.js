@@ -9,17 +9,18 @@ const TABLE = "errands";
 const LEASE_MS = 5 * MINUTE;
 const MAX_ATTEMPTS = 12;
 
-export const listAccountsWithDueJobs = ({ store, clock }) =>
+export const listAccountsWithDueJobs = ({ store, clock }, queue) =>
   store.read(async (tx) => {
-    const jobs = await tx.find(TABLE, { runAt: { lte: clock.now() } }, { columns: ["accountId"] });
+    const where = { queue, runAt: { lte: clock.now() } };
+    const jobs = await tx.find(TABLE, where, { columns: ["accountId"] });
     return unique(jobs.map(({ accountId }) => accountId));
   });
 
 /** Leases up to `limit` due jobs, so that no other process takes them unless this one dies. */
-export const claimJobs = ({ store, clock, accountId }, limit) =>
+export const claimJobs = ({ store, clock, accountId }, queue, limit) =>
   store.write([`backgroundJobs:${accountId}`], async (tx) => {
     const now = clock.now();
-    const where = { accountId, runAt: { lte: now } };
+    const where = { queue, accountId, runAt: { lte: now } };
     const dueJobs = await tx.find(TABLE, where, { order: "runAt", limit });
     const runAt = shiftInstant(now, LEASE_MS);
     const jobs = dueJobs.map((job) => ({ ...job, runAt, attempts: job.attempts + 1 }));
@@ -37,7 +38,7 @@ export const runJob = async (dependencies, job) => {
   for (const [name, listener] of Object.entries(listeners)) {
     if (heardBy.includes(name)) continue;
     try {
-      await listener(dependencies, payload, { isLastAttempt });
+      await listener(dependencies, payload, { attempts, isLastAttempt });
       heardBy.push(name);
     } catch (error) {
       logger.error({ err: error, listener: name, attempts }, "background job failed");

@@ -4,19 +4,15 @@ import { createFairQueue } from "../adapters/fairQueue.js";
 import { createBatchingStore } from "../database/batchingStore.js";
 import { createBatcher } from "../utils/batcher.js";
 import { claimJobs, listAccountsWithDueJobs, runJob } from "./backgroundJobs.js";
-
-const CONCURRENCY = 130;
-/** An account whose jobs all hang leaves the other slots free. */
-const ACCOUNT_CONCURRENCY = 8;
-/** The server's own jobs are mostly digests, and the more run at once, the more share a statement. */
-const SERVER_CONCURRENCY = 100;
+import { QUEUES } from "./queues.js";
 
 /**
- * Runs background jobs. An account with due jobs has a few consumers, each of which takes a turn in
- * one fair queue, claims a job and runs it, until there is none or `signal` aborts.
+ * Runs the background jobs of `queue`. An account with due jobs has a few consumers, each of which
+ * takes its turn, claims a job and runs it, until there is none or `shutdownSignal` aborts.
  */
-export const createJobRunner = (dependencies, signal) => {
-  const enqueue = createFairQueue({ concurrency: CONCURRENCY });
+export const createJobRunner = (queue, dependencies, shutdownSignal) => {
+  const { concurrency, accountConcurrency, serverConcurrency } = QUEUES[queue];
+  const enqueue = createFairQueue({ concurrency });
   const accounts = new Map();
   const events = new EventEmitter();
 
@@ -26,10 +22,10 @@ export const createJobRunner = (dependencies, signal) => {
 
   const createAccount = (accountId) => {
     const store = createBatchingStore(dependencies.store);
-    const getDependencies = () => ({ ...dependencies, store, accountId });
-    const claimJob = createBatcher(({ length }) => claimJobs(getDependencies(), length));
+    const getDependencies = () => ({ ...dependencies, store, accountId, shutdownSignal });
+    const claimJob = createBatcher(({ length }) => claimJobs(getDependencies(), queue, length));
     const runNextJob = async () => {
-      const job = !signal.aborted && (await claimJob());
+      const job = !shutdownSignal.aborted && (await claimJob());
       if (job) await runJob(getDependencies(), job);
       return Boolean(job);
     };
@@ -54,13 +50,14 @@ export const createJobRunner = (dependencies, signal) => {
   const wakeAccount = (accountId) => {
     const account = entryOf(accounts, accountId, () => createAccount(accountId));
     account.wakeCount += 1;
-    const concurrency = accountId ? ACCOUNT_CONCURRENCY : SERVER_CONCURRENCY;
-    while (account.consumerCount < concurrency) consume(account);
+    const maxConsumers = accountId ? accountConcurrency : serverConcurrency;
+    while (account.consumerCount < maxConsumers) consume(account);
   };
 
   return {
     wakeAccount,
-    wakeDueAccounts: async () => (await listAccountsWithDueJobs(dependencies)).forEach(wakeAccount),
+    wakeDueAccounts: async () =>
+      (await listAccountsWithDueJobs(dependencies, queue)).forEach(wakeAccount),
     waitUntilIdle: async () => {
       if (accounts.size) await once(events, "idle");
     },

@@ -1,47 +1,52 @@
 import { MINUTE } from "@tendbook/domain/utils/dates.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
-import { runTextJobs } from "../services/media/textExtraction.js";
-import { readWaitingPapers } from "../services/papers/reading.js";
 import { PERIODIC_JOBS } from "./areas/index.js";
 import { createJobRunner } from "./jobRunner.js";
+import { QUEUES } from "./queues.js";
 
-/** What the server does between requests. */
+/** What the server does between requests. Until `start`, only the default queue runs by itself. */
 export const createWorker = (dependencies) => {
   const { logger, signals } = dependencies;
   const shutdown = new AbortController();
   const logFailure = (name, promise) =>
     promise.catch((error) => logger.error({ err: error }, `${name} failed`));
 
-  const jobRunner = createJobRunner(dependencies, shutdown.signal);
-  signals.on("backgroundJobs", jobRunner.wakeAccount);
+  const runners = new Map(
+    Object.keys(QUEUES).map((queue) => [
+      queue,
+      createJobRunner(queue, dependencies, shutdown.signal),
+    ]),
+  );
+  let timer;
+  signals.on("backgroundJobs", (queue, accountId) => {
+    if (timer || queue === "default") runners.get(queue).wakeAccount(accountId);
+  });
 
-  // No loop waits for another: a delivery can hang for a minute, and a long scan takes an hour.
-  const dueJobs = coalesced(() => logFailure("finding due jobs", jobRunner.wakeDueAccounts()));
+  // Neither waits for the other, since a periodic job can take minutes.
+  const dueJobs = coalesced(async () => {
+    for (const runner of runners.values()) {
+      await logFailure("finding due jobs", runner.wakeDueAccounts());
+    }
+  });
   const periodicJobs = coalesced(async () => {
     for (const [name, job] of Object.entries(PERIODIC_JOBS)) {
       await logFailure(name, job({ ...dependencies, shutdownSignal: shutdown.signal }));
     }
   });
-  const textJobs = coalesced(() =>
-    logFailure("text extraction", runTextJobs(dependencies, shutdown.signal)),
-  );
-  const papers = coalesced(() =>
-    logFailure("paper reading", readWaitingPapers(dependencies, shutdown.signal)),
-  );
-  const loops = [dueJobs, periodicJobs, textJobs, papers];
+  const loops = [dueJobs, periodicJobs];
   const runLoops = () => loops.forEach((loop) => loop.run());
-  let timer;
 
-  const runBackgroundJobs = () => dueJobs.run().then(jobRunner.waitUntilIdle);
+  const drainQueue = async (queue) => {
+    await logFailure("finding due jobs", runners.get(queue).wakeDueAccounts());
+    await runners.get(queue).waitUntilIdle();
+  };
 
   return {
-    runBackgroundJobs,
-    runPeriodicJobs: () => periodicJobs.run().then(runBackgroundJobs),
-    extractTexts: textJobs.run,
-    readPapers: papers.run,
+    runBackgroundJobs: () => drainQueue("default"),
+    runPeriodicJobs: () => periodicJobs.run().then(() => drainQueue("default")),
+    extractTexts: () => drainQueue("texts"),
+    readPapers: () => drainQueue("papers"),
     start: () => {
-      signals.on("textJobs", textJobs.run);
-      signals.on("papers", papers.run);
       timer = setInterval(runLoops, MINUTE);
       runLoops();
     },
@@ -49,9 +54,8 @@ export const createWorker = (dependencies) => {
     stop: async () => {
       clearInterval(timer);
       shutdown.abort();
-      dependencies.textReader.abortPageBatch();
       await Promise.all(loops.map((loop) => loop.idle()));
-      await jobRunner.waitUntilIdle();
+      for (const runner of runners.values()) await runner.waitUntilIdle();
     },
   };
 };

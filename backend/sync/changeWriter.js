@@ -54,7 +54,7 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
   const advances = await appendToFeeds(tx, feedUpdates, now);
   await relinkFiles(tx, changes, emit);
   queuePhotoJoins(changes, emit);
-  await queueTextJobs(tx, changes, now);
+  await queueTextJobs(tx, changes, emit);
   await emitAccessChanges(changes, { emit, now });
   await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);

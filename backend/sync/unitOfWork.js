@@ -1,7 +1,8 @@
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
+import { getQueueName } from "../background/queues.js";
 import { createBatchingReader } from "../database/batchingReader.js";
-import { listAddedDocumentFiles } from "../services/media/fileTexts.js";
 import { writeWithLocks } from "./audienceLocks.js";
 import { saveDraft } from "./changeWriter.js";
 
@@ -12,6 +13,7 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
   const emit = (event, payload) =>
     backgroundJobs.push({
       id: newId(),
+      queue: getQueueName(event),
       accountId,
       event,
       payload,
@@ -34,7 +36,7 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
   const changes = await saveDraft(tx, { reader, draft, locks, now, emit });
   await tx.insert("errands", backgroundJobs);
   for (const hook of hooks) await hook(tx, { changes });
-  return { result, changes, backgroundJobs };
+  return { result, backgroundJobs };
 };
 
 /**
@@ -50,10 +52,10 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
  * effect outside the transaction, and must reach the same audiences each time.
  */
 export const writeRecords = async ({ store, clock, signals, accountId = null }, locks, work) => {
-  const { result, changes, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
+  const { result, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
     runUnitOfWork(tx, { locks: heldLocks, now: clock.now(), accountId }, work),
   );
-  if (backgroundJobs.length) signals.emit("backgroundJobs", accountId);
-  if (listAddedDocumentFiles(changes).length) signals.emit("textJobs");
+  const queues = unique(backgroundJobs.map(({ queue }) => queue));
+  for (const queue of queues) signals.emit("backgroundJobs", queue, accountId);
   return result;
 };

@@ -55,10 +55,10 @@ describe("a version 1 database", () => {
   });
 
   test("queues the file of every document for text extraction", async () => {
-    const jobIds = (await server.rows("textJobs")).map(({ id }) => id);
+    const jobs = await server.rows("errands", { event: "textPending" });
     const mediaKeys = server.originalRows.documents.map(({ mediaKey }) => mediaKey);
-    expect(jobIds.length).toBeGreaterThan(0);
-    expect(new Set(jobIds)).toEqual(new Set(mediaKeys));
+    expect(jobs.length).toBeGreaterThan(0);
+    expect(new Set(jobs.map(({ payload }) => payload.mediaKey))).toEqual(new Set(mediaKeys));
   });
 
   test("serves every file that the owner uploaded, unchanged", async () => {

@@ -40,13 +40,13 @@ const readHypotheses = async (filePath) =>
  * The first pass uses the general English model, which rarely expects a trade's words. The second
  * expects them strongly and knows little grammar, so only its trade terms are taken.
  */
-const recognizePhrase = async (wavPath, { program, dictionaryPath, signal }) => {
+const recognizePhrase = async (wavPath, { dictionaryPath, runPass }) => {
   const { dir, name } = path.parse(wavPath);
   const getPath = (extension) => path.join(dir, name + extension);
   const decode = async (options) => {
     const input = { adcin: "yes", adchdr: WAV_HEADER_BYTES, cepdir: dir, cepext: ".wav" };
     const files = { ctl: getPath(".ctl"), hyp: getPath(".hyp") };
-    await runProgram(program, toArguments({ ...input, ...files, ...options }), signal);
+    await runPass(toArguments({ ...input, ...files, ...options }));
     return (await readHypotheses(files.hyp))[0];
   };
 
@@ -74,14 +74,13 @@ export const findPocketSphinx = ({ takeTurn }) => {
   const dictionary = program && path.join(realpathSync(program), DICTIONARY_FROM_PROGRAM);
   if (!dictionary || !existsSync(dictionary)) return null;
 
-  const recognize = async (wavPaths, { directory, signal }) => {
+  const recognize = async (wavPaths, { directory, accountId, signal }) => {
     const dictionaryPath = path.join(directory, "words.dict");
     await writeFile(dictionaryPath, [await readFile(dictionary), await readFile(TRADE_DICTIONARY)]);
+    const runPass = (args) => takeTurn(() => runProgram(program, args, signal), { accountId });
     const texts = [];
     for (const wavPath of wavPaths) {
-      texts.push(
-        await takeTurn(() => recognizePhrase(wavPath, { program, dictionaryPath, signal })),
-      );
+      texts.push(await recognizePhrase(wavPath, { dictionaryPath, runPass }));
     }
     return capitalize(convertSpokenNumbers(texts.filter(Boolean).join(" ")));
   };

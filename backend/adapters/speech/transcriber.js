@@ -13,11 +13,11 @@ const MAX_QUEUE = 8;
 const MAX_WAIT_MS = 50_000;
 const TIMEOUT_MS = 4 * 60_000;
 
-const recognizeInTemporaryDirectory = (recognizer, wavs, signal) =>
+const recognizeInTemporaryDirectory = (recognizer, wavs, options) =>
   withTemporaryFolder(async (directory) => {
     const wavPaths = wavs.map((_, index) => path.join(directory, `speech-${index}.wav`));
     await Promise.all(wavs.map((wav, index) => writeFile(wavPaths[index], wav)));
-    return recognizer.recognize(wavPaths, { directory, signal });
+    return recognizer.recognize(wavPaths, { directory, ...options });
   });
 
 /**
@@ -35,18 +35,21 @@ export const createTranscriber = ({
   const decoder = workerProcess.openModule(new URL("./worker.js", import.meta.url));
   const shutdown = new AbortController();
 
-  const runTranscription = async ({ source, queuedAt }) => {
+  const runTranscription = async ({ source, accountId, queuedAt }) => {
     // The app sends a recording again after `busy`, but not after a proxy's timeout.
     const hasWaitedTooLong = performance.now() - queuedAt > MAX_WAIT_MS;
     if (hasWaitedTooLong || shutdown.signal.aborted) throw new Refusal(503, "busy");
-    const wavs = await decoder.run({ source, needsPhrases: recognizer.needsPhrases });
+    const wavs = await decoder.run(
+      { source, needsPhrases: recognizer.needsPhrases },
+      { accountId },
+    );
     if (wavs.length === 0) return "";
 
     const deadline = new AbortController();
     const timeoutError = new Error(`The speech program did not finish within ${timeoutMs} ms.`);
     const timer = setTimeout(() => deadline.abort(timeoutError), timeoutMs);
     const signal = AbortSignal.any([deadline.signal, shutdown.signal]);
-    return recognizeInTemporaryDirectory(recognizer, wavs, signal).finally(() =>
+    return recognizeInTemporaryDirectory(recognizer, wavs, { accountId, signal }).finally(() =>
       clearTimeout(timer),
     );
   };
@@ -55,7 +58,7 @@ export const createTranscriber = ({
   /** `source` is the recording's path or its bytes. */
   const transcribe = async (source, { accountId } = {}) => {
     if (!recognizer) throw new Refusal(501, "transcription_unavailable");
-    return enqueue({ source, queuedAt: performance.now() }, { accountId });
+    return enqueue({ source, accountId, queuedAt: performance.now() }, { accountId });
   };
 
   const close = () => {

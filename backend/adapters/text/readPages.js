@@ -62,21 +62,14 @@ const extractPages = async (source, startIndex, endIndex) => {
   return { layers, pageCount, problem };
 };
 
-const readPdf = async (source, { startIndex = 0, maxPages, maxScannedPages = Infinity }) => {
-  const pages = [];
-  const endIndex = startIndex + maxPages;
-  for (let scannedCount = 1; ; scannedCount++) {
-    const extracted = await extractPages(source, startIndex + pages.length, endIndex);
-    const { layers, scan, pageCount, problem } = extracted;
-    pages.push(...layers);
-    if (scan) pages.push(await addRecognisedLines(scan.layer, scan.picture));
-    const isAtEnd = !scan || startIndex + pages.length === Math.min(pageCount, endIndex);
-    if (isAtEnd || scannedCount === maxScannedPages) return { pages, pageCount, problem };
-  }
+const readPdf = async (source, startIndex, endIndex) => {
+  const { layers, scan, ...document } = await extractPages(source, startIndex, endIndex);
+  const scannedPages = scan ? [await addRecognisedLines(scan.layer, scan.picture)] : [];
+  return { ...document, pages: [...layers, ...scannedPages] };
 };
 
-export default async function readPages({ source, mime, ...limits }) {
-  if (mime === PDF) return readPdf(source, limits);
+export default async function readPages({ source, mime, startIndex, endIndex }) {
+  if (mime === PDF) return readPdf(source, startIndex, endIndex);
   const { recognisePhoto } = await loadOcr();
   return { pages: [await recognisePhoto(source)], pageCount: 1, problem: null };
 }

@@ -4,12 +4,9 @@ import { createWorkerProcess } from "../workerProcess.js";
 
 const WORKER_URL = new URL("worker.js", import.meta.url);
 const TIMEOUT_MS = 60_000;
-const BATCH_LIMITS = { maxPages: 100, maxScannedPages: 1 };
+const MAX_BATCH_PAGES = 100;
 
-const addPageLimit = (text) => {
-  const isTruncated = text.pages.length < text.pageCount;
-  return { ...text, problem: text.problem ?? (isTruncated ? "page_limit" : null) };
-};
+export const DAMAGED_TEXT = { pages: [], pageCount: null, problem: "damaged" };
 
 /** Reads labels, receipts and documents. A `source` is a file's path or its bytes. */
 export const createTextReader = ({
@@ -18,52 +15,46 @@ export const createTextReader = ({
   timeoutMs = TIMEOUT_MS,
 } = {}) => {
   const worker = workerProcess.openModule(WORKER_URL, { maxQueue, timeoutMs });
-  let cancellation = new AbortController();
 
-  const runInBackground = (input) => worker.runInBackground(input, cancellation.signal);
-  const abortPageBatch = () => {
-    cancellation.abort();
-    cancellation = new AbortController();
+  const readPageBatch = (source, mime, { startIndex, maxPages = Infinity, ...options }) => {
+    const endIndex = Math.min(maxPages, startIndex + MAX_BATCH_PAGES);
+    return worker.run({ operation: "readPages", source, mime, startIndex, endIndex }, options);
+  };
+
+  const readAllPages = async (source, mime, options) => {
+    const pages = [];
+    while (true) {
+      const batch = await readPageBatch(source, mime, { ...options, startIndex: pages.length });
+      const { pageCount, problem } = batch;
+      pages.push(...batch.pages);
+      if (problem || pages.length === pageCount) return { pages, pageCount, problem };
+      if (pages.length === options.maxPages) return { pages, pageCount, problem: "page_limit" };
+    }
   };
 
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
-    readLabel: (source, today, { accountId } = {}) =>
-      worker.run({ operation: "readLabel", source, today }, { accountId }),
+    readLabel: (source, today, options) =>
+      worker.run({ operation: "readLabel", source, today }, options),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is
      * `{ width, height, lines }`, and a line is `{ text, confidence, box }` with an upright box.
-     * `problem` is null, "encrypted", "damaged" or "page_limit". With `isBackground`, a crash or
-     * a timeout rejects, so that the caller can retry.
+     * `problem` is null, "encrypted", "damaged" or "page_limit". `options` are `maxPages` and the
+     * worker process's. Each batch of pages takes a turn of its own.
      */
-    readPages: async (
-      source,
-      mime,
-      { maxPages = MAX_TEXT_PAGES, isBackground, accountId } = {},
-    ) => {
-      const input = { operation: "readPages", source, mime, maxPages };
-      if (isBackground) return addPageLimit(await runInBackground(input));
-      try {
-        return addPageLimit(await worker.run(input, { accountId }));
-      } catch (error) {
+    readPages: (source, mime, options) =>
+      readAllPages(source, mime, { maxPages: MAX_TEXT_PAGES, ...options }).catch((error) => {
         if (!(error instanceof WorkerExitError)) throw error;
-        return { pages: [], pageCount: null, problem: "damaged" };
-      }
-    },
+        return DAMAGED_TEXT;
+      }),
 
     /**
-     * Like `readPages`, in the background, for a few seconds' worth of pages from `startIndex`.
-     * Rejects with a `WorkerExitError` after a crash or a timeout.
+     * Like `readPages`, for the pages from `options.startIndex` up to the first scanned one. Rejects
+     * with a `WorkerExitError` after a crash or a timeout.
      */
-    readPageBatch: (source, mime, startIndex) =>
-      runInBackground({ operation: "readPages", source, mime, startIndex, ...BATCH_LIMITS }),
+    readPageBatch,
 
-    abortPageBatch,
-
-    close: () => {
-      abortPageBatch();
-      return workerProcess.close();
-    },
+    close: workerProcess.close,
   };
 };

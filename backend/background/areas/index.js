@@ -14,10 +14,10 @@ import visits from "./visits.js";
 
 /**
  * An area's `listeners` map each event to named functions, run as
- * `listener(dependencies, payload, { isLastAttempt })` and tried again later if they throw. Its
- * `periodicJobs` run as `job(dependencies)` every minute, in every server process; a long one ends
- * when `dependencies.shutdownSignal` aborts. Its `mails` map each kind of mail to a composer: see
- * `createMailListener`.
+ * `listener(dependencies, payload, { attempts, isLastAttempt })` and tried again later if they
+ * throw. Its `periodicJobs` run as `job(dependencies)` every minute, in every server process. A long
+ * one of either kind ends when `dependencies.shutdownSignal` aborts. Its `mails` map each kind of
+ * mail to a composer: see `createMailListener`.
  */
 const AREAS = [
   housekeeping,

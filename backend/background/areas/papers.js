@@ -1,11 +1,9 @@
 import { attachPhotographedBill, joinDocumentPhotos } from "../../services/papers/joinPhotos.js";
-
-/** A pile takes minutes to read, so the worker does that in a loop of its own. */
-const wakePaperReader = ({ signals }) => void signals.emit("papers");
+import { savePaperReading } from "../../services/papers/reading.js";
 
 export default {
   listeners: {
-    paperChanged: { wakePaperReader },
+    paperChanged: { savePaperReading },
     documentPhotosAdded: { joinDocumentPhotos },
     photographedBillFiled: { attachPhotographedBill },
   },

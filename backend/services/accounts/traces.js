@@ -14,13 +14,11 @@ const removeBackgroundJobsAbout = async (tx, ids) => {
 };
 
 const disownFiles = async (tx, user) => {
-  for (const table of ["media", "textJobs"]) {
-    const rows = await tx.find(table, { uploaderId: user.id });
-    await tx.put(
-      table,
-      rows.map((row) => ({ ...row, uploaderId: NOBODY })),
-    );
-  }
+  const files = await tx.find("media", { uploaderId: user.id });
+  await tx.put(
+    "media",
+    files.map((file) => ({ ...file, uploaderId: NOBODY })),
+  );
   await tx.remove("storageUse", [user.id]);
 };
 

@@ -1,18 +1,14 @@
 import { listAddedFiles } from "@tendbook/domain/schema/files.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
-// Text belongs to a file, so every copy of a document shares it. A pending text has a row in
-// `textJobs`, which `textExtraction.js` runs.
+// Text belongs to a file, so every copy of a document shares it. A pending text has a background
+// job, which `textExtraction.js` runs.
 
 const PENDING_TEXT = { status: "pending", problem: null, pageCount: null, pages: [] };
 
-/** Returns the keys of the files that `changes` put on documents. */
-export const listAddedDocumentFiles = (changes) =>
-  unique(changes.filter(({ table }) => table === "documents").flatMap(listAddedFiles));
-
 /** Queues each file that `changes` put on a document for the first time. */
-export const queueTextJobs = async (tx, changes, now) => {
-  const keys = listAddedDocumentFiles(changes);
+export const queueTextJobs = async (tx, changes, emit) => {
+  const keys = unique(changes.filter(({ table }) => table === "documents").flatMap(listAddedFiles));
   if (!keys.length) return;
   const texts = await tx.find("fileTexts", { id: keys }, { columns: ["id"] });
   const queuedKeys = new Set(texts.map(({ id }) => id));
@@ -21,16 +17,10 @@ export const queueTextJobs = async (tx, changes, now) => {
     "fileTexts",
     files.map(({ id }) => ({ id, ...PENDING_TEXT })),
   );
-  await tx.put(
-    "textJobs",
-    files.map(({ id, uploaderId }) => ({ id, uploaderId, failureCount: 0, runAt: now })),
-  );
+  for (const { id } of files) emit("textPending", { mediaKey: id, startIndex: 0 });
 };
 
-export const removeFileText = async (tx, mediaKey) => {
-  await tx.remove("textJobs", [mediaKey]);
-  await tx.remove("fileTexts", [mediaKey]);
-};
+export const removeFileText = (tx, mediaKey) => tx.remove("fileTexts", [mediaKey]);
 
 const toTextStatus = ({ status, problem }) => ({
   textStatus: status,

@@ -1,7 +1,5 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
-import { groupBy } from "@tendbook/domain/utils/lists.js";
-import { WorkerExitError } from "../../adapters/childProcess.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 
 /** An invoice's total is within these, and a manual shows on them what it is for. */
@@ -23,12 +21,12 @@ export const readReceiptFile = async (dependencies, user, { path, mime }, option
   return readReceipt(pages, { ...options, today: dateIn(clock.now(), user.timeZone) });
 };
 
-const extractPages = async ({ store, media, textReader }, { files }) => {
+const extractPages = async ({ store, media, textReader, shutdownSignal }, { files }) => {
   const texts = [];
   for (const { key } of files.slice(0, MAX_READ_PAGES)) {
     const [file] = await store.read((tx) => tx.find("media", { id: key }));
     if (!file || file.isBlank) continue;
-    const options = { maxPages: MAX_READ_PAGES, isBackground: true };
+    const options = { maxPages: MAX_READ_PAGES, backgroundSignal: shutdownSignal };
     texts.push(await textReader.readPages(media.getPath(file.storedAs), file.mime, options));
   }
   const pages = texts.flatMap((text) => text.pages);
@@ -38,44 +36,19 @@ const extractPages = async ({ store, media, textReader }, { files }) => {
 
 const joinFileKeys = (paper) => paper?.files.map(({ key }) => key).join();
 
-const saveReading = async (parts, paper, signal) => {
-  const [user] = await parts.store.read((tx) => tx.find("users", { scope: paper.scope }));
-  if (!user) return;
-  const { pages, problem } = await extractPages(parts, paper).catch((error) => {
-    // A file that crashes the reader, or outlasts its timeout, would do so on every run.
-    if (!(error instanceof WorkerExitError) || signal.aborted) throw error;
-    return { pages: [], problem: "damaged" };
-  });
+/** Reads the paper `paperId`, unless it has been read or filed since its job was queued. */
+export const savePaperReading = async (dependencies, { paperId }) => {
+  const { store, clock } = dependencies;
+  const [paper] = await store.read((tx) => tx.find("papers", { id: paperId, reading: null }));
+  if (!paper) return;
+  const [user] = await store.read((tx) => tx.find("users", { scope: paper.scope }));
+  const { pages, problem } = await extractPages(dependencies, paper);
   const { readPaper } = await loadRules();
-  const today = dateIn(parts.clock.now(), user.timeZone);
+  const today = dateIn(clock.now(), user.timeZone);
   const reading = { ...readPaper(pages, { today }), problem };
-  await writeRecords(parts, [paper.scope], async ({ db }) => {
+  await writeRecords(dependencies, [paper.scope], async ({ db }) => {
     // It may have been filed, joined or split during the reading.
     const current = await db.get("papers", paper.id);
     if (joinFileKeys(current) === joinFileKeys(paper)) db.put("papers", { ...current, reading });
   });
-};
-
-/**
- * Reads every unread paper, until `signal` aborts. Users take turns, so that one large pile delays
- * nobody else's. A paper whose reading fails stays unread for the next run.
- */
-export const readWaitingPapers = async (parts, signal) => {
-  const failedIds = new Set();
-  const findNextPapers = async () => {
-    const unread = await parts.store.read((tx) =>
-      tx.find("papers", { reading: null }, { order: "createdAt" }),
-    );
-    const waiting = unread.filter(({ id }) => !failedIds.has(id));
-    return [...groupBy(waiting, ({ scope }) => scope).values()].map(([oldest]) => oldest);
-  };
-  for (let papers = await findNextPapers(); papers.length; papers = await findNextPapers()) {
-    for (const paper of papers) {
-      if (signal.aborted) return;
-      await saveReading(parts, paper, signal).catch((error) => {
-        failedIds.add(paper.id);
-        parts.logger.error({ err: error, paperId: paper.id }, "reading a paper failed");
-      });
-    }
-  }
 };

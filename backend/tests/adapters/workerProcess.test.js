@@ -7,7 +7,7 @@ import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 
 const WORKER_URL = new URL("../../../test/fixtures/worker.js", import.meta.url);
 
-const { signal } = new AbortController();
+const inBackground = { backgroundSignal: new AbortController().signal };
 
 const workerProcess = createWorkerProcess();
 const worker = workerProcess.openModule(WORKER_URL, { maxQueue: 1 });
@@ -38,7 +38,7 @@ test("a request that exceeds the timeout rejects", async () => {
 });
 
 test("requests to one module share a process", async () => {
-  const [first, second] = await Promise.all([worker.run(1), worker.runInBackground(2, signal)]);
+  const [first, second] = await Promise.all([worker.run(1), worker.run(2, inBackground)]);
   expect(second.pid).toBe(first.pid);
 });
 
@@ -48,17 +48,32 @@ test("a request to another module ends the previous process", async () => {
   expect(() => process.kill(pid, 0)).toThrow("ESRCH");
 });
 
+test("an account waits for one request of another, whatever their modules", async () => {
+  const otherWorker = workerProcess.openModule(`${WORKER_URL}?other`);
+  const requests = [
+    otherWorker.run("a1", { accountId: "a" }),
+    worker.run("a2", { accountId: "a" }),
+    worker.run("b1", { accountId: "b" }),
+  ];
+  expect(await listInFinishingOrder(requests)).toEqual(["a1", "b1", "a2"]);
+});
+
+test("another program's turn ends the idle process", async () => {
+  const { pid } = await worker.run(1);
+  await expect(workerProcess.takeTurn(() => process.kill(pid, 0))).rejects.toThrow("ESRCH");
+});
+
 test("a user's request preempts background work, which then runs again", () =>
   withTemporaryFolder(async (folder) => {
     const input = { markerPath: path.join(folder, "started") };
-    const background = worker.runInBackground(input, signal);
+    const background = worker.run(input, inBackground);
     await waitUntil(() => existsSync(input.markerPath));
     expect(await listInFinishingOrder([background, worker.run(1)])).toEqual([1, input]);
   }));
 
 test("background work that has been deferred too long keeps its turn", async () => {
   const { openModule, close } = createWorkerProcess({ maxDeferralMs: 0 });
-  const { run, runInBackground } = openModule(WORKER_URL);
-  const inputs = await listInFinishingOrder([runInBackground(1, signal), run(2)]).finally(close);
+  const { run } = openModule(WORKER_URL);
+  const inputs = await listInFinishingOrder([run(1, inBackground), run(2)]).finally(close);
   expect(inputs).toEqual([1, 2]);
 });

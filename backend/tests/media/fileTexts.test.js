@@ -1,3 +1,4 @@
+import { EventEmitter } from "node:events";
 import { readFileSync } from "node:fs";
 import { MAX_TEXT_PAGES } from "@tendbook/domain/features/media/textLayout.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";
@@ -6,6 +7,7 @@ import { newRental } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 import { buildTextPdf } from "../../../test/support/textFiles.js";
 import { WorkerExitError } from "../../adapters/childProcess.js";
+import { createWorker } from "../../background/worker.js";
 
 describe.each(STORES)("document text on the %s store", (storeKind) => {
   const server = useServer(storeKind);
@@ -79,6 +81,15 @@ describe.each(STORES)("document text on the %s store", (storeKind) => {
     await extractTexts();
     const isOtherPdf = batchSpy.mock.calls.map(([path]) => otherPdf.equals(readFileSync(path)));
     expect(isOtherPdf).toEqual([false, true, false, false]);
+  });
+
+  test("is extracted once by two server processes", async () => {
+    const manual = await addManual(await buildTextPdf(["Contents"]));
+    const batchSpy = spyOnBatches();
+    const otherWorker = createWorker({ ...server.parts, signals: new EventEmitter() });
+    await Promise.all([extractTexts(), otherWorker.extractTexts()]);
+    expect(batchSpy).toHaveBeenCalledTimes(1);
+    expect(await manual.readDocument()).toMatchObject({ textStatus: "ready" });
   });
 
   test.each([

@@ -35,6 +35,12 @@ test("a PDF with more than maxPages reports the page limit", async () => {
   expect(listTexts(text)).toEqual(["One", "Two"]);
 });
 
+test("the pages after a scanned one are read too", async () => {
+  const scan = await renderTextPhoto(SENTENCES);
+  const pdf = await buildPdf([(page) => page.image(scan, 0, 0), (page) => page.text("Two")]);
+  expect(listTexts(await reader.readPages(pdf, PDF))).toEqual([SENTENCES.join("\n"), "Two"]);
+});
+
 test("a PDF that only restricts editing is read", async () => {
   const pdf = await buildTextPdf(["One"], { ownerPassword: "secret" });
   expect(listTexts(await reader.readPages(pdf, PDF))).toEqual(["One"]);

@@ -37,6 +37,6 @@ export const restorePapers = (ctx, papers, { storedFiles }) => {
     const files = paper.files.map(describeFile);
     if (files.length > 1 && files.some(({ mime }) => mime === PDF)) throw damaged();
     insert(ctx, "papers", { id: paper.id, scope: ctx.viewer.user.scope, files });
+    ctx.emit("paperChanged", { paperId: paper.id });
   }
-  if (papers.length) ctx.emit("paperChanged", {});
 };

@@ -13,7 +13,7 @@ const OWN_PAPERS = { table: TABLE, capability: "manageOwnAccount" };
 
 /** Saves a paper whose files are new or have changed, so that the server reads it. */
 const saveUnread = (ctx, paper) => {
-  ctx.emit("paperChanged", {});
+  ctx.emit("paperChanged", { paperId: paper.id });
   return insert(ctx, TABLE, { ...paper, reading: null });
 };
 
