@@ -4,6 +4,7 @@ import { prepareTour, STOPS } from "../support/demoTour.js";
 import { newHousehold } from "../support/household.js";
 import { findSeriousViolations } from "./axe.js";
 import { expect, test } from "./fixtures.js";
+import { navigateInApp, waitUntilRendered } from "./navigation.js";
 
 const DEVICES = [
   { description: "on a phone", options: { viewport: { width: 360, height: 780 } } },
@@ -17,23 +18,6 @@ const DEVICES = [
 /** A raw id, an ISO date, a missing value or a translation key. */
 const UNFORMATTED_TEXT =
   /[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\d|undefined|NaN|\{\{|^[a-z]+(\.[a-zA-Z_]+)+$/m;
-
-/** Makes the navigator rebuild its screens from `path`, as for a deep link, without a page load. */
-const navigateInApp = (page, path) =>
-  page.evaluate(async (url) => {
-    history.pushState(null, "", url);
-    dispatchEvent(new PopStateEvent("popstate"));
-    await new Promise(requestAnimationFrame);
-    await new Promise((resolve) => requestIdleCallback(resolve));
-  }, `/app/${path}`);
-
-const waitUntilRendered = async (page) => {
-  await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ playState }) => playState !== "running"),
-  );
-};
 
 const checkScreen = async ({ page }, screenName) => {
   await waitUntilRendered(page);

@@ -6,23 +6,14 @@ export const STAGES = ["requested", "scheduled", "in_progress", "signed", "compl
 /** With the firm's 10% tax, this comes to 33.00. */
 export const IGNITER = { kind: "part", description: "Igniter", quantity: "2", unitPrice: "15.00" };
 
-/**
- * A new firm with an admin and one customer, who has a site with a furnace. Pass `admin` to use
- * an account that exists, and `business` or `customer` to change their fields.
- */
-export const newFirm = async (server, given = {}) => {
-  const admin = given.admin ?? (await server.signIn());
+/** Adds a customer, who has a site with a furnace, to `business`. Returns what `newFirm` does. */
+export const populateFirm = async (server, admin, business, customerFields) => {
   const { create, upload } = admin;
-  const business = await create("/businesses", {
-    name: "Harbor Heating",
-    taxRate: "0.10",
-    ...given.business,
-  });
   const customer = await create("/customers", {
     businessId: business.id,
     name: "Dana Dvořák",
     email: newEmail(),
-    ...given.customer,
+    ...customerFields,
   });
   const site = await create("/properties", {
     customerId: customer.id,
@@ -68,6 +59,16 @@ export const newFirm = async (server, given = {}) => {
   };
 
   return { admin, business, customer, site, item, jobAt, step, sign, addTechnician };
+};
+
+/**
+ * A new firm with an admin and one customer, who has a site with a furnace. Pass `admin` to use
+ * an account that exists, and `business` or `customer` to change their fields.
+ */
+export const newFirm = async (server, given = {}) => {
+  const admin = given.admin ?? (await server.signIn());
+  const fields = { name: "Harbor Heating", taxRate: "0.10", ...given.business };
+  return populateFirm(server, admin, await admin.create("/businesses", fields), given.customer);
 };
 
 /** A reply as "409 job_invoiced", with the names of any fields that it finds fault with. */
