@@ -1,5 +1,3 @@
-import { expect } from "@playwright/test";
-
 /** Makes the navigator rebuild its screens from `path`, as for a deep link, without a page load. */
 export const navigateInApp = (page, path) =>
   page.evaluate(async (url) => {
@@ -10,8 +8,8 @@ export const navigateInApp = (page, path) =>
   }, `/app/${path}`);
 
 export const waitUntilRendered = async (page) => {
-  await expect(page.getByRole("heading").first()).toBeVisible();
-  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  await page.getByRole("heading").first().waitFor();
+  await page.getByRole("progressbar").first().waitFor({ state: "detached" });
   await page.waitForFunction(() =>
     document.getAnimations().every(({ playState }) => playState !== "running"),
   );

@@ -66,7 +66,7 @@ export const toPerson = (page, server) => {
         await page.addInitScript(deferServiceWorker),
       ];
       await person.visit(path);
-      await expect(page.getByRole("heading").first()).toBeVisible();
+      await page.getByRole("heading").first().waitFor();
       // Otherwise a reload would undo a sign-out.
       await Promise.all(initScripts.map((script) => script.dispose()));
     },
