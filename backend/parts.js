@@ -26,7 +26,7 @@ export const assembleParts = (given) => {
     workerProcess,
     pictures: createPictures({ workerProcess }),
     pdfMerger: createPdfMerger({ workerProcess }),
-    printer: createPrinter(given),
+    printer: createPrinter({ ...given, workerProcess }),
     transcriber: createTranscriber({ speechCommand: given.speechCommand, workerProcess }),
     textReader: createTextReader({ workerProcess }),
     sheetReader: createSheetReader({ workerProcess }),

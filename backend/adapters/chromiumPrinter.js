@@ -4,8 +4,9 @@ import { createFairQueue } from "./fairQueue.js";
 const QUEUE = { concurrency: 2, maxQueue: 16 };
 const IDLE_MS = 30_000;
 
-// Past either, a document takes so much memory that no second such one prints beside it.
-const LARGE_HTML_LENGTH = 200_000;
+// Past either, a document takes so much memory that neither a second such one nor the worker
+// process runs beside it.
+const LARGE_HTML_LENGTH = 100_000;
 const LARGE_FILE_BYTES = 5_000_000;
 
 const isLargeDocument = ({ html, files }) =>
@@ -36,7 +37,12 @@ const stopThread = async (thread) => {
  * Prints HTML to PDF, with scripts and the network off. The families "Noto Sans" and "Noto Sans
  * Arabic" are supplied. The browser starts on first use, and exits when it has been idle.
  */
-export const createPrinter = ({ chromiumPath, chromiumSandbox = true, idleMs = IDLE_MS }) => {
+export const createPrinter = ({
+  chromiumPath,
+  chromiumSandbox = true,
+  idleMs = IDLE_MS,
+  workerProcess,
+}) => {
   const enqueue = createFairQueue(QUEUE);
   const enqueueLarge = createFairQueue({ ...QUEUE, concurrency: 1 });
   let thread;
@@ -59,13 +65,16 @@ export const createPrinter = ({ chromiumPath, chromiumSandbox = true, idleMs = I
   };
 
   /** The page can load nothing but `files`, each `{ url, path, sizeBytes }`. */
-  const print = async (html, { accountId, files = [] } = {}) => {
+  const print = async (html, { accountId, files = [], isTagged = true } = {}) => {
     const isLarge = isLargeDocument({ html, files });
-    const printInTurn = () => enqueue(() => printInThread({ html, files, isLarge }), { accountId });
+    const printInTurn = () =>
+      enqueue(() => printInThread({ html, files, isTagged, isLarge }), { accountId });
+    const printAlone = () =>
+      enqueueLarge(() => workerProcess.takeTurn(printInTurn, { accountId }), { accountId });
     activeCount += 1;
     clearTimeout(idleTimer);
     try {
-      return await (isLarge ? enqueueLarge(printInTurn, { accountId }) : printInTurn());
+      return await (isLarge ? printAlone() : printInTurn());
     } finally {
       activeCount -= 1;
       if (!activeCount) idleTimer = setTimeout(closeBrowser, idleMs).unref();

@@ -13,7 +13,6 @@ const PDF_OPTIONS = {
   transferMode: "ReturnAsStream",
   preferCSSPageSize: true,
   printBackground: true,
-  generateTaggedPDF: true,
   marginTop: 0,
   marginRight: 0,
   marginBottom: 0,
@@ -80,9 +79,10 @@ const serveFiles = (page, files) => {
 };
 
 /** `page.pdf` reads the result in pieces so large that their copies take several times its size. */
-const printToPdf = async (page) => {
+const printToPdf = async (page, isTagged) => {
   const session = await page.context().newCDPSession(page);
-  const { stream: handle } = await session.send("Page.printToPDF", PDF_OPTIONS);
+  const options = { ...PDF_OPTIONS, generateTaggedPDF: isTagged };
+  const { stream: handle } = await session.send("Page.printToPDF", options);
   const chunks = [];
   for (let isAtEnd = false; !isAtEnd;) {
     const chunk = await session.send("IO.read", { handle, size: PDF_CHUNK_BYTES });
@@ -93,14 +93,14 @@ const printToPdf = async (page) => {
   return Buffer.concat(chunks);
 };
 
-const printDocument = async (pagePool, { html, files, isLarge }) => {
+const printDocument = async (pagePool, { html, files, isTagged, isLarge }) => {
   const page = await pagePool.acquire();
   // Printing has no timeout of its own, and a stuck page would block the queue.
   const deadline = setTimeout(() => page.close({ reason: "Printing took too long." }), TIMEOUT_MS);
   try {
     if (files.length) await serveFiles(page, files);
     await page.setContent(html, { timeout: TIMEOUT_MS });
-    const pdf = await printToPdf(page);
+    const pdf = await printToPdf(page, isTagged);
     if (files.length) await page.unrouteAll();
     // Only the end of a page's process returns all of its memory.
     await (isLarge ? page.close() : pagePool.release(page));

@@ -7,9 +7,10 @@ export const createPdfMerger = ({ workerProcess }) => {
     /** Resolves to null for a PDF that is locked or damaged. */
     countPages: (path, options) => run({ operation: "countPages", path }, options),
     /**
-     * Adds `files`, each `{ name, path, pageCount }`, to the end of the PDF at `path`. One without
-     * a `pageCount` is embedded as an attached file.
+     * Writes the PDFs at `partPaths` to `outputPath` as one, with the pages of the PDF at
+     * `footersPath`, if given, drawn over theirs. `appendedPdfs` follow, each `{ name, path,
+     * pageCount }`. One without a `pageCount` is embedded as an attached file.
      */
-    append: (path, files, options) => run({ operation: "append", path, files }, options),
+    join: (input, options) => run({ operation: "join", ...input }, options),
   };
 };

@@ -150,3 +150,24 @@ export const printPage = ({ language, country, title, styles, body }) =>
         </body>
       </html>`,
   );
+
+const NO_FOOTERS = html`<style>
+  @page {
+    @bottom-left {
+      content: none;
+    }
+    @bottom-center {
+      content: none;
+    }
+    @bottom-right {
+      content: none;
+    }
+  }
+</style>`;
+
+export const omitFooters = (page) => page + NO_FOOTERS;
+
+/** Returns a document of `pageCount` pages that hold nothing but the footers of `page`. */
+export const renderFooters = (page, pageCount) =>
+  page.slice(0, page.indexOf("<body>")) +
+  `<p style="height: 1pt; break-after: page"></p>`.repeat(pageCount);

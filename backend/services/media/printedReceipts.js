@@ -21,7 +21,7 @@ const describePdf = async ({ media, pdfMerger, accountId }, { name }, { storedAs
 
 /**
  * Returns `documents`, each with its `number` and either the URL of its `picture` or a `pdf` for
- * `pdfMerger.append`. The caller has checked the right to see them.
+ * `pdfMerger.join`. The caller has checked the right to see them.
  */
 export const loadPrintedReceipts = async (dependencies, documents) => {
   const id = documents.map(({ mediaKey }) => mediaKey);

@@ -33,6 +33,12 @@ export const loadPictureUrls = async ({ store }, keys) => {
   return Object.fromEntries(files.map((file) => [file.id, getPictureUrl(file, "photo")]));
 };
 
+/** Returns those of the results of `writePictures` that `html` names. */
+export const selectPictures = (files, html) => {
+  const urls = new Set(html.match(PICTURE_URLS));
+  return files.filter(({ url }) => urls.has(url));
+};
+
 /**
  * Writes each picture that `html` names to `folder` as a JPEG, which goes into a PDF as it is.
  * Returns them as `{ url, path, sizeBytes }`, and calls `onReceipt(sizeBytes)` for each receipt.

@@ -1,16 +1,13 @@
 import { html } from "@tendbook/domain/templates/html.js";
 import { getPictureUrl } from "../../services/media/printing.js";
-import { printPdf } from "../../services/media/printPdf.js";
+import { withPrintedPdf } from "../../services/media/printPdf.js";
 
 /** Returns the `[path, maxSide]` of each picture that is prepared for `page`. */
 const listPreparedPictures = async (page, appendedPdfs) => {
   const shrink = jest.fn(async () => Buffer.from("JPEG"));
   const media = { getPath: (name) => name };
-  await printPdf(
-    { media, pictures: { shrink }, printer: { print: jest.fn() } },
-    page,
-    appendedPdfs,
-  );
+  const dependencies = { media, pictures: { shrink }, printer: { print: async () => "PDF" } };
+  await withPrintedPdf(dependencies, { html: page, appendedPdfs }, () => {});
   return shrink.mock.calls.map(([path, { maxSide }]) => [path, maxSide]);
 };
 

@@ -66,7 +66,7 @@ export const reportPage = (sheet, { language, pictures }) => {
   const press = createPress(sheet, { language, pictures });
   const { t } = press;
   const cancellation = html`<p class="card voided">${t("voided")}</p>
-    <p class="stamp">${t("void")}</p>`;
+    <p class="stamp" data-repeated>${t("void")}</p>`;
 
   return printPage({
     language,
