@@ -30,6 +30,7 @@ const checkFiles = async (db, user, draft) => {
       }
     }
     await checkPictures(db, change);
+    await db.yieldIfDue();
   }
 };
 

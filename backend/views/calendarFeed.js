@@ -4,10 +4,12 @@ import { getVisitEnd, listVisits } from "@tendbook/domain/features/visits/visits
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
-import ical, { ICalEventTransparency } from "ical-generator";
+import ical, { foldLines, ICalEventTransparency } from "ical-generator";
+import { mapInSlices } from "../utils/timeSlices.js";
 
 const MAX_EVENTS = 1000;
 const REFRESH_SECONDS = 6 * 60 * 60;
+const CALENDAR_END = "END:VCALENDAR";
 
 const wording = createWording({
   en: { warranty: "Warranty ends", workWarranty: "Warranty on work ends" },
@@ -29,8 +31,22 @@ const listVisitEvents = (job, { jobView, viewer, now, appUrl }) =>
       description: `${appUrl}/jobs/${job.id}`,
     }));
 
+/** The library folds lines so slowly that a full calendar at once would hold the event loop. */
+const serializeCalendar = async (events) => {
+  const calendar = ical({
+    name: "Tendbook",
+    prodId: "//Tendbook//Tendbook//EN",
+    ttl: REFRESH_SECONDS,
+  });
+  const [header] = calendar.toString().split(CALENDAR_END);
+  const texts = await mapInSlices(events, (event) =>
+    Buffer.from(foldLines(calendar.createEvent(event).toString())),
+  );
+  return header + Buffer.concat(texts) + CALENDAR_END;
+};
+
 /** The soonest due dates, warranty ends and visits, as events that keep their ids as they move. */
-export const calendarFeed = ({ view, jobView, viewer, now, appUrl }) => {
+export const calendarFeed = async ({ view, jobView, viewer, now, appUrl }) => {
   const { language, timeZone } = viewer.user;
   const { tasks, warranties } = watchedIn(view, viewer);
   const createEvent = (record, { title, date, path }) => ({
@@ -57,17 +73,11 @@ export const calendarFeed = ({ view, jobView, viewer, now, appUrl }) => {
   const today = dateIn(now, timeZone);
   const activeWarranties = warranties.filter(({ endDate }) => endDate >= today);
   const all = [
-    ...tasks.map(createTaskEvent),
-    ...activeWarranties.map(createWarrantyEvent),
+    ...(await mapInSlices(tasks, createTaskEvent)),
+    ...(await mapInSlices(activeWarranties, createWarrantyEvent)),
     ...jobView
       .find("jobs")
       .flatMap((job) => listVisitEvents(job, { jobView, viewer, now, appUrl })),
   ];
-  const events = sortedBy(all, ({ start }) => start).slice(0, MAX_EVENTS);
-  return ical({
-    name: "Tendbook",
-    prodId: "//Tendbook//Tendbook//EN",
-    ttl: REFRESH_SECONDS,
-    events,
-  }).toString();
+  return serializeCalendar(sortedBy(all, ({ start }) => start).slice(0, MAX_EVENTS));
 };

@@ -4,6 +4,7 @@ import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { html } from "@tendbook/domain/templates/html.js";
 import { printPage, typed } from "@tendbook/domain/templates/page.js";
 import { createWording } from "@tendbook/domain/templates/wording.js";
+import { mapInSlices } from "../utils/timeSlices.js";
 
 const wording = createWording({
   en: { title: "QR stickers", scan: "Scan for the service record" },
@@ -77,10 +78,12 @@ const renderSticker = (language, { item, property, unit, url }, hasSeveralProper
 };
 
 /** Returns the printable HTML for `stickers`, a list of `{ item, property, unit, url }`. */
-export const renderStickerPage = ({ stickers, language }) => {
+export const renderStickerPage = async ({ stickers, language }) => {
   const t = wording(language);
   const hasSeveralProperties = new Set(stickers.map(({ property }) => property.id)).size > 1;
-  const figures = stickers.map((sticker) => renderSticker(language, sticker, hasSeveralProperties));
+  const figures = await mapInSlices(stickers, (sticker) =>
+    renderSticker(language, sticker, hasSeveralProperties),
+  );
   const body = html`<main>${figures}</main>`;
   return printPage({ language, title: t("title"), styles: STYLES, body });
 };

@@ -67,10 +67,10 @@ export const checkLink = async (ctx, { table, field, row, sharing }) => {
   throw invalidField(field, "not_found");
 };
 
-/** Removes rows for good, with all that belongs to them. Their ids can never be used again. */
-export const purge = async (ctx, table, rows) => {
-  const ids = rows.map(({ id }) => id);
-  if (!ids.length) return;
+/** A query for more ids would hold the server's event loop. */
+const ROWS_PER_PURGE = 1000;
+
+const purgeIds = async (ctx, table, ids) => {
   for (const id of ids) {
     ctx.db.remove(table, id);
     ctx.db.put("tombstones", { id });
@@ -81,6 +81,14 @@ export const purge = async (ctx, table, rows) => {
   for (const link of listReferrers(table, "links")) {
     const linking = await ctx.db.find(link.table, { [link.field]: ids });
     for (const row of linking) ctx.db.put(link.table, { ...row, [link.field]: null });
+  }
+};
+
+/** Removes rows for good, with all that belongs to them. Their ids can never be used again. */
+export const purge = async (ctx, table, rows) => {
+  const ids = rows.map(({ id }) => id);
+  for (let start = 0; start < ids.length; start += ROWS_PER_PURGE) {
+    await purgeIds(ctx, table, ids.slice(start, start + ROWS_PER_PURGE));
   }
 };
 

@@ -1,5 +1,6 @@
 import { getDestination, withholdValues } from "../access/disclosures.js";
 import { findAll } from "../store/queries.js";
+import { mapWithYields } from "../utils/slices.js";
 import { ENTITIES, listTables } from "./registry.js";
 
 // `records` are lists of rows by table.
@@ -54,6 +55,11 @@ export const selectFields = (table, row, recipient, context = {}) => {
   return withholdValues({ table, row, values, recipient }, context);
 };
 
+const createRowSelector = (table, recipient, context) => (row) => ({
+  id: row.id,
+  ...selectFields(table, row, recipient, context),
+});
+
 /**
  * Returns all that `recipient` gets of `records`, under the original ids. `context` has the
  * `extras` that the owner chose, and the `language` of the words that replace a withheld text.
@@ -63,7 +69,18 @@ export const selectRecords = (records, recipient, context) => {
   return Object.fromEntries(
     Object.entries(filtered).map(([table, rows]) => [
       table,
-      rows.map((row) => ({ id: row.id, ...selectFields(table, row, recipient, context) })),
+      rows.map(createRowSelector(table, recipient, context)),
     ]),
   );
+};
+
+/** `selectRecords` for a whole property. On the server, `db` lets other requests run meanwhile. */
+export const selectRecordsInSlices = async (db, records, recipient, context) => {
+  const filtered = filterRecords(records, getDestination(recipient), context);
+  const selected = {};
+  for (const [table, rows] of Object.entries(filtered)) {
+    const selectRow = createRowSelector(table, recipient, context);
+    selected[table] = await mapWithYields(rows, selectRow, db.yieldIfDue);
+  }
+  return selected;
 };

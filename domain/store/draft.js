@@ -66,6 +66,7 @@ export const createDraft = (base) => {
         if (!isWanted(table)) continue;
         for (const [id, after] of rows) {
           changes.push({ table, id, before: await base.get(table, id), after });
+          if (base.yieldIfDue) await base.yieldIfDue();
         }
       }
       return changes;

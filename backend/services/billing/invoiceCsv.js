@@ -12,7 +12,10 @@ const PAGE_ROWS = 1000;
 
 const toLine = (invoice) => ({
   sequence: parseInvoiceSequence(invoice.number),
-  text: formatCsvRows([Object.values(INVOICE_COLUMNS).map((getCell) => getCell(invoice))]),
+  // As text, the line would stay a rope of small strings, which is slow to join.
+  bytes: Buffer.from(
+    formatCsvRows([Object.values(INVOICE_COLUMNS).map((getCell) => getCell(invoice))]),
+  ),
 });
 
 const readLines = async (tx, where) => {
@@ -37,5 +40,7 @@ export const buildInvoiceCsv = ({ store }, user, businessId, { from, to }) =>
     await loadPermitted({ db, viewer }, "businesses", businessId, "export");
     const issueDate = { not: null, ...(from && { gte: from }), ...(to && { lte: to }) };
     const lines = await readLines(tx, { businessId, issueDate });
-    return formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + lines.map(({ text }) => text).join("");
+    return (
+      formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + Buffer.concat(lines.map(({ bytes }) => bytes))
+    );
   });

@@ -9,10 +9,11 @@ import {
   buildRootQueries,
   loadDisclosures,
 } from "@tendbook/domain/features/sharing/listDisclosures.js";
-import { buildItemQueries, selectRecords } from "@tendbook/domain/schema/selectRecords.js";
+import { buildItemQueries, selectRecordsInSlices } from "@tendbook/domain/schema/selectRecords.js";
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { findAll, mergeRecords } from "@tendbook/domain/store/queries.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 import { readAs } from "../records/lists.js";
 import { loadCoverPhotos } from "./coverPhotos.js";
 
@@ -39,7 +40,7 @@ const loadHandbookRecords = async (
     units: await db.find("units", { propertyId }),
     ...mergeRecords(roots, await findAll(db, buildItemQueries(roots.items))),
   };
-  return selectRecords(records, share.recipient, { ...share, language });
+  return selectRecordsInSlices(db, records, share.recipient, { ...share, language });
 };
 
 /** A property's handbook as `{ html, name }`. */
@@ -52,7 +53,7 @@ export const composeHandbook = async (parts, user, propertyId, options) => {
   const photos = await loadCoverPhotos(parts, home);
   const today = dateIn(parts.clock.now(), user.timeZone);
   return {
-    html: handbookPage({ ...home, photos }, { costs, language, today }),
+    html: await handbookPage({ ...home, photos }, { costs, language, today, mapInSlices }),
     name: `${home.property.name}.pdf`,
   };
 };

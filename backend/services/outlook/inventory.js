@@ -6,6 +6,7 @@ import { MAX_HANDBOOK_ITEMS } from "@tendbook/domain/features/outlook/templates/
 import { renderInventoryPage } from "@tendbook/domain/features/outlook/templates/inventory.js";
 import { dateIn } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 import { listAppendedPdfs, loadPrintedReceipts } from "../media/printedReceipts.js";
 import { readAs } from "../records/lists.js";
 import { loadCoverPhotos } from "./coverPhotos.js";
@@ -44,7 +45,10 @@ export const composeInventory = async (dependencies, user, propertyId, { itemIds
   const photos = await loadCoverPhotos(dependencies, records);
   const today = dateIn(dependencies.clock.now(), user.timeZone);
   return {
-    html: renderInventoryPage({ property, rooms, photos, receipts }, { language, today }),
+    html: await renderInventoryPage(
+      { property, rooms, photos, receipts },
+      { language, today, mapInSlices },
+    ),
     name: `${property.name}.pdf`,
     appendedPdfs: listAppendedPdfs(receipts),
   };

@@ -38,6 +38,7 @@ export const findVisible = async (ctx, table, where, { after, limit } = {}) => {
     .sort()
     .slice(0, limit)) {
     views.push(await visibleTo(db, viewer, table, await db.get(table, id)));
+    await db.yieldIfDue?.();
   }
   return views.filter(Boolean);
 };

@@ -22,6 +22,7 @@ const visibleAmong = async ({ db, viewer }, table, ids) => {
   const rows = [];
   for (const id of unique(ids)) {
     rows.push(await visibleTo(db, viewer, table, await db.get(table, id)));
+    await db.yieldIfDue?.();
   }
   return rows.filter(Boolean);
 };

@@ -13,11 +13,15 @@ import {
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { createFairQueue } from "../../adapters/fairQueue.js";
 import { yieldIfDue } from "../../utils/timeSlices.js";
 import { streamFileTexts, streamPageIndexes } from "./pageIndexes.js";
 import { loadSearchView } from "./searchView.js";
 
 const ROWS_PER_STEP = 100;
+
+/** A search holds all of an account's searched rows in memory, so it has one at a time. */
+const enqueue = createFairQueue({ concurrency: Infinity, accountConcurrency: 1 });
 
 const createEntries = async (rows, getFields) => {
   const entries = [];
@@ -61,8 +65,7 @@ const buildRecordSnippet = ({ table, row }, query, language) => {
   return buildSnippet(texts.join(" · "), query, { matchesParts: true });
 };
 
-/** Returns the rows of `GET /search`. It reads nothing but the user's own view of each record. */
-export const searchAsUser = async (parts, user, { text, itemId }) => {
+const runSearch = async (parts, user, { text, itemId }) => {
   const { language } = user;
   const query = parseQuery(text);
   const view = await loadSearchView(parts, user, itemId);
@@ -89,3 +92,7 @@ export const searchAsUser = async (parts, user, { text, itemId }) => {
     snippet: pageSnippets.get(hit) ?? buildRecordSnippet(hit, query, language),
   }));
 };
+
+/** Returns the rows of `GET /search`. It reads nothing but the user's own view of each record. */
+export const searchAsUser = (dependencies, user, request) =>
+  enqueue(() => runSearch(dependencies, user, request), { accountId: user.id });

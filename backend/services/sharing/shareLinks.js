@@ -3,17 +3,20 @@ import { loadViewer } from "@tendbook/domain/access/viewer.js";
 import { buildFullView } from "@tendbook/domain/access/visibility.js";
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { refused } from "@tendbook/domain/errors/refusal.js";
+import { byItem } from "@tendbook/domain/features/equipment/itemRecords.js";
 import { saveDecisions } from "@tendbook/domain/features/sharing/decisions.js";
 import { linkShows } from "@tendbook/domain/features/sharing/linkAccess.js";
 import { membershipsOver } from "@tendbook/domain/features/sharing/links.js";
 import { loadDisclosures } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { buildPublicItems } from "@tendbook/domain/features/sharing/publicItems.js";
 import { getLinkShare } from "@tendbook/domain/features/sharing/recipients.js";
-import { loadItemRecords } from "@tendbook/domain/schema/selectRecords.js";
+import { buildItemQueries } from "@tendbook/domain/schema/selectRecords.js";
+import { findAll } from "@tendbook/domain/store/queries.js";
 import { dateIn, DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
+import { mapInSlices } from "../../utils/timeSlices.js";
 import { renderSharePage } from "../../views/sharePage.js";
 import { defineLink, findByTokenHash } from "../links/defineLink.js";
 import { createLinkToken } from "../links/linkTokens.js";
@@ -29,8 +32,17 @@ const loadSharedItems = async ({ db, link, today, language }) => {
   const items = await loadShownItems(db, link);
   if (!items.length) return null;
   const units = await db.find("units", { id: items.flatMap(({ unitId }) => unitId ?? []) });
-  const records = { ...(await loadItemRecords(db, items)), units };
-  return { asOf: today, items: buildPublicItems(records, link, { today, language }) };
+  const children = Object.entries(await findAll(db, buildItemQueries(items)));
+  const childGetters = children.map(([table, rows]) => [table, byItem(rows)]);
+  const buildItem = (item) => {
+    const records = {
+      ...Object.fromEntries(childGetters.map(([table, getRows]) => [table, getRows(item)])),
+      items: [item],
+      units: units.filter(({ id }) => id === item.unitId),
+    };
+    return buildPublicItems(records, link, { today, language });
+  };
+  return { asOf: today, items: (await mapInSlices(items, buildItem)).flat() };
 };
 
 const defineShareLink = (path) =>

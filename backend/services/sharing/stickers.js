@@ -31,7 +31,10 @@ export const printStickers = async (dependencies, viewer, input) => {
     await ctx.db.prefetch("items", itemIds);
     return previewStickers({ ...ctx, now: dependencies.clock.now() }, stickers, input);
   });
-  const pdf = await printPdf(dependencies, renderStickerPage({ stickers: previews, language }));
+  const pdf = await printPdf(
+    dependencies,
+    await renderStickerPage({ stickers: previews, language }),
+  );
   await writeAs(dependencies, viewer, async (ctx) => {
     await ctx.prefetch("items", itemIds);
     for (const { link } of stickers) await insertLink(ctx, link, disclosures);

@@ -1,6 +1,6 @@
 import { refused } from "../../errors/refusal.js";
 import { ENTITIES, listTables } from "../../schema/registry.js";
-import { selectRecords } from "../../schema/selectRecords.js";
+import { selectRecordsInSlices } from "../../schema/selectRecords.js";
 import { findAll } from "../../store/queries.js";
 import { groupBy } from "../../utils/lists.js";
 import { buildRootQueries, loadDisclosures } from "../sharing/listDisclosures.js";
@@ -32,7 +32,8 @@ export const loadOfferDisclosures = async (db, handover) => {
 /** Returns the rows that the buyer would get today, by table, under the seller's ids. */
 export const loadBuyerRecords = async (db, handover, language) => {
   const { recipient, ...choices } = getHandoverShare(handover);
-  return selectRecords(await loadOfferedRecords(db, handover), recipient, { ...choices, language });
+  const records = await loadOfferedRecords(db, handover);
+  return selectRecordsInSlices(db, records, recipient, { ...choices, language });
 };
 
 const COUNTED_TABLES = HANDED_OVER_TABLES.filter((table) => ENTITIES[table].parents.itemId);

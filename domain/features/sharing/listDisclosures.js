@@ -7,6 +7,7 @@ import {
 import { ENTITIES, listTables } from "../../schema/registry.js";
 import { buildItemQueries, filterRecords, listFieldNames } from "../../schema/selectRecords.js";
 import { findAll, mergeRecords } from "../../store/queries.js";
+import { mapWithYields } from "../../utils/slices.js";
 import { selectLinkRows } from "./publicItems.js";
 
 // A disclosure is one typed text or history photo that one recipient would get:
@@ -30,7 +31,7 @@ export const isSensitiveText = (text) => SENSITIVE_CHARACTER.test(text);
 export const isShownByDefault = ({ table, field, value }) =>
   ENTITIES[table].fields[field].disclosure === "text" && !isSensitiveText(value);
 
-const listRowDisclosures = (table, row, share) => {
+const listRowDisclosures = ({ table, row }, share) => {
   const { recipient } = share;
   const { fields } = ENTITIES[table];
   return listFieldNames(table, getDestination(recipient), share)
@@ -43,18 +44,21 @@ const listRowDisclosures = (table, row, share) => {
     });
 };
 
-/**
- * Returns the disclosures that `share` makes of `records`. Given `today`, a link has only those
- * that its page shows on that day.
- */
-export const listDisclosures = (records, share, today) => {
+const listSharedRows = (records, share, today) => {
   if (!needsConsent(share.recipient, share)) return [];
   const destination = getDestination(share.recipient);
   const shown = destination === "link" && today ? selectLinkRows(records, today) : records;
   return Object.entries(filterRecords(shown, destination, share)).flatMap(([table, rows]) =>
-    rows.flatMap((row) => listRowDisclosures(table, row, share)),
+    rows.map((row) => ({ table, row })),
   );
 };
+
+/**
+ * Returns the disclosures that `share` makes of `records`. Given `today`, a link has only those
+ * that its page shows on that day.
+ */
+export const listDisclosures = (records, share, today) =>
+  listSharedRows(records, share, today).flatMap((entry) => listRowDisclosures(entry, share));
 
 /** Returns those of `roots`, which are rows of `ROOT_TABLES` by table, that `share` includes. */
 export const filterSharedRoots = ({ items = [], ...others }, share) => {
@@ -67,7 +71,9 @@ export const filterSharedRoots = ({ items = [], ...others }, share) => {
 export const loadDisclosures = async (db, roots, share, today) => {
   const shared = filterSharedRoots(roots, share);
   const itemRecords = shared.items.length ? await findAll(db, buildItemQueries(shared.items)) : {};
-  return listDisclosures(mergeRecords(shared, itemRecords), share, today);
+  const rows = listSharedRows(mergeRecords(shared, itemRecords), share, today);
+  const listForRow = (entry) => listRowDisclosures(entry, share);
+  return (await mapWithYields(rows, listForRow, db.yieldIfDue)).flat();
 };
 
 /** Returns the query, by table, for the roots of the property `propertyId`. */

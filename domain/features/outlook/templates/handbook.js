@@ -112,10 +112,10 @@ const itemCard = (book, item) =>
     ${history(book, book.entriesOf(item))}
   </article>`;
 
-const chapter = (book, title, items) =>
+const chapter = async (book, title, items) =>
   items.length > 0 &&
   html`<h2>${book.t(title)}</h2>
-    ${items.map((item) => itemCard(book, item))}`;
+    ${await book.mapInSlices(items, (item) => itemCard(book, item))}`;
 
 /** The photo and the history that belong to the property itself. */
 const renderPropertyChapter = (book, { property, serviceRecords }) => {
@@ -158,13 +158,16 @@ const totalFacts = ({ t, format }, home) => {
     .filter(({ value }) => value);
 };
 
-/** A property's plan, history and items. `photos` are URLs by item or property id. */
-export const handbookPage = (home, { costs, language, today }) => {
+/**
+ * A property's plan, history and items. `photos` are URLs by item or property id. The long lists
+ * are rendered with the server's `mapInSlices`.
+ */
+export const handbookPage = async (home, { costs, language, today, mapInSlices }) => {
   const { property, warranties, tasks, serviceRecords, problems = [], photos } = home;
   const t = wording(language);
   const format = formatFor(language);
   const book = {
-    ...{ t, format, costs, language, today, photos },
+    ...{ t, format, costs, language, today, photos, mapInSlices },
     warrantiesOf: byItem(warranties),
     entriesOf: byItem(serviceRecords),
   };
@@ -183,8 +186,8 @@ export const handbookPage = (home, { costs, language, today }) => {
       ${factList(summary)}
     </header>
     <p class="muted source">${t("source")}</p>
-    ${renderPlan({ tasks, items }, book)} ${renderPropertyChapter(book, home)}
-    ${chapter(book, "equipment", inService)} ${chapter(book, "retired", retired)}
+    ${await renderPlan({ tasks, items }, book)} ${renderPropertyChapter(book, home)}
+    ${await chapter(book, "equipment", inService)} ${await chapter(book, "retired", retired)}
     ${otherRepairs(book, problems)}`;
   const title = `${t("title")}: ${property.name}`;
   return printPage({ language, title, styles: HANDBOOK_STYLES, body });

@@ -60,18 +60,19 @@ const renderItem = ({ t, format, language, today, photos, getReceipts }, item) =
   </article>`;
 };
 
-const renderRoom = (context, { name, items }) =>
+const renderRoom = async (context, { name, items }) =>
   html`<h2 class="columns">
       <span>${typed(name || context.t("noRoom"))}</span>
       <span class="figure">${formatTotal(context.format, items)}</span>
     </h2>
-    ${items.map((item) => renderItem(context, item))}`;
+    ${await context.mapInSlices(items, (item) => renderItem(context, item))}`;
 
-/** The handbook's version for an insurer. `photos` are URLs by item id. */
-export const renderInventoryPage = ({ property, rooms, photos, receipts }, { language, today }) => {
+/** The handbook's version for an insurer. `photos` and `options` are as for `handbookPage`. */
+export const renderInventoryPage = async ({ property, rooms, photos, receipts }, options) => {
+  const { language, today } = options;
   const t = wording(language);
   const format = formatFor(language);
-  const context = { t, format, language, today, photos, getReceipts: byItem(receipts) };
+  const context = { ...options, t, format, photos, getReceipts: byItem(receipts) };
   const items = rooms.flatMap((room) => room.items);
   const unpricedCount = items.filter(({ price }) => !price).length;
   const summary = [
@@ -80,6 +81,8 @@ export const renderInventoryPage = ({ property, rooms, photos, receipts }, { lan
     { label: t("total"), value: formatTotal(format, items) },
     { label: t("unpriced"), value: unpricedCount && format.number(unpricedCount) },
   ];
+  const renderedRooms = [];
+  for (const room of rooms) renderedRooms.push(await renderRoom(context, room));
   const body = html`<header>
       <p class="kicker">${t("title")}</p>
       <h1>${typed(property.name)}</h1>
@@ -87,7 +90,7 @@ export const renderInventoryPage = ({ property, rooms, photos, receipts }, { lan
       ${factList(summary.filter(({ value }) => value))}
     </header>
     <p class="muted source">${t("source")}</p>
-    ${rooms.map((room) => renderRoom(context, room))} ${renderReceipts(receipts, language)}`;
+    ${renderedRooms} ${renderReceipts(receipts, language)}`;
   const styles = html`${HANDBOOK_STYLES} ${RECEIPT_STYLES}`;
   return printPage({ language, title: `${t("title")}: ${property.name}`, styles, body });
 };

@@ -47,7 +47,7 @@ const describeInterval = (t, { intervalDays, intervalMonths }) => {
 };
 
 /** The handbook's table of `tasks`, soonest first. Each of `items` has its `place`. */
-export const renderPlan = ({ tasks, items }, { language, today }) => {
+export const renderPlan = async ({ tasks, items }, { language, today, mapInSlices }) => {
   const t = wording(language);
   const format = formatFor(language);
   const itemsById = new Map(items.map((item) => [item.id, item]));
@@ -69,6 +69,7 @@ export const renderPlan = ({ tasks, items }, { language, today }) => {
       <td class="narrow">${describeInterval(t, task)}</td>
     </tr>`;
   };
+  const sortedTasks = sortedBy(tasks, ({ nextDueDate, id }) => nextDueDate + id);
   return (
     tasks.length > 0 &&
     html`<h2>${t("title")}</h2>
@@ -79,7 +80,7 @@ export const renderPlan = ({ tasks, items }, { language, today }) => {
           </tr>
         </thead>
         <tbody>
-          ${sortedBy(tasks, ({ nextDueDate, id }) => nextDueDate + id).map(renderTask)}
+          ${await mapInSlices(sortedTasks, renderTask)}
         </tbody>
       </table>`
   );
