@@ -10,14 +10,19 @@ const DEFAULT_HEAP_MB = 320;
 const MAX_WASM_MB = 384;
 const WASM_PAGES_PER_MB = 16;
 
-/** Left alone, glibc raises these thresholds, and then keeps freed blocks of up to 32 MB. */
-const ALLOCATOR_SETTINGS = { MALLOC_MMAP_THRESHOLD_: 4e6, MALLOC_TRIM_THRESHOLD_: 16e6 };
+/** Left alone, glibc keeps freed blocks of up to 32 MB, and a pool of them for each thread. */
+const ALLOCATOR_SETTINGS = {
+  MALLOC_ARENA_MAX: 1,
+  MALLOC_MMAP_THRESHOLD_: 256 * 1024,
+  MALLOC_TRIM_THRESHOLD_: 4e6,
+};
 
 const buildForkOptions = (maxHeapMb = DEFAULT_HEAP_MB) => ({
   execArgv: [
     `--max-old-space-size=${maxHeapMb}`,
     `--wasm-max-mem-pages=${MAX_WASM_MB * WASM_PAGES_PER_MB}`,
     "--max-semi-space-size=4",
+    "--heap-growing-percent=30",
     "--expose-gc",
   ],
   env: { ...ALLOCATOR_SETTINGS, ...process.env },

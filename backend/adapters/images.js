@@ -4,9 +4,15 @@ import sharp from "sharp";
 const MAX_MEGAPIXELS = 120;
 /** What the worker process may spend on one picture's pixels. */
 const MAX_PIXEL_MB = 384;
+/** A picture whose frame would take more is reduced, if it can be as it is decoded. */
+const MAX_FRAME_MB = 200;
+/** A palette takes five bytes a pixel to compute. */
+const MAX_PALETTE_PIXELS = 20_000_000;
 
-/** The measured bytes per pixel of decoders that hold a whole frame, by codec. */
-const WHOLE_FRAME_BYTES = { hevc: 3.5, webp: 8, gif: 8, av1: 15 };
+/** The most bytes per pixel, by codec, of decoders that hold a whole frame. */
+const WHOLE_FRAME_BYTES = { hevc: 3.5, webp: 7.5, gif: 7.5, av1: 15 };
+/** At full size. libwebp can scale as it decodes, and then takes no more than the above. */
+const WEBP_FRAME_BYTES = 8;
 const SAMPLE_BYTES = { uchar: 1, ushort: 2 };
 
 // No picture is opened twice, and the cache would keep decoded frames and open files.
@@ -28,9 +34,11 @@ const getDecoderBytesPerPixel = (metadata) => {
   return getFrameBytesPerPixel(metadata);
 };
 
+const getRotationBytesPerPixel = (metadata) =>
+  metadata.orientation > 1 ? getFrameBytesPerPixel(metadata) : 0;
+
 const getBytesPerPixel = (metadata) =>
-  getDecoderBytesPerPixel(metadata) +
-  (metadata.orientation > 1 ? getFrameBytesPerPixel(metadata) : 0);
+  getDecoderBytesPerPixel(metadata) + getRotationBytesPerPixel(metadata);
 
 /** The memory that it takes to decode a picture and turn it upright, given its `metadata`. */
 export const estimateDecodeMb = (metadata) =>
@@ -48,12 +56,25 @@ export const readCheckedMetadata = async (image) => {
   return metadata;
 };
 
+/** Returns `image` with at most `maxPixels` and `maxSide`, given its size. */
+export const fitImage = (image, { width, height }, { maxPixels = Infinity, maxSide = Infinity }) => {
+  const longSide = Math.max(width, height);
+  const side = Math.min(maxSide, Math.ceil(longSide * Math.sqrt(maxPixels / (width * height))));
+  return side < longSide ? image.resize(side, side, { fit: "inside" }) : image;
+};
+
+/** The frames that are held after scaling: a WebP's, and that of a picture that is turned. */
+const getScaledBytesPerPixel = (metadata) =>
+  (metadata.format === "webp" ? WEBP_FRAME_BYTES : 0) + getRotationBytesPerPixel(metadata);
+
 /** Returns `image` upright: as a PNG if it is one, or transparent, or bilevel, else as a JPEG. */
-export const toBrowserImage = (image, { format, hasAlpha, bitsPerSample }) => {
+export const toBrowserImage = (image, metadata) => {
+  const { format, hasAlpha, bitsPerSample, width, height } = metadata;
+  const maxPixels = (MAX_FRAME_MB * 1e6) / getScaledBytesPerPixel(metadata);
+  const upright = fitImage(image, metadata, { maxPixels }).rotate();
   const isBilevel = bitsPerSample === 1;
-  const upright = image.rotate();
   if (format === "png" || hasAlpha || isBilevel) {
-    return upright.png(isBilevel ? { colours: 2 } : {});
+    return upright.png(isBilevel && width * height <= MAX_PALETTE_PIXELS ? { colours: 2 } : {});
   }
   // To optimise its coding, the encoder would hold five bytes for each pixel.
   return upright.jpeg({ quality: 90, optimiseCoding: false });

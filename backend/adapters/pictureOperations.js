@@ -2,7 +2,7 @@
 import { readFile, writeFile } from "node:fs/promises";
 import { checkFileSize, PDF } from "@tendbook/domain/features/media/files.js";
 import { convertScan } from "./convertScan.js";
-import { openImage, toBrowserImage } from "./images.js";
+import { fitImage, openImage, toBrowserImage } from "./images.js";
 
 const openHeic = async (path) => {
   const { decodeHeic } = await import("./decodeHeic.js");
@@ -22,14 +22,9 @@ const convert = async ({ path, outputPath }) => {
   return `image/${output.format}`;
 };
 
-const shrink = async ({ path, maxSide = Infinity, maxPixels = Infinity, format, quality }) => {
+const shrink = async ({ path, format, quality, ...limits }) => {
   const image = openImage(path);
-  const { width, height } = await image.metadata();
-  const longSide = Math.max(width, height);
-  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
-  const side = Math.min(maxSide, Math.ceil(longSide * scale));
-  return image
-    .resize(side, side, { fit: "inside" })
+  return fitImage(image, await image.metadata(), limits)
     .flatten(format === "jpeg" && { background: "white" })
     .toFormat(format, { quality })
     .toBuffer();

@@ -10,7 +10,8 @@ const WORKER_URL = new URL("pictureOperations.js", import.meta.url);
 const THUMBNAIL = { maxSide: THUMBNAIL_PIXELS, format: "webp", quality: 80 };
 /** sharp works in libuv's four threads, which every file access needs too. */
 const QUEUE = { concurrency: 2 };
-const MAX_IN_PROCESS_MB = 16;
+/** Enough to turn the 8 megapixels that the app sends, so that its photos never wait for the worker. */
+const MAX_IN_PROCESS_MB = 25;
 /** A picture that takes more is converted to one that streams, since OCR decodes it too. */
 const MAX_UNCONVERTED_MB = 48;
 

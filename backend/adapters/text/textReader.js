@@ -2,7 +2,9 @@ import { MAX_TEXT_PAGES } from "@tendbook/domain/features/media/textLayout.js";
 import { WorkerExitError } from "../childProcess.js";
 import { createWorkerProcess } from "../workerProcess.js";
 
-const WORKER_URL = new URL("worker.js", import.meta.url);
+// Two modules, so that the memory that labels keep does not add to a PDF's.
+const LABELS_URL = new URL("../labels/readLabel.js", import.meta.url);
+const PAGES_URL = new URL("readPages.js", import.meta.url);
 const TIMEOUT_MS = 60_000;
 const MAX_BATCH_PAGES = 100;
 
@@ -14,11 +16,12 @@ export const createTextReader = ({
   maxQueue = 8,
   timeoutMs = TIMEOUT_MS,
 } = {}) => {
-  const worker = workerProcess.openModule(WORKER_URL, { maxQueue, timeoutMs });
+  const labelWorker = workerProcess.openModule(LABELS_URL, { maxQueue, timeoutMs });
+  const pageWorker = workerProcess.openModule(PAGES_URL, { maxQueue, timeoutMs });
 
   const readPageBatch = (source, mime, { startIndex, maxPages = Infinity, ...options }) => {
     const endIndex = Math.min(maxPages, startIndex + MAX_BATCH_PAGES);
-    return worker.run({ operation: "readPages", source, mime, startIndex, endIndex }, options);
+    return pageWorker.run({ source, mime, startIndex, endIndex }, options);
   };
 
   const readAllPages = async (source, mime, options) => {
@@ -35,7 +38,7 @@ export const createTextReader = ({
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
     readLabel: (source, today, options) =>
-      worker.run({ operation: "readLabel", source, today }, options),
+      labelWorker.run({ source, today }, options),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is

@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { blankPicture } from "../../../test/support/files.js";
 import { decodeHeic } from "../../adapters/decodeHeic.js";
-import { readCheckedMetadata } from "../../adapters/images.js";
+import { readCheckedMetadata, toBrowserImage } from "../../adapters/images.js";
 import runOperation from "../../adapters/pictureOperations.js";
 import { createPictures } from "../../adapters/pictures.js";
 import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
@@ -22,7 +22,7 @@ test.each([
 ])(
   "a large photo that is %s takes %i turns in the worker process",
   async (_, count, orientation) => {
-    const photo = blankPicture(3000, 2000).withMetadata({ orientation });
+    const photo = blankPicture(3600, 2400).withMetadata({ orientation });
     expect(await countWorkerRequests(photo)).toBe(count);
   },
 );
@@ -31,13 +31,26 @@ test.each([
   [120, { format: "jpeg", orientation: 6 }],
   [64, { format: "jpeg", orientation: 6, isProgressive: true, chromaSubsampling: "4:2:0" }],
   [109, { format: "heif", compression: "hevc" }],
-  [48, { format: "webp" }],
+  [51, { format: "webp" }],
+  [51, { format: "gif" }],
   [25, { format: "heif", compression: "av1" }],
 ])("the limit is %i megapixels for %j", async (limit, kind) => {
   const metadata = () => ({ width: 12_000, height: 11_000, channels: 3, depth: "uchar", ...kind });
   await expect(readCheckedMetadata({ metadata })).rejects.toMatchObject({
     code: `image_too_large:${limit}`,
   });
+});
+
+test.each([
+  ["a sideways JPEG of 64 megapixels keeps its size", { width: 9248, height: 6936, orientation: 6 }, []],
+  ["a sideways JPEG of 108 megapixels is reduced to 67", { width: 12_000, height: 9000, orientation: 6 }, [9429]],
+  ["an upright JPEG of 108 megapixels keeps its size", { width: 12_000, height: 9000 }, []],
+  ["a WebP of 48 megapixels is reduced to 25", { width: 8000, height: 6000, format: "webp" }, [5774]],
+])("%s", (_, kind, expectedSides) => {
+  const image = blankPicture();
+  const resize = jest.spyOn(image, "resize");
+  toBrowserImage(image, { format: "jpeg", channels: 3, depth: "uchar", ...kind });
+  expect(resize.mock.calls.map(([side]) => side)).toEqual(expectedSides);
 });
 
 test("the tiles of a rotated HEIC meet where its cropped edge puts them", async () => {
