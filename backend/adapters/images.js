@@ -17,6 +17,8 @@ const SAMPLE_BYTES = { uchar: 1, ushort: 2 };
 
 // No picture is opened twice, and the cache would keep decoded frames and open files.
 sharp.cache(false);
+// Each thread holds rows of its own.
+sharp.concurrency(1);
 
 // Cameras write JPEGs with small flaws that every viewer forgives.
 export const openImage = (source, options) =>
@@ -57,7 +59,11 @@ export const readCheckedMetadata = async (image) => {
 };
 
 /** Returns `image` with at most `maxPixels` and `maxSide`, given its size. */
-export const fitImage = (image, { width, height }, { maxPixels = Infinity, maxSide = Infinity }) => {
+export const fitImage = (
+  image,
+  { width, height },
+  { maxPixels = Infinity, maxSide = Infinity },
+) => {
   const longSide = Math.max(width, height);
   const side = Math.min(maxSide, Math.ceil(longSide * Math.sqrt(maxPixels / (width * height))));
   return side < longSide ? image.resize(side, side, { fit: "inside" }) : image;

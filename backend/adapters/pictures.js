@@ -12,10 +12,17 @@ const THUMBNAIL = { maxSide: THUMBNAIL_PIXELS, format: "webp", quality: 80 };
 const QUEUE = { concurrency: 2 };
 /** Enough to turn the 8 megapixels that the app sends, so that its photos never wait for the worker. */
 const MAX_IN_PROCESS_MB = 25;
+/** Only a JPEG shrinks as it is decoded. For any other, sharp holds hundreds of its rows. */
+const MAX_IN_PROCESS_PIXELS = 25_000_000;
 /** A picture that takes more is converted to one that streams, since OCR decodes it too. */
 const MAX_UNCONVERTED_MB = 48;
 
 const isBrowserFormat = ({ format }) => !["heif", "tiff"].includes(format);
+
+const isSmall = (metadata) =>
+  isBrowserFormat(metadata) &&
+  estimateDecodeMb(metadata) <= MAX_IN_PROCESS_MB &&
+  (metadata.format === "jpeg" || metadata.width * metadata.height <= MAX_IN_PROCESS_PIXELS);
 
 const isReadable = (metadata) =>
   isBrowserFormat(metadata) && estimateDecodeMb(metadata) <= MAX_UNCONVERTED_MB;
@@ -35,10 +42,8 @@ export const createPictures = ({ workerProcess }) => {
   const worker = workerProcess.openModule(WORKER_URL);
   const runInProcess = withFairQueue(runOperation, QUEUE);
 
-  const run = (input, metadata, options) => {
-    const isSmall = isBrowserFormat(metadata) && estimateDecodeMb(metadata) <= MAX_IN_PROCESS_MB;
-    return (isSmall ? runInProcess : worker.run)(input, options);
-  };
+  const run = (input, metadata, options) =>
+    (isSmall(metadata) ? runInProcess : worker.run)(input, options);
 
   const shrink = async (path, output, options) =>
     run({ operation: "shrink", path, ...output }, await openImage(path).metadata(), options);

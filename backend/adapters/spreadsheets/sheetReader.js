@@ -1,7 +1,7 @@
 import { mapInSlices } from "../../utils/timeSlices.js";
 
 const WORKER_URL = new URL("./readSpreadsheet.js", import.meta.url);
-/** Enough for a workbook at its limit. */
+/** Far more than a usual workbook at its limit takes, since one past this would fail unexplained. */
 const MAX_HEAP_MB = 1024;
 
 export const createSheetReader = ({ workerProcess }) => {

@@ -37,8 +37,7 @@ export const createTextReader = ({
 
   return {
     /** Takes an image that sharp can decode, and resolves to the reply of `POST /labels/read`. */
-    readLabel: (source, today, options) =>
-      labelWorker.run({ source, today }, options),
+    readLabel: (source, today, options) => labelWorker.run({ source, today }, options),
 
     /**
      * Resolves to `{ pages, pageCount, problem }` for a PDF or an image. A page is

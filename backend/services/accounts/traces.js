@@ -1,15 +1,16 @@
+import { removeJobsAbout } from "../../background/removeJobs.js";
 import { removeWhere } from "../../sync/endedFeeds.js";
 import { endSessions } from "./sessions.js";
 
 /** Stands as the uploader of a deleted user's files that other people's records still hold. */
 const NOBODY = "00000000-0000-0000-0000-000000000000";
 
-const removeBackgroundJobsAbout = async (tx, ids) => {
-  const isMoot = ({ payload }) => Object.values(payload).some((value) => ids.has(value));
-  const moot = (await tx.find("errands", {})).filter(isMoot);
-  await tx.remove(
+/** The files that others keep are still to be read, as the server's own work. */
+const disownReadingJobs = async (tx, user) => {
+  const jobs = await tx.find("errands", { queue: ["texts", "papers"], accountId: user.id });
+  await tx.put(
     "errands",
-    moot.map(({ id }) => id),
+    jobs.map((job) => ({ ...job, accountId: null })),
   );
 };
 
@@ -31,6 +32,7 @@ export const eraseTraces = async (tx, user, changes) => {
   await endSessions(tx, { userId: user.id });
   await removeWhere(tx, "receipts", { userId: user.id });
   await removeWhere(tx, "mailBuckets", { accountId: user.id });
-  await removeBackgroundJobsAbout(tx, new Set(purgedIds));
+  await removeJobsAbout(tx, purgedIds);
+  await disownReadingJobs(tx, user);
   await disownFiles(tx, user);
 };

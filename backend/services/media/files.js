@@ -14,6 +14,7 @@ import {
 import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { isBlankPicture } from "../../adapters/blankPicture.js";
+import { removeJobsAbout } from "../../background/removeJobs.js";
 import { withTemporaryFolder } from "../../utils/temporaryFolder.js";
 import { removeFileText } from "./fileTexts.js";
 
@@ -131,6 +132,7 @@ export const shrinkPhotos = async ({ media, pictures, accountId }, files, output
 
 /** Erases each of the files that `where` finds, unless a record holds it. */
 const eraseUnusedFiles = async ({ store, media }, where) => {
+  const erasedKeys = [];
   for (const { id, uploaderId } of await store.read((tx) => tx.find("media", where))) {
     const erased = await store.write([userAudience(uploaderId)], async (tx) => {
       const file = await findFile(tx, id);
@@ -141,8 +143,12 @@ const eraseUnusedFiles = async ({ store, media }, where) => {
       await countStorage(tx, uploaderId, -file.sizeBytes);
       return file;
     });
-    if (erased) await eraseBytes(media, erased);
+    if (!erased) continue;
+    await eraseBytes(media, erased);
+    erasedKeys.push(id);
   }
+  if (erasedKeys.length)
+    await store.write([], (tx) => removeJobsAbout(tx, erasedKeys, { queue: "texts" }));
 };
 
 export const eraseReleasedFiles = (parts, { keys }) => eraseUnusedFiles(parts, { id: keys });

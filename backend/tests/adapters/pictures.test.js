@@ -42,10 +42,22 @@ test.each([
 });
 
 test.each([
-  ["a sideways JPEG of 64 megapixels keeps its size", { width: 9248, height: 6936, orientation: 6 }, []],
-  ["a sideways JPEG of 108 megapixels is reduced to 67", { width: 12_000, height: 9000, orientation: 6 }, [9429]],
+  [
+    "a sideways JPEG of 64 megapixels keeps its size",
+    { width: 9248, height: 6936, orientation: 6 },
+    [],
+  ],
+  [
+    "a sideways JPEG of 108 megapixels is reduced to 67",
+    { width: 12_000, height: 9000, orientation: 6 },
+    [9429],
+  ],
   ["an upright JPEG of 108 megapixels keeps its size", { width: 12_000, height: 9000 }, []],
-  ["a WebP of 48 megapixels is reduced to 25", { width: 8000, height: 6000, format: "webp" }, [5774]],
+  [
+    "a WebP of 48 megapixels is reduced to 25",
+    { width: 8000, height: 6000, format: "webp" },
+    [5774],
+  ],
 ])("%s", (_, kind, expectedSides) => {
   const image = blankPicture();
   const resize = jest.spyOn(image, "resize");

@@ -9,6 +9,11 @@ const MAX_SETTLED_BY_ONE_CELL = 2;
 /** An amount in a cell that is merged over several rows counts once. */
 const AMOUNT_FIELDS = ["price", "totalPrice", "cost"];
 
+/** One object for all cells without a reader, of which a wide sheet has millions. */
+const UNREAD = {};
+
+const toUnreadResult = (cell) => (saysNothing(cell) ? null : UNREAD);
+
 /**
  * Returns the result for each of `cells`, or null for one that says nothing. A cell that reads in
  * two ways follows the rest of its column, or else the user's answer.
@@ -41,7 +46,8 @@ export const readColumns = (columns, rows, kind, context) => {
     const isCounted = (row) => AMOUNT_FIELDS.includes(field) && row.mergedColumns?.includes(index);
     const cells = rows.map((row) => (isCounted(row) ? null : row.cells[index]));
     const ask = (question) => context.ask({ column: title, ...question });
-    const results = readCells(cells, kind.readers[field] ?? (() => ({})), { ...context, ask });
+    const read = kind.readers[field];
+    const results = read ? readCells(cells, read, { ...context, ask }) : cells.map(toUnreadResult);
     return { ...column, ...parseTitle(title), label: noteLabel(column), results };
   };
   const read = columns.filter(({ ignored }) => !ignored).map(readColumn);
