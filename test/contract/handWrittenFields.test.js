@@ -21,7 +21,7 @@ const TENANT_FIELDS = parseFieldLists({
   documents: "itemId type name mediaKey mime sizeBytes pageKeys",
   tasks: `itemId assigneeId title intervalDays intervalMonths leadDays active nextDueDate
     lastDoneDate`,
-  serviceRecords: "itemId taskId date precision kind summary origin",
+  serviceRecords: "itemId taskId date precision kind summary origin reportedSerial",
   problems: `propertyId unitId tenancyId itemId room description photoKeys reportedBy reporterName
     urgency status resolvedDate resolution`,
   problemSteps: `problemId tenancyId kind authorRole authorName text urgency visitorName scheduledAt
@@ -46,7 +46,8 @@ const BUYER_FIELDS = parseFieldLists({
     documentId`,
   tasks: `itemId title intervalDays intervalMonths leadDays supplies active paused suggestionKey
     firstDueDate move nextDueDate lastDoneDate propertyId`,
-  serviceRecords: "itemId propertyId taskId date precision kind summary provider photoKeys origin",
+  serviceRecords: `itemId propertyId taskId date precision kind summary provider photoKeys origin
+    reportedSerial`,
 });
 
 /** The fields that each of the seller's extras adds to `BUYER_FIELDS`. */

@@ -29,7 +29,7 @@ export const printInspectionAttachment = async (dependencies, inspection, langua
 export const composeInspection = async (dependencies, { inspectionId, recipientId, language }) => {
   const { store, publicUrl } = dependencies;
   const inspection = await readSnapshot(store, (db) => db.get("inspections", inspectionId));
-  if (!inspection) return null;
+  if (!inspection?.lockedAt) return null;
   const pdf = await printInspectionAttachment(dependencies, inspection, language);
   const url = recipientId && `${publicUrl}/app/inspections/${inspectionId}`;
   return { message: renderInspectionCopyMail({ inspection, language, url, pdf }) };

@@ -190,6 +190,54 @@ describe("a link to sign an inspection", () => {
   });
 });
 
+describe("a signature from a mistyped address", () => {
+  const signByLinkTo = async (rental, email) => {
+    const checkIn = await startSignedCheckIn(rental);
+    const { url } = await mailInspectionLink(server, rental.landlord, checkIn, email);
+    await signLink(server, url, { contentDigest: checkIn.contentDigest });
+    const path = `/inspections/${checkIn.id}`;
+    return { url, path, removalPath: `${path}/remove-countersignature` };
+  };
+
+  test("is removed, so that the tenant can sign", async () => {
+    const rental = await newRental(server);
+    const { landlord, tenant } = rental;
+    const { path, removalPath } = await signByLinkTo(rental, newEmail());
+    await landlord.create(removalPath);
+    expect(await tenant.update(path, { tenantSig: await uploadPhoto(tenant) })).toMatchObject({
+      lockedAt: expect.any(String),
+      tenantSigning: { device: "tenant" },
+    });
+  });
+
+  test("takes its link with it", async () => {
+    const rental = await newRental(server);
+    const { url, removalPath } = await signByLinkTo(rental, newEmail());
+    await rental.landlord.create(removalPath);
+    await openLink(server, url).expect(404);
+  });
+
+  test("stays after 30 days", async () => {
+    const rental = await newRental(server);
+    const { removalPath } = await signByLinkTo(rental, newEmail());
+    server.parts.clock.advance(31 * DAY);
+    await rental.landlord.post(removalPath).expect(409);
+  });
+
+  test("is never one from the tenant's own address", async () => {
+    const rental = await newRental(server);
+    const { removalPath } = await signByLinkTo(rental, rental.tenant.user.email);
+    await rental.landlord.post(removalPath).expect(409);
+  });
+
+  test("is never one that was given in the app", async () => {
+    const rental = await newRental(server);
+    const path = `/inspections/${(await startSignedCheckIn(rental)).id}`;
+    await rental.tenant.update(path, { tenantSig: await uploadPhoto(rental.tenant) });
+    await rental.landlord.post(`${path}/remove-countersignature`).expect(409);
+  });
+});
+
 describe("closing an inspection that the tenant did not sign", () => {
   test.each(["close", "signing-link"])("%s needs the landlord's signature", async (action) => {
     const rental = await createVacantUnit(server);
@@ -221,7 +269,7 @@ describe("closing an inspection that the tenant did not sign", () => {
 
     expect((await sign()).status).toBe(410);
     await landlord.patch(path, { tenantSig: await uploadPhoto(landlord) }).expect(409);
-    await landlord.post(`${path}/remove-countersignature`).expect(409);
+    expect((await landlord.create(`${path}/remove-countersignature`)).lockedAt).not.toBeNull();
     await landlord.delete(path).expect(409);
   });
 

@@ -163,3 +163,22 @@ test("an entry whose bill was swapped in the export loses its origin", async () 
   const bytes = await zip({ ...entries, [path]: makePdf("Another bill") });
   expect(await restoreAndReadOrigins(bytes)).toEqual({ ...ORIGINS, "Replaced the igniter": null });
 });
+
+describe("the mark of a signed entry", () => {
+  const readPages = async () => {
+    const { url } = await owner.create("/share-links", { itemIds: [item.id] });
+    await owner.get(`/properties/${home.id}/handbook`).expect(200);
+    return [(await openLink(server, url)).text, server.parts.printer.pages.at(-1)];
+  };
+
+  test("names the report's serial once the item has another", async () => {
+    await owner.update(`/items/${item.id}`, { serial: "88456" });
+    for (const page of await readPages())
+      expect(page).toContain(`for serial number ${firm.item.serial}`);
+  });
+
+  test("names no serial while the item has the report's", async () => {
+    await owner.update(`/items/${item.id}`, { serial: firm.item.serial.toLowerCase() });
+    for (const page of await readPages()) expect(page).not.toContain("for serial number");
+  });
+});

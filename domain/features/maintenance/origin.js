@@ -1,5 +1,5 @@
 import { createWording } from "../../templates/wording.js";
-import { findSameSerial } from "../equipment/serials.js";
+import { findSameSerial, normalizeSerial } from "../equipment/serials.js";
 
 /** Who stands behind an entry: a firm whose job was signed, or a contractor who used a link. */
 export const ORIGINS = ["firm", "contractor"];
@@ -17,6 +17,7 @@ const VOUCHED_FIELDS = [
   "photoKeys",
   "readings",
   "billKey",
+  "reportedSerial",
 ];
 
 export const serializeVouchedValues = (entry) =>
@@ -37,13 +38,26 @@ export const keepsOriginOnMove = (source, destination) =>
     ? Boolean(source.item && findSameSerial([destination.item], source.item))
     : destination.scope === source.scope;
 
+/** Returns the serial in the signed report of `entry`, if its `item` now has another, or null. */
+export const getDifferingSerial = ({ origin, reportedSerial }, item) => {
+  const normalized = origin && item && normalizeSerial(reportedSerial);
+  return normalized && normalized !== normalizeSerial(item.serial) ? reportedSerial : null;
+};
+
 const wording = createWording({
   en: {
     firm: "From a firm's signed report",
+    firmOtherSerial: "From a firm's signed report, for serial number {{serial}}",
     contractor: "Submitted by a contractor",
     owner: "Owner's own entry",
   },
-  ar: { firm: "من تقرير شركة موقّع", contractor: "قدّمه مقاول", owner: "من إدخال المالك" },
+  ar: {
+    firm: "من تقرير شركة موقّع",
+    firmOtherSerial: "من تقرير شركة موقّع، للرقم التسلسلي \u2066{{serial}}\u2069",
+    contractor: "قدّمه مقاول",
+    owner: "من إدخال المالك",
+  },
 });
 
-export const describeOrigin = ({ origin }, language) => wording(language)(origin ?? "owner");
+export const describeOrigin = ({ origin, differingSerial: serial }, language) =>
+  wording(language)(serial ? "firmOtherSerial" : (origin ?? "owner"), { serial });

@@ -1,3 +1,4 @@
+import { plusDays } from "../../utils/dates.js";
 import { isRenterInspection } from "./renterRecords.js";
 
 export const INSPECTION_LINK_KIND = "inspectionSigning";
@@ -20,3 +21,15 @@ export const getInspectionLinkObstacle = ({ link, inspection }) =>
   link.params.contentDigest === inspection.contentDigest
     ? getObstacleToInspectionLink(inspection)
     : "inspection_changed";
+
+/**
+ * True if the signature that came by link may be a stranger's. A landlord must not be able to unlock
+ * evidence, so theirs is doubted only for a while, and never if it came from a tenant's own address.
+ */
+export const isLinkSignatureRemovable = (inspection, { memberships, today }) => {
+  const signing = inspection[`${getLinkParty(inspection)}Signing`];
+  if (signing?.device !== "link") return false;
+  if (isRenterInspection(inspection)) return true;
+  const isSigner = ({ userId, inviteEmail }) => userId && inviteEmail === inspection.mailing?.email;
+  return today <= plusDays(signing.date, INSPECTION_LINK_DAYS) && !memberships.some(isSigner);
+};

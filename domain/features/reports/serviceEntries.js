@@ -31,6 +31,7 @@ export const entriesFor = (content, piece) => {
     date: content.date,
     provider: content.firm.name,
     origin: "firm",
+    reportedSerial: piece.serial ?? null,
     kind: firstTask ? "maintenance" : "repair",
   };
   const visit = {

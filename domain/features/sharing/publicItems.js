@@ -3,6 +3,7 @@ import { groupBy, sortedBy, unique } from "../../utils/lists.js";
 import { ageOf } from "../equipment/age.js";
 import { byItem, newestFirst } from "../equipment/itemRecords.js";
 import { warrantyStatus } from "../equipment/warranty.js";
+import { getDifferingSerial } from "../maintenance/origin.js";
 import { isFilterChange } from "./filterChange.js";
 import { getLinkShare } from "./recipients.js";
 
@@ -30,16 +31,18 @@ export const selectLinkRows = ({ serviceRecords = [], warranties = [], ...record
 const pickPrecision = ({ precision }, field) =>
   precision?.[field] && { precision: { [field]: precision[field] } };
 
-const toPublicEntry = (entry) =>
-  entry
-    ? {
-        date: entry.date,
-        kind: entry.kind,
-        summary: entry.summary,
-        ...(entry.origin && { origin: entry.origin }),
-        ...pickPrecision(entry, "date"),
-      }
-    : null;
+const toPublicEntry = (entry, item) => {
+  if (!entry) return null;
+  const differingSerial = getDifferingSerial(entry, item);
+  return {
+    date: entry.date,
+    kind: entry.kind,
+    summary: entry.summary,
+    ...(entry.origin && { origin: entry.origin }),
+    ...(differingSerial && { differingSerial }),
+    ...pickPrecision(entry, "date"),
+  };
+};
 
 const toPublicWarranties = (warranties, today) =>
   sortedBy(warranties, ({ startDate, id }) => startDate + id).map(
@@ -70,8 +73,11 @@ export const buildPublicItems = (records, link, { today, language }) => {
       ...pickPrecision(item, "installDate"),
       unit: unitLabels.get(unitId) ?? null,
       age: ageOf(item, today),
-      lastService: toPublicEntry(getEntries(item)[0]),
-      lastRepair: toPublicEntry(getEntries(item).find(({ kind }) => kind === "repair")),
+      lastService: toPublicEntry(getEntries(item)[0], item),
+      lastRepair: toPublicEntry(
+        getEntries(item).find(({ kind }) => kind === "repair"),
+        item,
+      ),
       warranties: toPublicWarranties(getWarranties(item), today),
     };
   });

@@ -51,6 +51,8 @@ export const serviceRecords = defineEntity({
       readers: READERS,
       copies: FULL_COPIES,
     },
+    // The equipment's serial in the firm's report. The item's own can be edited afterwards.
+    reportedSerial: { rule: optional(text(40)), readers: READERS, copies: FULL_COPIES },
     date: { rule: date, input: true, readers: READERS, copies: FULL_COPIES },
     kind: {
       rule: z.enum(SERVICE_KINDS),

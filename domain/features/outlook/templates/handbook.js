@@ -9,7 +9,7 @@ import { ageOf } from "../../equipment/age.js";
 import { byItem, newestFirst } from "../../equipment/itemRecords.js";
 import { labelFacts, warrantyFact } from "../../equipment/templates/itemFacts.js";
 import { warrantyStatus } from "../../equipment/warranty.js";
-import { describeOrigin } from "../../maintenance/origin.js";
+import { describeOrigin, getDifferingSerial } from "../../maintenance/origin.js";
 import { formatUnit } from "../../rentals/formatUnit.js";
 import { listProblemRepairs } from "../../rentals/problemRepairs.js";
 import { expensesOf } from "../spending.js";
@@ -72,7 +72,7 @@ const entryRow = ({ t, format, costs, language }, entry) =>
     ${costs && html`<td class="figure">${entry.cost && format.moneyOf(entry, "cost")}</td>`}
   </tr>`;
 
-const history = (book, entries) =>
+const history = (book, entries, item) =>
   entries.length > 0 &&
   html`<table>
     <thead>
@@ -82,7 +82,7 @@ const history = (book, entries) =>
       </tr>
     </thead>
     <tbody>
-      ${newestFirst(entries).map((entry) => entryRow(book, entry))}
+      ${newestFirst(entries).map((entry) => entryRow(book, { ...entry, differingSerial: getDifferingSerial(entry, item) }))}
     </tbody>
   </table>`;
 
@@ -109,7 +109,7 @@ const itemCard = (book, item) =>
       </div>
       ${book.photos[item.id] && html`<img src="${book.photos[item.id]}" alt="" />`}
     </div>
-    ${history(book, book.entriesOf(item))}
+    ${history(book, book.entriesOf(item), item)}
   </article>`;
 
 const chapter = async (book, title, items) =>

@@ -6,9 +6,11 @@ import { email, id } from "../../../schema/fieldRules.js";
 import { defineLinkCommand } from "../../links/defineLinkCommand.js";
 import { insertPublicLink, mailPublicLink, revokePublicLinks } from "../../links/publicLinks.js";
 import {
+  getLinkParty,
   getObstacleToInspectionLink,
   INSPECTION_LINK_DAYS,
   INSPECTION_LINK_KIND,
+  isLinkSignatureRemovable,
 } from "../inspectionLinks.js";
 import { isRenterInspection } from "../renterRecords.js";
 import { putInspection } from "./signing.js";
@@ -36,24 +38,33 @@ export const sendInspectionLink = defineLinkCommand({
   },
 });
 
+/** A renter's record stays locked by their own signature. A landlord's waits for the tenant again. */
+const withoutLinkSignature = (row) =>
+  isRenterInspection(row)
+    ? { ...row, landlordSig: null, landlordSigning: null, unsignedParty: "landlord" }
+    : { ...row, tenantSig: null, tenantSigning: null, lockedAt: null, keeperIds: [] };
+
 /**
- * Takes the signature of someone who is not their landlord off a renter's own record, and ends that
- * person's link. With `signatureKey`, a removal that was made offline cannot reach a later signature.
+ * Takes off a signature that a stranger gave through a misaddressed link, and ends that link. With
+ * `signatureKey`, a removal that was made offline cannot reach a later signature.
  */
 export const removeCountersignature = defineUpdateCommand({
   table: "inspections",
   capability: "share",
   input: z.object({ signatureKey: id.optional() }),
-  run: async (ctx, row, { signatureKey = row.landlordSig }) => {
-    if (!isRenterInspection(row)) throw refused("home_not_rented");
-    if (!signatureKey || signatureKey !== row.landlordSig) return row;
-    for (const link of await ctx.db.find("publicLinks", {
-      inspectionId: row.id,
-      revokedAt: null,
-    })) {
-      ctx.db.put("publicLinks", { ...link, revokedAt: ctx.receivedAt });
+  run: async (ctx, row, input) => {
+    const { db } = ctx;
+    const currentKey = row[`${getLinkParty(row)}Sig`];
+    const { signatureKey = currentKey } = input;
+    if (!currentKey || signatureKey !== currentKey) return row;
+    const { tenancyId } = row;
+    const memberships = tenancyId ? await db.find("memberships", { tenancyId }) : [];
+    if (!isLinkSignatureRemovable(row, { memberships, today: ctx.getToday() })) {
+      throw refused("inspection_locked");
     }
-    const unsigned = { landlordSig: null, landlordSigning: null, unsignedParty: "landlord" };
-    return putInspection(ctx, { ...row, ...unsigned });
+    for (const link of await db.find("publicLinks", { inspectionId: row.id, revokedAt: null })) {
+      db.put("publicLinks", { ...link, revokedAt: ctx.receivedAt });
+    }
+    return putInspection(ctx, withoutLinkSignature(row));
   },
 });

@@ -1,5 +1,7 @@
 import { isInHome } from "@tendbook/domain/features/equipment/moves.js";
+import { getDifferingSerial } from "@tendbook/domain/features/maintenance/origin.js";
 import { useTranslation } from "react-i18next";
+import { useRow } from "../../context/RecordsContext";
 import Pill from "../Common/Pill";
 
 export const ORIGIN_LOOKS = {
@@ -11,6 +13,12 @@ export const ORIGIN_LOOKS = {
 /** Who stands behind a service record. */
 export default function OriginPill({ entry }) {
   const { t } = useTranslation();
+  const serial = getDifferingSerial(entry, useRow("items", entry.itemId));
+  if (serial) {
+    return (
+      <Pill {...ORIGIN_LOOKS.firm} tone="warning" label={t("origin.otherSerial", { serial })} />
+    );
+  }
   const origin = entry.origin ?? "owner";
   const isByStaff = !entry.origin && !isInHome(entry);
   return <Pill {...ORIGIN_LOOKS[origin]} label={t(`origin.${isByStaff ? "staff" : origin}`)} />;

@@ -8,7 +8,6 @@ import { useViewer } from "../../../context/RecordsContext";
 import { dotted, useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
 import RequestSummary from "../renter/RequestSummary";
-import WrongSignerButton from "../renter/WrongSignerButton";
 import AbsentParty from "./AbsentParty";
 import Comments from "./Comments";
 import { describeInspection, describePlace, INSPECTION_ICONS, StagePill } from "./InspectionRow";
@@ -18,6 +17,7 @@ import Rooms from "./Rooms";
 import Signatures from "./Signatures";
 import UnsignedChanges from "./UnsignedChanges";
 import { useInspectionWording } from "./useInspectionWording";
+import WrongSignerButton from "./WrongSignerButton";
 
 function Inspection({ row: inspection }) {
   const t = useInspectionWording(inspection);
@@ -79,7 +79,7 @@ function Inspection({ row: inspection }) {
         <Comments inspection={inspection} />
       </Section>
       <Signatures inspection={inspection} device={device} />
-      {isRenter && <WrongSignerButton inspection={inspection} />}
+      {(party === "landlord" || isRenter) && <WrongSignerButton inspection={inspection} />}
       {device === "landlord" && <AbsentParty inspection={inspection} />}
       {(party === "landlord" || isRenter) && <MailedCopies inspectionId={id} />}
     </Screen>
