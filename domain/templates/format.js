@@ -2,7 +2,9 @@ import { entryOf } from "../utils/lists.js";
 
 const RIGHT_TO_LEFT = ["ar"];
 
-export const directionOf = (language) => (RIGHT_TO_LEFT.includes(language) ? "rtl" : "ltr");
+/** Takes a language or a locale. */
+export const directionOf = (language) =>
+  RIGHT_TO_LEFT.includes(language?.split("-")[0]) ? "rtl" : "ltr";
 
 /** Counts, typed values and serial numbers have Latin digits in every region, so dates do too. */
 export const buildLocale = (language, region) =>

@@ -1,5 +1,6 @@
 import { MESSAGES } from "@tendbook/domain/errors/messages.js";
 import { TRADE_NAMES } from "@tendbook/domain/features/contacts/tradeNames.js";
+import { isolateValue } from "@tendbook/domain/templates/bidi.js";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import ar from "./locales/ar";
@@ -13,7 +14,8 @@ i18n.init({
   initAsync: false,
   // The API words its errors in English too, so those sentences live in the domain.
   resources: { en: { translation: { errors: { ...MESSAGES } } } },
-  interpolation: { escapeValue: false },
+  // `{{- value}}` is not isolated: write that in a key, or in a text that is stored.
+  interpolation: { escape: (value) => isolateValue(value, i18n.language) },
 });
 
 // A language's files are merged, so any of them can add to `errors` or `commands`.

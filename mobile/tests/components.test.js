@@ -53,6 +53,16 @@ test("the back button returns from the sign-in code to the address", async () =>
 test("dotted isolates each part in a right-to-left language", async () => {
   await getI18n().changeLanguage("ar");
   expect(dotted("Maple Court", "8 يناير")).toBe(
-    "\u200f\u2068Maple Court\u2069 · \u20688 يناير\u2069",
+    "\u200f\u2068Maple Court\u2069 · \u200f\u20688 يناير\u2069",
   );
+});
+
+test("a sentence isolates its values in a right-to-left language", async () => {
+  await getI18n().changeLanguage("ar");
+  expect(getI18n().t("people.you", { name: "Maya" })).toBe("\u200f\u2068Maya\u2069 (أنت)");
+});
+
+test("a document's stored name has no isolates", async () => {
+  await getI18n().changeLanguage("ar");
+  expect(getI18n().t("document.titles.receipt", { name: "Dryer" })).not.toContain("\u2068");
 });

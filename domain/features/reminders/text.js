@@ -1,3 +1,4 @@
+import { joinWithDots, withIsolatedValues } from "../../templates/bidi.js";
 import { formatFor } from "../../templates/format.js";
 import { createWording } from "../../templates/wording.js";
 import { abridgeText } from "../../utils/abridgeText.js";
@@ -89,47 +90,45 @@ const wording = createWording({
   },
 });
 
-const joined = (...parts) => parts.filter(Boolean).join(" · ");
-
 /** What a record is about and where that stands, as in "Furnace · Alder Street · Unit 2". */
 export const placeOf = (record, view, locale) => {
   const item = view.get("items", record.itemId);
   const unit = view.get("units", record.unitId ?? item?.unitId);
   const property = view.get("properties", record.propertyId ?? (item ?? unit)?.propertyId);
-  return joined(item?.name, property?.name, unit && formatUnit(unit.label, locale));
+  return joinWithDots([item?.name, property?.name, unit && formatUnit(unit.label, locale)], locale);
 };
 
 const ofTask = ({ title, nextDueDate }, { t, format, place, today }) => {
   const tense = nextDueDate === today ? "dueToday" : nextDueDate < today ? "wasDue" : "due";
-  return { title, body: joined(t(tense, { date: format.date(nextDueDate) }), place) };
+  return { title, details: [t(tense, { date: format.date(nextDueDate) }), place] };
 };
 
 const ofProblem =
   (sentence) =>
   ({ description }, { t, place }) => ({
     title: t(sentence, { description: abridgeText(description) }),
-    body: place,
+    details: [place],
   });
 
 const ofProblemStep = (step, { view, locale, timeZone }) => {
   const problem = view.get("problems", step.problemId);
   return {
     title: describeStep(step, { locale, timeZone }),
-    body: joined(step.text && abridgeText(step.text), problem && abridgeText(problem.description)),
+    details: [step.text && abridgeText(step.text), problem && abridgeText(problem.description)],
   };
 };
 
 /** A tenant no longer sees a one-off task once it is done, so the notice stands without its title. */
 const ofTaskReport = ({ status, reporterName, taskId }, { t, view, place }) => ({
   title: t(`taskReport.${status}`, { name: reporterName }),
-  body: joined(view.get("tasks", taskId)?.title, place),
+  details: [view.get("tasks", taskId)?.title, place],
 });
 
 const ofJob =
   (sentence) =>
   ({ customerId, problem }, { t, view, place }) => ({
     title: t(sentence, { customer: view.get("customers", customerId)?.name }),
-    body: joined(problem && abridgeText(problem), place),
+    details: [problem && abridgeText(problem), place],
   });
 
 const TEXTS = {
@@ -137,11 +136,11 @@ const TEXTS = {
   taskDue: ofTask,
   warrantyEnding: (warranty, { t, format, place }) => ({
     title: t(warranty.coversWork ? "workWarranty" : "warranty"),
-    body: joined(t("ends", { date: format.dateOf(warranty, "endDate") }), place),
+    details: [t("ends", { date: format.dateOf(warranty, "endDate") }), place],
   }),
   invited: ({ invitedByName, scopeName }, { t }) => ({
     title: t("invited", { invitedByName, scopeName }),
-    body: t("answer"),
+    details: [t("answer")],
   }),
   jobAssigned: ofJob("job"),
   visitChanged: ofJob("visit"),
@@ -150,11 +149,11 @@ const TEXTS = {
   requestWithdrawn: ofJob("withdrawn"),
   requestAnswered: ({ status, recipientName, email, description }, { t, place }) => ({
     title: t(`request.${status}`, { name: recipientName ?? email }),
-    body: joined(abridgeText(description), place),
+    details: [abridgeText(description), place],
   }),
   jobSigned: ({ signerName, total, currency, problem }, { t, format, place }) => ({
     title: t("signed", { signerName, total: format.money(total, currency) }),
-    body: joined(problem && abridgeText(problem), place),
+    details: [problem && abridgeText(problem), place],
   }),
   problemReported: (problem, context) =>
     ofProblem(`problem.${getUrgency(problem)}`)(problem, context),
@@ -164,21 +163,21 @@ const TEXTS = {
   taskReportAnswered: ofTaskReport,
   quoteAnswered: ({ status, number, declineReason, content }, { t, format }) => ({
     title: t(`quote.${status}`, { name: content.customer.name, number }),
-    body: joined(
+    details: [
       format.money(content.totals.total, content.currency),
       abridgeText(declineReason ?? content.problem ?? ""),
-    ),
+    ],
   }),
   handoverOffered: ({ sellerName, propertyName }, { t }) => ({
     title: t("handover", { sellerName, propertyName }),
-    body: t("answer"),
+    details: [t("answer")],
   }),
 };
 
 /** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
-export const textOf = ({ kind, record }, view, { locale, timeZone, today = "" }) =>
-  TEXTS[kind](record, {
-    t: wording(locale),
+export const textOf = ({ kind, record }, view, { locale, timeZone, today = "" }) => {
+  const { title, details } = TEXTS[kind](record, {
+    t: withIsolatedValues(wording(locale), locale),
     format: formatFor(locale),
     place: placeOf(record, view, locale),
     locale,
@@ -186,6 +185,8 @@ export const textOf = ({ kind, record }, view, { locale, timeZone, today = "" })
     today,
     view,
   });
+  return { title, body: joinWithDots(details, locale) };
+};
 
 /** Returns one `{ title, body }` with the count of `reminders` and their first distinct titles. */
 export const summarizeReminders = (reminders, view, locale) => {
@@ -196,6 +197,6 @@ export const summarizeReminders = (reminders, view, locale) => {
     .map(([reminder]) => textOf(reminder, view, { locale }).title);
   return {
     title: wording(locale)("several", { number: formatFor(locale).number(reminders.length) }),
-    body: joined(...titles, groups.length > titles.length && "…"),
+    body: joinWithDots([...titles, groups.length > titles.length && "…"], locale),
   };
 };

@@ -1,5 +1,6 @@
 import { splitCode } from "@tendbook/domain/errors/messages.js";
-import { directionOf, formatFor } from "@tendbook/domain/templates/format.js";
+import { joinWithDots } from "@tendbook/domain/templates/bidi.js";
+import { formatFor } from "@tendbook/domain/templates/format.js";
 import { fromLocalDate } from "@tendbook/domain/utils/dates.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { useMemo } from "react";
@@ -46,16 +47,5 @@ export const useFormat = () => {
   return useMemo(() => createFormat(locale, t), [locale, t]);
 };
 
-const RIGHT_TO_LEFT_MARK = "\u200f";
-
-const isolateDirection = (text) => `\u2068${text}\u2069`;
-
-/**
- * Joins the non-empty `parts`, as in "Carrier · Basement". In a right-to-left language each part is
- * a bidirectional isolate, so that a Latin name cannot reorder the date beside it.
- */
-export const dotted = (...parts) => {
-  const texts = parts.filter(Boolean);
-  if (texts.length < 2 || directionOf(getI18n().language) === "ltr") return texts.join(" · ");
-  return RIGHT_TO_LEFT_MARK + texts.map(isolateDirection).join(" · ");
-};
+/** Joins the non-empty `parts`, as in "Carrier · Basement". */
+export const dotted = (...parts) => joinWithDots(parts, getI18n().language);

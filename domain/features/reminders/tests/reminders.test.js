@@ -65,7 +65,7 @@ test.each([
   ["en-GB", "2027-03-31", "Due 7 Apr 2027 · Furnace"],
   ["en-US", "2027-04-07", "Due today · Furnace"],
   ["en-US", "2027-04-08", "Was due Apr 7, 2027 · Furnace"],
-  ["ar-EG", "2027-04-07", "الموعد اليوم · Furnace"],
+  ["ar-EG", "2027-04-07", "\u200f\u2068الموعد اليوم\u2069 · \u200f\u2068Furnace\u2069"],
 ])("in %s on %s a reminder reads %s", (locale, today, body) => {
   const { view, reminders } = remindersOf();
   expect(textOf(reminders[0], view, { locale, today })).toEqual({ title: "Filter", body });
@@ -81,4 +81,10 @@ test.each([
   ["2027-10-31", 2, "Europe/Berlin", "2027-10-31T00:00"],
 ])("%s at %i in %s is %s UTC", (date, hour, timeZone, instant) => {
   expect(instantAt(date, hour, timeZone)).toBe(`${instant}:00.000Z`);
+});
+
+test("an Arabic notice isolates what a tenant typed", () => {
+  const notice = { kind: "problemResolved", record: { description: "No heat!" } };
+  const { title } = textOf(notice, remindersOf().view, { locale: "ar" });
+  expect(title).toContain("\u2068No heat!\u2069");
 });
