@@ -92,6 +92,12 @@ test("a home is sold: the buyer gets what stays, the seller a read-only copy", a
   await buyer.sees("Sam Seller is handing you the records of Alder Street");
   await buyer.tap("See offer");
   await buyer.sees("59SC5B060");
+  await buyer.page.route("**/accept", async (route) => {
+    const response = await route.fetch();
+    await buyer.seesNo("From Sam Seller");
+    await buyer.seesNo("This record is not here");
+    await route.fulfill({ response });
+  });
   await buyer.tap("Accept");
   await buyer.tap(/^Items/);
   await buyer.tap(/^Furnace/);
@@ -107,6 +113,10 @@ test("a home is sold: the buyer gets what stays, the seller a read-only copy", a
   await seller.tap(/^Furnace/);
   for (const words of ["Sold · read-only", "$3,200.00", "Warranties"]) await seller.sees(words);
   await expect(seller.byRole("button", "Edit item")).toHaveCount(0);
+
+  await seller.visit();
+  await seller.sees("Add your next home");
+  await seller.seesNo(/^Add your equipment/);
 
   await seller.visit("more");
   await seller.sees("Home handbook");

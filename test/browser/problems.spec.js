@@ -29,6 +29,7 @@ test("no heat is reported offline, answered, given to a maintainer, resolved and
 
   await landlord.signIn(rental.landlord.user.email);
   await expect(landlord.text(/^(No heat|Tap drips)$/)).toHaveText(["No heat", "Tap drips"]);
+  await landlord.seesNo("Nothing is due");
   await landlord.tap(/^No heat/);
   await expect(landlord.byRole("heading", "No heat")).toBeVisible();
   await landlord.tap("Reply");
@@ -50,6 +51,7 @@ test("no heat is reported offline, answered, given to a maintainer, resolved and
   await maintainer.tap("Save");
 
   await tenant.sees("Resolved");
+  await tenant.seesNo(/^E-mailed/);
   await tenant.seesNo(/95 dollars|95\.00/);
   await tenant.tap("Reopen");
   await tenant.fill({ "What is still wrong (optional)": "Cold again" });

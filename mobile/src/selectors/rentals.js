@@ -51,6 +51,9 @@ export const selectServing = (view, propertyId, unitId) => [
 export const selectProblems = (view, field, value) =>
   sortProblems(view.find("problems", { [field]: value }));
 
+export const selectOpenProblems = (view, scopes) =>
+  selectProblems(view, "scope", scopes).filter(({ status }) => status === "open");
+
 export const selectProblemSteps = (view, problemId) => view.find("problemSteps", { problemId });
 
 export const selectInspections = (view, unitId) =>

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Headline, Inline, Loading, Notice } from "../../components/Common";
-import { Missing, Screen, withRecord } from "../../components/Page";
-import { useClient, useViewer } from "../../context/RecordsContext";
+import { Missing, Screen } from "../../components/Page";
+import { useClient, useRow, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useFeedback } from "../../hooks/useFeedback";
 import { useFetched } from "../../hooks/useFetched";
@@ -20,16 +21,15 @@ function Contents({ handover: { id, extras } }) {
   return <Notice tone="warning" message={format.error(error)} actions={actions} />;
 }
 
-function Answers({ id, isBuyer }) {
+function Answers({ id, isBuyer, sendAnswer }) {
   const { t } = useTranslation();
-  const client = useClient();
   const navigation = useNavigation();
   const { confirm, toast } = useFeedback();
   const { switchTo } = useWorkspace();
   const refusal = isBuyer ? "handover.decline" : "handover.withdraw";
 
   const accept = async () => {
-    const home = await client.online((api) => api.post(`/handovers/${id}/accept`));
+    const home = await sendAnswer((api) => api.post(`/handovers/${id}/accept`));
     navigation.replace("Property", { id: home.id });
     toast(t("handover.accepted", { name: home.name }));
     await switchTo(home.id);
@@ -37,7 +37,7 @@ function Answers({ id, isBuyer }) {
   const end = async () => {
     const question = { title: t(`${refusal}Question`), action: t(refusal), danger: true };
     if (!(await confirm(question))) return;
-    await client.online((api) => api.delete(`/handovers/${id}`));
+    await sendAnswer((api) => api.delete(`/handovers/${id}`));
     navigation.goBack();
   };
 
@@ -50,17 +50,15 @@ function Answers({ id, isBuyer }) {
 }
 
 /** An open offer, for its buyer or an owner. */
-function Handover({ row: handover }) {
+function Offer({ handover, sendAnswer }) {
   const { t } = useTranslation();
   const { id, sellerName, buyerEmail: email } = handover;
   const isBuyer = email === useViewer().user.email;
-  if (handover.status !== "offered") return <Missing />;
-
   const note = isBuyer
     ? { title: t("handover.from", { sellerName }), message: t("handover.buyerHelp") }
     : { title: t("handover.offeredTo", { email }), message: t("handover.consequences") };
   return (
-    <Screen title={t("handover.one")} footer={<Answers id={id} isBuyer={isBuyer} />}>
+    <Screen title={t("handover.one")} footer={<Answers {...{ id, isBuyer, sendAnswer }} />}>
       <Headline
         icon={isBuyer ? "home-import-outline" : "home-export-outline"}
         title={handover.propertyName}
@@ -73,4 +71,25 @@ function Handover({ row: handover }) {
   );
 }
 
-export default withRecord("handovers", Handover);
+export default function Handover({ route }) {
+  const { t } = useTranslation();
+  const client = useClient();
+  const handover = useRow("handovers", route.params?.id);
+  const [isAnswering, setIsAnswering] = useState(false);
+  const sendAnswer = (request) => {
+    setIsAnswering(true);
+    return client.online(request).catch((error) => {
+      setIsAnswering(false);
+      throw error;
+    });
+  };
+
+  if (handover?.status === "offered") return <Offer {...{ handover, sendAnswer }} />;
+  // The closed offer can sync before the reply to the user's own answer arrives.
+  if (!isAnswering) return <Missing />;
+  return (
+    <Screen title={t("handover.one")}>
+      <Loading />
+    </Screen>
+  );
+}

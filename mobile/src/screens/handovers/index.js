@@ -2,6 +2,7 @@ import Handover from "./Handover";
 import HandoverEditor, { HandoverLink } from "./HandoverEditor";
 import SaleNotice from "./SaleNotice";
 import SoldItemNotice from "./SoldItemNotice";
+import SoldPlaceNotice from "./SoldPlaceNotice";
 import WaitingOffers from "./WaitingOffers";
 
 export default {
@@ -10,7 +11,7 @@ export default {
     Handover: { component: Handover, path: "handovers/:id" },
   },
   slots: {
-    homeNotices: [WaitingOffers],
+    homeNotices: [WaitingOffers, SoldPlaceNotice],
     propertyCards: [SaleNotice],
     propertyLinks: [HandoverLink],
     itemCards: [SoldItemNotice],

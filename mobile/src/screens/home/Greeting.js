@@ -1,20 +1,27 @@
 import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/Common";
-import { useViewer } from "../../context/RecordsContext";
+import { useRecords, useViewer } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
 import { dotted, useFormat } from "../../hooks/useFormat";
+import { selectOpenProblems } from "../../selectors/rentals";
 
 /** Counts what the sections below list, and names a task only if none of them does. */
-const describeAttention = (t, format, { overdue, soon, ageing, next, hasOwnItems }) => {
-  const counts = { overdue: overdue.length, dueSoon: soon.length, ageingCount: ageing.length };
-  const [title, ...others] = Object.entries(counts)
-    .filter(([, count]) => count > 0)
-    .map(([key, count]) => t(`home.${key}`, { count }));
+const describeAttention = (t, format, attention) => {
+  const { problems, overdue, soon, ageing, next, hasOwnItems, readOnly } = attention;
+  const lists = {
+    "problem.openCount": problems,
+    "home.overdue": overdue,
+    "home.dueSoon": soon,
+    "home.ageingCount": ageing,
+  };
+  const [title, ...others] = Object.entries(lists)
+    .filter(([, rows]) => rows.length > 0)
+    .map(([key, rows]) => t(key, { count: rows.length }));
   if (title) return { title, message: dotted(...others) };
-  if (!next)
-    return {
-      title: t("home.nothingDue"),
-      message: t(hasOwnItems ? "home.noPlanHelp" : "home.nothingDueHelp"),
-    };
+  if (!next) {
+    const helpKey = hasOwnItems ? "home.noPlanHelp" : "home.nothingDueHelp";
+    return { title: t("home.nothingDue"), message: !readOnly && t(helpKey) };
+  }
   return {
     title: t("home.caughtUp"),
     message: t("home.next", { title: next.title, date: format.date(next.nextDueDate) }),
@@ -25,10 +32,13 @@ export default function Greeting({ attention }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { displayName } = useViewer().user;
+  const { scopes, sold, readOnly } = useWorkspace().workspace;
+  const openProblems = useRecords(selectOpenProblems, scopes);
+  const problems = sold ? [] : openProblems;
   return (
     <Banner
       eyebrow={displayName && t("home.hello", { name: displayName })}
-      {...describeAttention(t, format, attention)}
+      {...describeAttention(t, format, { ...attention, problems, readOnly })}
     />
   );
 }

@@ -125,7 +125,11 @@ export default function Tasks({ route: { params = {} }, navigation }) {
   };
   const empty = tasks.length
     ? { title: t("search.nothing"), message: t("search.nothingHelp") }
-    : { title: t("task.empty"), message: t("task.emptyHelp"), actions: [toEquipment] };
+    : {
+        title: t("task.empty"),
+        message: !workspace.readOnly && t("task.emptyHelp"),
+        actions: [toEquipment],
+      };
   const renderRow = (row) =>
     ticking.active ? <TaskChoice task={row} ticks={ticks} /> : folded.renderRow(row);
 

@@ -5,7 +5,7 @@ import { Card, Row, Section } from "../../components/Common";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useUnitName } from "../../hooks/useUnitName";
-import { selectProblems, selectRentedUnits } from "../../selectors/rentals";
+import { selectOpenProblems, selectRentedUnits } from "../../selectors/rentals";
 import InspectionNotices from "./inspections/InspectionNotices";
 import { LandlordRow } from "./landlord/LandlordContact";
 import ProblemRow from "./problems/ProblemRow";
@@ -40,9 +40,7 @@ export default function RentalNotices() {
   const viewer = useViewer();
   const { scopes, sold } = useWorkspace().workspace;
   const rented = useRecords(selectRentedUnits, viewer, scopes);
-  const open = useRecords(selectProblems, "scope", scopes).filter(
-    ({ status }) => status === "open",
-  );
+  const open = useRecords(selectOpenProblems, scopes);
   // Nothing can be signed or resolved in a seller's read-only copy.
   if (sold) return null;
   const seeAll = { label: t("common.seeAll"), onPress: () => navigation.navigate("Problems") };

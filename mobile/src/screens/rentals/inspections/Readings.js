@@ -10,10 +10,11 @@ export function LowReadingPill({ inspection }) {
 }
 
 /** Keys and meter readings, in a check-out beside those of the check-in. */
-export default function Readings({ inspection }) {
+export default function Readings({ inspection, hidesIfEmpty }) {
   const t = useInspectionWording(inspection);
   const columns = listColumns(t, inspection);
   const noted = READINGS.filter((field) => columns.some(({ found }) => found[field]));
+  if (hidesIfEmpty && !noted.length) return null;
   return (
     <Card>
       {!noted.length && <Text tone="muted">{t("inspection.nothingNoted")}</Text>}

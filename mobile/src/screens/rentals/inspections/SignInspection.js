@@ -72,7 +72,7 @@ function SignInspection({ row: inspection }) {
       ))}
       <EquipmentList entries={listOtherEquipment(inspection.equipment, inspection)} showsRoom />
       <RequestSummary inspection={inspection} />
-      <Readings inspection={inspection} />
+      <Readings inspection={inspection} hidesIfEmpty />
       <Facts
         facts={[
           { label: t("inspection.checkInComments"), value: checkIn?.tenantComments },

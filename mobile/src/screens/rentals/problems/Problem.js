@@ -87,7 +87,7 @@ function Problem({ row: problem }) {
         <SyncMark id={id} />
       </Headline>
       <Timeline problem={problem} steps={steps} showsDescription={title !== description} />
-      <SentMailStatus problemId={id} />
+      <SentMailStatus problem={problem} steps={steps} />
       <ProblemButtons problem={problem} visit={findCurrentVisit(problem, steps)} />
       <Slot name="problemControls" problem={problem} />
       {isOpen && <LandlordCard unitId={unitId} />}

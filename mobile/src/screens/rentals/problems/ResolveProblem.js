@@ -96,7 +96,7 @@ function ResolveProblem({ row: problem }) {
           propertyId={propertyId}
           unitId={unitId}
           replacedItem={item?.retiredDate && !item.deletedAt ? item : null}
-          hint={t(isOutOfUse ? "errors.item_out_of_use" : "problem.historyHint")}
+          hint={isOutOfUse ? t("errors.item_out_of_use") : chosenItemId && t("problem.historyHint")}
         />
       </Card>
       {chosenItemId ? <CoverageNotice itemId={chosenItemId} /> : null}

@@ -10,7 +10,14 @@ const selectLastMail = (view, problemId, senderId) => {
   return lastMails.find(needsAttention) ?? lastMails[0] ?? null;
 };
 
-/** The state of the mail about the user's last step on a problem. */
-export default function SentMailStatus({ problemId }) {
-  return <MailStatus mail={useRecords(selectLastMail, problemId, useViewer().user.id)} />;
+const isAboutLastStep = (mail, problem, steps) =>
+  problem.status === "resolved"
+    ? mail.kind === "problemResolved"
+    : steps.every(({ createdAt }) => createdAt <= mail.createdAt);
+
+/** The state of the mail about the user's last step. Under a later step, only a failure shows. */
+export default function SentMailStatus({ problem, steps }) {
+  const mail = useRecords(selectLastMail, problem.id, useViewer().user.id);
+  if (mail?.status === "sent" && !isAboutLastStep(mail, problem, steps)) return null;
+  return <MailStatus mail={mail} />;
 }

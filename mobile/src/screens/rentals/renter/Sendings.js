@@ -71,6 +71,9 @@ function SendingRow({ problemId, sending, editable, onReplace }) {
       onPress: () => client.run("retryMail", { id: mail.id }),
     },
   ];
+  const isMailing = !sending.date && !isOnDevice;
+  const hasFailed = mail?.status === "failed";
+  const mailStatus = <MailStatus mail={mail} actions={editable ? remedies : []} />;
   return (
     <>
       <Row
@@ -89,10 +92,10 @@ function SendingRow({ problemId, sending, editable, onReplace }) {
             />
           )
         }
-      />
-      {!sending.date && !isOnDevice && (
-        <MailStatus mail={mail} actions={editable ? remedies : []} />
-      )}
+      >
+        {isMailing && !hasFailed && mailStatus}
+      </Row>
+      {isMailing && hasFailed && mailStatus}
     </>
   );
 }
