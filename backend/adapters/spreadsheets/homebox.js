@@ -1,5 +1,11 @@
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { checked, fitted, lineOf, textOf } from "@tendbook/domain/features/imports/cells.js";
+import {
+  checked,
+  fitted,
+  lineOf,
+  textOf,
+  yesOrNo,
+} from "@tendbook/domain/features/imports/cells.js";
 import { MAX_ROWS } from "@tendbook/domain/features/imports/limits.js";
 import { createProblem } from "@tendbook/domain/features/imports/readSheet.js";
 import { MAX_FILE_BYTES } from "@tendbook/domain/features/media/files.js";
@@ -9,7 +15,7 @@ import { checkUnpackedSize, refuseAsDamaged } from "./archive.js";
 import { tabulate } from "./tabulate.js";
 
 // Homebox's collection export has one JSON file for each database table, and `attachments/<id>`.
-// Items and locations are both entities. SQLite writes a boolean as 0 or 1.
+// Items and locations are both entities.
 
 const SCHEMA_VERSION = 1;
 const ENTITIES_FILE = "entities.json";
@@ -19,7 +25,11 @@ const TABLES = [
 ];
 const MAX_NESTING = 50;
 
+/** An attachment of this type has no file, and its `path` is a URL. */
+const LINK_MIME = "link/url";
+
 const ENTRY_RULES = ENTITIES.serviceRecords.inputSchema.shape;
+const ROOM_RULE = ENTITIES.items.inputSchema.shape.room;
 const DOCUMENT_RULES = ENTITIES.documents.inputSchema.shape;
 
 /** Older uploads have no type of their own, and are checked when they are stored. */
@@ -29,8 +39,15 @@ const KEPT_MIME = /^(application\/(pdf|octet-stream)|image\/(?!svg))/;
 export const findHomeboxRoot = ({ names }) =>
   names.find((name) => name.split("/").at(-1) === ENTITIES_FILE)?.slice(0, -ENTITIES_FILE.length);
 
-/** Homebox writes a missing date as the year 1. */
-const toDate = (time) => checked(ENTRY_RULES.date, time?.slice(0, 10)).value;
+/**
+ * A date is midnight in UTC, which PostgreSQL exports in the server's time zone. A missing one is
+ * null or the year 1.
+ */
+const toDate = (time) =>
+  checked(ENTRY_RULES.date, time && new Date(time).toJSON()?.slice(0, 10)).value;
+
+/** SQLite exports a boolean as a number or as text. */
+const toBoolean = (value) => yesOrNo(value).value ?? false;
 
 const indexRows = (rows, column) => {
   const groups = groupBy(rows, (row) => row[column]);
@@ -49,10 +66,14 @@ const readTables = async (archive, root) => {
   return tables;
 };
 
-const getFieldValue = (field) =>
-  field.type === "time" ? toDate(field.time_value) : textOf(field[`${field.type}_value`]);
+const FIELD_READERS = { text: textOf, number: textOf, boolean: toBoolean, time: toDate };
 
-const toRecord = (item, { room, tags, fields }) => ({
+const describeField = (field) =>
+  `${field.name}: ${FIELD_READERS[field.type]?.(field[`${field.type}_value`]) ?? ""}`;
+
+const isLink = ({ mime_type: mime }) => mime === LINK_MIME;
+
+const toRecord = (item, { room, parentItem, tags, fields, links }) => ({
   ID: item.id,
   Name: item.name,
   Room: room,
@@ -63,15 +84,18 @@ const toRecord = (item, { room, tags, fields }) => ({
   "Purchase date": toDate(item.purchase_date),
   "Purchase price each": item.purchase_price,
   "Purchased from": item.purchase_from,
-  "Lifetime warranty": Boolean(item.lifetime_warranty),
+  "Lifetime warranty": toBoolean(item.lifetime_warranty),
   "Warranty expires": toDate(item.warranty_expires),
   "Warranty details": item.warranty_details,
-  Archived: Boolean(item.archived),
+  Archived: toBoolean(item.archived),
+  Insured: toBoolean(item.insured),
   "Sold date": toDate(item.sold_date),
   "Sale details": [item.sold_to, item.sold_price, item.sold_notes].filter(Boolean).join(", "),
   Description: item.description,
   Notes: item.notes,
-  Details: fields.map((field) => `${field.name}: ${getFieldValue(field) ?? ""}`).join("\n"),
+  Details: fields.map(describeField).join("\n"),
+  Links: links.map(({ path }) => path).join("\n"),
+  "Belongs with": parentItem?.name,
   "Homebox asset": item.asset_id,
   Tags: tags.map(({ name }) => name).join(", "),
 });
@@ -99,6 +123,13 @@ const toDocument = ({ id, type, title, mime_type: mime }, archive, root) => {
   return { part: { type: checked(DOCUMENT_RULES.type, type).value ?? "other", name, archivePath } };
 };
 
+/** A path as in Homebox's CSV export, less its outer locations if it is too long for a room. */
+const joinLocationNames = (names) => {
+  const path = names.join(" / ");
+  const isTooLong = names.length > 1 && checked(ROOM_RULE, path).error;
+  return isTooLong ? joinLocationNames(names.slice(1)) : path;
+};
+
 const convertTables = (tables, archive, root) => {
   const getEntities = indexRows(tables.entities, "id");
   const getTypes = indexRows(tables.entity_types, "id");
@@ -108,14 +139,16 @@ const convertTables = (tables, archive, root) => {
   const getTagLinks = indexRows(tables.tag_entities, "entity_id");
   const getTags = indexRows(tables.tags, "id");
 
-  const isLocation = (entity) => getTypes(entity.entity_type_entities)[0]?.is_location;
-  const findRoom = (entity, depth = 0) => {
+  const isLocation = (entity) => toBoolean(getTypes(entity.entity_type_entities)[0]?.is_location);
+  const listLocationNames = (entity, depth = 0) => {
     const [parent] = getEntities(entity.entity_location_entities ?? entity.entity_children);
-    if (!parent || depth > MAX_NESTING) return undefined;
-    return isLocation(parent) ? parent.name : findRoom(parent, depth + 1);
+    if (!parent || depth > MAX_NESTING) return [];
+    return [...listLocationNames(parent, depth + 1), ...(isLocation(parent) ? [parent.name] : [])];
   };
   const describeItem = (item) => ({
-    room: findRoom(item),
+    room: joinLocationNames(listLocationNames(item)),
+    parentItem: getEntities(item.entity_children).find((parent) => !isLocation(parent)),
+    links: getAttachments(item.id).filter(isLink),
     tags: getTagLinks(item.id).flatMap((link) => getTags(link.tag_id)),
     fields: getFields(item.id),
   });
@@ -123,7 +156,10 @@ const convertTables = (tables, archive, root) => {
   const items = tables.entities.filter((entity) => !isLocation(entity));
   if (items.length > MAX_ROWS) throw invalid(`import_too_many_rows:${MAX_ROWS}`);
   const source = tabulate(items.map((item) => toRecord(item, describeItem(item))));
-  const problems = [];
+  const hasParts = ({ id }) => getEntries(id).length + getAttachments(id).length > 0;
+  const locations = tables.entities.filter((entity) => isLocation(entity) && hasParts(entity));
+  const value = locations.map(({ name }) => name).join(", ");
+  const problems = value ? [createProblem("import_location_parts", { value })] : [];
   for (const row of source.rows.slice(1)) {
     const { id } = items[row.number - 1];
     const keepPart = ({ part, code, name: value }) => {
@@ -133,6 +169,7 @@ const convertTables = (tables, archive, root) => {
     row.parts = {
       serviceRecords: getEntries(id).map(toEntry).flatMap(keepPart),
       documents: getAttachments(id)
+        .filter((attachment) => !isLink(attachment))
         .map((attachment) => toDocument(attachment, archive, root))
         .flatMap(keepPart),
     };

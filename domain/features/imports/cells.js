@@ -67,6 +67,9 @@ export const isFilled = (cell) => (typeof cell === "string" ? cell.trim() !== ""
 export const saysNothing = (cell) =>
   cell == null || (typeof cell === "string" && PLACEHOLDER.test(textOf(cell) || "-"));
 
+export const isSameText = (a, b) =>
+  Boolean(a && b) && (a === b || toCompactKey(a) === toCompactKey(b));
+
 export const wordList = (words) => words.split(",").map(toCompactKey);
 
 /** Checks a value by the rule that the forms use. */

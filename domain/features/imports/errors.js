@@ -24,6 +24,9 @@ export default {
   import_no_item_column:
     "No column was recognised as the equipment, so the entries go into the history of the whole property.",
   import_other_sheets: "Other sheets hold tables too. Import each sheet in turn.",
+  import_named_by_model:
+    "No column was recognised as the name, so each item is named after its brand and model.",
+  import_rows_above: "Rows above the column titles are left out. Check which row holds the titles.",
   import_unmatched_columns:
     "No field takes these columns. If one belongs in a field, choose it under Columns.",
   import_unknown_status:
@@ -36,11 +39,18 @@ export default {
   import_unused_address: "This column looks like addresses, and no field takes it.",
   import_extra_email: "A customer has one e-mail address, and this column holds further ones.",
   import_extra_phone: "A customer has one phone number, and this column holds further ones.",
+  import_rows_disagree:
+    "Rows about the same customer or item differ here. The first value is used, and this column holds others.",
+  import_split_by_room:
+    "Equipment of one name is in several rooms here, and becomes one item for each room.",
   import_no_equipment: "Some rows name no equipment that this could belong to.",
   import_no_name: "This row has no name.",
   import_totals_row: "This row only adds up the others.",
   import_heading_row: "This row is a heading for the rows below it.",
-  import_lone_name: "This row has only a name, and may be a heading.",
+  import_lone_name: "This row has little but a name, and may be a heading or a remark.",
+  import_example_row: "This row may be a template's example.",
+  import_titles_row:
+    "This row holds the titles of another table. Check the rows below it, which are read by the first titles.",
   import_folder_row: "This row is a folder, not an item.",
   import_remark_row: "This row is a remark on the sheet.",
   import_repeated_serial: "An earlier row has the same serial number.",
@@ -52,6 +62,7 @@ export default {
   import_ambiguous_item: "This could be more than one of the property's items.",
   import_not_a_quantity: "This is not a number of pieces.",
   import_attachment_left_out: "This attachment is missing, too large, or not a PDF or a picture.",
+  import_location_parts: "The attachments and maintenance of these locations are left out.",
   import_deleted_row: "This record had been deleted when the file was made.",
   import_shifted_row:
     "This row has more cells than there are columns. A text that holds the separator needs quotation marks, with no space before them.",

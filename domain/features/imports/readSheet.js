@@ -1,8 +1,9 @@
 import { describe } from "../../errors/messages.js";
 import { id } from "../../schema/fieldRules.js";
 import { entryOf, groupBy } from "../../utils/lists.js";
-import { checked, lineOf, textOf } from "./cells.js";
+import { checked, isFilled, lineOf, textOf } from "./cells.js";
 import { describeColumns, findColumnProblem, isUnmatched } from "./columns/columns.js";
+import { isValue } from "./columns/header.js";
 import { readColumns } from "./columns/readColumns.js";
 import { KINDS } from "./kinds/index.js";
 import { TITLE_DEPTH } from "./limits.js";
@@ -23,6 +24,9 @@ export const createProblem = (code, values) => ({
   outcome: "skipped",
   ...values,
 });
+
+const createRowProblem = (code, { number, cells }, outcome) =>
+  createProblem(code, { row: number, value: quoteCells(cells), outcome });
 
 /** An exported id or an asset tag names a record for good. A row count, 1, 2, 3, does not. */
 const readIdentity = (row) => {
@@ -54,12 +58,12 @@ const readRows = (table, columns, kind, context) => {
     const row = new Row(source, position, readableColumns, role);
     const entry = role.fault ? role : toEntry(row, kind, context);
     if (entry.fault) {
-      const value = quoteCells(source.cells);
       const question = row.problems.find(({ outcome }) => outcome === "asked");
-      problems.push(question ?? createProblem(entry.fault, { row: source.number, value }));
+      problems.push(question ?? createRowProblem(entry.fault, source, "skipped"));
     } else {
       entries.push(entry);
       problems.push(...row.problems);
+      if (role.doubt) problems.push(createRowProblem(role.doubt, source, "kept"));
     }
   }
   return { entries: mergeRepeats(entries, kind, new Set(context.skip)), problems };
@@ -79,6 +83,14 @@ const listUnmatchedProblems = (columns, keepsNotes) => {
   return titles.length ? [createProblem("import_unmatched_columns", values)] : [];
 };
 
+/** A caption above the titles is no problem, but a row that is as wide as a record is. */
+const listProblemsAbove = ({ rowsAbove, titles }) => {
+  const minWidth = Math.max(3, titles.filter(Boolean).length / 2);
+  const isRecord = ({ cells }) => cells.filter(isFilled).length >= minWidth && cells.some(isValue);
+  const row = rowsAbove.find(isRecord);
+  return row ? [createProblem("import_rows_above", { value: quoteCells(row.cells) })] : [];
+};
+
 /** Returns the problems of the sheet and its columns, once each, and then those of its rows. */
 const listProblems = ({ entries, problems }, { table, columns, kind, options }) => {
   if (!table.rows.length) return [createProblem("import_no_rows")];
@@ -90,13 +102,14 @@ const listProblems = ({ entries, problems }, { table, columns, kind, options }) 
   const isHeaderChosen = options.headerRow !== undefined || table.headerRow === null;
   const sheetCodes = [
     !hasKnownTitle && !isHeaderChosen && "import_unknown_titles",
-    kind.findSheetProblem?.(entries),
+    kind.findSheetProblem?.(entries, options.mappedFields),
   ];
   const keepsNotes = options.notes && kind.readers.notes;
   const repeated = problems.filter(({ row }) => !row);
   const groups = groupBy(repeated, ({ columnIndex, code }) => `${columnIndex} ${code}`);
   return [
     ...sheetCodes.filter(Boolean).map((code) => createProblem(code)),
+    ...listProblemsAbove(table),
     ...listUnmatchedProblems(columns, keepsNotes),
     ...listColumnProblems(columns, keepsNotes),
     ...[...groups.values()].map(([first]) => first),
@@ -129,9 +142,16 @@ export const readSheet = ({ rows, ...source }, options) => {
     if (asked.suggestion !== suggestion) asked.suggestion = undefined;
     return asked.answer ?? suggestion;
   };
-  const context = { ...options, ...kind.createContext?.(options), sheet: source.sheet, ask };
+  const mappedFields = new Set(columns.filter(({ example }) => example).map(({ field }) => field));
+  const context = {
+    ...options,
+    ...kind.createContext?.(options),
+    sheet: source.sheet,
+    mappedFields,
+    ask,
+  };
   const result = readRows(table, columns, kind, context);
-  const problems = listProblems(result, { table, columns, kind, options });
+  const problems = listProblems(result, { table, columns, kind, options: context });
 
   return {
     ...source,

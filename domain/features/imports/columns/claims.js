@@ -18,22 +18,32 @@ const createClaimFilter = (columns) => {
     SURE_SHAPES.includes(claim.shapes[0]);
 };
 
-/** These fields read any text, so no cell would be flagged in a column that is not theirs. */
-const TEXT_FIELDS = [
-  "name",
-  "itemName",
-  "companyName",
-  "summary",
-  "brand",
-  "model",
-  "serial",
-  "room",
-  "reference",
-];
+const NEVER_CODES = ["email", "date", "currency", "json", "boolean"];
+const NEVER_WORDS = [...NEVER_CODES, "number", "phone"];
+const NEVER_NAMES = [...NEVER_WORDS, "address"];
+
+/** These fields read any text, so only the shapes of a column can show that it is not theirs. */
+const WRONG_SHAPES = {
+  name: NEVER_NAMES,
+  firstName: NEVER_NAMES,
+  lastName: NEVER_NAMES,
+  companyName: NEVER_NAMES,
+  itemName: NEVER_NAMES,
+  summary: NEVER_NAMES,
+  brand: NEVER_NAMES,
+  address: NEVER_WORDS,
+  city: NEVER_WORDS,
+  provider: NEVER_CODES,
+  model: [...NEVER_CODES, "ordinal"],
+  serial: NEVER_CODES,
+  room: [...NEVER_CODES, "address"],
+  reference: NEVER_CODES,
+  phone: ["date"],
+  notes: ["email", "phone", "date", "currency", "address"],
+};
 
 const hasOtherContent = ({ field, column }) =>
-  TEXT_FIELDS.includes(field) &&
-  ["email", "date", "currency"].some((shape) => column.shapes.includes(shape));
+  WRONG_SHAPES[field]?.some((shape) => column.shapes.includes(shape));
 
 /** True if the preview should say what the column was taken for. */
 export const isUncertain = (claim) =>

@@ -1,6 +1,7 @@
 import { invalidField } from "../../../errors/refusal.js";
+import { id } from "../../../schema/fieldRules.js";
 import { unique } from "../../../utils/lists.js";
-import { lineOf } from "../cells.js";
+import { checked, lineOf } from "../cells.js";
 import { assignFallback, assignFields, isUncertain } from "./claims.js";
 import { parseTitle } from "./concepts.js";
 import { LONGEST_TITLE } from "./header.js";
@@ -11,6 +12,10 @@ import { listColumnShapes, sampleColumn } from "./shapes.js";
 const BOOKKEEPING =
   /^((property|unit|business|task|job)Id|propertyName|created(At|By)|sharedWithTenant|\w+Keys?)$/;
 
+const isOwnExport = (columns) =>
+  columns.some(({ title, example }) => title === "id" && checked(id, example).value) &&
+  columns.some(({ title }) => title === "createdAt");
+
 /** Another system's passwords must not end up in notes that a whole team reads. */
 const SECRET = /pass ?wor[dt]|mot de passe|contraseña|كلمة (ال)?مرور/i;
 
@@ -18,7 +23,7 @@ const AMOUNT_CONCEPTS = ["price", "cost", "value", "amount", "paid"];
 
 /** A column such as "No." or "Sr. No" that only numbers the rows. */
 const isRowCount = ({ title, shapes }) =>
-  shapes.includes("count") &&
+  shapes.includes("ordinal") &&
   (!title || ["number", "serial"].some((one) => parseTitle(title).concepts.has(one)));
 
 /** Returns the fields that `mapping` leaves for other columns. */
@@ -42,9 +47,9 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
       return { index, title, example, sample, shapes: listColumnShapes(sample) };
     })
     .filter(({ title, example }) => title || example);
+  const leftOutTitles = isOwnExport(columns) ? BOOKKEEPING : SECRET;
   const unmapped = columns.filter(
-    ({ index, title }) =>
-      mapping[index] === undefined && !BOOKKEEPING.test(title) && !SECRET.test(title),
+    ({ index, title }) => mapping[index] === undefined && !leftOutTitles.test(title),
   );
   const winners = assignFields(unmapped, kind, listUnmappedFields(mapping, fields, kind));
   for (const fallback of kind.fallbacks) {
@@ -67,7 +72,10 @@ const findTellingShape = ({ title, shapes }) => {
   const { concepts } = parseTitle(title);
   const isAmount = shapes.includes("number") && AMOUNT_CONCEPTS.some((one) => concepts.has(one));
   if (isAmount) return "money";
-  return ["email", "phone", "date", "money", "address"].find((shape) => shapes.includes(shape));
+  // Hours and weights have two decimals too.
+  const isMeasure = concepts.has("unrelated") && !shapes.includes("currency");
+  const tellingShapes = ["email", "phone", "date", !isMeasure && "money", "address"];
+  return tellingShapes.find((shape) => shapes.includes(shape));
 };
 
 /** Returns `{ code, outcome }` if the user should check what became of `column`. */

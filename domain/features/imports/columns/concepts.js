@@ -1,5 +1,5 @@
 import leven from "leven";
-import { groupBy } from "../../../utils/lists.js";
+import { groupBy, sortedBy } from "../../../utils/lists.js";
 import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { isCurrencyWord } from "../currencies.js";
 import { BASIC_WORDS_BY_CONCEPT } from "./basicVocabulary.js";
@@ -21,15 +21,26 @@ const IGNORED_WORDS = new Set(splitWords(STOP_WORDS));
 
 const findConcept = (word) => CONCEPTS.get(word) ?? CONCEPTS.get(word.replace(/s$/, ""));
 
-/** Shorter parts than three letters would turn up in any word, so only these may end one. */
+/** These scripts put no space between the words of a title. */
+const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;
+
+const UNSPACED_WORD = new RegExp(
+  `(${sortedBy(
+    [...CONCEPTS.keys()].filter((word) => UNSPACED_SCRIPT.test(word)),
+    ({ length }) => -length,
+  ).join("|")})`,
+);
+
+/** Shorter parts would turn up in any word, so only the `SHORT_SUFFIXES` may end one. */
+const MIN_PART_LENGTH = 3;
 const SHORT_SUFFIXES = ["id", "no", "nr"];
 
 /** Returns the concepts of a compound such as "kaufdatum" or "serialno", or undefined. */
 const splitCompound = (word) => {
-  const minLength = /\p{sc=Han}/u.test(word) ? 1 : 3;
-  const concept = (word.length >= minLength || SHORT_SUFFIXES.includes(word)) && findConcept(word);
+  const concept =
+    (word.length >= MIN_PART_LENGTH || SHORT_SUFFIXES.includes(word)) && findConcept(word);
   if (concept) return [concept];
-  for (let end = word.length - 1; end >= minLength; end--) {
+  for (let end = word.length - 1; end >= MIN_PART_LENGTH; end--) {
     const head = findConcept(word.slice(0, end));
     const tail = head && splitCompound(word.slice(end));
     if (tail) return [head, ...tail];
@@ -65,7 +76,9 @@ const splitTitle = (title) =>
     title
       .replace(/#|№|\bn[°º]/gi, " number ")
       .replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, " "),
-  );
+  )
+    .flatMap((word) => word.split(UNSPACED_WORD))
+    .filter(Boolean);
 
 /** Joins the neighbours that the vocabulary has as one word, such as "e mail" and "s n". */
 const joinKnownPairs = (words) =>

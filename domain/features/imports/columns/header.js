@@ -24,7 +24,7 @@ const findField = (title, kind) =>
 /** An id such as "EQ-001". A title such as "Phone2" has fewer digits. */
 const ID = /^[A-Z]+-?\d{3,}$/;
 
-const isValue = (cell) =>
+export const isValue = (cell) =>
   ID.test(cell) ||
   listCellShapes(cell).some((shape) => ["date", "email", "phone", "number"].includes(shape));
 
@@ -63,13 +63,33 @@ export const findTitleRow = (rows, kind) => {
   return isSingleColumn && best.score > wideRows[0].score ? best : wideRows[0];
 };
 
-/** Returns the titles in `cells`. "Date" under a "Warranty" in `cellsAbove` is "Warranty Date". */
+/** True if `cellsBelow` divide a title of `cells`, as "Make" and "Model" do under "Equipment". */
+export const isSecondTitleRow = (cells, cellsBelow, kind) => {
+  const indexes = [...cellsBelow.keys()].filter(
+    (index) => isFilled(cellsBelow[index]) && cellsBelow[index] !== cells[index],
+  );
+  const isUntitled = (index) => !isFilled(cells[index]);
+  const isUnderGroup = (index) =>
+    isUntitled(index) || (indexes.includes(index + 1) && isUntitled(index + 1));
+  return (
+    indexes.length > 1 &&
+    indexes.every((index) => isUnderGroup(index) && !isValue(cellsBelow[index])) &&
+    indexes.some((index) => parseTitle(titleOf(cellsBelow[index])).concepts.size > 0)
+  );
+};
+
+/**
+ * Returns the titles in `cells`. "Date" under a "Warranty" in `cellsAbove` is "Warranty Date", and
+ * a column with no title of its own has the one above.
+ */
 export const buildTitles = (cells, cellsAbove = [], kind) => {
   const isCaption = cellsAbove.findLastIndex(isFilled) <= cells.findIndex(isFilled);
   let group = "";
-  return Array.from(cells, (cell, index) => {
-    const title = titleOf(cell);
-    if (isFilled(cellsAbove[index]) && !isCaption) group = titleOf(cellsAbove[index]);
+  const length = Math.max(cells.length, isCaption ? 0 : cellsAbove.findLastIndex(isFilled) + 1);
+  return Array.from({ length }, (_, index) => {
+    const titleAbove = isCaption ? "" : titleOf(cellsAbove[index]);
+    const title = titleOf(cells[index]) || titleAbove;
+    group = titleAbove || group;
     const { concepts } = parseTitle(group);
     if (!title || title === group || !GROUP_CONCEPTS.some((one) => concepts.has(one))) return title;
     return findField(`${group} ${title}`, kind) ? `${group} ${title}` : title;

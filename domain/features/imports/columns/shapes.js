@@ -9,6 +9,7 @@ import { isRoomName } from "../rows/roomNames.js";
 
 const SAMPLE_SIZE = 40;
 const MAX_TEXT_LENGTH = 200;
+const MAX_ORDINAL = 1000;
 /** Fewer cells than this may all differ by chance. */
 const MIN_DISTINCT_CELLS = 5;
 
@@ -67,9 +68,16 @@ export const sampleColumn = (rows, index) => {
 
 export const countDistinct = (cells) => new Set(cells.map(lineOf)).size;
 
+/** True if most of `numbers` are small and follow the one before, despite gaps and restarts. */
+const isOrdinal = (numbers) => {
+  const follows = (number, index) =>
+    number === 1 || (number < MAX_ORDINAL && number === numbers[index - 1] + 1);
+  return numbers.filter(follows).length > numbers.length / 2;
+};
+
 /**
- * Returns the shapes that most cells of `sample` have, with "count" if they run 1, 2, 3 and
- * "distinct" if none repeats.
+ * Returns the shapes that most cells of `sample` have, with "count" if they run 1, 2, 3, "ordinal"
+ * if most do, and "distinct" if none repeats.
  */
 export const listColumnShapes = (sample) => {
   const cells = sample.filter((cell) => !UNSET.test(lineOf(cell)));
@@ -78,8 +86,11 @@ export const listColumnShapes = (sample) => {
   const common = [...new Set(shapes)].filter(
     (shape) => getShare(shape) >= (MIN_SHARES[shape] ?? 0.5),
   );
-  const isCount =
-    sample.length && sample.every((cell, index) => Number(lineOf(cell)) === index + 1);
-  const isDistinct = countDistinct(sample) === Math.max(sample.length, MIN_DISTINCT_CELLS);
-  return [...common, ...(isCount ? ["count"] : []), ...(isDistinct ? ["distinct"] : [])];
+  const numbers = sample.map((cell) => Number(lineOf(cell)));
+  return [
+    ...common,
+    numbers.length > 0 && numbers.every((number, index) => number === index + 1) && "count",
+    isOrdinal(numbers) && "ordinal",
+    countDistinct(sample) === Math.max(sample.length, MIN_DISTINCT_CELLS) && "distinct",
+  ].filter(Boolean);
 };

@@ -7,30 +7,31 @@ export const WORDS_BY_CONCEPT = {
   item: `item product equipment equip appliance device asset machine tool article thing what system
     fixture hardware instrument vehicle object commodity goods gear belonging possession eq eqp eqpt
     machinery apparatus computer host car truck bus aircraft vessel
-    gerät geräte artikel gegenstand anlage appareil
-    équipement objet produit matériel equipo aparato artículo producto جهاز عنصر معدات صنف`,
+    furniture trailer gerät geräte artikel gegenstand anlage maschine fahrzeug werkzeug appareil
+    équipement objet produit matériel véhicule outil equipo aparato artículo producto activo bien
+    vehículo herramienta elemento جهاز عنصر معدات معدة صنف أصل منتج`,
   component: "component assembly subsystem",
   record:
     "record entry log inventory inv event ticket case incident report request history wo inventar",
-  name: "name bezeichnung désignation nom nombre اسم",
+  name: "name nickname bezeichnung désignation nom nombre denominación اسم",
   title: "title titel titre título",
   description: "description desc summary particulars beschreibung libellé descripción وصف بيان",
   notes: `note comment remark detail memo observation notiz notizen bemerkung bemerkungen remarque
-    commentaire nota observaciones comentario ملاحظات`,
+    anmerkung anmerkungen commentaire nota observaciones comentario detalle ملاحظات`,
   category: "category cat class classification kategorie catégorie categoría فئة",
   type: "type kind subtype subcategory typ art tipo نوع",
   brand: `brand manufacturer make maker mfr mfg manuf oem marke hersteller marque fabricant marca
     fabricante ماركة علامةتجارية شركةمصنعة`,
   model: "model modell modèle modelo طراز موديل",
-  serial: "serial ser sn vin serien série تسلسلي",
+  serial: "serial ser sn sno vin imei chassis chasis serien série تسلسلي",
   number: "number no nr num nummer numéro رقم",
   id: "id identifier identification uuid code ref reference tag barcode sku código رمز",
-  plate: "plate reg registration licenseplate licenceplate",
+  plate: "plate reg rego registration licenseplate licenceplate kennzeichen immatriculation",
   label: "label",
   import: "import",
   room: "room raum zimmer pièce habitación غرفة",
   place:
-    "location loc located place area where standort emplacement lieu ubicación lugar موقع مكان",
+    "location loc located place area where standort lagerort aufstellort emplacement localisation lieu localización ubicación lugar موقع مكان",
   building: `building bldg floor zone lab laboratory facility warehouse depot branch campus plant
     station ward gebäude bâtiment edificio مبنى`,
   folder: "folder",
@@ -44,7 +45,7 @@ export const WORDS_BY_CONCEPT = {
   purchase: `purchase purchased purch bought buy acquired acquisition acq procured
     procurement kauf gekauft anschaffung achat
     acheté compra adquisición شراء`,
-  order: "order invoice receipt received",
+  order: "order ordered invoice receipt received bestell commande facture factura",
   delivery: "delivery delivered liefer livraison entrega envío",
   created: "created logged recorded reported opened raised scheduled planned",
   install: `install installed installation inservice commissioned commissioning einbau
@@ -67,7 +68,8 @@ export const WORDS_BY_CONCEPT = {
   current: "current replacement market book",
   total: "total extended gesamt إجمالي",
   each: "each ea per einzel unitaire unitario",
-  quantity: "quantity qty stock onhand anzahl menge stück quantité qté cantidad كمية عدد",
+  quantity:
+    "quantity qty stock onhand anzahl menge stück bestand quantité qté cantidad cant كمية عدد",
   count: "count units pcs",
   currency: "currency währung devise moneda عملة",
   tax: "tax taxable taxed",
@@ -83,16 +85,18 @@ export const WORDS_BY_CONCEPT = {
   provider: `provider technician tech contractor mechanic engineer inspector servicecenter
     servicecentre who geber handwerker techniker prestataire technicien técnico فني جهةضامنة`,
   assigned: "assigned",
-  team: "team crew staff employee worker personnel responsible assignee workshop garage",
+  team: "team crew staff employee worker personnel responsible assignee workshop garage werkstatt responsable taller",
 
   service: `service serviced servicing maintenance maint pm maintained repair repaired visit
-    tuneup wartung entretien intervention servicio mantenimiento صيانة خدمة`,
+    tuneup wartung reparatur instandhaltung entretien réparation intervention servicio mantenimiento
+    mtto reparación intervención صيانة خدمة`,
   inspection: "inspection inspected calibration calibrated checked",
   task: `task action resolution solution remedy fix operation procedure activity job tätigkeit
-    leistung travaux tarea`,
+    leistung maßnahme arbeiten travaux tâche tarea actividad acción solución`,
   done: `done completed completion performed taken resolved closed finished applied corrective
     erledigt effectué réalisé realizado`,
-  issue: "issue problem fault failure complaint defect symptom damage breakdown",
+  issue:
+    "issue problem fault failure complaint defect symptom damage breakdown störung fehler panne problème falla avería",
   cause: "cause rootcause diagnosis",
   finding: "finding reason",
   part: "part material spare",
@@ -107,7 +111,7 @@ export const WORDS_BY_CONCEPT = {
   last: "last latest letzte dernier dernière último آخر",
   surname: "surname family nachname famille apellido عائلة",
   company: `company business organization organisation org firm firma société entreprise
-    raisonsociale empresa شركة`,
+    raisonsociale empresa razónsocial unternehmen شركة`,
   email: "email mail courriel correo correoelectrónico بريدإلكتروني",
   phone: "phone ph telephone tel telefon teléfono هاتف",
   mobile: "mobile mob cell cellular whatsapp mobil handy portable móvil celular جوال",
@@ -135,9 +139,10 @@ export const WORDS_BY_CONCEPT = {
     manager emergency spouse assistant ip mac os version web website url link image photo
     contract series tags labels fuel mileage odometer hour hrs minute downtime interval frequency
     priority severity criticality color colour size weight insured center centre rental rent hourly
-    daily weekly monthly annual depreciation salvage residual min minimum max maximum reorder`,
+    daily weekly monthly annual depreciation salvage residual min minimum max maximum reorder
+    width height depth dimension latitude longitude lat lng lon`,
 };
 
 /** Words that change no meaning. */
 export const STOP_WORDS = `the of on at in is was and or a s if any known optional required found
-  placed put storage stored   info information am der des und de d du la le l del el y da do di`;
+  placed put storage stored info information am der des und de d du la le l del el y da do di van dan`;

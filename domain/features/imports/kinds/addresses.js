@@ -16,7 +16,7 @@ const ANY = `${QUALIFIERS.join(" ")} to address account vendor current`;
 
 export const ADDRESS_TITLES = {
   address: `street (line number name ${ANY}), address (line full place ${ANY}) :text,
-    billing|site to, billing|site|place (${ANY}) :address, address|street (line) * :text,
+    billing|site to, billing|site|place (${ANY}) :address, address|street (line notes) * :text,
     * :address`,
   addressMore: `apartment (unit number ${ANY}), unit (number) !equipment,
     home number !phone|digits`,
@@ -95,7 +95,7 @@ const toSite = (row, columns) => {
   return null;
 };
 
-/** Returns the row's `sites`. A `billingAddress` is a site only if the row has no other. */
+/** Returns the row's `sites`. Its `billing` address is a site only if the row has no other. */
 export const readAddresses = (row) => {
   // An accounting program begins an address with its addressee.
   const names = [row.values.name, row.values.companyName, row.join(["firstName", "lastName"], " ")];
@@ -104,14 +104,14 @@ export const readAddresses = (row) => {
   const parts = row.listColumns(ADDRESS_FIELDS).filter((column) => !isAddressee(column));
   const groups = groupBy(parts, ({ addressKey }) => addressKey);
   const addresses = sortedBy([...groups], ([, columns]) => columns[0].index)
-    .map(([key, columns]) => ({ isBilling: key.startsWith("billing"), site: toSite(row, columns) }))
+    .map(([key, columns]) => ({ key, columns, site: toSite(row, columns) }))
     .filter(({ site }) => site);
-  const billing = addresses.length > 1 && addresses.find(({ isBilling }) => isBilling);
+  const billing = addresses.length > 1 && addresses.find(({ key }) => key.startsWith("billing"));
   const others = addresses.filter((address) => address !== billing).map(({ site }) => site);
   const sitesByAddress = new Map(others.map((site) => [site.address, site]));
   const isSeparate = billing && !sitesByAddress.has(billing.site.address);
   return {
     sites: [...sitesByAddress.values()],
-    billingAddress: isSeparate && billing.site.address,
+    billing: isSeparate && { address: billing.site.address, columns: billing.columns },
   };
 };

@@ -1,5 +1,7 @@
 import { ENTITIES } from "../../../schema/registry.js";
+import { normalizeSerial } from "../../equipment/serials.js";
 import { anyText, checked, codeBy, isFilled, lineOf, textOf } from "../cells.js";
+import { conflictsWithFirst } from "../rows/repeats.js";
 import { warrantiesOf } from "../warranties.js";
 import { addAddressKeys, ADDRESS_FIELDS, ADDRESS_TITLES, readAddresses } from "./addresses.js";
 import { BUSINESS, COMMON_READERS, COMMON_TITLES } from "./commonFields.js";
@@ -119,19 +121,37 @@ const getSiteParts = (row, hasSite, context) => {
   return hasSite && getLastService(row, context);
 };
 
+/** Every service of an item is kept, so only these can conflict between its rows. */
+const MERGED_ITEM_FIELDS = ["itemName", ...Object.keys(ITEM_READERS)].filter(
+  (field) => field !== "lastServiceDate",
+);
+
+/** Flags the cells that a merge with the customer's earlier rows would drop. */
+const flagConflicts = (row, { name, email, phone }, billing, { firstTexts }) => {
+  const serial = normalizeSerial(row.values.serial);
+  const columns = (serial ? row.listColumns(MERGED_ITEM_FIELDS) : []).filter((column) =>
+    conflictsWithFirst(firstTexts, [name, serial, column.index], row.getText(column)),
+  );
+  if (billing && conflictsWithFirst(firstTexts, [name, email, phone], billing.address)) {
+    columns.push(...billing.columns);
+  }
+  for (const column of columns) row.flagColumn(column, "import_rows_disagree", "noted");
+};
+
 const toRecord = (row, context) => {
   const name = getName(row);
   if (!name) return { fault: "import_no_name" };
-  const { sites, billingAddress } = readAddresses(row);
+  const { sites, billing } = readAddresses(row);
   const parts = getSiteParts(row, sites.length > 0, context);
   const [firstSite = { name, address: null }, ...otherSites] = sites;
   const record = {
     name,
     email: getFirstValue(row, "email"),
     phone: getFirstValue(row, "phone"),
-    ...(billingAddress && { billingAddress }),
+    ...(billing && { billingAddress: billing.address }),
     properties: parts ? [{ ...firstSite, ...parts }, ...otherSites] : sites,
   };
+  flagConflicts(row, record, billing, context);
   return { record };
 };
 
@@ -175,7 +195,8 @@ export const customers = {
     ...ITEM_READERS,
     ...COMMON_READERS,
   },
-  createContext: createItemCaches,
+  createContext: () => ({ ...createItemCaches(), firstTexts: new Map() }),
+  flagsBareRows: true,
   extendColumns: addAddressKeys,
   toRecord,
   getRepeatKey,

@@ -36,7 +36,7 @@ const TITLES = {
   brand: `${ITEM_TITLES.brand}, vendor|company :brand ?, * :brand`,
   serial: `${ITEM_TITLES.serial}, service id`,
   room: `room (place number building work), place (current site home building work install),
-    folder (main), room|place * :text, room|place (id number from description) * :code|text ?,
+    folder (main), room|place * :text, room|place (id number from description notes assigned building main) * :code|text ?,
     building|site|work (number) :text|code|number ?, building|site id :text|code ?, * :room`,
   unitId: "unit label, unit|apartment (number id)",
   purchaseDate: `${ITEM_TITLES.purchaseDate}, order|delivery date (vendor purchase), date ?, * :date`,
@@ -44,7 +44,9 @@ const TITLES = {
   price: `purchase|paid price|cost|value|amount (each unit estimate),
     price|cost (each unit estimate value), paid :number,
     value|price|cost (each unit estimate current) :number, order price|cost|value|amount :number,
-    amount|purchase :money, price|cost (purchase paid each unit) * :number, * :money`,
+    amount|purchase :money, price|cost (purchase paid each unit) * :number,
+    price|cost|value|amount|rate (purchase paid each unit tax order sale current notes) * :number ?,
+    * :money`,
   totalPrice: "total (price cost value amount purchase paid estimate current) :number",
   quantity: `quantity (total current unit count), count (total number) :number,
     quantity (install purchase order total current unit) * :number`,
@@ -55,7 +57,7 @@ const TITLES = {
   status: "status|state (current), condition (status current), status|state * :retired, * :retired",
   retired: "retire :boolean",
   retiredDate: "retire date|year, retire !boolean|money",
-  precision: "precision",
+  precision: "precision :json",
   reference:
     "import id, item id|number (number), id (number), record number, plate (number), item :code",
 };
@@ -125,8 +127,8 @@ const flagRepeatedSerial = (row, { seenSerials }) => {
 const toRecord = (row, context) => {
   const name = getItemName(row, "name");
   if (!name) return { fault: "import_no_name" };
-  if (!row.values.name) row.flag("name", "import_no_name", "named");
-  if (row.role.isDoubtful) row.flag("name", "import_lone_name", "kept");
+  if (!row.values.name && context.mappedFields.has("name"))
+    row.flag("name", "import_no_name", "named");
   fillBrandAndModel(row);
   flagRepeatedSerial(row, context);
   row.note("vendor");
@@ -165,7 +167,7 @@ export const equipment = {
       fields: ["name"],
       titles: `component|part name|description :text, description, label :text, component :text,
         type, item !json|number, unit|part :text, item notes :text, description * :text,
-        item type (main) * :text, category, name * :text,
+        item type (main) * :text, category ?, name * :text,
         category|type (main description) * :text ?, * :equipment, item id|number :code|text ?,
         * :text !room|brand, * :text`,
       namingFields: ["brand", "brandModel", "model"],
@@ -173,6 +175,7 @@ export const equipment = {
   ],
   repeatableFields: ["notes", "status"],
   hasRoomHeadings: true,
+  flagsBareRows: true,
   readers: {
     name: anyText,
     category: readKind,
@@ -191,6 +194,8 @@ export const equipment = {
     ...COMMON_READERS,
   },
   createContext: () => ({ ...createItemCaches(), seenSerials: new Set() }),
+  findSheetProblem: (entries, mappedFields) =>
+    entries.length > 0 && !mappedFields.has("name") && "import_named_by_model",
   toRecord,
   likenesses: (record) => [getTraits(record)],
   correctableTraits: ITEM_TRAITS,

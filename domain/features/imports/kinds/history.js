@@ -2,12 +2,13 @@ import Big from "big.js";
 import { ENTITIES } from "../../../schema/registry.js";
 import { guessKind } from "../../equipment/catalog/guessKind.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
-import { anyText, checked, fitted, jsonBy, textBy } from "../cells.js";
+import { anyText, checked, fitted, isSameText, jsonBy, textBy } from "../cells.js";
 import { pastDate } from "../dates.js";
 import { price } from "../prices.js";
+import { conflictsWithFirst } from "../rows/repeats.js";
 import { getAmount } from "./amounts.js";
 import { COMMON_READERS, COMMON_TITLES, PROPERTY } from "./commonFields.js";
-import { createItemFinder, isSameText } from "./itemFinder.js";
+import { createItemFinder } from "./itemFinder.js";
 import { getDefaultSummary, ITEM_READERS, ITEM_RULES } from "./itemFields.js";
 import { ENTRY_TYPE } from "./recordTypes.js";
 import { getServiceKind, readWorkStatus } from "./workWords.js";
@@ -28,7 +29,7 @@ const TITLES = {
     "item|unit id|number (number), plate (item number), item :number, item (id number) * :code ?",
   brand: "brand (item name)",
   model: "model (number item name brand)",
-  serial: "serial (number item) !count",
+  serial: "serial (number item) !ordinal",
   room: "room (place number name), place (name item building), building|site (name) :text ?",
   cost: `total (price cost amount paid order) :number, cost|price (paid work task amount),
     cost|price|rate (estimate work task), amount|paid (order) :number, cost|price (total) * :number,
@@ -38,7 +39,7 @@ const TITLES = {
   provider: `provider|vendor|company (name team assigned), by (done work), team (name),
     provider|vendor id, provider|vendor (name type) * :text ?, team id ?, assigned (to team) ?`,
   status: "status|state (work task order done), done :boolean",
-  precision: "precision",
+  precision: "precision :json",
   ...COMMON_TITLES,
   reference: `id (number work order task), order|record number (work), work order :code,
     record :code|number`,
@@ -52,18 +53,39 @@ const getWrittenName = (row) => {
   return itemName ?? (row.join(["brand", "model"], " ") || (itemTag ?? serial ?? heading));
 };
 
+/** Flags a column in which the rows about one new item disagree, since they may be about several. */
+const flagConflicts = (row, item) => {
+  const itemValues = { ...item, itemName: item.name };
+  for (const column of row.listColumns(["itemName", ...ITEM_FIELDS])) {
+    const [value, itemValue] = [row.values[column.field], itemValues[column.field]];
+    const isConflict = value && itemValue && !isSameText(value, itemValue);
+    if (isConflict) row.flagColumn(column, "import_rows_disagree", "noted");
+  }
+};
+
+/** Flags the room column if it alone makes two new items of one name, which may have been moved. */
+const flagSplitByRoom = (row, { name, room, serial, notes }, { firstTexts }) => {
+  const column = row.getColumn("room");
+  if (column && room && !serial && !notes && conflictsWithFirst(firstTexts, name, room)) {
+    row.flagColumn(column, "import_split_by_room", "guessed");
+  }
+};
+
 /** Returns the `item` that the row is about, or null for work on the property as a whole. */
-const findItem = (row, name, { findItems }) => {
+const findItem = (row, name, context) => {
   const { itemTag: tag, brand, model, serial, room } = row.values;
   const tagNote = tag && tag !== name ? row.getColumn("itemTag").label + tag : undefined;
   const notes = tagNote && fitted(ITEM_RULES.notes, tagNote).value;
-  const matches = name ? findItems({ name, tag, brand, model, serial, room, notes }) : [];
+  const matches = name ? context.findItems({ name, tag, brand, model, serial, room, notes }) : [];
   if (matches.length > 1) row.flag("itemName", "import_ambiguous_item", "unattached");
   const item = matches.length === 1 ? matches[0] : null;
   // What the row says and its item does not is kept in the entry's notes.
   row.note(...ITEM_FIELDS.filter((field) => !isSameText(row.values[field], item?.[field])));
   if (!isSameText(name, item?.name)) row.note("itemName", "itemTag");
-  return item && (item.isNew ? item : { id: item.id, name: item.name });
+  if (!item?.isNew) return item && { id: item.id, name: item.name };
+  flagConflicts(row, item);
+  flagSplitByRoom(row, item, context);
+  return item;
 };
 
 const findFault = (row, today) => {
@@ -132,6 +154,7 @@ export const history = {
   titles: TITLES,
   neutralConcepts: ["service", "inspection", "record"],
   fallbacks: [
+    { fields: ["date"], titles: "** :date" },
     {
       fields: ["itemName", "itemTag", "serial", "model"],
       titles: `name * :text ?, id|number * :code|number !distinct ?, component (name type id),
@@ -168,7 +191,10 @@ export const history = {
     entries.length > 0 &&
     entries.every(({ record }) => !record.itemName) &&
     "import_no_item_column",
-  createContext: ({ items = [], placeId }) => ({ findItems: createItemFinder(items, placeId) }),
+  createContext: ({ items = [], placeId }) => ({
+    findItems: createItemFinder(items, placeId),
+    firstTexts: new Map(),
+  }),
   toRecord,
   // An entry's id derives from the name that the log uses, which outlasts a renamed item.
   likenesses: ({ summary: name, date, cost, provider, item, itemName = item?.name }) =>

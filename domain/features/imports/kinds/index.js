@@ -31,9 +31,10 @@ const defineKind = ({ titles, fallbacks, neutralConcepts, ...kind }) => ({
  *
  * - `repeatableFields`, which can have several columns.
  * - `hasRoomHeadings`, if a row that has only a name may be a heading.
+ * - `flagsBareRows`, if such a row among fuller ones is a problem to check.
  * - `createContext(options)`: state that `toRecord` shares between rows.
  * - `extendColumns(columns)`: the columns with what `toRecord` needs to know of each.
- * - `findSheetProblem(entries)`: the code of a problem of the whole sheet, if it has one.
+ * - `findSheetProblem(entries, mappedFields)`: the code of a problem of the whole sheet, if any.
  * - `getRepeatKey(entry)`: rows that share one are a single record with several parts.
  * - `correctableTraits`: a row that differs from a saved record in one of these may be that record.
  * - `loadRows(db, placeId)`: the saved records, unless they all name the place in `place.field`.

@@ -37,10 +37,12 @@ const readBrandAndModel = (cell) => {
 
 export const ITEM_TITLES = {
   brand:
-    "brand (vendor company), manufacture by, manufacture :text, brand * :text, brand id :text ?",
+    "brand (vendor company), manufacture by, manufacture :text, brand * :text, brand id|notes :text ?",
   brandModel: "brand model (number type)",
-  model: "model number (part) *, model (id type unit description), part number (brand), model *",
-  serial: "serial (number id brand unit service) * !count, serial model (number id)",
+  model:
+    "model number (part) *, model (id type unit description), part number (brand), model *, type number :code ?, model notes|description * ?",
+  serial:
+    "serial (number id brand unit service) * !ordinal, serial model (number id), serial notes ?",
   purchaseDate: "purchase date|year|month (estimate) *, purchase !text|boolean|money",
   installDate: "install date|year|month (estimate) *, install !text|boolean|money",
   manufactureDate: "manufacture|brand date|year, model year, manufacture :date|year",
@@ -98,7 +100,8 @@ export const getKind = (row, name, kindsByName) => {
   const clues = [values.type, guess, values.category].filter(Boolean);
   const { category = "other" } = clues.find(({ stated }) => stated) ?? clues[0] ?? {};
   const typed = clues.find((clue) => clue.type && clue.category === category);
-  row.spare(...["type", "category"].filter((field) => !values[field]?.stated));
+  const isTaken = (clue) => clue?.stated && clue.category === category;
+  row.spare(...["type", "category"].filter((field) => !isTaken(values[field])));
   return { category, type: typed?.type ?? null };
 };
 

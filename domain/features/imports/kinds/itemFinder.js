@@ -4,6 +4,7 @@ import { guessKind } from "../../equipment/catalog/guessKind.js";
 import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { normalizeSerial } from "../../equipment/serials.js";
 import { toCompactKey } from "../../search/search.js";
+import { isSameText } from "../cells.js";
 import { deriveTaggedId } from "../plan/ids.js";
 
 /** "Fridge" and "Garage fridge" can mean the "Refrigerator" in the garage. "Bar fridge" cannot. */
@@ -12,9 +13,6 @@ const canMeanItem = (name, item) => {
   const otherWords = splitWords(name).filter((word) => !itemWords.includes(word));
   return otherWords.every((word) => guessKind(word)?.type === item.type);
 };
-
-export const isSameText = (a, b) =>
-  Boolean(a && b) && (a === b || toCompactKey(a) === toCompactKey(b));
 
 /** Returns those of `items` that pass `filter`, or all of them if none does. */
 const narrow = (items, filter) => (items.some(filter) ? items.filter(filter) : items);
@@ -59,12 +57,12 @@ export const createItemFinder = (items, placeId) => {
 
   const matchesByKey = new Map();
   return (description) => {
-    const { name, tag = "", serial, model, room = "" } = description;
+    const { name, tag = "", serial, brand, model = brand, room = "" } = description;
     // A bare number may be that of a flat, with several pieces of equipment.
     const identity = normalizeSerial(serial) || (/\p{L}/u.test(tag) && toCompactKey(tag));
     const key = identity || [tag, name, room].map(toCompactKey).join("/");
     const matchesByModel = entryOf(matchesByKey, key, () => new Map());
-    // Two models are two items, and a row without a model is about the first.
+    // Two models, or else two brands, are two items. A row with neither is about the first.
     const [firstModel = ""] = matchesByModel.keys();
     const isOwnModel = !identity && model && !matchesByModel.has("");
     return entryOf(matchesByModel, isOwnModel ? toCompactKey(model) : firstModel, () =>

@@ -36,7 +36,7 @@ const warranties = defineType({
   add: toOperations("addWarranty"),
   edit: toOperations("editWarranty"),
   getIdKey: () => "warranty",
-  getMergeKey: getWarrantyEnd,
+  getMergeKey: (warranty) => joinKey(getWarrantyEnd(warranty), warranty.coverage),
   // Any warranty that an item has already stands for the sheet's.
   matchKeys: [getWarrantyEnd, () => "warranty"],
   confirmedFields: ["endDate", "lifetime"],
@@ -106,6 +106,8 @@ const sites = defineType({
   edit: toOperations("editProperty"),
   parts: [siteItems, { ...itemEntries, parentField: "propertyId" }],
   getIdKey: getSiteKey,
+  // "12/3 Elm St" is not "1/23 Elm St".
+  getMergeKey: (site) => `${getSiteKey(site)}/${site.address?.match(/\d+/g)}`,
   // A site with a corrected address is known by its street, which names it, or by its equipment.
   matchKeys: [
     getSiteKey,

@@ -21,10 +21,6 @@ export const findLoneCell = (cells) => {
   return /\p{L}/u.test(text) ? { index, text } : undefined;
 };
 
-/** True for a bare name of no known type above a fuller row, which only the user can judge. */
-export const mayBeHeading = (text, nextRow) =>
-  Boolean(text && nextRow) && !findLoneCell(nextRow.cells) && !guessKind(text)?.type;
-
 const isUpperCase = (text) => /\p{Lu}{3}/u.test(text) && !/\p{Ll}/u.test(text);
 
 /** The first section's heading may stand above the titles, or be the name of the sheet. */

@@ -1,10 +1,31 @@
 import { notesRule } from "../../../schema/fieldTypes.js";
-import { groupBy, unique } from "../../../utils/lists.js";
-import { checked } from "../cells.js";
+import { entryOf, groupBy, unique } from "../../../utils/lists.js";
+import { checked, isSameText } from "../cells.js";
 
-/** Returns the first of `records` with the parts of all, and equal parts merged in turn. */
-const mergeRecords = (records, { parts }) => {
-  const merged = { ...records[0] };
+/**
+ * A merge keeps the first value of each field. True if `text` differs from the first one that was
+ * given for `key`, so that its cell must go into the notes.
+ */
+export const conflictsWithFirst = (firstTexts, key, text) => {
+  const firstText = entryOf(firstTexts, JSON.stringify(key), () => text);
+  return !isSameText(firstText, text);
+};
+
+/** Returns the first of `records`, with each blank among `fields` filled from the others. */
+const fillBlanks = (records, fields) => {
+  const filled = { ...records[0] };
+  for (const field of fields) {
+    const source = records.find((record) => record[field] != null);
+    if (source) filled[field] = source[field];
+    const precision = source?.precision?.[field];
+    if (precision) filled.precision = { ...filled.precision, [field]: precision };
+  }
+  return filled;
+};
+
+/** Returns one record with the values and parts of all `records`, and equal parts merged in turn. */
+const mergeRecords = (records, { parts, fillableFields }) => {
+  const merged = fillBlanks(records, fillableFields);
   for (const part of parts.filter(({ table }) => records.some((record) => record[table]))) {
     const all = records.flatMap((record) => record[part.table] ?? []);
     const groups = groupBy(all, (record) => part.getMergeKey(record) || record);

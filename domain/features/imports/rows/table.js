@@ -1,6 +1,6 @@
 import { invalid, invalidField } from "../../../errors/refusal.js";
 import { isFilled, textOf } from "../cells.js";
-import { buildTitles, findTitleRow } from "../columns/header.js";
+import { buildTitles, findTitleRow, isSecondTitleRow } from "../columns/header.js";
 import { MAX_CELL_LENGTH, MAX_COLUMNS, MAX_ROWS, TITLE_DEPTH } from "../limits.js";
 
 const tooManyRows = () => invalid(`import_too_many_rows:${MAX_ROWS}`);
@@ -33,7 +33,9 @@ const findHeaderIndex = (rows, kind, { titled, headerRow }) => {
   if (headerRow === undefined) {
     const { index, score, hasValues } = findTitleRow(rows, kind);
     const isRecord = rows.length === 1 ? score <= 0 : hasValues && score < 0;
-    return isRecord && !titled ? -1 : index;
+    if (isRecord && !titled) return -1;
+    const [first, second] = rows.slice(index, index + 2);
+    return second && isSecondTitleRow(first.cells, second.cells, kind) ? index + 1 : index;
   }
   const index = rows.findIndex(({ number }) => number === headerRow);
   if (index < 0) throw invalidField("headerRow", "invalid_value");
