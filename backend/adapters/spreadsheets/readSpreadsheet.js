@@ -16,6 +16,9 @@ const ZIP = "504b0304";
 const OLD_OFFICE = "d0cf11e0";
 const ENTRIES_PER_PIECE = 200;
 
+/** The titles of a tabulated file are the importer's own, so none was misunderstood. */
+const TITLE_PROBLEMS = ["import_unmatched_columns", "import_column_guessed"];
+
 const checkSheetSize = ({ size }) => {
   if (size > MAX_SHEET_BYTES) throw invalid(`file_too_large:${MAX_SHEET_MB}`);
 };
@@ -60,8 +63,7 @@ export default async ({ file, options }) => {
   const { entries, topRows, problems, ...read } = readSheet(source, { ...options, ...header });
   const summaryJson = JSON.stringify({
     ...read,
-    // The titles of a tabulated file are the importer's own, so none was misunderstood.
-    problems: problems.filter(({ code }) => !isTabulated || code !== "import_unmatched_columns"),
+    problems: problems.filter(({ code }) => !isTabulated || !TITLE_PROBLEMS.includes(code)),
     topRows: isTabulated ? [] : topRows,
   });
   const entryPieces = toJsonPieces(withIds(entries, KINDS[options.kind], options.placeId));

@@ -184,14 +184,17 @@ describe("Homebox's full export", () => {
     manifest: { schemaVersion: 1 },
     entity_types: [{ id: "location", is_location: 1 }],
     entities: [
-      { id: "shed", name: "Shed", entity_type_entities: "location" },
+      { id: "yard", name: "Yard", entity_type_entities: "location" },
+      { id: "shed", name: "Shed", entity_type_entities: "location", entity_children: "yard" },
       {
         id: itemId,
         name: "Mower",
         entity_children: "shed",
         quantity: 2,
         purchase_price: 150.5,
-        purchase_date: "2025-02-01T00:00:00Z",
+        // Midnight in UTC, as PostgreSQL exports it in Chicago.
+        purchase_date: "2025-01-31T18:00:00-06:00",
+        archived: "false",
         sold_date: "0001-01-01T00:00:00Z",
       },
     ],
@@ -203,6 +206,8 @@ describe("Homebox's full export", () => {
       attach("till", "receipt", "image/jpeg"),
       attach("sheet", "attachment", "text/csv"),
       attach("fake", "manual", "application/pdf"),
+      { ...attach("link", "manual", "link/url"), path: "https://example.test/mower" },
+      { ...attach("plan", "photo", "image/jpeg"), entity_attachments: "shed" },
     ],
   };
   let home;
@@ -221,20 +226,23 @@ describe("Homebox's full export", () => {
       "attachments/fake": "<html>",
     });
     home = await createHome();
-    reply = await home.save(archive);
+    reply = await home.save(archive, { notes: true });
   });
 
   test("brings its items with their rooms", async () => {
     expect(await home.list("/items")).toMatchObject([
       {
         name: "Mower",
-        room: "Shed",
+        room: "Yard / Shed",
         price: "301.00",
         purchaseDate: "2025-02-01",
         retiredDate: null,
       },
     ]);
   });
+
+  test("keeps a link in the notes", async () =>
+    expect((await home.list("/items"))[0].notes).toContain("Links: https://example.test/mower"));
 
   test("brings the work that was done", async () =>
     expect(await home.list("/service-records")).toMatchObject([
@@ -250,6 +258,6 @@ describe("Homebox's full export", () => {
 
   test("names all that it leaves out", async () => {
     const problems = [...(await home.preview(archive)).problems, ...reply.problems];
-    expect(problems.map(({ value }) => value)).toEqual(["Change oil", "sheet", "fake"]);
+    expect(problems.map(({ value }) => value)).toEqual(["Shed", "Change oil", "sheet", "fake"]);
   });
 });

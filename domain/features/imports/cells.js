@@ -5,6 +5,7 @@ import { toCompactKey } from "../search/search.js";
 // a cell into:
 //
 // - `{ value }`, or `{ error }` with a code;
+// - `{ isNoted }` for a cell that holds no value, and goes into the notes;
 // - a `precision` beside a value that is approximate;
 // - a `hint` too, where the cell shows how its column is written;
 // - `readings`, one result for each hint, where it can be read in two ways;
@@ -109,8 +110,11 @@ export const jsonBy = (rule) => (cell) => {
   }
 };
 
-const YES = wordList("true, yes, y, x, 1, lifetime, wahr, ja, vrai, oui, verdadero, sí, نعم");
-const NO = wordList("false, no, n, 0, falsch, nein, faux, non, falso, لا");
+const YES =
+  wordList(`true, yes, y, x, 1, lifetime, wahr, ja, vrai, oui, verdadero, sí, sim, tak, evet,
+  да, 是, نعم`);
+const NO = wordList(`false, no, n, 0, falsch, nein, faux, non, falso, não, nee, nie, hayır, tidak,
+  нет, 否, لا`);
 
 export const yesOrNo = (cell) => {
   const word = toCompactKey(textOf(cell));

@@ -161,7 +161,7 @@ export const readSheet = ({ rows, ...source }, options) => {
       message: describe(problem.code),
     })),
     questions: [...questions.values()],
-    columns: columns.map(({ shapes, isGuessed, priority, ...column }) => column),
+    columns: columns.map(({ shapes, countsRows, isGuessed, priority, ...column }) => column),
     fields,
     repeatableFields: kind.repeatableFields,
     headerRow: table.headerRow,

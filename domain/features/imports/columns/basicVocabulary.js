@@ -7,7 +7,7 @@ export const BASIC_WORDS_BY_CONCEPT = {
   item: `equipamento produto máquina ativo veículo aparelho attrezzatura prodotto apparecchio macchina
     dispositivo veicolo apparaat toestel utrustning utstyr udstyr produkt sprzęt urządzenie maszyna
     zařízení echipament barang alat aset mesin peralatan perangkat kendaraan ekipman cihaz ürün makine
-    demirbaş araç thiếtbị tàisản sảnphẩm оборудование оборудования устройство устройства техника
+    demirbaş araç thiếtbị tàisản sảnphẩm оборудование оборудования устройство устройства техника машина
     объект обладнання пристрій อุปกรณ์ ครุภัณฑ์ เครื่อง สินค้า 设备 設備 资产 資產 資産 物品 产品 產品 製品
     商品 仪器 儀器 機器 備品 装置 家電 장비 설비 자산 제품 기기 물품 품목`,
   record:
@@ -26,7 +26,7 @@ export const BASIC_WORDS_BY_CONCEPT = {
   brand: `produttore producent tillverkare märke merke mærke výrobce značka merk merek marka üretici
     hãng thươnghiệu марка производитель бренд виробник ยี่ห้อ 品牌 厂家 厂商 廠牌 メーカー 제조사 브랜드`,
   model: "modello модель รุ่น 规格型号 型号 型號 型番 型式 모델",
-  serial: `seriale matricola seryjny sériové seri серийный заводской серійний 序列号 序列號 序號 出厂编号
+  serial: `seriale matricola seryjny sériové seri зав серийный заводской серійний 序列号 序列號 序號 出厂编号
     製造番号 シリアル 시리얼 일련번호`,
   number: "nomor numer číslo număr numarası numarasi stt номер ลำดับ 番号 号码 號碼 序号 번호",
   id: "codice kode kodu kod mã код รหัส 编号 編號 编码 코드",
@@ -34,7 +34,7 @@ export const BASIC_WORDS_BY_CONCEPT = {
   room: `sala stanza kamer ruimte rum rom pokój místnost ruang ruangan oda phòng кабинет помещение
     комната кімната ห้อง 房间 房間 部屋 室 教室`,
   place: `localização local posizione ubicazione luogo locatie plats placering lokalizacja miejsce
-    umístění locație lokasi konum yer vịtrí место местоположение расположение місце สถานที่ 位置 地点
+    umístění locație lokasi konum yer vịtrí место местоположение расположение місце สถานที่ 位置 区域 地点
     地點 場所 위치 장소`,
   date: "data dato tanggal tgl tarih tarihi ngày дата วันที่ 日期 日付 年月日 时间 時間 日 날짜 일자 일시 일",
   year: "ano anno jaar år rok tahun yıl năm год рік 年份 年度 연도",

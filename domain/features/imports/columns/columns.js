@@ -2,7 +2,7 @@ import { invalidField } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { unique } from "../../../utils/lists.js";
 import { checked, lineOf } from "../cells.js";
-import { assignFallback, assignFields, isUncertain } from "./claims.js";
+import { assignFallback, assignFields, isOutdone, isUncertain } from "./claims.js";
 import { parseTitle } from "./concepts.js";
 import { LONGEST_TITLE } from "./header.js";
 import { TITLE_SUFFIX } from "./patterns.js";
@@ -21,10 +21,13 @@ const SECRET = /pass ?wor[dt]|mot de passe|contraseña|كلمة (ال)?مرور/
 
 const AMOUNT_CONCEPTS = ["price", "cost", "value", "amount", "paid"];
 
+const MAX_ABBREVIATION_LENGTH = 2;
+
 /** A column such as "No." or "Sr. No" that only numbers the rows. */
 const isRowCount = ({ title, shapes }) =>
   shapes.includes("ordinal") &&
-  (!title || ["number", "serial"].some((one) => parseTitle(title).concepts.has(one)));
+  !parseTitle(title).unknownWords.some((word) => word.length > MAX_ABBREVIATION_LENGTH) &&
+  [...parseTitle(title).concepts].every((one) => ["number", "serial", "item"].includes(one));
 
 /** Returns the fields that `mapping` leaves for other columns. */
 const listUnmappedFields = (mapping, fields, { repeatableFields }) => {
@@ -37,7 +40,8 @@ const listUnmappedFields = (mapping, fields, { repeatableFields }) => {
 /**
  * The sheet's columns as `{ index, title, example, shapes, field, ignored, isGuessed, priority }`.
  * `mapping` holds the user's choices by index: a field, or null for a column that is `ignored` even
- * for the notes. Among the columns of one field, the lowest `priority` is read first.
+ * for the notes. Among the columns of one field, the lowest `priority` is read first. A column that
+ * only `countsRows` is ignored too.
  */
 export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => {
   const columns = titles
@@ -61,10 +65,19 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
   return columns.map((column) => {
     const claim = winners.get(column);
     const field = claim?.field ?? mapping[column.index] ?? null;
-    const ignored = !field && (!unmapped.includes(column) || isRowCount(column));
-    const isGuessed = Boolean(claim && column.example) && isUncertain(claim);
+    const countsRows = !field && unmapped.includes(column) && isRowCount(column);
+    const ignored = countsRows || (!field && !unmapped.includes(column));
+    const isGuessed =
+      Boolean(claim && column.example) && (isUncertain(claim) || isOutdone(claim, winners));
     const { sample, ...description } = column;
-    return { ...description, field, ignored, isGuessed, priority: order.indexOf(column) };
+    return {
+      ...description,
+      field,
+      ignored,
+      countsRows,
+      isGuessed,
+      priority: order.indexOf(column),
+    };
   });
 };
 

@@ -7,10 +7,16 @@ import { STOP_WORDS, WORDS_BY_CONCEPT } from "./vocabulary.js";
 
 const MAX_WORD_LENGTH = 30;
 
+/** A Russian or Ukrainian noun changes its ending with its case, as in "модель техники". */
+const CYRILLIC_ENDING = /(?<=\p{sc=Cyrillic}{4})(ов|[аеиоуыьюяі]{1,2})$/u;
+const PLURAL_ENDING = /(?<=\p{L}{5})(es|en|e|n)$/u;
+
 const CONCEPTS = new Map(
   [BASIC_WORDS_BY_CONCEPT, WORDS_BY_CONCEPT]
     .flatMap(Object.entries)
-    .flatMap(([concept, words]) => splitWords(words).map((word) => [word, concept])),
+    .flatMap(([concept, words]) =>
+      splitWords(words).map((word) => [word.replace(CYRILLIC_ENDING, ""), concept]),
+    ),
 );
 /** The basic vocabulary is not among these, or "position" would be a misspelt "posizione". */
 const WORDS_BY_INITIAL = groupBy(
@@ -19,7 +25,10 @@ const WORDS_BY_INITIAL = groupBy(
 );
 const IGNORED_WORDS = new Set(splitWords(STOP_WORDS));
 
-const findConcept = (word) => CONCEPTS.get(word) ?? CONCEPTS.get(word.replace(/s$/, ""));
+const findConcept = (word) =>
+  CONCEPTS.get(word.replace(CYRILLIC_ENDING, "")) ??
+  CONCEPTS.get(word.replace(/s$/, "")) ??
+  CONCEPTS.get(word.replace(PLURAL_ENDING, ""));
 
 /** These scripts put no space between the words of a title. */
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Thai}]/u;

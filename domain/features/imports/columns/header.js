@@ -1,4 +1,4 @@
-import { sortedBy, unique } from "../../../utils/lists.js";
+import { groupBy, sortedBy, unique } from "../../../utils/lists.js";
 import { isFilled, lineOf } from "../cells.js";
 import { TITLE_DEPTH } from "../limits.js";
 import { parseTitle } from "./concepts.js";
@@ -63,8 +63,20 @@ export const findTitleRow = (rows, kind) => {
   return isSingleColumn && best.score > wideRows[0].score ? best : wideRows[0];
 };
 
+const MIN_PREFIXED_TITLES = 4;
+
+/** A database may begin every title with its table's abbreviation, which says nothing of a column. */
+const dropCommonPrefix = (titles) => {
+  const getPrefix = (title) => /^\p{L}+[ .](?=.)/u.exec(title)?.[0];
+  const groups = [...groupBy(titles.filter(getPrefix), getPrefix)];
+  const minCount = Math.max(MIN_PREFIXED_TITLES, titles.length * 0.75);
+  const [prefix] = groups.find(([, { length }]) => length >= minCount) ?? [];
+  if (!prefix || !parseTitle(prefix).unknownCount) return titles;
+  return titles.map((title) => (title.startsWith(prefix) ? title.slice(prefix.length) : title));
+};
+
 /** True if `cellsBelow` divide a title of `cells`, as "Make" and "Model" do under "Equipment". */
-export const isSecondTitleRow = (cells, cellsBelow, kind) => {
+export const isSecondTitleRow = (cells, cellsBelow) => {
   const indexes = [...cellsBelow.keys()].filter(
     (index) => isFilled(cellsBelow[index]) && cellsBelow[index] !== cells[index],
   );
@@ -86,7 +98,7 @@ export const buildTitles = (cells, cellsAbove = [], kind) => {
   const isCaption = cellsAbove.findLastIndex(isFilled) <= cells.findIndex(isFilled);
   let group = "";
   const length = Math.max(cells.length, isCaption ? 0 : cellsAbove.findLastIndex(isFilled) + 1);
-  return Array.from({ length }, (_, index) => {
+  const titles = Array.from({ length }, (_, index) => {
     const titleAbove = isCaption ? "" : titleOf(cellsAbove[index]);
     const title = titleOf(cells[index]) || titleAbove;
     group = titleAbove || group;
@@ -94,4 +106,5 @@ export const buildTitles = (cells, cellsAbove = [], kind) => {
     if (!title || title === group || !GROUP_CONCEPTS.some((one) => concepts.has(one))) return title;
     return findField(`${group} ${title}`, kind) ? `${group} ${title}` : title;
   });
+  return dropCommonPrefix(titles);
 };

@@ -36,6 +36,9 @@ const readCells = (cells, read, { ask, ...context }) => {
   });
 };
 
+/** A column of row numbers is left out, apart from any other text in it. */
+const readRowNumber = (cell) => (/^\d+\.?$/.test(textOf(cell)) ? null : {});
+
 /**
  * Returns the `columns` that are not ignored, in the order in which they are read. Each has the
  * `results` of its cells in `rows`, its title's `concepts` and `numbers`, and its `label` in notes.
@@ -46,11 +49,11 @@ export const readColumns = (columns, rows, kind, context) => {
     const isCounted = (row) => AMOUNT_FIELDS.includes(field) && row.mergedColumns?.includes(index);
     const cells = rows.map((row) => (isCounted(row) ? null : row.cells[index]));
     const ask = (question) => context.ask({ column: title, ...question });
-    const read = kind.readers[field];
+    const read = column.countsRows ? readRowNumber : kind.readers[field];
     const results = read ? readCells(cells, read, { ...context, ask }) : cells.map(toUnreadResult);
     return { ...column, ...parseTitle(title), label: noteLabel(column), results };
   };
-  const read = columns.filter(({ ignored }) => !ignored).map(readColumn);
+  const read = columns.filter(({ ignored, countsRows }) => !ignored || countsRows).map(readColumn);
   const inNoteOrder = sortedBy(read, ({ label, title }) => label || `\0${title.toLowerCase()}`);
   const ordered = inNoteOrder.map((column, noteOrder) => ({ ...column, noteOrder }));
   return sortedBy(kind.extendColumns?.(ordered) ?? ordered, ({ priority }) => priority);

@@ -3,7 +3,7 @@ import { isBrand } from "../brands.js";
 import { lineOf, saysNothing, yesOrNo } from "../cells.js";
 import { anyDate } from "../dates.js";
 import { saysRetired } from "../kinds/retirement.js";
-import { isWorkKind } from "../kinds/workWords.js";
+import { describesWork, isWorkKind } from "../kinds/workWords.js";
 import { price } from "../prices.js";
 import { isRoomName } from "../rows/roomNames.js";
 
@@ -54,7 +54,7 @@ export const listCellShapes = (cell) => {
 };
 
 /** Only some equipment and rooms are known by name, and only some amounts have decimals. */
-const MIN_SHARES = { equipment: 0.3, room: 0.4, money: 0.25, retired: 0 };
+const MIN_SHARES = { equipment: 0.3, room: 0.4, work: 0.4, money: 0.25, retired: 0 };
 
 /** Returns the first cells in column `index` of `rows` that say anything. */
 export const sampleColumn = (rows, index) => {
@@ -71,7 +71,7 @@ export const countDistinct = (cells) => new Set(cells.map(lineOf)).size;
 /** True if most of `numbers` are small and follow the one before, despite gaps and restarts. */
 const isOrdinal = (numbers) => {
   const follows = (number, index) =>
-    number === 1 || (number < MAX_ORDINAL && number === numbers[index - 1] + 1);
+    number < MAX_ORDINAL && number === (index ? numbers[index - 1] : 0) + 1;
   return numbers.filter(follows).length > numbers.length / 2;
 };
 
@@ -81,7 +81,8 @@ const isOrdinal = (numbers) => {
  */
 export const listColumnShapes = (sample) => {
   const cells = sample.filter((cell) => !UNSET.test(lineOf(cell)));
-  const shapes = cells.flatMap(listCellShapes);
+  const workCells = cells.filter((cell) => describesWork(lineOf(cell).slice(0, MAX_TEXT_LENGTH)));
+  const shapes = [...cells.flatMap(listCellShapes), ...workCells.map(() => "work")];
   const getShare = (shape) => shapes.filter((other) => other === shape).length / cells.length;
   const common = [...new Set(shapes)].filter(
     (shape) => getShare(shape) >= (MIN_SHARES[shape] ?? 0.5),

@@ -97,8 +97,8 @@ export const WORDS_BY_CONCEPT = {
     erledigt effectué réalisé realizado`,
   issue:
     "issue problem fault failure complaint defect symptom damage breakdown störung fehler panne problème falla avería",
-  cause: "cause rootcause diagnosis",
-  finding: "finding reason",
+  cause: "cause rootcause diagnosis ursache causa diagnóstico",
+  finding: "finding reason grund motif motivo",
   part: "part material spare",
   labour: "labor labour",
 
@@ -110,7 +110,7 @@ export const WORDS_BY_CONCEPT = {
   middle: "middle",
   last: "last latest letzte dernier dernière último آخر",
   surname: "surname family nachname famille apellido عائلة",
-  company: `company business organization organisation org firm firma société entreprise
+  company: `company business organization organisation org firm firma firmen société entreprise
     raisonsociale empresa razónsocial unternehmen شركة`,
   email: "email mail courriel correo correoelectrónico بريدإلكتروني",
   phone: "phone ph telephone tel telefon teléfono هاتف",

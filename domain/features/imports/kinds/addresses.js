@@ -9,13 +9,15 @@ export const ADDRESS_FIELDS = ["address", "addressMore", "city", "region", "post
 
 const STREET_FIELDS = ["address", "addressMore"];
 
+const HOUSE_NUMBER = /^\d+ ?\p{L}?$/u;
+
 /** The concepts that tell one of a customer's addresses from another. */
 const QUALIFIERS = ["billing", "site", "delivery", "service", "home", "work", "company", "other"];
 
 const ANY = `${QUALIFIERS.join(" ")} to address account vendor current`;
 
 export const ADDRESS_TITLES = {
-  address: `street (line number name ${ANY}), address (line full place ${ANY}) :text,
+  address: `street (line number name ${ANY}), address (line full place ${ANY}) :text|code|number,
     billing|site to, billing|site|place (${ANY}) :address, address|street (line notes) * :text,
     * :address`,
   addressMore: `apartment (unit number ${ANY}), unit (number) !equipment,
@@ -66,12 +68,17 @@ const compareParts = (a, b) =>
   (a.numbers.at(-1) ?? 1) - (b.numbers.at(-1) ?? 1) ||
   a.index - b.index;
 
-/** Returns the `{ field, text }` of each part, less those that a whole first line repeats. */
+/** Returns the `{ field, text, isHouseNumber }` of each part, less those that a whole first line repeats. */
 const listParts = (row, columns) => {
-  const [first, ...others] = columns.sort(compareParts).map(({ field, index }) => {
+  const [first, ...others] = columns.sort(compareParts).map(({ field, index, numbers }) => {
     const lines = textOf(row.source.cells[index]).split("\n");
     const trimmed = lines.map((line) => line.replace(/\s+/g, " ").trim().replace(/ ?,$/, ""));
-    return { field, text: trimmed.filter(Boolean).join(", ") };
+    const text = trimmed.filter(Boolean).join(", ");
+    return {
+      field,
+      text,
+      isHouseNumber: field === "address" && !numbers.length && HOUSE_NUMBER.test(text),
+    };
   });
   const [street, ...rest] = first.text.split(", ");
   const isRepeated = ({ text }) =>
@@ -79,12 +86,31 @@ const listParts = (row, columns) => {
   return [first, ...others.filter((part) => !isRepeated(part))];
 };
 
+/** "Province Code" beside "Province" says the same again, so it goes into the notes instead. */
+const dropRegionCodes = (row, columns) => {
+  const isCode = ({ field, concepts }) =>
+    ["region", "country"].includes(field) && concepts.has("id");
+  const hasName = ({ field }) =>
+    columns.some((column) => column.field === field && !isCode(column));
+  const codes = columns.filter((column) => isCode(column) && hasName(column));
+  row.noteColumns(codes);
+  return columns.filter((column) => !codes.includes(column));
+};
+
+/** Joins the lines of a street. A house number in a column of its own stands on the first. */
+const joinStreet = (parts) => {
+  const lines = parts.filter(({ field }) => STREET_FIELDS.includes(field));
+  const firstLineLength = lines.slice(0, 2).some(({ isHouseNumber }) => isHouseNumber) ? 2 : 1;
+  const texts = lines.map(({ text }) => text);
+  return [texts.slice(0, firstLineLength).join(" "), ...texts.slice(firstLineLength)].join(", ");
+};
+
 /** Returns `{ name, address }`, or null for a bare region or country, where nobody can be sent. */
 const toSite = (row, columns) => {
-  const parts = listParts(row, columns);
+  const parts = listParts(row, dropRegionCodes(row, columns));
   const join = (fields, separator) =>
     parts.flatMap(({ field, text }) => (fields.includes(field) ? text : [])).join(separator);
-  const [street, city] = [join(STREET_FIELDS, ", "), join(["city"], ", ")];
+  const [street, city] = [joinStreet(parts), join(["city"], ", ")];
   const lines = [street, city, join(["region", "postcode"], " "), join(["country"], ", ")];
   const { value: address, error } = checked(SITE_RULES.address, lines.filter(Boolean).join(", "));
   if (error) row.flag(columns[0].field, error, "noted");

@@ -47,7 +47,8 @@ const TITLES = {
     amount|purchase :money, price|cost (purchase paid each unit) * :number,
     price|cost|value|amount|rate (purchase paid each unit tax order sale current notes) * :number ?,
     * :money`,
-  totalPrice: "total (price cost value amount purchase paid estimate current) :number",
+  totalPrice: `total price|cost|value|amount|paid (purchase estimate current) :number,
+    total (purchase estimate current) :money, total (purchase) :number ?`,
   quantity: `quantity (total current unit count), count (total number) :number,
     quantity (install purchase order total current unit) * :number`,
   currency: "currency",
@@ -118,6 +119,11 @@ const getRoom = ({ values, role: { heading, roomAbove } }, { ask }) => {
     : heading;
 };
 
+const getPrecision = (row, price) => {
+  const dates = row.getPrecision([...ITEM_DATE_FIELDS, "retiredDate"]);
+  return price ? buildPrecision({ ...dates, price }) : dates;
+};
+
 const flagRepeatedSerial = (row, { seenSerials }) => {
   const serial = normalizeSerial(row.values.serial);
   if (serial && seenSerials.has(serial)) row.flag("serial", "import_repeated_serial", "kept");
@@ -134,23 +140,14 @@ const toRecord = (row, context) => {
   row.note("vendor");
   const { price = null, precision } = getPrice(row, context);
   const retiredDate = getRetiredDate(row, context);
-  const record = Object.assign(getTraits(row.values), {
-    name,
-    price,
-    room: getRoom(row, context) ?? null,
-    ...getKind(row, name, context.kindsByName),
-    precision:
-      row.values.precision ??
-      buildPrecision({
-        ...row.getPrecision([...ITEM_DATE_FIELDS, "retiredDate"]),
-        price: price && precision,
-      }),
-    ...(retiredDate && { retiredDate }),
-    warranties: warrantiesOf(row, context),
-    ...getLastService(row, context),
-    ...row.source.parts,
-  });
-  return { record };
+  const record = Object.assign(getTraits(row.values), getKind(row, name, context.kindsByName));
+  record.name = name;
+  record.price = price;
+  record.room = getRoom(row, context) ?? null;
+  record.precision = row.values.precision ?? getPrecision(row, price && precision);
+  record.warranties = warrantiesOf(row, context);
+  if (retiredDate) record.retiredDate = retiredDate;
+  return { record: Object.assign(record, getLastService(row, context), row.source.parts) };
 };
 
 export const equipment = {

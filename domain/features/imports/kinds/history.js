@@ -27,9 +27,9 @@ const TITLES = {
     place :equipment, * :equipment`,
   itemTag:
     "item|unit id|number (number), plate (item number), item :number, item (id number) * :code ?",
-  brand: "brand (item name)",
-  model: "model (number item name brand)",
-  serial: "serial (number item) !ordinal",
+  brand: "brand (item name) *",
+  model: "model (number item name brand) *",
+  serial: "serial (number item) * !ordinal",
   room: "room (place number name), place (name item building), building|site (name) :text ?",
   cost: `total (price cost amount paid order) :number, cost|price (paid work task amount),
     cost|price|rate (estimate work task), amount|paid (order) :number, cost|price (total) * :number,
@@ -64,9 +64,10 @@ const flagConflicts = (row, item) => {
 };
 
 /** Flags the room column if it alone makes two new items of one name, which may have been moved. */
-const flagSplitByRoom = (row, { name, room, serial, notes }, { firstTexts }) => {
+const flagSplitByRoom = (row, { name, room, serial }, { firstTexts }) => {
   const column = row.getColumn("room");
-  if (column && room && !serial && !notes && conflictsWithFirst(firstTexts, name, room)) {
+  const key = [name, serial, row.values.itemTag];
+  if (column && room && conflictsWithFirst(firstTexts, key, room)) {
     row.flagColumn(column, "import_split_by_room", "guessed");
   }
 };
@@ -82,6 +83,7 @@ const findItem = (row, name, context) => {
   // What the row says and its item does not is kept in the entry's notes.
   row.note(...ITEM_FIELDS.filter((field) => !isSameText(row.values[field], item?.[field])));
   if (!isSameText(name, item?.name)) row.note("itemName", "itemTag");
+  if (tagNote && !item?.notes?.split("\n").includes(tagNote)) row.note("itemTag");
   if (!item?.isNew) return item && { id: item.id, name: item.name };
   flagConflicts(row, item);
   flagSplitByRoom(row, item, context);
@@ -163,8 +165,9 @@ export const history = {
     {
       fields: ["summary"],
       titles: `title (work task order issue), issue (type name notes created),
-        type (work task order) !workKind, notes (work provider finding), cause|finding (issue),
-        type (work task order), category, issue (type) * :text, component,
+        service|work|task type (order) !workKind, type|notes|finding (work order provider) :work,
+        * :work, notes (work provider finding), cause|finding (issue), service|work|task type (order),
+        type (order) :workKind, type (order) ?, category ?, issue (type) * :text, component ?,
         notes|description ** :text ?, * :text`,
     },
   ],

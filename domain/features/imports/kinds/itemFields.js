@@ -38,9 +38,9 @@ const readBrandAndModel = (cell) => {
 export const ITEM_TITLES = {
   brand:
     "brand (vendor company), manufacture by, manufacture :text, brand * :text, brand id|notes :text ?",
-  brandModel: "brand model (number type)",
+  brandModel: "brand model (number type), brand type ?",
   model:
-    "model number (part) *, model (id type unit description), part number (brand), model *, type number :code ?, model notes|description * ?",
+    "model number (part) *, model (id type unit description number), part number (brand), model *, type number :code ?, model notes|description * ?",
   serial:
     "serial (number id brand unit service) * !ordinal, serial model (number id), serial notes ?",
   purchaseDate: "purchase date|year|month (estimate) *, purchase !text|boolean|money",
@@ -58,11 +58,17 @@ export const ITEM_TITLES = {
     "last service|task (date done), service date, service :date, last inspection (date)",
 };
 
+/** What people write where a label gives no brand, model or serial. */
+const ABSENT =
+  /^(0|na|nan|nil|unk|[sn][/.] ?[ndam]\.?|k\. ?a\.|(no|not|sin|sem|sans|senza|ohne|n[aã]o) \p{L}+|unbekannt|inconnue?|desconocido|нет|б\/н|无|لا يوجد)$/iu;
+
+const unlessAbsent = (read) => (cell) => (ABSENT.test(cell) ? { isNoted: true } : read(cell));
+
 export const ITEM_READERS = {
-  brand: textBy(ITEM_RULES.brand),
-  brandModel: readBrandAndModel,
-  model: codeBy(ITEM_RULES.model),
-  serial: codeBy(ITEM_RULES.serial),
+  brand: unlessAbsent(textBy(ITEM_RULES.brand)),
+  brandModel: unlessAbsent(readBrandAndModel),
+  model: unlessAbsent(codeBy(ITEM_RULES.model)),
+  serial: unlessAbsent(codeBy(ITEM_RULES.serial)),
   room: textBy(ITEM_RULES.room),
   purchaseDate: pastDate,
   installDate: pastDate,

@@ -7,6 +7,9 @@ import { toCompactKey } from "../../search/search.js";
 import { isSameText } from "../cells.js";
 import { deriveTaggedId } from "../plan/ids.js";
 
+/** A tag like this may be the number of a flat, with several pieces of equipment. */
+const FLAT_NUMBER = /^\d{1,4}$/;
+
 /** "Fridge" and "Garage fridge" can mean the "Refrigerator" in the garage. "Bar fridge" cannot. */
 const canMeanItem = (name, item) => {
   const itemWords = splitWords([item.name, item.brand, item.room].join(" "));
@@ -58,8 +61,7 @@ export const createItemFinder = (items, placeId) => {
   const matchesByKey = new Map();
   return (description) => {
     const { name, tag = "", serial, brand, model = brand, room = "" } = description;
-    // A bare number may be that of a flat, with several pieces of equipment.
-    const identity = normalizeSerial(serial) || (/\p{L}/u.test(tag) && toCompactKey(tag));
+    const identity = normalizeSerial(serial) || (!FLAT_NUMBER.test(tag) && toCompactKey(tag));
     const key = identity || [tag, name, room].map(toCompactKey).join("/");
     const matchesByModel = entryOf(matchesByKey, key, () => new Map());
     // Two models, or else two brands, are two items. A row with neither is about the first.

@@ -51,6 +51,16 @@ const KIND_WORDS = splitWords(`preventive preventative corrective predictive rea
 /** True for a text such as "Preventive", which classes work without saying what was done. */
 export const isWorkKind = (text) => splitWords(text).every((word) => KIND_WORDS.includes(word));
 
+const WORK_WORD = buildPattern(
+  String.raw`repair replac chang clean inspect check test adjust calibrat lubric greas flush install
+  servic tighten refill overhaul rotat align fix r[eé]par rempla nettoy cambio reemplaz limpi limpez
+  revis ajust troca substitu sostitu wechsel getausch reinig ganti замен ремонт تغيير غيار تنظيف فحص`,
+  String.raw`(?<![a-z])`,
+);
+
+/** True for a text such as "Oil change", which says what was done. */
+export const describesWork = (text) => WORK_WORD.test(text) && !isWorkKind(text);
+
 /** "No leaks found" and "checked for faults" name no fault. */
 const NEGATION = /\b(no|without|(check|inspect|test)\w* for)[ _][^,.;]*/gi;
 

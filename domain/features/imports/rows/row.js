@@ -28,8 +28,9 @@ export class Row {
     this.#position = position;
     this.#columns = columns.filter(({ results }) => results[position]);
     for (const column of this.#columns) {
-      const { value, precision, error, outcome = "noted" } = this.getResult(column);
+      const { value, precision, isNoted, error, outcome = "noted" } = this.getResult(column);
       if (error) this.#addProblem(column, { code: error, outcome });
+      if (isNoted) this.noteColumns([column]);
       if (precision) this.#isExact = false;
       if (column.field) this.values[column.field] ??= value ?? undefined;
     }

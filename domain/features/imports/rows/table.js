@@ -35,7 +35,7 @@ const findHeaderIndex = (rows, kind, { titled, headerRow }) => {
     const isRecord = rows.length === 1 ? score <= 0 : hasValues && score < 0;
     if (isRecord && !titled) return -1;
     const [first, second] = rows.slice(index, index + 2);
-    return second && isSecondTitleRow(first.cells, second.cells, kind) ? index + 1 : index;
+    return second && isSecondTitleRow(first.cells, second.cells) ? index + 1 : index;
   }
   const index = rows.findIndex(({ number }) => number === headerRow);
   if (index < 0) throw invalidField("headerRow", "invalid_value");
