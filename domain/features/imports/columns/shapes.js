@@ -20,7 +20,7 @@ const EMAIL = /[^\s@]@[^\s@]+\.\p{L}{2}/u;
 const PHONE = /^(?=[+(0]|.*\d[ ./-]\d)(?=(\D*\d){7,15}$)\+?[\d ()./-]+$/;
 const DECIMAL_OR_IP = /^\d+\.\d+$|^\d{1,3}(\.\d{1,3}){3}$/;
 const STREET_WORD =
-  /\b(st|street|ave|avenue|rd|road|dr|drive|ln|lane|way|blvd|ct|court|pl|place|row|close|hwy|rue|calle|avenida)\b|(straße|strasse|str\.|weg|gasse|platz) \d|شارع/i;
+  /\b(st|street|ave|avenue|rd|road|dr|drive|ln|lane|way|blvd|ct|court|pl|place|row|close|hwy|rue|calle|avenida|av|via|viale|piazza|rua|jl|jalan|ul)\b|(straße|strasse|str\.|weg|gasse|platz|straat|laan) \d|ул\.|[路街].*[号號]|شارع/i;
 const TWO_DECIMALS = /\d[.,]\d\d$/;
 
 const isDate = (text) => {

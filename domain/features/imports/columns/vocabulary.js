@@ -82,7 +82,7 @@ export const WORDS_BY_CONCEPT = {
   start: "start started begin beginn début inicio بداية",
   length: "length period term duration dauer durée duración مدة",
   lifetime: "lifetime",
-  provider: `provider technician tech contractor mechanic engineer inspector servicecenter
+  provider: `provider technician tech repairer installer servicer plumber electrician contractor mechanic engineer inspector servicecenter
     servicecentre who geber handwerker techniker prestataire technicien técnico فني جهةضامنة`,
   assigned: "assigned",
   team: "team crew staff employee worker personnel responsible assignee workshop garage werkstatt responsable taller",

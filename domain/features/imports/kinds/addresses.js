@@ -16,14 +16,19 @@ const QUALIFIERS = ["billing", "site", "delivery", "service", "home", "work", "c
 
 const ANY = `${QUALIFIERS.join(" ")} to address account vendor current`;
 
+/** "Address company" is the name of a company, so only its cells tell it from "Company address". */
+const ANY_BUT_COMPANY = ANY.replace("company ", "");
+
 export const ADDRESS_TITLES = {
-  address: `street (line number name ${ANY}), address (line full place ${ANY}) :text|code|number,
+  address: `street (line number name ${ANY}), 
+    address (line full place ${ANY_BUT_COMPANY}) :text|code|number,
+    address (line full place ${ANY}) :address,
     billing|site to, billing|site|place (${ANY}) :address, address|street (line notes) * :text,
     * :address`,
   addressMore: `apartment (unit number ${ANY}), unit (number) !equipment,
     home number !phone|digits`,
   city: `city (name region state postcode place ${ANY}), city * :text, place :text ?`,
-  region: `region|state (name id ${ANY}) :text`,
+  region: `region|state (name id ${ANY}) :text, region|state * :text`,
   postcode: `postcode (id ${ANY}) *`,
   country: `country (name id region ${ANY}) * :text`,
 };

@@ -49,7 +49,8 @@ const KIND_WORDS = splitWords(`preventive preventative corrective predictive rea
   pm cm`);
 
 /** True for a text such as "Preventive", which classes work without saying what was done. */
-export const isWorkKind = (text) => splitWords(text).every((word) => KIND_WORDS.includes(word));
+export const isWorkKind = (text) =>
+  splitWords(text).every((word) => KIND_WORDS.includes(word) || /^(prevent|correc?t|predic?t)i[fv]/.test(word));
 
 const WORK_WORD = buildPattern(
   String.raw`repair replac chang clean inspect check test adjust calibrat lubric greas flush install
