@@ -83,10 +83,12 @@ const listUnmatchedProblems = (columns, keepsNotes) => {
   return titles.length ? [createProblem("import_unmatched_columns", values)] : [];
 };
 
-/** A caption above the titles is no problem, but a row that is as wide as a record is. */
+/** A caption or a form above the titles is no problem, but a row that is as wide as a record is. */
 const listProblemsAbove = ({ rowsAbove, titles }) => {
   const minWidth = Math.max(3, titles.filter(Boolean).length / 2);
-  const isRecord = ({ cells }) => cells.filter(isFilled).length >= minWidth && cells.some(isValue);
+  const isLabel = (cell) => lineOf(cell).endsWith(":");
+  const isRecord = ({ cells }) =>
+    cells.filter(isFilled).length >= minWidth && cells.some(isValue) && !cells.some(isLabel);
   const row = rowsAbove.find(isRecord);
   return row ? [createProblem("import_rows_above", { value: quoteCells(row.cells) })] : [];
 };

@@ -51,18 +51,6 @@ export const isUncertain = (claim) =>
   hasOtherContent(claim) ||
   (claim.unknownCount > 0 && claim.field !== "notes" && !SURE_SHAPES.includes(claim.field));
 
-const MIN_VARIETY_RATIO = 2;
-
-/** True for a name that tells rows apart far less well than a description does, as a brand would. */
-export const isOutdone = ({ field, column }, winners) =>
-  field === "name" &&
-  [...winners.values()].some(
-    (other) =>
-      other.field === "notes" &&
-      parseTitle(other.column.title).concepts.has("description") &&
-      countDistinct(other.column.sample) > MIN_VARIETY_RATIO * countDistinct(column.sample),
-  );
-
 const failsMostCells = (read, { sample }) =>
   sample.filter((cell) => read(cell, { today: "2000", units: [] }).error).length >
   sample.length / 2;

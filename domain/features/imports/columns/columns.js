@@ -2,7 +2,7 @@ import { invalidField } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { unique } from "../../../utils/lists.js";
 import { checked, lineOf } from "../cells.js";
-import { assignFallback, assignFields, isOutdone, isUncertain } from "./claims.js";
+import { assignFallback, assignFields, isUncertain } from "./claims.js";
 import { parseTitle } from "./concepts.js";
 import { LONGEST_TITLE } from "./header.js";
 import { TITLE_SUFFIX } from "./patterns.js";
@@ -68,7 +68,9 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
     const countsRows = !field && unmapped.includes(column) && isRowCount(column);
     const ignored = countsRows || (!field && !unmapped.includes(column));
     const isGuessed =
-      Boolean(claim && column.example) && (isUncertain(claim) || isOutdone(claim, winners));
+      claim &&
+      column.example &&
+      (isUncertain(claim) || (field === "name" && kind.isDoubtfulName?.(column, columns)));
     const { sample, ...description } = column;
     return {
       ...description,
@@ -83,7 +85,10 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
 
 const findTellingShape = ({ title, shapes }) => {
   const { concepts } = parseTitle(title);
-  const isAmount = shapes.includes("number") && AMOUNT_CONCEPTS.some((one) => concepts.has(one));
+  const isAmount =
+    shapes.includes("number") &&
+    !concepts.has("unrelated") &&
+    AMOUNT_CONCEPTS.some((one) => concepts.has(one));
   if (isAmount) return "money";
   // Hours and weights have two decimals too.
   const isMeasure = concepts.has("unrelated") && !shapes.includes("currency");

@@ -80,12 +80,12 @@ const listConcepts = (word, isWholeTitle) => {
   return concept ? [concept] : (splitCompound(word) ?? correctWord(word, isWholeTitle));
 };
 
+/** As in "purchaseDate", "POAddress" and "Phone2". */
+const WORD_BOUNDARY =
+  /(?<=\p{Ll})(?=\p{Lu})|(?<=\p{Lu}{2})(?=\p{Lu}\p{Ll}{2})|(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu;
+
 const splitTitle = (title) =>
-  splitWords(
-    title
-      .replace(/#|№|\bn[°º]/gi, " number ")
-      .replace(/(?<=\p{Ll})(?=\p{Lu})|(?<=\p{L})(?=\d)|(?<=\d)(?=\p{L})/gu, " "),
-  )
+  splitWords(title.replace(/#|№|\bn[°º]/gi, " number ").replace(WORD_BOUNDARY, " "))
     .flatMap((word) => word.split(UNSPACED_WORD))
     .filter(Boolean);
 

@@ -13,7 +13,7 @@ export const WORDS_BY_CONCEPT = {
   component: "component assembly subsystem",
   record:
     "record entry log inventory inv event ticket case incident report request history wo inventar",
-  name: "name nickname bezeichnung désignation nom nombre denominación اسم",
+  name: "name bezeichnung désignation nom nombre denominación اسم",
   title: "title titel titre título",
   description: "description desc summary particulars beschreibung libellé descripción وصف بيان",
   notes: `note comment remark detail memo observation notiz notizen bemerkung bemerkungen remarque
@@ -36,13 +36,13 @@ export const WORDS_BY_CONCEPT = {
     station ward gebäude bâtiment edificio مبنى`,
   folder: "folder",
   unit: "unit وحدة",
-  apartment: "apartment apt flat suite wohnung logement vivienda شقة",
+  apartment: "apartment extendedaddress apt flat suite wohnung logement vivienda شقة",
 
   date: "date dt when time timestamp datum fecha تاريخ",
   year: "year yr jahr jahre an année año سنة",
   month: "month mo monat monate mois mes meses شهر",
   day: "day tage jour día",
-  purchase: `purchase purchased purch bought buy acquired acquisition acq procured
+  purchase: `purchase purchased purch bought buy acquired acquisition acq acquis capitalized capitalization procured
     procurement kauf gekauft anschaffung achat
     acheté compra adquisición شراء`,
   order: "order ordered invoice receipt received bestell commande facture factura",
@@ -59,8 +59,8 @@ export const WORDS_BY_CONCEPT = {
 
   price: "price preis prix precio سعر",
   cost: "cost kosten coût coste costo تكلفة",
-  value: "value worth wert valeur valor قيمة",
-  amount: "amount amt betrag montant importe مبلغ",
+  value: "value val worth wert valeur valor قيمة",
+  amount: "amount amt howmuch betrag montant importe مبلغ",
   rate: "rate fee charge tarif tarifa",
   paid: "paid spent expense original initial actual final bezahlt payé pagado",
   sale: "sale selling sell retail list verkauf vente venta",
@@ -116,7 +116,7 @@ export const WORDS_BY_CONCEPT = {
   phone: "phone ph telephone tel telefon teléfono هاتف",
   mobile: "mobile mob cell cellular whatsapp mobil handy portable móvil celular جوال",
   address: "address addr adresse anschrift dirección domicilio عنوان",
-  street: "street road straße hausnummer rue calle شارع",
+  street: "street road pobox straße hausnummer rue calle شارع",
   line: "line",
   city: `city town village suburb locality district neighborhood neighbourhood municipality ort
     stadt ville ciudad مدينة`,

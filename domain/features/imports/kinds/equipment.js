@@ -23,6 +23,7 @@ import {
   ITEM_TITLES,
   readKind,
 } from "./itemFields.js";
+import { isDoubtfulName } from "./itemNames.js";
 import { ITEM_TRAITS, ITEM_TYPE } from "./recordTypes.js";
 import { getRetiredDate, readRetirement } from "./retirement.js";
 
@@ -173,6 +174,7 @@ export const equipment = {
   repeatableFields: ["notes", "status"],
   hasRoomHeadings: true,
   flagsBareRows: true,
+  isDoubtfulName,
   readers: {
     name: anyText,
     category: readKind,

@@ -50,11 +50,13 @@ const KIND_WORDS = splitWords(`preventive preventative corrective predictive rea
 
 /** True for a text such as "Preventive", which classes work without saying what was done. */
 export const isWorkKind = (text) =>
-  splitWords(text).every((word) => KIND_WORDS.includes(word) || /^(prevent|correc?t|predic?t)i[fv]/.test(word));
+  splitWords(text).every(
+    (word) => KIND_WORDS.includes(word) || /^(prevent|correc?t|predic?t)i[fv]/.test(word),
+  );
 
 const WORK_WORD = buildPattern(
-  String.raw`repair replac chang clean inspect check test adjust calibrat lubric greas flush install
-  servic tighten refill overhaul rotat align fix r[eé]par rempla nettoy cambio reemplaz limpi limpez
+  String.raw`repair replac chang clean inspect check(ed)?\b test(ed)?\b adjust calibrat lubric greas flush install
+  servic tighten refill overhaul rotat align fix(ed)?\b r[eé]par rempla nettoy cambio reemplaz limpi limpez
   revis ajust troca substitu sostitu wechsel getausch reinig ganti замен ремонт تغيير غيار تنظيف فحص`,
   String.raw`(?<![a-z])`,
 );

@@ -74,6 +74,11 @@ describe("a column", () => {
       listFlags(["Product|Description", "Norvik|Saw", "Norvik|Drill", "Norvik|Lathe"]),
     ).toEqual([[null, "import_column_guessed", "guessed"]]));
 
+  test("of people's names beside their devices is a guess", () =>
+    expect(listFlags(["Name|Device type", "Ana Lee|Laptop"])).toEqual([
+      [null, "import_column_guessed", "guessed"],
+    ]));
+
   test("of totals that are not amounts is a guess", () =>
     expect(readRow({ "Total devices": "3" }).problems).toMatchObject([
       { code: "import_column_guessed" },
@@ -94,6 +99,8 @@ test("a word for a missing serial is a note", () =>
   }));
 
 test.each([
+  [{ POAddressLine1: "1 Elm St", POCity: "Salem" }, "1 Elm St, Salem"],
+  [{ "Address company": "Acme", "Address 1": "1 Elm St" }, "1 Elm St"],
   [{ Straße: "Mühlweg", Hausnummer: "4a", Ort: "Linz" }, "Mühlweg 4a, Linz"],
   [
     { Address1: "1 Elm St", Address2: "2B", Province: "Ontario", "Province code": "ON" },
