@@ -51,7 +51,7 @@ const serializeNotifications = ({ userIds, ...fields }) => {
 
 /** Returns the ids of the users whom a change may take into an audience, or out of one. */
 const listMovedUserIds = ({ table, id, before, after }) => {
-  if (table === "users") return [id];
+  if (table === "users") return before?.email === after?.email ? [] : [id];
   return table === "memberships" ? [before?.userId, after?.userId].filter(Boolean) : [];
 };
 

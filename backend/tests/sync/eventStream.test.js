@@ -1,3 +1,4 @@
+import { DAY } from "@tendbook/domain/utils/dates.js";
 import { toAccount } from "../../../test/support/account.js";
 import { deleteAccount } from "../../../test/support/deletion.js";
 import { openEventStream } from "../../../test/support/eventStream.js";
@@ -97,6 +98,18 @@ describe.each(Object.keys(servers))("on the %s store", (storeKind) => {
       await owner.update(`/items/${item.id}`, { name: "Boiler" });
     };
     expect(await countNotifications([partner], removeAndEdit)).toEqual([1]);
+  });
+
+  test("a reminder round that finds nothing notifies nobody", async () => {
+    const { owner } = await newHousehold(server);
+    const runRound = async () => {
+      server.parts.clock.advance(DAY);
+      await server.parts.worker.runPeriodicJobs();
+    };
+    expect(await countNotifications([owner], runRound)).toEqual([0]);
+    expect(await server.rows("users", { id: owner.user.id })).toMatchObject([
+      { nextRoundAt: expect.any(String) },
+    ]);
   });
 
   test("a transaction that rolls back notifies nobody", async () => {
