@@ -46,7 +46,7 @@ const createTx = (query, columnTypes) => {
 
 const createTransactions = (database, columnTypes) => ({
   read: (work) =>
-    runTransaction(database, BEGIN_SNAPSHOT, (query) => work(createTx(query, columnTypes))),
+    runTransaction(database, BEGIN_SNAPSHOT, async (query) => work(createTx(query, columnTypes))),
   write: (lockKeys, work) =>
     runTransaction(database, "begin", async (query) => {
       await query({ text: TAKE_LOCKS, values: [lockKeys] });

@@ -1,10 +1,18 @@
+/** Sends the statements of one tick in one packet, which costs both sides little more than one. */
+const sendQuery = (connection, config) => {
+  const socket = connection.connection.stream;
+  socket.cork();
+  process.nextTick(() => socket.uncork());
+  return connection.query(config);
+};
+
 /** Runs `work(query)`, where `query` works only until `work` has settled. */
 const runSession = async (connection, work) => {
   let isClosed = false;
   const query = async (config) => {
     // A concurrent task can outlive a failure. After the rollback, its query would autocommit.
     if (isClosed) throw new Error("The transaction has ended.");
-    return connection.query(config);
+    return sendQuery(connection, config);
   };
   try {
     return await work(query);
@@ -13,12 +21,16 @@ const runSession = async (connection, work) => {
   }
 };
 
-/** Runs `work(query)` in a transaction. `query` takes a pg query config and resolves to its result. */
+/**
+ * Runs the async `work(query)` in a transaction. `query` takes a pg query config and resolves to its
+ * result. The first statements of `work` go out with `beginStatement`, so they must not be writes.
+ */
 export const runTransaction = async (database, beginStatement, work) => {
   const connection = await database.client.acquireConnection();
   try {
-    await connection.query(beginStatement);
-    const result = await runSession(connection, work);
+    const [, result] = await runSession(connection, (query) =>
+      Promise.all([query(beginStatement), work(query)]),
+    );
     await connection.query("commit");
     return result;
   } catch (error) {

@@ -51,12 +51,15 @@ export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
     listTouchedAudiences(changes, feedUpdates),
   );
 
-  const advances = await appendToFeeds(tx, feedUpdates, now);
+  // Together, so that PostgreSQL stores one statement's rows while the next is being built.
+  const [advances] = await Promise.all([
+    appendToFeeds(tx, feedUpdates, now),
+    writeRows(tx, changes),
+  ]);
   await relinkFiles(tx, changes, emit);
   queuePhotoJoins(changes, emit);
   await queueTextJobs(tx, changes, emit);
   await emitAccessChanges(changes, { emit, now });
-  await writeRows(tx, changes);
   await eraseEndedFeeds(tx, changes);
   await notifyReaders(tx, { advances, changes });
   return changes;

@@ -35,9 +35,11 @@ export const appendToFeeds = async (tx, updates, changedAt) => {
     audience: id,
     replacedAt: changedAt,
   }));
-  await tx.put("feedEntries", entries);
-  await tx.put("feedHeads", heads);
-  await tx.put("feedMarks", oldMarks);
+  await Promise.all([
+    tx.put("feedEntries", entries),
+    tx.put("feedHeads", heads),
+    tx.put("feedMarks", oldMarks),
+  ]);
 
   const previousCursors = new Map(oldHeads.map((head) => [head.id, formatCursor(head)]));
   return heads.map((head) => ({

@@ -14,7 +14,11 @@ export const holdsFiles = (table) => ENTITIES[table]?.fileFields.length > 0;
 /** Returns the media keys in `row`, which may be null or a reader's narrower view. */
 export const listFiles = (table, row) => {
   const keys = [];
-  if (row && holdsFiles(table)) mapRowFiles(table, row, (key) => keys.push(key));
+  if (!row || !holdsFiles(table)) return keys;
+  const { fields, fileFields } = ENTITIES[table];
+  for (const name of fileFields) {
+    if (row[name]) fields[name].mapFiles(row[name], (key) => keys.push(key));
+  }
   return keys;
 };
 
