@@ -29,7 +29,7 @@ const startApp = ({ hasStream = true } = {}) => {
   const app = { status, errorCode: null, retryDelay: Infinity, syncCount: 0, streams: [] };
   const stream = (url, { signal, onText }) =>
     new Promise((end, fail) => {
-      app.streams.push({ signal, onText, end });
+      app.streams.push({ signal, onText, end, fail });
       signal.addEventListener("abort", fail);
       if (!hasStream) fail(new Error("HTTP status 404."));
     });
@@ -61,6 +61,13 @@ test("a stream that goes silent shows as offline, and is replaced", async () => 
   await advanceTime(SILENCE_TIMEOUT_MS);
   expect(app.status.get().connection).toBe("offline");
 
+  await advanceTime(5 * SECOND);
+  expect(app.streams.map(({ signal }) => signal.aborted)).toEqual([true, false]);
+});
+
+test("an unreadable event closes its stream, which is replaced", async () => {
+  const app = startApp();
+  app.streams[0].fail(new SyntaxError("Unexpected token."));
   await advanceTime(5 * SECOND);
   expect(app.streams.map(({ signal }) => signal.aborted)).toEqual([true, false]);
 });

@@ -32,6 +32,8 @@ export const readChangeStream = async (api, { signal, onEvent }) => {
   signal.addEventListener("abort", abortRequest);
   // Whatever the cause, the caller reconnects, and its next sync reports a lasting one.
   await api.stream("/sync/events", { signal: request.signal, onText: parser.feed }).catch(() => {});
+  // After an unreadable event the response is still open.
+  abortRequest();
   signal.removeEventListener("abort", abortRequest);
   clearTimeout(silenceTimer);
   return hasOpened;

@@ -37,7 +37,7 @@ export const startSyncLoop = (client, shareAcrossTabs) => {
     const hasOpened = await shareAcrossTabs(
       `tendbook-changes/${user.id}`,
       (onEvent) => readChangeStream(api, { signal, onEvent }),
-      { signal, onEvent: handleEvent },
+      { signal, onEvent: handleEvent, onJoin: sync },
     ).catch(() => false);
     isListening = false;
     if (signal.aborted) return;
