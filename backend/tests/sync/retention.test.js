@@ -1,6 +1,6 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { openDevice, openSyncedDevice } from "../../../test/support/device.js";
+import { createDisk, openDevice, openSyncedDevice } from "../../../test/support/device.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 import { MARK_RETENTION_DAYS, sweepFeedMarks } from "../../sync/cursors.js";
@@ -58,6 +58,23 @@ describe.each(STORES)("on %s", (storeKind) => {
         await owner.create("/sync", { operations });
       }
       expect(await owner.read(`/items/${item.id}`)).toMatchObject({ room: "Attic" });
+    });
+
+    test("keep an old copy of a device's storage from applying its work again", async () => {
+      const { owner, item } = await newHousehold(server);
+      const device = await openSyncedDevice(server, owner);
+      await device.run("trashItem", { id: item.id });
+      const disk = createDisk();
+      await disk.storage.setMany([...device.disk.texts]);
+      await device.sync();
+      device.advanceClock(365 * DAY);
+      await device.tidy();
+      await owner.create(`/items/${item.id}/restore`);
+      await sweepAfterDays(365);
+
+      const copy = await openSyncedDevice(server, owner, { disk });
+      expect(copy.unsent()).toEqual([]);
+      expect(await owner.read(`/items/${item.id}`)).toMatchObject({ deletedAt: null });
     });
 
     test("let an operation through whose id lies among applied ones", async () => {
