@@ -1,36 +1,19 @@
 import { isDeepStrictEqual } from "node:util";
-import { findVisible, readAs } from "@tendbook/backend/services/records/lists.js";
 import { COMMANDS } from "@tendbook/domain/commands/run.js";
-import { ENTITIES, listTables } from "@tendbook/domain/schema/registry.js";
-import { sortedBy } from "@tendbook/domain/utils/lists.js";
+import { listTables } from "@tendbook/domain/schema/registry.js";
 import fc from "fast-check";
 import { newHousehold } from "../support/household.js";
 import { useServer } from "../support/server.js";
-import { buildWorld } from "../support/world.js";
 import { EDITS, HOUSEHOLD_EDITS, ONLINE_ONLY_TABLES } from "./edits.js";
 import { createHistoryArbitrary, playHistory } from "./histories.js";
+import { buildSharedWorld, loadServerRecords, readDeviceRecords } from "./records.js";
 
 const server = useServer();
 
-/** Returns the rows, by table, that a device of `user` should hold. They are read from the tables. */
-const loadServerRecords = (user) =>
-  readAs(server.parts, user, async (ctx) => {
-    const records = {};
-    for (const table of listTables()) {
-      records[table] = [];
-      for (const row of await findVisible(ctx, table, {})) {
-        if (!(await ENTITIES[table].isArchived?.(ctx.db, row))) records[table].push(row);
-      }
-    }
-    return records;
-  });
-
 const expectConvergence = async (devices) => {
-  for (const { user, view, unsent } of devices) {
-    expect(unsent()).toEqual([]);
-    for (const [table, rows] of Object.entries(await loadServerRecords(user))) {
-      expect({ [table]: sortedBy(view.find(table), ({ id }) => id) }).toEqual({ [table]: rows });
-    }
+  for (const device of devices) {
+    expect(device.unsent()).toEqual([]);
+    expect(readDeviceRecords(device)).toEqual(await loadServerRecords(server, device.user));
   }
 };
 
@@ -46,27 +29,6 @@ const buildHousehold = async () => {
     summary: "Installed",
   });
   return { account: owner, partner: await addCoOwner(), home };
-};
-
-/** Returns one of every record, with a failed mail, and a partner who shares every workspace. */
-const buildSharedWorld = async () => {
-  const world = await buildWorld(server);
-  const { account, home, building, business, membership } = world;
-  const partner = await server.signIn();
-  await account.admit(partner, {
-    scopeType: "property",
-    scopeIds: [home.id, building.id, world.rentedHome.id],
-    role: "owner",
-  });
-  await account.admit(partner, { scopeType: "business", scopeId: business.id, role: "admin" });
-  const { mailer, worker } = server.parts;
-  await worker.runBackgroundJobs();
-  mailer.refusal = "550 No such user";
-  await account.create(`/memberships/${membership.id}/resend`);
-  await worker.runBackgroundJobs();
-  mailer.refusal = null;
-  const [failedMail] = await server.rows("mails", { scope: home.scope, status: "failed" });
-  return { ...world, partner, failedMail };
 };
 
 test("every table has an edit in edits.js, or is listed there as online only", () => {
@@ -89,7 +51,7 @@ describe("three devices converge through offline spells, lost replies, restarts 
       });
 
       await expectConvergence(devices);
-      const { items, serviceRecords } = await loadServerRecords(world.account.user);
+      const { items, serviceRecords } = await loadServerRecords(server, world.account.user);
       const ids = [...items, ...serviceRecords].flatMap(({ id, photoKeys = [] }) => [
         id,
         ...photoKeys,
@@ -100,8 +62,8 @@ describe("three devices converge through offline spells, lost replies, restarts 
 
   test("when they edit every table", () =>
     checkHistories(createHistoryArbitrary(EDITS, 30), 3, async (history) => {
-      const world = await buildSharedWorld();
-      const before = await loadServerRecords(world.account.user);
+      const world = await buildSharedWorld(server);
+      const before = await loadServerRecords(server, world.account.user);
       const { devices, createdIds } = await playHistory(server, {
         world,
         editsByTable: EDITS,
@@ -109,7 +71,7 @@ describe("three devices converge through offline spells, lost replies, restarts 
       });
 
       await expectConvergence(devices);
-      const after = await loadServerRecords(world.account.user);
+      const after = await loadServerRecords(server, world.account.user);
       expect(createdIds.filter((id) => !JSON.stringify(after).includes(id))).toEqual([]);
       const isUnchanged = (table) => isDeepStrictEqual(before[table], after[table]);
       expect(Object.keys(EDITS).filter(isUnchanged)).toEqual([]);

@@ -19,7 +19,7 @@ const DEVICE_EVENTS = {
   restart: async (device) => Object.assign(device, await device.reopen()),
 };
 
-const listEdits = (editsByTable) => unique(Object.values(editsByTable).flat());
+export const listEdits = (editsByTable) => unique(Object.values(editsByTable).flat());
 
 /**
  * Returns an arbitrary history. Each of the edits is made at least once by one of the first two
@@ -61,7 +61,7 @@ const pickNthRow = (rows, n) =>
   ];
 
 /** Makes one edit, and returns the ids of the rows and files that it creates. */
-const makeEdit = async (device, edit, world, n) => {
+export const makeEdit = async (device, edit, world, n) => {
   const pickRow = (table) => pickNthRow(device.view.find(table, { scope: world.home.scope }), n);
   const requests = await edit({ ...world, pickRow }, n);
   try {
