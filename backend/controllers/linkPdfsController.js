@@ -12,6 +12,7 @@ export const requireLink = async (req, res, next) => {
 
 export const showLinkPdf = async (req, res) => {
   const { declaration, opened } = res.locals;
+  req.parts = { ...req.parts, accountId: opened.link.id };
   const page = await declaration.renderPdf(req.parts, opened.subject, getReaderLanguage(req));
   return page ? sendPdf(req, res, page) : showUnavailable(req, res);
 };

@@ -151,6 +151,17 @@ describe("a link to sign an inspection", () => {
     await openLink(server, `${url}/pdf`).expect(200).expect("Content-Type", /pdf/);
   });
 
+  test("prints the PDF in the link's own turn", async () => {
+    const { url, sign } = await sendLinkToUninvitedTenant();
+    await sign();
+    await server.parts.worker.runBackgroundJobs();
+    const print = jest.spyOn(server.parts.printer, "print");
+    await openLink(server, `${url}/pdf`).expect(200);
+    const [, { accountId }] = print.mock.lastCall;
+    print.mockRestore();
+    expect(await server.rows("publicLinks", { id: [accountId] })).toHaveLength(1);
+  });
+
   test("mails a tenant who has an account one copy", async () => {
     const rental = await newRental(server);
     const checkIn = await startSignedCheckIn(rental);
