@@ -15,20 +15,19 @@ const FONTS = [
   { family: "Noto Sans Arabic", id: "noto-sans-arabic", subsets: ["arabic"] },
 ];
 
-const fontFace = async ({ family, id }, subset, weight) => {
+const loadFace = async ({ family, id }, subset, weight) => {
   const file = require.resolve(`@fontsource/${id}/files/${id}-${subset}-${weight}-normal.woff2`);
-  return `@font-face {
-    font-family: "${family}";
-    font-weight: ${weight};
-    src: url(data:font/woff2;base64,${await readFile(file, "base64")});
-    unicode-range: ${require(`@fontsource/${id}/unicode.json`)[subset]};
-  }`;
+  return {
+    family,
+    source: `url(data:font/woff2;base64,${await readFile(file, "base64")})`,
+    descriptors: { weight, unicodeRange: require(`@fontsource/${id}/unicode.json`)[subset] },
+  };
 };
 
-/** CSS that carries its own fonts, so that a PDF does not depend on those the server has. */
-export const loadFontCss = async () => {
-  const faces = FONTS.flatMap((font) =>
-    font.subsets.flatMap((subset) => WEIGHTS.map((weight) => fontFace(font, subset, weight))),
+/** Returns the arguments of each `FontFace`, so that a PDF does not depend on the server's fonts. */
+export const loadFontFaces = () =>
+  Promise.all(
+    FONTS.flatMap((font) =>
+      font.subsets.flatMap((subset) => WEIGHTS.map((weight) => loadFace(font, subset, weight))),
+    ),
   );
-  return (await Promise.all(faces)).join("\n");
-};

@@ -7,6 +7,9 @@ import { readAs } from "../records/lists.js";
 import { inspectionToPrint } from "../rentals/inspections.js";
 import { readInvoiceSheet, typeset } from "../reports/reportSheets.js";
 
+/** The printer has two pages, and a record loads while another prints. */
+const PRINTS_AHEAD = 2;
+
 /** The records that an export also holds as PDFs, by table. */
 const PRINTED_TABLES = {
   invoices: {
@@ -41,11 +44,15 @@ const printRecord = async (dependencies, user, { table, id }) => {
 
 /** Prints `pdfs` into the ZIP. Returns the paths of any that failed, which must not cost the rest. */
 export const addPdfs = async (dependencies, user, { add, pdfs }) => {
-  const missingPaths = [];
-  for (const pdf of pdfs) {
-    const bytes = await printRecord(dependencies, user, pdf).catch((error) => {
+  const startPrint = (pdf) =>
+    printRecord(dependencies, user, pdf).catch((error) => {
       dependencies.logger.error({ err: error }, "printing a PDF for an export failed");
     });
+  const prints = pdfs.slice(0, PRINTS_AHEAD).map(startPrint);
+  const missingPaths = [];
+  for (const [index, pdf] of pdfs.entries()) {
+    const bytes = await prints.shift();
+    if (index + PRINTS_AHEAD < pdfs.length) prints.push(startPrint(pdfs[index + PRINTS_AHEAD]));
     if (bytes) await add(Readable.from([bytes]), { name: pdf.path, store: true });
     else missingPaths.push(pdf.path);
   }
