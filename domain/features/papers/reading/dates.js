@@ -37,18 +37,21 @@ const CAPTION_SCORES = [
   ],
   [1, "deliver, ship, liefer, livraison, entrega"],
   [
-    6,
+    8,
     `invoicedate, invdate, dateofinvoice, issue, receiptdate, billdate, purchase, saledate,
      dateofsale, taxpoint, rechnungsdatum, kaufdatum, datedefactur, fechadefactura, factuurdatum`,
   ],
   [3, "order, bestell, commande, pedido, service, leistung, paid"],
+  [5, "(?:invoice|receipt|rechnung|factur).*(?:of|dated|vo[mn]|du)$"],
   [4, "date, datum, fecha, tarikh, تاريخ"],
 ].map(([score, phrases]) => ({ score, pattern: createKeyPattern(phrases) }));
 
 const CAPTION_LETTERS = 24;
 
 const mendDigits = (text) =>
-  text.replace(/(?<!\p{L})[OIl](?=[\d/])|(?<=\d)O(?!\p{L})/gu, (c) => (c === "O" ? "0" : "1"));
+  text
+    .replace(/0(?=[ck]t)/gi, "O")
+    .replace(/(?<!\p{L})[OIl](?=[\d/])|(?<=\d)O(?!\p{L})/gu, (c) => (c === "O" ? "0" : "1"));
 
 const scoreCaption = (text = "") => {
   const key = toKey(text).slice(-CAPTION_LETTERS);

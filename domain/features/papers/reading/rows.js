@@ -75,6 +75,13 @@ export const listCellsAbove = (rows, row, cell, count) =>
     .reverse()
     .flatMap(({ cells }) => cells.filter((other) => isInSameColumn(cell, other)));
 
+/** Like `listCellsAbove`, for the rows after `row`. */
+export const listCellsBelow = (rows, row, cell, count) =>
+  rows
+    .slice(row.index + 1, row.index + 1 + count)
+    .filter(({ page }) => page === row.page)
+    .flatMap(({ cells }) => cells.filter((other) => isInSameColumn(cell, other)));
+
 /** Returns the distinct `value`s of `candidates`, the highest `score` first. */
 export const rankValues = (candidates) => [
   ...new Set([...candidates].sort((a, b) => b.score - a.score).map(({ value }) => value)),

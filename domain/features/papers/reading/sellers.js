@@ -1,156 +1,139 @@
-import { createKeyPattern, isInSameColumn, listCellsAbove, rankValues, toKey } from "./rows.js";
+import { unique } from "../../../utils/lists.js";
+import { findSpelling, listDomainNames } from "./domains.js";
+import {
+  ADDRESS,
+  cleanName,
+  CONTACT,
+  continuesName,
+  hasLegalForm,
+  isPlausibleName,
+  isSentence,
+  TRADE_WORD,
+} from "./names.js";
+import { listPartyBlocks } from "./parties.js";
+import { listCellsAbove, listCellsBelow, rankValues, toKey } from "./rows.js";
 
 const HEADER_ROWS = 12;
-const MAX_NAME_LENGTH = 80;
-const MAX_NAME_WORDS = 10;
 const MIN_SCORE = 2.5;
 
-/** A company's legal form. The longer ones are found even where OCR dropped the spaces. */
-const LEGAL_FORM =
-  /(?:sdn\.? ?bhd|berhad|(?:pt[ey]|pvt)\.? ?ltd|gmbh(?: & co\.? kg)?|l\.?l\.?c|ltd|\b(?:bhd|s\/b|inc|corp|corporation|limited(?! \p{L})|llp|plc|plt|ohg|sarl|sas|srl|[bn]\.v|s\.[al]|bv|ag)|(?<= )co\.(?! ?(?:no|reg)))(?!\p{L})\.?/giu;
-
-const TRADE_WORD = createKeyPattern(`enterprise, trading, company, store, shop, mart, market,
-  hardware, supply, supplies, appliance, electric, electronic, plumbing, heating, cooling, hvac,
-  roofing, gutter, chimney, services, repair, sons, brothers, furniture, centre, center, lumber, wholesale,
-  pharmacy, restaurant, restoran, cafe, bakery, stationer, haustechnik, elektro, sanitar, plomberie`);
-
-const NOT_A_NAME = createKeyPattern(`invoice, receipt, ^bill, cashbill, cashsale, estimate, ^quot,
-  statement, workorder, ^order, rechnung, quittung, kassenbon, factur, factuur, ^ticket, thank,
-  welcome, copy$, duplicate, original$, ^page, ^date, ^datum, ^tel$, ^telno, ^phone, ^fax, ^gst, ^vat,
-  ^tax, regno, ^cono, ^companyno, ^coreg, cashier, total, ^description, ^qty, ^amount, ^paid$,
-  ^customer, ^table, ^guestcheck, ^from$, ^balance, ^due, ^terms, ^licen, returnable, refund,
-  please`);
-
-const ADDRESS =
-  /^(?:no|lot|unit|suite|level)\b[ .:]*\w?-?\d|^\d+[a-z]?[ ,-].*\b(?:st|street|rd|road|ave|avenue|blvd|dr|drive|ln|lane|way|hwy|pkwy|rue|floor)\b|jalan|\bjln|\bp\.? ?o\.? box|stra(?:ß|ss)e|str\. ?\d|^calle\b|(?<![\d(#-])\d{5}(?![\d)-])|\b[A-Z]{1,2}\d\d? \d[A-Z]{2}\b/i;
-
-const CONTACT = /@|www\.|https?:|\d{3}[ ).-]+\d{3,4}[ .-]?\d{3,4}/i;
-
-const BUYER_CAPTION =
-  createKeyPattern(`^bill(?:ed)?to(?!tal), ^ship(?:ped)?to, ^soldto, ^invoiceto(?!tal), ^to$,
-  ^deliver(?:y|to), ^customer(?:name)?$, ^client, ^jobsite, ^serviceaddress, ^preparedfor,
-  ^(?:billing|shipping|invoice|rechnungs|liefer|factuur|aflever)add?res, ^recipient, ^kunde$`);
-
-const SELLER_CAPTION =
-  /^(?:sold by|seller|from|vendor|supplier|dealer|verkauft von|vendu par|vendido por)\b ?(?::|$)/i;
+/** Each is looked for in every cell. */
+const MAX_DOMAINS = 10;
 
 const NAMING_PHRASE =
-  /(?:(?:shopping|dining) ?(?:at|with)|for ?choosing|welcome ?to|payable ?to:?|sold ?by:?) ?(?!us\b)([^!,|·•]{3,50}?)(?:[!,|·•]|\.? ?$|\. )/i;
+  /(?:(?:shopping|dining|ordering) ?(?:at|with|from)|(?:order|purchase|receipt|invoice) from|for ?choosing|welcome ?to|payable ?to:?) ?(?!us\b)([^!,|·•:]{3,50}?)(?:[!,|·•]|\.? ?$|\. )/i;
 
-const REGISTRATION = /[(<[][^()]*\d{4}.*$|(?:store ?)?# ?\d+$|\b[A-Z]{0,3}\d{6,}-?\w?\)?$/i;
+const COPYRIGHT = /(?:©|copyright)[ ©]*(?:\d{4}[-–, ]*)+(.{3,60}?)(?:\.? all rights|\||$)/i;
 
-const DOMAIN = /(?:@|www\.|\b)([a-z\d-]{4,})\.(?:com|net|org|biz|co|de|fr|es|nl|ca|example)\b/gi;
+/** What a firm must print about itself, often under its name in the footer. */
+const REGISTER_ENTRY =
+  /registered (?:office|in)|company (?:no|number|reg)|si[eè]ge social|\b(?:siret|hrb|kvk|abn)\b/i;
 
-/** Malaysia's "SDN BHD" is no word, so OCR often gets a letter of it wrong. */
-const MISREAD_LEGAL_FORM = /(?!sdn\.? bhd)[s5] ?[do0i]i? ?[nhm][., ]*[b8er] ?[hmn-] ?[do0]\b/i;
+const getMedianHeight = (cells) =>
+  cells.map(({ box }) => box.height).sort((a, b) => a - b)[cells.length >> 1];
 
-const mendLetters = (text) =>
-  text
-    .replace(MISREAD_LEGAL_FORM, "SDN BHD")
-    .replace(/(?<=\p{L})0(?!\d)|(?<!\d)0(?=\p{L})/gu, "O")
-    .replace(/(?<=\p{Lu})[1l](?=\p{Lu})|\b1(?=\p{Lu}{3})|(?<=\p{Lu}\.)1(?=\.\p{Lu})/gu, "I")
-    .replace(/(?<=\p{Ll})[1I](?=\p{Ll}\b)/gu, "l");
+/** A later page may be another firm's paper, such as a marketplace's bill for its fee. */
+const scoreRowPosition = ({ index, page }) =>
+  page ? -4 : 4 * Math.max(0, 1 - index / HEADER_ROWS);
 
-/** Cuts off what follows a name: a registration number, a branch's number or an address. */
-const cleanName = (text) => {
-  const [first] = text.replace(SELLER_CAPTION, "").split(/ [|·•–-] /);
-  const name = mendLetters(first.replace(REGISTRATION, ""));
-  const legalForm = [...name.matchAll(LEGAL_FORM)].at(-1);
-  return name
-    .slice(0, legalForm && legalForm.index + legalForm[0].length)
-    .replace(/^[^\p{L}\p{N}]+|[^\p{L}\p{N}.)]+$/gu, "");
+/** OCR may cut a name in large print at its spaces. */
+const findAdjacentCell = ({ cells }, cell, offset) => {
+  const other = cells[cells.indexOf(cell) + offset];
+  const gap = other && Math.abs(other.box.x - cell.box.x) - (other.box.width + cell.box.width) / 2;
+  return gap < 2 * cell.box.height ? other : undefined;
 };
 
-const hasLegalForm = (text) => text.search(LEGAL_FORM) >= 0;
-
-const isPlausibleName = (name) => {
-  const key = toKey(name.replace(LEGAL_FORM, ""));
-  return (
-    key.length >= 2 &&
-    toKey(name).length > 2 * name.replace(/\D/g, "").length &&
-    name.length <= MAX_NAME_LENGTH &&
-    name.split(" ").length <= MAX_NAME_WORDS &&
-    !name.includes(":") &&
-    !CONTACT.test(name) &&
-    !BUYER_CAPTION.test(key) &&
-    (hasLegalForm(name) || !(NOT_A_NAME.test(key) || ADDRESS.test(name)))
+/** Returns the name that a cell is by its place in the letterhead or the legal footer, if any. */
+const findPlacedName = ({ rows, medianHeight }, row, cell) => {
+  const [above] = listCellsAbove(rows, row, cell, 1);
+  const [below] = listCellsBelow(rows, row, cell, 1);
+  const [left, right] = [-1, 1].map((offset) => findAdjacentCell(row, cell, offset));
+  const next = [right, below].find((other) => continuesName(cell.text, other?.text));
+  const text = next ? `${cell.text} ${next.text}` : cell.text;
+  const isContinuation = [left, above].some((other) => continuesName(other?.text, cell.text));
+  const isInFooter = row.index >= HEADER_ROWS && REGISTER_ENTRY.test(below?.text);
+  const isCandidate = row.index < HEADER_ROWS || isInFooter || hasLegalForm(text);
+  if (!isCandidate || text.endsWith(":") || isContinuation) return [];
+  const isOverAddress = listCellsBelow(rows, row, cell, 4).some(
+    (other) => ADDRESS.test(other.text) || CONTACT.test(other.text),
   );
-};
-
-/** True if `text` is the second line of a name, such as "& SONS LTD" or "PLUMBING". */
-const continuesName = (firstLine = "", text = "") => {
-  const name = cleanName(text);
-  const rest = toKey(name.replace(LEGAL_FORM, "")).replace(new RegExp(TRADE_WORD, "g"), "");
-  const isGeneric = rest.length <= 1 || (hasLegalForm(name) && /^(?:\(|co\b)/i.test(text));
-  return (
-    toKey(name).length > 2 &&
-    !text.includes(":") &&
-    (isGeneric || firstLine.endsWith("&") || text.startsWith("&")) &&
-    isPlausibleName(firstLine)
-  );
-};
-
-const getMedianHeight = (rows) => {
-  const heights = rows.flatMap(({ cells }) => cells.map(({ box }) => box.height));
-  return heights.sort((a, b) => a - b)[heights.length >> 1];
-};
-
-const listCellsBelow = (rows, row, cell, count) =>
-  rows
-    .slice(row.index + 1, row.index + 1 + count)
-    .flatMap(({ cells }) => cells.filter((other) => isInSameColumn(cell, other)));
-
-const isOverAddress = (rows, row, cell) =>
-  listCellsBelow(rows, row, cell, 4).some(({ text }) => ADDRESS.test(text) || CONTACT.test(text));
-
-const hasSellerCaption = (...cells) => cells.some((cell) => cell && SELLER_CAPTION.test(cell.text));
-
-/** Scores what stands around a cell, and where it stands. */
-const scorePlacement = ({ rows, medianHeight }, row, cell) => {
-  const cellsAbove = listCellsAbove(rows, row, cell, 2);
-  return (
-    4 * Math.max(0, 1 - row.index / HEADER_ROWS) +
+  const score =
+    scoreRowPosition(row) +
     2 * Math.min(Math.max(cell.box.height / medianHeight - 1, 0), 1) +
-    2 * isOverAddress(rows, row, cell) +
-    7 * hasSellerCaption(cell, cellsAbove[0]) -
-    12 * cellsAbove.some(({ key }) => BUYER_CAPTION.test(key)) -
-    15 * Math.max(0, 0.9 - cell.confidence)
-  );
+    2 * isOverAddress +
+    4.5 * isInFooter -
+    15 * Math.max(0, 0.9 - cell.confidence) -
+    5 * (row.amounts.length > 0);
+  return { text, score };
 };
 
-const scoreName = ({ domains }, name) => {
+const findCellName = (paper, row, cell) => {
+  const [, named] = NAMING_PHRASE.exec(cell.text) ?? [];
+  if (named) return { text: named, score: 5 };
+  // It may be that of the form's maker.
+  const [, holder] = COPYRIGHT.exec(cell.text) ?? [];
+  return holder ? { text: holder, score: 1 } : findPlacedName(paper, row, cell);
+};
+
+/** A marketplace captions each line with its own seller. */
+const listCaptionedNames = (blocks) => {
+  const named = blocks.filter(({ name }) => isPlausibleName(cleanName(name)));
+  const firstPageKeys = named.filter(({ row }) => !row.page).map(({ name }) => toKey(name));
+  const isUnanimous = unique(firstPageKeys).length <= 1;
+  return named.map(({ row, name }) => ({
+    text: name,
+    score: (isUnanimous ? 8 : 3) + scoreRowPosition(row),
+  }));
+};
+
+/** A logo is a picture, so a PDF may name its seller only in a web or e-mail address. */
+const listDomainCandidates = (cells, domainNames) =>
+  domainNames.map((name) => {
+    const spelling = findSpelling(cells, name);
+    const text = spelling ?? name[0].toUpperCase() + name.slice(1);
+    return { text, score: spelling ? 2.5 : 1 };
+  });
+
+const scoreName = ({ domainKeys, buyerKeys }, name) => {
   const key = toKey(name);
   const isInDomain = (domain) => key.includes(domain) || (key.length > 3 && domain.includes(key));
   return (
     5 * hasLegalForm(name) +
     TRADE_WORD.test(key) +
-    3 * domains.some(isInDomain) -
+    3 * domainKeys.some(isInDomain) -
+    8 * buyerKeys.includes(key) -
+    4 * isSentence(name) -
     3 * (key.length < 4) -
-    3 * !/^[\p{Lu}\p{Lo}\d]/u.test(name)
+    3 * !/^\p{L}?[\p{Lu}\p{Lo}\d]/u.test(name)
   );
 };
 
 /** Returns the names of who may have issued the paper, best first. */
 export const rankSellers = (rows) => {
-  const domains = rows.flatMap(({ text }) => [...text.matchAll(DOMAIN)].map(([, d]) => toKey(d)));
-  const paper = { rows, domains: domains.filter(Boolean), medianHeight: getMedianHeight(rows) };
-
-  const listCandidates = (row, cell) => {
-    const [, named] = NAMING_PHRASE.exec(cell.text) ?? [];
-    if (named) return { value: cleanName(named), score: 5 };
-    const [above] = listCellsAbove(rows, row, cell, 1);
-    const [below] = listCellsBelow(rows, row, cell, 1);
-    const text = continuesName(cell.text, below?.text) ? `${cell.text} ${below.text}` : cell.text;
-    const isCandidate =
-      row.index < HEADER_ROWS || hasSellerCaption(cell, above) || hasLegalForm(text);
-    if (!isCandidate || continuesName(above?.text, cell.text)) return [];
-    const score = scorePlacement(paper, row, cell) - 5 * (row.amounts.length > 0);
-    return { value: cleanName(text), score };
+  const blocks = listPartyBlocks(rows);
+  const buyerBlocks = blocks.filter(({ party }) => party === "buyer");
+  const sellerBlocks = blocks.filter(({ party }) => party === "seller");
+  const excludedCells = new Set([
+    ...buyerBlocks.flatMap(({ cells }) => cells),
+    ...sellerBlocks.map(({ cells: [caption] }) => caption),
+  ]);
+  const listCells = (row) => row.cells.filter((cell) => !excludedCells.has(cell));
+  const cells = rows.flatMap(listCells);
+  const domainNames = listDomainNames(cells).slice(0, MAX_DOMAINS);
+  const paper = {
+    rows,
+    medianHeight: getMedianHeight(cells),
+    domainKeys: domainNames.map(toKey),
+    buyerKeys: buyerBlocks.map(({ name }) => toKey(cleanName(name))),
   };
 
+  const candidates = [
+    ...listCaptionedNames(sellerBlocks),
+    ...rows.flatMap((row) => listCells(row).flatMap((cell) => findCellName(paper, row, cell))),
+    ...listDomainCandidates(cells, domainNames),
+  ];
   return rankValues(
-    rows
-      .flatMap((row) => row.cells.flatMap((cell) => listCandidates(row, cell)))
+    candidates
+      .map(({ text, score }) => ({ value: cleanName(text), score }))
       .filter(({ value }) => isPlausibleName(value))
       .map(({ value, score }) => ({ value, score: score + scoreName(paper, value) }))
       .filter(({ score }) => score >= MIN_SCORE),

@@ -9,10 +9,10 @@ const ROLES = Object.entries({
     giftcard, deposit, anzahlung, acompte, rebate, month, suggested`,
   finalTotal: `grandtotal, ^.?otal.*inc, amountinc,
     totalwith${TAX}, totalafter, totalround, round.?dtotal, ^nett?total, totalnett, finaltotal,
-    invoicetotal, ordertotal, totalpayable, totalamountpayable, totalamtpayable, ttc, gesamtbetrag,
+    invoicetotal, invoiceamount, ordertotal, totalpayable, totalamountpayable, totalamtpayable, ttc, gesamtbetrag,
     rechnungsbetrag, endbetrag, gesamtsumme, totalapagar, importetotal, totalfactura, totaalincl`,
   subtotal: `subt, sbtl, excl, before${TAX}, totalex, totalnet, netamount, zwischensumme, netto,
-    soustotal, totalht, baseimponible, taxable, imponibile`,
+    soustotal, totalparcial, totalht, baseimponible, taxable, imponibile`,
   change: "(?<!ex)change, chnge, ruckgeld, zuruck, rendu, cambio, wisselgeld, cashback",
   rounding: "(?<![ga])round, rnd, ^adj, adj$",
   discount: "^disc(?!over), discount, rabatt, remise, descuento, coupon, voucher, korting",
@@ -21,7 +21,7 @@ const ROLES = Object.entries({
   card: `visa, ^master$, amex, discover, debit, credit, card, paypal, karte, ^carte, tarjeta, eftpos,
     interac`,
   paid: "paid, payment, received, bezahlt",
-  due: "due, balance, payable, topay, zuzahlen, apayer, apagar, tebetalen, المستحق",
+  due: "due, balance, payable, topay, zuzahlen, apayer, apagar, tebetalen, adeudado, المستحق",
   total: "otal, totaal, tota$, ^to..l$, ^ttl, summe, gesamt, jumlah, المجموع, الاجمالي",
   amount: "amount, (?:^|net|gross|bill)amt, betrag, montant, importe, bedrag, fee$, ^nett",
 }).map(([role, phrases]) => ({ role, pattern: createKeyPattern(phrases) }));
@@ -94,7 +94,15 @@ const findAmountRole = (rows, row, cell, amount) => {
 /** The last row of a tax table has one caption for its net amount, its tax and maybe their sum. */
 const spreadTotalRole = (amounts) => {
   const [net, tax, ...others] = amounts;
-  if (net?.role !== "total" || !tax || tax.role || tax.cents >= net.cents) return amounts;
+  if (net?.role !== "total" || !tax || tax.role || tax.cents === net.cents) return amounts;
+  // Some tables have no column for the net amount.
+  if (tax.cents > net.cents)
+    return others.length
+      ? amounts
+      : [
+          { ...net, role: "tax" },
+          { ...tax, role: "total" },
+        ];
   const gross = others.map((amount) => ({ ...amount, role: amount.role ?? "total" }));
   return [{ ...net, role: "subtotal" }, { ...tax, role: "tax" }, ...gross];
 };
@@ -181,6 +189,10 @@ export const rankTotals = (amounts) => {
       5 * Math.min(cents / largestCents, 1)
     );
   };
-  const candidates = positive.filter(({ role, cents }) => role in ROLE_SCORES || checkSums(cents));
+  // A card payment's receipt may show nothing but its amount.
+  const isOnlyAmount = ({ role }) => !role && amountsByCents.size === 1;
+  const candidates = positive.filter(
+    (amount) => amount.role in ROLE_SCORES || checkSums(amount.cents) || isOnlyAmount(amount),
+  );
   return rankValues(candidates.map((one) => ({ value: one.value, score: scoreAmount(one) })));
 };

@@ -17,6 +17,41 @@ test.each(Object.entries(SAMPLES))("the first suggestions for %s are right", (_,
   ]);
 });
 
+describe("the seller", () => {
+  const ADDRESS = "12 Elm Street\nDayton, OH 45402";
+  const BODY = "Nails  5.00\n".repeat(12);
+
+  test.each([
+    [
+      "under a buyer with a legal form",
+      `Bill to\nOak Homes LLC\n${ADDRESS}\nInvoice\nCedar Roofing`,
+    ],
+    ["in a caption's cell", "Invoice\nCustomer: Oak Homes LLC\nVendor: Cedar Roofing"],
+    ["across a wide space", "Cedar  Roofing\nInvoice"],
+    ["beside its caption", "From:  Cedar Roofing\nTo:    Oak Homes LLC"],
+    ["after a caption with no colon", "Receipt\nSpring Fair\nIssued by Cedar Roofing"],
+    ["on a payment slip", `Invoice\nPat Lee\n${BODY}Payment advice\nTo: Cedar Roofing`],
+    ["in the bank details", `Invoice\nPat Lee\n${BODY}Bank: First\nAccount name: Cedar Roofing`],
+    ["spelt by its web address", `Invoice\n${BODY}Call Cedar Roofing today\nwww.cedarroofing.com`],
+    [
+      "in a copyright line",
+      `Print this page for later\n${BODY}© 2026 Cedar Roofing\ncedarroofing.com`,
+    ],
+  ])("is found %s", (_, text) =>
+    expect(readReceipt(toPages(text), { today }).seller[0]).toBe("Cedar Roofing"),
+  );
+
+  test.each([
+    ["the buyer", `Ship to\nOak Homes LLC\n${ADDRESS}\npat@oakhomes.com`],
+    ["a provider of mailboxes", "Invoice\npat@gmail.com"],
+    ["the maker of the form", `Invoice\n${BODY}Powered by www.billmaker.com`],
+  ])("is never %s", (_, text) =>
+    expect(readReceipt(toPages(text), { today }).seller).not.toContainEqual(
+      expect.stringMatching(/oak|gmail|billmaker/i),
+    ),
+  );
+});
+
 describe("dates", () => {
   test.each([
     ["Date 03/04/2026", ["2026-04-03", "2026-03-04"]],
@@ -29,6 +64,7 @@ describe("dates", () => {
     ["19/03/2014:22", ["2020-03-19"]],
     ["05Mar2018 18:24", ["2018-03-05"]],
     ["Date ٢١/٠٩/٢٠٢٦", ["2026-09-21"]],
+    ["Date: 26 0ctober 2023", ["2023-10-26"]],
     ["Date 31/02/2026", []],
     ["Tel 03-55-12-98-44", []],
   ])("%j is %j", (text, dates) => expect(listLikelyDates(readText(text).date)).toEqual(dates));
@@ -51,6 +87,8 @@ test.each([
   ["Qty: 1  Total  11.60\nTotal  10.94  0.66", "11.60"],
   ["Total  395.00  79.00  474.00", "474.00"],
   ["Subtotal  24.00\nTax  1.44\nTotal incl. tax  25.44\nTotal payable  33.05", "33.05"],
+  ["Total  48.66  319.00", "319.00"],
+  ["Receipt\nJan 1, 2026  $65.00", "65.00"],
   ["Total qty  3.00", undefined],
   ["Total  -19.99", undefined],
 ])("the total of %j is %s", (text, total) => expect(readText(text).total[0]).toBe(total));
