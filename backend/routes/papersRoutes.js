@@ -9,6 +9,8 @@ const router = express.Router();
 
 router.use(resource("/papers", "papers", { add: "addPaper", remove: "discardPaper" }));
 router.post("/papers/:id/join", command("joinPapers"));
+router.post("/papers/:id/restore", command("restorePaper"));
+router.post("/papers/:id/purge", command("purgePaper"));
 router.post("/papers/split", command("splitPaper", 201));
 router.post("/papers/file", command("filePaper", 201));
 router.post("/receipts/read", withUpload(MAX_FILE_BYTES, sendReceiptReading));

@@ -4,9 +4,12 @@ import { makePhoto } from "../support/files.js";
 const build = async ({ account }) => {
   const addPaper = async () =>
     account.create("/papers", { mediaKey: await account.upload(await makePhoto()) });
-  const [first, second, otherPaper] = await Promise.all([addPaper(), addPaper(), addPaper()]);
+  const [first, second, otherPaper, trashedPaper] = await Promise.all(
+    Array.from({ length: 4 }, addPaper),
+  );
+  await account.delete(`/papers/${trashedPaper.id}`);
   const paper = await account.create(`/papers/${first.id}/join`, { paperId: second.id });
-  return { paper, otherPaper };
+  return { paper, otherPaper, trashedPaper };
 };
 
 const endpoints = [
@@ -30,6 +33,8 @@ const endpoints = [
     ({ paper, item }) => ({ paperId: paper.id, itemId: item.id, type: "receipt", price: "10" }),
   ],
   ["DELETE /papers/:id", "discardPaper", selectId("paper")],
+  ["POST /papers/:id/restore", "restorePaper", selectId("trashedPaper")],
+  ["POST /papers/:id/purge", "purgePaper", selectId("trashedPaper")],
 ];
 
 const screens = { "owner@tendbook.test": ["papers", "papers/{papers}"] };

@@ -15,6 +15,7 @@ export const trashedRecords = defineEntity({
   copies: NO_COPIES,
   exported: true,
   fields: {
+    // An unfiled paper has neither.
     itemId: { rule: optional(id) },
     propertyId: { rule: optional(id) },
     table: { rule: z.string() },

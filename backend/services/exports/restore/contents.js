@@ -127,6 +127,9 @@ export const readContents = async (zip, user, sealer) => {
   const workspaces = await readWorkspaces(readTable, roots, { mapKey, verifyOrigin });
   workspaces.forEach(checkWorkspace);
   const trashedIds = new Set((await readTable("trashedRecords")).map((row) => row.id));
-  const papers = await readPapers(readTable, user, mapKey);
+  const papers = await readPapers((table) => readRowsWithTrash(readTable, table), user, {
+    mapKey,
+    trashedIds,
+  });
   return { workspaces, papers, files, trashedIds, exportedAt };
 };

@@ -1,5 +1,6 @@
 import { insert } from "@tendbook/domain/commands/rows.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
+import { trashRecord } from "@tendbook/domain/features/trash/commands/trashRecord.js";
 import { id } from "@tendbook/domain/schema/fieldRules.js";
 import { mapRowFiles } from "@tendbook/domain/schema/files.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
@@ -11,11 +12,12 @@ import { damaged } from "./zipReader.js";
 const paperRules = z.object({ id, files: ENTITIES.papers.fields.files.rule });
 
 /** Returns an export's unfiled papers, under the ids that they have or get in `user`'s account. */
-export const readPapers = async (readTable, user, mapKey) => {
+export const readPapers = async (readTable, user, { mapKey, trashedIds }) => {
   const isExporter = (await readTable("users")).some((row) => row.id === user.id);
   return (await readTable("papers"))
     .map((row) => mapRowFiles("papers", checked(paperRules, row), mapKey))
     .filter(({ files }) => files.length > 0)
+    .map((paper) => ({ ...paper, isTrashed: trashedIds.has(paper.id) }))
     .map((paper) => (isExporter ? paper : { ...paper, id: derivedId("copy", user.id, paper.id) }));
 };
 
@@ -28,7 +30,7 @@ export const findMissingPapers = async (db, papers) => {
 };
 
 /** Adds `papers` unread, since nothing in an export's `reading` is checked. */
-export const restorePapers = (ctx, papers, { storedFiles }) => {
+export const restorePapers = async (ctx, papers, { storedFiles }) => {
   const describeFile = ({ key }) => {
     const { name, mime, sizeBytes } = storedFiles.get(key);
     return { key, name, mime, sizeBytes };
@@ -36,7 +38,8 @@ export const restorePapers = (ctx, papers, { storedFiles }) => {
   for (const paper of papers) {
     const files = paper.files.map(describeFile);
     if (files.length > 1 && files.some(({ mime }) => mime === PDF)) throw damaged();
-    insert(ctx, "papers", { id: paper.id, scope: ctx.viewer.user.scope, files });
-    ctx.emit("paperChanged", { paperId: paper.id });
+    const row = insert(ctx, "papers", { id: paper.id, scope: ctx.viewer.user.scope, files });
+    if (paper.isTrashed) await trashRecord({ ...ctx, receivedAt: ctx.now }, "papers", row);
+    else ctx.emit("paperChanged", { paperId: paper.id });
   }
 };

@@ -57,7 +57,7 @@ const storeFiles = async (dependencies, user, files, fileUses) => {
 };
 
 const applyPlan = async (ctx, { added, held, papers }, options) => {
-  restorePapers(ctx, papers, options);
+  await restorePapers(ctx, papers, options);
   for (const workspace of added) await restoreWorkspace(ctx, workspace, options);
   const returned = [];
   for (const workspace of held) returned.push(await returnDeleted(ctx, workspace, options));

@@ -136,20 +136,25 @@ const createFiling = defineCreateCommand({
   },
 });
 
-/** False if an earlier filing made `document` on another parent, or without one of the additions. */
+/** True if `row` has every value that `values` gives. */
+const hasValues = (row, values = {}) =>
+  Object.entries(values).every(([name, value]) => !value || row?.[name] === value);
+
+/** False if `input` gives a parent, a value or an addition that an earlier filing did not save. */
 const isFilingSaved = async (db, document, input) => {
-  const { paperId, newItem, purchaseDate, price, warrantyMonths, work } = input;
+  const { paperId, type, name, seller, newItem, purchaseDate, price, warrantyMonths, work } = input;
   const getFiledRow = (table) => db.get(table, deriveFiledId(paperId, table));
   const parent = newItem ? { itemId: deriveFiledId(paperId, "items") } : input;
-  const item = await db.get("items", document.itemId);
-  const additions = [
-    [purchaseDate, item?.purchaseDate],
-    [price, item?.price],
-    [warrantyMonths, await getFiledRow("warranties")],
-    [work, await getFiledRow("serviceRecords")],
-  ];
+  const money = { amount: input.amount, currency: input.amount && input.currency };
+  const warranty = await getFiledRow("warranties");
+  const hasWarrantyTerm = () =>
+    Boolean(warranty) && warranty.endDate === plusMonths(warranty.startDate, warrantyMonths);
   return (
-    hasSameParent(document, parent) && additions.every(([requested, saved]) => !requested || saved)
+    hasSameParent(document, parent) &&
+    hasValues(document, { type, name, seller, date: input.date, ...money }) &&
+    hasValues(await db.get("items", document.itemId), { ...newItem, purchaseDate, price }) &&
+    hasValues(await getFiledRow("serviceRecords"), work) &&
+    (!warrantyMonths || hasWarrantyTerm())
   );
 };
 

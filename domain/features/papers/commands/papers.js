@@ -1,13 +1,20 @@
 import { z } from "zod";
 import { loadPermitted } from "../../../access/permissions.js";
-import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
+import {
+  defineCommand,
+  defineCreateCommand,
+  defineUpdateCommand,
+} from "../../../commands/define.js";
 import { insert, purge } from "../../../commands/rows.js";
 import { invalid, invalidField, refused } from "../../../errors/refusal.js";
 import { id, ids } from "../../../schema/fieldRules.js";
+import { derivedId } from "../../../utils/ids.js";
 import { MAX_DOCUMENT_PHOTOS } from "../../equipment/entities/documents.js";
 import { PDF } from "../../media/files.js";
+import { takeFromTrash, trashRecord } from "../../trash/commands/trashRecord.js";
 
 const TABLE = "papers";
+const TRASH = "trashedRecords";
 
 const OWN_PAPERS = { table: TABLE, capability: "manageOwnAccount" };
 
@@ -57,13 +64,46 @@ export const splitPaper = defineCreateCommand({
   },
 });
 
-/** With the `mediaKeys` that the user saw, it keeps the photos that another device has joined since. */
-export const discardPaper = defineUpdateCommand({
+/**
+ * Moves a paper to the trash. With the `mediaKeys` that the user saw, the photos that another device
+ * has joined to it since stay in the inbox, as a new paper.
+ */
+export const discardPaper = defineCommand({
   ...OWN_PAPERS,
-  input: z.object({ mediaKeys: ids(MAX_DOCUMENT_PHOTOS).optional() }),
-  run: async (ctx, paper, { mediaKeys }) => {
-    const files = mediaKeys ? paper.files.filter(({ key }) => !mediaKeys.includes(key)) : [];
-    if (files.length) saveUnread(ctx, { ...paper, files });
-    else await purge(ctx, TABLE, [paper]);
+  input: z.object({ id, mediaKeys: ids(MAX_DOCUMENT_PHOTOS).optional() }),
+  copiesFiles: true,
+  run: async (ctx, { id: paperId, mediaKeys }) => {
+    const isTrashed = (await ctx.db.get(TRASH, paperId))?.table === TABLE;
+    const paper = await loadPermitted(ctx, isTrashed ? TRASH : TABLE, paperId);
+    if (isTrashed) return;
+    const keptFiles = paper.files.filter(({ key }) => mediaKeys && !mediaKeys.includes(key));
+    const files = paper.files.filter((file) => !keptFiles.includes(file));
+    if (!files.length) return;
+    await trashRecord(ctx, TABLE, keptFiles.length ? { ...paper, files, reading: null } : paper);
+    if (!keptFiles.length) return;
+    saveUnread(ctx, {
+      ...paper,
+      id: derivedId("kept", paperId, keptFiles[0].key),
+      files: keptFiles,
+    });
   },
+});
+
+/** Returns a discarded paper to the inbox. It does nothing to one that is back already. */
+export const restorePaper = defineCommand({
+  ...OWN_PAPERS,
+  input: z.object({ id }),
+  copiesFiles: true,
+  run: async (ctx, input) => {
+    if (await ctx.db.get(TABLE, input.id)) return loadPermitted(ctx, TABLE, input.id);
+    const paper = takeFromTrash(ctx, await loadPermitted(ctx, TRASH, input.id));
+    return paper.reading ? insert(ctx, TABLE, paper) : saveUnread(ctx, paper);
+  },
+});
+
+/** Only papers are in the trash of a user's own scope. */
+export const purgePaper = defineUpdateCommand({
+  ...OWN_PAPERS,
+  table: TRASH,
+  run: (ctx, trashed) => purge(ctx, TRASH, [trashed]),
 });

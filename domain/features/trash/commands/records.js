@@ -6,8 +6,8 @@ import { id } from "../../../schema/fieldRules.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
 import { pickParent } from "../../equipment/recordParent.js";
 import { RECORD_TABLES } from "../../equipment/recordTables.js";
-import { checkRestorable } from "../retention.js";
 import { resolveOutgoingLinks, restoreIncomingLinks } from "./links.js";
+import { takeFromTrash } from "./trashRecord.js";
 
 const TABLE = "trashedRecords";
 
@@ -16,11 +16,10 @@ const findRecordTable = async (db, recordId) => {
   return null;
 };
 
-const reinsertRecord = async (ctx, { table, values, referrers, ...trashed }) => {
+const reinsertRecord = async (ctx, trashed) => {
   const { db } = ctx;
-  db.remove(TABLE, trashed.id);
-  db.remove("tombstones", trashed.id);
-  const row = { ...values, id: trashed.id, scope: trashed.scope, ...pickParent(trashed) };
+  const { table, referrers } = trashed;
+  const row = { ...takeFromTrash(ctx, trashed), ...pickParent(trashed) };
   const record = insert(ctx, table, await resolveOutgoingLinks(db, table, row));
   await restoreIncomingLinks(db, referrers, record);
   await afterRecordChange(ctx, table, { before: null, after: record });
@@ -36,7 +35,6 @@ export const restoreRecord = defineCommand({
     const table = (await findRecordTable(ctx.db, input.id)) ?? TABLE;
     const row = await loadPermitted(ctx, table, input.id);
     if (table !== TABLE) return;
-    checkRestorable(ctx, row);
     await reinsertRecord(ctx, row);
   },
 });

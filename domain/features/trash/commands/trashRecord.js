@@ -8,6 +8,7 @@ import { refused } from "../../../errors/refusal.js";
 import { id as idRule } from "../../../schema/fieldRules.js";
 import { listFiles } from "../../../schema/files.js";
 import { afterRecordChange } from "../../equipment/commands/recordEffects.js";
+import { checkRestorable } from "../retention.js";
 
 /** Purges a record, and keeps in `trashedRecords` all that undoes the purge. */
 export const trashRecord = async (ctx, table, row) => {
@@ -27,6 +28,15 @@ export const trashRecord = async (ctx, table, row) => {
   ctx.db.remove(table, id);
   await afterRecordChange(ctx, table, { before: row, after: null });
   await purge(ctx, table, [row]);
+};
+
+/** Removes `trashed` from the trash, frees its id, and returns the row to insert, without a parent. */
+export const takeFromTrash = (ctx, trashed) => {
+  const { id, scope, values } = trashed;
+  checkRestorable(ctx, trashed);
+  ctx.db.remove("trashedRecords", id);
+  ctx.db.remove("tombstones", id);
+  return { ...values, id, scope };
 };
 
 /**

@@ -87,7 +87,7 @@ function FilingForm({ paper, reading, onUseReading }) {
       title={t("papers.formTitle")}
       saveLabel={t("papers.file")}
       onSave={(typed) => filePaper(typed, listDecisions())}
-      onDelete={discardPaper}
+      onDelete={() => discardPaper().then(() => true)}
     >
       {hasNewReading && (
         <Notice

@@ -1,15 +1,11 @@
-import { useTranslation } from "react-i18next";
-import { useConfirmedRun } from "../../hooks/useConfirmedRun";
+import { describeUnfiledPaper } from "../../components/Equipment/unfiledPaper";
+import { useTrash } from "../../hooks/useTrash";
 
-/** Returns a function that asks, discards `paper`, and resolves to whether it did. */
-export const useDiscardPaper = ({ id, files }) => {
-  const { t } = useTranslation();
-  const confirmedRun = useConfirmedRun();
-  const question = {
-    title: t("papers.discardQuestion"),
-    message: t("papers.discardHelp"),
-    action: t("form.discard"),
-  };
-  const mediaKeys = files.map(({ key }) => key);
-  return () => confirmedRun("discardPaper", { id, mediaKeys }, question);
-};
+/** Returns a function that moves `paper` to the trash, and offers to undo that. */
+export const useDiscardPaper = (paper) =>
+  useTrash("discardPaper", {
+    id: paper.id,
+    name: describeUnfiledPaper(paper),
+    undoCommand: "restorePaper",
+    input: { mediaKeys: paper.files.map(({ key }) => key) },
+  });

@@ -11,14 +11,16 @@ import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { selectTrashRows } from "./trashRows";
 
+const NO_PARENT = {};
+
 function TrashedRow({ row: { id, name, icon, kind, parent, deletedAt, commands } }) {
   const { t } = useTranslation();
   const client = useClient();
   const confirmedRun = useConfirmedRun();
   const { toast } = useFeedback();
-  const isItem = parent.id === id;
-  const canPurge = usePermission("administer", parent);
-  const subtitle = dotted(kind, !isItem && parent.name, usePlaceName(parent));
+  const isItem = parent?.id === id;
+  const canPurge = usePermission("administer", parent) || !parent;
+  const subtitle = dotted(kind, !isItem && parent?.name, usePlaceName(parent ?? NO_PARENT));
   const date = useFormat().day(shiftInstant(deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {

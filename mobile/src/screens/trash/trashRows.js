@@ -3,6 +3,7 @@ import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { ENTRY_LOOKS } from "../../components/Cards";
 import { describeWarrantyName } from "../../components/Equipment/describeWarrantyName";
 import { DETAIL_ICONS } from "../../components/Equipment/detailIcons";
+import { describeUnfiledPaper, PAPERS_ICON } from "../../components/Equipment/unfiledPaper";
 import { findOfItems } from "../../selectors/equipment";
 import { describeDetail } from "../../selectors/supplies";
 import { DOCUMENT_ICONS, iconOfItem } from "../../styles/equipmentIcons";
@@ -53,6 +54,16 @@ const describeRecord = (t, { id, deletedAt, table, values }, parent) => ({
   commands: { restore: "restoreRecord", purge: "purgeRecord" },
 });
 
+/** An unfiled paper is its user's alone, and has no `parent`. */
+const describePaper = (t, { id, deletedAt, values }) => ({
+  id,
+  deletedAt,
+  name: describeUnfiledPaper(values),
+  icon: PAPERS_ICON,
+  kind: t("papers.one"),
+  commands: { restore: "restorePaper", purge: "purgePaper" },
+});
+
 /** All that the viewer can restore, newest first. A trashed item stands for its trashed records. */
 export const selectTrashRows = (view, viewer, t) => {
   const scope = listPermittedScopes(viewer, "delete");
@@ -66,5 +77,8 @@ export const selectTrashRows = (view, viewer, t) => {
   );
   // During a first sync, a record can arrive before its parent.
   const rows = [...items, ...records].filter(({ parent }) => parent);
-  return sortedBy(rows, ({ deletedAt }) => deletedAt).reverse();
+  const papers = view
+    .find("trashedRecords", { table: "papers" })
+    .map((row) => describePaper(t, row));
+  return sortedBy([...rows, ...papers], ({ deletedAt }) => deletedAt).reverse();
 };
