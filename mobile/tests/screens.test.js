@@ -1,5 +1,6 @@
+import { SOURCES } from "@tendbook/domain/features/search/sources.js";
 import { fireEvent, screen } from "@testing-library/react-native";
-import { SCREENS, TABS } from "../src/screens";
+import { SCREENS, SLOTS, TABS } from "../src/screens";
 import { openApp, tours } from "./openApp";
 
 const ALL_SCREENS = Object.values({ ...TABS, ...SCREENS });
@@ -22,6 +23,11 @@ test("the tested paths cover every screen", () => {
   const covered = tours.flatMap(({ paths }) => paths.map(([template]) => findScreen(template)));
   const uncovered = ALL_SCREENS.filter((definition) => !covered.includes(definition));
   expect(uncovered.map(({ path }) => path)).toEqual([]);
+});
+
+test("every searched table has a search source", () => {
+  const tables = SLOTS.searchSources.map(({ table }) => table);
+  expect(tables.sort()).toEqual(Object.keys(SOURCES).sort());
 });
 
 test("sign-in explains a bad address beside its field", async () => {

@@ -1,4 +1,4 @@
-import { listAddedFiles } from "@tendbook/domain/schema/files.js";
+import { getTextFileKey, TEXT_FILE_TABLES } from "@tendbook/domain/features/search/textFiles.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 
 // Text belongs to a file, so every copy of a document shares it. A pending text has a background
@@ -6,9 +6,15 @@ import { unique } from "@tendbook/domain/utils/lists.js";
 
 const PENDING_TEXT = { status: "pending", problem: null, pageCount: null, pages: [] };
 
-/** Queues each file that `changes` put on a document for the first time. */
+const listAddedTextFiles = ({ table, before, after }) => {
+  if (!TEXT_FILE_TABLES.includes(table) || !after) return [];
+  const key = getTextFileKey(table, after);
+  return key && key !== (before && getTextFileKey(table, before)) ? [key] : [];
+};
+
+/** Queues each file that `changes` make a document or a history entry's bill for the first time. */
 export const queueTextJobs = async (tx, changes, emit) => {
-  const keys = unique(changes.filter(({ table }) => table === "documents").flatMap(listAddedFiles));
+  const keys = unique(changes.flatMap(listAddedTextFiles));
   if (!keys.length) return;
   const texts = await tx.find("fileTexts", { id: keys }, { columns: ["id"] });
   const queuedKeys = new Set(texts.map(({ id }) => id));
@@ -33,7 +39,7 @@ export const loadTextStatus = async (db, mediaKey) => {
   return toTextStatus(text);
 };
 
-/** Returns the texts of those `mediaKeys` that a document has held. It checks no access. */
+/** Returns the texts of those `mediaKeys` that were queued. It checks no access. */
 export const loadFileTexts = async (db, mediaKeys) =>
   (await db.find("fileTexts", { id: mediaKeys })).map((text) => ({
     mediaKey: text.id,

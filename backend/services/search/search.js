@@ -3,7 +3,6 @@ import { parseQuery } from "@tendbook/domain/features/search/query.js";
 import {
   listContextKeys,
   listHits,
-  mapDocumentsByFile,
   searchDocuments,
 } from "@tendbook/domain/features/search/results.js";
 import { createSearchEntries } from "@tendbook/domain/features/search/search.js";
@@ -12,6 +11,7 @@ import {
   getFieldReader,
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
+import { listTextFiles } from "@tendbook/domain/features/search/textFiles.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { createFairQueue } from "../../adapters/fairQueue.js";
 import { yieldIfDue } from "../../utils/timeSlices.js";
@@ -32,20 +32,20 @@ const createEntries = async (rows, getFields) => {
   return entries;
 };
 
-const findPageHits = async (parts, documents, { view, query, language }) => {
-  const documentsByFile = mapDocumentsByFile(documents);
+const findPageHits = async (parts, files, { view, query, language }) => {
+  const filesByKey = new Map(files.map((file) => [file.mediaKey, file]));
   const hits = [];
-  for await (const { mediaKey, index } of streamPageIndexes(parts, [...documentsByFile.keys()])) {
-    const row = documentsByFile.get(mediaKey);
-    const contextKeys = listContextKeys(view, row, language);
-    hits.push(...searchDocuments([{ row, index, contextKeys }], query));
+  for await (const { mediaKey, index } of streamPageIndexes(parts, [...filesByKey.keys()])) {
+    const file = filesByKey.get(mediaKey);
+    const contextKeys = listContextKeys(view, file.row, language);
+    hits.push(...searchDocuments([{ ...file, index, contextKeys }], query));
     await yieldIfDue();
   }
   return hits;
 };
 
 const buildPageSnippets = async (parts, pageHits, query) => {
-  const hitsByFile = groupBy(pageHits, ({ row }) => row.mediaKey);
+  const hitsByFile = groupBy(pageHits, ({ mediaKey }) => mediaKey);
   const snippets = new Map();
   for await (const { mediaKey, pages } of streamFileTexts(parts, [...hitsByFile.keys()])) {
     for (const hit of hitsByFile.get(mediaKey)) {
@@ -75,8 +75,8 @@ const runSearch = async (parts, user, { text, itemId }) => {
     const rows = selectSearchRows(view, table, where);
     entriesByTable[table] = await createEntries(rows, getFieldReader(table, language));
   }
-  const documents = entriesByTable.documents.map(({ value }) => value);
-  const pageHits = await findPageHits(parts, documents, { view, query, language });
+  const files = listTextFiles((table) => entriesByTable[table].map(({ value }) => value));
+  const pageHits = await findPageHits(parts, files, { view, query, language });
   const hits = listHits({ entriesByTable, pageHits, query, isItemSearch: Boolean(itemId) });
 
   const pageSnippets = await buildPageSnippets(

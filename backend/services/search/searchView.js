@@ -1,17 +1,23 @@
 import { listPermittedScopes, loadVisible } from "@tendbook/domain/access/permissions.js";
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
-import { buildSearchQueries, SOURCES } from "@tendbook/domain/features/search/sources.js";
+import {
+  buildSearchQueries,
+  listSearchedFields,
+  SOURCES,
+} from "@tendbook/domain/features/search/sources.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { createRowSet } from "@tendbook/domain/store/rowSet.js";
+import { unique } from "@tendbook/domain/utils/lists.js";
 import { mapInSlices } from "../../utils/timeSlices.js";
 import { guestRowIds, readAs } from "../records/lists.js";
 
-/** A source's callbacks may read any field. A firm's largest tables have none, and need few columns. */
+/** `describeType` and `select` may read any field. A firm's largest tables have neither, and need few columns. */
 const listColumns = (table) => {
-  const { names = [], prose = [], ...callbacks } = SOURCES[table];
-  const isNeeded = (field) =>
-    Object.keys(callbacks).length > 0 || [...names, ...prose, "itemId", "date"].includes(field);
-  return ["id", "scope", ...Object.keys(ENTITIES[table].fields).filter(isNeeded)];
+  const { describeType, select } = SOURCES[table];
+  const fields = [...listSearchedFields(table), "itemId", "date"];
+  const isNeeded = (field) => describeType || select || fields.includes(field);
+  const columns = [...Object.keys(ENTITIES[table].fields), "createdAt"].filter(isNeeded);
+  return ["id", "scope", ...unique(columns)];
 };
 
 const findOwnRows = ({ db, viewer }, table, where) =>

@@ -1,8 +1,10 @@
+import { fillTuneUp, HEAT_EXCHANGER } from "../../../test/support/checklists.js";
 import { openSyncedDevice } from "../../../test/support/device.js";
-import { newFirm, verdictOf } from "../../../test/support/firm.js";
+import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
 import { addManual } from "../../../test/support/manual.js";
+import { addPaper } from "../../../test/support/papers.js";
 import { newRental } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 import { buildTextPdf } from "../../../test/support/textFiles.js";
@@ -42,6 +44,11 @@ describe("GET /search for an owner", () => {
       policyNumber: "P-778",
     });
     await owner.create("/service-records", { itemId, date: "2026-03-01", summary: "Fixed a leak" });
+    await owner.create("/service-requests", {
+      itemId,
+      description: "It rattles",
+      email: "dana@example.test",
+    });
   });
 
   test("gives the page of a manual, with its words", async () =>
@@ -67,7 +74,11 @@ describe("GET /search for an owner", () => {
     ["p778", "warranties"],
     ["leaking", "serviceRecords"],
     ["manual", "documents"],
+    ["rattle", "serviceRequests"],
   ])("finds %p in %s", async (q, table) => expect(await findTables(owner, q)).toEqual([table]));
+
+  test("finds a home by its name", async () =>
+    expect(await findTables(owner, home.name)).toEqual(["properties"]));
 
   test("with itemId, leaves out other items", async () => {
     const { id: itemId } = await owner.create("/items", { propertyId: home.id, name: "Oven" });
@@ -89,7 +100,63 @@ test("a firm finds its customers, jobs and parts", async () => {
   const found = await Promise.all(
     ["dvorak", "exchanger", "igniter"].map((q) => findTables(admin, q)),
   );
-  expect(found).toEqual([["customers"], ["jobs"], ["jobLines"]]);
+  expect(found).toEqual([["customers"], ["jobs"], ["jobLines", "linePrices"]]);
+});
+
+describe("a firm's admin", () => {
+  let admin;
+
+  beforeAll(async () => {
+    const firm = await newFirm(server);
+    admin = firm.admin;
+    const [job, quotedJob] = [await firm.jobAt("in_progress"), await firm.jobAt("scheduled")];
+    await admin.create("/job-lines", { jobId: quotedJob.id, ...IGNITER });
+    await admin.create("/quotes", { jobId: quotedJob.id, note: "Includes scaffolding" });
+    const points = [{ label: "Flue draught", kind: "check" }];
+    await admin.create("/checklists", { businessId: job.businessId, name: "Stove", points });
+    await fillTuneUp(admin, job, [{ ...HEAT_EXCHANGER, result: "fail", note: "Rusted through" }]);
+  });
+
+  test.each([
+    ["scaffolding", "quotes"],
+    ["draught", "checklists"],
+    ["rusted", "jobChecklists"],
+  ])("finds %p in %s", async (q, table) => expect(await findTables(admin, q)).toEqual([table]));
+});
+
+test("an unfiled paper is found by its text, and only by its user", async () => {
+  const { owner, addCoOwner } = await newHousehold(server);
+  await addPaper(owner, await buildTextPdf(["Trampoline 90.00"]));
+  await server.parts.worker.readPapers();
+  expect(await findTables(owner, "trampoline")).toEqual(["papers"]);
+  expect(await findTables(await addCoOwner(), "trampoline")).toEqual([]);
+});
+
+describe("the bill of a history entry", () => {
+  let owner, entry;
+
+  beforeAll(async () => {
+    const household = await newHousehold(server);
+    owner = household.owner;
+    const billKey = await owner.upload(
+      await buildTextPdf(["Terms", "Thermocouple 30.00"]),
+      "Bill.pdf",
+    );
+    const values = { itemId: household.item.id, date: "2026-03-01", summary: "Repair", billKey };
+    entry = await owner.create("/service-records", values);
+    await server.parts.worker.extractTexts();
+  });
+
+  test("is found by its text", async () =>
+    expect(await search(owner, "thermocouple")).toMatchObject([
+      { table: "serviceRecords", id: entry.id, page: 2 },
+    ]));
+
+  test("has its text on a device", async () => {
+    const { texts } = await openSyncedDevice(server, owner);
+    await texts.download();
+    expect((await texts.loadText(entry.billKey)).pages[1]).toContain("Thermocouple");
+  });
 });
 
 test("equal matches are listed newest first", async () => {
@@ -144,15 +211,32 @@ describe("in a rental", () => {
       kind: "check_in",
       rooms,
     });
+    const { tenancyId } = rental.tenant.membership;
+    await rental.landlord.update(`/tenancies/${tenancyId}`, { name: "Okonkwo family" });
+    const report = { unitId: rental.unit.id, description: "Dripping tap" };
+    const problem = await rental.tenant.create("/problems", report);
+    await rental.landlord.create("/problem-steps", {
+      problemId: problem.id,
+      text: "Gasket ordered",
+    });
   });
 
   test.each([
     ["unit 101", "units"],
     ["hall scratches", "inspections"],
+    ["gasket", "problemSteps"],
   ])("%p finds %s, but not for another unit's tenant", async (q, table) => {
     expect(await findTables(rental.landlord, q)).toEqual([table]);
     expect(await findTables(rental.tenant, q)).toEqual([table]);
     expect(await findTables(neighbour, q)).toEqual([]);
+  });
+
+  test.each([
+    ["tenancies", () => "okonkwo"],
+    ["memberships", () => rental.tenant.user.email],
+  ])("a tenant's name is found in %s, but not by another unit's tenant", async (table, getName) => {
+    expect(await findTables(rental.landlord, getName())).toContain(table);
+    expect(await findTables(neighbour, getName())).toEqual([]);
   });
 });
 

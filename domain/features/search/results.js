@@ -6,7 +6,7 @@ import { SOURCES } from "./sources.js";
 import { tokenize } from "./tokens.js";
 
 // The search of the app's Search screen and of `GET /search`. A hit is `{ table, row }`, and a hit
-// in a document's text also has its `page`.
+// in a document's text also has its `mediaKey` and `page`.
 
 /** Past this, typing on is quicker than scrolling. */
 const MAX_HITS_PER_TABLE = 50;
@@ -26,35 +26,37 @@ export const listContextKeys = (view, document, language) => {
   return tokenize(texts.join("\n")).map(({ key }) => key);
 };
 
-/** Returns the hits on the best pages of each of `documents`, which are `{ row, index, contextKeys }`. */
+/** Returns the hits on the best pages of `documents`: text files with an `index` and `contextKeys`. */
 export const searchDocuments = (documents, query) => {
   const hits = [];
-  for (const { row, index, contextKeys } of documents) {
+  for (const { table, row, mediaKey, index, contextKeys } of documents) {
     const contextTerms = query.requiredTerms.filter(({ variants }) =>
       variants.some(({ key }) => contextKeys.includes(key)),
     );
     const options = { contextTerms, limit: MAX_PAGES_PER_DOCUMENT };
     for (const { page, score, coverage } of searchPages(index, query, options)) {
-      hits.push({ table: "documents", row, page, score, coverage });
+      hits.push({ table, row, mediaKey, page, score, coverage });
     }
   }
   return hits;
 };
 
-/** Returns a hit for each page on which a troubleshooting section of the document `row` starts. */
-export const listTroubleshootingHits = ({ row, index: { pageKinds } }) =>
+/** Returns a hit for each page on which a troubleshooting section of a text file starts. */
+export const listTroubleshootingHits = ({ table, row, mediaKey, index: { pageKinds } }) =>
   [...pageKinds].flatMap((kind, position) =>
     kind === PAGE_KINDS.troubleshooting && pageKinds[position - 1] !== kind
-      ? { table: "documents", row, page: position + 1 }
+      ? { table, row, mediaKey, page: position + 1 }
       : [],
   );
 
 const findPartialMatches = (entries, { requiredTerms }) =>
   requiredTerms.flatMap(({ text }) => searchEntries(entries, text));
 
-/** Ids rise with time. */
+const getTime = ({ date, createdAt }) => date ?? createdAt ?? "";
+
+/** Ids rise with time, apart from derived ones. */
 const compareNewestFirst = (a, b) =>
-  (a.date === b.date ? a.id < b.id : (a.date ?? "") < (b.date ?? "")) ? 1 : -1;
+  (getTime(a) === getTime(b) ? a.id < b.id : getTime(a) < getTime(b)) ? 1 : -1;
 
 const searchTable = (table, entries, query, { parents, isItemSearch }) => {
   const rowsByRank = rankEntries(entries, query, parents);
@@ -70,7 +72,7 @@ const searchTable = (table, entries, query, { parents, isItemSearch }) => {
 
 const searchRecords = (entriesByTable, query, isItemSearch) => {
   const parents = query.requiredTerms.length > 1 && {
-    ranksById: rankParents(entriesByTable.items, query),
+    ranksById: rankParents(entriesByTable.items ?? [], query),
     getId: ({ itemId }) => itemId,
     needsOwnTerm: true,
   };
@@ -101,7 +103,3 @@ export const listHits = ({ entriesByTable, pageHits, query, isItemSearch }) => {
     ...recordHits.slice(exactHits.length),
   ];
 };
-
-/** Maps each media key to one of the `documents` that have it. Units often share one manual. */
-export const mapDocumentsByFile = (documents) =>
-  new Map(documents.map((document) => [document.mediaKey, document]));

@@ -17,18 +17,36 @@ const selectContacts = (rows) =>
     buildAddressBook({ contacts, serviceRecords: [] }),
   );
 
+/** A former tenant keeps their membership, but no longer sees its unit. */
+const selectTenants = (rows, view) => rows.filter(({ scopeId }) => view.get("units", scopeId));
+
+const listPointTexts = (points) =>
+  points.map(({ label, value, unit, note }) => {
+    const answer = [[value, value && unit].filter(Boolean).join(" "), note].filter(Boolean);
+    return answer.length ? `${label}: ${answer.join(", ")}` : label;
+  });
+
+const listRoomNotes = (rooms) =>
+  rooms.filter(({ note }) => note).map(({ room, note }) => `${room}: ${note}`);
+
+const listReadingTexts = ({ seller, text }) => [seller[0], text];
+
+const listQuoteTexts = ({ problem, note, lines }) => [
+  problem,
+  note,
+  ...lines.map(({ description }) => description),
+];
+
 /**
  * What a search reads in each table, in the order in which equal matches are listed. `names` are
- * fields that are found by any part, and `prose` are found by their words. `describeType` words a
- * row's type, `listNestedTexts(row)` gives the prose inside its lists, and `select(rows)` leaves out
- * those that are not listed.
+ * fields that are found by any part, and `prose` are found by their words. `nested` maps a field
+ * that is a list or an object to a function that lists the prose inside it. `file` is the field of a
+ * file whose text is searched. `describeType` words a row's type, and `select(rows, view)` leaves
+ * out those that are not listed.
  */
 export const SOURCES = {
-  customers: { names: ["name", "phone", "email"], prose: ["notes"] },
-  properties: {
-    names: ["name", "address"],
-    select: (rows) => rows.filter(({ customerId }) => customerId),
-  },
+  customers: { names: ["name", "phone", "email"], prose: ["billingAddress", "notes"] },
+  properties: { names: ["name", "address", "landlordName", "emergencyPhone"] },
   items: {
     names: ["name", "brand", "model", "serial", "room"],
     prose: ["notes"],
@@ -54,21 +72,29 @@ export const SOURCES = {
   },
   documents: {
     names: ["name", "seller"],
+    file: "mediaKey",
     describeType: ({ type }, language) => translate(language, `documentTypes.${type}`),
   },
-  serviceRecords: { names: ["provider"], prose: ["summary", "notes"] },
+  papers: {
+    nested: { files: (files) => files.map(({ name }) => name), reading: listReadingTexts },
+  },
+  serviceRequests: {
+    names: ["recipientName", "email"],
+    prose: ["description", "preferredTimes"],
+    nested: { submission: ({ provider, summary, notes }) => [provider, summary, notes] },
+  },
+  units: { names: ["label"], describeType: ({ label }, language) => formatUnit(label, language) },
+  tenancies: { names: ["name"] },
+  memberships: { names: ["displayName", "inviteEmail"], select: selectTenants },
   problems: {
     names: ["room", "reporterName", "provider"],
     prose: ["description", "resolution", "notes"],
   },
-  units: { names: ["label"], describeType: ({ label }, language) => formatUnit(label, language) },
+  problemSteps: { names: ["visitorName"], prose: ["text"] },
   inspections: {
     names: ["buildingName", "unitLabel"],
-    prose: ["tenantComments", "keys"],
-    listNestedTexts: ({ tenantNames, rooms }) => [
-      ...tenantNames,
-      ...rooms.filter(({ note }) => note).map(({ room, note }) => `${room}: ${note}`),
-    ],
+    prose: ["tenantComments", "keys", "otherMeters"],
+    nested: { tenantNames: (names) => names, rooms: listRoomNotes },
   },
   claims: { names: ["reference"], prose: ["fault", "notes"] },
   jobs: { names: ["invoiceNumber"], prose: ["problem", "notes"] },
@@ -76,8 +102,35 @@ export const SOURCES = {
   // The other notes are in their job's `notes`.
   jobNotes: { prose: ["text"], select: (rows) => rows.filter(({ internal }) => internal) },
   jobLines: { names: ["description"] },
-  quotes: { names: ["number"] },
+  // A job has only the number of its valid invoice.
+  invoices: { names: ["number"], select: (rows) => rows.filter(({ voidedAt }) => voidedAt) },
+  quotes: { names: ["number"], prose: ["declineReason"], nested: { content: listQuoteTexts } },
+  linePrices: { names: ["description"] },
+  checklists: { names: ["name"], nested: { points: listPointTexts } },
+  jobChecklists: {
+    names: ["name"],
+    nested: { points: listPointTexts },
+    select: (rows) => rows.filter(({ removed }) => !removed),
+  },
+  // A device indexes in this order, and a firm's history is by far its largest table.
+  serviceRecords: {
+    names: ["provider"],
+    prose: ["summary", "notes"],
+    nested: { readings: listPointTexts },
+    file: "billKey",
+  },
 };
+
+export const listSearchedFields = (table) => {
+  const { names = [], prose = [], nested = {}, file = [] } = SOURCES[table];
+  return [...names, ...prose, ...Object.keys(nested)].concat(file);
+};
+
+/** Returns the prose inside the lists and objects of a `row`. A guest's view may lack some. */
+export const listNestedTexts = (table, row) =>
+  Object.entries(SOURCES[table].nested ?? {})
+    .flatMap(([field, listTexts]) => (row[field] ? listTexts(row[field]) : []))
+    .filter(Boolean);
 
 /** Returns the `where` of each table, for a search of everything or of the item `itemId`. */
 export const buildSearchQueries = (itemId) => {
@@ -95,11 +148,11 @@ const fieldReaders = new Map();
 /** Returns the `getFields` of `table` for `createSearchEntries`: one function for each language. */
 export const getFieldReader = (table, language) =>
   entryOf(fieldReaders, `${table} ${language}`, () => {
-    const { names = [], prose = [], describeType, listNestedTexts } = SOURCES[table];
+    const { names = [], prose = [], describeType } = SOURCES[table];
     return (row) => [
       ...names.map((field) => row[field]),
       ...prose.map((field) => ({ prose: row[field] })),
-      ...(listNestedTexts?.(row) ?? []).map((text) => ({ prose: text })),
+      ...listNestedTexts(table, row).map((text) => ({ prose: text })),
       { prose: describeType?.(row, language) },
     ];
   });
@@ -113,5 +166,5 @@ const omitTrashedItemRows = (view, rows) => {
 /** Returns the rows of `table` that a search covers. Those of an item in the trash are left out. */
 export const selectSearchRows = (view, table, where) => {
   const rows = omitTrashedItemRows(view, view.find(table, where));
-  return SOURCES[table].select?.(rows) ?? rows;
+  return SOURCES[table].select?.(rows, view) ?? rows;
 };

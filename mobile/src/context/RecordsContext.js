@@ -16,9 +16,15 @@ export const useSyncStatus = (pick) => {
   return useSyncExternalStore(status.subscribe, () => pick(status.get()));
 };
 
+/** Returns `subscribe(listener)`, for the changes of records that this screen should show. */
+export const useChangeSubscription = () => {
+  const { status } = useClient();
+  return useContext(ChangesContext) ?? status.subscribe;
+};
+
 const useSelection = (read, select, values) => {
-  const { status, view, load } = useClient();
-  const subscribe = useContext(ChangesContext) ?? status.subscribe;
+  const { view, load } = useClient();
+  const subscribe = useChangeSubscription();
   const result = useSyncExternalStore(subscribe, () => read(view, select, values));
   if (result === NOT_LOADED) use(load());
   return result;

@@ -6,7 +6,7 @@ import { getI18n } from "react-i18next";
 import { scheduleIdleTask } from "../device/idleTasks";
 
 /** Small enough that indexing one chunk does not delay a tap. */
-const ROWS_PER_CHUNK = 200;
+const ROWS_PER_CHUNK = 100;
 
 // Rows and row arrays are immutable, so their search entries are cached for their lifetime.
 const cachesByGetter = new WeakMap();
@@ -34,20 +34,25 @@ export const indexRows = (rows, getFields, maxCount = Infinity) => {
 export const searchRows = (rows, query, getFields) =>
   searchEntries(indexRows(rows, getFields), query);
 
-/** Indexes `rows` in idle time, ahead of the first keystroke. Returns a cancel function. */
-export const indexInBackground = (rows, getFields, onDone) => {
-  let isCancelled = false;
-  const indexNextChunk = (deadline) => {
-    if (isCancelled) return;
-    if (indexRows(rows, getFields, ROWS_PER_CHUNK).length === rows.length) onDone?.();
-    else if (deadline?.timeRemaining() > 0) indexNextChunk(deadline);
-    else scheduleIdleTask(indexNextChunk);
+/** Runs the generator `steps` to its end in idle time. Returns a cancel function. */
+export const runInIdleTime = (steps) => {
+  const runSteps = (deadline) => {
+    while (!steps.next().done) {
+      if (!deadline?.timeRemaining()) return scheduleIdleTask(runSteps);
+    }
   };
-  scheduleIdleTask(indexNextChunk);
-  return () => {
-    isCancelled = true;
-  };
+  scheduleIdleTask(runSteps);
+  return () => void steps.return();
 };
+
+/** Indexes a chunk of `rows` in each step, and returns their entries. */
+export function* indexInSteps(rows, getFields) {
+  while (indexRows(rows, getFields, ROWS_PER_CHUNK).length < rows.length) yield;
+  return indexRows(rows, getFields);
+}
+
+/** Indexes `rows` in idle time, ahead of the first keystroke. Returns a cancel function. */
+export const indexInBackground = (rows, getFields) => runInIdleTime(indexInSteps(rows, getFields));
 
 /** Like `searchRows`, but returns all `rows` while `query` is blank. */
 export const useSearch = (rows, query, getFields) => {

@@ -1,12 +1,13 @@
-import { PDF } from "@tendbook/domain/features/media/files.js";
 import {
   buildPageIndex,
   parsePageIndex,
   serializePageIndex,
 } from "@tendbook/domain/features/search/pageIndex.js";
-import { mapDocumentsByFile } from "@tendbook/domain/features/search/results.js";
+import { SOURCES } from "@tendbook/domain/features/search/sources.js";
+import { listTextFiles, TEXT_FILE_TABLES } from "@tendbook/domain/features/search/textFiles.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
 import { coalesced } from "@tendbook/domain/utils/turns.js";
+import { createSelection } from "./selection.js";
 
 const PDFS_PER_REQUEST = 5;
 const PHOTOS_PER_REQUEST = 100;
@@ -16,6 +17,8 @@ const MAX_CACHED_TEXTS = 12;
 
 const pause = () => new Promise((resolve) => setTimeout(resolve));
 
+const selectFiles = (view) => listTextFiles((table) => view.find(table));
+
 const splitIntoBatches = (documents, size) =>
   Array.from({ length: Math.ceil(documents.length / size) }, (_, index) =>
     documents.slice(index * size, (index + 1) * size).map(({ mediaKey }) => mediaKey),
@@ -23,31 +26,35 @@ const splitIntoBatches = (documents, size) =>
 
 const listRequestBatches = (documents) => [
   ...splitIntoBatches(
-    documents.filter(({ mime }) => mime === PDF),
+    documents.filter(({ isPdf }) => isPdf),
     PDFS_PER_REQUEST,
   ),
   ...splitIntoBatches(
-    documents.filter(({ mime }) => mime !== PDF),
+    documents.filter(({ isPdf }) => !isPdf),
     PHOTOS_PER_REQUEST,
   ),
 ];
 
 /**
- * The text of each document, and its index. Both are files named after the document's own, so they
+ * The text of each document and bill, and its index. Both are files named after the document's own, so they
  * take no room among the records, are read only by a search, and are erased with that file.
  */
 export const createDocumentTexts = ({ fileStore, api, view, change, reportError, now }) => {
   const [texts, indexes] = [new Map(), new Map()];
   const listeners = new Set();
+  const readFiles = createSelection();
   let revision = 0;
   let checkedVersion = null;
   let retry = { time: Infinity, delay: MIN_RETRY_DELAY_MS };
+
+  const isHeld = (mediaKey) =>
+    TEXT_FILE_TABLES.some((table) => view.find(table, { [SOURCES[table].file]: mediaKey }).length);
 
   /** It waits its turn, so it cannot put back what a sync or a sign-out has just erased. */
   const storeFile = (mediaKey, extension, json) =>
     change(
       async () => {
-        if (!view.find("documents", { mediaKey }).length) return;
+        if (!isHeld(mediaKey)) return;
         await fileStore.put(`${mediaKey}.${extension}`, { bytes: json });
       },
       { quietly: true },
@@ -85,12 +92,10 @@ export const createDocumentTexts = ({ fileStore, api, view, change, reportError,
 
   /** Resolves to the number of texts that the server does not have yet. */
   const downloadMissing = async () => {
-    const documents = mapDocumentsByFile(view.find("documents"));
-    for (const mediaKey of indexes.keys()) if (!documents.has(mediaKey)) indexes.delete(mediaKey);
+    const files = readFiles(view, selectFiles, []);
+    for (const mediaKey of indexes.keys()) if (!isHeld(mediaKey)) indexes.delete(mediaKey);
     const names = new Set(await fileStore.names());
-    const missing = [...documents.values()].filter(
-      ({ mediaKey }) => !names.has(`${mediaKey}.text`),
-    );
+    const missing = files.filter(({ mediaKey }) => !names.has(`${mediaKey}.text`));
     let pendingCount = missing.length;
     for (const mediaKeys of listRequestBatches(missing)) {
       const { rows } = await api.post("/media/texts", { mediaKeys });
@@ -107,7 +112,7 @@ export const createDocumentTexts = ({ fileStore, api, view, change, reportError,
   };
 
   const { run: download } = coalesced(async () => {
-    const version = view.versionOf("documents");
+    const version = TEXT_FILE_TABLES.map((table) => view.versionOf(table)).join();
     if (version === checkedVersion && now() < retry.time) return;
     const delay =
       version === checkedVersion

@@ -75,8 +75,9 @@ import visits from "./visits";
  * - `recordKinds`: `{ key, find(view, workspace), dateOf(row), textOf(row, view), Row, Detail, screen }`.
  *   With `getTypeLabelKey(row)`, the kind can be filtered by type.
  * - `searchSources`: `{ table, Row, screen }`, for a table of the domain's search `SOURCES`. `idField`
- *   holds the id that `screen` takes, `excerptFields` are searched but not shown by `Row`, and
- *   `group` names the table under which the rows are listed.
+ *   holds the id that `screen` takes, and `excerptFields` are searched but not shown by `Row`. With
+ *   no `screen`, `Row` opens itself. With `group` and no `Row`, a row is a part of the row `idField`
+ *   of the table `group`, and is shown as that.
  */
 const AREAS = [
   home,

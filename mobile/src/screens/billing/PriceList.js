@@ -22,9 +22,10 @@ const groupByKind = (prices, t) =>
     return rows.length ? [{ heading: t(`priceList.kinds.${kind}`) }, ...rows] : [];
   });
 
-function PriceRow({ price, canEdit }) {
+export function PriceRow({ row: price }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canEdit = usePermission("administer", price);
   const amount = useFormat().money(price.unitPrice, price.currency);
   return (
     <Row
@@ -73,7 +74,7 @@ function PriceList({ row: business }) {
         hasPrices && <SearchBox label={t("priceList.search")} value={query} onChange={setQuery} />
       }
       rows={rows}
-      renderRow={(price) => <PriceRow price={price} canEdit={canEdit} />}
+      renderRow={(price) => <PriceRow row={price} />}
       empty={<EmptyState {...empty} />}
       fab={hasPrices && add}
     />

@@ -3,7 +3,7 @@ import BillingLinks from "./BillingLinks";
 import InvoiceExport from "./InvoiceExport";
 import JobPayments from "./JobPayments";
 import PriceEditor from "./PriceEditor";
-import PriceList from "./PriceList";
+import PriceList, { PriceRow } from "./PriceList";
 import UnpaidInvoices from "./UnpaidInvoices";
 import UnpaidSection from "./UnpaidSection";
 
@@ -19,5 +19,6 @@ export default {
     moreLinks: [BillingLinks],
     jobChargeControls: [AddDepositButton],
     jobPayments: [JobPayments],
+    searchSources: [{ table: "linePrices", Row: PriceRow }],
   },
 };

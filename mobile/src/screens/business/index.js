@@ -2,7 +2,7 @@ import Customer from "./customers/Customer";
 import CustomerEditor from "./customers/CustomerEditor";
 import CustomerRow from "./customers/CustomerRow";
 import Customers from "./customers/Customers";
-import SiteRow from "./customers/SiteRow";
+import PlaceRow from "./customers/PlaceRow";
 import JobEditor from "./editors/JobEditor";
 import LineEditor from "./editors/LineEditor";
 import NoteEditor from "./editors/NoteEditor";
@@ -14,7 +14,6 @@ import Week from "./firm/Week";
 import Job from "./job/Job";
 import JobLines from "./job/JobLines";
 import { withJobFile } from "./job/withJobFile";
-import JobPartRow from "./jobs/JobPartRow";
 import JobRow from "./jobs/JobRow";
 import Jobs from "./jobs/Jobs";
 import { BusinessLink, EntryJobLink, ItemJobLink, SiteLinks } from "./links";
@@ -23,7 +22,7 @@ import JobReport, { Invoice } from "./report/JobReport";
 import SignJob from "./report/SignJob";
 import VisitFiles from "./VisitFiles";
 
-const JOB_PART_SOURCE = { group: "jobs", Row: JobPartRow, screen: "Job", idField: "jobId" };
+const JOB_PART_SOURCE = { group: "jobs", idField: "jobId" };
 
 export default {
   tabs: {
@@ -69,13 +68,19 @@ export default {
         table: "customers",
         Row: CustomerRow,
         screen: "Customer",
-        excerptFields: ["email", "notes"],
+        excerptFields: ["email", "billingAddress", "notes"],
       },
-      { table: "properties", Row: SiteRow, screen: "Property" },
+      {
+        table: "properties",
+        Row: PlaceRow,
+        screen: "Property",
+        excerptFields: ["landlordName", "emergencyPhone"],
+      },
       { table: "jobs", Row: JobRow, screen: "Job", excerptFields: ["invoiceNumber", "notes"] },
       { ...JOB_PART_SOURCE, table: "jobWork", excerptFields: ["summary"] },
       { ...JOB_PART_SOURCE, table: "jobNotes", excerptFields: ["text"] },
       { ...JOB_PART_SOURCE, table: "jobLines", excerptFields: ["description"] },
+      { ...JOB_PART_SOURCE, table: "invoices", excerptFields: ["number"] },
     ],
   },
 };

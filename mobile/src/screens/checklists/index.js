@@ -1,10 +1,10 @@
 import AddChecklistButton from "./job/AddChecklistButton";
 import AnswerEditor from "./job/AnswerEditor";
 import JobChecklist from "./job/JobChecklist";
-import JobChecklistRows from "./job/JobChecklistRows";
+import JobChecklistRows, { JobChecklistHitRow } from "./job/JobChecklistRows";
 import Recommendations from "./job/Recommendations";
 import ChecklistEditor from "./library/ChecklistEditor";
-import Checklists, { ChecklistsLink } from "./library/Checklists";
+import Checklists, { ChecklistRow, ChecklistsLink } from "./library/Checklists";
 import EntryReadings from "./readings/EntryReadings";
 import ItemReadings from "./readings/ItemReadings";
 
@@ -22,5 +22,9 @@ export default {
     jobItemSections: [Recommendations],
     itemSections: [ItemReadings],
     entryCards: [EntryReadings],
+    searchSources: [
+      { table: "checklists", Row: ChecklistRow },
+      { table: "jobChecklists", Row: JobChecklistHitRow },
+    ],
   },
 };

@@ -1,8 +1,6 @@
 import { isGeneratedFileName } from "@tendbook/domain/features/equipment/documentNames.js";
 import { findNewEquipment } from "@tendbook/domain/features/papers/proposal.js";
 
-export const PAPERS_ICON = "file-document-multiple-outline";
-
 export const describeNewItem = (t, reading) => {
   const type = findNewEquipment(reading)?.type;
   return type ? t(`types.${type}`) : "";

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
+import { describeUnfiledPaper, PAPERS_ICON } from "../../components/Equipment/unfiledPaper";
 import { useRecords } from "../../context/RecordsContext";
 import { dotted } from "../../hooks/useFormat";
-import { PAPERS_ICON } from "./describePaper";
 import { selectPapers } from "./selectors";
 
 function PapersRow(props) {
@@ -24,6 +24,10 @@ export function PapersCard() {
       />
     </Card>
   );
+}
+
+export function PaperHitRow({ row: paper, ...props }) {
+  return <Row icon={PAPERS_ICON} title={describeUnfiledPaper(paper)} {...props} />;
 }
 
 export function PapersLink() {

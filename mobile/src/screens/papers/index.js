@@ -1,4 +1,4 @@
-import { PapersCard, PapersLink } from "./entryPoints";
+import { PaperHitRow, PapersCard, PapersLink } from "./entryPoints";
 import FilePaper from "./FilePaper";
 import Papers from "./Papers";
 import ReceivedFilesCollector from "./ReceivedFilesCollector";
@@ -12,5 +12,6 @@ export default {
     background: [ReceivedFilesCollector],
     homeToDos: [PapersCard],
     moreSetupLinks: [PapersLink],
+    searchSources: [{ table: "papers", Row: PaperHitRow, screen: "FilePaper" }],
   },
 };

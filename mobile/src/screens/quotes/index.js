@@ -15,7 +15,9 @@ export default {
   slots: {
     jobQuotes: [JobQuotes],
     firmSections: [PendingQuotes],
-    searchSources: [{ table: "quotes", Row: QuoteRow, screen: "Quote" }],
+    searchSources: [
+      { table: "quotes", Row: QuoteRow, screen: "Quote", excerptFields: ["declineReason"] },
+    ],
     recordKinds: [
       {
         key: "quotes",

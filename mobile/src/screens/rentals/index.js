@@ -66,17 +66,30 @@ export default {
     moreLinks: [ProblemsLink],
     searchSources: [
       { table: "units", Row: UnitHitRow, screen: "Unit" },
+      { table: "tenancies", group: "units", idField: "unitId", excerptFields: ["name"] },
+      {
+        table: "memberships",
+        group: "units",
+        idField: "scopeId",
+        excerptFields: ["displayName", "inviteEmail"],
+      },
       {
         table: "inspections",
         Row: InspectionRow,
         screen: "Inspection",
-        excerptFields: ["tenantComments", "keys"],
+        excerptFields: ["tenantComments", "keys", "otherMeters"],
       },
       {
         table: "problems",
         Row: ProblemRow,
         screen: "Problem",
         excerptFields: ["resolution", "notes", "reporterName", "provider"],
+      },
+      {
+        table: "problemSteps",
+        group: "problems",
+        idField: "problemId",
+        excerptFields: ["text", "visitorName"],
       },
     ],
     recordKinds: [

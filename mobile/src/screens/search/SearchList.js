@@ -19,9 +19,10 @@ const getHitKey = ({ row, page, source }) =>
 
 /** Groups `hits` in the order of each group's best one. */
 const groupHits = (hits, sources) => {
-  const sourcedHits = hits
-    .map((hit) => ({ ...hit, source: sources.find(({ table }) => table === hit.table) }))
-    .filter(({ source }) => source);
+  const sourcedHits = hits.map((hit) => ({
+    ...hit,
+    source: sources.find(({ table }) => table === hit.table),
+  }));
   const entries = [...groupBy(sourcedHits, getHitKey)].map(([id, [hit]]) => ({ id, hit }));
   return [...groupBy(entries, ({ hit }) => getGroup(hit))];
 };
@@ -63,6 +64,7 @@ export default function SearchList({ label, itemId, initialHits = [], intro, ...
         onPress={() => setExpandedGroups([...expandedGroups, id])}
       />
     );
+  const isAwaitingHits = isIndexing && Boolean(text || itemId);
   const noHits = { title: t("search.nothing"), message: t("search.nothingHelp") };
 
   return (
@@ -79,7 +81,7 @@ export default function SearchList({ label, itemId, initialHits = [], intro, ...
       }
       rows={groups.flatMap(listRows)}
       renderRow={renderRow}
-      empty={!(text && isIndexing) && <EmptyState icon="magnify" {...(text ? noHits : intro)} />}
+      empty={!isAwaitingHits && <EmptyState icon="magnify" {...(text ? noHits : intro)} />}
       after={
         Boolean(text) && (
           <>

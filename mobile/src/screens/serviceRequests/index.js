@@ -29,6 +29,9 @@ export default {
     problemControls: [ProblemRequests],
     jobReportNotices: [JobRequestNotice, JobAddressNotice],
     jobItemSections: [JobRequestSection],
+    searchSources: [
+      { table: "serviceRequests", Row: RequestRow, excerptFields: ["preferredTimes"] },
+    ],
     recordKinds: [
       {
         key: "serviceRequests",

@@ -8,9 +8,17 @@ import { usePermission } from "../../../hooks/usePermission";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 import { CHECKLIST_ICON, selectChecklists } from "../selectChecklists";
 
-function ChecklistRow({ checklist: { id, starterKey, name, types, points }, businessId }) {
+/** A starter has no `id`, and is edited as a new checklist of the firm `businessId`. */
+export function ChecklistRow({ row: checklist, businessId, excerpt }) {
+  const { id, starterKey, name, types, points } = checklist;
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const canEdit = usePermission(
+    "administer",
+    useRow("businesses", businessId ?? checklist.businessId),
+  );
+  const openEditor = () =>
+    navigation.navigate("ChecklistEditor", id ? { id } : { businessId, starterKey });
   const typeNames = types.length
     ? types.map((type) => t(`types.${type}`))
     : [t("checklist.anyType")];
@@ -19,9 +27,8 @@ function ChecklistRow({ checklist: { id, starterKey, name, types, points }, busi
       icon={types.length ? iconOfItem({ type: types[0] }) : CHECKLIST_ICON}
       title={name}
       subtitle={dotted(t("checklist.pointCount", { count: points.length }), ...typeNames)}
-      onPress={() =>
-        navigation.navigate("ChecklistEditor", id ? { id } : { businessId, starterKey })
-      }
+      excerpt={excerpt}
+      onPress={canEdit && openEditor}
     >
       {id ? <SyncMark id={id} /> : null}
     </Row>
@@ -35,7 +42,11 @@ function ChecklistSection({ title, help, checklists, businessId }) {
       {help ? <Text tone="muted">{help}</Text> : null}
       <Card rows>
         {checklists.map((checklist) => (
-          <ChecklistRow key={checklist.id ?? checklist.starterKey} {...{ checklist, businessId }} />
+          <ChecklistRow
+            key={checklist.id ?? checklist.starterKey}
+            row={checklist}
+            businessId={businessId}
+          />
         ))}
       </Card>
     </Section>

@@ -1,11 +1,15 @@
 import UnitRow from "../../../components/Rentals/UnitRow";
-import { useRow } from "../../../context/RecordsContext";
+import { useRecords, useRow } from "../../../context/RecordsContext";
 import { dotted } from "../../../hooks/useFormat";
-import { describeUnit } from "../../../selectors/rentals";
+import { describeTenancy, describeUnit, selectOpenTenancies } from "../../../selectors/rentals";
 
-/** A unit in search results, where it names its building. */
-export default function UnitHitRow({ row: unit, onPress }) {
+/** A unit in search results, where it names its building. It names its present tenants already. */
+export default function UnitHitRow({ row: unit, excerpt, onPress }) {
   const building = useRow("properties", unit.propertyId);
   const title = dotted(building?.name, describeUnit(unit.label));
-  return <UnitRow row={unit} title={title} onPress={onPress} />;
+  const tenancies = useRecords(selectOpenTenancies, unit.id);
+  const isExcerptShown = tenancies.some((tenancy) => describeTenancy(tenancy).includes(excerpt));
+  return (
+    <UnitRow row={unit} title={title} excerpt={!isExcerptShown && excerpt} onPress={onPress} />
+  );
 }
