@@ -1,6 +1,6 @@
 import { apart, areaAround } from "@tendbook/domain/features/labels/layout.js";
 import { depthIn, lookCloser } from "./lookCloser.js";
-import { aligned, isLine, uprightAngle } from "../ocr/orientation.js";
+import { aligned, isLine, mainAxis, uprightAngle } from "../ocr/orientation.js";
 import { wholeOf } from "../ocr/picture.js";
 
 const MOST_ZOOMS = 2;
@@ -65,6 +65,19 @@ const zoomIn = async (picture, angle, { boxes, unclear }) => {
   };
 };
 
+/**
+ * In small sideways print, a wide look takes columns for lines, so a zoom runs at the wrong angle
+ * and breaks lines up. This zooms again, at the angle that the pieces show.
+ */
+const correctAngle = async (picture, { boxes, angle }) => {
+  const lines = boxes.filter(isLine);
+  const isLevel = Math.abs(Math.sin(mainAxis(lines) - angle)) < STEEP_TILT;
+  if (isLevel || lines.length < FEW_LINES) return { boxes, angle };
+  const newAngle = await uprightAngle(picture, lines);
+  const zoomed = await zoomIn(picture, newAngle, { boxes, unclear: lines });
+  return { boxes: zoomed.boxes, angle: newAngle };
+};
+
 /** From the boxes `found` in a wide look: the upright `area` with text, and its lines' `boxes`. */
 export const findPlate = async (picture, found) => {
   let angle = await uprightAngle(picture, found.filter(isLine));
@@ -73,6 +86,7 @@ export const findPlate = async (picture, found) => {
   for (let zooms = 0; unclear.length && zooms < MOST_ZOOMS; zooms++) {
     ({ boxes, unclear } = await zoomIn(picture, angle, { boxes, unclear }));
   }
+  ({ boxes, angle } = await correctAngle(picture, { boxes, angle }));
   const lines = boxes.filter(isLine);
   if (!lines.length) return { area: wholeOf(picture), boxes };
 

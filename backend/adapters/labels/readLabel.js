@@ -5,7 +5,8 @@ import { listWords } from "@tendbook/domain/features/labels/words.js";
 import { findPlate } from "./findPlate.js";
 import { depthIn, lookCloser } from "./lookCloser.js";
 import { decodePicture, withLocalContrast } from "../ocr/picture.js";
-import { isSettled, proofread, readLines } from "./readLines.js";
+import { proofread } from "./proofread.js";
+import { isSettled, isSure, readLines } from "./readLines.js";
 import { scanNearValues, scanPhoto, scanPlate, scanReducedPhoto } from "./scanCodes.js";
 import { WIDE_LOOKS } from "./wideLooks.js";
 
@@ -29,11 +30,20 @@ const isRead = (box, lines) =>
       apart(box, line.box) + Math.abs(box.width - line.box.width) < box.height * 0.7,
   );
 
+/** The captions whose value is missing, or else whatever was found. */
+const selectAnchors = (ranked) => {
+  const openCaptions = ranked.captions.filter(({ field }) => !isSure(ranked[field]));
+  const found = [openCaptions, ranked.captions, [ranked.model[0], ranked.serial[0]]];
+  return found
+    .find(({ length }) => length)
+    .filter((each) => each?.box)
+    .slice(0, 2);
+};
+
 /** A missing value is usually faint or small print near what was found, so look there again. */
 const readAgainNearby = async (picture, label) => {
   const ranked = rankCandidates(label);
-  const found = ranked.captions.length ? ranked.captions : [ranked.model[0], ranked.serial[0]];
-  const anchors = found.filter((each) => each?.box).slice(0, 2);
+  const anchors = selectAnchors(ranked);
   if (!anchors.length || isSettled(ranked)) return label.lines;
   const height = Math.max(8, Math.min(...anchors.map(({ box }) => box.height)));
   const area = areaAround(anchors.map(withItsRow), anchors[0].box.angle, 4 * height);

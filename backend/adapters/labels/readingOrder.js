@@ -1,6 +1,9 @@
 import { apart, closeness, offset } from "@tendbook/domain/features/labels/layout.js";
 import { lengthOf } from "../ocr/orientation.js";
 
+/** In line heights. */
+const MIN_HEADING_LENGTH = 6;
+
 /** Models and serials tend to be large, near the top, by a code, and of middling length. */
 const promiseOfShape = (box, area, codes) => {
   const oddLength = Math.max(0, Math.log(lengthOf(box) / 12), Math.log(2.5 / lengthOf(box)));
@@ -33,7 +36,9 @@ export const mostPromising = (boxes, area, { codes, lines }) => {
 
 /** The unread box likeliest to hold the brand, type or date: large print near the `captionBoxes`. */
 export const findNearestHeading = (boxes, captionBoxes) => {
+  // Most short lines are ratings.
+  const measureSize = (box) => box.height ** 3 * Math.min(lengthOf(box), MIN_HEADING_LENGTH);
   const measureDistance = (box) =>
-    Math.min(...captionBoxes.map((caption) => apart(box, caption))) / box.height ** 3;
+    Math.min(...captionBoxes.map((caption) => apart(box, caption))) / measureSize(box);
   return boxes.reduce((a, b) => (measureDistance(b) < measureDistance(a) ? b : a));
 };

@@ -11,7 +11,7 @@ export const turnedOver = (box) => ({ ...box, angle: box.angle + Math.PI, sag: -
 const facing = (box, angle) => (Math.cos(box.angle - angle) < 0 ? turnedOver(box) : box);
 
 /** The direction that most of the text runs in, give or take a half turn. */
-const mainAxis = (lines) => {
+export const mainAxis = (lines) => {
   const total = (wave) => lines.reduce((sum, box) => sum + lengthOf(box) * wave(2 * box.angle), 0);
   return Math.atan2(total(Math.sin), total(Math.cos)) / 2;
 };

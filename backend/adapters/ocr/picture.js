@@ -169,3 +169,6 @@ export const withFullContrast = (picture) => {
   for (let index = 0; index < data.length; index++) data[index] = greys[data[index]];
   return { ...picture, data };
 };
+
+export const withHalfContrast = (picture) =>
+  mapPixels(picture, (index) => (picture.data[index] + MIDDLE_GREY) / 2);

@@ -1,5 +1,5 @@
 import { ALPHABET, runRecogniser } from "./models.js";
-import { cutOut, withFullContrast } from "./picture.js";
+import { cutOut, withFullContrast, withHalfContrast } from "./picture.js";
 import { measureLetterGaps } from "./letterGaps.js";
 
 const HEIGHT = 48;
@@ -70,9 +70,9 @@ const cutOutStrip = (picture, box, stretch) => {
   return withFullContrast(cutOut(picture, box, width, HEIGHT));
 };
 
-const recogniseLine = async (picture, box, { stretch, isSpace }) => {
+const recogniseLine = async (picture, box, { stretch, isSpace, isSoftened }) => {
   const strip = cutOutStrip(picture, box, stretch);
-  const letters = lettersIn(await runRecogniser(strip));
+  const letters = lettersIn(await runRecogniser(isSoftened ? withHalfContrast(strip) : strip));
   const positions = letters.map(({ step }) => (step + 0.5) * STEP_WIDTH);
   const gaps = measureLetterGaps(strip, positions);
   const spacedLetters = letters.map((letter, index) => ({
@@ -86,6 +86,10 @@ const recogniseLine = async (picture, box, { stretch, isSpace }) => {
 /** Reads one line: `{ text, confidence, box }`. Time grows with width, which `stretch` scales. */
 export const recogniseText = (picture, box, stretch = 1) =>
   recogniseLine(picture, box, { stretch, isSpace: isRecognisedSpace });
+
+/** Like `recogniseText` at half the contrast, where the model misreads fewer blurred characters. */
+export const recogniseSoftened = (picture, box, stretch) =>
+  recogniseLine(picture, box, { stretch, isSpace: isRecognisedSpace, isSoftened: true });
 
 /** Like `recogniseText`, but also splits words at every wide gap, which could break a code. */
 export const recogniseProse = (picture, box, stretch) =>

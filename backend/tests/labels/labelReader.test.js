@@ -40,6 +40,18 @@ test("reads the type, date and words of a photo that is stored sideways", async 
   expect(label.words.map(({ text }) => text)).toContain("58STA090");
 });
 
+test("reads a serial sticker that is upside down on an upright plate", async () => {
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="700" height="400"
+    font-family="Liberation Sans" font-size="36"><rect width="700" height="400" fill="white"/>
+    <text x="40" y="70">Wireless Firewall Router</text>
+    <text x="40" y="117">Designed in California</text>
+    <text x="40" y="164">MODEL WGT624</text>
+    <text font-size="24" transform="translate(600 320) rotate(180)">SERIAL 15W35A7113C84</text>
+  </svg>`;
+  const { serial } = await reader.readLabel(await sharp(Buffer.from(svg)).jpeg().toBuffer());
+  expect(serial[0]).toBe("15W35A7113C84");
+});
+
 test("refuses a photo that is cut short", async () => {
   const photo = await renderTextPhoto(["MODEL 58STA090"]);
   const reading = reader.readLabel(photo.subarray(0, photo.length / 2));

@@ -7,7 +7,7 @@ const damaged = (word) => {
   const forms = [...word].map(
     (_, i) => `${loosely(word.slice(0, i))}[A-Z]?${loosely(word.slice(i + 1))}`,
   );
-  return `\\b(?!MODE[MS]?\\b|SERIES)(?:${forms.join("|")})(?=\\b(?!-\\d)|N[O0]\\b|NUM)`;
+  return `\\b(?!MODE[MS]?\\b|MODUL|SERIES)(?:${forms.join("|")})(?=\\b(?!-\\d)|N[O0]\\b|NUM)`;
 };
 
 // Text recognition often drops spaces, so a caption may run straight into its value.
@@ -21,7 +21,7 @@ const NUMBER_OF = "(?:(?:\\b|[IJ])N(?:[O0°'*]|UM(?:ERO)?)?[. ]*D[EI] ?)?";
 const MODEL_ABROAD = `${loosely("MODEL")}(?:LO|[EOLS])`;
 const MODEL = [
   `${MODEL_ABROAD}(?=\\b|${NUMBER}|MOD)`,
-  `${loosely("MODEL")}(?: ?(?:NAME|CODE|ID\\b))?`,
+  `${loosely("MODEL")}(?: ?(?:NAME|CODE|IDENTIFIER|(?:ID|REF)\\b(?!-)|\\(S\\)))?`,
   damaged("MODEL"),
   damaged("MODELE"),
   "^M?[O0][O0D]E(?=[A-Z]{2,5}\\d)",
@@ -32,13 +32,14 @@ const MODEL = [
 
 const SERIAL = [
   `SERIEN(?=\\b|${NUMBER})|MATRICOLA|MATR\\b`,
-  loosely("SERIAL"),
+  "(?:N(?:R|UMER)[. ]*)?(?:SERYJNY|FABRYCZNY)|SARJANUMERO|VYROBNI ?CISLO|\\bSERI(?= ?NO\\b)",
+  `${loosely("SERIAL")}(?: ?(?:CODE|ID)\\b(?!-))?`,
   `${loosely("SERIE")}(?!S\\b)`,
   damaged("SERIAL"),
   `(?<=DE ?)${damaged("SERIE")}`,
   `\\bSER${ENDS_OR_MEETS_VALUE}|(?<=\\d[A-Z]{0,3})SER(?=[.:#]| ?[A-Z]{0,2}\\d{6})`,
   `(?:\\b[S5]|(?<=\\d[A-Z]{0,3})S(?=/N.{6}))${SLASH}N`,
-  `\\bS[.I1-]?NR?(?=[.:# ]|$)|^SN(?=\\d{7})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#`,
+  `\\bS[.I1-]?NR?(?=[.:# ]|$)|^SN(?=\\d{7}|\\d[A-Z0-9]{11})|\\bS[RL]?[. ]*N[O0]\\b|\\bS#`,
 ].join("|");
 
 /** A caption with its "NO." and its translations: `SERIAL NO./N° DE SÉRIE` is one caption. */
@@ -47,7 +48,8 @@ const phrase = (words, translations = words) => {
   return `${numbered(words)}(?:[ ./|(,:-]*(?:[IJ]?NO? ?DE ?|[IJ])?${numbered(translations)}\\)?)*`;
 };
 
-const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|KIT|MODULE|FILTER|WITH|CONTAINS";
+const ACCESSORY = "KIT|MODULE|WITH|CONTAINS";
+const COMPONENT = "BURNER|BRULEUR|MOTOR|COMPRESSOR|VALVE|CONTROL|FILTER";
 /** These name the family that a test agency certified, and not the model that was sold. */
 const CERTIFIED_AS =
   "AGENCY|REGULATORY|COMPLIANCE|CERTIFICATION|BASIC|\\b(?:REG|FCC|DOE[A-Z ]{0,7})";
@@ -62,14 +64,17 @@ const STANDARD = `\\b(?:${STANDARDS_BODY}|(?=C22\\.2))(?:\\.? ?[A-Z]?\\d[\\d.:-]
 const TOUCHING_RATING =
   "(?<=\\d[A-Z0-9-]*)(?<=[A-Z0-9-]{6})(?:AMPS|WATTS|PHASE|HERTZ|RATED|RATING|SERIES)";
 const OTHER_NUMBER =
-  "MFG|MFR|PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ID|DASH|SPEC|[MZ](?=\\.?-)";
+  "PART|ORDER|LOT|BATCH|FILE|REG|CERT|APPROVAL|PATENT|PAT|DWG|LABEL|STOCK|BD|BOARD|ART|ARTIKEL|ID|DASH|SPEC";
 const OTHER_FACT = [
-  `(?:${COMPONENT}|${CERTIFIED_AS})\\.? ?${phrase(`${MODEL}|${SERIAL}|TYPE`)}`,
+  `(?:${ACCESSORY})\\.? ?${phrase(`${MODEL}|${SERIAL}`)}`,
+  `(?:${ACCESSORY}|${COMPONENT}|${CERTIFIED_AS})\\.? ?${phrase("TYPE")}`,
   `\\b(?:${OTHER_NUMBER})[ .-]*${NUMBER}`,
+  "\\b[MZ]\\.?-N[RO]?(?![A-Z])",
   `\\b(?:P${SLASH}N|FCC ?ID|(?:PI?N|PNC|SKU|UPC|EAN|IC|CRN|REV|TEL|12NC)\\b(?!-))`,
   STANDARD,
   TOUCHING_RATING,
-  "(?:1[12][05]|2[234]0) ?V(?:AC)?[ ~,/-]*[56]0 ?HZ|LISTED|\\b(?:RLA|LRA|FLA)(?=\\d{0,2}\\b(?!-))",
+  "\\b(?:MAC(?: ?(?:ID|ADDRESS))?|IMEI|SSID)\\b(?!-)|PASSWORD",
+  "(?:(?:1[01]0|2[023]0)-)?(?:1[12][05]|2[234]0) ?V(?:AC)?[ ~,/-]*(?:50[/-])?[56]0 ?HZ|LISTED|\\b(?:RLA|LRA|FLA)(?=\\d{0,2}\\b(?!-))",
   "(?:GAS|FUEL|REFRIGERANT|FUSE) ?TYPE|TYPE ?(?:OF|DE)? ?GA[SZ]",
   "(?:MF[GDR][. ]*)?DATE|MADE ?IN|VOLT(?:S|AGE)|CAPACITY|REFRIGERANT|INPUT|FUSE|CHARGE|PRESSURE|WEIGHT|\\bTEST|ASSET ?TAG",
 ].join("|");
@@ -84,6 +89,16 @@ const KINDS = [
   },
   { field: "model", weight: 1, pattern: phrase(MODEL, `${MODEL_ABROAD}|${MODEL}|TYPE?\\b`) },
   { field: "serial", weight: 1, pattern: phrase(SERIAL) },
+  // The component may be the item itself, and some plates print no model but the certified one.
+  {
+    field: "model",
+    weight: 0.15,
+    pattern: `(?:${COMPONENT}|${CERTIFIED_AS})\\.? ?${phrase(MODEL)}`,
+  },
+  { field: "serial", weight: 0.15, pattern: `(?:${COMPONENT})\\.? ?${phrase(SERIAL)}` },
+  { field: "serial", weight: 0.7, pattern: `\\b(?:MACHINE|UNIT|APPLIANCE)[ .-]*${NUMBER}` },
+  // This is the serial only on a plate that captions no other.
+  { field: "serial", weight: 0.4, pattern: `\\bMF[GR][ .-]*${NUMBER}` },
   // Alone, the four digits after FD are only the month of manufacture.
   { field: "serial", weight: 0.4, pattern: "\\bFD(?=[ .:]*\\d{4}(?! ?\\d))" },
   {
@@ -93,7 +108,7 @@ const KINDS = [
   },
   { field: "model", weight: 0.7, pattern: `\\b(?:PRODUCT|CAT(?:ALOG)?|ITEM)[ .-]*${NUMBER}` },
   { field: "model", weight: 0.7, pattern: phrase("\\bSERVICE ?REF|\\bPROD(?:UCT)?\\b") },
-  { field: "model", weight: 0.2, isType: true, pattern: phrase("TYPE|\\bTYP\\b") },
+  { field: "model", weight: 0.2, isType: true, pattern: phrase("TYPE|\\bTYP(?!IC)|\\bTIPO\\b") },
   { field: "serial", weight: 0.6, bare: true, pattern: "(?<=^|\\d\\S* +| {2})N(?:[O0R]\\b|°)" },
 ].map((kind) => ({ ...kind, pattern: new RegExp(kind.pattern, "g") }));
 

@@ -2,7 +2,7 @@ import { findCaptions } from "./captions.js";
 import { plausibility, serialLean } from "./shapes.js";
 import { joinRevision } from "./spelling.js";
 
-const SEPARATOR = /<(?:GS|RS|FS|EOT|CR|LF)>|[^ -~]|[_|;,*^]| {2,}/;
+const SEPARATOR = /<(?:GS|RS|FS|EOT|CR|LF)>|[^ -~]|[_|;,*^]| {2,}|\+(?=\d{0,2}[SP]\w{6})/;
 const LINK = /^(?:[a-z]+:\/\/|www\.)|\?\w+=/i;
 const LINK_KEYS = {
   model: /^(?:m|mn|mod|model(?:[_-]?(?:no|num|number|name|id|code))?|e-?nr|vib)$/i,

@@ -16,6 +16,11 @@ export const pointIn = (box, along, down) => {
   return { x: box.x + along * cos - down * sin, y: box.y + along * sin + down * cos };
 };
 
+export const containsCentre = (box, other) => {
+  const { along, down } = offset(box, other);
+  return Math.abs(along) < box.width / 2 && Math.abs(down) < box.height / 2;
+};
+
 /** The part of `box` between two fractions of its width. */
 export const slice = (box, from, to) => ({
   ...box,
@@ -41,7 +46,7 @@ export const areaAround = (boxes, angle, margin) => {
 
 /** Rows bend round a tank, so the way from one box to the next is between their directions. */
 const between = (a, b) => {
-  const turn = Math.sin(2 * (b.angle - a.angle)) / 2;
+  const turn = Math.atan(Math.tan(b.angle - a.angle));
   const { along, down } = offset(a, b, a.angle + turn / 2);
   return {
     along,
@@ -68,11 +73,12 @@ export const slip = ([captionA, captionB], [valueA, valueB]) => {
   const { along, down, gapAlong } = between(captionA, valueA);
   const line = (captionA.height + valueA.height) / 2;
   const isStacked = captions.gapAlong < 0 && values.gapAlong < 0 && captions.gapDown < 3 * line;
-  const isSpacedAlike = Math.abs(captions.down - values.down) < 0.4 * Math.abs(captions.down);
+  const spacingError = Math.abs(captions.down - values.down);
+  const isSpacedAlike = spacingError < 0.4 * Math.abs(captions.down);
   const isBeside = along > 0 && gapAlong > -line && gapAlong < 20 * line;
   const isLevel = Math.abs(down) < 0.8 * line + 0.08 * gapAlong;
   return isStacked && isSpacedAlike && isBeside && isLevel
-    ? (Math.abs(down) + 0.2 * gapAlong) / line
+    ? (Math.abs(down) + spacingError + 0.2 * gapAlong) / line
     : Infinity;
 };
 
@@ -90,7 +96,11 @@ export const closeness = (caption, value) => {
   if (along > 0 && gapAlong > -line && offRow < 1.1) {
     return Math.max(0, 0.95 - 0.55 * offRow ** 2 - (0.012 * Math.max(0, gapAlong)) / line);
   }
-  if (offRow < 0.5 || gapAlong > 2 * line) return 0;
+  if (offRow < 0.5) return 0;
+  // A barcode beside a caption pushes its printed value down a row or two.
+  if (gapAlong > 2 * line) {
+    return along > 0 && down > 0 && gapAlong < 8 * line && gapDown < 2 * line ? 0.3 : 0;
+  }
   const offLeftEdge = Math.abs(along - (value.width - caption.width) / 2);
   const offColumn = Math.min(Math.abs(along), offLeftEdge, 6 * line);
   const distance = (0.16 * Math.max(0, gapDown) + 0.04 * offColumn) / line;

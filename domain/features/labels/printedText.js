@@ -1,16 +1,28 @@
 import { entryOf } from "../../utils/lists.js";
 import { findCaptions } from "./captions.js";
-import { apart, closeness, isDirectlyAbove, runsOn, slice, slip } from "./layout.js";
+import {
+  apart,
+  closeness,
+  containsCentre,
+  isDirectlyAbove,
+  runsOn,
+  slice,
+  slip,
+} from "./layout.js";
+import { findModelName } from "./modelNames.js";
 import { plausibility } from "./shapes.js";
 import { capitals } from "./spelling.js";
-import { findModelName, findValues, isProse, isSingleCode } from "./values.js";
+import { findValues, isProse, isSingleCode } from "./values.js";
 
 /** The position in `ZB2783563Input`, which only the letters' case shows. */
 const WORD_TOUCHING_CODE = /(?<=\d[A-Z0-9-]*)(?=[A-Z][a-z]{3})/g;
 
+const MIN_CONTEXT_CONFIDENCE = 0.9;
+
 const valuesAfter = (caption, text) => {
   const name = caption?.field === "model" && caption.weight >= 1 && findModelName(text);
-  return name ? [name] : findValues(text);
+  const values = findValues(text);
+  return name ? [name, ...values.filter(({ start }) => start > name.start)] : values;
 };
 
 /** In a sentence, "model" is only a word unless a value follows, and a space ends a value. */
@@ -55,7 +67,7 @@ const parseLine = (line) => {
   shareJointCaption(text, captions, values);
   for (const { caption, words } of stretches.slice(1)) {
     caption.isAnswered = caption.field
-      ? values.some((value) => value.follows === caption && /\d/.test(value.text))
+      ? values.some(({ follows }) => follows === caption && /\d|^ ?:/.test(words))
       : /\d/.test(text.slice(caption.start, caption.end - 1) + words);
   }
   const isSentence = isProse(stretches.map(({ words }) => words).join(" "));
@@ -69,9 +81,12 @@ const pairColumns = (captions, values) => {
     (field) => open.filter((each) => each.field === field).sort((a, b) => b.weight - a.weight)[0],
   );
   if (!pair.every(Boolean)) return;
-  const isClaimed = ({ box }) =>
-    open.some((other) => !pair.includes(other) && !other.bare && closeness(other.box, box) > 0.8);
-  const free = values.filter((v) => !v.follows && plausibility(v.text) > 0.7 && !isClaimed(v));
+  // A caption that was read twice does not compete with itself.
+  const rivals = open.filter(
+    (other) => !other.bare && !pair.some(({ box }) => containsCentre(box, other.box)),
+  );
+  const isClaimed = ({ box }) => rivals.some((rival) => closeness(rival.box, box) > 0.8);
+  const free = values.filter((v) => !v.follows && plausibility(v.text) > 0 && !isClaimed(v));
   const boxes = (items) => items.map(({ box }) => box);
   const [best] = free
     .flatMap((a) => free.map((b) => ({ column: [a, b], off: slip(boxes(pair), boxes([a, b])) })))
@@ -135,7 +150,12 @@ const withSuffix = (value, lines) => {
   return { ...value, text: `${value.text} ${suffix.text}`.replace(/ ([/-])/, "$1") };
 };
 
-/** Next to a model caption, a line is one value even with no digit, or with spaces. */
+const isWholeModel = (text) => {
+  const name = findModelName(text);
+  return (name?.start === 0 && name.end === text.length) || isSingleCode(text);
+};
+
+/** Next to a model caption, a line is one value even with no digit, or with spaces or words. */
 const findWholeLineModels = (captions, lines) => {
   const isAdjacent = (line) =>
     captions.some(
@@ -143,23 +163,30 @@ const findWholeLineModels = (captions, lines) => {
         field === "model" && weight >= 0.5 && !isAnswered && closeness(box, line.box) > 0.7,
     );
   return lines
-    .filter((line) => isSingleCode(line.text) && isAdjacent(line))
-    .filter((line) => !findCaptions(line.text).length)
-    .map((line) => ({ text: line.text, box: line.box, line }));
+    .filter(isAdjacent)
+    .map((line) => ({ text: capitals(line.text), box: line.box, line }))
+    .filter(({ text }) => isWholeModel(text) && !findCaptions(text).length);
+};
+
+/** Whether `line` is a second reading of some whole words of the longer line `other`. */
+const isExcerpt = (line, other) => {
+  if (line.text.length >= other.text.length || !containsCentre(other.box, line.box)) return false;
+  const [part, whole] = [line, other].map(({ text }) => ` ${text} `.replace(/\W+/g, " "));
+  return part !== whole && whole.includes(part) && other.confidence > MIN_CONTEXT_CONFIDENCE;
 };
 
 /** The captions and the possible values among recognised lines, each with its own box. */
-export const parseLines = (lines) => {
+export const parseLines = (allLines) => {
+  const lines = allLines.filter((line) => !allLines.some((other) => isExcerpt(line, other)));
   const parsed = lines.map(parseLine);
-  const values = parsed.flatMap((line) => line.values).map((value) => withSuffix(value, lines));
   const captions = parsed.flatMap((line) => line.captions);
   promoteTypeCaptions(captions);
+  const fragments = parsed.flatMap((line) => line.values).map((value) => withSuffix(value, lines));
+  const wholeLines = findWholeLineModels(captions, lines);
+  const isReplaced = (value) => wholeLines.some(({ line }) => line === value.line);
+  const values = [...fragments.filter((value) => !isReplaced(value)), ...wholeLines];
   pairColumns(captions, values);
   pairValuesAbove(captions, values);
   adoptBareCaptions(captions);
-  const wholeLines = findWholeLineModels(captions, lines).filter(
-    ({ line }) => !values.some((value) => value.line === line && value.follows),
-  );
-  const isFragment = (value) => wholeLines.some(({ line }) => line === value.line);
-  return { captions, values: [...values.filter((value) => !isFragment(value)), ...wholeLines] };
+  return { captions, values };
 };

@@ -15,13 +15,26 @@ export const toAlphanumeric = (text) => text.toUpperCase().replace(/[^A-Z0-9]/g,
 /** The same for any two strings that differ only in characters that look alike. */
 export const silhouette = (text) => toAlphanumeric(text).replace(/[A-Z]/g, (c) => AS_DIGIT[c] ?? c);
 
+/** A small letter that is shaped unlike any capital or digit, so that it is no misreading. */
+const DISTINCT_SMALL_LETTER = /[adefhinrt]/;
+
+/** `value` with each word in the case that `printedText` has it in, as in `Archer C7`. */
+export const restoreCase = (value, printedText) => {
+  const casedWords = printedText.split(/\W/).filter((word) => DISTINCT_SMALL_LETTER.test(word));
+  return value.replace(
+    /\w+/g,
+    (upper) => casedWords.find((word) => word.toUpperCase() === upper) ?? upper,
+  );
+};
+
 /** Some makers set a model's last digit apart: `WFE505W0HB 1` is WFE505W0HB1. */
-export const joinRevision = (text) => text.replace(/^([A-Z0-9]{7,}[A-Z]) (\d\d?)$/, "$1$2");
+export const joinRevision = (text) =>
+  text.replace(/^(?=\S*\d)([A-Z0-9]{7,}[A-Z]) (\d\d?)$/, "$1$2");
 
 /** Makers avoid O and I beside digits, so there they are almost always a misread 0 and 1. */
 export const mendLookalikes = (text) =>
   text.replace(/[A-Z0-9]*\d[A-Z0-9]*/g, (part) => {
-    const [, letters, rest] = /^(.*?(?:PRO|ECO|EVO)(?=\d)|[A-Z]*?(?=O*\d))(.*)$/.exec(part);
+    const [, letters, rest] = /^(.*?(?:PRO|ECO|EVO|DUO|NEO)(?=\d)|[A-Z]*?(?=O*\d))(.*)$/.exec(part);
     // An O inside a suffix of letters, as in EWF1062EOW, is a letter.
     return (
       letters +

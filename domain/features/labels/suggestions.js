@@ -3,6 +3,7 @@ import { findPrintedDates } from "./printedDate.js";
 import { findPrintedTypes } from "./printedType.js";
 import { rankCandidates } from "./ranking.js";
 import { respell } from "./shapes.js";
+import { restoreCase } from "./spelling.js";
 
 const MAX_LENGTH = 40;
 const MAX_SUGGESTIONS = 8;
@@ -11,10 +12,12 @@ const shortlist = (texts) =>
   [...new Set(texts)].filter((text) => text.length <= MAX_LENGTH).slice(0, MAX_SUGGESTIONS);
 
 /** A code is exact. Print is offered mended, then as read, then without what a space set apart. */
-const spellings = ({ text, code }, field, brand) => {
+const spellings = ({ text, code, line }, field, brand) => {
   if (code) return [text];
   const mended = respell[field](text, brand);
-  return [mended, text, ...mended.split(" ").filter((part) => part.length >= 6)];
+  const parts = mended.split(" ").filter((part) => part.length >= 6 && /\d/.test(part));
+  const texts = [mended, text, ...parts];
+  return field === "model" ? texts.map((each) => restoreCase(each, line.text)) : texts;
 };
 
 /**

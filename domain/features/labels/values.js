@@ -1,7 +1,7 @@
 import { toAlphanumeric } from "./spelling.js";
 
 const UNIT =
-  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|R/MIN|L/(?:S|MIN)|CFM|GPM|PH|[CM]M|°[CF]?";
+  "V(?:AC|DC|OLTS?)?|HZ|AMPS?|M?A|K?W|WATTS?|PSIG?|[KM]PA|M?BAR|BTU[/A-Z]*|LBS?|OZ|K?G|GAL|L|HP|RPM|R/MIN|L/(?:S|MIN)|CFM|GPM|PH|[CM]M|[GT]B|°[CF]?";
 const AMOUNT = "\\d{1,4}(?:[.,/-]\\d{1,4}){0,3}";
 const RATING = new RegExp(`^(?:AC|DC)?(?:${AMOUNT}(?:${UNIT})[~,/.-]*){1,4}$`);
 const LONE_AMOUNT = new RegExp(`^${AMOUNT}$`);
@@ -11,19 +11,16 @@ const NEVER_A_VALUE = [
   /^(?:\d\d?[/.-]){1,2}(?:19|20)\d\d$|^(?:19|20)\d\d(?:[/.-]\d\d?){1,2}$|^\d\d?\/\d\d?\/\d\d$/,
   /^\d{0,2}(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC)[A-Z]{0,6}[.-]?(?:19|20)\d\d$/,
   /^R-?(?:22$|32$|290$|134A|4[01][07O][AC]|454B|600A$)/,
-  /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|\dLBS|BTU|HZ[56]0|^PH\dHZ|LRA\d+$/,
-  /^(?:1-)?\d{3}-\d{3}-\d{4}$|^\d{1,3}(?:,\d{3})+|^\d{1,3}\.\d\d?$|^[12]\d[058][/-]2[0-4][08]$/,
+  /^(?:ANSI?|CSA|CAN\/|ASHRAE|NFPA|NOM-|IPX\d|CE[0-2]\d{3}$)|Z21\.|C22\.|[56]0HZ|\dVAC|\dPSI|\dLBS|BTU|HZ[56]0|^PH\dHZ|LRA\d+$/,
+  /^(?:1-)?\d{3}-\d{3}-\d{4}$|^1-8\d\d-|^\d{1,3}(?:,\d{3})+|^\d{1,3}\.\d\d?$|^[12]\d[058][/-]2[0-4][08]$/,
   /^WWW\.|\.COM|^HTTP|[A-Z]{9}|[^A-Z0-9./+_-]/,
 ];
 
-const SHORT_WORDS = new Set(
-  `AC AIR AMP AMPS AND ARE AT BE BTU BY CAP CE CO CODE CORP DC DE DU EN ET FAN FLA FOR FUEL GAL GAS
+const STOP_WORDS = new Set(
+  `AC AIR AMP AMPS AND ARE AT BE BTU BY CAP CE CO CODE CORP DC DE DU EMC EN ET FAN FLA FOR FUEL GAL GAS
   HAS HEAT HIGH HP HZ IN INC IS KPA LBS LOW LRA LTD MADE MAX MAY MFD MFG MIN MUST NAT NO NOT OF ON ONLY
   OR OZ PH PSI PSIG RLA SEE SIZE THE THIS TO UNIT US USA USE VAC VOLT WATT WITH YEAR`.split(/\s+/),
 );
-
-const MODEL_NAME =
-  /^(?:[A-Z-]{3,12}|\d{2,4}[A-Z]|(?:[A-Z-]{2,12} ){1,2}[A-Z]{0,2}\d[A-Z0-9-]{0,4}(?: [A-Z]{1,2})?)$/;
 
 const ALPHABETIC_CODE = /^(?:[A-Z]{3}|[A-Z]{2,4}(?:[ -][A-Z]{1,4}){1,2})$/;
 const SPACED_CODE = /^[A-Z]{1,4}(?: [A-Z0-9./+-]+)+$/;
@@ -31,14 +28,17 @@ const MIN_STANDALONE_LENGTH = 7;
 
 const hasDigit = (text) => /\d/.test(text);
 
-const isPlainWord = (text) =>
-  /^[A-Z]{5,}$/.test(toAlphanumeric(text)) || SHORT_WORDS.has(toAlphanumeric(text));
+export const isStopWord = (text) => STOP_WORDS.has(toAlphanumeric(text));
+
+const isPlainWord = (text) => /^[A-Z]{5,}$/.test(toAlphanumeric(text)) || isStopWord(text);
+
+export const isRating = (text, nextText = "") =>
+  RATING.test(text) || (LONE_AMOUNT.test(text) && LONE_UNIT.test(nextText));
 
 const canBeInValue = ({ text, isCaption }, next) =>
   !isCaption &&
   !(isPlainWord(text) && !/^[A-Z]{1,4}-/.test(text)) &&
-  !RATING.test(text) &&
-  !(LONE_AMOUNT.test(text) && LONE_UNIT.test(next?.text ?? "")) &&
+  !isRating(text, next?.text) &&
   !NEVER_A_VALUE.some((pattern) => pattern.test(text));
 
 const standsApart = (sofar, more) => {
@@ -57,7 +57,7 @@ const continues = (value, word, text) => {
   return /^(?: | ?[/.-] ?)$/.test(gap) && (isValuePrefix || !standsApart(prefix, word.text));
 };
 
-const wordsIn = (text) =>
+export const wordsIn = (text) =>
   [...text.matchAll(/[A-Z0-9](?:[^\s:;|()[\]*#]*[A-Z0-9+])?/g)].map(({ index, 0: word }) => ({
     text: word,
     start: index,
@@ -67,7 +67,7 @@ const wordsIn = (text) =>
 
 /** Extends a value over the option code that touches it, as in `KFR-35GW(B)`. */
 const addOptionCode = ({ start, end }, text) => {
-  const [optionCode = ""] = /^\([A-Z0-9]{1,3}\)(?:-?[A-Z0-9]+)?/.exec(text.slice(end)) ?? [];
+  const [optionCode = ""] = /^\(-?[A-Z0-9]{1,3}\)(?:-?[A-Z0-9]+)?/.exec(text.slice(end)) ?? [];
   return { start, end: /[A-Z]/.test(text.slice(start, end)) ? end + optionCode.length : end };
 };
 
@@ -86,17 +86,6 @@ export const findValues = (text) => {
       return value.length >= 3 && hasDigit(value);
     })
     .map((value) => addOptionCode(value, text));
-};
-
-/**
- * What follows a model's caption when it is a name, such as `BADGER 5`, or looks like a rating,
- * such as `2500A`: `{ start, end }`, or null.
- */
-export const findModelName = (text) => {
-  const words = wordsIn(text);
-  const isName = MODEL_NAME.test(words.map((word) => word.text).join(" "));
-  if (!isName || words.some((word) => word.isCaption || SHORT_WORDS.has(word.text))) return null;
-  return { start: words[0].start, end: words.at(-1).end };
 };
 
 /** Whether all of `text` could be one model, such as `HDV LP` or `J TP20C0F4CC`. */

@@ -1,5 +1,5 @@
 import { findCaptions } from "./captions.js";
-import { offset, slice } from "./layout.js";
+import { containsCentre, slice } from "./layout.js";
 import { capitals, mendLookalikes } from "./spelling.js";
 
 const WORD = /[\p{L}\d/&-](?:[^\s:;|()[\]*#]*[\p{L}\d+])?/gu;
@@ -29,11 +29,6 @@ const splitLine = ({ text, box }) =>
     text: word,
     box: roundBox(slice(box, index / text.length, (index + word.length) / text.length)),
   }));
-
-const containsCentre = (box, other) => {
-  const { along, down } = offset(box, other);
-  return Math.abs(along) < box.width / 2 && Math.abs(down) < box.height / 2;
-};
 
 /**
  * Splits a label's `lines` into the `{ text, box }` of each word that could be part of a value.
