@@ -2,7 +2,7 @@
 // into several copies of the frame, so this calls its C API for one tile at a time.
 import libheif from "libheif-js/wasm-bundle.js";
 import sharp from "sharp";
-import { checkPixelCount } from "./images.js";
+import { checkPixelCount, MAX_FRAME_BYTES } from "./images.js";
 
 // From libheif's public headers.
 const COLORSPACE_RGB = 1;
@@ -36,7 +36,7 @@ const callChecked = (name, ...args) => {
   if (code) throw new Error(`${name} failed with the error code ${code}.`);
 };
 
-const withPrimaryImage = (bytes, work) => {
+const withPrimaryImage = async (bytes, work) => {
   const context = libheif._heif_context_alloc();
   const file = libheif._malloc(bytes.length);
   let handle = 0;
@@ -45,7 +45,7 @@ const withPrimaryImage = (bytes, work) => {
     callChecked("heif_context_read_from_memory_without_copy", context, file, bytes.length, 0);
     callChecked("heif_context_get_primary_image_handle", context, outputPointer);
     handle = readWord(outputPointer);
-    return work(handle);
+    return await work(handle);
   } finally {
     libheif._heif_image_handle_release(handle);
     libheif._heif_context_free(context);
@@ -83,37 +83,59 @@ const placeTile = (tile, { left, top }, frame) => {
   libheif._heif_image_release(tile);
 };
 
-const decodeGrid = (handle, grid, frame) => {
-  const { columnCount, rowCount, tileWidth, tileHeight } = grid;
+const createFrame = (width, height) => ({
+  width,
+  height,
+  pixels: Buffer.alloc(width * height * CHANNELS),
+});
+
+const toImage = ({ pixels, width, height }) =>
+  sharp(pixels, { raw: { width, height, channels: CHANNELS } });
+
+/** Yields each row of tiles as a `strip` of the picture, with the row of pixels that it starts at. */
+function* decodeStrips(handle, grid) {
+  const { columnCount, rowCount, tileWidth, tileHeight, width, height } = grid;
   checkPixelCount({ width: tileWidth, height: tileHeight }, TILE_BYTES_PER_PIXEL);
   // libheif's offsets tell on which side the tiles overhang, but not by how much.
-  const left = grid.leftOffset ? frame.width - columnCount * tileWidth : 0;
-  const top = grid.topOffset ? frame.height - rowCount * tileHeight : 0;
+  const left = grid.leftOffset ? width - columnCount * tileWidth : 0;
+  const top = grid.topOffset ? height - rowCount * tileHeight : 0;
   for (let row = 0; row < rowCount; row++) {
+    const tileTop = top + row * tileHeight;
+    const start = Math.max(tileTop, 0);
+    const strip = createFrame(width, Math.min(tileTop + tileHeight, height) - start);
     for (let column = 0; column < columnCount; column++) {
       const tile = decode("heif_image_handle_decode_image_tile", handle, column, row);
-      placeTile(tile, { left: left + column * tileWidth, top: top + row * tileHeight }, frame);
+      placeTile(tile, { left: left + column * tileWidth, top: tileTop - start }, strip);
     }
+    yield { strip, start };
   }
-};
+}
 
-const decodeFrame = (handle) => {
-  const width = libheif._heif_image_handle_get_width(handle);
-  const height = libheif._heif_image_handle_get_height(handle);
-  const frame = { width, height, pixels: Buffer.alloc(width * height * CHANNELS) };
-  const grid = readGrid(handle);
-  const isCropped = grid.width !== width || grid.height !== height;
-  if (isCropped) {
-    checkPixelCount(grid, TILE_BYTES_PER_PIXEL);
-    placeTile(decode("heif_decode_image", handle), { left: 0, top: 0 }, frame);
-  } else {
-    decodeGrid(handle, grid, frame);
+const decodeGrid = async (handle, grid, maxPixels) => {
+  const scale = Math.min(1, Math.sqrt(maxPixels / (grid.width * grid.height)));
+  const scaleLength = (length) => Math.round(length * scale);
+  const frame = createFrame(scaleLength(grid.width), scaleLength(grid.height));
+  for (const { strip, start } of decodeStrips(handle, grid)) {
+    const top = scaleLength(start);
+    const height = Math.max(1, scaleLength(start + strip.height) - top);
+    const scaled = toImage(strip).resize(frame.width, height, { fit: "fill" });
+    (await scaled.raw().toBuffer()).copy(frame.pixels, top * frame.width * CHANNELS);
   }
   return frame;
 };
 
-/** Returns the picture in the `bytes` of a HEIC as an upright sharp image. */
-export const decodeHeic = (bytes) => {
-  const { pixels, width, height } = withPrimaryImage(bytes, decodeFrame);
-  return sharp(pixels, { raw: { width, height, channels: CHANNELS } });
+const decodeFrame = (handle, maxPixels) => {
+  const width = libheif._heif_image_handle_get_width(handle);
+  const height = libheif._heif_image_handle_get_height(handle);
+  const grid = readGrid(handle);
+  const isCropped = grid.width !== width || grid.height !== height;
+  if (!isCropped) return decodeGrid(handle, grid, maxPixels);
+  checkPixelCount(grid, TILE_BYTES_PER_PIXEL);
+  const frame = createFrame(width, height);
+  placeTile(decode("heif_decode_image", handle), { left: 0, top: 0 }, frame);
+  return frame;
 };
+
+/** Resolves to the picture in the `bytes` of a HEIC, as an upright sharp image of at most `maxPixels`. */
+export const decodeHeic = async (bytes, maxPixels = MAX_FRAME_BYTES / CHANNELS) =>
+  toImage(await withPrimaryImage(bytes, (handle) => decodeFrame(handle, maxPixels)));

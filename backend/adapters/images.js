@@ -5,12 +5,12 @@ const MAX_MEGAPIXELS = 120;
 /** What the worker process may spend on one picture's pixels. */
 const MAX_PIXEL_MB = 384;
 /** A picture whose frame would take more is reduced, if it can be as it is decoded. */
-const MAX_FRAME_MB = 200;
+export const MAX_FRAME_BYTES = 200e6;
 /** A palette takes five bytes a pixel to compute. */
 const MAX_PALETTE_PIXELS = 20_000_000;
 
 /** The most bytes per pixel, by codec, of decoders that hold a whole frame. */
-const WHOLE_FRAME_BYTES = { hevc: 3.5, webp: 7.5, gif: 7.5, av1: 15 };
+const WHOLE_FRAME_BYTES = { hevc: 3, webp: 7.5, gif: 7.5, av1: 15 };
 /** At full size. libwebp can scale as it decodes, and then takes no more than the above. */
 const WEBP_FRAME_BYTES = 8;
 const SAMPLE_BYTES = { uchar: 1, ushort: 2 };
@@ -76,7 +76,7 @@ const getScaledBytesPerPixel = (metadata) =>
 /** Returns `image` upright: as a PNG if it is one, or transparent, or bilevel, else as a JPEG. */
 export const toBrowserImage = (image, metadata) => {
   const { format, hasAlpha, bitsPerSample, width, height } = metadata;
-  const maxPixels = (MAX_FRAME_MB * 1e6) / getScaledBytesPerPixel(metadata);
+  const maxPixels = MAX_FRAME_BYTES / getScaledBytesPerPixel(metadata);
   const upright = fitImage(image, metadata, { maxPixels }).rotate();
   const isBilevel = bitsPerSample === 1;
   if (format === "png" || hasAlpha || isBilevel) {

@@ -30,7 +30,7 @@ test.each([
 test.each([
   [120, { format: "jpeg", orientation: 6 }],
   [64, { format: "jpeg", orientation: 6, isProgressive: true, chromaSubsampling: "4:2:0" }],
-  [109, { format: "heif", compression: "hevc" }],
+  [120, { format: "heif", compression: "hevc" }],
   [51, { format: "webp" }],
   [51, { format: "gif" }],
   [25, { format: "heif", compression: "av1" }],
@@ -65,10 +65,19 @@ test.each([
   expect(resize.mock.calls.map(([side]) => side)).toEqual(expectedSides);
 });
 
-test("the tiles of a rotated HEIC meet where its cropped edge puts them", async () => {
-  // 180 × 100 pixels of 64-pixel tiles, turned clockwise: 36 columns of yellow, then 64 of red.
-  const heic = await readFile(new URL("../../../test/fixtures/rotated-grid.heic", import.meta.url));
-  const row = decodeHeic(heic).extract({ left: 0, top: 40, width: 100, height: 1 });
-  const greens = await row.extractChannel("green").raw().toBuffer();
-  expect(greens.findIndex((green) => green < 128)).toBe(36);
-});
+test.each([
+  ["at full size", 18_000, 100, 36],
+  ["at half size", 4500, 50, 18],
+])(
+  "the tiles of a rotated HEIC meet where its cropped edge puts them, %s",
+  async (_, maxPixels, width, expectedColumn) => {
+    // 180 × 100 pixels of 64-pixel tiles, turned clockwise: 36 columns of yellow, then 64 of red.
+    const heic = await readFile(
+      new URL("../../../test/fixtures/rotated-grid.heic", import.meta.url),
+    );
+    const image = await decodeHeic(heic, maxPixels);
+    const row = image.extract({ left: 0, top: 0.4 * width, width, height: 1 });
+    const greens = await row.extractChannel("green").raw().toBuffer();
+    expect(greens.findIndex((green) => green < 128)).toBe(expectedColumn);
+  },
+);
