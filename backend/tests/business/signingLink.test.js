@@ -133,7 +133,15 @@ describe.each(STORES)("signing a job by link on %s", (store) => {
     expect(await verdictOf(admin.post(`/jobs/${job.id}/signing-link`))).toBe(verdict);
   });
 
-  test("the visit is dated by the first link, and the signature by its own day", async () => {
+  test("a first link that is sent days later dates the visit by the work", async () => {
+    server.parts.clock.set("2027-02-20T15:00:00Z");
+    const { jobAt, step } = await newFirm(server);
+    const job = await jobAt("in_progress", { scheduledAt: "2027-02-19T15:00:00Z" });
+    server.parts.clock.advance(3 * DAY);
+    expect((await step(job, "signing-link")).params.visitDate).toBe("2027-02-20");
+  });
+
+  test("the visit is dated by the work, and the signature by its own day", async () => {
     server.parts.clock.set("2027-03-01T15:00:00Z");
     const { job, step, signByLink, readJob } = await sendLink();
     server.parts.clock.advance(3 * DAY);

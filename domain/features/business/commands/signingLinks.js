@@ -2,22 +2,23 @@ import { z } from "zod";
 import { loadPermitted } from "../../../access/permissions.js";
 import { refused } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
+import { dateIn, later } from "../../../utils/dates.js";
 import { defineLinkCommand } from "../../links/defineLinkCommand.js";
 import { listVisits } from "../../visits/visits.js";
 import { isDiscount } from "../invoice.js";
 import { getObstacleToSigningLink, SIGNING_LINK_DAYS, SIGNING_LINK_KIND } from "../signingLinks.js";
 import { sendJobLink } from "./sendJobLink.js";
 
-/** The work was done by the day that it was first sent, unless a visit or a charge has followed. */
+/** The day of the job's last work: its start, a visit or a charge, whichever came last. */
 const findVisitDate = async (ctx, job) => {
-  const links = await ctx.db.find("publicLinks", { jobId: job.id, kind: SIGNING_LINK_KIND });
   const lines = await ctx.db.find("jobLines", { jobId: job.id });
-  const workTimes = [
+  const lastWorkTime = [
     ...listVisits(job).map(({ scheduledAt }) => scheduledAt),
     ...lines.filter((line) => !isDiscount(line)).map(({ createdAt }) => createdAt),
-  ].filter((time) => time <= ctx.now);
-  const earlierLink = links.find(({ createdAt }) => workTimes.every((time) => time <= createdAt));
-  return earlierLink?.params.visitDate ?? ctx.getToday();
+  ]
+    .filter((time) => time <= ctx.now)
+    .reduce(later, job.startedAt);
+  return dateIn(lastWorkTime, ctx.viewer.user.timeZone);
 };
 
 /**
