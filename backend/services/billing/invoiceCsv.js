@@ -1,6 +1,9 @@
 import { loadPermitted } from "@tendbook/domain/access/permissions.js";
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
-import { INVOICE_COLUMNS } from "@tendbook/domain/features/billing/invoiceColumns.js";
+import {
+  INVOICE_COLUMNS,
+  listPaymentCells,
+} from "@tendbook/domain/features/billing/invoiceColumns.js";
 import { parseInvoiceSequence } from "@tendbook/domain/features/business/invoice.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { createReader } from "../../database/reader.js";
@@ -32,15 +35,34 @@ const readLines = async (tx, where) => {
   }
 };
 
-/** The CSV of the invoices that a firm issued from `from` to `to`, both included and optional. */
+/** A cancelled job has no valid invoice to carry its payments, so each gets a line. */
+const readCancelledJobLines = async (db, businessId, date) => {
+  const jobs = await db.find("jobs", { businessId, status: "cancelled" });
+  const payments = await db.find("payments", { jobId: jobs.map(({ id }) => id), date });
+  const lines = [];
+  for (const payment of sortedBy(payments, (row) => row.date + row.createdAt)) {
+    const job = await db.get("jobs", payment.jobId);
+    const customer = await db.get("customers", job.customerId);
+    lines.push(formatCsvRows([listPaymentCells(payment, job, customer)]));
+  }
+  return lines;
+};
+
+/**
+ * The CSV of a firm's invoices, and of the payments on its cancelled jobs, that are dated from
+ * `from` to `to`, both included and optional.
+ */
 export const buildInvoiceCsv = ({ store }, user, businessId, { from, to }) =>
   store.read(async (tx) => {
     const db = createReader(tx);
     const viewer = await loadViewer(db, user);
     await loadPermitted({ db, viewer }, "businesses", businessId, "export");
-    const issueDate = { not: null, ...(from && { gte: from }), ...(to && { lte: to }) };
-    const lines = await readLines(tx, { businessId, issueDate });
+    const period = { not: null, ...(from && { gte: from }), ...(to && { lte: to }) };
+    const lines = await readLines(tx, { businessId, issueDate: period });
+    const paymentLines = await readCancelledJobLines(db, businessId, period);
     return (
-      formatCsvHeader(Object.keys(INVOICE_COLUMNS)) + Buffer.concat(lines.map(({ bytes }) => bytes))
+      formatCsvHeader(Object.keys(INVOICE_COLUMNS)) +
+      Buffer.concat(lines.map(({ bytes }) => bytes)) +
+      paymentLines.join("")
     );
   });

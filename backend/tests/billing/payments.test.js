@@ -206,6 +206,19 @@ describe("the accountant's CSV", () => {
     ]);
   });
 
+  test("lists a cancelled job's payment in the period of its date", async () => {
+    const firm = await issueInvoice();
+    await firm.markPaid({ amount: 10, date: "2026-12-01" });
+    await firm.step(firm.job, "cancel");
+    const payment = { number: "", customer: "Dana Dvořák", currency: "USD", total: "" };
+    expect(await readInvoiceCsv(firm, "to=2026-12-01")).toMatchObject([
+      { ...payment, paid: "10.00", balance: "-10.00", paidDate: "2026-12-01" },
+    ]);
+    expect(await readInvoiceCsv(firm, "from=2026-12-02")).toMatchObject([
+      { number: "INV-0001", paid: "0.00", void: "true" },
+    ]);
+  });
+
   test("includes both ends of its period", async () => {
     const firm = await issueInvoice();
     const { issueDate } = await firm.readInvoice();

@@ -1,3 +1,4 @@
+import { negateAmount } from "../../utils/money.js";
 import { getInvoiceBalance } from "./balance.js";
 import { listTaxes } from "./totalRows.js";
 
@@ -33,4 +34,17 @@ export const INVOICE_COLUMNS = {
   taxBase: ({ content: { totals } }) => totals.taxBase ?? totals.subtotal,
   ...buildTaxColumns(1),
   ...buildTaxColumns(2),
+};
+
+/** The cells, in the order of `INVOICE_COLUMNS`, of a payment that no invoice accounts for. */
+export const listPaymentCells = ({ date, amount }, { currency }, customer) => {
+  const cells = {
+    customer: customer.name,
+    currency,
+    paid: amount,
+    balance: negateAmount(amount),
+    paidDate: date,
+    void: false,
+  };
+  return Object.keys(INVOICE_COLUMNS).map((column) => cells[column]);
 };
