@@ -3,6 +3,7 @@ import { DAY } from "@tendbook/domain/utils/dates.js";
 import { parseCsv } from "../support/billing.js";
 import { newFirm } from "../support/firm.js";
 import { day, expect, test } from "./fixtures.js";
+import { waitUntilStored } from "./storage.js";
 import { signOnPad } from "./signing.js";
 
 test("a firm sets its taxes and number, then prices, discounts and is paid offline", async ({
@@ -89,6 +90,31 @@ test("Home shows who owes, mails a reminder and takes payments, which reach the 
   expect(parseCsv(await readFile(await download.path(), "utf8"))).toMatchObject([
     { number: "INV-0001", total: "33.00", paid: "13.00" },
   ]);
+});
+
+test("the draft of a deposit does not fill in Mark paid", async ({ server, person }) => {
+  const { admin, jobAt, step } = await newFirm(server);
+  const job = await jobAt("completed");
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap("Add deposit");
+  await person.fill({ Amount: "12.34" });
+  await waitUntilStored(person, "12.34");
+  await step(job, "invoice");
+  await person.page.reload();
+  await person.tap("Mark paid");
+  await expect(person.field("Amount")).toHaveValue("33.00");
+});
+
+test("a cancelled job keeps its deposit, and offers no Delete", async ({ server, person }) => {
+  const { admin, jobAt } = await newFirm(server);
+  const job = await jobAt("requested");
+  await admin.create("/payments", { jobId: job.id, date: day(0), amount: "40" });
+  await person.signIn(admin.user.email, `jobs/${job.id}`);
+  await person.tap("Cancel job");
+  await person.sees(/The \$40\.00 that you received stays on record/);
+  await person.tap("Cancel job");
+  await person.sees("Cancelled");
+  await person.seesNo("Delete");
 });
 
 test("a firm's screens are spelled as its country spells", async ({ server, person }) => {

@@ -59,12 +59,15 @@ test("a new firm sets up its profile and takes a request from a new customer", a
   await person.choose("I run a business");
   await person.fill({ "Your name": "Rosa", "Business name": "Chauffage Laval" });
   await person.tap("Save");
+  await person.sees("Get ready to invoice");
+  await person.seesNo("To invoice");
   await person.tap("Edit profile");
   await person.fill({ "Tax rate (%)": "9,975", Address: "3 rue du Port" });
   await person.pickFile("Choose logo", await photoFile());
   await expect(person.byRole("button", "Remove photo 1")).toBeVisible();
   await person.tap("Save");
 
+  await person.sees(/^Add your address, phone or e-mail/);
   await person.tap("New job");
   await person.fill({
     Name: "Ada Côté",

@@ -30,6 +30,7 @@ test("a link that was queued offline is signed on the customer's phone, and invo
   await person.page.context().setOffline(true);
   await person.tap("Customer not here");
   await person.tap("Send link");
+  await person.sees(`The link goes to ${customer.email}`);
   await person.sees(/^Saved on this device\. It goes to/);
   await person.page.context().setOffline(false);
 
@@ -81,6 +82,9 @@ test("a quote is declined by link, and a cheaper one is approved on the device",
   await reader.sees("The quote is declined");
 
   await person.sees("Too dear");
+  await person.tap("Back");
+  await person.sees("The customer declined the quote");
+  await person.tap("Open quote");
   await person.tap("New quote");
   await person.tap(/^Igniter/);
   await person.fill({ Quantity: "1" });

@@ -68,3 +68,11 @@ test("a customer is reminded of a service months ahead, and requests it", async 
   await person.sees("Your request is sent");
   expect(await admin.list("/jobs")).toMatchObject([{ status: "requested", problem: "Tune-up" }]);
 });
+
+test("Home marks a missed visit as overdue, with its address", async ({ server, person }) => {
+  const { admin, jobAt } = await newFirm(server);
+  await jobAt("scheduled", { scheduledAt: `${day(-2)}T09:00:00Z` });
+  await person.signIn(admin.user.email);
+  await person.sees("Overdue");
+  await person.sees("12 Quay Road");
+});

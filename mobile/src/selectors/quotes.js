@@ -4,6 +4,8 @@ import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
 /** Those that the office must act on come before those that wait for the customer. */
 const STATE_ORDER = ["approved", "declined", "outdated", "expired", "waiting"];
 
+export const selectLastQuote = (view, jobId) => sortQuotes(view.find("quotes", { jobId })).at(-1);
+
 /** The last quote of each job that has not started, until it is both approved and booked. */
 export const selectPendingQuotes = (view, scope, today) => {
   const jobs = view.find("jobs", { status: ["requested", "scheduled"], scope });

@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { termsOf } from "@tendbook/domain/features/business/invoice.js";
 import { DEFAULT_VALID_DAYS } from "@tendbook/domain/features/quotes/inputRules.js";
-import { sortQuotes } from "@tendbook/domain/features/quotes/quoteState.js";
 import { plusDays } from "@tendbook/domain/utils/dates.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
 import { useTranslation } from "react-i18next";
@@ -11,10 +10,9 @@ import { FormScreen, withRecord } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { Slot } from "../../context/SlotContext";
 import { selectJobLines } from "../../selectors/billing";
+import { selectLastQuote } from "../../selectors/quotes";
 import { useToday } from "../../hooks/useToday";
 import { QUOTE_ICON } from "./QuoteStatePill";
-
-const selectLastQuote = (view, jobId) => sortQuotes(view.find("quotes", { jobId })).at(-1);
 
 /** It edits the job's own lines, so what is quoted is already on the job. */
 function QuoteEditor({ row: job }) {

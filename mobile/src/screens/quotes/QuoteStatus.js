@@ -39,7 +39,7 @@ export default function QuoteStatus({ quote, job, state, link }) {
         link={link}
         email={email}
         title={t("quote.waiting")}
-        message={t("quote.waitingHelp")}
+        message={t(state === "undelivered" ? "quote.undeliveredHelp" : "quote.waitingHelp")}
         actions={email ? [{ label: t("sending.sendAgain"), onPress: send }] : []}
         onResend={send}
         onEditAddress={() => navigation.navigate("CustomerEditor", { id: job.customerId })}

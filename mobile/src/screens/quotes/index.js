@@ -1,4 +1,5 @@
 import ApproveQuote from "./ApproveQuote";
+import DeclinedQuoteNotice from "./DeclinedQuoteNotice";
 import JobQuotes from "./JobQuotes";
 import Quote from "./Quote";
 import QuoteEditor from "./QuoteEditor";
@@ -13,6 +14,7 @@ export default {
     Quotes: { component: Quotes, path: "businesses/:id/quotes" },
   },
   slots: {
+    jobFollowUps: [DeclinedQuoteNotice],
     jobQuotes: [JobQuotes],
     firmSections: [PendingQuotes],
     searchSources: [

@@ -21,6 +21,9 @@ import { WeekLink, WeekSection } from "./Week";
 const MIN_TWO_COLUMN_WIDTH = 1240;
 const MAX_CONTENT_WIDTH = 1400;
 
+/** Mails and public pages tell customers to contact the firm. */
+const hasContactDetails = ({ address, phone, email }) => Boolean(address && (phone || email));
+
 function Glimpse({ title, rows, most = 4, onSeeAll }) {
   const { t } = useTranslation();
   if (!rows.length) return null;
@@ -44,9 +47,9 @@ function Greeting({ jobs }) {
   );
 }
 
-function AllQueues({ scope, lists, onOpen }) {
+function AllQueues({ scope, lists, ...props }) {
   const reportLists = useRecords(selectReportJobLists, scope);
-  return <Queues lists={{ ...lists, ...reportLists }} onOpen={onOpen} />;
+  return <Queues lists={{ ...lists, ...reportLists }} {...props} />;
 }
 
 /** It reads every customer, so in a large firm it shows after the jobs. */
@@ -79,9 +82,10 @@ function Dashboard({ business, notices, workspaceList }) {
   const today = isAdmin ? lists.today : lists.mineToday;
   const later = isAdmin ? [] : lists.mine.filter((job) => !today.includes(job));
   const openList = (list) => openTab(navigation, "Jobs", { list });
+  const queueProps = { title: !isAdmin && t("firm.wholeFirm"), lists, onOpen: openList };
   const queues = (
-    <Suspense fallback={<Queues lists={lists} onOpen={openList} />}>
-      <AllQueues scope={scope} lists={lists} onOpen={openList} />
+    <Suspense fallback={<Queues {...queueProps} />}>
+      <AllQueues scope={scope} {...queueProps} />
     </Suspense>
   );
   const editProfile = {
@@ -91,7 +95,7 @@ function Dashboard({ business, notices, workspaceList }) {
   const allNotices = (
     <>
       {notices}
-      {isAdmin && !business.address && (
+      {isAdmin && !hasContactDetails(business) && (
         <Notice title={t("firm.setUp")} message={t("firm.setUpHelp")} actions={[editProfile]} />
       )}
     </>
@@ -143,7 +147,7 @@ function Dashboard({ business, notices, workspaceList }) {
         </>
       )}
       <Glimpse title={t("firm.yourOthers")} rows={later} onSeeAll={() => openList("mine")} />
-      {!isAdmin && <Section title={t("firm.wholeFirm")}>{queues}</Section>}
+      {!isAdmin && queues}
       {sections}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { Card, Icon, Inline, Text, Touchable } from "../../../components/Common";
+import { Card, Icon, Inline, Section, Text, Touchable } from "../../../components/Common";
 import { useFormat } from "../../../hooks/useFormat";
 import { RADIUS } from "../../../styles/theme";
 import { QUEUE_ICONS } from "../jobs/looks";
@@ -24,15 +24,18 @@ function Queue({ name, count, onPress }) {
   );
 }
 
-/** How many jobs wait at each stage, from request to report. A missing list is still loading. */
-export default function Queues({ lists, onOpen }) {
-  return (
+/** How many jobs wait at each stage, if any do. A missing list is still loading. */
+export default function Queues({ title, lists, onOpen }) {
+  const names = Object.keys(QUEUE_ICONS);
+  if (!names.some((name) => lists[name]?.length)) return null;
+  const card = (
     <Card rows style={styles.queues}>
-      {Object.keys(QUEUE_ICONS).map((name) => (
+      {names.map((name) => (
         <Queue key={name} name={name} count={lists[name]?.length} onPress={() => onOpen(name)} />
       ))}
     </Card>
   );
+  return title ? <Section title={title}>{card}</Section> : card;
 }
 
 const styles = StyleSheet.create({

@@ -56,7 +56,7 @@ function Job({ file }) {
           <RowCard rows={invoices} Row={InvoiceRow} alone />
         </Section>
       )}
-      <JobActions job={job} />
+      <JobActions file={file} />
     </Screen>
   );
 }

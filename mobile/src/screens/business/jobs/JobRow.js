@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { BOOKED_STATUSES } from "@tendbook/domain/features/visits/visits.js";
-import { memo } from "react";
+import { memo, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, Text } from "../../../components/Common";
 import { useClient, useRow } from "../../../context/RecordsContext";
@@ -8,6 +8,17 @@ import { dotted, useFormat } from "../../../hooks/useFormat";
 import { STATUS_LOOKS } from "./looks";
 import StatusPills from "./StatusPills";
 import { useVisit } from "./useVisit";
+
+function SiteAddress({ job }) {
+  const address = useRow("properties", job.propertyId)?.address;
+  return (
+    address && (
+      <Text variant="small" tone="muted" lines={1}>
+        {address}
+      </Text>
+    )
+  );
+}
 
 /** A job. Under its own customer (`alone`) it does not name them again. */
 function JobRow({ row: job, alone, ...props }) {
@@ -17,6 +28,7 @@ function JobRow({ row: job, alone, ...props }) {
   const { user } = useClient();
   const customer = useRow("customers", job.customerId);
   const { when = t("job.notBooked"), who, technicianId } = useVisit(job);
+  const isBooked = BOOKED_STATUSES.includes(job.status);
   return (
     <Row
       {...STATUS_LOOKS[job.status]}
@@ -29,9 +41,14 @@ function JobRow({ row: job, alone, ...props }) {
       <Text variant="label" tone="onTint" lines={2}>
         {dotted(when, job.completedDate && format.money(job.total, job.currency))}
       </Text>
+      {isBooked && !alone && (
+        <Suspense>
+          <SiteAddress job={job} />
+        </Suspense>
+      )}
       <Inline>
         <StatusPills job={job} />
-        {!who && BOOKED_STATUSES.includes(job.status) && (
+        {!who && isBooked && (
           <Pill tone="warning" icon="account-question-outline" label={t("job.unassigned")} />
         )}
         {who && technicianId !== user.id && (
