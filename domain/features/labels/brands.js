@@ -6,6 +6,8 @@ import { capitals, toAlphanumeric } from "./spelling.js";
 const COMPANY = /^(?:$|CORP|INC|CO$|COMPANY|APPLIANCE|WATERHEATER|HEATING|PROFILE|SELECT|RANGE)/;
 const HEADING =
   /WARN|CAUTION|DANGER|NOTICE|AVERT|ATTENTION|LISTED|MADE|ENERGY|HEAT|FURNACE|WASHER|DRYER|REFRIG|CONDITION|UNIT|OVEN|HOUSEHOLD|ELECTRIC|INTERTEK|CERTIF/;
+/** Words that are one letter from a brand, as from Generac. */
+const LOOKALIKE_WORD = /^GENER(?:AL?|IC)$/;
 
 const keyOf = (text) => toAlphanumeric(capitals(text)).replace(/0/g, "O");
 
@@ -22,7 +24,9 @@ const strength = ({ key, isEveryday }, { whole, words }) => {
   if (words.includes(key) || (key.length >= 5 && whole.startsWith(key))) return 2;
   if (key.length < 6) return 0;
   if (whole.includes(key)) return 2;
-  return [whole, ...words].some((word) => distance(word, key) <= key.length / 4.5) ? 1 : 0;
+  const isMisreading = (word) =>
+    !LOOKALIKE_WORD.test(word) && distance(word, key) <= key.length / 4.5;
+  return [whole, ...words].some(isMisreading) ? 1 : 0;
 };
 
 /** An unknown maker's name is likely to be the largest print, if that is no heading. */

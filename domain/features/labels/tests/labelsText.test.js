@@ -204,6 +204,7 @@ test.each([
   ["LG Electronics Inc.", ["LG"]],
   ["KELVEX", ["KELVEX"]],
   ["WARNING", []],
+  ["For general use, see page 2", []],
   ["Approved in the State of New York", []],
   ["American National Standard", []],
   ["GREENVILLE, MICHIGAN 48838", []],
