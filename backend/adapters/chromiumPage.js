@@ -57,6 +57,7 @@ const printToPdf = async (session, isTagged) => {
 export const openPage = async (context) => {
   const page = await context.newPage();
   page.once("crash", () => page.close().catch(() => {}));
+  let printCount = 0;
   let pathsByUrl = new Map();
   await serveFiles(page, (url) => pathsByUrl.get(url));
   await page.evaluate(addFonts, fontFaces);
@@ -64,11 +65,13 @@ export const openPage = async (context) => {
 
   return {
     print: async ({ html, files, isTagged }) => {
+      printCount += 1;
       pathsByUrl = new Map(files.map(({ url, path }) => [url, path]));
       // The style goes last, since anything ahead of the doctype would turn on quirks mode.
       await page.setContent(html + HIDE_ON_SCREEN, { timeout: 0 });
       return printToPdf(session, isTagged);
     },
+    getPrintCount: () => printCount,
     isClosed: () => page.isClosed(),
     close: (reason) => page.close({ reason }),
   };

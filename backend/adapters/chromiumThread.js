@@ -5,6 +5,8 @@ import { findChromium } from "./findChromium.js";
 import { openPage } from "./chromiumPage.js";
 
 const TIMEOUT_MS = 120_000;
+/** A page's process grows by about 1 MB with each print. */
+const MAX_PRINTS_PER_PAGE = 40;
 
 /** Opening a page costs several times more than printing one, so each browser's are reused. */
 const createPagePool = (context) => {
@@ -47,7 +49,8 @@ const printDocument = async (pagePool, { isLarge, ...document }) => {
   try {
     const pdf = await page.print(document);
     // Only the end of a page's process returns all of its memory.
-    await (isLarge ? page.close() : pagePool.release(page));
+    const isSpent = isLarge || page.getPrintCount() >= MAX_PRINTS_PER_PAGE;
+    await (isSpent ? page.close() : pagePool.release(page));
     // A small buffer shares its memory with others, so it must be copied.
     return pdf.length > Buffer.poolSize ? move(pdf) : pdf;
   } catch (error) {
