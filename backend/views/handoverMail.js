@@ -5,7 +5,7 @@ const wording = createWording({
   en: {
     waiting: {
       subject: "{{sellerName}} is handing you the records of {{propertyName}}",
-      text: "Its equipment, manuals, warranties, maintenance plans and history are waiting for you. Sign in with {{buyerEmail}} to look them over, then accept or decline.",
+      text: "Its equipment, manuals, warranties, maintenance plans and history are waiting for you. Sign in with {{- buyerEmail}} to look them over, then accept or decline.",
     },
     offered: {
       subject: "{{propertyName}} is offered to {{buyerEmail}}",
@@ -24,7 +24,7 @@ const wording = createWording({
   ar: {
     waiting: {
       subject: "يسلّمك {{sellerName}} سجلات {{propertyName}}",
-      text: "معداته وأدلتها وضماناتها وخطط صيانتها وسجلها في انتظارك. سجّل الدخول بالعنوان {{buyerEmail}} للاطلاع عليها ثم القبول أو الرفض.",
+      text: "معداته وأدلتها وضماناتها وخطط صيانتها وسجلها في انتظارك. سجّل الدخول بالعنوان {{- buyerEmail}} للاطلاع عليها ثم القبول أو الرفض.",
     },
     offered: {
       subject: "عُرضت سجلات {{propertyName}} على {{buyerEmail}}",

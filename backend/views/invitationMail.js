@@ -11,7 +11,7 @@ const wording = createWording({
     viewer: "As a viewer you can see its records, but not change them.",
     admin: "As an admin you can manage its team, customers and jobs.",
     technician: "As a technician you can see its customers and work its jobs.",
-    how: "Sign in with {{inviteEmail}} to accept or decline.",
+    how: "Sign in with {{- inviteEmail}} to accept or decline.",
     open: "Open Tendbook",
   },
   ar: {
@@ -22,7 +22,7 @@ const wording = createWording({
     viewer: "بصفتك مطّلعًا يمكنك الاطلاع على السجلات دون تعديلها.",
     admin: "بصفتك مديرًا يمكنك إدارة الفريق والعملاء والأعمال.",
     technician: "بصفتك فنيًا يمكنك الاطلاع على العملاء وتنفيذ الأعمال.",
-    how: "سجّل الدخول بالعنوان {{inviteEmail}} للقبول أو الرفض.",
+    how: "سجّل الدخول بالعنوان {{- inviteEmail}} للقبول أو الرفض.",
     open: "افتح Tendbook",
   },
 });

@@ -1,4 +1,5 @@
 import { PDF } from "@tendbook/domain/features/media/files.js";
+import { removeIsolates } from "@tendbook/domain/templates/bidi.js";
 import { LIGHT } from "@tendbook/domain/templates/brand.js";
 import { directionOf } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
@@ -51,7 +52,7 @@ export const mailLayout = ({
       </body>
     </html>`;
   return {
-    subject,
+    subject: removeIsolates(subject),
     text: [heading, ...paragraphs.map(asText), ...links].join("\n\n"),
     html: String(page),
     ...(firm?.email && { replyTo: { name: firm.name, address: firm.email } }),

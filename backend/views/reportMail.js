@@ -11,7 +11,7 @@ const wording = createWording({
     invoice: "Service report and invoice {{number}} from {{firm}}",
     attached: "Hello {{customer}}. The report of the visit on {{date}} is attached.",
     changed: "Part of it was changed after it was signed. The report marks each change.",
-    keep: "To keep it with your home's own records, sign in to Tendbook with {{email}}. It will be waiting there. {{firm}} sees nothing of your home.",
+    keep: "To keep it with your home's own records, sign in to Tendbook with {{- email}}. It will be waiting there. {{firm}} sees nothing of your home.",
     open: "Keep this record",
     voidSubject: "Invoice {{number}} from {{firm}} is void",
     voided:
@@ -24,7 +24,7 @@ const wording = createWording({
     invoice: "تقرير خدمة وفاتورة {{number}} من {{firm}}",
     attached: "مرحبًا {{customer}}. مرفق تقرير الزيارة بتاريخ {{date}}.",
     changed: "تغيّر جزء منه بعد توقيعه، ويشير التقرير إلى كل تغيير.",
-    keep: "لحفظه مع سجلات منزلك، سجّل الدخول إلى Tendbook بالعنوان {{email}} وستجده بانتظارك. لا ترى {{firm}} شيئًا من منزلك.",
+    keep: "لحفظه مع سجلات منزلك، سجّل الدخول إلى Tendbook بالعنوان {{- email}} وستجده بانتظارك. لا ترى {{firm}} شيئًا من منزلك.",
     open: "احفظ هذا السجل",
     voidSubject: "الفاتورة {{number}} من {{firm}} ملغاة",
     voided:

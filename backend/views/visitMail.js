@@ -30,7 +30,7 @@ const wording = createWording({
     cancelled: { subject: "أُلغيت زيارة {{firm}}", text: "مرحبًا {{customer}}." },
     dropped: "لن تزورك {{firm}} في:",
     address: "العنوان: {{address}}",
-    call: "لتحديد موعد آخر، اتصل بالرقم \u2066{{phone}}\u2069.",
+    call: "لتحديد موعد آخر، اتصل بالرقم {{phone}}.",
     contact: "لتحديد موعد آخر، تواصل مع {{firm}}.",
   },
 });

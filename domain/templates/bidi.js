@@ -4,6 +4,8 @@ const DIRECTION_MARKS = { ltr: "\u200e", rtl: "\u200f" };
 
 const RIGHT_TO_LEFT_LETTER = /[\u0590-\u08ff]/;
 
+const ISOLATE_CONTROLS = /[\u200e\u200f]\u2068|\u2069/g;
+
 const PLAIN_NUMBER = /^[\d.,]*$/;
 
 /**
@@ -17,11 +19,8 @@ export const isolateValue = (value, language) => {
   return isNeeded ? `${DIRECTION_MARKS[direction]}\u2068${value}\u2069` : value;
 };
 
-/** Returns a `t` like the given one, which isolates the values in its sentences. */
-export const withIsolatedValues = (t, language) => {
-  const interpolation = { escapeValue: true, escape: (value) => isolateValue(value, language) };
-  return (key, values) => t(key, { ...values, interpolation });
-};
+/** Undoes `isolateValue`, for text that programs sort and filter, such as a mail's subject. */
+export const removeIsolates = (text) => text.replace(ISOLATE_CONTROLS, "");
 
 /** Joins the non-empty `parts`, as in "Carrier · Basement", in the order in which `language` reads. */
 export const joinWithDots = (parts, language) => {

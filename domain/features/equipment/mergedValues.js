@@ -4,7 +4,7 @@ import { mergePrecision } from "../../utils/precision.js";
 
 const wording = createWording({
   en: {
-    heading: "Merged with “{{name}}”",
+    heading: "Merged with “{{- name}}”",
     brand: "Brand",
     model: "Model",
     serial: "Serial number",
@@ -15,7 +15,7 @@ const wording = createWording({
     price: "Price",
   },
   ar: {
-    heading: "دُمج مع «{{name}}»",
+    heading: "دُمج مع «{{- name}}»",
     brand: "العلامة التجارية",
     model: "الطراز",
     serial: "الرقم التسلسلي",

@@ -53,7 +53,7 @@ const wording = createWording({
   },
   ar: {
     firm: "من تقرير شركة موقّع",
-    firmOtherSerial: "من تقرير شركة موقّع، للرقم التسلسلي \u2066{{serial}}\u2069",
+    firmOtherSerial: "من تقرير شركة موقّع، للرقم التسلسلي {{serial}}",
     contractor: "قدّمه مقاول",
     owner: "من إدخال المالك",
   },

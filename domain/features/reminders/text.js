@@ -1,4 +1,4 @@
-import { joinWithDots, withIsolatedValues } from "../../templates/bidi.js";
+import { joinWithDots } from "../../templates/bidi.js";
 import { formatFor } from "../../templates/format.js";
 import { createWording } from "../../templates/wording.js";
 import { abridgeText } from "../../utils/abridgeText.js";
@@ -177,7 +177,7 @@ const TEXTS = {
 /** A notice's or reminder's `{ title, body }`. Without a `today`, it reads true on any day. */
 export const textOf = ({ kind, record }, view, { locale, timeZone, today = "" }) => {
   const { title, details } = TEXTS[kind](record, {
-    t: withIsolatedValues(wording(locale), locale),
+    t: wording(locale),
     format: formatFor(locale),
     place: placeOf(record, view, locale),
     locale,

@@ -1,6 +1,9 @@
 import { createWording } from "../../templates/wording.js";
 
-const wording = createWording({ en: { unit: "Unit {{label}}" }, ar: { unit: "الوحدة {{label}}" } });
+const wording = createWording({
+  en: { unit: "Unit {{- label}}" },
+  ar: { unit: "الوحدة {{- label}}" },
+});
 
 const WORD = /\p{L}{3}/u;
 
