@@ -1,5 +1,6 @@
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newHousehold } from "../support/household.js";
+import { createRenter } from "../support/renter.js";
 import { day, expect, photoFile, test } from "./fixtures.js";
 import { waitUntilStored } from "./storage.js";
 
@@ -126,4 +127,25 @@ test("a rewording for a link outlasts a reload", async ({ person }) => {
   await waitUntilStored(person, "A new belt");
   await person.page.reload();
   await expect(person.field("What they read instead")).toHaveValue("A new belt");
+});
+
+test("Home lists a sheet's draft only once the sheet is gone", async ({ server, person }) => {
+  const { renter } = await createRenter(server);
+  await person.signIn(renter.user.email);
+  await person.tap(/^Record your move-in/);
+  await person.fill({ "Address of your home": "9 Oak Lane" });
+  await waitUntilStored(person, "9 Oak Lane");
+  await person.seesNo(UNFINISHED);
+  await person.page.reload();
+  await person.sees(UNFINISHED);
+});
+
+test("a handover's draft keeps its title at the preview step", async ({ person }) => {
+  await person.signIn(owner.user.email, `properties/${item.propertyId}/hand-over`);
+  await person.fill({ "Buyer's e-mail address": "buyer@example.test" });
+  await person.tap("Preview");
+  await person.sees("Send offer");
+  await waitUntilStored(person, "buyer@example.test");
+  await person.visit();
+  await person.sees("Not saved yet: Hand over to a buyer");
 });

@@ -4,12 +4,18 @@ import { useDraftStore } from "../../context/DraftsContext";
 
 const NO_DRAFTS = [];
 
-/** The drafts that hold input. A covered screen gets none, so typing does not re-render it. */
+/**
+ * The drafts that hold input, except that of an open sheet. A covered screen gets none, so typing
+ * does not re-render it.
+ */
 export const useDrafts = () => {
   const store = useDraftStore();
   const isFocused = useIsFocused();
   const drafts = useSyncExternalStore(store.subscribe, () =>
     isFocused ? store.getAll() : NO_DRAFTS,
   );
-  return drafts.filter(({ values }) => Object.keys(values).length > 0);
+  const visibleIds = useSyncExternalStore(store.subscribe, store.getVisibleIds);
+  return drafts.filter(
+    ({ id, values }) => !visibleIds.includes(id) && Object.keys(values).length > 0,
+  );
 };

@@ -14,6 +14,9 @@ export const useDraft = (form, { title, opensWithRoute }) => {
     return draft.releaseUnusedFiles;
   }, [draft]);
 
+  // A sheet leaves its screen focused, and that screen may list drafts.
+  useEffect(() => (opensWithRoute ? undefined : draft.markVisible()), [draft, opensWithRoute]);
+
   // `saveCount` stores the draft again after an attempt that left the form open, such as a preview.
   useEffect(() => {
     const storeValues = () => {

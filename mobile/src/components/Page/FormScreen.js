@@ -15,7 +15,8 @@ import { useLeaveGuard } from "./useLeaveGuard";
 /**
  * A form as a screen. `onSave(values, edit)` is run by `form.attempt`; when it succeeds the screen
  * closes, or `onSaved(result)` navigates instead. `onDelete` resolves to true to close it too.
- * Unsaved input is kept as a draft, and leaving asks before it discards that.
+ * Unsaved input is kept as a draft, and leaving asks before it discards that. `draftTitle`
+ * names the draft, for a later step whose own title would not.
  */
 export default function FormScreen({
   form,
@@ -24,6 +25,7 @@ export default function FormScreen({
   onDelete,
   saveLabel,
   extraButton,
+  draftTitle,
   children,
   ...frame
 }) {
@@ -31,7 +33,7 @@ export default function FormScreen({
   const navigation = useNavigation();
   const { largeText } = useLayout();
   const finished = useRef(false);
-  const { hasFailed } = useDraft(form, { title: frame.title, opensWithRoute: true });
+  const { hasFailed } = useDraft(form, { title: draftTitle ?? frame.title, opensWithRoute: true });
   useLeaveGuard(form.isDirty, finished, form.draft.close);
 
   const finish = (leave = navigation.goBack, result) => {

@@ -91,6 +91,7 @@ function HandoverEditor({ row: property }) {
       key="preview"
       form={form}
       title={t("handover.preview")}
+      draftTitle={t("handover.title")}
       saveLabel={t("handover.send")}
       extraButton={{ label: t("handover.change"), onPress: () => setReview({}) }}
       onSave={() =>

@@ -15,12 +15,20 @@ export const createDraftStore = ({ client, storage }) => {
   const listeners = new Set();
   const unwrittenIds = new Set();
   let drafts = [];
+  let visibleIds = [];
 
   const get = (id) => drafts.find((draft) => draft.id === id);
 
+  const notifyListeners = () => listeners.forEach((listener) => listener());
+
   const setDrafts = (newDrafts) => {
     drafts = newDrafts;
-    listeners.forEach((listener) => listener());
+    notifyListeners();
+  };
+
+  const setVisibleIds = (ids) => {
+    visibleIds = ids;
+    notifyListeners();
   };
 
   const load = () =>
@@ -61,6 +69,12 @@ export const createDraftStore = ({ client, storage }) => {
     load,
     get,
     getAll: () => drafts,
+    getVisibleIds: () => visibleIds,
+    /** Marks the draft `id` as shown in an open form. Returns a cleanup. */
+    markVisible: (id) => {
+      setVisibleIds([...visibleIds, id]);
+      return () => setVisibleIds(visibleIds.filter((visibleId) => visibleId !== id));
+    },
     put: (draft) => replaceDraft(draft.id, draft),
     remove: async (id) => get(id) && replaceDraft(id, null),
     /** Never rejects: the next call releases what this one could not. */

@@ -97,6 +97,7 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
       restored = undefined;
       return update({ values: initialValues });
     },
+    markVisible: () => store?.markVisible(id),
     describeField: (name, description) => void fields.set(name, description),
     releaseUnusedFiles: () => void store?.releaseUnusedFiles(),
   };
