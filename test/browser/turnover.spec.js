@@ -99,6 +99,8 @@ const checkOutOfflineOnOnePhone = async (landlord) => {
 
 const keepsTheEvidence = async (tenant) => {
   await tenant.seesNo("Your tenancy");
+  await tenant.sees("Add your next home");
+  await tenant.seesNo("Record your move-in");
   await tenant.openTab("Records");
   await tenant.sees("Check-in");
   await tenant.seesNo(/oven|element/i);

@@ -38,6 +38,13 @@ describe.each(STORES)("a renter's own home, on %s", (store) => {
     expect(await listHomes(tenant)).toMatchObject([{ name: "My flat", address: "7 Birch Lane" }]);
   });
 
+  test("stays the user's `tenancyHomeId` after the tenancy has ended", async () => {
+    const { tenant, path } = await rentFirstUnit();
+    await tenant.leave();
+    const home = await tenant.read(path);
+    expect(await tenant.read("/account")).toMatchObject({ tenancyHomeId: home.id });
+  });
+
   test("can be deleted only once the tenancy has ended", async () => {
     const { tenant, path } = await rentFirstUnit();
     expect((await tenant.delete(path)).body.code).toBe("home_rented");

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { addressAudience, userAudience } from "../../access/audiences.js";
 import { defineEntity } from "../../schema/defineEntity.js";
 import { NO_COPIES, NO_READERS } from "../../schema/destinations.js";
-import { email, instant, optional, text, timeZone } from "../../schema/fieldRules.js";
+import { email, id, instant, optional, text, timeZone } from "../../schema/fieldRules.js";
 import { LANGUAGES } from "./signIn.js";
 
 export const users = defineEntity({
@@ -16,6 +16,9 @@ export const users = defineEntity({
     timeZone: { rule: timeZone, input: true },
     // The time of the backup that the server was restored from, until the user dismisses the notice.
     restoredBackupAt: { rule: optional(instant), input: z.null() },
+    // The rented home in which the user's latest tenancy began. A former tenant's devices hold no
+    // other trace of that tenancy.
+    tenancyHomeId: { rule: optional(id) },
   },
   serverFields: ["nextRoundAt", "roundClaimedUntil", "digestDate", "unsubscribeToken"],
   listOwnAudiences: (user) => [userAudience(user.id), addressAudience(user.email)],

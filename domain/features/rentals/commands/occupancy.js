@@ -9,7 +9,7 @@ import { inferInvitationTenancy } from "../inferTenancy.js";
 import { buildTenancyQueries, isCheckedOut, isUsed, summarizeTenancies } from "../tenancies.js";
 import { unitName } from "../units.js";
 import { findLandlordIds, mailInspection, queueMails } from "./mails.js";
-import { ensureRentedHome, updateRentedHome } from "./rentedHome.js";
+import { ensureRentedHome, setTenancyHome, updateRentedHome } from "./rentedHome.js";
 import { refreshTenantNames } from "./tenantNames.js";
 
 // What inviting, accepting and removing a tenant do to a unit's tenancies.
@@ -102,6 +102,7 @@ export const moveIn = async (ctx, membership) => {
   db.put("memberships", { ...membership, status: "active", userId, displayName });
   await ensureRentedHome(ctx, userId);
   await updateRentedHome(ctx, userId);
+  await setTenancyHome(ctx, userId);
   await refreshTenantNames(ctx, tenancyId);
   for (const inspection of await db.find("inspections", { tenancyId, lockedAt: { not: null } })) {
     await shareLockedInspection(ctx, inspection, [userId]);

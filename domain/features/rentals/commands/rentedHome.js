@@ -24,13 +24,23 @@ const loadHomeDefaults = async (db, { scopeId, scopeName }) => {
   return { name, address: building?.address ?? null, currency: building?.currency };
 };
 
+const findRentedHome = async (db, userId) =>
+  (await findOwnHomes(db, userId)).findLast(({ rented }) => rented);
+
+/** Stores on the user which of their homes stands for the unit that they have just joined. */
+export const setTenancyHome = async (ctx, userId) => {
+  const user = await ctx.db.get("users", userId);
+  const home = await findRentedHome(ctx.db, userId);
+  if (user && home) ctx.db.put("users", { ...user, tenancyHomeId: home.id });
+};
+
 /**
  * Gives the user's rented home the name and address of the unit that they rent now, where it still
  * has those of one that they have left. What they typed themselves stays.
  */
 export const updateRentedHome = async (ctx, userId) => {
   const { db } = ctx;
-  const home = (await findOwnHomes(db, userId)).findLast(({ rented }) => rented);
+  const home = await findRentedHome(db, userId);
   const memberships = await db.find("memberships", { userId, role: "tenant" });
   const loadDefaults = (status) =>
     Promise.all(

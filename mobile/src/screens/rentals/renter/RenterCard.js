@@ -25,14 +25,15 @@ function RecordRow({ kind, inspection, onStart }) {
   );
 }
 
-function StaySection({ home, hasTenancy }) {
+function StaySection({ home, hasTenancy, hadTenancy }) {
   const { t } = useTranslation();
   const client = useClient();
   const navigation = useNavigation();
   const date = useToday();
   const { checkIn, checkOut, problems } = useRecords(selectLatestStay, home.id);
   const [askedKind, setAskedKind] = useState(null);
-  const hasMovedOut = Boolean(checkOut?.lockedAt);
+  const hasRecords = Boolean(checkIn || checkOut || problems.length);
+  const hasMovedOut = hasRecords ? Boolean(checkOut?.lockedAt) : hadTenancy;
   // A landlord who is on Tendbook holds the inspections, unless the renter's own are under way.
   if (hasTenancy && (!checkIn || hasMovedOut)) return null;
 
@@ -41,7 +42,6 @@ function StaySection({ home, hasTenancy }) {
     const { id } = await client.run("startRenterInspection", { propertyId: home.id, kind, date });
     navigation.navigate("Inspection", { id });
   };
-  const hasRecords = Boolean(checkIn || checkOut || problems.length);
 
   return (
     <Section title={t("renter.title")}>
@@ -80,15 +80,17 @@ function StaySection({ home, hasTenancy }) {
 }
 
 /** The steps that protect a renter's deposit, in a home that they rent and may edit. */
-export default function RenterCard({ property, hasTenancy }) {
+export default function RenterCard({ property, ...tenancyState }) {
   const editable = usePermission("edit", property);
   if (!editable || tenureOf(property) !== "rent") return null;
-  return <StaySection home={property} hasTenancy={hasTenancy} />;
+  return <StaySection home={property} {...tenancyState} />;
 }
 
 /** Only Home gives way to a tenancy, which may be that of the flat that the renter is leaving. */
 export function HomeRenterCard() {
   const { id, scopes } = useWorkspace().workspace;
-  const hasTenancy = useRecords(selectRentedUnits, useViewer(), scopes).length > 0;
-  return <RenterCard property={useRow("properties", id)} hasTenancy={hasTenancy} />;
+  const viewer = useViewer();
+  const hasTenancy = useRecords(selectRentedUnits, viewer, scopes).length > 0;
+  const hadTenancy = viewer.user.tenancyHomeId === id;
+  return <RenterCard property={useRow("properties", id)} {...{ hasTenancy, hadTenancy }} />;
 }
