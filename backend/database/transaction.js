@@ -1,18 +1,10 @@
-/** Sends the statements of one tick in one packet, which costs both sides little more than one. */
-const sendQuery = (connection, config) => {
-  const socket = connection.connection.stream;
-  socket.cork();
-  process.nextTick(() => socket.uncork());
-  return connection.query(config);
-};
-
 /** Runs `work(query)`, where `query` works only until `work` has settled. */
 const runSession = async (connection, work) => {
   let isClosed = false;
   const query = async (config) => {
     // A concurrent task can outlive a failure. After the rollback, its query would autocommit.
     if (isClosed) throw new Error("The transaction has ended.");
-    return sendQuery(connection, config);
+    return connection.query(config);
   };
   try {
     return await work(query);
