@@ -150,3 +150,15 @@ test("a seller adds an item that they kept to their new home", async ({ server, 
   await person.tap("Open it there");
   await expect(person.byRole("button", "Edit item")).toBeVisible();
 });
+
+test("a sold home's Tasks tab promises neither tasks nor reminders", async ({ server, person }) => {
+  const { owner, home, item } = await newFurnishedHome(server);
+  const buyer = await server.signIn();
+  const offer = { propertyId: home.id, itemIds: [item.id], buyerEmail: buyer.user.email };
+  const { id } = await owner.create("/handovers", offer);
+  await buyer.create(`/handovers/${id}/accept`);
+
+  await person.signIn(owner.user.email, "tasks");
+  await person.sees("Nothing comes due in a sold home");
+  await person.seesNo(/^Get a notification/);
+});

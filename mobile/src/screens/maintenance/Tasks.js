@@ -126,7 +126,7 @@ export default function Tasks({ route: { params = {} }, navigation }) {
   const empty = tasks.length
     ? { title: t("search.nothing"), message: t("search.nothingHelp") }
     : {
-        title: t("task.empty"),
+        title: t(workspace.sold ? "task.emptySold" : "task.empty"),
         message: !workspace.readOnly && t("task.emptyHelp"),
         actions: [toEquipment],
       };

@@ -2,8 +2,10 @@ import { selectSettings } from "@tendbook/domain/features/reminders/settings.js"
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../components/Common";
 import { usePush } from "../../context/PushContext";
-import { useClient, useRecords } from "../../context/RecordsContext";
+import { useClient, useRecords, useRow } from "../../context/RecordsContext";
+import { useWorkspace } from "../../context/WorkspaceContext";
 import { openAppSettings } from "../../device/appSettings";
+import { usePermission } from "../../hooks/usePermission";
 import { useStored } from "../../hooks/useStored";
 
 /** Says when this device cannot show the notifications that the user wants, and how to mend it. */
@@ -44,7 +46,10 @@ const hasTasks = (view) => view.find("tasks").length > 0;
 export function TasksPermissionNotice() {
   const { permission } = usePush();
   const [postponed, setPostponed] = useStored("postponedNotifying");
-  const isWorthAsking = useRecords(hasTasks) && postponed === null;
+  const property = useRow("properties", useWorkspace().workspace.id);
+  // A viewer, and the seller of a sold home, get no reminders of its tasks.
+  const canLogWork = usePermission("logWork", property);
+  const isWorthAsking = useRecords(hasTasks) && canLogWork && postponed === null;
   if (permission === "unasked" && !isWorthAsking) return null;
   return <PermissionNotice onPostpone={() => setPostponed(true)} />;
 }
