@@ -22,7 +22,7 @@ const TILING_FIELDS = [
 ];
 
 const CHANNELS = 3;
-const TILE_BYTES_PER_PIXEL = 15;
+const TILE_BYTES_PER_PIXEL = 12;
 const STRUCT_BYTES = 256;
 
 const [errorPointer, outputPointer] = [STRUCT_BYTES, STRUCT_BYTES].map(libheif._malloc);
@@ -129,7 +129,8 @@ const decodeFrame = (handle, maxPixels) => {
   const height = libheif._heif_image_handle_get_height(handle);
   const grid = readGrid(handle);
   const isCropped = grid.width !== width || grid.height !== height;
-  if (!isCropped) return decodeGrid(handle, grid, maxPixels);
+  const isTiled = grid.columnCount * grid.rowCount > 1;
+  if (isTiled && !isCropped) return decodeGrid(handle, grid, maxPixels);
   checkPixelCount(grid, TILE_BYTES_PER_PIXEL);
   const frame = createFrame(width, height);
   placeTile(decode("heif_decode_image", handle), { left: 0, top: 0 }, frame);

@@ -42,8 +42,11 @@ export const createPictures = ({ workerProcess }) => {
   const worker = workerProcess.openModule(WORKER_URL);
   const runInProcess = withFairQueue(runOperation, QUEUE);
 
-  const run = (input, metadata, options) =>
-    (isSmall(metadata) ? runInProcess : worker.run)(input, options);
+  const run = (input, metadata, options) => {
+    if (isSmall(metadata)) return runInProcess(input, options);
+    // HEIC's decoder is WebAssembly, whose memory never shrinks.
+    return worker.run(input, { ...options, endsProcess: metadata.compression === "hevc" });
+  };
 
   const shrink = async (path, output, options) =>
     run({ operation: "shrink", path, ...output }, await openImage(path).metadata(), options);

@@ -48,6 +48,7 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
       signal?.removeEventListener("abort", killChild);
       clearTimeout(killTimer);
       killTimer = setTimeout(killChild, IDLE_MS).unref();
+      if (request.endsProcess) await killChild();
     }
   };
 
@@ -85,18 +86,21 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     /**
      * Returns `run(input, options)`, which runs the default export of the module at `url` in the
      * turn of `options.accountId`. With `options.backgroundSignal`, it runs at low priority until
-     * that aborts: any other request kills it, and it starts again.
+     * that aborts: any other request kills it, and it starts again. A user's request keeps its turn
+     * for `options.handleOutput(output)`, and resolves to that result. `options.endsProcess` is for
+     * a request that leaves memory behind.
      */
     openModule: (url, { maxQueue, maxHeapMb, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
       const admit = createFairQueue({ concurrency: Infinity, accountConcurrency: 1, maxQueue });
-      const run = (input, { accountId, backgroundSignal } = {}) => {
-        const request = { moduleUrl: String(url), maxHeapMb, timeoutMs, input };
+      const run = (input, { accountId, backgroundSignal, handleOutput, endsProcess } = {}) => {
+        const request = { moduleUrl: String(url), maxHeapMb, timeoutMs, endsProcess, input };
         if (backgroundSignal) return runInBackground(request, backgroundSignal);
-        return admit(() => runInForeground(() => execute(request), { accountId }), { accountId });
+        const task = () => execute(request).then(handleOutput);
+        return admit(() => runInForeground(task, { accountId }), { accountId });
       };
       return { run };
     },
-    /** Gives `task`, which takes much memory in another process, a turn in place of the child's. */
+    /** Gives `task`, which takes much memory outside the child, a turn in place of the child's. */
     takeTurn: (task, options) =>
       runInForeground(async () => {
         await killChild();

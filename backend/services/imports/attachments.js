@@ -9,13 +9,15 @@ const CODE = "import_attachment_left_out";
 
 const hasFile = ({ archivePath }) => archivePath;
 
+export const hasAttachments = ({ operations }) => operations.some(hasFile);
+
 /**
  * Stores the files that the operations of `steps` name in the archive at `path`. Resolves to the
  * `operations` with their media keys, and the `problems` of the files that cannot be kept.
  */
 export const storeAttachments = async (dependencies, user, path, steps) => {
   const all = steps.flatMap(({ operations }) => operations);
-  if (!all.some(hasFile)) return { operations: all, problems: [] };
+  if (!steps.some(hasAttachments)) return { operations: all, problems: [] };
 
   const attachFile = async (archive, { name, input, archivePath }) => {
     const id = derivedId("importedFile", user.id, input.id);

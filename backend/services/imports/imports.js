@@ -10,7 +10,7 @@ import { applyOperation } from "../../sync/operations.js";
 import { prefetchNamedRows } from "../../sync/prefetch.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { readAs } from "../records/lists.js";
-import { storeAttachments } from "./attachments.js";
+import { hasAttachments, storeAttachments } from "./attachments.js";
 
 /** Others wait for the workspace's lock only this long. Importing again finishes a broken run. */
 const ROWS_PER_WRITE = 500;
@@ -20,8 +20,8 @@ const describePlace = async (ctx, { place, loadPlace }, id) => {
   return loadPlace(ctx.db, id);
 };
 
-/** Reads the file and, given a place, plans a step for each of its entries. */
-const study = async (parts, user, file, choices) => {
+/** Reads the file and, given a place, plans a step for each entry. Resolves to `handlePlan` of both. */
+const study = async (parts, user, { file, choices }, handlePlan) => {
   const kind = KINDS[choices.kind];
   const placeId = choices[kind.place.field];
   const now = parts.clock.now();
@@ -30,21 +30,22 @@ const study = async (parts, user, file, choices) => {
   const place = await inPlace((ctx) => describePlace(ctx, kind, placeId));
   const today = dateIn(now, user.timeZone);
   const options = { ...choices, ...place, placeId, today, language: user.language };
-  const read = await parts.sheetReader.read({ file, options }, { accountId: parts.accountId });
-  return { ...read, steps: await inPlace((ctx) => planImport(ctx, kind, options, read.entries)) };
+  const handleSheet = async (sheet) => {
+    const steps = await inPlace((ctx) => planImport(ctx, kind, options, sheet.entries));
+    return handlePlan({ ...sheet, steps });
+  };
+  return parts.sheetReader.read({ file, options }, { accountId: parts.accountId, handleSheet });
 };
 
-export const previewSheet = async (parts, { user }, file, choices) => {
-  const { entries, steps, ...read } = await study(parts, user, file, choices);
-  return {
+export const previewSheet = (dependencies, { user }, file, choices) =>
+  study(dependencies, user, { file, choices }, ({ entries, steps, ...summary }) => ({
     items: entries.map(({ record }) => record),
     rows: entries.map(({ row }, index) => {
       const { status = "new", changes } = steps?.[index] ?? {};
       return { row, status, changes };
     }),
-    ...read,
-  };
-};
+    ...summary,
+  }));
 
 const applyAll = (parts, { user, audiences }, operations) =>
   writeRecords(parts, audiences, async (ledger) => {
@@ -55,6 +56,30 @@ const applyAll = (parts, { user, audiences }, operations) =>
     }
   });
 
+/** Returns the problems of the attachments that could not be stored. */
+const saveWrites = async (dependencies, viewer, file, writes) => {
+  const problems = [];
+  for (let start = 0; start < writes.length; start += ROWS_PER_WRITE) {
+    const batch = writes.slice(start, start + ROWS_PER_WRITE);
+    const stored = await storeAttachments(dependencies, viewer.user, file.path, batch);
+    await applyAll(dependencies, viewer, stored.operations);
+    problems.push(...stored.problems);
+  }
+  return problems;
+};
+
+const checkAnswered = (questions) => {
+  const open = questions
+    .filter(({ answer, suggestion }) => !answer && !suggestion)
+    .map(({ key }) => [key, "required"]);
+  if (open.length) throw invalid("import_unanswered", Object.fromEntries(open));
+};
+
+const countByStatus = (steps) =>
+  Object.fromEntries(
+    [...groupBy(steps, ({ status }) => status)].map(([status, { length }]) => [status, length]),
+  );
+
 /**
  * Saves what a preview with the same choices shows. Returns the `counts` of rows by status, and
  * `problems` if an attachment turned out to be unreadable.
@@ -63,23 +88,18 @@ export const importSheet = async (parts, viewer, file, choices) => {
   const kind = KINDS[choices.kind];
   const { field } = kind.place;
   if (!choices[field]) throw invalidField(field, "required");
-  const { steps, questions } = await study(parts, viewer.user, file, choices);
-  const open = questions
-    .filter(({ answer, suggestion }) => !answer && !suggestion)
-    .map(({ key }) => [key, "required"]);
-  if (open.length) throw invalid("import_unanswered", Object.fromEntries(open));
-
-  const work = await readAs(parts, viewer.user, (ctx) =>
-    listWrites(ctx, kind, choices[field], steps),
-  );
-  const problems = [];
-  for (let start = 0; start < work.length; start += ROWS_PER_WRITE) {
-    const batch = work.slice(start, start + ROWS_PER_WRITE);
-    const stored = await storeAttachments(parts, viewer.user, file.path, batch);
-    await applyAll(parts, viewer, stored.operations);
-    problems.push(...stored.problems);
-  }
-  const byStatus = [...groupBy(steps, ({ status }) => status)];
-  const counts = Object.fromEntries(byStatus.map(([status, { length }]) => [status, length]));
+  const savePlan = async ({ steps, questions }) => {
+    checkAnswered(questions);
+    const writes = await readAs(parts, viewer.user, (ctx) =>
+      listWrites(ctx, kind, choices[field], steps),
+    );
+    const counts = countByStatus(steps);
+    // An attachment may need a turn of its own in the worker process, so it waits for this to end.
+    if (writes.some(hasAttachments)) return { counts, deferredWrites: writes };
+    await saveWrites(parts, viewer, file, writes);
+    return { counts, deferredWrites: [] };
+  };
+  const { counts, deferredWrites } = await study(parts, viewer.user, { file, choices }, savePlan);
+  const problems = await saveWrites(parts, viewer, file, deferredWrites);
   return problems.length ? { counts, problems } : { counts };
 };

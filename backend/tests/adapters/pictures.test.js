@@ -29,11 +29,13 @@ test.each([
 
 test.each([
   [120, { format: "jpeg", orientation: 6 }],
-  [64, { format: "jpeg", orientation: 6, isProgressive: true, chromaSubsampling: "4:2:0" }],
+  [92, { format: "jpeg", orientation: 6, isProgressive: true, chromaSubsampling: "4:2:0" }],
+  [100, { format: "jpeg", isProgressive: true, chromaSubsampling: "4:2:0" }],
+  [75, { format: "png", isProgressive: true, channels: 4 }],
   [120, { format: "heif", compression: "hevc" }],
   [51, { format: "webp" }],
   [51, { format: "gif" }],
-  [25, { format: "heif", compression: "av1" }],
+  [16, { format: "heif", compression: "av1" }],
 ])("the limit is %i megapixels for %j", async (limit, kind) => {
   const metadata = () => ({ width: 12_000, height: 11_000, channels: 3, depth: "uchar", ...kind });
   await expect(readCheckedMetadata({ metadata })).rejects.toMatchObject({
@@ -54,9 +56,21 @@ test.each([
   ],
   ["an upright JPEG of 108 megapixels keeps its size", { width: 12_000, height: 9000 }, []],
   [
-    "a WebP of 48 megapixels is reduced to 25",
+    "a sideways progressive JPEG of 80 megapixels is reduced to 20",
+    {
+      width: 10_000,
+      height: 8000,
+      orientation: 6,
+      isProgressive: true,
+      chromaSubsampling: "4:2:0",
+    },
+    [5000],
+  ],
+  ["a WebP of 20 megapixels keeps its size", { width: 5000, height: 4000, format: "webp" }, []],
+  [
+    "a WebP of 48 megapixels is reduced to 10",
     { width: 8000, height: 6000, format: "webp" },
-    [5774],
+    [3634],
   ],
 ])("%s", (_, kind, expectedSides) => {
   const image = blankPicture();

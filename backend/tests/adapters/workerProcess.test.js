@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
 import { waitUntil } from "../../../test/support/waitUntil.js";
 import { WorkerExitError } from "../../adapters/childProcess.js";
 import { createWorkerProcess } from "../../adapters/workerProcess.js";
@@ -61,6 +62,17 @@ test("an account waits for one request of another, whatever their modules", asyn
 test("another program's turn ends the idle process", async () => {
   const { pid } = await worker.run(1);
   await expect(workerProcess.takeTurn(() => process.kill(pid, 0))).rejects.toThrow("ESRCH");
+});
+
+test("a request with endsProcess leaves no process", async () => {
+  const { pid } = await worker.run(1, { endsProcess: true });
+  expect(() => process.kill(pid, 0)).toThrow("ESRCH");
+});
+
+test("a request keeps its turn while its output is handled", async () => {
+  const handleOutput = ({ input }) => sleep(50, { input: `handled ${input}` });
+  const requests = [worker.run(1, { accountId: "a", handleOutput }), worker.run(2)];
+  expect(await listInFinishingOrder(requests)).toEqual(["handled 1", 2]);
 });
 
 test("a user's request preempts background work, which then runs again", () =>

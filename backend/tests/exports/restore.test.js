@@ -1,6 +1,7 @@
 import { inspectionDigest } from "@tendbook/domain/features/rentals/inspections.js";
 import { DAY } from "@tendbook/domain/utils/dates.js";
 import { exportOf, restoreTo, sha256, zip } from "../../../test/support/exports.js";
+import { blankPicture } from "../../../test/support/files.js";
 import { lockedCheckIn, newFurnishedHome } from "../../../test/support/furnished.js";
 import { newRental, tenantOf } from "../../../test/support/rental.js";
 import { STORES, useServer } from "../../../test/support/server.js";
@@ -47,6 +48,16 @@ describe.each(STORES)("restoring an export, on %s", (store) => {
     const [task] = await heir.list("/tasks");
     const edited = await heir.update(`/tasks/${task.id}`, { title: "Filter" });
     expect(edited.nextDueDate).toBe("2026-04-15");
+  });
+
+  test("stores a picture that needs the worker process, whose turns the restore takes too", async () => {
+    const { owner } = await newFurnishedHome(server);
+    const { entries, rows } = await exportOf(owner);
+    const { path } = rows("files").find((file) => !file.path.endsWith(".pdf"));
+    const bytes = await zip({ ...entries, [path]: await blankPicture().tiff().toBuffer() });
+
+    const { body } = await restoreTo(await server.signIn(), bytes).expect(200);
+    expect(body.propertyIds).toHaveLength(1);
   });
 
   test("adds nothing a second time, at the same time, or where it came from", async () => {

@@ -1,11 +1,9 @@
 import { loadViewer } from "@tendbook/domain/access/viewer.js";
-import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { listFiles, listPictureFiles } from "@tendbook/domain/schema/files.js";
 import pLimit from "p-limit";
 import { writeRecords } from "../../../sync/unitOfWork.js";
 import { storeFile } from "../../media/files.js";
-import { readAs } from "../../records/lists.js";
 import { loadSealer } from "../seals.js";
 import { readContents } from "./contents.js";
 import { findDeletedSince } from "./deletedSince.js";
@@ -39,21 +37,13 @@ const listFileUses = ({ added, held, papers }) =>
       rows.flatMap((row) => listFiles(table, row).map((key) => ({ key, table, row }))),
     );
 
-/** Checks and keeps each file as if it were uploaded, and returns their rows by key. */
-const storeFiles = async (dependencies, user, files, fileUses) => {
-  const storedFiles = new Map();
+/** Checks and keeps each of `files`, by key, as if it were uploaded. Adds its row to `storedFiles`. */
+const storeFiles = (dependencies, user, files, storedFiles) => {
   const limit = pLimit(FILES_AT_ONCE);
-  const store = async (id) => {
-    const { name, stream } = files.get(id);
+  const store = async ([id, { name, stream }]) => {
     storedFiles.set(id, await storeFile(dependencies, user, { id, name, bytes: stream() }));
   };
-  const keys = new Set(fileUses.map(({ key }) => key));
-  await Promise.all([...keys].map((key) => limit(store, key))).finally(limit.clearQueue);
-
-  const isMisplaced = ({ key, table, row }) =>
-    storedFiles.get(key).mime === PDF && listPictureFiles(table, row).includes(key);
-  if (fileUses.some(isMisplaced)) throw damaged();
-  return storedFiles;
+  return Promise.all([...files].map((entry) => limit(store, entry))).finally(limit.clearQueue);
 };
 
 const applyPlan = async (ctx, { added, held, papers }, options) => {
@@ -72,23 +62,41 @@ const applyPlan = async (ctx, { added, held, papers }, options) => {
   };
 };
 
-/** Adds to an account what it lacks from the export at `path`: all of it, or nothing. */
-export const restoreAccount = (dependencies, { user, audiences }, path) =>
-  withExport(path, async (zip) => {
-    const contents = await readContents(zip, user, await dependencies.store.read(loadSealer));
-    const { files, trashedIds, exportedAt } = contents;
-    const draftPlan = await readAs(dependencies, user, (ctx) =>
-      planRestore({ ...ctx, prefetch: ctx.db.prefetch }, contents),
-    );
-    const storedFiles = await storeFiles(dependencies, user, files, listFileUses(draftPlan));
+/** Resolves to the restore's `summary`, or writes nothing and resolves to its `unstoredFiles`. */
+const restoreRecords = async (dependencies, { user, audiences }, zip, storedFiles) => {
+  const contents = await readContents(zip, user, await dependencies.store.read(loadSealer));
+  const { files, trashedIds, exportedAt } = contents;
+  const isMisplaced = ({ key, table, row }) =>
+    storedFiles.get(key).mime === PDF && listPictureFiles(table, row).includes(key);
 
-    return writeRecords(dependencies, audiences, async (unitOfWork) => {
-      const { journal } = dependencies.media;
-      const ctx = { ...unitOfWork, journal, viewer: await loadViewer(unitOfWork.db, user) };
-      // Planned again under the locks: records may have come or gone while the files were stored.
-      const plan = await planRestore(ctx, contents);
-      if (!listFileUses(plan).every(({ key }) => storedFiles.has(key)))
-        throw new Refusal(503, "busy");
-      return applyPlan(ctx, plan, { storedFiles, trashedIds, exportedAt });
-    });
+  return writeRecords(dependencies, audiences, async (unitOfWork) => {
+    const { journal } = dependencies.media;
+    const ctx = { ...unitOfWork, journal, viewer: await loadViewer(unitOfWork.db, user) };
+    const plan = await planRestore(ctx, contents);
+    const fileUses = listFileUses(plan);
+    const unstoredKeys = fileUses.map(({ key }) => key).filter((key) => !storedFiles.has(key));
+    if (unstoredKeys.length) {
+      return { unstoredFiles: new Map(unstoredKeys.map((key) => [key, files.get(key)])) };
+    }
+    if (fileUses.some(isMisplaced)) throw damaged();
+    return { summary: await applyPlan(ctx, plan, { storedFiles, trashedIds, exportedAt }) };
+  });
+};
+
+/**
+ * Adds to an account what it lacks from the export at `path`: all of it, or nothing. The records
+ * are in memory only during a turn of the worker process. Storing files takes long, and turns of
+ * its own, so the records are read again after it.
+ */
+export const restoreAccount = (dependencies, viewer, path) =>
+  withExport(path, async (zip) => {
+    const storedFiles = new Map();
+    for (;;) {
+      const { summary, unstoredFiles } = await dependencies.workerProcess.takeTurn(
+        () => restoreRecords(dependencies, viewer, zip, storedFiles),
+        { accountId: dependencies.accountId },
+      );
+      if (summary) return summary;
+      await storeFiles(dependencies, viewer.user, unstoredFiles, storedFiles);
+    }
   });
