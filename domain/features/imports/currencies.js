@@ -69,7 +69,28 @@ const WORD_CODES = ["all", "bob", "cup", "gel", "mad", "mop", "pen", "top", "try
 const isCurrencyCode = (token) =>
   ISO_CODES.has(WORD_CODES.includes(token.toLowerCase()) ? token : token.toUpperCase());
 
-/** The same for a column's `title`, in which only known currency words count. */
+let symbols;
+
+/** Returns every currency's symbol, such as "Rp" and "zł". Few sheets need them. */
+const listSymbols = () =>
+  (symbols ??= [...ISO_CODES].map((code) => formatCurrency(code, "en", "narrowSymbol")));
+
+const isCurrencySign = (token) =>
+  isCurrencyWord(token) ||
+  isCurrencyCode(token) ||
+  listSymbols().includes(token);
+
+/** An amount with a word before or after it, and perhaps a dash in place of its decimals. */
+const SIGNED_AMOUNT = /^(?:(\p{L}+)\.? ?)?(\d(?:[\d.,' ]*\d)?)(?:[/,.]-)?(?: ?(\p{L}+)\.?)?$/u;
+
+/** Returns the number in a `text` such as "Rp3,000" or "500 zł", or else the whole text. */
+export const stripCurrencySign = (text) => {
+  const [, before, number, after] = SIGNED_AMOUNT.exec(text) ?? [];
+  const isAmount = number && [before, after].every((word) => !word || isCurrencySign(word));
+  return isAmount ? number : text;
+};
+
+/** The same as `hasOtherCurrency` for a column's `title`, in which only known currency words count. */
 export const hasOtherCurrencyInTitle = (title, code) =>
   listTokens(title)
     .filter((token) => isCurrencyCode(token) || isCurrencyWord(token))

@@ -46,6 +46,19 @@ const inEitherOrder = ([first, second, year], latestYear) => {
   return dmy.value ? { ...dmy, hint: "dmy" } : { ...mdy, hint: "mdy" };
 };
 
+const MAX_SHORT_YEAR_AGE = 40;
+
+/** "22-10-23" may also begin with its year, unless that year would be long ago. */
+const inAnyOrder = ([first, second, third], latestYear, thisYear) => {
+  const ymd = toDate([first, second, third], latestYear);
+  const dmy = toDate([third, second, first], latestYear);
+  const mdy = toDate([third, first, second], latestYear);
+  if (!(parseInt(ymd.value) > thisYear - MAX_SHORT_YEAR_AGE)) return undefined;
+  const readings = Object.entries({ dmy, mdy, ymd }).filter(([, { value }]) => value);
+  const isClear = readings.every(([, { value }]) => value === ymd.value);
+  return isClear ? ymd : { question: "dateOrder", readings: Object.fromEntries(readings) };
+};
+
 /** A month or a year is stored as its first day. */
 const toPeriod = (year, month, latestYear) => {
   const { value } = toDate([year, month ?? "1", "1"], latestYear);
@@ -77,10 +90,10 @@ const inNumbers = (numbers, latestYear) => {
   return numbers.length < 3 && year?.length === 4 ? toPeriod(year, month, latestYear) : UNREADABLE;
 };
 
-const readDate = (written, latestYear) => {
+const readDate = (written, latestYear, thisYear) => {
   if (written.length > LONGEST_DATE) return UNREADABLE;
   const exactText = stripEstimateMarker(written);
-  if (exactText !== written) return markAsEstimate(readDate(exactText, latestYear));
+  if (exactText !== written) return markAsEstimate(readDate(exactText, latestYear, thisYear));
   const text = asciiDigits(written)
     .replace(TIME, "")
     .replace(FILLER, "")
@@ -88,6 +101,8 @@ const readDate = (written, latestYear) => {
   if (UNSET.test(text)) return {};
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return { value: plusDays(DAY_ZERO, parseInt(text)) };
   const numbers = text.match(/\d+/g) ?? [];
+  const shortDate = /^\d\d-\d\d-\d\d$/.test(text) && inAnyOrder(numbers, latestYear, thisYear);
+  if (shortDate) return shortDate;
   const word = toCompactKey(text.replace(/[\d年月日]/g, ""));
   return word ? withWord(text, word, numbers, latestYear) : inNumbers(numbers, latestYear);
 };
@@ -95,7 +110,7 @@ const readDate = (written, latestYear) => {
 const dateWithin =
   (yearsAhead) =>
   (cell, { today }) =>
-    readDate(textOf(cell), parseInt(today) + yearsAhead);
+    readDate(textOf(cell), parseInt(today) + yearsAhead, parseInt(today));
 
 export const pastDate = dateWithin(1);
 

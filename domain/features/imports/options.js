@@ -39,7 +39,7 @@ export const importOptions = z.object({
   notes: z.stringbool().default(false),
   revive: z.stringbool().default(false),
   cells: z.stringbool().default(false),
-  dateOrder: z.enum(["dmy", "mdy"]).optional(),
+  dateOrder: z.enum(["dmy", "mdy", "ymd"]).optional(),
   decimalMark: z.enum(["point", "comma"]).optional(),
   warrantyUnit: z.enum(["years", "months"]).optional(),
   blankRoom: z.enum(["above", "none"]).optional(),

@@ -3,6 +3,7 @@ import { amount } from "../../schema/fieldRules.js";
 import { isAmbiguousAmount, readAmount } from "../../utils/money.js";
 import { asciiDigits, readDecimal } from "../../utils/numbers.js";
 import { checked, CurrencyCell, EXPONENT, FAILED_FORMULA, textOf } from "./cells.js";
+import { stripCurrencySign } from "./currencies.js";
 import { markAsEstimate, stripEstimateMarker } from "./estimates.js";
 
 /** The decimal mark of an amount that leaves no doubt about it. */
@@ -17,8 +18,9 @@ const typedPrice = (text, currency) => {
   return alone.value ? { ...alone, readings } : { question: "decimalMark", readings };
 };
 
-export const price = (cell, { currency }) => {
-  if (cell instanceof CurrencyCell) return price(cell.number, { currency });
+/** Reads a number as a form would, or as a workbook holds it. */
+export const readNumber = (cell, { currency }) => {
+  if (cell instanceof CurrencyCell) return readNumber(cell.number, { currency });
   const text = textOf(cell);
   if (FAILED_FORMULA.test(text)) return { error: "import_formula_error" };
   // Other apps write a bare 0 where nobody entered a price.
@@ -29,6 +31,12 @@ export const price = (cell, { currency }) => {
   if (!isComputed) return typedPrice(text, currency);
   // A formula's result has more decimals than its cell shows.
   return checked(amount, new Big(text.replace(",", ".")).toFixed(2));
+};
+
+/** Also reads an amount with any currency's sign, which `getAmount` compares with the place's. */
+export const price = (cell, context) => {
+  const result = readNumber(cell, context);
+  return result.error ? readNumber(stripCurrencySign(textOf(cell)), context) : result;
 };
 
 const MAX_QUANTITY_LENGTH = 20;

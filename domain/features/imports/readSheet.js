@@ -76,10 +76,13 @@ const listColumnProblems = (columns, keepsNotes) =>
     return code ? createProblem(code, { column: title, columnIndex, field, value, outcome }) : [];
   });
 
-/** One problem names all unmatched columns, so that a title that was not understood is seen. */
+const MAX_NAMED_COLUMNS = 12;
+
+/** One problem names the unmatched columns, so that a title that was not understood is seen. */
 const listUnmatchedProblems = (columns, keepsNotes) => {
   const titles = columns.filter(isUnmatched).map(({ title, example }) => title || example);
-  const values = { value: titles.join(", "), outcome: keepsNotes ? "noted" : "dropped" };
+  const shown = titles.length > MAX_NAMED_COLUMNS ? [...titles.slice(0, MAX_NAMED_COLUMNS), "…"] : titles;
+  const values = { value: shown.join(", "), outcome: keepsNotes ? "noted" : "dropped" };
   return titles.length ? [createProblem("import_unmatched_columns", values)] : [];
 };
 

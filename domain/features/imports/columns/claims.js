@@ -1,4 +1,5 @@
 import { groupBy, sortedBy } from "../../../utils/lists.js";
+import { price } from "../prices.js";
 import { parseTitle } from "./concepts.js";
 import { fitsShapes, isGuess, isWeak, matchTitle } from "./patterns.js";
 import { countDistinct } from "./shapes.js";
@@ -55,10 +56,14 @@ const failsMostCells = (read, { sample }) =>
   sample.filter((cell) => read(cell, { today: "2000", units: [] }).error).length >
   sample.length / 2;
 
+/** A column about another thing, such as "Battery type", takes none of these. */
+const OWN_FIELDS = ["name", "itemName", "brand", "brandModel", "model", "serial", "price"];
+
 /** Only a title that leaves no doubt can claim a field that fails to read most of its cells. */
 const listClaims = (column, patterns, { readers }) =>
   matchTitle(column.title, patterns)
     .filter((match) => fitsShapes(match, column))
+    .filter(({ field }) => !column.isForeign || !OWN_FIELDS.includes(field))
     .map((match) => ({
       ...match,
       column,
@@ -66,13 +71,20 @@ const listClaims = (column, patterns, { readers }) =>
     }))
     .filter((claim) => !claim.isUnreadable || !isUncertain(claim));
 
+/** Of several totals, the grand total is the one that adds up to the most. */
+const sumTotals = ({ required, column }) =>
+  required.flat().includes("total")
+    ? column.sample.reduce((sum, cell) => sum + Number(price(cell, {}).value ?? 0), 0)
+    : 0;
+
 const compareRivals = (a, b) =>
   !a.column.example - !b.column.example ||
   a.isUnreadable - b.isUnreadable ||
   isGuess(a) - isGuess(b) ||
   a.isDoubtful - b.isDoubtful ||
   Math.sign(a.unknownCount) - Math.sign(b.unknownCount) ||
-  a.rank - b.rank;
+  a.rank - b.rank ||
+  sumTotals(b) - sumTotals(a);
 
 /**
  * Returns a Map from column to the claim that it won, the most telling of a field first. In each

@@ -6,6 +6,7 @@ import { assignFallback, assignFields, isUncertain } from "./claims.js";
 import { parseTitle } from "./concepts.js";
 import { LONGEST_TITLE } from "./header.js";
 import { TITLE_SUFFIX } from "./patterns.js";
+import { listForeignColumns } from "./qualifiers.js";
 import { listColumnShapes, sampleColumn } from "./shapes.js";
 
 /** Columns of Tendbook's own export that would say nothing in the notes. */
@@ -44,18 +45,23 @@ const listUnmappedFields = (mapping, fields, { repeatableFields }) => {
  * only `countsRows` is ignored too.
  */
 export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => {
-  const columns = titles
+  const sampledColumns = titles
     .map((title, index) => {
       const sample = sampleColumn(rows, index);
       const example = lineOf(sample[0]).slice(0, LONGEST_TITLE);
       return { index, title, example, sample, shapes: listColumnShapes(sample) };
     })
     .filter(({ title, example }) => title || example);
+  const foreignColumns = listForeignColumns(sampledColumns);
+  const columns = sampledColumns.map((one) => ({ ...one, isForeign: foreignColumns.includes(one) }));
   const leftOutTitles = isOwnExport(columns) ? BOOKKEEPING : SECRET;
   const unmapped = columns.filter(
     ({ index, title }) => mapping[index] === undefined && !leftOutTitles.test(title),
   );
   const winners = assignFields(unmapped, kind, listUnmappedFields(mapping, fields, kind));
+  for (const { column } of kind.listRefutedClaims?.([...winners.values()], columns) ?? []) {
+    winners.delete(column);
+  }
   for (const fallback of kind.fallbacks) {
     const isMapped = Object.values(mapping).some((field) => fallback.fields.includes(field));
     if (!isMapped) assignFallback(winners, unmapped, kind, fallback);
@@ -71,7 +77,7 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
       claim &&
       column.example &&
       (isUncertain(claim) || (field === "name" && kind.isDoubtfulName?.(column, columns)));
-    const { sample, ...description } = column;
+    const { sample, isForeign, ...description } = column;
     return {
       ...description,
       field,

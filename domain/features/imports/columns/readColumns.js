@@ -28,11 +28,14 @@ const readCells = (cells, read, { ask, ...context }) => {
   const isDoubtful = hints.length === 1 && unclearDates.length > MAX_SETTLED_BY_ONE_CELL;
 
   return results.map((result, position) => {
-    if (result?.readings && hint && !isDoubtful) return result.readings[hint];
+    if (result?.readings?.[hint] && !isDoubtful) return result.readings[hint];
     if (!result?.question) return result;
     const { question: key, readings } = result;
-    const answer = ask({ key, example: textOf(cells[position]), readings, suggestion: hint });
-    return readings[answer] ?? { error: "import_two_readings", outcome: "asked" };
+    const suggestion = readings[hint] && hint;
+    const answer = ask({ key, example: textOf(cells[position]), readings, suggestion });
+    if (!answer) return { error: "import_two_readings", outcome: "asked" };
+    // Only a date can lack the reading that holds for the rest of the sheet.
+    return readings[answer] ?? { error: "import_not_a_date" };
   });
 };
 

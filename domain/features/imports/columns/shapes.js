@@ -4,7 +4,7 @@ import { lineOf, saysNothing, yesOrNo } from "../cells.js";
 import { anyDate } from "../dates.js";
 import { saysRetired } from "../kinds/retirement.js";
 import { describesWork, isWorkKind } from "../kinds/workWords.js";
-import { price } from "../prices.js";
+import { price, readNumber } from "../prices.js";
 import { isRoomName } from "../rows/roomNames.js";
 
 const SAMPLE_SIZE = 40;
@@ -28,7 +28,12 @@ const isDate = (text) => {
   return Boolean(value || readings) && !/^\d+([.,]\d+)?$/.test(text);
 };
 
-const isNumber = (cell) => !price(cell, {}).error;
+const isNumber = (cell) => !readNumber(cell, {}).error;
+
+/** "RM 101" may be a room, so a sign of letters counts only beside decimals or thousands. */
+const hasCurrency = (text) =>
+  (/\p{Sc}/u.test(text) || (/\p{L}{2}/u.test(text) && /\d[.,]\d\d/.test(text))) &&
+  !price(text, {}).error;
 
 /** Returns the shapes of one cell. A text can have a second one, such as "address" or "room". */
 export const listCellShapes = (cell) => {
@@ -36,7 +41,7 @@ export const listCellShapes = (cell) => {
   if (cell instanceof Date || isDate(text)) return ["date"];
   if (/^[[{]/.test(text)) return ["json"];
   if (EMAIL.test(text)) return ["email"];
-  if (/\p{Sc}/u.test(text) && isNumber(cell)) return ["currency", "money", "number"];
+  if (hasCurrency(text)) return ["currency", "money", "number"];
   if (TWO_DECIMALS.test(text) && isNumber(cell)) return ["money", "number"];
   if (PHONE.test(text) && !DECIMAL_OR_IP.test(text)) return ["phone"];
   if (/^(19|20)\d\d$/.test(text)) return ["year", "number"];

@@ -29,9 +29,10 @@ export const WORDS_BY_CONCEPT = {
   plate: "plate reg rego registration licenseplate licenceplate kennzeichen immatriculation",
   label: "label",
   import: "import",
-  room: "room raum zimmer pièce habitación غرفة",
+  room: "room storageroom raum zimmer pièce habitación غرفة",
   place:
-    "location loc located place area where standort lagerort aufstellort emplacement localisation lieu localización ubicación lugar موقع مكان",
+    `location loc located place area where storagelocation storageplace storagearea standort
+    lagerort aufstellort emplacement localisation lieu localización ubicación lugar موقع مكان`,
   building: `building bldg floor zone lab laboratory facility warehouse depot branch campus plant
     station ward gebäude bâtiment edificio مبنى`,
   folder: "folder",
@@ -60,13 +61,13 @@ export const WORDS_BY_CONCEPT = {
   price: "price preis prix precio سعر",
   cost: "cost kosten coût coste costo تكلفة",
   value: "value val worth wert valeur valor قيمة",
-  amount: "amount amt howmuch betrag montant importe مبلغ",
+  amount: "amount amountdue amt howmuch betrag montant importe مبلغ",
   rate: "rate fee charge tarif tarifa",
-  paid: "paid spent expense original initial actual final bezahlt payé pagado",
+  paid: "paid payment paymentdue spent expense original initial actual final bezahlt payé pagado",
   sale: "sale selling sell retail list verkauf vente venta",
   estimate: "estimate estimated est approx approximate estimé estimée estimado",
-  current: "current replacement market book",
-  total: "total extended gesamt إجمالي",
+  current: "current available replacement market book",
+  total: "total totaldue grand overall extended gesamt إجمالي",
   each: "each ea per einzel unitaire unitario",
   quantity:
     "quantity qty stock onhand anzahl menge stück bestand quantité qté cantidad cant كمية عدد",
@@ -96,7 +97,7 @@ export const WORDS_BY_CONCEPT = {
   done: `done completed completion performed taken resolved closed finished applied corrective
     erledigt effectué réalisé realizado`,
   issue:
-    "issue problem fault failure complaint defect symptom damage breakdown störung fehler panne problème falla avería",
+    "issue problem fault failure failuremode complaint defect symptom damage breakdown störung fehler panne problème falla avería",
   cause: "cause rootcause diagnosis ursache causa diagnóstico",
   finding: "finding reason grund motif motivo",
   part: "part material spare",
@@ -145,4 +146,4 @@ export const WORDS_BY_CONCEPT = {
 
 /** Words that change no meaning. */
 export const STOP_WORDS = `the of on at in is was and or a s if any known optional required found
-  placed put storage stored info information am der des und de d du la le l del el y da do di van dan`;
+  placed put stored info information am der des und de d du la le l del el y da do di van dan`;

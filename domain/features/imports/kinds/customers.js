@@ -85,8 +85,14 @@ const isHalfOfName = (row) => {
   return halves.length < 2 && subjects.every((concept) => halves[0]?.concepts.has(concept));
 };
 
+const isContactPerson = ({ concepts }) => concepts.has("contact") && !concepts.has("customer");
+
 const getName = (row) => {
   const { name = "", companyName } = row.values;
+  if (companyName && row.listColumns(NAME_FIELDS).every(isContactPerson)) {
+    row.note(...NAME_FIELDS);
+    return row.fit(RULES.name, companyName, ["companyName"]);
+  }
   // Beside a column of first names or last names, "Name" holds the other half or the whole.
   const isLacking = (field) =>
     field === "name" || !` ${name.replaceAll(",", "")} `.includes(` ${row.values[field]} `);

@@ -4,6 +4,7 @@ import { splitWords } from "../../equipment/catalog/nameTerms.js";
 import { normalizeSerial } from "../../equipment/serials.js";
 import { currencyAt } from "../../properties/commands/workspaces.js";
 import { anyText, checked, jsonBy } from "../cells.js";
+import { isWeak } from "../columns/patterns.js";
 import { price, readQuantity } from "../prices.js";
 import { CATEGORY_WORDS } from "../rows/headings.js";
 import { isRoomName } from "../rows/roomNames.js";
@@ -23,7 +24,7 @@ import {
   ITEM_TITLES,
   readKind,
 } from "./itemFields.js";
-import { isDoubtfulName } from "./itemNames.js";
+import { isDoubtfulName, namesHolders } from "./itemNames.js";
 import { ITEM_TRAITS, ITEM_TYPE } from "./recordTypes.js";
 import { getRetiredDate, readRetirement } from "./retirement.js";
 
@@ -46,12 +47,13 @@ const TITLES = {
     price|cost (each unit estimate value), paid :number,
     value|price|cost (each unit estimate current) :number, order price|cost|value|amount :number,
     amount|purchase :money, price|cost (purchase paid each unit) * :number,
-    price|cost|value|amount|rate (purchase paid each unit tax order sale current notes) * :number ?,
+    price|cost|value (purchase paid each unit tax order sale current notes) * :number ?,
+    amount|rate (purchase paid each unit order sale current notes) * :number ?,
     * :money`,
   totalPrice: `total price|cost|value|amount|paid (purchase estimate current) :number,
     total (purchase estimate current) :money, total (purchase) :number ?`,
   quantity: `quantity (total current unit count), count (total number) :number,
-    quantity (install purchase order total current unit) * :number`,
+    quantity (install purchase order total current unit) :number`,
   currency: "currency",
   vendor: "vendor (purchase from), purchase from|place (vendor), purchase :text",
   warrantyEnd: `${ITEM_TITLES.warrantyEnd}, end (date) ?`,
@@ -63,6 +65,20 @@ const TITLES = {
   reference:
     "import id, item id|number (number), id (number), record number, plate (number), item :code",
 };
+
+/** A sheet with quantities and nothing about buying them is a count of stock. */
+const isStockCount = (claims) => {
+  const fields = claims.map(({ field }) => field);
+  const hasPurchases = ["price", "totalPrice", "vendor"].some((field) => fields.includes(field));
+  return fields.includes("quantity") && !hasPurchases;
+};
+
+const listRefutedClaims = (claims, columns) =>
+  claims.filter(
+    (claim) =>
+      (claim.field === "purchaseDate" && isWeak(claim) && isStockCount(claims)) ||
+      (claim.field === "name" && namesHolders(claim.column, columns)),
+  );
 
 const getTraits = (values) => {
   const traits = {};
@@ -164,9 +180,10 @@ export const equipment = {
     {
       fields: ["name"],
       titles: `component|part name|description :text, description, label :text, component :text,
-        type, item !json|number, unit|part :text, item notes :text, description * :text,
-        item type (main) * :text, category ?, name * :text,
-        category|type (main description) * :text ?, * :equipment, item id|number :code|text ?,
+        item type, type :equipment, item !json|number, unit|part :text, item notes :text, description * :text,
+        item type (main) * :text, type ?, category ?, name * :text,
+        category|type (main description) * :text ?, * :equipment, item id|number (number) !ordinal ?,
+        id (number) :code|text ?,
         * :text !room|brand, * :text`,
       namingFields: ["brand", "brandModel", "model"],
     },
@@ -175,6 +192,7 @@ export const equipment = {
   hasRoomHeadings: true,
   flagsBareRows: true,
   isDoubtfulName,
+  listRefutedClaims,
   readers: {
     name: anyText,
     category: readKind,

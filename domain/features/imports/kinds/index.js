@@ -33,6 +33,7 @@ const defineKind = ({ titles, fallbacks, neutralConcepts, ...kind }) => ({
  * - `hasRoomHeadings`, if a row that has only a name may be a heading.
  * - `flagsBareRows`, if such a row among fuller ones is a problem to check.
  * - `isDoubtfulName(column, columns)`: true if another column may hold the real names.
+ * - `listRefutedClaims(claims, columns)`: the winning claims that the rest of the sheet rules out.
  * - `createContext(options)`: state that `toRecord` shares between rows.
  * - `extendColumns(columns)`: the columns with what `toRecord` needs to know of each.
  * - `findSheetProblem(entries, mappedFields)`: the code of a problem of the whole sheet, if any.

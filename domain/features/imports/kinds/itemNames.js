@@ -20,7 +20,20 @@ const mayNamePeople = (column) =>
 
 const namesItems = (column) => hasConcept(column, "item") && column.shapes.includes("text");
 
+const hasOnlyConcept = ({ title }, concept) => {
+  const { concepts, unknownCount } = parseTitle(title);
+  return !unknownCount && [...concepts].join() === concept;
+};
+
+/** True for a "Name" of people, beside a column of their devices or of their e-mail addresses. */
+export const namesHolders = (column, columns) =>
+  hasOnlyConcept(column, "name") &&
+  column.sample.length > 0 &&
+  mayNamePeople(column) &&
+  columns.some((other) => namesItems(other) && other.shapes.includes("equipment")) &&
+  columns.some((other) => hasOnlyConcept(other, "item") || other.shapes.includes("email"));
+
 /** True if one of the other `columns` may name the items better than `column` does. */
 export const isDoubtfulName = (column, columns) =>
-  columns.some((other) => isLessVaried(column, other)) ||
+  columns.some((other) => isLessVaried(column, other) || namesHolders(other, columns)) ||
   (mayNamePeople(column) && columns.some(namesItems));
