@@ -57,7 +57,7 @@ const failsMostCells = (read, { sample }) =>
   sample.length / 2;
 
 /** A column about another thing, such as "Battery type", takes none of these. */
-const OWN_FIELDS = ["name", "itemName", "brand", "brandModel", "model", "serial", "price"];
+const OWN_FIELDS = ["name", "brand", "brandModel", "model", "serial", "price"];
 
 /** Only a title that leaves no doubt can claim a field that fails to read most of its cells. */
 const listClaims = (column, patterns, { readers }) =>

@@ -22,14 +22,23 @@ const hasUnqualifiedTwin = ({ concepts }, titles) =>
       titles.some((other) => !other.unknownCount && other.concepts.has(concept)),
   );
 
-/** True if `word` is in most titles, or in the first one, as in "Engine id". */
+const isNameTitle = ({ concepts }) => concepts.has("name") || [...concepts].join() === "item";
+
+/** True if `word` is in most titles, or in the one that leads or names the rows. */
 const isSubject = (word, titles) => {
   const hasWord = ({ unknownWords }) => unknownWords.includes(word);
-  return hasWord(titles[0]) || titles.filter(hasWord).length > titles.length / 2;
+  const nameTitles = titles.filter(isNameTitle);
+  return (
+    hasWord(titles[0]) ||
+    (nameTitles.length > 0 && nameTitles.every(hasWord)) ||
+    titles.filter(hasWord).length > titles.length / 2
+  );
 };
 
-/** Returns those of `columns` whose title is about another thing than the sheet's items. */
-export const listForeignColumns = (columns) => {
+/** Returns those of `allColumns` whose title is about another thing than the sheet's items. */
+export const listForeignColumns = (allColumns) => {
+  // A row count may have the title "Serial no".
+  const columns = allColumns.filter(({ shapes }) => !shapes.includes("ordinal"));
   const titles = columns.map(({ title }) => parseTitle(title.replace(TITLE_SUFFIX, "")));
   const twinWords = new Set(
     titles.filter((title) => hasUnqualifiedTwin(title, titles)).flatMap((one) => one.unknownWords),

@@ -15,7 +15,8 @@ export const WORDS_BY_CONCEPT = {
     "record entry log inventory inv event ticket case incident report request history wo inventar",
   name: "name bezeichnung désignation nom nombre denominación اسم",
   title: "title titel titre título",
-  description: "description desc summary particulars beschreibung libellé descripción وصف بيان",
+  description: `description desc shortdescription briefdescription shorttext narrative summary particulars
+    beschreibung libellé descripción وصف بيان`,
   notes: `note comment remark detail memo observation notiz notizen bemerkung bemerkungen remarque
     anmerkung anmerkungen commentaire nota observaciones comentario detalle ملاحظات`,
   category: "category cat class classification kategorie catégorie categoría فئة",
@@ -39,7 +40,7 @@ export const WORDS_BY_CONCEPT = {
   unit: "unit وحدة",
   apartment: "apartment extendedaddress apt flat suite wohnung logement vivienda شقة",
 
-  date: "date dt when time timestamp datum fecha تاريخ",
+  date: "date dt when time datum fecha تاريخ",
   year: "year yr jahr jahre an année año سنة",
   month: "month mo monat monate mois mes meses شهر",
   day: "day tage jour día",
@@ -48,7 +49,7 @@ export const WORDS_BY_CONCEPT = {
     acheté compra adquisición شراء`,
   order: "order ordered invoice receipt received bestell commande facture factura",
   delivery: "delivery delivered liefer livraison entrega envío",
-  created: "created logged recorded reported opened raised scheduled planned",
+  created: "created timestamp logged recorded reported opened raised scheduled planned",
   install: `install installed installation inservice commissioned commissioning einbau
     inbetriebnahme instalación تركيب`,
   manufacture: "manufacture manufactured made built bau herstellung fabrication fabricación صنع",
@@ -97,7 +98,7 @@ export const WORDS_BY_CONCEPT = {
   done: `done completed completion performed taken resolved closed finished applied corrective
     erledigt effectué réalisé realizado`,
   issue:
-    "issue problem fault failure failuremode complaint defect symptom damage breakdown störung fehler panne problème falla avería",
+    "issue problem fault failure complaint defect symptom damage breakdown störung fehler panne problème falla avería",
   cause: "cause rootcause diagnosis ursache causa diagnóstico",
   finding: "finding reason grund motif motivo",
   part: "part material spare",
@@ -141,7 +142,8 @@ export const WORDS_BY_CONCEPT = {
     contract series tags labels fuel mileage odometer hour hrs minute downtime interval frequency
     priority severity criticality color colour size weight insured center centre rental rent hourly
     daily weekly monthly annual depreciation salvage residual min minimum max maximum reorder
-    width height depth dimension latitude longitude lat lng lon`,
+    width height depth dimension latitude longitude lat lng lon rating score confidence risk skill
+    experience`,
 };
 
 /** Words that change no meaning. */

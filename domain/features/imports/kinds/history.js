@@ -16,7 +16,8 @@ import { getServiceKind, readWorkStatus } from "./workWords.js";
 const RULES = ENTITIES.serviceRecords.inputSchema.shape;
 
 const TITLES = {
-  date: `done date (work task), date (work task last paid), last service|done, done|service :date,
+  date: `done date|created (work task), service|work|task date, date (work task last paid),
+    last service|done, done|service :date,
     end (date) :date, start (date) :date, date * :date, year|month :date|year ?,
     created|issue|order (date work) * :date ?, * :date`,
   summary: `work|task (done name description) :text, done (item description) :text,
@@ -38,7 +39,7 @@ const TITLES = {
   currency: "currency",
   provider: `provider|vendor|company (name team assigned), by (done work), team (name),
     provider|vendor id, provider|vendor (name type) * :text ?, team id ?, assigned (to team) ?`,
-  status: "status|state (work task order done), done :boolean",
+  status: "status|state (work task order done issue), done :boolean",
   precision: "precision :json",
   ...COMMON_TITLES,
   reference: `id (number work order task), order|record number (work), work order :code,

@@ -120,9 +120,15 @@ export const fillBrandAndModel = (row) => {
   values.model ??= values.brandModel.model;
 };
 
+/** A brand alone names no item, so its category then joins it. */
+const listNameParts = (row) =>
+  row.values.brand && !row.join(["brandModel", "type", "model"])
+    ? ["brand", "category"]
+    : ["brand", "brandModel", "type", "model"];
+
 /** Other apps let an item go without a name, and show its model instead. */
 export const getItemName = (row, nameField) => {
-  const name = row.values[nameField] ?? row.join(["brand", "brandModel", "type", "model"], " ");
+  const name = row.values[nameField] ?? row.join(listNameParts(row), " ");
   return name && row.fit(ITEM_RULES.name, name, [nameField]);
 };
 

@@ -10,11 +10,13 @@ const buildPattern = (patterns, prefix = "") =>
 const OPEN_STATUS = buildPattern(
   String.raw`pending scheduled planned open to.?do due overdue
   upcoming not\b in.?progress ongoing incomplete (on.?)?hold a?wait deferred postponed requested
-  reported assigned new\b draft cancel rejected skipped missed offen geplant pendiente`,
+  reported assigned new\b draft cancel rejected skipped missed offen geplant
+  in.?bearbeitung pendi?ente abi?ert[ao] programad agendad ouvert planifié annulé
+  e[nm].?(curso|proceso|progreso|andamento|cours|attente)`,
   "^",
 );
 const DONE_STATUS =
-  /\b(done|complet|closed|finished|resolved|fixed|repaired|replaced|pass|success|paid|ok\b|erledigt|abgeschlossen|terminé)|^(تم|مكتمل)/i;
+  /\b(done|complet|closed|finished|resolved|fixed|repaired|replaced|pass|success|paid|ok\b|erledigt|abgeschlossen|termin[éa]|clôtur|cerrad|finaliz|conclu|realizad)|^(تم|مكتمل)/i;
 
 /** Reads a status as whether the work was done, or as no value if it does not say. */
 export const readWorkStatus = (cell) => {

@@ -27,12 +27,23 @@ const correctRow = (row, corrections) =>
     ? { ...row, cells: Object.assign([...row.cells], corrections[row.number]) }
     : row;
 
+/** True if most cells of a row recur below it, which titles do only all at once. */
+const recursBelow = ([first, ...rowsBelow]) => {
+  const cells = first?.cells ?? [];
+  const recurs = (cell, index) =>
+    isFilled(cell) && rowsBelow.some((row) => row.cells[index] === cell);
+  const count = cells.filter(recurs).length;
+  return count >= cells.filter(isFilled).length / 2 && count < cells.filter(isFilled).length;
+};
+
 /** Returns the index of the titles in `rows`, or -1 if the sheet has none. */
 const findHeaderIndex = (rows, kind, { titled, headerRow }) => {
   if (titled === false) return -1;
   if (headerRow === undefined) {
     const { index, score, hasValues } = findTitleRow(rows, kind);
-    const isRecord = rows.length === 1 ? score <= 0 : hasValues && score < 0;
+    const isRecord =
+      (hasValues && score < 0) ||
+      (score <= 0 && (rows.length === 1 || recursBelow(rows.slice(index, TITLE_DEPTH))));
     if (isRecord && !titled) return -1;
     const [first, second] = rows.slice(index, index + 2);
     return second && isSecondTitleRow(first.cells, second.cells) ? index + 1 : index;

@@ -8,6 +8,7 @@ const readLog = (lines) => readLines(lines, { kind: "history" });
 test.each([
   ["Lab no", "B2", "room"],
   ["Office", "106", "room"],
+  ["Building id", "B2", null],
   ["Installed quantity", "3", "quantity"],
   ["Reorder quantity", "3", null],
   ["Cost center", "4100", null],
@@ -153,6 +154,8 @@ describe("a log", () => {
     ["Awaiting parts", [[2, "import_not_done", "skipped"]]],
     ["Escalated", [[null, "import_unknown_status", "noted"]]],
     ["Verified and closed", []],
+    ["En proceso", [[2, "import_not_done", "skipped"]]],
+    ["Cerrada", []],
   ])("with the status %s has the problems %j", (status, flags) =>
     expect(readLog(["Date|Item|Status", `2020-01-02|Fan|${status}`]).flags).toEqual(flags),
   );

@@ -19,6 +19,13 @@ describe("a title with a qualifier", () => {
   test("that is the sheet's subject gives its field", () =>
     expect(listFields(["Motor name|Motor model", "Hoist|X200"])).toEqual(["name", "model"]));
 
+  test("gives the serial beside a row count that is titled as one", () =>
+    expect(listFields(["Serial no|Name|Laptop serial", "1|Ada|A1", "2|Bea|B2"])).toEqual([
+      null,
+      "name",
+      "serial",
+    ]));
+
   test("gives no quantity", () =>
     expect(listFields(["Name|Hook qty", "Rack|4"])).toEqual(["name", null]));
 });
@@ -47,6 +54,23 @@ test("of a log's several totals, the largest is the cost", () => {
   const lines = ["Date|Fluids total|Ticket net total|Labor total", "2020-01-02|5.50|45.50|40.00"];
   expect(readLines(lines, { kind: "history" }).records).toMatchObject([{ cost: "45.50" }]);
 });
+
+test.each(["Timestamp|Date", "Date|Date of service"])("a log with %s uses the second", (titles) =>
+  expect(readLines([titles, "2020-02-02|2020-01-02"], { kind: "history" }).records).toMatchObject([
+    { date: "2020-01-02" },
+  ]),
+);
+
+test("an item with only a brand and a category is named after both", () =>
+  expect(readLines(["Category|Brand", "Laptop|Dell"]).records).toMatchObject([
+    { name: "Dell Laptop" },
+  ]));
+
+test("a first row whose cells recur below it is a record", () =>
+  expect(readLines(["DC-8|Norvik|Valve", "DC-9|Norvik|Valve", "X-1|Polara|Gauge"]).headerRow).toBeNull());
+
+test("a technician's rating is no provider", () =>
+  expect(listFields(["Date|Work|Technician rating", "2020-01-02|Oiled|good"], { kind: "history" })).toEqual(["date", "summary", null]));
 
 test("a company is the customer, and its contact goes into the notes", () => {
   const lines = ["Company|Contact person", "Kiln Bakery|Ana Lee", "|Bo Chan"];
