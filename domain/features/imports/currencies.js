@@ -76,9 +76,7 @@ const listSymbols = () =>
   (symbols ??= [...ISO_CODES].map((code) => formatCurrency(code, "en", "narrowSymbol")));
 
 const isCurrencySign = (token) =>
-  isCurrencyWord(token) ||
-  isCurrencyCode(token) ||
-  listSymbols().includes(token);
+  isCurrencyWord(token) || isCurrencyCode(token) || listSymbols().includes(token);
 
 /** An amount with a word before or after it, and perhaps a dash in place of its decimals. */
 const SIGNED_AMOUNT = /^(?:(\p{L}+)\.? ?)?(\d(?:[\d.,' ]*\d)?)(?:[/,.]-)?(?: ?(\p{L}+)\.?)?$/u;

@@ -81,7 +81,8 @@ const MAX_NAMED_COLUMNS = 12;
 /** One problem names the unmatched columns, so that a title that was not understood is seen. */
 const listUnmatchedProblems = (columns, keepsNotes) => {
   const titles = columns.filter(isUnmatched).map(({ title, example }) => title || example);
-  const shown = titles.length > MAX_NAMED_COLUMNS ? [...titles.slice(0, MAX_NAMED_COLUMNS), "…"] : titles;
+  const shown =
+    titles.length > MAX_NAMED_COLUMNS ? [...titles.slice(0, MAX_NAMED_COLUMNS), "…"] : titles;
   const values = { value: shown.join(", "), outcome: keepsNotes ? "noted" : "dropped" };
   return titles.length ? [createProblem("import_unmatched_columns", values)] : [];
 };

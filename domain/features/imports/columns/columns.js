@@ -53,7 +53,10 @@ export const describeColumns = ({ titles, rows }, kind, { fields, mapping }) => 
     })
     .filter(({ title, example }) => title || example);
   const foreignColumns = listForeignColumns(sampledColumns);
-  const columns = sampledColumns.map((one) => ({ ...one, isForeign: foreignColumns.includes(one) }));
+  const columns = sampledColumns.map((one) => ({
+    ...one,
+    isForeign: foreignColumns.includes(one),
+  }));
   const leftOutTitles = isOwnExport(columns) ? BOOKKEEPING : SECRET;
   const unmapped = columns.filter(
     ({ index, title }) => mapping[index] === undefined && !leftOutTitles.test(title),

@@ -31,8 +31,7 @@ export const WORDS_BY_CONCEPT = {
   label: "label",
   import: "import",
   room: "room storageroom raum zimmer pièce habitación غرفة",
-  place:
-    `location loc located place area where storagelocation storageplace storagearea standort
+  place: `location loc located place area where storagelocation storageplace storagearea standort
     lagerort aufstellort emplacement localisation lieu localización ubicación lugar موقع مكان`,
   building: `building bldg floor zone lab laboratory facility warehouse depot branch campus plant
     station ward gebäude bâtiment edificio مبنى`,

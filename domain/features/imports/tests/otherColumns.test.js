@@ -67,10 +67,14 @@ test("an item with only a brand and a category is named after both", () =>
   ]));
 
 test("a first row whose cells recur below it is a record", () =>
-  expect(readLines(["DC-8|Norvik|Valve", "DC-9|Norvik|Valve", "X-1|Polara|Gauge"]).headerRow).toBeNull());
+  expect(
+    readLines(["DC-8|Norvik|Valve", "DC-9|Norvik|Valve", "X-1|Polara|Gauge"]).headerRow,
+  ).toBeNull());
 
 test("a technician's rating is no provider", () =>
-  expect(listFields(["Date|Work|Technician rating", "2020-01-02|Oiled|good"], { kind: "history" })).toEqual(["date", "summary", null]));
+  expect(
+    listFields(["Date|Work|Technician rating", "2020-01-02|Oiled|good"], { kind: "history" }),
+  ).toEqual(["date", "summary", null]));
 
 test("a company is the customer, and its contact goes into the notes", () => {
   const lines = ["Company|Contact person", "Kiln Bakery|Ana Lee", "|Bo Chan"];
