@@ -66,12 +66,16 @@ const listColumns = (rows) => {
   return [...columns];
 };
 
+/** A value that all `rows` share is sent and parsed once. */
 const bindColumn = (bind, rows, column, type) => {
   const values = rows.map((row) => row[column]);
+  if (values.every((value) => value === values[0])) {
+    return `${bind(toText(values[0], type))}::${type}`;
+  }
   return `unnest(${bindArray(bind, values, type)})::${type}`;
 };
 
-/** `rows` must have distinct ids. */
+/** `rows` must have distinct ids, or equal rows would be inserted as one. */
 export const buildInsert = (table, types, rows, columns = listColumns(rows)) =>
   buildQuery((bind) => {
     const expressions = columns.map((column) => bindColumn(bind, rows, column, types[column]));

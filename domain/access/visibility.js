@@ -6,7 +6,7 @@ import { mergeGuestViews } from "./mergeGuestViews.js";
 
 /** Returns what the row's own scope sees: every declared field, and no server field. */
 export const buildFullView = (table, row) => {
-  const view = { id: row.id, scope: row.scope };
+  const view = { ...ENTITIES[table].blankRow, id: row.id, scope: row.scope };
   for (const name in ENTITIES[table].fields) view[name] = row[name] ?? null;
   return view;
 };

@@ -9,8 +9,8 @@ import { buildPrecision } from "../utils/precision.js";
 
 /** Returns a new row. A declared field that `values` leaves out has its default, or is null. */
 export const createRow = (ctx, table, values) => {
-  const { fields } = ENTITIES[table];
-  const row = { ...values };
+  const { fields, blankRow } = ENTITIES[table];
+  const row = Object.assign({ ...blankRow }, values);
   for (const name in fields) row[name] ??= fields[name].default ?? null;
   row.createdAt ??= ctx.now;
   return row;

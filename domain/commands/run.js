@@ -37,6 +37,7 @@ export const runCommand = async (
     db: draft,
     viewer,
     seen,
+    capability: command.capability,
     emit: (event, payload) => events.push({ event, payload }),
     getToday: () => dateIn(now, viewer.user.timeZone),
   };

@@ -37,6 +37,9 @@ const buildInputSchema = (fields) => {
   return z.object(Object.fromEntries(names.map((name) => [name, getInputRule(fields[name])])));
 };
 
+const buildBlankRow = (fields) =>
+  Object.fromEntries(["id", "scope", ...Object.keys(fields)].map((name) => [name, null]));
+
 const buildPolicy = (destination, declaredPolicy, fields) => {
   if (!declaredPolicy) return null;
   const isIncluded = ({ readers = [], copies = [] }) =>
@@ -47,6 +50,8 @@ const buildPolicy = (destination, declaredPolicy, fields) => {
 /**
  * Declares a kind of record. `declaration.js` describes the options. The result also has:
  *
+ * - `blankRow`: `id`, `scope` and each field, all null. Rows and views start as a copy of it, since
+ *   V8 fills in an object's existing keys many times faster than it adds new ones.
  * - `inputSchema`: the rules of the fields that users set.
  * - `policies`: for each destination, null or `{ filter, override, fieldNames }`.
  * - `references`: its `parents` and `links` together.
@@ -60,6 +65,7 @@ export const defineEntity = (options) => {
   return {
     ...declaration,
     fields,
+    blankRow: buildBlankRow(fields),
     inputSchema: buildInputSchema(fields),
     policies: Object.fromEntries(
       DESTINATIONS.map((name) => [name, buildPolicy(name, declaredPolicies[name], fields)]),

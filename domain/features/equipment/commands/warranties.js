@@ -1,6 +1,6 @@
 import { loadPermitted } from "../../../access/permissions.js";
 import { defineCreateCommand, defineUpdateCommand } from "../../../commands/define.js";
-import { checkLink, insert, mergeFields } from "../../../commands/rows.js";
+import { checkLink, createRow, mergeFields } from "../../../commands/rows.js";
 import { invalidField } from "../../../errors/refusal.js";
 import { id } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
@@ -23,7 +23,10 @@ export const addWarranty = withDisclosures(
     input: ENTITIES.warranties.inputSchema.extend({ itemId: id }),
     run: async (ctx, input) => {
       const { scope } = await loadPermitted(ctx, "items", input.itemId);
-      return insert(ctx, "warranties", await checked(ctx, { ...input, scope }));
+      return ctx.db.put(
+        "warranties",
+        await checked(ctx, { ...createRow(ctx, "warranties", input), scope }),
+      );
     },
   }),
 );
