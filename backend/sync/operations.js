@@ -7,6 +7,7 @@ import {
   holdsFiles,
   isSignatureFile,
   listAddedFiles,
+  listFiles,
   listPictureFiles,
 } from "@tendbook/domain/schema/files.js";
 import { mayAttach } from "../services/media/fileLinks.js";
@@ -21,7 +22,8 @@ const checkPictures = async (db, { table, before, after }) => {
 };
 
 const checkFiles = async (db, user, draft) => {
-  for (const change of await draft.changes(holdsFiles)) {
+  const changes = await draft.changes(holdsFiles);
+  for (const change of changes.filter(({ table, after }) => listFiles(table, after).length)) {
     for (const key of listAddedFiles(change)) {
       if (!(await mayAttach(db, await loadViewer(db, user), key))) throw refused("media_missing");
       const { isBlank } = await db.get("media", key);
