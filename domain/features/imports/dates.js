@@ -46,14 +46,14 @@ const inEitherOrder = ([first, second, year], latestYear) => {
   return dmy.value ? { ...dmy, hint: "dmy" } : { ...mdy, hint: "mdy" };
 };
 
-const MAX_SHORT_YEAR_AGE = 40;
+const MAX_SHORT_YEAR_AGE = 39;
 
-/** "22-10-23" may also begin with its year, unless that year would be long ago. */
-const inAnyOrder = ([first, second, third], latestYear, thisYear) => {
+/** "22-10-23" may also begin with its year, if that is `minLeadingYear` or later. */
+const inAnyOrder = ([first, second, third], latestYear, minLeadingYear) => {
   const ymd = toDate([first, second, third], latestYear);
   const dmy = toDate([third, second, first], latestYear);
   const mdy = toDate([third, first, second], latestYear);
-  if (!(parseInt(ymd.value) > thisYear - MAX_SHORT_YEAR_AGE)) return undefined;
+  if (!(parseInt(ymd.value) >= minLeadingYear)) return undefined;
   const readings = Object.entries({ dmy, mdy, ymd }).filter(([, { value }]) => value);
   const isClear = readings.every(([, { value }]) => value === ymd.value);
   return isClear ? ymd : { question: "dateOrder", readings: Object.fromEntries(readings) };
@@ -90,10 +90,10 @@ const inNumbers = (numbers, latestYear) => {
   return numbers.length < 3 && year?.length === 4 ? toPeriod(year, month, latestYear) : UNREADABLE;
 };
 
-const readDate = (written, latestYear, thisYear) => {
+const readDate = (written, latestYear, minLeadingYear) => {
   if (written.length > LONGEST_DATE) return UNREADABLE;
   const exactText = stripEstimateMarker(written);
-  if (exactText !== written) return markAsEstimate(readDate(exactText, latestYear, thisYear));
+  if (exactText !== written) return markAsEstimate(readDate(exactText, latestYear, minLeadingYear));
   const text = asciiDigits(written)
     .replace(TIME, "")
     .replace(FILLER, "")
@@ -101,7 +101,8 @@ const readDate = (written, latestYear, thisYear) => {
   if (UNSET.test(text)) return {};
   if (/^[2-7]\d{4}([.,]\d+)?$/.test(text)) return { value: plusDays(DAY_ZERO, parseInt(text)) };
   const numbers = text.match(/\d+/g) ?? [];
-  const shortDate = /^\d\d-\d\d-\d\d$/.test(text) && inAnyOrder(numbers, latestYear, thisYear);
+  const shortDate =
+    /^\d\d-\d\d-\d\d$/.test(text) && inAnyOrder(numbers, latestYear, minLeadingYear);
   if (shortDate) return shortDate;
   const word = toCompactKey(text.replace(/[\d年月日]/g, ""));
   return word ? withWord(text, word, numbers, latestYear) : inNumbers(numbers, latestYear);
@@ -110,8 +111,11 @@ const readDate = (written, latestYear, thisYear) => {
 const dateWithin =
   (yearsAhead) =>
   (cell, { today }) =>
-    readDate(textOf(cell), parseInt(today) + yearsAhead, parseInt(today));
+    readDate(textOf(cell), parseInt(today) + yearsAhead, parseInt(today) - MAX_SHORT_YEAR_AGE);
 
 export const pastDate = dateWithin(1);
 
 export const anyDate = dateWithin(50);
+
+/** Like `pastDate`, for a receipt, where a two-digit year comes last. */
+export const parsePrintedDate = (text, today) => readDate(text, parseInt(today) + 1, Infinity);

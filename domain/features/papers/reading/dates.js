@@ -1,6 +1,6 @@
 import { plusDays } from "../../../utils/dates.js";
 import { groupBy, unique } from "../../../utils/lists.js";
-import { pastDate } from "../../imports/dates.js";
+import { parsePrintedDate } from "../../imports/dates.js";
 import { createKeyPattern, listCellsAbove, rankValues, toKey } from "./rows.js";
 
 // OCR drops the space before a time, as in "25/12/20188:13".
@@ -12,7 +12,7 @@ const GAP = String.raw`(?: de |[\s.,/-]{0,3})`;
 
 const DATE = new RegExp(
   [
-    String.raw`(?<!\d)(?:19|20)\d\d([./-])\d\d?\1\d\d?${END}`,
+    String.raw`(?<!\d)(?:19|20)\d\d(\. ?|[/-])\d\d?\1\d\d?${END}`,
     String.raw`(?<!\d[./-]?)\d\d? ?([./-]) ?\d\d? ?\2 ?${YEAR}`,
     String.raw`(?<=\d:\d\d)\d\d([/-])\d\d\3${YEAR}`,
     // This form is unmistakable even where other numbers run into it.
@@ -67,7 +67,7 @@ const findCaptionScore = (rows, row, cell, textBefore) => {
   return scores.find((score) => score !== undefined) ?? 0;
 };
 
-/** Returns each date in `rows` as `pastDate` reads it, with its `text` and `score`. */
+/** Returns each date in `rows` as `parsePrintedDate` reads it, with its `text` and `score`. */
 const listPrintedDates = (rows, today) =>
   rows.flatMap((row) =>
     row.cells.flatMap((cell) =>
@@ -75,7 +75,7 @@ const listPrintedDates = (rows, today) =>
         const textBefore = cell.text.slice(matches[position - 1]?.index ?? 0, index);
         const captionScore = findCaptionScore(rows, row, cell, textBefore);
         const score = captionScore + 3 * TIME.test(row.text) - row.index / rows.length;
-        return { ...pastDate(text, { today }), text, score };
+        return { ...parsePrintedDate(text, today), text, score };
       }),
     ),
   );

@@ -25,6 +25,8 @@ export const createKeyPattern = (phrases) =>
 /** Drops astral characters too: a cut could leave half of one, which PostgreSQL rejects. */
 const cleanText = (text) =>
   asciiDigits(text.slice(0, MAX_CELL_CHARACTERS))
+    // Some PDFs encode a printed hyphen as a soft one.
+    .replaceAll("\u00ad", "-")
     .replace(/[\s\p{Cc}\p{Cs}\u{10000}-\u{10ffff}]+/gu, " ")
     .trim();
 
