@@ -7,7 +7,7 @@ const config = getDefaultConfig(process.cwd());
 config.resolver.assetExts.push("wasm", "woff2");
 
 // All checkouts on a machine share Metro's cache. Its keys omit the Babel configuration and the
-// checkout's directory, although a transformed DOM component contains its absolute path.
-config.cacheVersion = JSON.stringify([require("./babel.config.cjs"), __dirname]);
+// project's directory, although a transformed DOM component contains its absolute path.
+config.cacheVersion = JSON.stringify([require("./babel.config.cjs"), config.projectRoot]);
 
 module.exports = config;
