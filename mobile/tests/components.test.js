@@ -3,7 +3,7 @@ import { getI18n } from "react-i18next";
 import { Appearance, BackHandler, Modal, StyleSheet } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import Toast from "../src/components/Common/Toast";
-import { dotted } from "../src/hooks/useFormat";
+import { joinDetails } from "../src/hooks/useFormat";
 import { openApp, tours } from "./openApp";
 
 const [{ session }] = tours;
@@ -50,9 +50,9 @@ test("the back button returns from the sign-in code to the address", async () =>
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue("sam@example.test");
 });
 
-test("dotted isolates each part in a right-to-left language", async () => {
+test("joinDetails isolates each part in a right-to-left language", async () => {
   await getI18n().changeLanguage("ar");
-  expect(dotted("Maple Court", "8 يناير")).toBe(
+  expect(joinDetails("Maple Court", "8 يناير")).toBe(
     "\u200f\u2068Maple Court\u2069 · \u200f\u20688 يناير\u2069",
   );
 });

@@ -48,4 +48,4 @@ export const useFormat = () => {
 };
 
 /** Joins the non-empty `parts`, as in "Carrier · Basement". */
-export const dotted = (...parts) => joinWithDots(parts, getI18n().language);
+export const joinDetails = (...parts) => joinWithDots(parts, getI18n().language);

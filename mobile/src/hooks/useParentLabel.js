@@ -1,6 +1,6 @@
 import { useRow } from "../context/RecordsContext";
 import { iconOfItem } from "../styles/equipmentIcons";
-import { dotted } from "./useFormat";
+import { joinDetails } from "./useFormat";
 import { usePlaceName } from "./usePlaceName";
 
 /** Returns the `name` and `icon` of the item or property of `record`, and a `label` with its place. */
@@ -10,6 +10,10 @@ export const useParentLabel = ({ itemId, propertyId }) => {
   const customer = useRow("customers", property?.customerId);
   const placeName = usePlaceName(item);
   return item
-    ? { name: item.name, icon: iconOfItem(item), label: dotted(item.name, placeName) }
-    : { name: property?.name, icon: "home-outline", label: dotted(property?.name, customer?.name) };
+    ? { name: item.name, icon: iconOfItem(item), label: joinDetails(item.name, placeName) }
+    : {
+        name: property?.name,
+        icon: "home-outline",
+        label: joinDetails(property?.name, customer?.name),
+      };
 };

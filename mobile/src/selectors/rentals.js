@@ -7,7 +7,7 @@ import {
 import { findAllSync } from "@tendbook/domain/store/queries.js";
 import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 import { getI18n } from "react-i18next";
-import { dotted } from "../hooks/useFormat";
+import { joinDetails } from "../hooks/useFormat";
 import { alphabetical, findItems } from "./equipment";
 
 export const latestFirst = (rows) => sortedBy(rows, ({ createdAt }) => createdAt).reverse();
@@ -34,7 +34,7 @@ export const selectOpenTenancies = (view, unitId) =>
 export const describeTenancy = ({ name, people, members, checkIn, checkOut }) => {
   const tenants = people.length ? people : members.filter(({ userId }) => userId);
   const names = tenants.length ? tenants.map(nameOfPerson) : (checkIn ?? checkOut)?.tenantNames;
-  return name ?? (dotted(...unique(names)) || getI18n().t("tenancy.unnamed"));
+  return name ?? (joinDetails(...unique(names)) || getI18n().t("tenancy.unnamed"));
 };
 
 export const findInUse = (view, where) =>

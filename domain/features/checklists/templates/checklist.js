@@ -2,7 +2,7 @@ import { html } from "../../../templates/html.js";
 import { typed } from "../../../templates/page.js";
 import { getAnswerKey } from "../../business/workSnapshot.js";
 import { renderAddedMark } from "../../reports/templates/changes.js";
-import { code, dotted } from "../../reports/templates/parties.js";
+import { code, joinDetails } from "../../reports/templates/parties.js";
 import { renderPhotos } from "../../reports/templates/photos.js";
 import { listRecommendations } from "../jobChecklists.js";
 import { describeRange, describeRecommendation, formatReading } from "./describePoint.js";
@@ -41,7 +41,7 @@ export const renderRecommendations = ({ equipment }, press) => {
     ({ piece, point }) =>
       html`<div class="card recommendation whole">
         <p>
-          ${dotted(html`<b>${typed(point.label)}</b>`, code(formatReading(point, press)), typed(piece.name))}
+          ${joinDetails(html`<b>${typed(point.label)}</b>`, code(formatReading(point, press)), typed(piece.name))}
         </p>
         <p>${typed(describeRecommendation(point, press))}</p>
       </div>`,

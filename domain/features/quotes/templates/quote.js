@@ -2,7 +2,7 @@ import { html } from "../../../templates/html.js";
 import { printPage, typed } from "../../../templates/page.js";
 import { renderLineTable, renderTotals } from "../../reports/templates/charges.js";
 import { createPress, toPdfName } from "../../reports/templates/index.js";
-import { dotted, renderLetterhead, renderParties } from "../../reports/templates/parties.js";
+import { joinDetails, renderLetterhead, renderParties } from "../../reports/templates/parties.js";
 import { reportStyles } from "../../reports/templates/styles.js";
 import { isAnswered } from "../quoteState.js";
 import { quoteWording } from "./wording.js";
@@ -16,7 +16,7 @@ export const listQuotePictures = ({ content, signatureKey }) =>
 
 const renderWork = ({ problem, equipmentNames }, t) => {
   if (!problem && !equipmentNames.length) return null;
-  const names = dotted(...equipmentNames.map(typed));
+  const names = joinDetails(...equipmentNames.map(typed));
   return html`<p>${typed(problem)}</p>
     ${names.length > 0 && html`<p class="muted">${t("equipment")}: ${names}</p>`}`;
 };
@@ -28,7 +28,7 @@ const renderAnswer = (quote, t, { format, pictures }) => {
   const signature = pictures[signatureKey];
   return html`<p class="label">${t(status)}</p>
     ${signature && html`<img class="signature" src="${signature}" alt="" />`}
-    <p>${dotted(name, format.date(answerDate))}</p>
+    <p>${joinDetails(name, format.date(answerDate))}</p>
     <p class="label">${t(`methods.${answerMethod}`)}</p>`;
 };
 

@@ -4,14 +4,16 @@ import { listTotalRows } from "../../billing/totalRows.js";
 import { getLineType, isTaxable } from "../../business/invoice.js";
 import { getSigningDate, getSigningMethod } from "../../business/signatures.js";
 import { hasChanges } from "../../business/workSnapshot.js";
-import { code, dotted } from "./parties.js";
+import { code, joinDetails } from "./parties.js";
 
 /** The lines of a result of `describeCharges`. `t` is from `reportWording`. */
 export const renderLineTable = ({ lines, currency }, { t, format }) => {
   const renderLine = (line) =>
     html`<tr>
       <td>${typed(line.description)}</td>
-      <td class="muted tight">${dotted(t(getLineType(line)), !isTaxable(line) && t("untaxed"))}</td>
+      <td class="muted tight">
+        ${joinDetails(t(getLineType(line)), !isTaxable(line) && t("untaxed"))}
+      </td>
       <td class="figure">${format.number(line.quantity)}</td>
       <td class="figure">${format.money(line.unitPrice, currency)}</td>
       <td class="figure">${format.money(line.amount, currency)}</td>
@@ -48,7 +50,7 @@ const signed = (signature, { t, format, pictures, changes }) => {
   const { key, signerName } = signature;
   return html`<p class="label">${t("signedBy")}</p>
     ${pictures[key] && html`<img class="signature" src="${pictures[key]}" alt="" />`}
-    <p>${dotted(html`<b>${typed(signerName)}</b>`, format.date(getSigningDate(signature)))}</p>
+    <p>${joinDetails(html`<b>${typed(signerName)}</b>`, format.date(getSigningDate(signature)))}</p>
     <p class="label">${t(`signingMethods.${getSigningMethod(signature)}`)}</p>
     ${hasChanges(changes) && html`<p class="caveat">${t("changesNotSigned")}</p>`}`;
 };

@@ -5,7 +5,7 @@ import { unique } from "../../../utils/lists.js";
 /** Phone, model and serial numbers read left to right in any language. */
 export const code = (text) => text && html`<bdi dir="ltr">${text}</bdi>`;
 
-export const dotted = (...parts) =>
+export const joinDetails = (...parts) =>
   parts.filter(Boolean).map((part, index) => html`${index > 0 && " · "}${part}`);
 
 const lines = (...values) => values.map((value) => value && html`<p>${value}</p>`);
@@ -27,8 +27,8 @@ export const renderLetterhead = (firm, heading, { t, pictures }) => {
       <div class="muted">
         ${lines(
           typed(firm.address),
-          dotted(code(firm.phone), code(firm.email)),
-          dotted(registered("licenseNumber"), registered("taxNumber")),
+          joinDetails(code(firm.phone), code(firm.email)),
+          joinDetails(registered("licenseNumber"), registered("taxNumber")),
         )}
       </div>
     </div>

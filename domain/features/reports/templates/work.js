@@ -4,7 +4,7 @@ import { sortedBy } from "../../../utils/lists.js";
 import { splitParagraphs } from "../../business/workSnapshot.js";
 import { renderChecklists } from "../../checklists/templates/checklist.js";
 import { renderAddedMark } from "./changes.js";
-import { code, dotted } from "./parties.js";
+import { code, joinDetails } from "./parties.js";
 
 /** Each paragraph has its own direction, since notes on one job may be in several languages. */
 const renderParagraphs = (text, renderMark) =>
@@ -38,7 +38,7 @@ const pieceCard = (piece, visitDate, press) => {
   // A card with a checklist is too tall to keep on one page.
   return html`<div class="card piece ${checklists.length === 0 && "whole"}">
     <p>
-      ${dotted(html`<b>${typed(name)}</b>`, typed(brand), typed(room))}${mark("equipment", name)}
+      ${joinDetails(html`<b>${typed(name)}</b>`, typed(brand), typed(room))}${mark("equipment", name)}
     </p>
     <div class="facts">
       ${fact(t("model"), code(model))} ${fact(t("serial"), code(serial))}

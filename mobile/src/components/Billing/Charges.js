@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, SyncMark, Text, Touchable } from "../Common";
 import { useLook } from "../../context/LookContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { RADIUS } from "../../styles/theme";
 
 function Figure({ label, amount, currency, variant, style }) {
@@ -36,7 +36,7 @@ function Line({ line, currency, onPress }) {
   const type = getLineType(line);
   const isFlatDiscount = type === "discount" && Number(line.quantity) === 1;
   const typeName = t(`line.kinds.${type}`);
-  const details = dotted(
+  const details = joinDetails(
     typeName !== line.description && typeName,
     !isFlatDiscount && times,
     !isTaxable(line) && t("billing.untaxed"),

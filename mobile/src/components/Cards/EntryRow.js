@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useParentLabel } from "../../hooks/useParentLabel";
 import { Row, SyncMark, Text, Thumbnail } from "../Common";
 import OriginPill from "../Maintenance/OriginPill";
@@ -28,7 +28,7 @@ export default function EntryRow({ row: entry, alone, showsOrigin, ...props }) {
       {...props}
     >
       <Text variant="small" tone="muted" lines={2}>
-        {dotted(
+        {joinDetails(
           format.dateOf(entry, "date"),
           entry.cost && format.moneyOf(entry, "cost"),
           entry.provider,

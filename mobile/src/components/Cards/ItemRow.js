@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useRole } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -13,7 +13,8 @@ export default function ItemRow({ row: item, hidesRoom, ...props }) {
   const { t } = useTranslation();
   const kind = describeKind(t, item);
   const subtitle =
-    dotted(item.brand, usePlaceName(item), !hidesRoom && item.room) || (kind !== item.name && kind);
+    joinDetails(item.brand, usePlaceName(item), !hidesRoom && item.room) ||
+    (kind !== item.name && kind);
   const isLandlords = useRole(item) === "tenant";
   return (
     <Row

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useParentLabel } from "../../hooks/useParentLabel";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
@@ -25,7 +25,7 @@ export default function TaskRow({ row: task, ...props }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const parent = useParentLabel(task);
-  const subtitle = dotted(parent.label, useRecords(selectAssigneeName, task));
+  const subtitle = joinDetails(parent.label, useRecords(selectAssigneeName, task));
   const today = useToday();
   const markDone = useMarkDone(task, today);
   const canMarkDone = usePermission("logWork", task) && !("trailing" in props);

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { warrantyStatus } from "@tendbook/domain/features/equipment/warranty.js";
 import { useTranslation } from "react-i18next";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { IconButton, Pill, Row, SyncMark, Text } from "../Common";
@@ -24,7 +24,10 @@ export default function WarrantyRow({ row: warranty, ...props }) {
   const edit = () => navigation.navigate("WarrantyEditor", { id: warranty.id });
   const editable = usePermission("edit", warranty);
   const { policyNumber, coverage } = warranty;
-  const details = dotted(policyNumber && t("warranty.policy", { number: policyNumber }), coverage);
+  const details = joinDetails(
+    policyNumber && t("warranty.policy", { number: policyNumber }),
+    coverage,
+  );
   return (
     <Row
       subtitle={`${format.dateOf(warranty, "startDate")} – ${end}`}

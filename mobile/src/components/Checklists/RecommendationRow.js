@@ -2,7 +2,7 @@ import {
   describeRecommendation,
   formatReading,
 } from "@tendbook/domain/features/checklists/templates/describePoint.js";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useReportWording } from "../../hooks/useReportWording";
 import { Row, Text } from "../Common";
 
@@ -14,7 +14,7 @@ export default function RecommendationRow({ point, itemName, ...props }) {
       icon="alert-outline"
       tone="warning"
       title={point.label}
-      subtitle={dotted(formatReading(point, wording), itemName)}
+      subtitle={joinDetails(formatReading(point, wording), itemName)}
       {...props}
     >
       <Text>{describeRecommendation(point, wording)}</Text>

@@ -4,7 +4,7 @@ import {
 } from "@tendbook/domain/features/checklists/templates/describePoint.js";
 import { StyleSheet, View } from "react-native";
 import { useLook } from "../../context/LookContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useReportWording } from "../../hooks/useReportWording";
 import { Inline, Photos, Text } from "../Common";
 import ResultPill from "./ResultPill";
@@ -14,7 +14,7 @@ function ReportedPoint({ point }) {
   const { colors } = useLook();
   const wording = useReportWording();
   const { label, value, result, note, photoKeys } = point;
-  const detail = dotted(value && describeRange(point, wording), result !== "fail" && note);
+  const detail = joinDetails(value && describeRange(point, wording), result !== "fail" && note);
   return (
     <View style={[styles.point, { borderColor: colors.edge }]}>
       <Inline>

@@ -4,7 +4,7 @@ import { isInForce } from "@tendbook/domain/features/equipment/warranty.js";
 import { useFormContext, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { selectItemClaims, selectWarrantiesInForce } from "../../selectors/claims";
@@ -45,7 +45,7 @@ function WarrantyNotice({ warranty }) {
       tone="success"
       icon="shield-check-outline"
       title={t(isStillInForce ? "warranty.covered" : "warranty.coveredThen")}
-      message={dotted(describeWarrantyName(t, warranty), term, coverage)}
+      message={joinDetails(describeWarrantyName(t, warranty), term, coverage)}
       actions={actions.filter(Boolean)}
     />
   );

@@ -5,7 +5,7 @@ import {
 import { lifespanOf } from "@tendbook/domain/features/outlook/lifespan.js";
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { Pill } from "../Common";
 import { describeAge } from "./describeAge";
@@ -30,7 +30,10 @@ export default function AttentionPills({ item }) {
         <Pill
           icon="timer-sand"
           tone={ageTone}
-          label={dotted(describeAge(t, lifespan.age).value, t(`lifespan.stages.${lifespan.stage}`))}
+          label={joinDetails(
+            describeAge(t, lifespan.age).value,
+            t(`lifespan.stages.${lifespan.stage}`),
+          )}
         />
       )}
       {status === "active" && (

@@ -1,5 +1,5 @@
 import { isGeneratedFileName } from "@tendbook/domain/features/equipment/documentNames.js";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 
 /** True for the name that the app gives a photo from its own camera, such as "Receipt, Jan 9, 2027". */
 const isPhotoName = (t, format, { name, type, createdAt }) =>
@@ -19,6 +19,6 @@ export const describeDocumentFacts = (t, format, document) => {
   const { seller, amount, currency, type, sizeBytes } = document;
   const date = document.date ? format.date(document.date) : format.day(document.createdAt);
   return seller || amount
-    ? dotted(seller, date, amount && format.money(amount, currency))
-    : dotted(date, t(`document.types.${type}`), format.size(sizeBytes));
+    ? joinDetails(seller, date, amount && format.money(amount, currency))
+    : joinDetails(date, t(`document.types.${type}`), format.size(sizeBytes));
 };

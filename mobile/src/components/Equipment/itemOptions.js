@@ -1,5 +1,5 @@
 import { getI18n } from "react-i18next";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { alphabetical, selectPlace } from "../../selectors/equipment";
 import { describeUnit } from "../../selectors/rentals";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -13,7 +13,7 @@ export const listItemOptions = (view, items) =>
       value: item.id,
       label: item.name,
       icon: iconOfItem(item),
-      detail: dotted(
+      detail: joinDetails(
         retired,
         customer,
         property,
@@ -30,5 +30,5 @@ export const listPropertyOptions = (view, properties) =>
     value: id,
     label: name,
     icon: "home-outline",
-    detail: dotted(view.get("customers", customerId)?.name, getI18n().t("property.whole")),
+    detail: joinDetails(view.get("customers", customerId)?.name, getI18n().t("property.whole")),
   }));

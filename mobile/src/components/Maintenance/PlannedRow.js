@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { selectAssigneeName } from "../../selectors/assignees";
 import { TaskRow } from "../Cards";
 import { describeSchedule, getScheduleIcon } from "./describeSchedule";
@@ -12,7 +12,7 @@ export default function PlannedRow({ row, ...props }) {
     <TaskRow
       row={row}
       icon={getScheduleIcon(row)}
-      subtitle={dotted(describeSchedule(t, row), row.supplies, assigneeName)}
+      subtitle={joinDetails(describeSchedule(t, row), row.supplies, assigneeName)}
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useRecords, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { describeTenancy, describeUnit, selectOpenTenancies } from "../../selectors/rentals";
 import { Pill, Row, SyncMark } from "../Common";
@@ -29,7 +29,7 @@ export default function UnitRow({ row: { id, label, propertyId }, ...props }) {
       icon={occupied ? "account-outline" : "door-open"}
       tone={occupied ? "success" : "neutral"}
       title={describeUnit(label)}
-      subtitle={dotted(...tenancies.map(describeTenancy)) || vacancyLabel}
+      subtitle={joinDetails(...tenancies.map(describeTenancy)) || vacancyLabel}
       onPress={() => navigation.navigate("Unit", { id })}
       {...props}
     >

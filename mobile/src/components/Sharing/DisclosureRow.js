@@ -1,7 +1,7 @@
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { CheckRow, IconButton, Photos, Text } from "../Common";
 import { useInputStyle } from "../Fields/useInputStyle";
 
@@ -51,7 +51,7 @@ export default function DisclosureRow({ disclosure, choices, context }) {
     <View>
       <CheckRow
         title={isPhoto ? disclosure.row.summary : value}
-        subtitle={dotted(label, context)}
+        subtitle={joinDetails(label, context)}
         lines={0}
         trailing={rewordButton}
         checked={shown}

@@ -1,7 +1,7 @@
 import { isShownByDefault } from "@tendbook/domain/features/sharing/listDisclosures.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { selectDisclosedItem } from "../../selectors/sharing";
 import DisclosureRow from "./DisclosureRow";
@@ -17,7 +17,7 @@ export const toDisclosureRows = (disclosures) =>
 /** A row of `toDisclosureRows`, which names the item that its text is about. */
 export default function PlacedDisclosureRow({ row: { disclosure }, choices }) {
   const item = useRecords(selectDisclosedItem, disclosure);
-  const context = dotted(
+  const context = joinDetails(
     item?.name !== disclosure.value && item?.name,
     usePlaceName(item ?? disclosure.row),
   );

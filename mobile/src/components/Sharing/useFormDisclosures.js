@@ -11,7 +11,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useClient, useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { isPending, selectDisclosures, selectShares } from "../../selectors/sharing";
@@ -60,7 +60,7 @@ function ReadersNotice({ disclosures }) {
     const labels = unique(
       group.map(({ table, field }) => t(`disclosure.fields.${table}.${field}`)),
     );
-    return t(`disclosure.willRead.${destination}`, { fields: dotted(...labels) });
+    return t(`disclosure.willRead.${destination}`, { fields: joinDetails(...labels) });
   });
   return lines.length > 0 && <Notice icon="eye-outline" message={lines.join("\n")} />;
 }

@@ -5,7 +5,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useClient, useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { selectTechnicianName } from "../../selectors/business";
 import { selectConfirmation, selectHasClash } from "../../selectors/visits";
@@ -41,7 +41,10 @@ function VisitRow({ job, visit, trailing }) {
     <Row
       icon={ICON}
       title={visitFormat.start(visit.scheduledAt)}
-      subtitle={dotted(name ?? t("job.unassigned"), visitFormat.duration(visit.durationMinutes))}
+      subtitle={joinDetails(
+        name ?? t("job.unassigned"),
+        visitFormat.duration(visit.durationMinutes),
+      )}
       trailing={trailing}
       onPress={isOpen(job) ? edit : undefined}
     >

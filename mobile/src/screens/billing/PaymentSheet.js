@@ -6,7 +6,7 @@ import { DateField, FieldPair, FormSheet, TextField, useRecordForm } from "../..
 import { useClient } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 
 const BLANK = { amount: "", date: "" };
@@ -59,7 +59,9 @@ export function NewPaymentSheet({ currency, onClose, ...target }) {
   const title = t(balance ? "payment.markPaid" : "payment.addDeposit");
   return (
     <FormSheet form={form} title={title} onSave={save} onClose={onClose}>
-      {invoice && <Text tone="muted">{dotted(invoice.content.customer.name, invoice.number)}</Text>}
+      {invoice && (
+        <Text tone="muted">{joinDetails(invoice.content.customer.name, invoice.number)}</Text>
+      )}
       <PaymentFields
         currency={currency}
         hint={t(balance ? "payment.partHint" : "payment.depositHint")}

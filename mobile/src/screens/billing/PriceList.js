@@ -6,7 +6,7 @@ import { LINE_ICONS } from "../../components/Billing/lineIcons";
 import { EmptyState, Row, SearchBox, SyncMark } from "../../components/Common";
 import { ListScreen, withRecord } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useSearch } from "../../hooks/useSearch";
 import { getPriceTexts } from "../../selectors/billing";
@@ -31,7 +31,7 @@ export function PriceRow({ row: price }) {
     <Row
       icon={LINE_ICONS[price.kind]}
       title={price.description}
-      subtitle={dotted(amount, !isTaxable(price) && t("billing.untaxed"))}
+      subtitle={joinDetails(amount, !isTaxable(price) && t("billing.untaxed"))}
       onPress={canEdit && (() => navigation.navigate("PriceEditor", { id: price.id }))}
     >
       <SyncMark id={price.id} />

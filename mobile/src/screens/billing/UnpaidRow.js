@@ -3,7 +3,7 @@ import { getInvoiceBalance } from "@tendbook/domain/features/billing/balance.js"
 import { memo } from "react";
 import { View } from "react-native";
 import { Row } from "../../components/Common";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useLayout } from "../../hooks/useLayout";
 import CollectButtons, { CollectButtonRow } from "./CollectButtons";
 import CompactButton from "./CompactButton";
@@ -19,10 +19,10 @@ function UnpaidRow({ row: invoice }) {
   const target = { jobId, invoice, balance, currency };
   // A list reuses its rows. The keys keep an open sheet from passing to another invoice.
   return (
-    <View role="group" aria-label={dotted(customer.name, number)}>
+    <View role="group" aria-label={joinDetails(customer.name, number)}>
       <Row
         title={customer.name}
-        subtitle={dotted(format.money(balance, currency), number)}
+        subtitle={joinDetails(format.money(balance, currency), number)}
         trailing={
           !largeText && <CollectButtons key={id} {...target} ActionButton={CompactButton} />
         }

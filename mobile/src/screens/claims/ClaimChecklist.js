@@ -7,7 +7,7 @@ import { findAllSync } from "@tendbook/domain/store/queries.js";
 import { useTranslation } from "react-i18next";
 import { Card, Icon, Row, Section } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 
 const selectContents = (view, claim) =>
@@ -54,7 +54,7 @@ export default function ClaimChecklist({ claim }) {
     },
     {
       label: t("claim.receipts"),
-      value: dotted(...receipts.map(({ name }) => name)),
+      value: joinDetails(...receipts.map(({ name }) => name)),
       route: ["Item", { id, tab: "documents" }],
     },
     terms && { label: t("warranty.document"), value: terms.name },

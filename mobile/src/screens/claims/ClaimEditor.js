@@ -15,7 +15,7 @@ import {
 import { photoEdits } from "../../components/Fields/photoEdits";
 import { FormScreen, PermissionGate } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { selectWarranties } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -42,7 +42,7 @@ function CoverageFields({ warranties }) {
       : t("warranty.until", { date: format.dateOf(warranty, "endDate") });
   const options = warranties.map((warranty) => ({
     value: warranty.id,
-    label: dotted(describeListedWarranty(t, warranty), describeTerm(warranty)),
+    label: joinDetails(describeListedWarranty(t, warranty), describeTerm(warranty)),
   }));
   return (
     <>
@@ -98,7 +98,11 @@ function ClaimForm({ item, claim, params }) {
   return (
     <FormScreen form={form} {...frame}>
       <Card rows>
-        <Row icon={iconOfItem(item)} title={item.name} subtitle={dotted(item.brand, item.model)} />
+        <Row
+          icon={iconOfItem(item)}
+          title={item.name}
+          subtitle={joinDetails(item.brand, item.model)}
+        />
       </Card>
       <Card>
         <TextField

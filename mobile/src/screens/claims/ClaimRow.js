@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row, SyncMark } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import ClaimPill, { CLAIM_ICON, CLAIM_LOOKS } from "./ClaimPill";
 
@@ -10,13 +10,13 @@ export default function ClaimRow({ row: claim, alone, ...props }) {
   const navigation = useNavigation();
   const item = useRow("items", claim.itemId);
   const warranty = useRow("warranties", claim.warrantyId);
-  const location = dotted(item?.name, usePlaceName(item));
+  const location = joinDetails(item?.name, usePlaceName(item));
   return (
     <Row
       icon={CLAIM_ICON}
       tone={CLAIM_LOOKS[claim.status].tone}
       title={claim.fault}
-      subtitle={dotted(!alone && location, warranty?.provider)}
+      subtitle={joinDetails(!alone && location, warranty?.provider)}
       onPress={() => navigation.navigate("Claim", { id: claim.id })}
       {...props}
     >

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Row, SyncMark, Text } from "../../components/Common";
 import CallButton from "../../components/Contacts/CallButton";
 import { getTradeIcon } from "../../components/Contacts/tradeIcons";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 
 export default function ContactRow({ row: contact, ...props }) {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export default function ContactRow({ row: contact, ...props }) {
     <Row
       icon={getTradeIcon(trade)}
       title={name}
-      subtitle={dotted(trade && t(`contact.trades.${trade}`), work)}
+      subtitle={joinDetails(trade && t(`contact.trades.${trade}`), work)}
       trailing={phone ? <CallButton name={name} phone={phone} /> : undefined}
       onPress={() => navigation.navigate("Contact", { id })}
       {...props}

@@ -2,7 +2,7 @@ import { listPermittedScopes } from "@tendbook/domain/access/permissions.js";
 import { useTranslation } from "react-i18next";
 import { PickerSheet } from "../../components/Common";
 import { useRecords, useViewer } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { newestJobsFirst } from "../../selectors/business";
 import { canTakeRecording } from "../../services/recordings";
 
@@ -20,7 +20,7 @@ export default function JobPickerSheet({ onPick, onClose }) {
   const options = useRecords(selectJobs, useViewer()).map(({ job, customer }) => ({
     value: job.id,
     label: customer?.name,
-    detail: dotted(format.day(job.scheduledAt ?? job.createdAt), job.problem),
+    detail: joinDetails(format.day(job.scheduledAt ?? job.createdAt), job.problem),
   }));
   return (
     <PickerSheet title={t("dictation.move")} options={options} onPick={onPick} onClose={onClose} />

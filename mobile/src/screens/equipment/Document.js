@@ -13,7 +13,7 @@ import { useFormDisclosures } from "../../components/Sharing/useFormDisclosures"
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useDocumentText, useTextDownload } from "../../hooks/useDocumentText";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { selectParent } from "../../selectors/recordParents";
 import FileScreen from "./FileScreen";
@@ -72,7 +72,7 @@ function Document({ row: document }) {
   return (
     <FileScreen
       title={t(`document.types.${document.type}`)}
-      subtitle={dotted(parent?.name, describeDocumentFacts(t, format, document))}
+      subtitle={joinDetails(parent?.name, describeDocumentFacts(t, format, document))}
       note={useSearchNote(document)}
       file={document}
       actions={usePermission("edit", document) ? [edit, move, remove] : []}

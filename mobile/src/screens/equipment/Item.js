@@ -5,7 +5,7 @@ import { describeKind } from "../../components/Equipment/describeKind";
 import AccessPill from "../../components/Members/AccessPill";
 import { Screen, withRecord } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import CoverPhoto from "./CoverPhoto";
@@ -53,7 +53,7 @@ function Item({ row: item }) {
       <Headline
         leading={<CoverPhoto item={item} editable={editable} />}
         title={item.name}
-        subtitle={dotted(item.brand, kind !== item.name && kind, usePlaceName(item))}
+        subtitle={joinDetails(item.brand, kind !== item.name && kind, usePlaceName(item))}
       >
         {!own && <AccessPill propertyId={item.propertyId} />}
         {item.retiredDate && (

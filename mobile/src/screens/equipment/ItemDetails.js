@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, Row, Section } from "../../components/Common";
 import { DETAIL_ICONS } from "../../components/Equipment/detailIcons";
 import { useRecords, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { alphabetical, selectItemTasks } from "../../selectors/equipment";
 import DetailSheet from "./DetailSheet";
 
@@ -21,7 +21,7 @@ export function DetailRow({ row: { kind, label, value, itemId }, alone, ...props
     <Row
       icon={DETAIL_ICONS[kind]}
       title={value ?? label}
-      subtitle={dotted(value && label, !alone && item?.name)}
+      subtitle={joinDetails(value && label, !alone && item?.name)}
       lines={0}
       {...props}
     />

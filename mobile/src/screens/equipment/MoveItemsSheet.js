@@ -7,7 +7,7 @@ import { FormSheet, SelectField, useRecordForm } from "../../components/Fields";
 import { listUnitOptions } from "../../components/Rentals/UnitRow";
 import { useClient, useRecords, useRow, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { alphabetical } from "../../selectors/equipment";
 
 /** Returns a picker's options for the properties where `item` can be, its own included. */
@@ -17,7 +17,7 @@ const selectPropertyOptions = (view, viewer, item) => {
     .filter((property) => canMoveBetween(item, property) && isPermitted(viewer, "edit", property));
   const options = properties.map(({ id, name, address, customerId }) => ({
     value: id,
-    label: dotted(view.get("customers", customerId)?.name, name),
+    label: joinDetails(view.get("customers", customerId)?.name, name),
     detail: address,
   }));
   return alphabetical(options, ({ label }) => label);
@@ -54,7 +54,7 @@ export default function MoveItemsSheet({ items, onMoved, onClose }) {
   const move = async (place) => {
     await client.runAll(items.map(({ id }) => ({ name: "moveItem", input: { ...place, id } })));
     const unit = unitOptions.find(({ value }) => value === place.unitId);
-    toast(t("move.done", { name: dotted(property.name, unit?.label) }));
+    toast(t("move.done", { name: joinDetails(property.name, unit?.label) }));
     onMoved?.();
   };
 

@@ -2,12 +2,12 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CheckRow } from "../../components/Common";
 import SelectionBar from "../../components/Common/SelectionBar";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import MoveItemsSheet from "./MoveItemsSheet";
 
 export function ItemChoice({ item, ticks }) {
-  const subtitle = dotted(item.brand, usePlaceName(item), item.room);
+  const subtitle = joinDetails(item.brand, usePlaceName(item), item.room);
   return <CheckRow title={item.name} subtitle={subtitle} {...ticks.boxOf(item)} />;
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Card, CheckRow, Notice, Section, Text } from "../../components/Common";
 import { SwitchField, TextField, useField } from "../../components/Fields";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import DocumentChoices from "./DocumentChoices";
 
 function ItemChoice({ row: item, chosen, onChange }) {
@@ -12,7 +12,7 @@ function ItemChoice({ row: item, chosen, onChange }) {
   return (
     <CheckRow
       title={item.name}
-      subtitle={dotted(item.brand, item.room, item.retiredDate && t("item.retired"))}
+      subtitle={joinDetails(item.brand, item.room, item.retiredDate && t("item.retired"))}
       checked={others.length < chosen.length}
       onChange={(stays) => onChange(stays ? [...others, item.id] : others)}
     />

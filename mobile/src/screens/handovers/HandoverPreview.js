@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { RowCard } from "../../components/Cards";
 import { Inline, Pill, Row, Section, Stats, Text } from "../../components/Common";
 import { ORIGIN_LOOKS } from "../../components/Maintenance/OriginPill";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { alphabetical } from "../../selectors/equipment";
 import { iconOfItem } from "../../styles/equipmentIcons";
 
@@ -16,7 +16,7 @@ const PART_ICONS = {
 
 function OfferedItem({ row: item }) {
   return (
-    <Row icon={iconOfItem(item)} title={item.name} subtitle={dotted(item.brand, item.room)}>
+    <Row icon={iconOfItem(item)} title={item.name} subtitle={joinDetails(item.brand, item.room)}>
       {item.model ? (
         <Text variant="label" tone="onTint" ltr>
           {item.model}

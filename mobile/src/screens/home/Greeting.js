@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "../../components/Common";
 import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { selectOpenProblems } from "../../selectors/rentals";
 
 /** Counts what the sections below list, and names a task only if none of them does. */
@@ -17,7 +17,7 @@ const describeAttention = (t, format, attention) => {
   const [title, ...others] = Object.entries(lists)
     .filter(([, rows]) => rows.length > 0)
     .map(([key, rows]) => t(key, { count: rows.length }));
-  if (title) return { title, message: dotted(...others) };
+  if (title) return { title, message: joinDetails(...others) };
   if (!next) {
     const helpKey = hasOwnItems ? "home.noPlanHelp" : "home.nothingDueHelp";
     return { title: t("home.nothingDue"), message: !readOnly && t(helpKey) };

@@ -6,7 +6,7 @@ import DraftContents from "../../components/Drafts/DraftContents";
 import { useDrafts } from "../../components/Drafts/useDrafts";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { openTab, TABS_BY_KIND } from "../../navigation/tabs";
 import { listDraftFiles } from "../../services/drafts/draftValues";
 
@@ -42,7 +42,7 @@ function UnfinishedForm({ draft }) {
       <Notice
         icon="file-edit-outline"
         title={t("draft.unfinished", { title })}
-        message={dotted(getPreview(draft), count && t("draft.files", { count }), date)}
+        message={joinDetails(getPreview(draft), count && t("draft.files", { count }), date)}
         actions={[
           { label: t("draft.continue"), onPress: openForm },
           { label: t("draft.view"), kind: "plain", onPress: () => setIsViewing(true) },

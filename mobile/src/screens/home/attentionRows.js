@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ItemRow, WarrantyRow } from "../../components/Cards";
 import { Card, Row } from "../../components/Common";
 import { useRecords, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useShoppingList } from "../../hooks/useShoppingList";
 import { selectItemsAndTasks, selectUnplannedItems } from "../../selectors/setup";
 import { iconOfItem } from "../../styles/equipmentIcons";
@@ -41,7 +41,7 @@ export function ShoppingCard() {
         icon="cart-outline"
         tone="accent"
         title={t("home.toBuy", { count: rows.length })}
-        subtitle={dotted(...rows.map(({ text }) => text))}
+        subtitle={joinDetails(...rows.map(({ text }) => text))}
         onPress={() => navigation.navigate("ShoppingList")}
       />
     </Card>
@@ -64,7 +64,7 @@ export function UnplannedCard({ workspace }) {
       <Row
         icon="calendar-plus"
         title={t("home.unplanned", { count: items.length })}
-        subtitle={dotted(...unique(items.map(({ name }) => name)))}
+        subtitle={joinDetails(...unique(items.map(({ name }) => name)))}
         onPress={() => navigation.navigate("HousePlan", { id: workspace.id })}
       />
     </Card>

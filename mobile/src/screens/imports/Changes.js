@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Chips, Text } from "../../components/Common";
 import { useLook } from "../../context/LookContext";
 import { useRow } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { RADIUS } from "../../styles/theme";
 import { getFieldLabel } from "./labels";
 
@@ -47,7 +47,10 @@ export default function Changes({ entry: { row, record, changes }, currency, flo
       {changes.map((change, index) => (
         <View key={index}>
           <Text variant="label">
-            {dotted(change.name !== record.name && change.name, getFieldLabel(t, change.field))}
+            {joinDetails(
+              change.name !== record.name && change.name,
+              getFieldLabel(t, change.field),
+            )}
           </Text>
           <View style={styles.sides}>
             {SIDES.map((side) => (

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { Row, Text } from "../../components/Common";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { getColumnTitle, getFieldLabel } from "./labels";
 import PickerRow from "./PickerRow";
 import { FLAGGED, SKIPPED } from "./statuses";
@@ -25,7 +25,7 @@ export default function ProblemRow({ row: problem, flow, onCorrect }) {
   const look = { icon, tone, subtitle: value, children: details };
 
   if (row) {
-    const title = dotted(t("sheets.row", { n: row }), problem.column);
+    const title = joinDetails(t("sheets.row", { n: row }), problem.column);
     return <Row {...look} title={title} onPress={onCorrect && (() => onCorrect(row))} />;
   }
   const column = flow.preview.columns.find(({ index }) => index === columnIndex);

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Chips, Text } from "../../components/Common";
 import { useLook } from "../../context/LookContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 
 /** Asks how to read the cells that could mean two things, by what one of them would become. */
 export default function Question({ question, place, flow: { choices, choose } }) {
@@ -16,7 +16,9 @@ export default function Question({ question, place, flow: { choices, choose } })
   const options = Object.entries(readings).map(([choice, { value }]) => ({
     value: choice,
     label:
-      key === "encoding" ? value : dotted(t(`sheets.answers.${choice}`), value && write?.(value)),
+      key === "encoding"
+        ? value
+        : joinDetails(t(`sheets.answers.${choice}`), value && write?.(value)),
   }));
 
   return (

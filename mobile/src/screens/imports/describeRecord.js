@@ -1,5 +1,5 @@
 import { describeKind } from "../../components/Equipment/describeKind";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 
 const MAX_SITES_SHOWN = 5;
 
@@ -25,9 +25,9 @@ const describeItem = (item, context) => {
   return {
     title: item.name,
     lines: [
-      dotted(describeKind(t, item), item.room),
-      dotted(item.brand, item.model, item.serial),
-      dotted(
+      joinDetails(describeKind(t, item), item.room),
+      joinDetails(item.brand, item.model, item.serial),
+      joinDetails(
         dateField && format.dateOf(item, dateField),
         item.price && format.moneyOf({ ...item, currency }, "price"),
       ),
@@ -40,8 +40,8 @@ const describeSite = (site, { t, format }) => {
   const describeService = ({ serviceRecords: [entry] = [] }) =>
     entry && t("sheets.servicedOn", { date: format.dateOf(entry, "date") });
   return [
-    dotted(site.address, describeService(site)),
-    ...(site.items ?? []).map((item) => dotted(item.name, item.serial, describeService(item))),
+    joinDetails(site.address, describeService(site)),
+    ...(site.items ?? []).map((item) => joinDetails(item.name, item.serial, describeService(item))),
   ];
 };
 
@@ -62,8 +62,8 @@ const describeCustomer = ({ name, email, phone, properties }, context) => {
 const describeEntry = (entry, { t, format, currency }) => ({
   title: entry.summary,
   lines: [
-    dotted(t(`entry.kinds.${entry.kind}`), entry.item?.name ?? t("sheets.wholeProperty")),
-    dotted(
+    joinDetails(t(`entry.kinds.${entry.kind}`), entry.item?.name ?? t("sheets.wholeProperty")),
+    joinDetails(
       format.dateOf(entry, "date"),
       entry.cost && format.moneyOf({ ...entry, currency }, "cost"),
       entry.provider,
@@ -74,7 +74,7 @@ const describeEntry = (entry, { t, format, currency }) => ({
 
 const describePrice = ({ description, kind, unitPrice }, { t, format, currency }) => ({
   title: description,
-  lines: [dotted(t(`line.kinds.${kind}`), format.money(unitPrice, currency))],
+  lines: [joinDetails(t(`line.kinds.${kind}`), format.money(unitPrice, currency))],
   pills: [],
 });
 

@@ -14,7 +14,7 @@ import { Screen, withRecord } from "../../components/Page";
 import LastDoneSheet from "../../components/Setup/LastDoneSheet";
 import TaskGuidance from "../../components/Setup/TaskGuidance";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { selectItemTasks } from "../../selectors/equipment";
 
@@ -92,7 +92,7 @@ function Suggestion({ item, suggestion, acceptedTask }) {
           {t("plan.suggestion", { title, how: describeRepeat(t, task) })}
         </Text>
         <Text variant="small" tone="muted">
-          {dotted(
+          {joinDetails(
             t("suggestion.dueOn", { date: format.date(nextDueDate) }),
             t("task.remindsBefore", { count: task.leadDays }),
           )}

@@ -4,7 +4,7 @@ import { DuePill } from "../../components/Cards";
 import { CheckRow, EmptyState, Row, Text } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
 import { useClient, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useShoppingList } from "../../hooks/useShoppingList";
 
@@ -28,7 +28,7 @@ function SupplyRow({ row: { text, tasks, stocked } }) {
   return (
     <CheckRow
       title={text}
-      subtitle={dotted(
+      subtitle={joinDetails(
         item?.name ?? firstTask.title,
         tasks.length > 1 ? t("shopping.times", { number: count }) : place,
       )}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { DuePill, TaskRow } from "../../components/Cards";
 import { IconButton, Row } from "../../components/Common";
 import { useRecords, useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { selectAssigneeName } from "../../selectors/assignees";
@@ -27,7 +27,7 @@ function FoldRow({ fold: { tasks, unitCount }, isExpanded, onToggle, onMarkDone 
     <Row
       icon={isExpanded ? "chevron-up" : "chevron-down"}
       title={soonest.title}
-      subtitle={dotted(t("several.units", { count: unitCount }), placeName)}
+      subtitle={joinDetails(t("several.units", { count: unitCount }), placeName)}
       trailing={markDoneButton}
       aria-expanded={isExpanded}
       onPress={onToggle}
@@ -41,7 +41,7 @@ function FoldRow({ fold: { tasks, unitCount }, isExpanded, onToggle, onMarkDone 
 function NestedTaskRow({ row: task, ...props }) {
   const item = useRow("items", task.itemId);
   const unit = useRow("units", item?.unitId);
-  const subtitle = dotted(item?.name, useRecords(selectAssigneeName, task));
+  const subtitle = joinDetails(item?.name, useRecords(selectAssigneeName, task));
   return (
     <View style={styles.nested}>
       <TaskRow

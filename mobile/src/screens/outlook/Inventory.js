@@ -4,7 +4,7 @@ import { Button, CheckRow, Headline, Notice, Section, Text } from "../../compone
 import { ListScreen, Screen, withRecord } from "../../components/Page";
 import OfflineNotice from "../../components/Sync/OfflineNotice";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePdf } from "../../hooks/usePdf";
 import { useTicks } from "../../hooks/useTicks";
 import { findItems } from "../../selectors/equipment";
@@ -38,7 +38,7 @@ function Inventory({ row: property }) {
   const chosenItems = ticks.among(rooms).flatMap(({ items }) => items);
   const unpricedCount = chosenItems.filter(({ price }) => !price).length;
   const describeItems = (items) =>
-    dotted(
+    joinDetails(
       t("handbook.items", { count: items.length }),
       ...sumPrices(items).map((total) => format.totals([total])),
     );

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { RowCard } from "../../components/Cards";
 import { Button, Row, Section, Text } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { useToday } from "../../hooks/useToday";
 import { describeUnit } from "../../selectors/rentals";
@@ -29,7 +29,7 @@ function OpenRow({ item, detail, ...props }) {
   return (
     <Row
       title={item.name}
-      subtitle={dotted(unit && describeUnit(unit.label), detail)}
+      subtitle={joinDetails(unit && describeUnit(unit.label), detail)}
       onPress={() => navigation.navigate("Item", { id: item.id })}
       {...props}
     />

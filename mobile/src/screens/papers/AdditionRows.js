@@ -2,7 +2,7 @@ import { findProduct } from "@tendbook/domain/features/papers/matching.js";
 import { isWorkOnlyBill } from "@tendbook/domain/features/papers/proposal.js";
 import { useTranslation } from "react-i18next";
 import { CheckRow } from "../../components/Common";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 
 const describeTerm = (t, months) =>
   months % 12
@@ -22,7 +22,7 @@ export default function AdditionRows({ reading, item, values, currency, onChange
     addsItem: !item &&
       values.itemName && {
         title: t("papers.newItemNamed", { name: values.itemName }),
-        subtitle: dotted(values.brand, values.model, values.serial),
+        subtitle: joinDetails(values.brand, values.model, values.serial),
       },
     setsPurchaseDate: isPurchase &&
       hasDate &&

@@ -21,7 +21,7 @@ import { useRecords, useViewer } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { playHaptic } from "../../device/haptics";
 import { useCurrency } from "../../hooks/useCurrency";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { selectParent } from "../../selectors/recordParents";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 import AdditionRows from "./AdditionRows";
@@ -39,7 +39,7 @@ const selectItemChoices = (view, matches) => {
   const items = matches.map(({ item }) => item);
   return listItemOptions(view, items).map(({ value, label, detail }) => ({
     value,
-    label: dotted(label, detail),
+    label: joinDetails(label, detail),
   }));
 };
 
@@ -106,7 +106,7 @@ function ProposalCard({ paper, reading, destination: { matches, parentId } }) {
         onPress={openForm}
       >
         {Boolean(date || total) && (
-          <Text variant="small">{dotted(date && format.date(date), total)}</Text>
+          <Text variant="small">{joinDetails(date && format.date(date), total)}</Text>
         )}
         <PaperPills paper={paper} match={matches.length === 1 ? matches[0] : undefined} />
       </Row>

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Inline, Pill, SyncMark } from "../../components/Common";
 import { useSyncStatus } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { DOCUMENT_ICONS, iconOfItem } from "../../styles/equipmentIcons";
 
@@ -35,7 +35,7 @@ export default function PaperPills({ paper: { id, reading, files }, match }) {
           <Pill
             tone="neutral"
             icon={iconOfItem(match.item)}
-            label={dotted(t(`papers.evidence.${match.evidence}`), placeName)}
+            label={joinDetails(t(`papers.evidence.${match.evidence}`), placeName)}
           />
         )}
       </Inline>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
 import { describeUnfiledPaper, PAPERS_ICON } from "../../components/Equipment/unfiledPaper";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { selectPapers } from "./selectors";
 
 function PapersRow(props) {
@@ -20,7 +20,7 @@ export function PapersCard() {
     <Card rows>
       <PapersRow
         title={t("papers.count", { count: papers.length })}
-        subtitle={dotted(...unique(papers.map(({ reading }) => reading?.seller[0])))}
+        subtitle={joinDetails(...unique(papers.map(({ reading }) => reading?.seller[0])))}
       />
     </Card>
   );

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import Charges from "../../components/Billing/Charges";
 import { Facts, Section } from "../../components/Common";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 
 /** What a quote says, as it was issued. */
 export default function QuoteContent({ quote: { content, validUntil } }) {
@@ -12,7 +12,7 @@ export default function QuoteContent({ quote: { content, validUntil } }) {
       <Facts
         facts={[
           { label: t("quote.work"), value: content.problem },
-          { label: t("quote.equipment"), value: dotted(...content.equipmentNames) },
+          { label: t("quote.equipment"), value: joinDetails(...content.equipmentNames) },
           { label: t("customer.site"), value: content.site?.address },
           { label: t("quote.validUntil"), value: format.date(validUntil) },
         ]}

@@ -3,7 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { Inline, Row, SyncMark } from "../../components/Common";
 import { useRow } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import QuoteStatePill, { QUOTE_ICON } from "./QuoteStatePill";
 import { useQuoteProgress } from "./useQuoteProgress";
 
@@ -18,8 +18,8 @@ export function JobQuoteRow({ row: quote, job, alone, ...props }) {
   return (
     <Row
       icon={QUOTE_ICON}
-      title={dotted(quote.number ?? t("quote.one"), !alone && customer.name)}
-      subtitle={dotted(total, (!alone && problem) || format.date(quote.issueDate))}
+      title={joinDetails(quote.number ?? t("quote.one"), !alone && customer.name)}
+      subtitle={joinDetails(total, (!alone && problem) || format.date(quote.issueDate))}
       onPress={() => navigation.navigate("Quote", { id: quote.id })}
       {...props}
     >

@@ -5,7 +5,7 @@ import { Facts, Notice } from "../../components/Common";
 import OpenLinkCard from "../../components/Links/OpenLinkCard";
 import SignatureImage from "../../components/Signature/SignatureImage";
 import { useClient, useRow } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 
 function QuoteAnswer({ quote }) {
   const { t } = useTranslation();
@@ -16,7 +16,7 @@ function QuoteAnswer({ quote }) {
       <Notice
         tone={status === "approved" ? "success" : "warning"}
         title={t(`quote.answers.${status}`, { name: signerName ?? content.customer.name })}
-        message={dotted(format.date(answerDate), t(`quote.methods.${answerMethod}`))}
+        message={joinDetails(format.date(answerDate), t(`quote.methods.${answerMethod}`))}
       />
       {signatureKey && <SignatureImage mediaKey={signatureKey} />}
       <Facts facts={[{ label: t("quote.declineReason"), value: quote.declineReason }]} />

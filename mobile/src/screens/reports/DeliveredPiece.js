@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Text } from "../../components/Common";
 import { SelectField } from "../../components/Fields";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 
 export const NEW_ITEM = "new";
 
@@ -15,12 +15,12 @@ export default function DeliveredPiece({ sheet, piece, items, match }) {
   const field = `choices.${piece.itemId}`;
   const chosen = useWatch({ name: field });
   const [{ summary }] = entriesFor(sheet, piece);
-  const plate = dotted(piece.brand, piece.model, piece.serial);
+  const plate = joinDetails(piece.brand, piece.model, piece.serial);
   const options = [
     { value: NEW_ITEM, label: t("delivery.newItem"), icon: "plus" },
     ...sortedBy(items, ({ name }) => name.toLowerCase()).map(({ id, name, room }) => ({
       value: id,
-      label: dotted(name, room),
+      label: joinDetails(name, room),
     })),
   ];
 

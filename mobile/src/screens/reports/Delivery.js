@@ -10,7 +10,7 @@ import { FormScreen, Missing } from "../../components/Page";
 import { useClient, useRecords, useRow } from "../../context/RecordsContext";
 import { useWorkspace } from "../../context/WorkspaceContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useOwnHomes } from "../../hooks/useOwnHomes";
 import DeliveredPiece, { NEW_ITEM } from "./DeliveredPiece";
 import VoidPill from "./VoidPill";
@@ -88,7 +88,10 @@ function Claim({ delivery }) {
       <Headline
         icon="account-hard-hat-outline"
         title={sheet.firm.name}
-        subtitle={dotted(format.date(sheet.date), format.money(sheet.totals.total, sheet.currency))}
+        subtitle={joinDetails(
+          format.date(sheet.date),
+          format.money(sheet.totals.total, sheet.currency),
+        )}
       >
         <VoidPill sheet={sheet} />
       </Headline>

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Card, Row, Section, Text } from "../../components/Common";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { selectWaitingReports } from "../../selectors/reports";
 import VoidPill from "./VoidPill";
 
@@ -23,11 +23,14 @@ export default function WaitingReports() {
             icon="file-document-plus-outline"
             tone="accent"
             title={sheet.firm.name}
-            subtitle={dotted(format.date(sheet.date), ...sheet.equipment.map(({ name }) => name))}
+            subtitle={joinDetails(
+              format.date(sheet.date),
+              ...sheet.equipment.map(({ name }) => name),
+            )}
             onPress={() => navigation.navigate("Delivery", { id })}
           >
             <Text variant="label" tone="onTint">
-              {dotted(sheet.number, format.money(sheet.totals.total, sheet.currency))}
+              {joinDetails(sheet.number, format.money(sheet.totals.total, sheet.currency))}
             </Text>
             <VoidPill sheet={sheet} />
           </Row>

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Row } from "../../components/Common";
 import { describeDocumentTitle } from "../../components/Equipment/describeDocument";
 import { useDocumentText } from "../../hooks/useDocumentText";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useParentLabel } from "../../hooks/useParentLabel";
 import { DOCUMENT_ICONS } from "../../styles/equipmentIcons";
 
@@ -16,7 +16,7 @@ const describeFile = (t, format, { table, row, mediaKey }, parent) => {
     const name = describeDocumentTitle(t, format, row, parent.name);
     return { name, icon: DOCUMENT_ICONS[row.type], screen: "Document", params: { id: row.id } };
   }
-  const name = dotted(t("entry.bill"), row.summary);
+  const name = joinDetails(t("entry.bill"), row.summary);
   const params = { mediaKey, name, mime: PDF };
   return { name, icon: DOCUMENT_ICONS.receipt, screen: "Viewer", params };
 };
@@ -38,7 +38,7 @@ export default function PageRow({ hit, query, alone }) {
   return (
     <Row
       icon={icon}
-      title={dotted(!alone && parent.label, pageLabel) || name}
+      title={joinDetails(!alone && parent.label, pageLabel) || name}
       subtitle={(!alone || pageLabel) && name}
       excerpt={excerpt}
       onPress={openPage}

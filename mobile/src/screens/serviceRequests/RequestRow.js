@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "../../components/Common";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useParentLabel } from "../../hooks/useParentLabel";
 import RequestPill, { REQUEST_ICON, REQUEST_LOOKS } from "./RequestPill";
 import { getRecipientName } from "./selectors";
@@ -14,7 +14,7 @@ export default function RequestRow({ row: request, alone, ...props }) {
       icon={REQUEST_ICON}
       tone={REQUEST_LOOKS[request.status].tone}
       title={request.description}
-      subtitle={dotted(getRecipientName(request), !alone && parent.label)}
+      subtitle={joinDetails(getRecipientName(request), !alone && parent.label)}
       onPress={() => navigation.navigate("ServiceRequest", { id: request.id })}
       {...props}
     >

@@ -9,7 +9,7 @@ import { Screen, withRecord } from "../../components/Page";
 import { useTrashAction } from "../../components/Trash/useTrashAction";
 import { useRecords } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { callPhone } from "../../services/contactLinks";
 import RequestPill, { REQUEST_ICON, REQUEST_LOOKS, useIsUnsent } from "./RequestPill";
@@ -75,7 +75,7 @@ function ServiceRequest({ row: request }) {
         icon={REQUEST_ICON}
         tone={REQUEST_LOOKS[status].tone}
         title={description}
-        subtitle={dotted(recipient, format.day(request.createdAt))}
+        subtitle={joinDetails(recipient, format.day(request.createdAt))}
       >
         <RequestPill request={request} />
         {!isUnsent && <SyncMark id={id} />}

@@ -2,7 +2,7 @@ import { listSnapshotFacts } from "@tendbook/domain/features/serviceRequests/tem
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { Facts } from "../../components/Common";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 
 const joinByLabel = (facts) =>
   [...groupBy(facts, ({ label }) => label).values()].map((group) => ({
@@ -16,7 +16,7 @@ export default function SnapshotFacts({ snapshot }) {
   const { contact, equipment, history } = listSnapshotFacts(snapshot, i18n.resolvedLanguage);
   const entries = history.map(({ label: date, value: summary }) => ({
     label: t("serviceRequest.history"),
-    value: dotted(date, summary),
+    value: joinDetails(date, summary),
   }));
   return <Facts facts={joinByLabel([...contact, ...equipment, ...entries])} />;
 }

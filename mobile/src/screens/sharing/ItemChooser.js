@@ -7,7 +7,7 @@ import { ListScreen } from "../../components/Page";
 import DisclosureRow from "../../components/Sharing/DisclosureRow";
 import { getDisclosureKey } from "../../components/Sharing/useChoices";
 import { useSyncStatus } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { getSearchFields, useSearch } from "../../hooks/useSearch";
 import { isPlainItemText } from "../../selectors/sharing";
@@ -19,7 +19,7 @@ const getLocatedItemFields = (item) => [...getSearchFields("items")(item), item.
 function ChoiceRow({ item, choice: { selection, disclosures, choices } }) {
   const { t } = useTranslation();
   const place = usePlaceName(item);
-  const subtitle = dotted(item.retiredDate && t("item.retired"), place, item.room, item.brand);
+  const subtitle = joinDetails(item.retiredDate && t("item.retired"), place, item.room, item.brand);
   const texts = disclosures.filter(
     (one) => (one.row.itemId ?? one.row.id) === item.id && !isPlainItemText(one),
   );

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Pill, Row, SyncMark } from "../../components/Common";
 import { useSyncStatus, useViewer } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { memberName } from "../../selectors/business";
 
@@ -60,7 +60,7 @@ export default function LinkRow({ link, onPress }) {
   return (
     <Row
       title={name}
-      subtitle={dotted(usePlaceName(items[0]), items[0]?.room, made, maker)}
+      subtitle={joinDetails(usePlaceName(items[0]), items[0]?.room, made, maker)}
       trailing={revoke}
       lines={3}
       onPress={onPress}

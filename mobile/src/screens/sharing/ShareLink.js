@@ -6,7 +6,7 @@ import { Card, Row, Text } from "../../components/Common";
 import { withRecord } from "../../components/Page";
 import { toDisclosureRows } from "../../components/Sharing/PlacedDisclosureRow";
 import { useRecords } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { useToday } from "../../hooks/useToday";
 import { selectDisclosures, selectLinkState } from "../../selectors/sharing";
@@ -26,7 +26,7 @@ function LinkedItem({ item }) {
     <Row
       icon={iconOfItem(item)}
       title={item.name}
-      subtitle={dotted(usePlaceName(item), item.room)}
+      subtitle={joinDetails(usePlaceName(item), item.room)}
       onPress={() => navigation.navigate("Item", { id: item.id })}
     />
   );

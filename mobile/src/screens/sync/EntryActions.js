@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Row } from "../../components/Common";
 import { useClient } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { getMovableTarget } from "../../offline/retarget";
 import EditEntrySheet, { listEditableFields } from "./EditEntrySheet";
 import RetargetSheet from "./RetargetSheet";
@@ -15,7 +15,7 @@ const useDiscard = (entry) => {
   const { confirm, toast } = useFeedback();
   return async () => {
     const dependents = await client.listDependents(entry);
-    const names = dotted(...unique(dependents.map(({ name }) => t(`commands.${name}`))));
+    const names = joinDetails(...unique(dependents.map(({ name }) => t(`commands.${name}`))));
     const count = dependents.length;
     const question = {
       title: t("outbox.discardQuestion"),

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Progress, Row, Text } from "../../components/Common";
 import { useSyncStatus } from "../../context/RecordsContext";
-import { dotted } from "../../hooks/useFormat";
+import { joinDetails } from "../../hooks/useFormat";
 import { useEntryText } from "./useEntryText";
 
 export default function OutboxRow({ entry }) {
@@ -33,7 +33,7 @@ export default function OutboxRow({ entry }) {
       </Text>
       {cause && (
         <Text variant="small" tone="danger">
-          {dotted(failedFileName, cause)}
+          {joinDetails(failedFileName, cause)}
         </Text>
       )}
       {fraction !== null && <Progress fraction={fraction} label={t("sync.uploading")} />}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { PickerSheet } from "../../components/Common";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { getRowLabel, listLineage } from "../../offline/entries";
 import { countCompanions, getMovableTarget } from "../../offline/retarget";
 
@@ -39,7 +39,7 @@ export default function RetargetSheet({ entry, onClose }) {
       row.room,
       date,
     ].filter(Boolean);
-    return { value: row.id, label, detail: dotted(...details) };
+    return { value: row.id, label, detail: joinDetails(...details) };
   });
 
   const send = async (targetId) => {
@@ -49,7 +49,7 @@ export default function RetargetSheet({ entry, onClose }) {
       entry,
     );
     const question = {
-      title: t("outbox.retargetQuestion", { name: dotted(label, detail) }),
+      title: t("outbox.retargetQuestion", { name: joinDetails(label, detail) }),
       message: count > 0 ? t("outbox.retargetWith", { count }) : undefined,
       action: t("outbox.send"),
     };

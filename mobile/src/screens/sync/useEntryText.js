@@ -3,7 +3,7 @@ import { listTables } from "@tendbook/domain/schema/registry.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useTranslation } from "react-i18next";
 import { useSyncStatus } from "../../context/RecordsContext";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { listInputFields } from "../../offline/inputFields";
 
 /** Words an outbox entry in the user's language and formats. */
@@ -24,14 +24,14 @@ export const useEntryText = (entry) => {
     number: ({ value }) => format.number(value),
     amount: ({ value }) => (currency ? format.money(value, currency) : format.number(value)),
     date: ({ value }) => format.date(value),
-    instant: ({ value }) => dotted(format.day(value), format.time(value)),
+    instant: ({ value }) => joinDetails(format.day(value), format.time(value)),
     boolean: ({ name, value }) =>
       (value || entry.seen?.[name]) && t(value ? "outbox.yes" : "outbox.no"),
     choice: formatChoice,
   };
 
   const formatField = (field) => {
-    if (field.kind === "group") return dotted(...field.fields.map(formatField));
+    if (field.kind === "group") return joinDetails(...field.fields.map(formatField));
     if (field.value === null) return entry.seen?.[field.name] ? t("outbox.cleared") : null;
     if (field.name === "taxRate") return `${format.number(field.value * 100)}%`;
     return formatters[field.kind](field);
@@ -55,14 +55,14 @@ export const useEntryText = (entry) => {
     .flatMap((name) => records.filter((record) => record.table === name && record.label));
   const recordFacts = [...groupBy(namedRecords, (record) => record.table)].map(([name, rows]) => ({
     label: t(`outbox.tables.${name}`),
-    value: dotted(...rows.map(({ label }) => label)),
+    value: joinDetails(...rows.map(({ label }) => label)),
   }));
 
   const place = namedRecords.slice(0, 2);
   return {
     title: t(`commands.${entry.name}`),
     subtitle: place.some(({ id }) => id === entry.subject.id) ? null : entry.subject.label,
-    place: dotted(...place.map(({ label }) => label)),
+    place: joinDetails(...place.map(({ label }) => label)),
     savedAt: formatters.instant({ value: entry.editedAt }),
     cause: errorCode && format.errorCode(errorCode),
     failedFileName: entry.files.find(({ key }) => key === entry.failedFileKey)?.name,

@@ -6,7 +6,7 @@ import { ListScreen } from "../../components/Page";
 import { useClient, useRecords, useViewer } from "../../context/RecordsContext";
 import { useConfirmedRun } from "../../hooks/useConfirmedRun";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/usePermission";
 import { usePlaceName } from "../../hooks/usePlaceName";
 import { selectTrashRows } from "./trashRows";
@@ -20,7 +20,7 @@ function TrashedRow({ row: { id, name, icon, kind, parent, deletedAt, commands }
   const { toast } = useFeedback();
   const isItem = parent?.id === id;
   const canPurge = usePermission("administer", parent) || !parent;
-  const subtitle = dotted(kind, !isItem && parent?.name, usePlaceName(parent ?? NO_PARENT));
+  const subtitle = joinDetails(kind, !isItem && parent?.name, usePlaceName(parent ?? NO_PARENT));
   const date = useFormat().day(shiftInstant(deletedAt, TRASH_DAYS * DAY));
 
   const restore = async () => {

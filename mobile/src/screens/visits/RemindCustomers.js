@@ -7,7 +7,7 @@ import SelectionBar from "../../components/Common/SelectionBar";
 import { ListScreen, withRecord } from "../../components/Page";
 import { useClient, useRecords } from "../../context/RecordsContext";
 import { useFeedback } from "../../hooks/useFeedback";
-import { dotted, useFormat } from "../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../hooks/useFormat";
 import { useTicks } from "../../hooks/useTicks";
 import { useToday } from "../../hooks/useToday";
 import { selectRecipients } from "../../selectors/servicesDue";
@@ -56,7 +56,7 @@ function RemindCustomers({ row: { scope } }) {
       renderRow={(row) => (
         <CheckRow
           title={row.customer.name}
-          subtitle={dotted(row.customer.email, ...unique(row.tasks.map(({ title }) => title)))}
+          subtitle={joinDetails(row.customer.email, ...unique(row.tasks.map(({ title }) => title)))}
           {...ticks.boxOf(row)}
         />
       )}

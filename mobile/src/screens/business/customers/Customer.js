@@ -13,7 +13,7 @@ import {
 } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectSiteItems, selectSites } from "../../../selectors/business";
 import { callPhone, composeEmail } from "../../../services/contactLinks";
 import { useIsAdmin } from "../useFirm";
@@ -47,7 +47,7 @@ function SiteCard({ site }) {
         <ItemRow
           key={item.id}
           row={item}
-          subtitle={dotted(item.brand, item.room)}
+          subtitle={joinDetails(item.brand, item.room)}
           onPress={() => navigation.navigate("Item", { id: item.id })}
         />
       ))}

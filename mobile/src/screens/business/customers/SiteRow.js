@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row, SyncMark } from "../../../components/Common";
 import { useRow } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 
 /** A customer's site. Under its own customer (`alone`) it does not name them again. */
 export default function SiteRow({ row: site, alone, children, ...props }) {
@@ -12,7 +12,7 @@ export default function SiteRow({ row: site, alone, children, ...props }) {
       icon="map-marker-outline"
       tone="accent"
       title={site.address ?? site.name}
-      subtitle={dotted(!alone && customer?.name, site.address && site.name)}
+      subtitle={joinDetails(!alone && customer?.name, site.address && site.name)}
       onPress={() => navigation.navigate("Property", { id: site.id })}
       {...props}
     >

@@ -2,14 +2,14 @@ import { View } from "react-native";
 import { CheckRow } from "../../../components/Common";
 import { Field, useField } from "../../../components/Fields";
 import { useFieldDescription } from "../../../components/Fields/useFieldDescription";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 
 /** Any number of `options`, each an `id` with a Row's props. Nothing if there are none. */
 export default function ChecklistField({ name, label, hint, options }) {
   const { value, error, change } = useField(name);
   useFieldDescription(name, {
     label,
-    format: (ids) => dotted(...options.map(({ id, title }) => ids.includes(id) && title)),
+    format: (ids) => joinDetails(...options.map(({ id, title }) => ids.includes(id) && title)),
   });
   const toggle = (id, ticked) =>
     change(ticked ? [...value, id] : value.filter((one) => one !== id));

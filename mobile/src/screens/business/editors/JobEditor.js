@@ -9,7 +9,7 @@ import { FormScreen, Missing } from "../../../components/Page";
 import VisitFields from "../../../components/Visits/VisitFields";
 import { useClient, useRecords, useRow } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectSiteItems, selectSites } from "../../../selectors/business";
 import ChecklistField from "./ChecklistField";
 import CustomerChoice from "./CustomerChoice";
@@ -52,7 +52,7 @@ function RequestFields({ scope }) {
           label={t("customer.site")}
           options={sites.map(({ id, name, address }) => ({
             value: id,
-            label: dotted(name, address),
+            label: joinDetails(name, address),
           }))}
           onChange={moveTo}
         />
@@ -64,7 +64,7 @@ function RequestFields({ scope }) {
           options={items.map(({ id, name, brand, room }) => ({
             id,
             title: name,
-            subtitle: dotted(brand, room),
+            subtitle: joinDetails(brand, room),
           }))}
         />
       )}

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Facts, Headline, Notice, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useReportWording } from "../../../hooks/useReportWording";
 import { selectCustomerCount } from "../../../selectors/business";
 import { useIsAdmin } from "../useFirm";
@@ -46,7 +46,7 @@ function Business({ row: business }) {
           { label: t("common.currency"), value: business.currency },
           {
             label: t("firm.taxRate"),
-            value: dotted(...(taxes ?? [{ rate: taxRate }]).map(describeTax)),
+            value: joinDetails(...(taxes ?? [{ rate: taxRate }]).map(describeTax)),
           },
           { label: t("customer.phone"), value: business.phone, code: true },
           { label: t("common.email"), value: business.email, code: true },

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { Row } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { memberName, selectTeam } from "../../../selectors/business";
 
 export default function TeamRow({ business: { id, scope } }) {
@@ -13,7 +13,7 @@ export default function TeamRow({ business: { id, scope } }) {
     <Row
       icon="account-hard-hat-outline"
       title={t("people.team")}
-      subtitle={dotted(...team.map(memberName))}
+      subtitle={joinDetails(...team.map(memberName))}
       onPress={() => navigation.navigate("People", { id })}
     />
   );

@@ -14,7 +14,7 @@ import {
 } from "../../../components/Common";
 import { ListScreen, withRecord } from "../../../components/Page";
 import { useClient, useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { getWeekEnd, selectWeek, WEEK_DAYS } from "../../../selectors/visits";
 import WeekRow from "./WeekRow";
@@ -29,7 +29,10 @@ const useWeekRows = (scope, startDate) => {
     () =>
       groups.flatMap(({ id, name, entries }) => {
         const count = t("visit.count", { count: entries.length });
-        return [{ id: `/${id}`, heading: dotted(name || t("job.unassigned"), count) }, ...entries];
+        return [
+          { id: `/${id}`, heading: joinDetails(name || t("job.unassigned"), count) },
+          ...entries,
+        ];
       }),
     [groups, t],
   );

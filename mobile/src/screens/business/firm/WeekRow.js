@@ -6,13 +6,13 @@ import { Pill, Text, Touchable } from "../../../components/Common";
 import { useVisitFormat } from "../../../components/Visits/useVisitFormat";
 import { useLook } from "../../../context/LookContext";
 import { useRow } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useLayout } from "../../../hooks/useLayout";
 import { RADIUS, TOUCH_TARGET } from "../../../styles/theme";
 import { STATUS_LOOKS } from "../jobs/looks";
 
 function Details({ job }) {
-  return dotted(useRow("properties", job.propertyId)?.address, job.problem);
+  return joinDetails(useRow("properties", job.propertyId)?.address, job.problem);
 }
 
 /** A visit that is simply booked has none. */

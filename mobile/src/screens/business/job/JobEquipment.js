@@ -15,7 +15,7 @@ import {
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { idsOf, selectJobItems, selectSiteItems, selectSites } from "../../../selectors/business";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 import AddButton, { buttonSizeOn, iconSizeOn } from "./AddButton";
@@ -47,7 +47,7 @@ function WorkRow({ item, file: { job, work } }) {
     <Row
       icon={iconOfItem(item)}
       title={item.name}
-      subtitle={dotted(item.brand, item.model)}
+      subtitle={joinDetails(item.brand, item.model)}
       onPress={openItem}
       {...editable}
     >
@@ -108,7 +108,7 @@ function ItemPicker({ job, onClose }) {
       value: item.id,
       icon: iconOfItem(item),
       label: item.name,
-      detail: dotted(item.room, item.serial),
+      detail: joinDetails(item.room, item.serial),
     })),
   ];
 

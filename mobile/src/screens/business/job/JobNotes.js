@@ -6,7 +6,7 @@ import { RowCard } from "../../../components/Cards";
 import { Inline, Pill, Section, SyncMark, Text, Touchable } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { selectMemberName } from "../../../selectors/business";
 import { RADIUS } from "../../../styles/theme";
 import AddButton from "./AddButton";
@@ -25,7 +25,7 @@ function NoteRow({ row: note, job }) {
       <Text>{note.text}</Text>
       <Inline>
         <Text variant="small" tone="muted">
-          {dotted(author, format.day(note.createdAt))}
+          {joinDetails(author, format.day(note.createdAt))}
         </Text>
         {note.internal && (
           <Pill tone="warning" icon="eye-off-outline" label={t("jobNote.internal")} />

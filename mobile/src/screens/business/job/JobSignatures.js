@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import Charges from "../../../components/Billing/Charges";
 import { RowCard } from "../../../components/Cards";
 import { Inline, Row, Section, Sheet } from "../../../components/Common";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import ChangesSinceSigning from "../report/ChangesSinceSigning";
 import SignedBy from "../report/SignedBy";
 import SigningLinkButton from "../signing/SigningLinkButton";
@@ -26,7 +26,7 @@ function EarlierRow({ row: signature }) {
         icon="draw"
         tone="neutral"
         title={title}
-        subtitle={dotted(signerName, format.date(date))}
+        subtitle={joinDetails(signerName, format.date(date))}
         onPress={() => setOpen(true)}
       />
       {open && (

@@ -4,7 +4,7 @@ import { memo, Suspense } from "react";
 import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, Text } from "../../../components/Common";
 import { useClient, useRow } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { STATUS_LOOKS } from "./looks";
 import StatusPills from "./StatusPills";
 import { useVisit } from "./useVisit";
@@ -39,7 +39,7 @@ function JobRow({ row: job, alone, ...props }) {
       {...props}
     >
       <Text variant="label" tone="onTint" lines={2}>
-        {dotted(when, job.completedDate && format.money(job.total, job.currency))}
+        {joinDetails(when, job.completedDate && format.money(job.total, job.currency))}
       </Text>
       {isBooked && !alone && (
         <Suspense>

@@ -7,7 +7,7 @@ import { ListScreen, Split, useOpenRow } from "../../../components/Page";
 import { useRecords } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
 import { useFetched } from "../../../hooks/useFetched";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import {
   newestJobsFirst,
   selectClosedJobs,
@@ -71,7 +71,7 @@ export default function Jobs({ route, navigation }) {
         <InvoiceOnServer query={query} jobs={found} onOpen={open} />
       ) : (
         <Text variant="label" tone="muted">
-          {dotted(t(`job.lists.${list}`), t("job.count", { count: listed.length }))}
+          {joinDetails(t(`job.lists.${list}`), t("job.count", { count: listed.length }))}
         </Text>
       )}
     </>

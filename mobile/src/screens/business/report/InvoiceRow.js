@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import PaymentPill from "../../../components/Billing/PaymentPill";
 import { Row } from "../../../components/Common";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 
 /** An invoice. Under its own job (`alone`) it does not name the customer again. */
 export default function InvoiceRow({ row: invoice, alone, ...props }) {
@@ -11,8 +11,8 @@ export default function InvoiceRow({ row: invoice, alone, ...props }) {
   return (
     <Row
       icon="receipt-text-outline"
-      title={dotted(invoice.number, !alone && customer.name)}
-      subtitle={dotted(format.date(invoice.issueDate), format.money(totals.total, currency))}
+      title={joinDetails(invoice.number, !alone && customer.name)}
+      subtitle={joinDetails(format.date(invoice.issueDate), format.money(totals.total, currency))}
       onPress={() => navigation.navigate("JobReport", { id: invoice.jobId, invoiceId: invoice.id })}
       {...props}
     >

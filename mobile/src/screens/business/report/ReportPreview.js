@@ -2,7 +2,7 @@ import { describeEarlierVisits } from "@tendbook/domain/features/reports/templat
 import { useTranslation } from "react-i18next";
 import Charges from "../../../components/Billing/Charges";
 import { Facts, Section } from "../../../components/Common";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useReportWording } from "../../../hooks/useReportWording";
 import SignedBy from "./SignedBy";
 import WorkDone from "./WorkDone";
@@ -17,7 +17,7 @@ export default function ReportPreview({ content, signatureNotice }) {
     <>
       <Facts
         facts={[
-          { label: t("customer.one"), value: dotted(customer.name, customer.email) },
+          { label: t("customer.one"), value: joinDetails(customer.name, customer.email) },
           customer.billingAddress !== site?.address && {
             label: t("billing.address"),
             value: customer.billingAddress,
@@ -25,7 +25,7 @@ export default function ReportPreview({ content, signatureNotice }) {
           { label: t("customer.site"), value: site?.address },
           {
             label: t("jobReport.visit"),
-            value: dotted(format.date(content.date), earlierVisits, content.technicianName),
+            value: joinDetails(format.date(content.date), earlierVisits, content.technicianName),
           },
           { label: t("job.problem"), value: content.problem },
         ]}

@@ -2,7 +2,7 @@ import { getSigningDate, getSigningMethod } from "@tendbook/domain/features/busi
 import { useTranslation } from "react-i18next";
 import { Text } from "../../../components/Common";
 import SignatureImage from "../../../components/Signature/SignatureImage";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 
 /** `signature` is a row of `jobSignatures`, or that of a report's content. */
 export default function SignedBy({ mediaKey, signature }) {
@@ -12,7 +12,7 @@ export default function SignedBy({ mediaKey, signature }) {
     <>
       <SignatureImage mediaKey={mediaKey} />
       <Text variant="small" tone="muted" center>
-        {dotted(
+        {joinDetails(
           t("jobSignature.by", { name: signature.signerName }),
           format.date(getSigningDate(signature)),
           t(`jobSignature.methods.${getSigningMethod(signature)}`),

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import RecommendationRow from "../../../components/Checklists/RecommendationRow";
 import ReportedChecklist from "../../../components/Checklists/ReportedChecklist";
 import { Card, Facts, Photos, Pill, Row, Section, Text } from "../../../components/Common";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useReportWording } from "../../../hooks/useReportWording";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 
@@ -16,7 +16,7 @@ function Piece({ piece }) {
     <Row
       icon={iconOfItem(piece)}
       title={piece.name}
-      subtitle={dotted(piece.brand, piece.model, piece.serial)}
+      subtitle={joinDetails(piece.brand, piece.model, piece.serial)}
     >
       {piece.summary && <Text>{piece.summary}</Text>}
       {piece.tasksDone.map(({ id, title }) => (

@@ -9,7 +9,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, PickerSheet } from "../../../components/Common";
 import { useClient, useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectJobItems } from "../../../selectors/business";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 import { CHECKLIST_ICON, selectChecklists } from "../selectChecklists";
@@ -49,7 +49,7 @@ export default function AddChecklistButton({ job, size }) {
     value: index,
     icon: isSuitable ? iconOfItem(item) : CHECKLIST_ICON,
     label: checklist.name,
-    detail: dotted(item.name, t("checklist.pointCount", { count: checklist.points.length })),
+    detail: joinDetails(item.name, t("checklist.pointCount", { count: checklist.points.length })),
   }));
 
   return (

@@ -3,7 +3,7 @@ import { isOpen } from "@tendbook/domain/features/business/jobStatus.js";
 import { listItemChecklists } from "@tendbook/domain/features/checklists/jobChecklists.js";
 import { Inline, Row } from "../../../components/Common";
 import { useRow } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { CHECKLIST_ICON } from "../selectChecklists";
 import ProgressPills from "./ProgressPills";
 
@@ -29,7 +29,7 @@ export function JobChecklistHitRow({ row: checklist, excerpt }) {
   const job = useRow("jobs", checklist.jobId);
   const customer = useRow("customers", job?.customerId);
   const item = useRow("items", checklist.itemId);
-  const subtitle = dotted(customer?.name, item?.name, format.day(checklist.createdAt));
+  const subtitle = joinDetails(customer?.name, item?.name, format.day(checklist.createdAt));
   return job && <JobChecklistRow {...{ checklist, job, subtitle, excerpt }} />;
 }
 

@@ -14,7 +14,7 @@ import { StyleSheet, View } from "react-native";
 import { RESULT_LOOKS } from "../../../components/Checklists/ResultPill";
 import { Button, IconButton, Photos, Text } from "../../../components/Common";
 import { useClient } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { useReportWording } from "../../../hooks/useReportWording";
 import { GLOVED_TARGET } from "../../../styles/theme";
 import AnswerButton from "./AnswerButton";
@@ -58,7 +58,7 @@ export default function PointControls({ checklistId, point, disabled }) {
   const { label, unit, kind, note, photoKeys } = point;
   const target = { id: checklistId, label, ...(unit && { unit }) };
   const opensEditor = { disabled, onPress: () => navigation.navigate("AnswerEditor", target) };
-  const range = dotted(
+  const range = joinDetails(
     isOutOfRange(point) && t(`point.levels.${compareToRange(point)}`),
     describeRange(point, wording),
   );

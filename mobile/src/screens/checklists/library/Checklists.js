@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Card, Row, Section, SyncMark, Text } from "../../../components/Common";
 import { Screen, withRecord } from "../../../components/Page";
 import { useRecords, useRow } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 import { CHECKLIST_ICON, selectChecklists } from "../selectChecklists";
@@ -26,7 +26,7 @@ export function ChecklistRow({ row: checklist, businessId, excerpt }) {
     <Row
       icon={types.length ? iconOfItem({ type: types[0] }) : CHECKLIST_ICON}
       title={name}
-      subtitle={dotted(t("checklist.pointCount", { count: points.length }), ...typeNames)}
+      subtitle={joinDetails(t("checklist.pointCount", { count: points.length }), ...typeNames)}
       excerpt={excerpt}
       onPress={canEdit && openEditor}
     >

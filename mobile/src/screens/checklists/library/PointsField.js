@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, IconButton, Notice, Row, Section } from "../../../components/Common";
 import { useField } from "../../../components/Fields";
 import { useFieldDescription } from "../../../components/Fields/useFieldDescription";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { useReportWording } from "../../../hooks/useReportWording";
 import PointSheet, { KIND_ICONS } from "./PointSheet";
 
@@ -23,7 +23,7 @@ export default function PointsField() {
   const title = t("checklist.points");
   useFieldDescription("points", {
     label: title,
-    format: (list) => dotted(...list.map(({ label }) => label)),
+    format: (list) => joinDetails(...list.map(({ label }) => label)),
   });
 
   const renderPoint = (point, index) => (
@@ -31,7 +31,11 @@ export default function PointsField() {
       key={index}
       icon={KIND_ICONS[point.kind]}
       title={point.label}
-      subtitle={dotted(t(`point.kinds.${point.kind}`), point.unit, describeRange(point, wording))}
+      subtitle={joinDetails(
+        t(`point.kinds.${point.kind}`),
+        point.unit,
+        describeRange(point, wording),
+      )}
       onPress={() => setEditedIndex(index)}
       trailing={
         index > 0 && (

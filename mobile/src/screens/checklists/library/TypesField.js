@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Inline, PickerSheet } from "../../../components/Common";
 import { Field, useField } from "../../../components/Fields";
 import { useFieldDescription } from "../../../components/Fields/useFieldDescription";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { alphabetical } from "../../../selectors/equipment";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 
@@ -15,7 +15,7 @@ export default function TypesField() {
   const [isPicking, setIsPicking] = useState(false);
   const getName = (type) => t(`types.${type}`);
   const label = t("checklist.types");
-  useFieldDescription("types", { label, format: (keys) => dotted(...keys.map(getName)) });
+  useFieldDescription("types", { label, format: (keys) => joinDetails(...keys.map(getName)) });
   const listOptions = () =>
     alphabetical(Object.keys(TYPES), getName)
       .filter((type) => !types.includes(type))

@@ -2,7 +2,7 @@ import { findCheckInSource } from "@tendbook/domain/features/rentals/tenancies.j
 import { useTranslation } from "react-i18next";
 import { Notice } from "../../../components/Common";
 import { useConfirmedRun } from "../../../hooks/useConfirmedRun";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { describeTenancy } from "../../../selectors/rentals";
 
 /** Offers to give an open tenancy a check-in that its tenant had under an earlier one. */
@@ -26,7 +26,7 @@ export default function AssignCheckInNotice({ tenancies }) {
     <Notice
       icon="home-import-outline"
       title={title}
-      message={dotted(
+      message={joinDetails(
         format.date(checkIn.date),
         ...checkIn.tenantNames,
         checkIn.unsignedParty && t("inspection.stages.tenantUnsigned"),

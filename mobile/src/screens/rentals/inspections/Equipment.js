@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, Notice, Text } from "../../../components/Common";
 import { useClient, useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectUnitItems } from "../../../selectors/rentals";
 
 /** Returns the equipment to show. With `showsPrivate`, the unit's unshared items are among it. */
@@ -18,8 +18,12 @@ export const selectShownEquipment = (view, { equipment, unitId }, showsPrivate) 
 export function EquipmentList({ entries, showsRoom }) {
   const { t } = useTranslation();
   return entries.map(({ name, room, brand, model, serial, isPrivate }, index) => {
-    const details = dotted(showsRoom && room, [brand, model].filter(Boolean).join(" "), serial);
-    const subtitle = dotted(details, isPrivate && t("inspection.equipment.private"));
+    const details = joinDetails(
+      showsRoom && room,
+      [brand, model].filter(Boolean).join(" "),
+      serial,
+    );
+    const subtitle = joinDetails(details, isPrivate && t("inspection.equipment.private"));
     return (
       <View key={index} style={styles.entry}>
         <Icon name={isPrivate ? "eye-off-outline" : "toolbox-outline"} tone="muted" />

@@ -5,7 +5,7 @@ import { isRenterInspection } from "@tendbook/domain/features/rentals/renterReco
 import { Button, Headline, Section, SyncMark } from "../../../components/Common";
 import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import { useViewer } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { usePdf } from "../../../hooks/usePdf";
 import RequestSummary from "../renter/RequestSummary";
 import AbsentParty from "./AbsentParty";
@@ -55,7 +55,7 @@ function Inspection({ row: inspection }) {
       <Headline
         icon={INSPECTION_ICONS[kind]}
         title={title}
-        subtitle={dotted(describePlace(inspection), format.date(date))}
+        subtitle={joinDetails(describePlace(inspection), format.date(date))}
       >
         <StagePill inspection={inspection} />
         <SyncMark id={id} />

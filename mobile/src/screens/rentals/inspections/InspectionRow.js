@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { stageOf } from "@tendbook/domain/features/rentals/inspections.js";
 import { Pill, Row, SyncMark } from "../../../components/Common";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { describeUnit } from "../../../selectors/rentals";
 import { useInspectionWording } from "./useInspectionWording";
 
@@ -21,12 +21,12 @@ const STAGE_LOOKS = {
 
 /** From the inspection's own names, which are all that a former tenant has. */
 export const describePlace = ({ buildingName, unitLabel, address }) =>
-  unitLabel ? dotted(buildingName, describeUnit(unitLabel)) : (address ?? buildingName);
+  unitLabel ? joinDetails(buildingName, describeUnit(unitLabel)) : (address ?? buildingName);
 
 /** As in "Check-out for Noor Haddad". */
 export const describeInspection = (t, { kind, tenantNames }) =>
   tenantNames.length
-    ? t(`inspection.titles.${kind}`, { names: dotted(...tenantNames) })
+    ? t(`inspection.titles.${kind}`, { names: joinDetails(...tenantNames) })
     : t(`inspection.kinds.${kind}`);
 
 const BASELINE_KEYS = {
@@ -63,7 +63,10 @@ export default function InspectionRow({ row: inspection, alone, ...props }) {
     <Row
       icon={INSPECTION_ICONS[kind]}
       title={t(`inspection.kinds.${kind}`)}
-      subtitle={dotted(format.date(date), ...(alone ? tenantNames : [describePlace(inspection)]))}
+      subtitle={joinDetails(
+        format.date(date),
+        ...(alone ? tenantNames : [describePlace(inspection)]),
+      )}
       onPress={() => navigation.navigate("Inspection", { id })}
       {...props}
     >

@@ -2,7 +2,7 @@ import { ROOM_TEMPLATES } from "@tendbook/domain/features/equipment/catalog/room
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { ChoiceField } from "../../../components/Fields";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 
 /** Returns the room names of each layout to start from: last time's first, then the templates. */
 export const listLayouts = (t, lastRooms = []) => {
@@ -24,7 +24,7 @@ export default function LayoutField({ layouts }) {
     <ChoiceField
       name="layout"
       label={t("inspection.whichRooms")}
-      hint={dotted(...layouts[useWatch({ name: "layout" })])}
+      hint={joinDetails(...layouts[useWatch({ name: "layout" })])}
       options={Object.keys(layouts).map((value) => ({
         value,
         label: t(`inspection.layouts.${value}`),

@@ -4,7 +4,7 @@ import {
 } from "@tendbook/domain/features/rentals/inspections.js";
 import { StyleSheet, View } from "react-native";
 import { Inline, Text } from "../../../components/Common";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { EquipmentList } from "./Equipment";
 import { RatingPill, TenantPhotos } from "./RoomState";
 import { useInspectionWording } from "./useInspectionWording";
@@ -17,7 +17,7 @@ export default function RoomLine({ inspection, room: { name, now, worsened } }) 
     <View>
       <Inline>
         <Text variant="label" style={styles.name}>
-          {dotted(name, count && t("inspection.photoCount", { count }))}
+          {joinDetails(name, count && t("inspection.photoCount", { count }))}
         </Text>
         <RatingPill state={now} />
       </Inline>

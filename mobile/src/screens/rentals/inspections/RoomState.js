@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Photos, Pill, Text } from "../../../components/Common";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 
 const RATING_LOOKS = {
   1: { icon: "close-octagon-outline", tone: "danger" },
@@ -11,7 +11,7 @@ const RATING_LOOKS = {
   5: { icon: "star-outline", tone: "success" },
 };
 
-export const describeRating = (t, rating) => dotted(rating, t(`inspection.ratings.${rating}`));
+export const describeRating = (t, rating) => joinDetails(rating, t(`inspection.ratings.${rating}`));
 
 /** Returns an inspection's findings as one column, or for a check-out as two. */
 export const listColumns = (t, inspection) =>

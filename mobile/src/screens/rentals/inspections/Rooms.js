@@ -10,7 +10,7 @@ import { useState } from "react";
 import { Card, Notice, Section, Text } from "../../../components/Common";
 import { FormSheet, TextField, useRecordForm } from "../../../components/Fields";
 import { useClient, useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { EquipmentList, EquipmentNotice, selectShownEquipment } from "./Equipment";
 import { describeBaseline } from "./InspectionRow";
 import RoomCard from "./RoomCard";
@@ -59,7 +59,7 @@ export default function Rooms({ inspection, editable, party }) {
   return (
     <Section title={t("inspection.rooms")} action={editable && add}>
       <Text variant="small" tone="muted">
-        {dotted(t("inspection.progress", progress), describeBaseline(t, format, checkIn))}
+        {joinDetails(t("inspection.progress", progress), describeBaseline(t, format, checkIn))}
       </Text>
       {count > 0 && (
         <Notice

@@ -12,7 +12,7 @@ import { Facts, Notice, Pill, Text } from "../../../components/Common";
 import { Missing, withRecord } from "../../../components/Page";
 import SignatureScreen from "../../../components/Signature/SignatureScreen";
 import { useClient, useViewer } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import RequestSummary from "../renter/RequestSummary";
 import { EquipmentList } from "./Equipment";
 import { describeBaseline, describeInspection, describePlace } from "./InspectionRow";
@@ -57,7 +57,7 @@ function SignInspection({ row: inspection }) {
       <View>
         <Text variant="strong">{describeInspection(t, inspection)}</Text>
         <Text variant="small" tone="muted">
-          {dotted(
+          {joinDetails(
             describePlace(inspection),
             format.date(date),
             describeBaseline(t, format, checkIn),

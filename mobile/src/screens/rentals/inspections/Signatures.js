@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Button, Card, Notice, Section, Text } from "../../../components/Common";
 import { FieldPair } from "../../../components/Fields";
 import SignatureImage from "../../../components/Signature/SignatureImage";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useInspectionWording } from "./useInspectionWording";
 
 /** Says, above a form, that saving a change will undo a signature. */
@@ -32,7 +32,7 @@ function Signature({ inspection, party, device }) {
   return (
     <Card>
       <View>
-        <Text variant="strong">{dotted(t(`inspection.parties.${party}`), signing?.name)}</Text>
+        <Text variant="strong">{joinDetails(t(`inspection.parties.${party}`), signing?.name)}</Text>
         <Text variant="small" tone="muted">
           {state}
         </Text>

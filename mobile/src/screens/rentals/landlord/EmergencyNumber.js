@@ -5,7 +5,7 @@ import { Card, Row } from "../../../components/Common";
 import { FormSheet, TextField, useRecordForm } from "../../../components/Fields";
 import { useClient, useRecords, useViewer } from "../../../context/RecordsContext";
 import { useWorkspace } from "../../../context/WorkspaceContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { findBuildings } from "../../../selectors/rentals";
 
 const ICON = "phone-alert-outline";
@@ -33,7 +33,7 @@ function EmergencyNumberSheet({ buildings, onClose }) {
         kind="phone"
         autoFocus
         label={t("landlord.phone")}
-        hint={t("landlord.readers", { names: dotted(...buildings.map(({ name }) => name)) })}
+        hint={t("landlord.readers", { names: joinDetails(...buildings.map(({ name }) => name)) })}
       />
     </FormSheet>
   );

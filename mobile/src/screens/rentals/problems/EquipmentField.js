@@ -2,7 +2,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "../../../components/Fields";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectServing } from "../../../selectors/rentals";
 import { iconOfItem } from "../../../styles/equipmentIcons";
 
@@ -15,7 +15,7 @@ export default function EquipmentField({ propertyId, unitId, replacedItem, hint 
   const toOption = (item) => ({
     value: item.id,
     label: item.name,
-    detail: dotted(
+    detail: joinDetails(
       item.retiredDate && t("problem.replaced"),
       unitId && !item.unitId && t("unit.wholeBuilding"),
       item.room,

@@ -11,7 +11,7 @@ import { Screen, useDeleteAction, withRecord } from "../../../components/Page";
 import UnitRow from "../../../components/Rentals/UnitRow";
 import { useRecords, useRow, useViewer } from "../../../context/RecordsContext";
 import { Slot } from "../../../context/SlotContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
 import { selectProblemSteps } from "../../../selectors/rentals";
@@ -46,8 +46,8 @@ function RepairFacts({ problem }) {
     <Facts
       facts={[
         ...(problem.earlierRepairs ?? []).map((repair) => ({
-          label: dotted(format.date(repair.date), repair.summary),
-          value: dotted(formatCost(repair), repair.provider, repair.notes),
+          label: joinDetails(format.date(repair.date), repair.summary),
+          value: joinDetails(formatCost(repair), repair.provider, repair.notes),
         })),
         { label: t("entry.cost"), value: formatCost(problem) },
         { label: t("entry.provider"), value: problem.provider },
@@ -81,7 +81,7 @@ function Problem({ row: problem }) {
       <Headline
         {...lookOfProblem(problem)}
         title={title}
-        subtitle={dotted(useUnitName(unitId), room)}
+        subtitle={joinDetails(useUnitName(unitId), room)}
       >
         <ProblemPill problem={problem} />
         <SyncMark id={id} />

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { Inline, Pill, Row, SyncMark, Thumbnail } from "../../../components/Common";
 import { useLook } from "../../../context/LookContext";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { useUnitName } from "../../../hooks/useUnitName";
 import { selectProblemSteps } from "../../../selectors/rentals";
 
@@ -69,7 +69,7 @@ export default function ProblemRow({ row: problem, alone, ...props }) {
       {...lookOfProblem(problem)}
       leading={photo && <Thumbnail mediaKey={photo} />}
       title={problem.description}
-      subtitle={dotted(!alone && where, problem.room, format.day(problem.createdAt))}
+      subtitle={joinDetails(!alone && where, problem.room, format.day(problem.createdAt))}
       excerpt={visit && describeStep(visit, { locale })}
       onPress={() => navigation.navigate("Problem", { id: problem.id })}
       {...props}

@@ -3,7 +3,7 @@ import { describeStep } from "@tendbook/domain/features/rentals/templates/proble
 import { StyleSheet, View } from "react-native";
 import { Card, IconTile, Photos, SyncMark, Text } from "../../../components/Common";
 import { useLook } from "../../../context/LookContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 
 const LOOKS = {
   reported: { icon: "alert-circle-outline", tone: "warning" },
@@ -21,7 +21,7 @@ function TimelineEntry({ entry, isLast }) {
   const format = useFormat();
   const { id, kind, text, photoKeys, date, createdAt } = entry;
   const time = createdAt
-    ? dotted(format.day(createdAt), format.time(createdAt))
+    ? joinDetails(format.day(createdAt), format.time(createdAt))
     : date && format.date(date);
   return (
     <View role="listitem" style={styles.entry}>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Card, Inline, Notice, Photos, SyncMark, Text } from "../../../components/Common";
 import { Screen, useDeleteAction } from "../../../components/Page";
 import { useClient } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { ProblemPill } from "../problems/ProblemRow";
 import Sendings from "./Sendings";
@@ -36,7 +36,7 @@ export default function RepairRequest({ row: problem }) {
         <Notice
           tone="success"
           title={t("repairRequest.fixedOn", { date: format.date(resolvedDate) })}
-          message={dotted(resolution, cost && format.money(cost, currency), provider, notes)}
+          message={joinDetails(resolution, cost && format.money(cost, currency), provider, notes)}
         />
       )}
       {canResolve && !resolvedDate && (

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Card, Pill, Section, Text } from "../../../components/Common";
 import { useRecords } from "../../../context/RecordsContext";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { selectStayOf } from "./selectors";
 import { describeSending } from "./Sendings";
 
@@ -30,7 +30,7 @@ export default function RequestSummary({ inspection }) {
           <View key={index} style={styles.request}>
             <Text variant="strong">{description}</Text>
             <Text variant="small" tone="muted">
-              {dotted(...sendings.map((sending) => describeSending(t, format, sending)))}
+              {joinDetails(...sendings.map((sending) => describeSending(t, format, sending)))}
             </Text>
             {resolvedDate ? (
               <Pill

@@ -6,7 +6,7 @@ import { Button, Card, Inline, Pill, Row, SyncMark } from "../../../components/C
 import { describeCompletion } from "../../../components/Maintenance/describeCompletion";
 import { useClient, useRow, useViewer } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { usePermission } from "../../../hooks/usePermission";
 import { useUnitName } from "../../../hooks/useUnitName";
 
@@ -54,7 +54,7 @@ export default function TaskReportCard({ report, alone }) {
   const format = useFormat();
   const { id, taskId, unitId, reporterName: name, date } = report;
   const task = useRow("tasks", taskId);
-  const place = dotted(useRow("items", task?.itemId)?.name, useUnitName(unitId));
+  const place = joinDetails(useRow("items", task?.itemId)?.name, useUnitName(unitId));
   const canAnswer = usePermission("edit", report);
   const isTenant = Boolean(membershipAt(useViewer(), unitId));
   const claim = t("taskReport.doneBy", { name, date: format.date(date) });

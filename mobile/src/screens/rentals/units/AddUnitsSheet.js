@@ -6,13 +6,13 @@ import { Notice } from "../../../components/Common";
 import { FormSheet, SwitchField, TextField, useRecordForm } from "../../../components/Fields";
 import { useClient, useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { selectUnits } from "../../../selectors/rentals";
 
 const MOST_PREVIEWED = 12;
 
 const preview = (labels) =>
-  dotted(
+  joinDetails(
     ...(labels.length > MOST_PREVIEWED
       ? [...labels.slice(0, MOST_PREVIEWED - 2), "…", labels.at(-1)]
       : labels),

@@ -6,7 +6,7 @@ import { Button, CheckRow, Notice, Section, Text } from "../../../components/Com
 import { Screen, withRecord } from "../../../components/Page";
 import { useClient, useRecords, useViewer } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { useTicks } from "../../../hooks/useTicks";
 import { useUnitName } from "../../../hooks/useUnitName";
 import {
@@ -29,7 +29,7 @@ function ItemChoice({ row: item, ticks }) {
   return (
     <CheckRow
       title={item.name}
-      subtitle={dotted(item.brand, item.model, item.room)}
+      subtitle={joinDetails(item.brand, item.model, item.room)}
       {...ticks.boxOf(item)}
     />
   );

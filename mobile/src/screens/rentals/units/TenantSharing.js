@@ -9,7 +9,7 @@ import { listUnitOptions } from "../../../components/Rentals/UnitRow";
 import { useTenantSharing } from "../../../components/Sharing/useTenantSharing";
 import { useRecords } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { getSearchFields, useSearch } from "../../../hooks/useSearch";
 import { findInUse, selectUnits } from "../../../selectors/rentals";
 
@@ -82,7 +82,7 @@ function TenantSharing({ row: { id: propertyId } }) {
   const renderRow = (item) => (
     <CheckRow
       title={item.name}
-      subtitle={dotted(item.brand, item.room)}
+      subtitle={joinDetails(item.brand, item.room)}
       checked={item.sharedWithTenant}
       onChange={(shared) => setShared([item], shared)}
     />

@@ -10,7 +10,7 @@ import UnitFilter, { isInUnit } from "../../../components/Rentals/UnitFilter";
 import LastDoneSheet from "../../../components/Setup/LastDoneSheet";
 import { useClient, useRecords, useViewer } from "../../../context/RecordsContext";
 import { useFeedback } from "../../../hooks/useFeedback";
-import { dotted } from "../../../hooks/useFormat";
+import { joinDetails } from "../../../hooks/useFormat";
 import { useToday } from "../../../hooks/useToday";
 import { alphabetical } from "../../../selectors/equipment";
 import { selectItemsAndTasks } from "../../../selectors/setup";
@@ -30,7 +30,7 @@ const useHousePlan = ({ propertyId, unitId, lastDoneDates }) => {
   const { timeZone } = useViewer().user;
   const { items, tasks } = useRecords(selectPlanRecords, propertyId);
   return useMemo(() => {
-    const getHeading = (item) => dotted(view.get("units", item.unitId)?.label, item.name);
+    const getHeading = (item) => joinDetails(view.get("units", item.unitId)?.label, item.name);
     const unitItems = alphabetical(
       items.filter((item) => isInUnit(item, unitId)),
       getHeading,

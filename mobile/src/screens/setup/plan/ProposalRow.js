@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { describeRepeat } from "../../../components/Cards";
 import { CheckRow, IconButton, Text } from "../../../components/Common";
 import SuggestionPills from "../../../components/Setup/SuggestionPills";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 
 export default function ProposalRow({ proposal, isChecked, onChange, onOpenDetails }) {
   const { t } = useTranslation();
@@ -12,7 +12,7 @@ export default function ProposalRow({ proposal, isChecked, onChange, onOpenDetai
   const detailsButton = (
     <IconButton
       icon="information-outline"
-      label={t("housePlan.details", { title: dotted(title, item.name) })}
+      label={t("housePlan.details", { title: joinDetails(title, item.name) })}
       onPress={onOpenDetails}
     />
   );
@@ -22,7 +22,7 @@ export default function ProposalRow({ proposal, isChecked, onChange, onOpenDetai
       onChange={onChange}
       lines={0}
       title={t("plan.suggestion", { title, how: describeRepeat(t, suggestion) })}
-      subtitle={dotted(
+      subtitle={joinDetails(
         t("suggestion.dueOn", { date: format.date(dueDate) }),
         lastDoneDate && t("suggestion.lastDoneOn", { date: format.date(lastDoneDate) }),
       )}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useRecordForm } from "../../../components/Fields";
 import DraftNotice from "../../../components/Fields/DraftNotice";
 import { useDraft } from "../../../components/Fields/useDraft";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 
 /** Holds when each proposed task was last done, by proposal id, in a `form` that keeps a draft. */
 export const useLastDoneDates = () => {
@@ -18,13 +18,14 @@ export const useLastDoneDates = () => {
   useLayoutEffect(() =>
     form.draft.describeField("answers", {
       label: t("suggestion.lastDone"),
-      format: (list) => list.map(({ title, date }) => dotted(title, format.date(date))).join("\n"),
+      format: (list) =>
+        list.map(({ title, date }) => joinDetails(title, format.date(date))).join("\n"),
     }),
   );
 
   const setLastDoneDate = ({ id, item, suggestion }, date) => {
     const others = answers.filter((answer) => answer.id !== id);
-    const title = dotted(item.name, t(`suggestions.${suggestion.key}`));
+    const title = joinDetails(item.name, t(`suggestions.${suggestion.key}`));
     setAnswers(date ? [...others, { id, title, date }] : others);
   };
 

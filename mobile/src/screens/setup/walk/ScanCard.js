@@ -7,7 +7,7 @@ import SquareImage from "../../../components/Common/SquareImage";
 import { FieldPair, SelectField, TextField } from "../../../components/Fields";
 import LabelReviewSheet from "../../../components/Labels/LabelReviewSheet";
 import { useFileUri } from "../../../hooks/useFileUri";
-import { dotted, useFormat } from "../../../hooks/useFormat";
+import { joinDetails, useFormat } from "../../../hooks/useFormat";
 import { addDatePrecision, prependValues } from "../../../services/labelReadings";
 import { findTargetItem, getAutomaticName, getLabelValues, getSuggestions } from "./scans";
 import { listAllTargets } from "./targetOptions";
@@ -40,8 +40,8 @@ function LabelRow({ scan, number, scanList }) {
             <IconTile icon="barcode" size={56} />
           )
         }
-        title={dotted(brand, model) || t("walk.label", { number })}
-        subtitle={dotted(
+        title={joinDetails(brand, model) || t("walk.label", { number })}
+        subtitle={joinDetails(
           serial && `${t("item.serial")}: ${serial}`,
           manufactureDate && t("scan.made", { date: format.dateOf(values, "manufactureDate") }),
         )}
