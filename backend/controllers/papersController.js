@@ -1,10 +1,10 @@
-import { importOptions } from "@tendbook/domain/features/imports/options.js";
 import { PDF } from "@tendbook/domain/features/media/files.js";
 import { parse } from "@tendbook/domain/schema/parse.js";
+import { z } from "zod";
 import { identifyFile } from "../services/media/files.js";
 import { readReceiptFile } from "../services/papers/reading.js";
 
-const receiptOptions = importOptions.pick({ dateOrder: true });
+const receiptOptions = z.object({ dateOrder: z.enum(["dmy", "mdy"]).optional() });
 
 export const sendReceiptReading = async ({ parts, viewer, body, file }, res) => {
   const options = parse(receiptOptions, body);
