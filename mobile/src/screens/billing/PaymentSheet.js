@@ -44,10 +44,9 @@ export function NewPaymentSheet({ currency, onClose, ...target }) {
   const { t } = useTranslation();
   const client = useClient();
   const { toast } = useFeedback();
-  const start = { id: jobId, amount: balance, date: useToday() };
-  // The draft of a deposit must not become the amount of a later payment.
-  const formName = balance ? "newPayment" : "newDeposit";
-  const form = useRecordForm(formName, BLANK, start, { pinnedFields: ["date"] });
+  // `id` is part of the draft's key, and a deposit's draft must not fill in a later payment.
+  const start = { id: `${jobId}/${balance ? "balance" : "deposit"}`, amount: balance, date: useToday() };
+  const form = useRecordForm("newPayment", BLANK, start, { pinnedFields: ["date"] });
   const save = async (values) => {
     const id = newId();
     await client.runAll([buildRequest(target, id, values)]);
