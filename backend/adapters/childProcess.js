@@ -7,6 +7,9 @@ import { Refusal } from "@tendbook/domain/errors/refusal.js";
 const ENTRY_PATH = fileURLToPath(new URL("workerProcessEntry.js", import.meta.url));
 const BACKGROUND_PRIORITY = os.constants.priority.PRIORITY_BELOW_NORMAL;
 const DEFAULT_HEAP_MB = 320;
+const SEMI_SPACE_MB = 4;
+/** Work that needs a larger heap, such as a spreadsheet, would spend a fifth of its time collecting. */
+const LARGE_SEMI_SPACE_MB = 16;
 const MAX_WASM_MB = 384;
 const WASM_PAGES_PER_MB = 16;
 
@@ -21,7 +24,7 @@ const buildForkOptions = (maxHeapMb = DEFAULT_HEAP_MB) => ({
   execArgv: [
     `--max-old-space-size=${maxHeapMb}`,
     `--wasm-max-mem-pages=${MAX_WASM_MB * WASM_PAGES_PER_MB}`,
-    "--max-semi-space-size=4",
+    `--max-semi-space-size=${maxHeapMb > DEFAULT_HEAP_MB ? LARGE_SEMI_SPACE_MB : SEMI_SPACE_MB}`,
     "--heap-growing-percent=30",
     "--expose-gc",
   ],
