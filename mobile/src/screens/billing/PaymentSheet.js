@@ -45,7 +45,11 @@ export function NewPaymentSheet({ currency, onClose, ...target }) {
   const client = useClient();
   const { toast } = useFeedback();
   // `id` is part of the draft's key, and a deposit's draft must not fill in a later payment.
-  const start = { id: `${jobId}/${balance ? "balance" : "deposit"}`, amount: balance, date: useToday() };
+  const start = {
+    id: `${jobId}/${balance ? "balance" : "deposit"}`,
+    amount: balance,
+    date: useToday(),
+  };
   const form = useRecordForm("newPayment", BLANK, start, { pinnedFields: ["date"] });
   const save = async (values) => {
     const id = newId();
