@@ -2,6 +2,7 @@ import { userInfo } from "node:os";
 import { callbackify } from "node:util";
 import knex from "knex";
 import pg from "pg";
+import { yieldIfDue } from "../utils/timeSlices.js";
 
 const LARGE_CHUNK_BYTES = 8192;
 
@@ -24,11 +25,12 @@ export const buildConnectionConfig = (url) => {
 };
 
 /** Node would hand pg up to 2 MB of a large result to parse before any other request had a turn. */
-const readOneChunkPerTurn = (socket) =>
-  socket.on("data", (chunk) => {
+const readInSlices = (socket) =>
+  socket.on("data", async (chunk) => {
     if (chunk.length < LARGE_CHUNK_BYTES) return;
     socket.pause();
-    setImmediate(() => socket.resume());
+    await yieldIfDue();
+    socket.resume();
   });
 
 /** Returns a pool, which awaits `onConnect(connection)` before it uses a new connection. */
@@ -40,7 +42,7 @@ export const connect = (url, logger, onConnect) =>
       min: 0,
       max: 10,
       afterCreate: callbackify(async (connection) => {
-        readOneChunkPerTurn(connection.connection.stream);
+        readInSlices(connection.connection.stream);
         await onConnect?.(connection);
       }),
     },

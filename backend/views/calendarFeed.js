@@ -4,7 +4,8 @@ import { getVisitEnd, listVisits } from "@tendbook/domain/features/visits/visits
 import { createWording } from "@tendbook/domain/templates/wording.js";
 import { dateIn, plusDays } from "@tendbook/domain/utils/dates.js";
 import { sortedBy } from "@tendbook/domain/utils/lists.js";
-import ical, { foldLines, ICalEventTransparency } from "ical-generator";
+import ical, { ICalEventTransparency } from "ical-generator";
+import { foldLines } from "../utils/foldLines.js";
 import { mapInSlices } from "../utils/timeSlices.js";
 
 const MAX_EVENTS = 1000;
@@ -31,7 +32,7 @@ const listVisitEvents = (job, { jobView, viewer, now, appUrl }) =>
       description: `${appUrl}/jobs/${job.id}`,
     }));
 
-/** The library folds lines so slowly that a full calendar at once would hold the event loop. */
+/** Serializing a full calendar in one call would block the event loop. */
 const serializeCalendar = async (events) => {
   const calendar = ical({
     name: "Tendbook",
