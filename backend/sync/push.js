@@ -1,5 +1,5 @@
 import { reloadViewer, VIEWER_TABLES } from "@tendbook/domain/access/viewer.js";
-import { Refusal } from "@tendbook/domain/errors/refusal.js";
+import { Refusal, refused } from "@tendbook/domain/errors/refusal.js";
 import { applyOperation } from "./operations.js";
 import { prefetchNamedRows } from "./prefetch.js";
 import { loadReceipts } from "./receipts.js";
@@ -28,6 +28,7 @@ const buildReplayInput = async (db, { command, row }, { disclosures }) => {
 const applyNewOperation = async (unitOfWork, operation, batch) => {
   const { viewer, receipts } = batch;
   const { user } = viewer;
+  if (receipts.isEpochSwept) throw refused("receipt_swept");
   const madeAt = batch.toServerTime(operation.editedAt);
   const { command, row, draft } = await applyOperation(unitOfWork, user, operation, {
     madeAt,
@@ -53,10 +54,10 @@ const processOperation = async (unitOfWork, operation, batch) => {
 };
 
 /** Applies a device's `operations` in order, each at most once, and returns their results. */
-export const pushOperations = async (unitOfWork, viewer, { operations, sentAt }) => {
+export const pushOperations = async (unitOfWork, viewer, { operations, sentAt, epoch }) => {
   const { user } = viewer;
   const [receipts] = await Promise.all([
-    loadReceipts(unitOfWork.tx, user, operations),
+    loadReceipts(unitOfWork, user, { operations, epoch }),
     prefetchNamedRows(unitOfWork.prefetch, operations),
   ]);
   const toServerTime = createTimeConverter({ sentAt, now: unitOfWork.now, user });

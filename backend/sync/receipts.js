@@ -1,59 +1,78 @@
-// A receipt records which of a user's operations were applied. No id may ever be forgotten: a device
-// that lost a reply can send its operation again years later. So the ids are packed, many to a row.
-// New ones join the user's open receipt, whose id is the user's own, until it is full.
-import { newId } from "@tendbook/domain/utils/ids.js";
+// Receipts record which of a user's operations were applied. A device that lost a reply can send its
+// operation again years later, so a receipt is swept only once its device has reported that it holds
+// nothing from that epoch. The receipts of a push with no epoch are never swept.
+import { DAY, shiftInstant } from "@tendbook/domain/utils/dates.js";
+import { derivedId, newId } from "@tendbook/domain/utils/ids.js";
+import { listSortedIds, packReceipt, unpackReceipt } from "./receiptFormat.js";
 
 /** Small enough for PostgreSQL to keep an open receipt inline, since each push rewrites it. */
 export const FULL_RECEIPT_SIZE = 80;
 
-const UUID_GROUPS = /(.{8})(.{4})(.{4})(.{4})(.{12})/g;
+/** For this long, a copy of a device's storage still learns which of its operations were applied. */
+export const RECEIPT_RETENTION_DAYS = 90;
 
-const packIds = (ids) => Buffer.from(ids.join("").replaceAll("-", ""), "hex").toString("base64");
-
-const unpackIds = (base64) => {
-  const matches = Buffer.from(base64, "base64").toString("hex").matchAll(UUID_GROUPS);
-  return Array.from(matches, (match) => match.slice(1).join("-"));
+/** Returns `{ id, userId, sweptEpoch }` for the outbox that `epoch` names. */
+const loadOutbox = async (tx, user, epoch) => {
+  if (!epoch) return { id: user.id, userId: user.id, sweptEpoch: 0 };
+  // The device chose `epoch.outboxId`, so it must not name another user's row.
+  const id = derivedId(user.id, epoch.outboxId);
+  const [outbox] = await tx.find("outboxes", { id });
+  return outbox ?? { id, userId: user.id, sweptEpoch: 0 };
 };
 
-/** Returns the operations of `receipt`, as `{ id, replayInput }`. */
-const unpackReceipt = ({ operationIds, replayInputs }) =>
-  unpackIds(operationIds).map((id) => ({ id, replayInput: replayInputs[id] }));
-
-const listSortedIds = (operations) => operations.map(({ id }) => id).sort();
-
-const packReceipt = (operations) => {
-  const ids = listSortedIds(operations);
-  const withInput = operations.filter(({ replayInput }) => replayInput);
-  return {
-    minId: ids[0],
-    maxId: ids.at(-1),
-    operationIds: packIds(ids),
-    replayInputs: Object.fromEntries(withInput.map(({ id, replayInput }) => [id, replayInput])),
-  };
-};
-
-const saveOperations = async (tx, user, newOperations) => {
-  if (!newOperations.length) return;
-  const openReceipts = await tx.find("receipts", { id: user.id });
-  const operations = [...openReceipts.flatMap(unpackReceipt), ...newOperations];
-  const isFull = operations.length >= FULL_RECEIPT_SIZE;
-  if (isFull) await tx.remove("receipts", [user.id]);
-  const id = isFull ? newId() : user.id;
-  await tx.put("receipts", [{ id, userId: user.id, ...packReceipt(operations) }]);
-};
-
-/**
- * Loads the receipts of `operations`. The caller holds the lock of `user`, and must `save` those
- * that it adds. Ids are time-ordered, so new operations seldom fall in any receipt's range.
- */
-export const loadReceipts = async (tx, user, operations) => {
+/** Time-ordered ids keep new `operations` out of the range of nearly every receipt. */
+const loadAppliedOperations = async (tx, user, operations) => {
   const ids = listSortedIds(operations);
   const where = { userId: user.id, maxId: { gte: ids[0] }, minId: { lte: ids.at(-1) } };
-  const storedOperations = (await tx.find("receipts", where)).flatMap(unpackReceipt);
+  return (await tx.find("receipts", where)).flatMap(unpackReceipt);
+};
+
+const sweepReceipts = async (tx, { outbox, epoch, now }) => {
+  const where = {
+    outboxId: outbox.id,
+    maxEpoch: { lt: epoch.oldestNumber },
+    savedAt: { lt: shiftInstant(now, -RECEIPT_RETENTION_DAYS * DAY) },
+  };
+  const receipts = await tx.find("receipts", where, { columns: ["id", "maxEpoch"] });
+  if (!receipts.length) return;
+  const ids = receipts.map(({ id }) => id);
+  const sweptEpoch = Math.max(outbox.sweptEpoch, ...receipts.map(({ maxEpoch }) => maxEpoch));
+  await tx.remove("receipts", ids);
+  await tx.put("outboxes", [{ ...outbox, sweptEpoch }]);
+};
+
+/** New operations join the outbox's open receipt, which has the outbox's id, until it is full. */
+const saveOperations = async (tx, { outbox, epoch, now }, newOperations) => {
+  if (!newOperations.length) return;
+  const [openReceipt] = await tx.find("receipts", { id: outbox.id });
+  const operations = [...(openReceipt ? unpackReceipt(openReceipt) : []), ...newOperations];
+  const receipt = {
+    ...packReceipt(operations),
+    userId: outbox.userId,
+    outboxId: epoch ? outbox.id : null,
+    maxEpoch: epoch ? Math.max(epoch.number, openReceipt?.maxEpoch ?? 0) : null,
+    savedAt: now,
+  };
+  if (operations.length < FULL_RECEIPT_SIZE) {
+    return tx.put("receipts", [{ ...receipt, id: outbox.id }]);
+  }
+  await tx.remove("receipts", [outbox.id]);
+  await tx.insert("receipts", [{ ...receipt, id: newId() }]);
+  if (epoch) await sweepReceipts(tx, { outbox, epoch, now });
+};
+
+/** Loads the receipts of a push. The caller holds the lock of `user`, and must `save` what it adds. */
+export const loadReceipts = async ({ tx, now }, user, { operations, epoch }) => {
+  const [outbox, storedOperations] = await Promise.all([
+    loadOutbox(tx, user, epoch),
+    loadAppliedOperations(tx, user, operations),
+  ]);
   const appliedById = new Map(storedOperations.map((applied) => [applied.id, applied]));
   const newOperations = [];
 
   return {
+    /** True if an operation of this push may have been applied although it has no receipt. */
+    isEpochSwept: Boolean(epoch) && epoch.number <= outbox.sweptEpoch,
     /** Returns `{ id, replayInput }` if `operation` has been applied. */
     get: (operation) => appliedById.get(operation.id),
     add: ({ id }, replayInput) => {
@@ -62,6 +81,6 @@ export const loadReceipts = async (tx, user, operations) => {
       newOperations.push(applied);
       return applied;
     },
-    save: () => saveOperations(tx, user, newOperations),
+    save: () => saveOperations(tx, { outbox, epoch, now }, newOperations),
   };
 };

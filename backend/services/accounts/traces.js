@@ -31,6 +31,7 @@ export const eraseTraces = async (tx, user, changes) => {
   await tx.remove("signInCodes", [user.email]);
   await endSessions(tx, { userId: user.id });
   await removeWhere(tx, "receipts", { userId: user.id });
+  await removeWhere(tx, "outboxes", { userId: user.id });
   await removeWhere(tx, "mailBuckets", { accountId: user.id });
   await removeJobsAbout(tx, purgedIds);
   await disownReadingJobs(tx, user);

@@ -33,7 +33,7 @@ test("receipts stored at version 10 survive the later migrations", async () => {
 
   const store = await openPostgresStore(database.url, pino({ level: "silent" }));
   const receipts = await store
-    .read((tx) => loadReceipts(tx, user, operations))
+    .read((tx) => loadReceipts({ tx }, user, { operations }))
     .finally(store.close);
 
   expect(operations.map(receipts.get)).toEqual(operations);

@@ -31,12 +31,16 @@ const operation = z.object({
   editedAt: z.number(),
 });
 
+/** The period of a device's work that a request's operations are from. See docs/sync.md. */
+const epoch = z.object({ outboxId: id, number: z.int32().min(1), oldestNumber: z.int32().min(1) });
+
 const syncRequest = z.object({
   operations: z
     .array(operation)
     .max(MAX_BATCH_OPERATIONS, `too_many:${MAX_BATCH_OPERATIONS}`)
     .default([]),
   sentAt: z.number().default(0),
+  epoch: epoch.optional(),
   cursors: z
     .record(z.string().max(300), z.string().regex(/^\d{1,15}\.[\w-]{1,40}(\.\d{1,15})?$/))
     .default({}),

@@ -1,6 +1,7 @@
 // An outbox entry is an operation (`id, name, input, seen, editedAt`) with:
 //
 // - `version`, `order`, `files` and `waitsFor`.
+// - `epoch` (see `epochs.js`), and `isReplay` if the server has acknowledged it before.
 // - `subject`: the `id`, `scope` and `label` of the row that it is about.
 // - `context`: the `currency` of its amounts, and the `records` that it names or belongs to, as
 //   `{ table, id, label }`. They are copied, since an entry is refused when they are gone.

@@ -1,4 +1,5 @@
 import { createCache, toCursors } from "./cache.js";
+import { createEpochStore } from "./epochs.js";
 import { createFileKeeper } from "./fileKeeper.js";
 import { NewerFormatError } from "./formatVersion.js";
 import { createLocalRows } from "./localRows.js";
@@ -22,6 +23,7 @@ export const createLocalState = ({ user, storage, fileStore, api, now }) => {
   const outbox = createOutbox({
     storage: getNamespace("outbox"),
     sentStorage: getNamespace("sent"),
+    epochs: createEpochStore(getNamespace("epoch")),
     now,
   });
   const files = createFileKeeper({ fileStore, api, outbox, localRows, view: records.view });

@@ -20,7 +20,7 @@ const isLaterDuplicate = (entry, original) =>
  * overwrite each other's. Acknowledged entries move to `sentStorage`, in case the server is restored
  * from a backup.
  */
-export const createOutbox = ({ storage, sentStorage, now }) => {
+export const createOutbox = ({ storage, sentStorage, epochs, now }) => {
   let entries = [];
 
   const without = (gone) => {
@@ -32,6 +32,10 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
     await storage.write(changed.map((entry) => [entry.id, entry]));
     entries = inOrder([...without(changed), ...changed]);
   };
+
+  /** Does nothing if the entry was discarded while it was being sent. */
+  const update = (id, changes) =>
+    put(entries.filter((entry) => entry.id === id).map((entry) => ({ ...entry, ...changes })));
 
   const remove = async (gone) => {
     await storage.remove(gone.map(({ id }) => id));
@@ -47,6 +51,8 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
   /** Batch names start with a counter, since the clock may jump between two of them. */
   const sentNames = async () => sortedBy(await sentStorage.names(), (name) => parseInt(name, 10));
 
+  const listSent = async () => (await sentStorage.readAll()).flat();
+
   return {
     all: () => entries,
     get: (id) => entries.find((entry) => entry.id === id),
@@ -54,16 +60,20 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
     load: async () => {
       entries = inOrder((await storage.readAll()).map(upgradeEntry));
     },
-    add: (added) => {
+    add: async (added) => {
+      const epoch = await epochs.getCurrent();
       const last = entries.at(-1)?.order ?? 0;
-      return put(added.map((entry, index) => ({ ...entry, order: last + 1 + index })));
+      return put(added.map((entry, index) => ({ ...entry, epoch, order: last + 1 + index })));
     },
     /** Saves entries that have an `order`, in place of any with the same id. */
     put,
     remove,
-    /** Does nothing if the entry was discarded while it was being sent. */
-    park: ({ id }, failure) =>
-      put(entries.filter((entry) => entry.id === id).map((entry) => ({ ...entry, failure }))),
+    park: ({ id }, failure) => update(id, { failure }),
+    /** For an entry whose epoch the server has swept. Without that epoch, a retry is applied. */
+    parkWithoutEpoch: async ({ id }, failure) => {
+      await epochs.reset();
+      await update(id, { failure, epoch: undefined });
+    },
 
     /** `replayInputs` maps an entry's id to the server-assigned input for its replay. */
     acknowledge: async (done, replayInputs) => {
@@ -73,17 +83,21 @@ export const createOutbox = ({ storage, sentStorage, now }) => {
       await sentStorage.write([[`${next}@${now()}`, sent]]).catch(() => {});
       await remove([...done, ...findSuperseded(done)]);
     },
-    sent: async () => (await sentStorage.readAll()).flat(),
+    sent: listSent,
     resendAcknowledged: async () => {
       const names = await sentNames();
       const sent = (await sentStorage.read(names)).flat().map(upgradeEntry);
-      const first = entries[0]?.order ?? 0;
-      await put(sent.map((entry, index) => ({ ...entry, order: first - sent.length + index })));
+      const first = (entries[0]?.order ?? 0) - sent.length;
+      await put(sent.map((entry, index) => ({ ...entry, isReplay: true, order: first + index })));
       await sentStorage.remove(names);
+      await epochs.reset();
     },
     forgetOldSent: async () => {
       const isOld = (name) => now() - Number(name.split("@")[1]) > KEEP_SENT_MS;
-      await sentStorage.remove((await sentNames()).filter(isOld));
+      const oldNames = (await sentNames()).filter(isOld);
+      if (!oldNames.length) return;
+      await sentStorage.remove(oldNames);
+      await epochs.advance([...(await storage.readAll()), ...(await listSent())]);
     },
     /** Forgets the acknowledged entries of the scopes that `isUnwanted` picks, or all of them. */
     forgetSent: async (isUnwanted = () => true) => {

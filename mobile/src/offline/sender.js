@@ -1,6 +1,7 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/features/sync/protocol.js";
 import { detachFile } from "./detachFile.js";
+import { isSameEpoch } from "./epochs.js";
 
 /** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */
 const MAX_BATCH_CHARACTERS = 600_000;
@@ -8,6 +9,10 @@ const MAX_ATTEMPTS = 3;
 
 /** This device has run the operation, so only an older server can refuse it for these reasons. */
 const OLD_SERVER_REASONS = ["unknown_command", "field_unknown"];
+
+/** The server has acknowledged a replayed entry before, so that needs no receipt. */
+const isApplied = ({ isReplay }, { status, code }) =>
+  status === 200 || (isReplay && code === "receipt_swept");
 
 /**
  * Decides which outbox entries go next, and what becomes of one that fails: a refusal parks it, and
@@ -38,11 +43,12 @@ export const createSender = ({ outbox, records, uploader, backoff, change, repor
     return entries.filter((entry) => !blocked.has(entry) && !isHeld(entry));
   };
 
-  /** Ends before the first pending upload, so that what is ready does not wait for it. */
+  /** Holds one epoch. Ends before a pending upload, so that what is ready does not wait for it. */
   const takeBatch = (entries) => {
     const batch = [];
     let size = 0;
     for (const entry of entries.slice(0, batchLimit)) {
+      if (!isSameEpoch(entry.epoch, entries[0].epoch)) break;
       size += JSON.stringify(entry).length;
       if (batch.length && (uploader.findPendingFile(entry) || size > MAX_BATCH_CHARACTERS)) break;
       batch.push(entry);
@@ -77,7 +83,8 @@ export const createSender = ({ outbox, records, uploader, backoff, change, repor
   const handleRefusal = async (entry, { code, reason }) => {
     if (code === "media_missing" && uploader.scheduleReupload(entry)) return;
     backoff.reset(entry);
-    await outbox.park(entry, reason);
+    if (code === "receipt_swept") await outbox.parkWithoutEpoch(entry, reason);
+    else await outbox.park(entry, reason);
   };
 
   return {
@@ -98,7 +105,7 @@ export const createSender = ({ outbox, records, uploader, backoff, change, repor
       let isServerOld = false;
       for (const [index, result] of results.entries()) {
         const entry = batch[index];
-        if (result.status === 200) {
+        if (isApplied(entry, result)) {
           acknowledged.push(entry);
           replayInputs.set(entry.id, result.replayInput);
           backoff.reset(entry);

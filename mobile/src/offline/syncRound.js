@@ -18,7 +18,11 @@ export const createSyncRound = ({ api, storage, cache, outbox, sender, files, ch
   let saveError = null;
 
   const postSync = async (batch) => {
-    const push = batch.length > 0 && { operations: batch.map(toOperation), sentAt: now() };
+    const push = batch.length > 0 && {
+      operations: batch.map(toOperation),
+      sentAt: now(),
+      epoch: batch[0].epoch,
+    };
     const request = { protocolVersion: PROTOCOL_VERSION, cursors: cache.cursors(), ...push };
     return (await api.post("/sync", request)) || EMPTY_REPLY;
   };
