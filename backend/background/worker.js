@@ -17,9 +17,10 @@ export const createWorker = (dependencies) => {
       createJobRunner(queue, dependencies, shutdown.signal),
     ]),
   );
+  let isStarted = false;
   let timer;
   signals.on("backgroundJobs", (queue, accountId) => {
-    if (timer || queue === "default") runners.get(queue).wakeAccount(accountId);
+    if (isStarted || queue === "default") runners.get(queue).wakeAccount(accountId);
   });
 
   // Neither waits for the other, since a periodic job can take minutes.
@@ -47,6 +48,7 @@ export const createWorker = (dependencies) => {
     extractTexts: () => drainQueue("texts"),
     readPapers: () => drainQueue("papers"),
     start: () => {
+      isStarted = true;
       timer = setInterval(runLoops, MINUTE);
       runLoops();
     },

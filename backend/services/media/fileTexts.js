@@ -26,7 +26,12 @@ export const queueTextJobs = async (tx, changes, emit) => {
   for (const { id } of files) emit("textPending", { mediaKey: id, startIndex: 0 });
 };
 
-export const removeFileText = (tx, mediaKey) => tx.remove("fileTexts", [mediaKey]);
+/** Resolves to true if the text was pending, and so has a background job. */
+export const removeFileText = async (tx, mediaKey) => {
+  const pendingTexts = await tx.find("fileTexts", { id: mediaKey, status: "pending" });
+  await tx.remove("fileTexts", [mediaKey]);
+  return pendingTexts.length > 0;
+};
 
 const toTextStatus = ({ status, problem }) => ({
   textStatus: status,

@@ -132,23 +132,21 @@ export const shrinkPhotos = async ({ media, pictures, accountId }, files, output
 
 /** Erases each of the files that `where` finds, unless a record holds it. */
 const eraseUnusedFiles = async ({ store, media }, where) => {
-  const erasedKeys = [];
+  const pendingTextKeys = [];
   for (const { id, uploaderId } of await store.read((tx) => tx.find("media", where))) {
     const erased = await store.write([userAudience(uploaderId)], async (tx) => {
       const file = await findFile(tx, id);
       const [link] = await tx.find("mediaLinks", { mediaKey: id }, { limit: 1 });
       if (!file || link) return null;
-      await removeFileText(tx, id);
+      if (await removeFileText(tx, id)) pendingTextKeys.push(id);
       await tx.remove("media", [id]);
       await countStorage(tx, uploaderId, -file.sizeBytes);
       return file;
     });
-    if (!erased) continue;
-    await eraseBytes(media, erased);
-    erasedKeys.push(id);
+    if (erased) await eraseBytes(media, erased);
   }
-  if (erasedKeys.length)
-    await store.write([], (tx) => removeJobsAbout(tx, erasedKeys, { queue: "texts" }));
+  if (!pendingTextKeys.length) return;
+  await store.write([], (tx) => removeJobsAbout(tx, pendingTextKeys, { queue: "texts" }));
 };
 
 export const eraseReleasedFiles = (parts, { keys }) => eraseUnusedFiles(parts, { id: keys });

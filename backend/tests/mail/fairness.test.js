@@ -80,6 +80,11 @@ describe("during an account's cooldown for an address", () => {
     expect(countSentTo(address)).toBe(0);
   });
 
+  test("an invitation to a subaddress of it is refused", async () => {
+    const commands = buildInvitationCommands([address.replace("@", "+1@")]);
+    expect((await pushCommands(sender, commands)).at(-1)).toMatchObject({ code: "mail_cooldown" });
+  });
+
   test("a retry is refused, and goes an hour later", async () => {
     const { id } = await inviteOffline();
     await sender.post(`/mails/${id}/retry`).expect(429);

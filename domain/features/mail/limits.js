@@ -15,6 +15,9 @@ const UNSOLICITED_KINDS = ["invitation", "handoverOffer", "code"];
 
 export const isOverLimit = ({ failure }) => ["mail_cooldown", "mail_budget"].includes(failure);
 
+/** Most mail servers deliver "name+1@" and "name+2@" to one mailbox. */
+const removeSubaddress = (address) => address.replace(/\+[^@]*@/, "@");
+
 /** Returns the bucket `key` less one token, or null if it is empty. */
 const takeToken = async ({ db, accountId, now, receivedAt = now }, key, capacity) => {
   const id = derivedId("mail bucket", accountId, key);
@@ -33,7 +36,8 @@ const takeToken = async ({ db, accountId, now, receivedAt = now }, key, capacity
 export const chargeMail = async (ctx, { kind, to, recipientId }) => {
   if (!ctx.accountId) return null;
   const limit = UNSOLICITED_KINDS.includes(kind) ? UNSOLICITED_LIMIT : RECIPIENT_LIMIT;
-  const recipientBucket = await takeToken(ctx, `${kind}/${recipientId ?? to}`, limit);
+  const recipientKey = recipientId ?? removeSubaddress(to);
+  const recipientBucket = await takeToken(ctx, `${kind}/${recipientKey}`, limit);
   if (!recipientBucket) return "mail_cooldown";
   const accountBucket = await takeToken(ctx, "budget", DAILY_BUDGET);
   if (!accountBucket) return "mail_budget";
