@@ -2,6 +2,7 @@ import { runScheduledFeedRebuild } from "../sync/rebuildFeeds.js";
 import { buildConnectionConfig, connect } from "./connection.js";
 import { migrate } from "./migrate.js";
 import { buildNotify, openListener } from "./notifications.js";
+import { configurePlanner, prepareStatement } from "./preparedStatements.js";
 import { buildDelete, buildInsert, buildSelect, buildUpsert } from "./queries.js";
 import { runTransaction } from "./transaction.js";
 import { createWatchdog } from "./watchdog.js";
@@ -29,17 +30,22 @@ const createTx = (query, columnTypes) => {
   const createWrite = (buildQuery) => async (table, values) => {
     for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
       const batch = values.slice(start, start + ROWS_PER_STATEMENT);
-      await query(buildQuery(table, columnTypes[table], batch));
+      const statement = buildQuery(table, columnTypes[table], batch);
+      // A batch's text depends on which values its rows share, so it seldom recurs.
+      await query(batch.length === 1 ? prepareStatement(statement) : statement);
     }
   };
   return {
-    find: async (table, where, options) =>
-      (await query(buildSelect(table, columnTypes[table], where, options))).rows,
+    find: async (table, where, options) => {
+      const statement = buildSelect(table, columnTypes[table], where, options);
+      // The best plan for a page depends on its values.
+      return (await query(options?.limit ? statement : prepareStatement(statement))).rows;
+    },
     insert: createWrite(buildInsert),
     put: createWrite(buildUpsert),
     remove: createWrite(buildDelete),
     notify: async (texts) => {
-      if (texts.length) await query(buildNotify(texts));
+      if (texts.length) await query(prepareStatement(buildNotify(texts)));
     },
   };
 };
@@ -49,7 +55,7 @@ const createTransactions = (database, columnTypes) => ({
     runTransaction(database, BEGIN_SNAPSHOT, async (query) => work(createTx(query, columnTypes))),
   write: (lockKeys, work) =>
     runTransaction(database, "begin", async (query) => {
-      await query({ text: TAKE_LOCKS, values: [lockKeys] });
+      await query(prepareStatement({ text: TAKE_LOCKS, values: [lockKeys] }));
       return work(createTx(query, columnTypes));
     }),
 });
@@ -58,7 +64,10 @@ const createTransactions = (database, columnTypes) => ({
 export const openPostgresStore = async (url, logger, { watchdogIntervalMs } = {}) => {
   const config = buildConnectionConfig(url);
   const watchdog = createWatchdog(config, logger, watchdogIntervalMs);
-  const database = connect(url, logger, watchdog.watch);
+  const database = connect(url, logger, async (connection) => {
+    await watchdog.watch(connection);
+    await configurePlanner(connection);
+  });
   const close = () => database.destroy().finally(watchdog.stop);
   try {
     await migrate(database);

@@ -27,10 +27,7 @@ const buildCondition = (bind, field, type, condition) => {
   if (condition === undefined) throw new Error(`The condition on ${field} is undefined.`);
   if (condition === null) return `${column} is null`;
   if (Array.isArray(condition)) {
-    const array = bindArray(bind, condition, type);
-    // The subquery hides the number of ids. Given many, the planner scans a mid-sized table.
-    const source = field === "id" ? `(select ${array})` : array;
-    return `${column} = any(${source}::${type}[])`;
+    return `${column} = any(${bindArray(bind, condition, type)}::${type}[])`;
   }
   if (!isComparison(condition)) return `${column} = ${bind(condition)}`;
   const comparisons = Object.entries(condition).map(([name, bound]) =>
