@@ -16,7 +16,7 @@ let owner, item, app;
 const startApp = async (account, disk) => {
   const device = await openDevice(server, account, { disk });
   const store = createDraftStore({ client: device, storage: device.disk.storage });
-  await store.load();
+  await store.open();
   const openForm = ({ record = {}, blank = BLANK, pinnedFields, ...location } = {}) => {
     const draft = createFormDraft(
       { store, route: ROUTE, workspaceId: "home", formName: "entry", ...location },
@@ -138,6 +138,47 @@ describe("a draft is not restored", () => {
     await form.edit({ summary: "" });
     await restartApp();
     expect(app.store.getAll()).toEqual([]);
+  });
+});
+
+describe("when the app is killed during a save", () => {
+  beforeEach(() => app.device.sync());
+
+  const saveEntry = () =>
+    app.device.run("logService", { itemId: item.id, date: "2024-05-01", summary: "New belt" });
+
+  /** Runs `steps` as the start of a save that never finishes. */
+  const interruptSave = async (steps) => {
+    const form = app.openForm();
+    await form.edit({ summary: "New belt" });
+    await new Promise((resolve, reject) => {
+      form.submit(() => new Promise(() => steps().then(resolve, reject)));
+    });
+    await restartApp();
+  };
+
+  test("a draft whose entry is in the outbox is removed", async () => {
+    await interruptSave(saveEntry);
+    expect(app.store.getAll()).toEqual([]);
+  });
+
+  test("a draft whose entry has reached the server is removed", async () => {
+    await interruptSave(() => saveEntry().then(app.device.sync));
+    expect(app.store.getAll()).toEqual([]);
+  });
+
+  test("a draft with no entry yet is kept", async () => {
+    await interruptSave(async () => {});
+    expect(app.openForm().startValues.summary).toBe("New belt");
+  });
+
+  test("input that follows an earlier save of the same form is kept", async () => {
+    const form = app.openForm();
+    await form.edit({ summary: "New belt" });
+    await form.submit(saveEntry);
+    await form.edit({ summary: "New filter" });
+    await restartApp();
+    expect(app.openForm().startValues.summary).toBe("New filter");
   });
 });
 

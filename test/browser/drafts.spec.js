@@ -2,9 +2,10 @@ import { DAY } from "@tendbook/domain/utils/dates.js";
 import { newHousehold } from "../support/household.js";
 import { createRenter } from "../support/renter.js";
 import { day, expect, photoFile, test } from "./fixtures.js";
-import { waitUntilStored } from "./storage.js";
+import { listStoredKeys, waitUntilStored } from "./storage.js";
 
 const UNFINISHED = /^Not saved yet/;
+const STORED_DRAFT = expect.stringContaining("/drafts/");
 
 let owner, item;
 test.beforeEach(async ({ server }) => {
@@ -148,4 +149,17 @@ test("a handover's draft keeps its title at the preview step", async ({ person }
   await waitUntilStored(person, "buyer@example.test");
   await person.visit();
   await person.sees("Not saved yet: Hand over to a buyer");
+});
+
+test("a form that the server has accepted loses its draft before the sync ends", async ({
+  person,
+}) => {
+  await person.signIn(owner.user.email, `people/${item.propertyId}`);
+  await person.isSynced();
+  await person.tap("Invite");
+  await person.fill({ "E-mail address": "lee@example.com" });
+  await waitUntilStored(person, "lee@example.com");
+  await person.page.route("**/sync", () => {});
+  await person.tap("Send invitation");
+  await expect.poll(() => listStoredKeys(person.page)).not.toContainEqual(STORED_DRAFT);
 });

@@ -9,7 +9,7 @@ import { useClient } from "./RecordsContext";
 const DraftsContext = createContext(null);
 
 const openStore = async (store) => {
-  await store.load();
+  await store.open();
   await recoverPendingPhotos(store);
   store.releaseUnusedFiles();
 };

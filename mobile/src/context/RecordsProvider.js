@@ -40,9 +40,12 @@ const forScreens = (client, { api, fileStore }) => {
     removeLocal: thenSync(client.removeLocal),
     /** For the few actions that need a connection: calls the API, then fetches what it changed. */
     online: async (call) => {
+      const draft = client.getSubmittedDraft();
       // The call may be about a record that is still in the outbox.
       if (client.status.get().outbox.length) await client.sync();
       const result = await call(api);
+      // The server has the input now. The form reports a draft that it cannot store or remove.
+      await draft?.remove().catch(() => {});
       await client.sync();
       return result;
     },

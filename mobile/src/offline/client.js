@@ -66,12 +66,26 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
     return catchUp();
   };
 
-  const runAll = (requests) =>
-    change(
+  let submittedDraft = null;
+
+  const submitDraft = async (draft, save) => {
+    submittedDraft = draft;
+    try {
+      return await save();
+    } finally {
+      if (submittedDraft === draft) submittedDraft = null;
+    }
+  };
+
+  const runAll = (requests) => {
+    const draftToken = submittedDraft?.token;
+    return change(
       async () => {
         const update = records.beginUpdate();
         const results = await update.apply(
-          requests.map((request) => createEntry(withoutDefaultConsent(request), now())),
+          requests.map((request) =>
+            createEntry({ ...withoutDefaultConsent(request), draftToken }, now()),
+          ),
         );
         await saveUnsent(
           requests.flatMap((request) => request.files ?? []),
@@ -83,6 +97,7 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
       },
       { quietly: true },
     );
+  };
 
   const stopWatching = state.watchOtherTabs((reloading) => reloading.then(sync, reportError));
 
@@ -119,6 +134,12 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
     run: async (name, input, options) => (await runAll([{ name, input, ...options }]))[0],
     /** The same for several `{ name, input, ...options }`: all of them are kept, or none. */
     runAll,
+
+    /** `(draft, save)`: calls `save`, and stores `draft.token` in each entry that it adds. */
+    submitDraft,
+    getSubmittedDraft: () => submittedDraft,
+    listSavedDraftTokens: async () =>
+      [...outbox.all(), ...(await outbox.sent())].flatMap(({ draftToken }) => draftToken ?? []),
 
     retry: async (entry) => {
       if (entry?.failure) await repairs.unpark(entry);

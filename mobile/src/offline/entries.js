@@ -2,6 +2,7 @@
 //
 // - `version`, `order`, `files` and `waitsFor`.
 // - `epoch` (see `epochs.js`), and `isReplay` if the server has acknowledged it before.
+// - `draftToken`: that of the form draft which it saves, if any.
 // - `subject`: the `id`, `scope` and `label` of the row that it is about.
 // - `context`: the `currency` of its amounts, and the `records` that it names or belongs to, as
 //   `{ table, id, label }`. They are copied, since an entry is refused when they are gone.
@@ -23,13 +24,14 @@ const REFERENCED_TABLES = Object.assign(
 
 export const getRowLabel = (row) => LABEL_FIELDS.map((field) => row[field]).find(Boolean);
 
-export const createEntry = ({ name, input, seen, waitsFor, files = [] }, editedAt) => ({
+export const createEntry = ({ name, input, seen, waitsFor, draftToken, files = [] }, editedAt) => ({
   id: newId(),
   version: FORMAT_VERSION,
   name,
   input,
   seen,
   waitsFor,
+  draftToken,
   editedAt,
   files: files.map(({ content, uri, ...file }) => file),
 });

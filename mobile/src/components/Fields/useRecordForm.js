@@ -73,8 +73,7 @@ export const useRecordForm = (formName, blank, record, { pinnedFields } = {}) =>
     form.clearErrors();
     const values = form.getValues();
     try {
-      await save(values, draft.getEdits(values));
-      draft.remove();
+      await draft.submit(() => save(values, draft.getEdits(values)));
       setSaveCount((count) => count + 1);
     } catch (error) {
       logIfUnexpected(error);

@@ -58,6 +58,13 @@ export const createDraftStore = ({ client, storage }) => {
     return runExclusive(() => writeDraft(id));
   };
 
+  const removeSaved = async () => {
+    if (!drafts.length) return;
+    const savedTokens = new Set(await client.listSavedDraftTokens());
+    const savedDrafts = drafts.filter(({ token }) => savedTokens.has(token));
+    await Promise.all(savedDrafts.map(({ id }) => replaceDraft(id, null)));
+  };
+
   const releaseUnusedFiles = async () => {
     for (const { id } of client.view.find(DRAFT_FILES)) {
       const isUsed = drafts.flatMap(listDraftFiles).some(({ key }) => key === id);
@@ -66,7 +73,9 @@ export const createDraftStore = ({ client, storage }) => {
   };
 
   return {
-    load,
+    /** Loads the drafts, and removes those that were saved just before the app was killed. */
+    open: () => load().then(removeSaved),
+    submit: client.submitDraft,
     get,
     getAll: () => drafts,
     getVisibleIds: () => visibleIds,

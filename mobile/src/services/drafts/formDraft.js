@@ -1,3 +1,4 @@
+import { newId } from "@tendbook/domain/utils/ids.js";
 import { get } from "react-hook-form";
 import { applyDraft, getRouteId, isSameValue, pickFields } from "./draftValues.js";
 
@@ -24,6 +25,7 @@ const summarizeEdits = (fields, values, initialValues) =>
  * - `choices`: what the owner has ticked or reworded for outsiders
  * - `route`, `workspaceId` and `opensWithRoute`: the way back to the form
  * - `title`, `summary` and `updatedAt`: what the user reads elsewhere
+ * - `token`: also on the outbox entries that save it, since a kill can leave both stored
  * - `pendingField`: the list field for which a system picker is open
  */
 export const createFormDraft = (location, record, initialValues, pinnedFields = []) => {
@@ -33,6 +35,7 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
   let restored = store?.get(id);
   let state = { values: initialValues, choices: restored?.choices };
   let isClosed = false;
+  let token = newId();
 
   const getEdits = (values) => {
     const names = Object.keys(values).filter(
@@ -64,6 +67,7 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
     return store?.put({
       ...state,
       id,
+      token,
       route: { name: route.name, params: route.params },
       workspaceId,
       values: changes,
@@ -75,6 +79,20 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
     });
   };
 
+  /** Calls `save`, and removes the draft if it succeeds. Later input belongs to another token. */
+  const submit = async (save) => {
+    try {
+      await (store ? store.submit({ token, remove }, save) : save());
+      token = newId();
+      remove();
+    } catch (error) {
+      token = newId();
+      // `useDraft` reports a storage failure at the next change.
+      update({}).catch(() => {});
+      throw error;
+    }
+  };
+
   const hasInput = Boolean(restored && Object.keys(restored.values).length);
   return {
     startValues: hasInput ? applyDraft(initialValues, restored) : initialValues,
@@ -83,6 +101,7 @@ export const createFormDraft = (location, record, initialValues, pinnedFields = 
     initialValues,
     getEdits,
     update,
+    submit,
     remove,
     open: () => {
       isClosed = false;
