@@ -1,3 +1,5 @@
+import { deleteAccount } from "../../../test/support/deletion.js";
+import { sellHome } from "../../../test/support/handover.js";
 import { STORES, useServer } from "../../../test/support/server.js";
 import { createVacantUnit } from "../../../test/support/tenancy.js";
 
@@ -43,6 +45,32 @@ describe.each(STORES)("a renter's own home, on %s", (store) => {
     await tenant.leave();
     const home = await tenant.read(path);
     expect(await tenant.read("/account")).toMatchObject({ tenancyHomeId: home.id });
+  });
+
+  describe("when the building changes hands", () => {
+    const sellBuilding = async ({ landlord, building }) => {
+      const item = await landlord.create("/items", { propertyId: building.id, name: "Boiler" });
+      await sellHome(server, { owner: landlord, home: building, item });
+    };
+
+    test.each([
+      ["a sale", sellBuilding],
+      ["its landlord's departure", ({ landlord }) => deleteAccount(server, landlord)],
+    ])("is no longer the `tenancyHomeId` of a tenant who stays after %s", async (cause, end) => {
+      const rental = await createVacantUnit(server);
+      const tenant = await rental.admitTenant();
+      await end(rental);
+      expect(await tenant.read("/account")).toMatchObject({ tenancyHomeId: null });
+    });
+
+    test("stays the `tenancyHomeId` of a tenant who has checked out", async () => {
+      const rental = await createVacantUnit(server);
+      const tenant = await rental.admitTenant();
+      await rental.holdInspection("check_out");
+      await sellBuilding(rental);
+      const [home] = await listHomes(tenant);
+      expect(await tenant.read("/account")).toMatchObject({ tenancyHomeId: home.id });
+    });
   });
 
   test("can be deleted only once the tenancy has ended", async () => {

@@ -1,7 +1,7 @@
 import { removeMember } from "../../members/commands/removeMember.js";
 import { findLandlordIds } from "../../rentals/commands/mails.js";
 import { closeTenancy } from "../../rentals/commands/occupancy.js";
-import { ensureRentedHomes } from "../../rentals/commands/rentedHome.js";
+import { detachTenancyHomes, ensureRentedHomes } from "../../rentals/commands/rentedHome.js";
 import { withdrawRequests } from "../../serviceRequests/commands/withdrawal.js";
 
 /** Turns a property into its sellers' read-only copy, in which nothing is due, open or shared. */
@@ -13,6 +13,7 @@ export const markSold = async (ctx, property, soldAt) => {
   for (const task of await db.find("tasks", { scope, active: true })) {
     db.put("tasks", { ...task, active: false });
   }
+  await detachTenancyHomes(ctx, scope);
   for (const tenancy of await db.find("tenancies", { scope, endDate: null })) {
     closeTenancy(ctx, tenancy);
   }

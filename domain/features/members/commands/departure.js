@@ -3,6 +3,7 @@ import { purge, purgeScope } from "../../../commands/rows.js";
 import { refused } from "../../../errors/refusal.js";
 import { sortedBy } from "../../../utils/lists.js";
 import { passOnInspections } from "../../rentals/commands/custody.js";
+import { detachTenancyHomes } from "../../rentals/commands/rentedHome.js";
 import { withdrawRequests } from "../../serviceRequests/commands/withdrawal.js";
 import { isLastInRole } from "../members.js";
 import { endMembership } from "./memberships.js";
@@ -11,6 +12,7 @@ import { removeMember } from "./removeMember.js";
 /** Purges a scope, but for the signed records in it that another party keeps. */
 export const dissolve = async (ctx, scope) => {
   await withdrawRequests(ctx, { scope });
+  await detachTenancyHomes(ctx, scope);
   await passOnInspections(ctx, scope);
   const tenants = await ctx.db.find("memberships", { scope, role: "tenant", status: "active" });
   for (const tenant of tenants) await removeMember(ctx, tenant, { purgesScope: true });

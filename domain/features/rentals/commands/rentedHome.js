@@ -35,6 +35,22 @@ export const setTenancyHome = async (ctx, userId) => {
 };
 
 /**
+ * For a building that is sold or loses its landlord, before its tenants are removed: those who have
+ * not checked out still live there, so their home stops standing for the tenancy.
+ */
+export const detachTenancyHomes = async ({ db }, scope) => {
+  const activeTenants = { role: "tenant", status: "active" };
+  for (const { userId, tenancyId } of await db.find("memberships", { ...activeTenants, scope })) {
+    const checkOut = { tenancyId, kind: "check_out", lockedAt: { not: null } };
+    const isCheckedOut = (await db.find("inspections", checkOut)).length > 0;
+    const memberships = await db.find("memberships", { ...activeTenants, userId });
+    const rentsElsewhere = memberships.some((membership) => membership.scope !== scope);
+    const user = await db.get("users", userId);
+    if (user && !isCheckedOut && !rentsElsewhere) db.put("users", { ...user, tenancyHomeId: null });
+  }
+};
+
+/**
  * Gives the user's rented home the name and address of the unit that they rent now, where it still
  * has those of one that they have left. What they typed themselves stays.
  */
