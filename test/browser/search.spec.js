@@ -1,3 +1,5 @@
+import { TUNE_UP } from "../support/checklists.js";
+import { newFirm } from "../support/firm.js";
 import { newHousehold } from "../support/household.js";
 import { addManual } from "../support/manual.js";
 import { buildTextPdf } from "../support/textFiles.js";
@@ -103,4 +105,33 @@ test("a locked PDF says why it is not searched, and opens with its password", as
   await person.tap("Open PDF");
   await person.fill({ "Find in document": "deposit" });
   await expect(getMarks(person, 2)).toBeInViewport();
+});
+
+test("only a firm's admin finds its checklists and prices", async ({
+  server,
+  person,
+  newPerson,
+}) => {
+  const { admin, business, jobAt, addTechnician } = await newFirm(server);
+  const businessId = business.id;
+  await admin.create("/checklists", { ...TUNE_UP, businessId, name: "Boiler checklist" });
+  await admin.create("/prices", {
+    businessId,
+    kind: "part",
+    description: "Boiler valve",
+    unitPrice: "9",
+  });
+  await jobAt("requested", { problem: "Boiler leaks" });
+  const search = async (searcher, { user }) => {
+    await searcher.signIn(user.email, "search");
+    await searcher.byRole("searchbox").fill("boiler");
+    await searcher.sees("Boiler leaks");
+    await expect(searcher.page.getByRole("progressbar")).toHaveCount(0);
+  };
+
+  await search(person, admin);
+  await expect(person.text(/^Boiler (checklist|valve)$/)).toHaveCount(2);
+  const technician = await newPerson();
+  await search(technician, await addTechnician());
+  await technician.seesNo(/^Boiler (checklist|valve)$/);
 });

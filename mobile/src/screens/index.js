@@ -77,7 +77,8 @@ import visits from "./visits";
  * - `searchSources`: `{ table, Row, screen }`, for a table of the domain's search `SOURCES`. `idField`
  *   holds the id that `screen` takes, and `excerptFields` are searched but not shown by `Row`. With
  *   no `screen`, `Row` opens itself. With `group` and no `Row`, a row is a part of the row `idField`
- *   of the table `group`, and is shown as that.
+ *   of the table `group`, and is shown as that. A row is found only by a user who has the
+ *   source's `capability`, if it names one.
  */
 const AREAS = [
   home,

@@ -19,6 +19,6 @@ export default {
     moreLinks: [BillingLinks],
     jobChargeControls: [AddDepositButton],
     jobPayments: [JobPayments],
-    searchSources: [{ table: "linePrices", Row: PriceRow }],
+    searchSources: [{ table: "linePrices", Row: PriceRow, capability: "administer" }],
   },
 };

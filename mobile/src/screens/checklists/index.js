@@ -23,7 +23,7 @@ export default {
     itemSections: [ItemReadings],
     entryCards: [EntryReadings],
     searchSources: [
-      { table: "checklists", Row: ChecklistRow },
+      { table: "checklists", Row: ChecklistRow, capability: "administer" },
       { table: "jobChecklists", Row: JobChecklistHitRow },
     ],
   },

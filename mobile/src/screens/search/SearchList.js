@@ -1,9 +1,11 @@
+import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { MAX_QUERY_LENGTH, parseQuery } from "@tendbook/domain/features/search/query.js";
 import { groupBy } from "@tendbook/domain/utils/lists.js";
 import { useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, EmptyState, Loading, SearchBox, Text } from "../../components/Common";
 import { ListScreen } from "../../components/Page";
+import { useViewer } from "../../context/RecordsContext";
 import { useSlot } from "../../context/SlotContext";
 import HitRow from "./HitRow";
 import { useHits } from "./useHits";
@@ -17,12 +19,17 @@ const getGroup = ({ page, source }) => (page ? "pages" : (source.group ?? source
 const getHitKey = ({ row, page, source }) =>
   `${source.group ? row[source.idField] : row.id} ${page}`;
 
-/** Groups `hits` in the order of each group's best one. */
-const groupHits = (hits, sources) => {
-  const sourcedHits = hits.map((hit) => ({
-    ...hit,
-    source: sources.find(({ table }) => table === hit.table),
-  }));
+const canOpenHit = (viewer, { row, source }) =>
+  !source?.capability || isPermitted(viewer, source.capability, row);
+
+/** Groups the `hits` that `viewer` can open, in the order of each group's best one. */
+const groupHits = (hits, sources, viewer) => {
+  const sourcedHits = hits
+    .map((hit) => ({
+      ...hit,
+      source: sources.find(({ table }) => table === hit.table),
+    }))
+    .filter((hit) => canOpenHit(viewer, hit));
   const entries = [...groupBy(sourcedHits, getHitKey)].map(([id, [hit]]) => ({ id, hit }));
   return [...groupBy(entries, ({ hit }) => getGroup(hit))];
 };
@@ -38,7 +45,8 @@ export default function SearchList({ label, itemId, initialHits = [], intro, ...
   const text = useDeferredValue(typed).trim();
   const query = useMemo(() => parseQuery(text), [text]);
   const { hits, isIndexing, unreadCount } = useHits(query, itemId);
-  const groups = groupHits(text ? hits : [...hits, ...initialHits], useSlot("searchSources"));
+  const sources = useSlot("searchSources");
+  const groups = groupHits(text ? hits : [...hits, ...initialHits], sources, useViewer());
 
   const changeQuery = (value) => {
     setTyped(value);
