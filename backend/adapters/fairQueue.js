@@ -1,8 +1,5 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { entryOf } from "@tendbook/domain/utils/lists.js";
-
-const BUSY_DELAY_MS = 1000;
 
 /**
  * Returns `enqueue(task, { accountId })`, which resolves to the result of `task()`. At most
@@ -61,11 +58,3 @@ export const withFairQueue = (work, limits) => {
   const enqueue = createFairQueue(limits);
   return (input, options) => enqueue(() => work(input), options);
 };
-
-/** Repeats `task` until it is not refused as `busy`. For work that no client would send again. */
-export const retryWhileBusy = (task) =>
-  task().catch(async (error) => {
-    if (error.code !== "busy") throw error;
-    await sleep(BUSY_DELAY_MS);
-    return retryWhileBusy(task);
-  });

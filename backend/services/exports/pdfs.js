@@ -1,7 +1,7 @@
 import { Readable } from "node:stream";
 import { loadVisible } from "@tendbook/domain/access/permissions.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
-import { retryWhileBusy } from "../../adapters/fairQueue.js";
+import { retryWhileBusy } from "@tendbook/domain/utils/retry.js";
 import { printPdf } from "../media/printPdf.js";
 import { readAs } from "../records/lists.js";
 import { inspectionToPrint } from "../rentals/inspections.js";

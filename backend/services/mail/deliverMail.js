@@ -1,6 +1,6 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { isOverLimit } from "@tendbook/domain/features/mail/limits.js";
-import { retryWhileBusy } from "../../adapters/fairQueue.js";
+import { retryWhileBusy } from "@tendbook/domain/utils/retry.js";
 import { readSnapshot } from "../../database/reader.js";
 import { writeRecords } from "../../sync/unitOfWork.js";
 import { toRowValues } from "./transmit.js";

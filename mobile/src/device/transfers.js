@@ -1,5 +1,5 @@
 import { File, Paths, UploadType } from "expo-file-system";
-import { ApiError } from "../services/api";
+import { ApiError, retryDownload } from "../services/api";
 import { writeAndShare } from "./sharing";
 
 const throwOfflineError = () => {
@@ -40,14 +40,15 @@ export const createTransfers = ({ api, apiUrl, session }) => {
         checkDiskSpace(sizeBytes);
         // A task has a 60 s read timeout on Android and continues in the background on iOS.
         // `File.downloadFileAsync` times out after 10 s, before a large export sends a byte.
-        const task = File.createDownloadTask(apiUrl + path, file, {
-          headers,
-          signal,
-          onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
-        });
-        return task
-          .downloadAsync()
-          .catch((error) => throwDownloadError(error, () => api.get(path)));
+        const download = () =>
+          File.createDownloadTask(apiUrl + path, file, {
+            headers,
+            signal,
+            onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
+          })
+            .downloadAsync()
+            .catch((error) => throwDownloadError(error, () => api.get(path)));
+        return retryDownload(download, signal);
       }),
 
     /** Uploads a picked file, deletes the picker's cached copy and resolves to the response body. */

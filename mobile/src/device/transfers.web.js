@@ -1,3 +1,4 @@
+import { retryDownload } from "../services/api";
 import { toFormPart } from "./fileStore";
 import { shareFile } from "./sharing";
 
@@ -7,7 +8,8 @@ export const createTransfers = ({ api }) => ({
   downloadFile: async (url, { name, mime, sizeBytes }, { onProgress, signal }) => {
     const onDownloadProgress = ({ loaded }) => onProgress(loaded / sizeBytes);
     const request = { url, responseType: "blob", timeout: 0, signal, onDownloadProgress };
-    await shareFile({ bytes: await api.send(request), name, mime });
+    const bytes = await retryDownload(() => api.send(request), signal);
+    await shareFile({ bytes, name, mime });
   },
 
   /** Uploads a picked file and resolves to the response body. */

@@ -1,3 +1,4 @@
+import { retryWhileBusy } from "@tendbook/domain/utils/retry.js";
 import { create, isAxiosError } from "axios";
 
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -23,6 +24,10 @@ export class ApiError extends Error {
     return [400, 403, 404, 409, 413].includes(this.status) && this.code !== "server_error";
   }
 }
+
+/** Repeats a `download` that is refused as `busy`, for about half a minute or until `signal` aborts. */
+export const retryDownload = (download, signal) =>
+  retryWhileBusy(download, { maxAttempts: 7, maxDelayMs: 8000, signal });
 
 /** The JSON body of a refused download arrives as the bytes or Blob that were asked for. */
 const decodeErrorResponse = async ({ status, data }) => {
@@ -85,14 +90,15 @@ export const createApi = ({ baseUrl, token }) => {
 
     /** With `data`, it posts that and takes the file from the reply. */
     download: async (url, params, data) => {
-      const reply = await request({
+      const config = {
         method: data ? "post" : "get",
         data,
         url,
         params,
         responseType: "arraybuffer",
         timeout: FILE_TIMEOUT_MS,
-      });
+      };
+      const reply = await retryDownload(() => request(config));
       return { bytes: new Uint8Array(reply.data), mime: reply.headers["content-type"] };
     },
   };
