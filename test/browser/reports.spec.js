@@ -105,6 +105,32 @@ test("a new customer finds the report waiting, and it starts their home's histor
   await person.seesNo("A service report for you");
 });
 
+test("a customer's history entry opens the report that it came from", async ({
+  person,
+  server,
+}) => {
+  const { customer, jobAt, step } = await newFirm(server);
+  await step(await jobAt("invoiced"), "report");
+  await newHousehold(server, { email: customer.email });
+  await person.signIn(customer.email);
+  await person.tap(/^Harbor Heating/);
+  await person.tap("Add to my records");
+  await person.tap(/^No heat/);
+  await person.tap(/^Service report/);
+  await expect(person.byRole("group", "Page 1")).toContainText("INV-0001");
+});
+
+test("a PDF that the server is too busy to print is requested again", async ({
+  person,
+  server,
+}) => {
+  const { admin, jobAt } = await newFirm(server);
+  await person.signIn(admin.user.email, `jobs/${(await jobAt("invoiced")).id}`);
+  const refuseAsBusy = (route) => route.fulfill({ status: 503, json: { code: "busy" } });
+  await person.page.route("**/invoices/*/pdf?*", refuseAsBusy, { times: 1 });
+  expect((await downloadPdf(person)).name).toBe("INV-0001 Harbor Heating.pdf");
+});
+
 test("offline, a report joins the item with the same serial", async ({ person, server }) => {
   const { customer, jobAt, step } = await newFirm(server);
   const { owner, item } = await newHousehold(server, { email: customer.email });

@@ -1,4 +1,5 @@
 import Delivery from "./Delivery";
+import EntryReportCard from "./EntryReportCard";
 import ReportDelivery from "./ReportDelivery";
 import SharePdfButton from "./SharePdfButton";
 import VoidNoticeStatus from "./VoidNoticeStatus";
@@ -8,6 +9,7 @@ export default {
   screens: { Delivery: { component: Delivery, path: "deliveries/:id" } },
   slots: {
     homeNotices: [WaitingReports],
+    entryCards: [EntryReportCard],
     jobReportNotices: [ReportDelivery],
     reportActions: [VoidNoticeStatus, SharePdfButton],
   },
