@@ -1,4 +1,5 @@
 // The mail that reminds a firm's customer of their services, and the pages of its two links.
+import { joinWithDots } from "@tendbook/domain/templates/bidi.js";
 import { formatForCountry } from "@tendbook/domain/templates/format.js";
 import { html } from "@tendbook/domain/templates/html.js";
 import { typed } from "@tendbook/domain/templates/page.js";
@@ -48,11 +49,10 @@ const describeServices = ({ firm, services }, language) => {
   const format = formatForCountry(language, firm.country);
   return services.map(({ task, item, site }) => ({
     title: task.title,
-    body: [
-      item.name,
-      site.address ?? site.name,
-      t("due", { date: format.date(task.nextDueDate) }),
-    ].join(" · "),
+    body: joinWithDots(
+      [item.name, site.address ?? site.name, t("due", { date: format.date(task.nextDueDate) })],
+      language,
+    ),
   }));
 };
 

@@ -15,6 +15,12 @@ const PERIODS = { month: { ...DATE, day: undefined }, year: { year: "numeric", t
 
 const ESTIMATE_PREFIXES = { en: "about", ar: "نحو" };
 
+/**
+ * CLDR puts a left-to-right mark before a minus sign, which also draws the currency code into the
+ * number's run. A right-to-left mark ends that run, so the code stays where a positive amount has it.
+ */
+const endNegativeRun = (text) => text.replace(/\u200e-[\d.,]+/, "$&\u200f");
+
 const createFormat = (locale) => {
   const [language] = locale.split("-");
   const calendar = new Intl.DateTimeFormat(locale, DATE);
@@ -35,7 +41,8 @@ const createFormat = (locale) => {
         ...places,
       });
     });
-  const formatMoney = (amount, currency) => inCurrency(currency).format(Number(amount));
+  const formatMoney = (amount, currency) =>
+    endNegativeRun(inCurrency(currency).format(Number(amount)));
   const markEstimate = (text, isEstimate) =>
     isEstimate ? `${ESTIMATE_PREFIXES[language]} ${text}` : text;
   const getCalendar = (precision) =>
@@ -44,6 +51,7 @@ const createFormat = (locale) => {
       : calendar;
 
   return {
+    language,
     /** A YYYY-MM-DD date, which reads the same in every time zone. */
     date: (date) => calendar.format(new Date(date)),
     /** The name of a date's month. `width` is "long", "short" or "narrow". */

@@ -62,6 +62,12 @@ test("a sentence isolates its values in a right-to-left language", async () => {
   expect(getI18n().t("people.you", { name: "Maya" })).toBe("\u200f\u2068Maya\u2069 (أنت)");
 });
 
+test("a field's unit is isolated in a right-to-left language", async () => {
+  await getI18n().changeLanguage("ar");
+  const label = getI18n().t("common.labelWithUnit", { label: "القراءة", unit: "°C" });
+  expect(label).toContain("(\u200f\u2068°C\u2069)");
+});
+
 test("a document's stored name has no isolates", async () => {
   await getI18n().changeLanguage("ar");
   expect(getI18n().t("document.titles.receipt", { name: "Dryer" })).not.toContain("\u2068");

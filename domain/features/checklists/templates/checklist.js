@@ -2,7 +2,7 @@ import { html } from "../../../templates/html.js";
 import { typed } from "../../../templates/page.js";
 import { getAnswerKey } from "../../business/workSnapshot.js";
 import { renderAddedMark } from "../../reports/templates/changes.js";
-import { code, joinDetails } from "../../reports/templates/parties.js";
+import { joinDetails } from "../../reports/templates/parties.js";
 import { renderPhotos } from "../../reports/templates/photos.js";
 import { listRecommendations } from "../jobChecklists.js";
 import { describeRange, describeRecommendation, formatReading } from "./describePoint.js";
@@ -18,7 +18,7 @@ const renderPoint = (point, itemId, press) => {
       ${note && result !== "fail" && html`<p class="muted">${typed(note)}</p>`}
       ${renderPhotos(point, press)}
     </td>
-    <td class="figure"><span dir="ltr">${formatReading(point, press)}</span></td>
+    <td class="figure">${formatReading(point, press)}</td>
     <td class="figure ${result}">${result && press.t(`checklist.${result}`)}</td>
   </tr>`;
 };
@@ -41,7 +41,7 @@ export const renderRecommendations = ({ equipment }, press) => {
     ({ piece, point }) =>
       html`<div class="card recommendation whole">
         <p>
-          ${joinDetails(html`<b>${typed(point.label)}</b>`, code(formatReading(point, press)), typed(piece.name))}
+          ${joinDetails(html`<b>${typed(point.label)}</b>`, formatReading(point, press), typed(piece.name))}
         </p>
         <p>${typed(describeRecommendation(point, press))}</p>
       </div>`,

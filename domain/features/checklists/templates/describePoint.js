@@ -1,9 +1,14 @@
+import { isolateValue, joinWithDots } from "../../../templates/bidi.js";
 import { compareToRange, isOutOfRange } from "../points.js";
 
 // `t` is the report's wording, and `format` the reader's.
 
-export const formatReading = ({ value, unit }, { format }) =>
-  value && [format.number(value), unit].filter(Boolean).join(" ");
+/** The number and the unit are isolated apart, so that "-5" and "°C" each keep their order. */
+export const formatReading = ({ value, unit }, { format }) => {
+  if (!value) return null;
+  const parts = [format.number(value), unit].filter(Boolean);
+  return parts.map((part) => isolateValue(part, format.language)).join(" ");
+};
 
 export const describeRange = ({ min, max }, { t, format }) => {
   if (!min && !max) return null;
@@ -19,5 +24,8 @@ export const describeRecommendation = (point, { t }) =>
 export const describeAnswer = (point, press) => {
   const { label, result, note } = point;
   const parts = [formatReading(point, press), result && press.t(`checklist.${result}`), note];
-  return [label, parts.filter(Boolean).join(" · ")].filter(Boolean).join(": ");
+  const { language } = press.format;
+  return [label && isolateValue(label, language), joinWithDots(parts, language)]
+    .filter(Boolean)
+    .join(": ");
 };

@@ -27,11 +27,7 @@ function ReportedPoint({ point }) {
           ) : null}
         </View>
         <Inline>
-          {value ? (
-            <Text variant="strong" ltr>
-              {formatReading(point, wording)}
-            </Text>
-          ) : null}
+          {value ? <Text variant="strong">{formatReading(point, wording)}</Text> : null}
           <ResultPill result={result} />
         </Inline>
       </Inline>

@@ -1,4 +1,5 @@
 import { useImperativeHandle, useRef } from "react";
+import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet, TextInput } from "react-native";
 import { useLook } from "../../context/LookContext";
 import { useFormat } from "../../hooks/useFormat";
@@ -41,6 +42,7 @@ export default function TextField({
   onChange,
   ...props
 }) {
+  const { t } = useTranslation();
   const { colors } = useLook();
   const { value, error, change, attach } = useField(name, onChange);
   useFieldDescription(name, { label, isSecret: props.autoComplete === "one-time-code" });
@@ -54,7 +56,7 @@ export default function TextField({
   ];
   return (
     <Field
-      label={unit ? `${label} (${unit})` : label}
+      label={unit ? t("common.labelWithUnit", { label, unit }) : label}
       hint={precisionHint ?? hint}
       error={error}
       warning={warning}

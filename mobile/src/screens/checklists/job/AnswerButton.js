@@ -4,14 +4,14 @@ import { useLook } from "../../../context/LookContext";
 import { GLOVED_TARGET, RADIUS } from "../../../styles/theme";
 
 /** A button that shows a point's answer: outlined until it has a `tone`. */
-export default function AnswerButton({ icon, label, tone, ltr, ...props }) {
+export default function AnswerButton({ icon, label, tone, ...props }) {
   const { colors, tones } = useLook();
   const { ink = colors.text, ground = colors.card } = tones[tone] ?? {};
   const look = { backgroundColor: ground, borderColor: tone ? ink : colors.edge };
   return (
     <Touchable style={[styles.button, look]} {...props}>
       <Icon name={icon} size={22} tone={tone ? ink : "muted"} />
-      <Text variant={tone ? "strong" : "body"} tone={ink} ltr={ltr} center style={styles.label}>
+      <Text variant={tone ? "strong" : "body"} tone={ink} center style={styles.label}>
         {label}
       </Text>
     </Touchable>

@@ -47,7 +47,7 @@ function ReadingButton({ point, ...props }) {
   const wording = useReportWording();
   if (!point.value) return <AnswerButton icon="gauge" label={t("point.enterReading")} {...props} />;
   const look = RESULT_LOOKS[getResult(point)] ?? { icon: "gauge", tone: "brand" };
-  return <AnswerButton ltr {...look} label={formatReading(point, wording)} {...props} />;
+  return <AnswerButton {...look} label={formatReading(point, wording)} {...props} />;
 }
 
 /** One point of a job's checklist, with controls for gloves. */

@@ -16,9 +16,7 @@ export default function ReadingRow({ title, reading }) {
       {level in LEVEL_ICONS && (
         <Pill tone="warning" icon={LEVEL_ICONS[level]} label={t(`point.levels.${level}`)} />
       )}
-      <Text variant="strong" ltr>
-        {formatReading(reading, useReportWording())}
-      </Text>
+      <Text variant="strong">{formatReading(reading, useReportWording())}</Text>
     </Inline>
   );
 }
