@@ -115,6 +115,21 @@ describe.each(STORES)("contacts on %s", (store) => {
       expect(await owner.list(`/contacts?propertyId=${second.id}`)).toMatchObject([PLUMBER]);
     });
 
+    test("unless someone reads it who could not read them", async () => {
+      const { owner, first, second } = await createBuildings();
+      const third = await owner.create("/properties", { name: "Third", kind: "rental" });
+      const viewer = await server.signIn();
+      const { id } = await owner.create("/memberships", {
+        scopeType: "property",
+        scopeId: second.id,
+        role: "viewer",
+        inviteEmail: viewer.user.email,
+      });
+      await viewer.create(`/memberships/${id}/accept`);
+      await owner.delete(`/properties/${first.id}`);
+      expect(await owner.list("/contacts")).toMatchObject([{ ...PLUMBER, propertyId: third.id }]);
+    });
+
     test("of one that is sold", async () => {
       const { owner, first, second } = await createBuildings();
       const item = await owner.create("/items", { propertyId: first.id, name: "Boiler" });

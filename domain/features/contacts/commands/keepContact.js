@@ -1,3 +1,4 @@
+import { listRolesWith } from "../../../access/roles.js";
 import { insert } from "../../../commands/rows.js";
 import { derivedId } from "../../../utils/ids.js";
 import { sortedBy, unique } from "../../../utils/lists.js";
@@ -27,13 +28,27 @@ export const keepContact = async (ctx, { id: propertyId, scope }, source) => {
 export const addFirmContact = (ctx, delivery, home) =>
   keepContact(ctx, home, { ...delivery.sheet.firm, id: delivery.id, firmId: delivery.businessId });
 
+const listReaderIds = async (db, { scope }) => {
+  const where = { scope, role: listRolesWith("readAll"), status: "active" };
+  return (await db.find("memberships", where)).map(({ userId }) => userId);
+};
+
+/** Returns the owner's oldest other building that only readers of `source` can read. */
+const findSuccessorBuilding = async (db, source) => {
+  const readerIds = await listReaderIds(db, source);
+  const where = { id: { not: source.id }, ownerId: source.ownerId, kind: "rental", soldAt: null };
+  const buildings = await db.find("properties", where);
+  for (const building of sortedBy(buildings, ({ createdAt, id }) => createdAt + id)) {
+    if ((await listReaderIds(db, building)).every((id) => readerIds.includes(id))) return building;
+  }
+  return null;
+};
+
 /** A building's contacts serve all its owner's buildings, so they outlast its sale or deletion. */
-export const passOnContacts = async (ctx, { id, kind, ownerId, soldAt }) => {
-  if (kind !== "rental" || !ownerId || soldAt) return;
-  const contacts = await ctx.db.find(TABLE, { propertyId: id, removedAt: null });
-  if (!contacts.length) return;
-  const buildings = await ctx.db.find("properties", { ownerId, kind, soldAt: null });
-  const target = sortedBy(buildings, (one) => one.createdAt + one.id).find((one) => one.id !== id);
+export const passOnContacts = async (ctx, property) => {
+  if (property.kind !== "rental" || !property.ownerId || property.soldAt) return;
+  const contacts = await ctx.db.find(TABLE, { propertyId: property.id, removedAt: null });
+  const target = contacts.length > 0 && (await findSuccessorBuilding(ctx.db, property));
   if (!target) return;
   for (const contact of contacts) await keepContact(ctx, target, contact);
 };
