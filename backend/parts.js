@@ -8,6 +8,7 @@ import { createTextReader } from "./adapters/text/textReader.js";
 import { createWorkerProcess } from "./adapters/workerProcess.js";
 import { createWorker } from "./background/worker.js";
 import { createFairStore } from "./database/fairStore.js";
+import { createRestoreQueue } from "./services/exports/restore/restoreAccount.js";
 import { createHealthChecker } from "./services/health/healthChecker.js";
 import { createTransmissionQueue } from "./services/mail/transmitOnce.js";
 import { createPushChannel } from "./services/reminders/pushChannel.js";
@@ -31,6 +32,7 @@ export const assembleParts = (given) => {
     textReader: createTextReader({ workerProcess }),
     sheetReader: createSheetReader({ workerProcess }),
     enqueueTransmission: createTransmissionQueue(),
+    enqueueRestore: createRestoreQueue(),
     createPush: createPushChannel,
     ...given,
     store: createFairStore(given.store),

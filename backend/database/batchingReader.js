@@ -61,5 +61,10 @@ export const createBatchingReader = (tx) => {
     return findByIds(listValues(condition));
   };
 
-  return { ...reader, find };
+  const clear = () => {
+    reader.clear();
+    loaders.clear();
+  };
+
+  return { ...reader, find, clear };
 };

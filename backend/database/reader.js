@@ -40,6 +40,10 @@ export const createReader = (tx) => {
       return rows;
     },
     yieldIfDue,
+    clear: () => {
+      tables.clear();
+      queries.clear();
+    },
   };
 };
 

@@ -40,16 +40,17 @@ const listTouchedAudiences = (changes, feedUpdates) => {
   return [...audiences].filter(Boolean);
 };
 
-/** Writes the rows, file links and feed updates of a `draft` over `reader`, and returns its changes. */
-export const saveDraft = async (tx, { reader, draft, locks, now, emit }) => {
+/**
+ * Writes the rows, file links and feed updates of a `draft` over `reader`, and returns its changes.
+ * `writableAudiences` are those that the transaction has locked. It adds those that it creates.
+ */
+export const saveDraft = async (tx, { reader, draft, writableAudiences, now, emit }) => {
   for (const [table, rows] of draft.edits) await reader.prefetch(table, [...rows.keys()]);
   const changes = await draft.changes();
   const feedUpdates = await listFeedUpdates({ base: reader, draft, changes });
   // No other transaction knows a new scope yet, so it needs no lock.
-  requireLocks(
-    [...locks, ...listCreatedScopes(changes)],
-    listTouchedAudiences(changes, feedUpdates),
-  );
+  for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);
+  requireLocks(writableAudiences, listTouchedAudiences(changes, feedUpdates));
 
   // Together, so that PostgreSQL stores one statement's rows while the next is being built.
   const [advances] = await Promise.all([

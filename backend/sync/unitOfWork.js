@@ -1,6 +1,5 @@
 import { createDraft } from "@tendbook/domain/store/draft.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { unique } from "@tendbook/domain/utils/lists.js";
 import { getQueueName } from "../background/queues.js";
 import { createBatchingReader } from "../database/batchingReader.js";
 import { writeWithLocks } from "./audienceLocks.js";
@@ -24,6 +23,17 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
   const hooks = [];
   const beforeCommit = (hook) => hooks.push(hook);
 
+  const writableAudiences = new Set(locks);
+  const queues = new Set();
+  const flush = async () => {
+    const changes = await saveDraft(tx, { reader, draft, writableAudiences, now, emit });
+    for (const { queue } of backgroundJobs) queues.add(queue);
+    await tx.insert("errands", backgroundJobs.splice(0));
+    draft.clear();
+    reader.clear();
+    return changes;
+  };
+
   const result = await work({
     tx,
     db: draft,
@@ -32,11 +42,11 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
     now,
     accountId,
     beforeCommit,
+    flush,
   });
-  const changes = await saveDraft(tx, { reader, draft, locks, now, emit });
-  await tx.insert("errands", backgroundJobs);
+  const changes = await flush();
   for (const hook of hooks) await hook(tx, { changes });
-  return { result, backgroundJobs };
+  return { result, queues };
 };
 
 /**
@@ -46,16 +56,17 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
  * - `tx`, for tables that have no feed.
  * - `accountId`, the account that its background jobs and mail count against.
  * - `beforeCommit(hook)`, to add `hook(tx, { changes })` to the end of the transaction.
+ * - `flush()`, to write the draft so far and release all rows from memory. It commits nothing, and a
+ *   hook gets only the `changes` after the last flush.
  *
  * A write must hold the lock of every audience that it touches. `locks` is the caller's guess:
  * when the work turns out to need more, it runs again under those too, so it must have no
  * effect outside the transaction, and must reach the same audiences each time.
  */
 export const writeRecords = async ({ store, clock, signals, accountId = null }, locks, work) => {
-  const { result, backgroundJobs } = await writeWithLocks(store, locks, (tx, heldLocks) =>
+  const { result, queues } = await writeWithLocks(store, locks, (tx, heldLocks) =>
     runUnitOfWork(tx, { locks: heldLocks, now: clock.now(), accountId }, work),
   );
-  const queues = unique(backgroundJobs.map(({ queue }) => queue));
   for (const queue of queues) signals.emit("backgroundJobs", queue, accountId);
   return result;
 };

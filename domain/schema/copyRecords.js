@@ -23,6 +23,15 @@ const mapRowIds = (table, row, mapId) => {
   return copy;
 };
 
+/** Returns the copy of one row, whose ids come from `mapId(table, id)`. See `buildCopies`. */
+export const buildCopy = (table, original, mapId, options) => {
+  const { recipient, scope } = options;
+  const row = { id: original.id, ...selectFields(table, original, recipient, options) };
+  const copy = { ...mapRowIds(table, row, mapId), scope };
+  const { override } = ENTITIES[table].policies[getDestination(recipient)];
+  return { ...copy, ...override?.(copy, options, { row }) };
+};
+
 const checkIdsUnused = async (db, table, rows) => {
   const where = { id: rows.map(({ id }) => id) };
   if ((await db.find(table, where)).length || (await db.find("tombstones", where)).length) {
@@ -40,19 +49,12 @@ const checkIdsUnused = async (db, table, rows) => {
  *   null. Any other reference to a row that is not copied becomes null.
  */
 export const buildCopies = async (db, records, options) => {
-  const { recipient, scope } = options;
-  const selected = filterRecords(records, getDestination(recipient), options);
+  const selected = filterRecords(records, getDestination(options.recipient), options);
   const mapId = createIdMapper(selected, options);
-  const buildCopy = (table, original) => {
-    const row = { id: original.id, ...selectFields(table, original, recipient, options) };
-    const copy = { ...mapRowIds(table, row, mapId), scope };
-    const { override } = ENTITIES[table].policies[getDestination(recipient)];
-    return { ...copy, ...override?.(copy, options, { row, records }) };
-  };
   const copies = [];
   for (const [table, rows] of Object.entries(selected)) {
     for (const row of rows) {
-      copies.push({ table, row: buildCopy(table, row) });
+      copies.push({ table, row: buildCopy(table, row, mapId, options) });
       await db.yieldIfDue?.();
     }
   }

@@ -13,7 +13,7 @@ const policy = z.union([
   z.strictObject({
     /** `(row, context)`: true for a row that goes. */
     filter: callback.optional(),
-    /** `(copy, context, { row, records })`: the values that a copy gets in place of those of `row`. */
+    /** `(copy, context, { row })`: the values that a copy gets in place of those of `row`. */
     override: callback.optional(),
     /** For `restore`, field → table: references that, if set, must name a row of the same export. */
     requires: references,

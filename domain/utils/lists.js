@@ -42,3 +42,9 @@ export const entryOf = (map, key, createValue) => {
 /** Returns the distinct `values`, with `substitutes` in the place of `target`. */
 export const substituteValue = (values, target, substitutes) =>
   unique(values.flatMap((value) => (value === target ? substitutes : [value])));
+
+/** Returns `values` as consecutive lists of at most `size`. */
+export const splitIntoBatches = (values, size) =>
+  Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
+    values.slice(index * size, (index + 1) * size),
+  );

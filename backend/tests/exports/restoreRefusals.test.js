@@ -79,8 +79,13 @@ describe.each(STORES)("an export that is not what it should be, on %s", (store) 
     ],
     [
       "millions of empty rows",
-      "export_records_large:100",
+      "export_damaged",
       () => withEntry("json/items.json", `[${"{},".repeat(3e6)}{}]`),
+    ],
+    [
+      "a manifest of millions of values",
+      "export_records_large:100",
+      () => withManifest({ missingPdfs: Array(2e6).fill({}) }),
     ],
     ["too much once unpacked", "export_too_large:11", claimingGigabytes],
   ])("%s is refused as %s, and adds nothing", async (_, code, make) => {

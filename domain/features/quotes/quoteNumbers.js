@@ -5,6 +5,3 @@ export const parseQuoteSequence = (number) => {
   const sequence = Number(/^Q-(\d{4,9})$/.exec(number)?.[1]);
   return formatQuoteNumber(sequence) === number ? sequence || 0 : 0;
 };
-
-export const findLastQuoteSequence = (quotes) =>
-  quotes.reduce((last, { number }) => Math.max(last, parseQuoteSequence(number)), 0);

@@ -1,11 +1,10 @@
-import { isPermitted } from "@tendbook/domain/access/permissions.js";
 import { RECORD_TABLES } from "@tendbook/domain/features/equipment/recordTables.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { ID_DERIVATIONS } from "./firms.js";
 import { RESTORED_TABLES } from "./rows.js";
 
-// Finds what an export holds and its workspace no longer does. `returnDeleted.js` brings that back.
+// Finds what an export holds and its workspace no longer does.
 
 /** The tables whose deleted rows are offered in the trash. Those of any other are reinstated. */
 export const OFFERED_TABLES = RESTORED_TABLES.filter(
@@ -27,10 +26,12 @@ const findOfferId = async (db, table, seed) => {
 };
 
 /** True if an exported row that the workspace lacks is to be brought back. */
-const isReturned = async ({ db, reinstatedIds }, table, row, originalId) => {
+const isReturned = async ({ db, returnedIds }, table, row, originalId) => {
   const { parents, policies } = ENTITIES[table];
   if (!OFFERED_TABLES.includes(table)) {
-    const hasReinstatedParent = Object.keys(parents).some((field) => reinstatedIds.has(row[field]));
+    const hasReinstatedParent = Object.entries(parents).some(
+      ([field, parent]) => !OFFERED_TABLES.includes(parent) && returnedIds[parent].has(row[field]),
+    );
     return policies.restore.isReinstated?.(row) ?? hasReinstatedParent;
   }
   // Without a tombstone, a job's entry was replaced by a later edition of its report.
@@ -41,10 +42,10 @@ const isReturned = async ({ db, reinstatedIds }, table, row, originalId) => {
 /**
  * Returns the `id` that an exported row has or will have in `scope`, and whether it `isDeleted`.
  * `id` is null for a row that nothing may refer to, such as one that is in another scope.
+ * `returnedIds` and `mapId(table, exportedId)` answer for the rows of earlier tables.
  */
-const locateRow = async (search, table, row) => {
-  const { db, scope, deriveId, ids } = search;
-  const originalId = deriveId(table, row.id);
+export const locateRow = async (search, table, row, originalId) => {
+  const { db, scope, mapId } = search;
   const hasOriginal = await findLiveOrTrashed(db, table, originalId);
   const id = hasOriginal
     ? originalId
@@ -54,38 +55,5 @@ const locateRow = async (search, table, row) => {
   }
   if (!(await isReturned(search, table, row, originalId))) return { id: null };
   const deriveOwnId = OFFERED_TABLES.includes(table) ? null : ID_DERIVATIONS[table];
-  return { id: deriveOwnId?.(row, (name, oldId) => ids[name].get(oldId)) ?? id, isDeleted: true };
-};
-
-/**
- * Compares a held workspace with its export. Returns the exported rows that were deleted since as
- * `deletedRecords`, and each row's id in the workspace as `ids[table].get(exportedId)`.
- */
-export const findDeletedSince = async ({ db, viewer, prefetch }, workspace, trashedIds) => {
-  const deletedRecords = {};
-  const ids = {};
-  if (!isPermitted(viewer, "administer", workspace)) return { deletedRecords, ids };
-  const search = { ...workspace, db, ids, reinstatedIds: new Set() };
-  for (const table of RESTORED_TABLES) {
-    const hasParents = (row) =>
-      Object.entries(ENTITIES[table].parents).every(
-        ([field, parent]) => !row[field] || ids[parent].get(row[field]),
-      );
-    const rows = workspace.records[table].filter(
-      (row) => hasParents(row) && !trashedIds.has(row.id),
-    );
-    await prefetch(
-      table,
-      rows.map((row) => workspace.deriveId(table, row.id)),
-    );
-    ids[table] = new Map();
-    for (const row of rows) {
-      const { id, isDeleted } = await locateRow(search, table, row);
-      ids[table].set(row.id, id);
-      if (!isDeleted) continue;
-      (deletedRecords[table] ??= []).push(row);
-      if (!OFFERED_TABLES.includes(table)) search.reinstatedIds.add(row.id);
-    }
-  }
-  return { deletedRecords, ids };
+  return { id: deriveOwnId?.(row, mapId) ?? id, isDeleted: true };
 };

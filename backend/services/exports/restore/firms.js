@@ -9,38 +9,50 @@ import {
   invoiceNumber,
   parseInvoiceSequence,
 } from "@tendbook/domain/features/business/invoice.js";
+import { parseQuoteSequence } from "@tendbook/domain/features/quotes/quoteNumbers.js";
 import { reportIdOf } from "@tendbook/domain/features/reports/reportSheet.js";
-import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
-import sharp from "sharp";
+import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { readLastInvoice } from "../../backups/accessJournal.js";
+import { createIdMap } from "./idMap.js";
 import { damaged } from "./zipReader.js";
 
 /** How many invoices a firm from another server is presumed to have issued since its export. */
 const SKIPPED_INVOICE_COUNT = 1000;
 
-const BLANK_PIXEL = { width: 1, height: 1, channels: 3, background: "white" };
+/**
+ * Checks the rules that span a firm's rows, which its commands would have kept. `addRow` takes
+ * every row, and raises its workspace's `lastInvoice` and `lastQuote`. Then `checkJob` takes each job.
+ */
+export const createFirmChecker = () => {
+  const facts = createIdMap();
+  const addFact = (...parts) => facts.set(derivedId(...parts));
+  const hasFact = (...parts) => facts.has(derivedId(...parts));
 
-/** Replaces a signature's lost file, because an invoiced job must keep its signature's row. */
-export const BLANK_SIGNATURE = {
-  name: "signature.png",
-  stream: () => sharp({ create: BLANK_PIXEL }).png(),
-};
+  const rowHandlers = {
+    properties: (workspace, { businessId, customerId }) => {
+      if (!businessId !== !customerId) throw damaged();
+    },
+    jobSignatures: (workspace, { jobId, contentDigest }) => addFact("signed", jobId, contentDigest),
+    invoices: (workspace, { id, jobId, number }) => {
+      const sequence = parseInvoiceSequence(number) ?? 0;
+      if (number !== invoiceNumber(sequence)) throw damaged();
+      if (hasFact("numbered", workspace.id, number)) throw damaged();
+      addFact("numbered", workspace.id, number);
+      addFact("invoiced", jobId, id);
+      workspace.lastInvoice = Math.max(workspace.lastInvoice, sequence);
+    },
+    quotes: (workspace, { number }) => {
+      workspace.lastQuote = Math.max(workspace.lastQuote, parseQuoteSequence(number));
+    },
+  };
 
-/** Checks the rules that span a firm's rows, which its commands would have kept. */
-export const checkFirmRecords = ({ properties, jobs, jobSignatures, invoices }) => {
-  const numbers = invoices.map(({ number }) => number);
-  const signaturesByJob = groupBy(jobSignatures, ({ jobId }) => jobId);
-  const invoicesById = new Map(invoices.map((invoice) => [invoice.id, invoice]));
-
-  const hasSignature = ({ id, signedDigest }) =>
-    !signedDigest || signaturesByJob.get(id)?.some((row) => row.contentDigest === signedDigest);
-  const hasInvoice = ({ id, invoiceId }) => !invoiceId || invoicesById.get(invoiceId)?.jobId === id;
-  const isValid =
-    unique(numbers).length === numbers.length &&
-    numbers.every((number) => number === invoiceNumber(parseInvoiceSequence(number) ?? 0)) &&
-    properties.every(({ businessId, customerId }) => !businessId === !customerId) &&
-    jobs.every((job) => hasSignature(job) && hasInvoice(job));
-  if (!isValid) throw damaged();
+  return {
+    addRow: (workspace, table, row) => rowHandlers[table]?.(workspace, row),
+    checkJob: ({ id, signedDigest, invoiceId }) => {
+      if (signedDigest && !hasFact("signed", id, signedDigest)) throw damaged();
+      if (invoiceId && !hasFact("invoiced", id, invoiceId)) throw damaged();
+    },
+  };
 };
 
 /** Returns the invoice counter of a firm that is or was on this server, or undefined. */
@@ -51,9 +63,12 @@ const findCounter = async ({ db, journal }, businessId) =>
  * Returns the counter of a restored firm, past every number that it may have issued since its
  * export. `formerIds` are the exported firm's id and those of the account's earlier copies of it.
  */
-export const findLastInvoiceSequence = async (ctx, { businesses, invoices }, formerIds) => {
-  const [{ nextInvoiceNumber }] = businesses;
-  let last = invoices.reduce((max, { number }) => Math.max(max, parseInvoiceSequence(number)), 0);
+export const findLastInvoiceSequence = async (
+  ctx,
+  { lastInvoice, nextInvoiceNumber },
+  formerIds,
+) => {
+  let last = lastInvoice;
   for (const id of formerIds) {
     const presumed =
       getInvoiceCounter({ lastInvoice: last, nextInvoiceNumber }) + SKIPPED_INVOICE_COUNT;

@@ -1,13 +1,20 @@
+import { text as readText } from "node:stream/consumers";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
-import { mapInSlices } from "../../../utils/timeSlices.js";
+import { yieldIfDue } from "../../../utils/timeSlices.js";
 import { damaged } from "./zipReader.js";
 
 const MAX_RECORDS_MB = 100;
 const MAX_ROW_CHARACTERS = 1_000_000;
+/** Leaves room for the indentation of an export that an editor has formatted. */
+const MAX_PIECE_CHARACTERS = 4 * MAX_ROW_CHARACTERS;
+/** A manifest is parsed whole. It has at most a value for each entry and file of 100 MB of JSON. */
+const MAX_MANIFEST_VALUES = 1_000_000;
 
-// Real records spend more than this on a value. JSON made of tinier ones would take many times
-// its size in memory, so it is weighed by their number instead.
-const BYTES_A_VALUE = 20;
+// A batch ends at either. One this small is garbage before V8 would move it to the old generation.
+const BATCH_ROWS = 200;
+const BATCH_CHARACTERS = 100_000;
+
+const createSizeRefusal = () => invalid(`export_records_large:${MAX_RECORDS_MB}`);
 
 const countValues = (text) => {
   const separator = /[,[{]/g;
@@ -16,21 +23,45 @@ const countValues = (text) => {
   return count;
 };
 
-/** An export writes a table with one row on each line. No JSON string holds a line break. */
-const ROW_BOUNDARY = '},\n{"';
-const PIECE_BYTES = 100_000;
+/** Returns a function from each next `text` of a JSON array to the indexes of that array's commas. */
+const createSeparatorFinder = () => {
+  let depth = 0;
+  let isInString = false;
+  let isEscaped = false;
+  return (text) => {
+    const indexes = [];
+    for (let index = 0; index < text.length; index += 1) {
+      const character = text[index];
+      if (isEscaped) isEscaped = false;
+      else if (character === '"') isInString = !isInString;
+      else if (isInString) isEscaped = character === "\\";
+      else if (character === "[" || character === "{") depth += 1;
+      else if (character === "]" || character === "}") depth -= 1;
+      else if (character === "," && depth === 1) indexes.push(index);
+    }
+    return indexes;
+  };
+};
 
-const decoder = new TextDecoder();
-
-/** Cuts the JSON of a long table into the JSON of several short ones. Other JSON stays whole. */
-function* splitTable(bytes) {
-  for (let start = 0; ;) {
-    const opening = start ? "[" : "";
-    const end = bytes.indexOf(ROW_BOUNDARY, start + PIECE_BYTES);
-    if (end < 0) return yield opening + decoder.decode(bytes.subarray(start));
-    yield `${opening}${decoder.decode(bytes.subarray(start, end))}}]`;
-    start = end + ROW_BOUNDARY.indexOf("{");
+/** Cuts the JSON of a long array, as `chunks` of bytes, into the JSON of several short ones. */
+async function* splitArray(chunks) {
+  const decoder = new TextDecoder();
+  const findSeparators = createSeparatorFinder();
+  let piece = "";
+  let rowCount = 0;
+  for await (const chunk of chunks) {
+    const text = decoder.decode(chunk, { stream: true });
+    let start = 0;
+    for (const end of findSeparators(text)) {
+      rowCount += 1;
+      if (rowCount < BATCH_ROWS && piece.length + end - start < BATCH_CHARACTERS) continue;
+      yield `${piece}${text.slice(start, end)}]`;
+      [piece, rowCount, start] = ["[", 0, end + 1];
+    }
+    piece += text.slice(start);
+    if (piece.length > MAX_PIECE_CHARACTERS) throw damaged();
   }
+  yield piece;
 }
 
 const parseJson = (text) => {
@@ -41,21 +72,34 @@ const parseJson = (text) => {
   }
 };
 
-/** Makes a function that reads a JSON entry. All that it reads share one limit. */
+/** Reads the JSON entries of `zip`. All that it reads share one limit. */
 export const createJsonReader = (zip) => {
-  let room = MAX_RECORDS_MB * 1024 ** 2;
-  const take = (bytes) => {
-    room -= Math.max(0, bytes);
-    if (room < 0) throw invalid(`export_records_large:${MAX_RECORDS_MB}`);
+  const openedNames = new Set();
+  let remainingBytes = MAX_RECORDS_MB * 1024 ** 2;
+  const openEntry = (name) => {
+    const entry = zip.findEntry(name);
+    if (!entry) throw damaged();
+    if (!openedNames.has(name)) remainingBytes -= entry.size;
+    openedNames.add(name);
+    if (remainingBytes < 0) throw createSizeRefusal();
+    return zip.stream(entry);
   };
 
-  return async (name) => {
-    take(zip.sizeOf(name));
-    const pieces = await mapInSlices(splitTable(await zip.read(name)), (text) => {
-      take(countValues(text) * BYTES_A_VALUE - Buffer.byteLength(text));
+  return {
+    readWhole: async (name) => {
+      const text = await readText(openEntry(name));
+      if (countValues(text) > MAX_MANIFEST_VALUES) throw createSizeRefusal();
       return parseJson(text);
-    });
-    return pieces.length > 1 ? pieces.flat() : pieces[0];
+    },
+    /** Yields the unvalidated rows of a table's entry, in batches. */
+    async *readRows(name) {
+      for await (const piece of splitArray(openEntry(name))) {
+        const rows = parseJson(piece);
+        if (!Array.isArray(rows) || !rows.every((row) => row?.id)) throw damaged();
+        yield rows;
+        await yieldIfDue();
+      }
+    },
   };
 };
 

@@ -6,19 +6,24 @@ import { mapRowFiles } from "@tendbook/domain/schema/files.js";
 import { ENTITIES } from "@tendbook/domain/schema/registry.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { z } from "zod";
+import { appendBatch } from "../../../utils/batchFile.js";
 import { checked } from "./json.js";
 import { damaged } from "./zipReader.js";
 
 const paperRules = z.object({ id, files: ENTITIES.papers.fields.files.rule });
 
-/** Returns an export's unfiled papers, under the ids that they have or get in `user`'s account. */
-export const readPapers = async (readTable, user, { mapKey, trashedIds }) => {
-  const isExporter = (await readTable("users")).some((row) => row.id === user.id);
-  return (await readTable("papers"))
-    .map((row) => mapRowFiles("papers", checked(paperRules, row), mapKey))
-    .filter(({ files }) => files.length > 0)
-    .map((paper) => ({ ...paper, isTrashed: trashedIds.has(paper.id) }))
-    .map((paper) => (isExporter ? paper : { ...paper, id: derivedId("copy", user.id, paper.id) }));
+/** Writes an export's unfiled papers to `path`, under the ids that they have or get in the account. */
+export const readPapers = async ({ readRows, readEntries, user, files }, path) => {
+  let isExporter = false;
+  for await (const rows of readRows("users")) isExporter ||= rows.some((row) => row.id === user.id);
+  const toPaper = ({ row, isTrashed }) => {
+    const paper = { ...mapRowFiles("papers", checked(paperRules, row), files.mapKey), isTrashed };
+    return isExporter ? paper : { ...paper, id: derivedId("copy", user.id, paper.id) };
+  };
+  for await (const entries of readEntries("papers")) {
+    const papers = entries.map(toPaper).filter((paper) => paper.files.length > 0);
+    await appendBatch(path, papers);
+  }
 };
 
 /** Leaves out the `papers` that wait in the account, and those that were filed or discarded. */
@@ -30,7 +35,7 @@ export const findMissingPapers = async (db, papers) => {
 };
 
 /** Adds `papers` unread, since nothing in an export's `reading` is checked. */
-export const restorePapers = async (ctx, papers, { storedFiles }) => {
+export const restorePapers = async (ctx, papers, storedFiles) => {
   const describeFile = ({ key }) => {
     const { name, mime, sizeBytes } = storedFiles.get(key);
     return { key, name, mime, sizeBytes };

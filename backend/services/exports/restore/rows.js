@@ -24,29 +24,18 @@ const ROW_SCHEMAS = Object.fromEntries(
 export const parseExportedRow = (table, exportedRow, mapKey) =>
   mapRowFiles(table, checked(ROW_SCHEMAS[table], exportedRow), mapKey);
 
-/** Returns the field through which `row` belongs to a workspace. */
+/** Returns the field through which `row` belongs to a workspace, or nothing for a workspace's own row. */
 export const getOwningField = (table, row) => {
   const { references } = ENTITIES[table];
-  return (
-    Object.keys(references).find(
-      (field) => row[field] && RESTORED_TABLES.includes(references[field]),
-    ) ?? "id"
+  return Object.keys(references).find(
+    (field) => row[field] && RESTORED_TABLES.includes(references[field]),
   );
 };
 
-/** Checks that no id stands twice in one workspace's `records`, and that no parent is missing. */
-export const checkReferences = (records) => {
-  const ids = {};
-  for (const [table, rows] of Object.entries(records)) {
-    ids[table] = new Set(rows.map((row) => row.id));
-    if (ids[table].size < rows.length) throw damaged();
-  }
-  for (const [table, rows] of Object.entries(records)) {
-    const { parents, policies } = ENTITIES[table];
-    const { requires = {} } = policies.restore;
-    for (const [field, target] of Object.entries({ ...parents, ...requires })) {
-      const isDangling = (row) => row[field] && !ids[target]?.has(row[field]);
-      if (rows.some(isDangling)) throw damaged();
-    }
+/** Checks that each row that an entry's row needs is in the same workspace. */
+export const checkReferences = (workspaceIds, table, { workspaceId, row }) => {
+  const { parents, policies } = ENTITIES[table];
+  for (const [field, target] of Object.entries({ ...parents, ...policies.restore.requires })) {
+    if (row[field] && workspaceIds[target]?.get(row[field]) !== workspaceId) throw damaged();
   }
 };

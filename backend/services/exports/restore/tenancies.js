@@ -1,6 +1,6 @@
 import { startTenancy } from "@tendbook/domain/features/rentals/commands/occupancy.js";
 import { refreshCheckOuts } from "@tendbook/domain/features/rentals/commands/revision.js";
-import { groupBy, sortedBy } from "@tendbook/domain/utils/lists.js";
+import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
 
 /** Splits a unit's inspections by tenant: a group begins at a check-in, or after a signed check-out. */
 const groupByTenant = (inspections) => {
@@ -32,8 +32,10 @@ const addEndedTenancy = async (ctx, inspections) => {
 /** An inspection has no tenancy if an older export gave it none, or if that was deleted with it. */
 export const addMissingTenancies = async (ctx, { scope }) => {
   const where = { scope, tenancyId: null, unitId: { not: null } };
-  const inspections = await ctx.db.find("inspections", where);
-  for (const unitInspections of groupBy(inspections, ({ unitId }) => unitId).values()) {
-    for (const group of groupByTenant(unitInspections)) await addEndedTenancy(ctx, group);
+  const unitRows = await ctx.tx.find("inspections", where, { columns: ["unitId"] });
+  for (const unitId of unique(unitRows.map((row) => row.unitId))) {
+    const inspections = await ctx.db.find("inspections", { ...where, unitId });
+    for (const group of groupByTenant(inspections)) await addEndedTenancy(ctx, group);
+    await ctx.flush();
   }
 };

@@ -23,10 +23,8 @@ const startPlan = ({ assigneeId }, firstDueDate) => ({
 });
 
 /** An older export lacks `paused`. There, an inactive task of an item in service was paused. */
-const inferPaused = ({ active, paused }, context, { row, records }) => {
-  if (active || paused || records.properties?.some(({ soldAt }) => soldAt)) return {};
-  return { paused: !records.items?.find((item) => item.id === row.itemId)?.retiredDate };
-};
+const inferPaused = ({ active, paused }, { isSold, isItemRetired }, { row }) =>
+  active || paused || isSold ? {} : { paused: !isItemRetired(row.itemId) };
 
 const MEMBERS = ["tenant", "maintainer"];
 const PLAN_READERS = [...MEMBERS, "handbook"];
