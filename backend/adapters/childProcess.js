@@ -36,16 +36,24 @@ const buildForkOptions = (maxHeapMb = DEFAULT_HEAP_MB) => ({
 /** The process crashed, timed out or was killed before it replied. */
 export class WorkerExitError extends Error {}
 
-const sendRequest = (child, input) =>
-  new Promise((resolve, reject) => {
-    const rejectOnExit = (code, signal) =>
+/** Resolves to the reply to `input`. Until then, `handleCall` answers each call that the process makes. */
+const sendRequest = (child, input, handleCall) => {
+  const listeners = {};
+  const reply = new Promise((resolve, reject) => {
+    const send = (message) => child.send(message, (error) => error && listeners.exit(error.code));
+    const answerCall = ({ callId, value }) =>
+      handleCall(value).then(
+        (output) => send({ callId, output }),
+        (error) => send({ callId, error }),
+      );
+    listeners.exit = (code, signal) =>
       reject(new WorkerExitError(`The worker process exited with ${signal ?? code}.`));
-    child.once("exit", rejectOnExit).once("message", (reply) => {
-      child.off("exit", rejectOnExit);
-      resolve(reply);
-    });
-    child.send({ input }, (error) => error && rejectOnExit(error.code));
+    listeners.message = (message) => (message.callId ? answerCall(message) : resolve(message));
+    child.on("exit", listeners.exit).on("message", listeners.message);
+    send({ input });
   });
+  return reply.finally(() => child.off("exit", listeners.exit).off("message", listeners.message));
+};
 
 /** Starts a process that runs the default export of the module at `moduleUrl`. */
 export const startChildProcess = async ({ moduleUrl, maxHeapMb, isBackground }) => {
@@ -65,8 +73,8 @@ export const startChildProcess = async ({ moduleUrl, maxHeapMb, isBackground }) 
       !child.killed &&
       request.moduleUrl === moduleUrl &&
       (request.isBackground || !isBackground),
-    run: async (input) => {
-      const { output, refusal, error } = await sendRequest(child, input);
+    run: async (input, handleCall) => {
+      const { output, refusal, error } = await sendRequest(child, input, handleCall);
       if (refusal) throw new Refusal(...refusal);
       if (error) throw error;
       return output;

@@ -41,7 +41,7 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     signal?.addEventListener("abort", killChild);
     try {
       signal?.throwIfAborted();
-      return await child.run(request.input);
+      return await child.run(request.input, request.handleCall);
     } catch (error) {
       throw signal?.aborted ? signal.reason : error;
     } finally {
@@ -86,16 +86,16 @@ export const createWorkerProcess = ({ maxDeferralMs = MAX_DEFERRAL_MS } = {}) =>
     /**
      * Returns `run(input, options)`, which runs the default export of the module at `url` in the
      * turn of `options.accountId`. With `options.backgroundSignal`, it runs at low priority until
-     * that aborts: any other request kills it, and it starts again. A user's request keeps its turn
-     * for `options.handleOutput(output)`, and resolves to that result. `options.endsProcess` is for
-     * a request that leaves memory behind.
+     * that aborts: any other request kills it, and it starts again. The module's `callServer(value)`
+     * resolves to `options.handleCall(value)`. `options.endsProcess` is for a request that leaves
+     * memory behind.
      */
     openModule: (url, { maxQueue, maxHeapMb, timeoutMs = DEFAULT_TIMEOUT_MS } = {}) => {
       const admit = createFairQueue({ concurrency: Infinity, accountConcurrency: 1, maxQueue });
-      const run = (input, { accountId, backgroundSignal, handleOutput, endsProcess } = {}) => {
-        const request = { moduleUrl: String(url), maxHeapMb, timeoutMs, endsProcess, input };
+      const run = (input, { accountId, backgroundSignal, ...options } = {}) => {
+        const request = { moduleUrl: String(url), maxHeapMb, timeoutMs, input, ...options };
         if (backgroundSignal) return runInBackground(request, backgroundSignal);
-        const task = () => execute(request).then(handleOutput);
+        const task = () => execute(request);
         return admit(() => runInForeground(task, { accountId }), { accountId });
       };
       return { run };

@@ -1,3 +1,5 @@
+import { createReadStream } from "node:fs";
+import { pipeline } from "node:stream/promises";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import {
   MAX_ARCHIVE_BYTES,
@@ -21,15 +23,18 @@ const refuseLargeSheet = (req, { originalname }, callback) => {
   else callback(null, true);
 };
 
-const withSheet = (service) => {
-  const sendResult = async ({ parts, viewer, body, file: { path, size } }, res) =>
-    res.json(await service(parts, viewer, { path, size }, parse(importOptions, body)));
-  return withUpload(MAX_ARCHIVE_BYTES, sendResult, {
+/** `sendResult(res, result)` replies with the result of `service`. */
+const withSheet = (service, sendResult) => {
+  const handleSheet = async ({ parts, viewer, body, file: { path, size } }, res) =>
+    sendResult(res, await service(parts, viewer, { path, size }, parse(importOptions, body)));
+  return withUpload(MAX_ARCHIVE_BYTES, handleSheet, {
     fieldLimits: FIELD_LIMITS,
     fileFilter: refuseLargeSheet,
   });
 };
 
-export const preview = withSheet(previewSheet);
+const sendJsonFile = (res, path) => pipeline(createReadStream(path), res.type("json"));
 
-export const save = withSheet(importSheet);
+export const preview = withSheet(previewSheet, sendJsonFile);
+
+export const save = withSheet(importSheet, (res, result) => res.json(result));

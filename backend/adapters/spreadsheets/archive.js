@@ -9,10 +9,12 @@ export const refuseAsDamaged = (error) => {
   throw error instanceof Refusal ? error : invalid("import_damaged_workbook");
 };
 
-const listEntries = async (zip) => {
+const listEntries = async (zip, isListed) => {
   if (zip.entryCount > MAX_ENTRIES) throw invalid(`too_many:${MAX_ENTRIES}`);
   const entries = new Map();
-  for await (const entry of zip.eachEntry()) entries.set(entry.fileName, entry);
+  for await (const entry of zip.eachEntry()) {
+    if (isListed(entry.fileName)) entries.set(entry.fileName, entry);
+  }
   return entries;
 };
 
@@ -24,11 +26,14 @@ export const checkUnpackedSize = (archive, names) => {
   }
 };
 
-/** Runs `work({ names, getSize(name), read(name), stream(name) })` on the ZIP file at `path`. */
-export const withArchive = async (path, work) => {
+/**
+ * Runs `work({ names, getSize(name), read(name), stream(name) })` on the ZIP file at `path`.
+ * `isListed(name)` limits the entries that are held in memory.
+ */
+export const withArchive = async (path, work, isListed = () => true) => {
   const zip = await yauzl.openPromise(path, { autoClose: false }).catch(refuseAsDamaged);
   try {
-    const entries = await listEntries(zip).catch(refuseAsDamaged);
+    const entries = await listEntries(zip, isListed).catch(refuseAsDamaged);
     async function* stream(name) {
       try {
         yield* await zip.openReadStreamPromise(entries.get(name));

@@ -14,7 +14,6 @@ import { isVCardText, readVCards } from "./vcards.js";
 
 const ZIP = "504b0304";
 const OLD_OFFICE = "d0cf11e0";
-const ENTRIES_PER_PIECE = 200;
 
 /** The titles of a tabulated file are the importer's own, so none was misunderstood. */
 const TITLE_PROBLEMS = ["import_unmatched_columns", "import_column_guessed"];
@@ -51,21 +50,15 @@ const readSource = async (file, options) => {
   return (signature === ZIP ? readZip : readText)(file, options);
 };
 
-/** JSON leaves a worker far faster than objects do, and the server can parse it piece by piece. */
-const toJsonPieces = (entries) =>
-  Array.from({ length: Math.ceil(entries.length / ENTRIES_PER_PIECE) }, (_, index) =>
-    JSON.stringify(entries.slice(index * ENTRIES_PER_PIECE, (index + 1) * ENTRIES_PER_PIECE)),
-  );
-
-export default async ({ file, options }) => {
+/** Returns the `entries` of the file at `file.path`, each with its id, and all else that a preview shows. */
+export const readSpreadsheet = async (file, options) => {
   const { isTabulated, ...source } = await readSource(file, options);
   const header = isTabulated && source.rows.length > 0 && { titled: true, headerRow: 0 };
   const { entries, topRows, problems, ...read } = readSheet(source, { ...options, ...header });
-  const summaryJson = JSON.stringify({
+  return {
     ...read,
+    entries: withIds(entries, KINDS[options.kind], options.placeId),
     problems: problems.filter(({ code }) => !isTabulated || !TITLE_PROBLEMS.includes(code)),
     topRows: isTabulated ? [] : topRows,
-  });
-  const entryPieces = toJsonPieces(withIds(entries, KINDS[options.kind], options.placeId));
-  return { summaryJson, entryPieces };
+  };
 };

@@ -9,15 +9,13 @@ const CODE = "import_attachment_left_out";
 
 const hasFile = ({ archivePath }) => archivePath;
 
-export const hasAttachments = ({ operations }) => operations.some(hasFile);
-
 /**
- * Stores the files that the operations of `steps` name in the archive at `path`. Resolves to the
+ * Stores the files that a `batch` of operations names in the archive at `path`. Resolves to the
  * `operations` with their media keys, and the `problems` of the files that cannot be kept.
  */
-export const storeAttachments = async (dependencies, user, path, steps) => {
-  const all = steps.flatMap(({ operations }) => operations);
-  if (!steps.some(hasAttachments)) return { operations: all, problems: [] };
+export const storeAttachments = async (dependencies, user, path, batch) => {
+  const names = new Set(batch.filter(hasFile).map(({ archivePath }) => archivePath));
+  if (!names.size) return { operations: batch, problems: [] };
 
   const attachFile = async (archive, { name, input, archivePath }) => {
     const id = derivedId("importedFile", user.id, input.id);
@@ -29,20 +27,20 @@ export const storeAttachments = async (dependencies, user, path, steps) => {
     return { name, input: { ...input, mediaKey: id } };
   };
 
-  return withArchive(path, async (archive) => {
+  const attachFiles = async (archive) => {
     const operations = [];
     const problems = [];
-    for (const operation of all) {
+    for (const operation of batch) {
       try {
         operations.push(hasFile(operation) ? await attachFile(archive, operation) : operation);
       } catch (error) {
         // Any other refusal, such as of a full account, would meet every later file too.
         if (!(error instanceof Refusal) || error.status !== 400) throw error;
-        const { row } = steps.find((step) => step.operations.includes(operation));
-        const values = { row, value: operation.input.name, outcome: "dropped" };
+        const values = { row: operation.row, value: operation.input.name, outcome: "dropped" };
         problems.push(createProblem(CODE, { ...values, message: describe(CODE) }));
       }
     }
     return { operations, problems };
-  });
+  };
+  return withArchive(path, attachFiles, (name) => names.has(name));
 };

@@ -69,10 +69,14 @@ test("a request with endsProcess leaves no process", async () => {
   expect(() => process.kill(pid, 0)).toThrow("ESRCH");
 });
 
-test("a request keeps its turn while its output is handled", async () => {
-  const handleOutput = ({ input }) => sleep(50, { input: `handled ${input}` });
-  const requests = [worker.run(1, { accountId: "a", handleOutput }), worker.run(2)];
-  expect(await listInFinishingOrder(requests)).toEqual(["handled 1", 2]);
+test("each call from the process gets its own answer", async () => {
+  const handleCall = (delayMs) => sleep(delayMs, `after ${delayMs}`);
+  expect(await worker.run({ calls: [20, 0] }, { handleCall })).toEqual(["after 20", "after 0"]);
+});
+
+test("a call that fails in the server rejects its request", async () => {
+  const handleCall = () => Promise.reject(new Error("The query failed."));
+  await expect(worker.run({ calls: [1] }, { handleCall })).rejects.toThrow("The query failed.");
 });
 
 test("a user's request preempts background work, which then runs again", () =>
