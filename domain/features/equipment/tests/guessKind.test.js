@@ -40,6 +40,9 @@ test.each([
   ["Hair dryer", "appliance"],
   ["Toaster oven", "appliance"],
   ["HVAC system", "hvac"],
+  ["Signal generator", "other"],
+  ["Rigol arbitrary waveform generator", "other"],
+  ["Function Generator", "other"],
 ])("%s has only the category %s", (name, category) => {
   expect(guessKind(name)).toEqual({ category, type: null });
 });

@@ -57,6 +57,9 @@ const TITLES = {
   currency: "currency",
   vendor: "vendor (purchase from), purchase from|place (vendor), purchase :text",
   warrantyEnd: `${ITEM_TITLES.warrantyEnd}, end (date) ?`,
+  warrantyStart: `${ITEM_TITLES.warrantyStart}, start (date) :date ?`,
+  warrantyYears: `${ITEM_TITLES.warrantyYears}, year (length) :number !year ?`,
+  warrantyMonths: `${ITEM_TITLES.warrantyMonths}, month (length) :number ?`,
   provider: `${ITEM_TITLES.provider}, provider`,
   status: "status|state (current), condition (status current), status|state * :retired, * :retired",
   retired: "retire :boolean",
@@ -73,10 +76,20 @@ const isStockCount = (claims) => {
   return fields.includes("quantity") && !hasPurchases;
 };
 
+const WARRANTY_LENGTH_FIELDS = ["warrantyYears", "warrantyMonths"];
+
+/** "Start date" and "Months" suggest a warranty only together. */
+const isIncompleteWarranty = (claim, claims) => {
+  const hasClaim = (fields) => claims.some(({ field }) => fields.includes(field));
+  if (claim.field === "warrantyStart") return !hasClaim(WARRANTY_LENGTH_FIELDS);
+  return WARRANTY_LENGTH_FIELDS.includes(claim.field) && !hasClaim(["warrantyStart"]);
+};
+
 const listRefutedClaims = (claims, columns) =>
   claims.filter(
     (claim) =>
       (claim.field === "purchaseDate" && isWeak(claim) && isStockCount(claims)) ||
+      (isWeak(claim) && isIncompleteWarranty(claim, claims)) ||
       (claim.field === "name" && namesHolders(claim.column, columns)),
   );
 

@@ -11,6 +11,12 @@ const EXAMPLE = new RegExp(
   "iu",
 );
 
+/** A lab has a real "Sample freezer", so these weaker signs count only in the first rows. */
+const TEMPLATE_ROW_COUNT = 5;
+const EXAMPLE_PREFIX = new RegExp(String.raw`^(?:${EXAMPLE_WORDS}) `, "iu");
+const TEMPLATE_REMARK =
+  /^(?:example|sample (?:row|data|entry))\W*$|\b(?:replace|delete|remove|overwrite) this (?:example|sample|row)\b/i;
+
 /** A heading may have a number, a subtotal or a formula's zero beside it. */
 const HEADING_FIELDS = ["price", "totalPrice"];
 const IDENTITY_FIELDS = ["serial", "email", "phone"];
@@ -52,13 +58,19 @@ const mayBeHeading = (row, nextRow) => {
 export const createDoubtFinder = (rows, columns, kind) => {
   const isNaming = ({ field }, order) => order === 0 || kind.nameFields.includes(field);
   const labelIndexes = columns.filter(isNaming).map(({ index }) => index);
+  const isExample = ({ cells }, position) => {
+    const hasLabel = (pattern) => labelIndexes.some((index) => pattern.test(cells[index]));
+    if (hasLabel(EXAMPLE)) return true;
+    if (position >= TEMPLATE_ROW_COUNT) return false;
+    return hasLabel(EXAMPLE_PREFIX) || cells.some((cell) => TEMPLATE_REMARK.test(cell));
+  };
   const continuesCount = (position) =>
     Number(rows[position].cells[0]) === Number(rows[position - 1]?.cells[0]) + 1;
   const bareRows = kind.flagsBareRows ? listBareRows(rows, columns, kind) : [];
 
   return (position, { hasSections }) => {
     const row = rows[position];
-    if (labelIndexes.some((index) => EXAMPLE.test(row.cells[index]))) return "import_example_row";
+    if (isExample(row, position)) return "import_example_row";
     const isLone = kind.hasRoomHeadings && !hasSections && mayBeHeading(row, rows[position + 1]);
     return isLone || (bareRows[position] && !continuesCount(position))
       ? "import_lone_name"

@@ -20,11 +20,23 @@ describe("a row that may be no record", () => {
   test.each([
     ["Signed: Ana||||Ben", "import_lone_name", "kept"],
     ["Example: toaster|Acme|T1|S9|Kitchen", "import_example_row", "kept"],
+    ["Sample Vehicle|Acme|T1|S9|Yard", "import_example_row", "kept"],
+    ["Example Laptop|Acme|T1|S9|Office", "import_example_row", "kept"],
     ["Item|Colour|Size|Brand|Owner", "import_titles_row", "skipped"],
     ["合计||||3", "import_totals_row", "skipped"],
   ])("%s is the problem %s", (line, code, outcome) =>
     expect(listFlags([TITLES, ...FULL_ROWS, line])).toEqual([[5, code, outcome]]),
   );
+
+  test.each(["Example", "Sample data", "Replace this row with your own"])(
+    "with the note “%s” is flagged as an example",
+    (note) => expect(readRow({ Notes: note }).flags).toEqual([[2, "import_example_row", "kept"]]),
+  );
+
+  test("is not a sample freezer far down the sheet", () => {
+    const rows = ["Drill", "Saw", "Lathe", "Kiln", "Press", "Sample freezer"];
+    expect(listFlags(["Item|Room", ...rows.map((name) => `${name}|Lab`)])).toEqual([]);
+  });
 
   test("above the titles is a problem of the sheet", () =>
     expect(listFlags(["Kiln|Skutt|K1|4417|Studio", TITLES, ...FULL_ROWS])).toEqual([

@@ -67,6 +67,22 @@ describe("warranties", () => {
     ]);
   });
 
+  test.each([
+    [{ "Warranty start date": "2023-03-15", Months: "36" }, 1],
+    [{ start_date: "2023-03-15", months: "36" }, 2],
+    [{ "Start date": "2023-03-15", Years: "3" }, 2],
+    [{ "Start date": "2023-03-15", "Warranty (months)": "36" }, 1],
+  ])("%j is a warranty, with %d guessed columns", (cells, guessCount) => {
+    const { record, flags } = readRow(cells);
+    expect(record.warranties).toMatchObject([{ startDate: "2023-03-15", endDate: "2026-03-15" }]);
+    expect(flags).toEqual(Array(guessCount).fill([null, "import_column_guessed", "guessed"]));
+  });
+
+  test.each([{ "Start date": "2023-03-15" }, { Months: "36" }, { Years: "3" }])(
+    "%j alone has no field",
+    (cells) => expect(readRow({ ...bought, ...cells }).columns.at(-1).field).toBeNull(),
+  );
+
   test("a bare length is asked", () => {
     const cells = { ...bought, Warranty: "12" };
     expect(readRow(cells).questions).toMatchObject([{ key: "warrantyUnit" }]);

@@ -10,7 +10,11 @@ const CATEGORY_WORDS = {
   hvac: `hvac, heating, cooling, heating and cooling, heizung, chauffage, calefacción, تدفئة`,
   water_heater: `calentador`,
   fixture: `fixture, plumbing, bidet, سطح مطبخ, تجهيزات`,
-  other: `laptop, computer, printer, treadmill, leaf blower, chainsaw, tv unit`,
+  other: `laptop, computer, printer, treadmill, leaf blower, chainsaw, tv unit, signal generator,
+    waveform generator, wave generator, function generator, pulse generator, frequency generator,
+    tone generator, noise generator, sweep generator, pattern generator, ozone generator,
+    oxygen generator, nitrogen generator, hydrogen generator, chlorine generator, steam generator,
+    smoke generator, fog generator`,
 };
 
 /**
