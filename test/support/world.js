@@ -8,11 +8,15 @@ export const buildWorld = async (server) => {
   return world;
 };
 
+/** Returns the path of a route such as "GET /items/:id", with its parameters taken from `input`. */
+export const buildRoutePath = (route, input) =>
+  route.split(" ")[1].replace(/:(\w+)/g, (_, name) => input[name]);
+
 /** Calls an endpoint's route, as in "GET /items/:id". The input fills the path, and the query or body. */
 export const callRoute = (account, route, input) => {
   if (route === "GET /sync/events") return readFirstEvent(account);
-  const [method, pattern] = route.split(" ");
-  const path = pattern.replace(/:(\w+)/g, (_, name) => input[name]);
+  const [method] = route.split(" ");
+  const path = buildRoutePath(route, input);
   return method === "GET"
     ? account.get(path).query(input)
     : account[method.toLowerCase()](path, input);
