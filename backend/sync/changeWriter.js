@@ -1,6 +1,6 @@
 import { listFeedUpdates } from "@tendbook/domain/access/feedUpdates.js";
-import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
-import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { ENTITIES, listOwnAudiences } from "@tendbook/domain/schema/registry.js";
+import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
 import { emitAccessChanges } from "../services/backups/accessChanges.js";
 import { queuePhotoJoins, relinkFiles } from "../services/media/fileLinks.js";
 import { queueTextJobs } from "../services/media/fileTexts.js";
@@ -25,6 +25,13 @@ const writeRows = async (tx, changes) => {
   }
 };
 
+/** A row's guests are those of its item, which would otherwise take a query for each row. */
+const prefetchParentItems = (reader, changes) => {
+  const itemChanges = changes.filter(({ table }) => ENTITIES[table]?.parents.itemId);
+  const itemIds = itemChanges.map(({ before, after }) => (after ?? before)?.itemId);
+  return reader.prefetch("items", unique(itemIds));
+};
+
 const listCreatedScopes = (changes) =>
   changes
     .filter(
@@ -47,6 +54,7 @@ const listTouchedAudiences = (changes, feedUpdates) => {
 export const saveDraft = async (tx, { reader, draft, writableAudiences, now, emit }) => {
   for (const [table, rows] of draft.edits) await reader.prefetch(table, [...rows.keys()]);
   const changes = await draft.changes();
+  await prefetchParentItems(reader, changes);
   const feedUpdates = await listFeedUpdates({ base: reader, draft, changes });
   // No other transaction knows a new scope yet, so it needs no lock.
   for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);

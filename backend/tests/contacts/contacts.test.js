@@ -1,3 +1,4 @@
+import { countReads } from "../../../test/support/countReads.js";
 import { newFirm } from "../../../test/support/firm.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
@@ -54,6 +55,26 @@ describe.each(STORES)("contacts on %s", (store) => {
       businessId: business.id,
       propertyId: null,
     });
+  });
+
+  test("a firm's deleted contact that an entry outside its jobs names is kept", async () => {
+    const { admin, business, item } = await newFirm(server);
+    const { id } = await admin.create("/contacts", { ...PLUMBER, businessId: business.id });
+    const entry = { itemId: item.id, date: "2027-01-07", summary: "Valve", provider: "Joe Diaz" };
+    await admin.create("/service-records", entry);
+    await admin.delete(`/contacts/${id}`);
+    expect((await admin.read(`/contacts/${id}`)).removedAt).not.toBeNull();
+  });
+
+  test("deleting one reads none of the entries of a firm's jobs", async () => {
+    const { admin, business, jobAt } = await newFirm(server);
+    const countDeletionReads = async () => {
+      const { id } = await admin.create("/contacts", { ...PLUMBER, businessId: business.id });
+      return countReads(server, async () => admin.delete(`/contacts/${id}`).expect(204));
+    };
+    const readsWithoutJobs = await countDeletionReads();
+    await jobAt("invoiced");
+    expect(await countDeletionReads()).toEqual(readsWithoutJobs);
   });
 
   test("a tenant gets none", async () => {

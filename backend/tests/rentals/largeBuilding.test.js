@@ -1,33 +1,12 @@
 import { findTenancyRows } from "@tendbook/domain/access/guests.js";
 import { listTables } from "@tendbook/domain/schema/registry.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
+import { countReads } from "../../../test/support/countReads.js";
 import { buildFullBuilding } from "../../../test/support/fullBuilding.js";
 import { tenantOf } from "../../../test/support/rental.js";
 import { useServer } from "../../../test/support/server.js";
 
 const server = useServer("memory");
-
-/** Counts the queries of all writes during `task`, and the rows that they read. */
-const countReads = async (task) => {
-  const { store, worker } = server.parts;
-  await worker.runBackgroundJobs();
-  const counts = { queries: 0, rows: 0 };
-  const withCounting = (tx) => ({
-    ...tx,
-    find: async (...request) => {
-      const rows = await tx.find(...request);
-      counts.queries += 1;
-      counts.rows += rows.length;
-      return rows;
-    },
-  });
-  const spy = jest.spyOn(store, "forClient").mockReturnValue({
-    ...store,
-    write: (lockKeys, work) => store.write(lockKeys, (tx) => work(withCounting(tx))),
-  });
-  await task().finally(() => spy.mockRestore());
-  return counts;
-};
 
 const admitTenant = async (unitCount) => {
   const [landlord, tenant] = [await server.signIn(), await server.signIn()];
@@ -36,7 +15,7 @@ const admitTenant = async (unitCount) => {
   const operations = building.commands.map((command) => ({ ...command, id: newId(), editedAt: 0 }));
   await landlord.create("/sync", { operations });
   const invitation = tenantOf({ id: building.vacantUnitIds[0] });
-  const counts = await countReads(() => landlord.admit(tenant, invitation));
+  const counts = await countReads(server, () => landlord.admit(tenant, invitation));
   return { ...counts, taskCount: (await tenant.list("/tasks")).length };
 };
 

@@ -5,9 +5,11 @@ import { getNameKey, listNameKeys } from "./names.js";
 
 export const DETAIL_FIELDS = ["trade", "phone", "email", "firmId"];
 
+const isFirmScope = (scope) => scope.startsWith(businessAudience(""));
+
 /** In a firm's own records, the provider of a job's entry is that firm itself. */
 const namesContact = ({ provider, jobId, scope }) =>
-  Boolean(provider) && !(jobId && scope.startsWith(businessAudience("")));
+  Boolean(provider) && !(jobId && isFirmScope(scope));
 
 /** A repair to no item is kept on its problem, which here counts as an entry. */
 const problemToEntry = (problem) => ({
@@ -22,6 +24,20 @@ const problemToEntry = (problem) => ({
 export const buildProviderQueries = (scope) => {
   const where = { scope, provider: { not: null } };
   return { serviceRecords: where, problems: where };
+};
+
+/** Loads the rows of `scopes` that may name a contact, without the entries of a firm's own jobs. */
+export const loadProviderRecords = async (db, scopes) => {
+  const { serviceRecords: where, problems } = buildProviderQueries(scopes);
+  const homeScopes = scopes.filter((scope) => !isFirmScope(scope));
+  const firmScopes = scopes.filter(isFirmScope);
+  return {
+    serviceRecords: [
+      ...(await db.find("serviceRecords", { ...where, scope: homeScopes })),
+      ...(await db.find("serviceRecords", { ...where, scope: firmScopes, jobId: null })),
+    ],
+    problems: await db.find("problems", problems),
+  };
 };
 
 const isListed = ({ rows, entries }) =>

@@ -4,9 +4,8 @@ import { insert, mergeFields, overwrite, purge } from "../../../commands/rows.js
 import { invalidField, notFound } from "../../../errors/refusal.js";
 import { id, optional } from "../../../schema/fieldRules.js";
 import { ENTITIES } from "../../../schema/registry.js";
-import { findAll } from "../../../store/queries.js";
 import { unique } from "../../../utils/lists.js";
-import { buildAddressBook, buildProviderQueries, DETAIL_FIELDS } from "../addressBook.js";
+import { buildAddressBook, DETAIL_FIELDS, loadProviderRecords } from "../addressBook.js";
 import { MAX_FORMER_NAMES } from "../names.js";
 
 const TABLE = "contacts";
@@ -49,7 +48,7 @@ export const editContact = defineUpdateCommand({
 });
 
 const isNamedByEntry = async ({ db, viewer }, contact) => {
-  const records = await findAll(db, buildProviderQueries(listPermittedScopes(viewer, "readAll")));
+  const records = await loadProviderRecords(db, listPermittedScopes(viewer, "readAll"));
   return buildAddressBook({ ...records, contacts: [contact] }).some(
     ({ rows, entries }) => rows.length > 0 && entries.length > 0,
   );
