@@ -167,6 +167,7 @@ export const createClient = ({ user, storage, fileStore, api, errorLog, now = Da
           if (status.get().connection === "signedOut") await outbox.resendAcknowledged();
           await cache.drop();
           await outbox.forgetSent();
+          await outbox.forgetEpoch();
           await files.dropAllButUnsent();
         },
         { quietly: true },

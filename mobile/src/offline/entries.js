@@ -36,6 +36,15 @@ export const createEntry = ({ name, input, seen, waitsFor, draftToken, files = [
   files: files.map(({ content, uri, ...file }) => file),
 });
 
+/** Returns the part of an entry that the server gets. */
+export const toOperation = ({ id, name, input, seen, editedAt }) => ({
+  id,
+  name,
+  input,
+  seen,
+  editedAt,
+});
+
 /** Returns `{ table, row }` for `row`, if it exists, and then for its ancestors. */
 export const listLineage = (getRow, table, row) => {
   if (!row) return [];

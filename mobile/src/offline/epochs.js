@@ -29,7 +29,7 @@ export const createEpochStore = (storage) => {
         .reduce((oldest, { epoch }) => Math.min(oldest, epoch.number), number);
       await storage.write([[KEY, { ...current, number, oldestNumber }]]);
     },
-    /** Gives later work a new `outboxId`, since this storage may be an old copy of another's. */
+    /** Gives later work a new `outboxId`: at sign-out, or if this storage may be an old copy. */
     reset: () => storage.remove([KEY]),
   };
 };

@@ -4,6 +4,9 @@ import { upgradeEntry } from "./formatVersion.js";
 
 const KEEP_SENT_MS = 7 * DAY;
 
+/** Android holds 2 MB a storage entry, and a character takes up to 3 bytes. */
+const MAX_SENT_CHARACTERS = 600_000;
+
 const inOrder = (entries) => sortedBy(entries, ({ order }) => order);
 
 const mergeInput = (entry, input) =>
@@ -14,6 +17,23 @@ const isLaterDuplicate = (entry, original) =>
   entry.name === original.name &&
   entry.input.id === original.input.id &&
   JSON.stringify(entry.input) === JSON.stringify(original.input);
+
+/** Returns the JSON of each of `entries`, in chunks that fit one storage entry. */
+const serializeInChunks = (entries) => {
+  const chunks = [];
+  let size = Infinity;
+  for (const json of entries.map((entry) => JSON.stringify(entry))) {
+    if (size + json.length > MAX_SENT_CHARACTERS) {
+      chunks.push([]);
+      size = 0;
+    }
+    chunks.at(-1).push(json);
+    size += json.length;
+  }
+  return chunks;
+};
+
+const joinChunk = (chunk) => `[${chunk.join(",")}]`;
 
 /**
  * The changes made on this device (see `entries.js`), one storage entry each, so that two tabs never
@@ -79,8 +99,12 @@ export const createOutbox = ({ storage, sentStorage, epochs, now }) => {
     acknowledge: async (done, replayInputs) => {
       const sent = done.map((entry) => mergeInput(entry, replayInputs.get(entry.id)));
       const next = parseInt((await sentNames()).at(-1) ?? "0", 10) + 1;
+      const chunks = serializeInChunks(sent).map((chunk, index) => [
+        `${next + index}@${now()}`,
+        chunk,
+      ]);
       // The server has them now, so a full disk must not keep them in the outbox.
-      await sentStorage.write([[`${next}@${now()}`, sent]]).catch(() => {});
+      await sentStorage.write(chunks, joinChunk).catch(() => {});
       await remove([...done, ...findSuperseded(done)]);
     },
     sent: listSent,
@@ -92,6 +116,7 @@ export const createOutbox = ({ storage, sentStorage, epochs, now }) => {
       await sentStorage.remove(names);
       await epochs.reset();
     },
+    forgetEpoch: epochs.reset,
     forgetOldSent: async () => {
       const isOld = (name) => now() - Number(name.split("@")[1]) > KEEP_SENT_MS;
       const oldNames = (await sentNames()).filter(isOld);

@@ -1,9 +1,10 @@
 import { Refusal } from "@tendbook/domain/errors/refusal.js";
 import { MAX_BATCH_OPERATIONS } from "@tendbook/domain/features/sync/protocol.js";
 import { detachFile } from "./detachFile.js";
+import { toOperation } from "./entries.js";
 import { isSameEpoch } from "./epochs.js";
 
-/** An acknowledged batch is one storage entry, and Android holds 2 MB an entry. */
+/** Keeps a request small enough for a slow link, and mostly under a proxy's usual 1 MB. */
 const MAX_BATCH_CHARACTERS = 600_000;
 const MAX_ATTEMPTS = 3;
 
@@ -49,7 +50,7 @@ export const createSender = ({ outbox, records, uploader, backoff, change, repor
     let size = 0;
     for (const entry of entries.slice(0, batchLimit)) {
       if (!isSameEpoch(entry.epoch, entries[0].epoch)) break;
-      size += JSON.stringify(entry).length;
+      size += JSON.stringify(toOperation(entry)).length;
       if (batch.length && (uploader.findPendingFile(entry) || size > MAX_BATCH_CHARACTERS)) break;
       batch.push(entry);
     }

@@ -1,11 +1,10 @@
 import { PROTOCOL_VERSION } from "@tendbook/domain/features/sync/protocol.js";
+import { toOperation } from "./entries.js";
 import { positionOf } from "./feed.js";
 import { NewerFormatError } from "./formatVersion.js";
 
 /** What a 204 response stands for. */
 const EMPTY_REPLY = { results: [], feeds: {}, lost: [], more: false };
-
-const toOperation = ({ id, name, input, seen, editedAt }) => ({ id, name, input, seen, editedAt });
 
 /**
  * Moves changes between the device and the server. `change(work)` runs a change to local state in
