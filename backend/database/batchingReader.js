@@ -61,10 +61,5 @@ export const createBatchingReader = (tx) => {
     return findByIds(listValues(condition));
   };
 
-  const clear = () => {
-    reader.clear();
-    loaders.clear();
-  };
-
-  return { ...reader, find, clear };
+  return { ...reader, find };
 };

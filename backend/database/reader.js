@@ -40,10 +40,6 @@ export const createReader = (tx) => {
       return rows;
     },
     yieldIfDue,
-    clear: () => {
-      tables.clear();
-      queries.clear();
-    },
   };
 };
 

@@ -6,8 +6,6 @@ import { writeWithLocks } from "./audienceLocks.js";
 import { saveDraft } from "./changeWriter.js";
 
 const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
-  const reader = createBatchingReader(tx);
-  const draft = createDraft(reader);
   const backgroundJobs = [];
   const emit = (event, payload) =>
     backgroundJobs.push({
@@ -25,26 +23,20 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
 
   const writableAudiences = new Set(locks);
   const queues = new Set();
-  const flush = async () => {
+  const runDraft = async (edit) => {
+    const reader = createBatchingReader(tx);
+    const draft = createDraft(reader);
+    const result = await edit({ db: draft, prefetch: reader.prefetch });
     const changes = await saveDraft(tx, { reader, draft, writableAudiences, now, emit });
     for (const { queue } of backgroundJobs) queues.add(queue);
     await tx.insert("errands", backgroundJobs.splice(0));
-    draft.clear();
-    reader.clear();
-    return changes;
+    return { result, changes };
   };
+  const runBatch = async (edit) => (await runDraft(edit)).result;
 
-  const result = await work({
-    tx,
-    db: draft,
-    prefetch: reader.prefetch,
-    emit,
-    now,
-    accountId,
-    beforeCommit,
-    flush,
-  });
-  const changes = await flush();
+  const { result, changes } = await runDraft((draftAccess) =>
+    work({ ...draftAccess, tx, emit, now, accountId, beforeCommit, runBatch }),
+  );
   for (const hook of hooks) await hook(tx, { changes });
   return { result, queues };
 };
@@ -56,8 +48,8 @@ const runUnitOfWork = async (tx, { locks, now, accountId }, work) => {
  * - `tx`, for tables that have no feed.
  * - `accountId`, the account that its background jobs and mail count against.
  * - `beforeCommit(hook)`, to add `hook(tx, { changes })` to the end of the transaction.
- * - `flush()`, to write the draft so far and release all rows from memory. It commits nothing, and a
- *   hook gets only the `changes` after the last flush.
+ * - `runBatch(edit)`, for more rows than fit in memory. `edit({ db, prefetch })` gets a draft of its
+ *   own, which is then written but not committed. Work that uses it leaves the outer `db` unedited.
  *
  * A write must hold the lock of every audience that it touches. `locks` is the caller's guess:
  * when the work turns out to need more, it runs again under those too, so it must have no

@@ -27,9 +27,10 @@ const mapRowIds = (table, row, mapId) => {
 export const buildCopy = (table, original, mapId, options) => {
   const { recipient, scope } = options;
   const row = { id: original.id, ...selectFields(table, original, recipient, options) };
-  const copy = { ...mapRowIds(table, row, mapId), scope };
+  // A literal that begins with a spread and adds a field gets a hidden class of its own for each row.
+  const copy = { scope, ...mapRowIds(table, row, mapId) };
   const { override } = ENTITIES[table].policies[getDestination(recipient)];
-  return { ...copy, ...override?.(copy, options, { row }) };
+  return Object.assign(copy, override?.(copy, options, { row }));
 };
 
 const checkIdsUnused = async (db, table, rows) => {

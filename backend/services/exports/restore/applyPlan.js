@@ -15,7 +15,7 @@ import { addMissingTenancies } from "./tenancies.js";
 import { findRootValues, finishWorkspace } from "./workspaces.js";
 import { damaged } from "./zipReader.js";
 
-const CHANGES_PER_FLUSH = 100;
+const CHANGES_PER_BATCH = 50;
 
 /** Returns the stored files of `rows` by key, and refuses a PDF where only a picture belongs. */
 const loadFiles = async (ctx, table, rows) => {
@@ -56,8 +56,7 @@ const buildRestoredRow = (
 };
 
 /** Adjusts the `copy` of a row that a held workspace has deleted, and adds it to `outcome`. */
-const returnDeleted = (ctx, { plan, outcome }, table, { workspace, row }, copy) => {
-  if (table === "inspections") outcome.inspectedWorkspaces.add(workspace);
+const returnDeleted = (ctx, { plan, outcome }, table, row, copy) => {
   if (!OFFERED_TABLES.includes(table)) return outcome.reinstatedIds.push(copy.id);
   if (table === "items") copy.deletedAt = ctx.now;
   // Its job would remove an entry whose id it did not derive.
@@ -75,10 +74,12 @@ const insertEntries = async (ctx, { plan, outcome }, table, entries) => {
   for (const entry of entries) {
     const { workspace, isTrashed } = entry;
     const copy = buildRestoredRow(ctx, plan, table, entry, storedFiles);
-    if (workspace.isHeld) returnDeleted(ctx, { plan, outcome }, table, entry, copy);
+    if (workspace.isHeld) returnDeleted(ctx, { plan, outcome }, table, entry.row, copy);
     else if (isTrashed) outcome.addToTrash(table, copy.id);
     const isRoot = table === workspace.table && copy.id === workspace.targetId;
     if (isRoot) Object.assign(copy, await findRootValues(ctx, workspace));
+    const lacksTenancy = table === "inspections" && copy.unitId && !copy.tenancyId;
+    if (lacksTenancy) outcome.unitIdsWithoutTenancy.add(copy.unitId);
     copies.push({ table, row: copy });
     await yieldIfDue();
   }
@@ -90,15 +91,24 @@ const insertEntries = async (ctx, { plan, outcome }, table, entries) => {
   }
 };
 
-/** Call once all rows are saved, since a trashed record lists the rows that link to it. */
-const trashRecords = async (ctx, idsByTable) => {
-  for (const [table, ids] of idsByTable) {
-    for (const batch of splitIntoBatches(ids, CHANGES_PER_FLUSH)) {
-      await ctx.prefetch(table, batch);
-      for (const id of batch) {
-        await trashRecord({ ...ctx, receivedAt: ctx.now }, table, await ctx.db.get(table, id));
-      }
-      await ctx.flush();
+const trashRecords = async (ctx, table, ids) => {
+  await ctx.prefetch(table, ids);
+  for (const id of ids) {
+    await trashRecord({ ...ctx, receivedAt: ctx.now }, table, await ctx.db.get(table, id));
+  }
+};
+
+const insertRows = async (runBatch, plan, outcome) => {
+  for await (const batch of plan.read("papers")) {
+    await runBatch(async (ctx) => {
+      const papers = await findMissingPapers(ctx.db, batch);
+      await restorePapers(ctx, papers, await loadFiles(ctx, "papers", papers));
+    });
+  }
+  for (const table of RESTORED_TABLES) {
+    for await (const batch of readEntries(plan, table)) {
+      const entries = batch.filter((entry) => isInserted(plan, table, entry));
+      await runBatch((ctx) => insertEntries(ctx, { plan, outcome }, table, entries));
     }
   }
 };
@@ -108,7 +118,7 @@ const createOutcome = () => {
   return {
     offeredIds: [],
     reinstatedIds: [],
-    inspectedWorkspaces: new Set(),
+    unitIdsWithoutTenancy: new Set(),
     trashedIds,
     /** An item is trashed by its `deletedAt` alone. */
     addToTrash: (table, id) =>
@@ -120,27 +130,23 @@ const createOutcome = () => {
  * Writes what `planRestore` found, a batch at a time. Returns the ids of the new workspaces, the
  * `offeredIds` that the trash now lists, and the `reinstatedIds` of the rows that have no trash.
  */
-export const applyPlan = async (ctx, plan) => {
+export const applyPlan = async (runBatch, plan) => {
   const outcome = createOutcome();
-  for await (const batch of plan.read("papers")) {
-    const papers = await findMissingPapers(ctx.db, batch);
-    await restorePapers(ctx, papers, await loadFiles(ctx, "papers", papers));
-    await ctx.flush();
+  await insertRows(runBatch, plan, outcome);
+  for (const unitId of outcome.unitIdsWithoutTenancy) {
+    await runBatch((ctx) => addMissingTenancies(ctx, unitId));
   }
-  for (const table of RESTORED_TABLES) {
-    for await (const batch of readEntries(plan, table)) {
-      const entries = batch.filter((entry) => isInserted(plan, table, entry));
-      await insertEntries(ctx, { plan, outcome }, table, entries);
-      await ctx.flush();
+  // Only now, since a trashed record lists the rows that link to it.
+  for (const [table, ids] of outcome.trashedIds) {
+    for (const batch of splitIntoBatches(ids, CHANGES_PER_BATCH)) {
+      await runBatch((ctx) => trashRecords(ctx, table, batch));
     }
   }
-  for (const workspace of outcome.inspectedWorkspaces) await addMissingTenancies(ctx, workspace);
-  await trashRecords(ctx, outcome.trashedIds);
-
   const added = [...plan.workspaces.values()].filter(({ isHeld }) => !isHeld);
-  for (const batch of splitIntoBatches(added, CHANGES_PER_FLUSH)) {
-    for (const workspace of batch) await finishWorkspace(ctx, workspace);
-    await ctx.flush();
+  for (const batch of splitIntoBatches(added, CHANGES_PER_BATCH)) {
+    await runBatch(async (ctx) => {
+      for (const workspace of batch) await finishWorkspace(ctx, workspace);
+    });
   }
   const listAddedIds = (table) =>
     added.filter((workspace) => workspace.table === table).map(({ targetId }) => targetId);

@@ -10,9 +10,10 @@ const MAX_PIECE_CHARACTERS = 4 * MAX_ROW_CHARACTERS;
 /** A manifest is parsed whole. It has at most a value for each entry and file of 100 MB of JSON. */
 const MAX_MANIFEST_VALUES = 1_000_000;
 
-// A batch ends at either. One this small is garbage before V8 would move it to the old generation.
-const BATCH_ROWS = 200;
-const BATCH_CHARACTERS = 100_000;
+// A batch ends at either. With 200 rows, V8 took a batch's objects for long-lived ones, and left
+// 100 MB of them in the old generation.
+const BATCH_ROWS = 50;
+const BATCH_CHARACTERS = 50_000;
 
 const createSizeRefusal = () => invalid(`export_records_large:${MAX_RECORDS_MB}`);
 

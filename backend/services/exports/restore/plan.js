@@ -74,7 +74,11 @@ const noteUnstoredFiles = async (ctx, plan, table, rows) => {
 export async function* readEntries({ read, workspaces }, table) {
   for await (const entries of read(table)) {
     yield entries
-      .map((entry) => ({ ...entry, workspace: workspaces.get(entry.workspaceId) }))
+      .map(({ workspaceId, row, isTrashed }) => ({
+        workspace: workspaces.get(workspaceId),
+        row,
+        isTrashed,
+      }))
       .filter(({ workspace }) => workspace.isWritable);
   }
 }
@@ -86,8 +90,9 @@ export const isInserted = (plan, table, { workspace, row }) =>
  * Compares an export's `contents` with the viewer's account, and writes nothing. Returns them with
  * the `workspaces` located, `mapId(workspace, table, exportedId)`, the `returnedIds[table]` that a
  * held workspace has deleted since, and the `unstoredKeys` of the files that the new rows need.
+ * `runBatch(edit)` calls `edit` with a command's context, on a draft of its own.
  */
-export const planRestore = async (ctx, contents) => {
+export const planRestore = async (runBatch, contents) => {
   const plan = {
     ...contents,
     ...createIdMapper(contents.workspaceIds),
@@ -96,21 +101,27 @@ export const planRestore = async (ctx, contents) => {
     unstoredKeys: createIdMap(),
     hasUnstoredFiles: false,
   };
-  for (const [id, exported] of contents.workspaces) {
-    const workspace = await locateWorkspace(ctx, exported);
-    const isWritable = !workspace.isHeld || isPermitted(ctx.viewer, "administer", workspace);
-    plan.workspaces.set(id, { ...workspace, isWritable });
-  }
+  await runBatch(async (ctx) => {
+    for (const [id, exported] of contents.workspaces) {
+      const workspace = await locateWorkspace(ctx, exported);
+      const isWritable = !workspace.isHeld || isPermitted(ctx.viewer, "administer", workspace);
+      plan.workspaces.set(id, { ...workspace, isWritable });
+    }
+  });
   for await (const papers of plan.read("papers")) {
-    await noteUnstoredFiles(ctx, plan, "papers", await findMissingPapers(ctx.db, papers));
-    await ctx.flush();
+    await runBatch(async (ctx) =>
+      noteUnstoredFiles(ctx, plan, "papers", await findMissingPapers(ctx.db, papers)),
+    );
   }
   for (const table of RESTORED_TABLES) {
     for await (const entries of readEntries(plan, table)) {
-      await planEntries(ctx, plan, table, entries);
-      const rows = entries.filter((entry) => isInserted(plan, table, entry)).map(({ row }) => row);
-      await noteUnstoredFiles(ctx, plan, table, rows);
-      await ctx.flush();
+      await runBatch(async (ctx) => {
+        await planEntries(ctx, plan, table, entries);
+        const rows = entries
+          .filter((entry) => isInserted(plan, table, entry))
+          .map(({ row }) => row);
+        await noteUnstoredFiles(ctx, plan, table, rows);
+      });
     }
   }
   return plan;

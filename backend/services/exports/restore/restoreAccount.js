@@ -33,10 +33,12 @@ const restoreRecords = async (
     audiences,
     async (unitOfWork) => {
       const { journal } = dependencies.media;
-      const ctx = { ...unitOfWork, journal, viewer: await loadViewer(unitOfWork.db, user) };
-      const plan = await planRestore(ctx, contents);
+      const viewer = await loadViewer(unitOfWork.db, user);
+      const runBatch = (edit) =>
+        unitOfWork.runBatch((batch) => edit({ ...unitOfWork, ...batch, journal, viewer }));
+      const plan = await planRestore(runBatch, contents);
       if (plan.hasUnstoredFiles) return { unstoredKeys: plan.unstoredKeys };
-      return { summary: await applyPlan(ctx, plan) };
+      return { summary: await applyPlan(runBatch, plan) };
     },
   );
   if (summary) return summary;

@@ -1,6 +1,6 @@
 import { startTenancy } from "@tendbook/domain/features/rentals/commands/occupancy.js";
 import { refreshCheckOuts } from "@tendbook/domain/features/rentals/commands/revision.js";
-import { sortedBy, unique } from "@tendbook/domain/utils/lists.js";
+import { sortedBy } from "@tendbook/domain/utils/lists.js";
 
 /** Splits a unit's inspections by tenant: a group begins at a check-in, or after a signed check-out. */
 const groupByTenant = (inspections) => {
@@ -30,12 +30,7 @@ const addEndedTenancy = async (ctx, inspections) => {
 };
 
 /** An inspection has no tenancy if an older export gave it none, or if that was deleted with it. */
-export const addMissingTenancies = async (ctx, { scope }) => {
-  const where = { scope, tenancyId: null, unitId: { not: null } };
-  const unitRows = await ctx.tx.find("inspections", where, { columns: ["unitId"] });
-  for (const unitId of unique(unitRows.map((row) => row.unitId))) {
-    const inspections = await ctx.db.find("inspections", { ...where, unitId });
-    for (const group of groupByTenant(inspections)) await addEndedTenancy(ctx, group);
-    await ctx.flush();
-  }
+export const addMissingTenancies = async (ctx, unitId) => {
+  const inspections = await ctx.db.find("inspections", { unitId, tenancyId: null });
+  for (const group of groupByTenant(inspections)) await addEndedTenancy(ctx, group);
 };

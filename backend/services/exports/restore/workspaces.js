@@ -7,7 +7,6 @@ import {
 import { addFounder } from "@tendbook/domain/features/properties/commands/workspaces.js";
 import { derivedId } from "@tendbook/domain/utils/ids.js";
 import { findLastInvoiceSequence, ID_DERIVATIONS } from "./firms.js";
-import { addMissingTenancies } from "./tenancies.js";
 
 const deriveFirmCopyId = ({ user }, sourceId) => derivedId("copy", user.id, sourceId);
 
@@ -21,7 +20,6 @@ const findFirmCopyId = async ({ db, viewer }, sourceId) => {
 
 const finishProperty = async (ctx, property) => {
   addFounder(ctx, property, { scopeType: "property", role: "owner" });
-  await addMissingTenancies(ctx, property);
   if (property.soldAt) await markSold(ctx, property, property.soldAt);
 };
 
