@@ -24,7 +24,7 @@ const forPaper = (base, colors) => ({
     onSurfaceVariant: colors.muted,
     outline: colors.inputEdge,
     error: colors.danger,
-    backdrop: "rgba(15, 13, 26, 0.6)",
+    backdrop: base.dark ? "rgba(0, 0, 0, 0.7)" : "rgba(15, 13, 26, 0.6)",
   },
 });
 

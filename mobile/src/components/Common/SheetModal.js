@@ -45,6 +45,7 @@ export default function SheetModal({
       role="none"
       aria-hidden
       tabIndex={-1}
+      tintsOnHover={false}
       onPress={onClose}
       style={StyleSheet.absoluteFill}
     />

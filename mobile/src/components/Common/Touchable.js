@@ -18,11 +18,18 @@ const isStray = (event) => {
  * Anything that can be tapped. `onPress` may be async: a double tap runs it once, a failure is
  * shown, and `children` may be a function of whether it is still running.
  */
-export default function Touchable({ onPress, style, disabled, children, ...props }) {
+export default function Touchable({
+  onPress,
+  style,
+  disabled,
+  tintsOnHover = true,
+  children,
+  ...props
+}) {
   const { run, busy } = useAction(onPress);
   const look = ({ pressed, hovered }) => [
     style,
-    hovered && styles.hovered,
+    hovered && tintsOnHover && styles.hovered,
     pressed && styles.pressed,
     disabled && styles.disabled,
   ];

@@ -45,6 +45,9 @@ function Footer({ contentKey, isSticky, onLayout, children }) {
   );
 }
 
+/** A ring in the page's colour parts the floating button from a filled one that scrolls under it. */
+const getFabShadow = ({ page }) => `0 0 0 3px ${page}, 0 8px 20px rgba(91, 33, 182, 0.35)`;
+
 /**
  * What every screen has around its content. `actions` are the header's IconButtons, `fab` is the
  * floating Button's props, and `footer` stays above the keyboard. The footer ignores touches for a
@@ -72,7 +75,9 @@ export default function Frame({ title, actions, fab, footer, footerKey, children
         <FooterHeightContext value={hasStickyFooter ? footerHeight : 0}>
           {children}
         </FooterHeightContext>
-        {fab ? <Button icon="plus" {...fab} style={styles.fab} /> : null}
+        {fab ? (
+          <Button icon="plus" {...fab} style={[styles.fab, { boxShadow: getFabShadow(colors) }]} />
+        ) : null}
       </View>
       {footer ? (
         <Footer
@@ -93,7 +98,6 @@ const styles = StyleSheet.create({
     position: "absolute",
     bottom: GUTTER,
     end: GUTTER,
-    boxShadow: "0 8px 20px rgba(91, 33, 182, 0.35)",
   },
   footer: { alignItems: "center", borderTopWidth: 1 },
   passThrough: { pointerEvents: "none" },
