@@ -50,6 +50,9 @@ const DOCUMENT = html`<style>
   .closing {
     margin-top: 8px;
   }
+  .piece > dl {
+    margin-top: 14px;
+  }
   /* The place of the signature, which the form below takes. */
   .closing > .card {
     display: none;
@@ -158,6 +161,25 @@ const FORM = html`<style>
     color: var(--text);
     font: inherit;
     font-weight: 400;
+  }
+  input:focus-visible,
+  textarea:focus-visible {
+    outline: 2px solid var(--link);
+    outline-offset: -1px;
+  }
+  input[type="file"] {
+    padding: 6px;
+    color: var(--muted);
+  }
+  ::file-selector-button {
+    margin-inline-end: 12px;
+    padding: 10px 16px;
+    border: 0;
+    border-radius: 14px;
+    background: var(--tint);
+    color: var(--onTint);
+    font: inherit;
+    font-weight: 700;
   }
   form > .button {
     width: 100%;
