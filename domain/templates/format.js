@@ -43,6 +43,12 @@ const createFormat = (locale) => {
     });
   const formatMoney = (amount, currency) =>
     endNegativeRun(inCurrency(currency).format(Number(amount)));
+  const formatMonth = (date, width) =>
+    entryOf(
+      monthFormats,
+      width,
+      () => new Intl.DateTimeFormat(locale, { month: width, timeZone: "UTC" }),
+    ).format(new Date(date));
   const markEstimate = (text, isEstimate) =>
     isEstimate ? `${ESTIMATE_PREFIXES[language]} ${text}` : text;
   const getCalendar = (precision) =>
@@ -54,13 +60,10 @@ const createFormat = (locale) => {
     language,
     /** A YYYY-MM-DD date, which reads the same in every time zone. */
     date: (date) => calendar.format(new Date(date)),
-    /** The name of a date's month. `width` is "long", "short" or "narrow". */
-    month: (date, width) =>
-      entryOf(
-        monthFormats,
-        width,
-        () => new Intl.DateTimeFormat(locale, { month: width, timeZone: "UTC" }),
-      ).format(new Date(date)),
+    /** The name of a date's month. `width` is "long" or "short". */
+    month: formatMonth,
+    /** A month's shortest label. Arabic month names share their initials, so it is the number. */
+    monthTick: (date) => formatMonth(date, language === "ar" ? "numeric" : "narrow"),
     number: (value) => decimal.format(Number(value)),
     money: formatMoney,
     /** The date in `field` of `row`, no more exactly than the row's `precision` allows. */

@@ -23,6 +23,10 @@
       * {
         scrollbar-width: thin;
       }
+      /* A date input stays left to right, so at the right edge its icon touches its text. */
+      [dir="rtl"] ::-webkit-calendar-picker-indicator {
+        margin-left: 12px;
+      }
       #root {
         display: flex;
       }

@@ -67,7 +67,7 @@ test("a new firm sets up its profile and takes a request from a new customer", a
   await expect(person.byRole("button", "Remove photo 1")).toBeVisible();
   await person.tap("Save");
 
-  await person.sees(/^Add your address, phone or e-mail/);
+  await person.sees(/^Add your phone or e-mail/);
   await person.tap("New job");
   await person.fill({
     Name: "Ada Côté",

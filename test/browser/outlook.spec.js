@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 import { plusMonths } from "@tendbook/domain/utils/dates.js";
 import { readPdf } from "../pdfText.js";
 import { newHousehold } from "../support/household.js";
+import { newStaffedRental } from "../support/rental.js";
 import { day, expect, test } from "./fixtures.js";
 
 test("the outlook charts spending by year and category, one currency at a time", async ({
@@ -79,4 +80,11 @@ test("the handbook downloads without costs, or with them", async ({ server, pers
   expect(await download()).toMatch(/^[^$]*Furnace[^$]*$/);
   await person.byRole("switch", "Include costs").click();
   expect(await download()).toContain("$4,350.00");
+});
+
+test("a maintainer's outlook has no spending", async ({ server, person }) => {
+  const { maintainer, building } = await newStaffedRental(server);
+  await person.signIn(maintainer.user.email, `properties/${building.id}/outlook`);
+  await person.sees("Age and typical life");
+  await person.seesNo(/^(Spending|No costs yet)$/);
 });

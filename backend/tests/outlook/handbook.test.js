@@ -73,7 +73,7 @@ describe.each(STORES)("the home handbook on %s", (store) => {
   test("with costs, its totals keep each currency apart", async () => {
     const { text } = await printHome("?costs=true");
     expect(text).toContain("$4,350.00 + €600.00");
-    expect(text).toContain("New igniter, €185 Owner's own entry €185.00");
+    expect(text).toContain("New igniter, €185 From the owner's records €185.00");
   });
 
   test.each(["handbook", "inventory"])("a viewer cannot print the %s", async (path) => {

@@ -60,6 +60,6 @@ test("work on the property itself is listed, and counts as upkeep", async () => 
     cost: "150",
   });
   expect(await printHandbookText(household)).toMatch(
-    /Upkeep \$150\.00.*The property.*Cleared the gutters Owner&#39;s own entry \$150\.00/,
+    /Upkeep \$150\.00.*The property.*Cleared the gutters From the owner&#39;s records \$150\.00/,
   );
 });

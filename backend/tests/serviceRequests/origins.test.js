@@ -116,13 +116,13 @@ test("a share page shows the origin, unless the entry is reworded for it", async
     return (await openLink(server, url)).text;
   };
   expect(await readPage()).toContain("signed report");
-  expect(await readPage(rewordSigned())).toMatch(/New furnace.*own entry/s);
+  expect(await readPage(rewordSigned())).toMatch(/New furnace.*From the owner/s);
 });
 
 test("the handbook names each entry's origin", async () => {
   await owner.get(`/properties/${home.id}/handbook`).expect(200);
   expect(server.parts.printer.pages.at(-1)).toMatch(
-    /signed report.*Submitted by a contractor.*own entry/s,
+    /signed report.*Submitted by a contractor.*From the owner/s,
   );
 });
 

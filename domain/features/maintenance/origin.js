@@ -49,13 +49,13 @@ const wording = createWording({
     firm: "From a firm's signed report",
     firmOtherSerial: "From a firm's signed report, for serial number {{serial}}",
     contractor: "Submitted by a contractor",
-    owner: "Owner's own entry",
+    owner: "From the owner's records",
   },
   ar: {
     firm: "من تقرير شركة موقّع",
     firmOtherSerial: "من تقرير شركة موقّع، للرقم التسلسلي {{serial}}",
     contractor: "قدّمه مقاول",
-    owner: "من إدخال المالك",
+    owner: "من سجلات المالك",
   },
 });
 

@@ -29,7 +29,7 @@ export default function YearGlance({ tasks, onPress }) {
           style={[styles.bar, { height, backgroundColor: count ? colors.link : colors.edge }]}
         />
         <Text variant="tiny" tone="muted" lines={1} center>
-          {format.month(startDate, "narrow")}
+          {format.monthTick(startDate)}
         </Text>
       </View>
     );

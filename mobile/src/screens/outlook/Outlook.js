@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "../../components/Common";
 import { Screen, withRecord } from "../../components/Page";
 import { useRecords } from "../../context/RecordsContext";
+import { usePermission } from "../../hooks/usePermission";
 import { alphabetical, findItems } from "../../selectors/equipment";
 import Lifespans from "./Lifespans";
 import NoEquipment from "./NoEquipment";
@@ -16,12 +17,13 @@ function Outlook({ row: property }) {
   const { t } = useTranslation();
   const items = useRecords(selectItems, property.id);
   const hasHistory = useRecords(selectHasHistory, property.id);
+  const seesCosts = usePermission("readAll", property);
   return (
     <Screen title={t("outlook.title")}>
-      {items.length || hasHistory ? (
+      {items.length || (seesCosts && hasHistory) ? (
         <>
           <Text variant="title">{property.name}</Text>
-          <Spending propertyId={property.id} items={items} />
+          {seesCosts && <Spending propertyId={property.id} items={items} />}
           {items.length > 0 && <Lifespans items={items} />}
         </>
       ) : (

@@ -10,13 +10,14 @@ export function PropertyOutlookLinks({ property }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canPrint = usePermission("printHandbook", property);
+  const seesCosts = usePermission("readAll", property);
   const { id } = property;
   return (
     <>
       <Row
         icon="chart-bar"
         title={t("outlook.title")}
-        subtitle={t("outlook.hint")}
+        subtitle={t(seesCosts ? "outlook.hint" : "outlook.lifespansHint")}
         onPress={() => navigation.navigate("Outlook", { id })}
       />
       {canPrint && (

@@ -96,7 +96,11 @@ function Dashboard({ business, notices, workspaceList }) {
     <>
       {notices}
       {isAdmin && !hasContactDetails(business) && (
-        <Notice title={t("firm.setUp")} message={t("firm.setUpHelp")} actions={[editProfile]} />
+        <Notice
+          title={t("firm.setUp")}
+          message={t("firm.setUpHelp", { context: business.address && "contact" })}
+          actions={[editProfile]}
+        />
       )}
     </>
   );
