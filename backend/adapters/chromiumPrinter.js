@@ -27,6 +27,8 @@ const startThread = (workerData) =>
     atomics: "disabled",
   });
 
+const toBuffer = ({ buffer, byteOffset, length }) => Buffer.from(buffer, byteOffset, length);
+
 const stopThread = async (thread) => {
   // This fails only if the browser or the thread has already ended.
   await thread.run(null, { name: "close" }).catch(() => {});
@@ -51,11 +53,10 @@ export const createPrinter = ({
   let activeCount = 0;
   let isClosed = false;
 
-  const printInThread = async (document) => {
+  const runInThread = async (name, input) => {
     if (isClosed) throw new Error("The printer is closed.");
     thread ??= startThread({ chromiumPath, chromiumSandbox });
-    const { buffer, byteOffset, length } = await thread.run(document, { name: "print" });
-    return Buffer.from(buffer, byteOffset, length);
+    return thread.run(input, { name });
   };
 
   const closeBrowser = () => {
@@ -64,22 +65,32 @@ export const createPrinter = ({
     return browserExit;
   };
 
-  /** The page can load nothing but `files`, each `{ url, path, sizeBytes }`. */
-  const print = async (html, { accountId, files = [], isTagged = true } = {}) => {
+  /** Resolves to the result of `finish(pdf)`, which may use the thread but holds no page. */
+  const printAndFinish = async (html, { accountId, files = [], isTagged = true }, finish) => {
     const isLarge = isLargeDocument({ html, files });
     const printInTurn = () =>
-      enqueue(() => printInThread({ html, files, isTagged, isLarge }), { accountId });
+      enqueue(() => runInThread("print", { html, files, isTagged, isLarge }), { accountId });
     const printAlone = () =>
       enqueueLarge(() => workerProcess.takeTurn(printInTurn, { accountId }), { accountId });
     activeCount += 1;
     clearTimeout(idleTimer);
     try {
-      return await (isLarge ? printAlone() : printInTurn());
+      return await finish(await (isLarge ? printAlone() : printInTurn()));
     } finally {
       activeCount -= 1;
       if (!activeCount) idleTimer = setTimeout(closeBrowser, idleMs).unref();
     }
   };
+
+  /** The page can load nothing but `options.files`, each `{ url, path, sizeBytes }`. */
+  const print = (html, options = {}) => printAndFinish(html, options, toBuffer);
+
+  /** Prints the result of `renderBatch`, and resolves to the result of `splitBatch`. */
+  const printBatch = (html, { titles, ...options }) =>
+    printAndFinish(html, options, async (bytes) => {
+      const pdfs = await runInThread("split", { bytes, titles });
+      return pdfs.map((pdf) => pdf && toBuffer(pdf));
+    });
 
   /** Rejects unless a page can be printed. It leaves no browser running that was not before. */
   const verify = async () => {
@@ -93,5 +104,5 @@ export const createPrinter = ({
     return closeBrowser();
   };
 
-  return { print, verify, close };
+  return { print, printBatch, verify, close };
 };

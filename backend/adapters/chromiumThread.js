@@ -86,4 +86,7 @@ export const print = async (document) => {
   }
 };
 
+/** The PDF library is loaded only here, so that a first print does not wait for it. */
+export const split = async (input) => (await import("./splitBatch.js")).splitBatch(input);
+
 export const close = () => running?.then(({ browser }) => browser.close(), forgetBrowser);

@@ -13,6 +13,12 @@ const SHARED_STYLES = html`<style>
         sans-serif;
       color: ${LIGHT.link};
     }
+    @bottom-center {
+      font:
+        8pt "Noto Sans",
+        sans-serif;
+      color: ${LIGHT.muted};
+    }
     @bottom-right {
       content: counter(page) " / " counter(pages);
       direction: ltr;
@@ -129,9 +135,9 @@ export const photoRows = (keys, pictures) =>
 
 /**
  * A whole document in Tendbook's look, on the paper of `country` or else on A4. `styles` is a style
- * element of the document's own.
+ * element of the document's own. `reference` stands at the foot of every page, in case they come apart.
  */
-export const printPage = ({ language, country, title, styles, body }) =>
+export const printPage = ({ language, country, title, reference, styles, body }) =>
   String(
     html`<!doctype html>
       <html lang="${language}" dir="${directionOf(language)}">
@@ -141,6 +147,9 @@ export const printPage = ({ language, country, title, styles, body }) =>
           <style>
             @page {
               size: ${getPaperSize(country)};
+              @bottom-center {
+                content: "${reference}";
+              }
             }
           </style>
           ${SHARED_STYLES} ${styles}

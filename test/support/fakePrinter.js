@@ -7,5 +7,9 @@ export const createFakePrinter = () => {
     pages.push(String(html));
     return makePdf("Printed page");
   };
-  return { pages, print, verify: () => print("") };
+  const printBatch = async (html, { titles }) => {
+    pages.push(String(html));
+    return Promise.all(titles.map(makePdf));
+  };
+  return { pages, print, printBatch, verify: () => print("") };
 };

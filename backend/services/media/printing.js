@@ -3,6 +3,7 @@ import path from "node:path";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import pLimit from "p-limit";
 import { THUMBNAIL_PIXELS } from "../../adapters/pictures.js";
+import { readSnapshot } from "../../database/reader.js";
 import { thumbnailName } from "./files.js";
 
 // A page names its pictures by URLs that only the printer resolves, so that its HTML stays small.
@@ -28,10 +29,19 @@ const RECEIPT_PIXELS = 2000;
 export const getPictureUrl = ({ storedAs }, kind) => `${PICTURE_ORIGIN}/${kind}/${storedAs}`;
 
 /** Maps each media key to a URL for `printPdf`. The caller has checked the right to see them. */
-export const loadPictureUrls = async ({ store }, keys) => {
-  const files = await store.read((tx) => tx.find("media", { id: keys.filter(Boolean) }));
-  return Object.fromEntries(files.map((file) => [file.id, getPictureUrl(file, "photo")]));
+export const findPictureUrls = async (db, keys) => {
+  await db.prefetch("media", keys);
+  const files = await Promise.all(keys.filter(Boolean).map((key) => db.get("media", key)));
+  return Object.fromEntries(
+    files.filter(Boolean).map((file) => [file.id, getPictureUrl(file, "photo")]),
+  );
 };
+
+/** Like `findPictureUrls`, in a snapshot of its own. */
+export const loadPictureUrls = ({ store }, keys) =>
+  readSnapshot(store, (db) => findPictureUrls(db, keys));
+
+export const listPictureUrls = (html) => unique(html.match(PICTURE_URLS) ?? []);
 
 /** Returns those of the results of `writePictures` that `html` names. */
 export const selectPictures = (files, html) => {
@@ -44,7 +54,7 @@ export const selectPictures = (files, html) => {
  * Returns them as `{ url, path, sizeBytes }`, and calls `onReceipt(sizeBytes)` for each receipt.
  */
 export const writePictures = ({ media, pictures, accountId }, html, { folder, onReceipt }) => {
-  const urls = unique(html.match(PICTURE_URLS) ?? []);
+  const urls = listPictureUrls(html);
   const photoSize = PHOTO_SIZES.find(({ maxCount }) => urls.length <= maxCount);
 
   const writePicture = async (url, index) => {

@@ -3,7 +3,7 @@ import { printPage, typed } from "../../../templates/page.js";
 import { renderLineTable, renderTotals } from "../../reports/templates/charges.js";
 import { createPress, toPdfName } from "../../reports/templates/index.js";
 import { joinDetails, renderLetterhead, renderParties } from "../../reports/templates/parties.js";
-import { reportStyles } from "../../reports/templates/styles.js";
+import { REPORT_STYLES } from "../../reports/templates/styles.js";
 import { isAnswered } from "../quoteState.js";
 import { quoteWording } from "./wording.js";
 
@@ -68,7 +68,8 @@ export const renderQuoteDocument = (quote, { language, pictures }) => {
     language,
     country,
     title: getTitle(quote),
-    styles: reportStyles(number),
+    reference: number,
+    styles: REPORT_STYLES,
     body: [
       renderLetterhead(content.firm, heading, press),
       renderQuoteSections(quote, { language, pictures }),

@@ -88,7 +88,8 @@ export const renderInspectionContent = (options) => {
 };
 
 /** A check-in or check-out to print. `pictures` maps its media keys to URLs. */
-export const inspectionPage = (options) => {
+/** Returns an inspection as `printPage` takes it. */
+export const composeInspectionDocument = (options) => {
   const { inspection, language } = options;
   const kit = createKit(options);
   const { t, format } = kit;
@@ -104,5 +105,7 @@ export const inspectionPage = (options) => {
       ${mailing && html`<p class="label">${t("mailed", { ...mailing, date: format.date(mailing.date) })}</p>`}
       <p class="digest muted">${t("digest")}: ${typed(contentDigest)}</p>
     </section>`;
-  return printPage({ language, title: t(`titles.${kind}`), styles: STYLES, body });
+  return { language, title: t(`titles.${kind}`), styles: STYLES, body };
 };
+
+export const inspectionPage = (options) => printPage(composeInspectionDocument(options));

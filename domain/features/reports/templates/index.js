@@ -7,7 +7,7 @@ import { renderRemovedWork } from "./changes.js";
 import { charges } from "./charges.js";
 import { letterhead, renderParties } from "./parties.js";
 import { renderPhotos } from "./photos.js";
-import { reportStyles } from "./styles.js";
+import { REPORT_STYLES } from "./styles.js";
 import { renderWarranties } from "./warranties.js";
 import { reportWording } from "./wording.js";
 import { dueNext, renderNotes, renderProblem, workDone } from "./work.js";
@@ -60,23 +60,26 @@ export const renderReportSections = (sheet, press) => {
   ];
 };
 
-/** The HTML of a job's sheet. `pictures` maps its media keys to URLs, and may lack some. */
-export const reportPage = (sheet, { language, pictures }) => {
+/** Returns a job's sheet as `printPage` takes it. `pictures` maps its media keys to URLs, and may lack some. */
+export const composeReportDocument = (sheet, { language, pictures }) => {
   const { country } = sheet.firm;
   const press = createPress(sheet, { language, pictures });
   const { t } = press;
   const cancellation = html`<p class="card voided">${t("voided")}</p>
     <p class="stamp" data-repeated>${t("void")}</p>`;
 
-  return printPage({
+  return {
     language,
     country,
     title: titleOf(sheet, t),
-    styles: reportStyles(sheet.number),
+    reference: sheet.number,
+    styles: REPORT_STYLES,
     body: [
       letterhead(sheet, press),
       sheet.voided ? cancellation : renderReplacementNotice(sheet, language),
       renderReportSections(sheet, press),
     ],
-  });
+  };
 };
+
+export const reportPage = (sheet, options) => printPage(composeReportDocument(sheet, options));
