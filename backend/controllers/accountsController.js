@@ -13,6 +13,7 @@ import { sendCode } from "../services/accounts/sendCode.js";
 import { closeSession, openSession } from "../services/accounts/sessions.js";
 import { readAccountStatus } from "../services/backups/accessJournal.js";
 import { pathId } from "../utils/pathId.js";
+import { replyWhenDone } from "../utils/slowReply.js";
 
 export const requestCode = async (req, res) => {
   await sendCode(req.parts, parse(codeRequest, req.body));
@@ -51,7 +52,7 @@ export const requestDeletionCode = async (req, res) => {
   res.json({ sent: true });
 };
 
-export const removeAccount = async (req, res) => {
-  await deleteAccount(req.parts, req.viewer, parse(codeAnswer.pick({ code: true }), req.body));
-  res.status(204).end();
+export const removeAccount = (req, res) => {
+  const answer = parse(codeAnswer.pick({ code: true }), req.body);
+  return replyWhenDone(res, deleteAccount(req.parts, req.viewer, answer));
 };

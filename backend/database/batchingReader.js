@@ -20,10 +20,18 @@ const createLoader = (reader, table, field, filter) => {
   const isUncached = (id) => !rowsById.has(id);
   let callCount = 0;
 
+  /** A caller that asks for more ids than would be read ahead is batching them itself. */
+  const listExtraIds = (ids) => {
+    const count = callCount * READ_AHEAD_FACTOR;
+    if (count < ids.length) return [];
+    return reader
+      .listLoadedIds(getReferencedTable(table, field))
+      .filter(isUncached)
+      .slice(0, count);
+  };
+
   const load = async (ids) => {
-    const loadedIds = reader.listLoadedIds(getReferencedTable(table, field));
-    const extraIds = loadedIds.filter(isUncached).slice(0, callCount * READ_AHEAD_FACTOR);
-    const queryIds = unique([...ids, ...extraIds]);
+    const queryIds = unique([...ids, ...listExtraIds(ids)]);
     const rows = await reader.find(table, { [field]: queryIds, ...filter });
     const groups = groupBy(rows, (row) => row[field]);
     for (const id of queryIds) rowsById.set(id, groups.get(id) ?? []);

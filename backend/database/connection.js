@@ -8,9 +8,19 @@ const LARGE_CHUNK_BYTES = 8192;
 
 const { DATE, INT8, TIMESTAMP, TIMESTAMPTZ } = pg.types.builtins;
 
+const UTC_INSTANT = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
+
 /** A zone's early offsets have seconds, as in "+03:06:52", and `Date` cannot parse those. */
-const parseInstant = (text) =>
+const parseZonedInstant = (text) =>
   new Date(text).toJSON() ?? pg.types.getTypeParser(TIMESTAMP)(text).toISOString();
+
+/** Going through `Date` would take a tenth of the time of a large read. */
+const parseInstant = (text) => {
+  const match = UTC_INSTANT.exec(text);
+  if (!match) return parseZonedInstant(text);
+  const [, date, time, fraction = ""] = match;
+  return `${date}T${time}.${fraction.padEnd(3, "0")}Z`;
+};
 
 // Rows hold the same plain values here as on a device: dates and instants are ISO strings.
 pg.types.setTypeParser(DATE, (text) => text);

@@ -1,5 +1,9 @@
 import express from "express";
-import { showInvoiceByNumber, showJobFile } from "../controllers/businessController.js";
+import {
+  closeBusiness,
+  showInvoiceByNumber,
+  showJobFile,
+} from "../controllers/businessController.js";
 import { sendLinkCommand } from "../controllers/linkUrlsController.js";
 import { command } from "../controllers/recordsController.js";
 import { resource } from "./resource.js";
@@ -31,7 +35,7 @@ router.use(
   resource("/invoices", "invoices"),
 );
 
-router.post("/businesses/:id/close", command("closeBusiness"));
+router.post("/businesses/:id/close", closeBusiness);
 router.get("/businesses/:id/invoices/:number", showInvoiceByNumber);
 router.get("/jobs/:id/file", showJobFile);
 router.post("/jobs/:id/schedule", command("scheduleJob"));

@@ -3,7 +3,7 @@ import { listOwnAudiences } from "@tendbook/domain/schema/registry.js";
 export const removeWhere = async (tx, table, where) =>
   tx.remove(
     table,
-    (await tx.find(table, where)).map(({ id }) => id),
+    (await tx.find(table, where, { columns: ["id"] })).map(({ id }) => id),
   );
 
 const listEndedAudiences = ({ table, before, after }) => {

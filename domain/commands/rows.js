@@ -4,7 +4,7 @@ import { invalidField, refused } from "../errors/refusal.js";
 import { MAX_PHOTOS } from "../schema/fieldTypes.js";
 import { ENTITIES, listReferrers, listTables } from "../schema/registry.js";
 import { later } from "../utils/dates.js";
-import { unique } from "../utils/lists.js";
+import { splitIntoBatches, unique } from "../utils/lists.js";
 import { buildPrecision } from "../utils/precision.js";
 
 /** Returns a new row. A declared field that `values` leaves out has its default, or is null. */
@@ -70,32 +70,47 @@ export const checkLink = async (ctx, { table, field, row, sharing }) => {
 /** A query for more ids would hold the server's event loop. */
 const ROWS_PER_PURGE = 1000;
 
-const purgeIds = async (ctx, table, ids) => {
-  for (const id of ids) {
-    ctx.db.remove(table, id);
-    ctx.db.put("tombstones", { id });
+const removeRows = async ({ db }, table, rows) => {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_PURGE)) {
+    for (const { id } of batch) {
+      db.remove(table, id);
+      db.put("tombstones", { id });
+    }
+    await db.yieldIfDue?.();
   }
-  for (const child of listReferrers(table, "parents")) {
-    await purge(ctx, child.table, await ctx.db.find(child.table, { [child.field]: ids }));
-  }
-  for (const link of listReferrers(table, "links")) {
-    const linking = await ctx.db.find(link.table, { [link.field]: ids });
-    for (const row of linking) ctx.db.put(link.table, { ...row, [link.field]: null });
+};
+
+/** Purges the children of `rows` and clears the links to them, among the rows that match `where`. */
+const releaseReferrers = async (ctx, table, rows, where) => {
+  for (const batch of splitIntoBatches(rows, ROWS_PER_PURGE)) {
+    const ids = batch.map(({ id }) => id);
+    for (const child of listReferrers(table, "parents")) {
+      await purge(
+        ctx,
+        child.table,
+        await ctx.db.find(child.table, { [child.field]: ids, ...where }),
+      );
+    }
+    for (const link of listReferrers(table, "links")) {
+      const linking = await ctx.db.find(link.table, { [link.field]: ids, ...where });
+      for (const row of linking) ctx.db.put(link.table, { ...row, [link.field]: null });
+    }
   }
 };
 
 /** Removes rows for good, with all that belongs to them. Their ids can never be used again. */
 export const purge = async (ctx, table, rows) => {
-  const ids = rows.map(({ id }) => id);
-  for (let start = 0; start < ids.length; start += ROWS_PER_PURGE) {
-    await purgeIds(ctx, table, ids.slice(start, start + ROWS_PER_PURGE));
-  }
+  await removeRows(ctx, table, rows);
+  await releaseReferrers(ctx, table, rows);
 };
 
 /** Purges everything that a property, a business or a user owns. */
 export const purgeScope = async (ctx, scope) => {
   for (const table of listTables()) {
-    await purge(ctx, table, await ctx.db.find(table, { scope }));
+    const rows = await ctx.db.find(table, { scope });
+    await removeRows(ctx, table, rows);
+    // The scope's own referrers go with their table. Here each would be read once for every parent.
+    await releaseReferrers(ctx, table, rows, { scope: { not: scope } });
   }
 };
 

@@ -24,8 +24,9 @@ export const listFiles = (table, row) => {
 
 /** Returns the media keys that a change puts on its row. */
 export const listAddedFiles = ({ table, before, after }) => {
-  const previousKeys = listFiles(table, before);
-  return listFiles(table, after).filter((key) => !previousKeys.includes(key));
+  const keys = listFiles(table, after);
+  const previousKeys = keys.length ? listFiles(table, before) : [];
+  return keys.filter((key) => !previousKeys.includes(key));
 };
 
 /** Returns the media keys in those fields of `row` that take no PDF. */

@@ -19,10 +19,13 @@ const BATCHES_AHEAD = 3;
 
 const ROWS_PER_READ = 200;
 
-/** The records that an export also holds as PDFs, by table. `parentTables` are read with them. */
+/**
+ * The records that an export also holds as PDFs, by table. A row is printed once it has its
+ * `requiredFields`, and `parentTables` are read with it.
+ */
 const PRINTED_TABLES = {
   invoices: {
-    isPrinted: () => true,
+    requiredFields: [],
     getPath: ({ number, content }) => [content.firm.name, number],
     parentTables: { jobId: "jobs", customerId: "customers" },
     compose: async (db, invoice, language) => {
@@ -32,7 +35,7 @@ const PRINTED_TABLES = {
     },
   },
   inspections: {
-    isPrinted: ({ lockedAt }) => Boolean(lockedAt),
+    requiredFields: ["lockedAt"],
     getPath: ENTITIES.inspections.getExportPath,
     parentTables: {},
     compose: async (db, inspection, language) => {
@@ -42,14 +45,22 @@ const PRINTED_TABLES = {
   },
 };
 
+/** Returns the fields that `selectPrintedRows` reads. */
+export const listPrintFields = (table) => PRINTED_TABLES[table]?.requiredFields ?? [];
+
+/** Returns those rows of one page of `exportPages` that get a PDF. */
+export const selectPrintedRows = ({ table, rows }) =>
+  table in PRINTED_TABLES
+    ? rows.filter((row) => listPrintFields(table).every((field) => row[field]))
+    : [];
+
 /** Returns the PDFs for one page of `exportPages`, as `{ table, id, segments }`. */
-export const listPdfs = ({ table, rows }) => {
-  if (!PRINTED_TABLES[table]) return [];
-  const { isPrinted, getPath } = PRINTED_TABLES[table];
-  return rows
-    .filter(isPrinted)
-    .map((row) => ({ table, id: row.id, segments: [table, ...getPath(row)] }));
-};
+export const listPdfs = ({ table, rows }) =>
+  selectPrintedRows({ table, rows }).map((row) => ({
+    table,
+    id: row.id,
+    segments: [table, ...PRINTED_TABLES[table].getPath(row)],
+  }));
 
 const prefetchRecords = async (db, table, ids) => {
   const rows = await db.find(table, { id: ids });

@@ -1,6 +1,6 @@
 import { visibleTo } from "@tendbook/domain/access/visibility.js";
 import { nameForType, PDF } from "@tendbook/domain/features/media/files.js";
-import { listAddedFiles, listFiles } from "@tendbook/domain/schema/files.js";
+import { holdsFiles, listAddedFiles, listFiles } from "@tendbook/domain/schema/files.js";
 import { unique } from "@tendbook/domain/utils/lists.js";
 import { mapInSlices } from "../../utils/timeSlices.js";
 
@@ -10,14 +10,11 @@ const linksOf = ({ table, id: rowId }, keys) =>
 const listAddedLinks = async (changes) =>
   (await mapInSlices(changes, (change) => linksOf(change, listAddedFiles(change)))).flat();
 
-const involvesFiles = ({ table, before, after }) =>
-  listFiles(table, before).length > 0 || listFiles(table, after).length > 0;
-
 const undone = (change) => ({ ...change, before: change.after, after: change.before });
 
 /** Records which rows hold which files, so that a file's rights and life follow its rows'. */
 export const relinkFiles = async (tx, changes, emit) => {
-  const fileChanges = changes.filter(involvesFiles);
+  const fileChanges = changes.filter(({ table }) => holdsFiles(table));
   const added = await listAddedLinks(fileChanges);
   const dropped = await listAddedLinks(fileChanges.map(undone));
   const keysOf = (links) => unique(links.map(({ mediaKey }) => mediaKey));

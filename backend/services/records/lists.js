@@ -18,8 +18,11 @@ export const guestRowIds = async ({ db, viewer }, table) => {
   return entries.map(({ rowId }) => rowId);
 };
 
-/** Up to `limit` rows that the viewer may see, in order of id, starting after the id `after`. */
-export const findVisible = async (ctx, table, where, { after, limit } = {}) => {
+/**
+ * Up to `limit` rows that the viewer may see, in order of id, starting after the id `after`. With
+ * `columns`, a row of which they see every field has only those.
+ */
+export const findVisible = async (ctx, table, where, { after, limit, columns } = {}) => {
   const { db, viewer } = ctx;
   const page = { order: "id", limit };
   const guestIds = (await guestRowIds(ctx, table)).filter((id) => !after || id > after);
@@ -30,14 +33,17 @@ export const findVisible = async (ctx, table, where, { after, limit } = {}) => {
       ...where,
       ...(after && { id: { gt: after } }),
     },
-    page,
+    { ...page, columns },
   );
   const shown = guestIds.length ? await db.find(table, { id: guestIds, ...where }, page) : [];
+  const partialRows = new Map(columns && owned.map((row) => [row.id, row]));
   const views = [];
   for (const id of unique([...owned, ...shown].map((row) => row.id))
     .sort()
     .slice(0, limit)) {
-    views.push(await visibleTo(db, viewer, table, await db.get(table, id)));
+    views.push(
+      partialRows.get(id) ?? (await visibleTo(db, viewer, table, await db.get(table, id))),
+    );
     await db.yieldIfDue?.();
   }
   return views.filter(Boolean);

@@ -13,8 +13,8 @@ import { guestRowIds, readAs } from "../records/lists.js";
 
 /** `describeType` and `select` may read any field. A firm's largest tables have neither, and need few columns. */
 const listColumns = (table) => {
-  const { describeType, select } = SOURCES[table];
-  const fields = [...listSearchedFields(table), "itemId", "date"];
+  const { describeType, select, where = {} } = SOURCES[table];
+  const fields = [...listSearchedFields(table), ...Object.keys(where), "itemId", "date"];
   const isNeeded = (field) => describeType || select || fields.includes(field);
   const columns = [...Object.keys(ENTITIES[table].fields), "createdAt"].filter(isNeeded);
   return ["id", "scope", ...unique(columns)];
@@ -23,7 +23,7 @@ const listColumns = (table) => {
 const findOwnRows = ({ db, viewer }, table, where) =>
   db.find(
     table,
-    { ...where, scope: listPermittedScopes(viewer, "readAll") },
+    { ...where, ...SOURCES[table].where, scope: listPermittedScopes(viewer, "readAll") },
     { columns: listColumns(table) },
   );
 

@@ -5,8 +5,11 @@ import { connect } from "../../database/connection.js";
 
 const server = useServer();
 
-// These zones then had an offset with seconds, which `Date` cannot parse.
 test.each([
+  ["UTC", "2027-01-09T09:00:00.000Z"],
+  ["UTC", "2027-01-09T09:00:00.120Z"],
+  ["UTC", "0900-01-09T09:00:00.007Z"],
+  // These two zones then had an offset with seconds, which `Date` cannot parse.
   ["Asia/Riyadh", "1927-01-09T09:00:00.000Z"],
   ["Africa/Monrovia", "1971-06-01T23:59:59.999Z"],
   ["Asia/Kathmandu", "2027-01-09T09:00:00.007Z"],

@@ -1,25 +1,16 @@
 import { fillTuneUp, HEAT_EXCHANGER } from "../../../test/support/checklists.js";
-import { openSyncedDevice } from "../../../test/support/device.js";
 import { IGNITER, newFirm, verdictOf } from "../../../test/support/firm.js";
 import { sellHome } from "../../../test/support/handover.js";
 import { newHousehold } from "../../../test/support/household.js";
-import { addManual } from "../../../test/support/manual.js";
 import { addPaper } from "../../../test/support/papers.js";
 import { newRental } from "../../../test/support/rental.js";
+import { addReadManual, search } from "../../../test/support/search.js";
 import { useServer } from "../../../test/support/server.js";
 import { buildTextPdf } from "../../../test/support/textFiles.js";
 
 const server = useServer();
 
-const search = (account, q, more) => account.list(`/search?${new URLSearchParams({ q, ...more })}`);
-
 const findTables = async (...request) => (await search(...request)).map(({ table }) => table);
-
-const addReadManual = async (...request) => {
-  const manual = await addManual(...request);
-  await server.parts.worker.extractTexts();
-  return manual;
-};
 
 describe("GET /search for an owner", () => {
   let owner, home, item, manual;
@@ -27,7 +18,7 @@ describe("GET /search for an owner", () => {
   beforeAll(async () => {
     ({ owner, home, item } = await newHousehold(server));
     const itemId = item.id;
-    manual = await addReadManual(owner, item);
+    manual = await addReadManual(server, owner, item);
     await owner.update(`/items/${itemId}`, { notes: "The closet takes BR30 bulbs." });
     await owner.create("/item-details", {
       itemId,
@@ -132,33 +123,6 @@ test("an unfiled paper is found by its text, and only by its user", async () => 
   expect(await findTables(await addCoOwner(), "trampoline")).toEqual([]);
 });
 
-describe("the bill of a history entry", () => {
-  let owner, entry;
-
-  beforeAll(async () => {
-    const household = await newHousehold(server);
-    owner = household.owner;
-    const billKey = await owner.upload(
-      await buildTextPdf(["Terms", "Thermocouple 30.00"]),
-      "Bill.pdf",
-    );
-    const values = { itemId: household.item.id, date: "2026-03-01", summary: "Repair", billKey };
-    entry = await owner.create("/service-records", values);
-    await server.parts.worker.extractTexts();
-  });
-
-  test("is found by its text", async () =>
-    expect(await search(owner, "thermocouple")).toMatchObject([
-      { table: "serviceRecords", id: entry.id, page: 2 },
-    ]));
-
-  test("has its text on a device", async () => {
-    const { texts } = await openSyncedDevice(server, owner);
-    await texts.download();
-    expect((await texts.loadText(entry.billKey)).pages[1]).toContain("Thermocouple");
-  });
-});
-
 test("equal matches are listed newest first", async () => {
   const { owner, item } = await newHousehold(server);
   for (const year of [2024, 2026, 2025]) {
@@ -174,14 +138,14 @@ test("equal matches are listed newest first", async () => {
 
 test("nothing of an item in the trash is found", async () => {
   const { owner, item } = await newHousehold(server);
-  await addReadManual(owner, item);
+  await addReadManual(server, owner, item);
   await owner.delete(`/items/${item.id}`);
   expect([await search(owner, "E24"), await search(owner, "furnace")]).toEqual([[], []]);
 });
 
 test("a file under the key of an erased one is not found by that one's text", async () => {
   const { owner, home, item } = await newHousehold(server);
-  const { mediaKey } = await addReadManual(owner, item);
+  const { mediaKey } = await addReadManual(server, owner, item);
   await search(owner, "E24");
   await owner.delete(`/items/${item.id}`);
   await owner.create(`/items/${item.id}/purge`);
@@ -194,7 +158,7 @@ test("a file under the key of an erased one is not found by that one's text", as
 
 test("a buyer finds a page of a manual that was handed over", async () => {
   const seller = await newHousehold(server);
-  await addReadManual(seller.owner, seller.item);
+  await addReadManual(server, seller.owner, seller.item);
   const { buyer } = await sellHome(server, seller);
   expect(await search(buyer, "E24")).toMatchObject([{ page: 10 }]);
 });
@@ -253,7 +217,7 @@ describe.each(["tenant", "maintainer"])("a %s", (role) => {
     const mediaKey = await landlord.upload(await buildTextPdf(["Paid by Visa"]), "Bill.pdf");
     await landlord.create("/documents", { itemId: shared.id, type: "receipt", mediaKey });
     await landlord.update(`/items/${shared.id}`, { notes: "Bought at auction" });
-    await addReadManual(landlord, shared, "Guide, paid $450.pdf");
+    await addReadManual(server, landlord, shared, "Guide, paid $450.pdf");
   });
 
   test("finds a page of a manual that they may open", async () =>
@@ -262,73 +226,5 @@ describe.each(["tenant", "maintainer"])("a %s", (role) => {
   test.each(["visa", "auction", "450"])("does not find %p, which the owner does", async (q) => {
     expect(await search(landlord, q)).toHaveLength(1);
     expect(await search(guest, q)).toEqual([]);
-  });
-});
-
-describe("a device", () => {
-  const downloadTexts = async (account) => {
-    const device = await openSyncedDevice(server, account);
-    await device.texts.download();
-    return device;
-  };
-
-  test("fetches no text in a sync, and keeps what it fetches afterwards", async () => {
-    const { owner, item } = await newHousehold(server);
-    const { mediaKey } = await addReadManual(owner, item);
-    const device = await openSyncedDevice(server, owner);
-    expect(await device.texts.loadText(mediaKey)).toBeNull();
-
-    await device.texts.download();
-    device.link.online = false;
-    expect((await device.texts.loadText(mediaKey)).pages[9]).toContain("E:24");
-  });
-
-  test("asks for a pending text again after a delay, and not before", async () => {
-    const { owner, item } = await newHousehold(server);
-    const { mediaKey } = await addManual(owner, item);
-    let time = Date.now();
-    const { texts } = await openSyncedDevice(server, owner, { now: () => time });
-    await texts.download();
-    await server.parts.worker.extractTexts();
-    await texts.download();
-    expect(await texts.loadIndex(mediaKey)).toBeNull();
-
-    time += 60_000;
-    await texts.download();
-    expect(await texts.loadIndex(mediaKey)).not.toBeNull();
-  });
-
-  test("rebuilds an index of another version from the stored text", async () => {
-    const { owner, item } = await newHousehold(server);
-    const { mediaKey } = await addReadManual(owner, item);
-    const { disk, texts } = await downloadTexts(owner);
-    await disk.fileStore.put(`${mediaKey}.index`, { bytes: '{"version":0}' });
-    expect((await texts.loadIndex(mediaKey)).keys).toContain("e24");
-  });
-
-  test.each([
-    [
-      "the item is unshared",
-      ({ landlord, shared }) => landlord.update(`/items/${shared.id}`, { sharedWithTenant: false }),
-    ],
-    [
-      "the tenant is removed",
-      ({ landlord, tenant }) => landlord.delete(`/memberships/${tenant.membership.id}`),
-    ],
-    [
-      "the document is deleted",
-      ({ landlord, manual }) => landlord.delete(`/documents/${manual.id}`),
-    ],
-    ["its user signs out", ({ device }) => device.forget()],
-  ])("erases a text when %s", async (_, endAccess) => {
-    const rental = await newRental(server);
-    const manual = await addReadManual(rental.landlord, rental.shared);
-    const device = await downloadTexts(rental.tenant);
-    expect(device.disk.blobs.size).toBe(2);
-
-    await endAccess({ ...rental, manual, device });
-    await device.sync();
-    await device.texts.downloadNow();
-    expect(device.disk.blobs.size).toBe(0);
   });
 });

@@ -41,8 +41,8 @@ const listQuoteTexts = ({ problem, note, lines }) => [
  * What a search reads in each table, in the order in which equal matches are listed. `names` are
  * fields that are found by any part, and `prose` are found by their words. `nested` maps a field
  * that is a list or an object to a function that lists the prose inside it. `file` is the field of a
- * file whose text is searched. `describeType` words a row's type, and `select(rows, view)` leaves
- * out those that are not listed.
+ * file whose text is searched. `describeType` words a row's type. A row is listed only if it
+ * matches `where`, which the server queries by, and `select(rows, view)` keeps it.
  */
 export const SOURCES = {
   customers: { names: ["name", "phone", "email"], prose: ["billingAddress", "notes"] },
@@ -100,10 +100,10 @@ export const SOURCES = {
   jobs: { names: ["invoiceNumber"], prose: ["problem", "notes"] },
   jobWork: { prose: ["summary"] },
   // The other notes are in their job's `notes`.
-  jobNotes: { prose: ["text"], select: (rows) => rows.filter(({ internal }) => internal) },
+  jobNotes: { prose: ["text"], where: { internal: true } },
   jobLines: { names: ["description"] },
   // A job has only the number of its valid invoice.
-  invoices: { names: ["number"], select: (rows) => rows.filter(({ voidedAt }) => voidedAt) },
+  invoices: { names: ["number"], where: { voidedAt: { not: null } } },
   quotes: { names: ["number"], prose: ["declineReason"], nested: { content: listQuoteTexts } },
   linePrices: { names: ["description"] },
   checklists: { names: ["name"], nested: { points: listPointTexts } },
@@ -165,6 +165,6 @@ const omitTrashedItemRows = (view, rows) => {
 
 /** Returns the rows of `table` that a search covers. Those of an item in the trash are left out. */
 export const selectSearchRows = (view, table, where) => {
-  const rows = omitTrashedItemRows(view, view.find(table, where));
+  const rows = omitTrashedItemRows(view, view.find(table, { ...where, ...SOURCES[table].where }));
   return SOURCES[table].select?.(rows, view) ?? rows;
 };

@@ -2,7 +2,7 @@ import { retryWhileBusy } from "@tendbook/domain/utils/retry.js";
 import { create, isAxiosError } from "axios";
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const FILE_TIMEOUT_MS = 10 * 60_000;
+const LONG_TIMEOUT_MS = 10 * 60_000;
 
 /** For a reply without Tendbook's JSON body, such as a proxy's error page. */
 const CODES_BY_STATUS = { 413: "proxy_limit", 429: "too_many_requests", 503: "busy" };
@@ -24,6 +24,12 @@ export class ApiError extends Error {
     return [400, 403, 404, 409, 413].includes(this.status) && this.code !== "server_error";
   }
 }
+
+/** Slow work answers 202 before it knows how it will end, so its `body` may still be a refusal. */
+export const unwrapSlowReply = (body) => {
+  if (body?.code) throw new ApiError({ data: body });
+  return body;
+};
 
 /** Repeats a `download` that is refused as `busy`, for about half a minute or until `signal` aborts. */
 export const retryDownload = (download, signal) =>
@@ -58,6 +64,9 @@ export const createApi = ({ baseUrl, token }) => {
     get: (url, params) => send({ url, params }),
     post: (url, data) => send({ method: "post", url, data }),
     delete: (url, data) => send({ method: "delete", url, data }),
+    /** Like `send`, for work whose time grows with an account's size. */
+    sendSlow: async (config) =>
+      unwrapSlowReply(await send({ ...config, timeout: LONG_TIMEOUT_MS })),
 
     /** Passes the text of an event stream to `onText` as it arrives. On a phone, only `fetch` can. */
     stream: async (url, { signal, onText }) => {
@@ -82,7 +91,7 @@ export const createApi = ({ baseUrl, token }) => {
         data,
         // Android needs the type spelled out; elsewhere axios swaps in one with a boundary.
         headers: { "Content-Type": "multipart/form-data" },
-        timeout: FILE_TIMEOUT_MS,
+        timeout: LONG_TIMEOUT_MS,
         onUploadProgress: ({ progress }) => onProgress?.(progress ?? 0),
         ...options,
       });
@@ -96,7 +105,7 @@ export const createApi = ({ baseUrl, token }) => {
         url,
         params,
         responseType: "arraybuffer",
-        timeout: FILE_TIMEOUT_MS,
+        timeout: LONG_TIMEOUT_MS,
       };
       const reply = await retryDownload(() => request(config));
       return { bytes: new Uint8Array(reply.data), mime: reply.headers["content-type"] };

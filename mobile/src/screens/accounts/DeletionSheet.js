@@ -26,7 +26,9 @@ export default function DeletionSheet({ onResend, onClose }) {
   };
   const remove = async (typed) => {
     const answer = parse(codeAnswer.pick({ code: true }), typed);
-    await client.api.delete("/account", answer).catch(unlessAlreadyDone);
+    await client.api
+      .sendSlow({ method: "delete", url: "/account", data: answer })
+      .catch(unlessAlreadyDone);
     await eraseDevice();
   };
   const resend = async () => {

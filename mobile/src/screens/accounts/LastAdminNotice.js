@@ -12,7 +12,9 @@ function ClosingSheet({ business: { id, name }, onClose }) {
   const form = useRecordForm("closeBusiness", { name: "" });
   const close = (typed) => {
     const input = cleanInput("closeBusiness", { id, ...typed });
-    return client.online((api) => api.post(`/businesses/${id}/close`, input));
+    return client.online((api) =>
+      api.sendSlow({ method: "post", url: `/businesses/${id}/close`, data: input }),
+    );
   };
   return (
     <FormSheet

@@ -14,12 +14,11 @@ const SUMMARY = "/export/summary";
 
 const CONTENTS = { sheets: "table-large", files: "folder-image", json: "code-json" };
 
-function Amounts() {
+function Amounts({ summary }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { data } = useFetched(SUMMARY);
-  const records = data && Object.values(data.records).reduce((sum, count) => sum + count, 0);
-  const shown = (count) => (data ? format.number(count) : "–");
+  const records = summary && Object.values(summary.records).reduce((sum, count) => sum + count, 0);
+  const shown = (count) => (summary ? format.number(count) : "–");
   return (
     <Stats
       stats={[
@@ -27,8 +26,8 @@ function Amounts() {
         {
           icon: "paperclip",
           label: t("export.files"),
-          value: shown(data?.files),
-          detail: data?.files > 0 && format.size(data.sizeBytes),
+          value: shown(summary?.files),
+          detail: summary?.files > 0 && format.size(summary.sizeBytes),
         },
       ]}
     />
@@ -41,11 +40,12 @@ export default function Export() {
   const transfer = useTransfer();
   const name = exportName(useToday());
   const unsent = useSyncStatus(({ outbox }) => outbox.length);
+  const { data: summary } = useFetched(SUMMARY);
 
   const start = () =>
     transfer.start(async ({ downloadFile }, control) => {
       // A ZIP that is made as it is sent has no length yet, but its files are nearly all of it.
-      const { sizeBytes } = await client.online((api) => api.get(SUMMARY));
+      const { sizeBytes } = await client.online((api) => summary ?? api.get(SUMMARY));
       const file = { name, mime: ZIP, sizeBytes: Math.max(sizeBytes, 1) };
       await downloadFile("/export", file, control);
     });
@@ -62,7 +62,7 @@ export default function Export() {
     <Screen title={t("export.title")} footer={footer}>
       <Text tone="muted">{t("export.help")}</Text>
       {unsent > 0 && <Notice tone="warning" message={t("export.unsent", { count: unsent })} />}
-      <Amounts />
+      <Amounts summary={summary} />
       <Points topic="export.contents" icons={CONTENTS} />
       <Notice icon="lock-outline" message={t("export.private")} />
     </Screen>

@@ -10,7 +10,7 @@ import { useWorkspace } from "../../context/WorkspaceContext";
 import { WORKSPACE_ICONS } from "../../context/workspaces";
 import { pickAnyFile } from "../../device/pickers";
 import { openTab } from "../../navigation/tabs";
-import { ApiError } from "../../services/api";
+import { unwrapSlowReply } from "../../services/api";
 import TransferFooter from "./TransferFooter";
 import { useTransfer } from "./useTransfer";
 
@@ -80,10 +80,7 @@ export default function Restore() {
     if (!file) return;
     await transfer.start(async ({ uploadFile }, control) => {
       checkExportSize(file.sizeBytes);
-      const reply = await client.online(() => uploadFile("/restore", file, control));
-      // A long restore answers 202 before it knows how it will end.
-      if (reply.code) throw new ApiError({ data: reply });
-      return reply;
+      return unwrapSlowReply(await client.online(() => uploadFile("/restore", file, control)));
     });
   };
 
