@@ -1,4 +1,5 @@
 // The thread of `chromiumPrinter.js` that drives the browser.
+import pLimit from "p-limit";
 import { move, workerData } from "piscina";
 import { chromium } from "playwright-core";
 import { findChromium } from "./findChromium.js";
@@ -7,6 +8,21 @@ import { openPage } from "./chromiumPage.js";
 const TIMEOUT_MS = 120_000;
 /** A page's process grows by about 1 MB with each print. */
 const MAX_PRINTS_PER_PAGE = 40;
+
+/**
+ * The address bar's pop-ups are web pages, which take 40 MB and half of the browser's start. This
+ * list replaces Playwright's, so it also names the browser's network services.
+ */
+const DISABLED_FEATURES = [
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  "AimEnabled",
+  "LensOverlay",
+  "MediaRouter",
+  "NetworkTimeServiceQuerying",
+  "OptimizationHints",
+  "PreconnectToSearch",
+];
 
 /** Opening a page costs several times more than printing one, so each browser's are reused. */
 const createPagePool = (context) => {
@@ -31,6 +47,7 @@ const launch = async (executablePath, usesSandbox) => {
       // A PDF needs neither a GPU nor its emulation.
       "--disable-gpu",
       "--disable-software-rasterizer",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
     ],
     // On a signal the server finishes its requests, and only then closes the printer.
     handleSIGHUP: false,
@@ -86,7 +103,10 @@ export const print = async (document) => {
   }
 };
 
+const limitSplits = pLimit(1);
+
 /** The PDF library is loaded only here, so that a first print does not wait for it. */
-export const split = async (input) => (await import("./splitBatch.js")).splitBatch(input);
+export const split = async (input) =>
+  limitSplits((await import("./splitBatch.js")).splitBatch, input);
 
 export const close = () => running?.then(({ browser }) => browser.close(), forgetBrowser);

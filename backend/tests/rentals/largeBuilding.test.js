@@ -15,8 +15,8 @@ const admitTenant = async (unitCount) => {
   const operations = building.commands.map((command) => ({ ...command, id: newId(), editedAt: 0 }));
   await landlord.create("/sync", { operations });
   const invitation = tenantOf({ id: building.vacantUnitIds[0] });
-  const { queries, rows } = await countReads(server, () => landlord.admit(tenant, invitation));
-  return { queries, rows, taskCount: (await tenant.list("/tasks")).length };
+  const counts = await countReads(server, () => landlord.admit(tenant, invitation));
+  return { ...counts, taskCount: (await tenant.list("/tasks")).length };
 };
 
 test("admitting a tenant reads as much among 20 units as among 2", async () => {
