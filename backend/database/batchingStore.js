@@ -16,6 +16,17 @@ const groupByDisjointLocks = (requests) => {
   return groups;
 };
 
+/**
+ * Gives each request whose lock is taken a group of its own, after the others. A shared transaction
+ * would wait for that lock, and so would every later write that needs any of its other locks.
+ */
+const separateBlockedRequests = (store, requests) => {
+  const isBlocked = ({ lockKeys }) => store.isLocked(lockKeys);
+  const freeRequests = requests.filter((request) => !isBlocked(request));
+  const blockedGroups = requests.filter(isBlocked).map((request) => [request]);
+  return freeRequests.length ? [freeRequests, ...blockedGroups] : blockedGroups;
+};
+
 // These resolve to each request's result, or to a promise that has rejected with its error.
 
 const runSeparately = async (transact, requests) => {
@@ -44,26 +55,29 @@ const runTogether = async (transact, requests) => {
   });
 };
 
-const createTransactionBatcher = (transact) =>
+const createTransactionBatcher = (store, transact) =>
   createBatcher(async (requests) => {
     const results = new Map();
-    for (const group of groupByDisjointLocks(requests)) {
+    const runGroup = async (group) => {
       const groupResults = runTogether(transact, group);
       const getResult = async (index) => (await groupResults)[index];
       group.forEach((request, index) => results.set(request, getResult(index)));
-      await Promise.allSettled(results.values());
+      await Promise.allSettled(group.map((request) => results.get(request)));
+    };
+    for (const disjointRequests of groupByDisjointLocks(requests)) {
+      for (const group of separateBlockedRequests(store, disjointRequests)) await runGroup(group);
     }
     return requests.map((request) => results.get(request));
   });
 
 /**
- * Wraps `store` so that concurrent transactions share one (group commit), and their like statements
+ * Wraps a fair `store` so that concurrent transactions share one (group commit), and their like statements
  * too. Code that is written for one record then costs about the same for many, on at most two
  * connections. If one `work` fails, each runs again alone, so none may have an effect outside `tx`.
  */
 export const createBatchingStore = (store) => {
-  const addRead = createTransactionBatcher((lockKeys, work) => store.read(work));
-  const addWrite = createTransactionBatcher((lockKeys, work) => store.write(lockKeys, work));
+  const addRead = createTransactionBatcher(store, (lockKeys, work) => store.read(work));
+  const addWrite = createTransactionBatcher(store, (lockKeys, work) => store.write(lockKeys, work));
   return {
     ...store,
     read: (work) => addRead({ lockKeys: [], work }),

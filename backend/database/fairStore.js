@@ -3,16 +3,17 @@ import pLimit from "p-limit";
 
 export const MAX_READS_PER_CLIENT = 2;
 
-/** Returns `run(keys, task)`, which starts `task` after all earlier tasks that share a key. */
+/** Its `run(keys, task)` starts `task` after all earlier tasks that share a key. */
 const createKeyedMutex = () => {
   const lastTasks = new Map();
-  return (keys, task) => {
+  const run = (keys, task) => {
     const result = Promise.allSettled(keys.map((key) => lastTasks.get(key))).then(task);
     for (const key of keys) lastTasks.set(key, result);
     return result.finally(() => {
       for (const key of keys) if (lastTasks.get(key) === result) lastTasks.delete(key);
     });
   };
+  return { run, isLocked: (keys) => keys.some((key) => lastTasks.has(key)) };
 };
 
 /** Returns `run(key, task)`, which runs at most `concurrency` tasks of one key at a time. */
@@ -34,11 +35,13 @@ const createKeyedLimiter = (concurrency) => {
  * account or link, whose reads queue.
  */
 export const createFairStore = (store) => {
-  const runExclusively = createKeyedMutex();
+  const mutex = createKeyedMutex();
   const limitReads = createKeyedLimiter(MAX_READS_PER_CLIENT);
   const fairStore = {
     ...store,
-    write: (lockKeys, work) => runExclusively(lockKeys, () => store.write(lockKeys, work)),
+    write: (lockKeys, work) => mutex.run(lockKeys, () => store.write(lockKeys, work)),
+    /** True if a write of this process holds or awaits one of `lockKeys`. */
+    isLocked: mutex.isLocked,
     forClient: (clientId) => ({
       ...fairStore,
       read: (work) => limitReads(clientId, () => fairStore.read(work)),

@@ -1,5 +1,7 @@
+import { setImmediate } from "node:timers/promises";
 import { createMemoryStore } from "../../../dev/standIns/memoryStore.js";
 import { createBatchingStore } from "../../database/batchingStore.js";
+import { createFairStore } from "../../database/fairStore.js";
 
 const ROWS = [
   { id: "1", scope: "a", room: "attic", age: 1 },
@@ -14,7 +16,7 @@ beforeEach(async () => {
   store = createMemoryStore();
   await store.write([], (tx) => tx.put("items", ROWS));
   jest.spyOn(store, "write");
-  batchingStore = createBatchingStore(store);
+  batchingStore = createBatchingStore(createFairStore(store));
 });
 
 const incrementAge = (id) =>
@@ -46,6 +48,17 @@ test("writes share a transaction, unless they need the same lock", async () => {
   await Promise.all(["1", "2", "1", "3"].map(incrementAge));
   expect(store.write.mock.calls.map(([lockKeys]) => lockKeys)).toEqual([["1", "2", "3"], ["1"]]);
   expect(await listAges()).toEqual([3, 3, 4, 4]);
+});
+
+test("a write whose lock is taken holds up no other write of its batch", async () => {
+  const write = jest.fn((lockKeys, work) => work({}));
+  const fairStore = createFairStore({ write });
+  fairStore.write(["firm"], () => new Promise(() => {}));
+  const batch = createBatchingStore(fairStore);
+  for (const key of ["firm", "home", "cabin"]) batch.write([key], async () => {});
+  await setImmediate();
+  await setImmediate();
+  expect(write.mock.calls.map(([lockKeys]) => lockKeys)).toEqual([["firm"], ["home", "cabin"]]);
 });
 
 test("a write that fails leaves nothing, and the others commit once", async () => {
