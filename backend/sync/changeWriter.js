@@ -1,6 +1,6 @@
 import { listFeedUpdates } from "@tendbook/domain/access/feedUpdates.js";
 import { ENTITIES, listOwnAudiences } from "@tendbook/domain/schema/registry.js";
-import { groupBy, unique } from "@tendbook/domain/utils/lists.js";
+import { groupBy, splitIntoBatches, unique } from "@tendbook/domain/utils/lists.js";
 import { emitAccessChanges } from "../services/backups/accessChanges.js";
 import { queuePhotoJoins, relinkFiles } from "../services/media/fileLinks.js";
 import { queueTextJobs } from "../services/media/fileTexts.js";
@@ -8,6 +8,9 @@ import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { appendToFeeds } from "./feedWriter.js";
 import { notifyReaders } from "./notifications.js";
+
+/** A query for more ids would hold the event loop. */
+const IDS_PER_PREFETCH = 5000;
 
 const writeRows = async (tx, changes) => {
   for (const [table, tableChanges] of groupBy(changes, (change) => change.table)) {
@@ -22,6 +25,14 @@ const writeRows = async (tx, changes) => {
     await tx.remove(table, removedIds);
     await tx.put(table, updatedRows);
     await tx.insert(table, insertedRows);
+  }
+};
+
+const prefetchEditedRows = async (reader, draft) => {
+  for (const [table, rows] of draft.edits) {
+    for (const ids of splitIntoBatches([...rows.keys()], IDS_PER_PREFETCH)) {
+      await reader.prefetch(table, ids);
+    }
   }
 };
 
@@ -52,13 +63,15 @@ const listTouchedAudiences = (changes, feedUpdates) => {
  * `writableAudiences` are those that the transaction has locked. It adds those that it creates.
  */
 export const saveDraft = async (tx, { reader, draft, writableAudiences, now, emit }) => {
-  for (const [table, rows] of draft.edits) await reader.prefetch(table, [...rows.keys()]);
+  await prefetchEditedRows(reader, draft);
   const changes = await draft.changes();
   await prefetchParentItems(reader, changes);
   const feedUpdates = await listFeedUpdates({ base: reader, draft, changes });
+  await reader.yieldIfDue();
   // No other transaction knows a new scope yet, so it needs no lock.
   for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);
   requireLocks(writableAudiences, listTouchedAudiences(changes, feedUpdates));
+  await reader.yieldIfDue();
 
   // Together, so that PostgreSQL stores one statement's rows while the next is being built.
   const [advances] = await Promise.all([

@@ -57,7 +57,7 @@ export const applyOperation = async (
     accountId,
   });
   if (!outcome.command.copiesFiles) await checkFiles(db, user, outcome.draft);
-  db.adopt(outcome.draft);
+  await db.adoptInSlices(outcome.draft);
   for (const { event, payload } of outcome.events) emit(event, payload);
   return outcome;
 };

@@ -1,4 +1,5 @@
 import { entryOf } from "../utils/lists.js";
+import { mapWithYields } from "../utils/slices.js";
 import { createTable } from "./rowSet.js";
 
 /**
@@ -58,6 +59,12 @@ export const createDraft = (base) => {
     /** Takes over the writes of a draft that was made on this one. */
     adopt: (draft) => {
       for (const [table, rows] of draft.edits) for (const [id, row] of rows) set(table, id, row);
+    },
+    /** Like `adopt`, on the server, where other requests must run meanwhile. */
+    adoptInSlices: async (draft) => {
+      for (const [table, rows] of draft.edits) {
+        await mapWithYields(rows, ([id, row]) => set(table, id, row), base.yieldIfDue);
+      }
     },
     /** Each write as `{ table, id, before, after }`, with null for a row that does not exist. */
     changes: async (isWanted = () => true) => {
