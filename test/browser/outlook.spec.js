@@ -85,6 +85,6 @@ test("the handbook downloads without costs, or with them", async ({ server, pers
 test("a maintainer's outlook has no spending", async ({ server, person }) => {
   const { maintainer, building } = await newStaffedRental(server);
   await person.signIn(maintainer.user.email, `properties/${building.id}/outlook`);
-  await person.sees("Age and typical life");
+  await person.sees("No estimate of life");
   await person.seesNo(/^(Spending|No costs yet)$/);
 });
