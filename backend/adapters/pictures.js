@@ -13,7 +13,7 @@ const QUEUE = { concurrency: 2 };
 /** Enough to turn the 8 megapixels that the app sends, so that its photos never wait for the worker. */
 const MAX_IN_PROCESS_MB = 25;
 /** Only a JPEG shrinks as it is decoded. For any other, sharp holds hundreds of its rows. */
-const MAX_IN_PROCESS_PIXELS = 25_000_000;
+const MAX_IN_PROCESS_PIXELS = 8_000_000;
 /** A picture that takes more is converted to one that streams, since OCR decodes it too. */
 const MAX_UNCONVERTED_MB = 48;
 

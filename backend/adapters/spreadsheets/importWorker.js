@@ -10,8 +10,11 @@ import { appendBatch } from "../../utils/batchFile.js";
 import { readSpreadsheet } from "./readSpreadsheet.js";
 
 const ROWS_PER_QUERY = 500;
-/** Others wait for the workspace's lock only this long. Importing again finishes a broken run. */
-const OPERATIONS_PER_WRITE = 500;
+
+// A write ends at either, so that the server's memory for it is soon free again. Others wait for
+// the workspace's lock only that long. Importing again finishes a broken run.
+const OPERATIONS_PER_WRITE = 250;
+const CHARACTERS_PER_WRITE = 60_000;
 
 /** Finds ids first and then their rows in batches, so that the server never holds many rows. */
 const createRemoteReader = (callServer) => {
@@ -27,10 +30,16 @@ const createRemoteReader = (callServer) => {
 /** A row's operations stay together, unless they are more than one batch. Each names its `row`. */
 function* packOperations(writes) {
   const batch = [];
+  let batchLength = 0;
   for (const { row, operations } of writes) {
     for (const part of splitIntoBatches(operations, OPERATIONS_PER_WRITE)) {
-      if (batch.length + part.length > OPERATIONS_PER_WRITE) yield batch.splice(0);
-      batch.push(...part.map((operation) => ({ ...operation, row })));
+      const partLength = JSON.stringify(part).length;
+      const isFull =
+        batch.length + part.length > OPERATIONS_PER_WRITE ||
+        batchLength + partLength > CHARACTERS_PER_WRITE;
+      if (isFull) yield batch.splice(0);
+      batchLength = (isFull ? 0 : batchLength) + partLength;
+      batch.push(...part.map((operation) => ({ row, ...operation })));
     }
   }
   yield batch;
