@@ -11,7 +11,7 @@ import { storeFile } from "../../media/files.js";
 import { FILE_LIST } from "../layout.js";
 import { createIdMap } from "./idMap.js";
 import { checked } from "./json.js";
-import { damaged, withExportEntries } from "./zipReader.js";
+import { damaged, unpackEntry } from "./zipReader.js";
 
 const FILES_AT_ONCE = 3;
 const BLANK_PIXEL = { width: 1, height: 1, channels: 3, background: "white" };
@@ -21,10 +21,10 @@ const fileRules = z.object({ id, path: z.string(), name: text(255).catch("file")
 /** Makes an id from an export the user's own, so that it cannot name anyone else's file or job. */
 export const toOwnId = (user, exportedId) => derivedId("restored", user.id, exportedId);
 
-const streamFile = (zip, { entry, isBlankSignature }) => {
+const streamFile = (exportPath, { entry, isBlankSignature }) => {
   if (isBlankSignature) return sharp({ create: BLANK_PIXEL }).png();
   if (!entry || entry.size > MAX_FILE_BYTES) throw damaged();
-  return zip.stream(entry);
+  return unpackEntry(exportPath, entry);
 };
 
 /**
@@ -49,7 +49,7 @@ export const readFiles = async ({ zip, readRows, user, sealer, seals, missingFil
       if (missingKeys.has(exportedKey)) continue;
       const file = addFile(exportedKey, { name, entry: zip.findEntry(entryName) });
       files.push(file);
-      const bytes = seals[exportedKey] && (await buffer(streamFile(zip, file)));
+      const bytes = seals[exportedKey] && (await buffer(streamFile(zip.path, file)));
       if (bytes && seals[exportedKey] === sealer.sealFile(exportedKey, bytes)) {
         sealedKeys.set(exportedKey);
       }
@@ -83,16 +83,15 @@ export const findStoredFiles = async ({ db, viewer }, keys) => {
 };
 
 /** Checks and keeps each file of the batch file at `listPath`, as if it were uploaded. */
-export const storeFiles = (dependencies, user, { exportPath, listPath }) =>
-  withExportEntries(exportPath, async (zip) => {
-    const limit = pLimit(FILES_AT_ONCE);
-    const store = (file) =>
-      storeFile(dependencies, user, {
-        id: file.key,
-        name: file.name,
-        bytes: streamFile(zip, file),
-      });
-    for await (const files of readBatches(listPath)) {
-      await Promise.all(files.map((file) => limit(store, file))).finally(limit.clearQueue);
-    }
-  });
+export const storeFiles = async (dependencies, user, { exportPath, listPath }) => {
+  const limit = pLimit(FILES_AT_ONCE);
+  const store = (file) =>
+    storeFile(dependencies, user, {
+      id: file.key,
+      name: file.name,
+      bytes: streamFile(exportPath, file),
+    });
+  for await (const files of readBatches(listPath)) {
+    await Promise.all(files.map((file) => limit(store, file))).finally(limit.clearQueue);
+  }
+};

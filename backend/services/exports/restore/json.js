@@ -1,7 +1,7 @@
 import { text as readText } from "node:stream/consumers";
 import { invalid } from "@tendbook/domain/errors/refusal.js";
 import { yieldIfDue } from "../../../utils/timeSlices.js";
-import { damaged } from "./zipReader.js";
+import { damaged, unpackEntry } from "./zipReader.js";
 
 const MAX_RECORDS_MB = 100;
 const MAX_ROW_CHARACTERS = 1_000_000;
@@ -83,7 +83,7 @@ export const createJsonReader = (zip) => {
     if (!openedNames.has(name)) remainingBytes -= entry.size;
     openedNames.add(name);
     if (remainingBytes < 0) throw createSizeRefusal();
-    return zip.stream(entry);
+    return unpackEntry(zip.path, entry);
   };
 
   return {

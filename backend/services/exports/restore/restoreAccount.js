@@ -10,7 +10,7 @@ import { applyPlan } from "./applyPlan.js";
 import { readContents } from "./contents.js";
 import { storeFiles } from "./files.js";
 import { planRestore } from "./plan.js";
-import { withExport } from "./zipReader.js";
+import { indexExport } from "./zipReader.js";
 
 /** A running restore holds a database connection and an index of its ids. No account takes both turns. */
 export const createRestoreQueue = () => createFairQueue({ concurrency: 2, accountConcurrency: 1 });
@@ -25,9 +25,7 @@ const restoreRecords = async (
   { exportPath, listPath, folder },
 ) => {
   const sealer = await dependencies.store.read(loadSealer);
-  const contents = await withExport(exportPath, (zip) =>
-    readContents(zip, { user, sealer, folder }),
-  );
+  const contents = await readContents(await indexExport(exportPath), { user, sealer, folder });
   const { summary, unstoredKeys } = await writeRecords(
     dependencies,
     audiences,

@@ -1,5 +1,6 @@
-import { promisify } from "node:util";
-import { crc32 } from "node:zlib";
+import { createReadStream } from "node:fs";
+import { pipeline } from "node:stream";
+import { crc32, createInflateRaw } from "node:zlib";
 import { invalid, Refusal } from "@tendbook/domain/errors/refusal.js";
 import { checkExportSize } from "@tendbook/domain/features/exports/exportFile.js";
 import yauzl from "yauzl";
@@ -48,51 +49,39 @@ const rootOf = (entries) => {
   return manifest.slice(0, -MANIFEST.length);
 };
 
-/** The library stops at the size that an entry claims, but does not check its checksum. */
-async function* unpack(zip, { start, packedSize, isDeflated, size, checksum: expectedChecksum }) {
+/** Has its own descriptor: yauzl's shared one crashes the process if a stream ends out of turn. */
+const openEntry = (path, { start, packedSize, isDeflated }) => {
+  if (!packedSize) return [];
+  const packedBytes = createReadStream(path, { start, end: start + packedSize - 1 });
+  // An error reaches the reader of the last stream.
+  return isDeflated ? pipeline(packedBytes, createInflateRaw(), () => {}) : packedBytes;
+};
+
+/** Yields the bytes of an `entry` of the export at `path`, up to the size that it claims. */
+export async function* unpackEntry(path, entry) {
+  let size = 0;
   let checksum = 0;
   try {
-    // In yauzl 3.4, `openReadStreamLowLevelPromise` calls the wrong method.
-    const openStream = promisify(zip.openReadStreamLowLevel.bind(zip));
-    for await (const chunk of await openStream(
-      start,
-      packedSize,
-      0,
-      packedSize,
-      isDeflated,
-      size,
-    )) {
+    for await (const chunk of openEntry(path, entry)) {
+      size += chunk.length;
+      if (size > entry.size) break;
       checksum = crc32(chunk, checksum);
       yield chunk;
     }
   } catch {
     throw damaged();
   }
-  if (checksum !== expectedChecksum) throw damaged();
+  if (size !== entry.size || checksum !== entry.checksum) throw damaged();
 }
 
-const withZip = async (path, work) => {
+/** Returns `{ path, findEntry(name) }` for the export at `path`. An entry has a `size`. */
+export const indexExport = async (path) => {
   const zip = await yauzl
     .openPromise(path, { autoClose: false, decodeStrings: false })
     .catch(refuseAs("not_an_export"));
-  try {
-    return await work(zip);
-  } finally {
-    zip.close();
-  }
+  const entries = await listEntries(zip)
+    .catch(refuseAs("export_damaged"))
+    .finally(() => zip.close());
+  const root = rootOf(entries);
+  return { path, findEntry: (name) => entries.get(root + name) };
 };
-
-/** Runs `work({ findEntry(name), stream(entry) })` on the export at `path`. An entry has a `size`. */
-export const withExport = (path, work) =>
-  withZip(path, async (zip) => {
-    const entries = await listEntries(zip).catch(refuseAs("export_damaged"));
-    const root = rootOf(entries);
-    return work({
-      findEntry: (name) => entries.get(root + name),
-      stream: (entry) => unpack(zip, entry),
-    });
-  });
-
-/** Runs `work({ stream(entry) })`, for entries that were found before. It holds no list of them. */
-export const withExportEntries = (path, work) =>
-  withZip(path, (zip) => work({ stream: (entry) => unpack(zip, entry) }));
