@@ -4,13 +4,14 @@ import { groupBy, splitIntoBatches, unique } from "@tendbook/domain/utils/lists.
 import { emitAccessChanges } from "../services/backups/accessChanges.js";
 import { queuePhotoJoins, relinkFiles } from "../services/media/fileLinks.js";
 import { queueTextJobs } from "../services/media/fileTexts.js";
+import { yieldIfDue } from "../utils/timeSlices.js";
 import { requireLocks } from "./audienceLocks.js";
 import { eraseEndedFeeds } from "./endedFeeds.js";
 import { appendToFeeds } from "./feedWriter.js";
 import { notifyReaders } from "./notifications.js";
 
-/** A query for more ids would hold the event loop. */
-const IDS_PER_PREFETCH = 5000;
+/** A query or a pass over more rows would hold the event loop. */
+const ROWS_PER_STEP = 5000;
 
 const writeRows = async (tx, changes) => {
   for (const [table, tableChanges] of groupBy(changes, (change) => change.table)) {
@@ -30,7 +31,7 @@ const writeRows = async (tx, changes) => {
 
 const prefetchEditedRows = async (reader, draft) => {
   for (const [table, rows] of draft.edits) {
-    for (const ids of splitIntoBatches([...rows.keys()], IDS_PER_PREFETCH)) {
+    for (const ids of splitIntoBatches([...rows.keys()], ROWS_PER_STEP)) {
       await reader.prefetch(table, ids);
     }
   }
@@ -43,19 +44,20 @@ const prefetchParentItems = (reader, changes) => {
   return reader.prefetch("items", unique(itemIds));
 };
 
-const listCreatedScopes = (changes) =>
-  changes
-    .filter(
-      ({ table, before, after }) =>
-        !before && after && listOwnAudiences(table, after).includes(after.scope),
-    )
-    .map(({ after }) => after.scope);
+const createsScope = ({ table, before, after }) =>
+  !before && after && listOwnAudiences(table, after).includes(after.scope);
 
-const listTouchedAudiences = (changes, feedUpdates) => {
+/** Throws unless all audiences that a write touches are writable. */
+const checkAudiences = async (writableAudiences, { changes, feedUpdates }) => {
   const audiences = new Set();
-  for (const { before, after } of changes) audiences.add(before?.scope).add(after?.scope);
+  for (const change of changes) {
+    // No other transaction knows a new scope yet, so it needs no lock.
+    if (createsScope(change)) writableAudiences.add(change.after.scope);
+    audiences.add(change.before?.scope).add(change.after?.scope);
+    await yieldIfDue();
+  }
   for (const { audience } of feedUpdates) audiences.add(audience);
-  return [...audiences].filter(Boolean);
+  requireLocks(writableAudiences, [...audiences].filter(Boolean));
 };
 
 /**
@@ -67,11 +69,7 @@ export const saveDraft = async (tx, { reader, draft, writableAudiences, now, emi
   const changes = await draft.changes();
   await prefetchParentItems(reader, changes);
   const feedUpdates = await listFeedUpdates({ base: reader, draft, changes });
-  await reader.yieldIfDue();
-  // No other transaction knows a new scope yet, so it needs no lock.
-  for (const scope of listCreatedScopes(changes)) writableAudiences.add(scope);
-  requireLocks(writableAudiences, listTouchedAudiences(changes, feedUpdates));
-  await reader.yieldIfDue();
+  await checkAudiences(writableAudiences, { changes, feedUpdates });
 
   // Together, so that PostgreSQL stores one statement's rows while the next is being built.
   const [advances] = await Promise.all([
@@ -79,10 +77,13 @@ export const saveDraft = async (tx, { reader, draft, writableAudiences, now, emi
     writeRows(tx, changes),
   ]);
   await relinkFiles(tx, changes, emit);
-  queuePhotoJoins(changes, emit);
-  await queueTextJobs(tx, changes, emit);
   await emitAccessChanges(changes, { emit, now });
-  await eraseEndedFeeds(tx, changes);
+  for (const batch of splitIntoBatches(changes, ROWS_PER_STEP)) {
+    queuePhotoJoins(batch, emit);
+    await queueTextJobs(tx, batch, emit);
+    await eraseEndedFeeds(tx, batch);
+    await yieldIfDue();
+  }
   await notifyReaders(tx, { advances, changes });
   return changes;
 };

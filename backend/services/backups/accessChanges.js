@@ -1,6 +1,6 @@
 import { listGrants } from "@tendbook/domain/access/disclosures.js";
 import { newId } from "@tendbook/domain/utils/ids.js";
-import { mapInSlices } from "../../utils/timeSlices.js";
+import { yieldIfDue } from "../../utils/timeSlices.js";
 
 // An access change is the part of a committed change that a database restore must not undo, as
 // `{ kind, table, id, ...state }`. `replay.js` applies them. Only a row's last
@@ -147,10 +147,13 @@ export const queueAccessChanges = (emit, accessChanges) =>
 
 /** Queues the access changes among `changes` for the journal, in the same transaction. */
 export const emitAccessChanges = async (changes, { emit, now }) => {
-  const rowChanges = changes.filter(({ before, after }) => before || after);
-  const descriptions = await mapInSlices(rowChanges, (change) => describeChange(change, changes));
-  const accessChanges = descriptions
-    .flat()
-    .map((description) => ({ ...description, changedAt: now }));
+  const accessChanges = [];
+  for (const change of changes) {
+    if (!change.before && !change.after) continue;
+    for (const description of describeChange(change, changes)) {
+      accessChanges.push({ ...description, changedAt: now });
+    }
+    await yieldIfDue();
+  }
   if (accessChanges.length) queueAccessChanges(emit, accessChanges);
 };
