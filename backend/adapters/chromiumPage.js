@@ -1,6 +1,10 @@
 import pLimit from "p-limit";
 import { loadFontFaces } from "./printFonts.js";
 
+/** A page's process grows by about 1 MB with each short print, and by more with a batch's HTML. */
+const MAX_PRINTS = 40;
+const MAX_PRINTED_LENGTH = 350_000;
+
 const FILES_AT_ONCE = 4;
 const PDF_CHUNK_BYTES = 256 * 1024;
 
@@ -58,6 +62,7 @@ export const openPage = async (context) => {
   const page = await context.newPage();
   page.once("crash", () => page.close().catch(() => {}));
   let printCount = 0;
+  let printedLength = 0;
   let pathsByUrl = new Map();
   await serveFiles(page, (url) => pathsByUrl.get(url));
   await page.evaluate(addFonts, fontFaces);
@@ -66,12 +71,13 @@ export const openPage = async (context) => {
   return {
     print: async ({ html, files, isTagged }) => {
       printCount += 1;
+      printedLength += html.length;
       pathsByUrl = new Map(files.map(({ url, path }) => [url, path]));
       // The style goes last, since anything ahead of the doctype would turn on quirks mode.
       await page.setContent(html + HIDE_ON_SCREEN, { timeout: 0 });
       return printToPdf(session, isTagged);
     },
-    getPrintCount: () => printCount,
+    isSpent: () => printCount >= MAX_PRINTS || printedLength >= MAX_PRINTED_LENGTH,
     isClosed: () => page.isClosed(),
     close: (reason) => page.close({ reason }),
   };

@@ -6,8 +6,6 @@ import { findChromium } from "./findChromium.js";
 import { openPage } from "./chromiumPage.js";
 
 const TIMEOUT_MS = 120_000;
-/** A page's process grows by about 1 MB with each print. */
-const MAX_PRINTS_PER_PAGE = 40;
 
 /**
  * The address bar's pop-ups are web pages, which take 40 MB and half of the browser's start. This
@@ -66,8 +64,7 @@ const printDocument = async (pagePool, { isLarge, ...document }) => {
   try {
     const pdf = await page.print(document);
     // Only the end of a page's process returns all of its memory.
-    const isSpent = isLarge || page.getPrintCount() >= MAX_PRINTS_PER_PAGE;
-    await (isSpent ? page.close() : pagePool.release(page));
+    await (isLarge || page.isSpent() ? page.close() : pagePool.release(page));
     // A small buffer shares its memory with others, so it must be copied.
     return pdf.length > Buffer.poolSize ? move(pdf) : pdf;
   } catch (error) {
