@@ -1,3 +1,4 @@
+import { splitIntoBatches } from "@tendbook/domain/utils/lists.js";
 import { runScheduledFeedRebuild } from "../sync/rebuildFeeds.js";
 import { buildConnectionConfig, connect } from "./connection.js";
 import { migrate } from "./migrate.js";
@@ -28,8 +29,7 @@ const loadColumnTypes = async (database) => {
 /** The `tx` that the store's callers get. */
 const createTx = (query, columnTypes) => {
   const createWrite = (buildQuery) => async (table, values) => {
-    for (let start = 0; start < values.length; start += ROWS_PER_STATEMENT) {
-      const batch = values.slice(start, start + ROWS_PER_STATEMENT);
+    for (const batch of splitIntoBatches(values, ROWS_PER_STATEMENT)) {
       const statement = buildQuery(table, columnTypes[table], batch);
       // A batch's text depends on which values its rows share, so it seldom recurs.
       await query(batch.length === 1 ? prepareStatement(statement) : statement);

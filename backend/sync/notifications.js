@@ -3,7 +3,7 @@
 import { addressAudience } from "@tendbook/domain/access/audiences.js";
 import { listRolesWith } from "@tendbook/domain/access/roles.js";
 import { getMemberAudience } from "@tendbook/domain/access/viewer.js";
-import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { groupBy, splitIntoBatches } from "@tendbook/domain/utils/lists.js";
 
 /** PostgreSQL limits a notification to 8,000 bytes. */
 const USERS_PER_NOTIFICATION = 150;
@@ -40,14 +40,10 @@ const findReaders = (tx, kind, audiences) => {
   }
 };
 
-const serializeNotifications = ({ userIds, ...fields }) => {
-  const texts = [];
-  for (let start = 0; start < userIds.length; start += USERS_PER_NOTIFICATION) {
-    const batch = userIds.slice(start, start + USERS_PER_NOTIFICATION);
-    texts.push(JSON.stringify({ userIds: batch, ...fields }));
-  }
-  return texts;
-};
+const serializeNotifications = ({ userIds, ...fields }) =>
+  splitIntoBatches(userIds, USERS_PER_NOTIFICATION).map((batch) =>
+    JSON.stringify({ userIds: batch, ...fields }),
+  );
 
 /** Returns the ids of the users whom a change may take into an audience, or out of one. */
 const listMovedUserIds = ({ table, id, before, after }) => {

@@ -1,4 +1,5 @@
 import { buildPageIndex } from "@tendbook/domain/features/search/pageIndex.js";
+import { splitIntoBatches } from "@tendbook/domain/utils/lists.js";
 import { LRUCache } from "lru-cache";
 import { readSnapshot } from "../../database/reader.js";
 import { yieldIfDue } from "../../utils/timeSlices.js";
@@ -14,8 +15,7 @@ const indexCache = new LRUCache({ maxSize: MAX_CACHE_BYTES, sizeCalculation: est
 
 /** Yields the text of each of `mediaKeys`, so that only a few are in memory. It checks no access. */
 export async function* streamFileTexts({ store }, mediaKeys) {
-  for (let start = 0; start < mediaKeys.length; start += FILES_PER_QUERY) {
-    const batch = mediaKeys.slice(start, start + FILES_PER_QUERY);
+  for (const batch of splitIntoBatches(mediaKeys, FILES_PER_QUERY)) {
     yield* await readSnapshot(store, (db) => loadFileTexts(db, batch));
   }
 }

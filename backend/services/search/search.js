@@ -12,7 +12,7 @@ import {
   selectSearchRows,
 } from "@tendbook/domain/features/search/sources.js";
 import { listTextFiles } from "@tendbook/domain/features/search/textFiles.js";
-import { groupBy } from "@tendbook/domain/utils/lists.js";
+import { groupBy, splitIntoBatches } from "@tendbook/domain/utils/lists.js";
 import { createFairQueue } from "../../adapters/fairQueue.js";
 import { yieldIfDue } from "../../utils/timeSlices.js";
 import { streamFileTexts, streamPageIndexes } from "./pageIndexes.js";
@@ -25,8 +25,8 @@ const enqueue = createFairQueue({ concurrency: Infinity, accountConcurrency: 1 }
 
 const createEntries = async (rows, getFields) => {
   const entries = [];
-  for (let start = 0; start < rows.length; start += ROWS_PER_STEP) {
-    entries.push(...createSearchEntries(rows.slice(start, start + ROWS_PER_STEP), getFields));
+  for (const batch of splitIntoBatches(rows, ROWS_PER_STEP)) {
+    entries.push(...createSearchEntries(batch, getFields));
     await yieldIfDue();
   }
   return entries;
